@@ -1,0 +1,12 @@
+"""The base of every error that reaches a client as `{code, message}`."""
+
+
+class DomainError(Exception):
+    """Subclasses set `status_code` and `code`; the app translates `code`."""
+
+    status_code: int
+    code: str
+
+    def __init__(self, message: str) -> None:
+        super().__init__(message)
+        self.message = message
