@@ -1,0 +1,1 @@
+"""Tokenising and morphology that the rules, the scoring and the dictionary share."""

@@ -1,0 +1,34 @@
+"""Korean morphemes and syllables."""
+
+import re
+import unicodedata
+from functools import cache
+
+from kiwipiepy import Kiwi
+
+# A filler stands alone. 아 and 그 are left out because they are also an ending and a determiner.
+FILLER_PATTERN = re.compile(r"(?<![^\s,.…!?])(?:음+|어+|으+음*|엄|흠)(?![^\s,.…!?])")
+SYLLABLE_PATTERN = re.compile(r"[가-힣]")
+# The analyser writes an ending such as -ㄹ까요 with a final-consonant jamo (U+11A8 to U+11C2).
+FINAL_JAMO_TO_LETTER = str.maketrans(
+    "".join(map(chr, range(0x11A8, 0x11C3))),
+    "ㄱㄲㄳㄴㄵㄶㄷㄹㄺㄻㄼㄽㄾㄿㅀㅁㅂㅄㅅㅆㅇㅈㅊㅋㅌㅍㅎ",
+)
+
+
+@cache
+def get_analyser() -> Kiwi:
+    """Return the process's one analyser, which takes about 3 s and 500 MB to load."""
+    analyser = Kiwi()
+    # The model loads on first use.
+    analyser.tokenize("가")
+    return analyser
+
+
+def is_syllable(character: str) -> bool:
+    return SYLLABLE_PATTERN.fullmatch(character) is not None
+
+
+def get_final_consonant(syllable: str) -> str:
+    """Return the 받침 of `syllable` as a letter ("ㄹ" for 물), or "" after a vowel."""
+    return unicodedata.normalize("NFD", syllable)[2:].translate(FINAL_JAMO_TO_LETTER)
