@@ -1,0 +1,1 @@
+"""Measures feedback against reference corrections."""

@@ -1,0 +1,20 @@
+"""Selects one finding where several rules match the same words."""
+
+from collections.abc import Iterable
+
+from malmun.ai.feedback import CONFIRMED_CONFIDENCE, Finding
+
+
+def resolve_overlaps(findings: Iterable[Finding]) -> list[Finding]:
+    """Return non-overlapping findings in text order.
+
+    A confirmed finding takes precedence, then the one that comes first in `findings`.
+    """
+    selected = []
+    covered_indexes: set[int] = set()
+    for finding in sorted(findings, key=lambda item: item.confidence < CONFIRMED_CONFIDENCE):
+        indexes = range(finding.span.start_index, finding.span.end_index)
+        if covered_indexes.isdisjoint(indexes):
+            covered_indexes.update(indexes)
+            selected.append(finding)
+    return sorted(selected, key=lambda item: item.span.start_index)
