@@ -1,0 +1,117 @@
+"""Voice activity detection.
+
+WebRTC's detector depends on the level and accepts loud noise and tones. A frame therefore counts
+as voiced only if it is also above the noise floor, periodic, and part of a moving pitch contour.
+"""
+
+from dataclasses import dataclass
+
+import numpy as np
+import webrtcvad
+from numpy.lib.stride_tricks import sliding_window_view
+from numpy.typing import NDArray
+
+from malmun.ai.speech.decoding import SAMPLE_RATE_HZ, Samples
+
+Floats = NDArray[np.floating]
+Flags = NDArray[np.bool_]
+
+FRAME_SECONDS = 0.01
+FRAME_LENGTH = round(FRAME_SECONDS * SAMPLE_RATE_HZ)
+WINDOW_LENGTH = 4 * FRAME_LENGTH
+# At least WINDOW_LENGTH + MAX_PITCH_LAG, so that the autocorrelation does not wrap around.
+FFT_LENGTH = 1024
+FREQUENCIES_HZ = np.fft.rfftfreq(FFT_LENGTH, 1 / SAMPLE_RATE_HZ)
+SPEECH_BAND = (FREQUENCIES_HZ >= 150) & (FREQUENCIES_HZ <= 3_500)
+MIN_PITCH_LAG = SAMPLE_RATE_HZ // 500
+MAX_PITCH_LAG = SAMPLE_RATE_HZ // 65
+
+NOISE_FLOOR_PERCENTILE = 10
+# 6 dB.
+MIN_SIGNAL_TO_NOISE_RATIO = 4
+MIN_PERIODICITY = 0.55
+# The main lobe of a sinusoid under the Hann window, on each side of its peak.
+TONE_HALF_WIDTH_BINS = 5
+MAX_TONE_POWER_SHARE = 0.98
+MAX_PITCH_STEP = 0.1
+MIN_PITCH_RANGE = 0.02
+MIN_RUN_FRAMES = 6
+# One short syllable.
+MIN_SPEECH_SECONDS = 0.08
+
+WEBRTC_AGGRESSIVENESS = 1
+WEBRTC_PEAK_AMPLITUDE = 30_000
+
+
+@dataclass(frozen=True)
+class VoiceActivity:
+    # One flag per FRAME_SECONDS of the recording.
+    voiced_frames: Flags
+
+    def has_speech(self, start_seconds: float = 0, end_seconds: float | None = None) -> bool:
+        start_index = max(0, round(start_seconds / FRAME_SECONDS))
+        end_index = None if end_seconds is None else round(end_seconds / FRAME_SECONDS)
+        frame_count = int(self.voiced_frames[start_index:end_index].sum())
+        return frame_count * FRAME_SECONDS >= MIN_SPEECH_SECONDS
+
+
+def detect_voice_activity(samples: Samples) -> VoiceActivity:
+    if len(samples) < WINDOW_LENGTH or not samples.any():
+        return VoiceActivity(np.zeros(0, dtype=np.bool_))
+    spectra = _compute_power_spectra(samples)
+    periodicity, pitch_lags = _estimate_pitch(spectra)
+    candidates = (
+        _run_webrtc_detector(samples)[: len(spectra)]
+        & _exceeds_noise_floor(spectra)
+        & (periodicity >= MIN_PERIODICITY)
+        & ~_is_pure_tone(spectra)
+    )
+    return VoiceActivity(_keep_pitch_contours(candidates, pitch_lags))
+
+
+def _compute_power_spectra(samples: Samples) -> Floats:
+    windows = sliding_window_view(samples.astype(np.float32), WINDOW_LENGTH)[::FRAME_LENGTH]
+    spectra = np.fft.rfft(windows * np.hanning(WINDOW_LENGTH).astype(np.float32), FFT_LENGTH)
+    power: Floats = np.abs(spectra) ** 2 * SPEECH_BAND
+    return power
+
+
+def _run_webrtc_detector(samples: Samples) -> Flags:
+    gain = WEBRTC_PEAK_AMPLITUDE / np.abs(samples.astype(np.int32)).max()
+    normalised = (samples * gain).astype(np.int16)
+    detector = webrtcvad.Vad(WEBRTC_AGGRESSIVENESS)
+    frames = sliding_window_view(normalised, FRAME_LENGTH)[::FRAME_LENGTH]
+    return np.array([detector.is_speech(frame.tobytes(), SAMPLE_RATE_HZ) for frame in frames])
+
+
+def _exceeds_noise_floor(spectra: Floats) -> Flags:
+    power = spectra.sum(axis=1)
+    noise_floor = np.percentile(power, NOISE_FLOOR_PERCENTILE)
+    return np.asarray(power > MIN_SIGNAL_TO_NOISE_RATIO * noise_floor)
+
+
+def _estimate_pitch(spectra: Floats) -> tuple[Floats, NDArray[np.intp]]:
+    """Return each frame's highest normalised autocorrelation and its lag in samples."""
+    # The square root flattens formants and coloured noise, which otherwise look periodic.
+    autocorrelation = np.fft.irfft(np.sqrt(spectra))
+    pitch_range = autocorrelation[:, MIN_PITCH_LAG:MAX_PITCH_LAG]
+    periodicity = pitch_range.max(axis=1) / np.maximum(autocorrelation[:, 0], 1e-9)
+    return periodicity, pitch_range.argmax(axis=1) + MIN_PITCH_LAG
+
+
+def _is_pure_tone(spectra: Floats) -> Flags:
+    peak_bins = spectra.argmax(axis=1, keepdims=True)
+    is_near_peak = np.abs(np.arange(spectra.shape[1]) - peak_bins) <= TONE_HALF_WIDTH_BINS
+    peak_power = spectra.sum(axis=1, where=is_near_peak)
+    return np.asarray(peak_power > MAX_TONE_POWER_SHARE * spectra.sum(axis=1))
+
+
+def _keep_pitch_contours(candidates: Flags, pitch_lags: NDArray[np.intp]) -> Flags:
+    """Keep runs whose pitch glides. The pitch of noise jumps, and that of a buzzer is constant."""
+    log_lags = np.log(pitch_lags)
+    is_continuous = candidates[:-1] & candidates[1:] & (np.abs(np.diff(log_lags)) < MAX_PITCH_STEP)
+    voiced_frames = np.zeros_like(candidates)
+    for run in np.split(np.arange(len(candidates)), np.flatnonzero(~is_continuous) + 1):
+        if len(run) >= MIN_RUN_FRAMES and np.ptp(log_lags[run]) >= MIN_PITCH_RANGE:
+            voiced_frames[run] = True
+    return voiced_frames
