@@ -1,0 +1,27 @@
+// i18next selects plural forms with Intl.PluralRules, which Hermes lacks.
+import 'intl-pluralrules';
+
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { resources } from './resources';
+
+export const LANGUAGES = ['en', 'ko'];
+
+/** Returns the first device language that the app supports, or English. */
+export function getDeviceLanguage() {
+  const languageCodes = getLocales().map((locale) => locale.languageCode);
+  return languageCodes.find((code) => LANGUAGES.includes(code)) ?? 'en';
+}
+
+export const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  resources,
+  lng: getDeviceLanguage(),
+  fallbackLng: 'en',
+  defaultNS: 'common',
+  // React renders interpolated values as text.
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { setUpTests } from 'react-native-reanimated';
+
+import { i18n } from '../src/shared/i18n';
+
+setUpTests();
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  await i18n.changeLanguage('en');
+});
