@@ -1,0 +1,91 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PanResponder, ScrollView, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, useTheme } from '../theme';
+import { FadeIn } from './FadeIn';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+const DISMISS_DISTANCE = 80;
+
+function useDragToClose(onClose) {
+  const offset = useSharedValue(0);
+  const { panHandlers } = useMemo(
+    () =>
+      PanResponder.create({
+        onMoveShouldSetPanResponder: (_event, { dy }) => dy > 4,
+        onPanResponderMove: (_event, { dy }) => offset.set(Math.max(0, dy)),
+        onPanResponderEnd: (_event, { dy }) => {
+          if (dy > DISMISS_DISTANCE) onClose();
+          offset.set(withTiming(0));
+        },
+      }),
+    [offset, onClose],
+  );
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  return { panHandlers, dragStyle };
+}
+
+/** A sheet with a `title`, scrolling children 12 points apart and an optional pinned `footer`. */
+export function BottomSheet({ isVisible, title, onClose, footer, children }) {
+  const { t } = useTranslation('components');
+  const { spacing } = useTheme();
+  const styles = useStyles();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
+  const { panHandlers, dragStyle } = useDragToClose(onClose);
+
+  return (
+    <Overlay isVisible={isVisible} label={title} onClose={onClose} style={styles.overlay}>
+      <FadeIn distance={80} style={styles.frame}>
+        <Animated.View style={[styles.sheet, { paddingBottom }, dragStyle]}>
+          <View {...panHandlers}>
+            <View style={styles.handle} />
+            <View style={styles.header}>
+              <Text variant="heading" role="heading" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('close')} onPress={onClose} />
+            </View>
+          </View>
+          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </Animated.View>
+      </FadeIn>
+    </Overlay>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+  overlay: { justifyContent: 'flex-end' },
+  frame: { width: '100%', maxWidth: sizes.maxContentWidth, maxHeight: '88%' },
+  sheet: {
+    flexShrink: 1,
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radii.feature,
+    borderTopRightRadius: radii.feature,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: spacing.sm,
+    backgroundColor: colors.track,
+    borderRadius: radii.round,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.gutter,
+    paddingRight: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
+  title: { flex: 1 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+  footer: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+}));

@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { createStyles } from '../theme';
+import { Button } from './Button';
+import { IconCircle } from './Icon';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+/** Asks before an action. Children, such as a notice or a field, go above the buttons. */
+export function ConfirmDialog({
+  isVisible,
+  title,
+  message,
+  icon,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  isLoading = false,
+  onConfirm,
+  onCancel,
+  children,
+}) {
+  const { t } = useTranslation('components');
+  const styles = useStyles();
+  return (
+    <Overlay isVisible={isVisible} label={title} onClose={onCancel} style={styles.overlay}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        style={styles.dialog}
+      >
+        {icon && (
+          <IconCircle
+            name={icon}
+            size={56}
+            tone={isDestructive ? 'error' : 'primary'}
+            style={styles.icon}
+          />
+        )}
+        <Text variant="heading" role="heading" align="center">
+          {title}
+        </Text>
+        {message && <Text align="center">{message}</Text>}
+        {children}
+        <View style={styles.actions}>
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            isLoading={isLoading}
+            onPress={onConfirm}
+          />
+          <Button label={cancelLabel ?? t('cancel')} variant="text" onPress={onCancel} />
+        </View>
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  overlay: { justifyContent: 'center', paddingHorizontal: spacing.xl },
+  dialog: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: 360,
+    maxHeight: '85%',
+    backgroundColor: colors.surface,
+    borderRadius: radii.feature,
+  },
+  content: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.md },
+  icon: { alignSelf: 'center' },
+  actions: { gap: spacing.xs, marginTop: spacing.sm },
+}));

@@ -1,0 +1,94 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, useTheme } from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+function useTabBarOffset() {
+  const { spacing } = useTheme();
+  return Math.max(useSafeAreaInsets().bottom, spacing.md);
+}
+
+/** Returns the bottom padding, in points, that keeps content clear of the tab bar. */
+export function useTabBarClearance() {
+  const { sizes, spacing } = useTheme();
+  return useTabBarOffset() + sizes.tabBar + spacing.lg;
+}
+
+/**
+ * The `tabBar` of expo-router's `Tabs`. Each tab's options give its `title` and its `iconName`,
+ * an Ionicons name that also has an `-outline` form.
+ */
+export function FloatingTabBar({ state, descriptors, navigation }) {
+  const styles = useStyles();
+  const bottom = useTabBarOffset();
+
+  function selectTab(route, isSelected) {
+    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name, route.params);
+  }
+
+  return (
+    <View style={[styles.container, { bottom }]}>
+      <View role="tablist" style={styles.bar}>
+        {state.routes.map((route, index) => {
+          const { title, iconName } = descriptors[route.key].options;
+          const isSelected = index === state.index;
+          const color = isSelected ? 'primaryText' : 'caption';
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-label={title}
+              aria-selected={isSelected}
+              onPress={() => selectTab(route, isSelected)}
+              style={styles.tab}
+            >
+              <Icon name={isSelected ? iconName : `${iconName}-outline`} size={22} color={color} />
+              <Text
+                variant="caption"
+                color={color}
+                weight={isSelected ? 'semibold' : 'regular'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.2}
+                style={styles.label}
+              >
+                {title}
+              </Text>
+              <View style={[styles.indicator, isSelected && styles.selectedIndicator]} />
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, shadows, sizes, spacing }) => ({
+  container: {
+    position: 'absolute',
+    right: spacing.md,
+    left: spacing.md,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    flexDirection: 'row',
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    height: sizes.tabBar,
+    paddingHorizontal: spacing.xs,
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderWidth: 1,
+    borderRadius: radii.tabBar,
+    boxShadow: shadows.floating,
+  },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, paddingTop: spacing.xs },
+  label: { letterSpacing: -0.2 },
+  indicator: { width: 24, height: 3, borderRadius: radii.round },
+  selectedIndicator: { backgroundColor: colors.primary },
+}));

@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+
+import { TONES, createStyles, useTheme } from '../theme';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const DEFAULT_ICONS = {
+  neutral: 'information-circle',
+  primary: 'checkmark-circle',
+  warning: 'alert-circle',
+  error: 'alert-circle',
+};
+
+/**
+ * An inline message. Screen readers announce the `warning` and `error` tones.
+ *
+ * @param {object} props
+ * @param {keyof typeof DEFAULT_ICONS} [props.tone]
+ * @param {{label: string, onPress: () => void}} [props.action]
+ */
+export function Notice({ title, message, tone = 'neutral', icon, action, style }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { foreground, background } = TONES[tone];
+  return (
+    <View
+      role={tone === 'error' || tone === 'warning' ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: colors[background] }, style]}
+    >
+      <Icon name={icon ?? DEFAULT_ICONS[tone]} color={foreground} />
+      <View style={styles.labels}>
+        {title && (
+          <Text variant="small" weight="semibold" color={foreground}>
+            {title}
+          </Text>
+        )}
+        {message && (
+          <Text variant="small" color={title ? 'body' : foreground}>
+            {message}
+          </Text>
+        )}
+        {action && <Button isCompact variant="text" style={styles.action} {...action} />}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ radii, spacing }) => ({
+  notice: { flexDirection: 'row', gap: spacing.sm, padding: spacing.md, borderRadius: radii.input },
+  labels: { flex: 1, gap: 2 },
+  action: { alignSelf: 'flex-start', marginLeft: -spacing.md, marginBottom: -spacing.sm },
+}));

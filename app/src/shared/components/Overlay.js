@@ -1,0 +1,29 @@
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+
+import { createStyles } from '../theme';
+
+/** The scrim behind a sheet or dialog. A press on it, Android's back button and Escape close it. */
+export function Overlay({ isVisible, label, onClose, style, children }) {
+  const styles = useStyles();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={label}
+      visible={isVisible}
+      onRequestClose={onClose}
+    >
+      <Pressable aria-hidden focusable={false} onPress={onClose} style={styles.scrim} />
+      <KeyboardAvoidingView behavior="padding" style={[styles.container, style]}>
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  container: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+}));

@@ -1,0 +1,96 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, useTheme } from '../theme';
+import { useTabBarClearance } from './FloatingTabBar';
+
+/**
+ * The frame of every screen: safe area, gutter, scrolling and keyboard avoidance.
+ * Children are 16 points apart.
+ *
+ * @param {object} props
+ * @param {import('react').ReactNode} [props.header] Pinned above the content.
+ * @param {import('react').ReactNode} [props.footer] Pinned above the safe area and the keyboard.
+ * @param {boolean} [props.hasTabBar] Keeps content and footer clear of the floating tab bar.
+ * @param {boolean} [props.hasGradient] Tints the top of the background.
+ * @param {boolean} [props.isScrollable] False when the child is itself a list.
+ * @param {() => void} [props.onRefresh] Enables pull to refresh, with `isRefreshing`.
+ */
+export function Screen({
+  header,
+  footer,
+  hasTabBar = false,
+  hasGradient = false,
+  isScrollable = true,
+  isRefreshing = false,
+  onRefresh,
+  scrollRef,
+  contentStyle,
+  children,
+}) {
+  const { colors, spacing } = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const tabBarClearance = useTabBarClearance();
+
+  const bottomPadding = hasTabBar ? tabBarClearance : Math.max(insets.bottom, spacing.lg);
+  const contentStyles = [
+    styles.column,
+    styles.content,
+    { paddingTop: header ? spacing.sm : spacing.lg },
+    { paddingBottom: footer ? spacing.lg : bottomPadding },
+    contentStyle,
+  ];
+  const refreshControl = onRefresh && (
+    <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} tintColor={colors.caption} />
+  );
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      {hasGradient && (
+        <LinearGradient colors={[colors.highlight, colors.background]} style={styles.gradient} />
+      )}
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the bottom inset, so the footer's padding for it is taken back.
+        keyboardVerticalOffset={spacing.sm - bottomPadding}
+        style={styles.fill}
+      >
+        {header && <View style={[styles.column, styles.header]}>{header}</View>}
+        {isScrollable ? (
+          <ScrollView
+            ref={scrollRef}
+            contentContainerStyle={contentStyles}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[contentStyles, styles.fill]}>{children}</View>
+        )}
+        {footer && (
+          <View style={[styles.column, styles.footer, { paddingBottom: bottomPadding }]}>
+            {footer}
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, sizes, spacing }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  gradient: { position: 'absolute', top: 0, right: 0, left: 0, height: '55%' },
+  column: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.gutter,
+  },
+  header: { paddingTop: spacing.sm },
+  content: { flexGrow: 1, gap: spacing.lg },
+  footer: { gap: spacing.xs, paddingTop: spacing.sm },
+}));

@@ -1,0 +1,71 @@
+import { Children, createContext, isValidElement, useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, Text as NativeText } from 'react-native';
+
+import { TEXT_VARIANTS, getFontFamily, useTheme } from '../theme';
+import { containsHangul, joinHangulWords } from './hangul';
+
+const MAX_FONT_SCALE = 1.8;
+
+const ParentTextContext = createContext(null);
+
+function hasHangulChild(children) {
+  return Children.toArray(children).some((child) =>
+    isValidElement(child) ? hasHangulChild(child.props.children) : containsHangul(String(child)),
+  );
+}
+
+// iOS and browsers have a setting that wraps Korean between words; Android needs word joiners.
+function prepareChildren(children) {
+  if (Platform.OS !== 'android') return children;
+  return Children.map(children, (child) =>
+    typeof child === 'string' ? joinHangulWords(child) : child,
+  );
+}
+
+/**
+ * All text in the app. A nested `Text` inherits what it does not set.
+ *
+ * @param {object} props Also accepts the props of React Native's `Text`.
+ * @param {keyof typeof TEXT_VARIANTS} [props.variant]
+ * @param {string} [props.color] A colour token, such as `primaryText`.
+ * @param {'regular' | 'semibold' | 'bold'} [props.weight]
+ * @param {'left' | 'center' | 'right'} [props.align]
+ */
+export function Text({ variant, color, weight, align, style, children, ...textProps }) {
+  const { colors } = useTheme();
+  const { i18n } = useTranslation();
+  const parent = useContext(ParentTextContext);
+
+  const inherited = parent && !variant ? parent : TEXT_VARIANTS[variant ?? 'body'];
+  const resolved = {
+    fontSize: inherited.fontSize,
+    lineHeight: inherited.lineHeight,
+    weight: weight ?? inherited.weight,
+    color: color ?? inherited.color,
+    isKorean: parent?.isKorean || i18n.language === 'ko' || hasHangulChild(children),
+  };
+  const fontStyle = {
+    fontFamily: getFontFamily(resolved.weight, resolved.isKorean),
+    fontSize: resolved.fontSize,
+    lineHeight: resolved.lineHeight,
+    color: colors[resolved.color],
+    textAlign: align,
+  };
+
+  return (
+    <NativeText
+      lineBreakStrategyIOS="hangul-word"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[styles.text, variant === 'overline' && styles.overline, fontStyle, style]}
+      {...textProps}
+    >
+      <ParentTextContext value={resolved}>{prepareChildren(children)}</ParentTextContext>
+    </NativeText>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: Platform.select({ web: { wordBreak: 'keep-all' }, default: {} }),
+  overline: { letterSpacing: 0.6, textTransform: 'uppercase' },
+});

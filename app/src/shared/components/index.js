@@ -1,0 +1,28 @@
+// The component kit. Each component's JSDoc describes its props.
+export { BottomSheet } from './BottomSheet';
+export { Button } from './Button';
+export { Card, Divider, FeatureCard } from './Card';
+export { Checkbox } from './Checkbox';
+export { ConfirmDialog } from './ConfirmDialog';
+export { FadeIn } from './FadeIn';
+export { FloatingTabBar, useTabBarClearance } from './FloatingTabBar';
+export { Header, NavigationBar, Section } from './Header';
+export { Icon, IconCircle } from './Icon';
+export { IconButton } from './IconButton';
+export { Kkachi } from './Kkachi';
+export { ListRow } from './ListRow';
+export { Notice } from './Notice';
+export { OptionCard } from './OptionCard';
+export { Pill } from './Pill';
+export { ProgressBar, ProgressRing } from './Progress';
+export { Screen } from './Screen';
+export { SegmentedControl } from './SegmentedControl';
+export { Skeleton, SkeletonGroup } from './Skeleton';
+export { EmptyState, ErrorState, OfflineState } from './StateView';
+export { Stepper } from './Stepper';
+export { Text } from './Text';
+export { FieldError, TextField } from './TextField';
+export { ToastProvider, useToast } from './Toast';
+export { Touchable } from './Touchable';
+export { useIsShortScreen } from './useIsShortScreen';
+export { useOscillation } from './useOscillation';

@@ -1,0 +1,66 @@
+const sharedColors = {
+  primary: '#5BC4B3',
+  onPrimary: '#132727',
+  featureStart: '#36798A',
+  featureEnd: '#204953',
+  onFeature: '#FFFFFF',
+  onFeatureTint: 'rgba(15, 30, 33, 0.28)',
+  accent: '#FFB74D',
+  scrim: 'rgba(8, 20, 23, 0.6)',
+};
+
+export const lightColors = {
+  ...sharedColors,
+  background: '#FAFAFA',
+  surface: '#FFFFFF',
+  border: '#DCEFEC',
+  controlBorder: '#7C9694',
+  track: '#E6EAED',
+  primaryText: '#2F6B62',
+  primaryTint: '#E8F8F6',
+  highlight: '#CFF1EB',
+  heading: '#2B616E',
+  headingTint: '#E9F2F4',
+  strong: '#204953',
+  body: '#4F4F4F',
+  caption: '#495057',
+  placeholder: '#6C757D',
+  warning: '#836B39',
+  warningTint: '#FFF8E1',
+  error: '#B3261E',
+  errorTint: '#FFEBEE',
+  mascotBody: '#204953',
+};
+
+export const darkColors = {
+  ...sharedColors,
+  background: '#0F1E21',
+  surface: '#172C30',
+  border: '#264E4A',
+  controlBorder: '#5E8581',
+  track: '#263C41',
+  primaryText: '#75D5C9',
+  primaryTint: '#1D3D3B',
+  highlight: '#24524D',
+  heading: '#D3E5E9',
+  headingTint: '#1D3940',
+  strong: '#E9F2F4',
+  body: '#CED4DA',
+  caption: '#ADB5BD',
+  placeholder: '#8F9CA3',
+  warning: '#FFD699',
+  warningTint: '#3A3018',
+  error: '#FF8A80',
+  errorTint: '#3D1F1D',
+  mascotBody: '#38707E',
+};
+
+/** Each tone is a foreground colour token and the tint on which it reaches a contrast of 4.5:1. */
+export const TONES = {
+  primary: { foreground: 'primaryText', background: 'primaryTint' },
+  neutral: { foreground: 'heading', background: 'headingTint' },
+  warning: { foreground: 'warning', background: 'warningTint' },
+  error: { foreground: 'error', background: 'errorTint' },
+  surface: { foreground: 'primaryText', background: 'surface' },
+  feature: { foreground: 'onFeature', background: 'onFeatureTint' },
+};

@@ -1,0 +1,3 @@
+export { TONES } from './colors';
+export { createStyles, useTheme } from './theme';
+export { FONT_ASSETS, TEXT_VARIANTS, getFontFamily } from './typography';
