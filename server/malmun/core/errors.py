@@ -10,3 +10,15 @@ class DomainError(Exception):
     def __init__(self, message: str) -> None:
         super().__init__(message)
         self.message = message
+
+
+class NotFoundError(DomainError):
+    """Also raised for a record of another user."""
+
+    status_code = 404
+    code = "not_found"
+
+
+class InvalidRequestError(DomainError):
+    status_code = 422
+    code = "invalid_request"

@@ -1,0 +1,79 @@
+from datetime import datetime
+from functools import cache
+from typing import Annotated
+from uuid import UUID
+from zoneinfo import available_timezones
+
+from pydantic import AfterValidator, EmailStr, Field
+
+from malmun.accounts.models import Tier
+from malmun.core.schemas import NORMALIZED, TRIMMED, Schema
+from malmun.core.vocabulary import Goal, Language, Level
+
+MIN_PASSWORD_LENGTH = 8
+MAX_PASSWORD_LENGTH = 256
+MIN_BIRTH_YEAR = 1900
+MAX_DAILY_TARGET = 10
+
+get_time_zone_names = cache(available_timezones)
+
+
+def check_time_zone(name: str) -> str:
+    if name not in get_time_zone_names():
+        raise ValueError("expected an IANA time zone such as Asia/Seoul")
+    return name
+
+
+Email = Annotated[EmailStr, TRIMMED, AfterValidator(str.lower)]
+TimeZone = Annotated[str, AfterValidator(check_time_zone)]
+NewPassword = Annotated[
+    str, Field(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH), NORMALIZED
+]
+
+
+class RegisterRequest(Schema):
+    email: Email
+    password: NewPassword
+    birth_year: int = Field(ge=MIN_BIRTH_YEAR)
+    is_adult_confirmed: bool
+    has_accepted_terms: bool
+    ui_lang: Language
+    time_zone: TimeZone
+
+
+class LoginRequest(Schema):
+    email: Email
+    password: Annotated[str, Field(min_length=1, max_length=MAX_PASSWORD_LENGTH), NORMALIZED]
+
+
+class ProfileUpdate(Schema):
+    """An omitted or null field keeps its value."""
+
+    target_lang: Language | None = None
+    goal: Goal | None = None
+    daily_target: int | None = Field(default=None, ge=1, le=MAX_DAILY_TARGET, strict=True)
+    ui_lang: Language | None = None
+    time_zone: TimeZone | None = None
+
+
+class Profile(Schema):
+    """Onboarding is complete when targetLang, goal, dailyTarget and level are all set."""
+
+    id: UUID
+    email: str
+    birth_year: int
+    ui_lang: Language
+    time_zone: str
+    target_lang: Language | None
+    goal: Goal | None
+    daily_target: int | None
+    level: Level | None = Field(description="Null until targetLang has a placement result.")
+    tier: Tier
+    premium_until: datetime | None
+    suspended_until: datetime | None
+    created_at: datetime
+
+
+class AuthResponse(Schema):
+    token: str
+    user: Profile

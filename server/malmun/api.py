@@ -1,0 +1,47 @@
+"""The routes of the API, independent of settings and services."""
+
+import json
+
+from fastapi import FastAPI
+from starlette.types import Lifespan
+
+from malmun.accounts.router import router as accounts_router
+from malmun.core.health import router as health_router
+from malmun.core.schemas import ErrorResponse
+from malmun.curriculum.router import router as curriculum_router
+from malmun.home.router import router as home_router
+from malmun.legal.router import router as legal_router
+from malmun.moderation.router import router as moderation_router
+from malmun.placement.router import router as placement_router
+from malmun.practice.router import router as practice_router
+from malmun.review.router import router as review_router
+
+ROUTERS = (
+    health_router,
+    home_router,
+    accounts_router,
+    legal_router,
+    placement_router,
+    curriculum_router,
+    practice_router,
+    review_router,
+    moderation_router,
+)
+
+
+def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
+    api = FastAPI(
+        title="Malmun",
+        lifespan=lifespan,
+        # The schema is published as the file openapi.json.
+        openapi_url=None,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+    )
+    for router in ROUTERS:
+        api.include_router(router)
+    return api
+
+
+def render_openapi() -> str:
+    return json.dumps(create_api().openapi(), indent=2, ensure_ascii=False) + "\n"

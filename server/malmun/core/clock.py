@@ -1,0 +1,23 @@
+"""The current time, and its conversion to a learner's calendar."""
+
+from datetime import UTC, date, datetime, time, timedelta
+from typing import Protocol
+from zoneinfo import ZoneInfo
+
+
+class Clock(Protocol):
+    def get_time(self) -> datetime: ...
+
+
+class SystemClock:
+    def get_time(self) -> datetime:
+        return datetime.now(UTC)
+
+
+def get_local_date(instant: datetime, time_zone: str) -> date:
+    return instant.astimezone(ZoneInfo(time_zone)).date()
+
+
+def get_next_local_midnight(instant: datetime, time_zone: str) -> datetime:
+    next_date = get_local_date(instant, time_zone) + timedelta(days=1)
+    return datetime.combine(next_date, time.min, ZoneInfo(time_zone)).astimezone(UTC)

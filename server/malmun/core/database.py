@@ -1,0 +1,56 @@
+"""Connections to PostgreSQL."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from sqlalchemy import URL, NullPool, create_engine, make_url
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
+
+from malmun.core.settings import DatabaseSettings, StartupError
+
+CONNECT_ARGUMENTS = {"connect_timeout": 5}
+
+
+def build_driver_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
+    return create_async_engine(
+        build_driver_url(settings.database_url),
+        connect_args=CONNECT_ARGUMENTS,
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        # Replaces the connections that a restart of PostgreSQL closed.
+        pool_pre_ping=True,
+        # Statement parameters hold learners' text and password hashes.
+        hide_parameters=True,
+    )
+
+
+@asynccontextmanager
+async def open_transaction(settings: DatabaseSettings) -> AsyncIterator[AsyncSession]:
+    """One transaction on an engine of its own, for a command that runs outside the app."""
+    engine = create_database_engine(settings)
+    try:
+        async with AsyncSession(engine, expire_on_commit=False) as database, database.begin():
+            yield database
+    finally:
+        await engine.dispose()
+
+
+def check_database_connection(database_url: str) -> None:
+    """Raises StartupError, which has the address without its password, if connecting fails."""
+    engine = create_engine(
+        build_driver_url(database_url), connect_args=CONNECT_ARGUMENTS, poolclass=NullPool
+    )
+    try:
+        engine.connect().close()
+    except OperationalError as error:
+        address = make_url(database_url).difference_update_query(["password"])
+        cause = str(error.orig).splitlines()[0].rpartition("failed:")[2].strip()
+        raise StartupError(
+            f"Cannot connect to PostgreSQL at {address} ({cause}). "
+            "Start PostgreSQL, or set DATABASE_URL to a database that this user can open."
+        ) from None

@@ -1,0 +1,70 @@
+"""Structured logs that hold no header, query string, body or exception message."""
+
+import logging
+import time
+import traceback
+from http import HTTPStatus
+
+import structlog
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+from structlog.typing import Processor
+
+from malmun.core.error_handlers import build_error_response
+
+logger = structlog.get_logger()
+
+
+def configure_logging(renderer: Processor, level: int = logging.INFO) -> None:
+    structlog.configure(
+        processors=[
+            structlog.processors.add_log_level,
+            structlog.processors.TimeStamper(fmt="iso"),
+            renderer,
+        ],
+        wrapper_class=structlog.make_filtering_bound_logger(level),
+        cache_logger_on_first_use=True,
+    )
+    # uvicorn's access log repeats each request, with its query string.
+    logging.getLogger("uvicorn.access").disabled = True
+
+
+def log_exception(event: str, error: Exception) -> None:
+    """Logs the type and the stack. The message is left out because it may quote learner text."""
+    stack = "".join(traceback.format_tb(error.__traceback__))
+    logger.error(event, error_type=type(error).__name__, stack=stack)
+
+
+class RequestLogMiddleware:
+    """Logs each request by its route template, and answers an unexpected error with a 500."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self.app(scope, receive, send)
+            return
+        start_time = time.perf_counter()
+        status_code = None
+
+        async def send_and_record(message: Message) -> None:
+            nonlocal status_code
+            status_code = message.get("status", status_code)
+            await send(message)
+
+        try:
+            await self.app(scope, receive, send_and_record)
+        except Exception as error:
+            log_exception("request_failed", error)
+            if status_code is None:
+                response = build_error_response(
+                    HTTPStatus.INTERNAL_SERVER_ERROR, "server_error", "unexpected server error"
+                )
+                await response(scope, receive, send_and_record)
+        logger.info(
+            "request",
+            method=scope["method"],
+            route=getattr(scope.get("route"), "path", None),
+            status=status_code,
+            duration_ms=round((time.perf_counter() - start_time) * 1000, 1),
+        )

@@ -1,0 +1,58 @@
+"""The base of every table, and the column types that tables share."""
+
+from datetime import datetime
+from typing import Annotated, Any
+from uuid import UUID, uuid4
+
+from pydantic import TypeAdapter
+from sqlalchemy import DateTime, Dialect, ForeignKey, MetaData, Text, TypeDecorator
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
+
+from malmun.core.vocabulary import Goal, Language, Level, LocalizedText
+
+
+class TypedJson(TypeDecorator[Any]):
+    """A JSONB column that pydantic converts to and from `value_type`."""
+
+    impl = JSONB(none_as_null=True)
+    cache_ok = True
+
+    def __init__(self, value_type: object) -> None:
+        super().__init__()
+        self.value_type = value_type
+        self.adapter: TypeAdapter[Any] = TypeAdapter(value_type)
+
+    def process_bind_param(self, value: object, dialect: Dialect) -> object:
+        if value is None:
+            return None
+        return self.adapter.dump_python(value, mode="json", by_alias=True)
+
+    def process_result_value(self, value: object, dialect: Dialect) -> object:
+        return None if value is None else self.adapter.validate_python(value)
+
+
+class Base(DeclarativeBase):
+    registry = registry(
+        metadata=MetaData(
+            naming_convention={
+                "pk": "pk_%(table_name)s",
+                "fk": "fk_%(table_name)s_%(column_0_name)s",
+                "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+                "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            }
+        ),
+        type_annotation_map={
+            str: Text,
+            datetime: DateTime(timezone=True),
+            Language: Text,
+            Goal: Text,
+            Level: Text,
+            LocalizedText: TypedJson(LocalizedText),
+        },
+    )
+
+
+PrimaryId = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
+# Deleting a user deletes every row that has this column.
+OwnerId = Annotated[UUID, mapped_column(ForeignKey("users.id", ondelete="CASCADE"))]

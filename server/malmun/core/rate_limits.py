@@ -1,0 +1,83 @@
+"""Fixed-window rate limits, counted in PostgreSQL so that every worker shares them."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from hashlib import sha256
+from math import ceil
+
+from sqlalchemy import case, delete
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Mapped, mapped_column
+
+from malmun.core.errors import DomainError
+from malmun.core.models import Base
+
+
+class RateLimitedError(DomainError):
+    status_code = 429
+    code = "rate_limited"
+
+    def __init__(self, retry_after_seconds: int) -> None:
+        super().__init__(f"too many requests; retry in {retry_after_seconds} seconds")
+        self.retry_after_seconds = retry_after_seconds
+
+
+class RateLimitCounter(Base):
+    __tablename__ = "rate_limit_counters"
+
+    key: Mapped[str] = mapped_column(primary_key=True)
+    request_count: Mapped[int]
+    expires_at: Mapped[datetime]
+
+
+@dataclass(frozen=True)
+class RateLimit:
+    name: str
+    window: timedelta
+    max_per_account: int
+    # Higher than max_per_account, because a school or a mobile carrier shares one address.
+    max_per_address: int
+
+    def build_key(self, scope: str, subject: str) -> str:
+        """The digest keeps email and IP addresses out of the table."""
+        return f"{self.name}:{scope}:{sha256(subject.encode()).hexdigest()}"
+
+
+async def enforce_rate_limit(
+    database: AsyncSession, limit: RateLimit, account: str, client_address: str, now: datetime
+) -> None:
+    """Counts one request and raises RateLimitedError past either maximum.
+
+    Commits, so that the request counts even if it fails later. The session then holds no
+    connection, so this is the last statement before slow work such as bcrypt or an AI call.
+    """
+    maximums = {
+        limit.build_key("account", account): limit.max_per_account,
+        limit.build_key("address", client_address): limit.max_per_address,
+    }
+    expires_at = now + limit.window
+    is_expired = RateLimitCounter.expires_at <= now
+    result = await database.execute(
+        insert(RateLimitCounter)
+        .values([{"key": key, "request_count": 1, "expires_at": expires_at} for key in maximums])
+        .on_conflict_do_update(
+            index_elements=[RateLimitCounter.key],
+            set_={
+                "request_count": case((is_expired, 1), else_=RateLimitCounter.request_count + 1),
+                "expires_at": case((is_expired, expires_at), else_=RateLimitCounter.expires_at),
+            },
+        )
+        .returning(
+            RateLimitCounter.key, RateLimitCounter.request_count, RateLimitCounter.expires_at
+        )
+    )
+    exceeded_until = [row.expires_at for row in result if row.request_count > maximums[row.key]]
+    await database.commit()
+    if exceeded_until:
+        raise RateLimitedError(ceil((max(exceeded_until) - now).total_seconds()))
+
+
+async def reset_account_limit(database: AsyncSession, limit: RateLimit, account: str) -> None:
+    key = limit.build_key("account", account)
+    await database.execute(delete(RateLimitCounter).where(RateLimitCounter.key == key))

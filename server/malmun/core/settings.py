@@ -1,0 +1,70 @@
+"""Settings read from environment variables. See docs/configuration.md."""
+
+import re
+from typing import TypeVar
+
+from pydantic import Field, SecretStr, ValidationError, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
+
+MIN_SECRET_LENGTH = 32
+MIN_SECRET_DISTINCT_CHARACTERS = 8
+PLACEHOLDER_PATTERN = re.compile(r"change|replace|example|placeholder|secret|password", re.I)
+
+SettingsClass = TypeVar("SettingsClass", bound=BaseSettings)
+
+
+class StartupError(Exception):
+    """A one-line reason why a process cannot start, with its fix."""
+
+
+class DatabaseSettings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: str = Field(repr=False)
+    database_pool_size: int = Field(default=10, ge=1)
+
+    @field_validator("database_url")
+    @classmethod
+    def check_database_url(cls, value: str) -> str:
+        try:
+            backend_name = make_url(value).get_backend_name()
+        except (ArgumentError, ValueError):
+            backend_name = None
+        if backend_name not in ("postgresql", "postgres"):
+            raise ValueError("expected postgresql://USER:PASSWORD@HOST:PORT/DATABASE")
+        return value
+
+
+class Settings(DatabaseSettings):
+    session_secret: SecretStr
+    password_hash_rounds: int = Field(default=12, ge=4, le=31)
+    feedback_timeout_seconds: float = Field(default=20, gt=0)
+
+    @field_validator("session_secret")
+    @classmethod
+    def check_secret(cls, value: SecretStr) -> SecretStr:
+        secret = value.get_secret_value()
+        if (
+            len(secret) < MIN_SECRET_LENGTH
+            or len(set(secret)) < MIN_SECRET_DISTINCT_CHARACTERS
+            or PLACEHOLDER_PATTERN.search(secret)
+        ):
+            raise ValueError(
+                f"expected at least {MIN_SECRET_LENGTH} random characters and no placeholder; "
+                "generate them with `openssl rand -hex 32`"
+            )
+        return value
+
+
+def load_settings(settings_class: type[SettingsClass]) -> SettingsClass:
+    """Raises StartupError, which names each missing or invalid environment variable."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        problems = [
+            f"{'_'.join(map(str, detail['loc'])).upper()}: {detail['msg']}"
+            for detail in error.errors()
+        ]
+        raise StartupError(f"Invalid settings. {'. '.join(problems)}") from None

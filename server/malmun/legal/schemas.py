@@ -1,0 +1,17 @@
+from datetime import date
+from typing import Literal
+
+from malmun.core.schemas import Schema
+
+DocumentName = Literal["terms", "privacy"]
+
+
+class LegalSection(Schema):
+    heading: str
+    paragraphs: list[str]
+
+
+class LegalDocument(Schema):
+    title: str
+    effective_date: date
+    sections: list[LegalSection]
