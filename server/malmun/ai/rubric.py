@@ -13,7 +13,13 @@ MAX_ACCURACY_POINTS = 25
 
 # Why a total was held under PASS_SCORE.
 CapReason = Literal[
-    "wrong_language", "copied_prompt", "scrambled", "off_topic", "skill_not_used", "skill_error"
+    "wrong_language",
+    "copied_prompt",
+    "scrambled",
+    "too_short",
+    "off_topic",
+    "skill_not_used",
+    "skill_error",
 ]
 
 

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from pathlib import Path
 
 from malmun.ai.rubric import Objective, Rubric
+from malmun.ai.scoring.phrases import PhraseError, parse_phrase
 from malmun.core.content_files import ContentError, read_content_file
 from malmun.core.vocabulary import Goal, Language, Level
 from malmun.curriculum.content_schema import (
@@ -26,6 +27,7 @@ class LoadedSituation:
     skill: LoadedSkill
     goal: Goal
     content: SituationContent
+    path: Path
 
 
 @dataclass(frozen=True)
@@ -52,6 +54,7 @@ def add_skills(skills: dict[str, LoadedSkill], path: Path) -> None:
     for index, skill in enumerate(skill_file.skills):
         if skill.tag in skills:
             raise ContentError(path, f"skills.{index}.tag", f"{skill.tag!r} is already defined")
+        check_phrases(skill.patterns, skill_file.language, path, f"skills.{index}.patterns")
         skills[skill.tag] = LoadedSkill(skill_file.language, skill_file.level, skill)
 
 
@@ -73,7 +76,18 @@ def add_situations(
         if situation.transfer_of is not None and situation.transfer_of not in base_ids:
             message = f"{situation.transfer_of!r} is not a base situation of this file"
             raise ContentError(path, f"situations.{index}.transfer_of", message)
-        situations[situation.id] = LoadedSituation(skill, situation_file.goal, situation)
+        for objective_index, objective in enumerate(situation.objectives):
+            field = f"situations.{index}.objectives.{objective_index}.phrases"
+            check_phrases(objective.phrases, skill.language, path, field)
+        situations[situation.id] = LoadedSituation(skill, situation_file.goal, situation, path)
+
+
+def check_phrases(phrases: tuple[str, ...], language: Language, path: Path, field: str) -> None:
+    for phrase in phrases:
+        try:
+            parse_phrase(phrase, language)
+        except PhraseError as error:
+            raise ContentError(path, field, str(error)) from error
 
 
 def build_rubric(situation: LoadedSituation) -> Rubric:

@@ -1,0 +1,13 @@
+"""Judges an answer against a situation's rubric. See docs/scoring.md."""
+
+from malmun.ai.scoring.references import find_example_sentence, is_backed_by_rubric
+from malmun.ai.scoring.score import match_objectives, score_answer
+from malmun.ai.scoring.validity import is_target_language
+
+__all__ = [
+    "find_example_sentence",
+    "is_backed_by_rubric",
+    "is_target_language",
+    "match_objectives",
+    "score_answer",
+]

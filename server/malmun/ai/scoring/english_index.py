@@ -1,0 +1,156 @@
+"""Indexes English text for phrase matching."""
+
+import re
+from itertools import groupby, pairwise, product
+
+from malmun.ai.scoring.term_index import ContentWord, KeySequence, TermIndex
+from malmun.ai.scoring.word_lists import ENGLISH
+from malmun.language.english import get_lemmas, get_tags, spell_number, split_words
+
+MAX_GAP_WORDS = 12
+
+SYMBOL_READINGS = (
+    (re.compile(r"\$\s?(\d+(?:[.,]\d+)*)"), r"\1 dollars"),
+    (re.compile(r"£\s?(\d+(?:[.,]\d+)*)"), r"\1 pounds"),
+    (re.compile(r"€\s?(\d+(?:[.,]\d+)*)"), r"\1 euros"),
+    (re.compile("%"), " percent"),
+    (re.compile(r"(?<![a-z])([ap])\.m\b", re.IGNORECASE), r"\1m"),
+)
+# The first reading is the usual one.
+CONTRACTION_READINGS = {
+    "n't": ("not",),
+    "'m": ("am",),
+    "'re": ("are",),
+    "'ve": ("have",),
+    "'ll": ("will",),
+    "'d": ("would", "had"),
+    "'s": ("is", "has"),
+}
+CLASS_KEYS_BY_TAG = {
+    "NN": "$noun",
+    "NNS": "$noun",
+    "VB": "$verb",
+    "JJ": "$adjective",
+    "VBD": "$past",
+    "VBN": "$participle",
+    "VBG": "$ing",
+    "JJR": "$comparative",
+    "RBR": "$comparative",
+    "JJS": "$superlative",
+}
+CLASS_KEYS = frozenset({"$number", *CLASS_KEYS_BY_TAG.values()})
+
+PRONOUNS = ENGLISH.subject_pronouns | ENGLISH.object_pronouns
+FINITE_VERBS = ENGLISH.modals | ENGLISH.auxiliaries
+LINKING_WORDS = ENGLISH.prepositions | ENGLISH.conjunctions
+FUNCTION_WORDS = ENGLISH.articles | PRONOUNS | FINITE_VERBS | LINKING_WORDS
+NON_CONTENT_WORDS = FUNCTION_WORDS | ENGLISH.skippable | ENGLISH.generic | ENGLISH.numbers
+END_OF_TEXT = ""
+
+
+def index_text(text: str) -> TermIndex:
+    readings = list_readings(text)
+    index = TermIndex(MAX_GAP_WORDS, words=[alternatives[0] for alternatives in readings])
+    for offset, alternatives in enumerate(readings):
+        word = alternatives[0]
+        lemmas = frozenset().union(*map(list_lemmas, alternatives))
+        for key in lemmas | list_class_keys(word):
+            index.ranges_by_key[key].add((offset, offset + 1))
+        # An ambiguous 's may be a possessive.
+        if word in ENGLISH.skippable or alternatives == CONTRACTION_READINGS["'s"]:
+            index.skippable_ranges[offset] = offset + 1
+        if not lemmas & NON_CONTENT_WORDS:
+            index.content_words.append(ContentWord(lemmas, offset))
+    add_compounds(index)
+    index.order_violation_count = count_order_violations(index.words)
+    return index
+
+
+def parse_term(term: str) -> set[KeySequence]:
+    """Return the spellings of one term of a phrase: "wi-fi" is also "wifi"."""
+    sequences = set(product(*list_readings(term)))
+    if "-" in term:
+        sequences.add((term.replace("-", "").lower(),))
+    return sequences - {()}
+
+
+def list_readings(text: str) -> list[tuple[str, ...]]:
+    """Return the words of `text` in full, each with the readings that it can have."""
+    for pattern, replacement in SYMBOL_READINGS:
+        text = pattern.sub(replacement, text)
+    # A word that is repeated at once is a stutter, unless it is a digit of a longer number.
+    return [
+        reading
+        for word, repeats in groupby(word.text for word in split_words(text))
+        for reading in expand_word(word) * (len(list(repeats)) if is_number(word) else 1)
+    ]
+
+
+def expand_word(word: str) -> list[tuple[str, ...]]:
+    if word[0].isdecimal():
+        return [(part,) for part in spell_number(word)]
+    if word in ENGLISH.expansions:
+        return [(part,) for part in ENGLISH.expansions[word].split()]
+    for suffix, readings in CONTRACTION_READINGS.items():
+        if word.endswith(suffix) and word != suffix:
+            return [(word.removesuffix(suffix),), readings]
+    return [(word,)]
+
+
+def is_number(word: str) -> bool:
+    return word in ENGLISH.numbers or word[0].isdecimal()
+
+
+def list_lemmas(word: str) -> set[str]:
+    # The lexicon treats would and could as forms of will and can, whose use differs.
+    if word in ENGLISH.modals:
+        return {word}
+    lemmas = {lemma for lemmas in get_lemmas(word).values() for lemma in lemmas}
+    if not lemmas and word not in NON_CONTENT_WORDS:
+        return {word, word.removesuffix("s")}
+    return {word, *lemmas}
+
+
+def list_class_keys(word: str) -> set[str]:
+    if word in ENGLISH.numbers:
+        return {"$number"}
+    if word in FUNCTION_WORDS - ENGLISH.auxiliaries:
+        return set()
+    tags = get_tags(word)
+    # A word that the lexicon lacks is most often a name or a loanword.
+    if not get_lemmas(word) and word not in NON_CONTENT_WORDS:
+        return {"$noun"}
+    return {CLASS_KEYS_BY_TAG[tag] for tag in tags if tag in CLASS_KEYS_BY_TAG}
+
+
+def add_compounds(index: TermIndex) -> None:
+    """Let "check out" match "checkout", and "twenty five" be one $number."""
+    number_start = 0
+    for offset, (first, second) in enumerate(pairwise(index.words)):
+        if first not in FUNCTION_WORDS:
+            index.ranges_by_key[first + second].add((offset, offset + 2))
+        if first in ENGLISH.numbers and second in ENGLISH.numbers:
+            index.ranges_by_key["$number"].add((number_start, offset + 2))
+        else:
+            number_start = offset + 1
+
+
+def count_order_violations(words: list[str]) -> int:
+    padded = [END_OF_TEXT, *words, END_OF_TEXT]
+    return sum(map(is_order_violation, padded, padded[1:], padded[2:]))
+
+
+def is_order_violation(previous: str, word: str, following: str) -> bool:
+    """Whether `following` cannot come after `word`, even in a learner's faulty sentence."""
+    if word in ENGLISH.articles:
+        return following in FUNCTION_WORDS or following in (END_OF_TEXT, "you", "it", "not")
+    if word in ENGLISH.subject_pronouns and previous not in FINITE_VERBS | {"and"}:
+        is_noun = get_lemmas(following).keys() == {"NOUN"}
+        return is_noun or following in (FUNCTION_WORDS - FINITE_VERBS - {"and"}) | {END_OF_TEXT}
+    if word in ENGLISH.prepositions:
+        return following in ENGLISH.modals | ENGLISH.subject_pronouns | ENGLISH.prepositions
+    if word in ENGLISH.modals:
+        return following in ENGLISH.modals | ENGLISH.prepositions | ENGLISH.object_pronouns
+    if word in ENGLISH.conjunctions:
+        return following in ("and", "but", "or", END_OF_TEXT)
+    return False

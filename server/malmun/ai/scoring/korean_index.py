@@ -1,0 +1,187 @@
+"""Indexes Korean text for phrase matching. Spaces are removed first, so they change nothing."""
+
+import re
+import unicodedata
+from dataclasses import dataclass
+from itertools import pairwise
+
+from malmun.ai.scoring.term_index import ContentWord, KeySequence, TermIndex
+from malmun.ai.scoring.word_lists import KOREAN
+from malmun.language.korean import FILLER_PATTERN, get_analyser
+from malmun.language.korean_numbers import MAX_NATIVE_NUMBER, spell_digits, spell_native_number
+
+MAX_GAP_CHARACTERS = 36
+MAX_LITERAL_LENGTH = 12
+MAX_MORPHEMES_PER_KEY = 4
+
+CLASS_KEYS = frozenset({"$number", "$noun", "$verb", "$adjective"})
+# Sejong part-of-speech tags, or their first letters.
+NOUN_TAGS = ("NN", "NP", "NR", "SL")
+PREDICATE_TAGS = ("VV", "VA", "VX", "VC", "XSV", "XSA")
+SUFFIX_TAGS = ("E", "J", "XS", "VCP", "Z")
+CONTENT_TAGS = ("NNG", "NNP", "VV", "VA", "XR", "SL")
+SKIPPABLE_TAGS = ("J", "EP", "XSN", "MAG")
+NEGATIONS = ("안", "못")
+
+NATIVE_NUMERALS = map(spell_native_number, range(1, MAX_NATIVE_NUMBER + 1))
+NUMERAL = "|".join(["[일이삼사오육칠팔구십백천만억]+", *NATIVE_NUMERALS])
+COUNTED_NUMBER_PATTERN = re.compile(f"(?:{NUMERAL})(?={'|'.join(KOREAN.counters)})")
+# The analyser keeps 도와주다 and 물어보다 whole, but phrases name them as -어 주다 and -어 보다.
+COMPOUND_VERB_PATTERN = re.compile("(.*[아어여와워해려져러라다])(주|드리|보)")
+# Allomorphs at the start of an ending, in the letters of `spell_letters`.
+ENDING_VARIANTS = (
+    (re.compile("^ㅇㅡ"), ""),
+    (re.compile("^ㅅㅡㅂ"), "ㅂ"),
+    (re.compile("^ㅇ[ㅏㅕ]"), "ㅇㅓ"),
+    (re.compile("^(?:ㄴㅡ)?ㄴㄷㅏ"), "ㄷㅏ"),
+)
+JAMO_TO_LETTER = str.maketrans(
+    "".join(map(chr, [*range(0x1100, 0x1113), *range(0x1161, 0x1176), *range(0x11A8, 0x11C3)])),
+    "ㄱㄲㄴㄷㄸㄹㅁㅂㅃㅅㅆㅇㅈㅉㅊㅋㅌㅍㅎ"
+    "ㅏㅐㅑㅒㅓㅔㅕㅖㅗㅘㅙㅚㅛㅜㅝㅞㅟㅠㅡㅢㅣ"
+    "ㄱㄲㄳㄴㄵㄶㄷㄹㄺㄻㄼㄽㄾㄿㅀㅁㅂㅄㅅㅆㅇㅈㅊㅋㅌㅍㅎ",
+)
+
+
+@dataclass(frozen=True)
+class Morpheme:
+    """An ending inside its stem's last syllable, such as -ㄹ in 갈, has an empty range."""
+
+    form: str
+    tag: str
+    start: int
+    end: int
+
+
+def index_text(text: str) -> TermIndex:
+    compact_text = remove_spacing(FILLER_PATTERN.sub("", text))
+    morphemes = split_morphemes(compact_text)
+    index = TermIndex(MAX_GAP_CHARACTERS, words=join_words(compact_text, morphemes))
+    for position, morpheme in enumerate(morphemes):
+        add_literals(index, compact_text, morpheme)
+        add_word_classes(index, morpheme)
+        if morpheme.tag.startswith(PREDICATE_TAGS):
+            preceding = morphemes[max(0, position - MAX_MORPHEMES_PER_KEY + 1) : position + 1]
+            add_dictionary_forms(index, compact_text, preceding)
+        if morpheme.tag.startswith(SUFFIX_TAGS):
+            add_endings(index, morphemes[position : position + MAX_MORPHEMES_PER_KEY])
+    for match in COUNTED_NUMBER_PATTERN.finditer(compact_text):
+        index.ranges_by_key["$number"].add(match.span())
+    index.order_violation_count = count_order_violations(morphemes)
+    return index
+
+
+def parse_term(term: str) -> set[KeySequence]:
+    """Return the spellings of one term of a phrase: 예약하다 is also 예약(을) 하다."""
+    literal = remove_spacing(term)
+    if not literal:
+        return set()
+    if term.startswith("-"):
+        ending = (build_ending_key(literal),)
+        return {ending, (literal,)} if len(literal) > 1 else {ending}
+    if len(literal) > len("좋하다") and literal.endswith("하다"):
+        return {(literal,), (literal.removesuffix("하다"), "하다")}
+    return {(literal,)}
+
+
+def remove_spacing(text: str) -> str:
+    return re.sub(r"[\W_]", "", spell_digits(text.replace("%", "퍼센트")).lower())
+
+
+def split_morphemes(compact_text: str) -> list[Morpheme]:
+    morphemes = []
+    previous_end = 0
+    for token in get_analyser().tokenize(compact_text):
+        start = max(token.start, previous_end)
+        previous_end = max(token.end, start)
+        morphemes.append(Morpheme(token.form, token.tag, start, previous_end))
+    return morphemes
+
+
+def join_words(compact_text: str, morphemes: list[Morpheme]) -> list[str]:
+    """Return each stem with its particles and endings."""
+    starts = sorted({each.start for each in morphemes if not each.tag.startswith(SUFFIX_TAGS)})
+    return [compact_text[start:end] for start, end in pairwise([*starts, len(compact_text)])]
+
+
+def add_literals(index: TermIndex, compact_text: str, morpheme: Morpheme) -> None:
+    start = morpheme.start
+    if start == morpheme.end:
+        return
+    if not morpheme.tag.startswith(SUFFIX_TAGS):
+        index.ranges_by_key[morpheme.form].add((start, morpheme.end))
+    # 표 must not match the start of 표현.
+    first_end = min(morpheme.end, start + 2)
+    for end in range(first_end, min(start + MAX_LITERAL_LENGTH, len(compact_text)) + 1):
+        index.ranges_by_key[compact_text[start:end]].add((start, end))
+    # 기차표 is one morpheme to the analyser, and still a 표.
+    if morpheme.tag.startswith("NN"):
+        for part_start in range(start + 1, morpheme.end if len(morpheme.form) > 2 else start):
+            part = compact_text[part_start : morpheme.end]
+            index.ranges_by_key[part].add((part_start, morpheme.end))
+
+
+def add_word_classes(index: TermIndex, morpheme: Morpheme) -> None:
+    form, tag, start, end = morpheme.form, morpheme.tag, morpheme.start, morpheme.end
+    if tag == "NR":
+        index.ranges_by_key["$number"].add((start, end))
+    if tag.startswith(NOUN_TAGS):
+        index.ranges_by_key["$noun"].add((start, end))
+    if tag.startswith(("VV", "XSV")):
+        index.ranges_by_key["$verb"].add((start, end))
+    if tag.startswith(("VA", "XSA")):
+        index.ranges_by_key["$adjective"].add((start, end))
+    if tag.startswith(SKIPPABLE_TAGS) and form not in NEGATIONS and start < end:
+        index.skippable_ranges[start] = end
+    if tag.startswith(CONTENT_TAGS) and form not in KOREAN.generic:
+        index.content_words.append(ContentWord(frozenset({form}), start))
+
+
+def add_dictionary_forms(index: TermIndex, compact_text: str, morphemes: list[Morpheme]) -> None:
+    """Add the last morpheme's dictionary form, alone and with the words before it: 예약하다."""
+    stem = morphemes[-1]
+    for first in morphemes:
+        key = compact_text[first.start : stem.start] + stem.form + "다"
+        index.ranges_by_key[key].add((first.start, stem.end))
+
+    if compound := COMPOUND_VERB_PATTERN.fullmatch(stem.form):
+        head, auxiliary = compound.groups()
+        boundary = stem.start + len(head)
+        head_stem = get_analyser().tokenize(f"{head}서 그래요")[0].form
+        index.ranges_by_key[head_stem + "다"].add((stem.start, boundary))
+        index.ranges_by_key[build_ending_key("어")].add((boundary, boundary))
+        index.ranges_by_key[auxiliary + "다"].add((boundary, stem.end))
+    elif len(stem.form) > 2 and stem.form.endswith("드리"):
+        index.ranges_by_key["드리다"].add((stem.start + len(stem.form) - 2, stem.end))
+
+
+def add_endings(index: TermIndex, morphemes: list[Morpheme]) -> None:
+    """Add the first morpheme as an ending, alone and with those after it: -었, -었어요."""
+    ending = ""
+    for morpheme in morphemes:
+        ending += morpheme.form
+        for variant in {ending, ending.removesuffix("요") or ending}:
+            index.ranges_by_key[build_ending_key(variant)].add((morphemes[0].start, morpheme.end))
+
+
+def build_ending_key(ending: str) -> str:
+    letters = unicodedata.normalize("NFD", ending).translate(JAMO_TO_LETTER)
+    for pattern, replacement in ENDING_VARIANTS:
+        letters = pattern.sub(replacement, letters)
+    return f"-{letters}"
+
+
+def count_order_violations(morphemes: list[Morpheme]) -> int:
+    tags = [morpheme.tag for morpheme in morphemes]
+    return sum(map(is_order_violation, tags, [*tags[1:], ""]))
+
+
+def is_order_violation(tag: str, following_tag: str) -> bool:
+    """Whether a morpheme lacks the word that must follow it. "" is the end of the text."""
+    if tag in ("ETM", "MM", "JKG"):
+        return following_tag == "" or following_tag.startswith(("VX", "MAJ", "IC", "J", "E"))
+    if tag in ("JKO", "JKS"):
+        return following_tag in ("", "MAJ", "IC", "NNB", "VX")
+    if tag == "EF":
+        return following_tag in ("NNB", "VX")
+    return False

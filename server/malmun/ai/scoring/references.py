@@ -1,0 +1,61 @@
+"""What a situation's own texts say about an answer."""
+
+import re
+from dataclasses import dataclass
+from functools import lru_cache
+from itertools import pairwise
+
+from malmun.ai.rubric import Rubric
+from malmun.ai.scoring.phrases import INDEXERS, get_matcher
+
+SENTENCE_END_PATTERN = re.compile(r"(?<!\b[A-Z][a-z]\.)(?<!Mrs\.)(?<![ap]\.m\.)(?<=[.!?])\s+")
+
+
+@dataclass(frozen=True)
+class References:
+    prompt_words: list[str]
+    # The words of everything that the learner sees before answering.
+    shown_words: list[str]
+    # The rest also covers the model answers and the follow-up questions.
+    words: frozenset[str]
+    word_pairs: frozenset[tuple[str, str]]
+    topic_lemmas: frozenset[str]
+
+
+@lru_cache(maxsize=1024)
+def get_references(rubric: Rubric) -> References:
+    follow_ups = " ".join(objective.follow_up for objective in rubric.objectives)
+    texts = (rubric.title, rubric.prompt, rubric.opening_line, follow_ups, *rubric.model_answers)
+    indexes = [INDEXERS[rubric.language].index_text(text) for text in texts]
+    title, prompt, opening_line = indexes[:3]
+    return References(
+        prompt_words=prompt.words,
+        shown_words=title.words + prompt.words + opening_line.words,
+        words=frozenset(word for index in indexes for word in index.words),
+        word_pairs=frozenset(pair for index in indexes for pair in pairwise(index.words)),
+        topic_lemmas=frozenset(
+            lemma for index in indexes for word in index.content_words for lemma in word.lemmas
+        ),
+    )
+
+
+def is_backed_by_rubric(text: str, rubric: Rubric) -> bool:
+    """Whether the words of `text` stand, in this order, in one of the model answers."""
+    words = get_matcher(text, rubric.language).index.words
+    separator = " " if rubric.language == "en" else ""
+    wording = separator.join(["", *words, ""])
+    return bool(words) and any(
+        wording in separator.join(["", *get_matcher(answer, rubric.language).index.words, ""])
+        for answer in rubric.model_answers
+    )
+
+
+@lru_cache(maxsize=4096)
+def find_example_sentence(rubric: Rubric, objective_index: int) -> str:
+    """Return a model answer's sentence that meets the objective, or else a whole model answer."""
+    phrases = rubric.objectives[objective_index].phrases
+    for answer in rubric.model_answers:
+        for sentence in SENTENCE_END_PATTERN.split(answer):
+            if get_matcher(sentence, rubric.language).has_any(phrases):
+                return sentence
+    return rubric.model_answers[0]

@@ -1,0 +1,38 @@
+"""A text as the set of terms that a phrase can match in it."""
+
+from collections import defaultdict
+from dataclasses import dataclass, field
+
+# Start and end offset: in words for English, in characters without spaces for Korean.
+Range = tuple[int, int]
+# The keys that must follow one another for one spelling of a term: ("i", "would") for "i'd".
+KeySequence = tuple[str, ...]
+
+
+@dataclass(frozen=True)
+class ContentWord:
+    """A word that carries topic, with every dictionary form that it can have."""
+
+    lemmas: frozenset[str]
+    offset: int
+
+
+@dataclass
+class TermIndex:
+    # The longest distance that `...` bridges, in offsets.
+    max_gap: int
+    # The normalised words, in order.
+    words: list[str] = field(default_factory=list)
+    content_words: list[ContentWord] = field(default_factory=list)
+    # Adjacent word pairs that the language's grammar does not allow.
+    order_violation_count: int = 0
+    ranges_by_key: defaultdict[str, set[Range]] = field(default_factory=lambda: defaultdict(set))
+    # Start to end offset of each word that may stand between two terms of a phrase.
+    skippable_ranges: dict[int, int] = field(default_factory=dict)
+
+    def list_next_offsets(self, offset: int) -> list[int]:
+        """Return the offsets at which a term may start when the previous one ends at `offset`."""
+        offsets = [offset]
+        while offsets[-1] in self.skippable_ranges:
+            offsets.append(self.skippable_ranges[offsets[-1]])
+        return offsets
