@@ -3,6 +3,7 @@
 import asyncio
 import sys
 from pathlib import Path
+from typing import Annotated
 
 import typer
 
@@ -35,6 +36,21 @@ def sync_content(content_directory: Path = CONTENT_DIRECTORY) -> None:
         f"Synced {result.skill_count} skills and {result.situation_count} situations; "
         f"retired {result.retired_count}."
     )
+
+
+@cli.command()
+def check_content(path: Annotated[Path, typer.Argument(exists=True)] = CONTENT_DIRECTORY) -> None:
+    """Check the rubrics of the situations under PATH against their model answers."""
+    from malmun.curriculum.content_check import find_problems
+    from malmun.curriculum.content_loader import load_curriculum
+
+    situations = load_curriculum(CONTENT_DIRECTORY).situations
+    selected = [each for each in situations if each.path.is_relative_to(path.resolve())]
+    if not selected:
+        raise typer.BadParameter(f"{path} holds no situation of {CONTENT_DIRECTORY}")
+    problems = list(find_problems(selected, situations))
+    typer.echo("\n".join([*problems, f"{len(selected)} situations, {len(problems)} problems."]))
+    raise typer.Exit(1 if problems else 0)
 
 
 if __name__ == "__main__":
