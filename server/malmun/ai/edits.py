@@ -5,11 +5,7 @@ from collections.abc import Iterable, Sequence
 from dataclasses import replace
 
 from malmun.ai.feedback import Finding, Span
-
-# A full stop after a title or an initial, as in "Mr. Kim" and "7 a.m. train", ends no sentence.
-SENTENCE_BREAK_PATTERN = re.compile(
-    r"(?<=[.!?。])(?<!\b(?:Mr|Ms|Dr|St)\.)(?<!\bMrs\.)(?<!\.[A-Za-z]\.)\s+|\n+"
-)
+from malmun.ai.scoring.references import SENTENCE_END_PATTERN
 
 
 def normalize_wording(text: str) -> str:
@@ -50,7 +46,7 @@ def build_alternative(text: str, finding: Finding, other_findings: Sequence[Find
 def find_sentence(text: str, span: Span) -> Span:
     """Return the sentence of `text` that contains `span`, or the sentences that it crosses."""
     start_index = 0
-    for sentence_break in SENTENCE_BREAK_PATTERN.finditer(text):
+    for sentence_break in SENTENCE_END_PATTERN.finditer(text):
         if sentence_break.end() <= span.start_index:
             start_index = sentence_break.end()
         elif sentence_break.start() >= span.end_index:

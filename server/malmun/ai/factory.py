@@ -2,6 +2,8 @@
 
 from typing import Protocol
 
+from malmun.ai.model.chat_client import ChatClient
+from malmun.ai.model.provider import ModelAiProvider
 from malmun.ai.provider import AiProvider
 from malmun.ai.rule_provider import RuleAiProvider
 from malmun.ai.settings import AiSettings
@@ -21,4 +23,6 @@ class ManagedAiProvider(AiProvider, Protocol):
 def create_ai_provider(
     ai_settings: AiSettings, speech_recognizer: SpeechRecognizer
 ) -> ManagedAiProvider:
-    return RuleAiProvider(speech_recognizer)
+    if ai_settings.language_model_url is None:
+        return RuleAiProvider(speech_recognizer)
+    return ModelAiProvider(speech_recognizer, ChatClient(str(ai_settings.language_model_url)))

@@ -9,6 +9,7 @@ from av.container import InputContainer
 from numpy.typing import NDArray
 
 from malmun.ai.errors import AudioTooLongError, InvalidAudioError
+from malmun.ai.speech.truncation import is_truncated
 
 # Mono PCM at SAMPLE_RATE_HZ.
 Samples = NDArray[np.int16]
@@ -23,26 +24,31 @@ DEMUXER_OPTIONS = {
 
 def decode_audio(audio: bytes, max_duration_seconds: int) -> Samples:
     """Decode M4A, WebM or WAV, stopping as soon as `max_duration_seconds` is exceeded."""
-    chunks = []
-    sample_count = 0
     try:
         with av.open(io.BytesIO(audio), "r", options=DEMUXER_OPTIONS) as container:
-            for chunk in _decode_chunks(container):
-                chunks.append(chunk)
-                sample_count += len(chunk)
-                if sample_count > max_duration_seconds * SAMPLE_RATE_HZ:
-                    raise AudioTooLongError(f"The recording exceeds {max_duration_seconds} s.")
+            chunks = list(_decode_chunks(container, max_duration_seconds))
     except (av.FFmpegError, ValueError) as error:
         raise InvalidAudioError("The upload is not valid M4A, WebM or WAV audio.") from error
     if not chunks:
         raise InvalidAudioError("The recording has no samples.")
+    if is_truncated(audio):
+        raise InvalidAudioError("The recording is truncated.")
     return np.concatenate(chunks)
 
 
-def _decode_chunks(container: InputContainer) -> Iterator[Samples]:
+def _decode_chunks(container: InputContainer, max_duration_seconds: int) -> Iterator[Samples]:
     if not container.streams.audio:
         raise InvalidAudioError("The upload has no audio stream.")
     resampler = av.AudioResampler(format="s16", layout="mono", rate=SAMPLE_RATE_HZ)
+    # A browser's WebM declares no duration, and a declared one can be wrong.
+    sample_count = 0
     for frame in container.decode(audio=0):
-        for resampled in resampler.resample(frame):
-            yield np.asarray(resampled.to_ndarray()[0], dtype=np.int16)
+        sample_count += frame.samples
+        if sample_count > max_duration_seconds * frame.sample_rate:
+            raise AudioTooLongError(f"The recording exceeds {max_duration_seconds} s.")
+        yield from map(_get_samples, resampler.resample(frame))
+    yield from map(_get_samples, resampler.resample(None))
+
+
+def _get_samples(frame: av.AudioFrame) -> Samples:
+    return np.asarray(frame.to_ndarray()[0], dtype=np.int16)

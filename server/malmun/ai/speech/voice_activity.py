@@ -18,18 +18,21 @@ Flags = NDArray[np.bool_]
 
 FRAME_SECONDS = 0.01
 FRAME_LENGTH = round(FRAME_SECONDS * SAMPLE_RATE_HZ)
-WINDOW_LENGTH = 4 * FRAME_LENGTH
+WINDOW_LENGTH = 768
+WINDOW = np.hanning(WINDOW_LENGTH).astype(np.float32)
 # At least WINDOW_LENGTH + MAX_PITCH_LAG, so that the autocorrelation does not wrap around.
 FFT_LENGTH = 1024
 FREQUENCIES_HZ = np.fft.rfftfreq(FFT_LENGTH, 1 / SAMPLE_RATE_HZ)
 SPEECH_BAND = (FREQUENCIES_HZ >= 150) & (FREQUENCIES_HZ <= 3_500)
 MIN_PITCH_LAG = SAMPLE_RATE_HZ // 500
 MAX_PITCH_LAG = SAMPLE_RATE_HZ // 65
+# The window attenuates long lags, and so the periodicity of low voices, by these factors.
+LAG_ATTENUATION = np.correlate(WINDOW, WINDOW, "full")[WINDOW_LENGTH - 1 :] / (WINDOW @ WINDOW)
 
 NOISE_FLOOR_PERCENTILE = 10
 # 6 dB.
 MIN_SIGNAL_TO_NOISE_RATIO = 4
-MIN_PERIODICITY = 0.55
+MIN_PERIODICITY = 0.35
 # The main lobe of a sinusoid under the Hann window, on each side of its peak.
 TONE_HALF_WIDTH_BINS = 5
 MAX_TONE_POWER_SHARE = 0.98
@@ -71,7 +74,7 @@ def detect_voice_activity(samples: Samples) -> VoiceActivity:
 
 def _compute_power_spectra(samples: Samples) -> Floats:
     windows = sliding_window_view(samples.astype(np.float32), WINDOW_LENGTH)[::FRAME_LENGTH]
-    spectra = np.fft.rfft(windows * np.hanning(WINDOW_LENGTH).astype(np.float32), FFT_LENGTH)
+    spectra = np.fft.rfft(windows * WINDOW, FFT_LENGTH)
     power: Floats = np.abs(spectra) ** 2 * SPEECH_BAND
     return power
 
@@ -94,9 +97,9 @@ def _estimate_pitch(spectra: Floats) -> tuple[Floats, NDArray[np.intp]]:
     """Return each frame's highest normalised autocorrelation and its lag in samples."""
     # The square root flattens formants and coloured noise, which otherwise look periodic.
     autocorrelation = np.fft.irfft(np.sqrt(spectra))
-    pitch_range = autocorrelation[:, MIN_PITCH_LAG:MAX_PITCH_LAG]
-    periodicity = pitch_range.max(axis=1) / np.maximum(autocorrelation[:, 0], 1e-9)
-    return periodicity, pitch_range.argmax(axis=1) + MIN_PITCH_LAG
+    lags = autocorrelation[:, MIN_PITCH_LAG:MAX_PITCH_LAG].argmax(axis=1) + MIN_PITCH_LAG
+    peaks = autocorrelation[np.arange(len(lags)), lags] / LAG_ATTENUATION[lags]
+    return peaks / np.maximum(autocorrelation[:, 0], 1e-9), lags
 
 
 def _is_pure_tone(spectra: Floats) -> Flags:

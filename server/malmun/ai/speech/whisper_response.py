@@ -17,7 +17,7 @@ MAX_NO_SPEECH_PROBABILITY = 0.6
 MIN_AVERAGE_LOG_PROBABILITY = -1.0
 TIMESTAMP_TOLERANCE_SECONDS = 1.0
 
-# The server writes this for each incomplete UTF-8 sequence in a token.
+# The server writes this for an incomplete UTF-8 sequence. Recent versions merge such tokens.
 REPLACEMENT_CHARACTER = "\ufffd"
 # Tags such as [BLANK_AUDIO], (coughs) and *music*, and the marks of a song or a new speaker.
 NON_SPEECH_PATTERN = re.compile(r"\[[^\[\]]*\]|\([^()]*\)|\*[^*]+\*|[♪♫]|>>|(?<!\S)-(?!\S)")
@@ -90,8 +90,8 @@ def _is_hallucinated(segment: WhisperSegment, voice_activity: VoiceActivity) -> 
 def _split_words(segment: WhisperSegment) -> list[RecognizedWord]:
     """Pair the words of `segment.text` with its tokens.
 
-    A token that holds part of a Hangul syllable has lost its bytes, but not its spaces, so tokens
-    are aligned with words by whitespace and not by text.
+    A token that holds part of a Hangul syllable can lose its bytes but not its spaces, so tokens
+    are aligned with words by whitespace. If that fails, one uncertain token marks every word.
     """
     texts = segment.text.split()
     uncertainty_mask = "".join(_mask_token(token) for token in segment.words).split()
