@@ -50,7 +50,12 @@ export function Button({
       {isLoading && <ActivityIndicator aria-hidden size="small" color={colors[color]} />}
       {icon && !isLoading && <Icon name={icon} size={isCompact ? 17 : 20} color={color} />}
       <View style={styles.labels}>
-        <Text variant={isCompact ? 'small' : 'label'} weight="semibold" color={color} align="center">
+        <Text
+          variant={isCompact ? 'small' : 'label'}
+          weight="semibold"
+          color={color}
+          align="center"
+        >
           {label}
         </Text>
         {detail && (

@@ -31,7 +31,12 @@ export function Checkbox({ label, isChecked, onChange, error }) {
 }
 
 const useStyles = createStyles(({ colors, sizes, spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.touchTarget },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+  },
   box: {
     width: 24,
     height: 24,

@@ -1,4 +1,5 @@
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { Modal, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { createStyles } from '../theme';
 

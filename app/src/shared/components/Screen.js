@@ -1,5 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { useState } from 'react';
+import { RefreshControl, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, useTheme } from '../theme';
@@ -33,8 +39,11 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const tabBarClearance = useTabBarClearance();
+  const [footerHeight, setFooterHeight] = useState(0);
 
   const bottomPadding = hasTabBar ? tabBarClearance : Math.max(insets.bottom, spacing.lg);
+  // The keyboard covers the bottom inset, so the footer's padding for it is taken back.
+  const coveredPadding = bottomPadding - spacing.sm;
   const contentStyles = [
     styles.column,
     styles.content,
@@ -53,27 +62,33 @@ export function Screen({
       )}
       <KeyboardAvoidingView
         behavior="padding"
-        // The keyboard covers the bottom inset, so the footer's padding for it is taken back.
-        keyboardVerticalOffset={spacing.sm - bottomPadding}
+        enabled={!isScrollable}
+        keyboardVerticalOffset={-coveredPadding}
         style={styles.fill}
       >
         {header && <View style={[styles.column, styles.header]}>{header}</View>}
         {isScrollable ? (
-          <ScrollView
+          <KeyboardAwareScrollView
+            bottomOffset={(footer ? footerHeight - coveredPadding : 0) + spacing.xxl}
             ref={scrollRef}
             contentContainerStyle={contentStyles}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
           >
             {children}
-          </ScrollView>
+          </KeyboardAwareScrollView>
         ) : (
           <View style={[contentStyles, styles.fill]}>{children}</View>
         )}
         {footer && (
-          <View style={[styles.column, styles.footer, { paddingBottom: bottomPadding }]}>
-            {footer}
-          </View>
+          <KeyboardStickyView enabled={isScrollable} offset={{ opened: coveredPadding }}>
+            <View
+              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+              style={[styles.column, styles.footer, { paddingBottom: bottomPadding }]}
+            >
+              {footer}
+            </View>
+          </KeyboardStickyView>
         )}
       </KeyboardAvoidingView>
     </View>
@@ -92,5 +107,5 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   },
   header: { paddingTop: spacing.sm },
   content: { flexGrow: 1, gap: spacing.lg },
-  footer: { gap: spacing.xs, paddingTop: spacing.sm },
+  footer: { gap: spacing.xs, paddingTop: spacing.sm, backgroundColor: colors.background },
 }));

@@ -24,7 +24,9 @@ export function EmptyState({ title, message, pose, icon, action, secondaryAction
     <View style={styles.state}>
       <View style={[styles.illustration, { width: diameter, height: diameter }]}>
         <Kkachi pose={pose} size={diameter * 0.74} />
-        {icon && <IconCircle name={icon} tone="surface" size={diameter * 0.3} style={styles.badge} />}
+        {icon && (
+          <IconCircle name={icon} tone="surface" size={diameter * 0.3} style={styles.badge} />
+        )}
       </View>
       <View aria-live="polite" style={styles.labels}>
         <Text variant="title" role="heading" align="center">

@@ -40,6 +40,11 @@ export function Stepper({ label, unit, value, min, max, onChange }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  stepper: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+  },
   value: { minWidth: 104, flexShrink: 1, alignItems: 'center' },
 }));

@@ -1,0 +1,28 @@
+const CACHE_NAME = 'malmun-recordings';
+
+const openCache = () => window.caches.open(CACHE_NAME);
+const getKey = (id) => `/recordings/${id}`;
+
+async function readBlob(id) {
+  const response = await (await openCache()).match(getKey(id));
+  return response ? response.blob() : null;
+}
+
+/** The `recordingStore` service in a browser. Cache Storage keeps recordings across a reload. */
+export const previewRecordingStore = {
+  async add(id, sourceUri) {
+    const blob = await (await fetch(sourceUri)).blob();
+    await (await openCache()).put(getKey(id), new Response(blob));
+    URL.revokeObjectURL(sourceUri);
+  },
+  async getUri(id) {
+    return URL.createObjectURL(await readBlob(id));
+  },
+  getUploadPart: readBlob,
+  async delete(id) {
+    await (await openCache()).delete(getKey(id));
+  },
+  async deleteAll() {
+    await window.caches.delete(CACHE_NAME);
+  },
+};

@@ -1,0 +1,32 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+// Callers store ids, not URIs: the document directory's path changes when iOS updates the app.
+const getDirectory = () => new Directory(Paths.document, 'recordings');
+const getFile = (id) => new File(getDirectory(), `${id}.m4a`);
+
+function deleteIfPresent(entry) {
+  if (entry.exists) entry.delete();
+}
+
+/** The `recordingStore` service on a phone. */
+export const deviceRecordingStore = {
+  /** Takes over the file that the recorder wrote at `sourceUri`. */
+  async add(id, sourceUri) {
+    getDirectory().create({ idempotent: true });
+    await new File(sourceUri).move(getFile(id));
+  },
+  async getUri(id) {
+    return getFile(id).uri;
+  },
+  /** Returns the value to append to a `FormData`, or null when the file is gone. */
+  async getUploadPart(id) {
+    const file = getFile(id);
+    return file.exists ? { uri: file.uri, name: file.name, type: 'audio/mp4' } : null;
+  },
+  async delete(id) {
+    deleteIfPresent(getFile(id));
+  },
+  async deleteAll() {
+    deleteIfPresent(getDirectory());
+  },
+};

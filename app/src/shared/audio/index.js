@@ -1,0 +1,14 @@
+export { AnswerComposer } from './AnswerComposer';
+export { MicrophonePrompt } from './MicrophonePrompt';
+export { RecorderNotice } from './RecorderNotice';
+export { RecorderView } from './RecorderView';
+export { ListenButton, RecordingPlayer } from './RecordingPlayer';
+export { NoVoiceNotice, SpeakButton } from './SpeakButton';
+export { Waveform } from './Waveform';
+export { claimAudioSession } from './audioSession';
+export { formatDuration } from './formatDuration';
+export { playSuccessHaptic, playTapHaptic } from './haptics';
+export { recordingSchema } from './recorder';
+export { SPEECH_RATES, hasVoice, speakText } from './speech';
+export { useRecorder, useRecorderMeter } from './useRecorder';
+export { useSpeech } from './useSpeech';

@@ -1,0 +1,54 @@
+import { createAudioPlayer } from 'expo-audio';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '../components';
+import { useServices } from '../services';
+import { claimAudioSession } from './audioSession';
+
+const PROGRESS_INTERVAL_MS = 100;
+
+/** Replays `recording`. `progress` runs from 0 to 1. */
+export function useRecordingPlayback(recording) {
+  const { t } = useTranslation('audio');
+  const { recordingStore } = useServices();
+  const showToast = useToast();
+  const playbackRef = useRef(null);
+  const [positionMs, setPositionMs] = useState(null);
+
+  const stop = useCallback(() => {
+    const { player, subscription } = playbackRef.current ?? {};
+    playbackRef.current = null;
+    subscription?.remove();
+    player?.pause();
+    player?.remove();
+    setPositionMs(null);
+  }, []);
+  useEffect(() => stop, [stop, recording.id]);
+
+  async function play() {
+    const playback = {};
+    playbackRef.current = playback;
+    setPositionMs(0);
+    try {
+      await claimAudioSession(stop);
+      const uri = await recordingStore.getUri(recording.id);
+      if (playbackRef.current !== playback) return;
+      playback.player = createAudioPlayer({ uri }, { updateInterval: PROGRESS_INTERVAL_MS });
+      playback.subscription = playback.player.addListener('playbackStatusUpdate', (status) =>
+        status.didJustFinish ? stop() : setPositionMs(status.currentTime * 1000),
+      );
+      playback.player.play();
+    } catch {
+      stop();
+      showToast(t('playbackFailed'), { isError: true });
+    }
+  }
+
+  const isPlaying = positionMs !== null;
+  return {
+    isPlaying,
+    progress: isPlaying ? positionMs / Math.max(1, recording.durationMs) : 0,
+    togglePlayback: isPlaying ? stop : play,
+  };
+}
