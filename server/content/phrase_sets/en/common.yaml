@@ -284,3 +284,5 @@ sets:
     - something ... wrong
     - problem|issue|trouble
   repair: [fix|repair|check|replace|change|exchange|help, look at, take|have a look, send someone|somebody, another, new|different one]
+  routine_verb:
+    - get|wake|go|come|leave|arrive|start|finish|end|open|close|work|eat|have|drink|take|make|do|cook|clean|wash|walk|run|jog|swim|play|read|watch|listen|study|sleep|check|answer|write|send|call|meet|visit|drive|ride|catch|feed|water|shop|buy|exercise|pick|give|bring|stay|deliver|use|bake|sell|put|teach
