@@ -15,6 +15,7 @@ export { Notice } from './Notice';
 export { OptionCard } from './OptionCard';
 export { Pill } from './Pill';
 export { ProgressBar, ProgressRing } from './Progress';
+export { RequestErrorState } from './RequestErrorState';
 export { Screen } from './Screen';
 export { SegmentedControl } from './SegmentedControl';
 export { Skeleton, SkeletonGroup } from './Skeleton';

@@ -7,7 +7,9 @@ import { initReactI18next } from 'react-i18next';
 
 import { resources } from './resources';
 
-export const LANGUAGES = ['en', 'ko'];
+/** Each language's name in that language. */
+export const LANGUAGE_ENDONYMS = { en: 'English', ko: '한국어' };
+export const LANGUAGES = Object.keys(LANGUAGE_ENDONYMS);
 
 /** Returns the first device language that the app supports, or English. */
 export function getDeviceLanguage() {

@@ -1,0 +1,30 @@
+import { Platform } from 'react-native';
+
+import { createDeviceServices } from '../src/root/createDeviceServices';
+import { previewRecordingStore } from './previewRecordingStore';
+import { getBrowserApiUrl, getPhoneApiUrl } from './services/apiUrl';
+import { browserTokenStorage } from './services/browserTokenStorage';
+
+// Without a speech server, the dev server transcribes every recording as a sample sentence.
+const recorderNotice = process.env.EXPO_PUBLIC_HAS_SPEECH_SERVER
+  ? undefined
+  : {
+      en: 'Without a speech server, recordings return a sample. Type to get real feedback.',
+      ko: '음성 서버가 없어 녹음은 예시 문장으로 처리돼요. 직접 입력하면 실제 피드백을 받아요.',
+    };
+
+function createBrowserServices() {
+  return {
+    apiUrl: getBrowserApiUrl(),
+    tokenStorage: browserTokenStorage,
+    recordingStore: previewRecordingStore,
+  };
+}
+
+export function createDevServices() {
+  const platformServices =
+    Platform.OS === 'web'
+      ? createBrowserServices()
+      : createDeviceServices({ apiUrl: getPhoneApiUrl() });
+  return { ...platformServices, recorderNotice };
+}

@@ -1,0 +1,5 @@
+export { authSlice } from './authSlice';
+export { SignOutDialog } from './components/SignOutDialog';
+export { SignInScreen } from './screens/SignInScreen';
+export { SignUpScreen } from './screens/SignUpScreen';
+export { WelcomeScreen } from './screens/WelcomeScreen';

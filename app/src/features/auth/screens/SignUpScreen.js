@@ -1,0 +1,118 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { useErrorMessage, useRegisterAccountMutation } from '../../../shared/api';
+import { Button, Card, Divider, Header, Notice } from '../../../shared/components';
+import { useDeviceProfile } from '../../../shared/session';
+import { createStyles } from '../../../shared/theme';
+import { LEGAL_DOCUMENT_NAMES } from '../../legal';
+import { selectIsAgeRefused } from '../authSlice';
+import { AuthScreen } from '../components/AuthScreen';
+import { EmailField, FormCheckbox, FormTextField } from '../components/FormFields';
+import { LIMITS, signUpSchema } from '../formSchemas';
+import { AdultsOnlyScreen } from './AdultsOnlyScreen';
+
+const EMPTY_VALUES = {
+  password: '',
+  birthYear: '',
+  isAdultConfirmed: false,
+  hasAcceptedTerms: false,
+};
+
+function ConsentCard({ control }) {
+  const { t } = useTranslation('auth');
+  const styles = useStyles();
+  return (
+    <Card style={styles.consents}>
+      <FormCheckbox
+        control={control}
+        name="isAdultConfirmed"
+        label={t('fields.adultConfirmation')}
+      />
+      <FormCheckbox control={control} name="hasAcceptedTerms" label={t('fields.terms')} />
+      <Divider />
+      <View style={styles.links}>
+        {LEGAL_DOCUMENT_NAMES.map((name) => (
+          <Button
+            key={name}
+            isCompact
+            role="link"
+            variant="text"
+            label={t(`legal:${name}`)}
+            onPress={() => router.navigate(`/legal/${name}`)}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+export function SignUpScreen() {
+  const { t } = useTranslation('auth');
+  const getErrorMessage = useErrorMessage();
+  const { email = '' } = useLocalSearchParams();
+  const isAgeRefused = useSelector(selectIsAgeRefused);
+  const deviceProfile = useDeviceProfile();
+  const [registerAccount, { error, isLoading }] = useRegisterAccountMutation();
+  const form = useForm({
+    resolver: zodResolver(signUpSchema),
+    defaultValues: { ...EMPTY_VALUES, email },
+  });
+  const submitForm = form.handleSubmit((values) =>
+    registerAccount({ ...values, ...deviceProfile }),
+  );
+
+  if (isAgeRefused) return <AdultsOnlyScreen />;
+
+  const signInAction = error?.code === 'email_taken' && {
+    label: t('signUp.signIn'),
+    onPress: () =>
+      router.replace({ pathname: '/sign-in', params: { email: form.getValues('email') } }),
+  };
+
+  return (
+    <AuthScreen
+      footer={
+        <>
+          {error && <Notice tone="error" message={getErrorMessage(error)} action={signInAction} />}
+          <Button label={t('signUp.submit')} isLoading={isLoading} onPress={submitForm} />
+        </>
+      }
+    >
+      <Header title={t('signUp.title')} subtitle={t('signUp.subtitle')} />
+      <EmailField form={form} />
+      <FormTextField
+        control={form.control}
+        name="password"
+        label={t('fields.password')}
+        hint={t('fields.passwordHint', LIMITS)}
+        icon="lock-closed-outline"
+        isPassword
+        autoComplete="new-password"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('birthYear')}
+      />
+      <FormTextField
+        control={form.control}
+        name="birthYear"
+        label={t('fields.birthYear')}
+        placeholder={t('fields.birthYearPlaceholder')}
+        icon="calendar-outline"
+        inputMode="numeric"
+        autoComplete="birthdate-year"
+        enterKeyHint="done"
+      />
+      <ConsentCard control={form.control} />
+    </AuthScreen>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  consents: { gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
+}));

@@ -1,0 +1,9 @@
+import { api } from '../../shared/api';
+
+export const { useGetHomeQuery } = api.enhanceEndpoints({
+  addTagTypes: ['Home'],
+  endpoints: {
+    getHome: { providesTags: ['Home'] },
+    updateProfile: { invalidatesTags: ['Home'] },
+  },
+});

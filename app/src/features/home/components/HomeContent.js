@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../../shared/components';
+import { CanDoBadges } from './CanDoBadges';
+import { LoopGuide } from './LoopGuide';
+import { PracticeList } from './PracticeList';
+import { RecommendationCard } from './RecommendationCard';
+import { TodayCard } from './TodayCard';
+
+/** Returns the drafts and queued Live steps other than the recommended one. */
+function listUnfinishedEntries({ drafts, queuedLives, recommendation }) {
+  const createEntries = (attempts, reason) =>
+    attempts.map(({ id, situation }) => ({ reason, situation, attemptId: id }));
+  return [...createEntries(drafts, 'draft'), ...createEntries(queuedLives, 'queuedLive')].filter(
+    ({ attemptId }) => attemptId !== recommendation?.attemptId,
+  );
+}
+
+/** @param {{home: import('../../../shared/api/generated/schema').components['schemas']['Home']}} props */
+export function HomeContent({ home }) {
+  const { t } = useTranslation('home');
+  const { today, week, recommendation, newLoop, alternatives, canDos } = home;
+
+  return (
+    <>
+      <TodayCard today={today} week={week} />
+      {recommendation ? (
+        <RecommendationCard recommendation={recommendation} />
+      ) : (
+        <EmptyState title={t('empty.title')} message={t('empty.message')} />
+      )}
+      <PracticeList title={t('unfinished')} tone="warning" entries={listUnfinishedEntries(home)} />
+      <PracticeList
+        title={t('alternatives')}
+        entries={newLoop ? [newLoop, ...alternatives] : alternatives}
+      />
+      {canDos.length > 0 ? <CanDoBadges canDos={canDos} /> : <LoopGuide />}
+    </>
+  );
+}

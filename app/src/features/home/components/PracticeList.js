@@ -1,0 +1,30 @@
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Divider, ListRow, Section } from '../../../shared/components';
+import { openPractice } from '../openPractice';
+
+/** `entries` have the shape of the API's `Recommendation`. Renders nothing without entries. */
+export function PracticeList({ title, entries, tone }) {
+  const { t } = useTranslation('home');
+  if (entries.length === 0) return null;
+
+  return (
+    <Section title={title}>
+      <Card isPadded={false}>
+        {entries.map((entry, index) => (
+          <Fragment key={entry.attemptId ?? entry.situation.id}>
+            {index > 0 && <Divider />}
+            <ListRow
+              icon={`${entry.situation.icon}-outline`}
+              tone={tone}
+              title={entry.situation.title}
+              subtitle={t(`reasons.${entry.reason}`)}
+              onPress={() => openPractice(entry)}
+            />
+          </Fragment>
+        ))}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,3 @@
+export { isOnboardingComplete } from './profileOptions';
+export { onboardingSlice } from './onboardingSlice';
+export { OnboardingScreen } from './screens/OnboardingScreen';

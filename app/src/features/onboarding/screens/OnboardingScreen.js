@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useErrorMessage } from '../../../shared/api';
+import {
+  Button,
+  FadeIn,
+  Header,
+  NavigationBar,
+  Notice,
+  ProgressBar,
+  Screen,
+  Text,
+} from '../../../shared/components';
+import { createStyles } from '../../../shared/theme';
+import { SignOutDialog } from '../../auth';
+import { DailyTargetQuestion, GoalQuestion, TargetLanguageQuestion } from '../components/Questions';
+import { useOnboarding } from '../hooks/useOnboarding';
+import { STEP_FIELDS } from '../profileOptions';
+
+const QUESTIONS = {
+  targetLang: TargetLanguageQuestion,
+  goal: GoalQuestion,
+  dailyTarget: DailyTargetQuestion,
+};
+
+export function OnboardingScreen() {
+  const { t } = useTranslation('onboarding');
+  const styles = useStyles();
+  const getErrorMessage = useErrorMessage();
+  const { stepIndex, field, answers, isLastStep, isSaving, error, setAnswer, goBack, goForward } =
+    useOnboarding();
+  const [isSignOutVisible, setIsSignOutVisible] = useState(false);
+  const Question = QUESTIONS[field];
+  const progress = { step: stepIndex + 1, total: STEP_FIELDS.length };
+
+  return (
+    <Screen
+      header={
+        <NavigationBar
+          onBack={stepIndex === 0 ? () => setIsSignOutVisible(true) : goBack}
+          trailing={
+            <Text variant="small" color="caption">{`${progress.step} / ${progress.total}`}</Text>
+          }
+        >
+          <ProgressBar label={t('progress', progress)} value={progress.step} max={progress.total} />
+        </NavigationBar>
+      }
+      footer={
+        <>
+          {error && <Notice tone="error" message={getErrorMessage(error)} />}
+          <Button
+            label={isLastStep ? t('finish') : t('common:continue')}
+            isDisabled={answers[field] === null}
+            isLoading={isSaving}
+            onPress={goForward}
+          />
+        </>
+      }
+    >
+      <FadeIn key={field} style={styles.page}>
+        <Header
+          title={t(`${field}.title`, { language: t(`common:languages.${answers.targetLang}`) })}
+          subtitle={t(`${field}.subtitle`)}
+        />
+        <Question value={answers[field]} onChange={setAnswer} />
+      </FadeIn>
+      <SignOutDialog isVisible={isSignOutVisible} onCancel={() => setIsSignOutVisible(false)} />
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({ page: { gap: spacing.xl } }));

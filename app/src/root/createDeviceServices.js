@@ -1,0 +1,6 @@
+import { deviceRecordingStore } from '../shared/audio/deviceRecordingStore';
+import { secureTokenStorage } from '../shared/services/secureTokenStorage';
+
+export function createDeviceServices({ apiUrl }) {
+  return { apiUrl, tokenStorage: secureTokenStorage, recordingStore: deviceRecordingStore };
+}

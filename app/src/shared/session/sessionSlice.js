@@ -1,0 +1,56 @@
+import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { z } from 'zod';
+
+import { api } from '../api';
+import { persistSlice, signedOut } from '../store';
+
+const { endpoints } = api;
+
+export const isSignInAction = isAnyOf(
+  endpoints.registerAccount.matchFulfilled,
+  endpoints.logIn.matchFulfilled,
+);
+const isUserResponse = isAnyOf(
+  endpoints.getProfile.matchFulfilled,
+  endpoints.updateProfile.matchFulfilled,
+);
+
+const slice = createSlice({
+  name: 'session',
+  initialState: { isRestored: false, token: null, user: null },
+  reducers: {
+    sessionRestored(state, { payload: token }) {
+      state.isRestored = true;
+      state.token = token;
+    },
+  },
+  extraReducers(builder) {
+    builder
+      .addCase(signedOut, (state) => {
+        state.isRestored = true;
+      })
+      .addMatcher(isSignInAction, (state, { payload }) => {
+        state.token = payload.token;
+        state.user = payload.user;
+      })
+      .addMatcher(isUserResponse, (state, { payload: user }) => {
+        if (state.user?.id === user.id) state.user = user;
+      })
+      .addMatcher(endpoints.skipPlacement.matchFulfilled, (state, { payload: result }) => {
+        if (state.user?.targetLang === result.lang) state.user.level = result.overallLevel;
+      });
+  },
+  selectors: {
+    selectCurrentUser: (state) => state.user,
+    selectIsSessionRestored: (state) => state.isRestored,
+  },
+});
+
+export const { sessionRestored } = slice.actions;
+export const { selectCurrentUser, selectIsSessionRestored } = slice.selectors;
+
+// The token is absent from the schema because it is stored by `services.tokenStorage`.
+export const sessionSlice = persistSlice(slice, {
+  version: 1,
+  schema: z.object({ user: z.looseObject({ id: z.string(), email: z.string() }).nullable() }),
+});

@@ -1,0 +1,2 @@
+export { signedOut } from './actions';
+export { persistSlice } from './persistSlice';

@@ -1,0 +1,39 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createMigrate, persistReducer } from 'redux-persist';
+
+import { signedOut } from './actions';
+
+/**
+ * Stores the fields of `slice` that `schema` names. Stored state that fails `schema` after
+ * migration is discarded, so it cannot stop start-up.
+ *
+ * @param {import('@reduxjs/toolkit').Slice} slice
+ * @param {object} options
+ * @param {number} options.version Increase it, and add a migration, when the stored shape changes.
+ * @param {import('zod').ZodObject} options.schema
+ * @param {Record<number, (state: object) => object>} [options.migrations] Keyed by target version.
+ * @param {'account' | 'device'} [options.scope] An `account` slice is reset on sign-out.
+ */
+export function persistSlice(slice, { version, schema, migrations = {}, scope = 'account' }) {
+  const applyMigrations = createMigrate(migrations);
+
+  async function migrateAndValidate(storedState) {
+    return schema.safeParse(await applyMigrations(storedState, version)).data;
+  }
+
+  function reduceState(state, action) {
+    const isReset = scope === 'account' && signedOut.match(action);
+    return slice.reducer(isReset ? undefined : state, action);
+  }
+
+  const config = {
+    key: slice.name,
+    version,
+    storage: AsyncStorage,
+    whitelist: Object.keys(schema.shape),
+    migrate: migrateAndValidate,
+    // The default gives up on a slow read after 5 s and then overwrites the stored state.
+    timeout: 0,
+  };
+  return { reducerPath: slice.reducerPath, reducer: persistReducer(config, reduceState) };
+}

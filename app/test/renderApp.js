@@ -1,0 +1,73 @@
+import path from 'node:path';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import MockAdapter from 'axios-mock-adapter';
+import { act, renderRouter, screen } from 'expo-router/testing-library';
+
+import { AppProviders } from '../src/root/AppProviders';
+import { createAppStore } from '../src/root/createAppStore';
+import { httpClient } from '../src/shared/api/baseQuery';
+
+export const ROUTES_DIRECTORY = path.join(__dirname, '../src/app');
+export const TOKEN = 'stored-token';
+
+/** Answers the app's requests. A request without a handler gets 404. */
+export const mockApi = new MockAdapter(httpClient);
+
+afterEach(() => mockApi.reset());
+
+function createTestServices(initialToken) {
+  let storedToken = initialToken;
+  return {
+    apiUrl: 'http://api.test',
+    tokenStorage: {
+      readToken: async () => storedToken,
+      writeToken: async (token) => (storedToken = token),
+      deleteToken: async () => (storedToken = null),
+    },
+    recordingStore: {
+      add: jest.fn(),
+      getUri: jest.fn(),
+      getUploadPart: jest.fn(),
+      delete: jest.fn(),
+      deleteAll: jest.fn(),
+    },
+  };
+}
+
+/** Runs the promises and timers that are due now: storage, requests and navigation. */
+export function flushUpdates() {
+  return act(() => jest.advanceTimersByTimeAsync(50));
+}
+
+/**
+ * Renders the real routes and store at `url`, under fake timers.
+ * With `user`, the device holds that user's session.
+ */
+export async function renderApp({ url = '/', user, services: serviceOverrides } = {}) {
+  jest.useFakeTimers();
+  if (user) {
+    const storedSession = { user: JSON.stringify(user), _persist: '{"version":1}' };
+    await AsyncStorage.setItem('persist:session', JSON.stringify(storedSession));
+  }
+  const services = { ...createTestServices(user ? TOKEN : null), ...serviceOverrides };
+  const store = createAppStore(services);
+  renderRouter(ROUTES_DIRECTORY, {
+    initialUrl: url,
+    wrapper: ({ children }) => (
+      <AppProviders services={services} store={store}>
+        {children}
+      </AppProviders>
+    ),
+  });
+  await flushUpdates();
+  await flushUpdates();
+  return { services, store };
+}
+
+/** Starts the app again on what it has stored. */
+export async function restartApp({ services, url }) {
+  await flushUpdates();
+  screen.unmount();
+  return renderApp({ services, url });
+}

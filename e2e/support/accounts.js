@@ -1,0 +1,51 @@
+const { randomUUID } = require('node:crypto');
+
+const { apiUrl, timeZone } = require('./environment');
+
+const PASSWORD = 'correct horse battery';
+const DEFAULT_PROFILE = { targetLang: 'en', goal: 'travel', dailyTarget: 3 };
+
+const createEmail = () => `learner-${randomUUID().slice(0, 8)}@example.com`;
+
+/** Returns `callApi(method, path, body)`, which resolves to the JSON body and throws on an error. */
+function createApiCaller(request, token) {
+  return async function callApi(method, path, body) {
+    const response = await request.fetch(apiUrl + path, {
+      method,
+      data: body,
+      headers: token ? { Authorization: `Bearer ${token}` } : {},
+      failOnStatusCode: true,
+    });
+    return response.status() === 204 ? undefined : response.json();
+  };
+}
+
+async function registerLearner(request, { uiLang, isOnboarded = true, ...profile }) {
+  const credentials = { email: createEmail(), password: PASSWORD };
+  const { token } = await createApiCaller(request)('POST', '/auth/register', {
+    ...credentials,
+    birthYear: 1990,
+    isAdultConfirmed: true,
+    hasAcceptedTerms: true,
+    uiLang,
+    timeZone,
+  });
+  const callApi = createApiCaller(request, token);
+  if (isOnboarded) {
+    await callApi('PATCH', '/me', { ...DEFAULT_PROFILE, ...profile });
+    await callApi('POST', '/placement/skip');
+  }
+  return { ...credentials, token, callApi, user: await callApi('GET', '/me') };
+}
+
+/** Writes what the preview stores at sign-in. The next `page.goto` starts signed in. */
+async function storeSession(page, { token, user }) {
+  await page.goto('/metadata.json');
+  const session = JSON.stringify({ user: JSON.stringify(user), _persist: '{"version":1}' });
+  await page.evaluate(
+    (items) => Object.entries(items).forEach(([key, value]) => localStorage.setItem(key, value)),
+    { sessionToken: token, 'persist:session': session },
+  );
+}
+
+module.exports = { PASSWORD, createApiCaller, createEmail, registerLearner, storeSession };

@@ -1,0 +1,16 @@
+const path = require('node:path');
+
+// Runs with different E2E_PORT values share no port, database or directory.
+const apiPort = Number(process.env.E2E_PORT ?? 8100);
+const previewPort = apiPort + 1;
+
+module.exports = {
+  apiPort,
+  previewPort,
+  apiUrl: `http://127.0.0.1:${apiPort}`,
+  previewUrl: `http://127.0.0.1:${previewPort}`,
+  databaseUrl: process.env.E2E_DATABASE_URL ?? `postgresql:///malmun_e2e_${apiPort}`,
+  outputDirectory: path.resolve(process.env.E2E_OUTPUT_DIRECTORY ?? `test-results/${apiPort}`),
+  screenshotDirectory: path.resolve(process.env.E2E_SCREENSHOT_DIRECTORY ?? 'screenshots'),
+  timeZone: 'Asia/Seoul',
+};

@@ -1,0 +1,64 @@
+const path = require('node:path');
+
+const { expect, test: baseTest } = require('@playwright/test');
+const { createInstance } = require('i18next');
+
+const { createApiCaller, registerLearner, storeSession } = require('./accounts');
+const { apiUrl, previewUrl, screenshotDirectory } = require('./environment');
+const { loadTranslations } = require('./translations');
+
+const test = baseTest.extend({
+  uiLang: ['en', { option: true }],
+
+  storageState: {
+    cookies: [],
+    origins: [{ origin: previewUrl, localStorage: [{ name: 'apiUrl', value: apiUrl }] }],
+  },
+
+  /** Fails the test when the app throws. */
+  page: async ({ page }, use) => {
+    const pageErrors = [];
+    page.on('pageerror', (error) => pageErrors.push(error));
+    await use(page);
+    expect(pageErrors).toEqual([]);
+  },
+
+  /** `callApi(method, path, body)` without a token. */
+  callApi: ({ request }, use) => use(createApiCaller(request)),
+
+  /** `createLearner({targetLang, goal, dailyTarget, isOnboarded})` registers through the API. */
+  createLearner: ({ request, uiLang }, use) =>
+    use((options) => registerLearner(request, { uiLang, ...options })),
+
+  /** Like `createLearner`, and also stores the session in `page`. */
+  signIn: ({ createLearner, page }, use) =>
+    use(async (options) => {
+      const learner = await createLearner(options);
+      await storeSession(page, learner);
+      return learner;
+    }),
+
+  /** The app's translation function for `uiLang`, as in `t('home:start')`. */
+  t: async ({ uiLang }, use) => {
+    const options = {
+      lng: uiLang,
+      resources: { [uiLang]: loadTranslations(uiLang) },
+      defaultNS: 'common',
+    };
+    await use(await createInstance().init({ ...options, interpolation: { escapeValue: false } }));
+  },
+
+  /** `capture(name)` writes screenshots/FEATURE/NAME.VARIANT.png; FEATURE is the spec's name. */
+  capture: ({ page }, use, testInfo) =>
+    use(async (name) => {
+      const featureName = path.basename(testInfo.file, '.spec.js');
+      await page.evaluate(() => document.fonts.ready);
+      // Reanimated transitions expose no signal to wait for; the longest lasts 300 ms.
+      await page.waitForTimeout(400);
+      await page.screenshot({
+        path: path.join(screenshotDirectory, featureName, `${name}.${testInfo.project.name}.png`),
+      });
+    }),
+});
+
+module.exports = { expect, test };
