@@ -3,7 +3,7 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
-from sqlalchemy import URL, NullPool, create_engine, make_url
+from sqlalchemy import URL, Connection, NullPool, create_engine, make_url
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 
@@ -40,13 +40,16 @@ async def open_transaction(settings: DatabaseSettings) -> AsyncIterator[AsyncSes
         await engine.dispose()
 
 
-def check_database_connection(database_url: str) -> None:
-    """Raises StartupError, which has the address without its password, if connecting fails."""
+def open_connection(database_url: str) -> Connection:
+    """A blocking connection for start-up work.
+
+    Raises StartupError, which has the address without its password, if connecting fails.
+    """
     engine = create_engine(
         build_driver_url(database_url), connect_args=CONNECT_ARGUMENTS, poolclass=NullPool
     )
     try:
-        engine.connect().close()
+        return engine.connect()
     except OperationalError as error:
         address = make_url(database_url).difference_update_query(["password"])
         cause = str(error.orig).splitlines()[0].rpartition("failed:")[2].strip()

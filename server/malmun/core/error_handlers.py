@@ -10,10 +10,10 @@ from fastapi.responses import JSONResponse
 from sqlalchemy import exc
 from starlette.exceptions import HTTPException
 
-from malmun.core.errors import DomainError, InvalidRequestError, NotFoundError
+from malmun.core.errors import DomainError, ErrorCode, InvalidRequestError, NotFoundError
 from malmun.core.rate_limits import RateLimitedError
 
-HTTP_ERROR_CODES = {
+HTTP_ERROR_CODES: dict[int, ErrorCode] = {
     404: NotFoundError.code,
     405: "method_not_allowed",
     413: "payload_too_large",
@@ -23,7 +23,7 @@ logger = structlog.get_logger()
 
 
 def build_error_response(
-    status_code: int, code: str, message: str, headers: Mapping[str, str] | None = None
+    status_code: int, code: ErrorCode, message: str, headers: Mapping[str, str] | None = None
 ) -> JSONResponse:
     return JSONResponse({"code": code, "message": message}, status_code, headers)
 

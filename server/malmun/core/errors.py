@@ -1,11 +1,41 @@
 """The base of every error that reaches a client as `{code, message}`."""
 
+from typing import Literal
+
+from typing_extensions import TypeAliasType
+
+# A named alias becomes a schema of its own in openapi.json, which the app's translations follow.
+ErrorCode = TypeAliasType(
+    "ErrorCode",
+    Literal[
+        "adults_only",
+        "audio_too_long",
+        "email_taken",
+        "feedback_unavailable",
+        "invalid_audio",
+        "invalid_request",
+        "invalid_token",
+        "method_not_allowed",
+        "no_speech",
+        "not_found",
+        "onboarding_incomplete",
+        "payload_too_large",
+        "rate_limited",
+        "retry_unavailable",
+        "server_error",
+        "service_unavailable",
+        "step_out_of_order",
+        "terms_not_accepted",
+        "wrong_credentials",
+    ],
+)
+
 
 class DomainError(Exception):
     """Subclasses set `status_code` and `code`; the app translates `code`."""
 
     status_code: int
-    code: str
+    code: ErrorCode
 
     def __init__(self, message: str) -> None:
         super().__init__(message)

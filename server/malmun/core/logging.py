@@ -3,35 +3,41 @@
 import logging
 import time
 import traceback
+from collections.abc import Sequence
 from http import HTTPStatus
 
 import structlog
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
-from structlog.typing import Processor
+from structlog.typing import ExcInfo, Processor
 
 from malmun.core.error_handlers import build_error_response
 
 logger = structlog.get_logger()
 
 
-def configure_logging(renderer: Processor, level: int = logging.INFO) -> None:
+def format_stack(exception_info: ExcInfo) -> str:
+    """The type and the stack. The message is left out because it may quote learner text."""
+    error_class, _, stack = exception_info
+    return "".join([*traceback.format_tb(stack), error_class.__name__])
+
+
+PRODUCTION_RENDERERS: tuple[Processor, ...] = (
+    structlog.processors.ExceptionRenderer(format_stack),
+    structlog.processors.JSONRenderer(),
+)
+
+
+def configure_logging(renderers: Sequence[Processor], level: int = logging.INFO) -> None:
     structlog.configure(
         processors=[
             structlog.processors.add_log_level,
             structlog.processors.TimeStamper(fmt="iso"),
-            renderer,
+            *renderers,
         ],
         wrapper_class=structlog.make_filtering_bound_logger(level),
-        cache_logger_on_first_use=True,
     )
     # uvicorn's access log repeats each request, with its query string.
     logging.getLogger("uvicorn.access").disabled = True
-
-
-def log_exception(event: str, error: Exception) -> None:
-    """Logs the type and the stack. The message is left out because it may quote learner text."""
-    stack = "".join(traceback.format_tb(error.__traceback__))
-    logger.error(event, error_type=type(error).__name__, stack=stack)
 
 
 class RequestLogMiddleware:
@@ -54,8 +60,8 @@ class RequestLogMiddleware:
 
         try:
             await self.app(scope, receive, send_and_record)
-        except Exception as error:
-            log_exception("request_failed", error)
+        except Exception:
+            logger.exception("request_failed")
             if status_code is None:
                 response = build_error_response(
                     HTTPStatus.INTERNAL_SERVER_ERROR, "server_error", "unexpected server error"

@@ -6,19 +6,19 @@ from typing import Annotated
 from pydantic import BaseModel, BeforeValidator, ConfigDict, Field
 from pydantic.alias_generators import to_camel
 
+from malmun.core.errors import ErrorCode
+
 MAX_TEXT_LENGTH = 1000
 
 
 class Schema(BaseModel):
     """camelCase in JSON and snake_case in Python."""
 
-    model_config = ConfigDict(
-        alias_generator=to_camel, populate_by_name=True, from_attributes=True
-    )
+    model_config = ConfigDict(alias_generator=to_camel, populate_by_name=True, from_attributes=True)
 
 
 class ErrorResponse(Schema):
-    code: str = Field(description="A stable identifier that the app translates.")
+    code: ErrorCode
     message: str
 
 

@@ -1,12 +1,16 @@
 """The implementations that an entry point hands to `create_app`."""
 
 from dataclasses import dataclass
+from typing import TYPE_CHECKING
 
-from malmun.ai.provider import AiProvider
 from malmun.core.clock import Clock
+
+if TYPE_CHECKING:
+    # The factory imports the language libraries, which take seconds to load.
+    from malmun.ai.factory import ManagedAiProvider
 
 
 @dataclass(frozen=True)
 class Services:
-    ai_provider: AiProvider
+    ai_provider: "ManagedAiProvider"
     clock: Clock

@@ -1,0 +1,64 @@
+from dataclasses import asdict, dataclass
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from malmun.accounts.caller import Caller
+from malmun.core.rate_limits import RateLimit, enforce_rate_limit
+from malmun.core.vocabulary import Language
+from malmun.moderation.models import AiOutputKind, AiReport
+from malmun.moderation.schemas import AiReportRequest
+from malmun.practice.saving import lock_feedback_item
+
+REPORT_LIMIT = RateLimit("report", timedelta(hours=1), max_per_account=30, max_per_address=300)
+
+
+@dataclass(frozen=True)
+class AiOutput:
+    output_kind: AiOutputKind
+    output_id: UUID
+    lang: Language
+    learner_text: str
+    output_text: str
+
+
+async def report_feedback_item(
+    database: AsyncSession, caller: Caller, item_id: UUID, request: AiReportRequest
+) -> None:
+    await enforce_rate_limit(
+        database, REPORT_LIMIT, str(caller.user.id), caller.client_address, caller.now
+    )
+    located = await lock_feedback_item(database, caller, item_id)
+    item = located.item
+    item.is_reported = True
+    item.is_save_decided = True
+    reason = item.reason.get_text(caller.user.ui_lang)
+    output = AiOutput(
+        output_kind="feedbackItem",
+        output_id=item.id,
+        lang=located.attempt.lang,
+        learner_text=located.answer.transcript,
+        output_text=f"{item.original} → {item.corrected}\n{reason}\n{item.alternative}",
+    )
+    await store_ai_report(database, caller, output, request)
+
+
+async def store_ai_report(
+    database: AsyncSession, caller: Caller, output: AiOutput, request: AiReportRequest
+) -> None:
+    await database.execute(
+        insert(AiReport)
+        .values(
+            **asdict(output),
+            **request.model_dump(),
+            reporter_id=caller.user.id,
+            status="open",
+            created_at=caller.now,
+        )
+        .on_conflict_do_update(
+            index_elements=[AiReport.reporter_id, AiReport.output_kind, AiReport.output_id],
+            set_=request.model_dump(),
+        )
+    )

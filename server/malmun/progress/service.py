@@ -1,0 +1,177 @@
+from dataclasses import dataclass
+from datetime import date, datetime, timedelta
+
+from sqlalchemy import bindparam, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import contains_eager, joinedload
+
+from malmun.accounts.caller import Caller
+from malmun.core.clock import get_local_date
+from malmun.core.vocabulary import Language
+from malmun.curriculum.models import Skill
+from malmun.progress.models import CanDo, DailyLog
+from malmun.progress.rules import count_required_successes, is_can_do_achieved
+from malmun.progress.schemas import CanDoProgress, DayProgress
+
+DAYS_PER_WEEK = 7
+# For a learner who finishes a loop before onboarding has set a target.
+DEFAULT_DAILY_TARGET = 1
+
+CAN_DOS_QUERY = (
+    select(CanDo)
+    .join(CanDo.skill)
+    .where(CanDo.user_id == bindparam("user_id"), Skill.lang == bindparam("lang"))
+    .order_by(
+        CanDo.achieved_at.desc().nulls_last(),
+        CanDo.transfer_successes.desc(),
+        CanDo.last_tried_at.desc(),
+    )
+    .options(contains_eager(CanDo.skill), joinedload(CanDo.retry_situation))
+)
+DAILY_LOGS_QUERY = select(DailyLog).where(
+    DailyLog.user_id == bindparam("user_id"),
+    DailyLog.date.between(bindparam("first_date"), bindparam("last_date")),
+)
+
+
+@dataclass(frozen=True)
+class CanDoCounts:
+    evidence_count: int
+    transfer_successes: int
+    transfer_tries: int
+    achieved_at: datetime | None
+
+
+@dataclass(frozen=True)
+class ProgressChange:
+    """The learner's progress right after one Live answer."""
+
+    can_do: CanDoCounts
+    is_can_do_just_achieved: bool
+    day: DayProgress
+    is_daily_target_just_met: bool
+
+
+@dataclass(frozen=True)
+class TransferTry:
+    skill_tag: str
+    is_success: bool
+    completes_loop: bool
+    answered_at: datetime
+    retry_situation_id: str | None
+
+
+async def find_can_do(database: AsyncSession, caller: Caller, skill_tag: str) -> CanDo | None:
+    return await database.scalar(
+        select(CanDo).where(CanDo.user_id == caller.user.id, CanDo.skill_tag == skill_tag)
+    )
+
+
+async def record_transfer(
+    database: AsyncSession, caller: Caller, transfer: TransferTry
+) -> ProgressChange:
+    """The caller's account must be locked."""
+    can_do = await find_can_do(database, caller, transfer.skill_tag) or CanDo(
+        user_id=caller.user.id,
+        skill_tag=transfer.skill_tag,
+        evidence_count=0,
+        transfer_successes=0,
+        transfer_tries=0,
+    )
+    can_do.transfer_tries += 1
+    can_do.transfer_successes += transfer.is_success
+    can_do.evidence_count += transfer.is_success
+    can_do.last_tried_at = transfer.answered_at
+    can_do.retry_situation_id = transfer.retry_situation_id
+    is_just_achieved = can_do.achieved_at is None and is_can_do_achieved(
+        can_do.transfer_successes, can_do.transfer_tries
+    )
+    if is_just_achieved:
+        can_do.achieved_at = transfer.answered_at
+    database.add(can_do)
+
+    day = await add_to_daily_log(database, caller, transfer)
+    is_target_just_met = transfer.completes_loop and day.loops_completed == day.daily_target
+    return ProgressChange(get_counts(can_do), is_just_achieved, day, is_target_just_met)
+
+
+async def add_to_daily_log(
+    database: AsyncSession, caller: Caller, transfer: TransferTry
+) -> DayProgress:
+    local_date = get_local_date(transfer.answered_at, caller.user.time_zone)
+    daily_target = caller.user.daily_target or DEFAULT_DAILY_TARGET
+    statement = insert(DailyLog).values(
+        user_id=caller.user.id,
+        date=local_date,
+        loops_completed=int(transfer.completes_loop),
+        successful_reuses=int(transfer.is_success),
+        daily_target=daily_target,
+    )
+    added = statement.excluded
+    result = await database.execute(
+        statement.on_conflict_do_update(
+            index_elements=[DailyLog.user_id, DailyLog.date],
+            set_={
+                "loops_completed": DailyLog.loops_completed + added.loops_completed,
+                "successful_reuses": DailyLog.successful_reuses + added.successful_reuses,
+                "daily_target": daily_target,
+            },
+        ).returning(DailyLog.loops_completed)
+    )
+    return build_day_progress(local_date, result.scalar_one(), daily_target)
+
+
+async def list_can_dos(database: AsyncSession, caller: Caller) -> list[CanDo]:
+    """Achieved first, then the nearest. Each has its skill and retry situation loaded."""
+    parameters = {"user_id": caller.user.id, "lang": caller.get_target_language()}
+    return list(await database.scalars(CAN_DOS_QUERY, parameters))
+
+
+async def list_week(database: AsyncSession, caller: Caller, today: date) -> list[DayProgress]:
+    """Monday to Sunday. A past day keeps the target that it had."""
+    monday = today - timedelta(days=today.weekday())
+    dates = [monday + timedelta(days=offset) for offset in range(DAYS_PER_WEEK)]
+    parameters = {"user_id": caller.user.id, "first_date": dates[0], "last_date": dates[-1]}
+    logs = {log.date: log for log in await database.scalars(DAILY_LOGS_QUERY, parameters)}
+    current_target = caller.get_plan().daily_target
+
+    def build_day(day: date) -> DayProgress:
+        if day not in logs:
+            return build_day_progress(day, 0, current_target)
+        target = logs[day].daily_target if day < today else current_target
+        return build_day_progress(day, logs[day].loops_completed, target)
+
+    return [build_day(day) for day in dates]
+
+
+def build_day_progress(day: date, loops_completed: int, daily_target: int) -> DayProgress:
+    return DayProgress(
+        date=day,
+        loops_completed=loops_completed,
+        daily_target=daily_target,
+        is_target_met=loops_completed >= daily_target,
+    )
+
+
+def get_counts(can_do: CanDo) -> CanDoCounts:
+    return CanDoCounts(
+        can_do.evidence_count, can_do.transfer_successes, can_do.transfer_tries, can_do.achieved_at
+    )
+
+
+def build_can_do_progress(counts: CanDoCounts, skill: Skill, ui_lang: Language) -> CanDoProgress:
+    required_successes = count_required_successes(counts.transfer_successes, counts.transfer_tries)
+    if counts.achieved_at:
+        # An achieved can-do stays achieved, whatever fails later.
+        required_successes = min(required_successes, counts.transfer_successes)
+    return CanDoProgress(
+        skill_tag=skill.tag,
+        skill_name=skill.name.get_text(ui_lang),
+        statement=skill.statement.get_text(ui_lang),
+        evidence_count=counts.evidence_count,
+        transfer_successes=counts.transfer_successes,
+        transfer_tries=counts.transfer_tries,
+        required_successes=required_successes,
+        achieved_at=counts.achieved_at,
+    )

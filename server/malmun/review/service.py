@@ -1,0 +1,122 @@
+from collections.abc import Iterable
+from dataclasses import asdict
+from uuid import UUID
+
+from sqlalchemy import bindparam, delete, func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from malmun.accounts.caller import Caller
+from malmun.core.clock import get_next_local_midnight
+from malmun.core.errors import NotFoundError
+from malmun.core.pagination import Page, PageRequest, fetch_page, order_newest_first
+from malmun.core.vocabulary import Language
+from malmun.review.card import Card
+from malmun.review.models import ReviewItem
+from malmun.review.schemas import ReviewItemResponse, SaveWordRequest
+
+INITIAL_INTERVAL_DAYS = 1
+INITIAL_EASE = 2.5
+
+NEWEST_FIRST = order_newest_first(ReviewItem.created_at, ReviewItem.id)
+DUE_COUNT_QUERY = select(func.count()).where(
+    ReviewItem.user_id == bindparam("user_id"),
+    ReviewItem.lang == bindparam("lang"),
+    ReviewItem.due_at <= bindparam("now"),
+)
+SAVED_KEYS_QUERY = select(ReviewItem.source_key).where(
+    ReviewItem.user_id == bindparam("user_id"),
+    ReviewItem.source_key.in_(bindparam("keys", expanding=True)),
+)
+
+
+async def save_card(database: AsyncSession, caller: Caller, card: Card) -> ReviewItem:
+    """Returns the new item, or the existing one with its schedule unchanged."""
+    result = await database.scalars(
+        insert(ReviewItem)
+        .values(
+            **asdict(card),
+            user_id=caller.user.id,
+            source_key=card.source_key,
+            interval_days=INITIAL_INTERVAL_DAYS,
+            ease=INITIAL_EASE,
+            due_at=get_next_local_midnight(caller.now, caller.user.time_zone),
+            created_at=caller.now,
+        )
+        # An update that changes nothing, because DO NOTHING would return no row.
+        .on_conflict_do_update(
+            index_elements=[ReviewItem.user_id, ReviewItem.source_key],
+            set_={"source_key": card.source_key},
+        )
+        .returning(ReviewItem)
+    )
+    return result.one()
+
+
+async def unsave_card(database: AsyncSession, caller: Caller, card: Card) -> None:
+    await database.execute(
+        delete(ReviewItem).where(
+            ReviewItem.user_id == caller.user.id, ReviewItem.source_key == card.source_key
+        )
+    )
+
+
+async def find_saved_keys(
+    database: AsyncSession, caller: Caller, cards: Iterable[Card]
+) -> set[str]:
+    """The `source_key` of each of `cards` that the caller has saved."""
+    parameters = {"user_id": caller.user.id, "keys": [card.source_key for card in cards]}
+    return set(await database.scalars(SAVED_KEYS_QUERY, parameters))
+
+
+async def save_word(
+    database: AsyncSession, caller: Caller, request: SaveWordRequest
+) -> ReviewItemResponse:
+    card = Card(request.lang or caller.get_target_language(), "word", request.front, request.back)
+    return build_item_response(await save_card(database, caller, card), caller.user.ui_lang)
+
+
+async def delete_item(database: AsyncSession, caller: Caller, item_id: UUID) -> None:
+    deleted_id = await database.scalar(
+        delete(ReviewItem)
+        .where(ReviewItem.id == item_id, ReviewItem.user_id == caller.user.id)
+        .returning(ReviewItem.id)
+    )
+    if deleted_id is None:
+        raise NotFoundError(f"review item {item_id} does not exist")
+
+
+async def list_items(
+    database: AsyncSession, caller: Caller, page: PageRequest
+) -> Page[ReviewItemResponse]:
+    query = select(ReviewItem).where(
+        ReviewItem.user_id == caller.user.id, ReviewItem.lang == caller.get_target_language()
+    )
+    rows, next_cursor = await fetch_page(database, query, NEWEST_FIRST, page)
+    items = [build_item_response(row, caller.user.ui_lang) for row in rows]
+    return Page(items=items, next_cursor=next_cursor)
+
+
+async def count_due_items(database: AsyncSession, caller: Caller) -> int:
+    result = await database.execute(
+        DUE_COUNT_QUERY,
+        {"user_id": caller.user.id, "lang": caller.get_target_language(), "now": caller.now},
+    )
+    return result.scalar_one()
+
+
+def build_item_response(item: ReviewItem, ui_lang: Language) -> ReviewItemResponse:
+    return ReviewItemResponse(
+        id=item.id,
+        lang=item.lang,
+        kind=item.kind,
+        feedback_item_id=item.feedback_item_id,
+        front=item.front,
+        back=item.back,
+        category=item.category,
+        reason=item.reason.get_text(ui_lang) if item.reason else None,
+        interval_days=item.interval_days,
+        ease=item.ease,
+        due_at=item.due_at,
+        created_at=item.created_at,
+    )

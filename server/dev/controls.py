@@ -1,0 +1,79 @@
+"""Routes through which end-to-end tests control the server. They affect every account."""
+
+from dataclasses import replace
+from datetime import datetime, timedelta
+from http import HTTPStatus
+from typing import Literal
+
+from fastapi import APIRouter, Request
+from pydantic import AwareDatetime, Field
+from sqlalchemy import delete
+
+from dev.clock import AdjustableClock
+from dev.fake_ai_provider import FakeAiProvider
+from malmun.ai.errors import FeedbackUnavailableError, NoSpeechError
+from malmun.core.dependencies import Database
+from malmun.core.rate_limits import RateLimitCounter
+from malmun.core.schemas import Schema
+from malmun.core.services import Services
+
+ERRORS = {"feedback_unavailable": FeedbackUnavailableError, "no_speech": NoSpeechError}
+
+
+class ClockChange(Schema):
+    time: AwareDatetime | None = None
+    advance_seconds: float = 0
+
+
+class ClockState(Schema):
+    time: datetime
+
+
+class AiScript(Schema):
+    """The fields after `provider` apply to the fake. An omitted field takes its default."""
+
+    provider: Literal["real", "fake"] = "fake"
+    score: int = Field(default=FakeAiProvider.score, ge=0, le=100)
+    transcript_text: str | None = None
+    is_possibly_misheard: bool = False
+    delay_seconds: float = 0
+    error: Literal["feedback_unavailable", "no_speech"] | None = None
+
+
+def create_fake_provider(script: AiScript) -> FakeAiProvider:
+    return FakeAiProvider(
+        **script.model_dump(exclude={"provider", "error"}),
+        error=ERRORS[script.error]("scripted failure") if script.error else None,
+    )
+
+
+def create_control_router(initial_services: Services, clock: AdjustableClock) -> APIRouter:
+    router = APIRouter(prefix="/dev")
+
+    @router.post("/clock")
+    async def change_clock(body: ClockChange) -> ClockState:
+        if body.time:
+            clock.set_time(body.time)
+        clock.advance_time(timedelta(seconds=body.advance_seconds))
+        return ClockState(time=clock.get_time())
+
+    @router.post("/ai", status_code=HTTPStatus.NO_CONTENT)
+    async def select_ai_provider(body: AiScript, request: Request) -> None:
+        request.app.state.services = (
+            replace(initial_services, ai_provider=create_fake_provider(body))
+            if body.provider == "fake"
+            else initial_services
+        )
+
+    @router.post("/rate-limits/reset", status_code=HTTPStatus.NO_CONTENT)
+    async def reset_rate_limits(database: Database) -> None:
+        await database.execute(delete(RateLimitCounter))
+
+    @router.post("/reset", status_code=HTTPStatus.NO_CONTENT)
+    async def reset_controls(request: Request, database: Database) -> None:
+        """Restores the clock, the provider and the rate limits. Accounts stay."""
+        clock.offset = timedelta()
+        request.app.state.services = initial_services
+        await reset_rate_limits(database)
+
+    return router

@@ -1,0 +1,44 @@
+"""The server of the end-to-end tests: `python -m dev.e2e` from server/."""
+
+import logging
+import sys
+
+from dev.clock import AdjustableClock
+from dev.controls import create_control_router
+from dev.databases import drop_database, get_database_name, replace_database_name
+from dev.server import DevSettings, create_dev_ai_provider, prepare_database, run_server
+from malmun.application import create_app
+from malmun.core.content_files import ContentError
+from malmun.core.services import Services
+from malmun.core.settings import StartupError, load_settings
+
+
+class EndToEndSettings(DevSettings):
+    database_url: str = "postgresql:///malmun_e2e"
+    api_host: str = "127.0.0.1"
+    password_hash_rounds: int = 4
+
+
+def get_disposable_url(database_url: str) -> str:
+    """Each start drops the database, so a name without "e2e" gets that suffix."""
+    name = get_database_name(database_url)
+    return database_url if "e2e" in name else replace_database_name(database_url, f"{name}_e2e")
+
+
+def start_end_to_end_server() -> None:
+    settings = load_settings(EndToEndSettings)
+    settings.database_url = get_disposable_url(settings.database_url)
+    drop_database(settings.database_url)
+    prepare_database(settings)
+    clock = AdjustableClock()
+    services = Services(ai_provider=create_dev_ai_provider(settings), clock=clock)
+    app = create_app(settings, services)
+    app.include_router(create_control_router(services, clock))
+    run_server(app, settings, logging.WARNING)
+
+
+if __name__ == "__main__":
+    try:
+        start_end_to_end_server()
+    except (StartupError, ContentError) as error:
+        sys.exit(str(error))

@@ -1,0 +1,59 @@
+"""The test logins of the development server."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import uuid4
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from malmun.accounts.caller import Caller
+from malmun.accounts.models import User
+from malmun.accounts.passwords import hash_password
+from malmun.core.settings import Settings
+from malmun.core.vocabulary import Language
+from malmun.placement.service import skip_placement
+
+PASSWORD = "malmun-dev"
+
+
+@dataclass(frozen=True)
+class Login:
+    email: str
+    description: str
+    ui_lang: Language
+    target_lang: Language
+
+
+LOGINS = (
+    Login("alex@example.com", "learns Korean, English interface", "en", "ko"),
+    Login("minji@example.com", "learns English, Korean interface", "ko", "en"),
+)
+
+
+async def add_logins(database: AsyncSession, settings: Settings, now: datetime) -> None:
+    """Leaves an existing account as it is."""
+    for login in LOGINS:
+        if await database.scalar(select(User.id).where(User.auth_subject == login.email)):
+            continue
+        user = User(
+            auth_subject=login.email,
+            password_hash=await hash_password(settings, PASSWORD),
+            birth_year=1990,
+            ui_lang=login.ui_lang,
+            time_zone="UTC",
+            target_lang=login.target_lang,
+            goal="travel",
+            daily_target=3,
+            terms_accepted_at=now,
+            created_at=now,
+        )
+        database.add(user)
+        await database.flush()
+        caller = Caller(user, session_id=uuid4(), level=None, client_address="", now=now)
+        await skip_placement(database, caller)
+
+
+def describe_logins() -> str:
+    lines = [f"  {login.email:<20}{login.description}" for login in LOGINS]
+    return "\n".join([f"Test logins (password {PASSWORD}):", *lines])

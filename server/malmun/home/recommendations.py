@@ -1,0 +1,132 @@
+"""What to practise next, and why."""
+
+from dataclasses import dataclass
+from itertools import pairwise
+
+from sqlalchemy import and_, bindparam, case, exists, func, or_, select
+from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from malmun.accounts.caller import Caller, LearningPlan
+from malmun.core.vocabulary import GOALS, LEVELS, Language
+from malmun.curriculum.models import Situation, SituationHistory
+from malmun.curriculum.service import HISTORY_JOIN, IS_ACTIVE_BASE_SITUATION, build_summary
+from malmun.home.schemas import Recommendation, RecommendationReason
+from malmun.practice.models import IS_UNFINISHED, Attempt
+from malmun.progress.models import CanDo
+
+NEXT_LEVELS = dict(pairwise(LEVELS))
+
+# The successes of a skill that is not achieved yet. An achieved skill ranks below an untried one.
+CAN_DO_NEARNESS = case(
+    (CanDo.achieved_at.is_not(None), -1), else_=func.coalesce(CanDo.transfer_successes, 0)
+)
+# The best situation to start in each goal of the learner's level, and in the next level.
+CANDIDATES_QUERY = (
+    select(Situation, SituationHistory.last_practised_at.is_(None), CAN_DO_NEARNESS)
+    .ext(distinct_on(Situation.level, Situation.goal))
+    .outerjoin(SituationHistory, HISTORY_JOIN)
+    .outerjoin(
+        CanDo, and_(CanDo.skill_tag == Situation.skill_tag, CanDo.user_id == bindparam("user_id"))
+    )
+    .where(
+        IS_ACTIVE_BASE_SITUATION,
+        Situation.lang == bindparam("lang"),
+        or_(
+            Situation.level == bindparam("level"),
+            and_(Situation.level == bindparam("next_level"), Situation.goal == bindparam("goal")),
+        ),
+        ~exists().where(
+            Attempt.user_id == bindparam("user_id"),
+            Attempt.situation_id == Situation.id,
+            IS_UNFINISHED,
+        ),
+    )
+    .order_by(
+        Situation.level,
+        Situation.goal,
+        SituationHistory.last_practised_at.nulls_first(),
+        CAN_DO_NEARNESS.desc(),
+        Situation.position,
+    )
+)
+
+
+@dataclass(frozen=True)
+class NewLoops:
+    best: Recommendation | None
+    # Empty while the learner's goal and level have an unseen situation.
+    alternatives: list[Recommendation]
+
+
+async def recommend_new_loops(database: AsyncSession, caller: Caller) -> NewLoops:
+    plan = caller.get_plan()
+    rows = await database.execute(
+        CANDIDATES_QUERY,
+        {
+            "user_id": caller.user.id,
+            "lang": plan.language,
+            "goal": plan.goal,
+            "level": plan.level,
+            "next_level": NEXT_LEVELS.get(plan.level, plan.level),
+        },
+    )
+    candidates = [
+        Recommendation(
+            reason=get_reason(plan, situation, is_unseen, nearness),
+            situation=build_summary(situation, caller.user.ui_lang),
+            attempt_id=None,
+        )
+        for situation, is_unseen, nearness in rows
+    ]
+    if not candidates:
+        return NewLoops(None, [])
+    best, *others = sorted(candidates, key=lambda candidate: get_rank(plan, candidate))
+    return NewLoops(best, [] if best.reason in ("unseen", "nearCanDo") else others)
+
+
+def get_reason(
+    plan: LearningPlan, situation: Situation, is_unseen: bool, nearness: int
+) -> RecommendationReason:
+    if situation.level != plan.level:
+        return "nextLevel"
+    if situation.goal != plan.goal:
+        return "otherGoal"
+    if not is_unseen:
+        return "leastRecent"
+    return "nearCanDo" if nearness > 0 else "unseen"
+
+
+def get_rank(plan: LearningPlan, candidate: Recommendation) -> tuple[bool, bool, int]:
+    """The learner's own goal and level first, then the next level, then the other goals."""
+    situation = candidate.situation
+    return situation.goal != plan.goal, situation.level != plan.level, GOALS.index(situation.goal)
+
+
+def recommend_retry(
+    can_dos: list[CanDo], unfinished_attempts: list[Attempt], ui_lang: Language
+) -> Recommendation | None:
+    """The retry of the skill that failed most recently."""
+    for can_do in sorted(can_dos, key=lambda can_do: can_do.last_tried_at, reverse=True):
+        situation = can_do.retry_situation
+        if situation and not situation.is_retired:
+            attempt_ids = (
+                each.id for each in unfinished_attempts if each.situation_id == situation.id
+            )
+            return Recommendation(
+                reason="retry",
+                situation=build_summary(situation, ui_lang),
+                attempt_id=next(attempt_ids, None),
+            )
+    return None
+
+
+def recommend_unfinished(attempts: list[Attempt], ui_lang: Language) -> Recommendation | None:
+    if not attempts:
+        return None
+    attempt = attempts[0]
+    return Recommendation(
+        reason="queuedLive" if attempt.step == "live" else "draft",
+        situation=build_summary(attempt.get_current_situation(), ui_lang),
+        attempt_id=attempt.id,
+    )

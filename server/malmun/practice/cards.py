@@ -1,0 +1,81 @@
+"""The review cards that an attempt offers."""
+
+from typing import get_args
+
+from malmun.ai.edits import find_sentence
+from malmun.ai.feedback import Span
+from malmun.core.vocabulary import Language
+from malmun.curriculum.models import Situation
+from malmun.practice.models import Answer, Attempt, FeedbackItem
+from malmun.practice.vocabulary import AnswerStep, ModelAnswerId
+from malmun.review.card import Card
+
+MODEL_ANSWER_IDS: dict[AnswerStep, tuple[ModelAnswerId, ...]] = {
+    "say": ("say-0", "say-1"),
+    "live": ("live-0", "live-1"),
+}
+
+
+def build_correction_card(language: Language, answer: Answer, item: FeedbackItem) -> Card:
+    """The front is the learner's sentence with this one mistake, and the back has none.
+
+    The sentence's other confirmed corrections are applied to both sides, so that the back never
+    teaches a mistake.
+    """
+    sentence = find_sentence(answer.transcript, item.span)
+    others: list[FeedbackItem] = []
+    for other in answer.items:
+        is_inside = (
+            sentence.start_index <= other.start_index <= other.end_index <= sentence.end_index
+        )
+        is_separate = not any(other.span.overlaps(each.span) for each in (item, *others))
+        if other.confirmed and is_inside and is_separate:
+            others.append(other)
+    return Card(
+        lang=language,
+        kind="correction",
+        front=correct_sentence(answer.transcript, sentence, others),
+        back=correct_sentence(answer.transcript, sentence, [item, *others]),
+        feedback_item_id=item.id,
+        category=item.category,
+        reason=item.reason,
+    )
+
+
+def correct_sentence(text: str, sentence: Span, items: list[FeedbackItem]) -> str:
+    text = text[: sentence.end_index]
+    for item in sorted(items, key=lambda item: item.start_index, reverse=True):
+        text = text[: item.start_index] + item.corrected + text[item.end_index :]
+    return text[sentence.start_index :]
+
+
+def build_model_answer_cards(attempt: Attempt) -> dict[ModelAnswerId, Card]:
+    """The model answers of the situations that the learner has answered."""
+    revealed: dict[AnswerStep, Situation] = {}
+    if attempt.kind == "loop" and attempt.step != "say":
+        revealed["say"] = attempt.situation
+    if attempt.step == "done":
+        revealed["live"] = attempt.get_current_situation()
+    return {
+        model_answer_id: Card(attempt.lang, "modelAnswer", translation, text)
+        for step, situation in revealed.items()
+        for model_answer_id, translation, text in zip(
+            MODEL_ANSWER_IDS[step],
+            situation.content.translation.model_answers,
+            situation.content.model_answers,
+            strict=True,
+        )
+    }
+
+
+def select_auto_saved_items(attempt: Attempt) -> list[tuple[Answer, FeedbackItem]]:
+    """The first instance of each confirmed mistake that the learner has not decided about."""
+    answers = filter(None, map(attempt.get_answer, get_args(AnswerStep)))
+    pairs = [(answer, item) for answer in answers for item in answer.items]
+    skipped_keys = {item.correction_key for _, item in pairs if item.is_save_decided}
+    selected = []
+    for answer, item in pairs:
+        if item.confirmed and item.correction_key not in skipped_keys:
+            selected.append((answer, item))
+            skipped_keys.add(item.correction_key)
+    return selected
