@@ -1,0 +1,94 @@
+"""The analysed answer that every rule reads. All indexes refer to its canonical text."""
+
+from bisect import bisect_right
+from collections.abc import Iterator
+from dataclasses import dataclass
+
+from malmun.ai.rules.korean.canonical_text import CanonicalText, build_canonical_text
+from malmun.ai.rules.korean.morphology import Morpheme, Word, analyse_morphemes, group_words
+from malmun.core.vocabulary import Register
+
+# Bounds on what a rule reads around a word, which keep the time linear in the answer's length.
+CONTEXT_LENGTH = 7
+MAX_CLAUSE_WORDS = 12
+
+
+@dataclass(frozen=True)
+class Comparison:
+    """The analyses of a passage before and after a replacement."""
+
+    original_morphemes: list[Morpheme]
+    corrected_morphemes: list[Morpheme]
+    # The increase in log probability under the analyser's language model.
+    score_gain: float
+
+    @property
+    def has_same_morphemes(self) -> bool:
+        """True when the analyser read the original as a variant of the corrected form."""
+        return [(item.form, item.tag) for item in self.original_morphemes] == [
+            (item.form, item.tag) for item in self.corrected_morphemes
+        ]
+
+
+@dataclass(frozen=True)
+class Answer:
+    canonical: CanonicalText
+    words: list[Word]
+    register: Register | None
+
+    @property
+    def text(self) -> str:
+        return self.canonical.text
+
+    def get_word(self, word_index: int) -> Word:
+        """Return the word at `word_index`, or the final full stop if it is out of range."""
+        return self.words[word_index if 0 <= word_index < len(self.words) else -1]
+
+    def get_word_index(self, text_index: int) -> int:
+        return max(bisect_right(self.words, text_index, key=lambda word: word.start_index) - 1, 0)
+
+    def get_morpheme(self, text_index: int) -> Morpheme:
+        morphemes = self.words[self.get_word_index(text_index)].morphemes
+        return next((item for item in morphemes if item.end_index > text_index), morphemes[-1])
+
+    def iterate_following(self, word_index: int) -> Iterator[tuple[int, Word]]:
+        """Yield the words after `word_index` to the end of its sentence, with their indexes."""
+        for index in range(word_index + 1, word_index + 1 + MAX_CLAUSE_WORDS):
+            word = self.get_word(index)
+            if word.tag == "SF" or self.words[index - 1].is_final:
+                return
+            yield index, word
+
+    def iterate_preceding(self, word_index: int) -> Iterator[Word]:
+        """Yield the words before `word_index`, nearest first, to the start of its sentence."""
+        for index in range(word_index - 1, word_index - 1 - MAX_CLAUSE_WORDS, -1):
+            word = self.get_word(index)
+            if word.tag == "SF" or word.is_final:
+                return
+            yield word
+
+    def find_predicate_index(self, word_index: int) -> int:
+        """Return the index of the next predicate in the sentence, or -1."""
+        following = self.iterate_following(word_index)
+        return next((index for index, word in following if word.is_predicate), -1)
+
+    def compare_replacement(self, start_index: int, end_index: int, corrected: str) -> Comparison:
+        first_word = self.words[self.get_word_index(start_index - CONTEXT_LENGTH)]
+        last_word = self.words[self.get_word_index(end_index + CONTEXT_LENGTH // 2)]
+        offset = max(first_word.start_index, start_index - 2 * CONTEXT_LENGTH)
+        prefix = self.text[offset:start_index]
+        suffix = self.text[end_index : min(last_word.end_index, end_index + 2 * CONTEXT_LENGTH)]
+        original = self.text[start_index:end_index]
+        original_morphemes, original_score = analyse_morphemes(prefix + original + suffix, offset)
+        morphemes, score = analyse_morphemes(prefix + corrected + suffix, offset)
+        return Comparison(original_morphemes, morphemes, score - original_score)
+
+
+def analyse_answer(source: str, register: Register | None) -> Answer:
+    canonical = build_canonical_text(source)
+    # The final full stop is a word of its own even where the analyser joins it to a symbol.
+    stop_index = len(canonical.text) - 1
+    morphemes, _ = analyse_morphemes(canonical.text)
+    morphemes = [item for item in morphemes if item.end_index <= stop_index]
+    morphemes.append(Morpheme(".", "SF", stop_index, stop_index + 1, is_unknown=False))
+    return Answer(canonical, group_words(canonical.text, morphemes), register)

@@ -1,0 +1,139 @@
+"""Groups the analyser's morphemes into words. Tags are those of the Sejong tag set."""
+
+from dataclasses import dataclass
+from functools import cached_property
+
+from malmun.language.korean import get_analyser
+
+NOUN_TAGS = ("NN", "NP", "NR", "XSN", "SL")
+PREDICATE_TAGS = ("VV", "VA", "VX", "VCN", "XSV", "XSA")
+DEPENDENT_TAGS = ("J", "E", "XS", "VCP", "Z")
+# The analyser splits 재미있다 and 좋아하다, which take other particles than their parts.
+EXISTENCE_COMPOUND_NOUNS = frozenset({"재미", "맛", "멋", "필요", "상관"})
+
+
+@dataclass(frozen=True)
+class Morpheme:
+    form: str
+    tag: str
+    start_index: int
+    end_index: int
+    is_unknown: bool
+
+    @property
+    def is_noun(self) -> bool:
+        return self.tag.startswith(NOUN_TAGS)
+
+    @property
+    def is_predicate(self) -> bool:
+        return self.tag.startswith(PREDICATE_TAGS)
+
+
+@dataclass(frozen=True)
+class Word:
+    """A content morpheme with its affixes, particles and endings."""
+
+    morphemes: tuple[Morpheme, ...]
+    text: str
+    start_index: int
+    end_index: int
+
+    @property
+    def tag(self) -> str:
+        return self.morphemes[0].tag
+
+    @cached_property
+    def stem(self) -> str:
+        """The predicate without 다, such as 공부하. Empty for other words and for the copula."""
+        indexes = [index for index, item in enumerate(self.morphemes) if item.is_predicate]
+        if not indexes:
+            return ""
+        stem = "".join(item.form for item in self.morphemes[: indexes[-1] + 1])
+        return stem.replace("좋어하", "좋아하").replace("좋어지", "좋아지")
+
+    @cached_property
+    def noun(self) -> str:
+        """The noun without the plural 들. Empty for a predicate."""
+        if self.stem or not self.morphemes[0].tag.startswith((*NOUN_TAGS, "XPN")):
+            return ""
+        parts = [item.form for item in self.morphemes if item.is_noun or item.tag == "XPN"]
+        return parts[0] + "".join(part for part in parts[1:] if part != "들")
+
+    @cached_property
+    def particle(self) -> str:
+        return "".join(item.form for item in self.morphemes if item.tag.startswith("J"))
+
+    @cached_property
+    def endings(self) -> tuple[Morpheme, ...]:
+        return tuple(item for item in self.morphemes if item.tag.startswith("E"))
+
+    @property
+    def last_ending(self) -> str:
+        return self.endings[-1].form if self.endings else ""
+
+    @property
+    def is_predicate(self) -> bool:
+        return bool(self.stem or self.endings)
+
+    @property
+    def is_modifier(self) -> bool:
+        return self.has_tag("ETM") or self.has_tag("ETN")
+
+    @property
+    def is_final(self) -> bool:
+        return self.has_tag("EF")
+
+    @property
+    def is_punctuation(self) -> bool:
+        return self.tag.startswith("S") and self.tag not in ("SL", "SH", "SN")
+
+    @property
+    def text_before_particle(self) -> str:
+        return self.text.removesuffix(self.particle)
+
+    def has_tag(self, tag: str) -> bool:
+        return any(item.tag.startswith(tag) for item in self.morphemes)
+
+    def has_ending(self, *forms: str) -> bool:
+        return any(item.form in forms for item in self.endings)
+
+
+def analyse_morphemes(text: str, offset: int = 0) -> tuple[list[Morpheme], float]:
+    """Return the morphemes of `text`, indexed from `offset`, and its log probability."""
+    tokens, score = get_analyser().analyze(text, z_coda=False, compatible_jamo=True)[0]
+    morphemes = [
+        Morpheme(token.form, token.tag, token.start + offset, token.end + offset, token.oov)
+        for token in tokens
+    ]
+    return morphemes, score
+
+
+def group_words(text: str, morphemes: list[Morpheme]) -> list[Word]:
+    groups: list[list[Morpheme]] = []
+    for morpheme in morphemes:
+        if groups and is_same_word(groups[-1], morpheme):
+            groups[-1].append(morpheme)
+        else:
+            groups.append([morpheme])
+    bounds = [(group[0].start_index, max(item.end_index for item in group)) for group in groups]
+    return [
+        Word(tuple(group), text[start_index:end_index], start_index, end_index)
+        for group, (start_index, end_index) in zip(groups, bounds, strict=True)
+    ]
+
+
+def is_same_word(group: list[Morpheme], morpheme: Morpheme) -> bool:
+    previous = group[-1]
+    if previous.tag in ("SF", "SP"):
+        return False
+    if morpheme.tag.startswith(DEPENDENT_TAGS) or previous.tag == "XPN":
+        return True
+    if morpheme.start_index < previous.end_index:
+        return True
+    if not morpheme.is_predicate:
+        return False
+    if morpheme.form in ("있", "없"):
+        return previous.form in EXISTENCE_COMPOUND_NOUNS
+    if morpheme.form in ("하", "지") and previous.form == "어":
+        return group[0].tag.startswith("VA")
+    return morpheme.form == "하" and previous.tag in ("NNG", "XR")

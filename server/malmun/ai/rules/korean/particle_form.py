@@ -1,0 +1,128 @@
+"""A particle or the copula in the wrong form for the sound before it: 기차을, 학생예요."""
+
+import re
+from collections.abc import Iterator
+
+from malmun.ai.feedback import Finding
+from malmun.ai.rules.korean.answer import Answer, Comparison
+from malmun.ai.rules.korean.inflection import PARTICLE_PAIRS, attach_particle, select_particle
+from malmun.ai.rules.korean.morphology import Morpheme
+from malmun.ai.rules.korean.rule import Rule
+from malmun.ai.rules.korean.word_lists import get_words
+from malmun.language.korean import get_final_consonant
+
+AFTER_VOWEL = Rule("particle_after_vowel", "particle_form")
+AFTER_CONSONANT = Rule("particle_after_consonant", "particle_form")
+AFTER_RIEUL = Rule("particle_after_rieul", "particle_form")
+COPULA_AFTER_VOWEL = Rule("copula_after_vowel", "copula")
+COPULA_AFTER_CONSONANT = Rule("copula_after_consonant", "copula")
+
+CONSONANT_FORMS = {form: pair[0] for pair in PARTICLE_PAIRS.items() for form in pair}
+COPULA_FORMS = ("이에요", "이야", "이었", "이라고", "이라서")
+# Standard Korean allows these after a vowel too: 친구이었다.
+UNCHECKED_FORMS = ("이었", "이야", "이라고", "이라서")
+PARTICLE_PATTERN = re.compile(
+    "(?<=[가-힣])(?=(" + "|".join(sorted(CONSONANT_FORMS, key=len, reverse=True)) + "))"
+)
+# These are also words: 이 책, 집 가요, 나 왔어요.
+WORD_LIKE_FORMS = ("이", "가", "와", "나", "야", "이나")
+INDEPENDENT_TAGS = ("MM", "NR", "NP", "VV", "VX", "IC")
+MIN_SCORE_GAIN = 2.0
+MIN_SCORE_GAIN_OVER_WORD = 6.0
+
+
+def find_particle_form_errors(answer: Answer) -> Iterator[Finding]:
+    for match in PARTICLE_PATTERN.finditer(answer.text):
+        index, particle = match.start(), match[1]
+        expected = select_particle(answer.text[index - 1], CONSONANT_FORMS[particle])
+        if particle == expected or particle in UNCHECKED_FORMS:
+            continue
+        if not is_candidate(answer, index, particle):
+            continue
+        end_index = index + len(particle)
+        comparison = answer.compare_replacement(index, end_index, expected)
+        noun_index = find_noun_index(comparison, index, expected)
+        if noun_index is None or not is_more_probable(answer, comparison, index, particle):
+            continue
+        noun = answer.text[noun_index:index]
+        if not has_other_reading(answer, noun, index, particle):
+            yield select_rule(noun, particle).build_finding(
+                noun_index,
+                end_index,
+                attach_particle(noun, CONSONANT_FORMS[particle]),
+                noun=noun,
+                particle=particle,
+                expected=expected,
+            )
+
+
+def is_candidate(answer: Answer, index: int, particle: str) -> bool:
+    """Exclude, without a second analysis, a syllable of a known word or of a verb ending."""
+    morpheme = answer.get_morpheme(index)
+    if morpheme.is_unknown:
+        return True
+    if morpheme.start_index < index:
+        return False
+    previous = answer.get_morpheme(index - 1)
+    if previous.is_noun:
+        return True
+    nouns = get_words("people", "places", "things", "one_syllable_nouns")
+    is_listed = any(answer.text[max(index - size, 0) : index] in nouns for size in (1, 2, 3))
+    return is_listed and not previous.tag.startswith("J")
+
+
+def find_noun_index(comparison: Comparison, index: int, expected: str) -> int | None:
+    """Return where the noun starts, if the corrected text is a known noun and its particle."""
+    morphemes = comparison.corrected_morphemes
+    before = [item for item in morphemes if item.start_index < index]
+    after = [item for item in morphemes if item.end_index > index]
+    if not before or not after or after[0].start_index < index - 1:
+        return None
+    if CONSONANT_FORMS[expected] in COPULA_FORMS:
+        before = [item for item in before if item.tag != "VCP"]
+        is_particle = any(item.tag == "VCP" and item.start_index <= index for item in morphemes)
+        is_particle = is_particle or after[0].tag.startswith(("VCP", "EF", "JKQ"))
+    else:
+        is_particle = after[0].tag.startswith("J") and after[0].form.startswith(expected)
+    if not is_particle or not before or before[-1].end_index != index:
+        return None
+    noun = before[-2] if before[-1].tag == "XSN" and len(before) > 1 else before[-1]
+    return noun.start_index if is_known_noun(noun, index) else None
+
+
+def is_known_noun(noun: Morpheme, end_index: int) -> bool:
+    if not noun.is_noun or noun.is_unknown:
+        return False
+    return end_index - noun.start_index > 1 or noun.form in get_words("one_syllable_nouns")
+
+
+def is_more_probable(answer: Answer, comparison: Comparison, index: int, particle: str) -> bool:
+    if comparison.has_same_morphemes:
+        return True
+    morpheme = answer.get_morpheme(index)
+    if morpheme.tag.startswith("J") and answer.get_morpheme(index - 1).is_noun:
+        return comparison.score_gain > -MIN_SCORE_GAIN
+    is_word = morpheme.tag.startswith(INDEPENDENT_TAGS) or morpheme.end_index > index + len(
+        particle
+    )
+    if is_word and not morpheme.is_unknown:
+        return comparison.score_gain > MIN_SCORE_GAIN_OVER_WORD
+    return comparison.score_gain > MIN_SCORE_GAIN
+
+
+def has_other_reading(answer: Answer, noun: str, index: int, particle: str) -> bool:
+    following = answer.text[index + len(particle) : index + len(particle) + 4]
+    if noun + particle[0] in get_words("particle_lookalikes"):
+        return True
+    if particle == "과":
+        return following.startswith(tuple(get_words("department_followers")))
+    return particle in WORD_LIKE_FORMS and following.startswith((".", "?", "!", "요."))
+
+
+def select_rule(noun: str, particle: str) -> Rule:
+    final = get_final_consonant(noun[-1])
+    if CONSONANT_FORMS[particle] in COPULA_FORMS:
+        return COPULA_AFTER_CONSONANT if final else COPULA_AFTER_VOWEL
+    if particle == "으로" and final:
+        return AFTER_RIEUL
+    return AFTER_CONSONANT if final else AFTER_VOWEL
