@@ -10,16 +10,21 @@ from malmun.ai.evidence import ModelReview, check_findings, check_objectives
 from malmun.ai.feedback import Analysis, ErrorClass, Finding, Transcript
 from malmun.ai.rubric import Rubric
 from malmun.ai.rules import english, korean
+from malmun.ai.scoring.phrase_sets import get_phrase_sets
+from malmun.ai.scoring.phrases import get_matcher
+from malmun.core.vocabulary import Language
 
 RULE_SETS = {"en": english, "ko": korean}
+WARM_UP_TEXTS = {"en": "She buy 2 ticket yesterday.", "ko": "어제 표을 2장 사요."}
 # From this similarity (0 to 100), an alternative only repeats the learner's answer.
 SAME_WORDING_SIMILARITY = 90
 
 
-def find_rule_errors(transcript: Transcript, rubric: Rubric | None) -> list[Finding]:
-    register = rubric.register if rubric else None
-    findings: list[Finding] = RULE_SETS[transcript.language].find_errors(transcript.text, register)
-    return findings
+def load_language_data(language: Language) -> None:
+    """Trigger the lazy loading of the analyser, the lexicon, the rule data and the phrase sets."""
+    RULE_SETS[language].find_errors(WARM_UP_TEXTS[language], "polite")
+    get_matcher(WARM_UP_TEXTS[language], language)
+    get_phrase_sets(language)
 
 
 def build_analysis(
@@ -28,8 +33,9 @@ def build_analysis(
     rule_findings: list[Finding] = []
     checked_error_classes: tuple[ErrorClass, ...] = ()
     if scoring.is_target_language(transcript.text, transcript.language):
-        rule_findings = find_rule_errors(transcript, rubric)
-        checked_error_classes = tuple(RULE_SETS[transcript.language].CHECKED_ERROR_CLASSES)
+        rule_set = RULE_SETS[transcript.language]
+        rule_findings = rule_set.find_errors(transcript.text, rubric.register if rubric else None)
+        checked_error_classes = rule_set.CHECKED_ERROR_CLASSES
     review = review or ModelReview()
     items = check_findings(transcript, rubric, rule_findings, review.findings)
     objectives_met, objective_items = check_objectives(transcript, rubric, review)

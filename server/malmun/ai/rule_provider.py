@@ -3,17 +3,12 @@
 import asyncio
 
 from malmun.ai import scoring
-from malmun.ai.analysis import build_analysis, find_rule_errors
+from malmun.ai.analysis import build_analysis, load_language_data
 from malmun.ai.feedback import Analysis, Transcript
 from malmun.ai.rubric import Rubric, Score
 from malmun.ai.speech.recognizer import SpeechRecognizer
 from malmun.ai.speech.transcription import transcribe_upload
-from malmun.core.vocabulary import Language
-
-WARM_UP_TRANSCRIPTS = (
-    Transcript("She bought two tickets yesterday.", "en"),
-    Transcript("어제 표를 두 장 샀어요.", "ko"),
-)
+from malmun.core.vocabulary import LANGUAGES, Language
 
 
 class RuleAiProvider:
@@ -36,8 +31,8 @@ class RuleAiProvider:
         return await asyncio.to_thread(scoring.score_answer, transcript, rubric, analysis)
 
     async def warm_up(self) -> None:
-        for transcript in WARM_UP_TRANSCRIPTS:
-            await asyncio.to_thread(find_rule_errors, transcript, None)
+        for language in LANGUAGES:
+            await asyncio.to_thread(load_language_data, language)
 
     async def close(self) -> None:
         await self._speech_recognizer.close()
