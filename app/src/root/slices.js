@@ -1,6 +1,7 @@
 import { authSlice } from '../features/auth';
 import { onboardingSlice } from '../features/onboarding';
+import { practiceDraftsSlice } from '../features/practice';
 import { preferencesSlice, sessionSlice } from '../shared/session';
 
 /** Every slice of the store, each created with `persistSlice`. */
-export const slices = [authSlice, onboardingSlice, preferencesSlice, sessionSlice];
+export const slices = [authSlice, onboardingSlice, practiceDraftsSlice, preferencesSlice, sessionSlice];

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Notice, TextField, useIsShortScreen } from '../components';
+import { ActionRow, Button, Notice, TextField, useIsShortScreen } from '../components';
 import { useServices } from '../services';
 import { createStyles } from '../theme';
 import { MicrophonePrompt } from './MicrophonePrompt';
@@ -139,22 +139,12 @@ export function AnswerComposer({
       onPress: switchMode,
     },
     !isRecording && extraAction,
-  ].filter(Boolean);
+  ];
 
   return (
     <View>
       <View style={styles.input}>{renderInput()}</View>
-      <View style={styles.actions}>
-        {actions.map((action) => (
-          <Button
-            key={action.label}
-            isCompact
-            variant="text"
-            isDisabled={isSubmitting}
-            {...action}
-          />
-        ))}
-      </View>
+      <ActionRow actions={actions} isDisabled={isSubmitting} style={styles.actions} />
     </View>
   );
 }
@@ -162,10 +152,5 @@ export function AnswerComposer({
 const useStyles = createStyles(({ spacing }) => ({
   input: { gap: spacing.md },
   shortInput: { minHeight: 72, maxHeight: 72 },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    marginTop: spacing.xs,
-  },
+  actions: { marginTop: spacing.xs },
 }));

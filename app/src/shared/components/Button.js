@@ -11,6 +11,7 @@ const CONTENT_COLORS = {
   tonal: 'primaryText',
   text: 'primaryText',
   danger: 'error',
+  dangerText: 'error',
 };
 
 /**
@@ -85,5 +86,6 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   secondary: { backgroundColor: colors.surface, borderWidth: 1.5, borderColor: colors.heading },
   tonal: { backgroundColor: colors.primaryTint },
   text: { minHeight: sizes.touchTarget },
+  dangerText: { minHeight: sizes.touchTarget },
   danger: { backgroundColor: colors.errorTint },
 }));

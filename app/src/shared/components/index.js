@@ -1,4 +1,5 @@
 // The component kit. Each component's JSDoc describes its props.
+export { ActionRow } from './ActionRow';
 export { BottomSheet } from './BottomSheet';
 export { Button } from './Button';
 export { Card, Divider, FeatureCard } from './Card';

@@ -1,0 +1,1 @@
+export { PracticeLayout as default } from '../../../features/practice';

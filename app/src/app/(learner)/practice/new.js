@@ -1,0 +1,1 @@
+export { NewAttemptScreen as default } from '../../../features/practice';

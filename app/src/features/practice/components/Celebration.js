@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Confetti } from './Confetti';
+import { FadeIn, FeatureCard, Kkachi, Text } from '../../../shared/components';
+import { createStyles } from '../../../shared/theme';
+
+/** Celebrates a can-do or a daily target that this answer reached. Renders nothing otherwise. */
+export function Celebration({ result }) {
+  const { t } = useTranslation('practice');
+  const styles = useStyles();
+  const milestones = [
+    result.isCanDoJustAchieved && {
+      title: t('celebration.canDo'),
+      message: result.canDo.statement,
+    },
+    result.isDailyTargetJustMet && {
+      title: t('celebration.dailyTarget'),
+      message: t('celebration.loopCount', { count: result.day.loopsCompleted }),
+    },
+  ].filter(Boolean);
+  if (milestones.length === 0) return null;
+
+  return (
+    <FadeIn role="status" style={styles.celebration}>
+      <FeatureCard style={styles.card}>
+        <View style={styles.portrait}>
+          <Kkachi pose="celebrating" size={68} />
+        </View>
+        <View style={styles.milestones}>
+          {milestones.map(({ title, message }) => (
+            <View key={title}>
+              <Text variant="subheading" weight="bold" color="onFeature">
+                {title}
+              </Text>
+              <Text variant="small" color="onFeature">
+                {message}
+              </Text>
+            </View>
+          ))}
+        </View>
+      </FeatureCard>
+      <Confetti />
+    </FadeIn>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  celebration: { zIndex: 1 },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, padding: spacing.lg },
+  portrait: { padding: spacing.sm, backgroundColor: colors.primaryTint, borderRadius: radii.round },
+  milestones: { flex: 1, gap: spacing.sm },
+}));

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { useErrorMessage } from '../../../shared/api';
+import { BottomSheet, Button, Notice, Text } from '../../../shared/components';
+import { practiceApi } from '../api';
+import { removeDraft } from '../draftsSlice';
+
+/** Asks before leaving an unfinished loop. The draft is already saved, unless it is discarded here. */
+export function ExitSheet({ attemptId, onLeave, onClose }) {
+  const { t } = useTranslation('practice');
+  const dispatch = useDispatch();
+  const getErrorMessage = useErrorMessage();
+  const [discardAttempt, { error, isLoading }] = practiceApi.useDiscardAttemptMutation();
+
+  async function discardLoop() {
+    const result = await discardAttempt(attemptId);
+    if (result.error) return;
+    dispatch(removeDraft(attemptId));
+    onLeave();
+  }
+
+  return (
+    <BottomSheet
+      isVisible
+      title={t('exit.title')}
+      onClose={onClose}
+      footer={
+        <>
+          <Button label={t('exit.save')} onPress={onLeave} />
+          <Button variant="text" label={t('exit.stay')} onPress={onClose} />
+          <Button
+            isCompact
+            variant="dangerText"
+            label={t('exit.discard')}
+            isLoading={isLoading}
+            onPress={discardLoop}
+          />
+        </>
+      }
+    >
+      <Text>{t('exit.message')}</Text>
+      {error && <Notice tone="error" message={getErrorMessage(error)} />}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,104 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Correction } from './Correction';
+import { FeedbackMenu } from './FeedbackMenu';
+import { SaveButton } from './SaveButton';
+import { SpokenExample } from './SpokenExample';
+import { TargetText } from './TargetText';
+import { SpeakButton } from '../../../shared/audio';
+import { Card, IconButton, Pill, Text } from '../../../shared/components';
+import { createStyles } from '../../../shared/theme';
+
+function getFootnoteKey(item) {
+  if (item.isReported) return 'feedback.reported';
+  if (item.isSaved) return 'feedback.saved';
+  if (item.willAutoSave) return 'feedback.willAutoSave';
+  return item.confirmed ? null : 'feedback.uncertainNote';
+}
+
+/**
+ * One feedback item. The card sends a report itself and then calls `onReported`.
+ *
+ * @param {object} props
+ * @param {import('../../../shared/api/generated/schema').components['schemas']['FeedbackItemResponse']} props.item
+ * @param {'en' | 'ko'} props.language The language of the answer.
+ * @param {(isSaved: boolean) => void} props.onSavedChange
+ * @param {() => void} props.onReported
+ */
+export function FeedbackCard({ item, language, onSavedChange, onReported }) {
+  const { t } = useTranslation('practice');
+  const styles = useStyles();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const isMissedObjective = item.errorClass === 'objective';
+  const footnoteKey = getFootnoteKey(item);
+
+  return (
+    <Card role="article" aria-label={item.corrected}>
+      <View style={styles.header}>
+        <View style={styles.pills}>
+          <Pill label={t(`categories.${item.category}`)} />
+          {item.confirmed ? (
+            <Pill tone="primary" icon="checkmark-circle" label={t('feedback.confirmed')} />
+          ) : (
+            <Pill tone="warning" icon="help-circle" label={t('feedback.uncertain')} />
+          )}
+        </View>
+        <SaveButton text={item.corrected} isSaved={item.isSaved} onChange={onSavedChange} />
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t('feedback.openMenu', { text: item.corrected })}
+          onPress={() => setIsMenuOpen(true)}
+        />
+      </View>
+      <View style={styles.correctionRow}>
+        {isMissedObjective ? (
+          <View style={styles.fill}>
+            <Text variant="overline">{t('feedback.couldAdd')}</Text>
+            <TargetText text={item.corrected} language={language} variant="subheading" />
+          </View>
+        ) : (
+          <Correction item={item} language={language} style={styles.fill} />
+        )}
+        <SpeakButton text={item.corrected} language={language} size={36} style={styles.play} />
+      </View>
+      <Text variant="small">{item.reason}</Text>
+      {item.alternative !== item.corrected && (
+        <SpokenExample
+          overline={t('feedback.moreNatural')}
+          text={item.alternative}
+          language={language}
+        />
+      )}
+      {footnoteKey && <Text variant="caption">{t(footnoteKey)}</Text>}
+      {isMenuOpen && (
+        <FeedbackMenu
+          item={item}
+          onSavedChange={onSavedChange}
+          onReported={onReported}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginVertical: -spacing.sm,
+    marginRight: -spacing.xs,
+  },
+  pills: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs + 2,
+    paddingVertical: spacing.sm,
+  },
+  correctionRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  play: { marginRight: -spacing.xs, marginVertical: -spacing.xs },
+  fill: { flex: 1 },
+}));

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SpokenExample } from './SpokenExample';
+import { Card, Kkachi, Text } from '../../../shared/components';
+import { createStyles } from '../../../shared/theme';
+
+/** Names what was checked in an answer with no feedback items. It does not call the answer correct. */
+export function NoMistakesCard({ checkedErrorClasses, alternative, language }) {
+  const { t } = useTranslation('practice');
+  const styles = useStyles();
+  const checks = checkedErrorClasses
+    .map((errorClass) => t(`errorClasses.${errorClass}`))
+    .join(', ');
+  return (
+    <Card>
+      <View style={styles.header}>
+        <Kkachi pose="celebrating" size={56} isAnimated={false} />
+        <Text variant="subheading" color="heading" role="heading" style={styles.title}>
+          {t('noMistakes.title')}
+        </Text>
+      </View>
+      {checks !== '' && <Text variant="small">{t('noMistakes.checked', { checks })}</Text>}
+      {alternative && (
+        <SpokenExample
+          overline={t('noMistakes.alternative')}
+          text={alternative}
+          language={language}
+        />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,30 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+
+import { ScoreRing } from './ScoreRing';
+import { playSuccessHaptic } from '../../../shared/audio';
+import { Text } from '../../../shared/components';
+import { createStyles } from '../../../shared/theme';
+
+export function ResultHeader({ score, previousScore, title, message }) {
+  const styles = useStyles();
+
+  useEffect(() => {
+    if (score.isPassed) playSuccessHaptic();
+  }, [score.isPassed]);
+
+  return (
+    <View style={styles.header}>
+      <ScoreRing score={score.total} previousScore={previousScore} isPassed={score.isPassed} />
+      <Text variant="title" role="heading" align="center" style={styles.title}>
+        {title}
+      </Text>
+      <Text align="center">{message}</Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  header: { alignItems: 'center', gap: 2 },
+  title: { marginTop: spacing.sm },
+}));

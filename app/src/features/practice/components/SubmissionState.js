@@ -1,0 +1,112 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useErrorMessage } from '../../../shared/api';
+import { RecordingPlayer } from '../../../shared/audio';
+import { ActionRow, Button, Card, EmptyState, Screen, Text } from '../../../shared/components';
+
+const SLOW_RESPONSE_MS = 7000;
+const UNUSABLE_AUDIO_CODES = ['no_speech', 'invalid_audio', 'audio_too_long'];
+
+function KeptAnswer({ answer }) {
+  if (answer.mode === 'voice') {
+    return answer.recording && <RecordingPlayer recording={answer.recording} style={styles.kept} />;
+  }
+  return (
+    <Card style={styles.kept}>
+      <Text variant="label" numberOfLines={4}>
+        {answer.text}
+      </Text>
+    </Card>
+  );
+}
+
+export function PendingState({ header, answer }) {
+  const { t } = useTranslation('practice');
+  const [isSlow, setIsSlow] = useState(false);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsSlow(true), SLOW_RESPONSE_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
+  return (
+    <Screen header={header}>
+      <EmptyState
+        pose={answer.mode === 'voice' ? 'listening' : 'thinking'}
+        title={t(`pending.${answer.mode}`)}
+        message={t(isSlow ? 'pending.slow' : 'pending.message')}
+      >
+        <KeptAnswer answer={answer} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+function useFailureContent(error, mode) {
+  const { t } = useTranslation('practice');
+  const getErrorMessage = useErrorMessage();
+  if (error.kind === 'offline') {
+    return {
+      icon: 'cloud-offline-outline',
+      title: t('components:offlineTitle'),
+      message: t(`failure.offline.${mode}`),
+    };
+  }
+  if (error.code === 'no_speech') {
+    return {
+      pose: 'listening',
+      icon: 'mic-off-outline',
+      title: t('failure.noSpeech.title'),
+      message: t('failure.noSpeech.message'),
+    };
+  }
+  const isRefused = error.kind === 'refused';
+  return {
+    pose: 'thinking',
+    icon: 'alert',
+    title: t(isRefused ? 'failure.refused' : 'failure.unavailable.title'),
+    message: isRefused ? getErrorMessage(error) : t(`failure.unavailable.${mode}`),
+  };
+}
+
+/** A failed submission. The answer stays in the draft, so the learner can resend or change it. */
+export function FailureState({ header, loop, stuckAction }) {
+  const { t } = useTranslation('practice');
+  const { answer, submission } = loop;
+  const content = useFailureContent(submission.error, answer.mode);
+
+  function answerAgain(mode) {
+    loop.discardRecording(mode);
+    loop.dismissFailure();
+  }
+
+  const [mainAction, otherAction] = UNUSABLE_AUDIO_CODES.includes(submission.error.code)
+    ? [
+        { label: t('audio:recordAgain'), icon: 'mic', onPress: () => answerAgain('voice') },
+        { label: t('audio:typeInstead'), onPress: () => answerAgain('text') },
+      ]
+    : [
+        { label: t('failure.retry'), icon: 'refresh', onPress: loop.submit },
+        { label: t('failure.changeAnswer'), onPress: loop.dismissFailure },
+      ];
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <>
+          <Button {...mainAction} />
+          <ActionRow actions={[otherAction, stuckAction]} />
+        </>
+      }
+    >
+      <EmptyState {...content}>
+        <KeptAnswer answer={answer} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ kept: { alignSelf: 'stretch' } });

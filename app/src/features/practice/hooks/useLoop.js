@@ -1,0 +1,108 @@
+import { useReducer, useRef } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { useErrorMessage } from '../../../shared/api';
+import { useToast } from '../../../shared/components';
+import { practiceApi } from '../api';
+import {
+  answerChanged,
+  answerPrefilled,
+  clearAnswer,
+  discardRecording,
+  getDraftAnswer,
+  getDraftSteps,
+  selectDraft,
+} from '../draftsSlice';
+import { createLoopState, getStep, reduceLoop } from '../loopMachine';
+import { submitAnswer } from '../submitAnswer';
+import { useItemActions } from './useItemActions';
+
+/** Connects the loop's state machine to the server and to the draft on the device. */
+export function useLoop(initialAttempt) {
+  const attemptId = initialAttempt.id;
+  const dispatch = useDispatch();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const draft = useSelector((storeState) => selectDraft(storeState, attemptId));
+  const [state, send] = useReducer(
+    reduceLoop,
+    { attempt: initialAttempt, draftSteps: getDraftSteps(draft) },
+    createLoopState,
+  );
+  const itemActions = useItemActions({ attemptId, itemChanges: state.itemChanges, send });
+  const [fetchAttempt] = practiceApi.useLazyGetAttemptQuery();
+  const [skipSay, { isLoading: isSkippingSay }] = practiceApi.useSkipSayMutation();
+  const [startLive, { isLoading: isStartingLive }] = practiceApi.useStartLiveMutation();
+  const isRequestingRef = useRef(false);
+  const step = getStep(state.view);
+
+  /** Resolves to the updated attempt, or to null after a failure or during another request. */
+  async function requestAttempt(sendRequest, onError) {
+    if (isRequestingRef.current) return null;
+    isRequestingRef.current = true;
+    try {
+      return await sendRequest().catch((error) => {
+        // The attempt moved on elsewhere, such as on another device.
+        if (error.code === 'step_out_of_order') return fetchAttempt(attemptId).unwrap();
+        throw error;
+      });
+    } catch (error) {
+      onError(error);
+      return null;
+    } finally {
+      isRequestingRef.current = false;
+    }
+  }
+
+  function showAttempt(attempt) {
+    if (attempt) send({ type: 'attemptReceived', attempt });
+  }
+
+  const showError = (error) => showToast(getErrorMessage(error), { isError: true });
+  const openView = (view) => send({ type: 'viewOpened', view });
+  const queueLive = () => requestAttempt(() => startLive(attemptId).unwrap(), showError);
+
+  async function submit() {
+    const attempt = await requestAttempt(
+      () => {
+        send({ type: 'answerSubmitted' });
+        return dispatch(submitAnswer({ attemptId, step }));
+      },
+      (error) => send({ type: 'answerFailed', error }),
+    );
+    showAttempt(attempt);
+  }
+
+  async function openThinkUnscored() {
+    const attempt = await requestAttempt(() => skipSay(attemptId).unwrap(), showError);
+    if (attempt) dispatch(clearAnswer({ attemptId, step: 'say' }));
+    showAttempt(attempt);
+  }
+
+  /** Returns to Say with an empty recorder (`voice`) or with the transcript to edit (`text`). */
+  function reopenSay(mode) {
+    const text = mode === 'text' ? state.attempt.think.answer.transcript : '';
+    dispatch(answerPrefilled({ attemptId, step: 'say', changes: { mode, text } }));
+    openView('say');
+  }
+
+  return {
+    ...state,
+    ...itemActions,
+    step,
+    answer: getDraftAnswer(draft, step),
+    sentRecordings: draft.sentRecordings,
+    canSkipSay: step === 'say' && state.attempt.step === 'say' && draft.hasTried,
+    isSkippingSay,
+    isStartingLive,
+    changeAnswer: (changes) => dispatch(answerChanged({ attemptId, step, changes })),
+    discardRecording: (mode) => dispatch(discardRecording({ attemptId, step, mode })),
+    dismissFailure: () => send({ type: 'failureDismissed' }),
+    openLive: async () => showAttempt(await queueLive()),
+    openThinkUnscored,
+    openView,
+    queueLive,
+    reopenSay,
+    submit,
+  };
+}

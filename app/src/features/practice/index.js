@@ -1,0 +1,11 @@
+export { FeedbackCard } from './components/FeedbackCard';
+export { NoMistakesCard } from './components/NoMistakesCard';
+export { ObjectiveList } from './components/ObjectiveList';
+export { ScoreParts } from './components/ScoreParts';
+export { ScoreRing } from './components/ScoreRing';
+export { TargetText, WordPressContext } from './components/TargetText';
+export { practiceDraftsSlice } from './draftsSlice';
+export { AttemptScreen } from './screens/AttemptScreen';
+export { NewAttemptScreen } from './screens/NewAttemptScreen';
+export { PracticeLayout } from './screens/PracticeLayout';
+export { getChangeMarks, getFeedbackMarks } from './textMarks';

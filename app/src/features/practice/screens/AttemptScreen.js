@@ -1,0 +1,80 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { practiceApi } from '../api';
+import { ExitSheet } from '../components/ExitSheet';
+import { LoopPlaceholder } from '../components/LoopPlaceholder';
+import { StepBar } from '../components/StepBar';
+import { useHardwareBack } from '../hooks/useHardwareBack';
+import { useLeaveLoop } from '../hooks/useLeaveLoop';
+import { useLoop } from '../hooks/useLoop';
+import { getPreviousView } from '../loopMachine';
+import { AnswerStep } from '../steps/AnswerStep';
+import { LiveResultStep } from '../steps/LiveResultStep';
+import { RebuildResultStep } from '../steps/RebuildResultStep';
+import { ThinkStep } from '../steps/ThinkStep';
+
+const COMPONENT_BY_VIEW = {
+  say: AnswerStep,
+  think: ThinkStep,
+  rebuild: AnswerStep,
+  rebuildResult: RebuildResultStep,
+  live: AnswerStep,
+  liveResult: LiveResultStep,
+};
+
+function Loop({ initialAttempt }) {
+  const loop = useLoop(initialAttempt);
+  const leaveLoop = useLeaveLoop();
+  const [isExitSheetOpen, setIsExitSheetOpen] = useState(false);
+  const StepComponent = COMPONENT_BY_VIEW[loop.view];
+
+  function requestExit() {
+    if (loop.view === 'liveResult') leaveLoop();
+    else setIsExitSheetOpen(true);
+  }
+
+  function confirmExit() {
+    setIsExitSheetOpen(false);
+    leaveLoop();
+  }
+
+  useHardwareBack(() => {
+    const previousView = getPreviousView(loop);
+    if (loop.submission.status === 'failed') loop.dismissFailure();
+    else if (previousView && loop.submission.status === 'idle') loop.openView(previousView);
+    else requestExit();
+  });
+
+  return (
+    <>
+      <StepComponent
+        key={loop.view}
+        loop={loop}
+        header={<StepBar step={loop.step} onClose={requestExit} />}
+        isSuspended={isExitSheetOpen}
+        onLeave={leaveLoop}
+      />
+      {isExitSheetOpen && (
+        <ExitSheet
+          attemptId={initialAttempt.id}
+          onLeave={confirmExit}
+          onClose={() => setIsExitSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** The loop of the `attemptId` parameter, at the step where it was left. */
+export function AttemptScreen() {
+  const { attemptId } = useLocalSearchParams();
+  const {
+    currentData: attempt,
+    error,
+    isFetching,
+    refetch,
+  } = practiceApi.useGetAttemptQuery(attemptId);
+  if (!attempt) return <LoopPlaceholder error={isFetching ? undefined : error} onRetry={refetch} />;
+  return <Loop key={attempt.id} initialAttempt={attempt} />;
+}

@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Divider, Header, Kkachi, Screen } from '../../../shared/components';
+import { createStyles } from '../../../shared/theme';
+import { FeedbackList } from '../components/FeedbackList';
+import { ModelAnswerSection, SkillSection, TranslationSection } from '../components/GuideSections';
+import { MisheardSheet } from '../components/MisheardSheet';
+import { NoMistakesCard } from '../components/NoMistakesCard';
+import { ObjectiveList } from '../components/ObjectiveList';
+import { ScoreCapNotice, ScoreParts } from '../components/ScoreParts';
+import { Transcript } from '../components/Transcript';
+
+function SayFeedback({ loop, answer, language }) {
+  const { t } = useTranslation('practice');
+  const styles = useStyles();
+  const [isMisheardSheetOpen, setIsMisheardSheetOpen] = useState(false);
+  const canReplaceTranscript = !answer.isTyped && loop.attempt.step === 'think';
+
+  return (
+    <>
+      <Transcript answer={answer} language={language} recording={loop.sentRecordings.say}>
+        {canReplaceTranscript && (
+          <Button
+            isCompact
+            variant="text"
+            icon="ear-outline"
+            label={t('misheard.open')}
+            onPress={() => setIsMisheardSheetOpen(true)}
+            style={styles.misheard}
+          />
+        )}
+      </Transcript>
+      <ScoreCapNotice score={answer.score} />
+      <FeedbackList items={answer.items} language={language} loop={loop} />
+      {answer.items.length === 0 && !answer.score.capReason && (
+        <NoMistakesCard
+          checkedErrorClasses={answer.checkedErrorClasses}
+          alternative={answer.alternative}
+          language={language}
+        />
+      )}
+      <MisheardSheet
+        isVisible={isMisheardSheetOpen}
+        onSelect={loop.reopenSay}
+        onClose={() => setIsMisheardSheetOpen(false)}
+      />
+    </>
+  );
+}
+
+export function ThinkStep({ header, loop }) {
+  const { t } = useTranslation('practice');
+  const { situation, think } = loop.attempt;
+  const { answer, guide } = think;
+  const language = situation.lang;
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <Button
+          icon="mic"
+          label={t(answer ? 'think.continue' : 'think.continueUnscored')}
+          onPress={() => loop.openView('rebuild')}
+        />
+      }
+    >
+      {answer ? (
+        <SayFeedback loop={loop} answer={answer} language={language} />
+      ) : (
+        <Header
+          title={t('think.unscoredTitle')}
+          subtitle={t('think.unscoredMessage')}
+          trailing={<Kkachi pose="thinking" size={72} />}
+        />
+      )}
+      <TranslationSection situation={situation} translation={guide.translation} />
+      <SkillSection skill={guide.skill} language={language} />
+      <ModelAnswerSection modelAnswers={guide.modelAnswers} language={language} loop={loop} />
+      {answer && (
+        <ScoreParts score={answer.score}>
+          <Divider />
+          <ObjectiveList objectives={answer.objectives} />
+        </ScoreParts>
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  misheard: { alignSelf: 'flex-start', marginLeft: -spacing.md, marginBottom: -spacing.md },
+}));
