@@ -286,3 +286,29 @@ sets:
   repair: [fix|repair|check|replace|change|exchange|help, look at, take|have a look, send someone|somebody, another, new|different one]
   routine_verb:
     - get|wake|go|come|leave|arrive|start|finish|end|open|close|work|eat|have|drink|take|make|do|cook|clean|wash|walk|run|jog|swim|play|read|watch|listen|study|sleep|check|answer|write|send|call|meet|visit|drive|ride|catch|feed|water|shop|buy|exercise|pick|give|bring|stay|deliver|use|bake|sell|put|teach
+  # Grammar
+  past_verb:
+    - was|were|did|had|went|came|got|made|took|gave|saw|ate|drank|bought|sold|met|left|lost|found|forgot|said|told|spoke|wrote|sent|spent|paid|felt|fell|broke|brought|began|ran|rode|drove|flew|swam|sat|slept|woke|taught|thought|won|led|built|kept|chose|caught|heard|sang|wore|read|put|hit|hurt|cut|quit
+    - $past
+  comparison:
+    - better|worse|cheaper|faster|quicker|slower|bigger|larger|smaller|longer|shorter|closer|nearer|farther|further|easier|harder|lighter|heavier|quieter|louder|noisier|newer|older|younger|higher|lower|warmer|cooler|safer|nicer|healthier|busier|cleaner|brighter|darker|friendlier|happier|prettier|stronger|simpler|fresher|calmer|earlier
+    - more|less $adjective
+    - more|less expensive|interesting|exciting|relaxing|tiring|crowded|fun|money|time
+    - pay|cost|learn|earn|like|enjoy|save ... more|less
+  problem_statement:
+    - $broken
+    - not|no|never
+    - wrong|missing|lost|missed|forgot|leak|dirty|noisy|loud|noise|late|twice|locked|flat|difficult|hard|confused|mistake
+    - too $adjective
+    - but
+  help_request:
+    - can|could|would|will you
+    - can|could|may i|we
+    - please
+    - i would like
+    - i need|want
+    - is it possible
+    - do you have|mind|know
+    - what should|can|do i
+    - is there
+  choice: [prefer|choose|pick|take|want|like|rather|better|best, go with|for|by, let us, i will, we should]
