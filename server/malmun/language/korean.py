@@ -14,6 +14,7 @@ FINAL_JAMO_TO_LETTER = str.maketrans(
     "".join(map(chr, range(0x11A8, 0x11C3))),
     "ㄱㄲㄳㄴㄵㄶㄷㄹㄺㄻㄼㄽㄾㄿㅀㅁㅂㅄㅅㅆㅇㅈㅊㅋㅌㅍㅎ",
 )
+LETTER_TO_FINAL_JAMO = {chr(letter): chr(jamo) for jamo, letter in FINAL_JAMO_TO_LETTER.items()}
 
 
 @cache
@@ -32,3 +33,13 @@ def is_syllable(character: str) -> bool:
 def get_final_consonant(syllable: str) -> str:
     """Return the 받침 of `syllable` as a letter ("ㄹ" for 물), or "" after a vowel."""
     return unicodedata.normalize("NFD", syllable)[2:].translate(FINAL_JAMO_TO_LETTER)
+
+
+def remove_final_consonant(text: str) -> str:
+    """Return `text` without the 받침 of its last syllable: 만들 gives 만드."""
+    return text[:-1] + unicodedata.normalize("NFC", unicodedata.normalize("NFD", text[-1])[:2])
+
+
+def add_final_consonant(text: str, letter: str) -> str:
+    """Return `text` with `letter` as the 받침 of its last syllable: 가 and ㅆ give 갔."""
+    return unicodedata.normalize("NFC", remove_final_consonant(text) + LETTER_TO_FINAL_JAMO[letter])

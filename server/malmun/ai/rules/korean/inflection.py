@@ -3,7 +3,12 @@
 from collections.abc import Iterable
 
 from malmun.ai.rules.korean.morphology import Word
-from malmun.language.korean import get_analyser, get_final_consonant, is_syllable
+from malmun.language.korean import (
+    LETTER_TO_FINAL_JAMO,
+    get_analyser,
+    get_final_consonant,
+    is_syllable,
+)
 
 # The form after a consonant, then the form after a vowel.
 PARTICLE_PAIRS = {
@@ -20,6 +25,7 @@ PARTICLE_PAIRS = {
     "이야": "야",
     "이었": "였",
 }
+CONSONANT_FORMS = {form: pair[0] for pair in PARTICLE_PAIRS.items() for form in pair}
 SUBJECT_FORMS = {"저": "제가", "나": "내가", "너": "네가", "누구": "누가"}
 
 
@@ -37,9 +43,23 @@ def attach_particle(noun: str, consonant_form: str) -> str:
     return noun + select_particle(noun, consonant_form)
 
 
+def replace_noun(word: Word, noun: str) -> str:
+    """Return `word` with another noun, and its particle or copula in the form that fits."""
+    suffix = word.text.removeprefix(word.noun)
+    forms = [form for form in CONSONANT_FORMS if suffix.startswith(form)]
+    form = max(forms, key=len, default="")
+    if form == "이" and word.has_tag("VCP"):
+        return noun + suffix
+    return attach_particle(noun, CONSONANT_FORMS.get(form, "")) + suffix.removeprefix(form)
+
+
 def join_morphemes(morphemes: Iterable[tuple[str, str]]) -> str:
     """Conjugate (form, tag) pairs into one word, with the contractions of speech."""
-    return str(get_analyser().join([(form, tag, False) for form, tag in morphemes]))
+    parts = [
+        (LETTER_TO_FINAL_JAMO.get(form[0], form[0]) + form[1:], tag, False)
+        for form, tag in morphemes
+    ]
+    return str(get_analyser().join(parts))
 
 
 def replace_endings(word: Word, endings: Iterable[tuple[str, str]]) -> str:

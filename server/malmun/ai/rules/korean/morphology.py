@@ -1,7 +1,10 @@
 """Groups the analyser's morphemes into words. Tags are those of the Sejong tag set."""
 
+import re
 from dataclasses import dataclass
 from functools import cached_property
+
+from kiwipiepy import PretokenizedToken
 
 from malmun.language.korean import get_analyser
 
@@ -10,6 +13,8 @@ PREDICATE_TAGS = ("VV", "VA", "VX", "VCN", "XSV", "XSA")
 DEPENDENT_TAGS = ("J", "E", "XS", "VCP", "Z")
 # The analyser splits 재미있다 and 좋아하다, which take other particles than their parts.
 EXISTENCE_COMPOUND_NOUNS = frozenset({"재미", "맛", "멋", "필요", "상관"})
+# Honorific verbs that the analyser can take for nouns or for the adjective 드세다.
+HONORIFIC_VERB_PATTERN = re.compile(r"(계|주무|(?<=[을를])드)세요")
 
 
 @dataclass(frozen=True)
@@ -49,7 +54,11 @@ class Word:
         if not indexes:
             return ""
         stem = "".join(item.form for item in self.morphemes[: indexes[-1] + 1])
-        return stem.replace("좋어하", "좋아하").replace("좋어지", "좋아지")
+        return stem.replace("좋어", "좋아")
+
+    @property
+    def lemma(self) -> str:
+        return self.stem + "다"
 
     @cached_property
     def noun(self) -> str:
@@ -80,6 +89,17 @@ class Word:
         return self.has_tag("ETM") or self.has_tag("ETN")
 
     @property
+    def is_adjective(self) -> bool:
+        tags = [item.tag for item in self.morphemes if item.is_predicate]
+        return bool(tags) and tags[-1].startswith(("VA", "XSA", "VCN"))
+
+    @property
+    def is_attribute(self) -> bool:
+        """True for an adjective that modifies the next word: 맛있는, 조용하게."""
+        is_adjective = self.is_adjective and self.stem not in ("있", "없")
+        return is_adjective and self.last_ending in ("ㄴ", "은", "는", "게")
+
+    @property
     def is_final(self) -> bool:
         return self.has_tag("EF")
 
@@ -100,12 +120,21 @@ class Word:
 
 def analyse_morphemes(text: str, offset: int = 0) -> tuple[list[Morpheme], float]:
     """Return the morphemes of `text`, indexed from `offset`, and its log probability."""
-    tokens, score = get_analyser().analyze(text, z_coda=False, compatible_jamo=True)[0]
+    fixed_spans = list(map(build_honorific_span, HONORIFIC_VERB_PATTERN.finditer(text)))
+    tokens, score = get_analyser().analyze(
+        text, z_coda=False, compatible_jamo=True, pretokenized=fixed_spans or None
+    )[0]
     morphemes = [
         Morpheme(token.form, token.tag, token.start + offset, token.end + offset, token.oov)
         for token in tokens
     ]
     return morphemes, score
+
+
+def build_honorific_span(match: re.Match[str]) -> tuple[int, int, list[PretokenizedToken]]:
+    length = len(match.group())
+    stem = PretokenizedToken(match[1] + "시", "VV", 0, length - 1)
+    return *match.span(), [stem, PretokenizedToken("어요", "EF", length - 1, length)]
 
 
 def group_words(text: str, morphemes: list[Morpheme]) -> list[Word]:

@@ -5,7 +5,7 @@ from collections.abc import Iterator
 
 from malmun.ai.feedback import Finding
 from malmun.ai.rules.korean.answer import Answer, Comparison
-from malmun.ai.rules.korean.inflection import PARTICLE_PAIRS, attach_particle, select_particle
+from malmun.ai.rules.korean.inflection import CONSONANT_FORMS, attach_particle, select_particle
 from malmun.ai.rules.korean.morphology import Morpheme
 from malmun.ai.rules.korean.rule import Rule
 from malmun.ai.rules.korean.word_lists import get_words
@@ -17,10 +17,9 @@ AFTER_RIEUL = Rule("particle_after_rieul", "particle_form")
 COPULA_AFTER_VOWEL = Rule("copula_after_vowel", "copula")
 COPULA_AFTER_CONSONANT = Rule("copula_after_consonant", "copula")
 
-CONSONANT_FORMS = {form: pair[0] for pair in PARTICLE_PAIRS.items() for form in pair}
 COPULA_FORMS = ("이에요", "이야", "이었", "이라고", "이라서")
-# Standard Korean allows these after a vowel too: 친구이었다.
-UNCHECKED_FORMS = ("이었", "이야", "이라고", "이라서")
+# The copula module checks the first two. The rest are standard after a vowel too: 친구이었다.
+UNCHECKED_FORMS = ("이에요", "예요", "이었", "이야", "이라고", "이라서")
 PARTICLE_PATTERN = re.compile(
     "(?<=[가-힣])(?=(" + "|".join(sorted(CONSONANT_FORMS, key=len, reverse=True)) + "))"
 )
@@ -64,7 +63,7 @@ def is_candidate(answer: Answer, index: int, particle: str) -> bool:
     if morpheme.start_index < index:
         return False
     previous = answer.get_morpheme(index - 1)
-    if previous.is_noun:
+    if previous.is_noun or previous.tag == "MAG":
         return True
     nouns = get_words("people", "places", "things", "one_syllable_nouns")
     is_listed = any(answer.text[max(index - size, 0) : index] in nouns for size in (1, 2, 3))
@@ -81,7 +80,7 @@ def find_noun_index(comparison: Comparison, index: int, expected: str) -> int | 
     if CONSONANT_FORMS[expected] in COPULA_FORMS:
         before = [item for item in before if item.tag != "VCP"]
         is_particle = any(item.tag == "VCP" and item.start_index <= index for item in morphemes)
-        is_particle = is_particle or after[0].tag.startswith(("VCP", "EF", "JKQ"))
+        is_particle = is_particle or after[0].tag.startswith(("VCP", "EF", "JKQ", "JX"))
     else:
         is_particle = after[0].tag.startswith("J") and after[0].form.startswith(expected)
     if not is_particle or not before or before[-1].end_index != index:
@@ -91,7 +90,7 @@ def find_noun_index(comparison: Comparison, index: int, expected: str) -> int | 
 
 
 def is_known_noun(noun: Morpheme, end_index: int) -> bool:
-    if not noun.is_noun or noun.is_unknown:
+    if noun.is_unknown or not (noun.is_noun or noun.form in get_words("adverbial_nouns")):
         return False
     return end_index - noun.start_index > 1 or noun.form in get_words("one_syllable_nouns")
 

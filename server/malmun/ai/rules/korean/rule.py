@@ -19,10 +19,10 @@ def load_reasons() -> dict[str, LocalizedText]:
     return read_rule_data("ko", "reasons", dict[str, LocalizedText])
 
 
-def format_reason(template: str, values: dict[str, str]) -> str:
+def format_reason(template: str, values: dict[str, str], value_format: str = "{}") -> str:
     def format_placeholder(match: re.Match[str]) -> str:
         value = values[match[1]]
-        return value + (select_particle(value, match[2]) if match[2] else "")
+        return value_format.format(value) + (select_particle(value, match[2]) if match[2] else "")
 
     return PLACEHOLDER_PATTERN.sub(format_placeholder, template)
 
@@ -54,7 +54,7 @@ class Rule:
             span=Span(start_index, end_index),
             corrected=corrected,
             reason=LocalizedText(
-                en=format_reason(template.en, values), ko=format_reason(template.ko, values)
+                en=format_reason(template.en, values), ko=format_reason(template.ko, values, "‘{}’")
             ),
             confidence=DOUBTFUL_CONFIDENCE if self.is_hint else get_confidence("ko", self.id),
             alternative=alternative,

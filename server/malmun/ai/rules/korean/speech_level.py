@@ -106,7 +106,11 @@ def get_tense_endings(word: Word) -> list[tuple[str, str]]:
 
 
 def build_polite_form(word: Word) -> str:
-    is_request = word.last_ending == "어라" or word.stem == "말" or word.text in ("줘", "주라")
+    is_request = (
+        word.last_ending == "어라"
+        or word.stem == "말"
+        or (word.text.endswith("줘") and word.stem.endswith("주"))
+    )
     if is_request:
         return replace_endings(word, [("세요", "EF")]) if word.stem != "말" else "마세요"
     if word.last_ending not in REPLACED_ENDINGS:

@@ -1,10 +1,11 @@
 # One reason per rule id. {noun:은} inserts the value with the fitting form of the particle.
+# Values in Korean reasons are put in quotation marks.
 particle_after_vowel:
   en: "{noun} ends in a vowel, so it takes {expected}. Use {particle} only after a consonant."
-  ko: "{noun:은} 받침이 없어서 ‘{expected}’ 형태를 써요. ‘{particle}’ 형태는 받침 뒤에 와요."
+  ko: "{noun:은} 받침이 없어서 {expected:을} 써요. {particle:은} 받침 뒤에 와요."
 particle_after_consonant:
   en: "{noun} ends in a consonant, so it takes {expected}. Use {particle} after a vowel."
-  ko: "{noun:은} 받침이 있어서 ‘{expected}’ 형태를 써요. ‘{particle}’ 형태는 받침이 없을 때 써요."
+  ko: "{noun:은} 받침이 있어서 {expected:을} 써요. {particle:은} 받침이 없을 때 써요."
 particle_after_rieul:
   en: "{noun} ends in ㄹ, so it takes 로. Use 으로 after other consonants: 지하철로, but 집으로."
   ko: "{noun:은} ㄹ 받침으로 끝나서 ‘로’를 써요. ‘으로’는 다른 받침 뒤에 써요: 지하철로, 집으로."
@@ -80,8 +81,8 @@ formal_ending:
   en: "Add 습니다 to a stem that ends in a consonant and ㅂ니다 to one that ends in a vowel: {corrected}, not {original}."
   ko: "어간에 받침이 있으면 ‘습니다’, 없으면 ‘ㅂ니다’를 붙여요. {original:이} 아니라 {corrected:이라고} 해요."
 formal_ending_spelling:
-  en: "The formal ending after a consonant is 습니다, so {original} is written {corrected}."
-  ko: "받침 뒤에는 ‘습니다’를 붙여요. {original:이} 아니라 {corrected:이라고} 써요."
+  en: "The formal ending is always spelled 습니다 or ㅂ니다, so {original} is written {corrected}."
+  ko: "소리와 달리 ‘습니다’나 ‘ㅂ니다’로 적어요. {original:이} 아니라 {corrected:이라고} 써요."
 polite_ending:
   en: "요 follows the 아/어 form of {lemma}, so say {corrected}, not {original}."
   ko: "‘요’는 {lemma}의 ‘아/어’ 형태 뒤에 붙어요. {original:이} 아니라 {corrected:이라고} 해요."
@@ -94,6 +95,12 @@ adjective_ending:
 verb_ending:
   en: "{lemma} takes 는 here, as verbs and words in 있다 or 없다 do. Say {corrected}, not {original}."
   ko: "동사와 ‘있다, 없다’로 끝나는 말에는 ‘는’을 붙여요. {original:이} 아니라 {corrected:이라고} 해요."
+fixed_ending:
+  en: "Before {following} the verb has one fixed form, whatever the tense: {corrected}, not {original}."
+  ko: "{following} 앞에서는 시제와 상관없이 형태가 정해져 있어요. {original:이} 아니라 {corrected:이라고} 해요."
+sound_spelling:
+  en: "{original} sounds right, but it is written {corrected}."
+  ko: "{original:은} 소리는 같지만 {corrected:이라고} 써요."
 
 action_location:
   en: "{lemma} is an action that happens at {noun}, so use 에서. 에 marks where something is or where you go."
@@ -123,8 +130,8 @@ means_particle:
   en: "{noun} is how you travel, so it takes (으)로: {corrected}."
   ko: "교통수단에는 ‘(으)로’를 붙여서 {corrected:이라고} 해요."
 companion_particle:
-  en: "“With {noun}” needs 하고 or (이)랑 before {adverb}: {corrected} {adverb}."
-  ko: "함께하는 사람 뒤에는 ‘하고’나 ‘(이)랑’을 붙여서 {corrected} {adverb:이라고} 해요."
+  en: "“With {noun}” needs 와/과 or 하고 before {adverb}: {corrected} {adverb}."
+  ko: "함께하는 사람 뒤에는 ‘와/과’나 ‘하고’를 붙여서 {adverb} 앞에서 {corrected:이라고} 해요."
 time_without_particle:
   en: "{noun} takes no 에. Neither do 오늘, 어제, 내일 and 지금, unlike 주말에 or 세 시에."
   ko: "{noun}에는 ‘에’를 붙이지 않아요. ‘주말에’, ‘세 시에’와 달리 오늘, 어제, 내일, 지금은 그대로 써요."
@@ -158,8 +165,8 @@ short_number:
   en: "하나, 둘, 셋, 넷 and 스물 shorten to 한, 두, 세, 네 and 스무 before a counter: {corrected}."
   ko: "하나, 둘, 셋, 넷, 스물은 단위 앞에서 한, 두, 세, 네, 스무가 돼요. {corrected:이라고} 해요."
 counter_choice:
-  en: "{noun} is counted with {corrected}, not {counter}."
-  ko: "{noun:을} 셀 때는 {counter:이} 아니라 {corrected:을} 써요."
+  en: "{noun} is counted with {expected}, not {counter}."
+  ko: "{noun:을} 셀 때는 {counter:이} 아니라 {expected:을} 써요."
 
 negation_order:
   en: "{lemma} is a noun plus 하다, so {adverb} goes right before 하다: {corrected}."

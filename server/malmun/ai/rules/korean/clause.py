@@ -1,0 +1,113 @@
+"""Relates a noun to the predicate that governs it."""
+
+from dataclasses import dataclass
+
+from malmun.ai.feedback import Finding
+from malmun.ai.rules.korean.answer import Answer
+from malmun.ai.rules.korean.inflection import attach_particle, select_particle
+from malmun.ai.rules.korean.morphology import Word
+from malmun.ai.rules.korean.rule import Rule
+from malmun.ai.rules.korean.word_lists import get_words
+
+# After these endings a clause is complete, so a noun before it rarely belongs to a later verb.
+CLAUSE_ENDINGS = ("지만", "는데", "ㄴ데", "은데", "니까", "으니까")
+
+
+@dataclass(frozen=True)
+class Clause:
+    """A noun, the next predicate, and their context within the sentence."""
+
+    noun: Word
+    predicate: Word
+    preceding: list[Word]
+    between: list[Word]
+    following: list[Word]
+
+    @property
+    def is_adjacent(self) -> bool:
+        """True when only adverbs or a count separate the noun from the predicate."""
+        return all(
+            word.tag in ("MAG", "MM", "NR")
+            or word.text in get_words("adverbial_nouns", "native_counters")
+            for word in self.between
+        )
+
+    @property
+    def is_main(self) -> bool:
+        """True when no later predicate can govern the noun."""
+        predicate = self.predicate
+        if predicate.is_modifier and not self.has_auxiliary:
+            return False
+        later = [word for word in self.following if word.is_predicate]
+        return not later or self.has_auxiliary or predicate.has_ending(*CLAUSE_ENDINGS)
+
+    @property
+    def has_auxiliary(self) -> bool:
+        """True for 먹고 싶어요, 먹지 않아요, 먹어야 해요, 먹을 거예요 and 먹을 수 있어요."""
+        if not self.following:
+            return False
+        ending, following = self.predicate.last_ending, self.following[0]
+        if ending in ("ㄹ", "을"):
+            return following.noun == "수" or (
+                following.noun in ("거", "것") and following.has_tag("VCP")
+            )
+        auxiliaries = {
+            "고": ("싶", "있"),
+            "지": ("않", "못하", "말"),
+            "어야": ("하", "되"),
+            "려고": ("하",),
+            "으려고": ("하",),
+            "어도": ("되",),
+            "어": ("주", "보"),
+        }
+        is_last = following.is_final or following.has_ending("어서", *CLAUSE_ENDINGS)
+        has_more_predicates = any(word.is_predicate for word in self.following[1:])
+        is_auxiliary = following.stem in auxiliaries.get(ending, ())
+        return is_auxiliary and (is_last or not has_more_predicates)
+
+    def has_following_stem(self, *stems: str) -> bool:
+        return any(word.stem in stems for word in self.following)
+
+
+def find_clause(answer: Answer, noun_index: int) -> Clause | None:
+    """Return the clause of the noun at `noun_index`, or None if no verb or adjective follows."""
+    noun = answer.words[noun_index]
+    is_nominalised = noun.last_ending == "기" and bool(noun.particle)
+    if not is_nominalised and (not noun.noun or noun.is_predicate):
+        return None
+    predicate_index = answer.find_predicate_index(noun_index)
+    if noun.particle.startswith("에") and answer.get_word(predicate_index).is_attribute:
+        # 식당에 맛있는 음식을 먹어요, but not 학교에 가까운 식당에서 먹어요.
+        if answer.get_word(predicate_index).stem not in get_words("place_adjectives"):
+            predicate_index = answer.find_predicate_index(predicate_index)
+    predicate = answer.get_word(predicate_index)
+    if not predicate.stem or not predicate.endings:
+        return None
+    between = answer.words[noun_index + 1 : predicate_index]
+    if any(word.is_punctuation for word in between):
+        return None
+    following = [word for _, word in answer.iterate_following(predicate_index)]
+    return Clause(noun, predicate, list(answer.iterate_preceding(noun_index)), between, following)
+
+
+def list_clauses(answer: Answer) -> list[Clause]:
+    clauses = (find_clause(answer, index) for index in range(len(answer.words)))
+    return [clause for clause in clauses if clause]
+
+
+def build_particle_finding(
+    rule: Rule, clause: Clause, particle: str, alternative: str | None = None
+) -> Finding:
+    """Replace the noun's particle with `particle`, given in its form after a consonant."""
+    word = clause.noun
+    noun = word.text_before_particle
+    return rule.build_finding(
+        word.start_index,
+        word.end_index,
+        attach_particle(noun, particle),
+        alternative=alternative and attach_particle(noun, alternative),
+        noun=noun,
+        original=word.text,
+        expected=select_particle(noun, particle),
+        lemma=clause.predicate.lemma,
+    )

@@ -1,0 +1,151 @@
+"""A predicate with a wrong stem or ending: 먹아요, 춥어요, 만들습니다.
+
+The analyser accepts some of these silently and misreads others, so the text is matched against
+generated wrong forms, and the analyser only judges whether the correction reads better.
+"""
+
+import re
+from collections.abc import Iterator
+from functools import cache
+from os.path import commonprefix
+
+from malmun.ai.feedback import Finding
+from malmun.ai.rules.data_files import read_word_lists
+from malmun.ai.rules.korean.answer import Answer, Comparison
+from malmun.ai.rules.korean.conjugation_table import Stem, WrongForm, generate_wrong_forms
+from malmun.ai.rules.korean.morphology import Word, group_words
+from malmun.ai.rules.korean.rule import Rule
+from malmun.ai.rules.korean.word_lists import get_words
+
+STEM_TAGS = ("VV", "VA", "VX", "VV-I", "VA-I")
+# The part of a generated form that lies after the predicate.
+NEXT_WORD_PATTERN = re.compile(r"(\.|거예요|거야|겁니|수있|수없|때|싶|않|(?<=[^요])[주줘보봐봤])$")
+MAX_FORM_LENGTH = 8
+MIN_SCORE_GAIN = 4.0
+MIN_SAME_STEM_GAIN = -3.0
+HOMOGRAPH_CONTEXT_LENGTH = 10
+
+
+@cache
+def load_homograph_contexts() -> dict[str, frozenset[str]]:
+    return read_word_lists("ko", "homograph_stems")
+
+
+@cache
+def load_listed_wrong_forms() -> dict[str, list[WrongForm]]:
+    forms: dict[str, list[WrongForm]] = {}
+    for tag in STEM_TAGS:
+        for text in sorted(get_words(tag)):
+            for form in generate_wrong_forms(Stem(text, tag)).values():
+                forms.setdefault(form.text, []).append(form)
+    return forms
+
+
+def find_conjugation_errors(answer: Answer) -> Iterator[Finding]:
+    analysed_stems = collect_analysed_stems(answer)
+    next_index = 0
+    for index in range(len(answer.text)):
+        if index < next_index:
+            continue
+        checked = [
+            (form, comparison)
+            for form in list_matching_forms(answer, index, analysed_stems.get(index))
+            if (comparison := verify_form(answer, index, form))
+        ]
+        if checked:
+            form, comparison = max(checked, key=lambda pair: pair[1].score_gain)
+            next_index = index + len(form.text)
+            yield build_finding(answer, index, form, comparison)
+
+
+def collect_analysed_stems(answer: Answer) -> dict[int, Stem]:
+    """Map text indexes to the analyser's stems, which extend the listed ones."""
+    stems = {}
+    for word in answer.words:
+        for morpheme in word.morphemes:
+            if not morpheme.is_predicate or morpheme.is_unknown or morpheme.tag == "VCN":
+                continue
+            tag = morpheme.tag.replace("XSV", "VV").replace("XSA", "VA")
+            stems[morpheme.start_index] = Stem(morpheme.form, tag)
+    return stems
+
+
+def list_matching_forms(answer: Answer, index: int, stem: Stem | None) -> list[WrongForm]:
+    listed_forms = load_listed_wrong_forms()
+    stem_forms = generate_wrong_forms(stem) if stem else {}
+    forms = []
+    for length in range(MAX_FORM_LENGTH, 1, -1):
+        text = answer.text[index : index + length].replace("?", ".").replace("!", ".")
+        forms += listed_forms.get(text, [])
+        if text in stem_forms:
+            forms.append(stem_forms[text])
+    return list(dict.fromkeys(forms))
+
+
+def verify_form(answer: Answer, index: int, form: WrongForm) -> Comparison | None:
+    """Return the comparison that supports replacing `form` at `index`, or None."""
+    morpheme = answer.get_morpheme(index)
+    is_same_stem = is_analysed_as_stem(answer, index, form)
+    is_lookalike = form.text[:2] in get_words("conjugation_lookalikes")
+    if is_lookalike and form.text[:2] != form.corrected[:2] and not is_same_stem:
+        return None
+    if answer.text.startswith(tuple(get_words("standard_variants")), index):
+        return None
+    if morpheme.start_index < index and morpheme.is_predicate and not morpheme.is_unknown:
+        return None
+    if is_homograph(answer, index, form):
+        return None
+    text, corrected = form.text.removesuffix("."), form.corrected.removesuffix(".")
+    comparison = answer.compare_replacement(index, index + len(text), corrected)
+    is_read_as_stem = any(
+        item.is_predicate and item.start_index == index and not item.is_unknown
+        for item in comparison.corrected_morphemes
+    )
+    if is_same_stem and (
+        comparison.has_same_morphemes or comparison.score_gain > MIN_SAME_STEM_GAIN
+    ):
+        return comparison
+    return comparison if is_read_as_stem and comparison.score_gain > MIN_SCORE_GAIN else None
+
+
+def is_analysed_as_stem(answer: Answer, index: int, form: WrongForm) -> bool:
+    """True when the analyser accepted the wrong form as its stem with an ending."""
+    morpheme, word = answer.get_morpheme(index), answer.words[answer.get_word_index(index)]
+    is_stem = morpheme.is_predicate and (morpheme.form, morpheme.start_index) == (form.stem, index)
+    form_length = len(NEXT_WORD_PATTERN.sub("", form.text))
+    return is_stem and bool(word.endings) and word.end_index >= index + form_length
+
+
+def is_homograph(answer: Answer, index: int, form: WrongForm) -> bool:
+    if form.rule_id == "adjective_ending":
+        return form.stem in get_words("verb_homographs")
+    context_words = load_homograph_contexts().get(form.stem)
+    if context_words is None:
+        return False
+    context = answer.text[max(index - HOMOGRAPH_CONTEXT_LENGTH, 0) : index]
+    return not any(word in context for word in context_words)
+
+
+def find_corrected_word(text: str, comparison: Comparison, index: int) -> Word:
+    words = group_words(text, comparison.corrected_morphemes)
+    return next(word for word in words if word.end_index > index)
+
+
+def build_finding(answer: Answer, index: int, form: WrongForm, comparison: Comparison) -> Finding:
+    text, corrected = form.text.removesuffix("."), form.corrected.removesuffix(".")
+    corrected_text = answer.text[:index] + corrected + answer.text[index + len(text) :]
+    word = find_corrected_word(corrected_text, comparison, index)
+    corrected_end_index = max(word.end_index, index + count_changed_syllables(text, corrected))
+    end_index = corrected_end_index + len(text) - len(corrected)
+    return Rule(form.rule_id, "conjugation").build_finding(
+        word.start_index,
+        end_index,
+        corrected_text[word.start_index : corrected_end_index],
+        original=answer.text[word.start_index : end_index],
+        lemma=corrected_text[word.start_index : index] + form.stem + "다",
+    )
+
+
+def count_changed_syllables(text: str, corrected: str) -> int:
+    """Return the length of `corrected` without the end that it shares with `text`."""
+    return max(len(corrected) - len(commonprefix([text[::-1], corrected[::-1]])), 1)

@@ -1,0 +1,40 @@
+"""Particles and endings typed as they sound: 저한태, 그레서, 저에 가족. Vocabulary is not checked."""
+
+import re
+from collections.abc import Iterator
+from functools import cache
+
+from malmun.ai.feedback import Finding
+from malmun.ai.rules.data_files import read_rule_data
+from malmun.ai.rules.korean.answer import Answer
+from malmun.ai.rules.korean.rule import Rule
+
+SOUND_SPELLING = Rule("sound_spelling", "other")
+
+MIN_SCORE_GAIN = 4.0
+POSSESSIVE_PRONOUNS = ("저에", "나에", "너에")
+
+
+@cache
+def load_spellings() -> dict[str, str]:
+    return read_rule_data("ko", "grammar_spellings", dict[str, str])
+
+
+def find_grammar_spelling_errors(answer: Answer) -> Iterator[Finding]:
+    spellings = load_spellings()
+    for match in re.finditer("|".join(spellings), answer.text):
+        corrected = spellings[match.group()]
+        comparison = answer.compare_replacement(*match.span(), corrected)
+        # The analyser knows some misspelt endings, such as -ㄹ께요, as variants.
+        is_ending = answer.get_morpheme(match.end() - 1).tag == "EF" and match.group().endswith(
+            "께"
+        )
+        if is_ending or comparison.score_gain > MIN_SCORE_GAIN:
+            yield SOUND_SPELLING.build_finding(*match.span(), corrected, original=match.group())
+    for index, word in enumerate(answer.words):
+        # A pronoun takes 에 only before a verb, as in 저에 대해; before a noun it is 의.
+        following = answer.get_word(index + 1)
+        if word.text in POSSESSIVE_PRONOUNS and word.tag == "NP" and following.noun:
+            yield SOUND_SPELLING.build_finding(
+                word.start_index, word.end_index, word.text[0] + "의", original=word.text
+            )
