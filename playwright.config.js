@@ -14,6 +14,8 @@ const CHROMIUM_ARGUMENTS = [
   '--disable-sync',
   '--disable-quic',
   '--use-fake-device-for-media-stream',
+  // Synthesised speech, which the fake microphone plays in a loop.
+  `--use-file-for-fake-audio-capture=${path.join(__dirname, 'e2e/support/speech.wav')}`,
 ];
 
 const screenshotProjects = Object.entries(LOCALES).flatMap(([uiLang, locale]) =>

@@ -1,4 +1,5 @@
 require('babel-plugin-require-context-hook/register')();
+require('./mockAudioModules');
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -14,3 +15,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'en' }],
+  useCalendars: () => [{ timeZone: 'Asia/Seoul' }],
+}));

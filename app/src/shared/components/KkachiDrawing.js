@@ -16,7 +16,7 @@ const POSES = {
   celebrating: { tilt: -7, wingAngle: 78, isBeakOpen: true },
 };
 
-const LINE = { fill: 'none', strokeLinecap: 'round', strokeWidth: 4 };
+const LINE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round', strokeWidth: 4 };
 
 function Eye({ pupil }) {
   if (!pupil) return <Path d="M122 67q10-14 20 0" stroke={WHITE} {...LINE} strokeWidth={5} />;
@@ -34,8 +34,8 @@ function Beak({ isOpen }) {
   if (!isOpen) return <Path d="M155 64l32 10q2 2-1 4l-29 9z" fill={BEAK} />;
   return (
     <>
-      <Path d="M156 77l23 9q2 2-1 3l-21 1z" fill={LOWER_BEAK} />
-      <Path d="M154 61l33 3q3 2 0 4l-30 11z" fill={BEAK} />
+      <Path d="M158 77l19 9-18 2z" {...LINE} fill={LOWER_BEAK} stroke={LOWER_BEAK} />
+      <Path d="M155 63l30 3-27 11z" {...LINE} fill={BEAK} stroke={BEAK} />
     </>
   );
 }

@@ -16,6 +16,7 @@ export { Notice } from './Notice';
 export { OptionCard } from './OptionCard';
 export { Pill } from './Pill';
 export { ProgressBar, ProgressRing } from './Progress';
+export { RequestErrorNotice } from './RequestErrorNotice';
 export { RequestErrorState } from './RequestErrorState';
 export { Screen } from './Screen';
 export { SegmentedControl } from './SegmentedControl';

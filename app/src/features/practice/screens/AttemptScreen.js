@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
+import { navigateBack } from '../../../shared/navigation';
 import { practiceApi } from '../api';
 import { ExitSheet } from '../components/ExitSheet';
 import { LoopPlaceholder } from '../components/LoopPlaceholder';
 import { StepBar } from '../components/StepBar';
 import { useHardwareBack } from '../hooks/useHardwareBack';
-import { useLeaveLoop } from '../hooks/useLeaveLoop';
 import { useLoop } from '../hooks/useLoop';
 import { getPreviousView } from '../loopMachine';
 import { AnswerStep } from '../steps/AnswerStep';
@@ -25,18 +25,17 @@ const COMPONENT_BY_VIEW = {
 
 function Loop({ initialAttempt }) {
   const loop = useLoop(initialAttempt);
-  const leaveLoop = useLeaveLoop();
   const [isExitSheetOpen, setIsExitSheetOpen] = useState(false);
   const StepComponent = COMPONENT_BY_VIEW[loop.view];
 
   function requestExit() {
-    if (loop.view === 'liveResult') leaveLoop();
+    if (loop.view === 'liveResult') navigateBack();
     else setIsExitSheetOpen(true);
   }
 
   function confirmExit() {
     setIsExitSheetOpen(false);
-    leaveLoop();
+    navigateBack();
   }
 
   useHardwareBack(() => {
@@ -53,7 +52,7 @@ function Loop({ initialAttempt }) {
         loop={loop}
         header={<StepBar step={loop.step} onClose={requestExit} />}
         isSuspended={isExitSheetOpen}
-        onLeave={leaveLoop}
+        onLeave={navigateBack}
       />
       {isExitSheetOpen && (
         <ExitSheet

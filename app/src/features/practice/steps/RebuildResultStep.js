@@ -33,8 +33,13 @@ function getTitleKey({ answer: { score }, firstScore }) {
 function describeRebuild(t, { answer, points }) {
   const confirmedPoints = points.filter((point) => point.confirmed);
   const fixedCount = confirmedPoints.filter((point) => point.isFixed).length;
-  if (fixedCount > 0)
-    return t('rebuildResult.fixed', { fixedCount, count: confirmedPoints.length });
+  const count = confirmedPoints.length;
+  if (fixedCount > 0) {
+    return t(fixedCount === count ? 'rebuildResult.fixedAll' : 'rebuildResult.fixed', {
+      fixedCount,
+      count,
+    });
+  }
   return t(answer.score.isPassed ? 'rebuildResult.ready' : 'rebuildResult.keepGoing');
 }
 
