@@ -7,6 +7,7 @@ from malmun.ai import scoring
 from malmun.ai.edits import apply_findings, build_alternative, normalize_wording, remove_overlaps
 from malmun.ai.feedback import CONFIRMED_CONFIDENCE, FeedbackItem, Finding, Span, Transcript
 from malmun.ai.rubric import Rubric
+from malmun.ai.rules.korean import SPELLING_RULE_IDS
 from malmun.core.vocabulary import LocalizedText
 
 # The ceiling for an item without evidence.
@@ -41,6 +42,7 @@ def check_findings(
         finding
         for finding in (*rule_findings, *limited_findings)
         if _changes_wording(finding, text)
+        and (transcript.is_typed or finding.rule_id not in SPELLING_RULE_IDS)
     )
     # A model's unsupported correction stays out of the other items' alternatives.
     supported_findings = [

@@ -23,6 +23,15 @@ async def test_a_korean_error_is_corrected_in_a_whole_sentence():
     assert [item.alternative for item in analysis.items] == ["기차를 타요."]
 
 
+@pytest.mark.parametrize(("is_typed", "expected_count"), [(True, 1), (False, 0)])
+async def test_spelling_is_corrected_only_in_a_typed_answer(is_typed, expected_count):
+    transcript = Transcript("저는 학생이예요.", "ko", is_typed=is_typed)
+
+    analysis = await provider.analyse_transcript(transcript, None)
+
+    assert len(analysis.items) == expected_count
+
+
 async def test_a_correct_answer_has_no_items_and_passes():
     transcript = Transcript("Could I have a coffee, please? How much is that?", "en")
 
