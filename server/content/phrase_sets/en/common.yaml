@@ -155,13 +155,21 @@ sets:
   my_name:
     - my name
     - i am $person_name
+    - i am $noun $person_name
+    - this is $noun $person_name
     - call me
     - this is $person_name
     - i am ... from
-    - hi|hello|morning|afternoon|evening|everyone|you|yes i am
+    - hi|hello|morning|afternoon|evening|everyone|you i am
     - name is
+    - i am $noun i|and|nice
+    - i am $noun my|a|an
+    - i am $noun $noun i|from|and|nice
+    - this is $noun $noun i|from
+    - name is $noun
+    - name is $noun $noun
   person_name:
-    - kim|lee|park|choi|jung|kang|cho|yoon|jang|lim|han|shin|mina|minji|minsu|minho|minjun|jisu|jisoo|jiwon|jiho|jihoon|jimin|jina|jiyoung|sujin|sumin|sora|suho|seojun|seoyeon|yuna|yujin|hana|hyun|jun|junho|jin|min|ji|eunji|dana|doyun
+    - kim|lee|park|choi|jung|kang|cho|yoon|jang|lim|han|shin|kwon|hong|seo|hwang|ahn|yoo|bae|baek|jeong|ryu|mina|minji|minsu|minho|minjun|jisu|jisoo|jiwon|jiho|jihoon|jimin|jina|jiyoung|sujin|sumin|sora|suho|seojun|seoyeon|yuna|yujin|hana|hyun|jun|junho|jin|min|ji|eunji|dana|doyun
     - anna|alex|ben|chris|david|emma|john|james|maria|mike|sam|sarah|tom
   # Time
   time: [$clock_time, $part_of_day, now|soon|later|early|late, after|before lunch|work|class|dinner|breakfast|school, in $duration]
@@ -288,7 +296,7 @@ sets:
     - get|wake|go|come|leave|arrive|start|finish|end|open|close|work|eat|have|drink|take|make|do|cook|clean|wash|walk|run|jog|swim|play|read|watch|listen|study|sleep|check|answer|write|send|call|meet|visit|drive|ride|catch|feed|water|shop|buy|exercise|pick|give|bring|stay|deliver|use|bake|sell|put|teach
   # Grammar
   past_verb:
-    - was|were|did|had|went|came|got|made|took|gave|saw|ate|drank|bought|sold|met|left|lost|found|forgot|said|told|spoke|wrote|sent|spent|paid|felt|fell|broke|brought|began|ran|rode|drove|flew|swam|sat|slept|woke|taught|thought|won|led|built|kept|chose|caught|heard|sang|wore|read|put|hit|hurt|cut|quit
+    - was|were|did|went|came|got|made|took|gave|saw|ate|drank|bought|sold|met|left|lost|found|forgot|said|told|spoke|wrote|sent|spent|paid|felt|fell|broke|brought|began|ran|rode|drove|flew|swam|sat|slept|woke|taught|thought|won|led|built|kept|chose|caught|heard|sang|wore
     - $past
   comparison:
     - better|worse|cheaper|faster|quicker|slower|bigger|larger|smaller|longer|shorter|closer|nearer|farther|further|easier|harder|lighter|heavier|quieter|louder|noisier|newer|older|younger|higher|lower|warmer|cooler|safer|nicer|healthier|busier|cleaner|brighter|darker|friendlier|happier|prettier|stronger|simpler|fresher|calmer|earlier

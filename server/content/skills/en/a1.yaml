@@ -98,6 +98,8 @@ skills:
       - my major
       - i am korean
       - years old
+      - i am here for
+      - i am $noun from|in|with|at
     error_classes: [agreement]
 
   - tag: en-a1-likes-and-wants
@@ -118,7 +120,7 @@ skills:
       - i|we do not like|love|enjoy|want
       - i do not really like|enjoy|want
       - i|we want|wanna
-      - i|we would like|love|prefer to
+      - i would like|love|prefer to
       - i would love|rather
       - favourite
       - i am ... fan
@@ -147,9 +149,14 @@ skills:
       - everyday
       - once|twice a day|week|month
       - $number times|days a week|day|month
-      - $routine_verb ... $clock_time
+      - i|we|he|she|it $routine_verb ... at|from|around|until $number
+      - i|we|he|she|it $routine_verb ... noon|midnight
+      - $noun $routine_verb at|from|until|around $number
       - $clock_time ... i|we|he|she $routine_verb
-      - $routine_verb ... on $weekday|weekends|weekdays
+      - i|we|he|she $routine_verb ... on $weekday|weekends|weekdays
+      - i work|come|go|clean|shop|run|swim $weekday
+      - i|we am|are ... on $weekday and|i
+      - are|is open|closed
       - on $weekday|weekends|weekdays ... i|we|he|she $routine_verb
       - $routine_verb ... in the morning|afternoon|evening
       - in the morning|afternoon|evening ... i|we|he|she $routine_verb

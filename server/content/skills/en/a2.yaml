@@ -20,6 +20,8 @@ skills:
       - it|that took|went|started|stopped|happened|rained|ended|finished
       - $noun was|were
       - $noun came|called|went|said|stopped|arrived|asked|took|fell|broke|left|wanted|liked|loved
+      - someone|man|woman|thief|customer|client|boss|owner|bus|flight|coworker $past_verb
+      - stole
       - i|we could not
       - yesterday|ago & $past_verb
       - last $period & $past_verb
@@ -51,7 +53,7 @@ skills:
       - i|we am|are $ing & $future_time
       - i|we want to & $future_time|future
       - i|we would like to & $future_time|future
-      - i|we leave|start|fly|move|return|graduate ... $future_time
+      - i|we leave|start|fly|move|return ... $future_time
       - $noun|he|she|it|they will $verb
       - i|we might
       - decided to
@@ -107,14 +109,15 @@ skills:
       - why not
       - shall|should we
       - we could|should|can
-      - can|could we
+      - can|could we meet|go|study|play|practice|have|do|watch|see|eat|sell|make|try
       - maybe you can|could
       - are you free|available|interested|up
       - do you have time
       - can|will|could you come|join|make
       - you can|should come|join
       - please come|join
-      - come to|over|with|and
+      - come over|with|and|for
+      - come to my|our ... dinner|party|barbecue|place|club
       - join me|us
       - invite
       - i suggest
@@ -184,5 +187,6 @@ skills:
       - wondering if i
       - make sure
       - please do not
+      - do not take|use|eat|cook|forget|bring
       - supposed to
     error_classes: [verb_form]

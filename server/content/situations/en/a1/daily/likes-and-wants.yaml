@@ -13,7 +13,7 @@ situations:
         phrases: [movie|comedy|action|horror|romance|romantic|thriller|drama|animation|documentary|fantasy|sci]
         follow_up: Funny movies or scary movies?
       - label: { en: Say what snack you want, ko: 먹고 싶은 간식 말하기 }
-        phrases: [popcorn|nachos|nut|$food]
+        phrases: [want|eat|snack|like|love|have & popcorn|nachos|nut|$food & want|eat|snack|movie|popcorn]
         follow_up: What do you want to eat?
     model_answers:
       - I like action movies. I want some popcorn, too.
@@ -35,7 +35,7 @@ situations:
     opening_line: So, what style do you like?
     objectives:
       - label: { en: Say short or long, ko: 길이 말하기 }
-        phrases: [short|long]
+        phrases: [short|long & hair|style|hairstyle|cut|color, like|love|want|prefer short|long]
         follow_up: Do you like it short or long?
       - label: { en: Say the color, ko: 원하는 색 말하기 }
         phrases: [$colour, blonde|blond|dark|light]
@@ -60,10 +60,13 @@ situations:
     opening_line: Help me! What do you want for your birthday?
     objectives:
       - label: { en: Name a hobby you like, ko: 좋아하는 취미 말하기 }
-        phrases: [$hobby]
+        phrases: [like|love|enjoy $hobby, like|love|enjoy to|$ing ... $hobby, hobby, like|love|enjoy $ing]
         follow_up: What do you like to do?
       - label: { en: Say what gift you want, ko: 받고 싶은 선물 말하기 }
-        phrases: [want|like|love a|an|some|new, gift|present|birthday, want $noun]
+        phrases:
+          - want|like|love ... $noun & gift|present|birthday
+          - like|love|enjoy|hobby ... want ... $noun
+          - like|love ... would like|love ... $noun
         follow_up: So what gift do you want?
     model_answers:
       - I like reading, so I want a book.
@@ -149,7 +152,7 @@ situations:
     translation:
       title: 좋아하는 계절
       prompt: 공원에서 이웃과 이야기해요. 어느 계절을 좋아하는지, 그때 무엇을 즐겨 하는지 말하세요.
-      opening_line: 저는 여름이 정말 좋아요. 그쪽은요?
+      opening_line: 저는 여름이 정말 좋아요. 어느 계절을 좋아하세요?
       model_answers:
         - 저는 겨울이 좋아요. 가족과 스키 타는 걸 정말 좋아해요.
         - 제일 좋아하는 계절은 봄이에요. 밖에서 걷는 걸 좋아해요.

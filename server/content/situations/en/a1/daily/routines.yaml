@@ -35,10 +35,21 @@ situations:
     opening_line: Welcome! Do you exercise now?
     objectives:
       - label: { en: Name your exercise, ko: 하는 운동 말하기 }
-        phrases: [$sport, walk|dance|stretch|weight]
+        phrases:
+          - i run|jog|swim|walk|hike|cycle|dance|stretch|exercise|climb|ride
+          - i go|do|play|take|practice $sport|walking|pilates|dancing|weight
+          - i go to gym|pool
+          - work out
+          - lift weight
+          - go for walk|run
         follow_up: What exercise do you do?
       - label: { en: Say how often, ko: 횟수 말하기 }
-        phrases: [$frequency, $weekday]
+        phrases:
+          - i run|jog|swim|walk|hike|cycle|dance|stretch|exercise|climb|ride|lift|play|do & $frequency
+          - i go|work ... $frequency
+          - on $weekday & $sport|walk|dance
+          - once|twice a week
+          - $number times a week
         follow_up: How often do you do it?
     model_answers:
       - Yes, I run in the park every morning.
@@ -112,10 +123,15 @@ situations:
     opening_line: Excuse me, do you come here often?
     objectives:
       - label: { en: Say how often you shop, ko: 장 보는 횟수 말하기 }
-        phrases: [$frequency|$weekday & shop|come|here|buy|visit]
+        phrases:
+          - shop|come here & $frequency|$weekday
+          - i shop|come|visit ... $frequency|$weekday
+          - once|twice a week|month
+          - $number times a week|month
+          - yes ... $frequency
         follow_up: How often do you shop here?
       - label: { en: Say what you buy, ko: 사는 것 말하기 }
-        phrases: [buy|get & $food|$drink|grocery]
+        phrases: [i buy|get ... $food|$drink|grocery]
         follow_up: What do you usually buy?
     model_answers:
       - I come here every Saturday. I usually buy milk and eggs.

@@ -141,7 +141,13 @@ situations:
         phrases: [not|busy|impossible & tomorrow, sorry|no ... can not]
         follow_up: So, is tomorrow okay?
       - label: { en: Say when you can start, ko: 시작할 수 있는 날 말하기 }
-        phrases: [$weekday, next week|month, in $duration, after tomorrow]
+        phrases:
+          - start|begin|work|come ... $weekday
+          - start|begin|work|come next week|month
+          - can start|begin|work in $duration
+          - after tomorrow
+          - $weekday is okay|fine|good|possible
+          - free|available|about ... $weekday
         follow_up: Which day can you start?
     model_answers:
       - Sorry, I can't start tomorrow. I can start on Monday.

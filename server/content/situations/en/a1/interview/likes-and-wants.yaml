@@ -63,7 +63,7 @@ situations:
         phrases: [team|teamwork|alone|together, by myself, with people|others, on my own]
         follow_up: In a team or alone?
       - label: { en: Say what you want to learn, ko: 배우고 싶은 것 말하기 }
-        phrases: [learn|study|improve]
+        phrases: [to learn|study|improve]
         follow_up: What do you want to learn here?
     model_answers:
       - I like working in a team. I want to learn marketing.
@@ -138,7 +138,7 @@ situations:
     opening_line: What kind of work is good for you?
     objectives:
       - label: { en: Choose inside or outside, ko: 실내와 야외 중 고르기 }
-        phrases: [inside|outside|indoors|outdoors|indoor|outdoor|office]
+        phrases: [inside|outside|indoors|outdoors|indoor|outdoor, work|working in office, office work|job]
         follow_up: Do you like working inside or outside?
       - label: { en: Choose full-time or part-time, ko: 근무 형태 고르기 }
         phrases: [full|part time, fulltime|parttime]

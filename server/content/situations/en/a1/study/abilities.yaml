@@ -10,10 +10,12 @@ situations:
     opening_line: Tell me about your English.
     objectives:
       - label: { en: Say what you can do, ko: 할 수 있는 것 말하기 }
-        phrases: [read|write|speak|listen|understand]
+        phrases: [can read|write|speak|listen|understand, good at|with]
         follow_up: What can you do in English?
       - label: { en: Say what you can't do well, ko: 잘 못하는 것 말하기 }
-        phrases: [$inability|hard|difficult & read|write|speak|listen|understand|talk]
+        phrases:
+          - $inability & read|write|speak|listen|understand|talk & well|english|but|good
+          - reading|writing|speaking|listening is hard|difficult
         follow_up: What is hard for you?
     model_answers:
       - I can read English, but I can't speak well.

@@ -13,7 +13,7 @@ situations:
         phrases: [$my_name]
         follow_up: What's your name?
       - label: { en: Say your country, ko: 나라 말하기 }
-        phrases: [$origin]
+        phrases: [from $country|$city, from south korea, am korean, country|hometown is, live in $country|$city & name|hi|hello]
         follow_up: Which country are you from?
     model_answers:
       - Hello, everyone. I'm Sumin, and I'm from Korea.

@@ -13,7 +13,7 @@ situations:
         phrases: [$drink]
         follow_up: What would you like to drink?
       - label: { en: Say the size, ko: 크기 말하기 }
-        phrases: [$size]
+        phrases: [$size & $drink|size|cup|one]
         follow_up: What size would you like?
     model_answers:
       - Can I have a small latte, please?
@@ -141,7 +141,7 @@ situations:
         phrases: [shirt|tshirt|tee]
         follow_up: What would you like to buy?
       - label: { en: Say the color, ko: 색깔 말하기 }
-        phrases: [$colour]
+        phrases: [$colour & shirt|tshirt|tee|color, in $colour, $colour one|please]
         follow_up: Which color do you want?
     model_answers:
       - Yes, I'd like a blue T-shirt, please.

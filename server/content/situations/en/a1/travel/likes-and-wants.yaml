@@ -35,7 +35,12 @@ situations:
     opening_line: I'm going to the store. What food do you like?
     objectives:
       - label: { en: Name a food you like, ko: 좋아하는 음식 말하기 }
-        phrases: [$liking & $food]
+        phrases:
+          - like|love|enjoy|prefer $food
+          - like|love|enjoy $adjective|$noun|$ing $food
+          - like|love to eat
+          - favorite ... $food
+          - $food is favorite
         follow_up: What is your favorite food?
       - label: { en: Say what you don't like, ko: 싫어하는 음식 말하기 }
         phrases: [$dislike, not eat]
@@ -60,10 +65,13 @@ situations:
     opening_line: So, how do you like Canada?
     objectives:
       - label: { en: Say what you like here, ko: 마음에 드는 점 말하기 }
-        phrases: [$liking & canada|people|nature|food|weather|air|view|tree|snow|here|mountain|lake|city|park|forest|scenery]
+        phrases:
+          - like|love|enjoy canada|people|nature|food|weather|air|view|tree|snow|here|lake|city|park|forest|scenery|mountains
+          - like|love|enjoy $adjective|$noun people|nature|food|weather|air|view|lake|mountains
+          - $liking & canada|canadian|here
         follow_up: What do you like best here?
       - label: { en: Say what you want to see, ko: 보고 싶은 것 말하기 }
-        phrases: [to see|visit|go]
+        phrases: [want|like|hope|love to see|visit|go]
         follow_up: What do you want to see next?
     model_answers:
       - I love the lakes here. I want to see Niagara Falls.
@@ -89,7 +97,7 @@ situations:
         phrases: [swim|yoga|tennis]
         follow_up: Do you like swimming, yoga or tennis?
       - label: { en: Say when, ko: 하고 싶은 때 말하기 }
-        phrases: [$time, $day]
+        phrases: [$time|$day & swim|yoga|tennis, do|play|try it $time|$day]
         follow_up: When do you want to do it?
     model_answers:
       - I like yoga. I want to do it tomorrow morning.

@@ -10,7 +10,7 @@ situations:
     opening_line: Is your desk okay? Do you need anything?
     objectives:
       - label: { en: Ask for a pen, ko: 펜 요청하기 }
-        phrases: [pen]
+        phrases: [pen & notebook|desk|please|need|notepad|borrow, have|get|like pen]
         follow_up: Do you need something to write with?
       - label: { en: Ask for a notebook, ko: 공책 요청하기 }
         phrases: [notebook|notepad, note book]
@@ -38,7 +38,7 @@ situations:
         phrases: [report]
         follow_up: What do you need from me?
       - label: { en: Say when you need it, ko: 필요한 때 말하기 }
-        phrases: [$time, $day]
+        phrases: [$time|$day & report, need it ... $time|$day]
         follow_up: When do you need it?
     model_answers:
       - Yes. Can you send me the sales report today, please?

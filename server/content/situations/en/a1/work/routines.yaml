@@ -10,10 +10,21 @@ situations:
     opening_line: What hours do you work?
     objectives:
       - label: { en: Say when you start, ko: 시작 시간 말하기 }
-        phrases: [start|come|arrive ... $number, work from|at $number, work $number to, get ... work|office|here ... $number]
+        phrases:
+          - start|come|arrive|begin at|around|by $number
+          - come in|here at|around|by $number
+          - start|begin work at|around $number
+          - work|hours|usually ... from $number
+          - work $number to
+          - to work|office at|around|by $number
         follow_up: What time do you start?
       - label: { en: Say when you finish, ko: 마치는 시간 말하기 }
-        phrases: [finish|leave|end|home|off|stop ... $number, $number ... to|until|till $number]
+        phrases:
+          - finish|end|home|off|stop at|around|about|by $number
+          - finish|leave|off work|office at|around $number
+          - and|i leave at|around $number & start|come|arrive
+          - $number to|until|till $number
+          - from $number ... to|until|till $number
         follow_up: And when do you finish?
     model_answers:
       - I start work at nine and finish at six.
@@ -35,10 +46,10 @@ situations:
     opening_line: You're always early! How do you get here?
     objectives:
       - label: { en: Say how you travel, ko: 교통수단 말하기 }
-        phrases: [$transport]
+        phrases: [bus|train|subway|taxi|car|bike|walk|drive|cycle|shuttle|scooter|tram, on foot]
         follow_up: Do you drive or take the bus?
       - label: { en: Say when you leave home, ko: 집을 나서는 시간 말하기 }
-        phrases: [leave ... $number, $clock_time & home|house|$transport]
+        phrases: [leave home|house ... $number, leave at|around|about $number, $clock_time & $transport, $number ... leave home|house]
         follow_up: What time do you leave home?
     model_answers:
       - I take the subway. I leave home at seven.
@@ -138,7 +149,7 @@ situations:
     opening_line: I'm making the team calendar. What is your week like?
     objectives:
       - label: { en: Say your office days, ko: 출근 요일 말하기 }
-        phrases: [office|here|come & $weekday]
+        phrases: [office & $weekday, come here|in ... $weekday & home]
         follow_up: When do you come to the office?
       - label: { en: Say your home days, ko: 재택 요일 말하기 }
         phrases: [home|remotely]

@@ -149,7 +149,7 @@ situations:
     icon: paw
     register: casual
     partner: Your brother
-    prompt: Your brother works long hours and lives in a small flat. He wants a cat or a dog. Compare how much care and how much space they need, and choose one for him.
+    prompt: Your brother works long hours and lives in a small apartment. He wants a cat or a dog. Compare how much care and how much space they need, and choose one for him.
     opening_line: I love both. Which is better for me, a cat or a dog?
     objectives:
       - label: { en: Compare the care, ko: 돌보는 수고 비교하기 }

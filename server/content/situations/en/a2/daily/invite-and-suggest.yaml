@@ -121,13 +121,13 @@ situations:
     register: casual
     partner: Friend from the gym
     prompt: Someone you know from the gym is bored with running. You need a badminton partner. Invite him to play, and suggest when and where.
-    opening_line: I'm so tired of this running machine.
+    opening_line: I'm so tired of this treadmill.
     objectives:
       - label: { en: Invite him to play, ko: 같이 치자고 하기 }
         phrases: [badminton]
         follow_up: Do you have a better idea?
       - label: { en: Suggest when, ko: 때 제안하기 }
-        phrases: [$day, $time]
+        phrases: [$day|$time & badminton|play|meet|join]
         follow_up: When could we play?
       - label: { en: Suggest where, ko: 장소 제안하기 }
         phrases: [$place, court|here]

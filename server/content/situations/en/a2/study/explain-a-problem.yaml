@@ -51,7 +51,7 @@ situations:
       - My password doesn't work, and I have to send my homework tonight. Can you help me, please?
     translation:
       title: 사이트에 로그인이 안 돼요
-      prompt: 학교 사이트에서 비밀번호가 안 먹히는데 숙제 마감이 오늘 밤이에요. 지원 창구에 가서 문제를 설명하고, 왜 급한지 말하고, 도움을 청하세요.
+      prompt: 학교 사이트에서 비밀번호가 맞지 않는다고 나오는데 숙제 마감이 오늘 밤이에요. 지원 창구에 가서 문제를 설명하고, 왜 급한지 말하고, 도움을 청하세요.
       opening_line: 학생 지원 창구입니다. 무슨 일이세요?
       model_answers:
         - 학교 사이트에 로그인이 안 되는데 숙제 마감이 오늘 밤이에요. 비밀번호를 초기화해 주시겠어요?
@@ -166,8 +166,8 @@ situations:
       - This textbook doesn't have chapter three. I need it for tomorrow's quiz. Can I exchange it?
     translation:
       title: 페이지가 빠진 교재
-      prompt: 새 교재에 3장이 빠져 있는데 내일 쪽지 시험에 필요해요. 서점에서 무엇이 잘못됐는지, 왜 빨리 필요한지 설명하고 다른 책으로 달라고 하세요.
+      prompt: 새 교재에 3단원이 빠져 있는데 내일 쪽지 시험에 필요해요. 서점에서 무엇이 잘못됐는지, 왜 빨리 필요한지 설명하고 다른 책으로 달라고 하세요.
       opening_line: 또 오셨네요? 책에 문제가 있나요?
       model_answers:
-        - 네, 3장이 빠져 있는데 내일 쪽지 시험이 있어요. 다른 책으로 받을 수 있을까요?
-        - 이 교재에 3장이 없어요. 내일 쪽지 시험에 필요해요. 교환할 수 있을까요?
+        - 네, 3단원이 빠져 있는데 내일 쪽지 시험이 있어요. 다른 책으로 받을 수 있을까요?
+        - 이 교재에 3단원이 없어요. 내일 쪽지 시험에 필요해요. 교환할 수 있을까요?

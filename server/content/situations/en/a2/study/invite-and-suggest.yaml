@@ -16,7 +16,7 @@ situations:
         phrases: [$place]
         follow_up: Where should we go?
       - label: { en: Suggest a time, ko: 시간 제안하기 }
-        phrases: [$time, $day]
+        phrases: [$time|$day & study|review|prepare|practice|meet|together|exam|help]
         follow_up: When are you free?
     model_answers:
       - Do you want to study together? Let's meet at the library tomorrow at three.
