@@ -7,10 +7,13 @@ from typing import Annotated
 
 import typer
 
+from malmun.ai.evaluation.rows import InvalidRowError
 from malmun.core.content_files import CONTENT_DIRECTORY, ContentError
 from malmun.core.settings import DatabaseSettings, StartupError, load_settings
+from malmun.core.vocabulary import Language
 
 OPENAPI_PATH = Path(__file__).parents[1] / "openapi.json"
+CASES_DIRECTORY = Path(__file__).parents[1] / "tests" / "ai" / "cases"
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
@@ -53,8 +56,40 @@ def check_content(path: Annotated[Path, typer.Argument(exists=True)] = CONTENT_D
     raise typer.Exit(1 if problems else 0)
 
 
+@cli.command()
+def evaluate_feedback(
+    file: Annotated[Path, typer.Argument(exists=True, dir_okay=False)],
+    predictions: Annotated[Path | None, typer.Option(dir_okay=False)] = None,
+) -> None:
+    """Run the configured provider on the JSONL rows of FILE and print its metrics."""
+    from malmun.ai.errors import FeedbackUnavailableError
+    from malmun.ai.evaluation.commands import evaluate_file
+    from malmun.ai.evaluation.metrics import format_metrics
+    from malmun.ai.settings import AiSettings
+
+    if predictions and predictions.exists() and predictions.samefile(file):
+        raise typer.BadParameter("--predictions would overwrite FILE")
+    try:
+        metrics = asyncio.run(evaluate_file(load_settings(AiSettings), file, predictions))
+    except (FeedbackUnavailableError, OSError) as error:
+        sys.exit(str(error))
+    typer.echo(format_metrics(metrics))
+
+
+@cli.command()
+def measure_rules(
+    language: Language,
+    files: Annotated[list[Path], typer.Argument(exists=True, dir_okay=False)],
+    cases_directory: Annotated[Path, typer.Option(exists=True, file_okay=False)] = CASES_DIRECTORY,
+) -> None:
+    """Measure each rule of LANGUAGE on the JSONL FILES and the cases, and store its precision."""
+    from malmun.ai.evaluation.commands import update_precision_file
+
+    typer.echo(f"Wrote {update_precision_file(language, files, cases_directory)}")
+
+
 if __name__ == "__main__":
     try:
         cli()
-    except (StartupError, ContentError) as error:
+    except (StartupError, ContentError, InvalidRowError) as error:
         sys.exit(str(error))

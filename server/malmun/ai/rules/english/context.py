@@ -1,0 +1,113 @@
+"""Adds the labels that depend on a word's neighbours."""
+
+from itertools import pairwise
+
+from malmun.ai.rules.english.subjects import get_token, label_subjects
+from malmun.ai.rules.english.tokens import Token, split_tokens
+
+FINITE_LABELS = {"BASE", "THIRD_PERSON", "MODAL", "AUXILIARY"}
+# After these, a time phrase modifies a noun or a comparison and does not date the verb.
+TIME_MODIFIER_LABELS = ("PREPOSITION", "DETERMINER", "like", "and", "or", "BE", "SUBJECT_BE")
+DURATION_LABELS = ("NUMBER", "one", "a", "an", "few", "couple", "of", "several", "many", "long")
+MAX_DURATION_LENGTH = 4
+# Later years may lie in the future.
+LAST_PAST_YEAR = 2025
+
+
+def find_ago_start(tokens: list[Token], ago_index: int) -> int:
+    """Return the first index of a phrase such as "about a few days ago"."""
+    index = ago_index - 1
+    while ago_index - index <= MAX_DURATION_LENGTH and get_token(tokens, index - 1).has_label(
+        *DURATION_LABELS, "about"
+    ):
+        index -= 1
+    return index
+
+
+def find_time_phrase(tokens: list[Token], index: int) -> tuple[str, int, int] | None:
+    """Return the label, first index and last index of the time phrase keyed at `index`."""
+    token, following = tokens[index], tokens[index + 1]
+    if token.has_label("yesterday", "tomorrow"):
+        label = "PAST_TIME" if token.has_label("yesterday") else "FUTURE_TIME"
+        return label, index, index + following.has_label("DAY_PART", "night")
+    if token.has_label("last", "next") and following.has_label(
+        "PERIOD", "WEEKDAY", "MONTH", "SEASON"
+    ):
+        return "PAST_TIME" if token.has_label("last") else "FUTURE_TIME", index, index + 1
+    if token.has_label("ago") and tokens[index - 1].text:
+        return "PAST_TIME", find_ago_start(tokens, index), index
+    if (
+        token.has_label("in")
+        and following.has_label("YEAR")
+        and int(following.text) <= LAST_PAST_YEAR
+    ):
+        return "PAST_TIME", index, index + 1
+    return None
+
+
+def label_time_phrases(tokens: list[Token]) -> None:
+    """Label a phrase that ends a clause on its first word, and one that opens it on its last."""
+    for index in range(1, len(tokens) - 1):
+        if not (phrase := find_time_phrase(tokens, index)):
+            continue
+        label, first_index, last_index = phrase
+        previous, following = tokens[first_index - 1], tokens[last_index + 1]
+        if previous.has_label(*TIME_MODIFIER_LABELS) and not previous.has_label(
+            "and", "up", "out", "off", "her"
+        ):
+            continue
+        starts_clause = following.has_label("SUBJECT_PRONOUN", "CONTRACTION", "POSSESSIVE", "the")
+        if previous.has_label("STOP", "CONJUNCTION", "OPENER", "COMMA") or starts_clause:
+            if previous.has_label("BREAK", "CONJUNCTION", "OPENER"):
+                tokens[last_index].labels.add(f"FRONTED_{label}")
+            tokens[last_index].labels.add("FRONTED_TIME_END")
+        elif not following.has_label("AUXILIARY", "PAST"):
+            tokens[first_index].labels.add(label)
+
+
+def label_noun_phrases(tokens: list[Token]) -> None:
+    for token, following in pairwise(tokens):
+        if token.has_label("a", "an", "the", "my", "your", "our", "their") and following.has_label(
+            "NOMINAL", "ADJECTIVE", "can", "will"
+        ):
+            following.labels -= FINITE_LABELS
+        continues_phrase = following.has_label("NOMINAL", "GERUND", "SYMBOL", "NUMBER")
+        if following.has_label("BOUNDARY", "right") or not continues_phrase:
+            token.labels.add("PHRASE_END")
+
+
+def label_complements(tokens: list[Token]) -> None:
+    """COMPLEMENT marks a word that can follow a verb without starting another clause."""
+    for token in tokens:
+        is_finite = token.has_label("PAST", "THIRD_PERSON") and not token.has_label(
+            "PLURAL", "COMMON_ADJECTIVE"
+        )
+        is_finite |= token.labels >= {"THIRD_PERSON", "COMMON_VERB"} and not token.has_label(
+            "COUNT_NOUNS"
+        )
+        if not is_finite and not token.has_label(
+            "BREAK", "AUXILIARY", "CONTRACTION", "CONJUNCTION", "WH_WORD", "SUBJECT", "that"
+        ):
+            token.labels.add("COMPLEMENT")
+
+
+def label_softened_sentences(tokens: list[Token]) -> None:
+    """SOFTENED marks each word of a sentence that contains "please"."""
+    start_index = 0
+    for index, token in enumerate(tokens):
+        if token.has_label("STOP"):
+            sentence = tokens[start_index:index]
+            if any(word.has_label("please") for word in sentence):
+                for word in sentence:
+                    word.labels.add("SOFTENED")
+            start_index = index
+
+
+def label_tokens(source: str) -> list[Token]:
+    tokens = split_tokens(source)
+    label_noun_phrases(tokens)
+    label_time_phrases(tokens)
+    label_subjects(tokens)
+    label_complements(tokens)
+    label_softened_sentences(tokens)
+    return tokens

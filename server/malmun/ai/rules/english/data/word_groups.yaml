@@ -1,0 +1,54 @@
+# Groups that apply in addition to a word's parts of speech.
+POSSESSIVE: my your his her our their its
+DO: do does did
+HAVE: have has had
+SUBORDINATOR: because cause if although though unless while whereas whether when whenever so but
+  then
+OPENER: yes yeah no well okay ok oh hi hello hey sorry actually maybe perhaps sometimes usually now
+  today tonight tomorrow yesterday nowadays unfortunately luckily honestly anyway however also thanks
+MANDATIVE: suggest suggests suggested suggesting suggestion recommend recommends recommended
+  recommending recommendation insist insists insisted insisting demand demands demanded demanding
+  request requests requested require requires required requirement propose proposes proposed proposal
+  ask asks asked asking advise advises advised urge urges urged prefer preferable order ordered
+  mandate mandates stipulate stipulates stipulated important essential vital crucial necessary
+  imperative critical advisable desirable condition lest rather best
+IRREALIS: if wish wishes wished though suppose supposing imagine rather unless as
+NUMBER: two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen
+  seventeen eighteen nineteen twenty thirty forty fifty sixty seventy eighty ninety hundred thousand
+  million billion
+ORDINAL: first second third fourth fifth sixth seventh eighth ninth tenth
+WEEKDAY: monday tuesday wednesday thursday friday saturday sunday mondays tuesdays wednesdays
+  thursdays fridays saturdays sundays
+MONTH: january february march april may june july august september october november december
+SEASON: spring summer fall autumn winter
+DAY_PART: morning afternoon evening
+TIME_UNIT: second minute hour day night week month year semester decade
+TIME_UNITS: seconds minutes hours days nights weeks months years semesters decades
+PERIOD: night week weekend month year semester term quarter vacation holiday christmas
+MEASURE: dollars euros pounds cents won miles kilometers kilometres meters metres kilos kilograms
+  degrees percent
+MEAL: breakfast lunch dinner
+SPORT: soccer football basketball baseball tennis golf badminton volleyball chess hockey rugby
+LANGUAGE: english korean japanese chinese spanish french german
+PLACE_NAME: korea japan china america canada australia england france germany italy spain vietnam
+  thailand taiwan singapore india mexico brazil europe asia africa seoul busan incheon daegu daejeon
+  gwangju jeju gangnam tokyo osaka beijing shanghai london paris rome sydney toronto vancouver
+  chicago boston seattle hawaii california bangkok berlin
+GIVEN_NAME: tom mary john sarah james david emma anna mike jane peter lisa minsu minho jisu jisoo
+  jimin mina minji sujin yuna jiho
+# Words that start with a vowel letter and a consonant sound, or the reverse, by prefix.
+CONSONANT_SOUND_PREFIXES: unic unif unio uniq unis unit univ unil unidi unanim use usu usa usi usb
+  usp uti ute uto ura uri uro uru ubi uku ukr ufo uga eu ewe
+VOWEL_SOUND_PREFIXES: hour honest honor honour heir
+# Both articles are heard before these words, or they are letters, names or abbreviations.
+VARIABLE_SOUND: herb herbal historic historical homage hotelier habitual one once us uk un
+# Past forms that the dictionary also lists as the base form of a rare verb.
+PAST_HOMOGRAPH: saw found felt fell wound ground bound rose
+# Wrong past forms that the dictionary lists as rare adjectives.
+OVERREGULARISED: leaved
+NOT_VERB: people better best police thanks number
+UNCHANGED_PLURAL: news series species means physics mathematics maths economics politics
+  electronics statistics ethics athletics gymnastics logistics analytics linguistics genetics
+  graphics diabetes headquarters sales sports states philippines netherlands nations times arts
+  works savings customs data media business lens bus gas studies communications relations resources
+  operations darts billiards cards games noodles eggs

@@ -1,0 +1,75 @@
+"""Adjectives in -ed and -ing, and adjectives used as adverbs."""
+
+from malmun.ai.rules.english.rule import Rule
+
+INTENSIFIER = "ADVERB|DEGREE|so|not|a|little|bit|pretty*"
+NO_OBJECT = "STOP|COMMA|CONJUNCTION|TIME_ADVERB|about|with|by|at|in|to|when|after|during"
+
+RULES = [
+    Rule(
+        "feeling",
+        [
+            f"i|we am|are|was|were|~feel|~get {INTENSIFIER} [FEELING_CAUSE_ADJECTIVE] {NO_OBJECT} "
+            "-> {original:participle}",
+            f"i'm|we're {INTENSIFIER} [FEELING_CAUSE_ADJECTIVE] {NO_OBJECT} "
+            "-> {original:participle}",
+            f"SUBJECT&SUBJECT_PRONOUN|PERSON_NOUN|PERSON_NOUNS&!it BE {INTENSIFIER} [interesting] "
+            "in -> interested",
+            f"i'm|we're|he's|she's|they're|you're {INTENSIFIER} [interesting] in -> interested",
+            f"are|were you {INTENSIFIER} [interesting|exciting] in|about "
+            "-> {original:participle}",
+            f"he|she|they|PERSON_NOUN|PERSON_NOUNS BE {INTENSIFIER} "
+            "[exciting|surprising|disappointing|satisfying|confusing|shocking] about|by|with|at "
+            "-> {original:participle}",
+            f"~make me|us {INTENSIFIER} [FEELING_CAUSE_ADJECTIVE] {NO_OBJECT} "
+            "-> {original:participle}",
+        ],
+        "“{original}” describes what causes a feeling. The person who has the feeling is "
+        "“{corrected}”.",
+        "“{original}” 형태는 감정을 일으키는 대상에 써요. 감정을 느끼는 사람에게는 “{corrected}” "
+        "형태를 써요.",
+    ),
+    Rule(
+        "cause",
+        [
+            f"SUBJECT&EXPERIENCE BE {INTENSIFIER} [FEELING_ADJECTIVE&!relaxed|confused] "
+            "BOUNDARY&!in|by -> {original:gerund}",
+            f"SUBJECT&EXPERIENCE BE {INTENSIFIER} [confused] STOP -> confusing",
+            f"SUBJECT&it BE|~sound {INTENSIFIER} "
+            "[bored|excited|interested|disappointed|embarrassed|frustrated|surprised|amazed] "
+            "BOUNDARY&!in|by -> {original:gerund}",
+            f"it's|that's {INTENSIFIER} "
+            "[bored|excited|interested|disappointed|embarrassed|frustrated|surprised|amazed] "
+            "BOUNDARY&!in|by -> {original:gerund}",
+            "a|an|very|really|most [bored|excited|interested|amazed|disappointed] "
+            "EXPERIENCE&!class|party -> {original:gerund}",
+        ],
+        "“{original}” is how a person feels. The thing that causes the feeling is “{corrected}”.",
+        "“{original}” 형태는 사람이 느끼는 감정에 써요. 그 감정을 일으키는 대상에는 "
+        "“{corrected}” 형태를 써요.",
+    ),
+    Rule(
+        "missing_ed",
+        [
+            f"i'm|we're {INTENSIFIER} [worry|bore|tire|excite|confuse|surprise|disappoint|satisfy|"
+            "interest|scare|marry|stress|embarrass] BOUNDARY -> {original:participle}",
+            f"i|we|he|she|they BE {INTENSIFIER} [worry|tire|excite|confuse|surprise|disappoint|"
+            "satisfy|interest|scare|marry|stress|embarrass|shock] BOUNDARY "
+            "-> {original:participle}",
+            "~get [marry|tire|confuse|excite] BOUNDARY -> {original:participle}",
+        ],
+        "To describe someone's state, use “{corrected}”, not “{original}”.",
+        "사람의 상태를 말할 때는 “{original}” 대신 “{corrected}” 형태를 써요.",
+    ),
+    Rule(
+        "adverb",
+        [
+            "verb=~speak LANGUAGE? DEGREE|so|really* [MANNER_ADJECTIVE] STOP|CONJUNCTION&!and|or "
+            "-> {original:adverb}",
+            "verb=~sing|~drive|~cook|~dance|~swim|~play|~sleep|~listen&!GERUND SPORT? "
+            "DEGREE|so|really* [good|careful|beautiful] STOP|but|PAST_TIME -> {original:adverb}",
+        ],
+        "To describe the action “{verb}”, use the adverb “{corrected}”.",
+        "동작(“{verb}”)을 꾸밀 때는 부사 “{corrected}” 형태를 써요.",
+    ),
+]

@@ -1,0 +1,131 @@
+"""Agreement between a subject and its verb."""
+
+from malmun.ai.rules.english.rule import Rule
+
+RULES = [
+    Rule(
+        "singular_subject",
+        [
+            "subject=SINGULAR_SUBJECT&!SUBJUNCTIVE_SUBJECT ADVERB* [BASE&COMMON_VERB&!PAST|need] "
+            "-> {original:third_person}",
+            "subject=SINGULAR_SUBJECT&he|she&!SUBJUNCTIVE_SUBJECT ADVERB* "
+            "[BASE&!PAST|ADJECTIVE|ANY_ADVERB|be|need|dare] -> {original:third_person}",
+            "subject=SINGULAR_SUBJECT&!SUBJUNCTIVE_SUBJECT ADVERB* [need] !not|ADVERB|be -> needs",
+            "subject=SINGULAR_SUBJECT ADVERB* [are|am|aren't|don't|haven't] !you|we|they|i "
+            "-> {original:singular_verb}",
+            "subject=SINGULAR_SUBJECT&!IRREALIS_SUBJECT ADVERB* [were|weren't] !you|we|they "
+            "-> {original:singular_verb}",
+            "subject=this|that&CLAUSE_START ADVERB* [sound|look|seem|taste|smell|feel] "
+            "ADVERB|DEGREE|so* COMMON_ADJECTIVE|like|fun -> {original:third_person}",
+            "subject=this|that&CLAUSE_START [make|mean|depend] OBJECT_PRONOUN|sense|on|that|i "
+            "-> {original:third_person}",
+            "subject=this|that&CLAUSE_START [don't] BASE -> doesn't",
+            "subject=everyone|everybody|everything|nobody&CLAUSE_START ADVERB* [are|were|don't] "
+            "-> {original:singular_verb}",
+            "subject=everyone|everybody|everything|nobody&CLAUSE_START ADVERB* "
+            "[STATIVE_VERB|~look|~enjoy&BASE&!have|remember|think] !at|here|up "
+            "-> {original:third_person}",
+            "subject=everyone|everybody|nobody&CLAUSE_START [have] POSSESSIVE|to|different -> has",
+            "subject=one&CLAUSE_START of POSSESSIVE|the ADJECTIVE* PLURAL [are|were|have] "
+            "-> {original:singular_verb}",
+            "subject=one&CLAUSE_START of POSSESSIVE|the ADJECTIVE* PERSON_NOUNS "
+            "[BASE&COMMON_VERB&!PAST] -> {original:third_person}",
+            "a subject=PERSON_NOUN who ADVERB* [BASE&COMMON_VERB&!PAST|AUXILIARY] "
+            "-> {original:third_person}",
+            "the|of subject=PERSON_NOUN who ADVERB* [BASE&COMMON_VERB&!PAST|AUXILIARY] "
+            "-> {original:third_person}",
+            "subject=someone|somebody who ADVERB* [BASE&COMMON_VERB&!PAST] "
+            "-> {original:third_person}",
+            "subject=this|that&CLAUSE_START [are] a|an|my|the|very NOUN|ADJECTIVE STOP -> is",
+            "subject=GERUND&ACTIVITY_VERB&CLAUSE_START LANGUAGE|MASS? [make|help] me|us "
+            "-> {original:third_person}",
+            "STOP subject=MASS|PLACE_NAME|english&CLAUSE_START [are|were] !you|we|they "
+            "-> {original:singular_verb}",
+            "STOP subject=PLACE_NAME [have] -> has",
+            "STOP POSSESSIVE|this subject=company|factory|store|shop|restaurant "
+            "[make|sell|produce|offer|provide|serve] -> {original:third_person}",
+        ],
+        "“{subject}” is one person or thing, so the verb is “{corrected}”, not “{original}”.",
+        "주어(“{subject}”)가 3인칭 단수라서 동사는 “{original}” 대신 “{corrected}” 형태로 써요.",
+    ),
+    Rule(
+        "plural_subject",
+        [
+            "subject=PLURAL_SUBJECT ADVERB* [is|am|was|isn't|wasn't|doesn't|hasn't] "
+            "!it|he|she|there|i -> {original:plural_verb}",
+            "subject=PLURAL_SUBJECT ADVERB* [THIRD_PERSON&COMMON_VERB&!PERSON_NOUNS] "
+            "-> {original:base}",
+            "subject=these|those|both&CLAUSE_START [is|was|isn't] !fine|okay|ok|good "
+            "-> {original:plural_verb}",
+            "STOP POSSESSIVE PERSON_NOUN and subject=i [am|is|was] -> {original:plural_verb}",
+            "STOP POSSESSIVE PERSON_NOUN and POSSESSIVE? "
+            "subject=PERSON_NOUN&!partner|colleague|friend [is|was|has|doesn't] "
+            "-> {original:plural_verb}",
+            "BREAK|VERB|many|BE subject=PERSON_NOUNS who ADVERB* [THIRD_PERSON&COMMON_VERB] "
+            "-> {original:base}",
+            "STOP subject=COUNT_NOUNS|koreans|prices [is|was|doesn't] ADVERB|DEGREE|so* "
+            "COMMON_ADJECTIVE|BASE -> {original:plural_verb}",
+            "BREAK both|some|many|all|most|two|three of POSSESSIVE|the subject=COUNT_NOUNS "
+            "[is|was|doesn't|has] -> {original:plural_verb}",
+            "BREAK both|some|many|all|most of POSSESSIVE|the subject=PERSON_NOUNS "
+            "[THIRD_PERSON&COMMON_VERB] -> {original:base}",
+            "STOP POSSESSIVE|the? subject=COUNT_NOUNS in|at|from POSSESSIVE|the|this? "
+            "NOUN|PLACE_NAME [is|was] -> {original:plural_verb}",
+        ],
+        "This subject (“{subject}”) takes the plural verb “{corrected}”, not “{original}”.",
+        "이 주어(“{subject}”) 뒤에는 “{original}” 대신 복수형 동사 “{corrected}” 형태를 써요.",
+    ),
+    Rule(
+        "first_person",
+        [
+            "FIRST_PERSON_SUBJECT ADVERB* [is|are|isn't|doesn't|hasn't] "
+            "-> {original:first_person_verb}",
+            "FIRST_PERSON_SUBJECT&!IRREALIS_SUBJECT [were|weren't] -> {original:first_person_verb}",
+            "i&SUBJECT ADVERB* [THIRD_PERSON&COMMON_VERB] -> {original:base}",
+        ],
+        "After “I”, use “{corrected}”, not “{original}”.",
+        "주어가 “I”일 때는 “{original}” 대신 “{corrected}” 형태를 써요.",
+    ),
+    Rule(
+        "inverted_subject",
+        [
+            "CLAUSE_START&WH_WORD [do|don't|are|have|haven't] subject=he|she "
+            "-> {original:singular_verb}",
+            "[do|don't|are|have|haven't&CLAUSE_START] subject=he|she -> {original:singular_verb}",
+            "[do|don't&CLAUSE_START] subject=it|this|that "
+            "STATIVE_VERB|THING_VERB|~work|~include&BASE COMPLEMENT* QUESTION_END "
+            "-> {original:singular_verb}",
+            "WH_WORD|much|long|time [do] subject=it|this|that THING_VERB|STATIVE_VERB|~work&BASE "
+            "-> does",
+            "BREAK|WH_WORD|time [do] POSSESSIVE|the|this subject=COUNT_NOUN&!VARIABLE_NUMBER "
+            "BASE&COMMON_VERB COMPLEMENT* QUESTION_END -> does",
+            "BREAK|WH_WORD|time [does|doesn't|is|was|has|isn't] subject=you|we|they "
+            "!AUXILIARY|PAST -> {original:plural_verb}",
+            "BREAK|where|how [is|was|does] POSSESSIVE|the|these|those "
+            "subject=COUNT_NOUNS&PHRASE_END COMPLEMENT* QUESTION_END -> {original:plural_verb}",
+            "STOP|how|where how? much [is] these|those|the subject=PLURAL&PHRASE_END -> are",
+            "BREAK [does|is] subject=i -> {original:first_person_verb}",
+        ],
+        "In a question, the verb still agrees with the subject “{subject}”: use “{corrected}”.",
+        "의문문에서도 동사는 주어(“{subject}”)에 맞춰요. “{original}” 대신 “{corrected}” 형태를 "
+        "써요.",
+    ),
+    Rule(
+        "existential",
+        [
+            "there ADVERB? [is|was|isn't|wasn't] so|too? many|several|NUMBER|some|any|no? "
+            "ADJECTIVE? noun=PLURAL&PHRASE_END&!MEASURE|TIME_UNITS -> {original:plural_verb}",
+            "there ADVERB? [is|was] a? lot|lots|few of? "
+            "noun=PLURAL&PHRASE_END&!MEASURE|TIME_UNITS -> {original:plural_verb}",
+            "BREAK [is|was] there any|many|some noun=PLURAL&PHRASE_END -> {original:plural_verb}",
+            "there [are] a|an COMMON_ADJECTIVE&!little* noun=COUNT_NOUN&PHRASE_END COMPLEMENT* "
+            "STOP -> is",
+            "there [are|were] too|so? much noun=NOUN -> {original:singular_verb}",
+            "BREAK [are] there a|an COMMON_ADJECTIVE* noun=COUNT_NOUN&PHRASE_END -> is",
+        ],
+        "With “there”, the verb agrees with the noun that follows (“{noun}”), so use "
+        "“{corrected}”.",
+        "“there” 구문의 동사는 뒤에 오는 명사(“{noun}”)에 맞춰요. 그래서 “{corrected}” 형태를 "
+        "써요.",
+    ),
+]

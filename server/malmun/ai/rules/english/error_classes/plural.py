@@ -1,0 +1,133 @@
+"""Plurals and mass nouns."""
+
+from malmun.ai.rules.english.rule import Rule
+
+COUNTABLE = "COUNT_NOUN|VARIABLE_NOUN&PHRASE_END"
+# "A two hour drive" and "room two" count nothing.
+NOT_MODIFIER = "!a|an|the|this|that|POSSESSIVE|NUMBERED_THING|NUMBER|at|MONTH|NAME|SYMBOL|every"
+
+RULES = [
+    Rule(
+        "irregular",
+        [
+            "[IRREGULAR_PLURAL&!NAME] -> {original:irregular_plural}",
+            "many|some|NUMBER|of|several|few [peoples] !of -> people",
+            "many|some|NUMBER|several|few [mans] -> men",
+        ],
+        "This noun has an irregular plural: “{corrected}”, not “{original}”.",
+        "이 명사는 복수형이 불규칙해요. “{original}” 대신 “{corrected}” 형태를 써요.",
+    ),
+    Rule(
+        "mass_noun",
+        [
+            "NEGATIVE_DO BASE [many noun=MASS|MASS_PLURAL&PHRASE_END] -> much {noun:singular}",
+            "!not|too|so|how [many noun=MASS|MASS_PLURAL&PHRASE_END] -> a lot of {noun:singular}",
+            "[many noun=MASS|MASS_PLURAL&PHRASE_END] -> much {noun:singular}",
+            "how|too|so [many] noun=time STOP|do|does -> much",
+            "[a few noun=MASS|MASS_PLURAL&PHRASE_END&!water|milk] -> a little {noun:singular}",
+            "[number=NUMBER noun=luggage|baggage|furniture|advice|luggages|baggages|furnitures|"
+            "advices&PHRASE_END] -> {number} pieces of {noun:singular}",
+            "!SUBJECT [noun=MASS_PLURAL] -> {noun:singular}",
+            "such|what|have|had|BE|SUBJECT_BE|OBJECT_PRONOUN [a|an "
+            "adjective=COMMON_ADJECTIVE&!little+ noun=STRICT_MASS&PHRASE_END] -> {adjective} "
+            "{noun}",
+            "[a|an adjective=COMMON_ADJECTIVE&!little+ noun=STRICT_MASS&PHRASE_END&!fun] "
+            "BOUNDARY -> {adjective} {noun}",
+            "[a noun=fun] STOP|with|at -> fun",
+            "[a|an noun=STRICT_MASS&PHRASE_END&!fun] BOUNDARY&!and|or|COMMA -> some {noun}",
+        ],
+        "“{noun:singular}” is uncountable: it takes no “a”, “many” or -s. Say “{corrected}”.",
+        "“{noun:singular}” 같은 셀 수 없는 명사에는 “a”, “many”, -s를 쓰지 않아요. "
+        "“{corrected}”처럼 말해요.",
+    ),
+    Rule(
+        "after_quantity",
+        [
+            f"{NOT_MODIFIER} NUMBER* quantity=NUMBER more|COMMON_ADJECTIVE? "
+            f"[{COUNTABLE}&!second|size|kind] BOUNDARY|AUXILIARY|a|per -> {{original:plural}}",
+            "BE|SUBJECT_BE NUMBER* quantity=NUMBER [year] old BOUNDARY -> years",
+            "quantity=many|several|few|both|these|those|various COMMON_ADJECTIVE? "
+            f"[{COUNTABLE}&!BASE|time] !and|or -> {{original:plural}}",
+            f"quantity=many|several|few|various COMMON_ADJECTIVE? [{COUNTABLE}] "
+            "BOUNDARY|AUXILIARY&!and|or -> {original:plural}",
+            f"VERB|PREPOSITION quantity=these|those [{COUNTABLE}] STOP -> {{original:plural}}",
+            "quantity=lot|lots|couple of COMMON_ADJECTIVE? [COUNT_NOUN&PHRASE_END&!company|house|"
+            "dog|cat|egg|tomato|banana|apple|skill|game|ball|carrot|chance|salary|video] "
+            "BOUNDARY -> {original:plural}",
+            "quantity=couple of [TIME_UNIT&PHRASE_END] -> {original:plural}",
+            "HAVE|~buy|~meet|~make|~take quantity=some "
+            "[friend|question|book|picture|photo|problem|thing|idea|vegetable|flower&PHRASE_END] "
+            "BOUNDARY&!of -> {original:plural}",
+            "quantity=all POSSESSIVE [PERSON_NOUN&PHRASE_END] STOP|are|were -> {original:plural}",
+            "quantity=many|all|several [kind|type] of -> {original:plural}",
+            "quantity=all the [COUNT_NOUN&!VARIABLE_NUMBER] are|were -> {original:plural}",
+        ],
+        "After “{quantity}”, the noun is plural: “{corrected}”.",
+        "“{quantity}” 뒤에는 복수형 “{corrected}” 형태를 써요.",
+    ),
+    Rule(
+        "one_of",
+        [
+            "one of POSSESSIVE|the most? ADJECTIVE|SUPERLATIVE* "
+            f"[{COUNTABLE}&!team|class|company|kind|second] !and|or -> {{original:plural}}",
+            "one of POSSESSIVE|the most? ADJECTIVE|SUPERLATIVE* [PERSON_NOUN] "
+            "THIRD_PERSON&COMMON_VERB -> {original:plural}",
+            "one of the most? ADJECTIVE|SUPERLATIVE+ [company|team] BOUNDARY -> {original:plural}",
+            "one of POSSESSIVE [favorite|favourite] STOP -> {original}s",
+        ],
+        "“One of” picks one from a group, so the noun is plural: “{corrected}”.",
+        "“one of”는 여럿 중 하나라는 뜻이라서 복수형 “{corrected}” 형태를 써요.",
+    ),
+    Rule(
+        "after_singular_word",
+        [
+            "word=every [COUNT_NOUNS|VARIABLE_NOUNS&PHRASE_END&!people] -> {original:singular}",
+            "!PLURAL|we|they|you word=each [COUNT_NOUNS&PHRASE_END&!people|THIRD_PERSON] "
+            "-> {original:singular}",
+            "word=a|an COMMON_ADJECTIVE* [COUNT_NOUNS&PHRASE_END&!people] BOUNDARY&!and|or "
+            "-> {original:singular}",
+            "HAVE|~need|~want|for|only word=one [COUNT_NOUNS|TIME_UNITS&PHRASE_END&!people] "
+            "BOUNDARY -> {original:singular}",
+            "word=every|each [people] -> person",
+        ],
+        "After “{word}”, the noun is singular: “{corrected}”.",
+        "“{word}” 뒤에는 단수형 “{corrected}” 형태를 써요.",
+    ),
+    Rule(
+        "determiner",
+        [
+            "!how|very|as|that [much] noun=COUNT_NOUNS&PHRASE_END BOUNDARY|DO|BE -> many",
+            "how [much] noun=COUNT_NOUNS|TIME_UNITS do|did|are|does "
+            "SUBJECT_PRONOUN|there|DETERMINER -> many",
+            "[this] noun=COUNT_NOUNS|days&PHRASE_END&!THIRD_PERSON BOUNDARY|BE -> these",
+            "VERB|PREPOSITION [this] noun=COUNT_NOUNS STOP -> these",
+            "[this] noun=COUNT_NOUNS are|were -> these",
+            "PREPOSITION|many|some|and [others] noun=COUNT_NOUNS|VARIABLE_NOUNS&!THIRD_PERSON "
+            "-> other",
+            "PREPOSITION|many|some [others] noun=things|movies|people|countries -> other",
+            "!one [another] noun=COUNT_NOUNS&PHRASE_END -> other",
+        ],
+        "“{noun}” is plural, so use “{corrected}”, not “{original}”.",
+        "복수 명사(“{noun}”) 앞에는 “{original}” 대신 “{corrected}” 형태를 써요.",
+    ),
+    Rule(
+        "round_number",
+        [
+            "NUMBER [number=hundreds|thousands|millions] PLURAL|won|MEASURE -> {number:singular}",
+        ],
+        "After a number, “{corrected}” takes no -s.",
+        "숫자 뒤의 “{corrected}”에는 -s를 붙이지 않아요.",
+    ),
+    Rule(
+        "generic",
+        [
+            "SUBJECT ADVERB|don't* verb=~like|~love|~hate "
+            "[dog|cat|movie|book|animal|flower|vegetable|song|cookie] STOP|very|and|because "
+            "-> {original:plural}",
+            "SUBJECT ADVERB* ~like|~love|~enjoy to? verb=~watch|~read [movie|book] BOUNDARY "
+            "-> {original:plural}",
+        ],
+        "For things in general, use the plural: “{verb} {corrected}”.",
+        "어떤 종류 전체를 말할 때는 복수형을 써요. “{verb} {corrected}”처럼요.",
+    ),
+]

@@ -1,0 +1,87 @@
+"""Missing subjects, misplaced words and double negatives."""
+
+from malmun.ai.rules.english.rule import Rule
+
+RULES = [
+    Rule(
+        "missing_subject",
+        [
+            "BREAK|CONJUNCTION|OPENER FIRST_PERSON_SUBJECT think [is] ADVERB|DEGREE|so|not* "
+            "COMMON_ADJECTIVE|better|a COMPLEMENT* BREAK|CONJUNCTION -> it's",
+            "because [is] ADVERB|DEGREE|so|not* COMMON_ADJECTIVE|better|a -> it's",
+            "because [was] ADVERB|DEGREE|so|not* COMMON_ADJECTIVE|better|a -> it was",
+            "STOP [is] ADVERB|DEGREE|so+ COMMON_ADJECTIVE|better BOUNDARY|that -> it's",
+            "STOP [am] ADVERB|DEGREE|so|not* GERUND|COMMON_ADJECTIVE -> I'm",
+            "BREAK so [is] ADVERB|DEGREE|so|not+ COMMON_ADJECTIVE BOUNDARY -> it's",
+            "because [am] ADVERB|not* GERUND|COMMON_ADJECTIVE|a|home|at -> I'm",
+            "STOP yes|no|yeah COMMA? [is] ADVERB|DEGREE|so|not* COMMON_ADJECTIVE|a COMPLEMENT* "
+            "STOP&!QUESTION_MARK -> it's",
+        ],
+        "An English sentence needs a subject before “{original}”: “{corrected}”.",
+        "영어 문장에는 “{original}” 앞에 주어가 꼭 필요해요. “{corrected}”처럼요.",
+    ),
+    Rule(
+        "double_negative",
+        [
+            "SUBJECT NEGATIVE_DO|can't|couldn't BASE&COMMON_VERB&!say|mean|think|do|believe "
+            "[nothing|nobody|nowhere] BOUNDARY -> {original:negative_polarity}",
+            "SUBJECT NEGATIVE_DO have|need|want [no] NOUN|PLURAL -> any",
+        ],
+        "The verb is already negative, so use “{corrected}”, not “{original}”.",
+        "동사가 이미 부정형이라서 “{original}” 대신 “{corrected}” 형태를 써요.",
+    ),
+    Rule(
+        "degree",
+        [
+            "SUBJECT [very verb=like|love|want|enjoy|miss|likes|liked|enjoyed] -> really {verb}",
+            "BE|SUBJECT_BE [degree=too|so much verb=COMMON_ADJECTIVE&!NOUN|different] STOP|to "
+            "-> {degree} {verb}",
+        ],
+        "“{original}” doesn't work in English. To make “{verb}” stronger, say “{corrected}”.",
+        "“{original}” 표현은 어색해요. 강조하려면 “{corrected}”처럼 말해요.",
+    ),
+    Rule(
+        "quantifier",
+        [
+            "[most of] noun=PERSON_NOUNS|koreans|americans&PHRASE_END -> most",
+            "[almost] noun=PERSON_NOUNS|koreans|americans -> most",
+        ],
+        "For the majority of a group, say “most {noun}”.",
+        "대부분을 뜻할 때는 “most {noun}”처럼 말해요.",
+    ),
+    Rule(
+        "age",
+        [
+            "SUBJECT&i [have number=NUMBER+ years old] -> am {number} years old",
+            "SUBJECT&he|she [has number=NUMBER+ years old] -> is {number} years old",
+        ],
+        "Age uses “be”, not “have”: “{corrected}”.",
+        "나이는 “have”가 아니라 be동사로 말해요. “{corrected}”처럼요.",
+    ),
+    Rule(
+        "missing_object",
+        [
+            "STOP|COMMA|OPENER|but i ADVERB|don't|didn't* "
+            "[verb=~like|~love|~enjoy|~hate|~recommend&!GERUND] very|so much STOP -> {verb} it",
+            "STOP|but i ADVERB|don't|didn't+ [verb=~like|~love|~enjoy|~hate&!GERUND] STOP "
+            "-> {verb} it",
+            "STOP|COMMA|OPENER|and do|did you [verb=like|enjoy] QUESTION_MARK -> {verb} it",
+        ],
+        "“{verb}” needs an object: “{corrected}”.",
+        "“{verb}” 뒤에는 목적어가 필요해요. “{corrected}”처럼요.",
+    ),
+    Rule(
+        "adverb_position",
+        [
+            "SUBJECT&SUBJECT_PRONOUN [verb=BASE|THIRD_PERSON&ACTIVITY_VERB|~like&!AUXILIARY "
+            "adverb=always|usually|never] DETERMINER|to|NOMINAL -> {adverb} {verb}",
+            "SUBJECT&SUBJECT_PRONOUN [verb=like|love|likes|loves adverb=also] "
+            "DETERMINER|to|NOMINAL -> {adverb} {verb}",
+            "SUBJECT [verb=like|love|likes|loves very|so much "
+            "object=NOUN|PLURAL|PLACE_NAME|it&PHRASE_END&!GERUND] STOP -> {verb} {object} very "
+            "much",
+        ],
+        "The adverb is in the wrong position. Say “{corrected}”, not “{original}”.",
+        "부사의 위치가 어색해요. “{original}” 대신 “{corrected}” 순서로 말해요.",
+    ),
+]

@@ -1,0 +1,130 @@
+"""Tense against the time words of the clause."""
+
+from malmun.ai.rules.english.rule import Rule
+
+PRESENT_VERB = "BASE|THIRD_PERSON&!PAST|be"
+PRESENT_AUXILIARY = "am|is|are|isn't|aren't|don't|doesn't|can't|cannot"
+PRESENT_CONTRACTION = "i'm|he's|she's|it's|we're|they're"
+FRONTED_SUBJECT = (
+    "FRONTED_PAST_TIME COMMA? POSSESSIVE|SUBJECT_START? ADJECTIVE|INITIAL_NOUN? and? SUBJECT "
+    "ADVERB*"
+)
+# "About" and "of" attach a later time phrase to a noun: "a question about the order last week".
+UNTIL_PAST_TIME = (
+    "COMPLEMENT&!about|of|from|since|than|sorry|grateful|thankful|glad|PARTICIPLE* PAST_TIME"
+)
+UNTIL_START_TIME = (
+    "COMPLEMENT&!first|best|worst|SUPERLATIVE|COMPARATIVE* since "
+    "YEAR|last|MONTH|WEEKDAY|yesterday|childhood|high|middle|elementary|college"
+)
+WHEN_YOUNG = "when i|we|he|she was|were a|in? young|little|child|kid|student|younger|school|college"
+
+RULES = [
+    Rule(
+        "perfect_with_past_time",
+        [
+            f"SUBJECT [have|has been] to {UNTIL_PAST_TIME} -> went",
+            f"SUBJECT [have|has verb=PARTICIPLE&!been|got] {UNTIL_PAST_TIME} -> {{verb:past}}",
+            f"[subject=SUBJECT_HAVE been] to {UNTIL_PAST_TIME} -> {{subject:subject}} went",
+            f"[subject=SUBJECT_HAVE verb=PARTICIPLE&!been|got] {UNTIL_PAST_TIME} "
+            "-> {subject:subject} {verb:past}",
+            f"{FRONTED_SUBJECT} [have|has verb=PARTICIPLE&!been] -> {{verb:past}}",
+        ],
+        "With a finished time such as yesterday or last year, use the simple past “{corrected}”, "
+        "not “{original}”.",
+        "이미 끝난 시점을 말할 때는 현재완료(“{original}”) 대신 과거형 “{corrected}” 형태를 써요.",
+    ),
+    Rule(
+        "past_time",
+        [
+            f"{FRONTED_SUBJECT} [{PRESENT_VERB}&!remember|think|guess|believe|mean|AUXILIARY] "
+            "-> {original:past}",
+            f"{FRONTED_SUBJECT} [have|has|do|does] !PARTICIPLE|ADVERB|not -> {{original:past}}",
+            f"{FRONTED_SUBJECT} [{PRESENT_AUXILIARY}] !think|know|remember|sure|afraid "
+            "-> {original:past_auxiliary}",
+            f"FRONTED_PAST_TIME COMMA? [{PRESENT_CONTRACTION}] !afraid|sure|sorry|told|PARTICIPLE "
+            "-> {original:past_auxiliary}",
+            f"SUBJECT&!SUBJUNCTIVE_SUBJECT ADVERB* [{PRESENT_VERB}&!COMMENT_VERB] "
+            f"{UNTIL_PAST_TIME} -> {{original:past}}",
+            f"SUBJECT ADVERB* [~see|~take|~feel|~miss&{PRESENT_VERB}] {UNTIL_PAST_TIME} "
+            "-> {original:past}",
+            f"SUBJECT ADVERB* [{PRESENT_AUXILIARY}] ADVERB|DEGREE|so|not* ADJECTIVE|BASE|"
+            "PREPOSITION&!COMMENT_VERB|sorry|grateful|thankful|glad|sure|about|from "
+            f"{UNTIL_PAST_TIME} -> {{original:past_auxiliary}}",
+            f"SUBJECT [don't|doesn't|can't] have|see|take|feel {UNTIL_PAST_TIME} "
+            "-> {original:past_auxiliary}",
+            "SUBJECT [am|is|are] born in|on -> {original:past_auxiliary}",
+            f"[{PRESENT_CONTRACTION}] ADVERB|DEGREE|so|not* COMMON_ADJECTIVE PAST_TIME "
+            "-> {original:past_auxiliary}",
+            "[i'm] born in|on -> I was",
+            f"BREAK|WH_WORD [do|does] SUBJECT_PRONOUN BASE&!COMMENT_VERB {UNTIL_PAST_TIME} -> did",
+            f"{WHEN_YOUNG} COMMA? SUBJECT ADVERB* "
+            f"[{PRESENT_VERB}&COMMON_VERB&!REPORTING_VERB|remember|have] -> {{original:past}}",
+            f"SUBJECT ADVERB* [{PRESENT_VERB}&COMMON_VERB&!REPORTING_VERB|remember|miss|wish] "
+            f"COMPLEMENT&!GERUND|about|of|from* {WHEN_YOUNG} -> {{original:past}}",
+            f"there [is|are] {UNTIL_PAST_TIME} -> {{original:past_auxiliary}}",
+            "FRONTED_PAST_TIME COMMA? there [is|are] -> {original:past_auxiliary}",
+        ],
+        "You are talking about the past, so “{original}” becomes “{corrected}”.",
+        "지난 일을 말하고 있으니 “{original}” 대신 과거형 “{corrected}” 형태를 써요.",
+    ),
+    Rule(
+        "past_sequence",
+        [
+            "SUBJECT ADVERB* first=went|came|woke|ate|met|bought|took|visited|arrived|stayed|"
+            "walked|watched|cooked|finished COMPLEMENT&!BASE* and then? "
+            "[BASE&COMMON_VERB&!PAST|NOUN|ADJECTIVE|STATIVE_VERB] -> {original:past}",
+            "SUBJECT ADVERB* first=went|came|woke|ate|met|bought|took|visited|arrived|stayed|"
+            "walked|watched|cooked|finished COMPLEMENT&!BASE* and then? "
+            "[watch|take|go|buy|play|visit|drink|make|have|cook] "
+            "DETERMINER|to|home|tv|SPORT|MEAL -> {original:past}",
+        ],
+        "The story started in the past with “{first}”, so keep the past: “{corrected}”.",
+        "앞에서 과거형(“{first}”)으로 말했으니 이어지는 동사도 “{corrected}” 형태로 맞춰요.",
+    ),
+    Rule(
+        "future_time",
+        [
+            "FRONTED_FUTURE_TIME COMMA? SUBJECT "
+            "[PAST&COMMON_VERB&!BASE|COMMENT_VERB|INFINITIVE_VERB|had|booked] -> will "
+            "{original:base}",
+            "SUBJECT&!IRREALIS_SUBJECT|SUBJUNCTIVE_SUBJECT "
+            "[went|came|met|visited|ate|saw|played|watched|studied|worked|traveled] "
+            "COMPLEMENT&!BASE|GERUND|for|about* FUTURE_TIME -> will {original:base}",
+        ],
+        "You are talking about the future, so use “{corrected}”, not the past form “{original}”.",
+        "앞으로의 일을 말하고 있으니 과거형(“{original}”) 대신 “{corrected}” 형태를 써요.",
+    ),
+    Rule(
+        "since",
+        [
+            "SUBJECT&!SINGULAR_SUBJECT [live|work|study|know|teach|play|learn] "
+            f"{UNTIL_START_TIME} -> have {{original:participle}}",
+            f"SINGULAR_SUBJECT [lives|works|studies|knows|teaches|plays] {UNTIL_START_TIME} "
+            "-> has {original:participle}",
+            f"SUBJECT [am|are] {UNTIL_START_TIME} -> have been",
+            f"SINGULAR_SUBJECT&he|she [is] {UNTIL_START_TIME} -> has been",
+            f"[i'm] GERUND|here|in {UNTIL_START_TIME} -> I've been",
+            "SUBJECT [know] OBJECT_PRONOUN for NUMBER|a|many long? TIME_UNITS|time -> have known",
+        ],
+        "For something that started in the past and continues now, use “{corrected}”, not "
+        "“{original}”.",
+        "과거에 시작해 지금까지 이어지는 일은 “{original}” 대신 현재완료 “{corrected}” 형태로 "
+        "말해요.",
+    ),
+    Rule(
+        "will_in_time_clause",
+        [
+            "BREAK if|when|after|before subject=i|we|they&SUBJECT [will verb=BASE&!be] "
+            "COMPLEMENT* COMMA|SUBJECT|CONTRACTION -> {verb}",
+            "BREAK if|when subject=it|he|she [will verb=BASE&!be|help] COMPLEMENT* "
+            "COMMA|SUBJECT|CONTRACTION -> {verb:third_person}",
+            "~call|~text OBJECT_PRONOUN when|after subject=i|we [will verb=BASE&!be] -> {verb}",
+            "soon as subject=i|we|you|they [will verb=BASE&!be] -> {verb}",
+        ],
+        "After “if”, “when” and similar words, the present tense expresses the future: "
+        "“{subject} {corrected}”.",
+        "조건이나 시간을 나타내는 절에서는 미래의 일도 현재형으로 말해요. “{subject} "
+        "{corrected}”처럼요.",
+    ),
+]

@@ -1,0 +1,234 @@
+"""The form of a verb after a modal, do, be or have."""
+
+from malmun.ai.rules.english.rule import Rule
+
+INFLECTED = "PAST|THIRD_PERSON|GERUND&!BASE"
+FINITE_INFLECTED = "PAST|THIRD_PERSON&!BASE"
+# Excludes a clause that ends at its modal: "I did all I could to help".
+MAIN_SUBJECT = "!all|WH_WORD|INDEFINITE_PRONOUN|best|as|NOUN|PLURAL|that SUBJECT"
+PERSONAL_BE = "i'm|we're|you're|they're"
+STATE = (
+    "like|love|hate|want|need|know|believe|understand|agree|disagree|prefer|have|think|remember|"
+    "hope"
+)
+# "It is like a dream" and "it is love" are correct.
+SAFE_STATE = f"{STATE}&!like|love|hope"
+PREDICATE = "ADVERB|DEGREE|so|not* COMMON_ADJECTIVE&!VERB|little|pretty|kind|sure|long|bad BOUNDARY"
+
+RULES = [
+    Rule(
+        "after_modal",
+        [
+            f"{MAIN_SUBJECT} ADVERB? modal=MODAL ADVERB|not* [{INFLECTED}] -> {{original:base}}",
+            f"modal=SUBJECT_MODAL|let's ADVERB|not* [{INFLECTED}] -> {{original:base}}",
+            "BREAK|WH_WORD modal=MODAL SUBJECT_PRONOUN please|ADVERB? "
+            f"[{INFLECTED}&!PERSON_NOUNS] -> {{original:base}}",
+            "SUBJECT modal=MODAL not? [am|is|are] !SUBJECT_PRONOUN|there|that|this "
+            "COMPLEMENT|PARTICIPLE* STOP -> be",
+            f"{MAIN_SUBJECT} [modal=MODAL negation=not? to] BASE -> {{modal}} {{negation}}",
+            "BREAK|WH_WORD modal=MODAL [subject=SUBJECT_PRONOUN to] BASE -> {subject}",
+            "had|SUBJECT_WOULD [modal=better to] BASE -> better",
+        ],
+        "After “{modal}”, use the plain verb, with no ending and no “to”.",
+        "“{modal}” 뒤에는 “to”나 어미 없이 동사 원형을 써요.",
+    ),
+    Rule(
+        "after_do",
+        [
+            f"auxiliary=NEGATIVE_DO ADVERB* [{FINITE_INFLECTED}] -> {{original:base}}",
+            f"auxiliary=DO not ADVERB* [{FINITE_INFLECTED}&!PLURAL] -> {{original:base}}",
+            "auxiliary=DO not [THIRD_PERSON&COMMON_VERB] -> {original:base}",
+            "auxiliary=DO|NEGATIVE_DO SUBJECT_PRONOUN&!SUBJECT|it ADVERB* "
+            f"[{FINITE_INFLECTED}&!PERSON_NOUNS] -> {{original:base}}",
+            "BREAK|WH_WORD|much|long|time auxiliary=does|did|doesn't|didn't it|this|that "
+            f"[{FINITE_INFLECTED}&THING_VERB|STATIVE_VERB|~work|~include|~happen|~rain] "
+            "-> {original:base}",
+            "BREAK|WH_WORD|time auxiliary=does|did POSSESSIVE|the|this COUNT_NOUN|VARIABLE_NOUN "
+            f"[{FINITE_INFLECTED}&COMMON_VERB] COMPLEMENT&!BASE* QUESTION_END -> {{original:base}}",
+            "BREAK|CONJUNCTION SUBJECT auxiliary=did [PAST&COMMON_VERB&!BASE|ADJECTIVE] "
+            "-> {original:base}",
+        ],
+        "“{auxiliary}” already shows the tense and person, so use the plain verb “{corrected}”.",
+        "“{auxiliary}”에 이미 시제와 인칭이 담겨 있어서 뒤에는 동사 원형 “{corrected}” 형태를 "
+        "써요.",
+    ),
+    Rule(
+        "be_with_state_verb",
+        [
+            f"SUBJECT&SUBJECT_PRONOUN [am|are adverb=ADVERB* verb={SAFE_STATE}] -> {{adverb}} "
+            "{verb}",
+            f"[subject={PERSONAL_BE} adverb=ADVERB* verb={SAFE_STATE}] -> {{subject:subject}} "
+            "{adverb} {verb}",
+            f"SUBJECT&he|she|it [is adverb=ADVERB* verb={SAFE_STATE}] -> {{adverb}} "
+            "{verb:third_person}",
+            "SUBJECT&SUBJECT_PRONOUN [is verb=depend|depends|seem|seems|belong|belongs|looks|"
+            "sounds|feels|tastes|means|has|likes|wants] -> {verb:third_person}",
+            "[subject=it's|that's "
+            "verb=depend|depends|seem|seems|looks|sounds|feels|tastes|means] "
+            "-> {subject:subject} {verb:third_person}",
+            f"SUBJECT [be=BE not verb={SAFE_STATE}] -> {{be:negative_do}} {{verb}}",
+            f"SUBJECT [be=isn't|aren't|wasn't|weren't verb={SAFE_STATE}] -> {{be:negative_do}} "
+            "{verb}",
+            f"[subject={PERSONAL_BE}|he's|she's not verb={SAFE_STATE}] -> {{subject:subject}} "
+            "{subject:negative_do} {verb}",
+            f"BREAK|WH_WORD [be=are|is] you|they|he|she verb={SAFE_STATE} -> {{be:do_form}}",
+            "SUBJECT [am|are verb=live|love] in|with|near|alone|OBJECT_PRONOUN -> {verb}",
+            "[i'm verb=live|love] in|with|near|alone|OBJECT_PRONOUN -> I {verb}",
+            "SUBJECT [am verb=like] GERUND|to|SPORT|ORDER_ITEM -> like",
+            "SUBJECT&PERSON_NOUN [is verb=likes|wants|has|works|lives|loves] !and|or -> {verb}",
+            "SUBJECT&he|she [is verb=works|lives|loves|goes] -> {verb}",
+            "BREAK|WH_WORD [be=are] you verb=like ORDER_ITEM|SPORT|GERUND|to|music|movies -> do",
+            "SUBJECT [am|are verb=work] at|for|as|in -> work",
+            "[i'm verb=work] at|for|as|in -> I work",
+            "SUBJECT&SUBJECT_PRONOUN [am|are adverb=ADVERB? verb=BASE&ACTIVITY_VERB&!PARTICIPLE] "
+            "COMPLEMENT* every|everyday -> {adverb} {verb}",
+            "SUBJECT&SUBJECT_PRONOUN [am|are adverb=usually|often|sometimes "
+            "verb=BASE&ACTIVITY_VERB&!PARTICIPLE] -> {adverb} {verb}",
+            "SUBJECT&i|he|she|we|they [be=BE not verb=like] "
+            "ORDER_ITEM|SPORT|GERUND|to|fish|meat|spicy|it -> {be:negative_do} like",
+            "[subject=i'm|he's|she's not verb=like] "
+            "ORDER_ITEM|SPORT|GERUND|to|fish|meat|spicy|it -> {subject:subject} "
+            "{subject:negative_do} like",
+        ],
+        "“{verb:base}” is already a verb, so it needs no “be”. Say “{corrected}”.",
+        "“{verb:base}” 자체가 동사라서 be동사가 필요 없어요. “{corrected}”처럼 말해요.",
+    ),
+    Rule(
+        "be_with_intransitive",
+        [
+            "SUBJECT|what [was|were|is verb=INTRANSITIVE_VERB&PAST] -> {verb}",
+            "SUBJECT [was|were|am verb=went|came|ate|saw|took|became|graduated] -> {verb}",
+            "[subject=i'm verb=went|came|ate|saw|took|became] -> I {verb}",
+        ],
+        "“{verb}” is already the past tense and needs no “be” before it.",
+        "“{verb}” 자체가 과거형이라서 앞에 be동사를 붙이지 않아요.",
+    ),
+    Rule(
+        "progressive",
+        [
+            "SUBJECT&SUBJECT_PRONOUN|PERSON_NOUN|PERSON_NOUNS&!it be=BE ADVERB|not* "
+            "[BASE&ACTIVITY_VERB&!PARTICIPLE|live|get] !and|or -> {original:gerund}",
+            f"be={PERSONAL_BE}|he's|she's ADVERB|not* [BASE&ACTIVITY_VERB&!PARTICIPLE|live] "
+            "-> {original:gerund}",
+            "BREAK|WH_WORD be=are|were|is you|they|he|she|we "
+            "[BASE&ACTIVITY_VERB&!PARTICIPLE|live] -> {original:gerund}",
+            "be=been [BASE&ACTIVITY_VERB&!PARTICIPLE|work] -> {original:gerund}",
+            "be=been [work] here|at|as|in|for|there -> working",
+            "be=it's|is [rain|snow] now|outside|today|heavily|a -> {original:gerund}",
+        ],
+        "For an action in progress, “{be}” is followed by the -ing form: “{corrected}”.",
+        "진행 중인 동작은 “{be}” 뒤에 -ing형을 써요. “{corrected}”처럼요.",
+    ),
+    Rule(
+        "state_in_progressive",
+        [
+            "SUBJECT&SUBJECT_PRONOUN [am|are verb=NON_PROGRESSIVE_VERB&GERUND] -> {verb:base}",
+            "SUBJECT [is verb=knowing|belonging|preferring] -> {verb:third_person}",
+            f"[subject={PERSONAL_BE} verb=knowing|belonging|preferring] -> {{subject:subject}} "
+            "{verb:base}",
+            "SUBJECT [am|are verb=having] NUMBER|a|one "
+            "brother|sister|brothers|sisters|car|question BOUNDARY -> have",
+        ],
+        "“{verb:base}” describes a state, so it takes no -ing. Say “{corrected}”.",
+        "“{verb:base}” 동사는 상태를 나타내서 진행형으로 쓰지 않아요. “{corrected}”처럼 말해요.",
+    ),
+    Rule(
+        "participle",
+        [
+            "SUBJECT auxiliary=have|has ADVERB* [BASE&COMMON_VERB|be&!PARTICIPLE|NOUN|ADJECTIVE] "
+            "-> {original:participle}",
+            "SUBJECT auxiliary=have|has never|already|just [BASE&COMMON_VERB&!PARTICIPLE] "
+            "-> {original:participle}",
+            "SUBJECT auxiliary=have|has [live|work|study|finish|visit] "
+            "here|there|for|DETERMINER|LANGUAGE&!this|that COMPLEMENT* for|since|already|before "
+            "NUMBER|YEAR|STOP -> {original:participle}",
+            "auxiliary=SUBJECT_HAVE|NEGATIVE_HAVE ADVERB* [BASE&COMMON_VERB|be&!PARTICIPLE] "
+            "-> {original:participle}",
+            "BREAK auxiliary=have|has SUBJECT_PRONOUN ever|already [BASE&!PARTICIPLE] "
+            "-> {original:participle}",
+            "BREAK auxiliary=have you [BASE&COMMON_VERB&!PARTICIPLE] !BREAK|to "
+            "-> {original:participle}",
+            "SUBJECT auxiliary=was|were|is|are [PASSIVE_VERB&BASE&!make|call] PREPOSITION|STOP "
+            "-> {original:participle}",
+            "auxiliary=BE|it's [base|make] on|of|in|from|by -> {original:participle}",
+        ],
+        "After “{auxiliary}”, you need the past participle here: “{corrected}”.",
+        "여기서는 “{auxiliary}” 뒤에 과거분사 “{corrected}” 형태를 써요.",
+    ),
+    Rule(
+        "missing_be",
+        [
+            f"!than|as|and [subject=SUBJECT&SUBJECT_PRONOUN&!you] {PREDICATE} -> {{subject}} "
+            "{subject:be_form}",
+            "!than|as|and [subject=SUBJECT&SUBJECT_PRONOUN&!you] ADVERB|DEGREE|so* "
+            "interested|afraid|allergic|ready|married in|of|to -> {subject} {subject:be_form}",
+            "!than|as|and [subject=SUBJECT&i|he|she|we|they] DEGREE|so "
+            "tired|excited|bored|worried|busy|cold|kind|late BOUNDARY -> {subject} "
+            "{subject:be_form}",
+            "!than|as|and [subject=SUBJECT&i|he|she|we|they] tired|busy|late|free "
+            "STOP|TIME_ADVERB -> {subject} {subject:be_form}",
+            "!than|as|and [subject=SUBJECT&i|he|she] a|an ADJECTIVE* NOUN? PERSON_NOUN "
+            "-> {subject} {subject:be_form}",
+            "!than|as|and [subject=SUBJECT&i|he|she] NUMBER+ years old -> {subject} "
+            "{subject:be_form}",
+            "!than|as|and [subject=SUBJECT&i|he|she|we|they] from PLACE_NAME|NAME -> {subject} "
+            "{subject:be_form}",
+            "!than|as|and|WH_WORD [subject=SUBJECT&i|he|she|we|they] not? "
+            "going|looking|waiting|trying|planning|coming|calling -> {subject} {subject:be_form}",
+            "!than|as|and|WH_WORD [subject=SUBJECT&SUBJECT_PRONOUN&!you] still|not? "
+            "GERUND&COMMON_VERB COMPLEMENT* now|moment|today|outside -> {subject} "
+            "{subject:be_form}",
+            "[subject=SUBJECT&i] born in|on -> I was",
+            "STOP POSSESSIVE|the|this [subject=COUNT_NOUN|VARIABLE_NOUN|MASS|SINGULAR_ONLY] "
+            "DEGREE|so|really COMMON_ADJECTIVE STOP|TIME_ADVERB -> {subject} is",
+            f"SUBJECT [subject=MODAL] {PREDICATE} -> {{subject}} be",
+            f"[subject=SUBJECT_MODAL] {PREDICATE} -> {{subject}} be",
+            "STOP POSSESSIVE|the [subject=NOUN&!VERB] still the same -> {subject} is",
+            "STOP [subject=POSSESSIVE noun=name] NAME|GIVEN_NAME -> {subject} {noun} is",
+            "STOP [subject=there] many|NUMBER PLURAL -> there are",
+            "STOP [subject=this] my|our ADJECTIVE? NOUN STOP&!QUESTION_MARK -> this is",
+        ],
+        "This sentence needs a form of “be” after “{subject}”: “{corrected}”.",
+        "“{subject}” 뒤에 be동사가 빠졌어요. “{corrected}”처럼 말해요.",
+    ),
+    Rule(
+        "bare_gerund",
+        [
+            "!than|as|and|WH_WORD [subject=SUBJECT&i|he|she|we|they] ADVERB|not* "
+            "verb=GERUND&ACTIVITY_VERB -> {subject} {subject:be_form}",
+        ],
+        "“{verb}” can't be the only verb. Say “{corrected} {verb}” for now, or use the simple "
+        "present for a habit.",
+        "“{verb}” 형태는 혼자 동사로 쓸 수 없어요. 지금 하는 일이면 “{corrected} {verb}”처럼, "
+        "습관이면 현재형으로 말해요.",
+        is_doubtful=True,
+    ),
+    Rule(
+        "missing_do",
+        [
+            "SUBJECT&SUBJECT_PRONOUN&!SINGULAR_SUBJECT|SUBJUNCTIVE_SUBJECT [not|no] "
+            "verb=BASE&COMMON_VERB -> don't",
+            "SINGULAR_SUBJECT&SUBJECT_PRONOUN&!SUBJUNCTIVE_SUBJECT [not|no] "
+            "verb=BASE&COMMON_VERB -> doesn't",
+        ],
+        "To make “{verb}” negative, put “{corrected}” before it.",
+        "“{verb}” 같은 일반동사의 부정은 앞에 “{corrected}” 형태를 써요.",
+    ),
+    Rule(
+        "wrong_auxiliary",
+        [
+            "BREAK|WH_WORD [auxiliary=do|does] subject=SUBJECT_PRONOUN DEGREE|so? "
+            "COMMON_ADJECTIVE&!VERB|ANY_ADVERB STOP|TIME_ADVERB -> {subject:be_form}",
+            "BREAK [auxiliary=do|did] subject=you ever? been|seen|eaten|gone -> have",
+            "BREAK [auxiliary=do subject=you have] been|seen|watched|tried|heard|ever "
+            "DETERMINER|to|it|PARTICIPLE|about -> have you",
+            "BREAK [auxiliary=do subject=you can] BASE -> can you",
+            "SUBJECT&i [auxiliary=don't] hungry|sure|ready|interested|happy|tired|busy|good "
+            "BOUNDARY -> am not",
+            "SUBJECT [auxiliary=don't|doesn't can] BASE -> can't",
+            "SUBJECT [auxiliary=will can] BASE -> will be able to",
+        ],
+        "The helping verb here is “{corrected}”, not “{original}”.",
+        "여기서는 “{original}” 대신 “{corrected}” 형태를 써야 해요.",
+    ),
+]

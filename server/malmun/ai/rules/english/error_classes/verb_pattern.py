@@ -1,0 +1,137 @@
+"""The choice between an infinitive and an -ing form."""
+
+from malmun.ai.rules.english.rule import Rule
+
+PLAIN_VERB = "BASE&COMMON_VERB&!NOUN|ADJECTIVE|PAST"
+# Verbs that are also nouns read as verbs before an object or a direction.
+AMBIGUOUS_VERB = (
+    "BASE&ACTIVITY_VERB|~order|~book|~change|~check|~return|~pay|~have|~ask&!PAST|work|sleep"
+)
+OBJECT_START = (
+    "DETERMINER|OBJECT_PRONOUN|PLACE_NAME|LANGUAGE|SPORT|tv|movies|games|home|abroad|"
+    "shopping&!that|every"
+)
+FINITE_USE = "SUBJECT|NEGATIVE_DO|you|would|SUBJECT_WOULD ADVERB*"
+TO_VERB = (
+    "~want|~need|~decide|~plan|~hope|~try|~promise|~forget|~like|~love|~prefer|~learn|"
+    "~start&!GERUND"
+)
+
+RULES = [
+    Rule(
+        "after_to",
+        [
+            "first=INFINITIVE_VERB|HAVE|able|how&!~prefer|~agree to "
+            "[PAST|THIRD_PERSON&COMMON_VERB&!BASE] -> {original:base}",
+            "first=INFINITIVE_VERB|HAVE|able|how&!~prefer|~agree|~tend|~offer to "
+            "[GERUND&COMMON_VERB] -> {original:base}",
+            "first=going to [PAST|THIRD_PERSON&COMMON_VERB&!BASE|PLURAL|ADJECTIVE] "
+            "-> {original:base}",
+            "SUBJECT first=used to [PAST|GERUND&COMMON_VERB&!BASE] -> {original:base}",
+            "first=nice|glad|happy to [meeting|met|seeing|saw] you -> {original:base}",
+            "SUBJECT ADVERB* first=~love|~like|~want|~need to [GERUND&!COUNT_NOUN] "
+            "-> {original:base}",
+        ],
+        "After “{first} to”, use the plain verb “{corrected}”.",
+        "“{first} to” 뒤에는 동사 원형 “{corrected}” 형태를 써요.",
+    ),
+    Rule(
+        "missing_to",
+        [
+            f"{FINITE_USE} first={TO_VERB} [{PLAIN_VERB}] -> to {{original}}",
+            f"{FINITE_USE} first={TO_VERB} [be|go|buy|take|make|have|do|get] -> to {{original}}",
+            f"{FINITE_USE} first={TO_VERB} [{AMBIGUOUS_VERB}] {OBJECT_START} -> to {{original}}",
+            f"{FINITE_USE} first=~want|~decide|~hope "
+            "[talk|stay|travel|work|study|live|walk|check] PREPOSITION|here|there&!that -> to "
+            "{original}",
+            f"BE|SUBJECT_BE first=going|planning|trying|able [{PLAIN_VERB}] -> to {{original}}",
+            f"BE|SUBJECT_BE first=going|planning|trying|able [{AMBIGUOUS_VERB}] {OBJECT_START} "
+            "-> to {original}",
+            f"SUBJECT first=~want|~ask|~allow|~advise me|you|him|them|us [{PLAIN_VERB}] -> to "
+            "{original}",
+            "SUBJECT first=told me|him|them|us [come|go|wait|bring|call|take|study] -> to "
+            "{original}",
+            "first=~want|~decide|~hope|~promise|~refuse&!GERUND [GERUND&ACTIVITY_VERB&!NOUN] "
+            "BOUNDARY|DETERMINER|OBJECT_PRONOUN -> to {original:base}",
+            "first=~want|~decide|~hope|~promise|~refuse&!GERUND "
+            "[going|buying|eating|studying|learning|visiting|becoming|seeing|taking] -> to "
+            "{original:base}",
+            "would|i'd first=like [GERUND&ACTIVITY_VERB|ordering|booking] a|an|some -> to "
+            "{original:base}",
+        ],
+        "After “{first}”, the next verb takes “to”: “{corrected}”.",
+        "“{first}” 다음에 오는 동사는 to부정사로 써요. “{corrected}”처럼요.",
+    ),
+    Rule(
+        "gerund_after_verb",
+        [
+            "first=~enjoy|~avoid|~dislike&!PARTICIPLE [to verb=BASE] -> {verb:gerund}",
+            "SUBJECT ADVERB* first=GERUND_VERB&!~quit|~practice|~keep [to verb=BASE&COMMON_VERB] "
+            "-> {verb:gerund}",
+            "NEGATIVE_DO|you first=mind [to verb=BASE] -> {verb:gerund}",
+            "~give first=up [to verb=smoke|study|learn|drink] -> {verb:gerund}",
+            f"first=~enjoy|~finish|~avoid|~keep|~stop&!GERUND [{PLAIN_VERB}] "
+            "-> {original:gerund}",
+            f"first=~enjoy|~finish|~avoid&!GERUND [{AMBIGUOUS_VERB}] {OBJECT_START} "
+            "-> {original:gerund}",
+            "first=~enjoy [cook|swim|read|listen|sing|go|hike|run] -> {original:gerund}",
+            "NEGATIVE_DO|you first=mind [open|close|wait|help|take|tell|move] -> {original:gerund}",
+            "first=~go [to verb=shopping|swimming|hiking|camping|fishing|skiing|jogging|"
+            "sightseeing&PHRASE_END] -> {verb}",
+            "SUBJECT ADVERB* first=~miss [to verb=BASE&ACTIVITY_VERB] -> {verb:gerund}",
+            "SUBJECT ADVERB* first=~miss [go|eat|see|be|meet] -> {original:gerund}",
+            "first=~go [for verb=shopping|swimming|hiking|camping|fishing] BOUNDARY -> {verb}",
+            "first=~enjoy [watch|play|read|make|take|meet|eat|learn|listen|talk|travel|spend] "
+            "PLURAL|NOUN|to|with|new -> {original:gerund}",
+            "hobby first=is [BASE&ACTIVITY_VERB|~collect] !STOP -> {original:gerund}",
+        ],
+        "After “{first}”, use the -ing form: “{corrected}”.",
+        "“{first}” 뒤에는 -ing형을 써요. “{corrected}”처럼요.",
+    ),
+    Rule(
+        "gerund_after_preposition",
+        [
+            "~look first=forward to [BASE&COMMON_VERB&!NOUN] -> {original:gerund}",
+            f"~look first=forward to [BASE&COMMON_VERB] {OBJECT_START} -> {{original:gerund}}",
+            "~look first=forward to [work|talk|go] with|to -> {original:gerund}",
+            "BE|i'm|~get first=used to [wake|get|live|eat|drive|speak] "
+            "up|in|alone|early|spicy|on|LANGUAGE -> {original:gerund}",
+            "good|bad|interested|afraid|tired|instead|~think|~thank|thanks|sorry|how|what you? "
+            "first=at|in|of|about|for [BASE&ACTIVITY_VERB|~help|~invite&!NOUN|PARTICIPLE|live] "
+            "-> {original:gerund}",
+            "good|bad|interested|afraid|instead|~think|~thank|thanks|sorry|how you? "
+            f"first=at|in|of|about|for [BASE&ACTIVITY_VERB|~help|~invite&!work] {OBJECT_START} "
+            "-> {original:gerund}",
+            "good|bad first=at [cook|swim|sing|draw|drive] BOUNDARY -> {original:gerund}",
+            "~thank|thanks you? first=for [come|wait|listen] -> {original:gerund}",
+            "first=before|after|without [go|eat|take|finish|say|ask] !STOP|ahead "
+            "-> {original:gerund}",
+            "sorry|~apologize|~thank|thanks you? first=for [be] -> being",
+        ],
+        "A verb after “{first}” takes the -ing form here: “{corrected}”.",
+        "여기서 “{first}” 다음에 오는 동사는 -ing형으로 써요. “{corrected}”처럼요.",
+    ),
+    Rule(
+        "bare_infinitive",
+        [
+            "first=~let|~make me|him|her|us|them|you [to verb=BASE&COMMON_VERB&!PARTICIPLE] "
+            "-> {verb}",
+            "first=let's [to verb=BASE] -> {verb}",
+            "first=~let|~make me|him|us|them "
+            "[cried|laughed|felt|feeling|goes|went|knows|crying|laughing] -> {original:base}",
+        ],
+        "After “{first}”, use the plain verb without “to”: “{corrected}”.",
+        "“{first}” 뒤에는 “to” 없이 동사 원형을 써요. “{corrected}”처럼요.",
+    ),
+    Rule(
+        "purpose",
+        [
+            "[for verb=buy|learn|eat|see|meet|improve|get|make|go|relax] !and|or|AUXILIARY -> to "
+            "{verb}",
+            "MOTION_VERB COMPLEMENT* [for to] verb=BASE&COMMON_VERB -> to",
+            "MOTION_VERB here|there|to PLACE_NAME? [for verb=study] LANGUAGE -> to study",
+        ],
+        "To give a purpose, use “to” with the plain verb: “to {verb}”.",
+        "목적을 말할 때는 “to”와 동사 원형을 써요. “to {verb}”처럼요.",
+    ),
+]

@@ -1,0 +1,160 @@
+"""Labels clause starts and the head words of subjects."""
+
+from malmun.ai.rules.english.tokens import Token
+
+MAX_NOUN_PHRASE_LENGTH = 5
+MOOD_WINDOW = 5
+SUBJECT_DETERMINERS = ("POSSESSIVE", "the", "this", "these", "those", "every", "each", "many")
+
+
+def get_token(tokens: list[Token], index: int) -> Token:
+    """An index out of range gives the STOP token at that end."""
+    return tokens[max(0, min(index, len(tokens) - 1))]
+
+
+def skip_adverbs(tokens: list[Token], index: int) -> int:
+    """Return the index after up to two adverbs."""
+    for _ in range(2):
+        index += get_token(tokens, index).has_label("ADVERB")
+    return index
+
+
+def is_clause_start(tokens: list[Token], index: int) -> bool:
+    previous, earlier = tokens[index - 1], get_token(tokens, index - 2)
+    if previous.has_label("STOP", "COMMA", "SUBORDINATOR", "FRONTED_TIME_END"):
+        return True
+    if previous.has_label("and"):
+        return earlier.has_label("STOP")
+    if previous.has_label("OPENER"):
+        return previous.has_label("CLAUSE_START")
+    if previous.has_label("that"):
+        return earlier.has_label("REPORTING_VERB")
+    is_reported = previous.has_label("~think", "~hope", "~guess", "~believe")
+    return is_reported and earlier.has_label("SUBJECT_PRONOUN", "NEGATIVE_DO", "ADVERB")
+
+
+def is_clause_after_and(tokens: list[Token], index: int, head: Token) -> bool:
+    """False where "and" may join two subjects, as in "my brother and my sister"."""
+    if not tokens[index - 1].has_label("and"):
+        return False
+    left = get_token(tokens, index - 2)
+    if left.has_label("COMMA"):
+        left = get_token(tokens, index - 3)
+    if left.has_label("SUBJECT_PRONOUN", "INITIAL_NOUN", "NAME", "UNKNOWN", "GIVEN_NAME", "me"):
+        return False
+    if head.has_label("PERSON_NOUNS"):
+        return True
+    if head.has_label("PERSON_NOUN", "SUBJECT_PRONOUN"):
+        return not left.has_label("PERSON_NOUN", "PERSON_NOUNS", "family")
+    return left.has_label("COMMON_ADJECTIVE") or not left.has_label("NOMINAL", "GERUND")
+
+
+def is_predicate(tokens: list[Token], head_index: int) -> bool:
+    """True if the word after a noun is its verb and not the rest of a compound noun."""
+    verb_index = skip_adverbs(tokens, head_index + 1)
+    verb, following = get_token(tokens, verb_index), get_token(tokens, verb_index + 1)
+    if verb.has_label("AUXILIARY", "OVERREGULARISED"):
+        return True
+    if not verb.has_label("COMMON_VERB") or verb.has_label("GERUND"):
+        return False
+    if verb.has_label("PAST"):
+        return True
+    if following.has_label("BE", "MODAL", "NEGATIVE_DO", "has", "of") and not verb.has_label(
+        "~think"
+    ):
+        return False
+    if tokens[head_index].has_label("PERSON_NOUN", "PERSON_NOUNS", "GIVEN_NAME"):
+        is_compound = verb.has_label("NOUN") and following.has_label("NOUN", "PLURAL")
+        return not (is_compound and get_token(tokens, verb_index + 2).has_label("AUXILIARY"))
+    if verb.has_label("THING_VERB"):
+        return not following.has_label("NOMINAL") or following.has_label("ADJECTIVE", "one")
+    return not verb.has_label("NOUN", "PLURAL", "ADJECTIVE")
+
+
+def find_head_index(tokens: list[Token], index: int) -> int | None:
+    """Return the head of the noun phrase at `index` if a verb follows it."""
+    first = tokens[index]
+    if first.has_label("GIVEN_NAME", "PERSON_NOUNS"):
+        return index if is_predicate(tokens, index) else None
+    if not first.has_label(*SUBJECT_DETERMINERS, "some", "most", "other", "all"):
+        return None
+    for head_index in range(index + 1, index + MAX_NOUN_PHRASE_LENGTH):
+        head = get_token(tokens, head_index)
+        if head.has_label("AUXILIARY") or not head.has_label("NOMINAL", "ADJECTIVE", "SUPERLATIVE"):
+            return None
+        if head.has_label("NOUN", "PLURAL"):
+            head.labels.add("INITIAL_NOUN")
+            if is_predicate(tokens, head_index):
+                return head_index
+            if head.has_label("PLURAL", "PERSON_NOUN"):
+                return None
+    return None
+
+
+def get_noun_number(first: Token, head: Token) -> str | None:
+    """None for nouns that take either verb form, such as "staff" or "ten dollars"."""
+    if head.has_label("MEASURE", "TIME_UNITS", "VARIABLE_NUMBER"):
+        return None
+    if head.has_label("PLURAL"):
+        return None if first.has_label("this", "every", "each") else "PLURAL_SUBJECT"
+    is_known_singular = head.has_label(
+        "COUNT_NOUN", "VARIABLE_NOUN", "MASS", "GIVEN_NAME", "SINGULAR_ONLY"
+    )
+    is_plural_determiner = first.has_label("these", "those", "many", "some", "most", "other", "all")
+    return "SINGULAR_SUBJECT" if is_known_singular and not is_plural_determiner else None
+
+
+def is_pronoun_subject(tokens: list[Token], index: int) -> bool:
+    pronoun, previous = tokens[index], tokens[index - 1]
+    if pronoun.has_label("i", "he", "she", "we", "they"):
+        return not previous.has_label("AUXILIARY")
+    if pronoun.has_label("it", "you") and previous.has_label("WH_WORD"):
+        return True
+    return pronoun.has_label("CLAUSE_START") or is_clause_after_and(tokens, index, pronoun)
+
+
+def label_pronoun(tokens: list[Token], index: int) -> None:
+    pronoun = tokens[index]
+    is_coordinated = tokens[index - 1].has_label("and", "or", "nor") and not (
+        pronoun.has_label("CLAUSE_START") or is_clause_after_and(tokens, index, pronoun)
+    )
+    pronoun.labels.add("SUBJECT")
+    if pronoun.has_label("we", "they", "you"):
+        pronoun.labels.add("PLURAL_SUBJECT")
+    elif not is_coordinated:
+        pronoun.labels.add("FIRST_PERSON_SUBJECT" if pronoun.has_label("i") else "SINGULAR_SUBJECT")
+
+
+def label_subject(tokens: list[Token], index: int) -> Token | None:
+    """Label and return the head of the subject that starts at `index`, if there is one."""
+    first = tokens[index]
+    if first.has_label("SUBJECT_PRONOUN"):
+        if not is_pronoun_subject(tokens, index):
+            return None
+        label_pronoun(tokens, index)
+        return first
+    if not first.has_label("CLAUSE_START") and not tokens[index - 1].has_label("and"):
+        return None
+    head_index = find_head_index(tokens, index)
+    if head_index is None:
+        return None
+    head = tokens[head_index]
+    if not first.has_label("CLAUSE_START") and not is_clause_after_and(tokens, index, head):
+        return None
+    head.labels |= {"SUBJECT", get_noun_number(first, head) or "SUBJECT"}
+    first.labels.add("SUBJECT_START")
+    return head
+
+
+def label_subjects(tokens: list[Token]) -> None:
+    for index in range(1, len(tokens) - 1):
+        if is_clause_start(tokens, index):
+            tokens[index].labels.add("CLAUSE_START")
+        if head := label_subject(tokens, index):
+            preceding = tokens[max(0, index - MOOD_WINDOW) : index]
+            if tokens[index - 1].has_label("STOP"):
+                continue
+            if any(token.has_label("MANDATIVE") for token in preceding):
+                head.labels.add("SUBJUNCTIVE_SUBJECT")
+            if any(token.has_label("IRREALIS") for token in preceding):
+                head.labels.add("IRREALIS_SUBJECT")
