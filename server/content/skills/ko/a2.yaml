@@ -38,7 +38,8 @@ skills:
     patterns:
       [$request, 주시다, 도와, 도움, $broken, 잃어버리다, 없어지다, 잘못, 어떡해, 어떡하죠,
        어떻게 하다 -어야|-면, 어떻게 해야|하면|하죠, 바꾸다|고치다|환불|옮기다|받다|찾다 ... 싶다|있다|되다|가능,
-       -ㄹ 수 있을까요|있나요|없을까요]
+       -ㄹ 수 있을까요|있나요|없을까요, -ㄹ 수 없다, -지 말다, 지 마세요,
+       안|못 ... -어도 되다, 없다 ... -어도 되다]
 
   - tag: ko-a2-suggestions
     name: { en: Invite and suggest, ko: 초대하고 제안하기 }
@@ -52,7 +53,8 @@ skills:
     patterns:
       [$suggestion, 같이|함께 $verb, 같이|함께 ... 가요|해요|먹어요|봐요|가세요|하세요|드세요|싶다,
        만나요, 오세요, 놀러 와, 초대, 오다|가다 -ㄹ 수 있다, 시겠어요, 시겠습니까, 실래요, 시간 있다|되다|괜찮다,
-       -면 좋겠|좋다|되다, 괜찮으세요, 괜찮아요, 우리 ... 가요|해요|먹어요|봐요|사요]
+       어떻겠, 어떨지, -면 좋겠|좋다|되다, 괜찮으세요, 괜찮아요,
+       우리 ... 가요|해요|먹어요|봐요|사요]
 
   - tag: ko-a2-comparisons
     name: { en: Compare and choose, ko: 비교하고 고르기 }
@@ -66,7 +68,9 @@ skills:
     patterns:
       [$noun 보다 ... $adjective, $noun 보다 더, 것보다, 보다는, 더 $adjective, 더 ... $adjective,
        더 좋아하다|맞다|들다|걸리다|많이|빨리|잘|일찍, 덜, 훨씬, 제일, 가장, 비해, 비교, 낫다, 나아, 반면,
-       $adjective -지만, $adjective -ㄴ데, 하지만]
+       $adjective -지만, $adjective -ㄴ데, 하지만, 그런데, 근데, 그래도,
+       $adjective -고 ... $adjective, 로 할게요|하겠습니다|할래요|할래|하자, 고르다, 쪽이 좋다,
+       혼자 & 팀, 중에 ... 좋다]
 
   - tag: ko-a2-permission
     name: { en: Permission and rules, ko: 허락과 규칙 말하기 }

@@ -63,7 +63,7 @@ situations:
         phrases: [시청]
         follow_up: 어디까지 가세요?
       - label: { en: Ask for the air conditioning, ko: 에어컨 부탁하기 }
-        phrases: [에어컨]
+        phrases: [에어컨 & 켜다|틀다|틀어|부탁|시청]
         follow_up: 손님, 안 더우세요?
     model_answers:
       - 시청으로 가 주세요. 에어컨도 좀 켜 주세요.
@@ -89,7 +89,7 @@ situations:
         phrases: [장미]
         follow_up: 무슨 꽃으로 드릴까요?
       - label: { en: Ask for a card, ko: 카드 부탁하기 }
-        phrases: [카드]
+        phrases: [카드 & 생일|장미|꽃, 카드 주세요|부탁]
         follow_up: 선물이에요? 카드도 넣을까요?
     model_answers:
       - 장미 세 송이 주세요. 생일 카드도 주세요.
@@ -115,7 +115,7 @@ situations:
         phrases: [쓰레기, 종량제, 봉투]
         follow_up: 어떤 봉투가 필요하세요?
       - label: { en: Ask for a transport card, ko: 교통카드 사기 }
-        phrases: [교통, 티머니, 카드]
+        phrases: [교통, 티머니, 카드 & 봉투|쓰레기]
         follow_up: 더 필요한 건 없으세요?
     model_answers:
       - 쓰레기봉투 열 장하고 교통카드 하나 주세요.

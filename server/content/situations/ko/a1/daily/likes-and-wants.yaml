@@ -13,7 +13,7 @@ situations:
         phrases: [영화, 코미디|액션|공포|로맨스|애니메이션|스릴러]
         follow_up: 어떤 영화가 제일 좋아?
       - label: { en: Say what snack you want, ko: 먹고 싶은 간식 말하기 }
-        phrases: [팝콘, 간식, $food]
+        phrases: [팝콘, 간식, $food & 영화|코미디|액션|공포|로맨스|애니메이션|스릴러]
         follow_up: 간식은 뭐 먹고 싶어?
     model_answers:
       - 나는 코미디 영화를 좋아해. 팝콘도 먹고 싶어.
@@ -35,7 +35,7 @@ situations:
     opening_line: 어떤 수업에 관심이 있으세요?
     objectives:
       - label: { en: Say what you like, ko: 좋아하는 것 말하기 }
-        phrases: [$hobby|음식|미술 & $liking]
+        phrases: [요리|그림|요가|운동|음식|미술 & $liking, $hobby & $liking & 배우다|수업|싶다]
         follow_up: 취미가 뭐예요?
       - label: { en: Say what you want to learn, ko: 배우고 싶은 것 말하기 }
         phrases: [요리|그림|요가 & 배우다|수업|싶다]

@@ -60,10 +60,10 @@ situations:
     opening_line: 너는 주말에 보통 뭐 해?
     objectives:
       - label: { en: Say what you do on Saturdays, ko: 토요일에 하는 일 말하기 }
-        phrases: [토요일 ... $verb|$activity]
+        phrases: [토요일 ... $activity|친구|집|늦잠|교회|장|학원|카페|공원|회사]
         follow_up: 토요일에는 뭐 해?
       - label: { en: Say what you do on Sundays, ko: 일요일에 하는 일 말하기 }
-        phrases: [일요일 ... $verb|$activity]
+        phrases: [일요일 ... $activity|친구|집|늦잠|교회|장|학원|카페|공원|회사]
         follow_up: 그럼 일요일에는?
     model_answers:
       - 토요일에는 청소하고 빨래해. 일요일에는 집에서 쉬어.
@@ -141,7 +141,7 @@ situations:
         phrases: [$family]
         follow_up: 누구한테 전화해?
       - label: { en: Say when you call, ko: 전화하는 때 말하기 }
-        phrases: [$weekday|$time_of_day|$frequency|$clock_time & 전화|통화|연락|이야기]
+        phrases: [$weekday|$time_of_day|$frequency|$clock_time & 전화|통화|연락|$family]
         follow_up: 보통 언제 통화해?
     model_answers:
       - 응, 일요일 밤에 엄마한테 전화해.

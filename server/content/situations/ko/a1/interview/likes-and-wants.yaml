@@ -38,7 +38,7 @@ situations:
         phrases: [프런트|프론트|식당]
         follow_up: 프런트와 식당 중에서 어디가 좋습니까?
       - label: { en: Say what you like doing, ko: 좋아하는 일 말하기 }
-        phrases: [$liking]
+        phrases: [프런트|프론트|식당|호텔|서빙|서비스|안내 & $liking]
         follow_up: 어떤 일을 좋아합니까?
     model_answers:
       - 프런트에서 일하고 싶습니다. 저는 사람을 좋아합니다.
@@ -118,7 +118,7 @@ situations:
         phrases: [$number 일|번, 이틀|사흘|나흘|매일, $weekday]
         follow_up: 일주일에 며칠 일하고 싶습니까?
     model_answers:
-      - 오전 근무가 좋습니다. 일주일에 오 일 일하고 싶습니다.
+      - 오전 근무가 좋습니다. 일주일에 5일 일하고 싶습니다.
       - 저는 오후를 더 좋아합니다. 일주일에 세 번 나오고 싶습니다.
     translation:
       title: Early or late shift

@@ -16,7 +16,7 @@ situations:
         phrases: [수업|시작 & $ask_time]
         follow_up: 수업 시간은 알아요?
     model_answers:
-      - 일 급 교실이 어디예요? 수업은 몇 시에 시작해요?
+      - 1급 교실이 어디예요? 수업은 몇 시에 시작해요?
       - 네, 교실이 몇 층에 있어요? 수업은 언제 시작해요?
     translation:
       title: Finding your classroom

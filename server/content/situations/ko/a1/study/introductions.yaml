@@ -130,7 +130,7 @@ situations:
         phrases: [$own_name]
         follow_up: 이름은 무엇입니까?
     model_answers:
-      - 안녕하십니까? 경영학과 일 학년 노아입니다.
+      - 안녕하십니까? 경영학과 1학년 노아입니다.
       - 여러분, 반갑습니다. 제 이름은 그레이스입니다. 경영학을 공부합니다.
     translation:
       title: The freshers' welcome

@@ -38,7 +38,7 @@ situations:
         phrases: [비빔밥]
         follow_up: 식사는 뭐로 하시겠어요?
       - label: { en: Ask for water, ko: 물 부탁하기 }
-        phrases: [물, 생수]
+        phrases: [물 주세요|주다|부탁|한|하고, 물 & 비빔밥, 생수]
         follow_up: 마실 것도 필요하세요?
     model_answers:
       - 비빔밥 하나 주세요. 물도 좀 주세요.

@@ -14,7 +14,7 @@ situations:
         follow_up: 아침에는 몇 시에 출근하세요?
       - label: { en: Say when you finish, ko: 퇴근 시간 말하기 }
         phrases: [$clock_time ... 퇴근|가다|끝나다|까지, 퇴근 ... $clock_time]
-        follow_up: 퇴근은 몇 시에 하세요?
+        follow_up: 집에는 몇 시에 가세요?
     model_answers:
       - 저는 아홉 시에 출근해요. 여섯 시에 퇴근해요.
       - 보통 여덟 시부터 다섯 시까지 일해요.
@@ -35,10 +35,10 @@ situations:
     opening_line: 그 팀은 회의실을 언제 써요?
     objectives:
       - label: { en: Say the day of the meeting, ko: 회의 요일 말하기 }
-        phrases: [$weekday & 회의|회의실|쓰다|사용|매주|마다]
+        phrases: [$weekday & 회의|매주|마다|써요|사용]
         follow_up: 무슨 요일에 회의를 해요?
       - label: { en: Say the time, ko: 시간 말하기 }
-        phrases: [$clock_time & $weekday|회의|회의실]
+        phrases: [$clock_time & $weekday & 회의|매주|마다|써요|사용]
         follow_up: 회의는 몇 시에 시작해요?
     model_answers:
       - 저희는 월요일 오전 열 시에 회의를 해요.
@@ -60,10 +60,10 @@ situations:
     opening_line: 점심은 보통 언제 드세요?
     objectives:
       - label: { en: Say when you have lunch, ko: 점심 시간 말하기 }
-        phrases: [$clock_time & 먹다|점심|식사]
+        phrases: [$clock_time ... 먹어요|먹습니다|먹고|식사해요, 점심 ... $clock_time 에]
         follow_up: 몇 시에 드세요?
       - label: { en: Say where you eat, ko: 먹는 곳 말하기 }
-        phrases: [$place|자리|밖|근처 & 먹다|점심|식사]
+        phrases: [$place|자리|밖|근처 에서 & 먹다|점심|식사, $clock_time & 식당]
         follow_up: 어디에서 드세요?
     model_answers:
       - 보통 열두 시에 회사 식당에서 먹어요.
@@ -86,10 +86,10 @@ situations:
     opening_line: 여기 빵이 참 맛있어요. 아침에도 해요?
     objectives:
       - label: { en: Say when you open, ko: 여는 시간 말하기 }
-        phrases: [$clock_time ... 열다|부터|시작|오픈]
+        phrases: [$clock_time ... 열다|오픈, $clock_time 부터|시작 & 까지|닫다|문|가게]
         follow_up: 몇 시에 문을 열어요?
       - label: { en: Say when you close, ko: 닫는 시간 말하기 }
-        phrases: [$clock_time ... 닫다|까지|끝나다]
+        phrases: [$clock_time ... 닫다|까지|끝나다 & 열다|부터|시작|오픈|저녁|밤|오후]
         follow_up: 저녁에는 몇 시까지 해요?
     model_answers:
       - 네, 아침 일곱 시에 열고 밤 아홉 시에 닫아요.
@@ -112,7 +112,7 @@ situations:
     opening_line: 매일 사무실에 나와요?
     objectives:
       - label: { en: Say your office days, ko: 회사에 오는 요일 말하기 }
-        phrases: [$weekday & 회사|사무실|출근|나오다]
+        phrases: [$weekday & 회사|사무실 & 집|재택|일하다|와요|가요, $weekday ... 출근|나와요]
         follow_up: 회사에는 무슨 요일에 와요?
       - label: { en: Say your days at home, ko: 집에서 일하는 요일 말하기 }
         phrases: [집 & 일하다|일|근무, 재택]
@@ -138,10 +138,10 @@ situations:
     opening_line: 항상 일찍 오시네요. 집이 가까우세요?
     objectives:
       - label: { en: Say when you leave home, ko: 집에서 나오는 시간 말하기 }
-        phrases: [$clock_time & 나오다|나가다|출발|집|타다]
+        phrases: [$clock_time & 나와요|나옵니다|나가요|나와서|출발해요|집|타요]
         follow_up: 집에서 몇 시에 나오세요?
       - label: { en: Say how you get to work, ko: 교통수단 말하기 }
-        phrases: [$transport]
+        phrases: [$transport ... 타요|탑니다|와요|옵니다|가요|출근|다니다|해요, 걸어요]
         follow_up: 뭘 타고 오세요?
     model_answers:
       - 아니요, 일곱 시에 집에서 나와요. 지하철을 타요.

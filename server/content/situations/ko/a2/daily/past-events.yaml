@@ -95,13 +95,13 @@ situations:
     opening_line: 목소리가 왜 그래? 어제 뭐 했어?
     objectives:
       - label: { en: Say who you went with, ko: 같이 간 사람 말하기 }
-        phrases: [$companion & 콘서트|공연|가수]
+        phrases: [$companion & 콘서트|공연|가수|노래|춤]
         follow_up: 누구랑 갔어?
       - label: { en: Say what you did, ko: 한 일 말하기 }
-        phrases: [노래|춤|소리|부르다|응원|사인|사진|티셔츠 & 콘서트|공연|가수]
+        phrases: [춤, 응원, 사인, 소리 지르다|질렀, 노래 듣다|들었|부르다|불렀|하다|따라, 노래|사진|티셔츠|보다 & 콘서트|공연|가수]
         follow_up: 거기서 뭐 했어?
       - label: { en: Say how you felt, ko: 기분 말하기 }
-        phrases: [$impression & 콘서트|공연|가수]
+        phrases: [$impression & 콘서트|공연|가수|노래|춤|기분]
         follow_up: 기분이 어땠어?
     model_answers:
       - 언니랑 콘서트에 갔어. 세 시간 동안 노래를 따라 불렀어. 너무 행복했어.

@@ -92,7 +92,7 @@ situations:
     register: polite
     partner: 서비스 센터 기사
     prompt: 오늘 아침에 휴대폰을 떨어뜨린 후로 화면이 까매요. 서비스 센터에서 문제와 그렇게 된 이유를 말하고 수리를 부탁하세요.
-    opening_line: 십이 번 고객님, 어디가 문제예요?
+    opening_line: 12번 고객님, 어디가 문제예요?
     objectives:
       - label: { en: Explain the problem, ko: 문제 설명하기 }
         phrases: [화면|휴대폰|액정 & $broken|까맣다|까매]
@@ -130,7 +130,7 @@ situations:
         phrases: [콜라 & 안|없다|빠지다|못|않다, 치킨만]
         follow_up: 주문에 문제가 있었어요?
       - label: { en: Ask them to put it right, ko: 해결 부탁하기 }
-        phrases: [보내다, 갖다 주다, 가져다, 배달해, 환불, 다시, 확인]
+        phrases: [보내다, 갖다 주다, 가져다, 배달해, 환불, 다시, 확인, 콜라 주세요|부탁]
         follow_up: 어떻게 해 드릴까요?
     model_answers:
       - 행복빌라 301호인데요, 콜라가 안 왔어요. 다시 보내 주시겠어요?

@@ -145,12 +145,12 @@ situations:
 
   - id: ko-a2-interview-next-interview-format
     transfer_of: ko-a2-interview-day-or-night-pay
-    title: 이 차 면접 방법
+    title: 2차 면접 방법
     icon: videocam
     register: polite
     partner: 채용 담당자
-    prompt: 이 차 면접은 온라인으로 봐도 되고 회사에 가서 봐도 돼요. 회사까지는 두 시간 걸려요. 어느 쪽이 시간이 덜 드는지, 이야기하기 좋은지 비교하고 하나를 고르세요.
-    opening_line: 일 차 합격을 축하드려요. 다음 면접은 어떻게 보시겠어요?
+    prompt: 2차 면접은 온라인으로 봐도 되고 회사에 가서 봐도 돼요. 회사까지는 두 시간 걸려요. 어느 쪽이 시간이 덜 드는지, 이야기하기 좋은지 비교하고 하나를 고르세요.
+    opening_line: 1차 합격을 축하드려요. 다음 면접은 어떻게 보시겠어요?
     objectives:
       - label: { en: Compare the time, ko: 시간 비교하기 }
         phrases: [시간|멀다|걸리다|빠르다|편하다 & 온라인|화상|직접|회사]

@@ -19,8 +19,8 @@ situations:
         phrases: [팔다, 팔았, 판매, 계산, 정리, 손님, 안내, 추천]
         follow_up: 거기에서 무슨 일을 하셨습니까?
     model_answers:
-      - 런던의 옷 가게에서 이 년 동안 일했습니다. 옷을 팔고 계산도 했습니다.
-      - 작년까지 옷 가게 직원이었습니다. 삼 년 동안 손님을 안내하고 상품을 정리했습니다.
+      - 런던의 옷 가게에서 2년 동안 일했습니다. 옷을 팔고 계산도 했습니다.
+      - 작년까지 옷 가게 직원이었습니다. 3년 동안 손님을 안내하고 상품을 정리했습니다.
     translation:
       title: Your previous job
       prompt: This is an interview for a sales job at a department store. Your last workplace was a clothes shop. With formal -습니다 endings, say where and how long you worked and what you did.
@@ -47,7 +47,7 @@ situations:
         phrases: [발음|문법|듣기|말하기|쓰기|읽기|단어|존댓말|높임말|받침|숫자|한글|조사]
         follow_up: 뭐가 제일 어려웠어요?
     model_answers:
-      - 이 년 전에 시작했어요. 드라마를 보면서 공부했는데 발음이 어려웠어요.
+      - 2년 전에 시작했어요. 드라마를 보면서 공부했는데 발음이 어려웠어요.
       - 작년부터 학원에서 한국어를 배웠어요. 처음에는 존댓말이 너무 힘들었어요.
     translation:
       title: How you learned Korean
@@ -133,7 +133,7 @@ situations:
         phrases: [놀이터|그림|책|노래|게임|공원|장난감|블록|놀다|산책 & 돌보다|돌봤|아이|조카|동생|아기]
         follow_up: 아이하고 뭘 하셨어요?
     model_answers:
-      - 네, 일 년 동안 조카를 돌봤어요. 같이 그림을 그리고 책도 읽었어요.
+      - 네, 1년 동안 조카를 돌봤어요. 같이 그림을 그리고 책도 읽었어요.
       - 이웃집 아이를 여섯 달 동안 돌본 적이 있어요. 매일 놀이터에서 놀았어요.
     translation:
       title: Looking after children
@@ -162,7 +162,7 @@ situations:
         phrases: [반응, 칭찬, 인기, 좋아하다, 상 받다, 마음에 들다, 예쁘다|멋있다|멋지다]
         follow_up: 사람들의 반응은 어땠습니까?
     model_answers:
-      - 작년 가을에 만든 축제 포스터입니다. 이 주일 걸렸고 반응이 아주 좋았습니다.
+      - 작년 가을에 만든 축제 포스터입니다. 2주일 걸렸고 반응이 아주 좋았습니다.
       - 지난 오월에 열흘 동안 만들었습니다. 많은 사람이 좋아해서 상도 받았습니다.
     translation:
       title: A poster you made

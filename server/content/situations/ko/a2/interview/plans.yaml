@@ -6,7 +6,7 @@ situations:
     icon: rocket
     register: formal
     partner: 화장품 회사 면접관
-    prompt: 화장품 회사 면접의 마지막 질문입니다. 입사하면 먼저 무엇을 배울지, 한국어는 어떻게 공부할지, 삼 년 후에는 무엇을 할지 '-습니다'로 말하세요.
+    prompt: 화장품 회사 면접의 마지막 질문입니다. 입사하면 먼저 무엇을 배울지, 한국어는 어떻게 공부할지, 3년 후에는 무엇을 할지 '-습니다'로 말하세요.
     opening_line: 입사 후의 계획을 말씀해 주십시오.
     objectives:
       - label: { en: Say what you will learn first, ko: 먼저 배울 것 말하기 }
@@ -15,12 +15,12 @@ situations:
       - label: { en: Say how you will study Korean, ko: 한국어 공부 계획 말하기 }
         phrases: [한국어]
         follow_up: 한국어 공부는 어떻게 하시겠습니까?
-      - label: { en: Say your three-year goal, ko: 삼 년 후 계획 말하기 }
+      - label: { en: Say your three-year goal, ko: 3년 후 계획 말하기 }
         phrases: [$number 년, 나중, 팀장|매니저|전문가]
-        follow_up: 삼 년 후에는 무엇을 하고 싶습니까?
+        follow_up: 3년 후에는 무엇을 하고 싶습니까?
     model_answers:
-      - 먼저 제품을 배우고 저녁마다 한국어 학원에 다닐 겁니다. 삼 년 후에는 해외 영업을 할 계획입니다.
-      - 처음에는 업무를 열심히 배우겠습니다. 한국어도 매일 연습하려고 합니다. 삼 년 뒤에는 팀장이 되고 싶습니다.
+      - 먼저 제품을 배우고 저녁마다 한국어 학원에 다닐 겁니다. 3년 후에는 해외 영업을 할 계획입니다.
+      - 처음에는 업무를 열심히 배우겠습니다. 한국어도 매일 연습하려고 합니다. 3년 뒤에는 팀장이 되고 싶습니다.
     translation:
       title: Your first year
       prompt: It is the last question of an interview at a cosmetics company. With formal -습니다 endings, say what you will learn first, how you will study Korean and what you will be doing in three years.

@@ -6,7 +6,7 @@ situations:
     icon: trending-down
     register: polite
     partner: 어학당 상담 선생님
-    prompt: 삼 급 반에 들어갔는데 수업을 따라가기 힘들어요. 상담 선생님께 문제를 말하고, 특히 뭐가 어려운지 설명하고, 반 변경을 부탁하세요.
+    prompt: 3급 반에 들어갔는데 수업을 따라가기 힘들어요. 상담 선생님께 문제를 말하고, 특히 뭐가 어려운지 설명하고, 반 변경을 부탁하세요.
     opening_line: 첫 주는 어땠어요? 수업은 괜찮아요?
     objectives:
       - label: { en: Say the class is too hard, ko: 수업이 어렵다고 말하기 }
@@ -19,7 +19,7 @@ situations:
         phrases: [바꾸다, 옮기다, 내려가다, 이 급, 쉬운|다른 반]
         follow_up: 어떻게 해 주면 좋겠어요?
     model_answers:
-      - 수업이 너무 어려워요. 특히 문법을 모르겠어요. 이 급 반으로 바꿔 주시겠어요?
+      - 수업이 너무 어려워요. 특히 문법을 모르겠어요. 2급 반으로 바꿔 주시겠어요?
       - 모르는 단어가 많아서 수업이 힘들어요. 더 쉬운 반으로 옮길 수 있을까요?
     translation:
       title: The class is too hard

@@ -10,7 +10,7 @@ situations:
     opening_line: 한국에서의 일정이 어떻게 되십니까?
     objectives:
       - label: { en: Say how long you will stay, ko: 머무는 기간 말하기 }
-        phrases: [$duration]
+        phrases: [$number 일|주|주일|달|개월|년|박, 하루|이틀|사흘|나흘|열흘|보름|일주일|며칠, 까지 있다|지내다|머물다]
         follow_up: 얼마 동안 계실 겁니까?
       - label: { en: Say where you will sleep, ko: 숙소 말하기 }
         phrases: [호텔, 게스트하우스, 호스텔, 숙소, 친구 집, 에어비앤비, 한옥]
@@ -95,13 +95,13 @@ situations:
     opening_line: 월정사입니다. 토요일 일정을 확인하겠습니다.
     objectives:
       - label: { en: Say when you will arrive, ko: 도착 시간 말하기 }
-        phrases: [$clock_time|$time_of_day & 도착|가다]
+        phrases: [$clock_time|$time_of_day & 도착, $clock_time ... 갈|가겠|가려고|갑니다]
         follow_up: 몇 시쯤 도착하십니까?
       - label: { en: Say how you will travel, ko: 교통수단 말하기 }
         phrases: [$transport]
         follow_up: 무엇을 타고 오십니까?
       - label: { en: Say how long you will stay, ko: 머무는 기간 말하기 }
-        phrases: [$duration, 일요일|월요일]
+        phrases: [$duration, 일요일|월요일 까지, 일요일|월요일 ... 떠나다|돌아가다|나오다]
         follow_up: 며칠 동안 계실 예정입니까?
     model_answers:
       - 버스를 타고 오후 두 시에 도착할 예정입니다. 이틀 동안 있을 겁니다.

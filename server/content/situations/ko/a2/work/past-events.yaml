@@ -62,7 +62,7 @@ situations:
     icon: beer
     register: polite
     partner: 회식에 못 온 동료
-    prompt: 어제 팀 회식이 있었어요. 일 차는 고깃집, 이 차는 노래방이었어요. 못 온 동료에게 뭘 먹었는지, 그다음에 뭘 했는지, 어땠는지 이야기하세요.
+    prompt: 어제 팀 회식이 있었어요. 1차는 고깃집, 2차는 노래방이었어요. 못 온 동료에게 뭘 먹었는지, 그다음에 뭘 했는지, 어땠는지 이야기하세요.
     opening_line: 어제 못 가서 아쉬워요. 회식 어땠어요?
     objectives:
       - label: { en: Say what you ate, ko: 먹은 것 말하기 }
@@ -124,7 +124,7 @@ situations:
     opening_line: 노트북이 젖었네요. 어떻게 된 거예요?
     objectives:
       - label: { en: Say when it happened, ko: 언제였는지 말하기 }
-        phrases: [$past_time|오늘 & 커피|노트북]
+        phrases: [$past_time|오늘 & 커피|노트북|쏟다]
         follow_up: 언제 그랬어요?
       - label: { en: Say what happened, ko: 무슨 일이 있었는지 말하기 }
         phrases: [커피 & 쏟다|흘리다|엎다|떨어지다|떨어뜨리다|들어가다|넘어지다|노트북]
@@ -159,7 +159,7 @@ situations:
         phrases: [소화기, 불 끄다]
         follow_up: 무엇을 배우셨습니까?
       - label: { en: Say how it was, ko: 어땠는지 말하기 }
-        phrases: [$impression & 교육|소화기|배우다]
+        phrases: [$impression & 교육|소화기|배우다|안전]
         follow_up: 교육은 어땠습니까?
     model_answers:
       - 지난주 화요일에 교육을 받았습니다. 소화기 쓰는 방법을 배웠는데 도움이 많이 됐습니다.
