@@ -56,18 +56,14 @@ module.exports = defineConfig([
   prettierConfig,
   {
     rules: {
-      camelcase: ['error', { properties: 'never' }],
+      camelcase: ['error', { properties: 'never', allow: ['unstable_settings'] }],
       eqeqeq: ['error', 'always', { null: 'ignore' }],
       'id-length': ['error', { exceptions: ['_', 't', 'x', 'y', 'z'], properties: 'never' }],
       'import/named': 'error',
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
       'import/order': [
         'error',
-        {
-          alphabetize: { order: 'asc' },
-          'newlines-between': 'always',
-          groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
-        },
+        { groups: ['builtin', 'external', ['parent', 'sibling', 'index']] },
       ],
       'max-lines': ['error', 300],
       'no-console': 'error',

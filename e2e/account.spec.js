@@ -74,7 +74,7 @@ test('the terms open from sign-up and the form keeps its values', async ({ page,
   await page.goto('/sign-up');
   await page.getByLabel('Email').fill('mina@example.com');
 
-  await page.getByRole('link', { name: 'Terms of Service' }).click();
+  await page.getByRole('link', { name: 'Terms of use' }).click();
   await expect(page.getByText(terms.sections[0].paragraphs[0])).toBeVisible();
   await clickButton(page, 'Back');
 

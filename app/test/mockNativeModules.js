@@ -19,3 +19,8 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'en' }],
   useCalendars: () => [{ timeZone: 'Asia/Seoul' }],
 }));
+// expo-router's testing library replaces Reanimated with this mock, which lacks useReducedMotion.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => true,
+}));

@@ -33,7 +33,7 @@ test('learner with history', async ({ page, t, capture }) => {
     recommendation: { ...home.recommendation, reason: 'retry' },
     newLoop: { reason: 'unseen', situation: situations[1], attemptId: null },
     queuedLives: [{ id: 'queued', situation: situations[2] }],
-    canDos: skills.map(({ skillTag, skillName }, index) => ({
+    canDos: skills.slice(0, 3).map(({ skillTag, skillName }, index) => ({
       skillTag,
       skillName,
       transferSuccesses: 3 - index,

@@ -26,6 +26,12 @@ const test = baseTest.extend({
   /** `callApi(method, path, body)` without a token. */
   callApi: ({ request }, use) => use(createApiCaller(request)),
 
+  /** Restores the server's clock, AI provider and rate limits before every test. */
+  resetServer: [
+    async ({ callApi }, use) => use(await callApi('POST', '/dev/reset')),
+    { auto: true },
+  ],
+
   /** `createLearner({targetLang, goal, dailyTarget, isOnboarded})` registers through the API. */
   createLearner: ({ request, uiLang }, use) =>
     use((options) => registerLearner(request, { uiLang, ...options })),

@@ -4,4 +4,10 @@ import { practiceDraftsSlice } from '../features/practice';
 import { preferencesSlice, sessionSlice } from '../shared/session';
 
 /** Every slice of the store, each created with `persistSlice`. */
-export const slices = [authSlice, onboardingSlice, practiceDraftsSlice, preferencesSlice, sessionSlice];
+export const slices = [
+  authSlice,
+  onboardingSlice,
+  practiceDraftsSlice,
+  preferencesSlice,
+  sessionSlice,
+];

@@ -3,15 +3,14 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage, useLogInMutation } from '../../../shared/api';
-import { Button, Header, Kkachi, Notice } from '../../../shared/components';
+import { useLogInMutation } from '../../../shared/api';
+import { Button, Header, Kkachi, RequestErrorNotice } from '../../../shared/components';
 import { AuthScreen } from '../components/AuthScreen';
 import { EmailField, FormTextField } from '../components/FormFields';
 import { signInSchema } from '../formSchemas';
 
 export function SignInScreen() {
   const { t } = useTranslation('auth');
-  const getErrorMessage = useErrorMessage();
   const { email = '' } = useLocalSearchParams();
   const [logIn, { error, isLoading }] = useLogInMutation();
   const form = useForm({
@@ -30,7 +29,7 @@ export function SignInScreen() {
     <AuthScreen
       footer={
         <>
-          {error && <Notice tone="error" message={getErrorMessage(error)} action={signUpAction} />}
+          <RequestErrorNotice error={error} action={signUpAction} />
           <Button label={t('signIn.submit')} isLoading={isLoading} onPress={submitForm} />
         </>
       }

@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { useErrorMessage, useRegisterAccountMutation } from '../../../shared/api';
-import { Button, Card, Divider, Header, Notice } from '../../../shared/components';
+import { useRegisterAccountMutation } from '../../../shared/api';
+import { Button, Card, Divider, Header, RequestErrorNotice } from '../../../shared/components';
 import { useDeviceProfile } from '../../../shared/session';
 import { createStyles } from '../../../shared/theme';
 import { LEGAL_DOCUMENT_NAMES } from '../../legal';
@@ -53,7 +54,6 @@ function ConsentCard({ control }) {
 
 export function SignUpScreen() {
   const { t } = useTranslation('auth');
-  const getErrorMessage = useErrorMessage();
   const { email = '' } = useLocalSearchParams();
   const isAgeRefused = useSelector(selectIsAgeRefused);
   const deviceProfile = useDeviceProfile();
@@ -62,9 +62,19 @@ export function SignUpScreen() {
     resolver: zodResolver(signUpSchema),
     defaultValues: { ...EMPTY_VALUES, email },
   });
-  const submitForm = form.handleSubmit((values) =>
-    registerAccount({ ...values, ...deviceProfile }),
-  );
+  const scrollRef = useRef(null);
+
+  // The form focuses an invalid text field, but checkboxes cannot take focus and may be off screen.
+  function revealConsentErrors(errors) {
+    if (!errors.email && !errors.password && !errors.birthYear) scrollRef.current.scrollToEnd();
+  }
+
+  function submitForm() {
+    return form.handleSubmit(
+      (values) => registerAccount({ ...values, ...deviceProfile }),
+      revealConsentErrors,
+    )();
+  }
 
   if (isAgeRefused) return <AdultsOnlyScreen />;
 
@@ -76,9 +86,10 @@ export function SignUpScreen() {
 
   return (
     <AuthScreen
+      scrollRef={scrollRef}
       footer={
         <>
-          {error && <Notice tone="error" message={getErrorMessage(error)} action={signInAction} />}
+          <RequestErrorNotice error={error} action={signInAction} />
           <Button label={t('signUp.submit')} isLoading={isLoading} onPress={submitForm} />
         </>
       }

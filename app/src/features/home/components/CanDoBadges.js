@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Pill, Section } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
@@ -9,16 +9,15 @@ export function CanDoBadges({ canDos }) {
   const styles = useStyles();
   return (
     <Section title={t('canDos')}>
-      <View style={styles.badges}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.scroller}
+        contentContainerStyle={styles.badges}
+      >
         {canDos.map(({ skillTag, skillName, transferSuccesses, requiredSuccesses, achievedAt }) =>
           achievedAt ? (
-            <View
-              key={skillTag}
-              accessible
-              role="img"
-              aria-label={t('achieved', { skillName })}
-              style={styles.badge}
-            >
+            <View key={skillTag} accessible role="img" aria-label={t('achieved', { skillName })}>
               <Pill tone="warning" icon="ribbon" label={skillName} />
             </View>
           ) : (
@@ -29,12 +28,12 @@ export function CanDoBadges({ canDos }) {
             />
           ),
         )}
-      </View>
+      </ScrollView>
     </Section>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  badge: { maxWidth: '100%' },
+  scroller: { marginHorizontal: -spacing.gutter },
+  badges: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
 }));

@@ -20,13 +20,13 @@ export function LoopGuide() {
       <Card>
         {Object.entries(STEP_ICONS).map(([step, icon]) => (
           <View key={step} accessible style={styles.step}>
-            <IconCircle name={icon} size={36} />
-            <Text variant="small" style={styles.description}>
-              <Text weight="semibold" color="strong">
-                {t(`guide.${step}.name`)}
+            <IconCircle name={icon} size={40} />
+            <View style={styles.labels}>
+              <Text variant="small" weight="semibold" color="strong">
+                {t(`practice:steps.${step}`)}
               </Text>
-              {`  ${t(`guide.${step}.description`)}`}
-            </Text>
+              <Text variant="small">{t(`guide.${step}`)}</Text>
+            </View>
           </View>
         ))}
       </Card>
@@ -36,5 +36,5 @@ export function LoopGuide() {
 
 const useStyles = createStyles(({ spacing }) => ({
   step: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  description: { flex: 1 },
+  labels: { flex: 1 },
 }));

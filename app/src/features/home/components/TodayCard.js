@@ -78,9 +78,11 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.headingTint,
+    borderColor: 'transparent',
+    borderWidth: 2,
     borderRadius: radii.round,
   },
   started: { backgroundColor: colors.highlight },
   met: { backgroundColor: colors.primary },
-  today: { borderWidth: 2, borderColor: colors.primaryText },
+  today: { borderColor: colors.primaryText },
 }));

@@ -21,7 +21,7 @@ function getPartOfDay(hour) {
   return hour < 12 ? 'morning' : 'afternoon';
 }
 
-function HomeHeader({ isTargetMet }) {
+function HomeHeader({ isTargetMet, hasMascot }) {
   const { t } = useTranslation('home');
   const user = useCurrentUser();
   // Sign-out clears the user one render before the route guard removes this screen.
@@ -36,7 +36,7 @@ function HomeHeader({ isTargetMet }) {
     <Header
       overline={plan.join(' · ')}
       title={t(`greetings.${getPartOfDay(new Date().getHours())}`)}
-      trailing={<Kkachi size={64} pose={isTargetMet ? 'celebrating' : 'idle'} />}
+      trailing={hasMascot && <Kkachi size={64} pose={isTargetMet ? 'celebrating' : 'idle'} />}
     />
   );
 }
@@ -51,6 +51,7 @@ export function HomeScreen() {
     refetch,
   } = useGetHomeQuery(undefined, { refetchOnFocus: true });
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const hasFailedToLoad = !home && Boolean(error);
 
   useFocusEffect(
     useCallback(() => {
@@ -66,7 +67,7 @@ export function HomeScreen() {
 
   return (
     <Screen hasTabBar isRefreshing={isRefreshing} onRefresh={refreshHome}>
-      <HomeHeader isTargetMet={home?.today.isTargetMet} />
+      <HomeHeader isTargetMet={home?.today.isTargetMet} hasMascot={!hasFailedToLoad} />
       {home && error && (
         <Notice
           tone="warning"
@@ -75,7 +76,7 @@ export function HomeScreen() {
         />
       )}
       {home && <HomeContent home={home} />}
-      {!home && error && (
+      {hasFailedToLoad && (
         <RequestErrorState error={error} isRetrying={isFetching} onRetry={refetch} />
       )}
       {!home && !error && (

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '../../../shared/api';
 import {
   Button,
   FadeIn,
   Header,
   NavigationBar,
-  Notice,
+  RequestErrorNotice,
   ProgressBar,
   Screen,
   Text,
@@ -27,7 +26,6 @@ const QUESTIONS = {
 export function OnboardingScreen() {
   const { t } = useTranslation('onboarding');
   const styles = useStyles();
-  const getErrorMessage = useErrorMessage();
   const { stepIndex, field, answers, isLastStep, isSaving, error, setAnswer, goBack, goForward } =
     useOnboarding();
   const [isSignOutVisible, setIsSignOutVisible] = useState(false);
@@ -48,7 +46,7 @@ export function OnboardingScreen() {
       }
       footer={
         <>
-          {error && <Notice tone="error" message={getErrorMessage(error)} />}
+          <RequestErrorNotice error={error} />
           <Button
             label={isLastStep ? t('finish') : t('common:continue')}
             isDisabled={answers[field] === null}

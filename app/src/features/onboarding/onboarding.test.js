@@ -1,0 +1,55 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { buildNewUser, buildUser } from '../../../test/factories';
+import { mockApi, renderApp, restartApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/userActions';
+
+async function openLastStep() {
+  const app = await renderApp({ user: buildNewUser() });
+  for (const name of [/^Korean/, /^Work/]) {
+    fireEvent.press(screen.getByRole('radio', { name }));
+    await pressButton('Continue');
+  }
+  return app;
+}
+
+beforeEach(() => mockApi.onPatch('/me').reply(200, buildUser({ level: null })));
+
+test('Continue is disabled until a question is answered', async () => {
+  await renderApp({ user: buildNewUser() });
+
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+});
+
+test('finishing saves the answers and opens Home', async () => {
+  mockApi.onPost('/placement/skip').reply(200, { lang: 'ko', overallLevel: 'A1' });
+  await openLastStep();
+
+  await pressButton('Increase');
+  await pressButton('Start practising');
+
+  expect(JSON.parse(mockApi.history.patch[0].data)).toEqual({
+    targetLang: 'ko',
+    goal: 'work',
+    dailyTarget: 4,
+  });
+  expect(screen).toHavePathname('/');
+});
+
+test('a failed save shows the reason and stays on the last step', async () => {
+  mockApi.onPost('/placement/skip').timeout();
+  await openLastStep();
+
+  await pressButton('Start practising');
+
+  expect(screen.getByText(/^Needs connection/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Start practising' })).toBeEnabled();
+});
+
+test('earlier answers survive a restart', async () => {
+  await restartApp(await openLastStep());
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('radio', { name: /^Work/ })).toBeChecked();
+});
