@@ -18,15 +18,15 @@ def open_maintenance_connection(database_url: str) -> Connection:
     return connection.execution_options(isolation_level="AUTOCOMMIT")
 
 
-def create_database_if_absent(database_url: str) -> None:
+def create_database_if_absent(database_url: str, template_name: str = "template0") -> None:
+    """template0 allows UTF8 on a server whose default encoding is another."""
     name = get_database_name(database_url)
     with open_maintenance_connection(database_url) as connection:
         if connection.scalar(text("SELECT 1 FROM pg_database WHERE datname = :n"), {"n": name}):
             return
-        quoted_name = connection.dialect.identifier_preparer.quote(name)
-        # template0 allows UTF8 on a server whose default encoding is another.
+        quote = connection.dialect.identifier_preparer.quote
         connection.execute(
-            text(f"CREATE DATABASE {quoted_name} TEMPLATE template0 ENCODING 'UTF8'")
+            text(f"CREATE DATABASE {quote(name)} TEMPLATE {quote(template_name)} ENCODING 'UTF8'")
         )
 
 

@@ -31,6 +31,10 @@ CALLER_QUERY = (
 )
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.session_secret.get_secret_value(), TOKEN_ALGORITHM)
+
+
 def create_session(database: AsyncSession, settings: Settings, user_id: UUID, now: datetime) -> str:
     """Returns the token of a new session."""
     session_id = uuid4()
@@ -40,7 +44,7 @@ def create_session(database: AsyncSession, settings: Settings, user_id: UUID, no
         )
     )
     claims = {"sub": str(user_id), "sid": str(session_id)}
-    return jwt.encode(claims, settings.session_secret.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings), TOKEN_ALGORITHM)
 
 
 async def authenticate_token(
@@ -48,10 +52,7 @@ async def authenticate_token(
 ) -> Caller:
     try:
         claims = jwt.decode(
-            token,
-            settings.session_secret.get_secret_value(),
-            [TOKEN_ALGORITHM],
-            options={"require": ["sid"]},
+            token, load_signing_key(settings), [TOKEN_ALGORITHM], options={"require": ["sid"]}
         )
     except jwt.InvalidTokenError:
         raise InvalidTokenError("token is malformed or has a wrong signature") from None

@@ -15,9 +15,9 @@ from malmun.core.error_handlers import build_error_response
 logger = structlog.get_logger()
 
 
-def format_stack(exception_info: ExcInfo) -> str:
+def format_stack(exc_info: ExcInfo) -> str:
     """The type and the stack. The message is left out because it may quote learner text."""
-    error_class, _, stack = exception_info
+    error_class, _, stack = exc_info
     return "".join([*traceback.format_tb(stack), error_class.__name__])
 
 

@@ -18,7 +18,7 @@ class TypedJson(TypeDecorator[Any]):
     impl = JSONB(none_as_null=True)
     cache_ok = True
 
-    def __init__(self, value_type: object) -> None:
+    def __init__(self, value_type: type[Any]) -> None:
         super().__init__()
         self.value_type = value_type
         self.adapter: TypeAdapter[Any] = TypeAdapter(value_type)

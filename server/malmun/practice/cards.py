@@ -17,28 +17,31 @@ MODEL_ANSWER_IDS: dict[AnswerStep, tuple[ModelAnswerId, ...]] = {
 
 
 def build_correction_card(language: Language, answer: Answer, item: FeedbackItem) -> Card:
-    """The front is the learner's sentence with this one mistake, and the back has none.
+    if objective := answer.find_objective(item):
+        # The cue is in the same language as the translations on the cards of model answers.
+        front, back = objective.label.get_text("ko" if language == "en" else "en"), item.corrected
+    else:
+        front, back = build_sentence_pair(answer, item)
+    return Card(language, "correction", front, back, item.id, item.category, item.reason)
 
-    The sentence's other confirmed corrections are applied to both sides, so that the back never
-    teaches a mistake.
+
+def build_sentence_pair(answer: Answer, item: FeedbackItem) -> tuple[str, str]:
+    """The learner's sentence with this one mistake, and with none.
+
+    The other confirmed corrections are applied to both, so that a card never teaches a mistake.
     """
     sentence = find_sentence(answer.transcript, item.span)
     others: list[FeedbackItem] = []
     for other in answer.items:
         is_inside = (
-            sentence.start_index <= other.start_index <= other.end_index <= sentence.end_index
+            sentence.start_index <= other.start_index and other.end_index <= sentence.end_index
         )
         is_separate = not any(other.span.overlaps(each.span) for each in (item, *others))
         if other.confirmed and is_inside and is_separate:
             others.append(other)
-    return Card(
-        lang=language,
-        kind="correction",
-        front=correct_sentence(answer.transcript, sentence, others),
-        back=correct_sentence(answer.transcript, sentence, [item, *others]),
-        feedback_item_id=item.id,
-        category=item.category,
-        reason=item.reason,
+    return (
+        correct_sentence(answer.transcript, sentence, others),
+        correct_sentence(answer.transcript, sentence, [item, *others]),
     )
 
 

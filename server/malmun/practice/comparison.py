@@ -29,20 +29,16 @@ def find_changed_spans(first_text: str, second_text: str) -> list[Span]:
 
 
 def is_item_fixed(item: FeedbackItem, rebuild: Answer) -> bool:
-    """True if the rebuild uses the correction, or passes with other words."""
+    """True if the rebuild uses the correction, or passes without the mistaken words."""
+    if objective := rebuild.find_objective(item):
+        return objective.is_met
     if any(is_same_mistake(item, later_item) for later_item in rebuild.items):
         return False
     if contains_words(rebuild.transcript, item.corrected):
         return True
-    if item.error_class == "objective":
-        # Its `original` is the whole first answer, which a complete answer may well contain.
-        return rebuild.is_passed
     return rebuild.is_passed and not contains_words(rebuild.transcript, item.original)
 
 
 def is_same_mistake(first: FeedbackItem, second: FeedbackItem) -> bool:
-    if first.error_class != second.error_class:
-        return False
-    if first.error_class == "objective":
-        return first.reason == second.reason
-    return split_words(first.original) == split_words(second.original)
+    has_same_words = split_words(first.original) == split_words(second.original)
+    return has_same_words and first.error_class == second.error_class

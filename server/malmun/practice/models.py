@@ -86,6 +86,14 @@ class Answer(Base):
     def is_passed(self) -> bool:
         return self.score.total >= PASS_SCORE
 
+    def find_objective(self, item: FeedbackItem) -> ObjectiveOutcome | None:
+        """The objective that `item` reports as missed. Its reason quotes the label."""
+        if item.error_class != "objective":
+            return None
+        reason = item.reason.en.casefold()
+        quoted = [each for each in self.objectives if each.label.en.casefold() in reason]
+        return max(quoted, key=lambda objective: len(objective.label.en), default=None)
+
 
 class Attempt(Base):
     __tablename__ = "attempts"

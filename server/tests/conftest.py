@@ -1,0 +1,108 @@
+"""Fixtures on a real PostgreSQL server. A test that requests none of them needs no database."""
+
+import asyncio
+import os
+from datetime import UTC, datetime
+from uuid import uuid4
+
+import httpx
+import pytest
+
+from dev.clock import AdjustableClock
+from dev.databases import (
+    create_database_if_absent,
+    drop_database,
+    get_database_name,
+    replace_database_name,
+)
+from dev.fake_ai_provider import FakeAiProvider
+from malmun.application import create_app
+from malmun.core.database import open_connection
+from malmun.core.migrations import migrate_database
+from malmun.core.services import Services
+from malmun.core.settings import DatabaseSettings, Settings
+from malmun.curriculum.sync import sync_content_directory
+from tests.support.content import write_test_content
+from tests.support.learner import create_learner
+
+# A Wednesday, 12:00 in Seoul.
+START_TIME = datetime(2027, 3, 10, 3, tzinfo=UTC)
+
+
+def create_unique_database_url():
+    server_url = os.environ.get("DATABASE_URL") or "postgresql:///postgres"
+    return replace_database_name(server_url, f"malmun_test_{uuid4().hex}")
+
+
+@pytest.fixture(scope="session")
+def template_database_url(tmp_path_factory):
+    """A database built by the migrations, with the test curriculum."""
+    url = create_unique_database_url()
+    create_database_if_absent(url)
+    try:
+        migrate_database(url)
+        content_directory = write_test_content(tmp_path_factory.mktemp("content"))
+        asyncio.run(sync_content_directory(DatabaseSettings(database_url=url), content_directory))
+        yield url
+    finally:
+        drop_database(url)
+
+
+@pytest.fixture
+def database_url(template_database_url):
+    url = create_unique_database_url()
+    create_database_if_absent(url, get_database_name(template_database_url))
+    yield url
+    drop_database(url)
+
+
+@pytest.fixture
+def connection(database_url):
+    """Direct SQL access, for arranging and asserting what the API does not show."""
+    with open_connection(database_url) as connection:
+        yield connection.execution_options(isolation_level="AUTOCOMMIT")
+
+
+@pytest.fixture
+def settings(database_url):
+    return Settings(
+        database_url=database_url, session_secret="0123456789abcdef" * 2, password_hash_rounds=4
+    )
+
+
+@pytest.fixture
+def clock():
+    clock = AdjustableClock()
+    clock.set_time(START_TIME)
+    return clock
+
+
+@pytest.fixture
+def ai_provider():
+    return FakeAiProvider()
+
+
+@pytest.fixture
+async def app(settings, ai_provider, clock):
+    app = create_app(settings, Services(ai_provider=ai_provider, clock=clock))
+    async with app.router.lifespan_context(app):
+        yield app
+
+
+@pytest.fixture
+async def client(app):
+    async with httpx.AsyncClient(
+        transport=httpx.ASGITransport(app), base_url="http://test"
+    ) as client:
+        yield client
+
+
+@pytest.fixture
+async def learner(client):
+    """Signed in and onboarded: English, Travel, A1, 3 loops a day, in Seoul."""
+    return await create_learner(client)
+
+
+@pytest.fixture
+async def other_learner(client):
+    return await create_learner(client)

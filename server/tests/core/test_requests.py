@@ -1,0 +1,123 @@
+import re
+from uuid import uuid4
+
+import pytest
+import structlog
+from sqlalchemy import event, text
+
+from dev.databases import drop_database
+from malmun.api import create_api
+from malmun.core.body_limits import MAX_JSON_BYTES
+from malmun.core.logging import PRODUCTION_RENDERERS, configure_logging
+from tests.support.learner import PASSWORD, create_learner, get_error
+
+PUBLIC_PATHS = {"/health", "/auth/register", "/auth/login", "/legal/{name}"}
+MAX_QUERIES_PER_READ = 6
+JSON_HEADERS = {"Content-Type": "application/json"}
+
+
+@pytest.fixture
+def production_logging():
+    configure_logging(PRODUCTION_RENDERERS)
+    yield
+    structlog.reset_defaults()
+
+
+async def test_every_other_route_needs_a_token(client):
+    errors = {
+        get_error(await client.request(method, re.sub(r"{\w+}", str(uuid4()), path)))
+        for path, operations in create_api().openapi()["paths"].items()
+        for method in operations
+        if path not in PUBLIC_PATHS
+    }
+
+    assert errors == {(401, "invalid_token")}
+
+
+async def test_an_unknown_route_has_the_error_body(client):
+    assert get_error(await client.get("/nothing")) == (404, "not_found")
+
+
+async def test_an_unknown_method_has_the_error_body(client):
+    assert get_error(await client.put("/health")) == (405, "method_not_allowed")
+
+
+@pytest.mark.parametrize(
+    "body", [b"{", b"", b"[]", b"\xff\xfe\xfd", rb'{"email":"a@example.com","password":"\ud800"}']
+)
+async def test_a_malformed_body_is_refused(client, body):
+    response = await client.post("/auth/login", content=body, headers=JSON_HEADERS)
+
+    assert response.is_client_error
+    assert response.json()["code"] == "invalid_request"
+
+
+async def test_an_oversized_json_body_is_refused(client):
+    response = await client.post("/auth/login", json={"password": "x" * MAX_JSON_BYTES})
+
+    assert get_error(response) == (413, "payload_too_large")
+
+
+async def test_a_stream_of_unknown_length_is_refused_at_the_limit(client):
+    chunks = iter([b" " * MAX_JSON_BYTES] * 100)
+
+    async def stream_chunks():
+        for chunk in chunks:
+            yield chunk
+
+    response = await client.post("/auth/login", content=stream_chunks(), headers=JSON_HEADERS)
+
+    assert get_error(response) == (413, "payload_too_large")
+    assert len(list(chunks)) == 98
+
+
+async def test_closed_connections_are_replaced(learner, connection):
+    connection.execute(
+        text(
+            "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity "
+            "WHERE datname = current_database() AND pid <> pg_backend_pid()"
+        )
+    )
+
+    assert (await learner.request("GET", "/me")).status_code == 200
+
+
+async def test_an_unavailable_database_is_503_and_not_401(learner, database_url):
+    drop_database(database_url)
+
+    assert get_error(await learner.request("GET", "/me")) == (503, "service_unavailable")
+
+
+async def test_an_unexpected_error_has_the_error_body(learner, connection):
+    connection.execute(text("DROP TABLE daily_logs"))
+
+    assert get_error(await learner.request("GET", "/home")) == (500, "server_error")
+
+
+@pytest.mark.usefixtures("production_logging")
+async def test_logs_hold_no_token_password_or_speech(client, ai_provider, capsys):
+    speech = "my private sentence"
+    learner = await create_learner(client)
+    ai_provider.error = ValueError(speech)
+
+    await learner.send_answer(await learner.start_attempt(), "say", speech)
+
+    output = capsys.readouterr().out
+    assert "ValueError" in output
+    assert not any(value in output for value in (learner.token, PASSWORD, speech))
+
+
+@pytest.mark.parametrize(
+    "path", ["/me", "/home", "/situations", "/attempts", "/attempts/{id}", "/review"]
+)
+async def test_a_read_takes_a_bounded_number_of_queries(app, learner, path):
+    attempt = await learner.complete_loop()
+    await learner.reach_live("ask-2")
+    statements = []
+    event.listen(
+        app.state.engine.sync_engine, "before_cursor_execute", lambda *call: statements.append(call)
+    )
+
+    await learner.get(path.format(id=attempt["id"]))
+
+    assert 1 <= len(statements) <= MAX_QUERIES_PER_READ
