@@ -29,7 +29,11 @@ def find_time_phrase(tokens: list[Token], index: int) -> tuple[str, int, int] | 
     token, following = tokens[index], tokens[index + 1]
     if token.has_label("yesterday", "tomorrow"):
         label = "PAST_TIME" if token.has_label("yesterday") else "FUTURE_TIME"
-        return label, index, index + following.has_label("DAY_PART", "night")
+        is_two_days_away = [word.text for word in tokens[max(0, index - 3) : index]] in (
+            ["the", "day", "before"],
+            ["the", "day", "after"],
+        )
+        return label, index - 3 * is_two_days_away, index + following.has_label("DAY_PART", "night")
     if token.has_label("last", "next") and following.has_label(
         "PERIOD", "WEEKDAY", "MONTH", "SEASON"
     ):

@@ -55,7 +55,8 @@ def find_overregularised_lemma(word: str) -> str | None:
     for stem in stems:
         lemma = get_lemma(stem, "VERB")
         past_forms = get_inflections(lemma).get("VBD", ()) if lemma else ()
-        if past_forms and not any(form.endswith("ed") and len(form) > 4 for form in past_forms):
+        is_regular = any(form.endswith("ed") and len(form) > 4 for form in past_forms)
+        if past_forms and (word in WORD_GROUPS["OVERREGULARISED"] or not is_regular):
             return lemma
     return None
 
@@ -75,11 +76,14 @@ def build_form(text: str, form: str) -> str | None:
     """Return `text` in `form`, or None if it has no such form.
 
     `form` is a key of FORM_TAGS, a table of replacements.yaml, `article` (the indefinite article
-    for `text`) or `as_VERB` (VERB inflected as `text` is).
+    for `text`), `mass_noun` (`text` without a wrong plural ending) or
+    `as_VERB` (VERB inflected as `text` is).
     """
     word = text.lower()
     if form in REPLACEMENTS:
         return REPLACEMENTS[form].get(word)
+    if form == "mass_noun":
+        return REPLACEMENTS["irregular_mass"].get(word, word)
     if form == "article":
         return select_article(word.split()[0])
     if form.startswith(SAME_FORM_PREFIX):
@@ -87,7 +91,5 @@ def build_form(text: str, form: str) -> str | None:
         tag = next((tag for tag in ("VB", "VBD", "VBZ", "VBG", "VBN") if tag in tags), "VB")
         return inflect_lemma(form.removeprefix(SAME_FORM_PREFIX), tag)
     part_of_speech, tag = FORM_TAGS[form]
-    lemma = get_lemma(word, part_of_speech) or find_overregularised_lemma(word)
-    if form == "singular" and not lemma:
-        return word.removesuffix("s")
+    lemma = find_overregularised_lemma(word) or get_lemma(word, part_of_speech)
     return inflect_lemma(lemma, tag) if lemma else None

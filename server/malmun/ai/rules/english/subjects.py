@@ -15,7 +15,7 @@ def get_token(tokens: list[Token], index: int) -> Token:
 def skip_adverbs(tokens: list[Token], index: int) -> int:
     """Return the index after up to two adverbs."""
     for _ in range(2):
-        index += get_token(tokens, index).has_label("ADVERB")
+        index += get_token(tokens, index).has_label("ADVERB", "here")
     return index
 
 
@@ -65,9 +65,14 @@ def is_predicate(tokens: list[Token], head_index: int) -> bool:
         return False
     if tokens[head_index].has_label("PERSON_NOUN", "PERSON_NOUNS", "GIVEN_NAME"):
         is_compound = verb.has_label("NOUN") and following.has_label("NOUN", "PLURAL")
-        return not (is_compound and get_token(tokens, verb_index + 2).has_label("AUXILIARY"))
+        has_later_verb = get_token(tokens, verb_index + 2).has_label("AUXILIARY")
+        return not (is_compound and (has_later_verb or following.has_label("PAST")))
+    if following.has_label("OBJECT_PRONOUN", "DETERMINER") and not following.has_label(
+        "that", "this", "every", "you", "it"
+    ):
+        return True
     if verb.has_label("THING_VERB"):
-        return not following.has_label("NOMINAL") or following.has_label("ADJECTIVE", "one")
+        return not following.has_label("NOMINAL") or following.has_label("ADJECTIVE", "one", "MEAL")
     return not verb.has_label("NOUN", "PLURAL", "ADJECTIVE")
 
 

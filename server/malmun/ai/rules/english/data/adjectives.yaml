@@ -7,7 +7,8 @@ COMMON_ADJECTIVE: afraid allergic amazing angry available awesome bad beautiful 
   older perfect polite popular possible pretty proud quick quiet ready red responsible rich sad safe
   salty scared scary serious short shy sick simple single sleepy slow small smart sorry special spicy
   strange strong sunny sure sweet tall tasty terrible thirsty tired ugly useful warm weak white
-  wonderful worried wrong young younger
+  wonderful worried wrong young younger sore smaller bigger larger cheaper local
+  private round medium iced
 # Compared with -er and -est only.
 SHORT_ADJECTIVE: bad big bright busy cheap clean close cold cool cute dark deep dirty early easy fast
   fat fresh funny good great happy hard healthy heavy high hot large light long loud low near new

@@ -13,7 +13,15 @@ PERSON_NOUN: accountant actor actress adult analyst architect artist assistant a
   supervisor teacher teammate technician teenager tourist translator traveler tutor uncle visitor
   volunteer waiter waitress wife woman worker writer
 # Nouns that need a determiner in the singular and have no common uncountable sense.
-COUNT_NOUN: accident account adapter address airplane airport album allergy animal answer apartment
+COUNT_NOUN: accident alarm apology appetizer bar bathtub belt bench blog bonus
+  boutique bracelet branch cabin calendar campaign candle cap castle clinic closet club
+  concept conference contest counter deal decision department deposit diary diploma
+  doll dormitory drawer dryer episode exhibition fee festival folder gallery gate glove haircut
+  helmet hostel ingredient joke keyboard lamp license link monitor necklace pair
+  palace poster postcard purse ring road role rule sentence
+  signature site sock solution stadium startup street studio symptom tent tip
+  tool topic tour tower truck voucher wedding workshop zoo
+  account adapter address airplane airport album allergy animal answer apartment
   app apple appointment article assignment backpack bag bagel bakery balcony ball banana bank bathroom
   battery beach bedroom bicycle bike bill bird blanket boat book booking bookstore bottle bowl box
   bridge brochure building burger bus button cab cafe camera car card carrot certificate chair chance
@@ -69,7 +77,7 @@ VARIABLE_NUMBER: team family staff company police crew band couple group governm
 SINGULAR_ONLY: food service price name hair work internet wifi heater soup tea meat chicken air
   conditioner life english order schedule screen head back throat stomach leg arm show film subway
   plane music light view hometown major strength weakness favorite one
-MASS_PLURAL: advices informations furnitures luggages baggages homeworks houseworks equipments
-  feedbacks knowledges evidences researches softwares traffics musics stuffs slangs sceneries
+# A plot is told in the present tense, whenever it is set.
+NARRATIVE: story novel book film drama plot chapter
 OCCUPATION_MODIFIER: software office university college graduate english math police web graphic
   project marketing sales bus taxi data

@@ -4,12 +4,12 @@ adjective_form.adverb:
   correct_count: 2
   source: model_written
 adjective_form.cause:
-  match_count: 5
-  correct_count: 5
-  source: model_written
-adjective_form.feeling:
   match_count: 7
   correct_count: 7
+  source: model_written
+adjective_form.feeling:
+  match_count: 12
+  correct_count: 12
   source: model_written
 adjective_form.missing_ed:
   match_count: 2
@@ -24,32 +24,32 @@ agreement.first_person:
   correct_count: 6
   source: public_and_model_written
 agreement.inverted_subject:
-  match_count: 6
-  correct_count: 6
+  match_count: 7
+  correct_count: 7
   source: model_written
 agreement.plural_subject:
-  match_count: 11
-  correct_count: 11
+  match_count: 13
+  correct_count: 13
   source: model_written
 agreement.singular_subject:
-  match_count: 28
-  correct_count: 28
+  match_count: 43
+  correct_count: 43
   source: public_and_model_written
 article.fixed_phrase:
   match_count: 5
   correct_count: 5
   source: public_and_model_written
 article.missing_definite:
-  match_count: 11
-  correct_count: 11
+  match_count: 13
+  correct_count: 13
   source: public_and_model_written
 article.missing_indefinite:
-  match_count: 26
-  correct_count: 25
+  match_count: 39
+  correct_count: 38
   source: public_and_model_written
 article.sound:
-  match_count: 9
-  correct_count: 9
+  match_count: 11
+  correct_count: 11
   source: model_written
 article.unnecessary:
   match_count: 6
@@ -60,28 +60,28 @@ comparative.comparison_word:
   correct_count: 4
   source: model_written
 comparative.double_marking:
-  match_count: 4
-  correct_count: 4
+  match_count: 7
+  correct_count: 7
   source: model_written
 comparative.long_adjective:
   match_count: 2
   correct_count: 2
   source: model_written
 comparative.short_adjective:
-  match_count: 13
-  correct_count: 12
+  match_count: 18
+  correct_count: 17
   source: public_and_model_written
 irregular_verb.participle_for_past:
   match_count: 2
   correct_count: 2
   source: model_written
 irregular_verb.past_for_participle:
-  match_count: 5
-  correct_count: 5
+  match_count: 6
+  correct_count: 6
   source: model_written
 irregular_verb.regular_ending:
-  match_count: 13
-  correct_count: 13
+  match_count: 19
+  correct_count: 19
   source: model_written
 other.adverb_position:
   match_count: 2
@@ -112,12 +112,16 @@ other.quantifier:
   correct_count: 2
   source: model_written
 plural.after_quantity:
-  match_count: 17
-  correct_count: 17
+  match_count: 26
+  correct_count: 26
   source: model_written
 plural.after_singular_word:
   match_count: 3
   correct_count: 3
+  source: model_written
+plural.before_plural_verb:
+  match_count: 2
+  correct_count: 2
   source: model_written
 plural.determiner:
   match_count: 4
@@ -132,13 +136,17 @@ plural.irregular:
   correct_count: 5
   source: public_and_model_written
 plural.mass_noun:
-  match_count: 11
-  correct_count: 11
+  match_count: 13
+  correct_count: 13
   source: model_written
 plural.one_of:
   match_count: 4
   correct_count: 4
   source: public_and_model_written
+plural.portion:
+  match_count: 2
+  correct_count: 2
+  source: model_written
 plural.round_number:
   match_count: 2
   correct_count: 2
@@ -148,16 +156,16 @@ politeness.abrupt_reply:
   correct_count: 2
   source: model_written
 politeness.command:
-  match_count: 7
-  correct_count: 7
+  match_count: 10
+  correct_count: 10
   source: model_written
 politeness.want:
-  match_count: 4
-  correct_count: 4
+  match_count: 5
+  correct_count: 5
   source: model_written
 preposition.after_adjective:
-  match_count: 6
-  correct_count: 6
+  match_count: 7
+  correct_count: 7
   source: public_and_model_written
 preposition.after_verb:
   match_count: 9
@@ -176,32 +184,32 @@ preposition.duration:
   correct_count: 3
   source: model_written
 preposition.fixed_phrase:
-  match_count: 4
-  correct_count: 4
+  match_count: 5
+  correct_count: 5
   source: model_written
 preposition.missing:
-  match_count: 18
-  correct_count: 18
+  match_count: 25
+  correct_count: 25
   source: public_and_model_written
 preposition.time:
+  match_count: 12
+  correct_count: 12
+  source: model_written
+preposition.unnecessary:
+  match_count: 17
+  correct_count: 17
+  source: model_written
+question_order.indirect_question:
   match_count: 9
   correct_count: 9
   source: model_written
-preposition.unnecessary:
-  match_count: 13
-  correct_count: 13
-  source: model_written
-question_order.indirect_question:
-  match_count: 6
-  correct_count: 6
-  source: model_written
 question_order.inversion:
-  match_count: 12
-  correct_count: 12
+  match_count: 18
+  correct_count: 18
   source: model_written
 question_order.missing_auxiliary:
-  match_count: 12
-  correct_count: 12
+  match_count: 16
+  correct_count: 16
   source: model_written
 tense.future_time:
   match_count: 3
@@ -212,32 +220,32 @@ tense.past_sequence:
   correct_count: 2
   source: model_written
 tense.past_time:
-  match_count: 27
-  correct_count: 27
+  match_count: 42
+  correct_count: 42
   source: model_written
 tense.perfect_with_past_time:
   match_count: 4
   correct_count: 4
   source: model_written
 tense.since:
-  match_count: 4
-  correct_count: 4
+  match_count: 5
+  correct_count: 5
   source: model_written
 tense.will_in_time_clause:
   match_count: 2
   correct_count: 2
   source: model_written
 verb_form.after_do:
-  match_count: 10
-  correct_count: 10
+  match_count: 12
+  correct_count: 12
   source: public_and_model_written
 verb_form.after_modal:
-  match_count: 11
-  correct_count: 11
+  match_count: 17
+  correct_count: 17
   source: model_written
 verb_form.after_to:
-  match_count: 5
-  correct_count: 5
+  match_count: 10
+  correct_count: 9
   source: public_and_model_written
 verb_form.bare_gerund:
   match_count: 2
@@ -256,13 +264,17 @@ verb_form.be_with_state_verb:
   correct_count: 8
   source: public_and_model_written
 verb_form.gerund_after_preposition:
-  match_count: 7
-  correct_count: 7
-  source: model_written
-verb_form.gerund_after_verb:
   match_count: 10
   correct_count: 10
+  source: model_written
+verb_form.gerund_after_verb:
+  match_count: 11
+  correct_count: 11
   source: public_and_model_written
+verb_form.gerund_subject:
+  match_count: 2
+  correct_count: 2
+  source: model_written
 verb_form.missing_be:
   match_count: 9
   correct_count: 9
@@ -272,8 +284,8 @@ verb_form.missing_do:
   correct_count: 2
   source: model_written
 verb_form.missing_to:
-  match_count: 10
-  correct_count: 9
+  match_count: 14
+  correct_count: 13
   source: public_and_model_written
 verb_form.participle:
   match_count: 7
@@ -296,18 +308,18 @@ verb_form.wrong_auxiliary:
   correct_count: 2
   source: model_written
 word_choice.collocation:
-  match_count: 9
-  correct_count: 9
+  match_count: 11
+  correct_count: 11
   source: model_written
 word_choice.konglish:
-  match_count: 9
-  correct_count: 9
+  match_count: 12
+  correct_count: 12
   source: model_written
 word_choice.literal_translation:
   match_count: 5
   correct_count: 5
   source: model_written
 word_choice.promise:
-  match_count: 4
-  correct_count: 4
+  match_count: 5
+  correct_count: 5
   source: model_written

@@ -23,7 +23,28 @@ negative_polarity: {nothing: anything, nobody: anybody, nowhere: anywhere, "no":
 irregular_plural: {childs: children, childrens: children, womans: women, womens: women, mens: men,
   tooths: teeth, teeths: teeth, foots: feet, feets: feet, mouses: mice, sheeps: sheep, knifes: knives,
   wifes: wives, lifes: lives, shelfs: shelves}
-irregular_comparison: {baddest: worst,
+irregular_mass:
+  moneys: money
+  advices: advice
+  informations: information
+  furnitures: furniture
+  luggages: luggage
+  baggages: baggage
+  homeworks: homework
+  houseworks: housework
+  equipments: equipment
+  feedbacks: feedback
+  knowledges: knowledge
+  evidences: evidence
+  researches: research
+  softwares: software
+  traffics: traffic
+  musics: music
+  stuffs: stuff
+  slangs: slang
+  sceneries: scenery
+irregular_comparison: {famousest: most famous, beautifulest: most beautiful,
+  expensivest: most expensive, baddest: worst,
   gooder: better, goodest: best, badder: worse, worser: worse, bestest: best,
   beautifuler: more beautiful, expensiver: more expensive, difficulter: more difficult,
   importanter: more important, famouser: more famous, interestinger: more interesting}

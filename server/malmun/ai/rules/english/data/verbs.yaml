@@ -11,10 +11,11 @@ COMMON_VERB: accept add agree allow answer appear apply arrive ask attend bake b
   sleep smell smile smoke snow solve sound speak spend stand start stay steal stop study swim take talk
   taste teach tell think throw travel try turn understand use visit wait wake walk want wash watch wear
   win wish work worry write spell pronounce collect produce provide serve
+  require remind bother annoy
   include contain skip review report contact describe
 # After a noun that is not a person, these read as verbs and not as the head of a compound.
 THING_VERB: start begin open close leave cost taste look take smell sound need hurt end arrive come
-  go seem make depart have
+  go seem make depart have require include
 STATIVE_VERB: like love hate want need know believe understand agree disagree prefer belong depend
   seem mean remember think have dislike hope
 # Progressive use of these is an error.

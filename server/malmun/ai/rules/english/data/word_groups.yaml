@@ -44,8 +44,8 @@ VOWEL_SOUND_PREFIXES: hour honest honor honour heir
 VARIABLE_SOUND: herb herbal historic historical homage hotelier habitual one once us uk un
 # Past forms that the dictionary also lists as the base form of a rare verb.
 PAST_HOMOGRAPH: saw found felt fell wound ground bound rose
-# Wrong past forms that the dictionary lists as rare adjectives.
-OVERREGULARISED: leaved
+# Wrong past forms that the dictionary lists for a rare sense.
+OVERREGULARISED: leaved flied flyed quitted waked
 NOT_VERB: people better best police thanks number
 UNCHANGED_PLURAL: news series species means physics mathematics maths economics politics
   electronics statistics ethics athletics gymnastics logistics analytics linguistics genetics

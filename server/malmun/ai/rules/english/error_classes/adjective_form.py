@@ -2,20 +2,24 @@
 
 from malmun.ai.rules.english.rule import Rule
 
-INTENSIFIER = "ADVERB|DEGREE|so|not|a|little|bit|pretty*"
+INTENSIFIER = "ADVERB|DEGREE|so|a|little|bit|pretty*"
 NO_OBJECT = "STOP|COMMA|CONJUNCTION|TIME_ADVERB|about|with|by|at|in|to|when|after|during"
 
 RULES = [
     Rule(
         "feeling",
         [
+            f"i'm|am {INTENSIFIER} [annoying] with|at|by -> annoyed",
+            "BREAK are you [boring|tiring] STOP|now -> {original:participle}",
+            "i|we ~get [FEELING_CAUSE_ADJECTIVE] easily|quickly -> {original:participle}",
             f"i|we am|are|was|were|~feel|~get {INTENSIFIER} [FEELING_CAUSE_ADJECTIVE] {NO_OBJECT} "
             "-> {original:participle}",
             f"i'm|we're {INTENSIFIER} [FEELING_CAUSE_ADJECTIVE] {NO_OBJECT} "
             "-> {original:participle}",
-            f"SUBJECT&SUBJECT_PRONOUN|PERSON_NOUN|PERSON_NOUNS&!it BE {INTENSIFIER} [interesting] "
-            "in -> interested",
-            f"i'm|we're|he's|she's|they're|you're {INTENSIFIER} [interesting] in -> interested",
+            f"SUBJECT&SUBJECT_PRONOUN|PERSON_NOUN|PERSON_NOUNS&!it BE not? {INTENSIFIER} "
+            "[interesting] in -> interested",
+            f"i'm|we're|he's|she's|they're|you're not? {INTENSIFIER} [interesting] in "
+            "-> interested",
             f"are|were you {INTENSIFIER} [interesting|exciting] in|about "
             "-> {original:participle}",
             f"he|she|they|PERSON_NOUN|PERSON_NOUNS BE {INTENSIFIER} "

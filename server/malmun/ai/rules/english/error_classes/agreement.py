@@ -6,13 +6,13 @@ RULES = [
     Rule(
         "singular_subject",
         [
-            "subject=SINGULAR_SUBJECT&!SUBJUNCTIVE_SUBJECT ADVERB* [BASE&COMMON_VERB&!PAST|need] "
-            "-> {original:third_person}",
+            "subject=SINGULAR_SUBJECT&!SUBJUNCTIVE_SUBJECT here? ADVERB* "
+            "[BASE&COMMON_VERB&!PAST|need] -> {original:third_person}",
             "subject=SINGULAR_SUBJECT&he|she&!SUBJUNCTIVE_SUBJECT ADVERB* "
             "[BASE&!PAST|ADJECTIVE|ANY_ADVERB|be|need|dare] -> {original:third_person}",
             "subject=SINGULAR_SUBJECT&!SUBJUNCTIVE_SUBJECT ADVERB* [need] !not|ADVERB|be -> needs",
-            "subject=SINGULAR_SUBJECT ADVERB* [are|am|aren't|don't|haven't] !you|we|they|i "
-            "-> {original:singular_verb}",
+            "subject=SINGULAR_SUBJECT&!parent|hobby here? ADVERB* [are|am|aren't|don't|haven't] "
+            "!you|we|they|i -> {original:singular_verb}",
             "subject=SINGULAR_SUBJECT&!IRREALIS_SUBJECT ADVERB* [were|weren't] !you|we|they "
             "-> {original:singular_verb}",
             "subject=this|that&CLAUSE_START ADVERB* [sound|look|seem|taste|smell|feel] "
@@ -44,6 +44,12 @@ RULES = [
             "STOP subject=PLACE_NAME [have] -> has",
             "STOP POSSESSIVE|this subject=company|factory|store|shop|restaurant "
             "[make|sell|produce|offer|provide|serve] -> {original:third_person}",
+            "STOP mr|mrs|ms|dr STOP? subject=NAME|UNKNOWN [BASE&COMMON_VERB&!PAST] "
+            "-> {original:third_person}",
+            "STOP LANGUAGE subject=food [are|were] -> {original:singular_verb}",
+            "subject=he|she&SINGULAR_SUBJECT ADVERB* "
+            "THIRD_PERSON&ACTIVITY_VERB&!CAUSATIVE_VERB|AUXILIARY|~try|~plan|~learn "
+            "COMPLEMENT&!BASE* and then? [go|eat|take|come|have] -> {original:third_person}",
         ],
         "“{subject}” is one person or thing, so the verb is “{corrected}”, not “{original}”.",
         "주어(“{subject}”)가 3인칭 단수라서 동사는 “{original}” 대신 “{corrected}” 형태로 써요.",
@@ -51,7 +57,7 @@ RULES = [
     Rule(
         "plural_subject",
         [
-            "subject=PLURAL_SUBJECT ADVERB* [is|am|was|isn't|wasn't|doesn't|hasn't] "
+            "subject=PLURAL_SUBJECT here? ADVERB* [is|am|was|isn't|wasn't|doesn't|hasn't] "
             "!it|he|she|there|i -> {original:plural_verb}",
             "subject=PLURAL_SUBJECT ADVERB* [THIRD_PERSON&COMMON_VERB&!PERSON_NOUNS] "
             "-> {original:base}",
@@ -93,7 +99,7 @@ RULES = [
             "-> {original:singular_verb}",
             "[do|don't|are|have|haven't&CLAUSE_START] subject=he|she -> {original:singular_verb}",
             "[do|don't&CLAUSE_START] subject=it|this|that "
-            "STATIVE_VERB|THING_VERB|~work|~include&BASE COMPLEMENT* QUESTION_END "
+            "STATIVE_VERB|THING_VERB|~work|~include&BASE COMPLEMENT&!by* QUESTION_END "
             "-> {original:singular_verb}",
             "WH_WORD|much|long|time [do] subject=it|this|that THING_VERB|STATIVE_VERB|~work&BASE "
             "-> does",

@@ -71,6 +71,11 @@ RULES = [
             "BE|SUBJECT_BE [only] way|thing|person -> the only",
             "~turn on|off [light|heater|radio|computer] STOP|please|when -> the {original}",
             "STOP [sun|moon|sky] is|was|rises -> the {original}",
+            "BE|what's [name|price|capital|meaning|purpose|end] of DETERMINER|PLACE_NAME -> the "
+            "{original}",
+            "is|was|it's [last|next] VEHICLE|stop&PHRASE_END STOP|to|of -> the {original}",
+            "to|at [FACILITY_MODIFIER stop|station] BOUNDARY -> the {original}",
+            "BE|SUBJECT_BE on [left|right] STOP|side -> the {original}",
         ],
         "Your listener knows which one you mean, so “{original}” needs “the”.",
         "듣는 사람도 어느 것인지 아는 대상이라서 “{original}” 앞에 “the”가 필요해요.",
@@ -112,6 +117,26 @@ RULES = [
             "~give|~buy|~send|~bring OBJECT_PRONOUN&!her|it [COMMON_ADJECTIVE? present|gift|"
             "discount|refund|receipt|ticket|chance|message|call|hand|ride&PHRASE_END] "
             f"{PHRASE_END} -> {ADD_ARTICLE}",
+            "ACQUIRING_VERB|~like|~drink|~eat&!GERUND "
+            f"[glass|cup|bottle|piece|slice|pair|bowl|can] of -> {ADD_ARTICLE}",
+            f"{OWNER} [{MODIFIERS} {SINGULAR}] and a|an|NUMBER|SUBJECT -> {ADD_ARTICLE}",
+            f"{OWNER} [{SINGULAR}&!company|egg] and a|an|NUMBER|SUBJECT -> {ADD_ARTICLE}",
+            f"~order|~have|~want|~get [burger|hamburger|sandwich] and fries -> {ADD_ARTICLE}",
+            f"~order|~book|~rent|~make|~take&!GERUND [{MODIFIERS} {SINGULAR}] {PHRASE_END} "
+            f"-> {ADD_ARTICLE}",
+            f"{OWNER} [{MODIFIERS} size|room|color|throat|nose&PHRASE_END] {PHRASE_END} "
+            f"-> {ADD_ARTICLE}",
+            f"{OWNER} [OCCUPATION_MODIFIER|credit|birthday|job|bus|train|window|aisle|hotel|phone|"
+            f"part-time {SINGULAR}] {PHRASE_END} -> {ADD_ARTICLE}",
+            "on|for [business trip] BOUNDARY -> a business trip",
+            f"~go for [walk|run|drive] BOUNDARY -> {ADD_ARTICLE}",
+            f"~see|~meet|~eat|~watch|~read|~visit|~ride|~use|~wear|~write&!GERUND [{MODIFIERS} "
+            f"{SINGULAR}] {PHRASE_END} -> {ADD_ARTICLE}",
+            f"it's|that's [problem|mistake|gift|joke|secret|pity|surprise] STOP -> {ADD_ARTICLE}",
+            "SUBJECT&it|this is|was [problem|mistake|gift|joke|secret|pity|surprise] STOP "
+            f"-> {ADD_ARTICLE}",
+            f"BREAK what [{MODIFIERS} day|idea|surprise|place] STOP&!QUESTION_MARK "
+            f"-> {ADD_ARTICLE}",
         ],
         "One countable thing needs “a” or “an” before it: “{corrected}”.",
         "셀 수 있는 명사 하나를 말할 때는 앞에 “a”나 “an”이 필요해요. “{corrected}”처럼요.",

@@ -18,7 +18,9 @@ RULES = [
         "short_adjective",
         [
             "!no|any|some|NUMBER|one|and [more "
-            "adjective=SHORT_ADJECTIVE&PHRASE_END&!light|fat|good] BOUNDARY "
+            "adjective=SHORT_ADJECTIVE&PHRASE_END&!light|fat|good] BOUNDARY|these&!than "
+            "-> {adjective:comparative}",
+            "!no [more adjective=SHORT_ADJECTIVE&!light|fat|good] than !SHORT_ADJECTIVE "
             "-> {adjective:comparative}",
             "BE|SUBJECT_BE|~look|~feel|~taste much|even? [more adjective=good|light|fat] "
             "BOUNDARY -> {adjective:comparative}",

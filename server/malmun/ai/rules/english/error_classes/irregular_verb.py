@@ -10,6 +10,7 @@ RULES = [
             "[OVERREGULARISED] -> {original:participle}",
             "NEGATIVE_DO|MODAL|did|to SUBJECT_PRONOUN? not? [OVERREGULARISED] -> {original:base}",
             "[OVERREGULARISED] -> {original:past}",
+            "it|that|this [costed] -> cost",
         ],
         "“{original:base}” is an irregular verb and takes no -ed. Say “{corrected}”.",
         "“{original:base}” 동사는 불규칙 동사라서 -ed를 붙이지 않아요. “{corrected}” 형태로 써요.",

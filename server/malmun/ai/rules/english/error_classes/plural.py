@@ -20,14 +20,15 @@ RULES = [
     Rule(
         "mass_noun",
         [
-            "NEGATIVE_DO BASE [many noun=MASS|MASS_PLURAL&PHRASE_END] -> much {noun:singular}",
-            "!not|too|so|how [many noun=MASS|MASS_PLURAL&PHRASE_END] -> a lot of {noun:singular}",
-            "[many noun=MASS|MASS_PLURAL&PHRASE_END] -> much {noun:singular}",
+            "NEGATIVE_DO BASE [many noun=MASS|IRREGULAR_MASS&PHRASE_END] -> much {noun:mass_noun}",
+            "!not|too|so|how [many noun=MASS|IRREGULAR_MASS&PHRASE_END] -> a lot of "
+            "{noun:mass_noun}",
+            "[many noun=MASS|IRREGULAR_MASS&PHRASE_END] -> much {noun:mass_noun}",
             "how|too|so [many] noun=time STOP|do|does -> much",
-            "[a few noun=MASS|MASS_PLURAL&PHRASE_END&!water|milk] -> a little {noun:singular}",
+            "[a few noun=MASS|IRREGULAR_MASS&PHRASE_END&!water|milk] -> a little {noun:mass_noun}",
             "[number=NUMBER noun=luggage|baggage|furniture|advice|luggages|baggages|furnitures|"
-            "advices&PHRASE_END] -> {number} pieces of {noun:singular}",
-            "!SUBJECT [noun=MASS_PLURAL] -> {noun:singular}",
+            "advices&PHRASE_END] -> {number} pieces of {noun:mass_noun}",
+            "!SUBJECT [noun=IRREGULAR_MASS] -> {noun:mass_noun}",
             "such|what|have|had|BE|SUBJECT_BE|OBJECT_PRONOUN [a|an "
             "adjective=COMMON_ADJECTIVE&!little+ noun=STRICT_MASS&PHRASE_END] -> {adjective} "
             "{noun}",
@@ -36,8 +37,8 @@ RULES = [
             "[a noun=fun] STOP|with|at -> fun",
             "[a|an noun=STRICT_MASS&PHRASE_END&!fun] BOUNDARY&!and|or|COMMA -> some {noun}",
         ],
-        "“{noun:singular}” is uncountable: it takes no “a”, “many” or -s. Say “{corrected}”.",
-        "“{noun:singular}” 같은 셀 수 없는 명사에는 “a”, “many”, -s를 쓰지 않아요. "
+        "“{noun:mass_noun}” is uncountable: it takes no “a”, “many” or -s. Say “{corrected}”.",
+        "“{noun:mass_noun}” 같은 셀 수 없는 명사에는 “a”, “many”, -s를 쓰지 않아요. "
         "“{corrected}”처럼 말해요.",
     ),
     Rule(
@@ -48,7 +49,7 @@ RULES = [
             "BE|SUBJECT_BE NUMBER* quantity=NUMBER [year] old BOUNDARY -> years",
             "quantity=many|several|few|both|these|those|various COMMON_ADJECTIVE? "
             f"[{COUNTABLE}&!BASE|time] !and|or -> {{original:plural}}",
-            f"quantity=many|several|few|various COMMON_ADJECTIVE? [{COUNTABLE}] "
+            f"quantity=many|several|few|various COMMON_ADJECTIVE? [{COUNTABLE}&!dream|plan] "
             "BOUNDARY|AUXILIARY&!and|or -> {original:plural}",
             f"VERB|PREPOSITION quantity=these|those [{COUNTABLE}] STOP -> {{original:plural}}",
             "quantity=lot|lots|couple of COMMON_ADJECTIVE? [COUNT_NOUN&PHRASE_END&!company|house|"
@@ -61,6 +62,7 @@ RULES = [
             "quantity=all POSSESSIVE [PERSON_NOUN&PHRASE_END] STOP|are|were -> {original:plural}",
             "quantity=many|all|several [kind|type] of -> {original:plural}",
             "quantity=all the [COUNT_NOUN&!VARIABLE_NUMBER] are|were -> {original:plural}",
+            "quantity=two|three [pair|piece|slice|cup|glass|bottle] of -> {original:plural}",
         ],
         "After “{quantity}”, the noun is plural: “{corrected}”.",
         "“{quantity}” 뒤에는 복수형 “{corrected}” 형태를 써요.",
@@ -129,5 +131,24 @@ RULES = [
         ],
         "For things in general, use the plural: “{verb} {corrected}”.",
         "어떤 종류 전체를 말할 때는 복수형을 써요. “{verb} {corrected}”처럼요.",
+    ),
+    Rule(
+        "before_plural_verb",
+        [
+            "POSSESSIVE [parent] verb=are|were -> parents",
+            "POSSESSIVE [hobby] verb=are GERUND -> hobbies",
+        ],
+        "With “{verb}”, the subject is plural: “{corrected}”.",
+        "동사가 “{verb}” 형태이니 주어도 복수형 “{corrected}” 형태로 써요.",
+    ),
+    Rule(
+        "portion",
+        [
+            "~eat|~buy [number=NUMBER noun=breads] -> {number} pieces of bread",
+            "HAVE [many noun=works] to -> a lot of work",
+            "HAVE a lot of [noun=works] to -> work",
+        ],
+        "In this sense, “{noun:singular}” is uncountable. Say “{corrected}”.",
+        "이 뜻의 “{noun:singular}”에는 -s를 붙이지 않아요. “{corrected}”처럼 말해요.",
     ),
 ]

@@ -28,6 +28,8 @@ RULES = [
             f"{OPENING} [take&!SOFTENED me] to -> could you take me -> could you please take me",
             f"{OPENING} [you must|should verb=give|bring|change|send|refund|fix|help|tell] "
             "me|my|us -> could you {verb} -> would it be possible to {verb}",
+            f"{OPENING} [verb=wait|come&!SOFTENED] here STOP -> could you {{verb}} -> could you "
+            "please {verb}",
         ],
         "“{original}” sounds like an order here. “{corrected}” turns it into a polite request.",
         "이 상황에서 “{original}” 표현은 명령처럼 들려요. “{corrected}”처럼 부탁하면 공손해요.",

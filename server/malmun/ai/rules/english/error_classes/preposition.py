@@ -34,6 +34,7 @@ RULES = [
             "~go|~come|~get [verb=back preposition=to] home&PHRASE_END -> back",
             "[verb=despite preposition=of] -> despite",
             "SUBJECT|to [verb=~lack preposition=of] -> {verb}",
+            "!DETERMINER [verb=near preposition=from] DETERMINER|here|PLACE_NAME -> near",
         ],
         "“{verb}” needs no “{preposition}” here. Say just “{corrected}”.",
         "여기서는 “{verb}” 뒤에 전치사(“{preposition}”)를 쓰지 않아요.",
@@ -61,7 +62,7 @@ RULES = [
             f"{VERB_USE} [verb=~wait] the|my|your|a|our "
             "PERSON_NOUN|PERSON_NOUNS|VEHICLE|reply|answer|order|food|results|call&PHRASE_END "
             "BOUNDARY -> {verb} for",
-            f"{VERB_USE} [verb=~go|~move|~travel|~fly|~come] "
+            f"{VERB_USE}|STOP [verb=~go|~move|~travel|~fly|~come] "
             "PLACE_NAME|DESTINATION&PHRASE_END&!work -> {verb} to",
             "SUBJECT ADVERB* [verb=~go] work BOUNDARY&!on|out|with|for -> {{verb}} to",
             f"{VERB_USE} [verb=~go|~come] the|my|a|your|our FACILITY_MODIFIER? "
@@ -98,6 +99,12 @@ RULES = [
             "[verb=up|starts|start|begins|meet|leaves|opens|closes] NUMBER|one o'clock -> {verb} "
             "at",
             "[verb=born] YEAR|PLACE_NAME&PHRASE_END -> born in",
+            "!DETERMINER [verb=~wait] her|his PERSON_NOUN|PERSON_NOUNS BOUNDARY -> {verb} for",
+            "BE|SUBJECT_BE [verb=looking] my|the "
+            "phone|keys|key|wallet|bag|passport|station|exit|restroom STOP -> looking for",
+            "~say [verb=hello|hi|goodbye|sorry] POSSESSIVE|him|them|me -> {verb} to",
+            "SUBJECT|to|MODAL [verb=~talk|~speak] my|the|your|a PERSON_NOUN|PERSON_NOUNS "
+            "BOUNDARY -> {verb} to",
         ],
         "“{verb}” needs a preposition before what follows: “{corrected}”.",
         "“{verb}” 뒤에 전치사가 필요해요. “{corrected}”처럼 말해요.",
@@ -153,8 +160,8 @@ RULES = [
             "word=famous [with] its -> for",
             "BE|SUBJECT_BE word=full [with] people|PLURAL -> of",
             "SUBJECT_PRONOUN|PERSON_NOUN|SUBJECT_BE&!it|it's|that's BE? ADVERB|DEGREE|so|not* "
-            "word=good|bad [in|on] "
-            "LANGUAGE|SPORT|math|sports|cooking|singing|swimming|dancing|drawing|speaking -> at",
+            "word=good|bad [in|on] LANGUAGE|SPORT|math|sports|cooking|singing|swimming|dancing|"
+            "drawing|speaking|playing|making -> at",
             "word=angry [to|on] me|him|her|you|them -> with",
             "word=late [to|at|on] the|my appointment&PHRASE_END -> for",
             "the word=mood [of] a|some|one -> for",
@@ -182,6 +189,7 @@ RULES = [
             "[in] the? time=weekends|weekdays&PHRASE_END -> on",
             "NOUN|PLURAL|home|GERUND [in] the time=weekend BOUNDARY -> on",
             "NOUN|home|do [in|at] my|your time=birthday BOUNDARY -> on",
+            "~open|~close [in|on] time=NUMBER STOP -> at",
         ],
         "Use “at” for clock times and night, “on” for days, and “in” for months, years and parts "
         "of the day. With “{time}”, say “{corrected}”.",
@@ -228,6 +236,7 @@ RULES = [
             "STOP [in] the other noun=hand COMMA|SUBJECT -> on",
             "!~invest|interested [in] the noun=radio STOP -> on",
             "~go [to|in] noun=vacation&PHRASE_END BOUNDARY&!in|with|at|on -> on",
+            "BE|SUBJECT_BE|~wait [in] the bus noun=stop BOUNDARY -> at",
         ],
         "With “{noun}”, the set phrase uses “{corrected}”, not “{original}”.",
         "“{noun}” 표현에는 “{original}” 대신 “{corrected}” 형태를 써요.",

@@ -10,7 +10,7 @@ QUESTION_PHRASE = (
 )
 WHEN = "STOP word=when"
 INVERTIBLE = "BE|MODAL|NEGATIVE_DO"
-REMAINDER = "COMPLEMENT|do|have* QUESTION_END"
+REMAINDER = "COMPLEMENT|do|have|that* QUESTION_END"
 INDIRECT = "~know|~wonder|~ask|~remember|~understand|sure|idea|~tell|~show me|us?"
 NOUN_PHRASE = (
     "determiner=the|POSSESSIVE|this modifier=ADJECTIVE|SUPERLATIVE|NOUN* "
@@ -37,6 +37,7 @@ RULES = [
             "{modifier} {noun}",
             f"{QUESTION_PHRASE} [subject=this|that verb=is] QUESTION_END -> is {{subject}}",
             f"{QUESTION_WORD} [you're] {REMAINDER} -> are you",
+            f"{QUESTION_PHRASE} [there verb=is|are] {REMAINDER} -> {{verb}} there",
         ],
         "In a question with “{word}”, the verb comes before the subject: “{corrected}”.",
         "의문사(“{word}”)로 묻는 문장에서는 동사가 주어 앞에 와요. “{corrected}”처럼요.",
@@ -52,8 +53,9 @@ RULES = [
                 rewrite
                 for opening in (QUESTION_WORD, QUESTION_PHRASE)
                 for rewrite in (
-                    f"{opening} [subject=you|they|we|i] ADVERB? BASE&COMMON_VERB&!PAST "
-                    f"{REMAINDER} -> do {{subject}}",
+                    f"{opening} [subject=you] ADVERB? BASE&COMMON_VERB&!PAST {REMAINDER} -> do you",
+                    f"{opening} [subject=they|we|i] ADVERB? BASE&COMMON_VERB&!PAST COMPLEMENT* "
+                    "QUESTION_MARK -> do {subject}",
                     f"{opening} [subject=he|she|it|this|that verb=BASE&COMMON_VERB&!PAST] "
                     f"{REMAINDER} -> does {{subject}} {{verb}}",
                     f"{opening} [subject=SUBJECT_PRONOUN|this "

@@ -11,7 +11,7 @@ FRONTED_SUBJECT = (
 )
 # "About" and "of" attach a later time phrase to a noun: "a question about the order last week".
 UNTIL_PAST_TIME = (
-    "COMPLEMENT&!about|of|from|since|than|sorry|grateful|thankful|glad|PARTICIPLE* PAST_TIME"
+    "COMPLEMENT&!about|of|from|since|than|after|sorry|grateful|thankful|glad|PARTICIPLE* PAST_TIME"
 )
 UNTIL_START_TIME = (
     "COMPLEMENT&!first|best|worst|SUPERLATIVE|COMPARATIVE* since "
@@ -37,6 +37,8 @@ RULES = [
     Rule(
         "past_time",
         [
+            f"SUBJECT [will verb=BASE&ACTIVITY_VERB] {UNTIL_PAST_TIME} -> {{verb:past}}",
+            f"SUBJECT [am|is|are verb=going] to {UNTIL_PAST_TIME} -> went",
             f"{FRONTED_SUBJECT} [{PRESENT_VERB}&!remember|think|guess|believe|mean|AUXILIARY] "
             "-> {original:past}",
             f"{FRONTED_SUBJECT} [have|has|do|does] !PARTICIPLE|ADVERB|not -> {{original:past}}",
@@ -44,10 +46,11 @@ RULES = [
             "-> {original:past_auxiliary}",
             f"FRONTED_PAST_TIME COMMA? [{PRESENT_CONTRACTION}] !afraid|sure|sorry|told|PARTICIPLE "
             "-> {original:past_auxiliary}",
-            f"SUBJECT&!SUBJUNCTIVE_SUBJECT ADVERB* [{PRESENT_VERB}&!COMMENT_VERB] "
-            f"{UNTIL_PAST_TIME} -> {{original:past}}",
-            f"SUBJECT ADVERB* [~see|~take|~feel|~miss&{PRESENT_VERB}] {UNTIL_PAST_TIME} "
+            "SUBJECT&!SUBJUNCTIVE_SUBJECT|NARRATIVE ADVERB* "
+            f"[{PRESENT_VERB}&!COMMENT_VERB|~stand|~show|~cover] {UNTIL_PAST_TIME} "
             "-> {original:past}",
+            f"SUBJECT&!NARRATIVE ADVERB* [~see|~take|~feel|~miss&{PRESENT_VERB}] "
+            f"{UNTIL_PAST_TIME} -> {{original:past}}",
             f"SUBJECT ADVERB* [{PRESENT_AUXILIARY}] ADVERB|DEGREE|so|not* ADJECTIVE|BASE|"
             "PREPOSITION&!COMMENT_VERB|sorry|grateful|thankful|glad|sure|about|from "
             f"{UNTIL_PAST_TIME} -> {{original:past_auxiliary}}",
@@ -106,6 +109,10 @@ RULES = [
             f"SINGULAR_SUBJECT&he|she [is] {UNTIL_START_TIME} -> has been",
             f"[i'm] GERUND|here|in {UNTIL_START_TIME} -> I've been",
             "SUBJECT [know] OBJECT_PRONOUN for NUMBER|a|many long? TIME_UNITS|time -> have known",
+            "SUBJECT&!SINGULAR_SUBJECT [live|work|study] COMPLEMENT* for NUMBER TIME_UNITS "
+            "now|already -> have {original:participle}",
+            "SUBJECT&!SINGULAR_SUBJECT [live|work] here for NUMBER years|months -> have "
+            "{original:participle}",
         ],
         "For something that started in the past and continues now, use “{corrected}”, not "
         "“{original}”.",

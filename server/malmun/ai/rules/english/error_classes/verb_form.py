@@ -5,7 +5,9 @@ from malmun.ai.rules.english.rule import Rule
 INFLECTED = "PAST|THIRD_PERSON|GERUND&!BASE"
 FINITE_INFLECTED = "PAST|THIRD_PERSON&!BASE"
 # Excludes a clause that ends at its modal: "I did all I could to help".
-MAIN_SUBJECT = "!all|WH_WORD|INDEFINITE_PRONOUN|best|as|NOUN|PLURAL|that SUBJECT"
+MAIN_SUBJECT = (
+    "!all|WH_WORD|INDEFINITE_PRONOUN|best|as|COUNT_NOUN|COUNT_NOUNS|VARIABLE_NOUN|MASS|that SUBJECT"
+)
 PERSONAL_BE = "i'm|we're|you're|they're"
 STATE = (
     "like|love|hate|want|need|know|believe|understand|agree|disagree|prefer|have|think|remember|"

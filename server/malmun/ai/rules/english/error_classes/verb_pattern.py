@@ -23,14 +23,16 @@ RULES = [
         [
             "first=INFINITIVE_VERB|HAVE|able|how&!~prefer|~agree to "
             "[PAST|THIRD_PERSON&COMMON_VERB&!BASE] -> {original:base}",
-            "first=INFINITIVE_VERB|HAVE|able|how&!~prefer|~agree|~tend|~offer to "
-            "[GERUND&COMMON_VERB] -> {original:base}",
+            "first=INFINITIVE_VERB|HAVE|able|how|hard|easy|difficult&!~prefer|~agree|~tend|"
+            "~offer to [GERUND&COMMON_VERB] -> {original:base}",
             "first=going to [PAST|THIRD_PERSON&COMMON_VERB&!BASE|PLURAL|ADJECTIVE] "
             "-> {original:base}",
             "SUBJECT first=used to [PAST|GERUND&COMMON_VERB&!BASE] -> {original:base}",
             "first=nice|glad|happy to [meeting|met|seeing|saw] you -> {original:base}",
             "SUBJECT ADVERB* first=~love|~like|~want|~need to [GERUND&!COUNT_NOUN] "
             "-> {original:base}",
+            "first=there|here|hard|easy|difficult|me|time to "
+            "[went|bought|ate|saw|met|took|came|got|studied] -> {original:base}",
         ],
         "After “{first} to”, use the plain verb “{corrected}”.",
         "“{first} to” 뒤에는 동사 원형 “{corrected}” 형태를 써요.",
@@ -41,6 +43,8 @@ RULES = [
             f"{FINITE_USE} first={TO_VERB} [{PLAIN_VERB}] -> to {{original}}",
             f"{FINITE_USE} first={TO_VERB} [be|go|buy|take|make|have|do|get] -> to {{original}}",
             f"{FINITE_USE} first={TO_VERB} [{AMBIGUOUS_VERB}] {OBJECT_START} -> to {{original}}",
+            f"{FINITE_USE} first=~want|~decide|~need [talk|listen|speak] to|with -> to "
+            "{original}",
             f"{FINITE_USE} first=~want|~decide|~hope "
             "[talk|stay|travel|work|study|live|walk|check] PREPOSITION|here|there&!that -> to "
             "{original}",
@@ -49,8 +53,8 @@ RULES = [
             "-> to {original}",
             f"SUBJECT first=~want|~ask|~allow|~advise me|you|him|them|us [{PLAIN_VERB}] -> to "
             "{original}",
-            "SUBJECT first=told me|him|them|us [come|go|wait|bring|call|take|study] -> to "
-            "{original}",
+            "SUBJECT first=told me|him|them|us [come|go|wait|bring|call|take|study] !PLURAL "
+            "-> to {original}",
             "first=~want|~decide|~hope|~promise|~refuse&!GERUND [GERUND&ACTIVITY_VERB&!NOUN] "
             "BOUNDARY|DETERMINER|OBJECT_PRONOUN -> to {original:base}",
             "first=~want|~decide|~hope|~promise|~refuse&!GERUND "
@@ -58,6 +62,10 @@ RULES = [
             "{original:base}",
             "would|i'd first=like [GERUND&ACTIVITY_VERB|ordering|booking] a|an|some -> to "
             "{original:base}",
+            "SUBJECT&SUBJECT_PRONOUN first=have|has [go] now|home -> to {original}",
+            "SUBJECT first=~want [that person=you] BASE -> you to",
+            "SUBJECT first=~want [that person=he|she|they|we verb=BASE|THIRD_PERSON] "
+            "-> {person:object} to {verb:base}",
         ],
         "After “{first}”, the next verb takes “to”: “{corrected}”.",
         "“{first}” 다음에 오는 동사는 to부정사로 써요. “{corrected}”처럼요.",
@@ -84,6 +92,8 @@ RULES = [
             "first=~enjoy [watch|play|read|make|take|meet|eat|learn|listen|talk|travel|spend] "
             "PLURAL|NOUN|to|with|new -> {original:gerund}",
             "hobby first=is [BASE&ACTIVITY_VERB|~collect] !STOP -> {original:gerund}",
+            "first=~spend a? lot? of? much|more? time [to verb=BASE&ACTIVITY_VERB] "
+            "-> {verb:gerund}",
         ],
         "After “{first}”, use the -ing form: “{corrected}”.",
         "“{first}” 뒤에는 -ing형을 써요. “{corrected}”처럼요.",
@@ -107,6 +117,9 @@ RULES = [
             "first=before|after|without [go|eat|take|finish|say|ask] !STOP|ahead "
             "-> {original:gerund}",
             "sorry|~apologize|~thank|thanks you? first=for [be] -> being",
+            "how|what|~think first=about|of [go|eat|buy|take] to|out|DETERMINER|home "
+            "-> {original:gerund}",
+            "~think first=about|of [change|move|quit|study] jobs|to|my|abroad -> {original:gerund}",
         ],
         "A verb after “{first}” takes the -ing form here: “{corrected}”.",
         "여기서 “{first}” 다음에 오는 동사는 -ing형으로 써요. “{corrected}”처럼요.",
@@ -133,5 +146,16 @@ RULES = [
         ],
         "To give a purpose, use “to” with the plain verb: “to {verb}”.",
         "목적을 말할 때는 “to”와 동사 원형을 써요. “to {verb}”처럼요.",
+    ),
+    Rule(
+        "gerund_subject",
+        [
+            "STOP [learn|study|speak] object=LANGUAGE is|was ADVERB|DEGREE|not* ADJECTIVE "
+            "-> {original:gerund}",
+            "STOP [watch|play|read|make|eat] object=PLURAL|SPORT|tv is|was ADVERB|DEGREE|not* "
+            "ADJECTIVE|my -> {original:gerund}",
+        ],
+        "A verb that is the subject takes the -ing form: “{corrected} {object}”.",
+        "동사를 주어로 쓸 때는 -ing형으로 바꿔요. “{corrected} {object}”처럼요.",
     ),
 ]
