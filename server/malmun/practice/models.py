@@ -56,9 +56,12 @@ class FeedbackItem(Base):
         return Span(self.start_index, self.end_index)
 
     @property
-    def correction_key(self) -> tuple[str, str]:
-        """Equal for the same mistake in two answers."""
-        return self.original.casefold(), self.corrected.casefold()
+    def correction_key(self) -> tuple[str, ...]:
+        """Equal for the same mistake in two answers.
+
+        The reason names the learner's words, which tells one "a" to "an" from another.
+        """
+        return tuple(text.casefold() for text in (self.original, self.corrected, self.reason.en))
 
 
 class Answer(Base):

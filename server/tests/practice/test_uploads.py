@@ -24,7 +24,7 @@ def ai_provider():
 
 
 def encode_silence(duration_seconds):
-    return encode_audio(create_silence(duration_seconds), "wav")
+    return encode_audio(create_silence(duration_seconds), "webm")
 
 
 @pytest.mark.parametrize(

@@ -74,6 +74,18 @@ async def test_a_mistake_that_recurs_is_saved_once(learner):
     assert len(await learner.list_review_items()) == 1
 
 
+async def test_the_same_edit_for_different_words_is_saved_for_each(learner, ai_provider):
+    ai_provider.items = (build_item("a egg", "a", "an", reason="Before egg"),)
+    attempt = await learner.reach_think(text="a egg")
+    ai_provider.items = (build_item("a onion", "a", "an", reason="Before onion"),)
+    await learner.answer_step(attempt, "rebuild", "a onion")
+    ai_provider.items = ()
+
+    await learner.answer_step(await learner.post(f"/attempts/{attempt['id']}/live"), "live")
+
+    assert await list_sides(learner) == [("a egg", "an egg"), ("a onion", "an onion")]
+
+
 async def test_a_removed_item_is_not_saved_even_when_it_recurs(learner):
     attempt = await learner.reach_think()
     await learner.put(get_save_path(attempt))
