@@ -46,10 +46,10 @@ def render_template(template: str, values: dict[str, str]) -> str | None:
     return " ".join(template.split())
 
 
-def copy_capitalisation(original: str, replacement: str, is_sentence_start: bool) -> str:
-    if original.isupper() and len(original) > 1:
+def copy_capitalisation(text: str, span: Span, replacement: str, is_sentence_start: bool) -> str:
+    if text.isupper():
         return replacement.upper()
-    if is_sentence_start and original[0].isupper():
+    if is_sentence_start and text[span.start_index].isupper():
         return replacement[0].upper() + replacement[1:]
     return replacement
 
@@ -75,7 +75,6 @@ class Rewrite:
         if not reason_en or not reason_ko:
             return None
         span = Span(match.target[0].start_index, match.target[-1].end_index)
-        original = text[span.start_index : span.end_index]
         alternative = self.alternative and render_template(self.alternative, values)
         confidence = get_confidence("en", self.rule_id)
         return Finding(
@@ -83,9 +82,9 @@ class Rewrite:
             error_class=self.error_class,
             category=CATEGORIES.get(self.error_class, "form"),
             span=span,
-            corrected=copy_capitalisation(original, corrected, is_sentence_start),
+            corrected=copy_capitalisation(text, span, corrected, is_sentence_start),
             reason=LocalizedText(en=reason_en, ko=reason_ko),
             confidence=DOUBTFUL_CONFIDENCE if self.rule.is_doubtful else confidence,
             alternative=alternative
-            and copy_capitalisation(original, alternative, is_sentence_start),
+            and copy_capitalisation(text, span, alternative, is_sentence_start),
         )

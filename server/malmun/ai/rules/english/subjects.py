@@ -19,6 +19,23 @@ def skip_adverbs(tokens: list[Token], index: int) -> int:
     return index
 
 
+def follows_fronted_phrase(tokens: list[Token], index: int) -> bool:
+    """True for a possible subject after an opening phrase such as "on weekends"."""
+    if not tokens[index].has_label("it", "POSSESSIVE", "the", "people"):
+        return False
+    if not tokens[index - 1].has_label("NOMINAL", "me", "us") or tokens[index - 1].has_label(
+        "GERUND", "COMMON_ADJECTIVE"
+    ):
+        return False
+    for distance in range(2, MAX_NOUN_PHRASE_LENGTH):
+        token = get_token(tokens, index - distance)
+        if token.has_label("in", "at", "on", "for", "of", "during", "every", "these"):
+            return token.has_label("CLAUSE_START")
+        if not token.has_label("DETERMINER", "COMMON_ADJECTIVE"):
+            break
+    return False
+
+
 def is_clause_start(tokens: list[Token], index: int) -> bool:
     previous, earlier = tokens[index - 1], get_token(tokens, index - 2)
     if previous.has_label("STOP", "COMMA", "SUBORDINATOR", "FRONTED_TIME_END"):
@@ -28,7 +45,11 @@ def is_clause_start(tokens: list[Token], index: int) -> bool:
     if previous.has_label("OPENER"):
         return previous.has_label("CLAUSE_START")
     if previous.has_label("that"):
-        return earlier.has_label("REPORTING_VERB")
+        return earlier.has_label("REPORTING_VERB", "sure") or (
+            earlier.has_label("is") and get_token(tokens, index - 3).has_label("NOUN")
+        )
+    if previous.has_label("sure") or follows_fronted_phrase(tokens, index):
+        return True
     is_reported = previous.has_label("~think", "~hope", "~guess", "~believe")
     return is_reported and earlier.has_label("SUBJECT_PRONOUN", "NEGATIVE_DO", "ADVERB")
 
@@ -67,9 +88,7 @@ def is_predicate(tokens: list[Token], head_index: int) -> bool:
         is_compound = verb.has_label("NOUN") and following.has_label("NOUN", "PLURAL")
         has_later_verb = get_token(tokens, verb_index + 2).has_label("AUXILIARY")
         return not (is_compound and (has_later_verb or following.has_label("PAST")))
-    if following.has_label("OBJECT_PRONOUN", "DETERMINER") and not following.has_label(
-        "that", "this", "every", "you", "it"
-    ):
+    if following.has_label("me", "him", "us", "them"):
         return True
     if verb.has_label("THING_VERB"):
         return not following.has_label("NOMINAL") or following.has_label("ADJECTIVE", "one", "MEAL")
@@ -79,7 +98,7 @@ def is_predicate(tokens: list[Token], head_index: int) -> bool:
 def find_head_index(tokens: list[Token], index: int) -> int | None:
     """Return the head of the noun phrase at `index` if a verb follows it."""
     first = tokens[index]
-    if first.has_label("GIVEN_NAME", "PERSON_NOUNS"):
+    if first.has_label("GIVEN_NAME", "PERSON_NOUNS", "things"):
         return index if is_predicate(tokens, index) else None
     if not first.has_label(*SUBJECT_DETERMINERS, "some", "most", "other", "all"):
         return None
@@ -102,9 +121,10 @@ def get_noun_number(first: Token, head: Token) -> str | None:
         return None
     if head.has_label("PLURAL"):
         return None if first.has_label("this", "every", "each") else "PLURAL_SUBJECT"
+    # An adjective used as a noun can be plural: "the rich".
     is_known_singular = head.has_label(
         "COUNT_NOUN", "VARIABLE_NOUN", "MASS", "GIVEN_NAME", "SINGULAR_ONLY"
-    )
+    ) or not (head.text.endswith("s") or head.has_label("ADJECTIVE", "COMPARATIVE", "VERB"))
     is_plural_determiner = first.has_label("these", "those", "many", "some", "most", "other", "all")
     return "SINGULAR_SUBJECT" if is_known_singular and not is_plural_determiner else None
 

@@ -17,7 +17,7 @@ PUNCTUATION_LABELS = (
 REPEATABLE_WORDS = frozenset({"had", "that", "do", "her", "you", "it", "in", "on"})
 NAME_LABELS = frozenset({"PLACE_NAME", "GIVEN_NAME", "LANGUAGE", "WEEKDAY"})
 # A capitalised word with one of these labels keeps its classes; any other is part of a name.
-CAPITALISED_LABELS = NAME_LABELS | {"FUNCTION_WORD", "MONTH"}
+CAPITALISED_LABELS = NAME_LABELS | {"FUNCTION_WORD", "MONTH", "christmas"}
 
 
 @dataclass

@@ -44,6 +44,7 @@ COUNT_NOUN: accident alarm apology appetizer bar bathtub belt bench blog bonus
 VARIABLE_NOUN: bed beer cake class coffee color culture dollar email euro glass kilometer kilo
   kind language meter mile opportunity orange pizza reason room school size stop subject time type
   university way second minute hour day night week month year semester activity sport
+  film show character scene comedy holiday step contract
 MASS: advice information furniture luggage baggage homework housework equipment knowledge feedback
   evidence research software hardware traffic weather money music vocabulary progress stuff bread rice
   water milk sugar salt cash fun luck garbage trash jewelry clothing scenery slang pollution mail
@@ -73,10 +74,14 @@ NUMBERED_THING: number room gate line platform floor level chapter page unit les
   section question iphone galaxy windows formula top
 # Collective nouns and nouns whose plural equals the singular: either verb form is correct.
 VARIABLE_NUMBER: team family staff company police crew band couple group government audience bank
-  committee fish sheep deer
+  committee fish sheep deer cattle youth personnel majority minority remainder rest public faculty
+  jury council army navy clergy population generation management leadership media criteria phenomena
+  bacteria aircraft spacecraft offspring salmon shrimp trout poultry livestock folk gentry elite
+  administration orchestra choir panel squad community duo trio following latter former same
 SINGULAR_ONLY: food service price name hair work internet wifi heater soup tea meat chicken air
   conditioner life english order schedule screen head back throat stomach leg arm show film subway
-  plane music light view hometown major strength weakness favorite one
+  plane music light view hometown major strength weakness favorite one routine
+  pandemic shopping
 # A plot is told in the present tense, whenever it is set.
 NARRATIVE: story novel book film drama plot chapter
 OCCUPATION_MODIFIER: software office university college graduate english math police web graphic

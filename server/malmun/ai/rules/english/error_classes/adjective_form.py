@@ -27,6 +27,7 @@ RULES = [
             "-> {original:participle}",
             f"~make me|us {INTENSIFIER} [FEELING_CAUSE_ADJECTIVE] {NO_OBJECT} "
             "-> {original:participle}",
+            f"i|we feel|felt {INTENSIFIER} [relaxing] {NO_OBJECT} -> relaxed",
         ],
         "“{original}” describes what causes a feeling. The person who has the feeling is "
         "“{corrected}”.",
@@ -47,6 +48,8 @@ RULES = [
             "BOUNDARY&!in|by -> {original:gerund}",
             "a|an|very|really|most [bored|excited|interested|amazed|disappointed] "
             "EXPERIENCE&!class|party -> {original:gerund}",
+            f"STOP GERUND&ACTIVITY_VERB at? home|tv|alone|LANGUAGE? is|was {INTENSIFIER} "
+            "[bored|excited|interested|tired] BOUNDARY -> {original:gerund}",
         ],
         "“{original}” is how a person feels. The thing that causes the feeling is “{corrected}”.",
         "“{original}” 형태는 사람이 느끼는 감정에 써요. 그 감정을 일으키는 대상에는 "

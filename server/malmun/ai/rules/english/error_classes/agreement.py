@@ -50,6 +50,15 @@ RULES = [
             "subject=he|she&SINGULAR_SUBJECT ADVERB* "
             "THIRD_PERSON&ACTIVITY_VERB&!CAUSATIVE_VERB|AUXILIARY|~try|~plan|~learn "
             "COMPLEMENT&!BASE* and then? [go|eat|take|come|have] -> {original:third_person}",
+            "!of|and|or a|an ADJECTIVE* subject=COUNT_NOUN&!VARIABLE_NUMBER that|which ADVERB* "
+            "[BASE&COMMON_VERB&!PAST] OBJECT_PRONOUN|DETERMINER|COMMON_ADJECTIVE&!that|this|you "
+            "-> {original:third_person}",
+            "!of|and|or a|an ADJECTIVE* subject=COUNT_NOUN&!VARIABLE_NUMBER that|which ADVERB* "
+            "[make|help|give|teach] you -> {original:third_person}",
+            "STOP subject=who [want|know|need] DETERMINER|to COMPLEMENT* QUESTION_END "
+            "-> {original:third_person}",
+            "STOP online? subject=shopping|cooking|swimming|traveling|reading [are] "
+            "COMMON_ADJECTIVE|DEGREE -> is",
         ],
         "“{subject}” is one person or thing, so the verb is “{corrected}”, not “{original}”.",
         "주어(“{subject}”)가 3인칭 단수라서 동사는 “{original}” 대신 “{corrected}” 형태로 써요.",
@@ -77,6 +86,14 @@ RULES = [
             "[THIRD_PERSON&COMMON_VERB] -> {original:base}",
             "STOP POSSESSIVE|the? subject=COUNT_NOUNS in|at|from POSSESSIVE|the|this? "
             "NOUN|PLACE_NAME [is|was] -> {original:plural_verb}",
+            "~like|~love|~prefer|~enjoy|are|many ADJECTIVE? subject=COUNT_NOUNS that|which "
+            "ADVERB* [THIRD_PERSON&COMMON_VERB] OBJECT_PRONOUN|DETERMINER|COMMON_ADJECTIVE "
+            "-> {original:base}",
+            "~like|~love|~prefer|~enjoy|are|many ADJECTIVE? subject=COUNT_NOUNS that|which|who "
+            "[is|was|doesn't] -> {original:plural_verb}",
+            "STOP NOUN|ADJECTIVE|LANGUAGE&!GERUND|COMMON_VERB|one subject=COUNT_NOUNS [is|was] "
+            "ADVERB|DEGREE|so* COMMON_ADJECTIVE|my&!fine -> {original:plural_verb}",
+            "STOP me and POSSESSIVE subject=PERSON_NOUN [is|was] -> {original:plural_verb}",
         ],
         "This subject (“{subject}”) takes the plural verb “{corrected}”, not “{original}”.",
         "이 주어(“{subject}”) 뒤에는 “{original}” 대신 복수형 동사 “{corrected}” 형태를 써요.",

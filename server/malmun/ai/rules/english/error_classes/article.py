@@ -48,7 +48,7 @@ RULES = [
             "BE|SUBJECT_BE|at|in|have|has [same] !here|to -> the same",
             "BE|SUBJECT_BE|of [SUPERLATIVE&!best|least] NOUN|in -> the {original}",
             "BE|SUBJECT_BE [best] NOUN&!known|ADJECTIVE|VERB -> the best",
-            "BE|SUBJECT_BE [best] COUNT_NOUN|way -> the best",
+            "BE|SUBJECT_BE [best] COUNT_NOUN|way|part|film|time -> the best",
             "BE|SUBJECT_BE|of [most LONG_ADJECTIVE] COUNT_NOUN|COUNT_NOUNS -> the {original}",
             "most|all of [time] BOUNDARY&!and -> the time",
             "in [world|past] BOUNDARY&!and|or -> the {original}",
@@ -136,6 +136,17 @@ RULES = [
             "SUBJECT&it|this is|was [problem|mistake|gift|joke|secret|pity|surprise] STOP "
             f"-> {ADD_ARTICLE}",
             f"BREAK what [{MODIFIERS} day|idea|surprise|place] STOP&!QUESTION_MARK "
+            f"-> {ADD_ARTICLE}",
+            "~open|~start|~find|~join|~build|~choose&!GERUND [COMMON_ADJECTIVE? "
+            f"restaurant|cafe|shop|job|company|club|hotel|house|bakery&PHRASE_END] {PHRASE_END} "
+            f"-> {ADD_ARTICLE}",
+            f"is|was|it's|that's [{MODIFIERS} way|place|time|chance|opportunity] to BASE "
+            f"-> {ADD_ARTICLE}",
+            f"~work in|at [hospital|hotel|restaurant|cafe|factory&PHRASE_END] {PHRASE_END} "
+            f"-> {ADD_ARTICLE}",
+            "~find|there [atm] BOUNDARY -> an {original}",
+            "as [OCCUPATION_MODIFIER? "
+            "nurse|waiter|student|child|kid|engineer|designer|intern&PHRASE_END] STOP|i|for "
             f"-> {ADD_ARTICLE}",
         ],
         "One countable thing needs “a” or “an” before it: “{corrected}”.",

@@ -54,6 +54,7 @@ RULES = [
             "BE|SUBJECT_BE [very] first=COMPARATIVE&PHRASE_END -> much",
             "the [first=COMPARATIVE&!lower|upper|older|younger] NOUN? in|of the "
             "world|class|city|country -> {first:superlative}",
+            "the [first=worse] NOUN i|i've|we|you have? ever -> worst",
         ],
         "In this comparison with “{first}”, use “{corrected}”, not “{original}”.",
         "이 비교 표현(“{first}”)에서는 “{original}” 대신 “{corrected}” 형태를 써요.",

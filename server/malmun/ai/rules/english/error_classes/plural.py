@@ -11,7 +11,7 @@ RULES = [
         "irregular",
         [
             "[IRREGULAR_PLURAL&!NAME] -> {original:irregular_plural}",
-            "many|some|NUMBER|of|several|few [peoples] !of -> people",
+            "many|some|NUMBER|of|several|few|new|young|old [peoples] !of -> people",
             "many|some|NUMBER|several|few [mans] -> men",
         ],
         "This noun has an irregular plural: “{corrected}”, not “{original}”.",
@@ -63,6 +63,9 @@ RULES = [
             "quantity=many|all|several [kind|type] of -> {original:plural}",
             "quantity=all the [COUNT_NOUN&!VARIABLE_NUMBER] are|were -> {original:plural}",
             "quantity=two|three [pair|piece|slice|cup|glass|bottle] of -> {original:plural}",
+            "quantity=all|many kinds|types of [COUNT_NOUN&PHRASE_END] STOP -> {original:plural}",
+            "quantity=most|some|many|all of POSSESSIVE "
+            "[friend|classmate|coworker|colleague|student] BASE|are|were -> {original:plural}",
         ],
         "After “{quantity}”, the noun is plural: “{corrected}”.",
         "“{quantity}” 뒤에는 복수형 “{corrected}” 형태를 써요.",
@@ -128,9 +131,10 @@ RULES = [
             "-> {original:plural}",
             "SUBJECT ADVERB* ~like|~love|~enjoy to? verb=~watch|~read [movie|book] BOUNDARY "
             "-> {original:plural}",
+            "ADVERB|~like|~love|to verb=~play video|computer|board [game] BOUNDARY -> games",
         ],
-        "For things in general, use the plural: “{verb} {corrected}”.",
-        "어떤 종류 전체를 말할 때는 복수형을 써요. “{verb} {corrected}”처럼요.",
+        "For things in general, use the plural: “{corrected}”, not “{original}”.",
+        "어떤 종류 전체를 말할 때는 “{original}” 대신 복수형 “{corrected}” 형태를 써요.",
     ),
     Rule(
         "before_plural_verb",

@@ -4,9 +4,8 @@ from malmun.ai.rules.english.rule import Rule
 
 QUESTION_WORD = "STOP|COMMA|OPENER|so|and|but word=what|where|why|how|who"
 QUESTION_PHRASE = (
-    "STOP|COMMA|OPENER|so|and|but word=what|how|which "
-    "time|much|long|often|old|many|far|kind|one|size|color|bus|train|line of? "
-    "NOUN|PLURAL&!AUXILIARY?"
+    "STOP|COMMA|OPENER|so|and|but word=what|how|which time|much|long|often|old|many|far|kind|one|"
+    "size|color|bus|train|line|movie|book|food|sport|floor of? NOUN|PLURAL&!AUXILIARY?"
 )
 WHEN = "STOP word=when"
 INVERTIBLE = "BE|MODAL|NEGATIVE_DO"

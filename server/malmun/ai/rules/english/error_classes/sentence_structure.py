@@ -84,4 +84,33 @@ RULES = [
         "The adverb is in the wrong position. Say “{corrected}”, not “{original}”.",
         "부사의 위치가 어색해요. “{original}” 대신 “{corrected}” 순서로 말해요.",
     ),
+    Rule(
+        "repeated_subject",
+        [
+            "STOP POSSESSIVE|the subject=COUNT_NOUN|VARIABLE_NOUN|MASS|SINGULAR_ONLY [it's] "
+            "about|ADVERB|DEGREE|COMMON_ADJECTIVE COMPLEMENT* STOP -> is",
+        ],
+        "“{subject}” is already the subject, so say “is”, not “it’s”.",
+        "이미 주어(“{subject}”)가 있으니 “it’s” 대신 “is”만 써요.",
+    ),
+    Rule(
+        "pronoun_case",
+        [
+            "with|to|at|from|about [he|she|they|we] STOP|TIME_ADVERB -> {original:object}",
+            "~like|~love|~call|~help|~meet|~tell|~ask|~miss&!GERUND [he|she|they|we|i] "
+            "STOP|very|tomorrow|yesterday -> {original:object}",
+        ],
+        "After a verb or a preposition, use “{corrected}”, not “{original}”.",
+        "동사나 전치사 뒤에는 “{original}” 대신 목적격 “{corrected}” 형태를 써요.",
+    ),
+    Rule(
+        "possessive",
+        [
+            "is|are [me] noun=COUNT_NOUN&!PERSON_NOUN|VERB STOP -> my",
+            "is [me] noun=book|phone|seat|name BOUNDARY|NAME -> my",
+            "STOP [me] noun=name is -> my",
+        ],
+        "To show whose “{noun}” it is, use “my”.",
+        "누구의 것(“{noun}”)인지 말할 때는 “me” 대신 “my”를 써요.",
+    ),
 ]

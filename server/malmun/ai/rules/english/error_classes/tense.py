@@ -67,6 +67,12 @@ RULES = [
             f"COMPLEMENT&!GERUND|about|of|from* {WHEN_YOUNG} -> {{original:past}}",
             f"there [is|are] {UNTIL_PAST_TIME} -> {{original:past_auxiliary}}",
             "FRONTED_PAST_TIME COMMA? there [is|are] -> {original:past_auxiliary}",
+            f"SUBJECT ADVERB* [{PRESENT_VERB}&~tell|~talk|~ask|~learn|~read] OBJECT_PRONOUN? "
+            "about it|this PAST_TIME -> {original:past}",
+            "STOP last time COMMA? SUBJECT "
+            f"[{PRESENT_VERB}&COMMON_VERB&!REPORTING_VERB|AUXILIARY] -> {{original:past}}",
+            "SUBJECT went|visited|traveled COMPLEMENT* PAST_TIME COMPLEMENT? COMMA? and it [is] "
+            "ADVERB|DEGREE|so* fun|amazing|great|wonderful STOP -> was",
         ],
         "You are talking about the past, so “{original}” becomes “{corrected}”.",
         "지난 일을 말하고 있으니 “{original}” 대신 과거형 “{corrected}” 형태를 써요.",

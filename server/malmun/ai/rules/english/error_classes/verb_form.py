@@ -153,6 +153,10 @@ RULES = [
             "SUBJECT auxiliary=was|were|is|are [PASSIVE_VERB&BASE&!make|call] PREPOSITION|STOP "
             "-> {original:participle}",
             "auxiliary=BE|it's [base|make] on|of|in|from|by -> {original:participle}",
+            "SUBJECT auxiliary=have|has ADVERB* [BASE&COMMON_VERB&!PARTICIPLE] him|them|me|it "
+            "!AUXILIARY|PAST|THIRD_PERSON -> {original:participle}",
+            "SUBJECT auxiliary=have|has [change] a lot -> changed",
+            "auxiliary=is|it's [call] NAME|the -> called",
         ],
         "After “{auxiliary}”, you need the past participle here: “{corrected}”.",
         "여기서는 “{auxiliary}” 뒤에 과거분사 “{corrected}” 형태를 써요.",
@@ -189,6 +193,12 @@ RULES = [
             "STOP [subject=POSSESSIVE noun=name] NAME|GIVEN_NAME -> {subject} {noun} is",
             "STOP [subject=there] many|NUMBER PLURAL -> there are",
             "STOP [subject=this] my|our ADJECTIVE? NOUN STOP&!QUESTION_MARK -> this is",
+            "STOP [subject=it] DEGREE|so|really ADJECTIVE&!VERB|ANY_ADVERB BOUNDARY -> it is",
+            "STOP [subject=it] DEGREE|so|really interesting|boring|exciting|good BOUNDARY -> it is",
+            "STOP [subject=what|where] your|the ADJECTIVE|favorite? "
+            "name|hobby|job|movie|food|color|restroom|station QUESTION_END -> {subject} is",
+            "STOP my favorite [subject=color|food|movie|sport|season] "
+            "NAME|blue|red|green|SPORT|SEASON|ORDER_ITEM STOP -> {subject} is",
         ],
         "This sentence needs a form of “be” after “{subject}”: “{corrected}”.",
         "“{subject}” 뒤에 be동사가 빠졌어요. “{corrected}”처럼 말해요.",

@@ -66,6 +66,16 @@ RULES = [
             "SUBJECT first=~want [that person=you] BASE -> you to",
             "SUBJECT first=~want [that person=he|she|they|we verb=BASE|THIRD_PERSON] "
             "-> {person:object} to {verb:base}",
+            f"{FINITE_USE} first=~prefer|~try|~start [stay|cook] at|every|home|hard -> to "
+            "{original}",
+            "can't first=wait [see|go|meet|try|visit|watch|hear] -> to {original}",
+            "is|was|it's ADVERB|DEGREE|so|not* first=difficult|hard|easy|important|impossible "
+            "[find|get|learn|understand|meet|make|see|be|keep|know|speak|eat|go] "
+            "!BOUNDARY|AUXILIARY -> to {original}",
+            "HAVE enough|no|more? first=time [go|eat|see|meet|do|learn|finish|cook] "
+            "!AUXILIARY|by -> to {original}",
+            "is|was|it's ADVERB|DEGREE|so|not* first=difficult|hard|easy|important [for "
+            "verb=BASE&ACTIVITY_VERB&!work|sleep] DETERMINER -> to {verb}",
         ],
         "After “{first}”, the next verb takes “to”: “{corrected}”.",
         "“{first}” 다음에 오는 동사는 to부정사로 써요. “{corrected}”처럼요.",
@@ -94,6 +104,8 @@ RULES = [
             "hobby first=is [BASE&ACTIVITY_VERB|~collect] !STOP -> {original:gerund}",
             "first=~spend a? lot? of? much|more? time [to verb=BASE&ACTIVITY_VERB] "
             "-> {verb:gerund}",
+            "SUBJECT ADVERB* first=~keep [to verb=forget|make|lose|get|think|try|go] "
+            "-> {verb:gerund}",
         ],
         "After “{first}”, use the -ing form: “{corrected}”.",
         "“{first}” 뒤에는 -ing형을 써요. “{corrected}”처럼요.",
@@ -120,6 +132,10 @@ RULES = [
             "how|what|~think first=about|of [go|eat|buy|take] to|out|DETERMINER|home "
             "-> {original:gerund}",
             "~think first=about|of [change|move|quit|study] jobs|to|my|abroad -> {original:gerund}",
+            "instead|tired|afraid|sick first=of [go|stay|eat|wait|be|do] "
+            "out|at|home|in|for|alone|DETERMINER -> {original:gerund}",
+            "first=by|without|before|after [listen|watch|make] "
+            "to|at|DETERMINER|tv|movies&!that|this -> {original:gerund}",
         ],
         "A verb after “{first}” takes the -ing form here: “{corrected}”.",
         "여기서 “{first}” 다음에 오는 동사는 -ing형으로 써요. “{corrected}”처럼요.",

@@ -73,7 +73,7 @@ RULES = [
         "collocation",
         [
             "[verb=~eat|~drink] DETERMINER? cold? noun=MEDICINE&PHRASE_END -> {verb:as_take}",
-            "[verb=~do] a|an|many|some|the COMMON_ADJECTIVE|same? "
+            "[verb=~do] a|an|many|some|the lot? of? COMMON_ADJECTIVE|same? "
             "noun=mistake|mistakes|decision|reservation|appointment|effort&PHRASE_END "
             "!AUXILIARY|VERB -> {verb:as_make}",
             "[verb=~make] POSSESSIVE|the? noun=homework|housework|laundry&PHRASE_END BOUNDARY "
@@ -103,6 +103,10 @@ RULES = [
             "[verb=~ride] a|the noun=taxi|plane|airplane&PHRASE_END -> {verb:as_take}",
             "[verb=~hear] noun=music every|while -> {verb:as_listen} to",
             "[verb=~receive] a? lot? of? much? noun=stress&PHRASE_END -> {verb:as_feel}",
+            "SUBJECT|to ADVERB? [verb=~make] noun=exercise|exercises|sport|sports STOP|every|at "
+            "-> {verb:as_do}",
+            "SUBJECT ADVERB? [verb=~pass] a? lot? of? more? noun=time with POSSESSIVE "
+            "-> {verb:as_spend}",
         ],
         "With “{noun}”, English uses “{corrected}”, not “{verb}”.",
         "“{noun}” 앞에는 “{verb}” 대신 “{corrected}” 동사를 써요.",
