@@ -62,6 +62,7 @@ def index_text(text: str) -> TermIndex:
         if not lemmas & NON_CONTENT_WORDS:
             index.content_words.append(ContentWord(lemmas, offset))
     add_compounds(index)
+    index.unit_counts.update(index.words)
     index.order_violation_count = count_order_violations(index.words)
     return index
 

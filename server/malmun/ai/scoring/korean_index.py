@@ -8,7 +8,12 @@ from itertools import pairwise
 from malmun.ai.scoring.term_index import ContentWord, KeySequence, TermIndex
 from malmun.ai.scoring.word_lists import KOREAN
 from malmun.language.korean import FILLER_PATTERN, get_analyser
-from malmun.language.korean_numbers import MAX_NATIVE_NUMBER, spell_digits, spell_native_number
+from malmun.language.korean_numbers import (
+    MAX_NATIVE_NUMBER,
+    NATIVE_UNITS,
+    spell_digits,
+    spell_native_number,
+)
 
 MAX_GAP_CHARACTERS = 36
 MAX_LITERAL_LENGTH = 12
@@ -21,6 +26,7 @@ PREDICATE_TAGS = ("VV", "VA", "VX", "VC", "XSV", "XSA")
 SUFFIX_TAGS = ("E", "J", "XS", "VCP", "Z")
 CONTENT_TAGS = ("NNG", "NNP", "VV", "VA", "XR", "SL")
 SKIPPABLE_TAGS = ("J", "EP", "XSN", "MAG")
+BOUNDARY_TAG = "BOUNDARY"
 NEGATIONS = ("안", "못")
 
 NATIVE_NUMERALS = map(spell_native_number, range(1, MAX_NATIVE_NUMBER + 1))
@@ -67,6 +73,7 @@ def index_text(text: str) -> TermIndex:
             add_endings(index, morphemes[position : position + MAX_MORPHEMES_PER_KEY])
     for match in COUNTED_NUMBER_PATTERN.finditer(compact_text):
         index.ranges_by_key["$number"].add(match.span())
+    index.unit_counts.update(compact_text)
     index.order_violation_count = count_order_violations(morphemes)
     return index
 
@@ -172,16 +179,20 @@ def build_ending_key(ending: str) -> str:
 
 
 def count_order_violations(morphemes: list[Morpheme]) -> int:
-    tags = [morpheme.tag for morpheme in morphemes]
-    return sum(map(is_order_violation, tags, [*tags[1:], ""]))
+    boundary = Morpheme("", BOUNDARY_TAG, 0, 0)
+    return sum(map(is_order_violation, [boundary, *morphemes], [*morphemes, boundary]))
 
 
-def is_order_violation(tag: str, following_tag: str) -> bool:
-    """Whether a morpheme lacks the word that must follow it. "" is the end of the text."""
-    if tag in ("ETM", "MM", "JKG"):
-        return following_tag == "" or following_tag.startswith(("VX", "MAJ", "IC", "J", "E"))
-    if tag in ("JKO", "JKS"):
-        return following_tag in ("", "MAJ", "IC", "NNB", "VX")
-    if tag == "EF":
-        return following_tag in ("NNB", "VX")
-    return False
+def is_order_violation(first: Morpheme, second: Morpheme) -> bool:
+    """Whether one of two adjacent morphemes lacks the neighbour that it depends on."""
+    if second.tag == BOUNDARY_TAG:
+        return not (first.tag in ("EF", "EC", "IC", BOUNDARY_TAG) or first.form == "요")
+    if second.tag == "NNB":
+        return not first.tag.startswith(("ETM", "MM", "XSN", "XPN", *NOUN_TAGS))
+    if second.tag == "VX":
+        return not first.tag.startswith(("EC", "J", "MAG", "NNB", "ETN", "EF"))
+    if first.tag == "MM" and first.form in NATIVE_UNITS:
+        return not second.tag.startswith(("NNB", "NNG", "NR", "MM"))
+    if first.tag in ("ETM", "MM", "JKG"):
+        return second.tag.startswith(("MAJ", "IC", "J", "E"))
+    return first.tag in ("JKO", "JKS") and second.tag in ("MAJ", "IC")

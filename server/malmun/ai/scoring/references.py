@@ -1,6 +1,7 @@
 """What a situation's own texts say about an answer."""
 
 import re
+from collections import Counter
 from dataclasses import dataclass
 from functools import lru_cache
 from itertools import pairwise
@@ -16,8 +17,8 @@ class References:
     prompt_words: list[str]
     # The words of everything that the learner sees before answering.
     shown_words: list[str]
-    # The rest also covers the model answers and the follow-up questions.
-    words: frozenset[str]
+    model_answer_unit_counts: list[Counter[str]]
+    # These two also cover the model answers and the follow-up questions.
     word_pairs: frozenset[tuple[str, str]]
     topic_lemmas: frozenset[str]
 
@@ -27,11 +28,11 @@ def get_references(rubric: Rubric) -> References:
     follow_ups = " ".join(objective.follow_up for objective in rubric.objectives)
     texts = (rubric.title, rubric.prompt, rubric.opening_line, follow_ups, *rubric.model_answers)
     indexes = [INDEXERS[rubric.language].index_text(text) for text in texts]
-    title, prompt, opening_line = indexes[:3]
+    title, prompt, opening_line, _, *model_answers = indexes
     return References(
         prompt_words=prompt.words,
         shown_words=title.words + prompt.words + opening_line.words,
-        words=frozenset(word for index in indexes for word in index.words),
+        model_answer_unit_counts=[index.unit_counts for index in model_answers],
         word_pairs=frozenset(pair for index in indexes for pair in pairwise(index.words)),
         topic_lemmas=frozenset(
             lemma for index in indexes for word in index.content_words for lemma in word.lemmas

@@ -1,6 +1,6 @@
 """A text as the set of terms that a phrase can match in it."""
 
-from collections import defaultdict
+from collections import Counter, defaultdict
 from dataclasses import dataclass, field
 
 # Start and end offset: in words for English, in characters without spaces for Korean.
@@ -23,6 +23,9 @@ class TermIndex:
     max_gap: int
     # The normalised words, in order.
     words: list[str] = field(default_factory=list)
+    # What a shuffle leaves unchanged: English words, or Korean syllables, since the analyser
+    # divides a shuffled Korean text into other words.
+    unit_counts: Counter[str] = field(default_factory=Counter)
     content_words: list[ContentWord] = field(default_factory=list)
     # Adjacent word pairs that the language's grammar does not allow.
     order_violation_count: int = 0

@@ -23,8 +23,9 @@ RECITED_PROMPT_SHARE = 0.6
 MIN_ORDER_VIOLATION_COUNT = 2
 MIN_ORDER_VIOLATION_RATE = 0.09
 MIN_SHUFFLE_LENGTH = 5
-SHUFFLE_WORD_SHARE = 0.85
-SHUFFLE_PAIR_SHARE = 0.35
+SHUFFLE_UNIT_SHARE = 0.85
+SHUFFLE_PAIR_SHARE = 0.55
+SUSPECT_PAIR_SHARE = 0.7
 
 MIN_TOPIC_SHARE = 0.3
 
@@ -37,7 +38,7 @@ def find_invalid_reason(text: str, rubric: Rubric) -> CapReason | None:
     references = get_references(rubric)
     if is_copied_prompt(index.words, references, MIN_WORD_COUNTS[rubric.level]):
         return "copied_prompt"
-    if has_broken_order(index) or is_shuffled_reference(index.words, references):
+    if has_broken_order(index) or is_shuffled_reference(index, references):
         return "scrambled"
     return None
 
@@ -81,13 +82,18 @@ def has_broken_order(index: TermIndex) -> bool:
     return index.order_violation_count >= limit
 
 
-def is_shuffled_reference(words: list[str], references: References) -> bool:
-    """Whether `words` are the situation's own words, but hardly ever in their own pairs."""
+def is_shuffled_reference(index: TermIndex, references: References) -> bool:
+    """Whether the text has the words of a model answer, but few of them in their own pairs."""
+    words, own_counts = index.words, index.unit_counts
     if len(words) < MIN_SHUFFLE_LENGTH:
         return False
-    word_share = sum(word in references.words for word in words) / len(words)
     pair_share = sum(pair in references.word_pairs for pair in pairwise(words)) / (len(words) - 1)
-    return word_share >= SHUFFLE_WORD_SHARE and pair_share < SHUFFLE_PAIR_SHARE
+    # Korean word order is free enough that a new order alone proves little.
+    max_pair_share = SUSPECT_PAIR_SHARE if index.order_violation_count else SHUFFLE_PAIR_SHARE
+    return pair_share < max_pair_share and any(
+        (own_counts & counts).total() >= SHUFFLE_UNIT_SHARE * (own_counts | counts).total()
+        for counts in references.model_answer_unit_counts
+    )
 
 
 def is_too_short(matcher: PhraseMatcher, rubric: Rubric) -> bool:
