@@ -7,7 +7,7 @@ from malmun.ai.rules.english.tokens import Token, split_tokens
 
 FINITE_LABELS = {"BASE", "THIRD_PERSON", "MODAL", "AUXILIARY"}
 # After these, a time phrase modifies a noun or a comparison and does not date the verb.
-TIME_MODIFIER_LABELS = ("PREPOSITION", "DETERMINER", "like", "and", "or", "BE", "SUBJECT_BE")
+TIME_MODIFIER_LABELS = ("PREPOSITION", "DETERMINER", "like", "or", "BE", "SUBJECT_BE")
 DURATION_LABELS = ("NUMBER", "one", "a", "an", "few", "couple", "of", "several", "many", "long")
 MAX_DURATION_LENGTH = 4
 # Later years may lie in the future.
@@ -56,9 +56,11 @@ def label_time_phrases(tokens: list[Token]) -> None:
             continue
         label, first_index, last_index = phrase
         previous, following = tokens[first_index - 1], tokens[last_index + 1]
-        if previous.has_label(*TIME_MODIFIER_LABELS) and not previous.has_label(
-            "and", "up", "out", "off", "her"
-        ):
+        is_particle = previous.has_label("up", "out", "off") or (
+            previous.has_label("in") and tokens[first_index - 2].has_label("~check", "~move")
+        )
+        is_modifier = previous.has_label(*TIME_MODIFIER_LABELS) and not previous.has_label("her")
+        if is_modifier and not is_particle:
             continue
         starts_clause = following.has_label("SUBJECT_PRONOUN", "CONTRACTION", "POSSESSIVE", "the")
         if previous.has_label("STOP", "CONJUNCTION", "OPENER", "COMMA") or starts_clause:

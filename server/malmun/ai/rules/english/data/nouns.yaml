@@ -44,7 +44,8 @@ COUNT_NOUN: accident alarm apology appetizer bar bathtub belt bench blog bonus
 VARIABLE_NOUN: bed beer cake class coffee color culture dollar email euro glass kilometer kilo
   kind language meter mile opportunity orange pizza reason room school size stop subject time type
   university way second minute hour day night week month year semester activity sport
-  film show character scene comedy holiday step contract
+  film show character scene comedy holiday step contract salad soup steak coke soda tea point
+  part benefit choice detail difference feature method season
 MASS: advice information furniture luggage baggage homework housework equipment knowledge feedback
   evidence research software hardware traffic weather money music vocabulary progress stuff bread rice
   water milk sugar salt cash fun luck garbage trash jewelry clothing scenery slang pollution mail
@@ -74,7 +75,7 @@ NUMBERED_THING: number room gate line platform floor level chapter page unit les
   section question iphone galaxy windows formula top
 # Collective nouns and nouns whose plural equals the singular: either verb form is correct.
 VARIABLE_NUMBER: team family staff company police crew band couple group government audience bank
-  committee fish sheep deer cattle youth personnel majority minority remainder rest public faculty
+  committee data fish sheep deer cattle youth personnel majority minority remainder rest public faculty
   jury council army navy clergy population generation management leadership media criteria phenomena
   bacteria aircraft spacecraft offspring salmon shrimp trout poultry livestock folk gentry elite
   administration orchestra choir panel squad community duo trio following latter former same

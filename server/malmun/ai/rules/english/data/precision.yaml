@@ -4,20 +4,20 @@ adjective_form.adverb:
   correct_count: 2
   source: model_written
 adjective_form.cause:
-  match_count: 9
-  correct_count: 9
+  match_count: 13
+  correct_count: 13
   source: model_written
 adjective_form.feeling:
-  match_count: 14
-  correct_count: 14
+  match_count: 19
+  correct_count: 19
   source: model_written
 adjective_form.missing_ed:
   match_count: 2
   correct_count: 2
   source: model_written
 agreement.existential:
-  match_count: 5
-  correct_count: 5
+  match_count: 6
+  correct_count: 6
   source: model_written
 agreement.first_person:
   match_count: 6
@@ -28,29 +28,29 @@ agreement.inverted_subject:
   correct_count: 7
   source: model_written
 agreement.plural_subject:
-  match_count: 19
-  correct_count: 19
+  match_count: 22
+  correct_count: 22
   source: model_written
 agreement.singular_subject:
-  match_count: 62
-  correct_count: 61
+  match_count: 76
+  correct_count: 76
   source: public_and_model_written
 article.fixed_phrase:
-  match_count: 5
+  match_count: 6
   correct_count: 5
   source: public_and_model_written
 article.missing_definite:
-  match_count: 16
-  correct_count: 16
+  match_count: 18
+  correct_count: 18
   source: public_and_model_written
 article.missing_indefinite:
-  match_count: 46
-  correct_count: 45
+  match_count: 54
+  correct_count: 53
   source: public_and_model_written
 article.sound:
-  match_count: 13
-  correct_count: 13
-  source: model_written
+  match_count: 22
+  correct_count: 22
+  source: public_and_model_written
 article.unnecessary:
   match_count: 6
   correct_count: 6
@@ -60,28 +60,28 @@ comparative.comparison_word:
   correct_count: 5
   source: model_written
 comparative.double_marking:
-  match_count: 10
-  correct_count: 10
+  match_count: 13
+  correct_count: 13
   source: model_written
 comparative.long_adjective:
   match_count: 2
   correct_count: 2
   source: model_written
 comparative.short_adjective:
-  match_count: 18
-  correct_count: 17
+  match_count: 25
+  correct_count: 22
   source: public_and_model_written
 irregular_verb.participle_for_past:
   match_count: 2
   correct_count: 2
   source: model_written
 irregular_verb.past_for_participle:
-  match_count: 7
-  correct_count: 7
+  match_count: 9
+  correct_count: 9
   source: model_written
 irregular_verb.regular_ending:
-  match_count: 22
-  correct_count: 22
+  match_count: 28
+  correct_count: 28
   source: model_written
 other.adverb_position:
   match_count: 2
@@ -124,8 +124,8 @@ other.repeated_subject:
   correct_count: 2
   source: model_written
 plural.after_quantity:
-  match_count: 31
-  correct_count: 31
+  match_count: 38
+  correct_count: 38
   source: model_written
 plural.after_singular_word:
   match_count: 4
@@ -140,16 +140,16 @@ plural.determiner:
   correct_count: 5
   source: model_written
 plural.generic:
-  match_count: 4
-  correct_count: 4
-  source: model_written
+  match_count: 5
+  correct_count: 5
+  source: public_and_model_written
 plural.irregular:
-  match_count: 6
-  correct_count: 6
+  match_count: 7
+  correct_count: 7
   source: public_and_model_written
 plural.mass_noun:
-  match_count: 15
-  correct_count: 15
+  match_count: 19
+  correct_count: 19
   source: model_written
 plural.one_of:
   match_count: 6
@@ -168,20 +168,20 @@ politeness.abrupt_reply:
   correct_count: 2
   source: model_written
 politeness.command:
-  match_count: 13
-  correct_count: 13
+  match_count: 17
+  correct_count: 17
   source: model_written
 politeness.want:
-  match_count: 7
-  correct_count: 7
+  match_count: 9
+  correct_count: 9
   source: model_written
 preposition.after_adjective:
-  match_count: 7
-  correct_count: 7
+  match_count: 8
+  correct_count: 8
   source: public_and_model_written
 preposition.after_verb:
-  match_count: 14
-  correct_count: 14
+  match_count: 15
+  correct_count: 15
   source: public_and_model_written
 preposition.before_time_phrase:
   match_count: 2
@@ -196,48 +196,48 @@ preposition.duration:
   correct_count: 4
   source: model_written
 preposition.fixed_phrase:
-  match_count: 7
-  correct_count: 7
-  source: model_written
+  match_count: 8
+  correct_count: 8
+  source: public_and_model_written
 preposition.missing:
-  match_count: 32
-  correct_count: 32
+  match_count: 40
+  correct_count: 39
   source: public_and_model_written
 preposition.time:
-  match_count: 13
-  correct_count: 13
+  match_count: 15
+  correct_count: 15
   source: model_written
 preposition.unnecessary:
-  match_count: 17
-  correct_count: 17
+  match_count: 20
+  correct_count: 20
   source: model_written
 question_order.indirect_question:
-  match_count: 10
-  correct_count: 10
+  match_count: 12
+  correct_count: 12
   source: model_written
 question_order.inversion:
-  match_count: 19
-  correct_count: 19
+  match_count: 25
+  correct_count: 25
   source: model_written
 question_order.missing_auxiliary:
-  match_count: 21
-  correct_count: 21
+  match_count: 24
+  correct_count: 24
   source: model_written
 tense.future_time:
-  match_count: 3
-  correct_count: 3
+  match_count: 4
+  correct_count: 4
   source: model_written
 tense.past_sequence:
   match_count: 2
   correct_count: 2
   source: model_written
 tense.past_time:
-  match_count: 52
-  correct_count: 52
+  match_count: 62
+  correct_count: 62
   source: model_written
 tense.perfect_with_past_time:
-  match_count: 5
-  correct_count: 5
+  match_count: 6
+  correct_count: 6
   source: model_written
 tense.since:
   match_count: 5
@@ -248,21 +248,21 @@ tense.will_in_time_clause:
   correct_count: 2
   source: model_written
 verb_form.after_do:
-  match_count: 16
-  correct_count: 16
+  match_count: 21
+  correct_count: 21
   source: public_and_model_written
 verb_form.after_modal:
-  match_count: 19
-  correct_count: 19
+  match_count: 24
+  correct_count: 24
   source: model_written
 verb_form.after_to:
-  match_count: 11
-  correct_count: 10
+  match_count: 15
+  correct_count: 14
   source: public_and_model_written
 verb_form.bare_gerund:
-  match_count: 3
-  correct_count: 1
-  source: public_and_model_written
+  match_count: 2
+  correct_count: 0
+  source: public
 verb_form.bare_infinitive:
   match_count: 2
   correct_count: 2
@@ -276,28 +276,28 @@ verb_form.be_with_state_verb:
   correct_count: 10
   source: public_and_model_written
 verb_form.gerund_after_preposition:
-  match_count: 15
-  correct_count: 15
+  match_count: 16
+  correct_count: 16
   source: model_written
 verb_form.gerund_after_verb:
-  match_count: 13
-  correct_count: 13
+  match_count: 14
+  correct_count: 14
   source: public_and_model_written
 verb_form.gerund_subject:
   match_count: 2
   correct_count: 2
   source: model_written
 verb_form.missing_be:
-  match_count: 12
-  correct_count: 12
+  match_count: 13
+  correct_count: 13
   source: model_written
 verb_form.missing_do:
   match_count: 2
   correct_count: 2
   source: model_written
 verb_form.missing_to:
-  match_count: 21
-  correct_count: 20
+  match_count: 23
+  correct_count: 22
   source: public_and_model_written
 verb_form.participle:
   match_count: 12
@@ -320,18 +320,18 @@ verb_form.wrong_auxiliary:
   correct_count: 2
   source: model_written
 word_choice.collocation:
-  match_count: 16
-  correct_count: 16
-  source: model_written
+  match_count: 18
+  correct_count: 18
+  source: public_and_model_written
 word_choice.konglish:
-  match_count: 14
-  correct_count: 14
+  match_count: 18
+  correct_count: 18
   source: model_written
 word_choice.literal_translation:
   match_count: 5
   correct_count: 5
   source: model_written
 word_choice.promise:
-  match_count: 6
-  correct_count: 6
+  match_count: 9
+  correct_count: 9
   source: model_written

@@ -15,7 +15,7 @@ COMMON_VERB: accept add agree allow answer appear apply arrive ask attend bake b
   include contain skip review report contact describe
 # After a noun that is not a person, these read as verbs and not as the head of a compound.
 THING_VERB: start begin open close leave cost taste look take smell sound need hurt end arrive come
-  go seem make depart die have require include
+  go seem make depart die sell have require include
 STATIVE_VERB: like love hate want need know believe understand agree disagree prefer belong depend
   seem mean remember think have dislike hope
 # Progressive use of these is an error.

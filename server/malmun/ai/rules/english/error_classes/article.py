@@ -10,8 +10,8 @@ OWNER = (
 )
 PERSONAL_BE = "i|he|she|PERSON_NOUN am|is|was ADVERB|not?"
 ROLE = (
-    "PERSON_NOUN&PHRASE_END&!mom|dad|mum|grandma|grandpa|boss|director|manager|leader|coach|"
-    "owner|secretary|man|partner|father|mother"
+    "PERSON_NOUN&PHRASE_END&!mom|dad|mum|grandma|grandpa|boss|director|leader|coach|owner|"
+    "secretary|man|partner|father|mother"
 )
 ADD_ARTICLE = "{original:article} {original}"
 
@@ -174,7 +174,8 @@ RULES = [
             "to|in|from|~visit [the noun=PLACE_NAME&PHRASE_END] "
             "STOP|PAST_TIME|FUTURE_TIME|for|with|now -> {noun}",
             "~play [the|a noun=SPORT&PHRASE_END] BOUNDARY -> {noun}",
-            "~eat|~skip|HAVE [a noun=MEAL&PHRASE_END] STOP|at|every|yet|TIME_ADVERB -> {noun}",
+            "~eat|~skip [a noun=MEAL&PHRASE_END] STOP|at|every|TIME_ADVERB -> {noun}",
+            "HAVE [a noun=breakfast] STOP|at|every|TIME_ADVERB -> breakfast",
             "~speak|~study|~learn [the|an|a noun=LANGUAGE&PHRASE_END] "
             "STOP|TIME_ADVERB|every|very|well|for -> {noun}",
             "MOTION_VERB COMPLEMENT* by [a noun=VEHICLE&PHRASE_END] -> {noun}",

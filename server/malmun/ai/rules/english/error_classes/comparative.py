@@ -56,7 +56,7 @@ RULES = [
             "world|class|city|country -> {first:superlative}",
             "the [first=worse] NOUN i|i've|we|you have? ever -> worst",
         ],
-        "In this comparison with “{first}”, use “{corrected}”, not “{original}”.",
-        "이 비교 표현(“{first}”)에서는 “{original}” 대신 “{corrected}” 형태를 써요.",
+        "In this comparison, use “{corrected}”, not “{original}”.",
+        "이 비교 표현에서는 “{original}” 대신 “{corrected}” 형태를 써요.",
     ),
 ]

@@ -31,8 +31,8 @@ RULES = [
     Rule(
         "participle_for_past",
         [
-            "!WH_WORD SUBJECT&SUBJECT_PRONOUN ADVERB* [seen|gone|done|eaten|taken|written|given|"
-            "drunk|driven|spoken|forgotten|begun|chosen|swum|sung|known] -> {original:past}",
+            "!WH_WORD SUBJECT&SUBJECT_PRONOUN&!you ADVERB* [seen|gone|done|eaten|taken|written|"
+            "given|drunk|driven|spoken|forgotten|begun|chosen|swum|sung|known] -> {original:past}",
         ],
         "“{original}” needs “have” before it. On its own, the past form is “{corrected}”.",
         "“{original}” 형태는 “have” 없이 혼자 쓸 수 없어요. 과거형은 “{corrected}” 형태예요.",

@@ -30,6 +30,8 @@ RULES = [
             "me|my|us -> could you {verb} -> would it be possible to {verb}",
             f"{OPENING} [verb=wait|come&!SOFTENED] here STOP -> could you {{verb}} -> could you "
             "please {verb}",
+            f"{OPENING} [verb=bring&!SOFTENED] more|some|another|the ORDER_ITEM -> could you "
+            "bring -> could I please have",
         ],
         "“{original}” sounds like an order here. “{corrected}” turns it into a polite request.",
         "이 상황에서 “{original}” 표현은 명령처럼 들려요. “{corrected}”처럼 부탁하면 공손해요.",

@@ -13,12 +13,16 @@ RULES = [
             "preposition=about] !NUMBER|half -> {verb}",
             "SUBJECT|NEGATIVE_DO|to|MODAL [verb=mention preposition=about] -> {verb}",
             "[verb=~marry&!married preposition=with|to] !children|kids -> {verb}",
-            "SUBJECT [verb=married preposition=with] -> {verb}",
+            "SUBJECT [verb=married preposition=with|to] -> {verb}",
             "SUBJECT|to|MODAL|SUBJECT_MODAL|please|NEGATIVE_DO [verb=~contact "
             "preposition=to|with] OBJECT_PRONOUN|DETERMINER -> {verb}",
             "SUBJECT|to|MODAL|SUBJECT_MODAL|please|NEGATIVE_DO|you "
-            "[verb=~call|~ask|~tell|~answer|~email|~text|~phone|~thank preposition=to] "
+            "[verb=~call|~ask|~tell|~email|~text|~phone|~thank&!called preposition=to] "
             "OBJECT_PRONOUN|POSSESSIVE -> {verb}",
+            "SUBJECT [verb=called preposition=to] OBJECT_PRONOUN|POSSESSIVE NOUN? PAST_TIME "
+            "-> called",
+            "SUBJECT|to|MODAL|please|NEGATIVE_DO|you [verb=~answer preposition=to] "
+            "POSSESSIVE|the|this question|questions|email|message -> {verb}",
             "SUBJECT|to|MODAL|SUBJECT_MODAL|NEGATIVE_DO [verb=~visit|~reach|~enter|~approach "
             "preposition=to] DETERMINER|PLACE_NAME|NAME -> {verb}",
             "[verb=~attend preposition=to|in|at] DETERMINER? "
@@ -46,7 +50,8 @@ RULES = [
             "~plan|~count|based|OBJECT_PRONOUN|~get|~stay|~be|BE|SUBJECT_BE "
             "[preposition=in|on|at phrase=last|next|every] "
             "unit=PERIOD|WEEKDAY|day|morning&PHRASE_END !of -> {phrase}",
-            "NOUN|you|there [preposition=on|in|at phrase=tomorrow|yesterday] unit=STOP -> {phrase}",
+            "NOUN|you|there&!COMMON_VERB [preposition=on|in|at phrase=tomorrow|yesterday] "
+            "unit=STOP -> {phrase}",
             "you|there|PLACE_NAME [preposition=on|in|at phrase=next|last] "
             "unit=PERIOD|WEEKDAY&PHRASE_END -> {phrase}",
         ],
@@ -71,7 +76,6 @@ RULES = [
             "ever|never|have|has|SUBJECT_HAVE [verb=been] PLACE_NAME&PHRASE_END -> been to",
             "[verb=~arrive] the|my|our FACILITY|hospital|restaurant|house -> {verb} at",
             "[verb=~arrive|~live] PLACE_NAME&PHRASE_END -> {verb} in",
-            "[verb=~graduate] university|college -> {verb} from",
             "[verb=~explain|~suggest] me|us DETERMINER|WH_WORD|about -> {verb} to",
             "SUBJECT|to|NEGATIVE_DO [verb=~say|~talk|~speak|~reply|~apologize|~belong] "
             "me|him|them|us -> {verb} to",
@@ -122,7 +126,7 @@ RULES = [
             "word=~arrive [to] DETERMINER? FACILITY_MODIFIER? "
             "FACILITY|hospital|restaurant|house|school|party -> at",
             "word=~arrive [to] work STOP|late|at|early -> at",
-            "word=~arrive [to|at] PLACE_NAME&PHRASE_END&!incheon -> in",
+            "word=~arrive [to] PLACE_NAME&PHRASE_END&!incheon -> in",
             "word=~live [at|on] PLACE_NAME&PHRASE_END&!jeju|hawaii|taiwan -> in",
             "word=~go [in|at] PLACE_NAME&PHRASE_END -> to",
             "word=~graduate [at|in|of] DETERMINER? high? university|college|school -> from",
@@ -133,7 +137,6 @@ RULES = [
             "meeting|event|project|contest|program|discussion|competition&PHRASE_END -> in",
             "word=~focus|~concentrate [to|at] POSSESSIVE|the|GERUND -> on",
             "word=~major [at|of|on] NOMINAL -> in",
-            "word=~apply [to] this|the|a job|position|visa&PHRASE_END -> for",
             "~look word=forward [for|on] -> to",
             "word=~stay [in] home&PHRASE_END -> at",
             "word=~spend a? lot|lots? of? much|some|more? money [for|to] "
@@ -172,7 +175,6 @@ RULES = [
             "word=good|bad [in|on] LANGUAGE|SPORT|math|sports|cooking|singing|swimming|dancing|"
             "drawing|speaking|playing|making -> at",
             "word=angry [to|on] me|him|her|you|them -> with",
-            "word=late [to|at|on] the|my appointment&PHRASE_END -> for",
             "the word=mood [of] a|some|one -> for",
         ],
         "“{word}” goes with “{corrected}”, not “{original}”.",
@@ -210,7 +212,8 @@ RULES = [
         [
             "[since|during] about? amount=NUMBER|one|many|several unit=TIME_UNITS|TIME_UNIT "
             "BOUNDARY&!ago|of|before|after|in -> for",
-            "[since|during] amount=a|an long? unit=hour|year|month|time STOP -> for",
+            "[since|during] amount=a|an unit=hour|year|month STOP -> for",
+            "[since|during] a amount=long unit=time STOP -> for",
         ],
         "For a length of time such as “{amount} {unit}”, use “for”, not “{original}”.",
         "기간의 길이(“{amount} {unit}”)를 말할 때는 “{original}” 대신 “for”를 써요.",
@@ -221,7 +224,7 @@ RULES = [
             "verb=~finish|~submit|~send|~return DETERMINER|it NOUN? [until] "
             "WEEKDAY|tomorrow|noon|next -> by",
         ],
-        "For a deadline, use “by”. “Until” would mean that you keep doing “{verb}” all that time.",
+        "For a deadline, use “by”. With “until”, the action “{verb}” would continue all that time.",
         "마감 기한은 “by”로 말해요. “until”은 그때까지 동작(“{verb}”)을 계속한다는 뜻이에요.",
     ),
     Rule(

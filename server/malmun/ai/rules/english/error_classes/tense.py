@@ -52,7 +52,7 @@ RULES = [
             f"SUBJECT&!NARRATIVE ADVERB* [~see|~take|~feel|~miss&{PRESENT_VERB}] "
             f"{UNTIL_PAST_TIME} -> {{original:past}}",
             f"SUBJECT ADVERB* [{PRESENT_AUXILIARY}] ADVERB|DEGREE|so|not* ADJECTIVE|BASE|"
-            "PREPOSITION&!COMMENT_VERB|sorry|grateful|thankful|glad|sure|about|from "
+            "PREPOSITION|here|there&!COMMENT_VERB|sorry|grateful|thankful|glad|sure|about|from "
             f"{UNTIL_PAST_TIME} -> {{original:past_auxiliary}}",
             f"SUBJECT [don't|doesn't|can't] have|see|take|feel {UNTIL_PAST_TIME} "
             "-> {original:past_auxiliary}",

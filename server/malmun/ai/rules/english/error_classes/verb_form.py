@@ -167,7 +167,7 @@ RULES = [
             f"!than|as|and [subject=SUBJECT&SUBJECT_PRONOUN&!you] {PREDICATE} -> {{subject}} "
             "{subject:be_form}",
             "!than|as|and [subject=SUBJECT&SUBJECT_PRONOUN&!you] ADVERB|DEGREE|so* "
-            "interested|afraid|allergic|ready|married in|of|to -> {subject} {subject:be_form}",
+            "interested|afraid|allergic|ready in|of|to -> {subject} {subject:be_form}",
             "!than|as|and [subject=SUBJECT&i|he|she|we|they] DEGREE|so "
             "tired|excited|bored|worried|busy|cold|kind|late BOUNDARY -> {subject} "
             "{subject:be_form}",
@@ -199,6 +199,8 @@ RULES = [
             "name|hobby|job|movie|food|color|restroom|station QUESTION_END -> {subject} is",
             "STOP my favorite [subject=color|food|movie|sport|season] "
             "NAME|blue|red|green|SPORT|SEASON|ORDER_ITEM STOP -> {subject} is",
+            "!than|as|and|WH_WORD [subject=SUBJECT&i|he|she|we|they] still GERUND&ACTIVITY_VERB "
+            "-> {subject} {subject:be_form}",
         ],
         "This sentence needs a form of “be” after “{subject}”: “{corrected}”.",
         "“{subject}” 뒤에 be동사가 빠졌어요. “{corrected}”처럼 말해요.",

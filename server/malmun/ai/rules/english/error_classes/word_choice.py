@@ -14,6 +14,8 @@ RULES = [
             "[hand-phone] -> cell phone -> phone",
             "a new? [notebook] for coding|gaming|programming -> laptop",
             "[air con] -> air conditioner -> AC",
+            "BE [cunning] on|in|during the|an test|exam -> cheating",
+            "is this|it [service] STOP -> free -> on the house",
             "[remocon|remocons] -> remote control -> remote",
             "~charge|~reboot|~restart POSSESSIVE|the [notebook] -> laptop",
             "POSSESSIVE|the [notebook] battery|charger|screen|keyboard -> laptop",
@@ -81,7 +83,8 @@ RULES = [
             "[verb=~make|~do] a|some noun=photo|photos|shower|nap&PHRASE_END BOUNDARY&!of "
             "-> {verb:as_take}",
             "[verb=~do|~make] a noun=party&PHRASE_END STOP|TIME_ADVERB|last|at -> {verb:as_have}",
-            "[verb=~see|~look] noun=tv|television|youtube|netflix&PHRASE_END -> {verb:as_watch}",
+            "[verb=~see|~look] noun=tv|television|youtube|netflix&PHRASE_END !as|in|everywhere "
+            "-> {verb:as_watch}",
             "SUBJECT|to ADVERB? [verb=~see] a|an|the|my noun=exam|test&PHRASE_END "
             "TIME_ADVERB|last|next -> {verb:as_take}",
             "[verb=~see] a noun=dream&PHRASE_END STOP|last|about|yesterday -> {verb:as_have}",
@@ -94,14 +97,10 @@ RULES = [
             "can|could|may i [verb=lend] your noun=NOUN -> borrow",
             "[verb=~learn] noun=me|us|you|him LANGUAGE|how -> {verb:as_teach}",
             "[verb=~play] noun=yoga|taekwondo|judo|karate|pilates&PHRASE_END -> {verb:as_do}",
-            "[verb=~do] noun=soccer|basketball|baseball|tennis|badminton&PHRASE_END BOUNDARY "
-            "-> {verb:as_play}",
             "[verb=~open] the noun=light|lights|tv|radio|heater&PHRASE_END -> {verb:as_turn} on",
             "[verb=~close] the noun=light|lights|tv|radio|heater&PHRASE_END -> {verb:as_turn} off",
             "[verb=~lose] the|my noun=bus|train|flight STOP|TIME_ADVERB|this|so|and "
             "-> {verb:as_miss}",
-            "[verb=~ride] a|the noun=taxi|plane|airplane&PHRASE_END -> {verb:as_take}",
-            "[verb=~hear] noun=music every|while -> {verb:as_listen} to",
             "[verb=~receive] a? lot? of? much? noun=stress&PHRASE_END -> {verb:as_feel}",
             "SUBJECT|to ADVERB? [verb=~make] noun=exercise|exercises|sport|sports STOP|every|at "
             "-> {verb:as_do}",
@@ -129,9 +128,8 @@ RULES = [
             "salary is|was DEGREE|so|really* [cheap] -> low",
             "BE|SUBJECT_BE ADVERB|DEGREE|so* [scary] of -> scared",
             "i'm|am not? [convenient] on|tomorrow|today|at -> available",
-            "i'm|am [hard|difficult] these|STOP|nowadays -> struggling",
         ],
-        "“{original}” is a word-for-word translation. The natural English here is “{corrected}”.",
+        "Here “{original}” follows Korean wording. Natural English uses “{corrected}”.",
         "“{original}” 표현은 직역이라 어색해요. 여기서는 “{corrected}”처럼 말하는 게 자연스러워요.",
     ),
     Rule(
@@ -140,7 +138,7 @@ RULES = [
             "trip|party|vacation|game|weekend|holiday was ADVERB|DEGREE|so* [funny] STOP -> fun",
         ],
         "“{original}” means that it made you laugh. If you enjoyed it, say “fun”.",
-        "“{original}”는 웃기다는 뜻이에요. 즐거웠다면 “fun”이라고 해요.",
+        "“{original}” 표현은 웃기다는 뜻이에요. 즐거웠다면 “fun”이라고 해요.",
         is_doubtful=True,
     ),
 ]
