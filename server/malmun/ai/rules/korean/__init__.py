@@ -1,9 +1,12 @@
 """Rules that find English speakers' errors in Korean."""
 
+from collections.abc import Iterator
+
 from malmun.ai.feedback import ErrorClass, Finding
-from malmun.ai.rules.korean.answer import analyse_answer
+from malmun.ai.rules.korean.answer import Answer, analyse_answer
 from malmun.ai.rules.korean.canonical_text import map_findings_to_source
 from malmun.ai.rules.korean.case_particle import find_case_particle_errors
+from malmun.ai.rules.korean.clause import list_clauses
 from malmun.ai.rules.korean.collocations import find_collocation_errors
 from malmun.ai.rules.korean.conjugation import find_conjugation_errors
 from malmun.ai.rules.korean.copula import find_copula_errors
@@ -36,24 +39,6 @@ CHECKED_ERROR_CLASSES: tuple[ErrorClass, ...] = (
 # Errors that are inaudible, so they apply to typed answers only: 이예요, 있읍니다.
 SPELLING_RULE_IDS = frozenset({"copula_spelling", "formal_ending_spelling", "sound_spelling"})
 
-# In order of precedence where findings overlap.
-ERROR_FINDERS = (
-    find_counter_errors,
-    find_negation_errors,
-    find_honorific_errors,
-    find_collocation_errors,
-    find_location_particle_errors,
-    find_case_particle_errors,
-    find_particle_use_errors,
-    find_tense_errors,
-    find_fixed_ending_errors,
-    find_conjugation_errors,
-    find_copula_errors,
-    find_particle_form_errors,
-    find_grammar_spelling_errors,
-    find_speech_level_errors,
-)
-
 
 def find_errors(text: str, register: Register | None) -> list[Finding]:
     """Return non-overlapping findings in text order.
@@ -61,5 +46,24 @@ def find_errors(text: str, register: Register | None) -> list[Finding]:
     Speech level is checked only when `register` is not None.
     """
     answer = analyse_answer(text, register)
-    findings = resolve_overlaps(finding for find in ERROR_FINDERS for finding in find(answer))
+    findings = resolve_overlaps(iterate_findings(answer))
     return map_findings_to_source(answer.canonical, findings)
+
+
+def iterate_findings(answer: Answer) -> Iterator[Finding]:
+    """Yield every rule's findings, in order of precedence where they overlap."""
+    clauses = list_clauses(answer)
+    yield from find_counter_errors(answer)
+    yield from find_negation_errors(answer)
+    yield from find_honorific_errors(answer)
+    yield from find_collocation_errors(clauses)
+    yield from find_location_particle_errors(clauses)
+    yield from find_case_particle_errors(clauses)
+    yield from find_particle_use_errors(answer)
+    yield from find_tense_errors(answer)
+    yield from find_fixed_ending_errors(answer)
+    yield from find_conjugation_errors(answer)
+    yield from find_copula_errors(answer)
+    yield from find_particle_form_errors(answer)
+    yield from find_grammar_spelling_errors(answer)
+    yield from find_speech_level_errors(answer)

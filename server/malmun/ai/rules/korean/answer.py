@@ -1,8 +1,11 @@
 """The analysed answer that every rule reads. All indexes refer to its canonical text."""
 
+import itertools
+import math
+import re
 from bisect import bisect_right
 from collections.abc import Iterator
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 from malmun.ai.rules.korean.canonical_text import CanonicalText, build_canonical_text
 from malmun.ai.rules.korean.morphology import Morpheme, Word, analyse_morphemes, group_words
@@ -11,6 +14,9 @@ from malmun.core.vocabulary import Register
 # Bounds on what a rule reads around a word, which keep the time linear in the answer's length.
 CONTEXT_LENGTH = 7
 MAX_CLAUSE_WORDS = 12
+# An answer of 1,000 characters needs about 20. Only text that is not language reaches the limit.
+MAX_COMPARISONS = 100
+QUESTION_MARK_PATTERN = re.compile(r"\s*\?")
 
 
 @dataclass(frozen=True)
@@ -25,9 +31,9 @@ class Comparison:
     @property
     def has_same_morphemes(self) -> bool:
         """True when the analyser read the original as a variant of the corrected form."""
-        return [(item.form, item.tag) for item in self.original_morphemes] == [
-            (item.form, item.tag) for item in self.corrected_morphemes
-        ]
+        original = [(item.form, item.tag) for item in self.original_morphemes]
+        corrected = [(item.form, item.tag) for item in self.corrected_morphemes]
+        return bool(original) and original == corrected
 
 
 @dataclass(frozen=True)
@@ -35,6 +41,7 @@ class Answer:
     canonical: CanonicalText
     words: list[Word]
     register: Register | None
+    comparison_counter: Iterator[int] = field(default_factory=itertools.count)
 
     @property
     def text(self) -> str:
@@ -72,7 +79,17 @@ class Answer:
         following = self.iterate_following(word_index)
         return next((index for index, word in following if word.is_predicate), -1)
 
+    def get_next_predicate(self, word_index: int) -> Word:
+        return self.get_word(self.find_predicate_index(word_index))
+
+    def has_question_mark(self, word: Word) -> bool:
+        source_index = self.canonical.source_spans[word.end_index - 1].end_index
+        return QUESTION_MARK_PATTERN.match(self.canonical.source, source_index) is not None
+
     def compare_replacement(self, start_index: int, end_index: int, corrected: str) -> Comparison:
+        """Analyse the passage with and without the replacement; past the limit, reject it."""
+        if next(self.comparison_counter) >= MAX_COMPARISONS:
+            return Comparison([], [], -math.inf)
         first_word = self.words[self.get_word_index(start_index - CONTEXT_LENGTH)]
         last_word = self.words[self.get_word_index(end_index + CONTEXT_LENGTH // 2)]
         offset = max(first_word.start_index, start_index - 2 * CONTEXT_LENGTH)

@@ -5,13 +5,15 @@ Rules see only the canonical text, so two answers that differ in those get the s
 
 import re
 from dataclasses import dataclass, replace
-from os.path import commonprefix
+
+from rapidfuzz.distance import Postfix, Prefix
 
 from malmun.ai.feedback import Finding, Span
 from malmun.language.korean import FILLER_PATTERN
 from malmun.language.korean_numbers import DIGITS_PATTERN, spell_matched_number
 
-FILLER_WITH_PAUSE_PATTERN = re.compile(rf"{FILLER_PATTERN.pattern}[,.…]*")
+# Includes the punctuation that sets a filler off: 저는, 음... 학생이에요.
+FILLER_WITH_PAUSE_PATTERN = re.compile(rf"(?:(?:[,…]|\.{{2,3}}) ?)?{FILLER_PATTERN.pattern}[,.…]*")
 FINAL_PUNCTUATION = frozenset(".!?…~,")
 # A longer run of letters is taken to be several words typed without spaces.
 MAX_WORD_LENGTH = 9
@@ -86,10 +88,8 @@ def extend_to_whitespace(source: str, span: Span, bounds: Span) -> Span:
 def restore_spacing(canonical: CanonicalText, span: Span, corrected: str) -> str:
     """Return `corrected` with its unchanged start and end as the learner wrote them."""
     original = canonical.text[span.start_index : span.end_index]
-    prefix_length = len(commonprefix([original, corrected]))
-    suffix_length = len(
-        commonprefix([original[prefix_length:][::-1], corrected[prefix_length:][::-1]])
-    )
+    prefix_length = Prefix.similarity(original, corrected)
+    suffix_length = Postfix.similarity(original[prefix_length:], corrected[prefix_length:])
     prefix_end_index = span.start_index + prefix_length
     suffix_start_index = span.end_index - suffix_length
     prefix = canonical.get_source_text(span.start_index, prefix_end_index) if prefix_length else ""

@@ -1,152 +1,135 @@
 """이/가 against 을/를, and the particles that single verbs govern."""
 
 from collections.abc import Iterator
+from functools import cache
+
+from pydantic import BaseModel
 
 from malmun.ai.feedback import Finding
-from malmun.ai.rules.korean.answer import Answer
-from malmun.ai.rules.korean.clause import Clause, build_particle_finding, list_clauses
-from malmun.ai.rules.korean.inflection import attach_particle
+from malmun.ai.rules.data_files import read_rule_data
+from malmun.ai.rules.korean.clause import Clause, build_particle_finding
+from malmun.ai.rules.korean.morphology import contains_noun, contains_object, contains_text
 from malmun.ai.rules.korean.rule import Rule
-from malmun.ai.rules.korean.word_lists import get_words
 
 SUBJECT_PARTICLE = Rule("subject_particle", "particle_choice")
 OBJECT_PARTICLE = Rule("object_particle", "particle_choice")
 GOVERNED_PARTICLE = Rule("governed_particle", "particle_choice")
 COMPANION_PARTICLE = Rule("companion_particle", "particle_choice")
 
-OBJECT_PARTICLES = ("을", "를")
-SUBJECT_PARTICLES = ("이", "가")
 WEATHER_NOUNS = ("비", "눈")
+LIKING_STEMS = ("좋아하", "싫어하", "사랑하")
+# An earlier object cannot skip one of these to reach a later verb: 돈을 없어서 못 사요.
+CLAUSE_CLOSING_STEMS = ("있", "없", "많", "아프", "고프")
 
 
-def find_case_particle_errors(answer: Answer) -> Iterator[Finding]:
-    for clause in list_clauses(answer):
-        particle = clause.noun.particle
-        if not clause.noun.text.endswith(particle):
+class GovernedParticle(BaseModel):
+    stems: str
+    noun_list: str
+    wrong: str
+    expected: str
+
+
+def find_case_particle_errors(clauses: list[Clause]) -> Iterator[Finding]:
+    for clause in clauses:
+        noun = clause.noun
+        if not noun.text.endswith(noun.particle):
             continue
         if expected := get_governed_particle(clause):
             yield build_particle_finding(GOVERNED_PARTICLE, clause, expected)
-        elif particle in OBJECT_PARTICLES and is_subject(clause):
+        elif noun.is_object and is_subject(clause):
             yield build_particle_finding(SUBJECT_PARTICLE, clause, "이")
-        elif particle in SUBJECT_PARTICLES and is_object(clause):
+        elif noun.particle in ("이", "가") and is_object(clause):
             yield build_particle_finding(OBJECT_PARTICLE, clause, "을")
-        elif not particle and is_companion(clause):
-            noun = clause.noun
-            yield COMPANION_PARTICLE.build_finding(
-                noun.start_index,
-                noun.end_index,
-                attach_particle(noun.text, "과"),
-                alternative=noun.text + "하고",
-                noun=noun.text,
-                adverb=clause.between[0].text,
-            )
+        elif not noun.particle and is_companion(clause):
+            yield build_particle_finding(COMPANION_PARTICLE, clause, "과", alternative="하고")
 
 
 def is_subject(clause: Clause) -> bool:
-    predicate, noun = clause.predicate, clause.noun.noun
-    if not clause.is_adjacent or predicate.has_ending("게", "도록", "어도"):
-        return False
-    if noun in get_words("duration_nouns") and predicate.stem in ("있", "걸리"):
-        return noun == "시간" and not any(word.tag in ("MM", "NR") for word in clause.preceding[:1])
-    if not takes_subject(clause):
+    predicate = clause.predicate
+    if not clause.is_adjacent or predicate.has_ending("게", "도록") or not takes_subject(clause):
         return False
     if clause.is_main:
         return True
-    # 돈을 없어서 못 사요: the clause gives a reason or a condition and takes no object.
     is_linked = predicate.last_ending in ("어서", "면", "으면", "고")
-    is_existence = predicate.stem in ("있", "없", "필요하", "많", "아프", "고프")
-    has_other_object = any(word.particle in OBJECT_PARTICLES for word in clause.following)
-    return (is_linked and is_existence and predicate.stem != "필요하") or (
-        is_linked and has_other_object
+    is_closed = predicate.stem in CLAUSE_CLOSING_STEMS or contains_object(clause.following)
+    return is_linked and (is_closed or is_followed_by_intransitive(clause))
+
+
+def is_followed_by_intransitive(clause: Clause) -> bool:
+    """True for 우유를 필요해서 가게에 갔어요, where no later verb can take the object."""
+    later = [word for word in clause.following if word.is_predicate]
+    has_destination = any(word.particle == "에" for word in clause.following)
+    return all(
+        word.is_listed("objectless_verbs") or (has_destination and word.stem in ("가", "오"))
+        for word in later
     )
 
 
 def takes_subject(clause: Clause) -> bool:
-    predicate, noun = clause.predicate, clause.noun.noun
-    stem = predicate.stem
-    if stem == "되":
-        return noun in get_words("roles")
-    if stem == "오":
-        return noun in WEATHER_NOUNS
-    if stem == "나":
-        return noun in get_words("symptoms")
-    if stem == "들":
-        return any(word.text in ("마음에", "맘에") for word in clause.between)
-    if stem in get_words("subject_predicate_homographs"):
+    noun, predicate = clause.noun, clause.predicate
+    # 한 시간을 있었어요 gives a duration.
+    if noun.is_listed("duration_nouns") and predicate.stem == "있":
+        is_counted = any(word.tag in ("MM", "NR") for word in clause.preceding[:1])
+        return noun.noun == "시간" and not is_counted
+    if predicate.stem == "되":
+        return noun.is_listed("roles")
+    if predicate.stem == "오":
+        return noun.noun in WEATHER_NOUNS
+    if predicate.stem == "나":
+        return noun.is_listed("symptoms")
+    if predicate.is_listed("subject_predicate_homographs"):
         return False
-    if stem in get_words("subject_predicates", "intransitive_verbs"):
-        return True
-    return stem in get_words("VA", "VA-I") and predicate.is_adjective
+    is_adjective = predicate.is_adjective and predicate.is_listed("VA", "VA-I")
+    return is_adjective or predicate.is_listed("subject_predicates", "intransitive_verbs")
 
 
 def is_object(clause: Clause) -> bool:
-    predicate, noun = clause.predicate, clause.noun.noun
-    stem = predicate.stem
-    # 들어요 is ambiguous, but with these nouns it can only be a form of 듣다.
-    if stem == "들" and noun in ("수업", "강의", "음악", "노래", "라디오"):
-        stem = "듣" if not clause.between else stem
-    if stem not in get_words("transitive_verbs") or not clause.is_adjacent or not clause.is_main:
+    noun, stem = clause.noun, clause.predicate.stem
+    if not clause.is_adjacent or not clause.is_main or contains_object(clause.preceding[:3]):
         return False
-    # 커피가 마시고 싶어요 is standard.
-    if clause.has_following_stem("싶") or any(word.noun == "수" for word in clause.following):
+    # 커피가 마시고 싶어요 is standard, and 수 있다 also takes the ability as a subject.
+    if clause.has_following_stem("싶") or contains_text(clause.following, "수", "수가"):
         return False
-    if any(word.particle in OBJECT_PARTICLES for word in clause.preceding[:3]):
-        return False
-    if stem == "듣":
-        return noun in get_words("things") - get_words("drinks") - {"약"}
+    # 들어요 is a form of both.
+    if stem in ("듣", "들"):
+        return noun.is_listed("heard_nouns")
     if stem == "하":
-        return noun in get_words("hada_objects")
+        return noun.is_listed("hada_objects")
     if stem == "타":
-        return noun in get_words("vehicles")
-    if noun in get_words("things"):
-        return stem != "받" or not clause.between
-    # 저는 친구가 좋아해요 has no other object, unlike 김치는 친구가 좋아해요.
-    has_speaker_topic = any(word.text in ("저는", "나는") for word in clause.preceding)
-    if noun in ("것", "거", "", *get_words("places", "activity_nouns")) and stem in (
-        "좋아하",
-        "싫어하",
-    ):
-        return True
-    return stem in ("좋아하", "싫어하", "사랑하") and has_speaker_topic
+        return noun.is_listed("vehicles", "ridden_for_sport") and noun.noun not in ("차", "배")
+    if stem in LIKING_STEMS:
+        is_inanimate = noun.noun in ("것", "거", "") or noun.is_listed("things", "activity_nouns")
+        # 저는 친구가 좋아해요 has no other object, unlike 김치는 친구가 좋아해요.
+        return is_inanimate or contains_text(clause.preceding[:3], "저는", "나는")
+    return clause.predicate.is_listed("transitive_verbs") and noun.is_listed("things")
+
+
+@cache
+def load_governed_particles() -> list[GovernedParticle]:
+    return read_rule_data("ko", "governed_particles", list[GovernedParticle])
 
 
 def get_governed_particle(clause: Clause) -> str | None:
     """Return the particle that the predicate requires, if the noun has a different one."""
-    noun, particle, stem = clause.noun.noun, clause.noun.particle, clause.predicate.stem
-    is_person = noun in get_words("people")
-    if stem == "들" and particle in OBJECT_PARTICLES and clause.is_main:
-        return "이" if [word.text for word in clause.between[-1:]] == ["마음에"] else None
-    if not clause.is_adjacent or not (clause.is_main or clause.predicate.last_ending == "어서"):
+    noun, predicate = clause.noun, clause.predicate
+    if not clause.is_main and predicate.last_ending != "어서":
         return None
-    if particle in OBJECT_PARTICLES:
-        if is_person and stem in ("전화하", "연락하", "인사하", "질문하"):
-            return "에게"
-        if is_person and stem in ("결혼하", "싸우", "헤어지", "데이트하"):
-            return "과"
-        if noun in get_words("places") and stem in ("도착하", "살", "입학하", "취직하"):
-            return "에"
-        if noun in get_words("vehicles") - {"차", "배"} and stem == "내리":
-            return "에서"
-        if noun in ("의자", "소파", "자리") and stem == "앉":
-            return "에"
-    if (
-        particle in ("에", "에게", "한테")
-        and is_person
-        and stem in get_words("direct_object_verbs")
-    ):
-        has_object = any(word.particle in OBJECT_PARTICLES for word in clause.preceding[:3])
-        return None if has_object or clause.between else "을"
+    if predicate.stem == "들" and noun.is_object and contains_text(clause.between[-1:], "마음에"):
+        return "이"
+    if not clause.is_adjacent or contains_object(clause.preceding[:3]):
+        return None
+    for entry in load_governed_particles():
+        is_wrong = noun.particle in entry.wrong.split() and noun.is_listed(entry.noun_list)
+        if is_wrong and predicate.stem in entry.stems.split():
+            return entry.expected
     return None
 
 
 def is_companion(clause: Clause) -> bool:
     """친구 같이 가요 lacks "with", a particle that speakers do not drop."""
-    if clause.noun.noun not in get_words("companions") or not clause.between:
+    if not clause.noun.is_listed("companions") or not contains_text(clause.between[:1], "같이"):
         return False
-    if any(
-        word.noun in get_words("people") and word.particle not in ("는", "은", "가")
-        for word in clause.preceding[:1]
-    ):
-        return False
-    is_shared_action = clause.predicate.stem in get_words("action_verbs", "motion_verbs")
-    return clause.between[0].text == "같이" and is_shared_action
+    # In 우리 가족 같이 가요 and 저하고 친구 같이 가요, the noun is the subject.
+    previous = [word for word in clause.preceding[:1] if not word.is_subject]
+    is_subject_phrase = contains_noun(previous, "people") and not contains_text(previous, "제")
+    return not is_subject_phrase and clause.predicate.is_listed("action_verbs", "motion_verbs")

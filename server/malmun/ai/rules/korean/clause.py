@@ -11,12 +11,23 @@ from malmun.ai.rules.korean.word_lists import get_words
 
 # After these endings a clause is complete, so a noun before it rarely belongs to a later verb.
 CLAUSE_ENDINGS = ("지만", "는데", "ㄴ데", "은데", "니까", "으니까")
+# The auxiliaries that follow each ending.
+AUXILIARY_STEMS = {
+    "고": ("싶", "있"),
+    "지": ("않", "못하", "말"),
+    "어": ("주", "보"),
+    "어야": ("하", "되"),
+    "어도": ("되",),
+    "려고": ("하",),
+    "으려고": ("하",),
+}
 
 
 @dataclass(frozen=True)
 class Clause:
     """A noun, the next predicate, and their context within the sentence."""
 
+    answer: Answer
     noun: Word
     predicate: Word
     preceding: list[Word]
@@ -26,9 +37,11 @@ class Clause:
     @property
     def is_adjacent(self) -> bool:
         """True when only adverbs or a count separate the noun from the predicate."""
+        has_number = any(word.tag in ("MM", "NR") for word in self.between)
         return all(
             word.tag in ("MAG", "MM", "NR")
-            or word.text in get_words("adverbial_nouns", "native_counters")
+            or word.text in get_words("adverbial_nouns")
+            or (has_number and word.text in get_words("native_counters"))
             for word in self.between
         )
 
@@ -47,22 +60,16 @@ class Clause:
         if not self.following:
             return False
         ending, following = self.predicate.last_ending, self.following[0]
+        # The analyser splits -는데요 into a modifier and the noun 데.
+        if following.text == "데요":
+            return True
         if ending in ("ㄹ", "을"):
-            return following.noun == "수" or (
-                following.noun in ("거", "것") and following.has_tag("VCP")
-            )
-        auxiliaries = {
-            "고": ("싶", "있"),
-            "지": ("않", "못하", "말"),
-            "어야": ("하", "되"),
-            "려고": ("하",),
-            "으려고": ("하",),
-            "어도": ("되",),
-            "어": ("주", "보"),
-        }
+            if following.noun == "수":
+                return not any(word.is_modifier for word in self.following[1:2])
+            return following.noun in ("거", "것") and following.has_tag("VCP")
         is_last = following.is_final or following.has_ending("어서", *CLAUSE_ENDINGS)
         has_more_predicates = any(word.is_predicate for word in self.following[1:])
-        is_auxiliary = following.stem in auxiliaries.get(ending, ())
+        is_auxiliary = following.stem in AUXILIARY_STEMS.get(ending, ())
         return is_auxiliary and (is_last or not has_more_predicates)
 
     def has_following_stem(self, *stems: str) -> bool:
@@ -76,10 +83,14 @@ def find_clause(answer: Answer, noun_index: int) -> Clause | None:
     if not is_nominalised and (not noun.noun or noun.is_predicate):
         return None
     predicate_index = answer.find_predicate_index(noun_index)
-    if noun.particle.startswith("에") and answer.get_word(predicate_index).is_attribute:
-        # 식당에 맛있는 음식을 먹어요, but not 학교에 가까운 식당에서 먹어요.
-        if answer.get_word(predicate_index).stem not in get_words("place_adjectives"):
-            predicate_index = answer.find_predicate_index(predicate_index)
+    # The adjective is skipped in 식당에 맛있는 음식을 먹어요, but governs 학교에 가까운 식당.
+    first = answer.get_word(predicate_index)
+    if (
+        noun.particle.startswith("에")
+        and first.is_attribute
+        and not first.is_listed("place_adjectives")
+    ):
+        predicate_index = answer.find_predicate_index(predicate_index)
     predicate = answer.get_word(predicate_index)
     if not predicate.stem or not predicate.endings:
         return None
@@ -87,7 +98,9 @@ def find_clause(answer: Answer, noun_index: int) -> Clause | None:
     if any(word.is_punctuation for word in between):
         return None
     following = [word for _, word in answer.iterate_following(predicate_index)]
-    return Clause(noun, predicate, list(answer.iterate_preceding(noun_index)), between, following)
+    return Clause(
+        answer, noun, predicate, list(answer.iterate_preceding(noun_index)), between, following
+    )
 
 
 def list_clauses(answer: Answer) -> list[Clause]:

@@ -7,8 +7,7 @@ from pydantic import BaseModel
 
 from malmun.ai.feedback import Finding
 from malmun.ai.rules.data_files import read_rule_data
-from malmun.ai.rules.korean.answer import Answer
-from malmun.ai.rules.korean.clause import Clause, list_clauses
+from malmun.ai.rules.korean.clause import Clause
 from malmun.ai.rules.korean.inflection import replace_stem
 from malmun.ai.rules.korean.rule import Rule
 
@@ -35,8 +34,8 @@ def load_expected_stems() -> dict[tuple[str, str], str]:
     }
 
 
-def find_collocation_errors(answer: Answer) -> Iterator[Finding]:
-    for clause in list_clauses(answer):
+def find_collocation_errors(clauses: list[Clause]) -> Iterator[Finding]:
+    for clause in clauses:
         predicate = clause.predicate
         expected = load_expected_stems().get((clause.noun.noun, predicate.stem))
         if expected is None:
@@ -58,9 +57,10 @@ def is_argument(clause: Clause, tag: str) -> bool:
     particles = SUBJECT_PARTICLES if tag.startswith("VA") else OBJECT_PARTICLES
     if clause.noun.particle not in particles or not clause.is_adjacent:
         return False
-    # The noun belongs to a later verb in 피아노를 놀면서 배워요 and 커피가 더운 날에 좋아요.
+    # 가지고 있다 is "to have".
     if predicate.stem == "가지" and predicate.last_ending == "고":
         return False
     if predicate.stem in ("입", "신"):
         return True
-    return clause.is_main or (predicate.last_ending == "고" and tag == "VV")
+    # The noun belongs to a later verb in 피아노를 놀면서 배워요 and 커피가 더운 날에 좋아요.
+    return clause.is_main or (predicate.last_ending == "고" and predicate.stem == "놀")

@@ -7,7 +7,8 @@ generated wrong forms, and the analyser only judges whether the correction reads
 import re
 from collections.abc import Iterator
 from functools import cache
-from os.path import commonprefix
+
+from rapidfuzz.distance import Postfix
 
 from malmun.ai.feedback import Finding
 from malmun.ai.rules.data_files import read_word_lists
@@ -19,7 +20,9 @@ from malmun.ai.rules.korean.word_lists import get_words
 
 STEM_TAGS = ("VV", "VA", "VX", "VV-I", "VA-I")
 # The part of a generated form that lies after the predicate.
-NEXT_WORD_PATTERN = re.compile(r"(\.|거예요|거야|겁니|수있|수없|때|싶|않|(?<=[^요])[주줘보봐봤])$")
+NEXT_WORD_PATTERN = re.compile(
+    r"(\.|거예요|거야|겁니|수있|수없|때|싶|않|(?<=[^요])[주줘보봐봤버])$"
+)
 MAX_FORM_LENGTH = 8
 MIN_SCORE_GAIN = 4.0
 MIN_SAME_STEM_GAIN = -3.0
@@ -33,11 +36,12 @@ def load_homograph_contexts() -> dict[str, frozenset[str]]:
 
 @cache
 def load_listed_wrong_forms() -> dict[str, list[WrongForm]]:
+    """Index the wrong forms of the listed stems by their first two characters."""
     forms: dict[str, list[WrongForm]] = {}
     for tag in STEM_TAGS:
         for text in sorted(get_words(tag)):
             for form in generate_wrong_forms(Stem(text, tag)).values():
-                forms.setdefault(form.text, []).append(form)
+                forms.setdefault(form.text[:2], []).append(form)
     return forms
 
 
@@ -71,14 +75,13 @@ def collect_analysed_stems(answer: Answer) -> dict[int, Stem]:
 
 
 def list_matching_forms(answer: Answer, index: int, stem: Stem | None) -> list[WrongForm]:
-    listed_forms = load_listed_wrong_forms()
-    stem_forms = generate_wrong_forms(stem) if stem else {}
-    forms = []
-    for length in range(MAX_FORM_LENGTH, 1, -1):
-        text = answer.text[index : index + length].replace("?", ".").replace("!", ".")
-        forms += listed_forms.get(text, [])
-        if text in stem_forms:
-            forms.append(stem_forms[text])
+    text = answer.text[index : index + MAX_FORM_LENGTH].replace("?", ".").replace("!", ".")
+    listed_forms = load_listed_wrong_forms().get(text[:2], [])
+    forms = [form for form in listed_forms if text.startswith(form.text)]
+    if stem:
+        stem_forms = generate_wrong_forms(stem)
+        prefixes = (text[:length] for length in range(2, MAX_FORM_LENGTH + 1))
+        forms += [stem_forms[prefix] for prefix in prefixes if prefix in stem_forms]
     return list(dict.fromkeys(forms))
 
 
@@ -148,4 +151,4 @@ def build_finding(answer: Answer, index: int, form: WrongForm, comparison: Compa
 
 def count_changed_syllables(text: str, corrected: str) -> int:
     """Return the length of `corrected` without the end that it shares with `text`."""
-    return max(len(corrected) - len(commonprefix([text[::-1], corrected[::-1]])), 1)
+    return max(len(corrected) - Postfix.similarity(text, corrected), 1)

@@ -8,7 +8,7 @@ from functools import lru_cache
 from malmun.ai.rules.korean.inflection import join_morphemes
 from malmun.language.korean import add_final_consonant, get_final_consonant, remove_final_consonant
 
-INFINITIVE_SUFFIXES = ("요", "서", "도", "야", "주", "줘", "보", "봐", "봤")
+INFINITIVE_SUFFIXES = ("요", "서", "도", "야", "주", "줘", "보", "봐", "봤", "버")
 PAST_SUFFIXES = ("어", "습", "는", "지", "고", "으", "다", "을", "던")
 # Each of these begins with 으 after a consonant.
 LINKED_ENDINGS = ("면", "세요", "니까", "러", "려고", "셨", "십시", "십니", "시")
@@ -25,7 +25,7 @@ A_VOWEL, EO_VOWEL, EU_VOWEL, WA_VOWEL, WO_VOWEL = "ᅡᅥᅳᅪᅯ"
 OPPOSITE_VOWELS = str.maketrans(
     A_VOWEL + EO_VOWEL + WA_VOWEL + WO_VOWEL, EO_VOWEL + A_VOWEL + WO_VOWEL + WA_VOWEL
 )
-STEM_CACHE_SIZE = 4096
+STEM_CACHE_SIZE = 1024
 
 
 @dataclass(frozen=True)

@@ -2,7 +2,6 @@
 
 import re
 from collections.abc import Iterator
-from dataclasses import dataclass
 from functools import cache
 
 from pydantic import BaseModel
@@ -10,21 +9,17 @@ from pydantic import BaseModel
 from malmun.ai.feedback import Finding
 from malmun.ai.rules.data_files import read_rule_data
 from malmun.ai.rules.korean.answer import Answer
+from malmun.ai.rules.korean.counts import Count, has_count_context, is_count, iterate_counts
 from malmun.ai.rules.korean.inflection import replace_noun
 from malmun.ai.rules.korean.rule import Rule
 from malmun.ai.rules.korean.word_lists import get_words
-from malmun.language.korean_numbers import (
-    MAX_NATIVE_NUMBER,
-    spell_native_number,
-    spell_sino_number,
-)
+from malmun.language.korean_numbers import MAX_NATIVE_NUMBER, spell_native_number, spell_sino_number
 
 NATIVE_NUMBER = Rule("native_number", "counter")
 SINO_NUMBER = Rule("sino_number", "counter")
 SHORT_NUMBER = Rule("short_number", "counter")
 COUNTER_CHOICE = Rule("counter_choice", "counter")
 
-LONG_FORMS = {"한": "하나", "두": "둘", "세": "셋", "네": "넷", "스무": "스물"}
 # Above these, speakers use Sino-Korean numbers too: 이십 명, 십삼 시.
 MAX_NATIVE_ONLY = {"시": 12, "살": MAX_NATIVE_NUMBER}
 DEFAULT_MAX_NATIVE_ONLY = 19
@@ -32,8 +27,13 @@ DEFAULT_MAX_NATIVE_ONLY = 19
 ORDINAL_COUNTERS = ("장", "권", "대", "판", "분")
 PRICE_COUNTERS = ("백원", "천원", "만원")
 IRREGULAR_MONTHS = {6: "유", 10: "시"}
-MIN_SCORE_GAIN = 2.0
-MIN_SCORE_GAIN_OVER_WORD = 7.0
+# The match is the end of a larger number or an ordinal: 백이 명, 제삼 장.
+NUMBER_PREFIX_PATTERN = re.compile(r"([백천만십점]|(?<![어이언숙문])제)$")
+FREQUENCY_PATTERN = re.compile(r"(하루|주일?|달|년)에$")
+CLOCK_HOUR_PATTERN = re.compile(r"[한두세네섯곱덟홉열일이삼사오육칠팔구십]시간?$")
+DURATION_PATTERN = re.compile(r"(쯤|정도|만|이)?(걸|동안|후|전에|뒤에)")
+# A smaller count with 분 is more probably people: 두 분 기다리세요.
+MIN_UNAMBIGUOUS_MINUTES = 10
 
 
 class CountedNouns(BaseModel):
@@ -41,232 +41,95 @@ class CountedNouns(BaseModel):
     wrong: str
 
 
-@dataclass(frozen=True)
-class Count:
-    answer: Answer
-    match: re.Match[str]
-    number: int
-
-    @property
-    def numeral(self) -> str:
-        return self.match["numeral"]
-
-    @property
-    def counter(self) -> str:
-        return self.match["counter"]
-
-    @property
-    def text_before(self) -> str:
-        return self.answer.text[max(self.match.start() - 6, 0) : self.match.start()]
-
-
 @cache
 def load_counted_nouns() -> dict[str, CountedNouns]:
     return read_rule_data("ko", "counted_nouns", dict[str, CountedNouns])
 
 
-@cache
-def build_numerals() -> dict[str, int]:
-    numerals = {}
-    for number in range(1, MAX_NATIVE_NUMBER + 1):
-        native = spell_native_number(number)
-        long_form = re.sub("(한|두|세|네|스무)$", lambda match: LONG_FORMS[match[1]], native)
-        numerals |= {native: number, long_form: number, spell_sino_number(number): number}
-    return numerals
-
-
-@cache
-def compile_count_pattern() -> re.Pattern[str]:
-    numerals = "|".join(sorted(build_numerals(), key=len, reverse=True))
-    counters = sorted(get_words("native_counters", "sino_counters"), key=len, reverse=True)
-    return re.compile(f"(?=(?P<numeral>{numerals})(?P<counter>{'|'.join(counters)}))")
-
-
 def find_counter_errors(answer: Answer) -> Iterator[Finding]:
-    numeral_end_index = 0
-    for match in compile_count_pattern().finditer(answer.text):
-        if match.start() < numeral_end_index:
-            continue
-        numeral_end_index = match.end("numeral")
-        count = Count(answer, match, build_numerals()[match["numeral"]])
+    for count in iterate_counts(answer):
         if finding := check_counter_choice(count) or check_numeral(count):
             yield finding
 
 
 def check_counter_choice(count: Count) -> Finding | None:
-    answer, start_index = count.answer, count.match.start()
-    word = answer.words[answer.get_word_index(start_index - 1)]
-    if (
-        word.tag != "NNG"
-        or word.end_index != start_index
-        or count.numeral != spell_native_number(count.number)
-    ):
+    answer = count.answer
+    index = answer.get_word_index(count.counter_index)
+    word, noun = answer.words[index], answer.words[answer.get_word_index(count.start_index - 1)]
+    if word.noun != count.counter or count.numeral != spell_native_number(count.number):
         return None
-    if answer.get_morpheme(count.match.start("counter")).form != count.counter:
+    # A subject may be the eater and not what is counted: 친구가 두 개 먹었어요.
+    is_possession = word.has_tag("VCP") or answer.get_next_predicate(index).stem == "있"
+    is_counted = not noun.particle or noun.is_object or (noun.particle in "이가" and is_possession)
+    if noun.tag != "NNG" or not is_counted:
         return None
     for counter, entry in load_counted_nouns().items():
-        if word.noun not in entry.nouns.split() or count.counter not in entry.wrong.split():
-            continue
-        # With a particle the noun may be the owner or the eater: 친구가 두 개 먹었어요.
-        predicate = answer.get_word(answer.find_predicate_index(answer.get_word_index(start_index)))
-        if word.particle and (
-            word.particle not in "이가을를"
-            or (word.particle in "이가" and predicate.stem != "있" and not predicate.has_tag("VCP"))
-        ):
-            return None
-        target = answer.words[answer.get_word_index(count.match.start("counter"))]
-        return COUNTER_CHOICE.build_finding(
-            target.start_index,
-            target.end_index,
-            replace_noun(target, counter),
-            noun=word.noun,
-            counter=count.counter,
-            expected=counter,
-        )
+        if noun.noun in entry.nouns.split() and count.counter in entry.wrong.split():
+            return COUNTER_CHOICE.build_finding(
+                word.start_index,
+                word.end_index,
+                replace_noun(word, counter),
+                noun=noun.noun,
+                counter=count.counter,
+                expected=counter,
+            )
     return None
+
+
+def check_numeral(count: Count) -> Finding | None:
+    # Digits are read correctly by definition.
+    if count.answer.canonical.is_from_digits(count.start_index):
+        return None
+    selected = select_numeral(count)
+    if selected is None or NUMBER_PREFIX_PATTERN.search(count.text_before):
+        return None
+    rule, numeral = selected
+    if not is_count(count, numeral):
+        return None
+    if count.counter in PRICE_COUNTERS:
+        corrected, counter = f"{numeral}{count.counter[0]} 원", "원"
+    else:
+        separator = "" if count.counter == "월" else " "
+        corrected, counter = numeral + separator + count.counter, count.counter
+    return rule.build_finding(count.start_index, count.end_index, corrected, counter=counter)
 
 
 def select_numeral(count: Count) -> tuple[Rule, str] | None:
     """Return the rule that the numeral breaks and the numeral that its counter takes."""
     native, sino = spell_native_number(count.number), spell_sino_number(count.number)
     counter = count.counter
-    if counter in get_words("sino_counters") and (counter != "분" or is_minute(count)):
-        month = IRREGULAR_MONTHS.get(count.number, sino)
-        return None if count.numeral == sino else (SINO_NUMBER, month if counter == "월" else sino)
-    if count.numeral == native:
+    if takes_sino_number(count):
+        expected = IRREGULAR_MONTHS.get(count.number, sino) if counter == "월" else sino
+        return None if count.numeral == sino else (SINO_NUMBER, expected)
+    if count.numeral == native or counter in PRICE_COUNTERS:
         return None
     if count.numeral != sino:
         return SHORT_NUMBER, native
-    is_topic = count.answer.text.startswith(
-        ("은", "부터", "까지", "에"), count.match.end("counter")
-    )
-    if counter in ORDINAL_COUNTERS and (is_topic or not follows_counted_noun(count)):
-        return None
-    if count.number > MAX_NATIVE_ONLY.get(counter, DEFAULT_MAX_NATIVE_ONLY):
+    if is_ordinal(count) or count.number > MAX_NATIVE_ONLY.get(counter, DEFAULT_MAX_NATIVE_ONLY):
         return None
     return NATIVE_NUMBER, "첫" if counter == "번째" and count.number == 1 else native
 
 
-def is_minute(count: Count) -> bool:
-    """분 also counts people, with native numbers: 두 분."""
-    following = count.answer.text[count.match.end("counter") :][:6]
-    is_duration = re.match(r"(쯤|정도|만|이)?(걸|동안|후|전에|뒤에|기다)", following) is not None
-    is_clock_time = re.search(r"[한두세네섯곱덟홉열]시간?$", count.text_before) is not None
-    return (
-        is_clock_time and (count.number >= 10 or following.startswith(("에", "이에요", "입니다")))
-    ) or (is_duration and (count.number >= 5 or "기다" not in following))
-
-
-def follows_counted_noun(count: Count) -> bool:
-    """True after a thing that this counter counts, or any listed thing for a cup or a piece."""
-    nouns = get_words("things", "people", "animals")
-    if count.counter in ORDINAL_COUNTERS:
-        entry = load_counted_nouns().get(count.counter)
-        nouns = frozenset(entry.nouns.split() if entry else ())
-    return re.sub("[이가을를]$", "", count.text_before).endswith(tuple(nouns)) or (
-        count.text_before.endswith(tuple(nouns))
-    )
-
-
-def check_numeral(count: Count) -> Finding | None:
-    answer, match = count.answer, count.match
-    selected = select_numeral(count)
-    if selected is None or answer.canonical.is_from_digits(match.start()):
-        return None
-    # Part of a larger number, or an ordinal: 백이 명, 제삼 장.
-    if count.text_before.endswith(tuple("백천만십제점")) and not count.text_before.endswith("어제"):
-        return None
-    # 한 만 원 means "about 10,000 won", and 네 is also "yes".
-    if count.counter in PRICE_COUNTERS and count.numeral in ("한", "네", "하나"):
-        return None
-    rule, numeral = selected
-    if not is_count(count, numeral):
-        return None
+def takes_sino_number(count: Count) -> bool:
     if count.counter in PRICE_COUNTERS:
-        corrected = f"{numeral}{count.counter[0]} 원"
-    else:
-        corrected = numeral + ("" if count.counter == "월" else " ") + count.counter
-    return rule.build_finding(
-        match.start(),
-        match.end("counter"),
-        corrected,
-        counter="원" if count.counter in PRICE_COUNTERS else count.counter,
-    )
+        # 한 만 원 means "about 10,000 won", 하나 만 원 is a unit price, and 네 is also "yes".
+        is_valid_multiple = count.number < 10 or count.counter == "만원"
+        return is_valid_multiple and count.numeral not in ("한", "네", "하나", "둘", "셋", "넷")
+    if count.counter != "분":
+        return count.counter in get_words("sino_counters")
+    is_large = count.number >= MIN_UNAMBIGUOUS_MINUTES
+    if CLOCK_HOUR_PATTERN.search(count.text_before):
+        return is_large or count.text_after.startswith(("에", "이에요", "입니다"))
+    is_wait = is_large and count.text_after.startswith(("기다", "만기다"))
+    return is_wait or DURATION_PATTERN.match(count.text_after) is not None
 
 
-def is_count(count: Count, numeral: str) -> bool:
-    """True if the match is a number with its counter, not syllables of other words."""
-    answer, match = count.answer, count.match
-    is_supported = follows_counted_noun(count) or has_count_context(count)
-    if count.numeral + count.counter in get_words("counter_lookalikes") and not is_supported:
+def is_ordinal(count: Count) -> bool:
+    """True where a Sino-Korean number is a label: 삼 번 출구, 책 오 권은."""
+    if count.counter == "번":
+        return not (FREQUENCY_PATTERN.search(count.text_before) or has_count_context(count))
+    if count.counter not in ORDINAL_COUNTERS:
         return False
-    first = answer.get_morpheme(match.start())
-    if count.numeral == "이" and not has_count_context(count):
-        return False
-    comparison = answer.compare_replacement(*match.span("numeral"), numeral)
-    counter_index = match.start() + len(numeral)
-    if not any(
-        item.is_noun and item.end_index == counter_index + len(count.counter)
-        for item in comparison.corrected_morphemes
-    ):
-        return False
-    counter = answer.get_morpheme(match.start("counter"))
-    is_numeral = first.tag in ("NR", "MM") and first.start_index == match.start()
-    if (
-        is_numeral
-        and counter.is_noun
-        and counter.form
-        in (count.counter, count.counter[0] + "" if count.counter in PRICE_COUNTERS else "")
-    ):
-        return True
-    if is_supported and has_count_context(count) and first.start_index == match.start():
-        return comparison.score_gain > MIN_SCORE_GAIN
-    return comparison.score_gain > MIN_SCORE_GAIN_OVER_WORD and first.start_index == match.start()
-
-
-def has_count_context(count: Count) -> bool:
-    """True where the words around the match expect a count: 커피 이 잔 주세요, 오후 이 시에."""
-    following = count.answer.text[count.match.end("counter") :][:4]
-    if count.counter == "시":
-        return re.match(r"에|반|부터|까지|쯤|예요|입니다|[이삼사오]?십|오분", following) is not None
-    if count.counter == "시간":
-        return following.startswith(("걸", "동안", "쯤", "정도")) and (
-            count.numeral != "이" or not following.startswith("동안")
-        )
-    if count.counter == "살":
-        return following.startswith(("이에요", "입니다", "이야", "때"))
-    if count.counter in ("월", "일", "층"):
-        return following.startswith("에") and count.numeral + count.counter not in ("세일", "세월")
-    if count.counter in ("사람", "달", "가지", "줄", "대", "판", "상자"):
-        return False
-    is_request = following.startswith(
-        (
-            "주세",
-            "주시",
-            "만주",
-            "있",
-            "이있",
-            "가있",
-            "하고",
-            "이에요",
-            "예요",
-            "입니다",
-            "샀",
-            "마셨",
-            "먹었",
-            "을샀",
-            "를샀",
-        )
-    )
-    is_particle = (
-        count.numeral == "이"
-        and count.answer.get_morpheme(count.match.start()).tag == "JKS"
-        and count.counter in ("병", "개", "장", "벌")
-    )
-    return (
-        is_request
-        and not is_particle
-        and (
-            count.numeral != "이" or follows_counted_noun(count) or count.counter in ("명", "마리")
-        )
-    )
+    entry = load_counted_nouns().get(count.counter)
+    is_counted = entry is not None and count.follows_noun(frozenset(entry.nouns.split()))
+    return not is_counted or count.text_after.startswith(("은", "부터", "까지", "에"))

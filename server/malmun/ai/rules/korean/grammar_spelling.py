@@ -1,4 +1,4 @@
-"""Particles and endings typed as they sound: 저한태, 그레서, 저에 가족. Vocabulary is not checked."""
+"""Particles and endings typed as they sound: 저한태, 그레서, 저에 가족."""
 
 import re
 from collections.abc import Iterator

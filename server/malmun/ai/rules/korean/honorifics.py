@@ -10,9 +10,8 @@ from malmun.ai.feedback import Finding
 from malmun.ai.rules.data_files import read_rule_data
 from malmun.ai.rules.korean.answer import Answer
 from malmun.ai.rules.korean.inflection import attach_particle, join_morphemes, replace_noun
-from malmun.ai.rules.korean.morphology import Word
+from malmun.ai.rules.korean.morphology import Word, contains_noun, contains_object, contains_text
 from malmun.ai.rules.korean.rule import Rule
-from malmun.ai.rules.korean.word_lists import get_words
 
 SELF_HONORIFIC = Rule("self_honorific", "honorific", "tone")
 SELF_HONORIFIC_NOUN = Rule("self_honorific_noun", "honorific", "tone")
@@ -53,12 +52,9 @@ def find_honorific_errors(answer: Answer) -> Iterator[Finding]:
 def check_noun(answer: Answer, index: int) -> Finding | None:
     word = answer.get_word(index + 1)
     plain = load_honorifics().nouns.get(word.noun)
-    is_own = answer.words[index].text in SPEAKER_POSSESSIVES or (
-        word.noun in ("성함", "연세", "생신")
-        and word.particle in ("이", "가")
-        and answer.get_word(answer.find_predicate_index(index)).has_tag("VCP")
-    )
-    if plain is None or not is_own:
+    # 저는 성함이 존이에요 is about the speaker; 저는 성함이 궁금해요 is not.
+    is_stated = word.is_subject and answer.get_next_predicate(index).has_tag("VCP")
+    if plain is None or not (answer.words[index].text in SPEAKER_POSSESSIVES or is_stated):
         return None
     return SELF_HONORIFIC_NOUN.build_finding(
         word.start_index, word.end_index, replace_noun(word, plain), original=word.noun
@@ -67,18 +63,15 @@ def check_noun(answer: Answer, index: int) -> Finding | None:
 
 def check_predicate(answer: Answer, subject_index: int) -> Finding | None:
     index = answer.find_predicate_index(subject_index)
-    word = answer.get_word(index)
-    # 저는 책을 읽고 계세요: the auxiliary has the same subject.
-    if word.last_ending in ("고", "지") and answer.get_word(index + 1).stem in (
-        "계시",
-        "싶",
-        "않",
-        "있",
-    ):
-        word = answer.words[index + 1]
-    if not word.is_final or has_other_subject(answer, subject_index, index):
+    word, following = answer.get_word(index), answer.get_word(index + 1)
+    subject, between = answer.words[subject_index], answer.words[subject_index + 1 : index]
+    # An auxiliary has the same subject: 저는 책을 읽고 계세요.
+    if word.last_ending in ("고", "지") and following.stem in ("계시", "싶", "않", "있"):
+        word = following
+    is_future = word.last_ending == "ㄹ" and following.text in ("거예요", "겁니다")
+    if not (word.is_final or is_future) or has_other_subject(subject, word, between):
         return None
-    corrected = build_plain_form(word, answer.words[subject_index + 1 : index])
+    corrected = build_plain_form(word, between)
     if corrected is None:
         return None
     return SELF_HONORIFIC.build_finding(
@@ -86,65 +79,49 @@ def check_predicate(answer: Answer, subject_index: int) -> Finding | None:
     )
 
 
-def has_other_subject(answer: Answer, subject_index: int, predicate_index: int) -> bool:
-    """True for 저는 어머니가 계세요, and for an order such as 저는 커피 주세요."""
-    predicate = answer.get_word(predicate_index)
-    between = answer.words[subject_index + 1 : predicate_index]
-    if predicate.stem in get_words("request_verbs") or predicate.last_ending in (
-        "ㅂ시오",
-        "십시오",
-    ):
+def has_other_subject(subject: Word, predicate: Word, between: list[Word]) -> bool:
+    """True for 저는 어머니가 계세요 and for an order such as 저는 커피 주세요."""
+    if predicate.is_listed("request_verbs") or predicate.text.endswith("시오"):
         return True
-    if any(word.is_punctuation or word.text == "좀" for word in between):
+    if contains_text(between, "좀", ","):
         return True
-    source_index = answer.canonical.source_spans[predicate.end_index - 1].end_index
-    if answer.canonical.source[source_index:].lstrip().startswith("?"):
+    # In 제가 보이세요? and 제가 싫으세요? the listener is the one who sees or feels.
+    if subject.particle == "가" and (predicate.is_adjective or predicate.stem in ("보이", "들리")):
         return True
+    # A bare noun before the copula is part of the predicate: 저는 영어 선생님이세요.
+    subject_particles = ("이", "가", "은", "는", "도", "께서", "께서는")
     return any(
-        word.particle in ("께서", "께서는")
-        or (
-            word.particle in ("", "이", "가", "은", "는", "도")
-            and is_person(word)
-            and not (predicate.has_tag("VCP") and not word.particle)
-        )
+        word.particle in subject_particles or not (word.particle or predicate.has_tag("VCP"))
         for word in between
+        if word.is_listed("people") or word.noun.endswith(("님", "분"))
     )
 
 
-def is_person(word: Word) -> bool:
-    return word.noun in get_words("people") or word.noun.endswith(("님", "분"))
+def select_plain_stem(word: Word, between: list[Word]) -> str | None:
+    """Return the stem and tag that replace an honorific verb, such as 먹/VV for 드시."""
+    is_honorific = word.has_ending(*HONORIFIC_INFIXES, *HONORIFIC_ENDINGS)
+    # 사세요 and 드셨어요 are also forms of 살다 and 드시다.
+    if word.stem == "사" and is_honorific and not contains_object(between):
+        return "살/VV" if contains_noun(between, "places") else None
+    is_meal = word.stem == "들" and is_honorific and contains_noun(between, "things", "time_parts")
+    if word.stem == "드시" or is_meal:
+        return "마시/VV" if contains_noun(between, "drinks") else "먹/VV"
+    return load_honorifics().verbs.get(word.stem)
 
 
 def build_plain_form(word: Word, between: list[Word]) -> str | None:
     """Return `word` without its honorific, or None if it has none."""
-    stem = word.stem
-    is_honorific = word.has_ending(*HONORIFIC_INFIXES, *HONORIFIC_ENDINGS)
-    if (
-        stem == "들"
-        and is_honorific
-        and any(item.noun in get_words("things", "time_parts") for item in between)
-    ):
-        stem = "드시"
-    plain = load_honorifics().verbs.get(stem)
-    if plain is None and not is_honorific:
-        return None
-    if (
-        stem == "사"
-        and any(item.particle == "에" for item in between)
-        and not any(item.particle in ("을", "를") for item in between)
-    ):
-        plain = "살/VV"
-    if stem == "드시" and any(item.noun in get_words("drinks") for item in between):
-        plain = "마시/VV"
     endings = [
         ("어요" if item.form in HONORIFIC_ENDINGS else item.form, item.tag)
         for item in word.endings
         if item.form not in HONORIFIC_INFIXES
     ]
-    if plain:
-        form, _, tag = plain.partition("/")
+    if plain_stem := select_plain_stem(word, between):
+        form, _, tag = plain_stem.partition("/")
         return join_morphemes([(form, tag), *endings])
-    morphemes = [(item.form, item.tag) for item in word.morphemes if not item.tag.startswith("E")]
+    if not word.has_ending(*HONORIFIC_INFIXES, *HONORIFIC_ENDINGS):
+        return None
     if word.has_tag("VCP") and endings == [("어요", "EF")]:
-        return attach_particle("".join(form for form, _ in morphemes[:-1]), "이에요")
+        return attach_particle(word.noun, "이에요") if word.noun else None
+    morphemes = [(item.form, item.tag) for item in word.morphemes if item not in word.endings]
     return join_morphemes([*morphemes, *endings])

@@ -1,11 +1,13 @@
 """Groups the analyser's morphemes into words. Tags are those of the Sejong tag set."""
 
 import re
+from collections.abc import Iterable
 from dataclasses import dataclass
 from functools import cached_property
 
 from kiwipiepy import PretokenizedToken
 
+from malmun.ai.rules.korean.word_lists import get_words
 from malmun.language.korean import get_analyser
 
 NOUN_TAGS = ("NN", "NP", "NR", "XSN", "SL")
@@ -104,6 +106,15 @@ class Word:
         return self.has_tag("EF")
 
     @property
+    def is_subject(self) -> bool:
+        """True for a subject or a topic."""
+        return self.particle in ("이", "가", "은", "는")
+
+    @property
+    def is_object(self) -> bool:
+        return self.particle in ("을", "를")
+
+    @property
     def is_punctuation(self) -> bool:
         return self.tag.startswith("S") and self.tag not in ("SL", "SH", "SN")
 
@@ -111,11 +122,27 @@ class Word:
     def text_before_particle(self) -> str:
         return self.text.removesuffix(self.particle)
 
+    def is_listed(self, *list_names: str) -> bool:
+        """True when the word's stem, or else its noun, is in one of the named word lists."""
+        return (self.stem or self.noun) in get_words(*list_names)
+
     def has_tag(self, tag: str) -> bool:
         return any(item.tag.startswith(tag) for item in self.morphemes)
 
     def has_ending(self, *forms: str) -> bool:
         return any(item.form in forms for item in self.endings)
+
+
+def contains_noun(words: Iterable[Word], *list_names: str) -> bool:
+    return any(word.noun in get_words(*list_names) for word in words)
+
+
+def contains_text(words: Iterable[Word], *texts: str) -> bool:
+    return any(word.text in texts for word in words)
+
+
+def contains_object(words: Iterable[Word]) -> bool:
+    return any(word.is_object for word in words)
 
 
 def analyse_morphemes(text: str, offset: int = 0) -> tuple[list[Morpheme], float]:
@@ -153,11 +180,12 @@ def group_words(text: str, morphemes: list[Morpheme]) -> list[Word]:
 
 def is_same_word(group: list[Morpheme], morpheme: Morpheme) -> bool:
     previous = group[-1]
-    if previous.tag in ("SF", "SP"):
+    if previous.tag in ("SF", "SP") or morpheme.tag in ("SF", "SP"):
         return False
     if morpheme.tag.startswith(DEPENDENT_TAGS) or previous.tag == "XPN":
         return True
-    if morpheme.start_index < previous.end_index:
+    # A contracted or elided morpheme has no syllable of its own.
+    if morpheme.start_index < previous.end_index or morpheme.start_index == morpheme.end_index:
         return True
     if not morpheme.is_predicate:
         return False

@@ -55,12 +55,12 @@ def is_negated_work(answer: Answer, index: int) -> bool:
     time_nouns = get_words("past_times", "future_times", "time_parts", "other_times")
     previous = answer.get_word(index - 1)
     has_setting = previous.morphemes[0].form in time_nouns or previous.particle.startswith("에서")
-    return has_setting and not answer.words[index].is_attribute
+    return (has_setting or previous.text == "저는") and not answer.words[index].is_attribute
 
 
 def check_order(adverb: Word, predicate: Word) -> Finding | None:
     noun = predicate.stem.removesuffix("하")
-    if noun == predicate.stem or noun not in get_words("separable_nouns") - {"사랑"}:
+    if noun == predicate.stem or noun not in get_words("separable_nouns"):
         return None
     return NEGATION_ORDER.build_finding(
         adverb.start_index,

@@ -60,12 +60,13 @@ def is_candidate(answer: Answer, index: int, particle: str) -> bool:
     morpheme = answer.get_morpheme(index)
     if morpheme.is_unknown:
         return True
-    if morpheme.start_index < index:
+    is_longer = morpheme.end_index > index + len(particle)
+    if morpheme.start_index < index or (is_longer and morpheme.tag.startswith(("N", "M"))):
         return False
     previous = answer.get_morpheme(index - 1)
-    if previous.is_noun or previous.tag == "MAG":
+    if previous.is_noun or previous.tag == "MAG" or (particle == "은" and previous.tag == "JKB"):
         return True
-    nouns = get_words("people", "places", "things", "one_syllable_nouns")
+    nouns = get_words("people", "places", "things", "one_syllable_nouns", "event_nouns")
     is_listed = any(answer.text[max(index - size, 0) : index] in nouns for size in (1, 2, 3))
     return is_listed and not previous.tag.startswith("J")
 
@@ -83,10 +84,17 @@ def find_noun_index(comparison: Comparison, index: int, expected: str) -> int | 
         is_particle = is_particle or after[0].tag.startswith(("VCP", "EF", "JKQ", "JX"))
     else:
         is_particle = after[0].tag.startswith("J") and after[0].form.startswith(expected)
+    # 이거 은으로: a particle after the match makes it a noun.
+    if expected in ("는", "를", "가") and any(item.tag == "JKB" for item in after[1:2]):
+        return None
     if not is_particle or not before or before[-1].end_index != index:
         return None
-    noun = before[-2] if before[-1].tag == "XSN" and len(before) > 1 else before[-1]
-    return noun.start_index if is_known_noun(noun, index) else None
+    # The noun may carry a suffix or another particle: 선생님는, 주말에은.
+    while len(before) > 1 and before[-1].tag in ("XSN", "JKB"):
+        before.pop()
+    # No other word has 를 or 는 after a name that ends in a consonant.
+    is_marked_name = expected in ("을", "은") and before[-1].tag == "NNP"
+    return before[-1].start_index if is_marked_name or is_known_noun(before[-1], index) else None
 
 
 def is_known_noun(noun: Morpheme, end_index: int) -> bool:
@@ -96,7 +104,9 @@ def is_known_noun(noun: Morpheme, end_index: int) -> bool:
 
 
 def is_more_probable(answer: Answer, comparison: Comparison, index: int, particle: str) -> bool:
-    if comparison.has_same_morphemes:
+    # The analyser reads an opening 저은 as a form of 젓다.
+    is_opening = answer.get_word(answer.get_word_index(index - 1) - 1).tag == "SF"
+    if comparison.has_same_morphemes or (is_opening and answer.text.startswith("저은", index - 1)):
         return True
     morpheme = answer.get_morpheme(index)
     if morpheme.tag.startswith("J") and answer.get_morpheme(index - 1).is_noun:
@@ -113,9 +123,17 @@ def has_other_reading(answer: Answer, noun: str, index: int, particle: str) -> b
     following = answer.text[index + len(particle) : index + len(particle) + 4]
     if noun + particle[0] in get_words("particle_lookalikes"):
         return True
+    if particle == "이" and answer.get_morpheme(index).tag == "MM":
+        return noun in get_words("address_nouns") and answer.get_morpheme(index + 1).is_noun
+    if particle in ("이", "은") and is_name(answer.get_morpheme(index - 1)):
+        return not answer.get_morpheme(index).tag.startswith("J")
     if particle == "과":
         return following.startswith(tuple(get_words("department_followers")))
     return particle in WORD_LIKE_FORMS and following.startswith((".", "?", "!", "요."))
+
+
+def is_name(morpheme: Morpheme) -> bool:
+    return morpheme.tag == "NNP" and morpheme.form not in get_words("places", "things")
 
 
 def select_rule(noun: str, particle: str) -> Rule:

@@ -11,6 +11,7 @@ from malmun.ai.rules.korean.word_lists import get_words
 
 TIME_WITHOUT_PARTICLE = Rule("time_without_particle", "particle_choice")
 TIME_PARTICLE = Rule("time_particle", "particle_choice")
+MISSING_TIME_PARTICLE = Rule("missing_time_particle", "particle_choice", is_hint=True)
 STACKED_PARTICLES = Rule("stacked_particles", "particle_form")
 SUBJECT_PRONOUN = Rule("subject_pronoun", "particle_form")
 
@@ -20,15 +21,14 @@ CLOCK_NOUNS = ("시", "반")
 
 def find_particle_use_errors(answer: Answer) -> Iterator[Finding]:
     for index, word in enumerate(answer.words):
-        if not word.particle or word.is_predicate or not word.text.endswith(word.particle):
+        if word.is_predicate or not word.text.endswith(word.particle):
             continue
         noun = word.text_before_particle
         if has_redundant_time_particle(answer, index):
-            yield build_finding(
-                TIME_WITHOUT_PARTICLE,
-                word,
-                noun + word.particle[1:].replace("는", attach_particle(noun, "은")[-1]),
-            )
+            corrected = attach_particle(noun, "은") if word.particle == "에는" else noun
+            yield build_finding(TIME_WITHOUT_PARTICLE, word, corrected)
+        elif lacks_time_particle(answer, index):
+            yield build_finding(MISSING_TIME_PARTICLE, word, noun + "에")
         elif has_place_particle_on_time(answer, index):
             yield build_finding(TIME_PARTICLE, word, noun + "에")
         elif word.noun and word.particle in STACKED_FORMS:
@@ -54,18 +54,27 @@ def has_redundant_time_particle(answer: Answer, index: int) -> bool:
     if noun not in get_words("times_without_particle") or word.particle not in ("에", "에는"):
         return False
     # The noun is an argument, not a time, in 어제에 비해 and 오늘에 이르다.
-    predicate = answer.get_word(answer.find_predicate_index(index))
-    is_modified = (
-        answer.get_word(index - 1).is_modifier or answer.get_word(index - 1).particle == "의"
-    )
-    return not is_modified and predicate.stem not in get_words("time_argument_verbs")
+    previous = answer.get_word(index - 1)
+    is_modified = previous.is_modifier or previous.particle == "의"
+    return not is_modified and not answer.get_next_predicate(index).is_listed("time_argument_verbs")
+
+
+def is_clock_time(answer: Answer, index: int) -> bool:
+    previous = answer.get_word(index - 1)
+    return answer.words[index].noun in CLOCK_NOUNS and previous.tag in ("NR", "MM", "NNB")
+
+
+def lacks_time_particle(answer: Answer, index: int) -> bool:
+    """True for 일곱 시 일어나요, where speakers seldom drop 에."""
+    is_bare_time = not answer.words[index].particle and is_clock_time(answer, index)
+    return is_bare_time and answer.get_word(index + 1).is_listed("action_verbs", "scheduled_verbs")
 
 
 def has_place_particle_on_time(answer: Answer, index: int) -> bool:
     word = answer.words[index]
-    if word.particle != "에서" or word.noun not in (*get_words("time_parts"), *CLOCK_NOUNS):
-        return False
-    if word.noun in CLOCK_NOUNS and answer.get_word(index - 1).tag not in ("NR", "MM", "NNB"):
+    if word.particle != "에서" or not (
+        word.is_listed("time_parts") or is_clock_time(answer, index)
+    ):
         return False
     # 에서 also opens a range: 두 시에서 세 시 사이, 금요일에서 월요일로.
     following = [item for _, item in answer.iterate_following(index)]
@@ -73,6 +82,6 @@ def has_place_particle_on_time(answer: Answer, index: int) -> bool:
         item.particle.startswith(("까지", "로", "으로")) or item.noun in ("사이", "시", "분")
         for item in following
     )
-    predicate = answer.get_word(answer.find_predicate_index(index))
-    verbs = get_words("action_verbs", "motion_verbs", "scheduled_verbs")
-    return not is_range and predicate.stem in verbs and word.noun not in ("휴가", "생일")
+    predicate = answer.get_next_predicate(index)
+    is_event = predicate.is_listed("action_verbs", "motion_verbs", "scheduled_verbs")
+    return is_event and not is_range and word.noun not in ("휴가", "생일")

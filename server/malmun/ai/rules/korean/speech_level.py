@@ -18,9 +18,9 @@ FORMAL_HINT = Rule("formal_ending_hint", "politeness", "tone", is_hint=True)
 CASUAL_HINT = Rule("casual_ending_hint", "politeness", "tone", is_hint=True)
 
 # 반말 endings that 요 makes polite, and those that 해요체 replaces.
-ADDRESSED_ENDINGS = ("어", "ㄹ게", "을게", "ㄹ래", "을래", "거든", "잖아")
+ADDRESSED_ENDINGS = ("어", "ㄹ게", "을게", "ㄹ래", "을래", "거든", "잖아", "대")
 REPLACED_ENDINGS = ("야", "자", "니", "냐", "느냐", "으니", "어라", "ㄴ다", "는다", "다")
-SELF_TALK_ENDINGS = ("지", "네", "ㄹ까", "을까")
+SELF_TALK_ENDINGS = ("지", "네", "ㄹ까", "을까", "는데", "ㄴ데", "은데")
 HUMBLE_PRONOUNS = {"나": "저", "내": "제", "난": "전", "날": "저를"}
 POLITE_WORDS = {"응": "네", "안녕": "안녕하세요", "아니": "아니요"}
 FORMAL_ALTERNATIVES = {"고맙": "감사합니다", "미안하": "죄송합니다", "반갑": "반갑습니다"}
@@ -59,9 +59,13 @@ def check_ending(answer: Answer, index: int) -> Finding | None:
         return None
     if word.morphemes[-1] != word.endings[-1] or word.morphemes[0].tag.startswith("E"):
         return None
+    if word.text in ("아냐", "말야", "테니"):
+        return None
     # 맛있다! is an exclamation, which speakers use in front of anyone.
     is_exclamation = ending == "다" and not word.has_tag("VCP") and not word.has_ending("었")
     is_self_talk = is_exclamation or (ending in SELF_TALK_ENDINGS and word.stem != "말")
+    if any(item.text in ("같이", "우리") for item in answer.iterate_preceding(index)):
+        is_self_talk = is_self_talk and not ending.endswith("까")
     polite = build_polite_form(word)
     alternative = FORMAL_ALTERNATIVES.get(word.stem) if len(word.endings) == 1 else None
     if answer.register == "formal" and is_statement(answer, index):
@@ -75,7 +79,7 @@ def check_ending(answer: Answer, index: int) -> Finding | None:
 def ends_sentence(answer: Answer, index: int) -> bool:
     word, following = answer.words[index], answer.get_word(index + 1)
     if following.tag == "SF":
-        return word.is_final or word.last_ending == "어"
+        return word.is_final or word.last_ending in ("어", "니", "으니")
     # Without punctuation, -어 and -다 may also join clauses or verbs.
     is_unambiguous = (
         word.last_ending in ("ㄹ게", "을게", "ㄹ래", "을래")
@@ -89,13 +93,21 @@ def ends_sentence(answer: Answer, index: int) -> bool:
 def is_statement(answer: Answer, index: int) -> bool:
     """False for a question, request or proposal, where -습니다 would change the meaning."""
     word = answer.words[index]
-    source_index = answer.canonical.source_spans[word.end_index - 1].end_index
     preceding = list(answer.iterate_preceding(index))
-    if answer.canonical.source[source_index:].lstrip().startswith("?"):
+    if answer.has_question_mark(word):
         return False
     if any(item.morphemes[0].form in get_words("question_words") for item in [word, *preceding]):
         return False
-    if word.last_ending not in ("어", "어요", "야", "에요", "예요", "다", "ㄴ다", "는다"):
+    if "잖" in word.text or word.last_ending not in (
+        "어",
+        "어요",
+        "야",
+        "에요",
+        "예요",
+        "다",
+        "ㄴ다",
+        "는다",
+    ):
         return False
     is_state = any(map(word.has_tag, ("EP", "VA", "VC", "XSA"))) or word.stem in ("싶", "있")
     return is_state or any(item.noun in ("저", "나") for item in preceding)

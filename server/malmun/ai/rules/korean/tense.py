@@ -7,7 +7,7 @@ from functools import cache
 from malmun.ai.feedback import Finding
 from malmun.ai.rules.korean.answer import Answer
 from malmun.ai.rules.korean.inflection import replace_endings
-from malmun.ai.rules.korean.morphology import Word
+from malmun.ai.rules.korean.morphology import Word, contains_noun
 from malmun.ai.rules.korean.rule import Rule
 from malmun.ai.rules.korean.word_lists import get_words
 
@@ -17,7 +17,11 @@ FUTURE_TIME = Rule("future_time", "tense")
 STATEMENT_ENDINGS = ("어요", "어", "습니다", "ㅂ니다", "습니까", "ㅂ니까")
 FUTURE_AUXILIARIES = {"어요": "거예요", "어": "거야", "습니다": "겁니다", "ㅂ니다": "겁니다"}
 ADVERBIAL_PARTICLES = ("", "에", "에는", "에도", "은", "는", "도")
-ELAPSED_TIME = r"(?:[한두세네섯곱덟홉열몇]시간|[일이삼사오육칠팔구십몇]년|[한두세네섯곱덟홉열몇]달|[일이삼사몇]주일?|개월|며칠|이틀|[이삼사오육칠십]일|얼마|조금|방금)전"
+# A count of time before 전, "ago".
+ELAPSED_TIME = (
+    r"(?:[한두세네섯곱덟홉열몇](?:시간|달)|[일이삼사오육칠팔구십몇](?:년|개월|주일?|일)"
+    r"|며칠|이틀|얼마|조금|방금)전"
+)
 
 
 @cache
@@ -26,7 +30,7 @@ def compile_time_pattern() -> re.Pattern[str]:
         return "|".join(sorted(get_words(list_name), key=len, reverse=True))
 
     return re.compile(
-        f"(?:(?P<past>{join_words('past_times')}|{ELAPSED_TIME})"
+        f"(?:(?P<past>{join_words('past_times')}|(?P<elapsed>{ELAPSED_TIME}))"
         f"|(?P<future>{join_words('future_times')}))"
         f"(?:{join_words('time_parts')})*"
     )
@@ -46,16 +50,39 @@ def check_time_expression(answer: Answer, match: re.Match[str]) -> Finding | Non
     if index is None:
         return None
     word, between = answer.words[index], answer.words[time_index + 1 : index]
-    if any(
-        item.text_before_particle
-        in get_words("other_times", "future_times" if match["past"] else "past_times")
-        for item in between
-    ):
+    contrasting_times = get_words("other_times", "future_times" if match["past"] else "past_times")
+    if any(item.text_before_particle in contrasting_times for item in between):
+        return None
+    if contains_noun(between, "cause_nouns"):
         return None
     time = answer.canonical.get_source_text(*match.span())
-    if match["past"]:
-        return check_past(answer, index, time, bool(answer.words[time_index].particle))
-    return check_future(word, between, time)
+    if match["future"]:
+        # Without a particle the time word may modify the object: 다음 달 월세를 보냈어요.
+        following = answer.words[time_index + 1]
+        is_modified = following.is_object and not answer.words[time_index].particle
+        if is_modified and not following.is_listed(
+            "things", "people", "places", "vehicles", "activity_nouns", "time_parts"
+        ):
+            return None
+        return check_future(word, between, time)
+    # Without a particle the time word may modify a thing that exists now: 어제 사진 있어요?
+    has_setting = (
+        answer.words[time_index].particle.startswith(("에", "은", "는"))
+        or any(item.particle == "에" for item in between)
+        or contains_noun(between, "event_nouns", "duration_nouns")
+    )
+    if word.stem in ("있", "없") and not has_setting:
+        return None
+    if word.is_listed("state_verbs") and not is_listening(word, between):
+        return None
+    return check_past(word, answer.get_word(index + 1), time)
+
+
+def is_listening(word: Word, between: list[Word]) -> bool:
+    """The analyser reads 수업을 들어요 as 들다, which is a state in 마음에 들어요."""
+    return word.stem == "들" and any(
+        item.is_object and item.is_listed("heard_nouns") for item in between
+    )
 
 
 def is_adverbial(answer: Answer, match: re.Match[str]) -> bool:
@@ -68,23 +95,13 @@ def is_adverbial(answer: Answer, match: re.Match[str]) -> bool:
     if answer.text[match.end() : last_word.end_index] not in ADVERBIAL_PARTICLES:
         return False
     # 출발 이틀 전에 is relative to an event, not to now.
-    if (
-        match.group().endswith("전")
-        and match.group() not in get_words("past_times")
-        and not match.group().endswith("오전")
-    ):
+    if match["elapsed"]:
         preceding = answer.iterate_preceding(first_index)
         return all(word.tag == "NR" or word.noun in ("저", "나", "우리") for word in preceding)
     if last_word.particle:
         return True
     following = answer.get_word(last_index + 1)
-    is_modifier = following.noun in get_words("time_modified_nouns") and following.particle in (
-        "은",
-        "는",
-        "이",
-        "가",
-        "",
-    )
+    is_modifier = following.is_listed("time_modified_nouns") and not following.is_object
     return not is_modifier and match.group() not in ("옛날", "예전", "작년", "내년")
 
 
@@ -118,22 +135,10 @@ def is_sequence(answer: Answer, index: int) -> bool:
     return is_linked and next_word.stem in get_words("brief_actions")
 
 
-def check_past(answer: Answer, index: int, time: str, has_particle: bool) -> Finding | None:
-    word, following = answer.words[index], answer.get_word(index + 1)
-    if not word.stem or word.has_tag("EP") or word.stem in get_words("state_verbs"):
+def check_past(word: Word, following: Word, time: str) -> Finding | None:
+    if not word.stem or word.has_tag("EP"):
         return None
     is_adjective = word.is_adjective
-    # The time word may modify a noun that exists now: 어제 사진 있어요?
-    between = [item for item in answer.iterate_preceding(index) if item.noun]
-    if (
-        word.stem in ("있", "없")
-        and not has_particle
-        and not any(
-            item.noun in get_words("event_nouns", "duration_nouns") or item.particle == "에"
-            for item in between
-        )
-    ):
-        return None
     if is_adjective and word.stem not in get_words("temporary_states"):
         return None
     ending, end_index = word.last_ending, word.end_index
@@ -145,7 +150,7 @@ def check_past(answer: Answer, index: int, time: str, has_particle: bool) -> Fin
     if ending not in STATEMENT_ENDINGS:
         return None
     corrected = replace_endings(word, [("었", "EP"), (ending.replace("ㅂ니", "습니"), "EF")])
-    original = answer.canonical.get_source_text(word.start_index, end_index)
+    original = word.text if end_index == word.end_index else f"{word.text} {following.text}"
     return PAST_TIME.build_finding(
         word.start_index, end_index, corrected, original=original, time=time
     )

@@ -1,6 +1,6 @@
 # With one of `nouns`, each stem in `wrong` is replaced by `expected`, a stem with its tag.
 - nouns: 신발 구두 운동화 양말 부츠 슬리퍼 샌들 장화 스타킹 하이힐 등산화
-  wrong: 입 쓰 끼 착
+  wrong: 입 쓰 끼
   expected: 신/VV
 - nouns: 모자 헬멧 가면 가발 야구모자 털모자
   wrong: 입 신 끼

@@ -18,7 +18,9 @@ times_without_particle: >-
   오늘 어제 내일 모레 지금 그저께 매일 언제 매주
 vehicles: 버스 지하철 택시 기차 비행기 자전거 배 차 자동차 전철 오토바이 열차
 # Nouns after which a number is a count, and a homograph counter such as 개 or 병 is a counter.
-native_counters: 개 명 살 잔 병 마리 권 장 시 시간 그릇 벌 켤레 송이 사람 달 번째 가지 대 조각 봉지 군데 판 줄 상자 분
+native_counters: >-
+  개 명 살 잔 병 마리 권 장 시 시간 그릇 벌 켤레 송이 사람 달 번째 가지 대 조각 봉지 군데 판 줄
+  상자 분 번
 sino_counters: >-
   분 원 년 월 일 층 인분 개월 학년 주일 호선 호실 초 달러 킬로 미터 박 천원 만원 백원
 # A numeral and counter that form another word, or that Koreans also say.

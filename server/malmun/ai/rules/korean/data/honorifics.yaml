@@ -1,7 +1,7 @@
 # Honorific words and what one says of oneself.
 verbs:
   계시: 있/VV
-  드시: 먹/VV
+  잡수: 먹/VV
   잡수시: 먹/VV
   주무시: 자/VV
   편찮: 아프/VA

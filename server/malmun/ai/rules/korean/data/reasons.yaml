@@ -130,14 +130,17 @@ means_particle:
   en: "{noun} is how you travel, so it takes (으)로: {corrected}."
   ko: "교통수단에는 ‘(으)로’를 붙여서 {corrected:이라고} 해요."
 companion_particle:
-  en: "“With {noun}” needs 와/과 or 하고 before {adverb}: {corrected} {adverb}."
-  ko: "함께하는 사람 뒤에는 ‘와/과’나 ‘하고’를 붙여서 {adverb} 앞에서 {corrected:이라고} 해요."
+  en: "“With {noun}” needs 와/과 or 하고 before 같이: {corrected} 같이."
+  ko: "‘같이’ 앞에서는 함께하는 사람 뒤에 ‘와/과’나 ‘하고’를 붙여 {corrected:이라고} 해요."
 time_without_particle:
   en: "{noun} takes no 에. Neither do 오늘, 어제, 내일 and 지금, unlike 주말에 or 세 시에."
   ko: "{noun}에는 ‘에’를 붙이지 않아요. ‘주말에’, ‘세 시에’와 달리 오늘, 어제, 내일, 지금은 그대로 써요."
 time_particle:
   en: "The time when something happens takes 에, so say {corrected}, not {original}."
   ko: "어떤 일이 일어나는 시간에는 ‘에’를 써요. {original:이} 아니라 {corrected:이라고} 해요."
+missing_time_particle:
+  en: "A clock time usually keeps 에, even in speech: {corrected}."
+  ko: "시각 뒤에는 말할 때도 보통 ‘에’를 붙여 {corrected:이라고} 해요."
 stacked_particles:
   en: "은/는 and 도 replace 이/가 and 을/를, so say {corrected}, not {original}."
   ko: "‘은/는’과 ‘도’는 ‘이/가’, ‘을/를’과 겹쳐 쓰지 않아요. {original:이} 아니라 {corrected:이라고} 해요."
