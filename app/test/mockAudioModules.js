@@ -23,3 +23,4 @@ jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(async () => {}),
   notificationAsync: jest.fn(async () => {}),
 }));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));

@@ -23,6 +23,11 @@ let situationId;
 const scrollTo = (locator) =>
   locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
 
+async function closeSheet(page) {
+  await page.mouse.click(10, 10);
+  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
+}
+
 test.beforeEach(async ({ signIn, uiLang, page, t }) => {
   const targetLang = uiLang === 'en' ? 'ko' : 'en';
   learner = await signIn({ targetLang, dailyTarget: 1 });
@@ -50,7 +55,7 @@ test.describe('with a microphone', () => {
     await capture('think');
     await loop.pressButton('practice:misheard.open');
     await capture('think-misheard');
-    await page.keyboard.press('Escape');
+    await closeSheet(page);
     await scrollTo(page.getByRole('heading', { name: t('practice:guide.situation') }));
     await capture('think-guide');
     await scrollTo(page.getByRole('heading', { name: t('practice:guide.modelAnswers') }));
@@ -116,8 +121,7 @@ test('typed answer', async ({ page, t, capture }) => {
     .first()
     .click();
   await capture('think-menu');
-  await page.keyboard.press('Escape');
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await closeSheet(page);
   await loop.pressButton('components:close');
   await capture('exit');
   await loop.pressButton('practice:exit.stay');

@@ -8,4 +8,4 @@ export { practiceDraftsSlice } from './draftsSlice';
 export { AttemptScreen } from './screens/AttemptScreen';
 export { NewAttemptScreen } from './screens/NewAttemptScreen';
 export { PracticeLayout } from './screens/PracticeLayout';
-export { getChangeMarks, getFeedbackMarks } from './textMarks';
+export { getChangeMarks, getFeedbackMarks, getItemsWithContext } from './textMarks';

@@ -8,6 +8,8 @@
 // Korean is compared by syllable, so that a particle stands out; other text by word.
 const COMPARISON_UNIT_PATTERN = /[A-Za-z0-9'’]+|[\s\S]/gu;
 const WORD_PATTERN = /[\p{L}\p{N}]+(?:['’-][\p{L}\p{N}]+)*/gu;
+const SHORT_WORD_PATTERN = /^[A-Za-z]{1,3}$/;
+const NEXT_WORD_PATTERN = /^ [A-Za-z0-9'’-]+/;
 
 const countCodePoints = (text) => [...text].length;
 
@@ -16,6 +18,22 @@ export function getFeedbackMarks(items) {
   return items
     .filter((item) => item.errorClass !== 'objective')
     .map((item) => ({ ...item.span, kind: item.confirmed ? 'confirmed' : 'uncertain' }));
+}
+
+/**
+ * Returns `answer.items` for display. A correction of one short English word takes in the next
+ * word ("a apple" to "an apple"), unless another item corrects that word.
+ */
+export function getItemsWithContext({ transcript, items }) {
+  const codePoints = [...transcript];
+  const marks = getFeedbackMarks(items);
+  return items.map((item) => {
+    const { endIndex } = item.span;
+    const [context] = codePoints.slice(endIndex).join('').match(NEXT_WORD_PATTERN) ?? [];
+    const isNextWordMarked = marks.some((mark) => mark.startIndex === endIndex + 1);
+    if (!context || isNextWordMarked || !SHORT_WORD_PATTERN.test(item.corrected)) return item;
+    return { ...item, original: item.original + context, corrected: item.corrected + context };
+  });
 }
 
 function countEqualUnits(firstUnits, secondUnits) {

@@ -71,6 +71,7 @@ export function AnswerComposer({
   const { t } = useTranslation('audio');
   const { recordingStore } = useServices();
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
   const [hasSwitchedMode, setHasSwitchedMode] = useState(false);
   const { recorder, status } = useRecorder({ timeLimitMs, onRecorded: replaceRecording });
   const isRecording = status === 'recording' || status === 'stopping';
@@ -117,7 +118,7 @@ export function AnswerComposer({
       return (
         <>
           <RecorderNotice />
-          <RecordingPlayer recording={answer.recording} />
+          <RecordingPlayer recording={answer.recording} onRecordAgain={recorder.start} />
           <Button {...submitProps} />
         </>
       );
@@ -125,14 +126,13 @@ export function AnswerComposer({
     return (
       <>
         {status === 'failed' && <Notice tone="error" message={t('recordingFailed')} />}
-        {status !== 'failed' && !isRecording && <RecorderNotice />}
+        {status !== 'failed' && !isRecording && !isShortScreen && <RecorderNotice />}
         <RecorderView recorder={recorder} status={status} idleHint={idleHint} />
       </>
     );
   }
 
   const actions = [
-    isReviewing && { label: t('recordAgain'), icon: 'refresh', onPress: recorder.start },
     canType && {
       label: t(isTyping ? 'speakInstead' : 'typeInstead'),
       icon: isTyping ? 'mic-outline' : 'keypad-outline',

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,6 +13,8 @@ const RING_GAP = 10;
 
 function LiveMeter({ recorder, height }) {
   const styles = useStyles();
+  // Auto-lock would send the app to the background and end the recording.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { durationMs, levels } = useRecorderMeter(recorder);
   const isNearLimit = recorder.timeLimitMs - durationMs <= WARNING_MS;
   return (

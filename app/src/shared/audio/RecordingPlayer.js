@@ -6,8 +6,8 @@ import { Waveform } from './Waveform';
 import { formatDuration } from './formatDuration';
 import { useRecordingPlayback } from './useRecordingPlayback';
 
-/** A card that replays the learner's `recording` over its waveform. */
-export function RecordingPlayer({ recording, style }) {
+/** A card that replays the learner's `recording` over its waveform. `onRecordAgain` adds its button. */
+export function RecordingPlayer({ recording, onRecordAgain, style }) {
   const { t } = useTranslation('audio');
   const styles = useStyles();
   const { isPlaying, progress, togglePlayback } = useRecordingPlayback(recording);
@@ -28,6 +28,15 @@ export function RecordingPlayer({ recording, style }) {
       <Text variant="small" weight="semibold" color="heading">
         {formatDuration(recording.durationMs)}
       </Text>
+      {onRecordAgain && (
+        <IconButton
+          icon="refresh"
+          color="primaryText"
+          label={t('recordAgain')}
+          onPress={onRecordAgain}
+          style={styles.recordAgain}
+        />
+      )}
     </Card>
   );
 }
@@ -53,8 +62,9 @@ const useStyles = createStyles(({ spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    padding: spacing.md,
+    padding: spacing.sm,
     paddingRight: spacing.lg,
   },
   waveform: { flex: 1 },
+  recordAgain: { marginLeft: -spacing.sm, marginRight: -spacing.md },
 }));

@@ -6,7 +6,8 @@ import { useToast } from '../components';
 import { useServices } from '../services';
 import { claimAudioSession } from './audioSession';
 
-const PROGRESS_INTERVAL_MS = 100;
+// Without `keepAudioSessionActive`, iOS ends the session on pause, under the next owner.
+const PLAYER_OPTIONS = { updateInterval: 100, keepAudioSessionActive: true };
 
 /** Replays `recording`. `progress` runs from 0 to 1. */
 export function useRecordingPlayback(recording) {
@@ -34,7 +35,7 @@ export function useRecordingPlayback(recording) {
       await claimAudioSession(stop);
       const uri = await recordingStore.getUri(recording.id);
       if (playbackRef.current !== playback) return;
-      playback.player = createAudioPlayer({ uri }, { updateInterval: PROGRESS_INTERVAL_MS });
+      playback.player = createAudioPlayer({ uri }, PLAYER_OPTIONS);
       playback.subscription = playback.player.addListener('playbackStatusUpdate', (status) =>
         status.didJustFinish ? stop() : setPositionMs(status.currentTime * 1000),
       );

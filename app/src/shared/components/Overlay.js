@@ -16,8 +16,8 @@ export function Overlay({ isVisible, label, onClose, style, children }) {
       visible={isVisible}
       onRequestClose={onClose}
     >
-      <Pressable aria-hidden focusable={false} onPress={onClose} style={styles.scrim} />
       <KeyboardAvoidingView behavior="padding" style={[styles.container, style]}>
+        <Pressable aria-hidden focusable={false} onPress={onClose} style={styles.scrim} />
         {children}
       </KeyboardAvoidingView>
     </Modal>
@@ -26,5 +26,5 @@ export function Overlay({ isVisible, label, onClose, style, children }) {
 
 const useStyles = createStyles(({ colors }) => ({
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
-  container: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  container: { flex: 1, alignItems: 'center' },
 }));

@@ -82,6 +82,10 @@ export function Screen({
         )}
         {footer && (
           <KeyboardStickyView enabled={isScrollable} offset={{ opened: coveredPadding }}>
+            <LinearGradient
+              colors={[`${colors.background}00`, colors.background]}
+              style={styles.footerFade}
+            />
             <View
               onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
               style={[styles.column, styles.footer, { paddingBottom: bottomPadding }]}
@@ -104,6 +108,14 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
     maxWidth: sizes.maxContentWidth,
     alignSelf: 'center',
     paddingHorizontal: spacing.gutter,
+  },
+  footerFade: {
+    position: 'absolute',
+    top: -spacing.lg,
+    right: 0,
+    left: 0,
+    height: spacing.lg,
+    pointerEvents: 'none',
   },
   header: { paddingTop: spacing.sm },
   content: { flexGrow: 1, gap: spacing.lg },

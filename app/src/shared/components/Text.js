@@ -31,8 +31,19 @@ function prepareChildren(children) {
  * @param {string} [props.color] A colour token, such as `primaryText`.
  * @param {'regular' | 'semibold' | 'bold'} [props.weight]
  * @param {'left' | 'center' | 'right'} [props.align]
+ * @param {boolean} [props.canHoldHangul] Always uses Pretendard, so that neighbouring texts match
+ *   when only some of them contain Hangul.
  */
-export function Text({ variant, color, weight, align, style, children, ...textProps }) {
+export function Text({
+  variant,
+  color,
+  weight,
+  align,
+  canHoldHangul,
+  style,
+  children,
+  ...textProps
+}) {
   const { colors } = useTheme();
   const { i18n } = useTranslation();
   const parent = useContext(ParentTextContext);
@@ -43,7 +54,8 @@ export function Text({ variant, color, weight, align, style, children, ...textPr
     lineHeight: inherited.lineHeight,
     weight: weight ?? inherited.weight,
     color: color ?? inherited.color,
-    isKorean: parent?.isKorean || i18n.language === 'ko' || hasHangulChild(children),
+    isKorean:
+      canHoldHangul || parent?.isKorean || i18n.language === 'ko' || hasHangulChild(children),
   };
   const fontStyle = {
     fontFamily: getFontFamily(resolved.weight, resolved.isKorean),

@@ -63,7 +63,9 @@ export function FeedbackCard({ item, language, onSavedChange, onReported }) {
         )}
         <SpeakButton text={item.corrected} language={language} size={36} style={styles.play} />
       </View>
-      <Text variant="small">{item.reason}</Text>
+      <Text variant="small" canHoldHangul={language === 'ko'}>
+        {item.reason}
+      </Text>
       {item.alternative !== item.corrected && (
         <SpokenExample
           overline={t('feedback.moreNatural')}

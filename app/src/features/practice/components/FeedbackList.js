@@ -1,18 +1,21 @@
+import { getItemsWithContext } from '../textMarks';
 import { FeedbackCard } from './FeedbackCard';
 import { FadeIn } from '../../../shared/components';
 
 const STAGGER_MS = 70;
 
-/** The cards of `items`, connected to the loop's save and report actions. */
-export function FeedbackList({ items, language, loop }) {
-  return items.map(loop.applyItemChanges).map((item, index) => (
-    <FadeIn key={item.id} delayMs={index * STAGGER_MS}>
-      <FeedbackCard
-        item={item}
-        language={language}
-        onSavedChange={(isSaved) => loop.setFeedbackItemSaved(item, isSaved)}
-        onReported={() => loop.markReported(item)}
-      />
-    </FadeIn>
-  ));
+/** The cards of `answer`, connected to the loop's save and report actions. */
+export function FeedbackList({ answer, language, loop }) {
+  return getItemsWithContext(answer)
+    .map(loop.applyItemChanges)
+    .map((item, index) => (
+      <FadeIn key={item.id} delayMs={index * STAGGER_MS}>
+        <FeedbackCard
+          item={item}
+          language={language}
+          onSavedChange={(isSaved) => loop.setFeedbackItemSaved(item, isSaved)}
+          onReported={() => loop.markReported(item)}
+        />
+      </FadeIn>
+    ));
 }

@@ -2,7 +2,9 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { TargetText } from './TargetText';
+
 import { SpeakButton } from '../../../shared/audio';
 import { Card, IconCircle, Text, useIsShortScreen } from '../../../shared/components';
 import { createStyles, useTheme } from '../../../shared/theme';
@@ -15,26 +17,30 @@ export function PromptCard({ situation }) {
   const { colors } = useTheme();
   const styles = useStyles();
   const isShortScreen = useIsShortScreen();
+  // The keyboard and the text field leave room for the prompt only.
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const { lang: language, promptText, openingLine } = situation;
-  const isDense = isShortScreen || promptText.length > LONG_PROMPT_LENGTH;
+  const isDense = isShortScreen || isKeyboardVisible || promptText.length > LONG_PROMPT_LENGTH;
   const spokenText = `${promptText}\n${openingLine}`;
 
   return (
     <Card isPadded={false} style={styles.card}>
-      <LinearGradient
-        colors={[colors.highlight, colors.headingTint]}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 1 }}
-        style={[styles.header, isShortScreen && styles.shortHeader]}
-      >
-        <IconCircle name={situation.icon} tone="surface" size={isShortScreen ? 36 : 48} />
-        <View style={styles.fill}>
-          <Text variant="overline">{`${t(`common:goals.${situation.goal}`)} · ${situation.level}`}</Text>
-          <Text variant={isShortScreen ? 'label' : 'subheading'} color="heading" role="heading">
-            {situation.title}
-          </Text>
-        </View>
-      </LinearGradient>
+      {!isKeyboardVisible && (
+        <LinearGradient
+          colors={[colors.highlight, colors.headingTint]}
+          start={{ x: 0, y: 0 }}
+          end={{ x: 1, y: 1 }}
+          style={[styles.header, isShortScreen && styles.shortHeader]}
+        >
+          <IconCircle name={situation.icon} tone="surface" size={isShortScreen ? 36 : 48} />
+          <View style={styles.fill}>
+            <Text variant="overline">{`${t(`common:goals.${situation.goal}`)} · ${situation.level}`}</Text>
+            <Text variant={isShortScreen ? 'label' : 'subheading'} color="heading" role="heading">
+              {situation.title}
+            </Text>
+          </View>
+        </LinearGradient>
+      )}
       <View style={styles.body}>
         <TargetText
           text={promptText}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { getItemsWithContext } from '../textMarks';
 import { Correction } from './Correction';
 import { ObjectiveList } from './ObjectiveList';
 import { SpokenExample } from './SpokenExample';
@@ -14,7 +15,7 @@ export function RebuildHints({ attempt, isRecording }) {
   const language = attempt.situation.lang;
   const { guide } = attempt.think;
   const answer = attempt.rebuild?.answer ?? attempt.think.answer;
-  const corrections = (answer?.items ?? []).filter(
+  const corrections = (answer ? getItemsWithContext(answer) : []).filter(
     (item) => item.confirmed && item.errorClass !== 'objective',
   );
   const objectives =

@@ -45,10 +45,10 @@ export function StepBar({ step, onClose }) {
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createStyles(({ colors, isDark, radii, spacing }) => ({
   steps: { flexDirection: 'row', gap: spacing.xs + 2, paddingTop: spacing.xs },
   step: { flex: 1, gap: spacing.xs },
   bar: { height: 6, backgroundColor: colors.track, borderRadius: radii.round },
-  done: { backgroundColor: colors.primary },
+  done: { backgroundColor: colors.primary, opacity: isDark ? 0.5 : 1 },
   current: { backgroundColor: colors.primaryText },
 }));

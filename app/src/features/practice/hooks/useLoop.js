@@ -1,4 +1,4 @@
-import { useReducer, useRef } from 'react';
+import { useEffect, useReducer, useRef } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useErrorMessage } from '../../../shared/api';
@@ -11,6 +11,7 @@ import {
   discardRecording,
   getDraftAnswer,
   getDraftSteps,
+  removeDraft,
   selectDraft,
 } from '../draftsSlice';
 import { createLoopState, getStep, reduceLoop } from '../loopMachine';
@@ -35,6 +36,11 @@ export function useLoop(initialAttempt) {
   const [startLive, { isLoading: isStartingLive }] = practiceApi.useStartLiveMutation();
   const isRequestingRef = useRef(false);
   const step = getStep(state.view);
+
+  // Covers a loop that was finished on another device, or whose last response was lost.
+  useEffect(() => {
+    if (state.attempt.step === 'done') dispatch(removeDraft(attemptId));
+  }, [attemptId, dispatch, state.attempt.step]);
 
   /** Resolves to the updated attempt, or to null after a failure or during another request. */
   async function requestAttempt(sendRequest, onError) {

@@ -50,7 +50,7 @@ export function LiveResultStep({ header, loop, onLeave }) {
         <Divider />
         <ObjectiveList objectives={answer.objectives} />
       </Card>
-      <FeedbackList items={answer.items} language={language} loop={loop} />
+      <FeedbackList answer={answer} language={language} loop={loop} />
       <ModelAnswerSection modelAnswers={guide.modelAnswers} language={language} loop={loop} />
       <TranslationSection situation={situation} translation={guide.translation} />
       <ScoreParts score={answer.score} />

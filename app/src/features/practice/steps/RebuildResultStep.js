@@ -64,7 +64,9 @@ function Comparison({ attempt, recordings }) {
   const { answer, changedSpans } = attempt.rebuild;
   const firstAnswer = attempt.think.answer;
   const language = attempt.situation.lang;
-  const changeMarks = firstAnswer ? changedSpans.map((span) => ({ ...span, kind: 'changed' })) : [];
+  // A highlight reads as praise, so a change that lowered the score gets none.
+  const isImproved = firstAnswer && answer.score.total >= firstAnswer.score.total;
+  const changeMarks = isImproved ? changedSpans.map((span) => ({ ...span, kind: 'changed' })) : [];
   return (
     <Card>
       {firstAnswer && (
@@ -155,7 +157,7 @@ export function RebuildResultStep({ header, loop, onLeave }) {
       </Card>
       {answer.items.length > 0 && (
         <Section title={t('rebuildResult.remaining')}>
-          <FeedbackList items={answer.items} language={attempt.situation.lang} loop={loop} />
+          <FeedbackList answer={answer} language={attempt.situation.lang} loop={loop} />
         </Section>
       )}
       <ScoreParts score={answer.score} />

@@ -31,8 +31,8 @@ function SayFeedback({ loop, answer, language }) {
           />
         )}
       </Transcript>
+      <FeedbackList answer={answer} language={language} loop={loop} />
       <ScoreCapNotice score={answer.score} />
-      <FeedbackList items={answer.items} language={language} loop={loop} />
       {answer.items.length === 0 && !answer.score.capReason && (
         <NoMistakesCard
           checkedErrorClasses={answer.checkedErrorClasses}
