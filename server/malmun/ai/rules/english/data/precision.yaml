@@ -44,17 +44,17 @@ article.missing_definite:
   correct_count: 18
   source: public_and_model_written
 article.missing_indefinite:
-  match_count: 54
-  correct_count: 53
+  match_count: 55
+  correct_count: 54
   source: public_and_model_written
 article.sound:
   match_count: 22
   correct_count: 22
   source: public_and_model_written
 article.unnecessary:
-  match_count: 6
-  correct_count: 6
-  source: model_written
+  match_count: 7
+  correct_count: 7
+  source: public_and_model_written
 comparative.comparison_word:
   match_count: 5
   correct_count: 5
@@ -104,8 +104,8 @@ other.missing_object:
   correct_count: 2
   source: model_written
 other.missing_subject:
-  match_count: 5
-  correct_count: 5
+  match_count: 8
+  correct_count: 7
   source: public_and_model_written
 other.possessive:
   match_count: 2
@@ -128,9 +128,9 @@ plural.after_quantity:
   correct_count: 38
   source: model_written
 plural.after_singular_word:
-  match_count: 4
-  correct_count: 4
-  source: model_written
+  match_count: 6
+  correct_count: 6
+  source: public_and_model_written
 plural.before_plural_verb:
   match_count: 2
   correct_count: 2
@@ -176,8 +176,8 @@ politeness.want:
   correct_count: 9
   source: model_written
 preposition.after_adjective:
-  match_count: 8
-  correct_count: 8
+  match_count: 10
+  correct_count: 10
   source: public_and_model_written
 preposition.after_verb:
   match_count: 15
@@ -200,8 +200,8 @@ preposition.fixed_phrase:
   correct_count: 8
   source: public_and_model_written
 preposition.missing:
-  match_count: 40
-  correct_count: 39
+  match_count: 41
+  correct_count: 40
   source: public_and_model_written
 preposition.time:
   match_count: 15
@@ -216,9 +216,9 @@ question_order.indirect_question:
   correct_count: 12
   source: model_written
 question_order.inversion:
-  match_count: 25
-  correct_count: 25
-  source: model_written
+  match_count: 27
+  correct_count: 27
+  source: public_and_model_written
 question_order.missing_auxiliary:
   match_count: 24
   correct_count: 24
@@ -272,8 +272,8 @@ verb_form.be_with_intransitive:
   correct_count: 2
   source: model_written
 verb_form.be_with_state_verb:
-  match_count: 10
-  correct_count: 10
+  match_count: 12
+  correct_count: 12
   source: public_and_model_written
 verb_form.gerund_after_preposition:
   match_count: 16
@@ -288,9 +288,9 @@ verb_form.gerund_subject:
   correct_count: 2
   source: model_written
 verb_form.missing_be:
-  match_count: 13
-  correct_count: 13
-  source: model_written
+  match_count: 16
+  correct_count: 16
+  source: public_and_model_written
 verb_form.missing_do:
   match_count: 2
   correct_count: 2
@@ -300,8 +300,8 @@ verb_form.missing_to:
   correct_count: 22
   source: public_and_model_written
 verb_form.participle:
-  match_count: 12
-  correct_count: 12
+  match_count: 13
+  correct_count: 13
   source: public_and_model_written
 verb_form.progressive:
   match_count: 6

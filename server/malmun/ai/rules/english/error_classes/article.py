@@ -148,6 +148,8 @@ RULES = [
             "as [OCCUPATION_MODIFIER? "
             "nurse|waiter|student|child|kid|engineer|designer|intern&PHRASE_END] STOP|i|for "
             f"-> {ADD_ARTICLE}",
+            f"SUBJECT&i ADVERB? am|was|become|became [big|huge|great? fan] of -> {ADD_ARTICLE}",
+            f"i'm ADVERB|not? [big|huge|great? fan] of -> {ADD_ARTICLE}",
         ],
         "One countable thing needs “a” or “an” before it: “{corrected}”.",
         "셀 수 있는 명사 하나를 말할 때는 앞에 “a”나 “an”이 필요해요. “{corrected}”처럼요.",
@@ -184,6 +186,7 @@ RULES = [
             "BE|SUBJECT_BE [a|an "
             "noun=happy|tired|hungry|busy|sick|angry|beautiful|delicious|expensive|difficult] "
             "STOP -> {noun}",
+            "of|to|with|get|got|had|before|after [the noun=covid&PHRASE_END] BOUNDARY -> {noun}",
         ],
         "“{noun}” takes no article here. Say just “{corrected}”.",
         "여기서는 “{noun}” 앞에 관사를 쓰지 않아요.",

@@ -66,6 +66,10 @@ RULES = [
             "quantity=all|many kinds|types of [COUNT_NOUN&PHRASE_END] STOP -> {original:plural}",
             "quantity=most|some|many|all of POSSESSIVE "
             "[friend|classmate|coworker|colleague|student] BASE|are|were -> {original:plural}",
+            "PREPOSITION quantity=these|those [COUNT_NOUN|VARIABLE_NOUN&PHRASE_END&!BASE|kind] "
+            "BOUNDARY -> {original:plural}",
+            "quantity=lot|lots of COMMON_ADJECTIVE? [show|hour|day|year&PHRASE_END] BOUNDARY "
+            "-> {original:plural}",
         ],
         "After “{quantity}”, the noun is plural: “{corrected}”.",
         "“{quantity}” 뒤에는 복수형 “{corrected}” 형태를 써요.",
@@ -94,6 +98,8 @@ RULES = [
             "HAVE|~need|~want|for|only word=one [COUNT_NOUNS|TIME_UNITS&PHRASE_END&!people] "
             "BOUNDARY -> {original:singular}",
             "word=every|each [people] -> person",
+            "VERB|ADJECTIVE|it word=all the [times] STOP -> time",
+            "word=most of the [times] BOUNDARY&!WH_WORD|i|we -> time",
         ],
         "After “{word}”, the noun is singular: “{corrected}”.",
         "“{word}” 뒤에는 단수형 “{corrected}” 형태를 써요.",

@@ -2,7 +2,7 @@
 
 from malmun.ai.rules.english.rule import Rule
 
-QUESTION_WORD = "STOP|COMMA|OPENER|so|and|but word=what|where|why|how|who"
+QUESTION_WORD = "STOP|COMMA|OPENER|so|and|but word=what|where|why|how|who else?"
 QUESTION_PHRASE = (
     "STOP|COMMA|OPENER|so|and|but word=what|how|which time|much|long|often|old|many|far|kind|one|"
     "size|color|bus|train|line|movie|book|food|sport|floor of? NOUN|PLURAL&!AUXILIARY?"
@@ -37,6 +37,8 @@ RULES = [
             f"{QUESTION_PHRASE} [subject=this|that verb=is] QUESTION_END -> is {{subject}}",
             f"{QUESTION_WORD} [you're] {REMAINDER} -> are you",
             f"{QUESTION_PHRASE} [there verb=is|are] {REMAINDER} -> {{verb}} there",
+            "word=what|where else [subject=we|i verb=can|should] BASE QUESTION_MARK -> {verb} "
+            "{subject}",
         ],
         "In a question with “{word}”, the verb comes before the subject: “{corrected}”.",
         "의문사(“{word}”)로 묻는 문장에서는 동사가 주어 앞에 와요. “{corrected}”처럼요.",

@@ -16,6 +16,15 @@ RULES = [
             "because [am] ADVERB|not* GERUND|COMMON_ADJECTIVE|a|home|at -> I'm",
             "STOP yes|no|yeah COMMA? [is] ADVERB|DEGREE|so|not* COMMON_ADJECTIVE|a COMPLEMENT* "
             "STOP&!QUESTION_MARK -> it's",
+            "BREAK|CONJUNCTION|OPENER FIRST_PERSON_SUBJECT think [was] the|a|really|very|so "
+            "COMPLEMENT* BREAK|CONJUNCTION -> it was",
+            "BREAK|CONJUNCTION|OPENER FIRST_PERSON_SUBJECT think|believe [is] ADVERB|not? "
+            "possible|necessary|important|better to -> it's",
+            "BREAK for me COMMA? [is] ADVERB|DEGREE|so|not* COMMON_ADJECTIVE|better -> it's",
+            "STOP in|of fact|course COMMA? [is] a|an|DEGREE|ADVERB -> it's",
+            "STOP [is] ADVERB|not? a|an|COMMON_ADJECTIVE|better COMPLEMENT* STOP&!QUESTION_END "
+            "-> it's",
+            "yes|yeah|no COMMA? [am] not? GERUND|COMMON_ADJECTIVE -> I'm",
         ],
         "An English sentence needs a subject before “{original}”: “{corrected}”.",
         "영어 문장에는 “{original}” 앞에 주어가 꼭 필요해요. “{corrected}”처럼요.",

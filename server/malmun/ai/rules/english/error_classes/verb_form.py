@@ -91,6 +91,10 @@ RULES = [
             "[subject=i'm|he's|she's not verb=like] "
             "ORDER_ITEM|SPORT|GERUND|to|fish|meat|spicy|it -> {subject:subject} "
             "{subject:negative_do} like",
+            "SUBJECT|GERUND [is verb=feel|look|seem|sound] ADVERB|DEGREE|so* "
+            "COMMON_ADJECTIVE|weird -> {verb:third_person}",
+            "[subject=i'm adverb=ADVERB? verb=BASE&ACTIVITY_VERB&!PARTICIPLE] COMPLEMENT* "
+            "every|everyday -> I {adverb} {verb}",
         ],
         "“{verb:base}” is already a verb, so it needs no “be”. Say “{corrected}”.",
         "“{verb:base}” 자체가 동사라서 be동사가 필요 없어요. “{corrected}”처럼 말해요.",
@@ -157,6 +161,8 @@ RULES = [
             "!AUXILIARY|PAST|THIRD_PERSON -> {original:participle}",
             "SUBJECT auxiliary=have|has [change] a lot -> changed",
             "auxiliary=is|it's [call] NAME|the -> called",
+            "auxiliary=BE|i'm [use] to GERUND|it|this|that -> used",
+            "auxiliary=BE|i'm [suppose] to -> supposed",
         ],
         "After “{auxiliary}”, you need the past participle here: “{corrected}”.",
         "여기서는 “{auxiliary}” 뒤에 과거분사 “{corrected}” 형태를 써요.",
@@ -201,6 +207,10 @@ RULES = [
             "NAME|blue|red|green|SPORT|SEASON|ORDER_ITEM STOP -> {subject} is",
             "!than|as|and|WH_WORD [subject=SUBJECT&i|he|she|we|they] still GERUND&ACTIVITY_VERB "
             "-> {subject} {subject:be_form}",
+            "!than|as|and|WH_WORD [subject=SUBJECT&i|he|she|we|they] not|still "
+            "a|an|at|on|here|sure|ready -> {subject} {subject:be_form}",
+            "that|STOP [subject=NAME|GIVEN_NAME] still a|an COMMON_ADJECTIVE? PERSON_NOUN "
+            "-> {subject} is",
         ],
         "This sentence needs a form of “be” after “{subject}”: “{corrected}”.",
         "“{subject}” 뒤에 be동사가 빠졌어요. “{corrected}”처럼 말해요.",
