@@ -57,6 +57,40 @@ def check_content(path: Annotated[Path, typer.Argument(exists=True)] = CONTENT_D
 
 
 @cli.command()
+def import_dictionary(
+    files: Annotated[list[Path], typer.Argument(exists=True, dir_okay=False)],
+    replace: Annotated[bool, typer.Option(help="Delete imported entries that FILES lack.")] = False,
+) -> None:
+    """Load the krdict XML export FILES into DATABASE_URL, for both directions."""
+    from malmun.core.migrations import check_database
+    from malmun.dictionary.errors import InvalidExportError
+    from malmun.dictionary.importer import import_files
+
+    database_url = load_settings(DatabaseSettings).database_url
+    check_database(database_url)
+    byte_count = sum(file.stat().st_size for file in files)
+    try:
+        with typer.progressbar(length=byte_count, label="Importing", file=sys.stderr) as progress:
+            entry_count = import_files(database_url, files, progress.update, replace)
+    except InvalidExportError as error:
+        sys.exit(str(error))
+    typer.echo(f"Imported {entry_count} entries.")
+
+
+@cli.command()
+def check_glossary(language: Language, limit: Annotated[int, typer.Option(min=0)] = 50) -> None:
+    """Print the glossary's coverage of the situations, and the commonest unresolved words."""
+    from malmun.curriculum.content_loader import load_curriculum
+    from malmun.dictionary.coverage import iterate_texts, measure_coverage
+
+    texts = iterate_texts(load_curriculum(CONTENT_DIRECTORY), language)
+    coverage = measure_coverage(language, texts)
+    typer.echo(f"Resolved {coverage.resolved_ratio:.2%} of {coverage.token_count} tokens.")
+    for word, count in coverage.unresolved_words.most_common(limit):
+        typer.echo(f"{count}\t{word}")
+
+
+@cli.command()
 def evaluate_feedback(
     file: Annotated[Path, typer.Argument(exists=True, dir_okay=False)],
     predictions: Annotated[Path | None, typer.Option(dir_okay=False)] = None,

@@ -9,6 +9,7 @@ from malmun.accounts.router import router as accounts_router
 from malmun.core.health import router as health_router
 from malmun.core.schemas import ErrorResponse
 from malmun.curriculum.router import router as curriculum_router
+from malmun.dictionary.router import router as dictionary_router
 from malmun.home.router import router as home_router
 from malmun.legal.router import router as legal_router
 from malmun.moderation.router import router as moderation_router
@@ -24,6 +25,7 @@ ROUTERS = (
     placement_router,
     curriculum_router,
     practice_router,
+    dictionary_router,
     review_router,
     moderation_router,
 )

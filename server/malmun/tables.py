@@ -8,6 +8,7 @@ MODEL_MODULES = (
     "malmun.accounts.models",
     "malmun.core.rate_limits",
     "malmun.curriculum.models",
+    "malmun.dictionary.models",
     "malmun.moderation.models",
     "malmun.placement.models",
     "malmun.practice.models",

@@ -1,0 +1,88 @@
+- a | determiner | 하나의, 어떤 (자음 소리 앞) | I have a dog.
+- a bit | expression | 약간 | It's a bit cold.
+- a little | expression | 조금 | I speak a little English.
+- a lot | expression | 많이, 많은 | It rains a lot.
+- about | preposition | ~에 대해; 약 | Tell me about it.
+- above | preposition | ~보다 위에 | The clock is above the door.
+- abroad | adverb | 해외에 | I studied abroad.
+- absent | adjective | 결석한 | I was absent yesterday.
+- accept | verb | 받아들이다 | Do you accept cards?
+- across | preposition | ~을 가로질러, 건너편에 | It's across the street.
+- action | noun | 행동, 조치; 액션
+- activity | noun | 활동
+- actually | adverb | 사실은 | Actually, I'm busy.
+- add | verb | 더하다 | Add some salt.
+- address | noun | 주소 | What's your address?
+- adult | noun | 성인 | Two adults, please.
+- advice | noun | 조언 | I need your advice.
+- adviser/advisor | noun | 지도 교수, 조언자
+- afraid | adjective | 두려운; 유감스럽지만 | I'm afraid of dogs.
+- after | preposition | ~후에 | Call me after lunch.
+- afternoon | noun | 오후 | Come this afternoon.
+- again | adverb | 다시 | Say it again.
+- against | preposition | ~에 반대하여; ~에 기대어 | I'm against the plan.
+- age | noun | 나이 | We're the same age.
+- agent | noun | 담당 직원, 대리인
+- ago | adverb | ~전에 | I came a year ago.
+- agree | verb | 동의하다 | I agree with you.
+- ah | interjection | 아
+- aid | noun | 도움, 지원
+- air | noun | 공기 | I need fresh air.
+- air conditioner | noun | 에어컨
+- airport | noun | 공항 | Take me to the airport.
+- all | determiner | 모든; 모두 | All seats are taken.
+- allergic | adjective | 알레르기가 있는 | I'm allergic to nuts.
+- allergy | noun | 알레르기
+- allow | verb | 허락하다 | Pets aren't allowed.
+- almost | adverb | 거의 | I'm almost done.
+- alone | adverb | 혼자 | I live alone.
+- along | preposition | ~을 따라 | Walk along the river.
+- already | adverb | 이미, 벌써 | I already ate.
+- also | adverb | 또한 | I also cook.
+- although | conjunction | 비록 ~이지만 | Although it's old, it works.
+- always | adverb | 항상 | I always walk.
+- America | name | 미국
+- American | name | 미국인; 미국의
+- among | preposition | ~중에 | It's popular among students.
+- an | determiner | 하나의, 어떤 (모음 소리 앞) | I ate an apple.
+- and | conjunction | 그리고, ~와 | I want bread and milk.
+- angry | adjective | 화난 | Don't be angry.
+- animal | noun | 동물 | I love animals.
+- another | determiner | 또 하나의, 다른 | Can I have another cup?
+- answer | noun | 대답, 답 | I know the answer.
+- answer | verb | 대답하다; (전화를) 받다 | Answer the phone.
+- any | determiner | 어떤, 아무 | Do you have any pens?
+- anybody | pronoun | 누구든, 아무도 | Can anybody help?
+- anyone | pronoun | 누구든, 아무도 | Is anyone here?
+- anything | pronoun | 무엇이든, 아무것도 | Do you need anything?
+- anyway | adverb | 어쨌든 | Thanks anyway.
+- anywhere | adverb | 어디든 | Sit anywhere.
+- apartment | noun | 아파트 | I rent an apartment.
+- apologize/apologise | verb | 사과하다 | I apologize for the delay.
+- apple | noun | 사과 | I ate an apple.
+- apply | verb | 지원하다; 적용하다 | I applied for a job.
+- appointment | noun | (진료·만남) 예약, 약속 | I have an appointment.
+- April | name | 4월
+- area | noun | 지역; 분야 | It's a safe area.
+- arm | noun | 팔 | I broke my arm.
+- around | preposition | ~주위에; ~쯤 | Come around five.
+- arrive | verb | 도착하다 | We arrived late.
+- art | noun | 미술, 예술 | I study art.
+- as | preposition | ~로서; ~만큼; ~할 때 | I work as a nurse.
+- as long as | expression | ~하기만 하면 | It's fine as long as it's quiet.
+- as soon as | expression | ~하자마자 | Call as soon as you land.
+- as well | expression | ~도 또한 | I'll come as well.
+- Asia | name | 아시아
+- ask | verb | 묻다; 부탁하다 | Ask the driver.
+- assignment | noun | 과제
+- assistant | noun | 조수, 보조 직원
+- at | preposition | (장소·시각)에 | Let's meet at six.
+- at least | expression | 적어도 | It takes at least an hour.
+- attend | verb | 참석하다 | I attended the meeting.
+- August | name | 8월
+- aunt | noun | 이모, 고모, 숙모 | My aunt lives nearby.
+- Australia | name | 호주
+- autumn | noun | 가을 | Autumn is cool.
+- available | adjective | 이용할 수 있는; 시간이 되는 | Is a room available?
+- awake | adjective | 깨어 있는 | Are you awake?
+- away | adverb | 떨어져, 멀리 | It's a mile away.

@@ -1,0 +1,7 @@
+- '''d | suffix | would나 had의 줄임말'
+- '''ll | suffix | will의 줄임말. 미래나 의지를 나타내요.'
+- '''m | suffix | am의 줄임말'
+- '''re | suffix | are의 줄임말'
+- '''s | suffix | is나 has의 줄임말, 또는 소유(~의)'
+- '''ve | suffix | have의 줄임말'
+- n't | suffix | not의 줄임말. 부정을 나타내요.

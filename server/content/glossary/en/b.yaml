@@ -1,0 +1,101 @@
+- baby | noun | 아기 | The baby is cute.
+- back | adverb | 뒤로; 다시, 돌아와 | Come back soon.
+- back | noun | 등, 허리; 뒤쪽 | My back hurts.
+- bad | adjective | 나쁜 | The weather is bad.
+- badminton | noun | 배드민턴
+- bag | noun | 가방, 봉지 | This bag is heavy.
+- baggage | noun | 수하물
+- bake | verb | (빵을) 굽다 | I baked a cake.
+- bakery | noun | 빵집 | The bakery opens early.
+- ball | noun | 공
+- banana | noun | 바나나 | Have a banana.
+- bank | noun | 은행 | Where's the bank?
+- barbecue | noun | 바비큐
+- baseball | noun | 야구
+- basic | adjective | 기본적인
+- basketball | noun | 농구
+- bathroom | noun | 욕실, 화장실 | Where's the bathroom?
+- battery | noun | 배터리 | The battery is low.
+- be | verb | ~이다; 있다 | I am a student.
+- beach | noun | 해변 | Let's go to the beach.
+- beautiful | adjective | 아름다운 | What a beautiful view!
+- because | conjunction | ~때문에 | I left because I was tired.
+- become | verb | ~이 되다 | I became a nurse.
+- bed | noun | 침대 | I go to bed early.
+- bedroom | noun | 침실 | It has two bedrooms.
+- beef | noun | 소고기 | I'd like the beef.
+- beer | noun | 맥주 | Two beers, please.
+- before | preposition | ~전에 | Come before noon.
+- begin | verb | 시작하다 | Let's begin.
+- beginner | noun | 초보자
+- behind | preposition | ~뒤에 | It's behind the bank.
+- believe | verb | 믿다 | I believe you.
+- below | preposition | ~보다 아래에 | It's below zero.
+- belt | noun | 벨트
+- Berlin | name | 베를린
+- beside | preposition | ~옆에 | Sit beside me.
+- best | adjective | 가장 좋은; 최선 | She's my best friend.
+- better | adjective | 더 좋은; 더 잘 | I feel better.
+- between | preposition | ~사이에 | Sit between us.
+- big | adjective | 큰 | It's a big city.
+- bike | noun | 자전거 | I ride my bike.
+- bill | noun | 계산서, 청구서 | The bill, please.
+- biology | noun | 생물학
+- bird | noun | 새 | I hear a bird.
+- birthday | noun | 생일 | Happy birthday!
+- bit | noun | 조금
+- bitter | adjective | 쓴 | The tea is bitter.
+- black | adjective | 검은색(의)
+- blanket | noun | 담요 | Can I have a blanket?
+- block | noun | 구획, 블록
+- block | verb | 막다
+- blue | adjective | 파란색(의)
+- board | noun | 게시판, 칠판; 이사회
+- boat | noun | 배 | We took a boat.
+- body | noun | 몸 | My whole body hurts.
+- boil | verb | 끓이다 | Boil the water.
+- book | noun | 책 | I'm reading a book.
+- book | verb | 예약하다 | I booked a room.
+- booking | noun | 예약
+- bookseller | noun | 서점 직원
+- bookshop | noun | 서점
+- bookstore | noun | 서점
+- bored | adjective | 지루해하는 | I'm bored.
+- boring | adjective | 지루한 | The movie was boring.
+- borrow | verb | 빌리다 | Can I borrow a pen?
+- boss | noun | 상사 | Ask your boss.
+- Boston | name | 보스턴
+- both | determiner | 둘 다 | I like both.
+- bottle | noun | 병 | A bottle of water, please.
+- bowl | noun | 그릇 | I ate a bowl of rice.
+- box | noun | 상자 | Open the box.
+- boy | noun | 남자아이 | The boy is five.
+- branch | noun | 지점; 나뭇가지
+- Brazil | name | 브라질
+- bread | noun | 빵 | I bought some bread.
+- break | noun | 휴식 | Let's take a break.
+- break | verb | 깨다, 고장 내다 | I broke a cup.
+- break down | expression | 고장 나다; 나누어 설명하다 | The bus broke down.
+- breakfast | noun | 아침 식사 | Is breakfast included?
+- bridge | noun | 다리 | Cross the bridge.
+- bright | adjective | 밝은 | The room is bright.
+- bring | verb | 가져오다, 데려오다 | Bring your passport.
+- British | name | 영국의
+- broken | adjective | 고장 난, 부서진 | The lock is broken.
+- brother | noun | 형, 오빠, 남동생 | My brother is tall.
+- brown | adjective | 갈색(의)
+- budget | noun | 예산
+- build | verb | 짓다, 만들다 | They built a bridge.
+- building | noun | 건물 | It's that tall building.
+- bulgogi | noun | 불고기
+- burn | verb | 타다, 태우다; 데다 | I burned the toast.
+- bus | noun | 버스 | Take the bus.
+- Busan | name | 부산
+- business | noun | 사업; 업무 | I'm here on business.
+- busy | adjective | 바쁜; 붐비는 | I'm busy now.
+- but | conjunction | 하지만 | It's small but nice.
+- butter | noun | 버터 | Pass the butter.
+- buy | verb | 사다 | I bought a shirt.
+- by | preposition | ~옆에; ~로; ~까지; ~에 의해 | I go by bus.
+- by the way | expression | 그런데 | By the way, who called?
+- bye | interjection | 안녕, 잘 가 | Bye for now.

@@ -1,0 +1,125 @@
+- cafeteria | noun | 구내식당
+- café/cafe | noun | 카페 | Meet me at the café.
+- cage | noun | 우리, 새장
+- cake | noun | 케이크 | I baked a cake.
+- calendar | noun | 달력
+- call | noun | 전화 통화; 판단 | I'll give you a call.
+- call | verb | 전화하다; 부르다 | Call me tonight.
+- camera | noun | 카메라 | I brought my camera.
+- camp | noun | 캠프
+- camp | verb | 야영하다
+- campus | noun | 캠퍼스
+- can | auxiliary | ~할 수 있다; ~해도 되다 | Can I sit here?
+- Canada | name | 캐나다
+- Canadian | name | 캐나다인; 캐나다의
+- cancel | verb | 취소하다 | Please cancel my order.
+- cannot | auxiliary | ~할 수 없다 | I cannot come.
+- cap | noun | 모자; 상한
+- car | noun | 자동차 | I go by car.
+- card | noun | 카드 | Can I pay by card?
+- care | noun | 돌봄; 주의
+- care | verb | 신경 쓰다; 돌보다 | I care about quality.
+- careful | adjective | 조심하는 | Be careful.
+- carefully | adverb | 조심스럽게, 주의 깊게 | Listen carefully.
+- carry | verb | 나르다, 들고 다니다 | I'll carry it.
+- cash | noun | 현금 | I'll pay in cash.
+- castle | noun | 성
+- cat | noun | 고양이 | My cat sleeps a lot.
+- catch | verb | 잡다; (차를) 타다; (병에) 걸리다 | I caught a cold.
+- catch up | expression | 따라잡다; 밀린 이야기를 하다 | Let's catch up soon.
+- celebrate | verb | 축하하다 | Let's celebrate.
+- center/centre | noun | 중심; 센터 | It's in the city center.
+- central | adjective | 중앙의
+- chair | noun | 의자 | Take a chair.
+- chance | noun | 기회; 가능성 | Give me a chance.
+- change | noun | 변화, 변경; 거스름돈 | Here's your change.
+- change | verb | 바꾸다, 바뀌다; 갈아타다 | Can I change seats?
+- chapter | noun | 장
+- charge | verb | 청구하다; 충전하다 | I need to charge my phone.
+- charger | noun | 충전기
+- charity | noun | 자선 (단체)
+- chat | verb | 수다를 떨다
+- cheap | adjective | 싼 | The bus is cheap.
+- check | noun | 확인; 계산서
+- check | verb | 확인하다 | Check your email.
+- check in | expression | 체크인하다, 탑승 수속을 하다; 안부를 확인하다 | Can I check in now?
+- check out | expression | 체크아웃하다; 확인해 보다 | We check out at ten.
+- cheese | noun | 치즈 | No cheese, please.
+- chef | noun | 주방장, 요리사 | The chef is French.
+- Chicago | name | 시카고
+- chicken | noun | 닭(고기) | I like fried chicken.
+- child | noun | 아이 | I have two children.
+- China | name | 중국
+- Chinese | name | 중국어; 중국의
+- chocolate | noun | 초콜릿 | I love chocolate.
+- choice | noun | 선택 | Good choice.
+- choose | verb | 고르다 | Choose one.
+- Christmas | name | 크리스마스
+- city | noun | 도시 | Seoul is a big city.
+- class | noun | 수업; 반 | Class starts at nine.
+- classmate | noun | 반 친구 | Ask a classmate.
+- clean | adjective | 깨끗한 | The room is clean.
+- clean | verb | 청소하다 | I cleaned my room.
+- clear | adjective | 분명한; 맑은 | Is that clear?
+- clerk | noun | 점원, 창구 직원 | Ask the clerk.
+- client | noun | 의뢰인, 고객 | I'm meeting a client.
+- climb | verb | 오르다 | We climbed the hill.
+- clock | noun | 시계
+- close | adjective | 가까운; 친한 | It's close to here.
+- close | verb | 닫다 | We close at nine.
+- closed | adjective | 닫힌 | The bank is closed.
+- clothes | noun | 옷 | I need warm clothes.
+- cloudy | adjective | 흐린 | It's cloudy.
+- club | noun | 동아리, 클럽
+- coach | noun | 코치
+- coat | noun | 외투 | Take your coat.
+- coffee | noun | 커피 | I drink black coffee.
+- cold | adjective | 추운, 차가운 | The soup is cold.
+- cold | noun | 감기; 추위 | I have a cold.
+- colleague | noun | 동료 | This is my colleague.
+- collect | verb | 모으다; 찾아가다 | I collect stamps.
+- college | noun | 대학 | She's in college.
+- color/colour | noun | 색 | What color is it?
+- come | verb | 오다 | Come in.
+- come up with | expression | 생각해 내다 | She came up with a plan.
+- comedy | noun | 코미디
+- comfort | noun | 편안함
+- comfortable | adjective | 편안한 | This bed is comfortable.
+- company | noun | 회사 | I work for a small company.
+- compare | verb | 비교하다 | Compare the prices.
+- complain | verb | 불평하다, 항의하다 | He complained about the noise.
+- complete | verb | 완료하다 | Complete the form.
+- computer | noun | 컴퓨터 | My computer is slow.
+- concert | noun | 콘서트 | I went to a concert.
+- conference | noun | 학회, 회의
+- congratulations | interjection | 축하해요
+- continue | verb | 계속하다 | Please continue.
+- convenient | adjective | 편리한 | The subway is convenient.
+- cook | noun | 요리사 | He's a good cook.
+- cook | verb | 요리하다 | I cook at home.
+- cookie | noun | 쿠키 | Have a cookie.
+- cool | adjective | 시원한; 멋진 | It's cool outside.
+- copy | noun | 사본; 한 부
+- copy | verb | 복사하다
+- corner | noun | 모퉁이 | Turn at the corner.
+- cost | noun | 비용 | The cost is high.
+- cost | verb | (비용이) 들다 | It costs ten dollars.
+- cotton | noun | 면
+- cough | noun | 기침 | I have a bad cough.
+- could | auxiliary | ~할 수 있었다; ~해 주시겠어요 | Could you help me?
+- count | verb | 세다; 중요하다 | Count the boxes.
+- country | noun | 나라; 시골 | Which country are you from?
+- course | noun | 강좌, 과정 | I took a course.
+- cousin | noun | 사촌 | She is my cousin.
+- cover | verb | 덮다; 대신하다; 보장하다 | Can you cover my shift?
+- coworker | noun | 직장 동료 | I ate with a coworker.
+- credit | noun | 신용; 학점; 공로
+- credit card | noun | 신용 카드
+- croissant | noun | 크루아상
+- cross | verb | 건너다 | Cross the street.
+- cry | verb | 울다 | The baby is crying.
+- cup | noun | 컵, 잔 | I had a cup of tea.
+- customer | noun | 고객 | A customer is waiting.
+- cut | verb | 자르다; 줄이다 | Cut the cake.
+- cute | adjective | 귀여운 | Your dog is cute.
+- CV | noun | 이력서

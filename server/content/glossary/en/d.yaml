@@ -1,0 +1,69 @@
+- dad | noun | 아빠 | My dad drives.
+- Daegu | name | 대구
+- dance | verb | 춤추다 | Let's dance.
+- dangerous | adjective | 위험한 | That road is dangerous.
+- dark | adjective | 어두운, 짙은 | It's dark outside.
+- data | noun | 데이터
+- date | noun | 날짜; 데이트 | What's the date?
+- daughter | noun | 딸 | My daughter likes art.
+- day | noun | 날, 하루 | Have a good day.
+- day off | expression | 쉬는 날 | Monday is my day off.
+- daycare | noun | 어린이집
+- dead | adjective | 죽은; 방전된
+- deadline | noun | 마감 | The deadline is Friday.
+- deal with | expression | 처리하다, 다루다 | I'll deal with it.
+- December | name | 12월
+- decide | verb | 결정하다 | I decided to go.
+- deep | adjective | 깊은 | The pool is deep.
+- degree | noun | 학위; 도
+- delicious | adjective | 맛있는 | This is delicious.
+- deliver | verb | 배달하다; 해내다 | We deliver for free.
+- delivery | noun | 배달
+- dentist | noun | 치과 의사 | I went to the dentist.
+- depend | verb | ~에 달려 있다 | It depends on the price.
+- describe | verb | 묘사하다, 설명하다 | Describe your bag.
+- design | noun | 디자인, 설계
+- design | verb | 설계하다, 디자인하다
+- designer | noun | 디자이너 | She's a designer.
+- desk | noun | 책상; 안내 창구 | It's on my desk.
+- dessert | noun | 디저트 | Do you want dessert?
+- developer | noun | 개발자
+- dictionary | noun | 사전
+- die | verb | 죽다; (배터리가) 나가다 | My phone died.
+- differ | verb | 다르다
+- different | adjective | 다른 | Try a different color.
+- difficult | adjective | 어려운 | It's difficult to say.
+- difficulty | noun | 어려움
+- dinner | noun | 저녁 식사 | Dinner is ready.
+- direct | adjective | 직행의; 직접적인
+- director | noun | 이사, 감독
+- dirty | adjective | 더러운 | This cup is dirty.
+- disagree | verb | 동의하지 않다 | I disagree.
+- discount | noun | 할인 | Is there a discount?
+- discuss | verb | 논의하다 | Let's discuss the plan.
+- dish | noun | 요리; 접시 | Try this dish.
+- distance | noun | 거리
+- dive | verb | 잠수하다
+- do | verb | 하다; 의문문·부정문을 만드는 말 | What do you do?
+- doctor | noun | 의사 | See a doctor.
+- dog | noun | 개 | I walk my dog.
+- dollar | noun | 달러
+- door | noun | 문 | Close the door.
+- dorm | noun | 기숙사
+- down | adverb | 아래로 | Sit down.
+- downstairs | adverb | 아래층에 | The gym is downstairs.
+- downtown | adverb | 시내에 | I work downtown.
+- Dr | noun | ~박사, ~선생님 (의사)
+- draw | verb | 그리다; 끌다 | I draw animals.
+- dream | noun | 꿈 | It's my dream job.
+- dress | noun | 원피스, 드레스 | She wore a blue dress.
+- drink | noun | 음료; 술 | Would you like a drink?
+- drink | verb | 마시다 | I drink tea.
+- drive | verb | 운전하다 | Can you drive?
+- driver | noun | 운전기사 | Pay the driver.
+- drop | verb | 떨어뜨리다 | I dropped my phone.
+- drop off | expression | 내려 주다, 갖다 놓다 | Drop me off here.
+- dry | adjective | 마른, 건조한 | The towel is dry.
+- dry | verb | 말리다
+- due | adjective | 마감인, 예정인; (due to) ~때문에 | It's due on Friday.
+- during | preposition | ~동안 | I slept during the flight.

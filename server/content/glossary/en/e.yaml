@@ -1,0 +1,65 @@
+- each | determiner | 각각(의) | Each room has a TV.
+- each other | expression | 서로 | We help each other.
+- ear | noun | 귀 | My ear hurts.
+- early | adjective | 이른; 일찍 | I get up early.
+- earn | verb | 벌다 | I earn enough.
+- easily | adverb | 쉽게 | It breaks easily.
+- east | noun | 동쪽
+- easy | adjective | 쉬운 | It's easy to use.
+- eat | verb | 먹다 | Let's eat.
+- economics | noun | 경제학
+- Edinburgh | name | 에든버러
+- education | noun | 교육
+- egg | noun | 달걀 | I boiled an egg.
+- eight | numeral | 여덟, 8
+- eighteen | numeral | 열여덟, 18
+- eighty | numeral | 여든, 80
+- either | determiner | 둘 중 어느 하나; (부정문) 또한 | Either day is fine.
+- elevator | noun | 엘리베이터 | The elevator is full.
+- eleven | numeral | 열하나, 11
+- else | adverb | 그 밖에 | Anything else?
+- email | noun | 이메일 | Send me an email.
+- email | verb | 이메일을 보내다
+- empty | adjective | 빈 | The box is empty.
+- end | noun | 끝 | Go to the end.
+- end | verb | 끝나다 | When does it end?
+- end up | expression | 결국 ~하게 되다 | We ended up walking.
+- engineer | noun | 엔지니어 | I'm an engineer.
+- England | name | 잉글랜드
+- English | name | 영어; 영어의, 영국의 | I study English.
+- enjoy | verb | 즐기다 | Enjoy your meal.
+- enough | determiner | 충분한; 충분히 | We have enough food.
+- enter | verb | 들어가다; 입력하다 | Enter your name.
+- entrance | noun | 입구 | Meet at the entrance.
+- especially | adverb | 특히 | I especially like fish.
+- essay | noun | 에세이, 과제 글
+- euro | noun | 유로
+- Europe | name | 유럽
+- even | adverb | ~조차; 훨씬 | It's even better.
+- evening | noun | 저녁 | I study in the evening.
+- ever | adverb | 한 번이라도 | Have you ever skied?
+- every | determiner | 모든, 매 | I run every day.
+- everybody | pronoun | 모두 | Everybody is ready.
+- everyone | pronoun | 모두 | Hello, everyone.
+- everything | pronoun | 모든 것 | Everything is fine.
+- everywhere | adverb | 어디에나 | I looked everywhere.
+- exactly | adverb | 정확히 | That's exactly right.
+- exam | noun | 시험 | The exam is on Monday.
+- example | noun | 예 | Give me an example.
+- Excel | name | 엑셀 (스프레드시트 프로그램)
+- except | preposition | ~을 제외하고 | I work every day except Sunday.
+- exchange | noun | 교환
+- exchange | verb | 교환하다 | Can I exchange this?
+- excited | adjective | 신이 난 | I'm excited to start.
+- exciting | adjective | 신나는 | It was an exciting game.
+- excuse | verb | 용서하다, 양해하다 | Please excuse the mess.
+- excuse me | expression | 실례합니다, 저기요 | Excuse me, is this free?
+- exercise | noun | 운동; 연습 문제
+- exercise | verb | 운동하다 | I exercise daily.
+- exit | noun | 출구 | Use exit two.
+- expect | verb | 예상하다, 기대하다 | I expect a call.
+- expensive | adjective | 비싼 | It's too expensive.
+- experience | noun | 경험, 경력 | I have sales experience.
+- explain | verb | 설명하다 | Can you explain?
+- extra | adjective | 여분의, 추가의 | I need an extra towel.
+- eye | noun | 눈 | Close your eyes.

@@ -1,0 +1,81 @@
+- face | noun | 얼굴 | Wash your face.
+- factory | noun | 공장
+- fail | verb | 실패하다, 떨어지다 | I failed the exam.
+- fair | adjective | 공정한 | That's not fair.
+- fall | noun | 가을; 하락 | Leaves turn red in the fall.
+- fall | verb | 떨어지다, 넘어지다 | I fell on the ice.
+- family | noun | 가족 | I live with my family.
+- famous | adjective | 유명한 | It's a famous park.
+- far | adverb | 멀리; 먼; 훨씬 | Is it far?
+- farm | noun | 농장 | He works on a farm.
+- farther | adverb | 더 멀리 | It's a bit farther.
+- fast | adjective | 빠른; 빨리 | The train is fast.
+- father | noun | 아버지 | My father cooks well.
+- favorite/favourite | adjective | 가장 좋아하는 | Blue is my favorite color.
+- February | name | 2월
+- feed | verb | 먹이를 주다 | Feed the cat.
+- feel | verb | 느끼다 | I feel tired.
+- fever | noun | 열 | She has a fever.
+- few | determiner | 거의 없는; (a few) 몇몇의 | I have a few ideas.
+- fifteen | numeral | 열다섯, 15
+- fifth | numeral | 다섯 번째
+- fifty | numeral | 쉰, 50
+- figure out | expression | 알아내다, 이해하다 | I can't figure it out.
+- fill | verb | 채우다 | Fill the bottle.
+- fill in | expression | 기입하다; 대신하다 | Fill in your name.
+- fill out | expression | 작성하다 | Fill out this form.
+- film | noun | 영화 | It's a French film.
+- finally | adverb | 마침내 | We finally arrived.
+- find | verb | 찾다; ~라고 느끼다 | I found my key.
+- find out | expression | 알아내다 | I'll find out.
+- fine | adjective | 괜찮은 | I'm fine.
+- finger | noun | 손가락 | I cut my finger.
+- finish | verb | 끝내다 | I finish at six.
+- fire | noun | 불, 화재 | There was a fire.
+- first | numeral | 첫 번째; 먼저
+- first aid | noun | 응급 처치
+- fish | noun | 물고기, 생선 | The fish is fresh.
+- fit | verb | (크기가) 맞다 | It fits well.
+- five | numeral | 다섯, 5
+- fix | verb | 고치다 | Can you fix it?
+- flat | adjective | 평평한; 바람 빠진; 균일한
+- flight | noun | 항공편, 비행 | My flight is at six.
+- floor | noun | 바닥; 층 | It's on the third floor.
+- flower | noun | 꽃 | I bought flowers.
+- flu | noun | 독감
+- fly | verb | 날다, 비행기로 가다 | We fly on Monday.
+- focus | noun | 초점
+- focus | verb | 집중하다
+- follow | verb | 따라가다, 따르다 | Follow me.
+- follow up | expression | 후속 조치를 하다 | I'll follow up tomorrow.
+- food | noun | 음식 | I love Thai food.
+- foot | noun | 발 | I go on foot.
+- football | noun | 축구; 미식축구
+- for | preposition | ~을 위해; ~동안 | This is for you.
+- for example | expression | 예를 들어 | Take Seoul, for example.
+- foreign | adjective | 외국의 | I like foreign films.
+- forget | verb | 잊다 | I forgot my phone.
+- fork | noun | 포크 | Can I have a fork?
+- form | noun | 서식; 형태 | Fill out the form.
+- forty | numeral | 마흔, 40
+- forward | adverb | 앞으로 | Move forward.
+- four | numeral | 넷, 4
+- fourteen | numeral | 열넷, 14
+- fourth | numeral | 네 번째
+- France | name | 프랑스
+- free | adjective | 무료의; 한가한; 자유로운 | Are you free today?
+- French | name | 프랑스어; 프랑스의
+- fresh | adjective | 신선한 | The fish is fresh.
+- Friday | name | 금요일
+- fridge | noun | 냉장고 | Put it in the fridge.
+- friend | noun | 친구 | He's my friend.
+- friendly | adjective | 친절한, 다정한 | The staff are friendly.
+- from | preposition | ~에서, ~부터 | I'm from Korea.
+- front | adjective | 앞쪽(의)
+- front desk | noun | 프런트
+- fruit | noun | 과일 | I eat fruit daily.
+- full | adjective | 가득 찬; 배부른 | The bus is full.
+- fun | adjective | 재미있는; 재미 | That was fun.
+- funny | adjective | 웃기는 | He's very funny.
+- furniture | noun | 가구 | We bought new furniture.
+- future | noun | 미래 | I want to teach in the future.

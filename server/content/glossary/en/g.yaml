@@ -1,0 +1,45 @@
+- game | noun | 게임, 경기 | Let's play a game.
+- gap | noun | 틈, 공백
+- garden | noun | 정원 | We have a small garden.
+- gas | noun | 휘발유; 가스
+- gate | noun | 탑승구; 대문 | Go to gate five.
+- German | name | 독일어; 독일의
+- Germany | name | 독일
+- get | verb | 얻다, 받다; 도착하다; ~해지다 | I got your email.
+- get along | expression | 사이좋게 지내다 | We get along well.
+- get off | expression | 내리다 | Get off at City Hall.
+- get on | expression | (버스·기차에) 타다 | Get on the next bus.
+- get up | expression | 일어나다 | I get up at seven.
+- gift | noun | 선물 | This gift is for you.
+- girl | noun | 여자아이 | The girl is reading.
+- give | verb | 주다 | Give me a minute.
+- give up | expression | 포기하다 | Don't give up.
+- glad | adjective | 기쁜 | I'm glad you came.
+- glass | noun | 유리(잔); (glasses) 안경 | A glass of milk, please.
+- glove | noun | 장갑 | I lost a glove.
+- go | verb | 가다 | I go to work by bus.
+- gold | adjective | 금색(의); 금
+- good | adjective | 좋은; 잘하는 | That's a good idea.
+- good at | expression | ~을 잘하는 | I'm good at math.
+- good morning | expression | 안녕하세요 (아침 인사) | Good morning, everyone.
+- goodbye | interjection | 안녕히 가세요, 안녕히 계세요 | Goodbye, see you soon.
+- grade | noun | 성적; 학년 | I got a good grade.
+- graduate | verb | 졸업하다 | I graduated last year.
+- grammar | noun | 문법
+- grandfather | noun | 할아버지 | My grandfather is eighty.
+- grandmother | noun | 할머니 | I visit my grandmother.
+- gray/grey | adjective | 회색(의)
+- great | adjective | 훌륭한, 아주 좋은 | That's great!
+- green | adjective | 초록색(의)
+- greet | verb | 인사하다
+- greeting | noun | 인사
+- group | noun | 모임, 집단 | We study in a group.
+- grow | verb | 자라다; 기르다 | We grow tomatoes.
+- grow up | expression | 자라다 | I grew up in Busan.
+- guard | noun | 경비원
+- guess | verb | 추측하다 | Guess who called.
+- guest | noun | 손님 | We have two guests.
+- guesthouse | noun | 게스트하우스
+- guide | noun | 안내원; 안내서 | Our guide was great.
+- guitar | noun | 기타
+- gym | noun | 헬스장, 체육관 | I go to the gym.

@@ -1,0 +1,73 @@
+- hair | noun | 머리카락 | She has long hair.
+- half | noun | 절반 | I ate half.
+- hall | noun | 홀, 복도
+- hand | noun | 손 | Raise your hand.
+- hand in | expression | 제출하다 | Hand in your essay.
+- handmade | adjective | 손으로 만든
+- hang | verb | 걸다 | Hang your coat here.
+- hang out | expression | 어울려 놀다 | Let's hang out.
+- happen | verb | 일어나다 | What happened?
+- happy | adjective | 행복한, 기쁜 | I'm happy to help.
+- hard | adjective | 어려운; 단단한; 열심히 | The test was hard.
+- hat | noun | 모자 | Wear a hat.
+- hate | verb | 싫어하다 | I hate waiting.
+- have | verb | 가지다, 있다; 먹다; (완료형) ~했다 | I have a question.
+- have to | expression | ~해야 한다 | I have to go.
+- Hawaii | name | 하와이
+- he | pronoun | 그 | He is my brother.
+- head | noun | 머리; 책임자 | My head hurts.
+- headache | noun | 두통 | I have a headache.
+- headphones | noun | 헤드폰
+- health | noun | 건강 | It's good for your health.
+- healthy | adjective | 건강한 | I eat healthy food.
+- hear | verb | 듣다, 들리다 | I can't hear you.
+- heart | noun | 심장; 마음 | My heart is racing.
+- heavy | adjective | 무거운; 심한 | This bag is heavy.
+- hello | interjection | 안녕하세요; 여보세요 | Hello, I'm Mina.
+- helmet | noun | 헬멧
+- help | noun | 도움 | Thanks for your help.
+- help | verb | 돕다 | Can you help me?
+- helper | noun | 도우미
+- her | pronoun | 그녀를, 그녀에게; 그녀의 | I met her yesterday.
+- here | adverb | 여기에 | Come here.
+- hers | pronoun | 그녀의 것
+- herself | pronoun | 그녀 자신
+- hey | interjection | 야, 저기 | Hey, wait!
+- hi | interjection | 안녕 | Hi, Tom!
+- hide | verb | 숨다, 숨기다 | Hide the gift.
+- high | adjective | 높은 | The price is high.
+- hike | noun | 등산
+- hike | verb | 등산하다 | We hike on Sundays.
+- him | pronoun | 그를, 그에게 | I know him.
+- himself | pronoun | 그 자신
+- hire | verb | 고용하다 | We hired a cook.
+- his | determiner | 그의; 그의 것 | His car is red.
+- history | noun | 역사; 이력 | I like history.
+- hit | verb | 치다, 부딪치다 | I hit my head.
+- hmm | interjection | 음
+- hobby | noun | 취미 | My hobby is hiking.
+- hold | verb | 잡다; 개최하다 | Hold my bag.
+- holiday | noun | 휴일, 휴가 | Monday is a holiday.
+- home | noun | 집; 집으로 | I'm going home.
+- homework | noun | 숙제 | I did my homework.
+- honest | adjective | 솔직한, 정직한 | To be honest, I forgot.
+- hope | verb | 바라다 | I hope you like it.
+- hospital | noun | 병원 | Go to the hospital.
+- host | noun | 주인, 진행자
+- hostel | noun | 호스텔
+- hot | adjective | 뜨거운, 더운; 매운 | It's hot today.
+- hotel | noun | 호텔 | Our hotel is nice.
+- hour | noun | 시간 | It takes an hour.
+- house | noun | 집 | They have a big house.
+- how | adverb | 어떻게; 얼마나 | How does it work?
+- how about | expression | ~은 어때요 | How about Friday?
+- how long | expression | 얼마나 오래 | How long does it take?
+- how many | expression | 몇 개, 몇 명 | How many do you need?
+- how much | expression | 얼마, 얼마나 많이 | How much is this?
+- however | adverb | 하지만 | However, it's expensive.
+- HR | noun | 인사팀
+- hundred | numeral | 백, 100
+- hungry | adjective | 배고픈 | I'm hungry.
+- hurry | verb | 서두르다 | We must hurry.
+- hurt | verb | 아프다; 다치게 하다 | My leg hurts.
+- husband | noun | 남편 | This is my husband.

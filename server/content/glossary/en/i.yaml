@@ -1,0 +1,36 @@
+- I | pronoun | 나, 저 | I live here.
+- ice | noun | 얼음 | No ice, please.
+- ice cream | noun | 아이스크림
+- idea | noun | 생각, 아이디어 | That's a great idea.
+- if | conjunction | 만약 ~라면; ~인지 | Call me if you're late.
+- important | adjective | 중요한 | This is important.
+- improve | verb | 나아지다, 개선하다 | My English improved.
+- in | preposition | ~안에; ~후에 | It's in my bag.
+- in advance | expression | 미리 | Book in advance.
+- in charge of | expression | ~을 담당하는 | I'm in charge of sales.
+- in fact | expression | 사실은 | In fact, I agree.
+- in front of | expression | ~앞에 | Wait in front of the gate.
+- include | verb | 포함하다 | Breakfast is included.
+- India | name | 인도
+- indoor | adjective | 실내의
+- information | noun | 정보 | I need more information.
+- inside | adverb | 안에, 안으로 | Let's go inside.
+- instead | adverb | 대신에 | Let's walk instead.
+- instead of | expression | ~대신에 | I had tea instead of coffee.
+- interested | adjective | 관심 있는 | I'm interested in art.
+- interesting | adjective | 흥미로운 | It's an interesting book.
+- intern | noun | 인턴
+- internet | noun | 인터넷 | The internet is down.
+- internship | noun | 인턴 과정
+- interview | noun | 면접, 인터뷰 | I have a job interview.
+- interview | verb | 면접하다, 인터뷰하다
+- interviewer | noun | 면접관
+- into | preposition | ~안으로 | Go into the room.
+- introduce | verb | 소개하다 | Let me introduce Tom.
+- invite | verb | 초대하다 | She invited me.
+- island | noun | 섬 | Jeju is an island.
+- it | pronoun | 그것; 날씨·시간을 말할 때의 주어 | It's cold today.
+- Italian | name | 이탈리아어; 이탈리아의
+- Italy | name | 이탈리아
+- its | determiner | 그것의 | The dog hurt its leg.
+- itself | pronoun | 그 자체

@@ -1,0 +1,13 @@
+- jacket | noun | 재킷 | Try this jacket.
+- January | name | 1월
+- Japan | name | 일본
+- Japanese | name | 일본어; 일본의
+- jazz | noun | 재즈
+- Jeju | name | 제주
+- job | noun | 직업, 일자리 | I like my job.
+- join | verb | 함께하다, 가입하다 | Can I join you?
+- juice | noun | 주스 | Apple juice, please.
+- July | name | 7월
+- jump | verb | 뛰다 | Don't jump.
+- June | name | 6월
+- just | adverb | 그냥; 방금; 딱 | I just arrived.

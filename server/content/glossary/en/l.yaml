@@ -1,0 +1,72 @@
+- lab | noun | 실험실
+- lake | noun | 호수 | The lake is calm.
+- lamp | noun | 전등 | Turn on the lamp.
+- landlord | noun | 집주인
+- language | noun | 언어 | I speak two languages.
+- lap | noun | 한 바퀴; 무릎
+- laptop | noun | 노트북 컴퓨터 | Bring your laptop.
+- large | adjective | 큰 | A large coffee, please.
+- last | adjective | 지난; 마지막의 | I moved last year.
+- last | verb | 지속되다
+- late | adjective | 늦은; 늦게 | Sorry I'm late.
+- later | adverb | 나중에 | Call me later.
+- latte | noun | 라테
+- laugh | verb | 웃다 | We laughed a lot.
+- laundry | noun | 빨래 | I do the laundry.
+- lead | verb | 이끌다 | I lead a small team.
+- leader | noun | 지도자, 팀장
+- leaf | noun | 잎
+- leak | verb | 새다 | The sink is leaking.
+- learn | verb | 배우다 | I'm learning to drive.
+- least | determiner | 가장 적은; 가장 덜 | This costs the least.
+- leather | noun | 가죽
+- leave | verb | 떠나다; 두고 가다 | The bus leaves at six.
+- left | adjective | 왼쪽의; 남은 | Raise your left hand.
+- left | noun | 왼쪽 | It's on the left.
+- leg | noun | 다리 | My leg hurts.
+- lend | verb | 빌려주다 | Lend me your pen.
+- length | noun | 길이
+- less | determiner | 더 적은; 덜 | Use less salt.
+- lesson | noun | 수업; 교훈 | I take piano lessons.
+- let | verb | ~하게 하다 | Let me see.
+- let's | expression | ~하자, ~합시다 (let us) | Let's go home.
+- letter | noun | 편지; 글자 | I wrote a letter.
+- level | noun | 수준 | What's your level?
+- librarian | noun | 사서
+- library | noun | 도서관 | I study at the library.
+- lie | verb | 눕다; 거짓말하다 | Lie on the bed.
+- life | noun | 삶, 생활 | I like city life.
+- light | adjective | 가벼운; 밝은 | It's very light.
+- light | noun | 빛, 불 | The light is on.
+- like | preposition | ~처럼, ~같은 | It tastes like lemon.
+- like | verb | 좋아하다 | I like coffee.
+- line | noun | 줄; 선; 노선 | Wait in line.
+- list | noun | 목록 | Make a list.
+- listen | verb | 귀 기울여 듣다 | I listen to music.
+- little | adjective | 작은; 적은 | I have a little dog.
+- live | verb | 살다 | I live in Seoul.
+- living room | noun | 거실
+- local | adjective | 현지의, 지역의 | Try the local food.
+- location | noun | 위치
+- lock | verb | 잠그다 | Lock the door.
+- locker | noun | 사물함
+- log | verb | 기록하다; (log in) 로그인하다
+- London | name | 런던
+- long | adjective | 긴; 오래 | It's a long trip.
+- look | noun | 보기; 모습
+- look | verb | 보다; ~해 보이다 | Look at this.
+- look after | expression | ~을 돌보다 | I look after my niece.
+- look for | expression | ~을 찾다 | I'm looking for a gift.
+- look forward to | expression | ~을 기대하다 | I look forward to it.
+- look into | expression | ~을 조사하다 | I'll look into it.
+- lose | verb | 잃다; 지다 | I lost my wallet.
+- lot | noun | 많음; 부지
+- loud | adjective | (소리가) 큰 | The music is loud.
+- lounge | noun | 휴게실
+- love | noun | 사랑
+- love | verb | 사랑하다, 아주 좋아하다 | I love this song.
+- low | adjective | 낮은 | My battery is low.
+- luckily | adverb | 다행히 | Luckily, I found it.
+- lucky | adjective | 운이 좋은 | You're lucky.
+- luggage | noun | 짐 | Where's my luggage?
+- lunch | noun | 점심 식사 | Let's have lunch.

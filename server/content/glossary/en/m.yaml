@@ -1,0 +1,75 @@
+- machine | noun | 기계 | The machine is broken.
+- Madrid | name | 마드리드
+- magazine | noun | 잡지
+- main | adjective | 주된 | Use the main door.
+- major | noun | 전공 | My major is history.
+- major | verb | 전공하다
+- make | verb | 만들다; ~하게 하다 | I made dinner.
+- make sense | expression | 말이 되다, 이해가 되다 | That makes sense.
+- make sure | expression | 반드시 ~하다, 확인하다 | Make sure it's locked.
+- mall | noun | 쇼핑몰
+- man | noun | 남자 | Who is that man?
+- manage | verb | 관리하다; 해내다 | I manage a store.
+- manager | noun | 관리자, 매니저 | Can I see the manager?
+- many | determiner | (수가) 많은 | How many people?
+- map | noun | 지도 | Look at the map.
+- March | name | 3월
+- market | noun | 시장 | I shop at the market.
+- married | adjective | 결혼한 | Are you married?
+- marry | verb | 결혼하다 | They married in May.
+- math | noun | 수학 | Math is hard.
+- matter | noun | 문제, 일
+- matter | verb | 중요하다 | It doesn't matter.
+- may | auxiliary | ~해도 되다; ~일지도 모른다 | May I come in?
+- May | name | 5월
+- maybe | adverb | 아마도 | Maybe next time.
+- me | pronoun | 나를, 나에게 | Call me later.
+- meal | noun | 식사 | Enjoy your meal.
+- mean | verb | 의미하다 | What does it mean?
+- meat | noun | 고기 | I don't eat meat.
+- medicine | noun | 약; 의학 | Take this medicine.
+- meet | verb | 만나다 | Nice to meet you.
+- meeting | noun | 회의 | I'm in a meeting.
+- Melbourne | name | 멜버른
+- menu | noun | 메뉴 | Can I see the menu?
+- message | noun | 메시지 | Leave a message.
+- meter | noun | 미터; 계량기
+- Mexico | name | 멕시코
+- microphone | noun | 마이크
+- midnight | noun | 자정 | We close at midnight.
+- might | auxiliary | ~일지도 모른다 | It might rain.
+- milk | noun | 우유 | We need milk.
+- million | numeral | 백만
+- mind | noun | 마음, 생각
+- mind | verb | 꺼리다, 신경 쓰다 | Do you mind?
+- mine | pronoun | 내 것 | That pen is mine.
+- minute | noun | 분; 잠깐 | Wait a minute.
+- mirror | noun | 거울 | Look in the mirror.
+- miss | verb | 놓치다; 그리워하다 | I missed the bus.
+- mistake | noun | 실수 | I made a mistake.
+- mix | verb | 섞다 | Mix the eggs.
+- mom | noun | 엄마 | I called my mom.
+- moment | noun | 순간, 잠깐 | One moment, please.
+- Monday | name | 월요일
+- money | noun | 돈 | I have no money.
+- month | noun | 달 | I pay every month.
+- more | determiner | 더 많은; 더 | I need more time.
+- morning | noun | 아침, 오전 | I run in the morning.
+- most | determiner | 대부분의; 가장 | Most shops are closed.
+- mother | noun | 어머니 | My mother is a nurse.
+- mountain | noun | 산 | We climbed a mountain.
+- mouth | noun | 입 | Open your mouth.
+- move | noun | 이사; 움직임
+- move | verb | 움직이다, 옮기다; 이사하다 | We moved last year.
+- movie | noun | 영화 | Let's see a movie.
+- Mr | noun | ~씨 (남성의 성 앞)
+- Mrs | noun | ~부인
+- Ms | noun | ~씨 (여성의 성 앞)
+- much | determiner | (양이) 많은; 훨씬 | How much is it?
+- museum | noun | 박물관 | The museum is free.
+- mushroom | noun | 버섯
+- music | noun | 음악 | I listen to music.
+- must | auxiliary | ~해야 한다; ~임에 틀림없다 | I must go now.
+- my | determiner | 나의 | This is my bag.
+- myself | pronoun | 나 자신; 직접 | I made it myself.
+- mystery | noun | 추리물; 수수께끼

@@ -1,0 +1,42 @@
+- name | noun | 이름 | My name is Jun.
+- name | verb | 이름을 대다, 이름을 짓다
+- narrow | adjective | 좁은 | The street is narrow.
+- near | preposition | ~가까이에 | I live near here.
+- necessary | adjective | 필요한 | It isn't necessary.
+- need | noun | 필요
+- need | verb | 필요하다 | I need help.
+- neighbor/neighbour | noun | 이웃 | My neighbor is kind.
+- neither | determiner | 둘 다 아닌 | Neither key works.
+- nervous | adjective | 긴장한 | I feel nervous.
+- never | adverb | 결코 ~않다 | I never smoke.
+- new | adjective | 새로운 | I have a new job.
+- New York | name | 뉴욕
+- news | noun | 소식, 뉴스 | That's good news.
+- next | adjective | 다음의 | See you next week.
+- next to | expression | ~옆에 | It's next to the bank.
+- nice | adjective | 좋은, 친절한 | Have a nice day.
+- night | noun | 밤 | I work at night.
+- nine | numeral | 아홉, 9
+- nineteen | numeral | 열아홉, 19
+- ninety | numeral | 아흔, 90
+- no | determiner | 하나도 없는 | I have no time.
+- no | interjection | 아니요 | No, thank you.
+- no problem | expression | 문제없어요 | No problem at all.
+- nobody | pronoun | 아무도 ~않다 | Nobody came.
+- noise | noun | 소음 | What's that noise?
+- noisy | adjective | 시끄러운 | The street is noisy.
+- none | pronoun | 하나도 ~않다 | None of them fit.
+- noodle | noun | 국수 | I like cold noodles.
+- noon | noun | 정오 | Let's meet at noon.
+- north | noun | 북쪽
+- nose | noun | 코 | My nose is running.
+- not | adverb | ~않다, ~아니다 | I'm not ready.
+- note | noun | 메모, 필기 | I took notes.
+- notebook | noun | 공책 | Open your notebook.
+- nothing | pronoun | 아무것도 ~않다 | Nothing happened.
+- notice | noun | 공지; 사전 통보
+- notice | verb | 알아차리다 | I didn't notice.
+- November | name | 11월
+- now | adverb | 지금 | I'm free now.
+- number | noun | 숫자, 번호 | What's your number?
+- nurse | noun | 간호사 | The nurse will help you.

@@ -1,0 +1,44 @@
+- o'clock | adverb | ~시 정각 | It's two o'clock.
+- October | name | 10월
+- of | preposition | ~의 | A cup of tea, please.
+- of course | expression | 물론 | Of course you can.
+- off | adverb | 떨어져; 꺼져; 쉬는 | The light is off.
+- offer | noun | 제안
+- offer | verb | 제공하다, 제안하다 | They offered me a job.
+- office | noun | 사무실 | She's in the office.
+- officer | noun | 담당관; 경찰관
+- often | adverb | 자주 | I often travel.
+- oh | interjection | 아, 오
+- okay/OK | interjection | 좋아요, 알겠어요; 괜찮은 | Okay, let's go.
+- old | adjective | 오래된; 나이 든 | How old are you?
+- on | preposition | ~위에; (요일·날짜)에 | See you on Monday.
+- on the other hand | expression | 반면에 | On the other hand, it's cheap.
+- on time | expression | 제시간에 | The train is on time.
+- once | adverb | 한 번; 일단 ~하면 | I swim once a week.
+- one | numeral | 하나; (앞서 말한) 것 | One ticket, please.
+- onion | noun | 양파 | No onions, please.
+- online | adverb | 온라인으로; 온라인의 | I booked online.
+- only | adverb | 오직, ~만; 유일한 | I have only one.
+- oops | interjection | 앗
+- open | adjective | 열린, 영업 중인 | Is the shop open?
+- open | verb | 열다 | Open the window.
+- opening | noun | 개업; 빈자리
+- opinion | noun | 의견 | In my opinion, it's fine.
+- opposite | preposition | ~맞은편에 | It's opposite the hotel.
+- or | conjunction | 또는 | Tea or coffee?
+- orange | noun | 오렌지; 주황색 | Orange juice, please.
+- order | noun | 주문; 순서 | Can I take your order?
+- order | verb | 주문하다 | I ordered pasta.
+- organize/organise | verb | 조직하다, 정리하다 | I organized a party.
+- other | adjective | 다른 | Use the other door.
+- our | determiner | 우리의 | Our room is small.
+- ours | pronoun | 우리 것
+- ourselves | pronoun | 우리 자신
+- out | adverb | 밖으로 | Let's go out.
+- outdoor | adjective | 야외의
+- outside | adverb | 밖에, 밖으로 | Wait outside.
+- oven | noun | 오븐 | The oven is hot.
+- over | preposition | ~위로; ~넘게; 끝난 | It costs over ten dollars.
+- own | adjective | 자기 자신의 | I have my own room.
+- own | verb | 소유하다
+- owner | noun | 주인 | She's the owner.

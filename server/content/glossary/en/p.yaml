@@ -1,0 +1,99 @@
+- pack | verb | 짐을 싸다 | I packed my bag.
+- page | noun | 쪽 | Turn to page ten.
+- pain | noun | 통증 | I have back pain.
+- paint | verb | 칠하다, 그리다 | We painted the wall.
+- painter | noun | 화가; 도장공
+- pair | noun | 한 쌍, 한 켤레 | I need a pair of socks.
+- pan | noun | 프라이팬
+- pants | noun | 바지 | These pants are long.
+- paper | noun | 종이; 논문 | I need some paper.
+- parent | noun | 부모 | My parents live in Daegu.
+- Paris | name | 파리
+- park | noun | 공원 | Let's walk in the park.
+- park | verb | 주차하다 | Can I park here?
+- parking | noun | 주차
+- part | noun | 부분; 부품 | That's the best part.
+- partner | noun | 짝, 동업자; 배우자 | Work with a partner.
+- party | noun | 파티; 일행 | Come to my party.
+- pass | verb | 지나가다; 합격하다; 건네다 | I passed the test.
+- passport | noun | 여권 | Here's my passport.
+- password | noun | 비밀번호 | I forgot my password.
+- past | preposition | ~을 지나서 | Walk past the bank.
+- pasta | noun | 파스타 | I'll have the pasta.
+- pay | noun | 급여
+- pay | verb | 지불하다 | Can I pay by card?
+- pen | noun | 펜 | Can I borrow a pen?
+- pencil | noun | 연필 | Write in pencil.
+- people | noun | 사람들 | Many people came.
+- per | preposition | ~당 | It's ten dollars per hour.
+- perfect | adjective | 완벽한 | That's perfect.
+- perhaps | adverb | 아마, 어쩌면 | Perhaps you're right.
+- permission | noun | 허락 | Ask for permission.
+- person | noun | 사람 | She's a kind person.
+- pet | noun | 반려동물 | Do you have a pet?
+- pharmacy | noun | 약국 | Is there a pharmacy nearby?
+- phone | noun | 전화기 | My phone is dead.
+- photo | noun | 사진 | Can you take a photo?
+- Photoshop | name | 포토샵
+- piano | noun | 피아노
+- pick | verb | 고르다; 따다 | Pick a color.
+- pick up | expression | 집다; 찾아오다; 데리러 가다 | I'll pick you up.
+- picnic | noun | 소풍
+- picture | noun | 그림, 사진 | What a nice picture!
+- piece | noun | 조각 | A piece of cake, please.
+- pillow | noun | 베개 | This pillow is hard.
+- pink | adjective | 분홍색(의)
+- pizza | noun | 피자 | Let's order pizza.
+- place | noun | 장소 | This is a nice place.
+- plain | adjective | 무늬 없는; 알기 쉬운
+- plan | noun | 계획; 요금제 | What's your plan?
+- plan | verb | 계획하다 | I plan to travel.
+- plane | noun | 비행기 | The plane landed.
+- plant | noun | 식물; 공장 | Water the plants.
+- plate | noun | 접시 | Pass me a plate.
+- play | verb | 놀다; 경기하다; 연주하다 | I play tennis.
+- please | adverb | 제발, ~해 주세요 | Sit down, please.
+- plumber | noun | 배관공
+- plus | preposition | ~을 더하여; 게다가 | It's ten dollars plus tax.
+- pocket | noun | 주머니 | It's in my pocket.
+- point out | expression | 지적하다 | Thanks for pointing it out.
+- police | noun | 경찰 | Call the police.
+- polite | adjective | 공손한 | He is always polite.
+- politely | adverb | 공손하게 | Ask politely.
+- pool | noun | 수영장 | The hotel has a pool.
+- poor | adjective | 가난한; 좋지 않은 | The quality is poor.
+- popcorn | noun | 팝콘
+- popular | adjective | 인기 있는 | This dish is popular.
+- pork | noun | 돼지고기 | Is this pork?
+- possible | adjective | 가능한 | Is that possible?
+- post office | noun | 우체국
+- postcard | noun | 엽서
+- poster | noun | 포스터
+- potato | noun | 감자 | Peel the potatoes.
+- pour | verb | 붓다, 따르다 | Pour the milk.
+- practice | noun | 연습; 관행
+- practice/practise | verb | 연습하다 | I practice every day.
+- prefer | verb | 더 좋아하다 | I prefer tea.
+- prepare | verb | 준비하다 | I prepared a report.
+- present | noun | 선물; 현재
+- present | verb | 발표하다
+- presentation | noun | 발표
+- pretty | adjective | 예쁜; 꽤 | That's a pretty dress.
+- price | noun | 가격 | What's the price?
+- print | verb | 인쇄하다 | Print two copies.
+- printer | noun | 프린터
+- probably | adverb | 아마 | It will probably rain.
+- problem | noun | 문제 | There's a problem.
+- product | noun | 제품 | It's a new product.
+- professor | noun | 교수 | Email the professor.
+- project | noun | 프로젝트 | The project is done.
+- projector | noun | 프로젝터
+- promise | noun | 약속 (다짐)
+- promise | verb | 약속하다 | I promise to call.
+- proud | adjective | 자랑스러운 | I'm proud of you.
+- pull | verb | 당기다 | Pull the handle.
+- purple | adjective | 보라색(의)
+- push | verb | 밀다 | Push the door.
+- put | verb | 놓다, 넣다 | Put it here.
+- put off | expression | 미루다 | Don't put it off.
+- put on | expression | 입다, 착용하다 | Put on your coat.

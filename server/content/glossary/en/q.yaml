@@ -1,0 +1,6 @@
+- question | noun | 질문 | I have a question.
+- quick | adjective | 빠른, 잠깐의 | I have a quick question.
+- quickly | adverb | 빨리 | Come quickly.
+- quiet | adjective | 조용한 | I want a quiet room.
+- quite | adverb | 꽤 | It's quite far.
+- quiz | noun | 쪽지 시험

@@ -1,0 +1,70 @@
+- rain | noun | 비 | I like the rain.
+- rain | verb | 비가 오다 | It's raining.
+- rainy | adjective | 비 오는 | I hate rainy days.
+- ranger | noun | 공원 관리인
+- rather | adverb | 다소; 차라리 | It's rather cold.
+- reach | verb | 닿다; 연락이 되다 | I can't reach her.
+- read | verb | 읽다 | I read the news.
+- ready | adjective | 준비된 | Are you ready?
+- real | adjective | 진짜의 | Is it real leather?
+- really | adverb | 정말 | I really like it.
+- reason | noun | 이유 | What's the reason?
+- receipt | noun | 영수증 | Keep the receipt.
+- receive | verb | 받다 | I received your letter.
+- recently | adverb | 최근에 | I moved recently.
+- reception | noun | 접수처
+- receptionist | noun | 접수 직원
+- recommend | verb | 추천하다 | What do you recommend?
+- recruiter | noun | 채용 담당자
+- red | adjective | 빨간색(의)
+- refund | noun | 환불 | I'd like a refund.
+- refuse | verb | 거절하다 | He refused to pay.
+- relax | verb | 긴장을 풀다, 쉬다 | I relax at home.
+- remember | verb | 기억하다 | I remember you.
+- rent | noun | 집세
+- rent | verb | (돈을 내고) 빌리다 | We rented a car.
+- rental | noun | 대여
+- repair | noun | 수리
+- repair | verb | 수리하다 | They repaired my bike.
+- repeat | verb | 반복하다 | Could you repeat that?
+- reply | verb | 답하다 | I'll reply soon.
+- report | noun | 보고서 | I wrote the report.
+- report | verb | 보고하다, 신고하다
+- require | verb | 필요로 하다 | It requires a password.
+- research | noun | 연구, 조사
+- reservation | noun | 예약 | I have a reservation.
+- reserve | verb | 예약하다 | I reserved a table.
+- reset | verb | 초기화하다
+- resort | noun | 휴양지
+- rest | noun | 휴식; 나머지
+- rest | verb | 쉬다 | You should rest.
+- restart | verb | 다시 시작하다
+- restaurant | noun | 식당 | I booked a restaurant.
+- restroom | noun | 화장실 | The restroom is over there.
+- retire | verb | 은퇴하다 | My dad retired.
+- return | verb | 돌아오다; 반납하다, 반품하다 | I want to return this.
+- review | noun | 검토; 후기
+- review | verb | 검토하다; 복습하다 | Review your notes.
+- rice | noun | 밥, 쌀 | I eat rice daily.
+- rich | adjective | 부유한; 풍부한 | He isn't rich.
+- ride | noun | 타고 가기
+- ride | verb | 타다 | I ride a bike.
+- right | adjective | 맞는; 오른쪽의; 바로 | You're right.
+- right | noun | 오른쪽; 권리 | It's on your right.
+- right away | expression | 즉시 | I'll do it right away.
+- right now | expression | 지금 당장 | I'm busy right now.
+- ring | verb | 울리다 | The phone rang.
+- river | noun | 강 | Walk along the river.
+- riverside | noun | 강변
+- road | noun | 도로 | The road is closed.
+- rock | noun | 바위; 록 음악
+- Rome | name | 로마
+- roof | noun | 지붕 | The roof leaks.
+- room | noun | 방; 공간 | My room is upstairs.
+- roommate | noun | 룸메이트 | My roommate cooks.
+- rose | noun | 장미
+- router | noun | 공유기
+- rude | adjective | 무례한 | That was rude.
+- rule | noun | 규칙 | Follow the rules.
+- run | verb | 달리다; 운영하다 | I run every morning.
+- run out | expression | 다 떨어지다 | We ran out of milk.

@@ -1,0 +1,118 @@
+- T-shirt | noun | 티셔츠
+- table | noun | 탁자 | A table for two, please.
+- tag | noun | 꼬리표
+- take | verb | 가져가다; 타다; (시간이) 걸리다 | Take the subway.
+- take care of | expression | ~을 돌보다, 처리하다 | I'll take care of it.
+- take off | expression | 벗다; 이륙하다; 휴가를 내다 | Take off your shoes.
+- take over | expression | 넘겨받다 | Can you take over?
+- talk | noun | 이야기, 강연
+- talk | verb | 이야기하다 | Can we talk?
+- tall | adjective | 키가 큰 | He is tall.
+- taste | noun | 맛; 취향
+- taste | verb | 맛이 나다; 맛보다 | It tastes sweet.
+- taxi | noun | 택시 | Call a taxi.
+- tea | noun | 차 | I'd like green tea.
+- teach | verb | 가르치다 | She teaches math.
+- teacher | noun | 선생님 | She's my teacher.
+- team | noun | 팀 | I'm on the sales team.
+- teammate | noun | 팀 동료
+- tech | noun | 기술
+- technician | noun | 기술자
+- tell | verb | 말해 주다, 알리다 | Tell me more.
+- ten | numeral | 열, 10
+- tennis | noun | 테니스
+- tenth | numeral | 열 번째
+- terrible | adjective | 끔찍한 | The traffic was terrible.
+- test | noun | 시험, 검사 | I have a test.
+- test | verb | 시험하다
+- text | verb | 문자를 보내다
+- textbook | noun | 교과서
+- Thailand | name | 태국
+- than | preposition | ~보다 | He is taller than me.
+- thank | verb | 감사하다 | I want to thank you.
+- thank you | expression | 감사합니다 | Thank you for coming.
+- thanks | interjection | 고마워요 | Thanks for your help.
+- that | determiner | 저, 그; 저것, 그것 | That looks good.
+- the | determiner | 그 (서로 아는 대상 앞) | Close the door.
+- their | determiner | 그들의 | Their house is big.
+- theirs | pronoun | 그들의 것
+- them | pronoun | 그들을, 그것들을 | I like them.
+- themselves | pronoun | 그들 자신
+- then | adverb | 그때; 그다음에; 그러면 | Eat, then rest.
+- there | adverb | 거기에; (there is) ~이 있다 | There is a bank there.
+- these | determiner | 이, 이것들 | These are mine.
+- they | pronoun | 그들, 그것들 | They left early.
+- thick | adjective | 두꺼운 | Wear a thick coat.
+- thin | adjective | 얇은, 마른 | The walls are thin.
+- thing | noun | 것, 물건 | I have one more thing.
+- think | verb | 생각하다 | I think so.
+- third | numeral | 세 번째; 3분의 1
+- thirsty | adjective | 목마른 | Are you thirsty?
+- thirteen | numeral | 열셋, 13
+- thirty | numeral | 서른, 30
+- this | determiner | 이, 이것 | This is for you.
+- those | determiner | 저, 저것들 | I like those shoes.
+- though | conjunction | ~이지만; 그래도 | It's nice, though.
+- thousand | numeral | 천, 1000
+- three | numeral | 셋, 3
+- throat | noun | 목구멍 | I have a sore throat.
+- through | preposition | ~을 통과해, ~을 통해 | Walk through the park.
+- throw | verb | 던지다 | Throw the ball.
+- Thursday | name | 목요일
+- ticket | noun | 표 | Two tickets, please.
+- tight | adjective | 꽉 끼는; 빠듯한 | These shoes are tight.
+- time | noun | 시간; 번 | What time is it?
+- timetable | noun | 시간표
+- tired | adjective | 피곤한 | I'm very tired.
+- to | preposition | ~로, ~에게; ~하기, ~하려고 | I go to school.
+- today | adverb | 오늘 | I'm busy today.
+- together | adverb | 함께 | Let's go together.
+- toilet | noun | 변기, 화장실 | The toilet is broken.
+- Tokyo | name | 도쿄
+- tomato | noun | 토마토 | I need two tomatoes.
+- tomorrow | adverb | 내일 | See you tomorrow.
+- tonight | adverb | 오늘 밤 | Are you free tonight?
+- too | adverb | 너무; ~도 | It's too big.
+- tooth | noun | 이 | Brush your teeth.
+- top | noun | 꼭대기 | We reached the top.
+- topic | noun | 주제
+- Toronto | name | 토론토
+- touch | verb | 만지다 | Don't touch it.
+- tour | noun | 관광, 견학 | We took a city tour.
+- toward/towards | preposition | ~쪽으로 | Walk toward the exit.
+- towel | noun | 수건 | I need a towel.
+- tower | noun | 탑
+- town | noun | 마을, 소도시 | It's a quiet town.
+- traffic | noun | 교통(량) | Traffic is heavy.
+- trail | noun | 산길, 탐방로
+- train | noun | 기차 | The train is late.
+- train | verb | 훈련하다, 교육하다 | I train new staff.
+- trainer | noun | 트레이너
+- training | noun | 교육, 훈련
+- trash | noun | 쓰레기 | Take out the trash.
+- travel | noun | 여행
+- travel | verb | 여행하다 | I travel alone.
+- traveler/traveller | noun | 여행자
+- treadmill | noun | 러닝머신
+- tree | noun | 나무 | Sit under the tree.
+- trial | noun | 시험 사용; 재판
+- trip | noun | 여행 | Have a good trip.
+- trouble | noun | 곤란, 문제 | I have trouble sleeping.
+- truck | noun | 트럭
+- true | adjective | 사실인 | That's true.
+- try | verb | 해 보다; 노력하다 | Try this one.
+- try on | expression | 입어 보다 | Can I try it on?
+- Tuesday | name | 화요일
+- turn | noun | 차례
+- turn | verb | 돌다, 돌리다 | Turn left.
+- turn down | expression | 소리를 줄이다; 거절하다 | Turn it down, please.
+- turn off | expression | 끄다 | Turn off your phone.
+- turn on | expression | 켜다 | Turn on the light.
+- turn out | expression | ~로 드러나다 | It turned out well.
+- tutor | noun | 개인 교사
+- TV | noun | 텔레비전
+- twelve | numeral | 열둘, 12
+- twenty | numeral | 스물, 20
+- twice | adverb | 두 번, 두 배 | I called twice.
+- two | numeral | 둘, 2
+- type | noun | 유형 | What type is it?

@@ -1,0 +1,21 @@
+- uh | interjection | 어
+- um | interjection | 음, 저
+- umbrella | noun | 우산 | Take an umbrella.
+- uncle | noun | 삼촌, 이모부, 고모부 | My uncle has a farm.
+- under | preposition | ~아래에; ~미만의 | It's under the bed.
+- understand | verb | 이해하다 | I don't understand.
+- unhappy | adjective | 불만스러운, 불행한
+- unit | noun | 단원; 단위; 한 대
+- university | noun | 대학교 | I study at a university.
+- unless | conjunction | ~하지 않으면 | I'll go unless it rains.
+- until | preposition | ~까지 | We're open until nine.
+- up | adverb | 위로 | Stand up.
+- upstairs | adverb | 위층에 | My room is upstairs.
+- urgent | adjective | 긴급한 | It's urgent.
+- us | pronoun | 우리를, 우리에게 | Come with us.
+- use | noun | 사용
+- use | verb | 사용하다 | Can I use this?
+- used to | expression | 예전에 ~하곤 했다; ~에 익숙한 | I used to swim.
+- useful | adjective | 유용한 | This app is useful.
+- usual | adjective | 평소의 | Meet at the usual place.
+- usually | adverb | 보통 | I usually cook.

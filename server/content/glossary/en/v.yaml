@@ -1,0 +1,15 @@
+- vacation | noun | 휴가, 방학 | I'm on vacation.
+- van | noun | 승합차
+- Vancouver | name | 밴쿠버
+- vegetable | noun | 채소 | Eat more vegetables.
+- very | adverb | 매우 | It's very good.
+- video | noun | 영상
+- Vietnam | name | 베트남
+- view | noun | 전망; 견해 | The view is great.
+- visit | noun | 방문
+- visit | verb | 방문하다 | I visited my aunt.
+- visitor | noun | 방문객 | Visitors must sign in.
+- voice | noun | 목소리 | I lost my voice.
+- volume | noun | 음량; 양
+- volunteer | noun | 자원봉사자
+- volunteer | verb | 자원하다

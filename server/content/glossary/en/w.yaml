@@ -1,0 +1,82 @@
+- wait | verb | 기다리다 | Wait a moment.
+- waiter | noun | 종업원 | Call the waiter.
+- wake | verb | 깨다, 깨우다 | Wake me at six.
+- wake up | expression | 잠에서 깨다 | I woke up late.
+- walk | noun | 산책
+- walk | verb | 걷다; 산책시키다 | I walk to school.
+- wall | noun | 벽 | The wall is white.
+- wallet | noun | 지갑 | I lost my wallet.
+- want | verb | 원하다 | I want some water.
+- warm | adjective | 따뜻한 | Stay warm.
+- wash | verb | 씻다 | Wash your hands.
+- watch | noun | 손목시계 | My watch is slow.
+- watch | verb | 지켜보다, 시청하다 | I watch TV.
+- water | noun | 물 | Some water, please.
+- water | verb | 물을 주다
+- way | noun | 길; 방법 | Which way is it?
+- we | pronoun | 우리 | We are ready.
+- weak | adjective | 약한 | The signal is weak.
+- wear | verb | 입다, 쓰다, 신다 | I wear glasses.
+- weather | noun | 날씨 | The weather is nice.
+- website | noun | 웹사이트
+- wedding | noun | 결혼식 | The wedding is in May.
+- Wednesday | name | 수요일
+- week | noun | 주 | See you next week.
+- weekday | noun | 평일 | I work on weekdays.
+- weekend | noun | 주말 | Enjoy your weekend.
+- weigh | verb | 무게가 나가다; 따져 보다 | It weighs two kilos.
+- weight | noun | 무게
+- welcome | adjective | 환영받는; 어서 오세요 | Welcome to Seoul.
+- welcome | verb | 환영하다
+- well | adverb | 잘; 글쎄 | You sing well.
+- west | noun | 서쪽
+- wet | adjective | 젖은 | The floor is wet.
+- whale | noun | 고래
+- what | pronoun | 무엇; 무슨 | What is this?
+- whatever | pronoun | 무엇이든
+- when | conjunction | 언제; ~할 때 | When does it start?
+- where | adverb | 어디에 | Where is the exit?
+- whether | conjunction | ~인지 아닌지 | Ask whether it's open.
+- which | determiner | 어느, 어느 것; ~하는 (것) | Which bus is it?
+- whichever | pronoun | 어느 것이든
+- while | conjunction | ~하는 동안; 반면에; 잠깐 | Wait here while I pay.
+- white | adjective | 흰색(의)
+- who | pronoun | 누구; ~하는 (사람) | Who is she?
+- whoever | pronoun | 누구든
+- whole | adjective | 전체의 | I slept the whole day.
+- whom | pronoun | 누구를
+- whose | determiner | 누구의 | Whose bag is this?
+- why | adverb | 왜 | Why are you late?
+- Wi-Fi | noun | 와이파이
+- wide | adjective | 넓은 | The road is wide.
+- wife | noun | 아내 | My wife is a doctor.
+- will | auxiliary | ~할 것이다 | I will call you.
+- win | verb | 이기다 | We won the game.
+- wind | noun | 바람 | The wind is strong.
+- window | noun | 창문 | Open the window.
+- windy | adjective | 바람 부는 | It's very windy.
+- wine | noun | 와인 | A glass of red wine.
+- winter | noun | 겨울 | Winter is cold here.
+- wipe | verb | 닦다 | Wipe the table.
+- wish | verb | 바라다, ~라면 좋겠다 | I wish I could go.
+- with | preposition | ~와 함께; ~으로 | Come with me.
+- within | preposition | ~이내에 | Reply within a week.
+- without | preposition | ~없이 | Coffee without sugar, please.
+- woman | noun | 여자 | Ask that woman.
+- wonderful | adjective | 아주 멋진 | We had a wonderful time.
+- word | noun | 단어 | What does this word mean?
+- work | noun | 일; 직장 | I go to work at eight.
+- work | verb | 일하다; 작동하다 | I work at a bank.
+- work out | expression | 운동하다; 잘 풀리다; 알아내다 | I work out daily.
+- worker | noun | 근로자 | He's a hard worker.
+- world | noun | 세계 | I want to see the world.
+- worried | adjective | 걱정하는 | I'm worried about it.
+- worry | noun | 걱정
+- worry | verb | 걱정하다 | Don't worry.
+- worse | adjective | 더 나쁜 | It got worse.
+- would | auxiliary | ~할 텐데; ~하시겠어요 | Would you like tea?
+- would like | expression | ~을 원하다, ~하고 싶다 (공손한 표현) | I'd like some tea.
+- would rather | expression | 차라리 ~하겠다 | I'd rather walk.
+- wow | interjection | 와
+- write | verb | 쓰다 | Write your name.
+- wrong | adjective | 틀린, 잘못된 | This is the wrong size.

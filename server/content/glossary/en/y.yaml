@@ -1,0 +1,12 @@
+- yeah | interjection | 응, 그래
+- year | noun | 해, 년 | I came last year.
+- yellow | adjective | 노란색(의)
+- yes | interjection | 네 | Yes, please.
+- yesterday | adverb | 어제 | I arrived yesterday.
+- yet | adverb | 아직; 그렇지만 | I'm not ready yet.
+- yoga | noun | 요가
+- you | pronoun | 너, 당신, 여러분 | How are you?
+- young | adjective | 젊은, 어린 | She is young.
+- your | determiner | 너의, 당신의 | What's your name?
+- yours | pronoun | 네 것, 당신 것 | Is this yours?
+- yourself | pronoun | 너 자신; 직접 | Introduce yourself.

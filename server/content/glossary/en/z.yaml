@@ -1,0 +1,1 @@
+- zero | numeral | 영, 0

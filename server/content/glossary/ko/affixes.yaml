@@ -1,0 +1,134 @@
+- -ㄴ/-은 | ending | Makes an adjective, or a past action, describe a noun.
+- -ㄴ가/-은가/-ㄴ가요/-은가요 | ending | Soft question.
+- -ㄹ/-을 | ending | Makes a verb describe a noun, for the future or a possibility.
+- -ㄹ게/-을게/-ㄹ게요/-을게요 | ending | I will; a promise.
+- -ㄹ까/-을까/-ㄹ까요/-을까요 | ending | Shall we? I wonder.
+- -ㄹ래/-을래/-ㄹ래요/-을래요 | ending | Do you want to? I'd like to.
+- -ㄹ수록/-을수록 | ending | The more …, the more.
+- -ㄹ지/-을지 | ending | Whether something will happen.
+- -ㅁ/-음 | ending | Turns a verb or adjective into a noun.
+- -ㅂ니까/-습니까 | ending | Formal question.
+- -ㅂ니다/-습니다 | ending | Formal statement.
+- -ㅂ시다/-읍시다 | ending | Let's (formal).
+- -ㅂ시오/-십시오 | ending | Formal request.
+- -간 | suffix | During; between.
+- 같이 | particle | Like, as.
+- -거나 | ending | Or.
+- -거든/-거든요 | ending | Gives a reason that the listener doesn't know.
+- '-게 | ending | Makes an adverb: "-ly"; so that.'
+- -겠 | ending | Will; shows intention or a guess.
+- -고 | ending | And; and then. Also links to 싶다 and 있다.
+- -고자 | ending | In order to (formal).
+- '-군요/-는군요/-구나 | ending | Shows a realisation: "I see".'
+- '-기 | ending | Turns a verb into a noun: "-ing".'
+- -기에/-길래 | ending | Because.
+- 까지 | particle | Until; as far as; even.
+- 께 | particle | To a person (honorific).
+- 께서 | particle | Marks the subject (honorific).
+- -끼리 | suffix | Among themselves.
+- -나/-나요 | ending | Soft question.
+- 나/이나 | particle | Or; as many as.
+- -냐고/-느냐고 | ending | Quotes a question.
+- -네/-네요 | ending | Shows that you have just noticed something.
+- -느라/-느라고 | ending | Because of being busy with.
+- -는 | ending | Makes a verb describe a noun, in the present.
+- '-는데/-ㄴ데/-은데 | ending | Gives background or a soft contrast: "and", "but".'
+- -는지/-ㄴ지/-은지 | ending | Whether; makes an indirect question.
+- -니/-으니 | ending | Since; also a casual question.
+- -니까/-으니까 | ending | Because, since.
+- -님 | suffix | Shows respect for a person.
+- -다/-ㄴ다/-는다 | ending | Plain statement.
+- -다가 | ending | While doing; shows a switch of action.
+- -다고/-ㄴ다고/-는다고 | ending | Quotes a statement.
+- -다는/-ㄴ다는/-는다는/-라는 | ending | That says; called (before a noun).
+- -다면/-ㄴ다면/-는다면/-라면 | ending | If, supposing that.
+- -답다 | suffix | Like a true.
+- -대/-대요/-ㄴ대/-ㄴ대요/-는대요 | ending | They say that.
+- 대로 | particle | According to.
+- -더니/-었더니 | ending | Reports what followed something observed.
+- -더라/-더라고/-더라고요 | ending | Reports what you noticed yourself.
+- -더라도 | ending | Even if.
+- -던 | ending | Describes a noun by what used to happen.
+- -던데 | ending | Gives background from what you noticed.
+- 도 | particle | Also, too; even.
+- -도록 | ending | So that.
+- -되 | ending | But, provided that.
+- -되다 | suffix | Turns a noun into a passive verb.
+- -드리다 | suffix | To do for someone (humble).
+- -든지/-든 | ending | Whether, or.
+- 든지/이든지/든/이든 | particle | Whichever, any.
+- -들 | suffix | Marks a plural.
+- -라고/-으라고 | ending | Quotes a name, a statement or a command.
+- 라고/이라고/고 | particle | Marks a quotation.
+- 라도/이라도 | particle | Even if only; at least.
+- 란/이란 | particle | Introduces something to be defined.
+- 랑/이랑 | particle | And; with (casual).
+- -러/-으러 | ending | To go or come in order to.
+- -려고/-으려고 | ending | In order to; intending to.
+- -려는/-으려는 | ending | Intending to (before a noun).
+- -려면/-으려면 | ending | If you want to.
+- 로/으로 | particle | Towards; by means of; as.
+- 로부터/으로부터 | particle | From.
+- 로서/으로서 | particle | In the role of.
+- 마다 | particle | Every, each.
+- 만 | particle | Only.
+- 만큼 | particle | As much as.
+- -며/-으며 | ending | And, while (formal).
+- -면/-으면 | ending | If, when.
+- -면서/-으면서 | ending | While.
+- -므로/-으므로 | ending | Therefore (formal).
+- 밖에 | particle | Nothing but (with a negative).
+- -받다 | suffix | To receive the action.
+- -별 | suffix | By, for each.
+- 보다 | particle | Than.
+- 부터 | particle | From a time or starting point.
+- 뿐 | particle | Only.
+- -상 | suffix | In terms of.
+- -생 | suffix | Student; born in.
+- '-성 | suffix | The quality of: "-ness".'
+- -세요/-으세요 | ending | Polite request, or an honorific statement or question.
+- -스럽다/-롭다 | suffix | Having the quality of.
+- -시/-으시 | ending | Honours the subject.
+- -시키다 | suffix | To make someone do.
+- -씩 | suffix | Each, at a time.
+- -아/-어 | ending | Casual ending; also links to the next verb.
+- -아도/-어도/-라도 | ending | Even if; with 되다, "may".
+- -아서/-어서/-라서 | ending | So, because; and then.
+- -아야/-어야 | ending | Only if; with 하다 or 되다, "must".
+- -아야지/-어야지 | ending | Should; shows a resolution.
+- -아요/-어요 | ending | Polite ending for statements, questions and suggestions.
+- -았/-었 | ending | Past tense.
+- -았었/-었었 | ending | A past state that no longer holds.
+- -야 | ending | Casual ending of "to be".
+- 야/아 | particle | Calls someone by name (casual); adds emphasis.
+- 에 | particle | To a place, or at a place or time.
+- 에게/한테 | particle | To a person.
+- 에게서/한테서 | particle | From a person.
+- 에서/서 | particle | At the place of an action; from.
+- -예요/-에요 | ending | Polite ending of "to be".
+- 와/과 | particle | And; with.
+- 요 | particle | Makes a phrase polite.
+- -용 | suffix | For the use of.
+- -으나 | ending | But (formal).
+- '은/는/ㄴ | particle | Marks the topic, or a contrast: "as for".'
+- 을/를/ㄹ | particle | Marks the object.
+- 의 | particle | Of; shows possession.
+- 이/가 | particle | Marks the subject.
+- 이다 | particle | To be; joins a noun to an ending.
+- -자 | ending | Let's (casual).
+- -자고 | ending | Quotes a suggestion.
+- -자마자 | ending | As soon as.
+- -잖아/-잖아요 | ending | As you know.
+- '-적 | suffix | Relating to: "-ic", "-al".'
+- 조차 | particle | Even, not even.
+- -지 | ending | Links to a negative (않다, 말다); casually, "right?"
+- -지만 | ending | But.
+- '-지요/-죠 | ending | Asks for or shows agreement: "right?"'
+- -짜리 | suffix | Worth, of the amount.
+- -째 | suffix | Marks an ordinal or a duration.
+- -쯤 | suffix | About, approximately.
+- 처럼 | particle | Like, as.
+- 하고 | particle | And; with (spoken).
+- -하다 | suffix | Turns a noun into a verb or an adjective.
+- '-화 | suffix | The process of: "-isation".'
+- '-히 | suffix | Makes an adverb: "-ly".'

@@ -1,0 +1,134 @@
+- 바 | bound_noun | what, that which
+- 바꾸다 | verb | to change, to exchange | 자리를 바꿔요.
+- 바뀌다 | verb | to be changed | 시간이 바뀌었어요.
+- 바다 | noun | sea | 바다를 보고 싶어요.
+- 바닥 | noun | floor
+- 바닷가 | noun | seaside
+- 바라다 | verb | to hope | 잘되기를 바라요.
+- 바람 | noun | wind; wish | 바람이 불어요.
+- 바로 | adverb | right away; directly | 바로 갈게요.
+- 바쁘다 | adjective | busy | 요즘 바빠요.
+- 바지 | noun | trousers | 바지가 길어요.
+- 박 | bound_noun | night (of a stay)
+- 박 | name | Park (a family name)
+- 박람회 | noun | fair, expo
+- 박물관 | noun | museum | 박물관을 구경해요.
+- 박수 | noun | applause
+- 밖 | noun | outside | 밖이 추워요.
+- 반 | noun | half; class | 두 시 반이에요.
+- 반갑다 | adjective | glad to meet | 만나서 반가워요.
+- 반말 | noun | casual speech | 친구에게 반말을 써요.
+- 반응 | noun | reaction
+- 반장 | noun | foreman; class leader
+- 반찬 | noun | side dish | 반찬 더 주세요.
+- 받다 | verb | to receive | 문자를 받았어요.
+- 발 | noun | foot | 발이 커요.
+- 발견하다 | verb | to discover
+- 발목 | noun | ankle
+- 발음 | noun | pronunciation
+- 발표 | noun | presentation
+- 발표하다 | verb | to present, to announce | 내일 발표해요.
+- 밝다 | adjective | bright | 방이 밝아요.
+- 밤 | noun | night; chestnut | 밤에 일해요.
+- 밥 | noun | rice; meal | 밥 먹었어요?
+- 방 | noun | room | 방이 넓어요.
+- 방금 | adverb | just now | 방금 왔어요.
+- 방문 | noun | visit
+- 방법 | noun | method, way | 좋은 방법이 있어요.
+- 방식 | noun | method
+- 방학 | noun | school holiday | 방학이 시작됐어요.
+- 배 | noun | stomach; boat; pear; times | 배가 아파요.
+- 배가 고프다 | expression | to be hungry | 배가 고파요.
+- 배고프다 | adjective | hungry | 너무 배고파요.
+- 배낭 | noun | backpack
+- 배달 | noun | delivery
+- 배드민턴 | noun | badminton
+- 배우 | noun | actor
+- 배우다 | verb | to learn | 한국어를 배워요.
+- 백 | numeral | hundred
+- 백화점 | noun | department store | 백화점에 가요.
+- 밴드 | noun | band
+- 버리다 | auxiliary | to do completely
+- 버리다 | verb | to throw away | 쓰레기를 버려요.
+- 버스 | noun | bus | 버스를 타요.
+- 번 | bound_noun | time, occasion; number | 한 번 더 해요.
+- 번째 | bound_noun | marks an ordinal | 두 번째 방이에요.
+- 번호 | noun | number | 번호가 뭐예요?
+- 벌 | bound_noun | counter for clothes
+- 벌다 | verb | to earn | 돈을 벌어요.
+- 벌써 | adverb | already | 벌써 끝났어요?
+- 벗다 | verb | to take off | 신발을 벗으세요.
+- 벚꽃 | noun | cherry blossom
+- 베트남 | name | Vietnam
+- 벼룩시장 | noun | flea market
+- 벽 | noun | wall
+- 변경 | noun | change
+- 별로 | adverb | not really | 별로 안 매워요.
+- 병 | noun | bottle; illness | 물 한 병 주세요.
+- 병원 | noun | hospital, clinic | 병원에 가세요.
+- 보고 | noun | report
+- 보고서 | noun | report | 보고서를 써요.
+- 보내다 | verb | to send; to spend (time) | 메일을 보냈어요.
+- 보다 | auxiliary | to try doing; to seem | 먹어 보세요.
+- 보다 | verb | to see, to watch; to take (a test) | 영화를 봐요.
+- 보이다 | verb | to be seen; to show; to look | 바다가 보여요.
+- 보일러 | noun | boiler
+- 보통 | adverb | usually; ordinary | 보통 걸어가요.
+- 보호소 | noun | shelter
+- 복 | noun | good fortune
+- 복사 | noun | copying
+- 복사기 | noun | photocopier
+- 복습하다 | verb | to review
+- 복잡하다 | adjective | complicated; crowded | 길이 복잡해요.
+- 볶음밥 | noun | fried rice
+- 본사 | noun | head office
+- 볼펜 | noun | ballpoint pen
+- 봄 | noun | spring | 봄에 꽃이 펴요.
+- 봉사 | noun | volunteering
+- 봉투 | noun | bag, envelope | 봉투 드릴까요?
+- 뵙다/뵈다 | verb | to see someone (humble) | 내일 뵙겠습니다.
+- 부 | bound_noun | copy; part
+- 부르다 | verb | to call; to sing; to be full | 노래를 불러요.
+- 부모님 | noun | parents | 부모님과 살아요.
+- 부산 | name | Busan
+- 부엌 | noun | kitchen | 부엌이 작아요.
+- 부장 | noun | department head
+- 부족하다 | adjective | not enough | 잠이 부족해요.
+- 부채 | noun | fan; debt
+- 부탁 | noun | favour
+- 부탁드리다 | verb | to ask a favour (humble) | 확인 부탁드려요.
+- 부탁하다 | verb | to ask a favour | 하나만 부탁할게요.
+- 분 | bound_noun | minute; person (honorific) | 십 분 걸려요.
+- 분리하다 | verb | to separate
+- 분식집 | noun | snack restaurant
+- 분위기 | noun | atmosphere
+- 불 | noun | fire; light | 불을 꺼요.
+- 불고기 | noun | bulgogi, marinated beef | 불고기를 먹었어요.
+- 불다 | verb | to blow | 바람이 불어요.
+- 불편하다 | adjective | uncomfortable, inconvenient | 의자가 불편해요.
+- 붓다 | verb | to swell; to pour
+- 붙이다 | verb | to stick on | 우표를 붙여요.
+- 뷔페 | noun | buffet
+- 비 | noun | rain | 비가 와요.
+- 비교하다 | verb | to compare | 가격을 비교해요.
+- 비밀번호 | noun | password
+- 비빔밥 | noun | bibimbap, rice with vegetables | 비빔밥 하나 주세요.
+- 비슷하다 | adjective | similar | 맛이 비슷해요.
+- 비싸다 | adjective | expensive | 너무 비싸요.
+- 비용 | noun | cost
+- 비행기 | noun | aeroplane | 비행기를 타요.
+- 빌라 | noun | low-rise flats
+- 빌려주다 | verb | to lend | 펜 좀 빌려주세요.
+- 빌리다 | verb | to borrow, to rent | 책을 빌렸어요.
+- 빠르다 | adjective | fast | 기차가 빨라요.
+- 빠지다 | verb | to fall into; to be missing; to skip
+- 빨간색 | noun | red
+- 빨갛다 | adjective | red | 사과가 빨개요.
+- 빨래 | noun | laundry
+- 빨리 | adverb | quickly | 빨리 오세요.
+- 빵 | noun | bread | 빵을 샀어요.
+- 빵집 | noun | bakery
+- 빼다 | verb | to take out, to leave out | 양파는 빼 주세요.
+- 뻔 | bound_noun | almost
+- 뽑다 | verb | to pick, to hire; to pull out
+- 뿐 | bound_noun | only

@@ -1,0 +1,70 @@
+- 차 | bound_noun | occasion; -th
+- 차 | noun | car; tea | 차로 가요.
+- 차갑다 | adjective | cold (to the touch) | 물이 차가워요.
+- 차례 | noun | turn, order
+- 착하다 | adjective | good-natured | 동생이 착해요.
+- 참 | adverb | truly; oh, by the way | 참 좋네요.
+- 참석하다 | verb | to attend | 회의에 참석해요.
+- 참치 | noun | tuna
+- 창고 | noun | storeroom
+- 창구 | noun | counter
+- 창문 | noun | window | 창문을 열어요.
+- 찾다 | verb | to look for, to find; to withdraw | 지갑을 찾고 있어요.
+- 채 | bound_noun | while still
+- 채소 | noun | vegetable | 채소를 많이 먹어요.
+- 채팅 | noun | chat
+- 책 | noun | book | 책을 읽어요.
+- 책상 | noun | desk | 책상 위에 있어요.
+- 처음 | noun | first time, beginning | 한국은 처음이에요.
+- 처음 뵙겠습니다 | expression | how do you do | 처음 뵙겠습니다, 벤입니다.
+- 척 | bound_noun | pretence
+- 천 | numeral | thousand
+- 천천히 | adverb | slowly | 천천히 드세요.
+- 첨성대 | name | Cheomseongdae observatory
+- 첫 | determiner | first | 첫 수업이에요.
+- 첫날 | noun | first day
+- 첫째 | numeral | first
+- 청소 | noun | cleaning
+- 청소하다 | verb | to clean | 방을 청소해요.
+- 체육관 | noun | gymnasium
+- 초 | bound_noun | second; beginning
+- 초대 | noun | invitation
+- 초대하다 | verb | to invite | 집에 초대했어요.
+- 초코/초콜릿 | noun | chocolate
+- 총 | determiner | in total
+- 총무 | noun | general affairs
+- 최종 | noun | final
+- 추다 | verb | to dance | 춤을 춰요.
+- 추석 | name | Chuseok, the harvest holiday
+- 추천하다 | verb | to recommend | 메뉴를 추천해 주세요.
+- 축구 | noun | football | 축구를 해요.
+- 축제 | noun | festival
+- 축하 | noun | congratulations
+- 축하하다 | verb | to congratulate | 생일 축하해요.
+- 춘천 | name | Chuncheon
+- 출구 | noun | exit | 이 번 출구로 나오세요.
+- 출근 | noun | going to work
+- 출근하다 | verb | to go to work | 아홉 시에 출근해요.
+- 출발하다 | verb | to depart | 아홉 시에 출발해요.
+- 출장 | noun | business trip | 출장을 가요.
+- 춤 | noun | dance | 춤을 배워요.
+- 춥다 | adjective | cold (weather) | 밖이 추워요.
+- 충분하다 | adjective | enough | 시간이 충분해요.
+- 취미 | noun | hobby | 취미가 뭐예요?
+- 취소하다 | verb | to cancel | 예약을 취소했어요.
+- 취업 | noun | getting a job
+- 취직하다 | verb | to get a job
+- 측 | bound_noun | side, party
+- 층 | noun | floor, storey | 몇 층이에요?
+- 치과 | noun | dental clinic
+- 치다 | verb | to hit; to play (piano, tennis) | 피아노를 쳐요.
+- 치마 | noun | skirt | 치마를 샀어요.
+- 치우다 | verb | to tidy away | 책상을 치워요.
+- 치킨 | noun | fried chicken
+- 친구 | noun | friend | 친구를 만나요.
+- 친절하다 | adjective | kind | 직원이 친절해요.
+- 친하다 | adjective | close, friendly | 우리는 친해요.
+- 칠 | numeral | seven (Sino-Korean)
+- 칠월 | noun | July
+- 칠판 | noun | blackboard
+- 침대 | noun | bed | 침대가 편해요.

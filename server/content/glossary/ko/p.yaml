@@ -1,0 +1,32 @@
+- 파란색 | noun | blue
+- 파랗다 | adjective | blue | 하늘이 파래요.
+- 파스타 | noun | pasta
+- 파티 | noun | party
+- 판매 | noun | sales
+- 팔 | noun | arm | 팔을 다쳤어요.
+- 팔 | numeral | eight (Sino-Korean)
+- 팔다 | verb | to sell | 우산 팔아요?
+- 팔월 | noun | August
+- 팝콘 | noun | popcorn
+- 퍼센트 | bound_noun | percent
+- 펜 | noun | pen
+- 편 | bound_noun | side; tendency; counter for films
+- 편리하다 | adjective | convenient | 교통이 편리해요.
+- 편의점 | noun | convenience store | 편의점이 가까워요.
+- 편하다 | adjective | comfortable, easy | 신발이 편해요.
+- 평소 | noun | usual times
+- 평일 | noun | weekday | 평일에는 바빠요.
+- 포스터 | noun | poster
+- 포토샵 | name | Photoshop
+- 표 | noun | ticket; table | 표를 샀어요.
+- 프랑스 | name | France
+- 프런트 | noun | front desk
+- 프로그래머 | noun | programmer
+- 프로그램 | noun | programme
+- 프린터 | noun | printer
+- 피곤하다 | adjective | tired | 오늘 피곤해요.
+- 피아노 | noun | piano
+- 피우다 | verb | to smoke | 담배를 안 피워요.
+- 필기 | noun | note-taking
+- 필수 | noun | a must
+- 필요하다 | adjective | necessary, needed | 여권이 필요해요.

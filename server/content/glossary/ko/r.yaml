@@ -1,0 +1,6 @@
+- 라디오 | noun | radio
+- 라면 | noun | instant noodles | 라면을 끓여요.
+- 렌터카 | noun | rental car
+- 로그인 | noun | login
+- 룸메이트 | noun | roommate
+- 리 | bound_noun | reason (in -ㄹ 리 없다)

@@ -1,0 +1,21 @@
+- 타다 | verb | to ride, to take; to burn | 버스를 타요.
+- 태권도 | noun | taekwondo
+- 태어나다 | verb | to be born | 부산에서 태어났어요.
+- 택배 | noun | parcel delivery
+- 택시 | noun | taxi | 택시를 불러요.
+- 터 | bound_noun | expectation (in -ㄹ 텐데)
+- 터미널 | noun | terminal
+- 테니스 | noun | tennis
+- 토요일 | noun | Saturday
+- 토픽 | name | TOPIK, the Korean proficiency test
+- 통역 | noun | interpreting
+- 통화 | noun | phone call
+- 퇴근 | noun | leaving work
+- 퇴근하다 | verb | to leave work | 여섯 시에 퇴근해요.
+- 트레이너 | noun | trainer
+- 특별하다 | adjective | special | 특별한 날이에요.
+- 특히 | adverb | especially | 특히 밤에 예뻐요.
+- 틀다 | verb | to turn on, to play | 음악을 틀어요.
+- 틀리다 | verb | to be wrong | 답이 틀렸어요.
+- 팀 | noun | team | 우리 팀이에요.
+- 팀장 | noun | team leader | 팀장님께 보고해요.
