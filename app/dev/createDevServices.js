@@ -18,6 +18,8 @@ function createBrowserServices() {
     apiUrl: getBrowserApiUrl(),
     tokenStorage: browserTokenStorage,
     recordingStore: previewRecordingStore,
+    openSystemSettings: () =>
+      window.alert('Allow the microphone in this site’s settings, then return to this tab.'),
   };
 }
 

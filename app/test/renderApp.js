@@ -20,6 +20,7 @@ function createTestServices(initialToken) {
   let storedToken = initialToken;
   return {
     apiUrl: 'http://api.test',
+    openSystemSettings: jest.fn(),
     tokenStorage: {
       readToken: async () => storedToken,
       writeToken: async (token) => (storedToken = token),
