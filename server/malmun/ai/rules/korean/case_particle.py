@@ -8,12 +8,14 @@ from pydantic import BaseModel
 from malmun.ai.feedback import Finding
 from malmun.ai.rules.data_files import read_rule_data
 from malmun.ai.rules.korean.clause import Clause, build_particle_finding
+from malmun.ai.rules.korean.inflection import replace_stem
 from malmun.ai.rules.korean.morphology import contains_noun, contains_object, contains_text
 from malmun.ai.rules.korean.rule import Rule
 
 SUBJECT_PARTICLE = Rule("subject_particle", "particle_choice")
 OBJECT_PARTICLE = Rule("object_particle", "particle_choice")
 GOVERNED_PARTICLE = Rule("governed_particle", "particle_choice")
+LIKING_VERB = Rule("liking_verb", "particle_choice")
 COMPANION_PARTICLE = Rule("companion_particle", "particle_choice")
 
 WEATHER_NOUNS = ("비", "눈")
@@ -36,12 +38,31 @@ def find_case_particle_errors(clauses: list[Clause]) -> Iterator[Finding]:
             continue
         if expected := get_governed_particle(clause):
             yield build_particle_finding(GOVERNED_PARTICLE, clause, expected)
+        elif noun.is_object and is_other_persons_liking(clause):
+            predicate = clause.predicate
+            stem = "좋아하" if predicate.stem == "좋" else "싫어하"
+            yield LIKING_VERB.build_finding(
+                predicate.start_index,
+                predicate.end_index,
+                replace_stem(predicate, stem, "VV"),
+                noun=noun.text,
+                lemma=predicate.lemma,
+                expected=stem + "다",
+            )
         elif noun.is_object and is_subject(clause):
             yield build_particle_finding(SUBJECT_PARTICLE, clause, "이")
         elif noun.particle in ("이", "가") and is_object(clause):
             yield build_particle_finding(OBJECT_PARTICLE, clause, "을")
         elif not noun.particle and is_companion(clause):
             yield build_particle_finding(COMPANION_PARTICLE, clause, "과", alternative="하고")
+
+
+def is_other_persons_liking(clause: Clause) -> bool:
+    """좋다 states the speaker's feeling, so 동생은 커피를 좋아요 needs 좋아하다, not 이/가."""
+    if clause.predicate.stem not in ("좋", "싫") or not clause.predicate.is_final:
+        return False
+    subjects = [word for word in clause.preceding if word.is_subject and word.tag != "NP"]
+    return clause.is_adjacent and contains_noun(subjects, "people")
 
 
 def is_subject(clause: Clause) -> bool:

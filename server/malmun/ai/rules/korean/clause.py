@@ -95,7 +95,9 @@ def find_clause(answer: Answer, noun_index: int) -> Clause | None:
     if not predicate.stem or not predicate.endings:
         return None
     between = answer.words[noun_index + 1 : predicate_index]
-    if any(word.is_punctuation for word in between):
+    if any(word.is_punctuation for word in between) or any(
+        word.morphemes[0].is_fragment for word in between[:1]
+    ):
         return None
     following = [word for _, word in answer.iterate_following(predicate_index)]
     return Clause(

@@ -14,9 +14,11 @@ from malmun.ai.feedback import Finding
 from malmun.ai.rules.data_files import read_word_lists
 from malmun.ai.rules.korean.answer import Answer, Comparison
 from malmun.ai.rules.korean.conjugation_table import Stem, WrongForm, generate_wrong_forms
+from malmun.ai.rules.korean.inflection import join_morphemes
 from malmun.ai.rules.korean.morphology import Word, group_words
 from malmun.ai.rules.korean.rule import Rule
 from malmun.ai.rules.korean.word_lists import get_words
+from malmun.language.korean import remove_final_consonant
 
 STEM_TAGS = ("VV", "VA", "VX", "VV-I", "VA-I")
 # The part of a generated form that lies after the predicate.
@@ -80,7 +82,11 @@ def list_matching_forms(answer: Answer, index: int, stem: Stem | None) -> list[W
     forms = [form for form in listed_forms if text.startswith(form.text)]
     if stem:
         stem_forms = generate_wrong_forms(stem)
-        prefixes = (text[:length] for length in range(2, MAX_FORM_LENGTH + 1))
+        # The analyser explains a misspelt word with a rare stem, so the stem must be intact.
+        written_stem = text[: len(stem.text)]
+        is_intact = stem.text in (written_stem, remove_final_consonant(written_stem))
+        lengths = range(2, MAX_FORM_LENGTH + 1) if is_intact else ()
+        prefixes = (text[:length] for length in lengths)
         forms += [stem_forms[prefix] for prefix in prefixes if prefix in stem_forms]
     return list(dict.fromkeys(forms))
 
@@ -96,7 +102,7 @@ def verify_form(answer: Answer, index: int, form: WrongForm) -> Comparison | Non
         return None
     if morpheme.start_index < index and morpheme.is_predicate and not morpheme.is_unknown:
         return None
-    if is_homograph(answer, index, form):
+    if is_homograph(answer, index, form) or is_other_predicate(answer, index, form):
         return None
     text, corrected = form.text.removesuffix("."), form.corrected.removesuffix(".")
     comparison = answer.compare_replacement(index, index + len(text), corrected)
@@ -104,6 +110,8 @@ def verify_form(answer: Answer, index: int, form: WrongForm) -> Comparison | Non
         item.is_predicate and item.start_index == index and not item.is_unknown
         for item in comparison.corrected_morphemes
     )
+    if follows_fragment(comparison, index):
+        return None
     if is_same_stem and (
         comparison.has_same_morphemes or comparison.score_gain > MIN_SAME_STEM_GAIN
     ):
@@ -117,6 +125,22 @@ def is_analysed_as_stem(answer: Answer, index: int, form: WrongForm) -> bool:
     is_stem = morpheme.is_predicate and (morpheme.form, morpheme.start_index) == (form.stem, index)
     form_length = len(NEXT_WORD_PATTERN.sub("", form.text))
     return is_stem and bool(word.endings) and word.end_index >= index + form_length
+
+
+def follows_fragment(comparison: Comparison, index: int) -> bool:
+    """True when the match is only the end of a misspelt word: 다러요 in 기다러요."""
+    previous = [item for item in comparison.corrected_morphemes if item.end_index == index]
+    return any(item.is_fragment or item.is_predicate for item in previous[-1:])
+
+
+def is_other_predicate(answer: Answer, index: int, form: WrongForm) -> bool:
+    """True when the match is a correct form of another predicate: 그럽니다, from 그러다."""
+    word = answer.words[answer.get_word_index(index)]
+    if word.start_index != index or not word.is_final or word.stem in ("", form.stem):
+        return False
+    is_whole_match = word.end_index >= index + len(form.text)
+    conjugated = join_morphemes((item.form, item.tag) for item in word.morphemes)
+    return is_whole_match and conjugated == word.text and word.is_listed(*STEM_TAGS)
 
 
 def is_homograph(answer: Answer, index: int, form: WrongForm) -> bool:

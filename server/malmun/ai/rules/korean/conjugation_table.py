@@ -103,6 +103,9 @@ def list_wrong_infinitives(stem: Stem, infinitive: str) -> tuple[list[str], str]
         if text.endswith("르") and infinitive[:-1] != text[:-1]:
             doubled = infinitive[:-1] + "르"
             return [*plain, *dropped, doubled + "아", doubled + "어"], "reu_irregular"
+        # With one syllable, the opposite vowel gives another word: 쓰다, but 싸요.
+        if len(text) == 1:
+            dropped = []
         return [*plain, *dropped, infinitive + "아", infinitive + "어"], "eu_deletion"
     if stem.vowel in (A_VOWEL, EO_VOWEL):
         return plain, "vowel_contraction"

@@ -78,7 +78,7 @@ def check_counter_choice(count: Count) -> Finding | None:
 
 def check_numeral(count: Count) -> Finding | None:
     # Digits are read correctly by definition.
-    if count.answer.canonical.is_from_digits(count.start_index):
+    if any(map(count.answer.canonical.is_from_digits, (count.start_index, count.counter_index))):
         return None
     selected = select_numeral(count)
     if selected is None or NUMBER_PREFIX_PATTERN.search(count.text_before):

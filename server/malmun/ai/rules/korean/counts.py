@@ -103,7 +103,7 @@ def is_count(count: Count, numeral: str) -> bool:
     """True if the match is a number with its counter, given `numeral` as its correction."""
     answer, has_context = count.answer, has_count_context(count)
     is_lookalike = count.numeral + count.counter in get_words("counter_lookalikes")
-    has_noun = count.follows_noun(get_words("things", "people", "animals"))
+    has_noun = count.follows_noun(get_words("things", "people")) and count.counter != "일"
     if is_lookalike and not has_context and (count.numeral == "이" or not has_noun):
         return False
     first = answer.get_morpheme(count.start_index)

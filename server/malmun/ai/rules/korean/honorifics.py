@@ -122,6 +122,10 @@ def build_plain_form(word: Word, between: list[Word]) -> str | None:
     if not word.has_ending(*HONORIFIC_INFIXES, *HONORIFIC_ENDINGS):
         return None
     if word.has_tag("VCP") and endings == [("어요", "EF")]:
-        return attach_particle(word.noun, "이에요") if word.noun else None
+        return (
+            attach_particle(word.noun, "이에요")
+            if word.is_listed("people", "roles", "copula_nouns")
+            else None
+        )
     morphemes = [(item.form, item.tag) for item in word.morphemes if item not in word.endings]
     return join_morphemes([*morphemes, *endings])

@@ -71,6 +71,10 @@ def is_action_location(clause: Clause) -> bool:
     if clause.is_main:
         return True
     # The place may belong to a later verb: 식당에 밥 먹으러 가요.
+    if clause.predicate.last_ending in ("ㄹ", "을") or any(
+        word.is_modifier and not word.is_attribute for word in clause.following
+    ):
+        return False
     later = [word for word in clause.following if word.stem and not word.is_attribute]
     return bool(later) and all(
         word.is_listed("action_verbs", "location_neutral_stems") for word in later
@@ -81,6 +85,8 @@ def is_action(clause: Clause) -> bool:
     predicate = clause.predicate
     if predicate.stem == "타":
         return contains_noun(clause.between, "ridden_for_sport")
+    if predicate.stem == "받":
+        return contains_noun(clause.between, "things")
     if predicate.stem == "갈아타":
         return clause.noun.is_listed("places")
     if predicate.stem == "팔" and clause.noun.tag == "NNP":

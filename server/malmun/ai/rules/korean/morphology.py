@@ -35,6 +35,14 @@ class Morpheme:
     def is_predicate(self) -> bool:
         return self.tag.startswith(PREDICATE_TAGS)
 
+    @property
+    def is_fragment(self) -> bool:
+        """True for what the analyser makes of a misspelt word, next to which no rule is safe."""
+        is_rare_syllable = len(self.form) == 1 and self.form not in get_words(
+            "one_syllable_nouns", "things", "people", "places", "activity_nouns"
+        )
+        return self.is_unknown or (self.tag in ("NNG", "NNP") and is_rare_syllable)
+
 
 @dataclass(frozen=True)
 class Word:

@@ -39,7 +39,12 @@ def find_negation_errors(answer: Answer) -> Iterator[Finding]:
         is_inside = word.text == "안" and previous.text in get_words(
             "places", "containers", "vehicles"
         )
-        if is_inside or not predicate.stem or not predicate.endings:
+        if (
+            is_inside
+            or previous.morphemes[-1].is_fragment
+            or not predicate.stem
+            or not predicate.endings
+        ):
             continue
         finding = (
             check_order(word, predicate)
@@ -86,7 +91,7 @@ def check_split_word(previous: Word, adverb: Word, predicate: Word) -> Finding |
 def check_negative_word(adverb: Word, predicate: Word, following: Word) -> Finding | None:
     negative = NEGATIVE_STEMS.get((adverb.text, predicate.stem))
     # 안 알아봤어요 and 못 알아들어요 negate a compound verb; 안 있을 거예요 means "won't stay".
-    if negative is None or not (predicate.is_final or predicate.has_ending("어서", "지만")):
+    if negative is None or not (predicate.is_final or predicate.has_ending("어서")):
         return None
     if following.is_predicate and predicate.last_ending == "어":
         return None

@@ -84,8 +84,7 @@ def find_noun_index(comparison: Comparison, index: int, expected: str) -> int | 
         is_particle = is_particle or after[0].tag.startswith(("VCP", "EF", "JKQ", "JX"))
     else:
         is_particle = after[0].tag.startswith("J") and after[0].form.startswith(expected)
-    # 이거 은으로: a particle after the match makes it a noun.
-    if expected in ("는", "를", "가") and any(item.tag == "JKB" for item in after[1:2]):
+    if len(after) > 1 and continues_word(after[1], expected):
         return None
     if not is_particle or not before or before[-1].end_index != index:
         return None
@@ -95,6 +94,14 @@ def find_noun_index(comparison: Comparison, index: int, expected: str) -> int | 
     # No other word has 를 or 는 after a name that ends in a consonant.
     is_marked_name = expected in ("을", "은") and before[-1].tag == "NNP"
     return before[-1].start_index if is_marked_name or is_known_noun(before[-1], index) else None
+
+
+def continues_word(morpheme: Morpheme, particle: str) -> bool:
+    """True when `morpheme` shows that the match began a word: 이거 은으로, 저 은핸에."""
+    is_after_case = particle in ("는", "를", "가") and morpheme.tag.startswith(
+        ("JKB", "JKS", "JKC")
+    )
+    return is_after_case or (morpheme.is_fragment and len(morpheme.form) == 1)
 
 
 def is_known_noun(noun: Morpheme, end_index: int) -> bool:
@@ -123,6 +130,10 @@ def has_other_reading(answer: Answer, noun: str, index: int, particle: str) -> b
     following = answer.text[index + len(particle) : index + len(particle) + 4]
     if noun + particle[0] in get_words("particle_lookalikes"):
         return True
+    if particle == "이" and following.startswith(("였", "었", "예요", "에요", "입니")):
+        return True
+    if particle == "나":
+        return noun not in get_words("things", "places", "vehicles", "time_parts")
     if particle == "이" and answer.get_morpheme(index).tag == "MM":
         return noun in get_words("address_nouns") and answer.get_morpheme(index + 1).is_noun
     if particle in ("이", "은") and is_name(answer.get_morpheme(index - 1)):

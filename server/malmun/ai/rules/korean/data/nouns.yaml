@@ -86,8 +86,8 @@ attended_events: 회의 모임 행사 파티 대회 결혼식 세미나 수업
 duration_nouns: 시간 분 일 주 주일 달 개월 년 하루 이틀 며칠 사흘 종일 밤
 # Things that are arranged now for a later time: 내일 예약을 했어요.
 planned_nouns: >-
-  예약 약속 준비 표 티켓 기차표 비행기표 일정 계획 날씨 예보 일기예보 숙제 자료 신청 휴가 스케줄 시간표 메뉴 취소 예매 과제
-  발표 도시락 항공권 안내 공지 연락 초대장 보고서
+  예약 약속 준비 표 티켓 기차표 비행기표 일정 계획 날씨 예보 일기예보 숙제 자료 신청 휴가 스케줄
+  시간표 메뉴 취소 예매 과제 발표 도시락 항공권 안내 공지 연락 초대장 보고서 일
 drinks: 물 커피 차 녹차 홍차 우유 주스 콜라 맥주 소주 와인 술 음료수
 # Places where 에 서 있어요, "is standing at", is as probable as a mistaken 에서 있어요.
 standing_places: 역 정류장 여기 거기 저기 어디 곳 길 거리 입구 출구 복도 계단 로비 광장 주차장 마당

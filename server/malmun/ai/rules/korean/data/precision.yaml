@@ -68,7 +68,7 @@ fixed_ending:
   correct_count: 7
   source: public_and_model_written
 formal_ending:
-  match_count: 10
+  match_count: 9
   correct_count: 9
   source: public_and_model_written
 formal_ending_hint:
@@ -80,9 +80,9 @@ formal_ending_spelling:
   correct_count: 8
   source: public_and_model_written
 future_time:
-  match_count: 13
+  match_count: 12
   correct_count: 12
-  source: public_and_model_written
+  source: model_written
 governed_particle:
   match_count: 8
   correct_count: 8
@@ -95,6 +95,10 @@ hieut_irregular:
   match_count: 5
   correct_count: 5
   source: model_written
+liking_verb:
+  match_count: 5
+  correct_count: 5
+  source: public_and_model_written
 linking_vowel:
   match_count: 7
   correct_count: 7
@@ -120,7 +124,7 @@ negative_copula:
   correct_count: 3
   source: model_written
 negative_word:
-  match_count: 6
+  match_count: 5
   correct_count: 5
   source: public_and_model_written
 object_particle:
@@ -128,7 +132,7 @@ object_particle:
   correct_count: 18
   source: public_and_model_written
 particle_after_consonant:
-  match_count: 62
+  match_count: 61
   correct_count: 61
   source: public_and_model_written
 particle_after_rieul:
@@ -136,9 +140,9 @@ particle_after_rieul:
   correct_count: 5
   source: model_written
 particle_after_vowel:
-  match_count: 55
+  match_count: 54
   correct_count: 53
-  source: public_and_model_written
+  source: model_written
 past_ending:
   match_count: 3
   correct_count: 3
@@ -168,7 +172,7 @@ regular_stem:
   correct_count: 4
   source: public_and_model_written
 reu_irregular:
-  match_count: 17
+  match_count: 15
   correct_count: 15
   source: public_and_model_written
 rieul_deletion:
@@ -188,9 +192,9 @@ short_number:
   correct_count: 13
   source: model_written
 sino_number:
-  match_count: 19
+  match_count: 18
   correct_count: 18
-  source: public_and_model_written
+  source: model_written
 siot_irregular:
   match_count: 4
   correct_count: 4
@@ -204,7 +208,7 @@ stacked_particles:
   correct_count: 3
   source: model_written
 subject_particle:
-  match_count: 45
+  match_count: 44
   correct_count: 44
   source: public_and_model_written
 subject_pronoun:

@@ -114,6 +114,9 @@ destination:
 subject_particle:
   en: "{lemma} takes no object, so {noun} takes 이/가, not 을/를: {corrected}."
   ko: "{lemma} 앞에는 ‘을/를’이 아니라 ‘이/가’를 써서 {corrected:이라고} 해요."
+liking_verb:
+  en: "{lemma} takes no object such as {noun}. For another person's feeling, use {expected}: {corrected}."
+  ko: "{lemma} 앞에는 {noun} 같은 목적어가 올 수 없어요. 다른 사람의 마음은 {expected:으로} 나타내요: {corrected}."
 object_particle:
   en: "{noun} is the object of {lemma}, so it takes 을/를: {corrected}."
   ko: "{noun:은} {lemma}의 목적어라서 ‘을/를’을 붙여 {corrected:이라고} 해요."
