@@ -32,6 +32,11 @@ NEGATIONS = ("안", "못")
 NATIVE_NUMERALS = map(spell_native_number, range(1, MAX_NATIVE_NUMBER + 1))
 NUMERAL = "|".join(["[일이삼사오육칠팔구십백천만억]+", *NATIVE_NUMERALS])
 COUNTED_NUMBER_PATTERN = re.compile(f"(?:{NUMERAL})(?={'|'.join(KOREAN.counters)})")
+# Without spaces, the analyser can read an unknown name and the sentences around it as one noun.
+# The lookahead spares words that start with 요, as in 저녁에 요리해요.
+SENTENCE_PATTERN = re.compile(
+    ".+?(?:[어아해세예에네까데래워와봐줘돼]요(?![리금일즘청구약소원가건령인점양])|니다|$)"
+)
 # The analyser keeps 도와주다 and 물어보다 whole, but phrases name them as -어 주다 and -어 보다.
 COMPOUND_VERB_PATTERN = re.compile("(.*[아어여와워해려져러라다])(주|드리|보)")
 # Allomorphs at the start of an ending, in the letters of `spell_letters`.
@@ -98,10 +103,11 @@ def remove_spacing(text: str) -> str:
 def split_morphemes(compact_text: str) -> list[Morpheme]:
     morphemes = []
     previous_end = 0
-    for token in get_analyser().tokenize(compact_text):
-        start = max(token.start, previous_end)
-        previous_end = max(token.end, start)
-        morphemes.append(Morpheme(token.form, token.tag, start, previous_end))
+    for sentence in SENTENCE_PATTERN.finditer(compact_text):
+        for token in get_analyser().tokenize(sentence.group(), oov_handling="rule"):
+            start = max(sentence.start() + token.start, previous_end)
+            previous_end = max(sentence.start() + token.end, start)
+            morphemes.append(Morpheme(token.form, token.tag, start, previous_end))
     return morphemes
 
 
