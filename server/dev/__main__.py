@@ -2,6 +2,7 @@
 
 import sys
 
+from dev.memory_file_store import MemoryFileStore
 from dev.server import DevSettings, create_dev_ai_provider, prepare_database, run_server
 from malmun.application import create_app
 from malmun.core.clock import SystemClock
@@ -13,7 +14,11 @@ from malmun.core.settings import StartupError, load_settings
 def start_dev_server() -> None:
     settings = load_settings(DevSettings)
     prepare_database(settings)
-    services = Services(ai_provider=create_dev_ai_provider(settings), clock=SystemClock())
+    services = Services(
+        ai_provider=create_dev_ai_provider(settings),
+        clock=SystemClock(),
+        file_store=MemoryFileStore(),
+    )
     run_server(create_app(settings, services), settings)
 
 

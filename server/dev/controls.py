@@ -4,6 +4,7 @@ from dataclasses import replace
 from datetime import datetime, timedelta
 from http import HTTPStatus
 from typing import Literal
+from uuid import UUID
 
 from fastapi import APIRouter, Request
 from pydantic import AwareDatetime, Field
@@ -11,11 +12,15 @@ from sqlalchemy import delete
 
 from dev.clock import AdjustableClock
 from dev.fake_ai_provider import FakeAiProvider
+from dev.memory_file_store import MemoryFileStore
 from malmun.ai.errors import FeedbackUnavailableError, NoSpeechError
 from malmun.core.dependencies import Database
 from malmun.core.rate_limits import RateLimitCounter
+from malmun.core.runtime import get_runtime
 from malmun.core.schemas import Schema
 from malmun.core.services import Services
+from malmun.jobs import JOBS, run_job
+from malmun.missions.models import QueueEntry
 
 ERRORS = {"feedback_unavailable": FeedbackUnavailableError, "no_speech": NoSpeechError}
 
@@ -47,14 +52,19 @@ def create_fake_provider(script: AiScript) -> FakeAiProvider:
     )
 
 
-def create_control_router(initial_services: Services, clock: AdjustableClock) -> APIRouter:
+def create_control_router(
+    initial_services: Services, clock: AdjustableClock, file_store: MemoryFileStore
+) -> APIRouter:
     router = APIRouter(prefix="/dev")
 
     @router.post("/clock")
-    async def change_clock(body: ClockChange) -> ClockState:
+    async def change_clock(body: ClockChange, request: Request) -> ClockState:
+        """Returns when the timers and jobs that became due have run."""
         if body.time:
             clock.set_time(body.time)
         clock.advance_time(timedelta(seconds=body.advance_seconds))
+        for job in JOBS:
+            await run_job(job, get_runtime(request.app))
         return ClockState(time=clock.get_time())
 
     @router.post("/ai", status_code=HTTPStatus.NO_CONTENT)
@@ -65,15 +75,20 @@ def create_control_router(initial_services: Services, clock: AdjustableClock) ->
             else initial_services
         )
 
+    @router.get("/files")
+    async def list_files() -> list[UUID]:
+        return list(file_store.files)
+
     @router.post("/rate-limits/reset", status_code=HTTPStatus.NO_CONTENT)
     async def reset_rate_limits(database: Database) -> None:
         await database.execute(delete(RateLimitCounter))
 
     @router.post("/reset", status_code=HTTPStatus.NO_CONTENT)
     async def reset_controls(request: Request, database: Database) -> None:
-        """Restores the clock, the provider and the rate limits. Accounts stay."""
+        """Restores the clock, the provider, the rate limits and the queue. Accounts stay."""
         clock.offset = timedelta()
         request.app.state.services = initial_services
         await reset_rate_limits(database)
+        await database.execute(delete(QueueEntry))
 
     return router

@@ -6,6 +6,7 @@ import sys
 from dev.clock import AdjustableClock
 from dev.controls import create_control_router
 from dev.databases import drop_database, get_database_name, replace_database_name
+from dev.memory_file_store import MemoryFileStore
 from dev.server import DevSettings, create_dev_ai_provider, prepare_database, run_server
 from malmun.application import create_app
 from malmun.core.content_files import ContentError
@@ -31,9 +32,12 @@ def start_end_to_end_server() -> None:
     drop_database(settings.database_url)
     prepare_database(settings)
     clock = AdjustableClock()
-    services = Services(ai_provider=create_dev_ai_provider(settings), clock=clock)
+    file_store = MemoryFileStore()
+    services = Services(
+        ai_provider=create_dev_ai_provider(settings), clock=clock, file_store=file_store
+    )
     app = create_app(settings, services)
-    app.include_router(create_control_router(services, clock))
+    app.include_router(create_control_router(services, clock, file_store))
     run_server(app, settings, logging.WARNING)
 
 

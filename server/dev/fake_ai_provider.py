@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from dev.sample_speech_recognizer import SAMPLE_SENTENCES
 from malmun.ai.feedback import Analysis, FeedbackItem, Span, Transcript
 from malmun.ai.rubric import MAX_ACCURACY_POINTS, MAX_SKILL_POINTS, PASS_SCORE, Rubric, Score
+from malmun.ai.solution import EvidenceScore, SolutionKey
 from malmun.core.vocabulary import Language, LocalizedText
 
 
@@ -17,7 +18,7 @@ class FakeAiProvider:
     # None gives the sample sentence of the language.
     transcript_text: str | None = None
     is_possibly_misheard: bool = False
-    # Each of the three AI calls waits for `delay_seconds` and then raises `error`, if it is set.
+    # Each AI call waits for `delay_seconds` and then raises `error`, if it is set.
     delay_seconds: float = 0
     error: Exception | None = None
 
@@ -37,6 +38,12 @@ class FakeAiProvider:
             checked_error_classes=("word_choice", "politeness"),
             alternative=rubric.model_answers[0] if rubric else None,
         )
+
+    async def score_evidence(
+        self, transcript: Transcript, key: SolutionKey, analysis: Analysis
+    ) -> EvidenceScore:
+        await self._simulate_call()
+        return EvidenceScore(self.score, "solved" if self.score >= PASS_SCORE else "wrongOption")
 
     async def score_answer(
         self, transcript: Transcript, rubric: Rubric, analysis: Analysis

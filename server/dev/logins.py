@@ -28,6 +28,7 @@ class Login:
 LOGINS = (
     Login("alex@example.com", "learns Korean, English interface", "en", "ko"),
     Login("minji@example.com", "learns English, Korean interface", "ko", "en"),
+    Login("sofia@example.com", "learns English, English interface", "en", "en"),
 )
 
 

@@ -2,6 +2,8 @@
 
 import asyncio
 import logging
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from pathlib import Path
 from typing import Literal
 
@@ -23,8 +25,10 @@ from malmun.core.content_files import CONTENT_DIRECTORY
 from malmun.core.database import open_transaction
 from malmun.core.logging import configure_logging
 from malmun.core.migrations import migrate_database
+from malmun.core.runtime import get_runtime
 from malmun.core.settings import Settings, load_settings
 from malmun.curriculum.sync import sync_content_directory
+from malmun.jobs import schedule_jobs
 
 
 class DevSettings(Settings):
@@ -59,7 +63,20 @@ async def seed_database(settings: DevSettings) -> None:
         await add_logins(database, settings, SystemClock().get_time())
 
 
+def add_jobs(app: FastAPI) -> None:
+    """Runs the worker's jobs in the server's process, which holds the stored files."""
+    manage_resources = app.router.lifespan_context
+
+    @asynccontextmanager
+    async def manage_resources_and_jobs(app: FastAPI) -> AsyncIterator[None]:
+        async with manage_resources(app), schedule_jobs(lambda: get_runtime(app)):
+            yield
+
+    app.router.lifespan_context = manage_resources_and_jobs
+
+
 def run_server(app: FastAPI, settings: DevSettings, log_level: int = logging.INFO) -> None:
+    add_jobs(app)
     # The browser preview has another origin. A token is sent as a header and never as a cookie.
     app.add_middleware(
         CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"]

@@ -28,7 +28,7 @@ def export_openapi(output: Path = OPENAPI_PATH) -> None:
 
 @cli.command()
 def sync_content(content_directory: Path = CONTENT_DIRECTORY) -> None:
-    """Load the skills and situations into DATABASE_URL, and retire the removed ones."""
+    """Load the skills, situations and missions into DATABASE_URL, and retire the removed ones."""
     from malmun.core.migrations import check_database
     from malmun.curriculum.sync import sync_content_directory
 
@@ -36,8 +36,8 @@ def sync_content(content_directory: Path = CONTENT_DIRECTORY) -> None:
     check_database(settings.database_url)
     result = asyncio.run(sync_content_directory(settings, content_directory))
     typer.echo(
-        f"Synced {result.skill_count} skills and {result.situation_count} situations; "
-        f"retired {result.retired_count}."
+        f"Synced {result.skill_count} skills, {result.situation_count} situations and "
+        f"{result.mission_count} missions; retired {result.retired_count}."
     )
 
 

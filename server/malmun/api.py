@@ -12,9 +12,13 @@ from malmun.curriculum.router import router as curriculum_router
 from malmun.dictionary.router import router as dictionary_router
 from malmun.home.router import router as home_router
 from malmun.legal.router import router as legal_router
+from malmun.missions.event_handlers import event_router as missions_event_router
+from malmun.missions.router import router as missions_router
 from malmun.moderation.router import router as moderation_router
 from malmun.placement.router import router as placement_router
 from malmun.practice.router import router as practice_router
+from malmun.realtime.registry import build_event_schemas, combine_routers
+from malmun.realtime.router import router as realtime_router
 from malmun.review.router import router as review_router
 
 ROUTERS = (
@@ -27,8 +31,12 @@ ROUTERS = (
     practice_router,
     dictionary_router,
     review_router,
+    missions_router,
     moderation_router,
+    realtime_router,
 )
+EVENT_ROUTERS = (missions_event_router,)
+EVENT_ROUTER = combine_routers(EVENT_ROUTERS)
 
 
 def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
@@ -46,4 +54,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
 
 
 def render_openapi() -> str:
-    return json.dumps(create_api().openapi(), indent=2, ensure_ascii=False) + "\n"
+    document = create_api().openapi()
+    components = document["components"]
+    components["schemas"] = build_event_schemas(EVENT_ROUTER) | components["schemas"]
+    return json.dumps(document, indent=2, ensure_ascii=False) + "\n"

@@ -8,13 +8,14 @@ from fastapi import FastAPI
 from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from malmun.accounts.passwords import verify_password
-from malmun.api import create_api
+from malmun.api import EVENT_ROUTER, create_api
 from malmun.core.body_limits import BodyLimitMiddleware
 from malmun.core.database import create_database_engine
 from malmun.core.error_handlers import add_error_handlers
 from malmun.core.logging import RequestLogMiddleware
 from malmun.core.services import Services
 from malmun.core.settings import Settings
+from malmun.realtime.hub import Hub
 
 
 def create_app(settings: Settings, services: Services) -> FastAPI:
@@ -25,7 +26,8 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
         # The first check of an unknown email computes a hash, and would take twice as long.
         await asyncio.gather(services.ai_provider.warm_up(), verify_password(settings, "", None))
         try:
-            yield
+            async with app.state.hub.run_background_tasks():
+                yield
         finally:
             await services.ai_provider.close()
             await engine.dispose()
@@ -35,6 +37,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.services = services
     app.state.engine = engine
     app.state.create_session = async_sessionmaker(engine, expire_on_commit=False)
+    app.state.hub = Hub(app, EVENT_ROUTER)
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLogMiddleware)

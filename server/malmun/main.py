@@ -12,23 +12,33 @@ from malmun.core.clock import SystemClock
 from malmun.core.logging import PRODUCTION_RENDERERS, configure_logging
 from malmun.core.migrations import check_database
 from malmun.core.services import Services
-from malmun.core.settings import Settings, StartupError, load_settings
+from malmun.core.settings import ProductionSettings, Settings, StartupError, load_settings
+from malmun.integrations.file_store import DiskFileStore
 
 
-def create_production_services() -> Services:
+def create_production_services(settings: ProductionSettings) -> Services:
     ai_settings = load_settings(AiSettings)
     if ai_settings.speech_server_url is None:
         raise StartupError("Invalid settings. SPEECH_SERVER_URL: Field required")
     recognizer = WhisperSpeechRecognizer(str(ai_settings.speech_server_url))
-    return Services(ai_provider=create_ai_provider(ai_settings, recognizer), clock=SystemClock())
+    return Services(
+        ai_provider=create_ai_provider(ai_settings, recognizer),
+        clock=SystemClock(),
+        file_store=DiskFileStore(settings.file_store_directory),
+    )
 
 
-def create_production_app() -> FastAPI:
+def prepare_production() -> tuple[Settings, Services]:
+    """Exits with a one-line reason if a setting or the database is unusable."""
     try:
-        settings = load_settings(Settings)
-        services = create_production_services()
+        settings = load_settings(ProductionSettings)
+        services = create_production_services(settings)
         check_database(settings.database_url)
     except StartupError as error:
         sys.exit(str(error))
     configure_logging(PRODUCTION_RENDERERS)
-    return create_app(settings, services)
+    return settings, services
+
+
+def create_production_app() -> FastAPI:
+    return create_app(*prepare_production())

@@ -9,10 +9,13 @@ MODEL_MODULES = (
     "malmun.core.rate_limits",
     "malmun.curriculum.models",
     "malmun.dictionary.models",
+    "malmun.files.models",
+    "malmun.missions.models",
     "malmun.moderation.models",
     "malmun.placement.models",
     "malmun.practice.models",
     "malmun.progress.models",
+    "malmun.realtime.models",
     "malmun.review.models",
 )
 

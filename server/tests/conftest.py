@@ -16,6 +16,7 @@ from dev.databases import (
     replace_database_name,
 )
 from dev.fake_ai_provider import FakeAiProvider
+from dev.memory_file_store import MemoryFileStore
 from malmun.application import create_app
 from malmun.core.database import open_connection
 from malmun.core.migrations import migrate_database
@@ -83,8 +84,18 @@ def ai_provider():
 
 
 @pytest.fixture
-async def app(settings, ai_provider, clock):
-    app = create_app(settings, Services(ai_provider=ai_provider, clock=clock))
+def file_store():
+    return MemoryFileStore()
+
+
+@pytest.fixture
+def services(ai_provider, clock, file_store):
+    return Services(ai_provider=ai_provider, clock=clock, file_store=file_store)
+
+
+@pytest.fixture
+async def app(settings, services):
+    app = create_app(settings, services)
     async with app.router.lifespan_context(app):
         yield app
 

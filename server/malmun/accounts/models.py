@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import UTC, datetime
 from typing import Literal
 
 from sqlalchemy.orm import Mapped, mapped_column
@@ -7,6 +7,8 @@ from malmun.core.models import Base, OwnerId, PrimaryId
 from malmun.core.vocabulary import Goal, Language
 
 Tier = Literal["free", "premium"]
+
+PERMANENT_SUSPENSION_END = datetime(9999, 1, 1, tzinfo=UTC)
 
 
 class User(Base):
@@ -26,14 +28,18 @@ class User(Base):
     premium_until: Mapped[datetime | None]
     suspended_until: Mapped[datetime | None]
     terms_accepted_at: Mapped[datetime]
+    ground_rules_accepted_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
 
     def get_tier(self, now: datetime) -> Tier:
         return "premium" if self.premium_until and self.premium_until > now else "free"
 
+    def is_suspended(self, now: datetime) -> bool:
+        return self.suspended_until is not None and self.suspended_until > now
+
 
 class UserSession(Base):
-    """A token is valid only while its row exists."""
+    """A token is valid only while its row exists. Deleting the row also closes its sockets."""
 
     __tablename__ = "sessions"
 

@@ -56,7 +56,12 @@ async def authenticate_token(
         )
     except jwt.InvalidTokenError:
         raise InvalidTokenError("token is malformed or has a wrong signature") from None
-    session_id = UUID(claims["sid"])
+    return await load_caller(database, UUID(claims["sid"]), client_address, now)
+
+
+async def load_caller(
+    database: AsyncSession, session_id: UUID, client_address: str, now: datetime
+) -> Caller:
     row = (await database.execute(CALLER_QUERY, {"session_id": session_id, "now": now})).first()
     if row is None:
         raise InvalidTokenError("session has expired or was revoked")

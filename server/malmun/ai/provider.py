@@ -4,6 +4,7 @@ from typing import Protocol
 
 from malmun.ai.feedback import Analysis, Transcript
 from malmun.ai.rubric import Rubric, Score
+from malmun.ai.solution import EvidenceScore, SolutionKey
 from malmun.core.vocabulary import Language
 
 
@@ -17,6 +18,10 @@ class AiProvider(Protocol):
     async def analyse_transcript(
         self, transcript: Transcript, rubric: Rubric | None
     ) -> Analysis: ...
+
+    async def score_evidence(
+        self, transcript: Transcript, key: SolutionKey, analysis: Analysis
+    ) -> EvidenceScore: ...
 
     async def score_answer(
         self, transcript: Transcript, rubric: Rubric, analysis: Analysis

@@ -6,6 +6,7 @@ from malmun.ai import scoring
 from malmun.ai.analysis import build_analysis, load_language_data
 from malmun.ai.feedback import Analysis, Transcript
 from malmun.ai.rubric import Rubric, Score
+from malmun.ai.solution import EvidenceScore, SolutionKey
 from malmun.ai.speech.recognizer import SpeechRecognizer
 from malmun.ai.speech.transcription import transcribe_upload
 from malmun.core.vocabulary import LANGUAGES, Language
@@ -24,6 +25,11 @@ class RuleAiProvider:
 
     async def analyse_transcript(self, transcript: Transcript, rubric: Rubric | None) -> Analysis:
         return await asyncio.to_thread(build_analysis, transcript, rubric)
+
+    async def score_evidence(
+        self, transcript: Transcript, key: SolutionKey, analysis: Analysis
+    ) -> EvidenceScore:
+        return await asyncio.to_thread(scoring.score_evidence, transcript, key, analysis)
 
     async def score_answer(
         self, transcript: Transcript, rubric: Rubric, analysis: Analysis

@@ -7,6 +7,7 @@ from collections.abc import AsyncIterator
 from typing import Annotated
 
 from fastapi import Depends, Request
+from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from malmun.core.services import Services
@@ -30,7 +31,7 @@ async def get_services(request: Request) -> Services:
     return services
 
 
-async def get_client_address(request: Request) -> str:
+async def get_client_address(request: HTTPConnection) -> str:
     return request.client.host if request.client else "unknown"
 
 

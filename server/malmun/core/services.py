@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from typing import TYPE_CHECKING
 
 from malmun.core.clock import Clock
+from malmun.integrations.file_store import FileStore
 
 if TYPE_CHECKING:
     # The factory imports the language libraries, which take seconds to load.
@@ -14,3 +15,4 @@ if TYPE_CHECKING:
 class Services:
     ai_provider: "ManagedAiProvider"
     clock: Clock
+    file_store: FileStore

@@ -1,6 +1,7 @@
 """Settings read from environment variables. See docs/configuration.md."""
 
 import re
+from pathlib import Path
 from typing import TypeVar
 
 from pydantic import Field, SecretStr, ValidationError, field_validator
@@ -11,6 +12,7 @@ from sqlalchemy.exc import ArgumentError
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 8
 PLACEHOLDER_PATTERN = re.compile(r"change|replace|example|placeholder|secret|password", re.I)
+TURN_URLS_PATTERN = r"^turns?:[^\s,/]+(,\s*turns?:[^\s,/]+)*$"
 
 SettingsClass = TypeVar("SettingsClass", bound=BaseSettings)
 
@@ -41,10 +43,15 @@ class Settings(DatabaseSettings):
     session_secret: SecretStr
     password_hash_rounds: int = Field(default=12, ge=4, le=31)
     feedback_timeout_seconds: float = Field(default=20, gt=0)
+    # Without these two, partners connect directly and see each other's IP address.
+    turn_url: str | None = Field(default=None, pattern=TURN_URLS_PATTERN)
+    turn_secret: SecretStr | None = None
 
-    @field_validator("session_secret")
+    @field_validator("session_secret", "turn_secret")
     @classmethod
-    def check_secret(cls, value: SecretStr) -> SecretStr:
+    def check_secret(cls, value: SecretStr | None) -> SecretStr | None:
+        if value is None:
+            return None
         secret = value.get_secret_value()
         if (
             len(secret) < MIN_SECRET_LENGTH
@@ -56,6 +63,12 @@ class Settings(DatabaseSettings):
                 "generate them with `openssl rand -hex 32`"
             )
         return value
+
+
+class ProductionSettings(Settings):
+    turn_url: str = Field(pattern=TURN_URLS_PATTERN)
+    turn_secret: SecretStr
+    file_store_directory: Path = Path(__file__).parents[2] / "var" / "files"
 
 
 def load_settings(settings_class: type[SettingsClass]) -> SettingsClass:

@@ -1,19 +1,94 @@
 from datetime import datetime
-from typing import Literal
+from typing import Annotated, Any, Literal
 from uuid import UUID
 
-from sqlalchemy import Index, Text, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import (
+    ColumnElement,
+    ForeignKey,
+    Index,
+    SQLColumnExpression,
+    Text,
+    UniqueConstraint,
+    exists,
+    or_,
+    text,
+)
+from sqlalchemy.orm import Mapped, declared_attr, mapped_column, relationship
 
+from malmun.accounts.models import User
 from malmun.core.models import Base, OwnerId, PrimaryId
 from malmun.core.vocabulary import Language
-from malmun.moderation.schemas import AiReportReason
+from malmun.moderation.schemas import AiReportReason, ReportReason
 
 AiOutputKind = Literal["feedbackItem"]
 ReportStatus = Literal["open", "dismissed", "actioned"]
+Decision = Literal["dismiss", "confirm", "suspend1Day", "suspend7Days", "suspendPermanently"]
+
+# Deleting the user keeps the row and anonymises it.
+AnonymisedId = Annotated[UUID | None, mapped_column(ForeignKey("users.id", ondelete="SET NULL"))]
+
+IS_OPEN = text("status = 'open'")
 
 
-class AiReport(Base):
+class Moderator(Base):
+    """Separate from learners' accounts."""
+
+    __tablename__ = "moderators"
+
+    id: Mapped[PrimaryId]
+    email: Mapped[str] = mapped_column(unique=True)
+    password_hash: Mapped[str]
+    created_at: Mapped[datetime]
+
+
+class ModeratorSession(Base):
+    __tablename__ = "moderator_sessions"
+
+    # The SHA-256 of the cookie's value.
+    token_hash: Mapped[str] = mapped_column(primary_key=True)
+    moderator_id: Mapped[UUID] = mapped_column(ForeignKey("moderators.id", ondelete="CASCADE"))
+    expires_at: Mapped[datetime]
+
+
+class BaseReport(Base):
+    __abstract__ = True
+
+    id: Mapped[PrimaryId]
+    note: Mapped[str]
+    status: Mapped[ReportStatus] = mapped_column(Text)
+    created_at: Mapped[datetime]
+    # These three record who closed the report, and how.
+    decision: Mapped[Decision | None] = mapped_column(Text)
+    decided_at: Mapped[datetime | None]
+    moderator_id: Mapped[UUID | None] = mapped_column(ForeignKey("moderators.id"))
+
+    @declared_attr
+    def moderator(cls) -> Mapped[Moderator | None]:  # noqa: N805
+        return relationship(lazy="raise")
+
+
+class Report(BaseReport):
+    """A learner's report on a mission partner."""
+
+    __tablename__ = "reports"
+    __table_args__ = (
+        Index(None, "reporter_id", "session_id", "reason", unique=True, postgresql_where=IS_OPEN),
+        Index(None, "status", "created_at"),
+    )
+
+    reporter_id: Mapped[AnonymisedId] = mapped_column(index=True)
+    reported_id: Mapped[AnonymisedId] = mapped_column(index=True)
+    session_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("mission_sessions.id", ondelete="SET NULL")
+    )
+    mission_title: Mapped[str]
+    reason: Mapped[ReportReason] = mapped_column(Text)
+
+    reporter: Mapped[User | None] = relationship(foreign_keys=reporter_id, lazy="raise")
+    reported: Mapped[User | None] = relationship(foreign_keys=reported_id, lazy="raise")
+
+
+class AiReport(BaseReport):
     """A learner's report on AI output. It copies the text, because the source may be deleted."""
 
     __tablename__ = "ai_reports"
@@ -22,7 +97,7 @@ class AiReport(Base):
         Index(None, "status", "created_at"),
     )
 
-    id: Mapped[PrimaryId]
+    # It is deleted with the learner, whose words it quotes.
     reporter_id: Mapped[OwnerId]
     output_kind: Mapped[AiOutputKind] = mapped_column(Text)
     output_id: Mapped[UUID]
@@ -31,6 +106,47 @@ class AiReport(Base):
     learner_text: Mapped[str]
     output_text: Mapped[str]
     reason: Mapped[AiReportReason] = mapped_column(Text)
-    note: Mapped[str]
-    status: Mapped[ReportStatus] = mapped_column(Text)
+
+    reporter: Mapped[User] = relationship(lazy="raise")
+
+
+class Block(Base):
+    __tablename__ = "blocks"
+    __table_args__ = (UniqueConstraint("blocker_id", "blocked_id"),)
+
+    id: Mapped[PrimaryId]
+    blocker_id: Mapped[OwnerId]
+    blocked_id: Mapped[OwnerId] = mapped_column(index=True)
+    # How the blocker recognises the entry.
+    alias: Mapped[str]
+    mission_title: Mapped[str]
     created_at: Mapped[datetime]
+
+
+class RematchExclusion(Base):
+    """`user_id` blocked `partner_id` or declined a rematch. Unblocking leaves the row."""
+
+    __tablename__ = "rematch_exclusions"
+
+    user_id: Mapped[OwnerId] = mapped_column(primary_key=True)
+    partner_id: Mapped[OwnerId] = mapped_column(primary_key=True, index=True)
+    expires_at: Mapped[datetime]
+
+
+def is_pair_excluded(
+    user_id: SQLColumnExpression[Any],
+    other_id: SQLColumnExpression[Any],
+    now: SQLColumnExpression[Any],
+) -> ColumnElement[bool]:
+    """Whether a block or an exclusion stands between the two users, in either direction."""
+    return or_(
+        *(
+            exists().where(Block.blocker_id == first, Block.blocked_id == second)
+            | exists().where(
+                RematchExclusion.user_id == first,
+                RematchExclusion.partner_id == second,
+                RematchExclusion.expires_at > now,
+            )
+            for first, second in ((user_id, other_id), (other_id, user_id))
+        )
+    )

@@ -8,8 +8,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from malmun.accounts.caller import Caller
 from malmun.core.rate_limits import RateLimit, enforce_rate_limit
 from malmun.core.vocabulary import Language
-from malmun.moderation.models import AiOutputKind, AiReport
-from malmun.moderation.schemas import AiReportRequest
+from malmun.missions.sessions import get_session
+from malmun.moderation.models import IS_OPEN, AiOutputKind, AiReport, Report
+from malmun.moderation.schemas import AiReportRequest, ReportRequest
 from malmun.practice.saving import lock_feedback_item
 
 REPORT_LIMIT = RateLimit("report", timedelta(hours=1), max_per_account=30, max_per_address=300)
@@ -60,5 +61,29 @@ async def store_ai_report(
         .on_conflict_do_update(
             index_elements=[AiReport.reporter_id, AiReport.output_kind, AiReport.output_id],
             set_=request.model_dump(),
+        )
+    )
+
+
+async def report_partner(database: AsyncSession, caller: Caller, request: ReportRequest) -> None:
+    await enforce_rate_limit(
+        database, REPORT_LIMIT, str(caller.user.id), caller.client_address, caller.now
+    )
+    session = await get_session(database, caller.user.id, request.session_id)
+    partner = session.get_partner(caller.user.id)
+    await database.execute(
+        insert(Report)
+        .values(
+            **request.model_dump(),
+            reporter_id=caller.user.id,
+            reported_id=partner.user_id if partner else None,
+            mission_title=session.content.title,
+            status="open",
+            created_at=caller.now,
+        )
+        .on_conflict_do_update(
+            index_elements=[Report.reporter_id, Report.session_id, Report.reason],
+            index_where=IS_OPEN,
+            set_={"note": request.note or Report.note},
         )
     )

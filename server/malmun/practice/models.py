@@ -118,6 +118,8 @@ class Attempt(Base):
     live_success: Mapped[bool | None]
     progress_change: Mapped[ProgressChange | None] = mapped_column(TypedJson(ProgressChange))
     retry_situation_id: Mapped[str | None] = mapped_column(ForeignKey("situations.id"))
+    # Set, with live_success, when a mission took the place of Live.
+    mission_session_id: Mapped[UUID | None]
     created_at: Mapped[datetime]
     updated_at: Mapped[datetime]
 

@@ -66,6 +66,7 @@ async def build_attempt_response(
         rebuild_transcript=rebuild.transcript if rebuild else None,
         rebuild_score=rebuild.score.total if rebuild else None,
         live_success=attempt.live_success,
+        mission_session_id=attempt.mission_session_id,
         created_at=attempt.created_at,
         think=build_think(attempt, viewer),
         rebuild=build_rebuild(say, rebuild, viewer) if rebuild else None,

@@ -171,6 +171,9 @@ class AttemptResponse(Schema):
     rebuild_transcript: str | None
     rebuild_score: int | None
     live_success: bool | None
+    mission_session_id: UUID | None = Field(
+        description="The mission that completed the loop. It has the result, and `live` has none."
+    )
     created_at: datetime
     think: ThinkResult | None = Field(description="Null at Say, and for a retry.")
     rebuild: RebuildResult | None

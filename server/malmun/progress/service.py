@@ -68,17 +68,29 @@ async def find_can_do(database: AsyncSession, caller: Caller, skill_tag: str) ->
     )
 
 
-async def record_transfer(
-    database: AsyncSession, caller: Caller, transfer: TransferTry
-) -> ProgressChange:
-    """The caller's account must be locked."""
-    can_do = await find_can_do(database, caller, transfer.skill_tag) or CanDo(
+async def find_or_build_can_do(database: AsyncSession, caller: Caller, skill_tag: str) -> CanDo:
+    return await find_can_do(database, caller, skill_tag) or CanDo(
         user_id=caller.user.id,
-        skill_tag=transfer.skill_tag,
+        skill_tag=skill_tag,
         evidence_count=0,
         transfer_successes=0,
         transfer_tries=0,
     )
+
+
+async def add_evidence(database: AsyncSession, caller: Caller, skill_tag: str) -> None:
+    """Counts a passed mission, which is not a transfer. The caller's account must be locked."""
+    can_do = await find_or_build_can_do(database, caller, skill_tag)
+    can_do.evidence_count += 1
+    can_do.last_tried_at = can_do.last_tried_at or caller.now
+    database.add(can_do)
+
+
+async def record_transfer(
+    database: AsyncSession, caller: Caller, transfer: TransferTry
+) -> ProgressChange:
+    """The caller's account must be locked."""
+    can_do = await find_or_build_can_do(database, caller, transfer.skill_tag)
     can_do.transfer_tries += 1
     can_do.transfer_successes += transfer.is_success
     can_do.evidence_count += transfer.is_success
@@ -91,21 +103,32 @@ async def record_transfer(
         can_do.achieved_at = transfer.answered_at
     database.add(can_do)
 
-    day = await add_to_daily_log(database, caller, transfer)
+    day = await add_to_daily_log(
+        database,
+        caller,
+        transfer.answered_at,
+        loops_completed=int(transfer.completes_loop),
+        successful_reuses=int(transfer.is_success),
+    )
     is_target_just_met = transfer.completes_loop and day.loops_completed == day.daily_target
     return ProgressChange(get_counts(can_do), is_just_achieved, day, is_target_just_met)
 
 
 async def add_to_daily_log(
-    database: AsyncSession, caller: Caller, transfer: TransferTry
+    database: AsyncSession,
+    caller: Caller,
+    answered_at: datetime,
+    *,
+    loops_completed: int,
+    successful_reuses: int = 0,
 ) -> DayProgress:
-    local_date = get_local_date(transfer.answered_at, caller.user.time_zone)
+    local_date = get_local_date(answered_at, caller.user.time_zone)
     daily_target = caller.user.daily_target or DEFAULT_DAILY_TARGET
     statement = insert(DailyLog).values(
         user_id=caller.user.id,
         date=local_date,
-        loops_completed=int(transfer.completes_loop),
-        successful_reuses=int(transfer.is_success),
+        loops_completed=loops_completed,
+        successful_reuses=successful_reuses,
         daily_target=daily_target,
     )
     added = statement.excluded

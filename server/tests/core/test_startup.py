@@ -9,6 +9,8 @@ VALID_ENVIRONMENT = {
     "DATABASE_URL": "postgresql:///malmun",
     "SESSION_SECRET": "0123456789abcdef" * 4,
     "SPEECH_SERVER_URL": "http://speech.test",
+    "TURN_URL": "turn:turn.test:3478",
+    "TURN_SECRET": "fedcba9876543210" * 4,
 }
 
 

@@ -15,7 +15,7 @@ async def test_syncing_again_changes_nothing(settings, learner, tmp_path):
 
     result = await sync_content_directory(settings, write_test_content(tmp_path))
 
-    assert result == SyncResult(skill_count=5, situation_count=30, retired_count=0)
+    assert result == SyncResult(skill_count=5, situation_count=30, mission_count=3, retired_count=0)
     assert await learner.get("/situations") == situations
 
 

@@ -13,6 +13,8 @@ SKILLS = (
     ("complain", "en", "A2", "travel"),
     ("greet", "ko", "A1", "travel"),
 )
+# Each has the mission `TAG-mission`.
+MISSION_SKILLS = ("ask", "schedule", "complain")
 
 
 def localize_text(text):
@@ -54,6 +56,38 @@ def build_situation(situation_id, **fields):
     }
 
 
+def build_mission(mission_id, skill, **fields):
+    return {
+        "id": mission_id,
+        "title": f"Title of {mission_id}",
+        "icon": "bed",
+        "goal": "travel",
+        "skill": skill,
+        "shared_goal": "Find one hotel that fits both of you.",
+        "shared_goal_translation": "두 사람에게 맞는 호텔을 찾으세요.",
+        "options": {"Harbour Inn": ["harbour"], "Park Lodge": ["park"], "City Hotel": ["city"]},
+        "roles": [
+            {"key": key, "name": f"The {key}", "phrases": ["How much?", "When?", "Where?"]}
+            for key in ("planner", "finder")
+        ],
+        "clues": [
+            {
+                "facts": {"planner": "Planner fact: $140.", "finder": "Finder fact: prices."},
+                "excludes": ["City Hotel"],
+                "phrases": ["cheap|expensive|budget"],
+            },
+            {
+                "facts": {"planner": "Planner fact: full.", "finder": "Finder fact: Friday."},
+                "excludes": ["Harbour Inn"],
+                "phrases": ["full|friday"],
+            },
+        ],
+        "solution": "Park Lodge",
+        "explanation": "Only Park Lodge is cheap and free.",
+        **fields,
+    }
+
+
 def write_yaml(path, value):
     path.parent.mkdir(exist_ok=True)
     path.write_text(yaml.safe_dump(value, allow_unicode=True), encoding="utf-8")
@@ -73,4 +107,7 @@ def write_test_content(directory, skills=SKILLS):
             directory / "situations" / f"{tag}.yaml",
             {"skill": tag, "goal": goal, "situations": situations},
         )
+    tags = {tag for tag, *_ in skills}
+    missions = [build_mission(f"{tag}-mission", tag) for tag in MISSION_SKILLS if tag in tags]
+    write_yaml(directory / "missions" / "missions.yaml", {"missions": missions})
     return directory

@@ -2,6 +2,7 @@
 
 from malmun.ai.scoring.references import find_example_sentence, is_backed_by_rubric
 from malmun.ai.scoring.score import match_objectives, score_answer
+from malmun.ai.scoring.solution_score import score_evidence
 from malmun.ai.scoring.validity import is_target_language
 
 __all__ = [
@@ -10,4 +11,5 @@ __all__ = [
     "is_target_language",
     "match_objectives",
     "score_answer",
+    "score_evidence",
 ]

@@ -1,0 +1,29 @@
+from malmun.ai.solution import Verdict
+from malmun.core.vocabulary import LocalizedText
+
+VERDICT_NOTES: dict[Verdict, LocalizedText] = {
+    "solved": LocalizedText(
+        en="You found the answer and explained why it fits.",
+        ko="정답을 찾고 그 이유까지 설명했어요.",
+    ),
+    "noReason": LocalizedText(
+        en="That’s the right answer. Next time, add a fact that decided it.",
+        ko="정답이에요. 다음에는 그렇게 정한 근거도 함께 말해 보세요.",
+    ),
+    "wrongOption": LocalizedText(
+        en="That choice doesn’t fit all the facts. See what your partner knew.",
+        ko="그 선택은 모든 조건에 맞지 않아요. 파트너가 알고 있던 정보를 확인해 보세요.",
+    ),
+    "severalOptions": LocalizedText(
+        en="You named several options without choosing one. Try “We chose … because …”.",
+        ko="여러 개를 말했지만 하나를 고르지 않았어요. “We chose … because …”처럼 말해 보세요.",
+    ),
+    "noOption": LocalizedText(
+        en="We couldn’t tell which option you chose. Try “We chose … because …”.",
+        ko="무엇을 골랐는지 알 수 없었어요. “We chose … because …”처럼 말해 보세요.",
+    ),
+    "wrongLanguage": LocalizedText(
+        en="Mission evidence needs to be in English.",
+        ko="미션 결과는 영어로 말해야 해요.",
+    ),
+}
