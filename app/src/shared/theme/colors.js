@@ -41,7 +41,7 @@ export const darkColors = {
   track: '#263C41',
   primaryText: '#75D5C9',
   primaryTint: '#1D3D3B',
-  highlight: '#24524D',
+  highlight: '#285F58',
   heading: '#D3E5E9',
   headingTint: '#1D3940',
   strong: '#E9F2F4',

@@ -55,7 +55,7 @@ export function FeedbackCard({ item, language, onSavedChange, onReported }) {
       <View style={styles.correctionRow}>
         {isMissedObjective ? (
           <View style={styles.fill}>
-            <Text variant="overline">{t('feedback.couldAdd')}</Text>
+            <Text variant="overline">{t('feedback.couldSay')}</Text>
             <TargetText text={item.corrected} language={language} variant="subheading" />
           </View>
         ) : (
@@ -68,7 +68,7 @@ export function FeedbackCard({ item, language, onSavedChange, onReported }) {
       </Text>
       {item.alternative !== item.corrected && (
         <SpokenExample
-          overline={t('feedback.moreNatural')}
+          overline={t(isMissedObjective ? 'feedback.anotherWay' : 'feedback.moreNatural')}
           text={item.alternative}
           language={language}
         />

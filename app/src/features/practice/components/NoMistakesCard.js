@@ -22,11 +22,7 @@ export function NoMistakesCard({ checkedErrorClasses, alternative, language }) {
       </View>
       {checks !== '' && <Text variant="small">{t('noMistakes.checked', { checks })}</Text>}
       {alternative && (
-        <SpokenExample
-          overline={t('noMistakes.alternative')}
-          text={alternative}
-          language={language}
-        />
+        <SpokenExample overline={t('feedback.anotherWay')} text={alternative} language={language} />
       )}
     </Card>
   );

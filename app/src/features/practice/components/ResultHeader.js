@@ -25,6 +25,6 @@ export function ResultHeader({ score, previousScore, title, message }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  header: { alignItems: 'center', gap: 2 },
+  header: { alignItems: 'center', gap: 2, paddingTop: spacing.sm },
   title: { marginTop: spacing.sm },
 }));
