@@ -169,3 +169,15 @@ test('the interface language applies at once and reaches the account', async ({ 
   await expect(page.getByRole('tab', { name: '설정' })).toBeVisible();
   await expect.poll(() => learner.callApi('GET', '/me')).toMatchObject({ uiLang: 'ko' });
 });
+
+test('on a small phone, sign-up scrolls to a missing consent', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/sign-up');
+  await page.getByLabel('Email').fill(createEmail());
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await page.getByLabel('Birth year').fill('1990');
+
+  await clickButton(page, 'Create account');
+
+  await expect(page.getByText('Accept the terms to continue.')).toBeInViewport();
+});
