@@ -7,7 +7,7 @@
 
 // Korean is compared by syllable, so that a particle stands out; other text by word.
 const COMPARISON_UNIT_PATTERN = /[A-Za-z0-9'’]+|[\s\S]/gu;
-const WORD_PATTERN = /[\p{L}\p{N}]+(?:['’-][\p{L}\p{N}]+)*/gu;
+const WORD_PATTERN = /[\p{L}\p{N}]+(?:['’][\p{L}\p{N}]+)*/gu;
 const SHORT_WORD_PATTERN = /^[A-Za-z]{1,3}$/;
 const NEXT_WORD_PATTERN = /^ [A-Za-z0-9'’-]+/;
 
@@ -68,8 +68,8 @@ function findWordSpans(text) {
 /**
  * Cuts `text` at the edges of `marks` and, with `shouldSplitWords`, of words.
  *
- * @returns {{text: string, kind?: string, word?: string}[]} `word` is the whole word that the
- *   segment is part of.
+ * @returns {{text: string, kind?: string, word?: string, wordIndex?: number}[]} `word` is the
+ *   whole word that the segment is part of, and `wordIndex` its first code point in `text`.
  */
 export function splitIntoSegments(text, marks, shouldSplitWords) {
   const codePoints = [...text];
@@ -81,10 +81,12 @@ export function splitIntoSegments(text, marks, shouldSplitWords) {
 
   return startIndexes.map((startIndex, position) => {
     const containsStart = (span) => span.startIndex <= startIndex && startIndex < span.endIndex;
+    const wordSpan = words.find(containsStart);
     return {
       text: codePoints.slice(startIndex, startIndexes[position + 1]).join(''),
       kind: marks.find(containsStart)?.kind,
-      word: words.find(containsStart)?.word,
+      word: wordSpan?.word,
+      wordIndex: wordSpan?.startIndex,
     };
   });
 }

@@ -36,8 +36,8 @@ test('a mark inside a word leaves both segments with the whole word', () => {
   const marks = [{ startIndex: 2, endIndex: 3, kind: 'changed' }];
 
   expect(splitIntoSegments('기차를!', marks, true)).toEqual([
-    { text: '기차', word: '기차를' },
-    { text: '를', word: '기차를', kind: 'changed' },
+    { text: '기차', word: '기차를', wordIndex: 0 },
+    { text: '를', word: '기차를', wordIndex: 0, kind: 'changed' },
     { text: '!' },
   ]);
 });

@@ -16,8 +16,9 @@ const MARK_COLORS = { confirmed: 'error', uncertain: 'warning', changed: 'strong
  * @param {string} props.text
  * @param {'en' | 'ko'} props.language
  * @param {import('../textMarks').Mark[]} [props.marks]
- * @param {(press: {word: string, language: string}) => void} [props.onWordPress] Makes every word
- *   pressable. It defaults to the value of `WordPressContext`.
+ * @param {(press: {word: string, text: string, index: number, language: string}) => void}
+ *   [props.onWordPress] Makes every word pressable; `index` is its first code point in `text`.
+ *   It defaults to the value of `WordPressContext`.
  */
 export function TargetText({ text, language, marks = [], onWordPress, ...textProps }) {
   const styles = useStyles();
@@ -27,12 +28,12 @@ export function TargetText({ text, language, marks = [], onWordPress, ...textPro
 
   return (
     <Text variant="target" accessibilityLanguage={language} {...textProps}>
-      {segments.map(({ text: segmentText, kind, word }, index) =>
+      {segments.map(({ text: segmentText, kind, word, wordIndex }, index) =>
         kind || word ? (
           <Text
             key={index}
             color={MARK_COLORS[kind]}
-            onPress={word && (() => handleWordPress({ word, language }))}
+            onPress={word && (() => handleWordPress({ word, text, index: wordIndex, language }))}
             style={kind && styles[kind]}
           >
             {segmentText}

@@ -8,7 +8,12 @@ test('a press on a word reports the word without its punctuation', () => {
 
   fireEvent.press(screen.getByText("didn't"));
 
-  expect(onWordPress).toHaveBeenCalledWith({ word: "didn't", language: 'en' });
+  expect(onWordPress).toHaveBeenCalledWith({
+    word: "didn't",
+    text: "I didn't go, sorry.",
+    index: 2,
+    language: 'en',
+  });
 });
 
 test('the handler can come from the context', () => {
@@ -21,5 +26,5 @@ test('the handler can come from the context', () => {
 
   fireEvent.press(screen.getByText('went'));
 
-  expect(onWordPress).toHaveBeenCalledWith({ word: 'went', language: 'en' });
+  expect(onWordPress).toHaveBeenCalledWith(expect.objectContaining({ word: 'went' }));
 });

@@ -1,14 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button, Divider, Header, Kkachi, Screen } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
+import { DictionaryHint, DictionarySheet } from '../../dictionary';
 import { FeedbackList } from '../components/FeedbackList';
 import { ModelAnswerSection, SkillSection, TranslationSection } from '../components/GuideSections';
 import { MisheardSheet } from '../components/MisheardSheet';
 import { NoMistakesCard } from '../components/NoMistakesCard';
 import { ObjectiveList } from '../components/ObjectiveList';
 import { ScoreCapNotice, ScoreParts } from '../components/ScoreParts';
+import { WordPressContext } from '../components/TargetText';
 import { Transcript } from '../components/Transcript';
 
 function SayFeedback({ loop, answer, language }) {
@@ -20,6 +23,7 @@ function SayFeedback({ loop, answer, language }) {
   return (
     <>
       <Transcript answer={answer} language={language} recording={loop.sentRecordings.say}>
+        <DictionaryHint />
         {canReplaceTranscript && (
           <Button
             isCompact
@@ -54,6 +58,7 @@ export function ThinkStep({ header, loop }) {
   const { situation, think } = loop.attempt;
   const { answer, guide } = think;
   const language = situation.lang;
+  const [wordSelection, setWordSelection] = useState(null);
 
   return (
     <Screen
@@ -66,24 +71,30 @@ export function ThinkStep({ header, loop }) {
         />
       }
     >
-      {answer ? (
-        <SayFeedback loop={loop} answer={answer} language={language} />
-      ) : (
-        <Header
-          title={t('think.unscoredTitle')}
-          subtitle={t('think.unscoredMessage')}
-          trailing={<Kkachi pose="thinking" size={72} />}
-        />
-      )}
-      <TranslationSection situation={situation} translation={guide.translation} />
-      <SkillSection skill={guide.skill} language={language} />
-      <ModelAnswerSection modelAnswers={guide.modelAnswers} language={language} loop={loop} />
-      {answer && (
-        <ScoreParts score={answer.score}>
-          <Divider />
-          <ObjectiveList objectives={answer.objectives} />
-        </ScoreParts>
-      )}
+      <WordPressContext value={setWordSelection}>
+        {answer ? (
+          <SayFeedback loop={loop} answer={answer} language={language} />
+        ) : (
+          <View>
+            <Header
+              title={t('think.unscoredTitle')}
+              subtitle={t('think.unscoredMessage')}
+              trailing={<Kkachi pose="thinking" size={72} />}
+            />
+            <DictionaryHint />
+          </View>
+        )}
+        <TranslationSection situation={situation} translation={guide.translation} />
+        <SkillSection skill={guide.skill} language={language} />
+        <ModelAnswerSection modelAnswers={guide.modelAnswers} language={language} loop={loop} />
+        {answer && (
+          <ScoreParts score={answer.score}>
+            <Divider />
+            <ObjectiveList objectives={answer.objectives} />
+          </ScoreParts>
+        )}
+      </WordPressContext>
+      <DictionarySheet selection={wordSelection} onClose={() => setWordSelection(null)} />
     </Screen>
   );
 }

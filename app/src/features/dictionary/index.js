@@ -1,0 +1,2 @@
+export { DictionaryHint } from './components/DictionaryHint';
+export { DictionarySheet } from './components/DictionarySheet';
