@@ -5,6 +5,8 @@ import unicodedata
 from dataclasses import dataclass
 from itertools import pairwise
 
+from kiwipiepy import KiwiConfig
+
 from malmun.ai.scoring.term_index import ContentWord, KeySequence, TermIndex
 from malmun.ai.scoring.word_lists import KOREAN
 from malmun.language.korean import FILLER_PATTERN, get_analyser
@@ -33,6 +35,8 @@ NATIVE_NUMERALS = map(spell_native_number, range(1, MAX_NATIVE_NUMBER + 1))
 NUMERAL = "|".join(["[일이삼사오육칠팔구십백천만억]+", *NATIVE_NUMERALS])
 COUNTED_NUMBER_PATTERN = re.compile(f"(?:{NUMERAL})(?={'|'.join(KOREAN.counters)})")
 # Without spaces, the analyser can read an unknown name and the sentences around it as one noun.
+# A higher penalty for unknown words and analysis by sentence prevent that.
+ANALYSER_CONFIG = KiwiConfig(oov_rule_scale=6)
 # The lookahead spares words that start with 요, as in 저녁에 요리해요.
 SENTENCE_PATTERN = re.compile(
     ".+?(?:[어아해세예에네까데래워와봐줘돼]요(?![리금일즘청구약소원가건령인점양])|니다|$)"
@@ -104,7 +108,10 @@ def split_morphemes(compact_text: str) -> list[Morpheme]:
     morphemes = []
     previous_end = 0
     for sentence in SENTENCE_PATTERN.finditer(compact_text):
-        for token in get_analyser().tokenize(sentence.group(), oov_handling="rule"):
+        tokens = get_analyser().tokenize(
+            sentence.group(), oov_handling="rule", override_config=ANALYSER_CONFIG
+        )
+        for token in tokens:
             start = max(sentence.start() + token.start, previous_end)
             previous_end = max(sentence.start() + token.end, start)
             morphemes.append(Morpheme(token.form, token.tag, start, previous_end))
