@@ -29,5 +29,5 @@ export async function recordAnswer(buttonName = 'Start recording') {
 export async function typeAnswer(text) {
   await pressButton('Type instead');
   fireEvent.changeText(screen.getByLabelText('Your answer'), text);
-await flushUpdates();
+  await flushUpdates();
 }
