@@ -1,5 +1,6 @@
 """Reads the built-in glossary under `content/glossary/`. See docs/dictionary.md."""
 
+from dataclasses import replace
 from functools import cache
 from pathlib import Path
 from typing import get_args
@@ -9,7 +10,7 @@ from pydantic import RootModel
 from malmun.core.content_files import CONTENT_DIRECTORY, ContentError, read_content_file
 from malmun.core.schemas import Text
 from malmun.core.vocabulary import Language
-from malmun.dictionary.entry import Entry, PartOfSpeech, build_lookup_key
+from malmun.dictionary.entry import AFFIX_PARTS_OF_SPEECH, Entry, PartOfSpeech, build_lookup_key
 
 EntryIndex = dict[tuple[str, PartOfSpeech], list[Entry]]
 
@@ -37,7 +38,9 @@ def add_entry(index: EntryIndex, entry: Entry) -> None:
         key = (build_lookup_key(spelling), entry.part_of_speech)
         if key in index:
             raise ValueError(f"the {entry.part_of_speech} {spelling!r} is already defined")
-        index[key] = [entry]
+        # A word is shown, played and saved in the spelling that was tapped.
+        is_affix = entry.part_of_speech in AFFIX_PARTS_OF_SPEECH
+        index[key] = [entry if is_affix else replace(entry, headword=spelling)]
 
 
 def read_glossary(directory: Path) -> EntryIndex:

@@ -124,9 +124,11 @@ def build_segments(text: str, span: tuple[int, int]) -> list[Segment]:
     word = build_lookup_key(text[slice(*span)])
     segment_count = max(1, len(segments))
     first = segments[0] if segments else Segment(())
+    # An ending is quoted with a hyphen: -습니다로 말하세요.
+    is_quoted_ending = text[: span[0]].endswith("-")
     # The analyser divides some nouns that it does not know, so the whole word is tried last.
     candidates = (
-        Candidate(word, FIXED_FORMS, segment_count),
+        Candidate(word, ("ending",) if is_quoted_ending else FIXED_FORMS, segment_count),
         *first.candidates,
         Candidate(word, NOMINALS, segment_count),
     )

@@ -6,6 +6,7 @@ import unicodedata
 from collections.abc import Callable, Iterator
 from dataclasses import dataclass
 from pathlib import Path
+from typing import cast
 
 from lxml import etree
 
@@ -84,12 +85,13 @@ def iterate_elements(path: Path, report_progress: Callable[[int], None]) -> Iter
     with path.open("rb") as file:
         while chunk := file.read(CHUNK_SIZE):
             parser.feed(chunk.translate(None, CONTROL_BYTES))
-            for event, element in parser.read_events():
+            for event, element in cast(Iterator[tuple[str, Element]], parser.read_events()):
                 if event == "end" and element.tag == "LexicalEntry":
                     yield element
+                    # Entries that have been read are removed, so that the tree does not grow.
                     element.clear()
-                    while element.getprevious() is not None:
-                        del element.getparent()[0]
+                    while (previous := element.getprevious()) is not None:
+                        cast(Element, element.getparent()).remove(previous)
                 elif element.getparent() is None and element.tag != "LexicalResource":
                     raise InvalidExportError(path, f"its root element is <{element.tag}>")
             report_progress(len(chunk))

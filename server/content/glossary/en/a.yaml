@@ -2,87 +2,187 @@
 - a bit | expression | 약간 | It's a bit cold.
 - a little | expression | 조금 | I speak a little English.
 - a lot | expression | 많이, 많은 | It rains a lot.
+- ability | noun | 능력
+- able | adjective | ~할 수 있는
 - about | preposition | ~에 대해; 약 | Tell me about it.
 - above | preposition | ~보다 위에 | The clock is above the door.
 - abroad | adverb | 해외에 | I studied abroad.
 - absent | adjective | 결석한 | I was absent yesterday.
+- absolutely | adverb | 전적으로
+- academic | adjective | 학업의, 학문적인
+- accent | noun | 억양
 - accept | verb | 받아들이다 | Do you accept cards?
+- acceptable | adjective | 받아들일 만한
+- access | noun | 접근, 이용 권한
+- accident | noun | 사고
+- accommodation | noun | 숙소
+- according to | expression | ~에 따르면
+- account | noun | 계정, 계좌; 설명
+- accounting | noun | 회계
+- accurate | adjective | 정확한
+- achieve | verb | 달성하다
+- achievement | noun | 성취
+- acknowledge | verb | 인정하다
 - across | preposition | ~을 가로질러, 건너편에 | It's across the street.
+- act | verb | 행동하다; 연기하다
 - action | noun | 행동, 조치; 액션
 - activity | noun | 활동
+- actual | adjective | 실제의
 - actually | adverb | 사실은 | Actually, I'm busy.
+- adapt | verb | 적응하다
 - add | verb | 더하다 | Add some salt.
+- additional | adjective | 추가의
 - address | noun | 주소 | What's your address?
+- address | verb | (문제를) 다루다
+- adjust | verb | 조정하다
+- admire | verb | 존경하다, 감탄하다
+- admit | verb | 인정하다
+- admittedly | adverb | 인정하건대
+- adopt | verb | 채택하다; 입양하다
 - adult | noun | 성인 | Two adults, please.
+- advantage | noun | 장점
+- advertise | verb | 광고하다
 - advice | noun | 조언 | I need your advice.
+- advise | verb | 조언하다
 - adviser/advisor | noun | 지도 교수, 조언자
+- affect | verb | 영향을 미치다
+- afford | verb | ~할 여유가 있다
 - afraid | adjective | 두려운; 유감스럽지만 | I'm afraid of dogs.
 - after | preposition | ~후에 | Call me after lunch.
+- after all | expression | 결국, 어쨌든
 - afternoon | noun | 오후 | Come this afternoon.
+- afterward/afterwards | adverb | 그 후에
 - again | adverb | 다시 | Say it again.
 - against | preposition | ~에 반대하여; ~에 기대어 | I'm against the plan.
 - age | noun | 나이 | We're the same age.
+- agency | noun | 대행사
+- agenda | noun | 안건
 - agent | noun | 담당 직원, 대리인
 - ago | adverb | ~전에 | I came a year ago.
 - agree | verb | 동의하다 | I agree with you.
+- agreement | noun | 합의
 - ah | interjection | 아
+- ahead | adverb | 앞에; 미리
 - aid | noun | 도움, 지원
+- aim | verb | 목표로 하다
 - air | noun | 공기 | I need fresh air.
 - air conditioner | noun | 에어컨
+- airline | noun | 항공사
 - airport | noun | 공항 | Take me to the airport.
+- alarm | noun | 알람
 - all | determiner | 모든; 모두 | All seats are taken.
+- all right | expression | 괜찮은, 좋아
 - allergic | adjective | 알레르기가 있는 | I'm allergic to nuts.
 - allergy | noun | 알레르기
 - allow | verb | 허락하다 | Pets aren't allowed.
 - almost | adverb | 거의 | I'm almost done.
 - alone | adverb | 혼자 | I live alone.
 - along | preposition | ~을 따라 | Walk along the river.
+- alongside | preposition | ~와 나란히
 - already | adverb | 이미, 벌써 | I already ate.
 - also | adverb | 또한 | I also cook.
+- alternative | noun | 대안
 - although | conjunction | 비록 ~이지만 | Although it's old, it works.
+- altogether | adverb | 완전히; 모두 합해
 - always | adverb | 항상 | I always walk.
+- amazing | adjective | 놀라운
+- ambitious | adjective | 야심 찬
 - America | name | 미국
 - American | name | 미국인; 미국의
 - among | preposition | ~중에 | It's popular among students.
+- amount | noun | 양; 금액
 - an | determiner | 하나의, 어떤 (모음 소리 앞) | I ate an apple.
+- analysis | noun | 분석
+- analyst | noun | 분석가
+- analyze/analyse | verb | 분석하다
 - and | conjunction | 그리고, ~와 | I want bread and milk.
 - angry | adjective | 화난 | Don't be angry.
 - animal | noun | 동물 | I love animals.
+- announce | verb | 발표하다
+- announcement | noun | 안내 방송, 발표
+- annoyed | adjective | 짜증이 난
+- annoying | adjective | 짜증 나게 하는
+- annual | adjective | 연간의
 - another | determiner | 또 하나의, 다른 | Can I have another cup?
 - answer | noun | 대답, 답 | I know the answer.
 - answer | verb | 대답하다; (전화를) 받다 | Answer the phone.
+- anxious | adjective | 불안한
 - any | determiner | 어떤, 아무 | Do you have any pens?
 - anybody | pronoun | 누구든, 아무도 | Can anybody help?
+- anymore | adverb | 더 이상
 - anyone | pronoun | 누구든, 아무도 | Is anyone here?
 - anything | pronoun | 무엇이든, 아무것도 | Do you need anything?
 - anyway | adverb | 어쨌든 | Thanks anyway.
 - anywhere | adverb | 어디든 | Sit anywhere.
+- apart | adverb | 떨어져
 - apartment | noun | 아파트 | I rent an apartment.
 - apologize/apologise | verb | 사과하다 | I apologize for the delay.
+- apology | noun | 사과
+- app | noun | 앱
+- apparently | adverb | 듣자 하니
+- appear | verb | 나타나다; ~인 듯하다
 - apple | noun | 사과 | I ate an apple.
+- applicant | noun | 지원자
+- application | noun | 지원(서)
 - apply | verb | 지원하다; 적용하다 | I applied for a job.
 - appointment | noun | (진료·만남) 예약, 약속 | I have an appointment.
+- appreciate | verb | 고마워하다; 이해하다
+- approach | noun | 접근법
+- approach | verb | 다가가다
+- appropriate | adjective | 적절한
+- approval | noun | 승인
+- approve | verb | 승인하다
 - April | name | 4월
 - area | noun | 지역; 분야 | It's a safe area.
+- arguably | adverb | 거의 틀림없이
+- argue | verb | 다투다; 주장하다
+- argument | noun | 말다툼; 주장
 - arm | noun | 팔 | I broke my arm.
 - around | preposition | ~주위에; ~쯤 | Come around five.
+- arrange | verb | 마련하다, 조정하다
+- arrangement | noun | 준비; 합의
+- arrival | noun | 도착
 - arrive | verb | 도착하다 | We arrived late.
 - art | noun | 미술, 예술 | I study art.
+- article | noun | 기사, 논문
 - as | preposition | ~로서; ~만큼; ~할 때 | I work as a nurse.
+- as a result | expression | 그 결과
 - as long as | expression | ~하기만 하면 | It's fine as long as it's quiet.
 - as soon as | expression | ~하자마자 | Call as soon as you land.
 - as well | expression | ~도 또한 | I'll come as well.
 - Asia | name | 아시아
+- aside | adverb | 옆으로; 제쳐 두고
 - ask | verb | 묻다; 부탁하다 | Ask the driver.
+- asleep | adjective | 잠든
+- assess | verb | 평가하다
+- assign | verb | 배정하다
 - assignment | noun | 과제
 - assistant | noun | 조수, 보조 직원
+- assume | verb | 가정하다
+- assumption | noun | 가정
+- assure | verb | 장담하다
 - at | preposition | (장소·시각)에 | Let's meet at six.
+- at all | expression | (부정문) 전혀
+- at first | expression | 처음에는
 - at least | expression | 적어도 | It takes at least an hour.
+- attach | verb | 첨부하다
+- attempt | noun | 시도
 - attend | verb | 참석하다 | I attended the meeting.
+- attendance | noun | 출석
+- attention | noun | 주의, 관심
+- attitude | noun | 태도
+- attract | verb | 끌어들이다
+- audience | noun | 청중
 - August | name | 8월
 - aunt | noun | 이모, 고모, 숙모 | My aunt lives nearby.
 - Australia | name | 호주
+- author | noun | 저자
 - autumn | noun | 가을 | Autumn is cool.
 - available | adjective | 이용할 수 있는; 시간이 되는 | Is a room available?
+- average | adjective | 평균(의)
+- avoid | verb | 피하다
 - awake | adjective | 깨어 있는 | Are you awake?
+- aware | adjective | 알고 있는
 - away | adverb | 떨어져, 멀리 | It's a mile away.
+- awful | adjective | 끔찍한
+- awkward | adjective | 어색한, 곤란한

@@ -1,42 +1,72 @@
 - baby | noun | 아기 | The baby is cute.
+- babysitter | noun | 아이 돌보미
 - back | adverb | 뒤로; 다시, 돌아와 | Come back soon.
 - back | noun | 등, 허리; 뒤쪽 | My back hurts.
+- background | noun | 배경
+- backpacker | noun | 배낭여행자
 - bad | adjective | 나쁜 | The weather is bad.
+- badly | adverb | 나쁘게; 몹시
 - badminton | noun | 배드민턴
 - bag | noun | 가방, 봉지 | This bag is heavy.
 - baggage | noun | 수하물
 - bake | verb | (빵을) 굽다 | I baked a cake.
 - bakery | noun | 빵집 | The bakery opens early.
+- balance | noun | 균형; 잔액
+- balance | verb | 균형을 맞추다
+- balcony | noun | 발코니
 - ball | noun | 공
+- ban | noun | 금지
+- ban | verb | 금지하다
 - banana | noun | 바나나 | Have a banana.
 - bank | noun | 은행 | Where's the bank?
+- bar | noun | 술집; 막대
 - barbecue | noun | 바비큐
+- barely | adverb | 간신히, 거의 ~않다
+- barista | noun | 바리스타
+- bark | verb | 짖다
+- base | verb | 근거를 두다
 - baseball | noun | 야구
 - basic | adjective | 기본적인
+- basically | adverb | 기본적으로
+- basis | noun | 근거, 기준
 - basketball | noun | 농구
+- bath | noun | 목욕
 - bathroom | noun | 욕실, 화장실 | Where's the bathroom?
 - battery | noun | 배터리 | The battery is low.
 - be | verb | ~이다; 있다 | I am a student.
 - beach | noun | 해변 | Let's go to the beach.
+- bear | verb | 견디다; 낳다
+- beat | verb | 이기다
 - beautiful | adjective | 아름다운 | What a beautiful view!
 - because | conjunction | ~때문에 | I left because I was tired.
+- because of | expression | ~때문에
 - become | verb | ~이 되다 | I became a nurse.
 - bed | noun | 침대 | I go to bed early.
 - bedroom | noun | 침실 | It has two bedrooms.
 - beef | noun | 소고기 | I'd like the beef.
 - beer | noun | 맥주 | Two beers, please.
 - before | preposition | ~전에 | Come before noon.
+- beforehand | adverb | 미리
 - begin | verb | 시작하다 | Let's begin.
 - beginner | noun | 초보자
+- behave | verb | 행동하다
+- behavior/behaviour | noun | 행동
 - behind | preposition | ~뒤에 | It's behind the bank.
 - believe | verb | 믿다 | I believe you.
+- belong | verb | 속하다
 - below | preposition | ~보다 아래에 | It's below zero.
 - belt | noun | 벨트
+- beneath | preposition | ~밑에
+- benefit | noun | 이점, 혜택
+- benefit | verb | 혜택을 보다
 - Berlin | name | 베를린
 - beside | preposition | ~옆에 | Sit beside me.
+- besides | preposition | ~외에도; 게다가
 - best | adjective | 가장 좋은; 최선 | She's my best friend.
+- bet | verb | 장담하다; 걸다
 - better | adjective | 더 좋은; 더 잘 | I feel better.
 - between | preposition | ~사이에 | Sit between us.
+- beyond | preposition | ~을 넘어서
 - big | adjective | 큰 | It's a big city.
 - bike | noun | 자전거 | I ride my bike.
 - bill | noun | 계산서, 청구서 | The bill, please.
@@ -46,44 +76,60 @@
 - bit | noun | 조금
 - bitter | adjective | 쓴 | The tea is bitter.
 - black | adjective | 검은색(의)
+- blame | noun | 책임, 비난
+- blame | verb | 탓하다
 - blanket | noun | 담요 | Can I have a blanket?
 - block | noun | 구획, 블록
 - block | verb | 막다
 - blue | adjective | 파란색(의)
+- blunt | adjective | 직설적인
 - board | noun | 게시판, 칠판; 이사회
+- board | verb | 탑승하다
 - boat | noun | 배 | We took a boat.
 - body | noun | 몸 | My whole body hurts.
 - boil | verb | 끓이다 | Boil the water.
+- bonus | noun | 상여금
 - book | noun | 책 | I'm reading a book.
 - book | verb | 예약하다 | I booked a room.
 - booking | noun | 예약
 - bookseller | noun | 서점 직원
 - bookshop | noun | 서점
 - bookstore | noun | 서점
+- boot | noun | 부츠
 - bored | adjective | 지루해하는 | I'm bored.
 - boring | adjective | 지루한 | The movie was boring.
 - borrow | verb | 빌리다 | Can I borrow a pen?
 - boss | noun | 상사 | Ask your boss.
 - Boston | name | 보스턴
 - both | determiner | 둘 다 | I like both.
+- bother | verb | 귀찮게 하다
 - bottle | noun | 병 | A bottle of water, please.
 - bowl | noun | 그릇 | I ate a bowl of rice.
 - box | noun | 상자 | Open the box.
 - boy | noun | 남자아이 | The boy is five.
+- boyfriend | noun | 남자 친구
 - branch | noun | 지점; 나뭇가지
+- brand | noun | 상표
 - Brazil | name | 브라질
 - bread | noun | 빵 | I bought some bread.
 - break | noun | 휴식 | Let's take a break.
 - break | verb | 깨다, 고장 내다 | I broke a cup.
 - break down | expression | 고장 나다; 나누어 설명하다 | The bus broke down.
 - breakfast | noun | 아침 식사 | Is breakfast included?
+- breath | noun | 숨
+- breathe | verb | 숨 쉬다
 - bridge | noun | 다리 | Cross the bridge.
+- brief | adjective | 짧은, 간단한
+- briefly | adverb | 간단히
 - bright | adjective | 밝은 | The room is bright.
 - bring | verb | 가져오다, 데려오다 | Bring your passport.
+- bring up | expression | (화제를) 꺼내다; 기르다
 - British | name | 영국의
+- broad | adjective | 폭넓은
 - broken | adjective | 고장 난, 부서진 | The lock is broken.
 - brother | noun | 형, 오빠, 남동생 | My brother is tall.
 - brown | adjective | 갈색(의)
+- brush | verb | 솔질하다
 - budget | noun | 예산
 - build | verb | 짓다, 만들다 | They built a bridge.
 - building | noun | 건물 | It's that tall building.

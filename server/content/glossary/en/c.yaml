@@ -1,3 +1,4 @@
+- cabin | noun | 객실; 오두막
 - cafeteria | noun | 구내식당
 - café/cafe | noun | 카페 | Meet me at the café.
 - cage | noun | 우리, 새장
@@ -5,74 +6,113 @@
 - calendar | noun | 달력
 - call | noun | 전화 통화; 판단 | I'll give you a call.
 - call | verb | 전화하다; 부르다 | Call me tonight.
+- call off | expression | 취소하다
+- calm | adjective | 침착한, 잔잔한
+- calmly | adverb | 침착하게
 - camera | noun | 카메라 | I brought my camera.
 - camp | noun | 캠프
 - camp | verb | 야영하다
+- campaign | noun | 캠페인
+- camper | noun | 야영객; 캠핑카
 - campus | noun | 캠퍼스
 - can | auxiliary | ~할 수 있다; ~해도 되다 | Can I sit here?
+- can | noun | 캔, 통조림
 - Canada | name | 캐나다
 - Canadian | name | 캐나다인; 캐나다의
 - cancel | verb | 취소하다 | Please cancel my order.
+- cancellation | noun | 취소
+- candidate | noun | 후보자, 지원자
+- candle | noun | 양초
 - cannot | auxiliary | ~할 수 없다 | I cannot come.
 - cap | noun | 모자; 상한
+- capable | adjective | 유능한
 - car | noun | 자동차 | I go by car.
 - card | noun | 카드 | Can I pay by card?
 - care | noun | 돌봄; 주의
 - care | verb | 신경 쓰다; 돌보다 | I care about quality.
+- career | noun | 경력
 - careful | adjective | 조심하는 | Be careful.
 - carefully | adverb | 조심스럽게, 주의 깊게 | Listen carefully.
 - carry | verb | 나르다, 들고 다니다 | I'll carry it.
+- carry on | expression | 계속하다
+- carry out | expression | 수행하다
+- case | noun | 경우; 사례; 논거; 상자
 - cash | noun | 현금 | I'll pay in cash.
 - castle | noun | 성
 - cat | noun | 고양이 | My cat sleeps a lot.
 - catch | verb | 잡다; (차를) 타다; (병에) 걸리다 | I caught a cold.
 - catch up | expression | 따라잡다; 밀린 이야기를 하다 | Let's catch up soon.
+- cause | noun | 원인; 대의
+- cause | verb | 일으키다
+- cautious | adjective | 신중한
 - celebrate | verb | 축하하다 | Let's celebrate.
 - center/centre | noun | 중심; 센터 | It's in the city center.
 - central | adjective | 중앙의
+- certain | adjective | 확실한; 특정한
+- certainly | adverb | 확실히
+- certificate | noun | 증명서
 - chair | noun | 의자 | Take a chair.
+- challenge | noun | 도전, 난제
+- challenge | verb | 이의를 제기하다
 - chance | noun | 기회; 가능성 | Give me a chance.
 - change | noun | 변화, 변경; 거스름돈 | Here's your change.
 - change | verb | 바꾸다, 바뀌다; 갈아타다 | Can I change seats?
 - chapter | noun | 장
+- charge | noun | 요금; 책임
 - charge | verb | 청구하다; 충전하다 | I need to charge my phone.
 - charger | noun | 충전기
 - charity | noun | 자선 (단체)
+- chart | noun | 도표
 - chat | verb | 수다를 떨다
 - cheap | adjective | 싼 | The bus is cheap.
+- cheat | verb | 속이다, 부정행위를 하다
 - check | noun | 확인; 계산서
 - check | verb | 확인하다 | Check your email.
 - check in | expression | 체크인하다, 탑승 수속을 하다; 안부를 확인하다 | Can I check in now?
 - check out | expression | 체크아웃하다; 확인해 보다 | We check out at ten.
+- checklist | noun | 점검표
+- checkout | noun | 계산대; 체크아웃
 - cheese | noun | 치즈 | No cheese, please.
 - chef | noun | 주방장, 요리사 | The chef is French.
 - Chicago | name | 시카고
 - chicken | noun | 닭(고기) | I like fried chicken.
 - child | noun | 아이 | I have two children.
+- childcare | noun | 보육
 - China | name | 중국
 - Chinese | name | 중국어; 중국의
+- chip | noun | 칩, 감자튀김
 - chocolate | noun | 초콜릿 | I love chocolate.
 - choice | noun | 선택 | Good choice.
 - choose | verb | 고르다 | Choose one.
 - Christmas | name | 크리스마스
+- cite | verb | 인용하다
 - city | noun | 도시 | Seoul is a big city.
+- claim | noun | 주장; 청구
+- claim | verb | 주장하다; 청구하다
+- clarify | verb | 명확히 하다
 - class | noun | 수업; 반 | Class starts at nine.
 - classmate | noun | 반 친구 | Ask a classmate.
+- classroom | noun | 교실
 - clean | adjective | 깨끗한 | The room is clean.
 - clean | verb | 청소하다 | I cleaned my room.
 - clear | adjective | 분명한; 맑은 | Is that clear?
+- clear | verb | 치우다; 해소하다
+- clearly | adverb | 분명히
 - clerk | noun | 점원, 창구 직원 | Ask the clerk.
 - client | noun | 의뢰인, 고객 | I'm meeting a client.
 - climb | verb | 오르다 | We climbed the hill.
+- clinic | noun | 의원
 - clock | noun | 시계
 - close | adjective | 가까운; 친한 | It's close to here.
 - close | verb | 닫다 | We close at nine.
 - closed | adjective | 닫힌 | The bank is closed.
+- closely | adverb | 면밀히
 - clothes | noun | 옷 | I need warm clothes.
 - cloudy | adjective | 흐린 | It's cloudy.
 - club | noun | 동아리, 클럽
 - coach | noun | 코치
 - coat | noun | 외투 | Take your coat.
+- code | noun | 코드; 규정
 - coffee | noun | 커피 | I drink black coffee.
 - cold | adjective | 추운, 차가운 | The soup is cold.
 - cold | noun | 감기; 추위 | I have a cold.
@@ -80,46 +120,134 @@
 - collect | verb | 모으다; 찾아가다 | I collect stamps.
 - college | noun | 대학 | She's in college.
 - color/colour | noun | 색 | What color is it?
+- combine | verb | 합치다
 - come | verb | 오다 | Come in.
 - come up with | expression | 생각해 내다 | She came up with a plan.
 - comedy | noun | 코미디
 - comfort | noun | 편안함
 - comfortable | adjective | 편안한 | This bed is comfortable.
+- comment | noun | 의견, 댓글
+- comment | verb | 논평하다
+- commercial | adjective | 상업의
+- commit | verb | 전념하다, 약속하다
+- commitment | noun | 약속, 헌신
+- committee | noun | 위원회
+- common | adjective | 흔한; 공동의
+- communicate | verb | 소통하다
+- communication | noun | 의사소통
+- community | noun | 지역 사회, 공동체
+- commute | noun | 통근
+- commute | verb | 통근하다
 - company | noun | 회사 | I work for a small company.
 - compare | verb | 비교하다 | Compare the prices.
+- compensation | noun | 보상
+- compete | verb | 경쟁하다
+- competition | noun | 경쟁; 대회
+- competitive | adjective | 경쟁력 있는
+- competitor | noun | 경쟁자
 - complain | verb | 불평하다, 항의하다 | He complained about the noise.
+- complaint | noun | 불만, 항의
+- complete | adjective | 완전한
 - complete | verb | 완료하다 | Complete the form.
+- completely | adverb | 완전히
+- complex | adjective | 복잡한
+- complicated | adjective | 복잡한
+- compromise | noun | 타협
 - computer | noun | 컴퓨터 | My computer is slow.
+- concede | verb | (마지못해) 인정하다
+- concentrate | verb | 집중하다
+- concern | noun | 우려
+- concern | verb | 관련되다; 걱정시키다
+- concerned | adjective | 걱정하는
 - concert | noun | 콘서트 | I went to a concert.
+- conclude | verb | 결론짓다
+- conclusion | noun | 결론
+- concrete | adjective | 구체적인
+- condition | noun | 조건; 상태
+- conditional | adjective | 조건부의; 조건문
 - conference | noun | 학회, 회의
+- confidence | noun | 자신감
+- confident | adjective | 자신 있는; 확신하는
+- confirm | verb | 확인해 주다
+- conflict | noun | 갈등
+- confuse | verb | 혼동하다
+- confused | adjective | 혼란스러운
+- confusing | adjective | 헷갈리는
+- confusion | noun | 혼란
 - congratulations | interjection | 축하해요
+- connect | verb | 연결하다
+- connection | noun | 연결(편)
+- consequence | noun | 결과
+- consider | verb | 고려하다
+- consistent | adjective | 일관된
+- constant | adjective | 끊임없는
+- constantly | adverb | 끊임없이
+- consult | verb | 상의하다
+- contact | noun | 연락; 연락처
+- contact | verb | 연락하다
+- contain | verb | 담고 있다
+- context | noun | 맥락
 - continue | verb | 계속하다 | Please continue.
+- contract | noun | 계약
+- contractor | noun | 도급업자
+- contribute | verb | 기여하다
+- control | noun | 통제
+- control | verb | 통제하다
+- convenience | noun | 편리
 - convenient | adjective | 편리한 | The subway is convenient.
+- conversation | noun | 대화
+- convince | verb | 납득시키다
 - cook | noun | 요리사 | He's a good cook.
 - cook | verb | 요리하다 | I cook at home.
 - cookie | noun | 쿠키 | Have a cookie.
 - cool | adjective | 시원한; 멋진 | It's cool outside.
+- coordinator | noun | 진행 담당자
+- cope | verb | 대처하다
 - copy | noun | 사본; 한 부
 - copy | verb | 복사하다
 - corner | noun | 모퉁이 | Turn at the corner.
+- correct | adjective | 맞는, 정확한
+- correct | verb | 바로잡다
+- correctly | adverb | 올바르게
 - cost | noun | 비용 | The cost is high.
 - cost | verb | (비용이) 들다 | It costs ten dollars.
 - cotton | noun | 면
 - cough | noun | 기침 | I have a bad cough.
 - could | auxiliary | ~할 수 있었다; ~해 주시겠어요 | Could you help me?
+- council | noun | 의회
 - count | verb | 세다; 중요하다 | Count the boxes.
+- counter | noun | 창구, 계산대
 - country | noun | 나라; 시골 | Which country are you from?
+- couple | noun | 두어 개; 커플
 - course | noun | 강좌, 과정 | I took a course.
 - cousin | noun | 사촌 | She is my cousin.
 - cover | verb | 덮다; 대신하다; 보장하다 | Can you cover my shift?
 - coworker | noun | 직장 동료 | I ate with a coworker.
+- CPR | noun | 심폐 소생술
+- crash | verb | 충돌하다; 다운되다
+- crazy | adjective | 미친; 엄청난
+- create | verb | 만들어 내다
+- creative | adjective | 창의적인
 - credit | noun | 신용; 학점; 공로
 - credit card | noun | 신용 카드
+- crisis | noun | 위기
+- critical | adjective | 비판적인; 매우 중요한
+- criticism | noun | 비판
+- criticize/criticise | verb | 비판하다
 - croissant | noun | 크루아상
 - cross | verb | 건너다 | Cross the street.
+- crowd | noun | 군중
+- crowded | adjective | 붐비는
 - cry | verb | 울다 | The baby is crying.
+- cultural | adjective | 문화의
+- culture | noun | 문화
 - cup | noun | 컵, 잔 | I had a cup of tea.
+- curious | adjective | 궁금한
+- current | adjective | 현재의
+- currently | adverb | 현재
 - customer | noun | 고객 | A customer is waiting.
+- cut | noun | 삭감; 베인 상처
 - cut | verb | 자르다; 줄이다 | Cut the cake.
 - cute | adjective | 귀여운 | Your dog is cute.
 - CV | noun | 이력서
+- cycle | verb | 자전거를 타다

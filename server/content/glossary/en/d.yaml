@@ -1,5 +1,8 @@
 - dad | noun | 아빠 | My dad drives.
 - Daegu | name | 대구
+- daily | adjective | 매일(의)
+- damage | noun | 손상
+- damage | verb | 손상시키다
 - dance | verb | 춤추다 | Let's dance.
 - dangerous | adjective | 위험한 | That road is dangerous.
 - dark | adjective | 어두운, 짙은 | It's dark outside.
@@ -11,59 +14,119 @@
 - daycare | noun | 어린이집
 - dead | adjective | 죽은; 방전된
 - deadline | noun | 마감 | The deadline is Friday.
+- deal | noun | 거래
 - deal with | expression | 처리하다, 다루다 | I'll deal with it.
+- debate | noun | 토론
+- debt | noun | 빚
+- decaf | adjective | 디카페인의
 - December | name | 12월
+- decent | adjective | 괜찮은
 - decide | verb | 결정하다 | I decided to go.
+- decision | noun | 결정
+- deck | noun | 갑판
+- decline | verb | 거절하다; 감소하다
 - deep | adjective | 깊은 | The pool is deep.
+- deeply | adverb | 깊이
+- defend | verb | 옹호하다, 방어하다
+- defensive | adjective | 방어적인
+- define | verb | 정의하다
+- definitely | adverb | 분명히
 - degree | noun | 학위; 도
+- delay | noun | 지연
+- delay | verb | 미루다, 지연시키다
+- delete | verb | 삭제하다
+- deliberately | adverb | 일부러
 - delicious | adjective | 맛있는 | This is delicious.
+- delighted | adjective | 아주 기쁜
 - deliver | verb | 배달하다; 해내다 | We deliver for free.
 - delivery | noun | 배달
+- demand | noun | 수요; 요구
+- demand | verb | 요구하다
 - dentist | noun | 치과 의사 | I went to the dentist.
+- deny | verb | 부인하다
+- department | noun | 부서; 학과
 - depend | verb | ~에 달려 있다 | It depends on the price.
+- deposit | noun | 보증금
 - describe | verb | 묘사하다, 설명하다 | Describe your bag.
+- deserve | verb | ~을 받을 만하다
 - design | noun | 디자인, 설계
 - design | verb | 설계하다, 디자인하다
 - designer | noun | 디자이너 | She's a designer.
 - desk | noun | 책상; 안내 창구 | It's on my desk.
+- despite | preposition | ~에도 불구하고
 - dessert | noun | 디저트 | Do you want dessert?
+- detail | noun | 세부 사항
+- develop | verb | 개발하다, 발전하다
 - developer | noun | 개발자
+- development | noun | 발전, 개발
 - dictionary | noun | 사전
 - die | verb | 죽다; (배터리가) 나가다 | My phone died.
 - differ | verb | 다르다
+- difference | noun | 차이
 - different | adjective | 다른 | Try a different color.
+- differently | adverb | 다르게
 - difficult | adjective | 어려운 | It's difficult to say.
 - difficulty | noun | 어려움
+- digital | adjective | 디지털의
 - dinner | noun | 저녁 식사 | Dinner is ready.
+- diplomatically | adverb | 외교적으로, 완곡하게
 - direct | adjective | 직행의; 직접적인
+- direction | noun | 방향
+- directly | adverb | 직접
 - director | noun | 이사, 감독
 - dirty | adjective | 더러운 | This cup is dirty.
+- disadvantage | noun | 단점
 - disagree | verb | 동의하지 않다 | I disagree.
+- disagreement | noun | 의견 차이
+- disappear | verb | 사라지다
+- disappoint | verb | 실망시키다
+- disappointed | adjective | 실망한
+- disappointing | adjective | 실망스러운
 - discount | noun | 할인 | Is there a discount?
+- discover | verb | 발견하다
 - discuss | verb | 논의하다 | Let's discuss the plan.
+- discussion | noun | 논의
 - dish | noun | 요리; 접시 | Try this dish.
+- dismiss | verb | 일축하다; 해고하다
 - distance | noun | 거리
+- distract | verb | 주의를 흩뜨리다
+- disturb | verb | 방해하다
 - dive | verb | 잠수하다
+- divide | verb | 나누다
 - do | verb | 하다; 의문문·부정문을 만드는 말 | What do you do?
 - doctor | noun | 의사 | See a doctor.
+- document | noun | 문서
 - dog | noun | 개 | I walk my dog.
 - dollar | noun | 달러
 - door | noun | 문 | Close the door.
 - dorm | noun | 기숙사
+- double | adjective | 두 배의; 2인용의
+- double | verb | 두 배가 되다
+- doubt | noun | 의심
+- doubt | verb | 의심하다
 - down | adverb | 아래로 | Sit down.
+- download | verb | 내려받다
 - downstairs | adverb | 아래층에 | The gym is downstairs.
 - downtown | adverb | 시내에 | I work downtown.
 - Dr | noun | ~박사, ~선생님 (의사)
+- draft | noun | 초안
+- drama | noun | 드라마
 - draw | verb | 그리다; 끌다 | I draw animals.
+- drawback | noun | 단점
 - dream | noun | 꿈 | It's my dream job.
 - dress | noun | 원피스, 드레스 | She wore a blue dress.
 - drink | noun | 음료; 술 | Would you like a drink?
 - drink | verb | 마시다 | I drink tea.
+- drive | noun | 운전
 - drive | verb | 운전하다 | Can you drive?
 - driver | noun | 운전기사 | Pay the driver.
+- drop | noun | 하락; 방울
 - drop | verb | 떨어뜨리다 | I dropped my phone.
 - drop off | expression | 내려 주다, 갖다 놓다 | Drop me off here.
+- drowsy | adjective | 졸린
 - dry | adjective | 마른, 건조한 | The towel is dry.
 - dry | verb | 말리다
 - due | adjective | 마감인, 예정인; (due to) ~때문에 | It's due on Friday.
+- due to | expression | ~때문에
 - during | preposition | ~동안 | I slept during the flight.
+- duty | noun | 의무

@@ -3,63 +3,122 @@
 - ear | noun | 귀 | My ear hurts.
 - early | adjective | 이른; 일찍 | I get up early.
 - earn | verb | 벌다 | I earn enough.
+- earplug | noun | 귀마개
+- earth | noun | 지구
 - easily | adverb | 쉽게 | It breaks easily.
 - east | noun | 동쪽
 - easy | adjective | 쉬운 | It's easy to use.
 - eat | verb | 먹다 | Let's eat.
 - economics | noun | 경제학
+- economy | noun | 경제
 - Edinburgh | name | 에든버러
+- edit | verb | 편집하다
 - education | noun | 교육
+- effect | noun | 효과, 영향
+- effective | adjective | 효과적인
+- efficient | adjective | 효율적인
+- effort | noun | 노력
 - egg | noun | 달걀 | I boiled an egg.
 - eight | numeral | 여덟, 8
 - eighteen | numeral | 열여덟, 18
 - eighty | numeral | 여든, 80
 - either | determiner | 둘 중 어느 하나; (부정문) 또한 | Either day is fine.
+- elderly | adjective | 나이 드신
+- electric | adjective | 전기의
 - elevator | noun | 엘리베이터 | The elevator is full.
 - eleven | numeral | 열하나, 11
 - else | adverb | 그 밖에 | Anything else?
+- elsewhere | adverb | 다른 곳에서
 - email | noun | 이메일 | Send me an email.
 - email | verb | 이메일을 보내다
+- embarrassed | adjective | 당황한, 창피한
+- embassy | noun | 대사관
+- emergency | noun | 비상
+- employee | noun | 직원
+- employer | noun | 고용주
 - empty | adjective | 빈 | The box is empty.
+- encourage | verb | 격려하다
 - end | noun | 끝 | Go to the end.
 - end | verb | 끝나다 | When does it end?
 - end up | expression | 결국 ~하게 되다 | We ended up walking.
+- energy | noun | 에너지
+- engine | noun | 엔진
 - engineer | noun | 엔지니어 | I'm an engineer.
 - England | name | 잉글랜드
 - English | name | 영어; 영어의, 영국의 | I study English.
 - enjoy | verb | 즐기다 | Enjoy your meal.
 - enough | determiner | 충분한; 충분히 | We have enough food.
+- ensure | verb | 보장하다
 - enter | verb | 들어가다; 입력하다 | Enter your name.
+- entire | adjective | 전체의
+- entirely | adverb | 전적으로
 - entrance | noun | 입구 | Meet at the entrance.
+- environment | noun | 환경
+- equal | adjective | 같은, 동등한
+- equally | adverb | 똑같이
+- equipment | noun | 장비
+- error | noun | 오류
 - especially | adverb | 특히 | I especially like fish.
 - essay | noun | 에세이, 과제 글
+- essential | adjective | 필수적인
+- estimate | noun | 추정치, 견적
+- estimate | verb | 추정하다
 - euro | noun | 유로
 - Europe | name | 유럽
 - even | adverb | ~조차; 훨씬 | It's even better.
+- even if | expression | ~라 하더라도
+- even though | expression | 비록 ~이지만
 - evening | noun | 저녁 | I study in the evening.
+- event | noun | 행사; 사건
+- eventually | adverb | 결국
 - ever | adverb | 한 번이라도 | Have you ever skied?
 - every | determiner | 모든, 매 | I run every day.
 - everybody | pronoun | 모두 | Everybody is ready.
+- everyday | adjective | 일상의
 - everyone | pronoun | 모두 | Hello, everyone.
 - everything | pronoun | 모든 것 | Everything is fine.
 - everywhere | adverb | 어디에나 | I looked everywhere.
+- evidence | noun | 증거
+- exact | adjective | 정확한
 - exactly | adverb | 정확히 | That's exactly right.
 - exam | noun | 시험 | The exam is on Monday.
 - example | noun | 예 | Give me an example.
 - Excel | name | 엑셀 (스프레드시트 프로그램)
+- excellent | adjective | 훌륭한
 - except | preposition | ~을 제외하고 | I work every day except Sunday.
+- exception | noun | 예외
 - exchange | noun | 교환
 - exchange | verb | 교환하다 | Can I exchange this?
 - excited | adjective | 신이 난 | I'm excited to start.
 - exciting | adjective | 신나는 | It was an exciting game.
+- excuse | noun | 변명
 - excuse | verb | 용서하다, 양해하다 | Please excuse the mess.
 - excuse me | expression | 실례합니다, 저기요 | Excuse me, is this free?
 - exercise | noun | 운동; 연습 문제
 - exercise | verb | 운동하다 | I exercise daily.
+- exhausted | adjective | 기진맥진한
+- exist | verb | 존재하다
+- existing | adjective | 기존의
 - exit | noun | 출구 | Use exit two.
+- expand | verb | 확장하다
 - expect | verb | 예상하다, 기대하다 | I expect a call.
+- expectation | noun | 기대
+- expense | noun | 비용
 - expensive | adjective | 비싼 | It's too expensive.
 - experience | noun | 경험, 경력 | I have sales experience.
+- experience | verb | 겪다
+- experienced | adjective | 경험이 많은
+- experiment | noun | 실험
+- expert | noun | 전문가
+- expire | verb | 만료되다
 - explain | verb | 설명하다 | Can you explain?
+- explanation | noun | 설명
+- explore | verb | 탐색하다
+- express | verb | 표현하다
+- extend | verb | 연장하다
+- extension | noun | 연장
+- extent | noun | 정도
+- external | adjective | 외부의
 - extra | adjective | 여분의, 추가의 | I need an extra towel.
+- extremely | adverb | 극도로
 - eye | noun | 눈 | Close your eyes.

@@ -1,45 +1,89 @@
 - face | noun | 얼굴 | Wash your face.
+- face | verb | 직면하다
+- fact | noun | 사실
+- factor | noun | 요인
 - factory | noun | 공장
 - fail | verb | 실패하다, 떨어지다 | I failed the exam.
+- failure | noun | 실패
 - fair | adjective | 공정한 | That's not fair.
+- fairly | adverb | 꽤; 공정하게
+- fairness | noun | 공정함
+- fake | adjective | 가짜의
 - fall | noun | 가을; 하락 | Leaves turn red in the fall.
 - fall | verb | 떨어지다, 넘어지다 | I fell on the ice.
+- false | adjective | 거짓의
+- familiar | adjective | 익숙한
 - family | noun | 가족 | I live with my family.
 - famous | adjective | 유명한 | It's a famous park.
+- fan | noun | 팬; 선풍기
 - far | adverb | 멀리; 먼; 훨씬 | Is it far?
+- fare | noun | 운임
 - farm | noun | 농장 | He works on a farm.
+- farmhouse | noun | 농가
 - farther | adverb | 더 멀리 | It's a bit farther.
 - fast | adjective | 빠른; 빨리 | The train is fast.
 - father | noun | 아버지 | My father cooks well.
+- fault | noun | 잘못; 결함
+- faulty | adjective | 결함이 있는
+- favor/favour | noun | 부탁; 호의
 - favorite/favourite | adjective | 가장 좋아하는 | Blue is my favorite color.
+- favourite | noun | 가장 좋아하는 것
+- fear | noun | 두려움
+- fear | verb | 두려워하다
+- feature | noun | 특징, 기능
 - February | name | 2월
+- fee | noun | 수수료
 - feed | verb | 먹이를 주다 | Feed the cat.
+- feedback | noun | 피드백
 - feel | verb | 느끼다 | I feel tired.
+- feeling | noun | 느낌
+- ferry | noun | 여객선
+- festival | noun | 축제
 - fever | noun | 열 | She has a fever.
 - few | determiner | 거의 없는; (a few) 몇몇의 | I have a few ideas.
+- fewer | determiner | (수가) 더 적은
+- field | noun | 분야; 들판
 - fifteen | numeral | 열다섯, 15
 - fifth | numeral | 다섯 번째
 - fifty | numeral | 쉰, 50
+- fight | verb | 싸우다
+- figure | noun | 수치; 인물
 - figure out | expression | 알아내다, 이해하다 | I can't figure it out.
+- file | noun | 파일
 - fill | verb | 채우다 | Fill the bottle.
 - fill in | expression | 기입하다; 대신하다 | Fill in your name.
 - fill out | expression | 작성하다 | Fill out this form.
 - film | noun | 영화 | It's a French film.
+- final | adjective | 마지막의, 최종의
 - finally | adverb | 마침내 | We finally arrived.
+- finance | noun | 재무
+- financial | adjective | 재정의
 - find | verb | 찾다; ~라고 느끼다 | I found my key.
 - find out | expression | 알아내다 | I'll find out.
+- finding | noun | 조사 결과
 - fine | adjective | 괜찮은 | I'm fine.
 - finger | noun | 손가락 | I cut my finger.
 - finish | verb | 끝내다 | I finish at six.
 - fire | noun | 불, 화재 | There was a fire.
+- fire | verb | 해고하다
+- firm | adjective | 확고한, 단단한
+- firm | noun | 회사
+- firmly | adverb | 단호하게
 - first | numeral | 첫 번째; 먼저
 - first aid | noun | 응급 처치
 - fish | noun | 물고기, 생선 | The fish is fresh.
+- fish | verb | 낚시하다
 - fit | verb | (크기가) 맞다 | It fits well.
 - five | numeral | 다섯, 5
 - fix | verb | 고치다 | Can you fix it?
+- fixed | adjective | 고정된
+- flag | verb | (문제를) 알리다
+- flashcard | noun | 암기 카드
 - flat | adjective | 평평한; 바람 빠진; 균일한
+- flexibility | noun | 유연성
+- flexible | adjective | 유연한
 - flight | noun | 항공편, 비행 | My flight is at six.
+- flood | verb | 물에 잠기게 하다
 - floor | noun | 바닥; 층 | It's on the third floor.
 - flower | noun | 꽃 | I bought flowers.
 - flu | noun | 독감
@@ -48,22 +92,38 @@
 - focus | verb | 집중하다
 - follow | verb | 따라가다, 따르다 | Follow me.
 - follow up | expression | 후속 조치를 하다 | I'll follow up tomorrow.
+- follower | noun | 팔로워
 - food | noun | 음식 | I love Thai food.
 - foot | noun | 발 | I go on foot.
 - football | noun | 축구; 미식축구
 - for | preposition | ~을 위해; ~동안 | This is for you.
 - for example | expression | 예를 들어 | Take Seoul, for example.
+- for instance | expression | 예를 들어
+- force | verb | 강요하다
+- forecast | noun | 예보, 전망
 - foreign | adjective | 외국의 | I like foreign films.
+- forever | adverb | 영원히
 - forget | verb | 잊다 | I forgot my phone.
+- forgive | verb | 용서하다
 - fork | noun | 포크 | Can I have a fork?
 - form | noun | 서식; 형태 | Fill out the form.
+- formal | adjective | 격식 있는, 공식적인
+- formally | adverb | 공식적으로
+- former | adjective | 이전의
+- fortunately | adverb | 다행히
 - forty | numeral | 마흔, 40
 - forward | adverb | 앞으로 | Move forward.
+- founder | noun | 창업자
 - four | numeral | 넷, 4
 - fourteen | numeral | 열넷, 14
 - fourth | numeral | 네 번째
+- fragile | adjective | 깨지기 쉬운
 - France | name | 프랑스
+- frank | adjective | 솔직한
+- frankly | adverb | 솔직히
 - free | adjective | 무료의; 한가한; 자유로운 | Are you free today?
+- freedom | noun | 자유
+- freeze | verb | 얼다, 얼리다; 멈추다
 - French | name | 프랑스어; 프랑스의
 - fresh | adjective | 신선한 | The fish is fresh.
 - Friday | name | 금요일
@@ -74,8 +134,17 @@
 - front | adjective | 앞쪽(의)
 - front desk | noun | 프런트
 - fruit | noun | 과일 | I eat fruit daily.
+- frustrated | adjective | 답답한, 좌절한
+- frustrating | adjective | 답답하게 하는
+- fry | verb | 튀기다, 볶다
+- fuel | noun | 연료
 - full | adjective | 가득 찬; 배부른 | The bus is full.
+- full-time | adjective | 전일제의, 정규직의
+- fully | adverb | 완전히
 - fun | adjective | 재미있는; 재미 | That was fun.
+- fund | verb | 자금을 대다
+- funding | noun | 자금
 - funny | adjective | 웃기는 | He's very funny.
 - furniture | noun | 가구 | We bought new furniture.
+- further | adjective | 추가의; 더 멀리
 - future | noun | 미래 | I want to teach in the future.

@@ -1,45 +1,73 @@
+- gain | verb | 얻다
 - game | noun | 게임, 경기 | Let's play a game.
 - gap | noun | 틈, 공백
 - garden | noun | 정원 | We have a small garden.
 - gas | noun | 휘발유; 가스
 - gate | noun | 탑승구; 대문 | Go to gate five.
+- gather | verb | 모으다; 짐작하다
+- GB | noun | 기가바이트
+- general | adjective | 일반적인
+- generally | adverb | 일반적으로
+- generous | adjective | 후한, 너그러운
+- gently | adverb | 부드럽게
+- genuine | adjective | 진짜의, 진심의
+- genuinely | adverb | 진심으로
 - German | name | 독일어; 독일의
 - Germany | name | 독일
 - get | verb | 얻다, 받다; 도착하다; ~해지다 | I got your email.
 - get along | expression | 사이좋게 지내다 | We get along well.
 - get off | expression | 내리다 | Get off at City Hall.
 - get on | expression | (버스·기차에) 타다 | Get on the next bus.
+- get rid of | expression | 없애다
 - get up | expression | 일어나다 | I get up at seven.
 - gift | noun | 선물 | This gift is for you.
+- ginger | noun | 생강
 - girl | noun | 여자아이 | The girl is reading.
+- girlfriend | noun | 여자 친구
 - give | verb | 주다 | Give me a minute.
 - give up | expression | 포기하다 | Don't give up.
 - glad | adjective | 기쁜 | I'm glad you came.
 - glass | noun | 유리(잔); (glasses) 안경 | A glass of milk, please.
 - glove | noun | 장갑 | I lost a glove.
 - go | verb | 가다 | I go to work by bus.
+- go ahead | expression | 진행하다; 그렇게 하세요
+- goal | noun | 목표
 - gold | adjective | 금색(의); 금
 - good | adjective | 좋은; 잘하는 | That's a good idea.
 - good at | expression | ~을 잘하는 | I'm good at math.
 - good morning | expression | 안녕하세요 (아침 인사) | Good morning, everyone.
 - goodbye | interjection | 안녕히 가세요, 안녕히 계세요 | Goodbye, see you soon.
+- government | noun | 정부
+- grab | verb | 움켜쥐다; 간단히 먹다
 - grade | noun | 성적; 학년 | I got a good grade.
+- gradually | adverb | 점차
 - graduate | verb | 졸업하다 | I graduated last year.
 - grammar | noun | 문법
 - grandfather | noun | 할아버지 | My grandfather is eighty.
 - grandmother | noun | 할머니 | I visit my grandmother.
+- grant | noun | 지원금
+- grant | verb | 허가하다; 인정하다
+- graph | noun | 그래프
+- grateful | adjective | 감사하는
 - gray/grey | adjective | 회색(의)
 - great | adjective | 훌륭한, 아주 좋은 | That's great!
 - green | adjective | 초록색(의)
 - greet | verb | 인사하다
 - greeting | noun | 인사
+- ground | noun | 땅; 근거
 - group | noun | 모임, 집단 | We study in a group.
 - grow | verb | 자라다; 기르다 | We grow tomatoes.
 - grow up | expression | 자라다 | I grew up in Busan.
+- growth | noun | 성장
+- guarantee | noun | 보증
+- guarantee | verb | 보장하다
 - guard | noun | 경비원
+- guess | noun | 추측
 - guess | verb | 추측하다 | Guess who called.
 - guest | noun | 손님 | We have two guests.
 - guesthouse | noun | 게스트하우스
 - guide | noun | 안내원; 안내서 | Our guide was great.
+- guilty | adjective | 죄책감이 드는; 유죄의
 - guitar | noun | 기타
+- guy | noun | 남자, 녀석
 - gym | noun | 헬스장, 체육관 | I go to the gym.

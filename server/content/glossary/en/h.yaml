@@ -1,14 +1,22 @@
+- habit | noun | 습관
 - hair | noun | 머리카락 | She has long hair.
 - half | noun | 절반 | I ate half.
+- halfway | adverb | 중간에
 - hall | noun | 홀, 복도
 - hand | noun | 손 | Raise your hand.
+- hand | verb | 건네다
 - hand in | expression | 제출하다 | Hand in your essay.
+- handle | verb | 다루다
 - handmade | adjective | 손으로 만든
 - hang | verb | 걸다 | Hang your coat here.
 - hang out | expression | 어울려 놀다 | Let's hang out.
 - happen | verb | 일어나다 | What happened?
+- happily | adverb | 기꺼이
+- happiness | noun | 행복
 - happy | adjective | 행복한, 기쁜 | I'm happy to help.
 - hard | adjective | 어려운; 단단한; 열심히 | The test was hard.
+- hardly | adverb | 거의 ~않다
+- harsh | adjective | 가혹한
 - hat | noun | 모자 | Wear a hat.
 - hate | verb | 싫어하다 | I hate waiting.
 - have | verb | 가지다, 있다; 먹다; (완료형) ~했다 | I have a question.
@@ -16,28 +24,37 @@
 - Hawaii | name | 하와이
 - he | pronoun | 그 | He is my brother.
 - head | noun | 머리; 책임자 | My head hurts.
+- head | verb | 향하다
 - headache | noun | 두통 | I have a headache.
 - headphones | noun | 헤드폰
 - health | noun | 건강 | It's good for your health.
 - healthy | adjective | 건강한 | I eat healthy food.
 - hear | verb | 듣다, 들리다 | I can't hear you.
 - heart | noun | 심장; 마음 | My heart is racing.
+- heat | noun | 열; 난방
+- heating | noun | 난방
+- heavily | adverb | 심하게
 - heavy | adjective | 무거운; 심한 | This bag is heavy.
 - hello | interjection | 안녕하세요; 여보세요 | Hello, I'm Mina.
 - helmet | noun | 헬멧
 - help | noun | 도움 | Thanks for your help.
 - help | verb | 돕다 | Can you help me?
 - helper | noun | 도우미
+- helpful | adjective | 도움이 되는
 - her | pronoun | 그녀를, 그녀에게; 그녀의 | I met her yesterday.
 - here | adverb | 여기에 | Come here.
 - hers | pronoun | 그녀의 것
 - herself | pronoun | 그녀 자신
+- hesitate | verb | 망설이다
 - hey | interjection | 야, 저기 | Hey, wait!
 - hi | interjection | 안녕 | Hi, Tom!
 - hide | verb | 숨다, 숨기다 | Hide the gift.
 - high | adjective | 높은 | The price is high.
+- high school | expression | 고등학교
+- highly | adverb | 매우
 - hike | noun | 등산
 - hike | verb | 등산하다 | We hike on Sundays.
+- hill | noun | 언덕
 - him | pronoun | 그를, 그에게 | I know him.
 - himself | pronoun | 그 자신
 - hire | verb | 고용하다 | We hired a cook.
@@ -47,18 +64,26 @@
 - hmm | interjection | 음
 - hobby | noun | 취미 | My hobby is hiking.
 - hold | verb | 잡다; 개최하다 | Hold my bag.
+- hole | noun | 구멍
 - holiday | noun | 휴일, 휴가 | Monday is a holiday.
 - home | noun | 집; 집으로 | I'm going home.
 - homework | noun | 숙제 | I did my homework.
 - honest | adjective | 솔직한, 정직한 | To be honest, I forgot.
+- honestly | adverb | 솔직히
+- hope | noun | 희망
 - hope | verb | 바라다 | I hope you like it.
+- hopefully | adverb | 바라건대
+- horizon | noun | 수평선
+- horse | noun | 말
 - hospital | noun | 병원 | Go to the hospital.
 - host | noun | 주인, 진행자
+- host | verb | 주최하다
 - hostel | noun | 호스텔
 - hot | adjective | 뜨거운, 더운; 매운 | It's hot today.
 - hotel | noun | 호텔 | Our hotel is nice.
 - hour | noun | 시간 | It takes an hour.
 - house | noun | 집 | They have a big house.
+- housing | noun | 주거
 - how | adverb | 어떻게; 얼마나 | How does it work?
 - how about | expression | ~은 어때요 | How about Friday?
 - how long | expression | 얼마나 오래 | How long does it take?
@@ -66,6 +91,8 @@
 - how much | expression | 얼마, 얼마나 많이 | How much is this?
 - however | adverb | 하지만 | However, it's expensive.
 - HR | noun | 인사팀
+- huge | adjective | 거대한
+- human | adjective | 인간(의)
 - hundred | numeral | 백, 100
 - hungry | adjective | 배고픈 | I'm hungry.
 - hurry | verb | 서두르다 | We must hurry.

@@ -2,35 +2,90 @@
 - ice | noun | 얼음 | No ice, please.
 - ice cream | noun | 아이스크림
 - idea | noun | 생각, 아이디어 | That's a great idea.
+- ideal | adjective | 이상적인
+- ideally | adverb | 이상적으로는
+- identify | verb | 알아내다
 - if | conjunction | 만약 ~라면; ~인지 | Call me if you're late.
+- ignore | verb | 무시하다
+- ill | adjective | 아픈
+- image | noun | 이미지
+- imaginary | adjective | 상상의
+- imagine | verb | 상상하다
+- immediate | adjective | 즉각적인
+- immediately | adverb | 즉시
+- impact | noun | 영향
+- imply | verb | 암시하다
 - important | adjective | 중요한 | This is important.
+- impossible | adjective | 불가능한
+- impress | verb | 깊은 인상을 주다
+- impression | noun | 인상
+- impressive | adjective | 인상적인
 - improve | verb | 나아지다, 개선하다 | My English improved.
+- improvement | noun | 개선
 - in | preposition | ~안에; ~후에 | It's in my bag.
 - in advance | expression | 미리 | Book in advance.
+- in case | expression | ~할 경우에 대비해
 - in charge of | expression | ~을 담당하는 | I'm in charge of sales.
 - in fact | expression | 사실은 | In fact, I agree.
 - in front of | expression | ~앞에 | Wait in front of the gate.
+- in my opinion | expression | 내 생각에는
+- in terms of | expression | ~의 면에서
 - include | verb | 포함하다 | Breakfast is included.
+- income | noun | 소득
+- incorrectly | adverb | 틀리게
+- increase | noun | 증가
+- increase | verb | 늘다, 늘리다
+- indeed | adverb | 정말로
+- independent | adjective | 독립적인
 - India | name | 인도
+- individual | adjective | 개별의; 개인
 - indoor | adjective | 실내의
+- indoors | adverb | 실내에서
+- industry | noun | 산업
+- inform | verb | 알리다
+- informal | adjective | 격식 없는
 - information | noun | 정보 | I need more information.
+- initial | adjective | 처음의
+- initially | adverb | 처음에는
+- injure | verb | 다치게 하다
+- insect | noun | 곤충
 - inside | adverb | 안에, 안으로 | Let's go inside.
+- insist | verb | 고집하다
+- Instagram | name | 인스타그램
+- install | verb | 설치하다
 - instead | adverb | 대신에 | Let's walk instead.
 - instead of | expression | ~대신에 | I had tea instead of coffee.
+- instruction | noun | 지시, 설명
+- instructor | noun | 강사
+- insurance | noun | 보험
+- intend | verb | 의도하다
+- interest | noun | 관심; 이자; 이익
 - interested | adjective | 관심 있는 | I'm interested in art.
 - interesting | adjective | 흥미로운 | It's an interesting book.
 - intern | noun | 인턴
+- internal | adjective | 내부의
+- international | adjective | 국제적인
 - internet | noun | 인터넷 | The internet is down.
 - internship | noun | 인턴 과정
+- interrupt | verb | 끼어들다
 - interview | noun | 면접, 인터뷰 | I have a job interview.
 - interview | verb | 면접하다, 인터뷰하다
 - interviewer | noun | 면접관
 - into | preposition | ~안으로 | Go into the room.
 - introduce | verb | 소개하다 | Let me introduce Tom.
+- invest | verb | 투자하다
+- investment | noun | 투자
+- investor | noun | 투자자
+- invitation | noun | 초대
 - invite | verb | 초대하다 | She invited me.
+- invoice | noun | 청구서
+- involve | verb | 수반하다; 참여시키다
+- Irish | name | 아일랜드의
 - island | noun | 섬 | Jeju is an island.
+- issue | noun | 문제, 쟁점
 - it | pronoun | 그것; 날씨·시간을 말할 때의 주어 | It's cold today.
 - Italian | name | 이탈리아어; 이탈리아의
 - Italy | name | 이탈리아
+- item | noun | 품목
 - its | determiner | 그것의 | The dog hurt its leg.
 - itself | pronoun | 그 자체

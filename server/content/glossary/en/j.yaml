@@ -6,8 +6,15 @@
 - Jeju | name | 제주
 - job | noun | 직업, 일자리 | I like my job.
 - join | verb | 함께하다, 가입하다 | Can I join you?
+- joke | noun | 농담
+- journal | noun | 학술지; 일지
+- journey | noun | 여정
+- judge | verb | 판단하다
+- judgment/judgement | noun | 판단
 - juice | noun | 주스 | Apple juice, please.
 - July | name | 7월
 - jump | verb | 뛰다 | Don't jump.
 - June | name | 6월
+- junior | adjective | 하급의, 후배의
 - just | adverb | 그냥; 방금; 딱 | I just arrived.
+- justify | verb | 정당화하다

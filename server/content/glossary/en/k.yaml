@@ -1,16 +1,24 @@
 - K-pop | noun | 케이팝
+- keen | adjective | 열망하는
 - keep | verb | 유지하다; 보관하다; 계속하다 | Keep the change.
+- keep up | expression | 따라가다, 유지하다
 - key | noun | 열쇠; 핵심 | I lost my key.
 - keyboard | noun | 키보드
+- keyword | noun | 핵심어
 - kid | noun | 아이 | The kids are asleep.
+- kill | verb | 죽이다
 - kilo | noun | 킬로
 - kilometer | noun | 킬로미터
+- kimchi | noun | 김치
 - kind | adjective | 친절한 | That's kind of you.
 - kind | noun | 종류 | What kind do you like?
+- kindly | adverb | 친절하게
+- kindness | noun | 친절
 - kitchen | noun | 부엌 | She's in the kitchen.
 - knee | noun | 무릎 | I hurt my knee.
 - knife | noun | 칼 | This knife is sharp.
 - knock | verb | 노크하다 | Please knock first.
 - know | verb | 알다 | I don't know.
+- knowledge | noun | 지식
 - Korea | name | 한국
 - Korean | name | 한국어, 한국인; 한국의 | I'm Korean.

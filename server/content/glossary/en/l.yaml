@@ -1,29 +1,51 @@
 - lab | noun | 실험실
+- label | noun | 라벨
+- lack | noun | 부족
+- lack | verb | 부족하다
 - lake | noun | 호수 | The lake is calm.
 - lamp | noun | 전등 | Turn on the lamp.
+- land | verb | 착륙하다
 - landlord | noun | 집주인
 - language | noun | 언어 | I speak two languages.
 - lap | noun | 한 바퀴; 무릎
 - laptop | noun | 노트북 컴퓨터 | Bring your laptop.
 - large | adjective | 큰 | A large coffee, please.
+- largely | adverb | 대체로
 - last | adjective | 지난; 마지막의 | I moved last year.
 - last | verb | 지속되다
 - late | adjective | 늦은; 늦게 | Sorry I'm late.
+- lately | adverb | 최근에
 - later | adverb | 나중에 | Call me later.
+- latest | adjective | 최신의
 - latte | noun | 라테
 - laugh | verb | 웃다 | We laughed a lot.
+- launch | noun | 출시
+- launch | verb | 출시하다
 - laundry | noun | 빨래 | I do the laundry.
+- law | noun | 법
+- lawyer | noun | 변호사
+- lay | verb | 놓다
+- lazy | adjective | 게으른
+- lead | noun | 선두; 책임자
 - lead | verb | 이끌다 | I lead a small team.
 - leader | noun | 지도자, 팀장
+- leadership | noun | 지도력
 - leaf | noun | 잎
+- leak | noun | 누수
 - leak | verb | 새다 | The sink is leaking.
+- lean | verb | 기대다; 기울다
 - learn | verb | 배우다 | I'm learning to drive.
+- lease | noun | 임대차 계약
 - least | determiner | 가장 적은; 가장 덜 | This costs the least.
 - leather | noun | 가죽
+- leave | noun | 휴가
 - leave | verb | 떠나다; 두고 가다 | The bus leaves at six.
+- lecture | noun | 강의
+- lecturer | noun | 강사
 - left | adjective | 왼쪽의; 남은 | Raise your left hand.
 - left | noun | 왼쪽 | It's on the left.
 - leg | noun | 다리 | My leg hurts.
+- legal | adjective | 법적인, 합법의
 - lend | verb | 빌려주다 | Lend me your pen.
 - length | noun | 길이
 - less | determiner | 더 적은; 덜 | Use less salt.
@@ -34,39 +56,61 @@
 - level | noun | 수준 | What's your level?
 - librarian | noun | 사서
 - library | noun | 도서관 | I study at the library.
+- license/licence | noun | 면허
 - lie | verb | 눕다; 거짓말하다 | Lie on the bed.
 - life | noun | 삶, 생활 | I like city life.
+- lift | verb | 들어 올리다
 - light | adjective | 가벼운; 밝은 | It's very light.
 - light | noun | 빛, 불 | The light is on.
 - like | preposition | ~처럼, ~같은 | It tastes like lemon.
 - like | verb | 좋아하다 | I like coffee.
+- likely | adjective | ~할 것 같은
+- limit | noun | 한도
+- limit | verb | 제한하다
+- limited | adjective | 제한된
 - line | noun | 줄; 선; 노선 | Wait in line.
+- link | noun | 링크; 연관
 - list | noun | 목록 | Make a list.
+- list | verb | 나열하다
 - listen | verb | 귀 기울여 듣다 | I listen to music.
 - little | adjective | 작은; 적은 | I have a little dog.
 - live | verb | 살다 | I live in Seoul.
 - living room | noun | 거실
+- load | verb | 싣다
+- loan | noun | 대출
+- lobby | noun | 로비
 - local | adjective | 현지의, 지역의 | Try the local food.
 - location | noun | 위치
 - lock | verb | 잠그다 | Lock the door.
 - locker | noun | 사물함
 - log | verb | 기록하다; (log in) 로그인하다
+- logo | noun | 로고
 - London | name | 런던
+- lonely | adjective | 외로운
 - long | adjective | 긴; 오래 | It's a long trip.
+- long-term | adjective | 장기적인
 - look | noun | 보기; 모습
 - look | verb | 보다; ~해 보이다 | Look at this.
 - look after | expression | ~을 돌보다 | I look after my niece.
 - look for | expression | ~을 찾다 | I'm looking for a gift.
 - look forward to | expression | ~을 기대하다 | I look forward to it.
 - look into | expression | ~을 조사하다 | I'll look into it.
+- loose | adjective | 헐거운
 - lose | verb | 잃다; 지다 | I lost my wallet.
+- loss | noun | 손실
 - lot | noun | 많음; 부지
+- lottery | noun | 복권
 - loud | adjective | (소리가) 큰 | The music is loud.
 - lounge | noun | 휴게실
 - love | noun | 사랑
 - love | verb | 사랑하다, 아주 좋아하다 | I love this song.
+- lovely | adjective | 사랑스러운, 멋진
 - low | adjective | 낮은 | My battery is low.
+- lower | verb | 낮추다
+- loyal | adjective | 충실한
+- luck | noun | 운
 - luckily | adverb | 다행히 | Luckily, I found it.
 - lucky | adjective | 운이 좋은 | You're lucky.
 - luggage | noun | 짐 | Where's my luggage?
 - lunch | noun | 점심 식사 | Let's have lunch.
+- lunchtime | noun | 점심시간

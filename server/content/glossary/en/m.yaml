@@ -2,61 +2,109 @@
 - Madrid | name | 마드리드
 - magazine | noun | 잡지
 - main | adjective | 주된 | Use the main door.
+- mainly | adverb | 주로
+- maintain | verb | 유지하다
+- major | adjective | 주요한
 - major | noun | 전공 | My major is history.
 - major | verb | 전공하다
 - make | verb | 만들다; ~하게 하다 | I made dinner.
 - make sense | expression | 말이 되다, 이해가 되다 | That makes sense.
 - make sure | expression | 반드시 ~하다, 확인하다 | Make sure it's locked.
+- Malaysia | name | 말레이시아
 - mall | noun | 쇼핑몰
 - man | noun | 남자 | Who is that man?
 - manage | verb | 관리하다; 해내다 | I manage a store.
+- management | noun | 경영(진), 관리
 - manager | noun | 관리자, 매니저 | Can I see the manager?
+- mandatory | adjective | 의무적인
+- manner | noun | 방식; (manners) 예절
 - many | determiner | (수가) 많은 | How many people?
 - map | noun | 지도 | Look at the map.
 - March | name | 3월
+- margin | noun | 이윤; 여유
+- mark | noun | 표시; 점수
+- mark | verb | 표시하다; 채점하다
 - market | noun | 시장 | I shop at the market.
+- marketing | noun | 마케팅
 - married | adjective | 결혼한 | Are you married?
 - marry | verb | 결혼하다 | They married in May.
+- mat | noun | 매트
+- match | noun | 경기; 어울리는 것
+- match | verb | 어울리다; 맞먹다
+- material | noun | 재료, 자료
 - math | noun | 수학 | Math is hard.
 - matter | noun | 문제, 일
 - matter | verb | 중요하다 | It doesn't matter.
+- maximum | adjective | 최대(의)
 - may | auxiliary | ~해도 되다; ~일지도 모른다 | May I come in?
 - May | name | 5월
 - maybe | adverb | 아마도 | Maybe next time.
 - me | pronoun | 나를, 나에게 | Call me later.
 - meal | noun | 식사 | Enjoy your meal.
 - mean | verb | 의미하다 | What does it mean?
+- meantime | noun | 그동안
+- meanwhile | adverb | 그동안에
+- measure | verb | 재다
 - meat | noun | 고기 | I don't eat meat.
+- mechanic | noun | 정비사
+- media | noun | 매체
+- medical | adjective | 의료의
 - medicine | noun | 약; 의학 | Take this medicine.
 - meet | verb | 만나다 | Nice to meet you.
 - meeting | noun | 회의 | I'm in a meeting.
 - Melbourne | name | 멜버른
+- member | noun | 회원, 구성원
+- membership | noun | 회원 자격
+- memorize | verb | 암기하다
+- memory | noun | 기억
+- mental | adjective | 정신의
+- mention | verb | 언급하다
+- mentor | noun | 멘토
 - menu | noun | 메뉴 | Can I see the menu?
+- merely | adverb | 단지
+- mess | noun | 엉망
 - message | noun | 메시지 | Leave a message.
 - meter | noun | 미터; 계량기
+- method | noun | 방법
 - Mexico | name | 멕시코
 - microphone | noun | 마이크
+- middle | adjective | 가운데(의)
 - midnight | noun | 자정 | We close at midnight.
+- midterm | noun | 중간고사
 - might | auxiliary | ~일지도 모른다 | It might rain.
+- mild | adjective | 순한; 온화한; 가벼운
+- mile | noun | 마일
 - milk | noun | 우유 | We need milk.
 - million | numeral | 백만
 - mind | noun | 마음, 생각
 - mind | verb | 꺼리다, 신경 쓰다 | Do you mind?
 - mine | pronoun | 내 것 | That pen is mine.
+- minimum | adjective | 최소(의)
+- minor | adjective | 사소한
 - minute | noun | 분; 잠깐 | Wait a minute.
 - mirror | noun | 거울 | Look in the mirror.
 - miss | verb | 놓치다; 그리워하다 | I missed the bus.
 - mistake | noun | 실수 | I made a mistake.
+- misunderstand | verb | 오해하다
+- misunderstanding | noun | 오해
 - mix | verb | 섞다 | Mix the eggs.
+- mixed | adjective | 뒤섞인
+- model | noun | 모델
+- modern | adjective | 현대의
+- modest | adjective | 겸손한; 크지 않은
 - mom | noun | 엄마 | I called my mom.
 - moment | noun | 순간, 잠깐 | One moment, please.
 - Monday | name | 월요일
 - money | noun | 돈 | I have no money.
 - month | noun | 달 | I pay every month.
+- monthly | adjective | 매달(의)
+- mood | noun | 기분
 - more | determiner | 더 많은; 더 | I need more time.
 - morning | noun | 아침, 오전 | I run in the morning.
 - most | determiner | 대부분의; 가장 | Most shops are closed.
+- mostly | adverb | 주로
 - mother | noun | 어머니 | My mother is a nurse.
+- motor | noun | 모터
 - mountain | noun | 산 | We climbed a mountain.
 - mouth | noun | 입 | Open your mouth.
 - move | noun | 이사; 움직임

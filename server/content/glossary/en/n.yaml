@@ -1,26 +1,45 @@
 - name | noun | 이름 | My name is Jun.
 - name | verb | 이름을 대다, 이름을 짓다
 - narrow | adjective | 좁은 | The street is narrow.
+- national | adjective | 국가의, 전국의
+- natural | adjective | 자연스러운, 자연의
+- naturally | adverb | 자연스럽게; 당연히
+- nature | noun | 자연; 본질
 - near | preposition | ~가까이에 | I live near here.
+- nearby | adjective | 근처의; 근처에
+- nearest | adjective | 가장 가까운
+- nearly | adverb | 거의
+- neatly | adverb | 깔끔하게
+- necessarily | adverb | 반드시
 - necessary | adjective | 필요한 | It isn't necessary.
 - need | noun | 필요
 - need | verb | 필요하다 | I need help.
+- negative | adjective | 부정적인
+- negotiate | verb | 협상하다
 - neighbor/neighbour | noun | 이웃 | My neighbor is kind.
+- neighborhood/neighbourhood | noun | 동네
 - neither | determiner | 둘 다 아닌 | Neither key works.
+- nephew | noun | 남자 조카
 - nervous | adjective | 긴장한 | I feel nervous.
+- network | noun | 망, 인맥
+- neutral | adjective | 중립적인
 - never | adverb | 결코 ~않다 | I never smoke.
+- nevertheless | adverb | 그럼에도
 - new | adjective | 새로운 | I have a new job.
 - New York | name | 뉴욕
 - news | noun | 소식, 뉴스 | That's good news.
+- newspaper | noun | 신문
 - next | adjective | 다음의 | See you next week.
 - next to | expression | ~옆에 | It's next to the bank.
 - nice | adjective | 좋은, 친절한 | Have a nice day.
+- niece | noun | 여자 조카
 - night | noun | 밤 | I work at night.
 - nine | numeral | 아홉, 9
 - nineteen | numeral | 열아홉, 19
 - ninety | numeral | 아흔, 90
 - no | determiner | 하나도 없는 | I have no time.
 - no | interjection | 아니요 | No, thank you.
+- no longer | expression | 더 이상 ~않다
 - no problem | expression | 문제없어요 | No problem at all.
 - nobody | pronoun | 아무도 ~않다 | Nobody came.
 - noise | noun | 소음 | What's that noise?
@@ -28,15 +47,22 @@
 - none | pronoun | 하나도 ~않다 | None of them fit.
 - noodle | noun | 국수 | I like cold noodles.
 - noon | noun | 정오 | Let's meet at noon.
+- nor | conjunction | ~도 아니다
+- normal | adjective | 정상적인, 보통의
+- normally | adverb | 보통은
 - north | noun | 북쪽
 - nose | noun | 코 | My nose is running.
 - not | adverb | ~않다, ~아니다 | I'm not ready.
 - note | noun | 메모, 필기 | I took notes.
+- note | verb | 주목하다; 적어 두다
 - notebook | noun | 공책 | Open your notebook.
 - nothing | pronoun | 아무것도 ~않다 | Nothing happened.
 - notice | noun | 공지; 사전 통보
 - notice | verb | 알아차리다 | I didn't notice.
+- novel | noun | 소설
 - November | name | 11월
 - now | adverb | 지금 | I'm free now.
+- nowhere | adverb | 아무 데도 ~않다
 - number | noun | 숫자, 번호 | What's your number?
 - nurse | noun | 간호사 | The nurse will help you.
+- nursing | noun | 간호

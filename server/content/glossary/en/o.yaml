@@ -1,44 +1,78 @@
 - o'clock | adverb | ~시 정각 | It's two o'clock.
+- object | verb | 반대하다
+- objection | noun | 반대
+- obvious | adjective | 명백한
+- obviously | adverb | 분명히
+- occasion | noun | 경우, 행사
+- occasionally | adverb | 가끔
+- occur | verb | 일어나다
 - October | name | 10월
+- odd | adjective | 이상한; 홀수의
 - of | preposition | ~의 | A cup of tea, please.
 - of course | expression | 물론 | Of course you can.
 - off | adverb | 떨어져; 꺼져; 쉬는 | The light is off.
+- offend | verb | 기분 상하게 하다
 - offer | noun | 제안
 - offer | verb | 제공하다, 제안하다 | They offered me a job.
 - office | noun | 사무실 | She's in the office.
 - officer | noun | 담당관; 경찰관
+- official | adjective | 공식적인
 - often | adverb | 자주 | I often travel.
 - oh | interjection | 아, 오
 - okay/OK | interjection | 좋아요, 알겠어요; 괜찮은 | Okay, let's go.
 - old | adjective | 오래된; 나이 든 | How old are you?
 - on | preposition | ~위에; (요일·날짜)에 | See you on Monday.
+- on behalf of | expression | ~을 대표하여
 - on the other hand | expression | 반면에 | On the other hand, it's cheap.
 - on time | expression | 제시간에 | The train is on time.
 - once | adverb | 한 번; 일단 ~하면 | I swim once a week.
 - one | numeral | 하나; (앞서 말한) 것 | One ticket, please.
+- ones | pronoun | (앞서 말한) 것들
 - onion | noun | 양파 | No onions, please.
 - online | adverb | 온라인으로; 온라인의 | I booked online.
 - only | adverb | 오직, ~만; 유일한 | I have only one.
+- onto | preposition | ~위로
 - oops | interjection | 앗
 - open | adjective | 열린, 영업 중인 | Is the shop open?
 - open | verb | 열다 | Open the window.
 - opening | noun | 개업; 빈자리
+- openly | adverb | 터놓고
+- operation | noun | 운영; 수술
 - opinion | noun | 의견 | In my opinion, it's fine.
+- opportunity | noun | 기회
+- oppose | verb | 반대하다
 - opposite | preposition | ~맞은편에 | It's opposite the hotel.
+- option | noun | 선택지
+- optional | adjective | 선택적인
 - or | conjunction | 또는 | Tea or coffee?
 - orange | noun | 오렌지; 주황색 | Orange juice, please.
 - order | noun | 주문; 순서 | Can I take your order?
 - order | verb | 주문하다 | I ordered pasta.
+- ordinary | adjective | 평범한
+- organization/organisation | noun | 조직
 - organize/organise | verb | 조직하다, 정리하다 | I organized a party.
+- organizer | noun | 주최자
+- original | adjective | 원래의; 독창적인
+- originally | adverb | 원래
 - other | adjective | 다른 | Use the other door.
+- others | pronoun | 다른 사람들, 다른 것들
+- otherwise | adverb | 그렇지 않으면; 그 외에는
 - our | determiner | 우리의 | Our room is small.
 - ours | pronoun | 우리 것
 - ourselves | pronoun | 우리 자신
 - out | adverb | 밖으로 | Let's go out.
+- outcome | noun | 결과
 - outdoor | adjective | 야외의
+- outdoors | adverb | 야외에서
+- outline | verb | 개요를 말하다
 - outside | adverb | 밖에, 밖으로 | Wait outside.
 - oven | noun | 오븐 | The oven is hot.
 - over | preposition | ~위로; ~넘게; 끝난 | It costs over ten dollars.
+- overall | adjective | 전반적인; 전반적으로
+- overlook | verb | 간과하다
+- overnight | adjective | 밤사이(의)
+- overseas | adverb | 해외에
+- owe | verb | 빚지다
 - own | adjective | 자기 자신의 | I have my own room.
 - own | verb | 소유하다
 - owner | noun | 주인 | She's the owner.

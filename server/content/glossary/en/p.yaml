@@ -1,63 +1,105 @@
+- pace | noun | 속도
 - pack | verb | 짐을 싸다 | I packed my bag.
+- package | noun | 소포; 묶음 상품
 - page | noun | 쪽 | Turn to page ten.
 - pain | noun | 통증 | I have back pain.
 - paint | verb | 칠하다, 그리다 | We painted the wall.
 - painter | noun | 화가; 도장공
 - pair | noun | 한 쌍, 한 켤레 | I need a pair of socks.
+- palace | noun | 궁전
 - pan | noun | 프라이팬
+- panel | noun | 심사단, 토론단
 - pants | noun | 바지 | These pants are long.
 - paper | noun | 종이; 논문 | I need some paper.
+- paragraph | noun | 문단
 - parent | noun | 부모 | My parents live in Daegu.
 - Paris | name | 파리
 - park | noun | 공원 | Let's walk in the park.
 - park | verb | 주차하다 | Can I park here?
 - parking | noun | 주차
 - part | noun | 부분; 부품 | That's the best part.
+- part-time | adjective | 시간제의, 아르바이트의
+- partial | adjective | 부분적인
+- participant | noun | 참가자
+- particular | adjective | 특정한
+- particularly | adverb | 특히
+- partly | adverb | 부분적으로
 - partner | noun | 짝, 동업자; 배우자 | Work with a partner.
 - party | noun | 파티; 일행 | Come to my party.
 - pass | verb | 지나가다; 합격하다; 건네다 | I passed the test.
+- passenger | noun | 승객
 - passport | noun | 여권 | Here's my passport.
 - password | noun | 비밀번호 | I forgot my password.
 - past | preposition | ~을 지나서 | Walk past the bank.
 - pasta | noun | 파스타 | I'll have the pasta.
+- path | noun | 길
+- patience | noun | 인내심
+- patient | adjective | 참을성 있는
+- patient | noun | 환자
+- pattern | noun | 양상, 무늬
+- pause | verb | 잠시 멈추다
 - pay | noun | 급여
 - pay | verb | 지불하다 | Can I pay by card?
+- payment | noun | 지불
 - pen | noun | 펜 | Can I borrow a pen?
 - pencil | noun | 연필 | Write in pencil.
 - people | noun | 사람들 | Many people came.
 - per | preposition | ~당 | It's ten dollars per hour.
+- percent | noun | 퍼센트
 - perfect | adjective | 완벽한 | That's perfect.
+- perfectly | adverb | 완벽하게
+- perform | verb | 수행하다; 공연하다
+- performance | noun | 성과; 공연
 - perhaps | adverb | 아마, 어쩌면 | Perhaps you're right.
+- period | noun | 기간
+- permanent | adjective | 영구적인; 정규직의
 - permission | noun | 허락 | Ask for permission.
+- permit | noun | 허가증
 - person | noun | 사람 | She's a kind person.
+- personal | adjective | 개인적인
+- personally | adverb | 개인적으로
+- persuade | verb | 설득하다
 - pet | noun | 반려동물 | Do you have a pet?
+- pharmacist | noun | 약사
 - pharmacy | noun | 약국 | Is there a pharmacy nearby?
 - phone | noun | 전화기 | My phone is dead.
 - photo | noun | 사진 | Can you take a photo?
 - Photoshop | name | 포토샵
+- physical | adjective | 신체의, 물리적인
 - piano | noun | 피아노
 - pick | verb | 고르다; 따다 | Pick a color.
 - pick up | expression | 집다; 찾아오다; 데리러 가다 | I'll pick you up.
+- pickup | noun | 픽업
 - picnic | noun | 소풍
 - picture | noun | 그림, 사진 | What a nice picture!
 - piece | noun | 조각 | A piece of cake, please.
 - pillow | noun | 베개 | This pillow is hard.
+- pilot | noun | 조종사; 시범 운영
 - pink | adjective | 분홍색(의)
+- pipe | noun | 관
 - pizza | noun | 피자 | Let's order pizza.
 - place | noun | 장소 | This is a nice place.
+- place | verb | 놓다
 - plain | adjective | 무늬 없는; 알기 쉬운
 - plan | noun | 계획; 요금제 | What's your plan?
 - plan | verb | 계획하다 | I plan to travel.
 - plane | noun | 비행기 | The plane landed.
 - plant | noun | 식물; 공장 | Water the plants.
 - plate | noun | 접시 | Pass me a plate.
+- platform | noun | 승강장; 플랫폼
 - play | verb | 놀다; 경기하다; 연주하다 | I play tennis.
 - please | adverb | 제발, ~해 주세요 | Sit down, please.
+- pleased | adjective | 기쁜
+- pleasure | noun | 기쁨
+- plenty | noun | 충분한 양
 - plumber | noun | 배관공
 - plus | preposition | ~을 더하여; 게다가 | It's ten dollars plus tax.
 - pocket | noun | 주머니 | It's in my pocket.
+- point | noun | 요점; 점수; 시점
+- point | verb | 가리키다
 - point out | expression | 지적하다 | Thanks for pointing it out.
 - police | noun | 경찰 | Call the police.
+- policy | noun | 정책, 방침
 - polite | adjective | 공손한 | He is always polite.
 - politely | adverb | 공손하게 | Ask politely.
 - pool | noun | 수영장 | The hotel has a pool.
@@ -65,35 +107,88 @@
 - popcorn | noun | 팝콘
 - popular | adjective | 인기 있는 | This dish is popular.
 - pork | noun | 돼지고기 | Is this pork?
+- Portugal | name | 포르투갈
+- position | noun | 직위; 입장; 위치
+- positive | adjective | 긍정적인
+- possibility | noun | 가능성
 - possible | adjective | 가능한 | Is that possible?
+- possibly | adverb | 아마; 혹시
+- post | noun | 게시물; 직책
+- post | verb | 게시하다; 부치다
 - post office | noun | 우체국
 - postcard | noun | 엽서
 - poster | noun | 포스터
+- postpone | verb | 연기하다
 - potato | noun | 감자 | Peel the potatoes.
+- potential | adjective | 잠재적인; 잠재력
+- pound | noun | 파운드
 - pour | verb | 붓다, 따르다 | Pour the milk.
+- power | noun | 힘; 전기
+- practical | adjective | 실용적인, 현실적인
 - practice | noun | 연습; 관행
 - practice/practise | verb | 연습하다 | I practice every day.
+- praise | verb | 칭찬하다
+- precisely | adverb | 정확히
+- predict | verb | 예측하다
 - prefer | verb | 더 좋아하다 | I prefer tea.
 - prepare | verb | 준비하다 | I prepared a report.
 - present | noun | 선물; 현재
 - present | verb | 발표하다
 - presentation | noun | 발표
+- press | verb | 누르다; 압박하다
+- pressure | noun | 압박
+- pretend | verb | ~인 척하다
 - pretty | adjective | 예쁜; 꽤 | That's a pretty dress.
+- prevent | verb | 막다
+- previous | adjective | 이전의
 - price | noun | 가격 | What's the price?
+- principal | noun | 교장
+- principle | noun | 원칙
 - print | verb | 인쇄하다 | Print two copies.
 - printer | noun | 프린터
+- priority | noun | 우선순위
+- privacy | noun | 사생활
+- private | adjective | 사적인, 개인용의
+- privately | adverb | 따로, 사적으로
+- prize | noun | 상
 - probably | adverb | 아마 | It will probably rain.
 - problem | noun | 문제 | There's a problem.
+- process | noun | 과정
+- produce | verb | 생산하다
 - product | noun | 제품 | It's a new product.
+- production | noun | 생산
+- professional | adjective | 전문적인
 - professor | noun | 교수 | Email the professor.
+- profit | noun | 이익
+- program/programme | noun | 프로그램
+- progress | noun | 진전
 - project | noun | 프로젝트 | The project is done.
 - projector | noun | 프로젝터
 - promise | noun | 약속 (다짐)
 - promise | verb | 약속하다 | I promise to call.
+- promote | verb | 승진시키다; 홍보하다
+- promotion | noun | 승진; 판촉
+- pronunciation | noun | 발음
+- proof | noun | 증거
+- proper | adjective | 제대로 된, 적절한
+- properly | adverb | 제대로
+- property | noun | 부동산; 재산
+- proposal | noun | 제안
+- propose | verb | 제안하다
+- protect | verb | 보호하다
 - proud | adjective | 자랑스러운 | I'm proud of you.
+- prove | verb | 증명하다
+- provide | verb | 제공하다
+- public | adjective | 공공의; 대중
+- publicly | adverb | 공개적으로
+- publish | verb | 출판하다
 - pull | verb | 당기다 | Pull the handle.
 - purple | adjective | 보라색(의)
+- purpose | noun | 목적
 - push | verb | 밀다 | Push the door.
+- push back | expression | 이의를 제기하다; 미루다
 - put | verb | 놓다, 넣다 | Put it here.
 - put off | expression | 미루다 | Don't put it off.
 - put on | expression | 입다, 착용하다 | Put on your coat.
+- put up | expression | 세우다, 내걸다
+- put up with | expression | 참다, 견디다

@@ -1,6 +1,15 @@
+- qualify | verb | 자격을 얻다; 단서를 달다
+- quality | noun | 품질; 자질
+- quarter | noun | 4분의 1; 분기
 - question | noun | 질문 | I have a question.
+- question | verb | 의문을 제기하다
+- queue | noun | 줄
 - quick | adjective | 빠른, 잠깐의 | I have a quick question.
 - quickly | adverb | 빨리 | Come quickly.
 - quiet | adjective | 조용한 | I want a quiet room.
+- quietly | adverb | 조용히
+- quit | verb | 그만두다
 - quite | adverb | 꽤 | It's quite far.
 - quiz | noun | 쪽지 시험
+- quote | noun | 인용문; 견적
+- quote | verb | 인용하다; 견적을 내다

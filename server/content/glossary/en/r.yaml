@@ -1,50 +1,131 @@
 - rain | noun | 비 | I like the rain.
 - rain | verb | 비가 오다 | It's raining.
 - rainy | adjective | 비 오는 | I hate rainy days.
+- raise | noun | 급여 인상
+- raise | verb | 올리다; 제기하다; 기르다
+- ranch | noun | 목장
+- range | noun | 범위
 - ranger | noun | 공원 관리인
+- rare | adjective | 드문
+- rarely | adverb | 드물게
+- rate | noun | 비율; 요금
 - rather | adverb | 다소; 차라리 | It's rather cold.
+- rather than | expression | ~보다는
+- raw | adjective | 날것의
 - reach | verb | 닿다; 연락이 되다 | I can't reach her.
+- react | verb | 반응하다
+- reaction | noun | 반응
 - read | verb | 읽다 | I read the news.
+- reader | noun | 독자
 - ready | adjective | 준비된 | Are you ready?
 - real | adjective | 진짜의 | Is it real leather?
+- realistic | adjective | 현실적인
+- realistically | adverb | 현실적으로
+- realize/realise | verb | 깨닫다
 - really | adverb | 정말 | I really like it.
 - reason | noun | 이유 | What's the reason?
+- reasonable | adjective | 합리적인
+- reasonably | adverb | 상당히; 합리적으로
+- reassure | verb | 안심시키다
 - receipt | noun | 영수증 | Keep the receipt.
 - receive | verb | 받다 | I received your letter.
+- recent | adjective | 최근의
 - recently | adverb | 최근에 | I moved recently.
 - reception | noun | 접수처
 - receptionist | noun | 접수 직원
+- recipe | noun | 조리법
+- recognize/recognise | verb | 알아보다; 인정하다
 - recommend | verb | 추천하다 | What do you recommend?
+- recommendation | noun | 추천
+- reconsider | verb | 재고하다
+- record | noun | 기록
+- record | verb | 기록하다, 녹음하다
+- recover | verb | 회복하다
 - recruiter | noun | 채용 담당자
 - red | adjective | 빨간색(의)
+- reduce | verb | 줄이다
+- refer | verb | 언급하다; 참조하다
+- reference | noun | 추천서; 참고 문헌
+- reflect | verb | 반영하다; 돌아보다
 - refund | noun | 환불 | I'd like a refund.
+- refund | verb | 환불하다
 - refuse | verb | 거절하다 | He refused to pay.
+- regarding | preposition | ~에 관하여
+- region | noun | 지역
+- regional | adjective | 지역의
+- register | verb | 등록하다
+- registration | noun | 등록
+- regret | noun | 후회
+- regret | verb | 후회하다
+- regular | adjective | 정기적인, 보통의
+- regularly | adverb | 정기적으로
+- reject | verb | 거부하다
+- relate | verb | 관련시키다
+- relationship | noun | 관계
+- relative | noun | 친척
+- relatively | adverb | 비교적
 - relax | verb | 긴장을 풀다, 쉬다 | I relax at home.
+- release | verb | 공개하다; 풀어 주다
+- relevant | adjective | 관련 있는
+- reliable | adjective | 믿을 만한
+- reluctant | adjective | 꺼리는
+- rely | verb | 의지하다
+- remain | verb | 남다
 - remember | verb | 기억하다 | I remember you.
+- remind | verb | 상기시키다
+- remote | adjective | 원격의; 외딴
+- remotely | adverb | 원격으로
+- remove | verb | 제거하다
+- renew | verb | 갱신하다
 - rent | noun | 집세
 - rent | verb | (돈을 내고) 빌리다 | We rented a car.
 - rental | noun | 대여
 - repair | noun | 수리
 - repair | verb | 수리하다 | They repaired my bike.
 - repeat | verb | 반복하다 | Could you repeat that?
+- replace | verb | 교체하다, 대신하다
+- replacement | noun | 대체(품)
+- reply | noun | 답장
 - reply | verb | 답하다 | I'll reply soon.
 - report | noun | 보고서 | I wrote the report.
 - report | verb | 보고하다, 신고하다
+- reporter | noun | 기자
+- reputation | noun | 평판
+- request | noun | 요청
+- request | verb | 요청하다
 - require | verb | 필요로 하다 | It requires a password.
+- requirement | noun | 요건
+- reschedule | verb | 일정을 바꾸다
 - research | noun | 연구, 조사
+- researcher | noun | 연구자
 - reservation | noun | 예약 | I have a reservation.
 - reserve | verb | 예약하다 | I reserved a table.
 - reset | verb | 초기화하다
+- resident | noun | 주민
+- resolve | verb | 해결하다
 - resort | noun | 휴양지
+- resource | noun | 자원
+- respect | noun | 존중
+- respect | verb | 존중하다
+- respond | verb | 응답하다
+- response | noun | 응답
+- responsibility | noun | 책임
+- responsible | adjective | 책임이 있는
 - rest | noun | 휴식; 나머지
 - rest | verb | 쉬다 | You should rest.
 - restart | verb | 다시 시작하다
 - restaurant | noun | 식당 | I booked a restaurant.
 - restroom | noun | 화장실 | The restroom is over there.
+- result | noun | 결과
 - retire | verb | 은퇴하다 | My dad retired.
+- return | noun | 반품; 귀환; 수익
 - return | verb | 돌아오다; 반납하다, 반품하다 | I want to return this.
+- revenue | noun | 매출
 - review | noun | 검토; 후기
 - review | verb | 검토하다; 복습하다 | Review your notes.
+- revise | verb | 수정하다
+- reward | verb | 보상하다
+- rewrite | verb | 다시 쓰다
 - rice | noun | 밥, 쌀 | I eat rice daily.
 - rich | adjective | 부유한; 풍부한 | He isn't rich.
 - ride | noun | 타고 가기
@@ -54,17 +135,36 @@
 - right away | expression | 즉시 | I'll do it right away.
 - right now | expression | 지금 당장 | I'm busy right now.
 - ring | verb | 울리다 | The phone rang.
+- rise | noun | 상승
+- rise | verb | 오르다
+- risk | noun | 위험
+- risk | verb | 위험을 무릅쓰다
+- risky | adjective | 위험한
 - river | noun | 강 | Walk along the river.
 - riverside | noun | 강변
 - road | noun | 도로 | The road is closed.
 - rock | noun | 바위; 록 음악
+- role | noun | 역할
 - Rome | name | 로마
 - roof | noun | 지붕 | The roof leaks.
 - room | noun | 방; 공간 | My room is upstairs.
 - roommate | noun | 룸메이트 | My roommate cooks.
 - rose | noun | 장미
+- rough | adjective | 거친; 대략의
+- roughly | adverb | 대략
+- round | adjective | 둥근
+- route | noun | 경로
 - router | noun | 공유기
+- routine | noun | 일과
+- row | noun | 줄, 열
 - rude | adjective | 무례한 | That was rude.
+- ruin | verb | 망치다
 - rule | noun | 규칙 | Follow the rules.
+- rule | verb | 지배하다; (rule out) 배제하다
+- rule out | expression | 배제하다
+- rumor/rumour | noun | 소문
+- run | noun | 달리기
 - run | verb | 달리다; 운영하다 | I run every morning.
 - run out | expression | 다 떨어지다 | We ran out of milk.
+- rush | verb | 서두르다
+- résumé | noun | 이력서

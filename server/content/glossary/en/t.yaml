@@ -1,15 +1,26 @@
 - T-shirt | noun | 티셔츠
 - table | noun | 탁자 | A table for two, please.
+- tablet | noun | 태블릿; 알약
+- tactful | adjective | 요령 있는, 배려 있는
+- tactfully | adverb | 요령 있게
 - tag | noun | 꼬리표
 - take | verb | 가져가다; 타다; (시간이) 걸리다 | Take the subway.
 - take care of | expression | ~을 돌보다, 처리하다 | I'll take care of it.
 - take off | expression | 벗다; 이륙하다; 휴가를 내다 | Take off your shoes.
 - take over | expression | 넘겨받다 | Can you take over?
+- take part | expression | 참여하다
+- take place | expression | 열리다, 일어나다
 - talk | noun | 이야기, 강연
 - talk | verb | 이야기하다 | Can we talk?
 - tall | adjective | 키가 큰 | He is tall.
+- tank | noun | 탱크; 수조
+- tap | noun | 수도꼭지
+- tap | verb | 톡 치다
+- target | noun | 목표
+- task | noun | 과업
 - taste | noun | 맛; 취향
 - taste | verb | 맛이 나다; 맛보다 | It tastes sweet.
+- tax | noun | 세금
 - taxi | noun | 택시 | Call a taxi.
 - tea | noun | 차 | I'd like green tea.
 - teach | verb | 가르치다 | She teaches math.
@@ -17,14 +28,26 @@
 - team | noun | 팀 | I'm on the sales team.
 - teammate | noun | 팀 동료
 - tech | noun | 기술
+- technical | adjective | 기술적인
+- technically | adverb | 엄밀히 말하면
 - technician | noun | 기술자
+- technology | noun | 기술
 - tell | verb | 말해 주다, 알리다 | Tell me more.
+- temperature | noun | 온도
+- temporary | adjective | 임시의
 - ten | numeral | 열, 10
+- tenant | noun | 세입자
+- tend | verb | ~하는 경향이 있다
 - tennis | noun | 테니스
+- tent | noun | 텐트
 - tenth | numeral | 열 번째
+- term | noun | 학기; 기간; 용어; (terms) 조건
+- terminal | noun | 터미널
 - terrible | adjective | 끔찍한 | The traffic was terrible.
+- terribly | adverb | 몹시
 - test | noun | 시험, 검사 | I have a test.
 - test | verb | 시험하다
+- text | noun | 글; 문자
 - text | verb | 문자를 보내다
 - textbook | noun | 교과서
 - Thailand | name | 태국
@@ -34,13 +57,17 @@
 - thanks | interjection | 고마워요 | Thanks for your help.
 - that | determiner | 저, 그; 저것, 그것 | That looks good.
 - the | determiner | 그 (서로 아는 대상 앞) | Close the door.
+- theater/theatre | noun | 극장
 - their | determiner | 그들의 | Their house is big.
 - theirs | pronoun | 그들의 것
 - them | pronoun | 그들을, 그것들을 | I like them.
 - themselves | pronoun | 그들 자신
 - then | adverb | 그때; 그다음에; 그러면 | Eat, then rest.
+- theory | noun | 이론
 - there | adverb | 거기에; (there is) ~이 있다 | There is a bank there.
+- therefore | adverb | 그러므로
 - these | determiner | 이, 이것들 | These are mine.
+- thesis | noun | 학위 논문
 - they | pronoun | 그들, 그것들 | They left early.
 - thick | adjective | 두꺼운 | Wear a thick coat.
 - thin | adjective | 얇은, 마른 | The walls are thin.
@@ -53,56 +80,92 @@
 - this | determiner | 이, 이것 | This is for you.
 - those | determiner | 저, 저것들 | I like those shoes.
 - though | conjunction | ~이지만; 그래도 | It's nice, though.
+- thought | noun | 생각
 - thousand | numeral | 천, 1000
+- threaten | verb | 위협하다
 - three | numeral | 셋, 3
 - throat | noun | 목구멍 | I have a sore throat.
 - through | preposition | ~을 통과해, ~을 통해 | Walk through the park.
+- throughout | preposition | ~내내, ~전체에
 - throw | verb | 던지다 | Throw the ball.
 - Thursday | name | 목요일
 - ticket | noun | 표 | Two tickets, please.
 - tight | adjective | 꽉 끼는; 빠듯한 | These shoes are tight.
+- till | preposition | ~까지
 - time | noun | 시간; 번 | What time is it?
+- timeline | noun | 일정표
 - timetable | noun | 시간표
+- timing | noun | 시기
+- tiny | adjective | 아주 작은
+- tip | noun | 팁; 조언
+- tire | noun | 타이어
 - tired | adjective | 피곤한 | I'm very tired.
+- title | noun | 제목; 직함
 - to | preposition | ~로, ~에게; ~하기, ~하려고 | I go to school.
+- to be honest | expression | 솔직히 말하면
 - today | adverb | 오늘 | I'm busy today.
 - together | adverb | 함께 | Let's go together.
 - toilet | noun | 변기, 화장실 | The toilet is broken.
 - Tokyo | name | 도쿄
 - tomato | noun | 토마토 | I need two tomatoes.
 - tomorrow | adverb | 내일 | See you tomorrow.
+- tone | noun | 어조
 - tonight | adverb | 오늘 밤 | Are you free tonight?
 - too | adverb | 너무; ~도 | It's too big.
+- tool | noun | 도구
 - tooth | noun | 이 | Brush your teeth.
 - top | noun | 꼭대기 | We reached the top.
 - topic | noun | 주제
 - Toronto | name | 토론토
+- total | adjective | 전체의; 합계
+- totally | adverb | 완전히
 - touch | verb | 만지다 | Don't touch it.
+- tough | adjective | 힘든; 질긴
 - tour | noun | 관광, 견학 | We took a city tour.
+- tourist | noun | 관광객
 - toward/towards | preposition | ~쪽으로 | Walk toward the exit.
 - towel | noun | 수건 | I need a towel.
 - tower | noun | 탑
 - town | noun | 마을, 소도시 | It's a quiet town.
+- track | noun | 선로; 경로
+- track | verb | 추적하다
+- trade | noun | 거래; 무역
+- tradition | noun | 전통
+- traditional | adjective | 전통적인
 - traffic | noun | 교통(량) | Traffic is heavy.
 - trail | noun | 산길, 탐방로
 - train | noun | 기차 | The train is late.
 - train | verb | 훈련하다, 교육하다 | I train new staff.
 - trainer | noun | 트레이너
 - training | noun | 교육, 훈련
+- transfer | noun | 환승; 송금; 전근
+- transfer | verb | 옮기다; 송금하다; 환승하다
+- translate | verb | 번역하다
+- transport | noun | 교통수단
 - trash | noun | 쓰레기 | Take out the trash.
 - travel | noun | 여행
 - travel | verb | 여행하다 | I travel alone.
 - traveler/traveller | noun | 여행자
 - treadmill | noun | 러닝머신
+- treat | verb | 대하다; 치료하다; 대접하다
+- treatment | noun | 치료; 대우
 - tree | noun | 나무 | Sit under the tree.
+- trend | noun | 추세
 - trial | noun | 시험 사용; 재판
+- tricky | adjective | 까다로운
 - trip | noun | 여행 | Have a good trip.
 - trouble | noun | 곤란, 문제 | I have trouble sleeping.
 - truck | noun | 트럭
 - true | adjective | 사실인 | That's true.
+- truly | adverb | 진정으로
+- trust | noun | 신뢰
+- trust | verb | 신뢰하다
+- truth | noun | 진실
+- try | noun | 시도
 - try | verb | 해 보다; 노력하다 | Try this one.
 - try on | expression | 입어 보다 | Can I try it on?
 - Tuesday | name | 화요일
+- tuition | noun | 등록금
 - turn | noun | 차례
 - turn | verb | 돌다, 돌리다 | Turn left.
 - turn down | expression | 소리를 줄이다; 거절하다 | Turn it down, please.
@@ -112,7 +175,10 @@
 - tutor | noun | 개인 교사
 - TV | noun | 텔레비전
 - twelve | numeral | 열둘, 12
+- twenties | noun | 이십 대
 - twenty | numeral | 스물, 20
 - twice | adverb | 두 번, 두 배 | I called twice.
 - two | numeral | 둘, 2
 - type | noun | 유형 | What type is it?
+- type | verb | 타자를 치다
+- typical | adjective | 전형적인

@@ -1,15 +1,35 @@
 - uh | interjection | 어
+- ultimately | adverb | 결국
 - um | interjection | 음, 저
 - umbrella | noun | 우산 | Take an umbrella.
+- unable | adjective | ~할 수 없는
+- uncertain | adjective | 불확실한
 - uncle | noun | 삼촌, 이모부, 고모부 | My uncle has a farm.
+- unclear | adjective | 불분명한
+- uncomfortable | adjective | 불편한
 - under | preposition | ~아래에; ~미만의 | It's under the bed.
+- underestimate | verb | 과소평가하다
 - understand | verb | 이해하다 | I don't understand.
+- understandable | adjective | 이해할 만한
+- unexpected | adjective | 예상치 못한
+- unfair | adjective | 불공평한
+- unfortunately | adverb | 안타깝게도
 - unhappy | adjective | 불만스러운, 불행한
+- union | noun | 노동조합
 - unit | noun | 단원; 단위; 한 대
 - university | noun | 대학교 | I study at a university.
 - unless | conjunction | ~하지 않으면 | I'll go unless it rains.
+- unlike | preposition | ~와 달리
+- unlikely | adjective | ~할 것 같지 않은
+- unpaid | adjective | 무급의, 미납의
 - until | preposition | ~까지 | We're open until nine.
+- unusual | adjective | 드문, 특이한
 - up | adverb | 위로 | Stand up.
+- update | noun | 최신 소식; 업데이트
+- update | verb | 갱신하다; 최신 소식을 알리다
+- upgrade | verb | 상향하다
+- upon | preposition | ~위에; ~하자마자
+- upset | adjective | 속상한
 - upstairs | adverb | 위층에 | My room is upstairs.
 - urgent | adjective | 긴급한 | It's urgent.
 - us | pronoun | 우리를, 우리에게 | Come with us.
@@ -17,5 +37,6 @@
 - use | verb | 사용하다 | Can I use this?
 - used to | expression | 예전에 ~하곤 했다; ~에 익숙한 | I used to swim.
 - useful | adjective | 유용한 | This app is useful.
+- user | noun | 사용자
 - usual | adjective | 평소의 | Meet at the usual place.
 - usually | adverb | 보통 | I usually cook.

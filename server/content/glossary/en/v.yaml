@@ -1,15 +1,35 @@
 - vacation | noun | 휴가, 방학 | I'm on vacation.
+- vague | adjective | 모호한
+- valid | adjective | 유효한; 타당한
+- valuable | adjective | 귀중한
+- valuables | noun | 귀중품
+- value | noun | 가치
+- value | verb | 소중히 여기다
 - van | noun | 승합차
 - Vancouver | name | 밴쿠버
+- various | adjective | 다양한
 - vegetable | noun | 채소 | Eat more vegetables.
+- vegetarian | adjective | 채식의; 채식주의자
+- venue | noun | 행사 장소
+- version | noun | 판, 버전
+- versus | preposition | ~대, ~와 비교해
 - very | adverb | 매우 | It's very good.
+- via | preposition | ~을 거쳐
 - video | noun | 영상
 - Vietnam | name | 베트남
 - view | noun | 전망; 견해 | The view is great.
+- village | noun | 마을
+- visa | noun | 비자
 - visit | noun | 방문
 - visit | verb | 방문하다 | I visited my aunt.
 - visitor | noun | 방문객 | Visitors must sign in.
+- visual | adjective | 시각적인
+- visuals | noun | 시각 자료
+- vlog | noun | 브이로그
 - voice | noun | 목소리 | I lost my voice.
 - volume | noun | 음량; 양
 - volunteer | noun | 자원봉사자
 - volunteer | verb | 자원하다
+- vote | noun | 투표
+- vote | verb | 투표하다
+- voucher | noun | 이용권

@@ -1,5 +1,8 @@
+- wage | noun | 임금
+- wait | noun | 기다림
 - wait | verb | 기다리다 | Wait a moment.
 - waiter | noun | 종업원 | Call the waiter.
+- waive | verb | 면제하다
 - wake | verb | 깨다, 깨우다 | Wake me at six.
 - wake up | expression | 잠에서 깨다 | I woke up late.
 - walk | noun | 산책
@@ -7,8 +10,15 @@
 - wall | noun | 벽 | The wall is white.
 - wallet | noun | 지갑 | I lost my wallet.
 - want | verb | 원하다 | I want some water.
+- warehouse | noun | 창고
 - warm | adjective | 따뜻한 | Stay warm.
+- warmly | adverb | 따뜻하게
+- warn | verb | 경고하다
+- warning | noun | 경고
+- warranty | noun | 보증
 - wash | verb | 씻다 | Wash your hands.
+- waste | noun | 낭비; 폐기물
+- waste | verb | 낭비하다
 - watch | noun | 손목시계 | My watch is slow.
 - watch | verb | 지켜보다, 시청하다 | I watch TV.
 - water | noun | 물 | Some water, please.
@@ -16,6 +26,7 @@
 - way | noun | 길; 방법 | Which way is it?
 - we | pronoun | 우리 | We are ready.
 - weak | adjective | 약한 | The signal is weak.
+- weakness | noun | 약점
 - wear | verb | 입다, 쓰다, 신다 | I wear glasses.
 - weather | noun | 날씨 | The weather is nice.
 - website | noun | 웹사이트
@@ -24,6 +35,7 @@
 - week | noun | 주 | See you next week.
 - weekday | noun | 평일 | I work on weekdays.
 - weekend | noun | 주말 | Enjoy your weekend.
+- weekly | adjective | 매주(의)
 - weigh | verb | 무게가 나가다; 따져 보다 | It weighs two kilos.
 - weight | noun | 무게
 - welcome | adjective | 환영받는; 어서 오세요 | Welcome to Seoul.
@@ -33,9 +45,13 @@
 - wet | adjective | 젖은 | The floor is wet.
 - whale | noun | 고래
 - what | pronoun | 무엇; 무슨 | What is this?
+- what about | expression | ~은 어때요
 - whatever | pronoun | 무엇이든
 - when | conjunction | 언제; ~할 때 | When does it start?
+- whenever | conjunction | ~할 때마다
 - where | adverb | 어디에 | Where is the exit?
+- whereas | conjunction | ~인 반면에
+- wherever | conjunction | 어디든지
 - whether | conjunction | ~인지 아닌지 | Ask whether it's open.
 - which | determiner | 어느, 어느 것; ~하는 (것) | Which bus is it?
 - whichever | pronoun | 어느 것이든
@@ -51,6 +67,7 @@
 - wide | adjective | 넓은 | The road is wide.
 - wife | noun | 아내 | My wife is a doctor.
 - will | auxiliary | ~할 것이다 | I will call you.
+- willing | adjective | 기꺼이 ~하는
 - win | verb | 이기다 | We won the game.
 - wind | noun | 바람 | The wind is strong.
 - window | noun | 창문 | Open the window.
@@ -58,25 +75,33 @@
 - wine | noun | 와인 | A glass of red wine.
 - winter | noun | 겨울 | Winter is cold here.
 - wipe | verb | 닦다 | Wipe the table.
+- wise | adjective | 현명한
 - wish | verb | 바라다, ~라면 좋겠다 | I wish I could go.
 - with | preposition | ~와 함께; ~으로 | Come with me.
+- withdraw | verb | 철회하다; 인출하다
 - within | preposition | ~이내에 | Reply within a week.
 - without | preposition | ~없이 | Coffee without sugar, please.
 - woman | noun | 여자 | Ask that woman.
+- wonder | verb | 궁금해하다
 - wonderful | adjective | 아주 멋진 | We had a wonderful time.
 - word | noun | 단어 | What does this word mean?
 - work | noun | 일; 직장 | I go to work at eight.
 - work | verb | 일하다; 작동하다 | I work at a bank.
 - work out | expression | 운동하다; 잘 풀리다; 알아내다 | I work out daily.
 - worker | noun | 근로자 | He's a hard worker.
+- workload | noun | 업무량
+- workshop | noun | 워크숍; 작업장
 - world | noun | 세계 | I want to see the world.
 - worried | adjective | 걱정하는 | I'm worried about it.
 - worry | noun | 걱정
 - worry | verb | 걱정하다 | Don't worry.
 - worse | adjective | 더 나쁜 | It got worse.
+- worst | adjective | 최악의
+- worth | adjective | ~할 가치가 있는
 - would | auxiliary | ~할 텐데; ~하시겠어요 | Would you like tea?
 - would like | expression | ~을 원하다, ~하고 싶다 (공손한 표현) | I'd like some tea.
 - would rather | expression | 차라리 ~하겠다 | I'd rather walk.
 - wow | interjection | 와
 - write | verb | 쓰다 | Write your name.
+- writer | noun | 작가
 - wrong | adjective | 틀린, 잘못된 | This is the wrong size.

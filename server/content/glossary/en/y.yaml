@@ -1,3 +1,4 @@
+- yard | noun | 마당
 - yeah | interjection | 응, 그래
 - year | noun | 해, 년 | I came last year.
 - yellow | adjective | 노란색(의)
@@ -10,3 +11,4 @@
 - your | determiner | 너의, 당신의 | What's your name?
 - yours | pronoun | 네 것, 당신 것 | Is this yours?
 - yourself | pronoun | 너 자신; 직접 | Introduce yourself.
+- YouTube | name | 유튜브

@@ -1,1 +1,2 @@
 - zero | numeral | 영, 0
+- zone | noun | 구역

@@ -1,11 +1,15 @@
 - -ㄴ/-은 | ending | Makes an adjective, or a past action, describe a noun.
 - -ㄴ가/-은가/-ㄴ가요/-은가요 | ending | Soft question.
+- -ㄴ다던/-다던 | ending | That was said to.
+- -ㄴ다면서 | ending | Checks something heard; while saying.
 - -ㄹ/-을 | ending | Makes a verb describe a noun, for the future or a possibility.
+- -ㄹ걸/-을걸/-ㄹ걸요/-을걸요 | ending | Probably; should have.
 - -ㄹ게/-을게/-ㄹ게요/-을게요 | ending | I will; a promise.
 - -ㄹ까/-을까/-ㄹ까요/-을까요 | ending | Shall we? I wonder.
 - -ㄹ래/-을래/-ㄹ래요/-을래요 | ending | Do you want to? I'd like to.
 - -ㄹ수록/-을수록 | ending | The more …, the more.
 - -ㄹ지/-을지 | ending | Whether something will happen.
+- -ㄹ지라도/-을지라도 | ending | Even though.
 - -ㅁ/-음 | ending | Turns a verb or adjective into a noun.
 - -ㅂ니까/-습니까 | ending | Formal question.
 - -ㅂ니다/-습니다 | ending | Formal statement.
@@ -15,10 +19,14 @@
 - 같이 | particle | Like, as.
 - -거나 | ending | Or.
 - -거든/-거든요 | ending | Gives a reason that the listener doesn't know.
+- -건/-건만 | ending | Whether; although.
 - '-게 | ending | Makes an adverb: "-ly"; so that.'
 - -겠 | ending | Will; shows intention or a guess.
 - -고 | ending | And; and then. Also links to 싶다 and 있다.
+- -고도 | ending | And yet.
+- -고서 | ending | After doing.
 - -고자 | ending | In order to (formal).
+- -곤 | ending | Used to (with 하다).
 - '-군요/-는군요/-구나 | ending | Shows a realisation: "I see".'
 - '-기 | ending | Turns a verb into a noun: "-ing".'
 - -기에/-길래 | ending | Because.
@@ -28,6 +36,7 @@
 - -끼리 | suffix | Among themselves.
 - -나/-나요 | ending | Soft question.
 - 나/이나 | particle | Or; as many as.
+- -냐 | ending | Plain question.
 - -냐고/-느냐고 | ending | Quotes a question.
 - -네/-네요 | ending | Shows that you have just noticed something.
 - -느라/-느라고 | ending | Because of being busy with.
@@ -41,10 +50,14 @@
 - -다가 | ending | While doing; shows a switch of action.
 - -다고/-ㄴ다고/-는다고 | ending | Quotes a statement.
 - -다는/-ㄴ다는/-는다는/-라는 | ending | That says; called (before a noun).
+- -다니/-라니/-다니까/-라니까 | ending | Shows surprise at, or insists on, what was said.
 - -다면/-ㄴ다면/-는다면/-라면 | ending | If, supposing that.
+- -다면서/-라면서/-다며 | ending | Checks something heard; while saying.
+- -다시피 | ending | As you (know, see).
 - -답다 | suffix | Like a true.
 - -대/-대요/-ㄴ대/-ㄴ대요/-는대요 | ending | They say that.
 - 대로 | particle | According to.
+- -더군요 | ending | Reports a realisation from experience.
 - -더니/-었더니 | ending | Reports what followed something observed.
 - -더라/-더라고/-더라고요 | ending | Reports what you noticed yourself.
 - -더라도 | ending | Even if.
@@ -58,11 +71,14 @@
 - -든지/-든 | ending | Whether, or.
 - 든지/이든지/든/이든 | particle | Whichever, any.
 - -들 | suffix | Marks a plural.
+- -듯/-듯이 | ending | As, just like.
 - -라고/-으라고 | ending | Quotes a name, a statement or a command.
 - 라고/이라고/고 | particle | Marks a quotation.
+- -라는데/-다는데/-ㄴ다는데 | ending | They say that …, and.
 - 라도/이라도 | particle | Even if only; at least.
 - 란/이란 | particle | Introduces something to be defined.
 - 랑/이랑 | particle | And; with (casual).
+- -래/-래요 | ending | They say (a name or a command).
 - -러/-으러 | ending | To go or come in order to.
 - -려고/-으려고 | ending | In order to; intending to.
 - -려는/-으려는 | ending | Intending to (before a noun).
@@ -93,6 +109,7 @@
 - -씩 | suffix | Each, at a time.
 - -아/-어 | ending | Casual ending; also links to the next verb.
 - -아도/-어도/-라도 | ending | Even if; with 되다, "may".
+- -아라/-어라/-라 | ending | Plain command.
 - -아서/-어서/-라서 | ending | So, because; and then.
 - -아야/-어야 | ending | Only if; with 하다 or 되다, "must".
 - -아야지/-어야지 | ending | Should; shows a resolution.
@@ -101,12 +118,14 @@
 - -았었/-었었 | ending | A past state that no longer holds.
 - -야 | ending | Casual ending of "to be".
 - 야/아 | particle | Calls someone by name (casual); adds emphasis.
+- -어다/-아다 | ending | Do, and then take it somewhere.
 - 에 | particle | To a place, or at a place or time.
 - 에게/한테 | particle | To a person.
 - 에게서/한테서 | particle | From a person.
 - 에서/서 | particle | At the place of an action; from.
 - -예요/-에요 | ending | Polite ending of "to be".
 - 와/과 | particle | And; with.
+- -요 | ending | Makes a sentence polite.
 - 요 | particle | Makes a phrase polite.
 - -용 | suffix | For the use of.
 - -으나 | ending | But (formal).
@@ -117,7 +136,9 @@
 - 이다 | particle | To be; joins a noun to an ending.
 - -자 | ending | Let's (casual).
 - -자고 | ending | Quotes a suggestion.
+- -자는 | ending | That suggests (before a noun).
 - -자마자 | ending | As soon as.
+- -자면 | ending | If we are to.
 - -잖아/-잖아요 | ending | As you know.
 - '-적 | suffix | Relating to: "-ic", "-al".'
 - 조차 | particle | Even, not even.

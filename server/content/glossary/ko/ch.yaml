@@ -1,41 +1,85 @@
 - 차 | bound_noun | occasion; -th
 - 차 | noun | car; tea | 차로 가요.
 - 차갑다 | adjective | cold (to the touch) | 물이 차가워요.
+- 차근차근 | adverb | step by step
+- 차다 | verb | to be full; to kick
+- 차라리 | adverb | rather
+- 차량 | noun | vehicle
 - 차례 | noun | turn, order
+- 차분하다 | adjective | calm
+- 차이 | noun | difference
+- 착각 | noun | mistaken belief
 - 착하다 | adjective | good-natured | 동생이 착해요.
+- 찬물 | noun | cold water
+- 찬성 | noun | approval
 - 참 | adverb | truly; oh, by the way | 참 좋네요.
+- 참고 | noun | reference
+- 참다 | verb | to endure
 - 참석하다 | verb | to attend | 회의에 참석해요.
+- 참여 | noun | participation
 - 참치 | noun | tuna
+- 찻집 | noun | teahouse
 - 창고 | noun | storeroom
 - 창구 | noun | counter
 - 창문 | noun | window | 창문을 열어요.
+- 창업 | noun | starting a business
 - 찾다 | verb | to look for, to find; to withdraw | 지갑을 찾고 있어요.
+- 찾아가다 | verb | to go and visit
+- 찾아보다 | verb | to look up
+- 찾아오다 | verb | to come and visit
 - 채 | bound_noun | while still
 - 채소 | noun | vegetable | 채소를 많이 먹어요.
+- 채용 | noun | hiring
+- 채우다 | verb | to fill
 - 채팅 | noun | chat
 - 책 | noun | book | 책을 읽어요.
 - 책상 | noun | desk | 책상 위에 있어요.
+- 책임 | noun | responsibility
+- 책임자 | noun | person responsible
+- 책임지다 | verb | to take responsibility
+- 챙기다 | verb | to pack; to take care of
+- 처리 | noun | handling
 - 처음 | noun | first time, beginning | 한국은 처음이에요.
 - 처음 뵙겠습니다 | expression | how do you do | 처음 뵙겠습니다, 벤입니다.
 - 척 | bound_noun | pretence
 - 천 | numeral | thousand
+- 천장 | noun | ceiling
 - 천천히 | adverb | slowly | 천천히 드세요.
+- 첨부 | noun | attachment
 - 첨성대 | name | Cheomseongdae observatory
 - 첫 | determiner | first | 첫 수업이에요.
 - 첫날 | noun | first day
 - 첫째 | numeral | first
+- 청년 | noun | young person
 - 청소 | noun | cleaning
 - 청소하다 | verb | to clean | 방을 청소해요.
+- 청하다 | verb | to request
+- 체력 | noun | stamina
 - 체육관 | noun | gymnasium
+- 체크인 | noun | check-in
+- 체험 | noun | hands-on experience
 - 초 | bound_noun | second; beginning
+- 초급 | noun | beginner level
+- 초기 | noun | early stage
 - 초대 | noun | invitation
 - 초대하다 | verb | to invite | 집에 초대했어요.
+- 초등학교 | noun | primary school
+- 초등학생 | noun | primary school pupil
 - 초코/초콜릿 | noun | chocolate
 - 총 | determiner | in total
 - 총무 | noun | general affairs
+- 최고 | noun | the best
+- 최근 | noun | recently
+- 최대 | noun | maximum
+- 최대한 | adverb | as much as possible
+- 최선 | noun | one's best
+- 최소 | noun | minimum
+- 최소한 | adverb | at least
 - 최종 | noun | final
+- 추가 | noun | addition
 - 추다 | verb | to dance | 춤을 춰요.
 - 추석 | name | Chuseok, the harvest holiday
+- 추천 | noun | recommendation
 - 추천하다 | verb | to recommend | 메뉴를 추천해 주세요.
 - 축구 | noun | football | 축구를 해요.
 - 축제 | noun | festival
@@ -43,28 +87,42 @@
 - 축하하다 | verb | to congratulate | 생일 축하해요.
 - 춘천 | name | Chuncheon
 - 출구 | noun | exit | 이 번 출구로 나오세요.
+- 출국 | noun | leaving the country
 - 출근 | noun | going to work
 - 출근하다 | verb | to go to work | 아홉 시에 출근해요.
+- 출력 | noun | printing out
+- 출발 | noun | departure
 - 출발하다 | verb | to depart | 아홉 시에 출발해요.
+- 출석 | noun | attendance
+- 출시 | noun | launch
 - 출장 | noun | business trip | 출장을 가요.
+- 출판사 | noun | publisher
 - 춤 | noun | dance | 춤을 배워요.
 - 춥다 | adjective | cold (weather) | 밖이 추워요.
 - 충분하다 | adjective | enough | 시간이 충분해요.
+- 충분히 | adverb | sufficiently
 - 취미 | noun | hobby | 취미가 뭐예요?
+- 취소 | noun | cancellation
 - 취소하다 | verb | to cancel | 예약을 취소했어요.
 - 취업 | noun | getting a job
+- 취지 | noun | intent
 - 취직하다 | verb | to get a job
 - 측 | bound_noun | side, party
+- 측면 | noun | aspect
 - 층 | noun | floor, storey | 몇 층이에요?
 - 치과 | noun | dental clinic
 - 치다 | verb | to hit; to play (piano, tennis) | 피아노를 쳐요.
+- 치료 | noun | treatment
 - 치마 | noun | skirt | 치마를 샀어요.
 - 치우다 | verb | to tidy away | 책상을 치워요.
+- 치즈 | noun | cheese
 - 치킨 | noun | fried chicken
 - 친구 | noun | friend | 친구를 만나요.
 - 친절하다 | adjective | kind | 직원이 친절해요.
+- 친척 | noun | relative
 - 친하다 | adjective | close, friendly | 우리는 친해요.
 - 칠 | numeral | seven (Sino-Korean)
 - 칠월 | noun | July
 - 칠판 | noun | blackboard
 - 침대 | noun | bed | 침대가 편해요.
+- 칭찬 | noun | praise

@@ -1,50 +1,110 @@
 - 다 | adverb | all | 다 했어요.
+- 다가가다 | verb | to approach
 - 다녀오다 | verb | to go and come back | 부산에 다녀왔어요.
 - 다니다 | verb | to attend, to go regularly | 회사에 다녀요.
+- 다루다 | verb | to handle
 - 다르다 | adjective | different | 색이 달라요.
 - 다른 | determiner | other, different | 다른 색 있어요?
 - 다리 | noun | leg; bridge | 다리가 아파요.
 - 다만 | conjunction | only, however
 - 다섯 | numeral | five
+- 다소 | adverb | somewhat
 - 다시 | adverb | again | 다시 말해 주세요.
+- 다양하다 | adjective | various
 - 다음 | noun | next | 다음 역에서 내려요.
 - 다치다 | verb | to get hurt | 다리를 다쳤어요.
+- 다투다 | verb | to quarrel
+- 다행 | noun | good fortune
+- 다행히 | adverb | luckily
 - 닦다 | verb | to wipe, to brush | 이를 닦아요.
+- 단 | adverb | only, provided that
+- 단가 | noun | unit price
+- 단계 | noun | stage
+- 단골 | noun | regular customer
+- 단기 | noun | short term
+- 단순하다 | adjective | simple
 - 단어 | noun | word | 단어를 외워요.
+- 단점 | noun | weak point
+- 단짝 | noun | best friend
+- 단체 | noun | group
+- 단호하다 | adjective | firm
 - 닫다 | verb | to close | 창문을 닫아요.
+- 닫히다 | verb | to be closed
 - 달 | noun | month; moon | 한 달 배웠어요.
 - 달다 | adjective | sweet | 수박이 달아요.
 - 달다 | auxiliary | to ask someone to do for you (in 달라고)
+- 달라지다 | verb | to change
 - 달러 | bound_noun | dollar
+- 달리 | adverb | differently
 - 달리기 | noun | running
 - 달리다 | verb | to run; to depend on | 아침마다 달려요.
+- 닭갈비 | noun | spicy stir-fried chicken
+- 닭고기 | noun | chicken
+- 닮다 | verb | to resemble
+- 담그다 | verb | to soak; to make (kimchi)
+- 담다 | verb | to put in
 - 담당 | noun | being in charge
 - 담당자 | noun | person in charge
 - 담요 | noun | blanket
+- 답 | noun | answer
+- 답답하다 | adjective | frustrating, stuffy
+- 답변 | noun | reply
+- 답장 | noun | written reply
+- 당기다 | verb | to pull; to bring forward
+- 당분간 | adverb | for the time being
 - 당신 | pronoun | you (between spouses, or in writing)
+- 당연하다 | adjective | natural, obvious
+- 당연히 | adverb | naturally
+- 당일 | noun | that very day
+- 당장 | noun | right now
+- 당하다 | verb | to suffer
+- 당황 | noun | being flustered
+- 닿다 | verb | to reach
 - 대 | bound_noun | counter for machines; age group
+- 대개 | adverb | usually
 - 대구 | name | Daegu
+- 대기 | noun | waiting
 - 대기업 | noun | large company
+- 대다 | verb | to touch; to park; to give (a reason)
+- 대단하다 | adjective | great
+- 대답 | noun | answer
 - 대답하다 | verb | to answer | 크게 대답하세요.
 - 대로 | bound_noun | as, just as
 - 대리 | noun | assistant manager
+- 대문 | noun | front gate
+- 대부분 | noun | most
+- 대비 | noun | preparation; contrast
+- 대상 | noun | target, object
 - 대신 | noun | instead | 커피 대신 차를 마셔요.
+- 대안 | noun | alternative
+- 대응 | noun | response
 - 대전 | name | Daejeon
+- 대책 | noun | countermeasure
 - 대청소 | noun | big clean-up
+- 대체로 | adverb | generally
 - 대표 | noun | representative, CEO
 - 대하다 | verb | to be about (에 대해); to treat | 한국에 대해 배워요.
 - 대학 | noun | university
 - 대학교 | noun | university | 대학교에 다녀요.
 - 대학생 | noun | university student
 - 대학원 | noun | graduate school
+- 대화 | noun | conversation
 - 대회 | noun | contest
 - 댁 | noun | home (honorific)
 - 더 | adverb | more | 더 주세요.
 - 더럽다 | adjective | dirty | 손이 더러워요.
+- 더욱 | adverb | even more
+- 덕분 | noun | thanks to
 - 덜 | adverb | less | 덜 맵게 해 주세요.
+- 덜다 | verb | to lessen
 - 덥다 | adjective | hot (weather) | 오늘 더워요.
+- 덧붙이다 | verb | to add
 - 데 | bound_noun | place; case
+- 데려가다 | verb | to take (a person)
+- 데려오다 | verb | to bring (a person)
+- 데리다 | verb | to take along
 - 데스크 | noun | desk
+- 데이터 | noun | data
 - 도 | bound_noun | degree
 - 도구 | noun | tool
 - 도서관 | noun | library | 도서관에서 공부해요.
@@ -53,15 +113,25 @@
 - 도와드리다 | verb | to help (humble) | 뭘 도와드릴까요?
 - 도와주다 | verb | to help | 좀 도와주세요.
 - 도움 | noun | help | 도움이 필요해요.
+- 도입 | noun | introduction, adoption
+- 도자기 | noun | pottery
+- 도저히 | adverb | (not) possibly
 - 도전하다 | verb | to try, to take on
+- 도착 | noun | arrival
 - 도착하다 | verb | to arrive | 방금 도착했어요.
+- 독서 | noun | reading
 - 독일 | name | Germany
 - 돈 | noun | money | 돈이 없어요.
 - 돌다 | verb | to turn | 오른쪽으로 도세요.
+- 돌려받다 | verb | to get back
+- 돌려주다 | verb | to give back
+- 돌리다 | verb | to turn
 - 돌보다 | verb | to look after | 아이를 돌봐요.
 - 돌아가다 | verb | to go back | 고향에 돌아가요.
+- 돌아보다 | verb | to look back
 - 돌아오다 | verb | to come back | 내일 돌아와요.
 - 돕다 | verb | to help | 친구를 도와요.
+- 동 | noun | building number; neighbourhood
 - 동갑 | noun | same age
 - 동기 | noun | peer of the same intake; motive
 - 동네 | noun | neighbourhood | 우리 동네는 조용해요.
@@ -69,56 +139,86 @@
 - 동료 | noun | colleague | 동료와 점심을 먹어요.
 - 동물 | noun | animal | 동물을 좋아해요.
 - 동생 | noun | younger sibling | 동생은 학생이에요.
+- 동시 | noun | the same time
 - 동아리 | noun | student club
 - 동안 | noun | during, for | 한 시간 동안 잤어요.
+- 동의 | noun | agreement
+- 동호회 | noun | hobby club
 - 돼지고기 | noun | pork
 - 되다 | verb | to become; to work; to be allowed | 의사가 되고 싶어요.
+- 되도록 | adverb | as far as possible
 - 두 | determiner | two (before a counter) | 두 명이에요.
+- 두껍다 | adjective | thick
 - 두다 | auxiliary | to do in advance
 - 두다 | verb | to put, to leave | 집에 두고 왔어요.
+- 두렵다 | adjective | afraid
 - 두부 | noun | tofu
 - 두세 | determiner | two or three
 - 둘 | numeral | two
 - 둘러보다 | verb | to look around
 - 둘째 | numeral | second
 - 뒤 | noun | back; after | 건물 뒤에 있어요.
+- 뒤지다 | verb | to search through; to fall behind
+- 뒤쪽 | noun | the back
+- 뒷문 | noun | back door
+- 뒷자리 | noun | back seat
 - 드디어 | adverb | at last | 드디어 끝났어요.
 - 드라마 | noun | TV drama
+- 드러나다 | verb | to be revealed
 - 드럼 | noun | drums
 - 드리다 | auxiliary | to do for someone (humble) | 읽어 드릴게요.
 - 드리다 | verb | to give (humble) | 선물을 드렸어요.
+- 드물다 | adjective | rare
+- 드세요 | expression | please eat, please drink; do you eat? (honorific, from 드시다) | 많이 드세요.
 - 드시다 | verb | to eat, to drink (honorific) | 많이 드세요.
+- 든든하다 | adjective | reassuring
+- 듣기 | noun | listening
 - 듣다 | verb | to listen, to hear; to take (a class) | 음악을 들어요.
 - 들다 | verb | to hold; to cost; to enter | 가방을 들어요.
+- 들르다 | verb | to drop by
 - 들리다 | verb | to be heard | 잘 안 들려요.
 - 들어가다 | verb | to go in | 방에 들어가요.
 - 들어오다 | verb | to come in | 들어오세요.
+- 들이다 | verb | to let in; to spend
 - 듯 | bound_noun | as if
 - 등 | bound_noun | and so on; rank
 - 등록 | noun | registration
 - 등록금 | noun | tuition
 - 등산 | noun | hiking | 등산을 가요.
+- 등산화 | noun | hiking boots
 - 디자이너 | noun | designer
 - 디자인 | noun | design
+- 따님 | noun | daughter (honorific)
 - 따다 | verb | to pick; to obtain
 - 따뜻하다 | adjective | warm | 방이 따뜻해요.
 - 따라가다 | verb | to follow
 - 따라서 | conjunction | therefore
 - 따로 | adverb | separately | 따로 계산할게요.
 - 따르다 | verb | to follow; to pour
+- 따지다 | verb | to weigh up; to quibble
+- 딱 | adverb | exactly
 - 딸 | noun | daughter | 딸이 다섯 살이에요.
 - 딸기 | noun | strawberry
 - 때 | noun | time, when | 어릴 때 살았어요.
 - 때문 | bound_noun | because of | 비 때문에 늦었어요.
 - 떠나다 | verb | to leave | 내일 떠나요.
+- 떠오르다 | verb | to come to mind
 - 떠올리다 | verb | to recall
+- 떡 | noun | rice cake
 - 떡국 | noun | rice-cake soup
 - 떡볶이 | noun | spicy rice cakes
+- 떨리다 | verb | to tremble
 - 떨어뜨리다 | verb | to drop
 - 떨어지다 | verb | to fall; to run out; to fail | 컵이 떨어졌어요.
+- 떼다 | verb | to take off
 - 또 | adverb | again; also | 또 만나요.
 - 또는 | conjunction | or
+- 또한 | adverb | also
+- 똑같다 | adjective | exactly the same
+- 똑바로 | adverb | straight
 - 뛰다 | verb | to run, to jump | 뛰지 마세요.
 - 뜨겁다 | adjective | hot (to the touch) | 국이 뜨거워요.
+- 뜨다 | verb | to float; to open (eyes)
+- 뜯다 | verb | to tear open
 - 뜻 | noun | meaning | 무슨 뜻이에요?
 - 띄다 | verb | to be noticed

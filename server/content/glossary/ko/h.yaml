@@ -1,81 +1,161 @@
 - 하나 | numeral | one
+- 하나하나 | noun | one by one
 - 하늘 | noun | sky | 하늘이 파래요.
 - 하다 | auxiliary | completes a pattern such as -아야 하다 (must) or -려고 하다 (intend) | 지금 가야 해요.
 - 하다 | verb | to do | 지금 뭐 해요?
 - 하루 | noun | one day | 하루 쉬어요.
+- 하마터면 | adverb | almost
 - 하얗다 | adjective | white | 눈이 하얘요.
 - 하지만 | conjunction | but | 작아요. 하지만 좋아요.
 - 하회마을 | name | Hahoe Folk Village
 - 학과 | noun | department
 - 학교 | noun | school | 학교에 가요.
+- 학기 | noun | semester
 - 학년 | noun | school year
 - 학생 | noun | student | 저는 학생이에요.
+- 학생회 | noun | student council
+- 학습 | noun | learning
 - 학원 | noun | private academy
+- 학점 | noun | credit, grade
+- 학회 | noun | academic society
 - 한 | determiner | one (before a counter); about | 한 개 주세요.
 - 한강 | name | the Han River
+- 한계 | noun | limit
 - 한국 | name | Korea | 한국에 살아요.
 - 한국어 | noun | Korean language | 한국어를 배워요.
 - 한글 | noun | Hangul
+- 한꺼번에 | adverb | all at once
 - 한두 | determiner | one or two
 - 한라산 | name | Mount Halla
 - 한번 | adverb | once, just (try) | 한번 해 보세요.
 - 한복 | noun | hanbok, Korean dress
+- 한식 | noun | Korean food
+- 한여름 | noun | midsummer
 - 한옥 | noun | traditional Korean house
+- 한의원 | noun | Korean medicine clinic
+- 한편 | adverb | meanwhile
 - 할머니 | noun | grandmother | 할머니 댁에 가요.
 - 할아버지 | noun | grandfather | 할아버지는 건강하세요.
 - 할인 | noun | discount | 할인이 돼요?
 - 함께 | adverb | together | 가족과 함께 살아요.
 - 합격 | noun | passing
 - 합격하다 | verb | to pass (an exam) | 시험에 합격했어요.
+- 합의 | noun | agreement
+- 합치다 | verb | to combine
+- 항공 | noun | aviation
+- 항공사 | noun | airline
+- 항공편 | noun | flight
 - 항상 | adverb | always | 항상 바빠요.
+- 항의 | noun | protest
+- 해 | noun | sun; year; harm
 - 해결 | noun | solution
+- 해당 | noun | relevant, applicable
+- 해석 | noun | interpretation
 - 해외 | noun | overseas
 - 해운대 | name | Haeundae (in Busan)
+- 햄버거 | noun | hamburger
+- 햇볕 | noun | sunshine
+- 햇빛 | noun | sunlight
+- 행동 | noun | behaviour
+- 행복 | noun | happiness
 - 행복하다 | adjective | happy | 지금 행복해요.
 - 행사 | noun | event
+- 행사장 | noun | event venue
 - 허락 | noun | permission
 - 허리 | noun | waist, lower back | 허리가 아파요.
+- 헌 | determiner | old, worn
+- 헤매다 | verb | to wander
+- 헤어지다 | verb | to part
 - 헬스장 | noun | gym
+- 헷갈리다 | verb | to be confused
 - 현금 | noun | cash | 현금으로 낼게요.
+- 현실 | noun | reality
+- 현장 | noun | site, the field
+- 현재 | noun | present
+- 협력 | noun | cooperation
+- 협상 | noun | negotiation
+- 협의 | noun | consultation
+- 협조 | noun | cooperation
 - 형 | noun | older brother (of a man) | 형이 있어요.
+- 형식 | noun | form
+- 혜택 | noun | benefit
 - 호 | bound_noun | number (of a room)
 - 호떡 | noun | hotteok, a sweet pancake
 - 호선 | bound_noun | subway line
+- 호스 | noun | hose
 - 호스텔 | noun | hostel
 - 호주 | name | Australia
 - 호텔 | noun | hotel | 호텔을 예약해요.
 - 혹시 | adverb | by any chance | 혹시 펜 있어요?
+- 혼나다 | verb | to be scolded
+- 혼란 | noun | confusion
 - 혼자 | adverb | alone | 혼자 왔어요.
 - 홈페이지 | noun | website
+- 홍보 | noun | publicity
+- 홍삼 | noun | red ginseng
+- 화 | noun | anger
 - 화가 나다 | expression | to get angry | 정말 화가 났어요.
+- 화나다 | verb | to get angry
+- 화려하다 | adjective | showy, splendid
 - 화면 | noun | screen
 - 화상 | noun | video (call); burn
 - 화요일 | noun | Tuesday
 - 화장실 | noun | toilet, restroom | 화장실이 어디예요?
 - 화장품 | noun | cosmetics
+- 확대 | noun | expansion
+- 확보 | noun | securing
+- 확실하다 | adjective | certain
+- 확실히 | adverb | certainly
 - 확인 | noun | confirmation
 - 확인하다 | verb | to check | 메일을 확인하세요.
+- 환경 | noun | environment
+- 환급 | noun | refund (of tax)
 - 환불 | noun | refund | 환불하고 싶어요.
+- 환승 | noun | transfer
 - 환영회 | noun | welcome party
+- 환자 | noun | patient
 - 활동 | noun | activity
+- 활용 | noun | use
 - 회 | bound_noun | time, session
 - 회 | noun | raw fish
+- 회계 | noun | accounting
+- 회복 | noun | recovery
 - 회사 | noun | company | 회사에 다녀요.
 - 회사원 | noun | office worker | 저는 회사원이에요.
 - 회색 | noun | grey
 - 회식 | noun | team dinner | 오늘 회식이 있어요.
+- 회원 | noun | member
 - 회의 | noun | meeting | 회의가 있어요.
 - 회의실 | noun | meeting room
 - 회장 | noun | chairperson
 - 횟집 | noun | raw-fish restaurant
+- 효과 | noun | effect
+- 효율 | noun | efficiency
 - 후 | noun | after | 수업 후에 만나요.
+- 후기 | noun | review
 - 후배 | noun | junior (at school or work) | 후배를 도와줘요.
+- 후원 | noun | sponsorship
+- 후진 | noun | reversing
+- 후회 | noun | regret
+- 훌륭하다 | adjective | excellent
 - 훨씬 | adverb | much more | 이게 훨씬 커요.
 - 휴가 | noun | leave, holiday | 휴가를 가요.
+- 휴강 | noun | cancelled class
+- 휴게소 | noun | service area
 - 휴게실 | noun | staff lounge
 - 휴대폰/핸드폰 | noun | mobile phone | 휴대폰을 충전해요.
+- 휴식 | noun | rest
+- 휴일 | noun | day off
 - 휴지 | noun | tissue
+- 휴학 | noun | leave from school
+- 흐르다 | verb | to flow
 - 흐리다 | adjective | cloudy | 날이 흐려요.
+- 흔들리다 | verb | to shake
+- 흔하다 | adjective | common
 - 흘리다 | verb | to spill
+- 흠집 | noun | scratch
+- 희망 | noun | hope
 - 흰색 | noun | white
+- 흰옷 | noun | white clothes
+- 힘 | noun | strength
 - 힘들다 | adjective | hard, tiring | 일이 힘들어요.

@@ -2,12 +2,17 @@
 - 카페 | noun | café | 카페에서 만나요.
 - 칼국수 | noun | knife-cut noodles
 - 캐나다 | name | Canada
+- 캔 | noun | can
 - 캠프 | noun | camp
+- 캠핑장 | noun | campsite
+- 커튼 | noun | curtain
 - 커피 | noun | coffee | 커피를 마셔요.
 - 컴퓨터 | noun | computer | 컴퓨터를 켜요.
+- 컴퓨터실 | noun | computer room
 - 컵 | noun | cup | 컵이 깨졌어요.
 - 케이블카 | noun | cable car
 - 케이크 | noun | cake
+- 케이팝 | noun | K-pop
 - 켜다 | verb | to turn on | 불을 켜요.
 - 켤레 | bound_noun | pair (of shoes)
 - 코 | noun | nose | 코가 막혔어요.
@@ -20,5 +25,6 @@
 - 크다 | adjective | big; tall | 방이 커요.
 - 크리스마스 | name | Christmas
 - 키 | noun | height | 키가 커요.
+- 키오스크 | noun | kiosk
 - 키우다 | verb | to raise, to grow | 고양이를 키워요.
 - 킬로 | bound_noun | kilo

@@ -1,89 +1,141 @@
+- 마감 | noun | deadline; closing
+- 마땅하다 | adjective | proper
+- 마련 | noun | arranging
 - 마르다 | verb | to dry; to be thirsty; to be thin
 - 마리 | bound_noun | counter for animals | 개가 두 마리예요.
+- 마무리 | noun | finishing
 - 마스크 | noun | mask
 - 마시다 | verb | to drink | 물을 마셔요.
+- 마을 | noun | village
 - 마음 | noun | heart, mind | 마음이 편해요.
 - 마음에 들다 | expression | to like, to be to one's liking | 이 옷이 마음에 들어요.
+- 마이크 | noun | microphone
 - 마지막 | noun | last | 마지막 버스예요.
+- 마찬가지 | noun | the same
 - 마치다 | verb | to finish | 일을 마쳤어요.
+- 마침 | adverb | just in time
 - 마케팅 | noun | marketing
 - 마트 | noun | supermarket | 마트에서 샀어요.
 - 마포 | name | Mapo (in Seoul)
 - 마흔 | numeral | forty
+- 막 | adverb | just; wildly
+- 막다 | verb | to block
+- 막상 | adverb | when it comes to it
+- 막차 | noun | last bus or train
 - 막히다 | verb | to be blocked | 길이 막혀요.
 - 만 | bound_noun | after (a period); worth
 - 만 | numeral | ten thousand
 - 만나다 | verb | to meet | 친구를 만나요.
 - 만들다 | verb | to make | 김밥을 만들어요.
+- 만약 | noun | if
+- 만족 | noun | satisfaction
+- 만지다 | verb | to touch
 - 만큼 | bound_noun | as much as
 - 많다 | adjective | many, much | 사람이 많아요.
 - 많이 | adverb | a lot | 많이 먹었어요.
 - 말 | noun | words, speech; end; horse | 말이 빨라요.
 - 말다 | auxiliary | don't; to stop | 걱정하지 마세요.
+- 말리다 | verb | to dry; to dissuade
 - 말씀 | noun | words (honorific or humble) | 말씀 감사합니다.
 - 말씀드리다 | verb | to tell (humble) | 내일 말씀드릴게요.
 - 말씀하다 | verb | to say (honorific) | 편하게 말씀하세요.
+- 말하기 | noun | speaking
 - 말하다 | verb | to say, to speak | 천천히 말해 주세요.
 - 맑다 | adjective | clear | 하늘이 맑아요.
 - 맛 | noun | taste | 맛이 어때요?
 - 맛없다 | adjective | not tasty | 이 빵은 맛없어요.
 - 맛있다 | adjective | delicious | 정말 맛있어요.
+- 망설이다 | verb | to hesitate
 - 맞다 | verb | to be right; to fit; to be hit | 네, 맞아요.
+- 맞추다 | verb | to match, to adjust
 - 맡기다 | verb | to leave with, to entrust | 짐을 맡길게요.
 - 맡다 | verb | to take charge of | 발표를 맡았어요.
+- 매년 | noun | every year
 - 매니저 | noun | manager
+- 매달 | noun | every month
+- 매력 | noun | charm
+- 매번 | adverb | every time
 - 매우 | adverb | very | 매우 중요합니다.
 - 매일 | adverb | every day | 매일 운동해요.
 - 매장 | noun | store
 - 매주 | adverb | every week | 매주 만나요.
+- 매출 | noun | sales revenue
 - 맥주 | noun | beer | 맥주 한 병 주세요.
 - 맨 | determiner | the very
 - 맵다 | adjective | spicy | 김치가 매워요.
 - 머리 | noun | head; hair | 머리가 아파요.
+- 머무르다/머물다 | verb | to stay
 - 먹다 | verb | to eat | 밥을 먹어요.
 - 먼저 | adverb | first | 먼저 가세요.
 - 멀다 | adjective | far | 집이 멀어요.
 - 멀리 | adverb | far
+- 멀미 | noun | motion sickness
+- 멀미약 | noun | travel-sickness medicine
 - 멈추다 | verb | to stop | 기계가 멈췄어요.
 - 멋있다 | adjective | stylish, cool | 옷이 멋있어요.
+- 멋지다 | adjective | wonderful
 - 메뉴 | noun | menu; dish | 메뉴 좀 주세요.
+- 메모 | noun | note
+- 메시지 | noun | message
 - 멕시코 | name | Mexico
 - 며칠 | noun | what date; a few days | 오늘 며칠이에요?
+- 면 | noun | side, aspect; noodles
 - 면접 | noun | job interview | 면접을 봐요.
 - 면접관 | noun | interviewer
 - 면허 | noun | licence
 - 명 | bound_noun | counter for people | 네 명이에요.
 - 명동 | name | Myeongdong (in Seoul)
+- 명절 | noun | traditional holiday
+- 명확하다 | adjective | clear
 - 몇 | determiner | how many; a few | 몇 시예요?
+- 모금 | noun | fundraising; sip
+- 모니터 | noun | monitor
 - 모두 | adverb | all, everyone | 모두 왔어요.
 - 모든 | determiner | all, every | 모든 방이 찼어요.
+- 모래 | noun | sand
 - 모레 | noun | the day after tomorrow | 모레 출발해요.
 - 모르다 | verb | to not know | 잘 모르겠어요.
+- 모습 | noun | appearance
 - 모시다 | verb | to accompany, to serve (honorific)
+- 모양 | noun | shape
 - 모으다 | verb | to collect, to save | 돈을 모아요.
 - 모이다 | verb | to gather | 한 시에 모여요.
 - 모임 | noun | gathering
 - 모자 | noun | hat | 모자를 써요.
+- 모집 | noun | recruitment
 - 목 | noun | neck, throat | 목이 아파요.
 - 목소리 | noun | voice
 - 목요일 | noun | Thursday
 - 목이 마르다 | expression | to be thirsty | 목이 말라요.
+- 목적 | noun | purpose
 - 목적지 | noun | destination
+- 목표 | noun | goal
+- 몰리다 | verb | to crowd; to be driven
 - 몸 | noun | body | 몸이 안 좋아요.
+- 몹시 | adverb | terribly
 - 못 | adverb | cannot | 술을 못 마셔요.
 - 못하다 | auxiliary | cannot; to be poor at | 가지 못했어요.
 - 못하다 | verb | to be poor at | 노래를 못해요.
 - 무겁다 | adjective | heavy | 가방이 무거워요.
 - 무게 | noun | weight
 - 무료 | noun | free of charge | 입장은 무료예요.
+- 무릎 | noun | knee
+- 무리 | noun | strain; too much
+- 무리하다 | adjective | unreasonable; to overdo
+- 무사히 | adverb | safely
 - 무섭다 | adjective | scary; scared | 개가 무서워요.
 - 무슨 | determiner | what, what kind of | 무슨 일이에요?
 - 무엇 | pronoun | what | 무엇을 드릴까요?
 - 무역 | noun | trade
+- 무조건 | adverb | unconditionally
+- 무척 | adverb | very
 - 묵다 | verb | to stay (overnight)
+- 묶다 | verb | to tie
 - 문 | noun | door | 문을 닫으세요.
 - 문법 | noun | grammar
+- 문의 | noun | enquiry
 - 문자 | noun | text message | 문자를 보내요.
+- 문장 | noun | sentence
 - 문제 | noun | problem; question | 문제가 생겼어요.
 - 문화 | noun | culture | 한국 문화를 배워요.
 - 묻다 | verb | to ask; to stain | 길을 물었어요.
@@ -95,12 +147,20 @@
 - 물어보다 | verb | to ask | 직원에게 물어보세요.
 - 뭐 | pronoun | what; something | 이게 뭐예요?
 - 미국 | name | the United States
+- 미래 | noun | future
+- 미루다 | verb | to postpone
 - 미리 | adverb | in advance | 미리 예약하세요.
 - 미안 | noun | sorry (casual)
 - 미안하다 | adjective | sorry | 정말 미안해요.
+- 미용사 | noun | hairdresser
 - 미용실 | noun | hair salon
+- 미처 | adverb | (not) in time
+- 미치다 | verb | to reach, to affect; to go mad
 - 미터 | bound_noun | metre
 - 미팅 | noun | meeting
+- 민박 | noun | guesthouse
 - 민속촌 | noun | folk village
 - 믿다 | verb | to believe, to trust | 저를 믿으세요.
+- 밀다 | verb | to push
+- 밀리다 | verb | to be pushed back; to pile up
 - 및 | conjunction | and (formal)

@@ -3,29 +3,48 @@
 - 나누다 | verb | to share, to divide | 피자를 나눠요.
 - 나다 | verb | to come out, to occur | 소리가 나요.
 - 나라 | noun | country | 어느 나라에서 왔어요?
+- 나르다 | verb | to carry
 - 나름 | bound_noun | in one's own way
+- 나머지 | noun | the rest
 - 나무 | noun | tree, wood | 나무가 많아요.
 - 나쁘다 | adjective | bad | 기분이 나빠요.
+- 나서다 | verb | to step forward
+- 나아지다 | verb | to improve
 - 나오다 | verb | to come out | 음식이 나왔어요.
 - 나이 | noun | age | 나이가 같아요.
 - 나중 | noun | later | 나중에 봐요.
+- 나타나다 | verb | to appear
+- 난방비 | noun | heating bill
 - 날 | noun | day | 좋은 날이에요.
 - 날씨 | noun | weather | 날씨가 좋아요.
 - 날짜 | noun | date | 날짜를 정해요.
+- 남 | noun | other people
+- 남기다 | verb | to leave behind
 - 남다 | verb | to remain | 음식이 남았어요.
 - 남동생 | noun | younger brother
 - 남산 | name | Namsan (a hill in Seoul)
+- 남이섬 | name | Nami Island
 - 남자 | noun | man | 저 남자는 누구예요?
 - 남편 | noun | husband | 제 남편이에요.
+- 납기 | noun | delivery date
+- 납품 | noun | supply of goods
 - 낫다 | adjective | better
 - 낫다 | verb | to get better; to be better | 감기가 나았어요.
 - 낮 | noun | daytime | 낮에는 더워요.
 - 낮다 | adjective | low | 의자가 낮아요.
+- 낮추다 | verb | to lower
+- 낯설다 | adjective | unfamiliar
+- 낳다 | verb | to give birth; to produce
 - 내 | bound_noun | within
+- 내내 | adverb | throughout
 - 내년 | noun | next year | 내년에 결혼해요.
+- 내놓다 | verb | to put out
 - 내다 | verb | to pay; to hand in; to put out | 제가 낼게요.
 - 내려가다 | verb | to go down | 계단으로 내려가요.
+- 내려오다 | verb | to come down
 - 내리다 | verb | to get off; to fall; to lower | 여기서 내려요.
+- 내복 | noun | thermal underwear
+- 내부 | noun | inside
 - 내용 | noun | content
 - 내일 | noun | tomorrow | 내일 만나요.
 - 냄새 | noun | smell | 냄새가 좋아요.
@@ -33,29 +52,42 @@
 - 냉장고 | noun | refrigerator | 냉장고에 넣어요.
 - 너 | pronoun | you (casual) | 너 어디야?
 - 너무 | adverb | too; very | 너무 커요.
+- 너무나 | adverb | so very
 - 너희 | pronoun | you all (casual)
+- 넉넉하다 | adjective | ample
 - 넓다 | adjective | wide, spacious | 거실이 넓어요.
+- 넓히다 | verb | to widen
+- 넘기다 | verb | to hand over; to pass
 - 넘다 | verb | to exceed, to go over
+- 넘어가다 | verb | to move on; to let pass
 - 넘어지다 | verb | to fall over | 길에서 넘어졌어요.
+- 넘치다 | verb | to overflow
 - 넣다 | verb | to put in | 가방에 넣어요.
 - 네 | determiner | four (before a counter) | 네 잔 주세요.
 - 네 | interjection | yes | 네, 맞아요.
 - 넷 | numeral | four
 - 년 | bound_noun | year | 일 년 살았어요.
+- 노란색 | noun | yellow
 - 노랗다 | adjective | yellow | 바나나가 노래요.
 - 노래 | noun | song | 노래를 불러요.
 - 노래방 | noun | karaoke room
+- 노력 | noun | effort
 - 노력하다 | verb | to make an effort | 더 노력할게요.
 - 노트 | noun | notebook
 - 노트북 | noun | laptop | 노트북을 가져와요.
 - 녹음하다 | verb | to record
 - 녹차 | noun | green tea
+- 논문 | noun | thesis, paper
+- 논의 | noun | discussion
 - 놀다 | verb | to play, to hang out | 친구하고 놀아요.
 - 놀라다 | verb | to be surprised | 깜짝 놀랐어요.
+- 놀랍다 | adjective | surprising
+- 놀이 | noun | play, game
 - 놀이터 | noun | playground
 - 농구 | noun | basketball
 - 농장 | noun | farm
 - 높다 | adjective | high | 산이 높아요.
+- 높이다 | verb | to raise
 - 놓다 | auxiliary | to do and leave so
 - 놓다 | verb | to put down | 여기 놓으세요.
 - 놓치다 | verb | to miss | 버스를 놓쳤어요.
@@ -63,10 +95,21 @@
 - 누나 | noun | older sister (of a man) | 누나는 회사원이에요.
 - 누르다 | verb | to press | 버튼을 누르세요.
 - 눈 | noun | eye; snow | 눈이 와요.
+- 눈높이 | noun | eye level
+- 눈물 | noun | tears
 - 눈에 띄다 | expression | to stand out | 빨간색이 눈에 띄어요.
 - 눕다 | verb | to lie down | 침대에 누워요.
+- 뉴스 | noun | news
 - 뉴질랜드 | name | New Zealand
 - 느끼다 | verb | to feel | 차이를 느꼈어요.
+- 느낌 | noun | feeling
 - 느리다 | adjective | slow | 인터넷이 느려요.
+- 늘 | adverb | always
+- 늘다 | verb | to increase, to improve
+- 늘리다 | verb | to increase something
+- 늘어나다 | verb | to grow
+- 능력 | noun | ability
 - 늦다 | verb | to be late | 늦어서 미안해요.
+- 늦어지다 | verb | to be delayed
+- 늦추다 | verb | to delay
 - 님 | bound_noun | Mr, Ms (honorific)

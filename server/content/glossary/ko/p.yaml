@@ -1,32 +1,67 @@
+- 파다 | verb | to dig
 - 파란색 | noun | blue
 - 파랗다 | adjective | blue | 하늘이 파래요.
+- 파스 | noun | pain-relief patch
 - 파스타 | noun | pasta
+- 파악 | noun | grasp
+- 파일 | noun | file
+- 파출소 | noun | police box
 - 파티 | noun | party
+- 판단 | noun | judgement
 - 판매 | noun | sales
 - 팔 | noun | arm | 팔을 다쳤어요.
 - 팔 | numeral | eight (Sino-Korean)
 - 팔다 | verb | to sell | 우산 팔아요?
+- 팔리다 | verb | to be sold
 - 팔월 | noun | August
+- 팔천 | numeral | eight thousand
 - 팝콘 | noun | popcorn
+- 팟캐스트 | noun | podcast
 - 퍼센트 | bound_noun | percent
 - 펜 | noun | pen
+- 펜션 | noun | holiday cottage
 - 편 | bound_noun | side; tendency; counter for films
 - 편리하다 | adjective | convenient | 교통이 편리해요.
+- 편안하다 | adjective | comfortable
 - 편의점 | noun | convenience store | 편의점이 가까워요.
+- 편지 | noun | letter
+- 편집장 | noun | chief editor
+- 편찮다 | adjective | ill (honorific)
 - 편하다 | adjective | comfortable, easy | 신발이 편해요.
+- 평가 | noun | evaluation
+- 평균 | noun | average
+- 평생 | noun | lifetime
 - 평소 | noun | usual times
 - 평일 | noun | weekday | 평일에는 바빠요.
+- 평점 | noun | rating
+- 평평하다 | adjective | flat
+- 포기 | noun | giving up
 - 포스터 | noun | poster
+- 포장 | noun | packaging; takeaway
 - 포토샵 | name | Photoshop
+- 포함 | noun | inclusion
+- 폴더 | noun | folder
 - 표 | noun | ticket; table | 표를 샀어요.
+- 표지 | noun | cover
+- 표현 | noun | expression
+- 푹 | adverb | deeply, soundly
+- 풀다 | verb | to solve; to untie
+- 풀리다 | verb | to be resolved
+- 품질 | noun | quality
 - 프랑스 | name | France
 - 프런트 | noun | front desk
 - 프로그래머 | noun | programmer
 - 프로그램 | noun | programme
+- 프로젝트 | noun | project
 - 프린터 | noun | printer
 - 피곤하다 | adjective | tired | 오늘 피곤해요.
+- 피다 | verb | to bloom
+- 피시방 | noun | internet café
 - 피아노 | noun | piano
 - 피우다 | verb | to smoke | 담배를 안 피워요.
+- 피하다 | verb | to avoid
+- 피해 | noun | damage
 - 필기 | noun | note-taking
 - 필수 | noun | a must
+- 필요 | noun | need
 - 필요하다 | adjective | necessary, needed | 여권이 필요해요.

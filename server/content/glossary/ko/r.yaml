@@ -1,6 +1,11 @@
 - 라디오 | noun | radio
 - 라면 | noun | instant noodles | 라면을 끓여요.
+- 런던 | name | London
 - 렌터카 | noun | rental car
+- 로고 | noun | logo
 - 로그인 | noun | login
 - 룸메이트 | noun | roommate
 - 리 | bound_noun | reason (in -ㄹ 리 없다)
+- 리더 | noun | leader
+- 리조트 | noun | resort
+- 링크 | noun | link

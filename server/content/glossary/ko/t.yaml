@@ -1,21 +1,39 @@
 - 타다 | verb | to ride, to take; to burn | 버스를 타요.
+- 타당하다 | adjective | valid
+- 탓 | noun | fault, blame
 - 태권도 | noun | taekwondo
+- 태도 | noun | attitude
+- 태블릿 | noun | tablet
 - 태어나다 | verb | to be born | 부산에서 태어났어요.
+- 태풍 | noun | typhoon
 - 택배 | noun | parcel delivery
 - 택시 | noun | taxi | 택시를 불러요.
+- 택시비 | noun | taxi fare
 - 터 | bound_noun | expectation (in -ㄹ 텐데)
 - 터미널 | noun | terminal
 - 테니스 | noun | tennis
+- 텔레비전 | noun | television
+- 토론 | noun | debate
+- 토론자 | noun | panellist
 - 토요일 | noun | Saturday
 - 토픽 | name | TOPIK, the Korean proficiency test
+- 통계 | noun | statistics
 - 통역 | noun | interpreting
+- 통영 | name | Tongyeong
+- 통하다 | verb | to go through; to be understood
 - 통화 | noun | phone call
 - 퇴근 | noun | leaving work
 - 퇴근하다 | verb | to leave work | 여섯 시에 퇴근해요.
+- 투어 | noun | tour
+- 투자 | noun | investment
+- 투표 | noun | vote
+- 트럭 | noun | truck
 - 트레이너 | noun | trainer
 - 특별하다 | adjective | special | 특별한 날이에요.
+- 특징 | noun | characteristic
 - 특히 | adverb | especially | 특히 밤에 예뻐요.
 - 틀다 | verb | to turn on, to play | 음악을 틀어요.
 - 틀리다 | verb | to be wrong | 답이 틀렸어요.
 - 팀 | noun | team | 우리 팀이에요.
+- 팀원 | noun | team member
 - 팀장 | noun | team leader | 팀장님께 보고해요.

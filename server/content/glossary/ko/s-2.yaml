@@ -1,83 +1,10 @@
-- 사 | numeral | four (Sino-Korean)
-- 사과 | noun | apple; apology | 사과 세 개 주세요.
-- 사과하다 | verb | to apologise | 먼저 사과했어요.
-- 사다 | verb | to buy | 우유를 샀어요.
-- 사람 | noun | person | 사람이 많아요.
-- 사랑하다 | verb | to love | 가족을 사랑해요.
-- 사무실 | noun | office | 사무실에 있어요.
-- 사십 | numeral | forty (Sino-Korean)
-- 사용 | noun | use
-- 사용법 | noun | how to use
-- 사용하다 | verb | to use | 이거 사용해도 돼요?
-- 사월 | noun | April
-- 사이 | noun | between; relationship | 사이가 좋아요.
-- 사이즈 | noun | size
-- 사장 | noun | company president, owner | 사장님 계세요?
-- 사전 | noun | dictionary; in advance | 사전을 찾아요.
-- 사진 | noun | photo | 사진을 찍어요.
-- 산 | noun | mountain | 산에 가요.
-- 산책하다 | verb | to take a walk | 공원에서 산책해요.
-- 살 | bound_noun | years of age | 스무 살이에요.
-- 살다 | verb | to live | 서울에 살아요.
-- 삼 | numeral | three (Sino-Korean)
-- 삼겹살 | noun | pork belly
-- 삼십 | numeral | thirty (Sino-Korean)
-- 삼월 | noun | March
-- 상 | noun | prize; table
-- 상담 | noun | consultation
-- 상자 | noun | box | 상자를 열어요.
-- 상품 | noun | product
-- 새 | determiner | new | 새 신발을 샀어요.
-- 새로 | adverb | newly | 새로 샀어요.
-- 새롭다 | adjective | new | 새로운 일을 해요.
-- 새벽 | noun | dawn, small hours | 새벽에 일어났어요.
-- 새해 | noun | new year
-- 색 | noun | colour | 무슨 색이에요?
-- 색깔 | noun | colour
-- 생각 | noun | thought | 좋은 생각이에요.
-- 생각하다 | verb | to think | 저도 그렇게 생각해요.
-- 생기다 | verb | to come about; to look | 문제가 생겼어요.
-- 생선 | noun | fish (as food) | 생선을 좋아해요.
-- 생일 | noun | birthday | 생일이 언제예요?
-- 생활 | noun | life, living | 한국 생활이 어때요?
-- 생활비 | noun | living costs
-- 샤워 | noun | shower
-- 샴푸 | noun | shampoo
-- 서다 | verb | to stand; to stop | 줄을 서세요.
-- 서로 | adverb | each other | 서로 도와요.
-- 서류 | noun | document | 서류를 내요.
-- 서른 | numeral | thirty
-- 서비스 | noun | service; free extra
-- 서울 | name | Seoul
-- 서울역 | name | Seoul Station
-- 서점 | noun | bookshop
-- 선물 | noun | gift | 선물을 받았어요.
-- 선배 | noun | senior (at school or work) | 학교 선배예요.
-- 선생님 | noun | teacher; sir, ma'am | 선생님, 질문 있어요.
-- 설거지 | noun | washing-up
-- 설날 | name | Lunar New Year's Day
-- 설명 | noun | explanation
-- 설명하다 | verb | to explain | 다시 설명해 주세요.
-- 설탕 | noun | sugar | 설탕은 빼 주세요.
-- 성함 | noun | name (honorific) | 성함이 어떻게 되세요?
-- 세 | bound_noun | years of age
-- 세 | determiner | three (before a counter) | 세 시에 만나요.
-- 세탁기 | noun | washing machine
-- 세탁실 | noun | laundry room
-- 센터 | noun | centre
-- 셋 | numeral | three
-- 셋째 | numeral | third
-- 소감 | noun | impressions
-- 소개 | noun | introduction
-- 소개하다 | verb | to introduce | 친구를 소개할게요.
-- 소금 | noun | salt | 소금을 넣어요.
-- 소리 | noun | sound | 소리가 커요.
-- 소풍 | noun | picnic
-- 소화기 | noun | fire extinguisher
-- 속 | noun | inside
-- 속초 | name | Sokcho
-- 손 | noun | hand | 손을 씻으세요.
 - 손님 | noun | customer, guest | 손님이 왔어요.
+- 손실 | noun | loss
+- 손짓 | noun | gesture
+- 손해 | noun | damage, loss
+- 솔직하다 | adjective | frank
+- 솔직히 | adverb | frankly
+- 송구하다 | adjective | very sorry (formal)
 - 송이 | bound_noun | counter for flowers
 - 쇼핑 | noun | shopping
 - 수 | bound_noun | way, possibility (in -ㄹ 수 있다) | 할 수 있어요.
@@ -86,74 +13,149 @@
 - 수강 | noun | taking a course
 - 수건 | noun | towel | 수건 좀 주세요.
 - 수고하다 | verb | to work hard, to take trouble | 수고하셨습니다.
+- 수단 | noun | means
+- 수량 | noun | quantity
+- 수료 | noun | completing a course
 - 수리 | noun | repair
+- 수리비 | noun | repair cost
+- 수박 | noun | watermelon
+- 수수료 | noun | fee
 - 수업 | noun | class, lesson | 수업이 있어요.
 - 수영 | noun | swimming | 수영을 배워요.
+- 수요 | noun | demand
 - 수요일 | noun | Wednesday
 - 수원 | name | Suwon
+- 수익 | noun | profit
+- 수정 | noun | revision
+- 수준 | noun | level
+- 수치 | noun | figure
 - 수학 | noun | mathematics
+- 숙박 | noun | lodging
+- 숙박비 | noun | room charge
 - 숙소 | noun | accommodation | 숙소가 깨끗해요.
+- 숙이다 | verb | to bow (the head)
 - 숙제 | noun | homework | 숙제를 해요.
+- 순간 | noun | moment
+- 순서 | noun | order
+- 순하다 | adjective | mild
 - 숟가락 | noun | spoon | 숟가락 주세요.
 - 술 | noun | alcohol | 술은 안 마셔요.
+- 숨 | noun | breath
+- 숫자 | noun | number
 - 숲 | noun | forest
 - 숲길 | noun | forest path
 - 쉬다 | verb | to rest | 집에서 쉬어요.
 - 쉰 | numeral | fifty
+- 쉼터 | noun | rest area
 - 쉽다 | adjective | easy | 시험이 쉬웠어요.
+- 스마트폰 | noun | smartphone
 - 스무 | determiner | twenty (before a counter)
 - 스물 | numeral | twenty
+- 스스로 | adverb | by oneself
 - 스웨터 | noun | sweater
 - 스키 | noun | skiing
+- 스터디 | noun | study group
+- 스트레스 | noun | stress
+- 스트레칭 | noun | stretching
+- 스티커 | noun | sticker
 - 스페인어 | noun | Spanish language
 - 스포츠 | noun | sports
 - 슬프다 | adjective | sad | 영화가 슬퍼요.
 - 습관 | noun | habit
+- 승강장 | noun | platform
+- 승객 | noun | passenger
 - 승무원 | noun | flight attendant
+- 승인 | noun | approval
+- 승진 | noun | promotion
 - 시 | bound_noun | o'clock | 지금 두 시예요.
 - 시간 | noun | time; hour | 시간이 없어요.
 - 시간을 내다 | expression | to make time | 시간을 내 주세요.
+- 시간표 | noun | timetable
 - 시계 | noun | clock, watch | 시계를 봐요.
+- 시골 | noun | countryside
 - 시급 | noun | hourly pay
+- 시기 | noun | period, timing
 - 시끄럽다 | adjective | noisy | 밖이 시끄러워요.
+- 시내 | noun | city centre
+- 시대 | noun | era
+- 시도 | noun | attempt
+- 시범 | noun | trial; demonstration
+- 시선 | noun | gaze
+- 시설 | noun | facility
+- 시스템 | noun | system
+- 시안 | noun | draft design
 - 시원하다 | adjective | cool, refreshing | 바람이 시원해요.
 - 시월 | noun | October
 - 시작 | noun | start
 - 시작하다 | verb | to start | 수업을 시작해요.
 - 시장 | noun | market | 시장에 가요.
+- 시점 | noun | point in time
+- 시차 | noun | time difference
 - 시청 | noun | city hall
 - 시키다 | verb | to order; to make someone do | 치킨을 시켜요.
+- 시행 | noun | enforcement
 - 시험 | noun | exam | 시험을 봐요.
+- 시험장 | noun | exam venue
 - 식 | bound_noun | way, style
 - 식당 | noun | restaurant | 식당에서 먹어요.
+- 식비 | noun | food costs
+- 식빵 | noun | sliced bread
 - 식사 | noun | meal | 식사하셨어요?
+- 식품 | noun | food product
+- 신경 | noun | nerve; attention
 - 신경 쓰다/신경을 쓰다 | expression | to care about, to pay attention | 신경 쓰지 마세요.
+- 신고 | noun | report
 - 신나다 | verb | to be excited
 - 신다 | verb | to wear (shoes, socks) | 운동화를 신어요.
+- 신뢰 | noun | trust
+- 신문 | noun | newspaper
 - 신발 | noun | shoes | 신발을 벗어요.
 - 신부 | noun | bride
 - 신분증 | noun | ID card
+- 신선하다 | adjective | fresh
+- 신입 | noun | new recruit
 - 신입생 | noun | new student
+- 신중하다 | adjective | cautious
 - 신청 | noun | application
 - 신청서 | noun | application form
+- 신청자 | noun | applicant
 - 신청하다 | verb | to apply for | 수업을 신청했어요.
 - 신촌 | name | Sinchon (in Seoul)
+- 싣다 | verb | to load
 - 실내 | noun | indoors
+- 실력 | noun | skill
 - 실례합니다 | expression | excuse me | 실례합니다, 길 좀 물을게요.
+- 실망 | noun | disappointment
+- 실수 | noun | mistake
+- 실은 | adverb | in fact
+- 실적 | noun | results
+- 실제 | noun | reality
+- 실제로 | adverb | actually
+- 실패 | noun | failure
+- 실험 | noun | experiment
 - 싫다 | adjective | disliked, unwanted | 비가 싫어요.
 - 싫어하다 | verb | to dislike | 오이를 싫어해요.
+- 심각하다 | adjective | serious
 - 심사 | noun | screening, judging
 - 심심하다 | adjective | bored | 집에 있으면 심심해요.
+- 심야 | noun | late night
+- 심하다 | adjective | severe
 - 십 | numeral | ten (Sino-Korean)
+- 십만 | numeral | hundred thousand
 - 십이월 | noun | December
 - 십일월 | noun | November
 - 싶다 | auxiliary | to want to (after -고) | 집에 가고 싶어요.
 - 싸다 | adjective | cheap | 과일이 싸요.
+- 싸다 | verb | to pack
 - 싸우다 | verb | to fight | 동생과 싸웠어요.
+- 쌓다 | verb | to pile up, to build
+- 쌓이다 | verb | to pile up
 - 쏟다 | verb | to spill
+- 쓰기 | noun | writing
 - 쓰다 | adjective | bitter | 약이 써요.
 - 쓰다 | verb | to write; to use; to wear (a hat, glasses) | 이름을 쓰세요.
 - 쓰레기 | noun | rubbish | 쓰레기를 버려요.
+- 쓰레기봉투 | noun | rubbish bag
 - 쓰이다 | verb | to be used; to be written
 - 씨 | bound_noun | Mr, Ms (after a name) | 민수 씨, 안녕하세요.
 - 씻다 | verb | to wash | 손을 씻어요.

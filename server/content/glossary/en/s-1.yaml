@@ -1,5 +1,7 @@
 - sad | adjective | 슬픈 | It's a sad story.
+- sadly | adverb | 안타깝게도
 - safe | adjective | 안전한 | Is it safe here?
+- safely | adverb | 안전하게
 - safety | noun | 안전
 - salad | noun | 샐러드 | A green salad, please.
 - salary | noun | 급여 | The salary is good.
@@ -9,61 +11,110 @@
 - salty | adjective | 짠 | The soup is salty.
 - same | adjective | 같은 | We're in the same class.
 - sample | noun | 견본, 표본
+- sandal | noun | 샌들
 - sandwich | noun | 샌드위치 | I made a sandwich.
+- satisfied | adjective | 만족한
 - Saturday | name | 토요일
+- sauce | noun | 소스
 - save | verb | 아끼다, 저축하다; 저장하다; 구하다 | It saves time.
+- saving | noun | 절약; (savings) 저축
 - say | verb | 말하다 | Say it again.
+- scale | noun | 규모; 저울
+- scam | noun | 사기
+- scare | verb | 겁주다
+- scared | adjective | 겁먹은
 - schedule | noun | 일정 | Check the schedule.
+- schedule | verb | 일정을 잡다
+- scholarship | noun | 장학금
 - school | noun | 학교 | I walk to school.
 - science | noun | 과학 | I teach science.
+- scope | noun | 범위
+- score | noun | 점수
+- score | verb | 득점하다
+- scratch | noun | 긁힌 자국
+- scratch | verb | 긁다
 - screen | noun | 화면 | The screen is broken.
 - sea | noun | 바다 | I swim in the sea.
+- search | noun | 검색
+- search | verb | 찾다
+- seasick | adjective | 뱃멀미하는
 - season | noun | 계절; 시즌 | Fall is my favorite season.
 - seat | noun | 자리, 좌석 | Is this seat free?
 - second | numeral | 두 번째; 초
+- second-hand | adjective | 중고의
+- seconds | noun | 초; 한 그릇 더
+- secret | noun | 비밀
+- section | noun | 부분
+- security | noun | 보안
 - see | verb | 보다; 만나다; 알다 | I saw a movie.
 - seem | verb | ~인 것 같다 | You seem tired.
 - sell | verb | 팔다 | Do you sell stamps?
 - seller | noun | 판매자
 - semester | noun | 학기
+- seminar | noun | 세미나
 - send | verb | 보내다 | Send me the file.
+- senior | adjective | 선임의, 고위의
+- sense | noun | 감각; 의미
+- sensible | adjective | 현명한
+- sensitive | adjective | 민감한
+- sentence | noun | 문장
 - Seoul | name | 서울
+- separate | adjective | 별개의
+- separately | adverb | 따로
 - September | name | 9월
+- serious | adjective | 심각한; 진지한
+- seriously | adverb | 심각하게; 진심으로
 - serve | verb | (음식을) 내다, 응대하다 | We serve breakfast.
 - server | noun | 종업원; 서버 | Ask the server.
 - service | noun | 서비스 | The service was good.
+- session | noun | 시간, 회기
 - set | verb | 놓다; 정하다, 맞추다 | Set the alarm.
 - set up | expression | 설치하다, 마련하다 | Let's set up a call.
+- settle | verb | 정착하다; 해결하다
 - seven | numeral | 일곱, 7
 - seventeen | numeral | 열일곱, 17
 - seventy | numeral | 일흔, 70
 - several | determiner | 여러 | I called several times.
+- shake | verb | 흔들다
 - shall | auxiliary | ~할까요 | Shall we go?
+- share | noun | 몫; 주식
 - share | verb | 나누다, 함께 쓰다 | We share a room.
+- sharp | adjective | 날카로운
 - she | pronoun | 그녀 | She works here.
 - shelf | noun | 선반 | It's on the top shelf.
 - shelter | noun | 보호소, 대피소
 - shift | noun | 교대 근무 | I work the night shift.
+- shift | verb | 옮기다
+- ship | noun | 배
+- ship | verb | 배송하다
 - shirt | noun | 셔츠 | I like this shirt.
 - shoe | noun | 신발 | These shoes are new.
 - shop | noun | 가게 | The shop is open.
 - shop | verb | 쇼핑하다 | I shop online.
 - shopping | noun | 쇼핑
 - short | adjective | 짧은; 키가 작은; 부족한 | Take a short break.
+- short-term | adjective | 단기적인
 - should | auxiliary | ~하는 게 좋다, ~해야 한다 | You should rest.
+- shout | verb | 소리치다
 - show | noun | 공연, 프로그램 | The show starts at eight.
 - show | verb | 보여 주다 | Show me the map.
 - show up | expression | 나타나다 | He didn't show up.
 - shower | noun | 샤워(기); 소나기 | I take a shower.
 - shrimp | noun | 새우
+- shut | verb | 닫다
+- shy | adjective | 수줍은
 - sick | adjective | 아픈 | I was sick yesterday.
 - side | noun | 쪽, 옆 | It's on the other side.
 - sign | noun | 표지판; 징후 | Read the sign.
 - sign | verb | 서명하다 | Sign here.
 - sign up | expression | 등록하다 | I signed up for yoga.
+- signal | noun | 신호
+- significant | adjective | 상당한, 중요한
+- silent | adjective | 조용한
 - silver | adjective | 은색(의); 은
 - similar | adjective | 비슷한 | They look similar.
 - simple | adjective | 간단한 | The rule is simple.
+- simply | adverb | 그저; 간단히
 - since | preposition | ~이후로; ~이므로 | I've been here since May.
 - sing | verb | 노래하다 | She sings well.
 - Singapore | name | 싱가포르
@@ -71,21 +122,30 @@
 - sink | noun | 싱크대, 세면대 | The sink is blocked.
 - sister | noun | 언니, 누나, 여동생 | I have one sister.
 - sit | verb | 앉다 | Sit here.
+- site | noun | 현장; 사이트
 - sitter | noun | 돌봐 주는 사람
+- situation | noun | 상황
 - six | numeral | 여섯, 6
 - sixteen | numeral | 열여섯, 16
 - sixth | numeral | 여섯 번째
 - sixty | numeral | 예순, 60
 - size | noun | 크기, 치수 | What size are you?
+- skeptical/sceptical | adjective | 회의적인
 - ski | verb | 스키를 타다 | Can you ski?
 - skill | noun | 기술, 능력 | Cooking is a useful skill.
+- skip | verb | 건너뛰다
 - skirt | noun | 치마 | The skirt is short.
 - sky | noun | 하늘 | The sky is clear.
 - sleep | noun | 잠
 - sleep | verb | 자다 | I slept well.
 - sleepy | adjective | 졸린 | I feel sleepy.
 - slide | noun | 슬라이드
+- slight | adjective | 약간의
+- slightly | adverb | 약간
+- slip | verb | 미끄러지다; 늦어지다
+- slippery | adjective | 미끄러운
 - slow | adjective | 느린 | The internet is slow.
+- slow | verb | 늦추다
 - slowly | adverb | 천천히 | Please speak slowly.
 - small | adjective | 작은 | My room is small.
 - smart | adjective | 똑똑한 | She is smart.
@@ -93,96 +153,12 @@
 - smell | verb | 냄새가 나다 | It smells nice.
 - smile | verb | 미소 짓다 | She smiled at me.
 - smoke | verb | 담배를 피우다 | I don't smoke.
+- smooth | adjective | 매끄러운, 순조로운
 - snack | noun | 간식 | I need a snack.
+- sneaker | noun | 운동화
 - snow | noun | 눈 | The snow is deep.
 - snow | verb | 눈이 오다 | It snowed all day.
+- snowstorm | noun | 눈보라
 - so | conjunction | 그래서; 그렇게, 매우 | It rained, so I stayed home.
+- so far | expression | 지금까지
 - soap | noun | 비누 | Use some soap.
-- soccer | noun | 축구
-- sock | noun | 양말 | I need clean socks.
-- sofa | noun | 소파 | Sit on the sofa.
-- soft | adjective | 부드러운 | The pillow is soft.
-- solve | verb | 해결하다 | We solved the problem.
-- some | determiner | 약간의, 몇몇의 | I need some water.
-- somebody | pronoun | 누군가 | Somebody called you.
-- someone | pronoun | 누군가 | Someone is at the door.
-- something | pronoun | 무언가 | I want something hot.
-- sometimes | adverb | 가끔 | I sometimes swim.
-- somewhere | adverb | 어딘가에 | Let's sit somewhere.
-- son | noun | 아들 | My son is six.
-- song | noun | 노래 | I love this song.
-- soon | adverb | 곧 | See you soon.
-- sorry | adjective | 미안한; 유감인 | I'm so sorry.
-- sound | noun | 소리
-- sound | verb | ~하게 들리다 | That sounds good.
-- soup | noun | 수프, 국 | The soup is hot.
-- sour | adjective | 신 | Lemons are sour.
-- south | noun | 남쪽
-- souvenir | noun | 기념품
-- space | noun | 공간
-- Spain | name | 스페인
-- Spanish | name | 스페인어; 스페인의
-- speak | verb | 말하다 | I speak Korean.
-- special | adjective | 특별한 | It's a special day.
-- spell | verb | 철자를 말하다 | How do you spell it?
-- spend | verb | (돈·시간을) 쓰다 | I spent a week there.
-- spicy | adjective | 매운 | Is it spicy?
-- spill | verb | 쏟다 | I spilled my coffee.
-- spoon | noun | 숟가락 | I need a spoon.
-- sport | noun | 운동, 스포츠 | What sports do you play?
-- spring | noun | 봄 | It's warm in spring.
-- staff | noun | 직원들 | The staff are helpful.
-- stairs | noun | 계단 | Take the stairs.
-- stand | verb | 서다; 참다 | Stand in line.
-- star | noun | 별; 스타 | Look at the stars.
-- start | noun | 시작
-- start | verb | 시작하다 | Class starts at ten.
-- station | noun | 역 | Where's the station?
-- stay | noun | 숙박, 체류
-- stay | verb | 머무르다 | We stayed two nights.
-- steal | verb | 훔치다 | Someone stole my bag.
-- steep | adjective | 가파른
-- step | noun | 단계; 걸음
-- still | adverb | 아직도; 그래도 | It's still raining.
-- stomach | noun | 배, 위 | My stomach hurts.
-- stop | noun | 정류장 | Get off at the next stop.
-- stop | verb | 멈추다 | Stop here, please.
-- store | noun | 가게 | I work in a store.
-- storm | noun | 폭풍
-- story | noun | 이야기 | Tell me a story.
-- straight | adverb | 곧장, 똑바로 | Go straight.
-- street | noun | 거리 | Cross the street.
-- strict | adjective | 엄격한
-- strong | adjective | 강한, 진한 | I like strong coffee.
-- student | noun | 학생 | I'm a student.
-- study | noun | 공부, 연구
-- study | verb | 공부하다 | I study law.
-- style | noun | 스타일
-- subject | noun | 과목; 주제 | Math is my best subject.
-- submit | verb | 제출하다 | Submit it by Friday.
-- subway | noun | 지하철 | I take the subway.
-- such | determiner | 그런; 매우 | It's such a nice day.
-- suddenly | adverb | 갑자기 | It suddenly stopped.
-- sugar | noun | 설탕 | No sugar, please.
-- suggest | verb | 제안하다 | I suggest the train.
-- suit | noun | 정장 | He wore a suit.
-- suit | verb | 어울리다, (형편에) 맞다 | Blue suits you.
-- suitcase | noun | 여행 가방 | My suitcase is blue.
-- summer | noun | 여름 | I swim in summer.
-- sun | noun | 해 | The sun is out.
-- Sunday | name | 일요일
-- sunny | adjective | 화창한 | It's sunny today.
-- supermarket | noun | 슈퍼마켓 | The supermarket is close.
-- supervisor | noun | 상사; 지도 교수
-- supplier | noun | 공급업체
-- support | noun | 지원
-- sure | adjective | 확실한; 물론 | Are you sure?
-- surf | verb | 서핑하다
-- surprise | noun | 놀라운 일
-- surprise | verb | 놀라게 하다
-- surprised | adjective | 놀란 | I was surprised.
-- sweater | noun | 스웨터 | It's a wool sweater.
-- sweet | adjective | 달콤한 | It's too sweet.
-- swim | verb | 수영하다 | I can swim.
-- Switzerland | name | 스위스
-- Sydney | name | 시드니

@@ -1,154 +1,149 @@
-- 자 | interjection | well, now
-- 자기 | pronoun | oneself
-- 자기소개 | noun | self-introduction
-- 자다 | verb | to sleep | 일찍 자요.
-- 자동차 | noun | car
-- 자료 | noun | materials, data | 자료를 보냈어요.
-- 자루 | bound_noun | counter for pens
-- 자르다 | verb | to cut | 머리를 잘랐어요.
-- 자리 | noun | seat, place | 자리 있어요?
-- 자신 | noun | oneself; confidence
-- 자유 | noun | freedom
-- 자유롭다 | adjective | free
-- 자전거 | noun | bicycle | 자전거를 타요.
-- 자주 | adverb | often | 자주 와요.
-- 작년 | noun | last year | 작년에 왔어요.
-- 작다 | adjective | small | 신발이 작아요.
-- 잔 | noun | cup, glass (counter) | 커피 한 잔 주세요.
-- 잘 | adverb | well | 잘 먹었어요.
-- 잘 먹겠습니다 | expression | thank you for the meal (before eating) | 와, 잘 먹겠습니다!
-- 잘 부탁드립니다 | expression | I look forward to working with you | 앞으로 잘 부탁드립니다.
-- 잘못 | adverb | wrongly; fault
-- 잘하다 | verb | to be good at | 요리를 잘해요.
-- 잠 | noun | sleep | 잠이 안 와요.
-- 잠깐 | adverb | for a moment | 잠깐 쉬어요.
-- 잠시 | adverb | for a moment | 잠시 기다리세요.
-- 잠시만요/잠깐만요 | expression | just a moment | 잠시만요, 확인할게요.
-- 잠실 | name | Jamsil (in Seoul)
-- 잡다 | verb | to catch, to hold; to schedule | 택시를 잡아요.
-- 장 | bound_noun | counter for sheets and tickets | 표 두 장 주세요.
-- 장갑 | noun | gloves
-- 장미 | noun | rose
-- 장소 | noun | place, venue | 장소를 정해요.
-- 장학금 | noun | scholarship
-- 재미없다 | adjective | boring | 책이 재미없어요.
-- 재미있다/재밌다 | adjective | fun, interesting | 영화가 재미있어요.
-- 저 | determiner | that over there | 저 건물이에요.
-- 저 | pronoun | I, me (humble) | 저는 학생이에요.
-- 저것/저거 | pronoun | that over there | 저거 뭐예요?
-- 저기 | pronoun | over there | 저기가 역이에요.
-- 저기요 | expression | excuse me (to get attention) | 저기요, 물 좀 주세요.
-- 저녁 | noun | evening; dinner | 저녁에 만나요.
-- 저쪽 | pronoun | that way
-- 저희 | pronoun | we, our (humble) | 저희 회사는 작아요.
-- 적 | bound_noun | occasion, experience | 먹은 적이 없어요.
-- 적다 | adjective | few, little | 양이 적어요.
-- 적다 | verb | to write down | 여기 적으세요.
-- 적이 있다 | expression | to have done before | 가 본 적이 있어요.
-- 전 | noun | before | 식사 전에 드세요.
-- 전공 | noun | major | 전공이 뭐예요?
-- 전산실 | noun | IT room
-- 전주 | name | Jeonju
-- 전통 | noun | tradition
-- 전혀 | adverb | not at all | 전혀 몰랐어요.
-- 전화 | noun | telephone, call | 전화를 받아요.
-- 전화하다 | verb | to phone | 이따 전화할게요.
-- 절 | noun | temple; bow
-- 젊다 | adjective | young | 사장님이 젊어요.
-- 점 | noun | point; branch
-- 점심 | noun | lunch | 점심 먹었어요?
-- 점장 | noun | store manager
-- 젓가락 | noun | chopsticks | 젓가락을 써요.
-- 정도 | noun | degree; about | 한 시간 정도 걸려요.
-- 정류장 | noun | bus stop | 정류장이 어디예요?
-- 정리 | noun | tidying; summary
-- 정리하다 | verb | to tidy; to sum up | 서류를 정리해요.
-- 정말 | adverb | really | 정말 예뻐요.
-- 정상 | noun | summit; normal
-- 정장 | noun | suit
-- 정중하다 | adjective | courteous
-- 정하다 | verb | to decide, to set | 날짜를 정해요.
-- 젖다 | verb | to get wet
-- 제안하다 | verb | to suggest | 새 방법을 제안했어요.
 - 제일 | adverb | most | 이게 제일 싸요.
 - 제주/제주도 | name | Jeju
+- 제출 | noun | submission
 - 제출하다 | verb | to submit | 과제를 제출했어요.
 - 제품 | noun | product
+- 제한 | noun | restriction
 - 조 | noun | group
+- 조건 | noun | condition
+- 조교 | noun | teaching assistant
 - 조금 | adverb | a little | 조금 매워요.
 - 조사 | noun | survey, research
+- 조심스럽다 | adjective | cautious
 - 조심하다 | verb | to be careful | 감기 조심하세요.
+- 조언 | noun | advice
 - 조용하다 | adjective | quiet | 동네가 조용해요.
 - 조용히 | adverb | quietly
+- 조율 | noun | coordination
+- 조정 | noun | adjustment
+- 조직 | noun | organisation
+- 조치 | noun | measure
 - 조카 | noun | niece, nephew
 - 존댓말 | noun | polite speech | 존댓말로 말해요.
+- 존중 | noun | respect
 - 졸업 | noun | graduation
 - 졸업하다 | verb | to graduate | 작년에 졸업했어요.
 - 좀 | adverb | a little; please | 좀 비싸요.
 - 좁다 | adjective | narrow, cramped | 길이 좁아요.
 - 종류 | noun | kind, type
 - 종이 | noun | paper | 종이 한 장 주세요.
+- 종이컵 | noun | paper cup
 - 종일 | noun | all day
+- 종종 | adverb | now and then
 - 좋다 | adjective | good | 날씨가 좋아요.
 - 좋아하다 | verb | to like | 커피를 좋아해요.
+- 좌석 | noun | seat
 - 죄송하다 | adjective | sorry (polite) | 늦어서 죄송해요.
 - 죄송합니다 | expression | I'm sorry (formal) | 늦어서 죄송합니다.
 - 주 | noun | week | 다음 주에 봐요.
+- 주고받다 | verb | to exchange
 - 주다 | auxiliary | to do for someone (after -아/-어) | 도와 주세요.
 - 주다 | verb | to give | 물 좀 주세요.
+- 주로 | adverb | mainly
 - 주말 | noun | weekend | 주말에 뭐 해요?
 - 주무시다 | verb | to sleep (honorific) | 안녕히 주무세요.
 - 주문 | noun | order
+- 주문서 | noun | order form
 - 주문하다 | verb | to order | 지금 주문할게요.
+- 주민 | noun | resident
 - 주방 | noun | kitchen
 - 주방장 | noun | head chef
+- 주변 | noun | surroundings
 - 주소 | noun | address | 주소를 알려 주세요.
 - 주스 | noun | juice
+- 주의 | noun | caution
 - 주인 | noun | owner | 가게 주인이에요.
+- 주인공 | noun | main character
 - 주일 | bound_noun | week
+- 주장 | noun | claim
 - 주제 | noun | topic
+- 주차 | noun | parking
 - 주차장 | noun | car park
 - 죽다 | verb | to die | 꽃이 죽었어요.
 - 준비 | noun | preparation
 - 준비하다 | verb | to prepare | 저녁을 준비해요.
 - 줄 | bound_noun | how to; the fact that
 - 줄 | noun | line, row
+- 줄다 | verb | to decrease
+- 줄어들다 | verb | to shrink
+- 줄이다 | verb | to reduce
 - 줍다 | verb | to pick up
 - 중 | bound_noun | during; among | 회의 중이에요.
 - 중간 | noun | middle
+- 중고 | noun | second-hand
 - 중국 | name | China
 - 중국어 | noun | Chinese language
+- 중단 | noun | suspension
+- 중심 | noun | centre
 - 중요하다 | adjective | important | 건강이 중요해요.
+- 중학교 | noun | middle school
+- 즉 | adverb | that is
+- 즉시 | adverb | immediately
 - 즐겁다 | adjective | enjoyable | 여행이 즐거웠어요.
+- 즐기다 | verb | to enjoy
+- 증가 | noun | increase
+- 증상 | noun | symptom
 - 지 | bound_noun | time since
+- 지각 | noun | lateness
 - 지갑 | noun | wallet | 지갑을 찾았어요.
 - 지금 | noun | now | 지금 몇 시예요?
+- 지나가다 | verb | to pass by
 - 지나다 | verb | to pass | 일 년이 지났어요.
+- 지나치다 | adjective | excessive
+- 지난달 | noun | last month
 - 지난번 | noun | last time
 - 지난주 | noun | last week | 지난주에 이사했어요.
 - 지내다 | verb | to get along, to spend time | 잘 지냈어요?
 - 지다 | auxiliary | to become | 날씨가 좋아졌어요.
 - 지다 | verb | to lose; to bear | 경기에서 졌어요.
 - 지도 | noun | map; guidance | 지도를 봐요.
+- 지루하다 | adjective | boring
 - 지르다 | verb | to shout
+- 지시 | noun | instruction
+- 지역 | noun | region
+- 지연 | noun | delay
+- 지우다 | verb | to erase
+- 지원 | noun | support; application
+- 지원금 | noun | grant
+- 지원자 | noun | applicant
 - 지원하다 | verb | to apply; to support | 회사에 지원했어요.
+- 지적 | noun | pointing out
 - 지점 | noun | branch; point
+- 지치다 | verb | to be worn out
+- 지켜보다 | verb | to watch
 - 지키다 | verb | to keep, to protect | 약속을 지켜요.
+- 지하 | noun | underground
 - 지하철 | noun | subway | 지하철이 빨라요.
 - 지하철역 | noun | subway station
+- 직급 | noun | job rank
+- 직무 | noun | job duties
 - 직업 | noun | job, occupation | 직업이 뭐예요?
 - 직원 | noun | employee, staff | 직원에게 물어보세요.
 - 직장 | noun | workplace
+- 직장인 | noun | office worker
 - 직접 | adverb | in person, oneself | 직접 만들었어요.
+- 진로 | noun | career path
+- 진료 | noun | medical treatment
+- 진심 | noun | sincerity
 - 진짜 | adverb | really; real | 진짜 맛있어요.
+- 진행 | noun | progress
+- 진흙 | noun | mud
+- 질 | noun | quality
 - 질문 | noun | question | 질문이 있어요.
 - 짐 | noun | luggage | 짐이 많아요.
 - 집 | noun | house, home | 집에 가요.
 - 집들이 | noun | housewarming
 - 집주인 | noun | landlord
+- 집중 | noun | concentration
+- 집중력 | noun | concentration
+- 짓다 | verb | to build
+- 짚다 | verb | to point out
 - 짜다 | adjective | salty | 찌개가 짜요.
+- 짜다 | verb | to draw up; to squeeze
 - 짧다 | adjective | short | 치마가 짧아요.
+- 짬뽕 | noun | spicy seafood noodles
 - 쪽 | bound_noun | side, direction; page | 어느 쪽이에요?
+- 쬐다 | verb | to bask in
 - 찌개 | noun | stew | 찌개를 끓여요.
 - 찍다 | verb | to take (a photo); to dip | 사진을 찍어요.
 - 찜질방 | noun | Korean sauna

@@ -1,6 +1,9 @@
+- SNS | noun | social media
 - 아 | interjection | ah, oh
 - 아기 | noun | baby | 아기가 자요.
 - 아까 | adverb | a while ago | 아까 전화했어요.
+- 아깝다 | adjective | too good to waste
+- 아끼다 | verb | to save; to cherish
 - 아내 | noun | wife | 아내와 여행해요.
 - 아니 | interjection | no (casual) | 아니, 안 가.
 - 아니다 | adjective | to not be | 학생이 아니에요.
@@ -15,11 +18,16 @@
 - 아메리카노 | noun | americano
 - 아무 | pronoun | anyone; any
 - 아무것 | noun | anything
+- 아무래도 | adverb | probably, all things considered
+- 아무리 | adverb | no matter how
+- 아무튼 | adverb | anyway
 - 아버지 | noun | father | 아버지를 닮았어요.
 - 아빠 | noun | dad | 아빠는 요리를 잘해요.
 - 아쉽다 | adjective | a pity | 못 가서 아쉬워요.
+- 아예 | adverb | altogether
 - 아이 | noun | child | 아이가 둘이에요.
 - 아이고 | interjection | oh dear
+- 아이디어 | noun | idea
 - 아저씨 | noun | middle-aged man, mister
 - 아주 | adverb | very | 아주 좋아요.
 - 아직 | adverb | still, yet | 아직 안 먹었어요.
@@ -31,9 +39,11 @@
 - 악기 | noun | instrument
 - 안 | adverb | not | 오늘은 안 가요.
 - 안 | noun | inside; proposal | 가방 안에 있어요.
+- 안건 | noun | agenda item
 - 안경 | noun | glasses | 안경을 써요.
 - 안내 | noun | guidance, information
 - 안내문 | noun | notice
+- 안내원 | noun | guide, attendant
 - 안녕 | interjection | hi, bye (casual) | 안녕, 내일 봐.
 - 안녕하다 | adjective | well, at peace | 부모님은 안녕하세요?
 - 안녕하세요 | expression | hello | 안녕하세요, 민수 씨.
@@ -41,30 +51,59 @@
 - 안녕히 | adverb | in peace
 - 안녕히 가세요 | expression | goodbye (to someone leaving) | 네, 안녕히 가세요.
 - 안녕히 계세요 | expression | goodbye (to someone staying) | 그럼 안녕히 계세요.
+- 안다 | verb | to hug
 - 안동 | name | Andong
+- 안되다 | verb | to not go well
 - 안전 | noun | safety
 - 안전모 | noun | hard hat
 - 안전하다 | adjective | safe | 이 길이 안전해요.
+- 안정 | noun | stability
+- 안타깝다 | adjective | regrettable
 - 앉다 | verb | to sit | 여기 앉으세요.
 - 않다 | auxiliary | not (after -지) | 맵지 않아요.
 - 알다 | verb | to know | 그 사람을 알아요.
+- 알레르기 | noun | allergy
 - 알리다 | verb | to let someone know | 시간을 알려 주세요.
+- 알맞다 | adjective | suitable
+- 알아듣다 | verb | to understand (speech)
 - 알아보다 | verb | to look into; to recognise | 제가 알아볼게요.
 - 앞 | noun | front | 역 앞에서 만나요.
+- 앞당기다 | verb | to move earlier
+- 앞두다 | verb | to have ahead
+- 앞서다 | verb | to go ahead
+- 앞으로 | adverb | from now on
+- 앞자리 | noun | front seat
+- 앞쪽 | noun | the front
 - 앞치마 | noun | apron
+- 애쓰다 | verb | to make efforts
+- 애인 | noun | partner, lover
 - 액션 | noun | action
+- 앱 | noun | app
 - 야 | interjection | hey
 - 야경 | noun | night view
 - 야구 | noun | baseball
+- 야구장 | noun | ballpark
+- 야근 | noun | working late
+- 야시장 | noun | night market
 - 야유회 | noun | outing
 - 약 | determiner | about, roughly
 - 약 | noun | medicine | 약을 먹어요.
+- 약간 | adverb | slightly
 - 약국 | noun | pharmacy | 약국에서 약을 사요.
 - 약속 | noun | appointment; promise | 약속이 있어요.
+- 약점 | noun | weakness
+- 약하다 | adjective | weak
+- 얇다 | adjective | thin
+- 양 | noun | quantity
+- 양념 | noun | seasoning
 - 양말 | noun | socks | 양말을 신어요.
+- 양보 | noun | concession
 - 양파 | noun | onion
+- 양해 | noun | understanding, consent
 - 얘 | pronoun | this kid; hey
 - 어 | interjection | uh; oh
+- 어기다 | verb | to break (a rule)
+- 어깨 | noun | shoulder
 - 어느 | determiner | which | 어느 나라 사람이에요?
 - 어둡다 | adjective | dark | 밖이 어두워요.
 - 어디 | pronoun | where | 어디에 가요?
@@ -72,36 +111,58 @@
 - 어떤 | determiner | what kind of; some | 어떤 음악을 좋아해요?
 - 어떻게 | adverb | how | 어떻게 가요?
 - 어떻다 | adjective | how, what like | 이거 어때요?
+- 어려움 | noun | difficulty
 - 어렵다 | adjective | difficult | 발음이 어려워요.
+- 어르신 | noun | elder (honorific)
 - 어른 | noun | adult | 어른 두 명이에요.
 - 어리다 | adjective | very young | 아이가 어려요.
 - 어린이 | noun | child
 - 어머 | interjection | oh my
 - 어머니 | noun | mother | 어머니는 의사예요.
+- 어색하다 | adjective | awkward
 - 어서 | adverb | quickly; please | 어서 들어오세요.
 - 어서 오세요 | expression | welcome, come in | 어서 오세요, 손님.
 - 어울리다 | verb | to suit; to mix with | 잘 어울려요.
 - 어제 | noun | yesterday | 어제 비가 왔어요.
 - 어젯밤 | noun | last night
+- 어지럽다 | adjective | dizzy
+- 어쨌든 | adverb | anyway
+- 어쩌다 | adverb | by chance; how come
 - 어쩌다가 | adverb | how come; by chance
+- 어쩌면 | adverb | perhaps
+- 어차피 | adverb | anyway
 - 어학당 | noun | language institute
+- 어학원 | noun | language school
 - 억 | numeral | hundred million
+- 억울하다 | adjective | feeling wronged
+- 언급 | noun | mention
 - 언니 | noun | older sister (of a woman) | 언니하고 살아요.
 - 언어 | noun | language
 - 언제 | pronoun | when | 언제 만날까요?
+- 언제나 | adverb | always
+- 언제든지 | adverb | any time
+- 언젠가 | adverb | some day
+- 얻다 | verb | to obtain
 - 얼굴 | noun | face | 얼굴을 씻어요.
+- 얼른 | adverb | quickly
 - 얼마 | noun | how much | 이거 얼마예요?
 - 얼마나 | adverb | how much, how long | 얼마나 걸려요?
 - 엄마 | noun | mum | 엄마가 보고 싶어요.
 - 업무 | noun | work, duties
+- 업체 | noun | company, vendor
 - 없다 | adjective | to not exist; to not have | 돈이 없어요.
+- 없애다 | verb | to get rid of
 - 없어지다 | verb | to disappear
+- 없이 | adverb | without
+- 엉망 | noun | mess
+- 에너지 | noun | energy
 - 에어컨 | noun | air conditioner | 에어컨을 켜요.
 - 엑셀 | name | Excel
 - 엔지니어 | noun | engineer
 - 엘리베이터 | noun | lift, elevator
 - 여권 | noun | passport | 여권을 보여 주세요.
 - 여기 | pronoun | here | 여기 앉으세요.
+- 여기다 | verb | to regard
 - 여덟 | numeral | eight
 - 여동생 | noun | younger sister
 - 여든 | numeral | eighty
@@ -109,20 +170,39 @@
 - 여러분 | pronoun | everyone, you all | 여러분, 안녕하세요.
 - 여름 | noun | summer | 여름은 더워요.
 - 여보세요 | expression | hello (on the phone) | 여보세요, 누구세요?
+- 여부 | noun | whether or not
 - 여섯 | numeral | six
 - 여수 | name | Yeosu
+- 여유 | noun | room, leeway
 - 여자 | noun | woman | 여자 화장실은 저기예요.
+- 여전히 | adverb | still
+- 여지 | noun | room, margin
+- 여쭙다/여쭈다 | verb | to ask (humble)
 - 여쭤보다 | verb | to ask (humble) | 하나 여쭤볼게요.
 - 여행 | noun | trip, travel | 여행을 가요.
 - 여행사 | noun | travel agency
 - 여행자 | noun | traveller
+- 여행지 | noun | travel destination
 - 여행하다 | verb | to travel | 혼자 여행해요.
 - 역 | noun | station | 역에서 만나요.
+- 역량 | noun | competence
+- 역무원 | noun | station staff
 - 역사 | noun | history
+- 역시 | adverb | as expected; also
+- 역할 | noun | role
+- 연결 | noun | connection
+- 연구 | noun | research
+- 연구실 | noun | lab, professor's office
+- 연기 | noun | postponement; smoke; acting
 - 연락 | noun | contact
+- 연락처 | noun | contact details
 - 연락하다 | verb | to contact | 다시 연락할게요.
+- 연말 | noun | year end
+- 연봉 | noun | annual salary
 - 연습 | noun | practice
 - 연습하다 | verb | to practise | 발음을 연습해요.
+- 연장 | noun | extension
+- 연필 | noun | pencil
 - 연휴 | noun | long holiday
 - 열 | noun | fever, heat | 열이 나요.
 - 열 | numeral | ten
@@ -131,164 +211,34 @@
 - 열리다 | verb | to be opened; to be held | 축제가 열려요.
 - 열쇠 | noun | key | 열쇠가 없어요.
 - 열심히 | adverb | hard, diligently | 열심히 공부해요.
+- 열차 | noun | train
 - 열한 | determiner | eleven (before a counter)
 - 열흘 | noun | ten days
 - 영 | numeral | zero
 - 영국 | name | the United Kingdom
+- 영상 | noun | video
 - 영수증 | noun | receipt | 영수증 주세요.
+- 영양 | noun | nutrition
 - 영어 | noun | English language | 영어를 할 수 있어요.
 - 영업 | noun | sales; business
+- 영향 | noun | influence
 - 영화 | noun | film | 영화를 봐요.
 - 영화관 | noun | cinema
 - 옆 | noun | side, next to | 은행 옆이에요.
 - 옆자리 | noun | next seat
 - 옆집 | noun | next door
 - 예 | interjection | yes (formal) | 예, 알겠습니다.
+- 예 | noun | example
 - 예를 들다 | expression | to give an example | 예를 들어 볼게요.
 - 예매하다 | verb | to book (tickets)
+- 예방 | noun | prevention
 - 예쁘다 | adjective | pretty | 꽃이 예뻐요.
+- 예산 | noun | budget
+- 예상 | noun | expectation
 - 예순 | numeral | sixty
 - 예약 | noun | reservation | 예약을 했어요.
 - 예약하다 | verb | to book, to reserve | 식당을 예약했어요.
-- 예정 | noun | being scheduled | 내일 갈 예정이에요.
-- 오 | numeral | five (Sino-Korean)
-- 오늘 | noun | today | 오늘 뭐 해요?
-- 오다 | verb | to come; to fall (rain, snow) | 친구가 와요.
-- 오래 | adverb | for a long time | 오래 기다렸어요.
-- 오른쪽 | noun | right | 오른쪽으로 가세요.
-- 오빠 | noun | older brother (of a woman) | 오빠는 키가 커요.
-- 오십 | numeral | fifty (Sino-Korean)
-- 오월 | noun | May
-- 오전 | noun | morning, a.m. | 오전에 수업이 있어요.
-- 오토바이 | noun | motorbike
-- 오후 | noun | afternoon, p.m. | 오후에 갈게요.
-- 온돌 | noun | underfloor heating
-- 온돌방 | noun | room with a heated floor
-- 온라인 | noun | online
-- 올라가다 | verb | to go up | 이 층으로 올라가세요.
-- 올리다 | verb | to raise; to upload
-- 올해 | noun | this year | 올해 졸업해요.
-- 옮기다 | verb | to move something | 짐을 옮겨요.
-- 옷 | noun | clothes | 옷을 입어요.
-- 옷장 | noun | wardrobe
-- 와 | interjection | wow
-- 왜 | adverb | why | 왜 안 와요?
-- 왜냐하면 | conjunction | because
-- 외 | bound_noun | besides
-- 외국 | noun | foreign country | 외국에 가요.
-- 외국어 | noun | foreign language
-- 외국인 | noun | foreigner
-- 외롭다 | adjective | lonely | 가끔 외로워요.
-- 외우다 | verb | to memorise | 단어를 외워요.
-- 왼쪽 | noun | left | 왼쪽에 있어요.
-- 요가 | noun | yoga
-- 요금 | noun | fare, fee | 요금이 얼마예요?
-- 요리 | noun | cooking, dish | 요리를 잘해요.
-- 요리사 | noun | cook, chef | 요리사가 되고 싶어요.
-- 요리하다 | verb | to cook | 집에서 요리해요.
-- 요일 | noun | day of the week | 무슨 요일이에요?
-- 요즘 | noun | these days | 요즘 어때요?
-- 욕실 | noun | bathroom
-- 우리 | pronoun | we, our | 우리 같이 가요.
-- 우산 | noun | umbrella | 우산 있어요?
-- 우유 | noun | milk | 우유를 사요.
-- 우체국 | noun | post office | 우체국에 가요.
-- 운동 | noun | exercise, sport | 운동을 좋아해요.
-- 운동하다 | verb | to exercise | 매일 운동해요.
-- 운동화 | noun | trainers, sneakers | 운동화를 신어요.
-- 운전 | noun | driving
-- 운전하다 | verb | to drive | 천천히 운전하세요.
-- 울다 | verb | to cry | 아기가 울어요.
-- 움직이다 | verb | to move
-- 웃다 | verb | to laugh, to smile | 많이 웃었어요.
-- 워크숍 | noun | workshop
-- 원 | bound_noun | won (currency) | 천 원이에요.
-- 원룸 | noun | studio flat
-- 원하다 | verb | to want | 뭘 원하세요?
-- 월 | bound_noun | month of the year | 몇 월이에요?
-- 월급 | noun | monthly pay | 월급을 받았어요.
-- 월요일 | noun | Monday
-- 웬일 | noun | what matter
-- 위 | noun | top, above | 책상 위에 있어요.
-- 위치 | noun | location
-- 위하다 | verb | to be for (을 위해) | 건강을 위해 걸어요.
-- 위험하다 | adjective | dangerous | 여기는 위험해요.
-- 윗집 | noun | upstairs neighbour
-- 유명하다 | adjective | famous | 이 집이 유명해요.
-- 유월 | noun | June
-- 유자차 | noun | citron tea
-- 육 | numeral | six (Sino-Korean)
-- 윷놀이 | noun | yut, a board game
-- 은행 | noun | bank | 은행이 어디예요?
-- 음 | interjection | hmm
-- 음식 | noun | food | 한국 음식을 좋아해요.
-- 음악 | noun | music | 음악을 들어요.
-- 응 | interjection | yeah | 응, 좋아.
-- 의사 | noun | doctor; intention | 의사를 만났어요.
-- 의자 | noun | chair | 의자에 앉아요.
-- 이 | determiner | this | 이 책 재미있어요.
-- 이 | numeral | two (Sino-Korean)
-- 이것/이거 | pronoun | this | 이거 얼마예요?
-- 이곳 | pronoun | this place
-- 이기다 | verb | to win | 우리 팀이 이겼어요.
-- 이대로 | adverb | like this
-- 이따/이따가 | adverb | later today | 이따 봐요.
-- 이런 | determiner | this kind of | 이런 옷이 좋아요.
-- 이렇다 | adjective | like this | 이렇게 하세요.
-- 이름 | noun | name | 이름이 뭐예요?
-- 이메일/메일 | noun | email | 이메일을 확인해요.
-- 이미 | adverb | already | 이미 늦었어요.
-- 이번 | noun | this time, this | 이번 주는 바빠요.
-- 이분 | pronoun | this person (honorific) | 이분은 제 선생님이에요.
-- 이사 | noun | moving house; director
-- 이사하다 | verb | to move house | 다음 달에 이사해요.
-- 이상하다 | adjective | strange | 맛이 이상해요.
-- 이십 | numeral | twenty (Sino-Korean)
-- 이야기/얘기 | noun | story, talk | 이야기를 들었어요.
-- 이야기하다 | verb | to talk | 친구와 이야기해요.
-- 이용 | noun | use
-- 이용하다 | verb | to use (a service) | 지하철을 이용해요.
-- 이웃 | noun | neighbour | 이웃이 친절해요.
-- 이월 | noun | February
-- 이유 | noun | reason | 이유가 뭐예요?
-- 이제 | adverb | now | 이제 가요.
-- 이쪽 | pronoun | this way; this person | 이쪽으로 오세요.
-- 이탈리아 | name | Italy
-- 이틀 | noun | two days | 이틀 걸려요.
-- 이해하다 | verb | to understand | 이제 이해했어요.
-- 인분 | bound_noun | serving | 이 인분 주세요.
-- 인사 | noun | greeting; personnel
-- 인사동 | name | Insadong (in Seoul)
-- 인사팀 | noun | HR team
-- 인사하다 | verb | to greet | 이웃에게 인사해요.
-- 인쇄 | noun | printing
-- 인천 | name | Incheon
-- 인천공항 | name | Incheon Airport
-- 인터넷 | noun | internet
-- 인터뷰 | noun | interview
-- 인턴 | noun | intern
-- 일 | bound_noun | day | 삼 일 걸려요.
-- 일 | noun | work; matter | 일이 많아요.
-- 일 | numeral | one (Sino-Korean)
-- 일곱 | numeral | seven
-- 일본 | name | Japan
-- 일본어 | noun | Japanese language
-- 일어나다 | verb | to get up; to happen | 일곱 시에 일어나요.
-- 일요일 | noun | Sunday
-- 일월 | noun | January
-- 일정 | noun | schedule | 일정을 바꿔요.
-- 일주일 | noun | one week | 일주일 남았어요.
-- 일찍 | adverb | early | 일찍 일어나요.
-- 일하다 | verb | to work | 은행에서 일해요.
-- 일흔 | numeral | seventy
-- 읽다 | verb | to read | 책을 읽어요.
-- 잃어버리다 | verb | to lose | 지갑을 잃어버렸어요.
-- 입 | noun | mouth | 입에 맞아요?
-- 입구 | noun | entrance | 입구에서 기다려요.
-- 입국 | noun | entering a country
-- 입다 | verb | to wear (clothes) | 코트를 입어요.
-- 입사 | noun | joining a company
-- 있다 | adjective | to exist, to be somewhere; to have | 시간 있어요?
-- 있다 | auxiliary | to be doing; to remain | 밥을 먹고 있어요.
-- 잊다 | verb | to forget | 잊지 마세요.
-- 잊어버리다 | verb | to forget | 약속을 잊어버렸어요.
+- 예외 | noun | exception
+- 예의 | noun | manners
+- 예전 | noun | the old days
+- 예절 | noun | etiquette

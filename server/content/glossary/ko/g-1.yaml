@@ -1,55 +1,90 @@
 - 가게 | noun | shop | 가게가 문을 열었어요.
 - 가격 | noun | price | 가격이 비싸요.
+- 가급적 | adverb | if possible
+- 가까이 | adverb | close
 - 가깝다 | adjective | near | 역이 가까워요.
 - 가끔 | adverb | sometimes | 가끔 요리해요.
+- 가능성 | noun | possibility
 - 가능하다 | adjective | possible | 예약 가능해요?
 - 가다 | verb | to go | 학교에 가요.
 - 가르치다 | verb | to teach | 영어를 가르쳐요.
+- 가리다 | verb | to cover; to be picky
 - 가방 | noun | bag | 가방이 무거워요.
 - 가볍다 | adjective | light | 노트북이 가벼워요.
 - 가수 | noun | singer
+- 가운데 | noun | middle
 - 가을 | noun | autumn | 가을을 좋아해요.
 - 가이드 | noun | guide
+- 가입 | noun | joining
 - 가장 | adverb | most | 봄이 가장 좋아요.
+- 가정 | noun | home; assumption
 - 가져가다 | verb | to take along | 이거 가져가세요.
 - 가져오다 | verb | to bring | 우산을 가져오세요.
 - 가족 | noun | family | 가족이 네 명이에요.
 - 가지 | bound_noun | kind, sort
 - 가지다/갖다 | verb | to have, to hold | 여권을 가지고 있어요.
+- 가치 | noun | value
 - 가평 | name | Gapyeong
 - 각 | determiner | each
 - 각각 | adverb | each
+- 각자 | noun | each person
 - 간 | bound_noun | between
+- 간격 | noun | interval
 - 간단하다 | adjective | simple | 방법은 간단해요.
 - 간단히 | adverb | briefly
 - 간식 | noun | snack
+- 간신히 | adverb | barely
 - 간호사 | noun | nurse | 언니는 간호사예요.
+- 갈등 | noun | conflict
 - 갈비 | noun | ribs
 - 갈아타다 | verb | to transfer | 시청에서 갈아타세요.
 - 감기 | noun | a cold | 감기에 걸렸어요.
 - 감기약 | noun | cold medicine
 - 감기에 걸리다 | expression | to catch a cold | 감기에 걸렸어요.
+- 감동 | noun | being moved
 - 감사 | noun | thanks; audit
 - 감사하다 | verb | to be thankful | 정말 감사해요.
 - 감사합니다 | expression | thank you | 도와주셔서 감사합니다.
+- 감소 | noun | decrease
+- 감정 | noun | emotion
 - 갑자기 | adverb | suddenly | 갑자기 비가 왔어요.
+- 값 | noun | price
 - 강 | noun | river | 강을 건너요.
 - 강남 | name | Gangnam (in Seoul)
 - 강남역 | name | Gangnam Station
 - 강릉 | name | Gangneung
+- 강사 | noun | instructor
 - 강아지 | noun | puppy, dog | 강아지가 귀여워요.
 - 강의 | noun | lecture
+- 강의실 | noun | lecture room
+- 강점 | noun | strength
+- 강조 | noun | emphasis
+- 강하다 | adjective | strong
 - 갖다주다 | verb | to bring to someone | 물 좀 갖다주세요.
+- 갖추다 | verb | to be equipped with
 - 같다 | adjective | the same; like | 나이가 같아요.
 - 같이 | adverb | together | 같이 가요.
+- 갚다 | verb | to repay
 - 개 | bound_noun | counter for things | 세 개 주세요.
 - 개 | noun | dog | 개를 키워요.
+- 개발 | noun | development
+- 개발자 | noun | developer
+- 개선 | noun | improvement
 - 개월 | bound_noun | months | 육 개월 배웠어요.
+- 개인 | noun | individual
+- 개편 | noun | reorganisation
+- 객실 | noun | guest room
 - 거기 | pronoun | there | 거기 날씨 어때요?
+- 거꾸로 | adverb | in reverse
+- 거래 | noun | deal, trade
 - 거래처 | noun | business client
 - 거리 | noun | street; distance
 - 거실 | noun | living room | 거실에서 쉬어요.
+- 거울 | noun | mirror
 - 거의 | adverb | almost | 거의 다 왔어요.
+- 거절 | noun | refusal
+- 거짓말 | noun | lie
+- 거치다 | verb | to go through
 - 걱정 | noun | worry | 걱정이 많아요.
 - 걱정하다 | verb | to worry | 걱정하지 마세요.
 - 건 | bound_noun | case, matter
@@ -57,154 +92,117 @@
 - 건강하다 | adjective | healthy | 모두 건강해요.
 - 건너다 | verb | to cross | 길을 건너세요.
 - 건물 | noun | building | 저 건물이에요.
+- 건의 | noun | suggestion
+- 건조기 | noun | dryer
 - 걷다 | verb | to walk | 공원을 걸어요.
 - 걸다 | verb | to hang; to make (a call) | 전화를 걸어요.
 - 걸리다 | verb | to take (time); to catch (an illness) | 한 시간 걸려요.
+- 검사 | noun | inspection, test
+- 검색 | noun | search
 - 검은색 | noun | black
+- 검진 | noun | check-up
+- 검토 | noun | review
 - 것 같다/거 같다 | expression | it seems, I think | 비가 올 것 같아요.
 - 것/거 | bound_noun | thing; the fact that | 큰 것 주세요.
+- 겉옷 | noun | outerwear
 - 게다가 | conjunction | besides
 - 게스트하우스 | noun | guesthouse
 - 게임 | noun | game
+- 겨우 | adverb | barely
 - 겨울 | noun | winter | 겨울에 눈이 와요.
+- 겨울옷 | noun | winter clothes
+- 격식 | noun | formality
+- 겪다 | verb | to experience
+- 견디다 | verb | to endure
+- 견적 | noun | estimate
+- 견적서 | noun | written estimate
+- 견해 | noun | view
+- 결과 | noun | result
+- 결국 | noun | in the end
+- 결론 | noun | conclusion
+- 결석 | noun | absence
 - 결석하다 | verb | to be absent
+- 결재 | noun | approval
+- 결정 | noun | decision
 - 결정하다 | verb | to decide | 아직 결정 못 했어요.
+- 결제 | noun | payment
+- 결코 | adverb | never
+- 결항 | noun | cancelled flight or sailing
+- 결혼 | noun | marriage
 - 결혼식 | noun | wedding
 - 결혼하다 | verb | to marry | 봄에 결혼해요.
 - 겸 | bound_noun | and also
+- 겹치다 | verb | to overlap
 - 경기 | noun | match; economy
+- 경력 | noun | career, experience
 - 경복궁 | name | Gyeongbok Palace
 - 경비 | noun | security guard; expenses
+- 경비원 | noun | security guard
+- 경영 | noun | management
 - 경영학 | noun | business administration
+- 경우 | noun | case
+- 경쟁 | noun | competition
+- 경제 | noun | economy
+- 경제학 | noun | economics
 - 경주 | name | Gyeongju
 - 경찰 | noun | police | 경찰을 불러 주세요.
 - 경찰관 | noun | police officer
+- 경치 | noun | scenery
 - 경험 | noun | experience | 좋은 경험이었어요.
+- 계기 | noun | trigger, occasion
 - 계단 | noun | stairs | 계단으로 가요.
 - 계란 | noun | egg | 계란을 삶아요.
 - 계산 | noun | payment; calculation
 - 계산하다 | verb | to pay; to calculate | 카드로 계산할게요.
+- 계세요 | expression | is (someone) there? please stay (honorific, from 계시다) | 사장님 계세요?
 - 계속 | adverb | continuously | 계속 비가 와요.
 - 계시다 | verb | to be, to stay (honorific) | 사장님 계세요?
+- 계약 | noun | contract
+- 계약서 | noun | written contract
 - 계절 | noun | season | 어느 계절이 좋아요?
+- 계좌 | noun | bank account
 - 계획 | noun | plan | 계획이 있어요?
+- 고개 | noun | head; hill pass
 - 고객 | noun | customer | 고객을 만나요.
 - 고기 | noun | meat | 고기를 구워요.
+- 고깃집 | noun | barbecue restaurant
+- 고등학교 | noun | high school
+- 고려 | noun | consideration
 - 고르다 | verb | to choose | 하나 고르세요.
 - 고맙다 | adjective | thankful | 와 줘서 고마워요.
+- 고민 | noun | worry, dilemma
+- 고생 | noun | hardship
+- 고속도로 | noun | motorway
 - 고양이 | noun | cat | 고양이가 자요.
 - 고장 | noun | breakdown
+- 고장나다 | verb | to break down
 - 고장이 나다/고장 나다 | expression | to break down | 차가 고장이 났어요.
 - 고치다 | verb | to fix | 컴퓨터를 고쳤어요.
 - 고프다 | adjective | hungry | 배가 고파요.
 - 고향 | noun | hometown | 고향이 어디예요?
+- 곤란하다 | adjective | awkward, difficult
 - 곧 | adverb | soon | 곧 도착해요.
+- 골고루 | adverb | evenly
 - 골프 | noun | golf
+- 곰팡이 | noun | mould
 - 곳 | noun | place | 조용한 곳이에요.
 - 공 | noun | ball
+- 공간 | noun | space
+- 공감 | noun | empathy
+- 공개 | noun | making public
+- 공고 | noun | public notice
+- 공급 | noun | supply
+- 공기 | noun | air
+- 공동 | noun | joint
+- 공모전 | noun | open contest
+- 공방 | noun | craft workshop
+- 공복 | noun | empty stomach
 - 공부 | noun | study | 공부가 재미있어요.
 - 공부하다 | verb | to study | 매일 공부해요.
+- 공사 | noun | construction
+- 공손하다 | adjective | polite
+- 공식 | noun | official; formula
 - 공연 | noun | performance
 - 공원 | noun | park | 공원에서 걸어요.
+- 공유 | noun | sharing
 - 공장 | noun | factory
-- 공책 | noun | notebook | 공책에 써요.
-- 공항 | noun | airport | 공항에 가요.
-- 과 | noun | department; lesson
-- 과일 | noun | fruit | 과일이 싸요.
-- 과자 | noun | snacks
-- 과장 | noun | section manager; exaggeration
-- 과제 | noun | assignment
-- 관심 | noun | interest | 역사에 관심이 있어요.
-- 광주 | name | Gwangju
-- 괜찮다 | adjective | okay, fine | 저는 괜찮아요.
-- 교과서 | noun | textbook
-- 교수 | noun | professor | 교수님을 뵈러 가요.
-- 교실 | noun | classroom | 교실에 있어요.
-- 교육 | noun | education, training
-- 교통 | noun | transport, traffic
-- 교환 | noun | exchange
-- 교환하다 | verb | to exchange | 교환하고 싶어요.
-- 구 | numeral | nine (Sino-Korean)
-- 구경하다 | verb | to look around | 시장을 구경해요.
-- 구월 | noun | September
-- 구청 | noun | district office
-- 구하다 | verb | to look for, to get; to save
-- 국 | noun | soup | 국이 뜨거워요.
-- 국밥 | noun | rice in soup
-- 군데 | bound_noun | places
-- 굽다 | verb | to grill, to bake | 고기를 구워요.
-- 궁금하다 | adjective | curious | 결과가 궁금해요.
-- 궁금해하다 | verb | to be curious
-- 권 | bound_noun | counter for books | 책 한 권 샀어요.
-- 귀 | noun | ear | 귀가 아파요.
-- 귀엽다 | adjective | cute | 강아지가 귀여워요.
-- 규칙 | noun | rule | 규칙을 지켜요.
-- 그 | determiner | that, the | 그 사람 알아요?
-- 그것/그거 | pronoun | that, it | 그거 주세요.
-- 그곳 | pronoun | that place
-- 그날 | noun | that day
-- 그냥 | adverb | just, simply | 그냥 주세요.
-- 그다음 | noun | next, after that
-- 그대로 | adverb | as it is
-- 그때 | noun | then
-- 그래 | interjection | okay, right
-- 그래도 | conjunction | even so | 그래도 가고 싶어요.
-- 그래서 | conjunction | so, therefore | 아파요. 그래서 쉬어요.
-- 그러나 | conjunction | however (formal)
-- 그러니까 | conjunction | so; I mean | 그러니까 조심하세요.
-- 그러다 | verb | to do so, to say so
-- 그러면 | conjunction | then, in that case | 그러면 내일 봐요.
-- 그런 | determiner | that kind of | 그런 일은 없어요.
-- 그런데 | conjunction | but; by the way | 그런데 어디 가요?
-- 그럼 | conjunction | then; of course | 그럼 같이 가요.
-- 그렇다 | adjective | so, like that | 네, 그래요.
-- 그렇다면 | conjunction | if so
-- 그렇지만 | conjunction | however | 싸요. 그렇지만 멀어요.
-- 그릇 | noun | bowl, dish | 그릇을 씻어요.
-- 그리고 | conjunction | and, and then | 밥을 먹었어요. 그리고 잤어요.
-- 그리다 | verb | to draw | 그림을 그려요.
-- 그림 | noun | picture | 그림을 그려요.
-- 그분 | pronoun | that person (honorific)
-- 그쪽 | pronoun | that side; you
-- 근데 | conjunction | but; by the way (spoken) | 근데 너 어디야?
-- 근무 | noun | work, duty
-- 근처 | noun | nearby | 근처에 살아요.
-- 글쎄/글쎄요 | interjection | well, I'm not sure
-- 글씨 | noun | handwriting
-- 금요일 | noun | Friday
-- 금지 | noun | prohibition
-- 급 | noun | level
-- 급하다 | adjective | urgent | 급한 일이 있어요.
-- 기계 | noun | machine
-- 기다리다 | verb | to wait | 조금만 기다려요.
-- 기말시험 | noun | final exam
-- 기분 | noun | mood | 기분이 좋아요.
-- 기쁘다 | adjective | glad | 정말 기뻐요.
-- 기사 | noun | driver; technician; article | 기사님, 여기 세워 주세요.
-- 기숙사 | noun | dormitory | 기숙사에 살아요.
-- 기억나다 | verb | to come to mind
-- 기억하다 | verb | to remember | 저를 기억하세요?
-- 기차 | noun | train | 기차로 가요.
-- 기차표 | noun | train ticket
-- 기타 | noun | guitar; others
-- 길 | noun | road, way | 길을 잃었어요.
-- 길다 | adjective | long | 머리가 길어요.
-- 김 | bound_noun | occasion (in -는 김에)
-- 김 | name | Kim (a family name)
-- 김밥 | noun | gimbap, seaweed rice roll | 김밥 한 줄 주세요.
-- 김치 | noun | kimchi | 김치가 맛있어요.
-- 김치찌개 | noun | kimchi stew
-- 까맣다 | adjective | black | 머리가 까매요.
-- 깜짝 | adverb | with a start
-- 깨끗하다 | adjective | clean | 방이 깨끗해요.
-- 깨지다 | verb | to be broken
-- 꺼내다 | verb | to take out; to bring up | 책을 꺼내세요.
-- 꺼지다 | verb | to go off | 화면이 꺼졌어요.
-- 꼭 | adverb | surely, without fail | 꼭 오세요.
-- 꽃 | noun | flower | 꽃을 샀어요.
-- 꽃집 | noun | florist
-- 끄다 | verb | to turn off | 에어컨을 꺼요.
-- 끊기다 | verb | to be cut off
-- 끓이다 | verb | to boil | 라면을 끓여요.
-- 끝나다 | verb | to end | 여섯 시에 끝나요.
-- 끝내다 | verb | to finish | 숙제를 끝냈어요.

@@ -1,0 +1,163 @@
+- soccer | noun | 축구
+- social | adjective | 사회의; 사교적인
+- society | noun | 사회
+- sock | noun | 양말 | I need clean socks.
+- sofa | noun | 소파 | Sit on the sofa.
+- soft | adjective | 부드러운 | The pillow is soft.
+- software | noun | 소프트웨어
+- sold out | expression | 매진된
+- solid | adjective | 단단한, 탄탄한
+- solution | noun | 해결책
+- solve | verb | 해결하다 | We solved the problem.
+- some | determiner | 약간의, 몇몇의 | I need some water.
+- somebody | pronoun | 누군가 | Somebody called you.
+- somehow | adverb | 어떻게든
+- someone | pronoun | 누군가 | Someone is at the door.
+- something | pronoun | 무언가 | I want something hot.
+- sometimes | adverb | 가끔 | I sometimes swim.
+- somewhat | adverb | 다소
+- somewhere | adverb | 어딘가에 | Let's sit somewhere.
+- son | noun | 아들 | My son is six.
+- song | noun | 노래 | I love this song.
+- soon | adverb | 곧 | See you soon.
+- sore | adjective | 아픈
+- sorry | adjective | 미안한; 유감인 | I'm so sorry.
+- sort | noun | 종류
+- sort | verb | 분류하다; (sort out) 해결하다
+- sort out | expression | 해결하다, 정리하다
+- sound | noun | 소리
+- sound | verb | ~하게 들리다 | That sounds good.
+- soup | noun | 수프, 국 | The soup is hot.
+- sour | adjective | 신 | Lemons are sour.
+- source | noun | 출처
+- south | noun | 남쪽
+- souvenir | noun | 기념품
+- space | noun | 공간
+- Spain | name | 스페인
+- Spanish | name | 스페인어; 스페인의
+- spare | adjective | 여분의
+- speak | verb | 말하다 | I speak Korean.
+- speaker | noun | 발표자; 스피커
+- special | adjective | 특별한 | It's a special day.
+- specific | adjective | 구체적인
+- specifically | adverb | 구체적으로
+- speech | noun | 연설
+- speed | noun | 속도
+- speed | verb | 속도를 내다
+- spell | verb | 철자를 말하다 | How do you spell it?
+- spend | verb | (돈·시간을) 쓰다 | I spent a week there.
+- spicy | adjective | 매운 | Is it spicy?
+- spill | verb | 쏟다 | I spilled my coffee.
+- split | verb | 나누다
+- spoon | noun | 숟가락 | I need a spoon.
+- sport | noun | 운동, 스포츠 | What sports do you play?
+- spot | noun | 자리; 점
+- spot | verb | 발견하다
+- spread | verb | 퍼지다
+- spreadsheet | noun | 스프레드시트
+- spring | noun | 봄 | It's warm in spring.
+- stable | adjective | 안정적인
+- staff | noun | 직원들 | The staff are helpful.
+- stage | noun | 단계; 무대
+- stairs | noun | 계단 | Take the stairs.
+- stand | verb | 서다; 참다 | Stand in line.
+- standard | adjective | 표준(의); 기준
+- star | noun | 별; 스타 | Look at the stars.
+- start | noun | 시작
+- start | verb | 시작하다 | Class starts at ten.
+- state | noun | 상태; 주
+- state | verb | 밝히다, 진술하다
+- statement | noun | 진술; 명세서
+- station | noun | 역 | Where's the station?
+- statistic | noun | 통계
+- stay | noun | 숙박, 체류
+- stay | verb | 머무르다 | We stayed two nights.
+- steady | adjective | 꾸준한
+- steal | verb | 훔치다 | Someone stole my bag.
+- steep | adjective | 가파른
+- step | noun | 단계; 걸음
+- stew | noun | 찌개, 스튜
+- stick | verb | 붙이다; (stick to) 고수하다
+- stick to | expression | 고수하다
+- still | adverb | 아직도; 그래도 | It's still raining.
+- stock | noun | 재고; 주식
+- stomach | noun | 배, 위 | My stomach hurts.
+- stop | noun | 정류장 | Get off at the next stop.
+- stop | verb | 멈추다 | Stop here, please.
+- store | noun | 가게 | I work in a store.
+- store | verb | 보관하다
+- storm | noun | 폭풍
+- story | noun | 이야기 | Tell me a story.
+- straight | adverb | 곧장, 똑바로 | Go straight.
+- strange | adjective | 이상한; 낯선
+- stranger | noun | 낯선 사람
+- strategy | noun | 전략
+- strawberry | noun | 딸기
+- street | noun | 거리 | Cross the street.
+- strength | noun | 강점; 힘
+- stress | noun | 스트레스
+- stress | verb | 강조하다; 스트레스를 주다
+- stressful | adjective | 스트레스가 많은
+- strict | adjective | 엄격한
+- strictly | adverb | 엄밀히
+- strike | noun | 파업
+- strong | adjective | 강한, 진한 | I like strong coffee.
+- strongly | adverb | 강하게
+- structure | noun | 구조
+- struggle | verb | 애먹다
+- stuck | adjective | 꼼짝 못 하는
+- student | noun | 학생 | I'm a student.
+- studio | noun | 작업실; 원룸
+- study | noun | 공부, 연구
+- study | verb | 공부하다 | I study law.
+- stuff | noun | 물건, 것들
+- style | noun | 스타일
+- subject | noun | 과목; 주제 | Math is my best subject.
+- submit | verb | 제출하다 | Submit it by Friday.
+- subtitle | noun | 자막
+- subway | noun | 지하철 | I take the subway.
+- succeed | verb | 성공하다
+- success | noun | 성공
+- successful | adjective | 성공적인
+- such | determiner | 그런; 매우 | It's such a nice day.
+- such as | expression | ~와 같은
+- sudden | adjective | 갑작스러운
+- suddenly | adverb | 갑자기 | It suddenly stopped.
+- suffer | verb | 고통받다
+- sugar | noun | 설탕 | No sugar, please.
+- suggest | verb | 제안하다 | I suggest the train.
+- suggestion | noun | 제안
+- suit | noun | 정장 | He wore a suit.
+- suit | verb | 어울리다, (형편에) 맞다 | Blue suits you.
+- suitable | adjective | 적합한
+- suitcase | noun | 여행 가방 | My suitcase is blue.
+- summarize/summarise | verb | 요약하다
+- summary | noun | 요약
+- summer | noun | 여름 | I swim in summer.
+- sun | noun | 해 | The sun is out.
+- Sunday | name | 일요일
+- sunny | adjective | 화창한 | It's sunny today.
+- supermarket | noun | 슈퍼마켓 | The supermarket is close.
+- supervisor | noun | 상사; 지도 교수
+- supplier | noun | 공급업체
+- supply | verb | 공급하다
+- support | noun | 지원
+- support | verb | 지원하다, 지지하다
+- suppose | verb | 가정하다, ~라고 생각하다
+- sure | adjective | 확실한; 물론 | Are you sure?
+- surely | adverb | 분명히
+- surf | verb | 서핑하다
+- surprise | noun | 놀라운 일
+- surprise | verb | 놀라게 하다
+- surprised | adjective | 놀란 | I was surprised.
+- survey | noun | 설문 조사
+- survive | verb | 살아남다
+- suspect | verb | 의심하다; ~인 것 같다
+- swap | verb | 맞바꾸다
+- sweater | noun | 스웨터 | It's a wool sweater.
+- sweet | adjective | 달콤한 | It's too sweet.
+- swim | verb | 수영하다 | I can swim.
+- switch | verb | 바꾸다
+- Switzerland | name | 스위스
+- Sydney | name | 시드니
+- system | noun | 체계, 시스템

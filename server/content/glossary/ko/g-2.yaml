@@ -1,0 +1,207 @@
+- 공정하다 | adjective | fair
+- 공지 | noun | announcement
+- 공책 | noun | notebook | 공책에 써요.
+- 공평하다 | adjective | fair
+- 공학 | noun | engineering
+- 공항 | noun | airport | 공항에 가요.
+- 과 | noun | department; lesson
+- 과거 | noun | past
+- 과목 | noun | subject
+- 과연 | adverb | indeed; really?
+- 과일 | noun | fruit | 과일이 싸요.
+- 과자 | noun | snacks
+- 과장 | noun | section manager; exaggeration
+- 과정 | noun | process; course
+- 과제 | noun | assignment
+- 과하다 | adjective | excessive
+- 관계 | noun | relationship
+- 관광 | noun | sightseeing
+- 관광객 | noun | tourist
+- 관련 | noun | relation
+- 관리 | noun | management
+- 관리비 | noun | maintenance fee
+- 관리인 | noun | caretaker
+- 관심 | noun | interest | 역사에 관심이 있어요.
+- 관점 | noun | point of view
+- 관하다 | verb | to concern
+- 관행 | noun | customary practice
+- 광고 | noun | advertisement
+- 광주 | name | Gwangju
+- 괜찮다 | adjective | okay, fine | 저는 괜찮아요.
+- 괜하다 | adjective | needless
+- 괜히 | adverb | needlessly
+- 굉장히 | adverb | extremely
+- 교과서 | noun | textbook
+- 교수 | noun | professor | 교수님을 뵈러 가요.
+- 교실 | noun | classroom | 교실에 있어요.
+- 교육 | noun | education, training
+- 교재 | noun | teaching material
+- 교체 | noun | replacement
+- 교통 | noun | transport, traffic
+- 교통편 | noun | means of transport
+- 교환 | noun | exchange
+- 교환하다 | verb | to exchange | 교환하고 싶어요.
+- 교훈 | noun | lesson
+- 구 | numeral | nine (Sino-Korean)
+- 구경 | noun | sightseeing
+- 구경하다 | verb | to look around | 시장을 구경해요.
+- 구름 | noun | cloud
+- 구매 | noun | purchase
+- 구매자 | noun | buyer
+- 구성 | noun | composition
+- 구역 | noun | zone
+- 구월 | noun | September
+- 구조 | noun | structure; rescue
+- 구청 | noun | district office
+- 구체적 | noun | concrete, specific
+- 구하다 | verb | to look for, to get; to save
+- 국 | noun | soup | 국이 뜨거워요.
+- 국내 | noun | domestic
+- 국밥 | noun | rice in soup
+- 군데 | bound_noun | places
+- 굳이 | adverb | going out of one's way
+- 굽다 | verb | to grill, to bake | 고기를 구워요.
+- 궁금하다 | adjective | curious | 결과가 궁금해요.
+- 궁금해하다 | verb | to be curious
+- 권 | bound_noun | counter for books | 책 한 권 샀어요.
+- 권하다 | verb | to recommend
+- 권한 | noun | authority
+- 귀 | noun | ear | 귀가 아파요.
+- 귀엽다 | adjective | cute | 강아지가 귀여워요.
+- 귀찮다 | adjective | bothersome
+- 규모 | noun | scale
+- 규정 | noun | regulation
+- 규칙 | noun | rule | 규칙을 지켜요.
+- 균형 | noun | balance
+- 귤 | noun | mandarin orange
+- 그 | determiner | that, the | 그 사람 알아요?
+- 그것/그거 | pronoun | that, it | 그거 주세요.
+- 그곳 | pronoun | that place
+- 그날 | noun | that day
+- 그냥 | adverb | just, simply | 그냥 주세요.
+- 그늘 | noun | shade
+- 그다음 | noun | next, after that
+- 그다지 | adverb | not very
+- 그대로 | adverb | as it is
+- 그동안 | noun | meanwhile, all this time
+- 그때 | noun | then
+- 그래 | interjection | okay, right
+- 그래도 | conjunction | even so | 그래도 가고 싶어요.
+- 그래서 | conjunction | so, therefore | 아파요. 그래서 쉬어요.
+- 그래프 | noun | graph
+- 그러나 | conjunction | however (formal)
+- 그러니까 | conjunction | so; I mean | 그러니까 조심하세요.
+- 그러다 | verb | to do so, to say so
+- 그러면 | conjunction | then, in that case | 그러면 내일 봐요.
+- 그런 | determiner | that kind of | 그런 일은 없어요.
+- 그런데 | conjunction | but; by the way | 그런데 어디 가요?
+- 그럼 | conjunction | then; of course | 그럼 같이 가요.
+- 그렇다 | adjective | so, like that | 네, 그래요.
+- 그렇다면 | conjunction | if so
+- 그렇지만 | conjunction | however | 싸요. 그렇지만 멀어요.
+- 그릇 | noun | bowl, dish | 그릇을 씻어요.
+- 그리고 | conjunction | and, and then | 밥을 먹었어요. 그리고 잤어요.
+- 그리다 | verb | to draw | 그림을 그려요.
+- 그림 | noun | picture | 그림을 그려요.
+- 그만 | adverb | that much and no more
+- 그만두다 | verb | to quit
+- 그만큼 | adverb | that much
+- 그분 | pronoun | that person (honorific)
+- 그저 | adverb | just
+- 그쪽 | pronoun | that side; you
+- 그치다 | verb | to stop
+- 근거 | noun | grounds
+- 근데 | conjunction | but; by the way (spoken) | 근데 너 어디야?
+- 근무 | noun | work, duty
+- 근무자 | noun | worker on duty
+- 근처 | noun | nearby | 근처에 살아요.
+- 글 | noun | writing
+- 글쎄/글쎄요 | interjection | well, I'm not sure
+- 글씨 | noun | handwriting
+- 긁다 | verb | to scratch
+- 금방 | adverb | in a moment
+- 금액 | noun | amount of money
+- 금요일 | noun | Friday
+- 금지 | noun | prohibition
+- 급 | noun | level
+- 급격하다 | adjective | rapid
+- 급식소 | noun | soup kitchen, canteen
+- 급하다 | adjective | urgent | 급한 일이 있어요.
+- 긍정적 | noun | positive
+- 기간 | noun | period
+- 기계 | noun | machine
+- 기관 | noun | institution
+- 기능 | noun | function
+- 기다리다 | verb | to wait | 조금만 기다려요.
+- 기대 | noun | expectation
+- 기록 | noun | record
+- 기르다 | verb | to raise
+- 기말 | noun | end of term
+- 기말시험 | noun | final exam
+- 기본 | noun | basics
+- 기분 | noun | mood | 기분이 좋아요.
+- 기쁘다 | adjective | glad | 정말 기뻐요.
+- 기사 | noun | driver; technician; article | 기사님, 여기 세워 주세요.
+- 기숙사 | noun | dormitory | 기숙사에 살아요.
+- 기술 | noun | technology, skill
+- 기억 | noun | memory
+- 기억나다 | verb | to come to mind
+- 기억하다 | verb | to remember | 저를 기억하세요?
+- 기업 | noun | company
+- 기자 | noun | reporter
+- 기존 | noun | existing
+- 기준 | noun | standard
+- 기차 | noun | train | 기차로 가요.
+- 기차표 | noun | train ticket
+- 기타 | noun | guitar; others
+- 기한 | noun | time limit
+- 기회 | noun | opportunity
+- 기획 | noun | planning
+- 긴장 | noun | tension, nerves
+- 길 | noun | road, way | 길을 잃었어요.
+- 길다 | adjective | long | 머리가 길어요.
+- 길어지다 | verb | to get longer
+- 김 | bound_noun | occasion (in -는 김에)
+- 김 | name | Kim (a family name)
+- 김밥 | noun | gimbap, seaweed rice roll | 김밥 한 줄 주세요.
+- 김장 | noun | making kimchi for the winter
+- 김치 | noun | kimchi | 김치가 맛있어요.
+- 김치찌개 | noun | kimchi stew
+- 깊다 | adjective | deep
+- 깊이 | adverb | deeply
+- 까다롭다 | adjective | demanding
+- 까맣다 | adjective | black | 머리가 까매요.
+- 깎다 | verb | to cut; to discount
+- 깔끔하다 | adjective | neat
+- 깜빡하다 | verb | to slip one's mind
+- 깜짝 | adverb | with a start
+- 깨끗하다 | adjective | clean | 방이 깨끗해요.
+- 깨다 | verb | to wake; to break
+- 깨닫다 | verb | to realise
+- 깨우다 | verb | to wake someone
+- 깨지다 | verb | to be broken
+- 꺼내다 | verb | to take out; to bring up | 책을 꺼내세요.
+- 꺼지다 | verb | to go off | 화면이 꺼졌어요.
+- 꼭 | adverb | surely, without fail | 꼭 오세요.
+- 꼼꼼하다 | adjective | meticulous
+- 꼽다 | verb | to count, to name
+- 꽃 | noun | flower | 꽃을 샀어요.
+- 꽃집 | noun | florist
+- 꽤 | adverb | quite
+- 꾸다 | verb | to dream; to borrow
+- 꾸미다 | verb | to decorate
+- 꾸준하다 | adjective | steady
+- 꾸준히 | adverb | steadily
+- 꿈 | noun | dream
+- 끄다 | verb | to turn off | 에어컨을 꺼요.
+- 끊기다 | verb | to be cut off
+- 끊다 | verb | to cut off; to quit
+- 끌다 | verb | to pull
+- 끓이다 | verb | to boil | 라면을 끓여요.
+- 끝 | noun | end
+- 끝나다 | verb | to end | 여섯 시에 끝나요.
+- 끝내 | adverb | in the end
+- 끝내다 | verb | to finish | 숙제를 끝냈어요.
+- 끼 | noun | meal (counter)
+- 끼다 | verb | to put on; to join
+- 끼치다 | verb | to cause (trouble)

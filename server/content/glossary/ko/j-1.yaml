@@ -1,0 +1,150 @@
+- 자 | interjection | well, now
+- 자격 | noun | qualification
+- 자격증 | noun | certificate
+- 자기 | pronoun | oneself
+- 자기소개 | noun | self-introduction
+- 자꾸 | adverb | repeatedly
+- 자다 | verb | to sleep | 일찍 자요.
+- 자동차 | noun | car
+- 자라다 | verb | to grow
+- 자료 | noun | materials, data | 자료를 보냈어요.
+- 자루 | bound_noun | counter for pens
+- 자르다 | verb | to cut | 머리를 잘랐어요.
+- 자리 | noun | seat, place | 자리 있어요?
+- 자세 | noun | posture, attitude
+- 자세하다 | adjective | detailed
+- 자세히 | adverb | in detail
+- 자신 | noun | oneself; confidence
+- 자신감 | noun | confidence
+- 자연 | noun | nature
+- 자연스럽다 | adjective | natural
+- 자유 | noun | freedom
+- 자유롭다 | adjective | free
+- 자전거 | noun | bicycle | 자전거를 타요.
+- 자주 | adverb | often | 자주 와요.
+- 자체 | noun | itself
+- 작가 | noun | writer
+- 작년 | noun | last year | 작년에 왔어요.
+- 작다 | adjective | small | 신발이 작아요.
+- 작업 | noun | work, task
+- 작업실 | noun | studio
+- 작품 | noun | work of art
+- 잔 | noun | cup, glass (counter) | 커피 한 잔 주세요.
+- 잘 | adverb | well | 잘 먹었어요.
+- 잘 먹겠습니다 | expression | thank you for the meal (before eating) | 와, 잘 먹겠습니다!
+- 잘 부탁드립니다 | expression | I look forward to working with you | 앞으로 잘 부탁드립니다.
+- 잘되다 | verb | to go well
+- 잘못 | adverb | wrongly; fault
+- 잘하다 | verb | to be good at | 요리를 잘해요.
+- 잠 | noun | sleep | 잠이 안 와요.
+- 잠그다 | verb | to lock; to turn off (a tap)
+- 잠깐 | adverb | for a moment | 잠깐 쉬어요.
+- 잠시 | adverb | for a moment | 잠시 기다리세요.
+- 잠시만요/잠깐만요 | expression | just a moment | 잠시만요, 확인할게요.
+- 잠실 | name | Jamsil (in Seoul)
+- 잡다 | verb | to catch, to hold; to schedule | 택시를 잡아요.
+- 잡히다 | verb | to be caught; to be scheduled
+- 장 | bound_noun | counter for sheets and tickets | 표 두 장 주세요.
+- 장갑 | noun | gloves
+- 장거리 | noun | long distance
+- 장기 | noun | long term
+- 장난감 | noun | toy
+- 장미 | noun | rose
+- 장비 | noun | equipment
+- 장사 | noun | trade, business
+- 장소 | noun | place, venue | 장소를 정해요.
+- 장점 | noun | strong point
+- 장학금 | noun | scholarship
+- 재료 | noun | ingredient
+- 재미 | noun | fun
+- 재미없다 | adjective | boring | 책이 재미없어요.
+- 재미있다/재밌다 | adjective | fun, interesting | 영화가 재미있어요.
+- 재즈 | noun | jazz
+- 재촉하다 | verb | to urge
+- 재택근무 | noun | working from home
+- 쟁점 | noun | point at issue
+- 저 | determiner | that over there | 저 건물이에요.
+- 저 | pronoun | I, me (humble) | 저는 학생이에요.
+- 저것/저거 | pronoun | that over there | 저거 뭐예요?
+- 저기 | pronoun | over there | 저기가 역이에요.
+- 저기요 | expression | excuse me (to get attention) | 저기요, 물 좀 주세요.
+- 저녁 | noun | evening; dinner | 저녁에 만나요.
+- 저렴하다 | adjective | inexpensive
+- 저쪽 | pronoun | that way
+- 저희 | pronoun | we, our (humble) | 저희 회사는 작아요.
+- 적 | bound_noun | occasion, experience | 먹은 적이 없어요.
+- 적다 | adjective | few, little | 양이 적어요.
+- 적다 | verb | to write down | 여기 적으세요.
+- 적당하다 | adjective | moderate, suitable
+- 적당히 | adverb | moderately
+- 적어도 | adverb | at least
+- 적용 | noun | application
+- 적응 | noun | adaptation
+- 적이 있다 | expression | to have done before | 가 본 적이 있어요.
+- 적절하다 | adjective | appropriate
+- 적히다 | verb | to be written
+- 전 | noun | before | 식사 전에 드세요.
+- 전공 | noun | major | 전공이 뭐예요?
+- 전국 | noun | the whole country
+- 전기 | noun | electricity
+- 전날 | noun | the day before
+- 전달 | noun | delivery, passing on
+- 전략 | noun | strategy
+- 전문 | noun | speciality
+- 전문가 | noun | expert
+- 전부 | noun | all
+- 전산 | noun | computing, IT
+- 전산실 | noun | IT room
+- 전세 | noun | lump-sum lease
+- 전시회 | noun | exhibition
+- 전제 | noun | premise
+- 전주 | name | Jeonju
+- 전체 | noun | whole
+- 전통 | noun | tradition
+- 전하다 | verb | to convey
+- 전혀 | adverb | not at all | 전혀 몰랐어요.
+- 전화 | noun | telephone, call | 전화를 받아요.
+- 전화하다 | verb | to phone | 이따 전화할게요.
+- 전환 | noun | switch
+- 절 | noun | temple; bow
+- 절대 | adverb | never
+- 절반 | noun | half
+- 절차 | noun | procedure
+- 절충안 | noun | compromise plan
+- 젊다 | adjective | young | 사장님이 젊어요.
+- 점 | noun | point; branch
+- 점검 | noun | inspection
+- 점수 | noun | score
+- 점심 | noun | lunch | 점심 먹었어요?
+- 점장 | noun | store manager
+- 점점 | adverb | gradually
+- 접다 | verb | to fold; to give up
+- 접수 | noun | receipt, registration
+- 접종 | noun | vaccination
+- 젓가락 | noun | chopsticks | 젓가락을 써요.
+- 정도 | noun | degree; about | 한 시간 정도 걸려요.
+- 정류장 | noun | bus stop | 정류장이 어디예요?
+- 정리 | noun | tidying; summary
+- 정리하다 | verb | to tidy; to sum up | 서류를 정리해요.
+- 정말 | adverb | really | 정말 예뻐요.
+- 정보 | noun | information
+- 정부 | noun | government
+- 정상 | noun | summit; normal
+- 정작 | noun | actually
+- 정장 | noun | suit
+- 정중하다 | adjective | courteous
+- 정중히 | adverb | courteously
+- 정책 | noun | policy
+- 정하다 | verb | to decide, to set | 날짜를 정해요.
+- 정확성 | noun | accuracy
+- 정확하다 | adjective | accurate
+- 정확히 | adverb | exactly
+- 젖다 | verb | to get wet
+- 제공 | noun | provision
+- 제대로 | adverb | properly
+- 제도 | noun | system
+- 제때 | noun | the right time
+- 제발 | adverb | please
+- 제시 | noun | presenting
+- 제안 | noun | proposal
+- 제안하다 | verb | to suggest | 새 방법을 제안했어요.

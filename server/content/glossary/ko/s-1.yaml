@@ -1,0 +1,162 @@
+- 사 | numeral | four (Sino-Korean)
+- 사고 | noun | accident
+- 사과 | noun | apple; apology | 사과 세 개 주세요.
+- 사과하다 | verb | to apologise | 먼저 사과했어요.
+- 사귀다 | verb | to make friends; to date
+- 사기 | noun | fraud; morale
+- 사다 | verb | to buy | 우유를 샀어요.
+- 사라지다 | verb | to disappear
+- 사람 | noun | person | 사람이 많아요.
+- 사랑 | noun | love
+- 사랑하다 | verb | to love | 가족을 사랑해요.
+- 사례 | noun | case, example
+- 사료 | noun | pet food
+- 사무실 | noun | office | 사무실에 있어요.
+- 사서 | noun | librarian
+- 사실 | noun | fact; actually
+- 사실상 | adverb | in effect
+- 사십 | numeral | forty (Sino-Korean)
+- 사업 | noun | business
+- 사용 | noun | use
+- 사용법 | noun | how to use
+- 사용하다 | verb | to use | 이거 사용해도 돼요?
+- 사원 | noun | employee
+- 사월 | noun | April
+- 사이 | noun | between; relationship | 사이가 좋아요.
+- 사이즈 | noun | size
+- 사장 | noun | company president, owner | 사장님 계세요?
+- 사전 | noun | dictionary; in advance | 사전을 찾아요.
+- 사정 | noun | circumstances
+- 사진 | noun | photo | 사진을 찍어요.
+- 사촌 | noun | cousin
+- 사탕 | noun | sweet, candy
+- 사항 | noun | matter, item
+- 사회 | noun | society
+- 삭제 | noun | deletion
+- 산 | noun | mountain | 산에 가요.
+- 산책 | noun | walk
+- 산책하다 | verb | to take a walk | 공원에서 산책해요.
+- 살 | bound_noun | years of age | 스무 살이에요.
+- 살다 | verb | to live | 서울에 살아요.
+- 살리다 | verb | to save; to make use of
+- 살짝 | adverb | slightly
+- 살펴보다 | verb | to examine
+- 살피다 | verb | to look closely
+- 삶 | noun | life
+- 삼 | numeral | three (Sino-Korean)
+- 삼겹살 | noun | pork belly
+- 삼다 | verb | to take as
+- 삼만 | numeral | thirty thousand
+- 삼십 | numeral | thirty (Sino-Korean)
+- 삼월 | noun | March
+- 상 | noun | prize; table
+- 상담 | noun | consultation
+- 상담원 | noun | counsellor, agent
+- 상당히 | adverb | considerably
+- 상대 | noun | the other party
+- 상대방 | noun | the other person
+- 상사 | noun | boss
+- 상의 | noun | consultation
+- 상인 | noun | merchant
+- 상자 | noun | box | 상자를 열어요.
+- 상태 | noun | condition
+- 상품 | noun | product
+- 상하다 | verb | to go bad; to be hurt
+- 상황 | noun | situation
+- 새 | determiner | new | 새 신발을 샀어요.
+- 새 | noun | bird
+- 새다 | verb | to leak
+- 새로 | adverb | newly | 새로 샀어요.
+- 새롭다 | adjective | new | 새로운 일을 해요.
+- 새벽 | noun | dawn, small hours | 새벽에 일어났어요.
+- 새우다 | verb | to stay up (all night)
+- 새해 | noun | new year
+- 색 | noun | colour | 무슨 색이에요?
+- 색깔 | noun | colour
+- 색상 | noun | colour
+- 샌들 | noun | sandals
+- 생각 | noun | thought | 좋은 생각이에요.
+- 생각하다 | verb | to think | 저도 그렇게 생각해요.
+- 생기다 | verb | to come about; to look | 문제가 생겼어요.
+- 생선 | noun | fish (as food) | 생선을 좋아해요.
+- 생일 | noun | birthday | 생일이 언제예요?
+- 생활 | noun | life, living | 한국 생활이 어때요?
+- 생활비 | noun | living costs
+- 샤워 | noun | shower
+- 샴푸 | noun | shampoo
+- 서다 | verb | to stand; to stop | 줄을 서세요.
+- 서두르다 | verb | to hurry
+- 서로 | adverb | each other | 서로 도와요.
+- 서류 | noun | document | 서류를 내요.
+- 서른 | numeral | thirty
+- 서비스 | noun | service; free extra
+- 서예 | noun | calligraphy
+- 서운하다 | adjective | hurt, let down
+- 서울 | name | Seoul
+- 서울역 | name | Seoul Station
+- 서점 | noun | bookshop
+- 섞다 | verb | to mix
+- 선물 | noun | gift | 선물을 받았어요.
+- 선반 | noun | shelf
+- 선배 | noun | senior (at school or work) | 학교 선배예요.
+- 선생님 | noun | teacher; sir, ma'am | 선생님, 질문 있어요.
+- 선정 | noun | selection
+- 선크림 | noun | sunscreen
+- 선택 | noun | choice
+- 선택지 | noun | option
+- 선호 | noun | preference
+- 설거지 | noun | washing-up
+- 설날 | name | Lunar New Year's Day
+- 설득 | noun | persuasion
+- 설령 | adverb | even if
+- 설명 | noun | explanation
+- 설명하다 | verb | to explain | 다시 설명해 주세요.
+- 설문 | noun | survey
+- 설악산 | name | Mount Seorak
+- 설치 | noun | installation
+- 설탕 | noun | sugar | 설탕은 빼 주세요.
+- 섬 | noun | island
+- 섭섭하다 | adjective | sorry, disappointed
+- 성격 | noun | personality
+- 성공 | noun | success
+- 성과 | noun | achievement
+- 성실하다 | adjective | diligent
+- 성장 | noun | growth
+- 성적 | noun | grades
+- 성함 | noun | name (honorific) | 성함이 어떻게 되세요?
+- 세 | bound_noun | years of age
+- 세 | determiner | three (before a counter) | 세 시에 만나요.
+- 세금 | noun | tax
+- 세대 | noun | generation; household
+- 세상 | noun | world
+- 세우다 | verb | to stop (a car); to set up
+- 세탁기 | noun | washing machine
+- 세탁소 | noun | dry cleaner's
+- 세탁실 | noun | laundry room
+- 센터 | noun | centre
+- 셋 | numeral | three
+- 셋째 | numeral | third
+- 셔츠 | noun | shirt
+- 소감 | noun | impressions
+- 소개 | noun | introduction
+- 소개팅 | noun | blind date
+- 소개하다 | verb | to introduce | 친구를 소개할게요.
+- 소고기 | noun | beef
+- 소금 | noun | salt | 소금을 넣어요.
+- 소리 | noun | sound | 소리가 커요.
+- 소비자 | noun | consumer
+- 소식 | noun | news
+- 소용없다 | adjective | useless
+- 소음 | noun | noise
+- 소장 | noun | director, chief
+- 소주 | noun | soju
+- 소중하다 | adjective | precious
+- 소통 | noun | communication
+- 소풍 | noun | picnic
+- 소화기 | noun | fire extinguisher
+- 속 | noun | inside
+- 속도 | noun | speed
+- 속상하다 | adjective | upset
+- 속초 | name | Sokcho
+- 손 | noun | hand | 손을 씻으세요.
+- 손가락 | noun | finger

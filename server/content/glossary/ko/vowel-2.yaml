@@ -1,0 +1,243 @@
+- 예정 | noun | being scheduled | 내일 갈 예정이에요.
+- 옛날 | noun | the old days
+- 오 | numeral | five (Sino-Korean)
+- 오늘 | noun | today | 오늘 뭐 해요?
+- 오다 | verb | to come; to fall (rain, snow) | 친구가 와요.
+- 오래 | adverb | for a long time | 오래 기다렸어요.
+- 오래가다 | verb | to last long
+- 오래되다 | adjective | old
+- 오래전 | noun | long ago
+- 오랜 | determiner | long-standing
+- 오랜만 | noun | after a long time
+- 오류 | noun | error
+- 오르다 | verb | to rise, to climb
+- 오른쪽 | noun | right | 오른쪽으로 가세요.
+- 오만 | numeral | fifty thousand
+- 오빠 | noun | older brother (of a woman) | 오빠는 키가 커요.
+- 오십 | numeral | fifty (Sino-Korean)
+- 오월 | noun | May
+- 오이 | noun | cucumber
+- 오전 | noun | morning, a.m. | 오전에 수업이 있어요.
+- 오천 | numeral | five thousand
+- 오토바이 | noun | motorbike
+- 오해 | noun | misunderstanding
+- 오후 | noun | afternoon, p.m. | 오후에 갈게요.
+- 오히려 | adverb | rather
+- 온도 | noun | temperature
+- 온돌 | noun | underfloor heating
+- 온돌방 | noun | room with a heated floor
+- 온라인 | noun | online
+- 온천 | noun | hot spring
+- 올라가다 | verb | to go up | 이 층으로 올라가세요.
+- 올라오다 | verb | to come up
+- 올리다 | verb | to raise; to upload
+- 올해 | noun | this year | 올해 졸업해요.
+- 옮기다 | verb | to move something | 짐을 옮겨요.
+- 옳다 | adjective | right
+- 옷 | noun | clothes | 옷을 입어요.
+- 옷장 | noun | wardrobe
+- 옷차림 | noun | attire
+- 와 | interjection | wow
+- 완곡하다 | adjective | indirect, euphemistic
+- 완벽하다 | adjective | perfect
+- 완전히 | adverb | completely
+- 왜 | adverb | why | 왜 안 와요?
+- 왜냐하면 | conjunction | because
+- 외 | bound_noun | besides
+- 외국 | noun | foreign country | 외국에 가요.
+- 외국어 | noun | foreign language
+- 외국인 | noun | foreigner
+- 외롭다 | adjective | lonely | 가끔 외로워요.
+- 외부 | noun | outside
+- 외우다 | verb | to memorise | 단어를 외워요.
+- 왼쪽 | noun | left | 왼쪽에 있어요.
+- 요가 | noun | yoga
+- 요구 | noun | demand
+- 요금 | noun | fare, fee | 요금이 얼마예요?
+- 요령 | noun | knack
+- 요리 | noun | cooking, dish | 요리를 잘해요.
+- 요리사 | noun | cook, chef | 요리사가 되고 싶어요.
+- 요리하다 | verb | to cook | 집에서 요리해요.
+- 요약 | noun | summary
+- 요일 | noun | day of the week | 무슨 요일이에요?
+- 요즘 | noun | these days | 요즘 어때요?
+- 요청 | noun | request
+- 욕실 | noun | bathroom
+- 우려 | noun | concern
+- 우리 | pronoun | we, our | 우리 같이 가요.
+- 우산 | noun | umbrella | 우산 있어요?
+- 우선 | adverb | first of all
+- 우선순위 | noun | priority
+- 우연히 | adverb | by chance
+- 우유 | noun | milk | 우유를 사요.
+- 우체국 | noun | post office | 우체국에 가요.
+- 운동 | noun | exercise, sport | 운동을 좋아해요.
+- 운동하다 | verb | to exercise | 매일 운동해요.
+- 운동화 | noun | trainers, sneakers | 운동화를 신어요.
+- 운영 | noun | operation
+- 운전 | noun | driving
+- 운전하다 | verb | to drive | 천천히 운전하세요.
+- 울다 | verb | to cry | 아기가 울어요.
+- 울릉도 | name | Ulleung Island
+- 울산 | name | Ulsan
+- 움직이다 | verb | to move
+- 웃다 | verb | to laugh, to smile | 많이 웃었어요.
+- 워낙 | adverb | so very
+- 워크숍 | noun | workshop
+- 원 | bound_noun | won (currency) | 천 원이에요.
+- 원고 | noun | manuscript
+- 원래 | noun | originally
+- 원룸 | noun | studio flat
+- 원인 | noun | cause
+- 원칙 | noun | principle
+- 원하다 | verb | to want | 뭘 원하세요?
+- 월 | bound_noun | month of the year | 몇 월이에요?
+- 월급 | noun | monthly pay | 월급을 받았어요.
+- 월세 | noun | monthly rent
+- 월요일 | noun | Monday
+- 웬일 | noun | what matter
+- 웹툰 | noun | webtoon
+- 위 | noun | top, above | 책상 위에 있어요.
+- 위기 | noun | crisis
+- 위약금 | noun | cancellation penalty
+- 위원 | noun | committee member
+- 위원회 | noun | committee
+- 위치 | noun | location
+- 위하다 | verb | to be for (을 위해) | 건강을 위해 걸어요.
+- 위험 | noun | danger
+- 위험하다 | adjective | dangerous | 여기는 위험해요.
+- 윗집 | noun | upstairs neighbour
+- 유람선 | noun | cruise boat
+- 유리하다 | adjective | advantageous
+- 유명 | noun | fame
+- 유명하다 | adjective | famous | 이 집이 유명해요.
+- 유연하다 | adjective | flexible
+- 유월 | noun | June
+- 유자차 | noun | citron tea
+- 유지 | noun | maintenance
+- 유학 | noun | study abroad
+- 유학생 | noun | international student
+- 육 | numeral | six (Sino-Korean)
+- 윷놀이 | noun | yut, a board game
+- 은행 | noun | bank | 은행이 어디예요?
+- 음 | interjection | hmm
+- 음료 | noun | drink
+- 음식 | noun | food | 한국 음식을 좋아해요.
+- 음악 | noun | music | 음악을 들어요.
+- 응 | interjection | yeah | 응, 좋아.
+- 응대 | noun | dealing with customers
+- 의견 | noun | opinion
+- 의도 | noun | intention
+- 의무 | noun | duty
+- 의미 | noun | meaning
+- 의사 | noun | doctor; intention | 의사를 만났어요.
+- 의자 | noun | chair | 의자에 앉아요.
+- 의하다 | verb | to be according to
+- 이 | determiner | this | 이 책 재미있어요.
+- 이 | noun | tooth
+- 이 | numeral | two (Sino-Korean)
+- 이것/이거 | pronoun | this | 이거 얼마예요?
+- 이곳 | pronoun | this place
+- 이기다 | verb | to win | 우리 팀이 이겼어요.
+- 이끌다 | verb | to lead
+- 이내 | noun | within
+- 이대로 | adverb | like this
+- 이동 | noun | moving
+- 이득 | noun | gain
+- 이따/이따가 | adverb | later today | 이따 봐요.
+- 이런 | determiner | this kind of | 이런 옷이 좋아요.
+- 이렇다 | adjective | like this | 이렇게 하세요.
+- 이력서 | noun | CV
+- 이루다 | verb | to achieve
+- 이르다 | adjective | early
+- 이르다 | verb | to reach
+- 이름 | noun | name | 이름이 뭐예요?
+- 이름표 | noun | name tag
+- 이메일/메일 | noun | email | 이메일을 확인해요.
+- 이미 | adverb | already | 이미 늦었어요.
+- 이번 | noun | this time, this | 이번 주는 바빠요.
+- 이분 | pronoun | this person (honorific) | 이분은 제 선생님이에요.
+- 이사 | noun | moving house; director
+- 이사하다 | verb | to move house | 다음 달에 이사해요.
+- 이상 | noun | or more; abnormality
+- 이상하다 | adjective | strange | 맛이 이상해요.
+- 이십 | numeral | twenty (Sino-Korean)
+- 이야기/얘기 | noun | story, talk | 이야기를 들었어요.
+- 이야기하다 | verb | to talk | 친구와 이야기해요.
+- 이어지다 | verb | to continue, to lead to
+- 이용 | noun | use
+- 이용하다 | verb | to use (a service) | 지하철을 이용해요.
+- 이웃 | noun | neighbour | 이웃이 친절해요.
+- 이웃집 | noun | neighbour's house
+- 이월 | noun | February
+- 이유 | noun | reason | 이유가 뭐예요?
+- 이익 | noun | profit
+- 이전 | noun | before; relocation
+- 이제 | adverb | now | 이제 가요.
+- 이직 | noun | changing jobs
+- 이쪽 | pronoun | this way; this person | 이쪽으로 오세요.
+- 이탈리아 | name | Italy
+- 이틀 | noun | two days | 이틀 걸려요.
+- 이해 | noun | understanding
+- 이해하다 | verb | to understand | 이제 이해했어요.
+- 이후 | noun | after
+- 익숙하다 | adjective | familiar
+- 인기 | noun | popularity
+- 인력 | noun | workforce
+- 인분 | bound_noun | serving | 이 인분 주세요.
+- 인사 | noun | greeting; personnel
+- 인사동 | name | Insadong (in Seoul)
+- 인사팀 | noun | HR team
+- 인사하다 | verb | to greet | 이웃에게 인사해요.
+- 인상 | noun | impression; increase
+- 인생 | noun | life
+- 인쇄 | noun | printing
+- 인원 | noun | number of people
+- 인정 | noun | acknowledgement
+- 인천 | name | Incheon
+- 인천공항 | name | Incheon Airport
+- 인터넷 | noun | internet
+- 인터뷰 | noun | interview
+- 인턴 | noun | intern
+- 인하다 | verb | to be caused by
+- 일 | bound_noun | day | 삼 일 걸려요.
+- 일 | noun | work; matter | 일이 많아요.
+- 일 | numeral | one (Sino-Korean)
+- 일곱 | numeral | seven
+- 일기 | noun | diary
+- 일단 | adverb | for now
+- 일반 | noun | general
+- 일본 | name | Japan
+- 일본어 | noun | Japanese language
+- 일부 | noun | part
+- 일부러 | adverb | on purpose
+- 일상 | noun | daily life
+- 일어나다 | verb | to get up; to happen | 일곱 시에 일어나요.
+- 일요일 | noun | Sunday
+- 일월 | noun | January
+- 일정 | noun | schedule | 일정을 바꿔요.
+- 일주일 | noun | one week | 일주일 남았어요.
+- 일찍 | adverb | early | 일찍 일어나요.
+- 일출 | noun | sunrise
+- 일하다 | verb | to work | 은행에서 일해요.
+- 일행 | noun | party, companions
+- 일흔 | numeral | seventy
+- 읽기 | noun | reading
+- 읽다 | verb | to read | 책을 읽어요.
+- 잃다 | verb | to lose
+- 잃어버리다 | verb | to lose | 지갑을 잃어버렸어요.
+- 임원 | noun | executive
+- 입 | noun | mouth | 입에 맞아요?
+- 입구 | noun | entrance | 입구에서 기다려요.
+- 입국 | noun | entering a country
+- 입금 | noun | deposit
+- 입다 | verb | to wear (clothes) | 코트를 입어요.
+- 입력 | noun | input
+- 입사 | noun | joining a company
+- 입양 | noun | adoption
+- 입장 | noun | position; admission
+- 잇다 | verb | to connect
+- 있다 | adjective | to exist, to be somewhere; to have | 시간 있어요?
+- 있다 | auxiliary | to be doing; to remain | 밥을 먹고 있어요.
+- 잊다 | verb | to forget | 잊지 마세요.
+- 잊어버리다 | verb | to forget | 약속을 잊어버렸어요.
