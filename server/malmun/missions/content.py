@@ -29,7 +29,8 @@ class ClueContent(ContentModel):
     """Facts, by the key of the role that holds each, which together rule options out."""
 
     facts: dict[Identifier, Line] = Field(min_length=1)
-    excludes: tuple[str, ...] = Field(min_length=1)
+    # Empty for facts that only look as if they ruled an option out.
+    excludes: tuple[str, ...] = ()
     # Words with which evidence cites this clue.
     phrases: Phrases
 
