@@ -1,0 +1,1 @@
+export { lastDataSlice, useLastData } from './lastData';
