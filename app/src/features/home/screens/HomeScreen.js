@@ -12,6 +12,7 @@ import {
   Skeleton,
   SkeletonGroup,
 } from '../../../shared/components';
+import { useLastData } from '../../../shared/offline';
 import { useCurrentUser } from '../../../shared/session';
 import { useGetHomeQuery } from '../api';
 import { HomeContent } from '../components/HomeContent';
@@ -44,12 +45,8 @@ function HomeHeader({ isTargetMet, hasMascot }) {
 export function HomeScreen() {
   const { t } = useTranslation('home');
   const getErrorMessage = useErrorMessage();
-  const {
-    data: home,
-    error,
-    isFetching,
-    refetch,
-  } = useGetHomeQuery(undefined, { refetchOnFocus: true });
+  const { data, error, isFetching, refetch } = useGetHomeQuery(undefined, { refetchOnFocus: true });
+  const home = useLastData('home', data);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const hasFailedToLoad = !home && Boolean(error);
 
