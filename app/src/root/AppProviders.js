@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { subscribeToDeviceEvents } from '../shared/api';
+import { RealtimeProvider } from '../shared/realtime';
 import { ServicesContext } from '../shared/services';
 
 export function AppProviders({ services, store, children }) {
@@ -14,7 +15,9 @@ export function AppProviders({ services, store, children }) {
     <ServicesContext value={services}>
       <StoreProvider store={store}>
         <GestureHandlerRootView>
-          <KeyboardProvider>{children}</KeyboardProvider>
+          <KeyboardProvider>
+            <RealtimeProvider>{children}</RealtimeProvider>
+          </KeyboardProvider>
         </GestureHandlerRootView>
       </StoreProvider>
     </ServicesContext>

@@ -2,11 +2,11 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { navigateBack } from '../../../shared/navigation';
+import { useHardwareBack } from '../../../shared/useHardwareBack';
 import { practiceApi } from '../api';
 import { ExitSheet } from '../components/ExitSheet';
 import { LoopPlaceholder } from '../components/LoopPlaceholder';
 import { StepBar } from '../components/StepBar';
-import { useHardwareBack } from '../hooks/useHardwareBack';
 import { useLoop } from '../hooks/useLoop';
 import { getPreviousView } from '../loopMachine';
 import { AnswerStep } from '../steps/AnswerStep';

@@ -1,0 +1,2 @@
+export { RealtimeProvider, useRealtime } from './RealtimeProvider';
+export { useTimeRemaining } from './useTimeRemaining';
