@@ -10,11 +10,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from malmun.accounts.caller import Caller
 from malmun.accounts.models import User
 from malmun.accounts.passwords import hash_password
+from malmun.console.accounts import NewModerator, save_moderator
 from malmun.core.settings import Settings
 from malmun.core.vocabulary import Language
+from malmun.moderation.models import Moderator
 from malmun.placement.service import skip_placement
 
 PASSWORD = "malmun-dev"
+MODERATOR_EMAIL = "moderator@example.com"
 
 
 @dataclass(frozen=True)
@@ -34,6 +37,9 @@ LOGINS = (
 
 async def add_logins(database: AsyncSession, settings: Settings, now: datetime) -> None:
     """Leaves an existing account as it is."""
+    if not await database.scalar(select(Moderator.id).where(Moderator.email == MODERATOR_EMAIL)):
+        moderator = NewModerator(email=MODERATOR_EMAIL, password=PASSWORD)
+        await save_moderator(database, settings, moderator, now)
     for login in LOGINS:
         if await database.scalar(select(User.id).where(User.auth_subject == login.email)):
             continue
@@ -56,5 +62,6 @@ async def add_logins(database: AsyncSession, settings: Settings, now: datetime) 
 
 
 def describe_logins() -> str:
-    lines = [f"  {login.email:<20}{login.description}" for login in LOGINS]
+    lines = [f"  {login.email:<24}{login.description}" for login in LOGINS]
+    lines.append(f"  {MODERATOR_EMAIL:<24}moderator, at /console on this server")
     return "\n".join([f"Test logins (password {PASSWORD}):", *lines])

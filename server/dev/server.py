@@ -35,6 +35,8 @@ class DevSettings(Settings):
     database_url: str = "postgresql:///malmun_dev"
     # Fixed, so that a restart keeps the app signed in.
     session_secret: SecretStr = SecretStr("malmun-development-token-signing-key")
+    # The development server has no TLS.
+    is_cookie_secure: bool = False
     # Every interface, so that a phone on the same network can connect.
     api_host: str = "0.0.0.0"
     api_port: int = 8000

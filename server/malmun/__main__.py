@@ -6,10 +6,11 @@ from pathlib import Path
 from typing import Annotated
 
 import typer
+from pydantic import ValidationError
 
 from malmun.ai.evaluation.rows import InvalidRowError
 from malmun.core.content_files import CONTENT_DIRECTORY, ContentError
-from malmun.core.settings import DatabaseSettings, StartupError, load_settings
+from malmun.core.settings import DatabaseSettings, PasswordSettings, StartupError, load_settings
 from malmun.core.vocabulary import Language
 
 OPENAPI_PATH = Path(__file__).parents[1] / "openapi.json"
@@ -39,6 +40,30 @@ def sync_content(content_directory: Path = CONTENT_DIRECTORY) -> None:
         f"Synced {result.skill_count} skills, {result.situation_count} situations and "
         f"{result.mission_count} missions; retired {result.retired_count}."
     )
+
+
+@cli.command()
+def create_moderator(email: str) -> None:
+    """Add a moderator to DATABASE_URL, or replace one's password. Prompts for the password."""
+    from malmun.console.accounts import NewModerator, save_moderator
+    from malmun.core.clock import SystemClock
+    from malmun.core.database import open_transaction
+    from malmun.core.migrations import check_database
+
+    settings = load_settings(PasswordSettings)
+    check_database(settings.database_url)
+    password = typer.prompt("Password", hide_input=True, confirmation_prompt=True)
+    try:
+        moderator = NewModerator(email=email, password=password)
+    except ValidationError as error:
+        sys.exit(". ".join(f"{detail['loc'][0]}: {detail['msg']}" for detail in error.errors()))
+
+    async def store_moderator() -> None:
+        async with open_transaction(settings) as database:
+            await save_moderator(database, settings, moderator, SystemClock().get_time())
+
+    asyncio.run(store_moderator())
+    typer.echo(f"{moderator.email} can sign in at /console.")
 
 
 @cli.command()

@@ -3,9 +3,12 @@
 import json
 
 from fastapi import FastAPI
+from fastapi.staticfiles import StaticFiles
 from starlette.types import Lifespan
 
 from malmun.accounts.router import router as accounts_router
+from malmun.console.pages import CONSOLE_PATH, STATIC_DIRECTORY
+from malmun.console.router import router as console_router
 from malmun.core.health import router as health_router
 from malmun.core.schemas import ErrorResponse
 from malmun.curriculum.router import router as curriculum_router
@@ -34,6 +37,7 @@ ROUTERS = (
     missions_router,
     moderation_router,
     realtime_router,
+    console_router,
 )
 EVENT_ROUTERS = (missions_event_router,)
 EVENT_ROUTER = combine_routers(EVENT_ROUTERS)
@@ -50,6 +54,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     )
     for router in ROUTERS:
         api.include_router(router)
+    api.mount(f"{CONSOLE_PATH}/static", StaticFiles(directory=STATIC_DIRECTORY))
     return api
 
 

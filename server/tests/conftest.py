@@ -26,6 +26,8 @@ from malmun.curriculum.sync import sync_content_directory
 from tests.support.content import write_test_content
 from tests.support.learner import create_learner
 
+pytest_plugins = ["tests.support.mission_fixtures"]
+
 # A Wednesday, 12:00 in Seoul.
 START_TIME = datetime(2027, 3, 10, 3, tzinfo=UTC)
 

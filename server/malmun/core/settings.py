@@ -39,9 +39,14 @@ class DatabaseSettings(BaseSettings):
         return value
 
 
-class Settings(DatabaseSettings):
-    session_secret: SecretStr
+class PasswordSettings(DatabaseSettings):
     password_hash_rounds: int = Field(default=12, ge=4, le=31)
+
+
+class Settings(PasswordSettings):
+    session_secret: SecretStr
+    # A browser then sends the console's cookie over HTTPS only.
+    is_cookie_secure: bool = True
     feedback_timeout_seconds: float = Field(default=20, gt=0)
     # Without these two, partners connect directly and see each other's IP address.
     turn_url: str | None = Field(default=None, pattern=TURN_URLS_PATTERN)

@@ -22,7 +22,9 @@ from malmun.moderation.schemas import AiReportReason, ReportReason
 
 AiOutputKind = Literal["feedbackItem"]
 ReportStatus = Literal["open", "dismissed", "actioned"]
-Decision = Literal["dismiss", "confirm", "suspend1Day", "suspend7Days", "suspendPermanently"]
+PartnerDecision = Literal["dismiss", "suspend1Day", "suspend7Days", "suspendPermanently"]
+AiDecision = Literal["dismiss", "confirm"]
+Decision = Literal[PartnerDecision, AiDecision]
 
 # Deleting the user keeps the row and anonymises it.
 AnonymisedId = Annotated[UUID | None, mapped_column(ForeignKey("users.id", ondelete="SET NULL"))]

@@ -1,0 +1,81 @@
+import pytest
+
+from tests.support.learner import get_body
+from tests.support.missions import finish_call, start_call
+
+
+@pytest.fixture
+async def attempt(first, second):
+    """A loop whose Live step was a mission that now awaits evidence."""
+    attempt = await first.learner.reach_live("ask-1")
+    await start_call(first, second, attemptId=attempt["id"])
+    await finish_call(first, second)
+    return attempt
+
+
+def read_counts(connection):
+    can_dos = "SELECT evidence_count, transfer_successes, transfer_tries FROM can_dos"
+    loop_count = connection.exec_driver_sql("SELECT sum(loops_completed) FROM daily_logs").scalar()
+    return loop_count, connection.exec_driver_sql(can_dos).all()
+
+
+async def test_only_situations_of_a_skill_with_a_mission_are_mission_capable(learner):
+    attempts = [await learner.start_attempt(each) for each in ("ask-1", "order-1")]
+
+    assert [each["situation"]["missionCapable"] for each in attempts] == [True, False]
+
+
+async def test_the_mission_has_the_skill_of_the_loop(attempt, first):
+    assert first.matched_event["session"]["mission"]["skillTag"] == "ask"
+
+
+async def test_evaluated_evidence_completes_the_loop(attempt, first):
+    result = get_body(await first.send_typed_evidence())["evidence"]["result"]
+
+    completed = await first.learner.get_attempt(attempt)
+    assert result["isLoopCompleted"]
+    assert (completed["step"], completed["missionSessionId"]) == ("done", first.session_id)
+
+
+async def test_a_pass_adds_evidence_and_no_transfer(attempt, first, connection):
+    await first.send_typed_evidence()
+
+    assert read_counts(connection) == (1, [(1, 0, 0)])
+    assert (await first.learner.request("GET", "/home")).status_code == 200
+
+
+async def test_a_fail_completes_the_loop_without_evidence(attempt, first, ai_provider, connection):
+    ai_provider.score = 69
+
+    await first.send_typed_evidence()
+
+    assert read_counts(connection) == (1, [])
+
+
+async def test_a_loop_that_was_finished_meanwhile_counts_once(attempt, first, connection):
+    await first.learner.answer_step(attempt, "live")
+
+    await first.send_typed_evidence()
+
+    assert read_counts(connection)[0] == 1
+
+
+async def test_live_stays_queued_without_a_partner(first, advance_time):
+    attempt = await first.learner.reach_live("ask-1")
+    await first.join_queue(attemptId=attempt["id"])
+
+    await advance_time(seconds=120)
+
+    assert (await first.learner.get_attempt(attempt))["step"] == "live"
+
+
+async def test_a_loop_before_live_cannot_queue(first):
+    attempt = await first.learner.reach_think("ask-1")
+
+    assert await first.get_queue_error(attemptId=attempt["id"]) == "step_out_of_order"
+
+
+async def test_another_learner_s_loop_cannot_queue(first, learner):
+    attempt = await learner.reach_live("ask-1")
+
+    assert await first.get_queue_error(attemptId=attempt["id"]) == "not_found"
