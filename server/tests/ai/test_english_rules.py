@@ -73,6 +73,17 @@ def test_pattern_with_a_correct_reading_is_not_confirmed():
     assert finding.confidence < CONFIRMED_CONFIDENCE
 
 
+def test_error_with_two_usual_fixes_is_not_confirmed():
+    [finding] = find_errors("I like go hiking.", None)
+
+    assert finding.confidence < CONFIRMED_CONFIDENCE
+    assert (finding.corrected, finding.alternative) == ("to go", "going")
+
+
+def test_embedded_questions_joined_by_and_keep_statement_order():
+    assert find_errors("tell her what you can do and what you can't do", None) == []
+
+
 def test_every_confirmable_rule_has_a_measured_precision():
     rule_ids = {rewrite.rule_id for rewrite in REWRITES if not rewrite.rule.is_doubtful}
 

@@ -9,6 +9,8 @@ FINITE_LABELS = {"BASE", "THIRD_PERSON", "MODAL", "AUXILIARY"}
 # After these, a time phrase modifies a noun or a comparison and does not date the verb.
 TIME_MODIFIER_LABELS = ("PREPOSITION", "DETERMINER", "like", "or", "BE", "SUBJECT_BE")
 DURATION_LABELS = ("NUMBER", "one", "a", "an", "few", "couple", "of", "several", "many", "long")
+OBJECT_START_LABELS = ("a", "an", "the", "POSSESSIVE", "me", "him", "us", "them", "it", "REFLEXIVE")
+EMBEDDING_VERBS = ("~tell", "~say", "~ask", "~explain", "~know", "~wonder", "~describe")
 MAX_DURATION_LENGTH = 4
 # Later years may lie in the future.
 LAST_PAST_YEAR = 2025
@@ -97,6 +99,29 @@ def label_complements(tokens: list[Token]) -> None:
             token.labels.add("COMPLEMENT")
 
 
+def label_verb_uses(tokens: list[Token]) -> None:
+    """CLEAR_VERB marks a base form that cannot be read as a noun or an adjective."""
+    for token, following in pairwise(tokens):
+        if not token.has_label("BASE", "be"):
+            continue
+        has_object = following.has_label(*OBJECT_START_LABELS)
+        is_verb_only = not token.has_label("NOUN", "ADJECTIVE", "ANY_ADVERB")
+        is_common_verb = token.has_label("COMMON_VERB") and not token.has_label("like")
+        if token.has_label("VERB_WHEN_BARE") or (is_common_verb and (has_object or is_verb_only)):
+            token.labels.add("CLEAR_VERB")
+
+
+def label_reported_words(tokens: list[Token]) -> None:
+    """REPORTED marks the rest of a sentence after a verb that can embed several questions."""
+    is_reported = False
+    for token in tokens:
+        if is_reported:
+            token.labels.add("REPORTED")
+        is_reported = token.has_label(*EMBEDDING_VERBS) or (
+            is_reported and not token.has_label("STOP")
+        )
+
+
 def label_softened_sentences(tokens: list[Token]) -> None:
     """SOFTENED marks each word of a sentence that contains "please"."""
     start_index = 0
@@ -115,5 +140,7 @@ def label_tokens(source: str) -> list[Token]:
     label_time_phrases(tokens)
     label_subjects(tokens)
     label_complements(tokens)
+    label_verb_uses(tokens)
+    label_reported_words(tokens)
     label_softened_sentences(tokens)
     return tokens

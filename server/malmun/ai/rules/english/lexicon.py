@@ -13,7 +13,7 @@ from malmun.ai.rules.english.forms import (
     inflect_lemma,
     select_article,
 )
-from malmun.language.english import get_lemmas, get_tags
+from malmun.language.english import get_inflections, get_lemmas, get_tags
 
 FUNCTION_WORDS = read_word_lists("en", "function_words")
 NOUN_LISTS = read_word_lists("en", "nouns")
@@ -38,7 +38,7 @@ UNION_LABELS = {
     for label, members in {
         "COUNT_NOUN": "PERSON_NOUN",
         "COUNT_NOUNS": "PERSON_NOUNS",
-        "NOUN": "COUNT_NOUN MASS",
+        "NOUN": "COUNT_NOUN MASS ABSTRACT",
         "PLURAL": "COUNT_NOUNS VARIABLE_NOUNS",
         "ADJECTIVE": "COMMON_ADJECTIVE CAUSE_ADJECTIVE FEELING_ADJECTIVE",
         "NOMINAL": "NOUN PLURAL UNKNOWN",
@@ -65,6 +65,13 @@ def index_word_lists() -> dict[str, set[str]]:
 
 
 LISTED_LABELS = index_word_lists()
+# These lists override the countability that the dictionary gives their words.
+COUNTABILITY_LABELS = frozenset(
+    {"COUNT_NOUN", "PERSON_NOUN", "VARIABLE_NOUN", "MASS", "VARIABLE_NUMBER", "IDIOMATIC"}
+    | {"UNCHANGED_PLURAL", "PAST_HOMOGRAPH", "MEASURE", "PLACE_NAME", "GIVEN_NAME", "LANGUAGE"}
+    | {"WEEKDAY", "MONTH", "SEASON"}
+)
+LISTED_NOUNS = {word for word, labels in LISTED_LABELS.items() if labels & COUNTABILITY_LABELS}
 
 
 def get_number_labels(word: str) -> set[str]:
@@ -77,14 +84,41 @@ def get_number_labels(word: str) -> set[str]:
     return {"one"} if word == "1" else {"NUMBER"}
 
 
+def get_countability_labels(word: str) -> set[str]:
+    """The dictionary lists a noun among its own plurals if it has an uncountable sense."""
+    lemma = get_lemma(word, "NOUN")
+    if not lemma or lemma in LISTED_NOUNS or word in LISTED_NOUNS:
+        return set()
+    parts_of_speech = get_lemmas(word).keys()
+    if not parts_of_speech <= {"NOUN", "VERB"} or "VBG" in get_tags(word):
+        return set()
+    plurals = get_inflections(lemma).get("NNS", (lemma,))
+    if word != lemma:
+        return {"VARIABLE_NOUNS"} if word in plurals and "VERB" not in parts_of_speech else set()
+    # Not COUNT_NOUN: the dictionary omits the uncountable sense of nouns such as "pasta".
+    return set() if lemma in plurals else {"VARIABLE_NOUN"}
+
+
+def get_unambiguous_labels(word: str) -> set[str]:
+    """A word with one part of speech is as safe to match as a listed word."""
+    verb_lemma = get_lemma(word, "VERB")
+    if verb_lemma and get_lemmas(verb_lemma).keys() == {"VERB"}:
+        return {"COMMON_VERB"}
+    if get_lemmas(word).keys() == {"ADJ"} and not word.endswith(("ed", "ing")):
+        return set() if word in WORD_GROUPS["LIMITING_ADJECTIVE"] else {"COMMON_ADJECTIVE"}
+    return set()
+
+
 def get_dictionary_labels(word: str) -> set[str]:
     tags = get_tags(word)
     labels = {TAG_LABELS[tag] for tag in tags if tag in TAG_LABELS}
+    labels |= get_countability_labels(word) | get_unambiguous_labels(word)
     if "NNS" in tags and get_lemma(word, "NOUN") != word:
         labels.add("NOUN" if word in WORD_GROUPS["UNCHANGED_PLURAL"] else "PLURAL")
     if word in WORD_GROUPS["PAST_HOMOGRAPH"]:
         labels -= {"BASE", "NOUN"}
-    if word == "got":
+    # The dictionary gives "smell" only the participle "smelt".
+    if word == "got" or ("PAST" in labels and word.endswith("ed")):
         labels.add("PARTICIPLE")
     if word in WORD_GROUPS["NOT_VERB"]:
         labels -= {"BASE", "THIRD_PERSON"}

@@ -48,9 +48,11 @@ def is_clause_start(tokens: list[Token], index: int) -> bool:
         return earlier.has_label("REPORTING_VERB", "sure") or (
             earlier.has_label("is") and get_token(tokens, index - 3).has_label("NOUN")
         )
+    if previous.has_label("how") and earlier.has_label("~like", "~love", "~know"):
+        return True
     if previous.has_label("sure") or follows_fronted_phrase(tokens, index):
         return True
-    is_reported = previous.has_label("~think", "~hope", "~guess", "~believe")
+    is_reported = previous.has_label("~think", "~hope", "~guess", "~believe", "~suppose")
     return is_reported and earlier.has_label("SUBJECT_PRONOUN", "NEGATIVE_DO", "ADVERB")
 
 
@@ -88,11 +90,41 @@ def is_predicate(tokens: list[Token], head_index: int) -> bool:
         is_compound = verb.has_label("NOUN") and following.has_label("NOUN", "PLURAL")
         has_later_verb = get_token(tokens, verb_index + 2).has_label("AUXILIARY")
         return not (is_compound and (has_later_verb or following.has_label("PAST")))
-    if following.has_label("me", "him", "us", "them"):
+    if following.has_label("me", "him", "us", "them", "POSSESSIVE", "the", "a", "an"):
+        # A later finite verb makes it a compound: "the phone call my boss made was short".
+        is_relative_clause = get_token(tokens, verb_index + 3).has_label("PAST", "AUXILIARY")
+        return not (is_relative_clause and verb.has_label("NOUN", "PLURAL"))
+    if following.has_label("very"):
         return True
+    if verb.has_label("INFINITIVE_VERB") and following.has_label("to"):
+        return not verb.has_label("plan", "plans", "promise", "offer", "wish", "hope")
+    if verb.has_label("~talk", "~tell") and following.has_label("about"):
+        return tokens[head_index].has_label("NARRATIVE", "movie", "series")
     if verb.has_label("THING_VERB"):
         return not following.has_label("NOMINAL") or following.has_label("ADJECTIVE", "one", "MEAL")
     return not verb.has_label("NOUN", "PLURAL", "ADJECTIVE")
+
+
+def is_bare_subject_start(tokens: list[Token], index: int) -> bool:
+    """True for a noun phrase without a determiner that is no command, address or list item."""
+    first, previous = tokens[index], tokens[index - 1]
+    if previous.has_label("and", "COMMA", "but", "then") or not first.has_label("CLAUSE_START"):
+        return False
+    if first.has_label("COMMON_VERB", "GERUND", "PERSON_NOUN", "NAME", "UNKNOWN", "TIME_UNIT"):
+        return False
+    return first.has_label("NOUN", "PLURAL", "COMMON_ADJECTIVE", "online", "social")
+
+
+def find_bare_head_index(tokens: list[Token], index: int) -> int | None:
+    """Return the head of "technology makes" or "horror movies are"."""
+    for head_index in (index, index + 1):
+        head = get_token(tokens, head_index)
+        is_head = head.has_label("COUNT_NOUNS", "VARIABLE_NOUNS", "MASS", "ABSTRACT", "PLACE_NAME")
+        if is_head and is_predicate(tokens, head_index):
+            return head_index
+        if head.has_label("PLURAL"):
+            break
+    return None
 
 
 def find_head_index(tokens: list[Token], index: int) -> int | None:
@@ -101,8 +133,11 @@ def find_head_index(tokens: list[Token], index: int) -> int | None:
     if first.has_label("GIVEN_NAME", "PERSON_NOUNS", "things"):
         return index if is_predicate(tokens, index) else None
     if not first.has_label(*SUBJECT_DETERMINERS, "some", "most", "other", "all"):
-        return None
-    for head_index in range(index + 1, index + MAX_NOUN_PHRASE_LENGTH):
+        return find_bare_head_index(tokens, index) if is_bare_subject_start(tokens, index) else None
+    has_two_determiners = first.has_label("all") and tokens[index + 1].has_label(
+        "POSSESSIVE", "the"
+    )
+    for head_index in range(index + 1 + has_two_determiners, index + MAX_NOUN_PHRASE_LENGTH):
         head = get_token(tokens, head_index)
         if head.has_label("AUXILIARY") or not head.has_label("NOMINAL", "ADJECTIVE", "SUPERLATIVE"):
             return None
@@ -123,7 +158,7 @@ def get_noun_number(first: Token, head: Token) -> str | None:
         return None if first.has_label("this", "every", "each") else "PLURAL_SUBJECT"
     # An adjective used as a noun can be plural: "the rich".
     is_known_singular = head.has_label(
-        "COUNT_NOUN", "VARIABLE_NOUN", "MASS", "GIVEN_NAME", "SINGULAR_ONLY"
+        "COUNT_NOUN", "VARIABLE_NOUN", "MASS", "GIVEN_NAME", "SINGULAR_ONLY", "ABSTRACT"
     ) or not (head.text.endswith("s") or head.has_label("ADJECTIVE", "COMPARATIVE", "VERB"))
     is_plural_determiner = first.has_label("these", "those", "many", "some", "most", "other", "all")
     return "SINGULAR_SUBJECT" if is_known_singular and not is_plural_determiner else None
@@ -144,6 +179,10 @@ def label_pronoun(tokens: list[Token], index: int) -> None:
         pronoun.has_label("CLAUSE_START") or is_clause_after_and(tokens, index, pronoun)
     )
     pronoun.labels.add("SUBJECT")
+    # In "the tools we need come from Japan", the next verb belongs to the main clause.
+    previous = tokens[index - 1]
+    if previous.has_label("INITIAL_NOUN") or previous.labels >= {"CLAUSE_START", "PLURAL"}:
+        pronoun.labels.add("RELATIVE_SUBJECT")
     if pronoun.has_label("we", "they", "you"):
         pronoun.labels.add("PLURAL_SUBJECT")
     elif not is_coordinated:

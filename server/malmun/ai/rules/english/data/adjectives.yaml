@@ -1,14 +1,17 @@
-COMMON_ADJECTIVE: afraid allergic amazing angry available awesome bad beautiful big black blue bored
-  boring bright broken busy careful cheap cold comfortable confident convenient cool crowded curious
-  cute dangerous delicious different difficult dirty double easy excellent excited exciting expensive
-  famous fantastic fast fine free fresh friendly full funny glad good great green handsome happy hard
-  healthy heavy helpful high honest hot huge hungry ill important impossible interested interesting
-  kind large late lazy little lonely long loud lucky married necessary nervous new nice noisy old
-  older perfect polite popular possible pretty proud quick quiet ready red responsible rich sad safe
-  salty scared scary serious short shy sick simple single sleepy slow small smart sorry special spicy
-  strange strong sunny sure sweet tall tasty terrible thirsty tired ugly useful warm weak white
-  wonderful worried wrong young younger sore smaller bigger larger cheaper local
-  private round medium iced
+COMMON_ADJECTIVE: afraid allergic amazing angry annoying available awesome awful bad beautiful big
+  bigger black blue bored boring bright brilliant broken busy careful challenging cheap cheaper
+  clean cold comfortable complicated confident confusing convenient cool crazy crowded curious cute
+  dangerous dark deep delicious different difficult dirty double easier easy emotional entertaining
+  excellent excited exciting expensive famous fantastic fascinating fast favorite favourite fine
+  free fresh friendly full funny glad good great green handsome happy hard harder healthy heavy
+  helpful high honest horrible hot huge hungry iced ill important impossible impressive incredible
+  intense interested interesting kind large larger late lazy little local lonely long loud lovely
+  lucky married medium modern necessary nervous new nice noisy normal old older peaceful perfect
+  polite popular possible powerful pretty private proud quick quiet rare ready realistic red
+  relaxing responsible rich romantic round sad safe safer salty scared scary serious short shy sick
+  simple single sleepy slow small smaller smart sore sorry special spicy strange stressful strong
+  sunny sure sweet talented tall tasty terrible thirsty tired touching tough traditional true ugly
+  unique useful warm weak weird white wonderful worried wrong young younger
 # Compared with -er and -est only.
 SHORT_ADJECTIVE: bad big bright busy cheap clean close cold cool cute dark deep dirty early easy fast
   fat fresh funny good great happy hard healthy heavy high hot large light long loud low near new

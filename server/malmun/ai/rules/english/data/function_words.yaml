@@ -24,9 +24,10 @@ SUBJECT_HAVE: i've you've we've they've
 SUBJECT_WOULD: i'd you'd he'd she'd we'd they'd it'd
 NEGATIVE_DO: don't doesn't didn't
 NEGATIVE_HAVE: haven't hasn't hadn't
-ADVERB: always usually often sometimes never really also just still only already actually even ever
-  definitely probably rarely seldom finally normally generally mostly hardly totally absolutely
-  recently currently honestly certainly almost suddenly truly simply occasionally accidentally
+ADVERB: absolutely accidentally actually almost already also always basically certainly completely
+  constantly currently definitely easily even ever finally frequently generally hardly honestly just
+  mostly never normally obviously occasionally often only personally probably quickly rarely really
+  recently seldom seriously simply slowly sometimes still suddenly totally truly usually
 DEGREE: very too quite extremely
 TIME_ADVERB: today tonight tomorrow yesterday now again ago soon later yet anymore nowadays
   everyday twice once instead together maybe perhaps

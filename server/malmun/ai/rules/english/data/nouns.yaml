@@ -1,51 +1,55 @@
 # Singular forms. A list whose name ends in _NOUN also labels its plurals, as NAME_NOUNS.
 # People count as countable nouns.
-PERSON_NOUN: accountant actor actress adult analyst architect artist assistant athlete aunt baby baker
-  banker barista beginner boss boy boyfriend brother businessman cashier cat chef child classmate
-  clerk client coach colleague consultant cousin coworker customer dad dancer daughter dentist
-  designer developer director doctor dog driver editor employee engineer fan farmer father firefighter
-  foreigner freelancer freshman friend girl girlfriend grandfather grandma grandmother grandpa
-  grandparent guest guy hairdresser hero housewife husband instructor intern journalist kid lady
-  landlord lawyer leader learner man manager marketer mechanic member mom mother mum musician neighbor
+PERSON_NOUN: accountant actor actress adult analyst architect artist assistant athlete aunt author
+  baby baker banker barista beginner boss boy boyfriend brother businessman cashier cat champion
+  chef child citizen classmate clerk client coach colleague composer consultant cousin coworker
+  customer dad dancer daughter dentist designer detective developer director doctor dog driver
+  editor employee enemy engineer expert fan farmer father firefighter foreigner freelancer freshman
+  friend genius girl girlfriend grandfather grandma grandmother grandpa grandparent guest guy
+  hairdresser hero housewife husband instructor intern journalist kid killer king lady landlord
+  lawyer leader learner man manager marketer mechanic member mom mother mum musician neighbor
   neighbour nephew niece nurse officer owner painter parent partner passenger person pharmacist
-  photographer pilot player professor programmer puppy receptionist reporter researcher roommate
-  salesman salesperson scientist secretary singer sister soldier son speaker stranger student
-  supervisor teacher teammate technician teenager tourist translator traveler tutor uncle visitor
-  volunteer waiter waitress wife woman worker writer
+  photographer pilot player prince princess professor programmer puppy queen receptionist relative
+  reporter researcher robot roommate salesman salesperson scientist secretary singer sister soldier
+  son speaker spy stranger student superhero supervisor teacher teammate technician teenager tourist
+  translator traveler tutor uncle villain visitor volunteer waiter waitress wife woman worker writer
+  youtuber
 # Nouns that need a determiner in the singular and have no common uncountable sense.
-COUNT_NOUN: accident alarm apology appetizer bar bathtub belt bench blog bonus
-  boutique bracelet branch cabin calendar campaign candle cap castle clinic closet club
-  concept conference contest counter deal decision department deposit diary diploma
-  doll dormitory drawer dryer episode exhibition fee festival folder gallery gate glove haircut
-  helmet hostel ingredient joke keyboard lamp license link monitor necklace pair
-  palace poster postcard purse ring road role rule sentence
-  signature site sock solution stadium startup street studio symptom tent tip
-  tool topic tour tower truck voucher wedding workshop zoo
-  account adapter address airplane airport album allergy animal answer apartment
-  app apple appointment article assignment backpack bag bagel bakery balcony ball banana bank bathroom
-  battery beach bedroom bicycle bike bill bird blanket boat book booking bookstore bottle bowl box
-  bridge brochure building burger bus button cab cafe camera car card carrot certificate chair chance
-  charger city coat coin company complaint computer concert cookie copy cough country coupon course
-  croissant cup deadline degree desk device dictionary discount dish document door dream dress drink
-  egg elevator employer envelope error essay event exam example factory fever file flight flower fork
-  fridge game garden gift goal guitar gym habit hamburger hat headache hobby hospital hotel house idea
-  interview invitation invoice island issue item jacket job key kitchen knife lake laptop latte lecture
-  lesson letter library list locker machine magazine mall map market mask meal meeting menu message
-  mirror mistake motorcycle mountain movie muffin museum napkin newspaper notebook novel office
-  opinion option package page park party passport password pen pencil pet pharmacy phone photo piano
-  picture piece pill pillow place plan plate pool prescription presentation printer problem product
-  program project question quiz receipt recipe recommendation refrigerator refund report request
-  reservation restaurant restroom river salary sandwich scarf scholarship seat shirt shoe shop shower
-  sibling skill skirt slice smartphone snack sofa song souvenir spoon stamp station stomachache store
-  story straw suggestion suit suitcase supermarket sweater table tablet task taxi team temple test
-  thing ticket toilet tomato toothache toothbrush towel toy train tree trip umbrella uniform vegetable
-  video village visa wallet watch website window word
+COUNT_NOUN: accident account adapter address airplane airport alarm album allergy animal answer
+  apartment apology app appetizer apple appointment article assignment attraction backpack bag bagel
+  bakery balcony ball banana bank bar bathroom bathtub battery beach bedroom belt bench bicycle bike
+  bill bird blanket blockbuster blog boat bonus book booking bookstore bottle boutique bowl box
+  bracelet branch bridge brochure building burger bus button cab cabin cafe calendar camera campaign
+  candle cap car card carrot cartoon castle certificate chair chance charger city clinic closet club
+  coat coin company complaint computer concept concert conference contest cookie copy cough counter
+  country coupon course croissant cup deadline deal decision degree department deposit desk
+  destination device diary dictionary diploma discount dish document documentary doll door dormitory
+  drawer dream dress drink dryer egg elevator employer envelope episode error essay event exam
+  example exhibition factory fee festival fever file flight flower folder fork fridge gadget gallery
+  game garden gate genre gift glove goal guitar gym habit haircut hamburger hat headache helmet
+  hobby hospital hostel hotel house idea ingredient instrument interview invention invitation
+  invoice island issue item jacket job joke key keyboard kitchen knife lake lamp laptop latte
+  lecture lesson letter library license lifestyle link list locker machine magazine mall map market
+  mask masterpiece meal meeting menu message mirror mistake monitor motorcycle mountain movie muffin
+  museum napkin necklace neighborhood newspaper notebook novel office opinion option package page
+  pair palace park party passport password pen pencil pet pharmacy phone photo piano picture piece
+  pill pillow place plan plate playlist plot podcast poem pool postcard poster prescription
+  presentation printer problem product program project purse question quiz receipt recipe
+  recommendation refrigerator refund report request reservation restaurant restroom ring river road
+  role rule salary sandwich scarf scholarship seat sentence sequel shirt shoe shop shower sibling
+  signature site skill skirt slice smartphone snack sock sofa solution song soundtrack souvenir
+  spoon stadium stamp startup station stomachache store story straw street studio suggestion suit
+  suitcase supermarket sweater symptom table tablet task taxi team temple tent test thing thriller
+  ticket tip toilet tomato tool toothbrush topic tour tournament towel tower toy trailer train tree
+  trilogy trip truck umbrella uniform vegetable video village visa voucher wallet watch website
+  wedding window word workshop zoo
 # Countable after a number or "many", but also used without an article.
-VARIABLE_NOUN: bed beer cake class coffee color culture dollar email euro glass kilometer kilo
-  kind language meter mile opportunity orange pizza reason room school size stop subject time type
-  university way second minute hour day night week month year semester activity sport
-  film show character scene comedy holiday step contract salad soup steak coke soda tea point
-  part benefit choice detail difference feature method season
+VARIABLE_NOUN: activity bed beer benefit brand cake chapter character choice class coffee coke color
+  comedy contract culture day detail diet difference dollar effect email emotion euro exercise
+  feature film genre glass holiday hour kilo kilometer kind language memory meter method mile minute
+  month night opportunity orange part pizza point reason restriction risk room salad scene school
+  season second semester show situation size soda soup sport steak step stop style subject tea time
+  twist type university vaccine way week year
 MASS: advice information furniture luggage baggage homework housework equipment knowledge feedback
   evidence research software hardware traffic weather money music vocabulary progress stuff bread rice
   water milk sugar salt cash fun luck garbage trash jewelry clothing scenery slang pollution mail
@@ -87,3 +91,19 @@ SINGULAR_ONLY: food service price name hair work internet wifi heater soup tea m
 NARRATIVE: story novel book film drama plot chapter
 OCCUPATION_MODIFIER: software office university college graduate english math police web graphic
   project marketing sales bus taxi data
+# Countable in the dictionary, but idiomatic with neither an article nor a plural ending.
+IDIOMATIC: bit board camp campus couple court dozen earache east foot half hand line lot madam
+  midnight noon north percent romance sale sea sir south stage term today toothache town west yen
+  yuan
+# Singular nouns that head a subject without a determiner or are missing from the dictionary.
+ABSTRACT: anime art coronavirus covid economy education environment exercise fiction food health
+  history internet life lockdown love nature pandemic quality quarantine reality safety science
+  shopping society technology time
+# As the bare object of "like", these name a kind of thing and lack only the plural ending.
+GENERIC: animal book cartoon cat comic cookie documentary dog dumpling film flower game movie noodle
+  novel podcast song thriller vegetable video
+# Each film or book has one of these, so they take "the".
+WORK_PART: ending plot soundtrack storyline trailer
+# Nouns that learners use for their adjectives.
+QUALITY: anxiety beauty comfort confidence convenience danger difference difficulty happiness health
+  importance loneliness luck patience sadness safety success

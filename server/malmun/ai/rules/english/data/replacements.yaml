@@ -2,7 +2,7 @@
 singular_verb: {are: is, am: is, were: was, aren't: isn't, weren't: wasn't, don't: doesn't,
   haven't: hasn't, do: does, have: has}
 plural_verb: {is: are, am: are, was: were, isn't: aren't, wasn't: weren't, doesn't: don't,
-  hasn't: haven't, does: do, has: have, there's: there are}
+  hasn't: haven't, does: do, has: have, there's: there are, makes: make, gives: give}
 first_person_verb: {is: am, are: am, were: was, isn't: am not, aren't: am not, weren't: wasn't,
   doesn't: don't, hasn't: haven't, does: do, has: have}
 past_auxiliary: {am: was, is: was, are: were, isn't: wasn't, aren't: weren't, don't: didn't,
@@ -50,8 +50,14 @@ irregular_comparison: {famousest: most famous, beautifulest: most beautiful,
   importanter: more important, famouser: more famous, interestinger: more interesting}
 adverb: {good: well, fluent: fluently, careful: carefully, perfect: perfectly, bad: badly,
   beautiful: beautifully, quiet: quietly, clear: clearly, correct: correctly, polite: politely,
-  easy: easily}
+  easy: easily, quick: quickly, complete: completely, total: totally}
 # The preposition that each adjective takes.
 preposition: {interested: in, afraid: of, scared: of, proud: of, responsible: for, allergic: to,
   similar: to, familiar: with, satisfied: with, married: to, worried: about, famous: for, full: of,
   jealous: of, capable: of, aware: of, addicted: to, curious: about, good: at, bad: at, different: from}
+# The adjective of a noun, and the reverse.
+adjective: {safety: safe, importance: important, convenience: convenient, health: healthy,
+  difference: different, difficulty: difficult, danger: dangerous, beauty: beautiful,
+  happiness: happy, sadness: sad, confidence: confident, success: successful, luck: lucky,
+  anxiety: anxious, patience: patient, loneliness: lonely, comfort: comfortable}
+noun: {healthy: health, safe: safety, happy: happiness, confident: confidence, live: life}

@@ -4,8 +4,10 @@ DO: do does did
 HAVE: have has had
 SUBORDINATOR: because cause if although though unless while whereas whether when whenever so but
   then
-OPENER: yes yeah no well okay ok oh hi hello hey sorry actually maybe perhaps sometimes usually now
-  today tonight tomorrow yesterday nowadays unfortunately luckily honestly anyway however also thanks
+OPENER: absolutely actually also anyway basically besides currently definitely hello hey hi honestly
+  however lately luckily maybe no now nowadays obviously oh ok okay perhaps personally probably
+  recently sadly sometimes sorry thanks today tomorrow tonight unfortunately usually well wow yeah
+  yes yesterday
 MANDATIVE: suggest suggests suggested suggesting suggestion recommend recommends recommended
   recommending recommendation insist insists insisted insisting demand demands demanded demanding
   request requests requested require requires required requirement propose proposes proposed proposal
@@ -29,11 +31,13 @@ MEASURE: dollars euros pounds cents won miles kilometers kilometres meters metre
   degrees percent
 MEAL: breakfast lunch dinner
 SPORT: soccer football basketball baseball tennis golf badminton volleyball chess hockey rugby
-LANGUAGE: english korean japanese chinese spanish french german
-PLACE_NAME: korea japan china america canada australia england france germany italy spain vietnam
-  thailand taiwan singapore india mexico brazil europe asia africa seoul busan incheon daegu daejeon
-  gwangju jeju gangnam tokyo osaka beijing shanghai london paris rome sydney toronto vancouver
-  chicago boston seattle hawaii california bangkok berlin
+LANGUAGE: chinese english french german italian japanese korean mandarin portuguese russian spanish
+PLACE_NAME: africa america argentina asia australia bangkok barcelona beijing berlin boston brazil
+  busan california canada chengdu chicago china colombia daegu daejeon egypt england europe france
+  gangnam germany greece guangzhou gwangju hawaii incheon india indonesia ireland italy japan jeju
+  kenya korea london madrid malaysia mexico nigeria norway osaka pakistan paris peru poland portugal
+  rome russia scotland seattle seoul shanghai shenzhen singapore spain sweden switzerland sydney
+  taiwan thailand tokyo toronto turkey vancouver vietnam
 GIVEN_NAME: tom mary john sarah james david emma anna mike jane peter lisa minsu minho jisu jisoo
   jimin mina minji sujin yuna jiho
 # Words that start with a vowel letter and a consonant sound, or the reverse, by prefix.
@@ -52,3 +56,7 @@ UNCHANGED_PLURAL: news series species means physics mathematics maths economics 
   graphics diabetes headquarters sales sports states philippines netherlands nations times arts
   works savings customs data media business lens bus gas studies communications relations resources
   operations darts billiards cards games noodles eggs
+# Adjectives that select a referent and take "the" or no article.
+LIMITING_ADJECTIVE: able aware certain due else entire following former latter main mere multiple
+  nearest numerous only other own previous same sole such usual various whole
+REFLEXIVE: herself himself myself ourselves themselves yourself

@@ -46,6 +46,9 @@ RULES = [
             f"it's|that's {INTENSIFIER} "
             "[bored|excited|interested|disappointed|embarrassed|frustrated|surprised|amazed] "
             "BOUNDARY&!in|by -> {original:gerund}",
+            "a|an very|really? [tired] day|week|trip|job&PHRASE_END -> tiring",
+            "it's|that's|is|was|sounds very|so|really [interest|excite|relax|amaze] "
+            f"{NO_OBJECT} -> {{original:gerund}}",
             "a|an|very|really|most [bored|excited|interested|amazed|disappointed] "
             "EXPERIENCE&!class|party -> {original:gerund}",
             f"STOP GERUND&ACTIVITY_VERB at? home|tv|alone|LANGUAGE? is|was {INTENSIFIER} "
@@ -58,12 +61,22 @@ RULES = [
     Rule(
         "missing_ed",
         [
-            f"i'm|we're {INTENSIFIER} [worry|bore|tire|excite|confuse|surprise|disappoint|satisfy|"
+            f"~get|~feel|am|are|i'm|we're {INTENSIFIER} [bore] BOUNDARY|easily -> bored",
+            f"i'm|we're {INTENSIFIER} [worry|tire|excite|confuse|surprise|disappoint|satisfy|"
             "interest|scare|marry|stress|embarrass] BOUNDARY -> {original:participle}",
             f"i|we|he|she|they BE {INTENSIFIER} [worry|tire|excite|confuse|surprise|disappoint|"
             "satisfy|interest|scare|marry|stress|embarrass|shock] BOUNDARY "
             "-> {original:participle}",
             "~get [marry|tire|confuse|excite] BOUNDARY -> {original:participle}",
+            f"~feel {INTENSIFIER} [relax|depress|tire|excite|confuse|frustrate|embarrass|"
+            "exhaust|scare|overwhelm|isolate|disappoint|annoy] BOUNDARY -> "
+            "{original:participle}",
+            "~feel|am|i'm ADVERB? very|so|too [stress|worry|concern|surprise|shock] BOUNDARY -> "
+            "{original:participle}",
+            f"~get|am|i'm {INTENSIFIER} [depress|frustrate|scare|annoy|addict|concern|"
+            "relax] BOUNDARY|easily -> {original:participle}",
+            "stores|shops|schools|restaurants|cinemas|theaters|gyms|borders|everything BE "
+            "still|all? [close] STOP|now|because|due -> closed",
         ],
         "To describe someone's state, use “{corrected}”, not “{original}”.",
         "사람의 상태를 말할 때는 “{original}” 대신 “{corrected}” 형태를 써요.",
@@ -75,8 +88,25 @@ RULES = [
             "-> {original:adverb}",
             "verb=~sing|~drive|~cook|~dance|~swim|~play|~sleep|~listen&!GERUND SPORT? "
             "DEGREE|so|really* [good|careful|beautiful] STOP|but|PAST_TIME -> {original:adverb}",
+            "MODAL [easy|quick] verb=CLEAR_VERB -> {original:adverb}",
+            "verb=~change|~agree [complete|total] STOP -> {original:adverb}",
         ],
         "To describe the action “{verb}”, use the adverb “{corrected}”.",
         "동작(“{verb}”)을 꾸밀 때는 부사 “{corrected}” 형태를 써요.",
+    ),
+    Rule(
+        "part_of_speech",
+        [
+            "BE|SUBJECT_BE|~feel ADVERB|not? very|so|too|quite [QUALITY&PHRASE_END] BOUNDARY -> "
+            "{original:adjective}",
+            "is|was|it's much? more [convenience|safety|importance|danger&PHRASE_END] BOUNDARY "
+            "-> {original:adjective}",
+            "~stay|~keep [health|safety&PHRASE_END] STOP|COMMA|and|because -> {original:adjective}",
+            "~feel [safety] STOP|at|when -> safe",
+            "for|of|about|~protect|~improve|~change|in my|our|your|their own? "
+            "[healthy|confident|live] STOP|COMMA|because|is -> {original:noun}",
+        ],
+        "“{original}” is the wrong part of speech here. Use “{corrected}”.",
+        "여기에는 “{original}”의 품사가 맞지 않아요. “{corrected}” 형태를 써요.",
     ),
 ]

@@ -2,6 +2,13 @@
 
 from malmun.ai.rules.english.rule import Rule
 
+# The rest of a subject after its head, as in "the price of the tickets".
+POSTMODIFIER = "of|in|from DETERMINER? COMMON_ADJECTIVE? NOUN|PLURAL|PLACE_NAME|NAME&!COMMON_VERB"
+GERUND_SUBJECT = (
+    "subject=GERUND&COMMON_VERB&CLAUSE_START&!CAUSE_ADJECTIVE|following|living|working|running"
+)
+OBJECT_START = "me|us|you|them|POSSESSIVE|a|an|the"
+
 RULES = [
     Rule(
         "singular_subject",
@@ -59,6 +66,32 @@ RULES = [
             "-> {original:third_person}",
             "STOP online? subject=shopping|cooking|swimming|traveling|reading [are] "
             "COMMON_ADJECTIVE|DEGREE -> is",
+            "the|POSSESSIVE&CLAUSE_START COMMON_ADJECTIVE? "
+            f"subject=WORK_PART|quality|price|story|end|name|part|size|cost {POSTMODIFIER} "
+            "[are|have|don't] -> {original:singular_verb}",
+            "the|POSSESSIVE&CLAUSE_START subject=WORK_PART|quality|price|story|end "
+            f"{POSTMODIFIER} [were] -> was",
+            f"{GERUND_SUBJECT} the|a|at|to|with? NOUN|PLURAL|online|alone|outside? ADVERB? "
+            f"[make|help|give|keep|save|allow] {OBJECT_START}|time|money -> "
+            "{original:third_person}",
+            f"{GERUND_SUBJECT} at|the? home|online|alone|MASS|LANGUAGE|SPORT [are] -> is",
+            "subject=this|that&CLAUSE_START ADVERB* "
+            "[help|happen|depend|affect|work|make|give|seem] "
+            "me|us|my|our|because|sometimes -> {original:third_person}",
+            "subject=this|that&CLAUSE_START ADVERB* [help|happen|affect] a lot -> "
+            "{original:third_person}",
+            "subject=everything|something|nothing|nobody&CLAUSE_START ADVERB* "
+            "[BASE&COMMON_VERB&!PAST|ADJECTIVE|NOUN] -> {original:third_person}",
+            "subject=everything|nothing&CLAUSE_START [change|have] -> {original:third_person}",
+            "subject=someone|somebody&CLAUSE_START [need|want|have] to -> {original:third_person}",
+            "about|of|is|was a|an ADJECTIVE* subject=PERSON_NOUN&!VARIABLE_NUMBER who|that "
+            "ADVERB* [CLEAR_VERB&!PAST|be] -> {original:third_person}",
+            "subject=SINGULAR_SUBJECT&!SUBJUNCTIVE_SUBJECT ADVERB* "
+            "THIRD_PERSON&COMMON_VERB&!CAUSATIVE_VERB|AUXILIARY|INFINITIVE_VERB|REPORTING_VERB "
+            "COMPLEMENT&!BASE|to|PLURAL|you* and then|also? [CLEAR_VERB&!PAST|be] -> "
+            "{original:third_person}",
+            "SUBJECT&!you ADVERB* ~like|~love|~want|~need a|an|the ADJECTIVE* "
+            "subject=COUNT_NOUN that|which [have|are|don't] -> {original:singular_verb}",
         ],
         "“{subject}” is one person or thing, so the verb is “{corrected}”, not “{original}”.",
         "주어(“{subject}”)가 3인칭 단수라서 동사는 “{original}” 대신 “{corrected}” 형태로 써요.",
@@ -94,6 +127,19 @@ RULES = [
             "STOP NOUN|ADJECTIVE|LANGUAGE&!GERUND|COMMON_VERB|one subject=COUNT_NOUNS [is|was] "
             "ADVERB|DEGREE|so* COMMON_ADJECTIVE|my&!fine -> {original:plural_verb}",
             "STOP me and POSSESSIVE subject=PERSON_NOUN [is|was] -> {original:plural_verb}",
+            "~like|~love|~prefer|~enjoy|~watch|~know|are|many ADJECTIVE|NOUN? "
+            "subject=COUNT_NOUNS|VARIABLE_NOUNS that|which|who ADVERB* "
+            "[has|makes|gives|doesn't|isn't] -> {original:plural_verb}",
+            "STOP|because|think POSSESSIVE PERSON_NOUN and POSSESSIVE? "
+            "subject=PERSON_NOUN&!partner|colleague|friend [THIRD_PERSON&COMMON_VERB&!PLURAL] "
+            "-> {original:base}",
+            "STOP|because|think POSSESSIVE PERSON_NOUN and subject=i [THIRD_PERSON&COMMON_VERB] "
+            "-> {original:base}",
+            "STOP|because|think COUNT_NOUNS|VARIABLE_NOUNS and subject=PLURAL&!MEASURE [is|was] "
+            "COMMON_ADJECTIVE|DEGREE|a -> {original:plural_verb}",
+            "when|because|if|that|and other|many|some|these|those "
+            "subject=COUNT_NOUNS|VARIABLE_NOUNS [THIRD_PERSON&COMMON_VERB&!PLURAL] -> "
+            "{original:base}",
         ],
         "This subject (“{subject}”) takes the plural verb “{corrected}”, not “{original}”.",
         "이 주어(“{subject}”) 뒤에는 “{original}” 대신 복수형 동사 “{corrected}” 형태를 써요.",
@@ -128,6 +174,12 @@ RULES = [
             "subject=COUNT_NOUNS&PHRASE_END COMPLEMENT* QUESTION_END -> {original:plural_verb}",
             "STOP|how|where how? much [is] these|those|the subject=PLURAL&PHRASE_END -> are",
             "BREAK [does|is] subject=i -> {original:first_person_verb}",
+            "BREAK|and what|who [is|was] your|the favorite|favourite? NOUN? "
+            "subject=COUNT_NOUNS|VARIABLE_NOUNS&PHRASE_END QUESTION_END -> "
+            "{original:plural_verb}",
+            "BREAK|and what|who [are|were] your favorite|favourite "
+            "subject=COUNT_NOUN|VARIABLE_NOUN|food&PHRASE_END QUESTION_END -> "
+            "{original:singular_verb}",
         ],
         "In a question, the verb still agrees with the subject “{subject}”: use “{corrected}”.",
         "의문문에서도 동사는 주어(“{subject}”)에 맞춰요. “{original}” 대신 “{corrected}” 형태를 "
@@ -150,5 +202,16 @@ RULES = [
         "“{corrected}”.",
         "“there” 구문의 동사는 뒤에 오는 명사(“{noun}”)에 맞춰요. 그래서 “{corrected}” 형태를 "
         "써요.",
+    ),
+    Rule(
+        "there_have",
+        [
+            "BREAK|CONJUNCTION there [have|has] so|too? many|several|some|NUMBER|lots "
+            "!PARTICIPLE -> are",
+            "BREAK|CONJUNCTION there [have|has] a lot of COMMON_ADJECTIVE? PLURAL -> are",
+            "BREAK|CONJUNCTION there [have|has] a|an COMMON_ADJECTIVE* COUNT_NOUN -> is",
+        ],
+        "To say that something exists, use “there {corrected}”, not “there {original}”.",
+        "무언가가 있다고 말할 때는 “there {original}” 대신 “there {corrected}”처럼 말해요.",
     ),
 ]

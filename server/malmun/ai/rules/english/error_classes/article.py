@@ -1,8 +1,8 @@
-"""Indefinite and definite articles."""
+"""Indefinite articles."""
 
 from malmun.ai.rules.english.rule import Rule
 
-MODIFIERS = "very|really? COMMON_ADJECTIVE&!little|sure|wrong|sorry|glad|afraid+"
+MODIFIERS = "very|really? COMMON_ADJECTIVE&!little|sure|wrong|sorry|glad|afraid|different|free+"
 SINGULAR = "COUNT_NOUN&PHRASE_END"
 PHRASE_END = "BOUNDARY&!and|or|COMMA|of"
 OWNER = (
@@ -12,6 +12,11 @@ PERSONAL_BE = "i|he|she|PERSON_NOUN am|is|was ADVERB|not?"
 ROLE = (
     "PERSON_NOUN&PHRASE_END&!mom|dad|mum|grandma|grandpa|boss|director|leader|coach|owner|"
     "secretary|man|partner|father|mother"
+)
+# Countable whenever an adjective describes them after "be".
+DESCRIBED = (
+    "COUNT_NOUN|choice|situation|film|show|way|day|point|opportunity|"
+    "activity|scene|character|subject|series|feeling|challenge&PHRASE_END&!company"
 )
 ADD_ARTICLE = "{original:article} {original}"
 
@@ -31,54 +36,6 @@ RULES = [
         "Choose by the first sound of “{word}”: “an” before a vowel sound, “a” before a "
         "consonant sound.",
         "“{word}”의 첫소리에 맞춰요. 모음 소리 앞에는 “an”, 자음 소리 앞에는 “a”를 써요.",
-    ),
-    Rule(
-        "missing_definite",
-        [
-            "MOTION_VERB|~get|way|~take me|us|back? to [FACILITY_MODIFIER? "
-            "FACILITY&PHRASE_END&!bank|exit|store|park] -> the {original}",
-            "went|go|goes|walk|way to [FACILITY_MODIFIER? bank|store|park] "
-            "BOUNDARY&!here|there|in|near|on -> the {original}",
-            "where is|are [FACILITY_MODIFIER? FACILITY&PHRASE_END] -> the {original}",
-            "where's [FACILITY_MODIFIER? FACILITY&PHRASE_END] -> the {original}",
-            "at|in|from|near [FACILITY_MODIFIER? FACILITY&PHRASE_END&!theater|cinema|office] "
-            "BOUNDARY&!to|and|or|COMMA -> the {original}",
-            "in [DAY_PART] BOUNDARY&!and|or -> the {original}",
-            "on|use|using [internet&PHRASE_END] -> the internet",
-            "BE|SUBJECT_BE|at|in|have|has [same] !here|to -> the same",
-            "BE|SUBJECT_BE|of [SUPERLATIVE&!best|least] NOUN|in -> the {original}",
-            "BE|SUBJECT_BE [best] NOUN&!known|ADJECTIVE|VERB -> the best",
-            "BE|SUBJECT_BE [best] COUNT_NOUN|way|part|film|time -> the best",
-            "BE|SUBJECT_BE|of [most LONG_ADJECTIVE] COUNT_NOUN|COUNT_NOUNS -> the {original}",
-            "most|all of [time] BOUNDARY&!and -> the time",
-            "in [world|past] BOUNDARY&!and|or -> the {original}",
-            "on [ORDINAL floor] -> the {original}",
-            "to|in|from|~visit [usa|uk|philippines|netherlands&PHRASE_END] -> the {original}",
-            "to|in|from|~visit [united states|kingdom] BOUNDARY -> the {original}",
-            "~open|~close|~lock&!GERUND [door|window] STOP|please|for -> the {original}",
-            "during|since|before|after|of|in [pandemic&PHRASE_END] -> the pandemic",
-            "since|before|after|when [pandemic] started|began -> the pandemic",
-            "at|in [beginning|end] BOUNDARY&!and|or|to -> the {original}",
-            "at [moment] BOUNDARY -> the moment",
-            "in [middle] of -> the middle",
-            "for|BE|SUBJECT_BE [ORDINAL time] BOUNDARY -> the {original}",
-            "on [news] BOUNDARY&!and|or|COMMA -> the news",
-            "STOP [weather] is|was -> the weather",
-            "how is|was [weather] -> the weather",
-            "all|around|over [world] BOUNDARY -> the world",
-            "~take|~miss [subway] BOUNDARY -> the subway",
-            "~miss [bus|train] BOUNDARY -> the {original}",
-            "BE|SUBJECT_BE [only] way|thing|person -> the only",
-            "~turn on|off [light|heater|radio|computer] STOP|please|when -> the {original}",
-            "STOP [sun|moon|sky] is|was|rises -> the {original}",
-            "BE|what's [name|price|capital|meaning|purpose|end] of DETERMINER|PLACE_NAME -> the "
-            "{original}",
-            "is|was|it's [last|next] VEHICLE|stop&PHRASE_END STOP|to|of -> the {original}",
-            "to|at [FACILITY_MODIFIER stop|station] BOUNDARY -> the {original}",
-            "BE|SUBJECT_BE on [left|right] STOP|side -> the {original}",
-        ],
-        "Your listener knows which one you mean, so “{original}” needs “the”.",
-        "듣는 사람도 어느 것인지 아는 대상이라서 “{original}” 앞에 “the”가 필요해요.",
     ),
     Rule(
         "missing_indefinite",
@@ -150,6 +107,31 @@ RULES = [
             f"-> {ADD_ARTICLE}",
             f"SUBJECT&i ADVERB? am|was|become|became [big|huge|great? fan] of -> {ADD_ARTICLE}",
             f"i'm ADVERB|not? [big|huge|great? fan] of -> {ADD_ARTICLE}",
+            f"SUBJECT|this|that is|was ADVERB|not? [{MODIFIERS} {DESCRIBED}] {PHRASE_END} "
+            f"-> {ADD_ARTICLE}",
+            f"it's|that's ADVERB|not? [{MODIFIERS} {DESCRIBED}] {PHRASE_END} -> {ADD_ARTICLE}",
+            f"NAME|PLACE_NAME|GERUND|MASS is|was ADVERB|not? [{MODIFIERS} {DESCRIBED}] "
+            f"{PHRASE_END} -> {ADD_ARTICLE}",
+            f"~be|~become ADVERB? [{MODIFIERS} {DESCRIBED}] {PHRASE_END} -> {ADD_ARTICLE}",
+            f"~sound|~look|~seem like [{MODIFIERS} {DESCRIBED}] {PHRASE_END} -> {ADD_ARTICLE}",
+            "is|was|it's|that's ADVERB? [masterpiece|blockbuster|pity|shame|pleasure|must] "
+            f"STOP|that|to -> {ADD_ARTICLE}",
+            "is|was|it's|that's [NOUN&!VERB? movie|film|book|story|novel|game|song] about -> "
+            f"{ADD_ARTICLE}",
+            f"is|was|it's about [COMMON_ADJECTIVE* PERSON_NOUN] who|that -> {ADD_ARTICLE}",
+            f"BE|SUBJECT_BE|HAVE such [COMMON_ADJECTIVE* {DESCRIBED}] BOUNDARY -> {ADD_ARTICLE}",
+            f"NEGATIVE_DO|you ADVERB? have [{MODIFIERS} {SINGULAR}] {PHRASE_END} -> {ADD_ARTICLE}",
+            f"~recommend|~suggest me? [{MODIFIERS} {DESCRIBED}] {PHRASE_END} -> {ADD_ARTICLE}",
+            f"HAVE [{MODIFIERS} life|night|trip|experience|relationship|diet|ending|"
+            f"memory&PHRASE_END] STOP|with -> {ADD_ARTICLE}",
+            "is|was|it's|that's [action|horror|adventure|war|romantic|animated|science|fantasy|"
+            f"comedy|drama fiction? movie|film&PHRASE_END] {PHRASE_END} -> {ADD_ARTICLE}",
+            f"~live in [{MODIFIERS} "
+            f"city|town|house|country|area|neighborhood|place&PHRASE_END] {PHRASE_END} -> "
+            f"{ADD_ARTICLE}",
+            f"~see|~watch&!GERUND [{MODIFIERS} film|show&PHRASE_END] PAST_TIME -> {ADD_ARTICLE}",
+            "SUBJECT ADVERB|NEGATIVE_DO? HAVE [PERSON_NOUN&PHRASE_END] and COUNT_NOUNS -> "
+            f"{ADD_ARTICLE}",
         ],
         "One countable thing needs “a” or “an” before it: “{corrected}”.",
         "셀 수 있는 명사 하나를 말할 때는 앞에 “a”나 “an”이 필요해요. “{corrected}”처럼요.",
@@ -166,29 +148,19 @@ RULES = [
             "BE|SUBJECT_BE [little bit] -> a little bit",
             "are|is [variety] of -> a variety",
             "VERB&!GERUND [couple] of -> a couple",
+            "it|them|me|you|VERB&!GERUND|NOUN [lot] STOP|more|because -> a lot",
+            "CONJUNCTION|with|STOP [lot] of -> a lot",
+            "NUMBER|few|several times [day|week|month|year] BOUNDARY -> a {original}",
+            "BE|SUBJECT_BE|~feel|~get just? [bit] "
+            "COMMON_ADJECTIVE|FEELING_ADJECTIVE|COMPARATIVE|more -> a bit",
+            "~feel|~get|just|it [little bit] -> a little bit",
+            "been|for|after [while] STOP|COMMA|since|now -> a while",
+            "been [long] time -> a long",
+            "it|them|there [few] times -> a few",
+            "BE|SUBJECT_BE|~feel [little] COMMON_ADJECTIVE|FEELING_ADJECTIVE&!different "
+            "STOP|but|because|to|for|about -> a little",
         ],
         "This expression always has “a”: “{corrected}”, not “{original}”.",
         "이 표현에는 항상 “a”가 들어가요. “{original}” 대신 “{corrected}”처럼 말해요.",
-    ),
-    Rule(
-        "unnecessary",
-        [
-            "to|in|from|~visit [the noun=PLACE_NAME&PHRASE_END] "
-            "STOP|PAST_TIME|FUTURE_TIME|for|with|now -> {noun}",
-            "~play [the|a noun=SPORT&PHRASE_END] BOUNDARY -> {noun}",
-            "~eat|~skip [a noun=MEAL&PHRASE_END] STOP|at|every|TIME_ADVERB -> {noun}",
-            "HAVE [a noun=breakfast] STOP|at|every|TIME_ADVERB -> breakfast",
-            "~speak|~study|~learn [the|an|a noun=LANGUAGE&PHRASE_END] "
-            "STOP|TIME_ADVERB|every|very|well|for -> {noun}",
-            "MOTION_VERB COMPLEMENT* by [a noun=VEHICLE&PHRASE_END] -> {noun}",
-            "~go to [the noun=bed] early|late|at -> bed",
-            "[a|an|the noun=my|your|our|their] NOMINAL|ADJECTIVE -> {noun}",
-            "BE|SUBJECT_BE [a|an "
-            "noun=happy|tired|hungry|busy|sick|angry|beautiful|delicious|expensive|difficult] "
-            "STOP -> {noun}",
-            "of|to|with|get|got|had|before|after [the noun=covid&PHRASE_END] BOUNDARY -> {noun}",
-        ],
-        "“{noun}” takes no article here. Say just “{corrected}”.",
-        "여기서는 “{noun}” 앞에 관사를 쓰지 않아요.",
     ),
 ]

@@ -55,6 +55,11 @@ RULES = [
             "the [first=COMPARATIVE&!lower|upper|older|younger] NOUN? in|of the "
             "world|class|city|country -> {first:superlative}",
             "the [first=worse] NOUN i|i've|we|you have? ever -> worst",
+            "first=COMPARATIVE|better [that|then] before|ever|usual|me|mine|others -> than",
+            "BE|SUBJECT_BE much|even? first=better|worse|cheaper|bigger [that|then] the|this "
+            "NOUN|ORDINAL|other|original one? STOP -> than",
+            "first=more|less [then] before|ever|usual|NUMBER -> than",
+            "the [first=better] NOUN i|i've have? ever -> best",
         ],
         "In this comparison, use “{corrected}”, not “{original}”.",
         "이 비교 표현에서는 “{original}” 대신 “{corrected}” 형태를 써요.",

@@ -31,7 +31,8 @@ RULES = [
     Rule(
         "participle_for_past",
         [
-            "!WH_WORD SUBJECT&SUBJECT_PRONOUN&!you ADVERB* [seen|gone|done|eaten|taken|written|"
+            "!WH_WORD SUBJECT&SUBJECT_PRONOUN&!you ADVERB&!never* "
+            "[seen|gone|done|eaten|taken|written|"
             "given|drunk|driven|spoken|forgotten|begun|chosen|swum|sung|known] -> {original:past}",
         ],
         "“{original}” needs “have” before it. On its own, the past form is “{corrected}”.",

@@ -12,6 +12,7 @@ RULES = [
         [
             "[IRREGULAR_PLURAL&!NAME] -> {original:irregular_plural}",
             "many|some|NUMBER|of|several|few|new|young|old [peoples] !of -> people",
+            "STOP|because|other|with|for [peoples] BOUNDARY|AUXILIARY&!of -> people",
             "many|some|NUMBER|several|few [mans] -> men",
         ],
         "This noun has an irregular plural: “{corrected}”, not “{original}”.",
@@ -25,6 +26,7 @@ RULES = [
             "{noun:mass_noun}",
             "[many noun=MASS|IRREGULAR_MASS&PHRASE_END] -> much {noun:mass_noun}",
             "how|too|so [many] noun=time STOP|do|does -> much",
+            "NEGATIVE_DO have [many] free? noun=time BOUNDARY -> much",
             "[a few noun=MASS|IRREGULAR_MASS&PHRASE_END&!water|milk] -> a little {noun:mass_noun}",
             "[number=NUMBER noun=luggage|baggage|furniture|advice|luggages|baggages|furnitures|"
             "advices&PHRASE_END] -> {number} pieces of {noun:mass_noun}",
@@ -49,7 +51,7 @@ RULES = [
             "BE|SUBJECT_BE NUMBER* quantity=NUMBER [year] old BOUNDARY -> years",
             "quantity=many|several|few|both|these|those|various COMMON_ADJECTIVE? "
             f"[{COUNTABLE}&!BASE|time] !and|or -> {{original:plural}}",
-            f"quantity=many|several|few|various COMMON_ADJECTIVE? [{COUNTABLE}&!dream|plan] "
+            f"quantity=many|several|few|various COMMON_ADJECTIVE? [{COUNTABLE}&!dream|plan|time] "
             "BOUNDARY|AUXILIARY&!and|or -> {original:plural}",
             f"VERB|PREPOSITION quantity=these|those [{COUNTABLE}] STOP -> {{original:plural}}",
             "quantity=lot|lots|couple of COMMON_ADJECTIVE? [COUNT_NOUN&PHRASE_END&!company|house|"
@@ -70,6 +72,27 @@ RULES = [
             "BOUNDARY -> {original:plural}",
             "quantity=lot|lots of COMMON_ADJECTIVE? [show|hour|day|year&PHRASE_END] BOUNDARY "
             "-> {original:plural}",
+            "quantity=many|several|few [time] STOP|COMMA|but|and|because|before -> times",
+            f"{NOT_MODIFIER} quantity=NUMBER more|COMMON_ADJECTIVE? "
+            f"[{COUNTABLE}&!second|size|kind] this|these -> {{original:plural}}",
+            "quantity=many|several|few|various|these|those NOUN|ADJECTIVE&!VERB|PERSON_NOUN "
+            "[COUNT_NOUN|GENERIC&PHRASE_END&!VERB] BOUNDARY&!and|or -> {original:plural}",
+            "quantity=lot|lots of COMMON_ADJECTIVE? NOUN&!VERB? "
+            "[GENERIC|activity|restriction|scene|character|benefit&PHRASE_END&!dog|cat|game] "
+            "BOUNDARY|this|that -> {original:plural}",
+            "there are|were quantity=some|no COMMON_ADJECTIVE? [COUNT_NOUN&PHRASE_END] -> "
+            "{original:plural}",
+            "~watch|~read|~play|~buy|~know|with quantity=some COMMON_ADJECTIVE? "
+            "[GENERIC|friend&PHRASE_END] BOUNDARY|online&!of|WH_WORD -> {original:plural}",
+            "with|to|from|about|~help|~meet|~visit|and quantity=other "
+            "[PERSON_NOUN|country|thing|city|place&PHRASE_END] BOUNDARY -> {original:plural}",
+            "VERB|with|of&!BE quantity=different [kind|type] of -> {original:plural}",
+            "~watch|~see|~read|~like|~love quantity=all the|his|her|their "
+            "[GENERIC|episode|sequel&PHRASE_END&!movie|film|book|game|video|novel] BOUNDARY -> "
+            "{original:plural}",
+            "STOP|CONJUNCTION quantity=these|those [day] COMMA|SUBJECT|CONTRACTION -> days",
+            "~like|~love|~prefer|~watch|~try quantity=other [COUNT_NOUN&PHRASE_END] too|STOP -> "
+            "{original:plural}",
         ],
         "After “{quantity}”, the noun is plural: “{corrected}”.",
         "“{quantity}” 뒤에는 복수형 “{corrected}” 형태를 써요.",
@@ -82,7 +105,9 @@ RULES = [
             "one of POSSESSIVE|the most? ADJECTIVE|SUPERLATIVE* [PERSON_NOUN] "
             "THIRD_PERSON&COMMON_VERB -> {original:plural}",
             "one of the most? ADJECTIVE|SUPERLATIVE+ [company|team] BOUNDARY -> {original:plural}",
-            "one of POSSESSIVE [favorite|favourite] STOP -> {original}s",
+            "one of POSSESSIVE [favorite|favourite] STOP|COMMA|too|is|was|because -> {original}s",
+            "one of POSSESSIVE|the most? ADJECTIVE|SUPERLATIVE* NOUN&!VERB|PERSON_NOUN [GENERIC] "
+            "BOUNDARY|is -> {original:plural}",
         ],
         "“One of” picks one from a group, so the noun is plural: “{corrected}”.",
         "“one of”는 여럿 중 하나라는 뜻이라서 복수형 “{corrected}” 형태를 써요.",
@@ -93,13 +118,17 @@ RULES = [
             "word=every [COUNT_NOUNS|VARIABLE_NOUNS&PHRASE_END&!people] -> {original:singular}",
             "!PLURAL|we|they|you word=each [COUNT_NOUNS&PHRASE_END&!people|THIRD_PERSON] "
             "-> {original:singular}",
-            "word=a|an COMMON_ADJECTIVE* [COUNT_NOUNS&PHRASE_END&!people] BOUNDARY&!and|or "
+            "!are|were|~like|~love|they're|we're word=a|an COMMON_ADJECTIVE* "
+            "[COUNT_NOUNS&PHRASE_END&!people] BOUNDARY&!and|or "
             "-> {original:singular}",
             "HAVE|~need|~want|for|only word=one [COUNT_NOUNS|TIME_UNITS&PHRASE_END&!people] "
             "BOUNDARY -> {original:singular}",
             "word=every|each [people] -> person",
             "VERB|ADJECTIVE|it word=all the [times] STOP -> time",
             "word=most of the [times] BOUNDARY&!WH_WORD|i|we -> time",
+            "word=this|that [kinds|types] of MASS|food|COUNT_NOUN&PHRASE_END -> "
+            "{original:singular}",
+            "word=every [weekends|mornings|evenings|TIME_UNITS] BOUNDARY -> {original:singular}",
         ],
         "After “{word}”, the noun is singular: “{corrected}”.",
         "“{word}” 뒤에는 단수형 “{corrected}” 형태를 써요.",
@@ -117,6 +146,13 @@ RULES = [
             "-> other",
             "PREPOSITION|many|some [others] noun=things|movies|people|countries -> other",
             "!one [another] noun=COUNT_NOUNS&PHRASE_END -> other",
+            "BREAK how [much] noun=people|times|hours|days|years BE|DO|MODAL -> many",
+            "so|too [much] noun=people|things|movies|books -> many",
+            "~like|~love|~prefer|~watch|~try|~do|~meet [others] "
+            "noun=COUNT_NOUNS|VARIABLE_NOUNS&PHRASE_END -> other",
+            "~like|~love|~watch|~hate|of|in|about|with [this] "
+            "noun=COUNT_NOUNS|VARIABLE_NOUNS&PHRASE_END STOP|COMMA|because -> these",
+            "~like|~love|~watch|~hate|of [that] noun=COUNT_NOUNS&PHRASE_END STOP -> those",
         ],
         "“{noun}” is plural, so use “{corrected}”, not “{original}”.",
         "복수 명사(“{noun}”) 앞에는 “{original}” 대신 “{corrected}” 형태를 써요.",
@@ -138,6 +174,23 @@ RULES = [
             "SUBJECT ADVERB* ~like|~love|~enjoy to? verb=~watch|~read [movie|book] BOUNDARY "
             "-> {original:plural}",
             "ADVERB|~like|~love|to verb=~play video|computer|board [game] BOUNDARY -> games",
+            "SUBJECT|you ADVERB|don't|do* verb=~like|~love|~hate|~prefer|~enjoy "
+            "NOUN|ADJECTIVE|COMPOUND&!GERUND|first|last|second|main|same? [GENERIC&!video] "
+            "STOP|COMMA|very|and|because|too|like|but|more -> {original:plural}",
+            "~like|~love|~enjoy|~prefer|is|usually|often|always|sometimes to? "
+            "verb=~watch|~read|~play NOUN|ADJECTIVE&!GERUND|first|last|second|main|same? "
+            "[GENERIC&PHRASE_END] BOUNDARY -> {original:plural}",
+            "~like|~love|~enjoy|usually|often to? verb=~listen to NOUN|ADJECTIVE|LANGUAGE? "
+            "[song|podcast&PHRASE_END] BOUNDARY -> {original:plural}",
+            "~like|~love|~enjoy to? verb=~take [photo|picture] BOUNDARY -> {original:plural}",
+            "verb=~make|~meet new [friend] BOUNDARY -> friends",
+            "verb=~try|~learn|~do|~visit|~see new|different [thing|place] BOUNDARY -> "
+            "{original:plural}",
+            "a big|huge? verb=fan of NOUN|ADJECTIVE? [GENERIC&PHRASE_END] BOUNDARY -> "
+            "{original:plural}",
+            "verb=~hang out with [friend] BOUNDARY -> friends",
+            "~like|~love|~prefer|~enjoy verb=COUNT_NOUNS and|or [GENERIC&PHRASE_END] STOP -> "
+            "{original:plural}",
         ],
         "For things in general, use the plural: “{corrected}”, not “{original}”.",
         "어떤 종류 전체를 말할 때는 “{original}” 대신 복수형 “{corrected}” 형태를 써요.",
@@ -145,6 +198,8 @@ RULES = [
     Rule(
         "before_plural_verb",
         [
+            "these|those&CLAUSE_START COMMON_ADJECTIVE? [COUNT_NOUN] verb=are|were "
+            "-> {original:plural}",
             "POSSESSIVE [parent] verb=are|were -> parents",
             "POSSESSIVE [hobby] verb=are GERUND -> hobbies",
         ],

@@ -39,24 +39,14 @@ RULES = [
             "[verb=despite preposition=of] -> despite",
             "SUBJECT|to [verb=~lack preposition=of] -> {verb}",
             "!DETERMINER [verb=near preposition=from] DETERMINER|here|PLACE_NAME -> near",
+            "SUBJECT|NEGATIVE_DO ADVERB* [verb=like|likes|need|needs preposition=of] !course -> "
+            "{verb}",
+            "SUBJECT|NEGATIVE_DO|to ADVERB* [verb=~miss|~affect|~help|~watch preposition=to] "
+            "POSSESSIVE|OBJECT_PRONOUN|everyone|people|tv -> {verb}",
+            "[verb=~go preposition=to] out|outside|inside&PHRASE_END -> {verb}",
         ],
         "“{verb}” needs no “{preposition}” here. Say just “{corrected}”.",
         "여기서는 “{verb}” 뒤에 전치사(“{preposition}”)를 쓰지 않아요.",
-    ),
-    Rule(
-        "before_time_phrase",
-        [
-            "!~check|~come|~log|~sign|~move|~turn|~hand|~work|~go|~put|~try|~focus|~depend|~look|"
-            "~plan|~count|based|OBJECT_PRONOUN|~get|~stay|~be|BE|SUBJECT_BE "
-            "[preposition=in|on|at phrase=last|next|every] "
-            "unit=PERIOD|WEEKDAY|day|morning&PHRASE_END !of -> {phrase}",
-            "NOUN|you|there&!COMMON_VERB [preposition=on|in|at phrase=tomorrow|yesterday] "
-            "unit=STOP -> {phrase}",
-            "you|there|PLACE_NAME [preposition=on|in|at phrase=next|last] "
-            "unit=PERIOD|WEEKDAY&PHRASE_END -> {phrase}",
-        ],
-        "A time phrase with “{phrase}” needs no “{preposition}” before it.",
-        "“{phrase}” 같은 시간 표현 앞에는 전치사(“{preposition}”)를 쓰지 않아요.",
     ),
     Rule(
         "missing",
@@ -69,14 +59,14 @@ RULES = [
             "BOUNDARY -> {verb} for",
             f"{VERB_USE}|STOP [verb=~go|~move|~travel|~fly|~come] "
             "PLACE_NAME|DESTINATION&PHRASE_END&!work -> {verb} to",
-            "SUBJECT ADVERB* [verb=~go] work BOUNDARY&!on|out|with|for -> {{verb}} to",
+            "SUBJECT ADVERB* [verb=~go] work BOUNDARY&!on|out|with|for -> {verb} to",
             f"{VERB_USE} [verb=~go|~come] the|my|a|your|our FACILITY_MODIFIER? "
             "FACILITY|house|party|restaurant|hospital|cafe|concert|market|hometown|movies "
             "-> {verb} to",
             "ever|never|have|has|SUBJECT_HAVE [verb=been] PLACE_NAME&PHRASE_END -> been to",
             "[verb=~arrive] the|my|our FACILITY|hospital|restaurant|house -> {verb} at",
             "[verb=~arrive|~live] PLACE_NAME&PHRASE_END -> {verb} in",
-            "[verb=~explain|~suggest] me|us DETERMINER|WH_WORD|about -> {verb} to",
+            "[verb=~explain] me|us DETERMINER|WH_WORD|about -> {verb} to",
             "SUBJECT|to|NEGATIVE_DO [verb=~say|~talk|~speak|~reply|~apologize|~belong] "
             "me|him|them|us -> {verb} to",
             "SUBJECT|to|please|MODAL [verb=~reply|~respond] my|your|the|his "
@@ -116,6 +106,39 @@ RULES = [
             "~go|~come [verb=back] work|school|PLACE_NAME STOP|TIME_ADVERB -> back to",
             "[verb=~pay] the|my dinner|lunch|meal|coffee|food STOP -> {verb} for",
             "SUBJECT|to|let's [verb=~talk] this|that|it STOP -> {verb} about",
+            "[verb=listening] DETERMINER|music|songs|podcasts|radio&!every|this|that|each "
+            "BOUNDARY -> listening to",
+            "[verb=because] the|this|that|POSSESSIVE COMMON_ADJECTIVE? NOUN|PLURAL&!VERB STOP "
+            "-> because of",
+            "[verb=because] covid|coronavirus|work|that|this STOP -> because of",
+            "~thank [verb=you] GERUND&COMMON_VERB -> you for",
+            "BREAK [verb=thanks] GERUND&COMMON_VERB -> thanks for",
+            "a big|huge|great? [verb=fan] NAME|the|his|her|this BOUNDARY|NOMINAL -> fan of",
+            "HAVE|are|~spend|~watch|~eat|~buy|~meet a [verb=lot] "
+            "COUNT_NOUNS|MASS|time&!THIRD_PERSON|fun -> lot of",
+            "what|which|this|that|all|any [verb=kind|kinds|type|types] "
+            "movie|movies|music|food|books|film|films|games|things -> {verb} of",
+            "is|was|it's|he's|she's [verb=one] my|the favorite|favorites|favourite|best|most -> "
+            "one of",
+            "[verb=most] the time BOUNDARY -> most of",
+            "~go|~get [verb=out] the|my house|home BOUNDARY -> out of",
+            "SUBJECT ADVERB* [verb=~agree|~disagree] that|this STOP -> {verb} with",
+            "in [verb=touch] POSSESSIVE|them|him|people|friends -> touch with",
+            "SUBJECT ADVERB* [verb=~graduate] the|my? university PAST_TIME|in|STOP -> {verb} from",
+            "[verb=due] the|this|covid|work|my NOUN|BOUNDARY&!TIME_UNIT|WEEKDAY|PERIOD|DAY_PART "
+            "-> due to",
+            "[verb=instead] GERUND&COMMON_VERB COMPLEMENT* COMMA|i -> instead of",
+            "[verb=because] the COMMON_ADJECTIVE? "
+            "rain|weather|virus|pandemic|traffic|ending|story|situation STOP -> because of",
+            "~spend more|some|POSSESSIVE? [verb=time] my|our family|PERSON_NOUNS BOUNDARY -> "
+            "time with",
+            "SUBJECT|to ADVERB* [verb=~play] my|our PERSON_NOUN|PERSON_NOUNS BOUNDARY -> "
+            "{verb} with",
+            "SUBJECT|to|MODAL ADVERB* [verb=~talk|~chat] my|our PERSON_NOUN|PERSON_NOUNS|family "
+            "online -> {verb} with",
+            "what do you [verb=think] this|that|the COUNT_NOUN|film? QUESTION_MARK -> think about",
+            "BE|SUBJECT_BE ADVERB|DEGREE|so|not* [verb=interested] it|them|this|that STOP -> "
+            "interested in",
         ],
         "“{verb}” needs a preposition before what follows: “{corrected}”.",
         "“{verb}” 뒤에 전치사가 필요해요. “{corrected}”처럼 말해요.",
@@ -129,7 +152,7 @@ RULES = [
             "word=~arrive [to] work STOP|late|at|early -> at",
             "word=~arrive [to] PLACE_NAME&PHRASE_END&!incheon -> in",
             "word=~live [at|on] PLACE_NAME&PHRASE_END&!jeju|hawaii|taiwan -> in",
-            "word=~go [in|at] PLACE_NAME&PHRASE_END -> to",
+            "!to word=~go [in|at] PLACE_NAME&PHRASE_END -> to",
             "word=~graduate [at|in|of] DETERMINER? high? university|college|school -> from",
             "word=~listen [at|for|about] music|songs|me&PHRASE_END -> to",
             "word=~wait [to] me|him|them|us|you -> for",
@@ -146,9 +169,23 @@ RULES = [
             "word=~laugh [to|on] me|him|her|us -> at",
             "~get word=married [with] OBJECT_PRONOUN|POSSESSIVE|a&!my|our|their -> to",
             "word=~think [in|on] GERUND&ACTIVITY_VERB -> about",
+            "~want|~like|~plan to word=go [in|at] PLACE_NAME&PHRASE_END -> to",
             "word=~go [at] the|a FACILITY|party|restaurant&PHRASE_END BOUNDARY|twice -> to",
             "word=based [in|of] a|an true? book|story|novel|game -> on",
             "in word=love [of|to] DETERMINER|him|her|you -> with",
+            "word=~work [of] home -> from",
+            "word=~think [in] POSSESSIVE|it|that|this future|family|STOP -> about",
+            "word=~care [with] DETERMINER|it BOUNDARY|NOUN&!needs -> about",
+            "~pay word=attention [on|in|at] DETERMINER|it|WH_WORD "
+            "STOP|details|words|story|plot|health -> to",
+            "word=~go [in|at] the beach|cinema|gym|mall|supermarket|movies|theater BOUNDARY -> to",
+            "word=~travel|~move [for|at] PLACE_NAME&PHRASE_END -> to",
+            "word=~focus|~concentrate [in|of] POSSESSIVE|GERUND|it|this|that|work -> on",
+            "~look word=forward [of|in] GERUND|it -> to",
+            "~fall in word=love [for|by] him|her|it|a -> with",
+            "word=~prefer NOUN|PLURAL|GERUND [than] NOUN|PLURAL|GERUND -> to",
+            "word=~agree [in|on|about] you|him|her|me STOP|COMMA -> with",
+            "word=~live [on] a|an ADJECTIVE* city|town|village|house|apartment&PHRASE_END -> in",
         ],
         "With “{word}”, use “{corrected}” here, not “{original}”.",
         "여기서 “{word}” 뒤에는 “{original}” 대신 “{corrected}” 전치사를 써요.",
@@ -178,82 +215,30 @@ RULES = [
             "word=angry [to|on] me|him|her|you|them -> with",
             "the word=mood [of] a|some|one -> for",
             "STOP the? word=same [to] me STOP|also|too -> for",
+            "is|it's|are|not|very word=good|bad|healthy [to] POSSESSIVE|the "
+            "health|body|mind|environment|eyes|skin "
+            "-> for",
+            "is|was|it's ADVERB|DEGREE|so|not* word=difficult|hard|easy|impossible|convenient "
+            "[to] me|us|him|them to|STOP|because "
+            "-> for",
+            "word=close|next [from] POSSESSIVE|the -> to",
+            "word=different [of] the|my|this|that|other|what -> from",
+            "word=tired|sick [to|with] GERUND&COMMON_VERB -> of",
+            "word=fan [for|to] NAME|GENERIC|movies -> of",
+            "word=addicted [in] NOMINAL|GERUND -> to",
         ],
         "“{word}” goes with “{corrected}”, not “{original}”.",
         "“{word}” 뒤에는 “{original}” 대신 “{corrected}” 전치사를 써요.",
     ),
     Rule(
-        "time",
+        "indirect_object",
         [
-            "!~check|~come|~move|~hand|~turn|~look|OBJECT_PRONOUN [in|at] time=WEEKDAY "
-            "BOUNDARY|DAY_PART -> on",
-            "~see|~meet|~call OBJECT_PRONOUN [in|at] time=WEEKDAY -> on",
-            "!~check|~come|~move [in|at] time=MONTH ORDINAL -> on",
-            "!~decide|~agree|~focus|~look|~depend|based [on|at] time=MONTH|YEAR "
-            "BOUNDARY&!PREPOSITION -> in",
-            "born [on|at] time=MONTH|YEAR BOUNDARY -> in",
-            "!~focus|~look|~depend|based [at|on] time=summer|winter|spring|autumn BOUNDARY -> in",
-            "!~look|~focus [at|on] the time=DAY_PART&PHRASE_END "
-            "!of|before|after|that|when|i|we|you|he|she|they -> in",
-            "!~check|~come|~turn|~get|~be [in|on] time=night|noon|midnight BOUNDARY -> at",
-            "!~check|~come|~agree|~decide|~settle|~plan|~turn [in|on] time=CLOCK_TIME -> at",
-            "!~check|~come|~agree|~decide|~settle|~plan|~turn [in|on] time=NUMBER|one "
-            "o'clock|pm|am|p -> at",
-            "[in] the? time=weekends|weekdays&PHRASE_END -> on",
-            "NOUN|PLURAL|home|GERUND [in] the time=weekend BOUNDARY -> on",
-            "NOUN|home|do [in|at] my|your time=birthday BOUNDARY -> on",
-            "~open|~close [in|on] time=NUMBER STOP -> at",
+            "[verb=~suggest|~recommend person=me|us] a|an|some|any|another -> {verb}",
         ],
-        "Use “at” for clock times and night, “on” for days, and “in” for months, years and parts "
-        "of the day. With “{time}”, say “{corrected}”.",
-        "시각과 밤에는 “at”, 요일과 날짜에는 “on”, 월·연도·아침·오후에는 “in”을 써요. "
-        "여기(“{time}”)에는 “{corrected}” 전치사가 맞아요.",
-    ),
-    Rule(
-        "duration",
-        [
-            "[since|during] about? amount=NUMBER|one|many|several unit=TIME_UNITS|TIME_UNIT "
-            "BOUNDARY&!ago|of|before|after|in -> for",
-            "[since|during] amount=a|an unit=hour|year|month STOP -> for",
-            "[since|during] a amount=long unit=time STOP -> for",
-        ],
-        "For a length of time such as “{amount} {unit}”, use “for”, not “{original}”.",
-        "기간의 길이(“{amount} {unit}”)를 말할 때는 “{original}” 대신 “for”를 써요.",
-    ),
-    Rule(
-        "deadline",
-        [
-            "verb=~finish|~submit|~send|~return DETERMINER|it NOUN? [until] "
-            "WEEKDAY|tomorrow|noon|next -> by",
-        ],
-        "For a deadline, use “by”. With “until”, the action “{verb}” would continue all that time.",
-        "마감 기한은 “by”로 말해요. “until”은 그때까지 동작(“{verb}”)을 계속한다는 뜻이에요.",
-    ),
-    Rule(
-        "fixed_phrase",
-        [
-            "[by|with] noun=foot BOUNDARY -> on",
-            "[by noun=walk] BOUNDARY -> on foot",
-            "MOTION_VERB COMPLEMENT* [with|in|on] noun=VEHICLE BOUNDARY -> by",
-            "!~invest|interested|~believe|interest [in|at] the noun=internet&PHRASE_END -> on",
-            "!~work|~invest|interested|job|career [in] "
-            "noun=tv|television|youtube|instagram|netflix|facebook STOP -> on",
-            "[in|at] the ORDINAL noun=floor&PHRASE_END -> on",
-            "~talk|~speak COMPLEMENT* [in|at|by] the noun=phone&PHRASE_END -> on",
-            "BE|SUBJECT_BE [in] noun=vacation&PHRASE_END -> on",
-            "BE|SUBJECT_BE [in] noun=home BOUNDARY -> at",
-            "BE|SUBJECT_BE [in] noun=work now|today -> at",
-            "BREAK [on|at|to] my noun=opinion COMMA|SUBJECT|CONTRACTION|DETERMINER -> in",
-            "NOUN|VERB [in] noun=home BOUNDARY&!and|or -> at",
-            "[in|on] the same noun=time BOUNDARY&!as -> at",
-            "[on|at] my|your free|spare noun=time -> in",
-            "STOP [in] the other noun=hand COMMA|SUBJECT -> on",
-            "!~invest|interested [in] the noun=radio STOP -> on",
-            "~go [to|in] noun=vacation&PHRASE_END BOUNDARY&!in|with|at|on -> on",
-            "BE|SUBJECT_BE|~wait [in] the bus noun=stop BOUNDARY -> at",
-            "BE [in] a|the noun=party STOP|PAST_TIME -> at",
-        ],
-        "With “{noun}”, the set phrase uses “{corrected}”, not “{original}”.",
-        "“{noun}” 표현에는 “{original}” 대신 “{corrected}” 형태를 써요.",
+        "“{verb}” takes the thing directly. Leave out “{person}”, or add “to {person}” "
+        "after the thing.",
+        "“{verb}” 바로 뒤에는 사람을 쓰지 않아요. “{person}” 없이 말하거나 "
+        "뒤에 “to {person}”처럼 붙여요.",
+        is_doubtful=True,
     ),
 ]

@@ -2,10 +2,11 @@
 
 from malmun.ai.rules.english.rule import Rule
 
-QUESTION_WORD = "STOP|COMMA|OPENER|so|and|but word=what|where|why|how|who else?"
+QUESTION_WORD = "STOP|COMMA|OPENER|so|and|but word=what|where|why|how|who&!REPORTED else?"
 QUESTION_PHRASE = (
-    "STOP|COMMA|OPENER|so|and|but word=what|how|which time|much|long|often|old|many|far|kind|one|"
-    "size|color|bus|train|line|movie|book|food|sport|floor of? NOUN|PLURAL&!AUXILIARY?"
+    "STOP|COMMA|OPENER|so|and|but word=what|how|which&!REPORTED other? time|much|long|often|old|"
+    "many|far|kind|kinds|type|types|sort|one|size|color|bus|train|line|floor|food|sport|GENERIC|"
+    "movies|books|games|music|genre of? NOUN|PLURAL&!AUXILIARY?"
 )
 WHEN = "STOP word=when"
 INVERTIBLE = "BE|MODAL|NEGATIVE_DO"

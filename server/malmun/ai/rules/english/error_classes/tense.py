@@ -73,6 +73,14 @@ RULES = [
             f"[{PRESENT_VERB}&COMMON_VERB&!REPORTING_VERB|AUXILIARY] -> {{original:past}}",
             "SUBJECT went|visited|traveled COMPLEMENT* PAST_TIME COMPLEMENT? COMMA? and it [is] "
             "ADVERB|DEGREE|so* fun|amazing|great|wonderful STOP -> was",
+            "SUBJECT&i|we ADVERB* [see|watch|read|start|begin&!PAST] "
+            "COMPLEMENT&!GERUND|about|of|from* when i|we was|were -> {original:past}",
+            "before the? pandemic|covid|lockdown COMMA? SUBJECT [use] to BASE -> used",
+            "SUBJECT&i|we [use] to CLEAR_VERB COMPLEMENT* before|but|when -> used",
+            "SUBJECT [don't|doesn't] sleep|go|eat|work|study well|much|out? PAST_TIME -> "
+            "{original:past_auxiliary}",
+            "SUBJECT&i|we already [watch|see|finish|try|buy] it|that|this|the -> {original:past}",
+            f"BREAK [have] you BASE&COMMON_VERB&!PARTICIPLE {UNTIL_PAST_TIME} -> did",
         ],
         "You are talking about the past, so “{original}” becomes “{corrected}”.",
         "지난 일을 말하고 있으니 “{original}” 대신 과거형 “{corrected}” 형태를 써요.",

@@ -15,7 +15,6 @@ STATE = (
 )
 # "It is like a dream" and "it is love" are correct.
 SAFE_STATE = f"{STATE}&!like|love|hope"
-PREDICATE = "ADVERB|DEGREE|so|not* COMMON_ADJECTIVE&!VERB|little|pretty|kind|sure|long|bad BOUNDARY"
 
 RULES = [
     Rule(
@@ -25,7 +24,7 @@ RULES = [
             f"modal=SUBJECT_MODAL|let's ADVERB|not* [{INFLECTED}] -> {{original:base}}",
             "BREAK|WH_WORD modal=MODAL SUBJECT_PRONOUN please|ADVERB? "
             f"[{INFLECTED}&!PERSON_NOUNS] -> {{original:base}}",
-            "SUBJECT modal=MODAL not? [am|is|are] !SUBJECT_PRONOUN|there|that|this "
+            "SUBJECT&SUBJECT_PRONOUN modal=MODAL not? [am|is|are] !SUBJECT_PRONOUN|there|that|this "
             "COMPLEMENT|PARTICIPLE* STOP -> be",
             f"{MAIN_SUBJECT} [modal=MODAL negation=not? to] BASE -> {{modal}} {{negation}}",
             "BREAK|WH_WORD modal=MODAL [subject=SUBJECT_PRONOUN to] BASE -> {subject}",
@@ -95,6 +94,15 @@ RULES = [
             "COMMON_ADJECTIVE|weird -> {verb:third_person}",
             "[subject=i'm adverb=ADVERB? verb=BASE&ACTIVITY_VERB&!PARTICIPLE] COMPLEMENT* "
             "every|everyday -> I {adverb} {verb}",
+            "SUBJECT&it|he|she [is verb=make|help|give|take|keep|allow] me|us|you|them -> "
+            "{verb:third_person}",
+            "[subject=it's|that's verb=make|makes|help|helps|give|gives|takes|keeps] "
+            "me|us|you|them -> {subject:subject} {verb:third_person}",
+            "[subject=it's|that's verb=sound|look|seem] ADVERB|DEGREE|so* "
+            "COMMON_ADJECTIVE|like|fun -> {subject:subject} {verb:third_person}",
+            "SUBJECT|this|that [is verb=THIRD_PERSON&COMMON_VERB&!PLURAL|NOUN|AUXILIARY] -> {verb}",
+            "SUBJECT&i [am verb=feel|miss|enjoy] -> {verb}",
+            "[i'm verb=feel|miss|enjoy] -> I {verb}",
         ],
         "“{verb:base}” is already a verb, so it needs no “be”. Say “{corrected}”.",
         "“{verb:base}” 자체가 동사라서 be동사가 필요 없어요. “{corrected}”처럼 말해요.",
@@ -105,6 +113,8 @@ RULES = [
             "SUBJECT|what [was|were|is verb=INTRANSITIVE_VERB&PAST] -> {verb}",
             "SUBJECT [was|were|am verb=went|came|ate|saw|took|became|graduated] -> {verb}",
             "[subject=i'm verb=went|came|ate|saw|took|became] -> I {verb}",
+            "SUBJECT&i|we [was|were|am verb=watched|liked|loved|enjoyed|played|visited|bought|"
+            "tried|started|finished] it|a|an|the|this|that|my -> {verb}",
         ],
         "“{verb}” is already the past tense and needs no “be” before it.",
         "“{verb}” 자체가 과거형이라서 앞에 be동사를 붙이지 않아요.",
@@ -121,6 +131,11 @@ RULES = [
             "be=been [BASE&ACTIVITY_VERB&!PARTICIPLE|work] -> {original:gerund}",
             "be=been [work] here|at|as|in|for|there -> working",
             "be=it's|is [rain|snow] now|outside|today|heavily|a -> {original:gerund}",
+            f"be={PERSONAL_BE} ADVERB|not* "
+            "[BASE&COMMON_VERB&!PARTICIPLE|ADJECTIVE|STATIVE_VERB|PASSIVE_VERB|suppose] "
+            "online|to|at|DETERMINER|OBJECT_PRONOUN -> {original:gerund}",
+            "SUBJECT&i|we|they|he|she HAVE be=been [CLEAR_VERB&!PARTICIPLE|PASSIVE_VERB] -> "
+            "{original:gerund}",
         ],
         "For an action in progress, “{be}” is followed by the -ing form: “{corrected}”.",
         "진행 중인 동작은 “{be}” 뒤에 -ing형을 써요. “{corrected}”처럼요.",
@@ -154,8 +169,9 @@ RULES = [
             "-> {original:participle}",
             "BREAK auxiliary=have you [BASE&COMMON_VERB&!PARTICIPLE] !BREAK|to "
             "-> {original:participle}",
-            "SUBJECT auxiliary=was|were|is|are [PASSIVE_VERB&BASE&!make|call] PREPOSITION|STOP "
-            "-> {original:participle}",
+            "SUBJECT auxiliary=was|were|is|are [PASSIVE_VERB&BASE&!make|call|design|film|use|"
+            "stress|concern|force|direct|limit|produce|release] PREPOSITION|STOP -> "
+            "{original:participle}",
             "auxiliary=BE|it's [base|make] on|of|in|from|by -> {original:participle}",
             "SUBJECT auxiliary=have|has ADVERB* [BASE&COMMON_VERB&!PARTICIPLE] him|them|me|it "
             "!AUXILIARY|PAST|THIRD_PERSON -> {original:participle}",
@@ -163,96 +179,19 @@ RULES = [
             "auxiliary=is|it's [call] NAME|the -> called",
             "auxiliary=BE|i'm [use] to GERUND|it|this|that -> used",
             "auxiliary=BE|i'm [suppose] to -> supposed",
+            "SUBJECT auxiliary=have|has ADVERB* [CLEAR_VERB&!PARTICIPLE|go|stay|do|be|wear|take|"
+            "keep|wait|make|pay|buy|get|have] it|this|that|the|a|many|some|all|my|our|me -> "
+            "{original:participle}",
+            "SUBJECT auxiliary=have|has ADVERB* [change|increase|improve] "
+            "so|a|very|my|since|because|completely|drastically -> {original:participle}",
+            "SUBJECT|this|that auxiliary=was|were|is|are|been ADVERB|fully|not* "
+            "[PASSIVE_VERB&BASE&!PARTICIPLE|ADJECTIVE|NOUN] BOUNDARY -> {original:participle}",
+            "auxiliary=was|were|been ADVERB|not* [PASSIVE_VERB&BASE&!PARTICIPLE|film|design|use|"
+            "stress|concern] by|in|on -> {original:participle}",
+            "auxiliary=i'm|we're|am|~get ADVERB|fully|not* "
+            "[PASSIVE_VERB&BASE&!PARTICIPLE|ADJECTIVE|NOUN] BOUNDARY -> {original:participle}",
         ],
         "After “{auxiliary}”, you need the past participle here: “{corrected}”.",
         "여기서는 “{auxiliary}” 뒤에 과거분사 “{corrected}” 형태를 써요.",
-    ),
-    Rule(
-        "missing_be",
-        [
-            f"!than|as|and [subject=SUBJECT&SUBJECT_PRONOUN&!you] {PREDICATE} -> {{subject}} "
-            "{subject:be_form}",
-            "!than|as|and [subject=SUBJECT&SUBJECT_PRONOUN&!you] ADVERB|DEGREE|so* "
-            "interested|afraid|allergic|ready in|of|to -> {subject} {subject:be_form}",
-            "!than|as|and [subject=SUBJECT&i|he|she|we|they] DEGREE|so "
-            "tired|excited|bored|worried|busy|cold|kind|late BOUNDARY -> {subject} "
-            "{subject:be_form}",
-            "!than|as|and [subject=SUBJECT&i|he|she|we|they] tired|busy|late|free "
-            "STOP|TIME_ADVERB -> {subject} {subject:be_form}",
-            "!than|as|and [subject=SUBJECT&i|he|she] a|an ADJECTIVE* NOUN? PERSON_NOUN "
-            "-> {subject} {subject:be_form}",
-            "!than|as|and [subject=SUBJECT&i|he|she] NUMBER+ years old -> {subject} "
-            "{subject:be_form}",
-            "!than|as|and [subject=SUBJECT&i|he|she|we|they] from PLACE_NAME|NAME -> {subject} "
-            "{subject:be_form}",
-            "!than|as|and|WH_WORD [subject=SUBJECT&i|he|she|we|they] not? "
-            "going|looking|waiting|trying|planning|coming|calling -> {subject} {subject:be_form}",
-            "!than|as|and|WH_WORD [subject=SUBJECT&SUBJECT_PRONOUN&!you] still|not? "
-            "GERUND&COMMON_VERB COMPLEMENT* now|moment|today|outside -> {subject} "
-            "{subject:be_form}",
-            "[subject=SUBJECT&i] born in|on -> I was",
-            "STOP POSSESSIVE|the|this [subject=COUNT_NOUN|VARIABLE_NOUN|MASS|SINGULAR_ONLY] "
-            "DEGREE|so|really COMMON_ADJECTIVE STOP|TIME_ADVERB -> {subject} is",
-            f"SUBJECT [subject=MODAL] {PREDICATE} -> {{subject}} be",
-            f"[subject=SUBJECT_MODAL] {PREDICATE} -> {{subject}} be",
-            "STOP POSSESSIVE|the [subject=NOUN&!VERB] still the same -> {subject} is",
-            "STOP [subject=POSSESSIVE noun=name] NAME|GIVEN_NAME -> {subject} {noun} is",
-            "STOP [subject=there] many|NUMBER PLURAL -> there are",
-            "STOP [subject=this] my|our ADJECTIVE? NOUN STOP&!QUESTION_MARK -> this is",
-            "STOP [subject=it] DEGREE|so|really ADJECTIVE&!VERB|ANY_ADVERB BOUNDARY -> it is",
-            "STOP [subject=it] DEGREE|so|really interesting|boring|exciting|good BOUNDARY -> it is",
-            "STOP [subject=what|where] your|the ADJECTIVE|favorite? "
-            "name|hobby|job|movie|food|color|restroom|station QUESTION_END -> {subject} is",
-            "STOP my favorite [subject=color|food|movie|sport|season] "
-            "NAME|blue|red|green|SPORT|SEASON|ORDER_ITEM STOP -> {subject} is",
-            "!than|as|and|WH_WORD [subject=SUBJECT&i|he|she|we|they] still GERUND&ACTIVITY_VERB "
-            "-> {subject} {subject:be_form}",
-            "!than|as|and|WH_WORD [subject=SUBJECT&i|he|she|we|they] not|still "
-            "a|an|at|on|here|sure|ready -> {subject} {subject:be_form}",
-            "that|STOP [subject=NAME|GIVEN_NAME] still a|an COMMON_ADJECTIVE? PERSON_NOUN "
-            "-> {subject} is",
-        ],
-        "This sentence needs a form of “be” after “{subject}”: “{corrected}”.",
-        "“{subject}” 뒤에 be동사가 빠졌어요. “{corrected}”처럼 말해요.",
-    ),
-    Rule(
-        "bare_gerund",
-        [
-            "!than|as|and|WH_WORD [subject=SUBJECT&i|he|she|we|they] ADVERB|not* "
-            "verb=GERUND&ACTIVITY_VERB -> {subject} {subject:be_form}",
-        ],
-        "“{verb}” can't be the only verb. Say “{corrected} {verb}” for now, or use the simple "
-        "present for a habit.",
-        "“{verb}” 형태는 혼자 동사로 쓸 수 없어요. 지금 하는 일이면 “{corrected} {verb}”처럼, "
-        "습관이면 현재형으로 말해요.",
-        is_doubtful=True,
-    ),
-    Rule(
-        "missing_do",
-        [
-            "SUBJECT&SUBJECT_PRONOUN&!SINGULAR_SUBJECT|SUBJUNCTIVE_SUBJECT [not|no] "
-            "verb=BASE&COMMON_VERB -> don't",
-            "SINGULAR_SUBJECT&SUBJECT_PRONOUN&!SUBJUNCTIVE_SUBJECT [not|no] "
-            "verb=BASE&COMMON_VERB -> doesn't",
-        ],
-        "To make “{verb}” negative, put “{corrected}” before it.",
-        "“{verb}” 같은 일반동사의 부정은 앞에 “{corrected}” 형태를 써요.",
-    ),
-    Rule(
-        "wrong_auxiliary",
-        [
-            "BREAK|WH_WORD [auxiliary=do|does] subject=SUBJECT_PRONOUN DEGREE|so? "
-            "COMMON_ADJECTIVE&!VERB|ANY_ADVERB STOP|TIME_ADVERB -> {subject:be_form}",
-            "BREAK [auxiliary=do|did] subject=you ever? been|seen|eaten|gone -> have",
-            "BREAK [auxiliary=do subject=you have] been|seen|watched|tried|heard|ever "
-            "DETERMINER|to|it|PARTICIPLE|about -> have you",
-            "BREAK [auxiliary=do subject=you can] BASE -> can you",
-            "SUBJECT&i [auxiliary=don't] hungry|sure|ready|interested|happy|tired|busy|good "
-            "BOUNDARY -> am not",
-            "SUBJECT [auxiliary=don't|doesn't can] BASE -> can't",
-            "SUBJECT [auxiliary=will can] BASE -> will be able to",
-        ],
-        "The helping verb here is “{corrected}”, not “{original}”.",
-        "여기서는 “{original}” 대신 “{corrected}” 형태를 써야 해요.",
     ),
 ]

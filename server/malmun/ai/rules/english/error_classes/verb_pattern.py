@@ -1,4 +1,4 @@
-"""The choice between an infinitive and an -ing form."""
+"""Positions that need an infinitive."""
 
 from malmun.ai.rules.english.rule import Rule
 
@@ -11,11 +11,8 @@ OBJECT_START = (
     "DETERMINER|OBJECT_PRONOUN|PLACE_NAME|LANGUAGE|SPORT|tv|movies|games|home|abroad|"
     "shopping&!that|every"
 )
-FINITE_USE = "SUBJECT|NEGATIVE_DO|you|would|SUBJECT_WOULD ADVERB*"
-TO_VERB = (
-    "~want|~need|~decide|~plan|~hope|~try|~promise|~forget|~like|~love|~prefer|~learn|"
-    "~start&!GERUND"
-)
+FINITE_USE = "SUBJECT|NEGATIVE_DO|you|would|SUBJECT_WOULD&!RELATIVE_SUBJECT ADVERB*"
+TO_VERB = "~want|~need|~decide|~plan|~hope|~try|~promise|~forget|~learn|~choose|~tend&!GERUND"
 
 RULES = [
     Rule(
@@ -33,6 +30,14 @@ RULES = [
             "-> {original:base}",
             "first=there|here|hard|easy|difficult|me|time to "
             "[went|bought|ate|saw|met|took|came|got|studied] -> {original:base}",
+            "is|was|it's|be|i'm ADVERB|DEGREE|so|not* "
+            "first=good|nice|great|happy|glad|better|possible|impossible|safe|necessary to "
+            "[GERUND&COMMON_VERB&!NOUN|ADJECTIVE] -> {original:base}",
+            "~go first=out|outside to [GERUND&VERB_WHEN_BARE] -> {original:base}",
+            "in first=order to [GERUND|PAST&COMMON_VERB&!BASE] -> {original:base}",
+            "HAVE more|no|much|free? first=time to [GERUND&COMMON_VERB] -> {original:base}",
+            "can't first=wait to [GERUND&COMMON_VERB] -> {original:base}",
+            "SUBJECT first=~start|~begin|~continue to [GERUND&COMMON_VERB] -> {original:base}",
         ],
         "After “{first} to”, use the plain verb “{corrected}”.",
         "“{first} to” 뒤에는 동사 원형 “{corrected}” 형태를 써요.",
@@ -66,8 +71,7 @@ RULES = [
             "SUBJECT first=~want [that person=you] BASE -> you to",
             "SUBJECT first=~want [that person=he|she|they|we verb=BASE|THIRD_PERSON] "
             "-> {person:object} to {verb:base}",
-            f"{FINITE_USE} first=~prefer|~try|~start [stay|cook] at|every|home|hard -> to "
-            "{original}",
+            f"{FINITE_USE} first=~try [stay|cook] at|every|home|hard -> to {{original}}",
             "can't first=wait [see|go|meet|try|visit|watch|hear] -> to {original}",
             "is|was|it's ADVERB|DEGREE|so|not* first=difficult|hard|easy|important|impossible "
             "[find|get|learn|understand|meet|make|see|be|keep|know|speak|eat|go] "
@@ -76,69 +80,49 @@ RULES = [
             "!AUXILIARY|by -> to {original}",
             "is|was|it's ADVERB|DEGREE|so|not* first=difficult|hard|easy|important [for "
             "verb=BASE&ACTIVITY_VERB&!work|sleep] DETERMINER -> to {verb}",
+            f"{FINITE_USE} first={TO_VERB} [CLEAR_VERB&!PAST] !NOUN|PLURAL -> to {{original}}",
+            f"{FINITE_USE} first=~want|~need|~try|~decide [CLEAR_VERB&!PAST|say|pay] -> to "
+            "{original}",
+            "would|SUBJECT_WOULD ADVERB? first=like|love|prefer [CLEAR_VERB|order|book|travel] "
+            "!PLURAL -> to {original}",
+            f"{FINITE_USE} first=~want|~need|~try "
+            "[travel|work|study|exercise|sleep|rest|change] around|abroad|hard|every -> to "
+            "{original}",
+            "SUBJECT|NEGATIVE_DO&!RELATIVE_SUBJECT ADVERB* first=have|has|had "
+            "[go|stay|do|wear|take|keep|wait|pay|buy|be] "
+            "at|home|to|in|for|careful|COUNT_NOUNS|a|the -> to {original}",
+            "is|was|it's|be|i'm|am ADVERB|DEGREE|so|not* "
+            "first=good|nice|great|happy|glad|important|hard|difficult|easy|easier|better|"
+            "necessary|possible|impossible|safe|safer|dangerous "
+            "[CLEAR_VERB&!PAST|look|play|talk|walk|run|drive|cook|watch|buy|pay] "
+            "!BOUNDARY|AUXILIARY -> to {original}",
+            "STOP first=nice|glad|good [meet|hear|know] you|that -> to {original}",
+            "~know|~learn|~teach|~show me|us? first=how [CLEAR_VERB&!PAST|AUXILIARY|come] -> to "
+            "{original}",
+            "SUBJECT&i|we|he|she|they first=used [CLEAR_VERB&!PAST|make] !NOUN|PLURAL -> to "
+            "{original}",
+            "HAVE enough|no|more|much|free? first=time|chance [CLEAR_VERB&!PAST] !AUXILIARY|by "
+            "-> to {original}",
+            "SUBJECT ADVERB? first=~want|~allow|~force|~encourage me|him|them|us "
+            "[CLEAR_VERB|study|work|save&!PAST] -> to {original}",
+            "HAVE enough|no|more|much|free? first=time [read] BOUNDARY|PLURAL -> to read",
+            "HAVE|there's|is first=nothing|something|anything [do|eat|say|watch] STOP -> to "
+            "{original}",
+            "first=something|nothing|anything|place|things|time [for "
+            "verb=do|live|watch|say|visit|cook|read] STOP -> to {verb}",
         ],
         "After “{first}”, the next verb takes “to”: “{corrected}”.",
         "“{first}” 다음에 오는 동사는 to부정사로 써요. “{corrected}”처럼요.",
     ),
     Rule(
-        "gerund_after_verb",
+        "infinitive_or_gerund",
         [
-            "first=~enjoy|~avoid|~dislike&!PARTICIPLE [to verb=BASE] -> {verb:gerund}",
-            "SUBJECT ADVERB* first=GERUND_VERB&!~quit|~practice|~keep [to verb=BASE&COMMON_VERB] "
-            "-> {verb:gerund}",
-            "NEGATIVE_DO|you first=mind [to verb=BASE] -> {verb:gerund}",
-            "~give first=up [to verb=smoke|study|learn|drink] -> {verb:gerund}",
-            f"first=~enjoy|~finish|~avoid|~keep|~stop&!GERUND [{PLAIN_VERB}] "
-            "-> {original:gerund}",
-            f"first=~enjoy|~finish|~avoid&!GERUND [{AMBIGUOUS_VERB}] {OBJECT_START} "
-            "-> {original:gerund}",
-            "first=~enjoy [cook|swim|read|listen|sing|go|hike|run] -> {original:gerund}",
-            "NEGATIVE_DO|you first=mind [open|close|wait|help|take|tell|move] -> {original:gerund}",
-            "first=~go [to verb=shopping|swimming|hiking|camping|fishing|skiing|jogging|"
-            "sightseeing&PHRASE_END] -> {verb}",
-            "SUBJECT ADVERB* first=~miss [to verb=BASE&ACTIVITY_VERB] -> {verb:gerund}",
-            "SUBJECT ADVERB* first=~miss [go|eat|see|be|meet] -> {original:gerund}",
-            "first=~go [for verb=shopping|swimming|hiking|camping|fishing] BOUNDARY -> {verb}",
-            "first=~enjoy [watch|play|read|make|take|meet|eat|learn|listen|talk|travel|spend] "
-            "PLURAL|NOUN|to|with|new -> {original:gerund}",
-            "hobby first=is [BASE&ACTIVITY_VERB|~collect] !STOP -> {original:gerund}",
-            "first=~spend a? lot? of? much|more? time [to verb=BASE&ACTIVITY_VERB] "
-            "-> {verb:gerund}",
-            "SUBJECT ADVERB* first=~keep [to verb=forget|make|lose|get|think|try|go] "
-            "-> {verb:gerund}",
+            f"{FINITE_USE} first=~like|~love|~prefer|~start|~hate&!GERUND [CLEAR_VERB&!PAST] "
+            "-> to {original} -> {original:gerund}",
         ],
-        "After “{first}”, use the -ing form: “{corrected}”.",
-        "“{first}” 뒤에는 -ing형을 써요. “{corrected}”처럼요.",
-    ),
-    Rule(
-        "gerund_after_preposition",
-        [
-            "~look first=forward to [BASE&COMMON_VERB&!NOUN] -> {original:gerund}",
-            f"~look first=forward to [BASE&COMMON_VERB] {OBJECT_START} -> {{original:gerund}}",
-            "~look first=forward to [work|talk|go] with|to -> {original:gerund}",
-            "BE|i'm|~get first=used to [wake|get|live|eat|drive|speak] "
-            "up|in|alone|early|spicy|on|LANGUAGE -> {original:gerund}",
-            "good|bad|interested|afraid|tired|instead|~think|~thank|thanks|sorry|how|what you? "
-            "first=at|in|of|about|for [BASE&ACTIVITY_VERB|~help|~invite&!NOUN|PARTICIPLE|live] "
-            "-> {original:gerund}",
-            "good|bad|interested|afraid|instead|~think|~thank|thanks|sorry|how you? "
-            f"first=at|in|of|about|for [BASE&ACTIVITY_VERB|~help|~invite&!work] {OBJECT_START} "
-            "-> {original:gerund}",
-            "good|bad first=at [cook|swim|sing|draw|drive] BOUNDARY -> {original:gerund}",
-            "~thank|thanks you? first=for [come|wait|listen] -> {original:gerund}",
-            "first=before|after|without [go|eat|take|finish|say|ask] !STOP|ahead "
-            "-> {original:gerund}",
-            "sorry|~apologize|~thank|thanks you? first=for [be] -> being",
-            "how|what|~think first=about|of [go|eat|buy|take] to|out|DETERMINER|home "
-            "-> {original:gerund}",
-            "~think first=about|of [change|move|quit|study] jobs|to|my|abroad -> {original:gerund}",
-            "instead|tired|afraid|sick first=of [go|stay|eat|wait|be|do] "
-            "out|at|home|in|for|alone|DETERMINER -> {original:gerund}",
-            "first=by|without|before|after [listen|watch|make] "
-            "to|at|DETERMINER|tv|movies&!that|this -> {original:gerund}",
-        ],
-        "A verb after “{first}” takes the -ing form here: “{corrected}”.",
-        "여기서 “{first}” 다음에 오는 동사는 -ing형으로 써요. “{corrected}”처럼요.",
+        "After “{first}”, say “{corrected}” or “{original:gerund}”.",
+        "“{first}” 뒤에는 “{corrected}” 또는 “{original:gerund}” 형태를 써요.",
+        is_doubtful=True,
     ),
     Rule(
         "bare_infinitive",
@@ -148,6 +132,10 @@ RULES = [
             "first=let's [to verb=BASE] -> {verb}",
             "first=~let|~make me|him|us|them "
             "[cried|laughed|felt|feeling|goes|went|knows|crying|laughing] -> {original:base}",
+            "first=~help me|us|him|them [GERUND&COMMON_VERB&!NOUN|ADJECTIVE] -> {original:base}",
+            "first=~make|~let me|us|him|them [THIRD_PERSON|GERUND&~feel|~think|~laugh|~cry|"
+            "~want|~know] -> {original:base}",
+            "SUBJECT first=~hope you [to verb=BASE] -> {verb}",
         ],
         "After “{first}”, use the plain verb without “to”: “{corrected}”.",
         "“{first}” 뒤에는 “to” 없이 동사 원형을 써요. “{corrected}”처럼요.",
@@ -162,16 +150,5 @@ RULES = [
         ],
         "To give a purpose, use “to” with the plain verb: “to {verb}”.",
         "목적을 말할 때는 “to”와 동사 원형을 써요. “to {verb}”처럼요.",
-    ),
-    Rule(
-        "gerund_subject",
-        [
-            "STOP [learn|study|speak] object=LANGUAGE is|was ADVERB|DEGREE|not* ADJECTIVE "
-            "-> {original:gerund}",
-            "STOP [watch|play|read|make|eat] object=PLURAL|SPORT|tv is|was ADVERB|DEGREE|not* "
-            "ADJECTIVE|my -> {original:gerund}",
-        ],
-        "A verb that is the subject takes the -ing form: “{corrected} {object}”.",
-        "동사를 주어로 쓸 때는 -ing형으로 바꿔요. “{corrected} {object}”처럼요.",
     ),
 ]

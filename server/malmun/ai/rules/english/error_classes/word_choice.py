@@ -49,6 +49,7 @@ RULES = [
             "[a consent] for|to POSSESSIVE|charge laptop|phone|charger|my -> an outlet",
             "STOP [fighting] STOP&!QUESTION_MARK -> good luck -> you can do it",
             "[ice] americano|latte -> iced",
+            "[aircon] -> air conditioner -> AC",
         ],
         "“{original}” is Konglish, and English speakers may not understand it. They say "
         "“{corrected}”.",

@@ -1,0 +1,124 @@
+"""A missing "the", and articles before nouns that take none."""
+
+from malmun.ai.rules.english.rule import Rule
+
+RULES = [
+    Rule(
+        "missing_definite",
+        [
+            "MOTION_VERB|~get|way|~take me|us|back? to [FACILITY_MODIFIER? "
+            "FACILITY&PHRASE_END&!bank|exit|store|park] -> the {original}",
+            "went|go|goes|walk|way to [FACILITY_MODIFIER? bank|store|park] "
+            "BOUNDARY&!here|there|in|near|on -> the {original}",
+            "where is|are [FACILITY_MODIFIER? FACILITY&PHRASE_END] -> the {original}",
+            "where's [FACILITY_MODIFIER? FACILITY&PHRASE_END] -> the {original}",
+            "at|in|from|near [FACILITY_MODIFIER? FACILITY&PHRASE_END&!theater|cinema|office] "
+            "BOUNDARY&!to|and|or|COMMA -> the {original}",
+            "in [DAY_PART] BOUNDARY&!and|or -> the {original}",
+            "on|use|using [internet&PHRASE_END] -> the internet",
+            "BE|SUBJECT_BE|at|in|have|has [same] !here|to -> the same",
+            "BE|SUBJECT_BE|of [SUPERLATIVE&!best|least] NOUN|in -> the {original}",
+            "BE|SUBJECT_BE [best] NOUN&!known|ADJECTIVE|VERB -> the best",
+            "BE|SUBJECT_BE [best] COUNT_NOUN|way|part|film|time -> the best",
+            "BE|SUBJECT_BE|of [most LONG_ADJECTIVE] COUNT_NOUN|COUNT_NOUNS -> the {original}",
+            "most|all of [time] BOUNDARY&!and -> the time",
+            "in [world|past] BOUNDARY&!and|or -> the {original}",
+            "on [ORDINAL floor] -> the {original}",
+            "to|in|from|~visit [usa|uk|philippines|netherlands&PHRASE_END] -> the {original}",
+            "to|in|from|~visit [united states|kingdom] BOUNDARY -> the {original}",
+            "!DETERMINER ~open|~close|~lock&!GERUND [door|window] STOP|please|for -> the "
+            "{original}",
+            "during|since|before|after|of|in [pandemic&PHRASE_END] -> the pandemic",
+            "since|before|after|when [pandemic] started|began -> the pandemic",
+            "at|in [beginning|end] BOUNDARY&!and|or|to -> the {original}",
+            "at [moment] BOUNDARY -> the moment",
+            "in [middle] of -> the middle",
+            "for|BE|SUBJECT_BE [ORDINAL time] BOUNDARY -> the {original}",
+            "on [news] BOUNDARY&!and|or|COMMA -> the news",
+            "STOP [weather] is|was -> the weather",
+            "how is|was [weather] -> the weather",
+            "all|around|over [world] BOUNDARY -> the world",
+            "~take|~miss [subway] BOUNDARY -> the subway",
+            "~miss [bus|train] BOUNDARY -> the {original}",
+            "BE|SUBJECT_BE [only] way|thing|person -> the only",
+            "~turn on|off [light|heater|radio|computer] STOP|please|when -> the {original}",
+            "STOP [sun|moon|sky] is|was|rises -> the {original}",
+            "BE|what's [name|price|capital|meaning|purpose|end] of DETERMINER|PLACE_NAME -> the "
+            "{original}",
+            "is|was|it's [last|next] VEHICLE|stop&PHRASE_END STOP|to|of -> the {original}",
+            "to|at [FACILITY_MODIFIER stop|station] BOUNDARY -> the {original}",
+            "BE|SUBJECT_BE on [left|right] STOP|side -> the {original}",
+            "~like|~love|~hate|~enjoy|~understand|about|because|think|but|STOP "
+            "[WORK_PART&!ending] STOP|is|was|of -> the {original}",
+            "~like|~love|~hate|~understand|think|STOP [ending] is|was|of -> the ending",
+            "SUBJECT ADVERB|NEGATIVE_DO* ~like|~love [ending] STOP -> the ending",
+            "VERB|BE|SUBJECT_BE|about|of|STOP&!PARTICIPLE [main] "
+            "character|actor|actress|reason|problem|thing|role&PHRASE_END -> the main",
+            "STOP|because|think [COUNT_NOUN|film|economy|government&!PERSON_NOUN|GERUND|MASS|"
+            "video|egg|apple|banana|tomato] is|was ADVERB|DEGREE|so+ COMMON_ADJECTIVE -> the "
+            "{original}",
+            "STOP|because|think [internet] is|was|has|THIRD_PERSON&!PLURAL -> the internet",
+            "!STOP in [near? future] STOP|COMMA|i|we|because -> the {original}",
+            "~feel|~think|~do|~stay|~remain|almost|still|exactly|about [same] "
+            "BOUNDARY|thing|way&!here|to -> the same",
+            "VERB|with|for|on&!GERUND|PARTICIPLE [same] NOUN|PLURAL&PHRASE_END&!day|sex "
+            "BOUNDARY -> the same",
+            "~like|~love|~prefer|~watch|~see [first|second|third|last] "
+            "one|movie|film|part|season|episode&PHRASE_END -> the {original}",
+            "BE|SUBJECT_BE [worst] STOP -> the worst",
+            "one of [SUPERLATIVE|most] ADJECTIVE|NOUN|PLURAL -> the {original}",
+            "~listen to [radio] BOUNDARY&!and|or|COMMA -> the radio",
+            "from|through|with|via|~surf|~browse [internet&PHRASE_END] BOUNDARY -> the internet",
+            "due|thanks to [pandemic&PHRASE_END] -> the pandemic",
+            "~travel|~save|~change|~see|~explore [world] BOUNDARY -> the world",
+            "~go|~come to [cinema|movies|countryside] BOUNDARY -> the {original}",
+            "VERB|it|home|there&!~get|~take|~give all [time] STOP|because|but -> the time",
+            "on [other] hand -> the other",
+            "by [way] COMMA|SUBJECT|DO|WH_WORD -> the way",
+            "for [rest] of -> the rest",
+            "~like|~love|is|was [part|scene|moment] where|when -> the {original}",
+            "~like|~love|~hate [way] SUBJECT_PRONOUN|that|the -> the way",
+            "STOP|because|think [acting|movie|film|story|book] is|was ADVERB? COMMON_ADJECTIVE "
+            "BOUNDARY -> the {original}",
+            "one of [COUNT_NOUNS|VARIABLE_NOUNS&PHRASE_END] BOUNDARY|that -> the {original}",
+            "~tell|~know|~remember|~forget|~like|~love|~understand me? "
+            "[story|name|title|end|beginning|meaning|idea|rest] of -> the {original}",
+        ],
+        "Your listener knows which one you mean, so “{original}” needs “the”.",
+        "듣는 사람도 어느 것인지 아는 대상이라서 “{original}” 앞에 “the”가 필요해요.",
+    ),
+    Rule(
+        "unnecessary",
+        [
+            "to|in|from|~visit [the noun=PLACE_NAME&PHRASE_END] "
+            "STOP|PAST_TIME|FUTURE_TIME|for|with|now -> {noun}",
+            "~play [the|a noun=SPORT&PHRASE_END] BOUNDARY -> {noun}",
+            "~eat|~skip [a noun=MEAL&PHRASE_END] STOP|at|every|TIME_ADVERB -> {noun}",
+            "HAVE [a noun=breakfast] STOP|at|every|TIME_ADVERB -> breakfast",
+            "~speak|~study|~learn [the|an|a noun=LANGUAGE&PHRASE_END] "
+            "STOP|TIME_ADVERB|every|very|well|for -> {noun}",
+            "MOTION_VERB COMPLEMENT* by [a noun=VEHICLE&PHRASE_END] -> {noun}",
+            "~go to [the noun=bed] early|late|at -> bed",
+            "[a|an|the noun=my|your|our|their] NOMINAL|ADJECTIVE -> {noun}",
+            "BE|SUBJECT_BE [a|an "
+            "noun=happy|tired|hungry|busy|sick|angry|beautiful|delicious|expensive|difficult] "
+            "STOP -> {noun}",
+            "PREPOSITION|~get|had [the noun=covid] BOUNDARY|PAST -> {noun}",
+            "~love|~like|~enjoy|with [the noun=nature] STOP|COMMA|and|because|so -> nature",
+            "~stay|~work|BE|SUBJECT_BE at [the noun=home] STOP|TIME_ADVERB|all|because -> home",
+            "STOP [the noun=most] people|PERSON_NOUNS|of -> most",
+            "VERB|of [the noun=both] STOP -> both",
+            "~like|~love|~visit [the noun=PLACE_NAME&PHRASE_END] STOP|because|very -> {noun}",
+            "BE|SUBJECT_BE [a noun=very] COMMON_ADJECTIVE&!NOUN STOP -> very",
+            "~watch [the noun=netflix|youtube] BOUNDARY -> {noun}",
+            "~go to [the noun=work] STOP|by|every -> work",
+            "are|were|~like|~love|they're|we're [a|an adjective=COMMON_ADJECTIVE* "
+            "noun=COUNT_NOUNS|VARIABLE_NOUNS&PHRASE_END] BOUNDARY&!and|or -> {adjective} "
+            "{noun}",
+            "HAVE|~eat|~drink [a adjective=free|junk|fast noun=time|food&PHRASE_END] BOUNDARY "
+            "-> {adjective} {noun}",
+        ],
+        "“{noun}” takes no article here. Say just “{corrected}”.",
+        "여기서는 “{noun}” 앞에 관사를 쓰지 않아요.",
+    ),
+]
