@@ -49,8 +49,9 @@ def list_lemmas(word: str, part_of_speech: PartOfSpeech) -> list[str]:
     if part_of_speech == "verb":
         # The lexicon's first lemma is the commonest one: "find" for "found".
         return list(dict.fromkeys([*lemmas, word]))
-    if part_of_speech in ("noun", "name") and not lemmas:
-        lemmas = [word.removesuffix("s")]
+    if part_of_speech in ("noun", "name") and "AUX" not in get_lemmas(word):
+        # The lexicon lacks some plurals, such as "Mondays". "Does" is not the plural of "doe".
+        lemmas.append(word.removesuffix("s"))
     return list(dict.fromkeys([word, *lemmas]))
 
 

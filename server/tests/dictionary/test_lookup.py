@@ -38,6 +38,7 @@ def get_first_entry(language, marked_text):
         ("We leave in *May.", "May", "name"),
         ("I *won’t go.", "will", "auxiliary"),
         ("What *colours are there?", "colour", "noun"),
+        ("I swim on *Mondays.", "Monday", "name"),
         ("HE W*ENT HOME", "go", "verb"),
     ],
 )

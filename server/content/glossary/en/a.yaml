@@ -9,6 +9,7 @@
 - abroad | adverb | 해외에 | I studied abroad.
 - absent | adjective | 결석한 | I was absent yesterday.
 - absolutely | adverb | 전적으로
+- absorb | verb | 흡수하다
 - academic | adjective | 학업의, 학문적인
 - accent | noun | 억양
 - accept | verb | 받아들이다 | Do you accept cards?
@@ -18,6 +19,7 @@
 - accommodation | noun | 숙소
 - according to | expression | ~에 따르면
 - account | noun | 계정, 계좌; 설명
+- account | verb | (account for) 설명하다, 차지하다
 - accounting | noun | 회계
 - accurate | adjective | 정확한
 - achieve | verb | 달성하다
@@ -47,6 +49,7 @@
 - adviser/advisor | noun | 지도 교수, 조언자
 - affect | verb | 영향을 미치다
 - afford | verb | ~할 여유가 있다
+- affordable | adjective | 감당할 만한 가격의
 - afraid | adjective | 두려운; 유감스럽지만 | I'm afraid of dogs.
 - after | preposition | ~후에 | Call me after lunch.
 - after all | expression | 결국, 어쨌든
@@ -55,6 +58,7 @@
 - again | adverb | 다시 | Say it again.
 - against | preposition | ~에 반대하여; ~에 기대어 | I'm against the plan.
 - age | noun | 나이 | We're the same age.
+- age | verb | 나이 들다
 - agency | noun | 대행사
 - agenda | noun | 안건
 - agent | noun | 담당 직원, 대리인
@@ -63,6 +67,7 @@
 - agreement | noun | 합의
 - ah | interjection | 아
 - ahead | adverb | 앞에; 미리
+- AI | noun | 인공 지능
 - aid | noun | 도움, 지원
 - aim | verb | 목표로 하다
 - air | noun | 공기 | I need fresh air.
@@ -70,6 +75,7 @@
 - airline | noun | 항공사
 - airport | noun | 공항 | Take me to the airport.
 - alarm | noun | 알람
+- alert | adjective | 정신이 맑은; 경보
 - all | determiner | 모든; 모두 | All seats are taken.
 - all right | expression | 괜찮은, 좋아
 - allergic | adjective | 알레르기가 있는 | I'm allergic to nuts.
@@ -79,6 +85,7 @@
 - alone | adverb | 혼자 | I live alone.
 - along | preposition | ~을 따라 | Walk along the river.
 - alongside | preposition | ~와 나란히
+- aloud | adverb | 소리 내어
 - already | adverb | 이미, 벌써 | I already ate.
 - also | adverb | 또한 | I also cook.
 - alternative | noun | 대안
@@ -106,6 +113,7 @@
 - another | determiner | 또 하나의, 다른 | Can I have another cup?
 - answer | noun | 대답, 답 | I know the answer.
 - answer | verb | 대답하다; (전화를) 받다 | Answer the phone.
+- anxiety | noun | 불안
 - anxious | adjective | 불안한
 - any | determiner | 어떤, 아무 | Do you have any pens?
 - anybody | pronoun | 누구든, 아무도 | Can anybody help?
@@ -120,6 +128,7 @@
 - apology | noun | 사과
 - app | noun | 앱
 - apparently | adverb | 듣자 하니
+- appeal | noun | 매력; 호소; 이의 신청
 - appear | verb | 나타나다; ~인 듯하다
 - apple | noun | 사과 | I ate an apple.
 - applicant | noun | 지원자
@@ -154,6 +163,7 @@
 - aside | adverb | 옆으로; 제쳐 두고
 - ask | verb | 묻다; 부탁하다 | Ask the driver.
 - asleep | adjective | 잠든
+- asphalt | noun | 아스팔트
 - assess | verb | 평가하다
 - assign | verb | 배정하다
 - assignment | noun | 과제
@@ -172,11 +182,16 @@
 - attention | noun | 주의, 관심
 - attitude | noun | 태도
 - attract | verb | 끌어들이다
+- attraction | noun | 명소; 매력
+- attractive | adjective | 매력적인
 - audience | noun | 청중
+- audio | noun | 음향
 - August | name | 8월
 - aunt | noun | 이모, 고모, 숙모 | My aunt lives nearby.
 - Australia | name | 호주
 - author | noun | 저자
+- automate | verb | 자동화하다
+- automatic | adjective | 자동의
 - autumn | noun | 가을 | Autumn is cool.
 - available | adjective | 이용할 수 있는; 시간이 되는 | Is a room available?
 - average | adjective | 평균(의)

@@ -2,8 +2,12 @@
 - babysitter | noun | 아이 돌보미
 - back | adverb | 뒤로; 다시, 돌아와 | Come back soon.
 - back | noun | 등, 허리; 뒤쪽 | My back hurts.
+- back | verb | 지지하다; 뒷받침하다
+- backfire | verb | 역효과를 내다
 - background | noun | 배경
+- backlog | noun | 밀린 일
 - backpacker | noun | 배낭여행자
+- backup | noun | 예비, 백업
 - bad | adjective | 나쁜 | The weather is bad.
 - badly | adverb | 나쁘게; 몹시
 - badminton | noun | 배드민턴
@@ -19,9 +23,11 @@
 - ban | verb | 금지하다
 - banana | noun | 바나나 | Have a banana.
 - bank | noun | 은행 | Where's the bank?
+- bankrupt | adjective | 파산한
 - bar | noun | 술집; 막대
 - barbecue | noun | 바비큐
 - barely | adverb | 간신히, 거의 ~않다
+- bargain | noun | 싸게 산 물건; 합의
 - barista | noun | 바리스타
 - bark | verb | 짖다
 - base | verb | 근거를 두다
@@ -30,11 +36,13 @@
 - basically | adverb | 기본적으로
 - basis | noun | 근거, 기준
 - basketball | noun | 농구
+- batch | noun | 한 묶음
 - bath | noun | 목욕
 - bathroom | noun | 욕실, 화장실 | Where's the bathroom?
 - battery | noun | 배터리 | The battery is low.
 - be | verb | ~이다; 있다 | I am a student.
 - beach | noun | 해변 | Let's go to the beach.
+- bean | noun | 콩
 - bear | verb | 견디다; 낳다
 - beat | verb | 이기다
 - beautiful | adjective | 아름다운 | What a beautiful view!
@@ -63,15 +71,18 @@
 - beside | preposition | ~옆에 | Sit beside me.
 - besides | preposition | ~외에도; 게다가
 - best | adjective | 가장 좋은; 최선 | She's my best friend.
+- bestseller | noun | 베스트셀러
 - bet | verb | 장담하다; 걸다
 - better | adjective | 더 좋은; 더 잘 | I feel better.
 - between | preposition | ~사이에 | Sit between us.
 - beyond | preposition | ~을 넘어서
+- bias | noun | 편향
 - big | adjective | 큰 | It's a big city.
 - bike | noun | 자전거 | I ride my bike.
 - bill | noun | 계산서, 청구서 | The bill, please.
 - biology | noun | 생물학
 - bird | noun | 새 | I hear a bird.
+- birth | noun | 출생
 - birthday | noun | 생일 | Happy birthday!
 - bit | noun | 조금
 - bitter | adjective | 쓴 | The tea is bitter.
@@ -95,6 +106,8 @@
 - bookseller | noun | 서점 직원
 - bookshop | noun | 서점
 - bookstore | noun | 서점
+- boom | noun | 호황
+- boost | verb | 끌어올리다
 - boot | noun | 부츠
 - bored | adjective | 지루해하는 | I'm bored.
 - boring | adjective | 지루한 | The movie was boring.
@@ -104,10 +117,12 @@
 - both | determiner | 둘 다 | I like both.
 - bother | verb | 귀찮게 하다
 - bottle | noun | 병 | A bottle of water, please.
+- bottom | noun | 맨 아래
 - bowl | noun | 그릇 | I ate a bowl of rice.
 - box | noun | 상자 | Open the box.
 - boy | noun | 남자아이 | The boy is five.
 - boyfriend | noun | 남자 친구
+- brake | noun | 브레이크
 - branch | noun | 지점; 나뭇가지
 - brand | noun | 상표
 - Brazil | name | 브라질
@@ -115,11 +130,13 @@
 - break | noun | 휴식 | Let's take a break.
 - break | verb | 깨다, 고장 내다 | I broke a cup.
 - break down | expression | 고장 나다; 나누어 설명하다 | The bus broke down.
+- breakage | noun | 파손
 - breakfast | noun | 아침 식사 | Is breakfast included?
 - breath | noun | 숨
 - breathe | verb | 숨 쉬다
 - bridge | noun | 다리 | Cross the bridge.
 - brief | adjective | 짧은, 간단한
+- brief | verb | 간단히 보고하다
 - briefly | adverb | 간단히
 - bright | adjective | 밝은 | The room is bright.
 - bring | verb | 가져오다, 데려오다 | Bring your passport.
@@ -131,17 +148,23 @@
 - brown | adjective | 갈색(의)
 - brush | verb | 솔질하다
 - budget | noun | 예산
+- budget | verb | 예산을 짜다
+- bug | noun | 벌레; 오류
 - build | verb | 짓다, 만들다 | They built a bridge.
 - building | noun | 건물 | It's that tall building.
 - bulgogi | noun | 불고기
+- bulk | noun | 대량
 - burn | verb | 타다, 태우다; 데다 | I burned the toast.
+- burnout | noun | 번아웃
 - bus | noun | 버스 | Take the bus.
 - Busan | name | 부산
 - business | noun | 사업; 업무 | I'm here on business.
 - busy | adjective | 바쁜; 붐비는 | I'm busy now.
 - but | conjunction | 하지만 | It's small but nice.
 - butter | noun | 버터 | Pass the butter.
+- button | noun | 단추, 버튼
 - buy | verb | 사다 | I bought a shirt.
+- buyer | noun | 구매자
 - by | preposition | ~옆에; ~로; ~까지; ~에 의해 | I go by bus.
 - by the way | expression | 그런데 | By the way, who called?
 - bye | interjection | 안녕, 잘 가 | Bye for now.

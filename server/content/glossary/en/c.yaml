@@ -26,6 +26,7 @@
 - cannot | auxiliary | ~할 수 없다 | I cannot come.
 - cap | noun | 모자; 상한
 - capable | adjective | 유능한
+- capacity | noun | 수용력
 - car | noun | 자동차 | I go by car.
 - card | noun | 카드 | Can I pay by card?
 - care | noun | 돌봄; 주의
@@ -33,6 +34,7 @@
 - career | noun | 경력
 - careful | adjective | 조심하는 | Be careful.
 - carefully | adverb | 조심스럽게, 주의 깊게 | Listen carefully.
+- carelessness | noun | 부주의
 - carry | verb | 나르다, 들고 다니다 | I'll carry it.
 - carry on | expression | 계속하다
 - carry out | expression | 수행하다
@@ -42,21 +44,25 @@
 - cat | noun | 고양이 | My cat sleeps a lot.
 - catch | verb | 잡다; (차를) 타다; (병에) 걸리다 | I caught a cold.
 - catch up | expression | 따라잡다; 밀린 이야기를 하다 | Let's catch up soon.
+- category | noun | 범주
 - cause | noun | 원인; 대의
 - cause | verb | 일으키다
 - cautious | adjective | 신중한
 - celebrate | verb | 축하하다 | Let's celebrate.
 - center/centre | noun | 중심; 센터 | It's in the city center.
 - central | adjective | 중앙의
+- CEO | noun | 최고 경영자
 - certain | adjective | 확실한; 특정한
 - certainly | adverb | 확실히
 - certificate | noun | 증명서
+- chain | noun | 사슬; 체인점
 - chair | noun | 의자 | Take a chair.
 - challenge | noun | 도전, 난제
 - challenge | verb | 이의를 제기하다
 - chance | noun | 기회; 가능성 | Give me a chance.
 - change | noun | 변화, 변경; 거스름돈 | Here's your change.
 - change | verb | 바꾸다, 바뀌다; 갈아타다 | Can I change seats?
+- chaos | noun | 혼란
 - chapter | noun | 장
 - charge | noun | 요금; 책임
 - charge | verb | 청구하다; 충전하다 | I need to charge my phone.
@@ -64,7 +70,9 @@
 - charity | noun | 자선 (단체)
 - chart | noun | 도표
 - chat | verb | 수다를 떨다
+- chatbot | noun | 챗봇
 - cheap | adjective | 싼 | The bus is cheap.
+- cheaply | adverb | 싸게
 - cheat | verb | 속이다, 부정행위를 하다
 - check | noun | 확인; 계산서
 - check | verb | 확인하다 | Check your email.
@@ -72,6 +80,7 @@
 - check out | expression | 체크아웃하다; 확인해 보다 | We check out at ten.
 - checklist | noun | 점검표
 - checkout | noun | 계산대; 체크아웃
+- cheer | verb | 응원하다
 - cheese | noun | 치즈 | No cheese, please.
 - chef | noun | 주방장, 요리사 | The chef is French.
 - Chicago | name | 시카고
@@ -85,6 +94,7 @@
 - choice | noun | 선택 | Good choice.
 - choose | verb | 고르다 | Choose one.
 - Christmas | name | 크리스마스
+- circle | noun | 원
 - cite | verb | 인용하다
 - city | noun | 도시 | Seoul is a big city.
 - claim | noun | 주장; 청구
@@ -100,6 +110,7 @@
 - clearly | adverb | 분명히
 - clerk | noun | 점원, 창구 직원 | Ask the clerk.
 - client | noun | 의뢰인, 고객 | I'm meeting a client.
+- climate | noun | 기후
 - climb | verb | 오르다 | We climbed the hill.
 - clinic | noun | 의원
 - clock | noun | 시계
@@ -116,6 +127,7 @@
 - coffee | noun | 커피 | I drink black coffee.
 - cold | adjective | 추운, 차가운 | The soup is cold.
 - cold | noun | 감기; 추위 | I have a cold.
+- collaborate | verb | 협업하다
 - colleague | noun | 동료 | This is my colleague.
 - collect | verb | 모으다; 찾아가다 | I collect stamps.
 - college | noun | 대학 | She's in college.
@@ -140,6 +152,7 @@
 - commute | verb | 통근하다
 - company | noun | 회사 | I work for a small company.
 - compare | verb | 비교하다 | Compare the prices.
+- compensate | verb | 보상하다
 - compensation | noun | 보상
 - compete | verb | 경쟁하다
 - competition | noun | 경쟁; 대회
@@ -154,8 +167,10 @@
 - complicated | adjective | 복잡한
 - compromise | noun | 타협
 - computer | noun | 컴퓨터 | My computer is slow.
+- con | noun | 단점
 - concede | verb | (마지못해) 인정하다
 - concentrate | verb | 집중하다
+- concentration | noun | 집중
 - concern | noun | 우려
 - concern | verb | 관련되다; 걱정시키다
 - concerned | adjective | 걱정하는
@@ -165,10 +180,13 @@
 - concrete | adjective | 구체적인
 - condition | noun | 조건; 상태
 - conditional | adjective | 조건부의; 조건문
+- conductor | noun | 차장; 지휘자
 - conference | noun | 학회, 회의
 - confidence | noun | 자신감
 - confident | adjective | 자신 있는; 확신하는
+- confidently | adverb | 자신 있게
 - confirm | verb | 확인해 주다
+- confirmation | noun | 확인
 - conflict | noun | 갈등
 - confuse | verb | 혼동하다
 - confused | adjective | 혼란스러운
@@ -178,10 +196,12 @@
 - connect | verb | 연결하다
 - connection | noun | 연결(편)
 - consequence | noun | 결과
+- consequently | adverb | 그 결과
 - consider | verb | 고려하다
 - consistent | adjective | 일관된
 - constant | adjective | 끊임없는
 - constantly | adverb | 끊임없이
+- construction | noun | 공사
 - consult | verb | 상의하다
 - contact | noun | 연락; 연락처
 - contact | verb | 연락하다
@@ -190,6 +210,8 @@
 - continue | verb | 계속하다 | Please continue.
 - contract | noun | 계약
 - contractor | noun | 도급업자
+- contradict | verb | 모순되다; 반박하다
+- contradiction | noun | 모순
 - contribute | verb | 기여하다
 - control | noun | 통제
 - control | verb | 통제하다
@@ -209,6 +231,7 @@
 - correct | adjective | 맞는, 정확한
 - correct | verb | 바로잡다
 - correctly | adverb | 올바르게
+- cosmetic | noun | 화장품
 - cost | noun | 비용 | The cost is high.
 - cost | verb | (비용이) 들다 | It costs ten dollars.
 - cotton | noun | 면
@@ -218,6 +241,7 @@
 - count | verb | 세다; 중요하다 | Count the boxes.
 - counter | noun | 창구, 계산대
 - country | noun | 나라; 시골 | Which country are you from?
+- countryside | noun | 시골
 - couple | noun | 두어 개; 커플
 - course | noun | 강좌, 과정 | I took a course.
 - cousin | noun | 사촌 | She is my cousin.
@@ -235,6 +259,7 @@
 - criticism | noun | 비판
 - criticize/criticise | verb | 비판하다
 - croissant | noun | 크루아상
+- crop | noun | 작물
 - cross | verb | 건너다 | Cross the street.
 - crowd | noun | 군중
 - crowded | adjective | 붐비는

@@ -16,6 +16,7 @@
 - deadline | noun | 마감 | The deadline is Friday.
 - deal | noun | 거래
 - deal with | expression | 처리하다, 다루다 | I'll deal with it.
+- dean | noun | 학장
 - debate | noun | 토론
 - debt | noun | 빚
 - decaf | adjective | 디카페인의
@@ -27,6 +28,7 @@
 - decline | verb | 거절하다; 감소하다
 - deep | adjective | 깊은 | The pool is deep.
 - deeply | adverb | 깊이
+- defect | noun | 결함
 - defend | verb | 옹호하다, 방어하다
 - defensive | adjective | 방어적인
 - define | verb | 정의하다
@@ -42,11 +44,13 @@
 - delivery | noun | 배달
 - demand | noun | 수요; 요구
 - demand | verb | 요구하다
+- dent | noun | 움푹 들어간 곳
 - dentist | noun | 치과 의사 | I went to the dentist.
 - deny | verb | 부인하다
 - department | noun | 부서; 학과
 - depend | verb | ~에 달려 있다 | It depends on the price.
 - deposit | noun | 보증금
+- depth | noun | 깊이
 - describe | verb | 묘사하다, 설명하다 | Describe your bag.
 - deserve | verb | ~을 받을 만하다
 - design | noun | 디자인, 설계
@@ -82,6 +86,8 @@
 - disappoint | verb | 실망시키다
 - disappointed | adjective | 실망한
 - disappointing | adjective | 실망스러운
+- discipline | noun | 규율; 학문 분야
+- discomfort | noun | 불편함
 - discount | noun | 할인 | Is there a discount?
 - discover | verb | 발견하다
 - discuss | verb | 논의하다 | Let's discuss the plan.
@@ -93,6 +99,7 @@
 - disturb | verb | 방해하다
 - dive | verb | 잠수하다
 - divide | verb | 나누다
+- dizzy | adjective | 어지러운
 - do | verb | 하다; 의문문·부정문을 만드는 말 | What do you do?
 - doctor | noun | 의사 | See a doctor.
 - document | noun | 문서
@@ -106,15 +113,18 @@
 - doubt | verb | 의심하다
 - down | adverb | 아래로 | Sit down.
 - download | verb | 내려받다
+- downside | noun | 단점
 - downstairs | adverb | 아래층에 | The gym is downstairs.
 - downtown | adverb | 시내에 | I work downtown.
 - Dr | noun | ~박사, ~선생님 (의사)
 - draft | noun | 초안
+- drag | verb | 끌다
 - drama | noun | 드라마
 - draw | verb | 그리다; 끌다 | I draw animals.
 - drawback | noun | 단점
 - dream | noun | 꿈 | It's my dream job.
 - dress | noun | 원피스, 드레스 | She wore a blue dress.
+- drill | noun | 드릴; 훈련
 - drink | noun | 음료; 술 | Would you like a drink?
 - drink | verb | 마시다 | I drink tea.
 - drive | noun | 운전
@@ -123,10 +133,12 @@
 - drop | noun | 하락; 방울
 - drop | verb | 떨어뜨리다 | I dropped my phone.
 - drop off | expression | 내려 주다, 갖다 놓다 | Drop me off here.
+- drought | noun | 가뭄
 - drowsy | adjective | 졸린
 - dry | adjective | 마른, 건조한 | The towel is dry.
 - dry | verb | 말리다
 - due | adjective | 마감인, 예정인; (due to) ~때문에 | It's due on Friday.
 - due to | expression | ~때문에
+- dull | adjective | 따분한
 - during | preposition | ~동안 | I slept during the flight.
 - duty | noun | 의무

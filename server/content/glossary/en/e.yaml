@@ -25,15 +25,19 @@
 - either | determiner | 둘 중 어느 하나; (부정문) 또한 | Either day is fine.
 - elderly | adjective | 나이 드신
 - electric | adjective | 전기의
+- electrician | noun | 전기 기사
+- electricity | noun | 전기
 - elevator | noun | 엘리베이터 | The elevator is full.
 - eleven | numeral | 열하나, 11
 - else | adverb | 그 밖에 | Anything else?
 - elsewhere | adverb | 다른 곳에서
 - email | noun | 이메일 | Send me an email.
 - email | verb | 이메일을 보내다
+- embarrass | verb | 난처하게 하다
 - embarrassed | adjective | 당황한, 창피한
 - embassy | noun | 대사관
 - emergency | noun | 비상
+- empathy | noun | 공감
 - employee | noun | 직원
 - employer | noun | 고용주
 - empty | adjective | 빈 | The box is empty.
@@ -42,16 +46,19 @@
 - end | verb | 끝나다 | When does it end?
 - end up | expression | 결국 ~하게 되다 | We ended up walking.
 - energy | noun | 에너지
+- engage | verb | 참여시키다, 관여하다
 - engine | noun | 엔진
 - engineer | noun | 엔지니어 | I'm an engineer.
 - England | name | 잉글랜드
 - English | name | 영어; 영어의, 영국의 | I study English.
 - enjoy | verb | 즐기다 | Enjoy your meal.
+- enormous | adjective | 막대한
 - enough | determiner | 충분한; 충분히 | We have enough food.
 - ensure | verb | 보장하다
 - enter | verb | 들어가다; 입력하다 | Enter your name.
 - entire | adjective | 전체의
 - entirely | adverb | 전적으로
+- entitle | verb | 자격을 주다
 - entrance | noun | 입구 | Meet at the entrance.
 - environment | noun | 환경
 - equal | adjective | 같은, 동등한
@@ -65,6 +72,7 @@
 - estimate | verb | 추정하다
 - euro | noun | 유로
 - Europe | name | 유럽
+- European | adjective | 유럽의
 - even | adverb | ~조차; 훨씬 | It's even better.
 - even if | expression | ~라 하더라도
 - even though | expression | 비록 ~이지만
@@ -114,6 +122,7 @@
 - explain | verb | 설명하다 | Can you explain?
 - explanation | noun | 설명
 - explore | verb | 탐색하다
+- export | noun | 수출
 - express | verb | 표현하다
 - extend | verb | 연장하다
 - extension | noun | 연장

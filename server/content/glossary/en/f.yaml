@@ -1,3 +1,4 @@
+- fabric | noun | 천
 - face | noun | 얼굴 | Wash your face.
 - face | verb | 직면하다
 - fact | noun | 사실
@@ -16,6 +17,7 @@
 - family | noun | 가족 | I live with my family.
 - famous | adjective | 유명한 | It's a famous park.
 - fan | noun | 팬; 선풍기
+- fantastic | adjective | 환상적인
 - far | adverb | 멀리; 먼; 훨씬 | Is it far?
 - fare | noun | 운임
 - farm | noun | 농장 | He works on a farm.
@@ -23,6 +25,7 @@
 - farther | adverb | 더 멀리 | It's a bit farther.
 - fast | adjective | 빠른; 빨리 | The train is fast.
 - father | noun | 아버지 | My father cooks well.
+- fatigue | noun | 피로
 - fault | noun | 잘못; 결함
 - faulty | adjective | 결함이 있는
 - favor/favour | noun | 부탁; 호의
@@ -31,6 +34,7 @@
 - fear | noun | 두려움
 - fear | verb | 두려워하다
 - feature | noun | 특징, 기능
+- feature | verb | 특집으로 다루다
 - February | name | 2월
 - fee | noun | 수수료
 - feed | verb | 먹이를 주다 | Feed the cat.
@@ -38,11 +42,13 @@
 - feel | verb | 느끼다 | I feel tired.
 - feeling | noun | 느낌
 - ferry | noun | 여객선
+- fertilizer | noun | 비료
 - festival | noun | 축제
 - fever | noun | 열 | She has a fever.
 - few | determiner | 거의 없는; (a few) 몇몇의 | I have a few ideas.
 - fewer | determiner | (수가) 더 적은
 - field | noun | 분야; 들판
+- fieldwork | noun | 현장 조사
 - fifteen | numeral | 열다섯, 15
 - fifth | numeral | 다섯 번째
 - fifty | numeral | 쉰, 50
@@ -58,6 +64,7 @@
 - finally | adverb | 마침내 | We finally arrived.
 - finance | noun | 재무
 - financial | adjective | 재정의
+- financially | adverb | 재정적으로
 - find | verb | 찾다; ~라고 느끼다 | I found my key.
 - find out | expression | 알아내다 | I'll find out.
 - finding | noun | 조사 결과
@@ -74,6 +81,7 @@
 - fish | noun | 물고기, 생선 | The fish is fresh.
 - fish | verb | 낚시하다
 - fit | verb | (크기가) 맞다 | It fits well.
+- fitness | noun | 체력
 - five | numeral | 다섯, 5
 - fix | verb | 고치다 | Can you fix it?
 - fixed | adjective | 고정된
@@ -85,6 +93,7 @@
 - flight | noun | 항공편, 비행 | My flight is at six.
 - flood | verb | 물에 잠기게 하다
 - floor | noun | 바닥; 층 | It's on the third floor.
+- flour | noun | 밀가루
 - flower | noun | 꽃 | I bought flowers.
 - flu | noun | 독감
 - fly | verb | 날다, 비행기로 가다 | We fly on Monday.
@@ -110,19 +119,26 @@
 - formal | adjective | 격식 있는, 공식적인
 - formally | adverb | 공식적으로
 - former | adjective | 이전의
+- forth | adverb | 앞으로
 - fortunately | adverb | 다행히
+- fortune | noun | 큰돈; 운
 - forty | numeral | 마흔, 40
+- forum | noun | 토론장
 - forward | adverb | 앞으로 | Move forward.
 - founder | noun | 창업자
 - four | numeral | 넷, 4
 - fourteen | numeral | 열넷, 14
 - fourth | numeral | 네 번째
+- fox | noun | 여우
 - fragile | adjective | 깨지기 쉬운
 - France | name | 프랑스
 - frank | adjective | 솔직한
 - frankly | adverb | 솔직히
 - free | adjective | 무료의; 한가한; 자유로운 | Are you free today?
+- free | verb | 풀어 주다; 여유를 만들다
 - freedom | noun | 자유
+- freelance | adjective | 프리랜서의
+- freely | adverb | 자유롭게
 - freeze | verb | 얼다, 얼리다; 멈추다
 - French | name | 프랑스어; 프랑스의
 - fresh | adjective | 신선한 | The fish is fresh.
@@ -136,6 +152,7 @@
 - fruit | noun | 과일 | I eat fruit daily.
 - frustrated | adjective | 답답한, 좌절한
 - frustrating | adjective | 답답하게 하는
+- frustration | noun | 좌절감
 - fry | verb | 튀기다, 볶다
 - fuel | noun | 연료
 - full | adjective | 가득 찬; 배부른 | The bus is full.
@@ -145,6 +162,7 @@
 - fund | verb | 자금을 대다
 - funding | noun | 자금
 - funny | adjective | 웃기는 | He's very funny.
+- furious | adjective | 몹시 화난
 - furniture | noun | 가구 | We bought new furniture.
 - further | adjective | 추가의; 더 멀리
 - future | noun | 미래 | I want to teach in the future.

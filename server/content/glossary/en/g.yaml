@@ -1,6 +1,8 @@
 - gain | verb | 얻다
 - game | noun | 게임, 경기 | Let's play a game.
 - gap | noun | 틈, 공백
+- garage | noun | 차고; 정비소
+- garbage | noun | 쓰레기
 - garden | noun | 정원 | We have a small garden.
 - gas | noun | 휘발유; 가스
 - gate | noun | 탑승구; 대문 | Go to gate five.
@@ -28,6 +30,7 @@
 - give up | expression | 포기하다 | Don't give up.
 - glad | adjective | 기쁜 | I'm glad you came.
 - glass | noun | 유리(잔); (glasses) 안경 | A glass of milk, please.
+- global | adjective | 세계적인
 - glove | noun | 장갑 | I lost a glove.
 - go | verb | 가다 | I go to work by bus.
 - go ahead | expression | 진행하다; 그렇게 하세요
@@ -38,6 +41,7 @@
 - good morning | expression | 안녕하세요 (아침 인사) | Good morning, everyone.
 - goodbye | interjection | 안녕히 가세요, 안녕히 계세요 | Goodbye, see you soon.
 - government | noun | 정부
+- GPA | noun | 평점
 - grab | verb | 움켜쥐다; 간단히 먹다
 - grade | noun | 성적; 학년 | I got a good grade.
 - gradually | adverb | 점차

@@ -3,6 +3,7 @@
 - half | noun | 절반 | I ate half.
 - halfway | adverb | 중간에
 - hall | noun | 홀, 복도
+- halve | verb | 반으로 줄이다
 - hand | noun | 손 | Raise your hand.
 - hand | verb | 건네다
 - hand in | expression | 제출하다 | Hand in your essay.
@@ -14,9 +15,11 @@
 - happily | adverb | 기꺼이
 - happiness | noun | 행복
 - happy | adjective | 행복한, 기쁜 | I'm happy to help.
+- harbor/harbour | noun | 항구
 - hard | adjective | 어려운; 단단한; 열심히 | The test was hard.
 - hardly | adverb | 거의 ~않다
 - harsh | adjective | 가혹한
+- harvest | noun | 수확
 - hat | noun | 모자 | Wear a hat.
 - hate | verb | 싫어하다 | I hate waiting.
 - have | verb | 가지다, 있다; 먹다; (완료형) ~했다 | I have a question.
@@ -32,7 +35,9 @@
 - hear | verb | 듣다, 들리다 | I can't hear you.
 - heart | noun | 심장; 마음 | My heart is racing.
 - heat | noun | 열; 난방
+- heater | noun | 난방기
 - heating | noun | 난방
+- heatstroke | noun | 열사병
 - heavily | adverb | 심하게
 - heavy | adjective | 무거운; 심한 | This bag is heavy.
 - hello | interjection | 안녕하세요; 여보세요 | Hello, I'm Mina.
@@ -51,12 +56,15 @@
 - hide | verb | 숨다, 숨기다 | Hide the gift.
 - high | adjective | 높은 | The price is high.
 - high school | expression | 고등학교
+- highlight | verb | 강조하다
 - highly | adverb | 매우
+- highway | noun | 고속도로
 - hike | noun | 등산
 - hike | verb | 등산하다 | We hike on Sundays.
 - hill | noun | 언덕
 - him | pronoun | 그를, 그에게 | I know him.
 - himself | pronoun | 그 자신
+- hindsight | noun | 뒤늦은 깨달음
 - hire | verb | 고용하다 | We hired a cook.
 - his | determiner | 그의; 그의 것 | His car is red.
 - history | noun | 역사; 이력 | I like history.
@@ -70,6 +78,7 @@
 - homework | noun | 숙제 | I did my homework.
 - honest | adjective | 솔직한, 정직한 | To be honest, I forgot.
 - honestly | adverb | 솔직히
+- honor/honour | verb | 존중하다; (약속을) 지키다
 - hope | noun | 희망
 - hope | verb | 바라다 | I hope you like it.
 - hopefully | adverb | 바라건대
@@ -93,8 +102,10 @@
 - HR | noun | 인사팀
 - huge | adjective | 거대한
 - human | adjective | 인간(의)
+- humor/humour | noun | 유머
 - hundred | numeral | 백, 100
 - hungry | adjective | 배고픈 | I'm hungry.
 - hurry | verb | 서두르다 | We must hurry.
 - hurt | verb | 아프다; 다치게 하다 | My leg hurts.
 - husband | noun | 남편 | This is my husband.
+- hybrid | adjective | 혼합형의

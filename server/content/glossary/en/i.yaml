@@ -8,6 +8,9 @@
 - if | conjunction | 만약 ~라면; ~인지 | Call me if you're late.
 - ignore | verb | 무시하다
 - ill | adjective | 아픈
+- illness | noun | 병
+- illustrate | verb | 예를 들어 보여 주다
+- illustrator | noun | 삽화가
 - image | noun | 이미지
 - imaginary | adjective | 상상의
 - imagine | verb | 상상하다
@@ -16,6 +19,7 @@
 - impact | noun | 영향
 - imply | verb | 암시하다
 - important | adjective | 중요한 | This is important.
+- importer | noun | 수입업자
 - impossible | adjective | 불가능한
 - impress | verb | 깊은 인상을 주다
 - impression | noun | 인상
@@ -37,27 +41,35 @@
 - increase | verb | 늘다, 늘리다
 - indeed | adverb | 정말로
 - independent | adjective | 독립적인
+- independently | adverb | 독립적으로
 - India | name | 인도
 - individual | adjective | 개별의; 개인
 - indoor | adjective | 실내의
 - indoors | adverb | 실내에서
 - industry | noun | 산업
+- influence | noun | 영향
+- influence | verb | 영향을 주다
 - inform | verb | 알리다
 - informal | adjective | 격식 없는
 - information | noun | 정보 | I need more information.
 - initial | adjective | 처음의
 - initially | adverb | 처음에는
 - injure | verb | 다치게 하다
+- injury | noun | 부상
 - insect | noun | 곤충
 - inside | adverb | 안에, 안으로 | Let's go inside.
 - insist | verb | 고집하다
+- inspection | noun | 점검
+- inspector | noun | 검사관
 - Instagram | name | 인스타그램
 - install | verb | 설치하다
+- instant | adjective | 즉각적인
 - instead | adverb | 대신에 | Let's walk instead.
 - instead of | expression | ~대신에 | I had tea instead of coffee.
 - instruction | noun | 지시, 설명
 - instructor | noun | 강사
 - insurance | noun | 보험
+- insure | verb | 보험에 들다
 - intend | verb | 의도하다
 - interest | noun | 관심; 이자; 이익
 - interested | adjective | 관심 있는 | I'm interested in art.
@@ -70,6 +82,7 @@
 - interrupt | verb | 끼어들다
 - interview | noun | 면접, 인터뷰 | I have a job interview.
 - interview | verb | 면접하다, 인터뷰하다
+- interviewee | noun | 면접 대상자
 - interviewer | noun | 면접관
 - into | preposition | ~안으로 | Go into the room.
 - introduce | verb | 소개하다 | Let me introduce Tom.

@@ -7,6 +7,7 @@
 - job | noun | 직업, 일자리 | I like my job.
 - join | verb | 함께하다, 가입하다 | Can I join you?
 - joke | noun | 농담
+- joke | verb | 농담하다
 - journal | noun | 학술지; 일지
 - journey | noun | 여정
 - judge | verb | 판단하다

@@ -14,6 +14,7 @@
 - kind | noun | 종류 | What kind do you like?
 - kindly | adverb | 친절하게
 - kindness | noun | 친절
+- kit | noun | 도구 세트
 - kitchen | noun | 부엌 | She's in the kitchen.
 - knee | noun | 무릎 | I hurt my knee.
 - knife | noun | 칼 | This knife is sharp.

@@ -1,11 +1,13 @@
 - lab | noun | 실험실
 - label | noun | 라벨
+- labor/labour | noun | 노동
 - lack | noun | 부족
 - lack | verb | 부족하다
 - lake | noun | 호수 | The lake is calm.
 - lamp | noun | 전등 | Turn on the lamp.
 - land | verb | 착륙하다
 - landlord | noun | 집주인
+- lane | noun | 차선
 - language | noun | 언어 | I speak two languages.
 - lap | noun | 한 바퀴; 무릎
 - laptop | noun | 노트북 컴퓨터 | Bring your laptop.
@@ -25,6 +27,9 @@
 - law | noun | 법
 - lawyer | noun | 변호사
 - lay | verb | 놓다
+- layoff | noun | 정리 해고
+- layout | noun | 배치
+- layover | noun | 경유 대기
 - lazy | adjective | 게으른
 - lead | noun | 선두; 책임자
 - lead | verb | 이끌다 | I lead a small team.
@@ -73,8 +78,10 @@
 - list | noun | 목록 | Make a list.
 - list | verb | 나열하다
 - listen | verb | 귀 기울여 듣다 | I listen to music.
+- litter | noun | 쓰레기
 - little | adjective | 작은; 적은 | I have a little dog.
 - live | verb | 살다 | I live in Seoul.
+- lively | adjective | 활기찬
 - living room | noun | 거실
 - load | verb | 싣다
 - loan | noun | 대출

@@ -2,6 +2,7 @@
 - Madrid | name | 마드리드
 - magazine | noun | 잡지
 - main | adjective | 주된 | Use the main door.
+- mainland | noun | 본토
 - mainly | adverb | 주로
 - maintain | verb | 유지하다
 - major | adjective | 주요한
@@ -26,6 +27,7 @@
 - mark | verb | 표시하다; 채점하다
 - market | noun | 시장 | I shop at the market.
 - marketing | noun | 마케팅
+- marriage | noun | 결혼
 - married | adjective | 결혼한 | Are you married?
 - marry | verb | 결혼하다 | They married in May.
 - mat | noun | 매트
@@ -42,6 +44,7 @@
 - me | pronoun | 나를, 나에게 | Call me later.
 - meal | noun | 식사 | Enjoy your meal.
 - mean | verb | 의미하다 | What does it mean?
+- meaningless | adjective | 의미 없는
 - meantime | noun | 그동안
 - meanwhile | adverb | 그동안에
 - measure | verb | 재다
@@ -62,10 +65,14 @@
 - mentor | noun | 멘토
 - menu | noun | 메뉴 | Can I see the menu?
 - merely | adverb | 단지
+- merge | verb | 합치다
+- merger | noun | 합병
 - mess | noun | 엉망
 - message | noun | 메시지 | Leave a message.
+- messy | adjective | 지저분한
 - meter | noun | 미터; 계량기
 - method | noun | 방법
+- metro | noun | 지하철
 - Mexico | name | 멕시코
 - microphone | noun | 마이크
 - middle | adjective | 가운데(의)
@@ -76,6 +83,7 @@
 - mile | noun | 마일
 - milk | noun | 우유 | We need milk.
 - million | numeral | 백만
+- millions | noun | 수백만
 - mind | noun | 마음, 생각
 - mind | verb | 꺼리다, 신경 쓰다 | Do you mind?
 - mine | pronoun | 내 것 | That pen is mine.
@@ -83,6 +91,8 @@
 - minor | adjective | 사소한
 - minute | noun | 분; 잠깐 | Wait a minute.
 - mirror | noun | 거울 | Look in the mirror.
+- misjudge | verb | 잘못 판단하다
+- misread | verb | 잘못 읽다
 - miss | verb | 놓치다; 그리워하다 | I missed the bus.
 - mistake | noun | 실수 | I made a mistake.
 - misunderstand | verb | 오해하다
@@ -92,6 +102,7 @@
 - model | noun | 모델
 - modern | adjective | 현대의
 - modest | adjective | 겸손한; 크지 않은
+- moisture | noun | 습기
 - mom | noun | 엄마 | I called my mom.
 - moment | noun | 순간, 잠깐 | One moment, please.
 - Monday | name | 월요일
@@ -99,11 +110,15 @@
 - month | noun | 달 | I pay every month.
 - monthly | adjective | 매달(의)
 - mood | noun | 기분
+- morale | noun | 사기
 - more | determiner | 더 많은; 더 | I need more time.
 - morning | noun | 아침, 오전 | I run in the morning.
+- mortgage | noun | 주택 담보 대출
+- mosque | noun | 이슬람 사원
 - most | determiner | 대부분의; 가장 | Most shops are closed.
 - mostly | adverb | 주로
 - mother | noun | 어머니 | My mother is a nurse.
+- motivate | verb | 동기를 부여하다
 - motor | noun | 모터
 - mountain | noun | 산 | We climbed a mountain.
 - mouth | noun | 입 | Open your mouth.
@@ -114,6 +129,8 @@
 - Mrs | noun | ~부인
 - Ms | noun | ~씨 (여성의 성 앞)
 - much | determiner | (양이) 많은; 훨씬 | How much is it?
+- multiply | verb | 곱하다; 크게 늘다
+- muscle | noun | 근육
 - museum | noun | 박물관 | The museum is free.
 - mushroom | noun | 버섯
 - music | noun | 음악 | I listen to music.

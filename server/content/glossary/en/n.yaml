@@ -1,6 +1,7 @@
 - name | noun | 이름 | My name is Jun.
 - name | verb | 이름을 대다, 이름을 짓다
 - narrow | adjective | 좁은 | The street is narrow.
+- narrow | verb | 좁히다
 - national | adjective | 국가의, 전국의
 - natural | adjective | 자연스러운, 자연의
 - naturally | adverb | 자연스럽게; 당연히
@@ -15,6 +16,7 @@
 - need | noun | 필요
 - need | verb | 필요하다 | I need help.
 - negative | adjective | 부정적인
+- neglect | verb | 소홀히 하다
 - negotiate | verb | 협상하다
 - neighbor/neighbour | noun | 이웃 | My neighbor is kind.
 - neighborhood/neighbourhood | noun | 동네
@@ -51,6 +53,7 @@
 - normal | adjective | 정상적인, 보통의
 - normally | adverb | 보통은
 - north | noun | 북쪽
+- northern | adjective | 북쪽의
 - nose | noun | 코 | My nose is running.
 - not | adverb | ~않다, ~아니다 | I'm not ready.
 - note | noun | 메모, 필기 | I took notes.

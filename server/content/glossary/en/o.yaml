@@ -6,6 +6,7 @@
 - occasion | noun | 경우, 행사
 - occasionally | adverb | 가끔
 - occur | verb | 일어나다
+- ocean | noun | 대양
 - October | name | 10월
 - odd | adjective | 이상한; 홀수의
 - of | preposition | ~의 | A cup of tea, please.
@@ -17,8 +18,10 @@
 - office | noun | 사무실 | She's in the office.
 - officer | noun | 담당관; 경찰관
 - official | adjective | 공식적인
+- offline | adjective | 오프라인의
 - often | adverb | 자주 | I often travel.
 - oh | interjection | 아, 오
+- oil | noun | 기름
 - okay/OK | interjection | 좋아요, 알겠어요; 괜찮은 | Okay, let's go.
 - old | adjective | 오래된; 나이 든 | How old are you?
 - on | preposition | ~위에; (요일·날짜)에 | See you on Monday.
@@ -65,14 +68,23 @@
 - outdoor | adjective | 야외의
 - outdoors | adverb | 야외에서
 - outline | verb | 개요를 말하다
+- output | noun | 생산량
 - outside | adverb | 밖에, 밖으로 | Wait outside.
+- outsider | noun | 외부인
+- outweigh | verb | ~보다 더 크다
 - oven | noun | 오븐 | The oven is hot.
 - over | preposition | ~위로; ~넘게; 끝난 | It costs over ten dollars.
 - overall | adjective | 전반적인; 전반적으로
+- overbook | verb | 초과 예약을 받다
+- overload | verb | 과부하를 주다
 - overlook | verb | 간과하다
 - overnight | adjective | 밤사이(의)
 - overseas | adverb | 해외에
+- oversleep | verb | 늦잠 자다
+- overtime | noun | 초과 근무
+- overwhelm | verb | 압도하다
 - owe | verb | 빚지다
 - own | adjective | 자기 자신의 | I have my own room.
 - own | verb | 소유하다
 - owner | noun | 주인 | She's the owner.
+- oyster | noun | 굴

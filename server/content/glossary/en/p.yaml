@@ -3,16 +3,20 @@
 - package | noun | 소포; 묶음 상품
 - page | noun | 쪽 | Turn to page ten.
 - pain | noun | 통증 | I have back pain.
+- painful | adjective | 아픈
 - paint | verb | 칠하다, 그리다 | We painted the wall.
 - painter | noun | 화가; 도장공
 - pair | noun | 한 쌍, 한 켤레 | I need a pair of socks.
 - palace | noun | 궁전
 - pan | noun | 프라이팬
 - panel | noun | 심사단, 토론단
+- panic | verb | 당황하다
 - pants | noun | 바지 | These pants are long.
 - paper | noun | 종이; 논문 | I need some paper.
+- paperwork | noun | 서류 작업
 - paragraph | noun | 문단
 - parent | noun | 부모 | My parents live in Daegu.
+- parental | adjective | 부모의
 - Paris | name | 파리
 - park | noun | 공원 | Let's walk in the park.
 - park | verb | 주차하다 | Can I park here?
@@ -21,6 +25,7 @@
 - part-time | adjective | 시간제의, 아르바이트의
 - partial | adjective | 부분적인
 - participant | noun | 참가자
+- participation | noun | 참여
 - particular | adjective | 특정한
 - particularly | adverb | 특히
 - partly | adverb | 부분적으로
@@ -32,17 +37,22 @@
 - password | noun | 비밀번호 | I forgot my password.
 - past | preposition | ~을 지나서 | Walk past the bank.
 - pasta | noun | 파스타 | I'll have the pasta.
+- paste | verb | 붙여 넣다
 - path | noun | 길
 - patience | noun | 인내심
 - patient | adjective | 참을성 있는
 - patient | noun | 환자
 - pattern | noun | 양상, 무늬
 - pause | verb | 잠시 멈추다
+- paw | noun | (동물의) 발
 - pay | noun | 급여
 - pay | verb | 지불하다 | Can I pay by card?
 - payment | noun | 지불
+- peer | noun | 동료, 또래
 - pen | noun | 펜 | Can I borrow a pen?
+- penalty | noun | 벌금, 벌칙
 - pencil | noun | 연필 | Write in pencil.
+- pension | noun | 연금
 - people | noun | 사람들 | Many people came.
 - per | preposition | ~당 | It's ten dollars per hour.
 - percent | noun | 퍼센트
@@ -50,6 +60,7 @@
 - perfectly | adverb | 완벽하게
 - perform | verb | 수행하다; 공연하다
 - performance | noun | 성과; 공연
+- performer | noun | 공연자
 - perhaps | adverb | 아마, 어쩌면 | Perhaps you're right.
 - period | noun | 기간
 - permanent | adjective | 영구적인; 정규직의
@@ -60,10 +71,13 @@
 - personally | adverb | 개인적으로
 - persuade | verb | 설득하다
 - pet | noun | 반려동물 | Do you have a pet?
+- petition | noun | 청원
 - pharmacist | noun | 약사
 - pharmacy | noun | 약국 | Is there a pharmacy nearby?
 - phone | noun | 전화기 | My phone is dead.
+- phone | verb | 전화하다
 - photo | noun | 사진 | Can you take a photo?
+- photograph | noun | 사진
 - Photoshop | name | 포토샵
 - physical | adjective | 신체의, 물리적인
 - piano | noun | 피아노
@@ -84,7 +98,9 @@
 - plan | noun | 계획; 요금제 | What's your plan?
 - plan | verb | 계획하다 | I plan to travel.
 - plane | noun | 비행기 | The plane landed.
+- planner | noun | 기획자
 - plant | noun | 식물; 공장 | Water the plants.
+- plant | verb | 심다
 - plate | noun | 접시 | Pass me a plate.
 - platform | noun | 승강장; 플랫폼
 - play | verb | 놀다; 경기하다; 연주하다 | I play tennis.
@@ -98,6 +114,7 @@
 - point | noun | 요점; 점수; 시점
 - point | verb | 가리키다
 - point out | expression | 지적하다 | Thanks for pointing it out.
+- pointless | adjective | 소용없는
 - police | noun | 경찰 | Call the police.
 - policy | noun | 정책, 방침
 - polite | adjective | 공손한 | He is always polite.
@@ -106,7 +123,9 @@
 - poor | adjective | 가난한; 좋지 않은 | The quality is poor.
 - popcorn | noun | 팝콘
 - popular | adjective | 인기 있는 | This dish is popular.
+- population | noun | 인구
 - pork | noun | 돼지고기 | Is this pork?
+- portion | noun | 1인분; 부분
 - Portugal | name | 포르투갈
 - position | noun | 직위; 입장; 위치
 - positive | adjective | 긍정적인
@@ -132,6 +151,7 @@
 - predict | verb | 예측하다
 - prefer | verb | 더 좋아하다 | I prefer tea.
 - prepare | verb | 준비하다 | I prepared a report.
+- prepay | verb | 선불하다
 - present | noun | 선물; 현재
 - present | verb | 발표하다
 - presentation | noun | 발표
@@ -151,12 +171,14 @@
 - private | adjective | 사적인, 개인용의
 - privately | adverb | 따로, 사적으로
 - prize | noun | 상
+- pro | noun | 장점; 프로
 - probably | adverb | 아마 | It will probably rain.
 - problem | noun | 문제 | There's a problem.
 - process | noun | 과정
 - produce | verb | 생산하다
 - product | noun | 제품 | It's a new product.
 - production | noun | 생산
+- productive | adjective | 생산적인
 - professional | adjective | 전문적인
 - professor | noun | 교수 | Email the professor.
 - profit | noun | 이익
@@ -176,6 +198,8 @@
 - proposal | noun | 제안
 - propose | verb | 제안하다
 - protect | verb | 보호하다
+- protein | noun | 단백질
+- prototype | noun | 시제품
 - proud | adjective | 자랑스러운 | I'm proud of you.
 - prove | verb | 증명하다
 - provide | verb | 제공하다

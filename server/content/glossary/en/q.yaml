@@ -1,5 +1,7 @@
+- qualification | noun | 자격
 - qualify | verb | 자격을 얻다; 단서를 달다
 - quality | noun | 품질; 자질
+- quantity | noun | 수량
 - quarter | noun | 4분의 1; 분기
 - question | noun | 질문 | I have a question.
 - question | verb | 의문을 제기하다

@@ -6,6 +6,7 @@
 - ranch | noun | 목장
 - range | noun | 범위
 - ranger | noun | 공원 관리인
+- rank | verb | 순위를 매기다
 - rare | adjective | 드문
 - rarely | adverb | 드물게
 - rate | noun | 비율; 요금
@@ -17,6 +18,7 @@
 - reaction | noun | 반응
 - read | verb | 읽다 | I read the news.
 - reader | noun | 독자
+- reading | noun | 읽기; 읽을거리
 - ready | adjective | 준비된 | Are you ready?
 - real | adjective | 진짜의 | Is it real leather?
 - realistic | adjective | 현실적인
@@ -26,6 +28,7 @@
 - reason | noun | 이유 | What's the reason?
 - reasonable | adjective | 합리적인
 - reasonably | adverb | 상당히; 합리적으로
+- reasoning | noun | 추론, 논리
 - reassure | verb | 안심시키다
 - receipt | noun | 영수증 | Keep the receipt.
 - receive | verb | 받다 | I received your letter.
@@ -40,10 +43,15 @@
 - reconsider | verb | 재고하다
 - record | noun | 기록
 - record | verb | 기록하다, 녹음하다
+- recording | noun | 녹음, 녹화
 - recover | verb | 회복하다
+- recovery | noun | 회복
+- recruit | verb | 모집하다
 - recruiter | noun | 채용 담당자
 - red | adjective | 빨간색(의)
+- redo | verb | 다시 하다
 - reduce | verb | 줄이다
+- reduction | noun | 감소
 - refer | verb | 언급하다; 참조하다
 - reference | noun | 추천서; 참고 문헌
 - reflect | verb | 반영하다; 돌아보다
@@ -51,6 +59,7 @@
 - refund | verb | 환불하다
 - refuse | verb | 거절하다 | He refused to pay.
 - regarding | preposition | ~에 관하여
+- regardless | adverb | 상관없이
 - region | noun | 지역
 - regional | adjective | 지역의
 - register | verb | 등록하다
@@ -58,31 +67,40 @@
 - regret | noun | 후회
 - regret | verb | 후회하다
 - regular | adjective | 정기적인, 보통의
+- regular | noun | 단골
 - regularly | adverb | 정기적으로
+- reimburse | verb | 변제하다
 - reject | verb | 거부하다
 - relate | verb | 관련시키다
 - relationship | noun | 관계
 - relative | noun | 친척
 - relatively | adverb | 비교적
 - relax | verb | 긴장을 풀다, 쉬다 | I relax at home.
+- relay | verb | 전달하다
 - release | verb | 공개하다; 풀어 주다
 - relevant | adjective | 관련 있는
 - reliable | adjective | 믿을 만한
+- relocate | verb | 이전하다
 - reluctant | adjective | 꺼리는
 - rely | verb | 의지하다
 - remain | verb | 남다
+- remedy | noun | 해결책, 치료법
 - remember | verb | 기억하다 | I remember you.
 - remind | verb | 상기시키다
 - remote | adjective | 원격의; 외딴
 - remotely | adverb | 원격으로
 - remove | verb | 제거하다
 - renew | verb | 갱신하다
+- renovation | noun | 개조
 - rent | noun | 집세
 - rent | verb | (돈을 내고) 빌리다 | We rented a car.
 - rental | noun | 대여
+- reopen | verb | 다시 열다
 - repair | noun | 수리
 - repair | verb | 수리하다 | They repaired my bike.
 - repeat | verb | 반복하다 | Could you repeat that?
+- repetition | noun | 반복
+- repetitive | adjective | 반복적인
 - replace | verb | 교체하다, 대신하다
 - replacement | noun | 대체(품)
 - reply | noun | 답장
@@ -90,6 +108,8 @@
 - report | noun | 보고서 | I wrote the report.
 - report | verb | 보고하다, 신고하다
 - reporter | noun | 기자
+- represent | verb | 대표하다
+- representative | noun | 대표, 담당자
 - reputation | noun | 평판
 - request | noun | 요청
 - request | verb | 요청하다
@@ -102,11 +122,14 @@
 - reserve | verb | 예약하다 | I reserved a table.
 - reset | verb | 초기화하다
 - resident | noun | 주민
+- resign | verb | 사직하다
+- resignation | noun | 사직
 - resolve | verb | 해결하다
 - resort | noun | 휴양지
 - resource | noun | 자원
 - respect | noun | 존중
 - respect | verb | 존중하다
+- respectfully | adverb | 정중하게
 - respond | verb | 응답하다
 - response | noun | 응답
 - responsibility | noun | 책임
@@ -115,12 +138,15 @@
 - rest | verb | 쉬다 | You should rest.
 - restart | verb | 다시 시작하다
 - restaurant | noun | 식당 | I booked a restaurant.
+- restore | verb | 복구하다
 - restroom | noun | 화장실 | The restroom is over there.
 - result | noun | 결과
+- result | verb | (결과가) 생기다
 - retire | verb | 은퇴하다 | My dad retired.
 - return | noun | 반품; 귀환; 수익
 - return | verb | 돌아오다; 반납하다, 반품하다 | I want to return this.
 - revenue | noun | 매출
+- reverse | verb | 뒤집다; 후진하다
 - review | noun | 검토; 후기
 - review | verb | 검토하다; 복습하다 | Review your notes.
 - revise | verb | 수정하다
@@ -143,13 +169,16 @@
 - river | noun | 강 | Walk along the river.
 - riverside | noun | 강변
 - road | noun | 도로 | The road is closed.
+- roadwork | noun | 도로 공사
 - rock | noun | 바위; 록 음악
 - role | noun | 역할
 - Rome | name | 로마
 - roof | noun | 지붕 | The roof leaks.
 - room | noun | 방; 공간 | My room is upstairs.
 - roommate | noun | 룸메이트 | My roommate cooks.
+- root | noun | 뿌리; 근원
 - rose | noun | 장미
+- rotate | verb | 교대하다
 - rough | adjective | 거친; 대략의
 - roughly | adverb | 대략
 - round | adjective | 둥근
@@ -166,5 +195,6 @@
 - run | noun | 달리기
 - run | verb | 달리다; 운영하다 | I run every morning.
 - run out | expression | 다 떨어지다 | We ran out of milk.
+- rural | adjective | 시골의
 - rush | verb | 서두르다
 - résumé | noun | 이력서

@@ -6,6 +6,7 @@
 - salad | noun | 샐러드 | A green salad, please.
 - salary | noun | 급여 | The salary is good.
 - sale | noun | 할인 판매; (sales) 영업, 매출 | It's on sale.
+- salesperson | noun | 판매원
 - salon | noun | 미용실
 - salt | noun | 소금 | Pass the salt.
 - salty | adjective | 짠 | The soup is salty.
@@ -28,6 +29,7 @@
 - scholarship | noun | 장학금
 - school | noun | 학교 | I walk to school.
 - science | noun | 과학 | I teach science.
+- scooter | noun | 스쿠터
 - scope | noun | 범위
 - score | noun | 점수
 - score | verb | 득점하다
@@ -44,9 +46,11 @@
 - second-hand | adjective | 중고의
 - seconds | noun | 초; 한 그릇 더
 - secret | noun | 비밀
+- secretly | adverb | 몰래
 - section | noun | 부분
 - security | noun | 보안
 - see | verb | 보다; 만나다; 알다 | I saw a movie.
+- seedling | noun | 모종
 - seem | verb | ~인 것 같다 | You seem tired.
 - sell | verb | 팔다 | Do you sell stamps?
 - seller | noun | 판매자
@@ -62,6 +66,7 @@
 - separate | adjective | 별개의
 - separately | adverb | 따로
 - September | name | 9월
+- series | noun | 연속; 시리즈
 - serious | adjective | 심각한; 진지한
 - seriously | adverb | 심각하게; 진심으로
 - serve | verb | (음식을) 내다, 응대하다 | We serve breakfast.
@@ -75,12 +80,16 @@
 - seventeen | numeral | 열일곱, 17
 - seventy | numeral | 일흔, 70
 - several | determiner | 여러 | I called several times.
+- shade | noun | 그늘
 - shake | verb | 흔들다
 - shall | auxiliary | ~할까요 | Shall we go?
+- shape | noun | 모양
+- shape | verb | 형성하다
 - share | noun | 몫; 주식
 - share | verb | 나누다, 함께 쓰다 | We share a room.
 - sharp | adjective | 날카로운
 - she | pronoun | 그녀 | She works here.
+- sheet | noun | 시트; 한 장
 - shelf | noun | 선반 | It's on the top shelf.
 - shelter | noun | 보호소, 대피소
 - shift | noun | 교대 근무 | I work the night shift.
@@ -88,12 +97,17 @@
 - ship | noun | 배
 - ship | verb | 배송하다
 - shirt | noun | 셔츠 | I like this shirt.
+- shock | noun | 충격
+- shock | verb | 충격을 주다
 - shoe | noun | 신발 | These shoes are new.
+- shoot | verb | 쏘다; 촬영하다
 - shop | noun | 가게 | The shop is open.
 - shop | verb | 쇼핑하다 | I shop online.
+- shopper | noun | 쇼핑객
 - shopping | noun | 쇼핑
 - short | adjective | 짧은; 키가 작은; 부족한 | Take a short break.
 - short-term | adjective | 단기적인
+- shortage | noun | 부족
 - should | auxiliary | ~하는 게 좋다, ~해야 한다 | You should rest.
 - shout | verb | 소리치다
 - show | noun | 공연, 프로그램 | The show starts at eight.
@@ -101,6 +115,7 @@
 - show up | expression | 나타나다 | He didn't show up.
 - shower | noun | 샤워(기); 소나기 | I take a shower.
 - shrimp | noun | 새우
+- shrink | verb | 줄어들다
 - shut | verb | 닫다
 - shy | adjective | 수줍은
 - sick | adjective | 아픈 | I was sick yesterday.
@@ -110,6 +125,7 @@
 - sign up | expression | 등록하다 | I signed up for yoga.
 - signal | noun | 신호
 - significant | adjective | 상당한, 중요한
+- silence | noun | 침묵
 - silent | adjective | 조용한
 - silver | adjective | 은색(의); 은
 - similar | adjective | 비슷한 | They look similar.
@@ -118,6 +134,7 @@
 - since | preposition | ~이후로; ~이므로 | I've been here since May.
 - sing | verb | 노래하다 | She sings well.
 - Singapore | name | 싱가포르
+- singer | noun | 가수
 - single | adjective | 하나의; 미혼의 | A single room, please.
 - sink | noun | 싱크대, 세면대 | The sink is blocked.
 - sister | noun | 언니, 누나, 여동생 | I have one sister.
@@ -133,22 +150,26 @@
 - skeptical/sceptical | adjective | 회의적인
 - ski | verb | 스키를 타다 | Can you ski?
 - skill | noun | 기술, 능력 | Cooking is a useful skill.
+- skilled | adjective | 숙련된
 - skip | verb | 건너뛰다
 - skirt | noun | 치마 | The skirt is short.
 - sky | noun | 하늘 | The sky is clear.
 - sleep | noun | 잠
 - sleep | verb | 자다 | I slept well.
 - sleepy | adjective | 졸린 | I feel sleepy.
+- sleeve | noun | 소매
 - slide | noun | 슬라이드
 - slight | adjective | 약간의
 - slightly | adverb | 약간
 - slip | verb | 미끄러지다; 늦어지다
 - slippery | adjective | 미끄러운
+- slot | noun | 시간대; 자리
 - slow | adjective | 느린 | The internet is slow.
 - slow | verb | 늦추다
 - slowly | adverb | 천천히 | Please speak slowly.
 - small | adjective | 작은 | My room is small.
 - smart | adjective | 똑똑한 | She is smart.
+- smartphone | noun | 스마트폰
 - smell | noun | 냄새
 - smell | verb | 냄새가 나다 | It smells nice.
 - smile | verb | 미소 짓다 | She smiled at me.
@@ -161,4 +182,3 @@
 - snowstorm | noun | 눈보라
 - so | conjunction | 그래서; 그렇게, 매우 | It rained, so I stayed home.
 - so far | expression | 지금까지
-- soap | noun | 비누 | Use some soap.

@@ -1,3 +1,5 @@
+- soap | noun | 비누 | Use some soap.
+- soar | verb | 치솟다
 - soccer | noun | 축구
 - social | adjective | 사회의; 사교적인
 - society | noun | 사회
@@ -5,6 +7,7 @@
 - sofa | noun | 소파 | Sit on the sofa.
 - soft | adjective | 부드러운 | The pillow is soft.
 - software | noun | 소프트웨어
+- soil | noun | 흙
 - sold out | expression | 매진된
 - solid | adjective | 단단한, 탄탄한
 - solution | noun | 해결책
@@ -39,8 +42,10 @@
 - speak | verb | 말하다 | I speak Korean.
 - speaker | noun | 발표자; 스피커
 - special | adjective | 특별한 | It's a special day.
+- specialist | noun | 전문가
 - specific | adjective | 구체적인
 - specifically | adverb | 구체적으로
+- speculate | verb | 추측하다
 - speech | noun | 연설
 - speed | noun | 속도
 - speed | verb | 속도를 내다
@@ -53,18 +58,24 @@
 - sport | noun | 운동, 스포츠 | What sports do you play?
 - spot | noun | 자리; 점
 - spot | verb | 발견하다
+- spouse | noun | 배우자
 - spread | verb | 퍼지다
 - spreadsheet | noun | 스프레드시트
 - spring | noun | 봄 | It's warm in spring.
+- square | noun | 광장; 정사각형
+- squeak | verb | 삐걱거리다
+- stability | noun | 안정
 - stable | adjective | 안정적인
 - staff | noun | 직원들 | The staff are helpful.
 - stage | noun | 단계; 무대
 - stairs | noun | 계단 | Take the stairs.
+- stall | noun | 노점
 - stand | verb | 서다; 참다 | Stand in line.
 - standard | adjective | 표준(의); 기준
 - star | noun | 별; 스타 | Look at the stars.
 - start | noun | 시작
 - start | verb | 시작하다 | Class starts at ten.
+- startup | noun | 신생 기업
 - state | noun | 상태; 주
 - state | verb | 밝히다, 진술하다
 - statement | noun | 진술; 명세서
@@ -75,6 +86,7 @@
 - steady | adjective | 꾸준한
 - steal | verb | 훔치다 | Someone stole my bag.
 - steep | adjective | 가파른
+- stem | verb | 비롯되다
 - step | noun | 단계; 걸음
 - stew | noun | 찌개, 스튜
 - stick | verb | 붙이다; (stick to) 고수하다
@@ -93,6 +105,7 @@
 - stranger | noun | 낯선 사람
 - strategy | noun | 전략
 - strawberry | noun | 딸기
+- stream | noun | 개울; 흐름
 - street | noun | 거리 | Cross the street.
 - strength | noun | 강점; 힘
 - stress | noun | 스트레스
@@ -111,10 +124,12 @@
 - study | noun | 공부, 연구
 - study | verb | 공부하다 | I study law.
 - stuff | noun | 물건, 것들
+- stupid | adjective | 어리석은
 - style | noun | 스타일
 - subject | noun | 과목; 주제 | Math is my best subject.
 - submit | verb | 제출하다 | Submit it by Friday.
 - subtitle | noun | 자막
+- suburb | noun | 교외
 - subway | noun | 지하철 | I take the subway.
 - succeed | verb | 성공하다
 - success | noun | 성공
@@ -131,13 +146,16 @@
 - suit | verb | 어울리다, (형편에) 맞다 | Blue suits you.
 - suitable | adjective | 적합한
 - suitcase | noun | 여행 가방 | My suitcase is blue.
+- sum | noun | 합계, 금액
 - summarize/summarise | verb | 요약하다
 - summary | noun | 요약
 - summer | noun | 여름 | I swim in summer.
 - sun | noun | 해 | The sun is out.
 - Sunday | name | 일요일
+- sunlight | noun | 햇빛
 - sunny | adjective | 화창한 | It's sunny today.
 - supermarket | noun | 슈퍼마켓 | The supermarket is close.
+- supervise | verb | 감독하다
 - supervisor | noun | 상사; 지도 교수
 - supplier | noun | 공급업체
 - supply | verb | 공급하다
@@ -147,9 +165,11 @@
 - sure | adjective | 확실한; 물론 | Are you sure?
 - surely | adverb | 분명히
 - surf | verb | 서핑하다
+- surgery | noun | 수술
 - surprise | noun | 놀라운 일
 - surprise | verb | 놀라게 하다
 - surprised | adjective | 놀란 | I was surprised.
+- surprisingly | adverb | 놀랍게도
 - survey | noun | 설문 조사
 - survive | verb | 살아남다
 - suspect | verb | 의심하다; ~인 것 같다

@@ -27,14 +27,21 @@
 - teacher | noun | 선생님 | She's my teacher.
 - team | noun | 팀 | I'm on the sales team.
 - teammate | noun | 팀 동료
+- teamwork | noun | 협동
+- tear | noun | 눈물; 찢어진 곳
+- tear | verb | 찢다
 - tech | noun | 기술
 - technical | adjective | 기술적인
 - technically | adverb | 엄밀히 말하면
 - technician | noun | 기술자
 - technology | noun | 기술
+- teen | noun | 십 대
+- teenage | adjective | 십 대의
+- teenager | noun | 십 대
 - tell | verb | 말해 주다, 알리다 | Tell me more.
 - temperature | noun | 온도
 - temporary | adjective | 임시의
+- tempt | verb | 유혹하다
 - ten | numeral | 열, 10
 - tenant | noun | 세입자
 - tend | verb | ~하는 경향이 있다
@@ -47,6 +54,7 @@
 - terribly | adverb | 몹시
 - test | noun | 시험, 검사 | I have a test.
 - test | verb | 시험하다
+- tester | noun | 시험 사용자
 - text | noun | 글; 문자
 - text | verb | 문자를 보내다
 - textbook | noun | 교과서
@@ -64,6 +72,7 @@
 - themselves | pronoun | 그들 자신
 - then | adverb | 그때; 그다음에; 그러면 | Eat, then rest.
 - theory | noun | 이론
+- therapy | noun | 치료
 - there | adverb | 거기에; (there is) ~이 있다 | There is a bank there.
 - therefore | adverb | 그러므로
 - these | determiner | 이, 이것들 | These are mine.
@@ -122,11 +131,13 @@
 - touch | verb | 만지다 | Don't touch it.
 - tough | adjective | 힘든; 질긴
 - tour | noun | 관광, 견학 | We took a city tour.
+- tourism | noun | 관광업
 - tourist | noun | 관광객
 - toward/towards | preposition | ~쪽으로 | Walk toward the exit.
 - towel | noun | 수건 | I need a towel.
 - tower | noun | 탑
 - town | noun | 마을, 소도시 | It's a quiet town.
+- trace | verb | 추적하다
 - track | noun | 선로; 경로
 - track | verb | 추적하다
 - trade | noun | 거래; 무역
@@ -138,14 +149,20 @@
 - train | verb | 훈련하다, 교육하다 | I train new staff.
 - trainer | noun | 트레이너
 - training | noun | 교육, 훈련
+- tram | noun | 전차
+- transcript | noun | 성적 증명서; 녹취록
 - transfer | noun | 환승; 송금; 전근
 - transfer | verb | 옮기다; 송금하다; 환승하다
+- transit | noun | 수송; 환승
 - translate | verb | 번역하다
+- translation | noun | 번역
 - transport | noun | 교통수단
+- transportation | noun | 교통
 - trash | noun | 쓰레기 | Take out the trash.
 - travel | noun | 여행
 - travel | verb | 여행하다 | I travel alone.
 - traveler/traveller | noun | 여행자
+- tray | noun | 쟁반
 - treadmill | noun | 러닝머신
 - treat | verb | 대하다; 치료하다; 대접하다
 - treatment | noun | 치료; 대우
@@ -153,7 +170,10 @@
 - trend | noun | 추세
 - trial | noun | 시험 사용; 재판
 - tricky | adjective | 까다로운
+- trigger | noun | 계기
+- trigger | verb | 촉발하다
 - trip | noun | 여행 | Have a good trip.
+- triple | verb | 세 배가 되다
 - trouble | noun | 곤란, 문제 | I have trouble sleeping.
 - truck | noun | 트럭
 - true | adjective | 사실인 | That's true.
@@ -172,6 +192,7 @@
 - turn off | expression | 끄다 | Turn off your phone.
 - turn on | expression | 켜다 | Turn on the light.
 - turn out | expression | ~로 드러나다 | It turned out well.
+- turnover | noun | 이직률; 매출
 - tutor | noun | 개인 교사
 - TV | noun | 텔레비전
 - twelve | numeral | 열둘, 12

@@ -3,12 +3,16 @@
 - um | interjection | 음, 저
 - umbrella | noun | 우산 | Take an umbrella.
 - unable | adjective | ~할 수 없는
+- unacceptable | adjective | 받아들일 수 없는
+- unattractive | adjective | 매력 없는
 - uncertain | adjective | 불확실한
 - uncle | noun | 삼촌, 이모부, 고모부 | My uncle has a farm.
 - unclear | adjective | 불분명한
 - uncomfortable | adjective | 불편한
 - under | preposition | ~아래에; ~미만의 | It's under the bed.
 - underestimate | verb | 과소평가하다
+- underneath | adverb | 아래에
+- understaffed | adjective | 인력이 부족한
 - understand | verb | 이해하다 | I don't understand.
 - understandable | adjective | 이해할 만한
 - unexpected | adjective | 예상치 못한
@@ -21,16 +25,22 @@
 - unless | conjunction | ~하지 않으면 | I'll go unless it rains.
 - unlike | preposition | ~와 달리
 - unlikely | adjective | ~할 것 같지 않은
+- unnecessary | adjective | 불필요한
 - unpaid | adjective | 무급의, 미납의
+- unreliable | adjective | 믿을 수 없는
 - until | preposition | ~까지 | We're open until nine.
 - unusual | adjective | 드문, 특이한
 - up | adverb | 위로 | Stand up.
 - update | noun | 최신 소식; 업데이트
 - update | verb | 갱신하다; 최신 소식을 알리다
+- upfront | adjective | 선불의; 솔직한
 - upgrade | verb | 상향하다
 - upon | preposition | ~위에; ~하자마자
 - upset | adjective | 속상한
+- upside | noun | 장점
 - upstairs | adverb | 위층에 | My room is upstairs.
+- urban | adjective | 도시의
+- urge | verb | 촉구하다
 - urgent | adjective | 긴급한 | It's urgent.
 - us | pronoun | 우리를, 우리에게 | Come with us.
 - use | noun | 사용

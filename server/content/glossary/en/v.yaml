@@ -10,7 +10,9 @@
 - various | adjective | 다양한
 - vegetable | noun | 채소 | Eat more vegetables.
 - vegetarian | adjective | 채식의; 채식주의자
+- vehicle | noun | 차량
 - venue | noun | 행사 장소
+- verdict | noun | 판정
 - version | noun | 판, 버전
 - versus | preposition | ~대, ~와 비교해
 - very | adverb | 매우 | It's very good.
@@ -18,8 +20,11 @@
 - video | noun | 영상
 - Vietnam | name | 베트남
 - view | noun | 전망; 견해 | The view is great.
+- view | verb | 보다
 - village | noun | 마을
+- viral | adjective | 입소문이 난
 - visa | noun | 비자
+- visible | adjective | 눈에 보이는
 - visit | noun | 방문
 - visit | verb | 방문하다 | I visited my aunt.
 - visitor | noun | 방문객 | Visitors must sign in.

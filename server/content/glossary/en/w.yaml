@@ -10,6 +10,7 @@
 - wall | noun | 벽 | The wall is white.
 - wallet | noun | 지갑 | I lost my wallet.
 - want | verb | 원하다 | I want some water.
+- ward | noun | 병동
 - warehouse | noun | 창고
 - warm | adjective | 따뜻한 | Stay warm.
 - warmly | adverb | 따뜻하게
@@ -29,6 +30,7 @@
 - weakness | noun | 약점
 - wear | verb | 입다, 쓰다, 신다 | I wear glasses.
 - weather | noun | 날씨 | The weather is nice.
+- web | noun | 웹
 - website | noun | 웹사이트
 - wedding | noun | 결혼식 | The wedding is in May.
 - Wednesday | name | 수요일
@@ -56,6 +58,7 @@
 - which | determiner | 어느, 어느 것; ~하는 (것) | Which bus is it?
 - whichever | pronoun | 어느 것이든
 - while | conjunction | ~하는 동안; 반면에; 잠깐 | Wait here while I pay.
+- whisper | verb | 속삭이다
 - white | adjective | 흰색(의)
 - who | pronoun | 누구; ~하는 (사람) | Who is she?
 - whoever | pronoun | 누구든
@@ -75,6 +78,7 @@
 - wine | noun | 와인 | A glass of red wine.
 - winter | noun | 겨울 | Winter is cold here.
 - wipe | verb | 닦다 | Wipe the table.
+- wire | noun | 전선
 - wise | adjective | 현명한
 - wish | verb | 바라다, ~라면 좋겠다 | I wish I could go.
 - with | preposition | ~와 함께; ~으로 | Come with me.
@@ -84,6 +88,8 @@
 - woman | noun | 여자 | Ask that woman.
 - wonder | verb | 궁금해하다
 - wonderful | adjective | 아주 멋진 | We had a wonderful time.
+- wonderfully | adverb | 훌륭하게
+- wool | noun | 양모
 - word | noun | 단어 | What does this word mean?
 - work | noun | 일; 직장 | I go to work at eight.
 - work | verb | 일하다; 작동하다 | I work at a bank.
@@ -102,6 +108,7 @@
 - would like | expression | ~을 원하다, ~하고 싶다 (공손한 표현) | I'd like some tea.
 - would rather | expression | 차라리 ~하겠다 | I'd rather walk.
 - wow | interjection | 와
+- wrist | noun | 손목
 - write | verb | 쓰다 | Write your name.
 - writer | noun | 작가
 - wrong | adjective | 틀린, 잘못된 | This is the wrong size.

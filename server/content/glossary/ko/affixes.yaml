@@ -1,7 +1,10 @@
 - -ㄴ/-은 | ending | Makes an adjective, or a past action, describe a noun.
 - -ㄴ가/-은가/-ㄴ가요/-은가요 | ending | Soft question.
+- -ㄴ다니 | ending | Shows surprise at what was said.
 - -ㄴ다던/-다던 | ending | That was said to.
+- -ㄴ다며 | ending | While saying that.
 - -ㄴ다면서 | ending | Checks something heard; while saying.
+- -ㄴ답니다/-답니다 | ending | They say that (formal).
 - -ㄹ/-을 | ending | Makes a verb describe a noun, for the future or a possibility.
 - -ㄹ걸/-을걸/-ㄹ걸요/-을걸요 | ending | Probably; should have.
 - -ㄹ게/-을게/-ㄹ게요/-을게요 | ending | I will; a promise.
@@ -38,6 +41,7 @@
 - 나/이나 | particle | Or; as many as.
 - -냐 | ending | Plain question.
 - -냐고/-느냐고 | ending | Quotes a question.
+- -냐는 | ending | Asking whether (before a noun).
 - -네/-네요 | ending | Shows that you have just noticed something.
 - -느라/-느라고 | ending | Because of being busy with.
 - -는 | ending | Makes a verb describe a noun, in the present.
@@ -55,13 +59,17 @@
 - -다면서/-라면서/-다며 | ending | Checks something heard; while saying.
 - -다시피 | ending | As you (know, see).
 - -답다 | suffix | Like a true.
+- -당 | suffix | Per.
+- -당하다 | suffix | To suffer the action.
 - -대/-대요/-ㄴ대/-ㄴ대요/-는대요 | ending | They say that.
 - 대로 | particle | According to.
 - -더군요 | ending | Reports a realisation from experience.
 - -더니/-었더니 | ending | Reports what followed something observed.
 - -더라/-더라고/-더라고요 | ending | Reports what you noticed yourself.
 - -더라도 | ending | Even if.
+- -더라면 | ending | If only it had been so.
 - -던 | ending | Describes a noun by what used to happen.
+- -던가 | ending | Asks about something recalled.
 - -던데 | ending | Gives background from what you noticed.
 - 도 | particle | Also, too; even.
 - -도록 | ending | So that.
@@ -86,6 +94,7 @@
 - 로/으로 | particle | Towards; by means of; as.
 - 로부터/으로부터 | particle | From.
 - 로서/으로서 | particle | In the role of.
+- -률/-율 | suffix | Rate of.
 - 마다 | particle | Every, each.
 - 만 | particle | Only.
 - 만큼 | particle | As much as.
@@ -123,6 +132,7 @@
 - 에게/한테 | particle | To a person.
 - 에게서/한테서 | particle | From a person.
 - 에서/서 | particle | At the place of an action; from.
+- -여서 | ending | So, because.
 - -예요/-에요 | ending | Polite ending of "to be".
 - 와/과 | particle | And; with.
 - -요 | ending | Makes a sentence polite.

@@ -16,6 +16,7 @@
 - 바위 | noun | rock
 - 바이어 | noun | buyer
 - 바지 | noun | trousers | 바지가 길어요.
+- 바퀴 | noun | wheel; lap
 - 박 | bound_noun | night (of a stay)
 - 박 | name | Park (a family name)
 - 박람회 | noun | fair, expo
@@ -24,21 +25,28 @@
 - 밖 | noun | outside | 밖이 추워요.
 - 반 | noun | half; class | 두 시 반이에요.
 - 반갑다 | adjective | glad to meet | 만나서 반가워요.
+- 반납 | noun | returning
+- 반년 | noun | half a year
 - 반대 | noun | opposite; objection
 - 반드시 | adverb | without fail
 - 반려동물 | noun | pet
+- 반론 | noun | counterargument
 - 반말 | noun | casual speech | 친구에게 반말을 써요.
 - 반면 | noun | on the other hand
 - 반박 | noun | rebuttal
+- 반반 | noun | half and half
 - 반복 | noun | repetition
 - 반영 | noun | reflection
 - 반응 | noun | reaction
 - 반장 | noun | foreman; class leader
 - 반찬 | noun | side dish | 반찬 더 주세요.
+- 반품 | noun | returning goods
 - 받다 | verb | to receive | 문자를 받았어요.
 - 받아들이다 | verb | to accept
 - 발 | noun | foot | 발이 커요.
+- 발견 | noun | discovery
 - 발견하다 | verb | to discover
+- 발길 | noun | visits, footsteps
 - 발목 | noun | ankle
 - 발생 | noun | occurrence
 - 발음 | noun | pronunciation
@@ -48,6 +56,7 @@
 - 밝다 | adjective | bright | 방이 밝아요.
 - 밝히다 | verb | to reveal, to state
 - 밤 | noun | night; chestnut | 밤에 일해요.
+- 밤새 | noun | all night
 - 밤새우다 | verb | to stay up all night
 - 밥 | noun | rice; meal | 밥 먹었어요?
 - 방 | noun | room | 방이 넓어요.
@@ -58,6 +67,7 @@
 - 방수 | noun | waterproofing
 - 방식 | noun | method
 - 방안 | noun | plan, measure
+- 방음 | noun | soundproofing
 - 방침 | noun | policy
 - 방학 | noun | school holiday | 방학이 시작됐어요.
 - 방해 | noun | disturbance
@@ -70,45 +80,58 @@
 - 배달 | noun | delivery
 - 배드민턴 | noun | badminton
 - 배려 | noun | consideration
+- 배상 | noun | compensation
 - 배송 | noun | shipping
 - 배송비 | noun | delivery charge
 - 배식 | noun | serving meals
 - 배우 | noun | actor
 - 배우다 | verb | to learn | 한국어를 배워요.
+- 배우자 | noun | spouse
 - 배추 | noun | napa cabbage
 - 배탈 | noun | upset stomach
+- 배터리 | noun | battery
 - 백 | numeral | hundred
 - 백만 | numeral | million
+- 백성 | noun | the people
+- 백업 | noun | backup
 - 백화점 | noun | department store | 백화점에 가요.
 - 밴드 | noun | band
+- 버릇 | noun | habit
 - 버리다 | auxiliary | to do completely
 - 버리다 | verb | to throw away | 쓰레기를 버려요.
 - 버스 | noun | bus | 버스를 타요.
 - 버튼 | noun | button
+- 버티다 | verb | to hold out
 - 번 | bound_noun | time, occasion; number | 한 번 더 해요.
 - 번역 | noun | translation
+- 번지다 | verb | to spread
 - 번째 | bound_noun | marks an ordinal | 두 번째 방이에요.
 - 번호 | noun | number | 번호가 뭐예요?
 - 벌 | bound_noun | counter for clothes
 - 벌다 | verb | to earn | 돈을 벌어요.
 - 벌써 | adverb | already | 벌써 끝났어요?
 - 범위 | noun | range
+- 범퍼 | noun | bumper
 - 법 | noun | law; way
 - 벗다 | verb | to take off | 신발을 벗으세요.
 - 벗어나다 | verb | to get out of
 - 벚꽃 | noun | cherry blossom
+- 베란다 | noun | balcony
 - 베트남 | name | Vietnam
 - 벤치 | noun | bench
 - 벼룩시장 | noun | flea market
 - 벽 | noun | wall
 - 벽지 | noun | wallpaper
 - 변경 | noun | change
+- 변색 | noun | discolouration
 - 변하다 | verb | to change
 - 변화 | noun | change
 - 별로 | adverb | not really | 별로 안 매워요.
 - 별일 | noun | anything unusual
 - 병 | noun | bottle; illness | 물 한 병 주세요.
 - 병원 | noun | hospital, clinic | 병원에 가세요.
+- 병원비 | noun | medical bill
+- 병행 | noun | doing in parallel
 - 보강 | noun | make-up class; reinforcement
 - 보고 | noun | report
 - 보고서 | noun | report | 보고서를 써요.
@@ -123,15 +146,18 @@
 - 보이다 | verb | to be seen; to show; to look | 바다가 보여요.
 - 보일러 | noun | boiler
 - 보장 | noun | guarantee
+- 보증 | noun | warranty
 - 보증금 | noun | deposit
 - 보통 | adverb | usually; ordinary | 보통 걸어가요.
 - 보험 | noun | insurance
+- 보험료 | noun | insurance premium
 - 보호 | noun | protection
 - 보호소 | noun | shelter
 - 복 | noun | good fortune
 - 복구 | noun | restoration
 - 복사 | noun | copying
 - 복사기 | noun | photocopier
+- 복수 | noun | plural, multiple; revenge
 - 복습하다 | verb | to review
 - 복잡하다 | adjective | complicated; crowded | 길이 복잡해요.
 - 복장 | noun | dress, clothing
@@ -149,6 +175,7 @@
 - 부 | bound_noun | copy; part
 - 부끄럽다 | adjective | ashamed, shy
 - 부담 | noun | burden
+- 부당하다 | adjective | unjust
 - 부동산 | noun | estate agent; property
 - 부드럽다 | adjective | soft
 - 부딪치다/부딪히다 | verb | to bump into
@@ -160,16 +187,20 @@
 - 부분 | noun | part
 - 부산 | name | Busan
 - 부서 | noun | department
+- 부서지다 | verb | to break
 - 부엌 | noun | kitchen | 부엌이 작아요.
 - 부장 | noun | department head
 - 부정적 | noun | negative
+- 부정확하다 | adjective | inaccurate
 - 부족 | noun | shortage
 - 부족하다 | adjective | not enough | 잠이 부족해요.
+- 부진 | noun | poor performance
 - 부채 | noun | fan; debt
 - 부탁 | noun | favour
 - 부탁드리다 | verb | to ask a favour (humble) | 확인 부탁드려요.
 - 부탁하다 | verb | to ask a favour | 하나만 부탁할게요.
 - 부품 | noun | component
+- 북한산 | name | Mount Bukhan
 - 분 | bound_noun | minute; person (honorific) | 십 분 걸려요.
 - 분량 | noun | amount, length
 - 분리하다 | verb | to separate
@@ -184,23 +215,32 @@
 - 불가능하다 | adjective | impossible
 - 불가피하다 | adjective | unavoidable
 - 불고기 | noun | bulgogi, marinated beef | 불고기를 먹었어요.
+- 불공평하다 | adjective | unfair
 - 불국사 | name | Bulguksa Temple
+- 불규칙하다 | adjective | irregular
 - 불다 | verb | to blow | 바람이 불어요.
+- 불량 | noun | defect
+- 불리하다 | adjective | disadvantageous
 - 불만 | noun | complaint
 - 불안 | noun | anxiety
 - 불편 | noun | inconvenience
 - 불편하다 | adjective | uncomfortable, inconvenient | 의자가 불편해요.
+- 붐비다 | verb | to be crowded
 - 붓 | noun | brush
 - 붓다 | verb | to swell; to pour
 - 붙다 | verb | to stick; to pass (an exam)
 - 붙이다 | verb | to stick on | 우표를 붙여요.
 - 뷔페 | noun | buffet
+- 브랜드 | noun | brand
 - 비 | noun | rain | 비가 와요.
+- 비교 | noun | comparison
 - 비교하다 | verb | to compare | 가격을 비교해요.
+- 비난 | noun | blame
 - 비다 | verb | to be empty
 - 비록 | adverb | although
 - 비밀번호 | noun | password
 - 비빔밥 | noun | bibimbap, rice with vegetables | 비빔밥 하나 주세요.
+- 비상 | noun | emergency
 - 비서 | noun | secretary
 - 비슷하다 | adjective | similar | 맛이 비슷해요.
 - 비싸다 | adjective | expensive | 너무 비싸요.
@@ -215,19 +255,25 @@
 - 빌라 | noun | low-rise flats
 - 빌려주다 | verb | to lend | 펜 좀 빌려주세요.
 - 빌리다 | verb | to borrow, to rent | 책을 빌렸어요.
+- 빚 | noun | debt
 - 빚다 | verb | to cause; to shape
 - 빠듯하다 | adjective | tight
 - 빠르다 | adjective | fast | 기차가 빨라요.
+- 빠져나가다 | verb | to slip out; to be debited
 - 빠지다 | verb | to fall into; to be missing; to skip
+- 빡빡하다 | adjective | tight, packed
 - 빨간색 | noun | red
 - 빨갛다 | adjective | red | 사과가 빨개요.
+- 빨다 | verb | to wash (clothes)
 - 빨래 | noun | laundry
 - 빨리 | adverb | quickly | 빨리 오세요.
 - 빵 | noun | bread | 빵을 샀어요.
 - 빵집 | noun | bakery
 - 빼다 | verb | to take out, to leave out | 양파는 빼 주세요.
+- 빼앗기다 | verb | to have taken away
 - 뻐근하다 | adjective | stiff
 - 뻔 | bound_noun | almost
 - 뽑다 | verb | to pick, to hire; to pull out
 - 뿌듯하다 | adjective | proud, fulfilled
+- 뿌리 | noun | root
 - 뿐 | bound_noun | only

@@ -6,9 +6,12 @@
 - 차라리 | adverb | rather
 - 차량 | noun | vehicle
 - 차례 | noun | turn, order
+- 차별 | noun | discrimination
 - 차분하다 | adjective | calm
+- 차액 | noun | difference in amount
 - 차이 | noun | difference
 - 착각 | noun | mistaken belief
+- 착용 | noun | wearing
 - 착하다 | adjective | good-natured | 동생이 착해요.
 - 찬물 | noun | cold water
 - 찬성 | noun | approval
@@ -18,16 +21,22 @@
 - 참석하다 | verb | to attend | 회의에 참석해요.
 - 참여 | noun | participation
 - 참치 | noun | tuna
+- 찻잔 | noun | teacup
 - 찻집 | noun | teahouse
 - 창고 | noun | storeroom
 - 창구 | noun | counter
+- 창덕궁 | name | Changdeok Palace
+- 창립 | noun | founding
 - 창문 | noun | window | 창문을 열어요.
+- 창밖 | noun | outside the window
 - 창업 | noun | starting a business
 - 찾다 | verb | to look for, to find; to withdraw | 지갑을 찾고 있어요.
 - 찾아가다 | verb | to go and visit
+- 찾아내다 | verb | to find out
 - 찾아보다 | verb | to look up
 - 찾아오다 | verb | to come and visit
 - 채 | bound_noun | while still
+- 채널 | noun | channel
 - 채소 | noun | vegetable | 채소를 많이 먹어요.
 - 채용 | noun | hiring
 - 채우다 | verb | to fill
@@ -43,6 +52,8 @@
 - 처음 뵙겠습니다 | expression | how do you do | 처음 뵙겠습니다, 벤입니다.
 - 척 | bound_noun | pretence
 - 천 | numeral | thousand
+- 천막 | noun | tent, awning
+- 천만 | numeral | ten million
 - 천장 | noun | ceiling
 - 천천히 | adverb | slowly | 천천히 드세요.
 - 첨부 | noun | attachment
@@ -50,14 +61,21 @@
 - 첫 | determiner | first | 첫 수업이에요.
 - 첫날 | noun | first day
 - 첫째 | numeral | first
+- 첫해 | noun | first year
+- 청결 | noun | cleanliness
+- 청구 | noun | claim, billing
 - 청년 | noun | young person
 - 청소 | noun | cleaning
+- 청소기 | noun | vacuum cleaner
+- 청소년 | noun | teenager
 - 청소하다 | verb | to clean | 방을 청소해요.
 - 청하다 | verb | to request
+- 체계적 | noun | systematic
 - 체력 | noun | stamina
 - 체육관 | noun | gymnasium
 - 체크인 | noun | check-in
 - 체험 | noun | hands-on experience
+- 체형 | noun | body shape
 - 초 | bound_noun | second; beginning
 - 초급 | noun | beginner level
 - 초기 | noun | early stage
@@ -65,9 +83,11 @@
 - 초대하다 | verb | to invite | 집에 초대했어요.
 - 초등학교 | noun | primary school
 - 초등학생 | noun | primary school pupil
+- 초안 | noun | draft
 - 초코/초콜릿 | noun | chocolate
 - 총 | determiner | in total
 - 총무 | noun | general affairs
+- 촬영 | noun | filming
 - 최고 | noun | the best
 - 최근 | noun | recently
 - 최대 | noun | maximum
@@ -79,8 +99,10 @@
 - 추가 | noun | addition
 - 추다 | verb | to dance | 춤을 춰요.
 - 추석 | name | Chuseok, the harvest holiday
+- 추억 | noun | memory
 - 추천 | noun | recommendation
 - 추천하다 | verb | to recommend | 메뉴를 추천해 주세요.
+- 추측 | noun | guess
 - 축구 | noun | football | 축구를 해요.
 - 축제 | noun | festival
 - 축하 | noun | congratulations
@@ -93,30 +115,44 @@
 - 출력 | noun | printing out
 - 출발 | noun | departure
 - 출발하다 | verb | to depart | 아홉 시에 출발해요.
+- 출산 | noun | childbirth
+- 출산율 | noun | birth rate
 - 출석 | noun | attendance
 - 출시 | noun | launch
+- 출연 | noun | appearing (in a show)
+- 출입 | noun | entry
 - 출장 | noun | business trip | 출장을 가요.
+- 출퇴근 | noun | commuting
 - 출판사 | noun | publisher
 - 춤 | noun | dance | 춤을 배워요.
 - 춥다 | adjective | cold (weather) | 밖이 추워요.
 - 충분하다 | adjective | enough | 시간이 충분해요.
 - 충분히 | adverb | sufficiently
+- 충전 | noun | charging
+- 충치 | noun | cavity
 - 취미 | noun | hobby | 취미가 뭐예요?
 - 취소 | noun | cancellation
 - 취소하다 | verb | to cancel | 예약을 취소했어요.
 - 취업 | noun | getting a job
 - 취지 | noun | intent
 - 취직하다 | verb | to get a job
+- 취하다 | verb | to take; to get drunk
 - 측 | bound_noun | side, party
 - 측면 | noun | aspect
+- 측정 | noun | measurement
 - 층 | noun | floor, storey | 몇 층이에요?
+- 치 | bound_noun | amount for a period
 - 치과 | noun | dental clinic
 - 치다 | verb | to hit; to play (piano, tennis) | 피아노를 쳐요.
 - 치료 | noun | treatment
+- 치료비 | noun | treatment cost
 - 치마 | noun | skirt | 치마를 샀어요.
+- 치수 | noun | measurements
 - 치우다 | verb | to tidy away | 책상을 치워요.
+- 치우치다 | verb | to lean to one side
 - 치즈 | noun | cheese
 - 치킨 | noun | fried chicken
+- 치통 | noun | toothache
 - 친구 | noun | friend | 친구를 만나요.
 - 친절하다 | adjective | kind | 직원이 친절해요.
 - 친척 | noun | relative
@@ -124,5 +160,7 @@
 - 칠 | numeral | seven (Sino-Korean)
 - 칠월 | noun | July
 - 칠판 | noun | blackboard
+- 침구 | noun | bedding
 - 침대 | noun | bed | 침대가 편해요.
+- 침체 | noun | slump
 - 칭찬 | noun | praise

@@ -1,5 +1,6 @@
 - 다 | adverb | all | 다 했어요.
 - 다가가다 | verb | to approach
+- 다녀가다 | verb | to stop by
 - 다녀오다 | verb | to go and come back | 부산에 다녀왔어요.
 - 다니다 | verb | to attend, to go regularly | 회사에 다녀요.
 - 다루다 | verb | to handle
@@ -22,11 +23,16 @@
 - 단계 | noun | stage
 - 단골 | noun | regular customer
 - 단기 | noun | short term
+- 단백질 | noun | protein
+- 단속 | noun | crackdown
 - 단순하다 | adjective | simple
 - 단어 | noun | word | 단어를 외워요.
 - 단점 | noun | weak point
+- 단종 | noun | discontinuation
 - 단짝 | noun | best friend
 - 단체 | noun | group
+- 단추 | noun | button
+- 단풍 | noun | autumn leaves
 - 단호하다 | adjective | firm
 - 닫다 | verb | to close | 창문을 닫아요.
 - 닫히다 | verb | to be closed
@@ -41,6 +47,7 @@
 - 닭갈비 | noun | spicy stir-fried chicken
 - 닭고기 | noun | chicken
 - 닮다 | verb | to resemble
+- 닳다 | verb | to wear out
 - 담그다 | verb | to soak; to make (kimchi)
 - 담다 | verb | to put in
 - 담당 | noun | being in charge
@@ -52,6 +59,7 @@
 - 답장 | noun | written reply
 - 당기다 | verb | to pull; to bring forward
 - 당분간 | adverb | for the time being
+- 당시 | noun | at that time
 - 당신 | pronoun | you (between spouses, or in writing)
 - 당연하다 | adjective | natural, obvious
 - 당연히 | adverb | naturally
@@ -69,11 +77,13 @@
 - 대단하다 | adjective | great
 - 대답 | noun | answer
 - 대답하다 | verb | to answer | 크게 대답하세요.
+- 대량 | noun | large quantity
 - 대로 | bound_noun | as, just as
 - 대리 | noun | assistant manager
 - 대문 | noun | front gate
 - 대부분 | noun | most
 - 대비 | noun | preparation; contrast
+- 대사 | noun | lines; ambassador
 - 대상 | noun | target, object
 - 대신 | noun | instead | 커피 대신 차를 마셔요.
 - 대안 | noun | alternative
@@ -81,24 +91,29 @@
 - 대전 | name | Daejeon
 - 대책 | noun | countermeasure
 - 대청소 | noun | big clean-up
+- 대체 | noun | substitution
 - 대체로 | adverb | generally
+- 대출 | noun | loan
 - 대표 | noun | representative, CEO
 - 대하다 | verb | to be about (에 대해); to treat | 한국에 대해 배워요.
 - 대학 | noun | university
 - 대학교 | noun | university | 대학교에 다녀요.
 - 대학생 | noun | university student
 - 대학원 | noun | graduate school
+- 대형 | noun | large size
 - 대화 | noun | conversation
 - 대회 | noun | contest
 - 댁 | noun | home (honorific)
 - 더 | adverb | more | 더 주세요.
 - 더럽다 | adjective | dirty | 손이 더러워요.
 - 더욱 | adverb | even more
+- 더위 | noun | heat
 - 덕분 | noun | thanks to
 - 덜 | adverb | less | 덜 맵게 해 주세요.
 - 덜다 | verb | to lessen
 - 덥다 | adjective | hot (weather) | 오늘 더워요.
 - 덧붙이다 | verb | to add
+- 덮밥 | noun | rice bowl
 - 데 | bound_noun | place; case
 - 데려가다 | verb | to take (a person)
 - 데려오다 | verb | to bring (a person)
@@ -107,6 +122,8 @@
 - 데이터 | noun | data
 - 도 | bound_noun | degree
 - 도구 | noun | tool
+- 도로 | noun | road
+- 도매 | noun | wholesale
 - 도서관 | noun | library | 도서관에서 공부해요.
 - 도시 | noun | city | 큰 도시예요.
 - 도시락 | noun | packed lunch
@@ -122,6 +139,7 @@
 - 독서 | noun | reading
 - 독일 | name | Germany
 - 돈 | noun | money | 돈이 없어요.
+- 돈가스 | noun | pork cutlet
 - 돌다 | verb | to turn | 오른쪽으로 도세요.
 - 돌려받다 | verb | to get back
 - 돌려주다 | verb | to give back
@@ -130,6 +148,7 @@
 - 돌아가다 | verb | to go back | 고향에 돌아가요.
 - 돌아보다 | verb | to look back
 - 돌아오다 | verb | to come back | 내일 돌아와요.
+- 돌이키다 | verb | to look back; to undo
 - 돕다 | verb | to help | 친구를 도와요.
 - 동 | noun | building number; neighbourhood
 - 동갑 | noun | same age
@@ -143,6 +162,7 @@
 - 동아리 | noun | student club
 - 동안 | noun | during, for | 한 시간 동안 잤어요.
 - 동의 | noun | agreement
+- 동창 | noun | former classmate
 - 동호회 | noun | hobby club
 - 돼지고기 | noun | pork
 - 되다 | verb | to become; to work; to be allowed | 의사가 되고 싶어요.
@@ -160,6 +180,7 @@
 - 뒤 | noun | back; after | 건물 뒤에 있어요.
 - 뒤지다 | verb | to search through; to fall behind
 - 뒤쪽 | noun | the back
+- 뒤처지다 | verb | to fall behind
 - 뒷문 | noun | back door
 - 뒷자리 | noun | back seat
 - 드디어 | adverb | at last | 드디어 끝났어요.
@@ -171,6 +192,7 @@
 - 드물다 | adjective | rare
 - 드세요 | expression | please eat, please drink; do you eat? (honorific, from 드시다) | 많이 드세요.
 - 드시다 | verb | to eat, to drink (honorific) | 많이 드세요.
+- 득 | noun | gain
 - 든든하다 | adjective | reassuring
 - 듣기 | noun | listening
 - 듣다 | verb | to listen, to hear; to take (a class) | 음악을 들어요.
@@ -179,9 +201,11 @@
 - 들리다 | verb | to be heard | 잘 안 들려요.
 - 들어가다 | verb | to go in | 방에 들어가요.
 - 들어오다 | verb | to come in | 들어오세요.
+- 들여놓다 | verb | to bring in
 - 들이다 | verb | to let in; to spend
 - 듯 | bound_noun | as if
 - 등 | bound_noun | and so on; rank
+- 등교 | noun | going to school
 - 등록 | noun | registration
 - 등록금 | noun | tuition
 - 등산 | noun | hiking | 등산을 가요.
@@ -192,6 +216,7 @@
 - 따다 | verb | to pick; to obtain
 - 따뜻하다 | adjective | warm | 방이 따뜻해요.
 - 따라가다 | verb | to follow
+- 따라다니다 | verb | to follow around
 - 따라서 | conjunction | therefore
 - 따로 | adverb | separately | 따로 계산할게요.
 - 따르다 | verb | to follow; to pour
@@ -199,6 +224,8 @@
 - 딱 | adverb | exactly
 - 딸 | noun | daughter | 딸이 다섯 살이에요.
 - 딸기 | noun | strawberry
+- 땀 | noun | sweat
+- 땅 | noun | land
 - 때 | noun | time, when | 어릴 때 살았어요.
 - 때문 | bound_noun | because of | 비 때문에 늦었어요.
 - 떠나다 | verb | to leave | 내일 떠나요.
@@ -207,6 +234,7 @@
 - 떡 | noun | rice cake
 - 떡국 | noun | rice-cake soup
 - 떡볶이 | noun | spicy rice cakes
+- 떨다 | verb | to tremble; to chatter
 - 떨리다 | verb | to tremble
 - 떨어뜨리다 | verb | to drop
 - 떨어지다 | verb | to fall; to run out; to fail | 컵이 떨어졌어요.
@@ -215,8 +243,10 @@
 - 또는 | conjunction | or
 - 또한 | adverb | also
 - 똑같다 | adjective | exactly the same
+- 똑같이 | adverb | equally
 - 똑바로 | adverb | straight
 - 뛰다 | verb | to run, to jump | 뛰지 마세요.
+- 뛰어다니다 | verb | to run about
 - 뜨겁다 | adjective | hot (to the touch) | 국이 뜨거워요.
 - 뜨다 | verb | to float; to open (eyes)
 - 뜯다 | verb | to tear open

@@ -1,5 +1,6 @@
 - 가게 | noun | shop | 가게가 문을 열었어요.
 - 가격 | noun | price | 가격이 비싸요.
+- 가구 | noun | furniture; household
 - 가급적 | adverb | if possible
 - 가까이 | adverb | close
 - 가깝다 | adjective | near | 역이 가까워요.
@@ -7,8 +8,11 @@
 - 가능성 | noun | possibility
 - 가능하다 | adjective | possible | 예약 가능해요?
 - 가다 | verb | to go | 학교에 가요.
+- 가라앉다 | verb | to sink, to subside
+- 가로수 | noun | street tree
 - 가르치다 | verb | to teach | 영어를 가르쳐요.
 - 가리다 | verb | to cover; to be picky
+- 가만히 | adverb | still, quietly
 - 가방 | noun | bag | 가방이 무거워요.
 - 가볍다 | adjective | light | 노트북이 가벼워요.
 - 가수 | noun | singer
@@ -23,6 +27,7 @@
 - 가족 | noun | family | 가족이 네 명이에요.
 - 가지 | bound_noun | kind, sort
 - 가지다/갖다 | verb | to have, to hold | 여권을 가지고 있어요.
+- 가짜 | noun | fake
 - 가치 | noun | value
 - 가평 | name | Gapyeong
 - 각 | determiner | each
@@ -32,22 +37,26 @@
 - 간격 | noun | interval
 - 간단하다 | adjective | simple | 방법은 간단해요.
 - 간단히 | adverb | briefly
+- 간담회 | noun | informal meeting
 - 간식 | noun | snack
 - 간신히 | adverb | barely
 - 간호사 | noun | nurse | 언니는 간호사예요.
 - 갈등 | noun | conflict
+- 갈리다 | verb | to be divided
 - 갈비 | noun | ribs
 - 갈아타다 | verb | to transfer | 시청에서 갈아타세요.
 - 감기 | noun | a cold | 감기에 걸렸어요.
 - 감기약 | noun | cold medicine
 - 감기에 걸리다 | expression | to catch a cold | 감기에 걸렸어요.
 - 감동 | noun | being moved
+- 감면 | noun | reduction, exemption
 - 감사 | noun | thanks; audit
 - 감사하다 | verb | to be thankful | 정말 감사해요.
 - 감사합니다 | expression | thank you | 도와주셔서 감사합니다.
 - 감소 | noun | decrease
 - 감정 | noun | emotion
 - 갑자기 | adverb | suddenly | 갑자기 비가 왔어요.
+- 갑작스럽다 | adjective | sudden
 - 값 | noun | price
 - 강 | noun | river | 강을 건너요.
 - 강남 | name | Gangnam (in Seoul)
@@ -55,6 +64,7 @@
 - 강릉 | name | Gangneung
 - 강사 | noun | instructor
 - 강아지 | noun | puppy, dog | 강아지가 귀여워요.
+- 강연 | noun | talk, lecture
 - 강의 | noun | lecture
 - 강의실 | noun | lecture room
 - 강점 | noun | strength
@@ -70,6 +80,7 @@
 - 개발 | noun | development
 - 개발자 | noun | developer
 - 개선 | noun | improvement
+- 개선책 | noun | remedy
 - 개월 | bound_noun | months | 육 개월 배웠어요.
 - 개인 | noun | individual
 - 개편 | noun | reorganisation
@@ -91,15 +102,19 @@
 - 건강 | noun | health | 건강이 최고예요.
 - 건강하다 | adjective | healthy | 모두 건강해요.
 - 건너다 | verb | to cross | 길을 건너세요.
+- 건너뛰다 | verb | to skip
 - 건물 | noun | building | 저 건물이에요.
+- 건물주 | noun | building owner
 - 건의 | noun | suggestion
 - 건조기 | noun | dryer
 - 걷다 | verb | to walk | 공원을 걸어요.
+- 걸 | bound_noun | thing (short for 것을)
 - 걸다 | verb | to hang; to make (a call) | 전화를 걸어요.
 - 걸리다 | verb | to take (time); to catch (an illness) | 한 시간 걸려요.
 - 검사 | noun | inspection, test
 - 검색 | noun | search
 - 검은색 | noun | black
+- 검증 | noun | verification
 - 검진 | noun | check-up
 - 검토 | noun | review
 - 것 같다/거 같다 | expression | it seems, I think | 비가 올 것 같아요.
@@ -107,6 +122,7 @@
 - 겉옷 | noun | outerwear
 - 게다가 | conjunction | besides
 - 게스트하우스 | noun | guesthouse
+- 게시판 | noun | notice board
 - 게임 | noun | game
 - 겨우 | adverb | barely
 - 겨울 | noun | winter | 겨울에 눈이 와요.
@@ -133,6 +149,7 @@
 - 결혼하다 | verb | to marry | 봄에 결혼해요.
 - 겸 | bound_noun | and also
 - 겹치다 | verb | to overlap
+- 경과 | noun | progress, course
 - 경기 | noun | match; economy
 - 경력 | noun | career, experience
 - 경복궁 | name | Gyeongbok Palace
@@ -141,7 +158,9 @@
 - 경영 | noun | management
 - 경영학 | noun | business administration
 - 경우 | noun | case
+- 경유 | noun | going via
 - 경쟁 | noun | competition
+- 경쟁사 | noun | competitor
 - 경제 | noun | economy
 - 경제학 | noun | economics
 - 경주 | name | Gyeongju
@@ -153,21 +172,26 @@
 - 계단 | noun | stairs | 계단으로 가요.
 - 계란 | noun | egg | 계란을 삶아요.
 - 계산 | noun | payment; calculation
+- 계산기 | noun | calculator
 - 계산하다 | verb | to pay; to calculate | 카드로 계산할게요.
 - 계세요 | expression | is (someone) there? please stay (honorific, from 계시다) | 사장님 계세요?
 - 계속 | adverb | continuously | 계속 비가 와요.
 - 계시다 | verb | to be, to stay (honorific) | 사장님 계세요?
 - 계약 | noun | contract
+- 계약금 | noun | down payment
 - 계약서 | noun | written contract
 - 계절 | noun | season | 어느 계절이 좋아요?
+- 계정 | noun | account
 - 계좌 | noun | bank account
 - 계획 | noun | plan | 계획이 있어요?
 - 고개 | noun | head; hill pass
 - 고객 | noun | customer | 고객을 만나요.
+- 고구마 | noun | sweet potato
 - 고기 | noun | meat | 고기를 구워요.
 - 고깃집 | noun | barbecue restaurant
 - 고등학교 | noun | high school
 - 고려 | noun | consideration
+- 고령 | noun | old age
 - 고르다 | verb | to choose | 하나 고르세요.
 - 고맙다 | adjective | thankful | 와 줘서 고마워요.
 - 고민 | noun | worry, dilemma
@@ -177,12 +201,14 @@
 - 고장 | noun | breakdown
 - 고장나다 | verb | to break down
 - 고장이 나다/고장 나다 | expression | to break down | 차가 고장이 났어요.
+- 고정급 | noun | fixed pay
 - 고치다 | verb | to fix | 컴퓨터를 고쳤어요.
 - 고프다 | adjective | hungry | 배가 고파요.
 - 고향 | noun | hometown | 고향이 어디예요?
 - 곤란하다 | adjective | awkward, difficult
 - 곧 | adverb | soon | 곧 도착해요.
 - 골고루 | adverb | evenly
+- 골목 | noun | alley
 - 골프 | noun | golf
 - 곰팡이 | noun | mould
 - 곳 | noun | place | 조용한 곳이에요.
@@ -196,13 +222,12 @@
 - 공동 | noun | joint
 - 공모전 | noun | open contest
 - 공방 | noun | craft workshop
+- 공백 | noun | gap
 - 공복 | noun | empty stomach
 - 공부 | noun | study | 공부가 재미있어요.
 - 공부하다 | verb | to study | 매일 공부해요.
 - 공사 | noun | construction
+- 공사장 | noun | construction site
 - 공손하다 | adjective | polite
 - 공식 | noun | official; formula
 - 공연 | noun | performance
-- 공원 | noun | park | 공원에서 걸어요.
-- 공유 | noun | sharing
-- 공장 | noun | factory

@@ -1,3 +1,6 @@
+- 공원 | noun | park | 공원에서 걸어요.
+- 공유 | noun | sharing
+- 공장 | noun | factory
 - 공정하다 | adjective | fair
 - 공지 | noun | announcement
 - 공책 | noun | notebook | 공책에 써요.
@@ -14,6 +17,7 @@
 - 과정 | noun | process; course
 - 과제 | noun | assignment
 - 과하다 | adjective | excessive
+- 과학 | noun | science
 - 관계 | noun | relationship
 - 관광 | noun | sightseeing
 - 관광객 | noun | tourist
@@ -32,9 +36,11 @@
 - 괜히 | adverb | needlessly
 - 굉장히 | adverb | extremely
 - 교과서 | noun | textbook
+- 교내 | noun | on campus
 - 교수 | noun | professor | 교수님을 뵈러 가요.
 - 교실 | noun | classroom | 교실에 있어요.
 - 교육 | noun | education, training
+- 교육비 | noun | education costs
 - 교재 | noun | teaching material
 - 교체 | noun | replacement
 - 교통 | noun | transport, traffic
@@ -58,8 +64,10 @@
 - 국 | noun | soup | 국이 뜨거워요.
 - 국내 | noun | domestic
 - 국밥 | noun | rice in soup
+- 국수 | noun | noodles
 - 군데 | bound_noun | places
 - 굳이 | adverb | going out of one's way
+- 굶다 | verb | to skip meals
 - 굽다 | verb | to grill, to bake | 고기를 구워요.
 - 궁금하다 | adjective | curious | 결과가 궁금해요.
 - 궁금해하다 | verb | to be curious
@@ -75,6 +83,7 @@
 - 균형 | noun | balance
 - 귤 | noun | mandarin orange
 - 그 | determiner | that, the | 그 사람 알아요?
+- 그걸 | pronoun | that (short for 그것을)
 - 그것/그거 | pronoun | that, it | 그거 주세요.
 - 그곳 | pronoun | that place
 - 그날 | noun | that day
@@ -96,6 +105,7 @@
 - 그런 | determiner | that kind of | 그런 일은 없어요.
 - 그런데 | conjunction | but; by the way | 그런데 어디 가요?
 - 그럼 | conjunction | then; of course | 그럼 같이 가요.
+- 그렇게 | adverb | like that
 - 그렇다 | adjective | so, like that | 네, 그래요.
 - 그렇다면 | conjunction | if so
 - 그렇지만 | conjunction | however | 싸요. 그렇지만 멀어요.
@@ -114,10 +124,13 @@
 - 근데 | conjunction | but; by the way (spoken) | 근데 너 어디야?
 - 근무 | noun | work, duty
 - 근무자 | noun | worker on duty
+- 근본적 | noun | fundamental
+- 근육 | noun | muscle
 - 근처 | noun | nearby | 근처에 살아요.
 - 글 | noun | writing
 - 글쎄/글쎄요 | interjection | well, I'm not sure
 - 글씨 | noun | handwriting
+- 글자 | noun | letter, character
 - 긁다 | verb | to scratch
 - 금방 | adverb | in a moment
 - 금액 | noun | amount of money
@@ -126,6 +139,8 @@
 - 급 | noun | level
 - 급격하다 | adjective | rapid
 - 급식소 | noun | soup kitchen, canteen
+- 급여 | noun | pay
+- 급증 | noun | surge
 - 급하다 | adjective | urgent | 급한 일이 있어요.
 - 긍정적 | noun | positive
 - 기간 | noun | period
@@ -136,6 +151,7 @@
 - 기대 | noun | expectation
 - 기록 | noun | record
 - 기르다 | verb | to raise
+- 기름값 | noun | fuel price
 - 기말 | noun | end of term
 - 기말시험 | noun | final exam
 - 기본 | noun | basics
@@ -146,17 +162,23 @@
 - 기술 | noun | technology, skill
 - 기억 | noun | memory
 - 기억나다 | verb | to come to mind
+- 기억력 | noun | memory
 - 기억하다 | verb | to remember | 저를 기억하세요?
 - 기업 | noun | company
+- 기여 | noun | contribution
+- 기온 | noun | air temperature
 - 기자 | noun | reporter
 - 기존 | noun | existing
 - 기준 | noun | standard
 - 기차 | noun | train | 기차로 가요.
 - 기차표 | noun | train ticket
+- 기초 | noun | basics
+- 기침 | noun | cough
 - 기타 | noun | guitar; others
 - 기한 | noun | time limit
 - 기회 | noun | opportunity
 - 기획 | noun | planning
+- 기후 | noun | climate
 - 긴장 | noun | tension, nerves
 - 길 | noun | road, way | 길을 잃었어요.
 - 길다 | adjective | long | 머리가 길어요.
@@ -167,11 +189,14 @@
 - 김장 | noun | making kimchi for the winter
 - 김치 | noun | kimchi | 김치가 맛있어요.
 - 김치찌개 | noun | kimchi stew
+- 김포공항 | name | Gimpo Airport
+- 깁스 | noun | plaster cast
 - 깊다 | adjective | deep
 - 깊이 | adverb | deeply
 - 까다롭다 | adjective | demanding
 - 까맣다 | adjective | black | 머리가 까매요.
 - 깎다 | verb | to cut; to discount
+- 깎이다 | verb | to be cut
 - 깔끔하다 | adjective | neat
 - 깜빡하다 | verb | to slip one's mind
 - 깜짝 | adverb | with a start

@@ -1,10 +1,14 @@
 - 하나 | numeral | one
+- 하나같이 | adverb | without exception
 - 하나하나 | noun | one by one
 - 하늘 | noun | sky | 하늘이 파래요.
 - 하다 | auxiliary | completes a pattern such as -아야 하다 (must) or -려고 하다 (intend) | 지금 가야 해요.
 - 하다 | verb | to do | 지금 뭐 해요?
+- 하락 | noun | fall
 - 하루 | noun | one day | 하루 쉬어요.
 - 하마터면 | adverb | almost
+- 하숙 | noun | boarding
+- 하숙집 | noun | boarding house
 - 하얗다 | adjective | white | 눈이 하얘요.
 - 하지만 | conjunction | but | 작아요. 하지만 좋아요.
 - 하회마을 | name | Hahoe Folk Village
@@ -23,16 +27,24 @@
 - 한계 | noun | limit
 - 한국 | name | Korea | 한국에 살아요.
 - 한국어 | noun | Korean language | 한국어를 배워요.
+- 한국인 | noun | Korean person
 - 한글 | noun | Hangul
 - 한꺼번에 | adverb | all at once
 - 한두 | determiner | one or two
 - 한라산 | name | Mount Halla
+- 한류 | noun | the Korean Wave
+- 한마디 | noun | a word
 - 한번 | adverb | once, just (try) | 한번 해 보세요.
 - 한복 | noun | hanbok, Korean dress
+- 한산하다 | adjective | uncrowded
+- 한숨 | noun | sigh
 - 한식 | noun | Korean food
 - 한여름 | noun | midsummer
 - 한옥 | noun | traditional Korean house
 - 한의원 | noun | Korean medicine clinic
+- 한자 | noun | Chinese characters
+- 한쪽 | noun | one side
+- 한참 | noun | a long while
 - 한편 | adverb | meanwhile
 - 할머니 | noun | grandmother | 할머니 댁에 가요.
 - 할아버지 | noun | grandfather | 할아버지는 건강하세요.
@@ -43,16 +55,24 @@
 - 합의 | noun | agreement
 - 합치다 | verb | to combine
 - 항공 | noun | aviation
+- 항공권 | noun | plane ticket
 - 항공사 | noun | airline
 - 항공편 | noun | flight
+- 항구 | noun | port
+- 항목 | noun | item
 - 항상 | adverb | always | 항상 바빠요.
 - 항의 | noun | protest
 - 해 | noun | sun; year; harm
 - 해결 | noun | solution
+- 해결책 | noun | solution
 - 해당 | noun | relevant, applicable
+- 해법 | noun | solution
 - 해석 | noun | interpretation
 - 해외 | noun | overseas
+- 해외여행 | noun | trip abroad
 - 해운대 | name | Haeundae (in Busan)
+- 해지 | noun | termination
+- 핵심 | noun | core
 - 햄버거 | noun | hamburger
 - 햇볕 | noun | sunshine
 - 햇빛 | noun | sunlight
@@ -61,8 +81,10 @@
 - 행복하다 | adjective | happy | 지금 행복해요.
 - 행사 | noun | event
 - 행사장 | noun | event venue
+- 향하다 | verb | to head for
 - 허락 | noun | permission
 - 허리 | noun | waist, lower back | 허리가 아파요.
+- 허무하다 | adjective | futile
 - 헌 | determiner | old, worn
 - 헤매다 | verb | to wander
 - 헤어지다 | verb | to part
@@ -72,15 +94,19 @@
 - 현실 | noun | reality
 - 현장 | noun | site, the field
 - 현재 | noun | present
+- 현지 | noun | local place
+- 협동 | noun | cooperation
 - 협력 | noun | cooperation
 - 협상 | noun | negotiation
 - 협의 | noun | consultation
 - 협조 | noun | cooperation
 - 형 | noun | older brother (of a man) | 형이 있어요.
 - 형식 | noun | form
+- 형편 | noun | circumstances
 - 혜택 | noun | benefit
 - 호 | bound_noun | number (of a room)
 - 호떡 | noun | hotteok, a sweet pancake
+- 호불호 | noun | likes and dislikes
 - 호선 | bound_noun | subway line
 - 호스 | noun | hose
 - 호스텔 | noun | hostel
@@ -98,6 +124,7 @@
 - 화나다 | verb | to get angry
 - 화려하다 | adjective | showy, splendid
 - 화면 | noun | screen
+- 화분 | noun | flowerpot
 - 화상 | noun | video (call); burn
 - 화요일 | noun | Tuesday
 - 화장실 | noun | toilet, restroom | 화장실이 어디예요?
@@ -110,16 +137,19 @@
 - 확인하다 | verb | to check | 메일을 확인하세요.
 - 환경 | noun | environment
 - 환급 | noun | refund (of tax)
+- 환기 | noun | ventilation
 - 환불 | noun | refund | 환불하고 싶어요.
 - 환승 | noun | transfer
 - 환영회 | noun | welcome party
 - 환자 | noun | patient
+- 활기 | noun | vitality
 - 활동 | noun | activity
 - 활용 | noun | use
 - 회 | bound_noun | time, session
 - 회 | noun | raw fish
 - 회계 | noun | accounting
 - 회복 | noun | recovery
+- 회비 | noun | membership fee
 - 회사 | noun | company | 회사에 다녀요.
 - 회사원 | noun | office worker | 저는 회사원이에요.
 - 회색 | noun | grey
@@ -147,6 +177,7 @@
 - 휴식 | noun | rest
 - 휴일 | noun | day off
 - 휴지 | noun | tissue
+- 휴직 | noun | leave of absence
 - 휴학 | noun | leave from school
 - 흐르다 | verb | to flow
 - 흐리다 | adjective | cloudy | 날이 흐려요.
@@ -154,8 +185,10 @@
 - 흔하다 | adjective | common
 - 흘리다 | verb | to spill
 - 흠집 | noun | scratch
+- 흥미롭다 | adjective | interesting
 - 희망 | noun | hope
 - 흰색 | noun | white
 - 흰옷 | noun | white clothes
 - 힘 | noun | strength
+- 힘내다 | verb | to cheer up
 - 힘들다 | adjective | hard, tiring | 일이 힘들어요.

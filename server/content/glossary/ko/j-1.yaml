@@ -1,8 +1,10 @@
 - 자 | interjection | well, now
 - 자격 | noun | qualification
 - 자격증 | noun | certificate
+- 자금 | noun | funds
 - 자기 | pronoun | oneself
 - 자기소개 | noun | self-introduction
+- 자기소개서/자소서 | noun | personal statement
 - 자꾸 | adverb | repeatedly
 - 자다 | verb | to sleep | 일찍 자요.
 - 자동차 | noun | car
@@ -20,7 +22,9 @@
 - 자연스럽다 | adjective | natural
 - 자유 | noun | freedom
 - 자유롭다 | adjective | free
+- 자재 | noun | materials
 - 자전거 | noun | bicycle | 자전거를 타요.
+- 자존심 | noun | pride
 - 자주 | adverb | often | 자주 와요.
 - 자체 | noun | itself
 - 작가 | noun | writer
@@ -28,8 +32,10 @@
 - 작다 | adjective | small | 신발이 작아요.
 - 작업 | noun | work, task
 - 작업실 | noun | studio
+- 작정 | noun | intention
 - 작품 | noun | work of art
 - 잔 | noun | cup, glass (counter) | 커피 한 잔 주세요.
+- 잔금 | noun | balance due
 - 잘 | adverb | well | 잘 먹었어요.
 - 잘 먹겠습니다 | expression | thank you for the meal (before eating) | 와, 잘 먹겠습니다!
 - 잘 부탁드립니다 | expression | I look forward to working with you | 앞으로 잘 부탁드립니다.
@@ -49,18 +55,28 @@
 - 장거리 | noun | long distance
 - 장기 | noun | long term
 - 장난감 | noun | toy
+- 장단점 | noun | pros and cons
+- 장마 | noun | rainy season
 - 장미 | noun | rose
 - 장비 | noun | equipment
 - 장사 | noun | trade, business
 - 장소 | noun | place, venue | 장소를 정해요.
 - 장점 | noun | strong point
 - 장학금 | noun | scholarship
+- 잦다 | adjective | frequent
+- 잦아지다 | verb | to become frequent
+- 재고 | noun | stock; reconsideration
+- 재구매 | noun | repeat purchase
+- 재다 | verb | to measure
 - 재료 | noun | ingredient
 - 재미 | noun | fun
 - 재미없다 | adjective | boring | 책이 재미없어요.
 - 재미있다/재밌다 | adjective | fun, interesting | 영화가 재미있어요.
+- 재발 | noun | recurrence
+- 재산 | noun | property
 - 재즈 | noun | jazz
 - 재촉하다 | verb | to urge
+- 재택 | noun | being at home
 - 재택근무 | noun | working from home
 - 쟁점 | noun | point at issue
 - 저 | determiner | that over there | 저 건물이에요.
@@ -70,13 +86,16 @@
 - 저기요 | expression | excuse me (to get attention) | 저기요, 물 좀 주세요.
 - 저녁 | noun | evening; dinner | 저녁에 만나요.
 - 저렴하다 | adjective | inexpensive
+- 저장 | noun | storage, saving
 - 저쪽 | pronoun | that way
+- 저출산 | noun | low birth rate
 - 저희 | pronoun | we, our (humble) | 저희 회사는 작아요.
 - 적 | bound_noun | occasion, experience | 먹은 적이 없어요.
 - 적다 | adjective | few, little | 양이 적어요.
 - 적다 | verb | to write down | 여기 적으세요.
 - 적당하다 | adjective | moderate, suitable
 - 적당히 | adverb | moderately
+- 적성 | noun | aptitude
 - 적어도 | adverb | at least
 - 적용 | noun | application
 - 적응 | noun | adaptation
@@ -90,13 +109,17 @@
 - 전날 | noun | the day before
 - 전달 | noun | delivery, passing on
 - 전략 | noun | strategy
+- 전망 | noun | outlook; view
 - 전문 | noun | speciality
 - 전문가 | noun | expert
+- 전반적 | noun | overall
 - 전부 | noun | all
 - 전산 | noun | computing, IT
 - 전산실 | noun | IT room
 - 전세 | noun | lump-sum lease
 - 전시회 | noun | exhibition
+- 전액 | noun | full amount
+- 전원 | noun | power; everyone
 - 전제 | noun | premise
 - 전주 | name | Jeonju
 - 전체 | noun | whole
@@ -104,11 +127,14 @@
 - 전하다 | verb | to convey
 - 전혀 | adverb | not at all | 전혀 몰랐어요.
 - 전화 | noun | telephone, call | 전화를 받아요.
+- 전화번호 | noun | phone number
 - 전화하다 | verb | to phone | 이따 전화할게요.
 - 전환 | noun | switch
 - 절 | noun | temple; bow
+- 절감 | noun | cutting (costs)
 - 절대 | adverb | never
 - 절반 | noun | half
+- 절정 | noun | peak
 - 절차 | noun | procedure
 - 절충안 | noun | compromise plan
 - 젊다 | adjective | young | 사장님이 젊어요.
@@ -119,9 +145,12 @@
 - 점장 | noun | store manager
 - 점점 | adverb | gradually
 - 접다 | verb | to fold; to give up
+- 접속 | noun | connection
 - 접수 | noun | receipt, registration
+- 접수증 | noun | receipt slip
 - 접종 | noun | vaccination
 - 젓가락 | noun | chopsticks | 젓가락을 써요.
+- 정기 | noun | regular
 - 정도 | noun | degree; about | 한 시간 정도 걸려요.
 - 정류장 | noun | bus stop | 정류장이 어디예요?
 - 정리 | noun | tidying; summary
@@ -130,8 +159,10 @@
 - 정보 | noun | information
 - 정부 | noun | government
 - 정상 | noun | summit; normal
+- 정원 | noun | garden; quota
 - 정작 | noun | actually
 - 정장 | noun | suit
+- 정전 | noun | power cut
 - 정중하다 | adjective | courteous
 - 정중히 | adverb | courteously
 - 정책 | noun | policy
@@ -147,4 +178,5 @@
 - 제발 | adverb | please
 - 제시 | noun | presenting
 - 제안 | noun | proposal
+- 제안서 | noun | written proposal
 - 제안하다 | verb | to suggest | 새 방법을 제안했어요.

@@ -1,3 +1,4 @@
+- 제외 | noun | exclusion
 - 제일 | adverb | most | 이게 제일 싸요.
 - 제주/제주도 | name | Jeju
 - 제출 | noun | submission
@@ -9,22 +10,27 @@
 - 조교 | noun | teaching assistant
 - 조금 | adverb | a little | 조금 매워요.
 - 조사 | noun | survey, research
+- 조식 | noun | breakfast
 - 조심스럽다 | adjective | cautious
 - 조심하다 | verb | to be careful | 감기 조심하세요.
 - 조언 | noun | advice
 - 조용하다 | adjective | quiet | 동네가 조용해요.
 - 조용히 | adverb | quietly
+- 조원 | noun | group member
 - 조율 | noun | coordination
+- 조장 | noun | group leader
 - 조정 | noun | adjustment
 - 조직 | noun | organisation
 - 조치 | noun | measure
 - 조카 | noun | niece, nephew
 - 존댓말 | noun | polite speech | 존댓말로 말해요.
 - 존중 | noun | respect
+- 졸다 | verb | to doze
 - 졸업 | noun | graduation
 - 졸업하다 | verb | to graduate | 작년에 졸업했어요.
 - 좀 | adverb | a little; please | 좀 비싸요.
 - 좁다 | adjective | narrow, cramped | 길이 좁아요.
+- 좁히다 | verb | to narrow
 - 종류 | noun | kind, type
 - 종이 | noun | paper | 종이 한 장 주세요.
 - 종이컵 | noun | paper cup
@@ -36,9 +42,13 @@
 - 죄송하다 | adjective | sorry (polite) | 늦어서 죄송해요.
 - 죄송합니다 | expression | I'm sorry (formal) | 늦어서 죄송합니다.
 - 주 | noun | week | 다음 주에 봐요.
+- 주가 | noun | share price
+- 주거 | noun | housing
 - 주고받다 | verb | to exchange
 - 주다 | auxiliary | to do for someone (after -아/-어) | 도와 주세요.
 - 주다 | verb | to give | 물 좀 주세요.
+- 주되다 | adjective | main
+- 주된 | determiner | main
 - 주로 | adverb | mainly
 - 주말 | noun | weekend | 주말에 뭐 해요?
 - 주무시다 | verb | to sleep (honorific) | 안녕히 주무세요.
@@ -51,6 +61,8 @@
 - 주변 | noun | surroundings
 - 주소 | noun | address | 주소를 알려 주세요.
 - 주스 | noun | juice
+- 주식 | noun | shares
+- 주요 | noun | main
 - 주의 | noun | caution
 - 주인 | noun | owner | 가게 주인이에요.
 - 주인공 | noun | main character
@@ -58,7 +70,10 @@
 - 주장 | noun | claim
 - 주제 | noun | topic
 - 주차 | noun | parking
+- 주차난 | noun | parking shortage
 - 주차장 | noun | car park
+- 주택 | noun | housing
+- 주택가 | noun | residential area
 - 죽다 | verb | to die | 꽃이 죽었어요.
 - 준비 | noun | preparation
 - 준비하다 | verb | to prepare | 저녁을 준비해요.
@@ -70,10 +85,12 @@
 - 줍다 | verb | to pick up
 - 중 | bound_noun | during; among | 회의 중이에요.
 - 중간 | noun | middle
+- 중개인 | noun | broker
 - 중고 | noun | second-hand
 - 중국 | name | China
 - 중국어 | noun | Chinese language
 - 중단 | noun | suspension
+- 중순 | noun | middle of the month
 - 중심 | noun | centre
 - 중요하다 | adjective | important | 건강이 중요해요.
 - 중학교 | noun | middle school
@@ -82,11 +99,13 @@
 - 즐겁다 | adjective | enjoyable | 여행이 즐거웠어요.
 - 즐기다 | verb | to enjoy
 - 증가 | noun | increase
+- 증거 | noun | evidence
 - 증상 | noun | symptom
 - 지 | bound_noun | time since
 - 지각 | noun | lateness
 - 지갑 | noun | wallet | 지갑을 찾았어요.
 - 지금 | noun | now | 지금 몇 시예요?
+- 지긋지긋하다 | adjective | sick and tired
 - 지나가다 | verb | to pass by
 - 지나다 | verb | to pass | 일 년이 지났어요.
 - 지나치다 | adjective | excessive
@@ -94,12 +113,17 @@
 - 지난번 | noun | last time
 - 지난주 | noun | last week | 지난주에 이사했어요.
 - 지내다 | verb | to get along, to spend time | 잘 지냈어요?
+- 지능 | noun | intelligence
 - 지다 | auxiliary | to become | 날씨가 좋아졌어요.
 - 지다 | verb | to lose; to bear | 경기에서 졌어요.
 - 지도 | noun | map; guidance | 지도를 봐요.
 - 지루하다 | adjective | boring
 - 지르다 | verb | to shout
+- 지리산 | name | Mount Jiri
+- 지방 | noun | provinces; fat
+- 지사 | noun | branch office
 - 지시 | noun | instruction
+- 지어내다 | verb | to make up
 - 지역 | noun | region
 - 지연 | noun | delay
 - 지우다 | verb | to erase
@@ -107,6 +131,7 @@
 - 지원금 | noun | grant
 - 지원자 | noun | applicant
 - 지원하다 | verb | to apply; to support | 회사에 지원했어요.
+- 지장 | noun | hindrance
 - 지적 | noun | pointing out
 - 지점 | noun | branch; point
 - 지치다 | verb | to be worn out
@@ -122,16 +147,20 @@
 - 직장 | noun | workplace
 - 직장인 | noun | office worker
 - 직접 | adverb | in person, oneself | 직접 만들었어요.
+- 직항 | noun | direct flight
 - 진로 | noun | career path
 - 진료 | noun | medical treatment
 - 진심 | noun | sincerity
+- 진작 | adverb | earlier
 - 진짜 | adverb | really; real | 진짜 맛있어요.
+- 진통제 | noun | painkiller
 - 진행 | noun | progress
 - 진흙 | noun | mud
 - 질 | noun | quality
 - 질문 | noun | question | 질문이 있어요.
 - 짐 | noun | luggage | 짐이 많아요.
 - 집 | noun | house, home | 집에 가요.
+- 집값 | noun | house prices
 - 집들이 | noun | housewarming
 - 집주인 | noun | landlord
 - 집중 | noun | concentration
@@ -140,10 +169,14 @@
 - 짚다 | verb | to point out
 - 짜다 | adjective | salty | 찌개가 짜요.
 - 짜다 | verb | to draw up; to squeeze
+- 짜증 | noun | annoyance
 - 짧다 | adjective | short | 치마가 짧아요.
 - 짬뽕 | noun | spicy seafood noodles
 - 쪽 | bound_noun | side, direction; page | 어느 쪽이에요?
+- 쫓기다 | verb | to be chased, to be pressed
 - 쬐다 | verb | to bask in
 - 찌개 | noun | stew | 찌개를 끓여요.
+- 찌그러지다 | verb | to be dented
 - 찍다 | verb | to take (a photo); to dip | 사진을 찍어요.
+- 찍히다 | verb | to be photographed; to be dented
 - 찜질방 | noun | Korean sauna

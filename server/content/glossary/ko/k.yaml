@@ -1,10 +1,12 @@
 - 카드 | noun | card | 카드 돼요?
+- 카메라 | noun | camera
 - 카페 | noun | café | 카페에서 만나요.
 - 칼국수 | noun | knife-cut noodles
 - 캐나다 | name | Canada
 - 캔 | noun | can
 - 캠프 | noun | camp
 - 캠핑장 | noun | campsite
+- 커지다 | verb | to grow bigger
 - 커튼 | noun | curtain
 - 커피 | noun | coffee | 커피를 마셔요.
 - 컴퓨터 | noun | computer | 컴퓨터를 켜요.
@@ -16,11 +18,15 @@
 - 켜다 | verb | to turn on | 불을 켜요.
 - 켤레 | bound_noun | pair (of shoes)
 - 코 | noun | nose | 코가 막혔어요.
+- 코드 | noun | code
+- 코딩 | noun | coding
 - 코미디 | noun | comedy
 - 코트 | noun | coat
 - 콘서트 | noun | concert
+- 콘텐츠 | noun | content
 - 콜라 | noun | cola
 - 쿠키 | noun | cookie
+- 쿠폰 | noun | coupon
 - 크기 | noun | size
 - 크다 | adjective | big; tall | 방이 커요.
 - 크리스마스 | name | Christmas

@@ -1,4 +1,5 @@
 - 마감 | noun | deadline; closing
+- 마당 | noun | yard
 - 마땅하다 | adjective | proper
 - 마련 | noun | arranging
 - 마르다 | verb | to dry; to be thirsty; to be thin
@@ -8,6 +9,7 @@
 - 마시다 | verb | to drink | 물을 마셔요.
 - 마을 | noun | village
 - 마음 | noun | heart, mind | 마음이 편해요.
+- 마음대로 | adverb | as one likes
 - 마음에 들다 | expression | to like, to be to one's liking | 이 옷이 마음에 들어요.
 - 마이크 | noun | microphone
 - 마지막 | noun | last | 마지막 버스예요.
@@ -19,6 +21,7 @@
 - 마포 | name | Mapo (in Seoul)
 - 마흔 | numeral | forty
 - 막 | adverb | just; wildly
+- 막내 | noun | the youngest
 - 막다 | verb | to block
 - 막상 | adverb | when it comes to it
 - 막차 | noun | last bus or train
@@ -31,6 +34,7 @@
 - 만족 | noun | satisfaction
 - 만지다 | verb | to touch
 - 만큼 | bound_noun | as much as
+- 만회 | noun | making up for
 - 많다 | adjective | many, much | 사람이 많아요.
 - 많이 | adverb | a lot | 많이 먹었어요.
 - 말 | noun | words, speech; end; horse | 말이 빨라요.
@@ -46,24 +50,32 @@
 - 맛없다 | adjective | not tasty | 이 빵은 맛없어요.
 - 맛있다 | adjective | delicious | 정말 맛있어요.
 - 망설이다 | verb | to hesitate
+- 망치다 | verb | to ruin
 - 맞다 | verb | to be right; to fit; to be hit | 네, 맞아요.
+- 맞서다 | verb | to confront
 - 맞추다 | verb | to match, to adjust
 - 맡기다 | verb | to leave with, to entrust | 짐을 맡길게요.
 - 맡다 | verb | to take charge of | 발표를 맡았어요.
 - 매년 | noun | every year
 - 매니저 | noun | manager
 - 매달 | noun | every month
+- 매달리다 | verb | to cling to
 - 매력 | noun | charm
+- 매물 | noun | property for sale
 - 매번 | adverb | every time
 - 매우 | adverb | very | 매우 중요합니다.
 - 매일 | adverb | every day | 매일 운동해요.
 - 매장 | noun | store
 - 매주 | adverb | every week | 매주 만나요.
 - 매출 | noun | sales revenue
+- 매표소 | noun | ticket office
+- 맥락 | noun | context
 - 맥주 | noun | beer | 맥주 한 병 주세요.
 - 맨 | determiner | the very
 - 맵다 | adjective | spicy | 김치가 매워요.
+- 머그잔 | noun | mug
 - 머리 | noun | head; hair | 머리가 아파요.
+- 머릿속 | noun | one's mind
 - 머무르다/머물다 | verb | to stay
 - 먹다 | verb | to eat | 밥을 먹어요.
 - 먼저 | adverb | first | 먼저 가세요.
@@ -71,6 +83,7 @@
 - 멀리 | adverb | far
 - 멀미 | noun | motion sickness
 - 멀미약 | noun | travel-sickness medicine
+- 멀쩡하다 | adjective | intact
 - 멈추다 | verb | to stop | 기계가 멈췄어요.
 - 멋있다 | adjective | stylish, cool | 옷이 멋있어요.
 - 멋지다 | adjective | wonderful
@@ -78,8 +91,10 @@
 - 메모 | noun | note
 - 메시지 | noun | message
 - 멕시코 | name | Mexico
+- 멘토 | noun | mentor
 - 며칠 | noun | what date; a few days | 오늘 며칠이에요?
 - 면 | noun | side, aspect; noodles
+- 면담 | noun | one-to-one meeting
 - 면접 | noun | job interview | 면접을 봐요.
 - 면접관 | noun | interviewer
 - 면허 | noun | licence
@@ -88,6 +103,7 @@
 - 명절 | noun | traditional holiday
 - 명확하다 | adjective | clear
 - 몇 | determiner | how many; a few | 몇 시예요?
+- 모국어 | noun | mother tongue
 - 모금 | noun | fundraising; sip
 - 모니터 | noun | monitor
 - 모두 | adverb | all, everyone | 모두 왔어요.
@@ -102,6 +118,7 @@
 - 모이다 | verb | to gather | 한 시에 모여요.
 - 모임 | noun | gathering
 - 모자 | noun | hat | 모자를 써요.
+- 모자라다 | verb | to fall short
 - 모집 | noun | recruitment
 - 목 | noun | neck, throat | 목이 아파요.
 - 목소리 | noun | voice
@@ -109,6 +126,7 @@
 - 목이 마르다 | expression | to be thirsty | 목이 말라요.
 - 목적 | noun | purpose
 - 목적지 | noun | destination
+- 목차 | noun | table of contents
 - 목표 | noun | goal
 - 몰리다 | verb | to crowd; to be driven
 - 몸 | noun | body | 몸이 안 좋아요.
@@ -123,25 +141,34 @@
 - 무리 | noun | strain; too much
 - 무리하다 | adjective | unreasonable; to overdo
 - 무사히 | adverb | safely
+- 무산 | noun | falling through
+- 무상 | noun | free of charge
 - 무섭다 | adjective | scary; scared | 개가 무서워요.
 - 무슨 | determiner | what, what kind of | 무슨 일이에요?
+- 무심하다 | adjective | indifferent
 - 무엇 | pronoun | what | 무엇을 드릴까요?
 - 무역 | noun | trade
+- 무인 | noun | unstaffed
 - 무조건 | adverb | unconditionally
 - 무척 | adverb | very
 - 묵다 | verb | to stay (overnight)
 - 묶다 | verb | to tie
+- 묶이다 | verb | to be tied up
 - 문 | noun | door | 문을 닫으세요.
 - 문법 | noun | grammar
+- 문서 | noun | document
 - 문의 | noun | enquiry
 - 문자 | noun | text message | 문자를 보내요.
 - 문장 | noun | sentence
 - 문제 | noun | problem; question | 문제가 생겼어요.
+- 문제점 | noun | problem
+- 문학 | noun | literature
 - 문화 | noun | culture | 한국 문화를 배워요.
 - 묻다 | verb | to ask; to stain | 길을 물었어요.
 - 물 | noun | water | 물 좀 주세요.
 - 물건 | noun | thing, goods | 물건이 많아요.
 - 물냉면 | noun | cold noodles in broth
+- 물량 | noun | volume of goods
 - 물론 | adverb | of course | 물론 가야죠.
 - 물류 | noun | logistics
 - 물어보다 | verb | to ask | 직원에게 물어보세요.
@@ -160,7 +187,10 @@
 - 미팅 | noun | meeting
 - 민박 | noun | guesthouse
 - 민속촌 | noun | folk village
+- 민원 | noun | civil complaint
 - 믿다 | verb | to believe, to trust | 저를 믿으세요.
 - 밀다 | verb | to push
+- 밀려나다 | verb | to be pushed out
 - 밀리다 | verb | to be pushed back; to pile up
 - 및 | conjunction | and (formal)
+- 밑 | noun | bottom, under

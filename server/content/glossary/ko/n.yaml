@@ -7,6 +7,7 @@
 - 나름 | bound_noun | in one's own way
 - 나머지 | noun | the rest
 - 나무 | noun | tree, wood | 나무가 많아요.
+- 나빠지다 | verb | to get worse
 - 나쁘다 | adjective | bad | 기분이 나빠요.
 - 나서다 | verb | to step forward
 - 나아지다 | verb | to improve
@@ -14,8 +15,11 @@
 - 나이 | noun | age | 나이가 같아요.
 - 나중 | noun | later | 나중에 봐요.
 - 나타나다 | verb | to appear
+- 나흘 | noun | four days
+- 낙제 | noun | failing
 - 난방비 | noun | heating bill
 - 날 | noun | day | 좋은 날이에요.
+- 날리다 | verb | to lose; to fly
 - 날씨 | noun | weather | 날씨가 좋아요.
 - 날짜 | noun | date | 날짜를 정해요.
 - 남 | noun | other people
@@ -23,13 +27,16 @@
 - 남다 | verb | to remain | 음식이 남았어요.
 - 남동생 | noun | younger brother
 - 남산 | name | Namsan (a hill in Seoul)
+- 남성 | noun | man
 - 남이섬 | name | Nami Island
 - 남자 | noun | man | 저 남자는 누구예요?
 - 남편 | noun | husband | 제 남편이에요.
 - 납기 | noun | delivery date
+- 납득 | noun | being convinced
 - 납품 | noun | supply of goods
 - 낫다 | adjective | better
 - 낫다 | verb | to get better; to be better | 감기가 나았어요.
+- 낭비 | noun | waste
 - 낮 | noun | daytime | 낮에는 더워요.
 - 낮다 | adjective | low | 의자가 낮아요.
 - 낮추다 | verb | to lower
@@ -45,6 +52,7 @@
 - 내리다 | verb | to get off; to fall; to lower | 여기서 내려요.
 - 내복 | noun | thermal underwear
 - 내부 | noun | inside
+- 내뿜다 | verb | to emit
 - 내용 | noun | content
 - 내일 | noun | tomorrow | 내일 만나요.
 - 냄새 | noun | smell | 냄새가 좋아요.
@@ -55,6 +63,7 @@
 - 너무나 | adverb | so very
 - 너희 | pronoun | you all (casual)
 - 넉넉하다 | adjective | ample
+- 널리 | adverb | widely
 - 넓다 | adjective | wide, spacious | 거실이 넓어요.
 - 넓히다 | verb | to widen
 - 넘기다 | verb | to hand over; to pass
@@ -77,6 +86,7 @@
 - 노트북 | noun | laptop | 노트북을 가져와요.
 - 녹음하다 | verb | to record
 - 녹차 | noun | green tea
+- 논란 | noun | controversy
 - 논문 | noun | thesis, paper
 - 논의 | noun | discussion
 - 놀다 | verb | to play, to hang out | 친구하고 놀아요.
@@ -85,6 +95,8 @@
 - 놀이 | noun | play, game
 - 놀이터 | noun | playground
 - 농구 | noun | basketball
+- 농담 | noun | joke
+- 농사 | noun | farming
 - 농장 | noun | farm
 - 높다 | adjective | high | 산이 높아요.
 - 높이다 | verb | to raise
@@ -98,7 +110,9 @@
 - 눈높이 | noun | eye level
 - 눈물 | noun | tears
 - 눈에 띄다 | expression | to stand out | 빨간색이 눈에 띄어요.
+- 눈치 | noun | sense of others' feelings
 - 눕다 | verb | to lie down | 침대에 누워요.
+- 뉘앙스 | noun | nuance
 - 뉴스 | noun | news
 - 뉴질랜드 | name | New Zealand
 - 느끼다 | verb | to feel | 차이를 느꼈어요.
@@ -111,5 +125,6 @@
 - 능력 | noun | ability
 - 늦다 | verb | to be late | 늦어서 미안해요.
 - 늦어지다 | verb | to be delayed
+- 늦잠 | noun | oversleeping
 - 늦추다 | verb | to delay
 - 님 | bound_noun | Mr, Ms (honorific)

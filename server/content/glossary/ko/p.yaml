@@ -1,14 +1,17 @@
 - 파다 | verb | to dig
 - 파란색 | noun | blue
 - 파랗다 | adjective | blue | 하늘이 파래요.
+- 파손 | noun | damage
 - 파스 | noun | pain-relief patch
 - 파스타 | noun | pasta
 - 파악 | noun | grasp
+- 파업 | noun | strike
 - 파일 | noun | file
 - 파출소 | noun | police box
 - 파티 | noun | party
 - 판단 | noun | judgement
 - 판매 | noun | sales
+- 판매자 | noun | seller
 - 팔 | noun | arm | 팔을 다쳤어요.
 - 팔 | numeral | eight (Sino-Korean)
 - 팔다 | verb | to sell | 우산 팔아요?
@@ -17,7 +20,11 @@
 - 팔천 | numeral | eight thousand
 - 팝콘 | noun | popcorn
 - 팟캐스트 | noun | podcast
+- 패키지 | noun | package
+- 패키지여행 | noun | package tour
+- 팬 | noun | fan
 - 퍼센트 | bound_noun | percent
+- 퍼지다 | verb | to spread
 - 펜 | noun | pen
 - 펜션 | noun | holiday cottage
 - 편 | bound_noun | side; tendency; counter for films
@@ -28,6 +35,7 @@
 - 편집장 | noun | chief editor
 - 편찮다 | adjective | ill (honorific)
 - 편하다 | adjective | comfortable, easy | 신발이 편해요.
+- 평 | bound_noun | pyeong, about 3.3 square metres
 - 평가 | noun | evaluation
 - 평균 | noun | average
 - 평생 | noun | lifetime
@@ -35,19 +43,27 @@
 - 평일 | noun | weekday | 평일에는 바빠요.
 - 평점 | noun | rating
 - 평평하다 | adjective | flat
+- 폐쇄 | noun | closure
+- 폐업 | noun | closing a business
+- 폐지 | noun | abolition
 - 포기 | noun | giving up
 - 포스터 | noun | poster
 - 포장 | noun | packaging; takeaway
 - 포토샵 | name | Photoshop
 - 포함 | noun | inclusion
+- 폭염 | noun | heatwave
 - 폴더 | noun | folder
 - 표 | noun | ticket; table | 표를 샀어요.
+- 표절 | noun | plagiarism
 - 표지 | noun | cover
 - 표현 | noun | expression
+- 푸다 | verb | to scoop
+- 푸르다 | adjective | blue, green
 - 푹 | adverb | deeply, soundly
 - 풀다 | verb | to solve; to untie
 - 풀리다 | verb | to be resolved
 - 품질 | noun | quality
+- 풍경 | noun | scenery
 - 프랑스 | name | France
 - 프런트 | noun | front desk
 - 프로그래머 | noun | programmer
@@ -56,6 +72,7 @@
 - 프린터 | noun | printer
 - 피곤하다 | adjective | tired | 오늘 피곤해요.
 - 피다 | verb | to bloom
+- 피부 | noun | skin
 - 피시방 | noun | internet café
 - 피아노 | noun | piano
 - 피우다 | verb | to smoke | 담배를 안 피워요.
@@ -65,3 +82,4 @@
 - 필수 | noun | a must
 - 필요 | noun | need
 - 필요하다 | adjective | necessary, needed | 여권이 필요해요.
+- 핑계 | noun | excuse

@@ -13,17 +13,21 @@
 - 사료 | noun | pet food
 - 사무실 | noun | office | 사무실에 있어요.
 - 사서 | noun | librarian
+- 사소하다 | adjective | trivial
 - 사실 | noun | fact; actually
 - 사실상 | adverb | in effect
 - 사십 | numeral | forty (Sino-Korean)
 - 사업 | noun | business
 - 사용 | noun | use
 - 사용법 | noun | how to use
+- 사용자 | noun | user
 - 사용하다 | verb | to use | 이거 사용해도 돼요?
 - 사원 | noun | employee
 - 사월 | noun | April
+- 사은품 | noun | free gift
 - 사이 | noun | between; relationship | 사이가 좋아요.
 - 사이즈 | noun | size
+- 사이트 | noun | website
 - 사장 | noun | company president, owner | 사장님 계세요?
 - 사전 | noun | dictionary; in advance | 사전을 찾아요.
 - 사정 | noun | circumstances
@@ -32,6 +36,8 @@
 - 사탕 | noun | sweet, candy
 - 사항 | noun | matter, item
 - 사회 | noun | society
+- 사후 | noun | after the fact
+- 사흘 | noun | three days
 - 삭제 | noun | deletion
 - 산 | noun | mountain | 산에 가요.
 - 산책 | noun | walk
@@ -39,6 +45,7 @@
 - 살 | bound_noun | years of age | 스무 살이에요.
 - 살다 | verb | to live | 서울에 살아요.
 - 살리다 | verb | to save; to make use of
+- 살아나다 | verb | to revive
 - 살짝 | adverb | slightly
 - 살펴보다 | verb | to examine
 - 살피다 | verb | to look closely
@@ -47,18 +54,24 @@
 - 삼겹살 | noun | pork belly
 - 삼다 | verb | to take as
 - 삼만 | numeral | thirty thousand
+- 삼백 | numeral | three hundred
 - 삼십 | numeral | thirty (Sino-Korean)
 - 삼월 | noun | March
 - 상 | noun | prize; table
+- 상가 | noun | shopping arcade
+- 상관없이 | adverb | regardless
+- 상권 | noun | commercial district
 - 상담 | noun | consultation
 - 상담원 | noun | counsellor, agent
 - 상당히 | adverb | considerably
 - 상대 | noun | the other party
 - 상대방 | noun | the other person
 - 상사 | noun | boss
+- 상승 | noun | rise
 - 상의 | noun | consultation
 - 상인 | noun | merchant
 - 상자 | noun | box | 상자를 열어요.
+- 상처 | noun | wound
 - 상태 | noun | condition
 - 상품 | noun | product
 - 상하다 | verb | to go bad; to be hurt
@@ -76,6 +89,7 @@
 - 색상 | noun | colour
 - 샌들 | noun | sandals
 - 생각 | noun | thought | 좋은 생각이에요.
+- 생각나다 | verb | to come to mind
 - 생각하다 | verb | to think | 저도 그렇게 생각해요.
 - 생기다 | verb | to come about; to look | 문제가 생겼어요.
 - 생선 | noun | fish (as food) | 생선을 좋아해요.
@@ -89,12 +103,18 @@
 - 서로 | adverb | each other | 서로 도와요.
 - 서류 | noun | document | 서류를 내요.
 - 서른 | numeral | thirty
+- 서리 | noun | frost
+- 서민 | noun | ordinary people
+- 서버 | noun | server
 - 서비스 | noun | service; free extra
+- 서빙 | noun | waiting tables
 - 서예 | noun | calligraphy
 - 서운하다 | adjective | hurt, let down
 - 서울 | name | Seoul
 - 서울역 | name | Seoul Station
 - 서점 | noun | bookshop
+- 서툴다 | adjective | unskilled
+- 석 | bound_noun | seat
 - 섞다 | verb | to mix
 - 선물 | noun | gift | 선물을 받았어요.
 - 선반 | noun | shelf
@@ -106,34 +126,47 @@
 - 선택지 | noun | option
 - 선호 | noun | preference
 - 설거지 | noun | washing-up
+- 설계 | noun | design
 - 설날 | name | Lunar New Year's Day
 - 설득 | noun | persuasion
 - 설령 | adverb | even if
+- 설립 | noun | founding
+- 설마 | adverb | surely not
 - 설명 | noun | explanation
+- 설명서 | noun | manual
 - 설명하다 | verb | to explain | 다시 설명해 주세요.
+- 설명회 | noun | briefing
 - 설문 | noun | survey
 - 설악산 | name | Mount Seorak
 - 설치 | noun | installation
+- 설치다 | verb | to sleep badly
 - 설탕 | noun | sugar | 설탕은 빼 주세요.
 - 섬 | noun | island
 - 섭섭하다 | adjective | sorry, disappointed
 - 성격 | noun | personality
 - 성공 | noun | success
 - 성과 | noun | achievement
+- 성과급 | noun | performance pay
+- 성급하다 | adjective | hasty
 - 성실하다 | adjective | diligent
 - 성장 | noun | growth
 - 성적 | noun | grades
 - 성함 | noun | name (honorific) | 성함이 어떻게 되세요?
 - 세 | bound_noun | years of age
 - 세 | determiner | three (before a counter) | 세 시에 만나요.
+- 세계 | noun | world
+- 세계적 | noun | worldwide
 - 세금 | noun | tax
 - 세대 | noun | generation; household
 - 세상 | noun | world
 - 세우다 | verb | to stop (a car); to set up
+- 세종 | name | Sejong (the king, or the city)
 - 세탁기 | noun | washing machine
 - 세탁소 | noun | dry cleaner's
 - 세탁실 | noun | laundry room
+- 세포 | noun | cell
 - 센터 | noun | centre
+- 셈 | bound_noun | so to speak; plan
 - 셋 | numeral | three
 - 셋째 | numeral | third
 - 셔츠 | noun | shirt
@@ -142,9 +175,13 @@
 - 소개팅 | noun | blind date
 - 소개하다 | verb | to introduce | 친구를 소개할게요.
 - 소고기 | noun | beef
+- 소규모 | noun | small scale
 - 소금 | noun | salt | 소금을 넣어요.
 - 소리 | noun | sound | 소리가 커요.
+- 소매 | noun | sleeve; retail
+- 소비 | noun | consumption
 - 소비자 | noun | consumer
+- 소설 | noun | novel
 - 소식 | noun | news
 - 소용없다 | adjective | useless
 - 소음 | noun | noise
@@ -153,10 +190,9 @@
 - 소중하다 | adjective | precious
 - 소통 | noun | communication
 - 소풍 | noun | picnic
+- 소홀히 | adverb | carelessly
 - 소화기 | noun | fire extinguisher
 - 속 | noun | inside
 - 속도 | noun | speed
 - 속상하다 | adjective | upset
-- 속초 | name | Sokcho
-- 손 | noun | hand | 손을 씻으세요.
-- 손가락 | noun | finger
+- 속이다 | verb | to deceive

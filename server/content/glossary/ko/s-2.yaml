@@ -1,11 +1,20 @@
+- 속초 | name | Sokcho
+- 손 | noun | hand | 손을 씻으세요.
+- 손가락 | noun | finger
 - 손님 | noun | customer, guest | 손님이 왔어요.
+- 손목 | noun | wrist
+- 손보다 | verb | to touch up
+- 손상 | noun | damage
 - 손실 | noun | loss
 - 손짓 | noun | gesture
 - 손해 | noun | damage, loss
 - 솔직하다 | adjective | frank
 - 솔직히 | adverb | frankly
 - 송구하다 | adjective | very sorry (formal)
+- 송별회 | noun | farewell party
 - 송이 | bound_noun | counter for flowers
+- 송편 | noun | half-moon rice cake
+- 쇠퇴 | noun | decline
 - 쇼핑 | noun | shopping
 - 수 | bound_noun | way, possibility (in -ㄹ 수 있다) | 할 수 있어요.
 - 수 없다 | expression | cannot | 오늘은 갈 수 없어요.
@@ -13,31 +22,41 @@
 - 수강 | noun | taking a course
 - 수건 | noun | towel | 수건 좀 주세요.
 - 수고하다 | verb | to work hard, to take trouble | 수고하셨습니다.
+- 수다 | noun | chatter
 - 수단 | noun | means
 - 수량 | noun | quantity
 - 수료 | noun | completing a course
+- 수료식 | noun | completion ceremony
 - 수리 | noun | repair
 - 수리비 | noun | repair cost
+- 수면 | noun | sleep
 - 수박 | noun | watermelon
 - 수수료 | noun | fee
+- 수십 | determiner | dozens of
 - 수업 | noun | class, lesson | 수업이 있어요.
 - 수영 | noun | swimming | 수영을 배워요.
+- 수영장 | noun | swimming pool
 - 수요 | noun | demand
 - 수요일 | noun | Wednesday
 - 수원 | name | Suwon
 - 수익 | noun | profit
+- 수입 | noun | income; import
 - 수정 | noun | revision
 - 수준 | noun | level
+- 수출 | noun | export
 - 수치 | noun | figure
 - 수학 | noun | mathematics
+- 수확 | noun | harvest
 - 숙박 | noun | lodging
 - 숙박비 | noun | room charge
 - 숙소 | noun | accommodation | 숙소가 깨끗해요.
 - 숙이다 | verb | to bow (the head)
 - 숙제 | noun | homework | 숙제를 해요.
 - 순간 | noun | moment
+- 순두부 | noun | soft tofu
 - 순서 | noun | order
 - 순하다 | adjective | mild
+- 순환 | noun | circulation, rotation
 - 숟가락 | noun | spoon | 숟가락 주세요.
 - 술 | noun | alcohol | 술은 안 마셔요.
 - 숨 | noun | breath
@@ -52,6 +71,7 @@
 - 스무 | determiner | twenty (before a counter)
 - 스물 | numeral | twenty
 - 스스로 | adverb | by oneself
+- 스승 | noun | teacher, mentor
 - 스웨터 | noun | sweater
 - 스키 | noun | skiing
 - 스터디 | noun | study group
@@ -74,21 +94,27 @@
 - 시계 | noun | clock, watch | 시계를 봐요.
 - 시골 | noun | countryside
 - 시급 | noun | hourly pay
+- 시급하다 | adjective | urgent
 - 시기 | noun | period, timing
 - 시끄럽다 | adjective | noisy | 밖이 시끄러워요.
 - 시내 | noun | city centre
+- 시달리다 | verb | to suffer from
 - 시대 | noun | era
 - 시도 | noun | attempt
+- 시리다 | adjective | aching with cold
+- 시민 | noun | citizen
 - 시범 | noun | trial; demonstration
 - 시선 | noun | gaze
 - 시설 | noun | facility
 - 시스템 | noun | system
 - 시안 | noun | draft design
+- 시야 | noun | perspective
 - 시원하다 | adjective | cool, refreshing | 바람이 시원해요.
 - 시월 | noun | October
 - 시작 | noun | start
 - 시작하다 | verb | to start | 수업을 시작해요.
 - 시장 | noun | market | 시장에 가요.
+- 시절 | noun | days, period
 - 시점 | noun | point in time
 - 시차 | noun | time difference
 - 시청 | noun | city hall
@@ -97,6 +123,8 @@
 - 시험 | noun | exam | 시험을 봐요.
 - 시험장 | noun | exam venue
 - 식 | bound_noun | way, style
+- 식다 | verb | to cool down
+- 식단 | noun | diet
 - 식당 | noun | restaurant | 식당에서 먹어요.
 - 식비 | noun | food costs
 - 식빵 | noun | sliced bread
@@ -109,6 +137,7 @@
 - 신다 | verb | to wear (shoes, socks) | 운동화를 신어요.
 - 신뢰 | noun | trust
 - 신문 | noun | newspaper
+- 신문지 | noun | newspaper sheets
 - 신발 | noun | shoes | 신발을 벗어요.
 - 신부 | noun | bride
 - 신분증 | noun | ID card
@@ -121,11 +150,14 @@
 - 신청자 | noun | applicant
 - 신청하다 | verb | to apply for | 수업을 신청했어요.
 - 신촌 | name | Sinchon (in Seoul)
+- 신혼부부 | noun | newlyweds
 - 싣다 | verb | to load
+- 실 | noun | loss; thread
 - 실내 | noun | indoors
 - 실력 | noun | skill
 - 실례합니다 | expression | excuse me | 실례합니다, 길 좀 물을게요.
 - 실망 | noun | disappointment
+- 실무 | noun | hands-on work
 - 실수 | noun | mistake
 - 실은 | adverb | in fact
 - 실적 | noun | results
@@ -136,12 +168,15 @@
 - 싫다 | adjective | disliked, unwanted | 비가 싫어요.
 - 싫어하다 | verb | to dislike | 오이를 싫어해요.
 - 심각하다 | adjective | serious
+- 심다 | verb | to plant
 - 심사 | noun | screening, judging
 - 심심하다 | adjective | bored | 집에 있으면 심심해요.
 - 심야 | noun | late night
 - 심하다 | adjective | severe
 - 십 | numeral | ten (Sino-Korean)
 - 십만 | numeral | hundred thousand
+- 십오 | numeral | fifteen (Sino-Korean)
+- 십이 | numeral | twelve (Sino-Korean)
 - 십이월 | noun | December
 - 십일월 | noun | November
 - 싶다 | auxiliary | to want to (after -고) | 집에 가고 싶어요.
@@ -151,9 +186,11 @@
 - 쌓다 | verb | to pile up, to build
 - 쌓이다 | verb | to pile up
 - 쏟다 | verb | to spill
+- 쏟아지다 | verb | to pour
 - 쓰기 | noun | writing
 - 쓰다 | adjective | bitter | 약이 써요.
 - 쓰다 | verb | to write; to use; to wear (a hat, glasses) | 이름을 쓰세요.
+- 쓰러지다 | verb | to collapse
 - 쓰레기 | noun | rubbish | 쓰레기를 버려요.
 - 쓰레기봉투 | noun | rubbish bag
 - 쓰이다 | verb | to be used; to be written

@@ -1,5 +1,6 @@
 - 타다 | verb | to ride, to take; to burn | 버스를 타요.
 - 타당하다 | adjective | valid
+- 타일 | noun | tile
 - 탓 | noun | fault, blame
 - 태권도 | noun | taekwondo
 - 태도 | noun | attitude
@@ -12,28 +13,38 @@
 - 터 | bound_noun | expectation (in -ㄹ 텐데)
 - 터미널 | noun | terminal
 - 테니스 | noun | tennis
+- 테스트 | noun | test
 - 텔레비전 | noun | television
 - 토론 | noun | debate
 - 토론자 | noun | panellist
 - 토요일 | noun | Saturday
 - 토픽 | name | TOPIK, the Korean proficiency test
+- 통 | bound_noun | counter for calls, letters and containers
 - 통계 | noun | statistics
+- 통근 | noun | commuting
 - 통역 | noun | interpreting
 - 통영 | name | Tongyeong
+- 통제 | noun | control, closure
 - 통하다 | verb | to go through; to be understood
 - 통화 | noun | phone call
 - 퇴근 | noun | leaving work
 - 퇴근하다 | verb | to leave work | 여섯 시에 퇴근해요.
+- 퇴사 | noun | leaving a company
+- 퇴직 | noun | retirement
 - 투어 | noun | tour
+- 투입 | noun | putting in
 - 투자 | noun | investment
 - 투표 | noun | vote
 - 트럭 | noun | truck
 - 트레이너 | noun | trainer
+- 특강 | noun | special lecture
 - 특별하다 | adjective | special | 특별한 날이에요.
+- 특이하다 | adjective | unusual
 - 특징 | noun | characteristic
 - 특히 | adverb | especially | 특히 밤에 예뻐요.
 - 틀다 | verb | to turn on, to play | 음악을 틀어요.
 - 틀리다 | verb | to be wrong | 답이 틀렸어요.
+- 틈 | noun | gap
 - 팀 | noun | team | 우리 팀이에요.
 - 팀원 | noun | team member
 - 팀장 | noun | team leader | 팀장님께 보고해요.

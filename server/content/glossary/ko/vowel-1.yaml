@@ -1,3 +1,4 @@
+- AI | noun | artificial intelligence
 - SNS | noun | social media
 - 아 | interjection | ah, oh
 - 아기 | noun | baby | 아기가 자요.
@@ -23,6 +24,7 @@
 - 아무튼 | adverb | anyway
 - 아버지 | noun | father | 아버지를 닮았어요.
 - 아빠 | noun | dad | 아빠는 요리를 잘해요.
+- 아쉬움 | noun | regret
 - 아쉽다 | adjective | a pity | 못 가서 아쉬워요.
 - 아예 | adverb | altogether
 - 아이 | noun | child | 아이가 둘이에요.
@@ -30,6 +32,7 @@
 - 아이디어 | noun | idea
 - 아저씨 | noun | middle-aged man, mister
 - 아주 | adverb | very | 아주 좋아요.
+- 아주머니 | noun | middle-aged woman, ma'am
 - 아직 | adverb | still, yet | 아직 안 먹었어요.
 - 아침 | noun | morning; breakfast | 아침을 먹어요.
 - 아파트 | noun | apartment | 아파트에 살아요.
@@ -54,37 +57,48 @@
 - 안다 | verb | to hug
 - 안동 | name | Andong
 - 안되다 | verb | to not go well
+- 안부 | noun | regards
+- 안심 | noun | peace of mind
 - 안전 | noun | safety
 - 안전모 | noun | hard hat
 - 안전하다 | adjective | safe | 이 길이 안전해요.
 - 안정 | noun | stability
+- 안쪽 | noun | inner side
 - 안타깝다 | adjective | regrettable
 - 앉다 | verb | to sit | 여기 앉으세요.
 - 않다 | auxiliary | not (after -지) | 맵지 않아요.
 - 알다 | verb | to know | 그 사람을 알아요.
+- 알람 | noun | alarm
 - 알레르기 | noun | allergy
 - 알리다 | verb | to let someone know | 시간을 알려 주세요.
 - 알맞다 | adjective | suitable
 - 알아듣다 | verb | to understand (speech)
 - 알아보다 | verb | to look into; to recognise | 제가 알아볼게요.
+- 압박 | noun | pressure
 - 앞 | noun | front | 역 앞에서 만나요.
 - 앞당기다 | verb | to move earlier
 - 앞두다 | verb | to have ahead
+- 앞사람 | noun | person in front
 - 앞서다 | verb | to go ahead
 - 앞으로 | adverb | from now on
 - 앞자리 | noun | front seat
 - 앞쪽 | noun | the front
 - 앞치마 | noun | apron
+- 애 | noun | kid
 - 애쓰다 | verb | to make efforts
 - 애인 | noun | partner, lover
 - 액션 | noun | action
+- 액수 | noun | sum
 - 앱 | noun | app
 - 야 | interjection | hey
+- 야간 | noun | night-time
 - 야경 | noun | night view
 - 야구 | noun | baseball
 - 야구장 | noun | ballpark
 - 야근 | noun | working late
 - 야시장 | noun | night market
+- 야식 | noun | late-night snack
+- 야외 | noun | outdoors
 - 야유회 | noun | outing
 - 약 | determiner | about, roughly
 - 약 | noun | medicine | 약을 먹어요.
@@ -98,6 +112,8 @@
 - 양념 | noun | seasoning
 - 양말 | noun | socks | 양말을 신어요.
 - 양보 | noun | concession
+- 양쪽 | noun | both sides
+- 양치 | noun | brushing teeth
 - 양파 | noun | onion
 - 양해 | noun | understanding, consent
 - 얘 | pronoun | this kid; hey
@@ -116,6 +132,7 @@
 - 어르신 | noun | elder (honorific)
 - 어른 | noun | adult | 어른 두 명이에요.
 - 어리다 | adjective | very young | 아이가 어려요.
+- 어린아이 | noun | small child
 - 어린이 | noun | child
 - 어머 | interjection | oh my
 - 어머니 | noun | mother | 어머니는 의사예요.
@@ -144,10 +161,13 @@
 - 언젠가 | adverb | some day
 - 얻다 | verb | to obtain
 - 얼굴 | noun | face | 얼굴을 씻어요.
+- 얼다 | verb | to freeze
+- 얼룩 | noun | stain
 - 얼른 | adverb | quickly
 - 얼마 | noun | how much | 이거 얼마예요?
 - 얼마나 | adverb | how much, how long | 얼마나 걸려요?
 - 엄마 | noun | mum | 엄마가 보고 싶어요.
+- 업계 | noun | industry
 - 업무 | noun | work, duties
 - 업체 | noun | company, vendor
 - 없다 | adjective | to not exist; to not have | 돈이 없어요.
@@ -172,8 +192,10 @@
 - 여보세요 | expression | hello (on the phone) | 여보세요, 누구세요?
 - 여부 | noun | whether or not
 - 여섯 | numeral | six
+- 여성 | noun | woman
 - 여수 | name | Yeosu
 - 여유 | noun | room, leeway
+- 여윳돈 | noun | spare money
 - 여자 | noun | woman | 여자 화장실은 저기예요.
 - 여전히 | adverb | still
 - 여지 | noun | room, margin
@@ -185,14 +207,18 @@
 - 여행지 | noun | travel destination
 - 여행하다 | verb | to travel | 혼자 여행해요.
 - 역 | noun | station | 역에서 만나요.
+- 역대 | noun | all-time
 - 역량 | noun | competence
 - 역무원 | noun | station staff
 - 역사 | noun | history
 - 역시 | adverb | as expected; also
 - 역할 | noun | role
 - 연결 | noun | connection
+- 연계 | noun | linking
 - 연구 | noun | research
 - 연구실 | noun | lab, professor's office
+- 연구진 | noun | research team
+- 연금 | noun | pension
 - 연기 | noun | postponement; smoke; acting
 - 연락 | noun | contact
 - 연락처 | noun | contact details
@@ -207,7 +233,9 @@
 - 열 | noun | fever, heat | 열이 나요.
 - 열 | numeral | ten
 - 열다 | verb | to open | 문을 열어요.
+- 열대야 | noun | tropical night
 - 열두 | determiner | twelve (before a counter)
+- 열람실 | noun | reading room
 - 열리다 | verb | to be opened; to be held | 축제가 열려요.
 - 열쇠 | noun | key | 열쇠가 없어요.
 - 열심히 | adverb | hard, diligently | 열심히 공부해요.
@@ -242,3 +270,17 @@
 - 예의 | noun | manners
 - 예전 | noun | the old days
 - 예절 | noun | etiquette
+- 예정 | noun | being scheduled | 내일 갈 예정이에요.
+- 옛날 | noun | the old days
+- 오 | numeral | five (Sino-Korean)
+- 오늘 | noun | today | 오늘 뭐 해요?
+- 오늘날 | noun | nowadays
+- 오다 | verb | to come; to fall (rain, snow) | 친구가 와요.
+- 오래 | adverb | for a long time | 오래 기다렸어요.
+- 오래가다 | verb | to last long
+- 오래되다 | adjective | old
+- 오래전 | noun | long ago
+- 오랜 | determiner | long-standing
+- 오랜만 | noun | after a long time
+- 오류 | noun | error
+- 오르다 | verb | to rise, to climb

@@ -1,20 +1,8 @@
-- 예정 | noun | being scheduled | 내일 갈 예정이에요.
-- 옛날 | noun | the old days
-- 오 | numeral | five (Sino-Korean)
-- 오늘 | noun | today | 오늘 뭐 해요?
-- 오다 | verb | to come; to fall (rain, snow) | 친구가 와요.
-- 오래 | adverb | for a long time | 오래 기다렸어요.
-- 오래가다 | verb | to last long
-- 오래되다 | adjective | old
-- 오래전 | noun | long ago
-- 오랜 | determiner | long-standing
-- 오랜만 | noun | after a long time
-- 오류 | noun | error
-- 오르다 | verb | to rise, to climb
 - 오른쪽 | noun | right | 오른쪽으로 가세요.
 - 오만 | numeral | fifty thousand
 - 오빠 | noun | older brother (of a woman) | 오빠는 키가 커요.
 - 오십 | numeral | fifty (Sino-Korean)
+- 오역 | noun | mistranslation
 - 오월 | noun | May
 - 오이 | noun | cucumber
 - 오전 | noun | morning, a.m. | 오전에 수업이 있어요.
@@ -23,6 +11,8 @@
 - 오해 | noun | misunderstanding
 - 오후 | noun | afternoon, p.m. | 오후에 갈게요.
 - 오히려 | adverb | rather
+- 옥상 | noun | rooftop
+- 온 | determiner | whole
 - 온도 | noun | temperature
 - 온돌 | noun | underfloor heating
 - 온돌방 | noun | room with a heated floor
@@ -63,8 +53,12 @@
 - 요즘 | noun | these days | 요즘 어때요?
 - 요청 | noun | request
 - 욕실 | noun | bathroom
+- 욕조 | noun | bathtub
+- 용량 | noun | capacity
+- 우기다 | verb | to insist
 - 우려 | noun | concern
 - 우리 | pronoun | we, our | 우리 같이 가요.
+- 우리말 | noun | our language (Korean)
 - 우산 | noun | umbrella | 우산 있어요?
 - 우선 | adverb | first of all
 - 우선순위 | noun | priority
@@ -74,9 +68,12 @@
 - 운동 | noun | exercise, sport | 운동을 좋아해요.
 - 운동하다 | verb | to exercise | 매일 운동해요.
 - 운동화 | noun | trainers, sneakers | 운동화를 신어요.
+- 운송 | noun | transport
 - 운영 | noun | operation
+- 운영비 | noun | operating costs
 - 운전 | noun | driving
 - 운전하다 | verb | to drive | 천천히 운전하세요.
+- 운행 | noun | service, operation
 - 울다 | verb | to cry | 아기가 울어요.
 - 울릉도 | name | Ulleung Island
 - 울산 | name | Ulsan
@@ -95,29 +92,42 @@
 - 월급 | noun | monthly pay | 월급을 받았어요.
 - 월세 | noun | monthly rent
 - 월요일 | noun | Monday
+- 웬 | determiner | what kind of; some
 - 웬일 | noun | what matter
 - 웹툰 | noun | webtoon
 - 위 | noun | top, above | 책상 위에 있어요.
 - 위기 | noun | crisis
+- 위반 | noun | violation
+- 위생 | noun | hygiene
 - 위약금 | noun | cancellation penalty
 - 위원 | noun | committee member
 - 위원회 | noun | committee
+- 위주 | noun | main focus
 - 위치 | noun | location
 - 위하다 | verb | to be for (을 위해) | 건강을 위해 걸어요.
 - 위험 | noun | danger
 - 위험하다 | adjective | dangerous | 여기는 위험해요.
 - 윗집 | noun | upstairs neighbour
+- 유감스럽다 | adjective | regrettable
+- 유독 | adverb | particularly
 - 유람선 | noun | cruise boat
+- 유럽 | name | Europe
 - 유리하다 | adjective | advantageous
 - 유명 | noun | fame
+- 유명인 | noun | celebrity
 - 유명하다 | adjective | famous | 이 집이 유명해요.
+- 유실물 | noun | lost property
 - 유연하다 | adjective | flexible
 - 유월 | noun | June
 - 유자차 | noun | citron tea
 - 유지 | noun | maintenance
+- 유출 | noun | leak
+- 유통 | noun | distribution
 - 유학 | noun | study abroad
 - 유학생 | noun | international student
 - 육 | numeral | six (Sino-Korean)
+- 육아 | noun | child-rearing
+- 윤리적 | noun | ethical
 - 윷놀이 | noun | yut, a board game
 - 은행 | noun | bank | 은행이 어디예요?
 - 음 | interjection | hmm
@@ -126,11 +136,16 @@
 - 음악 | noun | music | 음악을 들어요.
 - 응 | interjection | yeah | 응, 좋아.
 - 응대 | noun | dealing with customers
+- 응원 | noun | cheering
 - 의견 | noun | opinion
+- 의논 | noun | discussion
 - 의도 | noun | intention
+- 의료진 | noun | medical staff
 - 의무 | noun | duty
 - 의미 | noun | meaning
 - 의사 | noun | doctor; intention | 의사를 만났어요.
+- 의심 | noun | doubt
+- 의욕 | noun | motivation
 - 의자 | noun | chair | 의자에 앉아요.
 - 의하다 | verb | to be according to
 - 이 | determiner | this | 이 책 재미있어요.
@@ -141,11 +156,14 @@
 - 이기다 | verb | to win | 우리 팀이 이겼어요.
 - 이끌다 | verb | to lead
 - 이내 | noun | within
+- 이달 | noun | this month
 - 이대로 | adverb | like this
 - 이동 | noun | moving
 - 이득 | noun | gain
 - 이따/이따가 | adverb | later today | 이따 봐요.
+- 이래 | noun | since
 - 이런 | determiner | this kind of | 이런 옷이 좋아요.
+- 이렇게 | adverb | like this
 - 이렇다 | adjective | like this | 이렇게 하세요.
 - 이력서 | noun | CV
 - 이루다 | verb | to achieve
@@ -155,10 +173,14 @@
 - 이름표 | noun | name tag
 - 이메일/메일 | noun | email | 이메일을 확인해요.
 - 이미 | adverb | already | 이미 늦었어요.
+- 이미지 | noun | image
 - 이번 | noun | this time, this | 이번 주는 바빠요.
 - 이분 | pronoun | this person (honorific) | 이분은 제 선생님이에요.
+- 이불 | noun | quilt
 - 이사 | noun | moving house; director
 - 이사하다 | verb | to move house | 다음 달에 이사해요.
+- 이삿날 | noun | moving day
+- 이삿짐 | noun | belongings to be moved
 - 이상 | noun | or more; abnormality
 - 이상하다 | adjective | strange | 맛이 이상해요.
 - 이십 | numeral | twenty (Sino-Korean)
@@ -166,32 +188,43 @@
 - 이야기하다 | verb | to talk | 친구와 이야기해요.
 - 이어지다 | verb | to continue, to lead to
 - 이용 | noun | use
+- 이용자 | noun | user
 - 이용하다 | verb | to use (a service) | 지하철을 이용해요.
 - 이웃 | noun | neighbour | 이웃이 친절해요.
 - 이웃집 | noun | neighbour's house
 - 이월 | noun | February
 - 이유 | noun | reason | 이유가 뭐예요?
+- 이의 | noun | objection
 - 이익 | noun | profit
+- 이자 | noun | interest
 - 이전 | noun | before; relocation
 - 이제 | adverb | now | 이제 가요.
 - 이직 | noun | changing jobs
 - 이쪽 | pronoun | this way; this person | 이쪽으로 오세요.
+- 이천 | numeral | two thousand
 - 이탈리아 | name | Italy
 - 이틀 | noun | two days | 이틀 걸려요.
 - 이해 | noun | understanding
 - 이해하다 | verb | to understand | 이제 이해했어요.
 - 이후 | noun | after
 - 익숙하다 | adjective | familiar
+- 익히다 | verb | to master; to cook through
+- 인공 | noun | artificial
+- 인공 지능/인공지능 | noun | artificial intelligence
+- 인구 | noun | population
 - 인기 | noun | popularity
 - 인력 | noun | workforce
+- 인문학 | noun | the humanities
 - 인분 | bound_noun | serving | 이 인분 주세요.
 - 인사 | noun | greeting; personnel
 - 인사동 | name | Insadong (in Seoul)
 - 인사팀 | noun | HR team
 - 인사하다 | verb | to greet | 이웃에게 인사해요.
+- 인삼 | noun | ginseng
 - 인상 | noun | impression; increase
 - 인생 | noun | life
 - 인쇄 | noun | printing
+- 인스타그램 | name | Instagram
 - 인원 | noun | number of people
 - 인정 | noun | acknowledgement
 - 인천 | name | Incheon
@@ -199,6 +232,8 @@
 - 인터넷 | noun | internet
 - 인터뷰 | noun | interview
 - 인턴 | noun | intern
+- 인테리어 | noun | interior design
+- 인플루언서 | noun | influencer
 - 인하다 | verb | to be caused by
 - 일 | bound_noun | day | 삼 일 걸려요.
 - 일 | noun | work; matter | 일이 많아요.
@@ -206,6 +241,7 @@
 - 일곱 | numeral | seven
 - 일기 | noun | diary
 - 일단 | adverb | for now
+- 일리 | noun | a fair point
 - 일반 | noun | general
 - 일본 | name | Japan
 - 일본어 | noun | Japanese language
@@ -215,6 +251,7 @@
 - 일어나다 | verb | to get up; to happen | 일곱 시에 일어나요.
 - 일요일 | noun | Sunday
 - 일월 | noun | January
+- 일자리 | noun | job
 - 일정 | noun | schedule | 일정을 바꿔요.
 - 일주일 | noun | one week | 일주일 남았어요.
 - 일찍 | adverb | early | 일찍 일어나요.
@@ -226,6 +263,7 @@
 - 읽다 | verb | to read | 책을 읽어요.
 - 잃다 | verb | to lose
 - 잃어버리다 | verb | to lose | 지갑을 잃어버렸어요.
+- 임대료 | noun | rent
 - 임원 | noun | executive
 - 입 | noun | mouth | 입에 맞아요?
 - 입구 | noun | entrance | 입구에서 기다려요.
@@ -234,10 +272,14 @@
 - 입다 | verb | to wear (clothes) | 코트를 입어요.
 - 입력 | noun | input
 - 입사 | noun | joining a company
+- 입소문 | noun | word of mouth
+- 입실 | noun | checking in
 - 입양 | noun | adoption
 - 입장 | noun | position; admission
+- 입주 | noun | moving in
 - 잇다 | verb | to connect
 - 있다 | adjective | to exist, to be somewhere; to have | 시간 있어요?
 - 있다 | auxiliary | to be doing; to remain | 밥을 먹고 있어요.
 - 잊다 | verb | to forget | 잊지 마세요.
 - 잊어버리다 | verb | to forget | 약속을 잊어버렸어요.
+- 잎 | noun | leaf
