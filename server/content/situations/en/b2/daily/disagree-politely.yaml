@@ -1,0 +1,176 @@
+skill: en-b2-disagree-politely
+goal: daily
+situations:
+  - id: en-b2-daily-savings-in-one-stock
+    title: All his savings on one tip
+    icon: trending-up
+    register: casual
+    partner: Old friend
+    prompt: Your friend wants to put all his savings into one stock that has doubled this year. He needs that money for his wedding next spring. Show that you see the attraction, argue against the plan, and suggest something safer.
+    opening_line: It's only going up. I'd be stupid not to, right?
+    objectives:
+      - label: { en: Show that you see the attraction, ko: 끌리는 점 인정하기 }
+        phrases: [$acknowledgement]
+        follow_up: Have you seen how much it's gone up?
+      - label: { en: Argue against the plan, ko: 반론 펴기 }
+        phrases: [wedding|crash|risky|guarantee|married, lose everything|it|money|savings]
+        follow_up: What have I got to lose?
+      - label: { en: Suggest something safer, ko: 더 안전한 방법 제안하기 }
+        phrases: [small|little part|amount|portion, percent|diversify|spread|fund|bank|deposit|tenth, afford to lose]
+        follow_up: So I should just do nothing?
+    model_answers:
+      - I can see why you're tempted, but I really don't think it's a good idea. A stock that doubles can fall just as fast, and you need that money for the wedding. Why not invest ten percent and leave the rest alone?
+      - You may be right about the company, but I'm not so sure about the timing. If it crashes in March, you won't have time to wait for it to recover. I'd only put in what you can afford to lose.
+    translation:
+      title: 전 재산을 한 종목에
+      prompt: 친구가 올해 두 배 오른 주식 하나에 저축을 전부 넣으려 해요. 내년 봄 결혼에 써야 할 돈이에요. 끌리는 마음은 인정하되 반론을 펴고 더 안전한 방법을 제안하세요.
+      opening_line: 계속 오르기만 해. 안 사면 바보지, 안 그래?
+      model_answers:
+        - 솔깃한 건 알겠는데 정말 좋은 생각은 아닌 것 같아. 두 배 오른 주식은 그만큼 빨리 떨어질 수도 있고 그 돈은 결혼에 써야 하잖아. 10퍼센트만 투자하고 나머지는 그냥 두는 게 어때?
+        - 회사에 대해선 네 말이 맞을지 몰라도 시기는 잘 모르겠어. 3월에 폭락하면 회복을 기다릴 시간이 없잖아. 나라면 잃어도 되는 만큼만 넣겠어.
+
+  - id: en-b2-daily-garden-into-parking
+    title: Pave over the garden?
+    icon: leaf
+    register: polite
+    partner: Chair of the residents' meeting
+    prompt: At a residents' meeting, the chair proposes turning the shared garden into parking. Parking really is tight, but the garden is the only place for children to play, and the office next door has empty spaces at night. Acknowledge the problem, object, and offer an alternative.
+    opening_line: That gives us twelve more spaces. I assume nobody objects?
+    objectives:
+      - label: { en: Acknowledge the problem, ko: 문제 인정하기 }
+        phrases: [$acknowledgement]
+        follow_up: You must know how bad the parking is?
+      - label: { en: Give your objection, ko: 반대 이유 말하기 }
+        phrases: [child|play|green]
+        follow_up: Why keep a bit of grass?
+      - label: { en: Offer an alternative, ko: 대안 내기 }
+        phrases: [office|rent, next door]
+        follow_up: Then where do the cars go?
+    model_answers:
+      - Actually, I do have a concern. I agree that parking is a real problem, but the garden is the only safe place our children have to play. The office next door is empty at night, so couldn't we ask about renting their spaces?
+      - I understand the frustration, since I circle the block most evenings myself. Even so, I'm afraid I have to disagree. Once our only green space is gone, we'll never get it back. Let's talk to the office next door before we decide.
+    translation:
+      title: 정원을 주차장으로?
+      prompt: 입주민 회의에서 회장이 공용 정원을 주차장으로 바꾸자고 해요. 주차난은 사실이지만 정원은 아이들이 놀 유일한 공간이고, 옆 사무실 건물은 밤에 주차장이 비어요. 문제를 인정하고, 반대하고, 대안을 내세요.
+      opening_line: 그러면 열두 면이 늘어납니다. 반대하시는 분 없죠?
+      model_answers:
+        - 사실 걱정되는 점이 있습니다. 주차가 정말 문제라는 데는 동의하지만 정원은 아이들이 안전하게 놀 수 있는 유일한 곳이에요. 옆 사무실은 밤에 비니까 그쪽 주차장을 빌릴 수 있는지 물어보면 어떨까요?
+        - 저도 저녁마다 동네를 빙빙 도니까 답답하신 건 이해합니다. 그래도 반대해야겠어요. 하나뿐인 녹지는 한번 없애면 되찾을 수 없습니다. 결정하기 전에 옆 사무실과 이야기해 보죠.
+
+  - id: en-b2-daily-fourth-after-school-class
+    title: One class too many
+    icon: school
+    register: casual
+    partner: Your spouse
+    prompt: Your spouse wants to sign your eight-year-old daughter up for a fourth after-school class, so that she won't fall behind in math. She is already tired and has no time to play. Acknowledge the worry, explain why you disagree, and suggest another approach.
+    opening_line: All her friends are going. We can't let her fall behind.
+    objectives:
+      - label: { en: Acknowledge the worry, ko: 걱정 인정하기 }
+        phrases: [$acknowledgement]
+        follow_up: Aren't you worried about her at all?
+      - label: { en: Explain why you disagree, ko: 반대 이유 설명하기 }
+        phrases: [tired|exhausted|play|stress|pressure, burn out]
+        follow_up: What's one more class?
+      - label: { en: Suggest another approach, ko: 다른 방법 제안하기 }
+        phrases: [home|myself|ourselves|weekend|swap|replace|drop, ask|talk ... teacher|her]
+        follow_up: So what do we do about math?
+    model_answers:
+      - I know you want the best for her, and so do I. But she's already exhausted, and I'm not sure another class would help if she can't keep her eyes open. What if I did twenty minutes of math with her at home?
+      - I understand the worry, but I don't think we should copy the other parents. She's eight, and she needs time to play. If math really is the priority, let's drop one of the other classes instead of adding a fourth.
+    translation:
+      title: 학원 하나 더?
+      prompt: 배우자가 여덟 살 딸이 수학에서 뒤처질까 봐 네 번째 학원에 보내자고 해요. 아이는 이미 지쳐 있고 놀 시간도 없어요. 걱정을 인정하고, 반대하는 이유를 설명하고, 다른 방법을 제안하세요.
+      opening_line: 친구들은 다 다녀. 우리 애만 뒤처지게 할 순 없잖아.
+      model_answers:
+        - 당신이 아이를 위해서 그러는 거 알아. 나도 그래. 그런데 이미 지쳐 있어서 눈도 못 뜨는 애한테 학원 하나 더가 도움이 될지 모르겠어. 내가 집에서 20분씩 수학을 봐 주면 어떨까?
+        - 걱정은 이해하지만 다른 부모들을 따라 할 필요는 없다고 생각해. 여덟 살이면 놀 시간이 필요해. 정말 수학이 우선이면 네 번째를 더하지 말고 다른 학원 하나를 빼자.
+
+  - id: en-b2-daily-nothing-but-juice
+    transfer_of: en-b2-daily-savings-in-one-stock
+    title: A month of nothing but juice
+    icon: nutrition
+    register: casual
+    partner: Friend at the gym
+    prompt: After watching a video, a friend plans to live on juice for a month to get healthy. She also trains four times a week. Support her goal, challenge the method with a reason, and suggest a more realistic one.
+    opening_line: The guy in the video lost ten kilos. It obviously works!
+    objectives:
+      - label: { en: Support her goal, ko: 목표 응원하기 }
+        phrases: [$acknowledgement, great|good that|you, support|admire]
+        follow_up: Don't you want me to be healthier?
+      - label: { en: Challenge the method, ko: 방법에 반대하기 }
+        phrases: [protein|muscle|energy|dizzy|nutrient|faint|sugar|dangerous, gain|put ... back]
+        follow_up: What's wrong with juice?
+      - label: { en: Suggest a realistic method, ko: 현실적인 방법 제안하기 }
+        phrases: [balanced|meal|breakfast|dietitian|nutritionist|doctor|snack|portion, cut out|down]
+        follow_up: What would you do, then?
+    model_answers:
+      - It's great that you want to get healthier, but I'm not convinced one video proves much. Juice has almost no protein, so you'd lose muscle and feel dizzy at the gym. Why not have it for breakfast and eat normally after that?
+      - I can see why it's appealing, but I doubt he kept the weight off. You train four times a week, and you need energy for that. Honestly, cutting out late-night snacks would probably do you more good in the long run.
+    translation:
+      title: 한 달 내내 주스만
+      prompt: 친구가 영상을 보고 건강을 위해 한 달간 주스만 마시겠대요. 운동도 일주일에 네 번 해요. 목표는 응원하되 이유를 들어 방법에 반대하고, 더 현실적인 방법을 제안하세요.
+      opening_line: 영상에 나온 사람은 10킬로 뺐대. 효과는 확실해!
+      model_answers:
+        - 건강해지려는 건 좋은데 영상 하나로 증명이 되는지는 모르겠어. 주스엔 단백질이 거의 없어서 근육이 빠지고 운동하다 어지러울 거야. 아침으로만 마시고 그 뒤엔 평소처럼 먹는 게 어때?
+        - 왜 끌리는지는 알겠는데 그 사람이 그 몸무게를 유지했을지는 의문이야. 넌 일주일에 네 번 운동하니까 에너지가 필요해. 솔직히 길게 보면 야식을 끊는 게 더 도움이 될걸.
+
+  - id: en-b2-daily-feeding-street-cats
+    transfer_of: en-b2-daily-garden-into-parking
+    title: The cats behind the building
+    icon: paw
+    register: polite
+    partner: Neighbor
+    prompt: A neighbor wants to ban feeding street cats because of the mess. You think that hungry cats would tear open the trash bags, and you know that the city has a free neutering program. Accept his complaint, counter his idea, and propose something else.
+    opening_line: Stop the food and the cats will leave. Will you sign my petition?
+    objectives:
+      - label: { en: Accept his complaint, ko: 불만 인정하기 }
+        phrases: [$acknowledgement]
+        follow_up: You've seen the mess, haven't you?
+      - label: { en: Counter his idea, ko: 반론 펴기 }
+        phrases: [trash|hungry|bin|starve]
+        follow_up: Why wouldn't a ban work?
+      - label: { en: Propose something else, ko: 다른 방법 제안하기 }
+        phrases:
+          - neuter|neutering|programme|station|volunteer
+          - feeding spot|area|place
+          - one|single|fixed place|spot|area
+        follow_up: Do you have a better idea?
+    model_answers:
+      - You're right that it's gotten messy back there, but I don't think a ban would make them leave. Hungry cats would just tear open the trash bags. The city has a free neutering program, so why don't we try that first?
+      - I understand why you're fed up, but I'd rather not sign. My worry is that they'd go through our garbage and make things worse. Wouldn't it be better to have one feeding spot, with volunteers who keep it clean?
+    translation:
+      title: 건물 뒤의 길고양이
+      prompt: 이웃이 지저분하다며 길고양이 먹이 주기를 금지하자고 해요. 배고픈 고양이는 쓰레기봉투를 뜯을 것 같고, 시에서 무료 중성화 사업을 한다는 것도 알아요. 불만은 인정하되 반론을 펴고 다른 방법을 제안하세요.
+      opening_line: 먹이를 끊으면 고양이도 떠나요. 서명해 주시겠어요?
+      model_answers:
+        - 뒤쪽이 지저분해진 건 맞지만 금지한다고 고양이가 떠날 것 같진 않아요. 배고프면 쓰레기봉투를 뜯을 거예요. 시에서 무료 중성화 사업을 하니까 그것부터 해 보면 어떨까요?
+        - 지긋지긋하신 건 이해하지만 서명은 안 할게요. 고양이들이 쓰레기를 뒤져서 더 나빠질까 봐 걱정돼요. 급식소를 한 곳만 두고 자원봉사자가 깨끗이 관리하는 게 낫지 않을까요?
+
+  - id: en-b2-daily-surprise-party-for-dad
+    transfer_of: en-b2-daily-fourth-after-school-class
+    title: Eighty guests for Dad
+    icon: balloon
+    register: casual
+    partner: Your sister
+    prompt: Your sister wants a surprise party with eighty guests for your father's seventieth birthday. He hates being the center of attention and has always wanted a family trip. Appreciate her idea, say why you disagree, and suggest an alternative.
+    opening_line: I've found the perfect hall. He's going to love it!
+    objectives:
+      - label: { en: Appreciate her idea, ko: 마음 인정하기 }
+        phrases: [$acknowledgement, lovely|sweet|thoughtful|generous]
+        follow_up: Don't you think he deserves it?
+      - label: { en: Say why you disagree, ko: 반대 이유 말하기 }
+        phrases: [attention|embarrassed|uncomfortable|shy|crowd|spotlight|hate]
+        follow_up: Why wouldn't he enjoy it?
+      - label: { en: Suggest an alternative, ko: 대안 제안하기 }
+        phrases: [trip|travel|holiday, small|quiet|family dinner]
+        follow_up: What would you do instead?
+    model_answers:
+      - It's a lovely thought, and I know how much work you've put in. I'm just not sure he'd enjoy it, because he hates being the center of attention. He's always talked about a family trip, so how about spending the money on that?
+      - I agree that seventy deserves something special, but don't you think eighty people would make him uncomfortable? He'd smile all night and secretly want to go home. I'd rather surprise him with tickets for a vacation with all of us.
+    translation:
+      title: 아버지를 위한 깜짝 파티
+      prompt: 여동생이 아버지 칠순에 여든 명을 초대해 깜짝 파티를 열자고 해요. 아버지는 주목받는 걸 싫어하시고 늘 가족 여행을 바라셨어요. 마음은 인정하되 반대하는 이유를 말하고 대안을 제안하세요.
+      opening_line: 딱 맞는 연회장을 찾았어. 아빠가 정말 좋아하실 거야!
+      model_answers:
+        - 정말 좋은 마음이고 네가 얼마나 애썼는지도 알아. 다만 아빠는 주목받는 걸 싫어하셔서 즐기실지 모르겠어. 늘 가족 여행 이야기를 하셨으니까 그 돈을 거기에 쓰면 어때?
+        - 칠순이니 특별해야 한다는 데는 동의하는데 여든 명이면 불편해하시지 않을까? 밤새 웃고 계셔도 속으론 집에 가고 싶으실 거야. 차라리 다 같이 가는 여행 티켓으로 놀라게 해 드리고 싶어.
