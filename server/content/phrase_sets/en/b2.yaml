@@ -2,7 +2,9 @@
 sets:
   acknowledgement:
     - i see|take|get|understand|appreciate|hear|accept|respect|know|realise|recognise|admit|acknowledge|agree|grant
-    - i can|do see|understand|appreciate|agree|accept|realise|get
+    - i can|do|readily|freely|happily see|understand|appreciate|agree|accept|realise|get|admit|concede
+    - i would|will|must admit|grant|concede|agree|accept
+    - opponent|he|she|they is|are right
     - i like|love idea|plan|that|how|thinking
     - you are|were right
     - you may|might be right
