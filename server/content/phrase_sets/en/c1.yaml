@@ -1,0 +1,151 @@
+# Phrase sets for C1. See docs/content.md.
+sets:
+  bargain:
+    - in return|exchange
+    - provided|providing
+    - on condition
+    - on the understanding|basis
+    - as|so long as
+    - if you|we|i ... i|we|you would|will|could|can|might
+    - i|we would|will|could|can ... if
+    - i|we would be willing|prepared|open|happy
+    - i|we am|are willing|prepared|open|happy to
+    - meet ... halfway|middle
+    - split the difference
+    - compromise|trade-off|concession|counteroffer
+    - middle ground
+    - would|could you consider|accept|stretch
+    - would you be willing|prepared|open
+    - what if
+    - how about
+    - suppose i|we|you
+    - any room|flexibility|scope|leeway
+    - room for|to
+  hedge:
+    - tend|tendency|arguably|apparently|presumably|tentative|tentatively|preliminary|provisional|broadly|roughly|somewhat|relatively|partly|largely|plausible|conceivable|likely|unlikely|potentially|seemingly|caveat
+    - seem|appear to|that|like|as
+    - suggest|indicate that|a|an|the|it|there|we|they
+    - may|might $verb|not|well
+    - could well|be|have
+    - to some|certain|large extent|degree
+    - up to a point
+    - in part|principle|general
+    - by and large
+    - on the whole
+    - generally speaking
+    - as far as i|we
+    - to my knowledge
+    - not necessarily|conclusive|entirely|always|definitive
+    - would not|never go|say|claim|want|rule|read
+    - hesitate|hesitant|cautious|wary|reluctant|caution
+    - too early|soon to
+    - hard|difficult|impossible to say|know|tell|predict|isolate|separate
+    - can not be sure|certain
+    - can not say|promise|guarantee|rule|claim
+    - i suspect
+    - best guess|estimate
+    - it depends
+    - depending on
+    - probably|possibly|perhaps
+  praise:
+    - appreciate|admire|value|impressed|impressive|strength|talent|talented|brilliant|excellent|outstanding|superb|wonderful|fantastic|beautiful|beautifully|lovely|thorough|enthusiasm|dedication|commitment|effort|gift|asset
+    - i love|like|enjoy
+    - great|good|strong job|work|idea|start|point|eye
+    - hard work
+    - work hard
+    - is|are|was|were great|good|strong|solid|amazing
+  softener:
+    - i am afraid
+    - i wonder|wondered
+    - i was|am wondering
+    - i notice|noticed
+    - i have noticed
+    - unfortunately|regrettably|sadly
+    - to be honest|frank|candid|straight
+    - be honest|frank|candid|straight|upfront with
+    - if i may|am
+    - not easy|comfortable to|for|thing|news|conversation
+    - hard|difficult|awkward to say|hear|raise|bring|tell
+    - bit|little awkward|delicate|sensitive|concerned|worried
+    - hate|sorry to
+    - sorry to have
+    - wish i had better|could
+    - not the news|answer|outcome|result
+    - take this|it the wrong|personally
+    - hope you do|will not mind
+    - come across
+    - may|might not realise|be|have|know
+    - sure you do|did not
+    - not quite|entirely
+    - room for improvement
+    - could|would|might benefit|use
+    - could|would|might be stronger|clearer|worth|better|even
+    - my concern|worry|reservation|hesitation|suggestion
+    - one thing|area|concern|reservation
+    - that said
+    - having said that
+    - have|get the impression|feeling|sense
+  gratitude:
+    - $thanks
+    - flattered|honored|honoured|touched|generous|thoughtful|hospitality
+    - mean a lot
+    - mean so|great|the world
+    - kind|sweet|lovely offer|thought|invitation|gesture
+    - glad you
+    - would love to
+  turning_down:
+    - $refusal
+    - decline
+    - going to pass
+    - will|must pass
+    - turn it|this|that|you down
+    - sit this|that|it|one out
+    - sit this one out
+    - not in a position
+    - not comfortable|appropriate|right|fair|something|going|for
+    - not feel comfortable|right
+    - would not be|feel|want
+    - could not accept|take|do|give|commit
+    - prefer not|to
+    - would rather
+    - draw the|a line
+    - make it a rule
+    - rule|policy|boundary
+    - step back|down|away
+    - need|have to stop|keep|limit
+    - not think i can|could|should|am
+    - answer ... no
+    - no longer
+    - need|ask you not to
+    - confidential|off-limits
+    - not at liberty
+  reframing:
+    - misunderstanding|misunderstand|miscommunication|mix-up|misread|misinterpret
+    - cross purposes
+    - wires crossed
+    - crossed wires
+    - lost in translation
+    - what i|he|she|they|you mean|meant
+    - what he|she|they|you is|are saying|asking|trying
+    - what i am hearing|saying
+    - he|she|they|i meant
+    - not mean|meant|intend|intended|intention
+    - not think ... mean|meant|trying
+    - not trying|saying|about|criticizing|rejecting|accusing
+    - came|come across|out
+    - sound|seem like|as|to
+    - both want|need|care|have|right|trying|agree
+    - both of you
+    - you both
+    - neither|nobody of|is|was|did
+    - same thing|side|goal|page
+    - common|middle ground
+    - step back
+    - real|underlying issue|question|concern|worry
+    - another way
+    - in other words
+    - less about
+    - from his|her|their point|side|perspective
+    - let me clarify|explain|rephrase|put
+    - to clarify
+    - clear ... up
