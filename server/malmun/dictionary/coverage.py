@@ -43,7 +43,8 @@ def guess_headword(language: Language, analysis: Analysis) -> str:
         nouns = [each.key for each in candidates if each.parts_of_speech == ("noun",)]
         word = analysis.tapped_form.lower()
         is_plural = word.endswith("s") and not word.endswith(("ss", "us", "is"))
-        return nouns[-1] if is_plural else next(iter(verbs), word)
+        singulars = (noun for noun in nouns if noun != word)
+        return next(singulars if is_plural else iter(verbs), word)
     # The first and the last candidate of a Korean word are the whole word.
     return candidates[1].key if candidates else analysis.tapped_form
 

@@ -2,6 +2,7 @@
 - a bit | expression | 약간 | It's a bit cold.
 - a little | expression | 조금 | I speak a little English.
 - a lot | expression | 많이, 많은 | It rains a lot.
+- abandon | verb | 버리다, 포기하다
 - ability | noun | 능력
 - able | adjective | ~할 수 있는
 - about | preposition | ~에 대해; 약 | Tell me about it.
@@ -22,6 +23,7 @@
 - account | verb | (account for) 설명하다, 차지하다
 - accounting | noun | 회계
 - accurate | adjective | 정확한
+- accuse | verb | 비난하다, 고발하다
 - achieve | verb | 달성하다
 - achievement | noun | 성취
 - acknowledge | verb | 인정하다
@@ -89,9 +91,11 @@
 - already | adverb | 이미, 벌써 | I already ate.
 - also | adverb | 또한 | I also cook.
 - alternative | noun | 대안
+- alternatively | adverb | 그 대신에
 - although | conjunction | 비록 ~이지만 | Although it's old, it works.
 - altogether | adverb | 완전히; 모두 합해
 - always | adverb | 항상 | I always walk.
+- amaze | verb | 놀라게 하다
 - amazing | adjective | 놀라운
 - ambitious | adjective | 야심 찬
 - America | name | 미국
@@ -103,6 +107,7 @@
 - analyst | noun | 분석가
 - analyze/analyse | verb | 분석하다
 - and | conjunction | 그리고, ~와 | I want bread and milk.
+- anecdotal | adjective | 일화에 근거한
 - angry | adjective | 화난 | Don't be angry.
 - animal | noun | 동물 | I love animals.
 - announce | verb | 발표하다
@@ -142,6 +147,7 @@
 - approval | noun | 승인
 - approve | verb | 승인하다
 - April | name | 4월
+- archive | noun | 기록 보관소
 - area | noun | 지역; 분야 | It's a safe area.
 - arguably | adverb | 거의 틀림없이
 - argue | verb | 다투다; 주장하다
@@ -165,6 +171,8 @@
 - asleep | adjective | 잠든
 - asphalt | noun | 아스팔트
 - assess | verb | 평가하다
+- assessment | noun | 평가
+- asset | noun | 자산
 - assign | verb | 배정하다
 - assignment | noun | 과제
 - assistant | noun | 조수, 보조 직원
@@ -186,12 +194,15 @@
 - attractive | adjective | 매력적인
 - audience | noun | 청중
 - audio | noun | 음향
+- audit | noun | 감사
 - August | name | 8월
 - aunt | noun | 이모, 고모, 숙모 | My aunt lives nearby.
 - Australia | name | 호주
 - author | noun | 저자
+- authority | noun | 권한, 당국
 - automate | verb | 자동화하다
 - automatic | adjective | 자동의
+- automatically | adverb | 자동으로
 - autumn | noun | 가을 | Autumn is cool.
 - available | adjective | 이용할 수 있는; 시간이 되는 | Is a room available?
 - average | adjective | 평균(의)

@@ -8,6 +8,7 @@
 - backlog | noun | 밀린 일
 - backpacker | noun | 배낭여행자
 - backup | noun | 예비, 백업
+- backward | adverb | 뒤로
 - bad | adjective | 나쁜 | The weather is bad.
 - badly | adverb | 나쁘게; 몹시
 - badminton | noun | 배드민턴
@@ -125,6 +126,7 @@
 - brake | noun | 브레이크
 - branch | noun | 지점; 나뭇가지
 - brand | noun | 상표
+- brave | adjective | 용감한
 - Brazil | name | 브라질
 - bread | noun | 빵 | I bought some bread.
 - break | noun | 휴식 | Let's take a break.
@@ -134,6 +136,7 @@
 - breakfast | noun | 아침 식사 | Is breakfast included?
 - breath | noun | 숨
 - breathe | verb | 숨 쉬다
+- bride | noun | 신부
 - bridge | noun | 다리 | Cross the bridge.
 - brief | adjective | 짧은, 간단한
 - brief | verb | 간단히 보고하다
@@ -143,6 +146,7 @@
 - bring up | expression | (화제를) 꺼내다; 기르다
 - British | name | 영국의
 - broad | adjective | 폭넓은
+- broadly | adverb | 대체로
 - broken | adjective | 고장 난, 부서진 | The lock is broken.
 - brother | noun | 형, 오빠, 남동생 | My brother is tall.
 - brown | adjective | 갈색(의)

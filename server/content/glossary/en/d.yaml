@@ -17,8 +17,10 @@
 - deal | noun | 거래
 - deal with | expression | 처리하다, 다루다 | I'll deal with it.
 - dean | noun | 학장
+- dear | adjective | 소중한
 - debate | noun | 토론
 - debt | noun | 빚
+- decade | noun | 십 년
 - decaf | adjective | 디카페인의
 - December | name | 12월
 - decent | adjective | 괜찮은
@@ -26,6 +28,7 @@
 - decision | noun | 결정
 - deck | noun | 갑판
 - decline | verb | 거절하다; 감소하다
+- dedicate | verb | 바치다
 - deep | adjective | 깊은 | The pool is deep.
 - deeply | adverb | 깊이
 - defect | noun | 결함
@@ -44,6 +47,7 @@
 - delivery | noun | 배달
 - demand | noun | 수요; 요구
 - demand | verb | 요구하다
+- dementia | noun | 치매
 - dent | noun | 움푹 들어간 곳
 - dentist | noun | 치과 의사 | I went to the dentist.
 - deny | verb | 부인하다
@@ -59,10 +63,12 @@
 - desk | noun | 책상; 안내 창구 | It's on my desk.
 - despite | preposition | ~에도 불구하고
 - dessert | noun | 디저트 | Do you want dessert?
+- destroy | verb | 파괴하다
 - detail | noun | 세부 사항
 - develop | verb | 개발하다, 발전하다
 - developer | noun | 개발자
 - development | noun | 발전, 개발
+- dialogue | noun | 대화
 - dictionary | noun | 사전
 - die | verb | 죽다; (배터리가) 나가다 | My phone died.
 - differ | verb | 다르다
@@ -71,6 +77,7 @@
 - differently | adverb | 다르게
 - difficult | adjective | 어려운 | It's difficult to say.
 - difficulty | noun | 어려움
+- dig | verb | 파다
 - digital | adjective | 디지털의
 - dinner | noun | 저녁 식사 | Dinner is ready.
 - diplomatically | adverb | 외교적으로, 완곡하게
@@ -93,11 +100,14 @@
 - discuss | verb | 논의하다 | Let's discuss the plan.
 - discussion | noun | 논의
 - dish | noun | 요리; 접시 | Try this dish.
+- dislike | verb | 싫어하다
 - dismiss | verb | 일축하다; 해고하다
+- dispute | noun | 분쟁
 - distance | noun | 거리
 - distract | verb | 주의를 흩뜨리다
 - disturb | verb | 방해하다
 - dive | verb | 잠수하다
+- diver | noun | 잠수부
 - divide | verb | 나누다
 - dizzy | adjective | 어지러운
 - do | verb | 하다; 의문문·부정문을 만드는 말 | What do you do?
@@ -122,6 +132,8 @@
 - drama | noun | 드라마
 - draw | verb | 그리다; 끌다 | I draw animals.
 - drawback | noun | 단점
+- drawing | noun | 그림
+- dread | verb | 몹시 두려워하다
 - dream | noun | 꿈 | It's my dream job.
 - dress | noun | 원피스, 드레스 | She wore a blue dress.
 - drill | noun | 드릴; 훈련

@@ -1,5 +1,6 @@
 - each | determiner | 각각(의) | Each room has a TV.
 - each other | expression | 서로 | We help each other.
+- eager | adjective | 열망하는
 - ear | noun | 귀 | My ear hurts.
 - early | adjective | 이른; 일찍 | I get up early.
 - earn | verb | 벌다 | I earn enough.
@@ -16,6 +17,7 @@
 - education | noun | 교육
 - effect | noun | 효과, 영향
 - effective | adjective | 효과적인
+- effectively | adverb | 효과적으로; 사실상
 - efficient | adjective | 효율적인
 - effort | noun | 노력
 - egg | noun | 달걀 | I boiled an egg.
@@ -36,6 +38,7 @@
 - embarrass | verb | 난처하게 하다
 - embarrassed | adjective | 당황한, 창피한
 - embassy | noun | 대사관
+- emerge | verb | 드러나다
 - emergency | noun | 비상
 - empathy | noun | 공감
 - employee | noun | 직원
@@ -53,13 +56,16 @@
 - English | name | 영어; 영어의, 영국의 | I study English.
 - enjoy | verb | 즐기다 | Enjoy your meal.
 - enormous | adjective | 막대한
+- enormously | adverb | 엄청나게
 - enough | determiner | 충분한; 충분히 | We have enough food.
 - ensure | verb | 보장하다
 - enter | verb | 들어가다; 입력하다 | Enter your name.
+- enthusiasm | noun | 열정
 - entire | adjective | 전체의
 - entirely | adverb | 전적으로
 - entitle | verb | 자격을 주다
 - entrance | noun | 입구 | Meet at the entrance.
+- envious | adjective | 부러워하는
 - environment | noun | 환경
 - equal | adjective | 같은, 동등한
 - equally | adverb | 똑같이
@@ -68,8 +74,11 @@
 - especially | adverb | 특히 | I especially like fish.
 - essay | noun | 에세이, 과제 글
 - essential | adjective | 필수적인
+- essentially | adverb | 본질적으로
+- establish | verb | 확립하다
 - estimate | noun | 추정치, 견적
 - estimate | verb | 추정하다
+- ethics | noun | 윤리
 - euro | noun | 유로
 - Europe | name | 유럽
 - European | adjective | 유럽의
@@ -90,7 +99,10 @@
 - exact | adjective | 정확한
 - exactly | adverb | 정확히 | That's exactly right.
 - exam | noun | 시험 | The exam is on Monday.
+- examine | verb | 조사하다
+- examiner | noun | 심사위원
 - example | noun | 예 | Give me an example.
+- exceed | verb | 초과하다
 - Excel | name | 엑셀 (스프레드시트 프로그램)
 - excellent | adjective | 훌륭한
 - except | preposition | ~을 제외하고 | I work every day except Sunday.
@@ -99,9 +111,12 @@
 - exchange | verb | 교환하다 | Can I exchange this?
 - excited | adjective | 신이 난 | I'm excited to start.
 - exciting | adjective | 신나는 | It was an exciting game.
+- exclusive | adjective | 독점적인
+- exclusivity | noun | 독점권
 - excuse | noun | 변명
 - excuse | verb | 용서하다, 양해하다 | Please excuse the mess.
 - excuse me | expression | 실례합니다, 저기요 | Excuse me, is this free?
+- executive | noun | 임원
 - exercise | noun | 운동; 연습 문제
 - exercise | verb | 운동하다 | I exercise daily.
 - exhausted | adjective | 기진맥진한
@@ -123,6 +138,7 @@
 - explanation | noun | 설명
 - explore | verb | 탐색하다
 - export | noun | 수출
+- expose | verb | 드러내다
 - express | verb | 표현하다
 - extend | verb | 연장하다
 - extension | noun | 연장

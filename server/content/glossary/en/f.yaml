@@ -21,6 +21,7 @@
 - far | adverb | 멀리; 먼; 훨씬 | Is it far?
 - fare | noun | 운임
 - farm | noun | 농장 | He works on a farm.
+- farmer | noun | 농부
 - farmhouse | noun | 농가
 - farther | adverb | 더 멀리 | It's a bit farther.
 - fast | adjective | 빠른; 빨리 | The train is fast.
@@ -33,6 +34,7 @@
 - favourite | noun | 가장 좋아하는 것
 - fear | noun | 두려움
 - fear | verb | 두려워하다
+- feasible | adjective | 실현 가능한
 - feature | noun | 특징, 기능
 - feature | verb | 특집으로 다루다
 - February | name | 2월
@@ -61,6 +63,7 @@
 - fill out | expression | 작성하다 | Fill out this form.
 - film | noun | 영화 | It's a French film.
 - final | adjective | 마지막의, 최종의
+- finalist | noun | 최종 후보
 - finally | adverb | 마침내 | We finally arrived.
 - finance | noun | 재무
 - financial | adjective | 재정의
@@ -88,6 +91,8 @@
 - flag | verb | (문제를) 알리다
 - flashcard | noun | 암기 카드
 - flat | adjective | 평평한; 바람 빠진; 균일한
+- flatter | verb | 치켜세우다
+- flaw | noun | 결함
 - flexibility | noun | 유연성
 - flexible | adjective | 유연한
 - flight | noun | 항공편, 비행 | My flight is at six.
@@ -102,6 +107,7 @@
 - follow | verb | 따라가다, 따르다 | Follow me.
 - follow up | expression | 후속 조치를 하다 | I'll follow up tomorrow.
 - follower | noun | 팔로워
+- fond | adjective | 좋아하는
 - food | noun | 음식 | I love Thai food.
 - foot | noun | 발 | I go on foot.
 - football | noun | 축구; 미식축구
@@ -112,6 +118,7 @@
 - forecast | noun | 예보, 전망
 - foreign | adjective | 외국의 | I like foreign films.
 - forever | adverb | 영원히
+- forfeit | verb | 몰수당하다
 - forget | verb | 잊다 | I forgot my phone.
 - forgive | verb | 용서하다
 - fork | noun | 포크 | Can I have a fork?
@@ -146,6 +153,8 @@
 - fridge | noun | 냉장고 | Put it in the fridge.
 - friend | noun | 친구 | He's my friend.
 - friendly | adjective | 친절한, 다정한 | The staff are friendly.
+- friendship | noun | 우정
+- frighten | verb | 겁먹게 하다
 - from | preposition | ~에서, ~부터 | I'm from Korea.
 - front | adjective | 앞쪽(의)
 - front desk | noun | 프런트
@@ -161,6 +170,7 @@
 - fun | adjective | 재미있는; 재미 | That was fun.
 - fund | verb | 자금을 대다
 - funding | noun | 자금
+- funeral | noun | 장례식
 - funny | adjective | 웃기는 | He's very funny.
 - furious | adjective | 몹시 화난
 - furniture | noun | 가구 | We bought new furniture.

@@ -8,9 +8,12 @@
 - gate | noun | 탑승구; 대문 | Go to gate five.
 - gather | verb | 모으다; 짐작하다
 - GB | noun | 기가바이트
+- gear | noun | 장비
 - general | adjective | 일반적인
 - generally | adverb | 일반적으로
+- generation | noun | 세대
 - generous | adjective | 후한, 너그러운
+- gentle | adjective | 부드러운
 - gently | adverb | 부드럽게
 - genuine | adjective | 진짜의, 진심의
 - genuinely | adverb | 진심으로
@@ -29,6 +32,7 @@
 - give | verb | 주다 | Give me a minute.
 - give up | expression | 포기하다 | Don't give up.
 - glad | adjective | 기쁜 | I'm glad you came.
+- gladly | adverb | 기꺼이
 - glass | noun | 유리(잔); (glasses) 안경 | A glass of milk, please.
 - global | adjective | 세계적인
 - glove | noun | 장갑 | I lost a glove.
@@ -43,10 +47,12 @@
 - government | noun | 정부
 - GPA | noun | 평점
 - grab | verb | 움켜쥐다; 간단히 먹다
+- grace | noun | 품위; 유예
 - grade | noun | 성적; 학년 | I got a good grade.
 - gradually | adverb | 점차
 - graduate | verb | 졸업하다 | I graduated last year.
 - grammar | noun | 문법
+- granddaughter | noun | 손녀
 - grandfather | noun | 할아버지 | My grandfather is eighty.
 - grandmother | noun | 할머니 | I visit my grandmother.
 - grant | noun | 지원금
@@ -58,6 +64,7 @@
 - green | adjective | 초록색(의)
 - greet | verb | 인사하다
 - greeting | noun | 인사
+- groom | noun | 신랑
 - ground | noun | 땅; 근거
 - group | noun | 모임, 집단 | We study in a group.
 - grow | verb | 자라다; 기르다 | We grow tomatoes.

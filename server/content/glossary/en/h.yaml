@@ -9,6 +9,7 @@
 - hand in | expression | 제출하다 | Hand in your essay.
 - handle | verb | 다루다
 - handmade | adjective | 손으로 만든
+- handwriting | noun | 손 글씨
 - hang | verb | 걸다 | Hang your coat here.
 - hang out | expression | 어울려 놀다 | Let's hang out.
 - happen | verb | 일어나다 | What happened?
@@ -18,6 +19,8 @@
 - harbor/harbour | noun | 항구
 - hard | adjective | 어려운; 단단한; 열심히 | The test was hard.
 - hardly | adverb | 거의 ~않다
+- harm | noun | 해
+- harm | verb | 해치다
 - harsh | adjective | 가혹한
 - harvest | noun | 수확
 - hat | noun | 모자 | Wear a hat.
@@ -65,6 +68,7 @@
 - him | pronoun | 그를, 그에게 | I know him.
 - himself | pronoun | 그 자신
 - hindsight | noun | 뒤늦은 깨달음
+- hint | noun | 암시
 - hire | verb | 고용하다 | We hired a cook.
 - his | determiner | 그의; 그의 것 | His car is red.
 - history | noun | 역사; 이력 | I like history.
@@ -109,3 +113,4 @@
 - hurt | verb | 아프다; 다치게 하다 | My leg hurts.
 - husband | noun | 남편 | This is my husband.
 - hybrid | adjective | 혼합형의
+- hypothesis | noun | 가설

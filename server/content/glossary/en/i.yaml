@@ -39,7 +39,9 @@
 - incorrectly | adverb | 틀리게
 - increase | noun | 증가
 - increase | verb | 늘다, 늘리다
+- incredibly | adverb | 믿을 수 없을 만큼
 - indeed | adverb | 정말로
+- independence | noun | 독립
 - independent | adjective | 독립적인
 - independently | adverb | 독립적으로
 - India | name | 인도
@@ -64,13 +66,16 @@
 - Instagram | name | 인스타그램
 - install | verb | 설치하다
 - instant | adjective | 즉각적인
+- instantly | adverb | 즉시
 - instead | adverb | 대신에 | Let's walk instead.
 - instead of | expression | ~대신에 | I had tea instead of coffee.
 - instruction | noun | 지시, 설명
 - instructor | noun | 강사
+- insult | verb | 모욕하다
 - insurance | noun | 보험
 - insure | verb | 보험에 들다
 - intend | verb | 의도하다
+- intention | noun | 의도
 - interest | noun | 관심; 이자; 이익
 - interested | adjective | 관심 있는 | I'm interested in art.
 - interesting | adjective | 흥미로운 | It's an interesting book.
@@ -86,6 +91,7 @@
 - interviewer | noun | 면접관
 - into | preposition | ~안으로 | Go into the room.
 - introduce | verb | 소개하다 | Let me introduce Tom.
+- invaluable | adjective | 매우 귀중한
 - invest | verb | 투자하다
 - investment | noun | 투자
 - investor | noun | 투자자
@@ -100,5 +106,6 @@
 - Italian | name | 이탈리아어; 이탈리아의
 - Italy | name | 이탈리아
 - item | noun | 품목
+- itinerary | noun | 여행 일정
 - its | determiner | 그것의 | The dog hurt its leg.
 - itself | pronoun | 그 자체

@@ -10,6 +10,7 @@
 - joke | verb | 농담하다
 - journal | noun | 학술지; 일지
 - journey | noun | 여정
+- joy | noun | 기쁨
 - judge | verb | 판단하다
 - judgment/judgement | noun | 판단
 - juice | noun | 주스 | Apple juice, please.
@@ -18,4 +19,5 @@
 - June | name | 6월
 - junior | adjective | 하급의, 후배의
 - just | adverb | 그냥; 방금; 딱 | I just arrived.
+- justice | noun | 정의
 - justify | verb | 정당화하다

@@ -51,6 +51,7 @@
 - left | noun | 왼쪽 | It's on the left.
 - leg | noun | 다리 | My leg hurts.
 - legal | adjective | 법적인, 합법의
+- legitimate | adjective | 정당한
 - lend | verb | 빌려주다 | Lend me your pen.
 - length | noun | 길이
 - less | determiner | 더 적은; 덜 | Use less salt.
@@ -59,6 +60,7 @@
 - let's | expression | ~하자, ~합시다 (let us) | Let's go home.
 - letter | noun | 편지; 글자 | I wrote a letter.
 - level | noun | 수준 | What's your level?
+- leverage | noun | 영향력
 - librarian | noun | 사서
 - library | noun | 도서관 | I study at the library.
 - license/licence | noun | 면허
@@ -72,12 +74,14 @@
 - likely | adjective | ~할 것 같은
 - limit | noun | 한도
 - limit | verb | 제한하다
+- limitation | noun | 한계
 - limited | adjective | 제한된
 - line | noun | 줄; 선; 노선 | Wait in line.
 - link | noun | 링크; 연관
 - list | noun | 목록 | Make a list.
 - list | verb | 나열하다
 - listen | verb | 귀 기울여 듣다 | I listen to music.
+- literature | noun | 문학; 문헌
 - litter | noun | 쓰레기
 - little | adjective | 작은; 적은 | I have a little dog.
 - live | verb | 살다 | I live in Seoul.

@@ -79,6 +79,7 @@
 - midnight | noun | 자정 | We close at midnight.
 - midterm | noun | 중간고사
 - might | auxiliary | ~일지도 모른다 | It might rain.
+- migration | noun | 이주; 이전
 - mild | adjective | 순한; 온화한; 가벼운
 - mile | noun | 마일
 - milk | noun | 우유 | We need milk.
@@ -92,6 +93,7 @@
 - minute | noun | 분; 잠깐 | Wait a minute.
 - mirror | noun | 거울 | Look in the mirror.
 - misjudge | verb | 잘못 판단하다
+- misjudgment | noun | 오판
 - misread | verb | 잘못 읽다
 - miss | verb | 놓치다; 그리워하다 | I missed the bus.
 - mistake | noun | 실수 | I made a mistake.
@@ -107,9 +109,11 @@
 - moment | noun | 순간, 잠깐 | One moment, please.
 - Monday | name | 월요일
 - money | noun | 돈 | I have no money.
+- monitor | verb | 지켜보다
 - month | noun | 달 | I pay every month.
 - monthly | adjective | 매달(의)
 - mood | noun | 기분
+- moral | adjective | 도덕적인
 - morale | noun | 사기
 - more | determiner | 더 많은; 더 | I need more time.
 - morning | noun | 아침, 오전 | I run in the morning.
@@ -119,8 +123,10 @@
 - mostly | adverb | 주로
 - mother | noun | 어머니 | My mother is a nurse.
 - motivate | verb | 동기를 부여하다
+- motivation | noun | 동기
 - motor | noun | 모터
 - mountain | noun | 산 | We climbed a mountain.
+- mouse | noun | 쥐; 마우스
 - mouth | noun | 입 | Open your mouth.
 - move | noun | 이사; 움직임
 - move | verb | 움직이다, 옮기다; 이사하다 | We moved last year.

@@ -3,6 +3,7 @@
 - narrow | adjective | 좁은 | The street is narrow.
 - narrow | verb | 좁히다
 - national | adjective | 국가의, 전국의
+- native | adjective | 토박이의, 모국어의
 - natural | adjective | 자연스러운, 자연의
 - naturally | adverb | 자연스럽게; 당연히
 - nature | noun | 자연; 본질
@@ -47,6 +48,7 @@
 - noise | noun | 소음 | What's that noise?
 - noisy | adjective | 시끄러운 | The street is noisy.
 - none | pronoun | 하나도 ~않다 | None of them fit.
+- nonrefundable | adjective | 환불되지 않는
 - noodle | noun | 국수 | I like cold noodles.
 - noon | noun | 정오 | Let's meet at noon.
 - nor | conjunction | ~도 아니다
@@ -66,6 +68,7 @@
 - November | name | 11월
 - now | adverb | 지금 | I'm free now.
 - nowhere | adverb | 아무 데도 ~않다
+- nuance | noun | 미묘한 차이
 - number | noun | 숫자, 번호 | What's your number?
 - nurse | noun | 간호사 | The nurse will help you.
 - nursing | noun | 간호

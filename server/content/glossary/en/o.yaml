@@ -1,6 +1,7 @@
 - o'clock | adverb | ~시 정각 | It's two o'clock.
 - object | verb | 반대하다
 - objection | noun | 반대
+- obstacle | noun | 장애물
 - obvious | adjective | 명백한
 - obviously | adverb | 분명히
 - occasion | noun | 경우, 행사
@@ -42,9 +43,11 @@
 - openly | adverb | 터놓고
 - operation | noun | 운영; 수술
 - opinion | noun | 의견 | In my opinion, it's fine.
+- opponent | noun | 상대
 - opportunity | noun | 기회
 - oppose | verb | 반대하다
 - opposite | preposition | ~맞은편에 | It's opposite the hotel.
+- optimistic | adjective | 낙관적인
 - option | noun | 선택지
 - optional | adjective | 선택적인
 - or | conjunction | 또는 | Tea or coffee?
@@ -67,10 +70,12 @@
 - outcome | noun | 결과
 - outdoor | adjective | 야외의
 - outdoors | adverb | 야외에서
+- outgrow | verb | (자라서) 맞지 않게 되다
 - outline | verb | 개요를 말하다
 - output | noun | 생산량
 - outside | adverb | 밖에, 밖으로 | Wait outside.
 - outsider | noun | 외부인
+- outstanding | adjective | 뛰어난; 미해결의
 - outweigh | verb | ~보다 더 크다
 - oven | noun | 오븐 | The oven is hot.
 - over | preposition | ~위로; ~넘게; 끝난 | It costs over ten dollars.

@@ -1,6 +1,7 @@
 - pace | noun | 속도
 - pack | verb | 짐을 싸다 | I packed my bag.
 - package | noun | 소포; 묶음 상품
+- packaging | noun | 포장
 - page | noun | 쪽 | Turn to page ten.
 - pain | noun | 통증 | I have back pain.
 - painful | adjective | 아픈
@@ -42,12 +43,15 @@
 - patience | noun | 인내심
 - patient | adjective | 참을성 있는
 - patient | noun | 환자
+- patronize | verb | 깔보듯 대하다
 - pattern | noun | 양상, 무늬
 - pause | verb | 잠시 멈추다
 - paw | noun | (동물의) 발
 - pay | noun | 급여
 - pay | verb | 지불하다 | Can I pay by card?
+- paycheck | noun | 급여
 - payment | noun | 지불
+- peak | noun | 정점
 - peer | noun | 동료, 또래
 - pen | noun | 펜 | Can I borrow a pen?
 - penalty | noun | 벌금, 벌칙
@@ -61,6 +65,7 @@
 - perform | verb | 수행하다; 공연하다
 - performance | noun | 성과; 공연
 - performer | noun | 공연자
+- perfume | noun | 향수
 - perhaps | adverb | 아마, 어쩌면 | Perhaps you're right.
 - period | noun | 기간
 - permanent | adjective | 영구적인; 정규직의
@@ -74,6 +79,8 @@
 - petition | noun | 청원
 - pharmacist | noun | 약사
 - pharmacy | noun | 약국 | Is there a pharmacy nearby?
+- phase | noun | 단계
+- philosophy | noun | 철학
 - phone | noun | 전화기 | My phone is dead.
 - phone | verb | 전화하다
 - photo | noun | 사진 | Can you take a photo?
@@ -91,6 +98,7 @@
 - pilot | noun | 조종사; 시범 운영
 - pink | adjective | 분홍색(의)
 - pipe | noun | 관
+- pitch | noun | 제안 발표; 음높이
 - pizza | noun | 피자 | Let's order pizza.
 - place | noun | 장소 | This is a nice place.
 - place | verb | 놓다
@@ -103,6 +111,7 @@
 - plant | verb | 심다
 - plate | noun | 접시 | Pass me a plate.
 - platform | noun | 승강장; 플랫폼
+- plausible | adjective | 그럴듯한
 - play | verb | 놀다; 경기하다; 연주하다 | I play tennis.
 - please | adverb | 제발, ~해 주세요 | Sit down, please.
 - pleased | adjective | 기쁜
@@ -142,6 +151,7 @@
 - potential | adjective | 잠재적인; 잠재력
 - pound | noun | 파운드
 - pour | verb | 붓다, 따르다 | Pour the milk.
+- poverty | noun | 빈곤
 - power | noun | 힘; 전기
 - practical | adjective | 실용적인, 현실적인
 - practice | noun | 연습; 관행
@@ -149,14 +159,18 @@
 - praise | verb | 칭찬하다
 - precisely | adverb | 정확히
 - predict | verb | 예측하다
+- prediction | noun | 예측
 - prefer | verb | 더 좋아하다 | I prefer tea.
+- preliminary | adjective | 예비의
 - prepare | verb | 준비하다 | I prepared a report.
 - prepay | verb | 선불하다
 - present | noun | 선물; 현재
 - present | verb | 발표하다
 - presentation | noun | 발표
+- preserve | verb | 보존하다
 - press | verb | 누르다; 압박하다
 - pressure | noun | 압박
+- presumably | adverb | 아마
 - pretend | verb | ~인 척하다
 - pretty | adjective | 예쁜; 꽤 | That's a pretty dress.
 - prevent | verb | 막다
@@ -180,6 +194,7 @@
 - production | noun | 생산
 - productive | adjective | 생산적인
 - professional | adjective | 전문적인
+- professional | noun | 전문가
 - professor | noun | 교수 | Email the professor.
 - profit | noun | 이익
 - program/programme | noun | 프로그램
@@ -206,7 +221,9 @@
 - public | adjective | 공공의; 대중
 - publicly | adverb | 공개적으로
 - publish | verb | 출판하다
+- publisher | noun | 출판사
 - pull | verb | 당기다 | Pull the handle.
+- purely | adverb | 순전히
 - purple | adjective | 보라색(의)
 - purpose | noun | 목적
 - push | verb | 밀다 | Push the door.

@@ -3,6 +3,7 @@
 - quality | noun | 품질; 자질
 - quantity | noun | 수량
 - quarter | noun | 4분의 1; 분기
+- quarterly | adjective | 분기별(의)
 - question | noun | 질문 | I have a question.
 - question | verb | 의문을 제기하다
 - queue | noun | 줄

@@ -30,6 +30,7 @@
 - reasonably | adverb | 상당히; 합리적으로
 - reasoning | noun | 추론, 논리
 - reassure | verb | 안심시키다
+- rebut | verb | 반박하다
 - receipt | noun | 영수증 | Keep the receipt.
 - receive | verb | 받다 | I received your letter.
 - recent | adjective | 최근의
@@ -37,6 +38,7 @@
 - reception | noun | 접수처
 - receptionist | noun | 접수 직원
 - recipe | noun | 조리법
+- recline | verb | 뒤로 젖히다
 - recognize/recognise | verb | 알아보다; 인정하다
 - recommend | verb | 추천하다 | What do you recommend?
 - recommendation | noun | 추천
@@ -55,9 +57,12 @@
 - refer | verb | 언급하다; 참조하다
 - reference | noun | 추천서; 참고 문헌
 - reflect | verb | 반영하다; 돌아보다
+- reflection | noun | 성찰; 반영
+- reframe | verb | 관점을 바꾸어 말하다
 - refund | noun | 환불 | I'd like a refund.
 - refund | verb | 환불하다
 - refuse | verb | 거절하다 | He refused to pay.
+- regard | verb | ~로 여기다
 - regarding | preposition | ~에 관하여
 - regardless | adverb | 상관없이
 - region | noun | 지역
@@ -69,6 +74,7 @@
 - regular | adjective | 정기적인, 보통의
 - regular | noun | 단골
 - regularly | adverb | 정기적으로
+- rehearse | verb | 연습하다
 - reimburse | verb | 변제하다
 - reject | verb | 거부하다
 - relate | verb | 관련시키다
@@ -81,9 +87,12 @@
 - relevant | adjective | 관련 있는
 - reliable | adjective | 믿을 만한
 - relocate | verb | 이전하다
+- relocation | noun | 이전
 - reluctant | adjective | 꺼리는
 - rely | verb | 의지하다
 - remain | verb | 남다
+- remark | noun | 발언
+- remarkable | adjective | 놀라운
 - remedy | noun | 해결책, 치료법
 - remember | verb | 기억하다 | I remember you.
 - remind | verb | 상기시키다
@@ -98,6 +107,7 @@
 - reopen | verb | 다시 열다
 - repair | noun | 수리
 - repair | verb | 수리하다 | They repaired my bike.
+- repay | verb | 갚다
 - repeat | verb | 반복하다 | Could you repeat that?
 - repetition | noun | 반복
 - repetitive | adjective | 반복적인
@@ -110,6 +120,7 @@
 - reporter | noun | 기자
 - represent | verb | 대표하다
 - representative | noun | 대표, 담당자
+- reproduction | noun | 복제품
 - reputation | noun | 평판
 - request | noun | 요청
 - request | verb | 요청하다
@@ -118,6 +129,7 @@
 - reschedule | verb | 일정을 바꾸다
 - research | noun | 연구, 조사
 - researcher | noun | 연구자
+- resell | verb | 되팔다
 - reservation | noun | 예약 | I have a reservation.
 - reserve | verb | 예약하다 | I reserved a table.
 - reset | verb | 초기화하다
@@ -145,6 +157,9 @@
 - retire | verb | 은퇴하다 | My dad retired.
 - return | noun | 반품; 귀환; 수익
 - return | verb | 돌아오다; 반납하다, 반품하다 | I want to return this.
+- reunion | noun | 재회, 동창회
+- reuse | verb | 재사용하다
+- reveal | verb | 밝히다
 - revenue | noun | 매출
 - reverse | verb | 뒤집다; 후진하다
 - review | noun | 검토; 후기
@@ -171,6 +186,7 @@
 - road | noun | 도로 | The road is closed.
 - roadwork | noun | 도로 공사
 - rock | noun | 바위; 록 음악
+- rocket | noun | 로켓
 - role | noun | 역할
 - Rome | name | 로마
 - roof | noun | 지붕 | The roof leaks.
@@ -187,6 +203,7 @@
 - routine | noun | 일과
 - row | noun | 줄, 열
 - rude | adjective | 무례한 | That was rude.
+- rug | noun | 깔개
 - ruin | verb | 망치다
 - rule | noun | 규칙 | Follow the rules.
 - rule | verb | 지배하다; (rule out) 배제하다

@@ -24,6 +24,7 @@
 - scam | noun | 사기
 - scare | verb | 겁주다
 - scared | adjective | 겁먹은
+- scene | noun | 장면
 - schedule | noun | 일정 | Check the schedule.
 - schedule | verb | 일정을 잡다
 - scholarship | noun | 장학금
@@ -48,6 +49,7 @@
 - secret | noun | 비밀
 - secretly | adverb | 몰래
 - section | noun | 부분
+- secure | verb | 확보하다
 - security | noun | 보안
 - see | verb | 보다; 만나다; 알다 | I saw a movie.
 - seedling | noun | 모종
@@ -83,6 +85,7 @@
 - shade | noun | 그늘
 - shake | verb | 흔들다
 - shall | auxiliary | ~할까요 | Shall we go?
+- shame | noun | 수치; 아쉬운 일
 - shape | noun | 모양
 - shape | verb | 형성하다
 - share | noun | 몫; 주식
@@ -130,8 +133,10 @@
 - silver | adjective | 은색(의); 은
 - similar | adjective | 비슷한 | They look similar.
 - simple | adjective | 간단한 | The rule is simple.
+- simplify | verb | 단순화하다
 - simply | adverb | 그저; 간단히
 - since | preposition | ~이후로; ~이므로 | I've been here since May.
+- sincerely | adverb | 진심으로
 - sing | verb | 노래하다 | She sings well.
 - Singapore | name | 싱가포르
 - singer | noun | 가수
@@ -182,3 +187,4 @@
 - snowstorm | noun | 눈보라
 - so | conjunction | 그래서; 그렇게, 매우 | It rained, so I stayed home.
 - so far | expression | 지금까지
+- soap | noun | 비누 | Use some soap.

@@ -1,4 +1,3 @@
-- soap | noun | 비누 | Use some soap.
 - soar | verb | 치솟다
 - soccer | noun | 축구
 - social | adjective | 사회의; 사교적인
@@ -69,6 +68,7 @@
 - staff | noun | 직원들 | The staff are helpful.
 - stage | noun | 단계; 무대
 - stairs | noun | 계단 | Take the stairs.
+- stake | noun | 이해관계; 지분
 - stall | noun | 노점
 - stand | verb | 서다; 참다 | Stand in line.
 - standard | adjective | 표준(의); 기준
@@ -86,6 +86,7 @@
 - steady | adjective | 꾸준한
 - steal | verb | 훔치다 | Someone stole my bag.
 - steep | adjective | 가파른
+- steer | verb | 조종하다, 이끌다
 - stem | verb | 비롯되다
 - step | noun | 단계; 걸음
 - stew | noun | 찌개, 스튜
@@ -111,6 +112,7 @@
 - stress | noun | 스트레스
 - stress | verb | 강조하다; 스트레스를 주다
 - stressful | adjective | 스트레스가 많은
+- stretch | verb | 늘이다; 스트레칭하다
 - strict | adjective | 엄격한
 - strictly | adverb | 엄밀히
 - strike | noun | 파업
@@ -124,10 +126,12 @@
 - study | noun | 공부, 연구
 - study | verb | 공부하다 | I study law.
 - stuff | noun | 물건, 것들
+- stumble | verb | 비틀거리다; 더듬다
 - stupid | adjective | 어리석은
 - style | noun | 스타일
 - subject | noun | 과목; 주제 | Math is my best subject.
 - submit | verb | 제출하다 | Submit it by Friday.
+- substantial | adjective | 상당한
 - subtitle | noun | 자막
 - suburb | noun | 교외
 - subway | noun | 지하철 | I take the subway.
@@ -150,6 +154,7 @@
 - summarize/summarise | verb | 요약하다
 - summary | noun | 요약
 - summer | noun | 여름 | I swim in summer.
+- summit | noun | 정상
 - sun | noun | 해 | The sun is out.
 - Sunday | name | 일요일
 - sunlight | noun | 햇빛
@@ -165,6 +170,7 @@
 - sure | adjective | 확실한; 물론 | Are you sure?
 - surely | adverb | 분명히
 - surf | verb | 서핑하다
+- surface | noun | 표면
 - surgery | noun | 수술
 - surprise | noun | 놀라운 일
 - surprise | verb | 놀라게 하다
@@ -180,4 +186,5 @@
 - switch | verb | 바꾸다
 - Switzerland | name | 스위스
 - Sydney | name | 시드니
+- sympathize | verb | 공감하다
 - system | noun | 체계, 시스템

@@ -10,6 +10,7 @@
 - take over | expression | 넘겨받다 | Can you take over?
 - take part | expression | 참여하다
 - take place | expression | 열리다, 일어나다
+- talent | noun | 재능
 - talk | noun | 이야기, 강연
 - talk | verb | 이야기하다 | Can we talk?
 - tall | adjective | 키가 큰 | He is tall.
@@ -47,9 +48,11 @@
 - tend | verb | ~하는 경향이 있다
 - tennis | noun | 테니스
 - tent | noun | 텐트
+- tentative | adjective | 잠정적인
 - tenth | numeral | 열 번째
 - term | noun | 학기; 기간; 용어; (terms) 조건
 - terminal | noun | 터미널
+- terrain | noun | 지형
 - terrible | adjective | 끔찍한 | The traffic was terrible.
 - terribly | adverb | 몹시
 - test | noun | 시험, 검사 | I have a test.
@@ -69,6 +72,7 @@
 - their | determiner | 그들의 | Their house is big.
 - theirs | pronoun | 그들의 것
 - them | pronoun | 그들을, 그것들을 | I like them.
+- theme | noun | 주제
 - themselves | pronoun | 그들 자신
 - then | adverb | 그때; 그다음에; 그러면 | Eat, then rest.
 - theory | noun | 이론
@@ -93,12 +97,14 @@
 - thousand | numeral | 천, 1000
 - threaten | verb | 위협하다
 - three | numeral | 셋, 3
+- thrilled | adjective | 아주 기쁜
 - throat | noun | 목구멍 | I have a sore throat.
 - through | preposition | ~을 통과해, ~을 통해 | Walk through the park.
 - throughout | preposition | ~내내, ~전체에
 - throw | verb | 던지다 | Throw the ball.
 - Thursday | name | 목요일
 - ticket | noun | 표 | Two tickets, please.
+- tie | verb | 묶다
 - tight | adjective | 꽉 끼는; 빠듯한 | These shoes are tight.
 - till | preposition | ~까지
 - time | noun | 시간; 번 | What time is it?
@@ -112,6 +118,7 @@
 - title | noun | 제목; 직함
 - to | preposition | ~로, ~에게; ~하기, ~하려고 | I go to school.
 - to be honest | expression | 솔직히 말하면
+- toast | noun | 건배; 토스트
 - today | adverb | 오늘 | I'm busy today.
 - together | adverb | 함께 | Let's go together.
 - toilet | noun | 변기, 화장실 | The toilet is broken.
@@ -133,6 +140,7 @@
 - tour | noun | 관광, 견학 | We took a city tour.
 - tourism | noun | 관광업
 - tourist | noun | 관광객
+- tournament | noun | 대회
 - toward/towards | preposition | ~쪽으로 | Walk toward the exit.
 - towel | noun | 수건 | I need a towel.
 - tower | noun | 탑
@@ -156,6 +164,7 @@
 - transit | noun | 수송; 환승
 - translate | verb | 번역하다
 - translation | noun | 번역
+- translator | noun | 번역가
 - transport | noun | 교통수단
 - transportation | noun | 교통
 - trash | noun | 쓰레기 | Take out the trash.

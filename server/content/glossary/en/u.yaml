@@ -6,6 +6,7 @@
 - unacceptable | adjective | 받아들일 수 없는
 - unattractive | adjective | 매력 없는
 - uncertain | adjective | 불확실한
+- uncertainty | noun | 불확실성
 - uncle | noun | 삼촌, 이모부, 고모부 | My uncle has a farm.
 - unclear | adjective | 불분명한
 - uncomfortable | adjective | 불편한
@@ -30,6 +31,7 @@
 - unreliable | adjective | 믿을 수 없는
 - until | preposition | ~까지 | We're open until nine.
 - unusual | adjective | 드문, 특이한
+- unusually | adverb | 유난히
 - up | adverb | 위로 | Stand up.
 - update | noun | 최신 소식; 업데이트
 - update | verb | 갱신하다; 최신 소식을 알리다
@@ -41,6 +43,7 @@
 - upstairs | adverb | 위층에 | My room is upstairs.
 - urban | adjective | 도시의
 - urge | verb | 촉구하다
+- urgency | noun | 긴급함
 - urgent | adjective | 긴급한 | It's urgent.
 - us | pronoun | 우리를, 우리에게 | Come with us.
 - use | noun | 사용

@@ -1,3 +1,4 @@
+- vacant | adjective | 비어 있는
 - vacation | noun | 휴가, 방학 | I'm on vacation.
 - vague | adjective | 모호한
 - valid | adjective | 유효한; 타당한
@@ -16,6 +17,7 @@
 - version | noun | 판, 버전
 - versus | preposition | ~대, ~와 비교해
 - very | adverb | 매우 | It's very good.
+- veteran | noun | 베테랑
 - via | preposition | ~을 거쳐
 - video | noun | 영상
 - Vietnam | name | 베트남
@@ -31,10 +33,12 @@
 - visual | adjective | 시각적인
 - visuals | noun | 시각 자료
 - vlog | noun | 브이로그
+- vocabulary | noun | 어휘
 - voice | noun | 목소리 | I lost my voice.
 - volume | noun | 음량; 양
 - volunteer | noun | 자원봉사자
 - volunteer | verb | 자원하다
 - vote | noun | 투표
 - vote | verb | 투표하다
+- vouch | verb | 보증하다
 - voucher | noun | 이용권

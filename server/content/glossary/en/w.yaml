@@ -17,6 +17,7 @@
 - warn | verb | 경고하다
 - warning | noun | 경고
 - warranty | noun | 보증
+- wary | adjective | 경계하는
 - wash | verb | 씻다 | Wash your hands.
 - waste | noun | 낭비; 폐기물
 - waste | verb | 낭비하다
@@ -68,6 +69,7 @@
 - why | adverb | 왜 | Why are you late?
 - Wi-Fi | noun | 와이파이
 - wide | adjective | 넓은 | The road is wide.
+- widespread | adjective | 널리 퍼진
 - wife | noun | 아내 | My wife is a doctor.
 - will | auxiliary | ~할 것이다 | I will call you.
 - willing | adjective | 기꺼이 ~하는
@@ -91,6 +93,7 @@
 - wonderfully | adverb | 훌륭하게
 - wool | noun | 양모
 - word | noun | 단어 | What does this word mean?
+- wording | noun | 표현, 문구
 - work | noun | 일; 직장 | I go to work at eight.
 - work | verb | 일하다; 작동하다 | I work at a bank.
 - work out | expression | 운동하다; 잘 풀리다; 알아내다 | I work out daily.

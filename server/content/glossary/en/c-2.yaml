@@ -1,0 +1,152 @@
+- commercial | adjective | 상업의
+- commission | noun | 수수료; 위원회
+- commit | verb | 전념하다, 약속하다
+- commitment | noun | 약속, 헌신
+- committee | noun | 위원회
+- common | adjective | 흔한; 공동의
+- communicate | verb | 소통하다
+- communication | noun | 의사소통
+- community | noun | 지역 사회, 공동체
+- commute | noun | 통근
+- commute | verb | 통근하다
+- company | noun | 회사 | I work for a small company.
+- comparable | adjective | 비교할 만한
+- compare | verb | 비교하다 | Compare the prices.
+- compensate | verb | 보상하다
+- compensation | noun | 보상
+- compete | verb | 경쟁하다
+- competition | noun | 경쟁; 대회
+- competitive | adjective | 경쟁력 있는
+- competitor | noun | 경쟁자
+- complain | verb | 불평하다, 항의하다 | He complained about the noise.
+- complaint | noun | 불만, 항의
+- complete | adjective | 완전한
+- complete | verb | 완료하다 | Complete the form.
+- completely | adverb | 완전히
+- complex | adjective | 복잡한
+- complicated | adjective | 복잡한
+- compound | noun | 화합물
+- compromise | noun | 타협
+- computer | noun | 컴퓨터 | My computer is slow.
+- con | noun | 단점
+- concede | verb | (마지못해) 인정하다
+- concentrate | verb | 집중하다
+- concentration | noun | 집중
+- concept | noun | 개념
+- concern | noun | 우려
+- concern | verb | 관련되다; 걱정시키다
+- concerned | adjective | 걱정하는
+- concert | noun | 콘서트 | I went to a concert.
+- concession | noun | 양보
+- conclude | verb | 결론짓다
+- conclusion | noun | 결론
+- concrete | adjective | 구체적인
+- condition | noun | 조건; 상태
+- conditional | adjective | 조건부의; 조건문
+- conductor | noun | 차장; 지휘자
+- conference | noun | 학회, 회의
+- confidence | noun | 자신감
+- confident | adjective | 자신 있는; 확신하는
+- confidential | adjective | 기밀의
+- confidently | adverb | 자신 있게
+- confirm | verb | 확인해 주다
+- confirmation | noun | 확인
+- conflict | noun | 갈등
+- confuse | verb | 혼동하다
+- confused | adjective | 혼란스러운
+- confusing | adjective | 헷갈리는
+- confusion | noun | 혼란
+- congratulate | verb | 축하하다
+- congratulations | interjection | 축하해요
+- connect | verb | 연결하다
+- connection | noun | 연결(편)
+- consequence | noun | 결과
+- consequently | adverb | 그 결과
+- consider | verb | 고려하다
+- considerably | adverb | 상당히
+- consistent | adjective | 일관된
+- constant | adjective | 끊임없는
+- constantly | adverb | 끊임없이
+- constraint | noun | 제약
+- construction | noun | 공사
+- consult | verb | 상의하다
+- consultant | noun | 컨설턴트
+- contact | noun | 연락; 연락처
+- contact | verb | 연락하다
+- contain | verb | 담고 있다
+- context | noun | 맥락
+- continue | verb | 계속하다 | Please continue.
+- contract | noun | 계약
+- contractor | noun | 도급업자
+- contradict | verb | 모순되다; 반박하다
+- contradiction | noun | 모순
+- contribute | verb | 기여하다
+- contribution | noun | 기여
+- control | noun | 통제
+- control | verb | 통제하다
+- convenience | noun | 편리
+- convenient | adjective | 편리한 | The subway is convenient.
+- conversation | noun | 대화
+- convey | verb | 전달하다
+- convince | verb | 납득시키다
+- cook | noun | 요리사 | He's a good cook.
+- cook | verb | 요리하다 | I cook at home.
+- cookie | noun | 쿠키 | Have a cookie.
+- cool | adjective | 시원한; 멋진 | It's cool outside.
+- coordinator | noun | 진행 담당자
+- cope | verb | 대처하다
+- copy | noun | 사본; 한 부
+- copy | verb | 복사하다
+- corner | noun | 모퉁이 | Turn at the corner.
+- correct | adjective | 맞는, 정확한
+- correct | verb | 바로잡다
+- correctly | adverb | 올바르게
+- cosmetic | noun | 화장품
+- cost | noun | 비용 | The cost is high.
+- cost | verb | (비용이) 들다 | It costs ten dollars.
+- cotton | noun | 면
+- cough | noun | 기침 | I have a bad cough.
+- could | auxiliary | ~할 수 있었다; ~해 주시겠어요 | Could you help me?
+- council | noun | 의회
+- count | verb | 세다; 중요하다 | Count the boxes.
+- counter | noun | 창구, 계산대
+- counteroffer | noun | 역제안
+- country | noun | 나라; 시골 | Which country are you from?
+- countryside | noun | 시골
+- couple | noun | 두어 개; 커플
+- course | noun | 강좌, 과정 | I took a course.
+- cousin | noun | 사촌 | She is my cousin.
+- cover | verb | 덮다; 대신하다; 보장하다 | Can you cover my shift?
+- coworker | noun | 직장 동료 | I ate with a coworker.
+- CPR | noun | 심폐 소생술
+- crash | verb | 충돌하다; 다운되다
+- crazy | adjective | 미친; 엄청난
+- create | verb | 만들어 내다
+- creative | adjective | 창의적인
+- credit | noun | 신용; 학점; 공로
+- credit card | noun | 신용 카드
+- crisis | noun | 위기
+- critical | adjective | 비판적인; 매우 중요한
+- criticism | noun | 비판
+- criticize/criticise | verb | 비판하다
+- croissant | noun | 크루아상
+- crop | noun | 작물
+- cross | verb | 건너다 | Cross the street.
+- crow | noun | 까마귀
+- crowd | noun | 군중
+- crowded | adjective | 붐비는
+- cry | verb | 울다 | The baby is crying.
+- cultural | adjective | 문화의
+- culture | noun | 문화
+- cup | noun | 컵, 잔 | I had a cup of tea.
+- cure | noun | 치료법
+- cure | verb | 치료하다
+- curious | adjective | 궁금한
+- current | adjective | 현재의
+- currently | adverb | 현재
+- customer | noun | 고객 | A customer is waiting.
+- cut | noun | 삭감; 베인 상처
+- cut | verb | 자르다; 줄이다 | Cut the cake.
+- cute | adjective | 귀여운 | Your dog is cute.
+- CV | noun | 이력서
+- cycle | verb | 자전거를 타다
