@@ -5,6 +5,7 @@ from dataclasses import dataclass
 
 from dev.sample_speech_recognizer import SAMPLE_SENTENCES
 from malmun.ai.feedback import Analysis, FeedbackItem, Span, Transcript
+from malmun.ai.proficiency import OpenTask, ProficiencyScore
 from malmun.ai.rubric import MAX_ACCURACY_POINTS, MAX_SKILL_POINTS, PASS_SCORE, Rubric, Score
 from malmun.ai.solution import EvidenceScore, SolutionKey
 from malmun.core.vocabulary import Language, LocalizedText
@@ -59,6 +60,13 @@ class FakeAiProvider:
             is_skill_used=self.score >= PASS_SCORE,
             is_possibly_misheard=self.is_possibly_misheard,
         )
+
+    async def score_proficiency(
+        self, transcript: Transcript, task: OpenTask, analysis: Analysis
+    ) -> ProficiencyScore:
+        await self._simulate_call()
+        share = self.score / 100
+        return ProficiencyScore(total=share, task=share, range=share, accuracy=share)
 
     async def warm_up(self) -> None:
         pass

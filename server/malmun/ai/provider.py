@@ -3,6 +3,7 @@
 from typing import Protocol
 
 from malmun.ai.feedback import Analysis, Transcript
+from malmun.ai.proficiency import OpenTask, ProficiencyScore
 from malmun.ai.rubric import Rubric, Score
 from malmun.ai.solution import EvidenceScore, SolutionKey
 from malmun.core.vocabulary import Language
@@ -22,6 +23,10 @@ class AiProvider(Protocol):
     async def score_evidence(
         self, transcript: Transcript, key: SolutionKey, analysis: Analysis
     ) -> EvidenceScore: ...
+
+    async def score_proficiency(
+        self, transcript: Transcript, task: OpenTask, analysis: Analysis
+    ) -> ProficiencyScore: ...
 
     async def score_answer(
         self, transcript: Transcript, rubric: Rubric, analysis: Analysis

@@ -5,6 +5,7 @@ import asyncio
 from malmun.ai import scoring
 from malmun.ai.analysis import build_analysis, load_language_data
 from malmun.ai.feedback import Analysis, Transcript
+from malmun.ai.proficiency import OpenTask, ProficiencyScore, score_proficiency
 from malmun.ai.rubric import Rubric, Score
 from malmun.ai.solution import EvidenceScore, SolutionKey
 from malmun.ai.speech.recognizer import SpeechRecognizer
@@ -35,6 +36,11 @@ class RuleAiProvider:
         self, transcript: Transcript, rubric: Rubric, analysis: Analysis
     ) -> Score:
         return await asyncio.to_thread(scoring.score_answer, transcript, rubric, analysis)
+
+    async def score_proficiency(
+        self, transcript: Transcript, task: OpenTask, analysis: Analysis
+    ) -> ProficiencyScore:
+        return await asyncio.to_thread(score_proficiency, transcript, task, analysis)
 
     async def warm_up(self) -> None:
         for language in LANGUAGES:
