@@ -7,6 +7,7 @@ from fastapi.staticfiles import StaticFiles
 from starlette.types import Lifespan
 
 from malmun.accounts.router import router as accounts_router
+from malmun.catalog.router import router as catalog_router
 from malmun.console.pages import CONSOLE_PATH, STATIC_DIRECTORY
 from malmun.console.router import router as console_router
 from malmun.core.health import router as health_router
@@ -31,6 +32,7 @@ ROUTERS = (
     legal_router,
     placement_router,
     curriculum_router,
+    catalog_router,
     practice_router,
     dictionary_router,
     review_router,

@@ -1,3 +1,4 @@
+import pytest
 from sqlalchemy import text
 
 from tests.support.learner import get_error, register_learner
@@ -96,6 +97,19 @@ async def test_a_pass_ends_the_retry(learner, ai_provider):
     await learner.answer_step(await learner.start_attempt("order-transfer-2"), "live")
 
     assert await get_recommendation(learner) == ("nearCanDo", "order-2")
+
+
+@pytest.mark.parametrize("score", [90, 40])
+async def test_no_new_loop_repeats_while_a_situation_is_unseen(learner, ai_provider, score):
+    ai_provider.score = score
+    situation_ids = []
+
+    for _ in TRAVEL_SITUATION_IDS:
+        home = await learner.get("/home")
+        situation_ids.append((home["newLoop"] or home["recommendation"])["situation"]["id"])
+        await learner.complete_loop(situation_ids[-1])
+
+    assert sorted(situation_ids) == sorted(TRAVEL_SITUATION_IDS)
 
 
 async def test_with_none_unseen_home_offers_the_oldest_and_alternatives(learner):

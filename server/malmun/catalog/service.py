@@ -1,0 +1,64 @@
+from sqlalchemy import and_, bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from malmun.accounts.caller import Caller
+from malmun.catalog.schemas import Catalog, CatalogSituation, CatalogSkill
+from malmun.core.vocabulary import Goal, Level
+from malmun.curriculum.models import Situation, SituationHistory
+from malmun.curriculum.service import HISTORY_JOIN, IS_ACTIVE_BASE_SITUATION, build_summary
+from malmun.practice.models import IS_UNFINISHED, Attempt
+from malmun.progress.service import CanDoCounts, build_can_do_progress, get_counts, list_can_dos
+
+UNTRIED_COUNTS = CanDoCounts(0, 0, 0, None)
+
+SITUATIONS_QUERY = (
+    select(Situation, SituationHistory.last_practised_at.is_not(None), Attempt.id)
+    .outerjoin(SituationHistory, HISTORY_JOIN)
+    .outerjoin(
+        Attempt,
+        and_(
+            Attempt.user_id == bindparam("user_id"),
+            Attempt.situation_id == Situation.id,
+            IS_UNFINISHED,
+        ),
+    )
+    .where(
+        IS_ACTIVE_BASE_SITUATION,
+        Situation.lang == bindparam("lang"),
+        Situation.goal == bindparam("goal"),
+        Situation.level == bindparam("level"),
+    )
+    .order_by(Situation.position)
+)
+
+
+async def build_catalog(
+    database: AsyncSession, caller: Caller, goal: Goal, level: Level
+) -> Catalog:
+    ui_lang = caller.user.ui_lang
+    counts_by_tag = {
+        each.skill_tag: get_counts(each) for each in await list_can_dos(database, caller)
+    }
+    rows = await database.execute(
+        SITUATIONS_QUERY,
+        {
+            "user_id": caller.user.id,
+            "lang": caller.get_target_language(),
+            "goal": goal,
+            "level": level,
+        },
+    )
+    skills: dict[str, CatalogSkill] = {}
+    for situation, is_completed, attempt_id in rows:
+        if situation.skill_tag not in skills:
+            counts = counts_by_tag.get(situation.skill_tag, UNTRIED_COUNTS)
+            can_do = build_can_do_progress(counts, situation.skill, ui_lang)
+            skills[situation.skill_tag] = CatalogSkill(can_do=can_do, situations=[])
+        skills[situation.skill_tag].situations.append(
+            CatalogSituation(
+                **dict(build_summary(situation, ui_lang)),
+                is_completed=is_completed,
+                attempt_id=attempt_id,
+            )
+        )
+    return Catalog(goal=goal, level=level, skills=list(skills.values()))
