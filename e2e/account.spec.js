@@ -39,10 +39,11 @@ test('acceptance 1: onboarding with Korean, Travel and target 3 leads to 0/3 and
   await submitSignUp(page);
   await chooseOption(page, /^Korean/);
   await chooseOption(page, /^Travel/);
+  await clickButton(page, 'Continue');
   const homeResponse = page.waitForResponse(
     (response) => response.url() === `${apiUrl}/home` && response.request().method() === 'GET',
   );
-  await clickButton(page, 'Start practising');
+  await clickButton(page, 'Skip and start at A1');
 
   const { situation } = (await (await homeResponse).json()).recommendation;
   expect(situation).toMatchObject({

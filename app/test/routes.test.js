@@ -9,7 +9,11 @@ const routeNames = readdirSync(ROUTES_DIRECTORY, { recursive: true })
   .filter((filePath) => filePath.endsWith('.js') && !filePath.endsWith('_layout.js'))
   .map((filePath) => filePath.replace(/(\/index)?\.js$/, ''));
 
-const USERS_BY_GROUP = { '(learner)': buildUser(), '(onboarding)': buildNewUser() };
+const USERS_BY_GROUP = {
+  '(learner)': buildUser(),
+  '(onboarding)': buildNewUser(),
+  placement: buildUser({ level: null }),
+};
 
 const getUrl = (routeName) =>
   `/${routeName.replace(/\(\w+\)\/?/g, '').replace(/\[\w+\]|\+/g, 'sample')}`;
@@ -29,7 +33,7 @@ test.each(routeNames)('%s renders without a connection', async (routeName) => {
 test.each([
   ['a visitor', '/settings', '/welcome', undefined],
   ['a user without a profile', '/', '/onboarding', buildNewUser()],
-  ['a user without a level', '/', '/onboarding', buildUser({ level: null })],
+  ['a user without a level', '/', '/placement', buildUser({ level: null })],
   ['a learner', '/sign-in', '/', buildUser()],
 ])('%s who opens %s arrives at %s', async (_, url, expectedPathname, user) => {
   await renderApp({ url, user });

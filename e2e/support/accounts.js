@@ -20,7 +20,10 @@ function createApiCaller(request, token) {
   };
 }
 
-async function registerLearner(request, { uiLang, isOnboarded = true, ...profile }) {
+async function registerLearner(
+  request,
+  { uiLang, isOnboarded = true, isPlaced = true, ...profile },
+) {
   const credentials = { email: createEmail(), password: PASSWORD };
   const { token } = await createApiCaller(request)('POST', '/auth/register', {
     ...credentials,
@@ -33,7 +36,7 @@ async function registerLearner(request, { uiLang, isOnboarded = true, ...profile
   const callApi = createApiCaller(request, token);
   if (isOnboarded) {
     await callApi('PATCH', '/me', { ...DEFAULT_PROFILE, ...profile });
-    await callApi('POST', '/placement/skip');
+    if (isPlaced) await callApi('POST', '/placement/skip');
   }
   return { ...credentials, token, callApi, user: await callApi('GET', '/me') };
 }

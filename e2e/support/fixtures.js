@@ -32,7 +32,7 @@ const test = baseTest.extend({
     { auto: true },
   ],
 
-  /** `createLearner({targetLang, goal, dailyTarget, isOnboarded})` registers through the API. */
+  /** `createLearner({targetLang, goal, dailyTarget, isOnboarded, isPlaced})` registers by the API. */
   createLearner: ({ request, uiLang }, use) =>
     use((options) => registerLearner(request, { uiLang, ...options })),
 

@@ -5,7 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useLayoutEffect } from 'react';
 import { useSelector } from 'react-redux';
 
-import { isOnboardingComplete } from '../features/onboarding';
+import { hasLearningPlan, isOnboardingComplete } from '../features/onboarding';
 import { ToastProvider } from '../shared/components';
 import { i18n } from '../shared/i18n';
 import {
@@ -28,6 +28,9 @@ function RootNavigator() {
     <StackLayout>
       <Stack.Protected guard={isLearner}>
         <Stack.Screen name="(learner)" />
+      </Stack.Protected>
+      <Stack.Protected guard={user !== null && hasLearningPlan(user)}>
+        <Stack.Screen name="placement" />
       </Stack.Protected>
       <Stack.Protected guard={user !== null && !isLearner}>
         <Stack.Screen name="(onboarding)" />

@@ -1,5 +1,6 @@
 import { authSlice } from '../features/auth';
 import { onboardingSlice } from '../features/onboarding';
+import { placementDraftSlice } from '../features/placement';
 import { practiceDraftsSlice } from '../features/practice';
 import { lastDataSlice } from '../shared/offline';
 import { preferencesSlice, sessionSlice } from '../shared/session';
@@ -9,6 +10,7 @@ export const slices = [
   authSlice,
   lastDataSlice,
   onboardingSlice,
+  placementDraftSlice,
   practiceDraftsSlice,
   preferencesSlice,
   sessionSlice,

@@ -1,3 +1,3 @@
-export { isOnboardingComplete } from './profileOptions';
-export { onboardingSlice } from './onboardingSlice';
+export { GOAL_ICONS, GOALS, LEVELS, hasLearningPlan, isOnboardingComplete } from './profileOptions';
+export { onboardingReopened, onboardingSlice } from './onboardingSlice';
 export { OnboardingScreen } from './screens/OnboardingScreen';

@@ -21,29 +21,28 @@ test('Continue is disabled until a question is answered', async () => {
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
 });
 
-test('finishing saves the answers and opens Home', async () => {
-  mockApi.onPost('/placement/skip').reply(200, { lang: 'ko', overallLevel: 'A1' });
+test('finishing saves the answers and opens the placement check', async () => {
   await openLastStep();
 
   await pressButton('Increase');
-  await pressButton('Start practising');
+  await pressButton('Continue');
 
   expect(JSON.parse(mockApi.history.patch[0].data)).toEqual({
     targetLang: 'ko',
     goal: 'work',
     dailyTarget: 4,
   });
-  expect(screen).toHavePathname('/');
+  expect(screen).toHavePathname('/placement');
 });
 
 test('a failed save shows the reason and stays on the last step', async () => {
-  mockApi.onPost('/placement/skip').timeout();
+  mockApi.onPatch('/me').timeout();
   await openLastStep();
 
-  await pressButton('Start practising');
+  await pressButton('Continue');
 
   expect(screen.getByText(/^Needs connection/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Start practising' })).toBeEnabled();
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeEnabled();
 });
 
 test('earlier answers survive a restart', async () => {

@@ -15,13 +15,17 @@ const slice = createSlice({
     answerChanged(state, { payload: { field, value } }) {
       state.answers[field] = value;
     },
+    onboardingReopened(state, { payload: { targetLang, goal, dailyTarget } }) {
+      state.stepIndex = 0;
+      state.answers = { targetLang, goal, dailyTarget };
+    },
     stepOpened(state, { payload: stepIndex }) {
       state.stepIndex = stepIndex;
     },
   },
 });
 
-export const { answerChanged, stepOpened } = slice.actions;
+export const { answerChanged, onboardingReopened, stepOpened } = slice.actions;
 export const selectOnboarding = slice.selectSlice;
 
 export const onboardingSlice = persistSlice(slice, {

@@ -7,10 +7,9 @@ import {
   selectDraft,
 } from './draftsSlice';
 import { createId } from '../../shared/api';
+import { MISSING_RECORDING_ERROR } from '../../shared/audio';
 
 const { submitRecordedAnswer, submitTypedAnswer } = practiceApi.endpoints;
-
-const MISSING_RECORDING_ERROR = { kind: 'refused', code: 'invalid_audio' };
 
 async function buildRecordedRequest(recordingStore, { id, step, recording }) {
   const audio = await recordingStore.getUploadPart(recording.id);

@@ -4,6 +4,8 @@ import { signedOut } from '../store';
 import { toApiError } from './errors';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
+// The server allows itself 20 s for feedback; the rest covers the upload on a slow network.
+export const AI_REQUEST_TIMEOUT_MS = 45_000;
 
 // Expo's fetch rejects the `{uri, name, type}` form parts that uploads use.
 export const httpClient = create({ adapter: 'xhr' });

@@ -5,6 +5,7 @@ export { RecorderView } from './RecorderView';
 export { ListenButton, RecordingPlayer } from './RecordingPlayer';
 export { NoVoiceNotice, SpeakButton } from './SpeakButton';
 export { Waveform } from './Waveform';
+export { MISSING_RECORDING_ERROR, UNUSABLE_AUDIO_CODES } from './audioErrors';
 export { claimAudioSession } from './audioSession';
 export { formatDuration } from './formatDuration';
 export { playSuccessHaptic, playTapHaptic } from './haptics';

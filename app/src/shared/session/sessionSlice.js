@@ -14,6 +14,16 @@ const isUserResponse = isAnyOf(
   endpoints.getProfile.matchFulfilled,
   endpoints.updateProfile.matchFulfilled,
 );
+// The responses that can follow a check's last answer.
+const isPlacementResponse = isAnyOf(
+  endpoints.getPlacement.matchFulfilled,
+  endpoints.skipPlacementItem.matchFulfilled,
+  endpoints.submitPlacementRecording.matchFulfilled,
+);
+
+function applyPlacementResult(state, result) {
+  if (result && state.user?.targetLang === result.lang) state.user.level = result.overallLevel;
+}
 
 const slice = createSlice({
   name: 'session',
@@ -37,7 +47,10 @@ const slice = createSlice({
         if (state.user?.id === user.id) state.user = user;
       })
       .addMatcher(endpoints.skipPlacement.matchFulfilled, (state, { payload: result }) => {
-        if (state.user?.targetLang === result.lang) state.user.level = result.overallLevel;
+        applyPlacementResult(state, result);
+      })
+      .addMatcher(isPlacementResponse, (state, { payload: placement }) => {
+        applyPlacementResult(state, placement.result);
       });
   },
   selectors: {

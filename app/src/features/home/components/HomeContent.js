@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../shared/components';
+import { BrowseRow } from './BrowseRow';
 import { CanDoBadges } from './CanDoBadges';
 import { LoopGuide } from './LoopGuide';
 import { PracticeList } from './PracticeList';
@@ -34,6 +35,7 @@ export function HomeContent({ home }) {
         title={t('alternatives')}
         entries={newLoop ? [newLoop, ...alternatives] : alternatives}
       />
+      <BrowseRow />
       {canDos.length > 0 ? <CanDoBadges canDos={canDos} /> : <LoopGuide />}
     </>
   );

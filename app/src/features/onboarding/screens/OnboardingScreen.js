@@ -1,3 +1,4 @@
+import { Redirect } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -26,11 +27,14 @@ const QUESTIONS = {
 export function OnboardingScreen() {
   const { t } = useTranslation('onboarding');
   const styles = useStyles();
-  const { stepIndex, field, answers, isLastStep, isSaving, error, setAnswer, goBack, goForward } =
+  const { stepIndex, field, answers, savedUser, isSaving, error, setAnswer, goBack, goForward } =
     useOnboarding();
   const [isSignOutVisible, setIsSignOutVisible] = useState(false);
   const Question = QUESTIONS[field];
   const progress = { step: stepIndex + 1, total: STEP_FIELDS.length };
+
+  // For a language that already has a level, the route guard opens Home.
+  if (savedUser?.level === null) return <Redirect href="/placement" />;
 
   return (
     <Screen
@@ -48,7 +52,7 @@ export function OnboardingScreen() {
         <>
           <RequestErrorNotice error={error} />
           <Button
-            label={isLastStep ? t('finish') : t('common:continue')}
+            label={t('common:continue')}
             isDisabled={answers[field] === null}
             isLoading={isSaving}
             onPress={goForward}

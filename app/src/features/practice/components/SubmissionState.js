@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useErrorMessage } from '../../../shared/api';
-import { RecordingPlayer } from '../../../shared/audio';
+import { RecordingPlayer, UNUSABLE_AUDIO_CODES } from '../../../shared/audio';
 import { ActionRow, Button, Card, EmptyState, Screen, Text } from '../../../shared/components';
 
 const SLOW_RESPONSE_MS = 7000;
-const UNUSABLE_AUDIO_CODES = ['no_speech', 'invalid_audio', 'audio_too_long'];
 
 function KeptAnswer({ answer }) {
   if (answer.mode === 'voice') {

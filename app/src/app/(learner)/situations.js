@@ -1,0 +1,1 @@
+export { SituationsScreen as default } from '../../features/situations';

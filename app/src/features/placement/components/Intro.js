@@ -1,0 +1,96 @@
+import { Redirect } from 'expo-router';
+import { Fragment, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { createId, useSkipPlacementMutation } from '../../../shared/api';
+import {
+  ActionRow,
+  Button,
+  Card,
+  Divider,
+  Header,
+  Kkachi,
+  ListRow,
+  NavigationBar,
+  Notice,
+  RequestErrorNotice,
+  Screen,
+  useIsShortScreen,
+} from '../../../shared/components';
+import { usePlacementRequest } from '../hooks/usePlacementRequest';
+import { startCheck } from '../requests';
+import { SKILL_ICONS, SKILLS } from '../skills';
+
+/** What the check holds, with the ways to start, resume and skip it. */
+export function Intro({ placement, onOpenCheck, onBack }) {
+  const { t } = useTranslation('placement');
+  const isShortScreen = useIsShortScreen();
+  const [checkId] = useState(createId);
+  const { send, pendingName, error, clearError } = usePlacementRequest();
+  const [skipPlacement, skipRequest] = useSkipPlacementMutation();
+  const { lang, item, itemCount, result } = placement;
+
+  async function start() {
+    skipRequest.reset();
+    if (await send('start', startCheck(checkId))) onOpenCheck();
+  }
+
+  function skip() {
+    clearError();
+    skipPlacement();
+  }
+
+  if (skipRequest.isSuccess) return <Redirect href="/" />;
+
+  const isStarting = pendingName === 'start';
+  const secondaryActions = [
+    item && { label: t('intro.restart'), isLoading: isStarting, onPress: start },
+    result
+      ? { label: t('intro.keepLevel', { level: result.overallLevel }), onPress: onBack }
+      : { label: t('intro.skip'), isLoading: skipRequest.isLoading, onPress: skip },
+  ];
+
+  return (
+    <Screen
+      header={<NavigationBar onBack={onBack} />}
+      footer={
+        <>
+          <RequestErrorNotice error={error ?? skipRequest.error} />
+          {item ? (
+            <Button
+              label={t('intro.resume')}
+              detail={t('progress', { number: item.number, total: itemCount })}
+              isDisabled={isStarting}
+              onPress={onOpenCheck}
+            />
+          ) : (
+            <Button label={t('intro.start')} isLoading={isStarting} onPress={start} />
+          )}
+          <ActionRow actions={secondaryActions} />
+        </>
+      }
+    >
+      <Header
+        overline={t('overline', { language: t(`common:languages.${lang}`) })}
+        title={t(result ? 'intro.retakeTitle' : 'intro.title')}
+        subtitle={t('intro.subtitle', { total: itemCount })}
+        trailing={!isShortScreen && <Kkachi pose="listening" size={88} />}
+      />
+      <Card isPadded={false}>
+        {SKILLS.map((skill, index) => (
+          <Fragment key={skill}>
+            {index > 0 && <Divider />}
+            <ListRow
+              icon={SKILL_ICONS[skill]}
+              title={t(`skills.${skill}`)}
+              subtitle={t(`intro.skills.${skill}`)}
+            />
+          </Fragment>
+        ))}
+      </Card>
+      <Notice
+        message={result ? t('intro.retakeNote', { level: result.overallLevel }) : t('intro.note')}
+      />
+    </Screen>
+  );
+}

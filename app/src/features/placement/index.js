@@ -1,0 +1,3 @@
+export { placementDraftSlice } from './draftSlice';
+export { openPlacement } from './openPlacement';
+export { PlacementScreen } from './screens/PlacementScreen';

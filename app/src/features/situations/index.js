@@ -1,0 +1,2 @@
+export { SituationBrowser } from './components/SituationBrowser';
+export { SituationsScreen } from './screens/SituationsScreen';

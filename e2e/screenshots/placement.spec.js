@@ -1,0 +1,67 @@
+const { expect, test } = require('../support/fixtures');
+const { createPlacementDriver, installVoices, openPlacement } = require('../support/placement');
+
+const LANGUAGES = { en: 'ko', ko: 'en' };
+const ANSWERS = {
+  en: 'Two years ago I went to Japan with my sister. We took the wrong train, but it was fun.',
+  ko: '작년 여름에 동생과 경주에 갔어요. 버스를 잘못 탔지만 정말 재미있었어요.',
+};
+
+test.describe('with a microphone', () => {
+  test.use({ permissions: ['microphone'] });
+
+  test('check', async ({ page, t, uiLang, signIn, callApi, capture }) => {
+    const language = LANGUAGES[uiLang];
+    const check = createPlacementDriver(page, t, language);
+    await installVoices(page);
+    await openPlacement({ page, signIn }, language);
+    await expect(check.getButton('placement:intro.start')).toBeVisible();
+    await capture('intro');
+
+    await check.pressButton('placement:intro.start');
+    await check.selectOption(true);
+    await capture('listening');
+    await check.answerQuestions(4, true);
+    await capture('reading');
+    await check.answerQuestions(2, false);
+    await capture('writing');
+
+    await callApi('POST', '/dev/ai', { provider: 'fake', error: 'feedback_unavailable' });
+    await check.submitText(5, ANSWERS[language]);
+    await expect(check.getButton('retry')).toBeVisible();
+    await capture('scoring-failed');
+    await callApi('POST', '/dev/ai', { provider: 'fake', score: 75 });
+    await check.pressButton('retry');
+    await check.submitText(6, ANSWERS[language]);
+
+    await check.startRecording();
+    await capture('speaking');
+    await check.pressButton('audio:finishRecording');
+    await check.pressButton('placement:submit');
+    await check.waitForItem(8);
+    await check.pressButton('placement:speaking.skip');
+    await capture('skip-speaking');
+    await check.pressButton('placement:speaking.skipConfirm');
+    await expect(check.getButton('placement:result.finish')).toBeVisible();
+    await capture('result');
+  });
+});
+
+test('retake without a voice or a microphone', async ({ page, t, uiLang, signIn, capture }) => {
+  const check = createPlacementDriver(page, t, LANGUAGES[uiLang]);
+  await signIn({ targetLang: LANGUAGES[uiLang] });
+  await page.goto('/placement');
+  await check.pressButton('placement:intro.start');
+  await expect(check.getButton('placement:listening.showText')).toBeVisible();
+  await capture('no-voice');
+
+  for (let number = 1; number <= 6; number += 1) {
+    await check.waitForItem(number);
+    await check.pressButton('placement:unknown');
+  }
+  await check.pressButton('audio:startRecording');
+  await expect(check.getButton('audio:denied.openSettings')).toBeVisible();
+  await capture('microphone-denied');
+  await check.pressButton('close');
+  await capture('resume');
+});
