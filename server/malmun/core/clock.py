@@ -18,6 +18,7 @@ def get_local_date(instant: datetime, time_zone: str) -> date:
     return instant.astimezone(ZoneInfo(time_zone)).date()
 
 
-def get_next_local_midnight(instant: datetime, time_zone: str) -> datetime:
-    next_date = get_local_date(instant, time_zone) + timedelta(days=1)
+def get_next_local_midnight(instant: datetime, time_zone: str, day_count: int = 1) -> datetime:
+    """The start of the local day that is `day_count` days after the day of `instant`."""
+    next_date = get_local_date(instant, time_zone) + timedelta(days=day_count)
     return datetime.combine(next_date, time.min, ZoneInfo(time_zone)).astimezone(UTC)

@@ -19,9 +19,9 @@ MODEL_ANSWER_IDS: dict[AnswerStep, tuple[ModelAnswerId, ...]] = {
 def build_correction_card(language: Language, answer: Answer, item: FeedbackItem) -> Card:
     if objective := answer.find_objective(item):
         # The cue is in the same language as the translations on the cards of model answers.
-        front, back = objective.label.get_text("ko" if language == "en" else "en"), item.corrected
-    else:
-        front, back = build_sentence_pair(answer, item)
+        cue = objective.label.get_text("ko" if language == "en" else "en")
+        return Card(language, "objective", cue, item.corrected, item.id, item.category, item.reason)
+    front, back = build_sentence_pair(answer, item)
     return Card(language, "correction", front, back, item.id, item.category, item.reason)
 
 

@@ -2,7 +2,7 @@ from collections.abc import Iterable
 from dataclasses import asdict
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, func, select
+from sqlalchemy import ColumnElement, bindparam, delete, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,11 +12,12 @@ from malmun.core.errors import NotFoundError
 from malmun.core.pagination import Page, PageRequest, fetch_page, order_newest_first
 from malmun.core.vocabulary import Language
 from malmun.review.card import Card
-from malmun.review.models import ReviewItem
-from malmun.review.schemas import ReviewItemResponse, SaveWordRequest
+from malmun.review.models import ReviewDeletion, ReviewItem
+from malmun.review.scheduling import INITIAL_SCHEDULE, apply_grade
+from malmun.review.schemas import NextIntervalDays, ReviewItemResponse, SaveWordRequest
 
-INITIAL_INTERVAL_DAYS = 1
-INITIAL_EASE = 2.5
+# An arbitrary first key that no other two-key advisory lock uses.
+ITEMS_LOCK_KEY = 5001
 
 NEWEST_FIRST = order_newest_first(ReviewItem.created_at, ReviewItem.id)
 DUE_COUNT_QUERY = select(func.count()).where(
@@ -30,16 +31,22 @@ SAVED_KEYS_QUERY = select(ReviewItem.source_key).where(
 )
 
 
+async def lock_items(database: AsyncSession, caller: Caller) -> None:
+    """Serialises the caller's writes, so that their change numbers commit in ascending order."""
+    user_key = func.hashtext(str(caller.user.id))
+    await database.execute(select(func.pg_advisory_xact_lock(ITEMS_LOCK_KEY, user_key)))
+
+
 async def save_card(database: AsyncSession, caller: Caller, card: Card) -> ReviewItem:
     """Returns the new item, or the existing one with its schedule unchanged."""
+    await lock_items(database, caller)
     result = await database.scalars(
         insert(ReviewItem)
         .values(
             **asdict(card),
+            **asdict(INITIAL_SCHEDULE),
             user_id=caller.user.id,
             source_key=card.source_key,
-            interval_days=INITIAL_INTERVAL_DAYS,
-            ease=INITIAL_EASE,
             due_at=get_next_local_midnight(caller.now, caller.user.time_zone),
             created_at=caller.now,
         )
@@ -54,11 +61,21 @@ async def save_card(database: AsyncSession, caller: Caller, card: Card) -> Revie
 
 
 async def unsave_card(database: AsyncSession, caller: Caller, card: Card) -> None:
-    await database.execute(
-        delete(ReviewItem).where(
-            ReviewItem.user_id == caller.user.id, ReviewItem.source_key == card.source_key
-        )
+    await replace_with_tombstone(database, caller, ReviewItem.source_key == card.source_key)
+
+
+async def replace_with_tombstone(
+    database: AsyncSession, caller: Caller, condition: ColumnElement[bool]
+) -> None:
+    """Deletes the caller's item that matches `condition`, if there is one."""
+    await lock_items(database, caller)
+    deleted_id = await database.scalar(
+        delete(ReviewItem)
+        .where(ReviewItem.user_id == caller.user.id, condition)
+        .returning(ReviewItem.id)
     )
+    if deleted_id:
+        await database.execute(insert(ReviewDeletion).values(id=deleted_id, user_id=caller.user.id))
 
 
 async def find_saved_keys(
@@ -77,12 +94,11 @@ async def save_word(
 
 
 async def delete_item(database: AsyncSession, caller: Caller, item_id: UUID) -> None:
-    deleted_id = await database.scalar(
-        delete(ReviewItem)
-        .where(ReviewItem.id == item_id, ReviewItem.user_id == caller.user.id)
-        .returning(ReviewItem.id)
+    await replace_with_tombstone(database, caller, ReviewItem.id == item_id)
+    is_deleted = exists().where(
+        ReviewDeletion.id == item_id, ReviewDeletion.user_id == caller.user.id
     )
-    if deleted_id is None:
+    if not await database.scalar(select(is_deleted)):
         raise NotFoundError(f"review item {item_id} does not exist")
 
 
@@ -119,4 +135,9 @@ def build_item_response(item: ReviewItem, ui_lang: Language) -> ReviewItemRespon
         ease=item.ease,
         due_at=item.due_at,
         created_at=item.created_at,
+        next_interval_days=NextIntervalDays(
+            got_it=apply_grade(item.schedule, "gotIt").interval_days,
+            again=apply_grade(item.schedule, "again").interval_days,
+        ),
+        change_number=item.change_number,
     )
