@@ -85,7 +85,7 @@ module.exports = defineConfig([
     files: [...TEST_FILES, '**/*.config.js', 'e2e/**', 'scripts/**'],
     languageOptions: { globals: globals.node },
   },
-  { files: ['scripts/**'], rules: { 'no-console': 'off' } },
+  { files: ['scripts/**', 'e2e/benchmarks/**'], rules: { 'no-console': 'off' } },
   // Playwright's fixture callback `use` is not React's hook of that name.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   { files: ['app/src/shared/api/generated/**'], rules: { 'max-lines': 'off' } },

@@ -35,6 +35,12 @@ const screenshotProjects = Object.entries(LOCALES).flatMap(([uiLang, locale]) =>
   ),
 );
 
+function selectProjects() {
+  if (process.env.E2E_SCREENSHOTS) return screenshotProjects;
+  if (process.env.E2E_BENCHMARKS) return [{ name: 'benchmarks', testDir: 'e2e/benchmarks' }];
+  return [{ name: 'e2e', testDir: 'e2e', testIgnore: ['e2e/screenshots/**', 'e2e/benchmarks/**'] }];
+}
+
 module.exports = defineConfig({
   outputDir: path.join(environment.outputDirectory, 'results'),
   forbidOnly: Boolean(process.env.CI),
@@ -57,9 +63,7 @@ module.exports = defineConfig({
       args: CHROMIUM_ARGUMENTS,
     },
   },
-  projects: process.env.E2E_SCREENSHOTS
-    ? screenshotProjects
-    : [{ name: 'e2e', testDir: 'e2e', testIgnore: 'e2e/screenshots/**' }],
+  projects: selectProjects(),
   webServer: [
     {
       name: 'api',

@@ -22,7 +22,11 @@ export const previewRecordingStore = {
   async delete(id) {
     await (await openCache()).delete(getKey(id));
   },
-  async deleteAll() {
-    await window.caches.delete(CACHE_NAME);
+  async deleteAll({ keptIds }) {
+    const cache = await openCache();
+    const keptKeys = new Set(keptIds.map(getKey));
+    for (const request of await cache.keys()) {
+      if (!keptKeys.has(new URL(request.url).pathname)) await cache.delete(request);
+    }
   },
 };

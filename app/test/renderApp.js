@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { clearAllListeners } from '@reduxjs/toolkit';
 import MockAdapter from 'axios-mock-adapter';
 import { act, renderRouter, screen } from 'expo-router/testing-library';
 
@@ -14,7 +15,17 @@ export const TOKEN = 'stored-token';
 /** Answers the app's requests. A request without a handler gets 404. */
 export const mockApi = new MockAdapter(httpClient);
 
-afterEach(() => mockApi.reset());
+let runningStore = null;
+
+/** Ends the outbox and sync loops of the last store, as the end of the process would. */
+export function stopStore() {
+  runningStore?.dispatch(clearAllListeners());
+}
+
+afterEach(() => {
+  stopStore();
+  mockApi.reset();
+});
 
 function createTestServices(initialToken) {
   let storedToken = initialToken;
@@ -41,18 +52,22 @@ export function flushUpdates() {
   return act(() => jest.advanceTimersByTimeAsync(50));
 }
 
-/**
- * Renders the real routes and store at `url`, under fake timers.
- * With `user`, the device holds that user's session.
- */
-export async function renderApp({ url = '/', user, services: serviceOverrides } = {}) {
+/** Creates the real store under fake timers. With `user`, the device holds that user's session. */
+export async function startStore({ user, services: serviceOverrides }) {
+  stopStore();
   jest.useFakeTimers();
   if (user) {
     const storedSession = { user: JSON.stringify(user), _persist: '{"version":1}' };
     await AsyncStorage.setItem('persist:session', JSON.stringify(storedSession));
   }
   const services = { ...createTestServices(user ? TOKEN : null), ...serviceOverrides };
-  const store = createAppStore(services);
+  runningStore = createAppStore(services);
+  return { services, store: runningStore };
+}
+
+/** Renders the real routes at `url`. The other options are those of `startStore`. */
+export async function renderApp({ url = '/', ...storeOptions } = {}) {
+  const { services, store } = await startStore(storeOptions);
   renderRouter(ROUTES_DIRECTORY, {
     initialUrl: url,
     wrapper: ({ children }) => (

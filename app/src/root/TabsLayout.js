@@ -8,6 +8,7 @@ export function TabsLayout() {
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <FloatingTabBar {...props} />}>
       <Tabs.Screen name="index" options={{ title: t('home:tab'), iconName: 'home' }} />
+      <Tabs.Screen name="review" options={{ title: t('review:tab'), iconName: 'albums' }} />
       <Tabs.Screen name="settings" options={{ title: t('settings:tab'), iconName: 'settings' }} />
     </Tabs>
   );

@@ -1,17 +1,22 @@
 import { authSlice } from '../features/auth';
 import { onboardingSlice } from '../features/onboarding';
 import { placementDraftSlice } from '../features/placement';
-import { practiceDraftsSlice } from '../features/practice';
+import { practiceArrivalsSlice, practiceDraftsSlice } from '../features/practice';
+import { reviewSlice } from '../features/review';
 import { lastDataSlice } from '../shared/offline';
+import { outboxSlice } from '../shared/outbox';
 import { preferencesSlice, sessionSlice } from '../shared/session';
 
-/** Every slice of the store, each created with `persistSlice`. */
+/** Every slice of the store. The outbox and Review store themselves; the others use `persistSlice`. */
 export const slices = [
   authSlice,
   lastDataSlice,
   onboardingSlice,
+  outboxSlice,
   placementDraftSlice,
+  practiceArrivalsSlice,
   practiceDraftsSlice,
   preferencesSlice,
+  reviewSlice,
   sessionSlice,
 ];

@@ -85,6 +85,13 @@ export function getDraftSteps(draft) {
   return Object.keys(draft.answers).filter((step) => hasContent(draft.answers[step]));
 }
 
+function listRecordings({ answers, sentRecordings }) {
+  return [
+    ...Object.values(answers).map((answer) => answer.recording),
+    ...Object.values(sentRecordings),
+  ];
+}
+
 function deleteRecordings(recordingStore, recordings) {
   return Promise.all(recordings.filter(Boolean).map(({ id }) => recordingStore.delete(id)));
 }
@@ -114,11 +121,18 @@ export function discardRecording({ attemptId, step, mode }) {
 /** Removes the attempt's draft and deletes all of its recordings from the device. */
 export function removeDraft(attemptId) {
   return (dispatch, getState, { recordingStore }) => {
-    const { answers, sentRecordings } = selectDraft(getState(), attemptId);
+    const draft = selectDraft(getState(), attemptId);
     dispatch(slice.actions.draftRemoved(attemptId));
-    return deleteRecordings(recordingStore, [
-      ...Object.values(answers).map((answer) => answer.recording),
-      ...Object.values(sentRecordings),
-    ]);
+    return deleteRecordings(recordingStore, listRecordings(draft));
+  };
+}
+
+/** Deletes the recording `recordingId`, if there is one, unless the attempt's draft holds it. */
+export function releaseRecording({ attemptId, recordingId }) {
+  return (_dispatch, getState, { recordingStore }) => {
+    const isHeld = listRecordings(selectDraft(getState(), attemptId)).some(
+      (recording) => recording?.id === recordingId,
+    );
+    return recordingId && !isHeld ? recordingStore.delete(recordingId) : undefined;
   };
 }

@@ -1,3 +1,5 @@
+export { practiceArrivalsSlice } from './arrivalsSlice';
+export { AnswerDeliveries } from './components/AnswerDeliveries';
 export { FeedbackCard } from './components/FeedbackCard';
 export { NoMistakesCard } from './components/NoMistakesCard';
 export { ObjectiveList } from './components/ObjectiveList';
@@ -5,6 +7,7 @@ export { ScoreParts } from './components/ScoreParts';
 export { ScoreRing } from './components/ScoreRing';
 export { TargetText, WordPressContext } from './components/TargetText';
 export { practiceDraftsSlice } from './draftsSlice';
+export { practiceOutboxHandlers } from './outboxHandlers';
 export { AttemptScreen } from './screens/AttemptScreen';
 export { NewAttemptScreen } from './screens/NewAttemptScreen';
 export { PracticeLayout } from './screens/PracticeLayout';

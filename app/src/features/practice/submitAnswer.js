@@ -1,61 +1,63 @@
-import { practiceApi } from './api';
-import {
-  answerIdAssigned,
-  clearAnswer,
-  getDraftAnswer,
-  removeDraft,
-  selectDraft,
-} from './draftsSlice';
+import { createSelector } from '@reduxjs/toolkit';
+
 import { createId } from '../../shared/api';
-import { MISSING_RECORDING_ERROR } from '../../shared/audio';
+import { addEntry, removeEntry, selectEntries, waitForResponse } from '../../shared/outbox';
+import { answerIdAssigned, getDraftAnswer, releaseRecording, selectDraft } from './draftsSlice';
 
-const { submitRecordedAnswer, submitTypedAnswer } = practiceApi.endpoints;
+const ENTRY_TYPE = 'practiceAnswer';
 
-async function buildRecordedRequest(recordingStore, { id, step, recording }) {
-  const audio = await recordingStore.getUploadPart(recording.id);
-  if (!audio) throw MISSING_RECORDING_ERROR;
-  const form = new FormData();
-  form.append('id', id);
-  form.append('step', step);
-  form.append('recordedAt', recording.recordedAt);
-  form.append('audio', audio);
-  return form;
+/** The answers in the outbox. An attempt has at most one. */
+export const selectAnswerEntries = createSelector(selectEntries, (entries) =>
+  entries.filter((entry) => entry.type === ENTRY_TYPE),
+);
+
+export function selectAnswerEntry(state, attemptId) {
+  return selectAnswerEntries(state).find((entry) => entry.payload.attemptId === attemptId);
+}
+
+/** Takes the attempt's answer out of the outbox. Its draft stays. */
+export function withdrawAnswer(attemptId) {
+  return (dispatch, getState) => {
+    const entry = selectAnswerEntry(getState(), attemptId);
+    if (!entry) return;
+    dispatch(removeEntry(entry.id));
+    dispatch(releaseRecording({ attemptId, recordingId: entry.recordingId }));
+  };
+}
+
+function buildEntry({ id, attempt, step, answer: { mode, text, recording }, queuedEntry }) {
+  const payload = { attemptId: attempt.id, situationTitle: attempt.situation.title, step };
+  if (mode === 'voice') {
+    const { id: recordingId, recordedAt } = recording;
+    return { id, type: ENTRY_TYPE, recordingId, payload: { ...payload, recordedAt } };
+  }
+  const recordedAt = queuedEntry?.payload.recordedAt ?? new Date().toISOString();
+  return { id, type: ENTRY_TYPE, payload: { ...payload, text, recordedAt } };
 }
 
 /**
- * A thunk that sends the drafted answer of `step` and resolves to the updated attempt.
- * It rejects with an `ApiError` and then leaves the draft as it was.
+ * A thunk that sends the drafted answer of `step` through the outbox and resolves to the updated
+ * attempt. It rejects with an `ApiError` and then leaves the draft as it was. After an `offline`
+ * or `unauthorized` error the answer stays in the outbox; after any other, the learner decides.
  */
-export function submitAnswer({ attemptId, step }) {
-  return async (dispatch, getState, { recordingStore }) => {
-    const { mode, text, recording, answerId } = getDraftAnswer(
-      selectDraft(getState(), attemptId),
-      step,
-    );
-    const id = answerId ?? createId();
+export function submitAnswer({ attempt, step }) {
+  return async (dispatch, getState) => {
+    const attemptId = attempt.id;
+    const answer = getDraftAnswer(selectDraft(getState(), attemptId), step);
+    const id = answer.answerId ?? createId();
     dispatch(answerIdAssigned({ attemptId, step, answerId: id }));
+    if (selectAnswerEntry(getState(), attemptId)?.id !== id) dispatch(withdrawAnswer(attemptId));
 
-    const isTyped = mode === 'text';
-    const request = isTyped
-      ? submitTypedAnswer.initiate(
-          { attemptId, typedAnswerRequest: { id, step, text } },
-          { track: false },
-        )
-      : submitRecordedAnswer.initiate(
-          {
-            attemptId,
-            recordedAnswerRequest: await buildRecordedRequest(recordingStore, {
-              id,
-              step,
-              recording,
-            }),
-          },
-          { track: false },
-        );
-    const attempt = await dispatch(request).unwrap();
-
-    if (attempt.step === 'done') dispatch(removeDraft(attemptId));
-    else dispatch(clearAnswer({ attemptId, step, sentRecording: isTyped ? null : recording }));
-    return attempt;
+    const queuedEntry = selectAnswerEntry(getState(), attemptId);
+    try {
+      const [updatedAttempt] = await Promise.all([
+        dispatch(waitForResponse(id)),
+        dispatch(addEntry(buildEntry({ id, attempt, step, answer, queuedEntry }))),
+      ]);
+      return updatedAttempt;
+    } catch (error) {
+      if (!['offline', 'unauthorized'].includes(error.kind)) dispatch(withdrawAnswer(attemptId));
+      throw error;
+    }
   };
 }

@@ -36,7 +36,7 @@ export async function sendRequest(
     const error = toApiError(requestError);
     // A late 401 for an earlier token must not end the current session.
     if (error.kind === 'unauthorized' && token && token === selectToken(getState())) {
-      dispatch(signedOut());
+      dispatch(signedOut({ isTokenInvalid: true }));
     }
     return { error };
   }

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 /**
  * @typedef {object} ApiError
- * @property {'offline' | 'unauthorized' | 'refused' | 'server'} kind `offline` includes timeouts.
+ * @property {'offline' | 'unauthorized' | 'refused' | 'server' | 'storage'} kind `offline` includes
+ *   timeouts, and `storage` is a failed write on the device.
  * @property {number} [status]
  * @property {string} [code] The server's error code.
  */

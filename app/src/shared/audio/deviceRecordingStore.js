@@ -4,6 +4,9 @@ import { Directory, File, Paths } from 'expo-file-system';
 const getDirectory = () => new Directory(Paths.document, 'recordings');
 const getFile = (id) => new File(getDirectory(), `${id}.m4a`);
 
+// expo-audio records into these, on iOS and Android. A crash leaves the unfinished file there.
+const RECORDER_DIRECTORY_NAMES = ['ExpoAudio', 'Audio'];
+
 function deleteIfPresent(entry) {
   if (entry.exists) entry.delete();
 }
@@ -26,7 +29,15 @@ export const deviceRecordingStore = {
   async delete(id) {
     deleteIfPresent(getFile(id));
   },
-  async deleteAll() {
-    deleteIfPresent(getDirectory());
+  /** Deletes every recording, finished or not, except those in `keptIds`. */
+  async deleteAll({ keptIds }) {
+    RECORDER_DIRECTORY_NAMES.forEach((name) =>
+      deleteIfPresent(new Directory(Paths.document, name)),
+    );
+    if (!getDirectory().exists) return;
+    const keptNames = new Set(keptIds.map((id) => getFile(id).name));
+    for (const file of getDirectory().list()) {
+      if (!keptNames.has(file.name)) file.delete();
+    }
   },
 };

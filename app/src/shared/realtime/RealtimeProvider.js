@@ -41,7 +41,7 @@ export function RealtimeProvider({ children }) {
       createRealtimeClient({
         url: `${apiUrl.replace(/^http/, 'ws')}/ws`,
         token,
-        onRevoked: () => dispatch(signedOut()),
+        onRevoked: () => dispatch(signedOut({ isTokenInvalid: true })),
         // A 401 for this request signs out.
         onHandshakeFailure: () =>
           dispatch(

@@ -1,4 +1,10 @@
 export { useCurrentUser, useDeviceProfile, useProfileSync } from './hooks';
 export { preferencesSlice, selectUiLang, uiLangSelected } from './preferencesSlice';
 export { addSessionListeners, restoreSession, signOut } from './sessionEffects';
-export { selectIsSessionRestored, sessionSlice } from './sessionSlice';
+export {
+  isSessionChange,
+  selectCurrentUser,
+  selectIsSessionRestored,
+  selectUserId,
+  sessionSlice,
+} from './sessionSlice';

@@ -6,7 +6,8 @@ import { isSignInAction, selectCurrentUser, sessionRestored } from './sessionSli
 export const restoreSession = () => async (dispatch, getState, services) => {
   const token = await services.tokenStorage.readToken().catch(() => null);
   // The iOS keychain outlives a reinstall, so a token alone is not a session.
-  dispatch(token && selectCurrentUser(getState()) ? sessionRestored(token) : signedOut());
+  const hasSession = token && selectCurrentUser(getState());
+  dispatch(hasSession ? sessionRestored(token) : signedOut({ isTokenInvalid: true }));
 };
 
 /** Revokes the token when the server is reachable, and clears the device in any case. */
@@ -24,10 +25,7 @@ export function addSessionListeners(startListening) {
     actionCreator: signedOut,
     effect: (_, { dispatch, extra: services }) => {
       dispatch(api.util.resetApiState());
-      return Promise.all([
-        services.tokenStorage.deleteToken(),
-        services.recordingStore.deleteAll(),
-      ]);
+      return services.tokenStorage.deleteToken();
     },
   });
 }

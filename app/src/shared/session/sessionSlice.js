@@ -55,12 +55,16 @@ const slice = createSlice({
   },
   selectors: {
     selectCurrentUser: (state) => state.user,
+    selectUserId: (state) => state.user?.id ?? null,
     selectIsSessionRestored: (state) => state.isRestored,
   },
 });
 
 export const { sessionRestored } = slice.actions;
-export const { selectCurrentUser, selectIsSessionRestored } = slice.selectors;
+export const { selectCurrentUser, selectIsSessionRestored, selectUserId } = slice.selectors;
+
+/** Matches every action that starts or ends a session. */
+export const isSessionChange = isAnyOf(sessionRestored, isSignInAction, signedOut);
 
 // The token is absent from the schema because it is stored by `services.tokenStorage`.
 export const sessionSlice = persistSlice(slice, {

@@ -1,4 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
 
-/** Removes the token and all data of the account from the device. */
+/**
+ * Removes the token and all data of the account from the device. With `{isTokenInvalid: true}`,
+ * the account's outbox stays on disk until it signs in again.
+ */
 export const signedOut = createAction('session/signedOut');

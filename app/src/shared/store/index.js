@@ -1,2 +1,3 @@
 export { signedOut } from './actions';
+export { listKeys, readValues, removeKeys } from './jsonStorage';
 export { persistSlice } from './persistSlice';

@@ -1,14 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
-import { ConfirmDialog } from '../../../shared/components';
+import { ConfirmDialog, Notice } from '../../../shared/components';
+import { selectPendingEntries } from '../../../shared/outbox';
 import { signOut } from '../../../shared/session';
 
 export function SignOutDialog({ isVisible, onCancel }) {
   const { t } = useTranslation('auth');
   const dispatch = useDispatch();
   const [isSigningOut, setIsSigningOut] = useState(false);
+  const unsentCount = useSelector(selectPendingEntries).length;
 
   function confirmSignOut() {
     setIsSigningOut(true);
@@ -23,9 +25,13 @@ export function SignOutDialog({ isVisible, onCancel }) {
       icon="log-out-outline"
       title={t('signOut.title')}
       message={t('signOut.message')}
-      confirmLabel={t('signOut.action')}
+      confirmLabel={t(unsentCount > 0 ? 'signOut.actionWithUnsent' : 'signOut.action')}
       onConfirm={confirmSignOut}
       onCancel={onCancel}
-    />
+    >
+      {unsentCount > 0 && (
+        <Notice tone="warning" message={t('signOut.unsent', { count: unsentCount })} />
+      )}
+    </ConfirmDialog>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../shared/components';
+import { DueReviewRow } from '../../review';
 import { BrowseRow } from './BrowseRow';
 import { CanDoBadges } from './CanDoBadges';
 import { LoopGuide } from './LoopGuide';
@@ -30,6 +31,7 @@ export function HomeContent({ home }) {
       ) : (
         <EmptyState title={t('empty.title')} message={t('empty.message')} />
       )}
+      <DueReviewRow serverCount={home.dueReviewCount} />
       <PracticeList title={t('unfinished')} tone="warning" entries={listUnfinishedEntries(home)} />
       <PracticeList
         title={t('alternatives')}

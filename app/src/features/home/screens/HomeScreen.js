@@ -14,6 +14,7 @@ import {
 } from '../../../shared/components';
 import { useLastData } from '../../../shared/offline';
 import { useCurrentUser } from '../../../shared/session';
+import { AnswerDeliveries } from '../../practice';
 import { useGetHomeQuery } from '../api';
 import { HomeContent } from '../components/HomeContent';
 
@@ -72,6 +73,7 @@ export function HomeScreen() {
           action={{ label: t('common:retry'), isLoading: isFetching, onPress: refetch }}
         />
       )}
+      <AnswerDeliveries />
       {home && <HomeContent home={home} />}
       {hasFailedToLoad && (
         <RequestErrorState error={error} isRetrying={isFetching} onRetry={refetch} />

@@ -5,6 +5,7 @@ import { useErrorMessage } from '../../../shared/api';
 import { BottomSheet, Button, Notice, Text } from '../../../shared/components';
 import { practiceApi } from '../api';
 import { removeDraft } from '../draftsSlice';
+import { withdrawAnswer } from '../submitAnswer';
 
 /** Asks before leaving an unfinished loop. The draft is already saved, unless it is discarded here. */
 export function ExitSheet({ attemptId, onLeave, onClose }) {
@@ -16,6 +17,7 @@ export function ExitSheet({ attemptId, onLeave, onClose }) {
   async function discardLoop() {
     const result = await discardAttempt(attemptId);
     if (result.error) return;
+    dispatch(withdrawAnswer(attemptId));
     dispatch(removeDraft(attemptId));
     onLeave();
   }

@@ -61,7 +61,7 @@ function useFailureContent(error, mode) {
       message: t('failure.noSpeech.message'),
     };
   }
-  const isRefused = error.kind === 'refused';
+  const isRefused = ['refused', 'storage'].includes(error.kind);
   return {
     pose: 'thinking',
     icon: 'alert',

@@ -15,7 +15,8 @@ import {
   selectDraft,
 } from '../draftsSlice';
 import { createLoopState, getStep, reduceLoop } from '../loopMachine';
-import { submitAnswer } from '../submitAnswer';
+import { selectAnswerEntry, submitAnswer, withdrawAnswer } from '../submitAnswer';
+import { useFeedbackArrival } from './useFeedbackArrival';
 import { useItemActions } from './useItemActions';
 
 /** Connects the loop's state machine to the server and to the draft on the device. */
@@ -36,6 +37,8 @@ export function useLoop(initialAttempt) {
   const [startLive, { isLoading: isStartingLive }] = practiceApi.useStartLiveMutation();
   const isRequestingRef = useRef(false);
   const step = getStep(state.view);
+  const refusal = useSelector((storeState) => selectAnswerEntry(storeState, attemptId)?.refusal);
+  useFeedbackArrival(attemptId, send);
 
   // Covers a loop that was finished on another device, or whose last response was lost.
   useEffect(() => {
@@ -72,7 +75,7 @@ export function useLoop(initialAttempt) {
     const attempt = await requestAttempt(
       () => {
         send({ type: 'answerSubmitted' });
-        return dispatch(submitAnswer({ attemptId, step }));
+        return dispatch(submitAnswer({ attempt: state.attempt, step }));
       },
       (error) => send({ type: 'answerFailed', error }),
     );
@@ -81,7 +84,10 @@ export function useLoop(initialAttempt) {
 
   async function openThinkUnscored() {
     const attempt = await requestAttempt(() => skipSay(attemptId).unwrap(), showError);
-    if (attempt) dispatch(clearAnswer({ attemptId, step: 'say' }));
+    if (attempt) {
+      dispatch(withdrawAnswer(attemptId));
+      dispatch(clearAnswer({ attemptId, step: 'say' }));
+    }
     showAttempt(attempt);
   }
 
@@ -92,8 +98,22 @@ export function useLoop(initialAttempt) {
     openView('say');
   }
 
+  function changeAnswer(changes) {
+    dispatch(withdrawAnswer(attemptId));
+    dispatch(answerChanged({ attemptId, step, changes }));
+  }
+
+  function dismissFailure() {
+    dispatch(withdrawAnswer(attemptId));
+    send({ type: 'failureDismissed' });
+  }
+
+  // An answer that was queued offline can be refused later, while its failure is still on screen.
+  const isRefusedLate = refusal && state.submission.status === 'failed';
+
   return {
     ...state,
+    submission: isRefusedLate ? { status: 'failed', error: refusal } : state.submission,
     ...itemActions,
     step,
     answer: getDraftAnswer(draft, step),
@@ -101,9 +121,9 @@ export function useLoop(initialAttempt) {
     canSkipSay: step === 'say' && state.attempt.step === 'say' && draft.hasTried,
     isSkippingSay,
     isStartingLive,
-    changeAnswer: (changes) => dispatch(answerChanged({ attemptId, step, changes })),
+    changeAnswer,
     discardRecording: (mode) => dispatch(discardRecording({ attemptId, step, mode })),
-    dismissFailure: () => send({ type: 'failureDismissed' }),
+    dismissFailure,
     openLive: async () => showAttempt(await queueLive()),
     openThinkUnscored,
     openView,

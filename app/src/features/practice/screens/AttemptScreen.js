@@ -40,7 +40,9 @@ function Loop({ initialAttempt }) {
 
   useHardwareBack(() => {
     const previousView = getPreviousView(loop);
-    if (loop.submission.status === 'failed') loop.dismissFailure();
+    // Dismissing the failure would withdraw an answer that waits for a connection.
+    if (loop.submission.error?.kind === 'offline') requestExit();
+    else if (loop.submission.status === 'failed') loop.dismissFailure();
     else if (previousView && loop.submission.status === 'idle') loop.openView(previousView);
     else requestExit();
   });

@@ -1,0 +1,1 @@
+export { SavedItemsScreen as default } from '../../features/review';

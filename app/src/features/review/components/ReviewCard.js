@@ -1,0 +1,114 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SpeakButton } from '../../../shared/audio';
+import {
+  Card,
+  Divider,
+  FadeIn,
+  IconButton,
+  IconCircle,
+  Pill,
+  Text,
+  useIsShortScreen,
+} from '../../../shared/components';
+import { createStyles } from '../../../shared/theme';
+import { TargetText, getChangeMarks } from '../../practice';
+
+function getMarks({ kind, front, back }) {
+  if (kind !== 'correction') return { frontMarks: [], backMarks: [] };
+  return {
+    frontMarks: getChangeMarks(back, front).map((mark) => ({ ...mark, kind: 'confirmed' })),
+    backMarks: getChangeMarks(front, back),
+  };
+}
+
+/** The cue of `item` and, once `isRevealed`, its answer. `hasNext` draws the card beneath. */
+export function ReviewCard({ item, isRevealed, hasNext, onEdit }) {
+  const { t } = useTranslation('review');
+  const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
+  const { frontMarks, backMarks } = getMarks(item);
+  const iconSize = isShortScreen ? 44 : 56;
+  const sideStyle = [styles.side, !isShortScreen && styles.spaciousSide];
+
+  return (
+    <FadeIn style={styles.stack}>
+      {hasNext && <View style={styles.nextCard} />}
+      <Card style={styles.card}>
+        <View style={styles.labels}>
+          <Pill
+            label={t(item.category ? `practice:categories.${item.category}` : `kinds.${item.kind}`)}
+            style={styles.pill}
+          />
+          <IconButton icon="ellipsis-horizontal" label={t('edit.open')} onPress={onEdit} />
+        </View>
+        <View style={sideStyle}>
+          <Text variant="overline" role="heading" align="center">
+            {t(`cues.${item.kind}`, { language: t(`common:languages.${item.lang}`) })}
+          </Text>
+          <TargetText
+            canHoldHangul
+            text={item.front}
+            language={item.kind === 'correction' ? item.lang : undefined}
+            marks={frontMarks}
+            color="body"
+            weight="regular"
+            align="center"
+          />
+        </View>
+        <Divider />
+        <View aria-live="polite" style={[sideStyle, styles.back]}>
+          {isRevealed ? (
+            <FadeIn style={styles.answer}>
+              <TargetText
+                canHoldHangul
+                text={item.back}
+                language={item.lang}
+                marks={backMarks}
+                variant={isShortScreen ? 'target' : 'title'}
+                color="strong"
+                align="center"
+              />
+              {item.reason && (
+                <Text variant="small" align="center">
+                  {item.reason}
+                </Text>
+              )}
+              <SpeakButton text={item.back} language={item.lang} size={iconSize} />
+            </FadeIn>
+          ) : (
+            <>
+              <IconCircle name="chatbubble-ellipses-outline" tone="neutral" size={iconSize} />
+              <Text variant="small" align="center">
+                {t('sayAloud')}
+              </Text>
+            </>
+          )}
+        </View>
+      </Card>
+    </FadeIn>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  stack: { flexGrow: 1, paddingBottom: spacing.md },
+  nextCard: {
+    position: 'absolute',
+    right: spacing.lg,
+    bottom: 0,
+    left: spacing.lg,
+    height: spacing.xxxl,
+    backgroundColor: colors.primaryTint,
+    borderColor: colors.border,
+    borderWidth: 1,
+    borderRadius: radii.card,
+  },
+  card: { flexGrow: 1, gap: 0, paddingTop: spacing.xs, paddingBottom: spacing.xs },
+  labels: { flexDirection: 'row', justifyContent: 'space-between', marginRight: -spacing.sm },
+  pill: { alignSelf: 'center' },
+  side: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
+  spaciousSide: { paddingVertical: spacing.xl },
+  back: { flexGrow: 1, justifyContent: 'center' },
+  answer: { alignItems: 'center', alignSelf: 'stretch', gap: spacing.sm },
+}));

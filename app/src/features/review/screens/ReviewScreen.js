@@ -1,0 +1,122 @@
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { playSuccessHaptic, playTapHaptic } from '../../../shared/audio';
+import {
+  Button,
+  EmptyState,
+  ProgressBar,
+  RequestErrorNotice,
+  Screen,
+} from '../../../shared/components';
+import { EditItemSheet } from '../components/EditItemSheet';
+import { GradeButtons } from '../components/GradeButtons';
+import { ItemsPlaceholder } from '../components/ItemsPlaceholder';
+import { RefusalNotice } from '../components/RefusalNotice';
+import { ReviewCard } from '../components/ReviewCard';
+import { ReviewHeader, openSavedItems } from '../components/ReviewHeader';
+import { formatNextReview } from '../dueDates';
+import { useDueItems } from '../hooks/useDueItems';
+import { useItemChange } from '../hooks/useItemChange';
+import { useSyncOnFocus } from '../hooks/useSyncOnFocus';
+import { gradeItem } from '../outboxHandlers';
+import { selectHasData } from '../selectors';
+
+const SKELETON_HEIGHTS = [8, 320, 52];
+
+function DueCard({ item, gradedCount, remainingCount, onGraded, onEdit }) {
+  const { t } = useTranslation('review');
+  const { saveChange, error } = useItemChange();
+  const [isRevealed, setIsRevealed] = useState(false);
+  const position = gradedCount + 1;
+  const total = gradedCount + remainingCount;
+
+  async function saveGrade(grade) {
+    if (!(await saveChange(gradeItem(item, grade)))) return;
+    onGraded();
+    if (remainingCount === 1) playSuccessHaptic();
+    else playTapHaptic();
+  }
+
+  return (
+    <Screen
+      hasTabBar
+      footer={
+        <>
+          {error && <RequestErrorNotice error={error} />}
+          {isRevealed ? (
+            <GradeButtons item={item} onGrade={saveGrade} />
+          ) : (
+            <Button icon="eye-outline" label={t('reveal')} onPress={() => setIsRevealed(true)} />
+          )}
+        </>
+      }
+    >
+      <ReviewHeader hasItems title={t('position', { position, total })} />
+      <ProgressBar value={position} max={total} label={t('progress')} />
+      <RefusalNotice />
+      <ReviewCard
+        item={item}
+        isRevealed={isRevealed}
+        hasNext={remainingCount > 1}
+        onEdit={() => onEdit(item)}
+      />
+    </Screen>
+  );
+}
+
+function NothingDue({ items, now, gradedCount }) {
+  const { t } = useTranslation('review');
+  const hasItems = items.length > 0;
+  const isFinished = hasItems && gradedCount > 0;
+  return (
+    <EmptyState
+      pose={isFinished ? 'celebrating' : 'idle'}
+      icon={isFinished ? 'checkmark' : 'albums-outline'}
+      title={isFinished ? t('finished', { count: gradedCount }) : t('empty.title')}
+      message={hasItems ? formatNextReview(t, items, now) : t('empty.message')}
+      action={{ label: t('empty.action'), icon: 'mic', onPress: () => router.navigate('/') }}
+      secondaryAction={hasItems && { label: t('saved.browse'), onPress: openSavedItems }}
+    />
+  );
+}
+
+/** The due items of the target language, one card at a time. */
+export function ReviewScreen() {
+  const { t } = useTranslation('review');
+  const { items, dueItems, now } = useDueItems();
+  const hasData = useSelector(selectHasData);
+  const [gradedCount, setGradedCount] = useState(0);
+  const [editedItem, setEditedItem] = useState(null);
+  useSyncOnFocus();
+  // Each visit counts its own cards.
+  useFocusEffect(useCallback(() => () => setGradedCount(0), []));
+
+  return (
+    <>
+      {hasData && dueItems.length > 0 ? (
+        <DueCard
+          key={dueItems[0].id}
+          item={dueItems[0]}
+          gradedCount={gradedCount}
+          remainingCount={dueItems.length}
+          onGraded={() => setGradedCount((count) => count + 1)}
+          onEdit={setEditedItem}
+        />
+      ) : (
+        <Screen hasTabBar>
+          <ReviewHeader hasItems={items.length > 0} title={t('title')} />
+          <RefusalNotice />
+          {hasData ? (
+            <NothingDue items={items} now={now} gradedCount={gradedCount} />
+          ) : (
+            <ItemsPlaceholder heights={SKELETON_HEIGHTS} />
+          )}
+        </Screen>
+      )}
+      {editedItem && <EditItemSheet item={editedItem} onClose={() => setEditedItem(null)} />}
+    </>
+  );
+}

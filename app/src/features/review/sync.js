@@ -1,0 +1,129 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+
+import { api } from '../../shared/api';
+import { entryRefused, entrySent } from '../../shared/outbox';
+import { isSessionChange, selectCurrentUser, selectUserId } from '../../shared/session';
+import {
+  ALL_SHARD_INDEXES,
+  deleteCache,
+  deleteCheckpoint,
+  getShardIndex,
+  readCache,
+  toCachedItem,
+  writeCheckpoint,
+  writeShards,
+} from './cacheStorage';
+import {
+  cacheLoaded,
+  cacheWriteFailed,
+  changesReceived,
+  selectReview,
+  syncFinished,
+  syncRequested,
+  syncStarted,
+} from './reviewSlice';
+
+const { endpoints, internalActions } = api.injectEndpoints({
+  endpoints: (build) => ({
+    // An untracked mutation, so that the request cache holds no second copy of the items.
+    fetchReviewChanges: build.mutation({
+      query: (after) => ({ url: '/review/changes', params: { after } }),
+    }),
+  }),
+});
+
+const EMPTY_CACHE = { items: [], checkpoint: null };
+
+const mayChangeItems = isAnyOf(
+  syncRequested,
+  entryRefused,
+  internalActions.onFocus,
+  internalActions.onOnline,
+  ...[
+    endpoints.deleteReviewItem,
+    endpoints.saveFeedbackItem,
+    endpoints.saveModelAnswer,
+    endpoints.saveWord,
+    endpoints.unsaveFeedbackItem,
+    endpoints.unsaveModelAnswer,
+    endpoints.updateProfile,
+  ].map((endpoint) => endpoint.matchFulfilled),
+);
+
+function shouldSync(action, state) {
+  if (!entrySent.match(action)) return mayChangeItems(action);
+  // Completing a loop saves its confirmed items.
+  return action.payload.response?.step === 'done' || selectReview(state).syncError !== null;
+}
+
+/** Applies changes from the server to the store, then to the shards that hold them. */
+export function storeChanges({ items = [], deletedIds = [], checkpoint, isFullSync = false }) {
+  return async (dispatch, getState) => {
+    const userId = selectUserId(getState());
+    dispatch(changesReceived({ items: items.map(toCachedItem), deletedIds, checkpoint }));
+
+    const changedIds = [...items.map((item) => item.id), ...deletedIds];
+    const shardIndexes = isFullSync ? ALL_SHARD_INDEXES : changedIds.map(getShardIndex);
+    if (shardIndexes.length === 0) return;
+    const allItems = Object.values(selectReview(getState()).itemsById);
+    const isStored = await writeShards(userId, allItems, shardIndexes).catch(() => false);
+    if (selectUserId(getState()) !== userId) return;
+
+    if (!isStored) {
+      dispatch(cacheWriteFailed());
+      await deleteCheckpoint(userId).catch(() => {});
+    } else if (checkpoint && !selectReview(getState()).isCacheIncomplete) {
+      // After a failure here, the next start repeats the sync from the previous checkpoint.
+      await writeCheckpoint(userId, checkpoint).catch(() => {});
+    }
+  };
+}
+
+/** Fetches every page of changes. Resolves to the `ApiError` that stopped it, or to null. */
+async function fetchChanges({ dispatch, getState, pause }) {
+  for (;;) {
+    const { uiLang } = selectCurrentUser(getState());
+    const { checkpoint } = selectReview(getState());
+    // Reasons come in the interface language, so a change of language fetches every item again.
+    const after = checkpoint?.uiLang === uiLang ? checkpoint.cursor : 0;
+    const request = dispatch(endpoints.fetchReviewChanges.initiate(after, { track: false }));
+    const { data: page, error } = await pause(request);
+    if (error) return error;
+    const { items, deletedIds, cursor } = page;
+    await pause(
+      dispatch(
+        storeChanges({
+          items,
+          deletedIds,
+          checkpoint: { cursor, uiLang },
+          isFullSync: after === 0,
+        }),
+      ),
+    );
+    if (!page.hasMore) return null;
+  }
+}
+
+export function addReviewListeners(startListening) {
+  // Set when a sync is requested, including during another, whose response may predate the change.
+  let isSyncDue = false;
+  startListening({ predicate: shouldSync, effect: () => void (isSyncDue = true) });
+
+  startListening({
+    matcher: isSessionChange,
+    async effect(_, listenerApi) {
+      const { cancelActiveListeners, condition, dispatch, getState, pause } = listenerApi;
+      cancelActiveListeners();
+      const userId = selectUserId(getState());
+      if (!userId) return deleteCache();
+
+      dispatch(cacheLoaded(await pause(readCache(userId).catch(() => EMPTY_CACHE))));
+      for (;;) {
+        isSyncDue = false;
+        dispatch(syncStarted());
+        dispatch(syncFinished(await fetchChanges(listenerApi)));
+        if (!isSyncDue) await condition(shouldSync);
+      }
+    },
+  });
+}
