@@ -13,6 +13,11 @@ sets:
     - from my point|perspective|experience
     - the way i see
     - as far as i am
+    - honestly|frankly
+    - we do not need
+    - i like|love
+    - make sense
+    - yes|no ... because
   advice:
     - you|we should|could|might|must
     - you can $verb

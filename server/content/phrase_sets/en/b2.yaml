@@ -18,6 +18,14 @@ sets:
     - of course
     - not deny|dispute|argue|pretend
     - sound good|great|nice|fun|attractive|appealing
+    - sure|certainly|indeed ... but
+    - is|are attractive|appealing|important|accurate|correct|useful|real ... but
+    - i would ask|wonder|worry|be ... too|same
+    - good|nice|lovely thought|intention
+    - you are not wrong
+    - i hear you
+    - no question
+    - i know|agree ... but
   disagreement:
     - disagree|differently|unconvinced|sceptical|skeptical
     - not ... agree
@@ -61,6 +69,19 @@ sets:
     - my choice|preference|vote
     - worth
     - better option|choice|fit
+    - i vote
+    - go for|with
+    - i think we|you|i
+    - best option|choice|bet
+    - my recommendation|verdict|advice|conclusion
+    - make more sense
+    - i have decided
+    - wins
+    - hold off
+    - so i|we will|would
+    - for now
+    - stick with
+    - i am going to|with
   reporting_verb:
     - said|told|mentioned|explained|asked|suggested|recommended|reported|claimed|argued|warned|agreed|admitted|insisted|complained|promised|announced|confirmed|stressed|emphasised|emphasized|noted|added|advised|reminded|concluded|proposed|requested|felt|thought|wanted|found|praised|decided|described|stated
     - says|argues|claims|suggests|explains|thinks|believes|wants|recommends|concludes|warns|admits|mentions|points|pointed|feels|asks

@@ -21,6 +21,13 @@ sets:
     - suppose i|we|you
     - any room|flexibility|scope|leeway
     - room for|to
+    - sweeten
+    - most|best i|we can|could
+    - but i|we can|could|would
+    - i|we can|could live|work with
+    - on the table
+    - willing|prepared to
+    - if you can|could|were|agree|cover|include
   hedge:
     - tend|tendency|arguably|apparently|presumably|tentative|tentatively|preliminary|provisional|broadly|roughly|somewhat|relatively|partly|largely|plausible|conceivable|likely|unlikely|potentially|seemingly|caveat
     - seem|appear to|that|like|as
@@ -47,6 +54,18 @@ sets:
     - it depends
     - depending on
     - probably|possibly|perhaps
+    - not exactly|quite|yet
+    - could|might simply|also|easily|just
+    - can not generalize|generalise|conclude|prove
+    - correlation|anecdotal|inconclusive|uncertain|speculative|ballpark
+    - rough|cautious|educated estimate|guess
+    - approximately|generally|typically|mostly
+    - somewhere between|around
+    - presume|assume|estimate|approximate|potential|possible|possibility|perhaps|maybe
+    - could|might|may
+    - starting point
+    - i think|believe|guess ... but|although|though
+    - not know
   praise:
     - appreciate|admire|value|impressed|impressive|strength|talent|talented|brilliant|excellent|outstanding|superb|wonderful|fantastic|beautiful|beautifully|lovely|thorough|enthusiasm|dedication|commitment|effort|gift|asset
     - i love|like|enjoy
@@ -54,6 +73,10 @@ sets:
     - hard work
     - work hard
     - is|are|was|were great|good|strong|solid|amazing
+    - exceptional|invaluable|stellar|stunning|compelling|moving|engaging|remarkable|terrific
+    - second to none
+    - touching|heartfelt|passion|inspiring|powerful
+    - everyone|we|student love|like|enjoy|appreciate
   softener:
     - i am afraid
     - i wonder|wondered
@@ -85,6 +108,23 @@ sets:
     - that said
     - having said that
     - have|get the impression|feeling|sense
+    - difficult|bad|disappointing|tough|hard news
+    - something to think|consider
+    - something i want|need|would|have
+    - no easy way
+    - small|minor thing|point|concern
+    - not in question
+    - never in question
+    - not your fault
+    - it pains me
+    - gently
+    - might want|help
+    - could|would you try|let|consider
+    - the thing|trouble|difficulty|problem is
+    - might|could|may make|feel|seem|sound|find|be|come
+    - would help
+    - a bit|little
+    - maybe|perhaps
   gratitude:
     - $thanks
     - flattered|honored|honoured|touched|generous|thoughtful|hospitality
@@ -93,6 +133,8 @@ sets:
     - kind|sweet|lovely offer|thought|invitation|gesture
     - glad you
     - would love to
+    - what an honor|honour|privilege|compliment
+    - you have been wonderful|kind|great|amazing|lovely
   turning_down:
     - $refusal
     - decline
@@ -119,6 +161,19 @@ sets:
     - need|ask you not to
     - confidential|off-limits
     - not at liberty
+    - not an option
+    - not going to work
+    - will not work
+    - out of the question
+    - beyond my
+    - off the table
+    - count me out
+    - need ... myself|alone
+    - need my|some space|time
+    - disservice|realistically
+    - i never|do not $verb
+    - not do ... justice
+    - too much for me
   reframing:
     - misunderstanding|misunderstand|miscommunication|mix-up|misread|misinterpret
     - cross purposes
@@ -149,3 +204,28 @@ sets:
     - let me clarify|explain|rephrase|put
     - to clarify
     - clear ... up
+    - all you|he|she|they need|want
+    - what you|he|she|they need|want
+    - he|she|they did not know|realise
+    - he|she|they is|was|feels|feel worried|tired|exhausted|scared|guilty|afraid|trying
+    - customary|sentimental|spite
+    - in korea|korean
+    - his|her|their way of
+    - not personal|rude
+    - it is|was not that
+    - to|for him|her it
+    - he|she|they actually|probably
+    - he|she|they is|was|are not $ing
+    - not because
+    - not that he|she|they|i|you
+    - the trouble|thing|point|issue|problem is
+    - i do not think he|she|they|it|that
+    - he|she|they|i did|does|do not mean|want|intend|know
+    - which|that is why he|she|they
+    - he|she|they is|was just|only
+    - he|she|they just|only $verb
+    - i was trying|referring
+    - see it|this from
+    - understand why|how
+    - see why|how
+    - to him|her

@@ -33,6 +33,19 @@ skills:
       - should & because|since
       - better|best|important & because|since
       - good|great|bad idea & $reason
+      - honestly|frankly
+      - to be honest
+      - i like|love & $reason
+      - we|you|they should|need & $reason
+      - is|are better|best
+      - most important
+      - matters more|most
+      - good|great|bad idea
+      - make sense
+      - yes|no ... because|since
+      - should|better|best|must & so|but
+      - because & would|should|need
+      - good|great|bad|nice idea
 
   - tag: en-b1-describe-experience
     name: { en: Share an experience, ko: 경험 들려주기 }
@@ -66,6 +79,10 @@ skills:
       - in the end
       - since then
       - ever since
+      - i|we $past_verb ... and ... $past_verb
+      - i|we $past_verb & for $duration
+      - i|we $past_verb & now
+      - i|we $past_verb ... i|we|it $past_verb
     error_classes: [tense, irregular_verb]
 
   - tag: en-b1-apologise-and-fix
@@ -126,6 +143,22 @@ skills:
       - do not go|take|buy|use|eat|leave|wait|worry|send|pay|click|read|study
       - try
       - start with|by
+      - will|could|might|can|may|should help
+      - stop $ing
+      - put ... away
+      - no more
+      - you had best
+      - good|best|perfect choice|option|place|for
+      - go outside|early|to|and
+      - bring|take|wear|pack some|warm|proper|good
+      - instead
+      - bad idea
+      - do not $verb
+      - at least $number
+      - you|we need
+      - be better|best
+      - go to|with|for & because|and
+      - first & then
     error_classes: [verb_form]
 
   - tag: en-b1-ask-indirectly
@@ -149,6 +182,8 @@ skills:
       - tell me what|when|where|how|which|who|if|whether
       - is not it
       - correct
+      - so ... right
+      - can|could you say
     error_classes: [question_order]
 
   - tag: en-b1-conditions
@@ -176,4 +211,6 @@ skills:
       - there is a chance
       - it is possible that
       - i would $verb & first|then
+      - if i|we|you|it|he|she|they|there|something|anything
+      - i would $verb
     error_classes: [tense]

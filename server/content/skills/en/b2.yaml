@@ -25,6 +25,15 @@ skills:
       - not the best|right|good
       - i am against
       - i would rather
+      - but|however ... we|you should|could|need|might
+      - but|however ... would|will|might|could not
+      - but|however & instead|rather|suggest
+      - but|however & what|how about
+      - but|however & why not|do
+      - but|however ... survey|data|most|many
+      - backfire
+      - but|however|though & let us
+      - but|however|though & could|should|maybe|would
     error_classes: [politeness]
 
   - tag: en-b2-weigh-options
@@ -55,6 +64,10 @@ skills:
       - $contrast & $verdict
       - $contrast & $comparison
       - $contrast & i think
+      - but|although|though ... but|although|though|while|however
+      - however|though|although|while|yet
+      - i like|love ... but
+      - but ... so|risk|cost|lose
     error_classes: [comparative]
 
   - tag: en-b2-make-a-complaint
@@ -88,6 +101,14 @@ skills:
       - $request & replace|replacement|fix|remove|waive|discount|exchange|upgrade|correct|redo
       - sort it|this out
       - put it|this right
+      - you said|told|charged
+      - i|we want|need ... $money_back
+      - $request & but|yet|however|still
+      - should not have to
+      - $request & broken|dirty|wrong|late|never|damaged|nobody
+      - has|have not been
+      - $request & return|send|repair|reverse|cancel
+      - $money_back
     error_classes: [politeness]
 
   - tag: en-b2-report-speech
@@ -118,6 +139,7 @@ skills:
       - general|overall feeling|view|opinion|message
       - in short|summary
       - to sum|summarise
+      - he|she|they love|like|want|will|is|are
     error_classes: [tense]
 
   - tag: en-b2-cause-and-effect
@@ -141,6 +163,16 @@ skills:
       - knock-on
       - explain why
       - attribute
+      - this|that|which|it make|force|push|create|raise|increase|reduce|drive|allow|encourage
+      - push|drive up|down
+      - leading|causing|making|forcing|resulting
+      - so the|that|now
+      - which is|was how
+      - so my|our|his|her|their $noun
+      - $past_verb ... so ... $past_verb
+      - which $past_verb
+      - then ... $rise|$fall
+      - after|when ... $past_verb
 
   - tag: en-b2-speculate-past
     name: { en: What might have been, ko: 지난 일 추측하고 돌아보기 }

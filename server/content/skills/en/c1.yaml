@@ -26,6 +26,12 @@ skills:
       - contingent|conditional on
       - have a deal
       - it is a deal
+      - make it $number
+      - and i am in
+      - and i|we will|would|can|could
+      - if & would|could|will|can
+      - could|can|would you|we & offer|instead|return|cover|agree
+      - i|we can|could & but
 
   - tag: en-c1-hedge-claims
     name: { en: Qualify a claim, ko: 신중하게 주장하기 }
@@ -76,6 +82,9 @@ skills:
       - would you mind|consider
       - would you be open
       - a bit|little|touch $adjective
+      - $praise & could|would you
+      - $praise & suggest|perhaps|might
+      - $gratitude & $contrast
     error_classes: [politeness]
 
   - tag: en-c1-concede-and-rebut
@@ -109,6 +118,12 @@ skills:
       - yes|sure|certainly|indeed ... but|yet
       - would argue
       - would counter
+      - $acknowledgement & truth|fact|reality
+      - but|however|yet ... not|never
+      - but|however|yet & i would|believe|think
+      - the truth|fact|reality is
+      - but|however|yet & because|since|mean|show|why
+      - i know & $contrast
 
   - tag: en-c1-set-boundaries
     name: { en: Say no gracefully, ko: 품위 있게 거절하기 }
@@ -135,6 +150,11 @@ skills:
       - from now on
       - going forward
       - not be able
+      - but|however ... i need|want
+      - but|however i have to
+      - i need|have to ask
+      - $gratitude & instead
+      - but|however|though & instead
     error_classes: [politeness]
 
   - tag: en-c1-mediate

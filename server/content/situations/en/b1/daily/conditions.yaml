@@ -66,7 +66,7 @@ situations:
     opening_line: Ten million dollars! What would you do if you won?
     objectives:
       - label: { en: Say what you would buy, ko: 살 것 말하기 }
-        phrases: [buy|house|apartment|car|van|boat, first ... get]
+        phrases: [buy|house|apartment|car|van|boat]
         follow_up: What would you get first?
       - label: { en: Say if you would keep working, ko: 일을 계속할지 말하기 }
         phrases: [quit|retire|job, keep|stop|continue|still work]

@@ -153,13 +153,15 @@ situations:
     opening_line: We haven't heard from you yet. Does money buy happiness?
     objectives:
       - label: { en: Say what you believe, ko: 생각 말하기 }
-        phrases: [money & happy|happiness|help|important]
+        phrases: [money & happy|happiness|happier|help|important]
         follow_up: So what's your answer?
       - label: { en: Give a reason, ko: 이유 말하기 }
         phrases: [because|since|reason|worry|freedom|health|relationship]
         follow_up: Why do you say that?
       - label: { en: Give an example, ko: 예 들기 }
-        phrases: [$example, my uncle|aunt|friend|boss|father|mother|cousin|sister|brother|parent|grandmother]
+        phrases:
+          - $example
+          - my uncle|aunt|friend|boss|father|mother|cousin|sister|brother|parent|grandmother is|has|was|had|$past
         follow_up: Can you think of an example?
     model_answers:
       - I don't think money makes you happy, because you need time to enjoy it. My uncle, for example, is rich, but he works every weekend and never sees his family.

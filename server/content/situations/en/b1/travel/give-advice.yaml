@@ -10,8 +10,7 @@ situations:
     opening_line: You're from Korea? Great! What should I do with my one day?
     objectives:
       - label: { en: Recommend a place, ko: 장소 추천하기 }
-        phrases:
-          - palace|museum|village|temple|gyeongbokgung|gyeongbok|changdeokgung|bukchon|insadong|hanok|namsan|market
+        phrases: [palace|museum|temple|gyeongbokgung|gyeongbok|changdeokgung|bukchon|insadong|hanok|namsan|market]
         follow_up: Which place shouldn't I miss?
       - label: { en: Advise on getting around, ko: 이동 방법 조언하기 }
         phrases: [subway|bus|taxi|transport|transportation|transit]

@@ -38,7 +38,7 @@ situations:
     opening_line: You left after only fourteen months. What was behind that?
     objectives:
       - label: { en: Explain the cause, ko: 원인 설명하기 }
-        phrases: [biggest|main|largest|major|key|one client, sixty percent]
+        phrases: [biggest|main|largest|major|key|one client, lose ... client|contract|account, sixty percent]
         follow_up: What happened at the company?
       - label: { en: Say what followed, ko: 이어진 일 말하기 }
         phrases: [department|layoff|redundant|restructuring, laid off, let go]

@@ -95,7 +95,7 @@ situations:
     opening_line: Hi! Did you get in all right? Isn't it a lovely place?
     objectives:
       - label: { en: Complain about the cleaning, ko: 청소 항의하기 }
-        phrases: [sheet|trash|dirty|bedding|filthy, not been cleaned, not clean]
+        phrases: [sheet|trash|dirty|bedding|filthy|bed|bin|mess|towel, not been cleaned, not clean]
         follow_up: Is something wrong with the apartment?
       - label: { en: Complain about the machine, ko: 세탁기 항의하기 }
         phrases: [washing|washer|laundry]

@@ -10,13 +10,16 @@ situations:
     opening_line: Four years of my life! I'm sending it out tomorrow. You loved it, right?
     objectives:
       - label: { en: Say what you admired, ko: 감탄한 점 말하기 }
-        phrases: [dialogue|conversation|character]
+        phrases: [dialogue|conversation|character, witty|voice|prose]
         follow_up: What did you like best?
       - label: { en: Be honest about the problem, ko: 문제 솔직히 짚기 }
-        phrases: [slow|slowly|pace|pacing|drag, hundred pages, get going, while to]
+        phrases: [slow|slowly|pace|pacing|drag, hundred pages, get going, while to, momentum|plot|sluggish|hook]
         follow_up: But? I can hear a "but".
       - label: { en: Suggest what to do first, ko: 먼저 할 일 제안하기 }
-        phrases: [cut|trim|tighten|revise|edit|editor|rework, start|open ... later|chapter|with]
+        phrases:
+          - cut|trim|tighten|revise|edit|editor|rework
+          - start|open ... later|chapter|with
+          - restructure|condense|shorten|draft|inciting
         follow_up: What should I do, then?
     model_answers:
       - The dialogue is wonderful, and I could hear every one of those people. Because I want this to succeed, I'll be honest with you. The story takes a long while to get going, and an agent may not wait a hundred pages. I wonder if it's worth holding off a month and tightening the opening.
@@ -38,13 +41,20 @@ situations:
     opening_line: Sixty years and never an accident. You were very quiet on the way home.
     objectives:
       - label: { en: Respect his independence, ko: 자립심 존중하기 }
-        phrases: [independence|independent|freedom|respect|record|proud, mean to you, careful|good|excellent driver]
+        phrases:
+          - independence|independent|freedom|respect|record|proud
+          - mean to you
+          - careful|good|excellent driver
+          - admire|pride|self-reliant|decades
         follow_up: Are you saying I'm too old?
       - label: { en: Say what you have seen, ko: 본 것 말하기 }
-        phrases: [red light, dent]
+        phrases: [red light, dent, scratch|signal|intersection|scrape]
         follow_up: What exactly did I do?
       - label: { en: Propose a first step, ko: 첫 단계 제안하기 }
-        phrases: [eye|eyesight|doctor|assessment|checkup|test|daytime|taxi, drive you]
+        phrases:
+          - eye|eyesight|doctor|assessment|checkup|test|daytime|taxi
+          - drive you
+          - evaluation|refresher|vision|optician|ride|lift
         follow_up: And what do you expect me to do?
     model_answers:
       - It's a remarkable record, and I know how much your independence means to you, so this is hard to say. We went through a red light today, and I don't think you saw it. It may be something as simple as your glasses. Would you let me book an eye test, just to put my mind at rest?
@@ -66,13 +76,20 @@ situations:
     opening_line: I've planned his whole next year. With more discipline, he could compete.
     objectives:
       - label: { en: Thank her, ko: 감사하기 }
-        phrases: [$gratitude, dedication|devotion|owe]
+        phrases: [$gratitude, dedication|devotion|owe, foundation|patience|commitment]
         follow_up: Haven't you been happy with his progress?
       - label: { en: Give the decision and reason, ko: 결정과 이유 전하기 }
-        phrases: [stop|break|end|discontinue & dread|anxious|pressure|strict|enjoy|joy|stress|nervous|gentler]
+        phrases:
+          - stop|break|end|discontinue & dread|anxious|pressure|strict|enjoy|joy|stress|nervous|gentler
+          - dread|intense|overwhelmed|tears
         follow_up: Is something wrong?
       - label: { en: End on good terms, ko: 좋게 마무리하기 }
-        phrases: [recommend|goodbye|recital|notice, end of month|term, final|last lesson, in touch]
+        phrases:
+          - recommend|goodbye|recital|notice
+          - end of month|term
+          - final|last lesson
+          - in touch
+          - wish|fondly|reference|gratitude
         follow_up: So that's it, after four years?
     model_answers:
       - We're so grateful for your dedication, which makes this difficult to say. We've decided to stop his lessons. He's become quite anxious about making mistakes, and I think he needs a gentler pace if he's going to keep loving music. We'd like to finish out the month, so he can say goodbye properly.
@@ -95,13 +112,13 @@ situations:
     opening_line: And the bit about his exes is going to bring the house down, isn't it?
     objectives:
       - label: { en: Say what works, ko: 좋은 점 말하기 }
-        phrases: [ending|moving|touching|heartfelt|closing, last part|line]
+        phrases: [ending|moving|touching|heartfelt|closing, last part|line, emotional|sincere|finale|conclusion]
         follow_up: Is any of it good?
       - label: { en: Warn him about the joke, ko: 농담에 대해 주의 주기 }
-        phrases: [bride|grandmother|parent|family|embarrass|mortify]
+        phrases: [bride|grandmother|parent|family|embarrass|mortify, offend|awkward|uncomfortable|inappropriate|in-laws]
         follow_up: What's wrong with the joke?
       - label: { en: Suggest a replacement, ko: 대안 제안하기 }
-        phrases: [story|swap|replace|instead|anecdote|memory]
+        phrases: [story|swap|replace|instead|anecdote|memory, childhood|harmless|tale|met]
         follow_up: Then where do I get my laugh?
     model_answers:
       - The ending is beautiful, and you actually had me tearing up. I just wonder how the ex-girlfriend part will land with the bride's parents sitting ten feet away. It's funny to us, but it might come across as a dig at her. What about the story of your disastrous camping trip instead?
@@ -124,13 +141,24 @@ situations:
     opening_line: You've been weird with me lately. Is something going on?
     objectives:
       - label: { en: Affirm the friendship, ko: 우정 확인하기 }
-        phrases: [friendship|care|value, love you, mean ... to me, oldest|closest|best friend]
+        phrases:
+          - friendship|care|value
+          - love you
+          - mean ... to me
+          - oldest|closest|best friend
+          - cherish|treasure|matter|dear
         follow_up: Do you even still want to be friends?
       - label: { en: Say how it has felt, ko: 마음 전하기 }
-        phrases: [operation|surgery|one-sided|invisible|unheard|hurt]
+        phrases: [operation|surgery|one-sided|invisible|unheard|hurt, overlooked|lonely|unseen|neglected|drained|stung]
         follow_up: What have I done?
       - label: { en: Say what you would like, ko: 바라는 점 말하기 }
-        phrases: [balance, ask|check ... me|how|in, both ways, room|space for, take turns]
+        phrases:
+          - balance
+          - ask|check ... me|how|in
+          - both ways
+          - room|space for
+          - take turns
+          - mutual|two-way|listen|reciprocal
         follow_up: What do you want me to do?
     model_answers:
       - You're one of my closest friends, which is why I'd rather say this than drift away. I know you've had a brutal year, and I'm sure you didn't mean to, but when my operation never came up, I felt a bit invisible. I'd just love it if you asked how I'm doing sometimes.
@@ -153,13 +181,16 @@ situations:
     opening_line: My husband always said it would make our fortune. What did the man say?
     objectives:
       - label: { en: Prepare her, ko: 마음의 준비 시키기 }
-        phrases: [$softener, sit down, sorry]
+        phrases: [$softener, sit down, sorry, brace|disappointing|hoped]
         follow_up: Why the long face, dear?
       - label: { en: Give her the truth, ko: 사실 전하기 }
-        phrases: [reproduction|copy|replica|print, two hundred, not ... original]
+        phrases: [reproduction|copy|replica|print, two hundred, not ... original, fake|imitation|authentic|genuine]
         follow_up: So what is it worth?
       - label: { en: Offer comfort or help, ko: 위로나 도움 건네기 }
-        phrases: [scholarship|grant|memory|sentimental|husband|aid, second opinion]
+        phrases:
+          - scholarship|grant|memory|sentimental|husband|aid
+          - second opinion
+          - tuition|loan|priceless|treasure|funding
         follow_up: What will I tell my granddaughter?
     model_answers:
       - Shall we sit down for a moment? I wish I had better news. He examined it very carefully, and I'm afraid it's a reproduction, worth around two hundred dollars. I know what you were hoping to do with it, so if you'll let me, I'd like to help your granddaughter look into scholarships.

@@ -10,13 +10,28 @@ situations:
     opening_line: He shows up once a year and now he wants to hire my replacement?
     objectives:
       - label: { en: Explain his intention, ko: 의도 설명하기 }
-        phrases: [guilty|guilt|helpless|contribute, only way|thing, far away, his way]
+        phrases:
+          - guilty|guilt|helpless|contribute
+          - only way|thing
+          - far away
+          - his way
+          - distance|abroad|overseas|burden|support
         follow_up: What else could he mean by it?
       - label: { en: Recognize what she does, ko: 노고 인정하기 }
-        phrases: [carry|sacrifice|amazing|incredible|exhausted|burden|shoulder, everything you, how much you, every day]
+        phrases:
+          - carry|sacrifice|amazing|incredible|exhausted|burden|shoulder
+          - everything you
+          - how much you
+          - every day
+          - devoted|tireless|dedication|indispensable
         follow_up: Does anyone see what I do?
       - label: { en: Suggest a way forward, ko: 풀어 갈 방법 제안하기 }
-        phrases: [call|talk|afternoon|weekend, you choose|decide|pick, tell him, days a week]
+        phrases:
+          - call|talk|afternoon|weekend
+          - you choose|decide|pick
+          - tell him
+          - days a week
+          - conversation|discuss|respite|break
         follow_up: So I should just take his money?
     model_answers:
       - You've carried this almost single-handedly, so I can see why it landed that way. But I don't think he meant that you're not coping. He feels terribly guilty, and money is the only thing he can send from there. What if the three of us had a call, and you decided what help would actually be useful?
@@ -38,13 +53,13 @@ situations:
     opening_line: She slammed the door on me. That woman just enjoys being difficult.
     objectives:
       - label: { en: Help him see her side, ko: 상대 입장 보여 주기 }
-        phrases: [husband|memory|memorial]
+        phrases: [husband|memory|memorial, sentimental|grief|widow|planted]
         follow_up: Why else would she refuse?
       - label: { en: Restate what he needs, ko: 진짜 필요 짚기 }
-        phrases: [sun|sunlight|light|shade|vegetable|tomato]
+        phrases: [sun|sunlight|light|shade|vegetable|tomato, sunshine|garden|crop]
         follow_up: And what about my garden?
       - label: { en: Propose a solution, ko: 해결책 제안하기 }
-        phrases: [trim|prune|branch|thin, cut back]
+        phrases: [trim|prune|branch|thin, cut back, arborist|overhanging|canopy|relocate]
         follow_up: What do you suggest, then?
     model_answers:
       - I don't think it's about you, Frank. Her husband planted that tree, so when you said "cut it down," she probably heard something very different from what you meant. And what you really need is sunlight, not a stump. If you offered to have a few branches pruned, I suspect you'd get another answer.
@@ -66,13 +81,20 @@ situations:
     opening_line: I expected that from my parents. I didn't expect it from you.
     objectives:
       - label: { en: Acknowledge how it read, ko: 어떻게 읽혔을지 인정하기 }
-        phrases: [sounded|dismissive|judgmental|cold|scorn|doubt, came|come across|out, how it read|looked]
+        phrases:
+          - sounded|dismissive|judgmental|cold|scorn|doubt
+          - came|come across|out
+          - how it read|looked
+          - sarcastic|skeptical|flippant|harsh|unsupportive
         follow_up: Do you know how that felt to read?
       - label: { en: Clarify what you meant, ko: 본뜻 밝히기 }
-        phrases: [amazed|envious|jealous|awe|impressed|envy|surprised|meeting]
+        phrases: [amazed|envious|jealous|awe|impressed|envy|surprised|meeting, admiration|stunned|astonished|rushed]
         follow_up: Then what did you mean?
       - label: { en: Give the response she deserved, ko: 했어야 할 반응 전하기 }
-        phrases: [proud|brave|congratulations|support|bakery|customer|courage, believe in]
+        phrases:
+          - proud|brave|congratulations|support|bakery|customer|courage
+          - believe in
+          - thrilled|inspiring|excited|bold|cheering
         follow_up: So what do you really think?
     model_answers:
       - I've reread it, and I can see exactly how cold it sounded. I fired it off between meetings, and what I meant was closer to "Are you really doing the thing we all dream about?" If anything, I was envious. I think it's incredibly brave, and I want to hear everything about this bakery.
@@ -95,13 +117,15 @@ situations:
     opening_line: He didn't even look at my portfolio. He obviously thinks I'm no good.
     objectives:
       - label: { en: Translate his reaction, ko: 반응의 속뜻 전하기 }
-        phrases: [poor|poverty|scared|afraid|fear|worried|security|struggle|protect]
+        phrases:
+          - poor|poverty|scared|afraid|fear|worried|security|struggle|protect
+          - anxious|anxiety|hardship|insecurity|money
         follow_up: Then why did he say that?
       - label: { en: Correct her conclusion, ko: 결론 바로잡기 }
-        phrases: [proud|drawings|talent|talented|brag]
+        phrases: [proud|drawings|talent|talented|brag, gifted|boast|admire|sketches]
         follow_up: How do you know he likes my work?
       - label: { en: Suggest how to reopen it, ko: 다시 대화할 방법 제안하기 }
-        phrases: [plan|career|scholarship|graduate|research|job, sit down]
+        phrases: [plan|career|scholarship|graduate|research|job, sit down, budget|income|calmly|reassure|prospects]
         follow_up: How am I supposed to talk to him?
     model_answers:
       - I think you two are having different conversations. You asked whether he believes in you, and he answered as someone who grew up poor and is scared for you. It's not about talent, since he shows your drawings to everyone he meets. Try going back with a rough plan for earning a living, and I'll come along.
@@ -124,13 +148,17 @@ situations:
     opening_line: Another note! I always do my dishes. She's treating me like a child.
     objectives:
       - label: { en: Reframe the notes, ko: 쪽지 다르게 보기 }
-        phrases: [conflict|confrontation|shy|awkward|confront|argument, face to face]
+        phrases: [conflict|confrontation|shy|awkward|confront|argument, face to face, nervous|avoid|timid]
         follow_up: Why can't she just talk to me?
       - label: { en: Name the real issue, ko: 진짜 문제 짚기 }
-        phrases: [timing|schedule|six|cook]
+        phrases: [timing|schedule|six|cook, evening|routine|midnight|dinner]
         follow_up: So she thinks I'm a slob?
       - label: { en: Broker an agreement, ko: 합의 이끌기 }
-        phrases: [agree|tub|basin|rinse|stack|deal|clear, no more notes, stop|drop ... notes]
+        phrases:
+          - agree|tub|basin|rinse|stack|deal|clear
+          - no more notes
+          - stop|drop ... notes
+          - compromise|aside|rack|arrangement|text
         follow_up: What do you want me to do about it?
     model_answers:
       - I don't think she's trying to patronize you. She dreads confrontation, so a note feels gentler to her, even though it has the opposite effect. And the real issue is timing, since you wash up at midnight and she cooks at six. What if you kept the sink clear until then, and she agreed to drop the notes?
@@ -153,13 +181,16 @@ situations:
     opening_line: She spent the whole meal listing what's wrong with me. She can't stand me.
     objectives:
       - label: { en: Validate his reaction, ko: 마음 인정하기 }
-        phrases: [understand|understandable|rude|criticism|uncomfortable|hurtful, see why|how]
+        phrases:
+          - understand|understandable|rude|criticism|uncomfortable|hurtful
+          - see why|how
+          - overwhelming|hurt|natural|harsh|blunt
         follow_up: Am I wrong to be upset?
       - label: { en: Explain what she meant, ko: 속뜻 설명하기 }
-        phrases: [affection|care|caring|love|family|accept|fond|worry]
+        phrases: [affection|care|caring|love|family|accept|fond|worry, concern|nurturing|warmth|feeding|approval]
         follow_up: Then why would she say that?
       - label: { en: Suggest what each could do, ko: 각자 할 일 제안하기 }
-        phrases: [talk|speak|word|ask|tell|explain ... her|mother, next time]
+        phrases: [talk|speak|word|ask|tell|explain ... her|mother, next time, compliment|smile|mention|chat]
         follow_up: Does it have to be like that every time?
     model_answers:
       - I can see why it felt like criticism, because in Canada it would be. But for her generation, saying you look thin is a way of showing affection, and she only fusses over people she considers family. I'll have a word with her about the comments, and you could try leaving a little food when you're full.

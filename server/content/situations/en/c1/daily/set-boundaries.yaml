@@ -10,13 +10,20 @@ situations:
     opening_line: I wouldn't ask if I had anyone else. It's just until the summer.
     objectives:
       - label: { en: Show that you care, ko: 걱정하는 마음 보이기 }
-        phrases: [care|friendship|sorry|tough|stressful, hard to ask, easy to ask]
+        phrases:
+          - care|friendship|sorry|tough|stressful
+          - hard to ask
+          - easy to ask
+          - struggle|struggling|sympathize|rough|hardship
+          - feel for
         follow_up: I thought we were friends.
       - label: { en: Say no clearly, ko: 분명하게 거절하기 }
-        phrases: [$turning_down & lend|loan|money]
+        phrases: [$turning_down & lend|loan|money, lend|lending|loan & not|no|never]
         follow_up: What about half of it, then?
       - label: { en: Offer other support, ko: 다른 도움 제안하기 }
-        phrases: [budget|advisor|adviser|counselor|bank|finances|numbers|job|resume|options]
+        phrases:
+          - budget|advisor|adviser|counselor|bank|finances|numbers|job|resume|options
+          - repayment|debt|plan|work|groceries|income|expenses
         follow_up: So what am I supposed to do?
     model_answers:
       - I know it can't have been easy to ask, and I'm sorry things are so tight. But I'm not going to lend money again, because I've felt it coming between us, and our friendship matters more to me. What I can do is sit down with you this weekend and go through the numbers.
@@ -38,13 +45,17 @@ situations:
     opening_line: Don't mind me, dear. I've just brought soup, and I'll do your closets.
     objectives:
       - label: { en: Thank her sincerely, ko: 진심으로 감사하기 }
-        phrases: [$gratitude, lucky]
+        phrases: [$gratitude, lucky, kindness|cooking|spoil|caring]
         follow_up: I'm only trying to help.
       - label: { en: Ask for notice, ko: 미리 연락 부탁하기 }
-        phrases: [call|text|phone|ring ... first|before|ahead|beforehand, unannounced|notice|emergency, let us|me know]
+        phrases:
+          - call|text|phone|ring ... first|before|ahead|beforehand
+          - unannounced|notice|emergency
+          - let us|me know
+          - heads-up|privacy|knock|advance
         follow_up: Am I not welcome here?
       - label: { en: Offer an arrangement, ko: 가까이 지낼 방법 제안하기 }
-        phrases: [$weekday|weekly|regular|dinner|lunch, every|a week]
+        phrases: [$weekday|weekly|regular|dinner|lunch, every|a week, invite|routine|schedule|weekend]
         follow_up: Then when will I see you?
     model_answers:
       - You're so generous to us, and that soup gets me through the week. I do need to ask you to call before you come, though, and to keep the key for emergencies, because I can't relax or work when the door might open. Why don't we make Sunday lunch a regular thing, so I can enjoy your company properly?
@@ -66,13 +77,13 @@ situations:
     opening_line: I can't imagine getting married without you there. Say yes!
     objectives:
       - label: { en: Share her joy, ko: 기쁨 함께하기 }
-        phrases: [$gratitude, thrilled|congratulations|delighted, happy|excited for you]
+        phrases: [$gratitude, thrilled|congratulations|delighted, happy|excited for you, overjoyed|magical|wonderful]
         follow_up: Aren't you happy for me?
       - label: { en: Decline with a reason, ko: 이유를 들어 거절하기 }
-        phrases: [save|afford|deposit|budget|financially|mortgage, down payment]
+        phrases: [save|afford|deposit|budget|financially|mortgage, down payment, money|cost|expense|house|finances]
         follow_up: Why can't you come?
       - label: { en: Propose another way to celebrate, ko: 축하 방법 제안하기 }
-        phrases: [celebrate|dinner|party|shower|video|dress|host|throw]
+        phrases: [celebrate|dinner|party|shower|video|dress|host|throw, toast|bachelorette|livestream|gift|brunch]
         follow_up: So you won't be part of it at all?
     model_answers:
       - I'm thrilled for you, and so touched that you asked. That's why I'm telling you now instead of saying maybe for months. I won't be able to come, because everything we have is going toward a down payment. Would you let me throw you a party here and help you hunt for the dress?
@@ -95,13 +106,13 @@ situations:
     opening_line: With your network, you'd be amazing. The starter kit's only five hundred.
     objectives:
       - label: { en: Say you were glad to see her, ko: 반가움 전하기 }
-        phrases: [$gratitude, good|great|lovely|glad|nice|happy to see|hear, seeing you]
+        phrases: [$gratitude, good|great|lovely|glad|nice|happy to see|hear, seeing you, reconnect|pleasure|enjoyed]
         follow_up: Aren't you glad I got in touch?
       - label: { en: Rule it out for good, ko: 완전히 거절하기 }
-        phrases: [$turning_down & sell|business|supplement|join|recruit|kit]
+        phrases: [$turning_down & sell|business|supplement|join|recruit|kit, interested|cup & not]
         follow_up: Will you at least think about it?
       - label: { en: Say what you would like, ko: 바라는 관계 말하기 }
-        phrases: [friendship|catch, as|stay|be friends, hear about, in touch]
+        phrases: [friendship|catch, as|stay|be friends, hear about, in touch, socially|hang|coffee|chat]
         follow_up: So is that it for us?
     model_answers:
       - It's been lovely to see you, and I'm glad you've found something you're excited about. I'm going to pass, though, and it's a definite no, as I make it a rule never to sell to people I know. I'd love to stay friends without any business attached, so tell me how the kids are.
@@ -124,13 +135,24 @@ situations:
     opening_line: I'll drop Leo off at three as usual. You're home anyway, right?
     objectives:
       - label: { en: Say you are fond of him, ko: 아끼는 마음 전하기 }
-        phrases: [fond|adore|delight|sweet|lovely, love|enjoy having|leo|him, great|wonderful kid|boy]
+        phrases:
+          - fond|adore|delight|sweet|lovely
+          - love|enjoy having|leo|him
+          - great|wonderful kid|boy
+          - joy|pleasure|charming|adorable
         follow_up: Has he been misbehaving?
       - label: { en: End the arrangement, ko: 관행 끝내기 }
-        phrases: [$turning_down & work|deadline|regular|afternoon|meeting]
+        phrases:
+          - $turning_down & work|deadline|regular|afternoon|meeting
+          - unsustainable|productivity|concentrate|distracted|job
         follow_up: But it's only a couple of hours?
       - label: { en: Offer what you can manage, ko: 가능한 것 제안하기 }
-        phrases: [emergency|occasional|occasionally|pinch|$weekday, once a week|month, end of month, two weeks]
+        phrases:
+          - emergency|occasional|occasionally|pinch|$weekday
+          - once a week|month
+          - end of month
+          - two weeks
+          - backup|sitter|daycare|sometimes
         follow_up: What am I going to do with him?
     model_answers:
       - Today's fine, but I've been meaning to talk to you. Leo's a delight, and this is nothing to do with him. I may be home, but I'm working, and I can't keep covering the afternoons. I can carry on for two weeks while you sort something out, and after that I'm happy to be your emergency backup.
@@ -153,13 +175,22 @@ situations:
     opening_line: Your mom said you wouldn't mind. I'll hardly take up any room!
     objectives:
       - label: { en: Congratulate him, ko: 축하하기 }
-        phrases: [congratulations|congrats|proud|thrilled|delighted, great|fantastic|wonderful news, happy for you]
+        phrases:
+          - congratulations|congrats|proud|thrilled|delighted
+          - great|fantastic|wonderful news
+          - happy for you
+          - exciting|brilliant|amazing
+          - well done
         follow_up: Aren't you pleased I'm coming?
       - label: { en: Refuse the long stay, ko: 장기 체류 거절하기 }
-        phrases: [$turning_down & month|space|long-term|bedroom|roommate]
+        phrases: [$turning_down & month|space|long-term|bedroom|roommate, cramped|tiny|strain|nerves|privacy]
         follow_up: It's only three months. Why not?
       - label: { en: Make a limited offer, ko: 한정된 도움 제안하기 }
-        phrases: [week|weekend|sublet|viewing, $number|few nights|days, help ... find|look]
+        phrases:
+          - week|weekend|sublet|viewing
+          - $number|few nights|days
+          - help ... find|look
+          - couch|hunt|listing|temporary|rental
         follow_up: Where am I supposed to go?
     model_answers:
       - Congratulations, I'm thrilled you'll be living nearby. Mom spoke a little too soon, though. I can't do three months, because in a place this size we'd be at each other's throats, and I like you too much for that. You're welcome for the first week, and I'll help you find somewhere of your own.

@@ -10,16 +10,21 @@ situations:
     opening_line: Frankly, you could do my job. Why wouldn't you be gone in six months?
     objectives:
       - label: { en: Concede the concern, ko: 우려 인정하기 }
-        phrases: [$acknowledgement, on paper, same question|thing|concern]
+        phrases: [$acknowledgement, on paper, same question|thing|concern, asking|wonder|natural]
         follow_up: You see why I'm asking?
       - label: { en: Rebut it with your motivation, ko: 동기로 반박하기 }
-        phrases: [hands-on|deliberate|deliberately|choice|chose|analysis|analyst|analytical, miss ... work|doing]
+        phrases:
+          - hands-on|deliberate|deliberately|choice|chose|analysis|analyst|analytical
+          - miss ... work|doing
+          - purpose|intentional|energize|passion|data|digging|management
         follow_up: Why would you want a step down?
       - label: { en: Turn it into an advantage, ko: 장점으로 바꾸기 }
         phrases:
           - mentor|supervision|advantage|bonus|asset|perspective|coach
           - day one
           - executive|leader|director|management need|think|want
+          - guide|younger|junior|strategic|seasoned
+          - ground running
         follow_up: What do we gain from all that experience?
     model_answers:
       - It's a fair concern, and on paper I'd wonder the same. But I've had the bigger job, and what I missed every day was the analysis itself, so this is a deliberate choice. If anything, I'm less likely to leave than someone still climbing, and you'd get an analyst who knows exactly what executives need.
@@ -41,13 +46,18 @@ situations:
     opening_line: The other finalists all come from tech. Why would I take a chance on a teacher?
     objectives:
       - label: { en: Grant the point, ko: 지적 인정하기 }
-        phrases: [$acknowledgement, learning curve]
+        phrases: [$acknowledgement, learning curve, lack|newcomer|outsider]
         follow_up: You accept that it's a gap?
       - label: { en: Argue for your skills, ko: 역량 주장하기 }
-        phrases: [explain|teach|teaching|classroom|teenager|student|audience]
+        phrases:
+          - explain|teach|teaching|classroom|teenager|student|audience
+          - simplify|communication|patience|learner|engage|complex|transferable
         follow_up: What does teaching have to do with it?
       - label: { en: Back it up with evidence, ko: 근거 대기 }
-        phrases: [$example, trained|introduced|led|rolled|certificate|certification|completed|built]
+        phrases:
+          - $example
+          - trained|introduced|led|rolled|certificate|certification|completed|built
+          - results|scores|digital|platform|workshop
         follow_up: Can you prove that you'd pick it up?
     model_answers:
       - I won't deny that they know the industry better. But your product can be learned in weeks, whereas explaining hard things to a reluctant audience takes years, and I've done it daily for a decade. Last year, I trained eighty skeptical colleagues on a new grading system, and every one of them was using it within a month.
@@ -69,13 +79,18 @@ situations:
     opening_line: This résumé tells me you leave when things get hard.
     objectives:
       - label: { en: Concede what is fair, ko: 타당한 부분 인정하기 }
-        phrases: [$acknowledgement, misjudgment|misjudged|mistake, on paper]
+        phrases: [$acknowledgement, misjudgment|misjudged|mistake, on paper, flag|concerning|fault|responsibility]
         follow_up: You must admit how it looks.
       - label: { en: Challenge her conclusion, ko: 결론에 반박하기 }
-        phrases: [contract|fixed-term|bankrupt|bankruptcy, went under]
+        phrases: [contract|fixed-term|bankrupt|bankruptcy, went under, temporary|collapsed|folded|control|circumstances]
         follow_up: What's the explanation, then?
       - label: { en: Persuade her you will stay, ko: 오래 다닐 것을 설득하기 }
-        phrases: [long-term|stability|settle|commit|roots|permanent, long term, years here, to stay]
+        phrases:
+          - long-term|stability|settle|commit|roots|permanent
+          - long term
+          - years here
+          - to stay
+          - stable|grow|invest|career|lasting
         follow_up: Why would this time be different?
     model_answers:
       - I can see why it reads that way, and one of those moves was my own misjudgment. But two were fixed-term contracts that I completed, and at the company that went bankrupt, I was among the last to leave. If anything, those years have made me hungry for somewhere I can build for the long term.
@@ -98,13 +113,16 @@ situations:
     opening_line: Some of them were fixing machines before you could read. Why would they listen?
     objectives:
       - label: { en: Concede the gap, ko: 격차 인정하기 }
-        phrases: [$acknowledgement, know more|far]
+        phrases: [$acknowledgement, know more|far, expertise|younger|decades]
         follow_up: You can't match their experience, can you?
       - label: { en: Dispute that it disqualifies you, ko: 결격 사유가 아님을 주장하기 }
-        phrases: [listen|obstacle|earn|earned|respect|coordinate|support, job|role is]
+        phrases:
+          - listen|obstacle|earn|earned|respect|coordinate|support
+          - job|role is
+          - humility|trust|facilitate|leadership|credibility|enable
         follow_up: Then what would you bring?
       - label: { en: Cite your record, ko: 실적 들기 }
-        phrases: [upgrade|veteran|crew|equipment]
+        phrases: [upgrade|veteran|crew|equipment, previously|delivered|schedule|seasoned]
         follow_up: Have you ever done it?
     model_answers:
       - They know far more about those machines than I ever will, and I won't pretend otherwise. But they don't need another technician. They need someone who listens and clears obstacles out of their way. That's how I led a veteran crew through our equipment upgrade, and we finished two weeks early, largely on their ideas.
@@ -127,13 +145,15 @@ situations:
     opening_line: Your English is excellent, but this job is all about nuance.
     objectives:
       - label: { en: Concede a point, ko: 한 가지 인정하기 }
-        phrases: [$acknowledgement, idiom|slang|wordplay|pun|instinct]
+        phrases: [$acknowledgement, idiom|slang|wordplay|pun|instinct, intuition|colloquial|edge|natural]
         follow_up: Wouldn't a native speaker have an edge?
       - label: { en: Argue that it is an asset, ko: 자산임을 주장하기 }
-        phrases: [customer|reader|audience & second|non-native|clear|plain|confuse|stumble|international|learned]
+        phrases:
+          - customer|reader|audience & second|non-native|clear|plain|confuse|stumble|international|learned
+          - asset|advantage|empathy|clarity|accessible|jargon|perspective
         follow_up: How could it be an advantage?
       - label: { en: Propose a way to prove it, ko: 입증 방법 제안하기 }
-        phrases: [test|sample|trial|blind|rewrite|compare|assignment]
+        phrases: [test|sample|trial|blind|rewrite|compare|assignment, task|exercise|piece|draft|portfolio]
         follow_up: How could I be sure?
     model_answers:
       - It's true that a native speaker might be quicker with wordplay. But most of your customers read English as a second language, and clever idioms are precisely what they stumble over. I notice those instantly, because I once stumbled over them myself. I could rewrite one of your pages, and you could test both versions on real users.
@@ -156,13 +176,15 @@ situations:
     opening_line: The rules and the software have all changed. Haven't you been left behind?
     objectives:
       - label: { en: Accept that things have changed, ko: 변화 인정하기 }
-        phrases: [$acknowledgement, lot has changed, they have]
+        phrases: [$acknowledgement, lot has changed, they have, evolved|changed|moved]
         follow_up: Six years is a long time, isn't it?
       - label: { en: Refute the assumption, ko: 짐작 반박하기 }
-        phrases: [certification|charity|recertified|renewed|exam]
+        phrases: [certification|charity|recertified|renewed|exam, certified|bookkeeping|current|updated|nonprofit]
         follow_up: How have you kept up?
       - label: { en: Make the case for hiring you, ko: 뽑을 이유 말하기 }
-        phrases: [judgment|judgement|experience|fundamentals|motivated|fresh|instinct|maturity]
+        phrases:
+          - judgment|judgement|experience|fundamentals|motivated|fresh|instinct|maturity
+          - reliable|committed|seasoned|organized|commitment
         follow_up: Why you, and not someone who never left?
     model_answers:
       - A lot has changed, certainly, and I'd be worried too if I'd stood still. But I renewed my certification this spring, so I've studied the new rules more recently than most people who never left. Software takes a few weeks to learn, whereas the judgment to spot a wrong number takes years, and that hasn't gone anywhere.

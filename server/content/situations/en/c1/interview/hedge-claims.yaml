@@ -10,13 +10,17 @@ situations:
     opening_line: The last candidate promised to double sales in a year. Can you?
     objectives:
       - label: { en: Give a calibrated estimate, ko: 신중한 전망 내놓기 }
-        phrases: [realistic|plausible|achievable|possible|promise|guarantee|feasible & double|growth|percent|doubling]
+        phrases:
+          - realistic|plausible|achievable|possible|promise|guarantee|feasible & double|growth|percent|doubling
+          - ambitious|estimate|irresponsible|thirty|forty|fifty
         follow_up: So is that a yes or a no?
       - label: { en: Qualify your past result, ko: 과거 성과에 단서 달기 }
-        phrases: [seventy|booming|boom|market|tailwind]
+        phrases: [seventy|booming|boom|market|tailwind, favorable|circumstances|previous|conditions]
         follow_up: Didn't you do something like it before?
       - label: { en: Say what you need to know, ko: 알아야 할 것 말하기 }
-        phrases: [data|numbers|figures|budget|conversion|margin|retention]
+        phrases:
+          - data|numbers|figures|budget|conversion|margin|retention
+          - analytics|traffic|funnel|metrics|audit|baseline
         follow_up: What would it depend on?
     model_answers:
       - I'd be wary of anyone who promises that without seeing your numbers. I did deliver seventy percent growth in my last role, though that was arguably helped by a booming market. Something like forty percent seems plausible here, and possibly more, depending on your budget and how many customers come back.
@@ -38,13 +42,18 @@ situations:
     opening_line: Ten years from now, is there still a job for human translators?
     objectives:
       - label: { en: Say what seems likely, ko: 유력한 전망 말하기 }
-        phrases: [routine|manual|automated|machine|editing|edit|reviewing|ai]
+        phrases: [routine|manual|automated|machine|editing|edit|reviewing|ai, automation|technical|bulk|shrink|evolve]
         follow_up: What do you expect to happen?
       - label: { en: Mark the exceptions, ko: 예외 짚기 }
-        phrases: [legal|literary|literature|medical|creative|marketing|nuance|humor|cultural|law]
+        phrases:
+          - legal|literary|literature|medical|creative|marketing|nuance|humor|cultural|law
+          - poetry|diplomacy|high-stakes|sensitive|specialized
         follow_up: Will that be true of every field?
       - label: { en: Admit the limits of forecasts, ko: 예측의 한계 밝히기 }
-        phrases: [predict|prediction|forecast|wrong|uncertain|guess|speculative|speculation, hard to say|know]
+        phrases:
+          - predict|prediction|forecast|wrong|uncertain|guess|speculative|speculation
+          - hard to say|know
+          - crystal|foresee|unpredictable|certainty|humility
         follow_up: How confident are you?
     model_answers:
       - I suspect so, though it may look rather different. Routine material will in all likelihood be automated, whereas legal and literary work tends to need someone who can be held accountable for a choice. That said, predictions in this field have aged badly, so I'd treat mine as an educated guess.
@@ -66,13 +75,18 @@ situations:
     opening_line: So your program cut turnover by twelve points. Is that what you're claiming?
     objectives:
       - label: { en: Claim a fair share, ko: 정당한 몫 주장하기 }
-        phrases: [mentoring|programme & part|partly|contribute|role|share|some|helped|half]
+        phrases:
+          - mentoring|programme & part|partly|contribute|role|share|some|helped|half
+          - partial|partly|partially|contributed|factor
         follow_up: So did it make a difference or not?
       - label: { en: Acknowledge the other factor, ko: 다른 요인 인정하기 }
-        phrases: [salary|pay|raise|wage]
+        phrases: [salary|pay|raise|wage, compensation|increase]
         follow_up: Did anything else change that year?
       - label: { en: Cite your evidence, ko: 근거 들기 }
-        phrases: [survey|interview|participant|compared|feedback|mentee|data, those who|with]
+        phrases:
+          - survey|interview|participant|compared|feedback|mentee|data
+          - those who|with
+          - exit|cited|retention|anecdotal
         follow_up: What makes you think it helped?
     model_answers:
       - Not all of it, no. Salaries went up the same year, and it's difficult to separate the two effects. What I can say is that people who had a mentor appeared to stay noticeably longer than those who didn't, on the same pay. So I'd cautiously credit the program with perhaps half of the drop.
@@ -95,13 +109,15 @@ situations:
     opening_line: I know it's unfair, but give me a number. How long?
     objectives:
       - label: { en: Offer a range, ko: 범위 제시하기 }
-        phrases: [nine|twelve|fifteen|eighteen ... months, a year]
+        phrases: [nine|twelve|fifteen|eighteen ... months, a year, ballpark|range]
         follow_up: Roughly, then?
       - label: { en: State your assumptions, ko: 전제 밝히기 }
-        phrases: [assume|assuming|assumption|provided|similar|comparable, based on]
+        phrases: [assume|assuming|assumption|provided|similar|comparable, based on, presume|supposing|dedicated|stable]
         follow_up: What's that based on?
       - label: { en: Flag the risks, ko: 위험 요인 짚기 }
-        phrases: [undocumented|documentation|legacy|data|dependency|surprise|hidden|integration|unknown]
+        phrases:
+          - undocumented|documentation|legacy|data|dependency|surprise|hidden|integration|unknown
+          - complexity|debt|unexpected|compliance|scope
         follow_up: What could make it longer?
     model_answers:
       - With the caveat that I haven't seen a line of the code, I'd say somewhere between nine and fifteen months. That assumes a dedicated team and no major new features along the way. Systems of that age tend to hide undocumented dependencies, though, so I'd regard the lower end as fairly optimistic.
@@ -124,13 +140,18 @@ situations:
     opening_line: You're Korean, so you'd know. Will Koreans buy our furniture?
     objectives:
       - label: { en: Offer a generalization, ko: 일반론 제시하기 }
-        phrases: [compact|delivery|design|apartment|trend|quality|assembly|minimalist|brand]
+        phrases:
+          - compact|delivery|design|apartment|trend|quality|assembly|minimalist|brand
+          - stylish|aesthetic|convenience|space|premium|instagram
         follow_up: What do people there look for?
       - label: { en: Limit its scope, ko: 범위 한정하기 }
-        phrases: [seoul|young|younger|professional|generalize|generalise, speak for]
+        phrases:
+          - seoul|young|younger|professional|generalize|generalise
+          - speak for
+          - urban|rural|demographic|segment|older|circle
         follow_up: Is that true of the whole country?
       - label: { en: Recommend a test, ko: 검증 방법 권하기 }
-        phrases: [pilot|pop-up|research|survey|test|trial, focus group]
+        phrases: [pilot|pop-up|research|survey|test|trial, focus group, experiment|validate|launch|interviews]
         follow_up: How could we find out for sure?
     model_answers:
       - I'd be reluctant to speak for fifty million people, but I can offer an impression. Young professionals in Seoul tend to favor compact designs and expect very fast delivery, so your range may well appeal. Whether that holds for families elsewhere is much less clear, and I'd want to run a pop-up store first.
@@ -153,13 +174,18 @@ situations:
     opening_line: You've seen the reaction. Did we get it wrong?
     objectives:
       - label: { en: Give a tentative assessment, ko: 잠정 평가하기 }
-        phrases: [download|mistake|early|mixed|premature|failure]
+        phrases: [download|mistake|early|mixed|premature|failure, verdict|judge|encouraging|uptick|jury]
         follow_up: What's your instinct?
       - label: { en: Point out the limited evidence, ko: 근거의 한계 짚기 }
-        phrases: [comment|vocal|loudest|outside|representative|online|minority, social media]
+        phrases:
+          - comment|vocal|loudest|outside|representative|online|minority
+          - social media
+          - anecdotal|backlash|limited|snapshot|noise
         follow_up: Don't the comments speak for themselves?
       - label: { en: Say what would settle it, ko: 판단 기준 말하기 }
-        phrases: [retention|sales|loyalty|revenue|churn|survey|metric|repeat]
+        phrases:
+          - retention|sales|loyalty|revenue|churn|survey|metric|repeat
+          - data|conversion|tracking|awareness|engagement
         follow_up: How would you know for certain?
     model_answers:
       - I think it's too early to say. The comments have been harsh, but people who post tend not to be representative, and downloads appear to be up slightly, which might suggest you're reaching a new audience. I'd want to see six months of retention figures before drawing any firm conclusion.

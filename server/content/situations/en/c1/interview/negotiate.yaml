@@ -10,10 +10,10 @@ situations:
     opening_line: We'd love to have you, and we can offer seventy-eight thousand.
     objectives:
       - label: { en: Justify a higher figure, ko: 근거 대기 }
-        phrases: [market|comparable|similar|network|client]
+        phrases: [market|comparable|similar|network|client, benchmark|contacts|connections|research|revenue]
         follow_up: What makes you worth more?
       - label: { en: Name your figure, ko: 금액 제시하기 }
-        phrases: [eighty|ninety]
+        phrases: [eighty|ninety, mid-eighties]
         follow_up: What number did you have in mind?
       - label: { en: Show flexibility, ko: 유연함 보이기 }
         phrases:
@@ -21,6 +21,7 @@ situations:
           - six months
           - start earlier|sooner|immediately
           - sign today
+          - signing|benefits|package|performance|remote
         follow_up: And if we can't get all the way there?
     model_answers:
       - Thank you, I'm delighted, and I'd like to make this work. Comparable roles pay closer to eighty-eight, and I'd be bringing Korean clients you don't currently reach. If the base can't stretch that far, I'd be open to eighty-four, provided that we add a bonus tied to the business I bring in.
@@ -42,13 +43,15 @@ situations:
     opening_line: We're an in-person team. I'd worry about you being out of the loop.
     objectives:
       - label: { en: State what you need, ko: 필요한 것 밝히기 }
-        phrases: [two ... home|remote|remotely]
+        phrases: [two ... home|remote|remotely, hybrid|caregiving|parent|mother|father]
         follow_up: What exactly are you asking for?
       - label: { en: Address her worry, ko: 우려에 답하기 }
-        phrases: [meeting|reachable|available|loop|online|call|workshop]
+        phrases:
+          - meeting|reachable|available|loop|online|call|workshop
+          - collaboration|communication|visible|responsive|slack
         follow_up: How would you stay connected?
       - label: { en: Offer a concession, ko: 양보안 내기 }
-        phrases: [trial|review|probation|revisit, first ... month|weeks]
+        phrases: [trial|review|probation|revisit, first ... month|weeks, initially|onboarding|pilot|reassess]
         follow_up: And if it doesn't work out?
     model_answers:
       - That's a reasonable worry. I do need two days at home, as I help care for my father, but I'm flexible about which, and I'd always come in for key meetings. I'd also be willing to be here full-time for the first two months, provided that we move to that pattern afterward.
@@ -70,13 +73,15 @@ situations:
     opening_line: The team is desperate. Can you be here two weeks from Monday?
     objectives:
       - label: { en: Explain your position, ko: 사정 설명하기 }
-        phrases: [project|bonus|handover]
+        phrases: [project|bonus|handover, transition|commitment|obligation|lurch]
         follow_up: What's keeping you there?
       - label: { en: Propose a date, ko: 날짜 제안하기 }
-        phrases: [four|five|six|seven weeks, month]
+        phrases: [four|five|six|seven weeks, month, realistic & date]
         follow_up: When could you start?
       - label: { en: Offer a bridge, ko: 대안 내기 }
-        phrases: [signing|sign-on|onboarding|evening|part-time|meantime|compensate|match|cover]
+        phrases:
+          - signing|sign-on|onboarding|evening|part-time|meantime|compensate|match|cover
+          - remotely|advance|buyout|documentation|interim
         follow_up: Is there any way to speed that up?
     model_answers:
       - I'm eager to start, but leaving that soon means walking out on a project and forfeiting a five-thousand-dollar bonus. Six weeks would let me leave cleanly. If the date really is critical, I could hand over in four, provided that you covered what I'd lose with a signing bonus. Which matters more to you?
@@ -99,13 +104,17 @@ situations:
     opening_line: Cash is tight, but those shares could be worth a fortune one day.
     objectives:
       - label: { en: Explain your constraint, ko: 제약 설명하기 }
-        phrases: [mortgage|bills, pay|percent cut]
+        phrases: [mortgage|bills, pay|percent cut, obligations|expenses|commitments|loan]
         follow_up: Don't you believe in what we're building?
       - label: { en: Counter on the shares, ko: 지분 역제안하기 }
-        phrases: [equity|stake|shares & one|two|double|more|increase|larger|bigger]
+        phrases:
+          - equity|stake|shares & one|two|double|more|increase|larger|bigger
+          - percent & equity|stake|ownership|shares
         follow_up: What stake are you looking for?
       - label: { en: Link salary to a milestone, ko: 연봉을 목표와 연결하기 }
-        phrases: [funding|round|milestone|revenue|series|profitable|investment]
+        phrases:
+          - funding|round|milestone|revenue|series|profitable|investment
+          - profitability|raise|target|fundraising|trigger
         follow_up: I can't pay more today. What then?
     model_answers:
       - I believe they could, but my mortgage is due monthly either way. If I'm taking on that much risk, the upside has to reflect it. I'd be prepared to accept the salary in exchange for one and a half percent equity, on the understanding that my pay returns to market rate after your next funding round.
@@ -128,13 +137,15 @@ situations:
     opening_line: We stopped funding relocation after two hires left within a year.
     objectives:
       - label: { en: Set out the obstacle, ko: 걸림돌 밝히기 }
-        phrases: [fifteen|family|pocket]
+        phrases: [fifteen|family|pocket, expense|burden|costly|expensive]
         follow_up: Is the move really such a problem?
       - label: { en: Ask for specific support, ko: 구체적 지원 요청하기 }
-        phrases: [cover|fund|contribute|reimburse|allowance|housing|flight|shipping]
+        phrases:
+          - cover|fund|contribute|reimburse|allowance|housing|flight|shipping
+          - stipend|package|assistance|accommodation|half
         follow_up: What would you need from us?
       - label: { en: Offer a commitment, ko: 약속 제시하기 }
-        phrases: [repay|clawback|refund, pay ... back, two|three years]
+        phrases: [repay|clawback|refund, pay ... back, two|three years, reimburse|prorated|minimum|retention]
         follow_up: How do we know that you'll stay?
     model_answers:
       - I can understand the caution. For me, though, moving a family means fifteen thousand dollars out of pocket before my first paycheck. If you were willing to cover that, I'd be happy to sign a clause repaying it in full should I leave within two years. That way, the risk sits with me.
@@ -157,13 +168,18 @@ situations:
     opening_line: All our finalists do it. We need to see how you really think.
     objectives:
       - label: { en: Point out the imbalance, ko: 불균형 짚기 }
-        phrases: [week|unpaid|billable, real|live|paying client]
+        phrases: [week|unpaid|billable, real|live|paying client, free|substantial|commercial|speculative]
         follow_up: Is there a problem with the task?
       - label: { en: Propose a smaller test, ko: 작은 과제 제안하기 }
-        phrases: [outline|concept|hour|workshop|portfolio|fictional|sketch|shorter|smaller]
+        phrases:
+          - outline|concept|hour|workshop|portfolio|fictional|sketch|shorter|smaller
+          - hypothetical|pitch|exercise|presentation|scaled
         follow_up: How else could we assess you?
       - label: { en: Name terms for the whole job, ko: 전체 작업의 조건 밝히기 }
-        phrases: [fee|rate|freelance|rights|ownership|compensated|compensation, be|is|were paid]
+        phrases:
+          - fee|rate|freelance|rights|ownership|compensated|compensation
+          - be|is|were paid
+          - consulting|invoice|payment|contract
         follow_up: And if we want the full campaign?
     model_answers:
       - You should see that, and I'm keen to show you. A full campaign for a live client is a week's work, though, which goes beyond an audition. What if I presented one concept and talked you through my reasoning? Alternatively, I'd gladly deliver the whole thing, provided that it's paid at my freelance rate.

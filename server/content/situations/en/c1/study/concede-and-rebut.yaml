@@ -10,13 +10,18 @@ situations:
     opening_line: Twelve people. Isn't this just a collection of anecdotes?
     objectives:
       - label: { en: Concede the limitation, ko: 한계 인정하기 }
-        phrases: [$acknowledgement, generalize|generalise|representative|limitation]
+        phrases:
+          - $acknowledgement
+          - generalize|generalise|representative|limitation
+          - small|modest|statistical|statistically
         follow_up: You accept that the sample is tiny?
       - label: { en: Defend your method, ko: 방법 옹호하기 }
-        phrases: [depth|in-depth|qualitative|deep|detail|hours|rich]
+        phrases: [depth|in-depth|qualitative|deep|detail|hours|rich, saturation|lived|nuance|breadth|narrative]
         follow_up: Why not do a proper survey?
       - label: { en: Assert your contribution, ko: 기여 주장하기 }
-        phrases: [explain|explanation|mechanism|reveal|uncover|why & survey|pattern|statistics|studies]
+        phrases:
+          - explain|explanation|mechanism|reveal|uncover|why & survey|pattern|statistics|studies
+          - insight|contribution|unexplained|illuminate
         follow_up: What have we learned that's new?
     model_answers:
       - I readily accept that twelve people can't tell us how widespread anything is, and I make no such claim. But my aim was depth. Large surveys have shown for years that these workers avoid clinics, without ever explaining why. It's precisely because I spent hours with each person that I could uncover the mechanism.
@@ -38,7 +43,7 @@ situations:
     opening_line: Thirty majors and the lowest starting salaries on campus. Why keep it?
     objectives:
       - label: { en: Concede his figures, ko: 수치 인정하기 }
-        phrases: [$acknowledgement, figures|numbers are right|accurate|correct]
+        phrases: [$acknowledgement, figures|numbers are right|accurate|correct, enrollment|undeniable|correct|accurate]
         follow_up: Do you dispute the numbers?
       - label: { en: Challenge the inference, ko: 결론에 반박하기 }
         phrases:
@@ -46,9 +51,13 @@ situations:
           - other department|major|student
           - catch up
           - over time|career
+          - worth|value|reduced|lifetime|earnings|thrive
         follow_up: What are they missing, then?
       - label: { en: Make a positive case, ko: 존치 이유 내세우기 }
-        phrases: [ethics|ethical|critical|reasoning|reason|ai, think clearly|critically]
+        phrases:
+          - ethics|ethical|critical|reasoning|reason|ai
+          - think clearly|critically
+          - judgment|cultivate|citizens|analytical|profession|argument
         follow_up: What does it give the university?
     model_answers:
       - I don't dispute your figures, but they measure the wrong thing. The department may have thirty majors, yet it teaches hundreds of students from other departments, including every future doctor who takes ethics. And at a time when machines can produce any answer, training people to question one is hardly a luxury.
@@ -70,13 +79,13 @@ situations:
     opening_line: There's next to nothing written on it. You'd be building on sand.
     objectives:
       - label: { en: Acknowledge the risk, ko: 위험 인정하기 }
-        phrases: [$acknowledgement, risky|riskier|safer]
+        phrases: [$acknowledgement, risky|riskier|safer, scarce|sparse|limited|thin]
         follow_up: You do see the danger?
       - label: { en: Turn the objection around, ko: 반론 뒤집기 }
-        phrases: [gap|original|contribution|opportunity|unexplored|first]
+        phrases: [gap|original|contribution|opportunity|unexplored|first, pioneer|novel|originality|emerging|untapped]
         follow_up: Why is that a good thing?
       - label: { en: Show that it is feasible, ko: 실행 가능성 보이기 }
-        phrases: [archive|publisher|access|framework]
+        phrases: [archive|publisher|access|framework, corpus|data|material|timeline|sources]
         follow_up: What would you even work with?
     model_answers:
       - You're right that it's riskier, and a conventional topic would be easier to defend. But that gap is precisely why it's worth doing, since millions read these translations and nobody has studied them. Nor would I be starting from nothing. I can borrow a framework from subtitling research, and a publisher has already opened its archive to me.
@@ -99,13 +108,15 @@ situations:
     opening_line: Real rivers are far messier than this. Why should anyone trust your model?
     objectives:
       - label: { en: Concede the simplification, ko: 단순화 인정하기 }
-        phrases: [$acknowledgement, simplify|simplification]
+        phrases: [$acknowledgement, simplify|simplification, approximation|simplified|abstraction]
         follow_up: You admit that it leaves things out?
       - label: { en: Rebut with evidence, ko: 증거로 반박하기 }
-        phrases: [centimeter|centimetre|cm, last year]
+        phrases: [centimeter|centimetre|cm, last year, accuracy|accurate|validated|predicted]
         follow_up: Has it ever been tested against reality?
       - label: { en: Argue for its practical value, ko: 실용적 가치 주장하기 }
-        phrases: [minutes|evacuate|evacuation|warning|emergency|speed]
+        phrases:
+          - minutes|evacuate|evacuation|warning|emergency|speed
+          - real-time|fast|faster|responders|authorities|lives
         follow_up: Why not use a full model?
     model_answers:
       - You're quite right that it simplifies the terrain, and for designing a dam I'd use something richer. Nevertheless, it predicted last year's flood to within ten centimeters, which suggests the details we omit matter less than one might expect. And because it runs in minutes, it gives an answer while there's still time to evacuate.
@@ -128,13 +139,18 @@ situations:
     opening_line: How can you justify a single rocket while children go hungry?
     objectives:
       - label: { en: Grant her point, ko: 상대의 요점 인정하기 }
-        phrases: [$acknowledgement, opponent is right, i share]
+        phrases: [$acknowledgement, opponent is right, i share, moral|urgent|compassion|tragedy]
         follow_up: Does poverty not come first?
       - label: { en: Expose the flaw, ko: 허점 드러내기 }
-        phrases: [false|choice|fraction|either|assume|tiny|exclusive|percent, do|fund both]
+        phrases:
+          - false|choice|fraction|either|assume|tiny|exclusive|percent
+          - do|fund both
+          - dichotomy|dilemma|zero-sum|flaw|budget
         follow_up: Isn't every dollar a dollar not spent on food?
       - label: { en: Give a concrete benefit, ko: 구체적 혜택 들기 }
-        phrases: [satellite|gps|forecast|solar|crop|weather|purification]
+        phrases:
+          - satellite|gps|forecast|solar|crop|weather|purification
+          - agriculture|disaster|medical|technology|communication|farmer
         follow_up: What has space ever done for the poor?
     model_answers:
       - My opponent is right that hunger is a scandal, and if grounding rockets would end it, I'd change sides. But she's offering a false choice, since space takes a tiny fraction of public spending. What's more, it's satellites that warn farmers of drought and villages of cyclones. Cutting them would hurt the very people she's defending.
@@ -157,13 +173,25 @@ situations:
     opening_line: That sum would fund three other students. Why not use video calls?
     objectives:
       - label: { en: Concede the cost, ko: 비용 인정하기 }
-        phrases: [$acknowledgement, significant|substantial|large|considerable sum|amount|request]
+        phrases:
+          - $acknowledgement
+          - significant|substantial|large|considerable sum|amount|request
+          - expensive|costly|cheaper|limited
         follow_up: You realize how much you're asking for?
       - label: { en: Rebut the alternative, ko: 대안 반박하기 }
-        phrases: [internet|vocabulary|shore|boat|screen, at work, in person]
+        phrases:
+          - internet|vocabulary|shore|boat|screen
+          - at work
+          - in person
+          - online|dive|context|rapport|technology|naturally
         follow_up: What would a call miss?
       - label: { en: Convey the urgency, ko: 시급함 전하기 }
-        phrases: [disappear|eighties|seventies|generation|urgent|vanish|forever|dying, too late, last chance]
+        phrases:
+          - disappear|eighties|seventies|generation|urgent|vanish|forever|dying
+          - too late
+          - last chance
+          - elderly|aging|lost|endangered|extinct
+          - running out
         follow_up: Couldn't it wait until next year?
     model_answers:
       - It's a substantial sum, I agree, and for most projects video calls would do. But few of these women use the internet, and the vocabulary I'm after only surfaces on the shore, while they're working. Most are in their eighties, so while other studies can be postponed, this one may soon be impossible at any price.

@@ -10,13 +10,17 @@ situations:
     opening_line: Please tell me it's just commas. I can't look at it anymore.
     objectives:
       - label: { en: Give her credit, ko: 잘한 점 인정하기 }
-        phrases: [$praise, well written]
+        phrases: [$praise, well written, polished|clear|elegant|reads]
         follow_up: Is it any good at all?
       - label: { en: Break the news, ko: 소식 전하기 }
-        phrases: [twice|duplicate|double]
+        phrases: [twice|duplicate|double, counting|repeated|duplicated]
         follow_up: What did you find?
       - label: { en: Offer a plan, ko: 계획 제안하기 }
-        phrases: [rerun|redo|recalculate|together|supervisor|advisor, run ... again]
+        phrases:
+          - rerun|redo|recalculate|supervisor|advisor
+          - numbers|data together
+          - run ... again
+          - reanalyze|analysis|clean|correct|recheck
         follow_up: What on earth do I do now?
     model_answers:
       - The writing is excellent, honestly. There's one thing I'd hate for an examiner to spot first, though. I may be misreading the table, but it looks as if some participants were counted twice, which could affect your main result. Two weeks is enough to fix it, so shall we rerun the numbers together tonight?
@@ -38,13 +42,20 @@ situations:
     opening_line: I spent three weeks on that essay. I'm hoping it's my first A.
     objectives:
       - label: { en: Recognize his effort, ko: 노력 인정하기 }
-        phrases: [$praise, work you]
+        phrases: [$praise, work you, research|diligence|extensive|sources]
         follow_up: Could you tell how much I'd read?
       - label: { en: Explain the grade, ko: 점수 설명하기 }
-        phrases: [summary|summarise|argument|voice, own view|position|opinion|idea]
+        phrases:
+          - summary|summarise|argument|voice
+          - own view|position|opinion|idea
+          - descriptive|analysis|stance|critical
         follow_up: Then why isn't it an A?
       - label: { en: Show how to improve, ko: 개선 방법 알려 주기 }
-        phrases: [thesis|outline|rewrite|revise|draft|claim, office hours, next time|essay]
+        phrases:
+          - thesis|outline|rewrite|revise|draft|claim
+          - office hours
+          - next time|essay
+          - resubmit|position|question|structure|practise
         follow_up: What should I do differently?
     model_answers:
       - The effort really shows, and your reading is the most thorough in the class. So I know this will be disappointing, but I'm afraid it's a C. You summarize everyone else so carefully that your own argument never appears. That's very fixable. If you bring me a one-sentence thesis for the next essay, we'll build from there.
@@ -66,16 +77,17 @@ situations:
     opening_line: I trust you're getting everything you need from me?
     objectives:
       - label: { en: Express appreciation, ko: 감사 표하기 }
-        phrases: [$praise|$gratitude, invaluable|helpful|valuable]
+        phrases: [$praise|$gratitude, invaluable|helpful|valuable, insightful|guidance|insight]
         follow_up: Have my comments been of any use?
       - label: { en: Raise the problem, ko: 문제 제기하기 }
-        phrases: [chapter|funding|june, two months]
+        phrases: [chapter|funding|june, two months, delay|stalled|canceled|waiting|timeline]
         follow_up: Is something holding you up?
       - label: { en: Propose a routine, ko: 방식 제안하기 }
         phrases:
           - regular|monthly|fortnightly|standing|biweekly|co-supervisor|shorter
           - every ... week|month
           - twenty|fifteen|thirty minute
+          - schedule|check-in|turnaround|recurring|slot
         follow_up: What would help?
     model_answers:
       - Your comments are invaluable, which is really why I'd like more of them. I realize how stretched you are, but I've been waiting on the chapter for two months, and with my funding ending in June, I'm getting a little concerned. Would a standing twenty-minute meeting every other week be feasible?
@@ -98,13 +110,15 @@ situations:
     opening_line: My part's done, a day early! Are we good to submit?
     objectives:
       - label: { en: Raise it without accusing, ko: 몰아세우지 않고 꺼내기 }
-        phrases: [paragraph|wording|passage & article|source|original]
+        phrases:
+          - paragraph|wording|passage & article|source|original
+          - verbatim|identical|similar|copied|attribution|uncited
         follow_up: Is something wrong with my section?
       - label: { en: Explain the stakes, ko: 걸린 문제 설명하기 }
-        phrases: [plagiarism|fail|flag|software|misconduct|zero|penalize]
+        phrases: [plagiarism|fail|flag|software|misconduct|zero|penalize, trouble|integrity|penalty|risk|consequences]
         follow_up: Does it really matter?
       - label: { en: Propose a fix, ko: 해결책 제안하기 }
-        phrases: [cite|citation|paraphrase|rewrite|rephrase|quote|reference, own words]
+        phrases: [cite|citation|paraphrase|rewrite|rephrase|quote|reference, own words, reword|credit|attribute|revise]
         follow_up: What do you want me to do?
     model_answers:
       - Almost, and thanks for being so quick. I noticed that three paragraphs are very close to the original article. I'm sure it's just notes that slipped into the draft, which I've done myself, but the software would flag it, and we could all fail. Could you rephrase them and add citations tonight?
@@ -127,16 +141,26 @@ situations:
     opening_line: My parents are already asking about hotels. Is the list final?
     objectives:
       - label: { en: Deliver the decision, ko: 결정 전하기 }
-        phrases: [not ... team|list|selected|lineup|picked|chosen, not make|made|on it]
+        phrases:
+          - not ... team|list|selected|lineup|picked|chosen
+          - not make|made|on it
+          - miss out
+          - gone with
+          - another direction
         follow_up: Am I on it or not?
       - label: { en: Give the honest reason, ko: 솔직한 이유 말하기 }
-        phrases: [freeze|questioning|cross-examination|pressure|rebuttal, on your feet, on the spot]
+        phrases:
+          - freeze|questioning|cross-examination|pressure|rebuttal
+          - on your feet
+          - on the spot
+          - nerves|questions|stumble|hesitate|challenged
         follow_up: Why not me?
       - label: { en: Offer a role or route back, ko: 역할이나 재도전의 길 제시하기 }
         phrases:
           - researcher|coach|reserve|practise|alternate|drill
           - next year|tournament|season|time
           - lead|head|run research
+          - strategist|analyst|mock|training|prep
         follow_up: So all that work was for nothing?
     model_answers:
       - It is, and I wanted to tell you myself. I'm afraid you're not on the team this time. Nobody prepares a case better, but cross-examination still seems to throw you, and at nationals that decides rounds. I'd love you to come as our lead researcher, and I'll practice with you every week for the spring tournament.
@@ -159,13 +183,17 @@ situations:
     opening_line: Nobody ever asks questions, so I assume it's all clear. Should I speed up?
     objectives:
       - label: { en: Say what students value, ko: 좋아하는 점 전하기 }
-        phrases: [$praise, passion|passionate|energy]
+        phrases: [$praise, passion|passionate|energy, engaging|inspiring|infectious|knowledge]
         follow_up: Are people enjoying it?
       - label: { en: Reveal the problem, ko: 문제 알리기 }
-        phrases: [lost|struggling|embarrassed|pace|behind|confused, keep up, too fast]
+        phrases:
+          - lost|struggling|embarrassed|pace|behind|confused
+          - keep up
+          - too fast
+          - follow|skip|quickly|overwhelmed|shy
         follow_up: Is the silence a bad sign?
       - label: { en: Suggest an adjustment, ko: 조정 방법 제안하기 }
-        phrases: [example|anonymous|anonymously|pause|recap|quiz|poll, slow down]
+        phrases: [example|anonymous|anonymously|pause|recap|quiz|poll, slow down, slower|summary|check|step|practise]
         follow_up: What would you change?
     model_answers:
       - Your enthusiasm is the reason people keep coming, and I mean that. I'm afraid the silence may be a little misleading, though. Quite a few of us are struggling to keep up and feel embarrassed to admit it. It might help to work through one example in full, including the steps that seem obvious to you.

@@ -10,13 +10,17 @@ situations:
     opening_line: So you've shown that walking makes students smarter?
     objectives:
       - label: { en: State what the data suggest, ko: 자료의 시사점 말하기 }
-        phrases: [link|correlation|association|associated|relationship|correlate|pattern|connection]
+        phrases:
+          - link|correlation|association|associated|relationship|correlate|pattern|connection
+          - causation|causal|observed
         follow_up: What did you find, exactly?
       - label: { en: Note the limitations, ko: 한계 짚기 }
-        phrases: [sixty|sample, one|single university|campus|institution]
+        phrases: [sixty|sample, one|single university|campus|institution, participants|limited|generalize|small]
         follow_up: How far can we generalize?
       - label: { en: Offer another explanation, ko: 다른 설명 제시하기 }
-        phrases: [closer|near|nearby|commute|sleep|income|wealthier|motivated|disciplined|healthier]
+        phrases:
+          - closer|near|nearby|commute|sleep|income|wealthier|motivated|disciplined|healthier
+          - confounding|variable|nearer|lifestyle|factor
         follow_up: What else could account for it?
     model_answers:
       - I wouldn't go quite that far. The data suggest an association between walking and grades, but with sixty students at a single university, I'd be cautious about generalizing. It may simply be that those who walk live closer and therefore get more sleep. At most, I'd say it merits a larger study.
@@ -38,13 +42,15 @@ situations:
     opening_line: If it's really hers, that's your whole thesis. Is it?
     objectives:
       - label: { en: Say how strong the case is, ko: 근거의 강도 말하기 }
-        phrases: [handwriting|date]
+        phrases: [handwriting|date, script|style|timeline|chronology]
         follow_up: What points to her?
       - label: { en: Say what counts against it, ko: 반대 증거 말하기 }
-        phrases: [city|visit|travel|trip]
+        phrases: [city|visit|travel|trip, discrepancy|inconsistency|location|journey]
         follow_up: Is there anything that doesn't fit?
       - label: { en: Say what would confirm it, ko: 확증 방법 말하기 }
-        phrases: [expert|ink|diary|analysis|specialist|watermark|compare|verify|corroborate]
+        phrases:
+          - expert|ink|diary|analysis|specialist|watermark|compare|verify|corroborate
+          - forensic|authenticate|records|correspondence|provenance
         follow_up: How could you be sure?
     model_answers:
       - It may well be, but I'd hesitate to claim that yet. The handwriting appears to match, and the date is consistent with what we know. On the other hand, it mentions a city that, as far as I can tell, she never visited. I'd want a specialist to examine it before I put anything in print.
@@ -66,13 +72,15 @@ situations:
     opening_line: I just need to know for my essay. Does it destroy jobs or not?
     objectives:
       - label: { en: Summarize the evidence, ko: 근거 요약하기 }
-        phrases: [modest|moderate|small|little|limited & effect|impact|increase|loss]
+        phrases: [modest|moderate|small|little|limited & effect|impact|increase|loss, minimal|negligible|mixed|gradual]
         follow_up: What do most studies find?
       - label: { en: Say what it depends on, ko: 좌우하는 요인 말하기 }
-        phrases: [region|industry|sector|local|rural, how high|large|fast|much]
+        phrases: [region|industry|sector|local|rural, how high|large|fast|much, size|context|economy|location]
         follow_up: Why do they disagree?
       - label: { en: Warn against overstating, ko: 과장 경계하기 }
-        phrases: [overstate|avoid|careful|cautious|wary|sweeping|definitive|settled|oversimplify]
+        phrases:
+          - overstate|avoid|careful|cautious|wary|sweeping|definitive|settled|oversimplify
+          - nuance|nuanced|absolute|blanket|qualify|hedge
         follow_up: So what should I write?
     model_answers:
       - I'm afraid the honest answer is that it depends. Most studies suggest that modest increases have fairly small effects on employment, but larger ones may do more harm, particularly in poorer regions or low-margin industries. So in your essay, I'd avoid words like "proves" and specify the conditions you're talking about.
@@ -95,13 +103,17 @@ situations:
     opening_line: How about "Local scientists find dementia cure"? That's basically it, right?
     objectives:
       - label: { en: Describe the result accurately, ko: 결과 정확히 설명하기 }
-        phrases: [mice|mouse|animal]
+        phrases: [mice|mouse|animal, rodent|slowed|compound]
         follow_up: What did you actually find?
       - label: { en: Explain the need for caution, ko: 신중할 이유 설명하기 }
-        phrases: [human|trial|fail|patient, false hope]
+        phrases: [human|trial|fail|patient, false hope, clinical|misleading|premature|years|hype]
         follow_up: Why be so careful?
       - label: { en: Suggest safer wording, ko: 안전한 표현 제안하기 }
-        phrases: [promising|promise|potential|step|clue|avenue, could we|you say, how|what about]
+        phrases:
+          - promising|promise|potential|step|clue|avenue
+          - could we|you say
+          - how|what about
+          - early-stage|encouraging|headline|wording
         follow_up: Then what can I write?
     model_answers:
       - I'd be very wary of the word "cure." What we've seen is that the compound appears to slow memory loss in mice, which doesn't necessarily tell us much about people. Most candidates fail in human trials, and families could be given false hope. Could we say "a promising early step" instead?
@@ -124,15 +136,19 @@ situations:
     opening_line: That's a bold reading. Are you saying the reunion never happens?
     objectives:
       - label: { en: Put forward your reading, ko: 해석 제시하기 }
-        phrases: [imagine|imaginary|fantasy|dream|imagination, her mind|head]
+        phrases:
+          - imagine|imaginary|fantasy|dream|imagination
+          - her mind|head
+          - illusion|hallucination|wishful|unreliable|invented
         follow_up: What do you think is going on?
       - label: { en: Support it, ko: 근거 대기 }
-        phrases: [clock, nobody|one ... speak|address|acknowledge|talk]
+        phrases: [clock, nobody|one ... speak|address|acknowledge|talk, frozen|time|interact|silence]
         follow_up: Where's that in the text?
       - label: { en: Allow for other readings, ko: 다른 해석의 여지 두기 }
         phrases:
           - ambiguous|ambiguity|author|literal|literally|equally
           - other|another|alternative reading|interpretation
+          - open|definitive|confirmed|valid|readers
         follow_up: Could it be read any other way?
     model_answers:
       - I'm suggesting it might take place only in her mind. The stopped clocks seem to lift the scene out of ordinary time, and it's striking that nobody else speaks to him. I wouldn't claim that's conclusive, though. A literal reading is perfectly defensible, and the ambiguity may well be the point.
@@ -155,13 +171,19 @@ situations:
     opening_line: Be straight with me. If I do this, will I end up a professor?
     objectives:
       - label: { en: Give a realistic picture, ko: 현실적인 그림 보여 주기 }
-        phrases: [three|third|minority|industry|thirty]
+        phrases: [three|third|minority|industry|thirty, academia|faculty|competitive|private]
         follow_up: What happened to the people you know?
       - label: { en: Flag that it is anecdotal, ko: 개인적 사례임을 밝히기 }
-        phrases: [anecdotal|sample|representative|official|statistics, only ... ten|know, happen to know]
+        phrases:
+          - anecdotal|sample|representative|official|statistics
+          - only ... ten|know
+          - happen to know
+          - handful|circle|limited|personal
         follow_up: Are those the real odds?
       - label: { en: Say what it depends on, ko: 좌우하는 요인 말하기 }
-        phrases: [supervisor|advisor|publication|publish|field|luck|timing|relocate|topic]
+        phrases:
+          - supervisor|advisor|publication|publish|field|luck|timing|relocate|topic
+          - networking|market|funding|record|mobility
         follow_up: What makes the difference?
     model_answers:
       - You might, but I wouldn't count on it. Roughly a third of the graduates I know are teaching, and the rest seem pretty happy in industry. That's only ten people, mind you, so it's hardly representative. As far as I can tell, it tends to come down to your supervisor, your publications and a fair amount of luck.

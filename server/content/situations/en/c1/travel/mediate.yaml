@@ -10,13 +10,18 @@ situations:
     opening_line: Boot camp! Fine. He can plan the rest of the trip himself.
     objectives:
       - label: { en: Reinterpret his remark, ko: 말의 속뜻 전하기 }
-        phrases: [exhausted|tired|exhaustion|pace, worn out, keep up]
+        phrases: [exhausted|tired|exhaustion|pace, worn out, keep up, drained|shattered|fatigue|breather|overwhelmed]
         follow_up: What else could he have meant?
       - label: { en: Point out what both want, ko: 둘 다 원하는 것 짚기 }
-        phrases: [both|everyone ... want|enjoy|care|came, same thing|goal, we all]
+        phrases: [both|everyone ... want|enjoy|care|came, same thing|goal, we all, enjoy ... together]
         follow_up: We clearly want different vacations.
       - label: { en: Propose a plan, ko: 계획 제안하기 }
-        phrases: [morning|afternoon|split, free time|day, sleep in, meet ... dinner|lunch]
+        phrases:
+          - morning|afternoon|split
+          - free time|day
+          - sleep in
+          - meet ... dinner|lunch
+          - downtime|slower|relaxed|optional|lighter|rest
         follow_up: So what happens tomorrow?
     model_answers:
       - It was a clumsy thing to say, but I don't think he meant it as a dig at your planning. He's exhausted and too proud to admit he can't keep up. You both want this trip to be memorable. What if we followed your itinerary in the morning and left the afternoon open?
@@ -38,13 +43,15 @@ situations:
     opening_line: Was something wrong with my service? The gentleman seemed very displeased.
     objectives:
       - label: { en: Explain the custom, ko: 관습 설명하기 }
-        phrases: [korea|korean|custom|culture|cultural, back home]
+        phrases: [korea|korean|custom|culture|cultural, back home, customary|etiquette|norm]
         follow_up: Then why did he shout at me?
       - label: { en: Convey what he really thought, ko: 진짜 생각 전하기 }
-        phrases: [loved|enjoyed|delighted|impressed|wonderful|excellent|praising|best|delicious|pleased]
+        phrases:
+          - loved|enjoyed|delighted|impressed|wonderful|excellent|praising|best|delicious|pleased
+          - adored|impeccable|superb|fantastic|thrilled|attentive|happy
         follow_up: So he wasn't unhappy?
       - label: { en: Put things right, ko: 바로잡기 }
-        phrases: [add|leave|accept|take|give ... tip|this|percent|gratuity, let me|us ... tip]
+        phrases: [add|leave|accept|take|give ... tip|this|percent|gratuity, let me|us ... tip, gratuity, here is|you]
         follow_up: I just assumed, since there was nothing on the table.
     model_answers:
       - Not at all, and I think something's been lost in translation. In Korea, calling out to a server is perfectly polite, and tipping doesn't exist, so he had no idea how it came across. He's actually been praising you all evening. Please let me add the tip that you've more than earned.
@@ -66,13 +73,13 @@ situations:
     opening_line: You saw that, didn't you? She's doing it on purpose now!
     objectives:
       - label: { en: Explain her need, ko: 여자의 사정 설명하기 }
-        phrases: [pain|spine, bad|sore back, back problem|hurt|trouble, her back]
+        phrases: [pain|spine, bad|sore back, back problem|hurt|trouble, her back, ache|uncomfortable|backache]
         follow_up: Why else would she push it so far?
       - label: { en: Put his need into words, ko: 남자의 사정 정리하기 }
-        phrases: [laptop|deadline, finish|do|get ... work, need to work]
+        phrases: [laptop|deadline, finish|do|get ... work, need to work, computer|screen|tray]
         follow_up: And what about me?
       - label: { en: Suggest a compromise, ko: 절충안 내기 }
-        phrases: [halfway|hour|swap|switch|partway|until, half way]
+        phrases: [halfway|hour|swap|switch|partway|until, half way, upright|partially|middle|turns]
         follow_up: So what am I supposed to do?
     model_answers:
       - I honestly don't think she's trying to provoke you. I heard her tell the crew she has a bad back, and I doubt she realizes you can't open your laptop. You both just want to get through the flight. Suppose she came up halfway for an hour, and then reclined once you've finished?
@@ -95,13 +102,20 @@ situations:
     opening_line: A spreadsheet? After ten years of friendship, she thinks I'm ripping her off?
     objectives:
       - label: { en: Correct his impression, ko: 오해 바로잡기 }
-        phrases: [accuse|accusation|personal|trust|freeloading|cheating, not ... about|at you, nothing to do]
+        phrases:
+          - accuse|accusation|personal|trust|freeloading|cheating
+          - not ... about|at you
+          - nothing to do
+          - blame|dig|attack|doubt
         follow_up: What else am I supposed to think?
       - label: { en: Reframe the issue, ko: 문제 새롭게 정리하기 }
-        phrases: [tight|budget|afford|skipped|wine|diving, short of|on]
+        phrases: [tight|budget|afford|skipped|wine|diving, short of|on, finances|cash|struggling|broke|embarrassed]
         follow_up: Then why bring it up now?
       - label: { en: Suggest a fair method, ko: 공평한 방법 제안하기 }
-        phrases: [split|divide|share ... evenly|equally|house|rent|car|shared|basics|accommodation, own extras]
+        phrases:
+          - split|divide|share ... evenly|equally|house|rent|car|shared|basics|accommodation
+          - own extras
+          - separately|individually|communal|itemize
         follow_up: So how should we settle up?
     model_answers:
       - I really don't think she's accusing you of anything. Notice that she skipped the wine and the diving all week. I suspect it's less about trust than about sticking to a budget, and that's awkward to say out loud. Why don't we split the house and car evenly and each cover our own extras?
@@ -124,13 +138,19 @@ situations:
     opening_line: We do have the internet, you know. We're not a museum for tourists.
     objectives:
       - label: { en: Acknowledge how it sounded, ko: 어떻게 들렸을지 인정하기 }
-        phrases: [backward|patronizing|condescending|sounded|clumsy, came out|across, choice of words]
+        phrases:
+          - backward|patronizing|condescending|sounded|clumsy
+          - came out|across
+          - choice of words
+          - offensive|insulting|rude|thoughtless|dismissive
         follow_up: Do you know how often we hear that?
       - label: { en: Clarify what you meant, ko: 본뜻 밝히기 }
-        phrases: [tradition|preserve|heritage|admire|community|compliment|craft]
+        phrases:
+          - tradition|preserve|heritage|admire|community|compliment|craft
+          - charm|authentic|praise|culture|character|customs
         follow_up: Then what did you mean?
       - label: { en: Invite her view, ko: 상대의 생각 청하기 }
-        phrases: [tell me, hear how|what|about|your, how do|would you, show me]
+        phrases: [tell me, hear how|what|about|your, how do|would you, show me, perspective, what is ... like]
         follow_up: You've only seen it for two days.
     model_answers:
       - You're right, and that came out badly. I can hear how patronizing it must have sounded. What I meant was that you've kept traditions alive that my own city bulldozed years ago, and I envy that. But I've only seen the surface, so I'd love to hear how the village has been changing.
@@ -153,16 +173,22 @@ situations:
     opening_line: "\"Maybe another time\"? I paid for the summit. He just wants an early night."
     objectives:
       - label: { en: Explain what he means, ko: 진짜 뜻 설명하기 }
-        phrases: [storm|weather|dangerous|unsafe|cloud|danger]
+        phrases: [storm|weather|dangerous|unsafe|cloud|danger, risk|lightning|safety|conditions]
         follow_up: If there's a problem, why doesn't he say so?
       - label: { en: Recognize her disappointment, ko: 실망 알아주기 }
         phrases:
           - disappointed|disappointing|disappointment|frustrating|frustrated|gutted|trained
           - mean to you
           - come ... way
+          - upset|letdown|dream|forward
         follow_up: Do you know how long I've waited for this?
       - label: { en: Propose a way forward, ko: 방법 제안하기 }
-        phrases: [tomorrow|dawn|forecast|sunrise, ask him, extra|another day, talk to him]
+        phrases:
+          - tomorrow|dawn|forecast|sunrise
+          - ask him
+          - extra|another day
+          - talk to him
+          - wait|reschedule|attempt|window
         follow_up: So I just give up?
     model_answers:
       - I know how disappointing this is after months of training, but I think you may be misreading him. He's been watching those clouds for an hour, and "maybe" is his polite way of saying that a storm is coming. You both want you to reach the top safely. Let's ask him about trying at dawn.

@@ -15,12 +15,14 @@ situations:
           - low|quiet|slow season
           - whole|full|entire month
           - thirty nights
+          - long-term|occupied|unoccupied|steady
+          - long|extended stay
         follow_up: Why should I make an exception?
       - label: { en: Name your figure, ko: 금액 제시하기 }
-        phrases: [forty|thousand, thirty five|eight, twelve hundred]
+        phrases: [forty|thousand, thirty five|eight, twelve hundred, nightly & $number]
         follow_up: What did you have in mind?
       - label: { en: Offer something in exchange, ko: 대가 제안하기 }
-        phrases: [upfront|advance|cleaning|housekeeping|cash, up front]
+        phrases: [upfront|advance|cleaning|housekeeping|cash, up front, prepay|linen|towel|lump]
         follow_up: And what's in it for me?
     model_answers:
       - I appreciate that, and in summer I wouldn't dream of asking. But it's the off-season, and I'd be guaranteeing you thirty nights in a room that might otherwise sit empty. If you could come down to forty, I'd be prepared to pay the whole month up front and do without daily cleaning.
@@ -42,13 +44,21 @@ situations:
     opening_line: I can do a three-hundred-dollar voucher. Can I count on you?
     objectives:
       - label: { en: Explain why it falls short, ko: 부족한 이유 설명하기 }
-        phrases: [voucher & rarely|hardly|seldom|never|use|little|expire|worth|day]
+        phrases:
+          - voucher & rarely|hardly|seldom|never|use|little|expire|worth|day
+          - voucher & useless|frequent|appeal|value|good
         follow_up: What's wrong with the voucher?
       - label: { en: Set out your terms, ko: 조건 제시하기 }
-        phrases: [cash|hotel|upgrade|business|lounge|meal|accommodation]
+        phrases: [cash|hotel|upgrade|business|lounge|meal|accommodation, transfer|dinner|taxi]
         follow_up: What would it take?
       - label: { en: Say what you give in return, ko: 해 줄 일 밝히기 }
-        phrases: [tomorrow|volunteer, give ... seat, later|next|morning flight, seat is yours]
+        phrases:
+          - tomorrow|volunteer
+          - give ... seat
+          - later|next|morning flight
+          - seat is yours
+          - rebook|overnight
+          - stay behind
         follow_up: And then you'd give up the seat?
     model_answers:
       - I'd like to help, but a voucher isn't worth much to me, since I rarely fly with you, and I'd be losing an entire day. If you could make it five hundred in cash and cover a hotel for tonight, I'd be happy to give up my seat and travel tomorrow.
@@ -70,13 +80,13 @@ situations:
     opening_line: Six months of work, my friend. At nine hundred, it's a gift.
     objectives:
       - label: { en: Challenge the price, ko: 가격에 이의 제기하기 }
-        phrases: [comparable|similar|elsewhere|budget|steep, six ... fifty]
+        phrases: [comparable|similar|elsewhere|budget|steep, six ... fifty, overpriced|cheaper|stall, price ... high]
         follow_up: You won't find this quality for less.
       - label: { en: Make a counteroffer, ko: 역제안하기 }
-        phrases: [seven|eight|thousand, $number for ... both|pair|two, offer|pay|say $number]
+        phrases: [seven|eight|thousand, $number for ... both|pair|two, offer|pay|say $number, counteroffer]
         follow_up: So what is your price?
       - label: { en: Use the second rug, ko: 두 번째 양탄자 활용하기 }
-        phrases: [smaller|second|ship|shipping|pair, small one|rug]
+        phrases: [smaller|second|ship|shipping|pair, small one|rug, both|bundle|delivery]
         follow_up: Why should I come down so far?
     model_answers:
       - The workmanship is exquisite, and I've no wish to undervalue it. That said, I've seen comparable pieces for around six fifty, so nine hundred is hard to justify. Suppose I took the smaller one as well. Would you consider a thousand for the pair, on the understanding that you cover the shipping?
@@ -99,13 +109,18 @@ situations:
     opening_line: Ninety a day plus fuel, and I'll show you some very nice gem shops.
     objectives:
       - label: { en: Propose an all-inclusive price, ko: 전부 포함한 금액 제안하기 }
-        phrases: [fuel|gas|all-inclusive|flat|inclusive, everything included]
+        phrases: [fuel|gas|all-inclusive|flat|inclusive, everything included, petrol|total|package]
         follow_up: What price are you thinking of?
       - label: { en: Make the shops a condition, ko: 가게 제외를 조건으로 걸기 }
-        phrases: [shop|shopping|commission]
+        phrases: [shop|shopping|commission, gem|detour]
         follow_up: The shops are part of my income, you know.
       - label: { en: Make it worthwhile for him, ko: 기사의 이득 제시하기 }
-        phrases: [bonus|tip|review|recommend|guaranteed|advance|upfront|deposit, half day, up front, afternoon off]
+        phrases:
+          - bonus|tip|review|recommend|guaranteed|advance|upfront|deposit
+          - half day
+          - up front
+          - afternoon off
+          - referral|meal|steady
         follow_up: Why would I agree to that?
     model_answers:
       - I'd much rather agree on one figure and have no surprises. How about six hundred for the week, fuel included, on condition that we skip the shops? I realize that costs you commission, but two of the seven are only half days, and I'd gladly pay half in advance.
@@ -128,13 +143,24 @@ situations:
     opening_line: I do sympathize, but the rate you chose is strictly nonrefundable.
     objectives:
       - label: { en: Acknowledge the terms, ko: 규정 인정하기 }
-        phrases: [policy|terms|nonrefundable|obligation|rule|entitled, not asking|expecting ... refund]
+        phrases:
+          - policy|terms|nonrefundable|obligation|rule|entitled
+          - not asking|expecting ... refund
+          - conditions|signed|agreed
         follow_up: You did accept the conditions when you booked?
       - label: { en: Propose a deal, ko: 거래 제안하기 }
-        phrases: [november|credit|resell|rebook|reschedule, move|change|transfer ... date|booking|stay]
+        phrases:
+          - november|credit|resell|rebook|reschedule
+          - move|change|transfer ... date|booking|stay
+          - voucher|postpone|off-peak
         follow_up: What are you proposing?
       - label: { en: Say what you will give up, ko: 양보할 것 밝히기 }
-        phrases: [fee|forfeit|difference|release, four|three nights, give up, extra|additional night]
+        phrases:
+          - fee|forfeit|difference|release
+          - four|three nights
+          - give up
+          - extra|additional night
+          - waive|downgrade|shorter|surcharge
         follow_up: How does that benefit us?
     model_answers:
       - I fully accept the terms, and I'm not asking for my money back. But if I release the room today, you'll almost certainly resell it at the peak rate. In return, would you be willing to move my stay to November? I'd happily forfeit the difference in price, so you'd come out ahead.
@@ -157,13 +183,13 @@ situations:
     opening_line: If you want the boat to yourselves, you pay for all twelve seats.
     objectives:
       - label: { en: State your budget, ko: 예산 밝히기 }
-        phrases: [six hundred]
+        phrases: [six hundred, ceiling|maximum]
         follow_up: How far apart are we?
       - label: { en: Offer trade-offs, ko: 맞바꿀 조건 제시하기 }
-        phrases: [lunch|gear|equipment|weekday|quietest|flexible|midweek]
+        phrases: [lunch|gear|equipment|weekday|quietest|flexible|midweek, mask|fins|picnic|food, any day]
         follow_up: How am I supposed to make up the difference?
       - label: { en: Try to close the deal, ko: 거래 매듭짓기 }
-        phrases: [deposit|deal|shake|confirm, book|pay ... now|today|spot]
+        phrases: [deposit|deal|shake|confirm, book|pay ... now|today|spot, cash|upfront|agreed]
         follow_up: Are you ready to commit?
     model_answers:
       - That's reasonable on a day when you'd sell out, but six hundred really is our ceiling. What if we went on whichever day is quietest for you and brought our own lunch and gear? That should close most of the gap. If that works, I can leave a deposit right now.

@@ -10,13 +10,16 @@ situations:
     opening_line: I've been thinking, why don't I just change my ticket and come with you?
     objectives:
       - label: { en: Value his company, ko: 함께한 시간에 감사하기 }
-        phrases: [enjoyed|loved|fun|company|highlight|flattered, great|good|wonderful time]
+        phrases:
+          - enjoyed|loved|fun|company|highlight|flattered
+          - great|good|wonderful time
+          - blast|pleasure|brilliant|memorable|fantastic
         follow_up: Haven't we been having a good time?
       - label: { en: Turn him down clearly, ko: 분명하게 거절하기 }
-        phrases: [alone|solo|solitude, on my own, by|to|for myself]
+        phrases: [alone|solo|solitude, on my own, by|to|for myself, independently|separate|space]
         follow_up: So is that a no?
       - label: { en: Suggest a way to part, ko: 헤어질 방법 제안하기 }
-        phrases: [dinner|drink|farewell|visit|beer, in touch, meet up|again]
+        phrases: [dinner|drink|farewell|visit|beer, in touch, meet up|again, goodbye|swap|exchange|coffee|reunion]
         follow_up: Is this goodbye, then?
     model_answers:
       - These three days have honestly been a highlight, so please don't take this personally. I promised myself I'd do this trip alone, because I've got some thinking to do, and I'd rather stick to that. Let me buy you dinner tonight, though, and let's definitely stay in touch afterward.
@@ -38,13 +41,13 @@ situations:
     opening_line: My grandfather's recipe! No guest has ever refused it in this house.
     objectives:
       - label: { en: Honor his hospitality, ko: 환대에 예 표하기 }
-        phrases: [$gratitude, honor|honour]
+        phrases: [$gratitude, honor|honour, privilege|feast|warmth|kindness]
         follow_up: Is our table not good enough for you?
       - label: { en: Decline firmly, ko: 단호히 사양하기 }
-        phrases: [not|never drink|touch, alcohol, $turning_down & brandy|glass|drink]
+        phrases: [not|never drink|touch, alcohol, $turning_down & brandy|glass|drink, abstain|teetotal|sober]
         follow_up: Just one small glass, surely?
       - label: { en: Join the toast another way, ko: 다른 방법으로 건배하기 }
-        phrases: [toast|juice|tea|water, raise ... glass]
+        phrases: [toast|juice|tea|water, raise ... glass, cheers|soda|lemonade]
         follow_up: Then how will we toast you?
     model_answers:
       - I'm deeply honored, and I know what it means to be offered your grandfather's recipe. I'm afraid I don't drink at all, for reasons of my own, so I hope you'll forgive me for being the first. If you'll fill my glass with that cherry juice, I'd love to propose a toast to him.
@@ -66,13 +69,13 @@ situations:
     opening_line: It weighs nothing, and it's all wrapped. You don't mind, do you?
     objectives:
       - label: { en: Acknowledge her kindness, ko: 친절에 감사하기 }
-        phrases: [$gratitude, kindness, been kind|wonderful|good]
+        phrases: [$gratitude, kindness, been kind|wonderful|good, indebted|guide]
         follow_up: After the week we've had together?
       - label: { en: Refuse without suspicion, ko: 의심 없이 거절하기 }
-        phrases: [rule|customs|security|airline|policy|packed|sealed]
+        phrases: [rule|customs|security|airline|policy|packed|sealed, regulation|principle|parcel]
         follow_up: Don't you trust me?
       - label: { en: Offer another way, ko: 다른 방법 제안하기 }
-        phrases: [post|mail|courier|postage|ship|shipping]
+        phrases: [post|mail|courier|postage|ship|shipping, fedex|dhl|delivery|express]
         follow_up: Then how will he get it?
     model_answers:
       - You've been so kind to me that I hate to say no. It's no reflection on you at all, but I make it a rule never to fly with anything I haven't packed myself, even for my own family. What I can do is take it to the post office with you and cover the postage.
@@ -95,10 +98,13 @@ situations:
     opening_line: Don't even look at the price. It's my treat, and I won't hear another word.
     objectives:
       - label: { en: Recognize her generosity, ko: 후한 마음 인정하기 }
-        phrases: [$gratitude, generosity]
+        phrases: [$gratitude, generosity, sweet|kind]
         follow_up: Can't I do something nice for you?
       - label: { en: Decline the offer, ko: 제안 사양하기 }
-        phrases: [$turning_down|uncomfortable & pay|treat|accept|budget|afford|share|dinner]
+        phrases:
+          - $turning_down|uncomfortable & pay|treat|accept|budget|afford|share|dinner
+          - uneasy|indebted
+          - own way|share
         follow_up: Why won't you just let me pay?
       - label: { en: Propose a plan for the trip, ko: 남은 여행 제안하기 }
         phrases:
@@ -107,6 +113,7 @@ situations:
           - street food
           - rest of trip|week
           - i pick|choose
+          - affordable|modest|casual|mix|picnic
         follow_up: So what do we do from now on?
     model_answers:
       - That's incredibly generous, and I know it comes from a good place. But I wouldn't feel comfortable letting you pay, because I'd spend the evening keeping score. You should absolutely go, and I'll meet you afterward. For the rest of the trip, could we take turns choosing, so that I can pay my own way?
@@ -129,13 +136,24 @@ situations:
     opening_line: Come on, how much do they pay you? And why no wedding ring?
     objectives:
       - label: { en: Keep the mood warm, ko: 따뜻한 분위기 유지하기 }
-        phrases: [$gratitude, enjoy|interest|aunt|mother|grandmother|pleasure, mean well]
+        phrases:
+          - $gratitude
+          - enjoy|interest|aunt|mother|grandmother|pleasure
+          - mean well
+          - curious|curiosity|chat|conversation
         follow_up: Have I offended you?
       - label: { en: Say that it is private, ko: 사적인 주제임을 밝히기 }
-        phrases: [private|personal, to myself, rather|prefer not ... discuss|talk|go|get|say]
+        phrases: [private|personal, to myself, rather|prefer not ... discuss|talk|go|get|say, secret|mystery|off-limits]
         follow_up: Oh, you can tell me, can't you?
       - label: { en: Change the subject, ko: 화제 돌리기 }
-        phrases: [tell me, hear about|more, about you, you mentioned|said, were saying|telling, recommend]
+        phrases:
+          - tell me
+          - hear about|more
+          - about you
+          - you mentioned|said
+          - were saying|telling
+          - recommend
+          - yourself|grandchildren|destination|headed
         follow_up: Then what shall we talk about?
     model_answers:
       - You sound exactly like my aunt, and I'll tell you what I tell her. Money and romance are the two things I prefer to keep to myself, if you don't mind. I'd much rather hear about you, anyway. You mentioned that you grew up along this line, so what was it like back then?
@@ -163,12 +181,13 @@ situations:
           - enjoyed|liked
           - great|wonderful|excellent|good guide
           - you were|been great|wonderful|fantastic
+          - charming|friendly|knowledgeable|likable|warm
         follow_up: Didn't you like me as a guide?
       - label: { en: Decline those terms, ko: 그 조건 거절하기 }
-        phrases: [$turning_down & discount|star|money|spot|exchange|review]
+        phrases: [$turning_down & discount|star|money|spot|exchange|review, dishonest|misleading|bribe|conscience]
         follow_up: So you'll do it now?
       - label: { en: Say what you will do, ko: 해 줄 일 말하기 }
-        phrases: [honest|mention|later|tonight|email|manager, by name]
+        phrases: [honest|mention|later|tonight|email|manager, by name, feedback|tip|highlight|genuine|truthful]
         follow_up: Is there nothing you can do for me?
     model_answers:
       - You've been a wonderful guide, and I realize how much these ratings matter. Even so, I'm not comfortable writing one in exchange for a discount, so please keep the money. What I can do is post an honest review tonight, praising you by name and making clear that the delays weren't your doing.

@@ -10,13 +10,19 @@ situations:
     opening_line: I think it's been a pretty flawless year. Anything I should work on?
     objectives:
       - label: { en: Give genuine credit, ko: 공 인정하기 }
-        phrases: [$praise]
+        phrases: [$praise, contribution|exceptional|invaluable|stellar|expertise, second to none]
         follow_up: Are you unhappy with my work?
       - label: { en: Describe the behavior and effect, ko: 행동과 영향 설명하기 }
-        phrases: [interrupt|junior, cut ... off, jump|cut in, talk over, stopped speaking|contributing]
+        phrases:
+          - interrupt|junior
+          - cut ... off
+          - jump|cut in
+          - talk over
+          - stopped speaking|contributing
+          - dominate|intimidated|newer|silent|hesitant|clam
         follow_up: What exactly am I doing?
       - label: { en: Ask for a specific change, ko: 구체적 변화 요청하기 }
-        phrases: [finish|pause|wait|invite|listen, speak|go last, hold back]
+        phrases: [finish|pause|wait|invite|listen, speak|go last, hold back, space|encourage|floor|thought|respond]
         follow_up: What would you like me to do differently?
     model_answers:
       - Technically, it's been outstanding. There is one thing you may not be aware of. You think so fast that you tend to jump in before others have finished, and a couple of the juniors have stopped contributing. I wonder if you could try speaking last for a while and drawing them out.
@@ -44,12 +50,17 @@ situations:
           - not get|selected|chosen|successful
           - gone|went to
           - not go your way
+          - unsuccessful|offered|appointed|unfortunately
         follow_up: Are you saying I didn't get it?
       - label: { en: Give the real reason, ko: 진짜 이유 말하기 }
-        phrases: [budget|financial|finance]
+        phrases: [budget|financial|finance, spending|forecasting]
         follow_up: What did they have that I don't?
       - label: { en: Offer a path forward, ko: 앞길 제시하기 }
-        phrases: [mentor|training|shadow|plan|course|coach, next time|round|opening|year|quarter, take over|charge]
+        phrases:
+          - mentor|training|shadow|plan|course|coach
+          - next time|round|opening|year|quarter
+          - take over|charge
+          - develop|development|exposure|opportunity|responsibility
         follow_up: Is there any future for me here?
     model_answers:
       - I wish it were, and I won't keep you in suspense. I'm afraid the role has gone to someone else. It was very close, and it came down to experience with budgets, not your ability or commitment. I'd like you to take over our project budget next quarter, so that gap is closed by the next opening.
@@ -71,13 +82,16 @@ situations:
     opening_line: I think it's the best talk I've ever put together. Don't you?
     objectives:
       - label: { en: Say what works, ko: 좋은 점 말하기 }
-        phrases: [story|opening|introduction]
+        phrases: [story|opening|introduction, hook|intro|compelling]
         follow_up: Which part did you like?
       - label: { en: Raise the problem, ko: 문제 제기하기 }
-        phrases: [technical|detail|sixty|buried|overwhelm, get lost]
+        phrases: [technical|detail|sixty|buried|overwhelm, get lost, dense|dilute|drown|overshadow|jargon]
         follow_up: Do I sense a "but"?
       - label: { en: Suggest a feasible fix, ko: 수정안 제안하기 }
-        phrases: [appendix|cut|trim|backup|shorten|handout, move|bring ... earlier|forward|front|beginning]
+        phrases:
+          - appendix|cut|trim|backup|shorten|handout
+          - move|bring ... earlier|forward|front|beginning
+          - streamline|condense|simplify|reduce|core
         follow_up: It's tomorrow. What could I change now?
     model_answers:
       - The opening story is superb, and I wouldn't touch a word of it. If I may, my one concern is that the funding request gets a little lost in the technical detail, and investors may tire before they reach it. Moving most of those slides to an appendix would take an hour and lose nothing.
@@ -100,13 +114,17 @@ situations:
     opening_line: I really poured myself into these. What did you think?
     objectives:
       - label: { en: Praise the craft, ko: 솜씨 칭찬하기 }
-        phrases: [$praise, stunning|gorgeous|striking]
+        phrases: [$praise, stunning|gorgeous|striking, craftsmanship|exquisite|skill]
         follow_up: Don't you like them?
       - label: { en: Explain why they won't work, ko: 쓸 수 없는 이유 설명하기 }
-        phrases: [dark|gloomy|frighten|scary|scare|nervous|somber|moody|anxious]
+        phrases:
+          - dark|gloomy|frighten|scary|scare|nervous|somber|moody|anxious
+          - eerie|spooky|unsettling|intimidating|vague
         follow_up: What's wrong with them?
       - label: { en: Agree on a next step, ko: 다음 단계 정하기 }
-        phrases: [sketch|brighter|revise|revision|rework|reference|lighter|palette|version]
+        phrases:
+          - sketch|brighter|revise|revision|rework|reference|lighter|palette|version
+          - cheerful|playful|colorful|warmer|redo|draft
         follow_up: Where do we go from here?
     model_answers:
       - They're stunning, and I'd happily hang one at home. The difficulty is that the audience is nervous five-year-olds, and I'm afraid the mood is rather too dark for them. That's partly on me, as my brief was vague. Could you try a couple of brighter sketches? We'll pay for the extra round, of course.
@@ -129,13 +147,22 @@ situations:
     opening_line: Perfect timing! We've just got the prototype working. Want to see?
     objectives:
       - label: { en: Tell her the decision, ko: 결정 알리기 }
-        phrases: [cancel|discontinue|halt|stop|shelve, pull the plug, not go|going ahead]
+        phrases:
+          - cancel|discontinue|halt|stop|shelve
+          - pull the plug
+          - not go|going ahead
+          - terminate|axe|scrap|end
+          - pull funding
+          - shut|wind down
         follow_up: Why do you look so serious?
       - label: { en: Separate it from her work, ko: 성과와 무관함 밝히기 }
-        phrases: [market|strategic|strategy|reflection, nothing to do]
+        phrases:
+          - market|strategic|strategy|reflection
+          - nothing to do
+          - exit|withdraw|leadership|performance|fault|direction
         follow_up: Did we do something wrong?
       - label: { en: Explain what happens next, ko: 앞으로의 일 설명하기 }
-        phrases: [job|reuse|reassign|technology|role]
+        phrases: [job|reuse|reassign|technology|role, position|secure|tech|redeploy|repurpose|safe]
         follow_up: What happens to my team?
     model_answers:
       - I do, but there's something I need to tell you first, and it isn't easy. The board has decided to cancel the project. We're pulling out of that market altogether, so it's no reflection on you or the team. Everyone's job is safe, and I want your technology at the heart of what we build next.
@@ -158,13 +185,18 @@ situations:
     opening_line: You wanted a word? Oh no, have I done something wrong?
     objectives:
       - label: { en: Lead in gently, ko: 부드럽게 말 꺼내기 }
-        phrases: [awkward|embarrassing|delicate|enjoy|personally, not at all, nothing wrong, wrong way]
+        phrases:
+          - awkward|embarrassing|delicate|enjoy|personally
+          - not at all
+          - nothing wrong
+          - wrong way
+          - silly|sensitive|relax|worry
         follow_up: Now you're making me nervous.
       - label: { en: Explain the problem, ko: 문제 설명하기 }
-        phrases: [headache|migraine|sensitive]
+        phrases: [headache|migraine|sensitive, scent|fragrance|dizzy|allergic]
         follow_up: What's the matter?
       - label: { en: Make a modest request, ko: 부담 없는 부탁하기 }
-        phrases: [less|lighter|skip|save|reduce|milder, tone ... down, go easy|without]
+        phrases: [less|lighter|skip|save|reduce|milder, tone ... down, go easy|without, subtle|lightly|sparingly|spray]
         follow_up: What would you like me to do?
     model_answers:
       - Not at all, and I love sharing an office with you. This is a little awkward, and it's really about me. Your perfume is lovely, but I'm unusually sensitive to fragrance, and in such a small room I've been getting headaches. Would you mind wearing a bit less on the days we're both in?

@@ -10,13 +10,20 @@ situations:
     opening_line: Our costs have soared. I'm afraid it's twelve percent from January.
     objectives:
       - label: { en: Push back on the figure, ko: 인상 폭에 이의 제기하기 }
-        phrases: [absorb|margin|steep|afford|tender|justify|unworkable, twelve ... more|too|beyond]
+        phrases:
+          - absorb|margin|steep|afford|tender|justify|unworkable
+          - twelve ... more|too|beyond
+          - unsustainable|hike|excessive|jump|climate
         follow_up: Surely you can pass it on to your customers?
       - label: { en: Make a counteroffer, ko: 역제안하기 }
-        phrases: [four|five|six percent, to|at five]
+        phrases: [four|five|six percent, to|at five, five|phased|gradually|stagger]
         follow_up: What figure could you live with?
       - label: { en: Tie it to a concession, ko: 양보 연결하기 }
-        phrases: [two year, contract|payment|invoice, pay ... days|faster|sooner]
+        phrases:
+          - two year
+          - contract|payment|invoice
+          - pay ... days|faster|sooner
+          - commitment|settlement|bills|volume|longer|quicker
         follow_up: And what would we get out of that?
     model_answers:
       - I don't doubt your costs have risen, but twelve percent is more than we can absorb, and it would force me to look elsewhere, which I'd rather not do. If you could hold the increase to five percent, we'd be prepared to sign a two-year contract, giving you guaranteed volume in an uncertain market.
@@ -38,16 +45,21 @@ situations:
     opening_line: It's only one more feature. I'm sure you can squeeze it in.
     objectives:
       - label: { en: Spell out the constraint, ko: 제약 밝히기 }
-        phrases: [month, three|four weeks]
+        phrases: [month, three|four weeks, substantial|complex|quality|capacity]
         follow_up: How big a job can it be?
       - label: { en: Offer trade-offs, ko: 절충안 내기 }
         phrases:
           - phase|drop|swap|postpone|extend|delay|cut
           - push|move ... date|launch|deadline
           - extra|additional budget|fee|developer
+          - scope|simplified|basic|later|remove|resources
         follow_up: What are my options?
       - label: { en: Recommend one, ko: 하나 추천하기 }
-        phrases: [recommend|recommendation|suggest|advice|advise|safer|lean, my preference, i would go|choose]
+        phrases:
+          - recommend|recommendation|suggest|advice|advise|safer|lean
+          - my preference
+          - i would go|choose
+          - preferable|sensible|wiser|favour
         follow_up: Which would you choose?
     model_answers:
       - I'd love to build it, but it's a month's work, so something has to give. We could keep the date, provided that we drop the blog and the gallery. Alternatively, we launch as planned and add booking as a second phase, at a reduced rate. I'd recommend the latter, since nothing gets rushed.
@@ -69,13 +81,13 @@ situations:
     opening_line: It's the CEO's pet project, and I need Grace from Monday.
     objectives:
       - label: { en: Explain what you must protect, ko: 지켜야 할 것 설명하기 }
-        phrases: [audit|april]
+        phrases: [audit|april, compliance]
         follow_up: Can't your team cope without her?
       - label: { en: Offer a partial arrangement, ko: 부분적인 방안 내기 }
-        phrases: [part-time|half, days a|per week, $number weeks|days|month & her|grace]
+        phrases: [part-time|half, days a|per week, $number weeks|days|month & her|grace, share|split|mornings]
         follow_up: How much of her time can I have?
       - label: { en: Ask for something in return, ko: 대가 요청하기 }
-        phrases: [designer|design]
+        phrases: [designer|design, mockup|ux]
         follow_up: And what do you want for it?
     model_answers:
       - I want the project to succeed, but losing Grace entirely would put our April audit at risk. I could spare her three days a week, on the understanding that she comes back full-time for that month. In return, I'd like some of your designer's time for our dashboard. Would that work for you?
@@ -98,13 +110,13 @@ situations:
     opening_line: We'll be investing heavily in your brand, so we need five years, exclusive.
     objectives:
       - label: { en: Voice your concern, ko: 우려 밝히기 }
-        phrases: [risk|guarantee|locked|tie|commitment|exposed|untested]
+        phrases: [risk|guarantee|locked|tie|commitment|exposed|untested, concern|assurance|unproven]
         follow_up: Don't you have confidence in us?
       - label: { en: Counter on the term, ko: 기간 역제안하기 }
-        phrases: [two years, twenty four months]
+        phrases: [two years, twenty four months, shorter|renewable]
         follow_up: How long would you give us?
       - label: { en: Attach a condition, ko: 조건 붙이기 }
-        phrases: [minimum|target|volume|units]
+        phrases: [minimum|target|volume|units, quota|threshold|benchmark|performance]
         follow_up: What would you need from our side?
     model_answers:
       - We understand that you need to protect your investment. As it stands, however, we'd be locked in for five years with no guarantee of sales. We'd be prepared to grant exclusivity for two years, subject to a minimum annual order, and to extend it automatically if you exceed that figure.
@@ -127,13 +139,20 @@ situations:
     opening_line: It's a great opportunity. I just can't do anything about money right now.
     objectives:
       - label: { en: Signal your interest, ko: 관심 표하기 }
-        phrases: [interested|keen|excited|flattered|appeal, glad|happy|like|love|willing|prepared to take|lead|step]
+        phrases:
+          - interested|keen|excited|flattered|appeal
+          - glad|happy|like|love|willing|prepared to take|lead|step
+          - opportunity|challenge|welcome|appreciate
         follow_up: Do you want the role or not?
       - label: { en: Secure a commitment on pay, ko: 연봉 약속 받기 }
-        phrases: [july|backdated|retroactive, in writing, freeze lifts|ends]
+        phrases: [july|backdated|retroactive, in writing, freeze lifts|ends, raise|increase|adjustment|compensation]
         follow_up: What do you need from me on salary?
       - label: { en: Ask for something meanwhile, ko: 그때까지의 보상 요청하기 }
-        phrases: [title|holiday|training|deputy|assistant|bonus|remote|coaching, days|time off, extra leave]
+        phrases:
+          - title|holiday|training|deputy|assistant|bonus|remote|coaching
+          - days|time off
+          - extra leave
+          - perk|flexible|flexibility|support|budget
         follow_up: And until then?
     model_answers:
       - I'm definitely interested, and I understand that your hands are tied for now. Still, it's effectively two jobs. I'd be willing to start next month, provided that we agree in writing on a raise from July. In the meantime, I'd want the title to reflect the role, along with an extra week of vacation.
@@ -156,13 +175,22 @@ situations:
     opening_line: Five years at eight percent more is very much the going rate.
     objectives:
       - label: { en: Use your leverage, ko: 유리한 점 활용하기 }
-        phrases: [vacant|empty|vacancy|reliable, other building|offer|option, on time]
+        phrases:
+          - vacant|empty|vacancy|reliable
+          - other building|offer|option
+          - on time
+          - unoccupied|elsewhere|floors|loyal
         follow_up: Why should you pay less than the market?
       - label: { en: Propose terms on the rent, ko: 임대료 조건 제안하기 }
-        phrases: [freeze|flat|rent-free, current rent|rate, two|three|four|five percent]
+        phrases: [freeze|flat|rent-free, current rent|rate, two|three|four|five percent, unchanged|cap|reduction|hold]
         follow_up: What rent are you proposing?
       - label: { en: Secure a way out, ko: 나갈 길 확보하기 }
-        phrases: [clause|exit|terminate|sublet, three years, year three, third year]
+        phrases:
+          - clause|exit|terminate|sublet
+          - three years
+          - year three
+          - third year
+          - outgrow|termination|sublease|shorter
         follow_up: And you'd commit to the full five?
     model_answers:
       - With two floors standing empty, I suspect a reliable tenant is worth rather more to you than eight percent. We'd be prepared to sign for five years at a three percent increase, provided that there's a break clause after year three. And if we do expand, we'd look at your vacant space first.

@@ -10,13 +10,17 @@ situations:
     opening_line: Your name was the first that came to mind. I hope I can count on you.
     objectives:
       - label: { en: Value the invitation, ko: 제안에 감사하기 }
-        phrases: [$gratitude]
+        phrases: [$gratitude, privilege|confidence|trust]
         follow_up: I don't offer this to just anyone.
       - label: { en: Decline with a reason, ko: 이유를 들어 거절하기 }
-        phrases: [migration|october|stretched|capacity|bandwidth]
+        phrases: [migration|october|stretched|capacity|bandwidth, plate|overcommitted|workload|justice]
         follow_up: What's standing in the way?
       - label: { en: Offer something smaller, ko: 작은 기여 제안하기 }
-        phrases: [recommend|review|advise|suggest|attend|nominate|input|contribute, sounding board, sit in]
+        phrases:
+          - recommend|review|advise|suggest|attend|nominate|input|contribute
+          - sounding board
+          - sit in
+          - advisory|consult|feedback|occasional|member
         follow_up: Is there no way you could be involved?
     model_answers:
       - I'm honored that you thought of me, and in any other year I'd jump at it. With the migration running until October, though, I'm not in a position to give it the attention it deserves. What I can do is review the committee's proposals, and I'd warmly recommend Daniel as chair.
@@ -38,13 +42,18 @@ situations:
     opening_line: I texted you at eleven on Saturday and heard nothing until Monday.
     objectives:
       - label: { en: Reassure him, ko: 안심시키기 }
-        phrases: [value|priority|important|matter|committed|appreciate]
+        phrases: [value|priority|important|matter|committed|appreciate, valued|relationship|partnership|seriously]
         follow_up: Is our account not important to you?
       - label: { en: Set a clear limit, ko: 분명히 선 긋기 }
-        phrases: [weekend|evening|weekday, business|office|working hours, after $number]
+        phrases:
+          - weekend|evening|weekday
+          - business|office|working hours
+          - after $number
+          - offline|unavailable|overnight
+          - personal phone|number
         follow_up: So when can I reach you?
       - label: { en: Give a route for emergencies, ko: 긴급 연락 방법 알리기 }
-        phrases: [emergency|urgent|hotline|on-call|critical]
+        phrases: [emergency|urgent|hotline|on-call|critical, helpline|duty|crisis]
         follow_up: And if something really can't wait?
     model_answers:
       - I'm sorry you were left wondering, and I should have been clearer from the start. Your account is a real priority, but I'm not able to respond in the evenings or on weekends. Anything you send will be answered by ten the next working day, and for a genuine emergency, our on-call line is always staffed.
@@ -66,13 +75,19 @@ situations:
     opening_line: Just say I'm a natural leader. It'll take you ten minutes.
     objectives:
       - label: { en: Respond warmly, ko: 따뜻하게 답하기 }
-        phrases: [$gratitude, congratulations|delighted|exciting|rooting|luck, enjoyed working]
+        phrases: [$gratitude, congratulations|delighted|exciting|rooting|luck, enjoyed working, pleased|wish|promotion]
         follow_up: I thought you'd be pleased for me.
       - label: { en: Decline the reference, ko: 추천서 거절하기 }
-        phrases: [vouch|briefly|firsthand, never|not ... see|saw|seen ... lead|manage, right|best person]
+        phrases:
+          - vouch|briefly|firsthand
+          - never|not ... see|saw|seen ... lead|manage
+          - right|best person
+          - leadership|credible|endorse|observe|witness
         follow_up: Why can't you write it?
       - label: { en: Offer other help, ko: 다른 도움 제안하기 }
-        phrases: [resume|interview|application|confirm|technical|introduce|practise]
+        phrases:
+          - resume|interview|application|confirm|technical|introduce|practise
+          - proofread|mock|prepare|connect|linkedin
         follow_up: Is there anything you can do?
     model_answers:
       - I'm flattered you asked, and I hope you get it. But I don't think I'm the right person, since I never saw you manage anyone, and a vague letter could do you more harm than good. What I can do is go over your résumé or run a practice interview with you.
@@ -95,13 +110,13 @@ situations:
     opening_line: It's only thirty pages. I'll buy the coffee again, obviously!
     objectives:
       - label: { en: Show goodwill, ko: 호의 보이기 }
-        phrases: [$gratitude, enjoyed|rooting|succeed|exciting|useful|promising]
+        phrases: [$gratitude, enjoyed|rooting|succeed|exciting|useful|promising, pleasure|glad|believe|venture]
         follow_up: I thought you liked the project?
       - label: { en: Draw the line, ko: 선 긋기 }
-        phrases: [favour|unpaid|living, for free, paying clients, charge]
+        phrases: [favour|unpaid|living, for free, paying clients, charge, professional|billable|informal|consulting]
         follow_up: Couldn't you just take a quick look?
       - label: { en: Say how you could work together, ko: 함께 일할 방법 말하기 }
-        phrases: [proposal|quote|rate|package|session|workshop|fee|hire]
+        phrases: [proposal|quote|rate|package|session|workshop|fee|hire, engagement|retainer|contract|hourly|formal]
         follow_up: So what would it take?
     model_answers:
       - I've really enjoyed our chats, and I'm rooting for you. A full strategy review is what I do for a living, though, so it's not something I can take on as a favor. If you'd like to do it properly, I'll send you a proposal, and I do have a reduced rate for startups.
@@ -124,13 +139,21 @@ situations:
     opening_line: It's two days. Six people's bonuses depend on it. Who would ever know?
     objectives:
       - label: { en: Show understanding, ko: 이해 표현하기 }
-        phrases: [pressure|understand|sympathize|frustrating|painful|tough|unfair, i know|realise]
+        phrases:
+          - pressure|understand|sympathize|frustrating|painful|tough|unfair
+          - i know|realise
+          - empathize|stake|sympathy
+          - feel for
         follow_up: Do you know how hard they've worked?
       - label: { en: Refuse clearly, ko: 분명하게 거절하기 }
-        phrases: [$turning_down & date|backdate|record|books|april]
+        phrases: [$turning_down & date|backdate|record|books|april, falsify|fraud|compliance|audit|accurate]
         follow_up: So you'll do it, just this once?
       - label: { en: Suggest a legitimate route, ko: 정당한 방법 제안하기 }
-        phrases: [exception|director|management|cfo|appeal|memo|note|hr, make ... case]
+        phrases:
+          - exception|director|management|cfo|appeal|memo|note|hr
+          - make ... case
+          - leadership|escalate|approve|boss
+          - next quarter
         follow_up: Then what do I tell my team?
     model_answers:
       - I know how hard your team worked, and missing by two days is painful. But changing the date isn't something I can do, and it would leave us both exposed in an audit. What I can do is write a note confirming the deal was essentially complete, so you can ask the director for an exception.
@@ -153,13 +176,23 @@ situations:
     opening_line: It's me you're talking to. Just nod if I should start looking.
     objectives:
       - label: { en: Acknowledge her anxiety, ko: 불안 알아주기 }
-        phrases: [anxious|worried|stressful|worry|uncertainty|anxiety|unsettling|scary, not knowing]
+        phrases:
+          - anxious|worried|stressful|worry|uncertainty|anxiety|unsettling|scary
+          - not knowing
+          - nerve-racking|limbo|nervous|awful|dark
         follow_up: Do you know what this is doing to me?
       - label: { en: Hold the line, ko: 선 지키기 }
-        phrases: [confidential|confidence, not ... discuss|share|tell|hint|comment|nod|say|talk]
+        phrases:
+          - confidential|confidence
+          - not ... discuss|share|tell|hint|comment|nod|say|talk
+          - liberty|sworn|disclose|reveal|secret
         follow_up: Not even a hint?
       - label: { en: Say what you can do, ko: 해 줄 일 말하기 }
-        phrases: [push|press|announce|announcement|raise, as soon as, the moment|minute]
+        phrases:
+          - push|press|announce|announcement|raise
+          - as soon as
+          - the moment|minute
+          - official|officially|listen|support|transparency|update
         follow_up: So I just sit and wait?
     model_answers:
       - I know the uncertainty is horrible, and I hate having to keep things from you. But I can't discuss it, and I'd say exactly the same whether the news was good or bad, so please don't read anything into my face. What I can do is push for an announcement this week.
