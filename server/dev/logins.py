@@ -41,24 +41,30 @@ async def add_logins(database: AsyncSession, settings: Settings, now: datetime) 
         moderator = NewModerator(email=MODERATOR_EMAIL, password=PASSWORD)
         await save_moderator(database, settings, moderator, now)
     for login in LOGINS:
-        if await database.scalar(select(User.id).where(User.auth_subject == login.email)):
-            continue
-        user = User(
-            auth_subject=login.email,
-            password_hash=await hash_password(settings, PASSWORD),
-            birth_year=1990,
-            ui_lang=login.ui_lang,
-            time_zone="UTC",
-            target_lang=login.target_lang,
-            goal="travel",
-            daily_target=3,
-            terms_accepted_at=now,
-            created_at=now,
-        )
-        database.add(user)
-        await database.flush()
-        caller = Caller(user, session_id=uuid4(), level=None, client_address="", now=now)
-        await skip_placement(database, caller)
+        if not await database.scalar(select(User.id).where(User.auth_subject == login.email)):
+            await add_learner(database, login, await hash_password(settings, PASSWORD), now)
+
+
+async def add_learner(
+    database: AsyncSession, login: Login, password_hash: str, now: datetime
+) -> User:
+    user = User(
+        auth_subject=login.email,
+        password_hash=password_hash,
+        birth_year=1990,
+        ui_lang=login.ui_lang,
+        time_zone="UTC",
+        target_lang=login.target_lang,
+        goal="travel",
+        daily_target=3,
+        terms_accepted_at=now,
+        created_at=now,
+    )
+    database.add(user)
+    await database.flush()
+    caller = Caller(user, session_id=uuid4(), level=None, client_address="", now=now)
+    await skip_placement(database, caller)
+    return user
 
 
 def describe_logins() -> str:

@@ -1,6 +1,7 @@
 """Structured logs that hold no header, query string, body or exception message."""
 
 import logging
+import re
 import time
 import traceback
 from collections.abc import Sequence
@@ -11,6 +12,8 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from structlog.typing import ExcInfo, Processor
 
 from malmun.core.error_handlers import build_error_response
+
+WEBSOCKET_RECORD_PATTERN = re.compile(r'"WebSocket |^connection (open|closed|rejected)')
 
 logger = structlog.get_logger()
 
@@ -27,6 +30,11 @@ PRODUCTION_RENDERERS: tuple[Processor, ...] = (
 )
 
 
+def is_server_record(record: logging.LogRecord) -> bool:
+    """False for uvicorn's lines about a WebSocket, which have its address and query string."""
+    return not WEBSOCKET_RECORD_PATTERN.search(str(record.msg))
+
+
 def configure_logging(renderers: Sequence[Processor], level: int = logging.INFO) -> None:
     structlog.configure(
         processors=[
@@ -38,6 +46,7 @@ def configure_logging(renderers: Sequence[Processor], level: int = logging.INFO)
     )
     # uvicorn's access log repeats each request, with its query string.
     logging.getLogger("uvicorn.access").disabled = True
+    logging.getLogger("uvicorn.error").addFilter(is_server_record)
 
 
 class RequestLogMiddleware:

@@ -44,7 +44,7 @@ class MissionContent(ContentModel):
     duration_sec: int = Field(default=DEFAULT_DURATION_SECONDS, ge=60, le=1800)
     shared_goal: Line
     shared_goal_translation: Line
-    # Each option's name, and the phrases with which evidence names it.
+    # Each option's name, and other phrases with which evidence names it.
     options: dict[Line, Phrases] = Field(min_length=3, max_length=6)
     roles: tuple[RoleContent, RoleContent]
     clues: tuple[ClueContent, ...] = Field(min_length=2, max_length=6)
@@ -78,7 +78,7 @@ class MissionContent(ContentModel):
 
     def build_solution_key(self) -> SolutionKey:
         return SolutionKey(
-            option_phrases=tuple(self.options.values()),
+            option_phrases=tuple((name, *phrases) for name, phrases in self.options.items()),
             solution_index=list(self.options).index(self.solution),
             reason_phrases=tuple(clue.phrases for clue in self.clues),
         )

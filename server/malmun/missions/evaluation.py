@@ -16,7 +16,7 @@ from malmun.ai.rubric import PASS_SCORE
 from malmun.ai.solution import SolutionKey
 from malmun.core.services import Services
 from malmun.core.settings import Settings
-from malmun.missions.kept_audio import remove_audio
+from malmun.missions.kept_audio import read_recording, remove_audio
 from malmun.missions.models import IS_PENDING, Correction, Evidence, EvidenceOutcome
 from malmun.missions.sessions import get_session, lock_session
 from malmun.practice.evaluation import MAX_AUDIO_SECONDS
@@ -59,9 +59,9 @@ async def evaluate_evidence(
 async def transcribe_evidence(services: Services, evidence: Evidence) -> Transcript:
     if evidence.text is not None:
         return Transcript(evidence.text, "en", is_typed=True)
-    if evidence.audio_path is None:
+    audio = await read_recording(services.file_store, evidence)
+    if audio is None:
         raise InvalidAudioError("the recording was deleted")
-    audio = await services.file_store.read_file(evidence.audio_path)
     return await services.ai_provider.transcribe_audio(audio, "en", MAX_AUDIO_SECONDS)
 
 

@@ -1,6 +1,5 @@
 """The recordings that learners chose to keep."""
 
-from contextlib import suppress
 from datetime import datetime
 from uuid import UUID
 
@@ -60,11 +59,17 @@ async def read_audio(
 ) -> tuple[bytes, str]:
     """Returns the recording and its media type."""
     evidence = await database.scalar(select_recordings(caller).where(Evidence.id == evidence_id))
-    if evidence and evidence.audio_path:
-        with suppress(FileNotFoundError):
-            audio = await store.read_file(evidence.audio_path)
-            return audio, get_media_type(audio)
-    raise NotFoundError(f"evidence {evidence_id} has no recording")
+    audio = await read_recording(store, evidence) if evidence else None
+    if audio is None:
+        raise NotFoundError(f"evidence {evidence_id} has no recording")
+    return audio, get_media_type(audio)
+
+
+async def read_recording(store: FileStore, evidence: Evidence) -> bytes | None:
+    try:
+        return await store.read_file(evidence.audio_path) if evidence.audio_path else None
+    except FileNotFoundError:
+        return None
 
 
 async def delete_audio(

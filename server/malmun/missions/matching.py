@@ -121,7 +121,7 @@ async def resume_queue(context: EventContext) -> None:
         await publish_event(database, context.connection.id, ReplacedEvent())
     elif call:
         await resume_call(context, call.session_id)
-    elif entry and entry.expires_at > caller.now:
+    elif entry and entry.expires_at > caller.now and caller.user.target_lang == "en":
         await match_or_wait(context, entry)
     else:
         is_suspended = caller.user.is_suspended(caller.now)

@@ -29,18 +29,18 @@ IS_EXPIRED = QueueEntry.expires_at <= bindparam("now")
 HAS_LOST_SOCKET = Participant.connection_id.is_not(None) & ~is_connection_open(
     Participant.connection_id
 )
+HAS_DELETED_ACCOUNT = (
+    select(func.count()).where(Participant.session_id == MissionSession.id).scalar_subquery()
+    < PARTICIPANT_COUNT
+)
 DUE_SESSIONS_QUERY = union(
     select(MissionSession.id).where(
-        MissionSession.ended_at.is_(None), MissionSession.ends_at <= bindparam("now")
+        MissionSession.ended_at.is_(None),
+        or_(MissionSession.ends_at <= bindparam("now"), HAS_DELETED_ACCOUNT),
     ),
     select(Participant.session_id).where(
         IS_IN_CALL, or_(Participant.reconnect_deadline <= bindparam("now"), HAS_LOST_SOCKET)
     ),
-    # The other account was deleted.
-    select(Participant.session_id)
-    .where(IS_IN_CALL)
-    .group_by(Participant.session_id)
-    .having(func.count() < PARTICIPANT_COUNT),
 )
 
 

@@ -10,6 +10,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from malmun.accounts.caller import Caller
 from malmun.core.errors import NotFoundError
 from malmun.core.pagination import Page, PageRequest, fetch_page, order_newest_first
+from malmun.core.rate_limits import RateLimit, enforce_rate_limit
+from malmun.missions.models import MissionSession
 from malmun.missions.sessions import (
     abort_session,
     find_active_call,
@@ -21,12 +23,24 @@ from malmun.moderation.models import Block, RematchExclusion
 from malmun.moderation.schemas import BlockResponse
 
 NO_REMATCH_DURATION = timedelta(days=30)
+# Far above real use. It keeps one account from holding the queue's lock.
+EXCLUSION_LIMIT = RateLimit(
+    "exclusion", timedelta(minutes=1), max_per_account=30, max_per_address=1200
+)
 NEWEST_FIRST = order_newest_first(Block.created_at, Block.id)
 
 
-async def block_partner(database: AsyncSession, caller: Caller, session_id: UUID) -> None:
+async def lock_matching(database: AsyncSession, caller: Caller, session_id: UUID) -> MissionSession:
+    """Returns the caller's session `session_id`, with the queue locked."""
+    await enforce_rate_limit(
+        database, EXCLUSION_LIMIT, str(caller.user.id), caller.client_address, caller.now
+    )
     await lock_queue(database)
-    session = await get_session(database, caller.user.id, session_id)
+    return await get_session(database, caller.user.id, session_id)
+
+
+async def block_partner(database: AsyncSession, caller: Caller, session_id: UUID) -> None:
+    session = await lock_matching(database, caller, session_id)
     partner = session.get_partner(caller.user.id)
     if partner is None:
         return
@@ -50,8 +64,7 @@ async def block_partner(database: AsyncSession, caller: Caller, session_id: UUID
 
 
 async def decline_rematch(database: AsyncSession, caller: Caller, session_id: UUID) -> None:
-    await lock_queue(database)
-    session = await get_session(database, caller.user.id, session_id)
+    session = await lock_matching(database, caller, session_id)
     if partner := session.get_partner(caller.user.id):
         await exclude_pair(database, caller, partner.user_id)
 

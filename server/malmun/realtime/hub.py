@@ -19,6 +19,7 @@ from malmun.realtime.registry import EventRouter
 
 HEARTBEAT_INTERVAL_SECONDS = 5
 TIMER_INTERVAL_SECONDS = 1
+MAX_SOCKETS_PER_USER = 10
 
 logger = structlog.get_logger()
 
@@ -36,6 +37,8 @@ class Hub:
         self._connections.add(connection)
         for key in (connection.id, connection.user_id, connection.session_id):
             self._connections_by_id[key].add(connection)
+        if len(self._connections_by_id[connection.user_id]) > MAX_SOCKETS_PER_USER:
+            connection.close(CloseCode.FLOODED)
 
     def remove_connection(self, connection: Connection) -> None:
         self._connections.remove(connection)

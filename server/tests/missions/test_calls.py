@@ -4,6 +4,7 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import text
 
+from malmun.application import create_app
 from tests.support.learner import get_error
 from tests.support.missions import leave_call, match_players, run_jobs
 
@@ -141,3 +142,20 @@ async def test_a_match_that_never_connects_is_aborted(create_player, advance_tim
     await advance_time(seconds=30)
 
     assert (await third.socket.expect_event("ended"))["reason"] == "connectionFailed"
+
+
+async def test_a_call_and_its_deadline_survive_a_restart(
+    first, second, settings, services, open_socket, clock
+):
+    for player in (first, second):
+        await player.socket.close()
+    restarted_app = create_app(settings, services)
+
+    async with restarted_app.router.lifespan_context(restarted_app):
+        for player in (first, second):
+            player.socket = await open_socket(player.learner, restarted_app)
+            player.send_call_event("resume")
+            await player.receive_match()
+        clock.advance_time(timedelta(minutes=8))
+
+        assert (await first.socket.expect_event("ended"))["reason"] == "timeUp"

@@ -8,6 +8,7 @@ from malmun.realtime import router
 from malmun.realtime.connection import MAX_EVENTS_PER_WINDOW
 from malmun.realtime.dispatch import MAX_EVENT_BYTES
 from malmun.realtime.events import CloseCode, ErrorEvent
+from malmun.realtime.hub import MAX_SOCKETS_PER_USER
 from malmun.realtime.pubsub import publish_event
 from tests.support.sockets import Socket, SocketClosedError
 
@@ -138,3 +139,9 @@ async def test_lost_database_connections_make_clients_resynchronise(
     await publish_to_learner(app, first.learner)
 
     assert (await socket.receive_event())["message"] == "published"
+
+
+async def test_a_socket_past_the_limit_per_user_is_closed(learner, open_socket):
+    sockets = [await open_socket(learner) for _ in range(MAX_SOCKETS_PER_USER + 1)]
+
+    assert await sockets[-1].receive_close_code() == CloseCode.FLOODED

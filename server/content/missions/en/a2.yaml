@@ -65,7 +65,7 @@ missions:
         excludes: [The museum]
         phrases: [soup|pay|last]
     solution: The restaurant
-    explanation: The wallet paid for soup at the restaurant and was missing at the cinema, the next place.
+    explanation: The wallet was left at the restaurant. It paid for the soup there, and it was missing at the cinema.
 
   - id: en-a2-office-printer
     title: Fix the office printer
@@ -99,7 +99,7 @@ missions:
         excludes: [The ink]
         phrases: [new|sticker|week|old|year]
     solution: The paper tray
-    explanation: The orange light rules out the cable, error 24 rules out the fan, and the ink is new.
+    explanation: You need to change the paper tray. The orange light rules out the cable, error 24 rules out the fan, and the ink is new.
 
   - id: en-a2-study-room
     title: Book a study room

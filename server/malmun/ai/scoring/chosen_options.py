@@ -1,11 +1,13 @@
 """Tells the option that an English statement chooses from the options that it only discusses."""
 
 import re
-from collections.abc import Iterator
 from dataclasses import dataclass
 from enum import IntEnum
 
 from malmun.ai.scoring.phrases import get_matcher
+
+# A word further from an option than this is about something else.
+MAX_PREDICATE_WORDS = 6
 
 SENTENCE_END_PATTERN = re.compile(r"[.!?;](?:\s+|$)|\n")
 # The patterns below apply to lower-case words without punctuation or contractions.
@@ -18,24 +20,29 @@ CHOICE_VERBS = (
     r"|opt\w*|order\w*|buy|bought|take|took|meet|go|going|went"
 )
 CHOICE_BEFORE_PATTERN = re.compile(
-    rf"\b(?:{CHOICE_VERBS}|(?:answer|solution|decision|best)(?: \w+){{0,2}} (?:is|was)"
-    r"|only|leaves|left|must be|had to be)(?: \w+){0,5}$"
+    rf"\b(?:{CHOICE_VERBS}"
+    r"|(?:answer|solution|decision|best|our|problem|cause)(?: \w+){0,2} (?:is|was)"
+    r"|only|leaves|left|to change|to replace|must be|had to be)(?: \w+){0,5}$"
 )
 CHOICE_AFTER_PATTERN = re.compile(
     r"\b(?:best|better|only|perfect|answer|choice|winner|fits?|works?|worked|suits?|right)\b"
 )
 REJECTION_BEFORE_PATTERN = re.compile(
-    r"\b(?:(?:not|never)(?: \w+){0,4}|(?:ruled?|cross\w*) out|reject\w*|eliminat\w*|exclud\w*"
+    r"\b(?:(?:not|never)(?: \w+){0,4}|(?:rule[ds]?|cross\w*) out|reject\w*|eliminat\w*|exclud\w*"
     r"|avoid\w*|drop\w*|instead of|than|except|over|unlike|neither|nor)(?: the| a)?$"
 )
+FAULTS = "too|wrong|bad|impossible|ruled out|sold out|full|closed|busy|expensive|cancell?ed|lied"
+DENIED_FAULT_PATTERN = re.compile(rf"\b(?:not|never)(?: (?:{FAULTS}))+\b")
 REJECTION_AFTER_PATTERN = re.compile(
-    r"\b(?:too|wrong|bad|impossible|ruled out|sold out|full|closed|busy"
+    rf"\b(?:{FAULTS}"
     r"|not (?:\w+ )?(?:work|fit|suit|good|ok|okay|possible|right|answer|choice|option|enough))\b"
 )
 # "It has no stairs" can praise an option or fault it.
 NEGATION_PATTERN = re.compile(r"\b(?:no|not|never|without)\b")
-TENTATIVE_PATTERN = re.compile(r"\b(?:first|initially|almost|nearly|wanted|maybe|perhaps)\b")
-LIST_SEPARATOR_PATTERN = re.compile(r"(?:(?:and|or|also|maybe|the|a|on|at)(?: |$))*")
+TENTATIVE_PATTERN = re.compile(r"\b(?:first|initially|almost|nearly|wanted|if)\b")
+CONTRAST_PATTERN = re.compile(r"\b(?:but|however)\b")
+LIST_SEPARATOR_PATTERN = re.compile(r"(?:(?:and|or|also|maybe|the|a|on|at|one)(?: |$))*")
+CONJUNCTION_PATTERN = re.compile(r"\b(?:and|or)\b")
 
 
 class Stance(IntEnum):
@@ -52,6 +59,15 @@ class Mention:
     # The words between this mention and its neighbours, within the sentence.
     text_before: str
     text_after: str
+
+    @property
+    def clause_before(self) -> str:
+        return CLAUSE_BOUNDARY_PATTERN.split(self.text_before)[-1].strip()
+
+    @property
+    def clause_after(self) -> str:
+        clause = CLAUSE_BOUNDARY_PATTERN.split(self.text_after)[0]
+        return " ".join(clause.split()[:MAX_PREDICATE_WORDS])
 
 
 def find_chosen_options(text: str, option_phrases: tuple[tuple[str, ...], ...]) -> set[int]:
@@ -90,24 +106,38 @@ def list_mentions(sentence: str, option_phrases: tuple[tuple[str, ...], ...]) ->
     return list(map(Mention, indexes, gaps, gaps[1:]))
 
 
-def read_stances(mentions: list[Mention]) -> Iterator[tuple[int, Stance]]:
-    """In a bare list such as "A, B or C", each item has the stance of the one before it."""
-    stance = Stance.NAMED
-    for position, mention in enumerate(mentions):
-        before = CLAUSE_BOUNDARY_PATTERN.split(mention.text_before)[-1].strip()
-        after = CLAUSE_BOUNDARY_PATTERN.split(mention.text_after)[0].strip()
-        is_list_item = position > 0 and all(
-            LIST_SEPARATOR_PATTERN.fullmatch(text) for text in (mention.text_before, after)
+def read_stances(mentions: list[Mention]) -> list[tuple[int, Stance]]:
+    stances = [read_stance(mention) for mention in mentions]
+    # In "A, B and C are full", the earlier items take the stance of the last.
+    is_in_list = False
+    for position in reversed(range(len(mentions) - 1)):
+        gap = mentions[position].text_after
+        is_in_list = is_list_separator(gap) and (
+            is_in_list or bool(CONJUNCTION_PATTERN.search(gap))
         )
-        if not is_list_item:
-            stance = read_stance(before, after)
-        yield mention.option_index, stance
+        if is_in_list and stances[position] == Stance.NAMED:
+            stances[position] = stances[position + 1]
+    for position, mention in enumerate(mentions):
+        # In "we chose A, B or C", the later items take the stance of the first.
+        is_bare = is_list_separator(mention.text_before) and is_list_separator(mention.clause_after)
+        if position > 0 and is_bare and stances[position] == Stance.NAMED:
+            stances[position] = stances[position - 1]
+        # In "we chose A but it was full, so we took B", the first choice is withdrawn.
+        if CONTRAST_PATTERN.search(mention.text_after) and Stance.CHOSEN in stances[position + 1 :]:
+            stances[position] = min(stances[position], Stance.NAMED)
+    return [(each.option_index, stance) for each, stance in zip(mentions, stances, strict=True)]
 
 
-def read_stance(before: str, after: str) -> Stance:
+def is_list_separator(text: str) -> bool:
+    return bool(LIST_SEPARATOR_PATTERN.fullmatch(text))
+
+
+def read_stance(mention: Mention) -> Stance:
+    before, after = mention.clause_before, DENIED_FAULT_PATTERN.sub("", mention.clause_after)
     if REJECTION_BEFORE_PATTERN.search(before):
         return Stance.REJECTED
-    if CHOICE_BEFORE_PATTERN.search(before) and not TENTATIVE_PATTERN.search(before):
+    is_tentative = TENTATIVE_PATTERN.search(before) or TENTATIVE_PATTERN.fullmatch(after)
+    if CHOICE_BEFORE_PATTERN.search(before) and not is_tentative:
         return Stance.CHOSEN
     if REJECTION_AFTER_PATTERN.search(after):
         return Stance.REJECTED

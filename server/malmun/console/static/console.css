@@ -99,7 +99,7 @@ form.card > * {
   margin: auto;
 }
 [popover]::backdrop {
-  background: rgb(15 30 33 / 60%);
+  background: rgb(4 10 11 / 70%);
 }
 
 .row {
@@ -169,7 +169,7 @@ blockquote,
   color: var(--strong);
   white-space: pre-wrap;
 }
-blockquote {
+figure {
   padding: 12px 16px;
   border-radius: 12px;
   background: var(--heading-tint);
@@ -190,10 +190,9 @@ summary {
   font-size: 14px;
   list-style: none;
 }
-.earlier blockquote {
-  padding: 0;
+.earlier figure {
+  padding: 4px 0 0;
   background: none;
-  color: inherit;
 }
 
 .actions {
@@ -219,6 +218,9 @@ form.actions {
   .actions {
     display: grid;
     grid-template-columns: 1fr 1fr;
+  }
+  .actions button {
+    padding-inline: 6px;
   }
   .actions > [value='dismiss'] {
     margin-right: 0;

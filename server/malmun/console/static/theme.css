@@ -46,6 +46,7 @@ body {
     system-ui,
     sans-serif;
   overflow-wrap: anywhere;
+  word-break: keep-all;
 }
 h1,
 h2,

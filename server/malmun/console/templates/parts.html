@@ -21,7 +21,12 @@
 {% endmacro %}
 
 {% macro render_note(report) %}
-{% if report.note %}<blockquote>{{ report.note }}</blockquote>{% endif %}
+{% if report.note %}
+<figure>
+  <figcaption class="overline">Reporter’s note</figcaption>
+  <blockquote>{{ report.note }}</blockquote>
+</figure>
+{% endif %}
 {% endmacro %}
 
 {% macro render_csrf_field(csrf_token) %}
