@@ -107,7 +107,10 @@ def write_test_content(directory, skills=SKILLS):
             directory / "situations" / f"{tag}.yaml",
             {"skill": tag, "goal": goal, "situations": situations},
         )
-    tags = {tag for tag, *_ in skills}
-    missions = [build_mission(f"{tag}-mission", tag) for tag in MISSION_SKILLS if tag in tags]
+    missions = [
+        build_mission(f"{tag}-mission", tag, goal=goal)
+        for tag, _, _, goal in skills
+        if tag in MISSION_SKILLS
+    ]
     write_yaml(directory / "missions" / "missions.yaml", {"missions": missions})
     return directory
