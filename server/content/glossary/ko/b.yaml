@@ -10,6 +10,7 @@
 - 바람 | noun | wind; wish | 바람이 불어요.
 - 바람직하다 | adjective | desirable
 - 바로 | adverb | right away; directly | 바로 갈게요.
+- 바로잡다 | verb | to correct
 - 바르다 | verb | to apply, to spread
 - 바비큐 | noun | barbecue
 - 바쁘다 | adjective | busy | 요즘 바빠요.
@@ -35,6 +36,7 @@
 - 반면 | noun | on the other hand
 - 반박 | noun | rebuttal
 - 반반 | noun | half and half
+- 반발 | noun | backlash
 - 반복 | noun | repetition
 - 반영 | noun | reflection
 - 반응 | noun | reaction
@@ -84,9 +86,11 @@
 - 배송 | noun | shipping
 - 배송비 | noun | delivery charge
 - 배식 | noun | serving meals
+- 배양 | noun | culturing
 - 배우 | noun | actor
 - 배우다 | verb | to learn | 한국어를 배워요.
 - 배우자 | noun | spouse
+- 배제 | noun | exclusion
 - 배추 | noun | napa cabbage
 - 배탈 | noun | upset stomach
 - 배터리 | noun | battery
@@ -124,6 +128,7 @@
 - 벽지 | noun | wallpaper
 - 변경 | noun | change
 - 변색 | noun | discolouration
+- 변수 | noun | variable
 - 변하다 | verb | to change
 - 변화 | noun | change
 - 별로 | adverb | not really | 별로 안 매워요.
@@ -141,6 +146,7 @@
 - 보다 | auxiliary | to try doing; to seem | 먹어 보세요.
 - 보다 | verb | to see, to watch; to take (a test) | 영화를 봐요.
 - 보람 | noun | sense of worth
+- 보류 | noun | putting on hold
 - 보상 | noun | compensation
 - 보완 | noun | supplementing
 - 보이다 | verb | to be seen; to show; to look | 바다가 보여요.
@@ -165,6 +171,7 @@
 - 본부장 | noun | division head
 - 본사 | noun | head office
 - 본인 | noun | the person in question
+- 본질 | noun | essence
 - 볼링 | noun | bowling
 - 볼펜 | noun | ballpoint pen
 - 봄 | noun | spring | 봄에 꽃이 펴요.
@@ -178,6 +185,7 @@
 - 부당하다 | adjective | unjust
 - 부동산 | noun | estate agent; property
 - 부드럽다 | adjective | soft
+- 부디 | adverb | please, by all means
 - 부딪치다/부딪히다 | verb | to bump into
 - 부럽다 | adjective | envious
 - 부르다 | verb | to call; to sing; to be full | 노래를 불러요.
@@ -189,6 +197,7 @@
 - 부서 | noun | department
 - 부서지다 | verb | to break
 - 부엌 | noun | kitchen | 부엌이 작아요.
+- 부작용 | noun | side effect
 - 부장 | noun | department head
 - 부정적 | noun | negative
 - 부정확하다 | adjective | inaccurate
@@ -202,6 +211,7 @@
 - 부품 | noun | component
 - 북한산 | name | Mount Bukhan
 - 분 | bound_noun | minute; person (honorific) | 십 분 걸려요.
+- 분담 | noun | sharing a burden
 - 분량 | noun | amount, length
 - 분리하다 | verb | to separate
 - 분명 | adverb | clearly
@@ -216,6 +226,7 @@
 - 불가피하다 | adjective | unavoidable
 - 불고기 | noun | bulgogi, marinated beef | 불고기를 먹었어요.
 - 불공평하다 | adjective | unfair
+- 불과하다 | adjective | no more than
 - 불국사 | name | Bulguksa Temple
 - 불규칙하다 | adjective | irregular
 - 불다 | verb | to blow | 바람이 불어요.
@@ -238,6 +249,8 @@
 - 비난 | noun | blame
 - 비다 | verb | to be empty
 - 비록 | adverb | although
+- 비롯되다 | verb | to stem from
+- 비롯하다 | verb | to include, to begin with
 - 비밀번호 | noun | password
 - 비빔밥 | noun | bibimbap, rice with vegetables | 비빔밥 하나 주세요.
 - 비상 | noun | emergency
@@ -246,8 +259,10 @@
 - 비싸다 | adjective | expensive | 너무 비싸요.
 - 비용 | noun | cost
 - 비우다 | verb | to empty
+- 비유 | noun | metaphor
 - 비율 | noun | ratio
 - 비자 | noun | visa
+- 비중 | noun | weight, share
 - 비판 | noun | criticism
 - 비하다 | verb | to compare
 - 비행기 | noun | aeroplane | 비행기를 타요.

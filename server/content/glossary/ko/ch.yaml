@@ -10,6 +10,7 @@
 - 차분하다 | adjective | calm
 - 차액 | noun | difference in amount
 - 차이 | noun | difference
+- 차질 | noun | setback
 - 착각 | noun | mistaken belief
 - 착용 | noun | wearing
 - 착하다 | adjective | good-natured | 동생이 착해요.
@@ -50,12 +51,14 @@
 - 처리 | noun | handling
 - 처음 | noun | first time, beginning | 한국은 처음이에요.
 - 처음 뵙겠습니다 | expression | how do you do | 처음 뵙겠습니다, 벤입니다.
+- 처지 | noun | situation
 - 척 | bound_noun | pretence
 - 천 | numeral | thousand
 - 천막 | noun | tent, awning
 - 천만 | numeral | ten million
 - 천장 | noun | ceiling
 - 천천히 | adverb | slowly | 천천히 드세요.
+- 철회 | noun | withdrawal
 - 첨부 | noun | attachment
 - 첨성대 | name | Cheomseongdae observatory
 - 첫 | determiner | first | 첫 수업이에요.
@@ -72,6 +75,7 @@
 - 청하다 | verb | to request
 - 체계적 | noun | systematic
 - 체력 | noun | stamina
+- 체면 | noun | face, dignity
 - 체육관 | noun | gymnasium
 - 체크인 | noun | check-in
 - 체험 | noun | hands-on experience
@@ -99,7 +103,9 @@
 - 추가 | noun | addition
 - 추다 | verb | to dance | 춤을 춰요.
 - 추석 | name | Chuseok, the harvest holiday
+- 추세 | noun | trend
 - 추억 | noun | memory
+- 추진 | noun | pushing ahead
 - 추천 | noun | recommendation
 - 추천하다 | verb | to recommend | 메뉴를 추천해 주세요.
 - 추측 | noun | guess

@@ -3,9 +3,11 @@
 - 다녀가다 | verb | to stop by
 - 다녀오다 | verb | to go and come back | 부산에 다녀왔어요.
 - 다니다 | verb | to attend, to go regularly | 회사에 다녀요.
+- 다듬다 | verb | to refine
 - 다루다 | verb | to handle
 - 다르다 | adjective | different | 색이 달라요.
 - 다른 | determiner | other, different | 다른 색 있어요?
+- 다름없이 | adverb | as ever
 - 다리 | noun | leg; bridge | 다리가 아파요.
 - 다만 | conjunction | only, however
 - 다섯 | numeral | five
@@ -24,10 +26,12 @@
 - 단골 | noun | regular customer
 - 단기 | noun | short term
 - 단백질 | noun | protein
+- 단서 | noun | proviso; clue
 - 단속 | noun | crackdown
 - 단순하다 | adjective | simple
 - 단어 | noun | word | 단어를 외워요.
 - 단점 | noun | weak point
+- 단정 | noun | firm conclusion
 - 단종 | noun | discontinuation
 - 단짝 | noun | best friend
 - 단체 | noun | group
@@ -69,6 +73,7 @@
 - 당황 | noun | being flustered
 - 닿다 | verb | to reach
 - 대 | bound_noun | counter for machines; age group
+- 대가 | noun | price, cost
 - 대개 | adverb | usually
 - 대구 | name | Daegu
 - 대기 | noun | waiting
@@ -123,7 +128,9 @@
 - 도 | bound_noun | degree
 - 도구 | noun | tool
 - 도로 | noun | road
+- 도리어 | adverb | on the contrary
 - 도매 | noun | wholesale
+- 도매상 | noun | wholesaler
 - 도서관 | noun | library | 도서관에서 공부해요.
 - 도시 | noun | city | 큰 도시예요.
 - 도시락 | noun | packed lunch
@@ -138,6 +145,7 @@
 - 도착하다 | verb | to arrive | 방금 도착했어요.
 - 독서 | noun | reading
 - 독일 | name | Germany
+- 독점 | noun | monopoly
 - 돈 | noun | money | 돈이 없어요.
 - 돈가스 | noun | pork cutlet
 - 돌다 | verb | to turn | 오른쪽으로 도세요.
@@ -152,6 +160,7 @@
 - 돕다 | verb | to help | 친구를 도와요.
 - 동 | noun | building number; neighbourhood
 - 동갑 | noun | same age
+- 동결 | noun | freeze
 - 동기 | noun | peer of the same intake; motive
 - 동네 | noun | neighbourhood | 우리 동네는 조용해요.
 - 동대문 | name | Dongdaemun (in Seoul)
@@ -167,6 +176,7 @@
 - 돼지고기 | noun | pork
 - 되다 | verb | to become; to work; to be allowed | 의사가 되고 싶어요.
 - 되도록 | adverb | as far as possible
+- 되짚다 | verb | to retrace
 - 두 | determiner | two (before a counter) | 두 명이에요.
 - 두껍다 | adjective | thick
 - 두다 | auxiliary | to do in advance
@@ -179,9 +189,11 @@
 - 둘째 | numeral | second
 - 뒤 | noun | back; after | 건물 뒤에 있어요.
 - 뒤지다 | verb | to search through; to fall behind
+- 뒤집다 | verb | to overturn
 - 뒤쪽 | noun | the back
 - 뒤처지다 | verb | to fall behind
 - 뒷문 | noun | back door
+- 뒷받침하다 | verb | to support
 - 뒷자리 | noun | back seat
 - 드디어 | adverb | at last | 드디어 끝났어요.
 - 드라마 | noun | TV drama
@@ -229,6 +241,7 @@
 - 때 | noun | time, when | 어릴 때 살았어요.
 - 때문 | bound_noun | because of | 비 때문에 늦었어요.
 - 떠나다 | verb | to leave | 내일 떠나요.
+- 떠안다 | verb | to take on
 - 떠오르다 | verb | to come to mind
 - 떠올리다 | verb | to recall
 - 떡 | noun | rice cake

@@ -9,12 +9,14 @@
 - 가능하다 | adjective | possible | 예약 가능해요?
 - 가다 | verb | to go | 학교에 가요.
 - 가라앉다 | verb | to sink, to subside
+- 가령 | adverb | supposing
 - 가로수 | noun | street tree
 - 가르치다 | verb | to teach | 영어를 가르쳐요.
 - 가리다 | verb | to cover; to be picky
 - 가만히 | adverb | still, quietly
 - 가방 | noun | bag | 가방이 무거워요.
 - 가볍다 | adjective | light | 노트북이 가벼워요.
+- 가설 | noun | hypothesis
 - 가수 | noun | singer
 - 가운데 | noun | middle
 - 가을 | noun | autumn | 가을을 좋아해요.
@@ -54,7 +56,10 @@
 - 감사하다 | verb | to be thankful | 정말 감사해요.
 - 감사합니다 | expression | thank you | 도와주셔서 감사합니다.
 - 감소 | noun | decrease
+- 감수 | noun | putting up with
+- 감안 | noun | taking into account
 - 감정 | noun | emotion
+- 감히 | adverb | daringly
 - 갑자기 | adverb | suddenly | 갑자기 비가 왔어요.
 - 갑작스럽다 | adjective | sudden
 - 값 | noun | price
@@ -65,6 +70,7 @@
 - 강사 | noun | instructor
 - 강아지 | noun | puppy, dog | 강아지가 귀여워요.
 - 강연 | noun | talk, lecture
+- 강연자 | noun | speaker
 - 강의 | noun | lecture
 - 강의실 | noun | lecture room
 - 강점 | noun | strength
@@ -83,10 +89,12 @@
 - 개선책 | noun | remedy
 - 개월 | bound_noun | months | 육 개월 배웠어요.
 - 개인 | noun | individual
+- 개입 | noun | intervention
 - 개편 | noun | reorganisation
 - 객실 | noun | guest room
 - 거기 | pronoun | there | 거기 날씨 어때요?
 - 거꾸로 | adverb | in reverse
+- 거두다 | verb | to reap; to withdraw
 - 거래 | noun | deal, trade
 - 거래처 | noun | business client
 - 거리 | noun | street; distance
@@ -128,6 +136,7 @@
 - 겨울 | noun | winter | 겨울에 눈이 와요.
 - 겨울옷 | noun | winter clothes
 - 격식 | noun | formality
+- 격차 | noun | gap
 - 겪다 | verb | to experience
 - 견디다 | verb | to endure
 - 견적 | noun | estimate
@@ -135,6 +144,7 @@
 - 견해 | noun | view
 - 결과 | noun | result
 - 결국 | noun | in the end
+- 결례 | noun | discourtesy
 - 결론 | noun | conclusion
 - 결석 | noun | absence
 - 결석하다 | verb | to be absent
@@ -143,6 +153,7 @@
 - 결정하다 | verb | to decide | 아직 결정 못 했어요.
 - 결제 | noun | payment
 - 결코 | adverb | never
+- 결함 | noun | defect
 - 결항 | noun | cancelled flight or sailing
 - 결혼 | noun | marriage
 - 결혼식 | noun | wedding
@@ -202,6 +213,7 @@
 - 고장나다 | verb | to break down
 - 고장이 나다/고장 나다 | expression | to break down | 차가 고장이 났어요.
 - 고정급 | noun | fixed pay
+- 고충 | noun | grievance
 - 고치다 | verb | to fix | 컴퓨터를 고쳤어요.
 - 고프다 | adjective | hungry | 배가 고파요.
 - 고향 | noun | hometown | 고향이 어디예요?
@@ -220,6 +232,7 @@
 - 공급 | noun | supply
 - 공기 | noun | air
 - 공동 | noun | joint
+- 공로 | noun | contribution
 - 공모전 | noun | open contest
 - 공방 | noun | craft workshop
 - 공백 | noun | gap
@@ -229,5 +242,3 @@
 - 공사 | noun | construction
 - 공사장 | noun | construction site
 - 공손하다 | adjective | polite
-- 공식 | noun | official; formula
-- 공연 | noun | performance

@@ -1,6 +1,9 @@
+- 공식 | noun | official; formula
+- 공연 | noun | performance
 - 공원 | noun | park | 공원에서 걸어요.
 - 공유 | noun | sharing
 - 공장 | noun | factory
+- 공정성 | noun | fairness
 - 공정하다 | adjective | fair
 - 공지 | noun | announcement
 - 공책 | noun | notebook | 공책에 써요.
@@ -10,6 +13,8 @@
 - 과 | noun | department; lesson
 - 과거 | noun | past
 - 과목 | noun | subject
+- 과분하다 | adjective | more than deserved
+- 과언 | noun | exaggeration
 - 과연 | adverb | indeed; really?
 - 과일 | noun | fruit | 과일이 싸요.
 - 과자 | noun | snacks
@@ -18,6 +23,7 @@
 - 과제 | noun | assignment
 - 과하다 | adjective | excessive
 - 과학 | noun | science
+- 관건 | noun | the key
 - 관계 | noun | relationship
 - 관광 | noun | sightseeing
 - 관광객 | noun | tourist
@@ -72,6 +78,7 @@
 - 궁금하다 | adjective | curious | 결과가 궁금해요.
 - 궁금해하다 | verb | to be curious
 - 권 | bound_noun | counter for books | 책 한 권 샀어요.
+- 권리 | noun | right
 - 권하다 | verb | to recommend
 - 권한 | noun | authority
 - 귀 | noun | ear | 귀가 아파요.
@@ -79,6 +86,7 @@
 - 귀찮다 | adjective | bothersome
 - 규모 | noun | scale
 - 규정 | noun | regulation
+- 규제 | noun | regulation
 - 규칙 | noun | rule | 규칙을 지켜요.
 - 균형 | noun | balance
 - 귤 | noun | mandarin orange
@@ -154,11 +162,13 @@
 - 기름값 | noun | fuel price
 - 기말 | noun | end of term
 - 기말시험 | noun | final exam
+- 기밀 | noun | secret
 - 기본 | noun | basics
 - 기분 | noun | mood | 기분이 좋아요.
 - 기쁘다 | adjective | glad | 정말 기뻐요.
 - 기사 | noun | driver; technician; article | 기사님, 여기 세워 주세요.
 - 기숙사 | noun | dormitory | 기숙사에 살아요.
+- 기숙사비 | noun | dormitory fee
 - 기술 | noun | technology, skill
 - 기억 | noun | memory
 - 기억나다 | verb | to come to mind
@@ -167,6 +177,7 @@
 - 기업 | noun | company
 - 기여 | noun | contribution
 - 기온 | noun | air temperature
+- 기울이다 | verb | to devote; to tilt
 - 기자 | noun | reporter
 - 기존 | noun | existing
 - 기준 | noun | standard

@@ -87,6 +87,7 @@
 - 허무하다 | adjective | futile
 - 헌 | determiner | old, worn
 - 헤매다 | verb | to wander
+- 헤아리다 | verb | to understand (feelings); to count
 - 헤어지다 | verb | to part
 - 헬스장 | noun | gym
 - 헷갈리다 | verb | to be confused
@@ -103,6 +104,7 @@
 - 형 | noun | older brother (of a man) | 형이 있어요.
 - 형식 | noun | form
 - 형편 | noun | circumstances
+- 형평성 | noun | equity
 - 혜택 | noun | benefit
 - 호 | bound_noun | number (of a room)
 - 호떡 | noun | hotteok, a sweet pancake
@@ -110,6 +112,7 @@
 - 호선 | bound_noun | subway line
 - 호스 | noun | hose
 - 호스텔 | noun | hostel
+- 호의 | noun | goodwill
 - 호주 | name | Australia
 - 호텔 | noun | hotel | 호텔을 예약해요.
 - 혹시 | adverb | by any chance | 혹시 펜 있어요?
@@ -131,10 +134,12 @@
 - 화장품 | noun | cosmetics
 - 확대 | noun | expansion
 - 확보 | noun | securing
+- 확신 | noun | conviction
 - 확실하다 | adjective | certain
 - 확실히 | adverb | certainly
 - 확인 | noun | confirmation
 - 확인하다 | verb | to check | 메일을 확인하세요.
+- 확정 | noun | finalising
 - 환경 | noun | environment
 - 환급 | noun | refund (of tax)
 - 환기 | noun | ventilation
@@ -180,9 +185,11 @@
 - 휴직 | noun | leave of absence
 - 휴학 | noun | leave from school
 - 흐르다 | verb | to flow
+- 흐름 | noun | flow
 - 흐리다 | adjective | cloudy | 날이 흐려요.
 - 흔들리다 | verb | to shake
 - 흔하다 | adjective | common
+- 흔히 | adverb | commonly
 - 흘리다 | verb | to spill
 - 흠집 | noun | scratch
 - 흥미롭다 | adjective | interesting

@@ -22,11 +22,13 @@
 - 자연스럽다 | adjective | natural
 - 자유 | noun | freedom
 - 자유롭다 | adjective | free
+- 자율 | noun | autonomy
 - 자재 | noun | materials
 - 자전거 | noun | bicycle | 자전거를 타요.
 - 자존심 | noun | pride
 - 자주 | adverb | often | 자주 와요.
 - 자체 | noun | itself
+- 자칫 | adverb | at the slightest slip
 - 작가 | noun | writer
 - 작년 | noun | last year | 작년에 왔어요.
 - 작다 | adjective | small | 신발이 작아요.
@@ -48,6 +50,7 @@
 - 잠시 | adverb | for a moment | 잠시 기다리세요.
 - 잠시만요/잠깐만요 | expression | just a moment | 잠시만요, 확인할게요.
 - 잠실 | name | Jamsil (in Seoul)
+- 잠정 | noun | provisional
 - 잡다 | verb | to catch, to hold; to schedule | 택시를 잡아요.
 - 잡히다 | verb | to be caught; to be scheduled
 - 장 | bound_noun | counter for sheets and tickets | 표 두 장 주세요.
@@ -65,6 +68,7 @@
 - 장학금 | noun | scholarship
 - 잦다 | adjective | frequent
 - 잦아지다 | verb | to become frequent
+- 재검토 | noun | re-examination
 - 재고 | noun | stock; reconsideration
 - 재구매 | noun | repeat purchase
 - 재다 | verb | to measure
@@ -109,6 +113,7 @@
 - 전날 | noun | the day before
 - 전달 | noun | delivery, passing on
 - 전략 | noun | strategy
+- 전례 | noun | precedent
 - 전망 | noun | outlook; view
 - 전문 | noun | speciality
 - 전문가 | noun | expert
@@ -136,6 +141,7 @@
 - 절반 | noun | half
 - 절정 | noun | peak
 - 절차 | noun | procedure
+- 절충 | noun | compromise
 - 절충안 | noun | compromise plan
 - 젊다 | adjective | young | 사장님이 젊어요.
 - 점 | noun | point; branch
@@ -146,6 +152,7 @@
 - 점점 | adverb | gradually
 - 접다 | verb | to fold; to give up
 - 접속 | noun | connection
+- 접속자 | noun | visitor (online)
 - 접수 | noun | receipt, registration
 - 접수증 | noun | receipt slip
 - 접종 | noun | vaccination
@@ -159,6 +166,7 @@
 - 정보 | noun | information
 - 정부 | noun | government
 - 정상 | noun | summit; normal
+- 정성 | noun | devotion
 - 정원 | noun | garden; quota
 - 정작 | noun | actually
 - 정장 | noun | suit
@@ -179,4 +187,3 @@
 - 제시 | noun | presenting
 - 제안 | noun | proposal
 - 제안서 | noun | written proposal
-- 제안하다 | verb | to suggest | 새 방법을 제안했어요.

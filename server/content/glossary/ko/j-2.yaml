@@ -1,3 +1,4 @@
+- 제안하다 | verb | to suggest | 새 방법을 제안했어요.
 - 제외 | noun | exclusion
 - 제일 | adverb | most | 이게 제일 싸요.
 - 제주/제주도 | name | Jeju
@@ -23,6 +24,7 @@
 - 조직 | noun | organisation
 - 조치 | noun | measure
 - 조카 | noun | niece, nephew
+- 조항 | noun | clause
 - 존댓말 | noun | polite speech | 존댓말로 말해요.
 - 존중 | noun | respect
 - 졸다 | verb | to doze
@@ -93,6 +95,7 @@
 - 중순 | noun | middle of the month
 - 중심 | noun | centre
 - 중요하다 | adjective | important | 건강이 중요해요.
+- 중재 | noun | mediation
 - 중학교 | noun | middle school
 - 즉 | adverb | that is
 - 즉시 | adverb | immediately
@@ -116,11 +119,13 @@
 - 지능 | noun | intelligence
 - 지다 | auxiliary | to become | 날씨가 좋아졌어요.
 - 지다 | verb | to lose; to bear | 경기에서 졌어요.
+- 지당하다 | adjective | quite right
 - 지도 | noun | map; guidance | 지도를 봐요.
 - 지루하다 | adjective | boring
 - 지르다 | verb | to shout
 - 지리산 | name | Mount Jiri
 - 지방 | noun | provinces; fat
+- 지분 | noun | stake
 - 지사 | noun | branch office
 - 지시 | noun | instruction
 - 지어내다 | verb | to make up
@@ -137,6 +142,7 @@
 - 지치다 | verb | to be worn out
 - 지켜보다 | verb | to watch
 - 지키다 | verb | to keep, to protect | 약속을 지켜요.
+- 지표 | noun | indicator
 - 지하 | noun | underground
 - 지하철 | noun | subway | 지하철이 빨라요.
 - 지하철역 | noun | subway station

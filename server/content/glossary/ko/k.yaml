@@ -23,6 +23,7 @@
 - 코미디 | noun | comedy
 - 코트 | noun | coat
 - 콘서트 | noun | concert
+- 콘크리트 | noun | concrete
 - 콘텐츠 | noun | content
 - 콜라 | noun | cola
 - 쿠키 | noun | cookie

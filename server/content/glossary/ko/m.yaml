@@ -14,6 +14,7 @@
 - 마이크 | noun | microphone
 - 마지막 | noun | last | 마지막 버스예요.
 - 마찬가지 | noun | the same
+- 마치 | adverb | as if
 - 마치다 | verb | to finish | 일을 마쳤어요.
 - 마침 | adverb | just in time
 - 마케팅 | noun | marketing
@@ -23,6 +24,7 @@
 - 막 | adverb | just; wildly
 - 막내 | noun | the youngest
 - 막다 | verb | to block
+- 막대하다 | adjective | enormous
 - 막상 | adverb | when it comes to it
 - 막차 | noun | last bus or train
 - 막히다 | verb | to be blocked | 길이 막혀요.
@@ -100,6 +102,8 @@
 - 면허 | noun | licence
 - 명 | bound_noun | counter for people | 네 명이에요.
 - 명동 | name | Myeongdong (in Seoul)
+- 명분 | noun | justification
+- 명시 | noun | stating explicitly
 - 명절 | noun | traditional holiday
 - 명확하다 | adjective | clear
 - 몇 | determiner | how many; a few | 몇 시예요?
@@ -111,6 +115,7 @@
 - 모래 | noun | sand
 - 모레 | noun | the day after tomorrow | 모레 출발해요.
 - 모르다 | verb | to not know | 잘 모르겠어요.
+- 모순 | noun | contradiction
 - 모습 | noun | appearance
 - 모시다 | verb | to accompany, to serve (honorific)
 - 모양 | noun | shape
@@ -136,7 +141,9 @@
 - 못하다 | verb | to be poor at | 노래를 못해요.
 - 무겁다 | adjective | heavy | 가방이 무거워요.
 - 무게 | noun | weight
+- 무례 | noun | rudeness
 - 무료 | noun | free of charge | 입장은 무료예요.
+- 무릅쓰다 | verb | to risk
 - 무릎 | noun | knee
 - 무리 | noun | strain; too much
 - 무리하다 | adjective | unreasonable; to overdo
@@ -169,6 +176,7 @@
 - 물건 | noun | thing, goods | 물건이 많아요.
 - 물냉면 | noun | cold noodles in broth
 - 물량 | noun | volume of goods
+- 물러서다 | verb | to step back
 - 물론 | adverb | of course | 물론 가야죠.
 - 물류 | noun | logistics
 - 물어보다 | verb | to ask | 직원에게 물어보세요.
@@ -185,6 +193,7 @@
 - 미치다 | verb | to reach, to affect; to go mad
 - 미터 | bound_noun | metre
 - 미팅 | noun | meeting
+- 미흡하다 | adjective | insufficient
 - 민박 | noun | guesthouse
 - 민속촌 | noun | folk village
 - 민원 | noun | civil complaint

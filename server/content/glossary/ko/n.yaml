@@ -18,6 +18,8 @@
 - 나흘 | noun | four days
 - 낙제 | noun | failing
 - 난방비 | noun | heating bill
+- 난색 | noun | reluctance
+- 난처하다 | adjective | in an awkward spot
 - 날 | noun | day | 좋은 날이에요.
 - 날리다 | verb | to lose; to fly
 - 날씨 | noun | weather | 날씨가 좋아요.
@@ -47,12 +49,14 @@
 - 내년 | noun | next year | 내년에 결혼해요.
 - 내놓다 | verb | to put out
 - 내다 | verb | to pay; to hand in; to put out | 제가 낼게요.
+- 내다보다 | verb | to foresee
 - 내려가다 | verb | to go down | 계단으로 내려가요.
 - 내려오다 | verb | to come down
 - 내리다 | verb | to get off; to fall; to lower | 여기서 내려요.
 - 내복 | noun | thermal underwear
 - 내부 | noun | inside
 - 내뿜다 | verb | to emit
+- 내세우다 | verb | to put forward
 - 내용 | noun | content
 - 내일 | noun | tomorrow | 내일 만나요.
 - 냄새 | noun | smell | 냄새가 좋아요.
@@ -87,8 +91,10 @@
 - 녹음하다 | verb | to record
 - 녹차 | noun | green tea
 - 논란 | noun | controversy
+- 논리 | noun | logic
 - 논문 | noun | thesis, paper
 - 논의 | noun | discussion
+- 논점 | noun | point at issue
 - 놀다 | verb | to play, to hang out | 친구하고 놀아요.
 - 놀라다 | verb | to be surprised | 깜짝 놀랐어요.
 - 놀랍다 | adjective | surprising

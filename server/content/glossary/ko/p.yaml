@@ -28,6 +28,7 @@
 - 펜 | noun | pen
 - 펜션 | noun | holiday cottage
 - 편 | bound_noun | side; tendency; counter for films
+- 편견 | noun | prejudice
 - 편리하다 | adjective | convenient | 교통이 편리해요.
 - 편안하다 | adjective | comfortable
 - 편의점 | noun | convenience store | 편의점이 가까워요.
@@ -54,6 +55,7 @@
 - 폭염 | noun | heatwave
 - 폴더 | noun | folder
 - 표 | noun | ticket; table | 표를 샀어요.
+- 표본 | noun | sample
 - 표절 | noun | plagiarism
 - 표지 | noun | cover
 - 표현 | noun | expression

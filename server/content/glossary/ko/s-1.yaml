@@ -17,6 +17,8 @@
 - 사실 | noun | fact; actually
 - 사실상 | adverb | in effect
 - 사십 | numeral | forty (Sino-Korean)
+- 사안 | noun | matter
+- 사양 | noun | declining; specifications
 - 사업 | noun | business
 - 사용 | noun | use
 - 사용법 | noun | how to use
@@ -38,8 +40,10 @@
 - 사회 | noun | society
 - 사후 | noun | after the fact
 - 사흘 | noun | three days
+- 삭감 | noun | cut
 - 삭제 | noun | deletion
 - 산 | noun | mountain | 산에 가요.
+- 산악회 | noun | hiking club
 - 산책 | noun | walk
 - 산책하다 | verb | to take a walk | 공원에서 산책해요.
 - 살 | bound_noun | years of age | 스무 살이에요.
@@ -59,6 +63,7 @@
 - 삼월 | noun | March
 - 상 | noun | prize; table
 - 상가 | noun | shopping arcade
+- 상관관계 | noun | correlation
 - 상관없이 | adverb | regardless
 - 상권 | noun | commercial district
 - 상담 | noun | consultation
@@ -116,6 +121,8 @@
 - 서툴다 | adjective | unskilled
 - 석 | bound_noun | seat
 - 섞다 | verb | to mix
+- 선뜻 | adverb | readily
+- 선례 | noun | precedent
 - 선물 | noun | gift | 선물을 받았어요.
 - 선반 | noun | shelf
 - 선배 | noun | senior (at school or work) | 학교 선배예요.
@@ -125,6 +132,7 @@
 - 선택 | noun | choice
 - 선택지 | noun | option
 - 선호 | noun | preference
+- 섣부르다 | adjective | hasty
 - 설거지 | noun | washing-up
 - 설계 | noun | design
 - 설날 | name | Lunar New Year's Day
@@ -149,6 +157,7 @@
 - 성과급 | noun | performance pay
 - 성급하다 | adjective | hasty
 - 성실하다 | adjective | diligent
+- 성의 | noun | sincerity
 - 성장 | noun | growth
 - 성적 | noun | grades
 - 성함 | noun | name (honorific) | 성함이 어떻게 되세요?
@@ -188,11 +197,10 @@
 - 소장 | noun | director, chief
 - 소주 | noun | soju
 - 소중하다 | adjective | precious
+- 소지 | noun | possibility; possession
 - 소통 | noun | communication
 - 소풍 | noun | picnic
 - 소홀히 | adverb | carelessly
 - 소화기 | noun | fire extinguisher
 - 속 | noun | inside
-- 속도 | noun | speed
-- 속상하다 | adjective | upset
-- 속이다 | verb | to deceive
+- 속담 | noun | proverb

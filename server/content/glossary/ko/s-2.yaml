@@ -1,3 +1,6 @@
+- 속도 | noun | speed
+- 속상하다 | adjective | upset
+- 속이다 | verb | to deceive
 - 속초 | name | Sokcho
 - 손 | noun | hand | 손을 씻으세요.
 - 손가락 | noun | finger
@@ -38,6 +41,7 @@
 - 수영장 | noun | swimming pool
 - 수요 | noun | demand
 - 수요일 | noun | Wednesday
+- 수용 | noun | acceptance
 - 수원 | name | Suwon
 - 수익 | noun | profit
 - 수입 | noun | income; import
@@ -85,9 +89,11 @@
 - 승강장 | noun | platform
 - 승객 | noun | passenger
 - 승무원 | noun | flight attendant
+- 승부 | noun | contest, outcome
 - 승인 | noun | approval
 - 승진 | noun | promotion
 - 시 | bound_noun | o'clock | 지금 두 시예요.
+- 시각 | noun | viewpoint; time
 - 시간 | noun | time; hour | 시간이 없어요.
 - 시간을 내다 | expression | to make time | 시간을 내 주세요.
 - 시간표 | noun | timetable
@@ -172,6 +178,7 @@
 - 심사 | noun | screening, judging
 - 심심하다 | adjective | bored | 집에 있으면 심심해요.
 - 심야 | noun | late night
+- 심정 | noun | feelings
 - 심하다 | adjective | severe
 - 십 | numeral | ten (Sino-Korean)
 - 십만 | numeral | hundred thousand

@@ -1,6 +1,7 @@
 - 타다 | verb | to ride, to take; to burn | 버스를 타요.
 - 타당하다 | adjective | valid
 - 타일 | noun | tile
+- 타협 | noun | compromise
 - 탓 | noun | fault, blame
 - 태권도 | noun | taekwondo
 - 태도 | noun | attitude

@@ -1,3 +1,100 @@
+- 여부 | noun | whether or not
+- 여섯 | numeral | six
+- 여성 | noun | woman
+- 여수 | name | Yeosu
+- 여유 | noun | room, leeway
+- 여윳돈 | noun | spare money
+- 여자 | noun | woman | 여자 화장실은 저기예요.
+- 여전히 | adverb | still
+- 여지 | noun | room, margin
+- 여쭙다/여쭈다 | verb | to ask (humble)
+- 여쭤보다 | verb | to ask (humble) | 하나 여쭤볼게요.
+- 여행 | noun | trip, travel | 여행을 가요.
+- 여행사 | noun | travel agency
+- 여행자 | noun | traveller
+- 여행지 | noun | travel destination
+- 여행하다 | verb | to travel | 혼자 여행해요.
+- 역 | noun | station | 역에서 만나요.
+- 역대 | noun | all-time
+- 역량 | noun | competence
+- 역무원 | noun | station staff
+- 역사 | noun | history
+- 역시 | adverb | as expected; also
+- 역할 | noun | role
+- 연결 | noun | connection
+- 연계 | noun | linking
+- 연구 | noun | research
+- 연구실 | noun | lab, professor's office
+- 연구진 | noun | research team
+- 연금 | noun | pension
+- 연기 | noun | postponement; smoke; acting
+- 연락 | noun | contact
+- 연락처 | noun | contact details
+- 연락하다 | verb | to contact | 다시 연락할게요.
+- 연말 | noun | year end
+- 연봉 | noun | annual salary
+- 연습 | noun | practice
+- 연습하다 | verb | to practise | 발음을 연습해요.
+- 연장 | noun | extension
+- 연필 | noun | pencil
+- 연휴 | noun | long holiday
+- 열 | noun | fever, heat | 열이 나요.
+- 열 | numeral | ten
+- 열다 | verb | to open | 문을 열어요.
+- 열대야 | noun | tropical night
+- 열두 | determiner | twelve (before a counter)
+- 열람실 | noun | reading room
+- 열리다 | verb | to be opened; to be held | 축제가 열려요.
+- 열쇠 | noun | key | 열쇠가 없어요.
+- 열심히 | adverb | hard, diligently | 열심히 공부해요.
+- 열차 | noun | train
+- 열한 | determiner | eleven (before a counter)
+- 열흘 | noun | ten days
+- 염려 | noun | concern
+- 염치 | noun | sense of shame
+- 영 | numeral | zero
+- 영국 | name | the United Kingdom
+- 영상 | noun | video
+- 영수증 | noun | receipt | 영수증 주세요.
+- 영양 | noun | nutrition
+- 영어 | noun | English language | 영어를 할 수 있어요.
+- 영업 | noun | sales; business
+- 영향 | noun | influence
+- 영화 | noun | film | 영화를 봐요.
+- 영화관 | noun | cinema
+- 옆 | noun | side, next to | 은행 옆이에요.
+- 옆자리 | noun | next seat
+- 옆집 | noun | next door
+- 예 | interjection | yes (formal) | 예, 알겠습니다.
+- 예 | noun | example
+- 예를 들다 | expression | to give an example | 예를 들어 볼게요.
+- 예매하다 | verb | to book (tickets)
+- 예방 | noun | prevention
+- 예쁘다 | adjective | pretty | 꽃이 예뻐요.
+- 예산 | noun | budget
+- 예상 | noun | expectation
+- 예순 | numeral | sixty
+- 예약 | noun | reservation | 예약을 했어요.
+- 예약하다 | verb | to book, to reserve | 식당을 예약했어요.
+- 예외 | noun | exception
+- 예의 | noun | manners
+- 예전 | noun | the old days
+- 예절 | noun | etiquette
+- 예정 | noun | being scheduled | 내일 갈 예정이에요.
+- 예측 | noun | prediction
+- 옛날 | noun | the old days
+- 오 | numeral | five (Sino-Korean)
+- 오늘 | noun | today | 오늘 뭐 해요?
+- 오늘날 | noun | nowadays
+- 오다 | verb | to come; to fall (rain, snow) | 친구가 와요.
+- 오래 | adverb | for a long time | 오래 기다렸어요.
+- 오래가다 | verb | to last long
+- 오래되다 | adjective | old
+- 오래전 | noun | long ago
+- 오랜 | determiner | long-standing
+- 오랜만 | noun | after a long time
+- 오류 | noun | error
+- 오르다 | verb | to rise, to climb
 - 오른쪽 | noun | right | 오른쪽으로 가세요.
 - 오만 | numeral | fifty thousand
 - 오빠 | noun | older brother (of a woman) | 오빠는 키가 커요.
@@ -37,6 +134,7 @@
 - 외국 | noun | foreign country | 외국에 가요.
 - 외국어 | noun | foreign language
 - 외국인 | noun | foreigner
+- 외람되다 | adjective | presumptuous
 - 외롭다 | adjective | lonely | 가끔 외로워요.
 - 외부 | noun | outside
 - 외우다 | verb | to memorise | 단어를 외워요.
@@ -82,9 +180,11 @@
 - 워낙 | adverb | so very
 - 워크숍 | noun | workshop
 - 원 | bound_noun | won (currency) | 천 원이에요.
+- 원가 | noun | cost price
 - 원고 | noun | manuscript
 - 원래 | noun | originally
 - 원룸 | noun | studio flat
+- 원만하다 | adjective | amicable
 - 원인 | noun | cause
 - 원칙 | noun | principle
 - 원하다 | verb | to want | 뭘 원하세요?
@@ -96,190 +196,3 @@
 - 웬일 | noun | what matter
 - 웹툰 | noun | webtoon
 - 위 | noun | top, above | 책상 위에 있어요.
-- 위기 | noun | crisis
-- 위반 | noun | violation
-- 위생 | noun | hygiene
-- 위약금 | noun | cancellation penalty
-- 위원 | noun | committee member
-- 위원회 | noun | committee
-- 위주 | noun | main focus
-- 위치 | noun | location
-- 위하다 | verb | to be for (을 위해) | 건강을 위해 걸어요.
-- 위험 | noun | danger
-- 위험하다 | adjective | dangerous | 여기는 위험해요.
-- 윗집 | noun | upstairs neighbour
-- 유감스럽다 | adjective | regrettable
-- 유독 | adverb | particularly
-- 유람선 | noun | cruise boat
-- 유럽 | name | Europe
-- 유리하다 | adjective | advantageous
-- 유명 | noun | fame
-- 유명인 | noun | celebrity
-- 유명하다 | adjective | famous | 이 집이 유명해요.
-- 유실물 | noun | lost property
-- 유연하다 | adjective | flexible
-- 유월 | noun | June
-- 유자차 | noun | citron tea
-- 유지 | noun | maintenance
-- 유출 | noun | leak
-- 유통 | noun | distribution
-- 유학 | noun | study abroad
-- 유학생 | noun | international student
-- 육 | numeral | six (Sino-Korean)
-- 육아 | noun | child-rearing
-- 윤리적 | noun | ethical
-- 윷놀이 | noun | yut, a board game
-- 은행 | noun | bank | 은행이 어디예요?
-- 음 | interjection | hmm
-- 음료 | noun | drink
-- 음식 | noun | food | 한국 음식을 좋아해요.
-- 음악 | noun | music | 음악을 들어요.
-- 응 | interjection | yeah | 응, 좋아.
-- 응대 | noun | dealing with customers
-- 응원 | noun | cheering
-- 의견 | noun | opinion
-- 의논 | noun | discussion
-- 의도 | noun | intention
-- 의료진 | noun | medical staff
-- 의무 | noun | duty
-- 의미 | noun | meaning
-- 의사 | noun | doctor; intention | 의사를 만났어요.
-- 의심 | noun | doubt
-- 의욕 | noun | motivation
-- 의자 | noun | chair | 의자에 앉아요.
-- 의하다 | verb | to be according to
-- 이 | determiner | this | 이 책 재미있어요.
-- 이 | noun | tooth
-- 이 | numeral | two (Sino-Korean)
-- 이것/이거 | pronoun | this | 이거 얼마예요?
-- 이곳 | pronoun | this place
-- 이기다 | verb | to win | 우리 팀이 이겼어요.
-- 이끌다 | verb | to lead
-- 이내 | noun | within
-- 이달 | noun | this month
-- 이대로 | adverb | like this
-- 이동 | noun | moving
-- 이득 | noun | gain
-- 이따/이따가 | adverb | later today | 이따 봐요.
-- 이래 | noun | since
-- 이런 | determiner | this kind of | 이런 옷이 좋아요.
-- 이렇게 | adverb | like this
-- 이렇다 | adjective | like this | 이렇게 하세요.
-- 이력서 | noun | CV
-- 이루다 | verb | to achieve
-- 이르다 | adjective | early
-- 이르다 | verb | to reach
-- 이름 | noun | name | 이름이 뭐예요?
-- 이름표 | noun | name tag
-- 이메일/메일 | noun | email | 이메일을 확인해요.
-- 이미 | adverb | already | 이미 늦었어요.
-- 이미지 | noun | image
-- 이번 | noun | this time, this | 이번 주는 바빠요.
-- 이분 | pronoun | this person (honorific) | 이분은 제 선생님이에요.
-- 이불 | noun | quilt
-- 이사 | noun | moving house; director
-- 이사하다 | verb | to move house | 다음 달에 이사해요.
-- 이삿날 | noun | moving day
-- 이삿짐 | noun | belongings to be moved
-- 이상 | noun | or more; abnormality
-- 이상하다 | adjective | strange | 맛이 이상해요.
-- 이십 | numeral | twenty (Sino-Korean)
-- 이야기/얘기 | noun | story, talk | 이야기를 들었어요.
-- 이야기하다 | verb | to talk | 친구와 이야기해요.
-- 이어지다 | verb | to continue, to lead to
-- 이용 | noun | use
-- 이용자 | noun | user
-- 이용하다 | verb | to use (a service) | 지하철을 이용해요.
-- 이웃 | noun | neighbour | 이웃이 친절해요.
-- 이웃집 | noun | neighbour's house
-- 이월 | noun | February
-- 이유 | noun | reason | 이유가 뭐예요?
-- 이의 | noun | objection
-- 이익 | noun | profit
-- 이자 | noun | interest
-- 이전 | noun | before; relocation
-- 이제 | adverb | now | 이제 가요.
-- 이직 | noun | changing jobs
-- 이쪽 | pronoun | this way; this person | 이쪽으로 오세요.
-- 이천 | numeral | two thousand
-- 이탈리아 | name | Italy
-- 이틀 | noun | two days | 이틀 걸려요.
-- 이해 | noun | understanding
-- 이해하다 | verb | to understand | 이제 이해했어요.
-- 이후 | noun | after
-- 익숙하다 | adjective | familiar
-- 익히다 | verb | to master; to cook through
-- 인공 | noun | artificial
-- 인공 지능/인공지능 | noun | artificial intelligence
-- 인구 | noun | population
-- 인기 | noun | popularity
-- 인력 | noun | workforce
-- 인문학 | noun | the humanities
-- 인분 | bound_noun | serving | 이 인분 주세요.
-- 인사 | noun | greeting; personnel
-- 인사동 | name | Insadong (in Seoul)
-- 인사팀 | noun | HR team
-- 인사하다 | verb | to greet | 이웃에게 인사해요.
-- 인삼 | noun | ginseng
-- 인상 | noun | impression; increase
-- 인생 | noun | life
-- 인쇄 | noun | printing
-- 인스타그램 | name | Instagram
-- 인원 | noun | number of people
-- 인정 | noun | acknowledgement
-- 인천 | name | Incheon
-- 인천공항 | name | Incheon Airport
-- 인터넷 | noun | internet
-- 인터뷰 | noun | interview
-- 인턴 | noun | intern
-- 인테리어 | noun | interior design
-- 인플루언서 | noun | influencer
-- 인하다 | verb | to be caused by
-- 일 | bound_noun | day | 삼 일 걸려요.
-- 일 | noun | work; matter | 일이 많아요.
-- 일 | numeral | one (Sino-Korean)
-- 일곱 | numeral | seven
-- 일기 | noun | diary
-- 일단 | adverb | for now
-- 일리 | noun | a fair point
-- 일반 | noun | general
-- 일본 | name | Japan
-- 일본어 | noun | Japanese language
-- 일부 | noun | part
-- 일부러 | adverb | on purpose
-- 일상 | noun | daily life
-- 일어나다 | verb | to get up; to happen | 일곱 시에 일어나요.
-- 일요일 | noun | Sunday
-- 일월 | noun | January
-- 일자리 | noun | job
-- 일정 | noun | schedule | 일정을 바꿔요.
-- 일주일 | noun | one week | 일주일 남았어요.
-- 일찍 | adverb | early | 일찍 일어나요.
-- 일출 | noun | sunrise
-- 일하다 | verb | to work | 은행에서 일해요.
-- 일행 | noun | party, companions
-- 일흔 | numeral | seventy
-- 읽기 | noun | reading
-- 읽다 | verb | to read | 책을 읽어요.
-- 잃다 | verb | to lose
-- 잃어버리다 | verb | to lose | 지갑을 잃어버렸어요.
-- 임대료 | noun | rent
-- 임원 | noun | executive
-- 입 | noun | mouth | 입에 맞아요?
-- 입구 | noun | entrance | 입구에서 기다려요.
-- 입국 | noun | entering a country
-- 입금 | noun | deposit
-- 입다 | verb | to wear (clothes) | 코트를 입어요.
-- 입력 | noun | input
-- 입사 | noun | joining a company
-- 입소문 | noun | word of mouth
-- 입실 | noun | checking in
-- 입양 | noun | adoption
-- 입장 | noun | position; admission
-- 입주 | noun | moving in
-- 잇다 | verb | to connect
-- 있다 | adjective | to exist, to be somewhere; to have | 시간 있어요?
-- 있다 | auxiliary | to be doing; to remain | 밥을 먹고 있어요.
-- 잊다 | verb | to forget | 잊지 마세요.
-- 잊어버리다 | verb | to forget | 약속을 잊어버렸어요.
-- 잎 | noun | leaf

@@ -1,0 +1,196 @@
+- 위기 | noun | crisis
+- 위로 | noun | consolation
+- 위반 | noun | violation
+- 위생 | noun | hygiene
+- 위약금 | noun | cancellation penalty
+- 위원 | noun | committee member
+- 위원회 | noun | committee
+- 위주 | noun | main focus
+- 위치 | noun | location
+- 위하다 | verb | to be for (을 위해) | 건강을 위해 걸어요.
+- 위험 | noun | danger
+- 위험하다 | adjective | dangerous | 여기는 위험해요.
+- 윗집 | noun | upstairs neighbour
+- 유감스럽다 | adjective | regrettable
+- 유독 | adverb | particularly
+- 유람선 | noun | cruise boat
+- 유럽 | name | Europe
+- 유리하다 | adjective | advantageous
+- 유명 | noun | fame
+- 유명인 | noun | celebrity
+- 유명하다 | adjective | famous | 이 집이 유명해요.
+- 유보 | noun | reservation
+- 유실물 | noun | lost property
+- 유연하다 | adjective | flexible
+- 유예 | noun | grace period
+- 유월 | noun | June
+- 유자차 | noun | citron tea
+- 유지 | noun | maintenance
+- 유출 | noun | leak
+- 유통 | noun | distribution
+- 유학 | noun | study abroad
+- 유학생 | noun | international student
+- 육 | numeral | six (Sino-Korean)
+- 육아 | noun | child-rearing
+- 윤리 | noun | ethics
+- 윤리적 | noun | ethical
+- 윷놀이 | noun | yut, a board game
+- 은행 | noun | bank | 은행이 어디예요?
+- 음 | interjection | hmm
+- 음료 | noun | drink
+- 음식 | noun | food | 한국 음식을 좋아해요.
+- 음악 | noun | music | 음악을 들어요.
+- 응 | interjection | yeah | 응, 좋아.
+- 응대 | noun | dealing with customers
+- 응원 | noun | cheering
+- 의견 | noun | opinion
+- 의논 | noun | discussion
+- 의도 | noun | intention
+- 의료진 | noun | medical staff
+- 의무 | noun | duty
+- 의미 | noun | meaning
+- 의사 | noun | doctor; intention | 의사를 만났어요.
+- 의심 | noun | doubt
+- 의욕 | noun | motivation
+- 의자 | noun | chair | 의자에 앉아요.
+- 의하다 | verb | to be according to
+- 이 | determiner | this | 이 책 재미있어요.
+- 이 | noun | tooth
+- 이 | numeral | two (Sino-Korean)
+- 이것/이거 | pronoun | this | 이거 얼마예요?
+- 이곳 | pronoun | this place
+- 이기다 | verb | to win | 우리 팀이 이겼어요.
+- 이끌다 | verb | to lead
+- 이내 | noun | within
+- 이달 | noun | this month
+- 이대로 | adverb | like this
+- 이동 | noun | moving
+- 이득 | noun | gain
+- 이따/이따가 | adverb | later today | 이따 봐요.
+- 이래 | noun | since
+- 이런 | determiner | this kind of | 이런 옷이 좋아요.
+- 이렇게 | adverb | like this
+- 이렇다 | adjective | like this | 이렇게 하세요.
+- 이력서 | noun | CV
+- 이루다 | verb | to achieve
+- 이르다 | adjective | early
+- 이르다 | verb | to reach
+- 이를테면 | adverb | for instance
+- 이름 | noun | name | 이름이 뭐예요?
+- 이름표 | noun | name tag
+- 이메일/메일 | noun | email | 이메일을 확인해요.
+- 이미 | adverb | already | 이미 늦었어요.
+- 이미지 | noun | image
+- 이번 | noun | this time, this | 이번 주는 바빠요.
+- 이분 | pronoun | this person (honorific) | 이분은 제 선생님이에요.
+- 이불 | noun | quilt
+- 이사 | noun | moving house; director
+- 이사하다 | verb | to move house | 다음 달에 이사해요.
+- 이삿날 | noun | moving day
+- 이삿짐 | noun | belongings to be moved
+- 이상 | noun | or more; abnormality
+- 이상하다 | adjective | strange | 맛이 이상해요.
+- 이십 | numeral | twenty (Sino-Korean)
+- 이야기/얘기 | noun | story, talk | 이야기를 들었어요.
+- 이야기하다 | verb | to talk | 친구와 이야기해요.
+- 이어지다 | verb | to continue, to lead to
+- 이용 | noun | use
+- 이용자 | noun | user
+- 이용하다 | verb | to use (a service) | 지하철을 이용해요.
+- 이웃 | noun | neighbour | 이웃이 친절해요.
+- 이웃집 | noun | neighbour's house
+- 이월 | noun | February
+- 이유 | noun | reason | 이유가 뭐예요?
+- 이의 | noun | objection
+- 이익 | noun | profit
+- 이자 | noun | interest
+- 이전 | noun | before; relocation
+- 이제 | adverb | now | 이제 가요.
+- 이직 | noun | changing jobs
+- 이쪽 | pronoun | this way; this person | 이쪽으로 오세요.
+- 이천 | numeral | two thousand
+- 이탈리아 | name | Italy
+- 이틀 | noun | two days | 이틀 걸려요.
+- 이해 | noun | understanding
+- 이해하다 | verb | to understand | 이제 이해했어요.
+- 이후 | noun | after
+- 익숙하다 | adjective | familiar
+- 익히다 | verb | to master; to cook through
+- 인건비 | noun | labour costs
+- 인공 | noun | artificial
+- 인공 지능/인공지능 | noun | artificial intelligence
+- 인과 | noun | cause and effect
+- 인구 | noun | population
+- 인기 | noun | popularity
+- 인력 | noun | workforce
+- 인문학 | noun | the humanities
+- 인분 | bound_noun | serving | 이 인분 주세요.
+- 인사 | noun | greeting; personnel
+- 인사동 | name | Insadong (in Seoul)
+- 인사팀 | noun | HR team
+- 인사하다 | verb | to greet | 이웃에게 인사해요.
+- 인삼 | noun | ginseng
+- 인상 | noun | impression; increase
+- 인생 | noun | life
+- 인쇄 | noun | printing
+- 인스타그램 | name | Instagram
+- 인원 | noun | number of people
+- 인정 | noun | acknowledgement
+- 인천 | name | Incheon
+- 인천공항 | name | Incheon Airport
+- 인터넷 | noun | internet
+- 인터뷰 | noun | interview
+- 인턴 | noun | intern
+- 인테리어 | noun | interior design
+- 인플루언서 | noun | influencer
+- 인하 | noun | price cut
+- 인하다 | verb | to be caused by
+- 일 | bound_noun | day | 삼 일 걸려요.
+- 일 | noun | work; matter | 일이 많아요.
+- 일 | numeral | one (Sino-Korean)
+- 일곱 | numeral | seven
+- 일기 | noun | diary
+- 일단 | adverb | for now
+- 일리 | noun | a fair point
+- 일반 | noun | general
+- 일반화 | noun | generalisation
+- 일본 | name | Japan
+- 일본어 | noun | Japanese language
+- 일부 | noun | part
+- 일부러 | adverb | on purpose
+- 일상 | noun | daily life
+- 일어나다 | verb | to get up; to happen | 일곱 시에 일어나요.
+- 일요일 | noun | Sunday
+- 일월 | noun | January
+- 일자리 | noun | job
+- 일정 | noun | schedule | 일정을 바꿔요.
+- 일주일 | noun | one week | 일주일 남았어요.
+- 일찍 | adverb | early | 일찍 일어나요.
+- 일출 | noun | sunrise
+- 일하다 | verb | to work | 은행에서 일해요.
+- 일행 | noun | party, companions
+- 일흔 | numeral | seventy
+- 읽기 | noun | reading
+- 읽다 | verb | to read | 책을 읽어요.
+- 잃다 | verb | to lose
+- 잃어버리다 | verb | to lose | 지갑을 잃어버렸어요.
+- 임대료 | noun | rent
+- 임원 | noun | executive
+- 입 | noun | mouth | 입에 맞아요?
+- 입구 | noun | entrance | 입구에서 기다려요.
+- 입국 | noun | entering a country
+- 입금 | noun | deposit
+- 입다 | verb | to wear (clothes) | 코트를 입어요.
+- 입력 | noun | input
+- 입사 | noun | joining a company
+- 입소문 | noun | word of mouth
+- 입실 | noun | checking in
+- 입양 | noun | adoption
+- 입장 | noun | position; admission
+- 입주 | noun | moving in
+- 잇다 | verb | to connect
+- 있다 | adjective | to exist, to be somewhere; to have | 시간 있어요?
+- 있다 | auxiliary | to be doing; to remain | 밥을 먹고 있어요.
+- 잊다 | verb | to forget | 잊지 마세요.
+- 잊어버리다 | verb | to forget | 약속을 잊어버렸어요.
+- 잎 | noun | leaf
