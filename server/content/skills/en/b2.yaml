@@ -65,7 +65,7 @@ skills:
       - $contrast & $comparison
       - $contrast & i think
       - but|although|though ... but|although|though|while|however
-      - however|though|although|while|yet
+      - however
       - i like|love ... but
       - but ... so|risk|cost|lose
     error_classes: [comparative]

@@ -56,6 +56,10 @@ skills:
       - assuming
       - bear|keep in mind
       - grain|pinch of salt
+      - i would say|call|describe|put
+      - misleading|premature|overstate|overstatement|exaggeration|promising
+      - early promise|days|stage|sign
+      - most ... but|although|though
 
   - tag: en-c1-delicate-feedback
     name: { en: Say the hard thing, ko: 어려운 말 꺼내기 }
@@ -124,6 +128,8 @@ skills:
       - the truth|fact|reality is
       - but|however|yet & because|since|mean|show|why
       - i know & $contrast
+      - however|though|yet|whereas
+      - no argument|question|doubt
 
   - tag: en-c1-set-boundaries
     name: { en: Say no gracefully, ko: 품위 있게 거절하기 }
@@ -155,6 +161,13 @@ skills:
       - i need|have to ask
       - $gratitude & instead
       - but|however|though & instead
+      - that said
+      - having said that
+      - switch off
+      - unavailable
+      - outside office|business|working hours
+      - i only $verb
+      - i would ask
     error_classes: [politeness]
 
   - tag: en-c1-mediate
@@ -183,3 +196,7 @@ skills:
       - nothing personal
       - to be fair|clear
       - in fairness
+      - is|was not the question|issue|point|problem|reason
+      - he|she|they is|was|are terrified|frightened|anxious|hurt|stressed|embarrassed|proud
+      - not that
+      - only because

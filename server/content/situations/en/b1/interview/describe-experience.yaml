@@ -11,10 +11,18 @@ situations:
     opening_line: Tell me about a time you made a mistake.
     objectives:
       - label: { en: Describe the mistake, ko: 실수 설명하기 }
-        phrases: [mistake|wrong|forgot|missed|accidentally|deleted|misunderstood|incorrect]
+        phrases:
+          - made ... mistake
+          - by mistake
+          - i|we forgot|missed|accidentally|deleted|misunderstood|miscalculated|overlooked
+          - i|we once forgot|missed|deleted|lost
+          - i|we ... wrong|incorrect|incorrectly
         follow_up: What exactly went wrong?
       - label: { en: Say how you fixed it, ko: 수습 방법 말하기 }
-        phrases: [apologized|apologised|fixed|corrected|called|told|contacted|resent|redid|reported|admitted|stayed]
+        phrases:
+          - apologized|apologised|fixed|corrected|resent|redid|admitted
+          - i|we called|told|contacted|reported|stayed|informed|explained
+          - i|we immediately|quickly $past_verb
         follow_up: What did you do about it?
       - label: { en: Say what has changed, ko: 달라진 점 말하기 }
         phrases: [$lesson, double-check|checklist]
