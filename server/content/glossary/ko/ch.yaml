@@ -10,6 +10,7 @@
 - 차분하다 | adjective | calm
 - 차액 | noun | difference in amount
 - 차이 | noun | difference
+- 차장 | noun | deputy department head
 - 차질 | noun | setback
 - 착각 | noun | mistaken belief
 - 착용 | noun | wearing
@@ -47,6 +48,7 @@
 - 책임 | noun | responsibility
 - 책임자 | noun | person responsible
 - 책임지다 | verb | to take responsibility
+- 책정 | noun | setting (a price)
 - 챙기다 | verb | to pack; to take care of
 - 처리 | noun | handling
 - 처음 | noun | first time, beginning | 한국은 처음이에요.
@@ -81,6 +83,7 @@
 - 체험 | noun | hands-on experience
 - 체형 | noun | body shape
 - 초 | bound_noun | second; beginning
+- 초고 | noun | first draft
 - 초급 | noun | beginner level
 - 초기 | noun | early stage
 - 초대 | noun | invitation
@@ -105,11 +108,14 @@
 - 추석 | name | Chuseok, the harvest holiday
 - 추세 | noun | trend
 - 추억 | noun | memory
+- 추정 | noun | estimate
 - 추진 | noun | pushing ahead
 - 추천 | noun | recommendation
+- 추천서 | noun | reference letter
 - 추천하다 | verb | to recommend | 메뉴를 추천해 주세요.
 - 추측 | noun | guess
 - 축구 | noun | football | 축구를 해요.
+- 축사 | noun | congratulatory speech
 - 축제 | noun | festival
 - 축하 | noun | congratulations
 - 축하하다 | verb | to congratulate | 생일 축하해요.
@@ -128,6 +134,7 @@
 - 출연 | noun | appearing (in a show)
 - 출입 | noun | entry
 - 출장 | noun | business trip | 출장을 가요.
+- 출처 | noun | source
 - 출퇴근 | noun | commuting
 - 출판사 | noun | publisher
 - 춤 | noun | dance | 춤을 배워요.
@@ -152,7 +159,9 @@
 - 치다 | verb | to hit; to play (piano, tennis) | 피아노를 쳐요.
 - 치료 | noun | treatment
 - 치료비 | noun | treatment cost
+- 치료제 | noun | remedy
 - 치마 | noun | skirt | 치마를 샀어요.
+- 치매 | noun | dementia
 - 치수 | noun | measurements
 - 치우다 | verb | to tidy away | 책상을 치워요.
 - 치우치다 | verb | to lean to one side

@@ -30,6 +30,8 @@
 - 단속 | noun | crackdown
 - 단순하다 | adjective | simple
 - 단어 | noun | word | 단어를 외워요.
+- 단언 | noun | assertion
+- 단연 | adverb | by far
 - 단점 | noun | weak point
 - 단정 | noun | firm conclusion
 - 단종 | noun | discontinuation
@@ -48,11 +50,13 @@
 - 달리 | adverb | differently
 - 달리기 | noun | running
 - 달리다 | verb | to run; to depend on | 아침마다 달려요.
+- 달성 | noun | attainment
 - 닭갈비 | noun | spicy stir-fried chicken
 - 닭고기 | noun | chicken
 - 닮다 | verb | to resemble
 - 닳다 | verb | to wear out
 - 담그다 | verb | to soak; to make (kimchi)
+- 담기다 | verb | to be contained
 - 담다 | verb | to put in
 - 담당 | noun | being in charge
 - 담당자 | noun | person in charge
@@ -76,24 +80,29 @@
 - 대가 | noun | price, cost
 - 대개 | adverb | usually
 - 대구 | name | Daegu
+- 대금 | noun | payment
 - 대기 | noun | waiting
 - 대기업 | noun | large company
 - 대다 | verb | to touch; to park; to give (a reason)
 - 대단하다 | adjective | great
 - 대답 | noun | answer
 - 대답하다 | verb | to answer | 크게 대답하세요.
+- 대도시 | noun | big city
 - 대량 | noun | large quantity
 - 대로 | bound_noun | as, just as
 - 대리 | noun | assistant manager
 - 대문 | noun | front gate
+- 대변 | noun | speaking for
 - 대부분 | noun | most
 - 대비 | noun | preparation; contrast
 - 대사 | noun | lines; ambassador
 - 대상 | noun | target, object
+- 대세 | noun | general trend
 - 대신 | noun | instead | 커피 대신 차를 마셔요.
 - 대안 | noun | alternative
 - 대응 | noun | response
 - 대전 | name | Daejeon
+- 대조 | noun | contrast
 - 대책 | noun | countermeasure
 - 대청소 | noun | big clean-up
 - 대체 | noun | substitution
@@ -128,6 +137,7 @@
 - 도 | bound_noun | degree
 - 도구 | noun | tool
 - 도로 | noun | road
+- 도리 | noun | duty; way
 - 도리어 | adverb | on the contrary
 - 도매 | noun | wholesale
 - 도매상 | noun | wholesaler
@@ -145,7 +155,9 @@
 - 도착하다 | verb | to arrive | 방금 도착했어요.
 - 독서 | noun | reading
 - 독일 | name | Germany
+- 독자 | noun | reader
 - 독점 | noun | monopoly
+- 독창 | noun | solo
 - 돈 | noun | money | 돈이 없어요.
 - 돈가스 | noun | pork cutlet
 - 돌다 | verb | to turn | 오른쪽으로 도세요.
@@ -199,6 +211,7 @@
 - 드라마 | noun | TV drama
 - 드러나다 | verb | to be revealed
 - 드럼 | noun | drums
+- 드레스 | noun | dress
 - 드리다 | auxiliary | to do for someone (humble) | 읽어 드릴게요.
 - 드리다 | verb | to give (humble) | 선물을 드렸어요.
 - 드물다 | adjective | rare
@@ -212,6 +225,7 @@
 - 들르다 | verb | to drop by
 - 들리다 | verb | to be heard | 잘 안 들려요.
 - 들어가다 | verb | to go in | 방에 들어가요.
+- 들어서다 | verb | to enter
 - 들어오다 | verb | to come in | 들어오세요.
 - 들여놓다 | verb | to bring in
 - 들이다 | verb | to let in; to spend
@@ -232,6 +246,7 @@
 - 따라서 | conjunction | therefore
 - 따로 | adverb | separately | 따로 계산할게요.
 - 따르다 | verb | to follow; to pour
+- 따름 | bound_noun | only, merely
 - 따지다 | verb | to weigh up; to quibble
 - 딱 | adverb | exactly
 - 딸 | noun | daughter | 딸이 다섯 살이에요.

@@ -9,8 +9,10 @@
 - 가능하다 | adjective | possible | 예약 가능해요?
 - 가다 | verb | to go | 학교에 가요.
 - 가라앉다 | verb | to sink, to subside
+- 가려내다 | verb | to sort out
 - 가령 | adverb | supposing
 - 가로수 | noun | street tree
+- 가로채다 | verb | to snatch
 - 가르치다 | verb | to teach | 영어를 가르쳐요.
 - 가리다 | verb | to cover; to be picky
 - 가만히 | adverb | still, quietly
@@ -40,13 +42,18 @@
 - 간단하다 | adjective | simple | 방법은 간단해요.
 - 간단히 | adverb | briefly
 - 간담회 | noun | informal meeting
+- 간병 | noun | nursing
 - 간식 | noun | snack
 - 간신히 | adverb | barely
+- 간직하다 | verb | to cherish
+- 간판 | noun | signboard
 - 간호사 | noun | nurse | 언니는 간호사예요.
 - 갈등 | noun | conflict
 - 갈리다 | verb | to be divided
 - 갈비 | noun | ribs
 - 갈아타다 | verb | to transfer | 시청에서 갈아타세요.
+- 감 | noun | sense, feel; persimmon
+- 감각 | noun | sense
 - 감기 | noun | a cold | 감기에 걸렸어요.
 - 감기약 | noun | cold medicine
 - 감기에 걸리다 | expression | to catch a cold | 감기에 걸렸어요.
@@ -90,11 +97,15 @@
 - 개월 | bound_noun | months | 육 개월 배웠어요.
 - 개인 | noun | individual
 - 개입 | noun | intervention
+- 개정판 | noun | revised edition
 - 개편 | noun | reorganisation
 - 객실 | noun | guest room
+- 걔 | pronoun | that kid, he, she (casual)
 - 거기 | pronoun | there | 거기 날씨 어때요?
 - 거꾸로 | adverb | in reverse
 - 거두다 | verb | to reap; to withdraw
+- 거들다 | verb | to lend a hand
+- 거듭 | adverb | repeatedly
 - 거래 | noun | deal, trade
 - 거래처 | noun | business client
 - 거리 | noun | street; distance
@@ -125,6 +136,7 @@
 - 검증 | noun | verification
 - 검진 | noun | check-up
 - 검토 | noun | review
+- 겁나다 | verb | to be scared
 - 것 같다/거 같다 | expression | it seems, I think | 비가 올 것 같아요.
 - 것/거 | bound_noun | thing; the fact that | 큰 것 주세요.
 - 겉옷 | noun | outerwear
@@ -135,6 +147,7 @@
 - 겨우 | adverb | barely
 - 겨울 | noun | winter | 겨울에 눈이 와요.
 - 겨울옷 | noun | winter clothes
+- 격분 | noun | fury
 - 격식 | noun | formality
 - 격차 | noun | gap
 - 겪다 | verb | to experience
@@ -177,8 +190,11 @@
 - 경주 | name | Gyeongju
 - 경찰 | noun | police | 경찰을 불러 주세요.
 - 경찰관 | noun | police officer
+- 경첩 | noun | hinge
 - 경치 | noun | scenery
+- 경향 | noun | tendency
 - 경험 | noun | experience | 좋은 경험이었어요.
+- 곁 | noun | side
 - 계기 | noun | trigger, occasion
 - 계단 | noun | stairs | 계단으로 가요.
 - 계란 | noun | egg | 계란을 삶아요.
@@ -204,11 +220,13 @@
 - 고려 | noun | consideration
 - 고령 | noun | old age
 - 고르다 | verb | to choose | 하나 고르세요.
+- 고마움 | noun | gratitude
 - 고맙다 | adjective | thankful | 와 줘서 고마워요.
 - 고민 | noun | worry, dilemma
 - 고생 | noun | hardship
 - 고속도로 | noun | motorway
 - 고양이 | noun | cat | 고양이가 자요.
+- 고음 | noun | high note
 - 고장 | noun | breakdown
 - 고장나다 | verb | to break down
 - 고장이 나다/고장 나다 | expression | to break down | 차가 고장이 났어요.
@@ -229,16 +247,12 @@
 - 공감 | noun | empathy
 - 공개 | noun | making public
 - 공고 | noun | public notice
+- 공과금 | noun | utility bills
 - 공급 | noun | supply
 - 공기 | noun | air
 - 공동 | noun | joint
+- 공들이다 | verb | to put effort in
 - 공로 | noun | contribution
 - 공모전 | noun | open contest
 - 공방 | noun | craft workshop
 - 공백 | noun | gap
-- 공복 | noun | empty stomach
-- 공부 | noun | study | 공부가 재미있어요.
-- 공부하다 | verb | to study | 매일 공부해요.
-- 공사 | noun | construction
-- 공사장 | noun | construction site
-- 공손하다 | adjective | polite

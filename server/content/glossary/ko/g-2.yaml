@@ -1,3 +1,9 @@
+- 공복 | noun | empty stomach
+- 공부 | noun | study | 공부가 재미있어요.
+- 공부하다 | verb | to study | 매일 공부해요.
+- 공사 | noun | construction
+- 공사장 | noun | construction site
+- 공손하다 | adjective | polite
 - 공식 | noun | official; formula
 - 공연 | noun | performance
 - 공원 | noun | park | 공원에서 걸어요.
@@ -77,13 +83,17 @@
 - 굽다 | verb | to grill, to bake | 고기를 구워요.
 - 궁금하다 | adjective | curious | 결과가 궁금해요.
 - 궁금해하다 | verb | to be curious
+- 궁중 | noun | royal court
 - 권 | bound_noun | counter for books | 책 한 권 샀어요.
 - 권리 | noun | right
 - 권하다 | verb | to recommend
 - 권한 | noun | authority
 - 귀 | noun | ear | 귀가 아파요.
+- 귀마개 | noun | earplugs
+- 귀사 | noun | your company (formal)
 - 귀엽다 | adjective | cute | 강아지가 귀여워요.
 - 귀찮다 | adjective | bothersome
+- 귀하다 | adjective | precious
 - 규모 | noun | scale
 - 규정 | noun | regulation
 - 규제 | noun | regulation
@@ -150,10 +160,12 @@
 - 급여 | noun | pay
 - 급증 | noun | surge
 - 급하다 | adjective | urgent | 급한 일이 있어요.
+- 긋다 | verb | to draw (a line)
 - 긍정적 | noun | positive
 - 기간 | noun | period
 - 기계 | noun | machine
 - 기관 | noun | institution
+- 기꺼이 | adverb | gladly
 - 기능 | noun | function
 - 기다리다 | verb | to wait | 조금만 기다려요.
 - 기대 | noun | expectation
@@ -164,6 +176,7 @@
 - 기말시험 | noun | final exam
 - 기밀 | noun | secret
 - 기본 | noun | basics
+- 기본급 | noun | base pay
 - 기분 | noun | mood | 기분이 좋아요.
 - 기쁘다 | adjective | glad | 정말 기뻐요.
 - 기사 | noun | driver; technician; article | 기사님, 여기 세워 주세요.
@@ -205,6 +218,7 @@
 - 깊다 | adjective | deep
 - 깊이 | adverb | deeply
 - 까다롭다 | adjective | demanding
+- 까닭 | noun | reason
 - 까맣다 | adjective | black | 머리가 까매요.
 - 깎다 | verb | to cut; to discount
 - 깎이다 | verb | to be cut
@@ -239,5 +253,6 @@
 - 끝내 | adverb | in the end
 - 끝내다 | verb | to finish | 숙제를 끝냈어요.
 - 끼 | noun | meal (counter)
+- 끼니 | noun | meal
 - 끼다 | verb | to put on; to join
 - 끼치다 | verb | to cause (trouble)

@@ -6,16 +6,19 @@
 - 하다 | verb | to do | 지금 뭐 해요?
 - 하락 | noun | fall
 - 하루 | noun | one day | 하루 쉬어요.
+- 하룻밤 | noun | one night
 - 하마터면 | adverb | almost
 - 하숙 | noun | boarding
 - 하숙집 | noun | boarding house
 - 하얗다 | adjective | white | 눈이 하얘요.
+- 하원 | noun | pick-up from nursery
 - 하지만 | conjunction | but | 작아요. 하지만 좋아요.
 - 하회마을 | name | Hahoe Folk Village
 - 학과 | noun | department
 - 학교 | noun | school | 학교에 가요.
 - 학기 | noun | semester
 - 학년 | noun | school year
+- 학부모 | noun | pupil's parent
 - 학생 | noun | student | 저는 학생이에요.
 - 학생회 | noun | student council
 - 학습 | noun | learning
@@ -43,9 +46,11 @@
 - 한옥 | noun | traditional Korean house
 - 한의원 | noun | Korean medicine clinic
 - 한자 | noun | Chinese characters
+- 한정 | noun | limiting
 - 한쪽 | noun | one side
 - 한참 | noun | a long while
 - 한편 | adverb | meanwhile
+- 한하다 | verb | to be limited to
 - 할머니 | noun | grandmother | 할머니 댁에 가요.
 - 할아버지 | noun | grandfather | 할아버지는 건강하세요.
 - 할인 | noun | discount | 할인이 돼요?
@@ -53,6 +58,8 @@
 - 합격 | noun | passing
 - 합격하다 | verb | to pass (an exam) | 시험에 합격했어요.
 - 합의 | noun | agreement
+- 합의안 | noun | draft agreement
+- 합창단 | noun | choir
 - 합치다 | verb | to combine
 - 항공 | noun | aviation
 - 항공권 | noun | plane ticket
@@ -68,6 +75,7 @@
 - 해당 | noun | relevant, applicable
 - 해법 | noun | solution
 - 해석 | noun | interpretation
+- 해설 | noun | commentary
 - 해외 | noun | overseas
 - 해외여행 | noun | trip abroad
 - 해운대 | name | Haeundae (in Busan)
@@ -91,6 +99,7 @@
 - 헤어지다 | verb | to part
 - 헬스장 | noun | gym
 - 헷갈리다 | verb | to be confused
+- 현관 | noun | front door
 - 현금 | noun | cash | 현금으로 낼게요.
 - 현실 | noun | reality
 - 현장 | noun | site, the field
@@ -107,6 +116,7 @@
 - 형평성 | noun | equity
 - 혜택 | noun | benefit
 - 호 | bound_noun | number (of a room)
+- 호기심 | noun | curiosity
 - 호떡 | noun | hotteok, a sweet pancake
 - 호불호 | noun | likes and dislikes
 - 호선 | bound_noun | subway line
@@ -115,6 +125,7 @@
 - 호의 | noun | goodwill
 - 호주 | name | Australia
 - 호텔 | noun | hotel | 호텔을 예약해요.
+- 호황 | noun | boom
 - 혹시 | adverb | by any chance | 혹시 펜 있어요?
 - 혼나다 | verb | to be scolded
 - 혼란 | noun | confusion
@@ -163,6 +174,7 @@
 - 회의 | noun | meeting | 회의가 있어요.
 - 회의실 | noun | meeting room
 - 회장 | noun | chairperson
+- 횟수 | noun | number of times
 - 횟집 | noun | raw-fish restaurant
 - 효과 | noun | effect
 - 효율 | noun | efficiency
@@ -170,8 +182,10 @@
 - 후기 | noun | review
 - 후배 | noun | junior (at school or work) | 후배를 도와줘요.
 - 후원 | noun | sponsorship
+- 후임 | noun | successor
 - 후진 | noun | reversing
 - 후회 | noun | regret
+- 훈련 | noun | training
 - 훌륭하다 | adjective | excellent
 - 훨씬 | adverb | much more | 이게 훨씬 커요.
 - 휴가 | noun | leave, holiday | 휴가를 가요.

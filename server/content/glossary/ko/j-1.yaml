@@ -9,6 +9,7 @@
 - 자다 | verb | to sleep | 일찍 자요.
 - 자동차 | noun | car
 - 자라다 | verb | to grow
+- 자랑스럽다 | adjective | proud
 - 자료 | noun | materials, data | 자료를 보냈어요.
 - 자루 | bound_noun | counter for pens
 - 자르다 | verb | to cut | 머리를 잘랐어요.
@@ -16,6 +17,7 @@
 - 자세 | noun | posture, attitude
 - 자세하다 | adjective | detailed
 - 자세히 | adverb | in detail
+- 자식 | noun | one's child
 - 자신 | noun | oneself; confidence
 - 자신감 | noun | confidence
 - 자연 | noun | nature
@@ -52,6 +54,7 @@
 - 잠실 | name | Jamsil (in Seoul)
 - 잠정 | noun | provisional
 - 잡다 | verb | to catch, to hold; to schedule | 택시를 잡아요.
+- 잡지 | noun | magazine
 - 잡히다 | verb | to be caught; to be scheduled
 - 장 | bound_noun | counter for sheets and tickets | 표 두 장 주세요.
 - 장갑 | noun | gloves
@@ -59,6 +62,7 @@
 - 장기 | noun | long term
 - 장난감 | noun | toy
 - 장단점 | noun | pros and cons
+- 장담 | noun | assurance
 - 장마 | noun | rainy season
 - 장미 | noun | rose
 - 장비 | noun | equipment
@@ -77,6 +81,7 @@
 - 재미없다 | adjective | boring | 책이 재미없어요.
 - 재미있다/재밌다 | adjective | fun, interesting | 영화가 재미있어요.
 - 재발 | noun | recurrence
+- 재방문 | noun | return visit
 - 재산 | noun | property
 - 재즈 | noun | jazz
 - 재촉하다 | verb | to urge
@@ -90,6 +95,7 @@
 - 저기요 | expression | excuse me (to get attention) | 저기요, 물 좀 주세요.
 - 저녁 | noun | evening; dinner | 저녁에 만나요.
 - 저렴하다 | adjective | inexpensive
+- 저작권 | noun | copyright
 - 저장 | noun | storage, saving
 - 저쪽 | pronoun | that way
 - 저출산 | noun | low birth rate
@@ -104,9 +110,11 @@
 - 적용 | noun | application
 - 적응 | noun | adaptation
 - 적이 있다 | expression | to have done before | 가 본 적이 있어요.
+- 적임자 | noun | right person
 - 적절하다 | adjective | appropriate
 - 적히다 | verb | to be written
 - 전 | noun | before | 식사 전에 드세요.
+- 전골 | noun | hot pot
 - 전공 | noun | major | 전공이 뭐예요?
 - 전국 | noun | the whole country
 - 전기 | noun | electricity
@@ -155,8 +163,11 @@
 - 접속자 | noun | visitor (online)
 - 접수 | noun | receipt, registration
 - 접수증 | noun | receipt slip
+- 접시 | noun | plate
 - 접종 | noun | vaccination
+- 접촉 | noun | contact
 - 젓가락 | noun | chopsticks | 젓가락을 써요.
+- 정 | noun | affection
 - 정기 | noun | regular
 - 정도 | noun | degree; about | 한 시간 정도 걸려요.
 - 정류장 | noun | bus stop | 정류장이 어디예요?
@@ -173,6 +184,7 @@
 - 정전 | noun | power cut
 - 정중하다 | adjective | courteous
 - 정중히 | adverb | courteously
+- 정착 | noun | settling
 - 정책 | noun | policy
 - 정하다 | verb | to decide, to set | 날짜를 정해요.
 - 정확성 | noun | accuracy
@@ -183,7 +195,7 @@
 - 제대로 | adverb | properly
 - 제도 | noun | system
 - 제때 | noun | the right time
+- 제목 | noun | title
 - 제발 | adverb | please
+- 제사 | noun | ancestral rite
 - 제시 | noun | presenting
-- 제안 | noun | proposal
-- 제안서 | noun | written proposal

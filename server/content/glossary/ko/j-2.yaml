@@ -1,7 +1,12 @@
+- 제안 | noun | proposal
+- 제안서 | noun | written proposal
 - 제안하다 | verb | to suggest | 새 방법을 제안했어요.
+- 제약 | noun | constraint
 - 제외 | noun | exclusion
 - 제일 | adverb | most | 이게 제일 싸요.
+- 제작 | noun | production
 - 제주/제주도 | name | Jeju
+- 제주어 | noun | Jeju language
 - 제출 | noun | submission
 - 제출하다 | verb | to submit | 과제를 제출했어요.
 - 제품 | noun | product
@@ -9,6 +14,7 @@
 - 조 | noun | group
 - 조건 | noun | condition
 - 조교 | noun | teaching assistant
+- 조국 | noun | homeland
 - 조금 | adverb | a little | 조금 매워요.
 - 조사 | noun | survey, research
 - 조식 | noun | breakfast
@@ -97,7 +103,9 @@
 - 중요하다 | adjective | important | 건강이 중요해요.
 - 중재 | noun | mediation
 - 중학교 | noun | middle school
+- 쥐 | noun | mouse
 - 즉 | adverb | that is
+- 즉석 | noun | on the spot
 - 즉시 | adverb | immediately
 - 즐겁다 | adjective | enjoyable | 여행이 즐거웠어요.
 - 즐기다 | verb | to enjoy
@@ -108,6 +116,7 @@
 - 지각 | noun | lateness
 - 지갑 | noun | wallet | 지갑을 찾았어요.
 - 지금 | noun | now | 지금 몇 시예요?
+- 지급 | noun | paying out
 - 지긋지긋하다 | adjective | sick and tired
 - 지나가다 | verb | to pass by
 - 지나다 | verb | to pass | 일 년이 지났어요.
@@ -128,6 +137,7 @@
 - 지분 | noun | stake
 - 지사 | noun | branch office
 - 지시 | noun | instruction
+- 지식 | noun | knowledge
 - 지어내다 | verb | to make up
 - 지역 | noun | region
 - 지연 | noun | delay
@@ -153,7 +163,9 @@
 - 직장 | noun | workplace
 - 직장인 | noun | office worker
 - 직접 | adverb | in person, oneself | 직접 만들었어요.
+- 직함 | noun | job title
 - 직항 | noun | direct flight
+- 진급 | noun | promotion
 - 진로 | noun | career path
 - 진료 | noun | medical treatment
 - 진심 | noun | sincerity

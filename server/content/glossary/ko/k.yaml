@@ -1,9 +1,11 @@
 - 카드 | noun | card | 카드 돼요?
 - 카메라 | noun | camera
+- 카탈로그 | noun | catalogue
 - 카페 | noun | café | 카페에서 만나요.
 - 칼국수 | noun | knife-cut noodles
 - 캐나다 | name | Canada
 - 캔 | noun | can
+- 캠페인 | noun | campaign
 - 캠프 | noun | camp
 - 캠핑장 | noun | campsite
 - 커지다 | verb | to grow bigger
@@ -31,6 +33,7 @@
 - 크기 | noun | size
 - 크다 | adjective | big; tall | 방이 커요.
 - 크리스마스 | name | Christmas
+- 큰아버지 | noun | father's elder brother
 - 키 | noun | height | 키가 커요.
 - 키오스크 | noun | kiosk
 - 키우다 | verb | to raise, to grow | 고양이를 키워요.

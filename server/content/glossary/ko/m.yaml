@@ -31,6 +31,7 @@
 - 만 | bound_noun | after (a period); worth
 - 만 | numeral | ten thousand
 - 만나다 | verb | to meet | 친구를 만나요.
+- 만남 | noun | meeting
 - 만들다 | verb | to make | 김밥을 만들어요.
 - 만약 | noun | if
 - 만족 | noun | satisfaction
@@ -54,8 +55,10 @@
 - 망설이다 | verb | to hesitate
 - 망치다 | verb | to ruin
 - 맞다 | verb | to be right; to fit; to be hit | 네, 맞아요.
+- 맞바꾸다 | verb | to swap
 - 맞서다 | verb | to confront
 - 맞추다 | verb | to match, to adjust
+- 맞춤 | noun | custom-made
 - 맡기다 | verb | to leave with, to entrust | 짐을 맡길게요.
 - 맡다 | verb | to take charge of | 발표를 맡았어요.
 - 매년 | noun | every year
@@ -70,6 +73,7 @@
 - 매장 | noun | store
 - 매주 | adverb | every week | 매주 만나요.
 - 매출 | noun | sales revenue
+- 매트 | noun | mat
 - 매표소 | noun | ticket office
 - 맥락 | noun | context
 - 맥주 | noun | beer | 맥주 한 병 주세요.
@@ -101,10 +105,12 @@
 - 면접관 | noun | interviewer
 - 면허 | noun | licence
 - 명 | bound_noun | counter for people | 네 명이에요.
+- 명단 | noun | list of names
 - 명동 | name | Myeongdong (in Seoul)
 - 명분 | noun | justification
 - 명시 | noun | stating explicitly
 - 명절 | noun | traditional holiday
+- 명함 | noun | business card
 - 명확하다 | adjective | clear
 - 몇 | determiner | how many; a few | 몇 시예요?
 - 모국어 | noun | mother tongue
@@ -147,11 +153,13 @@
 - 무릎 | noun | knee
 - 무리 | noun | strain; too much
 - 무리하다 | adjective | unreasonable; to overdo
+- 무사고 | noun | accident-free
 - 무사히 | adverb | safely
 - 무산 | noun | falling through
 - 무상 | noun | free of charge
 - 무섭다 | adjective | scary; scared | 개가 무서워요.
 - 무슨 | determiner | what, what kind of | 무슨 일이에요?
+- 무시 | noun | disregard
 - 무심하다 | adjective | indifferent
 - 무엇 | pronoun | what | 무엇을 드릴까요?
 - 무역 | noun | trade
@@ -169,6 +177,7 @@
 - 문장 | noun | sentence
 - 문제 | noun | problem; question | 문제가 생겼어요.
 - 문제점 | noun | problem
+- 문체 | noun | writing style
 - 문학 | noun | literature
 - 문화 | noun | culture | 한국 문화를 배워요.
 - 묻다 | verb | to ask; to stain | 길을 물었어요.
@@ -180,6 +189,7 @@
 - 물론 | adverb | of course | 물론 가야죠.
 - 물류 | noun | logistics
 - 물어보다 | verb | to ask | 직원에게 물어보세요.
+- 물질 | noun | substance
 - 뭐 | pronoun | what; something | 이게 뭐예요?
 - 미국 | name | the United States
 - 미래 | noun | future
@@ -194,6 +204,7 @@
 - 미터 | bound_noun | metre
 - 미팅 | noun | meeting
 - 미흡하다 | adjective | insufficient
+- 민망하다 | adjective | embarrassed
 - 민박 | noun | guesthouse
 - 민속촌 | noun | folk village
 - 민원 | noun | civil complaint

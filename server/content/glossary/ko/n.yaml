@@ -24,6 +24,7 @@
 - 날리다 | verb | to lose; to fly
 - 날씨 | noun | weather | 날씨가 좋아요.
 - 날짜 | noun | date | 날짜를 정해요.
+- 낡다 | adjective | worn
 - 남 | noun | other people
 - 남기다 | verb | to leave behind
 - 남다 | verb | to remain | 음식이 남았어요.
@@ -59,6 +60,7 @@
 - 내세우다 | verb | to put forward
 - 내용 | noun | content
 - 내일 | noun | tomorrow | 내일 만나요.
+- 내젓다 | verb | to wave off
 - 냄새 | noun | smell | 냄새가 좋아요.
 - 냉면 | noun | cold noodles
 - 냉장고 | noun | refrigerator | 냉장고에 넣어요.
@@ -80,16 +82,20 @@
 - 네 | interjection | yes | 네, 맞아요.
 - 넷 | numeral | four
 - 년 | bound_noun | year | 일 년 살았어요.
+- 노고 | noun | hard work
+- 노동자 | noun | worker
 - 노란색 | noun | yellow
 - 노랗다 | adjective | yellow | 바나나가 노래요.
 - 노래 | noun | song | 노래를 불러요.
 - 노래방 | noun | karaoke room
 - 노력 | noun | effort
 - 노력하다 | verb | to make an effort | 더 노력할게요.
+- 노인 | noun | elderly person
 - 노트 | noun | notebook
 - 노트북 | noun | laptop | 노트북을 가져와요.
 - 녹음하다 | verb | to record
 - 녹차 | noun | green tea
+- 녹화 | noun | recording
 - 논란 | noun | controversy
 - 논리 | noun | logic
 - 논문 | noun | thesis, paper
@@ -98,6 +104,7 @@
 - 놀다 | verb | to play, to hang out | 친구하고 놀아요.
 - 놀라다 | verb | to be surprised | 깜짝 놀랐어요.
 - 놀랍다 | adjective | surprising
+- 놀리다 | verb | to tease
 - 놀이 | noun | play, game
 - 놀이터 | noun | playground
 - 농구 | noun | basketball
@@ -115,6 +122,7 @@
 - 눈 | noun | eye; snow | 눈이 와요.
 - 눈높이 | noun | eye level
 - 눈물 | noun | tears
+- 눈앞 | noun | before one's eyes
 - 눈에 띄다 | expression | to stand out | 빨간색이 눈에 띄어요.
 - 눈치 | noun | sense of others' feelings
 - 눕다 | verb | to lie down | 침대에 누워요.

@@ -39,6 +39,7 @@
 - 평 | bound_noun | pyeong, about 3.3 square metres
 - 평가 | noun | evaluation
 - 평균 | noun | average
+- 평범하다 | adjective | ordinary
 - 평생 | noun | lifetime
 - 평소 | noun | usual times
 - 평일 | noun | weekday | 평일에는 바빠요.
@@ -52,6 +53,7 @@
 - 포장 | noun | packaging; takeaway
 - 포토샵 | name | Photoshop
 - 포함 | noun | inclusion
+- 폭 | noun | width, range
 - 폭염 | noun | heatwave
 - 폴더 | noun | folder
 - 표 | noun | ticket; table | 표를 샀어요.
@@ -74,6 +76,7 @@
 - 프린터 | noun | printer
 - 피곤하다 | adjective | tired | 오늘 피곤해요.
 - 피다 | verb | to bloom
+- 피디 | noun | producer
 - 피부 | noun | skin
 - 피시방 | noun | internet café
 - 피아노 | noun | piano

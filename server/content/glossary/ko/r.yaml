@@ -7,5 +7,6 @@
 - 룸메이트 | noun | roommate
 - 리 | bound_noun | reason (in -ㄹ 리 없다)
 - 리더 | noun | leader
+- 리듬 | noun | rhythm
 - 리조트 | noun | resort
 - 링크 | noun | link

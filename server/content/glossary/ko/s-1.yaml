@@ -1,4 +1,5 @@
 - 사 | numeral | four (Sino-Korean)
+- 사건 | noun | incident
 - 사고 | noun | accident
 - 사과 | noun | apple; apology | 사과 세 개 주세요.
 - 사과하다 | verb | to apologise | 먼저 사과했어요.
@@ -34,6 +35,7 @@
 - 사전 | noun | dictionary; in advance | 사전을 찾아요.
 - 사정 | noun | circumstances
 - 사진 | noun | photo | 사진을 찍어요.
+- 사찰 | noun | temple
 - 사촌 | noun | cousin
 - 사탕 | noun | sweet, candy
 - 사항 | noun | matter, item
@@ -60,6 +62,7 @@
 - 삼만 | numeral | thirty thousand
 - 삼백 | numeral | three hundred
 - 삼십 | numeral | thirty (Sino-Korean)
+- 삼십만 | numeral | three hundred thousand
 - 삼월 | noun | March
 - 상 | noun | prize; table
 - 상가 | noun | shopping arcade
@@ -79,6 +82,7 @@
 - 상처 | noun | wound
 - 상태 | noun | condition
 - 상품 | noun | product
+- 상품권 | noun | gift voucher
 - 상하다 | verb | to go bad; to be hurt
 - 상황 | noun | situation
 - 새 | determiner | new | 새 신발을 샀어요.
@@ -109,6 +113,7 @@
 - 서류 | noun | document | 서류를 내요.
 - 서른 | numeral | thirty
 - 서리 | noun | frost
+- 서명 | noun | signature
 - 서민 | noun | ordinary people
 - 서버 | noun | server
 - 서비스 | noun | service; free extra
@@ -121,12 +126,15 @@
 - 서툴다 | adjective | unskilled
 - 석 | bound_noun | seat
 - 섞다 | verb | to mix
+- 선 | noun | line; limit
 - 선뜻 | adverb | readily
 - 선례 | noun | precedent
 - 선물 | noun | gift | 선물을 받았어요.
 - 선반 | noun | shelf
 - 선배 | noun | senior (at school or work) | 학교 선배예요.
+- 선불 | noun | prepayment
 - 선생님 | noun | teacher; sir, ma'am | 선생님, 질문 있어요.
+- 선임 | noun | senior
 - 선정 | noun | selection
 - 선크림 | noun | sunscreen
 - 선택 | noun | choice
@@ -156,6 +164,7 @@
 - 성과 | noun | achievement
 - 성과급 | noun | performance pay
 - 성급하다 | adjective | hasty
+- 성수기 | noun | high season
 - 성실하다 | adjective | diligent
 - 성의 | noun | sincerity
 - 성장 | noun | growth
@@ -167,6 +176,7 @@
 - 세계적 | noun | worldwide
 - 세금 | noun | tax
 - 세대 | noun | generation; household
+- 세미나 | noun | seminar
 - 세상 | noun | world
 - 세우다 | verb | to stop (a car); to set up
 - 세종 | name | Sejong (the king, or the city)
@@ -199,6 +209,7 @@
 - 소중하다 | adjective | precious
 - 소지 | noun | possibility; possession
 - 소통 | noun | communication
+- 소파 | noun | sofa
 - 소풍 | noun | picnic
 - 소홀히 | adverb | carelessly
 - 소화기 | noun | fire extinguisher

@@ -24,9 +24,11 @@
 - 수 있다 | expression | can, to be able to | 운전할 수 있어요.
 - 수강 | noun | taking a course
 - 수건 | noun | towel | 수건 좀 주세요.
+- 수고 | noun | effort, trouble
 - 수고하다 | verb | to work hard, to take trouble | 수고하셨습니다.
 - 수다 | noun | chatter
 - 수단 | noun | means
+- 수당 | noun | allowance
 - 수량 | noun | quantity
 - 수료 | noun | completing a course
 - 수료식 | noun | completion ceremony
@@ -35,6 +37,8 @@
 - 수면 | noun | sleep
 - 수박 | noun | watermelon
 - 수수료 | noun | fee
+- 수술 | noun | surgery
+- 수습 | noun | probation; settling
 - 수십 | determiner | dozens of
 - 수업 | noun | class, lesson | 수업이 있어요.
 - 수영 | noun | swimming | 수영을 배워요.
@@ -79,6 +83,7 @@
 - 스웨터 | noun | sweater
 - 스키 | noun | skiing
 - 스터디 | noun | study group
+- 스톡옵션 | noun | stock option
 - 스트레스 | noun | stress
 - 스트레칭 | noun | stretching
 - 스티커 | noun | sticker
@@ -88,6 +93,7 @@
 - 습관 | noun | habit
 - 승강장 | noun | platform
 - 승객 | noun | passenger
+- 승낙 | noun | consent
 - 승무원 | noun | flight attendant
 - 승부 | noun | contest, outcome
 - 승인 | noun | approval
@@ -112,7 +118,9 @@
 - 시범 | noun | trial; demonstration
 - 시선 | noun | gaze
 - 시설 | noun | facility
+- 시세 | noun | market price
 - 시스템 | noun | system
+- 시식 | noun | tasting
 - 시안 | noun | draft design
 - 시야 | noun | perspective
 - 시원하다 | adjective | cool, refreshing | 바람이 시원해요.
@@ -129,6 +137,7 @@
 - 시험 | noun | exam | 시험을 봐요.
 - 시험장 | noun | exam venue
 - 식 | bound_noun | way, style
+- 식구 | noun | family member
 - 식다 | verb | to cool down
 - 식단 | noun | diet
 - 식당 | noun | restaurant | 식당에서 먹어요.
@@ -156,11 +165,13 @@
 - 신청자 | noun | applicant
 - 신청하다 | verb | to apply for | 수업을 신청했어요.
 - 신촌 | name | Sinchon (in Seoul)
+- 신호 | noun | signal
 - 신혼부부 | noun | newlyweds
 - 싣다 | verb | to load
 - 실 | noun | loss; thread
 - 실내 | noun | indoors
 - 실력 | noun | skill
+- 실례 | noun | discourtesy
 - 실례합니다 | expression | excuse me | 실례합니다, 길 좀 물을게요.
 - 실망 | noun | disappointment
 - 실무 | noun | hands-on work
@@ -201,5 +212,6 @@
 - 쓰레기 | noun | rubbish | 쓰레기를 버려요.
 - 쓰레기봉투 | noun | rubbish bag
 - 쓰이다 | verb | to be used; to be written
+- 쓸모없다 | adjective | useless
 - 씨 | bound_noun | Mr, Ms (after a name) | 민수 씨, 안녕하세요.
 - 씻다 | verb | to wash | 손을 씻어요.

@@ -1,3 +1,4 @@
+- 타고나다 | verb | to be born with
 - 타다 | verb | to ride, to take; to burn | 버스를 타요.
 - 타당하다 | adjective | valid
 - 타일 | noun | tile
@@ -7,6 +8,7 @@
 - 태도 | noun | attitude
 - 태블릿 | noun | tablet
 - 태어나다 | verb | to be born | 부산에서 태어났어요.
+- 태우다 | verb | to give a ride; to burn
 - 태풍 | noun | typhoon
 - 택배 | noun | parcel delivery
 - 택시 | noun | taxi | 택시를 불러요.
@@ -26,12 +28,14 @@
 - 통역 | noun | interpreting
 - 통영 | name | Tongyeong
 - 통제 | noun | control, closure
+- 통째 | noun | the whole
 - 통하다 | verb | to go through; to be understood
 - 통화 | noun | phone call
 - 퇴근 | noun | leaving work
 - 퇴근하다 | verb | to leave work | 여섯 시에 퇴근해요.
 - 퇴사 | noun | leaving a company
 - 퇴직 | noun | retirement
+- 퇴직금 | noun | severance pay
 - 투어 | noun | tour
 - 투입 | noun | putting in
 - 투자 | noun | investment

@@ -119,6 +119,7 @@
 - 양해 | noun | understanding, consent
 - 얘 | pronoun | this kid; hey
 - 어 | interjection | uh; oh
+- 어감 | noun | nuance
 - 어긋나다 | verb | to go against
 - 어기다 | verb | to break (a rule)
 - 어깨 | noun | shoulder
@@ -139,6 +140,7 @@
 - 어린이 | noun | child
 - 어머 | interjection | oh my
 - 어머니 | noun | mother | 어머니는 의사예요.
+- 어머님 | noun | mother (honorific)
 - 어색하다 | adjective | awkward
 - 어서 | adverb | quickly; please | 어서 들어오세요.
 - 어서 오세요 | expression | welcome, come in | 어서 오세요, 손님.
@@ -154,6 +156,7 @@
 - 어차피 | adverb | anyway
 - 어학당 | noun | language institute
 - 어학원 | noun | language school
+- 어휘 | noun | vocabulary
 - 억 | numeral | hundred million
 - 억울하다 | adjective | feeling wronged
 - 언급 | noun | mention
@@ -194,5 +197,10 @@
 - 여든 | numeral | eighty
 - 여러 | determiner | several | 여러 번 갔어요.
 - 여러분 | pronoun | everyone, you all | 여러분, 안녕하세요.
+- 여력 | noun | spare capacity
 - 여름 | noun | summer | 여름은 더워요.
 - 여보세요 | expression | hello (on the phone) | 여보세요, 누구세요?
+- 여부 | noun | whether or not
+- 여섯 | numeral | six
+- 여성 | noun | woman
+- 여수 | name | Yeosu

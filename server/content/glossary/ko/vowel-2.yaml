@@ -1,7 +1,3 @@
-- 여부 | noun | whether or not
-- 여섯 | numeral | six
-- 여성 | noun | woman
-- 여수 | name | Yeosu
 - 여유 | noun | room, leeway
 - 여윳돈 | noun | spare money
 - 여자 | noun | woman | 여자 화장실은 저기예요.
@@ -21,6 +17,7 @@
 - 역사 | noun | history
 - 역시 | adverb | as expected; also
 - 역할 | noun | role
+- 연간 | noun | annual
 - 연결 | noun | connection
 - 연계 | noun | linking
 - 연구 | noun | research
@@ -67,9 +64,11 @@
 - 옆집 | noun | next door
 - 예 | interjection | yes (formal) | 예, 알겠습니다.
 - 예 | noun | example
+- 예고 | noun | notice
 - 예를 들다 | expression | to give an example | 예를 들어 볼게요.
 - 예매하다 | verb | to book (tickets)
 - 예방 | noun | prevention
+- 예불 | noun | Buddhist service
 - 예쁘다 | adjective | pretty | 꽃이 예뻐요.
 - 예산 | noun | budget
 - 예상 | noun | expectation
@@ -84,6 +83,7 @@
 - 예측 | noun | prediction
 - 옛날 | noun | the old days
 - 오 | numeral | five (Sino-Korean)
+- 오가다 | verb | to come and go
 - 오늘 | noun | today | 오늘 뭐 해요?
 - 오늘날 | noun | nowadays
 - 오다 | verb | to come; to fall (rain, snow) | 친구가 와요.
@@ -105,6 +105,7 @@
 - 오전 | noun | morning, a.m. | 오전에 수업이 있어요.
 - 오천 | numeral | five thousand
 - 오토바이 | noun | motorbike
+- 오픈 | noun | opening
 - 오해 | noun | misunderstanding
 - 오후 | noun | afternoon, p.m. | 오후에 갈게요.
 - 오히려 | adverb | rather
@@ -127,7 +128,9 @@
 - 와 | interjection | wow
 - 완곡하다 | adjective | indirect, euphemistic
 - 완벽하다 | adjective | perfect
+- 완성도 | noun | degree of polish
 - 완전히 | adverb | completely
+- 왕비 | noun | queen
 - 왜 | adverb | why | 왜 안 와요?
 - 왜냐하면 | conjunction | because
 - 외 | bound_noun | besides
@@ -136,6 +139,7 @@
 - 외국인 | noun | foreigner
 - 외람되다 | adjective | presumptuous
 - 외롭다 | adjective | lonely | 가끔 외로워요.
+- 외모 | noun | looks
 - 외부 | noun | outside
 - 외우다 | verb | to memorise | 단어를 외워요.
 - 왼쪽 | noun | left | 왼쪽에 있어요.
@@ -147,12 +151,15 @@
 - 요리사 | noun | cook, chef | 요리사가 되고 싶어요.
 - 요리하다 | verb | to cook | 집에서 요리해요.
 - 요약 | noun | summary
+- 요양원 | noun | nursing home
+- 요인 | noun | factor
 - 요일 | noun | day of the week | 무슨 요일이에요?
 - 요즘 | noun | these days | 요즘 어때요?
 - 요청 | noun | request
 - 욕실 | noun | bathroom
 - 욕조 | noun | bathtub
 - 용량 | noun | capacity
+- 용의 | noun | willingness
 - 우기다 | verb | to insist
 - 우려 | noun | concern
 - 우리 | pronoun | we, our | 우리 같이 가요.
@@ -161,7 +168,9 @@
 - 우선 | adverb | first of all
 - 우선순위 | noun | priority
 - 우연히 | adverb | by chance
+- 우울감 | noun | low mood
 - 우유 | noun | milk | 우유를 사요.
+- 우정 | noun | friendship
 - 우체국 | noun | post office | 우체국에 가요.
 - 운동 | noun | exercise, sport | 운동을 좋아해요.
 - 운동하다 | verb | to exercise | 매일 운동해요.
@@ -186,6 +195,7 @@
 - 원룸 | noun | studio flat
 - 원만하다 | adjective | amicable
 - 원인 | noun | cause
+- 원자재 | noun | raw materials
 - 원칙 | noun | principle
 - 원하다 | verb | to want | 뭘 원하세요?
 - 월 | bound_noun | month of the year | 몇 월이에요?
@@ -194,5 +204,3 @@
 - 월요일 | noun | Monday
 - 웬 | determiner | what kind of; some
 - 웬일 | noun | what matter
-- 웹툰 | noun | webtoon
-- 위 | noun | top, above | 책상 위에 있어요.

@@ -1,3 +1,5 @@
+- 웹툰 | noun | webtoon
+- 위 | noun | top, above | 책상 위에 있어요.
 - 위기 | noun | crisis
 - 위로 | noun | consolation
 - 위반 | noun | violation
@@ -46,6 +48,7 @@
 - 의견 | noun | opinion
 - 의논 | noun | discussion
 - 의도 | noun | intention
+- 의뢰인 | noun | client
 - 의료진 | noun | medical staff
 - 의무 | noun | duty
 - 의미 | noun | meaning
@@ -54,6 +57,7 @@
 - 의욕 | noun | motivation
 - 의자 | noun | chair | 의자에 앉아요.
 - 의하다 | verb | to be according to
+- 의향 | noun | intention
 - 이 | determiner | this | 이 책 재미있어요.
 - 이 | noun | tooth
 - 이 | numeral | two (Sino-Korean)
@@ -78,6 +82,7 @@
 - 이를테면 | adverb | for instance
 - 이름 | noun | name | 이름이 뭐예요?
 - 이름표 | noun | name tag
+- 이만큼 | noun | this much
 - 이메일/메일 | noun | email | 이메일을 확인해요.
 - 이미 | adverb | already | 이미 늦었어요.
 - 이미지 | noun | image
@@ -106,6 +111,7 @@
 - 이자 | noun | interest
 - 이전 | noun | before; relocation
 - 이제 | adverb | now | 이제 가요.
+- 이주 | noun | migration
 - 이직 | noun | changing jobs
 - 이쪽 | pronoun | this way; this person | 이쪽으로 오세요.
 - 이천 | numeral | two thousand
@@ -114,6 +120,7 @@
 - 이해 | noun | understanding
 - 이해하다 | verb | to understand | 이제 이해했어요.
 - 이후 | noun | after
+- 익다 | verb | to ripen, to be cooked
 - 익숙하다 | adjective | familiar
 - 익히다 | verb | to master; to cook through
 - 인건비 | noun | labour costs
@@ -133,6 +140,7 @@
 - 인상 | noun | impression; increase
 - 인생 | noun | life
 - 인쇄 | noun | printing
+- 인수인계 | noun | handover
 - 인스타그램 | name | Instagram
 - 인원 | noun | number of people
 - 인정 | noun | acknowledgement
@@ -174,6 +182,7 @@
 - 읽다 | verb | to read | 책을 읽어요.
 - 잃다 | verb | to lose
 - 잃어버리다 | verb | to lose | 지갑을 잃어버렸어요.
+- 임기 | noun | term of office
 - 임대료 | noun | rent
 - 임원 | noun | executive
 - 입 | noun | mouth | 입에 맞아요?
@@ -186,6 +195,7 @@
 - 입소문 | noun | word of mouth
 - 입실 | noun | checking in
 - 입양 | noun | adoption
+- 입원 | noun | hospitalisation
 - 입장 | noun | position; admission
 - 입주 | noun | moving in
 - 잇다 | verb | to connect

@@ -1,0 +1,153 @@
+- 보완 | noun | supplementing
+- 보이다 | verb | to be seen; to show; to look | 바다가 보여요.
+- 보일러 | noun | boiler
+- 보장 | noun | guarantee
+- 보증 | noun | warranty
+- 보증금 | noun | deposit
+- 보태다 | verb | to add
+- 보통 | adverb | usually; ordinary | 보통 걸어가요.
+- 보험 | noun | insurance
+- 보험료 | noun | insurance premium
+- 보호 | noun | protection
+- 보호소 | noun | shelter
+- 복 | noun | good fortune
+- 복구 | noun | restoration
+- 복사 | noun | copying
+- 복사기 | noun | photocopier
+- 복수 | noun | plural, multiple; revenge
+- 복습하다 | verb | to review
+- 복잡하다 | adjective | complicated; crowded | 길이 복잡해요.
+- 복장 | noun | dress, clothing
+- 복지 | noun | welfare
+- 볶음밥 | noun | fried rice
+- 본뜻 | noun | real meaning
+- 본부장 | noun | division head
+- 본사 | noun | head office
+- 본인 | noun | the person in question
+- 본질 | noun | essence
+- 볼링 | noun | bowling
+- 볼펜 | noun | ballpoint pen
+- 봄 | noun | spring | 봄에 꽃이 펴요.
+- 봉사 | noun | volunteering
+- 봉사자 | noun | volunteer
+- 봉투 | noun | bag, envelope | 봉투 드릴까요?
+- 뵙다/뵈다 | verb | to see someone (humble) | 내일 뵙겠습니다.
+- 부 | bound_noun | copy; part
+- 부끄럽다 | adjective | ashamed, shy
+- 부담 | noun | burden
+- 부당하다 | adjective | unjust
+- 부동산 | noun | estate agent; property
+- 부드럽다 | adjective | soft
+- 부디 | adverb | please, by all means
+- 부딪치다/부딪히다 | verb | to bump into
+- 부럽다 | adjective | envious
+- 부르다 | verb | to call; to sing; to be full | 노래를 불러요.
+- 부모 | noun | parents
+- 부모님 | noun | parents | 부모님과 살아요.
+- 부부 | noun | married couple
+- 부분 | noun | part
+- 부산 | name | Busan
+- 부서 | noun | department
+- 부서지다 | verb | to break
+- 부엌 | noun | kitchen | 부엌이 작아요.
+- 부작용 | noun | side effect
+- 부장 | noun | department head
+- 부정적 | noun | negative
+- 부정확하다 | adjective | inaccurate
+- 부족 | noun | shortage
+- 부족하다 | adjective | not enough | 잠이 부족해요.
+- 부진 | noun | poor performance
+- 부채 | noun | fan; debt
+- 부탁 | noun | favour
+- 부탁드리다 | verb | to ask a favour (humble) | 확인 부탁드려요.
+- 부탁하다 | verb | to ask a favour | 하나만 부탁할게요.
+- 부품 | noun | component
+- 북한산 | name | Mount Bukhan
+- 분 | bound_noun | minute; person (honorific) | 십 분 걸려요.
+- 분담 | noun | sharing a burden
+- 분량 | noun | amount, length
+- 분리하다 | verb | to separate
+- 분명 | adverb | clearly
+- 분명하다 | adjective | clear
+- 분명히 | adverb | clearly
+- 분석 | noun | analysis
+- 분식집 | noun | snack restaurant
+- 분야 | noun | field
+- 분위기 | noun | atmosphere
+- 불 | noun | fire; light | 불을 꺼요.
+- 불가능하다 | adjective | impossible
+- 불가피하다 | adjective | unavoidable
+- 불고기 | noun | bulgogi, marinated beef | 불고기를 먹었어요.
+- 불공평하다 | adjective | unfair
+- 불과하다 | adjective | no more than
+- 불국사 | name | Bulguksa Temple
+- 불규칙하다 | adjective | irregular
+- 불다 | verb | to blow | 바람이 불어요.
+- 불량 | noun | defect
+- 불리하다 | adjective | disadvantageous
+- 불만 | noun | complaint
+- 불안 | noun | anxiety
+- 불이익 | noun | disadvantage
+- 불쾌하다 | adjective | unpleasant
+- 불편 | noun | inconvenience
+- 불편하다 | adjective | uncomfortable, inconvenient | 의자가 불편해요.
+- 붐비다 | verb | to be crowded
+- 붓 | noun | brush
+- 붓다 | verb | to swell; to pour
+- 붙다 | verb | to stick; to pass (an exam)
+- 붙이다 | verb | to stick on | 우표를 붙여요.
+- 뷔페 | noun | buffet
+- 브랜드 | noun | brand
+- 비 | noun | rain | 비가 와요.
+- 비교 | noun | comparison
+- 비교하다 | verb | to compare | 가격을 비교해요.
+- 비난 | noun | blame
+- 비다 | verb | to be empty
+- 비록 | adverb | although
+- 비롯되다 | verb | to stem from
+- 비롯하다 | verb | to include, to begin with
+- 비밀 | noun | secret
+- 비밀번호 | noun | password
+- 비빔밥 | noun | bibimbap, rice with vegetables | 비빔밥 하나 주세요.
+- 비상 | noun | emergency
+- 비서 | noun | secretary
+- 비수기 | noun | low season
+- 비슷하다 | adjective | similar | 맛이 비슷해요.
+- 비싸다 | adjective | expensive | 너무 비싸요.
+- 비용 | noun | cost
+- 비우다 | verb | to empty
+- 비유 | noun | metaphor
+- 비율 | noun | ratio
+- 비자 | noun | visa
+- 비중 | noun | weight, share
+- 비판 | noun | criticism
+- 비하다 | verb | to compare
+- 비행기 | noun | aeroplane | 비행기를 타요.
+- 빈손 | noun | empty hands
+- 빈자리 | noun | vacancy
+- 빌라 | noun | low-rise flats
+- 빌려주다 | verb | to lend | 펜 좀 빌려주세요.
+- 빌리다 | verb | to borrow, to rent | 책을 빌렸어요.
+- 빚 | noun | debt
+- 빚다 | verb | to cause; to shape
+- 빠듯하다 | adjective | tight
+- 빠르다 | adjective | fast | 기차가 빨라요.
+- 빠져나가다 | verb | to slip out; to be debited
+- 빠지다 | verb | to fall into; to be missing; to skip
+- 빡빡하다 | adjective | tight, packed
+- 빨간색 | noun | red
+- 빨갛다 | adjective | red | 사과가 빨개요.
+- 빨다 | verb | to wash (clothes)
+- 빨래 | noun | laundry
+- 빨리 | adverb | quickly | 빨리 오세요.
+- 빵 | noun | bread | 빵을 샀어요.
+- 빵집 | noun | bakery
+- 빼다 | verb | to take out, to leave out | 양파는 빼 주세요.
+- 빼앗기다 | verb | to have taken away
+- 뺏다 | verb | to take away
+- 뻐근하다 | adjective | stiff
+- 뻔 | bound_noun | almost
+- 뽑다 | verb | to pick, to hire; to pull out
+- 뿌듯하다 | adjective | proud, fulfilled
+- 뿌리 | noun | root
+- 뿐 | bound_noun | only
