@@ -2,10 +2,11 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ActionRow, Button, OptionCard, Text } from '../../../shared/components';
+import { OptionCard, Text } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
 import { usePlacementRequest } from '../hooks/usePlacementRequest';
 import { submitChoices } from '../requests';
+import { ItemActions } from './ItemActions';
 import { ItemScreen } from './ItemScreen';
 import { ListeningPlayer } from './ListeningPlayer';
 import { Passage } from './Passage';
@@ -32,12 +33,6 @@ export function ChoiceItem({ placement, onClose }) {
     scrollRef.current?.scrollTo({ y: 0 });
   }
 
-  const unknownAction = {
-    label: t('unknown'),
-    isLoading: pendingName === 'skip',
-    onPress: () => answerQuestion('skip', null),
-  };
-
   return (
     <ItemScreen
       placement={placement}
@@ -45,15 +40,13 @@ export function ChoiceItem({ placement, onClose }) {
       error={error}
       scrollRef={scrollRef}
       footer={
-        <>
-          <Button
-            label={t('common:continue')}
-            isDisabled={selectedIndex === null || pendingName === 'skip'}
-            isLoading={pendingName === 'answer'}
-            onPress={() => answerQuestion('answer', selectedIndex)}
-          />
-          <ActionRow actions={[unknownAction]} isDisabled={pendingName === 'answer'} />
-        </>
+        <ItemActions
+          label={t('common:continue')}
+          canAnswer={selectedIndex !== null}
+          pendingName={pendingName}
+          onAnswer={() => answerQuestion('answer', selectedIndex)}
+          onSkip={() => answerQuestion('skip', null)}
+        />
       }
     >
       {skill === 'listening' ? (

@@ -1,6 +1,7 @@
 import { Redirect } from 'expo-router';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { createId, useSkipPlacementMutation } from '../../../shared/api';
 import {
@@ -52,6 +53,7 @@ export function Intro({ placement, onOpenCheck, onBack }) {
 
   return (
     <Screen
+      hasGradient
       header={<NavigationBar onBack={onBack} />}
       footer={
         <>
@@ -70,11 +72,15 @@ export function Intro({ placement, onOpenCheck, onBack }) {
         </>
       }
     >
+      {!isShortScreen && (
+        <View style={styles.mascot}>
+          <Kkachi pose="listening" size={104} />
+        </View>
+      )}
       <Header
         overline={t('overline', { language: t(`common:languages.${lang}`) })}
         title={t(result ? 'intro.retakeTitle' : 'intro.title')}
         subtitle={t('intro.subtitle', { total: itemCount })}
-        trailing={!isShortScreen && <Kkachi pose="listening" size={88} />}
       />
       <Card isPadded={false}>
         {SKILLS.map((skill, index) => (
@@ -94,3 +100,5 @@ export function Intro({ placement, onOpenCheck, onBack }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ mascot: { alignItems: 'center' } });

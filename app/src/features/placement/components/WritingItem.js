@@ -1,23 +1,24 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { AnswerComposer } from '../../../shared/audio';
+import { TextField, useIsShortScreen } from '../../../shared/components';
 import { useDraft } from '../hooks/useDraft';
 import { usePlacementRequest } from '../hooks/usePlacementRequest';
 import { skipItem, submitText } from '../requests';
 import { getSubmitLabelKey } from '../submitLabel';
+import { ItemActions } from './ItemActions';
 import { ItemScreen } from './ItemScreen';
 import { Prompt } from './Prompt';
 
+const CHARACTER_LIMIT = 1000;
+
 export function WritingItem({ placement, onClose }) {
   const { t } = useTranslation('placement');
+  const isShortScreen = useIsShortScreen();
   const request = usePlacementRequest();
   const [{ text }, changeDraft] = useDraft(placement);
-
-  const unknownAction = {
-    label: t('unknown'),
-    isLoading: request.pendingName === 'skip',
-    onPress: () => request.send('skip', skipItem(placement)),
-  };
+  const isEmpty = text.trim() === '';
+  const isTooLong = [...text].length > CHARACTER_LIMIT;
 
   return (
     <ItemScreen
@@ -25,20 +26,35 @@ export function WritingItem({ placement, onClose }) {
       onClose={onClose}
       error={request.error}
       footer={
-        <AnswerComposer
-          canType={false}
-          answer={{ mode: 'text', text, recording: null }}
-          language={placement.lang}
-          submitLabel={t(getSubmitLabelKey(request))}
-          isSubmitting={request.pendingName === 'answer'}
+        <ItemActions
+          label={t(getSubmitLabelKey(request))}
+          canAnswer={!isEmpty && !isTooLong}
+          pendingName={request.pendingName}
+          onAnswer={() => request.send('answer', submitText(placement, text))}
           // It disappears with the first character, so that one tap cannot discard an answer.
-          extraAction={text.trim() === '' && unknownAction}
-          onChange={changeDraft}
-          onSubmit={() => request.send('answer', submitText(placement, text))}
+          onSkip={isEmpty ? () => request.send('skip', skipItem(placement)) : undefined}
         />
       }
     >
       <Prompt text={placement.item.text} hint={t('writing.hint')} />
+      <TextField
+        multiline
+        // The score is for what the learner can write, so the keyboard must not correct it.
+        autoCorrect={false}
+        spellCheck={false}
+        readOnly={Boolean(request.pendingName)}
+        label={t('audio:answerLabel')}
+        placeholder={t('writing.placeholder', {
+          language: t(`common:languages.${placement.lang}`),
+        })}
+        value={text}
+        onChangeText={(value) => changeDraft({ text: value })}
+        characterLimit={CHARACTER_LIMIT}
+        error={isTooLong ? t('audio:tooLong', { limit: CHARACTER_LIMIT }) : undefined}
+        inputStyle={!isShortScreen && styles.input}
+      />
     </ItemScreen>
   );
 }
+
+const styles = StyleSheet.create({ input: { minHeight: 200, maxHeight: 200 } });
