@@ -3,6 +3,7 @@ const path = require('node:path');
 
 const { defineConfig } = require('@playwright/test');
 
+const { relayServers, relaySettings } = require('./e2e/support/relay');
 const environment = require('./e2e/support/environment');
 
 const PHONE_SIZES = { large: { width: 390, height: 844 }, small: { width: 320, height: 568 } };
@@ -13,6 +14,8 @@ const CHROMIUM_ARGUMENTS = [
   '--disable-component-update',
   '--disable-sync',
   '--disable-quic',
+  '--disable-features=WebRtcHideLocalIpsWithMdns',
+  '--allow-loopback-in-peer-connection',
   '--use-fake-device-for-media-stream',
   // Synthesised speech, which the fake microphone plays in a loop.
   `--use-file-for-fake-audio-capture=${path.join(__dirname, 'e2e/support/speech.wav')}`,
@@ -65,6 +68,7 @@ module.exports = defineConfig({
   },
   projects: selectProjects(),
   webServer: [
+    ...relayServers,
     {
       name: 'api',
       command: 'scripts/venv-exec python -m dev.e2e',
@@ -72,6 +76,7 @@ module.exports = defineConfig({
         API_HOST: '127.0.0.1',
         API_PORT: environment.apiPort,
         DATABASE_URL: environment.databaseUrl,
+        ...relaySettings,
       },
       url: `${environment.apiUrl}/health`,
       timeout: 180_000,

@@ -15,6 +15,12 @@ module.exports = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // App Store Connect reportedly rejects a binary that links WebRTC without this string.
+      NSCameraUsageDescription: englishStrings.ios.NSCameraUsageDescription,
+      // Keeps a mission call connected while the screen is locked.
+      UIBackgroundModes: ['audio'],
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -23,8 +29,15 @@ module.exports = {
       foregroundImage: './src/assets/images/adaptive-icon.png',
       backgroundColor: '#CFF1EB',
     },
+    // For calls. WebRTC's own config plugin is not used, because it also adds the camera.
+    permissions: [
+      'android.permission.ACCESS_NETWORK_STATE',
+      'android.permission.BLUETOOTH',
+      'android.permission.WAKE_LOCK',
+    ],
     // Libraries declare these, and the app uses none of them.
     blockedPermissions: [
+      'android.permission.CAMERA',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',

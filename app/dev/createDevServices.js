@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { createDeviceServices } from '../src/root/createDeviceServices';
 import { previewRecordingStore } from './previewRecordingStore';
 import { getBrowserApiUrl, getPhoneApiUrl } from './services/apiUrl';
+import { browserCallDevice } from './services/browserCallDevice';
 import { browserTokenStorage } from './services/browserTokenStorage';
 
 // Without a speech server, the dev server transcribes every recording as a sample sentence.
@@ -18,6 +19,7 @@ function createBrowserServices() {
     apiUrl: getBrowserApiUrl(),
     tokenStorage: browserTokenStorage,
     recordingStore: previewRecordingStore,
+    callDevice: browserCallDevice,
     openSystemSettings: () =>
       window.alert('Allow the microphone in this site’s settings, then return to this tab.'),
   };

@@ -8,6 +8,7 @@ import { act, renderRouter, screen } from 'expo-router/testing-library';
 import { AppProviders } from '../src/root/AppProviders';
 import { createAppStore } from '../src/root/createAppStore';
 import { httpClient } from '../src/shared/api/baseQuery';
+import { createFakeCallDevice } from './fakeCallDevice';
 
 export const ROUTES_DIRECTORY = path.join(__dirname, '../src/app');
 export const TOKEN = 'stored-token';
@@ -31,6 +32,7 @@ function createTestServices(initialToken) {
   let storedToken = initialToken;
   return {
     apiUrl: 'http://api.test',
+    callDevice: createFakeCallDevice(),
     openSystemSettings: jest.fn(),
     tokenStorage: {
       readToken: async () => storedToken,

@@ -1,3 +1,4 @@
+const { spawnSync } = require('node:child_process');
 const path = require('node:path');
 
 // Runs with different E2E_PORT values share no port, database or directory.
@@ -10,6 +11,8 @@ defaultDatabaseUrl.pathname = `/malmun_e2e_${apiPort}`;
 module.exports = {
   apiPort,
   previewPort,
+  turnPort: apiPort + 2,
+  hasCoturn: spawnSync('which', ['turnserver']).status === 0,
   apiUrl: `http://127.0.0.1:${apiPort}`,
   previewUrl: `http://127.0.0.1:${previewPort}`,
   databaseUrl: process.env.E2E_DATABASE_URL ?? defaultDatabaseUrl.href,

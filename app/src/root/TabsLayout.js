@@ -1,14 +1,17 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 
+import { useCallRecovery } from '../features/missions';
 import { FloatingTabBar } from '../shared/components';
 
 export function TabsLayout() {
   const { t } = useTranslation();
+  useCallRecovery();
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <FloatingTabBar {...props} />}>
       <Tabs.Screen name="index" options={{ title: t('home:tab'), iconName: 'home' }} />
       <Tabs.Screen name="review" options={{ title: t('review:tab'), iconName: 'albums' }} />
+      <Tabs.Screen name="missions" options={{ title: t('missions:tab'), iconName: 'people' }} />
       <Tabs.Screen name="settings" options={{ title: t('settings:tab'), iconName: 'settings' }} />
     </Tabs>
   );

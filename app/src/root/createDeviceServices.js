@@ -1,6 +1,7 @@
 import { Linking } from 'react-native';
 
 import { deviceRecordingStore } from '../shared/audio/deviceRecordingStore';
+import { nativeCallDevice } from '../shared/services/nativeCallDevice';
 import { secureTokenStorage } from '../shared/services/secureTokenStorage';
 
 export function createDeviceServices({ apiUrl }) {
@@ -8,6 +9,7 @@ export function createDeviceServices({ apiUrl }) {
     apiUrl,
     tokenStorage: secureTokenStorage,
     recordingStore: deviceRecordingStore,
+    callDevice: nativeCallDevice,
     openSystemSettings: () => Linking.openSettings(),
   };
 }

@@ -1,5 +1,10 @@
+import { missionsOutboxHandlers } from '../features/missions';
 import { practiceOutboxHandlers } from '../features/practice';
 import { reviewOutboxHandlers } from '../features/review';
 
 /** The handler of every type of outbox entry. */
-export const outboxHandlers = { ...practiceOutboxHandlers, ...reviewOutboxHandlers };
+export const outboxHandlers = {
+  ...missionsOutboxHandlers,
+  ...practiceOutboxHandlers,
+  ...reviewOutboxHandlers,
+};

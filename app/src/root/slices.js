@@ -1,4 +1,5 @@
 import { authSlice } from '../features/auth';
+import { missionsSlice } from '../features/missions';
 import { onboardingSlice } from '../features/onboarding';
 import { placementDraftSlice } from '../features/placement';
 import { practiceArrivalsSlice, practiceDraftsSlice } from '../features/practice';
@@ -11,6 +12,7 @@ import { preferencesSlice, sessionSlice } from '../shared/session';
 export const slices = [
   authSlice,
   lastDataSlice,
+  missionsSlice,
   onboardingSlice,
   outboxSlice,
   placementDraftSlice,

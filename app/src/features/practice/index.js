@@ -1,8 +1,10 @@
 export { practiceArrivalsSlice } from './arrivalsSlice';
 export { AnswerDeliveries } from './components/AnswerDeliveries';
+export { Correction } from './components/Correction';
 export { FeedbackCard } from './components/FeedbackCard';
 export { NoMistakesCard } from './components/NoMistakesCard';
 export { ObjectiveList } from './components/ObjectiveList';
+export { ResultHeader } from './components/ResultHeader';
 export { ScoreParts } from './components/ScoreParts';
 export { ScoreRing } from './components/ScoreRing';
 export { TargetText, WordPressContext } from './components/TargetText';

@@ -5,6 +5,11 @@ const sharedColors = {
   featureEnd: '#204953',
   onFeature: '#FFFFFF',
   onFeatureTint: 'rgba(15, 30, 33, 0.28)',
+  callStart: '#2B616E',
+  callEnd: '#142E34',
+  callTint: 'rgba(255, 255, 255, 0.1)',
+  callAccent: '#B5EDE4',
+  callDanger: '#B3261E',
   accent: '#FFB74D',
   scrim: 'rgba(8, 20, 23, 0.6)',
 };
@@ -63,4 +68,7 @@ export const TONES = {
   error: { foreground: 'error', background: 'errorTint' },
   surface: { foreground: 'primaryText', background: 'surface' },
   feature: { foreground: 'onFeature', background: 'onFeatureTint' },
+  call: { foreground: 'onFeature', background: 'callTint' },
+  callActive: { foreground: 'featureEnd', background: 'onFeature' },
+  callDanger: { foreground: 'onFeature', background: 'callDanger' },
 };

@@ -25,6 +25,9 @@ const TEXT_PAIRS = [
   ['strong', 'highlight'],
   ['onPrimary', 'primary'],
   ['onFeature', 'featureStart'],
+  ['onFeature', 'callStart'],
+  ['onFeature', 'callDanger'],
+  ['callAccent', 'callStart'],
 ];
 
 /** WCAG 2 relative luminance of a #RRGGBB colour. */

@@ -4,6 +4,7 @@ import { EmptyState } from '../../../shared/components';
 import { DueReviewRow } from '../../review';
 import { BrowseRow } from './BrowseRow';
 import { CanDoBadges } from './CanDoBadges';
+import { EntryTiles } from './EntryTiles';
 import { LoopGuide } from './LoopGuide';
 import { PracticeList } from './PracticeList';
 import { RecommendationCard } from './RecommendationCard';
@@ -32,6 +33,7 @@ export function HomeContent({ home }) {
         <EmptyState title={t('empty.title')} message={t('empty.message')} />
       )}
       <DueReviewRow serverCount={home.dueReviewCount} />
+      <EntryTiles />
       <PracticeList title={t('unfinished')} tone="warning" entries={listUnfinishedEntries(home)} />
       <PracticeList
         title={t('alternatives')}

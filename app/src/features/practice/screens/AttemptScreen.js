@@ -11,6 +11,7 @@ import { useLoop } from '../hooks/useLoop';
 import { getPreviousView } from '../loopMachine';
 import { AnswerStep } from '../steps/AnswerStep';
 import { LiveResultStep } from '../steps/LiveResultStep';
+import { MissionResultStep } from '../steps/MissionResultStep';
 import { RebuildResultStep } from '../steps/RebuildResultStep';
 import { ThinkStep } from '../steps/ThinkStep';
 
@@ -26,7 +27,9 @@ const COMPONENT_BY_VIEW = {
 function Loop({ initialAttempt }) {
   const loop = useLoop(initialAttempt);
   const [isExitSheetOpen, setIsExitSheetOpen] = useState(false);
-  const StepComponent = COMPONENT_BY_VIEW[loop.view];
+  const StepComponent = loop.attempt.missionSessionId
+    ? MissionResultStep
+    : COMPONENT_BY_VIEW[loop.view];
 
   function requestExit() {
     if (loop.view === 'liveResult') navigateBack();

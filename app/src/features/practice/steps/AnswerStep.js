@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AnswerComposer } from '../../../shared/audio';
 import { Card, FadeIn, Notice, Pill, Screen, Text } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
+import { MissionOffer } from '../components/MissionOffer';
 import { PromptCard } from '../components/PromptCard';
 import { RebuildHints } from '../components/RebuildHints';
 import { FailureState, PendingState } from '../components/SubmissionState';
@@ -96,6 +97,7 @@ export function AnswerStep({ header, loop, isSuspended }) {
         {step === 'say' && <PromptCard situation={attempt.situation} />}
         {step === 'rebuild' && <RebuildBrief attempt={attempt} isRecording={isRecording} />}
         {step === 'live' && <LiveBrief live={attempt.live} />}
+        {step === 'live' && <MissionOffer attempt={attempt} isDisabled={isRecording} />}
       </FadeIn>
     </Screen>
   );

@@ -1,0 +1,102 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button, Notice, Pill } from '../../../shared/components';
+import { useTimeRemaining } from '../../../shared/realtime';
+import { createStyles, useTheme } from '../../../shared/theme';
+import { getConnection } from '../call/callMachine';
+import { CallControls } from './CallControls';
+import { CallParticipants } from './CallParticipants';
+import { GoalCard, RoleCard } from './MissionBrief';
+
+function ReconnectNotice({ connection: { status, deadline } }) {
+  const { t } = useTranslation('missions');
+  const seconds = useTimeRemaining(deadline) / 1000;
+  return (
+    <Notice
+      tone="warning"
+      icon="sync"
+      title={t(`call.${status}Title`)}
+      message={t('call.reconnectMessage', { seconds })}
+    />
+  );
+}
+
+function FinishVote({ isReady, onChange }) {
+  const { t } = useTranslation('missions');
+  return (
+    <Button
+      variant={isReady ? 'tonal' : 'primary'}
+      icon={isReady ? 'hourglass-outline' : 'checkmark-done'}
+      label={t(isReady ? 'call.waitingToFinish' : 'call.finish')}
+      detail={isReady ? t('call.keepTalking') : undefined}
+      onPress={() => onChange(!isReady)}
+    />
+  );
+}
+
+export function CallView({ call, state, onReport, onLeave }) {
+  const { t } = useTranslation('missions');
+  const { colors, spacing } = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const connection = getConnection(state);
+  const isConnected = connection.status === 'connected';
+  const padding = {
+    paddingTop: insets.top + spacing.md,
+    paddingBottom: Math.max(insets.bottom, spacing.md),
+  };
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  return (
+    <LinearGradient colors={[colors.callStart, colors.callEnd]} style={styles.screen}>
+      <StatusBar style="light" />
+      <View style={[styles.column, padding]}>
+        <View aria-live="polite" style={styles.statusRow}>
+          <Pill
+            tone="call"
+            icon={isConnected ? 'cellular' : 'sync'}
+            label={t(`call.status.${connection.status}`)}
+          />
+          <Pill tone="call" icon="lock-closed" label={t('call.notRecorded')} />
+        </View>
+        <CallParticipants state={state} />
+        {connection.deadline && <ReconnectNotice connection={connection} />}
+        {isConnected && state.partner.isReadyToFinish && (
+          <Notice
+            tone="primary"
+            message={t('call.partnerReady')}
+            action={{ label: t('call.finishNow'), onPress: () => call.setReadyToFinish(true) }}
+          />
+        )}
+        <ScrollView style={styles.scroller} contentContainerStyle={styles.content}>
+          <GoalCard session={state.session} />
+          <RoleCard role={state.session.role} />
+          {state.phase === 'live' && (
+            <FinishVote isReady={state.isReadyToFinish} onChange={call.setReadyToFinish} />
+          )}
+        </ScrollView>
+        <CallControls call={call} state={state} onReport={onReport} onLeave={onLeave} />
+      </View>
+    </LinearGradient>
+  );
+}
+
+const useStyles = createStyles(({ radii, sizes, spacing }) => ({
+  screen: { flex: 1 },
+  column: {
+    flex: 1,
+    gap: spacing.md,
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.gutter,
+  },
+  statusRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  scroller: { flex: 1, borderRadius: radii.card },
+  content: { gap: spacing.md },
+}));

@@ -1,0 +1,153 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AnswerComposer } from '../../../shared/audio';
+import {
+  Button,
+  Card,
+  Checkbox,
+  Header,
+  Notice,
+  OptionCard,
+  RequestErrorNotice,
+  Screen,
+  Text,
+} from '../../../shared/components';
+import { createStyles } from '../../../shared/theme';
+import { useEvidence } from '../hooks/useEvidence';
+import { EvaluatingView } from './EvaluatingView';
+import { GoalTranslation, OptionPills } from './MissionBrief';
+
+const TIME_LIMIT_MS = 60_000;
+const CHARACTER_LIMIT = 500;
+const CLAIMS = [
+  { value: true, name: 'yes', icon: 'checkmark-done' },
+  { value: false, name: 'no', icon: 'help' },
+];
+
+function ClaimStep({ header, mission, solvedClaim, onChange, onContinue }) {
+  const { t } = useTranslation('missions');
+  const styles = useStyles();
+  const footer = (
+    <Button label={t('common:continue')} isDisabled={solvedClaim === null} onPress={onContinue} />
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      <Header overline={t('evidence.overline')} title={t('evidence.question')} />
+      <Card style={styles.goal}>
+        <Text variant="overline">{t('sharedGoal')}</Text>
+        <Text variant="label">{mission.sharedGoal}</Text>
+        <GoalTranslation mission={mission} />
+      </Card>
+      <View role="radiogroup" aria-label={t('evidence.question')} style={styles.claims}>
+        {CLAIMS.map(({ value, name, icon }) => (
+          <OptionCard
+            key={name}
+            icon={icon}
+            title={t(`evidence.claims.${name}`)}
+            isSelected={value === solvedClaim}
+            onPress={() => onChange(value)}
+          />
+        ))}
+      </View>
+    </Screen>
+  );
+}
+
+/** Asks whether the mission was solved, then takes the statement. */
+export function EvidenceForm({ header, session, isSuspended }) {
+  const { t } = useTranslation('missions');
+  const styles = useStyles();
+  const { draft, changeDraft, submit, isPending, isQueued, error } = useEvidence(session);
+  const [isClaimOpen, setIsClaimOpen] = useState(draft.solvedClaim === null);
+
+  if (isPending) return <EvaluatingView header={header} />;
+  if (isClaimOpen) {
+    return (
+      <ClaimStep
+        header={header}
+        mission={session.mission}
+        solvedClaim={draft.solvedClaim}
+        onChange={(solvedClaim) => changeDraft({ solvedClaim })}
+        onContinue={() => setIsClaimOpen(false)}
+      />
+    );
+  }
+
+  const hasRecording = draft.mode === 'voice' && draft.recording !== null;
+  const footer = (
+    <>
+      {isQueued ? (
+        <Notice
+          tone="warning"
+          message={t(error?.kind === 'offline' ? 'evidence.offline' : 'evidence.queued')}
+        />
+      ) : (
+        <RequestErrorNotice error={error} />
+      )}
+      {hasRecording && (
+        <Checkbox
+          label={t('evidence.keepAudio')}
+          isChecked={draft.keepAudio}
+          onChange={(keepAudio) => changeDraft({ keepAudio })}
+        />
+      )}
+      <AnswerComposer
+        answer={draft}
+        language="en"
+        timeLimitMs={TIME_LIMIT_MS}
+        characterLimit={CHARACTER_LIMIT}
+        submitLabel={t('evidence.submit')}
+        idleHint={t('evidence.hint')}
+        isSuspended={isSuspended}
+        extraAction={{
+          label: t('common:back'),
+          icon: 'arrow-undo-outline',
+          onPress: () => setIsClaimOpen(true),
+        }}
+        onChange={changeDraft}
+        onSubmit={submit}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      {session.evidence?.status === 'failed' && (
+        <Notice
+          tone="warning"
+          title={t('evidence.failed.title')}
+          message={t('evidence.failed.message')}
+        />
+      )}
+      <Card>
+        <Text variant="heading" role="heading">
+          {t(`evidence.prompts.${draft.solvedClaim ? 'yes' : 'no'}`)}
+        </Text>
+        <OptionPills options={session.options} tone="neutral" />
+        <View style={styles.starter}>
+          <Text variant="overline">{t('evidence.starterLabel')}</Text>
+          <Text variant="label">{t(`evidence.starters.${draft.solvedClaim ? 'yes' : 'no'}`)}</Text>
+        </View>
+      </Card>
+      {draft.mode === 'voice' && (
+        <Notice
+          icon="lock-closed"
+          message={t(draft.keepAudio ? 'evidence.audioKept' : 'evidence.audioDeleted')}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  goal: { gap: spacing.xs },
+  claims: { gap: spacing.sm },
+  starter: {
+    gap: 2,
+    padding: spacing.md,
+    backgroundColor: colors.primaryTint,
+    borderRadius: radii.input,
+  },
+}));

@@ -1,0 +1,50 @@
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  Card,
+  Divider,
+  Header,
+  ListRow,
+  NavigationBar,
+  RequestErrorNotice,
+  Screen,
+} from '../../../shared/components';
+import { missionsApi } from '../api';
+
+const RULE_ICONS = {
+  respect: 'heart-outline',
+  privacy: 'eye-off-outline',
+  recording: 'lock-closed-outline',
+  control: 'shield-outline',
+};
+
+export function GroundRulesView({ onClose }) {
+  const { t } = useTranslation('missions');
+  const [acceptRules, { error, isLoading }] = missionsApi.useAcceptGroundRulesMutation();
+  const footer = (
+    <>
+      <RequestErrorNotice error={error} />
+      <Button label={t('rules.accept')} isLoading={isLoading} onPress={() => acceptRules()} />
+    </>
+  );
+
+  return (
+    <Screen header={<NavigationBar onClose={onClose} />} footer={footer}>
+      <Header overline={t('rules.overline')} title={t('rules.title')} subtitle={t('rules.intro')} />
+      <Card isPadded={false}>
+        {Object.entries(RULE_ICONS).map(([name, icon], index) => (
+          <Fragment key={name}>
+            {index > 0 && <Divider />}
+            <ListRow
+              icon={icon}
+              title={t(`rules.${name}.title`)}
+              subtitle={t(`rules.${name}.message`)}
+            />
+          </Fragment>
+        ))}
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,122 @@
+import { Fragment, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, Card, Divider, Icon, Pill, Text } from '../../../shared/components';
+import { createStyles } from '../../../shared/theme';
+
+/** The Korean translation of the goal, in the Korean interface only. */
+export function GoalTranslation({ mission, color }) {
+  const { i18n } = useTranslation();
+  if (i18n.language !== 'ko') return null;
+  return (
+    <Text variant="small" color={color}>
+      {mission.sharedGoalTranslation}
+    </Text>
+  );
+}
+
+export function OptionPills({ options, tone }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.pills}>
+      {options.map((option) => (
+        <Pill key={option} tone={tone} label={option} />
+      ))}
+    </View>
+  );
+}
+
+export function FactList({ facts }) {
+  return facts.map((fact, index) => (
+    <Fragment key={fact}>
+      {index > 0 && <Divider />}
+      <Text color="strong">{fact}</Text>
+    </Fragment>
+  ));
+}
+
+export function GoalCard({ session: { mission, options } }) {
+  const { t } = useTranslation('missions');
+  const styles = useStyles();
+  return (
+    <View style={styles.goalCard}>
+      <View style={styles.goalTitle}>
+        <Icon name="flag" size={16} color="callAccent" />
+        <Text variant="overline" role="heading" color="callAccent">
+          {t('sharedGoal')}
+        </Text>
+      </View>
+      <Text variant="label" color="onFeature">
+        {mission.sharedGoal}
+      </Text>
+      <GoalTranslation mission={mission} color="onFeature" />
+      <OptionPills options={options} tone="feature" />
+    </View>
+  );
+}
+
+export function RoleCard({ role }) {
+  const { t } = useTranslation('missions');
+  const styles = useStyles();
+  const [arePhrasesShown, setArePhrasesShown] = useState(false);
+  return (
+    <Card style={styles.roleCard}>
+      <View>
+        <Text variant="overline">{t('call.yourRole')}</Text>
+        <Text variant="heading" role="heading">
+          {role.name}
+        </Text>
+      </View>
+      <Pill tone="warning" icon="eye-off" label={t('call.private')} />
+      <FactList facts={role.privateInfo} />
+      <Divider />
+      <Button
+        isCompact
+        variant="text"
+        icon={arePhrasesShown ? 'bulb' : 'bulb-outline'}
+        label={t('call.usefulPhrases')}
+        aria-expanded={arePhrasesShown}
+        style={styles.phrasesButton}
+        onPress={() => setArePhrasesShown(!arePhrasesShown)}
+      />
+      {arePhrasesShown && (
+        <View style={styles.phrases}>
+          {role.usefulPhrases.map((phrase) => (
+            <Text key={phrase} variant="label">
+              {phrase}
+            </Text>
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + 2, marginTop: spacing.xs },
+  goalCard: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    backgroundColor: colors.callTint,
+    borderColor: colors.callTint,
+    borderWidth: 1,
+    borderRadius: radii.card,
+  },
+  goalTitle: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  roleCard: { gap: spacing.sm },
+  phrasesButton: {
+    alignSelf: 'flex-start',
+    marginLeft: -spacing.md,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.md,
+  },
+  phrases: {
+    gap: spacing.sm,
+    marginTop: spacing.xs,
+    padding: spacing.md,
+    backgroundColor: colors.primaryTint,
+    borderRadius: radii.input,
+  },
+}));

@@ -1,0 +1,184 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+
+import {
+  BottomSheet,
+  Button,
+  Card,
+  Divider,
+  Icon,
+  ListRow,
+  Notice,
+  OptionCard,
+  RequestErrorNotice,
+  Text,
+  TextField,
+} from '../../../shared/components';
+import { createStyles } from '../../../shared/theme';
+import { missionsApi } from '../api';
+
+const REPORT_REASONS = ['harassment', 'minor', 'offTopic', 'other'];
+const MAX_NOTE_LENGTH = 1000;
+const EMPTY_REPORT = { reason: null, note: '' };
+
+function SafetyRow({ name, icon, tone, isDone, isLoading, onPress }) {
+  const { t } = useTranslation('missions');
+  if (isDone) {
+    return (
+      <ListRow
+        icon={icon}
+        tone="neutral"
+        title={t(`safety.${name}.doneTitle`)}
+        subtitle={t(`safety.${name}.doneMessage`)}
+        trailing={<Icon name="checkmark-circle" size={24} />}
+      />
+    );
+  }
+  return (
+    <ListRow
+      icon={icon}
+      tone={tone}
+      title={t(`safety.${name}.title`)}
+      subtitle={t(`safety.${name}.message`)}
+      trailing={isLoading ? <ActivityIndicator /> : undefined}
+      isDisabled={isLoading}
+      onPress={onPress}
+    />
+  );
+}
+
+function ReportFields({ report, isTooLong, onChange }) {
+  const { t } = useTranslation('missions');
+  const styles = useStyles();
+  return (
+    <>
+      <View role="radiogroup" aria-label={t('safety.report.question')} style={styles.reasons}>
+        {REPORT_REASONS.map((reason) => (
+          <OptionCard
+            key={reason}
+            title={t(`safety.report.reasons.${reason}`)}
+            isSelected={reason === report.reason}
+            onPress={() => onChange({ ...report, reason })}
+          />
+        ))}
+      </View>
+      <TextField
+        multiline
+        label={t('safety.report.note')}
+        value={report.note}
+        characterLimit={MAX_NOTE_LENGTH}
+        error={isTooLong ? t('audio:tooLong', { limit: MAX_NOTE_LENGTH }) : undefined}
+        inputStyle={styles.note}
+        onChangeText={(note) => onChange({ ...report, note })}
+      />
+    </>
+  );
+}
+
+/**
+ * Report, "Don't match us again" and block, during the call or after it. It stays mounted while
+ * hidden, so closing it keeps an unsent report. `onBlock` runs before the request is sent.
+ */
+export function SafetySheet({ isVisible, session, isInCall = false, onBlock, onClose }) {
+  const { t } = useTranslation('missions');
+  const sessionId = session.id;
+  const [page, setPage] = useState('menu');
+  const [report, setReport] = useState(EMPTY_REPORT);
+  const [sendReport, reporting] = missionsApi.useReportPartnerMutation();
+  const [sendBlock, blocking] = missionsApi.useBlockPartnerMutation();
+  const [declineRematch, declining] = missionsApi.useDeclineRematchMutation();
+  const { partner } = session;
+  const isTooLong = [...report.note].length > MAX_NOTE_LENGTH;
+  const isBlocked = partner?.isBlocked || blocking.isSuccess;
+  const openMenu = () => setPage('menu');
+
+  async function submitReport() {
+    const { error } = await sendReport({ sessionId, ...report });
+    if (error) return;
+    setReport(EMPTY_REPORT);
+    openMenu();
+  }
+
+  async function blockPartner() {
+    onBlock?.();
+    const { error } = await sendBlock({ sessionId });
+    if (!error) openMenu();
+  }
+
+  const renderFooter = (request, buttonProps) => (
+    <>
+      <RequestErrorNotice error={request.error} />
+      <Button isLoading={request.isLoading} {...buttonProps} />
+      <Button variant="text" label={t('common:back')} onPress={openMenu} />
+    </>
+  );
+
+  const pages = {
+    menu: {
+      title: t('safety.title', { alias: partner?.alias }),
+      children: (
+        <>
+          {(partner?.isReported || reporting.isSuccess) && (
+            <Notice
+              tone="primary"
+              title={t('safety.report.doneTitle')}
+              message={t('safety.report.doneMessage')}
+            />
+          )}
+          <RequestErrorNotice error={declining.error} />
+          <Card isPadded={false}>
+            <SafetyRow
+              name="report"
+              icon="flag-outline"
+              tone="warning"
+              onPress={() => setPage('report')}
+            />
+            <Divider />
+            <SafetyRow
+              name="noRematch"
+              icon="person-remove-outline"
+              tone="neutral"
+              isDone={partner?.isRematchDeclined || declining.isSuccess || isBlocked}
+              isLoading={declining.isLoading}
+              onPress={() => declineRematch({ sessionId })}
+            />
+            <Divider />
+            <SafetyRow
+              name="block"
+              icon="ban-outline"
+              tone="error"
+              isDone={isBlocked}
+              onPress={() => setPage('block')}
+            />
+          </Card>
+        </>
+      ),
+    },
+    report: {
+      title: t('safety.report.question'),
+      children: <ReportFields report={report} isTooLong={isTooLong} onChange={setReport} />,
+      footer: renderFooter(reporting, {
+        label: t('safety.report.submit'),
+        isDisabled: !report.reason || isTooLong,
+        onPress: submitReport,
+      }),
+    },
+    block: {
+      title: t('safety.block.question', { alias: partner?.alias }),
+      children: <Text>{t(`safety.block.${isInCall ? 'duringCall' : 'afterCall'}`)}</Text>,
+      footer: renderFooter(blocking, {
+        variant: 'danger',
+        label: t('safety.block.submit'),
+        onPress: blockPartner,
+      }),
+    },
+  };
+
+  return <BottomSheet isVisible={isVisible} onClose={onClose} {...pages[page]} />;
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  reasons: { gap: spacing.sm },
+  note: { minHeight: 72 },
+}));

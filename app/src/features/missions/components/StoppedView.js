@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import { useErrorMessage } from '../../../shared/api';
+import { EmptyState, NavigationBar, Screen } from '../../../shared/components';
+import { useServices } from '../../../shared/services';
+
+const ILLUSTRATIONS = {
+  timeout: { icon: 'hourglass-outline' },
+  backgrounded: { icon: 'pause' },
+  offline: { icon: 'cloud-offline-outline' },
+  replaced: { icon: 'phone-portrait-outline' },
+  microphoneDenied: { icon: 'mic-off-outline', pose: 'listening' },
+  microphoneFailed: { icon: 'mic-off-outline', pose: 'listening' },
+  refused: { icon: 'alert', pose: 'thinking' },
+};
+
+/** A search that ended without a call. `isLoop` is true when it stood for a loop's Live step. */
+export function StoppedView({ state: { stopReason, errorCode }, isLoop, onRetry, onExit }) {
+  const { t } = useTranslation('missions');
+  const { openSystemSettings } = useServices();
+  const getErrorMessage = useErrorMessage();
+
+  const retryAction = { label: t('common:retry'), onPress: onRetry };
+  const exitAction = { label: t(isLoop ? 'backToLoop' : 'backToLobby'), onPress: onExit };
+  const settingsAction = {
+    label: t('audio:denied.openSettings'),
+    onPress: () => openSystemSettings(),
+  };
+  const actionsByReason = {
+    microphoneDenied: [settingsAction, retryAction],
+    replaced: [exitAction],
+  };
+  const [action, secondaryAction] = actionsByReason[stopReason] ?? [retryAction, exitAction];
+
+  return (
+    <Screen header={<NavigationBar onClose={onExit} />}>
+      <EmptyState
+        {...ILLUSTRATIONS[stopReason]}
+        title={t(`stopped.${stopReason}.title`)}
+        message={
+          errorCode
+            ? getErrorMessage({ kind: 'refused', code: errorCode })
+            : t(`stopped.${stopReason}.message`)
+        }
+        action={action}
+        secondaryAction={secondaryAction}
+      />
+    </Screen>
+  );
+}

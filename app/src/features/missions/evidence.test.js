@@ -1,0 +1,89 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { buildUser } from '../../../test/factories';
+import { SESSION_ID, buildEndedSession, buildEvidence } from '../../../test/missionFactories';
+import { flushUpdates, mockApi, renderApp, restartApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/userActions';
+
+const SESSION_PATH = `/missions/sessions/${SESSION_ID}`;
+const TYPED_PATH = `${SESSION_PATH}/evidence/typed`;
+const SCREEN_URL = `/mission/${SESSION_ID}`;
+const STATEMENT = 'We chose Park Lodge because it is cheap.';
+
+const getAnswerField = () => screen.getByLabelText('Your answer');
+const listSentBodies = () => mockApi.history.post.map((request) => JSON.parse(request.data));
+
+function renderSession(evidence) {
+  mockApi.onGet(SESSION_PATH).reply(200, buildEndedSession(evidence));
+  return renderApp({ url: SCREEN_URL, user: buildUser({ targetLang: 'en' }) });
+}
+
+async function renderTypedDraft(text = STATEMENT) {
+  const app = await renderSession();
+  fireEvent.press(screen.getByRole('radio', { name: 'No, not this time' }));
+  await pressButton('Continue');
+  await pressButton('Type instead');
+  fireEvent.changeText(getAnswerField(), text);
+  await flushUpdates();
+  return app;
+}
+
+test('sends the claim with the statement and shows the result', async () => {
+  mockApi.onPost(TYPED_PATH).reply(200, buildEndedSession(buildEvidence()));
+  await renderTypedDraft();
+
+  await pressButton('Send answer');
+
+  expect(listSentBodies()).toMatchObject([{ solvedClaim: false, text: STATEMENT }]);
+  expect(screen.getByText('Its desk is open until midnight.')).toBeVisible();
+});
+
+test.each([
+  [500, false],
+  [501, true],
+])('with %i characters, sending is disabled: %s', async (characterCount, isDisabled) => {
+  await renderTypedDraft('a'.repeat(characterCount));
+
+  expect(screen.getByRole('button', { name: 'Send answer', disabled: isDisabled })).toBeVisible();
+});
+
+test('evidence sent offline goes out by itself after a restart, with the same id', async () => {
+  mockApi.onPost(TYPED_PATH).networkError();
+  const { services } = await renderTypedDraft();
+  await pressButton('Send answer');
+  expect(screen.getByText(/Your answer is saved on this phone/)).toBeVisible();
+
+  mockApi.onPost(TYPED_PATH).reply(200, buildEndedSession(buildEvidence()));
+  await restartApp({ services, url: '/' });
+
+  const [firstBody, secondBody] = listSentBodies();
+  expect(secondBody).toEqual(firstBody);
+});
+
+test('a refused statement stays in the field, with the reason', async () => {
+  mockApi.onPost(TYPED_PATH).reply(422, { code: 'invalid_request' });
+  await renderTypedDraft();
+
+  await pressButton('Send answer');
+
+  expect(screen.getByText(/Something you entered isn’t valid/)).toBeVisible();
+  expect(getAnswerField()).toHaveDisplayValue(STATEMENT);
+});
+
+test('shows the result when a pending evaluation finishes', async () => {
+  await renderSession(buildEvidence({ status: 'pending', result: null }));
+  expect(screen.getByText('We have your answer')).toBeVisible();
+
+  mockApi.onGet(SESSION_PATH).reply(200, buildEndedSession(buildEvidence()));
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+  await flushUpdates();
+
+  expect(screen.getByText('Mission complete')).toBeVisible();
+});
+
+test('after a failed evaluation, the statement is ready to send again', async () => {
+  await renderSession(buildEvidence({ status: 'failed', result: null }));
+
+  expect(screen.getByText('We couldn’t check your answer')).toBeVisible();
+  expect(getAnswerField()).toHaveDisplayValue(STATEMENT);
+});

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../../../shared/services';
+import { formatDateTime } from '../formatDateTime';
+
+/** Returns `{icon, title, message}` when the learner cannot queue from `lobby`, otherwise null. */
+export function useRestriction(lobby) {
+  const { t, i18n } = useTranslation('missions');
+  const { callDevice } = useServices();
+
+  function describeRestriction(name, icon, time) {
+    const values = { time: time && formatDateTime(time, i18n.language) };
+    return {
+      icon,
+      title: t(`restrictions.${name}.title`),
+      message: t(`restrictions.${name}.message`, values),
+    };
+  }
+
+  switch (lobby.unavailableReason) {
+    case 'account_suspended': {
+      const { until } = lobby.suspension;
+      return describeRestriction(until ? 'suspended' : 'banned', 'hand-left-outline', until);
+    }
+    case 'missions_english_only':
+      return describeRestriction('englishOnly', 'language-outline');
+    case 'mission_quota_exceeded':
+      return describeRestriction('quota', 'moon-outline', lobby.quota.resetsAt);
+    default:
+      return callDevice.isAvailable() ? null : describeRestriction('noCalls', 'call-outline');
+  }
+}
