@@ -21,6 +21,7 @@ from malmun.missions.router import router as missions_router
 from malmun.moderation.router import router as moderation_router
 from malmun.placement.router import router as placement_router
 from malmun.practice.router import router as practice_router
+from malmun.progress.router import router as progress_router
 from malmun.realtime.registry import build_event_schemas, combine_routers
 from malmun.realtime.router import router as realtime_router
 from malmun.review.router import router as review_router
@@ -36,6 +37,7 @@ ROUTERS = (
     practice_router,
     dictionary_router,
     review_router,
+    progress_router,
     missions_router,
     moderation_router,
     realtime_router,

@@ -1,6 +1,7 @@
 """The current time, and its conversion to a learner's calendar."""
 
 from datetime import UTC, date, datetime, time, timedelta
+from math import ceil
 from typing import Protocol
 from zoneinfo import ZoneInfo
 
@@ -22,3 +23,7 @@ def get_next_local_midnight(instant: datetime, time_zone: str, day_count: int = 
     """The start of the local day that is `day_count` days after the day of `instant`."""
     next_date = get_local_date(instant, time_zone) + timedelta(days=day_count)
     return datetime.combine(next_date, time.min, ZoneInfo(time_zone)).astimezone(UTC)
+
+
+def get_seconds_until_next_day(instant: datetime, time_zone: str) -> int:
+    return ceil((get_next_local_midnight(instant, time_zone) - instant).total_seconds())

@@ -8,7 +8,7 @@ from malmun.core.schemas import Schema
 from malmun.core.vocabulary import Goal, Language, Level
 from malmun.curriculum.schemas import SituationSummary
 from malmun.practice.schemas import AttemptSummary
-from malmun.progress.schemas import CanDoProgress, DayProgress
+from malmun.progress.schemas import CanDoProgress, DayActivity, SecondsUntilNextDay
 
 RecommendationReason = Literal[
     "retry", "draft", "queuedLive", "nearCanDo", "unseen", "leastRecent", "otherGoal", "nextLevel"
@@ -28,8 +28,9 @@ class Home(Schema):
     goal: Goal
     level: Level
     tier: Tier
-    today: DayProgress
-    week: list[DayProgress] = Field(description="Monday to Sunday of the local week.")
+    today: DayActivity
+    seconds_until_next_day: SecondsUntilNextDay
+    week: list[DayActivity] = Field(description="Monday to Sunday of the local week.")
     recommendation: Recommendation | None = Field(description="Null when no content fits.")
     new_loop: Recommendation | None = Field(
         description="A loop to start instead, when `recommendation` is a retry, draft or Live."

@@ -1,7 +1,7 @@
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from malmun.accounts.caller import Caller
-from malmun.core.clock import get_local_date
+from malmun.core.clock import get_local_date, get_seconds_until_next_day
 from malmun.home.recommendations import recommend_new_loops, recommend_retry, recommend_unfinished
 from malmun.home.schemas import Home
 from malmun.practice.responses import build_attempt_summary
@@ -27,6 +27,7 @@ async def build_home(database: AsyncSession, caller: Caller) -> Home:
         level=plan.level,
         tier=caller.user.get_tier(caller.now),
         today=week[today.weekday()],
+        seconds_until_next_day=get_seconds_until_next_day(caller.now, caller.user.time_zone),
         week=week,
         recommendation=pending or new_loops.best,
         new_loop=new_loops.best if pending else None,

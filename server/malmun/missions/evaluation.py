@@ -21,6 +21,7 @@ from malmun.missions.models import IS_PENDING, Correction, Evidence, EvidenceOut
 from malmun.missions.sessions import get_session, lock_session
 from malmun.practice.evaluation import MAX_AUDIO_SECONDS
 from malmun.practice.mission_live import MissionResult, record_mission
+from malmun.progress.service import ScoredText
 
 # An hour under the promised 24, which leaves time to retry the deletion of the audio.
 RETRY_PERIOD = timedelta(hours=23)
@@ -94,7 +95,12 @@ async def store_outcome(
         return
     # The loop counts on the day of the submission, even if the worker evaluates it later.
     caller = Caller(user, participant.device_id, participant.level, "", evidence.submitted_at)
-    result = MissionResult(session.id, session.content.skill, outcome.score >= PASS_SCORE)
+    statement = ScoredText(
+        session.content.title, transcript.text, outcome.score, transcript.is_typed
+    )
+    result = MissionResult(
+        session.id, session.content.skill, outcome.score >= PASS_SCORE, statement
+    )
     is_loop_completed = await record_mission(database, caller, participant.attempt_id, result)
     evidence.status = "evaluated"
     evidence.text = transcript.text

@@ -18,7 +18,7 @@ from malmun.practice.saving import auto_save_items
 from malmun.practice.schemas import AnswerRequest, RecordedAnswerRequest, TypedAnswerRequest
 from malmun.practice.service import check_step, get_attempt, lock_attempt
 from malmun.practice.vocabulary import AnswerStep, Step
-from malmun.progress.service import TransferTry, record_transfer
+from malmun.progress.service import ScoredText, TransferTry, record_transfer
 
 AI_LIMIT = RateLimit("ai", timedelta(minutes=10), max_per_account=120, max_per_address=2400)
 
@@ -151,6 +151,9 @@ async def complete_attempt(
         caller,
         TransferTry(
             skill_tag=transfer.skill_tag,
+            answer=ScoredText(
+                transfer.title, answer.transcript, answer.score.total, answer.is_typed
+            ),
             is_success=answer.is_passed,
             completes_loop=attempt.kind == "loop",
             answered_at=answer.answered_at,

@@ -10,7 +10,7 @@ from malmun.curriculum.service import record_practice
 from malmun.practice.errors import StepOutOfOrderError
 from malmun.practice.saving import auto_save_items
 from malmun.practice.service import check_step, get_attempt
-from malmun.progress.service import add_evidence, add_to_daily_log
+from malmun.progress.service import ScoredText, add_evidence, add_to_daily_log
 
 
 @dataclass(frozen=True)
@@ -18,6 +18,7 @@ class MissionResult:
     session_id: UUID
     skill_tag: str
     is_passed: bool
+    statement: ScoredText
 
 
 async def get_queued_skill_tag(database: AsyncSession, caller: Caller, attempt_id: UUID) -> str:
@@ -33,7 +34,7 @@ async def record_mission(
 ) -> bool:
     """Returns whether it completed the loop `attempt_id`. The caller's account must be locked."""
     if result.is_passed:
-        await add_evidence(database, caller, result.skill_tag)
+        await add_evidence(database, caller, result.skill_tag, result.statement)
     attempt = await get_attempt(database, caller, attempt_id) if attempt_id else None
     if attempt is None or attempt.step != "live":
         return False

@@ -1,10 +1,13 @@
 import datetime
+from typing import Literal
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from malmun.core.models import Base, OwnerId, PrimaryId
 from malmun.curriculum.models import Situation, Skill
+
+EvidenceSource = Literal["transfer", "mission"]
 
 
 class CanDo(Base):
@@ -26,6 +29,27 @@ class CanDo(Base):
 
     skill: Mapped[Skill] = relationship(lazy="raise")
     retry_situation: Mapped[Situation | None] = relationship(lazy="raise")
+
+
+class CanDoEvidence(Base):
+    """A transfer try, passed or failed, or a passed mission.
+
+    It copies the text and the score, so that one index lists both sources for a skill.
+    """
+
+    __tablename__ = "can_do_evidence"
+    __table_args__ = (Index(None, "user_id", "skill_tag", "answered_at", "id"),)
+
+    id: Mapped[PrimaryId]
+    user_id: Mapped[OwnerId]
+    skill_tag: Mapped[str] = mapped_column(ForeignKey("skills.tag"))
+    source: Mapped[EvidenceSource] = mapped_column(Text)
+    # The title of the situation or the mission.
+    title: Mapped[str]
+    text: Mapped[str]
+    score: Mapped[int]
+    is_typed: Mapped[bool]
+    answered_at: Mapped[datetime.datetime]
 
 
 class DailyLog(Base):

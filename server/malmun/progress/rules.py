@@ -1,4 +1,4 @@
-"""When a can-do is achieved."""
+"""The transfer rate, and when a can-do is achieved."""
 
 from fractions import Fraction
 from math import ceil
@@ -16,3 +16,8 @@ def count_required_successes(success_count: int, try_count: int) -> int:
 
 def is_can_do_achieved(success_count: int, try_count: int) -> bool:
     return success_count >= count_required_successes(success_count, try_count)
+
+
+def compute_transfer_rate(success_count: int, try_count: int) -> int | None:
+    """A percentage, rounded down so that a rate under the minimum never shows as 60."""
+    return 100 * success_count // try_count if try_count else None

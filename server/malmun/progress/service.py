@@ -1,4 +1,4 @@
-from dataclasses import dataclass
+from dataclasses import asdict, dataclass
 from datetime import date, datetime, timedelta
 
 from sqlalchemy import bindparam, select
@@ -10,9 +10,13 @@ from malmun.accounts.caller import Caller
 from malmun.core.clock import get_local_date
 from malmun.core.vocabulary import Language
 from malmun.curriculum.models import Skill
-from malmun.progress.models import CanDo, DailyLog
-from malmun.progress.rules import count_required_successes, is_can_do_achieved
-from malmun.progress.schemas import CanDoProgress, DayProgress
+from malmun.progress.models import CanDo, CanDoEvidence, DailyLog, EvidenceSource
+from malmun.progress.rules import (
+    compute_transfer_rate,
+    count_required_successes,
+    is_can_do_achieved,
+)
+from malmun.progress.schemas import CanDoProgress, DayActivity, DayProgress
 
 DAYS_PER_WEEK = 7
 # For a learner who finishes a loop before onboarding has set a target.
@@ -54,8 +58,19 @@ class ProgressChange:
 
 
 @dataclass(frozen=True)
+class ScoredText:
+    """What the learner said in the situation or mission `title`."""
+
+    title: str
+    text: str
+    score: int
+    is_typed: bool
+
+
+@dataclass(frozen=True)
 class TransferTry:
     skill_tag: str
+    answer: ScoredText
     is_success: bool
     completes_loop: bool
     answered_at: datetime
@@ -78,12 +93,26 @@ async def find_or_build_can_do(database: AsyncSession, caller: Caller, skill_tag
     )
 
 
-async def add_evidence(database: AsyncSession, caller: Caller, skill_tag: str) -> None:
+def build_evidence(
+    can_do: CanDo, source: EvidenceSource, answer: ScoredText, answered_at: datetime
+) -> CanDoEvidence:
+    return CanDoEvidence(
+        user_id=can_do.user_id,
+        skill_tag=can_do.skill_tag,
+        source=source,
+        answered_at=answered_at,
+        **asdict(answer),
+    )
+
+
+async def add_evidence(
+    database: AsyncSession, caller: Caller, skill_tag: str, statement: ScoredText
+) -> None:
     """Counts a passed mission, which is not a transfer. The caller's account must be locked."""
     can_do = await find_or_build_can_do(database, caller, skill_tag)
     can_do.evidence_count += 1
     can_do.last_tried_at = can_do.last_tried_at or caller.now
-    database.add(can_do)
+    database.add_all([can_do, build_evidence(can_do, "mission", statement, caller.now)])
 
 
 async def record_transfer(
@@ -102,6 +131,7 @@ async def record_transfer(
     if is_just_achieved:
         can_do.achieved_at = transfer.answered_at
     database.add(can_do)
+    database.add(build_evidence(can_do, "transfer", transfer.answer, transfer.answered_at))
 
     day = await add_to_daily_log(
         database,
@@ -151,19 +181,27 @@ async def list_can_dos(database: AsyncSession, caller: Caller) -> list[CanDo]:
     return list(await database.scalars(CAN_DOS_QUERY, parameters))
 
 
-async def list_week(database: AsyncSession, caller: Caller, today: date) -> list[DayProgress]:
-    """Monday to Sunday. A past day keeps the target that it had."""
+async def list_week(database: AsyncSession, caller: Caller, today: date) -> list[DayActivity]:
+    """Monday to Sunday."""
     monday = today - timedelta(days=today.weekday())
-    dates = [monday + timedelta(days=offset) for offset in range(DAYS_PER_WEEK)]
+    return await list_days(database, caller, monday, DAYS_PER_WEEK)
+
+
+async def list_days(
+    database: AsyncSession, caller: Caller, first_date: date, day_count: int
+) -> list[DayActivity]:
+    """A past day keeps the target that it had."""
+    today = get_local_date(caller.now, caller.user.time_zone)
+    dates = [first_date + timedelta(days=offset) for offset in range(day_count)]
     parameters = {"user_id": caller.user.id, "first_date": dates[0], "last_date": dates[-1]}
     logs = {log.date: log for log in await database.scalars(DAILY_LOGS_QUERY, parameters)}
     current_target = caller.get_plan().daily_target
 
-    def build_day(day: date) -> DayProgress:
-        if day not in logs:
-            return build_day_progress(day, 0, current_target)
-        target = logs[day].daily_target if day < today else current_target
-        return build_day_progress(day, logs[day].loops_completed, target)
+    def build_day(day: date) -> DayActivity:
+        log = logs.get(day)
+        target = log.daily_target if log and day < today else current_target
+        progress = build_day_progress(day, log.loops_completed if log else 0, target)
+        return DayActivity(**dict(progress), successful_reuses=log.successful_reuses if log else 0)
 
     return [build_day(day) for day in dates]
 
@@ -195,6 +233,7 @@ def build_can_do_progress(counts: CanDoCounts, skill: Skill, ui_lang: Language) 
         evidence_count=counts.evidence_count,
         transfer_successes=counts.transfer_successes,
         transfer_tries=counts.transfer_tries,
+        transfer_rate=compute_transfer_rate(counts.transfer_successes, counts.transfer_tries),
         required_successes=required_successes,
         achieved_at=counts.achieved_at,
     )

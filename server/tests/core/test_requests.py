@@ -108,7 +108,18 @@ async def test_logs_hold_no_token_password_or_speech(client, ai_provider, capsys
 
 
 @pytest.mark.parametrize(
-    "path", ["/me", "/home", "/situations", "/attempts", "/attempts/{id}", "/review"]
+    "path",
+    [
+        "/me",
+        "/home",
+        "/situations",
+        "/attempts",
+        "/attempts/{id}",
+        "/cando",
+        "/cando/ask",
+        "/cando/ask/evidence",
+        "/review",
+    ],
 )
 async def test_a_read_takes_a_bounded_number_of_queries(app, learner, path):
     attempt = await learner.complete_loop()

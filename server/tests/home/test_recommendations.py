@@ -1,3 +1,5 @@
+from unittest.mock import ANY
+
 import pytest
 from sqlalchemy import text
 
@@ -157,4 +159,4 @@ async def test_another_learners_practice_changes_nothing(learner, other_learner)
     await other_learner.complete_loop("ask-1")
     await other_learner.reach_think("ask-1")
 
-    assert await learner.get("/home") == home
+    assert await learner.get("/home") == home | {"secondsUntilNextDay": ANY}

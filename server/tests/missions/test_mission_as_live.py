@@ -79,3 +79,12 @@ async def test_another_learner_s_loop_cannot_queue(first, learner):
     attempt = await learner.reach_live("ask-1")
 
     assert await first.get_queue_error(attemptId=attempt["id"]) == "not_found"
+
+
+async def test_a_passed_statement_is_listed_as_evidence_of_the_skill(attempt, first):
+    evidence = get_body(await first.send_typed_evidence())["evidence"]
+
+    (item,) = (await first.learner.get("/cando/ask/evidence"))["items"]
+
+    assert (item["source"], item["title"]) == ("mission", "Title of ask-mission")
+    assert (item["text"], item["score"]) == (evidence["text"], 85)

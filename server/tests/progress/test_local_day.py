@@ -1,0 +1,66 @@
+from datetime import datetime
+
+import pytest
+
+LOS_ANGELES = "America/Los_Angeles"
+
+
+async def complete_loop_at(learner, clock, time):
+    clock.set_time(datetime.fromisoformat(time))
+    await learner.complete_loop()
+
+
+async def get_loop_counts(learner):
+    days = (await learner.get("/cando"))["days"]
+    return {day["date"]: day["loopsCompleted"] for day in days if day["loopsCompleted"]}
+
+
+@pytest.mark.parametrize(
+    ("first_date", "first_offset", "second_date", "second_offset"),
+    [
+        ("2027-03-13", "-08:00", "2027-03-14", "-07:00"),
+        ("2027-11-06", "-07:00", "2027-11-07", "-08:00"),
+    ],
+)
+async def test_a_loop_at_23_59_counts_on_its_day_across_daylight_saving(
+    learner, clock, first_date, first_offset, second_date, second_offset
+):
+    await learner.update_profile(timeZone=LOS_ANGELES)
+
+    await complete_loop_at(learner, clock, f"{first_date}T23:59{first_offset}")
+    await complete_loop_at(learner, clock, f"{second_date}T23:59{second_offset}")
+
+    assert await get_loop_counts(learner) == {first_date: 1, second_date: 1}
+
+
+async def test_a_loop_at_23_59_counts_on_its_day_across_a_move(learner, clock):
+    await complete_loop_at(learner, clock, "2027-03-12T23:59+09:00")
+
+    await learner.update_profile(timeZone=LOS_ANGELES)
+    await complete_loop_at(learner, clock, "2027-03-13T23:59-08:00")
+    await complete_loop_at(learner, clock, "2027-03-14T23:59-07:00")
+
+    assert await get_loop_counts(learner) == {"2027-03-12": 1, "2027-03-13": 1, "2027-03-14": 1}
+
+
+async def test_a_date_that_repeats_after_a_move_keeps_its_loops(learner, clock):
+    await complete_loop_at(learner, clock, "2027-03-12T23:59+09:00")
+
+    await learner.update_profile(timeZone=LOS_ANGELES)
+    await complete_loop_at(learner, clock, "2027-03-12T23:59-08:00")
+
+    assert await get_loop_counts(learner) == {"2027-03-12": 2}
+
+
+@pytest.mark.parametrize(
+    ("midnight", "expected_hours"), [("2027-03-14T00:00-08:00", 23), ("2027-11-07T00:00-07:00", 25)]
+)
+async def test_home_gives_the_length_of_a_daylight_saving_day(
+    learner, clock, midnight, expected_hours
+):
+    await learner.update_profile(timeZone=LOS_ANGELES)
+    clock.set_time(datetime.fromisoformat(midnight))
+
+    home = await learner.get("/home")
+
+    assert round(home["secondsUntilNextDay"] / 3600) == expected_hours
