@@ -2,6 +2,27 @@ const englishStrings = require('./locales/en.json');
 
 const APPLICATION_ID = 'app.malmun';
 
+// The Firebase Messaging and ShortcutBadger dependencies of expo-notifications declare these.
+const PUSH_AND_BADGE_PERMISSIONS = [
+  'com.google.android.c2dm.permission.RECEIVE',
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 module.exports = {
   name: 'Malmun',
   slug: 'malmun',
@@ -43,6 +64,7 @@ module.exports = {
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
+      ...PUSH_AND_BADGE_PERMISSIONS,
     ],
   },
   plugins: [
@@ -55,6 +77,9 @@ module.exports = {
       },
     ],
     ['expo-localization', { supportedLocales: ['en', 'ko'] }],
+    // Mods run in reverse order, so this must precede the plugin that adds the entitlement.
+    './plugins/withoutPushEntitlement',
+    ['expo-notifications', { icon: './src/assets/images/notification-icon.png', color: '#2F6B62' }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

@@ -5,6 +5,8 @@ import { previewRecordingStore } from './previewRecordingStore';
 import { getBrowserApiUrl, getPhoneApiUrl } from './services/apiUrl';
 import { browserCallDevice } from './services/browserCallDevice';
 import { browserTokenStorage } from './services/browserTokenStorage';
+import { previewReminderScheduler } from './services/previewReminderScheduler';
+import { PreviewTimePicker } from './services/PreviewTimePicker';
 
 // Without a speech server, the dev server transcribes every recording as a sample sentence.
 const recorderNotice = process.env.EXPO_PUBLIC_HAS_SPEECH_SERVER
@@ -17,11 +19,13 @@ const recorderNotice = process.env.EXPO_PUBLIC_HAS_SPEECH_SERVER
 function createBrowserServices() {
   return {
     apiUrl: getBrowserApiUrl(),
+    reminderScheduler: previewReminderScheduler,
+    TimePicker: PreviewTimePicker,
     tokenStorage: browserTokenStorage,
     recordingStore: previewRecordingStore,
     callDevice: browserCallDevice,
     openSystemSettings: () =>
-      window.alert('Allow the microphone in this site’s settings, then return to this tab.'),
+      window.alert('Change the permission in this site’s settings, then return to this tab.'),
   };
 }
 

@@ -41,6 +41,7 @@ export function buildDay(overrides) {
   return {
     date: '2026-03-02',
     loopsCompleted: 0,
+    successfulReuses: 0,
     dailyTarget: 3,
     isTargetMet: false,
     ...overrides,
@@ -54,6 +55,7 @@ export function buildHome(overrides) {
     level: 'A1',
     tier: 'free',
     today: buildDay(),
+    secondsUntilNextDay: 12 * 3600,
     week: [2, 3, 4, 5, 6, 7, 8].map((day) => buildDay({ date: `2026-03-0${day}` })),
     recommendation: { reason: 'unseen', situation: buildSituation(), attemptId: null },
     newLoop: null,

@@ -17,7 +17,7 @@ jest.mock(
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'en' }],
-  useCalendars: () => [{ timeZone: 'Asia/Seoul' }],
+  getCalendars: jest.fn(() => [{ timeZone: 'Asia/Seoul' }]),
 }));
 // expo-router's testing library replaces Reanimated with this mock, which lacks useReducedMotion.
 jest.mock('react-native-reanimated/mock', () => ({

@@ -9,6 +9,8 @@ import { AppProviders } from '../src/root/AppProviders';
 import { createAppStore } from '../src/root/createAppStore';
 import { httpClient } from '../src/shared/api/baseQuery';
 import { createFakeCallDevice } from './fakeCallDevice';
+import { DeviceTimePicker } from '../src/shared/services/DeviceTimePicker';
+import { createFakeReminderScheduler } from './fakeReminderScheduler';
 
 export const ROUTES_DIRECTORY = path.join(__dirname, '../src/app');
 export const TOKEN = 'stored-token';
@@ -34,6 +36,8 @@ function createTestServices(initialToken) {
     apiUrl: 'http://api.test',
     callDevice: createFakeCallDevice(),
     openSystemSettings: jest.fn(),
+    reminderScheduler: createFakeReminderScheduler(),
+    TimePicker: DeviceTimePicker,
     tokenStorage: {
       readToken: async () => storedToken,
       writeToken: async (token) => (storedToken = token),

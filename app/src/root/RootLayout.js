@@ -6,6 +6,7 @@ import { useEffect, useLayoutEffect } from 'react';
 import { useSelector } from 'react-redux';
 
 import { hasLearningPlan, isOnboardingComplete } from '../features/onboarding';
+import { useReminderSync } from '../features/reminder';
 import { ToastProvider } from '../shared/components';
 import { i18n } from '../shared/i18n';
 import {
@@ -21,6 +22,7 @@ function RootNavigator() {
   const user = useCurrentUser();
   const isLearner = user !== null && isOnboardingComplete(user);
   useProfileSync();
+  useReminderSync();
   useEffect(() => hideSplashScreen(), []);
 
   // A route that its guard refuses leads to the first group that is allowed.

@@ -12,6 +12,10 @@ export function TabsLayout() {
       <Tabs.Screen name="index" options={{ title: t('home:tab'), iconName: 'home' }} />
       <Tabs.Screen name="review" options={{ title: t('review:tab'), iconName: 'albums' }} />
       <Tabs.Screen name="missions" options={{ title: t('missions:tab'), iconName: 'people' }} />
+      <Tabs.Screen
+        name="progress"
+        options={{ title: t('progress:tab'), iconName: 'stats-chart' }}
+      />
       <Tabs.Screen name="settings" options={{ title: t('settings:tab'), iconName: 'settings' }} />
     </Tabs>
   );

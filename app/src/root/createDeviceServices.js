@@ -2,11 +2,15 @@ import { Linking } from 'react-native';
 
 import { deviceRecordingStore } from '../shared/audio/deviceRecordingStore';
 import { nativeCallDevice } from '../shared/services/nativeCallDevice';
+import { deviceReminderScheduler } from '../shared/services/deviceReminderScheduler';
+import { DeviceTimePicker } from '../shared/services/DeviceTimePicker';
 import { secureTokenStorage } from '../shared/services/secureTokenStorage';
 
 export function createDeviceServices({ apiUrl }) {
   return {
     apiUrl,
+    reminderScheduler: deviceReminderScheduler,
+    TimePicker: DeviceTimePicker,
     tokenStorage: secureTokenStorage,
     recordingStore: deviceRecordingStore,
     callDevice: nativeCallDevice,

@@ -3,6 +3,7 @@ import { missionsSlice } from '../features/missions';
 import { onboardingSlice } from '../features/onboarding';
 import { placementDraftSlice } from '../features/placement';
 import { practiceArrivalsSlice, practiceDraftsSlice } from '../features/practice';
+import { reminderSlice } from '../features/reminder';
 import { reviewSlice } from '../features/review';
 import { lastDataSlice } from '../shared/offline';
 import { outboxSlice } from '../shared/outbox';
@@ -19,6 +20,7 @@ export const slices = [
   practiceArrivalsSlice,
   practiceDraftsSlice,
   preferencesSlice,
+  reminderSlice,
   reviewSlice,
   sessionSlice,
 ];

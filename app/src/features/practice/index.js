@@ -1,6 +1,7 @@
 export { practiceArrivalsSlice } from './arrivalsSlice';
 export { AnswerDeliveries } from './components/AnswerDeliveries';
 export { Correction } from './components/Correction';
+export { CountRing } from './components/CountRing';
 export { FeedbackCard } from './components/FeedbackCard';
 export { NoMistakesCard } from './components/NoMistakesCard';
 export { ObjectiveList } from './components/ObjectiveList';

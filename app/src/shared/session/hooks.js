@@ -1,8 +1,8 @@
-import { useCalendars } from 'expo-localization';
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 
 import { useGetProfileQuery, useUpdateProfileMutation } from '../api';
+import { useDeviceTimeZone } from '../calendar';
 import { selectUiLang } from './preferencesSlice';
 import { selectCurrentUser } from './sessionSlice';
 
@@ -14,8 +14,8 @@ export function useCurrentUser() {
 /** Returns the profile fields that the device decides. */
 export function useDeviceProfile() {
   const uiLang = useSelector(selectUiLang);
-  const [{ timeZone }] = useCalendars();
-  return { uiLang, timeZone: timeZone ?? 'UTC' };
+  const timeZone = useDeviceTimeZone();
+  return { uiLang, timeZone };
 }
 
 /**

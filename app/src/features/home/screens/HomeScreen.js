@@ -1,22 +1,12 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '../../../shared/api';
-import {
-  Header,
-  Kkachi,
-  Notice,
-  RequestErrorState,
-  Screen,
-  Skeleton,
-  SkeletonGroup,
-} from '../../../shared/components';
-import { useLastData } from '../../../shared/offline';
+import { Header, Kkachi, Screen, Skeleton, SkeletonGroup } from '../../../shared/components';
+import { RefreshError, useTabData } from '../../../shared/offline';
 import { useCurrentUser } from '../../../shared/session';
 import { AnswerDeliveries } from '../../practice';
 import { useGetHomeQuery } from '../api';
 import { HomeContent } from '../components/HomeContent';
+import { rollOverHome } from '../rollOverHome';
 
 function getPartOfDay(hour) {
   if (hour < 5 || hour >= 18) return 'evening';
@@ -44,40 +34,16 @@ function HomeHeader({ isTargetMet, hasMascot }) {
 }
 
 export function HomeScreen() {
-  const { t } = useTranslation('home');
-  const getErrorMessage = useErrorMessage();
-  const { data, error, isFetching, refetch } = useGetHomeQuery(undefined, { refetchOnFocus: true });
-  const home = useLastData('home', data);
-  const [isRefreshing, setIsRefreshing] = useState(false);
-  const hasFailedToLoad = !home && Boolean(error);
-
-  useFocusEffect(
-    useCallback(() => {
-      refetch();
-    }, [refetch]),
-  );
-
-  async function refreshHome() {
-    setIsRefreshing(true);
-    await refetch();
-    setIsRefreshing(false);
-  }
+  const query = useTabData('home', useGetHomeQuery(undefined, { refetchOnFocus: true }));
+  const { data, elapsedDays, error } = query;
+  const home = data && rollOverHome(data, elapsedDays);
 
   return (
-    <Screen hasTabBar isRefreshing={isRefreshing} onRefresh={refreshHome}>
-      <HomeHeader isTargetMet={home?.today.isTargetMet} hasMascot={!hasFailedToLoad} />
-      {home && error && (
-        <Notice
-          tone="warning"
-          message={getErrorMessage(error)}
-          action={{ label: t('common:retry'), isLoading: isFetching, onPress: refetch }}
-        />
-      )}
+    <Screen hasTabBar isRefreshing={query.isRefreshing} onRefresh={query.refreshData}>
+      <HomeHeader isTargetMet={home?.today.isTargetMet} hasMascot={Boolean(home) || !error} />
+      <RefreshError query={query} />
       <AnswerDeliveries />
       {home && <HomeContent home={home} />}
-      {hasFailedToLoad && (
-        <RequestErrorState error={error} isRetrying={isFetching} onRetry={refetch} />
-      )}
       {!home && !error && (
         <SkeletonGroup>
           <Skeleton height={86} radius={16} />

@@ -1,18 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, Divider, IconCircle, ListRow, ProgressRing, Text } from '../../../shared/components';
+import { Card, Divider, IconCircle, ListRow } from '../../../shared/components';
+import { CountRing } from './CountRing';
 
 const RING_SIZE = 52;
-
-function CountRing({ value, max }) {
-  return (
-    <ProgressRing value={value} max={max} size={RING_SIZE} strokeWidth={5}>
-      <Text variant="caption" weight="bold" color="heading" maxFontSizeMultiplier={1.1}>
-        {`${value}/${max}`}
-      </Text>
-    </ProgressRing>
-  );
-}
 
 /** Progress towards the skill's can-do and, when `day` is given, towards the daily target. */
 export function LoopProgressCard({ canDo, day }) {
@@ -28,7 +19,7 @@ export function LoopProgressCard({ canDo, day }) {
         />
       ) : (
         <ListRow
-          leading={<CountRing value={transferSuccesses} max={requiredSuccesses} />}
+          leading={<CountRing size={RING_SIZE} value={transferSuccesses} max={requiredSuccesses} />}
           title={statement}
           subtitle={t('canDo.remaining', { count: requiredSuccesses - transferSuccesses })}
         />
@@ -37,7 +28,9 @@ export function LoopProgressCard({ canDo, day }) {
         <>
           <Divider />
           <ListRow
-            leading={<CountRing value={day.loopsCompleted} max={day.dailyTarget} />}
+            leading={
+              <CountRing size={RING_SIZE} value={day.loopsCompleted} max={day.dailyTarget} />
+            }
             title={t('day.title')}
             subtitle={
               day.isTargetMet

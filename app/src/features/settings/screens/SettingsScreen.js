@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Header, ListRow, Screen } from '../../../shared/components';
 import { useCurrentUser } from '../../../shared/session';
+import { ReminderRow } from '../../reminder';
 import { InterfaceLanguageRow } from '../components/InterfaceLanguageRow';
 import { SettingsGroup } from '../components/SettingsGroup';
 import { SignOutRow } from '../components/SignOutRow';
@@ -16,6 +17,7 @@ export function SettingsScreen() {
       <Header overline={t('tab')} title={t('title')} />
       <SettingsGroup title={t('groups.app')}>
         <InterfaceLanguageRow />
+        <ReminderRow />
       </SettingsGroup>
       <SettingsGroup title={t('groups.about')}>
         <ListRow

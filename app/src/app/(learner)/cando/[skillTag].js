@@ -1,0 +1,1 @@
+export { CanDoScreen as default } from '../../../features/progress';

@@ -1,0 +1,11 @@
+import { ProgressRing, Text } from '../../../shared/components';
+
+export function CountRing({ value, max, size }) {
+  return (
+    <ProgressRing value={value} max={max} size={size} strokeWidth={5}>
+      <Text variant="caption" weight="bold" color="heading" maxFontSizeMultiplier={1.1}>
+        {`${value}/${max}`}
+      </Text>
+    </ProgressRing>
+  );
+}

@@ -1,0 +1,3 @@
+export { openCanDo } from './openCanDo';
+export { CanDoScreen } from './screens/CanDoScreen';
+export { ProgressScreen } from './screens/ProgressScreen';

@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { addDays, listDays } from '../../../shared/calendar';
+import {
+  EmptyState,
+  Header,
+  Pill,
+  Screen,
+  Skeleton,
+  SkeletonGroup,
+} from '../../../shared/components';
+import { RefreshError, useTabData } from '../../../shared/offline';
+import { useGetProgressQuery } from '../api';
+import { ActivityCard } from '../components/ActivityCard';
+import { CanDoList } from '../components/CanDoList';
+import { MistakeList } from '../components/MistakeList';
+import { createRateStatistic, StatisticsRow } from '../components/StatisticsRow';
+
+function ProgressContent({ progress, elapsedDays }) {
+  const { t } = useTranslation('progress');
+  const { transferRate, achievedCount, loopCount, days, canDos, nextSkillTag, mistakes } = progress;
+
+  if (loopCount === 0 && canDos.length === 0) {
+    return (
+      <EmptyState
+        icon="stats-chart"
+        title={t('empty.title')}
+        message={t('empty.message')}
+        action={{ label: t('empty.action'), onPress: () => router.navigate('/') }}
+      />
+    );
+  }
+
+  const currentDays = listDays(days, addDays(days[0].date, elapsedDays), days.at(-1).dailyTarget);
+  return (
+    <>
+      <StatisticsRow
+        statistics={[
+          createRateStatistic(t, transferRate),
+          { label: t('statistics.canDos'), value: achievedCount },
+          { label: t('statistics.loops'), value: loopCount },
+        ]}
+      />
+      <ActivityCard days={currentDays} />
+      <CanDoList canDos={canDos} nextSkillTag={nextSkillTag} />
+      {mistakes.length > 0 && <MistakeList mistakes={mistakes} />}
+    </>
+  );
+}
+
+export function ProgressScreen() {
+  const { t } = useTranslation('progress');
+  const query = useTabData('progress', useGetProgressQuery(undefined, { refetchOnFocus: true }));
+  const { data: progress, elapsedDays, error } = query;
+
+  return (
+    <Screen hasTabBar isRefreshing={query.isRefreshing} onRefresh={query.refreshData}>
+      <Header
+        overline={t('tab')}
+        title={t('title')}
+        trailing={
+          progress && (
+            <Pill label={t('level', { level: progress.level })} style={{ alignSelf: 'center' }} />
+          )
+        }
+      />
+      <RefreshError query={query} />
+      {progress && <ProgressContent progress={progress} elapsedDays={elapsedDays} />}
+      {!progress && !error && (
+        <SkeletonGroup>
+          <Skeleton height={76} radius={16} />
+          <Skeleton height={256} radius={16} />
+          <Skeleton width="40%" />
+          <Skeleton height={72} radius={16} />
+          <Skeleton height={72} radius={16} />
+        </SkeletonGroup>
+      )}
+    </Screen>
+  );
+}

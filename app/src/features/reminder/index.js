@@ -1,0 +1,3 @@
+export { ReminderRow } from './components/ReminderRow';
+export { reminderSlice } from './reminderSlice';
+export { useReminderSync } from './useReminderSync';
