@@ -3,6 +3,7 @@ const { randomUUID } = require('node:crypto');
 const { apiUrl, timeZone } = require('./environment');
 
 const PASSWORD = 'correct horse battery';
+const HISTORY_TIMEOUT_MS = 80_000;
 const DEFAULT_PROFILE = { targetLang: 'en', goal: 'travel', dailyTarget: 3 };
 
 const createEmail = () => `learner-${randomUUID().slice(0, 8)}@example.com`;
@@ -41,6 +42,22 @@ async function registerLearner(
   return { ...credentials, token, callApi, user: await callApi('GET', '/me') };
 }
 
+/** Signs in to an account with 30 days of history. Tests share it, so they must not change it. */
+async function signInHistoryLearner(request, uiLang) {
+  const targetLang = uiLang === 'en' ? 'ko' : 'en';
+  const response = await request.post(`${apiUrl}/dev/history`, {
+    data: { uiLang, targetLang, timeZone },
+    failOnStatusCode: true,
+    timeout: HISTORY_TIMEOUT_MS,
+  });
+  const { token, user } = await createApiCaller(request)(
+    'POST',
+    '/auth/login',
+    await response.json(),
+  );
+  return { token, user, callApi: createApiCaller(request, token) };
+}
+
 /** Writes what the preview stores at sign-in. The next `page.goto` starts signed in. */
 async function storeSession(page, { token, user }) {
   await page.goto('/metadata.json');
@@ -51,4 +68,11 @@ async function storeSession(page, { token, user }) {
   );
 }
 
-module.exports = { PASSWORD, createApiCaller, createEmail, registerLearner, storeSession };
+module.exports = {
+  PASSWORD,
+  createApiCaller,
+  createEmail,
+  registerLearner,
+  signInHistoryLearner,
+  storeSession,
+};

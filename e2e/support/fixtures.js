@@ -3,7 +3,12 @@ const path = require('node:path');
 const { expect, test: baseTest } = require('@playwright/test');
 const { createInstance } = require('i18next');
 
-const { createApiCaller, registerLearner, storeSession } = require('./accounts');
+const {
+  createApiCaller,
+  registerLearner,
+  signInHistoryLearner,
+  storeSession,
+} = require('./accounts');
 const { apiUrl, previewUrl, screenshotDirectory } = require('./environment');
 const { loadTranslations } = require('./translations');
 
@@ -40,6 +45,14 @@ const test = baseTest.extend({
   signIn: ({ createLearner, page }, use) =>
     use(async (options) => {
       const learner = await createLearner(options);
+      await storeSession(page, learner);
+      return learner;
+    }),
+
+  /** Like `signIn`, with the shared account that has 30 days of history. */
+  signInWithHistory: ({ request, page, uiLang }, use) =>
+    use(async () => {
+      const learner = await signInHistoryLearner(request, uiLang);
       await storeSession(page, learner);
       return learner;
     }),

@@ -12,6 +12,7 @@ from sqlalchemy import delete
 
 from dev.clock import AdjustableClock
 from dev.fake_ai_provider import FakeAiProvider
+from dev.logins import PASSWORD, Login, add_history_login
 from dev.memory_file_store import MemoryFileStore
 from malmun.ai.errors import FeedbackUnavailableError, NoSpeechError
 from malmun.core.dependencies import Database
@@ -19,6 +20,7 @@ from malmun.core.rate_limits import RateLimitCounter
 from malmun.core.runtime import get_runtime
 from malmun.core.schemas import Schema
 from malmun.core.services import Services
+from malmun.core.vocabulary import Language
 from malmun.jobs import JOBS, run_job
 from malmun.missions.models import QueueEntry
 
@@ -32,6 +34,17 @@ class ClockChange(Schema):
 
 class ClockState(Schema):
     time: datetime
+
+
+class HistoryRequest(Schema):
+    ui_lang: Language
+    target_lang: Language
+    time_zone: str
+
+
+class Credentials(Schema):
+    email: str
+    password: str
 
 
 class AiScript(Schema):
@@ -74,6 +87,13 @@ def create_control_router(
             if body.provider == "fake"
             else initial_services
         )
+
+    @router.post("/history")
+    async def get_history_login(body: HistoryRequest, request: Request) -> Credentials:
+        """An account with 30 days of history. Requests with the same languages share it."""
+        email = f"history-{body.ui_lang}-{body.target_lang}@example.com"
+        await add_history_login(get_runtime(request.app), Login(email, "", **dict(body)))
+        return Credentials(email=email, password=PASSWORD)
 
     @router.get("/files")
     async def list_files() -> list[UUID]:

@@ -2,8 +2,8 @@
 
 import asyncio
 import logging
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from collections.abc import AsyncIterator, Callable
+from contextlib import AbstractAsyncContextManager, asynccontextmanager
 from pathlib import Path
 from typing import Literal
 
@@ -65,20 +65,23 @@ async def seed_database(settings: DevSettings) -> None:
         await add_logins(database, settings, SystemClock().get_time())
 
 
-def add_jobs(app: FastAPI) -> None:
-    """Runs the worker's jobs in the server's process, which holds the stored files."""
+def extend_lifespan(
+    app: FastAPI, create_context: Callable[[FastAPI], AbstractAsyncContextManager[object]]
+) -> None:
+    """Enters the context after the app's start-up, and leaves it before the app's shutdown."""
     manage_resources = app.router.lifespan_context
 
     @asynccontextmanager
-    async def manage_resources_and_jobs(app: FastAPI) -> AsyncIterator[None]:
-        async with manage_resources(app), schedule_jobs(lambda: get_runtime(app)):
+    async def manage_resources_and_context(app: FastAPI) -> AsyncIterator[None]:
+        async with manage_resources(app), create_context(app):
             yield
 
-    app.router.lifespan_context = manage_resources_and_jobs
+    app.router.lifespan_context = manage_resources_and_context
 
 
 def run_server(app: FastAPI, settings: DevSettings, log_level: int = logging.INFO) -> None:
-    add_jobs(app)
+    # The worker's jobs run in the server's process, which holds the stored files.
+    extend_lifespan(app, lambda app: schedule_jobs(lambda: get_runtime(app)))
     # The browser preview has another origin. A token is sent as a header and never as a cookie.
     app.add_middleware(
         CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"]
