@@ -5,7 +5,7 @@ import { readValues, removeKeys } from '../../shared/store';
 
 // Android's AsyncStorage holds about 2 MB in a row and 6 MB in all. The shards take at most 4 MB,
 // which leaves the rest for the outbox, and a changed item rewrites only its own shard.
-export const SHARD_COUNT = 32;
+const SHARD_COUNT = 32;
 const MAX_SHARD_BYTES = 125_000;
 const KEY_PREFIX = 'reviewCache/';
 // Rows of another version are discarded and fetched again.
@@ -50,17 +50,24 @@ export function writeCheckpoint(userId, checkpoint) {
   return AsyncStorage.setItem(getCheckpointKey(userId), text);
 }
 
-export const deleteCheckpoint = (userId) => AsyncStorage.removeItem(getCheckpointKey(userId));
+/** Never rejects: it follows a storage failure, and Review can continue from memory. */
+export function deleteCheckpoint(userId) {
+  return AsyncStorage.removeItem(getCheckpointKey(userId)).catch(() => {});
+}
 
 export const deleteCache = () => removeKeys(KEY_PREFIX);
 
 /** Resolves to the items of the intact shards. `checkpoint` is null unless all are intact. */
 export async function readCache(userId) {
   const shardKeys = ALL_SHARD_INDEXES.map((index) => getShardKey(userId, index));
-  const shards = await readValues(shardKeys, shardSchema);
-  if (!shards.every(Boolean)) await deleteCheckpoint(userId);
-  const [checkpoint = null] = await readValues([getCheckpointKey(userId)], checkpointSchema);
-  return { items: shards.flatMap((shard) => shard?.items ?? []), checkpoint };
+  const [shards, [checkpoint]] = await Promise.all([
+    readValues(shardKeys, shardSchema),
+    readValues([getCheckpointKey(userId)], checkpointSchema),
+  ]).catch(() => [[], []]);
+  const items = shards.flatMap((shard) => shard?.items ?? []);
+  if (checkpoint && shards.every(Boolean)) return { items, checkpoint };
+  await deleteCheckpoint(userId);
+  return { items, checkpoint: null };
 }
 
 /** Returns the items that fit in one shard, preferring those that are due first. */

@@ -144,6 +144,19 @@ test('a corrupt cache is fetched again and the outbox is still sent', async () =
   expect(server.updates).toHaveLength(1);
 });
 
+test('a cache that cannot be read is fetched again', async () => {
+  const { services } = await renderReview([buildReviewItem(1)]);
+  const multiGet = AsyncStorage.multiGet.getMockImplementation();
+  AsyncStorage.multiGet.mockImplementation((keys) =>
+    keys[0].startsWith('reviewCache/') ? Promise.reject(new Error('Row too big')) : multiGet(keys),
+  );
+
+  await restartApp({ services, url: '/review' });
+  AsyncStorage.multiGet.mockImplementation(multiGet);
+
+  expect(screen.getByText('cue 1')).toBeOnTheScreen();
+});
+
 test('a corrupt outbox entry does not affect the others', async () => {
   const { server, services } = await gradeOffline();
   await AsyncStorage.setItem('outbox/user-1/damaged', '{"version":1,');

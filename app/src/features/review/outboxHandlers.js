@@ -14,13 +14,13 @@ const itemPayloadSchema = z.object({ itemId: z.string(), back: z.string() });
 
 const getGroup = () => 'review';
 
-function storeUpdatedItem(_entry, item) {
-  return (dispatch, getState) => {
-    // An absent item is deleted or not yet synced, and the next sync decides which.
-    const isCached = item.id in selectReview(getState()).itemsById;
-    return isCached && dispatch(storeChanges({ items: [item] }));
-  };
+/** An item that is not cached is deleted or not yet loaded, and is left to the next sync. */
+function storeIfCached(itemId, changes) {
+  return (dispatch, getState) =>
+    itemId in selectReview(getState()).itemsById && dispatch(storeChanges(changes));
 }
+
+const storeUpdatedItem = ({ payload }, item) => storeIfCached(payload.itemId, { items: [item] });
 
 /** @type {Record<string, import('../../shared/outbox/sender').OutboxHandler>} */
 export const reviewOutboxHandlers = {
@@ -52,7 +52,7 @@ export const reviewOutboxHandlers = {
     payloadSchema: itemPayloadSchema,
     getGroup,
     buildRequest: ({ payload }) => deleteReviewItem.initiate(payload.itemId, UNTRACKED),
-    applyResponse: ({ payload }) => storeChanges({ deletedIds: [payload.itemId] }),
+    applyResponse: ({ payload: { itemId } }) => storeIfCached(itemId, { deletedIds: [itemId] }),
   },
 };
 

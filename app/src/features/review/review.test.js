@@ -71,6 +71,16 @@ test('the finished state says when the next cards are due', async () => {
   expect(screen.getByText('1 phrase is due in 3 days.')).toBeOnTheScreen();
 });
 
+test('the position in the session outlasts a visit to the list', async () => {
+  await renderReview([buildReviewItem(1), buildReviewItem(2)]);
+  await gradeCard('Got it');
+
+  await pressButton('All saved phrases');
+  await pressButton('Back');
+
+  expect(screen.getByText('2 of 2')).toBeOnTheScreen();
+});
+
 test('items of another language leave Review empty', async () => {
   await renderReview([buildReviewItem(1, { lang: 'en' })]);
 

@@ -32,8 +32,6 @@ const { endpoints, internalActions } = api.injectEndpoints({
   }),
 });
 
-const EMPTY_CACHE = { items: [], checkpoint: null };
-
 const mayChangeItems = isAnyOf(
   syncRequested,
   entryRefused,
@@ -71,7 +69,7 @@ export function storeChanges({ items = [], deletedIds = [], checkpoint, isFullSy
 
     if (!isStored) {
       dispatch(cacheWriteFailed());
-      await deleteCheckpoint(userId).catch(() => {});
+      await deleteCheckpoint(userId);
     } else if (checkpoint && !selectReview(getState()).isCacheIncomplete) {
       // After a failure here, the next start repeats the sync from the previous checkpoint.
       await writeCheckpoint(userId, checkpoint).catch(() => {});
@@ -85,21 +83,14 @@ async function fetchChanges({ dispatch, getState, pause }) {
     const { uiLang } = selectCurrentUser(getState());
     const { checkpoint } = selectReview(getState());
     // Reasons come in the interface language, so a change of language fetches every item again.
-    const after = checkpoint?.uiLang === uiLang ? checkpoint.cursor : 0;
+    const isFullSync = checkpoint?.uiLang !== uiLang;
+    const after = isFullSync ? 0 : checkpoint.cursor;
     const request = dispatch(endpoints.fetchReviewChanges.initiate(after, { track: false }));
     const { data: page, error } = await pause(request);
     if (error) return error;
     const { items, deletedIds, cursor } = page;
-    await pause(
-      dispatch(
-        storeChanges({
-          items,
-          deletedIds,
-          checkpoint: { cursor, uiLang },
-          isFullSync: after === 0,
-        }),
-      ),
-    );
+    const changes = { items, deletedIds, checkpoint: { cursor, uiLang }, isFullSync };
+    await pause(dispatch(storeChanges(changes)));
     if (!page.hasMore) return null;
   }
 }
@@ -117,7 +108,7 @@ export function addReviewListeners(startListening) {
       const userId = selectUserId(getState());
       if (!userId) return deleteCache();
 
-      dispatch(cacheLoaded(await pause(readCache(userId).catch(() => EMPTY_CACHE))));
+      dispatch(cacheLoaded(await pause(readCache(userId))));
       for (;;) {
         isSyncDue = false;
         dispatch(syncStarted());

@@ -58,7 +58,7 @@ export function ReviewCard({ item, isRevealed, hasNext, onEdit }) {
           />
         </View>
         <Divider />
-        <View aria-live="polite" style={[sideStyle, styles.back]}>
+        <View aria-live="polite" style={[sideStyle, !isShortScreen && styles.spaciousBack]}>
           {isRevealed ? (
             <FadeIn style={styles.answer}>
               <TargetText
@@ -107,8 +107,15 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   card: { flexGrow: 1, gap: 0, paddingTop: spacing.xs, paddingBottom: spacing.xs },
   labels: { flexDirection: 'row', justifyContent: 'space-between', marginRight: -spacing.sm },
   pill: { alignSelf: 'center' },
-  side: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
-  spaciousSide: { paddingVertical: spacing.xl },
-  back: { flexGrow: 1, justifyContent: 'center' },
+  side: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  spaciousSide: { paddingVertical: spacing.lg },
+  // Holds a typical answer, so that revealing it does not move the cue.
+  spaciousBack: { minHeight: 220 },
   answer: { alignItems: 'center', alignSelf: 'stretch', gap: spacing.sm },
 }));

@@ -1,5 +1,5 @@
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -17,8 +17,10 @@ import { ItemsPlaceholder } from '../components/ItemsPlaceholder';
 import { RefusalNotice } from '../components/RefusalNotice';
 import { ReviewCard } from '../components/ReviewCard';
 import { ReviewHeader, openSavedItems } from '../components/ReviewHeader';
+import { UnsyncedPill } from '../components/UnsyncedPill';
 import { formatNextReview } from '../dueDates';
 import { useDueItems } from '../hooks/useDueItems';
+import { useGradedCount } from '../hooks/useGradedCount';
 import { useItemChange } from '../hooks/useItemChange';
 import { useSyncOnFocus } from '../hooks/useSyncOnFocus';
 import { gradeItem } from '../outboxHandlers';
@@ -54,7 +56,7 @@ function DueCard({ item, gradedCount, remainingCount, onGraded, onEdit }) {
         </>
       }
     >
-      <ReviewHeader hasItems title={t('position', { position, total })} />
+      <ReviewHeader hasItems title={t('position', { position, total })} status={<UnsyncedPill />} />
       <ProgressBar value={position} max={total} label={t('progress')} />
       <RefusalNotice />
       <ReviewCard
@@ -79,7 +81,9 @@ function NothingDue({ items, now, gradedCount }) {
       message={hasItems ? formatNextReview(t, items, now) : t('empty.message')}
       action={{ label: t('empty.action'), icon: 'mic', onPress: () => router.navigate('/') }}
       secondaryAction={hasItems && { label: t('saved.browse'), onPress: openSavedItems }}
-    />
+    >
+      {hasItems && <UnsyncedPill />}
+    </EmptyState>
   );
 }
 
@@ -88,11 +92,9 @@ export function ReviewScreen() {
   const { t } = useTranslation('review');
   const { items, dueItems, now } = useDueItems();
   const hasData = useSelector(selectHasData);
-  const [gradedCount, setGradedCount] = useState(0);
+  const [gradedCount, incrementGradedCount] = useGradedCount(now);
   const [editedItem, setEditedItem] = useState(null);
   useSyncOnFocus();
-  // Each visit counts its own cards.
-  useFocusEffect(useCallback(() => () => setGradedCount(0), []));
 
   return (
     <>
@@ -102,7 +104,7 @@ export function ReviewScreen() {
           item={dueItems[0]}
           gradedCount={gradedCount}
           remainingCount={dueItems.length}
-          onGraded={() => setGradedCount((count) => count + 1)}
+          onGraded={incrementGradedCount}
           onEdit={setEditedItem}
         />
       ) : (
