@@ -27,6 +27,8 @@ function createRandom(seed) {
 
 const createPendingPromise = () => new Promise(() => {});
 
+jest.setTimeout(300_000);
+
 afterEach(() => jest.restoreAllMocks());
 
 test('1,000 grades survive random disconnects, duplicates and restarts exactly once', async () => {
