@@ -1,9 +1,6 @@
 """Fixtures on a real PostgreSQL server. A test that requests none of them needs no database."""
 
-import asyncio
-import os
 from datetime import UTC, datetime
-from uuid import uuid4
 
 import httpx
 import pytest
@@ -13,17 +10,15 @@ from dev.databases import (
     create_database_if_absent,
     drop_database,
     get_database_name,
-    replace_database_name,
 )
 from dev.fake_ai_provider import FakeAiProvider
 from dev.memory_file_store import MemoryFileStore
 from malmun.application import create_app
 from malmun.core.database import open_connection
-from malmun.core.migrations import migrate_database
 from malmun.core.services import Services
-from malmun.core.settings import DatabaseSettings, Settings
-from malmun.curriculum.sync import sync_content_directory
+from malmun.core.settings import Settings
 from tests.support.content import write_test_content
+from tests.support.databases import create_template_database, create_unique_database_url
 from tests.support.learner import create_learner
 
 pytest_plugins = ["tests.support.mission_fixtures"]
@@ -32,23 +27,11 @@ pytest_plugins = ["tests.support.mission_fixtures"]
 START_TIME = datetime(2027, 3, 10, 3, tzinfo=UTC)
 
 
-def create_unique_database_url():
-    server_url = os.environ.get("DATABASE_URL") or "postgresql:///postgres"
-    return replace_database_name(server_url, f"malmun_test_{uuid4().hex}")
-
-
 @pytest.fixture(scope="session")
 def template_database_url(tmp_path_factory):
     """A database built by the migrations, with the test curriculum."""
-    url = create_unique_database_url()
-    create_database_if_absent(url)
-    try:
-        migrate_database(url)
-        content_directory = write_test_content(tmp_path_factory.mktemp("content"))
-        asyncio.run(sync_content_directory(DatabaseSettings(database_url=url), content_directory))
+    with create_template_database(write_test_content(tmp_path_factory.mktemp("content"))) as url:
         yield url
-    finally:
-        drop_database(url)
 
 
 @pytest.fixture
