@@ -53,6 +53,7 @@ class Hub:
         coroutines = (
             receive_notifications(database_url, self._handle_notification, self._set_listening),
             self._repeat_action(self.send_heartbeats, HEARTBEAT_INTERVAL_SECONDS),
+            self._repeat_action(self.renew_leases, HEARTBEAT_INTERVAL_SECONDS),
             self._repeat_action(self.run_timers, TIMER_INTERVAL_SECONDS),
         )
         tasks = [asyncio.create_task(coroutine) for coroutine in coroutines]
@@ -69,12 +70,15 @@ class Hub:
             await self.router.run_timers(database, runtime.services.clock.get_time())
 
     async def send_heartbeats(self) -> None:
-        runtime = get_runtime(self.app)
-        connections = list(self._connections)
-        ping_json = PingEvent(server_time=runtime.services.clock.get_time()).encode_json()
-        for connection in connections:
+        """Uses no database connection, so that an exhausted pool delays no ping."""
+        now = get_runtime(self.app).services.clock.get_time()
+        ping_json = PingEvent(server_time=now).encode_json()
+        for connection in self._connections:
             connection.send_json(ping_json)
-        async with runtime.create_session.begin() as database:
+
+    async def renew_leases(self) -> None:
+        connections = list(self._connections)
+        async with get_runtime(self.app).create_session.begin() as database:
             renewed_ids = await renew_leases(database, [each.id for each in connections])
         for connection in connections:
             if connection.id not in renewed_ids:

@@ -93,7 +93,7 @@ async def test_a_silent_client_is_closed(learner, open_socket, monkeypatch):
 async def test_a_socket_whose_lease_expired_is_closed(app, first, connection):
     connection.execute(text("UPDATE socket_leases SET renewed_at = now() - interval '1 hour'"))
 
-    await app.state.hub.send_heartbeats()
+    await app.state.hub.renew_leases()
 
     assert await first.socket.receive_close_code() == CloseCode.RESYNCHRONIZE
 
