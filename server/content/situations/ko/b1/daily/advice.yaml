@@ -10,13 +10,13 @@ situations:
     opening_line: 사진 보니까 괜찮던데, 그냥 계약해도 되겠죠?
     objectives:
       - label: { en: Say what to check, ko: 확인할 것 말하기 }
-        phrases: [직접, 곰팡이, 햇빛, 수압, 소음, 물, 창문]
+        phrases: [직접, 곰팡이, 햇빛, 수압, 소음, 물, 창문, 확인, 화장실, 방음, 벌레]
         follow_up: 가서 뭘 봐야 돼요?
       - label: { en: Advise on location, ko: 위치 조언하기 }
-        phrases: [위치, 역, 지하철, 가깝다, 동네, 교통, 근처]
+        phrases: [위치, 역, 지하철, 가깝다, 동네, 교통, 근처, 학교, 회사, 정류장, 안전]
         follow_up: 동네는 어디가 좋아요?
       - label: { en: Advise on money, ko: 돈 문제 조언하기 }
-        phrases: [관리비, 월세, 보증금, $price]
+        phrases: [관리비, 월세, 보증금, $price, 계약금, 전세]
         follow_up: 월세만 보면 되죠?
     model_answers:
       - 사진만 믿지 말고 직접 가서 곰팡이가 있는지 봐. 역에서 가까운 데가 좋고, 관리비가 얼마인지도 꼭 물어봐야 돼.
@@ -38,13 +38,13 @@ situations:
     opening_line: 요즘 목이 너무 뻐근해요. 좋은 방법 없을까요?
     objectives:
       - label: { en: Advise on posture, ko: 자세 조언하기 }
-        phrases: [자세, 모니터, 의자, 화면, 허리, 똑바로]
+        phrases: [자세, 모니터, 의자, 화면, 허리, 똑바로, 노트북, 앉다, 높이]
         follow_up: 앉을 때 뭘 조심해요?
       - label: { en: Recommend exercise, ko: 운동 추천하기 }
-        phrases: [$sport, 스트레칭, 체조]
+        phrases: [$sport, 스트레칭, 체조, 목 돌리다, 자주 쉬다]
         follow_up: 운동도 도움이 될까요?
       - label: { en: Say where to go, ko: 갈 곳 추천하기 }
-        phrases: [병원, 한의원, 정형외과, 마사지, 치료, 의사]
+        phrases: [병원, 한의원, 정형외과, 마사지, 치료, 의사, 클리닉]
         follow_up: 그래도 아프면요?
     model_answers:
       - 모니터를 눈높이에 맞추는 게 좋아요. 한 시간마다 스트레칭도 해 보세요. 그래도 계속 아프면 병원에 가셔야 돼요.
@@ -66,13 +66,13 @@ situations:
     opening_line: 나 너무 떨려. 정장 입고 고깃집에서 만나면 될까?
     objectives:
       - label: { en: Advise on clothes, ko: 옷차림 조언하기 }
-        phrases: [$clothes, 입다, 니트]
+        phrases: [$clothes, 입다, 니트, 깔끔, 캐주얼]
         follow_up: 뭐 입고 나가지?
       - label: { en: Recommend a place, ko: 장소 추천하기 }
-        phrases: [카페, 식당, 파스타, 조용하다, 공원, 고깃집]
+        phrases: [카페, 식당, 파스타, 조용하다, 공원, 고깃집, 레스토랑, 전시]
         follow_up: 어디서 만나?
       - label: { en: Suggest what to talk about, ko: 대화 주제 추천하기 }
-        phrases: [이야기, 대화, 취미, 질문, 물어보다, 주제]
+        phrases: [이야기, 대화, 취미, 질문, 물어보다, 주제, 음식, 영화, 관심]
         follow_up: 무슨 말을 해야 돼?
     model_answers:
       - 정장보다는 깔끔한 셔츠가 나아. 고깃집은 시끄러우니까 조용한 카페에서 만나. 그리고 취미나 여행 이야기를 해 봐.
@@ -95,13 +95,13 @@ situations:
     opening_line: 나 고양이 키우기로 했어! 뭐부터 하면 돼?
     objectives:
       - label: { en: Say where to get one, ko: 데려올 곳 추천하기 }
-        phrases: [보호소, 입양, 센터, 유기, 가게]
+        phrases: [보호소, 입양, 센터, 유기, 가게, 친구, 인터넷, 펫숍]
         follow_up: 어디서 데려오지?
       - label: { en: Say what to prepare, ko: 준비물 말하기 }
-        phrases: [사료, 모래, 화장실, 장난감, 캣타워, 그릇, 먹이]
+        phrases: [사료, 모래, 화장실, 장난감, 캣타워, 그릇, 먹이, 밥, 용품]
         follow_up: 뭘 사 둬야 돼?
       - label: { en: Advise on health, ko: 건강 관리 조언하기 }
-        phrases: [병원, 접종, 주사, 검사, 건강, 수의사]
+        phrases: [병원, 접종, 주사, 검사, 건강, 수의사, 중성화, 검진]
         follow_up: 아프면 어떡해?
     model_answers:
       - 먼저 동물 보호소에 가 봐. 데려오기 전에 사료랑 화장실을 사 두는 게 좋아. 예방 접종도 꼭 해야 돼.
@@ -124,13 +124,13 @@ situations:
     opening_line: 난방비가 삼십만 원이나 나왔어요. 어떻게 아끼세요?
     objectives:
       - label: { en: Advise on the boiler, ko: 보일러 사용 조언하기 }
-        phrases: [보일러, 온도, 외출, $number 도]
+        phrases: [보일러, 온도, 외출, $number 도, 난방, 끄다]
         follow_up: 보일러는 어떻게 맞춰요?
       - label: { en: Advise on windows, ko: 창문 조언하기 }
-        phrases: [창문, 커튼, 뽁뽁이, 문풍지, 비닐]
+        phrases: [창문, 커튼, 뽁뽁이, 문풍지, 비닐, 테이프, 막다]
         follow_up: 창가가 특히 추운데요?
       - label: { en: Advise on clothes, ko: 옷 조언하기 }
-        phrases: [내복, $clothes, 입다, 잠옷]
+        phrases: [내복, $clothes, 입다, 잠옷, 담요, 슬리퍼, 스웨터]
         follow_up: 그래도 추우면요?
     model_answers:
       - 보일러는 이십 도 정도로 맞추는 게 좋아요. 창문에는 뽁뽁이를 붙여 보세요. 내복만 입어도 훨씬 따뜻해요.

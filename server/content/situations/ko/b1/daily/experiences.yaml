@@ -10,10 +10,10 @@ situations:
     opening_line: 벌써 김장철이네요. 김장해 본 적 있어요?
     objectives:
       - label: { en: Say who you did it with, ko: 누구와 했는지 말하기 }
-        phrases: [$companion|이웃|봉사|선생님 & 김장|김치]
+        phrases: [$companion|이웃|봉사|선생님 & 김장|김치, 시어머니, 장모님, 김장, 담그다]
         follow_up: 누구하고 했어요?
       - label: { en: Say what was hard, ko: 힘들었던 점 말하기 }
-        phrases: [힘들다, 어렵다, 아프다, 맵다, 무겁다, 배추]
+        phrases: [힘들다, 어렵다, 아프다, 맵다, 무겁다, 배추, 고생, 피곤, 춥다]
         follow_up: 힘들지 않았어요?
       - label: { en: Say what changed, ko: 달라진 점 말하기 }
         phrases: [$result, 이제, 지금은, 요즘]
@@ -66,13 +66,13 @@ situations:
     opening_line: 택배 주소를 확인하라는데, 이런 문자 받아 봤어요?
     objectives:
       - label: { en: Describe the text you got, ko: 받은 문자 말하기 }
-        phrases: [문자, 사기]
+        phrases: [문자, 사기, 링크, 메시지]
         follow_up: 어떤 문자였어요?
       - label: { en: Say what you did, ko: 그때 한 일 말하기 }
-        phrases: [누르다, 신고, 은행, 경찰, 지우다, 전화, 삭제, 차단]
+        phrases: [누르다, 신고, 은행, 경찰, 지우다, 전화, 삭제, 차단, 무시, 물어보다]
         follow_up: 그래서 어떻게 했어요?
       - label: { en: Say what you do now, ko: 그 뒤의 습관 말하기 }
-        phrases: [그 후|뒤|이후|다음, 그때부터, 이제, 요즘, 지금은, -게 되다]
+        phrases: [그 후|뒤|이후|다음, 그때부터, 이제, 요즘, 지금은, -게 되다, 항상, 절대, 조심]
         follow_up: 요즘은 어떻게 해요?
     model_answers:
       - 저도 그런 문자를 받은 적이 있어요. 링크를 눌렀다가 놀라서 은행에 바로 전화했어요. 그 후로는 모르는 번호를 조심하게 됐어요.
@@ -95,13 +95,13 @@ situations:
     opening_line: 봉사 활동은 전에도 해 보셨어요?
     objectives:
       - label: { en: Say what you did, ko: 한 일 말하기 }
-        phrases: [급식소, 배식, 설거지, 요리, 음식, 도시락]
+        phrases: [급식소, 배식, 설거지, 요리, 음식, 도시락, 밥, 청소, 나누다]
         follow_up: 거기서 무슨 일을 하셨어요?
       - label: { en: Share a memory, ko: 기억에 남는 일 말하기 }
-        phrases: [기억, 할머니, 할아버지, 어르신, 고맙다, 인사]
+        phrases: [기억, 할머니, 할아버지, 어르신, 고맙다, 인사, 감사, 웃다, 아저씨]
         follow_up: 기억에 남는 분이 있어요?
       - label: { en: Say what changed, ko: 달라진 점 말하기 }
-        phrases: [$result, 이제, 지금은]
+        phrases: [$result, 이제, 지금은, 생각, 마음]
         follow_up: 그 뒤로 달라진 게 있나요?
     model_answers:
       - 무료 급식소에서 배식을 한 적이 있어요. 한 할머니가 고맙다고 사탕을 주셨어요. 그때부터 동네 어르신들께 먼저 인사하게 됐어요.
@@ -124,13 +124,13 @@ situations:
     opening_line: 너 SNS 끊은 적 있다며? 어땠어?
     objectives:
       - label: { en: Say what you tried, ko: 해 본 일 말하기 }
-        phrases: [끊다, 지우다, 삭제, 한 달]
+        phrases: [끊다, 지우다, 삭제, 한 달, SNS, 인스타]
         follow_up: 얼마나 끊었는데?
       - label: { en: Say what was hard, ko: 힘들었던 점 말하기 }
-        phrases: [힘들다, 심심, 궁금, 불안, 답답, 어렵다, 외롭다]
+        phrases: [힘들다, 심심, 궁금, 불안, 답답, 어렵다, 외롭다, 보고 싶다, 자꾸]
         follow_up: 안 답답했어?
       - label: { en: Give the result, ko: 결과 말하기 }
-        phrases: [$result, 책, 집중, 잠]
+        phrases: [$result, 책, 집중, 잠, 시간, 운동, 편하다]
         follow_up: 해 보니까 좋았어?
     model_answers:
       - 응, 한 달 동안 앱을 다 지워 봤어. 처음에는 친구들 소식이 궁금해서 힘들었어. 그런데 시간이 남으니까 책을 읽게 되더라.
@@ -153,13 +153,13 @@ situations:
     opening_line: 우리 집은 제일 매운 맛이 인기예요. 매운 거 드셔 보셨어요?
     objectives:
       - label: { en: Say what you ate, ko: 먹어 본 음식 말하기 }
-        phrases: [맵다 & $food|닭발|음식|불닭]
+        phrases: [맵다 & $food|닭발|음식|불닭, 라면, 닭발, 불닭]
         follow_up: 뭘 드셨는데요?
       - label: { en: Say what happened, ko: 생긴 일 말하기 }
-        phrases: [$symptom, 눈물, 땀, 울다, 우유, 병원, 고생]
+        phrases: [$symptom, 눈물, 땀, 울다, 우유, 병원, 고생, 배, 물, 힘들다]
         follow_up: 괜찮으셨어요?
       - label: { en: Say how you order now, ko: 지금의 주문 방법 말하기 }
-        phrases: [순한, 덜, 보통, 안 맵다, 중간, 주문, 시키다]
+        phrases: [순한, 덜, 보통, 안 맵다, 중간, 주문, 시키다, 맵지 않다, 안 매운]
         follow_up: 그럼 오늘은 어떻게 드릴까요?
     model_answers:
       - 전에 제일 매운 떡볶이를 먹어 본 적이 있어요. 배탈이 나서 이틀이나 고생했어요. 그 뒤로는 항상 순한 맛만 시키게 됐어요.

@@ -10,7 +10,7 @@ situations:
     opening_line: 합격하면 울산에서 근무할 수도 있습니다. 괜찮습니까?
     objectives:
       - label: { en: Give a housing condition, ko: 숙소 조건 말하기 }
-        phrases: [숙소, 기숙사, 집, 사택, 월세]
+        phrases: [숙소, 기숙사, 집, 사택, 월세, 살 곳, 주택]
         follow_up: 지낼 곳은 어떻게 하겠습니까?
       - label: { en: Give a time condition, ko: 기간 조건 말하기 }
         phrases: [$duration, 기간]
@@ -124,13 +124,13 @@ situations:
     opening_line: 버스가 떠날 시간인데 한 분이 안 보입니다. 어떻게 하겠습니까?
     objectives:
       - label: { en: Say what you would do first, ko: 먼저 할 일 말하기 }
-        phrases: [전화, 연락, 방송, 찾아보다]
+        phrases: [전화, 연락, 방송, 찾아보다, 찾다]
         follow_up: 가장 먼저 무엇을 합니까?
       - label: { en: Look after the others, ko: 다른 손님 챙기기 }
-        phrases: [다른 손님|분, 나머지, 버스, 양해, 기다리다]
+        phrases: [다른 손님|분, 나머지, 버스, 양해, 기다리다, 그룹, 일행]
         follow_up: 다른 손님들은요?
       - label: { en: Give a last resort, ko: 못 찾을 때의 방법 말하기 }
-        phrases: [경찰, 신고, 회사, 사무실, 남다, 안내소]
+        phrases: [경찰, 신고, 회사, 사무실, 남다, 안내소, 본사, 호텔]
         follow_up: 끝내 못 찾으면요?
     model_answers:
       - 손님이 안 오시면 먼저 전화를 드리겠습니다. 다른 분들께는 양해를 구하겠습니다. 삼십 분이 지나도 못 찾으면 회사와 경찰에 알리겠습니다.
@@ -153,13 +153,13 @@ situations:
     opening_line: 천만 원을 받는다면 어떻게 쓰시겠습니까?
     objectives:
       - label: { en: Say how you would spend it, ko: 쓸 곳 말하기 }
-        phrases: [장비, 재료, 임대, 월세, 기계, 홍보, 공방, 작업실]
+        phrases: [장비, 재료, 임대, 월세, 기계, 홍보, 공방, 작업실, 도구, 가게, 인테리어]
         follow_up: 가장 먼저 어디에 씁니까?
       - label: { en: Plan for success, ko: 잘될 때의 계획 말하기 }
-        phrases: [잘되다, 직원, 수업, 늘다, 성공, 넓히다]
+        phrases: [잘되다, 직원, 수업, 늘다, 성공, 넓히다, 확장, 이호점, 매출]
         follow_up: 장사가 잘되면요?
       - label: { en: Plan for refusal, ko: 못 받을 때의 계획 말하기 }
-        phrases: [못 받다, 떨어지다, 온라인, 대출, 모으다, 안 되다]
+        phrases: [못 받다, 떨어지다, 온라인, 대출, 모으다, 안 되다, 아르바이트, 저축, 다시 지원]
         follow_up: 선정되지 않으면요?
     model_answers:
       - 지원금을 받으면 장비부터 사겠습니다. 장사가 잘되면 직원도 뽑을 수 있습니다. 만약 못 받으면 온라인 판매로 작게 시작하겠습니다.

@@ -10,13 +10,13 @@ situations:
     opening_line: 화가 난 고객을 응대해 본 적이 있습니까?
     objectives:
       - label: { en: Describe the problem, ko: 문제 설명하기 }
-        phrases: [고객 & 화|불만|항의|늦다|잘못|문제]
+        phrases: [고객 & 화|불만|항의|늦다|잘못|문제, 손님, 컴플레인]
         follow_up: 고객이 왜 화가 났습니까?
       - label: { en: Say what you did, ko: 한 일 말하기 }
-        phrases: [사과, 듣다, 교환, 환불, 설명, 바꾸다, 새로]
+        phrases: [사과, 듣다, 교환, 환불, 설명, 바꾸다, 새로, 죄송, 진정, 공감, 안내]
         follow_up: 어떻게 대응했습니까?
       - label: { en: Give the result, ko: 결과 말하기 }
-        phrases: [$result, 단골, 만족, 고맙다, 웃다]
+        phrases: [$result, 단골, 만족, 고맙다, 웃다, 기분, 풀리다, 감사, 칭찬]
         follow_up: 결과는 어땠습니까?
     model_answers:
       - 카페에서 음료가 잘못 나와 손님이 화를 내신 적이 있습니다. 먼저 사과하고 새로 만들어 드렸습니다. 그 후 그분은 단골이 되셨습니다.
@@ -67,13 +67,13 @@ situations:
     opening_line: 리더 역할을 맡아 본 적이 있습니까?
     objectives:
       - label: { en: Describe the team, ko: 팀 소개하기 }
-        phrases: [팀장, 조장, 리더, 동아리, 프로젝트, 회장, 이끌다]
+        phrases: [팀장, 조장, 리더, 동아리, 프로젝트, 회장, 이끌다, 주장, 반장, 대표, 맡다, 책임자, 팀원]
         follow_up: 어떤 팀이었습니까?
       - label: { en: Say what was hard, ko: 어려웠던 점 말하기 }
-        phrases: [어렵다, 힘들다, 갈등, 의견, 부족, 문제]
+        phrases: [어렵다, 힘들다, 갈등, 의견, 부족, 문제, 고생, 싸우다, 다투다, 설득]
         follow_up: 어려운 점은 없었습니까?
       - label: { en: Give the result, ko: 성과 말하기 }
-        phrases: [$result, 상, 성과, $number 등]
+        phrases: [$result, 상, 성과, $number 등, 우승, 수상, 마치다, 달성, 칭찬]
         follow_up: 성과는 어땠습니까?
     model_answers:
       - 대학교 공모전에서 팀장을 맡은 적이 있습니다. 의견이 달라서 힘들었지만 매주 모여 이야기했습니다. 그 결과 이 등을 했습니다.
@@ -96,13 +96,13 @@ situations:
     opening_line: 말이 전혀 안 통하는 분을 도와 본 적이 있습니까?
     objectives:
       - label: { en: Describe the situation, ko: 상황 설명하기 }
-        phrases: [관광객, 외국인, 여행, 길, 할머니, 할아버지, 승객, 손님]
+        phrases: [관광객, 외국인, 여행, 길, 할머니, 할아버지, 승객, 손님, 사람, 환자, 못하다]
         follow_up: 어떤 상황이었습니까?
       - label: { en: Say how you communicated, ko: 사용한 방법 말하기 }
-        phrases: [번역, 그림, 손짓, 몸짓, 지도, 사진, 앱]
+        phrases: [번역, 그림, 손짓, 몸짓, 지도, 사진, 앱, 바디랭귀지, 보디랭귀지, 천천히, 파파고, 적다]
         follow_up: 어떻게 소통했습니까?
       - label: { en: Give the result, ko: 결과 말하기 }
-        phrases: [$result, 무사히, 고맙다, 찾다]
+        phrases: [$result, 무사히, 고맙다, 찾다, 도착, 감사, 기뻐하다]
         follow_up: 그분은 어떻게 되셨습니까?
     model_answers:
       - 지하철에서 길을 잃은 관광객을 도운 적이 있습니다. 말이 안 통해서 지도를 그려 드렸습니다. 덕분에 그분은 무사히 숙소를 찾으셨습니다.
@@ -125,13 +125,13 @@ situations:
     opening_line: 이 자격증은 한 번에 땄습니까?
     objectives:
       - label: { en: Say why you failed, ko: 실패한 이유 말하기 }
-        phrases: [떨어지다, 실패, 불합격, 부족]
+        phrases: [떨어지다, 실패, 불합격, 부족, 모자라다, 못하다, 긴장, 바쁘다]
         follow_up: 처음에는 왜 안 됐습니까?
       - label: { en: Say what you changed, ko: 바꾼 방법 말하기 }
-        phrases: [매일, 스터디, 계획, 기출, 방법, 학원, 연습, 문제]
+        phrases: [매일, 스터디, 계획, 기출, 방법, 학원, 연습, 문제, 공부, 강의, 복습]
         follow_up: 무엇을 바꿨습니까?
       - label: { en: Give the result, ko: 결과 말하기 }
-        phrases: [합격, 붙다, 따다, $result]
+        phrases: [합격, 붙다, 따다, $result, 통과, 취득]
         follow_up: 그래서 어떻게 됐습니까?
     model_answers:
       - 아닙니다. 준비가 부족해서 한 번 떨어진 적이 있습니다. 그 뒤로 매일 두 시간씩 문제를 풀었더니 두 번째에는 합격했습니다.
@@ -154,13 +154,13 @@ situations:
     opening_line: 전에 일하던 곳에서 뭔가 바꿔 본 적 있어요?
     objectives:
       - label: { en: Describe the problem, ko: 문제 설명하기 }
-        phrases: [문제, 불편, 오래, 줄, 버리다, 어렵다, 못 찾다]
+        phrases: [문제, 불편, 오래, 줄, 버리다, 어렵다, 못 찾다, 힘들다, 복잡, 실수, 불만, 기다리다]
         follow_up: 뭐가 문제였어요?
       - label: { en: Describe your idea, ko: 아이디어 말하기 }
-        phrases: [아이디어, 제안, 붙이다, 바꾸다, 정리, 만들다, 할인, 옮기다]
+        phrases: [아이디어, 제안, 붙이다, 바꾸다, 정리, 만들다, 할인, 옮기다, 의견, 건의, 표, 정하다]
         follow_up: 어떤 아이디어를 냈어요?
       - label: { en: Give the result, ko: 결과 말하기 }
-        phrases: [$result, 매출, 빨라지다]
+        phrases: [$result, 매출, 빨라지다, 편해지다, 좋아하다, 칭찬]
         follow_up: 효과가 있었어요?
     model_answers:
       - 빵집에서 일할 때 남은 빵을 매일 버렸어요. 그래서 저녁 할인을 제안한 적이 있는데, 그 결과 버리는 빵이 반으로 줄었어요.

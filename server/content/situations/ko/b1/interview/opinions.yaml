@@ -10,13 +10,13 @@ situations:
     opening_line: 좋은 서비스란 무엇이라고 생각합니까?
     objectives:
       - label: { en: Say what matters most, ko: 중요한 것 말하기 }
-        phrases: [서비스, 친절, 배려, 미소, 경청, 중요]
+        phrases: [서비스, 친절, 배려, 미소, 경청, 중요, 웃다, 마음, 진심]
         follow_up: 가장 중요한 한 가지는 무엇입니까?
       - label: { en: Give a reason, ko: 이유 말하기 }
         phrases: [$reason]
         follow_up: 왜 그렇습니까?
       - label: { en: Give a hotel example, ko: 호텔에서의 예 들기 }
-        phrases: [손님, 객실, 체크인, 짐, 호텔]
+        phrases: [손님, 객실, 체크인, 짐, 호텔, 고객, 투숙객]
         follow_up: 호텔에서라면 어떤 모습입니까?
     model_answers:
       - 저는 먼저 살피는 태도가 가장 중요하다고 생각합니다. 불편해도 말하지 않는 손님이 많기 때문입니다. 예를 들어 짐이 많으면 먼저 다가가야 합니다.
@@ -66,10 +66,10 @@ situations:
     opening_line: 저희 앱 써 보셨죠? 솔직히 어땠어요?
     objectives:
       - label: { en: Name a strength, ko: 좋은 점 말하기 }
-        phrases: [편하다, 쉽다, 빠르다, 깔끔, 장점, 간단, 디자인]
+        phrases: [편하다, 쉽다, 빠르다, 깔끔, 장점, 간단, 디자인, 좋다, 마음에 들다, 다양]
         follow_up: 뭐가 제일 좋았어요?
       - label: { en: Name a weakness, ko: 아쉬운 점 말하기 }
-        phrases: [아쉽다, 불편, 어렵다, 부족, 느리다, 복잡, 비싸다, 단점]
+        phrases: [아쉽다, 불편, 어렵다, 부족, 느리다, 복잡, 비싸다, 단점, 오류, 개선]
         follow_up: 아쉬운 점은요?
       - label: { en: Give a reason, ko: 이유 말하기 }
         phrases: [$reason & 앱|주문|메뉴|배달|결제|화면|검색|광고]

@@ -10,13 +10,13 @@ situations:
     opening_line: 하루에 백 개씩 외우는데 다음 날 다 잊어버려요.
     objectives:
       - label: { en: Advise how to learn words, ko: 외우는 방법 조언하기 }
-        phrases: [문장, 예문, 소리, 카드, 쓰다, $number 개]
+        phrases: [문장, 예문, 소리, 카드, 쓰다, $number 개, 그림, 말하다, 조금씩]
         follow_up: 어떻게 외워야 돼요?
       - label: { en: Advise when to review, ko: 복습 시기 조언하기 }
-        phrases: [복습, 반복, 자기 전, 다시, 매일]
+        phrases: [복습, 반복, 자기 전, 다시, 매일, 다음 날, 일주일, 자주]
         follow_up: 복습은 언제 해요?
       - label: { en: Recommend a resource, ko: 자료 추천하기 }
-        phrases: [앱, 드라마, 웹툰, 책, 노래, 유튜브, 영상, 사전]
+        phrases: [앱, 드라마, 웹툰, 책, 노래, 유튜브, 영상, 사전, 영화, 팟캐스트]
         follow_up: 뭘 보면 도움이 돼요?
     model_answers:
       - 하루에 스무 개만 문장으로 외우는 게 좋아요. 자기 전에 한 번 복습하고요. 쉬운 웹툰도 읽어 보세요.
@@ -41,10 +41,10 @@ situations:
         phrases: [과목, 학점, $number 개]
         follow_up: 몇 과목이 적당해요?
       - label: { en: Advise on the timetable, ko: 시간표 조언하기 }
-        phrases: [아침, 오후, 시간표, 점심, 공강, 교시]
+        phrases: [아침, 오후, 시간표, 점심, 공강, 교시, 저녁, 쉬는 시간]
         follow_up: 아침 수업은 별로예요?
       - label: { en: Advise on sign-up day, ko: 신청하는 날 조언하기 }
-        phrases: [신청, 로그인, 피시방, 인터넷, 컴퓨터, 접속]
+        phrases: [신청, 로그인, 피시방, 인터넷, 컴퓨터, 접속, 미리, 빨리, 일찍]
         follow_up: 신청하는 날에는요?
     model_answers:
       - 첫 학기에는 여섯 과목만 듣는 게 좋아. 아침 수업은 너무 많이 넣지 마. 신청하는 날에는 십 분 전에 로그인해야 돼.
@@ -66,13 +66,13 @@ situations:
     opening_line: 모레 발표인데 벌써 손이 떨려. 어떡하지?
     objectives:
       - label: { en: Advise how to practise, ko: 연습 방법 조언하기 }
-        phrases: [연습, 거울, 녹음, 녹화, 찍다]
+        phrases: [연습, 거울, 녹음, 녹화, 찍다, 여러 번, 리허설, 반복, 준비]
         follow_up: 어떻게 준비해?
       - label: { en: Advise on delivery, ko: 말하기나 시선 조언하기 }
-        phrases: [천천히, 시선, 눈, 목소리, 원고, 얼굴, 크게]
+        phrases: [천천히, 시선, 눈, 목소리, 원고, 얼굴, 크게, 친구들, 사람들, 청중, 보면서, 또박또박]
         follow_up: 앞에 서면 어디를 봐?
       - label: { en: Advise how to relax, ko: 긴장 푸는 법 조언하기 }
-        phrases: [숨, 호흡, 긴장, 물, 자다, 스트레칭]
+        phrases: [숨, 호흡, 긴장, 물, 자다, 스트레칭, 심호흡, 음악, 괜찮다고]
         follow_up: 직전에 떨리면?
     model_answers:
       - 거울 앞에서 세 번만 연습해 봐. 발표할 때는 내 얼굴을 보면서 천천히 말하면 돼. 시작 전에 숨도 크게 쉬고.
@@ -95,13 +95,13 @@ situations:
     opening_line: 읽기는 괜찮은데 듣기는 너무 빨라서 못 따라가겠어요.
     objectives:
       - label: { en: Recommend what to listen to, ko: 들을 자료 추천하기 }
-        phrases: [뉴스, 라디오, 팟캐스트, 드라마, 기출, 유튜브]
+        phrases: [뉴스, 라디오, 팟캐스트, 드라마, 기출, 유튜브, 영화, 노래, 방송]
         follow_up: 뭘 들으면 좋아요?
       - label: { en: Advise how to practise, ko: 연습 방법 조언하기 }
-        phrases: [받아쓰기, 따라, 반복, 자막, 매일, 여러 번]
+        phrases: [받아쓰기, 따라, 반복, 자막, 매일, 여러 번, 천천히, 쓰다, 대본]
         follow_up: 그냥 듣기만 하면 돼요?
       - label: { en: Give an exam tip, ko: 시험 요령 말하기 }
-        phrases: [시험, 미리, 선택지, 메모, 보기, 먼저]
+        phrases: [시험, 미리, 선택지, 메모, 보기, 먼저, 문제, 집중, 키워드]
         follow_up: 시험 볼 때는요?
     model_answers:
       - 짧은 뉴스를 들으면서 받아쓰기를 해 보세요. 시험 때는 듣기 전에 선택지를 미리 읽어 두는 게 좋아요.
@@ -124,13 +124,13 @@ situations:
     opening_line: 한 달이 됐는데 한국 친구가 한 명도 없어요.
     objectives:
       - label: { en: Recommend an activity, ko: 활동 추천하기 }
-        phrases: [동아리, 언어 교환, 모임, 봉사, 프로그램]
+        phrases: [동아리, 언어 교환, 모임, 봉사, 프로그램, 운동, 행사, 파티, 축제]
         follow_up: 어디에서 사람을 만나요?
       - label: { en: Advise how to start talking, ko: 말 거는 법 조언하기 }
-        phrases: [인사, 말 걸다, 옆자리, 물어보다, 질문, 먼저]
+        phrases: [인사, 말 걸다, 옆자리, 물어보다, 질문, 먼저, 말하다, 옆, 소개]
         follow_up: 수업에서는 어떻게 말을 걸어요?
       - label: { en: Advise on keeping in touch, ko: 연락 방법 조언하기 }
-        phrases: [$contact, 밥, 커피, 약속, 번호]
+        phrases: [$contact, 밥, 커피, 약속, 번호, 인스타, SNS, 자주|또|다시 만나다]
         follow_up: 그다음에는요?
     model_answers:
       - 관심 있는 동아리에 들어가 보세요. 수업에서는 옆자리 학생에게 먼저 인사하는 게 좋아요. 친해지면 같이 밥 먹자고 연락해 보세요.
@@ -153,10 +153,10 @@ situations:
     opening_line: 에너지 음료 세 캔 샀어. 오늘 책 한 권 다 볼 거야.
     objectives:
       - label: { en: Advise on sleep, ko: 잠 조언하기 }
-        phrases: [자다, 잠, 밤새, 새우다]
+        phrases: [자다, 잠, 밤새, 새우다, 밤샘, 눈 붙이다]
         follow_up: 안 자면 안 돼?
       - label: { en: Say what to study, ko: 공부할 부분 말하기 }
-        phrases: [중요하다, 요약, 필기, 노트, 기출, 강조, 틀리다]
+        phrases: [중요하다, 요약, 필기, 노트, 기출, 강조, 틀리다, 핵심, 문제, 범위, 공부]
         follow_up: 그럼 어디를 봐?
       - label: { en: Advise on breakfast, ko: 아침 식사 조언하기 }
         phrases: [아침, $food, 식사]

@@ -10,7 +10,7 @@ situations:
     opening_line: 다음 주부터 교실에서 한국어만 쓰면 어떨까요?
     objectives:
       - label: { en: Give your view, ko: 의견 말하기 }
-        phrases: [한국어, 규칙, 찬성, 반대]
+        phrases: [한국어, 규칙, 찬성, 반대, 좋은 생각]
         follow_up: 이 규칙에 찬성해요?
       - label: { en: Give a reason, ko: 이유 말하기 }
         phrases: [$reason]
@@ -66,7 +66,7 @@ situations:
     opening_line: 커피 한 잔 시키고 하루 종일 공부하는 거, 넌 어떻게 생각해?
     objectives:
       - label: { en: Give your view, ko: 의견 말하기 }
-        phrases: [카페, 커피, 공부]
+        phrases: [카페, 커피, 공부, 민폐, 괜찮다]
         follow_up: 넌 괜찮다고 봐?
       - label: { en: Give a reason, ko: 이유 말하기 }
         phrases: [$reason]
@@ -95,7 +95,7 @@ situations:
     opening_line: 다음 토론자, 입장을 말씀해 주십시오.
     objectives:
       - label: { en: State your position, ko: 입장 말하기 }
-        phrases: [스마트폰, 찬성, 반대]
+        phrases: [스마트폰, 찬성, 반대, 필요]
         follow_up: 찬성입니까, 반대입니까?
       - label: { en: Give a reason, ko: 이유 말하기 }
         phrases: [$reason]

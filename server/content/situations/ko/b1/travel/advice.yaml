@@ -10,13 +10,13 @@ situations:
     opening_line: 점심 먹고 이 샌들 신고 올라가려고요. 괜찮겠죠?
     objectives:
       - label: { en: Advise on shoes, ko: 신발 조언하기 }
-        phrases: [등산화, 운동화, 신발, 샌들]
+        phrases: [등산화, 운동화, 신발, 샌들, 트레킹화]
         follow_up: 뭘 신고 가야 할까요?
       - label: { en: Advise when to leave, ko: 출발 시간 조언하기 }
-        phrases: [아침, 오전, 일찍, 새벽, 출발, $clock_time]
+        phrases: [아침, 오전, 일찍, 새벽, 출발, 어둡다, $clock_time ... 가다|나가다|시작]
         follow_up: 몇 시쯤 나가면 돼요?
       - label: { en: Say what to take, ko: 챙길 물건 말하기 }
-        phrases: [챙기다, 가져가다, 가지고, 물, 간식, 겉옷, 모자]
+        phrases: [챙기다, 가져가다, 가지고, 물, 간식, 겉옷, 모자, 재킷, 우산, 스틱, 먹을 것|거]
         follow_up: 가방에는 뭘 넣을까요?
     model_answers:
       - 바위가 많아서 운동화를 신는 게 좋아요. 산은 금방 어두워지니까 아침 일찍 출발하시고, 물도 꼭 챙겨 가세요.
@@ -38,13 +38,13 @@ situations:
     opening_line: 나 주말에 부산 가는데 아무것도 몰라. 좀 도와줘.
     objectives:
       - label: { en: Recommend a place, ko: 갈 곳 추천하기 }
-        phrases: [해운대, 광안리, 감천, 자갈치, 태종대, 바다, 해변, 시장, 마을]
+        phrases: [해운대, 광안리, 감천, 자갈치, 태종대, 바다, 해변, 시장, 마을, 송정, 남포동, 서면, 용궁사, 공원, 절]
         follow_up: 어디가 제일 좋았어?
       - label: { en: Recommend a dish, ko: 음식 추천하기 }
-        phrases: [$food, 밀면, 어묵, 먹다]
+        phrases: [$food, 밀면, 어묵, 먹다, 국밥, 해물, 곰장어]
         follow_up: 거기서는 뭘 먹어야 돼?
       - label: { en: Advise on transport, ko: 교통편 조언하기 }
-        phrases: [지하철, 교통, 렌터카, 걷다, 버스|택시|차 타다|다니다|이용|빌리다, 버스로|택시로]
+        phrases: [지하철, 교통, 렌터카, 걷다, 버스|택시|차 타다|다니다|이용|빌리다, 버스로|택시로, 버스|택시 ... 편하다|좋다|낫다|빠르다|추천]
         follow_up: 차를 빌리는 게 나을까?
     model_answers:
       - 광안리는 야경이 예쁘니까 밤에 꼭 가 봐. 돼지국밥도 먹어 보고. 주말에는 길이 막히니까 지하철을 타는 게 좋아.
@@ -66,13 +66,13 @@ situations:
     opening_line: 도착하면 아침이라는데, 호텔에 가서 바로 자도 될까요?
     objectives:
       - label: { en: Advise on sleep, ko: 잠에 대해 조언하기 }
-        phrases: [자다, 잠, 낮잠, 주무시]
+        phrases: [자다, 잠, 낮잠, 주무시, 수면]
         follow_up: 그럼 언제 자야 돼요?
       - label: { en: Advise on drinks, ko: 마실 것 조언하기 }
-        phrases: [$drink, 마시다, 술]
+        phrases: [$drink, 마시다, 술, 카페인]
         follow_up: 커피는 마셔도 돼요?
       - label: { en: Suggest a first-day activity, ko: 첫날 할 일 추천하기 }
-        phrases: [산책, 햇빛, 햇볕, 걷다, 구경, 운동, 밖, 돌아다니]
+        phrases: [산책, 햇빛, 햇볕, 걷다, 구경, 운동, 밖, 돌아다니, 관광, 활동, 나가다]
         follow_up: 낮에는 뭘 하죠?
     model_answers:
       - 피곤해도 밤까지 기다렸다가 자는 게 좋아요. 커피 대신 물을 많이 드시고, 낮에는 햇볕을 쬐면서 산책해 보세요.
@@ -98,10 +98,10 @@ situations:
         phrases: [$clothes, 흰옷, 수영복, 입다]
         follow_up: 이 옷은 안 될까요?
       - label: { en: Advise about the phone, ko: 휴대폰 보관 조언하기 }
-        phrases: [휴대폰, 방수, 보관함, 사물함]
+        phrases: [휴대폰, 방수, 보관함, 사물함, 비닐, 숙소 두다]
         follow_up: 휴대폰은 들고 다녀도 돼요?
       - label: { en: Advise about the sun, ko: 햇볕 대비 조언하기 }
-        phrases: [선크림, 햇볕, 햇빛, 모자, 선글라스, 자외선]
+        phrases: [선크림, 햇볕, 햇빛, 모자, 선글라스, 자외선, 로션, 타다]
         follow_up: 날씨는 많이 더워요?
     model_answers:
       - 진흙이 잘 안 지워지니까 헌 옷을 입는 게 좋아요. 휴대폰은 방수 팩에 넣고, 햇볕이 강하니까 선크림도 꼭 바르세요.
@@ -124,10 +124,10 @@ situations:
     opening_line: 하루에 다섯 군데쯤 돌까 하는데, 어디로 모시고 가지?
     objectives:
       - label: { en: Recommend a destination, ko: 여행지 추천하기 }
-        phrases: [$city, 온천, 바다, 섬]
+        phrases: [$city, 온천, 바다, 섬, 공원, 휴양]
         follow_up: 어느 지역이 좋을까?
       - label: { en: Recommend where to stay, ko: 숙소 추천하기 }
-        phrases: [숙소, 호텔, 한옥, 리조트, 펜션, 침대]
+        phrases: [숙소, 호텔, 한옥, 리조트, 펜션, 침대, 온돌, 민박]
         follow_up: 잠은 어디서 자지?
       - label: { en: Advise on the schedule, ko: 일정 조언하기 }
         phrases: [일정, 군데, 하루, 천천히, 여유, 쉬다, 무리]
@@ -153,13 +153,13 @@ situations:
     opening_line: 세 시간이나 간다면서요? 멀미가 심한데 어떡하죠?
     objectives:
       - label: { en: Advise on medicine, ko: 멀미약 조언하기 }
-        phrases: [멀미약, 약, 약국]
+        phrases: [멀미약, 약, 약국, 패치]
         follow_up: 약은 언제 먹어요?
       - label: { en: Advise where to sit, ko: 자리 조언하기 }
-        phrases: [자리, 앉다, 가운데, 뒤쪽, 창가]
+        phrases: [자리, 앉다, 가운데, 뒤쪽, 창가, 중간, 중앙, 갑판]
         follow_up: 어디가 덜 흔들려요?
       - label: { en: Say what to avoid, ko: 피할 행동 말하기 }
-        phrases: [휴대폰, 책, 화면, 과식, 술, 피하다, -지 말다, 돌아다니]
+        phrases: [휴대폰, 책, 화면, 과식, 술, 피하다, -지 말다, 돌아다니, 먹지, 보지]
         follow_up: 가면서 영화를 봐도 될까요?
     model_answers:
       - 타기 삼십 분 전에 멀미약을 드세요. 앞쪽은 많이 흔들리니까 가운데에 앉는 게 좋아요. 휴대폰은 보지 마시고요.

@@ -10,13 +10,13 @@ situations:
     opening_line: 뉴스 봤어? 우리 내일 서울 못 가면 어떡해?
     objectives:
       - label: { en: Plan for a normal flight, ko: 비행기가 뜰 때의 계획 말하기 }
-        phrases: [뜨다, 공항, 예정대로, 출발, 안 오다]
+        phrases: [뜨다, 공항, 예정대로, 출발, 안 오다, 그냥 가다, 타다]
         follow_up: 비행기가 뜨면 어떻게 해?
       - label: { en: Plan for a cancellation, ko: 취소될 때의 계획 말하기 }
-        phrases: [취소, 결항, 숙소, 호텔, 하루 더]
+        phrases: [취소, 결항, 숙소, 호텔, 하루 더, 못 가다, 안 뜨다]
         follow_up: 취소되면 어디서 자?
       - label: { en: Say what to do about work, ko: 회사 문제 말하기 }
-        phrases: [회사, 출근, 휴가, 팀장, 연차]
+        phrases: [회사, 출근, 휴가, 팀장, 연차, 상사, 부장]
         follow_up: 출근은 어떡하지?
     model_answers:
       - 비행기가 뜨면 예정대로 가고, 취소되면 이 숙소에서 하루 더 자자. 출근을 못 할 수도 있으니까 회사에는 미리 연락해 두자.
@@ -95,13 +95,13 @@ situations:
     opening_line: 내일 해 뜨는 거 볼 수 있을까? 나 못 일어날 것 같은데.
     objectives:
       - label: { en: Plan for clear skies, ko: 맑을 때의 계획 말하기 }
-        phrases: [맑다, 날씨 좋다, 해돋이, 일출, 바닷가]
+        phrases: [맑다, 날씨 좋다, 해돋이, 일출, 바닷가, 해 보다, 해 뜨다]
         follow_up: 날씨가 좋으면 몇 시에 나가?
       - label: { en: Plan for clouds, ko: 흐릴 때의 계획 말하기 }
         phrases: [흐리다, 구름, 비, 안 좋다]
         follow_up: 흐리면 뭐 해?
       - label: { en: Plan for oversleeping, ko: 못 일어날 때의 계획 말하기 }
-        phrases: [일어나다, 깨우다, 혼자, 알람]
+        phrases: [일어나다, 깨우다, 혼자, 알람, 사진]
         follow_up: 내가 계속 자면?
     model_answers:
       - 날씨가 맑으면 여섯 시에 바닷가로 나가자. 흐리면 푹 자고 순두부나 먹으러 가고. 네가 못 일어나면 내가 깨워 줄게.
@@ -124,13 +124,13 @@ situations:
     opening_line: 출발이 사십 분 늦어집니다. 다음 일정이 있으세요?
     objectives:
       - label: { en: Say you may miss the connection, ko: 환승을 못 할 가능성 말하기 }
-        phrases: [환승, 갈아타다, 놓치다, 연결]
+        phrases: [환승, 갈아타다, 놓치다, 연결, 못 타다]
         follow_up: 어떤 점이 걱정되세요?
       - label: { en: Say which flight you would take, ko: 원하는 항공편 말하기 }
-        phrases: [다음|다른|빠른|저녁|아침 비행기|항공편|편, 바꾸다]
+        phrases: [다음|다른|빠른|저녁|아침 비행기|항공편|편, 바꾸다, 가장 빠르다, 다시 예약]
         follow_up: 놓치시면 어떻게 해 드릴까요?
       - label: { en: Say what you need overnight, ko: 밤에 필요한 것 말하기 }
-        phrases: [호텔, 숙소, 숙박, 식사, 방]
+        phrases: [호텔, 숙소, 숙박, 식사, 방, 바우처, 잘 곳]
         follow_up: 내일 편만 남아 있으면요?
     model_answers:
       - 그러면 인천에서 비행기를 놓칠 수도 있어요. 놓치면 다음 항공편으로 바꿔 주세요. 내일까지 기다려야 한다면 호텔도 필요해요.

@@ -41,10 +41,10 @@ situations:
         phrases: [$apology]
         follow_up: 저 두 시간이나 기다렸어요.
       - label: { en: Explain why, ko: 이유 설명하기 }
-        phrases: [착각, 헷갈리다, 잘못 보다|알다, 줄 알다, 근무표, 깜빡]
+        phrases: [착각, 헷갈리다, 잘못 보다|알다, 줄 알다, 근무표, 깜빡, 잊다, 늦잠, 실수]
         follow_up: 왜 늦으신 거예요?
       - label: { en: Offer to make up for it, ko: 갚을 방법 제안하기 }
-        phrases: [대신, 일찍, 사다, 근무 ... -ㄹ게, 갚다]
+        phrases: [대신, 일찍, 사다, 근무 ... -ㄹ게, 갚다, 다음 근무, 커피, 보답]
         follow_up: 제 두 시간은 어떡해요?
     model_answers:
       - 정말 미안해요. 근무표를 잘못 보는 바람에 여섯 시부터인 줄 알았어요. 다음 주에 제가 두 시간 대신 일할게요.
@@ -127,10 +127,10 @@ situations:
         phrases: [$apology]
         follow_up: 설마 없어진 거예요?
       - label: { en: Explain what happened, ko: 상황 설명하기 }
-        phrases: [지우다, 삭제, 정리]
+        phrases: [지우다, 삭제, 정리, 없애다, 청소, 날리다]
         follow_up: 어쩌다 그랬어요?
       - label: { en: Offer a solution, ko: 해결 방법 제안하기 }
-        phrases: [복구, 다시 만들다, 전산, 백업, 찾다, 살리다, 돕다]
+        phrases: [복구, 다시 만들다, 전산, 백업, 찾다, 살리다, 돕다, 휴지통, 새로 만들다, 복원]
         follow_up: 내일 발표는 어떡하죠?
     model_answers:
       - 선배님, 정말 죄송해요. 폴더를 정리하다가 제가 실수로 지웠어요. 지금 바로 전산팀에 복구할 수 있는지 알아볼게요.

@@ -16,7 +16,7 @@ situations:
         phrases: [$reason]
         follow_up: 왜 그렇게 생각해요?
       - label: { en: Comment on food or venue, ko: 메뉴나 장소 말하기 }
-        phrases: [$food, 메뉴, 식당, 장소, 근처, 맛집, 뷔페]
+        phrases: [$food, 메뉴, 식당, 장소, 근처, 맛집, 뷔페, 고깃집, 음식]
         follow_up: 어디로 가면 좋을까요?
     model_answers:
       - 저는 점심 회식이 더 좋다고 생각해요. 아이가 있는 분들도 참석할 수 있거든요. 장소는 회사 근처 한식집이 좋을 것 같아요.
@@ -38,13 +38,13 @@ situations:
     opening_line: 다음 달부터 서로 영어 이름으로 부르는 거, 어떠세요?
     objectives:
       - label: { en: Say for or against, ko: 찬반 말하기 }
-        phrases: [찬성, 반대, 영어 이름, 직급, 호칭]
+        phrases: [찬성, 반대, 영어 이름, 직급, 호칭, 좋은 생각, 이름]
         follow_up: 찬성하세요, 반대하세요?
       - label: { en: Give a reason, ko: 이유 말하기 }
         phrases: [$reason]
         follow_up: 이유가 뭐예요?
       - label: { en: Comment on meetings, ko: 회의 분위기 말하기 }
-        phrases: [회의, 분위기]
+        phrases: [회의, 분위기, 의견 말하다]
         follow_up: 회의 때는 어떨까요?
     model_answers:
       - 저는 찬성이에요. 직급을 안 부르면 선배한테도 말을 걸기 쉽기 때문이에요. 회의 분위기도 더 자유로워질 것 같아요.
@@ -95,13 +95,13 @@ situations:
     opening_line: 종이컵을 다 없애려고 하는데 의견 좀 주세요.
     objectives:
       - label: { en: Give your view, ko: 의견 말하기 }
-        phrases: [종이컵, 찬성, 반대, 없애다, 텀블러]
+        phrases: [종이컵, 찬성, 반대, 없애다, 텀블러, 좋은 생각, 머그, 개인 컵]
         follow_up: 없애도 괜찮을까요?
       - label: { en: Give a reason, ko: 이유 말하기 }
         phrases: [$reason, 환경, 쓰레기]
         follow_up: 왜 그렇게 보세요?
       - label: { en: Say what to do for visitors, ko: 손님이 올 때의 방법 말하기 }
-        phrases: [손님, 방문]
+        phrases: [손님, 방문, 고객]
         follow_up: 손님이 오시면 어쩌죠?
     model_answers:
       - 종이컵을 없애는 건 좋은 생각인 것 같아요. 매일 쓰레기가 너무 많이 나오거든요. 손님용 머그잔은 몇 개 사 두면 좋겠어요.
@@ -124,13 +124,13 @@ situations:
     opening_line: 우리도 키오스크를 놓을까 하는데, 일해 보니까 어때요?
     objectives:
       - label: { en: Give your view, ko: 의견 말하기 }
-        phrases: [키오스크, 기계, 찬성, 반대]
+        phrases: [키오스크, 기계, 찬성, 반대, 주문]
         follow_up: 놓는 게 좋을까요?
       - label: { en: Give a reason, ko: 이유 말하기 }
-        phrases: [$reason]
+        phrases: [$reason, 바쁘다, 편하다]
         follow_up: 왜 그렇게 생각해요?
       - label: { en: Consider older customers, ko: 어르신 손님 생각하기 }
-        phrases: [어르신, 할머니, 할아버지, 노인, 나이]
+        phrases: [어르신, 할머니, 할아버지, 노인, 나이, 연세, 어려워하다]
         follow_up: 어르신들은 괜찮으실까요?
     model_answers:
       - 키오스크가 필요하다고 생각해요. 점심때 주문을 받느라 음식이 늦게 나가거든요. 어르신들은 제가 옆에서 도와드리면 될 것 같아요.

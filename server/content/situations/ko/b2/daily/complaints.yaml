@@ -10,13 +10,13 @@ situations:
     opening_line: 해지하셨다고요? 전산에는 아직 회원으로 나오는데요.
     objectives:
       - label: { en: State the problem, ko: 문제 말하기 }
-        phrases: [회비, 결제, 빠져나가다, 청구, 출금]
+        phrases: [회비, 결제, 빠져나가다, 청구, 출금, 돈, 요금, 이체]
         follow_up: 어떤 문제가 있으세요?
       - label: { en: Say what you already did, ko: 경과 말하기 }
-        phrases: [전화, 두 달, 지난달, 신청서, 지난번]
+        phrases: [전화, 두 달, 지난달, 신청서, 지난번, 연락, 해지, 말씀드리다]
         follow_up: 전에도 말씀하신 적 있으세요?
       - label: { en: Demand action, ko: 조치 요구하기 }
-        phrases: [환불, 돌려주다, 취소, 처리]
+        phrases: [환불, 돌려주다, 취소, 처리, 중단, 입금, 반환]
         follow_up: 어떻게 해 드리면 될까요?
     model_answers:
       - 두 달 전에 해지 신청서를 냈는데 회비가 두 번이나 더 빠져나갔어요. 지난달에 전화했을 때도 바로 해결해 준다고 하셨잖아요. 오늘 안으로 전액 환불해 주셨으면 합니다.
@@ -38,13 +38,13 @@ situations:
     opening_line: 이사는 잘 끝나셨습니까? 잔금 때문에 연락드렸습니다.
     objectives:
       - label: { en: Complain about the delay, ko: 지각 항의하기 }
-        phrases: [늦다, 세 시간, 지각]
+        phrases: [늦다, 세 시간, 지각, 지연, 약속 시간]
         follow_up: 진행에 문제가 있었습니까?
       - label: { en: Describe the damage, ko: 파손 설명하기 }
-        phrases: [냉장고, 찌그러지다, 파손]
+        phrases: [냉장고, 찌그러지다, 파손, 흠집, 망가지다, 손상]
         follow_up: 물건에 이상이 있습니까?
       - label: { en: Demand compensation, ko: 배상 요구하기 }
-        phrases: [배상, 보상, 수리비, 교체, 빼다, 계약서]
+        phrases: [배상, 보상, 수리비, 교체, 빼다, 계약서, 책임, 변상, 물어 주다, 수리]
         follow_up: 어떻게 해 드리기를 원하십니까?
     model_answers:
       - 잔금보다 먼저 말씀드릴 것이 있습니다. 약속보다 세 시간이나 늦게 오신 데다가 냉장고 문까지 찌그러졌습니다. 계약서에 적힌 대로 수리비를 배상해 주시기 바랍니다.
@@ -66,13 +66,13 @@ situations:
     opening_line: 아, 그 벽이요? 환기만 잘하면 괜찮을 텐데요.
     objectives:
       - label: { en: Describe the damage, ko: 상태 설명하기 }
-        phrases: [곰팡이, 새다, 누수, 젖다]
+        phrases: [곰팡이, 새다, 누수, 젖다, 벽, 냄새, 물]
         follow_up: 지금 어느 정도인데요?
       - label: { en: Recall the promise, ko: 약속 짚기 }
-        phrases: [한 달, 지난달, 약속, 하셨]
+        phrases: [한 달, 지난달, 약속, 하셨, 말씀하시, 소식, 기다리다]
         follow_up: 제가 언제 고쳐 준다고 했나요?
       - label: { en: Demand repair by a date, ko: 기한을 정해 요구하기 }
-        phrases: [$day|$duration & 수리|고치다|기사|공사|해결|업체]
+        phrases: [$day|$duration & 수리|고치다|기사|공사|해결|업체, 수리, 고치다]
         follow_up: 언제까지 해 달라는 거예요?
     model_answers:
       - 환기 문제가 아니라 벽에서 물이 새는 거예요. 한 달 전에 고쳐 준다고 하셨는데 그사이 곰팡이가 옷장까지 번졌어요. 이번 주 안으로 수리해 주셨으면 합니다.
@@ -95,13 +95,13 @@ situations:
     opening_line: 불편을 드려 죄송합니다. 공유기를 껐다 켜 보셨을까요?
     objectives:
       - label: { en: Describe the harm, ko: 피해 설명하기 }
-        phrases: [끊기다, 재택, 화상, 업무]
+        phrases: [끊기다, 재택, 화상, 업무, 느리다, 연결, 일 못, 지장]
         follow_up: 어떤 불편을 겪고 계세요?
       - label: { en: Give the history, ko: 경과 말하기 }
-        phrases: [기사, 두 번, 삼 주, 방문]
+        phrases: [기사, 두 번, 삼 주, 방문, 수리, 점검, 그대로, 여전히]
         follow_up: 점검은 받아 보셨어요?
       - label: { en: Demand a remedy, ko: 조치 요구하기 }
-        phrases: [감면, 해지, 위약금, 요금, 환불, 보상]
+        phrases: [감면, 해지, 위약금, 요금, 환불, 보상, 할인, 깎다, 면제]
         follow_up: 어떤 조치를 원하세요?
     model_answers:
       - 그건 수십 번 해 봤어요. 기사님이 두 번이나 다녀가셨는데도 계속 끊겨서 화상 회의를 할 수가 없어요. 제대로 못 쓴 이번 달 요금은 감면해 주셨으면 합니다.
@@ -124,13 +124,13 @@ situations:
     opening_line: 그 코트는 원래 좀 그랬던 것 같은데요.
     objectives:
       - label: { en: Describe the damage, ko: 손상 설명하기 }
-        phrases: [색, 변색, 단추, 얼룩]
+        phrases: [색, 변색, 단추, 얼룩, 망가지다, 바래다, 손상]
         follow_up: 어디가 이상하다는 거예요?
       - label: { en: Recall its earlier state, ko: 맡길 때 상태 짚기 }
-        phrases: [맡기다, 확인, 멀쩡, 접수증, 영수증]
+        phrases: [맡기다, 확인, 멀쩡, 접수증, 영수증, 처음, 원래, 문제 없다, 가져오다, 이상 없다]
         follow_up: 처음부터 그랬던 거 아니에요?
       - label: { en: Demand compensation, ko: 배상 요구하기 }
-        phrases: [배상, 보상, 물어 주다, 복구, 원래대로, 변상]
+        phrases: [배상, 보상, 물어 주다, 복구, 원래대로, 변상, 책임, 환불, 값]
         follow_up: 그래서 어떻게 해 달라고요?
     model_answers:
       - 맡길 때 사장님도 이상이 없다고 같이 확인하셨잖아요. 그런데 지금은 소매 색이 변한 데다가 단추도 하나 없어요. 원래대로 복구가 안 되면 옷값을 배상해 주셨으면 합니다.
@@ -153,13 +153,13 @@ situations:
     opening_line: 구청 환경과입니다. 어떤 민원이십니까?
     objectives:
       - label: { en: State the breach, ko: 위반 내용 말하기 }
-        phrases: [새벽, 여섯 시, 일요일, 안내문]
+        phrases: [새벽, 여섯 시, 일요일, 안내문, 주말, 아침 일찍, 규정, 위반]
         follow_up: 공사를 언제 합니까?
       - label: { en: Describe the harm, ko: 피해 설명하기 }
-        phrases: [잠, 자다, 깨다, 소음, 스트레스, 먼지]
+        phrases: [잠, 자다, 깨다, 소음, 스트레스, 먼지, 시끄럽다, 쉬다, 피곤, 수면]
         follow_up: 어떤 피해가 있으십니까?
       - label: { en: Demand action, ko: 조치 요구하기 }
-        phrases: [조치, 단속, 점검, 측정, 중단, 지키다, 현장]
+        phrases: [조치, 단속, 점검, 측정, 중단, 지키다, 현장, 멈추다, 경고, 확인, 조사, 지도]
         follow_up: 어떤 조치를 원하십니까?
     model_answers:
       - 집 옆 공사장이 평일 여덟 시부터 작업한다는 안내문과 달리 새벽 여섯 시에 시작합니다. 소음 때문에 온 가족이 잠을 설치고 있습니다. 현장을 점검하고 조치해 주시기 바랍니다.

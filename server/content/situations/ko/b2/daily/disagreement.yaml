@@ -10,13 +10,13 @@ situations:
     opening_line: 월급만 모아서 언제 집을 사? 이번엔 진짜 확실하대.
     objectives:
       - label: { en: Acknowledge the feeling, ko: 마음 인정하기 }
-        phrases: [$acknowledgement]
+        phrases: [$acknowledgement, 모으고 싶다]
         follow_up: 너도 답답하지 않아?
       - label: { en: Explain the risk, ko: 위험 설명하기 }
-        phrases: [빚, 이자, 대출, 잃다, 떨어지다, 손해, 위험]
+        phrases: [빚, 이자, 대출, 잃다, 떨어지다, 손해, 위험, 망하다, 폭락, 갚다, 날리다]
         follow_up: 뭐가 그렇게 위험한데?
       - label: { en: Suggest another way, ko: 다른 방법 권하기 }
-        phrases: [$alternative, 적금, 여윳돈, 조금씩, 나누다]
+        phrases: [$alternative, 적금, 여윳돈, 조금씩, 나누다, 분산, 저축, 펀드, 소액, 예금, 적은 돈]
         follow_up: 그럼 나보고 어쩌라고?
     model_answers:
       - 월급만으로 답답한 건 나도 이해해. 그래도 주식에 확실한 게 어디 있어? 떨어지면 돈은 없어지고 빚만 남잖아. 차라리 여윳돈으로 조금씩 해 보는 게 낫지 않을까?
@@ -38,13 +38,13 @@ situations:
     opening_line: 주차난이 심각하니 놀이터를 없애자는 안입니다. 다른 의견 있으십니까?
     objectives:
       - label: { en: Acknowledge the problem, ko: 문제 인정하기 }
-        phrases: [$acknowledgement]
+        phrases: [$acknowledgement, 주차 어렵다|불편|부족]
         follow_up: 주차가 불편하지 않으십니까?
       - label: { en: Give a counter-argument, ko: 반대 근거 대기 }
-        phrases: [아이, 어린이, 안전, 놀다, 집값]
+        phrases: [아이, 어린이, 안전, 놀다, 집값, 공간, 가족, 주민]
         follow_up: 놀이터가 꼭 있어야 합니까?
       - label: { en: Offer an alternative, ko: 대안 말하기 }
-        phrases: [$alternative, 공영, 빌리다, 등록, 제한]
+        phrases: [$alternative, 공영, 빌리다, 등록, 제한, 지하, 공터, 근처, 유료, 이중]
         follow_up: 그럼 차는 어디에 댑니까?
     model_answers:
       - 주차 문제가 심각하다는 데에는 저도 공감합니다. 하지만 놀이터가 없어지면 아이들이 찻길에서 놀게 되지 않겠습니까? 차라리 옆 상가 주차장을 야간에 빌리는 것이 어떻겠습니까?
@@ -66,13 +66,13 @@ situations:
     opening_line: 다른 애들은 다 다닌대. 우리 애만 뒤처지면 어떡해?
     objectives:
       - label: { en: Acknowledge the worry, ko: 걱정 인정하기 }
-        phrases: [$acknowledgement]
+        phrases: [$acknowledgement, 걱정 되다]
         follow_up: 당신은 걱정도 안 돼?
       - label: { en: Give a counter-argument, ko: 반대 이유 대기 }
-        phrases: [지치다, 피곤, 스트레스, 놀다, 싫어하다, 흥미, 학원비, 어리다]
+        phrases: [지치다, 피곤, 스트레스, 놀다, 싫어하다, 흥미, 학원비, 어리다, 힘들다, 부담, 쉬다, 잠, 돈]
         follow_up: 더 보내면 왜 안 되는데?
       - label: { en: Offer an alternative, ko: 대안 제안하기 }
-        phrases: [$alternative, 집에서, 물어보다, 도서관]
+        phrases: [$alternative, 집에서, 물어보다, 도서관, 하나만, 원하다, 나중, 학습지]
         follow_up: 그럼 그냥 두자고?
     model_answers:
       - 불안한 마음은 나도 이해해. 그런데 지금도 피곤해하는데 더 보내면 오히려 공부를 싫어하게 되지 않을까? 차라리 저녁마다 우리가 집에서 같이 책을 읽어 주자.
@@ -95,13 +95,13 @@ situations:
     opening_line: 결혼식까지 십 킬로 빼야 해요. 굶는 게 제일 빠르잖아요.
     objectives:
       - label: { en: Acknowledge the goal, ko: 목표 인정하기 }
-        phrases: [$acknowledgement]
+        phrases: [$acknowledgement, 빼고 싶다]
         follow_up: 빨리 빠지는 건 맞잖아요?
       - label: { en: Say what worries you, ko: 걱정되는 점 말하기 }
-        phrases: [건강, 근육, 요요, 쓰러지다, 영양, 어지럽다, 다시 찌다]
+        phrases: [건강, 근육, 요요, 쓰러지다, 영양, 어지럽다, 다시 찌다, 몸, 위험, 해롭다, 기운, 병]
         follow_up: 한 달인데 무슨 일 있겠어요?
       - label: { en: Suggest a better way, ko: 나은 방법 권하기 }
-        phrases: [$alternative, 단백질, 세 끼, 식단, 줄이다]
+        phrases: [$alternative, 단백질, 세 끼, 식단, 줄이다, 운동, 골고루, 천천히, 채소]
         follow_up: 그럼 어떻게 빼요?
     model_answers:
       - 결혼식을 앞두고 마음이 급한 건 이해해요. 하지만 그렇게 굶으면 근육부터 빠지고 식 당일에 쓰러지지 않을까요? 차라리 세 끼를 조금씩 드시면서 저랑 같이 운동해요.
@@ -124,13 +124,13 @@ situations:
     opening_line: 어제도 애들이 뛰어다녀서 한 줄도 못 읽었어요. 카페는 다 노키즈존이어야 해요.
     objectives:
       - label: { en: Acknowledge the annoyance, ko: 불편 인정하기 }
-        phrases: [$acknowledgement]
+        phrases: [$acknowledgement, 시끄럽다]
         follow_up: 시끄러운 건 사실이잖아요?
       - label: { en: Give a counter-argument, ko: 반대 근거 대기 }
-        phrases: [차별, 부모, 모든 아이, 일부, 어른, 배우다, 갈 곳]
+        phrases: [차별, 부모, 모든 아이, 일부, 어른, 배우다, 갈 곳, 권리, 가족, 불공평, 조용한 아이]
         follow_up: 금지하면 왜 안 돼요?
       - label: { en: Offer another solution, ko: 다른 해결책 말하기 }
-        phrases: [$alternative, 공간, 구역, 규칙, 시간대, 주의]
+        phrases: [$alternative, 공간, 구역, 규칙, 시간대, 주의, 따로, 안내, 매너, 일부 카페]
         follow_up: 그럼 어떻게 해결해요?
     model_answers:
       - 책 읽을 때 시끄러우면 짜증 나는 건 저도 공감해요. 하지만 일부 때문에 모든 아이를 막는 건 차별 아닐까요? 차라리 조용한 구역을 따로 만드는 게 좋겠어요.
@@ -153,13 +153,13 @@ situations:
     opening_line: 도시 생활 지긋지긋해. 다음 달에 바로 내려갈 거야.
     objectives:
       - label: { en: Acknowledge the feeling, ko: 마음 인정하기 }
-        phrases: [$acknowledgement]
+        phrases: [$acknowledgement, 지치다]
         follow_up: 내가 얼마나 지쳤는지 알지?
       - label: { en: Name the practical problem, ko: 현실적인 문제 말하기 }
-        phrases: [농사, 수입, 경험, 재산, 돈, 실패]
+        phrases: [농사, 수입, 경험, 재산, 돈, 실패, 힘들다, 위험, 생활비, 어렵다]
         follow_up: 내가 못 할 것 같아?
       - label: { en: Offer an alternative, ko: 대안 말하기 }
-        phrases: [$alternative, 주말농장, 휴직, 한 달 살기, 빌리다]
+        phrases: [$alternative, 주말농장, 휴직, 한 달 살기, 빌리다, 체험, 교육, 배우다, 천천히, 준비]
         follow_up: 그럼 계속 이렇게 살라고?
     model_answers:
       - 형이 많이 지친 건 알아. 그래도 농사를 한 번도 안 지어 봤는데 전 재산을 거는 건 무리 아닐까? 차라리 휴직하고 몇 달만 살아 보는 게 어때?

@@ -10,13 +10,13 @@ situations:
     opening_line: 동생이랑 아직도 말 안 해? 대체 뭐라고 했는데?
     objectives:
       - label: { en: Say what you regret, ko: 후회 말하기 }
-        phrases: [말|잔소리|비교|화|참다 & $regret]
+        phrases: [말|잔소리|비교|화|참다 & $regret, 심하다]
         follow_up: 뭐가 제일 후회돼?
       - label: { en: Guess how they felt, ko: 동생 마음 추측하기 }
-        phrases: [상처, 서운, 속상, 자존심, 힘들다, 화나다, 불안]
+        phrases: [상처, 서운, 속상, 자존심, 힘들다, 화나다, 불안, 슬프다, 기분, 스트레스, 무시]
         follow_up: 동생은 어땠을 것 같아?
       - label: { en: Imagine acting differently, ko: 다르게 했다면 어땠을지 말하기 }
-        phrases: [응원, 들어 주다, 위로, 격려, 밥, 싸우다, 이렇게까지]
+        phrases: [응원, 들어 주다, 위로, 격려, 밥, 싸우다, 이렇게까지, 사이, 연락, 부드럽다, 따뜻, 이해]
         follow_up: 어떻게 했으면 좋았을까?
     model_answers:
       - 언제까지 놀 거냐는 말은 하지 말았어야 했어. 안 그래도 불안했을 텐데 상처를 많이 받았나 봐. 그냥 힘내라고 응원해 줬더라면 이렇게까지 되지는 않았을 거야.
@@ -38,13 +38,13 @@ situations:
     opening_line: 뿌리가 다 상했네요. 그동안 어떻게 키우셨어요?
     objectives:
       - label: { en: Guess the cause, ko: 원인 추측하기 }
-        phrases: [물, 햇빛, 햇볕, 춥다, 베란다, 통풍]
+        phrases: [물, 햇빛, 햇볕, 춥다, 베란다, 통풍, 흙, 온도, 건조]
         follow_up: 왜 이렇게 된 것 같으세요?
       - label: { en: Say what you regret, ko: 후회 말하기 }
-        phrases: [물어보다|찾아보다|일찍|진작|가져오다|들여놓다|알아보다|주다 & $regret]
+        phrases: [물어보다|찾아보다|일찍|진작|가져오다|들여놓다|알아보다|주다 & $regret, 관리, 신경, 돌보다]
         follow_up: 이상한 건 언제 아셨어요?
       - label: { en: Say how it would have been, ko: 어땠을지 가정하기 }
-        phrases: [살다, 살리다, 꽃, 죽다, 자라다]
+        phrases: [살다, 살리다, 꽃, 죽다, 자라다, 건강, 싱싱, 시들다]
         follow_up: 많이 아끼셨나 봐요?
     model_answers:
       - 잘 키우고 싶어서 매일 물을 줬는데 그게 너무 많았나 봐요. 잎이 노래졌을 때 바로 가져올 걸 그랬어요. 그때만 왔더라면 살릴 수 있었을 텐데요.
@@ -66,13 +66,13 @@ situations:
     opening_line: 그 집은 어제 다른 분이 계약하셨어요. 아깝게 됐네요.
     objectives:
       - label: { en: Say what you regret, ko: 후회 말하기 }
-        phrases: [계약|결정|고민|망설이다 & $regret]
+        phrases: [계약|결정|고민|망설이다 & $regret, 놓치다]
         follow_up: 그날 왜 결정을 못 하셨어요?
       - label: { en: Imagine living there, ko: 살았다면 어땠을지 말하기 }
-        phrases: [회사, 출근, 출퇴근, 햇빛, 가깝다, 넓다, 살다, 공원]
+        phrases: [회사, 출근, 출퇴근, 햇빛, 가깝다, 넓다, 살다, 공원, 편하다, 좋았, 이사, 역]
         follow_up: 그 집이 그렇게 마음에 드셨어요?
       - label: { en: Ask about the next one, ko: 다음 매물 부탁하기 }
-        phrases: [비슷하다, 연락, 매물, 다른 집, 나오면]
+        phrases: [비슷하다, 연락, 매물, 다른 집, 나오면, 알리다, 소개, 찾아]
         follow_up: 다른 집을 찾아봐 드릴까요?
     model_answers:
       - 보자마자 계약금을 걸 걸 그랬어요. 그 집이었으면 회사까지 걸어 다닐 수 있었을 텐데 정말 아쉽네요. 비슷한 집이 나오면 저한테 제일 먼저 연락해 주세요.
@@ -95,13 +95,13 @@ situations:
     opening_line: 송별회 때 선생님이 안부를 물으시더라고요. 몰랐어요?
     objectives:
       - label: { en: Say what you regret, ko: 후회 말하기 }
-        phrases: [연락|찾아뵙다|찾아뵐|진작|전화|인사|편지 & $regret]
+        phrases: [연락|찾아뵙다|찾아뵐|진작|전화|인사|편지 & $regret, 연락]
         follow_up: 그동안 연락 안 드렸어요?
       - label: { en: Say what you would have done, ko: 무엇을 했을지 말하기 }
-        phrases: [송별회, 꽃, 선물, 감사, 식사, 편지]
+        phrases: [송별회, 꽃, 선물, 감사, 식사, 편지, 참석, 인사, 배웅, 뵙다]
         follow_up: 알았으면 왔을 거예요?
       - label: { en: Guess how the teacher felt, ko: 선생님 마음 추측하기 }
-        phrases: [서운, 섭섭, 기다리다, 궁금, 보고 싶다, 기억]
+        phrases: [서운, 섭섭, 기다리다, 궁금, 보고 싶다, 기억, 슬프다, 실망, 생각]
         follow_up: 선생님은 어떠셨을까요?
     model_answers:
       - 전혀 몰랐어요. 바쁘다는 핑계 대지 말고 진작 찾아뵐 걸 그랬어요. 알았더라면 무슨 일이 있어도 송별회에 갔을 텐데요. 소식 한 번 없어서 많이 서운하셨을 거예요.
@@ -124,13 +124,13 @@ situations:
     opening_line: 판매자 계정이 없어졌어. 우리 사기당한 거야?
     objectives:
       - label: { en: Guess about the seller, ko: 판매자에 대해 추측하기 }
-        phrases: [처음부터, 속이다, 여러, 사기, 작정, 복사]
+        phrases: [처음부터, 속이다, 여러, 사기, 작정, 복사, 일부러, 계획, 도망, 판매자]
         follow_up: 그 사람 일부러 그런 걸까?
       - label: { en: Say what you regret, ko: 후회 말하기 }
-        phrases: [의심|확인|직접|공식|입금|보내다|믿다 & $regret]
+        phrases: [의심|확인|직접|공식|입금|보내다|믿다 & $regret, 조심, 싸다]
         follow_up: 이상한 낌새는 없었어?
       - label: { en: Say how it would have been, ko: 어땠을지 가정하기 }
-        phrases: [지금쯤, 공연, 노래, 안에, 날리다, 당하다]
+        phrases: [지금쯤, 공연, 노래, 안에, 날리다, 당하다, 콘서트, 들어가다, 속다, 돈]
         follow_up: 조심했으면 달랐을까?
     model_answers:
       - 처음부터 속일 작정이었나 봐. 값이 너무 쌀 때 의심했어야 했는데. 공식 사이트에서 취소 표를 기다렸더라면 지금쯤 안에서 노래 부르고 있을 텐데, 정말 미안해.
@@ -153,13 +153,13 @@ situations:
     opening_line: 신경까지 상했네요. 꽤 아프셨을 텐데 왜 이제 오셨어요?
     objectives:
       - label: { en: Guess the cause, ko: 원인 추측하기 }
-        phrases: [단것, 달다, 양치, 닦다, 콜라, 사탕, 커피, 간식]
+        phrases: [단것, 달다, 양치, 닦다, 콜라, 사탕, 커피, 간식, 초콜릿, 과자, 관리, 치실, 야식]
         follow_up: 짐작 가는 원인이 있으세요?
       - label: { en: Say what you regret, ko: 후회 말하기 }
-        phrases: [참다|미루다|진작|바로|검진|일찍 & $regret]
+        phrases: [참다|미루다|진작|바로|검진|일찍 & $regret, 미루다, 참다]
         follow_up: 처음 아팠을 때는 어떻게 하셨어요?
       - label: { en: Say how it would have been, ko: 어땠을지 가정하기 }
-        phrases: [간단, 치료, 비용, 돈, 고생]
+        phrases: [간단, 치료, 비용, 돈, 고생, 신경, 심하다, 아프다, 금방]
         follow_up: 일찍 오셨으면 어땠을까요?
     model_answers:
       - 야근하면서 단것을 먹고 양치도 안 하고 자서 그랬나 봐요. 처음 시렸을 때 바로 올 걸 그랬어요. 그때 왔더라면 간단한 치료로 끝났을 텐데요.

@@ -10,13 +10,13 @@ situations:
     opening_line: 경력에 일 년이 비어 있는데, 어떻게 된 일입니까?
     objectives:
       - label: { en: Explain the cause, ko: 원인 설명하기 }
-        phrases: [문 닫다, 폐업, 경영, 부도, 망하다]
+        phrases: [문 닫다, 폐업, 경영, 부도, 망하다, 파산, 사정, 없어지다]
         follow_up: 왜 그만두게 됐습니까?
       - label: { en: Say what you did, ko: 한 일 말하기 }
-        phrases: [데이터, 분석, 공부, 자격증]
+        phrases: [데이터, 분석, 공부, 자격증, 배우다, 강의, 교육]
         follow_up: 그동안 무엇을 했습니까?
       - label: { en: Explain the effect, ko: 변화 설명하기 }
-        phrases: [덕분, 결과, -게 되다, 능력, 역량, 계기]
+        phrases: [덕분, 결과, -게 되다, 능력, 역량, 계기, 실력, 성장, 자신감, 지원]
         follow_up: 그래서 무엇이 달라졌습니까?
     model_answers:
       - 경기 침체로 인해 다니던 회사가 문을 닫았습니다. 갑작스러웠지만 그 기간에 데이터 분석을 체계적으로 공부했습니다. 그 결과 감이 아니라 숫자를 근거로 판단할 수 있게 되었습니다.
@@ -38,13 +38,13 @@ situations:
     opening_line: 반품률을 절반으로 줄였다고요? 어떻게 가능했습니까?
     objectives:
       - label: { en: Explain the cause, ko: 원인 설명하기 }
-        phrases: [치수, 사이즈, 크기]
+        phrases: [치수, 사이즈, 크기, 안내, 정보, 맞다]
         follow_up: 반품이 왜 많았습니까?
       - label: { en: Say what you did, ko: 조치 말하기 }
-        phrases: [재다, 측정, 사진, 고치다, 바꾸다, 추가, 올리다, 수정]
+        phrases: [재다, 측정, 사진, 고치다, 바꾸다, 추가, 올리다, 수정, 개선, 정확, 상세, 제공, 표]
         follow_up: 무엇을 바꿨습니까?
       - label: { en: Explain the results, ko: 결과 설명하기 }
-        phrases: [절반, 줄다, 비용, 만족, 재구매, 매출]
+        phrases: [절반, 줄다, 비용, 만족, 재구매, 매출, 감소, 불만, 신뢰, 향상]
         follow_up: 어떤 효과가 있었습니까?
     model_answers:
       - 조사해 보니 부정확한 치수 안내가 반품의 주된 원인이었습니다. 그래서 모든 상품을 직접 재서 표를 고쳤습니다. 그 결과 반품이 절반으로 줄었고 배송 비용 절감으로도 이어졌습니다.
@@ -66,13 +66,13 @@ situations:
     opening_line: 1인 가구는 왜 늘고 있고, 우리 업계에는 어떤 의미입니까?
     objectives:
       - label: { en: Explain the causes, ko: 원인 설명하기 }
-        phrases: [결혼, 고령, 취업, 집값, 독립, 가치관, 비혼]
+        phrases: [결혼, 고령, 취업, 집값, 독립, 가치관, 비혼, 이혼, 혼자, 개인, 수명, 경제, 직장, 도시]
         follow_up: 왜 늘어난다고 봅니까?
       - label: { en: Explain the effect on spending, ko: 소비에 미친 영향 설명하기 }
-        phrases: [소량, 소포장, 간편, 배달, 편의점, 조금씩, 소비]
+        phrases: [소량, 소포장, 간편, 배달, 편의점, 조금씩, 소비, 용량, 작다, 밀키트, 온라인, 혼밥, 구매]
         follow_up: 소비는 어떻게 달라집니까?
       - label: { en: Say what the firm should do, ko: 회사가 할 일 말하기 }
-        phrases: [상품, 제품, 매장, 배송, 개발, 서비스]
+        phrases: [상품, 제품, 매장, 배송, 개발, 서비스, 1인용, 만들다, 출시, 늘리다, 전략]
         follow_up: 우리는 무엇을 해야 합니까?
     model_answers:
       - 결혼이 늦어지고 고령 인구가 많아진 것이 주된 원인입니다. 그로 인해 한 번에 많이 사기보다 조금씩 자주 사는 소비가 늘었습니다. 따라서 소포장 상품을 확대해야 한다고 생각합니다.
@@ -95,13 +95,13 @@ situations:
     opening_line: 간호사에서 개발자라니 특이하네요. 무슨 계기가 있었어요?
     objectives:
       - label: { en: Explain the problem's effect, ko: 문제의 영향 설명하기 }
-        phrases: [기록, 프로그램, 시스템, 입력]
+        phrases: [기록, 프로그램, 시스템, 입력, 불편, 비효율, 환자]
         follow_up: 병원에서 뭐가 문제였어요?
       - label: { en: Explain your change of path, ko: 진로를 바꾼 과정 말하기 }
-        phrases: [코딩, 개발, 프로그래밍, 배우다, 공부]
+        phrases: [코딩, 개발, 프로그래밍, 배우다, 공부, 학원, 전향, 진로 바꾸다]
         follow_up: 그래서 어떻게 하셨어요?
       - label: { en: Say how it helps now, ko: 지금의 효과 말하기 }
-        phrases: [현장, 사용자, 의료진, 이해, 덕분]
+        phrases: [사용자, 의료진, 이해, 덕분, 병원, 간호사, 현장 겪다|알다|이해]
         follow_up: 간호사 경력이 도움이 돼요?
     model_answers:
       - 기록 프로그램이 너무 복잡한 탓에 환자보다 화면을 보는 시간이 더 길었어요. 답답해서 코딩을 배우다 보니 직업까지 바꾸게 됐죠. 그 덕분에 의료진이 뭘 원하는지 바로 알아요.
@@ -124,13 +124,13 @@ situations:
     opening_line: 그 제품은 왜 실패했다고 분석합니까?
     objectives:
       - label: { en: Explain the causes, ko: 원인 설명하기 }
-        phrases: [조사, 가격, 비싸다]
+        phrases: [조사, 가격, 비싸다, 분석, 수요, 소비자]
         follow_up: 가장 큰 원인은 무엇입니까?
       - label: { en: Explain the effect, ko: 영향 설명하기 }
-        phrases: [단종, 재고, 손실, 손해, 판매, 적자]
+        phrases: [단종, 재고, 손실, 손해, 판매, 적자, 매출, 피해, 비용, 신뢰]
         follow_up: 회사에는 어떤 영향이 있었습니까?
       - label: { en: Say what changed, ko: 달라진 방식 말하기 }
-        phrases: [그 후|뒤|이후, 지금은, 이제, 계기, 시음, 반드시]
+        phrases: [그 후|뒤|이후, 지금은, 이제, 계기, 시음, 반드시, 배우다, 교훈, 철저, 앞으로]
         follow_up: 그 뒤로 무엇이 달라졌습니까?
     model_answers:
       - 출시를 서두르느라 시장 조사를 소홀히 한 것이 원인입니다. 그로 인해 가격을 너무 높게 잡았고 결국 재고만 쌓인 채 단종됐습니다. 그 뒤로는 반드시 소규모 판매부터 해 봅니다.
@@ -153,13 +153,13 @@ situations:
     opening_line: 최근 방한 관광객이 급증한 배경과 그 영향을 설명해 보십시오.
     objectives:
       - label: { en: Explain the cause, ko: 원인 설명하기 }
-        phrases: [드라마, 한류, 케이팝, 콘텐츠, 영화, 환율, SNS]
+        phrases: [드라마, 한류, 케이팝, 콘텐츠, 영화, 환율, SNS, 문화, 음식, 아이돌, 인기, 비자]
         follow_up: 왜 늘었다고 봅니까?
       - label: { en: Give a good effect, ko: 좋은 영향 말하기 }
-        phrases: [경제, 매출, 일자리, 상권, 활기, 수입]
+        phrases: [경제, 매출, 일자리, 상권, 활기, 수입, 소득, 발전, 소비, 활성화]
         follow_up: 긍정적인 영향은 무엇입니까?
       - label: { en: Give a bad effect, ko: 나쁜 영향 말하기 }
-        phrases: [소음, 쓰레기, 임대료, 물가, 주민, 혼잡]
+        phrases: [소음, 쓰레기, 임대료, 물가, 주민, 혼잡, 교통, 환경, 불편, 붐비다, 오염]
         follow_up: 부작용은 없습니까?
     model_answers:
       - 한국 드라마와 음악이 세계적으로 인기를 얻은 것이 가장 큰 원인입니다. 그 덕분에 촬영지 주변의 상권이 살아났습니다. 반면 주택가까지 사람이 몰린 탓에 주민들이 소음에 시달리고 있습니다.

@@ -10,13 +10,13 @@ situations:
     opening_line: 꼼꼼하다는 것이 늘 좋기만 할까요? 양쪽을 다 말씀해 보십시오.
     objectives:
       - label: { en: Give the advantage, ko: 장점 말하기 }
-        phrases: [실수, 정확, 오류, 신뢰, 믿다, 품질]
+        phrases: [실수, 정확, 오류, 신뢰, 믿다, 품질, 완벽, 확인, 놓치다, 정확도]
         follow_up: 어떤 도움이 됩니까?
       - label: { en: Give the drawback, ko: 단점 말하기 }
-        phrases: [시간, 느리다, 속도, 오래, 스트레스, 늦다]
+        phrases: [시간, 느리다, 속도, 오래, 스트레스, 늦다, 피곤, 부담, 집착, 예민]
         follow_up: 불리한 점은 없습니까?
       - label: { en: Say how you manage it, ko: 보완 방법 말하기 }
-        phrases: [우선순위, 마감, 보완, 정하다, 목록, 노력, 체크]
+        phrases: [우선순위, 마감, 보완, 정하다, 목록, 노력, 체크, 계획, 관리, 기준, 제한, 연습]
         follow_up: 그 점은 어떻게 보완합니까?
     model_answers:
       - 꼼꼼한 성격은 숫자의 오류를 잘 찾아낸다는 장점이 있습니다. 반면에 같은 자료를 여러 번 보느라 속도가 느려지기도 합니다. 그래서 업무마다 검토 시간을 미리 정해 두고 있습니다.
@@ -38,13 +38,13 @@ situations:
     opening_line: 우리 회사가 인공 지능 번역을 도입해야 할까요?
     objectives:
       - label: { en: Give the advantage, ko: 장점 말하기 }
-        phrases: [빠르다, 속도, 비용, 시간, 효율]
+        phrases: [빠르다, 속도, 비용, 시간, 효율, 싸다, 편리, 생산성, 대량]
         follow_up: 얻는 것은 무엇입니까?
       - label: { en: Give the drawback, ko: 단점 말하기 }
-        phrases: [뉘앙스, 오역, 맥락, 문맥, 보안, 유출, 어색, 틀리다, 오류]
+        phrases: [뉘앙스, 오역, 맥락, 문맥, 보안, 유출, 어색, 틀리다, 오류, 품질, 문화, 부자연, 감정, 정확]
         follow_up: 잃는 것은 무엇입니까?
       - label: { en: Say how far to use it, ko: 활용 범위 말하기 }
-        phrases: [초안, 초벌, 검토, 검수, 사람, 단순, 설명서]
+        phrases: [초안, 초벌, 검토, 검수, 사람, 단순, 설명서, 보조, 도구, 확인, 최종, 수정]
         follow_up: 어디까지 써야겠습니까?
     model_answers:
       - 인공 지능은 많은 양을 빠르게 처리한다는 장점이 있습니다. 반면 맥락을 놓쳐서 그럴듯한 오역을 만들기도 합니다. 이 점을 고려하면 초안에만 쓰고 검토는 사람이 해야 합니다.
@@ -66,13 +66,13 @@ situations:
     opening_line: 순환 근무는 호불호가 갈립니다. 지원자는 어떻게 보십니까?
     objectives:
       - label: { en: Give the advantage, ko: 장점 말하기 }
-        phrases: [다양, 여러, 전체, 시야, 인맥, 경험, 적성]
+        phrases: [다양, 여러, 전체, 시야, 인맥, 경험, 적성, 배우다, 넓다, 부서|업무 ... 이해]
         follow_up: 어떤 점이 좋습니까?
       - label: { en: Give the drawback, ko: 단점 말하기 }
-        phrases: [전문, 적응, 깊이, 인수인계, 익숙]
+        phrases: [전문, 적응, 깊이, 인수인계, 익숙, 스트레스, 새로 배우다, 혼란, 효율 & 부서|옮기다]
         follow_up: 문제점은 무엇입니까?
       - label: { en: Say if it suits you, ko: 본인에게 맞는지 말하기 }
-        phrases: [저 & 맞다|좋다|기회|도움|긍정|선호]
+        phrases: [저 & 맞다|좋다|기회|도움|긍정|선호, $choice & 순환|제도|부서]
         follow_up: 본인에게는 맞겠습니까?
     model_answers:
       - 여러 부서를 거치며 회사 전체를 이해할 수 있는 반면에 한 분야의 전문성을 쌓기는 어렵습니다. 하지만 저는 새로운 일을 배우는 것을 즐기기 때문에 잘 맞는 제도라고 생각합니다.
@@ -95,13 +95,13 @@ situations:
     opening_line: 한국인 지원자와 비교해서 유리한 점과 불리한 점이 무엇입니까?
     objectives:
       - label: { en: Give your advantage, ko: 유리한 점 말하기 }
-        phrases: [$language, 모국어, 현지, 해외, 문화, 시각]
+        phrases: [$language, 모국어, 현지, 해외, 문화, 시각, 외국어, 네트워크, 글로벌, 언어]
         follow_up: 어떤 점이 유리합니까?
       - label: { en: Give your disadvantage, ko: 불리한 점 말하기 }
-        phrases: [서툴다, 부족, 문서, 보고서, 용어, 비자, 낯설다, 높임말, 존댓말]
+        phrases: [서툴다, 부족, 문서, 보고서, 용어, 비자, 낯설다, 높임말, 존댓말, 한국어, 어렵다, 적응, 소통]
         follow_up: 불리한 점은요?
       - label: { en: Say why it pays off, ko: 회사의 이득 말하기 }
-        phrases: [수출, 기여, 도움, 이득, 시장, 보탬]
+        phrases: [수출, 기여, 도움, 이득, 시장, 보탬, 강점, 필요, 성장, 거래처]
         follow_up: 그래도 뽑아야 할 이유가 있습니까?
     model_answers:
       - 해외 바이어와 모국어로 협상할 수 있다는 것이 장점입니다. 반면 한국어 보고서를 쓰는 속도는 아직 부족합니다. 다만 수출 확대라는 목표를 고려하면 회사에 도움이 되는 면이 더 큽니다.
@@ -124,10 +124,10 @@ situations:
     opening_line: 저희 같은 작은 브랜드가 인플루언서한테 돈을 쓰는 게 맞을까요?
     objectives:
       - label: { en: Give the advantage, ko: 장점 말하기 }
-        phrases: [알리다, 인지도, 빠르다, 젊다, 팬, 친근, 효과]
+        phrases: [알리다, 인지도, 빠르다, 젊다, 팬, 친근, 효과, 홍보, 노출, 팔로워, 영향력, 매출]
         follow_up: 어떤 효과가 있을까요?
       - label: { en: Give the drawback, ko: 단점 말하기 }
-        phrases: [논란, 이미지, 비싸다, 신뢰, 위험, 일시적, 비용]
+        phrases: [논란, 이미지, 비싸다, 신뢰, 위험, 일시적, 비용, 돈, 과장, 부담, 스캔들]
         follow_up: 위험한 점은요?
       - label: { en: Reach a conclusion, ko: 결론 내리기 }
         phrases: [$choice]
@@ -153,13 +153,13 @@ situations:
     opening_line: 급여 방식은 두 가지입니다. 비교해 보고 골라 보시겠습니까?
     objectives:
       - label: { en: Weigh a fixed salary, ko: 고정급 따져 보기 }
-        phrases: [고정, 안정, 월급]
+        phrases: [고정, 안정, 월급, 기본급, 일정]
         follow_up: 고정급은 어떻게 보십니까?
       - label: { en: Weigh commission, ko: 성과급 따져 보기 }
-        phrases: [성과, 실적, 인센티브]
+        phrases: [성과, 실적, 인센티브, 능력, 판매, 수당]
         follow_up: 성과급은요?
       - label: { en: Make your choice, ko: 선택하기 }
-        phrases: [$choice]
+        phrases: [$choice, 로 하겠]
         follow_up: 어느 쪽으로 하시겠습니까?
     model_answers:
       - 고정급은 생활이 안정되는 반면에 더 노력할 동기가 약합니다. 성과급은 수입이 불규칙하지만 일한 만큼 보상받습니다. 저는 영업 경험이 있는 만큼 성과급을 선택하겠습니다.

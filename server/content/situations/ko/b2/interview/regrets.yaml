@@ -39,13 +39,13 @@ situations:
     opening_line: 그 계약은 왜 놓쳤다고 생각합니까? 막을 수는 없었습니까?
     objectives:
       - label: { en: Guess why the client left, ko: 고객이 떠난 이유 추측하기 }
-        phrases: [고객, 경쟁사, 거래처]
+        phrases: [고객, 경쟁사, 거래처, 가격, 조건, 불만, 서비스]
         follow_up: 고객은 왜 마음을 바꿨겠습니까?
       - label: { en: Say what you should have done, ko: 했어야 하는 일 말하기 }
-        phrases: [방문|연락|듣다|묻다|확인|제안|찾아가다|찾아뵙다|설명 & $regret]
+        phrases: [방문|연락|듣다|묻다|확인|제안|찾아가다|찾아뵙다|설명 & $regret, 소통, 관리, 관심, 만나다 & $regret]
         follow_up: 무엇을 했어야 합니까?
       - label: { en: Say how it would have been, ko: 어땠을지 가정하기 }
-        phrases: [계약, 결과, 지키다, 따내다, 놓치다]
+        phrases: [계약, 결과, 지키다, 따내다, 놓치다, 빼앗기다, 성사, 유지, 떠나다]
         follow_up: 그랬다면 결과가 달랐겠습니까?
     model_answers:
       - 저는 가격만 강조했는데 고객은 사후 관리가 더 걱정이었던 모양입니다. 제안서를 쓰기 전에 무엇이 필요한지 물어봤어야 했습니다. 그랬더라면 계약을 놓치지 않았을 것입니다.
@@ -67,13 +67,13 @@ situations:
     opening_line: 첫 회사를 반년 만에 나왔군요. 지금도 옳은 결정이었다고 봅니까?
     objectives:
       - label: { en: Say what you regret, ko: 후회 말하기 }
-        phrases: [대화|면담|이야기|성급|그만두다|상의|참다 & $regret]
+        phrases: [대화|면담|이야기|성급|그만두다|상의|참다 & $regret, 후회, 노력]
         follow_up: 무엇이 아쉽습니까?
       - label: { en: Guess the boss's side, ko: 상사 입장 추측하기 }
-        phrases: [상사, 팀장, 그분]
+        phrases: [상사, 팀장, 그분, 부담, 책임, 기대, 입장]
         follow_up: 상사는 왜 그랬을 것 같습니까?
       - label: { en: Imagine having stayed, ko: 남았다면 어땠을지 말하기 }
-        phrases: [배우다, 성장, 경험, 풀다, 풀리다, 경력]
+        phrases: [배우다, 성장, 경험, 풀다, 풀리다, 경력, 관계, 승진, 적응, 해결]
         follow_up: 남았다면 어땠겠습니까?
     model_answers:
       - 지금 생각하면 그만두기 전에 솔직하게 대화를 해 봤어야 했습니다. 팀장님도 실적 압박 때문에 여유가 없으셨던 것 같습니다. 일 년만 더 있었더라면 훨씬 많이 배웠을 것입니다.
@@ -96,13 +96,13 @@ situations:
     opening_line: 창업 경험이 있군요. 돌이켜 보면 무엇이 가장 아쉽습니까?
     objectives:
       - label: { en: Guess why few came, ko: 손님이 적은 이유 추측하기 }
-        phrases: [위치, 골목, 가격, 홍보, 메뉴, 경쟁, 상권]
+        phrases: [위치, 골목, 가격, 홍보, 메뉴, 경쟁, 상권, 맛, 차별, 멀다, 유동]
         follow_up: 손님이 왜 적었겠습니까?
       - label: { en: Say what you regret, ko: 후회되는 결정 말하기 }
-        phrases: [인테리어|조사|계약|준비|배우다|대출|홍보|자리 & $regret]
+        phrases: [인테리어|조사|계약|준비|배우다|대출|홍보|자리 & $regret, 후회]
         follow_up: 어떤 결정을 후회합니까?
       - label: { en: Say how it would have been, ko: 어땠을지 가정하기 }
-        phrases: [버티다, 문 닫다, 폐업, 운영, 단골, 살아남다, 성공]
+        phrases: [버티다, 문 닫다, 폐업, 운영, 단골, 살아남다, 성공, 손님, 매출, 유지, 잘되다]
         follow_up: 다르게 했다면 어땠겠습니까?
     model_answers:
       - 골목 안쪽이라 가게가 있는 줄도 모르는 분이 많았던 것 같습니다. 월세가 싸다고 바로 계약하지 말았어야 했습니다. 상권을 제대로 조사했더라면 지금도 운영하고 있었을 것입니다.
@@ -125,13 +125,13 @@ situations:
     opening_line: 작년에도 지원했군요. 그때는 왜 안 됐다고 생각합니까?
     objectives:
       - label: { en: Guess why you failed, ko: 떨어진 이유 추측하기 }
-        phrases: [긴장, 외우다, 부족, 경험, 답변, 자신감]
+        phrases: [긴장, 외우다, 부족, 경험, 답변, 자신감, 준비, 실력, 영어, 모자라다]
         follow_up: 무엇이 부족했겠습니까?
       - label: { en: Say what you should have done, ko: 했어야 하는 일 말하기 }
         phrases: [$regret]
         follow_up: 그때 어떻게 했어야 합니까?
       - label: { en: Say what is different, ko: 달라진 점 말하기 }
-        phrases: [올해, 이번, 지금, 그동안, 일 년]
+        phrases: [올해, 이번, 지금, 그동안, 일 년, 달라지다, 노력]
         follow_up: 올해는 무엇이 다릅니까?
     model_answers:
       - 외운 답변만 하다 보니 진심이 전해지지 않았던 것 같습니다. 서툴더라도 제 이야기를 했어야 했습니다. 그랬더라면 결과가 달랐을지도 모릅니다. 올해는 직접 겪은 일만 말씀드리겠습니다.
@@ -154,13 +154,13 @@ situations:
     opening_line: 일하면서 제일 후회되는 순간이 언제였어요?
     objectives:
       - label: { en: Say what you regret, ko: 후회 말하기 }
-        phrases: [말하다|말|의견|보고|건의|말씀드리다 & $regret]
+        phrases: [말하다|말|의견|보고|건의|말씀드리다 & $regret, 용기, 침묵]
         follow_up: 그때 왜 가만히 있었어요?
       - label: { en: Say how it would have been, ko: 어땠을지 가정하기 }
-        phrases: [천막, 실내, 취소, 대비, 공연, 관객]
+        phrases: [천막, 실내, 취소, 대비, 공연, 관객, 대책, 연기, 막다, 피해, 준비]
         follow_up: 말했다면 달라졌을까요?
       - label: { en: Say how you act now, ko: 지금의 태도 말하기 }
-        phrases: [지금, 이제, 요즘, 그 후|뒤|이후]
+        phrases: [지금, 이제, 요즘, 그 후|뒤|이후, 적극, 앞으로]
         follow_up: 지금이라면 어떻게 해요?
     model_answers:
       - 비 대책이 없는 걸 알면서도 막내라서 가만히 있었어요. 혼나더라도 말했어야 했는데요. 천막만 준비했더라면 공연이 취소되지는 않았을 거예요. 지금은 걱정되는 게 있으면 바로 공유해요.

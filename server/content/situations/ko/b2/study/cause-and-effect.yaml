@@ -10,13 +10,13 @@ situations:
     opening_line: 출산율은 왜 이렇게 낮고, 그 결과는 무엇입니까?
     objectives:
       - label: { en: Explain the causes, ko: 원인 설명하기 }
-        phrases: [집값, 주거, 교육비, 양육, 육아, 경력, 경쟁, 근무 시간]
+        phrases: [집값, 주거, 교육비, 양육, 육아, 경력, 경쟁, 근무 시간, 경제, 비용, 취업, 돈, 결혼, 부담]
         follow_up: 가장 큰 원인은 무엇입니까?
       - label: { en: Explain the effects, ko: 영향 설명하기 }
-        phrases: [인구, 노동, 고령, 연금, 학교, 일할 사람]
+        phrases: [인구, 노동, 고령, 연금, 학교, 일할 사람, 경제 성장, 군대, 세금, 소멸, 노인]
         follow_up: 사회에는 어떤 영향을 줍니까?
       - label: { en: Give one measure, ko: 대책 말하기 }
-        phrases: [지원, 휴직, 정책, 제도, 대책, 어린이집, 주택]
+        phrases: [지원, 휴직, 정책, 제도, 대책, 어린이집, 주택, 정부, 보육, 늘리다, 수당]
         follow_up: 어떤 대책이 필요합니까?
     model_answers:
       - 높은 집값과 교육비로 인해 출산을 포기하는 사람이 많습니다. 그 결과 일할 인구가 줄고 젊은 세대의 연금 부담이 커지고 있습니다. 따라서 신혼부부의 주거 지원이 시급합니다.
@@ -38,13 +38,13 @@ situations:
     opening_line: 결과표가 비어 있네요. 실험에 무슨 문제가 있었어요?
     objectives:
       - label: { en: Explain the cause, ko: 원인 설명하기 }
-        phrases: [정전, 배양기, 전기, 온도]
+        phrases: [정전, 배양기, 전기, 온도, 전원, 꺼지다]
         follow_up: 원인이 뭐예요?
       - label: { en: Explain the effect, ko: 결과 설명하기 }
-        phrases: [세포, 데이터, 죽다, 측정]
+        phrases: [세포, 데이터, 죽다, 측정, 결과, 실패, 망치다]
         follow_up: 그래서 어떻게 됐어요?
       - label: { en: Give your plan, ko: 계획 말하기 }
-        phrases: [다시, 재실험, 다음 주, 새로, 비상]
+        phrases: [다시, 재실험, 다음 주, 새로, 비상, 재시도, 반복, 연장]
         follow_up: 이제 어떻게 할 거예요?
     model_answers:
       - 토요일에 정전으로 인해 배양기가 여섯 시간 동안 꺼져 있었어요. 온도가 떨어진 탓에 세포가 다 죽었고 결국 데이터를 못 얻었어요. 오늘부터 다시 배양해서 다음 주에 제출할게요.
@@ -66,13 +66,13 @@ situations:
     opening_line: 지난 학기에는 잘했는데, 이번에는 무슨 일이 있었나요?
     objectives:
       - label: { en: Explain the cause, ko: 원인 설명하기 }
-        phrases: [아르바이트, 야간, 밤에 일하다]
+        phrases: [아르바이트, 야간, 밤에 일하다, 밤, 새벽]
         follow_up: 생활에 변화가 있었나요?
       - label: { en: Explain the effect, ko: 영향 설명하기 }
-        phrases: [잠, 수면, 집중, 결석, 졸다, 지각, 피곤]
+        phrases: [잠, 수면, 집중, 결석, 졸다, 지각, 피곤, 성적, 과제, 공부 못, 졸리다]
         follow_up: 공부에는 어떤 영향이 있었어요?
       - label: { en: Say what you will change, ko: 바꿀 점 말하기 }
-        phrases: [줄이다, 그만두다, 주말, 장학금, 옮기다, 다음 학기]
+        phrases: [줄이다, 그만두다, 주말, 장학금, 옮기다, 다음 학기, 바꾸다, 조정, 낮, 관리]
         follow_up: 앞으로 어떻게 할 생각이에요?
     model_answers:
       - 월세가 오르는 바람에 야간 아르바이트를 시작했어요. 잠이 부족하다 보니 수업에 집중을 못 했고, 그 결과 시험을 망쳤어요. 다음 학기에는 근무를 주말로 옮기려고 해요.
@@ -95,13 +95,13 @@ situations:
     opening_line: 한글은 왜 만들어졌고, 무엇을 바꾸었습니까?
     objectives:
       - label: { en: Explain the background, ko: 배경 설명하기 }
-        phrases: [한자, 한문, 중국]
+        phrases: [한자, 한문, 중국, 글자, 어렵다, 양반]
         follow_up: 그 전에는 무엇이 문제였습니까?
       - label: { en: Explain the change then, ko: 당시의 변화 설명하기 }
-        phrases: [백성, 여성, 편지, 소설, 평민, 서민]
+        phrases: [백성, 여성, 편지, 소설, 평민, 서민, 사람들, 누구나, 읽다]
         follow_up: 백성의 삶은 어떻게 달라졌습니까?
       - label: { en: Explain the effect today, ko: 오늘날의 영향 설명하기 }
-        phrases: [오늘날, 지금, 현재, 현대, 문맹]
+        phrases: [오늘날, 지금, 현재, 현대, 문맹, 요즘, 컴퓨터, 디지털, 세계]
         follow_up: 지금은 어떤 영향이 남아 있습니까?
     model_answers:
       - 한자가 너무 어려운 탓에 백성들은 억울한 일이 있어도 글로 알릴 수 없었습니다. 한글이 만들어진 결과 평민도 편지를 쓰게 되었고, 이는 오늘날의 낮은 문맹률로 이어졌습니다.
@@ -124,13 +124,13 @@ situations:
     opening_line: 같은 날인데 왜 서울이 시골보다 훨씬 더운 거예요?
     objectives:
       - label: { en: Explain the causes, ko: 원인 설명하기 }
-        phrases: [아스팔트, 콘크리트, 건물, 빌딩, 자동차, 실외기, 녹지]
+        phrases: [아스팔트, 콘크리트, 건물, 빌딩, 자동차, 실외기, 녹지, 도로, 열, 인구, 공장]
         follow_up: 열이 어디서 나오는데요?
       - label: { en: Explain the effects, ko: 영향 설명하기 }
-        phrases: [열대야, 잠, 전기, 건강, 냉방, 환자, 에어컨]
+        phrases: [열대야, 잠, 전기, 건강, 냉방, 환자, 에어컨, 덥다, 불편, 노인, 요금, 열사병]
         follow_up: 생활에는 어떤 영향이 있어요?
       - label: { en: Give a remedy, ko: 줄일 방법 말하기 }
-        phrases: [나무, 공원, 숲, 옥상, 심다, 대중교통]
+        phrases: [나무, 공원, 숲, 옥상, 심다, 대중교통, 녹색, 정원, 그늘, 지붕]
         follow_up: 줄일 방법은 없어요?
     model_answers:
       - 아스팔트와 콘크리트가 낮 동안 열을 저장하기 때문이에요. 그 열이 밤에 나오다 보니 열대야가 길어지고 전기 사용도 늘어요. 가로수 같은 나무를 많이 심으면 온도를 낮출 수 있어요.
@@ -153,13 +153,13 @@ situations:
     opening_line: 너 석 달 만에 왜 이렇게 말을 잘하게 됐어?
     objectives:
       - label: { en: Explain the cause, ko: 원인 설명하기 }
-        phrases: [하숙, 가족, 아주머니, 홈스테이]
+        phrases: [하숙, 가족, 아주머니, 홈스테이, 같이 살다, 매일 대화]
         follow_up: 뭘 바꿨는데?
       - label: { en: Explain the change in skill, ko: 실력의 변화 설명하기 }
-        phrases: [표현, 발음, 듣기, 단어, 자연스럽다, 들리다, 번역]
+        phrases: [표현, 발음, 듣기, 단어, 자연스럽다, 들리다, 번역, 말하기, 실력, 어휘, 늘다]
         follow_up: 뭐가 제일 늘었어?
       - label: { en: Explain the effect on life, ko: 생활에 미친 영향 설명하기 }
-        phrases: [자신감, 친구, 전화, 아르바이트, 병원, 혼자]
+        phrases: [자신감, 친구, 전화, 아르바이트, 병원, 혼자, 생활, 편하다, 주문, 사람들]
         follow_up: 생활도 달라졌어?
     model_answers:
       - 하숙집으로 옮긴 덕분이야. 저녁마다 아주머니랑 수다를 떨다 보니 교과서에 없는 표현이 입에 붙더라. 그 결과 자신감이 생겨서 이제는 병원 예약도 전화로 해.

@@ -10,13 +10,13 @@ situations:
     opening_line: 시간도 없는데 설문은 과 친구들한테만 돌리죠.
     objectives:
       - label: { en: Acknowledge the constraint, ko: 사정 인정하기 }
-        phrases: [$acknowledgement]
+        phrases: [$acknowledgement, 시간 없다]
         follow_up: 시간이 없는 건 맞잖아요?
       - label: { en: Name the flaw, ko: 문제점 말하기 }
-        phrases: [대표, 신뢰, 치우치다, 비슷하다, 적다, 표본, 객관, 결과]
+        phrases: [대표, 신뢰, 치우치다, 비슷하다, 적다, 표본, 객관, 결과, 정확, 편향, 다양, 부족, 의미]
         follow_up: 스무 명이면 왜 안 돼요?
       - label: { en: Offer an alternative, ko: 대안 말하기 }
-        phrases: [$alternative, 게시판, 온라인, 커뮤니티, 식당]
+        phrases: [$alternative, 게시판, 온라인, 커뮤니티, 식당, 다른 과, SNS, 링크, 더 많이]
         follow_up: 그럼 어떻게 모아요?
     model_answers:
       - 시간이 부족한 건 맞지만 같은 과 학생들은 생각이 비슷해서 결과가 한쪽으로 치우치지 않을까요? 차라리 학교 게시판에 링크를 올리면 하루 만에 백 명은 모일 거예요.
@@ -38,13 +38,13 @@ situations:
     opening_line: 취업도 안 되는 학과에 등록금을 쓰는 것은 낭비입니다.
     objectives:
       - label: { en: Acknowledge a point, ko: 일부 인정하기 }
-        phrases: [$acknowledgement]
+        phrases: [$acknowledgement, 취업률]
         follow_up: 취업률이 낮은 것은 사실 아닙니까?
       - label: { en: Argue for their value, ko: 가치를 근거로 들기 }
-        phrases: [사고, 비판, 윤리, 인간, 가치, 창의, 학문, 소통]
+        phrases: [사고, 비판, 윤리, 인간, 가치, 창의, 학문, 소통, 역사, 철학, 문화, 생각, 사회, 교양]
         follow_up: 인문학이 무슨 쓸모가 있습니까?
       - label: { en: Offer an alternative, ko: 대안 제시하기 }
-        phrases: [$alternative, 복수 전공, 융합, 연계, 인턴]
+        phrases: [$alternative, 복수 전공, 융합, 연계, 인턴, 지원, 개편, 프로그램, 결합, 교육 과정]
         follow_up: 그럼 취업 문제는 어떻게 합니까?
     model_answers:
       - 취업률이 낮다는 지적은 사실입니다. 그러나 기술이 발전할수록 윤리적으로 판단하는 능력이 오히려 더 필요합니다. 학과를 없애기보다는 공학과 연계한 과정을 만드는 것이 낫지 않겠습니까?
@@ -66,13 +66,13 @@ situations:
     opening_line: 문법은 시간 낭비야. 드라마만 봐도 다 늘던데?
     objectives:
       - label: { en: Acknowledge the benefit, ko: 효과 인정하기 }
-        phrases: [$acknowledgement, 도움 되다]
+        phrases: [$acknowledgement, 드라마 & 도움|재미있다]
         follow_up: 드라마가 도움 되는 건 맞지?
       - label: { en: Point out the limits, ko: 한계 말하기 }
-        phrases: [쓰기, 글, 틀리다, 고치다, 존댓말, 시험, 격식, 토픽]
+        phrases: [글, 틀리다, 고치다, 존댓말, 시험, 격식, 토픽, 정확, 반말, 기초, 문장, 한계, 쓰기 & 문법|드라마|시험]
         follow_up: 드라마만 보면 뭐가 문제야?
       - label: { en: Suggest a better way, ko: 나은 방법 말하기 }
-        phrases: [$alternative, 둘 다, 병행, 같이]
+        phrases: [둘 다, 병행, 복습, 계속, 수업, 같이 공부|하다, $alternative & 수업|문법|드라마|공부|책|학원]
         follow_up: 그럼 어떻게 하라고?
     model_answers:
       - 드라마가 듣기에 도움이 되는 건 맞아. 그런데 네가 틀리게 말해도 고쳐 줄 사람이 없잖아. 그만두기보다는 수업에서 배운 표현을 드라마에서 찾아보는 게 낫지 않을까?
@@ -95,13 +95,13 @@ situations:
     opening_line: 협동이 목적이니까 점수는 조별로 똑같이 주겠어요. 이의 있나요?
     objectives:
       - label: { en: Acknowledge the aim, ko: 취지 인정하기 }
-        phrases: [$acknowledgement, 취지]
+        phrases: [$acknowledgement, 취지, 협동]
         follow_up: 협동이 중요하지 않나요?
       - label: { en: State your concern, ko: 우려 말하기 }
-        phrases: [불공평, 공정, 무임승차, 참여, 몇 명, 한두, 안 하다, 억울]
+        phrases: [불공평, 공정, 무임승차, 참여, 몇 명, 한두, 안 하다, 억울, 열심히, 불만, 노력, 차이]
         follow_up: 무엇이 걱정인가요?
       - label: { en: Offer an alternative, ko: 대안 말하기 }
-        phrases: [$alternative, 동료 평가, 기여, 개인, 역할]
+        phrases: [$alternative, 동료 평가, 기여, 개인, 역할, 개별, 따로, 반영]
         follow_up: 다른 방법이 있을까요?
     model_answers:
       - 협동을 배우게 하시려는 취지는 충분히 이해합니다. 다만 점수가 같으면 오히려 한두 명에게만 일이 몰리지 않을까요? 동료 평가를 이십 퍼센트 정도 반영해 주시면 좋겠어요.
@@ -124,13 +124,13 @@ situations:
     opening_line: 밤에는 이용자가 적어서 아홉 시에 닫으려고 합니다.
     objectives:
       - label: { en: Acknowledge the cost, ko: 사정 인정하기 }
-        phrases: [$acknowledgement]
+        phrases: [$acknowledgement, 비용, 예산]
         follow_up: 비용 문제는 이해하십니까?
       - label: { en: Give a counter-argument, ko: 반대 근거 대기 }
-        phrases: [아르바이트, 시험, 공부할 곳|공간, 직장, 기숙사, 형편]
+        phrases: [아르바이트, 시험, 공부할 곳|공간, 직장, 기숙사, 형편, 공부, 필요, 집, 밤]
         follow_up: 꼭 밤에 열어야 합니까?
       - label: { en: Offer an alternative, ko: 대안 말하기 }
-        phrases: [$alternative, 한 층, 일부, 근로, 무인]
+        phrases: [$alternative, 한 층, 일부, 근로, 무인, 자원봉사, 예약, 기간만, 연장]
         follow_up: 비용은 어떻게 줄입니까?
     model_answers:
       - 운영비가 부담된다는 점은 이해합니다. 하지만 낮에 아르바이트를 하는 학생들은 밤밖에 공부할 시간이 없습니다. 전부 닫기보다는 한 층만 열어 두는 것이 어떻겠습니까?
@@ -153,13 +153,13 @@ situations:
     opening_line: 다른 과제도 많은데 그냥 AI로 써서 내자. 아무도 몰라.
     objectives:
       - label: { en: Acknowledge the pressure, ko: 상황 인정하기 }
-        phrases: [$acknowledgement]
+        phrases: [$acknowledgement, 바쁘다]
         follow_up: 너도 바쁘잖아?
       - label: { en: Name the problem, ko: 문제점 말하기 }
-        phrases: [표절, 걸리다, 들키다, 부정, 틀리다, 점수, 질문, 배우다, 가짜]
+        phrases: [표절, 걸리다, 들키다, 부정, 틀리다, 점수, 질문, 배우다, 가짜, 규정, 정직, 징계, 교수, 실력, 베끼다]
         follow_up: 뭐가 문제인데?
       - label: { en: Offer an alternative, ko: 대안 말하기 }
-        phrases: [$alternative, 나누다, 직접, 목차, 반씩]
+        phrases: [$alternative, 나누다, 직접, 목차, 반씩, 참고, 자료, 초안, 같이, 연장]
         follow_up: 그럼 언제 다 써?
     model_answers:
       - 과제가 밀려서 힘든 건 나도 알아. 그래도 그대로 냈다가 표절로 걸리면 둘 다 낙제하지 않을까? 차라리 목차 잡는 데만 도움을 받고 내용은 반씩 나눠서 쓰자.

@@ -10,13 +10,13 @@ situations:
     opening_line: 네, 프런트입니다. 객실은 마음에 드십니까?
     objectives:
       - label: { en: Say what you booked, ko: 예약 내용 말하기 }
-        phrases: [바다, 전망, 오션, 추가 요금]
+        phrases: [바다, 전망, 오션, 추가 요금, 씨뷰, 오만]
         follow_up: 어떤 객실로 예약하셨습니까?
       - label: { en: Describe the problem, ko: 불편 설명하기 }
-        phrases: [공사, 소음, 시끄럽다]
+        phrases: [공사, 소음, 시끄럽다, 벽, 먼지, 창문]
         follow_up: 어떤 점이 불편하십니까?
       - label: { en: Ask for a remedy, ko: 조치 요구하기 }
-        phrases: [바꾸다, 옮기다, 환불, 차액, 돌려주다, 보상, 할인]
+        phrases: [바꾸다, 옮기다, 환불, 차액, 돌려주다, 보상, 할인, 변경, 업그레이드]
         follow_up: 어떻게 해 드리면 되겠습니까?
     model_answers:
       - 추가 요금까지 내고 바다 전망으로 예약했는데 창밖에 공사장밖에 안 보여요. 게다가 소음이 심해서 쉴 수가 없네요. 예약한 대로 방을 바꿔 주셨으면 합니다.
@@ -38,13 +38,13 @@ situations:
     opening_line: 어제 경주 관광 건으로 연락 주셨다고 들었습니다.
     objectives:
       - label: { en: Say how it differed from the ad, ko: 광고와 다른 점 말하기 }
-        phrases: [쇼핑, 인삼, 광고]
+        phrases: [쇼핑, 인삼, 광고, 가게, 홍보, 상품 설명]
         follow_up: 안내와 무엇이 달랐습니까?
       - label: { en: Say what you missed, ko: 놓친 일정 말하기 }
-        phrases: [불국사, 못 보다|가다, 빠지다, 놓치다]
+        phrases: [불국사, 못 보다|가다, 빠지다, 놓치다, 관광지, 구경, 시간 없다]
         follow_up: 일정에 차질이 있었습니까?
       - label: { en: Ask for compensation, ko: 보상 요구하기 }
-        phrases: [환불, 보상, 돌려주다, 배상, 무료]
+        phrases: [환불, 보상, 돌려주다, 배상, 무료, 반환, 책임, 할인]
         follow_up: 어떤 보상을 원하십니까?
     model_answers:
       - 광고에는 분명히 쇼핑이 없다고 되어 있었는데 인삼 가게에서 두 시간을 보냈습니다. 그 탓에 가장 기대했던 불국사는 가지도 못했습니다. 요금의 절반을 환불해 주셨으면 합니다.
@@ -66,13 +66,13 @@ situations:
     opening_line: 바퀴 같은 작은 파손은 보통 저희가 책임지지 않는데요.
     objectives:
       - label: { en: Describe the damage, ko: 파손 상태 설명하기 }
-        phrases: [바퀴, 부서지다, 깨지다, 파손]
+        phrases: [바퀴, 부서지다, 깨지다, 파손, 망가지다, 고장, 빠지다, 손상]
         follow_up: 원래 그랬던 건 아닌가요?
       - label: { en: Explain the trouble it causes, ko: 불편 설명하기 }
-        phrases: [일주일, 여행, 끌다, 들고]
+        phrases: [일주일, 여행, 끌다, 들고, 불편, 이동, 무겁다]
         follow_up: 사용은 하실 수 있지 않나요?
       - label: { en: Ask for compensation, ko: 보상 요구하기 }
-        phrases: [수리, 보상, 배상, 새 가방, 대체, 교환]
+        phrases: [수리, 보상, 배상, 새 가방, 대체, 교환, 고치다, 변상, 책임, 새것, 물어 주다]
         follow_up: 무엇을 원하세요?
     model_answers:
       - 맡길 때는 멀쩡했는데 바퀴가 완전히 부서져서 나왔어요. 여행이 일주일이나 남았는데 끌 수도 없으니 작은 파손이 아니죠. 수리비를 보상해 주셨으면 합니다.
@@ -95,13 +95,13 @@ situations:
     opening_line: 입실하셨죠? 뭐 필요한 거 있으세요?
     objectives:
       - label: { en: Complain about the pool, ko: 수영장 문제 말하기 }
-        phrases: [수영장, 물 없다]
+        phrases: [수영장, 물 없다, 수영, 풀장]
         follow_up: 시설에 문제가 있나요?
       - label: { en: Complain about the bedding, ko: 침구 문제 말하기 }
-        phrases: [침구, 이불, 냄새, 베개, 시트]
+        phrases: [침구, 이불, 냄새, 베개, 시트, 침대, 더럽다, 지저분]
         follow_up: 방은 괜찮으시죠?
       - label: { en: Ask for a remedy, ko: 조치 요구하기 }
-        phrases: [교체, 환불, 할인, 갈다, 채우다, 청소, 빼 주다]
+        phrases: [교체, 환불, 할인, 갈다, 채우다, 청소, 빼 주다, 바꾸다, 보상, 새것, 해결]
         follow_up: 제가 어떻게 해 드릴까요?
     model_answers:
       - 수영장을 쓸 수 있다고 하셔서 예약했는데 물이 하나도 없네요. 이불에서도 냄새가 심하고요. 침구는 당장 교체해 주시고, 수영장을 못 쓰는 만큼 숙박비도 할인해 주세요.
@@ -124,13 +124,13 @@ situations:
     opening_line: 범퍼에 흠집이 확인돼서 규정대로 청구한 것입니다.
     objectives:
       - label: { en: Object to the charge, ko: 결제에 항의하기 }
-        phrases: [결제, 청구, 수리비, 20만]
+        phrases: [결제, 청구, 수리비, 20만, 요금, 돈, 부당, 동의]
         follow_up: 어떤 점이 문제라는 말씀입니까?
       - label: { en: Give your evidence, ko: 증거 대기 }
-        phrases: [사진, 원래, 빌릴 때, 증거, 처음부터]
+        phrases: [사진, 원래, 빌릴 때, 증거, 처음부터, 기록, 영상, 이미]
         follow_up: 증명하실 수 있습니까?
       - label: { en: Demand a reversal, ko: 취소 요구하기 }
-        phrases: [취소, 환불, 돌려주다]
+        phrases: [취소, 환불, 돌려주다, 반환, 철회, 환급]
         follow_up: 어떻게 처리해 드리기를 원하십니까?
     model_answers:
       - 그 흠집은 빌릴 때부터 있었고 날짜가 찍힌 사진도 가지고 있습니다. 확인 전화 한 통 없이 이십만 원을 결제하신 것은 부당합니다. 오늘 중으로 취소해 주시기 바랍니다.
@@ -153,13 +153,13 @@ situations:
     opening_line: 이미 출발한 버스는 환불이 안 되는데요.
     objectives:
       - label: { en: Say the coach left early, ko: 일찍 떠난 사실 말하기 }
-        phrases: [일찍, 먼저, 오 분, 예정, 출발 시간]
+        phrases: [일찍, 먼저, 오 분, 예정, 출발 시간, 정시, 제시간, 시간 전]
         follow_up: 손님이 늦으신 거 아닌가요?
       - label: { en: Explain your loss, ko: 손해 설명하기 }
-        phrases: [유람선, 예약, 손해]
+        phrases: [유람선, 예약, 손해, 배, 일정, 놓치다, 못 타다]
         follow_up: 그래서 무슨 문제가 생기셨어요?
       - label: { en: Ask for a remedy, ko: 조치 요구하기 }
-        phrases: [다음 버스|차, 환불, 보상, 무료, 바꾸다]
+        phrases: [다음 버스|차, 환불, 보상, 무료, 바꾸다, 책임, 새 표, 배상, 다른 표, 돌려주다, 돈]
         follow_up: 어떻게 해 드릴까요?
     model_answers:
       - 제가 늦은 게 아니라 버스가 오 분 일찍 떠난 거예요. 그 바람에 예약해 둔 유람선까지 못 타게 됐어요. 다음 버스표로 무료로 바꿔 주셨으면 합니다.

@@ -10,7 +10,7 @@ situations:
     opening_line: 차를 빌릴까, 버스로 다닐까? 네가 좀 따져 봐.
     objectives:
       - label: { en: Weigh the hire car, ko: 렌터카 따져 보기 }
-        phrases: [렌터카, 렌트, 운전, 주차, 차 빌리다]
+        phrases: [렌터카, 렌트, 운전, 주차, 차 빌리다, 차, 자동차]
         follow_up: 차를 빌리면 어떤데?
       - label: { en: Weigh the bus, ko: 버스 따져 보기 }
         phrases: [버스, 대중교통]
@@ -38,13 +38,13 @@ situations:
     opening_line: 한옥에서 자 보셨죠? 다섯 살짜리 데리고 가기에 호텔보다 나을까요?
     objectives:
       - label: { en: Weigh the hanok, ko: 한옥 따져 보기 }
-        phrases: [한옥, 온돌, 마당]
+        phrases: [한옥, 온돌, 마당, 전통]
         follow_up: 한옥은 어떤 점이 좋고 나빠요?
       - label: { en: Weigh the hotel, ko: 호텔 따져 보기 }
-        phrases: [호텔]
+        phrases: [호텔, 침대, 시설]
         follow_up: 호텔은요?
       - label: { en: Recommend one for the child, ko: 아이를 고려해 권하기 }
-        phrases: [아이|애|자녀|아기 & $choice]
+        phrases: [아이|애|자녀|아기 & $choice, $choice]
         follow_up: 저희 아이한테는 어디가 맞을까요?
     model_answers:
       - 한옥은 마당에서 놀 수 있다는 장점이 있지만 방음이 잘 안 돼요. 호텔은 편리한 반면에 특별한 추억은 없죠. 아이가 밤에 잘 자는 편이면 한옥을 추천해요.
@@ -66,13 +66,13 @@ situations:
     opening_line: 혼자서 전국을 도셨다고요. 해 보니 득과 실이 뭐던가요?
     objectives:
       - label: { en: Give an advantage, ko: 장점 말하기 }
-        phrases: [자유, 마음대로, 눈치, 원하다, 사귀다, 내 속도]
+        phrases: [자유, 마음대로, 눈치, 원하다, 사귀다, 내 속도, 편하다, 마음껏, 집중, 스스로, 맞추다]
         follow_up: 가장 좋았던 점은요?
       - label: { en: Give a drawback, ko: 단점 말하기 }
-        phrases: [외롭다, 외로움, 심심, 위험, 비용, 부담, 아프다, 2인분]
+        phrases: [외롭다, 외로움, 심심, 위험, 비용, 부담, 아프다, 2인분, 무섭다, 비싸다, 안전, 사진, 쓸쓸]
         follow_up: 힘든 점도 있었겠죠?
       - label: { en: Say who it suits, ko: 맞는 사람 말하기 }
-        phrases: [사람|분|성격 & 추천|맞다|권하다|어울리다|좋다]
+        phrases: [사람|분|성격 & 추천|맞다|권하다|어울리다|좋다, 추천, 권하다, 어울리다]
         follow_up: 어떤 분께 권하시겠어요?
     model_answers:
       - 일정을 마음대로 바꿀 수 있다는 게 가장 큰 장점이에요. 반면에 숙박비를 나눌 수 없어서 비용 부담은 크죠. 그래도 남에게 맞추느라 지친 분들께는 꼭 추천해요.
@@ -95,10 +95,10 @@ situations:
     opening_line: 오십오만 원 차이면 큰데, 넌 어떻게 하고 싶어?
     objectives:
       - label: { en: Weigh the direct flight, ko: 직항 따져 보기 }
-        phrases: [직항, 바로 가다]
+        phrases: [직항, 바로 가다, 150만, 한 번에]
         follow_up: 직항은 뭐가 좋아?
       - label: { en: Weigh the stopover, ko: 경유 편 따져 보기 }
-        phrases: [경유, 갈아타다, 환승]
+        phrases: [경유, 갈아타다, 환승, 95만, 열 시간, 대기]
         follow_up: 경유는 많이 힘들까?
       - label: { en: Reach a conclusion, ko: 결론 내리기 }
         phrases: [$choice]
@@ -124,10 +124,10 @@ situations:
     opening_line: 회원들 의견이 반반이에요. 언제 가는 게 좋을까요?
     objectives:
       - label: { en: Weigh the peak season, ko: 단풍철 따져 보기 }
-        phrases: [시월, 10월, 절정, 단풍]
+        phrases: [시월, 10월, 절정, 단풍, 성수기, 붐비다]
         follow_up: 절정일 때 가면 어때요?
       - label: { en: Weigh the later date, ko: 십일월 따져 보기 }
-        phrases: [11월, 십일월, 중순, 한산]
+        phrases: [11월, 십일월, 중순, 한산, 비수기, 조용]
         follow_up: 좀 늦게 가면요?
       - label: { en: Choose a date, ko: 날짜 고르기 }
         phrases: [$choice]
@@ -153,13 +153,13 @@ situations:
     opening_line: 애들은 패키지로 가라는데, 여행 많이 다녀 본 사람이 보기엔 어때요?
     objectives:
       - label: { en: Give an advantage, ko: 장점 말하기 }
-        phrases: [가이드, 편하다, 안전, 알아서, 예약, 통역]
+        phrases: [가이드, 편하다, 안전, 알아서, 예약, 통역, 준비, 걱정, 식사, 이동, 언어]
         follow_up: 뭐가 좋은데요?
       - label: { en: Give a drawback, ko: 단점 말하기 }
-        phrases: [쇼핑, 자유, 빡빡, 바쁘다, 일정, 단체]
+        phrases: [쇼핑, 자유, 빡빡, 바쁘다, 일정, 단체, 마음대로, 정해지다, 따라다니다, 피곤, 옵션]
         follow_up: 안 좋은 점도 있어요?
       - label: { en: Make a recommendation, ko: 맞는 쪽 권하기 }
-        phrases: [$choice & 패키지|자유|상품]
+        phrases: [$choice & 패키지|자유|상품, 추천, 권하다, 낫다]
         follow_up: 나한테는 뭐가 맞겠어요?
     model_answers:
       - 패키지는 가이드가 다 알아서 해 주니까 말이 안 통해도 걱정이 없어요. 반면에 일정이 빡빡하고 쇼핑도 따라다녀야 해요. 그래도 처음이시니까 패키지를 추천해 드려요.

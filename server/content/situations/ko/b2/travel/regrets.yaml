@@ -10,13 +10,13 @@ situations:
     opening_line: 아직 대전도 못 왔어. 누가 차로 가자고 했더라?
     objectives:
       - label: { en: Say what you regret, ko: 후회 말하기 }
-        phrases: [기차|차|표|말|출발 & $regret]
+        phrases: [기차|차|표|말|출발 & $regret, 내 잘못, 후회, 탈걸]
         follow_up: 지금은 어떻게 생각해?
       - label: { en: Say how it would have been, ko: 어땠을지 가정하기 }
-        phrases: [벌써, 지금쯤, 도착, 이미]
+        phrases: [벌써, 지금쯤, 도착, 이미, $number 시간, 금방, 편하다, 갔겠, 안 막히다]
         follow_up: 기차를 탔으면 어땠을까?
       - label: { en: Guess why it is jammed, ko: 막히는 이유 추측하기 }
-        phrases: [사고, 공사, 몰리다, 다들, 한꺼번에]
+        phrases: [사고, 공사, 몰리다, 다들, 한꺼번에, 명절, 추석, 귀성, 차 많다, 연휴]
         follow_up: 근데 왜 이렇게 안 움직여?
     model_answers:
       - 미안해, 당신 말대로 기차표를 끊을 걸 그랬어. 그랬으면 지금쯤 도착해서 송편 먹고 있을 텐데. 이렇게까지 안 움직이는 걸 보니까 앞에서 사고가 났나 봐.
@@ -38,13 +38,13 @@ situations:
     opening_line: 한복까지 빌려 입었는데 문이 닫혀 있네요?
     objectives:
       - label: { en: Say what you should have done, ko: 후회되는 일 말하기 }
-        phrases: [확인, 알아보다, 검색, 찾아보다, 홈페이지]
+        phrases: [확인, 알아보다, 검색, 찾아보다, 홈페이지, 미리, 체크, 휴궁]
         follow_up: 쉬는 날인 줄 몰랐어요?
       - label: { en: Say what you would have done, ko: 어떻게 했을지 가정하기 }
-        phrases: [어제, 내일, 다른 날, 일정, 수요일, 순서]
+        phrases: [어제, 내일, 다른 날, 일정, 수요일, 순서, 다른 곳|데, 월요일, 바꾸다, 빌리다]
         follow_up: 알았으면 어떻게 했을 것 같아요?
       - label: { en: Suggest somewhere else, ko: 다른 곳 제안하기 }
-        phrases: [창덕궁, 덕수궁, 북촌, 인사동, 박물관, 대신, 서촌]
+        phrases: [창덕궁, 덕수궁, 북촌, 인사동, 박물관, 대신, 서촌, $place, 창경궁, 광화문, 청계천]
         follow_up: 이제 어디로 가죠?
     model_answers:
       - 죄송해요, 쉬는 날을 미리 확인했어야 했는데. 화요일에 닫는 줄 알았더라면 어제 모시고 왔을 거예요. 대신 창덕궁은 오늘 여니까 그쪽으로 가시는 게 어때요?
@@ -69,10 +69,10 @@ situations:
         phrases: [$transport|$place|벤치|선반|화장실|의자 & 두다|놓다|떨어뜨리다|잃어버리다]
         follow_up: 마지막으로 본 게 어디예요?
       - label: { en: Say what you regret, ko: 후회되는 행동 말하기 }
-        phrases: [가방|목|확인|백업|저장|이름|연락처 & $regret]
+        phrases: [가방|목|확인|백업|저장|이름|연락처 & $regret, 조심, 챙기다]
         follow_up: 따로 챙겨 두지는 않으셨어요?
       - label: { en: Say how it would have been, ko: 어땠을지 가정하기 }
-        phrases: [사진|카메라|잃어버리다|찾다 & 텐데|거예요|겁니다|않았을]
+        phrases: [사진|카메라|잃어버리다|찾다 & 텐데|거예요|겁니다|않았을, 잃어버리다, 추억]
         follow_up: 중요한 게 들어 있나 봐요?
     model_answers:
       - 졸다가 급하게 내리느라 기차 선반에 두고 내렸나 봐요. 그냥 목에 걸고 있을 걸 그랬어요. 어젯밤에 백업만 했더라면 사진이라도 남았을 텐데 너무 속상하네요.
@@ -95,10 +95,10 @@ situations:
     opening_line: 십 분 차이로 못 올라간다니, 너무 허무하다.
     objectives:
       - label: { en: Say what you regret, ko: 후회 말하기 }
-        phrases: [늦잠|일찍|알람|출발|자다|일어나다 & $regret]
+        phrases: [늦잠|일찍|알람|출발|자다|일어나다 & $regret, 늦잠, 서두르다]
         follow_up: 뭐가 문제였을까?
       - label: { en: Say how it would have been, ko: 어땠을지 가정하기 }
-        phrases: [정상, 천왕봉, 꼭대기, 경치, 올라가다]
+        phrases: [정상, 천왕봉, 꼭대기, 경치, 올라가다, 일출, 풍경, 오르다, 등산]
         follow_up: 제때 왔으면 어땠을까?
       - label: { en: Say what to do next time, ko: 다음 계획 말하기 }
         phrases: [다음, 내년, 내일, 또 오다]
@@ -124,13 +124,13 @@ situations:
     opening_line: 손목에 웬 깁스예요? 여행에서 무슨 일 있었어요?
     objectives:
       - label: { en: Guess why it happened, ko: 다친 이유 추측하기 }
-        phrases: [스키, 넘어지다, 얼다, 피곤, 무리, 속도, 미끄러지다]
+        phrases: [스키, 넘어지다, 얼다, 피곤, 무리, 속도, 미끄러지다, 실수, 부딪히다, 눈, 초보]
         follow_up: 어쩌다 다친 것 같아요?
       - label: { en: Say what you regret, ko: 후회 말하기 }
-        phrases: [보험|보호대|강습|쉬다 & $regret]
+        phrases: [보험|보호대|강습|쉬다 & $regret, 가입]
         follow_up: 보험은 들었죠?
       - label: { en: Say how it would have been, ko: 어땠을지 가정하기 }
-        phrases: [병원비, 치료비, 80만, 돌려받다, 돈]
+        phrases: [병원비, 치료비, 80만, 돌려받다, 돈, 보상, 보험금, 아끼다, 비용]
         follow_up: 보험이 있었으면 달랐을까요?
     model_answers:
       - 스키를 타다 넘어졌는데 바닥이 얼어 있었나 봐요. 만 원 아끼지 말고 보험을 들 걸 그랬어요. 그랬으면 병원비 팔십만 원을 거의 다 돌려받았을 텐데요.
@@ -153,13 +153,13 @@ situations:
     opening_line: 어쩌죠, 그 푸른 찻잔은 오늘 아침에 나갔어요.
     objectives:
       - label: { en: Say what you regret, ko: 후회 말하기 }
-        phrases: [어제|바로|망설이다|고민|예약 & $regret]
+        phrases: [어제|바로|망설이다|고민|예약 & $regret, 살걸, 샀어야]
         follow_up: 어제는 왜 그냥 가셨어요?
       - label: { en: Say what you would have done, ko: 어떻게 했을지 가정하기 }
-        phrases: [선물, $family, 마시다, 쓰다, 기념]
+        phrases: [선물, $family, 마시다, 쓰다, 기념, 집 놓다, 매일, 가져가다]
         follow_up: 어디에 쓰시려던 거예요?
       - label: { en: Ask for a similar one, ko: 비슷한 것 묻기 }
-        phrases: [비슷하다, 같은, 주문, 다른 찻잔, 만들다]
+        phrases: [비슷하다, 같은, 주문, 다른 찻잔, 만들다, 구하다, 재고, 또 있다]
         follow_up: 다른 걸 보여 드릴까요?
     model_answers:
       - 아, 어제 망설이지 말고 바로 살 걸 그랬어요. 어머니께 선물했으면 정말 좋아하셨을 텐데요. 밤새 눈에 아른거려서 다시 왔는데, 혹시 비슷한 찻잔은 없을까요?

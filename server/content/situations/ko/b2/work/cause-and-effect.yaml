@@ -13,10 +13,10 @@ situations:
         phrases: [공사, 장마, 비]
         follow_up: 원인이 무엇입니까?
       - label: { en: Explain the effects, ko: 영향 설명하기 }
-        phrases: [재고, 손님|매출|방문객 ... 줄다|떨어지다|끊기다]
+        phrases: [재고, 손님|매출|방문객 ... 줄다|떨어지다|끊기다, 감소, 하락, 쌓이다, 접근]
         follow_up: 어떤 영향이 있었습니까?
       - label: { en: Give a countermeasure, ko: 대책 말하기 }
-        phrases: [할인, 배달, 배송, 온라인, 행사, 홍보, 안내판, 대책]
+        phrases: [할인, 배달, 배송, 온라인, 행사, 홍보, 안내판, 대책, 이벤트, 계획, 마케팅, 쿠폰, 세일]
         follow_up: 대책은 있습니까?
     model_answers:
       - 매장 앞 도로 공사로 인해 입구가 가려진 데다가 장마까지 길었습니다. 그 결과 손님이 크게 줄었고 여름 상품 재고도 쌓였습니다. 이번 달에는 할인 행사로 만회하겠습니다.
@@ -38,13 +38,13 @@ situations:
     opening_line: 고객들한테 설명해야 하는데, 어제 대체 왜 그런 거예요?
     objectives:
       - label: { en: Explain the cause, ko: 원인 설명하기 }
-        phrases: [접속, 몰리다, 할인, 트래픽]
+        phrases: [접속, 몰리다, 할인, 트래픽, 사용자, 방문자, 과부하, 폭주, 세일, 사람 ... 많이]
         follow_up: 왜 멈춘 거예요?
       - label: { en: Explain the effect, ko: 결과 설명하기 }
-        phrases: [주문, 취소, 두 시간, 결제]
+        phrases: [주문, 취소, 두 시간, 결제, 다운, 멈추다, 피해]
         follow_up: 피해는 어느 정도예요?
       - label: { en: Say how to prevent it, ko: 재발 방지책 말하기 }
-        phrases: [늘리다, 증설, 용량, 점검, 대기, 테스트, 미리]
+        phrases: [늘리다, 증설, 용량, 점검, 대기, 테스트, 미리, 추가, 확장, 대비, 모니터링, 보강]
         follow_up: 또 이러면 어떡해요?
     model_answers:
       - 할인 행사 때문에 평소의 열 배가 넘는 접속자가 몰렸어요. 그로 인해 서버가 두 시간 멈췄고 결국 주문 삼백 건이 취소됐어요. 다음 행사 전에는 서버 용량을 늘릴게요.
@@ -66,13 +66,13 @@ situations:
     opening_line: 그 팀만 유독 퇴사가 많은데, 왜 그런 것 같아요?
     objectives:
       - label: { en: Explain the causes, ko: 원인 설명하기 }
-        phrases: [교육, 야근, 가르치다]
+        phrases: [교육, 야근, 가르치다, 업무량, 초과 근무, 적응]
         follow_up: 신입들이 뭘 힘들어했어요?
       - label: { en: Explain the effect on the team, ko: 팀에 미친 영향 설명하기 }
-        phrases: [남다, 팀원, 기존, 부담, 분위기, 지치다]
+        phrases: [남다, 팀원, 기존, 부담, 분위기, 지치다, 일 늘다|많아지다, 사기, 힘들다]
         follow_up: 팀에는 어떤 영향이 있어요?
       - label: { en: Suggest an improvement, ko: 개선책 말하기 }
-        phrases: [멘토, 채용, 뽑다, 줄이다, 늘리다, 필요, 개선, 마련]
+        phrases: [멘토, 채용, 뽑다, 줄이다, 늘리다, 필요, 개선, 마련, 도입, 제도, 프로그램, 강화]
         follow_up: 뭘 바꾸면 될까요?
     model_answers:
       - 교육도 없이 바로 실무에 투입한 탓이 커요. 일이 서툴다 보니 야근이 잦아지고 결국 퇴사로 이어져요. 남은 팀원들의 부담도 커졌고요. 신입마다 멘토를 정해 주면 좋겠어요.
@@ -95,13 +95,13 @@ situations:
     opening_line: 아침부터 줄이 대단하네요. 어떻게 된 일인가요?
     objectives:
       - label: { en: Explain the cause, ko: 원인 설명하기 }
-        phrases: [영상, 유튜브, SNS, 인스타, 입소문]
+        phrases: [영상, 유튜브, SNS, 인스타, 입소문, 동영상, 틱톡, 유명]
         follow_up: 계기가 있었나요?
       - label: { en: Explain the effect on the shop, ko: 가게의 변화 설명하기 }
-        phrases: [주문, 매출, 직원, 품절, 팔리다, 새벽]
+        phrases: [주문, 매출, 직원, 품절, 팔리다, 새벽, 손님, 바쁘다, 줄]
         follow_up: 가게는 어떻게 달라졌나요?
       - label: { en: Explain the local effect, ko: 동네에 미친 영향 설명하기 }
-        phrases: [동네, 시장, 골목, 주변, 이웃, 옆 가게]
+        phrases: [동네, 시장, 골목, 주변, 이웃, 옆 가게, 상권, 관광객, 근처, 지역]
         follow_up: 주변에도 영향이 있나요?
     model_answers:
       - 한 손님이 올린 떡 만드는 영상 덕분이에요. 그게 퍼지면서 주문이 다섯 배로 늘었고 그 결과 직원도 두 명 더 뽑았어요. 골목에 사람이 많아져서 옆 가게들도 좋아하세요.
@@ -124,13 +124,13 @@ situations:
     opening_line: 이번 주에 끝난다던 공사가 왜 아직입니까?
     objectives:
       - label: { en: Explain the cause, ko: 원인 설명하기 }
-        phrases: [파업, 항구, 타일, 자재]
+        phrases: [파업, 항구, 타일, 자재, 배송, 수입]
         follow_up: 무엇 때문에 늦어졌습니까?
       - label: { en: Explain the knock-on effect, ko: 이어진 영향 설명하기 }
-        phrases: [가구, 설치, 밀리다]
+        phrases: [가구, 설치, 밀리다, 작업, 지연, 공정]
         follow_up: 다른 작업은 왜 못 했습니까?
       - label: { en: Give the new schedule, ko: 새 일정 말하기 }
-        phrases: [$day, $duration, 완료, 마무리]
+        phrases: [$day, $duration, 완료, 마무리, 끝내다]
         follow_up: 그럼 언제 끝납니까?
     model_answers:
       - 항구 파업으로 인해 수입 타일이 열흘 늦게 들어왔습니다. 바닥이 끝나야 다음 작업을 할 수 있기 때문에 가구 설치도 함께 밀렸습니다. 이달 말까지는 반드시 마무리하겠습니다.
@@ -153,13 +153,13 @@ situations:
     opening_line: 사과값이 작년의 두 배예요. 너무한 거 아니에요?
     objectives:
       - label: { en: Explain the cause, ko: 원인 설명하기 }
-        phrases: [서리, 폭염, 날씨, 더위, 기후]
+        phrases: [서리, 폭염, 날씨, 더위, 기후, 덥다, 춥다, 기온]
         follow_up: 왜 이렇게 오른 거예요?
       - label: { en: Explain the effect, ko: 결과 설명하기 }
-        phrases: [수확, 생산, 물량, 공급]
+        phrases: [수확, 생산, 물량, 공급, 흉작, 부족, 줄다, 열매]
         follow_up: 날씨하고 값이 무슨 상관이에요?
       - label: { en: Give an option or outlook, ko: 대안이나 전망 말하기 }
-        phrases: [대신, 귤, 배, 내년, 당분간, 내리다, 딸기]
+        phrases: [대신, 귤, 배, 내년, 당분간, 내리다, 딸기, $fruit, 전망, 가을]
         follow_up: 그럼 저희는 어떡해요?
     model_answers:
       - 봄에 서리가 내린 탓에 꽃이 많이 죽었고 여름 폭염까지 겹쳤어요. 그 결과 수확량이 크게 줄어서 도매가부터 올랐어요. 당분간은 사과 대신 귤을 써 보시면 어떨까요?

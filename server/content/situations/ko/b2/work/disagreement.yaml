@@ -10,13 +10,13 @@ situations:
     opening_line: 경쟁사가 값을 내렸으니 우리도 당장 내려야 하지 않겠습니까?
     objectives:
       - label: { en: Acknowledge the point, ko: 취지 인정하기 }
-        phrases: [$acknowledgement]
+        phrases: [$acknowledgement, 경쟁 심하다, 대응]
         follow_up: 대응이 필요하다는 건 인정합니까?
       - label: { en: Name the risk, ko: 문제 지적하기 }
-        phrases: [이익, 수익, 이미지, 브랜드, 적자, 품질, 올리다, 손해, 마진]
+        phrases: [이익, 수익, 이미지, 브랜드, 적자, 품질, 올리다, 손해, 마진, 가격 경쟁, 남다, 매출, 싸구려, 손실, 출혈, 부담]
         follow_up: 내리면 무슨 문제가 있습니까?
       - label: { en: Offer an alternative, ko: 대안 제시하기 }
-        phrases: [$alternative, 서비스, 사은품, 보증]
+        phrases: [$alternative, 서비스, 사은품, 보증, 차별화, 품질, 홍보, 마케팅, 쿠폰, 집중, 이벤트]
         follow_up: 그럼 대안이 있습니까?
     model_answers:
       - 대응이 필요하다는 말씀에는 공감합니다. 하지만 한번 내린 가격은 다시 올리기 어렵고 이익도 크게 줄어듭니다. 차라리 무상 보증 기간을 늘리는 것이 낫지 않겠습니까?
@@ -38,13 +38,13 @@ situations:
     opening_line: 얼굴을 못 보니 소통이 안 돼요. 다음 달부터 매일 출근하는 걸로 하죠.
     objectives:
       - label: { en: Acknowledge the concern, ko: 걱정 인정하기 }
-        phrases: [$acknowledgement]
+        phrases: [$acknowledgement, 소통]
         follow_up: 소통이 문제인 건 맞잖아요?
       - label: { en: Give a counter-argument, ko: 반대 근거 대기 }
-        phrases: [집중, 출퇴근, 통근, 효율, 성과, 실적, 생산성, 그만두다]
+        phrases: [집중, 출퇴근, 통근, 성과, 실적, 생산성, 그만두다, 시간 아끼다, 육아, 피곤, 효율 & 재택|집|출근|출퇴근, 업무 & 재택|집]
         follow_up: 재택이 꼭 필요한 이유가 있어요?
       - label: { en: Offer a compromise, ko: 절충안 내기 }
-        phrases: [$alternative, 일주일에, 이틀, 화상, 요일]
+        phrases: [$alternative, 일주일에, 이틀, 화상, 요일, 하이브리드, 주 $number, 정기, 번갈아]
         follow_up: 그럼 어떻게 하자는 거예요?
     model_answers:
       - 소통이 줄었다는 건 저도 동의해요. 그렇지만 재택을 시작하고 나서 팀 실적은 오히려 좋아졌잖아요. 완전히 없애기보다는 일주일에 이틀만 다 같이 나오는 게 어떨까요?
@@ -66,13 +66,13 @@ situations:
     opening_line: 시간 없는데 결제 테스트는 빼자. 지난번에도 문제없었잖아.
     objectives:
       - label: { en: Acknowledge the pressure, ko: 사정 인정하기 }
-        phrases: [$acknowledgement, 급하다, 촉박]
+        phrases: [$acknowledgement, 급하다, 촉박, 시간 없다, 출시일]
         follow_up: 너도 시간 없는 거 알잖아?
       - label: { en: Explain the risk, ko: 위험 설명하기 }
-        phrases: [오류, 버그, 환불, 돈, 신뢰, 사고, 항의, 위험]
+        phrases: [오류, 버그, 환불, 돈, 신뢰, 사고, 항의, 위험, 문제 생기다, 장애, 고객, 사용자, 안 되다]
         follow_up: 뭐가 그렇게 걱정인데?
       - label: { en: Propose another way, ko: 다른 방법 제안하기 }
-        phrases: [$alternative, 미루다, 나누다, 핵심]
+        phrases: [$alternative, 미루다, 나누다, 핵심, 야근, 연기, 최소, 간단, 자동]
         follow_up: 그럼 출시일은 어떡해?
     model_answers:
       - 일정이 급한 건 나도 알아. 그래도 결제에서 오류가 나면 고객 돈이 걸린 문제라 일이 훨씬 커지지 않을까? 차라리 덜 중요한 기능 하나를 다음으로 미루자.
@@ -95,13 +95,13 @@ situations:
     opening_line: 같은 부품이 십오 퍼센트나 싼데 안 바꿀 이유가 있습니까?
     objectives:
       - label: { en: Acknowledge the saving, ko: 절감 필요 인정하기 }
-        phrases: [$acknowledgement, 매력적]
+        phrases: [$acknowledgement, 매력적, 절감]
         follow_up: 비용을 줄여야 하는 건 알지요?
       - label: { en: Name the risk, ko: 위험 말하기 }
-        phrases: [품질, 불량, 납기, 검증, 신뢰, 납품]
+        phrases: [품질, 불량, 납기, 검증, 신뢰, 납품, 믿다, 관계, 안정, 확인, 위험, 공급]
         follow_up: 무엇이 걱정입니까?
       - label: { en: Offer an alternative, ko: 대안 말하기 }
-        phrases: [$alternative, 일부, 협상, 소량, 시험]
+        phrases: [$alternative, 일부, 협상, 소량, 시험, 비교, 샘플, 기존, 병행]
         follow_up: 다른 방법이 있습니까?
     model_answers:
       - 비용을 줄여야 한다는 데에는 동의합니다. 다만 새 업체는 품질이 검증되지 않아 불량이 나오면 손해가 더 클 수 있습니다. 우선 일부만 시험 삼아 주문해 보는 것이 어떻겠습니까?
@@ -124,13 +124,13 @@ situations:
     opening_line: 다 같이 땀 흘리면 친해지잖아요. 토요일 북한산, 좋죠?
     objectives:
       - label: { en: Acknowledge the aim, ko: 좋은 뜻 인정하기 }
-        phrases: [$acknowledgement, 취지]
+        phrases: [$acknowledgement, 취지, 단합]
         follow_up: 친해질 기회가 필요하지 않아요?
       - label: { en: Cite the team's circumstances, ko: 팀원 사정 들기 }
-        phrases: [아이, 가족, 육아, 쉬다, 부담, 체력, 무릎, 개인]
+        phrases: [아이, 가족, 육아, 쉬다, 부담, 체력, 무릎, 개인, 주말, 약속, 피곤, 사정, 싫어하다, 일정, 바쁘다, 힘들다]
         follow_up: 토요일이 왜 안 돼요?
       - label: { en: Propose something else, ko: 다른 방안 제안하기 }
-        phrases: [$alternative, 평일, 점심, 금요일]
+        phrases: [$alternative, 평일, 점심, 금요일, 회식, 근무 시간, 희망자, 투표]
         follow_up: 그럼 뭘 하면 좋겠어요?
     model_answers:
       - 친해질 자리를 만들자는 취지는 정말 좋은데요, 주말에는 아이를 돌봐야 하는 분들이 많아서 오히려 부담이 되지 않을까요? 차라리 금요일 오후에 볼링을 치러 가면 어떨까요?
@@ -153,13 +153,13 @@ situations:
     opening_line: 국수만 팔아서는 안 되겠어. 돈가스랑 덮밥도 다 하자.
     objectives:
       - label: { en: Acknowledge the worry, ko: 고민 인정하기 }
-        phrases: [$acknowledgement]
+        phrases: [$acknowledgement, 손님 줄다]
         follow_up: 손님이 줄어든 건 너도 알지?
       - label: { en: Name the problem, ko: 생길 문제 말하기 }
-        phrases: [재료, 주방, 맛, 품질, 버리다, 일손, 느리다, 기다리다]
+        phrases: [재료, 주방, 맛, 품질, 버리다, 일손, 느리다, 기다리다, 비용, 힘들다, 관리, 전문, 복잡, 재고]
         follow_up: 메뉴가 많으면 왜 안 돼?
       - label: { en: Offer an alternative, ko: 대안 말하기 }
-        phrases: [$alternative, 계절, 배달, 하나만, 홍보]
+        phrases: [$alternative, 계절, 배달, 하나만, 홍보, 할인, 집중, 광고, 세트]
         follow_up: 그럼 넌 어쩌자는 거야?
     model_answers:
       - 뭔가 바꿔야 한다는 건 나도 동의해. 근데 메뉴가 늘면 버리는 재료도 많아지고 국수 맛까지 떨어지지 않을까? 차라리 계절 메뉴를 하나만 추가해 보자.

@@ -10,13 +10,13 @@ situations:
     opening_line: 너니까 하는 말이야. 석 달만 쓰고 이자까지 쳐서 꼭 갚을게.
     objectives:
       - label: { en: Recognise how hard it was to ask, ko: 마음 헤아리기 }
-        phrases: [$empathy, $appreciation, 꺼내다, 오죽]
+        phrases: [$empathy, $appreciation, 꺼내다, 오죽, 고민, 힘들다, 사정]
         follow_up: 내가 오죽하면 이러겠어?
       - label: { en: Decline the loan, ko: 돈거래 거절하기 }
-        phrases: [돈거래, 빌려주다, 빌리다, 큰돈, 돈 문제|때문]
+        phrases: [돈거래, 빌려주다, 빌리다, 큰돈, 돈 문제|때문, 돈]
         follow_up: 날 못 믿어서 그래?
       - label: { en: Offer other help, ko: 다른 도움 제시하기 }
-        phrases: [대출, 지원, 알아보다, 주말, 상담, 일손, 돕다, 홍보]
+        phrases: [대출, 지원, 알아보다, 주말, 상담, 일손, 돕다, 홍보, 다른 건|방법, 도와, 은행, 같이]
         follow_up: 그럼 난 어떡하냐?
     model_answers:
       - 이 말 꺼내기까지 얼마나 힘들었을지 알아. 그런데 너를 못 믿어서가 아니라, 돈 때문에 친구를 잃어 본 뒤로 돈거래는 안 하는 게 내 원칙이야. 너만은 잃고 싶지 않아. 대신 소상공인 지원 대출을 같이 알아보고 서류도 내가 챙길게.
@@ -38,13 +38,13 @@ situations:
     opening_line: 너희 없을 때 냉장고만 채워 놓고 갈게. 식구끼리 비밀번호가 무슨 비밀이니?
     objectives:
       - label: { en: Thank her, ko: 정성에 감사하기 }
-        phrases: [$appreciation]
+        phrases: [$appreciation, 반찬]
         follow_up: 내 반찬이 입에 안 맞니?
       - label: { en: Set the boundary, ko: 선 긋기 }
-        phrases: [비밀번호, 번호, 빈집, 없을 때, 둘만, 연락 없이]
+        phrases: [비밀번호, 번호, 빈집, 없을 때, 둘만, 연락 없이, 사생활, 공간, 갑자기, 예고]
         follow_up: 내가 남이니?
       - label: { en: Offer an alternative, ko: 대안 말씀드리기 }
-        phrases: [가지러, 찾아뵙다, 주말, 미리, 전화, 모시다, 식사, 들르다]
+        phrases: [가지러, 찾아뵙다, 주말, 미리, 전화, 모시다, 식사, 들르다, 연락, 초대, 집에 있다, 받으러]
         follow_up: 그럼 반찬은 어떻게 주니?
     model_answers:
       - 어머님 반찬 덕분에 저희가 얼마나 잘 먹는지 몰라요. 그런데 비밀번호는 양가 어느 쪽에도 알려 드리지 않기로 둘이 정해서 양해해 주셨으면 해요. 무거운 걸 들고 오시는 것도 마음에 걸리고요. 저희가 주말에 가지러 가서 같이 식사할게요.
@@ -66,13 +66,13 @@ situations:
     opening_line: 다들 선생님밖에 없다고 합니다. 이름만 올려 주셔도 됩니다.
     objectives:
       - label: { en: Thank them for the trust, ko: 신뢰에 감사하기 }
-        phrases: [$appreciation]
+        phrases: [$appreciation, 추천, 믿다]
         follow_up: 주민들 뜻인데 섭섭하지 않겠습니까?
       - label: { en: Decline with your reason, ko: 사정을 들어 고사하기 }
-        phrases: [간병, 가족, 돌보다, 여력, 편찮다, 병원]
+        phrases: [간병, 가족, 돌보다, 여력, 편찮다, 병원, 사정, 시간, 맡다, 아프다]
         follow_up: 한 달에 한 번 회의도 어렵습니까?
       - label: { en: Offer a small contribution, ko: 작은 기여 제안하기 }
-        phrases: [번역, 안내문, 추천, 검토, 행사, 돕다, 거들다, 의견]
+        phrases: [번역, 안내문, 추천, 검토, 행사, 돕다, 거들다, 의견, 봉사, 참여, 가끔, 협조, 청소]
         follow_up: 그럼 다른 도움이라도 안 되겠습니까?
     model_answers:
       - 부족한 저를 믿고 추천해 주셔서 감사합니다만 지금은 가족을 간병하고 있어 도저히 여력이 없습니다. 이름만 올려 두는 것은 주민들께도 도리가 아니라고 생각합니다. 대신 외국인 세대를 위한 안내문 번역은 필요하실 때마다 맡겠습니다.
@@ -95,13 +95,13 @@ situations:
     opening_line: 이번 달 실적이 딱 한 건 모자라서 그래. 내 얼굴 봐서 하나만 들어 줘.
     objectives:
       - label: { en: Express gratitude and support, ko: 고마움과 응원 전하기 }
-        phrases: [$appreciation, 응원, 신세]
+        phrases: [$appreciation, 응원, 신세, 도와주시, 도움, 도와주다, 잊지 않다]
         follow_up: 내가 너한테 어떻게 했는데?
       - label: { en: Decline the policy, ko: 가입 거절하기 }
-        phrases: [보험, 가입, 해지, 보장, 삼십만]
+        phrases: [보험, 가입, 해지, 보장, 삼십만, 상품, 이미, 들다, 부담]
         follow_up: 몇 달만 넣어 주면 안 돼?
       - label: { en: Offer other help, ko: 다른 도움 말하기 }
-        phrases: [소개, 명함, 주변, 밥, 만기, 필요한 사람]
+        phrases: [소개, 명함, 주변, 밥, 만기, 필요한 사람, 홍보, 알리다, 지인, 추천, 동료, 친구, 관심, 물어보다]
         follow_up: 정말 방법이 없을까?
     model_answers:
       - 제가 힘들 때 선배님께 신세 진 걸 생각하면 뭐든 해 드리고 싶어요. 그런데 보장이 겹치는 보험이 이미 있어서 가입은 아무래도 어렵겠어요. 억지로 들었다가 해지하면 선배님께 더 손해잖아요. 명함을 주시면 정말 필요한 사람이 있을 때 꼭 전할게요.
@@ -124,13 +124,13 @@ situations:
     opening_line: 애가 선생님을 너무 좋아해요. 그냥 화요일, 목요일에 한 시간씩 놀아 준다고 생각하세요.
     objectives:
       - label: { en: Express goodwill, ko: 호감 표현하기 }
-        phrases: [$appreciation, 즐겁다, 귀엽다, 똑똑, 기쁘다, 예쁘다]
+        phrases: [$appreciation, 즐겁다, 귀엽다, 똑똑, 기쁘다, 예쁘다, 좋아하다, 착하다]
         follow_up: 우리 애가 힘들게 했어요?
       - label: { en: Set the boundary, ko: 선 긋기 }
-        phrases: [매주, 정기, 저녁, 퇴근, 꾸준히, 쉬다]
+        phrases: [매주, 정기, 저녁, 퇴근, 꾸준히, 쉬다, 수업, 과외, 시간 내다, 가르치다]
         follow_up: 일주일에 한 번도 안 돼요?
       - label: { en: Suggest an alternative, ko: 대안 알려 주기 }
-        phrases: [도서관, 프로그램, 소개, 추천, 가끔, 마주치다, 학원, 책]
+        phrases: [도서관, 프로그램, 소개, 추천, 가끔, 마주치다, 학원, 책, 온라인, 앱, 선생님, 유튜브, 영상]
         follow_up: 그럼 어디서 배우면 좋을까요?
     model_answers:
       - 아이가 좋아해 준다니 저도 정말 기뻐요. 그런데 퇴근 후에는 쉬어야 다음 날 일을 할 수 있어서 매주 시간을 내기는 아무래도 어려워요. 약속해 놓고 빠지면 아이가 더 실망할 거고요. 구립 도서관에 좋은 영어 프로그램이 있던데 알려 드릴게요.
@@ -153,13 +153,13 @@ situations:
     opening_line: 우리 조카가 공무원인데 사람이 참 진국이에요. 이번 토요일에 시간 비워 놔요.
     objectives:
       - label: { en: Thank them for caring, ko: 마음에 감사하기 }
-        phrases: [$appreciation]
+        phrases: [$appreciation, 걱정, 아끼다]
         follow_up: 내가 괜한 참견을 했나?
       - label: { en: Decline the meeting, ko: 만남 거절하기 }
-        phrases: [조카, 만남, 소개, 만나다, 선]
+        phrases: [조카, 만남, 소개, 만나다, 선, 맞선, 생각 없다, 토요일]
         follow_up: 차 한 잔도 안 돼요?
       - label: { en: Ask to drop the subject, ko: 화제 삼가 달라고 하기 }
-        phrases: [결혼|연애|이런|그런|그 이야기|말씀|얘기|걱정, 먼저 말씀, 화제, 앞으로]
+        phrases: [결혼|연애|이런|그런|그 이야기|말씀|얘기|걱정, 먼저 말씀, 화제, 앞으로, 결혼, 그만, 다른 이야기]
         follow_up: 그럼 다음에 다른 사람은 어때요?
     model_answers:
       - 귀한 조카분을 소개하실 만큼 저를 좋게 봐 주셔서 감사해요. 그런데 생각이 없는 채로 나가는 건 그분께도 실례라서 마음만 받을게요. 저는 지금 생활이 참 좋거든요. 마음이 바뀌면 제가 먼저 말씀드릴 테니 결혼 얘기는 그때까지 넣어 두세요.

@@ -10,13 +10,13 @@ situations:
     opening_line: 다들 팔아도 되겠대. 다음 주에 가게 계약하려고. 네가 먹어 봐도 그렇지?
     objectives:
       - label: { en: Say what is good, ko: 좋은 점 말하기 }
-        phrases: [향, 맛있다, 정성, 고소, 모양, 솜씨, 좋다]
+        phrases: [향, 맛있다, 정성, 고소, 모양, 솜씨, 좋다, 부드럽다, 잘 만들다, 괜찮다]
         follow_up: 맛은 어때?
       - label: { en: Give your honest verdict, ko: 솔직한 평가 전하기 }
-        phrases: [덜 익다, 평범, 속, 특색, 개성, 돈 내다|주다, 아직]
+        phrases: [덜 익다, 평범, 속, 특색, 개성, 돈 내다|주다, 아직, 부족, 팔다, 굽다, 경쟁, 특별]
         follow_up: 그럼 뭐가 부족한데?
       - label: { en: Suggest a next step, ko: 다음 단계 제안하기 }
-        phrases: [장터, 마켓, 배우다, 일해, 미루다, 시험, 먼저, 온라인]
+        phrases: [장터, 마켓, 배우다, 일해, 미루다, 시험, 먼저, 온라인, 연습, 학원, 준비, 경험, 천천히, 개발]
         follow_up: 그럼 가게는 하지 말라고?
     model_answers:
       - 향도 좋고 정성이 느껴져서 선물로 받으면 정말 기쁠 맛이야. 다만 퇴직금이 걸린 일이라 솔직히 말하면, 속이 조금 덜 익었고 일부러 찾아올 만한 특색은 아직 약한 것 같아. 계약은 잠깐 미루고 주말 장터에서 먼저 팔아 보면 어떨까?
@@ -38,13 +38,13 @@ situations:
     opening_line: 할 말이 있다더니 뭔가? 이따 내가 역까지 태워다 줄 테니 천천히 하게.
     objectives:
       - label: { en: Respect his pride, ko: 자부심 존중하기 }
-        phrases: [무사고, 평생, 오십 년, 경력, 실력, 베테랑, 안전하게]
+        phrases: [무사고, 오십 년, 경력, 실력, 베테랑, 안전하게, 오랫동안, 잘하시, 자랑, 존경, 평생 ... 운전|태우다]
         follow_up: 내 운전이 못 미덥나?
       - label: { en: Raise the concern, ko: 우려 꺼내기 }
-        phrases: [신호, 접촉, 사고, 운전대, 면허, 그만]
+        phrases: [신호, 접촉, 사고, 운전대, 면허, 그만, 위험, 다치다, 반납, 운전 & 걱정]
         follow_up: 무슨 말을 하고 싶은 건가?
       - label: { en: Offer a way to get around, ko: 이동 대책 제안하기 }
-        phrases: [모시다, 모셔, 택시, 교통, 제가 운전, 버스]
+        phrases: [모시다, 모셔, 택시, 교통, 제가 운전, 버스, 태워, 지하철, 데려다, 기사]
         follow_up: 차 없이 어떻게 다니라는 건가?
     model_answers:
       - 아버님이 평생 가족을 안전하게 태워 주신 걸 알아서 말씀드리기가 참 조심스러워요. 그런데 요즘 접촉 사고가 이어지니 혹시 다치실까 봐 잠이 안 와요. 이제 운전대는 저희에게 넘기시면 어떨까 싶어요. 병원과 모임은 제가 모시고 다닐게요.
@@ -66,13 +66,13 @@ situations:
     opening_line: 마침 전화 잘했다! 식순에 축사 순서도 넣었어. 네 이름 보니까 벌써 눈물 나.
     objectives:
       - label: { en: Break the news with the reason, ko: 소식과 이유 전하기 }
-        phrases: [수술, 아버지]
+        phrases: [수술, 아버지, 못 가다, 참석]
         follow_up: 왜, 무슨 일 있어?
       - label: { en: Recognise the disappointment, ko: 실망 헤아리기 }
-        phrases: [$empathy, $apology, 실망]
+        phrases: [$empathy, $apology, 실망, 기대]
         follow_up: 그럼 정말 못 오는 거야?
       - label: { en: Offer to fill the gap, ko: 메울 방법 제안하기 }
-        phrases: [영상, 편지, 대신 읽다, 녹화, 돌아오다, 화상]
+        phrases: [영상, 편지, 대신 읽다, 녹화, 돌아오다, 화상, 메시지, 전화, 선물, 대신]
         follow_up: 축사는 어떡하지?
     model_answers:
       - 그 말을 들으니까 더 입이 안 떨어진다. 사실 아버지 수술이 하필 그 주로 잡혀서 결혼식에 못 가게 됐어. 네가 얼마나 기대했는지 알아서 정말 미안해. 괜찮다면 축사는 영상으로 정성껏 찍어 보낼게. 돌아오면 너희 둘한테 제일 먼저 갈게.
@@ -95,13 +95,13 @@ situations:
     opening_line: 올해 독창곡은 뭐예요? 손주들도 온다고 해서 드레스를 새로 맞출까 해요.
     objectives:
       - label: { en: Honour their contribution, ko: 공로 인정하기 }
-        phrases: [$appreciation, 십 년, 공로, 기둥, 이끌다]
+        phrases: [$appreciation, 십 년, 공로, 기둥, 이끌다, 오랫동안, 목소리, 그동안]
         follow_up: 그동안 내 노래가 별로였어요?
       - label: { en: Give the decision and reason, ko: 결정과 이유 전하기 }
-        phrases: [고음, 높은 음, 다른 분|단원|사람, 목에, 음역]
+        phrases: [고음, 높은 음, 다른 분|단원|사람, 목에, 음역, 독창, 솔로, 불안, 목 상태]
         follow_up: 왜 내가 아니에요?
       - label: { en: Offer a new role, ko: 새 역할 제안하기 }
-        phrases: [이중창, 지도, 사회, 중창, 파트장, 낭송, 가르치다, 맡아]
+        phrases: [이중창, 지도, 사회, 중창, 파트장, 낭송, 가르치다, 맡아, 역할, 듀엣, 멘토, 코치, 합창]
         follow_up: 그럼 나는 뭘 해요?
     model_answers:
       - 십 년 동안 선생님 목소리가 저희 합창단의 얼굴이었어요. 그래서 말씀드리기가 참 어려운데, 이번 곡은 고음이 많아 목에 무리가 될 듯해서 다른 분께 맡기게 됐어요. 대신 선생님의 깊은 중저음이 살아나는 이중창을 부탁드리고 싶어요.
@@ -124,13 +124,13 @@ situations:
     opening_line: 우리 준우가 그 집 애랑 제일 친하대요. 둘이 잘 놀아서 참 다행이에요.
     objectives:
       - label: { en: Affirm the relationship, ko: 관계의 소중함 전하기 }
-        phrases: [친하다, 좋아하다, 사이, 믿다, 가깝다, $appreciation]
+        phrases: [친하다, 좋아하다, 사이, 믿다, 가깝다, $appreciation, 친구, 소중, 잘 지내다]
         follow_up: 무슨 일 있었어요?
       - label: { en: Say what happened, ko: 있었던 일 알리기 }
-        phrases: [놀리다, 외모, 피부, 머리, 생김새, 상처]
+        phrases: [놀리다, 외모, 피부, 머리, 생김새, 상처, 놀림, 장난, 속상, 울다]
         follow_up: 준우가 뭘 어쨌는데요?
       - label: { en: Propose acting together, ko: 함께 할 일 제안하기 }
-        phrases: [같이, 함께, 이야기, 물어보다, 그림책, 지켜보다]
+        phrases: [같이, 함께, 이야기, 물어보다, 그림책, 지켜보다, 대화, 말해, 가르치다, 설명]
         follow_up: 제가 어떻게 하면 될까요?
     model_answers:
       - 저희 애도 준우를 참 좋아해요. 그래서 말을 꺼낼까 많이 망설였는데, 요즘 외모를 두고 놀리는 일이 몇 번 있었나 봐요. 나쁜 뜻은 없었겠지만 아이가 집에서 울더라고요. 혼내시기보다는 서로 다른 모습에 대해 한번 이야기해 주시면 어떨까 싶어요.
@@ -153,13 +153,13 @@ situations:
     opening_line: 집주인이 연장할 거냐고 묻길래 당연하다고 했어. 우리 소파도 새로 살까?
     objectives:
       - label: { en: Appreciate the time together, ko: 고마움 전하기 }
-        phrases: [$appreciation, 삼 년, 즐겁다, 든든]
+        phrases: [$appreciation, 삼 년, 즐겁다, 든든, 좋았, 행복, 추억]
         follow_up: 나랑 사는 게 그렇게 싫었어?
       - label: { en: Give the decision and reason, ko: 결정과 이유 말하기 }
-        phrases: [따로, 혼자, 나가다, 리듬, 독립, 생활]
+        phrases: [따로, 혼자, 리듬, 독립, 이사, 연장, 패턴, 습관, 생활 방식|시간, 집 나가다, 나가서 살다, 나가려고, 나가기로]
         follow_up: 갑자기 왜?
       - label: { en: Ease their burden, ko: 부담 덜 방법 제안하기 }
-        phrases: [구하다, 월세, 보증금, 새 룸메이트, 찾다, 때까지]
+        phrases: [구하다, 월세, 보증금, 새 룸메이트, 찾다, 때까지, 돕다, 도와, 시간 주다, 비용]
         follow_up: 나 혼자 이 집을 어떻게 감당해?
     model_answers:
       - 소파 얘기 전에 먼저 꺼낼 말이 있어. 미안하지만 이번 계약이 끝나면 혼자 살아 보려고 해. 삼 년 동안 네 덕분에 정말 든든했어. 다만 자는 시간이 너무 달라서 내가 좀 지쳤나 봐. 새 룸메이트를 구할 때까지 내 몫의 월세는 계속 낼게.

@@ -10,13 +10,13 @@ situations:
     opening_line: 귀마개라니, 시끄러우면 귀나 막고 살라는 거잖아요!
     objectives:
       - label: { en: Recognise the distress, ko: 고충 인정하기 }
-        phrases: [$empathy]
+        phrases: [$empathy, 시끄럽다]
         follow_up: 제가 유난스러운 거예요?
       - label: { en: Explain the gesture, ko: 본뜻 설명하기 }
-        phrases: [매트, 미안하다, 사과, 임시]
+        phrases: [매트, 미안하다, 사과, 임시, 죄송, 배려, 조롱, 주문]
         follow_up: 그럼 그걸 왜 두고 가요?
       - label: { en: Propose an agreement, ko: 합의안 제안하기 }
-        phrases: [$clock_time, 시간, 만나다, 문자, 자리, 약속, 정하다]
+        phrases: [$clock_time, 시간, 만나다, 문자, 자리, 약속, 정하다, 이야기, 대화, 조심, 규칙]
         follow_up: 앞으로는 어쩌자는 건데요?
     model_answers:
       - 몇 달을 못 주무셨는데 그걸 보셨으니 화가 나실 만해요. 그런데 참고 살라는 뜻이 아니라, 주문한 매트가 올 때까지 너무 미안해서 둔 거래요. 쪽지 한 장이 없어서 생긴 오해 같아요. 밤 아홉 시 이후에는 뛰지 않기로 제가 같이 약속을 받아 볼까요?
@@ -38,13 +38,13 @@ situations:
     opening_line: 사다가 차리자니, 그게 제사를 없애자는 소리지 뭐냐. 내가 자식을 잘못 키웠다.
     objectives:
       - label: { en: Recognise his feelings, ko: 마음 헤아리기 }
-        phrases: [$empathy]
+        phrases: [$empathy, 정성, 전통]
         follow_up: 내가 고집을 부리는 거냐?
       - label: { en: Convey the cousin's intent, ko: 사촌의 본뜻 전하기 }
-        phrases: [큰어머니, 무릎, 건강, 어머니, 고생]
+        phrases: [큰어머니, 무릎, 건강, 어머니, 고생, 아프다, 걱정, 힘드시]
         follow_up: 그럼 그놈은 왜 그런 소리를 해?
       - label: { en: Propose a compromise, ko: 절충안 말씀드리기 }
-        phrases: [몇 가지, 나누다, 직접, 가짓수, 한 가지씩, 나머지, 각자]
+        phrases: [몇 가지, 나누다, 직접, 가짓수, 한 가지씩, 나머지, 각자, 일부, 반만, 같이, 돕다, 줄이다]
         follow_up: 그래서 어떻게 하자는 거냐?
     model_answers:
       - 평생 정성으로 모셔 오셨으니 서운하신 게 당연해요. 그런데 형은 제사를 없애자는 뜻이 아니라 큰어머니 무릎이 걱정돼서 한 말이에요. 두 분 다 가족을 위하는 마음이잖아요. 탕과 나물은 직접 하고 손이 많이 가는 전만 사면 어떨까요?
@@ -69,10 +69,10 @@ situations:
         phrases: [$empathy]
         follow_up: 내가 서운한 게 이상해?
       - label: { en: Explain his situation, ko: 사정 설명하기 }
-        phrases: [할머니, 입원, 병원, 경황]
+        phrases: [할머니, 입원, 병원, 경황, 편찮다, 아프시, 정신 없다]
         follow_up: 무슨 사정이 있는데?
       - label: { en: Propose a way to make up, ko: 화해할 길 제안하기 }
-        phrases: [연락, 안부, 전화, 셋이, 먼저, 만나다, 문자]
+        phrases: [연락, 안부, 전화, 셋이, 먼저, 만나다, 문자, 위로, 기다리다, 메시지, 물어보다]
         follow_up: 그럼 내가 어떻게 해야 돼?
     model_answers:
       - 제일 축하받고 싶던 친구가 조용하니 서운할 만해. 근데 질투가 아니라 그날 할머니가 입원하셔서 정신이 없었대. 네 기쁜 날에 무거운 얘기를 얹기 싫어서 미루다 때를 놓친 거래. 서로 아끼다 생긴 오해니까 네가 먼저 안부를 물어봐 주면 어때?
@@ -95,13 +95,13 @@ situations:
     opening_line: 밤마다 울고 차도 긁는데, 저분은 사람보다 고양이가 중요하답니까?
     objectives:
       - label: { en: Recognise the nuisance, ko: 불편 인정하기 }
-        phrases: [$empathy]
+        phrases: [$empathy, 소음, 피해]
         follow_up: 피해를 보는 쪽은 저 아닙니까?
       - label: { en: Explain the other side's aim, ko: 상대의 취지 설명하기 }
-        phrases: [중성화, 수 줄이다, 개체, 늘다]
+        phrases: [중성화, 수 줄이다, 개체, 늘다, 번식, 줄이다, 관리, 수술]
         follow_up: 밥을 주면 더 모이지 않습니까?
       - label: { en: Propose an agreement, ko: 합의안 내기 }
-        phrases: [옮기다, 장소, 급식소, 떨어지다, 청소, 시범, 치우다]
+        phrases: [옮기다, 장소, 급식소, 떨어지다, 청소, 시범, 치우다, 위치, 정하다, 멀리, 시간, 규칙]
         follow_up: 그래서 어떻게 하자는 겁니까?
     model_answers:
       - 잠도 설치고 차까지 상했으니 화가 나시는 것이 당연합니다. 다만 저분은 고양이를 늘리려는 것이 아니라 한곳에 모아 중성화하려고 밥을 주신 것입니다. 결국 두 분 다 수가 줄기를 바라십니다. 급식소를 주차장에서 먼 곳으로 옮기고 석 달간 지켜보면 어떻겠습니까?
@@ -124,13 +124,13 @@ situations:
     opening_line: 돈 몇 푼 보내고는 요양원이래. 엄마를 치워 버리자는 거잖아.
     objectives:
       - label: { en: Recognise her burden, ko: 고생 인정하기 }
-        phrases: [$empathy]
+        phrases: [$empathy, 혼자]
         follow_up: 내가 얼마나 힘든지 걔가 알아?
       - label: { en: Convey her brother's meaning, ko: 동생의 속뜻 전하기 }
-        phrases: [쓰러지다, 걱정, 겁나다, 네 건강, 무섭다]
+        phrases: [쓰러지다, 걱정, 겁나다, 네 건강, 무섭다, 누나, 지치다, 건강]
         follow_up: 그럼 왜 그런 말을 해?
       - label: { en: Propose a shared step, ko: 함께 할 일 제안하기 }
-        phrases: [주말, 교대, 나누다, 주간, 간병인, 번갈아, 보호사, 맡다]
+        phrases: [주말, 교대, 나누다, 주간, 간병인, 번갈아, 보호사, 맡다, 이야기, 대화, 의논, 상의, 같이]
         follow_up: 그래서 나보고 어쩌라고?
     model_answers:
       - 이 년을 혼자 버텼는데 그 말을 들었으니 화나는 게 당연해. 근데 엄마를 떠넘기자는 뜻이 아니었어. 나한테는 누나가 먼저 쓰러질까 봐 겁난다고 하더라. 둘 다 가족을 지키려는 거잖아. 요양원 얘기는 접어 두고 주말만이라도 동생이랑 교대해 보면 어때?
@@ -153,13 +153,13 @@ situations:
     opening_line: 내 돈 보태 가며 십 년을 했는데 이제 와서 장부를 보자고요? 내가 도둑이에요?
     objectives:
       - label: { en: Recognise the hurt, ko: 마음 헤아리기 }
-        phrases: [$empathy]
+        phrases: [$empathy, 십 년, $appreciation]
         follow_up: 내가 기분 안 나쁘겠어요?
       - label: { en: Explain the proposal's aim, ko: 제안의 취지 설명하기 }
-        phrases: [나누다, 덜다, 돕다, 부담, 혼자, 짐]
+        phrases: [나누다, 덜다, 돕다, 부담, 혼자, 짐, 도와, 분담, 투명, 함께]
         follow_up: 의심이 아니면 왜 보자는 거예요?
       - label: { en: Propose a face-saving step, ko: 체면 서는 방안 내기 }
-        phrases: [통장, 직접, 총회, 고문, 부총무, 맡기다, 앞으로, 인수]
+        phrases: [통장, 직접, 총회, 고문, 부총무, 맡기다, 앞으로, 인수, 공개, 회계, 역할, 감사패, 같이]
         follow_up: 그래서 나더러 어쩌라고요?
     model_answers:
       - 사비까지 보태 오셨는데 그런 말을 들으셨으니 섭섭하실 만해요. 그런데 의심해서가 아니라 혼자 지신 짐을 나누고 싶다는 뜻이었대요. 얼마나 드는지 알아야 회비도 올리자고 할 수 있으니까요. 앞으로 기록은 신입에게 맡기시고 총무님은 결재만 해 주시면 어떨까요?

@@ -10,13 +10,13 @@ situations:
     opening_line: 오 년 뒤에 전기차가 대세가 됩니까, 안 됩니까? 둘 중 하나로 답해 보십시오.
     objectives:
       - label: { en: Give a qualified outlook, ko: 신중하게 전망하기 }
-        phrases: [성장, 늘다, 확대, 대세, 비중, 둔화, 보급]
+        phrases: [성장, 늘다, 확대, 대세, 비중, 둔화, 보급, 커지다, 증가, 많아지다, 주류, 점유율, 전망]
         follow_up: 그래서 어느 쪽입니까?
       - label: { en: Name the variables, ko: 변수 짚기 }
-        phrases: [보조금, 배터리, 충전, 정책, 금리, 유가, 변수]
+        phrases: [보조금, 배터리, 충전, 정책, 금리, 유가, 변수, 규제, 기술, 정부, 가격, 인프라, 원자재, 경기]
         follow_up: 무엇에 달려 있습니까?
       - label: { en: State your basis or its limits, ko: 근거나 한계 밝히기 }
-        phrases: [자료, 추세, 근거, 한계, 전제, 통계, 데이터, 지표]
+        phrases: [자료, 추세, 근거, 한계, 전제, 통계, 데이터, 지표, 판매량, 최근, 현재, 예측, 보고서, 틀리다]
         follow_up: 얼마나 확신합니까?
     model_answers:
       - 굳이 고르자면 성장 쪽에 무게를 두겠습니다만 대세가 된다고 단정하기는 이릅니다. 보조금 정책과 배터리 가격에 따라 속도가 크게 달라질 수 있기 때문입니다. 이 역시 최근의 판매 추세가 이어진다는 전제에서 드리는 말씀이라 일시적인 정체 가능성도 배제할 수 없습니다.
@@ -38,13 +38,13 @@ situations:
     opening_line: 매출 사십 퍼센트 성장, 전부 본인의 캠페인 덕이라고 봐도 됩니까?
     objectives:
       - label: { en: Qualify your contribution, ko: 기여를 한정해 말하기 }
-        phrases: [기여, 캠페인, 제 몫, 제 공]
+        phrases: [기여, 캠페인, 제 몫, 제 공, 일부, 역할, 덕분, 혼자, 전부]
         follow_up: 본인의 몫은 얼마나 됩니까?
       - label: { en: Admit other factors, ko: 다른 요인 인정하기 }
-        phrases: [경쟁사, 호황, 경기, 철수, 외부]
+        phrases: [경쟁사, 호황, 경기, 철수, 외부, 시장, 요인, 운, 상황, 팀]
         follow_up: 다른 요인은 없었습니까?
       - label: { en: Offer evidence, ko: 근거 제시하기 }
-        phrases: [비교, 지역, 신규, 데이터, 유입, 수치, 설문, 지표]
+        phrases: [비교, 지역, 신규, 데이터, 유입, 수치, 설문, 지표, 전환율, 클릭, 분석, 조사, 방문]
         follow_up: 그렇게 볼 근거가 있습니까?
     model_answers:
       - 전부 제 공이라고 말씀드리기는 어렵습니다. 마침 경쟁사가 철수했고 경기도 좋았습니다. 다만 캠페인을 진행한 지역이 그렇지 않은 곳보다 십오 퍼센트가량 더 성장한 것을 보면, 적어도 삼분의 일 정도는 기여한 것으로 추정합니다.
@@ -66,13 +66,13 @@ situations:
     opening_line: 가르쳐 놓으면 다들 돌아가더군요. 십 년은 있겠다고 약속할 수 있습니까?
     objectives:
       - label: { en: Give grounds for staying, ko: 머물 근거 말하기 }
-        phrases: [배우자, 가족, 정착, 영주권, 기반, 집, 결혼]
+        phrases: [배우자, 가족, 정착, 영주권, 기반, 집, 결혼, 한국 생활, 오래, 친구, 좋아하다, 계획]
         follow_up: 오래 있을 거라고 어떻게 믿습니까?
       - label: { en: Admit what could change, ko: 달라질 사정 인정하기 }
-        phrases: [부모, 건강, 비자, 사정, 변수, 예상]
+        phrases: [부모, 건강, 비자, 사정, 변수, 예상, 미래, 상황, 인생, 모르다]
         follow_up: 떠날 수도 있다는 말입니까?
       - label: { en: Say what you can promise, ko: 약속할 범위 말하기 }
-        phrases: [적어도, 최소, $number 년, 미리, 인수인계]
+        phrases: [적어도, 최소, $number 년, 미리, 인수인계, 최선, 책임, 동안, 약속드리다]
         follow_up: 그럼 무엇을 약속할 수 있습니까?
     model_answers:
       - 십 년 뒤를 장담한다면 오히려 정직하지 못한 답일 것입니다. 부모님의 건강 같은 변수는 저도 배제할 수 없습니다. 다만 배우자의 직장과 생활 기반이 모두 한국에 있어 떠날 가능성은 낮습니다. 적어도 오 년은 이곳에서 성과로 보답하겠습니다.
@@ -95,13 +95,13 @@ situations:
     opening_line: 밖에서 보기에 우리 회원들이 왜 떠나는 것 같습니까? 딱 잘라 말해 보십시오.
     objectives:
       - label: { en: State the limits of your knowledge, ko: 정보의 한계 밝히기 }
-        phrases: [내부, 외부, 밖에서, 후기, 기사, 공개]
+        phrases: [내부, 외부, 밖에서, 후기, 기사, 공개, 정보, 데이터, 제한]
         follow_up: 우리 사정을 얼마나 압니까?
       - label: { en: Offer a hypothesis, ko: 가설 제시하기 }
-        phrases: [요금, 가격, 개편, 경쟁, 불편, 콘텐츠, 배송, 혜택, 서비스]
+        phrases: [요금, 가격, 개편, 경쟁, 불편, 콘텐츠, 배송, 혜택, 서비스, 원인, 오류, 만족, 품질, 광고]
         follow_up: 그래서 원인이 무엇입니까?
       - label: { en: Say how to test it, ko: 검증 방법 말하기 }
-        phrases: [검증, 확인, 비교, 분석, 인터뷰, 설문, 조사]
+        phrases: [검증, 확인, 비교, 분석, 인터뷰, 설문, 조사, 테스트, 데이터, 물어보다, 살펴보다]
         follow_up: 맞는지 어떻게 알 수 있습니까?
     model_answers:
       - 내부 자료를 보지 못한 상태라 단정하기는 조심스럽습니다. 다만 후기만 놓고 보면 요금 인상 자체보다 앱 개편 뒤의 불편이 더 크게 작용한 것으로 보입니다. 불만이 있는 분들이 주로 글을 남기는 경향이 있으니, 개편 전후의 해지율을 비교해 검증해 보고 싶습니다.
@@ -124,13 +124,13 @@ situations:
     opening_line: 다른 지원자는 석 달이면 충분하다던데요. 가능하시죠?
     objectives:
       - label: { en: Estimate a range, ko: 기간을 범위로 추정하기 }
-        phrases: [$number 달|개월, 반년, 서너, 석 달, 넉 달]
+        phrases: [$number 달|개월, 반년, 서너, 석 달, 넉 달, 사이, 정도 걸리다]
         follow_up: 대략 얼마나 걸릴까요?
       - label: { en: Name what it depends on, ko: 좌우할 요인 짚기 }
         phrases: [문서, 데이터, 연동, 상태, 코드, 복잡, 규모, 구조, 시스템, 인력|테스트 ... 따라|달리다|있다면]
         follow_up: 뭐에 따라 달라지는데요?
       - label: { en: Say when you could commit, ko: 확답 시점 말하기 }
-        phrases: [확답, 살펴보다, 파악, 분석, 진단, 검토, 보고 나다, 본 뒤|후|다음, 정확 ... 말씀]
+        phrases: [확답, 살펴보다, 파악, 분석, 진단, 검토, 보고 나다, 본 뒤|후|다음, 정확 ... 말씀, 확인 후|뒤]
         follow_up: 언제면 확실히 알 수 있어요?
     model_answers:
       - 코드를 보기 전이라 장담하기는 어렵고, 비슷한 경험으로 미루어 보면 넉 달에서 여섯 달 정도로 예상해요. 테스트가 잘 갖춰져 있다면 석 달도 가능하겠지만 데이터 이전에서 늦어지는 경향이 있거든요. 이 주만 살펴보게 해 주시면 훨씬 정확하게 말씀드릴게요.
@@ -153,13 +153,13 @@ situations:
     opening_line: 그 나라 분이니 잘 아시겠지요. 우리 떡볶이, 거기서 통하겠습니까?
     objectives:
       - label: { en: Limit your authority, ko: 대변의 한계 밝히기 }
-        phrases: [대변, 대표, 일반화, 개인, 제 주변, 제 경험, 지역마다, 사람마다]
+        phrases: [대변, 대표, 일반화, 개인, 제 주변, 제 경험, 지역마다, 사람마다, 모든 사람, 전체, 다양, 입맛]
         follow_up: 현지인이면 알 수 있지 않습니까?
       - label: { en: Narrow the audience, ko: 소비층 한정하기 }
-        phrases: [젊다, 20대, 대도시, 한류, 드라마, 학생, 소비층]
+        phrases: [젊다, 20대, 대도시, 한류, 드라마, 학생, 소비층, 좋아하는 사람, 케이팝, 매운 음식, 청년]
         follow_up: 누가 살 것 같습니까?
       - label: { en: Propose a test, ko: 확인 방법 제안하기 }
-        phrases: [시식, 조사, 시범, 팝업, 시험, 설문, 소량]
+        phrases: [시식, 조사, 시범, 팝업, 시험, 설문, 소량, 테스트, 샘플, 반응, 시장 조사]
         follow_up: 어떻게 확인하면 되겠습니까?
     model_answers:
       - 지역마다 입맛이 달라 제 경험만으로 일반화하기는 어렵습니다. 다만 한국 드라마에 익숙한 대도시의 젊은 층에 한해서는 가능성이 충분해 보입니다. 매운맛보다 떡의 식감이 걸림돌이 될 수도 있으니, 본격적인 진출에 앞서 시식 행사로 반응을 살펴보시기를 권합니다.

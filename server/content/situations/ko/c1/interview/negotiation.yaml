@@ -10,13 +10,13 @@ situations:
     opening_line: 내부 형평성 때문에 오천오백 이상은 쉽지 않습니다.
     objectives:
       - label: { en: Show you want the job, ko: 입사 의지 밝히기 }
-        phrases: [합류, 입사, 함께, 일하고 싶다, $appreciation]
+        phrases: [합류, 입사, 함께, 일하고 싶다, $appreciation, 기쁘다, 관심, 기대]
         follow_up: 저희와 일할 생각은 있으십니까?
       - label: { en: Justify your figure, ko: 희망 금액의 근거 대기 }
-        phrases: [경력, 성과, 시장, 시세, 업계, 실적, 경험]
+        phrases: [경력, 성과, 시장, 시세, 업계, 실적, 경험, 능력, 역량, 기여, 평균, 전문, 이전 연봉]
         follow_up: 그 금액의 근거는 무엇입니까?
       - label: { en: Propose a trade-off, ko: 맞바꿀 조건 제안하기 }
-        phrases: [성과급, 보너스, 재협상, 재검토, 재택, 휴가, 인센티브, 상여, 스톡, 다시 논의]
+        phrases: [성과급, 보너스, 재협상, 재검토, 재택, 휴가, 인센티브, 상여, 스톡, 다시 논의, 복지, 인상, 교육비, 수당, 유연, 조정]
         follow_up: 기본급이 안 된다면 어떻게 하시겠습니까?
     model_answers:
       - 제안에 감사드리며, 합류하고 싶은 마음은 분명합니다. 다만 칠 년의 경력과 업계 수준을 고려하면 육천이백만 원이 적정하다고 봅니다. 기본급 조정이 어렵다면 오천팔백으로 시작하되 여섯 달 뒤 성과를 보고 재협상하는 조건은 어떻겠습니까?
@@ -38,13 +38,13 @@ situations:
     opening_line: 프로젝트가 곧 시작됩니다. 이 주 안에 못 오시면 저희도 곤란합니다.
     objectives:
       - label: { en: Explain why you need time, ko: 필요한 이유 설명하기 }
-        phrases: [인수인계, 후임, 마무리, 책임, 지금 회사|직장]
+        phrases: [인수인계, 후임, 마무리, 책임, 지금 회사|직장, 인계, 업무, 동료, 프로젝트]
         follow_up: 왜 그렇게 오래 걸립니까?
       - label: { en: Propose a date, ko: 절충 날짜 제시하기 }
-        phrases: [$number 주|개월|달, 주 뒤|후, 다음 달, 월말, 입사일, 출근일, $month]
+        phrases: [$number 주|개월|달, 주 뒤|후, 다음 달, 월말, 입사일, 출근일, $month, 한 달, 날짜, 절충, 사 주, 삼 주, 4주, 3주]
         follow_up: 가장 빠른 날이 언제입니까?
       - label: { en: Offer something meanwhile, ko: 대가 제안하기 }
-        phrases: [자료, 회의, 미리, 주말, 원격, 온라인, 참석, 퇴근 후]
+        phrases: [자료, 회의, 미리, 주말, 원격, 온라인, 참석, 퇴근 후, 공부, 준비, 메일, 파악]
         follow_up: 그동안의 공백은 어떻게 합니까?
     model_answers:
       - 급한 사정은 잘 알겠습니다. 다만 인수인계를 소홀히 하고 떠나는 사람이라면 귀사도 믿기 어려우실 것입니다. 제가 남은 휴가를 포기할 테니 사 주 뒤로 절충하면 어떻겠습니까? 그 대신 자료는 미리 받아 첫날부터 실무에 들어가겠습니다.
@@ -66,13 +66,13 @@ situations:
     opening_line: 지금은 현금이 빠듯해요. 대신 회사가 크면 같이 크는 거죠.
     objectives:
       - label: { en: State the cut you can take, ko: 감수할 삭감 폭 밝히기 }
-        phrases: [삭감, 생활비, 연봉, 낮추다, 깎다]
+        phrases: [삭감, 생활비, 연봉, 낮추다, 깎다, 퍼센트, 월급, 급여]
         follow_up: 연봉은 어디까지 가능하세요?
       - label: { en: Set equity terms, ko: 지분 조건 요구하기 }
-        phrases: [지분, 스톡옵션, 행사, 주식]
+        phrases: [지분, 스톡옵션, 행사, 주식, 옵션, 베스팅]
         follow_up: 스톡옵션은 어느 정도 생각하세요?
       - label: { en: Negotiate a later adjustment, ko: 이후의 조정 협상하기 }
-        phrases: [투자, 유치, 회복, 원래, 복구]
+        phrases: [투자, 유치, 회복, 원래, 복구, 인상, 재협상, 올리다, 펀딩]
         follow_up: 나중에는 어떻게 하길 원하세요?
     model_answers:
       - 가능성을 믿으니까 위험도 나눌 생각이 있어요. 다만 생활비를 따져 보면 십오 퍼센트 삭감이 한계예요. 그 선에서 맞춰 주신다면 지분은 일 퍼센트로 만족할게요. 그리고 다음 투자를 유치하면 연봉을 원래 수준으로 회복한다는 조건을 계약서에 넣었으면 해요.
@@ -95,13 +95,13 @@ situations:
     opening_line: 예산이 정해져 있어서요. 시간당 오만 원에 교재도 저희 업무에 맞게 만들어 주셨으면 합니다.
     objectives:
       - label: { en: State and justify your rate, ko: 기준과 근거 밝히기 }
-        phrases: [시간당, 강의료, 평소, 통상, 경력, 단가]
+        phrases: [시간당, 강의료, 평소, 통상, 경력, 단가, 만 원, 보통, 강사료, 기준]
         follow_up: 보통 얼마를 받으십니까?
       - label: { en: Negotiate the materials, ko: 교재 조건 조율하기 }
-        phrases: [교재, 자료, 제작]
+        phrases: [교재, 자료, 제작, 맞춤, 별도]
         follow_up: 교재는 포함되는 겁니까?
       - label: { en: Trade against volume, ko: 횟수 보장과 맞바꾸기 }
-        phrases: [보장, 횟수, $number 회|개월|년, 연속, 장기, 두 반]
+        phrases: [보장, 횟수, $number 회|개월|년, 연속, 장기, 두 반, 정기, 학기, 계약]
         follow_up: 단가를 낮출 방법은 없습니까?
     model_answers:
       - 준비 시간을 포함해 통상 시간당 칠만 원을 받고 있습니다. 다만 여섯 달 동안 주 이 회를 보장해 주신다면 육만 원까지 조정할 의향이 있습니다. 교재는 기존 것을 쓰되 귀사의 사례를 일부 넣는 선에서 추가 비용 없이 해 드리겠습니다.
@@ -124,13 +124,13 @@ situations:
     opening_line: 역량은 인정합니다만, 처음부터 팀장을 맡기기에는 부담이 있습니다.
     objectives:
       - label: { en: Say what you can accept, ko: 수용 범위 밝히기 }
-        phrases: [직급, 직함, 팀원, 직책, 대행]
+        phrases: [직급, 직함, 팀원, 직책, 대행, 시작, 수용, 받아들이다]
         follow_up: 팀원으로 시작해도 괜찮겠습니까?
       - label: { en: Ask for authority, ko: 권한 요구하기 }
-        phrases: [권한, 결정권, 주도, 책임자, 예산, 보고]
+        phrases: [권한, 결정권, 주도, 책임자, 예산, 보고, 책임, 맡기다, 참여, 재량, 리드]
         follow_up: 그 밖에 필요한 것이 있습니까?
       - label: { en: Fix the review, ko: 심사 시기와 기준 정하기 }
-        phrases: [심사, 평가, 승진, 기준, 목표]
+        phrases: [심사, 평가, 승진, 기준, 목표, 개월, 성과, 검토, 일 년]
         follow_up: 언제까지 기다릴 수 있습니까?
     model_answers:
       - 검증이 필요하다는 판단은 이해하며 직함은 양보할 수 있습니다. 다만 성과를 보여 드리려면 프로젝트 하나는 제가 주도할 권한이 있어야 합니다. 여섯 달 뒤 미리 합의한 기준으로 승진을 심사한다는 점을 명시해 주신다면 기꺼이 받아들이겠습니다.
@@ -153,13 +153,13 @@ situations:
     opening_line: 한 분만 예외로 해 드리면 다른 팀원들이 뭐라고 하겠어요?
     objectives:
       - label: { en: State your need and reason, ko: 조건과 이유 밝히기 }
-        phrases: [아이, 하원, 육아, 어린이집]
+        phrases: [아이, 하원, 육아, 어린이집, 아들, 딸, 유치원, 데리러]
         follow_up: 재택이 왜 꼭 필요하세요?
       - label: { en: Offer a concession, ko: 양보 내놓기 }
-        phrases: [회의, 일찍, 보고, 출근, 당번, 연봉, 공유]
+        phrases: [회의, 일찍, 보고, 출근, 당번, 연봉, 공유, 연락, 성과, 메신저, 언제든, 응답]
         follow_up: 협업에 지장은 없을까요?
       - label: { en: Propose a trial, ko: 시범 기간 제안하기 }
-        phrases: [시범, 시험, 수습, 석 달, 개월, 해 보고, 평가]
+        phrases: [시범, 시험, 수습, 석 달, 개월, 해 보고, 평가, 한 달, 기간, 테스트, 일단]
         follow_up: 해 봤다가 안 맞으면요?
     model_answers:
       - 형평성 걱정은 당연하세요. 아이 하원 때문에 주 이틀이 필요한데, 그 대신 다들 꺼리는 아침 고객 대응을 제가 맡을게요. 중요한 회의가 있으면 재택일이라도 나오고요. 석 달만 시범으로 해 보고 지장이 있으면 다시 조율하는 조건이면 어떨까요?

@@ -10,13 +10,13 @@ situations:
     opening_line: 제약 경력자도 줄을 섰는데, 호텔에 계시던 분을 뽑을 이유가 있습니까?
     objectives:
       - label: { en: Concede the gap, ko: 부족함 인정하기 }
-        phrases: [$acknowledgement, 부족]
+        phrases: [$acknowledgement, 부족, 경험 없다, 모르다]
         follow_up: 업계를 모르는 건 사실이지요?
       - label: { en: Turn it into a strength, ko: 강점으로 뒤집기 }
-        phrases: [고객, 시각, 관점, 서비스, 신뢰, 응대]
+        phrases: [고객, 시각, 관점, 서비스, 신뢰, 응대, 소통, 호텔, 사람, 관리]
         follow_up: 그게 어떻게 강점이 됩니까?
       - label: { en: Give concrete evidence, ko: 구체적인 근거 대기 }
-        phrases: [재방문, 퍼센트, 자격, 공부, 성과, 실적, 불만, $number 년|배|개월]
+        phrases: [재방문, 퍼센트, 자격, 공부, 성과, 실적, 불만, $number 년|배|개월, 예를 들다, $example, 만족도, 수상, VIP]
         follow_up: 증명할 수 있습니까?
     model_answers:
       - 물론 제약 지식이 경력자보다 부족한 것은 사실입니다. 그렇다고 해서 고객의 마음을 얻는 일까지 서툰 것은 아닙니다. 저는 불만 고객의 재방문율을 두 배로 올린 경험이 있습니다. 제품은 몇 달이면 배우지만, 신뢰를 쌓는 감각이야말로 단기간에 얻을 수 없는 자산입니다.
@@ -38,13 +38,13 @@ situations:
     opening_line: 부장까지 하신 분이 직접 복사하고 전화 돌리는 일을 견디시겠습니까?
     objectives:
       - label: { en: Concede the concern, ko: 우려 인정하기 }
-        phrases: [$acknowledgement, 당연]
+        phrases: [$acknowledgement, 당연, 걱정, 우려]
         follow_up: 제 걱정이 지나칩니까?
       - label: { en: Rebut with your motive, ko: 동기로 반박하기 }
-        phrases: [실무, 현장, 직접, 관리, 선택]
+        phrases: [실무, 현장, 직접, 관리, 선택, 원하다, 보람, 하고 싶다, 좋아하다]
         follow_up: 왜 굳이 낮춰서 오십니까?
       - label: { en: Show the company's gain, ko: 회사의 이익 보여 주기 }
-        phrases: [시행착오, 노하우, 경험, 체계, 거래처, 후배, 성장]
+        phrases: [시행착오, 노하우, 경험, 체계, 거래처, 후배, 성장, 인맥, 기여, 도움, 네트워크, 전문, 시스템, 배우다, 적용, 대기업]
         follow_up: 우리에게는 무엇이 남습니까?
     model_answers:
       - 그렇게 우려하시는 것은 당연하고, 실제로 그런 사례가 많다는 것도 압니다. 하지만 저는 밀려서 온 것이 아니라 결재만 하는 자리가 싫어 현장을 선택했습니다. 회사가 커질 때 겪는 시행착오를 미리 경험한 사람을 실무자 한 명의 비용으로 쓰시는 셈입니다.
@@ -66,13 +66,13 @@ situations:
     opening_line: 대형 배달 앱이 내일 같은 서비스를 내놓으면 버틸 수 있습니까?
     objectives:
       - label: { en: Concede the risk, ko: 위험 인정하기 }
-        phrases: [$acknowledgement, 위협]
+        phrases: [$acknowledgement, 위협, 위험]
         follow_up: 자본으로는 상대가 안 되지 않습니까?
       - label: { en: Say what cannot be copied, ko: 따라 할 수 없는 점 말하기 }
-        phrases: [신뢰, 관계, 식단, 안부, 복지관, 맞춤, 돌봄, 병원]
+        phrases: [신뢰, 관계, 식단, 안부, 복지관, 맞춤, 돌봄, 병원, 노인, 어르신, 전문, 건강, 지역, 노하우]
         follow_up: 무엇이 다릅니까?
       - label: { en: Cite figures, ko: 수치 들기 }
-        phrases: [퍼센트, 재구매, 유지율, $number 명|곳|년|배]
+        phrases: [퍼센트, 재구매, 유지율, $number 명|곳|년|배, $number 원, 고객 수, 이용자, 성장률, 매출 ... $number]
         follow_up: 숫자로 보여 줄 수 있습니까?
     model_answers:
       - 물론 자본과 속도로는 상대가 되지 않습니다. 그러나 저희가 파는 것은 배달이 아니라 매일 같은 사람이 안부를 확인한다는 신뢰입니다. 효율을 좇는 대기업일수록 오히려 따라 하기 어렵습니다. 더 싼 경쟁 상품이 나온 뒤에도 재구매율이 구십 퍼센트라는 점이 그 증거입니다.
@@ -95,13 +95,13 @@ situations:
     opening_line: 이력서만 보면 끈기가 없어 보입니다. 우리 회사도 거쳐 가는 곳 아닙니까?
     objectives:
       - label: { en: Concede how it looks, ko: 그렇게 보임을 인정하기 }
-        phrases: [$acknowledgement, 당연]
+        phrases: [$acknowledgement, 당연, 보이다, 보실 수, 우려]
         follow_up: 잦은 건 사실이지요?
       - label: { en: Show the consistent thread, ko: 일관된 이유 보여 주기 }
-        phrases: [일관, 분야, 전문, 폐업, 프로젝트, 방향, 계약직, 배우다]
+        phrases: [일관, 분야, 전문, 폐업, 프로젝트, 방향, 계약직, 배우다, 역량, 목표, 성장, 경력, 선택, 이유]
         follow_up: 왜 그렇게 옮겼습니까?
       - label: { en: Say why this time differs, ko: 이번이 다른 까닭 말하기 }
-        phrases: [이번, 귀사, 이곳, 이제, 정착, 장기]
+        phrases: [이번, 귀사, 이곳, 이제, 정착, 장기, 이 회사, 오래, 여기]
         follow_up: 이번에는 왜 다릅니까?
     model_answers:
       - 횟수만 보면 그렇게 판단하시는 것도 일리가 있습니다. 그러나 회사는 바뀌었어도 물류라는 분야를 벗어난 적은 없고, 맡은 프로젝트를 도중에 놓은 적도 없습니다. 창고부터 배송까지 차례로 익힌 셈입니다. 그 전 과정을 한곳에서 다루는 귀사야말로 제가 정착할 곳입니다.
@@ -124,13 +124,13 @@ situations:
     opening_line: 말씀은 정말 잘하시는데, 글맛은 타고나야 하는 거 아닐까요?
     objectives:
       - label: { en: Concede the limit, ko: 한계 인정하기 }
-        phrases: [$acknowledgement]
+        phrases: [$acknowledgement, 원어민, 한계]
         follow_up: 원어민과 차이는 있지 않아요?
       - label: { en: Rebut with your strength, ko: 강점으로 반박하기 }
-        phrases: [사전, 문법, 낯설다, 독자, 의심, 시선, 정확, 근거, 관점]
+        phrases: [사전, 문법, 낯설다, 독자, 의심, 시선, 정확, 근거, 관점, 외국어, 배우다, 꼼꼼, 객관, 새롭다, 규칙]
         follow_up: 그럼 뭘 더 잘하세요?
       - label: { en: Propose a test, ko: 확인 방법 제안하기 }
-        phrases: [원고, 시험, 테스트, 맡기다, 포트폴리오, 과제, 수습]
+        phrases: [원고, 시험, 테스트, 맡기다, 포트폴리오, 과제, 수습, 샘플, 글, 보여, 편집해]
         follow_up: 그걸 어떻게 믿죠?
     model_answers:
       - 물론 사투리나 옛말의 어감은 제가 놓칠 수 있어요. 그렇다고 좋은 편집이 감만으로 되는 건 아니잖아요. 저는 당연하게 넘기는 문장이 없어서 오히려 모호한 표현을 더 잘 잡아내고, 고친 근거도 설명할 수 있어요. 원고 하나만 맡겨 보시고 결과로 판단해 주세요.
@@ -153,13 +153,13 @@ situations:
     opening_line: 솔직히 스무 살짜리도 못 버티고 나가요. 한참 어린 선배한테 혼나면서 배우실 수 있겠어요?
     objectives:
       - label: { en: Concede the drawback, ko: 불리함 인정하기 }
-        phrases: [$acknowledgement, 당연]
+        phrases: [$acknowledgement, 당연, 나이, 늦다, 불리]
         follow_up: 늦은 나이인 건 아시죠?
       - label: { en: Rebut the worries, ko: 걱정 반박하기 }
-        phrases: [체력, 선배, 어리다, 스승, 운동, 배우다]
+        phrases: [체력, 선배, 어리다, 스승, 운동, 배우다, 건강, 존중, 자존심, 겸손]
         follow_up: 몸도 자존심도 괜찮으시겠어요?
       - label: { en: Show what age brings, ko: 나이의 이점 보여 주기 }
-        phrases: [고객, 영업, 끈기, 각오, 경험, 사회생활, 견적, 절실]
+        phrases: [고객, 영업, 끈기, 각오, 경험, 사회생활, 견적, 절실, 책임감, 인내, 성실, 경력, 성숙]
         follow_up: 젊은 사람보다 나은 게 있어요?
     model_answers:
       - 물론 손이 느는 속도는 스무 살을 못 따라가겠죠. 그렇다고 버티는 힘까지 약한 건 아니에요. 이 년째 주말마다 목재를 나르며 체력을 길렀고, 저보다 잘하면 나이와 상관없이 스승이에요. 게다가 영업을 십오 년 해서 고객 상담은 첫날부터 맡기실 수 있어요.

@@ -10,13 +10,13 @@ situations:
     opening_line: 이제 오타만 고쳐서 내면 되겠죠? 더는 한 줄도 못 쓰겠어요.
     objectives:
       - label: { en: Credit what is good, ko: 잘한 점 인정하기 }
-        phrases: [자료, 조사, 성실, 꼼꼼, 풍부, 인터뷰]
+        phrases: [자료, 조사, 성실, 꼼꼼, 풍부, 인터뷰, 열심히, 노력, 고생, 수고, 내용]
         follow_up: 읽어 보니 어떠셨어요?
       - label: { en: Name the core problem, ko: 핵심 문제 전하기 }
-        phrases: [주장, 논지, 구성, 초점, 연구 질문, 나열]
+        phrases: [주장, 논지, 구성, 초점, 연구 질문, 나열, 핵심, 중심, 흐름, 구조, 메시지]
         follow_up: 뭐가 부족한데요?
       - label: { en: Suggest how to fix it, ko: 고칠 방법 제안하기 }
-        phrases: [한 문장, 목차, 순서, 같이, 덜어, 재배치, 중심으로]
+        phrases: [한 문장, 목차, 순서, 같이, 덜어, 재배치, 중심으로, 정리, 수정, 개요, 함께, 고치다]
         follow_up: 처음부터 다시 써야 해요?
     model_answers:
       - 이만큼 자료를 모은 초고는 정말 드물어요. 지친 걸 알아서 말하기가 조심스러운데, 재료가 많다 보니 정작 본인의 주장이 조금 묻힌 감이 있어요. 새로 쓰라는 건 아니에요. 하고 싶은 말을 한 문장으로 정한 다음 목차만 저랑 같이 다시 짜 보면 어떨까요?
@@ -38,13 +38,13 @@ situations:
     opening_line: 개정판이 다음 주에 인쇄에 들어갑니다. 꼼꼼히 읽었다니, 소감이 어떻습니까?
     objectives:
       - label: { en: Show your respect, ko: 존경 표하기 }
-        phrases: [배우다, 존경, 감명, 길잡이, 도움, 덕분, 영향]
+        phrases: [배우다, 존경, 감명, 길잡이, 도움, 덕분, 영향, 훌륭, 유익, 좋은 책, 인상, $appreciation]
         follow_up: 도움이 좀 됐습니까?
       - label: { en: Point out the error, ko: 오류 알리기 }
-        phrases: [표, 계산, 수치, 합계, 오류]
+        phrases: [표, 계산, 수치, 합계, 오류, 숫자, 잘못, 다르다, 오차]
         follow_up: 마음에 걸리는 데가 있습니까?
       - label: { en: Offer to help, ko: 도울 일 제안하기 }
-        phrases: [정리, 검토, 대조, 확인, 가져오다, 보내다, 살펴]
+        phrases: [정리, 검토, 대조, 확인, 가져오다, 보내다, 살펴, 돕다, 도와, 수정, 교정, 재계산]
         follow_up: 그럼 어떻게 하면 좋겠습니까?
     model_answers:
       - 이 분야를 공부하는 내내 길잡이가 되어 준 책입니다. 제가 잘못 이해했을 수도 있어 조심스럽습니다만, 삼 장의 표를 따라 계산해 보니 수치가 다르게 나오고 결론에도 영향이 있을 듯합니다. 과정을 정리해 왔는데 인쇄 전에 한번 살펴봐 주시겠습니까?
@@ -66,13 +66,13 @@ situations:
     opening_line: 선생님, 저도 반 친구들이랑 같이 올라가는 거죠? 교재도 벌써 샀어요.
     objectives:
       - label: { en: Credit the effort, ko: 노력 인정하기 }
-        phrases: [결석, 성실, 노력, 열심히, 빠지다, 숙제]
+        phrases: [결석, 성실, 노력, 열심히, 빠지다, 숙제, 출석, 수고, 고생, 꾸준]
         follow_up: 제가 열심히 안 한 건가요?
       - label: { en: Give the result and reason, ko: 결과와 이유 전하기 }
-        phrases: [말하기, 점수, 기준, 한 번 더, 진급]
+        phrases: [말하기, 점수, 기준, 한 번 더, 진급, 부족, 레벨, 단계, 올라가다, 유급]
         follow_up: 왜 저만 못 올라가요?
       - label: { en: Propose a plan, ko: 계획 제안하기 }
-        phrases: [다음 학기, 연습, 보충, 재시험, 따로, 일대일, 매주]
+        phrases: [다음 학기, 연습, 보충, 재시험, 따로, 일대일, 매주, 회화, 돕다, 도와, 함께, 계획]
         follow_up: 그럼 똑같은 걸 또 배워요?
     model_answers:
       - 하루도 빠지지 않고 애쓰신 걸 알아서 저도 마음이 무거워요. 안타깝게도 말하기 점수가 기준에 조금 못 미쳐서 이 단계를 한 번 더 하시게 됐어요. 읽기와 쓰기는 이미 충분하세요. 다음 학기에는 매주 십 분씩 저와 따로 대화 연습을 해 봐요.
@@ -95,13 +95,13 @@ situations:
     opening_line: 엄마 생각하면서 울면서 썼어. 한 줄도 못 빼겠더라. 어땠어?
     objectives:
       - label: { en: Say what moved you, ko: 좋은 점 말하기 }
-        phrases: [문장, 묘사, 아름답다, 뭉클, 감동, 장면, 진심]
+        phrases: [문장, 묘사, 아름답다, 뭉클, 감동, 장면, 진심, 표현, 문체, 마음, 따뜻, 좋았]
         follow_up: 어디가 제일 좋았어?
       - label: { en: Raise the slow start, ko: 느린 도입 짚기 }
-        phrases: [사건, 앞부분, 초반, 도입, 백 쪽, 전개, 느리다]
+        phrases: [사건, 앞부분, 초반, 도입, 백 쪽, 전개, 느리다, 시작, 처음, 늦다, 길다, 이야기]
         follow_up: 지루했어?
       - label: { en: Suggest a direction, ko: 고칠 방향 제안하기 }
-        phrases: [옮기다, 순서, 회상, 시작, 줄이다, 나누다, 배치]
+        phrases: [옮기다, 순서, 회상, 시작, 줄이다, 나누다, 배치, 앞으로, 앞당기다, 구성, 편집, 압축]
         follow_up: 그럼 엄마 얘기를 빼라고?
     model_answers:
       - 부엌 장면에서는 나도 울컥했어. 문장마다 어머니에 대한 마음이 느껴지더라. 그래서 더 조심스러운데, 사건이 조금 늦게 나오는 감이 있어서 심사위원이 그 좋은 데까지 못 갈까 봐 걱정돼. 빼지는 말고 앞의 추억들을 중간중간 회상으로 옮겨 보면 어떨까?
@@ -124,13 +124,13 @@ situations:
     opening_line: 제 부분 읽어 보셨어요? 아르바이트 끝나고 새벽까지 겨우 썼어요.
     objectives:
       - label: { en: Credit the effort, ko: 수고 인정하기 }
-        phrases: [고생, 수고, 애쓰다, 바쁘다, 새벽, $appreciation]
+        phrases: [고생, 수고, 애쓰다, 바쁘다, 새벽, $appreciation, 열심히, 노력]
         follow_up: 내용은 괜찮았어요?
       - label: { en: Raise the problem and risk, ko: 문제와 위험 알리기 }
-        phrases: [출처, 인용, 표절, 원문, 겹치다, 비슷하다]
+        phrases: [출처, 인용, 표절, 원문, 겹치다, 비슷하다, 똑같다, 논문, 참고 문헌, 그대로]
         follow_up: 무슨 문제라도 있어요?
       - label: { en: Propose a fix, ko: 해결 방법 제안하기 }
-        phrases: [각주, 고치다, 바꾸다, 같이, 나누다, 다듬다, 풀어]
+        phrases: [각주, 고치다, 바꾸다, 같이, 나누다, 다듬다, 풀어, 수정, 추가, 표시, 다시 쓰다, 달다]
         follow_up: 모레 제출인데 어떡하죠?
     model_answers:
       - 바쁜 중에 정말 고생하셨어요. 고른 자료도 주제에 딱 맞고요. 다만 메모를 옮기다 섞인 건지 몇 문단이 원문과 거의 같은데 출처가 빠져 있더라고요. 의도와 상관없이 표절로 판정될 수 있어서 조심스럽게 말씀드려요. 내일 같이 각주를 달고 문장도 다듬어요.
@@ -153,13 +153,13 @@ situations:
     opening_line: 명단 나왔다며? 나한테는 이번이 마지막 대회잖아.
     objectives:
       - label: { en: Honour their contribution, ko: 기여 인정하기 }
-        phrases: [자료, 조사, $appreciation, 기여, 헌신]
+        phrases: [자료, 조사, $appreciation, 기여, 헌신, 노력, 최고, 열심히, 고생]
         follow_up: 내가 그동안 한 건 뭐야?
       - label: { en: Give the result and reason, ko: 결과와 이유 전하기 }
-        phrases: [반론, 즉석, 점수, 명단, 선발]
+        phrases: [반론, 즉석, 점수, 명단, 선발, 대표, 빠지다, 순발력, 뽑히다]
         follow_up: 왜 내가 빠진 건데?
       - label: { en: Ask them to take a role, ko: 역할 부탁하기 }
-        phrases: [코치, 전략, 지도, 맡다, 도와, 함께, 자문]
+        phrases: [코치, 전략, 지도, 맡다, 도와, 함께, 자문, 조언, 도움, 멘토, 부탁, 준비]
         follow_up: 그럼 난 이제 빠지면 돼?
     model_answers:
       - 마지막 대회인 걸 알아서 공지 전에 직접 말씀드리고 싶었어요. 안타깝게도 이번 명단에는 선배님이 들지 못하셨어요. 자료 조사는 단연 최고였는데 즉석 반론에서 근소하게 갈렸어요. 염치없지만 전략 코치로 함께해 주실 수 있을까요? 대답은 천천히 주셔도 돼요.

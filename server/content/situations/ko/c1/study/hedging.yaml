@@ -10,13 +10,13 @@ situations:
     opening_line: 그러니까 SNS가 우울증을 일으킨다는 것이 결론입니까?
     objectives:
       - label: { en: Limit the finding, ko: 결과의 범위 한정하기 }
-        phrases: [상관, 관련, 연관, 인과, 경향]
+        phrases: [상관, 관련, 연관, 인과, 경향, 관계, 원인]
         follow_up: 이 연구가 보여 준 것은 정확히 무엇입니까?
       - label: { en: Offer another reading, ko: 다른 해석 제시하기 }
-        phrases: [반대, 거꾸로, 역으로, 수면, 다른 요인|변수, 제삼, 외로움]
+        phrases: [반대, 거꾸로, 역으로, 수면, 다른 요인|변수, 제삼, 외로움, 우울한 사람|학생, 스트레스, 요인, 변수]
         follow_up: 달리 해석할 수도 있습니까?
       - label: { en: State the study's limits, ko: 연구의 한계 밝히기 }
-        phrases: [표본, "120", 대학생, 한 시점, 후속, 추적, 설문]
+        phrases: [표본, "120", 대학생, 한 시점, 후속, 추적, 설문, 한계, 인원, 대상, 규모, 추가 연구]
         follow_up: 이 결과를 일반화할 수 있습니까?
     model_answers:
       - 그렇게 단정하기는 어렵습니다. 본 연구가 확인한 것은 둘 사이에 어느 정도 상관이 있다는 점까지입니다. 거꾸로 우울한 학생이 더 오래 접속할 가능성도 배제할 수 없습니다. 표본도 대학생 백이십 명에 그치므로 일반화하려면 장기적인 추적 조사가 필요할 것으로 보입니다.
@@ -38,13 +38,13 @@ situations:
     opening_line: 발표자께서는 이 편지를 왕비가 썼다고 보시는 겁니까?
     objectives:
       - label: { en: Attribute it cautiously, ko: 작성자 추정하기 }
-        phrases: [궁중, 궁녀, 상궁, 왕실, 여성, 왕비]
+        phrases: [궁중, 궁녀, 상궁, 왕실, 여성, 왕비, 궁, 신분, 왕족]
         follow_up: 그럼 누가 썼다고 보십니까?
       - label: { en: Give your grounds, ko: 근거 들기 }
-        phrases: [문체, 종이, 필체, 어휘, 글씨, 표현]
+        phrases: [문체, 종이, 필체, 어휘, 글씨, 표현, 말투, 재질, 단어, 높임]
         follow_up: 근거는 무엇입니까?
       - label: { en: Say why it is uncertain, ko: 확정할 수 없는 이유 말하기 }
-        phrases: [서명, 날짜, 대필, 베끼다, 필사, 기록, 대조]
+        phrases: [서명, 날짜, 대필, 베끼다, 필사, 기록, 대조, 증거, 이름, 확인, 자료]
         follow_up: 왜 확정하지 못하십니까?
     model_answers:
       - 왕비라고까지 특정하기에는 무리가 있습니다. 궁중에서 쓰던 어휘와 고급 종이로 미루어 왕실 주변의 여성이 쓴 것으로 추정할 따름입니다. 서명과 날짜가 없는 데다 상궁이 대필하던 관행도 있어, 다른 자료와 대조하기 전에는 단언하기 어렵습니다.
@@ -66,13 +66,13 @@ situations:
     opening_line: 전문가시니까 딱 말씀해 주세요. 다섯 살 넘으면 늦은 거 맞죠?
     objectives:
       - label: { en: Say what research suggests, ko: 알려진 점 말하기 }
-        phrases: [발음, 연구, 억양, 소리]
+        phrases: [발음, 연구, 억양, 소리, 일찍, 어리다, 유리]
         follow_up: 일찍 하면 좋은 건 맞죠?
       - label: { en: Note where it does not hold, ko: 적용되지 않는 경우 짚기 }
-        phrases: [문법, 어휘, 환경, 노출, 개인차, 아이마다, 늦게]
+        phrases: [문법, 어휘, 환경, 노출, 개인차, 아이마다, 늦게, 성인, 어른, 동기, 경우, 방법, 나중, 늦다, 사람마다]
         follow_up: 모든 아이가 그래요?
       - label: { en: Give measured advice, ko: 신중하게 조언하기 }
-        phrases: [흥미, 즐기다, 꾸준히, 그림책, 노래, 부담, 놀이, 조급]
+        phrases: [흥미, 즐기다, 꾸준히, 그림책, 노래, 부담, 놀이, 조급, 재미, 천천히, 좋아하다, 걱정, 자연, 즐겁다, 중요]
         follow_up: 그럼 저는 어떻게 해야 해요?
     model_answers:
       - 늦었다고 단정하기는 어려워요. 일찍 시작하면 발음에 유리한 경향이 있다는 연구는 있지만 대체로 그 언어를 매일 쓰는 환경에서 나온 결과거든요. 일주일에 몇 시간 배우는 경우까지 일반화하기는 힘들어요. 시기보다는 아이가 흥미를 잃지 않는 게 더 중요하지 않을까 싶어요.
@@ -95,13 +95,13 @@ situations:
     opening_line: 치매 정복이 눈앞이라고 제목을 뽑아도 되겠습니까?
     objectives:
       - label: { en: Limit the finding, ko: 성과의 의미 한정하기 }
-        phrases: [쥐, 동물, 초기, 단서]
+        phrases: [쥐, 동물, 초기, 단서, 실험, 스무 마리, 단계]
         follow_up: 정확히 무엇을 확인하신 겁니까?
       - label: { en: Explain the uncertainty, ko: 불확실성 설명하기 }
-        phrases: [사람, 인체, 인간, 부작용, 환자]
+        phrases: [사람, 인체, 인간, 부작용, 환자, 안전, 효과, 다르다]
         follow_up: 사람에게도 듣지 않겠습니까?
       - label: { en: Say what must follow, ko: 필요한 과정 말하기 }
-        phrases: [임상, 검증, 후속, 재현, 추가, $number 년]
+        phrases: [임상, 검증, 후속, 재현, 추가, $number 년, 연구, 시험, 확인, 시간]
         follow_up: 언제쯤 약이 나옵니까?
     model_answers:
       - 그렇게 쓰시기에는 너무 이릅니다. 쥐 스무 마리에서 기억력이 다소 개선되는 것으로 보였을 뿐입니다. 동물에게 효과가 있던 물질도 사람에게는 듣지 않는 경우가 많아 장담할 수 없습니다. 임상 시험까지 순조롭게 가더라도 적어도 십 년은 걸릴 것으로 예상합니다.
@@ -124,13 +124,13 @@ situations:
     opening_line: 여기서 '님'은 당연히 조국이겠지요? 어떻게 읽었어요?
     objectives:
       - label: { en: Weigh the usual reading, ko: 통설의 타당성 따지기 }
-        phrases: [조국, 시대, 식민, 독립, 나라]
+        phrases: [조국, 시대, 식민, 독립, 나라, 일제, 민족, 역사, 해석]
         follow_up: 조국으로 읽는 건 어떤가요?
       - label: { en: Offer another reading, ko: 다른 해석 제시하기 }
-        phrases: [연인, 사랑, 종교, 절대자, 부처, 진리, 이별]
+        phrases: [연인, 사랑, 종교, 절대자, 부처, 진리, 이별, 그리움, 신, 개인, 이상]
         follow_up: 달리 읽을 수도 있나요?
       - label: { en: Say why it stays open, ko: 확정하기 어려운 이유 말하기 }
-        phrases: [시인, 작가, 본문, 작품, 상징, 독자, 기록]
+        phrases: [시인, 작가, 본문, 작품, 상징, 독자, 기록, 다양, 의미, 의도, 모호, 열리다]
         follow_up: 왜 하나로 정할 수 없지요?
     model_answers:
       - 시대 상황을 고려하면 조국으로 읽는 것이 어느 정도 설득력이 있다고 생각해요. 다만 이별의 감각이 워낙 구체적이어서 실제 연인으로 볼 여지도 있는 듯해요. 시인이 직접 뜻을 밝힌 기록이 없는 이상 하나로 단정하면 작품이 오히려 좁아지지 않을까 싶어요.
@@ -153,13 +153,13 @@ situations:
     opening_line: 인구가 늘었으니 성공한 정책이고, 전국으로 확대하면 되겠지요?
     objectives:
       - label: { en: Assess the effect cautiously, ko: 효과를 신중히 평가하기 }
-        phrases: [지원금, 효과, 3 퍼센트, 기여]
+        phrases: [지원금, 효과, 3 퍼센트, 기여, 정책, 증가, 성공]
         follow_up: 효과가 있었다고 봅니까?
       - label: { en: Name other factors, ko: 다른 요인 짚기 }
-        phrases: [공장, 일자리, 주소, 인근, 이웃]
+        phrases: [공장, 일자리, 주소, 인근, 이웃, 고용, 요인, 취업, 기업]
         follow_up: 다른 설명이 가능합니까?
       - label: { en: Qualify the case for expansion, ko: 확대에 유보 달기 }
-        phrases: [전국, 확대, 다른 지역, 시범]
+        phrases: [전국, 확대, 다른 지역, 시범, 추가 연구|분석, 신중, 장기, 검증]
         follow_up: 확대에는 반대입니까?
     model_answers:
       - 지원금이 어느 정도 기여했을 가능성은 있습니다만 성공이라고 단정하기는 이릅니다. 같은 해에 공장이 들어서 일자리의 영향과 구분하기 어렵기 때문입니다. 전국 확대는 조건이 비슷한 몇 곳에서 시범 운영을 해 본 뒤에 판단해도 늦지 않을 듯합니다.

@@ -10,13 +10,13 @@ situations:
     opening_line: 일 년을 버리겠다는 겁니까? 논문은 하고 싶은 것보다 끝낼 수 있는 것을 써야 합니다.
     objectives:
       - label: { en: Concede the concern, ko: 우려 인정하기 }
-        phrases: [$acknowledgement]
+        phrases: [$acknowledgement, 걱정, 늦어지다]
         follow_up: 졸업이 늦어져도 괜찮습니까?
       - label: { en: Show the work carries over, ko: 기존 작업의 쓸모 들기 }
-        phrases: [이론, 방법, 기존, 그대로, 활용, 선행]
+        phrases: [이론, 방법, 기존, 그대로, 활용, 선행, 자료, 문헌, 헛되다, 바탕, 지금까지]
         follow_up: 그동안 한 것은 어떻게 합니까?
       - label: { en: Argue the new topic's value, ko: 새 주제의 가치 설득하기 }
-        phrases: [이주, 노동자, 현장, 공백, 기여, 드물다]
+        phrases: [이주, 노동자, 현장, 공백, 기여, 드물다, 사회, 의미, 가치, 필요, 중요]
         follow_up: 그 주제여야 하는 이유가 있습니까?
     model_answers:
       - 끝낼 수 있어야 한다는 말씀은 전적으로 옳고, 한 학기쯤 늦어질 수 있는 것도 사실입니다. 그렇다고 일 년을 버리는 것은 아닙니다. 이론과 분석 방법은 그대로 쓰고 대상만 바뀝니다. 이주 노동자 연구는 드문 데다 참여자도 이미 확보해서 오히려 완성할 가능성이 높습니다.
@@ -38,13 +38,13 @@ situations:
     opening_line: 오늘 끼니를 걱정하는 국민 앞에서 블랙홀 연구가 무슨 의미가 있습니까?
     objectives:
       - label: { en: Concede their best point, ko: 강한 논점 인정하기 }
-        phrases: [$acknowledgement, 절박, 시급]
+        phrases: [$acknowledgement, 절박, 시급, 복지 중요]
         follow_up: 복지가 급하다는 것을 부정하십니까?
       - label: { en: Rebut with an example, ko: 사례로 반박하기 }
-        phrases: [백신, 인터넷, 반도체, 전기, 내비게이션, GPS, 항생제, $example]
+        phrases: [백신, 인터넷, 반도체, 전기, 내비게이션, GPS, 항생제, $example, 기술, 발견, 발명, 엑스레이, 의학, 치료, 스마트폰, 레이저]
         follow_up: 기초 과학이 누구를 먹여 살렸습니까?
       - label: { en: Close persuasively, ko: 결론으로 설득하기 }
-        phrases: [미래, 다음 세대, 내일, 투자, 장기, 씨앗]
+        phrases: [미래, 다음 세대, 내일, 투자, 장기, 씨앗, 앞날, 후손, 포기, 결국, 발전, 국가]
         follow_up: 그래서 결론이 무엇입니까?
     model_answers:
       - 물론 오늘의 끼니보다 절박한 문제는 없습니다. 그렇다고 해서 둘 중 하나를 버려야 하는 것은 아닙니다. 수많은 생명을 구한 백신도 수십 년간 쓸모없다는 말을 듣던 연구에서 나왔습니다. 기초 과학이야말로 아직 목소리를 낼 수 없는 다음 세대를 위한 복지입니다.
@@ -66,13 +66,13 @@ situations:
     opening_line: 학위를 받아도 자리가 없어요. 아끼는 사람이라 추천서를 못 써 주겠네요.
     objectives:
       - label: { en: Concede the realities, ko: 현실 인정하기 }
-        phrases: [$acknowledgement]
+        phrases: [$acknowledgement, 현실, 걱정]
         follow_up: 전망이 어두운 건 알아요?
       - label: { en: Rebut with your plan, ko: 대책으로 반박하기 }
-        phrases: [장학금, 저축, 모으다, 번역, 생활비, 복귀, 경력]
+        phrases: [장학금, 저축, 모으다, 번역, 생활비, 복귀, 경력, 계획, 준비, 적금, 아르바이트, 자금]
         follow_up: 먹고사는 건 어떻게 하려고요?
       - label: { en: Say why now, ko: 지금이어야 하는 이유 말하기 }
-        phrases: [지금, 후회, 나중, 늦다, 늦추다, 미루다, 시기, 기회, 나이]
+        phrases: [지금, 후회, 나중, 늦다, 늦추다, 미루다, 시기, 기회, 나이, 꿈, 젊다]
         follow_up: 꼭 지금이어야 해요?
     model_answers:
       - 교수 자리가 드물고 수입이 줄어드는 건 사실이에요. 그렇다고 대책 없이 뛰어드는 건 아니에요. 이 년 치 생활비를 모았고 번역 일도 이어 갈 거예요. 부양할 가족이 없는 지금이야말로 실패해도 감당할 수 있는 때예요. 믿고 한 번만 힘을 실어 주세요.
@@ -95,13 +95,13 @@ situations:
     opening_line: 녹음해 둔다고 젊은 사람들이 다시 쓰겠습니까? 실용성이 없어 보입니다.
     objectives:
       - label: { en: Concede the decline, ko: 소멸의 현실 인정하기 }
-        phrases: [$acknowledgement]
+        phrases: [$acknowledgement, 사라지다, 어렵다]
         follow_up: 되살릴 수 있다고 보십니까?
       - label: { en: Argue the record's value, ko: 기록의 가치로 반박하기 }
-        phrases: [지식, 문화, 역사, 옛, 중세, 교육, 자산, 해녀]
+        phrases: [지식, 문화, 역사, 옛, 중세, 교육, 자산, 해녀, 가치, 유산, 언어학, 정체성, 후손, 연구 자료]
         follow_up: 기록해서 어디에 씁니까?
       - label: { en: Stress the urgency, ko: 시급성 들기 }
-        phrases: [고령, 여든, 팔십, 마지막, 지금, 돌아가시, 늦다]
+        phrases: [고령, 여든, 팔십, 마지막, 지금, 돌아가시, 늦다, 시급, 노인, 어르신, 시간 없다, 세대]
         follow_up: 왜 올해여야 합니까?
     model_answers:
       - 물론 녹음만으로 일상의 언어를 되살리기는 어렵습니다. 그렇다고 기록할 가치까지 없는 것은 아닙니다. 제주어에는 옛 한국어의 흔적과 바다에 관한 해녀들의 지식이 담겨 있습니다. 화자 대부분이 여든을 넘긴 만큼, 다른 연구는 내년에도 할 수 있지만 이 연구는 그럴 수 없습니다.
@@ -124,13 +124,13 @@ situations:
     opening_line: 영상이 있는데 누가 강의실에 오겠습니까? 교육은 얼굴을 보고 하는 것입니다.
     objectives:
       - label: { en: Concede the concern, ko: 우려 인정하기 }
-        phrases: [$acknowledgement]
+        phrases: [$acknowledgement, 걱정, 우려]
         follow_up: 출석이 줄지 않겠습니까?
       - label: { en: Offer a safeguard, ko: 막을 장치 들기 }
-        phrases: [출석, 기간, 제한, 일주일, 공개, 권한]
+        phrases: [출석, 기간, 제한, 일주일, 공개, 권한, 조건, 퀴즈, 점수, 로그인, 비밀번호]
         follow_up: 그걸 어떻게 막습니까?
       - label: { en: Show who benefits, ko: 혜택 볼 학생 내세우기 }
-        phrases: [유학생, 장애, 복습, 아프다, 외국인, 청각]
+        phrases: [유학생, 장애, 복습, 아프다, 외국인, 청각, 결석, 아르바이트, 도움, 이해]
         follow_up: 누구에게 그렇게 필요합니까?
     model_answers:
       - 대면 수업을 영상이 대신할 수 없다는 말씀에 동의하며, 악용하는 학생도 물론 있을 것입니다. 그러나 출석한 학생에게만 일주일간 공개하면 그 문제는 막을 수 있습니다. 한 번에 알아듣기 어려운 유학생과 청각 장애 학생에게는 녹화야말로 수업을 따라갈 유일한 방법입니다.
@@ -153,13 +153,13 @@ situations:
     opening_line: 이어폰만 끼면 다 통역되는 세상이야. 그 시간에 차라리 딴 걸 배우지 그래?
     objectives:
       - label: { en: Concede what technology does, ko: 기술의 장점 인정하기 }
-        phrases: [$acknowledgement, 편하다]
+        phrases: [$acknowledgement, 편하다, 빠르다, 정확]
         follow_up: 번역기가 더 정확하지 않아?
       - label: { en: Say what it cannot replace, ko: 대신할 수 없는 것 말하기 }
-        phrases: [관계, 마음, 농담, 문화, 감정, 사고, 신뢰, 눈치, 정]
+        phrases: [관계, 마음, 농담, 문화, 감정, 사고, 신뢰, 눈치, 정, 사람, 친해지다, 뉘앙스, 느낌, 소통, 진심]
         follow_up: 기계가 못 하는 게 뭔데?
       - label: { en: Draw on your experience, ko: 경험 들기 }
-        phrases: [적 있다, 처음, 지난, 그때, 할머니, 예전, 작년, 더라]
+        phrases: [적 있다, 처음, 지난, 그때, 할머니, 예전, 작년, 더라, 경험, 나는, 내가, 배우고 나다]
         follow_up: 넌 배워서 뭐가 달라졌는데?
     model_answers:
       - 물론 길 묻고 계약서 읽는 건 기계가 나보다 나아. 그렇다고 관계까지 대신 맺어 주는 건 아니잖아. 예전에 하숙집 할머니가 내 서툰 한국어를 듣고서야 살아온 얘기를 꺼내시더라. 누구나 통역기를 쓰는 세상일수록 직접 배운 수고가 오히려 더 큰 진심이 되는 거야.

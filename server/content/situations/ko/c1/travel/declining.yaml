@@ -10,13 +10,13 @@ situations:
     opening_line: 이거 우리 아들한테도 안 준 거예요. 어른이 주는 건데 딱 한 잔만 받아요.
     objectives:
       - label: { en: Honour the gesture, ko: 정성에 감사하기 }
-        phrases: [$appreciation]
+        phrases: [$appreciation, 귀하다]
         follow_up: 내 성의가 별로예요?
       - label: { en: Decline the drink, ko: 술 사양하기 }
-        phrases: [술, 마시다, 입에 대다, 인삼주]
+        phrases: [술, 마시다, 입에 대다, 인삼주, 못 하다, 한 잔, 체질]
         follow_up: 한 모금도 안 돼요?
       - label: { en: Offer another way to join, ko: 다른 방법 제안하기 }
-        phrases: [따르다, 따라 드리다, 차, 보리차, 식혜, 물, 건배, 말동무, 이야기]
+        phrases: [따르다, 따라 드리다, 차, 보리차, 식혜, 물, 건배, 말동무, 이야기, $drink, 안주, 옆에, 함께]
         follow_up: 그럼 나 혼자 마시라고요?
     model_answers:
       - 아드님께도 아끼신 걸 내주시니 몸 둘 바를 모르겠어요. 그런데 제가 술을 전혀 못 해서 이 귀한 걸 받아도 맛을 모를 거예요. 마음만 감사히 받고, 대신 제가 한 잔 따라 드릴 테니 담그신 이야기 좀 들려주세요.
@@ -38,13 +38,13 @@ situations:
     opening_line: 우리 정말 잘 맞지 않아요? 남은 숙소도 아예 같이 예약해 버릴까요?
     objectives:
       - label: { en: Appreciate the company, ko: 고마움 전하기 }
-        phrases: [$appreciation, 즐겁다]
+        phrases: [$appreciation, 즐겁다, 좋았, 재미있다]
         follow_up: 저랑 다니는 게 불편하셨어요?
       - label: { en: Explain your need to be alone, ko: 혼자 있고 싶은 이유 말하기 }
-        phrases: [혼자, 생각 정리, 나만의, 저만의]
+        phrases: [혼자, 생각 정리, 나만의, 저만의, 따로, 각자, 조용히]
         follow_up: 왜 따로 가시려고요?
       - label: { en: Leave a door open, ko: 여지 남기기 }
-        phrases: [마지막, 저녁, 연락, 서울, 다시 만나다, 나중, 식사]
+        phrases: [마지막, 저녁, 연락, 서울, 다시 만나다, 나중, 식사, 번호, 다음, 기회, 밥]
         follow_up: 그럼 이제 못 보는 거예요?
     model_answers:
       - 덕분에 이틀 동안 힘든 줄도 모르고 걸었어요. 그런데 이번 여행은 혼자 정리할 일이 있어서 떠나온 거라 남은 길까지 함께하기는 아무래도 어려울 것 같아요. 대신 마지막 날 저녁에 만나서 서로 걸은 이야기를 나누면 어때요?
@@ -66,13 +66,13 @@ situations:
     opening_line: 그냥 선물이에요. 가방에 자리 많던데, 설마 저를 못 믿는 건 아니죠?
     objectives:
       - label: { en: Show goodwill, ko: 호의 헤아리기 }
-        phrases: [$appreciation, 난처, 곤란하시, 믿다, 의심]
+        phrases: [$appreciation, 난처, 곤란하시, 믿다, 의심, 친절, 사정, 도와드리고]
         follow_up: 우리 사이에 그것도 안 돼요?
       - label: { en: Decline on principle, ko: 원칙을 들어 거절하기 }
-        phrases: [원칙, 규정, 세관, 남의 짐|물건, 다른 사람|분, 직접 싸다, 보안]
+        phrases: [원칙, 규정, 세관, 남의 짐|물건, 다른 사람|분, 직접 싸다, 보안, 내용물, 맡다, 책임, 넣다, 불안]
         follow_up: 왜 안 된다는 거예요?
       - label: { en: Suggest another solution, ko: 다른 해결책 제안하기 }
-        phrases: [추가, 택배, 우체국, 카운터, 초과, 부치다, 기내]
+        phrases: [추가, 택배, 우체국, 카운터, 초과, 부치다, 기내, 요금, 항공사, 배송, 직원, 소포]
         follow_up: 그럼 이걸 어떡해요?
     model_answers:
       - 못 믿어서라니요, 여행 내내 얼마나 잘 챙겨 주셨는데요. 다만 저는 가족 것이라도 직접 싸지 않은 짐은 맡지 않는 게 원칙이라서 양해 부탁드려요. 아직 시간이 있으니까 카운터에 같이 가서 추가 요금을 알아봐요.
@@ -95,13 +95,13 @@ situations:
     opening_line: 집 놔두고 무슨 호텔이에요? 이불도 다 빨아 놨는데.
     objectives:
       - label: { en: Thank her, ko: 호의에 감사하기 }
-        phrases: [$appreciation]
+        phrases: [$appreciation, 신경]
         follow_up: 우리 집이 불편해서 그래요?
       - label: { en: Decline with a reason, ko: 이유를 들어 사양하기 }
-        phrases: [회의, 화상, 밤늦게, 새벽, 업무]
+        phrases: [회의, 화상, 밤늦게, 새벽, 업무, 호텔, 밤, 일 때문, 폐]
         follow_up: 호텔에 꼭 있어야 해요?
       - label: { en: Offer another way to visit, ko: 다른 방법 제안하기 }
-        phrases: [저녁, 식사, 밥, 점심, 아침, 들르다, 모시다]
+        phrases: [저녁, 식사, 밥, 점심, 아침, 들르다, 모시다, 놀러, 찾아뵙다, 인사, 낮, 차 한잔]
         follow_up: 그럼 얼굴도 못 보고 가요?
     model_answers:
       - 이불까지 준비해 주셨다니 정말 감사해서 어쩌죠. 그런데 제가 밤늦게 화상 회의가 있어서 식구들 주무시는 데 방해가 될까 봐 아무래도 어렵겠어요. 잠만 밖에서 자고, 내일 저녁에는 어머님이 해 주시는 밥 먹으러 꼭 올게요.
@@ -124,13 +124,13 @@ situations:
     opening_line: 김치 한 입 드시고 엄지만 들어 주시면 됩니다. 오 분이면 끝납니다.
     objectives:
       - label: { en: Respond courteously, ko: 예의 표하기 }
-        phrases: [$appreciation, 고생, 수고]
+        phrases: [$appreciation, 고생, 수고, 제안, 관심]
         follow_up: 잠깐도 안 되시겠습니까?
       - label: { en: Set your boundary, ko: 선 긋기 }
-        phrases: [얼굴, 대본, 연출, 촬영, 출연, 카메라]
+        phrases: [얼굴, 대본, 연출, 촬영, 출연, 카메라, 방송, 나오다, 연기, 화면]
         follow_up: 어떤 점이 걸리십니까?
       - label: { en: Say what you can do, ko: 도울 범위 말하기 }
-        phrases: [목소리, 소감, 익명, 글, 뒷모습, 소개, 음성]
+        phrases: [목소리, 소감, 익명, 글, 뒷모습, 소개, 음성, 인터뷰, 의견, 다른 분, 통역]
         follow_up: 다른 방식이라면 가능하십니까?
     model_answers:
       - 좋게 봐 주셔서 감사합니다만 얼굴이 방송에 나가는 것은 아무래도 부담스럽습니다. 정해진 반응을 연기하는 것도 제게는 맞지 않고요. 축제는 정말 즐기고 있으니, 목소리만 나가도 괜찮다면 솔직한 소감은 기꺼이 말씀드리겠습니다.
@@ -153,13 +153,13 @@ situations:
     opening_line: 이거 작은 성의예요. 지금 별 다섯 개만 눌러 주시면 안 될까요?
     objectives:
       - label: { en: Recognise the effort, ko: 수고 인정하기 }
-        phrases: [$appreciation, 해설, 고생, 애쓰다]
+        phrases: [$appreciation, 해설, 고생, 애쓰다, 설명, 친절, 수고]
         follow_up: 제 안내가 부족했나요?
       - label: { en: Decline the gift and request, ko: 선물과 부탁 거절하기 }
-        phrases: [선물, 별, 대가, 성의, 지금|자리 ... 어렵다|곤란]
+        phrases: [선물, 별, 대가, 성의, 지금|자리 ... 어렵다|곤란, 받다, 사양, 평가]
         follow_up: 선물이라도 받아 주시면 안 돼요?
       - label: { en: Say what you can do, ko: 해 줄 수 있는 일 말하기 }
-        phrases: [솔직, 따로, 나중, 돌아가다, 회사, 여행사, 후기 쓰다|남기다]
+        phrases: [솔직, 따로, 나중, 돌아가다, 회사, 여행사, 후기 쓰다|남기다, 좋았던 점, 정직, 쓰다, 적다]
         follow_up: 그럼 후기는 안 써 주시나요?
     model_answers:
       - 사흘 동안 정말 애쓰셨고 해설도 훌륭했어요. 그래도 선물을 받고 평가를 하는 건 아무래도 마음에 걸려서 사양할게요. 집에 돌아가서 차분히 쓰되, 일정 문제는 가이드님 탓이 아니라는 점을 분명히 적을게요.

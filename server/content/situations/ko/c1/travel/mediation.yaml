@@ -10,13 +10,13 @@ situations:
     opening_line: 가게가 허름하다고 불쌍해 보였어요? 이 돈 도로 가져가라고 해요.
     objectives:
       - label: { en: Recognise the owner's feelings, ko: 주인의 기분 헤아리기 }
-        phrases: [$empathy]
+        phrases: [$empathy, 죄송]
         follow_up: 내가 기분 나쁜 게 이상해요?
       - label: { en: Explain the friend's intent, ko: 친구의 본뜻 설명하기 }
-        phrases: [문화, 나라, 감사, 맛있다, 예의, 칭찬, 관습]
+        phrases: [문화, 나라, 감사, 맛있다, 예의, 칭찬, 관습, 팁, 고맙다, 습관, 만족]
         follow_up: 그럼 왜 돈을 두고 간 거예요?
       - label: { en: Propose a graceful ending, ko: 마무리 제안하기 }
-        phrases: [돌려, 도로, 포장, 다시 오다, 내일, 사다, 대신]
+        phrases: [돌려, 도로, 포장, 다시 오다, 내일, 사다, 대신, 가져가다, 받아, 음료, 인사]
         follow_up: 이 돈은 어떡해요?
     model_answers:
       - 사장님 입장에서는 충분히 언짢으실 만해요. 그런데 가게를 낮춰 본 게 아니라, 이 친구 나라에서는 맛있게 먹었다는 인사를 그렇게 하거든요. 돈은 제가 잘 설명하고 돌려줄 테니, 대신 그 값만큼 수육을 포장해 주시겠어요?
@@ -38,13 +38,13 @@ situations:
     opening_line: 내가 일주일 밤새워 짠 건데 훈련이래. 그냥 각자 다니자고 해.
     objectives:
       - label: { en: Recognise her feelings, ko: 마음 알아주기 }
-        phrases: [$empathy]
+        phrases: [$empathy, 열심히, 준비]
         follow_up: 내가 예민한 거야?
       - label: { en: Reframe his remark, ko: 민수의 말뜻 풀어 주기 }
-        phrases: [피곤, 지치다, 쉬다, 힘들다, 체력, 여유]
+        phrases: [피곤, 지치다, 쉬다, 힘들다, 체력, 여유, 빡빡, 농담, 천천히]
         follow_up: 그럼 걔는 왜 그렇게 말해?
       - label: { en: Propose a compromise, ko: 절충안 내기 }
-        phrases: [오전, 오후, 내일, 자유, 반반, 절반]
+        phrases: [오전, 오후, 내일, 자유, 반반, 절반, 줄이다, 여유, 조정, 카페]
         follow_up: 내일은 어쩌자고?
     model_answers:
       - 그렇게 공들였는데 그런 말을 들으면 나라도 서운하지. 근데 네 계획이 싫다는 뜻이 아니라 발이 아파서 좀 쉬고 싶다는 말이 삐딱하게 나온 것 같아. 둘 다 재밌게 놀고 싶은 거잖아. 내일 오전은 계획대로 하고 오후는 비워 두자.
@@ -66,13 +66,13 @@ situations:
     opening_line: 여기는 관광지이기 전에 수행하는 곳입니다. 이렇게 무시하시면 곤란합니다.
     objectives:
       - label: { en: Respect the temple's position, ko: 사찰의 입장 존중하기 }
-        phrases: [$empathy, $apology]
+        phrases: [$empathy, $apology, 존중, 수행]
         follow_up: 저희가 지나치다고 보십니까?
       - label: { en: Explain the misunderstanding, ko: 오해 설명하기 }
-        phrases: [안내문, 한글, 읽다, 모르다, 고의, 표지]
+        phrases: [안내문, 한글, 읽다, 모르다, 고의, 표지, 몰랐, 한국어, 실수, 일부러]
         follow_up: 금지라고 쓰여 있지 않습니까?
       - label: { en: Propose a remedy, ko: 수습 방안 제안하기 }
-        phrases: [지우다, 삭제, 맡기다, 번역, 영어, 가방, 직접 사과]
+        phrases: [지우다, 삭제, 맡기다, 번역, 영어, 가방, 직접 사과, 주의, 조용히, 약속, 다시는, 교육]
         follow_up: 어떻게 하시겠습니까?
     model_answers:
       - 예불을 방해받으셨으니 불쾌하신 것이 당연합니다. 다만 이곳을 가볍게 여긴 것이 아니라 한글 안내문을 읽지 못해 생긴 일입니다. 미리 알리지 못한 제 불찰입니다. 사진은 보시는 앞에서 지우고 카메라를 모두 맡긴 뒤 조용히 참배해도 되겠습니까?
@@ -95,13 +95,13 @@ situations:
     opening_line: 좀 올려 달라니까 실실 웃기만 하잖아요. 사람 놀리는 거예요, 뭐예요?
     objectives:
       - label: { en: Recognise the discomfort, ko: 불편 인정하기 }
-        phrases: [$empathy]
+        phrases: [$empathy, 좁다]
         follow_up: 제가 화낼 만하지 않아요?
       - label: { en: Explain the smile and the injury, ko: 웃음과 사정 설명하기 }
-        phrases: [못 알아듣다, 알아듣다, 한국어, 허리, 당황, 민망]
+        phrases: [못 알아듣다, 알아듣다, 한국어, 허리, 당황, 민망, 다치다, 이해 못, 외국, 아프다]
         follow_up: 그럼 왜 웃은 건데요?
       - label: { en: Offer a solution, ko: 해결책 내기 }
-        phrases: [절반, 반만, 자리, 바꾸다, 옮기다, 조금만, 세우다]
+        phrases: [절반, 반만, 자리, 바꾸다, 옮기다, 조금만, 세우다, 올리다, 부탁, 말해, 통역]
         follow_up: 저는 계속 이러고 가요?
     model_answers:
       - 무릎이 닿을 정도인데 웃기까지 하니 화나실 만해요. 제가 물어보니까 놀리려던 게 아니라 한국어를 못 알아들어서 당황한 거래요. 허리를 다쳐서 젖혔다는데 불편하신 줄은 몰랐대요. 절반만 세우는 걸로 서로 조금씩 양보하시면 어떨까요?
@@ -124,13 +124,13 @@ situations:
     opening_line: 돈이 문제가 아니야. 내가 기사야? 수진이는 고맙다는 말도 없이 계산기부터 두드리더라.
     objectives:
       - label: { en: Recognise his feelings, ko: 마음 알아주기 }
-        phrases: [$empathy]
+        phrases: [$empathy, 운전]
         follow_up: 내가 속이 좁은 거야?
       - label: { en: Explain her intent, ko: 수진이의 의도 설명하기 }
-        phrases: [공평, 깔끔, 정확, 똑같이, 꼼꼼, 뒷말, 손해]
+        phrases: [공평, 깔끔, 정확, 똑같이, 꼼꼼, 뒷말, 손해, 나쁜 뜻, 계산, 몰랐, 생각 못]
         follow_up: 걔는 날 뭘로 본 건데?
       - label: { en: Propose a new split, ko: 새 정산 방법 제안하기 }
-        phrases: [기름값, 빼다, 나머지, 우리 내다, 세차, 다시 계산|정산]
+        phrases: [기름값, 빼다, 나머지, 우리 내다, 세차, 다시 계산|정산, 밥 사다, 빼 주다, 덜 내다, 정산]
         follow_up: 이제 와서 어쩌자고?
     model_answers:
       - 사흘 내내 혼자 운전했는데 서운할 만하지. 나도 미처 못 챙겨서 미안해. 근데 수진이는 네 수고를 무시한 게 아니라 누구도 손해 안 보게 하려다 숫자만 본 거야. 기름값은 너 빼고 우리끼리 내는 걸로 내가 얘기할게.
@@ -153,13 +153,13 @@ situations:
     opening_line: 빈자리가 많은데 저를 보자마자 손을 내젓더라고요. 이게 차별이 아니면 뭐예요?
     objectives:
       - label: { en: Recognise the hurt, ko: 기분 헤아리기 }
-        phrases: [$empathy]
+        phrases: [$empathy, 기분]
         follow_up: 제가 오해했다는 거예요?
       - label: { en: Explain the restaurant's rule, ko: 식당의 사정 설명하기 }
-        phrases: [2인분, 이 인분, 혼자, 두 명, 전골]
+        phrases: [2인분, 이 인분, 혼자, 두 명, 전골, 1인, 규칙, 메뉴, 누구나, 최소]
         follow_up: 그럼 왜 저를 안 받았는데요?
       - label: { en: Propose a way forward, ko: 풀 방법 제안하기 }
-        phrases: [같이, 함께, 안내문, 저랑, 말씀드리다, 건의]
+        phrases: [같이, 함께, 안내문, 저랑, 말씀드리다, 건의, 다시 가다, 주인, 물어보다, 다른 식당]
         follow_up: 그냥 넘어가라고요?
     model_answers:
       - 설명도 없이 손부터 내저었으니 그렇게 느끼실 만해요. 그런데 외국인이라서가 아니라 전골이 이 인분부터라 혼자는 안 된다는 뜻이었대요. 한국 사람도 똑같이 돌아간다고 하더라고요. 글을 올리시기 전에 오늘 저녁에 저랑 같이 가 보실래요?

@@ -10,13 +10,13 @@ situations:
     opening_line: 하루씩 받는 것에 비하면 이백도 많이 빼 드린 거예요.
     objectives:
       - label: { en: Name and justify your price, ko: 금액과 근거 제시하기 }
-        phrases: ["170", 백칠십, 비수기, 예산, 시세]
+        phrases: ["170", 백칠십, 비수기, 예산, 시세, 만 원, 가격, 겨울, 장기]
         follow_up: 얼마를 생각하셨는데요?
       - label: { en: Offer a concession, ko: 양보 내놓기 }
-        phrases: [선불, 한꺼번에, 미리, 청소, 후기, 현금, 일시불, 입금]
+        phrases: [선불, 한꺼번에, 미리, 청소, 후기, 현금, 일시불, 입금, 선금, 전액, 깨끗, 관리, 홍보]
         follow_up: 그럼 저한테는 뭐가 좋은데요?
       - label: { en: Settle the utilities, ko: 공과금 조율하기 }
-        phrases: [공과금, 난방비, 전기, 가스, 관리비]
+        phrases: [공과금, 난방비, 전기, 가스, 관리비, 수도, 포함, 요금]
         follow_up: 공과금은 어떻게 하실래요?
     model_answers:
       - 많이 배려해 주신 건 알지만 비수기에 한 달을 통째로 채우는 거잖아요. 백칠십만 원에 맞춰 주신다면 오늘 전액을 선불로 드릴 의향이 있어요. 공과금은 십만 원까지 포함하되 넘는 만큼은 제가 부담하는 걸로 하면 어떨까요?
@@ -38,13 +38,13 @@ situations:
     opening_line: 내일 아침 편으로 옮겨 주시면 십만 원 상품권을 드리겠습니다.
     objectives:
       - label: { en: Explain what it costs you, ko: 손해 설명하기 }
-        phrases: [하루, 일정, 휴가, 손해, 예약, 포기]
+        phrases: [하루, 일정, 휴가, 손해, 예약, 포기, 회의, 약속, 늦다, 출근]
         follow_up: 하루 늦어지면 곤란하십니까?
       - label: { en: Set a lodging condition, ko: 숙박 조건 걸기 }
-        phrases: [호텔, 숙박, 숙소, 잠자리]
+        phrases: [호텔, 숙박, 숙소, 잠자리, 방, 묵다, 식사]
         follow_up: 오늘 밤은 어떻게 하시겠습니까?
       - label: { en: Bargain over compensation, ko: 보상 협상하기 }
-        phrases: [현금, 마일리지, 승급, 비즈니스, 업그레이드, 보상, 상품권]
+        phrases: [현금, 마일리지, 승급, 비즈니스, 업그레이드, 보상, 상품권, 만 원, 금액, 라운지, 항공권]
         follow_up: 보상은 어느 정도를 생각하십니까?
     model_answers:
       - 협조할 의향은 있습니다만 휴가 하루와 현지 예약을 포기해야 해서 그 정도로는 어렵습니다. 오늘 묵을 호텔을 제공하고 내일 좌석을 비즈니스석으로 올려 주신다면 상품권은 받지 않고 지금 바로 자리를 양보하겠습니다.
@@ -66,13 +66,13 @@ situations:
     opening_line: 백 년 된 물건이에요. 이런 건 값을 깎는 게 아닙니다.
     objectives:
       - label: { en: Bargain from the flaw, ko: 흠을 근거로 흥정하기 }
-        phrases: [경첩, 수리, 흠, 상하다, 손보다]
+        phrases: [경첩, 수리, 흠, 상하다, 손보다, 깎다, 만 원, 고장, 망가지다, 할인]
         follow_up: 왜 깎아야 한다는 거예요?
       - label: { en: Negotiate shipping, ko: 배송 조건 조율하기 }
-        phrases: [배송, 운송, 포장, 보내다]
+        phrases: [배송, 운송, 포장, 보내다, 택배, 해외, 운임]
         follow_up: 배송은 어떻게 하시게요?
       - label: { en: Offer something in return, ko: 양보 내놓기 }
-        phrases: [현금, 소반, 같이 사다, 함께 사다, 바로, 기다리다, 오늘, 직접]
+        phrases: [현금, 소반, 같이 사다, 함께 사다, 바로, 기다리다, 오늘, 직접, 소개, 지금, 결제, 구매]
         follow_up: 손님은 뭘 해 주실 건데요?
     model_answers:
       - 귀한 물건인 줄 아니까 이렇게 못 떠나고 있죠. 다만 경첩을 손보려면 따로 비용이 들잖아요. 배송비까지 포함해서 백이십에 맞춰 주신다면 더 말씀 안 드리고 이 자리에서 바로 현금으로 계산할게요.
@@ -95,13 +95,13 @@ situations:
     opening_line: 일주일 전 취소는 규정상 절반을 부담하셔야 합니다.
     objectives:
       - label: { en: Ask to adjust the penalty, ko: 위약금 조정 요청하기 }
-        phrases: [위약금, 수수료, 면제, 취소]
+        phrases: [위약금, 수수료, 면제, 취소, 퍼센트, 낮추다, 줄이다, 감면]
         follow_up: 어느 정도를 원하십니까?
       - label: { en: Offer business in return, ko: 대가 제시하기 }
-        phrases: [식사, 저녁, 연회, 재방문, 다음|가을|내년 행사|모임|여행, 조식, 식당]
+        phrases: [식사, 저녁, 연회, 재방문, 다음|가을|내년 행사|모임|여행, 조식, 식당, 바비큐, 이용, 다시 오다, 정기]
         follow_up: 저희에게는 어떤 이점이 있습니까?
       - label: { en: Propose a deadline, ko: 확정 시한 제안하기 }
-        phrases: [$day, 확정]
+        phrases: [$day, 확정, 결정, 답변, 까지]
         follow_up: 언제까지 결정해 주시겠습니까?
     model_answers:
       - 규정은 충분히 존중합니다. 다만 위약금을 면제해 주신다면 밖에서 하려던 저녁 식사 두 번을 모두 리조트에서 하겠습니다. 매출로 보면 오히려 이득이실 겁니다. 동의해 주시면 최종 명단과 잔금은 내일까지 보내 드리겠습니다.
@@ -124,13 +124,13 @@ situations:
     opening_line: 반나절만 뛰어도 하루 장사는 접는 거라 값은 똑같아요.
     objectives:
       - label: { en: Negotiate the hours, ko: 시간 협상하기 }
-        phrases: [다섯 시간, 오후, 일몰, 노을, 해 지다, $clock_time]
+        phrases: [다섯 시간, 오후, 일몰, 노을, 해 지다, $clock_time, $number 시간, 해 질, 저녁]
         follow_up: 몇 시부터 몇 시까지 쓰시게요?
       - label: { en: Propose a fare, ko: 요금 제안하기 }
-        phrases: [$number 원, 만 원, 요금]
+        phrases: [$number 원, 만 원, 요금, 가격, 비용]
         follow_up: 얼마를 생각하세요?
       - label: { en: Offer a benefit, ko: 득이 될 조건 내놓기 }
-        phrases: [오전, 주차, 내일, 터미널, 영업, 다른 손님, 저녁값, 통행료]
+        phrases: [오전, 주차, 내일, 터미널, 영업, 다른 손님, 저녁값, 통행료, 점심, 식사, 소개, 후기, 현금, 기름값]
         follow_up: 그럼 제가 손해 아닌가요?
     model_answers:
       - 그러면 오전에는 평소대로 영업하시고 두 시부터 일몰까지만 저희와 다니시는 건 어떠세요? 하루를 다 비우시는 게 아니니까 십육만 원 선에서 맞춰 주시면 좋겠어요. 그 대신 주차비는 전부 저희가 따로 낼게요.
@@ -153,13 +153,13 @@ situations:
     opening_line: 하룻밤 모실 테니 오십 장 정도 찍어서 저작권까지 넘겨주시면 돼요.
     objectives:
       - label: { en: Negotiate the nights, ko: 숙박 일수 협상하기 }
-        phrases: [$number 박, 이틀, 사흘, 하룻밤, 숙박]
+        phrases: [$number 박, 이틀, 사흘, 하룻밤, 숙박, $number 일, 묵다, 밤]
         follow_up: 하루로는 부족하세요?
       - label: { en: Negotiate the quantity, ko: 사진 수량 협상하기 }
-        phrases: [$number 장, 수량, 장수]
+        phrases: [$number 장, 수량, 장수, 사진 수, 줄이다]
         follow_up: 사진은 몇 장까지 되나요?
       - label: { en: Limit the rights, ko: 사용 범위 정하기 }
-        phrases: [저작권, 사용, 권리, 홈페이지, 광고, 출처]
+        phrases: [저작권, 사용, 권리, 홈페이지, 광고, 출처, 홍보, SNS, 상업, 용도, 라이선스]
         follow_up: 사진은 저희 마음대로 써도 되죠?
     model_answers:
       - 제안은 반갑지만 새벽과 야경까지 담으려면 이 박은 필요해요. 그렇게 해 주신다면 보정한 사진 서른 장을 드릴게요. 저작권은 제가 갖되 홈페이지에는 기간 제한 없이 쓰시는 걸로 하면 서로 손해가 없을 것 같은데요.

@@ -10,13 +10,13 @@ situations:
     opening_line: 팀장님, 결과 나왔죠? 부모님께는 벌써 될 것 같다고 말씀드렸는데요.
     objectives:
       - label: { en: Credit their work, ko: 기여 인정하기 }
-        phrases: [실적, 성과, 열심히, 노력, 기여, 애쓰다, 고생]
+        phrases: [실적, 성과, 열심히, 노력, 기여, 애쓰다, 고생, 수고, $appreciation, 잘하다, 훌륭]
         follow_up: 제가 일을 못한 건가요?
       - label: { en: Give the result and reason, ko: 결과와 이유 전하기 }
-        phrases: [후배, 이끌다, 리더, 명단, 누락, 탈락, 승진 ... 못|어렵다|빠지다|안]
+        phrases: [후배, 이끌다, 리더, 명단, 누락, 탈락, 승진 ... 못|어렵다|빠지다|안, 관리 경험, 승진 & 이번|아쉽다|안타깝다]
         follow_up: 그럼 왜 안 된 거예요?
       - label: { en: Promise support, ko: 지원 약속하기 }
-        phrases: [다음, 내년, 맡기다, 기회, 돕다, 지원, 멘토, 밀어주다]
+        phrases: [다음, 내년, 맡기다, 기회, 돕다, 지원, 멘토, 밀어주다, 앞으로, 교육, 함께, 같이]
         follow_up: 저는 이제 어떻게 해야 하죠?
     model_answers:
       - 기대가 컸던 걸 알아서 마음이 무거운데, 안타깝게도 이번 명단에는 들지 못했어요. 올해 실적은 누구도 이견이 없었어요. 다만 후배를 이끌어 본 경험이 아직 적다는 의견이 있었어요. 다음 프로젝트의 책임을 맡길 테니 그 부분을 같이 채워 봐요.
@@ -38,13 +38,13 @@ situations:
     opening_line: 주말 내내 만들었습니다. 이대로 내일 발표해도 손색없겠지요?
     objectives:
       - label: { en: Praise what works, ko: 좋은 점 짚기 }
-        phrases: [인상, 설득력, 훌륭, 좋다, 비전, 통찰, 공들이다, 탄탄]
+        phrases: [인상, 설득력, 훌륭, 좋다, 비전, 통찰, 공들이다, 탄탄, 알차다, 잘 정리, 멋지다, 풍부, 완성도, 논리]
         follow_up: 전체적으로 어떻습니까?
       - label: { en: Raise the problems, ko: 문제 말씀드리기 }
-        phrases: [분량, 예순, 길다, 통계, 수치, 삼 년, 최신]
+        phrases: [분량, 예순, 길다, 통계, 수치, 삼 년, 최신, 슬라이드, 많다, 오래되다, 데이터, 예전, 장수]
         follow_up: 걸리는 데라도 있습니까?
       - label: { en: Offer to help, ko: 도울 방법 제안하기 }
-        phrases: [부록, 요약, 정리, 추리다, 반영, 다듬다, 오늘, 고치다]
+        phrases: [부록, 요약, 정리, 추리다, 반영, 다듬다, 오늘, 고치다, 업데이트, 수정, 줄이다, 돕다, 찾아보다, 압축]
         follow_up: 내일인데 어떻게 합니까?
     model_answers:
       - 사업의 비전을 보여 주는 도입부가 특히 인상적입니다. 다만 주어진 시간에 비해 분량이 다소 많은 감이 있고, 시장 통계는 그사이 새 자료가 나온 것으로 압니다. 허락하시면 제가 오늘 중으로 수치를 반영하고 세부 내용은 부록으로 옮겨 보겠습니다.
@@ -66,13 +66,13 @@ situations:
     opening_line: 내년 물량 때문에 오셨지요? 종이는 미리 넉넉히 잡아 두려고 합니다.
     objectives:
       - label: { en: Thank them, ko: 노고에 감사하기 }
-        phrases: [$appreciation, 노고, 십이 년]
+        phrases: [$appreciation, 노고, 십이 년, 오랫동안, 그동안, 함께]
         follow_up: 저희가 뭘 잘못했습니까?
       - label: { en: Deliver the decision, ko: 결정과 배경 전하기 }
-        phrases: [카탈로그, 디지털, 온라인, 종료, 계약, 중단]
+        phrases: [카탈로그, 디지털, 온라인, 종료, 계약, 중단, 거래, 끝내다, 마무리, 없애다, 방침]
         follow_up: 무슨 말씀이십니까?
       - label: { en: Soften the impact, ko: 충격 줄일 방안 제시하기 }
-        phrases: [소개, 추천, 유예, 명함, 상반기, 남은, 정산, 포장]
+        phrases: [소개, 추천, 유예, 명함, 상반기, 남은, 정산, 포장, 기간, 마지막, 다른 일|업체, 연결, 보상]
         follow_up: 저희는 당장 어떡합니까?
     model_answers:
       - 그 일로 어려운 말씀을 드리러 왔습니다. 안타깝게도 카탈로그를 온라인으로 전환하게 되어 내년에는 계약을 이어 가지 못하게 되었습니다. 십이 년간 한결같이 도와주셔서 감사할 따름입니다. 상반기 물량은 유지하고, 다른 거래처도 힘닿는 대로 소개하겠습니다.
@@ -95,13 +95,13 @@ situations:
     opening_line: 오늘 회의 좋았죠? 그런데 다들 의견이 너무 없어서 저만 말한 것 같아요.
     objectives:
       - label: { en: Credit their strengths, ko: 강점 인정하기 }
-        phrases: [아이디어, 열정, 적극, 빠르다, 능력, 날카롭다, 덕분]
+        phrases: [아이디어, 열정, 적극, 빠르다, 능력, 날카롭다, 덕분, 유능, 좋은 의견, 똑똑, 에너지, 실력]
         follow_up: 제 의견이 별로였나요?
       - label: { en: Name the behaviour and its effect, ko: 행동과 영향 짚기 }
-        phrases: [끊다, 끝나다, 중간, 끼어들다, 위축, 말할 틈|기회]
+        phrases: [끊다, 끝나다, 중간, 끼어들다, 위축, 말할 틈|기회, 자르다, 가로막다, 말 못, 발언, 조용]
         follow_up: 제가 뭘 어떻게 했는데요?
       - label: { en: Suggest a technique, ko: 방법 제안하기 }
-        phrases: [메모, 기다리다, 끝까지, 질문, 마지막, 먼저 듣다|묻다, 적다]
+        phrases: [메모, 기다리다, 끝까지, 질문, 마지막, 먼저 듣다|묻다, 적다, 경청, 들어 보다, 차례, 순서, 물어보다]
         follow_up: 그럼 어떻게 하면 좋을까요?
     model_answers:
       - 아이디어는 오늘도 단연 좋았어요. 다만 생각이 워낙 빠르다 보니 남의 말이 끝나기 전에 들어가는 면이 있어요. 그래서 다들 의견이 없다기보다 꺼낼 틈을 못 찾는 것 같아요. 떠오른 건 메모해 뒀다가 한 박자 뒤에 말해 보면 어떨까요?
@@ -124,13 +124,13 @@ situations:
     opening_line: 드디어 끝냈다! 내 인생작이야. 너한테 제일 먼저 보여 주는 거다.
     objectives:
       - label: { en: Credit the effort, ko: 노력 인정하기 }
-        phrases: [고생, 공들이다, 예쁘다, 멋지다, 노력, 색감, 완성도, 좋다]
+        phrases: [고생, 공들이다, 예쁘다, 멋지다, 노력, 색감, 완성도, 좋다, 열심히, 잘 만들다, 멋있다, 수고]
         follow_up: 어때, 괜찮지?
       - label: { en: Raise the resemblance, ko: 닮은 점 알리기 }
-        phrases: [경쟁사, 비슷하다, 닮다, 겹치다, 유사]
+        phrases: [경쟁사, 비슷하다, 닮다, 겹치다, 유사, 똑같다, 다른 회사, 표절, 오해]
         follow_up: 왜, 뭐가 걸려?
       - label: { en: Offer to help, ko: 수습 돕기 }
-        phrases: [같이, 돕다, 수정, 바꾸다, 시안, 손보다]
+        phrases: [같이, 돕다, 수정, 바꾸다, 시안, 손보다, 고치다, 함께, 밤새, 변경]
         follow_up: 내일이 보고인데 어떡해?
     model_answers:
       - 고생한 게 한눈에 보인다. 색감도 정말 좋아. 그래서 말 꺼내기가 조심스러운데, 가운데 모양이 경쟁사 새 로고랑 좀 닮아 보여. 우연인 건 내가 알지만 보고 자리에서 나오면 네가 억울하잖아. 오늘 나도 남을 테니까 그 부분만 같이 손보자.
@@ -153,13 +153,13 @@ situations:
     opening_line: 본부장님, 최종 점검까지 마쳤습니다. 출시일만 정해 주시면 됩니다.
     objectives:
       - label: { en: Deliver the decision, ko: 결정과 이유 전하기 }
-        phrases: [중단, 예산, 취소, 보류, 접다]
+        phrases: [중단, 예산, 취소, 보류, 접다, 멈추다, 종료, 삭감, 무산]
         follow_up: 출시에 문제가 생겼습니까?
       - label: { en: Credit the team, ko: 성과 인정하기 }
-        phrases: [$appreciation, 여덟 달, 헌신, 노고, 성과, 완성도]
+        phrases: [$appreciation, 여덟 달, 헌신, 노고, 성과, 완성도, 고생, 노력, 훌륭, 자랑, 수고]
         follow_up: 저희 결과물이 부족했습니까?
       - label: { en: Say what happens next, ko: 이후의 일 설명하기 }
-        phrases: [배치, 활용, 평가, 불이익, 옮기다, 기술, 고용, 희망]
+        phrases: [배치, 활용, 평가, 불이익, 옮기다, 기술, 고용, 희망, 다른 프로젝트|팀|부서, 합류, 보관, 재개, 앞으로]
         follow_up: 팀원들은 어떻게 됩니까?
     model_answers:
       - 여기까지 온 시점에 이런 말을 전하게 되어 마음이 무겁습니다. 전사적인 예산 삭감으로 프로젝트를 중단하게 되었습니다. 여덟 달의 헌신이 부족해서가 결코 아닙니다. 개발한 기술은 차기 제품에 활용하고, 팀원들은 희망 부서에 우선 배치하겠습니다.

@@ -10,13 +10,13 @@ situations:
     opening_line: 우리는 밖에서 고개 숙여 계약을 따 오는데, 개발팀은 일할 생각이 없는 겁니까?
     objectives:
       - label: { en: Recognise the sales side, ko: 영업팀의 처지 인정하기 }
-        phrases: [$empathy]
+        phrases: [$empathy, 고객, 노력]
         follow_up: 제가 화내는 게 지나칩니까?
       - label: { en: Clarify what was meant, ko: 본뜻 설명하기 }
-        phrases: [이달, 이번 달, 일정, 전부, 기한, 한꺼번에]
+        phrases: [이달, 이번 달, 일정, 전부, 기한, 한꺼번에, 시간, 일부, 당장, 모두]
         follow_up: 불가능하다는 게 거절 아닙니까?
       - label: { en: Propose a joint way forward, ko: 방안 제안하기 }
-        phrases: [단계, 핵심, 우선순위, 나누다, 함께, 같이, 동석]
+        phrases: [단계, 핵심, 우선순위, 나누다, 함께, 같이, 동석, 회의, 조율, 먼저, 일정표, 협의]
         follow_up: 그럼 고객에게는 뭐라고 합니까?
     model_answers:
       - 고객 앞에 서시는 입장에서는 화가 나실 만합니다. 다만 확인해 보니 안 하겠다는 뜻이 아니라 이달 안에 전부는 어렵다는 말이었습니다. 결국 양쪽 다 고객과의 약속을 지키고 싶은 것입니다. 핵심 기능부터 단계적으로 내놓는 일정을 함께 짜 보시면 어떻겠습니까?
@@ -41,10 +41,10 @@ situations:
         phrases: [$empathy]
         follow_up: 내가 꼰대라는 거예요?
       - label: { en: Explain the newcomer's view, ko: 신입의 생각 설명하기 }
-        phrases: [성실, 제시간, 모르다, 효율, 시간 안, 기준, 책임]
+        phrases: [성실, 제시간, 모르다, 효율, 시간 안, 기준, 책임, 몰랐, 일 끝내다, 세대, 무시]
         follow_up: 그 친구는 무슨 생각이래요?
       - label: { en: Propose common ground, ko: 접점 제안하기 }
-        phrases: [공유, 미리, 나누다, 점검, 요청, 다섯 시, 규칙]
+        phrases: [공유, 미리, 나누다, 점검, 요청, 다섯 시, 규칙, 말씀해, 이야기, 대화, 알려, 부탁]
         follow_up: 그럼 바쁠 때는 어떡해요?
     model_answers:
       - 늘 끝까지 남아 팀을 챙기신 차장님 입장에서는 서운하실 만해요. 그런데 그 친구는 선배를 무시하는 게 아니라 제시간에 끝내는 걸 성실함으로 배웠더라고요. 두 분 다 책임감이 강한 건 같아요. 오후에 남은 일을 미리 공유하고 나누면 어떨까요?
@@ -69,10 +69,10 @@ situations:
         phrases: [$empathy, $apology]
         follow_up: 저희가 얼마나 놀랐는지 아십니까?
       - label: { en: Explain the misreading, ko: 오해의 까닭 설명하기 }
-        phrases: [검토, 긍정, 승낙, 문화, 직역, 번역, 표현]
+        phrases: [검토, 긍정, 승낙, 문화, 직역, 번역, 표현, 동의, 수락, 거절, 문자 그대로, 받아들이다]
         follow_up: 본사는 왜 그렇게 받아들였습니까?
       - label: { en: Propose a remedy, ko: 수습책 제안하기 }
-        phrases: [정정, 철회, 취소, 서면, 문서, 다시 논의, 바로잡다, 회의]
+        phrases: [정정, 철회, 취소, 서면, 문서, 다시 논의, 바로잡다, 회의, 공지, 수정, 설명, 사과, 명확]
         follow_up: 이미 나간 공지는 어떻게 합니까?
     model_answers:
       - 이사님 입장에서는 충분히 당혹스러우셨을 것입니다. 압박하려는 의도는 전혀 없었고, 본사가 검토라는 말을 글자 그대로 긍정적인 신호로 받아들인 것입니다. 예의를 갖추신 표현이 다르게 전달된 셈입니다. 공지는 오늘 철회하고, 앞으로 결론은 서면으로 확인하겠습니다.
@@ -95,13 +95,13 @@ situations:
     opening_line: 이십 년 요리한 사람한테 막내들 앞에서 간을 보라니요. 저 사람하고는 일 못 합니다.
     objectives:
       - label: { en: Recognise the hurt pride, ko: 자존심 헤아리기 }
-        phrases: [$empathy, 자존심]
+        phrases: [$empathy, 자존심, 경력]
         follow_up: 제가 참아야 합니까?
       - label: { en: Explain the manager's intent, ko: 매니저의 의도 설명하기 }
-        phrases: [손님, 항의, 급하다, 전하다, 전달]
+        phrases: [손님, 항의, 급하다, 전하다, 전달, 불만, 컴플레인, 알리다, 바쁘다]
         follow_up: 그게 무시가 아니면 뭡니까?
       - label: { en: Propose a new practice, ko: 앞으로의 방식 제안하기 }
-        phrases: [따로, 앞으로, 저를 통해, 마감 후, 메모, 셋이, 영업 끝나다]
+        phrases: [따로, 앞으로, 저를 통해, 마감 후, 메모, 셋이, 영업 끝나다, 사과, 조용히, 규칙, 다음부터, 대화]
         follow_up: 또 이러면 어떡합니까?
     model_answers:
       - 후배들 앞이었으니 자존심이 상하신 게 당연해요. 다만 매니저는 실력을 의심한 게 아니라 손님 항의에 마음이 급해서 말이 짧아진 거래요. 두 분 다 가게 평판을 지키려던 거잖아요. 앞으로 음식에 대한 이야기는 저를 통해 따로 전하게 할게요.
@@ -127,10 +127,10 @@ situations:
         phrases: [$empathy]
         follow_up: 너 같으면 화 안 나?
       - label: { en: Supply the missing context, ko: 빠진 맥락 알려 주기 }
-        phrases: [보고서, 시간, 줄다, 표지, 적히다]
+        phrases: [보고서, 시간, 줄다, 표지, 적히다, 이름, 짧아지다, 생략, 빠뜨리다]
         follow_up: 내가 모르는 게 있어?
       - label: { en: Propose a next step, ko: 풀 방법 제안하기 }
-        phrases: [직접, 먼저, 만나다, 커피, 이야기, 다음 보고|발표, 자리]
+        phrases: [직접, 먼저, 만나다, 커피, 이야기, 다음 보고|발표, 자리, 물어보다, 대화, 말해, 확인]
         follow_up: 그럼 가만히 있으라고?
     model_answers:
       - 몇 주를 매달린 건데 억울한 게 당연하지. 근데 가로채려던 건 아닌 것 같아. 보고서 첫 장에 네 이름이 제안자로 적혀 있고, 발표가 갑자기 오 분으로 줄어서 앞부분을 통째로 건너뛴 거래. 메일 보내기 전에 선배랑 직접 얘기해 봐. 내가 자리 만들게.
@@ -156,10 +156,10 @@ situations:
         phrases: [$empathy]
         follow_up: 이런 말까지 들어야 해요?
       - label: { en: Reframe the request, ko: 요구의 본뜻 풀기 }
-        phrases: [노인, 어르신, 글씨, 읽다, 가독성, 연세]
+        phrases: [노인, 어르신, 글씨, 읽다, 가독성, 연세, 고객, 글자, 잘 보이다, 나이]
         follow_up: 그럼 대체 뭘 원하는 건데요?
       - label: { en: Propose a compromise, ko: 절충안 내기 }
-        phrases: [유지, 살리다, 키우다, 대비, 두 가지, 크기, 그대로]
+        phrases: [유지, 살리다, 키우다, 대비, 두 가지, 크기, 그대로, 크게, 수정, 조정, 폰트, 굵게]
         follow_up: 제 디자인을 다 버리라고요?
     model_answers:
       - 공들인 시안에 그런 비유를 들으셨으니 불쾌하실 만해요. 그런데 촌스럽게 만들라는 뜻이 아니라 어르신들이 멀리서도 읽을 수 있어야 한다는 얘기였어요. 디자인 용어를 몰라서 나온 표현이에요. 지금의 구도는 살리되 글자 크기와 대비만 높여 보면 어떨까요?

@@ -10,13 +10,13 @@ situations:
     opening_line: 십 퍼센트가 안 되면 저희도 다른 업체를 알아볼 수밖에 없습니다.
     objectives:
       - label: { en: State and justify your limit, ko: 한계와 근거 밝히기 }
-        phrases: [원자재, 원가, 4 퍼센트|프로, 재료값, 한계]
+        phrases: [원자재, 원가, 4 퍼센트|프로, 재료값, 한계, 사 퍼센트, 비용, 적자, 인건비, 최대]
         follow_up: 어디까지 가능하십니까?
       - label: { en: Ask for volume or term, ko: 물량이나 기간 요구하기 }
-        phrases: [물량, 발주, 주문량, 계약 기간, 장기, $number 년]
+        phrases: [물량, 발주, 주문량, 계약 기간, 장기, $number 년, 수량, 주문, 연장, 보장]
         follow_up: 그 대가로 무엇을 원하십니까?
       - label: { en: Negotiate payment terms, ko: 지급 조건 조율하기 }
-        phrases: [대금, 결제, 지급, 정산]
+        phrases: [대금, 결제, 지급, 정산, 현금, 선금, 입금, 어음]
         follow_up: 그 밖의 조건도 있습니까?
     model_answers:
       - 오래 거래해 온 만큼 최대한 맞춰 드리고 싶지만 원자재값이 올라 십 퍼센트는 적자입니다. 연간 물량을 이십 퍼센트 늘려 주신다면 사 퍼센트까지 조정할 의향이 있습니다. 단, 대금 지급을 삼십 일 이내로 앞당겨 주신다는 전제입니다.
@@ -38,13 +38,13 @@ situations:
     opening_line: 예약 기능 하나만 더 넣어 주세요. 간단한 거니까 오픈 날짜는 그대로죠?
     objectives:
       - label: { en: Point to the agreed scope, ko: 계약 범위 짚기 }
-        phrases: [계약, 범위, 견적, 당초, 처음]
+        phrases: [계약, 범위, 견적, 당초, 처음, 합의, 원래, 포함, 약속, 기존]
         follow_up: 그 정도는 포함된 거 아니에요?
       - label: { en: Trade against cost or time, ko: 비용이나 일정과 맞바꾸기 }
-        phrases: [비용, 일정, 미루다, 추가, 연장, 오픈, 빼다]
+        phrases: [비용, 일정, 미루다, 추가, 연장, 오픈, 빼다, $number 주, 금액, 기간, 날짜, 늦추다, 요금]
         follow_up: 그럼 뭐가 달라지는데요?
       - label: { en: Offer a concession, ko: 양보 제시하기 }
-        phrases: [무료, 무상, 할인, 서비스, 받지 않다, 안 받다, 유지 보수]
+        phrases: [무료, 무상, 할인, 서비스, 받지 않다, 안 받다, 유지 보수, 그냥, 간단, 깎다, 수정, 저렴]
         follow_up: 조금도 못 봐주세요?
     model_answers:
       - 필요하신 기능인 건 알겠는데 당초 계약 범위 밖이고 보기보다 손이 많이 가요. 오픈은 예정대로 하되 예약 기능은 이 주 뒤에 추가 비용으로 붙이면 어떨까요? 그렇게 해 주시면 석 달 치 유지 보수는 무상으로 해 드릴게요.
@@ -66,13 +66,13 @@ situations:
     opening_line: 김 선임 두 달만 보내 줘요. 본부장님도 우리 프로젝트가 우선이라고 하셨어요.
     objectives:
       - label: { en: State your own constraint, ko: 팀의 사정 밝히기 }
-        phrases: [출시, 다음 달, 마감, 우리 팀, 저희 팀]
+        phrases: [출시, 다음 달, 마감, 우리 팀, 저희 팀, 일정, 바쁘다, 핵심, 중요]
         follow_up: 그쪽은 여유가 좀 있지 않아요?
       - label: { en: Offer limited support, ko: 지원 범위 제시하기 }
-        phrases: [$duration, 오전, 오후, 절반, 파견, 주 $number]
+        phrases: [$duration, 오전, 오후, 절반, 파견, 주 $number, 일부, 파트타임, 며칠, 이후, 자문]
         follow_up: 어디까지 도와줄 수 있어요?
       - label: { en: Ask for something back, ko: 대가 요구하기 }
-        phrases: [테스트, 인력, 디자이너, 예산, 평가, 한 명, 검수]
+        phrases: [테스트, 인력, 디자이너, 예산, 평가, 한 명, 검수, 지원, 인원, 보내 주다, 도움, 대체]
         follow_up: 우리가 뭘 해 주면 돼요?
     model_answers:
       - 급하신 건 알지만 저희도 다음 달이 출시라 통째로 보내기는 어려워요. 출시 전에는 주 이틀만 지원하되 그 뒤 한 달은 전담으로 붙이면 어떨까요? 그 대신 그쪽 테스트 인력 한 명을 이번 달에 보내 주셨으면 해요.
@@ -95,13 +95,13 @@ situations:
     opening_line: 주변 시세가 많이 올랐습니다. 월 오십만 원은 더 받아야겠습니다.
     objectives:
       - label: { en: Cite your record, ko: 쌓은 신뢰 내세우기 }
-        phrases: [오 년, 밀리다, 연체, 그동안, 성실, 어기다]
+        phrases: [오 년, 밀리다, 연체, 그동안, 성실, 어기다, 5년, 신뢰, 꼬박꼬박, 한 번도, 제때]
         follow_up: 시세대로 받겠다는 게 무리입니까?
       - label: { en: Make a counter-offer, ko: 인상안 역제안하기 }
-        phrases: [$number 원, 만 원, 단계, 인상, 절반, 퍼센트]
+        phrases: [$number 원, 만 원, 단계, 인상, 절반, 퍼센트, 월세, 내년, 동결, 나누다]
         follow_up: 얼마면 되겠습니까?
       - label: { en: Offer something in return, ko: 대가 내놓기 }
-        phrases: [장기, 계약 기간, 수리, 보증금, 공사, 화장실, 연장, $number 년 계약]
+        phrases: [장기, 계약 기간, 수리, 보증금, 공사, 화장실, 연장, $number 년 계약, 계약, 인테리어, 시설, 고치다]
         follow_up: 제게는 무슨 이득이 있습니까?
     model_answers:
       - 시세는 저도 압니다만 오 년 동안 월세를 하루도 밀린 적이 없다는 점을 헤아려 주십시오. 올해 이십만 원, 내년에 십만 원을 단계적으로 올리는 선에서 맞춰 주신다면 삼 년 계약을 하겠습니다. 공실 걱정을 더시는 셈입니다.
@@ -124,13 +124,13 @@ situations:
     opening_line: 오 년 독점이 보장되지 않으면 저희도 마케팅에 투자할 수 없습니다.
     objectives:
       - label: { en: Narrow the region or term, ko: 지역이나 기간 좁히기 }
-        phrases: [$country, $number 년, 지역, 기간, 개국]
+        phrases: [$country, $number 년, 지역, 기간, 개국, 국가, 나라, 한정, 시장]
         follow_up: 어느 범위까지 주실 수 있습니까?
       - label: { en: Set a sales condition, ko: 판매 조건 걸기 }
-        phrases: [최소, 판매량, 목표, 실적, 물량, 매출]
+        phrases: [최소, 판매량, 목표, 실적, 물량, 매출, 달성, 수량, 기준, 이상]
         follow_up: 어떤 조건이 붙습니까?
       - label: { en: Offer an incentive, ko: 혜택 제시하기 }
-        phrases: [연장, 우선, 공급가, 마케팅, 광고, 분담, 할인, 지원]
+        phrases: [연장, 우선, 공급가, 마케팅, 광고, 분담, 할인, 지원, 혜택, 독점 유지, 마진, 샘플, 교육]
         follow_up: 저희 투자는 어떻게 보호됩니까?
     model_answers:
       - 투자에 보장이 필요하다는 점은 이해합니다. 우선 베트남과 태국에 한해 이 년간 독점권을 드리되 연간 최소 십만 개 판매를 조건으로 하고 싶습니다. 이를 달성하시면 계약은 자동으로 연장하고 다른 나라의 우선 협상권도 드리겠습니다.
@@ -153,13 +153,13 @@ situations:
     opening_line: 물량이 두 배입니다. 네 번의 토요일 모두 전원이 나와 줘야겠습니다.
     objectives:
       - label: { en: Say how far staff will go, ko: 협조 범위 밝히기 }
-        phrases: [격주, 교대, 두 번, 세 번, 토요일, 절반]
+        phrases: [격주, 교대, 두 번, 세 번, 토요일, 절반, 주말, 번갈아, 일부, 반나절]
         follow_up: 어디까지 협조할 수 있습니까?
       - label: { en: Ask for pay or leave, ko: 수당이나 휴가 요구하기 }
-        phrases: [수당, 휴가, 휴무, 보상, 상여]
+        phrases: [수당, 휴가, 휴무, 보상, 상여, 임금, 추가 급여, 보너스, 연차]
         follow_up: 무엇을 원합니까?
       - label: { en: Secure exemptions, ko: 예외 조건 협상하기 }
-        phrases: [예외, 제외, 육아, 아이, 건강, 사정, 자원, 빼다]
+        phrases: [예외, 제외, 육아, 아이, 건강, 사정, 자원, 빼다, 임산부, 가족, 면제, 선택, 개인]
         follow_up: 그 밖에 또 있습니까?
     model_answers:
       - 회사가 어려울 때 힘을 보태자는 데에는 직원들도 뜻이 같습니다. 다만 두 조로 나눠 격주로 나오는 선이 한계입니다. 성수기 뒤에 유급 휴가 이틀을 보장하고 육아 중인 직원은 제외해 주신다면 제가 책임지고 동의를 받아 오겠습니다.
