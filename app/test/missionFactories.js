@@ -85,6 +85,7 @@ export function buildEvidence(overrides) {
         partnerInfo: ['Park Lodge is $130.'],
       },
       isLoopCompleted: false,
+      targetDay: null,
     },
     ...overrides,
   };

@@ -101,10 +101,14 @@ async def store_outcome(
     result = MissionResult(
         session.id, session.content.skill, outcome.score >= PASS_SCORE, statement
     )
-    is_loop_completed = await record_mission(database, caller, participant.attempt_id, result)
+    day = await record_mission(database, caller, participant.attempt_id, result)
     evidence.status = "evaluated"
     evidence.text = transcript.text
-    evidence.outcome = replace(outcome, is_loop_completed=is_loop_completed)
+    evidence.outcome = replace(
+        outcome,
+        is_loop_completed=day is not None,
+        target_day=day if day and day.is_at_target else None,
+    )
     if all(each.evidence and each.evidence.outcome for each in session.participants):
         session.state = "evaluated"
     if not evidence.keep_audio:

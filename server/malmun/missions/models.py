@@ -11,6 +11,7 @@ from malmun.core.vocabulary import Level, LocalizedText
 from malmun.curriculum.models import Skill
 from malmun.missions.content import MissionContent
 from malmun.missions.vocabulary import EndReason, EvidenceStatus, SessionState
+from malmun.progress.schemas import DayProgress
 
 # Literals and not bound parameters, so that prepared statements can use the partial indexes.
 IS_IN_CALL = text("end_reason IS NULL")
@@ -59,6 +60,8 @@ class EvidenceOutcome:
     verdict: Verdict
     corrections: tuple[Correction, ...]
     is_loop_completed: bool
+    # The day whose target the completed loop reached.
+    target_day: DayProgress | None = None
 
 
 class Evidence(Base):

@@ -189,4 +189,5 @@ def build_result(
             partner_info=content.list_facts(partner_key),
         ),
         is_loop_completed=outcome.is_loop_completed,
+        target_day=outcome.target_day,
     )

@@ -10,6 +10,7 @@ from malmun.ai.solution import Verdict
 from malmun.core.schemas import TRIMMED, Schema
 from malmun.core.vocabulary import Goal, Level
 from malmun.missions.vocabulary import EndReason, EvidenceStatus, SessionState
+from malmun.progress.schemas import DayProgress
 
 MAX_EVIDENCE_LENGTH = 500
 
@@ -92,6 +93,7 @@ class EvidenceResult(Schema):
     corrections: list[EvidenceCorrection] = Field(description="Confirmed corrections only.")
     solution: MissionSolution
     is_loop_completed: bool
+    target_day: DayProgress | None = Field(description="The day whose target that loop reached.")
 
 
 class EvidenceResponse(Schema):

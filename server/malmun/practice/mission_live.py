@@ -10,6 +10,7 @@ from malmun.curriculum.service import record_practice
 from malmun.practice.errors import StepOutOfOrderError
 from malmun.practice.saving import auto_save_items
 from malmun.practice.service import check_step, get_attempt
+from malmun.progress.schemas import DayProgress
 from malmun.progress.service import ScoredText, add_evidence, add_to_daily_log
 
 
@@ -31,18 +32,18 @@ async def get_queued_skill_tag(database: AsyncSession, caller: Caller, attempt_i
 
 async def record_mission(
     database: AsyncSession, caller: Caller, attempt_id: UUID | None, result: MissionResult
-) -> bool:
-    """Returns whether it completed the loop `attempt_id`. The caller's account must be locked."""
+) -> DayProgress | None:
+    """Returns the day if it completed the loop `attempt_id`. The account must be locked."""
     if result.is_passed:
         await add_evidence(database, caller, result.skill_tag, result.statement)
     attempt = await get_attempt(database, caller, attempt_id) if attempt_id else None
     if attempt is None or attempt.step != "live":
-        return False
+        return None
     await record_practice(database, caller, attempt.situation_id)
-    await add_to_daily_log(database, caller, caller.now, loops_completed=1)
+    day = await add_to_daily_log(database, caller, caller.now, loops_completed=1)
     await auto_save_items(database, caller, attempt)
     attempt.mission_session_id = result.session_id
     attempt.live_success = result.is_passed
     attempt.step = "done"
     attempt.updated_at = caller.now
-    return True
+    return day

@@ -33,6 +33,11 @@ class DayProgress(Schema):
     daily_target: int
     is_target_met: bool
 
+    @property
+    def is_at_target(self) -> bool:
+        """True from the loop that reaches the target until the next loop."""
+        return self.loops_completed == self.daily_target
+
 
 class DayActivity(DayProgress):
     successful_reuses: int = Field(description="Passed transfers, including retries.")

@@ -140,7 +140,7 @@ async def record_transfer(
         loops_completed=int(transfer.completes_loop),
         successful_reuses=int(transfer.is_success),
     )
-    is_target_just_met = transfer.completes_loop and day.loops_completed == day.daily_target
+    is_target_just_met = transfer.completes_loop and day.is_at_target
     return ProgressChange(get_counts(can_do), is_just_achieved, day, is_target_just_met)
 
 

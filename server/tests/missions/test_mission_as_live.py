@@ -88,3 +88,14 @@ async def test_a_passed_statement_is_listed_as_evidence_of_the_skill(attempt, fi
 
     assert (item["source"], item["title"]) == ("mission", "Title of ask-mission")
     assert (item["text"], item["score"]) == (evidence["text"], 85)
+
+
+@pytest.mark.parametrize(("daily_target", "is_reached"), [(1, True), (2, False)])
+async def test_the_result_has_the_day_whose_target_the_loop_reached(
+    attempt, first, daily_target, is_reached
+):
+    await first.learner.update_profile(dailyTarget=daily_target)
+
+    result = get_body(await first.send_typed_evidence())["evidence"]["result"]
+
+    assert (result["targetDay"] is not None) is is_reached

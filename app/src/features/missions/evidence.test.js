@@ -1,9 +1,11 @@
+import dayjs from 'dayjs';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { buildUser } from '../../../test/factories';
+import { buildDay, buildUser } from '../../../test/factories';
 import { SESSION_ID, buildEndedSession, buildEvidence } from '../../../test/missionFactories';
 import { flushUpdates, mockApi, renderApp, restartApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/userActions';
+import { i18n } from '../../shared/i18n';
 
 const SESSION_PATH = `/missions/sessions/${SESSION_ID}`;
 const TYPED_PATH = `${SESSION_PATH}/evidence/typed`;
@@ -87,3 +89,21 @@ test('after a failed evaluation, the statement is ready to send again', async ()
   expect(screen.getByText('We couldn’t check your answer')).toBeVisible();
   expect(getAnswerField()).toHaveDisplayValue(STATEMENT);
 });
+
+test.each([
+  [0, true],
+  [1, false],
+])(
+  'a target that the mission reached %i days ago is celebrated: %s',
+  async (daysAgo, isCelebrated) => {
+    const date = dayjs().subtract(daysAgo, 'day').format('YYYY-MM-DD');
+    const targetDay = buildDay({ date, loopsCompleted: 3, isTargetMet: true });
+    const result = { ...buildEvidence().result, isLoopCompleted: true, targetDay };
+
+    await renderSession(buildEvidence({ result }));
+
+    expect(screen.queryByText(i18n.t('practice:celebration.dailyTarget')) !== null).toBe(
+      isCelebrated,
+    );
+  },
+);

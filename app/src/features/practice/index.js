@@ -1,5 +1,6 @@
 export { practiceArrivalsSlice } from './arrivalsSlice';
 export { AnswerDeliveries } from './components/AnswerDeliveries';
+export { Celebration } from './components/Celebration';
 export { Correction } from './components/Correction';
 export { CountRing } from './components/CountRing';
 export { FeedbackCard } from './components/FeedbackCard';

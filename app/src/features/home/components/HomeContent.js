@@ -34,13 +34,14 @@ export function HomeContent({ home }) {
       )}
       <DueReviewRow serverCount={home.dueReviewCount} />
       <EntryTiles />
+      {canDos.length > 0 && <CanDoBadges canDos={canDos} />}
       <PracticeList title={t('unfinished')} tone="warning" entries={listUnfinishedEntries(home)} />
       <PracticeList
         title={t('alternatives')}
         entries={newLoop ? [newLoop, ...alternatives] : alternatives}
       />
       <BrowseRow />
-      {canDos.length > 0 ? <CanDoBadges canDos={canDos} /> : <LoopGuide />}
+      {canDos.length === 0 && <LoopGuide />}
     </>
   );
 }

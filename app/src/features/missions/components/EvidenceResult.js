@@ -1,19 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  Button,
-  Card,
-  IconCircle,
-  Notice,
-  Pill,
-  Screen,
-  Section,
-  Text,
-} from '../../../shared/components';
+import { Button, Card, IconCircle, Pill, Screen, Section, Text } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
 import { Correction, ResultHeader } from '../../practice';
 import { FactList } from './MissionBrief';
+import { LoopCompletedNotice } from './LoopCompletedNotice';
 
 function SolutionCard({ solution }) {
   const { t } = useTranslation('missions');
@@ -46,7 +38,7 @@ export function EvidenceResult({ header, session: { evidence }, isLoop, onExit }
         title={t(isPassed ? 'result.passed' : 'result.failed')}
         message={evalNote}
       />
-      {isLoopCompleted && <Notice tone="primary" message={t('result.loopCompleted')} />}
+      {isLoopCompleted && <LoopCompletedNotice targetDay={evidence.result.targetDay} />}
       <SolutionCard solution={solution} />
       <Section title={t('result.statement')}>
         <Card>
