@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { addDays, listDays } from '../../../shared/calendar';
 import {
@@ -9,6 +10,7 @@ import {
   Screen,
   Skeleton,
   SkeletonGroup,
+  useIsShortScreen,
 } from '../../../shared/components';
 import { RefreshError, useTabData } from '../../../shared/offline';
 import { useGetProgressQuery } from '../api';
@@ -16,6 +18,18 @@ import { ActivityCard } from '../components/ActivityCard';
 import { CanDoList } from '../components/CanDoList';
 import { MistakeList } from '../components/MistakeList';
 import { createRateStatistic, StatisticsRow } from '../components/StatisticsRow';
+
+function LevelPill({ level }) {
+  const { t } = useTranslation('progress');
+  const label = t('level', { level });
+  // On a small phone the full label would wrap the title.
+  const isShortScreen = useIsShortScreen();
+  return (
+    <View accessible role="img" aria-label={label}>
+      <Pill label={isShortScreen ? level : label} />
+    </View>
+  );
+}
 
 function ProgressContent({ progress, elapsedDays }) {
   const { t } = useTranslation('progress');
@@ -59,11 +73,7 @@ export function ProgressScreen() {
       <Header
         overline={t('tab')}
         title={t('title')}
-        trailing={
-          progress && (
-            <Pill label={t('level', { level: progress.level })} style={{ alignSelf: 'center' }} />
-          )
-        }
+        trailing={progress && <LevelPill level={progress.level} />}
       />
       <RefreshError query={query} />
       {progress && <ProgressContent progress={progress} elapsedDays={elapsedDays} />}
