@@ -1,8 +1,8 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
 import { useElapsedDays } from '../calendar';
 import { useLastData } from './lastData';
+import { useRefresh } from './useRefresh';
 
 /**
  * Keeps the data of a tab current: refetches when the tab is shown and at local midnight, and falls
@@ -14,23 +14,11 @@ import { useLastData } from './lastData';
 export function useTabData(name, { data: receivedData, error, isFetching, refetch }) {
   const data = useLastData(name, receivedData);
   const elapsedDays = useElapsedDays(data?.dayEndsAt);
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  useFocusEffect(
-    useCallback(() => {
-      refetch();
-    }, [refetch]),
-  );
+  const { isRefreshing, refreshData } = useRefresh(refetch);
 
   useEffect(() => {
     if (elapsedDays > 0) refetch();
   }, [elapsedDays, refetch]);
-
-  async function refreshData() {
-    setIsRefreshing(true);
-    await refetch();
-    setIsRefreshing(false);
-  }
 
   return { data, elapsedDays, error, isFetching, refetch, isRefreshing, refreshData };
 }

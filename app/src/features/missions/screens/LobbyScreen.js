@@ -1,5 +1,5 @@
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { router } from 'expo-router';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -11,6 +11,7 @@ import {
   Skeleton,
   SkeletonGroup,
 } from '../../../shared/components';
+import { useRefresh } from '../../../shared/offline';
 import { useDueReviewCount } from '../../review';
 import { missionsApi } from '../api';
 import { LobbyContent } from '../components/LobbyContent';
@@ -45,23 +46,11 @@ export function LobbyScreen() {
   const { data: sessions, refetch: refetchSessions } = missionsApi.useListMissionSessionsQuery({
     limit: RECENT_SESSION_COUNT,
   });
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const refetch = useCallback(
     () => Promise.all([refetchLobby(), refetchSessions()]),
     [refetchLobby, refetchSessions],
   );
-
-  useFocusEffect(
-    useCallback(() => {
-      refetch();
-    }, [refetch]),
-  );
-
-  async function refreshLobby() {
-    setIsRefreshing(true);
-    await refetch();
-    setIsRefreshing(false);
-  }
+  const { isRefreshing, refreshData } = useRefresh(refetch);
 
   function renderContent() {
     const retryProps = { isRetrying: isFetching, onRetry: refetch };
@@ -82,7 +71,7 @@ export function LobbyScreen() {
   }
 
   return (
-    <Screen hasTabBar isRefreshing={isRefreshing} onRefresh={refreshLobby}>
+    <Screen hasTabBar isRefreshing={isRefreshing} onRefresh={refreshData}>
       <Header overline={t('tab')} title={t('lobby.title')} />
       {renderContent()}
     </Screen>
