@@ -91,7 +91,6 @@ test('acceptance 9: when the partner leaves, the session is aborted with no evid
   await expect(learner.page.getByRole('heading', { name: 'Partner left' })).toBeVisible();
   await expect(learner.getHeading('missions:evidence.question')).toBeHidden();
   expect(await learner.getLatestSession()).toMatchObject({ state: 'aborted', evidence: null });
-  await learner.pressButton('missions:backToLobby');
   await learner.page.goto('/missions');
   await expect(learner.page.getByText('1 of 1 left today')).toBeVisible();
   await expect(learner.getText('missions:lobby.evidenceDue.title')).toBeHidden();
@@ -202,6 +201,34 @@ test('either learner can restart the app and carry on with the call', async ({
   expect((await learner.getLatestSession()).state).toBe('live');
 });
 
+test('lost audio is repaired by an ICE restart', async ({ learner, partner }) => {
+  const participants = [learner, partner];
+  const getIceUsername = async (participant) =>
+    findEntry(await participant.getStats(), 'transport').iceLocalUsernameFragment;
+  await startCall(learner, partner);
+  const initialUsername = await getIceUsername(learner);
+
+  await Promise.all(participants.map((each) => each.overrideConnectionState('disconnected')));
+  await expect(learner.getText('missions:call.reconnectingTitle')).toBeVisible();
+  await expect.poll(() => getIceUsername(learner)).not.toBe(initialUsername);
+  await Promise.all(participants.map((each) => each.overrideConnectionState(null)));
+
+  await learner.waitUntilConnected();
+  await Promise.all(participants.map(expectAudioFromPartner));
+});
+
+test('a call survives a short loss of the network', async ({ context, learner, partner }) => {
+  await startCall(learner, partner);
+
+  await context.setOffline(true);
+  await expect(learner.getText('missions:call.reconnectingTitle')).toBeVisible();
+  await context.setOffline(false);
+
+  await learner.waitUntilConnected();
+  await partner.waitUntilConnected();
+  await Promise.all([learner, partner].map(expectAudioFromPartner));
+});
+
 test('a partner who does not come back within 30 s ends the call, and can be reported', async ({
   advanceClock,
   learner,
@@ -242,7 +269,7 @@ test('“Try with a learner” completes the loop with a mission', async ({
   await partner.pressButton('missions:rules.accept');
   await page.goto(`/practice/${attempt.id}`);
 
-  await learner.pressRow('practice:live.mission.title');
+  await learner.pressButton('practice:live.tryWithLearner');
   await learner.pressButton('missions:rules.accept');
   await learner.waitUntilConnected();
   await advanceClock(MISSION_DURATION_SECONDS);

@@ -93,7 +93,7 @@ test('evidence', async ({ advanceClock, callApi, capture, learner, page, partner
   await advanceClock(600);
   await expect(learner.getHeading('missions:result.passed')).toBeVisible();
   await capture('result');
-  await learner.getText('missions:result.partnerFacts').scrollIntoViewIfNeeded();
+  await learner.getText('missions:result.partnerFacts').evaluate((node) => node.scrollIntoView());
   await capture('result-details');
 });
 
@@ -103,9 +103,9 @@ test.describe('without the microphone', () => {
   test('from the Live step', async ({ capture, learner, page }) => {
     const attempt = await advanceToLive(learner, SITUATION_IDS.en, 'Can I have a coffee, please?');
     await page.goto(`/practice/${attempt.id}`);
-    await expect(learner.getText('practice:live.mission.title')).toBeVisible();
+    await expect(learner.getButton('practice:live.tryWithLearner')).toBeVisible();
     await capture('live-offer');
-    await learner.pressRow('practice:live.mission.title');
+    await learner.pressButton('practice:live.tryWithLearner');
     await learner.pressButton('missions:rules.accept');
     await expect(learner.getHeading('missions:stopped.microphoneDenied.title')).toBeVisible();
     await capture('microphone-denied');

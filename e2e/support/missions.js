@@ -48,6 +48,15 @@ async function createMissionDriver(page, learner, t) {
       const { items } = await learner.callApi('GET', '/missions/sessions');
       return learner.callApi('GET', `/missions/sessions/${items[0].id}`);
     },
+    /** Makes the peer connection report `connectionState`, or its real state again for null. */
+    overrideConnectionState: (connectionState) =>
+      page.evaluate((value) => {
+        const connection = window.peerConnections.at(-1);
+        if (value)
+          Object.defineProperty(connection, 'connectionState', { value, configurable: true });
+        else delete connection.connectionState;
+        connection.dispatchEvent(new Event('connectionstatechange'));
+      }, connectionState),
     /** Resolves to the entries of the current peer connection's statistics. */
     getStats: () =>
       page.evaluate(async () => [...(await window.peerConnections.at(-1).getStats()).values()]),

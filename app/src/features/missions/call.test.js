@@ -3,7 +3,9 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildHome, buildUser } from '../../../test/factories';
 import { createFakeCallDevice } from '../../../test/fakeCallDevice';
+import { buildReviewItem } from '../../../test/fakeReviewServer';
 import { socketServer } from '../../../test/fakeSocketServer';
+import { mockHardwareBack } from '../../../test/hardwareBack';
 import {
   SESSION_ID,
   buildEndedSession,
@@ -13,6 +15,7 @@ import {
   buildQueuedEvent,
 } from '../../../test/missionFactories';
 import { flushUpdates, mockApi, renderApp } from '../../../test/renderApp';
+import { renderReview } from '../../../test/reviewActions';
 import { pressButton } from '../../../test/userActions';
 
 const user = buildUser({ targetLang: 'en' });
@@ -45,6 +48,16 @@ async function renderLiveCall() {
 }
 
 describe('the lobby', () => {
+  test('without a connection, leads to the phrases that are due', async () => {
+    mockApi.onGet('/missions').networkError();
+    await renderReview([buildReviewItem(1), buildReviewItem(2)], '/missions');
+    expect(screen.getByText('Needs connection')).toBeVisible();
+
+    await pressButton('Review 2 phrases');
+
+    expect(screen).toHavePathname('/review');
+  });
+
   test.each([
     [{ unavailableReason: 'missions_english_only' }, /Missions are in English only/],
     [{ unavailableReason: 'mission_quota_exceeded' }, /The next one opens Mar \d/],
@@ -158,6 +171,25 @@ describe('the call', () => {
 
     expect(socketServer.receivedEvents.at(-1)).toEqual({ type: 'leave', sessionId: SESSION_ID });
     expect(screen.getByText('You left the call')).toBeVisible();
+  });
+
+  test('Android’s back button asks before leaving', async () => {
+    const pressHardwareBack = mockHardwareBack();
+    await renderLiveCall();
+
+    pressHardwareBack();
+
+    expect(screen.getByRole('button', { name: 'Leave call' })).toBeOnTheScreen();
+  });
+
+  test('a revoked session signs out and closes the microphone', async () => {
+    const callDevice = await renderLiveCall();
+
+    act(() => socketServer.closeSocket(4401));
+    await flushUpdates();
+
+    expect(screen).toHavePathname('/welcome');
+    expect(callDevice.closeMicrophone).toHaveBeenCalled();
   });
 
   test('Block ends the audio even when its request fails, and can be repeated', async () => {

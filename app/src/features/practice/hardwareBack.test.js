@@ -1,27 +1,15 @@
-import { act, screen } from 'expo-router/testing-library';
-import { BackHandler, Platform } from 'react-native';
+import { screen } from 'expo-router/testing-library';
 
 import { buildAttempt } from '../../../test/attemptFactories';
+import { mockHardwareBack } from '../../../test/hardwareBack';
 import { renderLoop } from '../../../test/practiceActions';
 import { pressButton } from '../../../test/userActions';
 
-let backListeners;
+let pressHardwareBack;
 
 beforeEach(() => {
-  backListeners = new Set();
-  jest.replaceProperty(Platform, 'OS', 'android');
-  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
-    backListeners.add(listener);
-    return { remove: () => backListeners.delete(listener) };
-  });
+  pressHardwareBack = mockHardwareBack();
 });
-
-/** Android calls the newest listener first and stops at one that returns true. */
-function pressHardwareBack() {
-  act(() => {
-    [...backListeners].reverse().some((listener) => listener());
-  });
-}
 
 test('back from Rebuild returns to Think', async () => {
   await renderLoop(buildAttempt('think'));

@@ -71,7 +71,7 @@ function Countdown({ endsAt, durationMs }) {
 }
 
 /** The two learners, with a ring on whoever speaks, and the countdown between them. */
-export function CallParticipants({ state: { session, endsAt, speaking, isMuted } }) {
+export function CallParticipants({ state: { session, endsAt, speaking, isMuted }, isConnected }) {
   const { t } = useTranslation('missions');
   const styles = useStyles();
   const { alias, mission, partner } = session;
@@ -87,7 +87,8 @@ export function CallParticipants({ state: { session, endsAt, speaking, isMuted }
       <Participant
         name={t('call.partner')}
         detail={partner && `${partner.alias} · ${partner.level}`}
-        isSpeaking={speaking.isPartner}
+        // The last received level stays in the statistics after packets stop.
+        isSpeaking={isConnected && speaking.isPartner}
       />
     </View>
   );

@@ -64,7 +64,7 @@ export function CallView({ call, state, onReport, onLeave }) {
           />
           <Pill tone="call" icon="lock-closed" label={t('call.notRecorded')} />
         </View>
-        <CallParticipants state={state} />
+        <CallParticipants state={state} isConnected={isConnected} />
         {connection.deadline && <ReconnectNotice connection={connection} />}
         {isConnected && state.partner.isReadyToFinish && (
           <Notice

@@ -75,7 +75,6 @@ export function EvidenceForm({ header, session, isSuspended }) {
     );
   }
 
-  const hasRecording = draft.mode === 'voice' && draft.recording !== null;
   const footer = (
     <>
       {isQueued ? (
@@ -85,13 +84,6 @@ export function EvidenceForm({ header, session, isSuspended }) {
         />
       ) : (
         <RequestErrorNotice error={error} />
-      )}
-      {hasRecording && (
-        <Checkbox
-          label={t('evidence.keepAudio')}
-          isChecked={draft.keepAudio}
-          onChange={(keepAudio) => changeDraft({ keepAudio })}
-        />
       )}
       <AnswerComposer
         answer={draft}
@@ -122,7 +114,7 @@ export function EvidenceForm({ header, session, isSuspended }) {
         />
       )}
       <Card>
-        <Text variant="heading" role="heading">
+        <Text variant="subheading" role="heading">
           {t(`evidence.prompts.${draft.solvedClaim ? 'yes' : 'no'}`)}
         </Text>
         <OptionPills options={session.options} tone="neutral" />
@@ -132,10 +124,16 @@ export function EvidenceForm({ header, session, isSuspended }) {
         </View>
       </Card>
       {draft.mode === 'voice' && (
-        <Notice
-          icon="lock-closed"
-          message={t(draft.keepAudio ? 'evidence.audioKept' : 'evidence.audioDeleted')}
-        />
+        <Card style={styles.keepAudio}>
+          <Checkbox
+            label={t('evidence.keepAudio')}
+            isChecked={draft.keepAudio}
+            onChange={(keepAudio) => changeDraft({ keepAudio })}
+          />
+          <Text variant="caption">
+            {t(draft.keepAudio ? 'evidence.audioKept' : 'evidence.audioDeleted')}
+          </Text>
+        </Card>
       )}
     </Screen>
   );
@@ -144,6 +142,7 @@ export function EvidenceForm({ header, session, isSuspended }) {
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   goal: { gap: spacing.xs },
   claims: { gap: spacing.sm },
+  keepAudio: { gap: 0, paddingTop: spacing.xs, paddingBottom: spacing.md },
   starter: {
     gap: 2,
     padding: spacing.md,

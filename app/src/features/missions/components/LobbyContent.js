@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -44,6 +45,9 @@ function StartCard({ lobby: { quota, unavailableReason }, restriction }) {
       {!restriction && (
         <Button icon="call" label={t('lobby.findPartner')} onPress={() => openCall({})} />
       )}
+      {unavailableReason === 'missions_english_only' && (
+        <Button label={t('lobby.openSettings')} onPress={() => router.navigate('/settings')} />
+      )}
     </FeatureCard>
   );
 }
@@ -74,12 +78,12 @@ export function LobbyContent({ lobby, sessions, onChange }) {
       ) : (
         <StartCard lobby={lobby} restriction={restriction} />
       )}
+      <RecentSessions sessions={sessions.filter((session) => session.endReason)} />
       <MissionList
         title={t('lobby.recommended')}
         missions={recommendedMissions}
         onSelect={setSelectedMission}
       />
-      <RecentSessions sessions={sessions.filter((session) => session.endReason)} />
       <MissionList
         title={t(recommendedMissions.length > 0 ? 'lobby.otherMissions' : 'lobby.allMissions')}
         missions={missions.filter((mission) => !mission.isRecommended)}

@@ -51,7 +51,11 @@ function CallAttempt({ request, onRetry }) {
     missionsApi.useGetMissionLobbyQuery(undefined, { refetchOnMountOrArgChange: true });
   const onExit = () => exitMission(request.attemptId);
 
-  if (data && fulfilledTimeStamp >= mountTime) {
+  // A cached lobby may hold an outdated quota or suspension.
+  const [isLobbyFresh, setIsLobbyFresh] = useState(false);
+  if (!isLobbyFresh && fulfilledTimeStamp >= mountTime) setIsLobbyFresh(true);
+
+  if (data && isLobbyFresh) {
     return <CallGate lobby={data} request={request} onRetry={onRetry} onExit={onExit} />;
   }
   return (

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -5,7 +6,6 @@ import { View } from 'react-native';
 import { AnswerComposer } from '../../../shared/audio';
 import { Card, FadeIn, Notice, Pill, Screen, Text } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
-import { MissionOffer } from '../components/MissionOffer';
 import { PromptCard } from '../components/PromptCard';
 import { RebuildHints } from '../components/RebuildHints';
 import { FailureState, PendingState } from '../components/SubmissionState';
@@ -70,6 +70,14 @@ export function AnswerStep({ header, loop, isSuspended }) {
     icon: 'arrow-undo-outline',
     onPress: () => loop.openView(previousView),
   };
+  const canJoinMission =
+    step === 'live' && attempt.kind === 'loop' && attempt.situation.missionCapable;
+  // The mission's screens lead back to this attempt.
+  const missionAction = canJoinMission && {
+    label: t('live.tryWithLearner'),
+    icon: 'people-outline',
+    onPress: () => router.replace({ pathname: '/mission/call', params: { attemptId: attempt.id } }),
+  };
 
   if (submission.status === 'pending') return <PendingState header={header} answer={answer} />;
   if (submission.status === 'failed') {
@@ -85,7 +93,7 @@ export function AnswerStep({ header, loop, isSuspended }) {
           language={attempt.situation.lang}
           submitLabel={t(`${step}.submit`)}
           idleHint={t(`${step}.hint`)}
-          extraAction={stuckAction || backAction}
+          extraAction={stuckAction || backAction || missionAction}
           isSuspended={isSuspended}
           onChange={loop.changeAnswer}
           onRecordingChange={setIsRecording}
@@ -97,7 +105,6 @@ export function AnswerStep({ header, loop, isSuspended }) {
         {step === 'say' && <PromptCard situation={attempt.situation} />}
         {step === 'rebuild' && <RebuildBrief attempt={attempt} isRecording={isRecording} />}
         {step === 'live' && <LiveBrief live={attempt.live} />}
-        {step === 'live' && <MissionOffer attempt={attempt} isDisabled={isRecording} />}
       </FadeIn>
     </Screen>
   );

@@ -1,0 +1,19 @@
+import { act } from 'expo-router/testing-library';
+import { BackHandler, Platform } from 'react-native';
+
+/** Makes the platform Android, and returns a function that presses its back button. */
+export function mockHardwareBack() {
+  const listeners = new Set();
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+
+  // Android calls the newest listener first and stops at one that returns true.
+  return function pressHardwareBack() {
+    act(() => {
+      [...listeners].reverse().some((listener) => listener());
+    });
+  };
+}
