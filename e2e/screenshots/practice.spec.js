@@ -88,12 +88,12 @@ test.describe('with a microphone', () => {
     await capture('waiting');
     await expect(page.getByText(t('practice:failure.unavailable.title'))).toBeVisible();
     await capture('feedback-unavailable');
-    await page.route(`${apiUrl}/**`, (route) => route.abort(), { times: 1 });
+    await page.route(`${apiUrl}/**`, (route) => route.abort());
     await loop.pressButton('practice:failure.retry');
     await expect(page.getByText(t('components:offlineTitle'))).toBeVisible();
     await capture('offline');
     await callApi('POST', '/dev/ai', { error: 'no_speech' });
-    await loop.pressButton('practice:failure.retry');
+    await page.unroute(`${apiUrl}/**`);
     await expect(page.getByText(t('practice:failure.noSpeech.title'))).toBeVisible();
     await capture('no-speech');
     await loop.pressButton('practice:say.stuck');

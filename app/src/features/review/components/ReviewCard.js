@@ -30,7 +30,6 @@ export function ReviewCard({ item, isRevealed, hasNext, onEdit }) {
   const isShortScreen = useIsShortScreen();
   const { frontMarks, backMarks } = getMarks(item);
   const iconSize = isShortScreen ? 44 : 56;
-  const sideStyle = [styles.side, !isShortScreen && styles.spaciousSide];
 
   return (
     <FadeIn style={styles.stack}>
@@ -43,7 +42,7 @@ export function ReviewCard({ item, isRevealed, hasNext, onEdit }) {
           />
           <IconButton icon="ellipsis-horizontal" label={t('edit.open')} onPress={onEdit} />
         </View>
-        <View style={sideStyle}>
+        <View style={[styles.side, !isShortScreen && styles.spaciousFront]}>
           <Text variant="overline" role="heading" align="center">
             {t(`cues.${item.kind}`, { language: t(`common:languages.${item.lang}`) })}
           </Text>
@@ -52,13 +51,14 @@ export function ReviewCard({ item, isRevealed, hasNext, onEdit }) {
             text={item.front}
             language={item.kind === 'correction' ? item.lang : undefined}
             marks={frontMarks}
+            variant={isShortScreen ? 'subheading' : 'target'}
             color="body"
             weight="regular"
             align="center"
           />
         </View>
         <Divider />
-        <View aria-live="polite" style={[sideStyle, !isShortScreen && styles.spaciousBack]}>
+        <View aria-live="polite" style={[styles.side, styles.back]}>
           {isRevealed ? (
             <FadeIn style={styles.answer}>
               <TargetText
@@ -66,7 +66,7 @@ export function ReviewCard({ item, isRevealed, hasNext, onEdit }) {
                 text={item.back}
                 language={item.lang}
                 marks={backMarks}
-                variant={isShortScreen ? 'target' : 'title'}
+                variant={isShortScreen ? 'subheading' : 'title'}
                 color="strong"
                 align="center"
               />
@@ -108,14 +108,13 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   labels: { flexDirection: 'row', justifyContent: 'space-between', marginRight: -spacing.sm },
   pill: { alignSelf: 'center' },
   side: {
-    flexGrow: 1,
     justifyContent: 'center',
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.sm,
   },
-  spaciousSide: { paddingVertical: spacing.lg },
-  // Holds a typical answer, so that revealing it does not move the cue.
-  spaciousBack: { minHeight: 220 },
+  spaciousFront: { minHeight: 168, paddingBottom: spacing.xl },
+  // Only the back grows, so that revealing the answer does not move the cue.
+  back: { flexGrow: 1 },
   answer: { alignItems: 'center', alignSelf: 'stretch', gap: spacing.sm },
 }));
