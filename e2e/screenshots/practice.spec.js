@@ -94,7 +94,9 @@ test.describe('with a microphone', () => {
     await capture('offline');
     await callApi('POST', '/dev/ai', { error: 'no_speech' });
     await page.unroute(`${apiUrl}/**`);
-    await expect(page.getByText(t('practice:failure.noSpeech.title'))).toBeVisible();
+    await expect(
+      page.getByRole('heading', { name: t('practice:failure.noSpeech.title') }),
+    ).toBeVisible();
     await capture('no-speech');
     await loop.pressButton('practice:say.stuck');
     await expect(loop.getButton('practice:think.continueUnscored')).toBeVisible();
