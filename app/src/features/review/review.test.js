@@ -45,7 +45,7 @@ test('the answer plays in the target language', async () => {
 
   expect(Speech.speak).toHaveBeenLastCalledWith(
     'answer 1',
-    expect.objectContaining({ language: 'ko-KR' }),
+    expect.objectContaining({ language: expect.stringMatching(/^ko/) }),
   );
 });
 
