@@ -16,6 +16,7 @@ const COTURN_ARGUMENTS = [
   `--relay-ip=${LOOPBACK_ADDRESS}`,
   '--allow-loopback-peers',
   '--denied-peer-ip=0.0.0.0-255.255.255.255',
+  '--denied-peer-ip=::-ffff:ffff:ffff:ffff:ffff:ffff:ffff:ffff',
   `--allowed-peer-ip=${LOOPBACK_ADDRESS}`,
   '--no-multicast-peers',
   '--use-auth-secret',
