@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -52,10 +52,15 @@ export function LobbyScreen() {
   );
   const { isRefreshing, refreshData } = useRefresh(refetch);
 
+  // The request decides, because a device that reports no network may still reach the server.
+  useEffect(() => {
+    if (!isOnline) refetchLobby();
+  }, [isOnline, refetchLobby]);
+
   function renderContent() {
     const retryProps = { isRetrying: isFetching, onRetry: refetch };
     // A stored lobby is of no use offline, because everything in it starts a call.
-    if (!isOnline || error?.kind === 'offline') return <LobbyOfflineState {...retryProps} />;
+    if (error?.kind === 'offline') return <LobbyOfflineState {...retryProps} />;
     if (error) return <RequestErrorState error={error} {...retryProps} />;
     if (lobby) {
       return <LobbyContent lobby={lobby} sessions={sessions?.items ?? []} onChange={refetch} />;
