@@ -1,14 +1,21 @@
 """An AI provider with fixed results, which tests can change through its attributes."""
 
 import asyncio
+from collections.abc import AsyncGenerator
 from dataclasses import dataclass
 
 from dev.sample_speech_recognizer import SAMPLE_SENTENCES
+from malmun.ai.conversation.request import ReplyRequest
 from malmun.ai.feedback import Analysis, FeedbackItem, Span, Transcript
 from malmun.ai.proficiency import OpenTask, ProficiencyScore
 from malmun.ai.rubric import MAX_ACCURACY_POINTS, MAX_SKILL_POINTS, PASS_SCORE, Rubric, Score
 from malmun.ai.solution import EvidenceScore, SolutionKey
 from malmun.core.vocabulary import Language, LocalizedText
+
+FIXED_REPLIES: dict[Language, tuple[str, ...]] = {
+    "en": ("That sounds good.", "What else can I do for you?"),
+    "ko": ("네, 좋아요.", "더 필요한 게 있으세요?"),
+}
 
 
 @dataclass
@@ -19,6 +26,7 @@ class FakeAiProvider:
     # None gives the sample sentence of the language.
     transcript_text: str | None = None
     is_possibly_misheard: bool = False
+    is_chat_guided: bool = False
     # Each AI call waits for `delay_seconds` and then raises `error`, if it is set.
     delay_seconds: float = 0
     error: Exception | None = None
@@ -67,6 +75,11 @@ class FakeAiProvider:
         await self._simulate_call()
         share = self.score / 100
         return ProficiencyScore(total=share, task=share, range=share, accuracy=share)
+
+    async def stream_reply(self, request: ReplyRequest) -> AsyncGenerator[str]:
+        await self._simulate_call()
+        for sentence in FIXED_REPLIES[request.rubric.language]:
+            yield sentence
 
     async def warm_up(self) -> None:
         pass

@@ -8,6 +8,8 @@ from starlette.types import Lifespan
 
 from malmun.accounts.router import router as accounts_router
 from malmun.catalog.router import router as catalog_router
+from malmun.chat.event_handlers import event_router as chat_event_router
+from malmun.chat.router import router as chat_router
 from malmun.console.pages import CONSOLE_PATH, STATIC_DIRECTORY
 from malmun.console.router import router as console_router
 from malmun.core.health import router as health_router
@@ -39,11 +41,12 @@ ROUTERS = (
     review_router,
     progress_router,
     missions_router,
+    chat_router,
     moderation_router,
     realtime_router,
     console_router,
 )
-EVENT_ROUTERS = (missions_event_router,)
+EVENT_ROUTERS = (missions_event_router, chat_event_router)
 EVENT_ROUTER = combine_routers(EVENT_ROUTERS)
 
 

@@ -1,6 +1,7 @@
 """HTTP access to one of the operator's model servers."""
 
 import asyncio
+from collections.abc import AsyncGenerator
 from typing import Any, TypeVar
 
 import httpx
@@ -37,6 +38,19 @@ class ModelServer:
         if not response.is_success:
             raise self.report_failure(f"HTTP status {response.status_code}")
         return response.content
+
+    async def stream_lines(self, path: str, body: object) -> AsyncGenerator[str]:
+        """The timeout applies to each read. The consumer limits the whole stream."""
+        try:
+            async with self._client.stream(
+                "POST", path, json=body, timeout=self._timeout_seconds
+            ) as response:
+                if not response.is_success:
+                    raise self.report_failure(f"HTTP status {response.status_code}")
+                async for line in response.aiter_lines():
+                    yield line
+        except httpx.HTTPError as error:
+            raise self.report_failure(type(error).__name__) from error
 
     def parse_json(self, body: bytes | str, model: type[ResponseModel]) -> ResponseModel:
         try:

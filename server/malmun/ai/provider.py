@@ -1,7 +1,9 @@
 """The interface between the domain services and every AI implementation."""
 
+from collections.abc import AsyncGenerator
 from typing import Protocol
 
+from malmun.ai.conversation.request import ReplyRequest
 from malmun.ai.feedback import Analysis, Transcript
 from malmun.ai.proficiency import OpenTask, ProficiencyScore
 from malmun.ai.rubric import Rubric, Score
@@ -11,6 +13,9 @@ from malmun.core.vocabulary import Language
 
 class AiProvider(Protocol):
     """Methods raise the errors of `malmun.ai.errors`. The caller applies the timeout."""
+
+    # Whether `stream_reply` follows the situation's follow-up questions and ends its scenes.
+    is_chat_guided: bool
 
     async def transcribe_audio(
         self, audio: bytes, language: Language, max_duration_seconds: int
@@ -31,3 +36,6 @@ class AiProvider(Protocol):
     async def score_answer(
         self, transcript: Transcript, rubric: Rubric, analysis: Analysis
     ) -> Score: ...
+
+    def stream_reply(self, request: ReplyRequest) -> AsyncGenerator[str]:
+        """Yield the reply in whole sentences, at least one. The caller closes the generator."""

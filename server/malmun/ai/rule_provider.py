@@ -1,9 +1,12 @@
 """Feedback from the language rules and the situation's rubric, without a language model."""
 
 import asyncio
+from collections.abc import AsyncGenerator
 
 from malmun.ai import scoring
 from malmun.ai.analysis import build_analysis, load_language_data
+from malmun.ai.conversation.guided import build_guided_reply
+from malmun.ai.conversation.request import ReplyRequest
 from malmun.ai.feedback import Analysis, Transcript
 from malmun.ai.proficiency import OpenTask, ProficiencyScore, score_proficiency
 from malmun.ai.rubric import Rubric, Score
@@ -14,6 +17,8 @@ from malmun.core.vocabulary import LANGUAGES, Language
 
 
 class RuleAiProvider:
+    is_chat_guided = True
+
     def __init__(self, speech_recognizer: SpeechRecognizer) -> None:
         self._speech_recognizer = speech_recognizer
 
@@ -41,6 +46,10 @@ class RuleAiProvider:
         self, transcript: Transcript, task: OpenTask, analysis: Analysis
     ) -> ProficiencyScore:
         return await asyncio.to_thread(score_proficiency, transcript, task, analysis)
+
+    async def stream_reply(self, request: ReplyRequest) -> AsyncGenerator[str]:
+        for sentence in await asyncio.to_thread(build_guided_reply, request):
+            yield sentence
 
     async def warm_up(self) -> None:
         for language in LANGUAGES:

@@ -12,6 +12,7 @@ ErrorCode = TypeAliasType(
         "adults_only",
         "already_in_call",
         "audio_too_long",
+        "chat_ended",
         "email_taken",
         "evidence_not_due",
         "feedback_unavailable",

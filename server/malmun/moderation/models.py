@@ -20,7 +20,7 @@ from malmun.core.models import Base, OwnerId, PrimaryId
 from malmun.core.vocabulary import Language
 from malmun.moderation.schemas import AiReportReason, ReportReason
 
-AiOutputKind = Literal["feedbackItem"]
+AiOutputKind = Literal["feedbackItem", "chatReply"]
 ReportStatus = Literal["open", "dismissed", "actioned"]
 PartnerDecision = Literal["dismiss", "suspend1Day", "suspend7Days", "suspendPermanently"]
 AiDecision = Literal["dismiss", "confirm"]

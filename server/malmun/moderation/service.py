@@ -6,11 +6,13 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from malmun.accounts.caller import Caller
+from malmun.ai import feedback
 from malmun.core.rate_limits import RateLimit, enforce_rate_limit
 from malmun.core.vocabulary import Language
 from malmun.missions.sessions import get_session
 from malmun.moderation.models import IS_OPEN, AiOutputKind, AiReport, Report
 from malmun.moderation.schemas import AiReportRequest, ReportRequest
+from malmun.practice.models import FeedbackItem
 from malmun.practice.saving import lock_feedback_item
 
 REPORT_LIMIT = RateLimit("report", timedelta(hours=1), max_per_account=30, max_per_address=300)
@@ -25,23 +27,31 @@ class AiOutput:
     output_text: str
 
 
-async def report_feedback_item(
-    database: AsyncSession, caller: Caller, item_id: UUID, request: AiReportRequest
-) -> None:
+async def enforce_report_limit(database: AsyncSession, caller: Caller) -> None:
     await enforce_rate_limit(
         database, REPORT_LIMIT, str(caller.user.id), caller.client_address, caller.now
     )
+
+
+def describe_feedback_item(item: FeedbackItem | feedback.FeedbackItem, ui_lang: Language) -> str:
+    reason = item.reason.get_text(ui_lang)
+    return f"{item.original} → {item.corrected}\n{reason}\n{item.alternative}"
+
+
+async def report_feedback_item(
+    database: AsyncSession, caller: Caller, item_id: UUID, request: AiReportRequest
+) -> None:
+    await enforce_report_limit(database, caller)
     located = await lock_feedback_item(database, caller, item_id)
     item = located.item
     item.is_reported = True
     item.is_save_decided = True
-    reason = item.reason.get_text(caller.user.ui_lang)
     output = AiOutput(
         output_kind="feedbackItem",
         output_id=item.id,
         lang=located.attempt.lang,
         learner_text=located.answer.transcript,
-        output_text=f"{item.original} → {item.corrected}\n{reason}\n{item.alternative}",
+        output_text=describe_feedback_item(item, caller.user.ui_lang),
     )
     await store_ai_report(database, caller, output, request)
 
@@ -66,9 +76,7 @@ async def store_ai_report(
 
 
 async def report_partner(database: AsyncSession, caller: Caller, request: ReportRequest) -> None:
-    await enforce_rate_limit(
-        database, REPORT_LIMIT, str(caller.user.id), caller.client_address, caller.now
-    )
+    await enforce_report_limit(database, caller)
     session = await get_session(database, caller.user.id, request.session_id)
     partner = session.get_partner(caller.user.id)
     await database.execute(

@@ -1,10 +1,11 @@
 """The review cards that an attempt offers."""
 
-from typing import get_args
+from collections.abc import Sequence
+from typing import Protocol, get_args
 
 from malmun.ai.edits import find_sentence
 from malmun.ai.feedback import Span
-from malmun.core.vocabulary import Language
+from malmun.core.vocabulary import Language, LocalizedText
 from malmun.curriculum.models import Situation
 from malmun.practice.models import Answer, Attempt, FeedbackItem
 from malmun.practice.vocabulary import AnswerStep, ModelAnswerId
@@ -16,39 +17,57 @@ MODEL_ANSWER_IDS: dict[AnswerStep, tuple[ModelAnswerId, ...]] = {
 }
 
 
+class Correction(Protocol):
+    """A feedback item of an answer or of a chat line."""
+
+    @property
+    def span(self) -> Span: ...
+    @property
+    def corrected(self) -> str: ...
+    @property
+    def confirmed(self) -> bool: ...
+
+
+def get_objective_cue(label: LocalizedText, language: Language) -> str:
+    """The cue is in the same language as the translations on the cards of model answers."""
+    return label.get_text("ko" if language == "en" else "en")
+
+
 def build_correction_card(language: Language, answer: Answer, item: FeedbackItem) -> Card:
     if objective := answer.find_objective(item):
-        # The cue is in the same language as the translations on the cards of model answers.
-        cue = objective.label.get_text("ko" if language == "en" else "en")
+        cue = get_objective_cue(objective.label, language)
         return Card(language, "objective", cue, item.corrected, item.id, item.category, item.reason)
-    front, back = build_sentence_pair(answer, item)
+    front, back = build_sentence_pair(answer.transcript, answer.items, item)
     return Card(language, "correction", front, back, item.id, item.category, item.reason)
 
 
-def build_sentence_pair(answer: Answer, item: FeedbackItem) -> tuple[str, str]:
+def build_sentence_pair(
+    transcript: str, items: Sequence[Correction], item: Correction
+) -> tuple[str, str]:
     """The learner's sentence with this one mistake, and with none.
 
     The other confirmed corrections are applied to both, so that a card never teaches a mistake.
     """
-    sentence = find_sentence(answer.transcript, item.span)
-    others: list[FeedbackItem] = []
-    for other in answer.items:
+    sentence = find_sentence(transcript, item.span)
+    others: list[Correction] = []
+    for other in items:
         is_inside = (
-            sentence.start_index <= other.start_index and other.end_index <= sentence.end_index
+            sentence.start_index <= other.span.start_index
+            and other.span.end_index <= sentence.end_index
         )
         is_separate = not any(other.span.overlaps(each.span) for each in (item, *others))
         if other.confirmed and is_inside and is_separate:
             others.append(other)
     return (
-        correct_sentence(answer.transcript, sentence, others),
-        correct_sentence(answer.transcript, sentence, [item, *others]),
+        correct_sentence(transcript, sentence, others),
+        correct_sentence(transcript, sentence, [item, *others]),
     )
 
 
-def correct_sentence(text: str, sentence: Span, items: list[FeedbackItem]) -> str:
+def correct_sentence(text: str, sentence: Span, items: list[Correction]) -> str:
     text = text[: sentence.end_index]
-    for item in sorted(items, key=lambda item: item.start_index, reverse=True):
-        text = text[: item.start_index] + item.corrected + text[item.end_index :]
+    for item in sorted(items, key=lambda item: item.span.start_index, reverse=True):
+        text = text[: item.span.start_index] + item.corrected + text[item.span.end_index :]
     return text[sentence.start_index :]
 
 

@@ -16,8 +16,10 @@ from malmun.ai.model.chat_client import ChatClient
 from malmun.ai.model.output import ModelOutput
 from malmun.ai.model.prompt import build_messages, quote_learner_text
 from malmun.ai.model.provider import MAX_OUTPUT_TOKENS, ModelAiProvider
+from malmun.ai.model.reply import build_reply_messages
 from tests.ai.cafe_rubric import CAFE_RUBRIC
 from tests.ai.closing import close_on_exit
+from tests.ai.conversation.reply_requests import build_reply_request
 from tests.ai.model.tiny_model import CONTEXT_LENGTH, TOKENS, write_tiny_model
 
 LLAMA_SERVER_BINARY = os.environ.get("LLAMA_SERVER_BINARY")
@@ -112,3 +114,20 @@ def test_quoting_keeps_a_control_token_as_text(server_url):
     quoted_tokens = tokenize_user_message(server_url, quote_learner_text(text))
 
     assert (unquoted_tokens.count(end_token_id), quoted_tokens.count(end_token_id)) == (2, 1)
+
+
+async def test_a_truncated_stream_yields_its_text_and_then_fails(chat_client):
+    stream = chat_client.stream_text(build_reply_messages(build_reply_request("Hello")), 8)
+
+    first_fragment = await anext(stream)
+
+    assert first_fragment
+    with pytest.raises(FeedbackUnavailableError, match="length"):
+        _ = [fragment async for fragment in stream]
+
+
+async def test_an_exceeded_context_fails_a_stream(chat_client):
+    messages = build_reply_messages(build_reply_request("a" * CONTEXT_LENGTH))
+
+    with pytest.raises(FeedbackUnavailableError, match="400"):
+        await anext(chat_client.stream_text(messages, 8))
