@@ -41,16 +41,25 @@ function NoVoiceSheet({ language, onClose }) {
  * @param {object} props
  * @param {string} [props.label] Makes it a labelled button. Without it, a round icon button.
  * @param {boolean} [props.isSlow]
+ * @param {number} [props.rate] Replaces the rate that `isSlow` selects.
  * @param {string} [props.tone] The tone of the round button, of diameter `size`.
  */
-export function SpeakButton({ text, language, label, isSlow, tone = 'primary', size = 40, style }) {
+export function SpeakButton({
+  text,
+  language,
+  label,
+  isSlow,
+  rate = isSlow ? SPEECH_RATES.slow : SPEECH_RATES.normal,
+  tone = 'primary',
+  size = 40,
+  style,
+}) {
   const { t } = useTranslation('audio');
   const showToast = useToast();
   const { isSpeaking, speak, stop } = useSpeech();
   const [isVoiceMissing, setIsVoiceMissing] = useState(false);
 
   async function play() {
-    const rate = isSlow ? SPEECH_RATES.slow : SPEECH_RATES.normal;
     const outcome = await speak(text, { language, rate });
     if (outcome === 'noVoice') setIsVoiceMissing(true);
     if (outcome === 'failed') showToast(t('playbackFailed'), { isError: true });

@@ -25,7 +25,7 @@ export const recordingSchema = z.object({
   recordedAt: z.string(),
 });
 
-const METER_INTERVAL_MS = 80;
+export const METER_INTERVAL_MS = 80;
 // A second tap within this time is a double tap on the start button, not a request to finish.
 const MIN_DURATION_MS = 500;
 const EMPTY_METER = { durationMs: 0, levels: getRecentLevels([]) };
@@ -143,6 +143,8 @@ export function createRecorder({ audioRecorder, recordingStore, timeLimitMs }) {
     },
     getStatus: () => status,
     getMeter: () => meter,
+    /** The metering samples (dBFS) of the current or last recording. */
+    getDecibels: () => decibels,
     subscribe: addListener(changeListeners),
     subscribeToRecordings: addListener(recordingListeners),
   };

@@ -19,7 +19,7 @@ export function useRecorder({ timeLimitMs, onRecorded }) {
   );
   const status = useSyncExternalStore(recorder.subscribe, recorder.getStatus);
 
-  const handleRecording = useEffectEvent(onRecorded);
+  const handleRecording = useEffectEvent((recording) => onRecorded?.(recording));
   useEffect(
     () => recorder.subscribeToRecordings((recording) => handleRecording(recording)),
     [recorder],

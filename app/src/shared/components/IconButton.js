@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
  * @param {string} props.icon An Ionicons name.
  * @param {string} props.label The accessible name.
  * @param {string} [props.tone] A key of `TONES`; draws a tinted circle of diameter `size`.
- * @param {string} [props.color] The icon's colour token when there is no `tone`.
+ * @param {string} [props.color] The icon's colour token, at `iconSize`, when there is no `tone`.
  */
 export function IconButton({
   icon,
@@ -15,6 +15,7 @@ export function IconButton({
   tone,
   color = 'caption',
   size = 44,
+  iconSize = 24,
   style,
   ...touchableProps
 }) {
@@ -24,7 +25,7 @@ export function IconButton({
       {tone ? (
         <IconCircle name={icon} tone={tone} size={size} />
       ) : (
-        <Icon name={icon} size={24} color={color} />
+        <Icon name={icon} size={iconSize} color={color} />
       )}
     </Touchable>
   );

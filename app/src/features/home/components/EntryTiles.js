@@ -29,6 +29,13 @@ export function EntryTiles() {
   return (
     <View style={styles.row}>
       <EntryTile
+        icon="chatbubbles-outline"
+        tone="primary"
+        title={t('chat:title')}
+        subtitle={t('chat:tile')}
+        href="/chat"
+      />
+      <EntryTile
         icon="people-outline"
         tone="neutral"
         title={t('missions:tab')}

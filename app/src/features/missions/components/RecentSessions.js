@@ -2,7 +2,7 @@ import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Divider, ListRow, Section } from '../../../shared/components';
-import { formatDateTime } from '../formatDateTime';
+import { formatDateTime } from '../../../shared/formatDateTime';
 import { openSession } from '../navigation';
 
 const COLLAPSED_COUNT = 2;

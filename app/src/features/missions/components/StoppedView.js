@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '../../../shared/api';
@@ -26,7 +27,9 @@ export function StoppedView({ state: { stopReason, errorCode }, isLoop, onRetry,
     label: t('audio:denied.openSettings'),
     onPress: () => openSystemSettings(),
   };
+  const chatAction = { label: t('chat:tile'), onPress: () => router.replace('/chat') };
   const actionsByReason = {
+    timeout: [retryAction, chatAction],
     microphoneDenied: [settingsAction, retryAction],
     replaced: [exitAction],
   };

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../../shared/services';
-import { formatDateTime } from '../formatDateTime';
+import { formatDateTime } from '../../../shared/formatDateTime';
 
 /** Returns `{icon, title, message}` when the learner cannot queue from `lobby`, otherwise null. */
 export function useRestriction(lobby) {

@@ -24,10 +24,11 @@ function getFootnoteKey(item) {
  * @param {object} props
  * @param {import('../../../shared/api/generated/schema').components['schemas']['FeedbackItemResponse']} props.item
  * @param {'en' | 'ko'} props.language The language of the answer.
+ * @param {(reason: string) => Promise<void>} [props.sendReport] See `FeedbackMenu`.
  * @param {(isSaved: boolean) => void} props.onSavedChange
  * @param {() => void} props.onReported
  */
-export function FeedbackCard({ item, language, onSavedChange, onReported }) {
+export function FeedbackCard({ item, language, sendReport, onSavedChange, onReported }) {
   const { t } = useTranslation('practice');
   const styles = useStyles();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -77,6 +78,7 @@ export function FeedbackCard({ item, language, onSavedChange, onReported }) {
       {isMenuOpen && (
         <FeedbackMenu
           item={item}
+          sendReport={sendReport}
           onSavedChange={onSavedChange}
           onReported={onReported}
           onClose={() => setIsMenuOpen(false)}

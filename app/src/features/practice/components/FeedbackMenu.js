@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
@@ -5,17 +6,37 @@ import { useErrorMessage } from '../../../shared/api';
 import { BottomSheet, Card, Divider, ListRow, Notice, useToast } from '../../../shared/components';
 import { practiceApi } from '../api';
 
-/** The sheet behind a feedback card's menu button. */
-export function FeedbackMenu({ item, onSavedChange, onReported, onClose }) {
+/**
+ * The sheet behind a feedback card's menu button.
+ *
+ * @param {object} props
+ * @param {(reason: string) => Promise<void>} [props.sendReport] Reports an `item` that belongs to
+ *   no attempt. It rejects with an `ApiError`.
+ * @param {string} [props.textPrefix] The translation key that holds the title and the reasons.
+ */
+export function FeedbackMenu({
+  item,
+  textPrefix = 'menu',
+  sendReport,
+  onSavedChange,
+  onReported,
+  onClose,
+}) {
   const { t } = useTranslation('practice');
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
-  const [sendReport, { error, isLoading, originalArgs }] =
-    practiceApi.useReportFeedbackItemMutation();
+  const [reportFeedbackItem] = practiceApi.useReportFeedbackItemMutation();
+  const [{ pendingReason, error }, setRequest] = useState({});
+  const sendAttemptReport = (reason) =>
+    reportFeedbackItem({ feedbackItemId: item.id, aiReportRequest: { reason } }).unwrap();
 
   async function reportItem(reason) {
-    const result = await sendReport({ feedbackItemId: item.id, aiReportRequest: { reason } });
-    if (result.error) return;
+    setRequest({ pendingReason: reason });
+    try {
+      await (sendReport ?? sendAttemptReport)(reason);
+    } catch (requestError) {
+      return setRequest({ error: requestError });
+    }
     onClose();
     onReported();
     showToast(t('menu.reportSent'));
@@ -27,15 +48,15 @@ export function FeedbackMenu({ item, onSavedChange, onReported, onClose }) {
   }
 
   const getReportProps = (reason) => ({
-    title: t(`menu.${reason}.title`),
-    subtitle: t(`menu.${reason}.description`),
-    isDisabled: isLoading,
-    trailing: isLoading && originalArgs.aiReportRequest.reason === reason && <ActivityIndicator />,
+    title: t(`${textPrefix}.${reason}.title`),
+    subtitle: t(`${textPrefix}.${reason}.description`),
+    isDisabled: Boolean(pendingReason),
+    trailing: pendingReason === reason && <ActivityIndicator />,
     onPress: () => reportItem(reason),
   });
 
   return (
-    <BottomSheet isVisible title={t('menu.title')} onClose={onClose}>
+    <BottomSheet isVisible title={t(`${textPrefix}.title`)} onClose={onClose}>
       {error && <Notice tone="error" message={getErrorMessage(error)} />}
       {item.willAutoSave && (
         <Card isPadded={false}>

@@ -1,0 +1,1 @@
+export { ChatLobbyScreen as default } from '../../../features/chat';

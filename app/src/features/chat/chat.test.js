@@ -1,0 +1,88 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { buildChat } from '../../../test/chatFactories';
+import { buildUser } from '../../../test/factories';
+import { flushUpdates, mockApi, renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/userActions';
+
+const LIVE_URL = '/chat/live?chatId=chat-1&situationId=cafe';
+const EXCHANGE = [{ id: 'turn-1', text: 'Good morning.' }, 'What will it be?'];
+
+async function openConversation() {
+  mockApi.onPost('/chat').reply(200, buildChat());
+  await renderApp({ url: LIVE_URL, user: buildUser() });
+}
+
+async function openSummary(fields) {
+  mockApi
+    .onGet('/chat/chat-1')
+    .reply(200, buildChat(EXCHANGE, { endReason: 'learner', ...fields }));
+  await renderApp({ url: '/chat/chat-1', user: buildUser() });
+  await flushUpdates();
+}
+
+test('a chat that cannot start needs a connection and can be retried', async () => {
+  mockApi.onPost('/chat').networkErrorOnce().onPost('/chat').reply(200, buildChat());
+  await renderApp({ url: LIVE_URL, user: buildUser() });
+  expect(screen.getByText('Needs connection')).toBeOnTheScreen();
+
+  await pressButton('Try again');
+
+  expect(screen.getByText('AI · Guided conversation')).toBeOnTheScreen();
+});
+
+test('the hint shows an example for the open objective', async () => {
+  await openConversation();
+
+  await pressButton(/^What can I say/);
+
+  expect(screen.getByText('A latte, please.')).toBeOnTheScreen();
+});
+
+test('a word of a line opens the dictionary', async () => {
+  await openConversation();
+
+  fireEvent.press(screen.getByText('like'));
+  await flushUpdates();
+
+  const request = mockApi.history.post.find(({ url }) => url === '/dictionary/lookup');
+  expect(JSON.parse(request.data).text).toBe('Hello. What would you like?');
+});
+
+test('a reply can be reported', async () => {
+  mockApi.onPost('/chat/chat-1/items/line-0/report').reply(204, '');
+  await openConversation();
+
+  await pressButton(/^Report “Hello/);
+  await pressButton(/^Report as offensive/);
+
+  expect(screen.getByText('Thanks. Your report was sent.')).toBeOnTheScreen();
+});
+
+test('a failed analysis keeps the transcript, and a retry continues to the last turn', async () => {
+  const buildSummary = (unanalysedTurnCount) =>
+    buildChat(EXCHANGE, { endReason: 'learner', unanalysedTurnCount });
+  mockApi.onPost('/chat/chat-1/summary').replyOnce(503, { code: 'feedback_unavailable' });
+  mockApi.onPost('/chat/chat-1/summary').replyOnce(200, buildSummary(1));
+  mockApi.onPost('/chat/chat-1/summary').replyOnce(200, buildSummary(0));
+  await openSummary({ unanalysedTurnCount: 2 });
+  expect(screen.getByText('What will it be?')).toBeOnTheScreen();
+
+  await pressButton('Try again');
+  await flushUpdates();
+  await flushUpdates();
+
+  expect(screen.getByText('No mistakes found')).toBeOnTheScreen();
+});
+
+test('a failed save is undone', async () => {
+  mockApi.onPut('/chat/chat-1/items/objective-1/save').networkError();
+  await openSummary();
+
+  await pressButton('Save to Review: A latte, please.');
+
+  expect(
+    screen.getByRole('button', { name: 'Save to Review: A latte, please.' }),
+  ).toBeOnTheScreen();
+  expect(mockApi.history.put).toHaveLength(1);
+});

@@ -1,0 +1,101 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatDuration } from '../../../shared/audio';
+import { Card, Kkachi, Section, Text } from '../../../shared/components';
+import { createStyles } from '../../../shared/theme';
+import { ObjectiveList, SaveButton, SpokenExample } from '../../practice';
+
+function Statistic({ value, label }) {
+  const styles = useStyles();
+  return (
+    <View accessible aria-label={`${label}: ${value}`} style={styles.statistic}>
+      <Text variant="heading" color="heading">
+        {value}
+      </Text>
+      <Text variant="caption" align="center">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+function SceneResult({ scene, language, itemChanges }) {
+  const { t } = useTranslation('chat');
+  const styles = useStyles();
+  const openObjectives = scene.objectives.filter(({ isMet }) => !isMet);
+  return (
+    <Card>
+      <Text variant="label" canHoldHangul>
+        {scene.title}
+      </Text>
+      <ObjectiveList objectives={scene.objectives} />
+      {openObjectives.map(itemChanges.applyChanges).map((objective) => (
+        <View key={objective.id} style={styles.example}>
+          <View style={styles.fill}>
+            <SpokenExample
+              overline={t('summary.example', { label: objective.label })}
+              text={objective.example}
+              language={language}
+            />
+          </View>
+          <SaveButton
+            text={objective.example}
+            isSaved={objective.isSaved}
+            onChange={(isSaved) => itemChanges.setSaved(objective, isSaved)}
+          />
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+/** The figures and the objectives of the scenes in which the learner took a turn. */
+export function SummaryOverview({ chat, itemChanges }) {
+  const { t } = useTranslation('chat');
+  const styles = useStyles();
+  const scenes = chat.scenes.filter((_, index) =>
+    chat.transcript.some((line) => line.sceneIndex === index && line.speaker === 'learner'),
+  );
+  const objectives = scenes.flatMap((scene) => scene.objectives);
+  const metCount = objectives.filter(({ isMet }) => isMet).length;
+  return (
+    <>
+      <View style={styles.header}>
+        <Kkachi pose={metCount > 0 ? 'celebrating' : 'idle'} size={80} isAnimated={false} />
+        <View style={styles.fill}>
+          <Text variant="heading" role="heading" canHoldHangul>
+            {chat.title}
+          </Text>
+          <Text variant="small">{t(`summary.endReasons.${chat.endReason ?? 'learner'}`)}</Text>
+        </View>
+      </View>
+      <Card style={styles.statistics}>
+        <Statistic value={`${metCount}/${objectives.length}`} label={t('summary.objectivesMet')} />
+        <Statistic value={String(chat.turnCount)} label={t('summary.turns')} />
+        <Statistic
+          value={formatDuration((chat.durationSec ?? chat.transcript.at(-1).t) * 1000)}
+          label={t('summary.duration')}
+        />
+      </Card>
+      <Section title={t('summary.objectives')}>
+        {scenes.map((scene) => (
+          <SceneResult
+            key={scene.situationId}
+            scene={scene}
+            language={chat.lang}
+            itemChanges={itemChanges}
+          />
+        ))}
+      </Section>
+    </>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  fill: { flex: 1 },
+  statistics: { flexDirection: 'row', gap: 0 },
+  statistic: { flex: 1, alignItems: 'center' },
+  example: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
+}));

@@ -1,0 +1,205 @@
+import { createId } from '../../../shared/api';
+import { UNUSABLE_AUDIO_CODES } from '../../../shared/audio';
+import {
+  INITIAL_STATE,
+  isTurnInFlight,
+  listUnspokenTexts,
+  reduceConversation,
+} from './conversationMachine';
+import { PACING } from './pacing';
+import { createSpeechQueue } from './speechQueue';
+import { createTurnInput } from './turnInput';
+
+/**
+ * One chat: its socket events, Kkachi's speech and the learner's turns. It is half-duplex, because
+ * the recorder has no echo cancellation.
+ */
+export function createConversation({ chatId, realtime, recorder, recordingStore, requests }) {
+  const listeners = new Set();
+  const cleanups = [];
+  let state = INITIAL_STATE;
+  let options = { isHandsFree: false, isMicrophoneAllowed: true, isForeground: true };
+  let isStopped = false;
+  let isUploading = false;
+  // The learner interrupted a reply, so its remaining sentences are only shown.
+  let isReplyMuted = false;
+
+  const getPacing = () => PACING[state.chat.learnerLevel];
+  const isActive = () => !isStopped && !state.isEnded && options.isForeground;
+  const isMicrophoneAllowed = () => isActive() && options.isMicrophoneAllowed;
+
+  const speechQueue = createSpeechQueue({
+    onIdle(outcome) {
+      update({ type: 'speechEnded', outcome });
+      // `stopped` means that a replayed line took the audio session.
+      if (outcome !== 'stopped') openMicrophone();
+    },
+  });
+  const turnInput = createTurnInput({
+    recorder,
+    isMicrophoneAllowed,
+    getSilenceLimitMs: () => (options.isHandsFree ? getPacing().silenceLimitMs : Infinity),
+    onRecorded: handleRecording,
+  });
+
+  function update(action) {
+    state = reduceConversation(state, action);
+    listeners.forEach((listener) => listener());
+  }
+
+  function speak(text) {
+    if (!isActive() || isReplyMuted || state.isVoiceMissing) return;
+    update({ type: 'speechStarted' });
+    speechQueue.add(text, { language: state.chat.lang, rate: getPacing().speechRate });
+  }
+
+  function stopSpeech() {
+    speechQueue.clear();
+    update({ type: 'speechEnded', outcome: 'stopped' });
+  }
+
+  /** Opens it only when it is the learner's turn, and never asks twice for a denied permission. */
+  function openMicrophone() {
+    const isLearnersTurn = !state.isSpeaking && !state.turn;
+    if (isLearnersTurn && isMicrophoneAllowed() && recorder.getStatus() === 'idle')
+      recorder.start();
+  }
+
+  function receiveChat(chat) {
+    const previousState = state;
+    update({ type: 'chatReceived', chat });
+    const texts = listUnspokenTexts(previousState, state);
+    texts.forEach(speak);
+    if (texts.length > 0 || (previousState.turn && !state.turn)) openMicrophone();
+  }
+
+  function setTurn(turn) {
+    const previousRecordingId = state.turn?.recordingId;
+    if (previousRecordingId && previousRecordingId !== turn?.recordingId) {
+      recordingStore.delete(previousRecordingId);
+    }
+    update({ type: 'turnChanged', turn });
+  }
+
+  /** Safe to repeat: the server stores and answers each turn id once. */
+  async function deliverTurn() {
+    if (isUploading || isStopped) return;
+    const { id, text, recordingId } = state.turn;
+    isReplyMuted = false;
+    setTurn({ id, text, recordingId });
+    if (recordingId && !(await uploadRecording())) return;
+    realtime.send({ type: 'chat.turn', chatId, turnId: id, text });
+  }
+
+  async function uploadRecording() {
+    const { turn } = state;
+    isUploading = true;
+    try {
+      receiveChat(await requests.uploadRecording(turn));
+      if (state.turn?.id === turn.id) setTurn({ id: turn.id });
+      return true;
+    } catch (error) {
+      if (UNUSABLE_AUDIO_CODES.includes(error.code)) {
+        setTurn(null);
+        update({ type: 'audioRejected', code: error.code });
+      } else {
+        update({ type: 'turnFailed', error });
+      }
+      if (error.code === 'chat_ended') update({ type: 'ended' });
+      return false;
+    } finally {
+      isUploading = false;
+    }
+  }
+
+  function handleRecording({ recordingId, isSilent, isComplete }) {
+    if (isSilent || isTurnInFlight(state)) {
+      recordingStore.delete(recordingId);
+      if (isComplete && !state.turn) update({ type: 'audioRejected', code: 'no_speech' });
+      return;
+    }
+    setTurn({ id: createId(), recordingId, isHeld: !isComplete });
+    if (isComplete) deliverTurn();
+  }
+
+  function handleEvent(event) {
+    if (event.type === 'chat.state' && event.chat.id === chatId) {
+      receiveChat(event.chat);
+    } else if (event.type === 'chat.sentence' && event.turnId === state.turn?.id) {
+      update({ type: 'sentenceReceived', text: event.text });
+      speak(event.text);
+    } else if (event.type === 'chat.ended' && event.chatId === chatId) {
+      update({ type: 'ended' });
+    } else if (event.type === 'error' && event.eventType === 'chat.turn' && state.turn) {
+      stopSpeech();
+      update({ type: 'turnFailed', error: { kind: 'server', code: event.code } });
+    }
+  }
+
+  function handleOpen() {
+    update({ type: 'connected' });
+    realtime.send({ type: 'chat.resume', chatId });
+    if (isTurnInFlight(state) || state.turn?.error?.kind === 'offline') deliverTurn();
+  }
+
+  function handleClose() {
+    if (state.sentences.length > 0) stopSpeech();
+    update({ type: 'disconnected' });
+  }
+
+  async function load() {
+    isStopped = false;
+    update({ type: 'loadErrorChanged', error: null });
+    try {
+      const chat = await requests.startChat();
+      if (isStopped || cleanups.length > 0) return;
+      receiveChat(chat);
+    } catch (error) {
+      update({ type: 'loadErrorChanged', error });
+      return;
+    }
+    cleanups.push(
+      turnInput.start(),
+      realtime.subscribe({ onEvent: handleEvent, onOpen: handleOpen, onClose: handleClose }),
+    );
+  }
+
+  return {
+    load,
+    retryTurn: deliverTurn,
+    end: () => update({ type: 'ended' }),
+    finishTurn: turnInput.finishTurn,
+    /** Ends the learner's turn, or interrupts Kkachi and starts one. */
+    pressMicrophone() {
+      if (recorder.getStatus() === 'recording') return turnInput.finishTurn();
+      isReplyMuted = true;
+      stopSpeech();
+      if (isTurnInFlight(state)) return;
+      setTurn(null);
+      recorder.start();
+    },
+    sendText(text) {
+      if (isTurnInFlight(state)) return;
+      stopSpeech();
+      setTurn({ id: createId(), text });
+      deliverTurn();
+    },
+    /** @param {Partial<typeof options>} changes */
+    setOptions(changes) {
+      options = { ...options, ...changes };
+      if (!options.isForeground) stopSpeech();
+      if (!isMicrophoneAllowed()) recorder.stop();
+    },
+    stop() {
+      isStopped = true;
+      cleanups.splice(0).forEach((cleanup) => cleanup());
+      speechQueue.clear();
+      setTurn(null);
+    },
+    getState: () => state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import { useEffect, useRef, useState } from 'react';
+import { useDispatch } from 'react-redux';
+
+import { useErrorMessage } from '../../../shared/api';
+import { playTapHaptic } from '../../../shared/audio';
+import { useToast } from '../../../shared/components';
+import { chatApi, sendRequest } from '../api';
+
+const needsSummary = (chat) => chat.endReason === null || chat.unanalysedTurnCount > 0;
+
+/** Loads a chat, ends it if it is active, and requests feedback until every turn has it. */
+export function useSummary(chatId) {
+  const dispatch = useDispatch();
+  const query = chatApi.useGetChatQuery(chatId);
+  const [feedbackError, setFeedbackError] = useState(null);
+  const chat = query.data;
+
+  useEffect(() => {
+    if (!chat || !needsSummary(chat) || feedbackError) return;
+    dispatch(sendRequest('summariseChat', chatId)).then(
+      (summary) => dispatch(chatApi.util.updateQueryData('getChat', chatId, () => summary)),
+      setFeedbackError,
+    );
+  }, [chat, chatId, dispatch, feedbackError]);
+
+  return { chat, query, feedbackError, retryFeedback: () => setFeedbackError(null) };
+}
+
+/** Saves feedback items and examples. A change shows at once and is undone if it fails. */
+export function useItemChanges(chatId) {
+  const dispatch = useDispatch();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const [changesById, setChangesById] = useState({});
+  // Requests run in order, so that a quick save and unsave cannot reach the server reversed.
+  const lastRequestRef = useRef(null);
+
+  const changeItem = ({ id }, changes) =>
+    setChangesById((current) => ({ ...current, [id]: { ...current[id], ...changes } }));
+
+  return {
+    applyChanges: (item) => ({ ...item, ...changesById[item.id] }),
+    markReported: (item) => changeItem(item, { isReported: true }),
+    setSaved(item, isSaved) {
+      changeItem(item, { isSaved });
+      playTapHaptic();
+      const endpointName = isSaved ? 'saveChatItem' : 'unsaveChatItem';
+      lastRequestRef.current = Promise.resolve(lastRequestRef.current)
+        .then(() => dispatch(sendRequest(endpointName, { chatId, itemId: item.id })))
+        .catch((error) => {
+          changeItem(item, { isSaved: !isSaved });
+          showToast(getErrorMessage(error), { isError: true });
+        });
+    },
+  };
+}

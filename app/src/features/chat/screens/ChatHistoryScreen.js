@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import { Fragment, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  Card,
+  Divider,
+  EmptyState,
+  ListRow,
+  NavigationBar,
+  RequestErrorState,
+  Screen,
+  Skeleton,
+  SkeletonGroup,
+} from '../../../shared/components';
+import { formatDateTime } from '../../../shared/formatDateTime';
+import { navigateBack } from '../../../shared/navigation';
+import { chatApi } from '../api';
+import { getSummaryPath } from '../navigation';
+
+/** One page of the list, and below it the next page once the learner asks for it. */
+function ChatPage({ cursor }) {
+  const { t, i18n } = useTranslation('chat');
+  const { data: page, error, isFetching, refetch } = chatApi.useListChatsQuery({ cursor });
+  const [isNextPageShown, setIsNextPageShown] = useState(false);
+
+  if (error) return <RequestErrorState error={error} isRetrying={isFetching} onRetry={refetch} />;
+  if (!page) {
+    return (
+      <SkeletonGroup>
+        <Skeleton height={204} radius={16} />
+      </SkeletonGroup>
+    );
+  }
+  if (page.items.length === 0) {
+    return (
+      !cursor && (
+        <EmptyState
+          title={t('history.empty.title')}
+          message={t('history.empty.message')}
+          action={{ label: t('chooseSituation'), onPress: () => router.dismissTo('/chat') }}
+        />
+      )
+    );
+  }
+  return (
+    <>
+      <Card isPadded={false}>
+        {page.items.map((chat, index) => (
+          <Fragment key={chat.id}>
+            {index > 0 && <Divider />}
+            <ListRow
+              icon={`${chat.icon}-outline`}
+              title={chat.title}
+              subtitle={[
+                formatDateTime(chat.startedAt, i18n.language),
+                t('turnCount', { count: chat.turnCount }),
+              ].join(' · ')}
+              onPress={() => router.push(getSummaryPath(chat.id))}
+            />
+          </Fragment>
+        ))}
+      </Card>
+      {page.nextCursor &&
+        (isNextPageShown ? (
+          <ChatPage cursor={page.nextCursor} />
+        ) : (
+          <Button
+            variant="text"
+            label={t('history.more')}
+            onPress={() => setIsNextPageShown(true)}
+          />
+        ))}
+    </>
+  );
+}
+
+export function ChatHistoryScreen() {
+  const { t } = useTranslation('chat');
+  return (
+    <Screen header={<NavigationBar title={t('history.title')} onBack={navigateBack} />}>
+      <ChatPage />
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+const { createChatDriver } = require('../support/chat');
+const { expect, test } = require('../support/fixtures');
+
+test.use({ permissions: ['microphone'] });
+
+test('conversation and summary', async ({ callApi, capture, page, signIn, t, uiLang }) => {
+  const targetLang = uiLang === 'en' ? 'en' : 'ko';
+  await signIn({ targetLang, goal: 'travel' });
+  const chat = createChatDriver(page, t);
+  await chat.openLobby();
+  await chat.getButton('chat:history.title').click();
+  await expect(page.getByText(t('chat:history.empty.title'))).toBeVisible();
+  await capture('history-empty');
+  await page.goBack();
+  await capture('lobby');
+  await chat.startSituation(targetLang);
+  await expect(chat.getStatus('listening')).toBeVisible();
+  await capture('opening');
+  await chat.speakTurn();
+  await expect(chat.getStatus('listening')).toBeVisible();
+  await capture('listening');
+  await page.getByRole('button', { name: t('chat:hint.title') }).click();
+  await capture('hint');
+  await chat.getButton('chat:hint.dismiss').click();
+  await chat.getLines('partner').last().getByRole('button').last().click();
+  await capture('report');
+  await chat.getButton('components:close').last().click();
+  await chat.getButton('chat:controls.type').click();
+  await callApi('POST', '/dev/ai', { error: 'feedback_unavailable' });
+  await chat.sendText(targetLang === 'en' ? 'I am very thirsty.' : '오늘 날씨가 좋아요.');
+  await expect(page.getByText(t('chat:notices.failed.title'))).toBeVisible();
+  await capture('typing-failed');
+  await callApi('POST', '/dev/ai', { provider: 'real' });
+  await chat.getButton('retry').click();
+  await expect(chat.getLines('partner')).toHaveCount(3);
+  await chat.end();
+  await expect(page.getByRole('article').first()).toBeVisible();
+  await capture('summary');
+  await chat.getLines('partner').first().scrollIntoViewIfNeeded();
+  await capture('summary-feedback');
+  await chat.getButton('chat:summary.done').click();
+  await chat.getButton('chat:history.title').click();
+  await expect(page.getByRole('button', { name: t('chat:turnCount', { count: 2 }) })).toBeVisible();
+  await capture('history');
+});
