@@ -13,7 +13,7 @@ missions:
         phrases: ["How much is it?", "What day do we arrive?", "When does the desk close?", "That is too expensive."]
       - key: finder
         name: The finder
-        phrases: ["How much can we pay?", "What time do we arrive?", "Is it full on that day?", "It is $120 a night."]
+        phrases: ["How much can we pay?", "What time do we arrive?", "Is it full on that day?", "It is $110 a night."]
     clues:
       - facts:
           planner: You can pay $140 a night, but no more.
@@ -118,7 +118,7 @@ missions:
         phrases: ["What do we need?", "He can cook, but he can't drive.", "Who can work on Sunday?", "Can you say that again?"]
     clues:
       - facts:
-          owner: The helper must make coffee. The helper does not cook.
+          owner: The helper must make coffee. The helper doesn't have to cook.
           chef: Anna can cook and make coffee. David can cook, but he can't make coffee. Maria and Tom can make coffee, but they can't cook.
         excludes: [David]
         phrases: [coffee]

@@ -47,7 +47,7 @@ missions:
         phrases: ["Where did we go after that?", "I paid with my wallet there.", "Where did we buy the postcard?", "Then I couldn't find it."]
       - key: friend
         name: The friend
-        phrases: ["When did you last use it?", "First we went to…", "What happened next?", "I called them this morning."]
+        phrases: ["When did you last use it?", "First we went to…", "What happened next?", "What did you pay for?"]
     clues:
       - facts:
           owner: You took money from your wallet to buy a postcard. You don't remember where.
@@ -65,7 +65,7 @@ missions:
         excludes: [The museum]
         phrases: [soup|pay|last]
     solution: The restaurant
-    explanation: The wallet was left at the restaurant. It paid for the soup there, and it was missing at the cinema.
+    explanation: The wallet was left at the restaurant. Its owner paid for the soup there, and it was already missing at the cinema.
 
   - id: en-a2-office-printer
     title: Fix the office printer
@@ -78,7 +78,7 @@ missions:
     roles:
       - key: worker
         name: The office worker
-        phrases: ["The printer isn't working.", "There is a problem with the light.", "What does that mean?", "It makes a strange noise."]
+        phrases: ["The printer isn't working.", "There is a problem with the light.", "What does that mean?", "There is an error on the screen."]
       - key: support
         name: The help desk
         phrases: ["What's wrong with it?", "What colour is the light?", "What number is on the screen?", "When did it stop working?"]

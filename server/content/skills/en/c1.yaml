@@ -177,7 +177,7 @@ skills:
       ko: 갈등을 새롭게 정리하고 오해를 풀며 중재할 수 있어요
     explanation:
       en: Take the blame out of it with "I think we're talking at cross purposes". Restate the intention behind the words, with "What she meant was" or "It's less about X than about Y". Then name what both sides want, and build a proposal on that.
-      ko: '"I think we''re talking at cross purposes"로 누구의 탓도 아니게 만들어요. "What she meant was"나 "It''s less about X than about Y"로 말 뒤의 의도를 다시 전해요. 그런 다음 양쪽이 함께 원하는 것을 짚고 그 위에서 제안해요.'
+      ko: '"I think we''re talking at cross purposes"로 어느 쪽도 탓하지 않고 말을 꺼내요. "What she meant was"나 "It''s less about X than about Y"로 말 뒤의 의도를 다시 전해요. 그런 다음 양쪽이 함께 원하는 것을 짚고 그것을 바탕으로 제안해요.'
     examples:
       - I think there's been a misunderstanding. What he meant was that it's too soon.
       - It sounds as though you both want the same thing.

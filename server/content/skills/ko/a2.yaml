@@ -8,7 +8,7 @@ skills:
       ko: 지난 일을 순서대로 이야기할 수 있어요
     explanation:
       en: Add -았어요 to a stem whose last vowel is ㅏ or ㅗ and -었어요 to any other; 하다 becomes 했어요. Start with a time such as 어제, and link the events with -고 or 그다음에.
-      ko: 어간의 모음이 "ㅏ, ㅗ"이면 "-았어요", 아니면 "-었어요"를 붙이고 "하다"는 "했어요"가 돼요. "어제" 같은 시간으로 시작하고 "-고"나 "그다음에"로 일을 이어요.
+      ko: 어간의 마지막 모음이 "ㅏ, ㅗ"이면 "-았어요", 아니면 "-었어요"를 붙이고 "하다"는 "했어요"가 돼요. "어제" 같은 시간으로 시작하고 "-고"나 "그다음에"로 일을 이어요.
     examples: [어제 친구를 만났어요., 밥을 먹고 영화를 봤어요., 작년에 부산에서 일했습니다.]
     patterns: [-었, -였, 했어, 했습니다, 했는데, 적 있다]
     error_classes: [tense]

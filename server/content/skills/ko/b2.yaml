@@ -15,13 +15,13 @@ skills:
     statement: { en: I can weigh advantages and disadvantages, ko: 장단점을 따져 보고 결론을 내릴 수 있어요 }
     explanation:
       en: Set one side against the other with -(으)ㄴ/는 반면에, or show a trade-off with -(으)ㄴ/는 대신에. Name each point with -다는 장점이 있어요 or -다는 게 단점이에요, then conclude with -을/를 고려하면.
-      ko: 두 면은 "-(으)ㄴ/는 반면에"나 "-(으)ㄴ/는 대신에"로 맞세워요. "-다는 장점이 있어요", "-다는 게 단점이에요"로 하나씩 짚고 "-을/를 고려하면"으로 결론을 내려요.
+      ko: 두 면은 "-(으)ㄴ/는 반면에"나 "-(으)ㄴ/는 대신에"로 대비해요. "-다는 장점이 있어요", "-다는 게 단점이에요"로 하나씩 짚고 "-을/를 고려하면"으로 결론을 내려요.
     examples: [월세가 싼 대신에 역에서 멀어요., 빠르다는 장점이 있는 반면에 비용이 많이 들어요.]
     patterns: [장점, 단점, 장단점, 반면, 대신, 한편, 반대로, 비해, 이점, 유리하다, 불리하다, 일장일단, 좋은|나쁜|아쉬운|불편한 점, 따지다, 고려하다, -지만, 하지만, 그렇지만, 그러나, 다만, 기는|긴 하다, $adjective -ㄴ데|-는데, 그런데|근데 & 좋다|낫다]
 
   - tag: ko-b2-complaints
     name: { en: Make a complaint, ko: 항의하고 요구하기 }
-    statement: { en: I can complain and ask for a remedy, ko: 문제를 항의하고 조치를 요구할 수 있어요 }
+    statement: { en: I can complain and ask for a remedy, ko: 문제에 대해 항의하고 조치를 요구할 수 있어요 }
     explanation:
       en: Contrast the promise with what happened, using -다고 하셨는데 or -와/과 달리, and add a second problem with -(으)ㄴ/는 데다가. Then name the remedy firmly but politely with -아/어 주셨으면 합니다.
       ko: 약속과 실제의 차이는 "-다고 하셨는데"나 "-와/과 달리"로 짚고, 다른 문제는 "-(으)ㄴ/는 데다가"로 덧붙여요. 원하는 조치는 "-아/어 주셨으면 합니다"로 정중하고 분명하게 요구해요.

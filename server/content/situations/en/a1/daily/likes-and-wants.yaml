@@ -41,7 +41,7 @@ situations:
         phrases: [$colour, blonde|blond|dark|light]
         follow_up: What color do you want?
     model_answers:
-      - I like short hair. I want a dark brown color.
+      - I like short hair. I want it dark brown.
       - I prefer long hair, and I want it black.
     translation:
       title: 새 머리 스타일
@@ -86,7 +86,7 @@ situations:
     register: polite
     partner: Bookseller
     prompt: A bookseller wants to help you. Say what stories you like. Say if you want a short book or a long one.
-    opening_line: I can find a book for you. What do you like to read?
+    opening_line: I can help you find a book. What do you like to read?
     objectives:
       - label: { en: Say what stories you like, ko: 좋아하는 이야기 말하기 }
         phrases: [story|novel|mystery|fantasy|romance|history|fiction|comic|thriller|essay|adventure|detective|crime, book about]

@@ -42,21 +42,21 @@ situations:
         follow_up: How about a truck?
     model_answers:
       - I can drive a car, but I can't drive a truck.
-      - Yes, I'm good with cars. I can't drive trucks, sorry.
+      - Yes, I can drive cars. I can't drive trucks, sorry.
     translation:
       title: 운전할 수 있나요?
       prompt: 배달 일에 지원했어요. 승용차는 문제없지만 트럭은 어려워요. 운전할 수 있는 것과 없는 것을 말하세요.
       opening_line: 저희는 승용차와 트럭이 있어요. 운전할 수 있나요?
       model_answers:
         - 승용차는 운전할 수 있지만 트럭은 못해요.
-        - 네, 승용차는 잘 몰아요. 트럭은 못 몰아요, 죄송해요.
+        - 네, 승용차는 몰 수 있어요. 트럭은 못 몰아요, 죄송해요.
 
   - id: en-a1-interview-weekend-shifts
     title: Days you can work
     icon: calendar
     register: polite
     partner: Store manager
-    prompt: The manager is making a work plan. Say which days you can work. Say one day you can't.
+    prompt: The manager is making the work schedule. Say which days you can work. Say one day you can't.
     opening_line: We're open every day. When can you work?
     objectives:
       - label: { en: Say when you can work, ko: 가능한 요일 말하기 }
@@ -73,7 +73,7 @@ situations:
       prompt: 매니저가 근무표를 짜고 있어요. 일할 수 있는 요일과 일할 수 없는 요일 하나를 말하세요.
       opening_line: 저희는 매일 열어요. 언제 일할 수 있나요?
       model_answers:
-        - 평일에는 일할 수 있지만 일요일에는 못해요.
+        - 평일에는 일할 수 있지만 일요일에는 못 해요.
         - 월요일과 화요일은 괜찮아요. 금요일에는 못 와요.
 
   - id: en-a1-interview-office-software
@@ -134,7 +134,7 @@ situations:
     icon: today
     register: polite
     partner: Farm owner
-    prompt: A farm owner wants you to start tomorrow. Tomorrow is not possible for you. Tell her that. Say which day you can start.
+    prompt: A farm owner wants you to start tomorrow. You are busy tomorrow. Tell her. Say which day you can start.
     opening_line: The job is yours! Can you start tomorrow?
     objectives:
       - label: { en: Say tomorrow is not possible, ko: 내일은 안 된다고 말하기 }
@@ -154,7 +154,7 @@ situations:
       - Thank you! I can come next week, but not tomorrow.
     translation:
       title: 언제부터 일할 수 있나요?
-      prompt: 농장 주인이 내일부터 일해 달래요. 내일은 안 돼요. 그렇게 말하고 언제 시작할 수 있는지 말하세요.
+      prompt: 농장 주인이 내일부터 일해 달래요. 내일은 바빠요. 그렇게 말하고 언제 시작할 수 있는지 말하세요.
       opening_line: 같이 일해요! 내일부터 할 수 있어요?
       model_answers:
         - 죄송하지만 내일은 안 돼요. 월요일에 시작할 수 있어요.

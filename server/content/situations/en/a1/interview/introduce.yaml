@@ -78,12 +78,12 @@ situations:
 
   - id: en-a1-interview-phone-screen
     transfer_of: en-a1-interview-cafe-owner
-    title: A call about your form
+    title: A call from the shop
     icon: call
     register: polite
     partner: Shop manager
-    prompt: A shop manager calls about your job form. He cannot read it well. Say your full name. Say which city you live in.
-    opening_line: Hello, I have your form here. Who am I speaking to?
+    prompt: A shop manager calls about your job application. He can't read your writing. Say your full name. Say which city you live in.
+    opening_line: Hello, I have your application here. Who am I speaking to?
     objectives:
       - label: { en: Say your full name, ko: 성과 이름 말하기 }
         phrases: [$my_name]

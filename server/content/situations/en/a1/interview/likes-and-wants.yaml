@@ -108,7 +108,7 @@ situations:
     icon: football
     register: polite
     partner: Sports shop manager
-    prompt: "A sports shop needs a worker. Tell the manager which sport you like. Say what you want to sell: shoes, clothes or bags."
+    prompt: "You want a job at a sports shop. Tell the manager which sport you like. Say what you want to sell: shoes, clothes or bags."
     opening_line: We all love sports here. Do you?
     objectives:
       - label: { en: Name a sport, ko: 좋아하는 운동 말하기 }
@@ -122,8 +122,8 @@ situations:
       - My favorite sport is soccer. I'd like to sell clothes.
     translation:
       title: 스포츠용품점 면접
-      prompt: 스포츠용품점에서 직원을 구해요. 매니저에게 좋아하는 운동을 말하세요. 신발, 옷, 가방 중 무엇을 팔고 싶은지도 말하세요.
-      opening_line: 여기 직원들은 다 운동을 좋아해요. 좋아하세요?
+      prompt: 스포츠용품점에서 일하고 싶어요. 매니저에게 좋아하는 운동을 말하세요. 신발, 옷, 가방 중 무엇을 팔고 싶은지도 말하세요.
+      opening_line: 여기 직원들은 다 운동을 좋아해요. 운동 좋아하세요?
       model_answers:
         - 네, 달리기를 정말 좋아해요. 신발을 팔고 싶어요.
         - 제일 좋아하는 운동은 축구예요. 옷을 팔고 싶어요.
@@ -134,8 +134,8 @@ situations:
     icon: briefcase
     register: polite
     partner: Job center adviser
-    prompt: An adviser is finding a job for you. Say if you like working inside or outside. Say if you want full-time or part-time work.
-    opening_line: What kind of work is good for you?
+    prompt: An adviser is helping you find a job. Say if you like working inside or outside. Say if you want full-time or part-time work.
+    opening_line: What kind of work do you want?
     objectives:
       - label: { en: Choose inside or outside, ko: 실내와 야외 중 고르기 }
         phrases: [inside|outside|indoors|outdoors|indoor|outdoor, work|working in office, office work|job]
@@ -149,7 +149,7 @@ situations:
     translation:
       title: 실내 일, 야외 일
       prompt: 상담사가 일자리를 찾아 주고 있어요. 실내와 야외 중 어디서 일하는 게 좋은지, 풀타임과 파트타임 중 무엇을 원하는지 말하세요.
-      opening_line: 어떤 일이 잘 맞으세요?
+      opening_line: 어떤 일을 원하세요?
       model_answers:
         - 밖에서 일하는 걸 좋아해요. 풀타임 일을 원해요.
         - 파트타임 일을 원하고, 실내가 더 좋아요.

@@ -33,7 +33,7 @@ situations:
     icon: eye
     register: polite
     partner: Teacher
-    prompt: You sit at the back of the class. The teacher's voice is fine, but the board is too far. Say what you can and can't do.
+    prompt: You sit at the back of the class. The teacher speaks loudly, but the board is too far away. Say what you can and can't do.
     opening_line: Is everything okay at the back?
     objectives:
       - label: { en: Say you can hear, ko: 들린다고 말하기 }
@@ -110,7 +110,7 @@ situations:
     icon: videocam-off
     register: polite
     partner: Online teacher
-    prompt: Your camera is broken today, but your microphone works. Tell the teacher what you can't use. Say that talking is okay.
+    prompt: Your camera is broken today, but your microphone works. Tell the teacher what you can't use. Say that you can still talk.
     opening_line: Please turn on your camera, everyone.
     objectives:
       - label: { en: Say you can't use the camera, ko: 카메라를 못 쓴다고 말하기 }

@@ -45,7 +45,7 @@ situations:
       - Nice to meet you! My name is Jimin. My major is history.
     translation:
       title: 룸메이트와 첫 만남
-      prompt: 기숙사 방문을 열었더니 룸메이트가 있어요. 이름과 전공을 말하세요.
+      prompt: 기숙사 방 문을 열었더니 룸메이트가 있어요. 이름과 전공을 말하세요.
       opening_line: 어, 안녕! 난 루시야. 음악을 공부해.
       model_answers:
         - 안녕, 루시. 난 유나야. 경영학을 공부해.
@@ -56,7 +56,7 @@ situations:
     icon: chatbubbles
     register: polite
     partner: Teacher
-    prompt: Your partner in class is Maria. Her country is Brazil. Introduce her to the class and say where she is from.
+    prompt: Your partner in class is Maria. She is Brazilian. Introduce her to the class and say where she is from.
     opening_line: Now, who is your partner?
     objectives:
       - label: { en: Say her name, ko: 짝의 이름 말하기 }
@@ -135,7 +135,7 @@ situations:
     register: casual
     partner: Classmate
     prompt: Your father is visiting your school. His home is in Daegu. You meet a classmate. Introduce your father and say where he lives.
-    opening_line: Hey! Are you showing someone the school?
+    opening_line: Hey! Who's this with you?
     objectives:
       - label: { en: Introduce your father, ko: 아버지 소개하기 }
         phrases: [father]
@@ -144,12 +144,12 @@ situations:
         phrases: [daegu|korea]
         follow_up: Where does he live?
     model_answers:
-      - Yes, this is my father. He lives in Daegu.
+      - This is my father. He lives in Daegu.
       - Hi! Meet my dad. He's from Daegu in Korea.
     translation:
       title: 학교에 오신 아버지
       prompt: 아버지가 학교에 오셨어요. 아버지 댁은 대구예요. 같은 반 친구를 만났어요. 아버지를 소개하고 어디에 사시는지 말하세요.
-      opening_line: 안녕! 누구 학교 구경시켜 드리는 거야?
+      opening_line: 안녕! 같이 오신 분은 누구셔?
       model_answers:
-        - 응, 우리 아버지야. 대구에 사셔.
+        - 우리 아버지야. 대구에 사셔.
         - 안녕! 우리 아빠야. 한국 대구에서 오셨어.

@@ -142,7 +142,7 @@ situations:
     icon: earth
     register: polite
     partner: Travel agent
-    prompt: You are at a travel office. Do you like the beach or the mountains? Tell the agent. Name a country you want to visit.
+    prompt: You are at a travel agency. Do you like the beach or the mountains? Tell the agent. Name a country you want to visit.
     opening_line: Let's find your next trip. What do you like?
     objectives:
       - label: { en: Choose beach or mountains, ko: 바다나 산 고르기 }

@@ -56,7 +56,7 @@ situations:
     icon: battery-dead
     register: casual
     partner: Coworker
-    prompt: Your laptop has no battery. Your coworker has a charger. Ask to borrow it. Say for how long.
+    prompt: Your laptop battery is low. Your coworker has a charger. Ask to borrow it. Say for how long.
     opening_line: You look worried. What's up?
     objectives:
       - label: { en: Ask for the charger, ko: 충전기 빌리기 }
@@ -70,7 +70,7 @@ situations:
       - I need a charger. Could I use yours for thirty minutes?
     translation:
       title: 배터리가 없어요
-      prompt: 노트북 배터리가 없어요. 동료에게 충전기가 있어요. 빌려 달라고 하고 얼마 동안 쓸지 말하세요.
+      prompt: 노트북 배터리가 얼마 안 남았어요. 동료에게 충전기가 있어요. 빌려 달라고 하고 얼마 동안 쓸지 말하세요.
       opening_line: 걱정 있어 보여요. 무슨 일이에요?
       model_answers:
         - 충전기 한 시간만 빌릴 수 있을까요?

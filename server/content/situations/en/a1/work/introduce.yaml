@@ -32,7 +32,7 @@ situations:
     register: formal
     partner: Receptionist
     prompt: You work for Star Foods. Today you visit a client's office. Give your name and your company at the desk.
-    opening_line: Good morning. Who is visiting, please?
+    opening_line: Good morning. How can I help you?
     objectives:
       - label: { en: Say your name, ko: 이름 말하기 }
         phrases: [$my_name]
@@ -46,7 +46,7 @@ situations:
     translation:
       title: 거래처 방문
       prompt: 스타 푸드에서 일해요. 오늘 거래처를 방문했어요. 안내 데스크에서 이름과 회사를 말하세요.
-      opening_line: 안녕하십니까. 어디서 오신 누구신가요?
+      opening_line: 안녕하십니까. 어떻게 오셨습니까?
       model_answers:
         - 안녕하세요. 스타 푸드의 박수진입니다.
         - 제 이름은 이민호입니다. 스타 푸드에서 일합니다.

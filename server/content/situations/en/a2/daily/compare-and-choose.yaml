@@ -166,7 +166,7 @@ situations:
       - Dogs need more time and a bigger home than cats, so I'd choose a cat.
     translation:
       title: 바쁜 동생의 반려동물
-      prompt: 남동생은 오래 일하고 작은 집에 살아요. 고양이나 개를 키우고 싶대요. 돌보는 수고와 필요한 공간을 비교하고 하나를 골라 주세요.
+      prompt: 남동생은 늦게까지 일하고 작은 집에 살아요. 고양이나 개를 키우고 싶대요. 돌보는 수고와 필요한 공간을 비교하고 하나를 골라 주세요.
       opening_line: 둘 다 좋아. 나한테는 고양이랑 개 중에 뭐가 더 나을까?
       model_answers:
         - 너한테는 고양이가 더 나아. 개보다 돌보기 쉽고 공간도 덜 필요하거든.

@@ -83,7 +83,7 @@ situations:
       opening_line: 두 지점 모두 사람이 필요해요. 어디서 일하고 싶으세요?
       model_answers:
         - 공항 지점이 더 크지만 공원 지점이 집에서 더 가까워요. 공원 지점이 더 좋아요.
-        - 공항 지점으로 하겠어요. 통근은 더 길지만 규모가 커서 더 많이 배울 수 있으니까요.
+        - 공항 지점으로 하겠어요. 출퇴근은 더 오래 걸리지만 규모가 커서 더 많이 배울 수 있으니까요.
 
   - id: en-a2-interview-server-or-kitchen
     transfer_of: en-a2-interview-day-or-night-shift
@@ -162,7 +162,7 @@ situations:
         phrases: [$choice|accept & hotel|museum]
         follow_up: Which one will you accept?
     model_answers:
-      - The hotel pays better, but the museum has a longer vacation. I'll choose the museum.
+      - The hotel pays better, but the museum gives more vacation days. I'll choose the museum.
       - I prefer the hotel job. It has fewer vacation days than the museum, but the salary is higher.
     translation:
       title: 두 곳의 합격 통보

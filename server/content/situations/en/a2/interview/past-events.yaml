@@ -153,7 +153,7 @@ situations:
     icon: earth
     register: formal
     partner: Hiring manager
-    prompt: Your CV has an empty year. You spent it in Australia, with farm work and English classes. Tell the interviewer where you were, what work you did and what you studied.
+    prompt: There is a one-year gap on your CV. That year, you did farm work and took English classes in Australia. Tell the interviewer where you were, what work you did and what you studied.
     opening_line: There's a gap here on your CV. What did you do that year?
     objectives:
       - label: { en: Say where you were, ko: 있던 곳 말하기 }

@@ -34,7 +34,7 @@ situations:
     icon: bed
     register: polite
     partner: Guesthouse owner
-    prompt: The sea room is big and costs $120. The garden room is small and costs $80. Compare their size and price. Tell the owner which one you want.
+    prompt: The sea-view room is big and costs $120. The garden room is small and costs $80. Compare their size and price. Tell the owner which one you want.
     opening_line: You've seen both rooms now. What do you think?
     objectives:
       - label: { en: Compare the size, ko: 크기 비교하기 }
@@ -47,8 +47,8 @@ situations:
         phrases: [$choice & sea|garden|ocean]
         follow_up: Which room shall I give you?
     model_answers:
-      - The sea room is bigger, but the garden room is cheaper. I'll take the garden room.
-      - I'd like the sea room. It's more expensive, but it's larger than the other one.
+      - The sea-view room is bigger, but the garden room is cheaper. I'll take the garden room.
+      - I'd like the sea-view room. It's more expensive, but it's larger than the other one.
     translation:
       title: 바다 전망 방과 정원 쪽 방
       prompt: 바다 쪽 방은 크고 120달러예요. 정원 쪽 방은 작고 80달러예요. 크기와 가격을 비교하고 주인에게 어느 방을 원하는지 말하세요.
@@ -91,7 +91,7 @@ situations:
     icon: airplane
     register: polite
     partner: Airline agent
-    prompt: A direct flight home is $900 and lasts 11 hours. A flight with a stop in Tokyo is $650 and lasts 17. Compare cost and travel time for the agent, and book one.
+    prompt: A direct flight home is $900 and takes 11 hours. A flight with a stop in Tokyo is $650 and takes 17. Compare cost and travel time for the agent, and book one.
     opening_line: I have seats on two flights. Which would you like?
     objectives:
       - label: { en: Compare the cost, ko: 비용 비교하기 }
@@ -111,7 +111,7 @@ situations:
       prompt: 귀국 직항편은 900달러에 11시간 걸려요. 도쿄 경유편은 650달러에 17시간 걸려요. 직원에게 비용과 소요 시간을 비교해 말하고 하나를 예약하세요.
       opening_line: 두 항공편에 좌석이 있습니다. 어느 것으로 하시겠어요?
       model_answers:
-        - 직항이 더 비싸지만 여섯 시간 더 짧네요. 그걸로 할게요.
+        - 직항이 더 비싸지만 여섯 시간 덜 걸리네요. 그걸로 할게요.
         - 도쿄 경유편이 더 좋아요. 더 오래 걸리지만 훨씬 싸니까요.
 
   - id: en-a2-travel-market-backpacks

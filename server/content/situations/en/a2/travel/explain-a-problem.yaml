@@ -62,7 +62,7 @@ situations:
     icon: train
     register: polite
     partner: Ticket agent
-    prompt: Your taxi was slow, and the ten o'clock train to Edinburgh is gone. At the ticket office, say what the problem is and why it happened. Ask to change your ticket.
+    prompt: Your taxi was slow, and the ten o'clock train to Edinburgh has already left. At the ticket office, say what the problem is and why it happened. Ask to change your ticket.
     opening_line: Good morning. What can I do for you?
     objectives:
       - label: { en: Say you missed the train, ko: 기차를 놓쳤다고 말하기 }
@@ -79,7 +79,7 @@ situations:
       - There was a lot of traffic, and I missed my train to Edinburgh. Could you put me on the next one?
     translation:
       title: 기차를 놓쳤어요
-      prompt: 택시가 늦어서 10시 에든버러행 기차가 떠나 버렸어요. 매표소에서 무엇이 문제인지, 왜 그렇게 됐는지 말하고 표를 바꿔 달라고 하세요.
+      prompt: 택시가 늦게 도착해서 10시 에든버러행 기차가 떠나 버렸어요. 매표소에서 무엇이 문제인지, 왜 그렇게 됐는지 말하고 표를 바꿔 달라고 하세요.
       opening_line: 안녕하세요. 무엇을 도와드릴까요?
       model_answers:
         - 택시가 늦어서 10시 기차를 놓쳤어요. 표를 바꿀 수 있을까요?

@@ -62,7 +62,7 @@ situations:
     icon: car
     register: polite
     partner: Office manager
-    prompt: You need to take samples to a customer tomorrow. Ask if you may use the company car. Say why you need it, and ask if it is necessary to fill in a form.
+    prompt: You need to take samples to a customer tomorrow. Ask if you may use the company car. Say why you need it, and ask if you have to fill in a form.
     opening_line: Hi. What can I do for you?
     objectives:
       - label: { en: Ask to use the car, ko: 차 사용 허락 구하기 }
@@ -120,7 +120,7 @@ situations:
     icon: restaurant
     register: polite
     partner: New kitchen helper
-    prompt: "A new helper starts in your restaurant kitchen today. There are three rules: clean hands, a cap on the head, and no phones. Tell him what he must and must not do."
+    prompt: "A new helper starts in your restaurant kitchen today. There are three rules: clean hands, a cap on, and no phones. Tell him what he must and must not do."
     opening_line: I'm ready to start! What are the rules here?
     objectives:
       - label: { en: Explain the rule about hands, ko: 손 씻기 규칙 설명하기 }

@@ -51,7 +51,7 @@ situations:
       - I've come to apologize. I parked too close and left a scratch on your door. Could you get it repaired and send me the bill? I'll pay for everything.
     translation:
       title: 이웃 차에 낸 흠집
-      prompt: 주차하다가 이웃집 차 문을 긁었어요. 알리려고 이웃집 문을 두드려요. 사과하고, 무슨 일을 했는지 설명하고, 비용을 어떻게 처리할지 말하세요.
+      prompt: 주차하다가 이웃집 차 문을 긁었어요. 알리려고 이웃집 문을 두드려요. 사과하고, 어떻게 된 일인지 설명하고, 비용을 어떻게 처리할지 말하세요.
       opening_line: 아, 안녕하세요. 무슨 일 있으세요?
       model_answers:
         - 정말 죄송한데 주차하다가 차 문을 긁었어요. 전적으로 제 잘못이에요. 오늘 보험사에 연락해서 비용 부담 없으시게 할게요.

@@ -51,7 +51,7 @@ situations:
       - He might wake up because of his cold. In that case, just read to him. There are bananas in case he's hungry. You don't need to call unless his temperature goes up.
     translation:
       title: 베이비시터에게
-      prompt: 외출하려는데 아들이 가벼운 감기에 걸렸어요. 배고프면 바나나를 줘도 되고, 깨면 책을 읽어 주면 돼요. 열이 나면 전화를 받고 싶어요. 베이비시터에게 각 경우에 할 일을 말하세요.
+      prompt: 외출하려는데 아들이 가벼운 감기에 걸렸어요. 배고프면 바나나를 줘도 되고, 깨면 책을 읽어 주면 돼요. 열이 나면 전화해 줬으면 해요. 베이비시터에게 각 경우에 할 일을 말하세요.
       opening_line: 나가시기 전에 제가 알아 둘 게 있을까요?
       model_answers:
         - 배고파하면 바나나를 주셔도 돼요. 깨면 보통 책을 읽어 주면 괜찮아져요. 그리고 열이 나면 바로 전화 주세요.

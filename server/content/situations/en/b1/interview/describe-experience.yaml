@@ -56,7 +56,7 @@ situations:
         phrases: [follower, three thousand, six times]
         follow_up: Did it work?
     model_answers:
-      - Yes, I've managed a café's Instagram account for a year. I started posting short videos of our baristas, and as a result, we grew from five hundred to three thousand followers.
+      - Yes, I have. I managed a café's Instagram account for a year. I started posting short videos of our baristas, and as a result, we grew from five hundred to three thousand followers.
       - I have. When I worked at a café, our photos weren't getting much attention, so I tried making videos. In the end, we had six times as many followers.
     translation:
       title: SNS 운영 경험
@@ -122,7 +122,7 @@ situations:
       opening_line: 팀원과 의견이 부딪친 적이 있나요?
       model_answers:
         - 네, 있습니다. 팀원과 프로젝트 주제를 두고 의견이 갈려서 전체 투표를 제안했어요. 결국 그 친구의 아이디어로 해서 A를 받았습니다.
-        - 작년에 동료와 근무 시간 때문에 다퉜습니다. 커피를 마시며 앉아서 그의 입장을 들었어요. 결국 더 공평한 근무표를 함께 만들었습니다.
+        - 작년에 동료와 근무 시간 때문에 다퉜습니다. 커피를 마시며 그 동료의 입장을 들었어요. 결국 더 공평한 근무표를 함께 만들었습니다.
 
   - id: en-b1-interview-trained-new-staff
     transfer_of: en-b1-interview-cafe-social-media

@@ -39,7 +39,7 @@ situations:
     objectives:
       - label: { en: Check the fuel rule, ko: 연료 규정 확인하기 }
         phrases: [fill|refill|refuel|tank]
-        follow_up: Is the fuel rule clear?
+        follow_up: Is the fuel policy clear?
       - label: { en: Ask about a gas station, ko: 주유소 묻기 }
         phrases: [gas|petrol|service station, get|buy gas|fuel]
         follow_up: Do you know the area?
@@ -58,7 +58,7 @@ situations:
         - 확인차 여쭤보는데, 가득 채워서 가져오는 거죠? 근처에 주유소가 있는지 아세요? 그리고 요금에 보험이 포함되는지 여쭤봐도 될까요?
 
   - id: en-b1-travel-tour-pickup-call
-    title: A bad line about pickup
+    title: Seven fifteen or seven fifty?
     icon: call
     register: polite
     partner: Tour office clerk
@@ -78,7 +78,7 @@ situations:
       - Sorry, did you say seven fifteen or seven fifty? Could you also tell me where I should wait? And I was wondering if lunch is provided on the tour.
       - I didn't quite catch that. Do you mean seven fifty? I'd also like to know where the driver will meet me and whether I need to bring my own lunch.
     translation:
-      title: 잘 안 들리는 픽업 전화
+      title: 7시 15분? 50분?
       prompt: 여행사에서 내일 일정 때문에 전화했는데 통화 상태가 나빠요. 픽업이 7시 15분인지 50분인지 모르겠어요. 시간을 확인하고, 어디서 기다려야 하는지와 점심이 나오는지 정중하게 물어보세요.
       opening_line: 그럼 기사님이 7시 ...분에 모시러 갈게요. 괜찮으시죠?
       model_answers:
@@ -141,7 +141,7 @@ situations:
       opening_line: 카드에 200달러만 가승인해 두겠습니다.
       model_answers:
         - 그냥 보증금이라는 말씀이세요? 돈은 언제 돌려받는지 알려 주시겠어요? 대신 현금을 맡겨도 되는지도 궁금해요.
-        - 확실히 하려고요, 실제로 결제되는 건 아니죠? 계좌로 돌아오는 데 얼마나 걸리는지 아세요? 그리고 현금도 받으시는지 여쭤봐도 될까요?
+        - 확인차 여쭤보는데, 실제로 결제되는 건 아니죠? 계좌로 돌아오는 데 얼마나 걸리는지 아세요? 그리고 현금도 받으시는지 여쭤봐도 될까요?
 
   - id: en-b1-travel-pharmacy-abroad
     transfer_of: en-b1-travel-tour-pickup-call

@@ -86,7 +86,7 @@ situations:
       - I went to Spain alone two years ago. Eating dinner was lonely at first, so I joined a food tour. Since then, I've been much more confident with new people.
     translation:
       title: 혼자 떠난 여행
-      prompt: 비행기 옆자리 승객이 첫 혼자 여행을 앞두고 긴장하고 있어요. 내 여행 경험을 들려주세요. 어디에 갔는지, 무엇이 어려웠는지, 무엇을 배웠는지 말하세요.
+      prompt: 비행기 옆자리 승객이 처음으로 혼자 여행을 가게 돼 긴장하고 있어요. 내 여행 경험을 들려주세요. 어디에 갔는지, 무엇이 어려웠는지, 무엇을 배웠는지 말하세요.
       opening_line: 혼자 여행하는 건 처음이에요. 해 보셨어요? 어땠어요?
       model_answers:
         - 혼자 일본에 가 봤어요. 첫날 밤에 길을 잃어서 정말 무서웠는데 한 학생이 도와줬어요. 도움을 청해도 괜찮다는 걸 배웠죠.
@@ -127,7 +127,7 @@ situations:
     icon: snow
     register: casual
     partner: Fellow passenger
-    prompt: Your flight is delayed, and another passenger starts chatting. Snow once kept you at Chicago airport all night. You played cards with a stranger, who is now a close friend. Say why you were stuck, how you passed the time and what came of it.
+    prompt: Your flight is delayed, and another passenger starts chatting. Snow once kept you at the airport in Chicago all night. You played cards with a stranger, who is now a close friend. Say why you were stuck, how you passed the time and what came of it.
     opening_line: Four more hours! Has this ever happened to you?
     objectives:
       - label: { en: Say why you were stuck, ko: 발이 묶인 이유 말하기 }
@@ -140,7 +140,7 @@ situations:
         phrases: [friend|friendship, in touch]
         follow_up: Did you ever see that person again?
     model_answers:
-      - I've had worse! I once spent a whole night at Chicago airport because of snow. I played cards with a stranger, and we ended up becoming close friends.
+      - I've had worse! I once spent a whole night at the airport in Chicago because of snow. I played cards with a stranger, and we ended up becoming close friends.
       - Yes, a snowstorm stopped all the flights when I was in Chicago. A woman asked me to play cards, and we talked until morning. We've kept in touch ever since.
     translation:
       title: 공항에서 보낸 하룻밤

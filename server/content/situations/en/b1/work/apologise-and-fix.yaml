@@ -82,7 +82,7 @@ situations:
       - I'm very sorry. It's my mistake, as I put your booking on the wrong day. Please have a seat at the bar for twenty minutes, and dessert will be on the house.
     translation:
       title: 예약이 빠졌어요
-      prompt: 식당에서 일해요. 손님이 오늘 저녁으로 예약했는데 내가 날짜를 잘못 적었어요. 20분 뒤에 자리가 나요. 사과하고, 경위를 설명하고, 기다리는 동안 무언가를 제공하세요.
+      prompt: 식당에서 일해요. 손님이 오늘 저녁으로 예약했는데 내가 날짜를 잘못 적었어요. 20분 뒤에 자리가 나요. 사과하고, 경위를 설명하고, 기다리는 동안 드릴 서비스를 제안하세요.
       opening_line: 명단에 없다니요? 지난주에 전화했는데요!
       model_answers:
         - 정말 죄송합니다. 전화 주셨을 때 제가 날짜를 잘못 적었습니다. 20분 뒤에 자리가 납니다. 기다리시는 동안 음료를 무료로 드려도 될까요?
@@ -94,7 +94,7 @@ situations:
     icon: print
     register: polite
     partner: Print shop customer
-    prompt: You work at a print shop. You typed a customer's phone number incorrectly on 500 business cards, and he needs them for an event on Friday. Apologize, admit what you did, and offer a solution in time.
+    prompt: You work at a print shop. You typed a customer's phone number incorrectly on 500 business cards, and he needs them for an event on Friday. Apologize, admit what you did, and offer to fix it before Friday.
     opening_line: I've just opened the box, and this isn't my number!
     objectives:
       - label: { en: Apologize, ko: 사과하기 }
@@ -111,7 +111,7 @@ situations:
       - You're right, and I apologize for not checking the number. Let me make a new set today. I can deliver it to your office myself before Friday.
     translation:
       title: 명함 500장의 오타
-      prompt: 인쇄소에서 일해요. 명함 500장에 손님의 전화번호를 잘못 입력했고, 손님은 금요일 행사에 명함이 필요해요. 사과하고, 잘못을 인정하고, 기한에 맞는 해결책을 제안하세요.
+      prompt: 인쇄소에서 일해요. 명함 500장에 손님의 전화번호를 잘못 입력했고, 손님은 금요일 행사에 명함이 필요해요. 사과하고, 잘못을 인정하고, 금요일 전에 해결해 주겠다고 하세요.
       opening_line: 방금 상자를 열어 봤는데 제 번호가 아니에요!
       model_answers:
         - 정말 죄송합니다. 제가 번호를 잘못 입력했어요. 500장 모두 무료로 다시 인쇄해서 목요일 아침까지 준비해 드릴게요.

@@ -52,10 +52,10 @@ situations:
     translation:
       title: 비가 오면요?
       prompt: 옥상에서 열 고객 파티를 준비 중이에요. 비가 조금 오면 천막을 치고, 폭풍이 오면 로비로 옮길 수 있어요. 이사님에게 각 경우에 어떻게 할지, 언제 결정할지 말하세요.
-      opening_line: 토요일 예보가 불안하네요. 계획이 뭐예요?
+      opening_line: 토요일 예보가 불안하네요. 어떻게 할 계획이에요?
       model_answers:
         - 비가 조금만 오면 옥상에 천막을 칠 거예요. 폭풍이 오면 전부 로비로 옮기고요. 금요일 아침에 결정하겠습니다.
-        - 비가 약하기만 하면 천막 아래에서 야외로 진행할 수 있어요. 아니면 로비를 쓰고요. 전날 예보를 확인하고 그때 결정할게요.
+        - 비가 많이 오지만 않으면 천막을 치고 야외에서 진행할 수 있어요. 아니면 로비를 쓰고요. 전날 예보를 확인하고 그때 결정할게요.
 
   - id: en-b1-work-extra-budget
     title: If you had $5,000 more
@@ -137,7 +137,7 @@ situations:
       - Priya will take care of it if there's an order, and invoices can wait until I'm back. But if the website stops working, please call me right away.
     translation:
       title: 휴가 중에는 이렇게
-      prompt: 다음 주에 팀원이 내 일을 대신 맡아요. 새 주문은 프리야에게 넘기고, 청구서는 돌아올 때까지 둬도 돼요. 웹사이트가 멈출 때만 전화를 받고 싶어요. 세 경우에 각각 어떻게 할지 말하세요.
+      prompt: 다음 주에 팀원이 내 일을 대신 맡아요. 새 주문은 프리야에게 넘기고, 청구서는 돌아올 때까지 둬도 돼요. 웹사이트가 멈출 때만 전화해 줬으면 해요. 세 경우에 각각 어떻게 할지 말하세요.
       opening_line: 가기 전에요, 무슨 일 생기면 어떻게 해요?
       model_answers:
         - 새 주문이 들어오면 프리야에게 넘기면 돼요. 청구서가 오면 제 책상에 그냥 두세요. 웹사이트가 멈추지 않는 한 전화하지 마요!

@@ -23,10 +23,10 @@ situations:
       - The real problem wasn't slow delivery but a lack of information. Because people were left guessing, they got anxious and phoned us. Sending a message at each stage removed that worry, and it led to fifty percent fewer calls within three months.
     translation:
       title: 이력서 속 숫자의 배경
-      prompt: 이력서에 고객 불만을 절반으로 줄였다고 적었어요. 대부분 주문 위치를 몰라서 생긴 불만임을 알아내고 배송 조회 문자를 도입했어요. 근본 원인과 바꾼 점, 그 효과를 설명하세요.
+      prompt: 이력서에 고객 불만을 절반으로 줄였다고 적었어요. 대부분 배송 상황을 몰라서 생긴 불만임을 알아내고 배송 조회 문자를 도입했어요. 근본 원인과 바꾼 점, 그 효과를 설명하세요.
       opening_line: 불만 50퍼센트 감소라. 실제로 무엇 때문이었나요?
       model_answers:
-        - 불만 대부분이 고객이 주문 위치를 모르는 데서 생긴다는 걸 알아냈습니다. 그래서 자동 배송 조회 문자를 도입했어요. 그 결과 불만이 절반으로 줄었고 덕분에 팀이 심각한 건을 더 빨리 처리하게 됐습니다.
+        - 불만 대부분이 고객이 배송 상황을 모르는 데서 생긴다는 걸 알아냈습니다. 그래서 자동 배송 조회 문자를 도입했어요. 그 결과 불만이 절반으로 줄었고 덕분에 팀이 심각한 건을 더 빨리 처리하게 됐습니다.
         - 진짜 문제는 느린 배송이 아니라 정보 부족이었습니다. 알 길이 없으니 불안해서 전화를 했던 거죠. 단계마다 메시지를 보내자 그 걱정이 사라졌고 석 달 만에 전화가 50퍼센트 줄었습니다.
 
   - id: en-b2-interview-why-laid-off
@@ -144,7 +144,7 @@ situations:
       opening_line: 2학년만 빼면 성적이 우수하군요. 설명해 주시겠습니까?
       model_answers:
         - 네. 아버지의 병환 때문이었습니다. 제가 가게를 맡아야 해서 강의에 많이 빠졌고 성적이 떨어졌습니다. 하지만 그 때문에 시간을 철저히 관리하게 됐고, 그래서 마지막 2년의 성적이 가장 좋습니다.
-        - 그해 아버지가 입원하셔서 가게가 제 책임이 됐습니다. 주 40시간을 일하니 학업에 큰 지장이 있었고 점수가 떨어졌습니다. 하지만 길게 보면 훨씬 절도 있게 생활하게 됐고 그 결과 성적도 회복했습니다.
+        - 그해 아버지가 입원하셔서 가게가 제 책임이 됐습니다. 주 40시간을 일하니 학업에 큰 지장이 있었고 점수가 떨어졌습니다. 하지만 길게 보면 자기 관리를 훨씬 잘하게 됐고 그 결과 성적도 회복했습니다.
 
   - id: en-b2-interview-tourism-boom-town
     transfer_of: en-b2-interview-single-households

@@ -33,7 +33,7 @@ situations:
       prompt: 오랜 친구가 작년에 빌린 돈도 안 갚았는데 3,000달러를 빌려 달래요. 다시는 빌려주지 않기로 했어요. 걱정하는 마음을 보이고, 창피를 주거나 여지를 남기지 않고 거절하고, 다른 도움을 제안하세요.
       opening_line: 다른 사람이 있었으면 부탁 안 했어. 여름까지만이야.
       model_answers:
-        - 부탁하기 쉽지 않았을 거 알고 그렇게 힘들다니 마음이 안 좋아. 그래도 돈은 다시 빌려주지 않을 거야. 그게 우리 사이에 끼어드는 걸 느꼈고 나한텐 우정이 더 중요하거든. 대신 이번 주말에 같이 앉아서 숫자를 따져 볼 수는 있어.
+        - 부탁하기 쉽지 않았을 거 알고 그렇게 힘들다니 마음이 안 좋아. 그래도 돈은 다시 빌려주지 않을 거야. 돈 때문에 우리 사이가 불편해지는 걸 느꼈고 나한텐 우정이 더 중요하거든. 대신 이번 주말에 수입과 지출을 같이 따져 볼 수는 있어.
         - 너를 정말 아끼니까 질질 끌지 않고 바로 답할게. 금액이 얼마든 또 빌려주는 건 못 해. 그렇다고 혼자 감당하라는 건 아니야. 괜찮은 채무 상담사를 아는데 첫 상담에 기꺼이 같이 갈게.
 
   - id: en-c1-daily-mother-in-law-key
@@ -62,7 +62,7 @@ situations:
       - Thank you, truly. I know it's all done out of love. But I'm not comfortable with unannounced visits, especially now that this is my office too, and I'd rather look after the closets myself. I'd much prefer to have you here as our guest, so could you come for dinner every Thursday?
     translation:
       title: 비상 열쇠
-      prompt: 시어머니가 비상 열쇠로 예고 없이 들어와 냉장고를 채우고 집을 정리하세요. 오늘은 업무 통화 중에 들어오셨어요. 진심으로 감사드리고, 연락 없이 오시지 말아 달라고 하고, 가까이 지낼 방법을 제안하세요.
+      prompt: 시어머니가 비상 열쇠로 예고 없이 들어와 냉장고를 채우고 집을 정리하세요. 오늘은 업무 통화 중에 들어오셨어요. 진심으로 감사드리고, 오시기 전에 연락해 달라고 하고, 가까이 지낼 방법을 제안하세요.
       opening_line: 난 신경 쓰지 마라. 국 좀 가져왔고 옷장만 정리하마.
       model_answers:
         - 저희한테 늘 넉넉히 베풀어 주시고 그 국 덕에 한 주를 버텨요. 그래도 오시기 전에 전화해 주시고 열쇠는 비상시에만 써 주셨으면 해요. 언제 문이 열릴지 모르면 쉬지도 일하지도 못해서요. 제대로 함께 시간 보낼 수 있게 일요일 점심을 정해 두면 어떨까요?
@@ -122,7 +122,7 @@ situations:
       prompt: 옛 동창이 커피를 마시자더니 건강 보조 식품을 함께 팔고 친구들도 모집하자는 권유였어요. 만나서 반가웠다는 마음을 전하고, 완전히 거절하고, 어떤 관계로 지내고 싶은지 말하세요.
       opening_line: 네 인맥이면 대박일 거야. 시작 세트는 500달러밖에 안 해.
       model_answers:
-        - 만나서 정말 반가웠고 네가 신나는 일을 찾아서 기뻐. 그래도 난 안 할게. 아는 사람한테는 절대 팔지 않는 게 원칙이라 확실한 거절이야. 사업 얘기 없이 친구로 지내고 싶어. 그러니까 애들은 어떻게 지내는지 얘기해 줘.
+        - 만나서 정말 반가웠고 네가 신나는 일을 찾아서 기뻐. 그래도 난 안 할게. 아는 사람한테는 절대 팔지 않는 게 원칙이라 마음이 바뀔 일은 없어. 사업 얘기 없이 친구로 지내고 싶어. 그러니까 애들은 어떻게 지내는지 얘기해 줘.
         - 연락 와서 정말 기뻤고 믿어 줘서 고마워. 그런데 이런 사업은 나랑 안 맞고, 내 마음을 바꾸려고 힘 빼지 않았으면 해. 홍보 책자는 집에 두고 그냥 근황 얘기하러 만나고 싶으면 언제든 나갈게.
 
   - id: en-c1-daily-default-babysitter
@@ -141,7 +141,7 @@ situations:
           - great|wonderful kid|boy
           - joy|pleasure|charming|adorable
         follow_up: Has he been misbehaving?
-      - label: { en: End the arrangement, ko: 관행 끝내기 }
+      - label: { en: End the arrangement, ko: 더는 못 맡는다고 말하기 }
         phrases:
           - $turning_down & work|deadline|regular|afternoon|meeting
           - unsustainable|productivity|concentrate|distracted|job
@@ -155,15 +155,15 @@ situations:
           - backup|sitter|daycare|sometimes
         follow_up: What am I going to do with him?
     model_answers:
-      - Today's fine, but I've been meaning to talk to you. Leo's a delight, and this is nothing to do with him. I may be home, but I'm working, and I can't keep covering the afternoons. I can carry on for two weeks while you sort something out, and after that I'm happy to be your emergency backup.
+      - Today's fine, but I've been meaning to talk to you. Leo's a delight, and this has nothing to do with him. I may be home, but I'm working, and I can't keep covering the afternoons. I can carry on for two weeks while you sort something out, and after that I'm happy to be your emergency backup.
       - Actually, I should have said something sooner. I'm very fond of Leo, but it's turned into a regular commitment, and I've started missing deadlines, so I need to step back. Fridays are quiet for me, and I'd enjoy having him then. For the other days, I hear the school runs a good club.
     translation:
       title: 어느새 전담 베이비시터
-      prompt: 재택근무를 한다는 이유로 이웃이 거의 매일 방과 후에 아들을 봐 주는 걸 당연하게 여기게 됐어요. 일에 지장이 있어요. 아이를 아낀다는 마음을 전하고, 이 관행을 끝내고, 현실적으로 해 줄 수 있는 것을 제안하세요.
+      prompt: 재택근무를 한다는 이유로 이웃이 거의 매일 방과 후에 아들을 봐 주는 걸 당연하게 여기게 됐어요. 일에 지장이 있어요. 아이를 아낀다는 마음을 전하고, 더는 맡기 어렵다고 말하고, 현실적으로 해 줄 수 있는 것을 제안하세요.
       opening_line: 평소처럼 3시에 레오 맡길게요. 어차피 집에 계시죠?
       model_answers:
         - 오늘은 괜찮은데 말씀드리려던 게 있어요. 레오는 정말 사랑스럽고 아이 때문이 아니에요. 집에 있어도 일하는 중이라 오후마다 계속 봐 줄 수는 없어요. 다른 방법을 찾으실 동안 2주는 계속하고, 그 뒤로는 급할 때 기꺼이 도울게요.
-        - 사실 진작 말씀드렸어야 했어요. 레오를 많이 아끼지만 정기적인 일이 돼 버렸고 마감을 놓치기 시작해서 물러나야겠어요. 금요일은 한가하니까 그날은 즐겁게 봐 줄게요. 다른 날은 학교에 괜찮은 돌봄 교실이 있다더라고요.
+        - 사실 진작 말씀드렸어야 했어요. 레오를 많이 아끼지만 정기적인 일이 돼 버렸고 마감을 놓치기 시작해서 이제 그만해야겠어요. 금요일은 한가하니까 그날은 즐겁게 봐 줄게요. 다른 날은 학교에 괜찮은 돌봄 교실이 있다더라고요.
 
   - id: en-c1-daily-cousin-wants-to-stay
     transfer_of: en-c1-daily-destination-wedding

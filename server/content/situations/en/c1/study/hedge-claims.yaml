@@ -57,11 +57,11 @@ situations:
       - On balance, I'd say it's more likely than not, although the evidence is largely circumstantial. People of her generation tended to have very similar handwriting, and the reference to a trip we have no record of troubles me somewhat. If her sister's diary mentions that journey, I'd be considerably more confident.
     translation:
       title: 이 편지는 누가 썼을까
-      prompt: 기록 보관소에서 유명 시인이 썼을지도 모를 서명 없는 편지를 찾았어요. 필체와 날짜는 맞지만 시인이 간 적 없다고 알려진 도시가 언급돼요. 지도 교수에게 근거가 얼마나 강한지, 반대 증거는 무엇인지, 무엇으로 확증할 수 있을지 말하세요.
+      prompt: 기록 보관소에서 유명 시인이 썼을지도 모를 서명 없는 편지를 찾았어요. 필체와 날짜는 맞지만 시인이 갔다는 기록이 없는 도시가 나와요. 지도 교수에게 근거가 얼마나 강한지, 반대 증거는 무엇인지, 무엇으로 확증할 수 있을지 말하세요.
       opening_line: 정말 그 시인의 것이라면 논문 하나가 나와요. 맞나요?
       model_answers:
         - 그럴 가능성이 충분하지만 아직 주장하기는 망설여집니다. 필체는 일치하는 듯하고 날짜도 알려진 사실과 맞습니다. 반면 제가 아는 한 시인이 간 적 없는 도시가 언급돼 있어요. 글로 발표하기 전에 전문가의 감정을 받고 싶습니다.
-        - 종합하면 맞을 가능성이 더 높다고 보지만 증거는 대부분 정황적입니다. 그 세대는 필체가 아주 비슷한 편이었고, 기록에 없는 여행이 언급된 점이 다소 마음에 걸립니다. 여동생의 일기에 그 여정이 나온다면 훨씬 확신할 수 있을 겁니다.
+        - 종합하면 맞을 가능성이 더 높다고 보지만 대부분 정황 증거입니다. 그 세대는 필체가 아주 비슷한 편이었고, 기록에 없는 여행이 언급된 점이 다소 마음에 걸립니다. 여동생의 일기에 그 여정이 나온다면 훨씬 확신할 수 있을 겁니다.
 
   - id: en-c1-study-minimum-wage-question
     title: A simple yes or no
@@ -158,7 +158,7 @@ situations:
       prompt: 세미나에서 소설의 화자가 아들과의 마지막 재회를 상상했을 뿐이라고 주장해요. 그 장면에서 시계가 멈춰 있고 아무도 아들에게 말을 걸지 않지만 작가가 확인해 준 적은 없어요. 해석을 제시하고, 근거를 대고, 다른 해석의 여지를 두세요.
       opening_line: 대담한 해석이군요. 재회가 아예 없었다는 말인가요?
       model_answers:
-        - 그 일이 화자의 마음속에서만 일어났을 수도 있다는 겁니다. 멈춘 시계는 그 장면을 일상의 시간 밖으로 들어내는 듯하고, 아무도 아들에게 말을 걸지 않는 점도 눈에 띕니다. 다만 결정적이라고 주장하지는 않겠습니다. 문자 그대로 읽는 것도 충분히 타당하고 모호함 자체가 핵심일 수도 있습니다.
+        - 그 일이 화자의 마음속에서만 일어났을 수도 있다는 겁니다. 멈춘 시계는 그 장면을 일상의 시간에서 떼어 놓는 듯하고, 아무도 아들에게 말을 걸지 않는 점도 눈에 띕니다. 다만 결정적이라고 주장하지는 않겠습니다. 문자 그대로 읽는 것도 충분히 타당하고 모호함 자체가 핵심일 수도 있습니다.
         - "\"아예\"는 지나칠지 모르지만 텍스트가 그 장면을 환상으로 보도록 이끈다고 할 수 있습니다. 아무도 아들을 알은체하지 않고 집 안의 시계가 모두 멈춰 있죠. 물론 그런 세부는 화자가 그만큼 몰입했음을 보여 주는 것일 수도 있고 작가도 침묵했으니, 여러 가능성 중 하나로 제시하겠습니다."
 
   - id: en-c1-study-is-a-phd-worth-it
@@ -170,7 +170,7 @@ situations:
     prompt: At an open house, an applicant asks whether a PhD in your department leads to an academic job. Of the ten graduates you know, three teach at universities and the rest do well in industry. Give her a realistic picture, flag how anecdotal it is, and say what her chances may depend on.
     opening_line: Be straight with me. If I do this, will I end up a professor?
     objectives:
-      - label: { en: Give a realistic picture, ko: 현실적인 그림 보여 주기 }
+      - label: { en: Give a realistic picture, ko: 현실을 그대로 알려 주기 }
         phrases: [three|third|minority|industry|thirty, academia|faculty|competitive|private]
         follow_up: What happened to the people you know?
       - label: { en: Flag that it is anecdotal, ko: 개인적 사례임을 밝히기 }
@@ -190,8 +190,8 @@ situations:
       - It's possible, though the odds are probably against any one of us. I can think of three who managed it, but that's purely anecdotal, and the department may have proper figures. Those who got there were generally willing to relocate almost anywhere, so I suspect flexibility matters at least as much as talent.
     translation:
       title: 박사 학위가 취업에 도움이 될까
-      prompt: 학과 설명회에서 지원자가 이 학과 박사가 교수직으로 이어지는지 물어요. 내가 아는 졸업생 열 명 중 셋은 대학에서 가르치고 나머지는 기업에서 잘 지내요. 현실적인 그림을 보여 주고, 개인적 사례일 뿐임을 밝히고, 가능성이 무엇에 달렸을지 말하세요.
-      opening_line: 솔직히 말해 주세요. 이걸 하면 교수가 될까요?
+      prompt: 학과 설명회에서 지원자가 이 학과 박사가 교수직으로 이어지는지 물어요. 내가 아는 졸업생 열 명 중 셋은 대학에서 가르치고 나머지는 기업에서 잘 지내요. 현실을 있는 그대로 알려 주고, 개인적 사례일 뿐임을 밝히고, 가능성이 무엇에 달렸을지 말하세요.
+      opening_line: 솔직히 말해 주세요. 박사를 하면 교수가 될까요?
       model_answers:
         - 될 수도 있지만 기대하진 않는 게 좋아요. 제가 아는 졸업생의 3분의 1쯤이 가르치고 나머지는 기업에서 꽤 만족하는 것 같아요. 그래 봐야 열 명이라 대표성은 거의 없고요. 제가 보기엔 지도 교수와 논문 실적, 그리고 상당한 운에 달린 편이에요.
         - 가능은 하지만 누구에게든 확률은 낮을 거예요. 해낸 사람이 셋 떠오르지만 순전히 제 주변 얘기고 학과에 제대로 된 통계가 있을지도 몰라요. 성공한 사람들은 대체로 어디로든 옮길 각오가 있었으니 유연함이 적어도 재능만큼은 중요한 것 같아요.

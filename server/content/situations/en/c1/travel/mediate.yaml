@@ -61,7 +61,7 @@ situations:
       prompt: 해외 식당에서 아버지가 큰 소리로 종업원을 부르고 팁도 남기지 않았어요. 둘 다 한국에서는 평범한 일이에요. 종업원은 기분이 상한 기색이에요. 오해를 풀고, 아버지가 식사를 실제로 어떻게 생각했는지 전하고, 상황을 바로잡으세요.
       opening_line: 제 서비스에 문제가 있었나요? 저 신사분이 아주 언짢아 보이시던데요.
       model_answers:
-        - 전혀요, 문화 차이로 뜻이 잘못 전해진 것 같아요. 한국에서는 종업원을 소리 내어 부르는 게 전혀 실례가 아니고 팁도 없어서 아버지는 어떻게 비쳤는지 전혀 모르세요. 사실 저녁 내내 칭찬하셨어요. 받고도 남으실 팁을 제가 더하게 해 주세요.
+        - 전혀요, 문화 차이로 뜻이 잘못 전해진 것 같아요. 한국에서는 종업원을 소리 내어 부르는 게 전혀 실례가 아니고 팁도 없어서 아버지는 어떻게 비쳤는지 전혀 모르세요. 사실 저녁 내내 칭찬하셨어요. 팁은 당연히 받으셔야 하니 제가 드릴게요.
         - 그렇게 생각하실 만하지만 순전히 오해예요. 저희 나라에서는 직원을 불러야 하고 봉사료는 늘 가격에 포함돼 있거든요. 무례하게 굴 뜻은 없으셨어요. 오히려 이번 여행 최고의 식사였다고 하셨어요. 감사의 뜻으로 저희 둘이 드리는 것이니 받아 주세요.
 
   - id: en-c1-travel-reclining-seat-row
@@ -90,7 +90,7 @@ situations:
       opening_line: 보셨죠? 이제 일부러 저러는 거예요!
       model_answers:
         - 일부러 약 올리려는 건 정말 아닐 거예요. 승무원에게 허리가 아프다고 하는 걸 들었고, 선생님이 노트북을 못 여신다는 건 모르는 것 같아요. 두 분 다 비행을 무사히 버티고 싶으신 거잖아요. 한 시간만 반쯤 세웠다가 일이 끝나면 젖히시라고 하면 어떨까요?
-        - 끼어들어도 된다면, 두 분 말이 서로 엇갈리는 것 같아요. 저분은 아픈데 참으라는 말로 들리고, 선생님은 마감이 있는데 무시당한다고 느끼시는 거죠. 어느 쪽도 억지를 부리는 게 아니에요. 제 앞 좌석은 세워져 있으니 저랑 자리를 바꾸시겠어요?
+        - 끼어들어서 죄송하지만 두 분 말이 서로 엇갈리는 것 같아요. 저분은 아픈데 참으라는 말로 들리고, 선생님은 마감이 있는데 무시당한다고 느끼시는 거죠. 어느 쪽도 억지를 부리는 게 아니에요. 제 앞 좌석은 세워져 있으니 저랑 자리를 바꾸시겠어요?
 
   - id: en-c1-travel-splitting-the-trip-bill
     transfer_of: en-c1-travel-planner-and-wanderer
@@ -126,7 +126,7 @@ situations:
       opening_line: 엑셀 표라니? 10년 친구인데 내가 자기를 등쳐 먹는다고 생각하는 거야?
       model_answers:
         - 너를 비난하는 건 정말 아닐 거야. 일주일 내내 와인이랑 다이빙을 건너뛴 걸 봐. 믿음보다는 예산을 지키는 문제인 것 같은데 그걸 입 밖에 내기는 민망하잖아. 숙소랑 차는 똑같이 나누고 나머지는 각자 내면 어때?
-        - 그렇게 들렸을 수 있지만 이건 전혀 너에 대한 얘기가 아니야. 미아는 한 푼까지 아껴 썼는데 똑같이 나누면 자기가 참은 것까지 내야 하잖아. 친구가 돈에 쪼들려 돌아가길 바라는 사람은 없지. 공동 경비만 나누자. 네가 먼저 제안해도 좋고.
+        - 그렇게 들렸을 수 있지만 너 때문에 그러는 게 전혀 아니야. 미아는 한 푼까지 아껴 썼는데 똑같이 나누면 자기가 참은 것까지 내야 하잖아. 친구가 돈에 쪼들려 돌아가길 바라는 사람은 없지. 공동 경비만 나누자. 네가 먼저 제안해도 좋고.
 
   - id: en-c1-travel-compliment-gone-wrong
     transfer_of: en-c1-travel-father-and-the-waiter
@@ -191,12 +191,12 @@ situations:
           - wait|reschedule|attempt|window
         follow_up: So I just give up?
     model_answers:
-      - I know how disappointing this is after months of training, but I think you may be misreading him. He's been watching those clouds for an hour, and "maybe" is his polite way of saying that a storm is coming. You both want you to reach the top safely. Let's ask him about trying at dawn.
+      - I know how disappointing this is after months of training, but I think you may be misreading him. He's been watching those clouds for an hour, and "maybe" is his polite way of saying that a storm is coming. You both want to reach the top and get down safely. Let's ask him about trying at dawn.
       - I'm frustrated too, believe me. But people here rarely give a client a flat no, so what he's actually saying is that it's dangerous up there. It's not about saving himself the effort. Before anyone mentions refunds, why don't we go over the forecast with him and see whether tomorrow looks any better?
     translation:
       title: 하산하자는 가이드
       prompt: 가이드가 "정상은 아마 다음에" 가자고 해요. 다른 등반객은 가이드가 게으르다며 환불을 요구하려 해요. 나는 가이드가 폭풍을 에둘러 경고하고 있다는 걸 알아챘어요. 진짜 뜻을 설명하고, 실망한 마음을 알아주고, 앞으로의 방법을 제안하세요.
       opening_line: "\"아마 다음에\"라고? 난 정상 가려고 돈 냈어. 그냥 일찍 쉬고 싶은 거잖아."
       model_answers:
-        - 몇 달을 훈련했으니 얼마나 실망스러운지 알아. 그런데 가이드 말을 잘못 읽은 것 같아. 한 시간째 저 구름을 보고 있고, "아마"는 폭풍이 온다는 걸 정중히 말하는 거야. 둘 다 네가 안전하게 정상에 서길 바라잖아. 새벽에 시도할 수 있는지 물어보자.
+        - 몇 달을 훈련했으니 얼마나 실망스러운지 알아. 그런데 가이드 말을 오해한 것 같아. 한 시간째 저 구름을 보고 있고, "아마"는 폭풍이 온다는 걸 정중히 말하는 거야. 둘 다 정상에 올랐다가 무사히 내려오고 싶은 거잖아. 새벽에 시도할 수 있는지 물어보자.
         - 나도 속상해, 정말이야. 그런데 여기 사람들은 손님한테 딱 잘라 안 된다고 잘 안 하니까, 사실은 위가 위험하다는 말이야. 수고를 덜려는 게 아니고. 환불 얘기를 꺼내기 전에 같이 예보를 보고 내일은 나을지 알아보는 게 어때?

@@ -134,7 +134,7 @@ situations:
     icon: cut
     register: polite
     partner: 미용사
-    prompt: 머리가 너무 길어요. 미용실에 왔어요. 머리를 어떻게 자를지 부탁하세요. 샴푸도 부탁하세요.
+    prompt: 머리가 너무 길어요. 미용실에 왔어요. 어떻게 자르고 싶어요? 미용사에게 부탁하세요. 샴푸도 부탁하세요.
     opening_line: 여기 앉으세요. 어떻게 해 드릴까요?
     objectives:
       - label: { en: Ask for a haircut, ko: 머리 잘라 달라고 하기 }

@@ -62,7 +62,7 @@ situations:
     icon: id-card
     register: polite
     partner: 안내 데스크 직원
-    prompt: 두 시에 면접이 있어요. 회사 1층 안내 데스크에 왔어요. 이름을 말하고, 왜 왔는지 말하세요.
+    prompt: 두 시에 면접이 있어요. 회사 1층 안내 데스크에 왔어요. 이름을 말하세요. 왜 왔어요? 그것도 말하세요.
     opening_line: 안녕하세요. 어떻게 오셨어요?
     objectives:
       - label: { en: Give your name, ko: 이름 말하기 }

@@ -41,14 +41,14 @@ situations:
         phrases: [프런트|프론트|식당|호텔|서빙|서비스|안내 & $liking]
         follow_up: 어떤 일을 좋아합니까?
     model_answers:
-      - 프런트에서 일하고 싶습니다. 저는 사람을 좋아합니다.
+      - 프런트에서 일하고 싶습니다. 손님 안내를 좋아합니다.
       - 저는 요리를 좋아합니다. 그래서 식당에서 일하고 싶습니다.
     translation:
       title: The job you want
       prompt: This is a hotel interview. There are openings at reception and in the restaurant. With formal -습니다 endings, say where you want to work and what you like doing.
       opening_line: Where would you like to work?
       model_answers:
-        - I want to work at reception. I like people.
+        - I want to work at reception. I like helping guests.
         - I like cooking. So I want to work in the restaurant.
 
   - id: ko-a1-interview-sports-shop
@@ -108,7 +108,7 @@ situations:
     icon: construct
     register: formal
     partner: 공장 관리자
-    prompt: 공장 면접입니다. 오전 근무와 오후 근무가 있습니다. 어느 쪽이 좋은지, 일주일에 며칠 일하고 싶은지 '-습니다'로 말하세요.
+    prompt: 공장 면접입니다. 오전 근무와 오후 근무가 있습니다. 언제가 좋습니까? 일주일에 며칠 일하고 싶습니까? '-습니다'로 말하세요.
     opening_line: 근무 시간은 언제가 좋습니까?
     objectives:
       - label: { en: Say which shift you like, ko: 좋아하는 근무 시간 말하기 }

@@ -6,7 +6,7 @@ situations:
     icon: pencil
     register: polite
     partner: 총무팀 직원
-    prompt: 새 책상에 아무것도 없어요. 총무팀에 갔어요. 펜과 공책을 부탁하세요. 몇 개인지도 말하세요.
+    prompt: 새 책상에 아무것도 없어요. 총무팀에 갔어요. 펜과 공책을 부탁하세요. 몇 개 필요해요? 그것도 말하세요.
     opening_line: 안녕하세요. 뭐가 필요하세요?
     objectives:
       - label: { en: Ask for pens and notebooks, ko: 펜과 공책 부탁하기 }
@@ -56,8 +56,8 @@ situations:
     icon: copy
     register: polite
     partner: 동료 수진 씨
-    prompt: 곧 회의가 있어요. 자료가 다섯 장 필요해요. 동료가 복사기 앞에 있어요. 복사를 부탁하고 몇 장인지 말하세요.
-    opening_line: 바빠 보여요. 제가 도와줄까요?
+    prompt: 곧 회의가 있어요. 자료가 다섯 장 필요해요. 동료가 복사기 앞에 있어요. 복사를 부탁하세요. 몇 장이에요? 그것도 말하세요.
+    opening_line: 바쁘세요? 제가 도와드릴까요?
     objectives:
       - label: { en: Ask for copies, ko: 복사 부탁하기 }
         phrases: [복사, 인쇄]
@@ -71,7 +71,7 @@ situations:
     translation:
       title: Copies for a meeting
       prompt: A meeting starts soon. You need five copies of a handout. A colleague is at the copier. Ask her to make copies and say how many.
-      opening_line: You look busy. Can I help?
+      opening_line: Are you busy? Can I help?
       model_answers:
         - Thanks. Please make five copies of this.
         - Yes, some copies, please. I need five.
@@ -82,12 +82,12 @@ situations:
     icon: cube
     register: polite
     partner: 창고 반장
-    prompt: 오늘은 창고에서 일해요. 장갑과 상자가 없어요. 반장님께 두 가지를 부탁하세요. 상자가 몇 개인지도 말하세요.
+    prompt: 오늘은 창고에서 일해요. 장갑과 상자가 없어요. 반장님께 두 가지를 부탁하세요. 상자는 몇 개 필요해요? 그것도 말하세요.
     opening_line: 자, 일 시작합시다. 다 있어요?
     objectives:
       - label: { en: Ask for gloves, ko: 장갑 부탁하기 }
         phrases: [장갑]
-        follow_up: 손에는 뭐가 필요해요?
+        follow_up: 장갑은 있어요?
       - label: { en: Ask for a number of boxes, ko: 상자 개수 말하기 }
         phrases: [상자|박스 & $quantity]
         follow_up: 상자는 몇 개 줄까요?

@@ -47,7 +47,7 @@ situations:
         phrases: [$greeting]
         follow_up: 만나서 반갑습니다.
     model_answers:
-      - 반갑습니다. 저는 한빛전자의 데이비드입니다.
+      - 반갑습니다. 저는 한빛전자 데이비드입니다.
       - 안녕하십니까? 제 이름은 소피입니다. 한빛전자에서 일합니다.
     translation:
       title: Exchanging cards
@@ -67,7 +67,7 @@ situations:
     objectives:
       - label: { en: Give her name, ko: 이름 말하기 }
         phrases: [리나]
-        follow_up: 이분 성함이 뭐예요?
+        follow_up: 이분 성함이 어떻게 되세요?
       - label: { en: Say her country, ko: 나라 말하기 }
         phrases: [독일]
         follow_up: 어느 나라 분이세요?
@@ -149,7 +149,7 @@ situations:
     icon: person-add
     register: polite
     partner: 부장
-    prompt: 회사 야유회에 동생하고 같이 왔어요. 동생 이름은 벤이고 대학생이에요. 부장님께 누구인지, 이름과 직업이 뭔지 소개하세요.
+    prompt: 회사 야유회에 동생하고 같이 왔어요. 동생 이름은 벤이고 대학생이에요. 부장님께 동생을 소개하세요. 이름과 직업도 말하세요.
     opening_line: 어서 와요. 같이 온 분은 가족이에요?
     objectives:
       - label: { en: Say who he is, ko: 누구인지 말하기 }

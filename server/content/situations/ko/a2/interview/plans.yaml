@@ -22,7 +22,7 @@ situations:
       - 먼저 제품을 배우고 저녁마다 한국어 학원에 다닐 겁니다. 3년 후에는 해외 영업을 할 계획입니다.
       - 처음에는 업무를 열심히 배우겠습니다. 한국어도 매일 연습하려고 합니다. 3년 뒤에는 팀장이 되고 싶습니다.
     translation:
-      title: Your first year
+      title: Plans after joining
       prompt: It is the last question of an interview at a cosmetics company. With formal -습니다 endings, say what you will learn first, how you will study Korean and what you will be doing in three years.
       opening_line: Please tell us your plans after joining.
       model_answers:
@@ -34,7 +34,7 @@ situations:
     icon: navigate
     register: polite
     partner: 부산 호텔 지배인
-    prompt: 서울에 사는 여러분이 부산의 호텔에 지원했어요. 합격하면 언제 이사할지, 어디에서 살지, 어떻게 출근할지 계획을 말하세요.
+    prompt: 서울에 사는데 부산에 있는 호텔에 지원했어요. 합격하면 언제 이사할지, 어디에서 살지, 어떻게 출근할지 계획을 말하세요.
     opening_line: 주소가 서울이네요. 합격하면 어떻게 하실 거예요?
     objectives:
       - label: { en: Say when you will move, ko: 이사할 때 말하기 }

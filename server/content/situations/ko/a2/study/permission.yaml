@@ -62,7 +62,7 @@ situations:
     icon: mic
     register: formal
     partner: 교수
-    prompt: 교수님의 말이 빨라서 강의를 다 이해하기 어렵습니다. 이유를 말하고 녹음해도 되는지 여쭤보세요. 칠판 사진도 허락을 받으세요. '-습니다'로 말하세요.
+    prompt: 교수님 말씀이 빨라서 강의를 다 이해하기 어렵습니다. 이유를 말하고 녹음해도 되는지 여쭤보세요. 칠판 사진도 허락을 받으세요. '-습니다'로 말하세요.
     opening_line: 수업 전에 할 이야기가 있습니까?
     objectives:
       - label: { en: Give the reason, ko: 이유 말하기 }
@@ -75,8 +75,8 @@ situations:
         phrases: [칠판, 사진]
         follow_up: 또 필요한 것이 있습니까?
     model_answers:
-      - 교수님, 강의가 조금 어렵습니다. 녹음해도 되겠습니까? 칠판 사진도 찍어도 됩니까?
-      - 집에서 복습해야 해서 수업을 녹음하고 싶습니다. 칠판도 사진으로 찍어도 괜찮겠습니까?
+      - 교수님, 강의가 조금 어렵습니다. 녹음해도 되겠습니까? 칠판 사진을 찍어도 됩니까?
+      - 집에서 복습해야 해서 수업을 녹음하고 싶습니다. 그리고 칠판을 찍어도 괜찮겠습니까?
     translation:
       title: Recording a lecture
       prompt: The professor speaks fast and you can't follow everything. Give the reason and ask if you may record the lecture. Ask permission to photograph the board too. Use formal -습니다 endings.
@@ -149,7 +149,7 @@ situations:
     icon: color-fill
     register: polite
     partner: 도자기 선생님
-    prompt: 도자기 수업이 끝났는데 여러분의 컵은 아직 반밖에 안 됐어요. 이유를 말하고 교실에 더 있어도 되는지 물어보세요. 선생님의 도구를 써도 되는지도 물어보세요.
+    prompt: 도자기 수업이 끝났는데 컵을 아직 반밖에 못 만들었어요. 이유를 말하고 교실에 더 있어도 되는지 물어보세요. 선생님의 도구를 써도 되는지도 물어보세요.
     opening_line: 자, 오늘은 여기까지예요. 정리할까요?
     objectives:
       - label: { en: Give the reason, ko: 이유 말하기 }
@@ -162,7 +162,7 @@ situations:
         phrases: [도구, 붓, 칼]
         follow_up: 필요한 게 또 있어요?
     model_answers:
-      - 컵을 아직 다 못 만들었어요. 삼십 분만 더 있어도 돼요? 선생님 도구도 써도 될까요?
+      - 컵을 아직 다 못 만들었어요. 삼십 분만 더 있어도 돼요? 선생님 도구를 써도 될까요?
       - 오늘 이 컵을 끝내야 하는데 남아서 해도 될까요? 도구도 좀 빌려도 돼요?
     translation:
       title: Staying on at pottery

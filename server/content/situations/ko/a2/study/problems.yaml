@@ -35,7 +35,7 @@ situations:
     register: polite
     partner: 학교 전산실 직원
     prompt: 학교 홈페이지에 들어갈 수 없어요. 비밀번호가 기억나지 않아요. 오늘이 수강 신청 마지막 날이에요. 전산실에 문제와 급한 이유를 말하고 도움을 부탁하세요.
-    opening_line: 전산실입니다. 어떤 문제세요?
+    opening_line: 전산실입니다. 무슨 일이세요?
     objectives:
       - label: { en: Explain the problem, ko: 문제 설명하기 }
         phrases: [비밀번호, 로그인, 홈페이지, 사이트]

@@ -30,7 +30,7 @@ situations:
         - It's best to go by day and check the sunlight. Walk round the area at night too. And only send the deposit once you've verified the owner.
 
   - id: ko-b1-daily-stiff-neck
-    title: 목이 뻐근한 이웃
+    title: 목이 뻐근할 때
     icon: body
     register: polite
     partner: 동호회 회원

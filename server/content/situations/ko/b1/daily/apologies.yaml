@@ -6,7 +6,7 @@ situations:
     icon: balloon
     register: casual
     partner: 단짝 친구
-    prompt: 일이 바빠서 어제 단짝 친구의 생일을 잊어버렸어요. 반말로 사과하고 이유를 설명하세요. 어떻게 축하해 줄지도 제안하세요.
+    prompt: 어제가 단짝 친구 생일이었는데 일이 바빠서 잊어버렸어요. 반말로 사과하고 이유를 설명하세요. 어떻게 축하해 줄지도 제안하세요.
     opening_line: 어제 무슨 날이었는지 진짜 몰랐어?
     objectives:
       - label: { en: Apologise, ko: 사과하기 }
@@ -23,7 +23,7 @@ situations:
       - 생일을 못 챙겨서 미안해. 일이 너무 바빠서 날짜 가는 줄도 몰랐어. 오늘 퇴근하고 케이크 들고 너희 집으로 갈게.
     translation:
       title: A forgotten birthday
-      prompt: You were so busy that you forgot your best friend's birthday yesterday. Apologise casually, explain why, and offer a way to celebrate.
+      prompt: You were so busy that you forgot that yesterday was your best friend's birthday. Apologise casually, explain why, and offer a way to celebrate.
       opening_line: Did you really not know what day it was yesterday?
       model_answers:
         - I'm so sorry. I've been working late every day and your birthday slipped my mind. I'll buy you a nice dinner on Saturday. Are you free?
@@ -62,7 +62,7 @@ situations:
     icon: cube
     register: polite
     partner: 옆집 사람
-    prompt: 옆집 택배를 여러분 것인 줄 알고 뜯었어요. 안에 있던 귤도 몇 개 먹었어요. 사과하고, 상황을 설명하고, 해결 방법을 제안하세요.
+    prompt: 옆집 택배를 내 것인 줄 알고 뜯었어요. 안에 있던 귤도 몇 개 먹었어요. 사과하고, 상황을 설명하고, 해결 방법을 제안하세요.
     opening_line: 혹시 저희 집 귤 상자가 그쪽으로 갔나요?
     objectives:
       - label: { en: Apologise, ko: 사과하기 }
@@ -120,7 +120,7 @@ situations:
     icon: water
     register: polite
     partner: 아랫집 주민
-    prompt: 여러분 집 세탁기 호스가 빠져서 아랫집 천장에 물이 샜어요. 찾아온 이웃에게 사과하고, 원인을 설명하고, 어떻게 책임질지 말하세요.
+    prompt: 세탁기 호스가 빠져서 아랫집 천장에 물이 샜어요. 찾아온 이웃에게 사과하고, 원인을 설명하고, 어떻게 책임질지 말하세요.
     opening_line: 저희 집 천장에서 물이 떨어져요. 벽지도 다 젖었어요.
     objectives:
       - label: { en: Apologise, ko: 사과하기 }

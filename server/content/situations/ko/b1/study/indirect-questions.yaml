@@ -35,7 +35,7 @@ situations:
     register: polite
     partner: 장학팀 직원
     prompt: 장학팀 직원이 성적 기준을 말했어요. 그 기준을 다시 확인하고, 외국인도 신청할 수 있는지와 결과가 언제 나오는지를 정중하게 물어보세요.
-    opening_line: 이 장학금은 지난 학기 평점이 삼 점 오 이상이어야 해요.
+    opening_line: 이 장학금은 지난 학기 평점이 3.5 이상이어야 해요.
     objectives:
       - label: { en: Confirm the grade rule, ko: 성적 기준 확인하기 }
         phrases: [평점, 성적, 이상, 학기, 넘다]

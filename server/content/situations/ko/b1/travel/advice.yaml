@@ -34,7 +34,7 @@ situations:
     icon: map
     register: casual
     partner: 친한 친구
-    prompt: 친한 친구가 처음으로 부산에 가요. 부산을 잘 아는 여러분이 가 볼 곳과 먹을 음식을 추천하고, 교통편도 조언해 주세요. 반말로 말하세요.
+    prompt: 친한 친구가 처음으로 부산에 가요. 가 볼 곳과 먹을 음식을 추천하고, 교통편도 조언해 주세요. 반말로 말하세요.
     opening_line: 나 주말에 부산 가는데 아무것도 몰라. 좀 도와줘.
     objectives:
       - label: { en: Recommend a place, ko: 갈 곳 추천하기 }
@@ -91,7 +91,7 @@ situations:
     icon: water
     register: polite
     partner: 기차에서 만난 여행자
-    prompt: 기차에서 만난 여행자가 새 흰옷을 입고 보령 머드 축제에 가요. 작년에 가 본 여러분이 옷차림, 휴대폰 보관, 햇볕 대비에 대해 조언해 주세요.
+    prompt: 기차에서 만난 여행자가 새 흰옷을 입고 보령 머드 축제에 가요. 작년에 가 본 경험을 살려 옷차림, 휴대폰 보관, 햇볕 대비에 대해 조언해 주세요.
     opening_line: 사진 찍으려고 흰옷을 새로 샀어요. 또 뭘 준비하면 돼요?
     objectives:
       - label: { en: Advise on clothes, ko: 옷차림 조언하기 }

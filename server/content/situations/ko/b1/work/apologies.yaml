@@ -149,7 +149,7 @@ situations:
     icon: calendar
     register: polite
     partner: 미용실 손님
-    prompt: 미용실에서 여러분이 두 손님의 예약을 같은 시간에 받았어요. 나중에 온 손님에게 사과하고 상황을 설명한 뒤, 다른 시간이나 보상을 제안하세요.
+    prompt: 미용실에서 일하다가 두 손님의 예약을 같은 시간에 받았어요. 나중에 온 손님에게 사과하고 상황을 설명한 뒤, 다른 시간이나 보상을 제안하세요.
     opening_line: 세 시에 예약했는데 자리가 없다고요?
     objectives:
       - label: { en: Apologise, ko: 사과하기 }
@@ -163,7 +163,7 @@ situations:
         follow_up: 그럼 저는 어떻게 해요?
     model_answers:
       - 죄송합니다, 손님. 제가 같은 시간에 예약을 두 개 받았어요. 삼십 분만 기다려 주시면 이십 퍼센트 할인해 드릴게요.
-      - 제 실수로 예약이 겹쳤어요. 정말 죄송해요. 괜찮으시면 내일 편하신 시간으로 옮기고 머리 영양 관리도 무료로 해 드릴게요.
+      - 제 실수로 예약이 겹쳤어요. 정말 죄송해요. 괜찮으시면 내일 편하신 시간으로 옮기고 트리트먼트도 무료로 해 드릴게요.
     translation:
       title: Double-booked
       prompt: At the salon you booked two clients for the same time. Apologise to the second, explain, and offer another time or compensation.

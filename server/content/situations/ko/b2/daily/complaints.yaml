@@ -11,7 +11,7 @@ situations:
     objectives:
       - label: { en: State the problem, ko: 문제 말하기 }
         phrases: [회비, 결제, 빠져나가다, 청구, 출금, 돈, 요금, 이체]
-        follow_up: 어떤 문제가 있으세요?
+        follow_up: 어떤 문제가 있었나요?
       - label: { en: Say what you already did, ko: 경과 말하기 }
         phrases: [전화, 두 달, 지난달, 신청서, 지난번, 연락, 해지, 말씀드리다]
         follow_up: 전에도 말씀하신 적 있으세요?
@@ -34,7 +34,7 @@ situations:
     icon: cube
     register: formal
     partner: 이삿짐센터 실장
-    prompt: 이삿짐센터가 세 시간 늦게 온 데다가 냉장고 문을 찌그러뜨렸습니다. 계약서에는 파손 시 배상한다고 되어 있습니다. 두 가지 문제를 격식 있게 항의하고 배상을 요구하세요.
+    prompt: 이삿짐센터가 세 시간 늦게 온 데다가 냉장고 문을 찌그러뜨렸습니다. 계약서에는 파손 시 배상한다고 되어 있습니다. 두 가지 문제에 대해 격식 있게 항의하고 배상을 요구하세요.
     opening_line: 이사는 잘 끝나셨습니까? 잔금 때문에 연락드렸습니다.
     objectives:
       - label: { en: Complain about the delay, ko: 지각 항의하기 }
@@ -92,7 +92,7 @@ situations:
     register: polite
     partner: 통신사 상담원
     prompt: 인터넷이 삼 주째 자꾸 끊겨서 재택근무에 지장이 있어요. 기사가 두 번 다녀갔지만 그대로예요. 피해와 그동안의 경과를 말하고, 요금 감면이나 위약금 없는 해지를 요구하세요.
-    opening_line: 불편을 드려 죄송합니다. 공유기를 껐다 켜 보셨을까요?
+    opening_line: 불편을 드려 죄송합니다. 공유기를 껐다 켜 보셨나요?
     objectives:
       - label: { en: Describe the harm, ko: 피해 설명하기 }
         phrases: [끊기다, 재택, 화상, 업무, 느리다, 연결, 일 못, 지장]
@@ -150,14 +150,14 @@ situations:
     register: formal
     partner: 구청 민원 담당자
     prompt: 집 옆 공사장이 안내문과 달리 새벽 여섯 시부터, 일요일에도 공사를 합니다. 구청에 위반 내용과 생활의 피해를 격식 있게 설명하고 조치를 요구하세요.
-    opening_line: 구청 환경과입니다. 어떤 민원이십니까?
+    opening_line: 구청 환경과입니다. 어떤 일로 전화하셨습니까?
     objectives:
       - label: { en: State the breach, ko: 위반 내용 말하기 }
         phrases: [새벽, 여섯 시, 일요일, 안내문, 주말, 아침 일찍, 규정, 위반]
         follow_up: 공사를 언제 합니까?
       - label: { en: Describe the harm, ko: 피해 설명하기 }
         phrases: [잠, 자다, 깨다, 소음, 스트레스, 먼지, 시끄럽다, 쉬다, 피곤, 수면]
-        follow_up: 어떤 피해가 있으십니까?
+        follow_up: 어떤 피해를 보셨습니까?
       - label: { en: Demand action, ko: 조치 요구하기 }
         phrases: [조치, 단속, 점검, 측정, 중단, 지키다, 현장, 멈추다, 경고, 확인, 조사, 지도]
         follow_up: 어떤 조치를 원하십니까?
@@ -167,7 +167,7 @@ situations:
     translation:
       title: Building work at dawn
       prompt: Contrary to its notice, the site next door works from six in the morning and on Sundays. Formally tell the district office the breach and the harm, and demand action.
-      opening_line: District environment office. What is your complaint?
+      opening_line: District environment office. What are you calling about?
       model_answers:
         - The notice says weekdays from eight, but the site next door starts at six. The noise is costing my whole family sleep. Please inspect the site and take action.
         - I'm calling about building work that goes on even on Sundays. Complaining to the firm changed nothing, and my child wakes in fright daily. Please measure the noise and enforce the hours.

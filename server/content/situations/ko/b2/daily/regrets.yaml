@@ -6,7 +6,7 @@ situations:
     icon: chatbubble-ellipses
     register: casual
     partner: 친한 친구
-    prompt: 취업 준비 중인 동생에게 심한 말을 한 뒤로 동생이 연락을 안 받아요. 친한 친구에게 반말로 후회되는 점, 동생의 마음에 대한 추측, 다르게 했다면 어땠을지를 말하세요.
+    prompt: 취업 준비 중인 동생에게 심한 말을 한 뒤로 동생이 전화를 안 받아요. 친한 친구에게 반말로 후회되는 점, 동생의 마음에 대한 추측, 다르게 했다면 어땠을지를 말하세요.
     opening_line: 동생이랑 아직도 말 안 해? 대체 뭐라고 했는데?
     objectives:
       - label: { en: Say what you regret, ko: 후회 말하기 }
@@ -30,7 +30,7 @@ situations:
         - I compared her with a friend's sister. I wish I'd held my tongue. Her pride seems badly hurt. I should have bought her a meal and listened.
 
   - id: ko-b2-daily-dead-plant
-    title: 말라 버린 화분
+    title: 죽어 버린 화분
     icon: flower
     register: polite
     partner: 꽃집 주인
@@ -111,7 +111,7 @@ situations:
       prompt: Your first Korean teacher retired and moved abroad last month, and you had not been in touch for years. Tell an old classmate your regret and what you would have done, and guess how the teacher felt.
       opening_line: She asked after you at the farewell party. Didn't you know?
       model_answers:
-        - I had no idea. I should have visited instead of pleading busyness. Had I known, I'd have gone to the party no matter what. She must have been hurt to hear nothing.
+        - I had no idea. I should have visited instead of saying I was too busy. Had I known, I'd have gone to the party no matter what. She must have been hurt to hear nothing.
         - I should at least have rung on Teachers' Day. If I'd known she was leaving, I'd have written to thank her. Since she asked after me, she must have wondered how I was.
 
   - id: ko-b2-daily-fake-tickets

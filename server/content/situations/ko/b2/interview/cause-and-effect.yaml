@@ -91,7 +91,7 @@ situations:
     icon: code-slash
     register: polite
     partner: 의료 스타트업 대표
-    prompt: 간호사였던 여러분은 불편한 병원 기록 프로그램 때문에 개발자가 됐어요. 그 문제가 현장에 미친 영향, 진로를 바꾼 과정, 그 경력이 지금 주는 효과를 설명하세요.
+    prompt: 간호사로 일하다가 불편한 병원 기록 프로그램 때문에 개발자가 됐어요. 그 문제가 현장에 미친 영향, 진로를 바꾼 과정, 그 경력이 지금 주는 효과를 설명하세요.
     opening_line: 간호사에서 개발자라니 특이하네요. 무슨 계기가 있었어요?
     objectives:
       - label: { en: Explain the problem's effect, ko: 문제의 영향 설명하기 }

@@ -120,7 +120,7 @@ situations:
     icon: thermometer
     register: polite
     partner: 과학 교실 수강생
-    prompt: 시민 과학 교실에서 여러분이 발표를 맡았어요. 도시가 주변 지역보다 더운 원인과 그것이 생활에 미치는 영향을 설명하고, 줄일 방법을 하나 말하세요.
+    prompt: 시민 과학 교실에서 발표를 맡았어요. 도시가 주변 지역보다 더운 원인과 그것이 생활에 미치는 영향을 설명하고, 줄일 방법을 하나 말하세요.
     opening_line: 같은 날인데 왜 서울이 시골보다 훨씬 더운 거예요?
     objectives:
       - label: { en: Explain the causes, ko: 원인 설명하기 }

@@ -6,7 +6,7 @@ situations:
     icon: car
     register: casual
     partner: 배우자
-    prompt: 추석에 기차 대신 차로 가자고 한 사람은 여러분이에요. 벌써 일곱 시간째 길 위예요. 배우자에게 반말로 후회를 말하고, 기차를 탔다면 어땠을지, 왜 이렇게 막히는지 추측해 보세요.
+    prompt: 추석에 기차 대신 차로 가자고 우겼는데 벌써 일곱 시간째 길 위예요. 배우자에게 반말로 후회를 말하고, 기차를 탔다면 어땠을지, 왜 이렇게 막히는지 추측해 보세요.
     opening_line: 아직 대전도 못 왔어. 누가 차로 가자고 했더라?
     objectives:
       - label: { en: Say what you regret, ko: 후회 말하기 }

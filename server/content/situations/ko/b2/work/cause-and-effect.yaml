@@ -91,7 +91,7 @@ situations:
     icon: trending-up
     register: polite
     partner: 지역 신문 기자
-    prompt: 여러분의 떡집이 손님이 올린 영상 하나로 유명해졌어요. 기자에게 인기의 원인, 가게에 생긴 변화, 동네에 미친 영향을 설명하세요.
+    prompt: 운영하는 떡집이 손님이 올린 영상 하나로 유명해졌어요. 기자에게 인기의 원인, 가게에 생긴 변화, 동네에 미친 영향을 설명하세요.
     opening_line: 아침부터 줄이 대단하네요. 어떻게 된 일인가요?
     objectives:
       - label: { en: Explain the cause, ko: 원인 설명하기 }

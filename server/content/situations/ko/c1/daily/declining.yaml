@@ -54,8 +54,8 @@ situations:
       prompt: Your mother-in-law wants your door code so she can drop off food. You and your spouse do not want unannounced visits. Thank her, politely set the boundary and offer an alternative that will not hurt.
       opening_line: I'll just fill the fridge while you're out. What's a door code between family?
       model_answers:
-        - We eat so well thanks to you. But we've agreed not to give the code to either family, and I hope you'll understand. I also hate you carrying heavy things. We'll come for them at the weekend and eat with you.
-        - I'm so grateful for your care, but I'm not easy about you coming to an empty home, or seeing it untidy. Just ring the day before and I'll come and fetch you. I'd like to receive them in person.
+        - We eat so well thanks to you. But we've agreed not to give the code to either family, and I hope you'll understand. I also hate you carrying heavy things. We'll come for the food at the weekend and eat with you.
+        - I'm so grateful for your care, but I'm uneasy about you coming to an empty home, or seeing it untidy. Just ring the day before and I'll come and fetch you. I'd rather see you when you bring it.
 
   - id: ko-c1-daily-residents-chair
     title: 동 대표를 맡아 달라니
@@ -107,8 +107,8 @@ situations:
       - 제가 힘들 때 선배님께 신세 진 걸 생각하면 뭐든 해 드리고 싶어요. 그런데 보장이 겹치는 보험이 이미 있어서 가입은 아무래도 어렵겠어요. 억지로 들었다가 해지하면 선배님께 더 손해잖아요. 명함을 주시면 정말 필요한 사람이 있을 때 꼭 전할게요.
       - 새 출발 하신 건 진심으로 응원해요. 다만 매달 삼십만 원은 지금 제 형편에 무리라서 죄송하지만 사양할게요. 이 일로 선배님 뵙기가 불편해지는 건 싫어서 솔직히 말씀드리는 거예요. 자동차 보험 만기 때는 제일 먼저 상담받을게요. 오늘 밥은 제가 사고요.
     translation:
-      title: A senior selling insurance
-      prompt: A senior who once helped you greatly now sells insurance and asks you to take a 300,000-won monthly policy. You already have one like it. Express gratitude and support, refuse without leaving hope, and offer other help.
+      title: A friend selling insurance
+      prompt: An older friend who once helped you greatly now sells insurance and asks you to take a 300,000-won monthly policy. You already have one like it. Express gratitude and support, refuse without leaving hope, and offer other help.
       opening_line: I'm just one sale short this month. Take one out, for my sake.
       model_answers:
         - Given what I owe you, I'd like to do anything. But I have a policy with the same cover, so I really can't. Signing up and cancelling would hurt you more. Give me your cards and I'll pass them to anyone who really needs one.
@@ -121,7 +121,7 @@ situations:
     register: polite
     partner: 친한 이웃
     prompt: 이웃의 아이 숙제를 한 번 봐줬더니 이제 매주 영어를 가르쳐 달라고 해요. 저녁 시간은 쉬는 데 쓰고 싶어요. 아이와 이웃에 대한 호감을 표현하고, 정기적인 수업은 어렵다고 선을 긋고, 대안을 알려 주세요.
-    opening_line: 애가 선생님을 너무 좋아해요. 그냥 화요일, 목요일에 한 시간씩 놀아 준다고 생각하세요.
+    opening_line: 애가 지난번에 너무 좋아하더라고요. 그냥 화요일, 목요일에 한 시간씩 놀아 준다고 생각하세요.
     objectives:
       - label: { en: Express goodwill, ko: 호감 표현하기 }
         phrases: [$appreciation, 즐겁다, 귀엽다, 똑똑, 기쁘다, 예쁘다, 좋아하다, 착하다]
@@ -138,7 +138,7 @@ situations:
     translation:
       title: Free English lessons
       prompt: You helped a neighbour's child with homework once, and now they want weekly English lessons. You want your evenings for rest. Express goodwill, draw the line at regular lessons and suggest an alternative.
-      opening_line: She adores you. Just think of it as an hour's play on Tuesdays and Thursdays.
+      opening_line: She loved it last time. Just think of it as an hour's play on Tuesdays and Thursdays.
       model_answers:
         - I'm delighted she likes me. But I need my evenings to recover for work, so weekly really isn't possible. She'd be more disappointed if I promised and missed it. The district library has a good English programme; I'll give you the details.
         - Thank you for trusting me, but I'll decline anything regular. Speaking English and teaching it are different, and I'd like to stay a good neighbour for years. I'll chat in English when we meet, and pick out some books at her level.
@@ -162,12 +162,12 @@ situations:
         phrases: [결혼|연애|이런|그런|그 이야기|말씀|얘기|걱정, 먼저 말씀, 화제, 앞으로, 결혼, 그만, 다른 이야기]
         follow_up: 그럼 다음에 다른 사람은 어때요?
     model_answers:
-      - 귀한 조카분을 소개하실 만큼 저를 좋게 봐 주셔서 감사해요. 그런데 생각이 없는 채로 나가는 건 그분께도 실례라서 마음만 받을게요. 저는 지금 생활이 참 좋거든요. 마음이 바뀌면 제가 먼저 말씀드릴 테니 결혼 얘기는 그때까지 넣어 두세요.
+      - 귀한 조카분을 소개하실 만큼 저를 좋게 봐 주셔서 감사해요. 그런데 생각이 없는 채로 나가는 건 그분께도 실례라서 마음만 받을게요. 저는 지금 생활이 참 좋거든요. 마음이 바뀌면 제가 먼저 말씀드릴 테니 결혼 얘기는 그때까지 접어 두시면 좋겠어요.
       - 가족처럼 걱정해 주시는 건 늘 고맙지만 이번 만남은 사양할게요. 솔직히 그런 말씀을 들을 때마다 조금 부담스러워서 발길이 망설여지더라고요. 여기가 제일 편한 곳인데 그러고 싶지 않아요. 앞으로는 사는 얘기만 하면서 자주 뵈면 좋겠어요.
     translation:
       title: Unwanted matchmaking
       prompt: A shopkeeper who treats you like family brings up marriage at every visit and now wants you to meet a relative. Thank them for caring, decline the meeting and gently ask them to drop the subject.
       opening_line: My nephew's a civil servant and as good as gold. Keep this Saturday free.
       model_answers:
-        - Thank you for thinking well enough of me to introduce him. But going without interest would be rude to him, so I'll just accept the thought. I love my life as it is. If that changes I'll tell you, so let's shelve marriage until then.
+        - Thank you for thinking well enough of me to introduce him. But going without interest would be rude to him, so I'll say no, with thanks. I love my life as it is. If that changes I'll tell you, so let's shelve marriage until then.
         - I'm always grateful you care like family, but I'll decline. Honestly, that talk weighs on me a little and makes me hesitate to come. This is where I feel most at home, and I don't want that. Let's just chat about life and see each other often.

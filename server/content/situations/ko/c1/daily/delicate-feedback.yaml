@@ -34,7 +34,7 @@ situations:
     icon: car
     register: polite
     partner: 배우자의 아버지
-    prompt: 여든이 되신 배우자의 아버지가 최근 신호를 놓치고 접촉 사고도 두 번 내셨어요. 평생 무사고가 자랑이셨던 분이에요. 그 자부심을 존중하고, 운전을 그만두시는 게 좋겠다는 말을 조심스럽게 꺼내고, 이동 대책을 제안하세요.
+    prompt: 배우자의 아버지가 여든이 되셨는데 최근 신호를 놓치고 접촉 사고도 두 번 내셨어요. 평생 무사고가 자랑이셨던 분이에요. 그 자부심을 존중하고, 운전을 그만두시는 게 좋겠다는 말을 조심스럽게 꺼내고, 이동 대책을 제안하세요.
     opening_line: 할 말이 있다더니 뭔가? 이따 내가 역까지 태워다 줄 테니 천천히 하게.
     objectives:
       - label: { en: Respect his pride, ko: 자부심 존중하기 }
@@ -48,7 +48,7 @@ situations:
         follow_up: 차 없이 어떻게 다니라는 건가?
     model_answers:
       - 아버님이 평생 가족을 안전하게 태워 주신 걸 알아서 말씀드리기가 참 조심스러워요. 그런데 요즘 접촉 사고가 이어지니 혹시 다치실까 봐 잠이 안 와요. 이제 운전대는 저희에게 넘기시면 어떨까 싶어요. 병원과 모임은 제가 모시고 다닐게요.
-      - 서운하게 들리실까 봐 며칠을 망설였어요. 오십 년 무사고는 아무나 못 하는 일이잖아요. 다만 지난번에 신호를 놓치신 일이 계속 마음에 걸려요. 그 기록을 명예롭게 마무리하셨으면 해서요. 우선 한 달만 택시로 다녀 보시면 비용은 저희가 맡을게요.
+      - 서운하게 들리실까 봐 며칠을 망설였어요. 오십 년 무사고는 아무나 못 하는 일이잖아요. 다만 지난번에 신호를 놓치신 일이 계속 마음에 걸려요. 그 기록을 명예롭게 마무리하셨으면 해서요. 우선 한 달만 택시로 다녀 보시면 어떨까요? 비용은 저희가 낼게요.
     translation:
       title: Time to stop driving
       prompt: Your father-in-law, now eighty and proud of a lifetime without accidents, has lately missed a light and had two scrapes. Respect his pride, gently raise giving up driving and offer a way to get around.

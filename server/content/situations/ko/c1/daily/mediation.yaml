@@ -48,7 +48,7 @@ situations:
         follow_up: 그래서 어떻게 하자는 거냐?
     model_answers:
       - 평생 정성으로 모셔 오셨으니 서운하신 게 당연해요. 그런데 형은 제사를 없애자는 뜻이 아니라 큰어머니 무릎이 걱정돼서 한 말이에요. 두 분 다 가족을 위하는 마음이잖아요. 탕과 나물은 직접 하고 손이 많이 가는 전만 사면 어떨까요?
-      - 큰아버지 입장에서는 허전하고 섭섭하셨을 거예요. 하지만 전통을 가볍게 여긴다기보다는 어머니가 고생하지 않아야 오래 이어 갈 수 있다는 얘기였어요. 그만둘 생각이면 그런 고민도 안 했겠죠. 올해는 저희가 각자 한 가지씩 만들어 오는 걸로 해 보세요.
+      - 큰아버지 입장에서는 허전하고 섭섭하셨을 거예요. 하지만 전통을 가볍게 여긴다기보다는 큰어머니가 고생하지 않으셔야 오래 이어 갈 수 있다는 얘기였어요. 그만둘 생각이면 그런 고민도 안 했겠죠. 올해는 저희가 각자 한 가지씩 만들어 오는 걸로 하면 어떨까요?
     translation:
       title: Scaling down the rites
       prompt: A cousin suggested buying the food for simpler ancestral rites, and your uncle heard it as abandoning the ancestors. The cousin was worried about your aunt's knees. Recognise your uncle's feelings, convey the intent and propose a compromise.
@@ -91,7 +91,7 @@ situations:
     icon: paw
     register: formal
     partner: 민원을 낸 주민
-    prompt: 한 주민이 길고양이 밥그릇을 치우자 돌보던 주민과 다툼이 났습니다. 그는 돌보는 쪽이 고양이를 불러 모은다고 여기지만, 실은 중성화로 수를 줄이려는 것입니다. 주민 회의에서 불편을 인정하고, 상대의 취지를 설명하고, 합의안을 격식 있게 내세요.
+    prompt: 한 주민이 길고양이 밥그릇을 치우자 돌보던 주민과 다툼이 났습니다. 그릇을 치운 주민은 돌보는 쪽이 고양이를 불러 모은다고 여기지만, 실은 중성화로 수를 줄이려는 것입니다. 주민 회의에서 불편을 인정하고, 상대의 취지를 설명하고, 합의안을 격식 있게 내세요.
     opening_line: 밤마다 울고 차도 긁는데, 저분은 사람보다 고양이가 중요하답니까?
     objectives:
       - label: { en: Recognise the nuisance, ko: 불편 인정하기 }
@@ -120,7 +120,7 @@ situations:
     icon: medkit
     register: casual
     partner: 어머니를 돌보는 친구
-    prompt: 혼자 어머니를 간병하는 친구가 남동생이 돈만 보내며 요양원 이야기를 꺼냈다고 분노해요. 동생은 여러분에게 누나가 쓰러질까 봐 겁난다고 했어요. 반말로 친구의 고생을 인정하고, 동생의 속뜻을 전하고, 둘이 할 수 있는 일을 제안하세요.
+    prompt: 친구가 혼자 어머니를 간병하는데, 돈만 보내던 남동생이 요양원 이야기를 꺼내자 크게 화가 났어요. 동생은 여러분에게 누나가 쓰러질까 봐 겁난다고 했어요. 반말로 친구의 고생을 인정하고, 동생의 속뜻을 전하고, 둘이 할 수 있는 일을 제안하세요.
     opening_line: 돈 몇 푼 보내고는 요양원이래. 엄마를 치워 버리자는 거잖아.
     objectives:
       - label: { en: Recognise her burden, ko: 고생 인정하기 }

@@ -20,7 +20,7 @@ situations:
         follow_up: 처음부터 다시 써야 해요?
     model_answers:
       - 이만큼 자료를 모은 초고는 정말 드물어요. 지친 걸 알아서 말하기가 조심스러운데, 재료가 많다 보니 정작 본인의 주장이 조금 묻힌 감이 있어요. 새로 쓰라는 건 아니에요. 하고 싶은 말을 한 문장으로 정한 다음 목차만 저랑 같이 다시 짜 보면 어떨까요?
-      - 인터뷰를 분석한 사 장은 그대로 학회에 내도 될 만큼 좋았어요. 다만 전체로 보면 각 장이 나열돼 있어서 심사 때 논지가 뭐냐는 질문을 받지 않을까 싶어요. 이대로 내기에는 아까워요. 며칠 푹 쉬고 나서 사 장을 중심으로 나머지를 덜어 내 봐요.
+      - 인터뷰를 분석한 4장은 그대로 학회에 내도 될 만큼 좋았어요. 다만 전체로 보면 각 장이 나열돼 있어서 심사 때 논지가 뭐냐는 질문을 받지 않을까 싶어요. 이대로 내기에는 아까워요. 며칠 푹 쉬고 나서 4장을 중심으로 나머지를 덜어 내 봐요.
     translation:
       title: A junior's thesis draft
       prompt: You have read a junior's thesis draft, six months' work. It is rich in material but has no central argument and needs restructuring. Credit what is good, name the core problem without discouraging them and suggest a fix.
@@ -134,14 +134,14 @@ situations:
         follow_up: 모레 제출인데 어떡하죠?
     model_answers:
       - 바쁜 중에 정말 고생하셨어요. 고른 자료도 주제에 딱 맞고요. 다만 메모를 옮기다 섞인 건지 몇 문단이 원문과 거의 같은데 출처가 빠져 있더라고요. 의도와 상관없이 표절로 판정될 수 있어서 조심스럽게 말씀드려요. 내일 같이 각주를 달고 문장도 다듬어요.
-      - 새벽까지 애쓰신 걸 알아서 말을 꺼낼까 망설였어요. 탓하려는 건 아닌데, 검사 프로그램을 돌려 보니 이 장이 기존 논문과 많이 겹치게 나와요. 이대로면 우리 둘 다 곤란해질 듯해요. 아직 이틀 있으니까 반씩 나눠서 우리 표현으로 풀어 쓰면 어떨까요?
+      - 새벽까지 애쓰신 걸 알아서 말을 꺼낼까 망설였어요. 탓하려는 건 아닌데, 검사 프로그램을 돌려 보니 그 부분이 기존 논문과 많이 겹치게 나와요. 이대로면 우리 둘 다 곤란해질 듯해요. 아직 이틀 있으니까 반씩 나눠서 우리 표현으로 풀어 쓰면 어떨까요?
     translation:
       title: The missing citations
       prompt: Your partner's section of a joint report is almost identical to a published paper, with no citations. It is due in two days. Credit the effort, raise the problem and risk without accusing, and propose a fix.
       opening_line: Have you read my part? I just managed it, working till dawn after my shift.
       model_answers:
         - "You worked so hard, and your sources fit perfectly. But perhaps your notes got mixed in: a few paragraphs are nearly verbatim with no source. It could count as plagiarism whatever the intent, so I'm mentioning it. Let's add footnotes and reword together tomorrow."
-        - Knowing you were up till dawn, I hesitated. I'm not blaming you, but the checker shows this chapter overlapping heavily with a paper. As it is, we could both be in trouble. We have two days, so why not split it and put it in our own words?
+        - Knowing you were up till dawn, I hesitated. I'm not blaming you, but the checker shows that section overlapping heavily with a paper. As it is, we could both be in trouble. We have two days, so why not split it and put it in our own words?
 
   - id: ko-c1-study-contest-team-cut
     transfer_of: ko-c1-study-repeat-level
@@ -149,7 +149,7 @@ situations:
     icon: podium
     register: polite
     partner: 토론 동아리 선배
-    prompt: 토론 동아리 회장인 여러분은 졸업을 앞둔 선배가 전국 대회 대표에서 빠졌다고 알려야 해요. 자료 조사는 최고지만 즉석 반론에서 점수가 낮았어요. 기여를 인정하고, 결과와 이유를 예의 있게 전하고, 함께할 역할을 부탁하세요.
+    prompt: 토론 동아리 회장으로서 졸업을 앞둔 선배에게 전국 대회 대표에서 빠졌다고 알려야 해요. 자료 조사는 최고지만 즉석 반론에서 점수가 낮았어요. 기여를 인정하고, 결과와 이유를 예의 있게 전하고, 함께할 역할을 부탁하세요.
     opening_line: 명단 나왔다며? 나한테는 이번이 마지막 대회잖아.
     objectives:
       - label: { en: Honour their contribution, ko: 기여 인정하기 }

@@ -62,7 +62,7 @@ situations:
     icon: language
     register: polite
     partner: 특강을 들은 학부모
-    prompt: 언어 교육을 전공하는 여러분에게 한 학부모가 영어는 다섯 살 전에 시작하지 않으면 늦느냐고 물어요. 연구로 어느 정도 알려진 점을 말하고, 그것이 적용되지 않는 경우를 짚고, 단정하지 않는 조언을 해 주세요.
+    prompt: 언어 교육 특강을 마치자 한 학부모가 영어는 다섯 살 전에 시작하지 않으면 늦느냐고 물어요. 연구로 어느 정도 알려진 점을 말하고, 그것이 적용되지 않는 경우를 짚고, 단정하지 않는 조언을 해 주세요.
     opening_line: 전문가시니까 딱 말씀해 주세요. 다섯 살 넘으면 늦은 거 맞죠?
     objectives:
       - label: { en: Say what research suggests, ko: 알려진 점 말하기 }
@@ -79,7 +79,7 @@ situations:
       - 적어도 소리를 구별하는 능력에 한해서는 어릴수록 낫다고 볼 여지가 있어요. 하지만 문법이나 어휘는 늦게 시작한 아이가 더 빨리 배우기도 하고 개인차도 커요. 제가 아이를 보지 못해서 조심스럽지만, 조급해하시기보다 그림책으로 가볍게 시작해 보셔도 될 듯해요.
     translation:
       title: Is younger always better?
-      prompt: You study language education, and a parent asks if English must start before five. Say what research suggests, note where it does not hold and give advice without overclaiming.
+      prompt: After your talk on language education, a parent asks if English must start before five. Say what research suggests, note where it does not hold and give advice without overclaiming.
       opening_line: You're the expert, so tell me straight. After five it's too late, isn't it?
       model_answers:
         - I wouldn't say too late. Research suggests early starters tend to gain in pronunciation, but mostly where the language is used daily. That's hard to generalise to a few hours a week. I suspect keeping the child interested matters more than timing.

@@ -26,7 +26,7 @@ situations:
       prompt: Your elderly host keeps pressing on you a ten-year-old ginseng liquor reserved for special guests. You do not drink. Thank him, decline without hurting him and suggest another way to keep him company.
       opening_line: I didn't even give this to my son. It's from an elder, so take just one glass.
       model_answers:
-        - I'm overwhelmed that you'd bring out what you kept even from your son. But I can't drink at all, and it would be wasted on me. Let me accept the thought, pour you a glass instead, and hear how you made it.
+        - I'm overwhelmed that you'd bring out what you kept even from your son. But I can't drink at all, and it would be wasted on me. It's the thought that counts, so let me pour you a glass instead and hear how you made it.
         - I'm so grateful for this welcome, but I've given up alcohol for my health. Even for you, I'm afraid I can't. If you don't mind, I'll toast with barley tea, and keep you company to the end of the evening.
 
   - id: ko-c1-travel-clingy-companion
@@ -112,7 +112,7 @@ situations:
       opening_line: A hotel, when there's our home? I've washed the bedding and all.
       model_answers:
         - You've even got the bedding ready; how can I thank you? But I have late video meetings and would disturb everyone's sleep, so I'm afraid I can't. I'll only sleep elsewhere, and I'll certainly come for your cooking tomorrow evening.
-        - I'm touched that you treat me like your own, but this time I'll just accept the thought. I work into the small hours and would feel too guilty to do it in your home. Let me take you somewhere nice for lunch before I leave.
+        - I'm touched that you treat me like your own, but this time I'll have to say no. I work into the small hours and would feel too guilty to do it in your home. Let me take you somewhere nice for lunch before I leave.
 
   - id: ko-c1-travel-festival-filming
     transfer_of: ko-c1-travel-clingy-companion
@@ -170,4 +170,4 @@ situations:
       opening_line: Here's a little something. Couldn't you just tap five stars now?
       model_answers:
         - You worked hard for three days and your commentary was excellent. But rating after taking a gift wouldn't sit right, so I'll decline. I'll write it calmly at home, making clear the schedule wasn't your fault.
-        - I feel for you and I'm grateful, but I'll just accept the thought. Other travellers rely on these, so I can't tap the stars here and now. I will email the agency separately to say how good your guiding was.
+        - I feel for you and I'm grateful, but I can't accept it. Other travellers rely on these, so I can't tap the stars here and now. I will email the agency separately to say how good your guiding was.

@@ -52,7 +52,7 @@ situations:
     translation:
       title: The new hire who leaves at six
       prompt: A senior manager thinks a new hire who leaves on time is snubbing the team. The newcomer sees finishing on time as diligence and did not know work remained. Recognise his feelings, explain the newcomer's view and propose common ground.
-      opening_line: The seniors are all still here and he's off on the stroke of six. Does he think we're a joke?
+      opening_line: Everyone senior to him is still here and he's off on the stroke of six. Does he think we're a joke?
       model_answers:
         - Having always stayed to look after the team, you've reason to feel hurt. But he isn't snubbing anyone; he learned that finishing on time is diligence. You're both conscientious. What if we share and divide remaining work each afternoon?
         - "I understand the feeling. I spoke to him, and it's not indifference: he truly didn't know and would have helped if asked. It's the gap between reading the room and being told. Let's agree to ask before five when we need a hand."
@@ -104,11 +104,11 @@ situations:
         phrases: [따로, 앞으로, 저를 통해, 마감 후, 메모, 셋이, 영업 끝나다, 사과, 조용히, 규칙, 다음부터, 대화]
         follow_up: 또 이러면 어떡합니까?
     model_answers:
-      - 후배들 앞이었으니 자존심이 상하신 게 당연해요. 다만 매니저는 실력을 의심한 게 아니라 손님 항의에 마음이 급해서 말이 짧아진 거래요. 두 분 다 가게 평판을 지키려던 거잖아요. 앞으로 음식에 대한 이야기는 저를 통해 따로 전하게 할게요.
+      - 후배들 앞이었으니 자존심이 상하신 게 당연해요. 다만 매니저는 실력을 의심한 게 아니라 손님 항의에 마음이 급해서 말이 거칠게 나온 거래요. 두 분 다 가게 평판을 지키려던 거잖아요. 앞으로 음식에 대한 이야기는 저를 통해 따로 전하게 할게요.
       - 저라도 그 자리에서는 불쾌했을 거예요. 방식은 분명히 잘못됐어요. 그런데 매니저 입장에서는 다음 접시가 나가기 전에 손님 반응을 알려야 한다는 생각뿐이었대요. 주방장님이면 바로 잡아 주실 거라고 믿은 거죠. 마감 후에 셋이 앉아서 전달 방법을 정해 봐요.
     translation:
       title: Kitchen against floor
-      prompt: The floor manager brought back a plate and said "Taste this", and the chef is threatening to quit. The manager was hurrying to relay a complaint. As general manager, recognise the chef's pride, explain the intent and propose a new practice.
+      prompt: The floor manager brought back a plate and said "Check the seasoning", and the chef is threatening to quit. The manager was hurrying to relay a complaint. As general manager, recognise the chef's pride, explain the intent and propose a new practice.
       opening_line: Telling a cook of twenty years to check his seasoning, in front of the juniors! I can't work with that man.
       model_answers:
         - In front of your juniors, of course it stung. But he wasn't doubting your skill; the complaint had him rushed and he was curt. You were both protecting our name. From now on, comments on food will come through me, privately.
@@ -120,7 +120,7 @@ situations:
     icon: bulb
     register: casual
     partner: 친한 입사 동기
-    prompt: 친한 동기가 선배가 임원 보고에서 자기 아이디어를 가로챘다고 분개해요. 여러분은 선배가 보고서에 동기의 이름을 넣었고 발표 시간이 갑자기 줄었다는 걸 알아요. 반말로 공감하고, 빠진 맥락을 알려 주고, 풀 방법을 제안하세요.
+    prompt: 선배가 임원 보고에서 자기 아이디어를 가로챘다며 친한 동기가 분개해요. 여러분은 선배가 보고서에 동기의 이름을 넣었고 발표 시간이 갑자기 줄었다는 걸 알아요. 반말로 공감하고, 빠진 맥락을 알려 주고, 풀 방법을 제안하세요.
     opening_line: 내 이름은 한 번도 안 나왔어. 나 지금 인사팀에 메일 쓸 거야.
     objectives:
       - label: { en: Recognise the anger, ko: 마음 알아주기 }
