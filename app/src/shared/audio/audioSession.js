@@ -1,6 +1,12 @@
 import { setAudioModeAsync } from 'expo-audio';
+import { AppState } from 'react-native';
 
 let releaseOwner = null;
+
+// Otherwise speech continues in the background, and a replay resumes on return by itself.
+AppState.addEventListener('change', (appState) => {
+  if (appState !== 'active') releaseOwner?.();
+});
 
 /**
  * Gives the device's one audio session to a recording, a replay or an utterance. The previous

@@ -31,9 +31,7 @@ export const deviceRecordingStore = {
   },
   /** Deletes every recording, finished or not, except those in `keptIds`. */
   async deleteAll({ keptIds }) {
-    RECORDER_DIRECTORY_NAMES.forEach((name) =>
-      deleteIfPresent(new Directory(Paths.document, name)),
-    );
+    RECORDER_DIRECTORY_NAMES.forEach((name) => deleteIfPresent(new Directory(Paths.cache, name)));
     if (!getDirectory().exists) return;
     const keptNames = new Set(keptIds.map((id) => getFile(id).name));
     for (const file of getDirectory().list()) {

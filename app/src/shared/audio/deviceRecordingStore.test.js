@@ -4,7 +4,7 @@ import { deviceRecordingStore } from './deviceRecordingStore';
 
 /** Writes a file where expo-audio does. */
 function createRecorderFile(directoryName = 'ExpoAudio') {
-  const directory = new Directory(Paths.document, directoryName);
+  const directory = new Directory(Paths.cache, directoryName);
   directory.create({ idempotent: true });
   const file = new File(directory, 'recording-1.m4a');
   file.write('audio');

@@ -9,6 +9,7 @@ export { MISSING_RECORDING_ERROR, UNUSABLE_AUDIO_CODES } from './audioErrors';
 export { claimAudioSession } from './audioSession';
 export { formatDuration } from './formatDuration';
 export { playSuccessHaptic, playTapHaptic } from './haptics';
+export { requestMicrophonePermission } from './microphonePermission';
 export { METER_INTERVAL_MS, recordingSchema } from './recorder';
 export { SPEECH_RATES, hasVoice, speakText } from './speech';
 export { useRecorder, useRecorderMeter } from './useRecorder';

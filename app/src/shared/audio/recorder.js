@@ -1,20 +1,18 @@
-import {
-  RecordingPresets,
-  getRecordingPermissionsAsync,
-  requestRecordingPermissionsAsync,
-} from 'expo-audio';
+import { RecordingPresets } from 'expo-audio';
 import { z } from 'zod';
 
 import { createId } from '../api';
 import { claimAudioSession } from './audioSession';
 import { playTapHaptic } from './haptics';
 import { getRecentLevels, normalizeLevels, summarizeLevels } from './levels';
+import { hasMicrophonePermission, requestMicrophonePermission } from './microphonePermission';
 
 export const RECORDING_OPTIONS = {
   ...RecordingPresets.HIGH_QUALITY,
   numberOfChannels: 1,
   isMeteringEnabled: true,
-  directory: 'document',
+  // `recordingStore` moves a finished file. An abandoned one is not backed up and can be purged.
+  directory: 'cache',
 };
 
 /** A finished recording. `id` names its file in the `recordingStore` service. */
@@ -67,6 +65,19 @@ export function createRecorder({ audioRecorder, recordingStore, timeLimitMs }) {
     if (!isRecording || durationMillis >= timeLimitMs) stop();
   }
 
+  async function startNativeRecorder() {
+    // iOS starts any prepared recorder on return to the foreground, so preparation comes last.
+    // It also overwrites the previous file unless the options are passed again.
+    await audioRecorder.prepareToRecordAsync(RECORDING_OPTIONS);
+    try {
+      audioRecorder.record();
+    } catch (error) {
+      // Android rejects every later preparation until the prepared recorder is stopped.
+      await audioRecorder.stop();
+      throw error;
+    }
+  }
+
   async function start() {
     if (!['idle', 'denied', 'failed'].includes(status)) return;
     isCancelled = false;
@@ -74,13 +85,10 @@ export function createRecorder({ audioRecorder, recordingStore, timeLimitMs }) {
     decibels = [];
     setStatus('starting');
     try {
-      const { granted } = await requestRecordingPermissionsAsync();
-      if (!granted || isCancelled) return setStatus(granted ? 'idle' : 'denied');
+      const isGranted = await requestMicrophonePermission();
+      if (!isGranted || isCancelled) return setStatus(isGranted ? 'idle' : 'denied');
       await claimAudioSession(stop, { allowsRecording: true });
-      // iOS starts any prepared recorder on return to the foreground, so preparation comes last.
-      // It also overwrites the previous file unless the options are passed again.
-      await audioRecorder.prepareToRecordAsync(RECORDING_OPTIONS);
-      audioRecorder.record();
+      await startNativeRecorder();
     } catch {
       return setStatus('failed');
     }
@@ -138,8 +146,7 @@ export function createRecorder({ audioRecorder, recordingStore, timeLimitMs }) {
     /** Leaves `denied` if the learner has since allowed the microphone in the system settings. */
     async refreshPermission() {
       if (status !== 'denied') return;
-      const { granted } = await getRecordingPermissionsAsync();
-      if (granted && status === 'denied') setStatus('idle');
+      if ((await hasMicrophonePermission()) && status === 'denied') setStatus('idle');
     },
     getStatus: () => status,
     getMeter: () => meter,

@@ -86,8 +86,8 @@ test.each([
   [false, 'denied'],
 ])('after a denial, a refresh with granted=%s gives %s', async (granted, expectedStatus) => {
   requestRecordingPermissionsAsync.mockResolvedValueOnce({ granted: false });
-  getRecordingPermissionsAsync.mockResolvedValueOnce({ granted });
   await recorder.start();
+  getRecordingPermissionsAsync.mockResolvedValueOnce({ granted });
 
   await recorder.refreshPermission();
 
@@ -100,4 +100,25 @@ test('a microphone that cannot start gives the failed status', async () => {
   await recorder.start();
 
   expect(recorder.getStatus()).toBe('failed');
+});
+
+test('a recorder that fails to record is stopped, so that it can be prepared again', async () => {
+  audioRecorder.record.mockImplementationOnce(() => {
+    throw new Error('start failed');
+  });
+
+  await recorder.start();
+
+  expect(recorder.getStatus()).toBe('failed');
+  expect(audioRecorder.stop).toHaveBeenCalledTimes(1);
+});
+
+test('a granted permission is not requested again', async () => {
+  getRecordingPermissionsAsync.mockResolvedValueOnce({ granted: true });
+  requestRecordingPermissionsAsync.mockClear();
+
+  await recorder.start();
+
+  expect(recorder.getStatus()).toBe('recording');
+  expect(requestRecordingPermissionsAsync).not.toHaveBeenCalled();
 });

@@ -5,8 +5,8 @@ import { claimAudioSession } from './audioSession';
 
 export const SPEECH_RATES = { normal: 1, slow: 0.65 };
 
-// A browser with no voices, and Android with no speech engine, never answer the query.
-const VOICE_QUERY_TIMEOUT_MS = 2500;
+// A browser with no voices never answers the query. On Android it waits for the engine to start.
+const VOICE_QUERY_TIMEOUT_MS = Platform.select({ android: 10_000, default: 2500 });
 // On Android expo-speech reads the whole value as a language code, so a region breaks it.
 const LANGUAGE_TAGS = Platform.select({
   android: { en: 'en', ko: 'ko' },

@@ -23,6 +23,8 @@ export function useRecordingPlayback(recording) {
     subscription?.remove();
     player?.pause();
     player?.remove();
+    // `remove` only unregisters the player; its decoder would stay open until garbage collection.
+    player?.release();
     setPositionMs(null);
   }, []);
   useEffect(() => stop, [stop, recording.id]);

@@ -1,6 +1,4 @@
-import { requestRecordingPermissionsAsync } from 'expo-audio';
-
-import { claimAudioSession } from '../../../shared/audio';
+import { claimAudioSession, requestMicrophonePermission } from '../../../shared/audio';
 import {
   createCallState,
   isFinal,
@@ -66,6 +64,8 @@ export function createCall({ realtime, callDevice, request }) {
       configuration,
       onSignal: (signal) => sendCallEvent({ type: 'signal', ...signal }),
       onConnectionChange(isConnected) {
+        // On iOS, WebRTC sets its own session mode when its audio starts, which selects the earpiece.
+        if (isConnected) callDevice.setSpeakerOn(state.isSpeakerOn);
         sendCallEvent({ type: 'media', isConnected });
         dispatch({ type: 'mediaChanged', isConnected });
       },
@@ -105,8 +105,7 @@ export function createCall({ realtime, callDevice, request }) {
 
   /** Resolves to null when the permission is denied. */
   async function openMicrophone() {
-    const { granted } = await requestRecordingPermissionsAsync();
-    if (!granted) return null;
+    if (!(await requestMicrophonePermission())) return null;
     // Stops any playback. The call itself needs no release, since its screen plays nothing.
     await claimAudioSession(() => {}, { allowsRecording: true });
     return callDevice.openMicrophone();

@@ -193,3 +193,13 @@ test.each([
   expect(context.callDevice.stopPlayback).toHaveBeenCalledTimes(1);
   expect(jest.getTimerCount()).toBe(0);
 });
+
+test('restores the selected route whenever the audio connects', async () => {
+  const { call, callDevice, connections } = await startLiveCall();
+  call.setSpeakerOn(false);
+
+  connections[0].setConnectionState('disconnected');
+  connections[0].setConnectionState('connected');
+
+  expect(callDevice.setSpeakerOn.mock.calls).toEqual([[true], [false], [false]]);
+});
