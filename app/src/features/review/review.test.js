@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Modal } from 'react-native';
 import * as Speech from 'expo-speech';
 
 import { buildHome } from '../../../test/factories';
@@ -168,6 +169,16 @@ test('a confirmed deletion removes the item on the device and the server', async
 
   expect(screen.queryByText('cue 1')).toBeNull();
   expect(server.listItems()).toEqual([]);
+});
+
+test('the deletion question uses the edit sheet’s own modal', async () => {
+  await renderReview([buildReviewItem(1)]);
+  await pressButton('Edit or delete');
+
+  await pressButton('Delete phrase');
+
+  expect(screen.getByText('Delete this phrase?')).toBeOnTheScreen();
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
 });
 
 test('Home counts the due items on the device and opens Review', async () => {

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import {
   BottomSheet,
   Button,
-  ConfirmDialog,
   RequestErrorNotice,
+  Text,
   TextField,
+  useAnnouncement,
   useToast,
 } from '../../../shared/components';
 import { useItemChange } from '../hooks/useItemChange';
@@ -29,24 +30,49 @@ export function EditItemSheet({ item, onClose }) {
   const showToast = useToast();
   const { saveChange, error } = useItemChange();
   const [texts, setTexts] = useState({ front: item.front, back: item.back });
-  const [openDialog, setOpenDialog] = useState(null);
+  const [question, setQuestion] = useState(null);
+  useAnnouncement(question && t(`dialogs.${question}.title`));
 
   const values = { front: cleanText(texts.front), back: cleanText(texts.back) };
   const isChanged = SIDES.some((side) => values[side] !== item[side]);
   const isValid = SIDES.every((side) => !getValidationError(values[side]));
 
   async function saveAndClose(thunk, messageKey) {
-    setOpenDialog(null);
-    if (!(await saveChange(thunk))) return;
+    if (!(await saveChange(thunk))) return setQuestion(null);
     showToast(t(messageKey));
     onClose();
+  }
+
+  // A page of this sheet, because iOS cannot close a dialog and the sheet under it together.
+  if (question) {
+    const cancelQuestion = () => setQuestion(null);
+    const confirmDeletion = () => saveAndClose(deleteItem(item), 'edit.deleted');
+    return (
+      <BottomSheet
+        isVisible
+        title={t(`dialogs.${question}.title`)}
+        onClose={cancelQuestion}
+        footer={
+          <>
+            <Button
+              variant="danger"
+              label={t(`dialogs.${question}.confirm`)}
+              onPress={question === 'delete' ? confirmDeletion : onClose}
+            />
+            <Button variant="text" label={t('common:cancel')} onPress={cancelQuestion} />
+          </>
+        }
+      >
+        <Text>{t(`dialogs.${question}.message`)}</Text>
+      </BottomSheet>
+    );
   }
 
   return (
     <BottomSheet
       isVisible
       title={t('edit.title')}
-      onClose={isChanged ? () => setOpenDialog('discard') : onClose}
+      onClose={isChanged ? () => setQuestion('discard') : onClose}
       footer={
         <>
           <Button
@@ -59,7 +85,7 @@ export function EditItemSheet({ item, onClose }) {
             variant="dangerText"
             icon="trash-outline"
             label={t('edit.delete')}
-            onPress={() => setOpenDialog('delete')}
+            onPress={() => setQuestion('delete')}
           />
         </>
       }
@@ -79,20 +105,6 @@ export function EditItemSheet({ item, onClose }) {
           />
         );
       })}
-      {openDialog && (
-        <ConfirmDialog
-          isVisible
-          isDestructive
-          icon={openDialog === 'delete' ? 'trash-outline' : 'create-outline'}
-          title={t(`dialogs.${openDialog}.title`)}
-          message={t(`dialogs.${openDialog}.message`)}
-          confirmLabel={t(`dialogs.${openDialog}.confirm`)}
-          onConfirm={
-            openDialog === 'delete' ? () => saveAndClose(deleteItem(item), 'edit.deleted') : onClose
-          }
-          onCancel={() => setOpenDialog(null)}
-        />
-      )}
     </BottomSheet>
   );
 }
