@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import * as Speech from 'expo-speech';
 
 import { buildHome, buildUser } from '../../../test/factories';
+import { mockHardwareBack } from '../../../test/hardwareBack';
 import { recordAnswer } from '../../../test/practiceActions';
 import { flushUpdates, mockApi, renderApp, restartApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/userActions';
@@ -177,4 +178,13 @@ test('a denied microphone offers the settings and skipping', async () => {
 
   expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Skip speaking' })).toBeOnTheScreen();
+});
+
+test('Android’s back button returns from an item to the introduction', async () => {
+  const pressHardwareBack = mockHardwareBack();
+  await openItem('reading');
+
+  pressHardwareBack();
+
+  expect(screen.getByRole('button', { name: /^Continue the check/ })).toBeOnTheScreen();
 });

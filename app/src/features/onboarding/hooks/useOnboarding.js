@@ -1,8 +1,7 @@
-import { useEffect } from 'react';
-import { BackHandler, Platform } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useUpdateProfileMutation } from '../../../shared/api';
+import { useHardwareBack } from '../../../shared/useHardwareBack';
 import { answerChanged, selectOnboarding, stepOpened } from '../onboardingSlice';
 import { STEP_FIELDS } from '../profileOptions';
 
@@ -14,14 +13,8 @@ export function useOnboarding() {
   const field = STEP_FIELDS[stepIndex];
   const isLastStep = stepIndex === STEP_FIELDS.length - 1;
 
-  useEffect(() => {
-    if (Platform.OS !== 'android' || stepIndex === 0) return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      dispatch(stepOpened(stepIndex - 1));
-      return true;
-    });
-    return () => subscription.remove();
-  }, [dispatch, stepIndex]);
+  const goBack = () => dispatch(stepOpened(stepIndex - 1));
+  useHardwareBack(stepIndex > 0 ? goBack : null);
 
   return {
     stepIndex,
@@ -31,7 +24,7 @@ export function useOnboarding() {
     savedUser: profileRequest.data,
     error: isLastStep ? profileRequest.error : undefined,
     setAnswer: (value) => dispatch(answerChanged({ field, value })),
-    goBack: () => dispatch(stepOpened(stepIndex - 1)),
+    goBack,
     goForward: () => (isLastStep ? updateProfile(answers) : dispatch(stepOpened(stepIndex + 1))),
   };
 }

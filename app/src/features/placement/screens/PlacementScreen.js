@@ -11,6 +11,7 @@ import {
 } from '../../../shared/components';
 import { navigateBack } from '../../../shared/navigation';
 import { useCurrentUser } from '../../../shared/session';
+import { useHardwareBack } from '../../../shared/useHardwareBack';
 import { onboardingReopened } from '../../onboarding';
 import { placementApi } from '../api';
 import { ChoiceItem } from '../components/ChoiceItem';
@@ -26,6 +27,8 @@ const ITEM_VIEWS = {
   writing: WritingItem,
   speaking: SpeakingItem,
 };
+
+const openHome = () => router.dismissTo('/');
 
 export function PlacementScreen() {
   const dispatch = useDispatch();
@@ -44,6 +47,10 @@ export function PlacementScreen() {
     return router.replace('/onboarding');
   }
 
+  const closeCheck = () => setIsCheckOpen(false);
+  const leaveCheck = placement?.item ? closeCheck : openHome;
+  useHardwareBack(isCheckOpen ? leaveCheck : goBack);
+
   if (!placement) {
     return (
       <Screen header={<NavigationBar onBack={goBack} />}>
@@ -61,16 +68,10 @@ export function PlacementScreen() {
   }
   if (isCheckOpen && placement.item) {
     const ItemView = ITEM_VIEWS[placement.item.skill];
-    return (
-      <ItemView
-        key={getItemKey(placement)}
-        placement={placement}
-        onClose={() => setIsCheckOpen(false)}
-      />
-    );
+    return <ItemView key={getItemKey(placement)} placement={placement} onClose={closeCheck} />;
   }
   if (isCheckOpen && placement.result) {
-    return <Result result={placement.result} onFinish={() => router.dismissTo('/')} />;
+    return <Result result={placement.result} onFinish={openHome} />;
   }
   return <Intro placement={placement} onOpenCheck={() => setIsCheckOpen(true)} onBack={goBack} />;
 }
