@@ -39,6 +39,8 @@ module.exports = {
     infoPlist: {
       // App Store Connect reportedly rejects a binary that links WebRTC without this string.
       NSCameraUsageDescription: englishStrings.ios.NSCameraUsageDescription,
+      // Plain HTTP reaches only a development server on the local network.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       // Keeps a mission call connected while the screen is locked.
       UIBackgroundModes: ['audio'],
     },

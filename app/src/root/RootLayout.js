@@ -16,6 +16,7 @@ import {
   useProfileSync,
 } from '../shared/session';
 import { FONT_ASSETS } from '../shared/theme';
+import { NavigationThemeProvider } from './NavigationThemeProvider';
 import { StackLayout } from './StackLayout';
 
 function RootNavigator() {
@@ -59,7 +60,9 @@ export function RootLayout() {
   return (
     <ToastProvider>
       <StatusBar style="auto" />
-      <RootNavigator />
+      <NavigationThemeProvider>
+        <RootNavigator />
+      </NavigationThemeProvider>
     </ToastProvider>
   );
 }
