@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Card, IconCircle, Text } from '../components';
+import { Button, Card, IconCircle, Text, useAnnouncement } from '../components';
 import { useServices } from '../services';
 import { createStyles } from '../theme';
 
@@ -10,6 +10,7 @@ export function MicrophonePrompt({ message }) {
   const { t } = useTranslation('audio');
   const { openSystemSettings } = useServices();
   const styles = useStyles();
+  useAnnouncement(t('denied.title'));
   return (
     <Card>
       <View role="alert" style={styles.row}>

@@ -9,6 +9,7 @@ import { FadeIn } from './FadeIn';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
+import { useHasLargeText } from './useHasLargeText';
 
 const DISMISS_DISTANCE = 80;
 
@@ -17,7 +18,8 @@ function useDragToClose(onClose) {
   const { panHandlers } = useMemo(
     () =>
       PanResponder.create({
-        onMoveShouldSetPanResponder: (_event, { dy }) => dy > 4,
+        // `Modal` takes every touch that no child claims at its start, and then offers no move.
+        onStartShouldSetPanResponder: () => true,
         onPanResponderMove: (_event, { dy }) => offset.set(Math.max(0, dy)),
         onPanResponderEnd: (_event, { dy }) => {
           if (dy > DISMISS_DISTANCE) onClose();
@@ -30,13 +32,17 @@ function useDragToClose(onClose) {
   return { panHandlers, dragStyle };
 }
 
-/** A sheet with a `title`, scrolling children 12 points apart and an optional pinned `footer`. */
+/**
+ * A sheet with a `title`, scrolling children 12 points apart and an optional `footer`, which is
+ * pinned unless the text is large.
+ */
 export function BottomSheet({ isVisible, title, onClose, footer, children }) {
   const { t } = useTranslation('components');
   const { spacing } = useTheme();
   const styles = useStyles();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
   const { panHandlers, dragStyle } = useDragToClose(onClose);
+  const hasLargeText = useHasLargeText();
 
   return (
     <Overlay isVisible={isVisible} label={title} onClose={onClose} style={styles.overlay}>
@@ -53,8 +59,9 @@ export function BottomSheet({ isVisible, title, onClose, footer, children }) {
           </View>
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
             {children}
+            {hasLargeText && footer}
           </ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && !hasLargeText && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </FadeIn>
     </Overlay>

@@ -4,6 +4,7 @@ import { TONES, createStyles, useTheme } from '../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const DEFAULT_ICONS = {
   neutral: 'information-circle',
@@ -23,9 +24,12 @@ export function Notice({ title, message, tone = 'neutral', icon, action, style }
   const { colors } = useTheme();
   const styles = useStyles();
   const { foreground, background } = TONES[tone];
+  const isAlert = tone === 'error' || tone === 'warning';
+  // A message under a title can hold a countdown, which would be announced every second.
+  useAnnouncement(isAlert && (title ?? message));
   return (
     <View
-      role={tone === 'error' || tone === 'warning' ? 'alert' : undefined}
+      role={isAlert ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: colors[background] }, style]}
     >
       <Icon name={icon ?? DEFAULT_ICONS[tone]} color={foreground} />

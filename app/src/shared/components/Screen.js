@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, useTheme } from '../theme';
 import { useTabBarClearance } from './FloatingTabBar';
+import { useHasLargeText } from './useHasLargeText';
 
 /**
  * The frame of every screen: safe area, gutter, scrolling and keyboard avoidance.
@@ -18,6 +19,7 @@ import { useTabBarClearance } from './FloatingTabBar';
  * @param {object} props
  * @param {import('react').ReactNode} [props.header] Pinned above the content.
  * @param {import('react').ReactNode} [props.footer] Pinned above the safe area and the keyboard.
+ *   With large text it scrolls after the children.
  * @param {boolean} [props.hasTabBar] Keeps content and footer clear of the floating tab bar.
  * @param {boolean} [props.hasGradient] Tints the top of the background.
  * @param {boolean} [props.isScrollable] False when the child is itself a list.
@@ -40,6 +42,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const tabBarClearance = useTabBarClearance();
   const [footerHeight, setFooterHeight] = useState(0);
+  const isFooterScrolled = useHasLargeText() && isScrollable;
+  const hasPinnedFooter = Boolean(footer) && !isFooterScrolled;
 
   const bottomPadding = hasTabBar ? tabBarClearance : Math.max(insets.bottom, spacing.lg);
   // The keyboard covers the bottom inset, so the footer's padding for it is taken back.
@@ -48,7 +52,7 @@ export function Screen({
     styles.column,
     styles.content,
     { paddingTop: header ? spacing.sm : spacing.lg },
-    { paddingBottom: footer ? spacing.lg : bottomPadding },
+    { paddingBottom: hasPinnedFooter ? spacing.lg : bottomPadding },
     contentStyle,
   ];
   const refreshControl = onRefresh && (
@@ -69,18 +73,19 @@ export function Screen({
         {header && <View style={[styles.column, styles.header]}>{header}</View>}
         {isScrollable ? (
           <KeyboardAwareScrollView
-            bottomOffset={(footer ? footerHeight - coveredPadding : 0) + spacing.xxl}
+            bottomOffset={(hasPinnedFooter ? footerHeight - coveredPadding : 0) + spacing.xxl}
             ref={scrollRef}
             contentContainerStyle={contentStyles}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
           >
             {children}
+            {footer && isFooterScrolled && <View style={styles.scrolledFooter}>{footer}</View>}
           </KeyboardAwareScrollView>
         ) : (
           <View style={[contentStyles, styles.fill]}>{children}</View>
         )}
-        {footer && (
+        {hasPinnedFooter && (
           <KeyboardStickyView enabled={isScrollable} offset={{ opened: coveredPadding }}>
             <LinearGradient
               colors={[`${colors.background}00`, colors.background]}
@@ -119,5 +124,6 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   },
   header: { paddingTop: spacing.sm },
   content: { flexGrow: 1, gap: spacing.lg },
+  scrolledFooter: { alignSelf: 'stretch', gap: spacing.xs, marginTop: 'auto' },
   footer: { gap: spacing.xs, paddingTop: spacing.sm, backgroundColor: colors.background },
 }));

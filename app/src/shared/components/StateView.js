@@ -6,6 +6,7 @@ import { Button } from './Button';
 import { IconCircle } from './Icon';
 import { Kkachi } from './Kkachi';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 import { useIsShortScreen } from './useIsShortScreen';
 
 /**
@@ -20,6 +21,7 @@ import { useIsShortScreen } from './useIsShortScreen';
 export function EmptyState({ title, message, pose, icon, action, secondaryAction, children }) {
   const styles = useStyles();
   const diameter = useIsShortScreen() ? 112 : 176;
+  useAnnouncement(title);
   return (
     <View style={styles.state}>
       <View style={[styles.illustration, { width: diameter, height: diameter }]}>
@@ -28,7 +30,7 @@ export function EmptyState({ title, message, pose, icon, action, secondaryAction
           <IconCircle name={icon} tone="surface" size={diameter * 0.3} style={styles.badge} />
         )}
       </View>
-      <View aria-live="polite" style={styles.labels}>
+      <View style={styles.labels}>
         <Text variant="title" role="heading" align="center">
           {title}
         </Text>

@@ -4,11 +4,18 @@ import { View } from 'react-native';
 import { createStyles } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { announceText } from './useAnnouncement';
 
 /** A large integer input from `min` to `max`. `label` names it; `unit` is shown under the value. */
 export function Stepper({ label, unit, value, min, max, onChange }) {
   const { t } = useTranslation('components');
   const styles = useStyles();
+
+  function changeValue(nextValue) {
+    onChange(nextValue);
+    announceText(String(nextValue));
+  }
+
   return (
     <View role="group" aria-label={label} style={styles.stepper}>
       <IconButton
@@ -17,9 +24,9 @@ export function Stepper({ label, unit, value, min, max, onChange }) {
         size={56}
         label={t('decrease')}
         isDisabled={value <= min}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       />
-      <View accessible aria-live="polite" style={styles.value}>
+      <View accessible style={styles.value}>
         <Text variant="score">{value}</Text>
         {unit && (
           <Text variant="small" align="center">
@@ -33,7 +40,7 @@ export function Stepper({ label, unit, value, min, max, onChange }) {
         size={56}
         label={t('increase')}
         isDisabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </View>
   );

@@ -2,10 +2,8 @@ import { Children, createContext, isValidElement, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, Text as NativeText } from 'react-native';
 
-import { TEXT_VARIANTS, getFontFamily, useTheme } from '../theme';
+import { MAX_FONT_SCALE, TEXT_VARIANTS, getFontFamily, useTheme } from '../theme';
 import { containsHangul, joinHangulWords } from './hangul';
-
-const MAX_FONT_SCALE = 1.8;
 
 const ParentTextContext = createContext(null);
 

@@ -2,13 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
-import { createStyles, getFontFamily, useTheme } from '../theme';
+import { MAX_FONT_SCALE, createStyles, getFontFamily, useTheme } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export function FieldError({ message }) {
   const styles = useStyles();
+  useAnnouncement(message);
   return (
     <View role="alert" style={styles.error}>
       <Icon name="alert-circle" size={16} color="error" style={styles.errorIcon} />
@@ -67,6 +69,9 @@ export function TextField({
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
+          // A phone ignores `aria-invalid`.
+          accessibilityHint={error ?? hint}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           value={value}
           multiline={multiline}
           secureTextEntry={isPassword && !isRevealed}

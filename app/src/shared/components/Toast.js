@@ -1,11 +1,12 @@
 import { createContext, useCallback, useContext, useEffect, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '../theme';
 import { FadeIn } from './FadeIn';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { announceText } from './useAnnouncement';
 
 const TOAST_DURATION_MS = 3500;
 
@@ -23,7 +24,7 @@ export function ToastProvider({ children }) {
 
   const showToast = useCallback((message, { isError = false } = {}) => {
     setToast({ message, isError });
-    AccessibilityInfo.announceForAccessibility(message);
+    announceText(message);
   }, []);
 
   useEffect(() => {

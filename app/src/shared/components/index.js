@@ -27,5 +27,6 @@ export { Text } from './Text';
 export { FieldError, TextField } from './TextField';
 export { ToastProvider, useToast } from './Toast';
 export { Touchable } from './Touchable';
+export { announceText, useAnnouncement } from './useAnnouncement';
 export { useIsShortScreen } from './useIsShortScreen';
 export { useOscillation } from './useOscillation';

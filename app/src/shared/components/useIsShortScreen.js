@@ -1,8 +1,11 @@
 import { useWindowDimensions } from 'react-native';
 
+import { useHasLargeText } from './useHasLargeText';
+
 const SHORT_SCREEN_HEIGHT = 700;
 
-/** True on phones where illustrations and large controls must shrink to leave room for content. */
+/** True when illustrations and large controls must shrink to leave room for content. */
 export function useIsShortScreen() {
-  return useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const hasLargeText = useHasLargeText();
+  return useWindowDimensions().height < SHORT_SCREEN_HEIGHT || hasLargeText;
 }

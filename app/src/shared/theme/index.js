@@ -1,3 +1,3 @@
 export { TONES } from './colors';
 export { createStyles, useTheme } from './theme';
-export { FONT_ASSETS, TEXT_VARIANTS, getFontFamily } from './typography';
+export { FONT_ASSETS, MAX_FONT_SCALE, TEXT_VARIANTS, getFontFamily } from './typography';

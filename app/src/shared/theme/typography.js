@@ -15,6 +15,9 @@ export function getFontFamily(weight, isKorean) {
   return `${isKorean ? 'Pretendard' : 'Montserrat'}-${WEIGHT_SUFFIXES[weight]}`;
 }
 
+/** Text follows the system's font size up to the 200% that WCAG requires. */
+export const MAX_FONT_SCALE = 2;
+
 export const TEXT_VARIANTS = {
   score: { fontSize: 44, lineHeight: 52, weight: 'bold', color: 'heading' },
   display: { fontSize: 30, lineHeight: 38, weight: 'bold', color: 'heading' },

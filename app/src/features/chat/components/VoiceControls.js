@@ -21,7 +21,13 @@ function RoundControl({ icon, label, color, diameter, style, ...touchableProps }
       <View style={[styles.circle, { width: diameter, height: diameter }, style]}>
         <Icon name={icon} size={diameter * 0.42} color={color} />
       </View>
-      <Text variant="caption" weight="semibold" color="strong" align="center">
+      <Text
+        variant="caption"
+        weight="semibold"
+        color="strong"
+        align="center"
+        maxFontSizeMultiplier={1.3}
+      >
         {label}
       </Text>
     </Touchable>
@@ -40,11 +46,12 @@ function HandsFreeSwitch() {
   const dispatch = useDispatch();
   return (
     <View style={styles.switch}>
-      <Text variant="caption" weight="semibold" aria-hidden>
+      <Text variant="caption" weight="semibold" maxFontSizeMultiplier={1.3} aria-hidden>
         {t('controls.handsFree')}
       </Text>
       <Switch
-        aria-label={t('controls.handsFree')}
+        // `Switch` does not translate `aria-label` on iOS.
+        accessibilityLabel={t('controls.handsFree')}
         accessibilityHint={t('controls.handsFreeHint')}
         value={useSelector(selectIsHandsFree)}
         trackColor={{ false: colors.controlBorder, true: colors.primary }}

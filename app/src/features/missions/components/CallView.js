@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, Notice, Pill } from '../../../shared/components';
+import { Button, Notice, Pill, useAnnouncement } from '../../../shared/components';
 import { useTimeRemaining } from '../../../shared/realtime';
 import { createStyles, useTheme } from '../../../shared/theme';
 import { getConnection } from '../call/callMachine';
@@ -46,6 +46,7 @@ export function CallView({ call, state, onReport, onLeave }) {
   const insets = useSafeAreaInsets();
   const connection = getConnection(state);
   const isConnected = connection.status === 'connected';
+  useAnnouncement(t(`call.status.${connection.status}`));
   const padding = {
     paddingTop: insets.top + spacing.md,
     paddingBottom: Math.max(insets.bottom, spacing.md),
@@ -56,7 +57,7 @@ export function CallView({ call, state, onReport, onLeave }) {
     <LinearGradient colors={[colors.callStart, colors.callEnd]} style={styles.screen}>
       <StatusBar style="light" />
       <View style={[styles.column, padding]}>
-        <View aria-live="polite" style={styles.statusRow}>
+        <View style={styles.statusRow}>
           <Pill
             tone="call"
             icon={isConnected ? 'cellular' : 'sync'}

@@ -10,6 +10,7 @@ import {
   Pill,
   Screen,
   Text,
+  useAnnouncement,
   useIsShortScreen,
   useOscillation,
 } from '../../../shared/components';
@@ -56,6 +57,7 @@ export function MatchingView({ state, onCancel }) {
   const diameter = useIsShortScreen() ? 180 : 280;
   const coreSize = { width: diameter * 0.62, height: diameter * 0.62 };
   const status = getStatus(state);
+  useAnnouncement(t(`matching.${status}.title`));
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
@@ -72,7 +74,7 @@ export function MatchingView({ state, onCancel }) {
           <Kkachi pose="listening" size={diameter * 0.46} />
         </View>
       </View>
-      <View aria-live="polite" style={styles.labels}>
+      <View style={styles.labels}>
         <Text variant="title" role="heading" align="center">
           {t(`matching.${status}.title`)}
         </Text>

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { OptionCard, Text } from '../../../shared/components';
+import { OptionCard, Text, useAnnouncement } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
 import { usePlacementRequest } from '../hooks/usePlacementRequest';
 import { submitChoices } from '../requests';
@@ -21,6 +21,7 @@ export function ChoiceItem({ placement, onClose }) {
   const [selectedIndex, setSelectedIndex] = useState(null);
   const { skill, text, questions } = placement.item;
   const question = questions[earlierChoices.length];
+  useAnnouncement(question.text);
 
   function answerQuestion(requestName, choice) {
     const choices = [...earlierChoices, choice];
@@ -54,7 +55,7 @@ export function ChoiceItem({ placement, onClose }) {
       ) : (
         <Passage text={text} />
       )}
-      <View aria-live="polite" style={styles.question}>
+      <View style={styles.question}>
         {questions.length > 1 && (
           <Text variant="overline">
             {t('part', { number: earlierChoices.length + 1, total: questions.length })}

@@ -3,11 +3,12 @@ import { View } from 'react-native';
 
 import { ScoreRing } from './ScoreRing';
 import { playSuccessHaptic } from '../../../shared/audio';
-import { Text } from '../../../shared/components';
+import { Text, useAnnouncement } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
 
 export function ResultHeader({ score, previousScore, title, message }) {
   const styles = useStyles();
+  useAnnouncement(title);
 
   useEffect(() => {
     if (score.isPassed) playSuccessHaptic();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { NavigationBar, Text } from '../../../shared/components';
+import { NavigationBar, Text, useAnnouncement } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
 
 const STEPS = ['say', 'think', 'rebuild', 'live'];
@@ -11,10 +11,12 @@ export function StepBar({ step, onClose }) {
   const { t } = useTranslation('practice');
   const styles = useStyles();
   const currentIndex = STEPS.indexOf(step);
+  const label = step && t('stepProgress', { number: currentIndex + 1, step: t(`steps.${step}`) });
+  useAnnouncement(label);
   const progressProps = step && {
     accessible: true,
     role: 'progressbar',
-    'aria-label': t('stepProgress', { number: currentIndex + 1, step: t(`steps.${step}`) }),
+    'aria-label': label,
   };
 
   return (

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Divider, IconButton, Text } from '../../../shared/components';
+import { Card, Divider, IconButton, Text, announceText } from '../../../shared/components';
 import { createStyles, useTheme } from '../../../shared/theme';
 import { ActivityChart, SERIES_COLORS } from './ActivityChart';
 
@@ -53,6 +53,12 @@ export function ActivityCard({ days }) {
   const selectedDay = days[selectedIndex];
   const { dailyTarget } = days[todayIndex];
 
+  function selectAdjacentDay(offset) {
+    const day = days[selectedIndex + offset];
+    setSelectedIndex(selectedIndex + offset);
+    announceText(`${formatDay(t, day)}: ${describeDay(t, day)}`);
+  }
+
   return (
     <Card isPadded={false}>
       <View style={styles.chart}>
@@ -84,9 +90,9 @@ export function ActivityCard({ days }) {
           icon="chevron-back"
           label={t('chart.previous')}
           isDisabled={selectedIndex === 0}
-          onPress={() => setSelectedIndex(selectedIndex - 1)}
+          onPress={() => selectAdjacentDay(-1)}
         />
-        <View accessible aria-live="polite" style={styles.day}>
+        <View accessible style={styles.day}>
           <Text variant="small" weight="semibold" color="strong" align="center">
             {selectedIndex === todayIndex ? t('chart.today') : formatDay(t, selectedDay)}
           </Text>
@@ -98,7 +104,7 @@ export function ActivityCard({ days }) {
           icon="chevron-forward"
           label={t('chart.next')}
           isDisabled={selectedIndex === todayIndex}
-          onPress={() => setSelectedIndex(selectedIndex + 1)}
+          onPress={() => selectAdjacentDay(1)}
         />
       </View>
     </Card>

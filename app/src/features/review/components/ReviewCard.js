@@ -10,6 +10,7 @@ import {
   IconCircle,
   Pill,
   Text,
+  useAnnouncement,
   useIsShortScreen,
 } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
@@ -30,6 +31,7 @@ export function ReviewCard({ item, isRevealed, hasNext, onEdit }) {
   const isShortScreen = useIsShortScreen();
   const { frontMarks, backMarks } = getMarks(item);
   const iconSize = isShortScreen ? 44 : 56;
+  useAnnouncement(isRevealed && item.back);
 
   return (
     <FadeIn style={styles.stack}>
@@ -58,7 +60,7 @@ export function ReviewCard({ item, isRevealed, hasNext, onEdit }) {
           />
         </View>
         <Divider />
-        <View aria-live="polite" style={[styles.side, styles.back]}>
+        <View style={[styles.side, styles.back]}>
           {isRevealed ? (
             <FadeIn style={styles.answer}>
               <TargetText

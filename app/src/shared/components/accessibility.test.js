@@ -1,0 +1,60 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { render, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform, ScrollView } from 'react-native';
+
+import { setFontScale } from '../../../test/fontScale';
+
+import { BottomSheet, Button, Notice, Screen, TextField } from '.';
+
+const announceMock = Platform.select({
+  ios: AccessibilityInfo.announceForAccessibilityWithOptions,
+  android: AccessibilityInfo.announceForAccessibility,
+});
+
+const listAnnouncements = () => announceMock.mock.calls.map(([text]) => text);
+
+beforeAll(() => Ionicons.loadFont());
+beforeEach(() => announceMock.mockClear());
+
+test.each([
+  ['error', ['Not saved']],
+  ['neutral', []],
+])('a notice of tone %s announces %j', (tone, expectedAnnouncements) => {
+  render(<Notice tone={tone} message="Not saved" />);
+
+  expect(listAnnouncements()).toEqual(expectedAnnouncements);
+});
+
+test('a notice with a countdown is announced once', () => {
+  render(<Notice tone="warning" title="Reconnecting" message="30 s" />);
+
+  screen.rerender(<Notice tone="warning" title="Reconnecting" message="29 s" />);
+
+  expect(listAnnouncements()).toEqual(['Reconnecting']);
+});
+
+test('a field announces its error', () => {
+  render(<TextField label="Email" value="" />);
+
+  screen.rerender(<TextField label="Email" value="" error="Enter your email" />);
+
+  expect(listAnnouncements()).toEqual(['Enter your email']);
+});
+
+describe.each([
+  ['Screen', Screen],
+  ['BottomSheet', BottomSheet],
+])('the footer of a %s', (_name, Frame) => {
+  test.each([
+    [1, false],
+    [2, true],
+  ])('at font scale %i, scrolls: %s', (fontScale, shouldScroll) => {
+    setFontScale(fontScale);
+
+    render(<Frame isVisible title="Title" footer={<Button label="Send" />} />);
+
+    const scrolledButton = within(screen.UNSAFE_getByType(ScrollView)).queryByText('Send');
+    expect(screen.getByText('Send')).toBeOnTheScreen();
+    expect(scrolledButton !== null).toBe(shouldScroll);
+  });
+});
