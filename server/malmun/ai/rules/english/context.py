@@ -11,6 +11,8 @@ TIME_MODIFIER_LABELS = ("PREPOSITION", "DETERMINER", "like", "or", "BE", "SUBJEC
 DURATION_LABELS = ("NUMBER", "one", "a", "an", "few", "couple", "of", "several", "many", "long")
 OBJECT_START_LABELS = ("a", "an", "the", "POSSESSIVE", "me", "him", "us", "them", "it", "REFLEXIVE")
 EMBEDDING_VERBS = ("~tell", "~say", "~ask", "~explain", "~know", "~wonder", "~describe")
+# The words after "and" that hold a subject and its modal verb.
+CONSEQUENCE_WINDOW = 4
 MAX_DURATION_LENGTH = 4
 # Later years may lie in the future.
 LAST_PAST_YEAR = 2025
@@ -122,13 +124,28 @@ def label_reported_words(tokens: list[Token]) -> None:
         )
 
 
+def is_modal_word(token: Token) -> bool:
+    return token.has_label("MODAL", "won't") or token.text.endswith(("'ll", "'d"))
+
+
+def has_consequence(sentence: list[Token]) -> bool:
+    """True for "give me a month, and I could finish", where the imperative is a condition."""
+    return any(
+        conjunction.has_label("and")
+        and any(map(is_modal_word, sentence[index + 1 : index + 1 + CONSEQUENCE_WINDOW]))
+        and not sentence[index + 1].has_label("MODAL")
+        and not any(word.has_label("like") for word in sentence[index + 2 : index + 4])
+        for index, conjunction in enumerate(sentence[:-1])
+    )
+
+
 def label_softened_sentences(tokens: list[Token]) -> None:
-    """SOFTENED marks each word of a sentence that contains "please"."""
+    """SOFTENED marks each word of a sentence with "please" or a conditional imperative."""
     start_index = 0
     for index, token in enumerate(tokens):
         if token.has_label("STOP"):
             sentence = tokens[start_index:index]
-            if any(word.has_label("please") for word in sentence):
+            if any(word.has_label("please") for word in sentence) or has_consequence(sentence):
                 for word in sentence:
                     word.labels.add("SOFTENED")
             start_index = index

@@ -192,8 +192,8 @@ politeness.abrupt_reply:
   correct_count: 2
   source: model_written
 politeness.command:
-  match_count: 17
-  correct_count: 17
+  match_count: 19
+  correct_count: 19
   source: model_written
 politeness.want:
   match_count: 9

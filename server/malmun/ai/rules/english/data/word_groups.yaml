@@ -14,7 +14,7 @@ MANDATIVE: suggest suggests suggested suggesting suggestion recommend recommends
   ask asks asked asking advise advises advised urge urges urged prefer preferable order ordered
   mandate mandates stipulate stipulates stipulated important essential vital crucial necessary
   imperative critical advisable desirable condition lest rather best
-IRREALIS: if wish wishes wished though suppose supposing imagine rather unless as
+IRREALIS: if wish wishes wished though suppose supposing imagine rather unless as whether lest
 NUMBER: two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen
   seventeen eighteen nineteen twenty thirty forty fifty sixty seventy eighty ninety hundred thousand
   million billion
