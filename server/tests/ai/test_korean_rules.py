@@ -124,6 +124,35 @@ def test_finding_offers_a_more_natural_alternative():
     assert (finding.corrected, finding.alternative) == ("친구에게", "친구한테")
 
 
+@pytest.mark.parametrize(
+    "text",
+    [
+        "네, 토요을 여섯 시에 만나요.",
+        "공원에소 매일 달려요.",
+        "삼 년 통안 일했습니다.",
+        "작년까지 옷 가개 직원이었습니다.",
+        "길을 몰어보세요.",
+    ],
+)
+def test_misspelt_word_gets_no_grammar_correction(text):
+    assert set(list_rule_ids(text)) <= SPELLING_RULE_IDS
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("어제기차을 타고 갔어요.", "어제기차를 타고 갔어요."),
+        ("어제 기차 을타고 갔어요.", "어제 기차를타고 갔어요."),
+    ],
+)
+def test_error_is_found_next_to_a_misplaced_space(text, expected):
+    assert correct_text(text) == expected
+
+
+def test_written_word_is_not_split_to_find_a_pronoun():
+    assert find_confirmed("회원들 입장에서는 내역 공유가 당연한 일이에요.", "polite") == []
+
+
 def test_speech_level_is_not_checked_without_a_situation():
     assert find_errors("나는 학생이야.", None) == []
 
@@ -143,8 +172,10 @@ def test_wording_that_can_be_correct_gets_one_unconfirmed_hint(text, register, e
     assert (finding.corrected, finding.confidence < CONFIRMED_CONFIDENCE) == (expected, True)
 
 
-@pytest.mark.parametrize("text", ["학생이예요.", "시간이 있읍니다.", "그레서 늦었어요."])
-def test_inaudible_error_is_reported_by_a_spelling_rule(text):
+@pytest.mark.parametrize(
+    "text", ["학생이예요.", "시간이 있읍니다.", "그레서 늦었어요.", "숙재를 해요."]
+)
+def test_written_error_is_reported_by_a_spelling_rule(text):
     [finding] = find_errors(text, None)
 
     assert finding.rule_id in SPELLING_RULE_IDS

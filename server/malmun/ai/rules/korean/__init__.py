@@ -20,6 +20,8 @@ from malmun.ai.rules.korean.particle_form import find_particle_form_errors
 from malmun.ai.rules.korean.particle_use import find_particle_use_errors
 from malmun.ai.rules.korean.speech_level import find_speech_level_errors
 from malmun.ai.rules.korean.tense import find_tense_errors
+from malmun.ai.rules.korean.verification import is_verified
+from malmun.ai.rules.korean.word_spelling import find_word_spelling_errors
 from malmun.ai.rules.overlaps import resolve_overlaps
 from malmun.core.vocabulary import Register
 
@@ -36,8 +38,10 @@ CHECKED_ERROR_CLASSES: tuple[ErrorClass, ...] = (
     "politeness",
 )
 
-# Errors that are inaudible, so they apply to typed answers only: 이예요, 있읍니다.
-SPELLING_RULE_IDS = frozenset({"copula_spelling", "formal_ending_spelling", "sound_spelling"})
+# Errors of writing, which apply to typed answers only: 이예요, 있읍니다, 숙재.
+SPELLING_RULE_IDS = frozenset(
+    {"copula_spelling", "formal_ending_spelling", "sound_spelling", "word_spelling"}
+)
 
 
 def find_errors(text: str, register: Register | None) -> list[Finding]:
@@ -46,12 +50,14 @@ def find_errors(text: str, register: Register | None) -> list[Finding]:
     Speech level is checked only when `register` is not None.
     """
     answer = analyse_answer(text, register)
-    findings = resolve_overlaps(iterate_findings(answer))
-    return map_findings_to_source(answer.canonical, findings)
+    findings = [item for item in iterate_findings(answer) if is_verified(answer, item)]
+    misspellings = find_word_spelling_errors(answer, findings)
+    findings += [item for item in misspellings if is_verified(answer, item)]
+    return map_findings_to_source(answer.canonical, resolve_overlaps(findings))
 
 
 def iterate_findings(answer: Answer) -> Iterator[Finding]:
-    """Yield every rule's findings, in order of precedence where they overlap."""
+    """Yield the grammar rules' findings, in order of precedence where they overlap."""
     clauses = list_clauses(answer)
     yield from find_counter_errors(answer)
     yield from find_negation_errors(answer)

@@ -18,6 +18,8 @@ MAX_CLAUSE_WORDS = 12
 MAX_COMPARISONS = 100
 QUESTION_MARK_PATTERN = re.compile(r"\s*\?")
 
+Analysis = tuple[list[Morpheme], float]
+
 
 @dataclass(frozen=True)
 class Comparison:
@@ -42,6 +44,7 @@ class Answer:
     words: list[Word]
     register: Register | None
     comparison_counter: Iterator[int] = field(default_factory=itertools.count)
+    analysis_cache: dict[tuple[str, int], Analysis] = field(default_factory=dict)
 
     @property
     def text(self) -> str:
@@ -90,15 +93,24 @@ class Answer:
         """Analyse the passage with and without the replacement; past the limit, reject it."""
         if next(self.comparison_counter) >= MAX_COMPARISONS:
             return Comparison([], [], -math.inf)
+        return self.analyse_replacement(start_index, end_index, corrected)
+
+    def analyse_replacement(self, start_index: int, end_index: int, corrected: str) -> Comparison:
+        """`compare_replacement` without the limit, for callers that bound their own calls."""
         first_word = self.words[self.get_word_index(start_index - CONTEXT_LENGTH)]
         last_word = self.words[self.get_word_index(end_index + CONTEXT_LENGTH // 2)]
         offset = max(first_word.start_index, start_index - 2 * CONTEXT_LENGTH)
         prefix = self.text[offset:start_index]
         suffix = self.text[end_index : min(last_word.end_index, end_index + 2 * CONTEXT_LENGTH)]
         original = self.text[start_index:end_index]
-        original_morphemes, original_score = analyse_morphemes(prefix + original + suffix, offset)
-        morphemes, score = analyse_morphemes(prefix + corrected + suffix, offset)
+        original_morphemes, original_score = self.analyse_text(prefix + original + suffix, offset)
+        morphemes, score = self.analyse_text(prefix + corrected + suffix, offset)
         return Comparison(original_morphemes, morphemes, score - original_score)
+
+    def analyse_text(self, text: str, offset: int) -> Analysis:
+        if (text, offset) not in self.analysis_cache:
+            self.analysis_cache[text, offset] = analyse_morphemes(text, offset)
+        return self.analysis_cache[text, offset]
 
 
 def analyse_answer(source: str, register: Register | None) -> Answer:

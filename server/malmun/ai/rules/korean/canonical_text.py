@@ -1,10 +1,11 @@
 """Removes what must not affect a finding: spacing, fillers, final punctuation and digits.
 
-Rules see only the canonical text, so two answers that differ in those get the same findings.
+Rules match only the canonical text. The source's spacing can veto a finding: `written_spacing`.
 """
 
 import re
 from dataclasses import dataclass, replace
+from functools import cached_property
 
 from rapidfuzz.distance import Postfix, Prefix
 
@@ -17,6 +18,8 @@ FILLER_WITH_PAUSE_PATTERN = re.compile(rf"(?:(?:[,…]|\.{{2,3}}) ?)?{FILLER_PAT
 FINAL_PUNCTUATION = frozenset(".!?…~,")
 # A longer run of letters is taken to be several words typed without spaces.
 MAX_WORD_LENGTH = 9
+MIN_MEAN_WORD_LENGTH = 1.5
+MAX_MEAN_WORD_LENGTH = 5.5
 
 
 @dataclass(frozen=True)
@@ -34,6 +37,21 @@ class CanonicalText:
     def get_source_text(self, start_index: int, end_index: int) -> str:
         span = self.get_source_span(start_index, end_index)
         return self.source[span.start_index : span.end_index]
+
+    def has_space_before(self, index: int) -> bool:
+        """True at either end of the text, and where the source separates `index` from the last."""
+        if not 0 < index < len(self.source_spans):
+            return True
+        return self.source_spans[index - 1].end_index < self.source_spans[index].start_index
+
+    @cached_property
+    def has_word_spacing(self) -> bool:
+        """False for text without spaces, or with one between most syllables."""
+        word_count = len(self.source.split())
+        return (
+            word_count > 1
+            and MIN_MEAN_WORD_LENGTH < (len(self.source_spans) / word_count) < MAX_MEAN_WORD_LENGTH
+        )
 
     def is_from_digits(self, index: int) -> bool:
         return self.source[self.source_spans[index].start_index].isdecimal()

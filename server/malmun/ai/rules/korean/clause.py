@@ -66,7 +66,8 @@ class Clause:
         if ending in ("ㄹ", "을"):
             if following.noun == "수":
                 return not any(word.is_modifier for word in self.following[1:2])
-            return following.noun in ("거", "것") and following.has_tag("VCP")
+            is_guess = any(word.stem == "같" and word.is_final for word in self.following[1:2])
+            return following.noun in ("거", "것") and (following.has_tag("VCP") or is_guess)
         is_last = following.is_final or following.has_ending("어서", *CLAUSE_ENDINGS)
         has_more_predicates = any(word.is_predicate for word in self.following[1:])
         is_auxiliary = following.stem in AUXILIARY_STEMS.get(ending, ())

@@ -145,12 +145,18 @@ def is_other_predicate(answer: Answer, index: int, form: WrongForm) -> bool:
 
 def is_homograph(answer: Answer, index: int, form: WrongForm) -> bool:
     if form.rule_id == "adjective_ending":
-        return form.stem in get_words("verb_homographs")
+        return form.stem in get_words("verb_homographs") or is_possible_verb(answer, index, form)
     context_words = load_homograph_contexts().get(form.stem)
     if context_words is None:
         return False
     context = answer.text[max(index - HOMOGRAPH_CONTEXT_LENGTH, 0) : index]
     return not any(word in context for word in context_words)
+
+
+def is_possible_verb(answer: Answer, index: int, form: WrongForm) -> bool:
+    """A noun with 하다 can be a verb too (만족하다), unless it is listed as only an adjective."""
+    word = answer.words[answer.get_word_index(index)]
+    return form.stem.endswith("하") and not word.is_listed("hada_adjectives", "inseparable_stems")
 
 
 def find_corrected_word(text: str, comparison: Comparison, index: int) -> Word:

@@ -13,15 +13,15 @@ from malmun.ai.rules.korean.counts import Count, has_count_context, is_count, it
 from malmun.ai.rules.korean.inflection import replace_noun
 from malmun.ai.rules.korean.rule import Rule
 from malmun.ai.rules.korean.word_lists import get_words
-from malmun.language.korean_numbers import MAX_NATIVE_NUMBER, spell_native_number, spell_sino_number
+from malmun.language.korean_numbers import spell_native_number, spell_sino_number
 
 NATIVE_NUMBER = Rule("native_number", "counter")
 SINO_NUMBER = Rule("sino_number", "counter")
 SHORT_NUMBER = Rule("short_number", "counter")
 COUNTER_CHOICE = Rule("counter_choice", "counter")
 
-# Above these, speakers use Sino-Korean numbers too: 이십 명, 십삼 시.
-MAX_NATIVE_ONLY = {"시": 12, "살": MAX_NATIVE_NUMBER}
+# Above these, speakers use Sino-Korean numbers too: 이십 명, 십삼 시, 칠십 살.
+MAX_NATIVE_ONLY = {"시": 12, "살": 49}
 DEFAULT_MAX_NATIVE_ONLY = 19
 # With a Sino-Korean number these mean a chapter, a decade or a minute: 삼 장, 이십 대, 오 분.
 ORDINAL_COUNTERS = ("장", "권", "대", "판", "분")

@@ -96,7 +96,10 @@ def is_action(clause: Clause) -> bool:
     # 시장에 보면 means "at the market, you see".
     if predicate.stem == "보" and predicate.has_ending("면", "니", "니까"):
         return False
-    is_living = predicate.stem == "사" and predicate.text.startswith(LIVING_FORMS)
+    # 바닷가에 집을 사요 says where the house is.
+    is_living = predicate.stem == "사" and (
+        predicate.text.startswith(LIVING_FORMS) or contains_noun(clause.between, "real_estate")
+    )
     return predicate.is_listed("action_verbs") and not is_living
 
 
@@ -111,7 +114,9 @@ def is_existence_location(clause: Clause) -> bool:
         return False
     if contains_noun(clause.between + clause.preceding, "event_nouns"):
         return False
-    if contains_text(clause.between, "제일", "가장", "동안", "계속", "종일"):
+    if contains_text(
+        clause.between, "멀리", "가까이", "떨어져", "제일", "가장", "동안", "계속", "종일"
+    ):
         return False
     return all(
         word.is_listed("people", "places", "things", "animals", "containers")
@@ -144,6 +149,7 @@ def is_misread_as_standing(clause: Clause) -> bool:
         and clause.noun.is_listed("places", "positions", "containers")
         and clause.has_following_stem("있", "계시")
         and not can_be_standing(clause)
+        and not contains_noun(clause.preceding, "event_nouns")
     )
 
 

@@ -17,6 +17,8 @@ DEPENDENT_TAGS = ("J", "E", "XS", "VCP", "Z")
 EXISTENCE_COMPOUND_NOUNS = frozenset({"재미", "맛", "멋", "필요", "상관"})
 # Honorific verbs that the analyser can take for nouns or for the adjective 드세다.
 HONORIFIC_VERB_PATTERN = re.compile(r"(계|주무|(?<=[을를])드)세요")
+# The analyser can take 제 성함 for a name.
+HONORIFIC_NOUN_PATTERN = re.compile(r"(?<=제)성함(?=[은이])")
 
 
 @dataclass(frozen=True)
@@ -156,6 +158,7 @@ def contains_object(words: Iterable[Word]) -> bool:
 def analyse_morphemes(text: str, offset: int = 0) -> tuple[list[Morpheme], float]:
     """Return the morphemes of `text`, indexed from `offset`, and its log probability."""
     fixed_spans = list(map(build_honorific_span, HONORIFIC_VERB_PATTERN.finditer(text)))
+    fixed_spans += map(build_noun_span, HONORIFIC_NOUN_PATTERN.finditer(text))
     tokens, score = get_analyser().analyze(
         text, z_coda=False, compatible_jamo=True, pretokenized=fixed_spans or None
     )[0]
@@ -170,6 +173,10 @@ def build_honorific_span(match: re.Match[str]) -> tuple[int, int, list[Pretokeni
     length = len(match.group())
     stem = PretokenizedToken(match[1] + "시", "VV", 0, length - 1)
     return *match.span(), [stem, PretokenizedToken("어요", "EF", length - 1, length)]
+
+
+def build_noun_span(match: re.Match[str]) -> tuple[int, int, list[PretokenizedToken]]:
+    return *match.span(), [PretokenizedToken(match.group(), "NNG", 0, len(match.group()))]
 
 
 def group_words(text: str, morphemes: list[Morpheme]) -> list[Word]:

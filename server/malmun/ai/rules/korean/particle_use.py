@@ -17,6 +17,8 @@ SUBJECT_PRONOUN = Rule("subject_pronoun", "particle_form")
 
 STACKED_FORMS = {"를도": "도", "을도": "도", "는도": "도", "은도": "도", "를는": "은", "을은": "은"}
 CLOCK_NOUNS = ("시", "반")
+# The analyser reads these hours as one noun.
+JOINED_CLOCK_TIMES = ("한시", "두시", "세시")
 
 
 def find_particle_use_errors(answer: Answer) -> Iterator[Finding]:
@@ -60,8 +62,10 @@ def has_redundant_time_particle(answer: Answer, index: int) -> bool:
 
 
 def is_clock_time(answer: Answer, index: int) -> bool:
-    previous = answer.get_word(index - 1)
-    return answer.words[index].noun in CLOCK_NOUNS and previous.tag in ("NR", "MM", "NNB")
+    noun, previous = answer.words[index].noun, answer.get_word(index - 1)
+    return noun in JOINED_CLOCK_TIMES or (
+        noun in CLOCK_NOUNS and previous.tag in ("NR", "MM", "NNB")
+    )
 
 
 def lacks_time_particle(answer: Answer, index: int) -> bool:

@@ -32,7 +32,7 @@ def compile_time_pattern() -> re.Pattern[str]:
     return re.compile(
         f"(?:(?P<past>{join_words('past_times')}|(?P<elapsed>{ELAPSED_TIME}))"
         f"|(?P<future>{join_words('future_times')}))"
-        f"(?:{join_words('time_parts')})*"
+        f"(?:{join_words('time_parts')})*(?![을를])"
     )
 
 

@@ -71,7 +71,7 @@ copula_nouns: 거 뭐 얼마 회사원 대학생 요리사 가수 기자 변호�
 # Adverbial nouns, which may stand between a noun and its predicate.
 adverbial_nouns: 오늘 어제 내일 지금 요즘 매일 보통 정말 진짜 제일 조금 혼자 하나 주말 아침 저녁 오후 오전 밤
 containers: 가방 책상 냉장고 침대 의자 소파 식탁 테이블 책장 옷장 서랍 상자 주머니 지갑 층
-attended_places: 학교 대학교 대학 고등학교 중학교 초등학교 대학원 학원 회사 교회 직장
+attended_places: 학교 대학교 대학 고등학교 중학교 초등학교 대학원 학원 회사 교회 직장 유치원 성당 헬스장 수영장 어학당
 deliveries: 택배 소포 물건 짐 소식 답장 화물
 activity_nouns: >-
   일 파티 회의 식사 산책 샤워 아르바이트 알바 데이트 연습 요가 조깅 낚시 탁구 배드민턴 골프 춤 잠 뭐 무엇 설거지 공연
@@ -83,7 +83,7 @@ hada_objects: >-
 roles: 의사 선생님 간호사 요리사 가수 배우 변호사 경찰 교수 기자 작가 대학생 학생 친구 엔지니어 디자이너 회사원 어른 부자 아빠 엄마 사람
 illnesses: 감기 독감 코로나 병 암
 attended_events: 회의 모임 행사 파티 대회 결혼식 세미나 수업
-duration_nouns: 시간 분 일 주 주일 달 개월 년 하루 이틀 며칠 사흘 종일 밤
+duration_nouns: 시간 분 일 주 일주일 한참 주일 달 개월 년 하루 이틀 며칠 사흘 종일 밤
 # Things that are arranged now for a later time: 내일 예약을 했어요.
 planned_nouns: >-
   예약 약속 준비 표 티켓 기차표 비행기표 일정 계획 날씨 예보 일기예보 숙제 자료 신청 휴가 스케줄
@@ -103,3 +103,4 @@ address_nouns: 어머니 어머님 아버지 엄마 아빠 언니 오빠 누나 
 public_transport: 버스 지하철 택시 기차 비행기 전철
 heard_nouns: 수업 강의 음악 노래 라디오 뉴스
 cause_nouns: 때문 덕분 탓 덕택
+real_estate: 집 땅 아파트 건물 별장 가게

@@ -23,7 +23,9 @@ VA-I: >-
   이렇 빨갛 파랗 노랗 하얗 까맣 간지럽 미끄럽 날카롭 자유롭 까다롭 번거롭 여유롭 흥미롭 놀랍 안타깝
   서럽 우습 괴롭 만족스럽 부담스럽 걱정스럽 자랑스럽
 # Adjectives that are also verbs, so that either ending is correct: 싼 짐, 싸는 짐.
-verb_homographs: 크 적 싸 짜 시 쓰 차 달 밝 늦 뜨 지 이르 바르 어리 흐리 마르 부르 감사하 되 낫 굳 익 맞 틀리 비 기 길
+verb_homographs: >-
+  크 적 싸 짜 시 쓰 차 달 밝 늦 뜨 지 이르 바르 어리 흐리 마르 부르 감사하 되 낫 굳 익 맞 틀리 비 기 길
+  굽 붉 무르 지나치 모자라 시리 저리 졸리 못하 그만하 고르 늙
 # Generated forms that are other words.
 conjugation_lookalikes: >-
   가요 자요 서요 사요 타요 주요 두요 추요 오요 치요 내요 보요 적요 가을 사을 사은 자은 오은 주은 서은 하은 보은
@@ -99,7 +101,7 @@ request_verbs: >-
 standard_variants: >-
   있은후 있은뒤 있은지 있은다음 있은직후 있은이후 밝는 늦는 크는 바라요 하여 마라 말아 푸르러 이르러
   이르렀 길은 아니요 감사하는 감사한다 같은 그렇네 어떻네 빨갛네 하얗네 파랗네 노랗네 이렇네 그럽니
-  이럽니 저럽니
+  이럽니 저럽니 알은체 알은척
 # Adjectives that take a place with 에.
 place_adjectives: 가깝 많 흔하 필요하 어울리 알맞 좋 익숙하 적합하 유명하
 intransitive_verbs: >-
@@ -107,3 +109,7 @@ intransitive_verbs: >-
   많아지 없어지 막히 밀리 깨지 켜지 꺼지 취소되
 brief_actions: 먹 마시 보 자 놀 사 가 오 만나 읽 공부하 운동하 쇼핑하 산책하 수영하 요리하 청소하 숙제하
 objectless_verbs: 산책하 운동하 등산하 수영하 자 울 웃 놀 행복하 기쁘 슬프 좋 힘들 피곤하 바쁘
+# Further 하다 stems that are never verbs.
+hada_adjectives: >-
+  필요하 중요하 편하 편리하 친하 착하 건강하 안전하 위험하 특별하 다양하 이상하 신선하 심하 강하 약하 가능하 충분하
+  미안하 죄송하 궁금하 지루하 익숙하 한가하 훌륭하 소중하 정확하 확실하 답답하 속상하 불안하 우울하 쌀쌀하 달콤하 급하

@@ -98,6 +98,9 @@ verb_ending:
 fixed_ending:
   en: "Before {following} the verb has one fixed form, whatever the tense: {corrected}, not {original}."
   ko: "{following} 앞에서는 시제와 상관없이 형태가 정해져 있어요. {original:이} 아니라 {corrected:이라고} 해요."
+word_spelling:
+  en: "{original} looks like a misspelling. It is written {corrected}."
+  ko: "{original:은} 맞춤법에 맞지 않아요. {corrected:이라고} 써요."
 sound_spelling:
   en: "{original} sounds right, but it is written {corrected}."
   ko: "{original:은} 소리는 같지만 {corrected:이라고} 써요."
