@@ -3,7 +3,7 @@
 import asyncio
 import sys
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, get_args
 
 import typer
 from pydantic import ValidationError
@@ -79,6 +79,20 @@ def check_content(path: Annotated[Path, typer.Argument(exists=True)] = CONTENT_D
     problems = list(find_problems(selected, situations))
     typer.echo("\n".join([*problems, f"{len(selected)} situations, {len(problems)} problems."]))
     raise typer.Exit(1 if problems else 0)
+
+
+@cli.command()
+def update_word_statistics() -> None:
+    """Recount the curriculum's words for the topic check and the word order check."""
+    from malmun.ai.scoring.word_statistics import get_counts_path
+    from malmun.curriculum.content_loader import load_curriculum
+    from malmun.curriculum.word_counts import count_words
+
+    situations = load_curriculum(CONTENT_DIRECTORY).situations
+    for language in get_args(Language):
+        path = get_counts_path(language)
+        path.write_text(f"{count_words(situations, language).model_dump_json()}\n", "utf-8")
+        typer.echo(f"Wrote {path}")
 
 
 @cli.command()

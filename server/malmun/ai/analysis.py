@@ -12,6 +12,7 @@ from malmun.ai.rubric import Rubric
 from malmun.ai.rules import english, korean
 from malmun.ai.scoring.phrase_sets import get_phrase_sets
 from malmun.ai.scoring.phrases import get_matcher
+from malmun.ai.scoring.word_statistics import get_word_statistics
 from malmun.core.vocabulary import Language
 
 RULE_SETS = {"en": english, "ko": korean}
@@ -25,6 +26,7 @@ def load_language_data(language: Language) -> None:
     RULE_SETS[language].find_errors(WARM_UP_TEXTS[language], "polite")
     get_matcher(WARM_UP_TEXTS[language], language)
     get_phrase_sets(language)
+    get_word_statistics(language)
 
 
 def build_analysis(

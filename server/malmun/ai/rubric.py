@@ -18,6 +18,7 @@ CapReason = Literal[
     "scrambled",
     "too_short",
     "off_topic",
+    "incomplete",
     "skill_not_used",
     "skill_error",
 ]

@@ -10,6 +10,7 @@ from malmun.ai.feedback import Analysis, Transcript
 from malmun.ai.rubric import PASS_SCORE, Rubric, Score
 from malmun.ai.scoring import score_answer
 from malmun.ai.scoring.phrases import get_matcher
+from malmun.ai.scoring.recitation import is_relevant
 from malmun.curriculum.content_loader import LoadedSituation, build_rubric
 
 MIN_MODEL_ANSWER_SCORE = 85
@@ -54,7 +55,8 @@ def find_passing_foreign_answers(
     """Report each of `situations` that passes a model answer written for another skill."""
     rubrics_by_skill = defaultdict(list)
     for situation in situations:
-        rubrics_by_skill[situation.skill].append((situation.content.id, build_rubric(situation)))
+        rubric = build_rubric(situation)
+        rubrics_by_skill[situation.skill].append((situation.content.id, rubric))
 
     for other in all_situations:
         for index, answer in enumerate(other.content.model_answers):
@@ -66,9 +68,8 @@ def find_passing_foreign_answers(
                 if not matcher.has_any(skill.content.patterns):
                     continue
                 for situation_id, rubric in rubrics:
-                    met_count = sum(matcher.has_any(each.phrases) for each in rubric.objectives)
                     if (
-                        met_count * 2 >= len(rubric.objectives)
+                        is_relevant(answer, rubric)
                         and evaluate_text(answer, rubric)[1].total >= PASS_SCORE
                     ):
                         yield f"{situation_id}: passes model_answers.{index} of {other.content.id}"

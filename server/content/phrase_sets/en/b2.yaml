@@ -17,6 +17,8 @@ sets:
     - no doubt|denying|question
     - of course
     - not deny|dispute|argue|pretend
+    - nobody|one can|could|would deny|dispute|doubt
+    - nobody|one denies|disputes|doubts
     - sound good|great|nice|fun|attractive|appealing
     - sure|certainly|indeed ... but
     - is|are attractive|appealing|important|accurate|correct|useful|real ... but

@@ -18,7 +18,8 @@ sets:
     - would you be willing|prepared|open
     - what if
     - how about
-    - suppose i|we|you
+    - suppose|supposing|say i|we|you
+    - would|could you do|take $number
     - any room|flexibility|scope|leeway
     - room for|to
     - sweeten

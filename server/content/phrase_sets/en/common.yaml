@@ -169,6 +169,7 @@ sets:
     - name is $noun
     - name is $noun $noun
   person_name:
+    - $name
     - kim|lee|park|choi|jung|kang|cho|yoon|jang|lim|han|shin|kwon|hong|seo|hwang|ahn|yoo|bae|baek|jeong|ryu|mina|minji|minsu|minho|minjun|jisu|jisoo|jiwon|jiho|jihoon|jimin|jina|jiyoung|sujin|sumin|sora|suho|seojun|seoyeon|yuna|yujin|hana|hyun|jun|junho|jin|min|ji|eunji|dana|doyun
     - anna|alex|ben|chris|david|emma|john|james|maria|mike|sam|sarah|tom
   # Time
@@ -245,6 +246,9 @@ sets:
   language: [english|korean|japanese|chinese|mandarin|spanish|french|german|italian|russian|vietnamese|thai|arabic|portuguese]
   job:
     - teacher|student|nurse|doctor|dentist|pharmacist|engineer|developer|programmer|designer|manager|accountant|lawyer|chef|cook|baker|barista|waiter|waitress|server|cashier|driver|pilot|farmer|writer|artist|musician|photographer|researcher|scientist|professor|assistant|secretary|receptionist|clerk|salesperson|salesman|marketer|consultant|analyst|architect|officer|worker|employee|owner|freelancer|intern|housewife|homemaker|retired|hairdresser|mechanic|banker|businessman|businesswoman|leader|director|guide|translator
+    - vet|tutor|coach|trainer|firefighter|soldier|journalist|reporter|editor|actor|singer|florist|plumber|electrician|builder|cleaner|technician|therapist|librarian|nanny|agent|attendant|servant
+    - i|he|she am|is a|an $noun
+    - i|he|she teach|sell
     - work at|in|for|as
     - my job
     - run ... business|shop|company

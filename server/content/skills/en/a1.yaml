@@ -164,6 +164,7 @@ skills:
       - $routine_verb ... after|before work|lunch|dinner|breakfast|bed
       - $weekday to|through $weekday
       - is|are at|from $number
+      - morning|afternoon|evening|night|$weekday i|we|he|she $routine_verb
     error_classes: [agreement, preposition]
 
   - tag: en-a1-abilities

@@ -109,7 +109,7 @@ skills:
       - has|have not been
       - $request & return|send|repair|reverse|cancel
       - $money_back
-    error_classes: [politeness]
+    error_classes: []
 
   - tag: en-b2-report-speech
     name: { en: Report what was said, ko: 들은 내용 전하기 }

@@ -9,7 +9,7 @@ from pydantic import RootModel
 from malmun.ai import scoring
 from malmun.ai.conversation.request import ReplyRequest
 from malmun.ai.scoring.phrases import get_matcher
-from malmun.ai.scoring.validity import is_on_topic
+from malmun.ai.scoring.topic import is_on_topic
 from malmun.core.content_files import read_content_file
 from malmun.core.vocabulary import Language, Register
 

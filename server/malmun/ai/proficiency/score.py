@@ -12,7 +12,8 @@ from malmun.ai.proficiency.features import Features, extract_features
 from malmun.ai.proficiency.task import OpenTask, ProficiencyScore
 from malmun.ai.proficiency.word_order import is_random_order
 from malmun.ai.scoring.phrases import PhraseMatcher, get_matcher
-from malmun.ai.scoring.validity import count_copied_words, is_target_language, list_runs
+from malmun.ai.scoring.recitation import count_copied_words, list_runs
+from malmun.ai.scoring.validity import is_target_language
 from malmun.core.content_files import read_content_file
 from malmun.core.vocabulary import Language
 

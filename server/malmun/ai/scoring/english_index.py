@@ -1,6 +1,7 @@
 """Indexes English text for phrase matching."""
 
 import re
+from functools import lru_cache
 from itertools import groupby, pairwise, product
 
 from malmun.ai.scoring.term_index import ContentWord, KeySequence, TermIndex
@@ -38,7 +39,11 @@ CLASS_KEYS_BY_TAG = {
     "RBR": "$comparative",
     "JJS": "$superlative",
 }
-CLASS_KEYS = frozenset({"$number", *CLASS_KEYS_BY_TAG.values()})
+# A root keeps at least five letters, so that "station" and "state" stay apart.
+DERIVATION_PATTERN = re.compile(
+    r"(.{5,}?)(?:ation|ate|ion|ment|[ae]nc[ey]|[ae]nt|ity|ness|i?al|ive|ful|able|ous|ly|y|e)?"
+)
+CLASS_KEYS = frozenset({"$number", "$name", *CLASS_KEYS_BY_TAG.values()})
 
 PRONOUNS = ENGLISH.subject_pronouns | ENGLISH.object_pronouns
 FINITE_VERBS = ENGLISH.modals | ENGLISH.auxiliaries
@@ -46,6 +51,16 @@ LINKING_WORDS = ENGLISH.prepositions | ENGLISH.conjunctions
 FUNCTION_WORDS = ENGLISH.articles | PRONOUNS | FINITE_VERBS | LINKING_WORDS
 NON_CONTENT_WORDS = FUNCTION_WORDS | ENGLISH.skippable | ENGLISH.generic | ENGLISH.numbers
 END_OF_TEXT = ""
+BOUNDARY_CLASSES = ("BOUNDARY", "BOUNDARY")
+CLOSED_CLASSES = {
+    "ARTICLE": ENGLISH.articles,
+    "SUBJECT": ENGLISH.subject_pronouns,
+    "OBJECT": ENGLISH.object_pronouns,
+    "MODAL": ENGLISH.modals,
+    "AUXILIARY": ENGLISH.auxiliaries,
+    "PREPOSITION": (ENGLISH.prepositions | {"in", "on", "by", "about"}) - {"to"},
+    "CONJUNCTION": ENGLISH.conjunctions,
+}
 
 
 def index_text(text: str) -> TermIndex:
@@ -61,9 +76,16 @@ def index_text(text: str) -> TermIndex:
             index.skippable_ranges[offset] = offset + 1
         if not lemmas & NON_CONTENT_WORDS:
             index.content_words.append(ContentWord(lemmas, offset))
+            for root in set().union(*map(list_roots, lemmas)):
+                index.ranges_by_key[root].add((offset, offset + 1))
+    index.bare_word_count = len(index.content_words)
     add_compounds(index)
     index.unit_counts.update(index.words)
     index.order_violation_count = count_order_violations(index.words)
+    classes = [BOUNDARY_CLASSES, *map(classify_word, index.words), BOUNDARY_CLASSES]
+    index.class_pairs = [
+        ((left[0], right[0]), (left[1], right[1])) for left, right in pairwise(classes)
+    ]
     return index
 
 
@@ -72,7 +94,22 @@ def parse_term(term: str) -> set[KeySequence]:
     sequences = set(product(*list_readings(term)))
     if "-" in term:
         sequences.add((term.replace("-", "").lower(),))
+    if is_dictionary_form(term):
+        sequences |= {(root,) for root in list_roots(term)}
     return sequences - {()}
+
+
+def is_dictionary_form(term: str) -> bool:
+    """Whether `term` is an uninflected noun, verb or adjective that carries topic."""
+    parts_of_speech = get_lemmas(term).keys()
+    is_uninflected = list_lemmas(term) == {term} and bool(parts_of_speech - {"ADV"})
+    return is_uninflected and term not in NON_CONTENT_WORDS
+
+
+def list_roots(lemma: str) -> set[str]:
+    """Return the key that `lemma` shares with its derivatives: promote and promotion."""
+    match = DERIVATION_PATTERN.fullmatch(lemma)
+    return {f"{match.group(1)}~"} if match else set()
 
 
 def list_readings(text: str) -> list[tuple[str, ...]]:
@@ -120,8 +157,23 @@ def list_class_keys(word: str) -> set[str]:
     tags = get_tags(word)
     # A word that the lexicon lacks is most often a name or a loanword.
     if not get_lemmas(word) and word not in NON_CONTENT_WORDS:
-        return {"$noun"}
+        return {"$noun", "$name"}
     return {CLASS_KEYS_BY_TAG[tag] for tag in tags if tag in CLASS_KEYS_BY_TAG}
+
+
+@lru_cache(maxsize=20_000)
+def classify_word(word: str) -> tuple[str, str]:
+    """Return the coarse and the fine grammatical class of `word`."""
+    if word in ENGLISH.numbers:
+        return "NUMBER", "NUMBER"
+    for name, members in CLOSED_CLASSES.items():
+        if word in members:
+            return name, word
+    tag_class = "+".join(sorted(get_tags(word) - {"VBP"}))
+    if word in NON_CONTENT_WORDS:
+        return tag_class or word, word
+    # A word that the lexicon lacks is most often a name or a loanword.
+    return tag_class or "NN", tag_class or "NAME"
 
 
 def add_compounds(index: TermIndex) -> None:

@@ -7,7 +7,7 @@ from itertools import pairwise
 
 from kiwipiepy import KiwiConfig
 
-from malmun.ai.scoring.term_index import ContentWord, KeySequence, TermIndex
+from malmun.ai.scoring.term_index import ClassPair, ContentWord, KeySequence, TermIndex
 from malmun.ai.scoring.word_lists import KOREAN
 from malmun.language.korean import FILLER_PATTERN, get_analyser
 from malmun.language.korean_numbers import (
@@ -84,6 +84,9 @@ def index_text(text: str) -> TermIndex:
         index.ranges_by_key["$number"].add(match.span())
     index.unit_counts.update(compact_text)
     index.order_violation_count = count_order_violations(morphemes)
+    words = group_words(morphemes)
+    index.class_pairs = list_class_pairs(words)
+    index.bare_word_count = sum(word[-1].tag.startswith(CONTENT_TAGS) for word in words)
     return index
 
 
@@ -98,6 +101,11 @@ def parse_term(term: str) -> set[KeySequence]:
     if len(literal) > len("좋하다") and literal.endswith("하다"):
         return {(literal,), (literal.removesuffix("하다"), "하다")}
     return {(literal,)}
+
+
+def list_roots(lemma: str) -> set[str]:
+    """Return the two-syllable parts of a compound: 김치찌개 is about 김치 and about 찌개."""
+    return {lemma[:2], lemma[-2:]} if len(lemma) > 2 else set()
 
 
 def remove_spacing(text: str) -> str:
@@ -189,6 +197,39 @@ def build_ending_key(ending: str) -> str:
     for pattern, replacement in ENDING_VARIANTS:
         letters = pattern.sub(replacement, letters)
     return f"-{letters}"
+
+
+def group_words(morphemes: list[Morpheme]) -> list[list[Morpheme]]:
+    """Return each stem with its particles and endings, between two boundaries."""
+    boundary = Morpheme("", BOUNDARY_TAG, 0, 0)
+    words = [[boundary]]
+    for morpheme in morphemes:
+        if not morpheme.tag.startswith(SUFFIX_TAGS):
+            words.append([])
+        words[-1].append(morpheme)
+    return [*words, [boundary]]
+
+
+def list_class_pairs(words: list[list[Morpheme]]) -> list[tuple[ClassPair, ClassPair]]:
+    """Pair each word's last morpheme with the next word's first and last morpheme."""
+    return [
+        (
+            (classify_morpheme(left[-1]), classify_morpheme(right[0])),
+            (classify_morpheme(left[-1]), f"{right[0].tag[0]}+{classify_morpheme(right[-1])}"),
+        )
+        for left, right in pairwise(words)
+    ]
+
+
+def classify_morpheme(morpheme: Morpheme) -> str:
+    """Return the tag of an open-class morpheme, and the form of any other."""
+    # Without punctuation, the analyser tags the same ending as final or as connective.
+    if morpheme.tag.startswith(SUFFIX_TAGS):
+        is_polite_final = morpheme.form.endswith(("요", "니다", "죠"))
+        return "FINAL" if is_polite_final else f"{morpheme.tag[0]}{build_ending_key(morpheme.form)}"
+    if morpheme.tag in ("VX", "NNB") or morpheme.form in (*KOREAN.generic, *NEGATIONS):
+        return morpheme.form
+    return morpheme.tag.partition("-")[0]
 
 
 def count_order_violations(morphemes: list[Morpheme]) -> int:

@@ -8,6 +8,7 @@ from itertools import pairwise
 
 from malmun.ai.rubric import Rubric
 from malmun.ai.scoring.phrases import INDEXERS, get_matcher
+from malmun.ai.scoring.term_index import TermIndex
 
 SENTENCE_END_PATTERN = re.compile(r"(?<!\b[A-Z][a-z]\.)(?<!Mrs\.)(?<![ap]\.m\.)(?<=[.!?])\s+")
 
@@ -15,12 +16,15 @@ SENTENCE_END_PATTERN = re.compile(r"(?<!\b[A-Z][a-z]\.)(?<!Mrs\.)(?<![ap]\.m\.)(
 @dataclass(frozen=True)
 class References:
     prompt_words: list[str]
+    opening_line_words: list[str]
     # The words of everything that the learner sees before answering.
     shown_words: list[str]
+    shown_lemmas: frozenset[str]
+    # The lemmas of the model answers and the follow-up questions.
+    answer_lemmas: frozenset[str]
     model_answer_unit_counts: list[Counter[str]]
-    # These two also cover the model answers and the follow-up questions.
+    # The adjacent words in all of these texts.
     word_pairs: frozenset[tuple[str, str]]
-    topic_lemmas: frozenset[str]
 
 
 @lru_cache(maxsize=1024)
@@ -28,15 +32,21 @@ def get_references(rubric: Rubric) -> References:
     follow_ups = " ".join(objective.follow_up for objective in rubric.objectives)
     texts = (rubric.title, rubric.prompt, rubric.opening_line, follow_ups, *rubric.model_answers)
     indexes = [INDEXERS[rubric.language].index_text(text) for text in texts]
-    title, prompt, opening_line, _, *model_answers = indexes
+    title, prompt, opening_line, follow_up_index, *model_answers = indexes
     return References(
         prompt_words=prompt.words,
+        opening_line_words=opening_line.words,
         shown_words=title.words + prompt.words + opening_line.words,
+        shown_lemmas=collect_lemmas(title, prompt, opening_line),
+        answer_lemmas=collect_lemmas(follow_up_index, *model_answers),
         model_answer_unit_counts=[index.unit_counts for index in model_answers],
         word_pairs=frozenset(pair for index in indexes for pair in pairwise(index.words)),
-        topic_lemmas=frozenset(
-            lemma for index in indexes for word in index.content_words for lemma in word.lemmas
-        ),
+    )
+
+
+def collect_lemmas(*indexes: TermIndex) -> frozenset[str]:
+    return frozenset(
+        lemma for index in indexes for word in index.content_words for lemma in word.lemmas
     )
 
 

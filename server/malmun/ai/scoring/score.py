@@ -11,7 +11,8 @@ from malmun.ai.rubric import (
     Score,
 )
 from malmun.ai.scoring.phrases import get_matcher
-from malmun.ai.scoring.validity import find_invalid_reason, is_on_topic, is_too_short
+from malmun.ai.scoring.topic import is_on_topic
+from malmun.ai.scoring.validity import find_invalid_reason, is_too_short
 
 POINTS_PER_ERROR = 8
 
@@ -71,7 +72,11 @@ def find_cap_reason(
         return "off_topic"
     if any(error.error_class in rubric.skill_error_classes for error in errors):
         return "skill_error"
-    return None if is_skill_used else "skill_not_used"
+    if not is_skill_used:
+        return "skill_not_used"
+    # The answer may well be on topic, but has too little of the scene to excuse what it misses.
+    missed_share = analysis.objectives_met.count(False) / len(rubric.objectives)
+    return None if is_on_topic(matcher, rubric, missed_share) else "incomplete"
 
 
 def is_mostly_uncertain(transcript: Transcript) -> bool:

@@ -7,6 +7,8 @@ from dataclasses import dataclass, field
 Range = tuple[int, int]
 # The keys that must follow one another for one spelling of a term: ("i", "would") for "i'd".
 KeySequence = tuple[str, ...]
+# The grammatical classes of two adjacent words: ("the", "NN").
+ClassPair = tuple[str, str]
 
 
 @dataclass(frozen=True)
@@ -27,8 +29,12 @@ class TermIndex:
     # divides a shuffled Korean text into other words.
     unit_counts: Counter[str] = field(default_factory=Counter)
     content_words: list[ContentWord] = field(default_factory=list)
+    # Content words without a particle or an ending. In English, that is every content word.
+    bare_word_count: int = 0
     # Adjacent word pairs that the language's grammar does not allow.
     order_violation_count: int = 0
+    # One entry per word boundary, including both ends of the text: its coarse and its fine pair.
+    class_pairs: list[tuple[ClassPair, ClassPair]] = field(default_factory=list)
     ranges_by_key: defaultdict[str, set[Range]] = field(default_factory=lambda: defaultdict(set))
     # Start to end offset of each word that may stand between two terms of a phrase.
     skippable_ranges: dict[int, int] = field(default_factory=dict)

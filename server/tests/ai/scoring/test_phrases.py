@@ -27,6 +27,8 @@ def has_phrase(text, phrase, language):
         ("wifi", "Is there Wi-Fi?"),
         ("can i have", "Can, um, I I have water?"),
         ("$apology", "I'm so sorry."),
+        ("negotiate", "The negotiation failed."),
+        ("i am $name", "I'm Gaeun."),
     ],
 )
 def test_english_phrase_matches(phrase, text):
@@ -41,6 +43,7 @@ def test_english_phrase_matches(phrase, text):
         ("went", "I go home."),
         ("will", "I would go."),
         ("tea", "My team is here."),
+        ("state", "Where is the station?"),
         ("seat & window", "I need a seat."),
     ],
 )

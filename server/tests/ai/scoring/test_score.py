@@ -108,7 +108,9 @@ def test_answer_after_reading_the_prompt_aloud_passes():
 
 def test_open_question_is_not_checked_for_topic_words():
     rubric = replace(CAFE, is_open_question=True)
-    text = "Please lock the small garage, feed the dog, wash the truck and pack tea."
+    text = (
+        "Please lock the small garage, feed the dog, wash the truck, and pack tea and two cookies."
+    )
 
     assert score_text(text, rubric).cap_reason is None
 

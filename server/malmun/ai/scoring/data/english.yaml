@@ -13,7 +13,8 @@ skippable: [a, an, the, my, your, his, her, our, their, some, any, this, these, 
   very, please, also, maybe, perhaps, possibly, actually, still, quite, so, kindly, usually, always,
   often, sometimes, already, probably, definitely, certainly, honestly, personally, ever, truly,
   completely, totally, fully, simply, only, even, all, both, much, too, pretty, rather, slightly,
-  terribly, extremely, strongly, absolutely, normally, generally, now, then]
+  terribly, extremely, strongly, absolutely, normally, generally, now, then,
+  bit, little, other, own, fairly, somewhat, hugely, incredibly, deeply, genuinely, seriously]
 
 numbers: [zero, one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve, thirteen,
   fourteen, fifteen, sixteen, seventeen, eighteen, nineteen, twenty, thirty, forty, fifty, sixty,

@@ -36,8 +36,8 @@ situations:
     objectives:
       - label: { en: Name your exercise, ko: 하는 운동 말하기 }
         phrases:
-          - i run|jog|swim|walk|hike|cycle|dance|stretch|exercise|climb|ride
-          - i go|do|play|take|practice $sport|walking|pilates|dancing|weight
+          - i $verb & i run|jog|swim|walk|hike|cycle|dance|stretch|exercise|climb|ride
+          - i go|do|play|take|practice|like $sport|walking|pilates|dancing|weight
           - i go to gym|pool
           - work out
           - lift weight
@@ -45,11 +45,8 @@ situations:
         follow_up: What exercise do you do?
       - label: { en: Say how often, ko: 횟수 말하기 }
         phrases:
-          - i run|jog|swim|walk|hike|cycle|dance|stretch|exercise|climb|ride|lift|play|do & $frequency
-          - i go|work ... $frequency
+          - i run|jog|swim|walk|hike|cycle|dance|stretch|exercise|climb|ride|lift|play|do|go|work|like|take|practice & $frequency
           - on $weekday & $sport|walk|dance
-          - once|twice a week
-          - $number times a week
         follow_up: How often do you do it?
     model_answers:
       - Yes, I run in the park every morning.
@@ -97,10 +94,10 @@ situations:
     opening_line: Tell me about your sleep and your coffee.
     objectives:
       - label: { en: Say when you go to bed, ko: 자는 시간 말하기 }
-        phrases: [bed|sleep|asleep]
+        phrases: [i ... bed|sleep|asleep & $time|$number, bed|sleep at|around|after|late|early, bedtime]
         follow_up: What time do you go to bed?
       - label: { en: Say when you drink coffee, ko: 커피 마시는 때 말하기 }
-        phrases: [coffee]
+        phrases: [i ... coffee, coffee ... i drink|have, i drink|have it|one|two|three]
         follow_up: When do you drink coffee?
     model_answers:
       - I go to bed at one. I drink coffee after dinner.

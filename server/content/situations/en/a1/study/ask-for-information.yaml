@@ -35,7 +35,7 @@ situations:
     opening_line: Please bring the textbook next week.
     objectives:
       - label: { en: Ask where to buy it, ko: 사는 곳 묻기 }
-        phrases: [$ask_where & buy|get|book|textbook|bookstore|find]
+        phrases: [$ask_where]
         follow_up: Do you know the shop?
       - label: { en: Ask the price, ko: 가격 묻기 }
         phrases: [$ask_price]
@@ -60,7 +60,7 @@ situations:
     opening_line: Are you ready for the test?
     objectives:
       - label: { en: Ask the day, ko: 시험 날짜 묻기 }
-        phrases: [$ask_when & test|it]
+        phrases: [$ask_when]
         follow_up: It's soon! Do you know the day?
       - label: { en: Ask the room, ko: 교실 묻기 }
         phrases: [where, which|what room|classroom]
@@ -138,7 +138,7 @@ situations:
     opening_line: We're going to the lake on Saturday. Any questions?
     objectives:
       - label: { en: Ask when the bus leaves, ko: 출발 시간 묻기 }
-        phrases: [$ask_when & bus|leave|go|start|meet]
+        phrases: [$ask_when]
         follow_up: We go by bus. Do you know the time?
       - label: { en: Ask the price, ko: 비용 묻기 }
         phrases: [$ask_price]

@@ -35,7 +35,7 @@ situations:
     opening_line: Here is your key. Any questions?
     objectives:
       - label: { en: Ask the breakfast time, ko: 조식 시간 묻기 }
-        phrases: [$ask_when & breakfast]
+        phrases: [$ask_when]
         follow_up: We have breakfast every day. Do you know the time?
       - label: { en: Ask the place, ko: 장소 묻기 }
         phrases: [$ask_where]
@@ -112,7 +112,7 @@ situations:
     opening_line: That's your ticket. See you tomorrow!
     objectives:
       - label: { en: Ask when the boat leaves, ko: 출발 시간 묻기 }
-        phrases: [$ask_when & boat|ferry|leave|depart|ship]
+        phrases: [$ask_when]
         follow_up: Don't be late! Do you know the time?
       - label: { en: Ask where to get on, ko: 타는 곳 묻기 }
         phrases: [$ask_where]
@@ -138,7 +138,7 @@ situations:
     opening_line: Sorry, you can't come in yet.
     objectives:
       - label: { en: Ask when it opens, ko: 여는 시간 묻기 }
-        phrases: [$ask_when & open|pool|swim|come]
+        phrases: [$ask_when]
         follow_up: Do you want to know our hours?
       - label: { en: Ask the price, ko: 요금 묻기 }
         phrases: [$ask_price]

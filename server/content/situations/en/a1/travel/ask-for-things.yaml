@@ -13,7 +13,7 @@ situations:
         phrases: [$drink]
         follow_up: What would you like to drink?
       - label: { en: Say the size, ko: 크기 말하기 }
-        phrases: [$size & $drink|size|cup|one]
+        phrases: [$size]
         follow_up: What size would you like?
     model_answers:
       - Can I have a small latte, please?

@@ -123,7 +123,7 @@ situations:
     opening_line: What do you do for lunch here?
     objectives:
       - label: { en: Say your lunch time, ko: 점심시간 말하기 }
-        phrases: [$clock_time & lunch|eat]
+        phrases: [$clock_time]
         follow_up: What time is your lunch?
       - label: { en: Say where you eat, ko: 먹는 곳 말하기 }
         phrases: [cafeteria|canteen|restaurant|cafe|desk|kitchen|outside|downstairs|lounge, eat|lunch & $place, eat|go out]

@@ -127,7 +127,7 @@ situations:
         phrases: [badminton]
         follow_up: Do you have a better idea?
       - label: { en: Suggest when, ko: 때 제안하기 }
-        phrases: [$day|$time & badminton|play|meet|join]
+        phrases: [$day|$time]
         follow_up: When could we play?
       - label: { en: Suggest where, ko: 장소 제안하기 }
         phrases: [$place, court|here]
@@ -153,10 +153,12 @@ situations:
     opening_line: We have to do something for Sam. Any ideas?
     objectives:
       - label: { en: Suggest a way to celebrate, ko: 축하 방법 제안하기 }
-        phrases: [party|dinner|cake|surprise|celebrate|restaurant|picnic|karaoke|trip]
+        phrases:
+          - party|cake|surprise|celebrate|restaurant|picnic|karaoke
+          - dinner & sam|birthday|him|her|have|make|cook|out
         follow_up: How should we celebrate?
       - label: { en: Suggest a gift, ko: 선물 제안하기 }
-        phrases: [buy|gift|present, get|give him|her|sam|them]
+        phrases: [gift|present, get|give him|her|sam|them, buy him|her|sam|them|a|an|some]
         follow_up: What should we give Sam?
       - label: { en: Suggest a shopping day, ko: 쇼핑할 날 제안하기 }
         phrases: [$day]

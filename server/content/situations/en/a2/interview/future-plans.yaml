@@ -10,13 +10,13 @@ situations:
     opening_line: What are your plans for the next few years?
     objectives:
       - label: { en: Say what you will learn, ko: 배울 것 말하기 }
-        phrases: [learn|study|improve|skill|experience]
+        phrases: [learn|study|improve|training, get|gain ... skill|experience]
         follow_up: What will you learn first?
       - label: { en: Name your future job, ko: 맡고 싶은 직책 말하기 }
         phrases: [manager|leader|lead|senior|expert|specialist|director|promotion|promoted, become|be $job]
         follow_up: What job do you hope to have?
       - label: { en: Say when, ko: 시기 말하기 }
-        phrases: [$number|few|next year]
+        phrases: [in|after|within $number|few year, next year, year later, year from now, by two thousand]
         follow_up: When do you hope to get there?
     model_answers:
       - First, I'm going to learn about your products. I hope to become a team leader in three years.

@@ -16,7 +16,7 @@ situations:
         phrases: [$place]
         follow_up: Where should we go?
       - label: { en: Suggest a time, ko: 시간 제안하기 }
-        phrases: [$time|$day & study|review|prepare|practice|meet|together|exam|help]
+        phrases: [$time|$day]
         follow_up: When are you free?
     model_answers:
       - Do you want to study together? Let's meet at the library tomorrow at three.
@@ -41,7 +41,10 @@ situations:
         phrases: [$country]
         follow_up: Which country should we talk about?
       - label: { en: Suggest how to share the work, ko: 역할 분담 제안하기 }
-        phrases: [slide|research|write|photo|half|part|split|share|divide|script|information]
+        phrases:
+          - slide|research|write|photo|half|part|split|share|divide|script|information
+          - you ... and|but i
+          - i ... and|but you
         follow_up: Who does what?
       - label: { en: Suggest a day to practice, ko: 연습할 날 제안하기 }
         phrases: [practice|rehearse|meet & $day]

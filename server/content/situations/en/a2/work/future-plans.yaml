@@ -156,7 +156,7 @@ situations:
         phrases: [$day, $clock_time]
         follow_up: When will the party be?
       - label: { en: Say where, ko: 장소 말하기 }
-        phrases: [$place & party|linda|her|gift|buy|present|flower]
+        phrases: [$place]
         follow_up: Where are we going to have it?
       - label: { en: Say what gift you will buy, ko: 선물 말하기 }
         phrases: [buy|gift|present|flower, give|get her]

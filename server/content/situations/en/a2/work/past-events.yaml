@@ -10,7 +10,7 @@ situations:
     opening_line: You were out yesterday. How did it go?
     objectives:
       - label: { en: Say what you did, ko: 한 일 말하기 }
-        phrases: [show|present|meet|visit|introduce|explain & product|client|her]
+        phrases: [show|present|meet|visit|introduce|explain]
         follow_up: What did you do there?
       - label: { en: Say what the client thought, ko: 고객 반응 말하기 }
         phrases: [liked|loved|happy|interested|pleased|impressed|satisfied]
@@ -38,8 +38,7 @@ situations:
     opening_line: Morning! Did you do anything fun this weekend?
     objectives:
       - label: { en: Say what you did, ko: 한 일 말하기 }
-        phrases:
-          - went|watched|played|visited|stayed|cooked|saw|met|ate|cleaned|slept|relaxed|rested & $hobby|$place|$food|weekend|saturday|sunday|dinner|party|wedding|picnic
+        phrases: [went|watched|played|visited|stayed|cooked|saw|met|ate|cleaned|slept|relaxed|rested]
         follow_up: What did you do?
       - label: { en: Say who you were with, ko: 함께한 사람 말하기 }
         phrases: [$companion]

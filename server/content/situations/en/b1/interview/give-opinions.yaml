@@ -11,7 +11,7 @@ situations:
     objectives:
       - label: { en: Name a quality, ko: 자질 말하기 }
         phrases:
-          - listen|communicate|communication|honest|honesty|trust|fair|fairness|responsibility|responsible|patience|patient|empathy|respect|vision|clear|decision & leader|leadership|quality|team
+          - listen|communicate|communication|honest|honesty|trust|fair|fairness|responsibility|responsible|patience|patient|empathy|respect|vision|clear|decision
         follow_up: Which one quality would you pick?
       - label: { en: Explain why, ko: 이유 설명하기 }
         phrases: [because|since|reason, that is why, help team|people|everyone]
@@ -125,7 +125,7 @@ situations:
     opening_line: Our teachers disagree about homework. Where do you stand?
     objectives:
       - label: { en: State your opinion, ko: 의견 밝히기 }
-        phrases: [$viewpoint|should & homework]
+        phrases: [$viewpoint|should]
         follow_up: Would you give homework or not?
       - label: { en: Give a reason, ko: 이유 말하기 }
         phrases: [because|since|reason|habit|play|tired|stress|review]

@@ -38,7 +38,9 @@ situations:
     opening_line: I feel sick just thinking about Thursday. Help!
     objectives:
       - label: { en: Advise on her slides, ko: 슬라이드 조언하기 }
-        phrases: [slide|text|keyword|picture]
+        phrases:
+          - text|keyword|picture|image|bullet|font
+          - slide & simple|short|less|fewer|word|cut|clean|simplify|reduce
         follow_up: Are my slides okay?
       - label: { en: Advise how to prepare, ko: 준비 방법 조언하기 }
         phrases: [practise|rehearse|record|mirror]

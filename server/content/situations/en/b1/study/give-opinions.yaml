@@ -10,7 +10,7 @@ situations:
     opening_line: I see a lot of screens and not many faces. Should I ban laptops?
     objectives:
       - label: { en: Give your opinion, ko: 의견 말하기 }
-        phrases: [$viewpoint|should & ban|laptop|computer]
+        phrases: [$viewpoint|should]
         follow_up: Are you for a ban or against it?
       - label: { en: Give a reason, ko: 이유 말하기 }
         phrases: [because|since|reason|note|distract|concentrate|focus|dictionary]
@@ -66,7 +66,7 @@ situations:
     opening_line: Is four years old too young to learn English? What's your view?
     objectives:
       - label: { en: Give your opinion, ko: 의견 말하기 }
-        phrases: [$viewpoint|should & young|early|age|child|four]
+        phrases: [$viewpoint|should]
         follow_up: So is earlier better?
       - label: { en: Give a reason, ko: 이유 말하기 }
         phrases: [because|since|reason|pronunciation|naturally|stress|pressure]
@@ -95,13 +95,16 @@ situations:
     opening_line: Can I get a quote? Should the library be open twenty-four hours?
     objectives:
       - label: { en: Say what you think, ko: 생각 말하기 }
-        phrases: [$viewpoint|should|idea & open|library|night]
+        phrases: [$viewpoint|should|idea & open|library|it|yes|no|student]
         follow_up: Can I put you down as a yes?
       - label: { en: Say why, ko: 이유 말하기 }
         phrases: [because|since|reason|quiet|sleep|dorm|job]
         follow_up: What's your main reason?
       - label: { en: Comment on safety or cost, ko: 안전이나 비용에 대해 말하기 }
-        phrases: [guard|security|safe|safety|camera|bus|card|$money, one floor|room]
+        phrases:
+          - guard|security|safe|safety|camera|bus|card
+          - one floor|room
+          - money|cost|budget|fee|expensive|afford|electricity|staff|volunteer
         follow_up: What about safety and the cost?
     model_answers:
       - I think it should stay open, because students with jobs can only study late at night. The university could save money by opening just one floor with a guard.

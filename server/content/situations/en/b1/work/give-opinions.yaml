@@ -10,13 +10,13 @@ situations:
     opening_line: Be honest. Do we really need the Monday meeting?
     objectives:
       - label: { en: Give your opinion, ko: 의견 말하기 }
-        phrases: [$viewpoint|should|better & meeting|email]
+        phrases: [$viewpoint|should|better]
         follow_up: So would you keep it or drop it?
       - label: { en: Explain your reason, ko: 이유 설명하기 }
         phrases: [because|since|reason|waste, save time, two hours, too long]
         follow_up: What makes you say that?
       - label: { en: Say how to handle urgent questions, ko: 급한 질문 처리법 말하기 }
-        phrases: [urgent|chat|messenger|slack|call|message, in person]
+        phrases: [urgent|messenger|slack|call|message, in person, group|team chat, by|on|use|in|over chat]
         follow_up: What if something can't wait?
     model_answers:
       - I think an email would be enough, because we spend two hours just listening to updates. If something is urgent, we can always ask in the team chat.
@@ -99,13 +99,19 @@ situations:
     opening_line: You know our customers. Should we open on Sundays?
     objectives:
       - label: { en: Give your opinion, ko: 의견 말하기 }
-        phrases: [$viewpoint|should|idea & sunday|open|closed|weekend]
+        phrases: [$viewpoint|should|idea]
         follow_up: Is that a yes or a no?
       - label: { en: Give a reason, ko: 이유 말하기 }
         phrases: [because|since|reason|park|sales|tired]
         follow_up: What's your main reason?
       - label: { en: Comment on the staff schedule, ko: 근무표에 대해 말하기 }
-        phrases: [hire|schedule|shift|part-time|staff|employee, take turns, day off]
+        phrases:
+          - hire|shift|part-time|staff|employee
+          - take turns
+          - day off
+          - schedule & work|sunday|week|change|new
+          - rotate|rota|turns
+          - close on $weekday
         follow_up: How would we manage with four people?
     model_answers:
       - I think we should open, because the park is full of families on Sundays. We could close on Mondays instead, so the staff still get a day off.
@@ -157,7 +163,7 @@ situations:
     opening_line: Imagine it, dogs in the office every Friday! Good idea?
     objectives:
       - label: { en: Give your view, ko: 의견 말하기 }
-        phrases: [$viewpoint|idea & dog|pet|animal]
+        phrases: [$viewpoint|idea]
         follow_up: Would you support it?
       - label: { en: Give a reason, ko: 이유 말하기 }
         phrases: [because|since|reason|stress|bark|noise|concentrate|focus|distract]

@@ -69,10 +69,14 @@ situations:
         phrases: [$acknowledgement]
         follow_up: Aren't you worried about her at all?
       - label: { en: Explain why you disagree, ko: 반대 이유 설명하기 }
-        phrases: [tired|exhausted|play|stress|pressure, burn out]
+        phrases: [play|stress|pressure, burn out, she|daughter|child ... tired|exhausted, too much, only eight]
         follow_up: What's one more class?
       - label: { en: Suggest another approach, ko: 다른 방법 제안하기 }
-        phrases: [home|myself|ourselves|weekend|swap|replace|drop, ask|talk ... teacher|her]
+        phrases:
+          - home|myself|swap|replace|drop
+          - ask|talk ... teacher|her
+          - help|teach|study|practise ... her|together|ourselves|weekend
+          - tutor|app|game|wait
         follow_up: So what do we do about math?
     model_answers:
       - I know you want the best for her, and so do I. But she's already exhausted, and I'm not sure another class would help if she can't keep her eyes open. What if I did twenty minutes of math with her at home?

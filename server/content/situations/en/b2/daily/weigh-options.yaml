@@ -10,7 +10,13 @@ situations:
     opening_line: The agent wants an answer tonight. Where's your head at?
     objectives:
       - label: { en: Give the advantages, ko: 장점 말하기 }
-        phrases: [yard|space|garden|bigger|spacious|room]
+        phrases:
+          - yard|space|spacious
+          - more|extra|spare room
+          - bigger|larger house|place|home
+          - have|get|love|with|is garden
+          - twice
+          - big|nice|own garden
         follow_up: What did you like about it?
       - label: { en: Give the disadvantages, ko: 단점 말하기 }
         phrases: [commute|seventy|friend|far|traffic]

@@ -43,11 +43,14 @@ situations:
     opening_line: If you could go back and change one decision, what would it be?
     objectives:
       - label: { en: Say what you wish you had done, ko: 후회되는 점 말하기 }
-        phrases:
-          - $regret|change & job|offer|career|major|study|abroad|company|degree|university|role|internship|position
+        phrases: [$regret, my biggest mistake]
         follow_up: What do you wish you'd done?
       - label: { en: Imagine the difference, ko: 달랐을 점 상상하기 }
-        phrases: [$unreal_result]
+        phrases:
+          - would|could|might have
+          - would|could|might not|never have
+          - if i had & would|could|might & different|now|today|life|career
+          - i would|might|could be ... now|today
         follow_up: How would things have been different?
       - label: { en: Say what you took from it, ko: 얻은 것 말하기 }
         phrases: [$lesson, that is why]

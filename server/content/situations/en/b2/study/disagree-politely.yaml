@@ -14,7 +14,8 @@ situations:
         follow_up: You can't deny it's all online, can you?
       - label: { en: Give a counter-argument, ko: 반론 펴기 }
         phrases:
-          - feedback|network|employer|motivation|discipline|structure|discussion|connection|qualification|finish|lab
+          - feedback|network|employer|motivation|discipline|structure|discussion|connection|finish|lab
+          - degree|diploma|friend|professor|contact
         follow_up: What does college add?
       - label: { en: Support it with an example, ko: 예 들기 }
         phrases: [$example, nurse|doctor|surgeon|engineer|lawyer|medicine, this seminar|discussion]

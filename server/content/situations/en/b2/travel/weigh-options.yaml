@@ -67,13 +67,26 @@ situations:
     opening_line: They need two volunteers in the next five minutes. Should we?
     objectives:
       - label: { en: Say what you would gain, ko: 얻는 것 말하기 }
-        phrases: [voucher|hotel, six|twelve hundred]
+        phrases:
+          - six|twelve hundred
+          - free hotel|night|room|flight
+          - voucher|hotel|money & gain|get|offer|nice|great|good|tempting|plus|next|another|future|lot|pay|extra & voucher|money
         follow_up: What's in it for us?
       - label: { en: Say what you would lose, ko: 잃는 것 말하기 }
         phrases: [boat, lose|miss|waste|cost ... day]
         follow_up: What would we be giving up?
       - label: { en: Make a recommendation, ko: 제안하기 }
-        phrases: [$verdict]
+        phrases:
+          - overall|recommend|outweigh|ultimately
+          - on balance
+          - on the whole
+          - things considered
+          - i|we would|will go|take|stay|keep|say|rather|pass|accept|stick|prefer
+          - let us
+          - we|you should
+          - i think|vote|say|prefer
+          - worth it
+          - turn ... down
         follow_up: So do I put my hand up or not?
     model_answers:
       - On the one hand, twelve hundred dollars in vouchers would pay for our next trip. On the other, we'd lose a whole day and miss the boat tour we've already paid for. All things considered, I'd say we take the offer.

@@ -10,10 +10,10 @@ situations:
     opening_line: Sorry, I got held up. What did she have to say?
     objectives:
       - label: { en: Report her view of the design, ko: 디자인 평가 전하기 }
-        phrases: [design]
+        phrases: [design, look|love|happy|pleased]
         follow_up: Did she like what we sent?
       - label: { en: Report her concern, ko: 우려 전하기 }
-        phrases: [budget|price|expensive|cost]
+        phrases: [budget|price|expensive|cost, ten percent, afford|spend]
         follow_up: Did she have any concerns?
       - label: { en: Report the next step, ko: 다음 단계 전하기 }
         phrases: [friday|ceo]

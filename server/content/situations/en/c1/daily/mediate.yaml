@@ -19,11 +19,12 @@ situations:
         follow_up: What else could he mean by it?
       - label: { en: Recognize what she does, ko: 노고 인정하기 }
         phrases:
-          - carry|sacrifice|amazing|incredible|exhausted|burden|shoulder
+          - carry|sacrifice|amazing|incredible|burden|shoulder
           - everything you
           - how much you
-          - every day
           - devoted|tireless|dedication|indispensable
+          - you ... every day
+          - you are|must ... exhausted
         follow_up: Does anyone see what I do?
       - label: { en: Suggest a way forward, ko: 풀어 갈 방법 제안하기 }
         phrases:

@@ -113,8 +113,9 @@ situations:
         follow_up: What stake are you looking for?
       - label: { en: Link salary to a milestone, ko: 연봉을 목표와 연결하기 }
         phrases:
-          - funding|round|milestone|revenue|series|profitable|investment
+          - funding|round|milestone|series|profitable|investment
           - profitability|raise|target|fundraising|trigger
+          - revenue & salary|pay|hit|reach
         follow_up: I can't pay more today. What then?
     model_answers:
       - I believe they could, but my mortgage is due monthly either way. If I'm taking on that much risk, the upside has to reflect it. I'd be prepared to accept the salary in exchange for one and a half percent equity, on the understanding that my pay returns to market rate after your next funding round.
@@ -137,7 +138,11 @@ situations:
     opening_line: We stopped funding relocation after two hires left within a year.
     objectives:
       - label: { en: Set out the obstacle, ko: 걸림돌 밝히기 }
-        phrases: [fifteen|family|pocket, expense|burden|costly|expensive]
+        phrases:
+          - fifteen|pocket
+          - expense|burden|costly|expensive
+          - move|moving|relocating ... family
+          - not afford|fund|manage|cover
         follow_up: Is the move really such a problem?
       - label: { en: Ask for specific support, ko: 구체적 지원 요청하기 }
         phrases:

@@ -19,7 +19,8 @@ situations:
           - jump|cut in
           - talk over
           - stopped speaking|contributing
-          - dominate|intimidated|newer|silent|hesitant|clam
+          - dominate|intimidated|newer|hesitant|clam
+          - go|gone|stay|fall silent|quiet
         follow_up: What exactly am I doing?
       - label: { en: Ask for a specific change, ko: 구체적 변화 요청하기 }
         phrases: [finish|pause|wait|invite|listen, speak|go last, hold back, space|encourage|floor|thought|respond]

@@ -115,7 +115,7 @@ situations:
         phrases: [$clothes, 스웨터|니트|목도리|장갑]
         follow_up: 어떤 옷을 사고 싶으세요?
       - label: { en: Say what colour you like, ko: 좋아하는 색 말하기 }
-        phrases: [$colour & $clothes|스웨터|니트|목도리|장갑|좋아하다|좋다]
+        phrases: [$colour]
         follow_up: 색은 뭐가 좋으세요?
     model_answers:
       - 코트를 사고 싶어요. 저는 검은색을 좋아해요.

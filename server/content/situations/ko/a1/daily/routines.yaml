@@ -35,10 +35,11 @@ situations:
     opening_line: 평소에 운동을 좀 하세요?
     objectives:
       - label: { en: Say what exercise you do, ko: 하는 운동 말하기 }
-        phrases: [$sport, 걷다, 뛰다, 달리다, 산책]
+        phrases: [$sport|산책 해요|합니다|하고|쳐요|타요|가요|다녀요|좋아해요|좋아하고, 걸어요|뛰어요|달려요|걷습니다|뜁니다|달립니다]
         follow_up: 무슨 운동을 하세요?
       - label: { en: Say when you do it, ko: 운동하는 때 말하기 }
-        phrases: [$weekday|$time_of_day|$frequency|$clock_time & $sport|걷다|뛰다|달리다|산책]
+        phrases:
+          - $weekday|$time_of_day|$frequency|$clock_time ... 해요|합니다|쳐요|타요|가요|다녀요|걸어요|뛰어요|달려요 & $sport|산책|걷다|뛰다|달리다
         follow_up: 언제 운동하세요?
     model_answers:
       - 네, 화요일하고 목요일 저녁에 수영을 해요.
@@ -60,10 +61,16 @@ situations:
     opening_line: 너는 주말에 보통 뭐 해?
     objectives:
       - label: { en: Say what you do on Saturdays, ko: 토요일에 하는 일 말하기 }
-        phrases: [토요일 ... $activity|친구|집|늦잠|교회|장|학원|카페|공원|회사]
+        phrases:
+          - 토요일에는|토요일은|토요일엔|토요일에도|토요일마다 ... $activity|친구|집|늦잠|교회|장|학원|카페|공원|회사
+          - 토요일 ... $activity|친구|집|늦잠|교회|장|학원|카페|공원|회사 & 토요일 & 일요일
+          - 토요일에 ... $activity|친구|집|늦잠|교회|장|학원|카페|공원|회사
         follow_up: 토요일에는 뭐 해?
       - label: { en: Say what you do on Sundays, ko: 일요일에 하는 일 말하기 }
-        phrases: [일요일 ... $activity|친구|집|늦잠|교회|장|학원|카페|공원|회사]
+        phrases:
+          - 일요일에는|일요일은|일요일엔|일요일에도|일요일마다 ... $activity|친구|집|늦잠|교회|장|학원|카페|공원|회사
+          - 일요일 ... $activity|친구|집|늦잠|교회|장|학원|카페|공원|회사 & 토요일 & 일요일
+          - 일요일에 ... $activity|친구|집|늦잠|교회|장|학원|카페|공원|회사
         follow_up: 그럼 일요일에는?
     model_answers:
       - 토요일에는 청소하고 빨래해. 일요일에는 집에서 쉬어.

@@ -10,10 +10,15 @@ situations:
     opening_line: 영어하고 중국어를 할 수 있어요?
     objectives:
       - label: { en: Name a language you speak, ko: 할 수 있는 외국어 말하기 }
-        phrases: [$language ... 있다|잘하다|알다|해요|합니다|가능]
+        phrases: [$language ... 수 있다, $language ... 잘하다|알다|해요|합니다|가능]
         follow_up: 어느 나라 말을 할 수 있어요?
       - label: { en: Name one you can't speak, ko: 못 하는 외국어 말하기 }
-        phrases: [$language ... 못|못하다|없다|모르다]
+        phrases:
+          - $language 못|못하다|모르다
+          - $language ... 못 하다|읽다|말하다
+          - $language ... 못하다
+          - $language ... 수 없다
+          - $language ... 줄 모르다
         follow_up: 못 하는 외국어도 있어요?
     model_answers:
       - 영어는 할 수 있어요. 중국어는 못해요.

@@ -115,7 +115,7 @@ situations:
         phrases: [노래|피아노|드럼|기타 ... 있다|잘하다|알다|잘]
         follow_up: 뭘 제일 잘해요?
       - label: { en: Say what you can't do, ko: 못 하는 것 말하기 }
-        phrases: [노래|피아노|드럼|기타|악기 ... 못|못하다|없다|모르다]
+        phrases: [노래|피아노|드럼|기타|악기 못|못하다|모르다, 노래|피아노|드럼|기타|악기 ... 못 하다|치다|부르다, 노래|피아노|드럼|기타|악기 ... 못하다|없다|모르다]
         follow_up: 다른 것도 다 할 수 있어요?
     model_answers:
       - 피아노를 칠 수 있어요. 드럼은 못 쳐요.
@@ -138,7 +138,7 @@ situations:
     opening_line: 숙제가 너무 어려워. 나 좀 도와줄 수 있어?
     objectives:
       - label: { en: Say you can help with English, ko: 영어는 도와줄 수 있다고 말하기 }
-        phrases: [영어]
+        phrases: [영어 ... 돕다|도와|가르치다|잘하다|알다|자신|되다|돼|괜찮다|가능, 영어 ... 수 있다]
         follow_up: 영어 숙제는 봐 줄 수 있어?
       - label: { en: Say you can't do maths, ko: 수학은 못 한다고 말하기 }
         phrases: [수학 & $negation|모르다|어렵다]

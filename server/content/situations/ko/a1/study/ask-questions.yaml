@@ -10,10 +10,10 @@ situations:
     opening_line: 새로 온 학생이에요? 뭐가 궁금해요?
     objectives:
       - label: { en: Ask where the classroom is, ko: 교실 위치 묻기 }
-        phrases: [교실|반|수업|강의실 & $ask_place]
+        phrases: [교실|반|수업|강의실|급 & $ask_place]
         follow_up: 교실은 찾았어요?
       - label: { en: Ask when class starts, ko: 수업 시간 묻기 }
-        phrases: [수업|시작 & $ask_time]
+        phrases: [$ask_time]
         follow_up: 수업 시간은 알아요?
     model_answers:
       - 1급 교실이 어디예요? 수업은 몇 시에 시작해요?
@@ -35,7 +35,7 @@ situations:
     opening_line: 찾는 책이 있으세요?
     objectives:
       - label: { en: Ask where the textbook is, ko: 교과서 위치 묻기 }
-        phrases: [교과서|책 & $ask_place]
+        phrases: [$ask_place]
         follow_up: 무슨 책을 찾으세요?
       - label: { en: Ask the price, ko: 가격 묻기 }
         phrases: [$ask_price]
@@ -60,7 +60,7 @@ situations:
     opening_line: 오늘 수업은 끝났어요. 질문 있어요?
     objectives:
       - label: { en: Ask when the test is, ko: 시험 날짜 묻기 }
-        phrases: [시험 & $ask_time]
+        phrases: [$ask_time]
         follow_up: 시험 날짜는 알아요?
       - label: { en: Ask where it is, ko: 시험 장소 묻기 }
         phrases: [$ask_place]
@@ -138,7 +138,7 @@ situations:
     opening_line: 태권도에 관심 있어요? 뭐든지 물어보세요.
     objectives:
       - label: { en: Ask when they practise, ko: 연습하는 날 묻기 }
-        phrases: [연습|태권도|동아리|모임|운동 & $ask_time]
+        phrases: [$ask_time]
         follow_up: 연습하는 날이 궁금해요?
       - label: { en: Ask where they practise, ko: 연습 장소 묻기 }
         phrases: [$ask_place]

@@ -69,7 +69,7 @@ situations:
         phrases: [$family]
         follow_up: 가족 중에서 누구예요?
       - label: { en: Say their job, ko: 직업 말하기 }
-        phrases: [$job & $family]
+        phrases: [$job]
         follow_up: 그분은 무슨 일을 하세요?
     model_answers:
       - 이분은 우리 어머니예요. 어머니는 의사세요.

@@ -112,7 +112,7 @@ situations:
     opening_line: 따뜻한 호떡 있어요! 드릴까요?
     objectives:
       - label: { en: Ask for hotteok, ko: 호떡 사기 }
-        phrases: [호떡, 이거|그거|이것]
+        phrases: [호떡, 이거|그거|이것, $quantity 주세요]
         follow_up: 뭐 드릴까요?
       - label: { en: Say how many, ko: 개수 말하기 }
         phrases: [$number 개, 하나, 둘, 셋]

@@ -35,7 +35,7 @@ situations:
     opening_line: 여기 열쇠입니다. 질문 있으세요?
     objectives:
       - label: { en: Ask when breakfast is, ko: 아침 식사 시간 묻기 }
-        phrases: [아침|조식|식사|식당|먹다 & $ask_time]
+        phrases: [$ask_time]
         follow_up: 아침 식사 시간은 아세요?
       - label: { en: Ask where it is, ko: 장소 묻기 }
         phrases: [$ask_place]
@@ -112,7 +112,7 @@ situations:
     opening_line: 민속촌에 잘 오셨어요. 도와드릴까요?
     objectives:
       - label: { en: Ask when the show is, ko: 공연 시간 묻기 }
-        phrases: [공연|춤|시작 & $ask_time]
+        phrases: [$ask_time]
         follow_up: 공연 시간은 아세요?
       - label: { en: Ask where it is, ko: 공연 장소 묻기 }
         phrases: [$ask_place]

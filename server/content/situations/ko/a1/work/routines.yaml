@@ -35,10 +35,13 @@ situations:
     opening_line: 그 팀은 회의실을 언제 써요?
     objectives:
       - label: { en: Say the day of the meeting, ko: 회의 요일 말하기 }
-        phrases: [$weekday & 회의|매주|마다|써요|사용]
+        phrases:
+          - $weekday & 회의하다|회의해요|매주|마다|써요|사용
+          - $weekday & $clock_time|$time_of_day & 해요|합니다|있어요|예요|이에요|까지
+          - $weekday 해요|이에요
         follow_up: 무슨 요일에 회의를 해요?
       - label: { en: Say the time, ko: 시간 말하기 }
-        phrases: [$clock_time & $weekday & 회의|매주|마다|써요|사용]
+        phrases: [$clock_time & 회의하다|회의해요|매주|마다|써요|사용|해요|합니다|있어요|예요|이에요|까지]
         follow_up: 회의는 몇 시에 시작해요?
     model_answers:
       - 저희는 월요일 오전 열 시에 회의를 해요.

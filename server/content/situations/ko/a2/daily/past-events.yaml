@@ -13,10 +13,10 @@ situations:
         phrases: [결혼]
         follow_up: 누가 결혼했는데?
       - label: { en: Say what you did, ko: 한 일 말하기 }
-        phrases: [사진|뷔페|축하|먹다|노래|박수|인사|축의금|만나다 & 결혼|신부|신랑]
+        phrases: [사진|뷔페|축하|먹다|노래|박수|인사|축의금|만나다]
         follow_up: 가서 뭐 했어?
       - label: { en: Say how it was, ko: 어땠는지 말하기 }
-        phrases: [$impression|빠르다|짧다 & 결혼|신부|신랑]
+        phrases: [$impression|빠르다|짧다]
         follow_up: 한국 결혼식은 어땠어?
     model_answers:
       - 회사 동료 결혼식에 갔어. 사진도 찍고 뷔페도 먹었어. 정말 재미있었어.
@@ -38,7 +38,7 @@ situations:
     opening_line: 발목이 많이 부었네요. 어쩌다가 다치셨어요?
     objectives:
       - label: { en: Say when it happened, ko: 다친 때 말하기 }
-        phrases: [$past_time|오늘 & 다치다|넘어지다|미끄러지다|발목|삐다]
+        phrases: [$past_time|오늘]
         follow_up: 언제 다치셨어요?
       - label: { en: Say how it happened, ko: 어떻게 다쳤는지 말하기 }
         phrases: [넘어지다, 미끄러지다, 삐다, 떨어지다, 부딪히다, 계단, $sport ... 다치다]
@@ -95,13 +95,13 @@ situations:
     opening_line: 목소리가 왜 그래? 어제 뭐 했어?
     objectives:
       - label: { en: Say who you went with, ko: 같이 간 사람 말하기 }
-        phrases: [$companion & 콘서트|공연|가수|노래|춤]
+        phrases: [$companion]
         follow_up: 누구랑 갔어?
       - label: { en: Say what you did, ko: 한 일 말하기 }
         phrases: [춤, 응원, 사인, 소리 지르다|질렀, 노래 듣다|들었|부르다|불렀|하다|따라, 노래|사진|티셔츠|보다 & 콘서트|공연|가수]
         follow_up: 거기서 뭐 했어?
       - label: { en: Say how you felt, ko: 기분 말하기 }
-        phrases: [$impression & 콘서트|공연|가수|노래|춤|기분]
+        phrases: [$impression]
         follow_up: 기분이 어땠어?
     model_answers:
       - 언니랑 콘서트에 갔어. 세 시간 동안 노래를 따라 불렀어. 너무 행복했어.
@@ -124,13 +124,13 @@ situations:
     opening_line: 지갑을 가져오셨네요. 어떻게 된 일이에요?
     objectives:
       - label: { en: Say when you found it, ko: 발견한 때 말하기 }
-        phrases: [$past_time|오늘 & 지갑|줍다|주웠|발견]
+        phrases: [$past_time|오늘]
         follow_up: 언제 보셨어요?
       - label: { en: Say where it was, ko: 발견한 곳 말하기 }
-        phrases: [$place|길|벤치|의자|앞 & 지갑|줍다|주웠|발견]
+        phrases: [$place|길|벤치|의자|앞 에서, $place|길|벤치|의자|앞 ... 있었|떨어지다|지갑]
         follow_up: 지갑이 어디에 있었어요?
       - label: { en: Say what you did next, ko: 그다음에 한 일 말하기 }
-        phrases: [가져오다, 가지고 오다, 기다리다, 주인, 열다, 바로, 파출소|경찰서|여기 ... 오다]
+        phrases: [가져오다, 가지고 오다, 주인, 열다, 바로, 파출소|경찰서|여기 ... 오다, 주인 ... 기다리다, 줍다, 기다렸]
         follow_up: 그다음에 어떻게 하셨어요?
     model_answers:
       - 삼십 분 전에 버스 정류장에서 이 지갑을 주웠어요. 주인이 없어서 바로 가져왔어요.

@@ -38,10 +38,10 @@ situations:
     opening_line: 어서 오세요. 뭐 도와드릴까요?
     objectives:
       - label: { en: Say when you bought them, ko: 산 때 말하기 }
-        phrases: [어제 & 사다|샀|산|운동화|신발]
+        phrases: [어제]
         follow_up: 언제 사셨어요?
       - label: { en: Explain the problem, ko: 문제 설명하기 }
-        phrases: [작다|아프다|맞다|불편|끼다 & 운동화|신발|발|사이즈]
+        phrases: [작다|아프다|맞다|불편|끼다]
         follow_up: 신발에 문제가 있으세요?
       - label: { en: Ask for an exchange, ko: 교환 부탁하기 }
         phrases: [$exchange, 큰 사이즈|것|거|걸로]

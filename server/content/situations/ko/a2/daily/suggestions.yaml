@@ -156,7 +156,7 @@ situations:
         phrases: [청소, 치우다, 정리]
         follow_up: 우리 어떻게 하지?
       - label: { en: Suggest when, ko: 할 때 제안하기 }
-        phrases: [$time & 청소|치우다|정리]
+        phrases: [$time]
         follow_up: 언제 할까?
       - label: { en: Divide the rooms, ko: 맡을 곳 나누기 }
         phrases: [화장실|욕실|부엌|주방|거실|방|설거지|베란다|빨래]

@@ -95,10 +95,10 @@ situations:
     opening_line: 기숙사와 원룸 중에 어디가 더 좋으세요?
     objectives:
       - label: { en: Compare the cost, ko: 비용 비교하기 }
-        phrases: [$price|월세 & 기숙사|원룸]
+        phrases: [$price|월세]
         follow_up: 비용은 어떻게 생각하세요?
       - label: { en: Compare the comfort, ko: 생활 비교하기 }
-        phrases: [혼자|편하다|불편|조용|같이|자유|룸메이트|넓다|좁다 & 기숙사|원룸]
+        phrases: [혼자|편하다|불편|조용|같이|자유|룸메이트|넓다|좁다]
         follow_up: 방을 같이 써도 괜찮으세요?
       - label: { en: Choose one, ko: 하나 고르기 }
         phrases: [기숙사|원룸 ... 할게|할래|싶다|좋다|살다|하겠|고르다]
@@ -153,10 +153,10 @@ situations:
     opening_line: 1차 합격을 축하드려요. 다음 면접은 어떻게 보시겠어요?
     objectives:
       - label: { en: Compare the time, ko: 시간 비교하기 }
-        phrases: [시간|멀다|걸리다|빠르다|편하다 & 온라인|화상|직접|회사]
+        phrases: [시간|멀다|걸리다|빠르다|편하다]
         follow_up: 시간은 어느 쪽이 나으세요?
       - label: { en: Compare how easy it is to talk, ko: 이야기하기 좋은 쪽 비교하기 }
-        phrases: [이야기|말하다|대화|얼굴|듣다|들리다|소통|이해 & 온라인|화상|직접|회사]
+        phrases: [이야기|말하다|대화|얼굴|듣다|들리다|소통|이해]
         follow_up: 이야기하기는 어느 쪽이 편하세요?
       - label: { en: Choose one, ko: 하나 고르기 }
         phrases: [온라인|화상|직접|회사 ... 할게|볼게|갈게|싶다|하겠|가겠|보겠|부탁|좋다]

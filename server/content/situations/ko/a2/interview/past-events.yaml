@@ -38,10 +38,10 @@ situations:
     opening_line: 한국어를 잘하시네요. 어떻게 배우셨어요?
     objectives:
       - label: { en: Say when you started, ko: 시작한 때 말하기 }
-        phrases: [$past_time|$duration & 한국어|시작|배우다|공부]
+        phrases: [$past_time|$duration]
         follow_up: 언제 시작하셨어요?
       - label: { en: Say how you studied, ko: 공부한 방법 말하기 }
-        phrases: [드라마|유튜브|학원|어학당|앱|책|수업|노래|선생님|혼자|친구|학교|온라인 & 공부|배우다|연습|한국어]
+        phrases: [드라마|유튜브|학원|어학당|앱|책|수업|노래|선생님|혼자|친구|학교|온라인]
         follow_up: 어디에서 어떻게 공부하셨어요?
       - label: { en: Say what was difficult, ko: 어려웠던 것 말하기 }
         phrases: [발음|문법|듣기|말하기|쓰기|읽기|단어|존댓말|높임말|받침|숫자|한글|조사]
@@ -124,13 +124,13 @@ situations:
     opening_line: 우리 아이는 다섯 살이에요. 아이를 돌본 적이 있으세요?
     objectives:
       - label: { en: Say who you looked after, ko: 돌본 아이 말하기 }
-        phrases: [조카|동생|아이|아기|사촌|아들|딸|어린이 & 돌보다|돌봤|보다|가르치다|키우다|살]
+        phrases: [조카|동생|아이|아기|사촌|아들|딸|어린이]
         follow_up: 어떤 아이를 돌보셨어요?
       - label: { en: Say for how long, ko: 기간 말하기 }
-        phrases: [$duration & 돌보다|돌봤|아이|조카|동생|아기]
+        phrases: [$duration]
         follow_up: 얼마 동안 하셨어요?
       - label: { en: Say what you did together, ko: 같이 한 일 말하기 }
-        phrases: [놀이터|그림|책|노래|게임|공원|장난감|블록|놀다|산책 & 돌보다|돌봤|아이|조카|동생|아기]
+        phrases: [놀이터|그림|책|노래|게임|공원|장난감|블록|놀다|산책]
         follow_up: 아이하고 뭘 하셨어요?
     model_answers:
       - 네, 1년 동안 조카를 돌봤어요. 같이 그림을 그리고 책도 읽었어요.

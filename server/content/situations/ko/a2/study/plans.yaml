@@ -10,7 +10,7 @@ situations:
     opening_line: 토픽을 본다고 들었어요. 어떻게 준비할 거예요?
     objectives:
       - label: { en: Say when you will take it, ko: 시험 볼 때 말하기 }
-        phrases: [$future_time & 시험|토픽|topik]
+        phrases: [$future_time]
         follow_up: 시험은 언제 볼 거예요?
       - label: { en: Say how long you will study, ko: 하루 공부 시간 말하기 }
         phrases: [$number 시간|분]

@@ -38,10 +38,10 @@ situations:
     opening_line: 두 방 다 보셨지요? 어느 방이 마음에 드세요?
     objectives:
       - label: { en: Compare the size, ko: 크기 비교하기 }
-        phrases: [넓다|좁다|크다|작다 & 방|온돌|침대]
+        phrases: [넓다|좁다|크다|작다]
         follow_up: 방 크기는 어떠셨어요?
       - label: { en: Compare the price, ko: 가격 비교하기 }
-        phrases: [$price & 방|온돌|침대]
+        phrases: [$price]
         follow_up: 가격은 괜찮으세요?
       - label: { en: Choose a room, ko: 방 고르기 }
         phrases: [온돌|침대 ... 할게|할래|주세요|좋다|자다|고르다|마음|하겠]
@@ -66,10 +66,10 @@ situations:
     opening_line: 오늘은 어느 길로 가실 거예요?
     objectives:
       - label: { en: Compare the difficulty, ko: 어느 길이 쉬운지 비교하기 }
-        phrases: [쉽다|어렵다|힘들다|편하다|쉬워 & 길|숲|정상|코스]
+        phrases: [쉽다|어렵다|힘들다|편하다|쉬워]
         follow_up: 어느 길이 더 쉬울까요?
       - label: { en: Compare the time, ko: 시간 비교하기 }
-        phrases: [시간|오래|짧다|길다|걸리다|빠르다|빨리 & 길|숲|정상|코스]
+        phrases: [시간|오래|짧다|길다|걸리다|빠르다|빨리]
         follow_up: 시간은 괜찮으세요?
       - label: { en: Choose a trail, ko: 길 고르기 }
         phrases: [숲|숲길|정상 ... 가다|할게|좋다|고르다|올라가다|걷다]

@@ -10,7 +10,7 @@ situations:
     opening_line: 한국에서의 일정이 어떻게 되십니까?
     objectives:
       - label: { en: Say how long you will stay, ko: 머무는 기간 말하기 }
-        phrases: [$number 일|주|주일|달|개월|년|박, 하루|이틀|사흘|나흘|열흘|보름|일주일|며칠, 까지 있다|지내다|머물다]
+        phrases: [$number 일|주|주일|달|개월|년|박, 까지 있다|지내다|머물다, 하루|이틀|사흘|나흘|열흘|보름|일주일, 며칠 동안]
         follow_up: 얼마 동안 계실 겁니까?
       - label: { en: Say where you will sleep, ko: 숙소 말하기 }
         phrases: [호텔, 게스트하우스, 호스텔, 숙소, 친구 집, 에어비앤비, 한옥]
@@ -69,10 +69,10 @@ situations:
         phrases: [제주]
         follow_up: 어디로 가는데?
       - label: { en: Say who with, ko: 같이 가는 사람 말하기 }
-        phrases: [$companion & 제주]
+        phrases: [$companion]
         follow_up: 누구랑 가?
       - label: { en: Say what you will do, ko: 할 일 말하기 }
-        phrases: [$activity|한라산|바다 & 제주]
+        phrases: [$activity|한라산|바다]
         follow_up: 가서 뭐 할 거야?
     model_answers:
       - 동생이랑 제주도에 갈 거야. 바다도 보고 흑돼지도 먹을 거야.

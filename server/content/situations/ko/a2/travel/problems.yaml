@@ -66,10 +66,10 @@ situations:
     opening_line: 다음 분 오세요. 표 사시려고요?
     objectives:
       - label: { en: Say you missed the coach, ko: 버스를 놓쳤다고 말하기 }
-        phrases: [놓치다, 못 타다, 떠나다, 출발했]
+        phrases: [놓치다, 버스|차 못 타다, 떠났, 벌써|이미 가다|떠나다, 출발했, 가 버리다]
         follow_up: 몇 시 버스였어요? 못 타셨어요?
       - label: { en: Give the reason, ko: 이유 말하기 }
-        phrases: [막히다, 늦다, 늦게, 밀리다, 교통]
+        phrases: [막히다, 늦게, 밀리다, 교통, 늦었|늦어서, 차 많다]
         follow_up: 왜 못 타셨어요?
       - label: { en: Ask to change the ticket, ko: 표 변경 부탁하기 }
         phrases: [$exchange, 다음 버스|차|표]

@@ -44,7 +44,7 @@ situations:
         phrases: [지하철 & $broken|서다|늦다|안]
         follow_up: 왜 늦었어요?
       - label: { en: Say how you got in, ko: 어떻게 왔는지 말하기 }
-        phrases: [택시, 버스, 걸어, 걷다, 뛰다, 자전거, 기다리다, 갈아타다, 다음 지하철|열차]
+        phrases: [택시, 버스, 걸어, 걷다, 뛰다, 갈아타다, 다음 지하철|열차, 자전거 타다, 자전거로, 기다렸]
         follow_up: 그래서 어떻게 왔어요?
     model_answers:
       - 늦어서 죄송해요. 지하철이 고장 나서 중간에 내렸어요. 그리고 택시를 타고 왔어요.
@@ -153,13 +153,13 @@ situations:
     opening_line: 안전 교육에 참석하셨습니까? 소감을 듣고 싶습니다.
     objectives:
       - label: { en: Say when you attended, ko: 언제 들었는지 말하기 }
-        phrases: [$past_time & 교육|듣다|들었|참석|소화기]
+        phrases: [$past_time]
         follow_up: 교육을 언제 들으셨습니까?
       - label: { en: Say what you learned, ko: 배운 것 말하기 }
         phrases: [소화기, 불 끄다]
         follow_up: 무엇을 배우셨습니까?
       - label: { en: Say how it was, ko: 어땠는지 말하기 }
-        phrases: [$impression & 교육|소화기|배우다|안전]
+        phrases: [$impression]
         follow_up: 교육은 어땠습니까?
     model_answers:
       - 지난주 화요일에 교육을 받았습니다. 소화기 쓰는 방법을 배웠는데 도움이 많이 됐습니다.

@@ -69,7 +69,7 @@ situations:
         phrases: [회의실]
         follow_up: 어디가 필요하세요?
       - label: { en: Say when, ko: 시간 말하기 }
-        phrases: [내일|오전|$clock_time & 회의실|손님]
+        phrases: [내일|오전|$clock_time]
         follow_up: 언제 쓰실 거예요?
       - label: { en: Give the reason, ko: 이유 말하기 }
         phrases: [손님, 여섯 명|분]

@@ -69,7 +69,7 @@ situations:
         phrases: [$weekday, $day & 만나다|뵙다|뵐|어떠|어떻|제품|오시]
         follow_up: 무슨 요일이 좋으십니까?
       - label: { en: Suggest a time, ko: 시간 제안하기 }
-        phrases: [$clock_time|오전|오후 & $weekday|만나다|뵙다|뵐|어떠|어떻|제품|오시]
+        phrases: [$clock_time|오전|오후]
         follow_up: 몇 시에 뵐까요?
       - label: { en: Suggest a place, ko: 장소 제안하기 }
         phrases: [회사|사무실|회의실|본사|공장|호텔|카페|매장|로비]

@@ -39,10 +39,10 @@ situations:
     opening_line: 일하면서 했던 실수 하나를 말씀해 주시겠습니까?
     objectives:
       - label: { en: Describe the mistake, ko: 실수 설명하기 }
-        phrases: [실수, 잘못, 잊다, 놓치다, 틀리다, 착각]
+        phrases: [실수, 잘못, 놓치다, 틀리다, 착각, 잊었|잊어|잊고|잊은|깜빡]
         follow_up: 어떤 실수였습니까?
       - label: { en: Say how you fixed it, ko: 해결 방법 말하기 }
-        phrases: [사과, 다시, 고치다, 해결, 연락, 보고, 수정, 수습, 처리, 말씀드리다, 알리다]
+        phrases: [사과, 다시, 해결, 보고, 수정, 수습, 처리, 말씀드리다, 알리다, 고쳤|고쳐, 연락했|연락해|연락하고|연락드렸|연락드려|전화]
         follow_up: 어떻게 수습했습니까?
       - label: { en: Say what you learned, ko: 배운 점 말하기 }
         phrases: [배우다, 깨닫다, 습관, 그 후|뒤|이후, -게 되다, 그때부터]
@@ -70,10 +70,10 @@ situations:
         phrases: [팀장, 조장, 리더, 동아리, 프로젝트, 회장, 이끌다, 주장, 반장, 대표, 맡다, 책임자, 팀원]
         follow_up: 어떤 팀이었습니까?
       - label: { en: Say what was hard, ko: 어려웠던 점 말하기 }
-        phrases: [어렵다, 힘들다, 갈등, 의견, 부족, 문제, 고생, 싸우다, 다투다, 설득]
+        phrases: [어렵다, 힘들다, 갈등, 부족, 문제, 고생, 싸우다, 다투다, 설득, 의견 ... 다르다|맞다|충돌|차이|갈리다]
         follow_up: 어려운 점은 없었습니까?
       - label: { en: Give the result, ko: 성과 말하기 }
-        phrases: [$result, 상, 성과, $number 등, 우승, 수상, 마치다, 달성, 칭찬]
+        phrases: [$result, 상, $number 등, 우승, 수상, 마치다, 달성, 칭찬, 성과를|성과는|성과도|성과가]
         follow_up: 성과는 어땠습니까?
     model_answers:
       - 대학교 공모전에서 팀장을 맡은 적이 있습니다. 의견이 달라서 힘들었지만 매주 모여 이야기했습니다. 그 결과 이 등을 했습니다.
@@ -99,7 +99,7 @@ situations:
         phrases: [관광객, 외국인, 여행, 길, 할머니, 할아버지, 승객, 손님, 사람, 환자, 못하다]
         follow_up: 어떤 상황이었습니까?
       - label: { en: Say how you communicated, ko: 사용한 방법 말하기 }
-        phrases: [번역, 그림, 손짓, 몸짓, 지도, 사진, 앱, 바디랭귀지, 보디랭귀지, 천천히, 파파고, 적다]
+        phrases: [번역, 그림, 손짓, 몸짓, 지도, 앱, 바디랭귀지, 보디랭귀지, 천천히, 파파고, 적다, 사진 ... 보이다|보여|설명|가리키다]
         follow_up: 어떻게 소통했습니까?
       - label: { en: Give the result, ko: 결과 말하기 }
         phrases: [$result, 무사히, 고맙다, 찾다, 도착, 감사, 기뻐하다]
@@ -154,10 +154,10 @@ situations:
     opening_line: 전에 일하던 곳에서 뭔가 바꿔 본 적 있어요?
     objectives:
       - label: { en: Describe the problem, ko: 문제 설명하기 }
-        phrases: [문제, 불편, 오래, 줄, 버리다, 어렵다, 못 찾다, 힘들다, 복잡, 실수, 불만, 기다리다]
+        phrases: [문제, 불편, 오래, 버리다, 복잡, 실수, 불만, 기다리다, 줄 길다|서다, 어려웠|어려워|힘들었|힘들어, 못 찾았|찾아서|찾으]
         follow_up: 뭐가 문제였어요?
       - label: { en: Describe your idea, ko: 아이디어 말하기 }
-        phrases: [아이디어, 제안, 붙이다, 바꾸다, 정리, 만들다, 할인, 옮기다, 의견, 건의, 표, 정하다]
+        phrases: [아이디어, 제안, 붙이다, 바꾸다, 만들다, 할인, 옮기다, 건의, 표, 정하다, 정리했|정리해, 놓다, 두다]
         follow_up: 어떤 아이디어를 냈어요?
       - label: { en: Give the result, ko: 결과 말하기 }
         phrases: [$result, 매출, 빨라지다, 편해지다, 좋아하다, 칭찬]

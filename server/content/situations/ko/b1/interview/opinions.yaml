@@ -66,13 +66,13 @@ situations:
     opening_line: 저희 앱 써 보셨죠? 솔직히 어땠어요?
     objectives:
       - label: { en: Name a strength, ko: 좋은 점 말하기 }
-        phrases: [편하다, 쉽다, 빠르다, 깔끔, 장점, 간단, 디자인, 좋다, 마음에 들다, 다양]
+        phrases: [편하다, 쉽다, 빠르다, 깔끔, 간단, 디자인, 좋다, 마음에 들다, 다양, 장점 & 앱|주문|메뉴|배달]
         follow_up: 뭐가 제일 좋았어요?
       - label: { en: Name a weakness, ko: 아쉬운 점 말하기 }
         phrases: [아쉽다, 불편, 어렵다, 부족, 느리다, 복잡, 비싸다, 단점, 오류, 개선]
         follow_up: 아쉬운 점은요?
       - label: { en: Give a reason, ko: 이유 말하기 }
-        phrases: [$reason & 앱|주문|메뉴|배달|결제|화면|검색|광고]
+        phrases: [$reason & 앱|주문|메뉴|배달|결제|화면|검색|광고|음식|가게|식당|쿠폰|리뷰]
         follow_up: 왜 그렇게 느꼈어요?
     model_answers:
       - 주문이 간단한 게 장점이라고 생각해요. 세 번만 누르면 끝나거든요. 그런데 영어 메뉴가 없어서 외국인에게는 좀 불편할 것 같아요.

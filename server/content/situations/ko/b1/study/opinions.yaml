@@ -156,7 +156,7 @@ situations:
         phrases: [종이, 태블릿, 아이패드]
         follow_up: 넌 어느 쪽이야?
       - label: { en: Give a reason, ko: 이유 말하기 }
-        phrases: [$reason & 책|종이|태블릿|아이패드|필기|눈|공부]
+        phrases: [$reason]
         follow_up: 왜 그게 나아?
       - label: { en: Comment on cost, ko: 비용 말하기 }
         phrases: [$price, 책값]

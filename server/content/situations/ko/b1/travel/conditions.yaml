@@ -124,7 +124,7 @@ situations:
     opening_line: 출발이 사십 분 늦어집니다. 다음 일정이 있으세요?
     objectives:
       - label: { en: Say you may miss the connection, ko: 환승을 못 할 가능성 말하기 }
-        phrases: [환승, 갈아타다, 놓치다, 연결, 못 타다]
+        phrases: [환승, 갈아타다, 놓치다, 연결, 비행기|항공편 ... 못 타다]
         follow_up: 어떤 점이 걱정되세요?
       - label: { en: Say which flight you would take, ko: 원하는 항공편 말하기 }
         phrases: [다음|다른|빠른|저녁|아침 비행기|항공편|편, 바꾸다, 가장 빠르다, 다시 예약]

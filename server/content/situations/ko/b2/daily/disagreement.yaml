@@ -13,7 +13,7 @@ situations:
         phrases: [$acknowledgement, 모으고 싶다]
         follow_up: 너도 답답하지 않아?
       - label: { en: Explain the risk, ko: 위험 설명하기 }
-        phrases: [빚, 이자, 대출, 잃다, 떨어지다, 손해, 위험, 망하다, 폭락, 갚다, 날리다]
+        phrases: [빚, 이자, 떨어지다, 손해, 위험, 망하다, 폭락, 갚다, 날리다, 대출 ... 남다|갚다|투자|주식, 돈|다|전부|원금 잃다, 잃으면|잃을]
         follow_up: 뭐가 그렇게 위험한데?
       - label: { en: Suggest another way, ko: 다른 방법 권하기 }
         phrases: [$alternative, 적금, 여윳돈, 조금씩, 나누다, 분산, 저축, 펀드, 소액, 예금, 적은 돈]
@@ -72,7 +72,7 @@ situations:
         phrases: [지치다, 피곤, 스트레스, 놀다, 싫어하다, 흥미, 학원비, 어리다, 힘들다, 부담, 쉬다, 잠, 돈]
         follow_up: 더 보내면 왜 안 되는데?
       - label: { en: Offer an alternative, ko: 대안 제안하기 }
-        phrases: [$alternative, 집에서, 물어보다, 도서관, 하나만, 원하다, 나중, 학습지]
+        phrases: [집에서, 물어보다, 도서관, 하나만, 원하다, 나중, 학습지, 차라리|대신|보다는|우선|일단|어때|어떨까|낫다, -자, -면 좋겠]
         follow_up: 그럼 그냥 두자고?
     model_answers:
       - 불안한 마음은 나도 이해해. 그런데 지금도 피곤해하는데 더 보내면 오히려 공부를 싫어하게 되지 않을까? 차라리 저녁마다 우리가 집에서 같이 책을 읽어 주자.

@@ -11,13 +11,13 @@ situations:
     opening_line: 대학 시절로 돌아간다면 무엇을 다르게 하겠습니까?
     objectives:
       - label: { en: Say what you regret, ko: 후회 말하기 }
-        phrases: [$regret]
+        phrases: [걸 그랬, -ㄹ걸, 했어야|었어야|았어야, 후회, 더라면, -지 않다|못하다 ... 아쉽다|아쉬움, 못|안 ... 아쉽다|아쉬움]
         follow_up: 가장 아쉬운 것은 무엇입니까?
       - label: { en: Say how it would have been, ko: 어땠을지 가정하기 }
-        phrases: [더라면, -었 -다면, -었 -면 ... 텐데|거예요|겁니다|것입니다|좋았, 텐데]
+        phrases: [더라면, -었 -다면, -었 -면 ... 텐데|거예요|겁니다|것입니다|좋았, 텐데 & -면]
         follow_up: 그랬다면 무엇이 달라졌겠습니까?
       - label: { en: Say what you do now, ko: 지금의 노력 말하기 }
-        phrases: [지금, 요즘, 현재, 이제, 졸업 후]
+        phrases: [요즘, 현재, 이제, 졸업 후, 지금은|지금이라도|지금도|지금부터, 그래서 지금]
         follow_up: 지금은 어떤 노력을 합니까?
     model_answers:
       - 학점에만 매달리지 말고 인턴을 해 볼 걸 그랬다는 아쉬움이 있습니다. 현장을 일찍 경험했더라면 진로를 더 빨리 정했을 것입니다. 그래서 지금은 기회가 오면 일단 도전합니다.
@@ -99,7 +99,7 @@ situations:
         phrases: [위치, 골목, 가격, 홍보, 메뉴, 경쟁, 상권, 맛, 차별, 멀다, 유동]
         follow_up: 손님이 왜 적었겠습니까?
       - label: { en: Say what you regret, ko: 후회되는 결정 말하기 }
-        phrases: [인테리어|조사|계약|준비|배우다|대출|홍보|자리 & $regret, 후회]
+        phrases: [걸 그랬, -ㄹ걸, -었 -어야, 했어야|었어야|았어야, 후회, 인테리어|조사|계약|준비|배우다|대출|자리|월세|결정 & $regret]
         follow_up: 어떤 결정을 후회합니까?
       - label: { en: Say how it would have been, ko: 어땠을지 가정하기 }
         phrases: [버티다, 문 닫다, 폐업, 운영, 단골, 살아남다, 성공, 손님, 매출, 유지, 잘되다]

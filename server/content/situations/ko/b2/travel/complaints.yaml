@@ -156,7 +156,7 @@ situations:
         phrases: [일찍, 먼저, 오 분, 예정, 출발 시간, 정시, 제시간, 시간 전]
         follow_up: 손님이 늦으신 거 아닌가요?
       - label: { en: Explain your loss, ko: 손해 설명하기 }
-        phrases: [유람선, 예약, 손해, 배, 일정, 놓치다, 못 타다]
+        phrases: [유람선, 예약, 손해, 배, 일정, 못 타다]
         follow_up: 그래서 무슨 문제가 생기셨어요?
       - label: { en: Ask for a remedy, ko: 조치 요구하기 }
         phrases: [다음 버스|차, 환불, 보상, 무료, 바꾸다, 책임, 새 표, 배상, 다른 표, 돌려주다, 돈]

@@ -41,7 +41,7 @@ situations:
         phrases: [$acknowledgement, 소통]
         follow_up: 소통이 문제인 건 맞잖아요?
       - label: { en: Give a counter-argument, ko: 반대 근거 대기 }
-        phrases: [집중, 출퇴근, 통근, 성과, 실적, 생산성, 그만두다, 시간 아끼다, 육아, 피곤, 효율 & 재택|집|출근|출퇴근, 업무 & 재택|집]
+        phrases: [출퇴근, 통근, 생산성, 그만두다, 시간 아끼다, 육아, 피곤, 효율 & 재택|집|출근|출퇴근, 업무 & 재택|집, 집중|성과|실적 & 재택|집|출근|사무실]
         follow_up: 재택이 꼭 필요한 이유가 있어요?
       - label: { en: Offer a compromise, ko: 절충안 내기 }
         phrases: [$alternative, 일주일에, 이틀, 화상, 요일, 하이브리드, 주 $number, 정기, 번갈아]
@@ -127,7 +127,7 @@ situations:
         phrases: [$acknowledgement, 취지, 단합]
         follow_up: 친해질 기회가 필요하지 않아요?
       - label: { en: Cite the team's circumstances, ko: 팀원 사정 들기 }
-        phrases: [아이, 가족, 육아, 쉬다, 부담, 체력, 무릎, 개인, 주말, 약속, 피곤, 사정, 싫어하다, 일정, 바쁘다, 힘들다]
+        phrases: [아이, 가족, 육아, 부담, 체력, 무릎, 개인, 주말, 약속, 피곤, 사정, 싫어하다, 일정, 바쁘다, 힘들다, 쉬다 & 주말|팀원|사람|분|다들|싶다]
         follow_up: 토요일이 왜 안 돼요?
       - label: { en: Propose something else, ko: 다른 방안 제안하기 }
         phrases: [$alternative, 평일, 점심, 금요일, 회식, 근무 시간, 희망자, 투표]

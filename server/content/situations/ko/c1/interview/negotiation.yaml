@@ -38,7 +38,7 @@ situations:
     opening_line: 프로젝트가 곧 시작됩니다. 이 주 안에 못 오시면 저희도 곤란합니다.
     objectives:
       - label: { en: Explain why you need time, ko: 필요한 이유 설명하기 }
-        phrases: [인수인계, 후임, 마무리, 책임, 지금 회사|직장, 인계, 업무, 동료, 프로젝트]
+        phrases: [인수인계, 후임, 마무리, 책임, 지금 회사|직장, 인계, 업무, 동료, 프로젝트, 넘기다, 맡은 일]
         follow_up: 왜 그렇게 오래 걸립니까?
       - label: { en: Propose a date, ko: 절충 날짜 제시하기 }
         phrases: [$number 주|개월|달, 주 뒤|후, 다음 달, 월말, 입사일, 출근일, $month, 한 달, 날짜, 절충, 사 주, 삼 주, 4주, 3주]
@@ -101,7 +101,7 @@ situations:
         phrases: [교재, 자료, 제작, 맞춤, 별도]
         follow_up: 교재는 포함되는 겁니까?
       - label: { en: Trade against volume, ko: 횟수 보장과 맞바꾸기 }
-        phrases: [보장, 횟수, $number 회|개월|년, 연속, 장기, 두 반, 정기, 학기, 계약]
+        phrases: [보장, 횟수, 연속, 장기, 두 반, 정기, 학기, 계약, $number 회|개월|번 이상|넘다|정도|맡기다, $number 회]
         follow_up: 단가를 낮출 방법은 없습니까?
     model_answers:
       - 준비 시간을 포함해 통상 시간당 칠만 원을 받고 있습니다. 다만 여섯 달 동안 주 이 회를 보장해 주신다면 육만 원까지 조정할 의향이 있습니다. 교재는 기존 것을 쓰되 귀사의 사례를 일부 넣는 선에서 추가 비용 없이 해 드리겠습니다.
@@ -127,7 +127,7 @@ situations:
         phrases: [직급, 직함, 팀원, 직책, 대행, 시작, 수용, 받아들이다]
         follow_up: 팀원으로 시작해도 괜찮겠습니까?
       - label: { en: Ask for authority, ko: 권한 요구하기 }
-        phrases: [권한, 결정권, 주도, 책임자, 예산, 보고, 책임, 맡기다, 참여, 재량, 리드]
+        phrases: [권한, 결정권, 주도, 책임자, 보고, 맡기다, 참여, 재량, 리드, 예산|책임 ... 주시|주십|맡겨]
         follow_up: 그 밖에 필요한 것이 있습니까?
       - label: { en: Fix the review, ko: 심사 시기와 기준 정하기 }
         phrases: [심사, 평가, 승진, 기준, 목표, 개월, 성과, 검토, 일 년]

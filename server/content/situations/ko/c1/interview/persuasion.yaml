@@ -13,10 +13,10 @@ situations:
         phrases: [$acknowledgement, 부족, 경험 없다, 모르다]
         follow_up: 업계를 모르는 건 사실이지요?
       - label: { en: Turn it into a strength, ko: 강점으로 뒤집기 }
-        phrases: [고객, 시각, 관점, 서비스, 신뢰, 응대, 소통, 호텔, 사람, 관리]
+        phrases: [고객, 시각, 관점, 서비스, 신뢰, 응대, 호텔, 사람, 관리]
         follow_up: 그게 어떻게 강점이 됩니까?
       - label: { en: Give concrete evidence, ko: 구체적인 근거 대기 }
-        phrases: [재방문, 퍼센트, 자격, 공부, 성과, 실적, 불만, $number 년|배|개월, 예를 들다, $example, 만족도, 수상, VIP]
+        phrases: [재방문, 퍼센트, 자격, 공부, 불만, $number 년|배|개월, 예를 들다, $example, 만족도, 수상, VIP, 성과|실적 & 호텔|고객]
         follow_up: 증명할 수 있습니까?
     model_answers:
       - 물론 제약 지식이 경력자보다 부족한 것은 사실입니다. 그렇다고 해서 고객의 마음을 얻는 일까지 서툰 것은 아닙니다. 저는 불만 고객의 재방문율을 두 배로 올린 경험이 있습니다. 제품은 몇 달이면 배우지만, 신뢰를 쌓는 감각이야말로 단기간에 얻을 수 없는 자산입니다.
@@ -98,7 +98,7 @@ situations:
         phrases: [$acknowledgement, 당연, 보이다, 보실 수, 우려]
         follow_up: 잦은 건 사실이지요?
       - label: { en: Show the consistent thread, ko: 일관된 이유 보여 주기 }
-        phrases: [일관, 분야, 전문, 폐업, 프로젝트, 방향, 계약직, 배우다, 역량, 목표, 성장, 경력, 선택, 이유]
+        phrases: [일관, 폐업, 프로젝트, 방향, 계약직, 역량, 목표, 성장, 경력, 선택, 이유, 분야|전문|배우다|성장 & 이직|옮겼|옮긴|옮길|매번|모두|그동안, 매번, -려고 옮기다]
         follow_up: 왜 그렇게 옮겼습니까?
       - label: { en: Say why this time differs, ko: 이번이 다른 까닭 말하기 }
         phrases: [이번, 귀사, 이곳, 이제, 정착, 장기, 이 회사, 오래, 여기]
@@ -127,10 +127,10 @@ situations:
         phrases: [$acknowledgement, 원어민, 한계]
         follow_up: 원어민과 차이는 있지 않아요?
       - label: { en: Rebut with your strength, ko: 강점으로 반박하기 }
-        phrases: [사전, 문법, 낯설다, 독자, 의심, 시선, 정확, 근거, 관점, 외국어, 배우다, 꼼꼼, 객관, 새롭다, 규칙]
+        phrases: [사전, 낯설다, 독자, 의심, 시선, 정확, 근거, 관점, 외국어, 배우다, 꼼꼼, 객관, 새롭다, 규칙, 문법 & 정확|원어민|강점|따지다|배우다]
         follow_up: 그럼 뭘 더 잘하세요?
       - label: { en: Propose a test, ko: 확인 방법 제안하기 }
-        phrases: [원고, 시험, 테스트, 맡기다, 포트폴리오, 과제, 수습, 샘플, 글, 보여, 편집해]
+        phrases: [원고, 시험, 테스트, 맡기다, 포트폴리오, 과제, 수습, 샘플, 보여, 편집해, 글 ... 주시|보시|고치다|다듬다]
         follow_up: 그걸 어떻게 믿죠?
     model_answers:
       - 물론 사투리나 옛말의 어감은 제가 놓칠 수 있어요. 그렇다고 좋은 편집이 감만으로 되는 건 아니잖아요. 저는 당연하게 넘기는 문장이 없어서 오히려 모호한 표현을 더 잘 잡아내고, 고친 근거도 설명할 수 있어요. 원고 하나만 맡겨 보시고 결과로 판단해 주세요.

@@ -66,13 +66,13 @@ situations:
     opening_line: 학위를 받아도 자리가 없어요. 아끼는 사람이라 추천서를 못 써 주겠네요.
     objectives:
       - label: { en: Concede the realities, ko: 현실 인정하기 }
-        phrases: [$acknowledgement, 현실, 걱정]
+        phrases: [$acknowledgement, 현실, 걱정하시|걱정해]
         follow_up: 전망이 어두운 건 알아요?
       - label: { en: Rebut with your plan, ko: 대책으로 반박하기 }
         phrases: [장학금, 저축, 모으다, 번역, 생활비, 복귀, 경력, 계획, 준비, 적금, 아르바이트, 자금]
         follow_up: 먹고사는 건 어떻게 하려고요?
       - label: { en: Say why now, ko: 지금이어야 하는 이유 말하기 }
-        phrases: [지금, 후회, 나중, 늦다, 늦추다, 미루다, 시기, 기회, 나이, 꿈, 젊다]
+        phrases: [후회, 나중, 늦다, 늦추다, 미루다, 시기, 기회, 나이, 꿈, 젊다, 지금이|지금밖에|지금부터, 지금 아니다|안|해야|시작]
         follow_up: 꼭 지금이어야 해요?
     model_answers:
       - 교수 자리가 드물고 수입이 줄어드는 건 사실이에요. 그렇다고 대책 없이 뛰어드는 건 아니에요. 이 년 치 생활비를 모았고 번역 일도 이어 갈 거예요. 부양할 가족이 없는 지금이야말로 실패해도 감당할 수 있는 때예요. 믿고 한 번만 힘을 실어 주세요.

@@ -38,7 +38,7 @@ situations:
     opening_line: 내일 아침 편으로 옮겨 주시면 십만 원 상품권을 드리겠습니다.
     objectives:
       - label: { en: Explain what it costs you, ko: 손해 설명하기 }
-        phrases: [하루, 일정, 휴가, 손해, 예약, 포기, 회의, 약속, 늦다, 출근]
+        phrases: [일정, 휴가, 손해, 포기, 회의, 약속, 늦다, 출근, 하루 ... 늦다|날리다|잃다|버리다|미루다, 예약 ... 취소|날리다|놓치다]
         follow_up: 하루 늦어지면 곤란하십니까?
       - label: { en: Set a lodging condition, ko: 숙박 조건 걸기 }
         phrases: [호텔, 숙박, 숙소, 잠자리, 방, 묵다, 식사]
@@ -72,7 +72,7 @@ situations:
         phrases: [배송, 운송, 포장, 보내다, 택배, 해외, 운임]
         follow_up: 배송은 어떻게 하시게요?
       - label: { en: Offer something in return, ko: 양보 내놓기 }
-        phrases: [현금, 소반, 같이 사다, 함께 사다, 바로, 기다리다, 오늘, 직접, 소개, 지금, 결제, 구매]
+        phrases: [현금, 소반, 같이 사다, 함께 사다, 바로, 오늘, 직접, 소개, 지금, 결제, 구매]
         follow_up: 손님은 뭘 해 주실 건데요?
     model_answers:
       - 귀한 물건인 줄 아니까 이렇게 못 떠나고 있죠. 다만 경첩을 손보려면 따로 비용이 들잖아요. 배송비까지 포함해서 백이십에 맞춰 주신다면 더 말씀 안 드리고 이 자리에서 바로 현금으로 계산할게요.
