@@ -171,7 +171,7 @@ skills:
     name: { en: Say what you can do, ko: 할 수 있는 일 말하기 }
     statement:
       en: I can say what I can and cannot do
-      ko: 할 수 있는 일과 없는 일을 말할 수 있어요
+      ko: 할 수 있는 일과 못 하는 일을 말할 수 있어요
     explanation:
       en: "Put \"can\" or \"can't\" before the plain verb, with no \"to\": \"I can drive.\" Join the two with \"but\". Add \"well\" or \"a little\" to say how good you are."
       ko: "\"I can drive\"처럼 \"can\"이나 \"can't\" 뒤에 \"to\" 없이 동사 원형을 써요. 두 가지는 \"but\"으로 이어요. 얼마나 잘하는지는 \"well\"이나 \"a little\"로 말해요."

@@ -74,7 +74,7 @@ skills:
     name: { en: Make a complaint, ko: 항의하고 요구하기 }
     statement:
       en: I can make a complaint and ask for a remedy
-      ko: 문제를 항의하고 해결을 요구할 수 있어요
+      ko: 문제에 대해 항의하고 해결을 요구할 수 있어요
     explanation:
       en: Set what was promised against what happened, with "I was told" or "It was supposed to". Say how it affected you, then name the remedy with "I'd like" or "I'd appreciate it if you could". Calm and specific works better than angry.
       ko: '"I was told"나 "It was supposed to"로 약속과 실제를 대비해요. 어떤 불편을 겪었는지 말한 뒤 "I''d like"나 "I''d appreciate it if you could"로 원하는 조치를 밝혀요. 화를 내기보다 차분하고 구체적으로 말하는 편이 효과적이에요.'

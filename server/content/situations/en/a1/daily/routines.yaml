@@ -101,7 +101,7 @@ situations:
         follow_up: When do you drink coffee?
     model_answers:
       - I go to bed at one. I drink coffee after dinner.
-      - I have coffee every afternoon, and I usually sleep at midnight.
+      - I have coffee every afternoon, and I usually go to bed at midnight.
     translation:
       title: 늘 피곤해요
       prompt: 늘 피곤해서 병원에 갔어요. 몇 시에 자는지, 언제 커피를 마시는지 말하세요.

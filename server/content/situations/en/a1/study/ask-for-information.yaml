@@ -14,7 +14,7 @@ situations:
         follow_up: Which class are you looking for?
       - label: { en: Ask when it starts, ko: 시작 시간 묻기 }
         phrases: [$ask_when]
-        follow_up: Do you know the time?
+        follow_up: Do you know when it starts?
     model_answers:
       - Where is the writing class? What time does it start?
       - Yes, which room is the writing class in? When does it begin?
@@ -36,7 +36,7 @@ situations:
     objectives:
       - label: { en: Ask where to buy it, ko: 사는 곳 묻기 }
         phrases: [$ask_where]
-        follow_up: Do you know the shop?
+        follow_up: Do you know where to get it?
       - label: { en: Ask the price, ko: 가격 묻기 }
         phrases: [$ask_price]
         follow_up: Bring some money. Any other questions?
@@ -108,12 +108,12 @@ situations:
     icon: print
     register: casual
     partner: Another student
-    prompt: You must print your homework now. Ask a student where the printer is. Ask the price for one page.
+    prompt: You need to print your homework now. Ask a student where the printer is. Ask the price for one page.
     opening_line: Hi, do you need something?
     objectives:
       - label: { en: Ask where the printer is, ko: 프린터 위치 묻기 }
         phrases: [$ask_where & printer|print]
-        follow_up: What do you want to find?
+        follow_up: What are you looking for?
       - label: { en: Ask the price, ko: 가격 묻기 }
         phrases: [$ask_price]
         follow_up: It isn't free. Do you know the price?
@@ -139,7 +139,7 @@ situations:
     objectives:
       - label: { en: Ask when the bus leaves, ko: 출발 시간 묻기 }
         phrases: [$ask_when]
-        follow_up: We go by bus. Do you know the time?
+        follow_up: We go by bus. Do you know when we leave?
       - label: { en: Ask the price, ko: 비용 묻기 }
         phrases: [$ask_price]
         follow_up: You pay on Friday. Anything else?

@@ -6,7 +6,7 @@ situations:
     icon: bus
     register: polite
     partner: Information clerk
-    prompt: You are at the airport. You need the city bus. Ask where the stop is. Ask the price.
+    prompt: You are at the airport. You need a bus to the city. Ask where the stop is. Ask the price.
     opening_line: Welcome to Sydney. Can I help you?
     objectives:
       - label: { en: Ask where the stop is, ko: 정류장 위치 묻기 }
@@ -17,29 +17,29 @@ situations:
         follow_up: You need a ticket. Any questions about it?
     model_answers:
       - Where is the bus stop? And how much is a ticket?
-      - Where can I take the city bus? How much is it?
+      - Where can I get the bus to the city? How much is it?
     translation:
       title: 시내로 가는 버스
-      prompt: 공항에 있어요. 시내버스를 타야 해요. 정류장이 어디인지, 요금이 얼마인지 물어보세요.
+      prompt: 공항에 있어요. 시내로 가는 버스를 타야 해요. 정류장이 어디인지, 요금이 얼마인지 물어보세요.
       opening_line: 시드니에 오신 걸 환영합니다. 도와드릴까요?
       model_answers:
         - 버스 정류장이 어디예요? 그리고 표는 얼마예요?
-        - 시내버스는 어디서 타요? 얼마예요?
+        - 시내 가는 버스는 어디서 타요? 얼마예요?
 
   - id: en-a1-travel-hotel-breakfast
     title: Breakfast at the hotel
     icon: restaurant
     register: polite
     partner: Hotel receptionist
-    prompt: It is your first night at a hotel. Ask about breakfast. Ask the time and the place.
+    prompt: It is your first night at a hotel. Ask about breakfast. Ask when and where it is.
     opening_line: Here is your key. Any questions?
     objectives:
       - label: { en: Ask the breakfast time, ko: 조식 시간 묻기 }
         phrases: [$ask_when]
-        follow_up: We have breakfast every day. Do you know the time?
+        follow_up: Breakfast is free. Do you know when it is?
       - label: { en: Ask the place, ko: 장소 묻기 }
         phrases: [$ask_where]
-        follow_up: Do you know the place?
+        follow_up: Do you know where it is?
     model_answers:
       - What time is breakfast? And where is the restaurant?
       - When does breakfast start, and where is it?
@@ -87,7 +87,7 @@ situations:
     objectives:
       - label: { en: Ask where the lockers are, ko: 보관함 위치 묻기 }
         phrases: [$ask_where & locker|bag|luggage]
-        follow_up: What do you need to find?
+        follow_up: What are you looking for?
       - label: { en: Ask the price, ko: 요금 묻기 }
         phrases: [$ask_price]
         follow_up: They are not free. Any other questions?
@@ -109,11 +109,11 @@ situations:
     register: polite
     partner: Tour seller
     prompt: You have a boat ticket for tomorrow. Ask when the boat leaves. Ask where to get on.
-    opening_line: That's your ticket. See you tomorrow!
+    opening_line: Here's your ticket. See you tomorrow!
     objectives:
       - label: { en: Ask when the boat leaves, ko: 출발 시간 묻기 }
         phrases: [$ask_when]
-        follow_up: Don't be late! Do you know the time?
+        follow_up: Don't be late! Do you know when it leaves?
       - label: { en: Ask where to get on, ko: 타는 곳 묻기 }
         phrases: [$ask_where]
         follow_up: Do you know where to go?

@@ -67,7 +67,7 @@ situations:
     icon: mail
     register: polite
     partner: Intern
-    prompt: An intern wants to learn your job. Your mornings are for email. Your afternoons are for meetings. Tell her what you do and when.
+    prompt: An intern wants to learn your job. Email comes first, in the morning. Meetings are in the afternoon. Tell her what you do and when.
     opening_line: What do you do every day?
     objectives:
       - label: { en: Say your morning task, ko: 오전 업무 말하기 }
@@ -94,7 +94,7 @@ situations:
     register: polite
     partner: Delivery driver
     prompt: You work at a bakery. A new driver needs your hours. Say when you open and when you close.
-    opening_line: I bring your milk now. When are you here?
+    opening_line: Hi, I'm your new milk driver. When are you open?
     objectives:
       - label: { en: Say when you open, ko: 여는 시간 말하기 }
         phrases: [open ... $number, from $number]
@@ -108,7 +108,7 @@ situations:
     translation:
       title: 빵집 영업시간
       prompt: 빵집에서 일해요. 새 배달 기사가 영업시간을 알고 싶어 해요. 몇 시에 열고 닫는지 말하세요.
-      opening_line: 이제 제가 우유를 배달해요. 가게에 언제 계세요?
+      opening_line: 안녕하세요, 새로 온 우유 배달 기사예요. 가게는 언제 여세요?
       model_answers:
         - 매일 7시에 열고 8시에 닫아요.
         - 빵집은 6시에 열어요. 보통 5시에 닫아요.

@@ -62,7 +62,7 @@ situations:
     icon: chatbubbles
     register: polite
     partner: Hotel manager
-    prompt: "The manager likes you, but the job needs stronger English. Tell her your study plan: what you are going to do, how often, and when you will take an English test."
+    prompt: "The manager likes you, but you need better English for the job. Tell her your study plan: what you are going to do, how often, and when you will take an English test."
     opening_line: You'll talk to guests all day. How will you improve your English?
     objectives:
       - label: { en: Say what you will do, ko: 할 일 말하기 }
@@ -79,7 +79,7 @@ situations:
       - I plan to practice with a tutor every morning, and I'm taking the test next month.
     translation:
       title: 일을 위한 영어 공부
-      prompt: 매니저는 나를 마음에 들어 하지만 이 일에는 영어가 더 필요해요. 공부 계획을 말하세요. 무엇을 얼마나 자주 할지, 영어 시험은 언제 볼지 말하세요.
+      prompt: 매니저는 나를 마음에 들어 하지만 이 일에는 영어 실력이 더 필요해요. 공부 계획을 말하세요. 무엇을 얼마나 자주 할지, 영어 시험은 언제 볼지 말하세요.
       opening_line: 하루 종일 손님과 이야기하게 돼요. 영어 실력을 어떻게 늘릴 건가요?
       model_answers:
         - 일주일에 세 번 회화 수업을 들을 거예요. 6월에 영어 시험을 볼 거고요.

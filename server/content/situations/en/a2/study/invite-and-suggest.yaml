@@ -169,7 +169,7 @@ situations:
       - Why don't you come hiking with us on Saturday? Let's meet at the gate at nine. You should wear good shoes.
     translation:
       title: 등산 동아리에 와 봐
-      prompt: 새로 온 학생이 주말에 할 일이 없대요. 우리 등산 동아리는 토요일 9시에 정문에서 모여요. 그를 초대하세요. 모이는 때와 장소를 말하고, 가져오거나 입을 것도 제안하세요.
+      prompt: 새로 온 학생이 주말에 할 일이 없대요. 우리 등산 동아리는 토요일 9시에 정문에서 모여요. 그 학생을 초대하세요. 모이는 때와 장소를 말하고, 가져오거나 입을 것도 제안하세요.
       opening_line: 여기 주말은 너무 조용해. 난 그냥 방에만 있어.
       model_answers:
         - 우리 등산 동아리에 올래? 토요일 9시에 정문에서 모여. 물 좀 챙겨 와!

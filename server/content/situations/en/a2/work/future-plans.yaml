@@ -6,7 +6,7 @@ situations:
     icon: list
     register: polite
     partner: Team leader
-    prompt: "At the morning meeting, everyone shares a plan. Your list has two jobs: the budget report and a call to a supplier. Say what you will do with each, and when you will finish."
+    prompt: "At the morning meeting, everyone shares a plan. You have two tasks: the budget report and a call to a supplier. Say what you will do with each, and when you will finish."
     opening_line: Your turn. What are you going to do today?
     objectives:
       - label: { en: Talk about the report, ko: 보고서 계획 말하기 }
@@ -24,7 +24,7 @@ situations:
     translation:
       title: 오늘의 업무 계획
       prompt: 아침 회의에서 각자 계획을 말해요. 오늘 할 일은 예산 보고서와 공급 업체 전화, 두 가지예요. 각각 어떻게 할지, 언제 끝낼지 말하세요.
-      opening_line: 차례예요. 오늘은 뭘 할 거예요?
+      opening_line: 다음 분 차례예요. 오늘은 뭘 할 거예요?
       model_answers:
         - 먼저 예산 보고서를 쓸 거예요. 그다음에 공급 업체에 전화할게요. 5시까지 끝내겠습니다.
         - 오전에 공급 업체에 전화하고, 보고서는 4시 전에 끝낼 계획이에요.

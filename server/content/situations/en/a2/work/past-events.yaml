@@ -150,7 +150,7 @@ situations:
     register: polite
     partner: IT technician
     prompt: You bring a dead laptop to IT. Last night you spilled coffee on it, and then you dried it with a towel. Say what happened, when it was and what you did next.
-    opening_line: Hmm, it smells like a café. What happened to it?
+    opening_line: Hmm, it smells like coffee. What happened to it?
     objectives:
       - label: { en: Say what happened, ko: 있었던 일 말하기 }
         phrases: [coffee|spill]
@@ -167,7 +167,7 @@ situations:
     translation:
       title: 키보드에 쏟은 커피
       prompt: 켜지지 않는 노트북을 IT팀에 가져왔어요. 어젯밤 커피를 쏟았고 수건으로 닦았어요. 무슨 일이 있었는지, 언제였는지, 그다음에 어떻게 했는지 말하세요.
-      opening_line: 음, 카페 냄새가 나네요. 어떻게 된 거예요?
+      opening_line: 음, 커피 냄새가 나네요. 어떻게 된 거예요?
       model_answers:
         - 어젯밤에 커피를 쏟았어요. 수건으로 닦았는데 안 켜졌어요.
-        - 어제저녁에 키보드에 커피를 떨어뜨렸어요. 그러고는 전원을 끄고 닦았어요.
+        - 어제저녁에 키보드에 커피를 엎질렀어요. 그러고는 전원을 끄고 닦았어요.

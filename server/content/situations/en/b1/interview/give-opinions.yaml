@@ -28,7 +28,7 @@ situations:
       opening_line: 리더에게 가장 중요한 자질이 뭐라고 보세요?
       model_answers:
         - 좋은 리더는 들을 줄 알아야 한다고 생각합니다. 문제는 팀원이 먼저 보는 경우가 많으니까요. 그렇지 않으면 사람들이 의견을 내지 않고 작은 문제가 커집니다.
-        - 저에게 가장 중요한 자질은 공정함입니다. 상사를 믿을 때 더 열심히 일하니까요. 리더가 공정하지 않으면 팀의 가장 뛰어난 사람들이 떠납니다.
+        - 저는 공정함이 가장 중요한 자질이라고 봅니다. 상사를 믿을 때 더 열심히 일하니까요. 리더가 공정하지 않으면 팀의 가장 뛰어난 사람들이 떠납니다.
 
   - id: en-b1-interview-customer-always-right
     title: Is the customer always right?
@@ -76,8 +76,8 @@ situations:
         phrases: [give up, leave|lose|quit|abandon|sales|annoyed|frustrated|impatient|because]
         follow_up: Is that really a big problem?
     model_answers:
-      - I think the search is excellent, as I found everything in seconds. But in my opinion, the payment has too many steps. That matters because busy customers will give up halfway.
-      - For me, the best part is how fast you can search. The weakest part is the checkout. I believe six steps is too long, and you might lose sales.
+      - I think the search is excellent, as I found everything in seconds. But in my opinion, paying takes too many steps. That matters because busy customers will give up halfway.
+      - For me, the best part is how fast you can search. The weakest part is the checkout. I believe six steps is too many, and you might lose sales.
     translation:
       title: 저희 앱 어떠셨어요?
       prompt: 면접 전에 그 회사의 쇼핑 앱을 써 봤어요. 검색은 빨랐지만 결제는 여섯 단계나 걸렸어요. 가장 좋은 점과 가장 아쉬운 점에 대한 의견을 말하고, 그 점이 왜 중요한지 설명하세요.

@@ -88,7 +88,7 @@ situations:
       - A competitor may have approached them just when they were feeling neglected. Someone should have called to explain the increase before the invoice arrived. You might not have kept the whole account, but at least you would have had a chance to negotiate.
     translation:
       title: 연락이 끊긴 고객
-      prompt: 면접관이 사례를 줘요. 가격 인상과 담당자 교체 직후 단골 고객이 말없이 떠났어요. 무슨 일이 있었을지 추측하고, 회사가 어떻게 했어야 했는지, 그랬다면 붙잡을 수 있었을지 말하세요.
+      prompt: 면접관이 사례를 제시해요. 가격 인상과 담당자 교체 직후 단골 고객이 말없이 떠났어요. 무슨 일이 있었을지 추측하고, 회사가 어떻게 했어야 했는지, 그랬다면 붙잡을 수 있었을지 말하세요.
       opening_line: 8년 거래가 뚝 끊겼어요. 무엇이 잘못됐다고 보세요?
       model_answers:
         - 믿는 사람이 전했다면 가격 인상도 받아들였을지 모르지만 낯선 사람에게 들으니 차갑게 느껴졌을 겁니다. 전임자가 후임자를 직접 소개했어야 했어요. 그랬다면 남았을 거라고 생각합니다.

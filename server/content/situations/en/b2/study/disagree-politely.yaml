@@ -81,11 +81,11 @@ situations:
       - I agree that participation matters. With respect, though, counting comments would reward quantity over quality, and the loudest students aren't always the best prepared. Perhaps you could assess our work in small groups, where shy people speak more freely.
     translation:
       title: 발언 횟수로 평가?
-      prompt: 교수님이 성적의 40퍼센트를 수업 중 발언 횟수로 매기려 해요. 양만 보상하고 내성적인 학생과 유학생에게 불리하다고 생각해요. 취지를 정중히 인정하고, 반대 의견과 다른 평가 방법을 말하세요.
+      prompt: 교수님이 성적의 40퍼센트를 수업 중 발언 횟수로 매기려 해요. 말한 양만 평가하게 되고 내성적인 학생과 유학생에게 불리하다고 생각해요. 취지를 정중히 인정하고, 반대 의견과 다른 평가 방법을 말하세요.
       opening_line: 말하지 않는 학생은 참여하지 않는 겁니다. 이의 있나요?
       model_answers:
         - 토론이 더 활발하길 바라시는 건 이해합니다, 교수님. 하지만 침묵이 무관심을 뜻하는지는 모르겠습니다. 유학생은 조금 더 시간이 필요한데 그사이 주제가 넘어가곤 합니다. 글로 쓴 의견도 참여로 인정해 주실 수 있을까요?
-        - 참여가 중요하다는 데 동의합니다. 다만 외람되지만 횟수를 세면 질보다 양을 보상하게 되고, 목소리 큰 학생이 늘 가장 잘 준비한 것은 아닙니다. 내성적인 학생도 편히 말하는 소그룹 활동을 평가하시면 어떨까요?
+        - 참여가 중요하다는 데 동의합니다. 다만 외람되지만 횟수를 세면 질보다 양을 평가하게 되고, 목소리 큰 학생이 늘 가장 잘 준비한 것은 아닙니다. 내성적인 학생도 편히 말하는 소그룹 활동을 평가하시면 어떨까요?
 
   - id: en-b2-study-translation-apps
     transfer_of: en-b2-study-degree-is-useless
@@ -177,4 +177,4 @@ situations:
       opening_line: 학생들이 원하는 건 서가가 아니라 책상입니다. 지지해 주겠죠?
       model_answers:
         - 책상이 절실히 필요한 건 맞습니다만 지금 안 그대로는 지지하기 어렵습니다. 미술과 역사 서적은 전자책이 없는 게 많아 그 학생들은 자료를 잃게 됩니다. 온라인으로 볼 수 있는 책만 빼면 어떨까요?
-        - 공간에 대한 저희 불만에 응해 주셔서 감사합니다. 하지만 꼭 둘 중 하나여야 하는지는 모르겠고 오래된 자료는 온라인에 없는 게 많습니다. 저녁에 빈 강의실을 열면 더 적은 비용으로 해결될 수도 있습니다.
+        - 공간에 대한 저희 불만에 귀 기울여 주셔서 감사합니다. 하지만 꼭 둘 중 하나여야 하는지는 모르겠고 오래된 자료는 온라인에 없는 게 많습니다. 저녁에 빈 강의실을 열면 더 적은 비용으로 해결될 수도 있습니다.

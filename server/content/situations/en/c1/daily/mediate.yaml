@@ -67,11 +67,11 @@ situations:
       - I can see how it looked, but I think there's been a misunderstanding. To you it's shade on your tomatoes, while to her it's a living memory of her husband. You're both protecting something you've looked after for years. Would you let me ask her about trimming just your side, with her there to supervise?
     translation:
       title: 담장 옆 나무
-      prompt: 두 이웃이 다투고 있어요. 프랭크는 채소밭에 그늘이 진다며 알바레스 부인의 나무를 베길 원하고, 부인이 심술로 거절한다고 생각해요. 그 나무는 돌아가신 남편이 심은 거예요. 프랭크가 부인의 입장을 보게 하고, 그에게 정말 필요한 것을 짚고, 해결책을 제안하세요.
+      prompt: 두 이웃이 다투고 있어요. 프랭크는 채소밭에 그늘이 진다며 알바레스 부인의 나무를 베길 원하고, 부인이 심술로 거절한다고 생각해요. 그 나무는 돌아가신 남편이 심은 거예요. 프랭크가 부인의 입장을 보게 하고, 프랭크에게 정말 필요한 것을 짚고, 해결책을 제안하세요.
       opening_line: 내 면전에서 문을 쾅 닫더라고요. 그 여자는 까다롭게 구는 걸 즐겨요.
       model_answers:
         - 프랭크 씨 때문은 아닌 것 같아요. 그 나무는 남편분이 심은 거라 "베어 달라"는 말이 의도와 전혀 다르게 들렸을 거예요. 그리고 정말 필요한 건 그루터기가 아니라 햇빛이잖아요. 가지 몇 개만 쳐 주겠다고 하시면 다른 답을 들으실 것 같아요.
-        - 어떻게 보였을지 알지만 오해가 있는 것 같아요. 프랭크 씨에겐 토마토에 드리운 그늘이지만 부인에겐 남편의 살아 있는 추억이거든요. 두 분 다 오래 가꿔 온 걸 지키려는 거예요. 부인이 지켜보는 데서 이쪽 가지만 다듬어도 될지 제가 여쭤봐도 될까요?
+        - 어떻게 보였을지 알지만 오해가 있는 것 같아요. 프랭크 씨에겐 토마토에 드리운 그늘이지만 부인에겐 남편과의 추억이 깃든 나무거든요. 두 분 다 오래 가꿔 온 걸 지키려는 거예요. 부인이 지켜보는 데서 이쪽 가지만 다듬어도 될지 제가 여쭤봐도 될까요?
 
   - id: en-c1-daily-text-taken-badly
     title: The text that landed badly
@@ -114,10 +114,10 @@ situations:
     icon: school
     register: casual
     partner: Your teenage niece
-    prompt: Your niece wants to go to art school. Her father asked, "And how will you pay the rent?", and she concluded that he thinks she has no talent. You know that he grew up poor and shows her drawings to everyone. Translate his reaction, correct her conclusion, and suggest how to reopen the conversation.
+    prompt: Your niece wants to go to art school. Her father asked, "And how will you pay the rent?", and she concluded that he thinks she has no talent. You know that he grew up poor and shows her drawings to everyone. Explain what he meant, correct her conclusion, and suggest how to reopen the conversation.
     opening_line: He didn't even look at my portfolio. He obviously thinks I'm no good.
     objectives:
-      - label: { en: Translate his reaction, ko: 반응의 속뜻 전하기 }
+      - label: { en: Explain what he meant, ko: 반응의 속뜻 전하기 }
         phrases:
           - poor|poverty|scared|afraid|fear|worried|security|struggle|protect
           - anxious|anxiety|hardship|insecurity|money
@@ -136,7 +136,7 @@ situations:
       prompt: 조카가 미대에 가고 싶어 해요. 아빠가 "월세는 어떻게 낼 건데?"라고 묻자 재능이 없다는 뜻이라고 결론지었어요. 아빠는 가난하게 자랐고 딸의 그림을 모두에게 자랑해요. 그 반응의 속뜻을 전하고, 조카의 결론을 바로잡고, 다시 대화할 방법을 제안하세요.
       opening_line: 내 포트폴리오는 보지도 않았어. 내가 못한다고 생각하는 게 뻔해.
       model_answers:
-        - 너희 둘은 서로 다른 대화를 하고 있는 것 같아. 넌 자기를 믿느냐고 물었고, 아빠는 가난하게 자라서 네가 걱정되는 사람으로서 답한 거야. 만나는 사람마다 네 그림을 보여 주니 재능 문제가 아니야. 어떻게 먹고살지 대략 계획을 세워서 다시 가 봐. 나도 같이 갈게.
+        - 둘이 서로 딴 얘기를 하고 있는 것 같아. 넌 아빠가 널 믿는지 물은 건데, 아빠는 가난하게 자라서 걱정부터 앞선 거야. 만나는 사람마다 네 그림을 보여 주니 재능 문제가 아니야. 어떻게 먹고살지 대략 계획을 세워서 다시 가 봐. 나도 같이 갈게.
         - 그렇게 느낀 건 이해하지만 아빠는 너를 말도 못 하게 자랑스러워해. 아빠 말은 네가 자기처럼 고생하는 건 절대 싫다는 뜻이었어. 속으로는 둘 다 같은 걸 바라. 네가 잘 사는 것. 그 학교 졸업생들이 어떤 일을 하는지 보여 드리는 게 어때?
 
   - id: en-c1-daily-housemates-and-dishes
@@ -163,7 +163,7 @@ situations:
         follow_up: What do you want me to do about it?
     model_answers:
       - I don't think she's trying to patronize you. She dreads confrontation, so a note feels gentler to her, even though it has the opposite effect. And the real issue is timing, since you wash up at midnight and she cooks at six. What if you kept the sink clear until then, and she agreed to drop the notes?
-      - The notes would annoy me too, but they're her way of avoiding an argument. She's not saying you never clean up, only that she can't cook around a full sink. Neither of you is wrong, you're just on different schedules. Let's get a tub for your things, and I'll ask her to knock on your door next time.
+      - The notes would annoy me too, but they're her way of avoiding an argument. She's not saying you never clean up, only that she can't cook around a full sink. Neither of you is wrong. You're just on different schedules. Let's get a tub for your things, and I'll ask her to knock on your door next time.
     translation:
       title: 설거지가 문제가 아니야
       prompt: 하우스메이트 라지가 엘레나의 설거지 쪽지에 화가 났어요. 엘레나는 대놓고 부딪치는 걸 피하고 싱크대가 차 있으면 6시에 요리를 못 해요. 라지는 밤늦게 한꺼번에 설거지해요. 쪽지를 다르게 보게 하고, 진짜 문제를 짚고, 합의를 이끌어 내세요.

@@ -135,7 +135,7 @@ situations:
     register: polite
     partner: 경비 아저씨
     prompt: 아파트 앞에서 경비 아저씨하고 날씨 이야기를 해요. 좋아하는 계절과 그때 하고 싶은 일을 말하세요.
-    opening_line: 한국은 계절이 네 개지요. 언제가 제일 좋아요?
+    opening_line: 한국에는 사계절이 있지요. 언제가 제일 좋아요?
     objectives:
       - label: { en: Say your favourite season, ko: 좋아하는 계절 말하기 }
         phrases: [$season]

@@ -31,7 +31,7 @@ situations:
     icon: barbell
     register: polite
     partner: 트레이너
-    prompt: 헬스장에 처음 갔어요. 트레이너가 운동 습관을 물어요. 무슨 운동을 하는지, 언제 하는지 말하세요.
+    prompt: 헬스장에 처음 갔어요. 보통 무슨 운동을 해요? 언제 해요? 트레이너에게 말하세요.
     opening_line: 평소에 운동을 좀 하세요?
     objectives:
       - label: { en: Say what exercise you do, ko: 하는 운동 말하기 }
@@ -46,7 +46,7 @@ situations:
       - 매일 아침 공원에서 삼십 분 걸어요.
     translation:
       title: First day at the gym
-      prompt: It is your first visit to the gym. The trainer asks about your exercise habits. Say what exercise you do and when.
+      prompt: It is your first visit to the gym. Tell the trainer what exercise you usually do and when.
       opening_line: Do you normally get any exercise?
       model_answers:
         - Yes, I swim on Tuesday and Thursday evenings.
@@ -57,7 +57,7 @@ situations:
     icon: home
     register: casual
     partner: 친구 하준
-    prompt: 친한 친구가 여러분의 주말을 궁금해해요. 토요일과 일요일에 보통 뭘 해요? 반말로 말하세요.
+    prompt: 친한 친구하고 주말 이야기를 해요. 토요일과 일요일에 보통 뭘 해요? 반말로 말하세요.
     opening_line: 너는 주말에 보통 뭐 해?
     objectives:
       - label: { en: Say what you do on Saturdays, ko: 토요일에 하는 일 말하기 }
@@ -77,7 +77,7 @@ situations:
       - 보통 토요일에 친구를 만나. 일요일 아침에는 등산해.
     translation:
       title: My weekend
-      prompt: A close friend is curious about your weekends. What do you usually do on Saturdays and Sundays? Use casual speech.
+      prompt: You are talking about weekends with a close friend. What do you usually do on Saturdays and Sundays? Use casual speech.
       opening_line: What do you usually do at the weekend?
       model_answers:
         - On Saturdays I clean and do laundry. On Sundays I rest at home.
@@ -115,7 +115,7 @@ situations:
     icon: cube
     register: polite
     partner: 택배 기사
-    prompt: 택배 기사님이 전화했어요. 여러분은 낮에 집에 없어요. 매일 몇 시에 나가고 몇 시에 집에 오는지 말하세요.
+    prompt: 택배 기사님이 전화했어요. 여러분은 낮에 집에 없어요. 매일 몇 시에 나가요? 몇 시에 집에 와요? 기사님께 말하세요.
     opening_line: 택배입니다. 보통 언제 집에 계세요?
     objectives:
       - label: { en: Say when you go out, ko: 나가는 시간 말하기 }

@@ -61,7 +61,7 @@ situations:
     icon: book
     register: polite
     partner: 서점 점장
-    prompt: 서점에서 주말 직원을 뽑아요. 여러분은 토요일에 시간이 있고 일요일에는 바빠요. 언제 일할 수 있고 언제 못 하는지 말하세요.
+    prompt: 서점에서 주말 직원을 뽑아요. 여러분은 토요일에 시간이 있고 일요일에는 바빠요. 되는 요일과 안 되는 요일을 말하세요.
     opening_line: 주말에 이틀 다 나올 수 있어요?
     objectives:
       - label: { en: Say when you can work, ko: 일할 수 있는 날 말하기 }
@@ -139,7 +139,7 @@ situations:
     icon: today
     register: polite
     partner: 마트 점장
-    prompt: 마트 면접이 끝났어요. 그런데 내일은 병원에 가요. 다음 주는 괜찮아요. 언제 못 오고 언제 시작할 수 있는지 말하세요.
+    prompt: 마트 면접이 끝났어요. 그런데 내일은 병원에 가요. 다음 주는 괜찮아요. 못 오는 날과 시작할 수 있는 날을 말하세요.
     opening_line: 좋아요. 내일부터 일할 수 있어요?
     objectives:
       - label: { en: Say tomorrow is no good, ko: 내일은 안 된다고 말하기 }

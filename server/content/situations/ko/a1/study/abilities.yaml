@@ -31,8 +31,8 @@ situations:
     icon: easel
     register: polite
     partner: 같은 조 학생
-    prompt: 조별 과제에는 발표, 그림, 사진 일이 있어요. 여러분이 할 수 있는 일과 잘 못하는 일을 말하세요.
-    opening_line: 일을 나눠요. 뭘 할 수 있어요?
+    prompt: 조별 과제를 해요. 발표를 하고, 그림을 그리고, 사진을 찍어요. 할 수 있는 일과 잘 못하는 일을 말하세요.
+    opening_line: 우리 일을 나눌까요? 뭘 할 수 있어요?
     objectives:
       - label: { en: Say what you can do, ko: 할 수 있는 일 말하기 }
         phrases: [발표|그림|사진 ... 있다|잘하다|알다|잘|가능]
@@ -46,7 +46,7 @@ situations:
     translation:
       title: A group project
       prompt: Your group project needs someone to present, draw and take photos. Say what you can do and what you are not good at.
-      opening_line: Let's divide up the work. What can you do?
+      opening_line: Shall we divide up the work? What can you do?
       model_answers:
         - I can take photos. I'm not good at presenting.
         - I can present. But I can't draw.
@@ -109,7 +109,7 @@ situations:
     register: polite
     partner: 밴드 동아리 선배
     prompt: 학교 밴드에 들어가고 싶어요. 밴드에는 노래, 피아노, 드럼이 필요해요. 할 수 있는 것과 못 하는 것을 말하세요.
-    opening_line: 잘 왔어요! 악기 할 수 있어요?
+    opening_line: 잘 왔어요! 노래나 악기 할 수 있어요?
     objectives:
       - label: { en: Say what you can do, ko: 할 수 있는 것 말하기 }
         phrases: [노래|피아노|드럼|기타 ... 있다|잘하다|알다|잘]
@@ -123,7 +123,7 @@ situations:
     translation:
       title: The band club
       prompt: You want to join the campus band. They need a singer, a pianist and a drummer. Say what you can and can't do.
-      opening_line: Glad you came! Can you play an instrument?
+      opening_line: Glad you came! Can you sing or play an instrument?
       model_answers:
         - I can play the piano. I can't play the drums.
         - I'm a good singer. But I can't play the piano.

@@ -82,7 +82,7 @@ situations:
     icon: library
     register: polite
     partner: 도서관 사서
-    prompt: 도서관에 처음 왔어요. 컴퓨터를 쓰고 싶어요. 컴퓨터실 위치와 도서관이 끝나는 시간을 물어보세요.
+    prompt: 도서관에 처음 왔어요. 컴퓨터를 쓰고 싶어요. 컴퓨터실 위치와 문 닫는 시간을 물어보세요.
     opening_line: 처음 오셨어요? 도와드릴까요?
     objectives:
       - label: { en: Ask where the computer room is, ko: 컴퓨터실 위치 묻기 }
@@ -90,7 +90,7 @@ situations:
         follow_up: 어디를 찾으세요?
       - label: { en: Ask the closing time, ko: 끝나는 시간 묻기 }
         phrases: [도서관|닫다|끝나다|까지 & $ask_time]
-        follow_up: 도서관 시간은 아세요?
+        follow_up: 이용 시간은 아세요?
     model_answers:
       - 컴퓨터실이 어디예요? 도서관은 몇 시까지 해요?
       - 네, 컴퓨터는 몇 층에 있어요? 언제 문을 닫아요?

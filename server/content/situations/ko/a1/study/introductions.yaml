@@ -35,14 +35,14 @@ situations:
     register: formal
     partner: 지도 교수
     prompt: 여러분은 교환 학생이고 역사를 공부합니다. 교수님을 처음 만납니다. 인사하고 이름과 전공을 '-습니다'로 말하세요.
-    opening_line: 들어오세요. 누구십니까?
+    opening_line: 들어오세요. 어떻게 오셨습니까?
     objectives:
       - label: { en: Greet the professor, ko: 인사하기 }
         phrases: [$greeting]
-        follow_up: 우리 오늘 처음 만납니까?
+        follow_up: 처음 보는 학생이군요. 반갑습니다.
       - label: { en: Give your name, ko: 이름 말하기 }
         phrases: [$own_name]
-        follow_up: 이름이 무엇입니까?
+        follow_up: 이름이 어떻게 됩니까?
       - label: { en: Say your major, ko: 전공 말하기 }
         phrases: [역사, 사학]
         follow_up: 무엇을 공부합니까?
@@ -52,7 +52,7 @@ situations:
     translation:
       title: Meeting your professor
       prompt: You are an exchange student studying history. You are meeting your professor for the first time. Greet her and give your name and major with formal -습니다 endings.
-      opening_line: Come in. And you are?
+      opening_line: Come in. What can I do for you?
       model_answers:
         - Hello. I'm Henry, an exchange student. My major is history.
         - How do you do? My name is Lily. I study history.
@@ -62,7 +62,7 @@ situations:
     icon: image
     register: polite
     partner: 반 친구
-    prompt: 수업에 가족사진을 가져왔어요. 사진 속 한 사람을 소개하세요. 누구인지, 직업이 뭔지 말하세요.
+    prompt: 수업에 가족사진을 가져왔어요. 사진 속 한 사람을 소개하세요. 누구예요? 직업이 뭐예요?
     opening_line: 사진이 참 좋아요. 이분은 누구예요?
     objectives:
       - label: { en: Say who it is, ko: 누구인지 말하기 }
@@ -88,7 +88,7 @@ situations:
     icon: chatbubbles
     register: polite
     partner: 모임에서 만난 사람
-    prompt: 카페의 언어 교환 모임에 처음 나왔어요. 앞사람에게 이름과 나라를 말하세요. 지금 뭘 배우는지도 말하세요.
+    prompt: 카페의 언어 교환 모임에 처음 나왔어요. 앞사람에게 이름과 나라를 말하세요. 지금 뭘 배워요? 그것도 말하세요.
     opening_line: 안녕하세요. 저는 김도윤이에요. 영어를 배워요.
     objectives:
       - label: { en: Give your name, ko: 이름 말하기 }
@@ -117,7 +117,7 @@ situations:
     icon: megaphone
     register: formal
     partner: 학생회장
-    prompt: 신입생 환영회입니다. 여러분은 경영학과 1학년입니다. 마이크를 들고 인사, 학과, 이름을 '-습니다'로 말하세요.
+    prompt: 신입생 환영회입니다. 경영학과에 입학했습니다. 먼저 인사하세요. 학과와 이름도 '-습니다'로 말하세요.
     opening_line: 다음 신입생입니다. 모두 박수 부탁드립니다!
     objectives:
       - label: { en: Say hello, ko: 인사하기 }
@@ -128,13 +128,13 @@ situations:
         follow_up: 무슨 학과입니까?
       - label: { en: Give your name, ko: 이름 말하기 }
         phrases: [$own_name]
-        follow_up: 이름은 무엇입니까?
+        follow_up: 이름이 어떻게 되십니까?
     model_answers:
       - 안녕하십니까? 경영학과 1학년 노아입니다.
       - 여러분, 반갑습니다. 제 이름은 그레이스입니다. 경영학을 공부합니다.
     translation:
       title: The freshers' welcome
-      prompt: This is the freshers' welcome. You are a first-year business student. Take the microphone, say hello and give your department and name with formal -습니다 endings.
+      prompt: This is the freshers' welcome. You are a first-year business student. Say hello and give your department and name with formal -습니다 endings.
       opening_line: Here is our next new student. A round of applause, please!
       model_answers:
         - Hello. I'm Noah, a first-year in business.

@@ -6,7 +6,7 @@ situations:
     icon: train
     register: polite
     partner: 역 직원
-    prompt: 서울역이에요. 친구하고 둘이 부산에 가요. 기차표를 사세요. 몇 장인지 말하세요.
+    prompt: 서울역이에요. 친구하고 둘이 부산에 가요. 표가 몇 장 필요해요? 기차표를 사세요.
     opening_line: 안녕하세요. 어디까지 가세요?
     objectives:
       - label: { en: Ask for tickets to Busan, ko: 부산 가는 표 사기 }
@@ -45,7 +45,7 @@ situations:
       - 비빔밥 한 그릇하고 물 부탁해요.
     translation:
       title: Lunch in Jeonju
-      prompt: You are at a restaurant in Jeonju. It is famous for bibimbap. Order bibimbap. Ask for water too.
+      prompt: You are at a restaurant in Jeonju, which is famous for bibimbap. Order bibimbap. Ask for water too.
       opening_line: Welcome. What can I get you?
       model_answers:
         - One bibimbap, please. And some water, please.
@@ -82,7 +82,7 @@ situations:
     icon: boat
     register: polite
     partner: 매표소 직원
-    prompt: 제주도에서 배를 타고 우도에 가요. 가족이 모두 세 명이에요. 어디에 가는지 말하고 표를 사세요.
+    prompt: 제주도에서 배를 타고 우도에 가요. 가족이 모두 세 명이에요. 가는 곳을 말하고 표를 사세요.
     opening_line: 다음 손님, 이쪽으로 오세요.
     objectives:
       - label: { en: Say where you are going, ko: 가는 곳 말하기 }
@@ -108,7 +108,7 @@ situations:
     icon: fast-food
     register: polite
     partner: 호떡 가게 주인
-    prompt: 남대문시장에서 호떡 가게를 봤어요. 배가 고파요. 호떡을 사세요. 몇 개인지도 말하세요.
+    prompt: 남대문시장에서 호떡 가게를 봤어요. 배가 고파요. 몇 개 먹고 싶어요? 호떡을 사세요.
     opening_line: 따뜻한 호떡 있어요! 드릴까요?
     objectives:
       - label: { en: Ask for hotteok, ko: 호떡 사기 }

@@ -32,7 +32,7 @@ situations:
     register: polite
     partner: 호텔 직원
     prompt: 내일 호텔에서 아침을 먹어요. 그런데 시간과 장소를 몰라요. 직원에게 둘 다 물어보세요.
-    opening_line: 여기 열쇠입니다. 질문 있으세요?
+    opening_line: 열쇠 여기 있습니다. 더 궁금한 거 있으세요?
     objectives:
       - label: { en: Ask when breakfast is, ko: 아침 식사 시간 묻기 }
         phrases: [$ask_time]
@@ -64,7 +64,7 @@ situations:
         follow_up: 가격이 궁금하세요?
       - label: { en: Ask the closing time, ko: 문 닫는 시간 묻기 }
         phrases: [닫다|까지|끝나다 & $ask_time]
-        follow_up: 저녁에 오세요? 가게 시간은 아세요?
+        follow_up: 문 닫는 시간은 아세요?
     model_answers:
       - 이 한복 얼마예요? 몇 시에 문을 닫아요?
       - 하루에 얼마예요? 가게는 언제까지 해요?
@@ -97,7 +97,7 @@ situations:
     translation:
       title: The Namsan cable car
       prompt: You are looking for the cable car at Namsan. A tourist guide comes over. Ask where it is and what a ticket costs.
-      opening_line: Are you looking for the way?
+      opening_line: Do you need directions?
       model_answers:
         - Yes, where is the cable car? How much is a ticket?
         - Where do I get on the cable car? How much is it per person?

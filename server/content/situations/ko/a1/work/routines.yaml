@@ -59,7 +59,7 @@ situations:
     icon: restaurant
     register: polite
     partner: 옆자리 동료
-    prompt: 옆자리 동료가 같이 점심을 먹고 싶어 해요. 보통 몇 시에, 어디에서 점심을 먹는지 말하세요.
+    prompt: 옆자리 동료가 같이 점심을 먹고 싶어 해요. 보통 몇 시에 먹어요? 어디에서 먹어요? 동료에게 말하세요.
     opening_line: 점심은 보통 언제 드세요?
     objectives:
       - label: { en: Say when you have lunch, ko: 점심 시간 말하기 }
@@ -85,7 +85,7 @@ situations:
     icon: storefront
     register: polite
     partner: 단골손님
-    prompt: 여러분은 빵집에서 일해요. 손님이 가게 시간을 물어요. 문 여는 시간과 닫는 시간을 말하세요.
+    prompt: 여러분은 빵집에서 일해요. 손님이 영업시간을 물어요. 문 여는 시간과 닫는 시간을 말하세요.
     opening_line: 여기 빵이 참 맛있어요. 아침에도 해요?
     objectives:
       - label: { en: Say when you open, ko: 여는 시간 말하기 }

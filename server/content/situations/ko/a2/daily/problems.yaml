@@ -42,7 +42,7 @@ situations:
         follow_up: 언제 사셨어요?
       - label: { en: Explain the problem, ko: 문제 설명하기 }
         phrases: [작다|아프다|맞다|불편|끼다]
-        follow_up: 신발에 문제가 있으세요?
+        follow_up: 신발에 문제가 있나요?
       - label: { en: Ask for an exchange, ko: 교환 부탁하기 }
         phrases: [$exchange, 큰 사이즈|것|거|걸로]
         follow_up: 교환해 드릴까요, 환불해 드릴까요?
@@ -91,15 +91,15 @@ situations:
     icon: phone-portrait
     register: polite
     partner: 서비스 센터 기사
-    prompt: 오늘 아침에 휴대폰을 떨어뜨린 후로 화면이 까매요. 서비스 센터에서 문제와 그렇게 된 이유를 말하고 수리를 부탁하세요.
-    opening_line: 12번 고객님, 어디가 문제예요?
+    prompt: 오늘 아침에 휴대폰을 떨어뜨린 후로 화면이 안 켜져요. 서비스 센터에서 문제와 그렇게 된 이유를 말하고 수리를 부탁하세요.
+    opening_line: 12번 고객님, 어떤 문제로 오셨어요?
     objectives:
       - label: { en: Explain the problem, ko: 문제 설명하기 }
         phrases: [화면|휴대폰|액정 & $broken|까맣다|까매]
         follow_up: 휴대폰이 지금 어때요?
       - label: { en: Say how it happened, ko: 이유 말하기 }
         phrases: [떨어뜨리다, 떨어지다, 떨어트리다]
-        follow_up: 어떻게 하다가 그랬어요?
+        follow_up: 어쩌다가 그렇게 됐어요?
       - label: { en: Ask for a repair, ko: 수리 부탁하기 }
         phrases: [$repair, 교체, 바꾸다]
         follow_up: 수리를 맡기시겠어요?
@@ -109,7 +109,7 @@ situations:
     translation:
       title: A cracked phone
       prompt: Your phone screen has been black since you dropped it this morning. At the service centre, explain the problem and how it happened, and ask for a repair.
-      opening_line: Number twelve, please. What's the problem?
+      opening_line: Number twelve, please. What seems to be the problem?
       model_answers:
         - I dropped my phone this morning and the screen is blank. Could you fix it?
         - My phone fell on the floor and the screen cracked. I'd like it repaired today, please.
@@ -150,11 +150,11 @@ situations:
     register: polite
     partner: 은행 직원
     prompt: 은행 기계에서 돈을 찾았는데 카드가 기계 안에 그대로 있어요. 오늘 그 카드가 꼭 필요해요. 직원에게 뭘 하고 있었는지, 뭐가 문제인지 말하고 도움을 부탁하세요.
-    opening_line: 고객님, 기계에 문제가 있으세요?
+    opening_line: 고객님, 기계에 문제가 있나요?
     objectives:
       - label: { en: Say what you were doing, ko: 하던 일 말하기 }
         phrases: [돈|현금 & 찾다|뽑다|빼다, 출금]
-        follow_up: 어떤 일을 하고 계셨어요?
+        follow_up: 뭘 하고 계셨어요?
       - label: { en: Explain the problem, ko: 문제 설명하기 }
         phrases: [카드 & $broken|안|기계]
         follow_up: 카드가 어떻게 됐어요?

@@ -6,7 +6,7 @@ situations:
     icon: briefcase
     register: formal
     partner: 백화점 면접관
-    prompt: 백화점 판매 직원 면접입니다. 여러분의 지난 직장은 옷 가게입니다. 어디에서, 얼마 동안 일했는지, 무슨 일을 했는지 '-습니다'로 말하세요.
+    prompt: 백화점 판매 직원 면접입니다. 전에는 옷 가게에서 일했습니다. 어디에서, 얼마 동안 일했는지, 무슨 일을 했는지 '-습니다'로 말하세요.
     opening_line: 전에는 어떤 일을 하셨습니까?
     objectives:
       - label: { en: Say where you worked, ko: 일한 곳 말하기 }

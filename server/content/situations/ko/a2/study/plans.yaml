@@ -6,7 +6,7 @@ situations:
     icon: calendar
     register: polite
     partner: 한국어 선생님
-    prompt: 여러분은 토픽 시험을 신청하려고 해요. 선생님께 언제 시험을 볼지, 하루에 얼마나 공부할지, 뭘 더 연습할지 계획을 말하세요.
+    prompt: 토픽 시험을 신청하려고 해요. 선생님께 언제 시험을 볼지, 하루에 얼마나 공부할지, 뭘 더 연습할지 계획을 말하세요.
     opening_line: 토픽을 본다고 들었어요. 어떻게 준비할 거예요?
     objectives:
       - label: { en: Say when you will take it, ko: 시험 볼 때 말하기 }

@@ -76,14 +76,14 @@ situations:
         follow_up: 그럼 어디로 가시겠어요?
     model_answers:
       - 숲길이 정상 길보다 쉽고 시간도 짧아요. 숲길로 갈게요.
-      - 정상 길이 더 힘들고 오래 걸리지만 정상에 가고 싶어요.
+      - 정상 길이 더 힘들고 오래 걸리지만 그 길로 가고 싶어요.
     translation:
       title: Trails on Hallasan
       prompt: There are two trails on Hallasan. The forest trail is easy and takes two hours; the summit trail is hard and takes eight. Compare difficulty and time, and choose one.
       opening_line: Which trail are you taking today?
       model_answers:
         - The forest trail is easier and shorter than the summit trail. I'll take the forest trail.
-        - The summit trail is harder and takes longer, but I want to go to the top.
+        - The summit trail is harder and takes longer, but I want to take it.
 
   - id: ko-a2-travel-busan-lunch
     transfer_of: ko-a2-travel-train-or-coach

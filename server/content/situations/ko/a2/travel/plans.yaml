@@ -30,7 +30,7 @@ situations:
         - I am going to travel for ten days. I intend to stay at a friend's home in Busan.
 
   - id: ko-a2-travel-andong-tomorrow
-    title: 안동에서의 내일
+    title: 안동 여행 계획
     icon: map
     register: polite
     partner: 민박집 할머니
@@ -50,7 +50,7 @@ situations:
       - 내일은 하회마을에 갈 거예요. 아홉 시에 나가서 버스를 탈 거예요.
       - 여덟 시쯤 출발하려고 해요. 택시를 타고 하회마을을 구경하러 갈 거예요.
     translation:
-      title: Tomorrow in Andong
+      title: Plans in Andong
       prompt: You are staying at a family guesthouse in Andong. Tomorrow's plan is Hahoe Village. Tell your elderly host where you are going, what time you will leave and how you will get there.
       opening_line: What are you doing tomorrow? I need to get breakfast ready.
       model_answers:
@@ -76,7 +76,7 @@ situations:
         follow_up: 가서 뭐 할 거야?
     model_answers:
       - 동생이랑 제주도에 갈 거야. 바다도 보고 흑돼지도 먹을 거야.
-      - 혼자 제주도에 가려고 해. 한라산에서 등산할 계획이야.
+      - 혼자 제주도에 가려고 해. 한라산에 올라갈 계획이야.
     translation:
       title: Plans for Chuseok
       prompt: The Chuseok holiday is coming. You have bought a flight to Jeju. In casual speech, tell a close friend where you are going, who with and what you will do.

@@ -6,7 +6,7 @@ situations:
     icon: thermometer
     register: polite
     partner: 호텔 직원
-    prompt: 한여름인데 호텔 방 에어컨에서 바람이 안 나와요. 프런트에 전화해서 방 번호와 문제를 말하고, 어떻게 해 주면 좋을지 부탁하세요.
+    prompt: 한여름인데 호텔 방 에어컨에서 바람이 안 나와요. 프런트에 전화해서 방 번호와 문제를 말하고, 해결을 부탁하세요.
     opening_line: 프런트입니다. 무엇을 도와드릴까요?
     objectives:
       - label: { en: Give your room number, ko: 방 번호 말하기 }
@@ -14,7 +14,7 @@ situations:
         follow_up: 몇 호에 계세요?
       - label: { en: Explain the problem, ko: 문제 설명하기 }
         phrases: [에어컨 & $broken|덥다|더워|바람]
-        follow_up: 어떤 문제가 있으세요?
+        follow_up: 어떤 문제가 있나요?
       - label: { en: Ask for a repair or another room, ko: 수리나 다른 방 부탁하기 }
         phrases: [$repair, $exchange, 다른 방, 보내 주다, 와 주다]
         follow_up: 어떻게 해 드리면 될까요?

@@ -109,7 +109,7 @@ situations:
     translation:
       title: Handing over a shift
       prompt: Your day shift at the convenience store is over. Today's jobs were stocking the milk and cleaning the floor. Tell the next worker the two things you did and whether it was busy.
-      opening_line: Thanks for your work. Anything happen during the day?
+      opening_line: Hi, I'll take over. Anything happen during the day?
       model_answers:
         - I stocked the milk this morning and cleaned the floor too. It was very busy at lunchtime.
         - There weren't many customers today. So I did the cleaning and finished stocking the milk.
@@ -128,7 +128,7 @@ situations:
         follow_up: 언제 그랬어요?
       - label: { en: Say what happened, ko: 무슨 일이 있었는지 말하기 }
         phrases: [커피 & 쏟다|흘리다|엎다|떨어지다|떨어뜨리다|들어가다|넘어지다|노트북]
-        follow_up: 뭐가 들어갔어요?
+        follow_up: 뭘 쏟으셨어요?
       - label: { en: Say what you did next, ko: 그다음에 한 일 말하기 }
         phrases: [닦다, 끄다, 말리다, 켜다, 가져오다, 가지고 오다, 전화, 수건|휴지]
         follow_up: 그다음에 어떻게 하셨어요?

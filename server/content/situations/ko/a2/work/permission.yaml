@@ -67,7 +67,7 @@ situations:
     objectives:
       - label: { en: Ask to use the room, ko: 회의실을 써도 되는지 묻기 }
         phrases: [회의실]
-        follow_up: 어디가 필요하세요?
+        follow_up: 어느 회의실이 필요하세요?
       - label: { en: Say when, ko: 시간 말하기 }
         phrases: [내일|오전|$clock_time]
         follow_up: 언제 쓰실 거예요?
@@ -116,7 +116,7 @@ situations:
 
   - id: ko-a2-work-kitchen-rules
     transfer_of: ko-a2-work-factory-visitor
-    title: 주방의 규칙
+    title: 주방 규칙
     icon: hand-left
     register: polite
     partner: 새 아르바이트생

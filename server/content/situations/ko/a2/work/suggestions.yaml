@@ -48,7 +48,7 @@ situations:
         follow_up: 언제 사러 갈까요?
     model_answers:
       - 등산 모자는 어때요? 만 원씩 모아서 내일 같이 사러 갈까요?
-      - 커피 컵을 선물하는 게 어때요? 오천 원씩 내고 오늘 퇴근 후에 사러 가요.
+      - 커피잔을 선물하는 게 어때요? 오천 원씩 내고 오늘 퇴근 후에 사러 가요.
     translation:
       title: A leaving present
       prompt: Ms Kim is leaving the company this Friday. She likes coffee and hiking. Suggest a present to your colleague, along with how much each person should give and when to buy it.

@@ -19,7 +19,7 @@ situations:
         phrases: [$family]
         follow_up: 가족은 어떻게 합니까?
     model_answers:
-      - 회사에서 숙소를 지원해 주신다면 갈 수 있습니다. 기간은 삼 년 정도면 괜찮습니다. 더 길어지면 가족도 함께 이사할 수도 있습니다.
+      - 회사에서 숙소를 지원해 주신다면 갈 수 있습니다. 기간은 삼 년 정도면 괜찮습니다. 더 길어지면 가족이 함께 이사할 수도 있습니다.
       - 기숙사가 있으면 문제없습니다. 다만 아내는 직장 때문에 못 갈지도 모릅니다. 그래서 근무 기간이 이 년 이내라면 좋겠습니다.
     translation:
       title: Could you move to Ulsan?
@@ -63,7 +63,7 @@ situations:
     register: polite
     partner: 채용 담당자
     prompt: 채용 담당자가 출근 가능한 날을 물어요. 비자가 제때 나올 경우의 시작일, 늦어질 가능성, 늦어질 때 할 수 있는 일을 말하세요.
-    opening_line: 다음 달 일 일부터 나오실 수 있어요?
+    opening_line: 다음 달 1일부터 나오실 수 있어요?
     objectives:
       - label: { en: Give the start condition, ko: 시작 조건 말하기 }
         phrases: [비자]
@@ -166,8 +166,8 @@ situations:
       - 선정된다면 작업실 월세로 쓰겠습니다. 손님이 늘면 주말 수업을 열 수도 있습니다. 떨어질 경우에는 일 년 더 돈을 모으겠습니다.
     translation:
       title: If you get the grant
-      prompt: You are interviewing for a grant to open a craft studio. Say formally how you would spend it, what you would do if business went well, and what if you are refused.
+      prompt: You are interviewing for a grant to open a craft studio. Say formally how you would spend it, what you would do if business went well, and what you would do if refused.
       opening_line: If you received ten million won, how would you use it?
       model_answers:
         - If I get the grant, I'll buy equipment first. If business is good, I can hire someone. If I don't get it, I'll start small online.
-        - If selected, I'd use it for studio rent. If custom grows, I might run weekend classes. If I'm turned down, I'll save for another year.
+        - If selected, I'd use it for studio rent. If I get more customers, I might run weekend classes. If I'm turned down, I'll save for another year.

@@ -26,7 +26,7 @@ situations:
       prompt: At a hotel interview, say formally what matters most in good service. Give a reason and one example from a hotel.
       opening_line: What do you think good service is?
       model_answers:
-        - I think noticing first matters most, because many guests don't mention problems. For example, if they have a lot of luggage, we should go to them.
+        - I think anticipating needs matters most, because many guests don't mention problems. For example, if they have a lot of luggage, we should go to them.
         - I see good service as quick service, because travellers are tired. I think even a fast check-in improves the first impression.
 
   - id: ko-b1-interview-speed-or-accuracy

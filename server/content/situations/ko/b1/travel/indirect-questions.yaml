@@ -105,7 +105,7 @@ situations:
         follow_up: 오늘 밤은 어쩌려고요?
     model_answers:
       - 오늘은 버스가 더 없다는 말씀이세요? 혹시 여기로 택시를 부를 수 있는지 아세요? 근처에 민박이 있는지도 궁금해요.
-      - 막차가 벌써 갔다고요? 그러면 택시 회사 번호가 어떻게 되는지 여쭤봐도 될까요? 이 마을에 묵을 곳이 있는지도 알려 주시겠어요?
+      - 막차가 벌써 갔다고요? 그러면 택시 회사 번호를 좀 여쭤봐도 될까요? 이 마을에 묵을 곳이 있는지도 알려 주시겠어요?
     translation:
       title: The village's last bus
       prompt: At a country bus stop, an older villager says the buses have stopped. Check that you understood, and politely ask if you can call a taxi and if there is somewhere to stay.

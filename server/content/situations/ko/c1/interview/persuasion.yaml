@@ -6,7 +6,7 @@ situations:
     icon: swap-horizontal
     register: formal
     partner: 제약 회사 임원
-    prompt: 호텔에서 십 년 일한 여러분이 제약 회사의 고객 관리직에 지원했습니다. 업계 경험이 없다는 지적을 솔직히 인정한 뒤, 그것이 결격 사유가 아님을 반박하고, 구체적인 근거로 격식 있게 설득하세요.
+    prompt: 호텔에서 십 년 일하다가 제약 회사의 고객 관리직에 지원했습니다. 업계 경험이 없다는 지적을 솔직히 인정한 뒤, 그것이 결격 사유는 아니라고 반박하고, 구체적인 근거로 격식 있게 설득하세요.
     opening_line: 제약 경력자도 줄을 섰는데, 호텔에 계시던 분을 뽑을 이유가 있습니까?
     objectives:
       - label: { en: Concede the gap, ko: 부족함 인정하기 }
@@ -34,7 +34,7 @@ situations:
     icon: ribbon
     register: formal
     partner: 중소기업 대표
-    prompt: 대기업 부장이었던 여러분이 작은 회사의 실무직에 지원했습니다. 대표는 금방 싫증 내고 떠날 것이라고 봅니다. 그 우려가 타당함을 인정하고, 지원 동기로 반박하고, 회사가 얻을 이익을 들어 격식 있게 설득하세요.
+    prompt: 대기업에서 부장까지 지낸 뒤 작은 회사의 실무직에 지원했습니다. 대표는 금방 싫증 내고 떠날 것이라고 봅니다. 그 우려가 타당함을 인정하고, 지원 동기로 반박하고, 회사가 얻을 이익을 들어 격식 있게 설득하세요.
     opening_line: 부장까지 하신 분이 직접 복사하고 전화 돌리는 일을 견디시겠습니까?
     objectives:
       - label: { en: Concede the concern, ko: 우려 인정하기 }
@@ -107,7 +107,7 @@ situations:
       - 횟수만 보면 그렇게 판단하시는 것도 일리가 있습니다. 그러나 회사는 바뀌었어도 물류라는 분야를 벗어난 적은 없고, 맡은 프로젝트를 도중에 놓은 적도 없습니다. 창고부터 배송까지 차례로 익힌 셈입니다. 그 전 과정을 한곳에서 다루는 귀사야말로 제가 정착할 곳입니다.
       - 잦았다는 점은 부인하지 않겠습니다. 한 번은 제 판단이 성급했던 것도 사실입니다. 다만 나머지는 폐업과 계약 만료 때문이었고, 그럼에도 공백 없이 전문성을 쌓았습니다. 여러 곳을 겪었기에 오히려 제게 맞는 조직을 분명히 알고, 이번에는 일 년을 기다려 이곳에만 지원했습니다.
     translation:
-      title: Four jobs in six years
+      title: Frequent job changes
       prompt: The interviewer questions your four job changes in six years. Formally concede how it looks, rebut by showing a consistent thread and persuade them that this time is different.
       opening_line: On paper you lack staying power. Aren't we just another stop?
       model_answers:

@@ -6,7 +6,7 @@ situations:
     icon: home
     register: polite
     partner: 독채 민박 주인
-    prompt: 비수기에 제주 독채를 한 달 빌리려는데 주인은 200만 원에 공과금 별도를 부릅니다. 예산은 170만 원이에요. 원하는 금액을 근거와 함께 제시하고, 선불 같은 양보를 내놓고, 공과금 조건도 조율하세요.
+    prompt: 비수기에 제주 독채를 한 달 빌리려는데 주인은 200만 원에 공과금 별도를 불러요. 예산은 170만 원이에요. 원하는 금액을 근거와 함께 제시하고, 선불 같은 양보를 내놓고, 공과금 조건도 조율하세요.
     opening_line: 하루씩 받는 것에 비하면 이백도 많이 빼 드린 거예요.
     objectives:
       - label: { en: Name and justify your price, ko: 금액과 근거 제시하기 }
@@ -134,14 +134,14 @@ situations:
         follow_up: 그럼 제가 손해 아닌가요?
     model_answers:
       - 그러면 오전에는 평소대로 영업하시고 두 시부터 일몰까지만 저희와 다니시는 건 어떠세요? 하루를 다 비우시는 게 아니니까 십육만 원 선에서 맞춰 주시면 좋겠어요. 그 대신 주차비는 전부 저희가 따로 낼게요.
-      - 기사님 말씀도 이해가 가요. 그래도 실제로 타는 건 오후 다섯 시간뿐이잖아요. 노을 보고 숙소에 내려 주시는 조건으로 십팔만 원에 해 주신다면, 내일 터미널 갈 때도 다른 차 안 부르고 기사님께 연락드릴게요.
+      - 기사님 말씀도 이해가 가요. 그래도 실제로 타는 건 오후에 다섯 시간뿐이잖아요. 노을 보고 숙소에 내려 주시는 조건으로 십팔만 원에 해 주신다면, 내일 터미널 갈 때도 다른 차 안 부르고 기사님께 연락드릴게요.
     translation:
       title: A taxi for the day
       prompt: You want a taxi for a day in Namhae. The driver asks 250,000 won for eight hours; you need only five, but want to stay until sunset. Negotiate hours and fare, and offer something that benefits the driver.
       opening_line: Even half a day costs me the day's trade, so the price is the same.
       model_answers:
         - Then how about working as usual in the morning and driving us from two until sunset? As you won't lose the whole day, I'd hope for around 160,000. In return we'll pay all the parking.
-        - I see your point, but we'd only ride for five hours in the afternoon. If you'll do 180,000, dropping us at our lodging after sunset, I'll call you for the terminal tomorrow too.
+        - I see your point, but we'd only ride for five hours in the afternoon. If you'll do 180,000, dropping us at our guesthouse after sunset, I'll call you for the terminal tomorrow too.
 
   - id: ko-c1-travel-photo-for-stay
     transfer_of: ko-c1-travel-antique-chest
@@ -149,7 +149,7 @@ situations:
     icon: camera
     register: polite
     partner: 한옥 호텔 대표
-    prompt: 여행 사진가인 여러분에게 한옥 호텔이 1박을 제공할 테니 사진 50장과 모든 권리를 달라고 해요. 숙박 일수, 사진 수량, 사용 범위를 놓고 서로 득이 되도록 협상하세요.
+    prompt: 여행 사진가로 일하는데 한 한옥 호텔이 1박을 제공할 테니 사진 50장과 모든 권리를 달라고 해요. 숙박 일수, 사진 수량, 사용 범위를 놓고 서로 득이 되도록 협상하세요.
     opening_line: 하룻밤 모실 테니 오십 장 정도 찍어서 저작권까지 넘겨주시면 돼요.
     objectives:
       - label: { en: Negotiate the nights, ko: 숙박 일수 협상하기 }
