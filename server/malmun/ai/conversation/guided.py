@@ -25,6 +25,7 @@ LineKind = Literal[
     "wrong_language",
     "example",
     "closing",
+    "farewell",
     "incomplete_closing",
     "transition",
 ]
@@ -44,19 +45,12 @@ def load_stock_lines(language: Language) -> StockLines:
 
 def build_guided_reply(request: ReplyRequest) -> list[str]:
     """Return the parts of the reply in speaking order."""
-    if request.is_scene_ending:
-        kinds: tuple[LineKind, ...] = (
-            (classify_turn(request), "closing", "transition")
-            if all(request.objectives_met)
-            else ("incomplete_closing", "transition")
-        )
-        return [choose_stock_line(request, kind) for kind in kinds]
-
     kind = classify_turn(request)
     objectives = request.rubric.objectives
     open_indexes = [index for index, is_met in enumerate(request.objectives_met) if not is_met]
-    if not open_indexes:
-        return [choose_stock_line(request, kind), choose_stock_line(request, "closing")]
+    if request.is_scene_ending or not open_indexes:
+        return [choose_stock_line(request, each) for each in list_closing_kinds(request, kind)]
+
     previous_text = request.partner_texts[-1]
     asked_indexes = [each for each in open_indexes if objectives[each].follow_up in previous_text]
     unasked_indexes = [each for each in open_indexes if each not in asked_indexes]
@@ -68,6 +62,18 @@ def build_guided_reply(request: ReplyRequest) -> list[str]:
     parts = [choose_stock_line(request, "example"), f"“{example}”"]
     is_acknowledged = request.has_new_objective or kind == "wrong_language"
     return [choose_stock_line(request, kind), *parts] if is_acknowledged else parts
+
+
+def list_closing_kinds(request: ReplyRequest, kind: LineKind) -> list[LineKind]:
+    kinds: list[LineKind]
+    if not all(request.objectives_met):
+        kinds = ["incomplete_closing"]
+    elif kind == "statement":
+        kinds = ["closing"]
+    else:
+        # A closing thanks the learner for information, which does not fit a question or a request.
+        kinds = [kind, "farewell"]
+    return [*kinds, "transition"] if request.is_scene_ending else kinds
 
 
 def classify_turn(request: ReplyRequest) -> LineKind:

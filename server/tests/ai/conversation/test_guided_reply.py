@@ -61,12 +61,18 @@ def test_no_sentence_is_repeated_in_the_next_reply():
     assert all(set(first).isdisjoint(second) for first, second in pairwise(replies))
 
 
-def test_a_complete_scene_is_closed_and_the_next_is_announced():
+@pytest.mark.parametrize(
+    ("text", "kinds"),
+    [
+        ("I drink coffee.", ["closing", "transition"]),
+        ("How much is it?", ["question", "farewell", "transition"]),
+    ],
+)
+def test_a_complete_scene_is_closed_and_the_next_is_announced(text, kinds):
     request = build_reply_request(
-        "How much?", objectives_met=(True, True), has_new_objective=True, is_scene_ending=True
+        text, objectives_met=(True, True), has_new_objective=True, is_scene_ending=True
     )
 
-    _, closing, transition = build_guided_reply(request)
+    reply = build_guided_reply(request)
 
-    assert closing in STOCK_LINES["closing"]
-    assert transition in STOCK_LINES["transition"]
+    assert all(part in STOCK_LINES[kind] for part, kind in zip(reply, kinds, strict=True))

@@ -18,6 +18,7 @@ casual:
     - I'm glad we talked. See you later!
     - Thanks for telling me. Talk soon!
     - I've got the picture now. Catch you later!
+  farewell: ["See you later!", "Talk soon!", "Catch you later!"]
   incomplete_closing:
     - No worries, we can talk about it later.
     - That's okay, let's leave it for now.
@@ -47,6 +48,7 @@ polite:
     - That's everything I needed. Have a good day!
     - Thank you, that's all clear now. Take care!
     - It was nice talking with you. Goodbye!
+  farewell: ["Have a good day!", "Take care!", "See you again soon."]
   incomplete_closing:
     - That's okay, we can come back to it later.
     - No problem, let's stop here for now.
@@ -79,6 +81,7 @@ formal:
     - That covers everything. Thank you for coming.
     - I have no further questions. Have a good day.
     - This has been helpful. We will be in touch.
+  farewell: ["Thank you for coming.", "Have a good day.", "We will be in touch."]
   incomplete_closing:
     - We can return to that another time.
     - Let us leave that point for now.
