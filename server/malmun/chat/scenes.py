@@ -2,7 +2,7 @@
 
 from dataclasses import replace
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, undefer
 
@@ -20,12 +20,12 @@ MAX_STALLED_TURN_COUNT = 5
 SITUATIONS_WITH_CONTENT = select(Situation).options(
     undefer(Situation.content), joinedload(Situation.skill).undefer(Skill.content)
 )
+SITUATION_QUERY = SITUATIONS_WITH_CONTENT.where(Situation.id == bindparam("situation_id"))
 
 
 async def load_situation(database: AsyncSession, situation_id: str) -> Situation:
     """Also loads a retired situation, so that a chat on it can finish."""
-    query = SITUATIONS_WITH_CONTENT.where(Situation.id == situation_id)
-    return (await database.scalars(query.execution_options(populate_existing=True))).one()
+    return (await database.scalars(SITUATION_QUERY, {"situation_id": situation_id})).one()
 
 
 async def find_related_situation(

@@ -4,10 +4,10 @@ import asyncio
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import Select, delete, select
+from sqlalchemy import Select, bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import selectinload
+from sqlalchemy.orm.attributes import set_committed_value
 
 from malmun.accounts.caller import Caller
 from malmun.ai.conversation.request import Speaker
@@ -26,6 +26,18 @@ from malmun.curriculum.service import IS_ACTIVE_BASE_SITUATION
 # A spoken turn counts twice: for its transcription and for its reply.
 CHAT_LIMIT = RateLimit("chat", timedelta(minutes=10), max_per_account=240, max_per_address=4800)
 NEWEST_FIRST = order_newest_first(ChatSession.started_at, ChatSession.id)
+CHAT_QUERY = (
+    select(ChatSession)
+    .where(ChatSession.id == bindparam("chat_id"), ChatSession.user_id == bindparam("user_id"))
+    .execution_options(populate_existing=True)
+)
+LOCKED_CHAT_QUERY = CHAT_QUERY.with_for_update()
+LINES_QUERY = (
+    select(ChatLine)
+    .where(ChatLine.chat_id == bindparam("chat_id"))
+    .order_by(ChatLine.position)
+    .execution_options(populate_existing=True)
+)
 
 
 async def enforce_chat_limit(database: AsyncSession, caller: Caller) -> None:
@@ -74,29 +86,21 @@ async def start_chat(
     return chat
 
 
-def select_chat(caller: Caller, chat_id: UUID) -> Select[ChatSession]:
-    return (
-        select(ChatSession)
-        .where(ChatSession.id == chat_id, ChatSession.user_id == caller.user.id)
-        .options(selectinload(ChatSession.lines))
-        .execution_options(populate_existing=True)
-    )
-
-
-def require_chat(chat: ChatSession | None, chat_id: UUID) -> ChatSession:
+async def get_chat(
+    database: AsyncSession, caller: Caller, chat_id: UUID, query: Select[ChatSession] = CHAT_QUERY
+) -> ChatSession:
+    chat = await database.scalar(query, {"chat_id": chat_id, "user_id": caller.user.id})
     if chat is None:
         raise NotFoundError(f"chat {chat_id} does not exist")
+    # selectinload would build its statement again for each of a spoken turn's four reads.
+    lines = await database.scalars(LINES_QUERY, {"chat_id": chat_id})
+    set_committed_value(chat, "lines", lines.all())
     return chat
-
-
-async def get_chat(database: AsyncSession, caller: Caller, chat_id: UUID) -> ChatSession:
-    return require_chat(await database.scalar(select_chat(caller, chat_id)), chat_id)
 
 
 async def lock_chat(database: AsyncSession, caller: Caller, chat_id: UUID) -> ChatSession:
     """Also ends an expired chat, so that no write depends on the timers' delay."""
-    query = select_chat(caller, chat_id).with_for_update()
-    chat = require_chat(await database.scalar(query), chat_id)
+    chat = await get_chat(database, caller, chat_id, LOCKED_CHAT_QUERY)
     await end_if_expired(database, chat, caller.now)
     return chat
 

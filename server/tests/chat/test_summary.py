@@ -1,9 +1,10 @@
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import text
+from sqlalchemy import event, text
 
 from malmun.ai.errors import FeedbackUnavailableError
+from tests.core.test_requests import MAX_QUERIES_PER_READ
 from tests.support.learner import get_error
 
 
@@ -116,3 +117,17 @@ async def test_another_learners_chat_id_starts_nothing(chat, other_learner):
     body = {"id": chat.id, "situationId": "ask-1"}
 
     assert get_error(await other_learner.request("POST", "/chat", json=body)) == (404, "not_found")
+
+
+@pytest.mark.parametrize("path", ["/chat", "/chat/{id}"])
+async def test_a_read_takes_a_bounded_number_of_queries(app, chat, summary, path):
+    # Without a socket, the process runs no timer queries.
+    await chat.socket.close()
+    statements = []
+    event.listen(
+        app.state.engine.sync_engine, "before_cursor_execute", lambda *call: statements.append(call)
+    )
+
+    await chat.learner.get(path.format(id=chat.id))
+
+    assert 1 <= len(statements) <= MAX_QUERIES_PER_READ

@@ -56,7 +56,7 @@ async def test_no_database_connection_is_held_during_a_reply(app, chat, release_
     chat.send_turn("Hello")
     await chat.socket.expect_event("chat.sentence")
 
-    pool = app.state.create_session.kw["bind"].pool
+    pool = app.state.engine.pool
     async with asyncio.timeout(5):
         # The hub's timers borrow a connection for a moment.
         while pool.checkedout():  # noqa: ASYNC110
