@@ -1,5 +1,6 @@
 const { createChatDriver } = require('./support/chat');
 const { expect, test } = require('./support/fixtures');
+const { MATCHING_TIMEOUT_SECONDS, test: missionTest } = require('./support/missions');
 
 const SAVE_BUTTON_NAME = /^Save to Review/;
 
@@ -135,3 +136,16 @@ test('chat: the time limit opens the summary, which can be reopened and deleted'
 
   await expect(page.getByText(t('chat:history.empty.title'))).toBeVisible();
 });
+
+missionTest(
+  'chat: the lobby leads here when no partner is found',
+  async ({ advanceClock, learner, page }) => {
+    await learner.openQueue();
+    await learner.waitUntilQueued();
+    await advanceClock(MATCHING_TIMEOUT_SECONDS);
+
+    await learner.pressButton('chat:tile');
+
+    await expect(page.getByRole('button', { name: 'Past conversations' })).toBeVisible();
+  },
+);

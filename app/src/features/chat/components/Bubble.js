@@ -58,7 +58,11 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     borderColor: 'transparent',
     borderRadius: radii.card,
   },
-  partner: { backgroundColor: colors.headingTint, borderTopLeftRadius: spacing.xs },
+  partner: {
+    backgroundColor: colors.headingTint,
+    borderColor: colors.border,
+    borderTopLeftRadius: spacing.xs,
+  },
   learner: { backgroundColor: colors.callStart, borderTopRightRadius: spacing.xs },
   current: { backgroundColor: colors.surface, borderColor: colors.primary },
   actions: { flexDirection: 'row', marginRight: -spacing.md },

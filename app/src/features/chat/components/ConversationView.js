@@ -67,7 +67,7 @@ export function ConversationView({ conversation, state, recorder, recorderStatus
           variant={isShortScreen ? 'label' : 'heading'}
           color="heading"
           role="heading"
-          canHoldHangul
+          canHoldHangul={chat.lang === 'ko'}
         >
           {scene.title}
         </Text>

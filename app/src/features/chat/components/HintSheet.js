@@ -22,7 +22,7 @@ export function HintSheet({ chat, onClose }) {
       onClose={onClose}
       footer={<Button label={t('hint.dismiss')} onPress={onClose} />}
     >
-      <Text variant="small" canHoldHangul>
+      <Text variant="small" canHoldHangul={chat.lang === 'en'}>
         {scene.promptTranslation}
       </Text>
       <ObjectiveList objectives={scene.objectives} />

@@ -26,7 +26,7 @@ function SceneResult({ scene, language, itemChanges }) {
   const openObjectives = scene.objectives.filter(({ isMet }) => !isMet);
   return (
     <Card>
-      <Text variant="label" canHoldHangul>
+      <Text variant="label" canHoldHangul={language === 'ko'}>
         {scene.title}
       </Text>
       <ObjectiveList objectives={scene.objectives} />
@@ -64,7 +64,7 @@ export function SummaryOverview({ chat, itemChanges }) {
       <View style={styles.header}>
         <Kkachi pose={metCount > 0 ? 'celebrating' : 'idle'} size={80} isAnimated={false} />
         <View style={styles.fill}>
-          <Text variant="heading" role="heading" canHoldHangul>
+          <Text variant="heading" role="heading" canHoldHangul={chat.lang === 'ko'}>
             {chat.title}
           </Text>
           <Text variant="small">{t(`summary.endReasons.${chat.endReason ?? 'learner'}`)}</Text>

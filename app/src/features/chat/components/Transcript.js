@@ -15,7 +15,12 @@ function SceneCard({ scene, language }) {
     <Card role="listitem" style={styles.scene}>
       <View style={styles.sceneHeader}>
         <IconCircle name={`${scene.icon}-outline`} size={28} />
-        <Text variant="caption" weight="semibold" canHoldHangul style={styles.fill}>
+        <Text
+          variant="caption"
+          weight="semibold"
+          canHoldHangul={language === 'ko'}
+          style={styles.fill}
+        >
           {t('scene.role', { role: scene.role })}
         </Text>
       </View>

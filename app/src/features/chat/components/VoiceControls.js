@@ -108,7 +108,13 @@ export function VoiceControls({ phase, recorder, onMicrophonePress, onType, onEn
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
-  statusRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl, minHeight: 32 },
+  statusRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xl,
+    minHeight: 32,
+    marginBottom: spacing.xs,
+  },
   waveform: { flex: 1 },
   switch: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   controls: { flexDirection: 'row', alignItems: 'flex-end' },

@@ -81,6 +81,8 @@ export function reduceConversation(state, action) {
         isSpeaking: false,
         isVoiceMissing: state.isVoiceMissing || action.outcome === 'noVoice',
       };
+    case 'voiceFound':
+      return { ...state, isVoiceMissing: false };
     case 'ended':
       return { ...state, isEnded: true };
     default:

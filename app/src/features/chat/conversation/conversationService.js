@@ -1,5 +1,5 @@
 import { createId } from '../../../shared/api';
-import { UNUSABLE_AUDIO_CODES } from '../../../shared/audio';
+import { UNUSABLE_AUDIO_CODES, hasVoice } from '../../../shared/audio';
 import {
   INITIAL_STATE,
   isTurnInFlight,
@@ -86,9 +86,15 @@ export function createConversation({ chatId, realtime, recorder, recordingStore,
     if (isUploading || isStopped) return;
     const { id, text, recordingId } = state.turn;
     isReplyMuted = false;
+    recheckVoice();
     setTurn({ id, text, recordingId });
     if (recordingId && !(await uploadRecording())) return;
     realtime.send({ type: 'chat.turn', chatId, turnId: id, text });
+  }
+
+  /** Android's speech engine can start too slowly for the opening line. */
+  async function recheckVoice() {
+    if (state.isVoiceMissing && (await hasVoice(state.chat.lang))) update({ type: 'voiceFound' });
   }
 
   async function uploadRecording() {

@@ -230,3 +230,13 @@ test('the end waits for a recording that is being transcribed', async () => {
 
   expect(isFinished(conversation.getState())).toBe(false);
 });
+
+test('a voice that was missing for the opening line speaks the next reply', async () => {
+  Speech.getAvailableVoicesAsync.mockResolvedValueOnce([]);
+  const { storeReply } = await startTypedTurn();
+  await advanceTime();
+
+  await storeReply('What size?');
+
+  expect(listSpokenTexts()).toEqual(['What size?']);
+});
