@@ -4,6 +4,7 @@ import { createDeviceServices } from '../src/root/createDeviceServices';
 import { previewRecordingStore } from './previewRecordingStore';
 import { getBrowserApiUrl, getPhoneApiUrl } from './services/apiUrl';
 import { browserCallDevice } from './services/browserCallDevice';
+import { browserDownloads } from './services/browserDownloads';
 import { browserTokenStorage } from './services/browserTokenStorage';
 import { previewReminderScheduler } from './services/previewReminderScheduler';
 import { PreviewTimePicker } from './services/PreviewTimePicker';
@@ -23,6 +24,7 @@ function createBrowserServices() {
     TimePicker: PreviewTimePicker,
     tokenStorage: browserTokenStorage,
     recordingStore: previewRecordingStore,
+    downloads: browserDownloads,
     callDevice: browserCallDevice,
     openSystemSettings: () =>
       window.alert('Change the permission in this site’s settings, then return to this tab.'),

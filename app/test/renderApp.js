@@ -35,6 +35,11 @@ function createTestServices(initialToken) {
   return {
     apiUrl: 'http://api.test',
     callDevice: createFakeCallDevice(),
+    downloads: {
+      downloadFile: jest.fn(async ({ fileName }) => ({ uri: `file:///cache/${fileName}` })),
+      shareArchive: jest.fn(async () => {}),
+      deleteAll: jest.fn(async () => {}),
+    },
     openSystemSettings: jest.fn(),
     reminderScheduler: createFakeReminderScheduler(),
     TimePicker: DeviceTimePicker,

@@ -8,6 +8,8 @@ from contextlib import asynccontextmanager
 import structlog
 from fastapi import FastAPI
 
+from dev.logging_mailer import LoggingMailer
+from dev.logging_push_sender import LoggingPushSender
 from dev.logins import HISTORY_LOGINS, add_history_login
 from dev.memory_file_store import MemoryFileStore
 from dev.server import (
@@ -55,6 +57,8 @@ def start_dev_server() -> None:
         ai_provider=create_dev_ai_provider(settings),
         clock=SystemClock(),
         file_store=MemoryFileStore(),
+        mailer=LoggingMailer(),
+        push_sender=LoggingPushSender(),
     )
     app = create_app(settings, services)
     extend_lifespan(app, run_history_task)

@@ -12,6 +12,7 @@ from sqlalchemy import delete
 
 from dev.clock import AdjustableClock
 from dev.fake_ai_provider import FakeAiProvider
+from dev.logging_mailer import LoggingMailer
 from dev.logins import PASSWORD, Login, add_history_login
 from dev.memory_file_store import MemoryFileStore
 from malmun.ai.errors import FeedbackUnavailableError, NoSpeechError
@@ -21,6 +22,7 @@ from malmun.core.runtime import get_runtime
 from malmun.core.schemas import Schema
 from malmun.core.services import Services
 from malmun.core.vocabulary import Language
+from malmun.integrations.mailer import Mail
 from malmun.jobs import JOBS, run_job
 from malmun.missions.models import QueueEntry
 
@@ -66,7 +68,10 @@ def create_fake_provider(script: AiScript) -> FakeAiProvider:
 
 
 def create_control_router(
-    initial_services: Services, clock: AdjustableClock, file_store: MemoryFileStore
+    initial_services: Services,
+    clock: AdjustableClock,
+    file_store: MemoryFileStore,
+    mailer: LoggingMailer,
 ) -> APIRouter:
     router = APIRouter(prefix="/dev")
 
@@ -98,6 +103,10 @@ def create_control_router(
     @router.get("/files")
     async def list_files() -> list[UUID]:
         return list(file_store.files)
+
+    @router.get("/mails")
+    async def list_mails(recipient: str) -> list[Mail]:
+        return [mail for mail in mailer.sent_mails if mail.recipient == recipient]
 
     @router.post("/rate-limits/reset", status_code=HTTPStatus.NO_CONTENT)
     async def reset_rate_limits(database: Database) -> None:

@@ -6,6 +6,8 @@ import sys
 from dev.clock import AdjustableClock
 from dev.controls import create_control_router
 from dev.databases import drop_database, get_database_name, replace_database_name
+from dev.logging_mailer import LoggingMailer
+from dev.logging_push_sender import LoggingPushSender
 from dev.memory_file_store import MemoryFileStore
 from dev.server import DevSettings, create_dev_ai_provider, prepare_database, run_server
 from malmun.application import create_app
@@ -33,11 +35,16 @@ def start_end_to_end_server() -> None:
     prepare_database(settings)
     clock = AdjustableClock()
     file_store = MemoryFileStore()
+    mailer = LoggingMailer()
     services = Services(
-        ai_provider=create_dev_ai_provider(settings), clock=clock, file_store=file_store
+        ai_provider=create_dev_ai_provider(settings),
+        clock=clock,
+        file_store=file_store,
+        mailer=mailer,
+        push_sender=LoggingPushSender(),
     )
     app = create_app(settings, services)
-    app.include_router(create_control_router(services, clock, file_store))
+    app.include_router(create_control_router(services, clock, file_store, mailer))
     run_server(app, settings, logging.WARNING)
 
 

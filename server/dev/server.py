@@ -35,6 +35,8 @@ class DevSettings(Settings):
     database_url: str = "postgresql:///malmun_dev"
     # Fixed, so that a restart keeps the app signed in.
     session_secret: SecretStr = SecretStr("malmun-development-token-signing-key")
+    operator_name: str = "Malmun Development"
+    support_email: str = "support@example.com"
     # The development server has no TLS.
     is_cookie_secure: bool = False
     # Every interface, so that a phone on the same network can connect.

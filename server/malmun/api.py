@@ -23,15 +23,18 @@ from malmun.missions.router import router as missions_router
 from malmun.moderation.router import router as moderation_router
 from malmun.placement.router import router as placement_router
 from malmun.practice.router import router as practice_router
+from malmun.privacy.router import router as privacy_router
 from malmun.progress.router import router as progress_router
 from malmun.realtime.registry import build_event_schemas, combine_routers
 from malmun.realtime.router import router as realtime_router
 from malmun.review.router import router as review_router
+from malmun.website.router import router as website_router
 
 ROUTERS = (
     health_router,
     home_router,
     accounts_router,
+    privacy_router,
     legal_router,
     placement_router,
     curriculum_router,
@@ -45,6 +48,7 @@ ROUTERS = (
     moderation_router,
     realtime_router,
     console_router,
+    website_router,
 )
 EVENT_ROUTERS = (missions_event_router, chat_event_router)
 EVENT_ROUTER = combine_routers(EVENT_ROUTERS)

@@ -10,10 +10,14 @@ import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from malmun.accounts.reset_mail import send_reset_mails
 from malmun.api import EVENT_ROUTER
 from malmun.core.runtime import Runtime
 from malmun.files.service import delete_due_files
 from malmun.missions.evaluation import retry_pending_evidence
+from malmun.moderation.daily_mail import send_daily_mails
+from malmun.notifications.service import send_due_pushes
+from malmun.privacy.retention import delete_expired_rows
 from malmun.realtime.leases import delete_expired_leases
 
 logger = structlog.get_logger()
@@ -43,11 +47,31 @@ async def delete_leases(database: AsyncSession, runtime: Runtime, now: datetime)
     await delete_expired_leases(database)
 
 
+async def mail_reset_codes(database: AsyncSession, runtime: Runtime, now: datetime) -> None:
+    await send_reset_mails(database, runtime.services, runtime.settings)
+
+
+async def mail_moderators(database: AsyncSession, runtime: Runtime, now: datetime) -> None:
+    await send_daily_mails(database, runtime.services.mailer, now)
+
+
+async def send_pushes(database: AsyncSession, runtime: Runtime, now: datetime) -> None:
+    await send_due_pushes(database, runtime.services.push_sender, now)
+
+
+async def delete_expired(database: AsyncSession, runtime: Runtime, now: datetime) -> None:
+    await delete_expired_rows(database, now)
+
+
 JOBS = (
     Job(expire_timers, timedelta(seconds=1)),
     Job(retry_evaluations, timedelta(seconds=5)),
     Job(delete_files, timedelta(seconds=30)),
     Job(delete_leases, timedelta(minutes=10)),
+    Job(mail_reset_codes, timedelta(seconds=1)),
+    Job(mail_moderators, timedelta(minutes=10)),
+    Job(send_pushes, timedelta(seconds=5)),
+    Job(delete_expired, timedelta(minutes=10)),
 )
 
 

@@ -14,6 +14,7 @@ from malmun.core.migrations import check_database
 from malmun.core.services import Services
 from malmun.core.settings import ProductionSettings, Settings, StartupError, load_settings
 from malmun.integrations.file_store import DiskFileStore
+from malmun.integrations.mailer import SmtpMailer
 
 
 def create_production_services(settings: ProductionSettings) -> Services:
@@ -25,6 +26,7 @@ def create_production_services(settings: ProductionSettings) -> Services:
         ai_provider=create_ai_provider(ai_settings, recognizer),
         clock=SystemClock(),
         file_store=DiskFileStore(settings.file_store_directory),
+        mailer=SmtpMailer(settings),
     )
 
 

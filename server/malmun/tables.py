@@ -13,6 +13,7 @@ MODEL_MODULES = (
     "malmun.files.models",
     "malmun.missions.models",
     "malmun.moderation.models",
+    "malmun.notifications.models",
     "malmun.placement.models",
     "malmun.practice.models",
     "malmun.progress.models",

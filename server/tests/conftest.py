@@ -12,6 +12,8 @@ from dev.databases import (
     get_database_name,
 )
 from dev.fake_ai_provider import FakeAiProvider
+from dev.logging_mailer import LoggingMailer
+from dev.logging_push_sender import LoggingPushSender
 from dev.memory_file_store import MemoryFileStore
 from malmun.application import create_app
 from malmun.core.database import open_connection
@@ -21,7 +23,7 @@ from tests.support.content import write_test_content
 from tests.support.databases import create_template_database, create_unique_database_url
 from tests.support.learner import create_learner
 
-pytest_plugins = ["tests.support.mission_fixtures"]
+pytest_plugins = ["tests.support.console_fixtures", "tests.support.mission_fixtures"]
 
 # A Wednesday, 12:00 in Seoul.
 START_TIME = datetime(2027, 3, 10, 3, tzinfo=UTC)
@@ -52,7 +54,11 @@ def connection(database_url):
 @pytest.fixture
 def settings(database_url):
     return Settings(
-        database_url=database_url, session_secret="0123456789abcdef" * 2, password_hash_rounds=4
+        database_url=database_url,
+        session_secret="0123456789abcdef" * 2,
+        password_hash_rounds=4,
+        operator_name="Magpie & Co",
+        support_email="help@example.com",
     )
 
 
@@ -74,8 +80,24 @@ def file_store():
 
 
 @pytest.fixture
-def services(ai_provider, clock, file_store):
-    return Services(ai_provider=ai_provider, clock=clock, file_store=file_store)
+def mailer():
+    return LoggingMailer()
+
+
+@pytest.fixture
+def push_sender():
+    return LoggingPushSender()
+
+
+@pytest.fixture
+def services(ai_provider, clock, file_store, mailer, push_sender):
+    return Services(
+        ai_provider=ai_provider,
+        clock=clock,
+        file_store=file_store,
+        mailer=mailer,
+        push_sender=push_sender,
+    )
 
 
 @pytest.fixture

@@ -2,6 +2,7 @@ import { Linking } from 'react-native';
 
 import { deviceRecordingStore } from '../shared/audio/deviceRecordingStore';
 import { nativeCallDevice } from '../shared/services/nativeCallDevice';
+import { deviceDownloads } from '../shared/services/deviceDownloads';
 import { deviceReminderScheduler } from '../shared/services/deviceReminderScheduler';
 import { DeviceTimePicker } from '../shared/services/DeviceTimePicker';
 import { secureTokenStorage } from '../shared/services/secureTokenStorage';
@@ -13,6 +14,7 @@ export function createDeviceServices({ apiUrl }) {
     TimePicker: DeviceTimePicker,
     tokenStorage: secureTokenStorage,
     recordingStore: deviceRecordingStore,
+    downloads: deviceDownloads,
     callDevice: nativeCallDevice,
     openSystemSettings: () => Linking.openSettings(),
   };

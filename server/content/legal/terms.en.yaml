@@ -1,6 +1,9 @@
 title: Terms of use
 effective_date: 2027-01-10
 sections:
+  - heading: Who we are
+    paragraphs:
+      - Malmun is run by {operator_name}. These terms are between you and us. Write to {support_email} with any question.
   - heading: Who can use Malmun
     paragraphs:
       - Malmun is for adults. You must be 18 or older and give your real year of birth.
@@ -20,7 +23,13 @@ sections:
   - heading: Fair use
     paragraphs:
       - Do not use Malmun to break the law or to harass anyone. Do not try to open someone else's account, get around its limits or disrupt the service.
-      - We may suspend or close an account that breaks these terms.
+      - The community rules are part of these terms. We may suspend or close an account that breaks them.
+  - heading: Premium and ads
+    paragraphs:
+      - The free plan may show a banner on Home. Premium, where it is offered, is a subscription that your app store bills and renews until you cancel it there. Refunds follow the store's rules.
+  - heading: Leaving
+    paragraphs:
+      - You can delete your account at any time, in Settings or on our account deletion page. Deleting it does not cancel a store subscription.
   - heading: Availability and changes
     paragraphs:
       - We work to keep Malmun available, but it may sometimes be interrupted, and its features and content may change.

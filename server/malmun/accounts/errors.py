@@ -29,3 +29,15 @@ class OnboardingIncompleteError(DomainError):
 class TermsNotAcceptedError(DomainError):
     status_code = 422
     code = "terms_not_accepted"
+
+
+class WrongPasswordError(DomainError):
+    """Not 401, because the token is valid."""
+
+    status_code = 403
+    code = "wrong_password"
+
+
+class InvalidCodeError(DomainError):
+    status_code = 422
+    code = "invalid_code"

@@ -1,9 +1,11 @@
 from datetime import UTC, datetime
 from typing import Literal
+from uuid import UUID
 
+from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from malmun.core.models import Base, OwnerId, PrimaryId
+from malmun.core.models import NOT_EXPORTED, Base, OwnerId, PrimaryId
 from malmun.core.vocabulary import Goal, Language
 
 Tier = Literal["free", "premium"]
@@ -17,7 +19,7 @@ class User(Base):
     id: Mapped[PrimaryId]
     # The email address in lower case.
     auth_subject: Mapped[str] = mapped_column(unique=True)
-    password_hash: Mapped[str]
+    password_hash: Mapped[str] = mapped_column(info=NOT_EXPORTED)
     birth_year: Mapped[int]
     ui_lang: Mapped[Language]
     time_zone: Mapped[str]
@@ -43,7 +45,31 @@ class UserSession(Base):
 
     __tablename__ = "sessions"
 
-    id: Mapped[PrimaryId]
+    id: Mapped[PrimaryId] = mapped_column(info=NOT_EXPORTED)
     user_id: Mapped[OwnerId] = mapped_column(index=True)
     created_at: Mapped[datetime]
+    expires_at: Mapped[datetime]
+
+
+class PasswordReset(Base):
+    """The latest request for an address. An unknown address gets a row too, without a user."""
+
+    __tablename__ = "password_resets"
+
+    email_digest: Mapped[str] = mapped_column(primary_key=True, info=NOT_EXPORTED)
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    # Null until the worker generates the code.
+    code_digest: Mapped[str | None] = mapped_column(info=NOT_EXPORTED)
+    wrong_code_count: Mapped[int]
+    # Null once the mail is sent.
+    next_mail_at: Mapped[datetime | None]
+    expires_at: Mapped[datetime]
+
+
+class RetainedSuspension(Base):
+    """The suspension of a deleted account."""
+
+    __tablename__ = "retained_suspensions"
+
+    email_digest: Mapped[str] = mapped_column(primary_key=True)
     expires_at: Mapped[datetime]

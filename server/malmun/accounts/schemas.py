@@ -1,10 +1,11 @@
+import unicodedata
 from datetime import datetime
 from functools import cache
 from typing import Annotated
 from uuid import UUID
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, EmailStr, Field
+from pydantic import AfterValidator, BeforeValidator, EmailStr, Field
 
 from malmun.accounts.models import Tier
 from malmun.core.schemas import NORMALIZED, TRIMMED, Schema
@@ -12,6 +13,7 @@ from malmun.core.vocabulary import Goal, Language, Level
 
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 256
+CODE_LENGTH = 6
 MIN_BIRTH_YEAR = 1900
 MAX_DAILY_TARGET = 10
 
@@ -24,8 +26,17 @@ def check_time_zone(name: str) -> str:
     return name
 
 
+def normalize_code(value: object) -> object:
+    """Accepts a code with spaces or full-width digits."""
+    return (
+        "".join(unicodedata.normalize("NFKC", value).split()) if isinstance(value, str) else value
+    )
+
+
 Email = Annotated[EmailStr, TRIMMED, AfterValidator(str.lower)]
 TimeZone = Annotated[str, AfterValidator(check_time_zone)]
+Code = Annotated[str, Field(pattern=f"^[0-9]{{{CODE_LENGTH}}}$"), BeforeValidator(normalize_code)]
+Password = Annotated[str, Field(min_length=1, max_length=MAX_PASSWORD_LENGTH), NORMALIZED]
 NewPassword = Annotated[
     str, Field(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH), NORMALIZED
 ]
@@ -43,7 +54,21 @@ class RegisterRequest(Schema):
 
 class LoginRequest(Schema):
     email: Email
-    password: Annotated[str, Field(min_length=1, max_length=MAX_PASSWORD_LENGTH), NORMALIZED]
+    password: Password
+
+
+class PasswordChange(Schema):
+    current_password: Password
+    new_password: NewPassword
+
+
+class PasswordResetRequest(Schema):
+    email: Email
+
+
+class PasswordResetConfirmation(PasswordResetRequest):
+    code: Code
+    new_password: NewPassword
 
 
 class ProfileUpdate(Schema):

@@ -22,6 +22,7 @@ from malmun.accounts.schemas import (
     RegisterRequest,
 )
 from malmun.accounts.sessions import CURRENT_LEVEL, create_session
+from malmun.accounts.suspensions import select_suspension_end
 from malmun.core.clock import get_local_date
 from malmun.core.errors import InvalidRequestError
 from malmun.core.rate_limits import RateLimit, enforce_rate_limit, reset_account_limit
@@ -52,6 +53,7 @@ async def register_account(
             birth_year=request.birth_year,
             ui_lang=request.ui_lang,
             time_zone=request.time_zone,
+            suspended_until=select_suspension_end(settings, request.email, now),
             terms_accepted_at=now,
             created_at=now,
         )
@@ -81,6 +83,27 @@ async def log_in(
     client_address: str,
     now: datetime,
 ) -> AuthResponse:
+    user, level = await verify_credentials(database, settings, request, client_address, now)
+    # The shared lock makes a concurrent password change either refuse or revoke this session.
+    is_unchanged = await database.scalar(
+        select(User.password_hash == user.password_hash)
+        .where(User.id == user.id)
+        .with_for_update(read=True)
+    )
+    if not is_unchanged:
+        raise WrongCredentialsError("wrong email or password")
+    await reset_account_limit(database, LOGIN_LIMIT, request.email)
+    token = create_session(database, settings, user.id, now)
+    return AuthResponse(token=token, user=build_profile(user, level, now))
+
+
+async def verify_credentials(
+    database: AsyncSession,
+    settings: Settings,
+    request: LoginRequest,
+    client_address: str,
+    now: datetime,
+) -> tuple[User, Level | None]:
     query = select(User, CURRENT_LEVEL).where(User.auth_subject == request.email)
     user, level = (await database.execute(query)).first() or (None, None)
     await enforce_rate_limit(database, LOGIN_LIMIT, request.email, client_address, now)
@@ -89,9 +112,7 @@ async def log_in(
     )
     if user is None or not is_correct:
         raise WrongCredentialsError("wrong email or password")
-    await reset_account_limit(database, LOGIN_LIMIT, request.email)
-    token = create_session(database, settings, user.id, now)
-    return AuthResponse(token=token, user=build_profile(user, level, now))
+    return user, level
 
 
 async def update_profile(database: AsyncSession, caller: Caller, update: ProfileUpdate) -> Profile:

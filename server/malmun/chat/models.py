@@ -8,7 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from malmun.ai.conversation.request import Speaker
 from malmun.ai.feedback import ErrorClass, FeedbackItem, Span
-from malmun.core.models import Base, OwnerId, TypedJson
+from malmun.core.models import NOT_EXPORTED, Base, OwnerId, TypedJson
 from malmun.core.vocabulary import Language, Level, LocalizedText
 
 EndReason = Literal["learner", "timeLimit", "disconnected"]
@@ -94,12 +94,15 @@ class ChatSession(Base):
     lang: Mapped[Language]
     learner_level: Mapped[Level]
     is_guided: Mapped[bool]
-    scenes: Mapped[tuple[Scene, ...]] = mapped_column(TypedJson(tuple[Scene, ...]))
+    # Not exported, because an objective holds an example answer.
+    scenes: Mapped[tuple[Scene, ...]] = mapped_column(
+        TypedJson(tuple[Scene, ...]), info=NOT_EXPORTED
+    )
     turn_count: Mapped[int]
     # Of replies and feedback items. A report outlives the chat, so it is in `ai_reports`.
     reported_ids: Mapped[tuple[UUID, ...]] = mapped_column(TypedJson(tuple[UUID, ...]))
     # The socket that receives the replies. Without one, `disconnected_at` starts the resume window.
-    connection_id: Mapped[UUID | None]
+    connection_id: Mapped[UUID | None] = mapped_column(info=NOT_EXPORTED)
     disconnected_at: Mapped[datetime | None]
     started_at: Mapped[datetime]
     ends_at: Mapped[datetime]

@@ -4,7 +4,7 @@ import secrets
 from datetime import datetime, timedelta
 from hashlib import sha256
 
-from sqlalchemy import delete, or_, select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -80,12 +80,7 @@ async def find_moderator(database: AsyncSession, token: str, now: datetime) -> M
     )
 
 
-async def sign_out(database: AsyncSession, token: str, now: datetime) -> None:
-    """Also removes every expired session."""
+async def sign_out(database: AsyncSession, token: str) -> None:
     await database.execute(
-        delete(ModeratorSession).where(
-            or_(
-                ModeratorSession.token_hash == hash_token(token), ModeratorSession.expires_at <= now
-            )
-        )
+        delete(ModeratorSession).where(ModeratorSession.token_hash == hash_token(token))
     )

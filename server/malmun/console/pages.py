@@ -11,6 +11,7 @@ from jinja2 import Environment, FileSystemLoader, StrictUndefined
 
 from malmun.accounts.models import PERMANENT_SUSPENSION_END
 from malmun.console.accounts import SESSION_LIFETIME
+from malmun.core.digests import compute_digest
 from malmun.core.settings import Settings
 
 CONSOLE_PATH = "/console"
@@ -61,8 +62,7 @@ def set_token(response: Response, settings: Settings, token: str) -> None:
 
 
 def build_csrf_token(settings: Settings, token: str) -> str:
-    key = settings.session_secret.get_secret_value().encode()
-    return hmac.new(key, f"csrf:{token}".encode(), "sha256").hexdigest()
+    return compute_digest(settings, "csrf", token)
 
 
 def is_csrf_token_valid(settings: Settings, token: str, csrf_token: str) -> bool:

@@ -133,7 +133,7 @@ async def sign_in(
 
 @router.post("/sign-out")
 async def sign_out(request: Request, visit: FormVisit, database: Database) -> Response:
-    await accounts.sign_out(database, pages.get_token(request), visit.now)
+    await accounts.sign_out(database, pages.get_token(request))
     response = pages.redirect_to("/sign-in")
     response.delete_cookie(pages.COOKIE_NAME, pages.CONSOLE_PATH)
     return response

@@ -18,6 +18,7 @@ ErrorCode = TypeAliasType(
         "feedback_unavailable",
         "ground_rules_not_accepted",
         "invalid_audio",
+        "invalid_code",
         "invalid_request",
         "invalid_token",
         "method_not_allowed",
@@ -35,6 +36,7 @@ ErrorCode = TypeAliasType(
         "storage_unavailable",
         "terms_not_accepted",
         "wrong_credentials",
+        "wrong_password",
     ],
 )
 

@@ -56,3 +56,6 @@ class Base(DeclarativeBase):
 PrimaryId = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 # Deleting a user deletes every row that has this column.
 OwnerId = Annotated[UUID, mapped_column(ForeignKey("users.id", ondelete="CASCADE"))]
+# The `info` of a column that a user's export leaves out: a secret, an answer key, or another
+# person's data.
+NOT_EXPORTED = {"is_exported": False}

@@ -5,6 +5,8 @@ from typing import TYPE_CHECKING
 
 from malmun.core.clock import Clock
 from malmun.integrations.file_store import FileStore
+from malmun.integrations.mailer import Mailer
+from malmun.integrations.push_sender import PushSender
 
 if TYPE_CHECKING:
     # The factory imports the language libraries, which take seconds to load.
@@ -16,3 +18,5 @@ class Services:
     ai_provider: "ManagedAiProvider"
     clock: Clock
     file_store: FileStore
+    mailer: Mailer
+    push_sender: PushSender | None = None

@@ -2,9 +2,9 @@
 
 import re
 from pathlib import Path
-from typing import TypeVar
+from typing import Literal, TypeVar
 
-from pydantic import Field, SecretStr, ValidationError, field_validator
+from pydantic import EmailStr, Field, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
@@ -45,6 +45,9 @@ class PasswordSettings(DatabaseSettings):
 
 class Settings(PasswordSettings):
     session_secret: SecretStr
+    # The legal texts, mails and the app name these two.
+    operator_name: str
+    support_email: EmailStr
     # A browser then sends the console's cookie over HTTPS only.
     is_cookie_secure: bool = True
     feedback_timeout_seconds: float = Field(default=20, gt=0)
@@ -70,7 +73,19 @@ class Settings(PasswordSettings):
         return value
 
 
-class ProductionSettings(Settings):
+class SmtpSettings(BaseSettings):
+    model_config = DatabaseSettings.model_config
+
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    # Empty for a server that takes no login.
+    smtp_username: str = ""
+    smtp_password: SecretStr = SecretStr("")
+    smtp_sender: EmailStr
+
+
+class ProductionSettings(Settings, SmtpSettings):
     turn_url: str = Field(pattern=TURN_URLS_PATTERN)
     turn_secret: SecretStr
     file_store_directory: Path = Path(__file__).parents[2] / "var" / "files"

@@ -3,7 +3,7 @@ from typing import Literal
 
 from malmun.core.schemas import Schema
 
-DocumentName = Literal["terms", "privacy"]
+DocumentName = Literal["terms", "privacy", "community"]
 
 
 class LegalSection(Schema):
@@ -15,3 +15,8 @@ class LegalDocument(Schema):
     title: str
     effective_date: date
     sections: list[LegalSection]
+
+
+class Operator(Schema):
+    operator_name: str
+    support_email: str

@@ -19,6 +19,7 @@ from malmun.core.settings import Settings
 from malmun.missions.kept_audio import read_recording, remove_audio
 from malmun.missions.models import IS_PENDING, Correction, Evidence, EvidenceOutcome
 from malmun.missions.sessions import get_session, lock_session
+from malmun.notifications.service import enqueue_push
 from malmun.practice.evaluation import MAX_AUDIO_SECONDS
 from malmun.practice.mission_live import MissionResult, record_mission
 from malmun.progress.service import ScoredText
@@ -111,8 +112,10 @@ async def store_outcome(
     )
     if all(each.evidence and each.evidence.outcome for each in session.participants):
         session.state = "evaluated"
+    now = services.clock.get_time()
+    enqueue_push(database, user.id, "evidenceEvaluated", f"/mission/{session.id}", now)
     if not evidence.keep_audio:
-        await remove_audio(database, services.file_store, evidence, services.clock.get_time())
+        await remove_audio(database, services.file_store, evidence, now)
     await database.commit()
 
 

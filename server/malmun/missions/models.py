@@ -6,7 +6,7 @@ from sqlalchemy import ForeignKey, ForeignKeyConstraint, Index, Text, UniqueCons
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from malmun.ai.solution import Verdict
-from malmun.core.models import Base, OwnerId, PrimaryId, TypedJson
+from malmun.core.models import NOT_EXPORTED, Base, OwnerId, PrimaryId, TypedJson
 from malmun.core.vocabulary import Level, LocalizedText
 from malmun.curriculum.models import Skill
 from malmun.missions.content import MissionContent
@@ -41,9 +41,9 @@ class QueueEntry(Base):
     mission_id: Mapped[str | None] = mapped_column(ForeignKey("missions.id"))
     attempt_id: Mapped[UUID | None] = mapped_column(ForeignKey("attempts.id", ondelete="SET NULL"))
     level: Mapped[Level]
-    connection_id: Mapped[UUID | None]
+    connection_id: Mapped[UUID | None] = mapped_column(info=NOT_EXPORTED)
     # The sign-in session, which tells a reconnect from another device.
-    device_id: Mapped[UUID]
+    device_id: Mapped[UUID] = mapped_column(info=NOT_EXPORTED)
     expires_at: Mapped[datetime] = mapped_column(index=True)
 
 
@@ -84,7 +84,7 @@ class Evidence(Base):
     status: Mapped[EvidenceStatus] = mapped_column(Text)
     text: Mapped[str | None]
     # The recording's key in the FileStore, while the file is stored.
-    audio_path: Mapped[UUID | None]
+    audio_path: Mapped[UUID | None] = mapped_column(info=NOT_EXPORTED)
     keep_audio: Mapped[bool]
     solved_claim: Mapped[bool]
     outcome: Mapped[EvidenceOutcome | None] = mapped_column(TypedJson(EvidenceOutcome))
@@ -115,8 +115,8 @@ class Participant(Base):
         ForeignKey("attempts.id", ondelete="SET NULL"), index=True
     )
     # Null while the learner has no socket.
-    connection_id: Mapped[UUID | None]
-    device_id: Mapped[UUID]
+    connection_id: Mapped[UUID | None] = mapped_column(info=NOT_EXPORTED)
+    device_id: Mapped[UUID] = mapped_column(info=NOT_EXPORTED)
     is_media_connected: Mapped[bool] = mapped_column(default=False)
     is_ready_to_finish: Mapped[bool] = mapped_column(default=False)
     # Set while the socket or the audio is down.
@@ -137,7 +137,7 @@ class MissionSession(Base):
     id: Mapped[PrimaryId]
     mission_id: Mapped[str] = mapped_column(ForeignKey("missions.id"))
     # A copy, so that a content sync changes no call and no pending evaluation.
-    content: Mapped[MissionContent] = mapped_column(TypedJson(MissionContent))
+    content: Mapped[MissionContent] = mapped_column(TypedJson(MissionContent), info=NOT_EXPORTED)
     state: Mapped[SessionState] = mapped_column(Text)
     started_at: Mapped[datetime | None]
     ends_at: Mapped[datetime | None]

@@ -13,16 +13,16 @@ from malmun.missions.sessions import lock_queue, remove_from_missions
 from malmun.moderation.models import (
     AiDecision,
     AiReport,
-    BaseReport,
     Decision,
     Moderator,
     PartnerDecision,
     Report,
 )
+from malmun.notifications.service import enqueue_push
 
 SUSPENSION_DURATIONS = {"suspend1Day": timedelta(days=1), "suspend7Days": timedelta(days=7)}
 
-ReportType = TypeVar("ReportType", bound=BaseReport)
+ReportType = TypeVar("ReportType", Report, AiReport)
 
 
 async def close_report(
@@ -41,6 +41,8 @@ async def close_report(
         return None
     report.status = "dismissed" if decision == "dismiss" else "actioned"
     report.decision, report.decided_at, report.moderator_id = decision, now, moderator.id
+    if report.reporter_id:
+        enqueue_push(database, report.reporter_id, "reportHandled", "/", now)
     return report
 
 

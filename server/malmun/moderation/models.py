@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from typing import Annotated, Any, Literal
 from uuid import UUID
 
@@ -16,7 +16,7 @@ from sqlalchemy import (
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column, relationship
 
 from malmun.accounts.models import User
-from malmun.core.models import Base, OwnerId, PrimaryId
+from malmun.core.models import NOT_EXPORTED, Base, OwnerId, PrimaryId
 from malmun.core.vocabulary import Language
 from malmun.moderation.schemas import AiReportReason, ReportReason
 
@@ -40,6 +40,8 @@ class Moderator(Base):
     id: Mapped[PrimaryId]
     email: Mapped[str] = mapped_column(unique=True)
     password_hash: Mapped[str]
+    # The UTC day of the latest mail about open reports.
+    last_mailed_on: Mapped[date | None]
     created_at: Mapped[datetime]
 
 
@@ -57,10 +59,11 @@ class BaseReport(Base):
 
     id: Mapped[PrimaryId]
     note: Mapped[str]
-    status: Mapped[ReportStatus] = mapped_column(Text)
+    # Not exported, like `decision`, because it tells the reporter of a partner's suspension.
+    status: Mapped[ReportStatus] = mapped_column(Text, info=NOT_EXPORTED)
     created_at: Mapped[datetime]
     # These three record who closed the report, and how.
-    decision: Mapped[Decision | None] = mapped_column(Text)
+    decision: Mapped[Decision | None] = mapped_column(Text, info=NOT_EXPORTED)
     decided_at: Mapped[datetime | None]
     moderator_id: Mapped[UUID | None] = mapped_column(ForeignKey("moderators.id"))
 

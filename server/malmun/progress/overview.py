@@ -63,6 +63,7 @@ async def build_progress(database: AsyncSession, caller: Caller) -> Progress:
     can_dos = await list_can_dos(database, caller)
     mistakes = await database.execute(MISTAKES_QUERY, {"user_id": user.id, "lang": plan.language})
     return Progress(
+        target_lang=caller.get_target_language(),
         level=plan.level,
         transfer_rate=compute_transfer_rate(
             sum(each.transfer_successes for each in can_dos),

@@ -6,7 +6,7 @@ from pydantic import Field
 
 from malmun.ai.feedback import ErrorClass
 from malmun.core.schemas import Schema
-from malmun.core.vocabulary import Level
+from malmun.core.vocabulary import Language, Level
 from malmun.progress.models import EvidenceSource
 
 TransferRate = Annotated[int | None, Field(description="0 to 100. Null before the first try.")]
@@ -51,6 +51,7 @@ class FrequentMistake(Schema):
 
 
 class Progress(Schema):
+    target_lang: Language
     level: Level
     transfer_rate: TransferRate
     achieved_count: int

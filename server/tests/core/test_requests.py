@@ -11,7 +11,15 @@ from malmun.core.body_limits import MAX_JSON_BYTES
 from malmun.core.logging import PRODUCTION_RENDERERS, configure_logging
 from tests.support.learner import PASSWORD, create_learner, get_error
 
-PUBLIC_PATHS = {"/health", "/auth/register", "/auth/login", "/legal/{name}"}
+PUBLIC_PATHS = {
+    "/health",
+    "/auth/register",
+    "/auth/login",
+    "/auth/password-reset",
+    "/auth/password-reset/confirm",
+    "/legal/{name}",
+    "/operator",
+}
 MAX_QUERIES_PER_READ = 6
 JSON_HEADERS = {"Content-Type": "application/json"}
 

@@ -8,6 +8,10 @@ from malmun.main import create_production_app
 VALID_ENVIRONMENT = {
     "DATABASE_URL": "postgresql:///malmun",
     "SESSION_SECRET": "0123456789abcdef" * 4,
+    "OPERATOR_NAME": "Magpie & Co",
+    "SUPPORT_EMAIL": "help@example.com",
+    "SMTP_HOST": "127.0.0.1",
+    "SMTP_SENDER": "malmun@example.com",
     "SPEECH_SERVER_URL": "http://speech.test",
     "TURN_URL": "turn:turn.test:3478",
     "TURN_SECRET": "fedcba9876543210" * 4,

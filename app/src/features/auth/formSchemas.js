@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
 // formSchemas.test.js compares these limits with server/openapi.json. The age rule is the server's.
-export const LIMITS = { minPasswordLength: 8, maxPasswordLength: 256, minBirthYear: 1900 };
+export const LIMITS = {
+  minPasswordLength: 8,
+  maxPasswordLength: 256,
+  minBirthYear: 1900,
+  codeLength: 6,
+};
 
 // The server counts code points after NFC normalisation.
 const countCharacters = (text) => [...text.normalize('NFC')].length;
@@ -16,14 +21,38 @@ const password = z
   .string()
   .refine((text) => countCharacters(text) <= LIMITS.maxPasswordLength, 'passwordTooLong');
 
-export const signInSchema = z.object({ email, password: password.min(1, 'passwordMissing') });
+const currentPassword = password.min(1, 'passwordMissing');
+
+const newPassword = password.refine(
+  (text) => countCharacters(text) >= LIMITS.minPasswordLength,
+  'passwordTooShort',
+);
+
+const keepDigits = (text) => text.normalize('NFKC').replace(/\D/g, '');
+
+/** Returns the code field's next value. A whole code pasted after `previousCode` replaces it. */
+export function extractCode(text, previousCode) {
+  const addedDigits = text.startsWith(previousCode)
+    ? keepDigits(text.slice(previousCode.length))
+    : '';
+  const digits = addedDigits.length >= LIMITS.codeLength ? addedDigits : keepDigits(text);
+  return digits.slice(0, LIMITS.codeLength);
+}
+
+export const signInSchema = z.object({ email, password: currentPassword });
+
+export const passwordChangeSchema = z.object({ currentPassword, newPassword });
+
+export const resetRequestSchema = z.object({ email });
+
+export const resetConfirmationSchema = z.object({
+  code: z.string().length(LIMITS.codeLength, 'code'),
+  newPassword,
+});
 
 export const signUpSchema = z.object({
   email,
-  password: password.refine(
-    (text) => countCharacters(text) >= LIMITS.minPasswordLength,
-    'passwordTooShort',
-  ),
+  password: newPassword,
   birthYear: z
     .string()
     .normalize('NFKC')

@@ -11,11 +11,13 @@ const VALID_VALUES = {
 
 test('the limits are those of the server', () => {
   const { password, birthYear } = openApi.components.schemas.RegisterRequest.properties;
+  const { code } = openApi.components.schemas.PasswordResetConfirmation.properties;
 
   expect(LIMITS).toEqual({
     minPasswordLength: password.minLength,
     maxPasswordLength: password.maxLength,
     minBirthYear: birthYear.minimum,
+    codeLength: Number(code.pattern.match(/\{(\d+)\}/)[1]),
   });
 });
 

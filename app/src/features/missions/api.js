@@ -8,9 +8,10 @@ const evidenceOptions = {
 };
 
 export const missionsApi = api.enhanceEndpoints({
-  addTagTypes: ['MissionLobby', 'MissionSession'],
+  addTagTypes: ['Home', 'MissionLobby', 'MissionSession'],
   endpoints: {
-    getMissionLobby: { providesTags: ['MissionLobby'] },
+    // A change of the profile invalidates Home's tag, and the lobby depends on the language.
+    getMissionLobby: { providesTags: ['Home', 'MissionLobby'] },
     listMissionSessions: { providesTags: ['MissionLobby'] },
     // A cached session would show an earlier state of its call, evidence or safety controls.
     getMissionSession: { providesTags: ['MissionSession'], keepUnusedDataFor: 0 },

@@ -24,6 +24,7 @@ function buildProgress(overrides) {
   Object.assign(days[14], { loopsCompleted: 3, successfulReuses: 2, isTargetMet: true });
   Object.assign(days[29], { loopsCompleted: 1 });
   return {
+    targetLang: 'ko',
     level: 'A2',
     transferRate: 50,
     achievedCount: 0,

@@ -13,4 +13,5 @@ export { requestMicrophonePermission } from './microphonePermission';
 export { METER_INTERVAL_MS, recordingSchema } from './recorder';
 export { SPEECH_RATES, hasVoice, speakText } from './speech';
 export { useRecorder, useRecorderMeter } from './useRecorder';
+export { useRecordingPlayback } from './useRecordingPlayback';
 export { useSpeech } from './useSpeech';

@@ -9,8 +9,8 @@ import { claimAudioSession } from './audioSession';
 // Without `keepAudioSessionActive`, iOS ends the session on pause, under the next owner.
 const PLAYER_OPTIONS = { updateInterval: 100, keepAudioSessionActive: true };
 
-/** Replays `recording`. `progress` runs from 0 to 1. */
-export function useRecordingPlayback(recording) {
+/** Replays `recording` from the recording store, or from `loadUri()`. `progress` runs from 0 to 1. */
+export function useRecordingPlayback(recording, loadUri) {
   const { t } = useTranslation('audio');
   const { recordingStore } = useServices();
   const showToast = useToast();
@@ -35,7 +35,7 @@ export function useRecordingPlayback(recording) {
     setPositionMs(0);
     try {
       await claimAudioSession(stop);
-      const uri = await recordingStore.getUri(recording.id);
+      const uri = await (loadUri ? loadUri() : recordingStore.getUri(recording.id));
       if (playbackRef.current !== playback) return;
       playback.player = createAudioPlayer({ uri }, PLAYER_OPTIONS);
       playback.subscription = playback.player.addListener('playbackStatusUpdate', (status) =>

@@ -1,6 +1,6 @@
 export { useCurrentUser, useDeviceProfile, useProfileSync } from './hooks';
 export { preferencesSlice, selectUiLang, uiLangSelected } from './preferencesSlice';
-export { addSessionListeners, restoreSession, signOut } from './sessionEffects';
+export { addSessionListeners, deleteAccount, restoreSession, signOut } from './sessionEffects';
 export {
   isSessionChange,
   selectCurrentUser,

@@ -1,4 +1,4 @@
-import { api } from '../api';
+import { api, sendRequest } from '../api';
 import { signedOut } from '../store';
 import { isSignInAction, selectCurrentUser, sessionRestored } from './sessionSlice';
 
@@ -16,6 +16,18 @@ export const signOut = () => async (dispatch) => {
   dispatch(signedOut());
 };
 
+/**
+ * Deletes the account and clears the device. Resolves to `{error}` if the server did not confirm.
+ * It bypasses the API cache: the closing socket ends the session first, which aborts a mutation.
+ */
+export const deleteAccount = () => async (dispatch, getState, extra) => {
+  const request = { url: '/me', method: 'DELETE' };
+  const { error } = await sendRequest(request, { dispatch, getState, extra });
+  // 401 is also the answer to a retry after a lost response.
+  if (!error || error.kind === 'unauthorized') dispatch(signedOut());
+  return { error };
+};
+
 export function addSessionListeners(startListening) {
   startListening({
     matcher: isSignInAction,
@@ -25,7 +37,7 @@ export function addSessionListeners(startListening) {
     actionCreator: signedOut,
     effect: (_, { dispatch, extra: services }) => {
       dispatch(api.util.resetApiState());
-      return services.tokenStorage.deleteToken();
+      return Promise.all([services.tokenStorage.deleteToken(), services.downloads.deleteAll()]);
     },
   });
 }

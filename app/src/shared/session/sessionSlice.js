@@ -9,6 +9,7 @@ const { endpoints } = api;
 export const isSignInAction = isAnyOf(
   endpoints.registerAccount.matchFulfilled,
   endpoints.logIn.matchFulfilled,
+  endpoints.confirmPasswordReset.matchFulfilled,
 );
 const isUserResponse = isAnyOf(
   endpoints.getProfile.matchFulfilled,

@@ -1,13 +1,15 @@
 <!doctype html>
-<html lang="en">
+<html lang="{% block language %}en{% endblock %}">
   <head>
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
-    <meta name="robots" content="noindex">
-    <title>{% block title %}{% endblock %} · Malmun moderation</title>
+    <title>{% block title %}{% endblock %} · {% block site_name %}Malmun moderation{% endblock %}</title>
     <link rel="icon" href="/console/static/icon.png">
     <link rel="stylesheet" href="/console/static/theme.css">
     <link rel="stylesheet" href="/console/static/console.css">
+    {% block head %}
+    <meta name="robots" content="noindex">
+    {% endblock %}
   </head>
   <body>
     {% block body %}{% endblock %}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Checkbox, TextField } from '../../../shared/components';
 import { LIMITS } from '../formSchemas';
 
-function useField(control, name) {
+export function useField(control, name) {
   const { t } = useTranslation('auth');
   const { field, fieldState } = useController({ control, name });
   return {
@@ -34,8 +34,8 @@ export function FormCheckbox({ control, name, label }) {
   return <Checkbox label={label} isChecked={value} error={error} onChange={onChange} />;
 }
 
-/** The `email` field of `form`. Its return key moves to the `password` field. */
-export function EmailField({ form }) {
+/** The `email` field of `form`. By default its return key moves to the `password` field. */
+export function EmailField({ form, ...textFieldProps }) {
   const { t } = useTranslation('auth');
   return (
     <FormTextField
@@ -49,6 +49,25 @@ export function EmailField({ form }) {
       enterKeyHint="next"
       submitBehavior="submit"
       onSubmitEditing={() => form.setFocus('password')}
+      {...textFieldProps}
+    />
+  );
+}
+
+/** The `newPassword` field of `form`. Its return key calls `onSubmit`. */
+export function NewPasswordField({ form, onSubmit }) {
+  const { t } = useTranslation('auth');
+  return (
+    <FormTextField
+      control={form.control}
+      name="newPassword"
+      label={t('fields.newPassword')}
+      hint={t('fields.passwordHint', LIMITS)}
+      icon="lock-closed-outline"
+      isPassword
+      autoComplete="new-password"
+      enterKeyHint="go"
+      onSubmitEditing={onSubmit}
     />
   );
 }

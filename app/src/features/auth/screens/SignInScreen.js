@@ -50,6 +50,17 @@ export function SignInScreen() {
         enterKeyHint="go"
         onSubmitEditing={submitForm}
       />
+      <Button
+        isCompact
+        variant="text"
+        label={t('signIn.forgotPassword')}
+        onPress={() =>
+          router.navigate({
+            pathname: '/reset-password',
+            params: { email: form.getValues('email') },
+          })
+        }
+      />
     </AuthScreen>
   );
 }

@@ -26,12 +26,12 @@ function Mascot({ pose }) {
   );
 }
 
-export function TargetLanguageQuestion({ value, onChange }) {
+export function TargetLanguageQuestion({ value, onChange, hasMascot = true }) {
   const { t } = useTranslation('onboarding');
   const styles = useStyles();
   return (
     <View role="radiogroup" style={styles.options}>
-      <Mascot pose="listening" />
+      {hasMascot && <Mascot pose="listening" />}
       {LANGUAGES.map((language) => (
         <OptionCard
           key={language}
@@ -76,13 +76,13 @@ function getPace(dailyTarget) {
   return dailyTarget <= 5 ? 'steady' : 'intense';
 }
 
-export function DailyTargetQuestion({ value, onChange }) {
+export function DailyTargetQuestion({ value, onChange, hasMascot = true }) {
   const { t } = useTranslation('onboarding');
   const styles = useStyles();
   const pace = getPace(value);
   return (
     <View style={styles.options}>
-      <Mascot pose={pace === 'intense' ? 'celebrating' : 'idle'} />
+      {hasMascot && <Mascot pose={pace === 'intense' ? 'celebrating' : 'idle'} />}
       <Card style={styles.stepperCard}>
         <Stepper
           label={t('dailyTarget.label')}

@@ -4,38 +4,56 @@ import { useTranslation } from 'react-i18next';
 import { Header, ListRow, Screen } from '../../../shared/components';
 import { useCurrentUser } from '../../../shared/session';
 import { ReminderRow } from '../../reminder';
+import { DeleteAccountRow } from '../components/DeleteAccountRow';
+import { ExportRow } from '../components/ExportRow';
 import { InterfaceLanguageRow } from '../components/InterfaceLanguageRow';
+import { LearningGroup } from '../components/LearningGroup';
 import { SettingsGroup } from '../components/SettingsGroup';
 import { SignOutRow } from '../components/SignOutRow';
 
 export function SettingsScreen() {
   const { t } = useTranslation('settings');
   const user = useCurrentUser();
+  // The screen renders once more between sign-out and the route guard's redirect.
+  if (!user) return null;
 
   return (
     <Screen hasTabBar>
       <Header overline={t('tab')} title={t('title')} />
+      <LearningGroup user={user} />
       <SettingsGroup title={t('groups.app')}>
         <InterfaceLanguageRow />
         <ReminderRow />
-      </SettingsGroup>
-      <SettingsGroup title={t('groups.about')}>
         <ListRow
-          icon="document-text-outline"
-          tone="neutral"
-          title={t('legal:terms')}
-          onPress={() => router.navigate('/legal/terms')}
+          icon="information-circle-outline"
+          title={t('about.title')}
+          onPress={() => router.navigate('/about')}
+        />
+      </SettingsGroup>
+      <SettingsGroup title={t('groups.safety')}>
+        <ListRow
+          icon="ban-outline"
+          title={t('blocks.title')}
+          onPress={() => router.navigate('/blocked-users')}
         />
         <ListRow
-          icon="shield-checkmark-outline"
-          tone="neutral"
-          title={t('legal:privacy')}
-          onPress={() => router.navigate('/legal/privacy')}
+          icon="mic-outline"
+          title={t('keptAudio.title')}
+          onPress={() => router.navigate('/kept-audio')}
         />
       </SettingsGroup>
       <SettingsGroup title={t('groups.account')}>
-        <ListRow icon="mail-outline" title={t('email')} subtitle={user?.email} />
+        <ListRow icon="mail-outline" title={t('email')} subtitle={user.email} />
+        <ListRow
+          icon="key-outline"
+          title={t('auth:changePassword.title')}
+          onPress={() => router.navigate('/change-password')}
+        />
         <SignOutRow />
+      </SettingsGroup>
+      <SettingsGroup title={t('groups.data')}>
+        <ExportRow />
+        <DeleteAccountRow />
       </SettingsGroup>
     </Screen>
   );

@@ -1,3 +1,5 @@
+"""Fixtures with a moderator. tests/conftest.py loads this module as a plugin."""
+
 import httpx
 import pytest
 

@@ -1,0 +1,1 @@
+export { KeptAudioScreen as default } from '../../features/settings';

@@ -1,0 +1,40 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useLocalSearchParams } from 'expo-router';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useRequestPasswordResetMutation } from '../../../shared/api';
+import { Button, Header, Kkachi, RequestErrorNotice } from '../../../shared/components';
+import { AuthScreen } from '../components/AuthScreen';
+import { EmailField } from '../components/FormFields';
+import { ResetConfirmation } from '../components/ResetConfirmation';
+import { resetRequestSchema } from '../formSchemas';
+
+export function ResetPasswordScreen() {
+  const { t } = useTranslation('auth');
+  const { email = '' } = useLocalSearchParams();
+  const [requestReset, request] = useRequestPasswordResetMutation();
+  const form = useForm({ resolver: zodResolver(resetRequestSchema), defaultValues: { email } });
+  const submitForm = form.handleSubmit((values) => requestReset(values));
+
+  if (request.isSuccess) {
+    return <ResetConfirmation email={request.originalArgs.email} onBack={request.reset} />;
+  }
+  return (
+    <AuthScreen
+      footer={
+        <>
+          <RequestErrorNotice error={request.error} />
+          <Button label={t('reset.send')} isLoading={request.isLoading} onPress={submitForm} />
+        </>
+      }
+    >
+      <Header
+        title={t('reset.title')}
+        subtitle={t('reset.subtitle')}
+        trailing={<Kkachi pose="thinking" size={72} />}
+      />
+      <EmailField form={form} enterKeyHint="send" onSubmitEditing={submitForm} />
+    </AuthScreen>
+  );
+}

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import { useGetOperatorQuery } from '../../../shared/api';
+import {
+  Card,
+  ListRow,
+  RequestErrorNotice,
+  Skeleton,
+  SkeletonGroup,
+  Text,
+  useToast,
+} from '../../../shared/components';
+
+export function SupportCard() {
+  const { t } = useTranslation('settings');
+  const showToast = useToast();
+  const { data: operator, error, isFetching, refetch } = useGetOperatorQuery();
+
+  if (!operator && error) {
+    const action = { label: t('common:retry'), isLoading: isFetching, onPress: refetch };
+    return <RequestErrorNotice error={error} action={action} />;
+  }
+  if (!operator) {
+    return (
+      <SkeletonGroup>
+        <Skeleton height={68} radius={16} />
+      </SkeletonGroup>
+    );
+  }
+
+  function openMailApp() {
+    return Linking.openURL(`mailto:${operator.supportEmail}`).catch(() =>
+      showToast(t('about.noMailApp', operator), { isError: true }),
+    );
+  }
+
+  return (
+    <>
+      <Card isPadded={false}>
+        <ListRow
+          icon="mail-outline"
+          title={t('about.support')}
+          subtitle={operator.supportEmail}
+          onPress={openMailApp}
+        />
+      </Card>
+      <Text variant="caption" align="center">
+        {t('about.operator', operator)}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import { createAudioPlayer } from 'expo-audio';
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { buildUser } from '../../../test/factories';
+import { flushUpdates, mockApi, renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/userActions';
+
+const TIME = '2026-03-02T00:00:00Z';
+const RECORDING = {
+  id: 'evidence-1',
+  missionTitle: 'Pick a hotel',
+  text: 'We chose Park Lodge.',
+  audioPath: '/missions/audio/evidence-1',
+  submittedAt: TIME,
+};
+
+const buildBlock = (alias) => ({ id: alias, alias, missionTitle: 'Pick a hotel', createdAt: TIME });
+const openScreen = (url) => renderApp({ url, user: buildUser() });
+
+/** Serves `item` at `path`, and an empty list once its deletion got `deletionReply`. */
+function serveItem(path, item, deletionReply = [204, '']) {
+  mockApi.onGet(path).reply(200, { items: [item], nextCursor: null });
+  mockApi.onDelete(`${path}/${item.id}`).reply(() => {
+    mockApi.onGet(path).reply(200, { items: [], nextCursor: null });
+    return deletionReply;
+  });
+}
+
+async function unblockOtter() {
+  await openScreen('/blocked-users');
+  await pressButton('Unblock Otter');
+  // The row's button has the same visible text as the dialog's.
+  fireEvent.press(screen.getByLabelText('Unblock'));
+  await flushUpdates();
+  await flushUpdates();
+}
+
+test.each([[[204, '']], [[404, { code: 'not_found' }]]])(
+  'an unblock answered with %j removes the entry',
+  async (deletionReply) => {
+    serveItem('/blocks', buildBlock('Otter'), deletionReply);
+
+    await unblockOtter();
+
+    expect(screen.getByText('No one is blocked')).toBeOnTheScreen();
+  },
+);
+
+test('a failed unblock is shown in the dialog', async () => {
+  mockApi.onGet('/blocks').reply(200, { items: [buildBlock('Otter')], nextCursor: null });
+  mockApi.onDelete().networkError();
+
+  await unblockOtter();
+
+  expect(screen.getByText(/^Needs connection/)).toBeOnTheScreen();
+});
+
+test('"Show more" appends the next page', async () => {
+  mockApi
+    .onGet('/blocks')
+    .reply(({ params }) => [
+      200,
+      params.cursor
+        ? { items: [buildBlock('Heron')], nextCursor: null }
+        : { items: [buildBlock('Otter')], nextCursor: 'next' },
+    ]);
+  await openScreen('/blocked-users');
+
+  await pressButton('Show more');
+
+  expect(screen.getAllByRole('button', { name: /^Unblock / })).toHaveLength(2);
+});
+
+test('kept audio plays from a download', async () => {
+  serveItem('/missions/audio', RECORDING);
+  await openScreen('/kept-audio');
+
+  await pressButton('Play Pick a hotel');
+
+  expect(createAudioPlayer.mock.lastCall[0]).toEqual({ uri: 'file:///cache/evidence-1.m4a' });
+});
+
+test('deleting kept audio removes it from the list and the device', async () => {
+  serveItem('/missions/audio', RECORDING);
+  const { services } = await openScreen('/kept-audio');
+
+  await pressButton('Delete Pick a hotel');
+  await pressButton('Delete');
+  await flushUpdates();
+
+  expect(screen.getByText('No kept audio')).toBeOnTheScreen();
+  expect(services.downloads.deleteAll).toHaveBeenCalled();
+});
