@@ -6,6 +6,8 @@ import { getBrowserApiUrl, getPhoneApiUrl } from './services/apiUrl';
 import { browserCallDevice } from './services/browserCallDevice';
 import { browserDownloads } from './services/browserDownloads';
 import { browserTokenStorage } from './services/browserTokenStorage';
+import { createFakeBillingClient } from './services/fakeBillingClient';
+import { PlaceholderAdBanner } from './services/PlaceholderAdBanner';
 import { previewReminderScheduler } from './services/previewReminderScheduler';
 import { PreviewTimePicker } from './services/PreviewTimePicker';
 
@@ -36,5 +38,10 @@ export function createDevServices() {
     Platform.OS === 'web'
       ? createBrowserServices()
       : createDeviceServices({ apiUrl: getPhoneApiUrl() });
-  return { ...platformServices, recorderNotice };
+  return {
+    ...platformServices,
+    AdBanner: PlaceholderAdBanner,
+    billingClient: createFakeBillingClient(platformServices.apiUrl),
+    recorderNotice,
+  };
 }

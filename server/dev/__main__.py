@@ -8,6 +8,7 @@ from contextlib import asynccontextmanager
 import structlog
 from fastapi import FastAPI
 
+from dev.fake_store import FakeStore
 from dev.logging_mailer import LoggingMailer
 from dev.logging_push_sender import LoggingPushSender
 from dev.logins import HISTORY_LOGINS, add_history_login
@@ -19,6 +20,7 @@ from dev.server import (
     prepare_database,
     run_server,
 )
+from dev.store_router import create_store_router
 from malmun.application import create_app
 from malmun.core.clock import SystemClock
 from malmun.core.content_files import ContentError
@@ -53,14 +55,17 @@ async def run_history_task(app: FastAPI) -> AsyncIterator[None]:
 def start_dev_server() -> None:
     settings = load_settings(DevSettings)
     prepare_database(settings)
+    fake_store = FakeStore(SystemClock())
     services = Services(
         ai_provider=create_dev_ai_provider(settings),
         clock=SystemClock(),
         file_store=MemoryFileStore(),
         mailer=LoggingMailer(),
         push_sender=LoggingPushSender(),
+        purchase_verifier=fake_store,
     )
     app = create_app(settings, services)
+    app.include_router(create_store_router(fake_store))
     extend_lifespan(app, run_history_task)
     run_server(app, settings)
 

@@ -12,9 +12,11 @@ from sqlalchemy import delete
 
 from dev.clock import AdjustableClock
 from dev.fake_ai_provider import FakeAiProvider
+from dev.fake_store import FakeStore
 from dev.logging_mailer import LoggingMailer
 from dev.logins import PASSWORD, Login, add_history_login
 from dev.memory_file_store import MemoryFileStore
+from dev.store_router import StoreScript, apply_store_script
 from malmun.ai.errors import FeedbackUnavailableError, NoSpeechError
 from malmun.core.dependencies import Database
 from malmun.core.rate_limits import RateLimitCounter
@@ -72,6 +74,7 @@ def create_control_router(
     clock: AdjustableClock,
     file_store: MemoryFileStore,
     mailer: LoggingMailer,
+    fake_store: FakeStore,
 ) -> APIRouter:
     router = APIRouter(prefix="/dev")
 
@@ -114,8 +117,9 @@ def create_control_router(
 
     @router.post("/reset", status_code=HTTPStatus.NO_CONTENT)
     async def reset_controls(request: Request, database: Database) -> None:
-        """Restores the clock, the provider, the rate limits and the queue. Accounts stay."""
+        """Restores the clock, provider, store script, rate limits and queue. Accounts stay."""
         clock.offset = timedelta()
+        apply_store_script(fake_store, StoreScript())
         request.app.state.services = initial_services
         await reset_rate_limits(database)
         await database.execute(delete(QueueEntry))

@@ -6,10 +6,12 @@ import sys
 from dev.clock import AdjustableClock
 from dev.controls import create_control_router
 from dev.databases import drop_database, get_database_name, replace_database_name
+from dev.fake_store import FakeStore
 from dev.logging_mailer import LoggingMailer
 from dev.logging_push_sender import LoggingPushSender
 from dev.memory_file_store import MemoryFileStore
 from dev.server import DevSettings, create_dev_ai_provider, prepare_database, run_server
+from dev.store_router import create_store_router
 from malmun.application import create_app
 from malmun.core.content_files import ContentError
 from malmun.core.services import Services
@@ -36,15 +38,18 @@ def start_end_to_end_server() -> None:
     clock = AdjustableClock()
     file_store = MemoryFileStore()
     mailer = LoggingMailer()
+    fake_store = FakeStore(clock)
     services = Services(
         ai_provider=create_dev_ai_provider(settings),
         clock=clock,
         file_store=file_store,
         mailer=mailer,
         push_sender=LoggingPushSender(),
+        purchase_verifier=fake_store,
     )
     app = create_app(settings, services)
-    app.include_router(create_control_router(services, clock, file_store, mailer))
+    app.include_router(create_control_router(services, clock, file_store, mailer, fake_store))
+    app.include_router(create_store_router(fake_store))
     run_server(app, settings, logging.WARNING)
 
 

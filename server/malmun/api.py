@@ -7,6 +7,7 @@ from fastapi.staticfiles import StaticFiles
 from starlette.types import Lifespan
 
 from malmun.accounts.router import router as accounts_router
+from malmun.billing.router import router as billing_router
 from malmun.catalog.router import router as catalog_router
 from malmun.chat.event_handlers import event_router as chat_event_router
 from malmun.chat.router import router as chat_router
@@ -46,6 +47,7 @@ ROUTERS = (
     missions_router,
     chat_router,
     moderation_router,
+    billing_router,
     realtime_router,
     console_router,
     website_router,

@@ -12,6 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from malmun.accounts.reset_mail import send_reset_mails
 from malmun.api import EVENT_ROUTER
+from malmun.billing.rechecks import recheck_due_purchases
 from malmun.core.runtime import Runtime
 from malmun.files.service import delete_due_files
 from malmun.missions.evaluation import retry_pending_evidence
@@ -37,6 +38,11 @@ async def expire_timers(database: AsyncSession, runtime: Runtime, now: datetime)
 
 async def retry_evaluations(database: AsyncSession, runtime: Runtime, now: datetime) -> None:
     await retry_pending_evidence(database, runtime.services, runtime.settings)
+
+
+async def recheck_purchases(database: AsyncSession, runtime: Runtime, now: datetime) -> None:
+    if verifier := runtime.services.purchase_verifier:
+        await recheck_due_purchases(database, verifier, runtime.services.clock)
 
 
 async def delete_files(database: AsyncSession, runtime: Runtime, now: datetime) -> None:
@@ -66,6 +72,7 @@ async def delete_expired(database: AsyncSession, runtime: Runtime, now: datetime
 JOBS = (
     Job(expire_timers, timedelta(seconds=1)),
     Job(retry_evaluations, timedelta(seconds=5)),
+    Job(recheck_purchases, timedelta(seconds=30)),
     Job(delete_files, timedelta(seconds=30)),
     Job(delete_leases, timedelta(minutes=10)),
     Job(mail_reset_codes, timedelta(seconds=1)),

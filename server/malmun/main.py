@@ -27,6 +27,9 @@ def create_production_services(settings: ProductionSettings) -> Services:
         clock=SystemClock(),
         file_store=DiskFileStore(settings.file_store_directory),
         mailer=SmtpMailer(settings),
+        # A release supplies these two. See docs/release.md.
+        push_sender=None,
+        purchase_verifier=None,
     )
 
 

@@ -6,6 +6,7 @@ from malmun.core.models import Base
 
 MODEL_MODULES = (
     "malmun.accounts.models",
+    "malmun.billing.models",
     "malmun.chat.models",
     "malmun.core.rate_limits",
     "malmun.curriculum.models",

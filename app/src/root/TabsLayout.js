@@ -1,12 +1,14 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 
+import { usePurchaseDelivery } from '../features/billing';
 import { useCallRecovery } from '../features/missions';
 import { FloatingTabBar } from '../shared/components';
 
 export function TabsLayout() {
   const { t } = useTranslation();
   useCallRecovery();
+  usePurchaseDelivery();
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <FloatingTabBar {...props} />}>
       <Tabs.Screen name="index" options={{ title: t('home:tab'), iconName: 'home' }} />

@@ -6,6 +6,7 @@ from typing import TYPE_CHECKING
 from malmun.core.clock import Clock
 from malmun.integrations.file_store import FileStore
 from malmun.integrations.mailer import Mailer
+from malmun.integrations.purchase_verifier import PurchaseVerifier
 from malmun.integrations.push_sender import PushSender
 
 if TYPE_CHECKING:
@@ -20,3 +21,5 @@ class Services:
     file_store: FileStore
     mailer: Mailer
     push_sender: PushSender | None = None
+    # Without one, purchases are unavailable and nothing is granted.
+    purchase_verifier: PurchaseVerifier | None = None

@@ -2,6 +2,7 @@ import pytest
 
 from dev.controls import create_control_router
 from dev.e2e import get_disposable_url
+from dev.fake_store import FakeStore
 from dev.logins import LOGINS, PASSWORD, add_logins
 from malmun.core.database import open_transaction
 from tests.support.learner import Learner
@@ -10,7 +11,7 @@ from tests.support.learner import Learner
 @pytest.fixture
 def controls(app, clock, client):
     app.include_router(
-        create_control_router(app.state.services, clock, app.state.services.file_store)
+        create_control_router(app.state.services, clock, app.state.services.file_store, FakeStore(clock))
     )
     return client
 

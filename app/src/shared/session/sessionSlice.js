@@ -21,6 +21,11 @@ const isPlacementResponse = isAnyOf(
   endpoints.skipPlacementItem.matchFulfilled,
   endpoints.submitPlacementRecording.matchFulfilled,
 );
+const isMembershipResponse = isAnyOf(
+  endpoints.getMembership.matchFulfilled,
+  endpoints.verifyPurchase.matchFulfilled,
+  endpoints.restorePurchases.matchFulfilled,
+);
 
 function applyPlacementResult(state, result) {
   if (result && state.user?.targetLang === result.lang) state.user.level = result.overallLevel;
@@ -46,6 +51,9 @@ const slice = createSlice({
       })
       .addMatcher(isUserResponse, (state, { payload: user }) => {
         if (state.user?.id === user.id) state.user = user;
+      })
+      .addMatcher(isMembershipResponse, (state, { payload: { userId, tier, premiumUntil } }) => {
+        if (state.user?.id === userId) Object.assign(state.user, { tier, premiumUntil });
       })
       .addMatcher(endpoints.skipPlacement.matchFulfilled, (state, { payload: result }) => {
         applyPlacementResult(state, result);

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../shared/components';
+import { AdSlot } from '../../billing';
 import { DueReviewRow } from '../../review';
 import { BrowseRow } from './BrowseRow';
 import { CanDoBadges } from './CanDoBadges';
@@ -42,6 +43,7 @@ export function HomeContent({ home }) {
       />
       <BrowseRow />
       {canDos.length === 0 && <LoopGuide />}
+      <AdSlot />
     </>
   );
 }

@@ -13,15 +13,18 @@ import {
   Text,
 } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
+import { useUpgradeAction } from '../../billing';
 import { useRestriction } from '../hooks/useRestriction';
 import { openCall, openSession } from '../navigation';
 import { ActiveCallCard } from './ActiveCallCard';
 import { MissionList, MissionSheet } from './MissionList';
 import { RecentSessions } from './RecentSessions';
 
-function StartCard({ lobby: { quota, unavailableReason }, restriction }) {
+function StartCard({ lobby, restriction }) {
   const { t } = useTranslation('missions');
   const styles = useStyles();
+  const upgradeAction = useUpgradeAction(lobby);
+  const { quota, unavailableReason } = lobby;
   const hasQuota = [null, 'mission_quota_exceeded'].includes(unavailableReason);
   return (
     <FeatureCard>
@@ -48,6 +51,7 @@ function StartCard({ lobby: { quota, unavailableReason }, restriction }) {
       {unavailableReason === 'missions_english_only' && (
         <Button label={t('lobby.openSettings')} onPress={() => router.navigate('/settings')} />
       )}
+      {upgradeAction && <Button {...upgradeAction} />}
     </FeatureCard>
   );
 }

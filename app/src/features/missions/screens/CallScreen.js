@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, NavigationBar, Screen } from '../../../shared/components';
 import { useHardwareBack } from '../../../shared/useHardwareBack';
+import { useUpgradeAction } from '../../billing';
 import { missionsApi } from '../api';
 import { CallFlow } from '../components/CallFlow';
 import { GroundRulesView } from '../components/GroundRulesView';
@@ -23,6 +24,8 @@ function PreCallFrame({ onExit, children }) {
 function CallGate({ lobby, request, onRetry, onExit }) {
   const { t } = useTranslation('missions');
   const restriction = useRestriction(lobby);
+  // Left open under Premium, this screen would start to queue as soon as the quota grows.
+  const upgradeAction = useUpgradeAction(lobby, { onOpen: onExit });
   const canStart = Boolean(request.sessionId) || (!restriction && lobby.hasAcceptedGroundRules);
   // The lobby is refetched during a call, and then reports the quota that the call used.
   const [hasStarted, setHasStarted] = useState(false);
@@ -36,6 +39,7 @@ function CallGate({ lobby, request, onRetry, onExit }) {
           <EmptyState
             {...restriction}
             action={{ label: t(request.attemptId ? 'backToLoop' : 'backToLobby'), onPress: onExit }}
+            secondaryAction={upgradeAction}
           />
         </Screen>
       ) : (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Header, ListRow, Screen } from '../../../shared/components';
 import { useCurrentUser } from '../../../shared/session';
+import { PurchasesGroup } from '../../billing';
 import { ReminderRow } from '../../reminder';
 import { DeleteAccountRow } from '../components/DeleteAccountRow';
 import { ExportRow } from '../components/ExportRow';
@@ -42,6 +43,7 @@ export function SettingsScreen() {
           onPress={() => router.navigate('/kept-audio')}
         />
       </SettingsGroup>
+      <PurchasesGroup />
       <SettingsGroup title={t('groups.account')}>
         <ListRow icon="mail-outline" title={t('email')} subtitle={user.email} />
         <ListRow

@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, Notice, RequestErrorNotice } from '../../../shared/components';
+import { useTheme } from '../../../shared/theme';
+
+const NOTICE_PROPS_BY_OUTCOME = {
+  pending: { tone: 'warning', icon: 'hourglass-outline' },
+  unconfirmed: { tone: 'warning', icon: 'cloud-offline-outline' },
+  declined: { tone: 'error' },
+  cancelled: { tone: 'neutral' },
+  nothingToRestore: { tone: 'neutral' },
+  expired: { tone: 'neutral' },
+  revoked: { tone: 'neutral' },
+};
+// A payment is under way, so the learner must not be offered another.
+const UNSETTLED_OUTCOMES = ['pending', 'unconfirmed'];
+
+function OutcomeNotice({ outcome }) {
+  const { t } = useTranslation('billing');
+  const { spacing } = useTheme();
+  if (!NOTICE_PROPS_BY_OUTCOME[outcome]) return null;
+  return (
+    <Notice
+      {...NOTICE_PROPS_BY_OUTCOME[outcome]}
+      title={t(`outcomes.${outcome}.title`)}
+      message={t(`outcomes.${outcome}.message`)}
+      style={{ marginBottom: spacing.sm }}
+    />
+  );
+}
+
+/** `upgrade` is the result of `useUpgrade`, and `productQuery` that of the store's product. */
+export function OfferFooter({ upgrade, productQuery }) {
+  const { t } = useTranslation('billing');
+  const { data: product, isFetching, refetch } = productQuery;
+  const error = upgrade.error ?? (product ? undefined : productQuery.error);
+
+  if (UNSETTLED_OUTCOMES.includes(upgrade.outcome)) {
+    return (
+      <>
+        <OutcomeNotice outcome={upgrade.outcome} />
+        <Button
+          label={t('checkPayment')}
+          isLoading={upgrade.isChecking}
+          onPress={upgrade.checkPayment}
+        />
+      </>
+    );
+  }
+
+  return (
+    <>
+      {error ? <RequestErrorNotice error={error} /> : <OutcomeNotice outcome={upgrade.outcome} />}
+      {product ? (
+        <Button
+          label={t('subscribe')}
+          detail={t(`price.${product.period}`, product)}
+          isLoading={upgrade.isBuying}
+          isDisabled={upgrade.isRestoring}
+          onPress={upgrade.buyPremium}
+        />
+      ) : (
+        <Button
+          label={t(isFetching ? 'loadingPrice' : 'common:retry')}
+          isLoading={isFetching}
+          onPress={() => refetch()}
+        />
+      )}
+      <Button
+        variant="text"
+        label={t('restore')}
+        isLoading={upgrade.isRestoring}
+        isDisabled={upgrade.isBuying}
+        onPress={upgrade.restorePurchases}
+      />
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { playSuccessHaptic } from '../../../shared/audio';
+import { Button, EmptyState, Pill } from '../../../shared/components';
+import { navigateBack } from '../../../shared/navigation';
+import { createStyles } from '../../../shared/theme';
+import { describeRenewal } from '../describeRenewal';
+import { PremiumFrame } from './PremiumFrame';
+
+export function UpgradedView({ membership: { premiumUntil, subscription } }) {
+  const { t } = useTranslation('billing');
+  const styles = useStyles();
+  useEffect(() => playSuccessHaptic(), []);
+  return (
+    <PremiumFrame footer={<Button label={t('common:continue')} onPress={navigateBack} />}>
+      <EmptyState
+        pose="celebrating"
+        icon="sparkles"
+        title={t('upgraded.title')}
+        message={t('upgraded.message')}
+      >
+        <Pill
+          icon="calendar-outline"
+          label={describeRenewal(t, premiumUntil, subscription?.willRenew)}
+          style={styles.pill}
+        />
+      </EmptyState>
+    </PremiumFrame>
+  );
+}
+
+const useStyles = createStyles(() => ({ pill: { alignSelf: 'center' } }));

@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openPremium() {
+  router.navigate('/premium');
+}
