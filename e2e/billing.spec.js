@@ -72,7 +72,7 @@ test('an unverified payment is delivered at the next start', async ({ page, sign
   await page.goto('/premium');
   await store.subscribe();
   await expect(page.getByText('Your purchase is safe')).toBeVisible();
-  await page.goto('about:blank');
+  await page.goto('/metadata.json');
   await expectTier(learner, 'free');
 
   await page.unroute('**/purchases/verify');

@@ -126,6 +126,7 @@ async def test_logs_hold_no_token_password_or_speech(client, ai_provider, capsys
         "/cando",
         "/cando/ask",
         "/cando/ask/evidence",
+        "/purchases",
         "/review",
     ],
 )

@@ -11,7 +11,9 @@ from tests.support.learner import Learner
 @pytest.fixture
 def controls(app, clock, client):
     app.include_router(
-        create_control_router(app.state.services, clock, app.state.services.file_store, FakeStore(clock))
+        create_control_router(
+            app.state.services, clock, app.state.services.file_store, FakeStore(clock)
+        )
     )
     return client
 
