@@ -21,7 +21,7 @@ test('an upgrade removes the ad and raises the mission quota', async ({ page, si
   await getButton(page, 'Remove ads').click();
   await store.subscribe();
   await expect(page.getByText('Welcome to Premium')).toBeVisible();
-  await getButton(page, 'Continue').click();
+  await getButton(page, 'Done').click();
 
   await expect(getButton(page, 'Start speaking')).toBeVisible();
   await expect(getAd(page)).toHaveCount(0);

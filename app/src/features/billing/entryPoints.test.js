@@ -50,7 +50,7 @@ describe('the ad banner', () => {
 
     await pressButton('Remove ads');
     await pressButton(/^Subscribe/);
-    await pressButton('Continue');
+    await pressButton('Done');
 
     expect(screen).toHavePathname('/');
     expect(queryAd()).toBeNull();

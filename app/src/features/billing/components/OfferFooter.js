@@ -54,7 +54,7 @@ export function OfferFooter({ upgrade, productQuery }) {
       {product ? (
         <Button
           label={t('subscribe')}
-          detail={t(`price.${product.period}`, product)}
+          detail={t('autoRenewingPrice', { price: t(`price.${product.period}`, product) })}
           isLoading={upgrade.isBuying}
           isDisabled={upgrade.isRestoring}
           onPress={upgrade.buyPremium}

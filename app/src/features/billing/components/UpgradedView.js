@@ -13,7 +13,10 @@ export function UpgradedView({ membership: { premiumUntil, subscription } }) {
   const styles = useStyles();
   useEffect(() => playSuccessHaptic(), []);
   return (
-    <PremiumFrame footer={<Button label={t('common:continue')} onPress={navigateBack} />}>
+    <PremiumFrame
+      hasGradient={false}
+      footer={<Button label={t('upgraded.done')} onPress={navigateBack} />}
+    >
       <EmptyState
         pose="celebrating"
         icon="sparkles"

@@ -18,7 +18,7 @@ export function PremiumScreen() {
   if (membership && wasFree) return <UpgradedView membership={membership} />;
   if (membership) return <MemberView membership={membership} />;
   return (
-    <PremiumFrame>
+    <PremiumFrame hasGradient={!error}>
       {error ? (
         <RequestErrorState
           error={error}
