@@ -11,6 +11,7 @@ export { Header, NavigationBar, Section } from './Header';
 export { Icon, IconCircle } from './Icon';
 export { IconButton } from './IconButton';
 export { Kkachi } from './Kkachi';
+export { KkachiPortrait } from './KkachiPortrait';
 export { ListRow } from './ListRow';
 export { Notice } from './Notice';
 export { OptionCard } from './OptionCard';

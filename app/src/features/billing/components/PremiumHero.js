@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FeatureCard, Kkachi, Pill, Text, useIsShortScreen } from '../../../shared/components';
+import {
+  FeatureCard,
+  KkachiPortrait,
+  Pill,
+  Text,
+  useIsShortScreen,
+} from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
 
 export function PremiumHero({ title, message, pose }) {
@@ -19,17 +25,12 @@ export function PremiumHero({ title, message, pose }) {
           {message}
         </Text>
       </View>
-      {!isShortScreen && (
-        <View style={styles.portrait}>
-          <Kkachi pose={pose} size={72} />
-        </View>
-      )}
+      {!isShortScreen && <KkachiPortrait pose={pose} />}
     </FeatureCard>
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createStyles(({ spacing }) => ({
   card: { flexDirection: 'row', alignItems: 'center' },
   labels: { flex: 1, gap: spacing.sm },
-  portrait: { padding: spacing.md, backgroundColor: colors.primaryTint, borderRadius: radii.round },
 }));

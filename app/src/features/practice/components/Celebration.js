@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Confetti } from './Confetti';
-import { FadeIn, FeatureCard, Kkachi, Text } from '../../../shared/components';
+import { FadeIn, FeatureCard, KkachiPortrait, Text } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
 
 /** Celebrates a can-do or a daily target that this answer reached. Renders nothing otherwise. */
@@ -24,9 +24,7 @@ export function Celebration({ result }) {
   return (
     <FadeIn role="status" style={styles.celebration}>
       <FeatureCard style={styles.card}>
-        <View style={styles.portrait}>
-          <Kkachi pose="celebrating" size={68} />
-        </View>
+        <KkachiPortrait pose="celebrating" />
         <View style={styles.milestones}>
           {milestones.map(({ title, message }) => (
             <View key={title}>
@@ -45,9 +43,8 @@ export function Celebration({ result }) {
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createStyles(({ spacing }) => ({
   celebration: { zIndex: 1 },
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, padding: spacing.lg },
-  portrait: { padding: spacing.sm, backgroundColor: colors.primaryTint, borderRadius: radii.round },
   milestones: { flex: 1, gap: spacing.sm },
 }));
