@@ -140,3 +140,20 @@ test('a subscription of another account is refused', async ({
 
   await expect(page.getByText(/belongs to another Malmun account/)).toBeVisible();
 });
+
+test('a new account restores the subscription of a deleted one', async ({
+  page,
+  signIn,
+  createLearner,
+  store,
+}) => {
+  const formerLearner = await createLearner();
+  await store.addSubscription(formerLearner);
+  await formerLearner.callApi('DELETE', '/me');
+  await signIn();
+  await page.goto('/settings');
+
+  await getButton(page, 'Restore purchases').click();
+
+  await expect(getButton(page, /^Malmun Premium, Renews on/)).toBeVisible();
+});

@@ -1,7 +1,7 @@
 from dev.fake_store import BILLING_PERIOD
 from tests.support.billing import (
     STORE_ACCOUNT,
-    delete_user_row,
+    delete_account,
     get_tier,
     restore_receipts,
     send_restore,
@@ -50,10 +50,10 @@ async def test_a_subscription_of_another_account_is_not_moved(subscriber, other_
 
 
 async def test_the_subscription_of_a_deleted_account_is_restored_with_its_expiry(
-    subscriber, other_learner, receipt, connection
+    subscriber, other_learner, receipt
 ):
     expected_expiry = (await subscriber.get("/me"))["premiumUntil"]
-    await delete_user_row(connection, subscriber)
+    await delete_account(subscriber)
 
     result = await restore_receipts(other_learner, receipt)
 

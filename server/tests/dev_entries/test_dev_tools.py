@@ -9,12 +9,8 @@ from tests.support.learner import Learner
 
 
 @pytest.fixture
-def controls(app, clock, client):
-    app.include_router(
-        create_control_router(
-            app.state.services, clock, app.state.services.file_store, FakeStore(clock)
-        )
-    )
+def controls(app, clock, client, services, file_store, mailer):
+    app.include_router(create_control_router(services, clock, file_store, mailer, FakeStore(clock)))
     return client
 
 

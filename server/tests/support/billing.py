@@ -25,6 +25,5 @@ async def get_tier(learner):
     return (await learner.get("/me"))["tier"]
 
 
-async def delete_user_row(connection, learner):
-    user_id = (await learner.get("/me"))["id"]
-    connection.exec_driver_sql("DELETE FROM users WHERE id = %s", (user_id,))
+async def delete_account(learner):
+    (await learner.request("DELETE", "/me")).raise_for_status()

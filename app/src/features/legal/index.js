@@ -1,4 +1,3 @@
+export { LegalLinks } from './components/LegalLinks';
 export { LegalScreen } from './screens/LegalScreen';
 export { LicencesScreen } from './screens/LicencesScreen';
-
-export const LEGAL_DOCUMENT_NAMES = ['terms', 'privacy'];

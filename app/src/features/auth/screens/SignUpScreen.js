@@ -3,14 +3,13 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useRegisterAccountMutation } from '../../../shared/api';
 import { Button, Card, Divider, Header, RequestErrorNotice } from '../../../shared/components';
 import { useDeviceProfile } from '../../../shared/session';
 import { createStyles } from '../../../shared/theme';
-import { LEGAL_DOCUMENT_NAMES } from '../../legal';
+import { LegalLinks } from '../../legal';
 import { selectIsAgeRefused } from '../authSlice';
 import { AuthScreen } from '../components/AuthScreen';
 import { EmailField, FormCheckbox, FormTextField } from '../components/FormFields';
@@ -36,18 +35,7 @@ function ConsentCard({ control }) {
       />
       <FormCheckbox control={control} name="hasAcceptedTerms" label={t('fields.terms')} />
       <Divider />
-      <View style={styles.links}>
-        {LEGAL_DOCUMENT_NAMES.map((name) => (
-          <Button
-            key={name}
-            isCompact
-            role="link"
-            variant="text"
-            label={t(`legal:${name}`)}
-            onPress={() => router.navigate(`/legal/${name}`)}
-          />
-        ))}
-      </View>
+      <LegalLinks />
     </Card>
   );
 }
@@ -125,5 +113,4 @@ export function SignUpScreen() {
 
 const useStyles = createStyles(({ spacing }) => ({
   consents: { gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.xs },
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
 }));

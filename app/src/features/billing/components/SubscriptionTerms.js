@@ -1,16 +1,11 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Button, Section, Text } from '../../../shared/components';
-import { createStyles } from '../../../shared/theme';
-
-const DOCUMENT_NAMES = ['terms', 'privacy'];
+import { Section, Text } from '../../../shared/components';
+import { LegalLinks } from '../../legal';
 
 /** How to cancel in `store`, and the legal links. Without `store`, only the links. */
 export function SubscriptionTerms({ store }) {
   const { t } = useTranslation('billing');
-  const styles = useStyles();
   return (
     <>
       {store && (
@@ -19,22 +14,7 @@ export function SubscriptionTerms({ store }) {
           <Text variant="small">{t('cancellation.effect')}</Text>
         </Section>
       )}
-      <View style={styles.links}>
-        {DOCUMENT_NAMES.map((name) => (
-          <Button
-            key={name}
-            isCompact
-            variant="text"
-            role="link"
-            label={t(`legal:${name}`)}
-            onPress={() => router.navigate(`/legal/${name}`)}
-          />
-        ))}
-      </View>
+      <LegalLinks />
     </>
   );
 }
-
-const useStyles = createStyles(() => ({
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
-}));
