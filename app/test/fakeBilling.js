@@ -48,7 +48,7 @@ export function mockBillingServer(membershipOverrides) {
     },
     reply: [200, { ...PREMIUM, outcome: 'active' }],
   };
-  mockApi.onGet('/home').reply(200, buildHome());
+  mockApi.onGet('/home').reply(200, buildHome({ targetLang: 'en' }));
   mockApi.onGet('/purchases').reply(() => [200, server.membership]);
   mockApi.onPost(/^\/purchases\//).reply(() => {
     const [status, body] = server.reply;

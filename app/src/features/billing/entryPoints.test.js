@@ -15,20 +15,26 @@ beforeEach(() => {
 });
 
 describe('the ad banner', () => {
+  async function renderHome(options) {
+    await renderWithStore({ url: '/', ...options });
+    // A skeleton has no banner either.
+    expect(screen.getByRole('button', { name: /^Start speaking/ })).toBeVisible();
+  }
+
   test('is on Home for the free tier', async () => {
-    await renderWithStore({ url: '/' });
+    await renderHome();
 
     expect(queryAd()).toBeVisible();
   });
 
   test('is absent for Premium', async () => {
-    await renderWithStore({ url: '/', user: PREMIUM });
+    await renderHome({ user: PREMIUM });
 
     expect(queryAd()).toBeNull();
   });
 
   test('leaves nothing on Home in a build without ads', async () => {
-    await renderWithStore({ url: '/', services: { AdBanner: null } });
+    await renderHome({ services: { AdBanner: null } });
 
     expect(screen.queryByRole('button', { name: 'Remove ads' })).toBeNull();
   });
@@ -36,7 +42,7 @@ describe('the ad banner', () => {
   test.each(['/practice/attempt-1', '/mission/call', '/review'])(
     'is unmounted under %s',
     async (url) => {
-      await renderWithStore({ url: '/' });
+      await renderHome();
 
       act(() => router.navigate(url));
       await flushUpdates();
@@ -46,7 +52,7 @@ describe('the ad banner', () => {
   );
 
   test('is gone after an upgrade', async () => {
-    await renderWithStore({ url: '/' });
+    await renderHome();
 
     await pressButton('Remove ads');
     await pressButton(/^Subscribe/);
