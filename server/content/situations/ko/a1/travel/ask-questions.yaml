@@ -32,7 +32,7 @@ situations:
     register: polite
     partner: 호텔 직원
     prompt: 내일 호텔에서 아침을 먹어요. 그런데 시간과 장소를 몰라요. 직원에게 둘 다 물어보세요.
-    opening_line: 열쇠 여기 있습니다. 더 궁금한 거 있으세요?
+    opening_line: 열쇠 여기 있습니다. 다른 질문 있으세요?
     objectives:
       - label: { en: Ask when breakfast is, ko: 아침 식사 시간 묻기 }
         phrases: [$ask_time]
