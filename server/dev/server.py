@@ -91,4 +91,11 @@ def run_server(app: FastAPI, settings: DevSettings, log_level: int = logging.INF
     renderer = structlog.dev.ConsoleRenderer(exception_formatter=structlog.dev.plain_traceback)
     configure_logging([renderer], log_level)
     print(describe_logins(), flush=True)
-    uvicorn.run(app, host=settings.api_host, port=settings.api_port, access_log=False)
+    uvicorn.run(
+        app,
+        host=settings.api_host,
+        port=settings.api_port,
+        access_log=False,
+        # With the default of 5 s, Android sends an upload on a closed connection and cannot retry.
+        timeout_keep_alive=75,
+    )

@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import async_sessionmaker
 from malmun.accounts.passwords import verify_password
 from malmun.api import EVENT_ROUTER, create_api
 from malmun.core.body_limits import BodyLimitMiddleware
+from malmun.core.cache_control import NoStoreMiddleware
 from malmun.core.database import create_database_engine
 from malmun.core.error_handlers import add_error_handlers
 from malmun.core.logging import RequestLogMiddleware
@@ -40,5 +41,6 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.hub = Hub(app, EVENT_ROUTER)
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLogMiddleware)
     return app

@@ -42,6 +42,12 @@ async def test_every_other_route_needs_a_token(client):
     assert errors == {(401, "invalid_token")}
 
 
+async def test_a_response_forbids_caching(client):
+    response = await client.get("/health")
+
+    assert response.headers["Cache-Control"] == "no-store"
+
+
 async def test_an_unknown_route_has_the_error_body(client):
     assert get_error(await client.get("/nothing")) == (404, "not_found")
 

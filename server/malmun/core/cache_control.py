@@ -1,0 +1,22 @@
+"""Keeps responses out of HTTP caches."""
+
+from starlette.datastructures import MutableHeaders
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+
+class NoStoreMiddleware:
+    """Sets `Cache-Control: no-store` on every response that has no such header.
+
+    iOS otherwise writes each GET response to a disk cache, which outlives sign-out and deletion.
+    """
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_with_header(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                MutableHeaders(scope=message).setdefault("Cache-Control", "no-store")
+            await send(message)
+
+        await self.app(scope, receive, send_with_header)
