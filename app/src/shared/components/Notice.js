@@ -14,7 +14,7 @@ const DEFAULT_ICONS = {
 };
 
 /**
- * An inline message. Screen readers announce the `warning` and `error` tones.
+ * An inline message. Screen readers announce every tone but `neutral`.
  *
  * @param {object} props
  * @param {keyof typeof DEFAULT_ICONS} [props.tone]
@@ -26,7 +26,7 @@ export function Notice({ title, message, tone = 'neutral', icon, action, style }
   const { foreground, background } = TONES[tone];
   const isAlert = tone === 'error' || tone === 'warning';
   // A message under a title can hold a countdown, which would be announced every second.
-  useAnnouncement(isAlert && (title ?? message));
+  useAnnouncement(tone !== 'neutral' && (title ?? message));
   return (
     <View
       role={isAlert ? 'alert' : undefined}

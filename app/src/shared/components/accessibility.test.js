@@ -17,10 +17,11 @@ beforeAll(() => Ionicons.loadFont());
 beforeEach(() => announceMock.mockClear());
 
 test.each([
-  ['error', ['Not saved']],
+  ['error', ['Notice text']],
+  ['primary', ['Notice text']],
   ['neutral', []],
 ])('a notice of tone %s announces %j', (tone, expectedAnnouncements) => {
-  render(<Notice tone={tone} message="Not saved" />);
+  render(<Notice tone={tone} message="Notice text" />);
 
   expect(listAnnouncements()).toEqual(expectedAnnouncements);
 });
