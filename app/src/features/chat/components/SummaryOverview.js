@@ -5,20 +5,7 @@ import { formatDuration } from '../../../shared/audio';
 import { Card, Kkachi, Section, Text } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
 import { ObjectiveList, SaveButton, SpokenExample } from '../../practice';
-
-function Statistic({ value, label }) {
-  const styles = useStyles();
-  return (
-    <View accessible aria-label={`${label}: ${value}`} style={styles.statistic}>
-      <Text variant="heading" color="heading">
-        {value}
-      </Text>
-      <Text variant="caption" align="center">
-        {label}
-      </Text>
-    </View>
-  );
-}
+import { StatisticsRow } from '../../progress';
 
 function SceneResult({ scene, language, itemChanges }) {
   const { t } = useTranslation('chat');
@@ -59,6 +46,12 @@ export function SummaryOverview({ chat, itemChanges }) {
   );
   const objectives = scenes.flatMap((scene) => scene.objectives);
   const metCount = objectives.filter(({ isMet }) => isMet).length;
+  const durationSec = chat.durationSec ?? chat.transcript.at(-1).t;
+  const statistics = [
+    { label: t('summary.objectivesMet'), value: `${metCount}/${objectives.length}` },
+    { label: t('summary.turns'), value: chat.turnCount },
+    { label: t('summary.duration'), value: formatDuration(durationSec * 1000) },
+  ];
   return (
     <>
       <View style={styles.header}>
@@ -70,14 +63,7 @@ export function SummaryOverview({ chat, itemChanges }) {
           <Text variant="small">{t(`summary.endReasons.${chat.endReason ?? 'learner'}`)}</Text>
         </View>
       </View>
-      <Card style={styles.statistics}>
-        <Statistic value={`${metCount}/${objectives.length}`} label={t('summary.objectivesMet')} />
-        <Statistic value={String(chat.turnCount)} label={t('summary.turns')} />
-        <Statistic
-          value={formatDuration((chat.durationSec ?? chat.transcript.at(-1).t) * 1000)}
-          label={t('summary.duration')}
-        />
-      </Card>
+      <StatisticsRow statistics={statistics} />
       <Section title={t('summary.objectives')}>
         {scenes.map((scene) => (
           <SceneResult
@@ -95,7 +81,5 @@ export function SummaryOverview({ chat, itemChanges }) {
 const useStyles = createStyles(({ spacing }) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
-  statistics: { flexDirection: 'row', gap: 0 },
-  statistic: { flex: 1, alignItems: 'center' },
   example: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
 }));
