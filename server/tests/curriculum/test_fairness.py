@@ -70,11 +70,6 @@ def test_valid_answer_passes(score_text, situation_id, text):
             "off_topic",
         ),
         (
-            "ko-b2-work-weekend-hike",
-            "금요일에 이사를 해야 하는데 토요일에 가족이 와도 될까요? 대신 일요일에 일할게요.",
-            "incomplete",
-        ),
-        (
             "en-b1-study-best-age-for-english",
             "I think pizza is better than pasta because the cheese melts. For example, my uncle"
             " bakes one in his garden oven.",

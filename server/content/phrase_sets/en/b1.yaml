@@ -86,6 +86,6 @@ sets:
     - in other words
   lesson: [learn|lesson|taught|realise|discover|understood, since then, ever since, now i|we, these days, next time, from now|then on, i always|never]
   money: [money|cost|price|budget|cheap|expensive|afford|affordable|pay|fee|save|savings|spend|financial|financially|dollar|euro|pound]
-  money_back: [refund|reimburse|reimbursement|compensate|compensation|credit|repay, money|fee|deposit|difference back, pay|give ... back, cover ... cost|fee|bill|fare]
+  money_back: [refund|reimburse|reimbursement|compensate|compensation|credit|repay, money|fee|deposit|difference back, pay|give ... back, return money, money|it|amount returned, cover ... cost|fee|bill|fare]
   rise: [increase|rise|grow|growth|improve|improvement|jump|climb|double|boost|raise|soar|higher|gain, go|shoot up]
   fall: [decrease|drop|fall|decline|reduce|reduction|lower|cut|halve|shrink|plunge|fewer|less|lose, go|come|be down]

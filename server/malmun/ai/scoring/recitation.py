@@ -28,10 +28,10 @@ def is_copied_prompt(words: list[str], rubric: Rubric) -> bool:
 
 def remove_recitation(words: list[str], source_words: list[str]) -> list[str]:
     """Return `words` without those of `source_words`, or unchanged if they are not recited."""
-    sequences = [
+    answer, source = (
         [SECOND_PERSON_WORDS.get(word, word) for word in each] for each in (words, source_words)
-    ]
-    blocks = SequenceMatcher(None, *sequences, autojunk=False).get_matching_blocks()
+    )
+    blocks = SequenceMatcher(a=answer, b=source, autojunk=False).get_matching_blocks()
     offsets = {block.a + offset for block in blocks for offset in range(block.size)}
     if len(offsets) < max(MIN_RECITED_WORD_COUNT, RECITED_SHARE * len(source_words)):
         return words

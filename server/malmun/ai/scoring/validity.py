@@ -25,12 +25,12 @@ MIN_WORD_COUNTS: dict[Language, dict[Level, int]] = {
 
 # Under these log odds (natural logarithm), a text is a shuffle. Korean word order is freer, so
 # its shuffles score higher.
-MIN_ORDER_LOG_ODDS: dict[Language, float] = {"en": -5, "ko": -3.5}
+MIN_ORDER_LOG_ODDS: dict[Language, float] = {"en": -7, "ko": -3.5}
 # The minimum rises with each word, up to 0, since longer sentences gather evidence of their order.
 MIN_ORDER_LOG_ODDS_PER_WORD = 0.2
 # A list of keywords has at least this count and this share of bare content words.
 MIN_KEYWORD_COUNT = 5
-MIN_KEYWORD_SHARES: dict[Language, float] = {"en": 0.65, "ko": 0.55}
+MIN_KEYWORD_SHARES: dict[Language, float] = {"en": 0.75, "ko": 0.55}
 
 MIN_ORDER_VIOLATION_COUNT = 2
 MIN_ORDER_VIOLATION_RATE = 0.09

@@ -84,6 +84,11 @@ def test_error_in_the_skill_caps_the_score():
             CAFE,
             "off_topic",
         ),
+        (
+            "Could I have a small coffee on the plane with my uncle?",
+            replace(CAFE, level="B1"),
+            "incomplete",
+        ),
         ("Please.", CAFE, "too_short"),
         ("커피 큰 걸로 주세요.", CAFE, "wrong_language"),
         ("Two tickets to Busan, please.", STATION, "wrong_language"),

@@ -124,7 +124,7 @@ situations:
     opening_line: According to our records, the vehicle came back damaged.
     objectives:
       - label: { en: Object to the charge, ko: 청구에 이의 제기하기 }
-        phrases: [charge|fifty & dent|damage|card|notice|telling]
+        phrases: [charge|fifty & dent|damage|card|notice|telling, take|charge ... without, unacceptable|dispute|object]
         follow_up: Which payment are you calling about?
       - label: { en: Present your evidence, ko: 증거 제시하기 }
         phrases: [photo|evidence|proof]

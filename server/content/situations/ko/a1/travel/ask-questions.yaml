@@ -35,7 +35,7 @@ situations:
     opening_line: 열쇠 여기 있습니다. 다른 질문 있으세요?
     objectives:
       - label: { en: Ask when breakfast is, ko: 아침 식사 시간 묻기 }
-        phrases: [$ask_time]
+        phrases: [아침|조식|식사|식당|먹다|밥 & $ask_time]
         follow_up: 아침 식사 시간은 아세요?
       - label: { en: Ask where it is, ko: 장소 묻기 }
         phrases: [$ask_place]

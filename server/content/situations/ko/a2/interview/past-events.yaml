@@ -66,7 +66,7 @@ situations:
     opening_line: 우리 가게는 정말 바빠요. 바쁜 날 일해 본 적 있어요?
     objectives:
       - label: { en: Say when it was, ko: 언제였는지 말하기 }
-        phrases: [$past_time|크리스마스|연말|어버이날|명절 & 바쁘다|손님|식당]
+        phrases: [$past_time|크리스마스|연말|어버이날|명절 & 바쁘다|손님|식당|제일|가장|사람|주문]
         follow_up: 그게 언제였어요?
       - label: { en: Say why it was busy, ko: 바빴던 이유 말하기 }
         phrases: [손님|사람|주문|예약 & 많다|많이|명|단체, 직원|동료 & 없다|아프다|안|못]

@@ -44,7 +44,7 @@ situations:
         phrases: [근처|원룸|기숙사|아파트|집|해운대|방|오피스텔 & 살다|살|구하다|찾다|지내다]
         follow_up: 어디에서 사실 거예요?
       - label: { en: Say how you will commute, ko: 출근 방법 말하기 }
-        phrases: [$transport & 출근|다니다|이사|호텔]
+        phrases: [$transport & 출근|다니다|이사|호텔|타다|걷다|가다]
         follow_up: 출근은 어떻게 하실 거예요?
     model_answers:
       - 다음 달에 부산으로 이사할 거예요. 호텔 근처에 살면서 걸어서 출근하려고 해요.
@@ -124,7 +124,7 @@ situations:
     opening_line: 오래 일할 사람이 필요해요. 계획이 어떻게 돼요?
     objectives:
       - label: { en: Say when you will come, ko: 올 때 말하기 }
-        phrases: [$future_time & 제주|시작|농장|부터]
+        phrases: [$future_time & 제주|시작|농장|부터|가다|오다]
         follow_up: 언제 올 수 있어요?
       - label: { en: Say how long you will work, ko: 일할 기간 말하기 }
         phrases: [$duration|까지|겨울 & 일하다|일]

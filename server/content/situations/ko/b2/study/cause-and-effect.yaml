@@ -156,7 +156,7 @@ situations:
         phrases: [하숙, 가족, 아주머니, 홈스테이, 같이 살다, 매일 대화]
         follow_up: 뭘 바꿨는데?
       - label: { en: Explain the change in skill, ko: 실력의 변화 설명하기 }
-        phrases: [표현, 발음, 듣기, 단어, 자연스럽다, 들리다, 번역, 말하기, 실력, 어휘, 늘다]
+        phrases: [표현, 발음, 듣기, 단어, 자연스럽다, 들리다, 번역, 말하기, 실력, 어휘, 늘다, 말 ... 나오다|되다|편하다|빨라지다, 알아듣다, 자신감]
         follow_up: 뭐가 제일 늘었어?
       - label: { en: Explain the effect on life, ko: 생활에 미친 영향 설명하기 }
         phrases: [자신감, 친구, 전화, 아르바이트, 병원, 혼자, 생활, 편하다, 주문, 사람들]
