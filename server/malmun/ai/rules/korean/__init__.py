@@ -21,6 +21,7 @@ from malmun.ai.rules.korean.particle_use import find_particle_use_errors
 from malmun.ai.rules.korean.speech_level import find_speech_level_errors
 from malmun.ai.rules.korean.tense import find_tense_errors
 from malmun.ai.rules.korean.verification import is_verified
+from malmun.ai.rules.korean.vocabulary import load_indexes
 from malmun.ai.rules.korean.word_spelling import find_word_spelling_errors
 from malmun.ai.rules.overlaps import resolve_overlaps
 from malmun.core.vocabulary import Register
@@ -49,6 +50,8 @@ def find_errors(text: str, register: Register | None) -> list[Finding]:
 
     Speech level is checked only when `register` is not None.
     """
+    # Few answers need the indexes, so the warm-up call would otherwise leave them unbuilt.
+    load_indexes()
     answer = analyse_answer(text, register)
     findings = [item for item in iterate_findings(answer) if is_verified(answer, item)]
     misspellings = find_word_spelling_errors(answer, findings)

@@ -115,6 +115,12 @@ def load_letters_by_length() -> dict[int, dict[str, str]]:
     return letters
 
 
+def load_indexes() -> None:
+    """Build the indexes, which takes about 0.6 s once."""
+    load_forms_by_sound()
+    load_letters_by_length()
+
+
 def list_homophones(text: str) -> list[str]:
     """Return the forms that sound like `text`, with at most one confusable letter changed."""
     letters = split_letters(text)
