@@ -5,6 +5,9 @@ import { Card, Icon, Text } from '../../../shared/components';
 import { useServices } from '../../../shared/services';
 import { createStyles } from '../../../shared/theme';
 
+// A larger name would break inside the word, because the columns have a fixed width.
+const MAX_PLAN_NAME_SCALE = 1.3;
+
 /** `value` is a number, or whether the plan includes the benefit. */
 function PlanValue({ value, color }) {
   if (typeof value === 'boolean') {
@@ -58,12 +61,17 @@ export function PlanComparison({ dailyMissionLimits }) {
       <View aria-hidden style={styles.row}>
         <View style={styles.benefit} />
         <View style={styles.freeCell}>
-          <Text variant="caption" weight="semibold">
+          <Text variant="caption" weight="semibold" maxFontSizeMultiplier={MAX_PLAN_NAME_SCALE}>
             {t('tiers.free')}
           </Text>
         </View>
         <View style={[styles.premiumCell, styles.firstCell]}>
-          <Text variant="caption" weight="bold" color="primaryText">
+          <Text
+            variant="caption"
+            weight="bold"
+            color="primaryText"
+            maxFontSizeMultiplier={MAX_PLAN_NAME_SCALE}
+          >
             {t('tiers.premium')}
           </Text>
         </View>
