@@ -52,14 +52,16 @@ test('Home drops the former language even if the new one cannot be loaded', asyn
   acceptUpdates();
   mockApi.onGet('/home').reply(200, buildHome());
   await renderApp({ user });
-  expect(screen.getByText('기차표 사기')).toBeOnTheScreen();
+  // On Android, `Text` puts word joiners between the syllables.
+  const koreanTitle = /^기\u2060?차\u2060?표/;
+  expect(screen.getByText(koreanTitle)).toBeOnTheScreen();
   mockApi.onGet('/home').networkError();
   fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
   await flushUpdates();
 
   await saveOption('I’m learning, Korean', /^English/);
 
-  expect(screen.queryByText('기차표 사기', { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByText(koreanTitle, { includeHiddenElements: true })).toBeNull();
 });
 
 test('the language row translates the screen without a connection', async () => {
