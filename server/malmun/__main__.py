@@ -30,6 +30,8 @@ def export_openapi(output: Path = OPENAPI_PATH) -> None:
 @cli.command()
 def sync_content(content_directory: Path = CONTENT_DIRECTORY) -> None:
     """Load the skills, situations and missions into DATABASE_URL, and retire the removed ones."""
+    # SQLAlchemy resolves the foreign keys of the mission tables only if every table is imported.
+    import malmun.tables  # noqa: F401
     from malmun.core.migrations import check_database
     from malmun.curriculum.sync import sync_content_directory
 
