@@ -22,9 +22,21 @@ from malmun.core.settings import Settings
 CODE_LIFETIME = timedelta(minutes=10)
 MAX_WRONG_CODE_COUNT = 5
 CHANGE_LIMIT = RateLimit("password", timedelta(minutes=15), max_per_account=10, max_per_address=100)
-REQUEST_LIMIT = RateLimit("reset", timedelta(hours=1), max_per_account=5, max_per_address=50)
+REQUEST_LIMIT = RateLimit(
+    "reset",
+    timedelta(hours=1),
+    max_per_account=15,
+    max_per_address=50,
+    max_per_account_and_address=5,
+)
 # Bounds the guesses across resent codes at 20 in a million a day.
-CONFIRM_LIMIT = RateLimit("code", timedelta(days=1), max_per_account=20, max_per_address=300)
+CONFIRM_LIMIT = RateLimit(
+    "code",
+    timedelta(days=1),
+    max_per_account=20,
+    max_per_address=300,
+    max_per_account_and_address=10,
+)
 
 
 def compute_email_digest(settings: Settings, email: str) -> str:
@@ -94,7 +106,7 @@ async def confirm_reset(
     password_hash = await hash_password(settings, request.new_password)
     user_id = await check_code(database, settings, request, now)
     await replace_password(database, user_id, password_hash, None)
-    await reset_account_limit(database, LOGIN_LIMIT, request.email)
+    await reset_account_limit(database, LOGIN_LIMIT, request.email, client_address)
     query = select(User, CURRENT_LEVEL).where(User.id == user_id)
     user, level = (await database.execute(query)).one()
     token = create_session(database, settings, user_id, now)

@@ -31,7 +31,13 @@ from malmun.core.vocabulary import Level
 
 ADULT_AGE = 18
 REGISTER_LIMIT = RateLimit("register", timedelta(hours=1), max_per_account=10, max_per_address=100)
-LOGIN_LIMIT = RateLimit("login", timedelta(minutes=15), max_per_account=10, max_per_address=100)
+LOGIN_LIMIT = RateLimit(
+    "login",
+    timedelta(minutes=15),
+    max_per_account=50,
+    max_per_address=100,
+    max_per_account_and_address=10,
+)
 
 
 async def register_account(
@@ -92,7 +98,7 @@ async def log_in(
     )
     if not is_unchanged:
         raise WrongCredentialsError("wrong email or password")
-    await reset_account_limit(database, LOGIN_LIMIT, request.email)
+    await reset_account_limit(database, LOGIN_LIMIT, request.email, client_address)
     token = create_session(database, settings, user.id, now)
     return AuthResponse(token=token, user=build_profile(user, level, now))
 
@@ -116,6 +122,7 @@ async def verify_credentials(
 
 
 async def update_profile(database: AsyncSession, caller: Caller, update: ProfileUpdate) -> Profile:
+    await lock_account(database, caller)
     for field, value in update.model_dump(exclude_none=True).items():
         setattr(caller.user, field, value)
     await database.flush()

@@ -17,7 +17,13 @@ from malmun.core.settings import PasswordSettings
 from malmun.moderation.models import Moderator, ModeratorSession
 
 SESSION_LIFETIME = timedelta(hours=12)
-SIGN_IN_LIMIT = RateLimit("console", timedelta(minutes=15), max_per_account=5, max_per_address=30)
+SIGN_IN_LIMIT = RateLimit(
+    "console",
+    timedelta(minutes=15),
+    max_per_account=25,
+    max_per_address=30,
+    max_per_account_and_address=5,
+)
 
 
 class NewModerator(Schema):
@@ -60,7 +66,7 @@ async def sign_in(
     password_hash = moderator.password_hash if moderator else None
     if not await verify_password(settings, request.password, password_hash) or moderator is None:
         raise WrongCredentialsError("wrong email or password")
-    await reset_account_limit(database, SIGN_IN_LIMIT, request.email)
+    await reset_account_limit(database, SIGN_IN_LIMIT, request.email, client_address)
     token = secrets.token_urlsafe()
     database.add(
         ModeratorSession(

@@ -4,6 +4,7 @@ Each function is async because FastAPI runs a synchronous dependency in a thread
 """
 
 from collections.abc import AsyncIterator
+from ipaddress import IPv6Address, IPv6Network
 from typing import Annotated
 
 from fastapi import Depends, Request
@@ -12,6 +13,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from malmun.core.services import Services
 from malmun.core.settings import Settings
+
+# One subscriber can send from every address of a network of this size.
+IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
 
 
 async def open_database(request: Request) -> AsyncIterator[AsyncSession]:
@@ -32,7 +36,15 @@ async def get_services(request: Request) -> Services:
 
 
 async def get_client_address(request: HTTPConnection) -> str:
-    return request.client.host if request.client else "unknown"
+    """The subject of the per-address rate limits. For IPv6 it is the subscriber's network."""
+    host = request.client.host if request.client else "unknown"
+    try:
+        address = IPv6Address(host)
+    except ValueError:
+        return host
+    return str(
+        address.ipv4_mapped or IPv6Network((address, IPV6_SUBSCRIBER_PREFIX_LENGTH), strict=False)
+    )
 
 
 # The function scope commits before the response is sent, so an acknowledged write is stored.

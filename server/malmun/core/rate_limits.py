@@ -38,16 +38,22 @@ class RateLimit:
     max_per_account: int
     # Higher than max_per_account, because a school or a mobile carrier shares one address.
     max_per_address: int
+    # For a route on which anyone can name the account. It is lower than max_per_account, so that
+    # the requests from one address cannot lock the owner out.
+    max_per_account_and_address: int | None = None
 
-    def build_key(self, scope: str, subject: str) -> str:
+    def build_key(self, scope: str, *subjects: str) -> str:
         """The digest keeps email and IP addresses out of the table."""
-        return f"{self.name}:{scope}:{sha256(subject.encode()).hexdigest()}"
+        return f"{self.name}:{scope}:{sha256(' '.join(subjects).encode()).hexdigest()}"
 
 
 async def enforce_rate_limit(
     database: AsyncSession, limit: RateLimit, account: str, client_address: str, now: datetime
 ) -> None:
-    """Counts one request and raises RateLimitedError past either maximum.
+    """Counts one request and raises RateLimitedError past any maximum.
+
+    A refused request rolls back and counts nowhere. One client could otherwise use up the maximum
+    of a shared address, or those of any number of accounts.
 
     Commits, so that the request counts even if it fails later. The session then holds no
     connection, so this is the last statement before slow work such as bcrypt or an AI call.
@@ -56,6 +62,9 @@ async def enforce_rate_limit(
         limit.build_key("account", account): limit.max_per_account,
         limit.build_key("address", client_address): limit.max_per_address,
     }
+    if limit.max_per_account_and_address:
+        pair_key = limit.build_key("pair", account, client_address)
+        maximums[pair_key] = limit.max_per_account_and_address
     expires_at = now + limit.window
     is_expired = RateLimitCounter.expires_at <= now
     result = await database.execute(
@@ -73,11 +82,15 @@ async def enforce_rate_limit(
         )
     )
     exceeded_until = [row.expires_at for row in result if row.request_count > maximums[row.key]]
-    await database.commit()
     if exceeded_until:
+        await database.rollback()
         raise RateLimitedError(ceil((max(exceeded_until) - now).total_seconds()))
+    await database.commit()
 
 
-async def reset_account_limit(database: AsyncSession, limit: RateLimit, account: str) -> None:
-    key = limit.build_key("account", account)
+async def reset_account_limit(
+    database: AsyncSession, limit: RateLimit, account: str, client_address: str
+) -> None:
+    """Clears the count of `account` from `client_address`. The two other counts remain."""
+    key = limit.build_key("pair", account, client_address)
     await database.execute(delete(RateLimitCounter).where(RateLimitCounter.key == key))

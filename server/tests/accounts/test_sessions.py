@@ -98,7 +98,7 @@ async def test_a_token_signed_with_another_key_is_refused(client, learner):
 
 async def test_repeated_failures_limit_the_account(client):
     await create_learner(client, email=EMAIL)
-    await fail_login(client, LOGIN_LIMIT.max_per_account)
+    await fail_login(client, LOGIN_LIMIT.max_per_account_and_address)
 
     response = await log_in(client)
 
@@ -108,7 +108,7 @@ async def test_repeated_failures_limit_the_account(client):
 
 async def test_the_limit_ends_with_its_window(client, clock):
     await create_learner(client, email=EMAIL)
-    await fail_login(client, LOGIN_LIMIT.max_per_account + 1)
+    await fail_login(client, LOGIN_LIMIT.max_per_account_and_address + 1)
     clock.advance_time(timedelta(minutes=15))
 
     assert (await log_in(client)).status_code == 200
@@ -116,7 +116,7 @@ async def test_the_limit_ends_with_its_window(client, clock):
 
 async def test_a_successful_login_clears_the_failures(client):
     await create_learner(client, email=EMAIL)
-    await fail_login(client, LOGIN_LIMIT.max_per_account - 1)
+    await fail_login(client, LOGIN_LIMIT.max_per_account_and_address - 1)
     await log_in(client)
 
     assert (await log_in(client)).status_code == 200

@@ -46,7 +46,7 @@ async def test_sign_in_needs_the_csrf_token(browser):
 
 
 async def test_sign_in_is_rate_limited(browser):
-    for _ in range(SIGN_IN_LIMIT.max_per_account):
+    for _ in range(SIGN_IN_LIMIT.max_per_account_and_address):
         await browser.sign_in(password="wrong")
 
     assert (await browser.sign_in()).status_code == 429
