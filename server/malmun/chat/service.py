@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm.attributes import set_committed_value
 
 from malmun.accounts.caller import Caller
+from malmun.accounts.service import lock_account
 from malmun.ai.conversation.request import Speaker
 from malmun.ai.feedback import Transcript
 from malmun.ai.provider import AiProvider
@@ -62,6 +63,7 @@ async def start_chat(
         raise NotFoundError(f"situation {request.situation_id} does not exist")
     await enforce_chat_limit(database, caller)
     scene = await asyncio.to_thread(build_scene, situation)
+    await lock_account(database, caller)
     await database.execute(
         insert(ChatSession)
         .values(
@@ -100,6 +102,8 @@ async def get_chat(
 
 async def lock_chat(database: AsyncSession, caller: Caller, chat_id: UUID) -> ChatSession:
     """Also ends an expired chat, so that no write depends on the timers' delay."""
+    # Account deletion locks the account and then its chats, and a new line references the account.
+    await lock_account(database, caller)
     chat = await get_chat(database, caller, chat_id, LOCKED_CHAT_QUERY)
     await end_if_expired(database, chat, caller.now)
     return chat

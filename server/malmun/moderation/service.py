@@ -9,7 +9,7 @@ from malmun.accounts.caller import Caller
 from malmun.ai import feedback
 from malmun.core.rate_limits import RateLimit, enforce_rate_limit
 from malmun.core.vocabulary import Language
-from malmun.missions.sessions import get_session
+from malmun.missions.sessions import get_session, lock_queue
 from malmun.moderation.models import IS_OPEN, AiOutputKind, AiReport, Report
 from malmun.moderation.schemas import AiReportRequest, ReportRequest
 from malmun.practice.models import FeedbackItem
@@ -77,6 +77,8 @@ async def store_ai_report(
 
 async def report_partner(database: AsyncSession, caller: Caller, request: ReportRequest) -> None:
     await enforce_report_limit(database, caller)
+    # Account deletion takes this lock too, so neither learner is deleted before the insert.
+    await lock_queue(database)
     session = await get_session(database, caller.user.id, request.session_id)
     partner = session.get_partner(caller.user.id)
     await database.execute(
