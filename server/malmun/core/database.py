@@ -9,7 +9,15 @@ from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engin
 
 from malmun.core.settings import DatabaseSettings, StartupError
 
-CONNECT_ARGUMENTS = {"connect_timeout": 5}
+CONNECT_ARGUMENTS = {
+    "connect_timeout": 5,
+    # These detect a database host that disappeared without closing the connection, in about 11 s.
+    # With the kernel's defaults, a request would wait for 15 minutes or longer.
+    "keepalives_idle": 5,
+    "keepalives_interval": 2,
+    "keepalives_count": 3,
+    "tcp_user_timeout": 11_000,
+}
 
 
 def build_driver_url(database_url: str) -> URL:

@@ -31,10 +31,11 @@ class DatabaseSettings(BaseSettings):
     @classmethod
     def check_database_url(cls, value: str) -> str:
         try:
-            backend_name = make_url(value).get_backend_name()
+            scheme = make_url(value).drivername
         except (ArgumentError, ValueError):
-            backend_name = None
-        if backend_name not in ("postgresql", "postgres"):
+            scheme = None
+        # libpq, which opens the LISTEN connection, refuses a scheme that names a driver.
+        if scheme not in ("postgresql", "postgres"):
             raise ValueError("expected postgresql://USER:PASSWORD@HOST:PORT/DATABASE")
         return value
 

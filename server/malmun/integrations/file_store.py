@@ -1,5 +1,7 @@
 """Where uploaded audio is kept."""
 
+import asyncio
+import os
 from contextlib import suppress
 from pathlib import Path
 from typing import Protocol
@@ -38,6 +40,9 @@ class DiskFileStore:
             await aiofiles.os.makedirs(self._directory, PRIVATE_DIRECTORY_MODE, exist_ok=True)
             async with aiofiles.open(self._get_path(key), "wb") as file:
                 await file.write(content)
+                # The caller commits a row that names the file, so it must survive a power loss.
+                await file.flush()
+                await asyncio.to_thread(os.fsync, file.fileno())
         except OSError as error:
             with suppress(OSError):
                 await self.delete_file(key)

@@ -15,7 +15,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from malmun.accounts.caller import Caller
 from malmun.core.rate_limits import RateLimit, enforce_rate_limit
 from malmun.core.vocabulary import LocalizedText
-from malmun.integrations.file_store import FileStore
+from malmun.integrations.file_store import FileStore, StorageUnavailableError
 from malmun.missions.kept_audio import get_media_type, read_recording, select_recordings
 from malmun.missions.models import Evidence
 from malmun.privacy.tables import build_owner_filter, list_exported_columns, list_exported_tables
@@ -50,6 +50,13 @@ async def create_archive(database: AsyncSession, caller: Caller, store: FileStor
     )
     # One snapshot for all tables.
     await database.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    try:
+        return await write_archive(database, caller, store)
+    except OSError as error:
+        raise StorageUnavailableError(f"cannot write the archive: {error.strerror}") from error
+
+
+async def write_archive(database: AsyncSession, caller: Caller, store: FileStore) -> IO[bytes]:
     file = TemporaryFile()  # noqa: SIM115
     try:
         with ZipFile(file, "w", ZIP_DEFLATED) as archive:

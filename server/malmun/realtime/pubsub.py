@@ -18,8 +18,6 @@ REVOCATION_CHANNEL = "session_revoked"
 # PostgreSQL's limit.
 MAX_PAYLOAD_BYTES = 7999
 RECONNECT_DELAY_SECONDS = 0.5
-# Detects a database host that disappeared without closing the connection.
-KEEPALIVE_PARAMETERS = {"keepalives_idle": 5, "keepalives_interval": 2, "keepalives_count": 3}
 
 logger = structlog.get_logger()
 
@@ -51,9 +49,7 @@ async def receive_notifications(
     handle_listening_change: Callable[[bool], None],
 ) -> None:
     """Runs until it is cancelled. Notifications sent while it is not listening are lost."""
-    conninfo = psycopg.conninfo.make_conninfo(
-        database_url, **CONNECT_ARGUMENTS, **KEEPALIVE_PARAMETERS
-    )
+    conninfo = psycopg.conninfo.make_conninfo(database_url, **CONNECT_ARGUMENTS)
     while True:
         try:
             async with await psycopg.AsyncConnection.connect(conninfo, autocommit=True) as listener:

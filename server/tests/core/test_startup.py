@@ -45,7 +45,9 @@ def test_a_weak_secret_is_named_and_not_printed(start_server, secret):
     assert secret not in message
 
 
-@pytest.mark.parametrize("url", ["sqlite:///malmun.db", "localhost"])
+@pytest.mark.parametrize(
+    "url", ["sqlite:///malmun.db", "localhost", "postgresql+psycopg:///malmun"]
+)
 def test_the_database_must_be_postgresql(start_server, url):
     assert "DATABASE_URL" in start_server(DATABASE_URL=url)
 
