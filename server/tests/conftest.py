@@ -17,6 +17,7 @@ from dev.logging_push_sender import LoggingPushSender
 from dev.memory_file_store import MemoryFileStore
 from malmun.application import create_app
 from malmun.core.database import open_connection
+from malmun.core.logging import PRODUCTION_RENDERERS, configure_logging
 from malmun.core.services import Services
 from malmun.core.settings import Settings
 from tests.support.content import write_test_content
@@ -27,6 +28,12 @@ pytest_plugins = ["tests.support.console_fixtures", "tests.support.mission_fixtu
 
 # A Wednesday, 12:00 in Seoul.
 START_TIME = datetime(2027, 3, 10, 3, tzinfo=UTC)
+
+
+@pytest.fixture(autouse=True)
+def production_logging():
+    """structlog's default renderer blocks the event loop for seconds on each traceback."""
+    configure_logging(PRODUCTION_RENDERERS)
 
 
 @pytest.fixture(scope="session")

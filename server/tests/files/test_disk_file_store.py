@@ -1,9 +1,9 @@
-import resource
 from uuid import uuid4
 
 import pytest
 
 from malmun.integrations.file_store import DiskFileStore, StorageUnavailableError
+from tests.support.disk import limit_file_size
 
 KEY = uuid4()
 
@@ -29,13 +29,7 @@ async def test_deleting_twice_succeeds_and_leaves_no_file(tmp_path):
 
 
 async def test_a_write_that_fails_midway_leaves_no_partial_file(tmp_path):
-    limits = resource.getrlimit(resource.RLIMIT_FSIZE)
-    # The kernel then refuses a write past the first kilobyte, as a full disk does.
-    resource.setrlimit(resource.RLIMIT_FSIZE, (1024, limits[1]))
-    try:
-        with pytest.raises(StorageUnavailableError):
-            await DiskFileStore(tmp_path).save_file(KEY, bytes(100_000))
-    finally:
-        resource.setrlimit(resource.RLIMIT_FSIZE, limits)
+    with limit_file_size(1024), pytest.raises(StorageUnavailableError):
+        await DiskFileStore(tmp_path).save_file(KEY, bytes(100_000))
 
     assert list(tmp_path.iterdir()) == []

@@ -7,15 +7,7 @@ from uuid import uuid4
 from sqlalchemy import text
 
 from tests.core.test_startup import VALID_ENVIRONMENT
-
-TIMEOUT_SECONDS = 120
-POLL_INTERVAL_SECONDS = 0.1
-
-
-async def wait_until(is_done):
-    async with asyncio.timeout(TIMEOUT_SECONDS):
-        while not is_done():  # noqa: ASYNC110
-            await asyncio.sleep(POLL_INTERVAL_SECONDS)
+from tests.support.waiting import wait_until
 
 
 async def test_the_production_worker_deletes_a_due_file_and_stops_on_sigterm(
