@@ -144,7 +144,7 @@ situations:
       opening_line: 300달러가 더 필요해. 좋은 생각 있는 사람?
       model_answers:
         - 우리 사진으로 엽서를 만들어 파는 건 어때? 금요일에 도서관 밖에 테이블을 놓으면 돼.
-        - 커피랑 쿠키를 팔자. 다음 월요일에 정문 앞에서 하는 거 어때?
+        - 커피랑 쿠키를 팔자. 다음 주 월요일에 정문 앞에서 하는 거 어때?
 
   - id: en-a2-study-new-student-club
     transfer_of: en-a2-study-class-dinner

@@ -84,7 +84,7 @@ situations:
       - label: { en: Challenge her conclusion, ko: 결론에 반박하기 }
         phrases: [contract|fixed-term|bankrupt|bankruptcy, went under, temporary|collapsed|folded|control|circumstances]
         follow_up: What's the explanation, then?
-      - label: { en: Persuade her you will stay, ko: 오래 다닐 것을 설득하기 }
+      - label: { en: Persuade her you will stay, ko: 오래 다닐 거라고 설득하기 }
         phrases:
           - long-term|stability|settle|commit|roots|permanent
           - long term
@@ -96,7 +96,7 @@ situations:
       - I can see why it reads that way, and one of those moves was my own misjudgment. But two were fixed-term contracts that I completed, and at the company that went bankrupt, I was among the last to leave. If anything, those years have made me hungry for somewhere I can build for the long term.
       - Four employers is a lot, admittedly, but it doesn't follow that I run from difficulty. I only chose to leave once. The rest were contracts ending and a firm going under. That's precisely why I've researched you so carefully and applied for just this one permanent role, because I want to put down roots.
     translation:
-      title: 5년간 네 번의 직장
+      title: 5년간 직장 네 곳
       prompt: 5년간 직장이 네 곳이었어요. 둘은 계약직, 하나는 회사 파산, 하나는 내 판단 착오였어요. 면접관이 철새 같다고 해요. 타당한 부분은 인정하고, 그 결론에 반박하고, 오래 다닐 거라고 설득하세요.
       opening_line: 이 이력서를 보면 힘들어지면 떠나는 분 같은데요.
       model_answers:

@@ -149,7 +149,7 @@ situations:
     icon: car
     register: polite
     partner: 과장
-    prompt: 오늘 오후에 무거운 상자 열 개를 우체국에 보내요. 과장님께 회사 차를 써도 되는지 물어보세요. 이유와 돌아올 시간도 말하세요.
+    prompt: 오늘 오후에 무거운 상자 열 개를 우체국에서 보내요. 과장님께 회사 차를 써도 되는지 물어보세요. 이유와 돌아올 시간도 말하세요.
     opening_line: 그 상자들은 다 뭐예요?
     objectives:
       - label: { en: Ask to use the car, ko: 회사 차를 써도 되는지 묻기 }

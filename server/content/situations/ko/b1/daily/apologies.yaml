@@ -23,7 +23,7 @@ situations:
       - 생일을 못 챙겨서 미안해. 일이 너무 바빠서 날짜 가는 줄도 몰랐어. 오늘 퇴근하고 케이크 들고 너희 집으로 갈게.
     translation:
       title: A forgotten birthday
-      prompt: You were so busy that you forgot that yesterday was your best friend's birthday. Apologise casually, explain why, and offer a way to celebrate.
+      prompt: You were so busy that you forgot that yesterday was your best friend's birthday. In casual speech, apologise, explain why, and offer a way to celebrate.
       opening_line: Did you really not know what day it was yesterday?
       model_answers:
         - I'm so sorry. I've been working late every day and your birthday slipped my mind. I'll buy you a nice dinner on Saturday. Are you free?
@@ -108,7 +108,7 @@ situations:
       - 진짜 미안. 네 옷이 있는 줄 모르고 건조기를 돌렸어. 내일 세탁소에 가져가 보고, 안 되면 새로 주문해 줄게.
     translation:
       title: The shrunken jumper
-      prompt: You put your flatmate's jumper in the dryer and it shrank. Apologise casually, explain what happened and offer a solution.
+      prompt: You put your flatmate's jumper in the dryer and it shrank. In casual speech, apologise, explain what happened and offer a solution.
       opening_line: Why has my jumper got so small?
       model_answers:
         - Sorry, it's my fault. I put it in the dryer with my washing and it shrank. Tell me where you got it and I'll buy you the same one.

@@ -42,7 +42,7 @@ situations:
         follow_up: 기준은 이해하셨어요?
       - label: { en: Ask if foreigners can apply, ko: 외국인 신청 여부 묻기 }
         phrases: [외국인, 유학생, 국적, 교환 학생]
-        follow_up: 자격에 대해 더 궁금하세요?
+        follow_up: 자격에 대해 더 궁금한 점이 있으세요?
       - label: { en: Ask when results come, ko: 결과 발표일 묻기 }
         phrases: [결과, 발표, 언제]
         follow_up: 다른 질문은요?

@@ -157,7 +157,7 @@ situations:
         follow_up: 날짜는 적으셨습니까?
       - label: { en: Ask how many are coming, ko: 인원 묻기 }
         phrases: [몇 분|명, 인원, 일행, 혼자]
-        follow_up: 차량은 준비되겠습니까?
+        follow_up: 차량은 준비해 주실 수 있습니까?
       - label: { en: Ask about food, ko: 음식 묻기 }
         phrases: [음식, 드시다, 알레르기, 채식, 식사]
         follow_up: 더 필요한 정보가 있습니까?

@@ -163,7 +163,7 @@ situations:
         follow_up: 생활도 달라졌어?
     model_answers:
       - 하숙집으로 옮긴 덕분이야. 저녁마다 아주머니랑 수다를 떨다 보니 교과서에 없는 표현이 입에 붙더라. 그 결과 자신감이 생겨서 이제는 병원 예약도 전화로 해.
-      - 영어를 못 하는 가족이랑 사는 게 제일 큰 이유야. 손짓으로라도 말해야 했기 때문에 머릿속으로 번역하는 버릇이 없어졌어. 그게 한국 친구를 사귀는 걸로 이어졌고.
+      - 영어를 못하는 가족이랑 사는 게 제일 큰 이유야. 손짓으로라도 말해야 했기 때문에 머릿속으로 번역하는 버릇이 없어졌어. 그게 한국 친구를 사귀는 걸로 이어졌고.
     translation:
       title: Why your speaking took off
       prompt: Your speaking improved greatly after you began lodging with a Korean family. Casually explain to a friend the cause, the change in your skills and the effect on your life.

@@ -79,7 +79,7 @@ situations:
       - 좋은 날 앞두고 이런 얘기를 꺼내서 마음이 무거워. 아빠가 수술을 받으시는데 곁에 있을 사람이 나뿐이라 그때 한국에 없을 것 같아. 많이 서운하지? 나도 너무 속상해. 편지는 이미 다 써 놨으니까 민지한테 대신 읽어 달라고 부탁해 보면 어떨까?
     translation:
       title: Missing the wedding
-      prompt: You were to give the speech at your best friend's wedding, but your father's surgery means flying home that week. Casually and gently give the news and reason, recognise the disappointment and offer to fill the gap.
+      prompt: You were to give the speech at your best friend's wedding, but your father's surgery means flying home that week. In casual speech, gently give the news and reason, recognise the disappointment and offer to fill the gap.
       opening_line: Perfect timing! Your speech is in the programme. Seeing your name makes me tear up already.
       model_answers:
         - That makes it even harder to say. Dad's surgery has been set for that very week, so I can't be there. I know how much you were counting on it, and I'm so sorry. If you like, I'll film the speech with care. You two will be my first stop when I'm back.

@@ -166,8 +166,8 @@ situations:
       - 걱정하시는 게 당연하고 늦은 것도 사실이에요. 하지만 전 직장에서도 열 살 어린 팀장 밑에서 잘 배웠고 운동도 매일 해요. 젊은 친구들은 다른 길이 많아서 떠나지만, 저는 다 겪어 보고 고른 길이라 오히려 흔들리지 않아요. 그 절실함이야말로 제 무기예요.
     translation:
       title: An apprentice at forty-five
-      prompt: At forty-five you apply to be a furniture maker's apprentice. The owner worries about stamina and younger seniors. Concede the drawback of age, rebut both worries and persuade with what age brings.
+      prompt: At forty-five you apply to be a furniture maker's apprentice. The owner worries about stamina and working under younger colleagues. Concede the drawback of age, rebut both worries and persuade with what age brings.
       opening_line: Frankly, even twenty-year-olds quit. Can you learn while being told off by someone far younger?
       model_answers:
         - Of course my hands won't learn as fast as at twenty. That doesn't mean I lack staying power. I've hauled timber every weekend for two years, and anyone better than me is my teacher. And after fifteen years in sales, I can take client consultations from day one.
-        - It's natural to worry, and I am late. But I learned well under a boss ten years younger, and I exercise daily. The young leave because they have other roads; I chose this after trying the rest, so I won't waver. That hunger is my real asset.
+        - It's natural to worry, and I am starting late. But I learned well under a boss ten years younger, and I exercise daily. The young leave because they have other roads; I chose this after trying the rest, so I won't waver. That hunger is my real asset.
