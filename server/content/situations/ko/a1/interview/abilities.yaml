@@ -6,20 +6,20 @@ situations:
     icon: language
     register: polite
     partner: 호스텔 매니저
-    prompt: 호스텔 면접이에요. 이곳에는 외국 손님이 많아요. 할 수 있는 외국어와 못 하는 외국어를 말하세요.
+    prompt: 호스텔 면접이에요. 이곳에는 외국 손님이 많아요. 할 수 있는 외국어와 못하는 외국어를 말하세요.
     opening_line: 영어하고 중국어를 할 수 있어요?
     objectives:
       - label: { en: Name a language you speak, ko: 할 수 있는 외국어 말하기 }
         phrases: [$language ... 수 있다, $language ... 잘하다|알다|해요|합니다|가능]
         follow_up: 어느 나라 말을 할 수 있어요?
-      - label: { en: Name one you can't speak, ko: 못 하는 외국어 말하기 }
+      - label: { en: Name one you can't speak, ko: 못하는 외국어 말하기 }
         phrases:
           - $language 못|못하다|모르다
           - $language ... 못 하다|읽다|말하다
           - $language ... 못하다
           - $language ... 수 없다
           - $language ... 줄 모르다
-        follow_up: 못 하는 외국어도 있어요?
+        follow_up: 못하는 외국어도 있어요?
     model_answers:
       - 영어는 할 수 있어요. 중국어는 못해요.
       - 영어하고 스페인어를 잘해요. 하지만 중국어는 할 수 없어요.
@@ -87,13 +87,13 @@ situations:
     icon: desktop
     register: formal
     partner: 인사 담당자
-    prompt: 사무실 면접입니다. 여러분은 엑셀은 잘 알지만 포토샵은 모릅니다. 할 수 있는 것과 못 하는 것을 '-습니다'로 말하세요.
+    prompt: 사무실 면접입니다. 여러분은 엑셀은 잘 알지만 포토샵은 모릅니다. 할 수 있는 것과 못하는 것을 '-습니다'로 말하세요.
     opening_line: 어떤 프로그램을 쓸 수 있습니까?
     objectives:
       - label: { en: Say you can use Excel, ko: 엑셀을 할 수 있다고 말하기 }
         phrases: [엑셀, excel]
         follow_up: 엑셀은 할 수 있습니까?
-      - label: { en: Say you can't use Photoshop, ko: 포토샵은 못 한다고 말하기 }
+      - label: { en: Say you can't use Photoshop, ko: 포토샵은 못한다고 말하기 }
         phrases: [포토샵|photoshop & $negation|모르다]
         follow_up: 포토샵은 어떻습니까?
     model_answers:

@@ -6,13 +6,13 @@ situations:
     icon: reader
     register: polite
     partner: 어학당 선생님
-    prompt: 선생님이 여러분의 반을 정해요. 한국어 읽기, 쓰기, 말하기 중에서 할 수 있는 것과 아직 못 하는 것을 말하세요.
+    prompt: 선생님이 여러분의 반을 정해요. 한국어 읽기, 쓰기, 말하기 중에서 할 수 있는 것과 아직 못하는 것을 말하세요.
     opening_line: 한국어를 얼마나 할 수 있어요?
     objectives:
       - label: { en: Say what you can do, ko: 할 수 있는 것 말하기 }
         phrases: [읽다|쓰다|말하다|읽기|쓰기|말하기|말|듣다 ... 있다|잘하다|알다]
         follow_up: 한글을 읽을 수 있어요?
-      - label: { en: Say what you can't do yet, ko: 아직 못 하는 것 말하기 }
+      - label: { en: Say what you can't do yet, ko: 아직 못하는 것 말하기 }
         phrases: [읽다|쓰다|말하다|읽기|쓰기|말하기|말|듣다 & 못|못하다|없다|어렵다|모르다]
         follow_up: 아직 뭐가 어려워요?
     model_answers:
@@ -140,7 +140,7 @@ situations:
       - label: { en: Say you can help with English, ko: 영어는 도와줄 수 있다고 말하기 }
         phrases: [영어 ... 돕다|도와|가르치다|잘하다|알다|자신|되다|돼|괜찮다|가능, 영어 ... 수 있다]
         follow_up: 영어 숙제는 봐 줄 수 있어?
-      - label: { en: Say you can't do maths, ko: 수학은 못 한다고 말하기 }
+      - label: { en: Say you can't do maths, ko: 수학은 못한다고 말하기 }
         phrases: [수학 & $negation|모르다|어렵다]
         follow_up: 수학도 잘해?
     model_answers:

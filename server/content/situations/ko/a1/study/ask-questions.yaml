@@ -42,7 +42,7 @@ situations:
         follow_up: 가격도 알려 드릴까요?
     model_answers:
       - 한국어 교과서가 어디에 있어요? 얼마예요?
-      - 네, 한국어 책은 어디예요? 한 권에 얼마예요?
+      - 네, 한국어 책은 어디에 있어요? 한 권에 얼마예요?
     translation:
       title: Buying the textbook
       prompt: You are in the campus bookshop. You couldn't find the Korean textbook. Ask where it is and what it costs.
@@ -88,7 +88,7 @@ situations:
       - label: { en: Ask where the computer room is, ko: 컴퓨터실 위치 묻기 }
         phrases: [컴퓨터 & $ask_place]
         follow_up: 어디를 찾으세요?
-      - label: { en: Ask the closing time, ko: 끝나는 시간 묻기 }
+      - label: { en: Ask the closing time, ko: 문 닫는 시간 묻기 }
         phrases: [도서관|닫다|끝나다|까지 & $ask_time]
         follow_up: 이용 시간은 아세요?
     model_answers:

@@ -128,7 +128,7 @@ situations:
         follow_up: 무슨 학과입니까?
       - label: { en: Give your name, ko: 이름 말하기 }
         phrases: [$own_name]
-        follow_up: 이름이 어떻게 되십니까?
+        follow_up: 성함이 어떻게 되십니까?
     model_answers:
       - 안녕하십니까? 경영학과 1학년 노아입니다.
       - 여러분, 반갑습니다. 제 이름은 그레이스입니다. 경영학을 공부합니다.

@@ -31,7 +31,7 @@ situations:
     icon: cafe
     register: polite
     partner: 사내 카페 직원
-    prompt: 회의 전에 팀 커피를 사요. 팀은 네 명이에요. 커피를 주문하세요. 영수증도 부탁하세요.
+    prompt: 회의 전에 팀 커피를 사요. 팀원은 네 명이에요. 커피를 주문하세요. 영수증도 부탁하세요.
     opening_line: 주문하시겠어요?
     objectives:
       - label: { en: Order coffee for four, ko: 커피 네 잔 주문하기 }
@@ -88,7 +88,7 @@ situations:
       - label: { en: Ask for gloves, ko: 장갑 부탁하기 }
         phrases: [장갑]
         follow_up: 장갑은 있어요?
-      - label: { en: Ask for a number of boxes, ko: 상자 개수 말하기 }
+      - label: { en: Say how many boxes, ko: 상자 개수 말하기 }
         phrases: [상자|박스 & $quantity]
         follow_up: 상자는 몇 개 줄까요?
     model_answers:

@@ -62,7 +62,7 @@ situations:
     prompt: 옆자리 동료가 같이 점심을 먹고 싶어 해요. 보통 몇 시에 먹어요? 어디에서 먹어요? 동료에게 말하세요.
     opening_line: 점심은 보통 언제 드세요?
     objectives:
-      - label: { en: Say when you have lunch, ko: 점심 시간 말하기 }
+      - label: { en: Say when you have lunch, ko: 점심 먹는 시간 말하기 }
         phrases: [$clock_time ... 먹어요|먹습니다|먹고|식사해요, 점심 ... $clock_time 에]
         follow_up: 몇 시에 드세요?
       - label: { en: Say where you eat, ko: 먹는 곳 말하기 }

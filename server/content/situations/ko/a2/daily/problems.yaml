@@ -37,7 +37,7 @@ situations:
     prompt: 어제 산 운동화를 집에서 신어 보니까 발이 아파요. 한 사이즈 큰 것이 필요해요. 가게에서 언제 샀는지, 뭐가 문제인지 말하고 교환을 부탁하세요.
     opening_line: 어서 오세요. 뭐 도와드릴까요?
     objectives:
-      - label: { en: Say when you bought them, ko: 산 때 말하기 }
+      - label: { en: Say when you bought them, ko: 언제 샀는지 말하기 }
         phrases: [어제]
         follow_up: 언제 사셨어요?
       - label: { en: Explain the problem, ko: 문제 설명하기 }

@@ -12,7 +12,7 @@ situations:
       - label: { en: Suggest the picnic, ko: 한강 소풍 제안하기 }
         phrases: [한강, 소풍, 피크닉]
         follow_up: 어디 가고 싶은 데 있어?
-      - label: { en: Suggest when, ko: 만날 때 제안하기 }
+      - label: { en: Suggest when, ko: 만날 시간 제안하기 }
         phrases: [토요일|일요일|$clock_time|오전|오후|점심|저녁]
         follow_up: 언제 만날까?
       - label: { en: Suggest food, ko: 먹을 것 제안하기 }
@@ -27,7 +27,7 @@ situations:
       opening_line: I've no plans at all this weekend. I'm bored.
       model_answers:
         - Want to go to the Han River, then? Let's meet at one on Saturday and have fried chicken.
-        - How about a picnic by the Han on Sunday afternoon? Let's take some gimbap.
+        - How about a picnic by the Han on Sunday afternoon? Let's buy some gimbap to take along.
 
   - id: ko-a2-daily-housewarming
     title: 집들이 초대
@@ -155,7 +155,7 @@ situations:
       - label: { en: Suggest cleaning, ko: 청소 제안하기 }
         phrases: [청소, 치우다, 정리]
         follow_up: 우리 어떻게 하지?
-      - label: { en: Suggest when, ko: 할 때 제안하기 }
+      - label: { en: Suggest when, ko: 청소할 시간 제안하기 }
         phrases: [$time]
         follow_up: 언제 할까?
       - label: { en: Divide the rooms, ko: 맡을 곳 나누기 }

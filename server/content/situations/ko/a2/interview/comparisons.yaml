@@ -62,10 +62,10 @@ situations:
     icon: moon
     register: polite
     partner: 물류 센터 팀장
-    prompt: 물류 센터 면접이에요. 낮 근무는 한 시간에 만천 원, 밤 근무는 만오천 원이에요. 돈은 어느 쪽이 많은지, 몸은 어느 쪽이 힘든지 비교하고 하나를 고르세요.
+    prompt: 물류 센터 면접이에요. 낮 근무는 한 시간에 만 천 원, 밤 근무는 만 오천 원이에요. 돈은 어느 쪽이 많은지, 몸은 어느 쪽이 힘든지 비교하고 하나를 고르세요.
     opening_line: 낮하고 밤에 다 자리가 있어요. 어떻게 생각해요?
     objectives:
-      - label: { en: Compare the pay, ko: 돈 비교하기 }
+      - label: { en: Compare the pay, ko: 시급 비교하기 }
         phrases: [돈|시급|월급|벌다|받다|$price & 낮|밤|야간]
         follow_up: 시급은 어느 쪽이 나아요?
       - label: { en: Compare how tiring they are, ko: 힘든 정도 비교하기 }
@@ -87,7 +87,7 @@ situations:
 
   - id: ko-a2-interview-dormitory-or-allowance
     transfer_of: ko-a2-interview-choose-branch
-    title: 기숙사와 월세 지원
+    title: 기숙사와 원룸
     icon: business
     register: polite
     partner: 인사팀 직원
@@ -107,7 +107,7 @@ situations:
       - 원룸이 기숙사보다 비싸지만 혼자 써서 더 편해요. 원룸으로 할게요.
       - 기숙사는 조금 불편하지만 원룸보다 훨씬 싸요. 기숙사에서 살고 싶어요.
     translation:
-      title: Staff housing or rent
+      title: Dormitory or studio
       prompt: At your final interview you are asked about housing. The company dormitory is free, with two to a room. A studio costs 300,000 won a month and is all yours. Compare cost and comfort, and choose one.
       opening_line: Which would you prefer, the dormitory or a studio?
       model_answers:
@@ -134,7 +134,7 @@ situations:
         follow_up: 어디에서 일하고 싶습니까?
     model_answers:
       - 큰 회사는 월급이 더 많지만 작은 회사에서는 더 빨리 배웁니다. 그래서 여기에서 일하고 싶습니다.
-      - 대기업이 더 유명하지만 작은 회사가 분위기가 더 자유롭습니다. 저는 작은 회사가 더 좋습니다.
+      - 대기업이 더 유명하지만 작은 회사는 분위기가 더 자유롭습니다. 저는 작은 회사가 더 좋습니다.
     translation:
       title: Big firm or small
       prompt: This is an interview at a company of ten people. With formal -습니다 endings, compare one good point each of big and small companies, and say which you want to work for.

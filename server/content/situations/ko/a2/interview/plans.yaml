@@ -37,7 +37,7 @@ situations:
     prompt: 서울에 사는데 부산에 있는 호텔에 지원했어요. 합격하면 언제 이사할지, 어디에서 살지, 어떻게 출근할지 계획을 말하세요.
     opening_line: 주소가 서울이네요. 합격하면 어떻게 하실 거예요?
     objectives:
-      - label: { en: Say when you will move, ko: 이사할 때 말하기 }
+      - label: { en: Say when you will move, ko: 언제 이사할지 말하기 }
         phrases: [이사|내려오다|내려가다 & $future_time|바로|합격]
         follow_up: 언제 이사하실 거예요?
       - label: { en: Say where you will live, ko: 살 곳 말하기 }
@@ -123,7 +123,7 @@ situations:
     prompt: 제주도 귤 농장에서 겨울 동안 일하고 싶어요. 농장 주인에게 언제 제주도에 올지, 얼마 동안 일할지, 일이 끝난 후에 뭘 할지 말하세요.
     opening_line: 오래 일할 사람이 필요해요. 계획이 어떻게 돼요?
     objectives:
-      - label: { en: Say when you will come, ko: 올 때 말하기 }
+      - label: { en: Say when you will come, ko: 언제 올지 말하기 }
         phrases: [$future_time & 제주|시작|농장|부터|가다|오다]
         follow_up: 언제 올 수 있어요?
       - label: { en: Say how long you will work, ko: 일할 기간 말하기 }
@@ -158,7 +158,7 @@ situations:
       - label: { en: Give the price, ko: 가격 말하기 }
         phrases: [$number 원, 천원|만원]
         follow_up: 가격은 얼마로 하실 겁니까?
-      - label: { en: Say when you will start, ko: 시작할 때 말하기 }
+      - label: { en: Say when you will start, ko: 언제 시작할지 말하기 }
         phrases: [$future_time & 시작|열다|부터|오픈]
         follow_up: 언제 시작하실 계획입니까?
     model_answers:

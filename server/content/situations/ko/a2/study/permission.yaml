@@ -62,7 +62,7 @@ situations:
     icon: mic
     register: formal
     partner: 교수
-    prompt: 교수님 말씀이 빨라서 강의를 다 이해하기 어렵습니다. 이유를 말하고 녹음해도 되는지 여쭤보세요. 칠판 사진도 허락을 받으세요. '-습니다'로 말하세요.
+    prompt: 교수님 말씀이 빨라서 강의를 다 이해하기 어렵습니다. 이유를 말하고 녹음해도 되는지 여쭤보세요. 칠판을 찍어도 되는지도 여쭤보세요. '-습니다'로 말하세요.
     opening_line: 수업 전에 할 이야기가 있습니까?
     objectives:
       - label: { en: Give the reason, ko: 이유 말하기 }
@@ -71,7 +71,7 @@ situations:
       - label: { en: Ask to record, ko: 녹음해도 되는지 묻기 }
         phrases: [녹음]
         follow_up: 그래서 어떻게 하고 싶습니까?
-      - label: { en: Ask to photograph the board, ko: 칠판 사진 허락 받기 }
+      - label: { en: Ask to photograph the board, ko: 칠판을 찍어도 되는지 묻기 }
         phrases: [칠판, 사진]
         follow_up: 또 필요한 것이 있습니까?
     model_answers:

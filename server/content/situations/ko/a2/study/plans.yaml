@@ -9,7 +9,7 @@ situations:
     prompt: 토픽 시험을 신청하려고 해요. 선생님께 언제 시험을 볼지, 하루에 얼마나 공부할지, 뭘 더 연습할지 계획을 말하세요.
     opening_line: 토픽을 본다고 들었어요. 어떻게 준비할 거예요?
     objectives:
-      - label: { en: Say when you will take it, ko: 시험 볼 때 말하기 }
+      - label: { en: Say when you will take it, ko: 언제 시험을 볼지 말하기 }
         phrases: [$future_time]
         follow_up: 시험은 언제 볼 거예요?
       - label: { en: Say how long you will study, ko: 하루 공부 시간 말하기 }
@@ -43,7 +43,7 @@ situations:
       - label: { en: Say what you will learn, ko: 배울 것 말하기 }
         phrases: [배우다, 배울, 공부, 연습]
         follow_up: 뭐 배울 거야?
-      - label: { en: Say when you will be back, ko: 돌아올 때 말하기 }
+      - label: { en: Say when you will be back, ko: 언제 돌아올지 말하기 }
         phrases: [돌아오다|오다|개강 & $future_time|말|전]
         follow_up: 학교에는 언제 와?
     model_answers:
@@ -94,13 +94,13 @@ situations:
     prompt: 운전면허를 따려고 학원에 왔어요. 상담원에게 언제부터 다닐지, 일주일에 몇 번 올지, 면허 시험은 언제 볼지 계획을 말하세요.
     opening_line: 등록하러 오셨어요? 일정은 어떻게 생각하세요?
     objectives:
-      - label: { en: Say when you will start, ko: 시작할 때 말하기 }
+      - label: { en: Say when you will start, ko: 언제 시작할지 말하기 }
         phrases: [$future_time ... 부터|시작]
         follow_up: 언제부터 나오실 거예요?
       - label: { en: Say how often you will come, ko: 올 횟수 말하기 }
         phrases: [$number 번|회, 매일, 마다, 매주]
         follow_up: 일주일에 몇 번 오실 거예요?
-      - label: { en: Say when you will take the test, ko: 시험 볼 때 말하기 }
+      - label: { en: Say when you will take the test, ko: 언제 시험을 볼지 말하기 }
         phrases: [시험|면허]
         follow_up: 시험은 언제쯤 보실 거예요?
     model_answers:
@@ -158,7 +158,7 @@ situations:
       - label: { en: Say how long you will speak, ko: 말할 시간 말하기 }
         phrases: [$number 분]
         follow_up: 몇 분 동안 말씀하실 겁니까?
-      - label: { en: Say who you will practise with, ko: 연습할 사람 말하기 }
+      - label: { en: Say who you will practise with, ko: 같이 연습할 사람 말하기 }
         phrases: [$companion|선생님 & 연습]
         follow_up: 누구와 연습하실 겁니까?
     model_answers:

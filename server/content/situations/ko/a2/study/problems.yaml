@@ -165,7 +165,7 @@ situations:
       - 선생님, 인터넷이 끊겨서 숙제 설명을 못 들었어요. 다시 말씀해 주시겠어요?
       - 소리가 잘 안 들려서 숙제를 모르겠어요. 채팅에 써 주실 수 있어요?
     translation:
-      title: The sound keeps cutting
+      title: The sound keeps cutting out
       prompt: In an online class your internet was slow and you missed the homework instructions. Tell the teacher what is wrong and what you missed, and ask for help.
       opening_line: Everyone understands the homework? Shall we finish, then?
       model_answers:

@@ -6,7 +6,7 @@ situations:
     icon: train
     register: casual
     partner: 친구 은지
-    prompt: 친한 친구와 여수에 가요. 기차는 세 시간에 오만 원, 버스는 다섯 시간에 삼만 원이에요. 반말로 시간과 요금을 비교하고 하나를 고르세요.
+    prompt: 친한 친구와 여수에 가요. 기차는 세 시간 걸리고 오만 원, 버스는 다섯 시간 걸리고 삼만 원이에요. 반말로 시간과 요금을 비교하고 하나를 고르세요.
     opening_line: 표 지금 예매할게. 뭐 타고 갈까?
     objectives:
       - label: { en: Compare the time, ko: 시간 비교하기 }
@@ -91,7 +91,7 @@ situations:
     icon: fish
     register: casual
     partner: 친구 동현
-    prompt: 부산에서 친한 친구와 점심을 골라요. 국밥집은 걸어서 오 분에 만 원, 횟집은 삼십 분에 사만 원이에요. 반말로 거리와 가격을 비교하고 한 곳을 고르세요.
+    prompt: 부산에서 친한 친구와 점심을 골라요. 국밥집은 걸어서 오 분 거리이고 만 원, 횟집은 삼십 분 거리이고 사만 원이에요. 반말로 거리와 가격을 비교하고 한 곳을 고르세요.
     opening_line: 아, 배고파. 국밥이랑 회 중에 뭐가 나아?
     objectives:
       - label: { en: Compare the distance, ko: 거리 비교하기 }
@@ -149,7 +149,7 @@ situations:
     icon: boat
     register: polite
     partner: 유람선 매표원
-    prompt: 한강 유람선을 타요. 낮 배는 만오천 원이고 사람이 적어요. 밤 배는 삼만 원이고 사람이 많아요. 가격과 사람 수를 비교하고 표를 고르세요.
+    prompt: 한강 유람선을 타요. 낮 배는 만 오천 원이고 사람이 적어요. 밤 배는 삼만 원이고 사람이 많아요. 가격과 사람 수를 비교하고 표를 고르세요.
     opening_line: 낮 배하고 밤 배가 있어요. 뭐가 더 좋으세요?
     objectives:
       - label: { en: Compare the price, ko: 가격 비교하기 }
@@ -158,7 +158,7 @@ situations:
       - label: { en: Compare the crowds, ko: 사람 수 비교하기 }
         phrases: [사람|조용|복잡|붐비다|한가 & 낮|밤]
         follow_up: 사람이 많아도 괜찮으세요?
-      - label: { en: Choose a boat, ko: 표 고르기 }
+      - label: { en: Choose a ticket, ko: 표 고르기 }
         phrases: [낮|밤 ... 타다|할게|할래|주세요|좋다|고르다]
         follow_up: 어느 표로 드릴까요?
     model_answers:

@@ -126,7 +126,7 @@ situations:
       - label: { en: Say how far you are going, ko: 목적지 말하기 }
         phrases: [춘천]
         follow_up: 목적지가 어디예요?
-      - label: { en: Say when you will arrive, ko: 도착할 때 말하기 }
+      - label: { en: Say when you will arrive, ko: 도착 시간 말하기 }
         phrases: [$time & 도착]
         follow_up: 언제쯤 도착해요?
       - label: { en: Say what you will eat, ko: 먹을 음식 말하기 }

@@ -30,7 +30,7 @@ situations:
         - Yesterday I went to the factory and talked with the client. They liked the new product very much.
 
   - id: ko-a2-work-late-this-morning
-    title: 늦은 아침
+    title: 지각한 아침
     icon: alarm
     register: polite
     partner: 팀장
@@ -50,7 +50,7 @@ situations:
       - 늦어서 죄송해요. 지하철이 고장 나서 중간에 내렸어요. 그리고 택시를 타고 왔어요.
       - 죄송합니다. 지하철이 갑자기 멈췄어요. 그래서 버스로 갈아타고 왔어요.
     translation:
-      title: A late morning
+      title: Late for work
       prompt: A subway breakdown made you thirty minutes late this morning. Apologise to your team leader, and say what happened and how you got to the office.
       opening_line: You're only just in? Did something happen on the way?
       model_answers:
@@ -109,7 +109,7 @@ situations:
     translation:
       title: Handing over a shift
       prompt: Your day shift at the convenience store is over. Today's jobs were stocking the milk and cleaning the floor. Tell the next worker the two things you did and whether it was busy.
-      opening_line: Hi, I'll take over. Anything happen during the day?
+      opening_line: Thanks for your hard work. Anything happen during the day?
       model_answers:
         - I stocked the milk this morning and cleaned the floor too. It was very busy at lunchtime.
         - There weren't many customers today. So I did the cleaning and finished stocking the milk.

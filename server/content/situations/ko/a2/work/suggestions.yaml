@@ -34,7 +34,7 @@ situations:
     icon: gift
     register: polite
     partner: 동료 혜진 씨
-    prompt: 김 대리님이 이번 금요일에 회사를 떠나요. 대리님은 커피와 등산을 좋아해요. 동료에게 선물을 제안하고, 한 사람이 낼 돈과 사러 갈 때도 제안하세요.
+    prompt: 김 대리님이 이번 금요일에 회사를 떠나세요. 대리님은 커피와 등산을 좋아하세요. 동료에게 선물을 제안하고, 한 사람이 낼 돈과 사러 갈 날도 제안하세요.
     opening_line: 김 대리님 선물을 뭐로 하면 좋을까요?
     objectives:
       - label: { en: Suggest a present, ko: 선물 제안하기 }
@@ -43,7 +43,7 @@ situations:
       - label: { en: Suggest an amount, ko: 낼 돈 제안하기 }
         phrases: [$number 원, 만원|천원]
         follow_up: 한 사람이 얼마씩 낼까요?
-      - label: { en: Suggest when to buy it, ko: 사러 갈 때 제안하기 }
+      - label: { en: Suggest when to buy it, ko: 사러 갈 날 제안하기 }
         phrases: [$time & 사다|가다|사러]
         follow_up: 언제 사러 갈까요?
     model_answers:
@@ -97,7 +97,7 @@ situations:
       - label: { en: Invite him to badminton, ko: 배드민턴에 초대하기 }
         phrases: [배드민턴]
         follow_up: 무슨 운동이 좋을까?
-      - label: { en: Say when, ko: 때 말하기 }
+      - label: { en: Say when, ko: 모임 시간 말하기 }
         phrases: [목요일]
         follow_up: 언제 하는데?
       - label: { en: Say where, ko: 장소 말하기 }
@@ -126,7 +126,7 @@ situations:
       - label: { en: Suggest a promotion, ko: 행사 제안하기 }
         phrases: [할인, 세일, 무료, 싸게, 쿠폰, 쿠키, 선물, 서비스, 이벤트, 깎다, 하나|잔 더]
         follow_up: 어떤 행사를 하면 좋을까요?
-      - label: { en: Say when to run it, ko: 행사할 때 말하기 }
+      - label: { en: Say when to run it, ko: 언제 할지 말하기 }
         phrases: [비 오다|올|오는|오면, 장마, 다음|이번 주|달, 내일 부터]
         follow_up: 언제 하는 게 좋아요?
       - label: { en: Say how to advertise it, ko: 알리는 방법 말하기 }

@@ -23,7 +23,7 @@ situations:
       - 낮에 가서 햇빛이 잘 드는지 확인하는 게 좋아. 밤에 동네도 한번 걸어 봐. 보증금은 집주인을 확인한 다음에 보내고.
     translation:
       title: Finding a first flat
-      prompt: A younger friend is about to sign for a studio from photos alone. Casually advise on what to check in person, the location and money.
+      prompt: A younger friend is about to sign for a studio from photos alone. Advise on what to check in person, the location and money. Use casual speech (반말).
       opening_line: It looked fine in the photos. I can just sign, right?
       model_answers:
         - Don't trust photos; go and look for mould. Near a station is best, and you must ask how much the maintenance fee is.
@@ -39,7 +39,7 @@ situations:
     objectives:
       - label: { en: Advise on posture, ko: 자세 조언하기 }
         phrases: [자세, 모니터, 의자, 화면, 허리, 똑바로, 노트북, 앉다, 높이]
-        follow_up: 앉을 때 뭘 조심해요?
+        follow_up: 앉을 때 뭘 조심해야 돼요?
       - label: { en: Recommend exercise, ko: 운동 추천하기 }
         phrases: [$sport, 스트레칭, 체조, 목 돌리다, 자주 쉬다]
         follow_up: 운동도 도움이 될까요?
@@ -76,10 +76,10 @@ situations:
         follow_up: 무슨 말을 해야 돼?
     model_answers:
       - 정장보다는 깔끔한 셔츠가 나아. 고깃집은 시끄러우니까 조용한 카페에서 만나. 그리고 취미나 여행 이야기를 해 봐.
-      - 그냥 편한 옷을 입는 게 좋겠어. 장소는 파스타 집 어때? 네 얘기만 하지 말고 상대한테 질문을 많이 해.
+      - 그냥 편한 옷을 입는 게 좋겠어. 장소는 파스타집 어때? 네 얘기만 하지 말고 상대한테 질문을 많이 해.
     translation:
       title: The night before a blind date
-      prompt: An old friend is nervous about a first blind date tomorrow. Casually advise on clothes, where to meet and what to talk about.
+      prompt: An old friend is nervous about a first blind date tomorrow. Advise on clothes, where to meet and what to talk about. Use casual speech (반말).
       opening_line: I'm so nervous. A suit and a barbecue place, will that do?
       model_answers:
         - A neat shirt beats a suit. Barbecue places are noisy, so meet in a quiet café. And try talking about hobbies or travel.
@@ -108,7 +108,7 @@ situations:
       - 나는 입양을 추천해. 모래하고 장난감은 미리 준비하고, 집에 오면 일주일 안에 동물 병원에서 검사를 받아 봐.
     translation:
       title: Thinking of getting a cat
-      prompt: A close friend wants a cat. Casually advise on where to get one, what to prepare and how to look after its health.
+      prompt: A close friend wants a cat. Advise on where to get one, what to prepare and how to look after its health. Use casual speech (반말).
       opening_line: I've decided to get a cat! What do I do first?
       model_answers:
         - Try an animal shelter first. It's best to buy food and a litter box beforehand. You must get it vaccinated too.
@@ -160,13 +160,13 @@ situations:
         follow_up: 얼마나 일찍 가야 돼?
       - label: { en: Advise on table manners, ko: 식사 예절 조언하기 }
         phrases: [식사, 먹다, 수저, 숟가락, 밥, 어른]
-        follow_up: 밥 먹을 때는 뭘 조심해?
+        follow_up: 밥 먹을 때는 뭘 조심해야 돼?
     model_answers:
       - 과일 바구니 같은 선물을 사 가는 게 좋아. 오 분쯤 일찍 도착하고, 식사할 때는 어른이 먼저 드실 때까지 기다려야 돼.
       - 빈손은 안 되지. 꽃이나 홍삼은 어때? 절대 늦지 말고, 밥을 먹고 나면 맛있게 잘 먹었다고 꼭 말씀드려.
     translation:
       title: Meeting the parents
-      prompt: A friend your age is visiting a partner's parents for the first time. Casually advise on a gift, when to arrive and table manners.
+      prompt: A friend your age is visiting a partner's parents for the first time. Advise on a gift, when to arrive and table manners. Use casual speech (반말).
       opening_line: I'm meeting them on Sunday. Can I go empty-handed?
       model_answers:
         - Best to take a gift like a fruit basket. Arrive five minutes early, and at the table wait until the elders start.

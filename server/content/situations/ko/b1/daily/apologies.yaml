@@ -76,7 +76,7 @@ situations:
         follow_up: 그럼 이 귤은 어떡하죠?
     model_answers:
       - 정말 죄송해요. 제 택배인 줄 알고 뜯어서 몇 개 먹었어요. 똑같은 걸로 한 상자 새로 주문해 드릴게요.
-      - 네, 이름을 확인하지 않고 열어 버렸어요. 벌써 조금 먹었는데 죄송해서 어쩌죠? 괜찮으시면 귤 값을 바로 보내 드릴게요.
+      - 네, 이름을 확인하지 않고 열어 버렸어요. 벌써 조금 먹었는데 죄송해서 어쩌죠? 괜찮으시면 귤값을 바로 보내 드릴게요.
     translation:
       title: Opening the wrong parcel
       prompt: You opened next door's parcel thinking it was yours, and ate a few of the tangerines inside. Apologise, explain and offer a solution.

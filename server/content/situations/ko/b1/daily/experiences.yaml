@@ -51,7 +51,7 @@ situations:
       - 동료를 따라서 한강에서 한번 뛰어 봤거든. 첫날은 숨이 차서 혼났어. 그래도 계속한 덕분에 체력이 정말 좋아졌어.
     translation:
       title: Since you took up running
-      prompt: A friend you have not seen for a while says you look well. Casually say why you took up running, how it was at first and what has changed.
+      prompt: A friend you have not seen for a while says you look well. Say why you took up running, how it was at first and what has changed. Use casual speech (반말).
       opening_line: You look great! What have you been doing?
       model_answers:
         - I took up running after a bad check-up. At first even five minutes was hard, but I ran daily and now I sleep well too.
@@ -137,7 +137,7 @@ situations:
       - 작년에 끊은 적이 있어. 지하철에서 할 게 없어서 심심했는데, 밤에 휴대폰을 안 봤더니 잠을 푹 자게 됐어.
     translation:
       title: A month off social media
-      prompt: A close friend is on the phone too much. Casually describe your month off social media, what was hard and the result.
+      prompt: A close friend is on the phone too much. Describe your month off social media, what was hard and the result. Use casual speech (반말).
       opening_line: I heard you quit social media once. How was it?
       model_answers:
         - Yes, I deleted all the apps for a month. At first it was hard not knowing friends' news. But with the spare time I started reading.

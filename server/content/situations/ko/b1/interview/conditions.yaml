@@ -125,7 +125,7 @@ situations:
     objectives:
       - label: { en: Say what you would do first, ko: 먼저 할 일 말하기 }
         phrases: [전화, 연락, 방송, 찾아보다, 찾다]
-        follow_up: 가장 먼저 무엇을 합니까?
+        follow_up: 가장 먼저 무엇을 하겠습니까?
       - label: { en: Look after the others, ko: 다른 손님 챙기기 }
         phrases: [다른 손님|분, 나머지, 버스, 양해, 기다리다, 그룹, 일행]
         follow_up: 다른 손님들은요?
@@ -154,7 +154,7 @@ situations:
     objectives:
       - label: { en: Say how you would spend it, ko: 쓸 곳 말하기 }
         phrases: [장비, 재료, 임대, 월세, 기계, 홍보, 공방, 작업실, 도구, 가게, 인테리어]
-        follow_up: 가장 먼저 어디에 씁니까?
+        follow_up: 가장 먼저 어디에 쓰시겠습니까?
       - label: { en: Plan for success, ko: 잘될 때의 계획 말하기 }
         phrases: [잘되다, 직원, 수업, 성공, 넓히다, 확장, 이호점, 매출, 손님 늘다|많다]
         follow_up: 장사가 잘되면요?

@@ -106,7 +106,7 @@ situations:
         follow_up: 그분은 어떻게 되셨습니까?
     model_answers:
       - 지하철에서 길을 잃은 관광객을 도운 적이 있습니다. 말이 안 통해서 지도를 그려 드렸습니다. 덕분에 그분은 무사히 숙소를 찾으셨습니다.
-      - 약국에서 외국인 할머니를 도와드려 봤습니다. 번역 앱과 손짓으로 증상을 여쭤봤더니 필요한 약을 찾아 드릴 수 있었습니다.
+      - 약국에서 외국인 할머니를 도와드린 적이 있습니다. 번역 앱과 손짓으로 증상을 여쭤봤더니 필요한 약을 찾아 드릴 수 있었습니다.
     translation:
       title: When words failed
       prompt: "At an interview for an airport help desk, formally describe helping someone with no shared language: the situation, your method and the result."

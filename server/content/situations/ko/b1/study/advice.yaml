@@ -51,7 +51,7 @@ situations:
       - 여덟 과목은 무리니까 좀 줄여 봐. 시간표에 점심시간도 꼭 비워 두고. 신청은 인터넷이 빠른 피시방에서 하는 걸 추천해.
     translation:
       title: Signing up for courses
-      prompt: A first-year you know well is about to register for courses. Casually advise how many to take, how to plan the timetable and what to do on the day.
+      prompt: A first-year you know well is about to register for courses. Advise how many to take, how to plan the timetable and what to do on the day. Use casual speech (반말).
       opening_line: I'm going to take eight courses, all in the morning. What do you think?
       model_answers:
         - Best to take just six in your first term. Don't put in too many morning classes. On the day, log in ten minutes early.
@@ -79,7 +79,7 @@ situations:
       - 휴대폰으로 녹음하면서 연습하는 게 좋아. 원고만 읽지 말고 사람들 눈을 봐. 긴장되면 물을 한 모금 마셔 봐.
     translation:
       title: Afraid of presenting
-      prompt: A close classmate shakes when presenting. Casually advise how to practise, how to speak or where to look, and how to relax.
+      prompt: A close classmate shakes when presenting. Advise how to practise, how to speak or where to look, and how to relax. Use casual speech (반말).
       opening_line: I present in two days and my hands are already shaking. What do I do?
       model_answers:
         - Practise three times at the mirror. When presenting, just look at me and speak slowly. And take a deep breath first.
@@ -166,7 +166,7 @@ situations:
       - 밤새우지 마. 시험 때 아무 생각도 안 나. 필기만 두 번 읽어 보고, 아침에는 바나나라도 먹는 게 나아.
     translation:
       title: Planning an all-nighter
-      prompt: A close dorm friend plans to stay up all night for tomorrow's exam. Casually advise on sleep, what to study and breakfast.
+      prompt: A close dorm friend plans to stay up all night for tomorrow's exam. Advise on sleep, what to study and breakfast. Use casual speech (반말).
       opening_line: I've bought three energy drinks. I'm doing the whole book tonight.
       model_answers:
         - You'd better sleep at least five hours. Don't try to cover it all, just what the professor stressed. And you must have breakfast.

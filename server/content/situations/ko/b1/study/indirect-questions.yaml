@@ -121,7 +121,7 @@ situations:
     register: polite
     partner: 사서
     prompt: 찾는 책이 도서관에 없어요. 사서가 설명한 방법을 맞게 이해했는지 확인하고, 걸리는 시간과 비용을 정중하게 물어보세요.
-    opening_line: 그 책은 다른 학교에 있어요. 신청하시면 여기로 받아 드려요.
+    opening_line: 그 책은 다른 학교에 있어요. 신청하시면 여기에서 받으실 수 있어요.
     objectives:
       - label: { en: Confirm how it works, ko: 방법 확인하기 }
         phrases: [여기, 다른 학교|도서관, 신청, 직접]
@@ -138,7 +138,7 @@ situations:
     translation:
       title: A book from another library
       prompt: The library lacks the book you want. Check that you understood the librarian, and politely ask how long it takes and what it costs.
-      opening_line: Another university has that book. Put in a request and we'll get it sent here.
+      opening_line: Another university has that book. Put in a request and you can collect it here.
       model_answers:
         - You mean I don't have to go myself? Could you tell me how many days it takes and whether there's a charge?
         - I request it and collect it here, right? It's urgent for an essay, so I wonder when it will arrive. Could you tell me if it's free?

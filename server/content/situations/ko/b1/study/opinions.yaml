@@ -79,7 +79,7 @@ situations:
       - 나는 카페에서 공부해도 괜찮은 것 같아. 도서관에는 자리가 없거든. 그래도 네 시간이 넘으면 하나 더 시키는 게 맞다고 봐.
     translation:
       title: Studying in cafés
-      prompt: A close classmate asks about people who study in cafés for hours. Casually give your opinion and a reason, and say how many hours is fair.
+      prompt: A close classmate asks about people who study in cafés for hours. Give your opinion and a reason, and say how many hours is fair. Use casual speech (반말).
       opening_line: One coffee and studying all day. What do you make of that?
       model_answers:
         - I don't think staying all day on one coffee is right. Other customers can't sit down. About three hours seems fair.
@@ -166,7 +166,7 @@ situations:
       - 내 생각에는 태블릿이 더 좋아. 무거운 책을 안 들고 다녀도 되잖아. 처음에는 비싸지만 오래 쓰면 이득인 것 같아.
     translation:
       title: Paper or tablet?
-      prompt: A close study partner is torn between paper books and a tablet. Casually say which is better for studying and why, and comment on the cost.
+      prompt: A close study partner is torn between paper books and a tablet. Say which is better for studying and why, and comment on the cost. Use casual speech (반말).
       opening_line: Everyone studies on a tablet. Which do you think is better?
       model_answers:
         - I think paper is better. On a tablet I keep playing videos. And second-hand books are much cheaper.

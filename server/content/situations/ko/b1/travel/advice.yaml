@@ -51,7 +51,7 @@ situations:
       - 나는 감천 문화 마을을 추천해. 점심으로는 밀면이 먹을 만해. 주차가 힘드니까 차는 빌리지 말고 버스로 다녀.
     translation:
       title: Tips for Busan
-      prompt: A close friend is going to Busan for the first time. You know it well. Recommend a place and a dish, and advise on getting around. Speak casually.
+      prompt: A close friend is going to Busan for the first time. You know it well. Recommend a place and a dish, and advise on getting around. Use casual speech (반말).
       opening_line: I'm off to Busan this weekend and I know nothing. Help me out.
       model_answers:
         - Gwangalli is lovely at night, so do go then. Try the pork soup too. The roads jam at weekends, so it's best to take the subway.
@@ -137,7 +137,7 @@ situations:
       - 무릎이 안 좋으시면 온천이 어때? 식당이 같이 있는 리조트를 예약해 봐. 일정은 너무 많이 잡지 말고 천천히 다녀.
     translation:
       title: A trip with the parents
-      prompt: A close university friend wants to travel with parents who have bad knees. Casually recommend a destination and a place to stay, and advise on the schedule.
+      prompt: A close university friend wants to travel with parents who have bad knees. Recommend a destination and a place to stay, and advise on the schedule. Use casual speech (반말).
       opening_line: I'm thinking five sights a day. Where should I take them?
       model_answers:
         - Gyeongju is flat, so it's worth going with your parents. Pick a hotel with beds, and you'd better see just two places a day.
@@ -167,7 +167,7 @@ situations:
     translation:
       title: Worried about seasickness
       prompt: As you wait for the Ulleungdo ferry, the person next to you worries about seasickness. Advise on medicine, where to sit and what to avoid on board.
-      opening_line: It takes three hours, doesn't it? I get terribly sick. What can I do?
+      opening_line: It takes three hours, doesn't it? I get terribly seasick. What can I do?
       model_answers:
         - Take a seasickness pill half an hour before boarding. The front rocks a lot, so sit in the middle. And don't look at your phone.
         - First get some medicine at that pharmacy. I recommend the back of the lower deck. Reading makes you dizzier, so you're better off sleeping.

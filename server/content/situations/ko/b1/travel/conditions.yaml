@@ -23,7 +23,7 @@ situations:
       - 태풍이 안 올지도 모르니까 일단 공항에 가 보자. 만약 결항되면 근처 호텔을 잡고, 회사에는 휴가를 하루 더 내면 돼.
     translation:
       title: If the typhoon comes
-      prompt: You are on Jeju with a close friend and a typhoon may arrive tomorrow. Say casually what to do if the flight leaves, what to do if it is cancelled, and what to do about work.
+      prompt: You are on Jeju with a close friend and a typhoon may arrive tomorrow. Say what to do if the flight leaves, what to do if it is cancelled, and what to do about work. Use casual speech (반말).
       opening_line: Seen the news? What if we can't get back to Seoul tomorrow?
       model_answers:
         - If the plane flies we go as planned, and if it's cancelled let's stay here another night. We might miss work, so let's warn the office.
@@ -68,9 +68,9 @@ situations:
       - label: { en: Say your friend may not come, ko: 친구가 못 갈 가능성 말하기 }
         phrases: [친구, 일행, 혼자]
         follow_up: 두 분 다 확실히 가세요?
-      - label: { en: Ask for English guiding, ko: 영어 안내 조건 말하기 }
+      - label: { en: Ask for a tour in English, ko: 영어 안내 조건 말하기 }
         phrases: [영어, 가이드, 통역]
-        follow_up: 안내는 한국어도 괜찮으세요?
+        follow_up: 안내는 한국어로 해도 괜찮으세요?
       - label: { en: Ask for free cancellation, ko: 무료 취소 조건 말하기 }
         phrases: [취소, 환불, 수수료]
         follow_up: 또 어떤 조건이 필요하세요?
@@ -79,10 +79,10 @@ situations:
       - 영어를 하는 가이드가 있다면 가고 싶어요. 그런데 친구가 못 올지도 몰라서요. 그럴 경우에 환불이 되면 두 명으로 할게요.
     translation:
       title: To book or not to book
-      prompt: You like the Nami Island tour, but your friend might not make it. Say so, and offer to book provided there is English guiding and free cancellation.
+      prompt: You like the Nami Island tour, but your friend might not make it. Say so, and offer to book provided there is an English-speaking guide and free cancellation.
       opening_line: Shall I book two for Saturday's Nami Island tour?
       model_answers:
-        - Something's come up and my friend may not be able to go. If I can cancel free until the day before and there's English guiding, I'll book now.
+        - Something's come up and my friend may not be able to go. If I can cancel for free until the day before and there's an English-speaking guide, I'll book now.
         - I'd like to go if the guide speaks English. But my friend might not come. If I'd get a refund in that case, I'll book for two.
 
   - id: ko-b1-travel-sunrise-clouds
@@ -108,7 +108,7 @@ situations:
       - 구름이 많으면 못 볼 수도 있어. 그럼 카페에 가자. 날씨가 좋은데 네가 안 일어나면 나 혼자 일출 보러 갈 거야.
     translation:
       title: Will we see the sunrise?
-      prompt: You are in Jeongdongjin with a younger cousin and tomorrow's weather is uncertain. Casually give a plan for clear skies, one for clouds, and one for your cousin not waking up.
+      prompt: You are in Jeongdongjin with a younger cousin and tomorrow's weather is uncertain. Give a plan for clear skies, one for clouds, and one for your cousin not waking up. Use casual speech (반말).
       opening_line: Will we see the sunrise tomorrow? I doubt I can get up.
       model_answers:
         - If it's clear, let's go to the beach at six. If it's cloudy, we'll sleep in and go for soft tofu. If you can't get up, I'll wake you.

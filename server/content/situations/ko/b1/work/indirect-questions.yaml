@@ -138,7 +138,7 @@ situations:
     translation:
       title: The staff health check
       prompt: HR has told you about your health check. Check that it means no breakfast, and politely ask where the clinic is and whether you must work that day.
-      opening_line: Your check-up is on Thursday, and you must go fasting.
+      opening_line: Your check-up is on Thursday, and you must fast beforehand.
       model_answers:
         - Fasting means no breakfast, right? Could you tell me where the clinic is and whether I have to come to work afterwards?
         - You mean I mustn't eat anything? Could you tell me which clinic it is? I also wonder if I can take the day off.

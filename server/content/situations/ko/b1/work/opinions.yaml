@@ -50,11 +50,11 @@ situations:
       - 저는 찬성이에요. 직급을 안 부르면 선배한테도 말을 걸기 쉽기 때문이에요. 회의 분위기도 더 자유로워질 것 같아요.
       - 영어 이름은 별로 도움이 안 된다고 생각해요. 이름을 두 개씩 외워야 하거든요. 회의 때도 오히려 어색할 것 같아요.
     translation:
-      title: Nicknames instead of titles
+      title: English names instead of titles
       prompt: Your company plans to use English names instead of job titles. Tell HR whether you are for or against and why, and how it would affect meetings.
       opening_line: How do you feel about using English names from next month?
       model_answers:
-        - I'm for it, because without titles it's easier to approach seniors. I think meetings will feel freer too.
+        - I'm for it, because without titles it's easier to approach senior colleagues. I think meetings will feel freer too.
         - I don't think English names help much. We'd have to learn two names each. Meetings would probably be more awkward, if anything.
 
   - id: ko-b1-work-package-design

@@ -140,7 +140,7 @@ situations:
       prompt: Your 400,000-won coat came back from the cleaner's discoloured and missing a button. You both checked it beforehand. Describe the damage, recall its earlier state and demand compensation.
       opening_line: I think that coat was a bit like that already.
       model_answers:
-        - When I left it, you checked with me that it was fine. Now the sleeves have changed colour and a button's gone. If it can't be restored, I'd like its value paid.
+        - When I left it, you checked with me that it was fine. Now the sleeves have changed colour and a button's gone. If it can't be restored, I'd like you to pay for the coat.
         - The ticket says nothing about stains. I can't just let it go when a barely worn 400,000-won coat comes back discoloured. I want the fee refunded and compensation too.
 
   - id: ko-b2-daily-dawn-construction
@@ -166,7 +166,7 @@ situations:
       - 일요일에도 쉬지 않는 공사 때문에 전화드렸습니다. 업체에 항의했는데도 달라지지 않아 아이가 매일 놀라서 깹니다. 소음을 측정하고 작업 시간을 지키도록 단속해 주십시오.
     translation:
       title: Building work at dawn
-      prompt: Contrary to its notice, the site next door works from six in the morning and on Sundays. Formally tell the district office the breach and the harm, and demand action.
+      prompt: Contrary to its notice, the site next door works from six in the morning and on Sundays. Formally tell the district office about the breach and the harm, and demand action.
       opening_line: District environment office. What are you calling about?
       model_answers:
         - The notice says weekdays from eight, but the site next door starts at six. The noise is costing my whole family sleep. Please inspect the site and take action.

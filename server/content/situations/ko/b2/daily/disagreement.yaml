@@ -23,7 +23,7 @@ situations:
       - 집값 생각하면 네 말도 맞긴 한데 난 반대야. 주가가 어떻게 되든 이자는 매달 나가잖아. 대출을 받기보다는 있는 돈을 여러 군데에 나눠서 넣어 봐.
     translation:
       title: Borrowing to invest
-      prompt: An old friend plans to take a loan and put it all into one stock. Acknowledge the wish to get ahead but disagree casually. Explain the risk and suggest another way.
+      prompt: An old friend plans to take a loan and put it all into one stock. Acknowledge the wish to get ahead but disagree. Explain the risk and suggest another way. Use casual speech (반말).
       opening_line: When will I ever buy a home on a salary? They say this one's a sure thing.
       model_answers:
         - I get how frustrating a salary is. But what stock is ever sure? If it falls, you're left with just debt. Wouldn't it be better to start small with spare money?
@@ -52,7 +52,7 @@ situations:
     translation:
       title: Playground or car park?
       prompt: A residents' meeting proposes replacing the playground with parking. Accept that parking is a problem, disagree formally, and give a reason and an alternative.
-      opening_line: Parking is critical, so the motion is to remove the playground. Any other views?
+      opening_line: The parking shortage is severe, so the motion is to remove the playground. Any other views?
       model_answers:
         - I agree parking is a serious problem. But without the playground, won't children end up playing in the road? How about renting the shops' car park at night instead?
         - I hunt for a space every night, so I understand the aim. But I oppose removing the children's area for just ten cars. I'd like to restrict outside vehicles first.
@@ -79,7 +79,7 @@ situations:
       - 기초가 중요하다는 당신 말도 맞지만 이제 겨우 여덟 살이잖아. 놀 시간까지 없어질까 봐 걱정이야. 우리끼리 정하기보다는 뭘 배우고 싶은지 애한테 먼저 물어보자.
     translation:
       title: Yet another academy
-      prompt: Your spouse wants to send your eight-year-old to two more academies. Acknowledge the worry but disagree casually. Give a reason and offer an alternative.
+      prompt: Your spouse wants to send your eight-year-old to two more academies. Acknowledge the worry but disagree. Give a reason and offer an alternative. Use casual speech (반말).
       opening_line: All the other children go. What if ours falls behind?
       model_answers:
         - I understand the anxiety. But she's tired already, so wouldn't more just put her off studying? Let's read with her at home each evening instead.
@@ -140,7 +140,7 @@ situations:
       prompt: A book club member says all cafés should ban children. Acknowledge the annoyance but disagree politely, and give a reason and another solution.
       opening_line: Children ran about yesterday and I couldn't read a line. Every café should be child-free.
       model_answers:
-        - I do sympathise; noise is irritating when you read. But isn't barring all children because of a few discrimination? A separate quiet area would be better.
+        - I do sympathise; noise is irritating when you read. But isn't it discrimination to bar all children because of a few? A separate quiet area would be better.
         - You have a point, but I see it differently. Plenty of adults shout into phones, and parents would have nowhere to go. Why not set rules on behaviour rather than age?
 
   - id: ko-b2-daily-move-to-country
@@ -166,7 +166,7 @@ situations:
       - 시골에서 살고 싶은 마음은 이해하지만 첫 몇 년은 수입이 거의 없대. 쉬러 갔다가 오히려 더 고생할까 봐 걱정돼. 땅을 사기보다는 주말농장부터 시작해 봐.
     translation:
       title: Your brother's country dream
-      prompt: Your older brother wants to quit and spend all his savings on farmland. Acknowledge his exhaustion but disagree casually, and give a practical problem and an alternative.
+      prompt: Your older brother wants to quit and spend all his savings on farmland. Acknowledge his exhaustion but disagree, and give a practical problem and an alternative. Use casual speech (반말).
       opening_line: I'm sick of the city. I'm moving down next month.
       model_answers:
         - I know you're worn out. But you've never farmed, so isn't staking everything too much? Why not take leave and live there a few months instead?

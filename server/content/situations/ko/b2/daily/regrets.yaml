@@ -23,7 +23,7 @@ situations:
       - 친구 동생이랑 비교를 해 버렸어. 그때 한 번만 참을 걸 그랬어. 자존심이 많이 상한 모양이야. 밥이나 사 주면서 얘기를 들어 줬으면 좋았을 텐데.
     translation:
       title: Words you wish unsaid
-      prompt: You spoke harshly to your job-hunting younger sibling, who now will not answer. Casually tell a friend your regret, guess how they felt and imagine having acted differently.
+      prompt: You spoke harshly to your job-hunting younger sibling, who now will not answer. Tell a friend your regret, guess how they felt and imagine having acted differently. Use casual speech (반말).
       opening_line: Still not talking? What on earth did you say?
       model_answers:
         - I shouldn't have asked how long he meant to loaf about. He must have been anxious already, and it seems I really hurt him. If I'd just encouraged him, it wouldn't have come to this.
@@ -45,9 +45,9 @@ situations:
         follow_up: 이상한 건 언제 아셨어요?
       - label: { en: Say how it would have been, ko: 어땠을지 가정하기 }
         phrases: [살다, 살리다, 꽃, 죽다, 자라다, 건강, 싱싱, 시들다]
-        follow_up: 많이 아끼셨나 봐요?
+        follow_up: 다르게 키우셨으면 어땠을까요?
     model_answers:
-      - 잘 키우고 싶어서 매일 물을 줬는데 그게 너무 많았나 봐요. 잎이 노래졌을 때 바로 가져올 걸 그랬어요. 그때만 왔더라면 살릴 수 있었을 텐데요.
+      - 잘 키우고 싶어서 매일 물을 줬는데 그게 너무 많았나 봐요. 잎이 노래졌을 때 바로 가져올 걸 그랬어요. 그때 왔더라면 살릴 수 있었을 텐데요.
       - 겨울 내내 베란다에 둬서 추웠던 모양이에요. 키우는 법부터 찾아봤어야 했는데 너무 무심했어요. 거실에 들여놓기만 했으면 지금쯤 꽃이 피었을지도 몰라요.
     translation:
       title: The plant that died
@@ -137,7 +137,7 @@ situations:
       - 같은 표를 여러 명한테 판 모양이야. 돈부터 보내지 말고 직접 만나서 받을 걸 그랬어. 전화번호만 검색해 봤으면 이렇게 돈을 날리지는 않았을 거야.
     translation:
       title: The fake concert tickets
-      prompt: The concert tickets you bought second-hand were fake and you were turned away. Casually tell your friend your guess about the seller, your regret and how care would have changed things.
+      prompt: The concert tickets you bought second-hand were fake and you were turned away. Tell your friend your guess about the seller, your regret and how being more careful would have changed things. Use casual speech (반말).
       opening_line: The seller's account is gone. Have we been scammed?
       model_answers:
         - He must have meant to cheat us all along. I should have been suspicious at that price. If I'd waited for official returns, we'd be singing inside now. I'm so sorry.

@@ -82,7 +82,7 @@ situations:
       prompt: This company moves staff to a new department every two years. Formally weigh the system's advantages and drawbacks, and conclude whether it suits you.
       opening_line: Job rotation divides opinion. How do you see it?
       model_answers:
-        - You come to understand the whole company, whereas it's hard to build expertise. But I enjoy learning new work, so I think it suits me well.
+        - You come to understand the whole company, though it's hard to build expertise. But I enjoy learning new work, so I think it suits me well.
         - The drawback is lost efficiency, as you move just when you've settled. In return, you find your aptitude through varied work. On balance it's a good chance for someone as junior as me.
 
   - id: ko-b2-interview-foreign-background
@@ -169,5 +169,5 @@ situations:
       prompt: At a sales interview you must pick a fixed salary or commission. Formally compare the pros and cons of each and choose.
       opening_line: There are two pay schemes. Would you compare them and choose?
       model_answers:
-        - A fixed salary gives stability, whereas there's less drive to try harder. Commission is irregular but rewards effort. As I have sales experience, I'll choose commission.
+        - A fixed salary gives stability, but there's less drive to try harder. Commission is irregular but rewards effort. As I have sales experience, I'll choose commission.
         - Commission can pay well, but chasing targets risks pushy selling. A salary is smaller but lets me focus on learning. For the first year I think a salary is better.

@@ -21,7 +21,7 @@ situations:
         follow_up: 지금은 어떤 노력을 합니까?
     model_answers:
       - 학점에만 매달리지 말고 인턴을 해 볼 걸 그랬다는 아쉬움이 있습니다. 현장을 일찍 경험했더라면 진로를 더 빨리 정했을 것입니다. 그래서 지금은 기회가 오면 일단 도전합니다.
-      - 실패가 두려워서 교환 학생에 지원하지 않은 것이 후회됩니다. 그때 떠났다면 시야가 훨씬 넓어졌을 텐데 말입니다. 요즘은 그 아쉬움을 채우려고 매주 외국인 모임에 나가고 있습니다.
+      - 실패가 두려워서 교환 학생에 지원하지 않은 것이 후회됩니다. 그때 떠났다면 시야가 훨씬 넓어졌을 텐데 말입니다. 요즘은 그 아쉬움을 달래려고 매주 외국인 모임에 나가고 있습니다.
     translation:
       title: If you were a student again
       prompt: The interviewer asks about regrets from university. Formally say what you wish you had done, how things would have been and what you are doing about it now.
@@ -40,7 +40,7 @@ situations:
     objectives:
       - label: { en: Guess why the client left, ko: 고객이 떠난 이유 추측하기 }
         phrases: [고객, 경쟁사, 거래처, 가격, 조건, 불만, 서비스]
-        follow_up: 고객은 왜 마음을 바꿨겠습니까?
+        follow_up: 고객은 왜 마음을 바꿨다고 봅니까?
       - label: { en: Say what you should have done, ko: 했어야 하는 일 말하기 }
         phrases: [방문|연락|듣다|묻다|확인|제안|찾아가다|찾아뵙다|설명 & $regret, 소통, 관리, 관심, 만나다 & $regret]
         follow_up: 무엇을 했어야 합니까?
@@ -97,7 +97,7 @@ situations:
     objectives:
       - label: { en: Guess why few came, ko: 손님이 적은 이유 추측하기 }
         phrases: [위치, 골목, 가격, 홍보, 메뉴, 경쟁, 상권, 맛, 차별, 멀다, 유동]
-        follow_up: 손님이 왜 적었겠습니까?
+        follow_up: 손님이 왜 적었다고 봅니까?
       - label: { en: Say what you regret, ko: 후회되는 결정 말하기 }
         phrases: [걸 그랬, -ㄹ걸, -었 -어야, 했어야|었어야|았어야, 후회, 인테리어|조사|계약|준비|배우다|대출|자리|월세|결정 & $regret]
         follow_up: 어떤 결정을 후회합니까?
@@ -126,7 +126,7 @@ situations:
     objectives:
       - label: { en: Guess why you failed, ko: 떨어진 이유 추측하기 }
         phrases: [긴장, 외우다, 부족, 경험, 답변, 자신감, 준비, 실력, 영어, 모자라다]
-        follow_up: 무엇이 부족했겠습니까?
+        follow_up: 무엇이 부족했다고 봅니까?
       - label: { en: Say what you should have done, ko: 했어야 하는 일 말하기 }
         phrases: [$regret]
         follow_up: 그때 어떻게 했어야 합니까?
@@ -171,4 +171,4 @@ situations:
       opening_line: What moment at work do you regret most?
       model_answers:
         - I knew we had no rain plan but kept quiet as the junior. I should have spoken, even if told off. With just a canopy the show wouldn't have been cancelled. Now I share worries at once.
-        - The day an outdoor show was rained off. I should have raised it instead of leaving it to the seniors. We'd have booked an indoor backup. Since then I speak up regardless of rank.
+        - The day an outdoor show was rained off. I should have raised it instead of leaving it to my senior colleagues. We'd have booked an indoor backup. Since then I speak up regardless of rank.

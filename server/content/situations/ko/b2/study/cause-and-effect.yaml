@@ -166,7 +166,7 @@ situations:
       - 영어를 못하는 가족이랑 사는 게 제일 큰 이유야. 손짓으로라도 말해야 했기 때문에 머릿속으로 번역하는 버릇이 없어졌어. 그게 한국 친구를 사귀는 걸로 이어졌고.
     translation:
       title: Why your speaking took off
-      prompt: Your speaking improved greatly after you began lodging with a Korean family. Casually explain to a friend the cause, the change in your skills and the effect on your life.
+      prompt: Your speaking improved greatly after you began lodging with a Korean family. Explain to a friend the cause, the change in your skills and the effect on your life. Use casual speech (반말).
       opening_line: How did you get so fluent in three months?
       model_answers:
         - It's thanks to moving into a boarding house. Chatting with the landlady every evening, I picked up phrases no textbook has. So I got confident, and now I even book the doctor by phone.

@@ -76,10 +76,10 @@ situations:
         follow_up: 그럼 어떻게 하라고?
     model_answers:
       - 드라마가 듣기에 도움이 되는 건 맞아. 그런데 네가 틀리게 말해도 고쳐 줄 사람이 없잖아. 그만두기보다는 수업에서 배운 표현을 드라마에서 찾아보는 게 낫지 않을까?
-      - 문법이 지루하다는 건 나도 공감하지만 내 생각은 좀 달라. 대학원에 가려면 글을 써야 하는데 대사만으로는 어렵거든. 차라리 수업을 주 이 회로 줄이고 둘 다 해 봐.
+      - 문법이 지루하다는 건 나도 공감하지만 내 생각은 좀 달라. 대학원에 가려면 글을 써야 하는데 대사만으로는 어렵거든. 차라리 수업을 일주일에 두 번으로 줄이고 둘 다 해 봐.
     translation:
       title: Who needs grammar?
-      prompt: A close classmate wants to quit class and learn only from dramas. Acknowledge their benefit but disagree casually, and give the limits and a better way.
+      prompt: A close classmate wants to quit class and learn only from dramas. Acknowledge their benefit but disagree, and give the limits and a better way. Use casual speech (반말).
       opening_line: Grammar's a waste of time. I improve just by watching dramas.
       model_answers:
         - Dramas do help listening. But nobody corrects you when you're wrong. Rather than quit, wouldn't it be better to spot what we learn in class in the dramas?
@@ -141,7 +141,7 @@ situations:
       opening_line: Few people come at night, so we intend to close at nine.
       model_answers:
         - I understand the running costs are a burden. But students who work by day can only study at night. Rather than close it all, could one floor stay open?
-        - It's true use is normally low. But at exam time seats run out even at dawn, and some students can't afford cafés. Please consider unstaffed entry instead of closure.
+        - It's true use is normally low. But at exam time seats run out even in the small hours, and some students can't afford cafés. Please consider unstaffed entry instead of closure.
 
   - id: ko-b2-study-ai-written-essay
     transfer_of: ko-b2-study-grammar-useless
@@ -166,7 +166,7 @@ situations:
       - 물론 그게 빠르긴 하지. 근데 없는 논문을 지어내기도 하고, 발표 때 질문을 받으면 우리가 대답을 못 하잖아. 다 맡기기보다는 분량을 줄이더라도 직접 쓰는 게 좋겠어.
     translation:
       title: Let AI write it?
-      prompt: A close friend wants to have AI write your joint report and submit it as is. Acknowledge the pressure but disagree casually, and give the problem and an alternative.
+      prompt: A close friend wants to have AI write your joint report and submit it as is. Acknowledge the pressure but disagree, and give the problem and an alternative. Use casual speech (반말).
       opening_line: We've so much else on. Let's just have AI write it. No one will know.
       model_answers:
         - I know the work's piling up. But if we're caught plagiarising, won't we both fail? Let's just use it for the outline and write half each.

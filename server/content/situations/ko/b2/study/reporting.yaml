@@ -23,10 +23,10 @@ situations:
       - 정리하면 세 가지야. 우선 시험에는 오 장까지만 나온대. 그날 계산기를 각자 챙겨 오라고 하셨고, 다음 주 수업은 박물관에서 한다고 하시더라. 필기는 이따 보내 줄게.
     translation:
       title: For a friend who was absent
-      prompt: "A close friend missed class. The professor said: \"The exam covers up to chapter 5. Bring a calculator. Let's meet at the museum next week.\" Pass on all three casually."
+      prompt: "A close friend missed class. The professor said: \"The exam covers up to chapter 5. Bring a calculator. Let's meet at the museum next week.\" Pass on all three. Use casual speech (반말)."
       opening_line: Did the professor say anything important today?
       model_answers:
-        - Yes, she said the exam goes up to chapter five. There'll be sums, so bring a calculator. And she said to meet at the museum next week, not the classroom, so don't mix it up.
+        - Yes, she said the exam goes up to chapter five. There'll be sums, so she said to bring a calculator. And she said to meet at the museum next week, not the classroom, so don't mix it up.
         - Three things, in short. The exam only goes to chapter five. We were told to bring our own calculators, and next week's class is at the museum. I'll send my notes later.
 
   - id: ko-b2-study-sleep-article
@@ -108,7 +108,7 @@ situations:
       - 그 선배님에 따르면 회사는 성적보다 뭘 해 봤는지를 본대요. 아르바이트도 좋은 경험이라고 하셨어요. 자소서는 숫자를 넣어서 쓰라고 하셨고, 질문은 메일로 보내 달라고 하셨어요.
     translation:
       title: The careers talk
-      prompt: At a careers talk, a graduate said experience beats grades, advised writing applications concretely and invited questions by email. Summarise it for a junior who missed it.
+      prompt: At a careers talk, a graduate said experience beats grades, advised writing applications concretely and invited questions by email. Summarise it for a younger student who missed it.
       opening_line: I couldn't go because of work. What did the speaker say?
       model_answers:
         - The key point was that experience matters more than grades. She said to write what you actually did instead of calling yourself diligent. She said to email any questions.
@@ -140,7 +140,7 @@ situations:
       prompt: You interviewed market traders. They said young customers have dwindled and want a car park, and their chairman proposed a night market. Report this formally in class.
       opening_line: What did the traders tell you?
       model_answers:
-        - They all said young customers have dwindled. Many asked for a car park, as there's nowhere to stop. The chairman proposed a night market every weekend.
+        - They all said young customers have dwindled. Many asked for a car park, as there's nowhere to leave a car. The chairman proposed a night market every weekend.
         - To sum up, people need a reason to come. According to the traders, the young go to supermarkets because parking is hard. So they want parking, and the chairman stressed a night market as the answer.
 
   - id: ko-b2-study-dorm-meeting
@@ -166,7 +166,7 @@ situations:
       - 제일 급한 건 연장 신청인데 이십 일까지 하라고 했어. 사감 선생님에 따르면 비용은 다음 학기부터 인상된다고 해. 방학 동안 짐을 두고 가는 것도 안 된대.
     translation:
       title: News from the dorm meeting
-      prompt: "You attended the dorm meeting for your roommate: \"Fees rise next term. Clear your things out for the vacation. Apply to extend by the 20th.\" Pass it on casually."
+      prompt: "You attended the dorm meeting for your roommate: \"Fees rise next term. Clear your things out for the vacation. Apply to extend by the 20th.\" Pass it on. Use casual speech (반말)."
       opening_line: What did they say? Anything I need to know?
       model_answers:
         - "Bad news first: fees go up next term. They also asked us to clear everything out for the vacation. Anyone staying on has to apply by the twentieth."

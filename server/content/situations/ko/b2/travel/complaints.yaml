@@ -111,7 +111,7 @@ situations:
       prompt: You chose a cottage for its pool, but the pool is empty and the bedding smells. Complain to the owner about both and say clearly what you want done.
       opening_line: You've checked in? Anything you need?
       model_answers:
-        - I booked because you said we could use the pool, and there's no water in it. The duvets smell too. Please change the bedding now and reduce the rate for the pool.
+        - I booked because you said we could use the pool, and there's no water in it. The duvets smell too. Please change the bedding now and reduce the rate, since we can't use the pool.
         - Frankly, I'm very disappointed. Unlike the website, the pool is empty, and the bedding seems unwashed. If it isn't fixed in an hour, I'd like a full refund.
 
   - id: ko-b2-travel-rental-surcharge

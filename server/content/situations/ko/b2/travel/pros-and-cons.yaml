@@ -23,10 +23,10 @@ situations:
       - 차를 빌리면 짐 걱정이 없다는 게 장점인데 우리 둘 다 운전이 서툴잖아. 버스는 느리긴 하지만 둘 다 경치를 볼 수 있어. 그러니까 이번에는 버스로 다니자.
     translation:
       title: Hiring a car on Jeju
-      prompt: You are planning Jeju with a close friend. Casually weigh the pros and cons of a hire car and of buses, and reach a conclusion.
+      prompt: You are planning Jeju with a close friend. Weigh the pros and cons of a hire car and of buses, and reach a conclusion. Use casual speech (반말).
       opening_line: Hire a car or go by bus? You weigh it up.
       model_answers:
-        - A car goes anywhere, whereas insurance and fuel add up. Buses are cheap, but miss one and you wait ages. Given how short the trip is, we'd better hire.
+        - A car goes anywhere, but insurance and fuel add up. Buses are cheap, but miss one and you wait ages. Given how short the trip is, we'd better hire.
         - A car means no luggage worries, but neither of us drives well. The bus is slow, but we can both enjoy the view. So let's take the bus this time.
 
   - id: ko-b2-travel-hanok-or-hotel
@@ -54,7 +54,7 @@ situations:
       prompt: A colleague is taking a small child to Jeonju and cannot choose where to stay. Compare the pros and cons of a hanok and a hotel, and recommend one with the child in mind.
       opening_line: You've stayed in a hanok, right? Is it better than a hotel with a five-year-old?
       model_answers:
-        - A hanok has a yard to play in, but the walls are thin. A hotel is convenient, whereas it's nothing to remember. If your child sleeps well, I recommend the hanok.
+        - A hanok has a yard to play in, but the walls are thin. A hotel is convenient, but it's not very memorable. If your child sleeps well, I recommend the hanok.
         - A hanok has atmosphere, but the bathroom is cramped and it's cold in winter. A hotel costs more but has a bath and breakfast. With such a young child, the hotel is better.
 
   - id: ko-b2-travel-solo-travel
@@ -108,11 +108,11 @@ situations:
       - 경유는 피곤하다는 단점이 있긴 한데 그 돈이면 호텔에서 나흘은 자. 직항은 몸이 편한 반면에 예산이 너무 빠듯해져. 우리 시간은 많으니까 경유로 가자.
     translation:
       title: Direct or with a stopover?
-      prompt: "You and a close cousin are choosing flights to Europe: direct for 1.5 million won, or 950,000 with a ten-hour stopover. Casually weigh each and reach a conclusion."
+      prompt: "You and a close cousin are choosing flights to Europe: direct for 1.5 million won, or 950,000 with a ten-hour stopover. Weigh each and reach a conclusion. Use casual speech (반말)."
       opening_line: 550,000 won is a big gap. What do you want to do?
       model_answers:
         - Direct is dear, but we can start enjoying ourselves on arrival. The stopover saves money, but it's a day lost in an airport. With such a short holiday, direct is better.
-        - The stopover is tiring, but that money is four hotel nights. Direct is easier, whereas the budget gets very tight. We have time, so let's take the stopover.
+        - The stopover is tiring, but that money is four hotel nights. Direct is easier, but the budget gets very tight. We have time, so let's take the stopover.
 
   - id: ko-b2-travel-off-season
     transfer_of: ko-b2-travel-hanok-or-hotel
@@ -140,7 +140,7 @@ situations:
       prompt: Your hiking club is fixing a date for Naejangsan. Compare late October, when the leaves peak, with quiet mid-November, and choose one.
       opening_line: The members are split. When should we go?
       model_answers:
-        - Late October has the best leaves, whereas parking alone takes two hours. In November some leaves are down, but we can walk in peace. Given our numbers, November is better.
+        - Late October has the best leaves, but parking alone takes two hours. In November some leaves are down, but we can walk in peace. Given our numbers, November is better.
         - Mid-month has the advantage of quiet trails and cheap rooms, but it's cold with short days. The peak is crowded, but it's a once-a-year sight, so I recommend late October.
 
   - id: ko-b2-travel-package-tour

@@ -23,7 +23,7 @@ situations:
       - 내가 차로 가자고 우기지 말았어야 했는데. 기차를 탔더라면 벌써 한숨 자고 일어났겠다. 새벽이면 한산할 줄 알았는데 다들 나랑 똑같은 생각을 한 모양이야.
     translation:
       title: Stuck on the motorway
-      prompt: It was your idea to drive rather than take the train at Chuseok, and you have been on the road seven hours. Casually tell your spouse your regret, imagine the train journey and guess why it is jammed.
+      prompt: It was your idea to drive rather than take the train at Chuseok, and you have been on the road seven hours. Tell your spouse your regret, imagine the train journey and guess why it is jammed. Use casual speech (반말).
       opening_line: We're not even at Daejeon. Whose idea was it to drive?
       model_answers:
         - Sorry, I should have bought train tickets as you said. We'd be there eating rice cakes by now. The way nothing's moving, there must have been an accident.
@@ -51,7 +51,7 @@ situations:
       - 아침에 홈페이지라도 한번 볼 걸 그랬어요. 그랬으면 내일 일정하고 바꿨을 텐데 너무 아쉽네요. 한복도 입으셨으니까 가까운 북촌에 가서 사진이라도 찍을까요?
     translation:
       title: The palace is closed
-      prompt: You brought a senior friend to Gyeongbokgung, but it closes on Tuesdays. Say what you wish you had done and what you would have done had you known, and suggest somewhere else.
+      prompt: You brought an older friend to Gyeongbokgung, but it closes on Tuesdays. Say what you wish you had done and what you would have done had you known, and suggest somewhere else.
       opening_line: We've hired hanbok and everything, and the gate's shut?
       model_answers:
         - Sorry, I should have checked the closing day. Had I known it shuts on Tuesdays, I'd have brought you yesterday. Changdeokgung is open, so how about going there?
@@ -108,8 +108,8 @@ situations:
       - 어젯밤에 영화 보지 말고 일찍 잘 걸 그랬어. 날씨가 이렇게 맑으니 천왕봉에서 바다까지 보였을 거야. 다음 달에 다시 오면 그때는 내가 너 깨울게.
     translation:
       title: Turning back before the top
-      prompt: You overslept, set off late and were stopped halfway up Jirisan at the cut-off time. Casually tell your friend your regret, how it would have been on time, and your plan for next time.
-      opening_line: Turned back by ten minutes. What a let-down.
+      prompt: You overslept, set off late and were stopped halfway up Jirisan at the cut-off time. Tell your friend your regret, how it would have gone had you been on time, and your plan for next time. Use casual speech (반말).
+      opening_line: Turned back for being ten minutes late. What a let-down.
       model_answers:
         - I shouldn't have switched off the alarm and dozed. Half an hour earlier and we'd be heading for the summit now. Next time let's sleep at the foot of the mountain.
         - I should have gone to bed instead of watching a film. In weather this clear we'd have seen the sea from the peak. When we come back next month, I'll wake you.

@@ -83,7 +83,7 @@ situations:
       opening_line: Your team loses far more people than others. Why do you think that is?
       model_answers:
         - It's largely because they start real work untrained. Being slow, they work late, and that leads to quitting. The rest of us carry more too. I'd give each a mentor.
-        - I see constant overtime as the root cause. Seniors are too busy to teach. With three gone, existing staff are wearing out too. We need to hire someone experienced first.
+        - I see constant overtime as the root cause. Senior staff are too busy to teach. With three gone, existing staff are wearing out too. We need to hire someone experienced first.
 
   - id: ko-b2-work-viral-bread
     transfer_of: ko-b2-work-sales-drop

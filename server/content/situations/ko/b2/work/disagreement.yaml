@@ -79,7 +79,7 @@ situations:
       - 네 말도 맞긴 한데 이번에는 코드를 많이 바꿨잖아. 첫날부터 환불 요청이 쏟아질까 봐 걱정돼. 전부 빼는 대신 핵심 항목만 둘이 나눠서 확인하는 게 어때?
     translation:
       title: Skip the testing?
-      prompt: A close colleague wants to skip payment testing to hit the launch date. Acknowledge the pressure but disagree casually. Explain the risk and propose another way.
+      prompt: A close colleague wants to skip payment testing to hit the launch date. Acknowledge the pressure but disagree. Explain the risk and propose another way. Use casual speech (반말).
       opening_line: We're out of time, so let's skip the payment tests. It was fine last time.
       model_answers:
         - I know it's tight. But a payment bug involves customers' money, so wouldn't that be far worse? Let's postpone a minor feature instead.
@@ -166,7 +166,7 @@ situations:
       - 매출 때문에 불안한 마음은 이해하지만 그건 무리인 것 같아. 주방에 우리 둘뿐인데 그걸 다 어떻게 만들어? 메뉴를 늘리기보다는 배달을 시작하는 게 어때?
     translation:
       title: Doubling the menu
-      prompt: The friend you run a noodle shop with wants to double the menu. Acknowledge the worry but disagree casually, and give the likely problem and an alternative.
+      prompt: The friend you run a noodle shop with wants to double the menu. Acknowledge the worry but disagree, and give the likely problem and an alternative. Use casual speech (반말).
       opening_line: Noodles alone won't do. Let's add cutlets and rice bowls too.
       model_answers:
         - I agree something has to change. But with more dishes, won't we waste ingredients and let the noodles slip? Let's just add one seasonal dish instead.

@@ -11,7 +11,7 @@ situations:
     objectives:
       - label: { en: Report their reaction, ko: 반응 전하기 }
         phrases: [디자인]
-        follow_up: 디자인은 뭐라고 합니까?
+        follow_up: 디자인에 대해서는 뭐라고 합니까?
       - label: { en: Report their request, ko: 요청 전하기 }
         phrases: [납품, 앞당기다, 일주일, 납기]
         follow_up: 요청 사항은 없었습니까?
@@ -67,7 +67,7 @@ situations:
     objectives:
       - label: { en: Report the praise, ko: 칭찬 전하기 }
         phrases: [가볍다, 무게]
-        follow_up: 좋다는 점은 무엇입니까?
+        follow_up: 어떤 점이 좋다고 합니까?
       - label: { en: Report the complaint, ko: 불만 전하기 }
         phrases: [배터리, 충전]
         follow_up: 불만은 없습니까?
@@ -137,7 +137,7 @@ situations:
       - 한마디로 회사가 잘나간다는 얘기였어. 실적이 창립 이래 제일 좋았다고 하시더라. 베트남 지사도 곧 생긴대. 그리고 올해는 다들 제시간에 퇴근하라고 하셨으니까 기대해 보자.
     translation:
       title: The CEO's New Year speech
-      prompt: A close colleague missed the New Year assembly. The CEO said last year's sales were a record, announced a Vietnam branch and urged less overtime. Summarise casually.
+      prompt: A close colleague missed the New Year assembly. The CEO said last year's sales were a record, announced a Vietnam branch and urged less overtime. Summarise the speech. Use casual speech (반말).
       opening_line: He spoke for an hour? Just give me what matters.
       model_answers:
         - Three things, in short. Last year's sales were a record. So he said we're opening a Vietnam branch. Last, he urged less overtime, which got the loudest applause.
@@ -154,10 +154,10 @@ situations:
     objectives:
       - label: { en: Report what they like, ko: 만족하는 점 전하기 }
         phrases: [휴게실]
-        follow_up: 좋아졌다는 것은 있습니까?
+        follow_up: 좋아졌다는 의견도 있습니까?
       - label: { en: Report the complaint, ko: 불만 전하기 }
         phrases: [버스, 통근]
-        follow_up: 불편하다는 점은요?
+        follow_up: 불편하다는 의견은요?
       - label: { en: Report the request, ko: 요청 전하기 }
         phrases: [근무표, 일정, 근무 시간]
         follow_up: 회사에 바라는 것은 무엇입니까?

@@ -23,7 +23,7 @@ situations:
       - 나를 믿고 얘기해 줘서 고마운데 그만한 큰돈을 빌려주는 건 아무래도 어렵겠어. 괜히 생각해 보겠다고 해서 네 시간만 뺏고 싶지는 않아. 그래도 모른 척할 생각은 없어. 인건비라도 줄이게 당분간 주말마다 내가 가게에 나가서 도울게.
     translation:
       title: A friend asks for a loan
-      prompt: A friend of twenty years asks to borrow twenty million won for their shop. You do not lend to friends. Recognise how hard it was to ask, decline casually without harming the friendship and offer other help.
+      prompt: A friend of twenty years asks to borrow twenty million won for their shop. You do not lend to friends. Recognise how hard it was to ask, decline without harming the friendship and offer other help. Use casual speech (반말).
       opening_line: I'm only asking because it's you. Three months, and I'll repay it with interest.
       model_answers:
         - I know how hard that was to say. It isn't distrust; since losing a friend over money, my rule is never to lend. You're the one I don't want to lose. Instead, let's look into small-business loans, and I'll handle the paperwork.
@@ -54,7 +54,7 @@ situations:
       prompt: Your mother-in-law wants your door code so she can drop off food. You and your spouse do not want unannounced visits. Thank her, politely set the boundary and offer an alternative that will not hurt.
       opening_line: I'll just fill the fridge while you're out. What's a door code between family?
       model_answers:
-        - We eat so well thanks to you. But we've agreed not to give the code to either family, and I hope you'll understand. I also hate you carrying heavy things. We'll come for the food at the weekend and eat with you.
+        - We eat so well thanks to you. But we've agreed not to give the code to either family, and I hope you'll understand. I also feel bad about you carrying heavy things. We'll come for the food at the weekend and eat with you.
         - I'm so grateful for your care, but I'm uneasy about you coming to an empty home, or seeing it untidy. Just ring the day before and I'll come and fetch you. I'd rather see you when you bring it.
 
   - id: ko-c1-daily-residents-chair
@@ -67,7 +67,7 @@ situations:
     objectives:
       - label: { en: Thank them for the trust, ko: 신뢰에 감사하기 }
         phrases: [$appreciation, 추천, 믿다]
-        follow_up: 주민들 뜻인데 섭섭하지 않겠습니까?
+        follow_up: 주민들 뜻인데 다들 섭섭해하지 않겠습니까?
       - label: { en: Decline with your reason, ko: 사정을 들어 고사하기 }
         phrases: [간병, 가족, 돌보다, 여력, 편찮다, 병원, 사정, 시간, 맡다, 아프다]
         follow_up: 한 달에 한 번 회의도 어렵습니까?
@@ -83,7 +83,7 @@ situations:
       opening_line: Everyone says it has to be you. You need only lend your name.
       model_answers:
         - Thank you for your confidence, but I'm caring for a relative and simply have no capacity. Lending only my name wouldn't be fair to residents. I will, though, translate notices for foreign households whenever needed.
-        - You flatter me, which makes refusing harder. But my mother is ill and I'm in and out of hospital, so I must decline. I say so plainly so as not to keep you waiting. I can help find someone, and will ask a neighbour who showed interest.
+        - You flatter me, which makes refusing harder. But my mother is ill and I'm back and forth to the hospital, so I must decline. I say so plainly so as not to keep you waiting. I can help find someone, and will ask a neighbour who showed interest.
 
   - id: ko-c1-daily-insurance-pitch
     transfer_of: ko-c1-daily-loan-request
@@ -108,7 +108,7 @@ situations:
       - 새 출발 하신 건 진심으로 응원해요. 다만 매달 삼십만 원은 지금 제 형편에 무리라서 죄송하지만 사양할게요. 이 일로 선배님 뵙기가 불편해지는 건 싫어서 솔직히 말씀드리는 거예요. 자동차 보험 만기 때는 제일 먼저 상담받을게요. 오늘 밥은 제가 사고요.
     translation:
       title: A friend selling insurance
-      prompt: An older friend who once helped you greatly now sells insurance and asks you to take a 300,000-won monthly policy. You already have one like it. Express gratitude and support, refuse without leaving hope, and offer other help.
+      prompt: An older friend who once helped you greatly now sells insurance and asks you to take a 300,000-won monthly policy. You already have one like it. Express gratitude and support, refuse without raising false hopes, and offer other help.
       opening_line: I'm just one sale short this month. Take one out, for my sake.
       model_answers:
         - Given what I owe you, I'd like to do anything. But I have a policy with the same cover, so I really can't. Signing up and cancelling would hurt you more. Give me your cards and I'll pass them to anyone who really needs one.

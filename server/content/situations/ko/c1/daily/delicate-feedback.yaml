@@ -20,13 +20,13 @@ situations:
         follow_up: 그럼 가게는 하지 말라고?
     model_answers:
       - 향도 좋고 정성이 느껴져서 선물로 받으면 정말 기쁠 맛이야. 다만 퇴직금이 걸린 일이라 솔직히 말하면, 속이 조금 덜 익었고 일부러 찾아올 만한 특색은 아직 약한 것 같아. 계약은 잠깐 미루고 주말 장터에서 먼저 팔아 보면 어떨까?
-      - 일 년 만에 이만큼 만드는 건 대단한 솜씨야. 그래서 말하기가 조심스러운데, 아는 사람의 칭찬하고 돈 내는 손님의 평가는 다르잖아. 지금은 다소 평범한 감이 있어. 난 네가 오래 했으면 하니까 반년만 잘되는 빵집에서 일해 보고 열었으면 좋겠어.
+      - 일 년 만에 이만큼 만드는 건 대단한 솜씨야. 그래서 말하기가 조심스러운데, 아는 사람의 칭찬하고 돈 내는 손님의 평가는 다르잖아. 지금은 다소 평범한 감이 있어. 난 네가 오래 했으면 하니까 잘되는 빵집에서 반년만 일해 보고 열었으면 좋겠어.
     translation:
       title: Not ready to open a bakery
-      prompt: A close friend plans to open a bakery with their severance pay and asks you to taste. It is fine at home but ordinary for sale, and underbaked. Casually say what is good, give an honest verdict without crushing the dream, and suggest a next step.
+      prompt: A close friend plans to open a bakery with their severance pay and asks you to taste. It is fine at home but ordinary for sale, and underbaked. Say what is good, give an honest verdict without crushing the dream, and suggest a next step. Use casual speech (반말).
       opening_line: Everyone says I could sell these. I'm signing a lease next week. You agree, right?
       model_answers:
-        - It smells great and the care shows; I'd be thrilled to get it as a gift. But as your severance is at stake, honestly it's a bit underbaked and not yet distinctive enough to draw people. Why not hold off the lease and try a weekend market first?
+        - It smells great and the care shows; I'd be thrilled to get it as a gift. But as your severance is at stake, honestly it's a bit underbaked and not yet distinctive enough to draw people. Why not hold off on the lease and try a weekend market first?
         - Getting this good in a year is impressive. So I hate to say it, but friends' praise and paying customers differ. Right now it's a touch ordinary. I want you to last, so I'd like you to work six months in a successful bakery first.
 
   - id: ko-c1-daily-stop-driving
@@ -166,7 +166,7 @@ situations:
       - 더 일찍 말했어야 하는데 네가 서운해할까 봐 망설였어. 나 이제 따로 사는 게 좋을 것 같아. 누구 잘못이 아니라 생활 리듬이 다른 거고, 고마운 친구한테 짜증 내는 사람이 되기 싫어서 그래. 보증금은 천천히 줘도 되고 사람 찾는 것도 내가 맡을게.
     translation:
       title: Time to live apart
-      prompt: Your flatmate of three years assumes you will renew, but different routines have worn you out and you have decided to leave. Casually thank them, give the decision and reason without wounding, and offer to ease their burden.
+      prompt: Your flatmate of three years assumes you will renew, but different routines have worn you out and you have decided to leave. Thank them, give the decision and reason without wounding, and offer to ease their burden. Use casual speech (반말).
       opening_line: The landlord asked if we're renewing and I said of course. Shall we get a new sofa?
       model_answers:
         - Before the sofa, there's something I need to say. I'm sorry, but when the lease ends I'm going to live alone. You've been a rock these three years. It's just that our sleeping hours differ so much I've got worn out. I'll pay my share until you find someone.

@@ -76,14 +76,14 @@ situations:
         follow_up: 그럼 내가 어떻게 해야 돼?
     model_answers:
       - 제일 축하받고 싶던 친구가 조용하니 서운할 만해. 근데 질투가 아니라 그날 할머니가 입원하셔서 정신이 없었대. 네 기쁜 날에 무거운 얘기를 얹기 싫어서 미루다 때를 놓친 거래. 서로 아끼다 생긴 오해니까 네가 먼저 안부를 물어봐 주면 어때?
-      - 사정을 모르는 네 입장에서는 속상한 게 당연해. 그런데 서준이 사흘째 병원에서 할머니 곁을 지키고 있어. 무시했다기보다는 대충 축하하기 싫었던 거야. 나한테는 네가 자랑스럽다고 하더라. 좀 안정되면 셋이 만나서 제대로 축하하자. 날은 내가 잡을게.
+      - 사정을 모르는 네 입장에서는 속상한 게 당연해. 그런데 서준이는 사흘째 병원에서 할머니 곁을 지키고 있어. 무시했다기보다는 대충 축하하기 싫었던 거야. 나한테는 네가 자랑스럽다고 하더라. 좀 안정되면 셋이 만나서 제대로 축하하자. 날은 내가 잡을게.
     translation:
       title: Read but not answered
-      prompt: Yuna posted her exam success in the group chat and thinks Seojun's silence is envy. His grandmother was hospitalised that day, and he asked you to explain. Casually sympathise with Yuna, explain and propose a way to make up.
+      prompt: Yuna posted her exam success in the group chat and thinks Seojun's silence is envy. His grandmother was hospitalised that day, and he asked you to explain. Sympathise with Yuna, explain and propose a way to make up. Use casual speech (반말).
       opening_line: He read it and hasn't said a word in three days. Does my success pain him that much?
       model_answers:
         - Silence from the friend you most wanted to hear from would hurt. But it's not envy; his grandmother was admitted that day. He didn't want to darken your happy day and missed the moment. It came from caring, so why not ask after him first?
-        - Not knowing, of course you're upset. But he's been at his grandmother's bedside for three days. He wasn't ignoring you; he didn't want to congratulate you half-heartedly. He told me he's proud. When things settle, the three of us will celebrate properly.
+        - Not knowing, of course you're upset. But he's been at his grandmother's bedside for three days. He wasn't ignoring you; he didn't want to congratulate you half-heartedly. He told me he's proud. When things settle, the three of us will celebrate properly. I'll set the date.
 
   - id: ko-c1-daily-stray-cats
     transfer_of: ko-c1-daily-floor-noise
@@ -112,7 +112,7 @@ situations:
       opening_line: They howl all night and scratch cars. Do cats matter more to her than people?
       model_answers:
         - With lost sleep and a damaged car, of course you're angry. But she isn't trying to increase them; she feeds them to gather and neuter them. You both want fewer cats. Shall we move the feeding spot away from the car park and watch for three months?
-        - "I fully understand the nuisance. But this seems less people versus animals than a difference of method. Neutering is said to reduce night howling too. Let each give a little: she takes charge of the site and cleaning, and you leave the bowls."
+        - "I fully understand the nuisance. But this seems less people versus animals than a difference of method. Neutering is said to reduce night howling too. Let each give a little: she takes charge of the site and cleaning, and you leave the bowls alone."
 
   - id: ko-c1-daily-caring-for-mother
     transfer_of: ko-c1-daily-ancestral-rites
@@ -137,7 +137,7 @@ situations:
       - 네 입장에서는 돈으로 때우는 것처럼 보여서 서운했겠다. 그런데 걔는 무심하다기보다 멀리서 해 줄 게 그것뿐이라 미안한 거야. 네 걱정을 하다가 말이 앞선 거고. 필요한 걸 구체적으로 말해 봐. 낮에 요양 보호사를 부르는 것부터 둘이 의논할 수 있잖아.
     translation:
       title: Siblings and their mother's care
-      prompt: A friend caring for her mother alone is furious that her brother only sends money and mentioned a care home. He told you he fears she will collapse. Casually recognise her burden, convey his meaning and propose a shared step.
+      prompt: A friend caring for her mother alone is furious that her brother only sends money and mentioned a care home. He told you he fears she will collapse. Recognise her burden, convey his meaning and propose a shared step. Use casual speech (반말).
       opening_line: He sends a bit of money and says care home. He wants Mum out of the way.
       model_answers:
         - After two years alone, of course that made you angry. But he didn't mean offloading her. He told me he's scared you'll collapse first. You're both trying to protect the family. Why not shelve the care home and have him take weekends?

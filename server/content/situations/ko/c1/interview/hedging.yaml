@@ -152,7 +152,7 @@ situations:
     prompt: 면접관이 여러분 나라 사람들이 이 회사의 매운 떡볶이를 좋아할지 묻습니다. 한 사람이 나라 전체를 대변할 수 없음을 밝히고, 통할 만한 소비층을 한정해 전망하고, 확인할 방법을 격식 있게 제안하세요.
     opening_line: 그 나라 분이니 잘 아시겠지요. 우리 떡볶이, 거기서 통하겠습니까?
     objectives:
-      - label: { en: Limit your authority, ko: 대변의 한계 밝히기 }
+      - label: { en: Say you can't speak for everyone, ko: 경험의 한계 밝히기 }
         phrases: [대변, 대표, 일반화, 개인, 제 주변, 제 경험, 지역마다, 사람마다, 모든 사람, 전체, 다양, 입맛]
         follow_up: 현지인이면 알 수 있지 않습니까?
       - label: { en: Narrow the audience, ko: 소비층 한정하기 }

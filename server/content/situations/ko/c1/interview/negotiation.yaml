@@ -137,11 +137,11 @@ situations:
       - 서로의 위험을 줄이는 뜻에서 팀장 대행으로 시작하면 어떻겠습니까? 처우는 제시하신 수준에 맞추되 예산과 인력에 대한 결정권은 주십시오. 연말까지 매출 목표를 달성하면 정식으로 발령하고, 미치지 못하면 팀원으로 남는 조건입니다.
     translation:
       title: A step down in title
-      prompt: You applied to lead a team, but lacking Korean market experience you are asked to start as a member. Formally say what you can accept, ask for the authority you need and negotiate when and how promotion is reviewed.
+      prompt: You applied to lead a team, but lacking Korean market experience you are asked to start as an ordinary team member. Formally say what you can accept, ask for the authority you need and negotiate when and how promotion is reviewed.
       opening_line: We recognise your ability, but making you team leader from the start is a risk.
       model_answers:
         - I understand you need proof, and I can concede the title. But to show results I need authority to lead one project. If you put in writing a promotion review in six months against agreed criteria, I'll gladly accept.
-        - To lower the risk for us both, what if I start as acting leader? Keep the pay as offered, but give me a say over budget and staff. If I hit the sales target by year end I'm confirmed; if not, I stay a member.
+        - To lower the risk for us both, what if I start as acting leader? Keep the pay as offered, but give me a say over budget and staff. If I hit the sales target by year end I'm confirmed; if not, I stay a team member.
 
   - id: ko-c1-interview-remote-days
     transfer_of: ko-c1-interview-startup-equity
@@ -162,7 +162,7 @@ situations:
         phrases: [시범, 시험, 수습, 석 달, 개월, 해 보고, 평가, 한 달, 기간, 테스트, 일단]
         follow_up: 해 봤다가 안 맞으면요?
     model_answers:
-      - 형평성 걱정은 당연하세요. 아이 하원 때문에 주 이틀이 필요한데, 그 대신 다들 꺼리는 아침 고객 대응을 제가 맡을게요. 중요한 회의가 있으면 재택일이라도 나오고요. 석 달만 시범으로 해 보고 지장이 있으면 다시 조율하는 조건이면 어떨까요?
+      - 형평성을 걱정하시는 건 당연해요. 아이 하원 때문에 주 이틀이 필요한데, 그 대신 다들 꺼리는 아침 고객 대응을 제가 맡을게요. 중요한 회의가 있으면 재택일이라도 나오고요. 석 달만 시범으로 해 보고 지장이 있으면 다시 조율하는 조건이면 어떨까요?
       - 육아 문제만 풀리면 바로 입사하고 싶어요. 첫 달은 매일 출근해서 손발을 맞추되 그 뒤로 화요일과 목요일만 집에서 일하게 해 주세요. 그렇게 해 주신다면 진행 상황을 매일 공유하고, 수습이 끝날 때 팀원들의 평가에 따를 의향이 있어요.
     translation:
       title: Two days at home

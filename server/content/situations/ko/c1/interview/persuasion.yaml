@@ -141,7 +141,7 @@ situations:
       opening_line: You speak beautifully, but isn't a feel for prose something you're born with?
       model_answers:
         - Of course I may miss the flavour of dialect or old words. But good editing isn't instinct alone. I take no sentence for granted, so I catch ambiguity better and can explain each change. Give me one manuscript and judge by the result.
-        - There's truth in that. But your desk already has plenty of such people. Isn't an eye that sees the familiar afresh just what a magazine seeking new readers needs? You're welcome to test me blind on the same task as the others.
+        - It's true that a natural feel matters. But your team already has plenty of people with that. Isn't an eye that sees the familiar afresh just what a magazine seeking new readers needs? You're welcome to test me blind on the same task as the others.
 
   - id: ko-c1-interview-late-starter
     transfer_of: ko-c1-interview-investor-doubt

@@ -22,12 +22,12 @@ situations:
       - 이만큼 자료를 모은 초고는 정말 드물어요. 지친 걸 알아서 말하기가 조심스러운데, 재료가 많다 보니 정작 본인의 주장이 조금 묻힌 감이 있어요. 새로 쓰라는 건 아니에요. 하고 싶은 말을 한 문장으로 정한 다음 목차만 저랑 같이 다시 짜 보면 어떨까요?
       - 인터뷰를 분석한 4장은 그대로 학회에 내도 될 만큼 좋았어요. 다만 전체로 보면 각 장이 나열돼 있어서 심사 때 논지가 뭐냐는 질문을 받지 않을까 싶어요. 이대로 내기에는 아까워요. 며칠 푹 쉬고 나서 4장을 중심으로 나머지를 덜어 내 봐요.
     translation:
-      title: A junior's thesis draft
-      prompt: You have read a junior's thesis draft, six months' work. It is rich in material but has no central argument and needs restructuring. Credit what is good, name the core problem without discouraging them and suggest a fix.
+      title: A younger student's thesis draft
+      prompt: You have read a younger student's thesis draft, six months' work. It is rich in material but has no central argument and needs restructuring. Credit what is good, name the core problem without discouraging them and suggest a fix.
       opening_line: I just fix the typos and submit, right? I can't write another line.
       model_answers:
         - Few drafts gather this much material. I know you're exhausted, so I hesitate, but with so much of it your own argument feels a little buried. I don't mean rewrite it. What if you put your point in one sentence and we redo just the outline together?
-        - Chapter four, on the interviews, is good enough for a conference. But overall the chapters sit side by side, and I suspect examiners will ask for the thesis. It's too good to submit like this. Rest a few days, then trim the rest around chapter four.
+        - Chapter four, on the interviews, is good enough for a conference. But overall the chapters sit side by side, and I suspect examiners will ask what your argument is. It's too good to submit like this. Rest a few days, then trim the rest around chapter four.
 
   - id: ko-c1-study-professor-error
     title: 교수님 책의 오류
@@ -108,7 +108,7 @@ situations:
       - 이렇게 소중한 글을 먼저 보여 줘서 고마워. 묘사는 정말 아름다워. 다만 어머니를 모르는 독자한테는 초반 백 쪽이 다소 길게 느껴질 듯해. 더 많은 사람이 그분을 만났으면 해서 하는 말이야. 이 원고는 그대로 간직하고, 공모전용은 편지가 오는 날부터 시작해 봐.
     translation:
       title: A friend's first novel
-      prompt: A close friend shows you a first novel for a contest. The prose is lovely but nothing happens for a hundred pages, and it is based on their late mother. Casually say what is good, gently raise the problem and suggest a direction.
+      prompt: A close friend shows you a first novel for a contest. The prose is lovely but nothing happens for a hundred pages, and it is based on their late mother. Say what is good, gently raise the problem and suggest a direction. Use casual speech (반말).
       opening_line: I wept writing it, thinking of Mum. I couldn't cut a line. What did you think?
       model_answers:
         - The kitchen scene choked me up; your love is in every sentence. So I hate to say it, but the plot comes a little late, and I worry the judges won't reach the best part. Don't cut, but what about moving the early memories into flashbacks?
@@ -166,7 +166,7 @@ situations:
       - 저희가 여기까지 온 게 선배님 덕분이라 이 말씀을 드리기가 정말 죄송해요. 선발전 점수대로 정하다 보니 반론 항목에서 차이가 나서 후배들이 나가게 됐어요. 서운하신 게 당연해요. 그래도 논거를 짜는 일만큼은 대신할 사람이 없어서 그 부분을 맡아 주셨으면 해요.
     translation:
       title: Left off the debate team
-      prompt: As debate club president you must tell a graduating senior they missed the national team. Their research is the best, but they scored low on impromptu rebuttal. Honour their contribution, give the result and reason courteously and ask them to take a role.
+      prompt: As debate club president you must tell an older member who is about to graduate that they were not picked for the national tournament. Their research is the best, but they scored low on impromptu rebuttal. Honour their contribution, give the result and reason courteously and ask them to take a role.
       opening_line: I hear the list is out. This is my last tournament, you know.
       model_answers:
         - Knowing that, I wanted to tell you before it's posted. Sadly you're not on the list. Your research was by far the best, but impromptu rebuttal narrowly decided it. It's a lot to ask, but would you join us as strategy coach? Take your time answering.

@@ -158,7 +158,7 @@ situations:
       - label: { en: Name other factors, ko: 다른 요인 짚기 }
         phrases: [공장, 일자리, 주소, 인근, 이웃, 고용, 요인, 취업, 기업]
         follow_up: 다른 설명이 가능합니까?
-      - label: { en: Qualify the case for expansion, ko: 확대에 유보 달기 }
+      - label: { en: Qualify the case for expansion, ko: 확대에 유보적인 의견 말하기 }
         phrases: [전국, 확대, 다른 지역, 시범, 추가 연구|분석, 신중, 장기, 검증]
         follow_up: 확대에는 반대입니까?
     model_answers:
@@ -170,4 +170,4 @@ situations:
       opening_line: The population rose, so it's a success and should go nationwide, yes?
       model_answers:
         - The grant may have contributed somewhat, but it's early to declare success. A factory opened that year, so it's hard to separate from the effect of jobs. It would seem soon enough to decide after pilots in a few similar places.
-        - In the short term at least, there appears to be a positive effect. But we can't rule out neighbours merely changing their address. If so, it might cancel out once everyone does it, so we should be careful generalising one year's figure.
+        - In the short term at least, there appears to be a positive effect. But we can't rule out young people from nearby areas merely changing their address. If so, it might cancel out once everyone does it, so we should be careful generalising one year's figure.

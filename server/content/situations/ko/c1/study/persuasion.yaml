@@ -6,7 +6,7 @@ situations:
     icon: git-branch
     register: formal
     partner: 지도 교수
-    prompt: 일 년 준비한 논문 주제를 이주 노동자의 언어 학습으로 바꾸고 싶습니다. 지도 교수님은 졸업이 늦어진다며 반대하십니다. 그 우려를 인정하고, 기존 작업이 헛되지 않음을 들어 반박하고, 새 주제의 가치를 격식 있게 설득하세요.
+    prompt: 일 년 준비한 논문 주제를 이주 노동자의 언어 학습으로 바꾸고 싶습니다. 지도 교수님은 졸업이 늦어진다며 반대하십니다. 그 우려를 인정하고, 기존 작업이 헛되지 않음을 들어 반박하고, 새 주제의 가치를 들어 격식 있게 설득하세요.
     opening_line: 일 년을 버리겠다는 겁니까? 논문은 하고 싶은 것보다 끝낼 수 있는 것을 써야 합니다.
     objectives:
       - label: { en: Concede the concern, ko: 우려 인정하기 }
@@ -15,7 +15,7 @@ situations:
       - label: { en: Show the work carries over, ko: 기존 작업의 쓸모 들기 }
         phrases: [이론, 방법, 기존, 그대로, 활용, 선행, 자료, 문헌, 헛되다, 바탕, 지금까지]
         follow_up: 그동안 한 것은 어떻게 합니까?
-      - label: { en: Argue the new topic's value, ko: 새 주제의 가치 설득하기 }
+      - label: { en: Argue the new topic's value, ko: 새 주제의 가치로 설득하기 }
         phrases: [이주, 노동자, 현장, 공백, 기여, 드물다, 사회, 의미, 가치, 필요, 중요]
         follow_up: 그 주제여야 하는 이유가 있습니까?
     model_answers:
@@ -166,7 +166,7 @@ situations:
       - 효율만 따지면 네 말이 맞아. 그건 인정해. 하지만 차가 있다고 걷는 게 쓸모없어지지는 않잖아. 처음으로 친구들 농담에 동시에 웃었을 때, 비로소 손님이 아니라 그 자리의 한 사람이 된 기분이었어. 그 일 초의 차이야말로 기계가 못 채워 주는 거야.
     translation:
       title: Why learn when AI translates?
-      prompt: A close friend says years of Korean are wasted now that AI interprets everything. Freely concede what technology does, rebut with what it cannot replace and casually persuade from your experience.
+      prompt: A close friend says years of Korean are wasted now that AI interprets everything. Freely concede what technology does, rebut with what it cannot replace and persuade from your experience. Use casual speech (반말).
       opening_line: You just put in earbuds and it's all translated. Why not learn something else?
       model_answers:
         - Sure, a machine beats me at directions and contracts. But it doesn't build relationships for you. My old landlady only told me her life story once she heard my clumsy Korean. The more everyone uses translators, the more the effort of learning shows you mean it.

@@ -26,7 +26,7 @@ situations:
       prompt: Your elderly host keeps pressing on you a ten-year-old ginseng liquor reserved for special guests. You do not drink. Thank him, decline without hurting him and suggest another way to keep him company.
       opening_line: I didn't even give this to my son. It's from an elder, so take just one glass.
       model_answers:
-        - I'm overwhelmed that you'd bring out what you kept even from your son. But I can't drink at all, and it would be wasted on me. It's the thought that counts, so let me pour you a glass instead and hear how you made it.
+        - I'm overwhelmed that you'd bring out what you kept even from your son. But I can't drink at all, and it would be wasted on me. I'm grateful for the thought, so let me pour you a glass instead and hear how you made it.
         - I'm so grateful for this welcome, but I've given up alcohol for my health. Even for you, I'm afraid I can't. If you don't mind, I'll toast with barley tea, and keep you company to the end of the evening.
 
   - id: ko-c1-travel-clingy-companion
@@ -87,7 +87,7 @@ situations:
 
   - id: ko-c1-travel-stay-at-ours
     transfer_of: ko-c1-travel-homemade-liquor
-    title: 우리 집에서 자라는 호의
+    title: 집에서 자고 가라는 호의
     icon: bed
     register: polite
     partner: 친구의 어머니

@@ -51,7 +51,7 @@ situations:
       - 네가 속상한 건 당연해. 말은 민수가 심했어. 그런데 걔 입장에서는 야근하다 겨우 온 휴가라 여유가 간절했나 봐. 너를 탓했다기보다는 지쳐서 투정한 거지. 내일은 꼭 갈 데 두 곳만 네가 고르고 나머지는 걔한테 맡겨 보면 어때?
     translation:
       title: The planner and the drifter
-      prompt: On a trip for three, Minsu said "This is boot camp, not a holiday", angering Jihyeon, who planned it. Casually recognise her feelings, reframe what he meant and propose a compromise for tomorrow.
+      prompt: On a trip for three, Minsu said "This is boot camp, not a holiday", angering Jihyeon, who planned it. Recognise her feelings, reframe what he meant and propose a compromise for tomorrow. Use casual speech (반말).
       opening_line: I stayed up a week planning this and he calls it boot camp. Tell him we'll go our own ways.
       model_answers:
         - After all that work I'd be hurt too. But I don't think he meant he hates your plan; his feet hurt, he wanted a rest and it came out wrong. You both want a good time. Let's follow the plan tomorrow morning and leave the afternoon free.
@@ -76,13 +76,13 @@ situations:
         follow_up: 어떻게 하시겠습니까?
     model_answers:
       - 예불을 방해받으셨으니 불쾌하신 것이 당연합니다. 다만 이곳을 가볍게 여긴 것이 아니라 한글 안내문을 읽지 못해 생긴 일입니다. 미리 알리지 못한 제 불찰입니다. 사진은 보시는 앞에서 지우고 카메라를 모두 맡긴 뒤 조용히 참배해도 되겠습니까?
-      - 먼저 인솔자로서 사과드립니다. 그분은 의식에 깊이 감동해서 간직하려던 것이지 무시할 의도는 없었고, 금지인 줄도 몰랐습니다. 이곳을 귀하게 여기는 마음은 서로 같다고 생각합니다. 사진을 삭제하고, 허락하신다면 영어 안내문도 번역해 드리겠습니다.
+      - 먼저 인솔자로서 사과드립니다. 그분은 의식에 깊이 감동해서 간직하려던 것이지 무시할 의도는 없었고, 금지인 줄도 몰랐습니다. 이곳을 귀하게 여기는 마음은 서로 같다고 생각합니다. 사진을 삭제하고, 허락하신다면 안내문도 영어로 번역해 드리겠습니다.
     translation:
       title: Photos in the prayer hall
       prompt: A tourist in your group took photos during a service, and the temple asks you all to leave. He could not read the Korean sign. Formally respect the temple's position, explain it was unintended and propose a remedy.
-      opening_line: This is a place of practice before it is a sight. We cannot have it disregarded.
+      opening_line: This is a place of worship first and a tourist site second. We cannot have it disregarded.
       model_answers:
-        - Your service was disturbed, so of course you're displeased. But he wasn't making light of this place; he couldn't read the Korean sign. I should have told him. May we delete the photos before you, hand in our cameras and pay our respects quietly?
+        - Your service was disturbed, so of course you're displeased. But he wasn't making light of this place; he couldn't read the Korean sign. I should have told him. May we delete the photos in front of you, hand in our cameras and pay our respects quietly?
         - As group leader, I apologise. He was deeply moved and wanted a keepsake; he meant no disrespect and didn't know it was forbidden. I believe we all treasure this place. We'll delete the photos and, if you allow, I'll translate the sign into English.
 
   - id: ko-c1-travel-reclined-seat
@@ -111,7 +111,7 @@ situations:
       prompt: On a coach, a foreigner reclined fully and only smiled when the passenger behind protested, not understanding. He has a back injury. Recognise the passenger's discomfort, explain the smile and the injury, and offer a solution.
       opening_line: I ask him to put it up and he just grins. Is he mocking me or what?
       model_answers:
-        - With your knees touching and him smiling, no wonder you're angry. I asked, and he wasn't mocking; he didn't understand and was flustered. He reclined for an injured back and didn't realise. Could you meet halfway, with the seat half up?
+        - With the seat against your knees and him smiling, no wonder you're angry. I asked, and he wasn't mocking; he didn't understand and was flustered. He reclined for an injured back and didn't realise. Could you meet halfway, with the seat half up?
         - That must have been frustrating, but I think there's a misunderstanding. He smiled from embarrassment rather than scorn, and his back makes sitting upright hard. You both deserve a comfortable ride, so would you like the empty seat beside me?
 
   - id: ko-c1-travel-splitting-costs
@@ -137,7 +137,7 @@ situations:
       - 네가 바란 건 돈이 아니라 고생했다는 한마디였잖아. 그 마음 알아. 수진이 입장에서는 빨리 깔끔하게 정리하는 게 배려였을 거야. 서로 공평하다는 기준이 달랐던 거지. 운전도 비용으로 쳐서 다시 정산하고 세차는 우리가 맡을게.
     translation:
       title: Splitting the trip's costs
-      prompt: Taeho drove the whole trip and is hurt that even fuel was split equally. Sujin, who did the sums, only meant to be fair. Casually sympathise with him, explain her intent and propose a new split.
+      prompt: Taeho drove the whole trip and is hurt that even fuel was split equally. Sujin, who did the sums, only meant to be fair. Sympathise with him, explain her intent and propose a new split. Use casual speech (반말).
       opening_line: It's not the money. Am I the chauffeur? Sujin got out the calculator without a word of thanks.
       model_answers:
         - After driving three days, no wonder you're hurt. I'm sorry I missed it too. But Sujin wasn't ignoring your effort; she was so keen no one lost out that she saw only numbers. I'll suggest the rest of us pay the fuel.

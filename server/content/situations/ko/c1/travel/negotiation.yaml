@@ -170,4 +170,4 @@ situations:
       opening_line: We'll host you for a night; just shoot about fifty and sign over the copyright.
       model_answers:
         - I welcome the offer, but to catch dawn and night I need two nights. If you agree, I'll deliver thirty edited photos. I'd keep the copyright while you use them on your site indefinitely, so neither of us loses.
-        - All rights is too much to trade for one night. If it stays at one, fifteen photos for a year's use is fair. In return I'll feature the hotel on my account, and we'd only renegotiate for advertising.
+        - Full rights are too much to trade for one night. If it stays at one, fifteen photos for a year's use is fair. In return I'll feature the hotel on my account, and we'd only renegotiate for advertising.

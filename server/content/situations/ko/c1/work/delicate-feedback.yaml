@@ -20,7 +20,7 @@ situations:
         follow_up: 저는 이제 어떻게 해야 하죠?
     model_answers:
       - 기대가 컸던 걸 알아서 마음이 무거운데, 안타깝게도 이번 명단에는 들지 못했어요. 올해 실적은 누구도 이견이 없었어요. 다만 후배를 이끌어 본 경험이 아직 적다는 의견이 있었어요. 다음 프로젝트의 책임을 맡길 테니 그 부분을 같이 채워 봐요.
-      - 좋은 소식을 전하지 못해서 미안해요. 얼마나 애썼는지는 제가 제일 잘 알아요. 능력이 모자라서라기보다 혼자 다 해내다 보니 리더로서의 모습을 보여 줄 자리가 없었던 게 아닌가 싶어요. 그건 제 책임도 있으니 내년 심사까지 확실히 도울게요.
+      - 좋은 소식을 전하지 못해서 미안해요. 얼마나 애썼는지는 제가 제일 잘 알아요. 능력이 모자라서라기보다 혼자 다 해내다 보니 리더로서의 모습을 보여 줄 자리가 없었던 게 아닌가 싶어요. 거기에는 제 책임도 있으니 내년 심사까지 확실히 도울게요.
     translation:
       title: Passed over for promotion
       prompt: "Your hardest worker was not promoted: results were good, but they lack experience leading juniors. Credit their work, give the result and reason gently but clearly, and promise support."
@@ -104,7 +104,7 @@ situations:
         phrases: [메모, 기다리다, 끝까지, 질문, 마지막, 먼저 듣다|묻다, 적다, 경청, 들어 보다, 차례, 순서, 물어보다]
         follow_up: 그럼 어떻게 하면 좋을까요?
     model_answers:
-      - 아이디어는 오늘도 단연 좋았어요. 다만 생각이 워낙 빠르다 보니 남의 말이 끝나기 전에 들어가는 면이 있어요. 그래서 다들 의견이 없다기보다 꺼낼 틈을 못 찾는 것 같아요. 떠오른 건 메모해 뒀다가 한 박자 뒤에 말해 보면 어떨까요?
+      - 아이디어는 오늘도 단연 좋았어요. 다만 생각이 워낙 빠르다 보니 남의 말이 끝나기 전에 끼어드는 면이 있어요. 그래서 다들 의견이 없다기보다 꺼낼 틈을 못 찾는 것 같아요. 떠오른 건 메모해 뒀다가 한 박자 뒤에 말해 보면 어떨까요?
       - 그 열정이 팀에 큰 힘이 돼서 하는 말이니 오해 없이 들어 줘요. 아까 민지 씨가 두 번 말을 꺼냈다가 중간에 끊겼는데, 그 뒤로 조금 위축된 듯했어요. 다음에는 먼저 질문을 던지고 마지막에 정리하는 역할을 맡아 보면 좋겠어요.
     translation:
       title: The star who interrupts
@@ -112,7 +112,7 @@ situations:
       opening_line: Good meeting, wasn't it? Though nobody had opinions, so I did all the talking.
       model_answers:
         - Your ideas were the best again. It's just that you think so fast you tend to come in before others finish. So it's less that they have no views than that they can't find a gap. What if you jot things down and speak a beat later?
-        - I say this because your energy matters to the team, so don't take it amiss. Minji started twice and was cut off, and seemed to shrink after that. Next time I'd like you to ask questions first and sum up at the end.
+        - I say this because your energy matters to the team, so don't take it amiss. Minji started twice and was cut off, and seemed to withdraw after that. Next time I'd like you to ask questions first and sum up at the end.
 
   - id: ko-c1-work-friend-logo
     transfer_of: ko-c1-work-boss-slides
@@ -137,7 +137,7 @@ situations:
       - 완성도는 지금까지 한 것 중에 최고야. 다만 내일 다른 사람 입으로 듣는 것보다 나을 것 같아서 말할게. 이 업계 로고가 워낙 거기서 거기라 그런지 경쟁사 것하고 겹치는 느낌이 있어. 지난주에 보여 준 두 번째 시안을 살려 보면 어떨까? 내가 도울게.
     translation:
       title: Your friend's logo
-      prompt: A close colleague's logo, three weeks in the making, looks very like a rival's. It seems accidental, and the board sees it tomorrow. Casually credit the effort, raise it without sounding accusing and offer help.
+      prompt: A close colleague's logo, three weeks in the making, looks very like a rival's. It seems accidental, and the board sees it tomorrow. Credit the effort, raise it without sounding accusing and offer help. Use casual speech (반말).
       opening_line: Finished at last! My masterpiece. You're the first to see it.
       model_answers:
         - The work really shows, and the colours are great. So I hate to bring it up, but the central shape looks a bit like our rival's new logo. I know it's chance, but it would be unfair on you if it came up tomorrow. I'll stay late and we'll rework that part.

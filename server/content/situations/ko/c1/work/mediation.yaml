@@ -47,7 +47,7 @@ situations:
         phrases: [공유, 미리, 나누다, 점검, 요청, 다섯 시, 규칙, 말씀해, 이야기, 대화, 알려, 부탁]
         follow_up: 그럼 바쁠 때는 어떡해요?
     model_answers:
-      - 늘 끝까지 남아 팀을 챙기신 차장님 입장에서는 서운하실 만해요. 그런데 그 친구는 선배를 무시하는 게 아니라 제시간에 끝내는 걸 성실함으로 배웠더라고요. 두 분 다 책임감이 강한 건 같아요. 오후에 남은 일을 미리 공유하고 나누면 어떨까요?
+      - 늘 끝까지 남아 팀을 챙기신 차장님 입장에서는 서운하실 만해요. 그런데 그 친구는 선배를 무시하는 게 아니라 제시간에 끝내는 걸 성실함으로 배웠더라고요. 두 분 다 책임감이 강한 건 마찬가지예요. 오후에 남은 일을 미리 공유하고 나누면 어떨까요?
       - 그렇게 느끼시는 것도 이해해요. 제가 얘기해 보니 나 몰라라 했다기보다는 다들 바쁜 줄 정말 몰랐고, 말해 주셨으면 도왔을 거래요. 눈치로 아는 세대와 말로 듣는 세대의 차이 같아요. 손이 필요한 날은 다섯 시 전에 요청하는 걸로 정해 보시죠.
     translation:
       title: The new hire who leaves at six
@@ -105,14 +105,14 @@ situations:
         follow_up: 또 이러면 어떡합니까?
     model_answers:
       - 후배들 앞이었으니 자존심이 상하신 게 당연해요. 다만 매니저는 실력을 의심한 게 아니라 손님 항의에 마음이 급해서 말이 거칠게 나온 거래요. 두 분 다 가게 평판을 지키려던 거잖아요. 앞으로 음식에 대한 이야기는 저를 통해 따로 전하게 할게요.
-      - 저라도 그 자리에서는 불쾌했을 거예요. 방식은 분명히 잘못됐어요. 그런데 매니저 입장에서는 다음 접시가 나가기 전에 손님 반응을 알려야 한다는 생각뿐이었대요. 주방장님이면 바로 잡아 주실 거라고 믿은 거죠. 마감 후에 셋이 앉아서 전달 방법을 정해 봐요.
+      - 저라도 그 자리에서는 불쾌했을 거예요. 방식은 분명히 잘못됐어요. 그런데 매니저 입장에서는 다음 접시가 나가기 전에 손님 반응을 알려야 한다는 생각뿐이었대요. 주방장님이면 금방 바로잡아 주실 거라고 믿은 거죠. 마감 후에 셋이 앉아서 전달 방법을 정해 봐요.
     translation:
       title: Kitchen against floor
       prompt: The floor manager brought back a plate and said "Check the seasoning", and the chef is threatening to quit. The manager was hurrying to relay a complaint. As general manager, recognise the chef's pride, explain the intent and propose a new practice.
-      opening_line: Telling a cook of twenty years to check his seasoning, in front of the juniors! I can't work with that man.
+      opening_line: Telling a cook with twenty years' experience to check his seasoning, in front of the juniors! I can't work with that man.
       model_answers:
         - In front of your juniors, of course it stung. But he wasn't doubting your skill; the complaint had him rushed and he was curt. You were both protecting our name. From now on, comments on food will come through me, privately.
-        - I'd have been offended too, and the manner was wrong. But all he was thinking of was telling you before the next plate went out. He trusted you to fix it at once. After closing, let's the three of us agree how to pass things on.
+        - I'd have been offended too, and the manner was wrong. But all he was thinking of was telling you before the next plate went out. He trusted you to fix it at once. After closing, let's sit down, the three of us, and agree how to pass things on.
 
   - id: ko-c1-work-stolen-credit
     transfer_of: ko-c1-work-leaving-on-time
@@ -137,7 +137,7 @@ situations:
       - 네 입장에서는 그렇게 보일 수밖에 없었겠다. 나라도 속상해. 그런데 선배는 숨겼다기보다 시간에 쫓겨서 놓친 거야. 임원들이 받은 보고서에는 네가 기획했다고 돼 있거든. 서운했다고 먼저 말하고, 다음 발표는 네가 하겠다고 해 보는 게 어때?
     translation:
       title: A stolen idea?
-      prompt: A close colleague is furious that a senior took credit for their idea before the executives. You know the senior named them in the report and the slot was suddenly cut. Casually sympathise, supply the context and propose a next step.
+      prompt: A close colleague is furious that a senior colleague took credit for their idea before the executives. You know that person named them in the report and the slot was suddenly cut. Sympathise, supply the context and propose a next step. Use casual speech (반말).
       opening_line: My name never came up once. I'm writing to HR right now.
       model_answers:
         - After weeks of work, of course you feel wronged. But I don't think he meant to steal it. You're named as proposer on page one, and he skipped the opening when his slot was cut to five minutes. Talk to him before you send that. I'll set it up.

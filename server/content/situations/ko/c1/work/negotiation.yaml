@@ -111,7 +111,7 @@ situations:
       prompt: "After five years, your shop's landlord wants a steep rent rise. Formally negotiate: cite your record, counter on the size or timing, and offer a long lease or repairs in return."
       opening_line: Local rents have risen a lot. I'll need another 500,000 won a month.
       model_answers:
-        - I know the market, but please consider that in five years I've never paid a day late. If you'll accept 200,000 this year and 100,000 next, I'll sign for three years. You'd be spared any vacancy.
+        - I know the market, but please consider that in five years I've never paid a day late. If you'll accept a rise of 200,000 this year and 100,000 next, I'll sign for three years. You'd be spared any vacancy.
         - You know I've kept the place as if it were mine. I can't survive such a rise at once. What if you halve the increase and in return I renovate the old toilets at my expense? It would add to the building's value.
 
   - id: ko-c1-work-exclusive-rights
