@@ -148,7 +148,7 @@ situations:
       - Could you bring me another fork? More water too, please.
     translation:
       title: 포크를 떨어뜨렸어요
-      prompt: 외식 중에 포크를 바닥에 떨어뜨렸어요. 종업원에게 새 포크와 물을 더 달라고 하세요.
+      prompt: 외식 중에 포크를 바닥에 떨어뜨렸어요. 종업원에게 새 포크를 달라고 하고 물도 더 달라고 하세요.
       opening_line: 불편한 점은 없으세요?
       model_answers:
         - 죄송한데 새 포크하고 물 좀 더 주시겠어요?

@@ -12,7 +12,7 @@ situations:
       - label: { en: Say when you get up, ko: 일어나는 시간 말하기 }
         phrases: [get|wake|am up]
         follow_up: What time do you get up?
-      - label: { en: Say when you shower, ko: 샤워하는 때 말하기 }
+      - label: { en: Say when you shower, ko: 샤워하는 시간 말하기 }
         phrases: [shower|bath|wash]
         follow_up: When do you take a shower?
     model_answers:
@@ -67,10 +67,10 @@ situations:
     prompt: A sitter will look after your dog, Coco. Say when Coco eats. Say when you walk her.
     opening_line: She's so cute! Tell me about her day.
     objectives:
-      - label: { en: Say when she eats, ko: 밥 먹는 때 말하기 }
+      - label: { en: Say when she eats, ko: 밥 먹는 시간 말하기 }
         phrases: [eat|feed|food|breakfast|dinner|meal]
         follow_up: When does she eat?
-      - label: { en: Say when you walk her, ko: 산책하는 때 말하기 }
+      - label: { en: Say when you walk her, ko: 산책하는 시간 말하기 }
         phrases: [walk, take her out]
         follow_up: When do you walk her?
     model_answers:
@@ -96,7 +96,7 @@ situations:
       - label: { en: Say when you go to bed, ko: 자는 시간 말하기 }
         phrases: [i ... bed|sleep|asleep & $time|$number, bed|sleep at|around|after|late|early, bedtime]
         follow_up: What time do you go to bed?
-      - label: { en: Say when you drink coffee, ko: 커피 마시는 때 말하기 }
+      - label: { en: Say when you drink coffee, ko: 커피 마시는 시간 말하기 }
         phrases: [i ... coffee, coffee ... i drink|have, i drink|have it|one|two|three]
         follow_up: When do you drink coffee?
     model_answers:
@@ -153,7 +153,7 @@ situations:
       - label: { en: Say when you clean, ko: 청소하는 날 말하기 }
         phrases: [clean|vacuum|tidy]
         follow_up: Which day do you clean?
-      - label: { en: Say when you do laundry, ko: 빨래하는 때 말하기 }
+      - label: { en: Say when you do laundry, ko: 언제 빨래하는지 말하기 }
         phrases: [wash|laundry]
         follow_up: When do you wash your clothes?
     model_answers:

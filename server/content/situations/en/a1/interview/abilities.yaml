@@ -154,7 +154,7 @@ situations:
       - Thank you! I can come next week, but not tomorrow.
     translation:
       title: 언제부터 일할 수 있나요?
-      prompt: 농장 주인이 내일부터 일해 달래요. 내일은 바빠요. 그렇게 말하고 언제 시작할 수 있는지 말하세요.
+      prompt: 농장 주인이 내일부터 일해 달래요. 내일은 바빠서 안 된다고 하고 언제 시작할 수 있는지 말하세요.
       opening_line: 같이 일해요! 내일부터 할 수 있어요?
       model_answers:
         - 죄송하지만 내일은 안 돼요. 월요일에 시작할 수 있어요.

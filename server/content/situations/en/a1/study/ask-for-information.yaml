@@ -34,7 +34,7 @@ situations:
     prompt: You need the textbook for your class. Ask the teacher where to buy it. Ask about the price.
     opening_line: Please bring the textbook next week.
     objectives:
-      - label: { en: Ask where to buy it, ko: 사는 곳 묻기 }
+      - label: { en: Ask where to buy it, ko: 어디서 사는지 묻기 }
         phrases: [$ask_where]
         follow_up: Do you know where to get it?
       - label: { en: Ask the price, ko: 가격 묻기 }

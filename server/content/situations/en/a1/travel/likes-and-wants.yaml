@@ -81,7 +81,7 @@ situations:
       prompt: 캐나다를 여행 중이에요. 기차에서 다른 여행자가 말을 걸어요. 이곳에서 무엇이 좋은지, 다음에 무엇을 보고 싶은지 말하세요.
       opening_line: 캐나다 여행은 어때요?
       model_answers:
-        - 여기 호수들이 정말 좋아요. 나이아가라 폭포를 보고 싶어요.
+        - 여기 호수가 정말 좋아요. 나이아가라 폭포를 보고 싶어요.
         - 사람들이 좋아요. 다음에는 토론토에 가 보고 싶어요.
 
   - id: en-a1-travel-resort-activities
@@ -96,7 +96,7 @@ situations:
       - label: { en: Say what you like, ko: 좋아하는 활동 말하기 }
         phrases: [swim|yoga|tennis]
         follow_up: Do you like swimming, yoga or tennis?
-      - label: { en: Say when, ko: 하고 싶은 때 말하기 }
+      - label: { en: Say when, ko: 언제 하고 싶은지 말하기 }
         phrases: [$time|$day & swim|yoga|tennis, do|play|try it $time|$day]
         follow_up: When do you want to do it?
     model_answers:

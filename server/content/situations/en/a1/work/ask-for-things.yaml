@@ -37,7 +37,7 @@ situations:
       - label: { en: Ask for the report, ko: 보고서 요청하기 }
         phrases: [report]
         follow_up: What do you need from me?
-      - label: { en: Say when you need it, ko: 필요한 때 말하기 }
+      - label: { en: Say when you need it, ko: 언제 필요한지 말하기 }
         phrases: [$time|$day & report, need it ... $time|$day]
         follow_up: When do you need it?
     model_answers:
@@ -137,7 +137,7 @@ situations:
     prompt: You are waiting in a client's meeting room. Ask for the Wi-Fi password. Ask for a drink, too.
     opening_line: Ms. Green will be here soon. Can I get you anything?
     objectives:
-      - label: { en: Ask for the password, ko: 비밀번호 요청하기 }
+      - label: { en: Ask for the password, ko: 비밀번호 묻기 }
         phrases: [password|wifi, wi fi]
         follow_up: Do you need the internet?
       - label: { en: Ask for a drink, ko: 음료 부탁하기 }

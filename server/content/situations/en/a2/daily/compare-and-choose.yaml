@@ -79,11 +79,11 @@ situations:
       - Get the black pair. The silver ones look nicer, but the black ones are softer for a long day.
     translation:
       title: 결혼식에 신을 신발
-      prompt: 친구가 결혼식에서 하루 종일 서 있어야 해요. 검은 구두는 평범하지만 편하고, 은색 구두는 예쁘지만 조금 아파요. 모양과 편안함을 비교하고 한 켤레를 골라 주세요.
+      prompt: 친구가 결혼식에서 하루 종일 서 있어야 해요. 검은 구두는 평범하지만 편하고, 은색 구두는 예쁘지만 발이 조금 아파요. 모양과 편안함을 비교하고 한 켤레를 골라 주세요.
       opening_line: 솔직하게 말해 줘. 검은색, 아니면 은색?
       model_answers:
         - 은색이 더 예쁘지만 검은색이 더 편하잖아. 나라면 검은색으로 하겠어.
-        - 검은색으로 사. 은색이 더 멋있긴 한데 오래 신기에는 검은색이 더 부드러워.
+        - 검은색으로 사. 은색이 더 멋있긴 한데 검은색이 더 부드러워서 오래 신기 좋아.
 
   - id: en-a2-daily-gym-or-pool
     transfer_of: en-a2-daily-two-apartments
@@ -141,7 +141,7 @@ situations:
       opening_line: 둘 다 타 보셨네요. 결정하셨어요?
       model_answers:
         - 중고가 더 싸지만 새 자전거가 더 가볍네요. 새것으로 할게요.
-        - 중고로 할래요. 새것보다 무겁지만 가격이 훨씬 낮으니까요.
+        - 중고로 할래요. 새것보다 무겁지만 훨씬 싸니까요.
 
   - id: en-a2-daily-cat-or-dog
     transfer_of: en-a2-daily-friend-shoes
@@ -152,7 +152,7 @@ situations:
     prompt: Your brother works long hours and lives in a small apartment. He wants a cat or a dog. Compare how much care and how much space they need, and choose one for him.
     opening_line: I love both. Which is better for me, a cat or a dog?
     objectives:
-      - label: { en: Compare the care, ko: 돌보는 수고 비교하기 }
+      - label: { en: Compare the care, ko: 손이 얼마나 가는지 비교하기 }
         phrases: [care|easy|walk|time|attention|independent|alone|work]
         follow_up: Which one is less work?
       - label: { en: Compare the space, ko: 공간 비교하기 }
@@ -166,7 +166,7 @@ situations:
       - Dogs need more time and a bigger home than cats, so I'd choose a cat.
     translation:
       title: 바쁜 동생의 반려동물
-      prompt: 남동생은 늦게까지 일하고 작은 집에 살아요. 고양이나 개를 키우고 싶대요. 돌보는 수고와 필요한 공간을 비교하고 하나를 골라 주세요.
+      prompt: 남동생은 늦게까지 일하고 작은 집에 살아요. 고양이나 개를 키우고 싶대요. 손이 얼마나 가는지, 공간이 얼마나 필요한지 비교하고 하나를 골라 주세요.
       opening_line: 둘 다 좋아. 나한테는 고양이랑 개 중에 뭐가 더 나을까?
       model_answers:
         - 너한테는 고양이가 더 나아. 개보다 돌보기 쉽고 공간도 덜 필요하거든.

@@ -12,7 +12,7 @@ situations:
       - label: { en: Say what is wrong, ko: 문제 말하기 }
         phrases: [sink|leak|pipe]
         follow_up: What's the problem?
-      - label: { en: Say when it started, ko: 시작된 때 말하기 }
+      - label: { en: Say when it started, ko: 언제부터인지 말하기 }
         phrases: [ago|since|yesterday, $duration, $weekday]
         follow_up: When did it start?
       - label: { en: Ask for a repair, ko: 수리 요청하기 }
@@ -37,7 +37,7 @@ situations:
     prompt: You bought a sweater yesterday, but at home it felt very tight. Take it back to the shop. Say when you bought it, explain the problem and ask for another size.
     opening_line: Hi there. How can I help you today?
     objectives:
-      - label: { en: Say when you bought it, ko: 산 때 말하기 }
+      - label: { en: Say when you bought it, ko: 언제 샀는지 말하기 }
         phrases: [yesterday]
         follow_up: When did you buy it?
       - label: { en: Explain the problem, ko: 문제 설명하기 }
@@ -129,7 +129,7 @@ situations:
       - label: { en: Say why you can't eat it, ko: 못 먹는 이유 말하기 }
         phrases: [allergic|allergy]
         follow_up: Would you like to keep this one?
-      - label: { en: Ask for the right dish, ko: 맞는 음식 요청하기 }
+      - label: { en: Ask for the right dish, ko: 주문한 음식 요청하기 }
         phrases: [change|bring|replace|exchange|make, right|correct|new|another one|dish|pasta|order, can|could i get|have]
         follow_up: What can I do for you?
     model_answers:

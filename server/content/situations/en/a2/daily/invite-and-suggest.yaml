@@ -27,7 +27,7 @@ situations:
       opening_line: 그래, 새집은 어때?
       model_answers:
         - 아주 좋아! 토요일에 저녁 먹으러 올래? 같이 불고기 만들어도 좋고.
-        - 정말 마음에 들어. 이번 금요일에 놀러 오지 그래? 피자 시켜 먹자.
+        - 정말 마음에 들어. 이번 금요일에 놀러 오는 거 어때? 피자 시켜 먹자.
 
   - id: en-a2-daily-extra-ticket
     title: An extra concert ticket
@@ -79,10 +79,10 @@ situations:
       - How about playing board games at my place? We could move the picnic to next weekend.
     translation:
       title: 소풍날 내리는 비
-      prompt: 친구와 소풍을 가기로 했는데 비가 많이 와요. 실내에서 할 일과 만날 장소를 제안하고, 소풍 갈 새 날짜도 제안하세요.
+      prompt: 친구와 소풍을 가기로 했는데 비가 많이 와요. 실내에서 할 일과 만날 장소를 제안하고, 소풍은 언제로 미룰지도 제안하세요.
       opening_line: 비 오는 것 좀 봐! 이제 어떡하지?
       model_answers:
-        - 영화 보는 건 어때? 쇼핑몰에서 만나자. 소풍은 다음 일요일에 가면 돼.
+        - 영화 보는 건 어때? 쇼핑몰에서 만나자. 소풍은 다음 주 일요일에 가면 돼.
         - 우리 집에서 보드게임 하는 거 어때? 소풍은 다음 주말로 미루고.
 
   - id: en-a2-daily-neighbor-barbecue
@@ -97,7 +97,7 @@ situations:
       - label: { en: Invite her to the barbecue, ko: 바비큐 파티에 초대하기 }
         phrases: [barbecue|party]
         follow_up: Is there a way to meet people here?
-      - label: { en: Say when it is, ko: 때 말하기 }
+      - label: { en: Say when it is, ko: 날짜와 시간 말하기 }
         phrases: [sunday|noon|twelve]
         follow_up: When is it?
       - label: { en: Suggest what to bring, ko: 가져올 것 제안하기 }
@@ -126,7 +126,7 @@ situations:
       - label: { en: Invite him to play, ko: 같이 치자고 하기 }
         phrases: [badminton]
         follow_up: Do you have a better idea?
-      - label: { en: Suggest when, ko: 때 제안하기 }
+      - label: { en: Suggest when, ko: 시간 제안하기 }
         phrases: [$day|$time]
         follow_up: When could we play?
       - label: { en: Suggest where, ko: 장소 제안하기 }

@@ -37,7 +37,7 @@ situations:
     prompt: The interviewer wants to know what size of company suits you. Compare big and small companies. Talk about the people and the chance to learn, then say which you prefer.
     opening_line: Would you rather work for a big company or a small one?
     objectives:
-      - label: { en: Compare the people, ko: 사람들 비교하기 }
+      - label: { en: Compare the people, ko: 동료 관계 비교하기 }
         phrases: [people|team|coworker|friendly|close|everyone|staff|employee]
         follow_up: How are the people different?
       - label: { en: Compare the chance to learn, ko: 배울 기회 비교하기 }
@@ -51,7 +51,7 @@ situations:
       - A big company is better for me. I can meet more people, and the training is better.
     translation:
       title: 대기업과 작은 회사
-      prompt: 면접관이 어떤 규모의 회사가 맞는지 궁금해해요. 큰 회사와 작은 회사를 비교하세요. 사람들과 배울 기회에 대해 말하고 어느 쪽이 좋은지 말하세요.
+      prompt: 면접관이 어떤 규모의 회사가 맞는지 궁금해해요. 큰 회사와 작은 회사를 비교하세요. 동료 관계와 배울 기회를 견주어 보고 어느 쪽이 좋은지 말하세요.
       opening_line: 큰 회사와 작은 회사 중 어디에서 일하고 싶으십니까?
       model_answers:
         - 작은 회사가 더 좋습니다. 사람들 사이가 더 가깝고 큰 회사보다 빨리 배울 수 있습니다.
@@ -138,7 +138,7 @@ situations:
     translation:
       title: 재택근무와 사무실 근무
       prompt: 이 일은 집에서도, 사무실에서도 할 수 있어요. 둘을 비교하세요. 어디서 집중이 더 잘되는지, 어디서 팀과 이야기하기 더 쉬운지 말하고 하나를 고르세요.
-      opening_line: 저희는 근무 장소를 직접 고르게 합니다. 어느 쪽이 가장 좋으십니까?
+      opening_line: 저희는 근무 장소를 직접 고르게 합니다. 어느 쪽이 더 좋으십니까?
       model_answers:
         - 집중은 집에서 더 잘되지만 팀과 이야기하기는 사무실이 더 쉽습니다. 사무실이 더 좋습니다.
         - 재택근무를 하고 싶습니다. 동료와 이야기하기에는 사무실이 낫지만 집이 더 조용합니다.

@@ -23,10 +23,10 @@ situations:
       - I plan to improve my sales skills. In five years, I'd like to be a manager here.
     translation:
       title: 3년 뒤의 나
-      prompt: 면접관이 입사 후의 미래를 물어요. 먼저 무엇을 배울지, 나중에 어떤 직책을 맡고 싶은지, 언제쯤이길 바라는지 말하세요.
+      prompt: 면접관이 입사 후 계획을 물어요. 먼저 무엇을 배울지, 나중에 어떤 직책을 맡고 싶은지, 언제쯤이길 바라는지 말하세요.
       opening_line: 앞으로 몇 년간의 계획은 무엇입니까?
       model_answers:
-        - 먼저 귀사의 제품을 배울 것입니다. 3년 뒤에는 팀장이 되고 싶습니다.
+        - 먼저 귀사의 제품부터 익히겠습니다. 3년 뒤에는 팀장이 되고 싶습니다.
         - 영업 역량을 키울 계획입니다. 5년 뒤에는 이곳에서 관리자가 되고 싶습니다.
 
   - id: en-a2-interview-moving-for-job
@@ -78,8 +78,8 @@ situations:
       - I'm going to take a speaking class three times a week. I'll take an English test in June.
       - I plan to practice with a tutor every morning, and I'm taking the test next month.
     translation:
-      title: 일을 위한 영어 공부
-      prompt: 매니저는 나를 마음에 들어 하지만 이 일에는 영어 실력이 더 필요해요. 공부 계획을 말하세요. 무엇을 얼마나 자주 할지, 영어 시험은 언제 볼지 말하세요.
+      title: 업무에 필요한 영어 공부
+      prompt: 매니저는 나를 마음에 들어 하지만 이 일을 하려면 영어를 더 잘해야 해요. 공부 계획을 말하세요. 무엇을 얼마나 자주 할지, 영어 시험은 언제 볼지 말하세요.
       opening_line: 하루 종일 손님과 이야기하게 돼요. 영어 실력을 어떻게 늘릴 건가요?
       model_answers:
         - 일주일에 세 번 회화 수업을 들을 거예요. 6월에 영어 시험을 볼 거고요.
@@ -100,7 +100,7 @@ situations:
       - label: { en: Say when you will graduate, ko: 졸업 시기 말하기 }
         phrases: [graduate|graduation]
         follow_up: When are you going to graduate?
-      - label: { en: Say what work you will look for, ko: 찾을 일 말하기 }
+      - label: { en: Say what work you will look for, ko: 하고 싶은 일 말하기 }
         phrases: [job|work|apply|position|career, become|be $job]
         follow_up: What kind of job will you look for?
     model_answers:
@@ -123,7 +123,7 @@ situations:
     prompt: A recruiter calls with an offer, but you still have a job and one open project. Say when you will tell your boss, what you will do about the project and when you will start.
     opening_line: We'd love to have you. What are your next steps?
     objectives:
-      - label: { en: Say when you will tell your boss, ko: 상사에게 말할 때 말하기 }
+      - label: { en: Say when you will tell your boss, ko: 상사에게 알릴 시기 말하기 }
         phrases: [boss|notice]
         follow_up: When will you tell your company?
       - label: { en: Talk about the project, ko: 프로젝트 계획 말하기 }

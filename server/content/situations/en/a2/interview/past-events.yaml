@@ -55,7 +55,7 @@ situations:
       - Once, a man got a cold coffee. I gave him a fresh cup and a cookie, and he thanked me.
     translation:
       title: 식은 커피 이야기
-      prompt: 예전에 카페에서 일할 때 손님이 식은 커피를 받은 적이 있고, 내가 해결했어요. 매니저에게 무엇이 문제였는지, 어떻게 했는지, 손님이 결국 어땠는지 이야기하세요.
+      prompt: 예전에 카페에서 일할 때 손님이 식은 커피를 받은 적이 있고, 내가 해결했어요. 매니저에게 무엇이 문제였는지, 어떻게 했는지, 손님 반응이 어땠는지 이야기하세요.
       opening_line: 불만이 있는 손님을 응대했던 일을 말해 주세요.
       model_answers:
         - 손님 커피가 식어 있었어요. 사과드리고 새로 만들어 드렸어요. 결국 만족하셨어요.

@@ -55,7 +55,7 @@ situations:
       opening_line: 학생 지원 창구입니다. 무슨 일이세요?
       model_answers:
         - 학교 사이트에 로그인이 안 되는데 숙제 마감이 오늘 밤이에요. 비밀번호를 초기화해 주시겠어요?
-        - 비밀번호가 안 되는데 오늘 밤에 숙제를 내야 해요. 좀 도와주시겠어요?
+        - 비밀번호가 안 맞는데 오늘 밤에 숙제를 내야 해요. 좀 도와주시겠어요?
 
   - id: en-a2-study-stuck-on-math
     title: Stuck on question five
@@ -83,7 +83,7 @@ situations:
       opening_line: 한 시간째 그 페이지만 보고 있네. 괜찮아?
       model_answers:
         - 5번 문제를 모르겠어. 세 번 풀었는데 답이 틀려. 설명해 줄 수 있어?
-        - 아니. 수학 숙제 5번을 못 풀겠어. 어떻게 하는지 보여 줄래?
+        - 아니. 수학 숙제 5번을 못 풀겠어. 어떻게 푸는지 알려 줄래?
 
   - id: en-a2-study-timetable-clash
     transfer_of: en-a2-study-class-too-hard
@@ -158,7 +158,7 @@ situations:
       - label: { en: Say why you need it soon, ko: 급한 이유 말하기 }
         phrases: [quiz|test|tomorrow]
         follow_up: Can you wait until next week?
-      - label: { en: Ask for another copy, ko: 다른 책 요청하기 }
+      - label: { en: Ask for another copy, ko: 교환 요청하기 }
         phrases: [another|exchange|replace|change, new|different one|copy]
         follow_up: What can I do for you?
     model_answers:
@@ -166,8 +166,8 @@ situations:
       - This textbook doesn't have chapter three. I need it for tomorrow's quiz. Can I exchange it?
     translation:
       title: 페이지가 빠진 교재
-      prompt: 새 교재에 3단원이 빠져 있는데 내일 쪽지 시험에 필요해요. 서점에서 무엇이 잘못됐는지, 왜 빨리 필요한지 설명하고 다른 책으로 달라고 하세요.
+      prompt: 새 교재에 3단원이 빠져 있는데 내일 쪽지 시험에 필요해요. 서점에서 무엇이 잘못됐는지, 왜 빨리 필요한지 설명하고 새 책으로 바꿔 달라고 하세요.
       opening_line: 또 오셨네요? 책에 문제가 있나요?
       model_answers:
-        - 네, 3단원이 빠져 있는데 내일 쪽지 시험이 있어요. 다른 책으로 받을 수 있을까요?
+        - 네, 3단원이 빠져 있는데 내일 쪽지 시험이 있어요. 새 책으로 받을 수 있을까요?
         - 이 교재에 3단원이 없어요. 내일 쪽지 시험에 필요해요. 교환할 수 있을까요?

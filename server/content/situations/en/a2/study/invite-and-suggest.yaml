@@ -158,7 +158,7 @@ situations:
       - label: { en: Invite him to the club, ko: 동아리에 초대하기 }
         phrases: [hike|club]
         follow_up: What do you do on weekends?
-      - label: { en: Say when and where, ko: 때와 장소 말하기 }
+      - label: { en: Say when and where, ko: 시간과 장소 말하기 }
         phrases: [saturday|nine|gate]
         follow_up: When and where do you meet?
       - label: { en: Suggest what to bring or wear, ko: 준비물 제안하기 }
@@ -169,8 +169,8 @@ situations:
       - Why don't you come hiking with us on Saturday? Let's meet at the gate at nine. You should wear good shoes.
     translation:
       title: 등산 동아리에 와 봐
-      prompt: 새로 온 학생이 주말에 할 일이 없대요. 우리 등산 동아리는 토요일 9시에 정문에서 모여요. 그 학생을 초대하세요. 모이는 때와 장소를 말하고, 가져오거나 입을 것도 제안하세요.
+      prompt: 새로 온 학생이 주말에 할 일이 없대요. 우리 등산 동아리는 토요일 9시에 정문에서 모여요. 그 학생을 초대하세요. 모이는 시간과 장소를 말하고, 준비물이나 옷차림도 알려 주세요.
       opening_line: 여기 주말은 너무 조용해. 난 그냥 방에만 있어.
       model_answers:
         - 우리 등산 동아리에 올래? 토요일 9시에 정문에서 모여. 물 좀 챙겨 와!
-        - 토요일에 우리랑 등산 가는 거 어때? 9시에 정문에서 만나자. 좋은 신발을 신고 오는 게 좋아.
+        - 토요일에 우리랑 등산 가는 거 어때? 9시에 정문에서 만나자. 편한 신발을 신고 오는 게 좋아.

@@ -9,7 +9,7 @@ situations:
     prompt: Your essay is due tomorrow, but you had the flu this week. Ask your teacher for permission to hand it in late. Give the reason and name a new day.
     opening_line: Welcome back. How is the essay going?
     objectives:
-      - label: { en: Ask to hand it in late, ko: 늦은 제출 허락 구하기 }
+      - label: { en: Ask to hand it in late, ko: 늦게 내도 되는지 묻기 }
         phrases: [hand|turn ... in, submit|extension|late, more time|day, give|send|finish it|essay|you]
         follow_up: Will it be ready tomorrow?
       - label: { en: Give the reason, ko: 이유 말하기 }
@@ -23,11 +23,11 @@ situations:
       - Sorry, I was sick, so it isn't ready. May I submit it late, maybe next Wednesday?
     translation:
       title: 에세이 기한 연장
-      prompt: 에세이 마감이 내일인데 이번 주에 독감에 걸렸어요. 선생님에게 늦게 내도 되는지 물어보세요. 이유를 말하고 새 날짜를 말하세요.
+      prompt: 에세이 마감이 내일인데 이번 주에 독감에 걸렸어요. 선생님에게 늦게 내도 되는지 물어보세요. 이유와 언제까지 낼지도 말하세요.
       opening_line: 다시 보니 반가워요. 에세이는 잘돼 가요?
       model_answers:
         - 이번 주에 독감에 걸렸어요. 에세이를 월요일에 내도 될까요?
-        - 죄송해요, 아파서 아직 못 끝냈어요. 다음 수요일쯤 늦게 제출해도 될까요?
+        - 죄송해요, 아파서 아직 못 끝냈어요. 조금 늦게, 다음 주 수요일쯤 제출해도 될까요?
 
   - id: en-a2-study-exam-rules
     title: Before the exam starts
@@ -55,7 +55,7 @@ situations:
       opening_line: 시작하기 전에 질문 있나요?
       model_answers:
         - 사전을 써도 되나요? 펜으로 써야 하나요? 그리고 다 풀면 나가도 되나요?
-        - 사전은 허용되나요? 연필을 써도 되나요? 그리고 일찍 나가도 되나요?
+        - 사전을 봐도 되나요? 연필을 써도 되나요? 그리고 일찍 나가도 되나요?
 
   - id: en-a2-study-dorm-rules
     title: The rules of the dorm
@@ -141,7 +141,7 @@ situations:
       opening_line: 카드 여기 있어요. 더 궁금한 점 있으세요?
       model_answers:
         - 잡지를 집에 가져가도 되나요? 커피를 들고 들어와도 되나요? 그리고 책은 언제까지 반납해야 하나요?
-        - 잡지를 빌리거나 여기서 커피를 마셔도 되나요? 그리고 책은 언제까지 돌려드려야 하나요?
+        - 잡지를 빌리거나 여기서 커피를 마셔도 되나요? 그리고 책은 언제까지 반납해야 하나요?
 
   - id: en-a2-study-lab-partner
     transfer_of: en-a2-study-dorm-rules

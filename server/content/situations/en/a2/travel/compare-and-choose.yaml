@@ -27,7 +27,7 @@ situations:
       opening_line: 가는 방법이 두 가지예요. 어느 쪽이 좋으세요?
       model_answers:
         - 버스가 더 싸지만 기차가 훨씬 빠르네요. 기차로 할게요.
-        - 버스가 더 좋아요. 기차보다 오래 걸리지만 덜 비싸니까요.
+        - 버스가 더 좋아요. 기차보다 오래 걸리지만 더 저렴하니까요.
 
   - id: en-a2-travel-two-rooms
     title: Sea view or garden room?
@@ -167,7 +167,7 @@ situations:
     translation:
       title: 방콕에서 어디서 먹을까
       prompt: 야시장은 가깝지만 시끄러워요. 강변 식당은 멀지만 조용해요. 친구가 결정을 못 해요. 거리와 소음을 비교하고 저녁 먹을 곳을 고르세요.
-      opening_line: 너무 배고파서 생각을 못 하겠어. 네가 정해!
+      opening_line: 너무 배고파서 아무 생각도 안 나. 네가 정해!
       model_answers:
         - 야시장이 더 시끄럽지만 식당보다 가까워. 야시장에서 먹자.
         - 난 강변 식당이 더 좋아. 더 멀지만 거기가 훨씬 조용해.

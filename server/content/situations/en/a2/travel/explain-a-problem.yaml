@@ -126,7 +126,7 @@ situations:
       - label: { en: Explain the problem, ko: 문제 설명하기 }
         phrases: [phone]
         follow_up: What did you lose?
-      - label: { en: Say where you had it, ko: 마지막 장소 말하기 }
+      - label: { en: Say where you had it, ko: 마지막으로 쓴 곳 말하기 }
         phrases: [garden]
         follow_up: Where did you last have it?
       - label: { en: Ask for help, ko: 도움 청하기 }

@@ -40,7 +40,7 @@ situations:
       - label: { en: Say what happened, ko: 있었던 일 말하기 }
         phrases: [wallet|purse]
         follow_up: What did he take?
-      - label: { en: Say when and where, ko: 때와 장소 말하기 }
+      - label: { en: Say when and where, ko: 시간과 장소 말하기 }
         phrases: [subway|train|morning]
         follow_up: When and where was this?
       - label: { en: Say what was inside, ko: 안에 든 것 말하기 }
@@ -126,7 +126,7 @@ situations:
       - label: { en: Say what happened, ko: 있었던 일 말하기 }
         phrases: [fall|slip|crash|ski]
         follow_up: What were you doing?
-      - label: { en: Say when, ko: 때 말하기 }
+      - label: { en: Say when, ko: 언제였는지 말하기 }
         phrases: [ago, hour, $past_time, $clock_time]
         follow_up: When did it happen?
       - label: { en: Say what you hurt, ko: 다친 곳 말하기 }

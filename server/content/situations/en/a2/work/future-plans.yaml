@@ -15,7 +15,7 @@ situations:
       - label: { en: Talk about the call, ko: 전화 계획 말하기 }
         phrases: [supplier|call|phone]
         follow_up: Do you need to contact anyone?
-      - label: { en: Say when you will finish, ko: 끝낼 때 말하기 }
+      - label: { en: Say when you will finish, ko: 언제 끝낼지 말하기 }
         phrases: [$time, end of the day]
         follow_up: When will you finish?
     model_answers:
@@ -55,7 +55,7 @@ situations:
       opening_line: 지금 출장 예약을 하고 있어요. 일정이 어떻게 되세요?
       model_answers:
         - 화요일에 떠나서 사흘 머물 거예요. 거기서 공장을 방문할 거예요.
-        - 다음 주 월요일에 공장을 보러 싱가포르에 가요. 이틀 밤 묵을 계획이에요.
+        - 다음 주 월요일에 공장을 보러 싱가포르에 가요. 2박 할 계획이에요.
 
   - id: en-a2-work-summer-leave
     title: Summer vacation plans
@@ -80,7 +80,7 @@ situations:
     translation:
       title: 여름휴가 계획
       prompt: 점심을 먹으며 팀원들과 휴가 일정을 이야기해요. 동료에게 언제 휴가를 낼지, 어디에 갈지, 가서 무엇을 할 계획인지 말하세요.
-      opening_line: 저는 7월에 일주일 쉬어요. 어떻게 하실 거예요?
+      opening_line: 저는 7월에 일주일 쉬어요. 휴가 어떻게 하실 거예요?
       model_answers:
         - 8월에 휴가를 낼 거예요. 제주에 가서 매일 수영할 거예요.
         - 9월에 베트남에 갈 계획이에요. 푹 쉬고 국수를 실컷 먹을 거예요.

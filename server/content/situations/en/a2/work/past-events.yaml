@@ -123,7 +123,7 @@ situations:
     prompt: Last Friday you took a first aid course for work. A teammate will take it next. Tell her when you went, one thing you learned and what you thought of the course.
     opening_line: You did the first aid course, right? Tell me about it.
     objectives:
-      - label: { en: Say when you went, ko: 다녀온 때 말하기 }
+      - label: { en: Say when you went, ko: 언제 다녀왔는지 말하기 }
         phrases: [friday, last week]
         follow_up: When did you go?
       - label: { en: Say what you learned, ko: 배운 것 말하기 }
@@ -137,11 +137,11 @@ situations:
       - I took it on Friday and practiced CPR. The day was long, but the teacher was great.
     translation:
       title: 교육을 다녀와서
-      prompt: 지난 금요일에 회사에서 보낸 응급 처치 교육을 받았어요. 다음은 팀원 차례예요. 언제 다녀왔는지, 배운 것 하나, 교육이 어땠는지 말하세요.
+      prompt: 지난 금요일에 회사 일로 응급 처치 교육을 받았어요. 다음은 팀원 차례예요. 언제 다녀왔는지, 배운 것 하나, 교육이 어땠는지 말하세요.
       opening_line: 응급 처치 교육 받았죠? 어땠는지 얘기해 줘요.
       model_answers:
         - 지난 금요일에 갔어요. 화상 입은 사람을 돕는 법을 배웠어요. 정말 유익했어요.
-        - 금요일에 듣고 심폐 소생술을 연습했어요. 하루가 길었지만 강사님이 훌륭했어요.
+        - 금요일에 듣고 심폐 소생술을 연습했어요. 하루 종일 해서 힘들었지만 강사님이 훌륭했어요.
 
   - id: en-a2-work-coffee-on-laptop
     transfer_of: en-a2-work-late-to-work
@@ -155,7 +155,7 @@ situations:
       - label: { en: Say what happened, ko: 있었던 일 말하기 }
         phrases: [coffee|spill]
         follow_up: What got into it?
-      - label: { en: Say when, ko: 때 말하기 }
+      - label: { en: Say when, ko: 언제였는지 말하기 }
         phrases: [last night, yesterday]
         follow_up: When was that?
       - label: { en: Say what you did next, ko: 그다음에 한 일 말하기 }

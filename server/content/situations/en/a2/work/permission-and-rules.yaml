@@ -15,7 +15,7 @@ situations:
       - label: { en: Give the reason, ko: 이유 말하기 }
         phrases: [dentist|dental|tooth|appointment]
         follow_up: Why is that?
-      - label: { en: Say when you will finish, ko: 일을 끝낼 때 말하기 }
+      - label: { en: Say when you will finish, ko: 일을 언제 끝낼지 말하기 }
         phrases: [finish|complete|done, do|work ... tomorrow|tonight|later, make up]
         follow_up: What about your work?
     model_answers:
@@ -51,7 +51,7 @@ situations:
       - You must put on this helmet. Photos are not allowed, and you need to stay with your guide.
     translation:
       title: 공장 방문 수칙
-      prompt: 방문객이 공장에 들어가려고 해요. 안내판에 "안전모 착용. 촬영 금지. 안내자와 동행"이라고 쓰여 있어요. 세 가지 수칙을 자기 말로 설명하세요.
+      prompt: 방문객이 공장에 들어가려고 해요. 안내판에 "안전모 착용. 촬영 금지. 안내자와 동행"이라고 쓰여 있어요. 세 가지 수칙을 풀어서 설명하세요.
       opening_line: 들어가기 전에 알아야 할 게 있나요?
       model_answers:
         - 네, 안전모를 쓰고 저와 함께 다니셔야 해요. 그리고 사진은 찍으시면 안 돼요.
@@ -137,7 +137,7 @@ situations:
       - You need to keep your hands clean and wear a cap. Phones aren't allowed in the kitchen.
     translation:
       title: 주방 첫 근무
-      prompt: 오늘 식당 주방에 새 보조가 왔어요. 규칙은 세 가지예요. 깨끗한 손, 위생모, 휴대폰 금지. 해야 할 일과 하면 안 되는 일을 알려 주세요.
+      prompt: 오늘 식당 주방에 새 보조가 왔어요. 규칙은 세 가지예요. 손 씻기, 위생모 착용, 휴대폰 금지. 해야 할 일과 하면 안 되는 일을 알려 주세요.
       opening_line: 준비됐어요! 여기 규칙이 뭐예요?
       model_answers:
         - 먼저 손을 꼭 씻어야 해요. 위생모를 써야 하고 휴대폰은 쓰면 안 돼요.

@@ -82,7 +82,7 @@ situations:
       prompt: 어제 야근하느라 친구의 생일 저녁을 까맣게 잊었어요. 아침에 친구가 전화했어요. 사과하고, 이유를 솔직히 말하고, 따로 축하할 방법을 제안하세요.
       opening_line: 저녁 내내 네 자리 비워 뒀는데. 어떻게 된 거야?
       model_answers:
-        - 생일에 못 가서 정말 미안해. 야근하다가 완전히 잊어버렸어. 만회하게 해 줘. 토요일에 내가 밥 사도 될까?
+        - 생일에 못 가서 정말 미안해. 야근하다가 완전히 잊어버렸어. 만회할 기회를 줘. 토요일에 내가 밥 사도 될까?
         - 너무 미안해, 변명의 여지가 없어. 사무실에 붙잡혀 있다가 깜빡했어. 이번 주말에 축하하는 건 어때? 네가 제일 좋아하는 요리 해 줄게.
 
   - id: en-b1-daily-dead-houseplants
@@ -97,7 +97,7 @@ situations:
       - label: { en: Apologize, ko: 사과하기 }
         phrases: [$apology]
         follow_up: Oh dear. Is it bad news?
-      - label: { en: Explain what went wrong, ko: 잘못된 일 설명하기 }
+      - label: { en: Explain what went wrong, ko: 경위 설명하기 }
         phrases: [balcony|die|dead|dry]
         follow_up: Which ones?
       - label: { en: Offer a solution, ko: 해결책 제안하기 }
@@ -126,7 +126,7 @@ situations:
       - label: { en: Apologize, ko: 사과하기 }
         phrases: [$apology]
         follow_up: I have to get up at five, you know.
-      - label: { en: Explain the noise, ko: 소음 설명하기 }
+      - label: { en: Explain the noise, ko: 소음의 원인 설명하기 }
         phrases: [nephew|child|boy]
         follow_up: What's going on up here?
       - label: { en: Say what you will do, ko: 대책 말하기 }

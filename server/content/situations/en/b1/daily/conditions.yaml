@@ -15,7 +15,7 @@ situations:
       - label: { en: Give your second plan, ko: 차선책 말하기 }
         phrases: [drink|afterward|afterwards|beer|bar, after concert|show]
         follow_up: And if you can't make it?
-      - label: { en: Say when you will know, ko: 알 수 있는 때 말하기 }
+      - label: { en: Say when you will know, ko: 언제 알 수 있는지 말하기 }
         phrases: [know|text|tell|call|message|confirm]
         follow_up: When can you tell me for sure?
     model_answers:
@@ -23,10 +23,10 @@ situations:
       - It depends on a meeting at work. I should be there unless it goes past six. Otherwise, let's get a beer after the show. I'll text you on Friday morning.
     translation:
       title: 금요일, 될지도 몰라
-      prompt: 친구가 금요일 7시 콘서트에 가자고 해요. 회의가 6시까지 끝나야 갈 수 있고, 아니면 끝나고 한잔하러 만날 수 있어요. 조건과 차선책, 언제 알 수 있는지 말하세요.
+      prompt: 친구가 금요일 7시 콘서트에 가자고 해요. 회의가 6시까지 끝나야 갈 수 있고, 못 가면 공연 후에 한잔하러 만날 수 있어요. 조건과 차선책, 언제 알 수 있는지 말하세요.
       opening_line: 금요일 어떻게 할지 알려 줘. 갈 거야, 말 거야?
       model_answers:
-        - 회의가 6시까지 끝나면 갈게. 늦어지면 끝나고 한잔하러 만나면 되고. 목요일 밤까지 알려 줄게.
+        - 회의가 6시까지 끝나면 갈게. 늦어지면 공연 끝나고 한잔하러 만나면 되고. 목요일 밤까지 알려 줄게.
         - 회사 회의에 달렸어. 6시만 안 넘기면 갈 수 있을 거야. 안 되면 공연 끝나고 맥주 마시자. 금요일 아침에 문자 할게.
 
   - id: en-b1-daily-babysitter-notes
@@ -43,7 +43,7 @@ situations:
       - label: { en: Say what to do if he wakes up, ko: 깼을 때 할 일 말하기 }
         phrases: [story|book|read]
         follow_up: What if he can't sleep?
-      - label: { en: Say when to call, ko: 전화할 경우 말하기 }
+      - label: { en: Say when to call, ko: 언제 전화할지 말하기 }
         phrases: [fever|temperature]
         follow_up: When should I call you?
     model_answers:
@@ -55,7 +55,7 @@ situations:
       opening_line: 나가시기 전에 제가 알아 둘 게 있을까요?
       model_answers:
         - 배고파하면 바나나를 주셔도 돼요. 깨면 보통 책을 읽어 주면 괜찮아져요. 그리고 열이 나면 바로 전화 주세요.
-        - 감기 때문에 깰 수도 있어요. 그러면 책만 읽어 주세요. 배고플 때를 대비해 바나나가 있어요. 열이 오르지 않으면 전화 안 하셔도 돼요.
+        - 감기 때문에 깰 수도 있어요. 그러면 책만 읽어 주세요. 배고파할까 봐 바나나도 뒀어요. 열이 오르지 않으면 전화 안 하셔도 돼요.
 
   - id: en-b1-daily-lottery-daydream
     title: If you won the lottery
@@ -100,7 +100,7 @@ situations:
       - label: { en: Mention the possible move, ko: 발령 가능성 말하기 }
         phrases: [company|transfer|job|city|office]
         follow_up: Is there any other reason you might leave?
-      - label: { en: Say when you can answer, ko: 답할 때 말하기 }
+      - label: { en: Say when you can answer, ko: 언제 답할지 말하기 }
         phrases: [know|answer|tell|decide|confirm & $month|week|month|$weekday|soon]
         follow_up: When will you know?
     model_answers:
@@ -126,7 +126,7 @@ situations:
       - label: { en: Say when you need it back, ko: 반납 시간 말하기 }
         phrases: [six]
         follow_up: Can I keep it until late?
-      - label: { en: Give the condition about fuel, ko: 기름 조건 말하기 }
+      - label: { en: Give the condition about fuel, ko: 주유 조건 말하기 }
         phrases: [tank|gas|fuel|fill|petrol]
         follow_up: Do I need to pay you anything?
       - label: { en: Say what to do in an accident, ko: 사고 시 할 일 말하기 }
@@ -155,7 +155,7 @@ situations:
       - label: { en: Say what you would do, ko: 매일 할 일 말하기 }
         phrases: [grow|garden|vegetable|farm|chicken|walk|plant|animal|dog|fishing|hike]
         follow_up: How would you spend your days?
-      - label: { en: Say what you would miss, ko: 그리울 것 말하기 }
+      - label: { en: Say what you would miss, ko: 무엇이 그리울지 말하기 }
         phrases: [miss]
         follow_up: Wouldn't you miss anything?
       - label: { en: Give your condition for moving, ko: 이사 조건 말하기 }
@@ -166,7 +166,7 @@ situations:
       - I'd probably keep chickens and spend all day in the garden, but I'd miss my friends. I wouldn't move unless there was a good hospital nearby.
     translation:
       title: 시골에 산다면
-      prompt: 친구와 차를 타고 아름다운 농장 옆을 지나고 있어요. 그곳에 산다고 상상해 보세요. 매일 무엇을 할지, 도시의 무엇이 그리울지, 어떤 조건이면 정말 이사할지 말하세요.
+      prompt: 친구와 차를 타고 아름다운 농장 옆을 지나고 있어요. 그곳에 산다고 상상해 보세요. 매일 무엇을 할지, 도시 생활에서 무엇이 그리울지, 어떤 조건이면 정말 이사할지 말하세요.
       opening_line: 저 농가 좀 봐. 이런 데서 살 수 있겠어?
       model_answers:
         - 여기 살면 채소를 직접 기르고 매일 아침 산책할 거야. 배달 음식은 그립겠지만. 재택근무를 할 수 있어야만 이사할 것 같아.

@@ -9,10 +9,10 @@ situations:
     prompt: Your friend can't sleep. You know that he drinks coffee after dinner and watches videos on his phone in bed. Give him advice about both habits, and recommend something relaxing to do instead.
     opening_line: I was awake until three again. What am I doing wrong?
     objectives:
-      - label: { en: Advise about coffee, ko: 커피 조언하기 }
+      - label: { en: Advise about coffee, ko: 커피에 대해 조언하기 }
         phrases: [coffee|caffeine|decaf]
         follow_up: Is it something I drink?
-      - label: { en: Advise about the phone, ko: 휴대폰 조언하기 }
+      - label: { en: Advise about the phone, ko: 휴대폰에 대해 조언하기 }
         phrases: [phone|video|screen]
         follow_up: But videos help me relax, don't they?
       - label: { en: Recommend something relaxing, ko: 편안한 활동 추천하기 }
@@ -65,13 +65,13 @@ situations:
     prompt: Your friend has found a very cheap used car online. The seller wants the money today, before she has even seen it. Advise her about paying, tell her what to do first, and explain what worries you.
     opening_line: It's half the normal price! Should I send the money now?
     objectives:
-      - label: { en: Advise her about paying, ko: 결제 조언하기 }
+      - label: { en: Advise her about paying, ko: 송금에 대해 조언하기 }
         phrases: [not ... pay|send|transfer, before pay|send|you, never pay|send]
         follow_up: So I shouldn't pay today?
       - label: { en: Say what to do first, ko: 먼저 할 일 말하기 }
         phrases: [mechanic|inspect|check|drive, see car|it, in person]
         follow_up: What should I do first?
-      - label: { en: Explain your worry, ko: 걱정 설명하기 }
+      - label: { en: Explain your worry, ko: 걱정되는 점 설명하기 }
         phrases:
           - scam|fraud|fake|suspicious|strange|stolen|accident|risky|trick|disappear
           - too cheap|good|low
@@ -82,11 +82,11 @@ situations:
       - No, you'd better not pay yet. It's strange that he's in such a hurry. I recommend asking a mechanic to check the car before you decide anything.
     translation:
       title: 수상하게 싼 중고차
-      prompt: 친구가 인터넷에서 아주 싼 중고차를 찾았어요. 판매자는 차를 보기도 전에 오늘 돈을 보내라고 해요. 결제에 대해 조언하고, 먼저 할 일과 걱정되는 점을 말하세요.
+      prompt: 친구가 인터넷에서 아주 싼 중고차를 찾았어요. 판매자는 차를 보기도 전에 오늘 돈을 보내라고 해요. 송금에 대해 조언하고, 먼저 할 일과 걱정되는 점을 말하세요.
       opening_line: 시세의 반값이야! 지금 돈 보낼까?
       model_answers:
         - 나라면 한 푼도 안 보내. 너무 싸서 사기일 수도 있어. 먼저 차를 보고 시승도 해 봐야 해.
-        - 아니, 아직 돈 내지 않는 게 좋아. 그렇게 서두르는 게 이상해. 결정하기 전에 정비사한테 차를 봐 달라고 하는 걸 추천해.
+        - 아니, 아직 돈 내지 않는 게 좋아. 그렇게 서두르는 게 이상해. 결정하기 전에 정비사한테 차를 봐 달라고 해 봐.
 
   - id: en-b1-daily-first-ten-k
     transfer_of: en-b1-daily-friend-cannot-sleep
@@ -97,10 +97,10 @@ situations:
     prompt: A friend has started running every day in old sneakers, and now her knees hurt. Give her advice about how often to run and about her shoes, and recommend another exercise for the days in between.
     opening_line: My knees are killing me, but I don't want to give up.
     objectives:
-      - label: { en: Advise how often to run, ko: 횟수 조언하기 }
+      - label: { en: Advise how often to run, ko: 달리는 횟수 조언하기 }
         phrases: [rest|break|twice, times|days a week, every other, not ... every day, less often]
         follow_up: Should I keep running every day?
-      - label: { en: Advise about shoes, ko: 신발 조언하기 }
+      - label: { en: Advise about shoes, ko: 신발에 대해 조언하기 }
         phrases: [shoe|sneaker|trainers]
         follow_up: Are these okay to run in?
       - label: { en: Recommend another exercise, ko: 다른 운동 추천하기 }
@@ -132,7 +132,7 @@ situations:
       - label: { en: Advise what to wear, ko: 옷차림 조언하기 }
         phrases: [wear|dress|shirt|jacket|suit|sock|clothes]
         follow_up: Are jeans okay?
-      - label: { en: Give a tip about manners, ko: 예절 팁 주기 }
+      - label: { en: Give a tip about manners, ko: 예절 알려 주기 }
         phrases: [bow|shoes|chopstick|greet|pour, two|both hands, wait|before ... eat|start]
         follow_up: Is there anything I must not do?
     model_answers:

@@ -23,7 +23,7 @@ situations:
       - I'd ask them what each report is for. If one was for a client, I'd do that first. Then I might ask a colleague to help with the second.
     translation:
       title: 같은 날 마감 두 개
-      prompt: 면접관이 가상의 상황을 줘요. 관리자 두 명이 오늘 보고서를 원하는데 하나만 할 시간이 있어요. 먼저 무엇을 할지, 무엇을 기준으로 고를지, 나머지 보고서는 어떻게 할지 말하세요.
+      prompt: 면접관이 가상의 상황을 줘요. 관리자 두 명이 오늘까지 보고서를 달라는데 하나밖에 쓸 시간이 없어요. 먼저 무엇을 할지, 무엇을 기준으로 고를지, 나머지 보고서는 어떻게 할지 말하세요.
       opening_line: 둘 다 끝낼 수 없다면 어떻게 하시겠어요?
       model_answers:
         - 그런 일이 생기면 먼저 두 분께 말씀드리겠습니다. 더 급한 보고서부터 하고, 다른 하나는 내일 아침까지 미뤄도 되는지 여쭤보겠어요.
@@ -51,11 +51,11 @@ situations:
       - It won't be a problem if the trips are short and I have enough notice to arrange childcare. If I couldn't go at the last minute, I could join by video.
     translation:
       title: 출장 갈 수 있나요?
-      prompt: 출장이 있는 직무예요. 아이 돌봄을 준비해야 해서 2주 전에 알고 5일 미만이면 갈 수 있어요. 두 조건을 말하고, 갑자기 출장이 생기면 어떻게 할 수 있을지 말하세요.
+      prompt: 출장이 있는 직무예요. 아이 맡길 곳을 구해야 해서, 일정을 2주 전에 알 수 있고 기간이 5일 미만이면 갈 수 있어요. 두 조건을 말하고, 갑자기 출장이 생기면 어떻게 할 수 있을지 말하세요.
       opening_line: 이 직무는 출장이 좀 있습니다. 문제가 될까요?
       model_answers:
-        - 2주 전에 알고 5일 미만이기만 하면 갈 수 있습니다. 급한 일이 생기면 부모님께 딸을 봐 달라고 부탁드리겠어요.
-        - 출장이 짧고 아이 돌봄을 준비할 만큼 미리 알려 주시면 문제없습니다. 갑작스러워 못 가게 되면 화상으로 참여할 수 있어요.
+        - 2주 전에 알려 주시고 기간이 5일 미만이기만 하면 갈 수 있습니다. 급한 일이 생기면 부모님께 딸을 봐 달라고 부탁드리겠어요.
+        - 출장이 짧고 아이 맡길 곳을 구할 수 있게 미리 알려 주시면 문제없습니다. 갑작스러워 못 가게 되면 화상으로 참여할 수 있어요.
 
   - id: en-b1-interview-first-month-plan
     title: If we hired you tomorrow
@@ -127,7 +127,7 @@ situations:
       - label: { en: Give the earlier date, ko: 빠른 경우 말하기 }
         phrases: [march]
         follow_up: What's the earliest?
-      - label: { en: Give the later date, ko: 늦는 경우 말하기 }
+      - label: { en: Give the later date, ko: 늦어지는 경우 말하기 }
         phrases: [in|until|be may, two months]
         follow_up: And if the visa is delayed?
       - label: { en: Offer to work remotely, ko: 원격 근무 제안하기 }
@@ -139,7 +139,7 @@ situations:
     translation:
       title: 비자에 달렸어요
       prompt: 캐나다 회사가 언제 일을 시작할 수 있는지 물어요. 비자가 이번 달에 나오면 3월, 아니면 5월이에요. 기다리는 동안 원격 근무는 가능해요. 두 가능성을 설명하고 원격 근무를 제안하세요.
-      opening_line: 저희가 입사를 제안하면 얼마나 빨리 오실 수 있어요?
+      opening_line: 합격하시면 언제부터 오실 수 있어요?
       model_answers:
         - 비자가 이번 달에 나오면 3월에 시작할 수 있습니다. 아니면 5월에 가게 돼요. 도움이 된다면 그때까지 원격으로 일할 수 있습니다.
         - 비자에 달려 있습니다. 지연만 없으면 3월에 가능해요. 지연되면 5월까지 기다려야 할 수도 있지만 그동안은 한국에서 원격으로 일할 수 있습니다.

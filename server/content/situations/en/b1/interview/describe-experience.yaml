@@ -35,7 +35,7 @@ situations:
       prompt: 면접관이 실수에 어떻게 대처하는지 알고 싶어 해요. 직장이나 학교에서 한 실수 하나와 수습한 방법, 그 뒤로 달라진 점을 말하세요.
       opening_line: 실수했던 경험을 말씀해 주세요.
       model_answers:
-        - 전 직장에서 주문을 엉뚱한 주소로 보낸 적이 있습니다. 고객에게 전화해 사과하고 직접 배달했어요. 그 뒤로는 주소를 늘 두 번 확인합니다.
+        - 전 직장에서 주문 상품을 엉뚱한 주소로 보낸 적이 있습니다. 고객에게 전화해 사과하고 직접 배달했어요. 그 뒤로는 주소를 늘 두 번 확인합니다.
         - 적어 두지 않아서 마감을 놓친 적이 있습니다. 바로 교수님께 말씀드리고 그날 밤에 끝냈어요. 그 일로 모든 걸 달력에 적게 됐습니다.
 
   - id: en-b1-interview-cafe-social-media
@@ -88,7 +88,7 @@ situations:
       - It's the best thing I've ever done. I picked fruit with people from ten countries, and their accents were really hard for me. Now I'm not afraid to speak up.
     translation:
       title: 호주에서 보낸 1년
-      prompt: 이력서에 호주 워킹 홀리데이가 적혀 있어요. 농장에서 일했고, 억양을 알아듣느라 고생했고, 자신감을 얻어 돌아왔어요. 채용 담당자에게 한 일, 힘들었던 점, 달라진 점을 말하세요.
+      prompt: 이력서에 호주 워킹 홀리데이가 적혀 있어요. 농장에서 일했고, 낯선 억양을 알아듣느라 고생했고, 자신감을 얻어 돌아왔어요. 채용 담당자에게 한 일, 힘들었던 점, 달라진 점을 말하세요.
       opening_line: 호주에서 1년을 보내셨네요. 그 이야기를 해 주세요.
       model_answers:
         - 거기 딸기 농장에서 일했습니다. 처음엔 현지 억양을 못 알아들어서 계속 물어봤어요. 그 뒤로 낯선 사람을 대하는 데 훨씬 자신이 생겼습니다.
@@ -151,7 +151,7 @@ situations:
       opening_line: 관리자는 가르칠 일이 많아요. 어떤 경험이 있나요?
       model_answers:
         - 지금까지 아르바이트생 다섯 명을 교육했습니다. 순서를 자꾸 잊길래 사진이 든 체크리스트를 만들었어요. 그 결과 교육이 3주가 아니라 1주면 끝납니다.
-        - 저희 매장은 교육에 3주가 걸리곤 했습니다. 신입 다섯 명을 가르칠 때 간단한 사진 체크리스트를 줬더니 모두 일주일 만에 준비가 됐어요.
+        - 저희 매장은 교육에 원래 3주가 걸렸습니다. 신입 다섯 명을 가르칠 때 간단한 사진 체크리스트를 줬더니 모두 일주일 만에 일을 다 익혔어요.
 
   - id: en-b1-interview-closed-online-shop
     transfer_of: en-b1-interview-working-holiday

@@ -16,7 +16,7 @@ situations:
       - label: { en: Explain why, ko: 이유 설명하기 }
         phrases: [because|since|reason, that is why, help team|people|everyone]
         follow_up: Why does that matter so much?
-      - label: { en: Say what happens without it, ko: 없을 때의 결과 말하기 }
+      - label: { en: Say what happens without it, ko: 없으면 어떻게 되는지 말하기 }
         phrases: [without|otherwise, if ... not]
         follow_up: What happens when a leader lacks it?
     model_answers:
@@ -55,7 +55,7 @@ situations:
       prompt: 백화점 면접에서 "고객은 항상 옳다"는 말에 대한 질문을 받았어요. 동의하는지와 그 이유, 화난 고객을 직원이 어떻게 대해야 하는지 말하세요.
       opening_line: 고객은 항상 옳다고들 하죠. 동의하세요?
       model_answers:
-        - 누구나 규정을 오해할 수 있으니 고객이 항상 옳다고 생각하지는 않습니다. 하지만 화가 난 고객이라도 늘 차분히 듣고 존중해야 한다고 믿습니다.
+        - 누구나 규정을 오해할 수 있으니 고객이 항상 옳다고 생각하지는 않습니다. 하지만 화가 난 고객이라도 늘 차분히 듣고 존중해야 한다고 봅니다.
         - 불만을 품은 고객은 다시 오지 않으니 대체로 동의합니다. 말싸움에서 이기는 건 중요하지 않다고 생각해요. 직원은 정중하게 해결책을 찾아야 합니다.
 
   - id: en-b1-interview-review-our-app
@@ -112,8 +112,8 @@ situations:
       prompt: 요양원에 지원했어요. 원장이 돌봄 직원에게 기술과 친절 중 무엇이 더 중요한지 물어요. 의견과 이유를 말하고, 그것이 어르신들에게 어떤 영향을 주는지 말하세요.
       opening_line: 꼭 골라야 한다면 여기서는 기술과 친절 중 뭐가 더 중요할까요?
       model_answers:
-        - 기술은 일하면서 배울 수 있으니 친절이 더 중요하다고 믿습니다. 외로운 어르신이 많고, 진심으로 아껴 주는 사람과 있을 때 더 안심하시니까요.
-        - 둘 다 중요하지만 기술이 먼저라고 하겠습니다. 약을 한 번만 잘못 드려도 위험할 수 있기 때문입니다. 어르신들이 저희를 온전히 믿으실 수 있어야 해요.
+        - 기술은 일하면서 배울 수 있으니 친절이 더 중요하다고 생각합니다. 외로운 어르신이 많고, 진심으로 아껴 주는 사람과 있을 때 더 안심하시니까요.
+        - 둘 다 중요하지만 기술이 먼저라고 봅니다. 약을 한 번만 잘못 드려도 위험할 수 있기 때문입니다. 어르신들이 저희를 온전히 믿으실 수 있어야 해요.
 
   - id: en-b1-interview-homework-for-kids
     transfer_of: en-b1-interview-customer-always-right
@@ -141,7 +141,7 @@ situations:
       prompt: 일곱 살 아이들을 가르치는 자리의 면접이에요. 교장이 그 나이 아이들에게 숙제를 내야 하는지 물어요. 의견과 이유, 부모가 어떤 역할을 해야 하는지 말하세요.
       opening_line: 숙제를 두고 선생님들 의견이 갈려요. 어느 쪽이세요?
       model_answers:
-        - 일곱 살은 놀면서 많이 배우니까 숙제가 필요하다고 생각하지 않습니다. 부모님이 매일 밤 10분씩 함께 책을 읽어 주는 게 더 유익해요.
+        - 일곱 살은 놀면서 많이 배우니까 숙제는 필요 없다고 생각합니다. 부모님이 매일 밤 10분씩 함께 책을 읽어 주는 게 더 유익해요.
         - 공부 습관을 길러 주니까 약간의 숙제는 좋다고 생각합니다. 부모님은 확인하고 격려해 주시되 답을 알려 주셔서는 안 됩니다.
 
   - id: en-b1-interview-first-look-at-hotel

@@ -40,10 +40,10 @@ situations:
       - label: { en: Check what it means, ko: 뜻 확인하기 }
         phrases: [drop|cancel|leave|withdraw|full]
         follow_up: Do you know how the waitlist works?
-      - label: { en: Ask how many are ahead, ko: 앞의 인원 묻기 }
+      - label: { en: Ask how many are ahead, ko: 대기 순번 묻기 }
         phrases: [how many, ahead|position, what number]
         follow_up: What else would you like to know?
-      - label: { en: Ask about attending, ko: 수업 참석 묻기 }
+      - label: { en: Ask about attending, ko: 수업을 들어도 되는지 묻기 }
         phrases: [attend|meantime|meanwhile, go|come|sit ... class|lecture]
         follow_up: Classes start on Monday. Any other questions?
     model_answers:
@@ -68,10 +68,10 @@ situations:
       - label: { en: Check your guess, ko: 짐작 확인하기 }
         phrases: [example|evidence]
         follow_up: What do you think I meant?
-      - label: { en: Ask which paragraph, ko: 문단 묻기 }
+      - label: { en: Ask which paragraph, ko: 고칠 문단 묻기 }
         phrases: [paragraph|section|weakest, which part]
         follow_up: Do you know where to start?
-      - label: { en: Ask about handing it in again, ko: 재제출 묻기 }
+      - label: { en: Ask about handing it in again, ko: 다시 내도 되는지 묻기 }
         phrases: [resubmit|rewrite|revise, hand|submit|send|turn ... again|new|another]
         follow_up: Is there anything else?
     model_answers:
@@ -79,10 +79,10 @@ situations:
       - If I understand correctly, I need more evidence. Is that right? I'd like to know which part I should fix first and whether you'd accept it if I rewrote it.
     translation:
       title: 이 코멘트의 뜻은?
-      prompt: 튜터가 보고서에 "needs support"라고 적었어요. 예시가 더 필요하다는 뜻 같아요. 짐작이 맞는지 확인하고, 어느 문단이 가장 약한지와 다시 제출해도 되는지 정중하게 물어보세요.
+      prompt: 튜터가 보고서에 "needs support"라고 적었어요. 예시가 더 필요하다는 뜻 같아요. 짐작이 맞는지 확인하고, 어느 문단이 가장 부족한지와 다시 제출해도 되는지 정중하게 물어보세요.
       opening_line: 들어와요. 코멘트에 대해 이야기하고 싶다고요?
       model_answers:
-        - 네. "needs support"는 예시를 더 넣으라는 뜻인가요? 어느 문단이 가장 약한지 알려 주시겠어요? 다시 제출해도 되는지도 궁금해요.
+        - 네. "needs support"는 예시를 더 넣으라는 뜻인가요? 어느 문단이 가장 부족한지 알려 주시겠어요? 다시 제출해도 되는지도 궁금해요.
         - 제가 맞게 이해했다면 근거가 더 필요한 거죠? 어느 부분부터 고쳐야 하는지, 다시 쓰면 받아 주시는지 알고 싶어요.
 
   - id: en-b1-study-open-book-exam
@@ -94,7 +94,7 @@ situations:
     prompt: The teaching assistant says that the midterm is "open book". You think that you may bring your own notes as well as the textbook. Make sure, then ask politely which chapters it covers and how long it lasts.
     opening_line: Good news, everyone. The midterm is open book.
     objectives:
-      - label: { en: Check about notes, ko: 필기 확인하기 }
+      - label: { en: Check about notes, ko: 필기 지참 여부 확인하기 }
         phrases: [note|notebook]
         follow_up: Do you know what you can bring?
       - label: { en: Ask about the chapters, ko: 범위 묻기 }
@@ -137,11 +137,11 @@ situations:
       - That's wonderful. If I understand correctly, you still need my English result. May I ask what the minimum score is? I'd also like to know when I have to send it.
     translation:
       title: 조건부 합격
-      prompt: 해외 대학에서 "conditional offer"를 준다고 전화했어요. 합격했지만 영어 시험 점수가 더 필요하다는 뜻 같아요. 맞는지 확인하고, 필요한 점수와 마감일을 정중하게 물어보세요.
-      opening_line: 조건부 입학을 허가하게 되어 기쁩니다.
+      prompt: 해외 대학에서 "conditional offer"를 준다고 전화했어요. 합격했지만 영어 시험 점수를 추가로 내야 한다는 뜻 같아요. 맞는지 확인하고, 필요한 점수와 마감일을 정중하게 물어보세요.
+      opening_line: 조건부 합격 소식을 전해 드리게 되어 기쁩니다.
       model_answers:
         - 감사합니다! 영어 시험을 통과하면 합격이라는 뜻인가요? 필요한 점수와 마감일을 알려 주시겠습니까?
-        - 정말 기쁩니다. 제가 맞게 이해했다면 영어 성적이 더 필요하신 거죠. 최저 점수가 얼마인지 여쭤봐도 될까요? 언제까지 보내야 하는지도 알고 싶습니다.
+        - 정말 기쁩니다. 제가 맞게 이해했다면 영어 성적을 추가로 내야 하는 거죠. 최저 점수가 얼마인지 여쭤봐도 될까요? 언제까지 보내야 하는지도 알고 싶습니다.
 
   - id: en-b1-study-missed-group-meeting
     transfer_of: en-b1-study-tutor-comment
@@ -170,4 +170,4 @@ situations:
       opening_line: 어제 일을 나눴는데, 시각 자료 담당이에요.
       model_answers:
         - 알겠어요. 도표를 만들라는 말이죠? 자료를 어디서 찾을 수 있는지 알려 줄래요? 그리고 다음에 언제 모이는지 알아요?
-        - 확인하자면 그래프를 맡으라는 거죠? 자료가 어디 저장돼 있는지 잘 모르겠어요. 다음 모임이 언제인지도 궁금했어요.
+        - 그러니까 그래프를 맡으라는 거죠? 자료가 어디 저장돼 있는지 잘 모르겠어요. 다음 모임이 언제인지도 궁금했어요.

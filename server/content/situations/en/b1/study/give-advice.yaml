@@ -24,9 +24,9 @@ situations:
     translation:
       title: 외워지지 않는 단어
       prompt: 반 친구가 일요일마다 단어 100개를 외우는데 수요일이면 잊어버려요. 얼마나 자주 공부할지 조언하고, 방법이나 도구를 추천하고, 왜 효과가 있는지 설명하세요.
-      opening_line: 너는 새 단어를 늘 기억하더라. 비결이 뭐야?
+      opening_line: 너는 새 단어를 참 잘 외우더라. 비결이 뭐야?
       model_answers:
-        - 한 번에 100개 말고 하루에 열 개씩 외워. 잊어버리기 직전에 단어를 다시 보여 주니까 단어 카드 앱을 추천해.
+        - 한 번에 100개 말고 하루에 열 개씩 외워. 잊어버리기 직전에 단어를 다시 보여 주는 단어 카드 앱을 추천해.
         - 나라면 매일 아침 조금씩 하겠어. 단어마다 문장을 직접 써 봐. 자기 생활과 관련된 건 훨씬 기억하기 쉬워.
 
   - id: en-b1-study-presentation-nerves
@@ -37,7 +37,7 @@ situations:
     prompt: A friend gives her first presentation on Thursday. She speaks too fast when she is nervous, and her slides are full of text. Advise her on her slides, on how to prepare and on what to do while she is speaking.
     opening_line: I feel sick just thinking about Thursday. Help!
     objectives:
-      - label: { en: Advise on her slides, ko: 슬라이드 조언하기 }
+      - label: { en: Advise on her slides, ko: 슬라이드에 대해 조언하기 }
         phrases:
           - text|keyword|picture|image|bullet|font
           - slide & simple|short|less|fewer|word|cut|clean|simplify|reduce
@@ -113,7 +113,7 @@ situations:
       prompt: 언어 교환 친구가 교재로만 한국어를 공부해서 실제 대화를 못 따라가요. 보거나 들을 것을 추천하고, 그것으로 어떻게 연습할지, 얼마나 자주 할지 말하세요.
       opening_line: 읽는 건 괜찮은데 말은 하나도 못 알아듣겠어. 어떡하지?
       model_answers:
-        - 일상적인 말이 나오니까 가족 드라마를 추천해. 대사마다 멈추고 따라 해 봐. 매일 15분씩 해 보도록 해.
+        - 일상적인 말이 나오니까 가족 드라마를 추천해. 대사마다 멈추고 따라 해 봐. 매일 15분씩 해 봐.
         - 유튜브에서 한국 브이로그를 보는 건 어때? 처음엔 자막을 켜고, 그다음엔 끄고 봐. 나라면 일주일에 네 번은 하겠어.
 
   - id: en-b1-study-all-nighter
@@ -128,10 +128,10 @@ situations:
       - label: { en: Advise what to study, ko: 공부할 것 조언하기 }
         phrases: [note|summary|key|main|important|focus|chapter, past|old exam|paper|question]
         follow_up: What should I read, then?
-      - label: { en: Advise about sleep, ko: 잠 조언하기 }
+      - label: { en: Advise about sleep, ko: 수면에 대해 조언하기 }
         phrases: [sleep|bed|rest, not stay up]
         follow_up: Do I really need to sleep?
-      - label: { en: Advise about the morning, ko: 아침 조언하기 }
+      - label: { en: Advise about the morning, ko: 아침에 할 일 조언하기 }
         phrases: [breakfast|morning|early|alarm]
         follow_up: And tomorrow before the exam?
     model_answers:
@@ -139,7 +139,7 @@ situations:
       - I wouldn't do that if I were you. It's better to go through the chapter summaries and be in bed by midnight. Then get up early and test yourself.
     translation:
       title: 밤새우겠다는 친구
-      prompt: 룸메이트가 내일 9시에 시험을 봐요. 에너지 음료를 마시며 밤새 교재를 다 읽겠대요. 무엇을 공부할지, 잠, 아침에 할 일에 대해 조언하세요.
+      prompt: 룸메이트가 내일 9시에 시험을 봐요. 에너지 음료를 마시며 밤새 교재를 다 읽겠대요. 무엇을 공부할지, 잠은 얼마나 잘지, 아침에 무엇을 할지 조언하세요.
       opening_line: 400쪽에 음료 여섯 캔. 할 수 있겠지?
       model_answers:
         - 다 읽으려고 하지 마. 필기에만 집중하고 꼭 여섯 시간은 자. 아침엔 밥 먹고 한 번 더 훑어봐.
@@ -154,14 +154,14 @@ situations:
     prompt: A younger student hates accounting and wants to leave college tomorrow to become a designer. She has never taken a design class. Advise her about leaving, suggest a way to test her interest, and say who she should talk to.
     opening_line: I've had enough. I'm dropping out. Do you think I'm crazy?
     objectives:
-      - label: { en: Advise her about leaving, ko: 자퇴 조언하기 }
+      - label: { en: Advise her about leaving, ko: 자퇴에 대해 조언하기 }
         phrases:
           - not quit|leave|drop|rush|decide|hurry & yet|tomorrow|now|college|school|first
           - wait|stay
           - finish semester|year|term
           - before ... decide|decision|quit|leave
         follow_up: Should I hand in the form tomorrow?
-      - label: { en: Suggest a way to test it, ko: 확인 방법 제안하기 }
+      - label: { en: Suggest a way to test it, ko: 적성을 확인할 방법 제안하기 }
         phrases: [class|course|internship|workshop|club]
         follow_up: How do I know if design is right for me?
       - label: { en: Say who to talk to, ko: 상담할 사람 말하기 }

@@ -26,7 +26,7 @@ situations:
       prompt: 강사가 수업 중 노트북 금지를 고민하며 학생들에게 먼저 물어요. 의견과 이유를 말하고, 모두에게 공평한 규칙을 제안하세요.
       opening_line: 화면만 보이고 얼굴은 잘 안 보이네요. 노트북을 금지할까요?
       model_answers:
-        - 필기하는 데 필요한 학생이 많아서 노트북을 금지하시면 안 된다고 생각해요. 토론할 때는 덮는 게 공평한 규칙일 것 같아요.
+        - 필기하는 데 필요한 학생이 많아서 노트북을 금지하시면 안 된다고 생각해요. 토론할 때는 덮기로 하면 공평할 것 같아요.
         - 다른 사람 화면 때문에 정말 산만해져서 금지에 찬성해요. 노트북이 필요한 학생은 허락을 받고 뒷줄에 앉으면 될 것 같아요.
 
   - id: en-b1-study-exam-or-project
@@ -71,7 +71,7 @@ situations:
       - label: { en: Give a reason, ko: 이유 말하기 }
         phrases: [because|since|reason|pronunciation|naturally|stress|pressure]
         follow_up: Why do you think so?
-      - label: { en: Add your own example, ko: 내 예 들기 }
+      - label: { en: Add your own example, ko: 내 경험을 예로 들기 }
         phrases: [$example, i started|began|learned, my niece|nephew|son|daughter|cousin|case|friend]
         follow_up: How was it for you?
     model_answers:
@@ -83,7 +83,7 @@ situations:
       opening_line: 네 살은 영어를 배우기에 너무 어릴까요? 어떻게 생각해요?
       model_answers:
         - 어린아이는 소리를 자연스럽게 따라 하니까 일찍 시작하는 게 좋다고 생각해요. 예를 들어 제 조카는 네 살에 시작했는데 발음이 저보다 훨씬 좋아요.
-        - 수업이 스트레스가 될 수 있어서 개인적으로 네 살은 너무 어리다고 느껴요. 저는 다섯 살에 시작해서 몇 년이나 영어를 싫어했어요. 스스로 선택하고 나서야 즐거워졌죠.
+        - 수업이 스트레스가 될 수 있어서 개인적으로 네 살은 너무 어린 것 같아요. 저는 다섯 살에 시작해서 몇 년이나 영어를 싫어했어요. 스스로 선택하고 나서야 즐거워졌죠.
 
   - id: en-b1-study-library-all-night
     transfer_of: en-b1-study-laptops-in-lectures
@@ -174,5 +174,5 @@ situations:
       prompt: 회화 모임에서 돈이 사람을 행복하게 하는지 토론 중이고 내 차례예요. 생각과 이유를 말하고, 아는 사람이나 내가 겪은 일을 예로 들어 보세요.
       opening_line: 아직 의견을 못 들었네요. 돈으로 행복을 살 수 있을까요?
       model_answers:
-        - 누릴 시간이 있어야 하니까 돈이 행복하게 해 준다고 생각하지 않아요. 예를 들어 저희 삼촌은 부자인데 주말마다 일해서 가족을 못 봐요.
+        - 돈이 있다고 행복해지는 건 아닌 것 같아요. 누릴 시간도 있어야 하니까요. 예를 들어 저희 삼촌은 부자인데 주말마다 일해서 가족을 못 봐요.
         - 걱정을 많이 덜어 주니까 돈이 큰 도움이 된다고 생각해요. 작년에 실직했을 때는 친구들과 보내는 시간조차 즐길 수가 없었어요.

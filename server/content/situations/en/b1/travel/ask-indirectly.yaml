@@ -37,13 +37,13 @@ situations:
     prompt: The rental agent says "full to full". You think it means that you must fill the tank before you return the car. Check your understanding. Then politely ask where the nearest gas station is and whether insurance is included.
     opening_line: Here are your keys. It's full to full, okay? Any questions?
     objectives:
-      - label: { en: Check the fuel rule, ko: 연료 규정 확인하기 }
+      - label: { en: Check the fuel rule, ko: 주유 규정 확인하기 }
         phrases: [fill|refill|refuel|tank]
         follow_up: Is the fuel policy clear?
-      - label: { en: Ask about a gas station, ko: 주유소 묻기 }
+      - label: { en: Ask about a gas station, ko: 주유소 위치 묻기 }
         phrases: [gas|petrol|service station, get|buy gas|fuel]
         follow_up: Do you know the area?
-      - label: { en: Ask about insurance, ko: 보험 묻기 }
+      - label: { en: Ask about insurance, ko: 보험 포함 여부 묻기 }
         phrases: [insurance|insured|coverage]
         follow_up: Anything else before you sign?
     model_answers:
@@ -71,7 +71,7 @@ situations:
       - label: { en: Ask where to wait, ko: 기다릴 곳 묻기 }
         phrases: [where ... wait|meet|pick|be|stand, lobby, meeting|pickup point|place]
         follow_up: Do you know where to go?
-      - label: { en: Ask about lunch, ko: 점심 묻기 }
+      - label: { en: Ask about lunch, ko: 점심이 나오는지 묻기 }
         phrases: [lunch|meal|food]
         follow_up: Any other questions about the day?
     model_answers:
@@ -94,13 +94,13 @@ situations:
     prompt: You are flying to Lima and changing planes in Madrid. You think the agent means that you don't need to collect your suitcase there. Check this. Then politely ask which terminal your second flight uses and whether you go through security again.
     opening_line: Your bag is checked through, so you're all set.
     objectives:
-      - label: { en: Check about your suitcase, ko: 가방 확인하기 }
+      - label: { en: Check about your suitcase, ko: 가방을 찾아야 하는지 확인하기 }
         phrases: [suitcase|bag|luggage]
         follow_up: Do you understand what "checked through" means?
       - label: { en: Ask about the terminal, ko: 터미널 묻기 }
         phrases: [terminal]
         follow_up: Do you know where to go in Madrid?
-      - label: { en: Ask about security, ko: 보안 검색 묻기 }
+      - label: { en: Ask about security, ko: 보안 검색 여부 묻기 }
         phrases: [security]
         follow_up: Anything else about the connection?
     model_answers:
@@ -109,7 +109,7 @@ situations:
     translation:
       title: 짐은 최종 목적지까지
       prompt: 마드리드에서 갈아타고 리마로 가요. 직원 말은 경유지에서 가방을 찾을 필요가 없다는 뜻 같아요. 맞는지 확인하고, 두 번째 비행기의 터미널과 보안 검색을 다시 받는지 정중하게 물어보세요.
-      opening_line: 짐은 끝까지 연결됐으니 다 되셨습니다.
+      opening_line: 짐은 최종 목적지까지 연결해 드렸고, 수속은 끝났습니다.
       model_answers:
         - 마드리드에서 가방을 안 찾아도 된다는 뜻인가요? 다음 비행기가 어느 터미널에서 출발하는지, 보안 검색을 다시 받아야 하는지 알려 주시겠어요?
         - 그럼 가방은 리마로 바로 가는 거 맞죠? 마드리드에서 어느 터미널로 가야 하는지 알고 싶어요. 그리고 보안 검색이 또 있는지 아세요?
@@ -126,10 +126,10 @@ situations:
       - label: { en: Check what a hold is, ko: 가승인의 뜻 확인하기 }
         phrases: [deposit|charge|payment]
         follow_up: Are you familiar with holds?
-      - label: { en: Ask when you get it back, ko: 돌려받는 때 묻기 }
+      - label: { en: Ask when you get it back, ko: 언제 돌려받는지 묻기 }
         phrases: [when|long|soon & back|return|refund|release]
         follow_up: Do you have any questions about it?
-      - label: { en: Ask about cash, ko: 현금 묻기 }
+      - label: { en: Ask about cash, ko: 현금도 되는지 묻기 }
         phrases: [cash]
         follow_up: Is this card okay to use?
     model_answers:
@@ -155,10 +155,10 @@ situations:
       - label: { en: Check how often to take them, ko: 복용 횟수 확인하기 }
         phrases: [twice, two times, two ... day, morning & night|evening]
         follow_up: Can you tell me how often you'll take them?
-      - label: { en: Ask about sleepiness, ko: 졸음 묻기 }
+      - label: { en: Ask about sleepiness, ko: 졸음이 오는지 묻기 }
         phrases: [sleepy|drowsy|tired|sleep|drowsiness]
         follow_up: Are you worried about side effects?
-      - label: { en: Ask about food, ko: 식사 묻기 }
+      - label: { en: Ask about food, ko: 식후에 먹는지 묻기 }
         phrases: [food|meal|eat|stomach]
         follow_up: Anything else you'd like to know?
     model_answers:

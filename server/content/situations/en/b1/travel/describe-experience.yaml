@@ -51,7 +51,7 @@ situations:
       - I was traveling in Portugal, and my bus went to a village I'd never heard of. I spent three days there, and it turned out to be the best part of my trip.
     translation:
       title: 잘못 든 길의 행운
-      prompt: 호스텔에서 여행담을 나누고 있어요. 포르투갈에서 버스를 잘못 타 어촌에 도착했는데, 마음에 들어 사흘을 머문 적이 있어요. 무엇이 잘못됐는지, 어디에 닿았는지, 그래서 어떻게 됐는지 들려주세요.
+      prompt: 호스텔에서 여행담을 나누고 있어요. 포르투갈에서 버스를 잘못 타 어촌에 도착했는데, 마음에 들어 사흘을 머문 적이 있어요. 무엇이 잘못됐는지, 어디에 도착했는지, 그래서 어떻게 됐는지 들려주세요.
       opening_line: 네 차례야! 여행이 완전히 꼬인 적 있어?
       model_answers:
         - 응, 포르투갈에서 버스를 잘못 타서 작은 어촌에 간 적이 있어. 너무 아름다워서 사흘이나 있었지.
@@ -119,7 +119,7 @@ situations:
       opening_line: 승마는 얼마나 해 보셨어요?
       model_answers:
         - 제주도에서 딱 한 번 타 봤어요. 개 때문에 말이 놀라서 떨어졌어요. 다치진 않았지만 그 뒤로 말 옆에 가면 긴장돼요.
-        - 많이는 아니에요. 2년 전에 말을 타다가 개가 뛰어나와서 말에서 떨어졌어요. 그래서 좀 무서우니까 순한 말로 부탁드려요.
+        - 많이는 안 타 봤어요. 2년 전에 말을 타다가 개가 뛰어나와서 말에서 떨어졌어요. 그래서 좀 무서우니까 순한 말로 부탁드려요.
 
   - id: en-b1-travel-snowed-in
     transfer_of: en-b1-travel-wrong-bus-story
@@ -144,7 +144,7 @@ situations:
       - Yes, a snowstorm stopped all the flights when I was in Chicago. A woman asked me to play cards, and we talked until morning. We've kept in touch ever since.
     translation:
       title: 공항에서 보낸 하룻밤
-      prompt: 비행기가 지연되자 다른 승객이 말을 걸어요. 예전에 눈 때문에 시카고 공항에서 밤을 새웠는데, 그때 카드놀이를 한 사람과 지금은 친한 친구예요. 왜 발이 묶였는지, 시간을 어떻게 보냈는지, 그 결과를 말하세요.
+      prompt: 비행기가 지연되자 다른 승객이 말을 걸어요. 예전에 눈 때문에 시카고 공항에서 밤을 새웠는데, 그때 카드놀이를 한 사람과 지금은 친한 친구예요. 왜 발이 묶였는지, 시간을 어떻게 보냈는지, 그래서 어떻게 됐는지 말하세요.
       opening_line: 네 시간이나 더래요! 이런 일 겪어 본 적 있어요?
       model_answers:
         - 더한 적도 있어요! 눈 때문에 시카고 공항에서 밤을 꼬박 새웠거든요. 모르는 사람이랑 카드놀이를 했는데 결국 친한 친구가 됐어요.

@@ -37,7 +37,7 @@ situations:
     prompt: Yesterday you climbed the local mountain. The path was slippery, there was no shop, and it took six hours. Another guest wants to go at two o'clock, in sandals. Give her advice about shoes, what to bring and when to start.
     opening_line: I'm thinking of going up after lunch. Any tips?
     objectives:
-      - label: { en: Advise on shoes, ko: 신발 조언하기 }
+      - label: { en: Advise on shoes, ko: 신발에 대해 조언하기 }
         phrases: [shoe|boot|sneaker|sandal|trainers]
         follow_up: Are these okay on my feet?
       - label: { en: Say what to bring, ko: 준비물 말하기 }
@@ -71,7 +71,7 @@ situations:
       - label: { en: Say who to contact, ko: 연락할 곳 말하기 }
         phrases: [embassy|police|consulate|guide]
         follow_up: And if it isn't there?
-      - label: { en: Say how soon to act, ko: 서두를 시점 말하기 }
+      - label: { en: Say how soon to act, ko: 얼마나 서두를지 말하기 }
         phrases: [today|now|immediately|soon|quickly|hurry|tomorrow, right|straight away, before friday|flight]
         follow_up: Can it wait a day or two?
     model_answers:
@@ -110,7 +110,7 @@ situations:
     translation:
       title: 한식 메뉴 앞에서
       prompt: 해외의 한식당에서 식사 중이에요. 옆 테이블 남자는 한식이 처음이고 매운 음식을 못 먹어요. 음식을 추천하고, 왜 잘 맞을지 말하고, 피할 음식도 알려 주세요.
-      opening_line: 실례합니다. 이 음식을 잘 아시는 것 같은데, 뭐가 맛있어요?
+      opening_line: 실례합니다. 한식을 잘 아시는 것 같은데, 뭐가 맛있어요?
       model_answers:
         - 불고기를 추천해요. 달콤한 양념의 소고기인데 전혀 맵지 않아요. 김치찌개는 꽤 매우니까 피하시는 게 좋아요.
         - 잡채를 드셔 보시는 건 어때요? 채소가 든 순한 면 요리라 처음 드시기에 딱 좋아요. 빨간 양념이 든 것만 피하세요.
@@ -124,13 +124,13 @@ situations:
     prompt: A backpacker is about to take the night train that you took last week. It was freezing and noisy, and someone's wallet was stolen. Advise him on how to stay warm, how to sleep and how to keep his things safe.
     opening_line: Twelve hours on that train. Is there anything I should know?
     objectives:
-      - label: { en: Advise on staying warm, ko: 보온 조언하기 }
+      - label: { en: Advise on staying warm, ko: 추위 대비법 조언하기 }
         phrases: [jacket|blanket|sweater|coat|hoodie|sock|layer|clothes]
         follow_up: Will a T-shirt be enough?
-      - label: { en: Advise on sleeping, ko: 수면 조언하기 }
+      - label: { en: Advise on sleeping, ko: 잘 자는 법 조언하기 }
         phrases: [earplug|headphone|earphone|earbud|mask|music|pillow]
         follow_up: How can I get some sleep?
-      - label: { en: Advise on keeping things safe, ko: 소지품 조언하기 }
+      - label: { en: Advise on keeping things safe, ko: 소지품 관리법 조언하기 }
         phrases: [wallet|valuables|passport|lock|money|belongings]
         follow_up: Is it safe?
     model_answers:
@@ -139,7 +139,7 @@ situations:
     translation:
       title: 첫 야간열차
       prompt: 한 배낭여행자가 내가 지난주에 탄 야간열차를 타려고 해요. 몹시 춥고 시끄러웠고 누군가 지갑을 도난당했어요. 따뜻하게 지내는 법, 잠자는 법, 소지품 지키는 법을 조언하세요.
-      opening_line: 그 기차로 열두 시간이야. 알아 둘 거 있어?
+      opening_line: 그 기차를 열두 시간이나 타야 해. 알아 둘 거 있어?
       model_answers:
         - 밤에 엄청 추우니까 따뜻한 재킷을 가져가. 귀마개도 사는 걸 추천해. 그리고 지갑은 꼭 베개 밑에 둬.
         - 춥고 정말 시끄러우니까 나라면 담요랑 헤드폰을 챙기겠어. 귀중품도 조심해. 가방은 잠가 두는 게 제일 좋아.

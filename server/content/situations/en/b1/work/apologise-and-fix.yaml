@@ -43,7 +43,7 @@ situations:
       - label: { en: Say why they are late, ko: 늦은 이유 말하기 }
         phrases: [customer|urgent|emergency]
         follow_up: What happened?
-      - label: { en: Offer a new time or help, ko: 새 시간이나 도움 제안하기 }
+      - label: { en: Offer a new time or help, ko: 새 기한이나 도움 제안하기 }
         phrases:
           - finish|send|have|get|ready & $clock_time|afternoon|today|tonight|hour
           - help ... practise|prepare|presentation
@@ -54,7 +54,7 @@ situations:
       - Sorry, I should have told you. I was dealing with a customer all morning. Can I send them this afternoon? I can also stay late and help you practice.
     translation:
       title: 아직 못 끝낸 슬라이드
-      prompt: 동료에게 정오까지 슬라이드를 주기로 했는데 오전 내내 급한 고객 문제를 처리했어요. 동료는 내일 발표해요. 사과하고, 늦은 이유를 말하고, 새 시간이나 다른 도움을 제안하세요.
+      prompt: 동료에게 정오까지 슬라이드를 주기로 했는데 오전 내내 급한 고객 문제를 처리했어요. 동료는 내일 발표해요. 사과하고, 늦은 이유를 말하고, 언제까지 줄지 말하거나 다른 도움을 제안하세요.
       opening_line: 1시인데 아직 슬라이드를 못 받았어요.
       model_answers:
         - 기다리게 해서 정말 미안해요. 고객에게 급한 문제가 생겨서 오전이 다 갔어요. 3시까지 슬라이드를 끝내서 가져다줄게요.
@@ -132,7 +132,7 @@ situations:
       - label: { en: Explain why, ko: 이유 설명하기 }
         phrases: [time difference|zone, timezone, korean|london time, mix up ... time]
         follow_up: Did you forget?
-      - label: { en: Suggest a new time, ko: 새 시간 제안하기 }
+      - label: { en: Suggest a new time, ko: 다른 시간 제안하기 }
         phrases: [tomorrow|reschedule|$weekday, your time|morning, another|new time|call, any time]
         follow_up: So when can we talk?
     model_answers:
@@ -140,11 +140,11 @@ situations:
       - My apologies, that was completely my fault. I mixed up the time zones. Let's reschedule for any time that suits you, and I'll send the invitation right away.
     translation:
       title: 놓쳐 버린 화상 회의
-      prompt: 시차를 잘못 계산해서 런던 동료와의 화상 회의를 놓쳤어요. 동료는 30분을 기다렸어요. 사과하고, 못 들어간 이유를 설명하고, 동료에게 편한 새 시간을 제안하세요.
+      prompt: 시차를 잘못 계산해서 런던 동료와의 화상 회의를 놓쳤어요. 동료는 30분을 기다렸어요. 사과하고, 못 들어간 이유를 설명하고, 동료가 편한 시간으로 다시 잡자고 하세요.
       opening_line: 회의방에서 30분을 기다렸어요. 어디 있었어요?
       model_answers:
         - 시간을 허비하게 해서 정말 미안해요. 시차를 잘못 계산해서 한 시간 뒤인 줄 알았어요. 내일 그쪽 시간으로 10시에 이야기할 수 있을까요?
-        - 죄송해요, 전적으로 제 잘못이에요. 시간대를 헷갈렸어요. 편하신 시간으로 다시 잡아요. 초대장은 바로 보낼게요.
+        - 죄송해요, 전적으로 제 잘못이에요. 시간대를 헷갈렸어요. 편하신 시간으로 다시 잡아요. 초대 링크는 바로 보낼게요.
 
   - id: en-b1-work-someone-elses-lunch
     transfer_of: en-b1-work-lost-table-booking

@@ -15,7 +15,7 @@ situations:
       - label: { en: Say what happens otherwise, ko: 안 될 경우 말하기 }
         phrases: [monday, next week]
         follow_up: And if they're late?
-      - label: { en: Say when you will update her, ko: 연락할 때 말하기 }
+      - label: { en: Say when you will update her, ko: 언제 연락할지 말하기 }
         phrases: [call|update|email|contact|text, let you know, tell you]
         follow_up: When will I know for sure?
     model_answers:
@@ -83,7 +83,7 @@ situations:
       opening_line: 아직 확정은 아닌데, 받으면 어디에 쓰겠어요?
       model_answers:
         - 그 돈을 받으면 새 노트북을 사겠어요. 다들 훨씬 빨리 일할 수 있으니까요. 절반만 받으면 가장 오래된 두 대부터 바꾸겠어요.
-        - 팀원들을 교육에 보내겠어요. 실력이 많이 늘 테니까요. 절반이라면 대신 온라인 강의를 들을 수도 있겠죠.
+        - 팀원들이 교육을 받게 하겠어요. 실력이 많이 늘 테니까요. 절반이라면 대신 온라인 강의를 들을 수도 있겠죠.
 
   - id: en-b1-work-repair-estimate
     transfer_of: en-b1-work-parts-on-wednesday
@@ -123,13 +123,13 @@ situations:
     prompt: A teammate is covering for you next week. New orders go to Priya, and invoices can wait until you are back. You only want a call if the website goes down. Tell him what to do in each of the three cases.
     opening_line: Before you go, what do I do if something comes up?
     objectives:
-      - label: { en: Explain new orders, ko: 새 주문 설명하기 }
+      - label: { en: Explain new orders, ko: 새 주문 처리법 설명하기 }
         phrases: [priya|order]
         follow_up: What if someone places an order?
-      - label: { en: Explain invoices, ko: 청구서 설명하기 }
+      - label: { en: Explain invoices, ko: 청구서 처리법 설명하기 }
         phrases: [invoice|bill]
         follow_up: What about invoices?
-      - label: { en: Say when to call you, ko: 전화할 경우 말하기 }
+      - label: { en: Say when to call you, ko: 언제 전화할지 말하기 }
         phrases: [website|site]
         follow_up: When should I call you?
     model_answers:
@@ -138,7 +138,7 @@ situations:
     translation:
       title: 휴가 중에는 이렇게
       prompt: 다음 주에 팀원이 내 일을 대신 맡아요. 새 주문은 프리야에게 넘기고, 청구서는 돌아올 때까지 둬도 돼요. 웹사이트가 멈출 때만 전화해 줬으면 해요. 세 경우에 각각 어떻게 할지 말하세요.
-      opening_line: 가기 전에요, 무슨 일 생기면 어떻게 해요?
+      opening_line: 가기 전에 하나만요. 무슨 일 생기면 어떻게 해요?
       model_answers:
         - 새 주문이 들어오면 프리야에게 넘기면 돼요. 청구서가 오면 제 책상에 그냥 두세요. 웹사이트가 멈추지 않는 한 전화하지 마요!
         - 주문이 있으면 프리야가 처리할 거고, 청구서는 제가 올 때까지 둬도 돼요. 하지만 웹사이트가 멈추면 바로 전화 주세요.
@@ -170,4 +170,4 @@ situations:
       opening_line: 가라고 하면 갈 거예요?
       model_answers:
         - 가족이 같이 갈 수 있고 회사가 집세를 내준다면 가겠어요. 거기 살면 틈날 때마다 아시아를 여행할 거예요.
-        - 집세만 내준다면 갈지도요. 그리고 가족을 데려갈 수 없으면 안 갈 거예요. 영어를 늘릴 좋은 기회이긴 하겠죠.
+        - 집세만 내준다면 갈지도요. 그리고 가족을 데려갈 수 없으면 안 갈 거예요. 영어 실력을 늘릴 좋은 기회이긴 하겠죠.

@@ -40,7 +40,7 @@ situations:
       - label: { en: Say which is better, ko: 나은 쪽 말하기 }
         phrases: [green|gold]
         follow_up: Which one would you choose?
-      - label: { en: Give a reason about the customers, ko: 고객과 관련된 이유 말하기 }
+      - label: { en: Give a reason about the customers, ko: 고객 입장에서 이유 말하기 }
         phrases: [young|twenties|20s|customer|target|buyer|generation]
         follow_up: Why would it sell?
       - label: { en: Suggest one change, ko: 바꿀 점 제안하기 }
@@ -51,7 +51,7 @@ situations:
       - Personally, I prefer the gold box. Traditional styles are popular with people in their twenties right now, and it looks like a gift. Maybe you could add a picture of tea leaves.
     translation:
       title: 초록 상자, 금색 상자
-      prompt: 회사에서 20대를 겨냥한 차를 출시해요. 디자이너가 심플한 초록 상자와 전통적인 금색 상자를 보여 줘요. 어느 쪽이 나은지, 고객과 관련된 이유, 바꿀 점 한 가지를 말하세요.
+      prompt: 회사에서 20대를 겨냥한 차를 출시해요. 디자이너가 심플한 초록 상자와 전통적인 금색 상자를 보여 줘요. 어느 쪽이 나은지 고객 입장에서 이유를 들어 말하고, 바꿀 점도 하나 제안하세요.
       opening_line: 너무 오래 봐서 모르겠어요. 어떻게 생각해요?
       model_answers:
         - 젊은 고객은 심플한 디자인을 좋아하니까 초록색이 낫다고 생각해요. 다만 진열대에서 잘 보이게 로고를 조금 키우겠어요.
@@ -71,7 +71,7 @@ situations:
       - label: { en: Give a reason, ko: 이유 말하기 }
         phrases: [because|since|reason|tired|drink|alcohol|relax, free|personal time]
         follow_up: Why is that?
-      - label: { en: Say who it affects most, ko: 영향이 큰 직원 말하기 }
+      - label: { en: Say who it affects most, ko: 영향을 많이 받을 직원 말하기 }
         phrases:
           - parent|child|family|commute
           - live far
@@ -86,7 +86,7 @@ situations:
       prompt: 인사팀이 저녁 회식을 점심으로 옮길까 고민 중이에요. 어떻게 생각하는지와 그 이유를 말하고, 어떤 직원들에게 영향이 가장 클지도 말하세요.
       opening_line: 모두에게 묻고 있어요. 저녁 대신 점심 회식은 어때요?
       model_answers:
-        - 저녁엔 대부분 피곤하니까 점심이 아주 좋은 생각 같아요. 아이를 데리러 가야 하는 부모들에게 특히 도움이 될 거예요.
+        - 저녁엔 대부분 피곤하니까 점심 회식이 아주 좋을 것 같아요. 아이를 데리러 가야 하는 부모들에게 특히 도움이 될 거예요.
         - 한 시간으로는 아무도 편하게 못 있으니까 저는 저녁이 나아요. 신입 직원들이 제일 아쉬울 거예요. 그때 사람들과 친해지니까요.
 
   - id: en-b1-work-sunday-opening
@@ -151,7 +151,7 @@ situations:
       opening_line: 오늘 결정해야 해요. 누구를 뽑겠어요?
       model_answers:
         - 고객은 친절한 사람을 원하니까 마커스가 더 낫다고 생각해요. 몇 주 교육은 필요하겠지만 태도보다 기술을 가르치는 게 쉬워요.
-        - 저라면 데이나를 뽑겠어요. 우리가 많이 바쁜데 경력이 있어서 바로 일할 수 있잖아요. 긴장했던 것 같긴 한데 말투에 대한 피드백은 도움이 될 거예요.
+        - 저라면 데이나를 뽑겠어요. 우리가 많이 바쁜데 경력이 있어서 바로 일할 수 있잖아요. 긴장했던 것 같긴 한데 말투에 대한 피드백을 주면 도움이 될 거예요.
 
   - id: en-b1-work-dogs-at-the-office
     transfer_of: en-b1-work-team-dinner-survey

@@ -54,8 +54,8 @@ situations:
       prompt: 2주 전에 난방이 고장 났어요. 집주인이 두 번이나 수리를 약속했지만 아무도 오지 않아 전기 히터를 사야 했어요. 약속을 어긴 것에 항의하고, 겪은 불편을 말하고, 수리 기한과 보상을 요구하세요.
       opening_line: 아, 안녕하세요. 또 난방 때문인가요? 안 그래도 처리하려던 참이에요.
       model_answers:
-        - 2주째 말씀뿐이고 사람을 보내겠다고 두 번이나 약속하셨어요. 집이 너무 추워서 전기 히터를 사야 했어요. 목요일까지 고쳐 주시고 히터값은 월세에서 빼 주셨으면 합니다.
-        - 네, 이제는 그 말씀으로는 부족해요. 오지도 않는 기사를 기다리느라 두 번이나 집에 있었고 외투를 입고 자요. 오늘 확실한 날짜를 주시면 좋겠고 이번 달 월세는 깎아 주시는 게 맞다고 봅니다.
+        - 2주째 말씀뿐이고 사람을 보내겠다는 약속도 벌써 두 번째예요. 집이 너무 추워서 전기 히터를 사야 했어요. 목요일까지 고쳐 주시고 히터값은 월세에서 빼 주셨으면 합니다.
+        - 네, 이제 말씀만으로는 안 되겠어요. 오지도 않는 기사를 기다리느라 두 번이나 집에 있었고 외투를 입고 자요. 오늘 확실한 날짜를 주시면 좋겠고 이번 달 월세는 깎아 주시는 게 맞다고 봅니다.
 
   - id: en-b2-daily-shrunken-coat
     title: The coat came back smaller
@@ -68,7 +68,7 @@ situations:
       - label: { en: Describe the damage, ko: 손상 설명하기 }
         phrases: [shrink|shrunk|sleeve|smaller|tight|button|fit]
         follow_up: What exactly is wrong with it?
-      - label: { en: Explain who is responsible, ko: 책임 설명하기 }
+      - label: { en: Explain who is responsible, ko: 책임 소재 밝히기 }
         phrases: [label|instruction|tag]
         follow_up: How is that our fault?
       - label: { en: Ask for a remedy, ko: 보상 요구하기 }
@@ -79,7 +79,7 @@ situations:
       - It has shrunk so much that I can't button it. I'm really disappointed, because I was assured you'd follow the instructions on the label. The coat cost three hundred dollars, and I expect to be compensated, not just refunded for the cleaning.
     translation:
       title: 줄어든 코트
-      prompt: 맡길 때 세탁 라벨까지 짚어 줬는데 세탁소가 300달러짜리 울 코트를 줄여 놨어요. 주인은 멀쩡해 보인다고 해요. 손상을 설명하고, 왜 세탁소 책임인지 말하고, 보상을 요구하세요.
+      prompt: 맡길 때 세탁 라벨까지 짚어 줬는데 세탁소가 300달러짜리 울 코트를 줄여 놨어요. 주인은 멀쩡해 보인다고 해요. 손상된 상태를 설명하고, 왜 세탁소 책임인지 말하고, 보상을 요구하세요.
       opening_line: 제가 보기엔 멀쩡한데요. 원래 그랬던 거 아니에요?
       model_answers:
         - 절대 아니에요. 지난주엔 딱 맞았는데 지금은 소매가 손목에도 안 와요. 맡길 때 세탁 라벨을 보여 드렸으니 이런 일은 없었어야죠. 새로 사는 비용을 물어 주셨으면 해요.
@@ -111,8 +111,8 @@ situations:
       prompt: 2년간 월 35달러 고정 요금으로 인터넷에 가입했는데 6개월 만에 통보 없이 52달러로 올랐어요. 상담원에게 계약 내용과 벌어진 일, 원하는 조치를 말하세요.
       opening_line: 기다려 주셔서 감사합니다. 요금은 52달러로 확인되네요.
       model_answers:
-        - 바로 그게 문제예요. 2년간 35달러 고정이라고 약속받았는데 6개월 만에 아무 통보 없이 올리셨어요. 원래 요금으로 되돌리고 차액을 환불해 주세요.
-        - 35달러여야 하고 지금 계약서도 앞에 있어요. 예고 없이 17달러를 더하는 건 받아들일 수 없어요. 이번 청구서를 정정하고 계약을 지키시든지, 위약금 없이 해지하게 해 주세요.
+        - 바로 그게 문제예요. 2년간 35달러 고정이라고 해서 가입했는데 6개월 만에 아무 통보 없이 올리셨어요. 원래 요금으로 되돌리고 차액을 환불해 주세요.
+        - 35달러가 맞아요. 지금 계약서도 보고 있어요. 예고 없이 17달러를 더하는 건 받아들일 수 없어요. 이번 청구서를 정정하고 계약을 지키시든지, 위약금 없이 해지하게 해 주세요.
 
   - id: en-b2-daily-sofa-third-delivery
     transfer_of: en-b2-daily-heating-still-broken
@@ -123,10 +123,10 @@ situations:
     prompt: Your sofa arrived three weeks late, after you had taken two days off work for deliveries that never came. It is also brown, and you ordered gray. Complain about the delay and the mistake, and say what the store should do.
     opening_line: Our system shows that your sofa was delivered. Is everything okay?
     objectives:
-      - label: { en: Complain about the delay, ko: 지연 항의하기 }
+      - label: { en: Complain about the delay, ko: 배송 지연에 항의하기 }
         phrases: [three weeks, two days, late|delay]
         follow_up: Didn't it arrive as scheduled?
-      - label: { en: Complain about the mistake, ko: 오배송 항의하기 }
+      - label: { en: Complain about the mistake, ko: 오배송에 항의하기 }
         phrases: [brown|gray|colour]
         follow_up: Is there something wrong with it?
       - label: { en: Say what the store should do, ko: 조치 요구하기 }
@@ -141,7 +141,7 @@ situations:
       opening_line: 소파가 배송 완료로 나오는데요. 문제없으신가요?
       model_answers:
         - 아니요, 문제가 있어요. 이틀이나 휴가를 날리고 3주 늦게 받았는데 회색을 주문했더니 갈색이 왔어요. 이번 토요일에 교환해 주시고 배송비도 환불해 주셔야 할 것 같아요.
-        - 전체적으로 몹시 불만스러워요. 그렇게 지연되고 약속을 어기더니 색상까지 잘못 보내셨어요. 또 기다릴 생각은 없으니 그쪽 비용으로 회수하고 환불해 주세요.
+        - 처음부터 끝까지 너무 실망스러워요. 그렇게 지연되고 약속을 어기더니 색상까지 잘못 보내셨어요. 또 기다릴 생각은 없으니 그쪽 비용으로 회수하고 환불해 주세요.
 
   - id: en-b2-daily-same-noise-after-repair
     transfer_of: en-b2-daily-shrunken-coat
@@ -152,10 +152,10 @@ situations:
     prompt: Last week you paid a garage $450 to fix your squeaking brakes. The noise is back, and the bill includes an oil change that you never approved. Raise both problems with the owner and say how you want them resolved.
     opening_line: Back so soon? What seems to be the trouble?
     objectives:
-      - label: { en: Complain about the repair, ko: 수리 항의하기 }
+      - label: { en: Complain about the repair, ko: 수리 문제 따지기 }
         phrases: [brake|squeak|noise]
         follow_up: Isn't the car running well?
-      - label: { en: Complain about the bill, ko: 청구서 항의하기 }
+      - label: { en: Complain about the bill, ko: 청구 내역 따지기 }
         phrases: [oil]
         follow_up: Was something wrong with the bill?
       - label: { en: Say how to resolve it, ko: 해결 요구하기 }

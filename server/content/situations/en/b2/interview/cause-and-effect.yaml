@@ -2,7 +2,7 @@ skill: en-b2-cause-and-effect
 goal: interview
 situations:
   - id: en-b2-interview-halved-complaints
-    title: Behind the number on your CV
+    title: Behind the number on your résumé
     icon: analytics
     register: polite
     partner: Operations director
@@ -55,7 +55,7 @@ situations:
       opening_line: 14개월 만에 나오셨네요. 어떤 사정이 있었나요?
       model_answers:
         - 매출의 60퍼센트를 차지하던 최대 고객을 회사가 잃었기 때문입니다. 그 일로 저희 부서 전체가 없어졌어요. 충격이었지만 데이터 자격증을 딸 시간이 생겼고 그래서 이곳에 지원하게 됐습니다.
-        - 회사가 한 고객에게 크게 의존했는데 그 계약이 끝나자 비용을 줄여야 했습니다. 그 결과 성과와 무관하게 열두 명이 해고됐어요. 긍정적인 효과라면 그 덕에 데이터 분석 자격을 따게 됐다는 점입니다.
+        - 회사가 한 고객에게 크게 의존했는데 그 계약이 끝나자 비용을 줄여야 했습니다. 그 결과 성과와 무관하게 열두 명이 해고됐어요. 좋았던 점이라면 그 덕에 데이터 분석 자격을 따게 됐다는 점입니다.
 
   - id: en-b2-interview-single-households
     title: More people living alone
@@ -83,7 +83,7 @@ situations:
       opening_line: 왜 이렇게 혼자 사는 사람이 많고, 우리가 왜 신경 써야 하죠?
       model_answers:
         - 주로 결혼이 늦어지고 일자리를 찾아 도시로 오기 때문입니다. 1인분 요리는 버리는 게 많다 보니 배달과 편의점에 의존하죠. 그만큼 건강한 1인분 제품 수요가 커지고 있다는 뜻입니다.
-        - 결혼을 늦추는 높은 집값과 고령화가 두 가지 요인입니다. 그 결과 일주일 치 장을 보거나 재료부터 요리하는 사람이 줄었어요. 따라서 대용량 제품은 계속 줄어들 테니 소용량 밀키트에 투자하겠습니다.
+        - 요인은 두 가지입니다. 집값이 비싸 결혼이 늦어지고, 인구가 고령화되고 있죠. 그 결과 일주일 치 장을 보거나 재료부터 요리하는 사람이 줄었어요. 따라서 대용량 제품은 계속 줄어들 테니 소용량 밀키트에 투자하겠습니다.
 
   - id: en-b2-interview-factory-accidents
     transfer_of: en-b2-interview-halved-complaints
@@ -108,7 +108,7 @@ situations:
       - People blamed carelessness, but the real reason was long shifts. Tired workers lose concentration, which leads to mistakes around the machines. Thanks to two extra ten-minute breaks, they stayed alert, and we went a full year without a single accident.
     translation:
       title: 무사고 1년
-      prompt: 전 공장에서 사고 대부분이 긴 근무 막바지의 피로할 때 난다는 걸 발견했어요. 짧은 휴식을 넣자 부상이 0건이 됐어요. 원인과 바꾼 점, 효과를 설명하세요.
+      prompt: 전 공장에서 사고 대부분이 긴 근무 막바지에 피로 때문에 난다는 걸 발견했어요. 짧은 휴식을 넣자 부상이 0건이 됐어요. 원인과 바꾼 점, 효과를 설명하세요.
       opening_line: 안전 기록이 인상적이네요. 운이었나요?
       model_answers:
         - 그렇지 않다고 생각합니다. 기록을 보니 사고 대부분이 근무 마지막 두 시간의 피로 때문이었어요. 90분마다 짧은 휴식을 넣었고 그 결과 부상이 0건으로 줄었습니다. 불량까지 줄었고요.
@@ -129,7 +129,7 @@ situations:
       - label: { en: Explain the effect on your studies, ko: 학업에 미친 영향 설명하기 }
         phrases: [grade|class|lecture|marks|studies & $fall|miss|suffer|affect|slip]
         follow_up: How did that affect your coursework?
-      - label: { en: Describe the lasting effect, ko: 남은 영향 말하기 }
+      - label: { en: Describe the lasting effect, ko: 나에게 생긴 변화 말하기 }
         phrases:
           - manage|organise|plan time|week|hour
           - time management
@@ -140,11 +140,11 @@ situations:
       - My father was in the hospital that year, so the shop became my responsibility. Working forty hours a week had a serious impact on my studies, and my marks fell. In the long run, though, it made me far more disciplined, and they recovered as a result.
     translation:
       title: 성적이 떨어진 학기
-      prompt: 2학년 때 아버지가 편찮으셔서 가게를 맡느라 성적이 떨어졌어요. 그 경험으로 시간 관리를 훨씬 잘하게 됐고 성적도 회복했어요. 원인과 학업에 미친 영향, 나에게 남은 영향을 설명하세요.
+      prompt: 2학년 때 아버지가 편찮으셔서 가게를 맡느라 성적이 떨어졌어요. 그 경험으로 시간 관리를 훨씬 잘하게 됐고 성적도 회복했어요. 원인과 학업에 미친 영향, 나에게 생긴 변화를 설명하세요.
       opening_line: 2학년만 빼면 성적이 우수하군요. 설명해 주시겠습니까?
       model_answers:
         - 네. 아버지의 병환 때문이었습니다. 제가 가게를 맡아야 해서 강의에 많이 빠졌고 성적이 떨어졌습니다. 하지만 그 때문에 시간을 철저히 관리하게 됐고, 그래서 마지막 2년의 성적이 가장 좋습니다.
-        - 그해 아버지가 입원하셔서 가게가 제 책임이 됐습니다. 주 40시간을 일하니 학업에 큰 지장이 있었고 점수가 떨어졌습니다. 하지만 길게 보면 자기 관리를 훨씬 잘하게 됐고 그 결과 성적도 회복했습니다.
+        - 그해 아버지가 입원하셔서 제가 가게를 맡게 됐습니다. 주 40시간을 일하니 학업에 큰 지장이 있었고 점수가 떨어졌습니다. 하지만 길게 보면 자기 관리를 훨씬 잘하게 됐고 그 결과 성적도 회복했습니다.
 
   - id: en-b2-interview-tourism-boom-town
     transfer_of: en-b2-interview-single-households
@@ -172,5 +172,5 @@ situations:
       prompt: 시 관광과 면접이에요. 조용한 옛 동네가 드라마에 나온 뒤 갑자기 관광객으로 붐벼요. 왜 이런 현상이 생기는지, 주민에게 어떤 영향을 주는지, 시가 무엇을 할 수 있는지 설명하세요.
       opening_line: 방문객은 늘었는데 주민들은 화가 났어요. 어쩌다 이렇게 됐을까요?
       model_answers:
-        - 드라마가 계기였고 SNS가 그 효과를 키웠습니다. 방문객이 늘면 카페가 늘고 그게 임대료를 올려 결국 오래 산 주민이 밀려납니다. 시는 방문 시간을 제한하고 소액의 관광세로 주민을 지원할 수 있습니다.
-        - 팬들이 모두 드라마 속 같은 사진을 원하다 보니 좁은 골목 몇 곳에 몰립니다. 그래서 주민 침실 바로 앞에 소음과 쓰레기가 생기는데 수익은 다른 데로 가죠. 다른 도보 코스를 알리면 부담을 분산하는 데 도움이 될 겁니다.
+        - 드라마가 계기였고 SNS가 그 효과를 키웠습니다. 방문객이 늘면 카페가 늘고 그러면 임대료가 올라 결국 오래 산 주민이 밀려납니다. 시는 방문 시간을 제한하고 소액의 관광세로 주민을 지원할 수 있습니다.
+        - 팬들이 모두 드라마 속 같은 사진을 원하다 보니 좁은 골목 몇 곳에 몰립니다. 그래서 주민들은 바로 집 앞에서 소음과 쓰레기에 시달리는데 수익은 다른 데로 가죠. 다른 도보 코스를 알리면 부담을 분산하는 데 도움이 될 겁니다.

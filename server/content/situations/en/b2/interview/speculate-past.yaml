@@ -28,10 +28,10 @@ situations:
     translation:
       title: 실패한 출시
       prompt: 예전에 피트니스 앱 출시를 이끌었는데 쓰는 사람이 거의 없었어요. 사용자에게 한 번도 보여 주지 않고 1년을 개발했어요. 왜 실패했다고 보는지, 어떻게 했어야 했는지, 그랬다면 어땠을지 말하세요.
-      opening_line: 그 앱을 돌아보면 무엇을 다르게 하셨겠어요?
+      opening_line: 그 앱을 만들던 때로 돌아간다면 무엇을 다르게 하시겠어요?
       model_answers:
         - 사람들이 너무 복잡하다고 느낀 걸 보면 저희가 수요를 잘못 판단한 게 틀림없습니다. 첫 달에 간단한 시제품을 테스트했어야 했어요. 그랬다면 문제를 일찍 발견하고 1년의 수고를 아꼈을지도 모릅니다.
-        - 돌이켜 보면 저희 짐작만으로 만들었습니다. 시작하기 전에 사용자 열 명이라도 인터뷰할 걸 그랬어요. 기능 절반은 빼라고 했을 테고, 그러면 사람들이 정말 매일 여는 걸 만들 수 있었을 겁니다.
+        - 돌이켜 보면 저희 짐작만으로 만들었습니다. 시작하기 전에 사용자 열 명이라도 인터뷰할 걸 그랬어요. 기능 절반은 빼라고 했을 테고, 그러면 사람들이 정말 매일 쓰는 앱을 만들 수 있었을 겁니다.
 
   - id: en-b2-interview-road-not-taken
     title: One decision you'd change
@@ -45,7 +45,7 @@ situations:
       - label: { en: Say what you wish you had done, ko: 후회되는 점 말하기 }
         phrases: [$regret, my biggest mistake]
         follow_up: What do you wish you'd done?
-      - label: { en: Imagine the difference, ko: 달랐을 점 상상하기 }
+      - label: { en: Imagine the difference, ko: 어떻게 달라졌을지 상상하기 }
         phrases:
           - would|could|might have
           - would|could|might not|never have
@@ -61,9 +61,9 @@ situations:
     translation:
       title: 되돌리고 싶은 결정
       prompt: 면접관이 후회되는 진로나 학업 결정에 대해 물어요. 어떻게 했으면 좋았을지, 그랬다면 삶이 어떻게 달랐을지, 거기서 무엇을 얻었는지 말하세요.
-      opening_line: 돌아가서 결정 하나를 바꿀 수 있다면 무엇인가요?
+      opening_line: 과거로 돌아가 결정 하나를 바꿀 수 있다면 무엇을 바꾸시겠어요?
       model_answers:
-        - 20대에 해외 근무 제안을 받아들였으면 좋았을 겁니다. 영어가 두려워서 거절했거든요. 갔더라면 훨씬 빨리 성장했을 거예요. 그 일로 완전히 준비됐다고 느끼기 전에 도전하는 법을 배웠습니다.
+        - 20대에 해외 근무 제안을 받아들일걸 하는 후회가 있습니다. 영어가 두려워서 거절했거든요. 갔더라면 훨씬 빨리 성장했을 거예요. 그 일로 준비가 덜 됐다고 느껴져도 도전하는 법을 배웠습니다.
         - 첫 회사를 더 일찍 떠났어야 했습니다. 편하다는 이유로 6년을 있었는데 그 시간에 새 역량을 쌓을 수 있었을 거예요. 지금쯤 팀을 이끌고 있었을지도 모르죠. 요즘은 해마다 목표를 점검합니다.
 
   - id: en-b2-interview-vanished-customer
@@ -92,7 +92,7 @@ situations:
       opening_line: 8년 거래가 뚝 끊겼어요. 무엇이 잘못됐다고 보세요?
       model_answers:
         - 믿는 사람이 전했다면 가격 인상도 받아들였을지 모르지만 낯선 사람에게 들으니 차갑게 느껴졌을 겁니다. 전임자가 후임자를 직접 소개했어야 했어요. 그랬다면 남았을 거라고 생각합니다.
-        - 소홀히 대접받는다고 느끼던 차에 경쟁사가 접근했을 수 있습니다. 청구서가 가기 전에 누군가 전화해 인상을 설명했어야 했어요. 거래 전부를 지키지는 못했더라도 적어도 협상할 기회는 있었을 겁니다.
+        - 소홀히 대접받는다고 느끼던 차에 경쟁사가 접근했을 수 있습니다. 청구서가 가기 전에 누군가 전화해 가격 인상을 설명했어야 했어요. 거래 전부를 지키지는 못했더라도 적어도 협상할 기회는 있었을 겁니다.
 
   - id: en-b2-interview-half-empty-conference
     transfer_of: en-b2-interview-failed-launch
@@ -109,7 +109,7 @@ situations:
       - label: { en: Say what you should have done, ko: 했어야 할 일 말하기 }
         phrases: [$regret|$unreal_result & advertise|promote|marketing|promotion|earlier|calendar|sooner]
         follow_up: What should you have done?
-      - label: { en: Say what difference it would have made, ko: 달랐을 결과 말하기 }
+      - label: { en: Say what difference it would have made, ko: 결과가 어땠을지 말하기 }
         phrases: [would|could|might ... fill|full|double|attend|attendance|come|came|audience|sold|attract]
         follow_up: Would it have changed the turnout?
     model_answers:
@@ -117,10 +117,10 @@ situations:
       - The date probably hurt us most, though some people may never have heard about it at all. I regret leaving the promotion so late. With two more months, companies could have budgeted for tickets, and we might have doubled the attendance.
     translation:
       title: 절반이 빈 행사장
-      prompt: 내가 기획한 콘퍼런스에 예상 인원의 절반만 왔어요. 연휴 직전이었고 홍보는 3주 전에야 시작했어요. 짐작되는 이유와 했어야 할 일, 그랬다면 무엇이 달랐을지 돌아보세요.
+      prompt: 내가 기획한 콘퍼런스에 예상 인원의 절반만 왔어요. 연휴 직전이었고 홍보는 3주 전에야 시작했어요. 이유가 무엇이었을지, 어떻게 했어야 했는지, 그랬다면 무엇이 달랐을지 돌아보세요.
       opening_line: 아쉬웠던 행사가 있다고 하셨죠. 지금은 어떻게 분석하세요?
       model_answers:
-        - 많은 분이 이미 연휴 계획을 세웠던 게 틀림없습니다. 달력을 확인했어야 했고 홍보도 몇 달 일찍 시작했어야 했어요. 반응은 아주 좋았으니 그랬다면 행사장을 채웠을 거라고 믿습니다.
+        - 많은 분이 이미 연휴 계획을 세웠던 게 틀림없습니다. 달력을 확인했어야 했고 홍보도 몇 달 일찍 시작했어야 했어요. 반응은 아주 좋았으니 그랬다면 행사장을 채웠을 거라고 봅니다.
         - 아마 날짜가 가장 타격이 컸을 테고 행사를 아예 몰랐던 분도 있었을 겁니다. 홍보를 그렇게 늦춘 게 후회됩니다. 두 달만 더 있었다면 기업들이 참가비 예산을 잡을 수 있었을 테고 참석자가 두 배였을지도 모릅니다.
 
   - id: en-b2-interview-best-employee-quit
@@ -149,11 +149,11 @@ situations:
       - I have, and I still think about it. She may have been bored for months, and I assumed silence meant she was fine. I wish I'd made time to listen. She might have left anyway, but it wouldn't have come as a surprise.
     translation:
       title: 에이스가 떠났을 때
-      prompt: 작년에 가장 뛰어난 팀원이 갑자기 사직했어요. 회의에서 말수가 줄었고 나는 면담을 계속 미뤘어요. 그 팀원의 마음이 어땠을지, 후회되는 점, 붙잡을 수 있었을지 말하세요.
+      prompt: 작년에 가장 뛰어난 팀원이 갑자기 사직했어요. 회의에서 말수가 줄었고 나는 면담을 계속 미뤘어요. 그 팀원의 마음이 어땠을지, 무엇이 후회되는지, 붙잡을 수 있었을지 말하세요.
       opening_line: 붙잡고 싶은 사람을 놓친 적 있나요? 막을 수 있었을까요?
       model_answers:
         - 네, 작년에요. 제가 면담을 계속 미뤘으니 무시당한다고 느꼈을 겁니다. 회의에서 조용해졌을 때 알아챘어야 했어요. 무슨 일인지 물었다면 새 프로젝트를 제안할 수 있었을 테고 남았을지도 모릅니다.
-        - 있습니다. 지금도 생각이 나요. 몇 달이나 지루했을 수도 있는데 저는 말이 없으니 괜찮은 줄 알았습니다. 시간을 내서 들어 볼 걸 그랬어요. 그래도 떠났을지 모르지만 뜻밖의 일은 아니었을 겁니다.
+        - 있습니다. 지금도 생각이 나요. 몇 달째 일이 지루했을 수도 있는데 저는 말이 없으니 괜찮은 줄 알았습니다. 시간을 내서 들어 볼 걸 그랬어요. 그래도 떠났을지 모르지만 그렇게 갑작스럽지는 않았을 겁니다.
 
   - id: en-b2-interview-closed-restaurant-case
     transfer_of: en-b2-interview-vanished-customer
@@ -179,7 +179,7 @@ situations:
     translation:
       title: 그 식당은 왜 망했을까
       prompt: 은행 면접이에요. 인기 식당이 큰 빚을 내 1년에 지점 세 곳을 열었다가 파산한 사례예요. 무엇이 잘못됐을지 추측하고, 사장이 어떻게 했어야 했는지, 그랬다면 어떻게 됐을지 말하세요.
-      opening_line: 2년 전엔 줄이 문밖까지 섰어요. 무슨 일이 있었을까요?
+      opening_line: 2년 전엔 손님들이 문밖까지 줄을 섰어요. 무슨 일이 있었을까요?
       model_answers:
         - 새 지점은 이익이 나기까지 시간이 걸리는데 대출은 기다려 주지 않으니 현금이 바닥난 게 틀림없습니다. 한 곳만 열어 먼저 검증했어야 했어요. 그랬다면 부진한 해도 버텼을 겁니다.
         - 요리사가 주방 네 곳을 오가면서 품질이 떨어지고 단골이 발길을 끊었을 수 있습니다. 빚 대신 이익으로 차근차근 키우는 게 더 현명했을 거예요. 지금쯤 성공한 체인이 됐을 수도 있습니다.

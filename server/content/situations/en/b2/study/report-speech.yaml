@@ -15,7 +15,7 @@ situations:
       - label: { en: Report her example, ko: 예시 전하기 }
         phrases: [seoul|cheonggyecheon|stream|highway]
         follow_up: Did she give any evidence?
-      - label: { en: Report her recommendation, ko: 권고 전하기 }
+      - label: { en: Report her recommendation, ko: 제안한 내용 전하기 }
         phrases: [bus, public transport|transportation|transit]
         follow_up: What did she say cities should do?
     model_answers:
@@ -26,8 +26,8 @@ situations:
       prompt: 친구가 도시 계획가의 특강을 놓쳤어요. 강연자는 도로를 넓히면 교통량이 는다고 주장했고, 고가 도로를 없앤 예로 청계천을 들었고, 버스에 투자하라고 촉구했어요. 강연을 요약해 주세요.
       opening_line: 늦잠 잤는데 그거 시험에 나온대. 뭐라고 했어?
       model_answers:
-        - 핵심은 도로를 넓히면 오히려 교통량이 는다는 거였어. 서울이 하천을 복원하려고 고가 도로를 철거했는데 다들 예상한 혼란은 없었다고 설명했어. 마지막엔 도시들이 그 돈을 버스에 써야 한다고 촉구했고.
-        - 요컨대 차선을 늘리면 차만 더 끌어들인다고 주장했어. 큰 도로를 없애고도 더 나은 도시가 될 수 있다는 증거로 청계천을 언급했고. 그분 말로는 정말 효과가 있는 건 좋은 대중교통뿐이래.
+        - 핵심은 도로를 넓히면 오히려 교통량이 는다는 거였어. 서울이 하천을 복원하려고 고가 도로를 철거했는데 다들 예상한 혼란은 없었다고 설명했어. 마지막엔 도시들이 그 돈을 버스에 써야 한다고 강조했고.
+        - 요컨대 차선을 늘리면 차만 더 몰린다고 주장했어. 큰 도로를 없애고도 더 나은 도시가 될 수 있다는 증거로 청계천을 언급했고. 그분 말로는 정말 효과가 있는 건 좋은 대중교통뿐이래.
 
   - id: en-b2-study-advisor-feedback-relay
     title: What the professor thought
@@ -55,7 +55,7 @@ situations:
       opening_line: 한참 있다 나오네. 별로래?
       model_answers:
         - 아니, 오히려 주제가 독창적이라고 하셨어. 다만 너무 넓다고 보셔서 한 나라에 집중하라고 조언하셨어. 월요일까지 새 개요도 보내라고 하셨으니 우리 주말은 날아갔네.
-        - 전혀. 이렇게 창의적인 아이디어는 오랜만이라고 하셨는데 너무 많이 다루려 한다고 주의를 주셨어. 한 나라로 좁히자고 제안하셨고 월요일까지 수정한 개요를 달래.
+        - 전혀. 이렇게 창의적인 아이디어는 오랜만이라고 하셨는데 너무 많이 다루려 한다고 주의를 주셨어. 한 나라로 좁혀 보라고 하셨고 월요일까지 수정한 개요를 보내라셔.
 
   - id: en-b2-study-two-authors-on-screens
     title: Two authors, two views
@@ -79,7 +79,7 @@ situations:
       - According to Patel, these apps are a direct cause of teenage anxiety. Moore accepts that there's a link but points out that unhappy teens may simply turn to their phones. The one thing they agree on is that the current research isn't good enough.
     translation:
       title: 두 저자, 두 견해
-      prompt: SNS에 관한 글 두 편을 읽었어요. 파텔 박사는 SNS가 청소년을 불안하게 만든다고 주장하고, 무어 박사는 불안한 청소년이 더 많이 쓸 뿐이라고 반박해요. 둘 다 더 나은 자료를 요구해요. 각 견해와 공통점을 요약하세요.
+      prompt: SNS에 관한 글 두 편을 읽었어요. 파텔 박사는 SNS가 청소년을 불안하게 만든다고 주장하고, 무어 박사는 불안한 청소년이 더 많이 쓸 뿐이라고 반박해요. 둘 다 더 나은 자료가 필요하다고 해요. 각 견해와 공통점을 요약하세요.
       opening_line: 이번 주 읽기 자료를 요약해 주겠어요?
       model_answers:
         - 파텔은 SNS가 청소년을 더 불안하게 만든다고 주장합니다. 하지만 무어는 그 반대로, 이미 불안한 청소년이 온라인에서 더 많은 시간을 보낸다고 봅니다. 둘 다 확신하려면 더 나은 자료가 필요하다고 인정합니다.
@@ -111,8 +111,8 @@ situations:
       prompt: 현장 조사로 40년간 채소를 팔아 온 상인을 인터뷰했어요. 젊은 손님은 마트에 뺏겼고, 단골은 주로 이야기하러 오고, 아들이 물려받는 건 원치 않는다고 했어요. 수업에서 보고하세요.
       opening_line: 인터뷰한 분 이야기를 해 주세요. 뭐라고 하시던가요?
       model_answers:
-        - 젊은 손님 대부분을 마트에 뺏겼다고 하셨어요. 단골들은 채소만큼이나 이야기를 나누러 온다고 설명하셨고요. 앞날에 대해 여쭙자 아들이 물려받는 건 원치 않는다고 털어놓으셨어요.
-        - 그분 말로는 장사한 40년 동안 마트가 모든 걸 바꿔 놨대요. 사람들이 대화에 돈을 내고 양파는 덤으로 받아 간다고 농담하셨어요. 뜻밖에도 너무 고된 삶이라며 아들은 다른 일을 해야 한다고 강조하셨어요.
+        - 젊은 손님 대부분을 마트에 뺏겼다고 하셨어요. 단골들은 채소도 채소지만 이야기를 나누러 온다고 설명하셨고요. 앞날에 대해 여쭙자 아들이 물려받는 건 원치 않는다고 털어놓으셨어요.
+        - 그분 말로는 장사한 40년 동안 마트가 모든 걸 바꿔 놨대요. 사람들이 말동무값을 내고 양파는 덤으로 받아 간다고 농담하셨어요. 뜻밖에도 너무 고된 삶이라며 아들은 다른 일을 해야 한다고 강조하셨어요.
 
   - id: en-b2-study-exchange-briefing
     transfer_of: en-b2-study-advisor-feedback-relay
@@ -123,10 +123,10 @@ situations:
     prompt: Your friend missed the exchange program briefing. The coordinator warned that visas take eight weeks, recommended applying for a dorm early, and said that grades count as pass or fail. Pass on what she said.
     opening_line: I had a shift and couldn't go. Did I miss anything important?
     objectives:
-      - label: { en: Report the warning, ko: 경고 전하기 }
+      - label: { en: Report the warning, ko: 주의 사항 전하기 }
         phrases: [visa]
         follow_up: Is there anything urgent?
-      - label: { en: Report the recommendation, ko: 권고 전하기 }
+      - label: { en: Report the recommendation, ko: 권장 사항 전하기 }
         phrases: [dorm|dormitory|housing|accommodation]
         follow_up: Did she mention where we'd live?
       - label: { en: Report the grading rule, ko: 성적 규정 전하기 }
@@ -137,10 +137,10 @@ situations:
       - The main message was not to wait. Apparently, the visa takes about two months, and we were told that campus housing fills up fast. Someone asked whether the courses would affect our GPA, and she explained that they're just pass or fail.
     translation:
       title: 교환 학생 설명회
-      prompt: 친구가 교환 학생 설명회에 못 왔어요. 담당자는 비자가 8주 걸린다고 경고했고, 기숙사를 일찍 신청하라고 권했고, 성적은 이수 여부로만 반영된다고 했어요. 내용을 전해 주세요.
+      prompt: 친구가 교환 학생 설명회에 못 왔어요. 담당자는 비자가 8주 걸리니 주의하라고 했고, 기숙사를 일찍 신청하라고 권했고, 성적은 이수 여부로만 반영된다고 했어요. 내용을 전해 주세요.
       opening_line: 알바 때문에 못 갔어. 중요한 얘기 있었어?
       model_answers:
-        - 꽤 많아. 담당자가 비자는 8주까지 걸릴 수 있다고 경고해서 지금 시작해야 해. 기숙사도 최대한 일찍 신청하라고 권했고. 좋은 소식은 성적이 이수 여부로만 반영된다고 한 거야.
+        - 꽤 많아. 담당자가 비자는 8주까지 걸릴 수 있다고 했으니까 지금부터 준비해야 해. 기숙사도 최대한 일찍 신청하라고 권했고. 다행히 성적은 이수 여부로만 반영된대.
         - 요지는 미루지 말라는 거였어. 비자는 두 달쯤 걸린다고 하고 교내 숙소는 금방 찬대. 누가 수업이 평점에 영향을 주는지 물었더니 이수 여부만 나온다고 설명했어.
 
   - id: en-b2-study-class-rep-report

@@ -23,7 +23,7 @@ situations:
       - My room was supposed to have an ocean view, and all I can see is a crane. With the noise starting at seven, it's hardly been a vacation. I'd appreciate it if you could find me another room and give me the eighty dollars back.
     translation:
       title: 바다 전망이라더니
-      prompt: 바다 전망을 위해 1박에 40달러를 더 냈는데 방은 공사장을 향해 있고 이틀째 7시에 드릴 소리에 깼어요. 지배인에게 예약한 내용, 겪은 불편, 원하는 조치를 말하며 항의하세요.
+      prompt: 바다 전망 객실이라 1박에 40달러를 더 냈는데 방은 공사장을 향해 있고 이틀째 7시에 드릴 소리에 깼어요. 지배인에게 예약한 내용, 겪은 불편, 원하는 조치를 말하며 항의하세요.
       opening_line: 당직 지배인입니다. 저를 찾으셨다고요?
       model_answers:
         - 네, 드릴 말씀이 있어서요. 바다 전망으로 추가 요금을 냈는데 방은 공사장 쪽이고 이틀 연속 드릴 소리에 깼어요. 오늘 방을 옮겨 주시고 추가 요금은 환불해 주셨으면 합니다.
@@ -54,7 +54,7 @@ situations:
       prompt: 항공사가 지연된 가방을 24시간 안에 보내 주겠다고 했어요. 사흘이 지났는데 연락도 없고 옷값으로 180달러를 썼어요. 지켜지지 않은 약속, 지출, 요구 사항을 담아 항의하세요.
       opening_line: 수하물 센터입니다. 아직 처리 중으로 나오네요. 무엇을 도와드릴까요?
       model_answers:
-        - 24시간 안에 가방을 준다고 했는데 사흘이 지나도록 전화 한 통 없었어요. 옷을 사느라 180달러를 써야 했고요. 그 비용을 보상해 주시고 가방이 정확히 어디 있는지 알려 주세요.
+        - 24시간 안에 가방을 보내 준다고 했는데 사흘이 지나도록 전화 한 통 없었어요. 옷을 사느라 180달러를 써야 했고요. 그 비용을 보상해 주시고 가방이 정확히 어디 있는지 알려 주세요.
         - 상담원님 개인 잘못이 아닌 건 알지만 사흘 동안 소식이 없는 건 받아들일 수 없어요. 다음 날 오기로 돼 있었잖아요. 옷을 산 영수증이 있으니 보상과 함께 확실한 배송 시간을 알려 주세요.
 
   - id: en-b2-travel-small-group-tour
@@ -65,10 +65,10 @@ situations:
     prompt: You booked a "small-group" tour for eight people at most. There were forty, and the guide skipped the castle to spend two hours at a souvenir shop. Complain about both things and say what would make it right.
     opening_line: Welcome back! I hope you enjoyed the tour?
     objectives:
-      - label: { en: Complain about the group size, ko: 인원 항의하기 }
+      - label: { en: Complain about the group size, ko: 인원 문제 항의하기 }
         phrases: [forty|eight, small group]
         follow_up: Was there a problem with the group?
-      - label: { en: Complain about the route, ko: 일정 항의하기 }
+      - label: { en: Complain about the route, ko: 일정 문제 항의하기 }
         phrases: [castle|souvenir]
         follow_up: Didn't you see everything?
       - label: { en: Ask for a remedy, ko: 보상 요구하기 }
@@ -83,7 +83,7 @@ situations:
       opening_line: 잘 다녀오셨어요? 투어는 즐거우셨죠?
       model_answers:
         - 솔직히 많이 실망했어요. 여덟 명이라고 광고했는데 마흔 명이었어요. 기념품점에서 두 시간을 보내느라 성은 보지도 못했고요. 적어도 절반은 환불해 주셔야 맞다고 생각해요.
-        - 유감이지만 제가 돈을 낸 상품과 달랐어요. 마흔 명이라 가이드 말은 거의 안 들렸고, 예약한 이유였던 성은 건너뛰었어요. 환불해 주시든지 내일 단독 투어를 해 주셨으면 해요.
+        - 유감이지만 제가 돈을 낸 상품과 달랐어요. 마흔 명이라 가이드 말은 거의 안 들렸고, 성을 보려고 예약한 건데 정작 거기는 건너뛰었어요. 환불해 주시든지 내일 단독 투어를 해 주셨으면 해요.
 
   - id: en-b2-travel-dirty-rental-flat
     transfer_of: en-b2-travel-sea-view-parking-lot
@@ -94,10 +94,10 @@ situations:
     prompt: You arrive at a vacation rental after paying a $70 cleaning fee. The sheets are used, the trash is full, and the advertised washing machine doesn't work. Call the host, complain about the cleaning and the machine, and ask for a remedy.
     opening_line: Hi! Did you get in all right? Isn't it a lovely place?
     objectives:
-      - label: { en: Complain about the cleaning, ko: 청소 항의하기 }
+      - label: { en: Complain about the cleaning, ko: 청소 상태 항의하기 }
         phrases: [sheet|trash|dirty|bedding|filthy|bed|bin|mess|towel, not been cleaned, not clean]
         follow_up: Is something wrong with the apartment?
-      - label: { en: Complain about the machine, ko: 세탁기 항의하기 }
+      - label: { en: Complain about the machine, ko: 세탁기 고장 항의하기 }
         phrases: [washing|washer|laundry]
         follow_up: Is everything else working?
       - label: { en: Ask for a remedy, ko: 조치 요구하기 }
@@ -137,7 +137,7 @@ situations:
       - Then I'm afraid your records are wrong. I've been charged for damage I didn't cause, and nobody even contacted me. I'll email you the pictures I took at pickup, and I expect the payment to be reversed within a week.
     translation:
       title: 내가 내지 않은 흠집
-      prompt: 여행 일주일 뒤 렌터카 회사가 아무 말 없이 찌그러짐 수리비 350달러를 카드로 청구했어요. 인수할 때 찍은 사진에는 이미 그 흠집이 있어요. 청구에 이의를 제기하고, 증거를 대고, 원하는 조치와 기한을 말하세요.
+      prompt: 여행 일주일 뒤 렌터카 회사가 아무 말 없이 흠집 수리비 350달러를 카드로 청구했어요. 인수할 때 찍은 사진에는 이미 그 흠집이 있어요. 청구에 이의를 제기하고, 증거를 대고, 원하는 조치와 기한을 말하세요.
       opening_line: 저희 기록으로는 차량이 파손된 채 반납됐습니다.
       model_answers:
         - 그 흠집은 차를 받을 때 이미 있었고 날짜가 찍힌 사진도 있어요. 통보도 없이 카드에 350달러를 청구한 건 도저히 받아들일 수 없어요. 금요일까지 전액 환불해 주세요.
@@ -152,10 +152,10 @@ situations:
     prompt: You paid for a reserved first-class seat, but that car was missing from the train. You stood for three hours, and the conductor refused to help. Complain at the service desk about the seat and the service, and ask for compensation.
     opening_line: Next, please. What can I do for you?
     objectives:
-      - label: { en: Complain about the seat, ko: 좌석 항의하기 }
+      - label: { en: Complain about the seat, ko: 좌석 문제 항의하기 }
         phrases: [first class, stand|stood]
         follow_up: What was wrong with your journey?
-      - label: { en: Complain about the service, ko: 응대 항의하기 }
+      - label: { en: Complain about the service, ko: 직원 응대에 항의하기 }
         phrases: [conductor|staff]
         follow_up: Did you speak to anyone on board?
       - label: { en: Ask for compensation, ko: 보상 요구하기 }
@@ -169,5 +169,5 @@ situations:
       prompt: 일등석 지정 좌석을 샀는데 열차에 그 칸이 아예 없었어요. 세 시간을 서서 왔고 차장은 도와주지 않았어요. 고객 센터에서 좌석과 응대에 대해 항의하고 보상을 요구하세요.
       opening_line: 다음 분이요. 무엇을 도와드릴까요?
       model_answers:
-        - 항의하러 왔어요. 일등석을 예약했는데 열차에 그 칸이 없어서 세 시간을 서서 왔어요. 차장에게 도움을 청했더니 그냥 가 버리더군요. 전액 환불받을 자격이 있다고 생각합니다.
+        - 항의하러 왔어요. 일등석을 예약했는데 열차에 그 칸이 없어서 세 시간을 서서 왔어요. 차장에게 도움을 청했더니 그냥 가 버리더군요. 전액 환불해 주셔야 한다고 생각합니다.
         - 일등석 요금을 내고 내내 화장실 옆에 서서 왔어요. 더 화가 나는 건 직원이 다른 자리를 찾아봐 주지도 않았다는 거예요. 어떻게 보상해 주실 건지 말씀해 주시겠어요?

@@ -68,10 +68,10 @@ situations:
       - label: { en: Say what you regret, ko: 후회되는 점 말하기 }
         phrases: [$regret|mistake & city|place|rush|pack|schedule|slow]
         follow_up: Any regrets?
-      - label: { en: Say what you would have changed, ko: 달리 했을 일 말하기 }
+      - label: { en: Say what you would have changed, ko: 바꾸고 싶은 점 말하기 }
         phrases: [prague, fewer|two|three city|place]
         follow_up: What would you have done instead?
-      - label: { en: Say what you probably missed, ko: 놓쳤을 것 말하기 }
+      - label: { en: Say what you probably missed, ko: 무엇을 놓쳤을지 말하기 }
         phrases: [miss, would|could|might have seen|met|enjoyed|explored|discovered|tried|experienced]
         follow_up: Do you feel you missed anything?
     model_answers:
@@ -79,11 +79,11 @@ situations:
       - Looking back, I wish I'd slowed down, because I mostly remember train stations. Three cities would have been plenty. With more time in Prague, I could have explored beyond the main square and maybe met some local people.
     translation:
       title: 열흘에 여섯 도시
-      prompt: 열흘 동안 유럽 여섯 도시를 돌고 지쳐서 귀국하는 길이에요. 프라하가 정말 좋았는데 하룻밤뿐이었어요. 옆자리 승객에게 후회되는 점, 달리 했을 일, 놓쳤을 법한 것을 말하세요.
+      prompt: 열흘 동안 유럽 여섯 도시를 돌고 지쳐서 귀국하는 길이에요. 프라하가 정말 좋았는데 하룻밤뿐이었어요. 옆자리 승객에게 무엇이 후회되는지, 다시 간다면 어떻게 할지, 무엇을 놓쳤을지 말하세요.
       opening_line: 여섯 도시요! 다시 가도 그렇게 하시겠어요?
       model_answers:
         - 절대 아니요. 그렇게 많은 곳을 넣으려고 하지 말았어야 했어요. 프라하가 그렇게 아름다운 줄 알았다면 나흘은 묵었을 거예요. 사람들이 실제로 사는 작은 동네들은 다 놓쳤을 거예요.
-        - 돌아보면 좀 천천히 다닐 걸 그랬어요. 기억나는 게 거의 기차역뿐이거든요. 세 도시면 충분했을 거예요. 프라하에 더 있었다면 중앙 광장 너머도 둘러보고 현지 사람들도 만났을 텐데요.
+        - 돌아보면 좀 천천히 다닐 걸 그랬어요. 기억나는 게 거의 기차역뿐이거든요. 세 도시면 충분했을 거예요. 프라하에 더 있었다면 중앙 광장 말고 다른 곳도 둘러보고 현지 사람들도 만났을 텐데요.
 
   - id: en-b2-travel-raided-campsite
     transfer_of: en-b2-travel-camera-left-behind
@@ -100,7 +100,7 @@ situations:
       - label: { en: Admit what you should have done, ko: 했어야 할 일 인정하기 }
         phrases: [$regret|$unreal_result & car|outside|inside|away]
         follow_up: Why was the bag out here?
-      - label: { en: Say what to do about breakfast, ko: 아침 해결책 말하기 }
+      - label: { en: Say what to do about breakfast, ko: 아침 식사 대책 말하기 }
         phrases: [breakfast|town|shop|cafe|diner|buy]
         follow_up: So what are we going to eat?
     model_answers:
@@ -108,7 +108,7 @@ situations:
       - I doubt it. It might have been a fox, judging by those prints. If I hadn't left the food outside, it would never have come near us. There was a little shop by the gate, so I'll go and get us something.
     translation:
       title: 누가 우리 아침을 먹었지?
-      prompt: 일어나 보니 식량 가방이 찢겨 있고 주변에 작은 발자국이 가득해요. 어젯밤 차에 넣지 않고 밖에 뒀어요. 무슨 일이 있었을지 추측하고, 했어야 할 일을 인정하고, 아침은 어떻게 할지 말하세요.
+      prompt: 일어나 보니 식량 가방이 찢겨 있고 주변에 작은 발자국이 가득해요. 어젯밤 차에 넣지 않고 밖에 뒀어요. 무슨 일이 있었을지 추측하고, 어떻게 했어야 했는지 인정하고, 아침은 어떻게 할지 말하세요.
       opening_line: 이 난장판 좀 봐! 곰이었을까?
       model_answers:
         - 발자국이 너무 작아서 곰이었을 리는 없어. 너구리가 빵 냄새를 맡은 게 틀림없어. 가방을 차에 넣고 잠갔어야 했는데 내 탓이야. 시내로 나가자, 아침은 내가 살게.
@@ -155,10 +155,10 @@ situations:
       - label: { en: Say what you regret, ko: 후회되는 점 말하기 }
         phrases: [insurance|insured|policy|scooter & $regret|$unreal_result]
         follow_up: You mean you weren't?
-      - label: { en: Say what would have been different, ko: 달랐을 결과 말하기 }
+      - label: { en: Say what would have been different, ko: 보험이 있었다면 어땠을지 말하기 }
         phrases: [thousand|bill|covered|hospital]
         follow_up: How much difference would it have made?
-      - label: { en: Say how it could have been worse, ko: 더 나빴을 상황 말하기 }
+      - label: { en: Say how it could have been worse, ko: 더 나쁠 뻔한 상황 말하기 }
         phrases: [worse|helmet|head|lucky|killed|surgery|leg|died]
         follow_up: Is there a bright side?
     model_answers:
@@ -166,8 +166,8 @@ situations:
       - No, and I really regret it. I should never have gotten on that scooter without a policy, because it would have covered the whole bill. I suppose I'm lucky, though. If a car had been coming, I could have been killed.
     translation:
       title: 들지 않은 여행자 보험
-      prompt: 30달러를 아끼려고 여행자 보험을 안 들었는데 스쿠터를 타다 손목이 부러져 병원비로 2,000달러를 냈어요. 다른 여행자가 깁스에 대해 물어요. 후회되는 점, 달랐을 결과, 더 나빴을 수도 있는 상황을 말하세요.
+      prompt: 30달러를 아끼려고 여행자 보험을 안 들었는데 스쿠터를 타다 손목이 부러져 병원비로 2,000달러를 냈어요. 다른 여행자가 깁스에 대해 물어요. 무엇이 후회되는지, 보험이 있었다면 어땠을지, 하마터면 어떻게 될 뻔했는지 말하세요.
       opening_line: 아이고, 아프겠다. 그래도 보험은 들었지?
       model_answers:
-        - 그랬으면 좋았을 텐데. 보험에 30달러만 썼어도 병원에 2,000달러를 낼 일은 없었을 거야. 그래도 훨씬 심할 수도 있었어. 헬멧이 없었으면 머리를 다쳤을지도 몰라.
+        - 그랬으면 좋았을 텐데. 보험에 30달러만 썼어도 병원에 2,000달러를 낼 일은 없었을 거야. 그래도 이만하길 다행이야. 헬멧이 없었으면 머리를 다쳤을지도 몰라.
         - 아니, 정말 후회돼. 보험도 없이 스쿠터를 타는 게 아니었어. 병원비가 전부 처리됐을 텐데. 그래도 운이 좋았던 것 같아. 차라도 오고 있었으면 죽었을 수도 있어.

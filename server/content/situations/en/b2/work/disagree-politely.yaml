@@ -37,7 +37,7 @@ situations:
     prompt: A colleague proposes cutting all prices by 20 percent to win customers back. Your survey shows that they left because of slow delivery, not price. Recognize what is sensible in his idea, explain why you disagree, and propose something else.
     opening_line: It's simple. Lower the prices and they'll come back.
     objectives:
-      - label: { en: Recognize his point, ko: 상대의 요점 인정하기 }
+      - label: { en: Recognize his point, ko: 일리 있는 점 인정하기 }
         phrases: [$acknowledgement]
         follow_up: Everyone loves a discount, don't they?
       - label: { en: Explain why you disagree, ko: 반대 이유 설명하기 }
@@ -54,7 +54,7 @@ situations:
       prompt: 동료가 고객을 되찾기 위해 전 품목 가격을 20퍼센트 내리자고 해요. 설문에 따르면 고객이 떠난 이유는 가격이 아니라 느린 배송이에요. 일리 있는 부분을 인정하고, 반대하는 이유를 설명하고, 다른 안을 내세요.
       opening_line: 간단해요. 가격을 내리면 돌아올 거예요.
       model_answers:
-        - 할인이 눈길을 끈다는 건 맞지만 진짜 문제를 해결할지는 모르겠어요. 설문에서 대부분은 배송이 느려서 떠났다고 했거든요. 그 돈을 더 빠른 배송에 쓰는 게 낫지 않을까요?
+        - 할인이 눈길을 끈다는 건 맞지만 진짜 문제를 해결할지는 모르겠어요. 설문에서 대부분은 배송이 느려서 떠났다고 했거든요. 그 돈을 배송 속도를 높이는 데 쓰는 게 낫지 않을까요?
         - 뭔가 해야 한다는 데는 동의하지만 저는 조금 다르게 봐요. 싸져도 여전히 늦게 오면 이익만 줄어요. 가격은 그대로 두고 석 달간 익일 배송을 해 보는 게 좋겠어요.
 
   - id: en-b2-work-five-days-in-office
@@ -65,7 +65,7 @@ situations:
     prompt: Your department head wants everyone in the office five days a week to improve teamwork. Your team's output rose 15 percent with remote work, and two people would probably quit. Show that you understand his goal, argue against the plan, and suggest a compromise.
     opening_line: People just collaborate better in person. Surely you agree?
     objectives:
-      - label: { en: Show that you understand, ko: 취지 이해 표현하기 }
+      - label: { en: Show that you understand, ko: 취지에 공감하기 }
         phrases: [$acknowledgement]
         follow_up: Don't you think teamwork has suffered?
       - label: { en: Argue against the plan, ko: 반론 펴기 }
@@ -83,7 +83,7 @@ situations:
       opening_line: 얼굴을 봐야 협업이 잘되죠. 동의하지 않아요?
       model_answers:
         - 직접 만나야 잘되는 대화가 있다는 데는 동의하지만 주 5일이 답인지는 모르겠습니다. 재택 이후 성과가 15퍼센트 올랐고 좋은 인재 두 명을 잃을 수도 있어요. 매주 이틀을 정해 함께 출근하면 어떨까요?
-        - 특히 신입 직원을 생각하면 무슨 말씀인지 압니다. 하지만 팀은 실제로 집에서 생산성이 더 높았고 그만두는 사람이 나올까 걱정돼요. 혼합 근무라면 그런 대가 없이 팀워크를 얻을 수 있을 겁니다.
+        - 특히 신입 직원을 생각하면 무슨 말씀인지 압니다. 하지만 팀은 실제로 집에서 생산성이 더 높았고 그만두는 사람이 나올까 걱정돼요. 혼합 근무라면 그런 손실 없이 팀워크를 살릴 수 있을 겁니다.
 
   - id: en-b2-work-chatbot-for-phones
     transfer_of: en-b2-work-skip-the-testing
@@ -111,8 +111,8 @@ situations:
       prompt: 병원 접수처에서 일해요. 실장님이 비용을 아끼려고 전화 예약을 챗봇으로 바꾸려 해요. 환자의 절반 이상이 고령이에요. 타당한 점을 인정하고, 반대 이유를 설명하고, 다른 방안을 내세요.
       opening_line: 챗봇은 비용이 거의 안 드니까 전화는 다음 달에 없앨 거예요.
       model_answers:
-        - 비용을 줄여야 하는 건 알고 젊은 환자들은 좋아할 거예요. 하지만 환자 절반 이상이 고령이라 쓰실 수 있을지 의문이에요. 적어도 오전에는 전화를 열어 두면 안 될까요?
-        - 재정적으로는 말이 되지만 아끼는 것보다 잃는 게 많을까 봐 걱정돼요. 스마트폰조차 없는 어르신이 많아서 그냥 다른 병원으로 가실 거예요. 몇 달간 둘 다 운영해 보고 누가 뭘 쓰는지 보면 어떨까요?
+        - 비용을 줄여야 하는 건 알고 젊은 환자들은 좋아할 거예요. 하지만 환자 절반 이상이 고령이라 쓰실 수 있을지 의문이에요. 적어도 오전에는 전화 예약을 받으면 안 될까요?
+        - 비용만 보면 맞는 말씀이지만 아끼는 것보다 잃는 게 많을까 봐 걱정돼요. 스마트폰조차 없는 어르신이 많아서 그냥 다른 병원으로 가실 거예요. 몇 달간 둘 다 운영해 보고 누가 뭘 쓰는지 보면 어떨까요?
 
   - id: en-b2-work-crowded-homepage
     transfer_of: en-b2-work-cut-prices
@@ -169,5 +169,5 @@ situations:
       prompt: 다른 팀장이 동기 부여를 위해 전 직원의 판매 순위를 벽에 붙이자고 해요. 신입은 창피해하고 서로 돕지도 않게 될 것 같아요. 좋은 점을 인정하고, 반대 근거를 대고, 다른 동기 부여 방법을 제안하세요.
       opening_line: 경쟁 좀 한다고 해될 건 없잖아요. 찬성하죠?
       model_answers:
-        - 경쟁이 동기가 될 수 있다는 건 알겠는데 역효과가 날 것 같아요. 신입들은 매일 창피할 거고 잘하는 사람들은 요령을 나누지 않을 거예요. 팀 목표를 세우고 달성하면 모두에게 보너스를 주는 건 어때요?
+        - 경쟁이 동기가 될 수 있다는 건 알겠는데 역효과가 날 것 같아요. 신입들은 매일 창피할 거고 잘하는 사람들은 요령을 알려 주지 않을 거예요. 팀 목표를 세우고 달성하면 모두에게 보너스를 주는 건 어때요?
         - 잘하는 사람들에겐 통할 수 있고 성과를 인정해 주자는 건 좋아요. 다만 맨 아래에 있는 자기 이름을 보고 더 잘 파는 사람은 없을 것 같아요. 상위 세 명은 축하해 주고 나머지는 따로 지도하는 게 낫겠어요.

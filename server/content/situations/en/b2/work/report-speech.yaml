@@ -23,8 +23,8 @@ situations:
       - Overall, it was positive. According to Ms. Ortiz, the design is exactly what they wanted, but she admitted that the cost was a problem, as it's ten percent too high. She promised to give us a decision by Friday.
     translation:
       title: 고객이 뭐라고 하던가요?
-      prompt: 팀장님이 고객 오티스 씨와의 통화에 못 들어왔어요. 메모에는 "디자인 마음에 듦 / 가격이 예산보다 10% 높음 / 대표와 상의 후 금요일까지 결정"이라고 적혀 있어요. 세 가지를 내 말로 전하세요.
-      opening_line: 미안해요, 붙잡혀 있었어요. 뭐라고 하시던가요?
+      prompt: 팀장님이 고객 오티스 씨와의 통화에 못 들어왔어요. 메모에는 "디자인 마음에 듦 / 가격이 예산보다 10% 높음 / 대표와 상의 후 금요일까지 결정"이라고 적혀 있어요. 세 가지 내용을 풀어서 전하세요.
+      opening_line: 미안해요, 다른 일에 붙잡혀 있었어요. 뭐라고 하시던가요?
       model_answers:
         - 디자인은 아주 마음에 든다고 하셨어요. 그건 좋은 소식이죠. 다만 저희 가격이 예산보다 10퍼센트쯤 높다고 지적하셨어요. 대표님과 상의하고 금요일까지 연락 주겠다고 하셨습니다.
         - 전반적으로 긍정적이었어요. 오티스 씨 말로는 디자인은 딱 원하던 것인데 비용이 10퍼센트 높아서 문제라고 하셨어요. 금요일까지 결정해 주겠다고 약속하셨습니다.
@@ -55,7 +55,7 @@ situations:
       opening_line: 다들 어제 일로 수군거리던데, 우리 잘리는 거예요?
       model_answers:
         - 아니에요, 걱정 마요. 대표님이 6월에 다른 회사와 합병한다고 발표했는데 정리 해고는 없을 거라고 약속했어요. 누가 사무실에 대해 묻자 정해진 건 없지만 옮겨야 할 수도 있다고 인정했고요.
-        - 아니래요. 6월에 합병이 진행된다고 하면서 모두 자리는 유지될 거라고 강조했어요. 이전 가능성만은 배제하지 않아서 다른 건물로 가게 될 수도 있어요.
+        - 아니래요. 6월에 합병이 진행된다고 하면서 모두 자리는 유지될 거라고 강조했어요. 다만 사무실 이전 가능성은 열어 둬서 다른 건물로 가게 될 수도 있어요.
 
   - id: en-b2-work-staff-survey-results
     title: What the staff really think
@@ -97,7 +97,7 @@ situations:
       - label: { en: Report the good news, ko: 좋은 소식 전하기 }
         phrases: [clean|spotless|cleanliness]
         follow_up: What did he think of the kitchen?
-      - label: { en: Report the warning, ko: 경고 전하기 }
+      - label: { en: Report the warning, ko: 지적 사항 전하기 }
         phrases: [fridge]
         follow_up: Did he find anything wrong?
       - label: { en: Report what happens next, ko: 다음 일정 전하기 }
@@ -112,7 +112,7 @@ situations:
       opening_line: 점검 나왔다면서요! 많이 안 좋았어요?
       model_answers:
         - 사실 전혀 나쁘지 않았어요. 주방은 아주 깨끗하다고 했어요. 그런데 냉장고 하나가 온도가 높다고 경고하면서 수리하라고 했어요. 화요일에 확인하러 다시 오겠다고도 했고요.
-        - 깨끗하게 관리한다고 칭찬했으니 안심하세요. 언급한 문제는 큰 냉장고 온도뿐이었어요. 화요일에 다시 올 예정이니 그 전에 고쳐 놓으라고 했어요.
+        - 깨끗하게 관리한다고 칭찬했으니 안심하세요. 지적한 문제는 큰 냉장고 온도뿐이었어요. 화요일에 다시 올 예정이니 그 전에 고쳐 놓으라고 했어요.
 
   - id: en-b2-work-supplier-voicemail
     transfer_of: en-b2-work-town-hall-summary
@@ -123,7 +123,7 @@ situations:
     prompt: Your fabric supplier has just phoned. He apologized for a two-week delay, blamed a flood at the factory, and offered a 5 percent discount if you keep the order. Relay the conversation to your production manager.
     opening_line: Was that the supplier? Please tell me the fabric's on its way.
     objectives:
-      - label: { en: Report the delay, ko: 지연 전하기 }
+      - label: { en: Report the delay, ko: 지연 소식 전하기 }
         phrases: [two weeks, delay|late]
         follow_up: When is it coming?
       - label: { en: Report his explanation, ko: 해명 전하기 }
@@ -141,7 +141,7 @@ situations:
       opening_line: 공급 업체였어요? 원단 오고 있다고 해 줘요.
       model_answers:
         - 안타깝게도 아니에요. 사과하면서 원단이 2주 늦는다고 했어요. 공장이 침수돼서 생산을 멈춰야 했다고 설명하더라고요. 취소하지 않으면 5퍼센트 할인해 주겠다고 했어요.
-        - 아쉽게도 나쁜 소식이에요. 그쪽 말로는 침수로 공장이 멈췄고 2주 지연을 예상하래요. 기다려 줄 수 있는지 물으면서 대금에서 5퍼센트를 빼 주겠다고 약속했어요.
+        - 아쉽게도 나쁜 소식이에요. 그쪽 말로는 침수로 공장이 멈췄고 2주쯤 늦어질 거래요. 기다려 줄 수 있는지 물으면서 대금에서 5퍼센트를 빼 주겠다고 약속했어요.
 
   - id: en-b2-work-user-test-debrief
     transfer_of: en-b2-work-staff-survey-results

@@ -27,10 +27,10 @@ situations:
     translation:
       title: 친구의 첫 소설
       prompt: 친구가 첫 소설을 에이전트들에게 보내려 해요. 대화는 훌륭하지만 처음 100쪽 동안 아무 일도 일어나지 않아 읽다가 포기할 뻔했어요. 감탄한 점을 말하고, 문제를 솔직히 짚고, 보내기 전에 할 일을 제안하세요.
-      opening_line: 꼬박 4년을 바쳤어! 내일 보낼 거야. 좋았지, 그치?
+      opening_line: 꼬박 4년을 바쳤어! 내일 보낼 거야. 재밌었지, 그치?
       model_answers:
         - 대화가 정말 훌륭해서 인물들 목소리가 다 들리는 것 같았어. 잘되길 바라니까 솔직히 말할게. 이야기가 본격적으로 시작되기까지 한참 걸리는데 에이전트는 100쪽을 기다려 주지 않을 수도 있어. 한 달만 미루고 도입부를 다듬어 보면 어떨까 싶어.
-        - 좋은 점이 정말 많아. 특히 인물들이 말하는 방식이. 하나 걸리는 건 앞부분이 좀 느려서 뒤에 나오는 내용의 진가를 못 살린다는 거야. 에이전트마다 기회는 한 번뿐이니까 장례식 장면으로 시작하고 나머지는 뒤에 엮어 넣는 걸 생각해 볼래?
+        - 좋은 점이 정말 많아. 특히 인물들이 말하는 방식이. 하나 걸리는 건 앞부분이 좀 느려서 뒤쪽의 좋은 내용이 빛을 못 본다는 거야. 에이전트마다 기회는 한 번뿐이니까 장례식 장면으로 시작하고 나머지는 뒤에 엮어 넣는 걸 생각해 볼래?
 
   - id: en-c1-daily-time-to-stop-driving
     title: A talk about the car keys
@@ -40,7 +40,7 @@ situations:
     prompt: Your eighty-two-year-old father-in-law is proud of his driving, but today he ran a red light without noticing, and there are new dents in the car. Show respect for his independence, tell him what you have seen, and propose a first step that preserves his dignity.
     opening_line: Sixty years and never an accident. You were very quiet on the way home.
     objectives:
-      - label: { en: Respect his independence, ko: 자립심 존중하기 }
+      - label: { en: Respect his independence, ko: 독립성 존중하기 }
         phrases:
           - independence|independent|freedom|respect|record|proud
           - mean to you
@@ -61,10 +61,10 @@ situations:
       - I was working out how to bring something up, because I respect you enormously. I've noticed a few new dents lately, and that last intersection frightened me a little. I'd never forgive myself if I kept quiet and something happened. Perhaps we could get an independent assessment, and I'll drive you anywhere you like until then.
     translation:
       title: 운전을 그만두실 때
-      prompt: 여든둘인 장인어른은 운전에 자부심이 있지만 오늘 빨간불을 모르고 지나쳤고 차에는 새로 찌그러진 곳도 있어요. 자립심을 존중하고, 본 것을 말씀드리고, 자존심을 지켜 드릴 첫 단계를 제안하세요.
+      prompt: 여든둘인 장인어른은 운전에 자부심이 있지만 오늘 빨간불을 모르고 지나쳤고 차에는 새로 찌그러진 곳도 있어요. 스스로 다니고 싶으신 마음을 존중하고, 본 것을 말씀드리고, 자존심을 지켜 드릴 첫 단계를 제안하세요.
       opening_line: 60년 무사고야. 자네 오는 길에 아주 조용하더군.
       model_answers:
-        - 대단한 기록이고 스스로 다니시는 게 얼마나 중요한지 알아서 말씀드리기가 어렵네요. 오늘 빨간불을 지나쳤는데 못 보신 것 같았어요. 안경 같은 단순한 문제일 수도 있어요. 제 마음 편하자고 그러는 건데 시력 검사를 예약해도 될까요?
+        - 대단한 기록이고 직접 운전해서 다니시는 게 얼마나 중요한지 잘 아니까 말씀드리기가 어렵네요. 오늘 빨간불을 지나쳤는데 못 보신 것 같았어요. 안경 같은 단순한 문제일 수도 있어요. 제 마음 편하자고 그러는 건데 시력 검사를 예약해도 될까요?
         - 아버님을 정말 존경해서 어떻게 말을 꺼낼지 고민하고 있었어요. 요즘 새로 찌그러진 곳이 몇 군데 보였고 아까 교차로에서는 조금 무서웠어요. 가만있다가 무슨 일이 생기면 저 자신을 용서 못 할 거예요. 객관적인 평가를 한번 받아 보시면 어떨까요? 그때까지는 어디든 제가 모실게요.
 
   - id: en-c1-daily-letting-the-tutor-go
@@ -96,11 +96,11 @@ situations:
       - He owes everything he can play to you, and I'm sorry to disappoint you. I'm afraid we're going to take a break, because the pressure has started to outweigh the joy for him. It's a question of fit rather than your teaching, and I'd gladly recommend you to any family with a more ambitious child.
     translation:
       title: 피아노 선생님과의 작별
-      prompt: 4년간 아들을 가르친 헌신적인 피아노 선생님의 엄격한 방식 때문에 아이가 수업을 두려워해서 그만두기로 했어요. 그동안의 가르침에 감사하고, 결정과 솔직한 이유를 전하고, 좋게 마무리하세요.
+      prompt: 피아노 선생님이 4년간 아들을 정성껏 가르쳐 주셨지만, 너무 엄하셔서 아이가 수업을 두려워해요. 그래서 그만두기로 했어요. 그동안의 가르침에 감사하고, 결정과 솔직한 이유를 전하고, 좋게 마무리하세요.
       opening_line: 내년 계획을 다 짜 놨어요. 조금만 더 엄하게 하면 콩쿠르도 나갈 수 있어요.
       model_answers:
-        - 선생님의 헌신에 정말 감사해서 말씀드리기가 어렵네요. 수업을 그만두기로 했어요. 아이가 틀리는 걸 많이 불안해하게 됐고, 음악을 계속 좋아하려면 좀 더 느긋한 속도가 필요한 것 같아요. 아이가 제대로 인사드릴 수 있게 이번 달까지는 하고 싶어요.
-        - 아이가 칠 줄 아는 건 모두 선생님 덕분인데 실망을 드려 죄송해요. 아이에게 즐거움보다 부담이 커지기 시작해서 쉬려고 해요. 선생님의 지도가 아니라 서로 맞느냐의 문제이고, 더 욕심 있는 아이를 둔 집에는 기꺼이 선생님을 추천할게요.
+        - 그동안 정성껏 가르쳐 주셔서 정말 감사한 만큼 말씀드리기가 어렵네요. 수업을 그만두기로 했어요. 아이가 틀릴까 봐 많이 불안해해서, 음악을 계속 좋아하려면 좀 더 천천히 가야 할 것 같아요. 아이가 제대로 인사드릴 수 있게 이번 달까지는 하고 싶어요.
+        - 아이가 이만큼 치는 건 모두 선생님 덕분인데 실망을 드려 죄송해요. 아이에게 즐거움보다 부담이 커지기 시작해서 쉬려고 해요. 선생님이 잘못 가르치셔서가 아니라 아이와 잘 안 맞는 것뿐이에요. 더 욕심 있는 아이를 둔 집에는 기꺼이 선생님을 추천할게요.
 
   - id: en-c1-daily-best-man-speech
     transfer_of: en-c1-daily-friends-first-novel
@@ -129,7 +129,7 @@ situations:
       opening_line: 그리고 전 여친들 얘기에서 다들 뒤집어지겠지, 그치?
       model_answers:
         - 마무리가 정말 좋아서 진짜 눈물이 날 뻔했어. 다만 신부 부모님이 바로 앞에 앉아 계신데 전 여친 얘기가 어떻게 들릴지 모르겠어. 우리한텐 웃겨도 신부를 깎아내리는 것처럼 비칠 수 있거든. 대신 너희 둘이 망친 캠핑 얘기는 어때?
-        - 총각 파티였다면 당연히 그랬겠지. 그런데 솔직히 신부 가족이 민망해할 것 같고, 마지막 부분이 그렇게 진심 어린데 사람들이 그것만 기억하면 속상하잖아. 네가 웃음거리가 되는 얘기로 바꾸면 어때? 소재는 넘치잖아.
+        - 총각 파티였다면 당연히 그랬겠지. 그런데 솔직히 신부 가족이 민망해할 것 같고, 마지막 부분이 그렇게 감동적인데 사람들이 그 농담만 기억하면 속상하잖아. 네가 웃음거리가 되는 얘기로 바꾸면 어때? 소재는 넘치잖아.
 
   - id: en-c1-daily-always-about-her
     transfer_of: en-c1-daily-time-to-stop-driving
@@ -165,10 +165,10 @@ situations:
       - There is, and it's not easy to say, because I care about you so much. I'm glad you lean on me, but our conversations have started to feel a little one-sided, and I went through the surgery feeling quite alone. I don't want you to share less. I'd just like it to go both ways.
     translation:
       title: 한쪽으로 기운 우정
-      prompt: 1년째 오랜 친구와의 대화는 늘 그 친구의 고민뿐이에요. 최근 내 수술에 대해서도 묻지 않았어요. 친구가 내가 멀어졌다는 걸 눈치챘어요. 우정을 확인해 주고, 비난하지 않으면서 내 마음을 전하고, 바라는 점을 말하세요.
-      opening_line: 요즘 나한테 좀 이상하던데. 무슨 일 있어?
+      prompt: 1년째 오랜 친구와의 대화는 늘 그 친구의 고민뿐이에요. 최근 내 수술에 대해서도 묻지 않았어요. 친구가 내가 멀어졌다는 걸 눈치챘어요. 소중한 친구라고 말해 주고, 비난하지 않으면서 내 마음을 전하고, 바라는 점을 말하세요.
+      opening_line: 너 요즘 나 대하는 게 좀 이상해. 무슨 일 있어?
       model_answers:
-        - 넌 내 가장 친한 친구 중 하나라서 멀어지느니 말하는 게 낫겠어. 네가 혹독한 한 해를 보낸 것도, 일부러 그런 게 아닌 것도 알아. 그런데 내 수술 얘기가 한 번도 안 나왔을 때 좀 투명 인간이 된 기분이었어. 가끔 내 안부도 물어봐 주면 정말 좋겠어.
+        - 넌 나한테 정말 소중한 친구니까 이대로 멀어지느니 말할게. 네가 정말 힘든 한 해를 보낸 것도, 일부러 그런 게 아닌 것도 알아. 그런데 내 수술 얘기가 한 번도 안 나왔을 때 좀 투명 인간이 된 기분이었어. 가끔 내 안부도 물어봐 주면 정말 좋겠어.
         - 응, 사실 있어. 너를 많이 아껴서 말하기 쉽지 않네. 나한테 기대 주는 건 좋은데 우리 대화가 좀 한쪽으로 기운 것 같고, 수술을 겪으면서 꽤 외로웠어. 네 얘기를 줄이라는 게 아니야. 그냥 내 얘기도 좀 들어 줬으면 좋겠어.
 
   - id: en-c1-daily-heirloom-is-a-copy
@@ -198,7 +198,7 @@ situations:
     translation:
       title: 가보가 복제품이라면
       prompt: 부탁을 받고 나이 드신 이웃이 아끼는 그림을 감정사에게 가져갔어요. 손녀 학비가 되길 기대하셨지만 200달러쯤 하는 복제품이에요. 마음의 준비를 시키고, 사실을 전하고, 위로나 실질적인 도움을 건네세요.
-      opening_line: 남편이 늘 이게 큰돈이 될 거라고 했지. 그 사람이 뭐래요?
+      opening_line: 남편이 늘 이게 큰돈이 될 거라고 했거든요. 그 사람이 뭐래요?
       model_answers:
-        - 잠깐 앉으실까요? 더 좋은 소식이면 좋았을 텐데요. 아주 꼼꼼히 살펴봤는데 안타깝게도 복제품이고 200달러쯤 한대요. 그걸로 뭘 하려고 하셨는지 아니까, 괜찮으시면 손녀분이 장학금 알아보는 걸 돕고 싶어요.
-        - 정말 안타깝게도 바라던 답이 아니네요. 아주 잘 만든 모작이지만 진품은 아니어서 팔아도 얼마 안 된대요. 그래도 남편분께 어떤 의미였는지는 달라지지 않고, 적어도 이제 떠나보내지 않으셔도 되잖아요. 다른 곳에 한 번 더 물어볼 수도 있고요.
+        - 잠깐 앉으실까요? 좋은 소식을 드리고 싶었는데요. 아주 꼼꼼히 살펴봤는데 안타깝게도 복제품이고 200달러쯤 한대요. 그걸로 뭘 하려고 하셨는지 아니까, 괜찮으시면 손녀분이 장학금 알아보는 걸 돕고 싶어요.
+        - 정말 안타깝게도 바라던 답이 아니네요. 아주 잘 만든 모작이지만 진품은 아니어서 팔아도 얼마 안 된대요. 그래도 남편분이 아끼시던 그림인 건 변함없고, 적어도 이제 팔지 않으셔도 되잖아요. 다른 곳에 한 번 더 물어볼 수도 있고요.

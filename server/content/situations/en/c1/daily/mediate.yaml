@@ -43,7 +43,7 @@ situations:
       opening_line: 1년에 한 번 오면서 이제 나 대신할 사람을 쓰겠다고?
       model_answers:
         - 언니가 거의 혼자 짊어져 왔으니 그렇게 들린 것도 이해해. 그런데 언니가 못한다는 뜻은 아니었을 거야. 오빠는 죄책감이 심한데 거기서 보낼 수 있는 게 돈뿐이잖아. 셋이 통화하면서 어떤 도움이 정말 쓸모 있을지 언니가 정하면 어때?
-        - 아무도 언니를 대신할 수 없고 오빠도 언니가 얼마나 하는지 알아. 아주 서툴렀지만 하려던 말은 자기가 무력하고 언니가 걱정된다는 거야. 둘 다 언니가 무너지지 않으면서 엄마가 돌봄받길 바라잖아. 일주일에 두 번 오후만 사람을 써 보고, 더 자주 오라고도 말해 봐.
+        - 아무도 언니를 대신할 수 없고 오빠도 언니가 얼마나 애쓰는지 알아. 표현은 서툴렀지만, 해 줄 수 있는 게 없어 답답하고 언니가 걱정된다는 말이었어. 엄마도 잘 모시고 언니도 지치지 않길 바라는 건 둘 다 같잖아. 일주일에 두 번 오후만 사람을 써 보고, 더 자주 오라고도 말해 봐.
 
   - id: en-c1-daily-neighbors-and-the-tree
     title: The tree on the boundary
@@ -53,10 +53,10 @@ situations:
     prompt: Two neighbors are feuding. Frank wants Mrs. Alvarez's tree cut down because it shades his vegetables, and thinks that she refuses out of spite. You know that her late husband planted it. Help Frank see her side, restate what he really needs, and propose a solution.
     opening_line: She slammed the door on me. That woman just enjoys being difficult.
     objectives:
-      - label: { en: Help him see her side, ko: 상대 입장 보여 주기 }
+      - label: { en: Help him see her side, ko: 상대 입장 이해시키기 }
         phrases: [husband|memory|memorial, sentimental|grief|widow|planted]
         follow_up: Why else would she refuse?
-      - label: { en: Restate what he needs, ko: 진짜 필요 짚기 }
+      - label: { en: Restate what he needs, ko: 정말 필요한 것 짚기 }
         phrases: [sun|sunlight|light|shade|vegetable|tomato, sunshine|garden|crop]
         follow_up: And what about my garden?
       - label: { en: Propose a solution, ko: 해결책 제안하기 }
@@ -67,10 +67,10 @@ situations:
       - I can see how it looked, but I think there's been a misunderstanding. To you it's shade on your tomatoes, while to her it's a living memory of her husband. You're both protecting something you've looked after for years. Would you let me ask her about trimming just your side, with her there to supervise?
     translation:
       title: 담장 옆 나무
-      prompt: 두 이웃이 다투고 있어요. 프랭크는 채소밭에 그늘이 진다며 알바레스 부인의 나무를 베길 원하고, 부인이 심술로 거절한다고 생각해요. 그 나무는 돌아가신 남편이 심은 거예요. 프랭크가 부인의 입장을 보게 하고, 프랭크에게 정말 필요한 것을 짚고, 해결책을 제안하세요.
-      opening_line: 내 면전에서 문을 쾅 닫더라고요. 그 여자는 까다롭게 구는 걸 즐겨요.
+      prompt: 두 이웃이 다투고 있어요. 프랭크는 채소밭에 그늘이 진다며 알바레스 부인의 나무를 베길 원하고, 부인이 심술로 거절한다고 생각해요. 그 나무는 돌아가신 남편이 심은 거예요. 프랭크에게 부인의 입장을 이해시키고, 정말 필요한 것을 짚고, 해결책을 제안하세요.
+      opening_line: 내 면전에서 문을 쾅 닫더라고요. 그 여자는 일부러 까다롭게 구는 거예요.
       model_answers:
-        - 프랭크 씨 때문은 아닌 것 같아요. 그 나무는 남편분이 심은 거라 "베어 달라"는 말이 의도와 전혀 다르게 들렸을 거예요. 그리고 정말 필요한 건 그루터기가 아니라 햇빛이잖아요. 가지 몇 개만 쳐 주겠다고 하시면 다른 답을 들으실 것 같아요.
+        - 프랭크 씨 때문은 아닌 것 같아요. 그 나무는 남편분이 심은 거라 "베어 달라"는 말이 의도와 전혀 다르게 들렸을 거예요. 그리고 정말 필요한 건 그루터기가 아니라 햇빛이잖아요. 가지 몇 개만 쳐 주겠다고 하시면 대답이 달라질 것 같아요.
         - 어떻게 보였을지 알지만 오해가 있는 것 같아요. 프랭크 씨에겐 토마토에 드리운 그늘이지만 부인에겐 남편과의 추억이 깃든 나무거든요. 두 분 다 오래 가꿔 온 걸 지키려는 거예요. 부인이 지켜보는 데서 이쪽 가지만 다듬어도 될지 제가 여쭤봐도 될까요?
 
   - id: en-c1-daily-text-taken-badly
@@ -91,7 +91,7 @@ situations:
       - label: { en: Clarify what you meant, ko: 본뜻 밝히기 }
         phrases: [amazed|envious|jealous|awe|impressed|envy|surprised|meeting, admiration|stunned|astonished|rushed]
         follow_up: Then what did you mean?
-      - label: { en: Give the response she deserved, ko: 했어야 할 반응 전하기 }
+      - label: { en: Give the response she deserved, ko: 해 줬어야 할 말 전하기 }
         phrases:
           - proud|brave|congratulations|support|bakery|customer|courage
           - believe in
@@ -102,11 +102,11 @@ situations:
       - You have every right to be hurt, because it came across as though I doubted you. That wasn't my intention at all. I was simply amazed, and four words on a screen couldn't carry the tone. So let me try again. I'm so proud of you, and I plan to be your first customer.
     translation:
       title: 오해를 부른 문자
-      prompt: 친구가 변호사를 그만두고 빵집을 연다고 했을 때 회의 사이에 "와. 확실해?"라고 문자를 보냈어요. 놀랍고 조금 부러웠던 건데 친구는 비웃음으로 읽었어요. 어떻게 읽혔을지 인정하고, 본뜻을 밝히고, 했어야 할 반응을 전하세요.
+      prompt: 친구가 변호사를 그만두고 빵집을 연다고 했을 때 회의 틈에 "와. 진심이야?"라고 문자를 보냈어요. 놀랍고 조금 부러웠던 건데 친구는 비웃음으로 읽었어요. 어떻게 읽혔을지 인정하고, 본뜻을 밝히고, 그때 해 줬어야 할 말을 전하세요.
       opening_line: 부모님은 그러실 줄 알았어. 네가 그럴 줄은 몰랐지.
       model_answers:
-        - 다시 읽어 보니 얼마나 차갑게 들렸을지 정확히 알겠어. 회의 사이에 급히 보낸 거고, 내 뜻은 "우리 모두가 꿈만 꾸는 걸 정말 하는 거야?"에 가까웠어. 오히려 부러웠지. 정말 용감하다고 생각하고 빵집 얘기 전부 듣고 싶어.
-        - 너를 못 믿는 것처럼 들렸으니 상처받는 게 당연해. 전혀 그런 의도가 아니었어. 그저 놀랐던 건데 화면 위 몇 글자로는 말투가 전해지지 않았네. 그러니까 다시 말할게. 네가 정말 자랑스럽고 첫 손님은 내가 될 거야.
+        - 다시 읽어 보니 얼마나 차갑게 들렸을지 너무 잘 알겠어. 회의 사이에 급히 보낸 거고, 사실은 "다들 꿈만 꾸는 걸 네가 정말 하는 거야?"라는 뜻이었어. 오히려 부러웠지. 정말 용감하다고 생각하고 빵집 얘기 전부 듣고 싶어.
+        - 너를 못 믿는 것처럼 들렸으니 상처받는 게 당연해. 전혀 그런 의도가 아니었어. 그저 놀랐던 건데 문자 몇 글자로는 말투가 전해지지 않았네. 그러니까 다시 말할게. 네가 정말 자랑스럽고 첫 손님은 내가 될 거야.
 
   - id: en-c1-daily-father-and-teen
     transfer_of: en-c1-daily-siblings-and-moms-care
@@ -136,8 +136,8 @@ situations:
       prompt: 조카가 미대에 가고 싶어 해요. 아빠가 "월세는 어떻게 낼 건데?"라고 묻자 재능이 없다는 뜻이라고 결론지었어요. 아빠는 가난하게 자랐고 딸의 그림을 모두에게 자랑해요. 그 반응의 속뜻을 전하고, 조카의 결론을 바로잡고, 다시 대화할 방법을 제안하세요.
       opening_line: 내 포트폴리오는 보지도 않았어. 내가 못한다고 생각하는 게 뻔해.
       model_answers:
-        - 둘이 서로 딴 얘기를 하고 있는 것 같아. 넌 아빠가 널 믿는지 물은 건데, 아빠는 가난하게 자라서 걱정부터 앞선 거야. 만나는 사람마다 네 그림을 보여 주니 재능 문제가 아니야. 어떻게 먹고살지 대략 계획을 세워서 다시 가 봐. 나도 같이 갈게.
-        - 그렇게 느낀 건 이해하지만 아빠는 너를 말도 못 하게 자랑스러워해. 아빠 말은 네가 자기처럼 고생하는 건 절대 싫다는 뜻이었어. 속으로는 둘 다 같은 걸 바라. 네가 잘 사는 것. 그 학교 졸업생들이 어떤 일을 하는지 보여 드리는 게 어때?
+        - 둘이 서로 딴 얘기를 하고 있는 것 같아. 넌 아빠가 널 믿는지 물은 건데, 아빠는 가난하게 자라서 걱정부터 앞선 거야. 만나는 사람마다 네 그림을 보여 주는 걸 보면 재능 문제가 아니야. 어떻게 먹고살지 대략 계획을 세워서 다시 가 봐. 나도 같이 갈게.
+        - 그렇게 느낀 건 이해하지만 아빠는 너를 말도 못 하게 자랑스러워해. 아빠 말은 네가 자기처럼 고생하는 건 절대 싫다는 뜻이었어. 결국 둘 다 바라는 건 네가 잘 사는 거잖아. 그 학교 졸업생들이 어떤 일을 하는지 보여 드리는 게 어때?
 
   - id: en-c1-daily-housemates-and-dishes
     transfer_of: en-c1-daily-neighbors-and-the-tree
@@ -148,7 +148,7 @@ situations:
     prompt: Your housemate Raj is furious about the notes that Elena leaves about dirty dishes. You know that she avoids face-to-face conflict and can't cook at six with the sink full, and that he washes everything late at night. Reframe the notes, name the real issue, and broker an agreement.
     opening_line: Another note! I always do my dishes. She's treating me like a child.
     objectives:
-      - label: { en: Reframe the notes, ko: 쪽지 다르게 보기 }
+      - label: { en: Reframe the notes, ko: 쪽지의 의도 설명하기 }
         phrases: [conflict|confrontation|shy|awkward|confront|argument, face to face, nervous|avoid|timid]
         follow_up: Why can't she just talk to me?
       - label: { en: Name the real issue, ko: 진짜 문제 짚기 }
@@ -166,7 +166,7 @@ situations:
       - The notes would annoy me too, but they're her way of avoiding an argument. She's not saying you never clean up, only that she can't cook around a full sink. Neither of you is wrong. You're just on different schedules. Let's get a tub for your things, and I'll ask her to knock on your door next time.
     translation:
       title: 설거지가 문제가 아니야
-      prompt: 하우스메이트 라지가 엘레나의 설거지 쪽지에 화가 났어요. 엘레나는 대놓고 부딪치는 걸 피하고 싱크대가 차 있으면 6시에 요리를 못 해요. 라지는 밤늦게 한꺼번에 설거지해요. 쪽지를 다르게 보게 하고, 진짜 문제를 짚고, 합의를 이끌어 내세요.
+      prompt: 하우스메이트 라지가 엘레나의 설거지 쪽지에 화가 났어요. 엘레나는 대놓고 부딪치는 걸 피하고 싱크대가 차 있으면 6시에 요리를 못 해요. 라지는 밤늦게 한꺼번에 설거지해요. 쪽지의 의도를 설명하고, 진짜 문제를 짚고, 합의를 이끌어 내세요.
       opening_line: 또 쪽지야! 난 늘 설거지한다고. 날 애 취급하잖아.
       model_answers:
         - 널 깔보려는 건 아닐 거야. 부딪치는 걸 무서워해서 쪽지가 더 부드럽다고 느끼는 거지. 효과는 정반대지만. 그리고 진짜 문제는 시간이야. 넌 자정에 설거지하고 걔는 6시에 요리하잖아. 그때까지 싱크대만 비워 두고, 걔는 쪽지를 그만 쓰기로 하면 어때?
@@ -181,7 +181,7 @@ situations:
     prompt: Your Korean mother told your Canadian partner that he looked tired and too thin, then kept piling food on his plate. He feels criticized and wants to skip the next visit. Validate his reaction, explain what she meant, and suggest something that each of them could do.
     opening_line: She spent the whole meal listing what's wrong with me. She can't stand me.
     objectives:
-      - label: { en: Validate his reaction, ko: 마음 인정하기 }
+      - label: { en: Validate his reaction, ko: 마음에 공감하기 }
         phrases:
           - understand|understandable|rude|criticism|uncomfortable|hurtful
           - see why|how
@@ -198,8 +198,8 @@ situations:
       - That must have been really uncomfortable, and I should have warned you. Something got lost in translation, because what she meant was "I worry about you." If she disliked you, she'd be perfectly polite. Next time, just tell her the food's delicious, and I'll explain to her how those remarks sound in English.
     translation:
       title: 어머니 말씀의 속뜻
-      prompt: 한국인 어머니가 캐나다인 애인에게 피곤해 보이고 너무 말랐다며 접시에 음식을 계속 얹어 주셨어요. 애인은 지적받았다고 느껴 다음 방문을 빠지고 싶어 해요. 그 마음을 인정하고, 어머니의 뜻을 설명하고, 각자 할 수 있는 일을 제안하세요.
+      prompt: 한국인 어머니가 캐나다인 애인에게 피곤해 보이고 너무 말랐다며 접시에 음식을 계속 얹어 주셨어요. 애인은 지적받았다고 느껴 다음번에는 안 가고 싶어 해요. 그 마음에 공감하고, 어머니의 뜻을 설명하고, 각자 할 수 있는 일을 제안하세요.
       opening_line: 식사 내내 내 흠만 늘어놓으셨잖아. 날 정말 싫어하셔.
       model_answers:
-        - 캐나다에서라면 지적이니까 그렇게 느낀 것도 이해해. 그런데 엄마 세대에겐 말랐다는 말이 애정 표현이고, 엄마는 가족으로 여기는 사람한테만 그렇게 챙겨. 그런 말에 대해선 내가 엄마한테 얘기할게. 당신은 배부르면 음식을 조금 남겨 봐.
+        - 캐나다에서는 지적으로 들릴 말이니까 그렇게 느낀 것도 이해해. 그런데 엄마 세대에겐 말랐다는 말이 애정 표현이고, 엄마는 가족으로 여기는 사람한테만 그렇게 챙겨. 그런 말에 대해선 내가 엄마한테 얘기할게. 당신은 배부르면 음식을 조금 남겨 봐.
         - 정말 불편했겠다. 미리 말해 줬어야 했는데. 뜻이 잘못 전해진 거야. 엄마 말은 "네가 걱정된다"였거든. 당신이 싫었다면 아주 깍듯하셨을 거야. 다음엔 그냥 음식이 맛있다고만 해. 그런 말이 영어로 어떻게 들리는지는 내가 엄마한테 설명할게.

@@ -15,7 +15,7 @@ situations:
       - label: { en: Name your figure, ko: 금액 제시하기 }
         phrases: [eighty|ninety, mid-eighties]
         follow_up: What number did you have in mind?
-      - label: { en: Show flexibility, ko: 유연함 보이기 }
+      - label: { en: Show flexibility, ko: 조정 여지 보이기 }
         phrases:
           - bonus|review|equity|holiday|flexible|commission|stock
           - six months
@@ -32,7 +32,7 @@ situations:
       opening_line: 꼭 모시고 싶습니다. 7만 8천 달러를 드릴 수 있어요.
       model_answers:
         - 감사합니다. 정말 기쁘고 꼭 성사시키고 싶습니다. 비슷한 직무는 8만 8천에 가깝고, 저는 지금 귀사에 없는 한국 고객을 데려올 수 있습니다. 기본급이 거기까지 어렵다면 제가 유치한 사업에 연동된 보너스를 더하는 조건으로 8만 4천도 가능합니다.
-        - 직무는 기대되지만 금액은 시장 수준보다 다소 낮습니다. 제 한국 인맥을 고려하면 더 그렇고요. 8만 7천 쪽으로 조정할 여지가 있을까요? 6개월 뒤 재검토를 보장해 주시면 우선은 중간에서 맞출 용의가 있습니다. 그때쯤이면 성과를 보셨을 테니까요.
+        - 직무는 기대되지만 금액은 시장 수준보다 다소 낮습니다. 제 한국 인맥을 고려하면 더 그렇고요. 8만 7천 쪽으로 조정할 여지가 있을까요? 6개월 뒤 연봉 재검토를 보장해 주시면 우선은 중간에서 맞출 용의가 있습니다. 그때쯤이면 성과를 보셨을 테니까요.
 
   - id: en-c1-interview-remote-days-deal
     title: Two days from home
@@ -61,7 +61,7 @@ situations:
       prompt: 입사 조건은 주 5일 출근이지만 부모님을 돌봐야 해서 이틀은 재택이 필요해요. 초기에는 매일 출근하고 시범 기간도 받아들일 수 있어요. 필요한 것을 밝히고, 팀워크에 대한 우려에 답하고, 양보안을 내세요.
       opening_line: 우리는 대면으로 일하는 팀이에요. 소통에서 빠질까 봐 걱정돼요.
       model_answers:
-        - 타당한 걱정입니다. 아버지를 돌봐야 해서 이틀은 재택이 꼭 필요하지만 요일은 조정할 수 있고 중요한 회의에는 항상 나오겠습니다. 이후 그 방식으로 전환한다는 조건이라면 처음 두 달은 매일 출근할 용의도 있습니다.
+        - 걱정하실 만합니다. 아버지를 돌봐야 해서 이틀은 재택이 꼭 필요하지만 요일은 조정할 수 있고 중요한 회의에는 항상 나오겠습니다. 이후 그 방식으로 전환한다는 조건이라면 처음 두 달은 매일 출근할 용의도 있습니다.
         - 저도 그 문화를 소중히 여기고, 그것이 지원한 이유이기도 합니다. 주 2일 재택을 석 달간 시범으로 해 보면 어떨까요? 대신 근무 시간 내내 연락이 닿도록 하고 팀 일정에 맞춰 한 주를 짜겠습니다. 그 뒤에 협업에 지장이 있었다고 느끼시면 이의 없이 다시 논의하겠습니다.
 
   - id: en-c1-interview-start-in-two-weeks
@@ -89,9 +89,9 @@ situations:
     translation:
       title: 2주 안에 출근하라면
       prompt: 회사가 2주 뒤 출근을 원해요. 그렇게 빨리 나가면 프로젝트를 중간에 놓고 6주 뒤 받을 보너스 5,000달러도 잃어요. 사정을 설명하고, 날짜를 제안하고, 간극을 메울 대안을 내세요.
-      opening_line: 팀이 급해요. 월요일부터 2주 뒤에 오실 수 있나요?
+      opening_line: 팀이 급해요. 2주 뒤 월요일부터 출근하실 수 있나요?
       model_answers:
-        - 빨리 시작하고 싶지만 그렇게 일찍 나가면 프로젝트를 버리고 보너스 5,000달러도 포기해야 합니다. 6주면 깔끔하게 마무리할 수 있어요. 날짜가 정말 중요하다면, 잃는 금액을 입사 보너스로 보전해 주시는 조건으로 4주 안에 인계할 수 있습니다. 어느 쪽이 더 중요하신가요?
+        - 빨리 시작하고 싶지만 그렇게 일찍 나가면 프로젝트를 중간에 놓아야 하고 보너스 5,000달러도 포기해야 합니다. 6주면 깔끔하게 마무리할 수 있어요. 날짜가 정말 중요하다면, 잃는 금액을 입사 보너스로 보전해 주시는 조건으로 4주 안에 인계할 수 있습니다. 어느 쪽이 더 중요하신가요?
         - 급하신 건 이해하지만 프로젝트를 중간에 놓는 사람을 원하시진 않을 겁니다. 6주 뒤 입사는 어떠실까요? 대신 저녁에 입문 교육을 받고 기획 회의에도 참여해서 첫날 아침부터 바로 일할 수 있게 하겠습니다.
 
   - id: en-c1-interview-equity-for-salary
@@ -103,7 +103,7 @@ situations:
     prompt: A founder offers 30 percent less than you earn now, plus half a percent of the company. You believe in the product but have a mortgage. Explain your constraint, counter on the shares, and link your salary to a future milestone.
     opening_line: Cash is tight, but those shares could be worth a fortune one day.
     objectives:
-      - label: { en: Explain your constraint, ko: 제약 설명하기 }
+      - label: { en: Explain your constraint, ko: 내 사정 설명하기 }
         phrases: [mortgage|bills, pay|percent cut, obligations|expenses|commitments|loan]
         follow_up: Don't you believe in what we're building?
       - label: { en: Counter on the shares, ko: 지분 역제안하기 }
@@ -122,11 +122,11 @@ situations:
       - I wouldn't be here if I didn't think so. Still, a thirty percent cut is more than I can carry for long. What if you doubled the stake, and we agreed now that my salary steps up once revenue passes a million? That way, you only pay more when the company can afford it.
     translation:
       title: 연봉 대신 지분
-      prompt: 창업자가 현재보다 30퍼센트 낮은 연봉에 지분 0.5퍼센트를 제안해요. 제품은 믿지만 주택 대출이 있어요. 제약을 설명하고, 지분을 역제안하고, 연봉을 앞으로의 목표 달성과 연결하세요.
+      prompt: 창업자가 현재보다 30퍼센트 낮은 연봉에 지분 0.5퍼센트를 제안해요. 제품에는 확신이 있지만 주택 대출이 있어요. 내 사정을 설명하고, 지분을 역제안하고, 연봉을 앞으로의 목표 달성과 연결하세요.
       opening_line: 현금은 빠듯하지만 그 지분이 언젠가 큰돈이 될 수 있어요.
       model_answers:
         - 그럴 수 있다고 믿지만 대출금은 어쨌든 매달 나갑니다. 그만한 위험을 진다면 보상도 그에 맞아야죠. 다음 투자 유치 후 연봉을 시장 수준으로 되돌린다는 전제로, 지분 1.5퍼센트를 받는다면 그 연봉을 받아들일 용의가 있습니다.
-        - 그렇게 생각하지 않았다면 여기 오지도 않았을 겁니다. 그래도 30퍼센트 삭감은 오래 감당하기 어렵습니다. 지분을 두 배로 하고, 매출이 100만 달러를 넘으면 연봉을 올리기로 지금 합의하면 어떨까요? 그러면 회사가 여력이 있을 때만 더 내시게 됩니다.
+        - 그렇게 생각하지 않았다면 여기 오지도 않았을 겁니다. 그래도 30퍼센트 삭감은 오래 감당하기 어렵습니다. 지분을 두 배로 하고, 매출이 100만 달러를 넘으면 연봉을 올리기로 지금 합의하면 어떨까요? 그러면 회사가 여력이 있을 때만 더 주시면 됩니다.
 
   - id: en-c1-interview-relocation-package
     transfer_of: en-c1-interview-remote-days-deal
@@ -157,11 +157,11 @@ situations:
       - That's a costly lesson, and I'm not asking you to repeat it. Uprooting my family is the one thing standing between me and a yes. Would you consider funding the flights and three months of housing, while I pay for the shipping? In return, I'd commit to three years, in writing.
     translation:
       title: 이주 비용은 누가?
-      prompt: 이주 지원 없이 베를린 근무를 제안받았어요. 가족이 옮기는 데 1만 5천 달러쯤 들고, 회사는 금방 나갈 사람에게 돈을 쓸까 봐 꺼려요. 걸림돌을 밝히고, 구체적인 지원을 요청하고, 그 우려에 답하는 약속을 제시하세요.
+      prompt: 이주 지원 없이 베를린 근무를 제안받았어요. 가족이 옮기는 데 1만 5천 달러쯤 들고, 회사는 금방 나갈 사람에게 돈을 쓸까 봐 꺼려요. 걸림돌을 밝히고, 구체적인 지원을 요청하고, 그 우려를 덜어 줄 약속을 하세요.
       opening_line: 두 명이 1년도 안 돼 나간 뒤로 이주 지원은 중단했습니다.
       model_answers:
         - 신중하신 건 이해합니다. 하지만 가족과 함께 옮기려면 첫 월급도 받기 전에 1만 5천 달러를 써야 합니다. 그 비용을 부담해 주신다면 2년 안에 퇴사할 경우 전액 상환한다는 조항에 기꺼이 서명하겠습니다. 그러면 위험은 제가 지게 됩니다.
-        - 값비싼 교훈이셨겠고 그걸 되풀이하시라는 건 아닙니다. 가족이 이사하는 문제만 풀리면 바로 수락하겠습니다. 이삿짐은 제가 낼 테니 항공료와 석 달 치 주거비를 지원해 주시겠습니까? 대신 3년 근무를 서면으로 약속하겠습니다.
+        - 손해가 크셨겠습니다. 그런 일을 또 겪으시라는 건 아닙니다. 가족이 이사하는 문제만 풀리면 바로 수락하겠습니다. 이삿짐 운송비는 제가 낼 테니 항공료와 석 달 치 주거비를 지원해 주시겠습니까? 대신 3년 근무를 서면으로 약속하겠습니다.
 
   - id: en-c1-interview-unpaid-trial-project
     transfer_of: en-c1-interview-start-in-two-weeks
@@ -172,7 +172,7 @@ situations:
     prompt: As the final interview stage, an agency wants a full campaign for one of its real clients, unpaid. It would take a week. You want the job. Point out the imbalance, propose a smaller test, and name the terms on which you would do the whole thing.
     opening_line: All our finalists do it. We need to see how you really think.
     objectives:
-      - label: { en: Point out the imbalance, ko: 불균형 짚기 }
+      - label: { en: Point out the imbalance, ko: 과한 요구임을 짚기 }
         phrases: [week|unpaid|billable, real|live|paying client, free|substantial|commercial|speculative]
         follow_up: Is there a problem with the task?
       - label: { en: Propose a smaller test, ko: 작은 과제 제안하기 }
@@ -191,8 +191,8 @@ situations:
       - I'm all for being tested, but five unpaid days is a lot to ask of someone with a job. I'd be happy to spend three hours workshopping the brief with your team, which would reveal far more. If you do need finished work, could we agree on a modest fee, with the rights staying mine unless I'm hired?
     translation:
       title: 과제라기엔 너무 큰 일
-      prompt: 최종 전형으로 광고 회사가 실제 고객사의 캠페인 전체를 무보수로 요구해요. 일주일은 걸려요. 이 자리를 원해요. 불균형을 짚고, 더 작은 과제를 제안하고, 전체를 한다면 어떤 조건인지 밝히세요.
+      prompt: 최종 전형으로 광고 회사가 실제 고객사의 캠페인 전체를 무보수로 요구해요. 일주일은 걸려요. 그래도 입사는 하고 싶어요. 요구가 과하다는 점을 짚고, 더 작은 과제를 제안하고, 전체를 한다면 어떤 조건인지 밝히세요.
       opening_line: 최종 후보는 다들 해요. 실제로 어떻게 사고하는지 봐야 하니까요.
       model_answers:
-        - 당연히 보셔야 하고 저도 보여 드리고 싶습니다. 다만 실제 고객사의 캠페인 전체는 일주일 치 일이라 심사의 범위를 넘습니다. 콘셉트 하나를 발표하고 사고 과정을 설명드리면 어떨까요? 아니면 제 프리랜서 요율로 보수를 주시는 조건으로 전체를 기꺼이 하겠습니다.
+        - 당연히 보셔야 하고 저도 보여 드리고 싶습니다. 다만 실제 고객사의 캠페인 전체는 일주일 치 일이라 심사의 범위를 넘습니다. 콘셉트 하나를 발표하고 사고 과정을 설명드리면 어떨까요? 아니면 제 프리랜서 요율로 보수를 주시는 조건으로 전체 작업도 기꺼이 하겠습니다.
         - 평가받는 건 찬성이지만 직장이 있는 사람에게 무보수 닷새는 과한 요구입니다. 팀과 세 시간 동안 과제를 함께 풀어 보는 건 기꺼이 하겠고 그편이 훨씬 많은 걸 보여 줄 겁니다. 완성본이 꼭 필요하시면 소정의 보수를 정하고, 채용되지 않으면 권리는 제게 남는 것으로 할 수 있을까요?

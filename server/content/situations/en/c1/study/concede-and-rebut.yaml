@@ -15,10 +15,10 @@ situations:
           - generalize|generalise|representative|limitation
           - small|modest|statistical|statistically
         follow_up: You accept that the sample is tiny?
-      - label: { en: Defend your method, ko: 방법 옹호하기 }
+      - label: { en: Defend your method, ko: 연구 방법 옹호하기 }
         phrases: [depth|in-depth|qualitative|deep|detail|hours|rich, saturation|lived|nuance|breadth|narrative]
         follow_up: Why not do a proper survey?
-      - label: { en: Assert your contribution, ko: 기여 주장하기 }
+      - label: { en: Assert your contribution, ko: 연구의 의의 밝히기 }
         phrases:
           - explain|explanation|mechanism|reveal|uncover|why & survey|pattern|statistics|studies
           - insight|contribution|unexplained|illuminate
@@ -28,11 +28,11 @@ situations:
       - Admittedly, the sample isn't representative. It doesn't follow, however, that the findings are anecdotal, since the same themes emerged independently in eleven of the twelve accounts. Qualitative work answers a different kind of question, and mine offers an explanation for a pattern that the statistics could only describe, one that others can now test.
     translation:
       title: 인터뷰가 고작 열두 건?
-      prompt: 논문 심사에서 심사 위원이 이주 노동자 열두 명의 인터뷰로는 어떤 결론도 낼 수 없다고 해요. 내 목표는 깊이였고, 연구 결과는 대규모 설문이 설명하지 못한 현상을 설명해요. 한계를 인정하고, 방법을 옹호하고, 기여를 주장하세요.
+      prompt: 논문 심사에서 심사 위원이 이주 노동자 열두 명의 인터뷰로는 어떤 결론도 낼 수 없다고 해요. 내 목표는 깊이였고, 연구 결과는 대규모 설문이 설명하지 못한 현상을 설명해요. 한계를 인정하고, 방법을 옹호하고, 연구의 의의를 밝히세요.
       opening_line: 열두 명이라. 그냥 일화 모음 아닙니까?
       model_answers:
         - 열두 명으로는 어떤 현상이 얼마나 퍼져 있는지 알 수 없다는 점을 기꺼이 인정하며 그런 주장은 하지 않았습니다. 하지만 제 목표는 깊이였습니다. 대규모 설문은 이 노동자들이 병원을 피한다는 것을 수년간 보여 주면서도 이유는 설명하지 못했습니다. 한 사람마다 몇 시간을 들였기에 그 기제를 밝힐 수 있었습니다.
-        - 표본에 대표성이 없는 것은 사실입니다. 그러나 열두 건 중 열한 건에서 같은 주제가 독립적으로 나타났으므로 결과가 일화에 불과하다고 할 수는 없습니다. 질적 연구는 다른 종류의 질문에 답하며, 제 연구는 통계가 기술만 할 수 있던 현상에 설명을 제시하고 이제 다른 연구자들이 이를 검증할 수 있습니다.
+        - 표본에 대표성이 없는 것은 사실입니다. 그러나 열두 건 중 열한 건에서 같은 주제가 독립적으로 나타났으므로 결과가 일화에 불과하다고 할 수는 없습니다. 질적 연구는 다른 종류의 질문에 답하며, 제 연구는 통계로는 기술하는 데 그쳤던 현상의 이유를 설명합니다. 이제 다른 연구자들이 이를 검증할 수 있습니다.
 
   - id: en-c1-study-fund-the-humanities
     title: Why fund philosophy?
@@ -67,8 +67,8 @@ situations:
       prompt: 공개 토론회에서 이사가 등록 인원이 적고 졸업생 초봉이 낮다며 철학과 폐지를 주장해요. 나는 학생 대표예요. 수치는 인정하고, 거기서 끌어낸 결론에 반박하고, 존치해야 할 이유를 내세우세요.
       opening_line: 전공생 서른 명에 초봉은 교내 최하위입니다. 왜 유지해야 하죠?
       model_answers:
-        - 수치에 이의는 없지만 엉뚱한 것을 재고 있습니다. 전공생은 서른 명일지 몰라도 윤리학을 듣는 모든 예비 의사를 포함해 다른 학과 학생 수백 명을 가르칩니다. 그리고 기계가 어떤 답이든 내놓는 시대에 답을 의심하도록 훈련하는 일은 결코 사치가 아닙니다.
-        - 첫 월급을 보고 철학을 공부하는 사람이 없다는 건 인정합니다. 그렇더라도 초봉은 한 순간일 뿐이고, 졸업생들은 흔히 법조계나 경영 분야에서 경력을 쌓으며 따라잡는 편입니다. 고용주들은 추론하고 글 쓸 줄 아는 사람을 원한다고 거듭 말합니다. 오히려 폐지가 아니라 육성해야 할 근거입니다.
+        - 수치에 이의는 없지만 잣대가 잘못됐습니다. 전공생은 서른 명일지 몰라도 윤리학을 듣는 모든 예비 의사를 포함해 다른 학과 학생 수백 명을 가르칩니다. 그리고 기계가 어떤 답이든 내놓는 시대에 답을 의심하도록 훈련하는 일은 결코 사치가 아닙니다.
+        - 첫 월급을 보고 철학을 공부하는 사람이 없다는 건 인정합니다. 그렇더라도 초봉은 한 시점의 수치일 뿐이고, 졸업생들은 흔히 법조계나 경영 분야에서 경력을 쌓으며 격차를 좁히는 편입니다. 고용주들은 추론하고 글 쓸 줄 아는 사람을 원한다고 거듭 말합니다. 오히려 폐지가 아니라 육성해야 할 근거입니다.
 
   - id: en-c1-study-risky-thesis-topic
     title: Too risky for a thesis?
@@ -81,7 +81,7 @@ situations:
       - label: { en: Acknowledge the risk, ko: 위험 인정하기 }
         phrases: [$acknowledgement, risky|riskier|safer, scarce|sparse|limited|thin]
         follow_up: You do see the danger?
-      - label: { en: Turn the objection around, ko: 반론 뒤집기 }
+      - label: { en: Turn the objection around, ko: 반대 논리 뒤집기 }
         phrases: [gap|original|contribution|opportunity|unexplored|first, pioneer|novel|originality|emerging|untapped]
         follow_up: Why is that a good thing?
       - label: { en: Show that it is feasible, ko: 실행 가능성 보이기 }
@@ -95,8 +95,8 @@ situations:
       prompt: 웹툰 번역으로 학위 논문을 쓰고 싶어요. 지도 교수는 선행 연구가 거의 없다며 검증된 주제를 권해요. 나는 이미 한 출판사의 자료를 쓸 수 있어요. 위험을 인정하고, 반론을 뒤집고, 실행 가능함을 보여 주세요.
       opening_line: 관련 연구가 거의 없어요. 모래 위에 집을 짓는 셈이에요.
       model_answers:
-        - 더 위험하고 통상적인 주제가 방어하기 쉽다는 말씀은 맞습니다. 하지만 수백만 명이 이 번역을 읽는데 아무도 연구하지 않았으니 바로 그 공백 때문에 할 가치가 있습니다. 맨땅에서 시작하는 것도 아닙니다. 자막 연구의 틀을 빌릴 수 있고 한 출판사가 이미 자료를 열어 줬습니다.
-        - 선행 연구 검토가 빈약해지는 건 인정합니다. 하지만 검증된 주제에서는 수많은 논문 중 하나가 될 뿐이지만 여기서는 소박한 결과도 독창적인 기여가 됩니다. 이미 5년 치 번역 초고를 볼 수 있으니 한 달만 주시면 한 장을 시험 삼아 써 오겠고, 납득이 안 되시면 주제를 바꾸겠습니다.
+        - 위험이 더 크고, 흔한 주제가 심사받기 쉽다는 말씀은 맞습니다. 하지만 수백만 명이 이 번역을 읽는데 아무도 연구하지 않았으니 바로 그 공백 때문에 할 가치가 있습니다. 맨땅에서 시작하는 것도 아닙니다. 자막 연구의 틀을 빌릴 수 있고 한 출판사가 이미 자료를 열어 줬습니다.
+        - 선행 연구 검토가 빈약해지는 건 인정합니다. 하지만 검증된 주제로는 수많은 논문 중 하나가 될 뿐인 반면 여기서는 소박한 결과도 독창적인 기여가 됩니다. 이미 5년 치 번역 초고를 볼 수 있으니 한 달만 주시면 한 장을 시험 삼아 써 오겠고, 납득이 안 되시면 주제를 바꾸겠습니다.
 
   - id: en-c1-study-simulation-not-reality
     transfer_of: en-c1-study-twelve-interviews
@@ -126,8 +126,8 @@ situations:
       prompt: 학회에서 원로 연구자가 지형을 단순화했다며 내 홍수 모형을 깎아내려요. 단순화한 건 맞지만 작년 홍수를 오차 10센티미터 이내로 예측했고 며칠이 아닌 몇 분이면 돌아가요. 단순화를 인정하고, 증거로 반박하고, 실용적 가치를 주장하세요.
       opening_line: 실제 하천은 이보다 훨씬 복잡합니다. 왜 이 모형을 믿어야 하죠?
       model_answers:
-        - 지형을 단순화했다는 말씀은 전적으로 맞고, 댐을 설계한다면 저도 더 정교한 것을 쓰겠습니다. 그럼에도 작년 홍수를 10센티미터 이내로 예측했고, 이는 생략한 세부가 생각보다 덜 중요함을 시사합니다. 또 몇 분이면 돌아가므로 대피할 시간이 남아 있을 때 결과가 나옵니다.
-        - 물론 그렇지만 모든 모형은 무언가를 생략하며, 문제는 중요한 지점에서 틀리느냐입니다. 작년 자료로 검증했을 때 오차는 10센티미터 미만이었습니다. 완전한 시뮬레이션은 그것을 조금 줄일지 모르지만 사흘이 걸리고, 긴급 경보를 그때까지 미룰 수는 없습니다.
+        - 지형을 단순화했다는 말씀은 전적으로 맞고, 댐을 설계한다면 저도 더 정교한 것을 쓰겠습니다. 그럼에도 작년 홍수를 10센티미터 이내로 예측했고, 이는 생략한 세부 요소가 생각보다 덜 중요함을 시사합니다. 또 몇 분이면 돌아가므로 대피할 시간이 남아 있을 때 결과가 나옵니다.
+        - 물론 그렇지만 모든 모형은 무언가를 생략하며, 문제는 중요한 지점에서 틀리느냐입니다. 작년 자료로 검증했을 때 오차는 10센티미터 미만이었습니다. 정밀 시뮬레이션을 하면 오차가 조금 줄지 모르지만 사흘이 걸리고, 긴급 경보를 그때까지 미룰 수는 없습니다.
 
   - id: en-c1-study-space-money-debate
     transfer_of: en-c1-study-fund-the-humanities
@@ -138,7 +138,7 @@ situations:
     prompt: In a formal debate, your opponent argues that funding space research is indefensible while people live in poverty. It is your rebuttal. Grant the moral force of her point, expose the flaw in her reasoning, and give a concrete benefit that supports your side.
     opening_line: How can you justify a single rocket while children go hungry?
     objectives:
-      - label: { en: Grant her point, ko: 상대의 요점 인정하기 }
+      - label: { en: Grant her point, ko: 상대 주장 인정하기 }
         phrases: [$acknowledgement, opponent is right, i share, moral|urgent|compassion|tragedy]
         follow_up: Does poverty not come first?
       - label: { en: Expose the flaw, ko: 허점 드러내기 }
@@ -158,10 +158,10 @@ situations:
     translation:
       title: 우주에 왜 돈을 쓰나
       prompt: 정식 토론에서 상대가 빈곤이 존재하는 한 우주 연구 지원은 정당화될 수 없다고 주장해요. 내 반론 차례예요. 그 주장의 도덕적 무게를 인정하고, 논리의 허점을 드러내고, 우리 쪽을 뒷받침할 구체적인 혜택을 드세요.
-      opening_line: 아이들이 굶주리는데 로켓 한 대라도 어떻게 정당화하시겠습니까?
+      opening_line: 아이들이 굶주리는데 로켓을 단 한 대라도 쏘는 게 정당합니까?
       model_answers:
-        - 굶주림이 부끄러운 일이라는 상대측 말은 옳고, 로켓을 멈춰서 굶주림이 사라진다면 저도 편을 바꾸겠습니다. 하지만 우주 예산은 공공 지출의 극히 일부이니 둘 중 하나만 골라야 하는 것이 아닙니다. 게다가 농민에게 가뭄을, 마을에 태풍을 경고하는 것이 위성입니다. 그것을 줄이면 상대측이 지키려는 바로 그 사람들이 다칩니다.
-        - 그 질문을 듣고 마음이 움직이지 않을 사람은 없으며 빈곤이 우선이어야 한다는 점을 인정합니다. 그러나 그 질문은 연구에서 아낀 돈이 굶주린 이들에게 간다고 전제하는데 역사는 이를 거의 뒷받침하지 않습니다. 우리는 둘 다 할 수 있습니다. 실제로 우주 계획의 산물인 기상 예보와 작황 관측은 이미 해마다 수많은 생명을 구합니다.
+        - 굶주림이 부끄러운 일이라는 상대측 말은 옳고, 로켓을 멈춰서 굶주림이 사라진다면 저도 편을 바꾸겠습니다. 하지만 우주 예산은 공공 지출의 극히 일부이니 둘 중 하나만 골라야 하는 것이 아닙니다. 게다가 농민에게 가뭄을, 마을에 태풍을 미리 알려 주는 것이 바로 위성입니다. 그 예산을 줄이면 상대측이 지키려는 바로 그 사람들이 피해를 봅니다.
+        - 그 질문을 듣고 마음이 움직이지 않을 사람은 없으며 빈곤이 우선이어야 한다는 점을 인정합니다. 그러나 그 질문은 연구에서 아낀 돈이 굶주린 이들에게 간다고 전제하는데 역사적으로 그런 예는 거의 없습니다. 우리는 둘 다 할 수 있습니다. 실제로 우주 계획의 산물인 기상 예보와 작황 관측은 이미 해마다 수많은 생명을 구합니다.
 
   - id: en-c1-study-fieldwork-grant
     transfer_of: en-c1-study-risky-thesis-topic
@@ -202,4 +202,4 @@ situations:
       opening_line: 그 금액이면 다른 학생 셋을 지원합니다. 화상 통화로 하면 안 됩니까?
       model_answers:
         - 상당한 금액이라는 데 동의하고 대부분의 연구라면 화상 통화로 충분할 겁니다. 하지만 이분들 중 인터넷을 쓰는 분은 드물고, 제가 찾는 어휘는 바닷가에서 일하실 때만 나옵니다. 대부분 80대이셔서, 다른 연구는 미룰 수 있어도 이 연구는 머지않아 얼마를 들여도 불가능해질 수 있습니다.
-        - 어려운 선택을 하셔야 한다는 걸 알고 통화가 분명 더 쌉니다. 그렇더라도 아끼려다 더 큰 것을 잃게 됩니다. 화면 속 낯선 사람에게 물살이나 도구를 설명하는 사람은 없으니까요. 직접 만나서, 그것도 곧 해야 합니다. 이 세대가 물러나면 그 말들도 함께 사라집니다.
+        - 어려운 선택을 하셔야 한다는 것도, 통화가 더 싸다는 것도 압니다. 그렇더라도 아끼려다 더 큰 것을 잃게 됩니다. 화면 속 낯선 사람에게 물살이나 도구를 설명하는 사람은 없으니까요. 직접 만나서, 그것도 하루빨리 해야 합니다. 이 세대가 물러나면 그 말들도 함께 사라집니다.

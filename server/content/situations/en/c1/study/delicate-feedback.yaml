@@ -31,7 +31,7 @@ situations:
       opening_line: 제발 쉼표 문제뿐이라고 해 줘. 더는 못 보겠어.
       model_answers:
         - 글은 정말 훌륭해. 그런데 심사 위원이 먼저 발견하면 안 될 게 하나 있어. 내가 표를 잘못 읽었을 수도 있지만 일부 참가자가 두 번 집계된 것 같고 핵심 결과에 영향이 있을 수 있어. 2주면 고치기 충분하니까 오늘 밤에 같이 다시 돌려 볼까?
-        - 인상적인 논문이라 나도 그렇게 말하고 싶어. 안타깝지만 자료에 중복 항목이 좀 보였고 그걸 빼면 효과가 작아질 수도 있어. 흔히 하는 실수고 논지는 그대로 살아남을 가능성이 높아. 먼저 얼마나 달라지는지 확인하고 그다음에 지도 교수님께 가져가자.
+        - 인상적인 논문이라 나도 그렇게 말하고 싶어. 안타깝지만 자료에 중복 항목이 좀 보였고 그걸 빼면 효과가 작아질 수도 있어. 누구나 하기 쉬운 실수고 논지는 그대로 유지될 가능성이 높아. 먼저 얼마나 달라지는지 확인하고 그다음에 지도 교수님께 가져가자.
 
   - id: en-c1-study-hardworking-but-failing
     title: So much effort, a low grade
@@ -63,10 +63,10 @@ situations:
     translation:
       title: 노력했지만 낮은 점수
       prompt: 조교로서 정말 열심히 한 학생에게 C를 줬어요. 에세이는 자료 스무 개를 요약했지만 자기 주장이 없어요. 학생은 A를 기대해요. 노력을 인정하고, 점수를 설명하고, 나아질 방법을 알려 주세요.
-      opening_line: 그 에세이에 3주를 썼어요. 첫 A였으면 좋겠어요.
+      opening_line: 그 에세이에 3주를 썼어요. 이번엔 처음으로 A를 받고 싶어요.
       model_answers:
-        - 노력이 정말 잘 보이고 자료 조사는 반에서 가장 철저해요. 그래서 실망스럽겠지만 아쉽게도 C예요. 다른 사람들 말을 워낙 꼼꼼히 요약하다 보니 본인 주장이 끝내 나오지 않아요. 충분히 고칠 수 있어요. 다음 에세이는 한 문장짜리 논지를 가져오면 거기서부터 같이 쌓아 봐요.
-        - 바라던 소식은 아니에요. C가 학생의 능력을 말해 주는 건 아니라서 설명하고 싶어요. 조사는 인상적이에요. 제가 계속 기다린 건 본인의 견해였고 점수 대부분이 거기에 걸려 있어요. 자료는 절반만 써서 주장 하나를 뒷받침해 봐요. 초안은 기꺼이 읽어 줄게요.
+        - 노력한 게 눈에 보이고 자료 조사는 반에서 가장 철저해요. 그래서 실망스럽겠지만 아쉽게도 C예요. 다른 사람들 말을 워낙 꼼꼼히 요약하다 보니 본인 주장이 끝내 나오지 않아요. 충분히 고칠 수 있어요. 다음 에세이는 한 문장짜리 논지를 가져오면 거기서부터 같이 쌓아 봐요.
+        - 바라던 소식은 아니에요. C가 학생의 능력을 말해 주는 건 아니라서 설명하고 싶어요. 조사는 인상적이에요. 그런데 아무리 읽어도 본인의 견해가 안 나왔고, 그게 배점이 가장 큰 부분이에요. 자료는 절반만 써서 주장 하나를 뒷받침해 봐요. 초안은 기꺼이 읽어 줄게요.
 
   - id: en-c1-study-absent-supervisor
     title: Feedback for your supervisor
@@ -82,7 +82,7 @@ situations:
       - label: { en: Raise the problem, ko: 문제 제기하기 }
         phrases: [chapter|funding|june, two months, delay|stalled|canceled|waiting|timeline]
         follow_up: Is something holding you up?
-      - label: { en: Propose a routine, ko: 방식 제안하기 }
+      - label: { en: Propose a routine, ko: 지도 방식 제안하기 }
         phrases:
           - regular|monthly|fortnightly|standing|biweekly|co-supervisor|shorter
           - every ... week|month
@@ -97,8 +97,8 @@ situations:
       prompt: 지도 교수님의 코멘트는 더없이 귀하지만 내 원고를 두 달째 갖고 계시고 면담을 세 번 취소하셨어요. 연구비는 6월에 끝나요. 교수님이 근황을 물으세요. 감사를 표하고, 문제와 그 영향을 정중히 제기하고, 실행 가능한 방식을 제안하세요.
       opening_line: 지도받는 데 부족한 건 없죠?
       model_answers:
-        - 교수님의 코멘트가 더없이 귀해서 사실 더 많이 받고 싶습니다. 얼마나 바쁘신지 알지만 원고를 두 달째 기다리고 있고 연구비가 6월에 끝나서 조금 걱정이 됩니다. 격주로 20분씩 정기 면담을 하는 게 가능할까요?
-        - 뵐 때마다 큰 도움이 됩니다. 다만 솔직히 말씀드리면 최근 면담을 세 번 못 했고, 원고 방향이 맞는지 알기 전에는 더 나아가기가 망설여집니다. 구체적인 질문 두세 개와 함께 더 짧게 나눠 보내 드리면 교수님께 더 수월하실지 여쭙고 싶습니다.
+        - 교수님의 코멘트가 더없이 귀해서 사실 더 많이 받고 싶습니다. 얼마나 바쁘신지 알지만 원고 피드백을 두 달째 기다리고 있고 연구비가 6월에 끝나서 조금 걱정이 됩니다. 격주로 20분씩 정기 면담을 하는 게 가능할까요?
+        - 뵐 때마다 큰 도움이 됩니다. 다만 솔직히 말씀드리면 최근 면담을 세 번 못 했고, 원고 방향이 맞는지 알기 전에는 더 진행하기가 망설여집니다. 구체적인 질문 두세 개와 함께 더 짧게 나눠 보내 드리면 교수님께 더 수월하실지 여쭙고 싶습니다.
 
   - id: en-c1-study-too-close-to-the-source
     transfer_of: en-c1-study-flaw-in-friends-thesis
@@ -109,12 +109,12 @@ situations:
     prompt: A teammate's section of your joint report contains three paragraphs taken almost word for word from an article, without citation. You think that it was careless rather than dishonest, but you could all fail. Raise it without accusing him, explain the stakes, and propose a fix.
     opening_line: My part's done, a day early! Are we good to submit?
     objectives:
-      - label: { en: Raise it without accusing, ko: 몰아세우지 않고 꺼내기 }
+      - label: { en: Raise it without accusing, ko: 몰아세우지 않고 말 꺼내기 }
         phrases:
           - paragraph|wording|passage & article|source|original
           - verbatim|identical|similar|copied|attribution|uncited
         follow_up: Is something wrong with my section?
-      - label: { en: Explain the stakes, ko: 걸린 문제 설명하기 }
+      - label: { en: Explain the stakes, ko: 불이익 설명하기 }
         phrases: [plagiarism|fail|flag|software|misconduct|zero|penalize, trouble|integrity|penalty|risk|consequences]
         follow_up: Does it really matter?
       - label: { en: Propose a fix, ko: 해결책 제안하기 }
@@ -125,11 +125,11 @@ situations:
       - This is a bit awkward, and please don't take it the wrong way. Some of the wording seems to have come straight from your source. I don't think for a second that you meant it, but the professor would have to treat it as plagiarism. Since we've got a spare day, let's put it in our own words together.
     translation:
       title: 원문과 너무 닮은 글
-      prompt: 공동 보고서에서 조원이 쓴 부분의 세 문단이 출처 표시 없이 논문을 거의 그대로 옮겼어요. 부정이라기보다 부주의 같지만 모두 낙제할 수 있어요. 몰아세우지 않고 문제를 꺼내고, 무엇이 걸려 있는지 설명하고, 해결책을 제안하세요.
+      prompt: 공동 보고서에서 조원이 쓴 부분의 세 문단이 출처 표시 없이 논문을 거의 그대로 옮겼어요. 부정이라기보다 부주의 같지만 모두 낙제할 수 있어요. 몰아세우지 않고 문제를 꺼내고, 어떤 불이익이 따르는지 설명하고, 해결책을 제안하세요.
       opening_line: 내 부분 끝났어, 하루 일찍! 제출해도 되지?
       model_answers:
         - 거의 다 됐어, 빨리 해 줘서 고마워. 그런데 세 문단이 원래 논문이랑 아주 비슷하더라. 메모가 초안에 섞여 들어간 걸 거야. 나도 그런 적 있어. 그래도 검사 프로그램에 걸리면 우리 다 낙제할 수 있어. 오늘 밤에 바꿔 쓰고 출처를 달아 줄래?
-        - 좀 민망한 얘긴데 오해하지 말아 줘. 표현 일부가 출처에서 그대로 온 것 같아. 일부러 그랬다고는 조금도 생각하지 않지만 교수님은 표절로 처리하실 수밖에 없을 거야. 하루 여유가 있으니까 같이 우리 말로 바꿔 쓰자.
+        - 좀 민망한 얘긴데 오해하지 말아 줘. 일부 표현이 원문 그대로인 것 같아. 일부러 그랬다고는 조금도 생각하지 않지만 교수님은 표절로 처리하실 수밖에 없을 거야. 하루 여유가 있으니까 같이 우리 표현으로 바꿔 쓰자.
 
   - id: en-c1-study-cut-from-debate-team
     transfer_of: en-c1-study-hardworking-but-failing
@@ -171,7 +171,7 @@ situations:
       opening_line: 부모님이 벌써 호텔 알아보신대. 명단 확정됐어?
       model_answers:
         - 확정됐고 내가 직접 말하고 싶었어. 안타깝지만 이번엔 대표에 들지 못했어. 논거 준비는 누구보다 잘하는데 교차 질의에서 아직 흔들리는 것 같고 전국 대회에서는 그게 승패를 가르거든. 수석 조사 담당으로 함께 가 줬으면 좋겠고, 봄 대회를 위해 매주 같이 연습할게.
-        - 동아리에 그렇게 많은 걸 쏟은 사람한테 하기 힘든 말인데 출전 명단에 못 들었어. 압박 속 순발력에서 갈렸는데 그건 기술이지 너라는 사람에 대한 평가가 아니야. 예비 선수로 같이 가는 건 어때? 꾸준히 훈련하면 내년엔 주전으로 뛸 거라고 봐.
+        - 동아리에 그렇게 많은 걸 쏟은 사람한테 하기 힘든 말인데 출전 명단에 못 들었어. 긴장되는 순간의 순발력에서 갈렸는데 그건 연습하면 느는 기술이지 너라는 사람에 대한 평가가 아니야. 예비 선수로 같이 가는 건 어때? 꾸준히 훈련하면 내년엔 주전으로 뛸 거라고 봐.
 
   - id: en-c1-study-lecturer-too-fast
     transfer_of: en-c1-study-absent-supervisor
@@ -203,5 +203,5 @@ situations:
       prompt: 열정적인 신임 강사가 수업이 어떤지 따로 물어요. 과목에 대한 애정은 분명하지만 단계를 너무 빨리 건너뛰어 대부분 따라가지 못하고 창피해서 말도 못 해요. 학생들이 좋아하는 점을 전하고, 문제를 요령 있게 알리고, 조정 방법을 제안하세요.
       opening_line: 아무도 질문을 안 하니 다 이해한 것 같은데, 속도를 올릴까요?
       model_answers:
-        - 선생님의 열정 덕분에 다들 계속 나옵니다. 진심입니다. 다만 그 침묵이 조금 오해를 부르는 것 같습니다. 꽤 많은 학생이 따라가기 벅찬데 창피해서 말을 못 하고 있어요. 선생님께는 당연해 보이는 단계까지 포함해 예제 하나를 끝까지 풀어 주시면 도움이 될 것 같습니다.
-        - 물어봐 주셔서 다행입니다. 선생님이 이 과목을 얼마나 아끼시는지 다들 고맙게 생각하거든요. 솔직히 저라면 반대로 하겠습니다. 제 느낌에는 많은 학생이 뭘 물어야 할지도 모를 만큼 헤매고 있습니다. 수업 중간에 익명 설문을 하시면 실상을 더 정확히 아실 수 있지 않을까 합니다.
+        - 선생님의 열정 덕분에 다들 계속 나옵니다. 진심입니다. 다만 질문이 없다고 다 이해한 건 아닌 것 같습니다. 꽤 많은 학생이 따라가기 벅찬데 창피해서 말을 못 하고 있어요. 선생님께는 당연해 보이는 단계까지 포함해 예제 하나를 끝까지 풀어 주시면 도움이 될 것 같습니다.
+        - 물어봐 주셔서 다행입니다. 선생님이 이 과목을 얼마나 아끼시는지 다들 고맙게 생각하거든요. 솔직히 저라면 오히려 속도를 늦추겠습니다. 제 느낌에는 많은 학생이 뭘 물어야 할지도 모를 만큼 헤매고 있습니다. 수업 중간에 익명 설문을 하시면 실상을 더 정확히 아실 수 있지 않을까 합니다.

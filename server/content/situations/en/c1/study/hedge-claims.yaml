@@ -30,8 +30,8 @@ situations:
       prompt: 한 대학의 학생 예순 명을 조사했더니 걸어서 통학하는 학생의 성적이 더 높았어요. 학회에서 누군가 걸으면 똑똑해지는지 물어요. 자료가 시사하는 바와 연구의 한계, 가능한 다른 설명을 말하세요.
       opening_line: 그러니까 걸으면 학생이 똑똑해진다는 걸 밝히신 건가요?
       model_answers:
-        - 그렇게까지 말하지는 않겠습니다. 자료는 걷기와 성적 사이의 연관성을 시사하지만 한 대학의 예순 명이라 일반화는 조심스럽습니다. 걷는 학생이 더 가까이 살아서 잠을 더 자는 것일 수도 있습니다. 기껏해야 더 큰 연구를 해 볼 만하다는 정도입니다.
-        - 멋진 기사 제목이 되겠지만 저희가 가진 건 상관관계뿐이고 그마저 그리 크지 않습니다. 표본이 작아 예비적인 결과로 보셔야 합니다. 운동이 한몫할 가능성도 있지만 자기 관리가 철저한 학생이 더 잘 걷는 것일 뿐이라는 설명도 그만큼 그럴듯합니다.
+        - 그렇게까지 말하지는 않겠습니다. 자료는 걷기와 성적 사이의 연관성을 시사하지만 한 대학의 학생 예순 명만 조사한 것이라 일반화는 조심스럽습니다. 걷는 학생이 더 가까이 살아서 잠을 더 자는 것일 수도 있습니다. 지금으로서는 더 큰 규모로 연구를 해 볼 만하다는 정도입니다.
+        - 멋진 기사 제목이 되겠지만 저희가 가진 건 상관관계뿐이고 그마저 그리 크지 않습니다. 표본이 작아 예비적인 결과로 보셔야 합니다. 운동이 한몫할 가능성도 있지만 자기 관리가 철저한 학생일수록 걸어 다니는 경우가 많은 것일 뿐이라는 설명도 그만큼 그럴듯합니다.
 
   - id: en-c1-study-unsigned-letter
     title: Who wrote the letter?
@@ -41,7 +41,7 @@ situations:
     prompt: In an archive, you found an unsigned letter that may be by a famous poet. The handwriting and date fit, but it mentions a city that she is not known to have visited. Tell your supervisor how strong the case is, what counts against it, and what would confirm it.
     opening_line: If it's really hers, that's your whole thesis. Is it?
     objectives:
-      - label: { en: Say how strong the case is, ko: 근거의 강도 말하기 }
+      - label: { en: Say how strong the case is, ko: 근거가 얼마나 확실한지 말하기 }
         phrases: [handwriting|date, script|style|timeline|chronology]
         follow_up: What points to her?
       - label: { en: Say what counts against it, ko: 반대 증거 말하기 }
@@ -57,7 +57,7 @@ situations:
       - On balance, I'd say it's more likely than not, although the evidence is largely circumstantial. People of her generation tended to have very similar handwriting, and the reference to a trip we have no record of troubles me somewhat. If her sister's diary mentions that journey, I'd be considerably more confident.
     translation:
       title: 이 편지는 누가 썼을까
-      prompt: 기록 보관소에서 유명 시인이 썼을지도 모를 서명 없는 편지를 찾았어요. 필체와 날짜는 맞지만 시인이 갔다는 기록이 없는 도시가 나와요. 지도 교수에게 근거가 얼마나 강한지, 반대 증거는 무엇인지, 무엇으로 확증할 수 있을지 말하세요.
+      prompt: 기록 보관소에서 유명 시인이 썼을지도 모를 서명 없는 편지를 찾았어요. 필체와 날짜는 맞지만 시인이 갔다는 기록이 없는 도시가 나와요. 지도 교수에게 근거가 얼마나 확실한지, 반대 증거는 무엇인지, 무엇으로 확증할 수 있을지 말하세요.
       opening_line: 정말 그 시인의 것이라면 논문 하나가 나와요. 맞나요?
       model_answers:
         - 그럴 가능성이 충분하지만 아직 주장하기는 망설여집니다. 필체는 일치하는 듯하고 날짜도 알려진 사실과 맞습니다. 반면 제가 아는 한 시인이 간 적 없는 도시가 언급돼 있어요. 글로 발표하기 전에 전문가의 감정을 받고 싶습니다.
@@ -90,8 +90,8 @@ situations:
       prompt: 경제학 조교예요. 학생이 최저 임금을 올리면 일자리가 사라지는지 물어요. 연구들은 대체로 완만한 인상의 영향이 작다고 보지만 지역과 업종에 따라 달라요. 근거를 요약하고, 무엇에 달렸는지 말하고, 과장하지 않도록 주의를 주세요.
       opening_line: 에세이 때문에 그것만 알면 돼요. 일자리가 사라져요, 안 사라져요?
       model_answers:
-        - 아쉽지만 솔직한 답은 경우에 따라 다르다는 거예요. 대부분의 연구는 완만한 인상이 고용에 미치는 영향은 꽤 작다고 보지만, 큰 폭의 인상은 특히 가난한 지역이나 마진이 낮은 업종에서 더 해로울 수 있어요. 그러니 에세이에서는 "증명한다" 같은 말은 피하고 어떤 조건인지 명시하세요.
-        - 꼭 그렇지는 않아요. 대체로, 적어도 지금까지 시도된 정도의 인상에서는 일자리 감소가 제한적인 것으로 보여요. 그 지역 임금에 비해 얼마나 높으냐에 많이 달린 것 같고요. 경제학자들도 아직 논쟁 중이니 결론이 난 것처럼 말하는 자료는 경계하세요.
+        - 아쉽지만 솔직한 답은 경우에 따라 다르다는 거예요. 대부분의 연구는 완만한 인상이 고용에 미치는 영향은 크지 않다고 보지만, 큰 폭의 인상은 특히 가난한 지역이나 마진이 낮은 업종에서 더 해로울 수 있어요. 그러니 에세이에서는 "증명한다" 같은 말은 피하고 어떤 조건인지 명시하세요.
+        - 꼭 그렇지는 않아요. 대체로, 적어도 지금까지 시도된 정도의 인상에서는 일자리 감소가 제한적인 것으로 보여요. 그 지역 임금에 비해 얼마나 높으냐가 관건인 것 같고요. 경제학자들도 아직 논쟁 중이니 결론이 난 것처럼 말하는 자료는 경계하세요.
 
   - id: en-c1-study-press-office-headline
     transfer_of: en-c1-study-small-sample-finding
@@ -105,7 +105,7 @@ situations:
       - label: { en: Describe the result accurately, ko: 결과 정확히 설명하기 }
         phrases: [mice|mouse|animal, rodent|slowed|compound]
         follow_up: What did you actually find?
-      - label: { en: Explain the need for caution, ko: 신중할 이유 설명하기 }
+      - label: { en: Explain the need for caution, ko: 신중해야 하는 이유 설명하기 }
         phrases: [human|trial|fail|patient, false hope, clinical|misleading|premature|years|hype]
         follow_up: Why be so careful?
       - label: { en: Suggest safer wording, ko: 안전한 표현 제안하기 }
@@ -123,8 +123,8 @@ situations:
       prompt: 우리 연구실의 화합물이 쥐의 기억력 감퇴를 늦췄어요. 홍보 담당자는 치매 치료제라고 발표하고 싶어 해요. 임상 시험은 몇 년 뒤이고 이런 화합물은 대부분 실패해요. 결과를 정확히 설명하고, 신중해야 하는 이유와 더 안전한 표현을 제시하세요.
       opening_line: "\"지역 과학자들, 치매 치료제 발견\" 어때요? 대충 맞죠?"
       model_answers:
-        - "\"치료제\"라는 말은 아주 조심스럽습니다. 저희가 본 건 이 화합물이 쥐의 기억력 감퇴를 늦추는 듯하다는 것이고, 그게 꼭 사람에 대해 많은 걸 말해 주지는 않아요. 후보 물질 대부분이 임상에서 실패하고 가족들에게 헛된 희망을 줄 수 있습니다. 대신 \"유망한 첫걸음\"이라고 하면 어떨까요?"
-        - 아쉽지만 그렇지는 않아요. 결과는 고무적이지만 예비 단계이고 동물 실험이며, 되돌리는 게 아니라 늦춘다는 걸 시사합니다. 다 잘돼도 환자가 혜택을 보는 건 아마 10년 뒤일 거예요. "기억력 감퇴의 새 단서가 될 수도" 정도라면 괜찮겠습니다.
+        - "\"치료제\"라는 말은 아주 조심스럽습니다. 저희가 본 건 이 화합물이 쥐의 기억력 감퇴를 늦추는 듯하다는 것이고, 사람에게도 그러리라는 보장은 없어요. 후보 물질 대부분이 임상에서 실패하고 가족들에게 헛된 희망을 줄 수 있습니다. 대신 \"유망한 첫걸음\"이라고 하면 어떨까요?"
+        - 아쉽지만 그렇지는 않아요. 결과는 고무적이지만 예비 단계이고 동물 실험이며, 증상을 되돌리는 게 아니라 늦추는 정도로 보입니다. 다 잘돼도 환자가 혜택을 보는 건 아마 10년 뒤일 거예요. "기억력 감퇴의 새 단서가 될 수도" 정도라면 괜찮겠습니다.
 
   - id: en-c1-study-ambiguous-ending
     transfer_of: en-c1-study-unsigned-letter
@@ -159,7 +159,7 @@ situations:
       opening_line: 대담한 해석이군요. 재회가 아예 없었다는 말인가요?
       model_answers:
         - 그 일이 화자의 마음속에서만 일어났을 수도 있다는 겁니다. 멈춘 시계는 그 장면을 일상의 시간에서 떼어 놓는 듯하고, 아무도 아들에게 말을 걸지 않는 점도 눈에 띕니다. 다만 결정적이라고 주장하지는 않겠습니다. 문자 그대로 읽는 것도 충분히 타당하고 모호함 자체가 핵심일 수도 있습니다.
-        - "\"아예\"는 지나칠지 모르지만 텍스트가 그 장면을 환상으로 보도록 이끈다고 할 수 있습니다. 아무도 아들을 알은체하지 않고 집 안의 시계가 모두 멈춰 있죠. 물론 그런 세부는 화자가 그만큼 몰입했음을 보여 주는 것일 수도 있고 작가도 침묵했으니, 여러 가능성 중 하나로 제시하겠습니다."
+        - "\"아예\"는 지나칠지 모르지만 텍스트가 그 장면을 환상으로 보도록 이끈다고 할 수 있습니다. 아무도 아들을 알은체하지 않고 집 안의 시계가 모두 멈춰 있죠. 물론 그런 세부 묘사는 화자가 그만큼 몰입했음을 보여 주는 것일 수도 있고 작가도 밝힌 바가 없으니, 여러 가능성 중 하나로 제시하겠습니다."
 
   - id: en-c1-study-is-a-phd-worth-it
     transfer_of: en-c1-study-minimum-wage-question
@@ -193,5 +193,5 @@ situations:
       prompt: 학과 설명회에서 지원자가 이 학과 박사가 교수직으로 이어지는지 물어요. 내가 아는 졸업생 열 명 중 셋은 대학에서 가르치고 나머지는 기업에서 잘 지내요. 현실을 있는 그대로 알려 주고, 개인적 사례일 뿐임을 밝히고, 가능성이 무엇에 달렸을지 말하세요.
       opening_line: 솔직히 말해 주세요. 박사를 하면 교수가 될까요?
       model_answers:
-        - 될 수도 있지만 기대하진 않는 게 좋아요. 제가 아는 졸업생의 3분의 1쯤이 가르치고 나머지는 기업에서 꽤 만족하는 것 같아요. 그래 봐야 열 명이라 대표성은 거의 없고요. 제가 보기엔 지도 교수와 논문 실적, 그리고 상당한 운에 달린 편이에요.
-        - 가능은 하지만 누구에게든 확률은 낮을 거예요. 해낸 사람이 셋 떠오르지만 순전히 제 주변 얘기고 학과에 제대로 된 통계가 있을지도 몰라요. 성공한 사람들은 대체로 어디로든 옮길 각오가 있었으니 유연함이 적어도 재능만큼은 중요한 것 같아요.
+        - 될 수도 있지만 기대하진 않는 게 좋아요. 제가 아는 졸업생의 3분의 1쯤이 대학에서 가르치고 나머지는 기업에서 꽤 만족하는 것 같아요. 그래 봐야 열 명이라 대표성은 거의 없고요. 제가 보기엔 지도 교수와 논문 실적, 그리고 상당한 운에 달린 편이에요.
+        - 가능은 하지만 누구에게든 확률은 낮을 거예요. 해낸 사람이 셋 떠오르지만 순전히 제 주변 얘기고 학과에 제대로 된 통계가 있을지도 몰라요. 성공한 사람들은 대체로 어디로든 옮길 각오가 있었으니 그런 유연함이 재능 못지않게 중요한 것 같아요.

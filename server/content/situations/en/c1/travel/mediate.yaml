@@ -31,8 +31,8 @@ situations:
       prompt: 함께 여행 중인 두 친구가 말을 안 해요. 노라는 몇 주 동안 일정을 짰는데 인정받지 못한다고 느끼고, 테오는 "극기 훈련"이라고 했지만 그저 지쳤을 뿐이에요. 노라에게 그 말의 속뜻과 둘 다 원하는 것을 짚어 주고 내일 계획을 제안하세요.
       opening_line: 극기 훈련이래! 좋아. 남은 일정은 자기가 짜라고 해.
       model_answers:
-        - 서툰 말이긴 했지만 네 계획을 비꼬려던 건 아닐 거야. 지쳤는데 못 따라가겠다고 인정하기엔 자존심이 센 거지. 너희 둘 다 이번 여행이 기억에 남길 바라잖아. 오전엔 네 일정대로 하고 오후는 비워 두면 어때?
-        - 그렇게 공을 들였으니 속상한 게 당연해. 그런데 나한텐 네 계획보다는 자기가 얼마나 피곤한지에 대한 말로 들렸어. 우리 다 같이 즐겁게 지내려고 온 거잖아. 내일은 걔는 늦잠 자게 두고 박물관은 우리끼리 갔다가 점심때 만나면 어때?
+        - 말을 잘못하긴 했지만 네 계획을 비꼬려던 건 아닐 거야. 지쳤는데 못 따라가겠다고 인정하기엔 자존심이 센 거지. 너희 둘 다 이번 여행이 기억에 남길 바라잖아. 오전엔 네 일정대로 하고 오후는 비워 두면 어때?
+        - 그렇게 공을 들였으니 속상한 게 당연해. 그런데 나한텐 네 계획이 싫다기보다 자기가 너무 피곤하다는 말로 들렸어. 우리 다 같이 즐겁게 지내려고 온 거잖아. 내일은 걔는 늦잠 자게 두고 박물관은 우리끼리 갔다가 점심때 만나면 어때?
 
   - id: en-c1-travel-father-and-the-waiter
     title: He wasn't being rude
@@ -59,7 +59,7 @@ situations:
     translation:
       title: 무례하려던 게 아니에요
       prompt: 해외 식당에서 아버지가 큰 소리로 종업원을 부르고 팁도 남기지 않았어요. 둘 다 한국에서는 평범한 일이에요. 종업원은 기분이 상한 기색이에요. 오해를 풀고, 아버지가 식사를 실제로 어떻게 생각했는지 전하고, 상황을 바로잡으세요.
-      opening_line: 제 서비스에 문제가 있었나요? 저 신사분이 아주 언짢아 보이시던데요.
+      opening_line: 제 서비스에 문제가 있었나요? 저 손님께서 아주 언짢아 보이시던데요.
       model_answers:
         - 전혀요, 문화 차이로 뜻이 잘못 전해진 것 같아요. 한국에서는 종업원을 소리 내어 부르는 게 전혀 실례가 아니고 팁도 없어서 아버지는 어떻게 비쳤는지 전혀 모르세요. 사실 저녁 내내 칭찬하셨어요. 팁은 당연히 받으셔야 하니 제가 드릴게요.
         - 그렇게 생각하실 만하지만 순전히 오해예요. 저희 나라에서는 직원을 불러야 하고 봉사료는 늘 가격에 포함돼 있거든요. 무례하게 굴 뜻은 없으셨어요. 오히려 이번 여행 최고의 식사였다고 하셨어요. 감사의 뜻으로 저희 둘이 드리는 것이니 받아 주세요.
@@ -86,11 +86,11 @@ situations:
       - If I may, I think you two are talking at cross purposes. She's in pain and hears you telling her to put up with it, while you have a deadline and feel ignored. Neither of you is being unreasonable. The seat in front of me is upright, so why don't you and I swap?
     translation:
       title: 좌석 등받이 전쟁
-      prompt: 야간 비행 중 옆자리 남자가 등받이를 젖힌 앞자리 여자와 다퉈요. 여자는 허리가 아프고 남자는 노트북으로 일을 끝내야 해요. 서로 상대의 사정은 듣지 못했어요. 양쪽의 필요를 말로 정리하고 절충안을 내서 상황을 가라앉히세요.
+      prompt: 야간 비행 중 옆자리 남자가 등받이를 젖힌 앞자리 여자와 다퉈요. 여자는 허리가 아프고 남자는 노트북으로 일을 끝내야 해요. 서로 상대의 사정은 듣지 못했어요. 양쪽 입장을 정리해 주고 절충안을 내서 상황을 가라앉히세요.
       opening_line: 보셨죠? 이제 일부러 저러는 거예요!
       model_answers:
         - 일부러 약 올리려는 건 정말 아닐 거예요. 승무원에게 허리가 아프다고 하는 걸 들었고, 선생님이 노트북을 못 여신다는 건 모르는 것 같아요. 두 분 다 비행을 무사히 버티고 싶으신 거잖아요. 한 시간만 반쯤 세웠다가 일이 끝나면 젖히시라고 하면 어떨까요?
-        - 끼어들어서 죄송하지만 두 분 말이 서로 엇갈리는 것 같아요. 저분은 아픈데 참으라는 말로 들리고, 선생님은 마감이 있는데 무시당한다고 느끼시는 거죠. 어느 쪽도 억지를 부리는 게 아니에요. 제 앞 좌석은 세워져 있으니 저랑 자리를 바꾸시겠어요?
+        - 끼어들어서 죄송하지만 두 분 말이 서로 엇갈리는 것 같아요. 저분은 아픈데도 참으라는 말로 들으시고, 선생님은 마감이 있는데 무시당한다고 느끼시는 거죠. 어느 쪽도 억지를 부리는 게 아니에요. 제 앞 좌석은 세워져 있으니 저랑 자리를 바꾸시겠어요?
 
   - id: en-c1-travel-splitting-the-trip-bill
     transfer_of: en-c1-travel-planner-and-wanderer
@@ -122,11 +122,11 @@ situations:
       - I can see how it came across that way, but this isn't about you at all. She's been careful with every cent, and an equal share would mean paying for things she went without. Nobody wants a friend to go home short of money. Let's divide the shared costs, and you could be the one to suggest it.
     translation:
       title: 여행 경비 정산
-      prompt: 단체 여행 마지막 밤에 미아가 항목별로 정산하자고 하자 샘은 얻어먹는 사람 취급을 받았다고 느껴요. 미아는 형편이 빠듯해서 와인과 다이빙을 건너뛰었어요. 샘의 오해를 바로잡고, 문제를 새롭게 정리하고, 공평한 방법을 제안하세요.
+      prompt: 단체 여행 마지막 밤에 미아가 항목별로 정산하자고 하자 샘은 얻어먹는 사람 취급을 받았다고 느껴요. 미아는 형편이 빠듯해서 와인도 다이빙도 마다했어요. 샘의 오해를 바로잡고, 문제를 새롭게 정리하고, 공평한 방법을 제안하세요.
       opening_line: 엑셀 표라니? 10년 친구인데 내가 자기를 등쳐 먹는다고 생각하는 거야?
       model_answers:
-        - 너를 비난하는 건 정말 아닐 거야. 일주일 내내 와인이랑 다이빙을 건너뛴 걸 봐. 믿음보다는 예산을 지키는 문제인 것 같은데 그걸 입 밖에 내기는 민망하잖아. 숙소랑 차는 똑같이 나누고 나머지는 각자 내면 어때?
-        - 그렇게 들렸을 수 있지만 너 때문에 그러는 게 전혀 아니야. 미아는 한 푼까지 아껴 썼는데 똑같이 나누면 자기가 참은 것까지 내야 하잖아. 친구가 돈에 쪼들려 돌아가길 바라는 사람은 없지. 공동 경비만 나누자. 네가 먼저 제안해도 좋고.
+        - 너를 비난하는 건 정말 아닐 거야. 일주일 내내 와인도 안 마시고 다이빙도 안 했잖아. 널 못 믿어서가 아니라 예산에 맞추려고 그러는 것 같은데 그걸 입 밖에 내기는 민망하잖아. 숙소랑 차는 똑같이 나누고 나머지는 각자 내면 어때?
+        - 그렇게 들렸을 수 있지만 너 때문에 그러는 게 전혀 아니야. 미아는 한 푼까지 아껴 썼는데 똑같이 나누면 자기는 하지도 않은 것까지 내야 하잖아. 친구가 돈에 쪼들려 돌아가길 바라는 사람은 없지. 공동 경비만 나누자. 네가 먼저 제안해도 좋고.
 
   - id: en-c1-travel-compliment-gone-wrong
     transfer_of: en-c1-travel-father-and-the-waiter
@@ -149,7 +149,7 @@ situations:
           - tradition|preserve|heritage|admire|community|compliment|craft
           - charm|authentic|praise|culture|character|customs
         follow_up: Then what did you mean?
-      - label: { en: Invite her view, ko: 상대의 생각 청하기 }
+      - label: { en: Invite her view, ko: 상대의 생각 묻기 }
         phrases: [tell me, hear how|what|about|your, how do|would you, show me, perspective, what is ... like]
         follow_up: You've only seen it for two days.
     model_answers:
@@ -157,11 +157,11 @@ situations:
       - I'm sorry, that was a poor choice of words, and I certainly didn't mean backward. I was trying to say how much I admire a community where people still know their neighbors and bake their own bread. Clearly there's far more going on than a visitor sees. How would you describe it yourself?
     translation:
       title: 그런 뜻이 아니었어요
-      prompt: 집주인에게 마을이 "시간이 멈춘 듯하다"고 했어요. 전통을 칭찬한 말이었는데 집주인은 "낙후됐다"로 듣고 싸늘해졌어요. 어떻게 들렸을지 인정하고, 본뜻을 밝히고, 마을에 대한 집주인의 생각을 청하세요.
+      prompt: 집주인에게 마을이 "시간이 멈춘 듯하다"고 했어요. 전통을 칭찬한 말이었는데 집주인은 "낙후됐다"로 듣고 싸늘해졌어요. 어떻게 들렸을지 인정하고, 본뜻을 밝히고, 마을에 대한 집주인의 생각을 물어보세요.
       opening_line: 여기도 인터넷 돼요. 관광객 보라고 있는 박물관이 아니라고요.
       model_answers:
-        - 맞아요, 제가 말을 잘못했어요. 얼마나 깔보는 말처럼 들렸을지 알겠어요. 제 말은 저희 도시가 오래전에 밀어 버린 전통을 이곳은 지켜 왔고 그게 부럽다는 뜻이었어요. 그래도 저는 겉만 봤으니 마을이 어떻게 변해 왔는지 듣고 싶어요.
-        - 죄송해요, 표현을 잘못 골랐어요. 낙후됐다는 뜻은 결코 아니었어요. 아직 이웃을 알고 지내고 빵을 직접 굽는 공동체가 얼마나 멋진지 말하려던 거예요. 방문객 눈에 보이는 것보다 훨씬 많은 일이 있겠죠. 직접 설명하신다면 어떤 곳인가요?
+        - 맞아요, 제가 말을 잘못했어요. 얼마나 깔보는 말처럼 들렸을지 알겠어요. 제 말은 제가 사는 도시에서는 오래전에 사라진 전통을 이곳은 지켜 왔고 그게 부럽다는 뜻이었어요. 그래도 저는 겉만 봤으니 마을이 어떻게 변해 왔는지 듣고 싶어요.
+        - 죄송해요, 표현을 잘못 골랐어요. 낙후됐다는 뜻은 결코 아니었어요. 아직 이웃을 알고 지내고 빵을 직접 굽는 공동체가 얼마나 멋진지 말하려던 거예요. 방문객 눈에 보이는 것보다 훨씬 다양한 모습이 있겠죠. 직접 살아 보시니 어떤 곳인가요?
 
   - id: en-c1-travel-summit-or-turn-back
     transfer_of: en-c1-travel-reclining-seat-row
@@ -175,7 +175,7 @@ situations:
       - label: { en: Explain what he means, ko: 진짜 뜻 설명하기 }
         phrases: [storm|weather|dangerous|unsafe|cloud|danger, risk|lightning|safety|conditions]
         follow_up: If there's a problem, why doesn't he say so?
-      - label: { en: Recognize her disappointment, ko: 실망 알아주기 }
+      - label: { en: Recognize her disappointment, ko: 실망한 마음 알아주기 }
         phrases:
           - disappointed|disappointing|disappointment|frustrating|frustrated|gutted|trained
           - mean to you
@@ -198,5 +198,5 @@ situations:
       prompt: 가이드가 "정상은 아마 다음에" 가자고 해요. 다른 등반객은 가이드가 게으르다며 환불을 요구하려 해요. 나는 가이드가 폭풍을 에둘러 경고하고 있다는 걸 알아챘어요. 진짜 뜻을 설명하고, 실망한 마음을 알아주고, 앞으로의 방법을 제안하세요.
       opening_line: "\"아마 다음에\"라고? 난 정상 가려고 돈 냈어. 그냥 일찍 쉬고 싶은 거잖아."
       model_answers:
-        - 몇 달을 훈련했으니 얼마나 실망스러운지 알아. 그런데 가이드 말을 오해한 것 같아. 한 시간째 저 구름을 보고 있고, "아마"는 폭풍이 온다는 걸 정중히 말하는 거야. 둘 다 정상에 올랐다가 무사히 내려오고 싶은 거잖아. 새벽에 시도할 수 있는지 물어보자.
+        - 몇 달을 훈련했으니 얼마나 실망스러운지 알아. 그런데 가이드 말을 오해한 것 같아. 한 시간째 저 구름을 보고 있고, "아마"는 폭풍이 온다는 걸 돌려 말하는 거야. 둘 다 정상에 올랐다가 무사히 내려오고 싶은 거잖아. 새벽에 시도할 수 있는지 물어보자.
         - 나도 속상해, 정말이야. 그런데 여기 사람들은 손님한테 딱 잘라 안 된다고 잘 안 하니까, 사실은 위가 위험하다는 말이야. 수고를 덜려는 게 아니고. 환불 얘기를 꺼내기 전에 같이 예보를 보고 내일은 나을지 알아보는 게 어때?

@@ -21,7 +21,7 @@ situations:
       - label: { en: Name your figure, ko: 금액 제시하기 }
         phrases: [forty|thousand, thirty five|eight, twelve hundred, nightly & $number]
         follow_up: What did you have in mind?
-      - label: { en: Offer something in exchange, ko: 대가 제안하기 }
+      - label: { en: Offer something in exchange, ko: 맞바꿀 조건 제안하기 }
         phrases: [upfront|advance|cleaning|housekeeping|cash, up front, prepay|linen|towel|lump]
         follow_up: And what's in it for me?
     model_answers:
@@ -29,10 +29,10 @@ situations:
       - It's a fair price for a short stay, but a full month is rather a different proposition, especially when things are quiet. Would you consider twelve hundred for the lot? In return, I'd settle the bill in advance and take care of my own housekeeping, so I'd cost you next to nothing.
     translation:
       title: 게스트하우스 한 달 살기
-      prompt: 비수기라 절반이 빈 게스트하우스에 한 달 묵고 싶어요. 주인은 1박 60달러를 부르고 내 한도는 40달러쯤이에요. 선불로 낼 수 있고 매일 청소도 필요 없어요. 할인의 근거를 대고, 금액을 제시하고, 그 대가를 제안하세요.
-      opening_line: 하룻밤이든 서른 밤이든 다들 60달러를 내세요.
+      prompt: 비수기라 절반이 빈 게스트하우스에 한 달 묵고 싶어요. 주인은 1박 60달러를 부르고 내 한도는 40달러쯤이에요. 선불로 낼 수 있고 매일 청소도 필요 없어요. 할인의 근거를 대고, 금액을 제시하고, 대신 해 줄 수 있는 것을 제안하세요.
+      opening_line: 하루를 묵든 한 달을 묵든 다들 60달러를 내세요.
       model_answers:
-        - 그건 알고, 여름이라면 여쭤볼 생각도 안 했을 거예요. 하지만 지금은 비수기고, 비어 있을지도 모를 방에 서른 밤을 보장해 드리는 거잖아요. 40달러로 낮춰 주시면 한 달 치를 선불로 내고 매일 청소도 받지 않을게요.
+        - 그렇죠. 여름이라면 여쭤볼 생각도 안 했을 거예요. 하지만 지금은 비수기고, 비어 있을지도 모를 방을 30일 내내 채워 드리는 거잖아요. 40달러로 낮춰 주시면 한 달 치를 선불로 내고 매일 청소도 받지 않을게요.
         - 짧게 묵는다면 적당한 가격이지만 한 달 내내라면 얘기가 좀 다르죠. 특히 한산할 때는요. 전부 해서 1,200달러는 어떠세요? 대신 미리 정산하고 방 정리도 직접 할 테니 드는 비용이 거의 없으실 거예요.
 
   - id: en-c1-travel-volunteer-to-be-bumped
@@ -68,7 +68,7 @@ situations:
       prompt: 초과 예약된 장거리 항공편에서 항공사가 급히 좌석을 양보해 달라며 300달러 바우처를 제안해요. 내일 가도 되지만 이 항공사는 거의 이용하지 않아요. 제안이 왜 부족한지, 어떤 조건이면 받아들일지, 대신 무엇을 해 줄지 밝히세요.
       opening_line: 300달러 바우처를 드릴 수 있습니다. 양보해 주시겠어요?
       model_answers:
-        - 도와드리고 싶지만 이 항공사를 거의 안 타서 바우처는 저한테 별 가치가 없고, 하루를 통째로 잃게 돼요. 현금 500달러로 해 주시고 오늘 밤 호텔을 잡아 주시면 기꺼이 좌석을 양보하고 내일 가겠습니다.
+        - 도와드리고 싶지만 이 항공사를 거의 안 타서 바우처는 저한테 별 쓸모가 없고, 하루를 통째로 날리게 돼요. 현금 500달러로 해 주시고 오늘 밤 호텔을 잡아 주시면 기꺼이 좌석을 양보하고 내일 가겠습니다.
         - 가능은 한데 그 조건으로는 어렵겠어요. 바우처는 쓰기도 전에 만료될 테니까요. 좌석 등급은 조정할 여지가 있나요? 비즈니스석으로 해 주시고 숙소를 마련해 주신다면 아침 비행기를 타겠습니다. 그쪽은 비용이 거의 안 들고 문제는 당장 해결되잖아요.
 
   - id: en-c1-travel-handwoven-rugs
@@ -111,10 +111,10 @@ situations:
       - label: { en: Propose an all-inclusive price, ko: 전부 포함한 금액 제안하기 }
         phrases: [fuel|gas|all-inclusive|flat|inclusive, everything included, petrol|total|package]
         follow_up: What price are you thinking of?
-      - label: { en: Make the shops a condition, ko: 가게 제외를 조건으로 걸기 }
+      - label: { en: Make the shops a condition, ko: 가게 방문 제외를 조건으로 걸기 }
         phrases: [shop|shopping|commission, gem|detour]
         follow_up: The shops are part of my income, you know.
-      - label: { en: Make it worthwhile for him, ko: 기사의 이득 제시하기 }
+      - label: { en: Make it worthwhile for him, ko: 기사가 얻을 이득 제시하기 }
         phrases:
           - bonus|tip|review|recommend|guaranteed|advance|upfront|deposit
           - half day
@@ -130,7 +130,7 @@ situations:
       prompt: 스리랑카에서 기사가 하루 90달러에 기름값은 별도이고, 수수료를 받는 가게에도 들른다고 해요. 7일간 필요하고 그중 이틀은 반나절이에요. 전부 포함한 금액을 제안하고, 가게 방문 제외를 조건으로 걸고, 기사에게도 이득이 될 것을 제시하세요.
       opening_line: 하루 90달러에 기름값 별도고, 아주 좋은 보석 가게도 안내해 드릴게요.
       model_answers:
-        - 금액을 하나로 정해서 뜻밖의 일이 없는 편이 훨씬 좋겠어요. 가게는 들르지 않는 조건으로 기름값 포함 일주일에 600달러 어때요? 수수료를 놓치시는 건 알지만 7일 중 이틀은 반나절이고 절반은 기꺼이 미리 드릴게요.
+        - 총액을 미리 정해서 추가 비용이 없는 편이 훨씬 좋겠어요. 가게는 들르지 않는 조건으로 기름값 포함 일주일에 600달러 어때요? 수수료를 놓치시는 건 알지만 7일 중 이틀은 반나절이고 절반은 기꺼이 미리 드릴게요.
         - 서로에게 좋을 만한 제안을 할게요. 쇼핑하러 들르지만 않는다면 전부 포함해 하루 85달러를 낼 용의가 있어요. 대신 일주일 내내 일이 보장되고, 잘 끝나면 보너스에 좋은 후기까지 드릴게요.
 
   - id: en-c1-travel-nonrefundable-villa
@@ -148,7 +148,7 @@ situations:
           - not asking|expecting ... refund
           - conditions|signed|agreed
         follow_up: You did accept the conditions when you booked?
-      - label: { en: Propose a deal, ko: 거래 제안하기 }
+      - label: { en: Propose a deal, ko: 타협안 내기 }
         phrases:
           - november|credit|resell|rebook|reschedule
           - move|change|transfer ... date|booking|stay
@@ -167,7 +167,7 @@ situations:
       - I realize you're under no obligation here. Still, an empty room helps neither of us, so perhaps there's some middle ground. If you could convert the booking into a credit for the low season, I'd be prepared to pay a change fee and settle for four nights instead of five.
     translation:
       title: 환불 불가 예약
-      prompt: 집안에 급한 일이 생겨 성수기의 환불 불가 5박 예약을 쓸 수 없어요. 리조트는 그 방을 쉽게 다시 팔 수 있고 나는 11월에 갈 수 있어요. 규정을 인정하고, 거래를 제안하고, 무엇을 양보할지 밝히세요.
+      prompt: 집안에 급한 일이 생겨 성수기의 환불 불가 5박 예약을 쓸 수 없어요. 리조트는 그 방을 쉽게 다시 팔 수 있고 나는 11월에 갈 수 있어요. 규정을 인정하고, 타협안을 내고, 무엇을 양보할지 밝히세요.
       opening_line: 사정은 안타깝지만 선택하신 요금은 환불이 전혀 안 됩니다.
       model_answers:
         - 규정은 전적으로 인정하고 돈을 돌려 달라는 것도 아니에요. 다만 제가 오늘 방을 내놓으면 거의 틀림없이 성수기 요금으로 다시 파실 수 있잖아요. 대신 제 숙박을 11월로 옮겨 주시겠어요? 차액은 기꺼이 포기할 테니 리조트가 이득이에요.
@@ -199,5 +199,5 @@ situations:
       prompt: 여덟 명이 단독 스노클링 투어를 하고 싶어요. 업체는 열두 석 값인 800달러를 부르고 일행은 600달러까지 가능해요. 날짜는 조정할 수 있고 점심과 장비도 가져갈 수 있어요. 예산을 밝히고, 맞바꿀 조건을 제시하고, 거래를 매듭지어 보세요.
       opening_line: 배를 단독으로 쓰시려면 열두 석 값을 다 내셔야 해요.
       model_answers:
-        - 매진되는 날이라면 타당하지만 저희는 정말 600달러가 한계예요. 가장 한가한 날에 가고 점심과 장비를 저희가 가져오면 어떨까요? 그러면 차이가 거의 메워질 거예요. 괜찮으시면 지금 바로 계약금을 낼게요.
+        - 자리가 다 차는 날이라면 그럴 만하지만 저희는 정말 600달러가 한계예요. 가장 한가한 날에 가고 점심과 장비를 저희가 가져오면 어떨까요? 그러면 차이가 거의 메워질 거예요. 괜찮으시면 지금 바로 계약금을 낼게요.
         - 무슨 말씀인지는 알겠지만 주중에 자리가 다 차지는 않을 것 같은데요. 저희는 다 합쳐 600달러까지 가능해요. 대신 평일에 가도 좋고 음식이나 장비는 준비하지 않으셔도 돼요. 거북이 산호초에 한 번 들러 주시면 그걸로 계약하죠.

@@ -30,7 +30,7 @@ situations:
       opening_line: 생각해 봤는데, 그냥 표 바꿔서 너랑 같이 갈까?
       model_answers:
         - 지난 사흘은 정말 이번 여행의 하이라이트였으니까 서운하게 듣지 마. 생각할 게 좀 있어서 이번 여행은 혼자 하기로 다짐했고 그걸 지키고 싶어. 그래도 오늘 저녁은 내가 살게. 그 뒤에도 꼭 연락하고 지내자.
-        - 그렇게 말해 줘서 고맙고 같이 다녀서 정말 좋았어. 그래도 네가 표를 바꾸기 전에 안 되겠다고 말해야겠어. 혼자 있으려고 온 여행이라 그걸 포기하면 같이 다녀도 즐겁지 않을 거야. 마지막에 방콕에서 만나 서로 이야기 나누는 건 어때?
+        - 그렇게 말해 줘서 고맙고 같이 다녀서 정말 좋았어. 그래도 네가 표를 바꾸기 전에 말할게. 같이 가는 건 안 되겠어. 혼자 있으려고 온 여행이라 그걸 포기하면 같이 다녀도 즐겁지 않을 거야. 마지막에 방콕에서 만나 서로 이야기 나누는 건 어때?
 
   - id: en-c1-travel-hosts-homemade-brandy
     title: The host's homemade brandy
@@ -58,7 +58,7 @@ situations:
       opening_line: 할아버지 비법이에요! 이 집에서 이걸 마다한 손님은 없었습니다.
       model_answers:
         - 정말 영광이고 할아버님의 비법으로 담근 술을 권해 주시는 게 어떤 의미인지 압니다. 죄송하지만 개인적인 이유로 술을 전혀 안 마셔서, 처음으로 사양하는 손님이 되더라도 양해해 주세요. 저 체리 주스를 채워 주시면 할아버님을 위해 건배를 제안하고 싶습니다.
-        - 너무 후하게 대해 주셔서 뭐든 거절하기가 괴롭네요. 하지만 저는 술을 입에 대지 않고, 이 자리에서도 그것만은 어길 수 없어요. 존중하지 않아서라고 여기지 말아 주세요. 가족분들을 위해 차로 건배하고, 대신 음식을 한 그릇 더 먹겠습니다.
+        - 너무 후하게 대해 주셔서 뭐든 거절하기가 괴롭네요. 하지만 저는 술을 입에 대지 않고, 이 자리에서도 그것만은 어길 수 없어요. 성의를 무시해서 그러는 건 아니니 오해하지 말아 주세요. 가족분들을 위해 차로 건배하고, 대신 음식을 한 그릇 더 먹겠습니다.
 
   - id: en-c1-travel-carry-this-package
     title: Just one small package
@@ -71,7 +71,7 @@ situations:
       - label: { en: Acknowledge her kindness, ko: 친절에 감사하기 }
         phrases: [$gratitude, kindness, been kind|wonderful|good, indebted|guide]
         follow_up: After the week we've had together?
-      - label: { en: Refuse without suspicion, ko: 의심 없이 거절하기 }
+      - label: { en: Refuse without suspicion, ko: 의심하는 기색 없이 거절하기 }
         phrases: [rule|customs|security|airline|policy|packed|sealed, regulation|principle|parcel]
         follow_up: Don't you trust me?
       - label: { en: Offer another way, ko: 다른 방법 제안하기 }
@@ -86,7 +86,7 @@ situations:
       opening_line: 무게도 안 나가고 포장도 다 했어요. 괜찮죠?
       model_answers:
         - 그렇게 잘해 주셨는데 거절하려니 마음이 안 좋네요. 결코 못 믿어서가 아니라, 제 가족 것이라도 직접 싸지 않은 건 비행기에 안 가져가는 게 제 원칙이에요. 대신 우체국에 같이 가서 우편 요금은 제가 낼게요.
-        - 모든 게 정말 감사하고 해 드릴 수 있으면 좋겠어요. 문제는 세관에서 남의 물건을 갖고 있는지 묻는데, 누구 것이든 그런 처지가 되는 게 편치 않아서요. 대신 국제 택배로 보내면 어떨까요? 조카분께 잘 도착하는지는 제가 기꺼이 확인할게요.
+        - 여러모로 정말 감사해서 저도 해 드리고 싶어요. 그런데 세관에서 남의 물건을 갖고 있는지 묻거든요. 누구 것이든 그런 상황은 부담스러워서요. 대신 국제 택배로 보내면 어떨까요? 조카분께 잘 도착하는지는 제가 기꺼이 확인할게요.
 
   - id: en-c1-travel-friends-luxury-plans
     transfer_of: en-c1-travel-clingy-travel-buddy
@@ -97,7 +97,7 @@ situations:
     prompt: On a trip together, your friend keeps choosing places that you can't afford. Now she wants a $400 tasting menu and insists on paying for you, which makes you uncomfortable. Recognize her generosity, decline the offer, and propose how to handle the rest of the trip.
     opening_line: Don't even look at the price. It's my treat, and I won't hear another word.
     objectives:
-      - label: { en: Recognize her generosity, ko: 후한 마음 인정하기 }
+      - label: { en: Recognize her generosity, ko: 호의에 고마워하기 }
         phrases: [$gratitude, generosity, sweet|kind]
         follow_up: Can't I do something nice for you?
       - label: { en: Decline the offer, ko: 제안 사양하기 }
@@ -106,7 +106,7 @@ situations:
           - uneasy|indebted
           - own way|share
         follow_up: Why won't you just let me pay?
-      - label: { en: Propose a plan for the trip, ko: 남은 여행 제안하기 }
+      - label: { en: Propose a plan for the trip, ko: 남은 여행 계획 제안하기 }
         phrases:
           - alternate|separately|split|cheaper|market|afterward
           - take turns
@@ -120,11 +120,11 @@ situations:
       - I'm touched, really, but I'm going to have to pass. It matters to me that we're equals on this trip, and that dinner is simply beyond my budget. I should have said something days ago. How about we do the odd fancy thing separately, and tomorrow you let me show you the night market?
     translation:
       title: 내 예산 밖의 여행
-      prompt: 함께 여행 중인 친구가 내 형편에 안 맞는 곳만 골라요. 이번엔 400달러짜리 코스 요리를 먹자며 자기가 내겠다는데 마음이 불편해요. 후한 마음을 인정하고, 제안을 사양하고, 남은 여행을 어떻게 할지 제안하세요.
+      prompt: 함께 여행 중인 친구가 내 형편에 안 맞는 곳만 골라요. 이번엔 400달러짜리 코스 요리를 먹자며 자기가 내겠다는데 마음이 불편해요. 마음 써 준 데 고마워하고, 제안을 사양하고, 남은 여행을 어떻게 할지 제안하세요.
       opening_line: 가격은 보지도 마. 내가 쏘는 거니까 딴소리하기 없기야.
       model_answers:
-        - 정말 후한 제안이고 좋은 마음인 것도 알아. 그런데 얻어먹으면 저녁 내내 속으로 셈을 하느라 편치 않을 거야. 너는 꼭 가, 나는 끝나고 만날게. 남은 여행에선 내 몫은 내가 낼 수 있게 번갈아 고르면 어떨까?
-        - 정말 감동인데 이번엔 사양할게. 이 여행에서 우리가 대등한 게 나한텐 중요하고 그 저녁은 내 예산을 완전히 넘어. 며칠 전에 말했어야 했는데. 가끔 하는 호사는 따로 하고, 내일은 내가 야시장을 구경시켜 주면 어때?
+        - 정말 고맙고 좋은 뜻으로 그러는 것도 알아. 그런데 얻어먹으면 저녁 내내 속으로 셈을 하느라 편치 않을 거야. 너는 꼭 다녀와. 끝나고 만나자. 남은 여행에선 내 몫은 내가 낼 수 있게 번갈아 고르면 어떨까?
+        - 정말 감동인데 이번엔 사양할게. 이 여행에서 우리가 대등한 게 나한텐 중요하고 그 저녁은 내 예산을 완전히 넘어. 며칠 전에 말했어야 했는데. 비싼 데는 가끔 따로 가고, 내일은 내가 야시장을 구경시켜 주면 어때?
 
   - id: en-c1-travel-personal-questions-train
     transfer_of: en-c1-travel-hosts-homemade-brandy
@@ -163,7 +163,7 @@ situations:
       prompt: 장거리 기차에서 친절한 노년의 승객이 잡담을 넘어 연봉과 결혼 안 한 이유까지 물어요. 앞으로 다섯 시간을 더 함께 가야 해요. 분위기는 따뜻하게 유지하면서 사적인 주제임을 분명히 하고 화제를 돌리세요.
       opening_line: 그러지 말고, 월급은 얼마나 받아요? 결혼반지는 왜 없고?
       model_answers:
-        - 저희 이모랑 똑같이 말씀하시네요. 이모한테 하는 대답을 그대로 드릴게요. 괜찮으시다면 돈과 연애, 이 두 가지는 저만 알고 있으려고요. 어차피 어르신 이야기가 훨씬 듣고 싶어요. 이 철길 근처에서 자라셨다고 했는데 그땐 어땠어요?
+        - 저희 이모랑 똑같이 말씀하시네요. 이모한테 하는 대답을 그대로 드릴게요. 괜찮으시다면 돈과 연애, 이 두 가지는 저만 알고 있으려고요. 그보다 어르신 이야기가 훨씬 듣고 싶어요. 이 철길 근처에서 자라셨다고 했는데 그땐 어땠어요?
         - 관심 가져 주셔서 감사하고 대화도 정말 즐거워요. 다만 그 두 가지는 저한테 좀 사적인 일이라 말씀드리지 않을게요. 그래도 앞으로 다섯 시간이나 남았으니, 해안에서 주말을 딱 한 번 보낸다면 어디로 가실지 알려 주세요.
 
   - id: en-c1-travel-five-stars-please
@@ -186,7 +186,7 @@ situations:
       - label: { en: Decline those terms, ko: 그 조건 거절하기 }
         phrases: [$turning_down & discount|star|money|spot|exchange|review, dishonest|misleading|bribe|conscience]
         follow_up: So you'll do it now?
-      - label: { en: Say what you will do, ko: 해 줄 일 말하기 }
+      - label: { en: Say what you will do, ko: 해 줄 수 있는 일 말하기 }
         phrases: [honest|mention|later|tonight|email|manager, by name, feedback|tip|highlight|genuine|truthful]
         follow_up: Is there nothing you can do for me?
     model_answers:
@@ -197,5 +197,5 @@ situations:
       prompt: 가이드는 호감이 갔지만 투어 운영은 엉망이었어요. 가이드가 일자리가 걸려 있다며 할인해 줄 테니 이 자리에서 별 다섯 개 후기를 올려 달라고 해요. 가이드에 대한 고마움을 전하고, 그런 조건으로는 못 한다고 하고, 해 줄 수 있는 일을 말하세요.
       opening_line: 1분이면 돼요. 지금 별 다섯 개 주시면 10퍼센트 돌려드릴게요.
       model_answers:
-        - 정말 훌륭한 가이드셨고 이런 평점이 얼마나 중요한지도 알아요. 그래도 할인을 대가로 후기를 쓰는 건 편치 않으니 돈은 넣어 두세요. 대신 오늘 밤에 솔직한 후기를 올려서 성함을 들어 칭찬하고 지연은 가이드님 탓이 아니었다고 분명히 쓸게요.
+        - 정말 훌륭한 가이드셨고 이런 평점이 얼마나 중요한지도 알아요. 그래도 할인을 대가로 후기를 쓰는 건 편치 않으니 돈은 넣어 두세요. 대신 오늘 밤에 솔직한 후기를 올려서 성함을 적어 칭찬하고 일정이 늦어진 건 가이드님 탓이 아니었다고 분명히 쓸게요.
         - 오늘 얼마나 애쓰셨는지 알고 그런 압박을 받으신다니 안타까워요. 죄송하지만 저는 그 자리에서 후기를 쓰지 않고, 양심상 회사에 별 다섯 개를 줄 수도 없어요. 그래도 상사분께 메일을 보내 오늘 가장 좋았던 건 가이드님이었다고 기꺼이 전할게요.

@@ -33,7 +33,7 @@ situations:
       prompt: 가장 뛰어난 엔지니어가 후배들의 말을 자꾸 끊어서 두 명은 회의에서 입을 닫았어요. 본인은 전혀 몰라요. 평가 면담에서 진심으로 공을 인정하고, 공격하지 않으면서 그 행동과 영향을 설명하고, 구체적인 변화를 요청하세요.
       opening_line: 꽤 흠잡을 데 없는 한 해였던 것 같은데요. 고칠 점이 있을까요?
       model_answers:
-        - 기술적으로는 탁월했어요. 본인은 모를 수도 있는 게 하나 있어요. 생각이 워낙 빨라서 다른 사람 말이 끝나기 전에 끼어드는 편인데, 후배 두어 명이 의견을 내지 않게 됐어요. 당분간 맨 마지막에 말하면서 그 친구들 생각을 끌어내 보면 어떨까 해요.
+        - 기술 면에서는 정말 훌륭했어요. 본인은 모를 수도 있는 게 하나 있어요. 생각이 워낙 빨라서 다른 사람 말이 끝나기 전에 끼어드는 편인데, 후배 두어 명이 의견을 내지 않게 됐어요. 당분간 맨 마지막에 말하면서 그 친구들 생각을 끌어내 보면 어떨까 해요.
         - 팀에 정말 큰 힘이 되고 다들 믿고 따르는 분이라 하는 말이에요. 가끔 동료 말을 중간에 끊는 걸 봤어요. 열의 때문인 건 알지만 무시하는 것처럼 비칠 수 있고 말수가 준 사람들도 있어요. 대답하기 전에 잠깐 멈추고 질문을 하나 해 보겠어요?
 
   - id: en-c1-work-promotion-went-elsewhere
@@ -56,7 +56,7 @@ situations:
       - label: { en: Give the real reason, ko: 진짜 이유 말하기 }
         phrases: [budget|financial|finance, spending|forecasting]
         follow_up: What did they have that I don't?
-      - label: { en: Offer a path forward, ko: 앞길 제시하기 }
+      - label: { en: Offer a path forward, ko: 앞으로의 계획 제시하기 }
         phrases:
           - mentor|training|shadow|plan|course|coach
           - next time|round|opening|year|quarter
@@ -68,10 +68,10 @@ situations:
       - I know this isn't the news you were hoping for, and I'm sorry. The panel chose another candidate, who has managed large budgets for years. That's no reflection on your work, which has been excellent. Take some time, and when you're ready, let's draw up a plan, starting with a mentor in finance.
     translation:
       title: 승진에서 떨어진 팀원
-      prompt: 성실한 팀원이 승진을 확신하고 있지만 그 자리는 예산 관리 경험이 더 많은 사람에게 갔어요. 이 팀원을 잃고 싶지 않아요. 소식을 분명하고 따뜻하게 전하고, 진짜 이유를 말하고, 구체적인 앞길을 제시하세요.
+      prompt: 성실한 팀원이 승진을 확신하고 있지만 그 자리는 예산 관리 경험이 더 많은 사람에게 갔어요. 이 팀원을 잃고 싶지 않아요. 소식을 분명하고 따뜻하게 전하고, 진짜 이유를 말하고, 앞으로의 계획을 구체적으로 제시하세요.
       opening_line: 일주일 내내 기다렸어요. 그래서, 좋은 소식인가요?
       model_answers:
-        - 그랬으면 좋겠는데, 뜸 들이지 않을게요. 안타깝지만 그 자리는 다른 분에게 갔어요. 아주 근소했고 능력이나 헌신이 아니라 예산 경험에서 갈렸어요. 다음 자리가 날 때까지 그 부분을 채울 수 있게 다음 분기 프로젝트 예산을 맡아 줬으면 해요.
+        - 그랬으면 좋았을 텐데요. 뜸 들이지 않을게요. 안타깝지만 그 자리는 다른 분에게 갔어요. 차이는 아주 근소했고 능력이나 열의가 아니라 예산 경험에서 갈렸어요. 다음 자리가 날 때까지 그 부분을 채울 수 있게 다음 분기 프로젝트 예산을 맡아 줬으면 해요.
         - 바라던 소식이 아니라는 걸 알아요. 미안해요. 심사단은 수년간 큰 예산을 관리해 온 다른 후보를 택했어요. 그동안의 업무가 부족해서가 아니에요. 훌륭했어요. 시간을 좀 갖고, 준비되면 재무 쪽 멘토부터 시작해서 계획을 함께 세워 봐요.
 
   - id: en-c1-work-ceo-keynote-too-long
@@ -99,11 +99,11 @@ situations:
       - You had me completely with the opening. I just wonder whether people who don't know the product as we do will stay with you for sixty slides. It would be a shame if they missed what we're asking for. Might it be worth bringing that forward and keeping the rest as backup for questions?
     translation:
       title: 대표님의 슬라이드 60장
-      prompt: 대표님이 내일 있을 투자 발표를 자랑스럽게 리허설해 보여요. 도입부 이야기는 훌륭하지만 기술적 내용의 슬라이드 60장에 투자 요청이 묻혀요. 좋은 점을 말하고, 문제를 요령 있게 제기하고, 하룻밤에 가능한 수정안을 제안하세요.
+      prompt: 대표님이 내일 있을 투자 발표를 자랑스럽게 리허설해 보여요. 도입부 이야기는 훌륭하지만 기술 설명으로 가득한 슬라이드 60장에 투자 요청이 묻혀요. 좋은 점을 말하고, 문제를 요령 있게 제기하고, 하룻밤에 가능한 수정안을 제안하세요.
       opening_line: 내가 만든 발표 중 최고인 것 같은데, 안 그래요?
       model_answers:
-        - 도입부 이야기는 훌륭해서 한 단어도 손대지 않겠습니다. 외람되지만 한 가지 걱정은 투자 요청이 기술적인 내용에 조금 묻혀서 투자자들이 그 대목까지 가기 전에 지칠 수 있다는 점입니다. 그 슬라이드 대부분을 부록으로 옮기면 한 시간이면 되고 잃는 것도 없습니다.
-        - 도입부에서는 완전히 빠져들었습니다. 다만 저희만큼 제품을 모르는 분들이 60장 내내 따라올지 모르겠습니다. 저희가 요청하는 바를 놓친다면 아까운 일이죠. 그 부분을 앞으로 당기고 나머지는 질의응답용으로 두시면 어떨까요?
+        - 도입부 이야기는 훌륭해서 한 단어도 손대지 않겠습니다. 외람되지만 한 가지 걱정은 투자 요청이 기술적인 내용에 조금 묻혀서 투자자들이 그 대목까지 가기 전에 지칠 수 있다는 점입니다. 그 슬라이드 대부분을 부록으로 옮기면 한 시간이면 되고 빠지는 내용도 없습니다.
+        - 도입부에서는 완전히 빠져들었습니다. 다만 저희만큼 제품을 모르는 분들이 60장 내내 따라올지 모르겠습니다. 정작 투자 요청을 놓친다면 아까운 일이죠. 그 부분을 앞으로 당기고 나머지는 질의응답용으로 두시면 어떨까요?
 
   - id: en-c1-work-freelancer-off-brief
     transfer_of: en-c1-work-star-who-interrupts
@@ -132,10 +132,10 @@ situations:
       - The care you've taken shows in every line, and that makes this hard to say. I should have been much clearer about the tone, because I worry these might frighten a child in a waiting room. The characters themselves are lovely, so what if we kept them and I sent you some references for a lighter palette?
     translation:
       title: 아름답지만 요청과 달라요
-      prompt: 함께 일하기 좋은 일러스트레이터가 어린이 치과용으로 아름답지만 어둡고 음울한 그림을 보내왔어요. 내 의뢰서도 모호했어요. 솜씨를 칭찬하고, 내 책임을 인정하면서 쓸 수 없는 이유를 설명하고, 다음 단계를 정하세요.
+      prompt: 손발이 잘 맞는 일러스트레이터가 어린이 치과용으로 아름답지만 어둡고 음울한 그림을 보내왔어요. 내 의뢰서도 모호했어요. 솜씨를 칭찬하고, 내 책임을 인정하면서 쓸 수 없는 이유를 설명하고, 다음 단계를 정하세요.
       opening_line: 이번 건 정말 혼을 쏟았어요. 어떠셨어요?
       model_answers:
-        - 정말 멋져서 집에 한 점 걸고 싶을 정도예요. 문제는 보는 사람이 긴장한 다섯 살 아이들이라 분위기가 좀 너무 어둡다는 거예요. 의뢰서가 모호했으니 제 탓도 있어요. 더 밝은 스케치를 두어 개 해 주시겠어요? 추가 작업비는 물론 드릴게요.
+        - 정말 멋져서 집에 한 점 걸고 싶을 정도예요. 문제는 보는 사람이 긴장한 다섯 살 아이들이라 분위기가 다소 어둡다는 거예요. 의뢰서가 모호했으니 제 탓도 있어요. 더 밝은 스케치를 두어 개 해 주시겠어요? 추가 작업비는 물론 드릴게요.
         - 선 하나하나에 정성이 보여서 말씀드리기가 어렵네요. 제가 분위기를 훨씬 분명히 전했어야 했어요. 대기실의 아이가 무서워할까 봐 걱정되거든요. 캐릭터 자체는 사랑스러우니 그대로 두고, 더 밝은 색감의 참고 자료를 보내 드리면 어떨까요?
 
   - id: en-c1-work-project-is-canceled
@@ -173,7 +173,7 @@ situations:
       prompt: 동료가 8개월간 이끈 프로젝트를 이사회가 중단했어요. 회사가 그 시장에서 철수하기 때문이에요. 일자리를 잃는 사람은 없고 기술은 재활용할 수 있어요. 결정을 알리고, 성과와는 무관함을 밝히고, 앞으로의 일을 설명하세요.
       opening_line: 마침 잘 오셨어요! 방금 시제품이 돌아가기 시작했어요. 보실래요?
       model_answers:
-        - 보고 싶은데 먼저 할 말이 있어요. 쉽지 않은 얘기예요. 이사회가 프로젝트를 중단하기로 했어요. 그 시장에서 아예 철수하는 거라 팀이 뭘 잘못해서가 아니에요. 모두 자리는 안전하고, 그 기술을 다음 제품의 핵심으로 삼고 싶어요.
+        - 보고 싶은데 먼저 할 말이 있어요. 쉽지 않은 얘기예요. 이사회가 프로젝트를 중단하기로 했어요. 그 시장에서 아예 철수하는 거라 팀이 뭘 잘못해서가 아니에요. 자리를 잃는 사람은 없고, 그 기술을 다음 제품의 핵심으로 삼고 싶어요.
         - 그러니 더 말하기 어렵네요. 정말 미안해요. 프로젝트가 중단되는데, 제가 직접 전하고 싶었어요. 순전히 전략적인 결정이고, 맡은 일은 모두 훌륭히 해내셨어요. 나가는 사람은 없어요. 마음이 좀 정리되면 만든 것을 어떻게 다시 쓸지 이야기해요.
 
   - id: en-c1-work-colleagues-perfume
@@ -196,7 +196,7 @@ situations:
       - label: { en: Explain the problem, ko: 문제 설명하기 }
         phrases: [headache|migraine|sensitive, scent|fragrance|dizzy|allergic]
         follow_up: What's the matter?
-      - label: { en: Make a modest request, ko: 부담 없는 부탁하기 }
+      - label: { en: Make a modest request, ko: 가볍게 부탁하기 }
         phrases: [less|lighter|skip|save|reduce|milder, tone ... down, go easy|without, subtle|lightly|sparingly|spray]
         follow_up: What would you like me to do?
     model_answers:
@@ -208,4 +208,4 @@ situations:
       opening_line: 하실 말씀 있다고요? 어머, 제가 뭐 잘못했나요?
       model_answers:
         - 전혀요, 같이 사무실 쓰는 거 정말 좋아요. 좀 민망한 얘기인데 사실 제 문제예요. 향수가 참 좋은데 제가 향에 유난히 예민해서 방이 좁다 보니 머리가 아프더라고요. 둘 다 출근하는 날엔 조금만 덜 뿌려 주실 수 있을까요?
-        - 잘못하신 건 없어요. 모르시는 게 당연하고요. 이런 말 해도 괜찮을지 모르겠는데, 제가 향을 맡으면 편두통이 오는 편이고 이 방은 환기가 거의 안 되거든요. 그 향수는 퇴근 후에 쓰시면 어떨까 해서요. 제가 하는 것 중에 거슬리는 게 있으면 꼭 말씀해 주시고요.
+        - 잘못하신 건 없어요. 모르시는 게 당연하고요. 이런 말 해도 괜찮을지 모르겠는데, 제가 향을 맡으면 편두통이 오는 편이고 이 방은 환기가 거의 안 되거든요. 그 향수는 퇴근 후에 쓰시면 어떨까 해서요. 저한테도 불편한 점이 있으면 꼭 말씀해 주시고요.

@@ -18,7 +18,7 @@ situations:
       - label: { en: Make a counteroffer, ko: 역제안하기 }
         phrases: [four|five|six percent, to|at five, five|phased|gradually|stagger]
         follow_up: What figure could you live with?
-      - label: { en: Tie it to a concession, ko: 양보 연결하기 }
+      - label: { en: Tie it to a concession, ko: 양보안 함께 내기 }
         phrases:
           - two year
           - contract|payment|invoice
@@ -30,11 +30,11 @@ situations:
       - We value the relationship, so let's find something we can both defend internally. A jump like that would wipe out our margin. I could accept four percent now, with a review next summer. In return, we'd settle invoices in fifteen days instead of sixty, which should ease your cash flow considerably.
     translation:
       title: 12퍼센트 인상 통보
-      prompt: 주 공급 업체가 12퍼센트 인상을 통보해요. 5퍼센트 정도는 감당할 수 있고, 2년 계약이나 더 빠른 대금 지급을 제안할 권한이 있어요. 인상 폭에 이의를 제기하고, 역제안을 하고, 거기에 양보를 연결하세요.
+      prompt: 주 공급 업체가 12퍼센트 인상을 통보해요. 5퍼센트 정도는 감당할 수 있고, 2년 계약이나 더 빠른 대금 지급을 제안할 권한이 있어요. 인상 폭에 이의를 제기하고, 역제안을 하고, 그 대신 양보할 것을 제시하세요.
       opening_line: 원가가 치솟았습니다. 죄송하지만 1월부터 12퍼센트 인상입니다.
       model_answers:
-        - 원가가 오른 건 의심하지 않지만 12퍼센트는 저희가 감당할 수 없고, 그러면 원치 않아도 다른 곳을 알아봐야 합니다. 인상을 5퍼센트로 묶어 주시면 2년 계약을 맺을 용의가 있습니다. 불확실한 시장에서 물량이 보장되는 거죠.
-        - 저희는 이 관계를 소중히 여기니 양쪽 다 내부에서 설득할 수 있는 안을 찾아보죠. 그 정도 인상이면 저희 마진이 사라집니다. 내년 여름에 재검토하는 것으로 하고 지금 4퍼센트는 받아들일 수 있습니다. 대신 대금을 60일이 아닌 15일 안에 치를 테니 자금 흐름이 한결 나아지실 겁니다.
+        - 원가가 오른 건 알지만 12퍼센트는 저희가 감당할 수 없고, 그러면 원치 않아도 다른 곳을 알아봐야 합니다. 인상을 5퍼센트로 묶어 주시면 2년 계약을 맺을 용의가 있습니다. 불확실한 시장에서 물량이 보장되는 거죠.
+        - 저희도 귀사와의 거래를 소중히 여기니 양쪽 다 내부에서 설득할 수 있는 안을 찾아보죠. 그 정도 인상이면 저희 마진이 사라집니다. 내년 여름에 재검토하는 것으로 하고 지금 4퍼센트는 받아들일 수 있습니다. 대신 대금을 60일이 아닌 15일 안에 치를 테니 자금 흐름이 한결 나아지실 겁니다.
 
   - id: en-c1-work-more-scope-same-date
     title: More features, same deadline
@@ -69,7 +69,7 @@ situations:
       prompt: 출시 3주 전에 고객이 일정과 예산은 그대로 두고 예약 시스템을 추가해 달래요. 한 달은 걸리는 일이에요. 제약을 분명히 하고, 서로 다른 절충안 두 가지를 내고, 추천하는 쪽으로 이끄세요.
       opening_line: 기능 하나 더하는 것뿐이잖아요. 끼워 넣으실 수 있죠?
       model_answers:
-        - 저도 만들고 싶지만 한 달짜리 일이라 뭔가는 양보해야 합니다. 블로그와 갤러리를 뺀다면 날짜는 지킬 수 있어요. 아니면 예정대로 출시하고 예약은 할인된 비용으로 2단계에 추가하는 겁니다. 서두를 일이 없으니 후자를 권합니다.
+        - 저도 만들고 싶지만 한 달짜리 일이라 뭔가는 포기해야 합니다. 블로그와 갤러리를 뺀다면 날짜는 지킬 수 있어요. 아니면 예정대로 출시하고 예약은 할인된 비용으로 2단계에 추가하는 겁니다. 서두를 일이 없으니 후자를 권합니다.
         - 겉보기엔 작아도 4주가 필요한데 저희에겐 3주뿐입니다. 개발자 한 명을 더 쓸 만큼 예산을 늘려 주시면 원래 날짜를 약속드릴 수 있어요. 그게 어려우면 출시를 미루는 대신 가격은 그대로 두겠습니다. 솔직히 두 번째가 더 안전합니다.
 
   - id: en-c1-work-lend-your-analyst
@@ -83,7 +83,7 @@ situations:
       - label: { en: Explain what you must protect, ko: 지켜야 할 것 설명하기 }
         phrases: [audit|april, compliance]
         follow_up: Can't your team cope without her?
-      - label: { en: Offer a partial arrangement, ko: 부분적인 방안 내기 }
+      - label: { en: Offer a partial arrangement, ko: 일부 지원 제안하기 }
         phrases: [part-time|half, days a|per week, $number weeks|days|month & her|grace, share|split|mornings]
         follow_up: How much of her time can I have?
       - label: { en: Ask for something in return, ko: 대가 요청하기 }
@@ -94,10 +94,10 @@ situations:
       - Three months is a nonstarter with the auditors coming, and the audit matters to the CEO too. Here's what I can offer. You get her exclusively for six weeks, while you're setting things up, provided that I can borrow your designer for the same period and we put the return date in writing.
     translation:
       title: 에이스를 빌려 달라는 팀
-      prompt: 다른 부서장이 우리 팀 최고의 분석가 그레이스를 석 달간 전담으로 달라고 해요. 우리는 4월에 감사가 있고, 전부터 그 팀 디자이너의 도움을 받고 싶었어요. 지켜야 할 것을 설명하고, 부분적인 방안을 내고, 대가를 요청하세요.
+      prompt: 다른 부서장이 우리 팀 최고의 분석가 그레이스를 석 달간 전담으로 보내 달라고 해요. 우리는 4월에 감사가 있고, 전부터 그 팀 디자이너의 도움을 받고 싶었어요. 지켜야 할 것을 설명하고, 일부만 지원하는 안을 내고, 대신 받을 것을 요청하세요.
       opening_line: 대표님이 아끼는 프로젝트예요. 월요일부터 그레이스가 필요해요.
       model_answers:
-        - 프로젝트가 잘되길 바라지만 그레이스가 완전히 빠지면 4월 감사가 위태로워요. 그달에는 전담으로 복귀한다는 전제로 주 3일은 내드릴 수 있어요. 대신 저희 대시보드에 그 팀 디자이너의 도움을 좀 받고 싶어요. 괜찮으시겠어요?
+        - 프로젝트가 잘되길 바라지만 그레이스가 완전히 빠지면 4월 감사가 위태로워요. 그달에는 완전히 복귀한다는 전제로 주 3일은 내드릴 수 있어요. 대신 저희 대시보드에 그 팀 디자이너의 도움을 좀 받고 싶어요. 괜찮으시겠어요?
         - 감사를 앞두고 석 달은 불가능하고, 감사는 대표님께도 중요해요. 이렇게는 해 드릴 수 있어요. 초기 준비 기간 6주 동안은 전담으로 보내 드릴게요. 같은 기간 그 팀 디자이너를 빌리고 복귀 날짜를 문서로 남긴다는 조건으로요.
 
   - id: en-c1-work-exclusive-distribution
@@ -126,8 +126,8 @@ situations:
       prompt: 유통사가 캐나다에서 우리 화장품을 5년간 독점 판매하겠다면서 판매량은 약속하지 않아요. 최소 주문량이 있다면 2년은 줄 수 있어요. 우려를 밝히고, 기간을 역제안하고, 조건을 붙이세요.
       opening_line: 귀사 브랜드에 크게 투자할 예정이라 5년 독점이 필요합니다.
       model_answers:
-        - 투자를 보호하셔야 한다는 점은 이해합니다. 하지만 현재 안으로는 저희가 판매 보장 없이 5년간 묶이게 됩니다. 연간 최소 주문을 조건으로 2년 독점권을 드리고, 그 수치를 넘기시면 자동 연장할 용의가 있습니다.
-        - 독점권은 물론 논의할 수 있지만 위험은 나눠야 합니다. 2년으로 시작하고 분기별 판매 목표를 정한다고 해 보죠. 목표를 달성하시는 한 시장은 귀사만의 것이고 출시 캠페인도 지원하겠습니다. 달성하지 못하면 저희가 두 번째 파트너를 지정할 수 있고요.
+        - 투자하시는 만큼 안전장치가 필요하시다는 점은 이해합니다. 하지만 현재 안으로는 저희가 판매 보장 없이 5년간 묶이게 됩니다. 연간 최소 주문을 조건으로 2년 독점권을 드리고, 그 수치를 넘기시면 자동 연장할 용의가 있습니다.
+        - 독점권은 물론 논의할 수 있지만 위험은 나눠야 합니다. 2년으로 시작하고 분기별 판매 목표를 정한다고 해 보죠. 목표를 달성하시는 한 그 시장은 귀사에만 맡기고 출시 캠페인도 지원하겠습니다. 달성하지 못하면 저희가 두 번째 파트너를 지정할 수 있고요.
 
   - id: en-c1-work-title-without-raise
     transfer_of: en-c1-work-more-scope-same-date
@@ -163,7 +163,7 @@ situations:
       opening_line: 좋은 기회예요. 다만 지금 당장 돈은 어떻게 해 줄 수가 없어요.
       model_answers:
         - 분명히 관심 있고 지금은 어쩔 수 없으시다는 것도 이해합니다. 그래도 사실상 두 사람 몫이에요. 7월부터 인상한다고 서면으로 합의해 주시면 다음 달에 시작하겠습니다. 그동안은 역할에 맞는 직함과 휴가 일주일을 더 받고 싶습니다.
-        - 꼭 맡고 싶으니 동결되지 않은 것들을 살펴보죠. 7월에 연봉을 재검토하고 시작 시점부터 소급해 주신다고 약속하시면 기다릴 수 있습니다. 대신 당장 필요한 건 지금 팀의 부팀장입니다. 아니면 두 팀 다 소홀해질 거예요.
+        - 꼭 맡고 싶으니 연봉 말고 조정할 수 있는 부분을 살펴보죠. 7월에 연봉을 재검토하고 시작 시점부터 소급해 주신다고 약속하시면 기다릴 수 있습니다. 대신 당장 필요한 건 지금 팀의 부팀장입니다. 아니면 두 팀 다 소홀해질 거예요.
 
   - id: en-c1-work-office-lease-renewal
     transfer_of: en-c1-work-lend-your-analyst
@@ -184,7 +184,7 @@ situations:
       - label: { en: Propose terms on the rent, ko: 임대료 조건 제안하기 }
         phrases: [freeze|flat|rent-free, current rent|rate, two|three|four|five percent, unchanged|cap|reduction|hold]
         follow_up: What rent are you proposing?
-      - label: { en: Secure a way out, ko: 나갈 길 확보하기 }
+      - label: { en: Secure a way out, ko: 중도 퇴거 조건 확보하기 }
         phrases:
           - clause|exit|terminate|sublet
           - three years
@@ -197,7 +197,7 @@ situations:
       - We'd like to stay, but we do have other options, and we've paid on time for six years. If you kept the current rent for the first two years, we could accept modest increases after that. In exchange for the longer term, though, we'd need the right to sublet should we outgrow the place.
     translation:
       title: 사무실 임대 재계약
-      prompt: 건물주가 8퍼센트 인상에 5년 재계약을 원해요. 건물은 두 층이 비어 있고 우리 회사는 3년 뒤면 공간이 모자랄 수 있어요. 유리한 점을 활용하고, 임대료 조건을 제안하고, 중도에 나갈 길을 확보하세요.
+      prompt: 건물주가 8퍼센트 인상에 5년 재계약을 원해요. 건물은 두 층이 비어 있고 우리 회사는 3년 뒤면 공간이 모자랄 수 있어요. 유리한 점을 활용하고, 임대료 조건을 제안하고, 중도에 나갈 수 있는 조건을 확보하세요.
       opening_line: 5년에 8퍼센트 인상이면 딱 시세입니다.
       model_answers:
         - 두 층이 비어 있는 상황이라면 믿을 만한 임차인이 8퍼센트보다 더 값질 것 같은데요. 3년 뒤 해지 조항을 넣는다면 3퍼센트 인상에 5년 계약을 할 용의가 있습니다. 그리고 확장하게 되면 이 건물의 빈 공간부터 보겠습니다.

@@ -15,7 +15,7 @@ situations:
       - label: { en: Decline with a reason, ko: 이유를 들어 거절하기 }
         phrases: [migration|october|stretched|capacity|bandwidth, plate|overcommitted|workload|justice]
         follow_up: What's standing in the way?
-      - label: { en: Offer something smaller, ko: 작은 기여 제안하기 }
+      - label: { en: Offer something smaller, ko: 부담이 덜한 역할 제안하기 }
         phrases:
           - recommend|review|advise|suggest|attend|nominate|input|contribute
           - sounding board
@@ -27,10 +27,10 @@ situations:
       - Thank you, that means a great deal. I'm afraid I have to decline, because taking it on would mean doing two important things badly, and the migration is the one I've already promised you. I'd be glad to act as a sounding board for whoever leads it, and to be considered again next year.
     translation:
       title: 영광이지만 사양합니다
-      prompt: 부사장님이 주목받는 위원회의 위원장을 맡아 달라고 직접 청해요. 나는 10월까지 이어지는 시스템 이전 작업으로 이미 여력이 없어요. 제안에 감사를 표하고, 납득할 만한 이유로 거절하고, 더 작은 기여를 제안하세요.
+      prompt: 부사장님이 주목받는 위원회의 위원장을 맡아 달라고 직접 청해요. 나는 10월까지 이어지는 시스템 이전 작업으로 이미 여력이 없어요. 제안에 감사를 표하고, 납득할 만한 이유로 거절하고, 부담이 덜한 역할을 제안하세요.
       opening_line: 적임자로 제일 먼저 떠올랐어요. 맡아 주리라 믿어요.
       model_answers:
-        - 저를 떠올려 주셔서 영광이고 다른 해였다면 바로 맡았을 겁니다. 하지만 이전 작업이 10월까지 이어져 그 일에 걸맞은 노력을 기울일 형편이 못 됩니다. 대신 위원회의 제안서는 검토할 수 있고 위원장으로는 대니얼을 적극 추천합니다.
+        - 저를 떠올려 주셔서 영광이고 올해만 아니었다면 바로 맡았을 겁니다. 하지만 이전 작업이 10월까지 이어져 그 일에 제대로 힘을 쏟을 형편이 못 됩니다. 대신 위원회의 제안서는 검토할 수 있고 위원장으로는 대니얼을 적극 추천합니다.
         - 감사합니다. 그렇게 말씀해 주시니 큰 힘이 됩니다. 죄송하지만 사양해야겠습니다. 맡게 되면 중요한 두 가지를 다 그르치게 되는데 이전 작업은 이미 약속드린 일이니까요. 누가 이끌든 기꺼이 의논 상대가 되겠고 내년에 다시 고려해 주시면 좋겠습니다.
 
   - id: en-c1-work-midnight-messages
@@ -60,11 +60,11 @@ situations:
       - I value our work together, and I want you to get my best thinking, which you won't at eleven at night. So I make it a rule to keep client matters to business hours, and I'd ask you to use my work email. If something is truly urgent, the support desk can reach me within minutes.
     translation:
       title: 한밤중의 메시지
-      prompt: 중요한 고객이 밤늦게나 주말에 개인 휴대폰으로 메시지를 보내고 답이 없으면 불평해요. 소중한 고객임을 확인시키고, 응대 가능한 시간에 분명히 선을 긋고, 진짜 긴급 상황을 위한 연락 방법을 알려 주세요.
+      prompt: 중요한 고객이 밤늦게나 주말에 개인 휴대폰으로 메시지를 보내고 답이 없으면 불평해요. 소중한 고객이라고 안심시키고, 응대 가능한 시간에 분명히 선을 긋고, 진짜 긴급 상황을 위한 연락 방법을 알려 주세요.
       opening_line: 토요일 밤 11시에 문자 했는데 월요일까지 답이 없더군요.
       model_answers:
-        - 궁금하신 채로 기다리시게 해서 죄송하고 처음부터 분명히 말씀드렸어야 했습니다. 고객님은 정말 중요하지만 저녁이나 주말에는 답을 드릴 수 없습니다. 보내 주신 내용은 다음 근무일 10시까지 답변드리고, 정말 급한 일은 당직 전화가 항상 받습니다.
-        - 함께하는 일을 소중히 여기고 최선의 판단을 드리고 싶은데 밤 11시에는 그럴 수가 없습니다. 그래서 고객 업무는 근무 시간에만 하는 걸 원칙으로 하고 있으니 회사 메일을 이용해 주셨으면 합니다. 정말 급한 일이면 지원 데스크에서 몇 분 안에 제게 연락이 닿습니다.
+        - 답을 기다리시게 해서 죄송합니다. 처음부터 분명히 말씀드렸어야 했습니다. 저희에게 정말 중요한 고객이시지만 저녁이나 주말에는 답을 드릴 수 없습니다. 보내 주신 내용은 다음 근무일 10시까지 답변드리고, 정말 급한 일은 당직 전화로 언제든 연락하실 수 있습니다.
+        - 고객님과의 일이 중요한 만큼 맑은 정신으로 답을 드리고 싶은데 밤 11시에는 그럴 수가 없습니다. 그래서 고객 업무는 근무 시간에만 하는 걸 원칙으로 하고 있으니 회사 메일을 이용해 주셨으면 합니다. 정말 급한 일이면 지원 데스크에서 몇 분 안에 제게 연락이 닿습니다.
 
   - id: en-c1-work-reference-you-cannot-give
     title: A reference you can't give
@@ -97,8 +97,8 @@ situations:
       prompt: 전 동료가 관리직 추천서를 써 달라고 해요. 함께 일한 기간이 짧고 누구를 이끄는 모습은 본 적이 없어 솔직히 보증할 수 없어요. 따뜻하게 답하고, 추천서는 거절하고, 진심으로 해 줄 수 있는 도움을 제안하세요.
       opening_line: 타고난 리더라고만 써 줘요. 10분이면 될 거예요.
       model_answers:
-        - 부탁해 줘서 고맙고 꼭 되길 바라요. 그런데 누구를 관리하는 모습을 본 적이 없어서 제가 적임자는 아닌 것 같고, 두루뭉술한 추천서는 득보다 해가 될 수 있어요. 대신 이력서를 봐 드리거나 모의 면접을 해 드릴 수는 있어요.
-        - 멋진 도전이네요. 함께 일해서 즐거웠고요. 다만 같이 있던 기간이 너무 짧아 리더십을 보증하기는 편치 않고, 그쪽에서 제게 전화하는 순간 들통날 거예요. 도움이 된다면 함께 한 기술 업무는 기꺼이 확인해 드릴게요.
+        - 부탁해 줘서 고맙고 꼭 되길 바라요. 그런데 누구를 관리하는 모습을 본 적이 없어서 제가 적임자는 아닌 것 같고, 두루뭉술한 추천서는 오히려 해가 될 수 있어요. 대신 이력서를 봐 드리거나 모의 면접을 해 드릴 수는 있어요.
+        - 멋진 도전이네요. 함께 일해서 즐거웠고요. 다만 같이 있던 기간이 너무 짧아 리더십을 보증하기는 조심스럽고, 그쪽에서 제게 전화하는 순간 들통날 거예요. 도움이 된다면 함께 한 기술 업무는 기꺼이 확인해 드릴게요.
 
   - id: en-c1-work-free-consulting
     transfer_of: en-c1-work-one-more-committee
@@ -138,7 +138,7 @@ situations:
     prompt: You work in accounting. A sales manager you get along with asks you to date an April contract in March so that his team hits its quarterly target. Show that you understand the pressure, refuse without lecturing him, and suggest a legitimate route.
     opening_line: It's two days. Six people's bonuses depend on it. Who would ever know?
     objectives:
-      - label: { en: Show understanding, ko: 이해 표현하기 }
+      - label: { en: Show understanding, ko: 이해한다고 말하기 }
         phrases:
           - pressure|understand|sympathize|frustrating|painful|tough|unfair
           - i know|realise
@@ -163,7 +163,7 @@ situations:
       prompt: 회계팀에서 일해요. 사이좋은 영업 팀장이 분기 목표를 채우려고 4월 계약을 3월 날짜로 처리해 달래요. 부담을 이해한다고 하고, 훈계하지 않으면서 거절하고, 정당한 방법을 제안하세요.
       opening_line: 이틀 차이예요. 여섯 명 보너스가 걸려 있어요. 누가 알겠어요?
       model_answers:
-        - 팀이 얼마나 애썼는지 알고 이틀 차이로 놓치는 건 뼈아프죠. 하지만 날짜를 바꾸는 건 제가 할 수 없는 일이고 감사 때 우리 둘 다 위험해져요. 대신 계약이 사실상 마무리돼 있었다는 확인서를 써 드릴 테니 이사님께 예외를 요청해 보세요.
+        - 팀이 얼마나 애썼는지 알아요. 이틀 차이로 놓치다니 뼈아프죠. 하지만 날짜를 바꾸는 건 제가 할 수 없는 일이고 감사 때 우리 둘 다 위험해져요. 대신 계약이 사실상 마무리돼 있었다는 확인서를 써 드릴 테니 이사님께 예외를 요청해 보세요.
         - 마음은 이해하고 재량의 여지가 있다면 도왔을 거예요. 안타깝게도 없어서 장부에는 4월로 올려야 해요. 진짜 문제는 보너스 규정인 것 같으니 경영진에게 같이 가서 팀원들 입장을 기꺼이 대변할게요.
 
   - id: en-c1-work-fishing-for-secrets
@@ -175,7 +175,7 @@ situations:
     prompt: You have recently become a manager and know the details of a confidential reorganization. A close work friend presses you to say whether her team is affected. Acknowledge her anxiety, hold the line without hinting either way, and say what you can do for her.
     opening_line: It's me you're talking to. Just nod if I should start looking.
     objectives:
-      - label: { en: Acknowledge her anxiety, ko: 불안 알아주기 }
+      - label: { en: Acknowledge her anxiety, ko: 불안한 마음 알아주기 }
         phrases:
           - anxious|worried|stressful|worry|uncertainty|anxiety|unsettling|scary
           - not knowing
@@ -187,7 +187,7 @@ situations:
           - not ... discuss|share|tell|hint|comment|nod|say|talk
           - liberty|sworn|disclose|reveal|secret
         follow_up: Not even a hint?
-      - label: { en: Say what you can do, ko: 해 줄 일 말하기 }
+      - label: { en: Say what you can do, ko: 해 줄 수 있는 일 말하기 }
         phrases:
           - push|press|announce|announcement|raise
           - as soon as
@@ -200,7 +200,7 @@ situations:
     translation:
       title: 우리끼리 얘기인데
       prompt: 얼마 전 관리자가 되어 기밀인 조직 개편 내용을 알고 있어요. 친한 동료가 자기 팀이 해당되는지 말해 달라고 졸라요. 불안한 마음을 알아주고, 어느 쪽으로도 암시하지 않으면서 선을 지키고, 해 줄 수 있는 일을 말하세요.
-      opening_line: 나잖아. 이직 알아봐야 하면 고개만 끄덕여 줘.
+      opening_line: 우리 사이에 왜 그래. 이직 알아봐야 하면 고개만 끄덕여 줘.
       model_answers:
         - 불확실한 게 얼마나 괴로운지 알고 너한테 숨겨야 하는 것도 싫어. 그래도 말할 수 없고, 좋은 소식이든 나쁜 소식이든 똑같이 말했을 테니까 내 표정 보고 넘겨짚지 마. 대신 이번 주 안에 발표하라고 밀어붙일게.
-        - 내가 너였어도 똑같이 걱정하고 아마 물어봤을 거야. 그래도 기밀이고, 우리가 친구니까 더더욱 나를 그런 처지에 두지 말아 줬으면 해. 아무 발표가 없어서 사람들이 얼마나 힘든지 임원들에게 말할게. 공개되는 순간 뭐든 다 얘기하자.
+        - 내가 너였어도 똑같이 걱정하고 아마 물어봤을 거야. 그래도 기밀이고, 우리가 친구니까 더더욱 나를 곤란하게 하지 말아 줬으면 해. 아무 발표가 없어서 사람들이 얼마나 힘든지 임원들에게 말할게. 공개되는 순간 뭐든 다 얘기하자.
