@@ -1,6 +1,7 @@
 """Feedback from the language rules and the situation's rubric, without a language model."""
 
 import asyncio
+import gc
 from collections.abc import AsyncGenerator
 
 from malmun.ai import scoring
@@ -54,6 +55,10 @@ class RuleAiProvider:
     async def warm_up(self) -> None:
         for language in LANGUAGES:
             await asyncio.to_thread(load_language_data, language)
+        # The language data lives as long as the process. A full garbage collection that visits it
+        # stalls every request for hundreds of milliseconds.
+        gc.collect()
+        gc.freeze()
 
     async def close(self) -> None:
         await self._speech_recognizer.close()

@@ -3,6 +3,7 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
+from pydantic_core import from_json
 from sqlalchemy import URL, Connection, NullPool, create_engine, make_url
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
@@ -34,6 +35,8 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         pool_pre_ping=True,
         # Statement parameters hold learners' text and password hashes.
         hide_parameters=True,
+        # Most lists have several small JSON values in each row, which json.loads parses slowly.
+        json_deserializer=from_json,
     )
 
 

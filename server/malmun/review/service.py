@@ -2,8 +2,8 @@ from collections.abc import Iterable
 from dataclasses import asdict
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, delete, exists, func, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import ColumnElement, Text, bindparam, delete, exists, func, select, true
+from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from malmun.accounts.caller import Caller
@@ -25,9 +25,13 @@ DUE_COUNT_QUERY = select(func.count()).where(
     ReviewItem.lang == bindparam("lang"),
     ReviewItem.due_at <= bindparam("now"),
 )
-SAVED_KEYS_QUERY = select(ReviewItem.source_key).where(
-    ReviewItem.user_id == bindparam("user_id"),
-    ReviewItem.source_key.in_(bindparam("keys", expanding=True)),
+REQUESTED_KEY = func.unnest(bindparam("keys", type_=ARRAY(Text))).column_valued("requested_key")
+# One index look-up for each key. With IN, a prepared plan that suits the average account filters
+# all of the user's items.
+SAVED_KEYS_QUERY = select(REQUESTED_KEY).where(
+    select(true())
+    .where(ReviewItem.user_id == bindparam("user_id"), ReviewItem.source_key == REQUESTED_KEY)
+    .scalar_subquery()
 )
 
 

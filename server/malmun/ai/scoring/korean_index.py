@@ -3,6 +3,7 @@
 import re
 import unicodedata
 from dataclasses import dataclass
+from functools import lru_cache
 from itertools import pairwise
 
 from kiwipiepy import KiwiConfig
@@ -192,6 +193,7 @@ def add_endings(index: TermIndex, morphemes: list[Morpheme]) -> None:
             index.ranges_by_key[build_ending_key(variant)].add((morphemes[0].start, morpheme.end))
 
 
+@lru_cache(maxsize=4096)
 def build_ending_key(ending: str) -> str:
     letters = unicodedata.normalize("NFD", ending).translate(JAMO_TO_LETTER)
     for pattern, replacement in ENDING_VARIANTS:
