@@ -7,7 +7,7 @@ from malmun.core.vocabulary import Goal, Level
 from malmun.curriculum.models import Situation, SituationHistory
 from malmun.curriculum.service import HISTORY_JOIN, IS_ACTIVE_BASE_SITUATION, build_summary
 from malmun.practice.models import IS_UNFINISHED, Attempt
-from malmun.progress.service import CanDoCounts, build_can_do_progress, get_counts, list_can_dos
+from malmun.progress.service import CanDoCounts, build_can_do_progress, list_can_dos
 
 UNTRIED_COUNTS = CanDoCounts(0, 0, 0, None)
 
@@ -36,9 +36,7 @@ async def build_catalog(
     database: AsyncSession, caller: Caller, goal: Goal, level: Level
 ) -> Catalog:
     ui_lang = caller.user.ui_lang
-    counts_by_tag = {
-        each.skill_tag: get_counts(each) for each in await list_can_dos(database, caller)
-    }
+    counts_by_tag = {each.skill.tag: each.counts for each in await list_can_dos(database, caller)}
     rows = await database.execute(
         SITUATIONS_QUERY,
         {

@@ -2,7 +2,7 @@ from pathlib import Path
 from typing import Annotated
 
 from pydantic import Field, TypeAdapter
-from sqlalchemy import and_, bindparam, select
+from sqlalchemy import ARRAY, Text, and_, any_, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import undefer
@@ -24,6 +24,10 @@ IS_ACTIVE_BASE_SITUATION = and_(~Situation.is_retired, Situation.transfer_of_id.
 HISTORY_JOIN = and_(
     SituationHistory.situation_id == Situation.id, SituationHistory.user_id == bindparam("user_id")
 )
+COMPLETED_IDS_QUERY = select(SituationHistory.situation_id).where(
+    SituationHistory.user_id == bindparam("user_id"),
+    SituationHistory.situation_id == any_(bindparam("ids", type_=ARRAY(Text))),
+)
 
 
 async def list_situations(
@@ -41,14 +45,8 @@ async def list_situations(
     if level:
         query = query.where(Situation.level == level)
     situations, next_cursor = await fetch_page(database, query, TEACHING_ORDER, page)
-    completed_ids = set(
-        await database.scalars(
-            select(SituationHistory.situation_id).where(
-                SituationHistory.user_id == caller.user.id,
-                SituationHistory.situation_id.in_([situation.id for situation in situations]),
-            )
-        )
-    )
+    parameters = {"user_id": caller.user.id, "ids": [situation.id for situation in situations]}
+    completed_ids = set(await database.scalars(COMPLETED_IDS_QUERY, parameters))
     items = [
         SituationListItem(
             **dict(build_summary(situation, caller.user.ui_lang)),

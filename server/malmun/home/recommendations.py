@@ -14,6 +14,7 @@ from malmun.curriculum.service import HISTORY_JOIN, IS_ACTIVE_BASE_SITUATION, bu
 from malmun.home.schemas import Recommendation, RecommendationReason
 from malmun.practice.models import IS_UNFINISHED, Attempt
 from malmun.progress.models import CanDo
+from malmun.progress.service import CanDoEntry
 
 NEXT_LEVELS = dict(pairwise(LEVELS))
 
@@ -104,7 +105,7 @@ def get_rank(plan: LearningPlan, candidate: Recommendation) -> tuple[bool, bool,
 
 
 def recommend_retry(
-    can_dos: list[CanDo], unfinished_attempts: list[Attempt], ui_lang: Language
+    can_dos: list[CanDoEntry], unfinished_attempts: list[Attempt], ui_lang: Language
 ) -> Recommendation | None:
     """The retry of the skill that failed most recently."""
     for can_do in sorted(can_dos, key=lambda can_do: can_do.last_tried_at, reverse=True):

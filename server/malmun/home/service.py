@@ -6,7 +6,7 @@ from malmun.home.recommendations import recommend_new_loops, recommend_retry, re
 from malmun.home.schemas import Home
 from malmun.practice.responses import build_attempt_summary
 from malmun.practice.service import list_unfinished_attempts
-from malmun.progress.service import build_can_do_progress, get_counts, list_can_dos, list_week
+from malmun.progress.service import build_can_do_progress, list_can_dos, list_week
 from malmun.review.service import count_due_items
 
 
@@ -35,5 +35,5 @@ async def build_home(database: AsyncSession, caller: Caller) -> Home:
         drafts=[summary for summary in summaries if summary.step != "live"],
         queued_lives=[summary for summary in summaries if summary.step == "live"],
         due_review_count=await count_due_items(database, caller),
-        can_dos=[build_can_do_progress(get_counts(each), each.skill, ui_lang) for each in can_dos],
+        can_dos=[build_can_do_progress(each.counts, each.skill, ui_lang) for each in can_dos],
     )

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload, selectinload, undefer
+from sqlalchemy.orm import defer, joinedload, selectinload, undefer
 
 from malmun.accounts.caller import Caller
 from malmun.accounts.service import lock_account
@@ -62,8 +62,10 @@ async def lock_attempt(database: AsyncSession, caller: Caller, attempt_id: UUID)
 async def list_attempts(
     database: AsyncSession, caller: Caller, page: PageRequest
 ) -> tuple[list[Attempt], str | None]:
-    query = select(Attempt).where(
-        Attempt.user_id == caller.user.id, Attempt.lang == caller.get_target_language()
+    query = (
+        select(Attempt)
+        .where(Attempt.user_id == caller.user.id, Attempt.lang == caller.get_target_language())
+        .options(defer(Attempt.progress_change, raiseload=True))
     )
     return await fetch_page(database, query, NEWEST_FIRST, page)
 

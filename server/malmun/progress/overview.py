@@ -9,10 +9,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from malmun.accounts.caller import Caller
 from malmun.core.clock import get_local_date, get_seconds_until_next_day
 from malmun.practice.models import Answer, Attempt, FeedbackItem
-from malmun.progress.models import CanDo, DailyLog
+from malmun.progress.models import DailyLog
 from malmun.progress.rules import compute_transfer_rate
 from malmun.progress.schemas import FrequentMistake, Progress
-from malmun.progress.service import build_can_do_progress, get_counts, list_can_dos, list_days
+from malmun.progress.service import CanDoEntry, build_can_do_progress, list_can_dos, list_days
 
 CHART_DAY_COUNT = 30
 # Bounds the cost for a large account, and drops a mistake that the learner no longer makes.
@@ -66,24 +66,22 @@ async def build_progress(database: AsyncSession, caller: Caller) -> Progress:
         target_lang=caller.get_target_language(),
         level=plan.level,
         transfer_rate=compute_transfer_rate(
-            sum(each.transfer_successes for each in can_dos),
-            sum(each.transfer_tries for each in can_dos),
+            sum(each.counts.transfer_successes for each in can_dos),
+            sum(each.counts.transfer_tries for each in can_dos),
         ),
-        achieved_count=sum(each.achieved_at is not None for each in can_dos),
+        achieved_count=sum(each.counts.achieved_at is not None for each in can_dos),
         loop_count=await database.scalar(LOOP_COUNT_QUERY, {"user_id": user.id}) or 0,
         days=await list_days(database, caller, first_date, CHART_DAY_COUNT),
         seconds_until_next_day=get_seconds_until_next_day(caller.now, user.time_zone),
-        can_dos=[
-            build_can_do_progress(get_counts(each), each.skill, user.ui_lang) for each in can_dos
-        ],
+        can_dos=[build_can_do_progress(each.counts, each.skill, user.ui_lang) for each in can_dos],
         next_skill_tag=select_next_skill_tag(can_dos),
         mistakes=[FrequentMistake(**row) for row in mistakes.mappings()],
     )
 
 
-def select_next_skill_tag(can_dos: list[CanDo]) -> str | None:
+def select_next_skill_tag(can_dos: list[CanDoEntry]) -> str | None:
     """The skill that failed most recently, else the first of `can_dos` that is not achieved."""
-    failed = [each for each in can_dos if each.retry_situation_id]
+    failed = [each for each in can_dos if each.retry_situation]
     if failed:
-        return max(failed, key=lambda can_do: can_do.last_tried_at).skill_tag
-    return next((each.skill_tag for each in can_dos if each.achieved_at is None), None)
+        return max(failed, key=lambda can_do: can_do.last_tried_at).skill.tag
+    return next((each.skill.tag for each in can_dos if each.counts.achieved_at is None), None)

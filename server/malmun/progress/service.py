@@ -4,12 +4,11 @@ from datetime import date, datetime, timedelta
 from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import contains_eager, joinedload
 
 from malmun.accounts.caller import Caller
 from malmun.core.clock import get_local_date
-from malmun.core.vocabulary import Language
-from malmun.curriculum.models import Skill
+from malmun.core.vocabulary import Language, LocalizedText
+from malmun.curriculum.models import Situation, Skill
 from malmun.progress.models import CanDo, CanDoEvidence, DailyLog, EvidenceSource
 from malmun.progress.rules import (
     compute_transfer_rate,
@@ -23,17 +22,29 @@ DAYS_PER_WEEK = 7
 DEFAULT_DAILY_TARGET = 1
 
 CAN_DOS_QUERY = (
-    select(CanDo)
+    # Columns and not entities, which take several times as long to load.
+    select(
+        Situation,
+        CanDo.last_tried_at,
+        Skill.tag,
+        Skill.name,
+        Skill.statement,
+        CanDo.evidence_count,
+        CanDo.transfer_successes,
+        CanDo.transfer_tries,
+        CanDo.achieved_at,
+    )
+    .select_from(CanDo)
     .join(CanDo.skill)
+    .outerjoin(CanDo.retry_situation)
     .where(CanDo.user_id == bindparam("user_id"), Skill.lang == bindparam("lang"))
     .order_by(
         CanDo.achieved_at.desc().nulls_last(),
         CanDo.transfer_successes.desc(),
         CanDo.last_tried_at.desc(),
     )
-    .options(contains_eager(CanDo.skill), joinedload(CanDo.retry_situation))
 )
-DAILY_LOGS_QUERY = select(DailyLog).where(
+DAILY_LOGS_QUERY = select(DailyLog.__table__).where(
     DailyLog.user_id == bindparam("user_id"),
     DailyLog.date.between(bindparam("first_date"), bindparam("last_date")),
 )
@@ -45,6 +56,21 @@ class CanDoCounts:
     transfer_successes: int
     transfer_tries: int
     achieved_at: datetime | None
+
+
+@dataclass(frozen=True)
+class SkillTexts:
+    tag: str
+    name: LocalizedText
+    statement: LocalizedText
+
+
+@dataclass(frozen=True)
+class CanDoEntry:
+    skill: SkillTexts
+    counts: CanDoCounts
+    last_tried_at: datetime
+    retry_situation: Situation | None
 
 
 @dataclass(frozen=True)
@@ -175,10 +201,19 @@ async def add_to_daily_log(
     return build_day_progress(local_date, result.scalar_one(), daily_target)
 
 
-async def list_can_dos(database: AsyncSession, caller: Caller) -> list[CanDo]:
-    """Achieved first, then the nearest. Each has its skill and retry situation loaded."""
+async def list_can_dos(database: AsyncSession, caller: Caller) -> list[CanDoEntry]:
+    """Achieved first, then the nearest."""
     parameters = {"user_id": caller.user.id, "lang": caller.get_target_language()}
-    return list(await database.scalars(CAN_DOS_QUERY, parameters))
+    rows = await database.execute(CAN_DOS_QUERY, parameters)
+    return [
+        CanDoEntry(
+            SkillTexts(tag, name, statement),
+            CanDoCounts(evidence, successes, tries, achieved_at),
+            tried_at,
+            retry,
+        )
+        for retry, tried_at, tag, name, statement, evidence, successes, tries, achieved_at in rows
+    ]
 
 
 async def list_week(database: AsyncSession, caller: Caller, today: date) -> list[DayActivity]:
@@ -194,7 +229,7 @@ async def list_days(
     today = get_local_date(caller.now, caller.user.time_zone)
     dates = [first_date + timedelta(days=offset) for offset in range(day_count)]
     parameters = {"user_id": caller.user.id, "first_date": dates[0], "last_date": dates[-1]}
-    logs = {log.date: log for log in await database.scalars(DAILY_LOGS_QUERY, parameters)}
+    logs = {log.date: log for log in await database.execute(DAILY_LOGS_QUERY, parameters)}
     current_target = caller.get_plan().daily_target
 
     def build_day(day: date) -> DayActivity:
@@ -221,7 +256,9 @@ def get_counts(can_do: CanDo) -> CanDoCounts:
     )
 
 
-def build_can_do_progress(counts: CanDoCounts, skill: Skill, ui_lang: Language) -> CanDoProgress:
+def build_can_do_progress(
+    counts: CanDoCounts, skill: Skill | SkillTexts, ui_lang: Language
+) -> CanDoProgress:
     required_successes = count_required_successes(counts.transfer_successes, counts.transfer_tries)
     if counts.achieved_at:
         # An achieved can-do stays achieved, whatever fails later.
