@@ -6,6 +6,7 @@ import { api } from '../shared/api';
 import { addOutboxListeners } from '../shared/outbox';
 import { addSessionListeners, restoreSession } from '../shared/session';
 import { outboxHandlers } from './outboxHandlers';
+import { selectDraftRecordingIds } from './selectDraftRecordingIds';
 import { slices } from './slices';
 
 // The development checks would traverse thousands of items on every action.
@@ -15,7 +16,7 @@ const LARGE_STATE_PATHS = ['outbox.entries', 'review.itemsById'];
 export function createAppStore(services) {
   const listeners = createListenerMiddleware({ extra: services });
   addSessionListeners(listeners.startListening);
-  addOutboxListeners(listeners.startListening, outboxHandlers);
+  addOutboxListeners(listeners.startListening, outboxHandlers, selectDraftRecordingIds);
   addReviewListeners(listeners.startListening);
 
   const store = configureStore({

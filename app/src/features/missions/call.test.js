@@ -239,6 +239,7 @@ test.each([
 ])('after a kill during a call, activeSessionId %s opens %s', async (activeSessionId, pathname) => {
   const storedState = {
     activeSessionId: JSON.stringify(SESSION_ID),
+    celebratedSessionId: 'null',
     evidenceDrafts: '{}',
     _persist: '{"version":1}',
   };

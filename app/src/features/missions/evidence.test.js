@@ -2,10 +2,10 @@ import dayjs from 'dayjs';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildDay, buildUser } from '../../../test/factories';
+import { buildReviewItem, createFakeReviewServer } from '../../../test/fakeReviewServer';
 import { SESSION_ID, buildEndedSession, buildEvidence } from '../../../test/missionFactories';
 import { flushUpdates, mockApi, renderApp, restartApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/userActions';
-import { i18n } from '../../shared/i18n';
 
 const SESSION_PATH = `/missions/sessions/${SESSION_ID}`;
 const TYPED_PATH = `${SESSION_PATH}/evidence/typed`;
@@ -18,6 +18,13 @@ const listSentBodies = () => mockApi.history.post.map((request) => JSON.parse(re
 function renderSession(evidence) {
   mockApi.onGet(SESSION_PATH).reply(200, buildEndedSession(evidence));
   return renderApp({ url: SCREEN_URL, user: buildUser({ targetLang: 'en' }) });
+}
+
+function renderTargetResult(daysAgo) {
+  const date = dayjs().subtract(daysAgo, 'day').format('YYYY-MM-DD');
+  const targetDay = buildDay({ date, loopsCompleted: 3, isTargetMet: true });
+  const result = { ...buildEvidence().result, isLoopCompleted: true, targetDay };
+  return renderSession(buildEvidence({ result }));
 }
 
 async function renderTypedDraft(text = STATEMENT) {
@@ -93,17 +100,29 @@ test('after a failed evaluation, the statement is ready to send again', async ()
 test.each([
   [0, true],
   [1, false],
-])(
-  'a target that the mission reached %i days ago is celebrated: %s',
-  async (daysAgo, isCelebrated) => {
-    const date = dayjs().subtract(daysAgo, 'day').format('YYYY-MM-DD');
-    const targetDay = buildDay({ date, loopsCompleted: 3, isTargetMet: true });
-    const result = { ...buildEvidence().result, isLoopCompleted: true, targetDay };
+])('a target that the mission reached %i days ago is celebrated: %s', async (daysAgo, isCelebrated) => {
+  await renderTargetResult(daysAgo);
 
-    await renderSession(buildEvidence({ result }));
+  expect(screen.queryByText('Daily target reached!') !== null).toBe(isCelebrated);
+});
 
-    expect(screen.queryByText(i18n.t('practice:celebration.dailyTarget')) !== null).toBe(
-      isCelebrated,
-    );
-  },
-);
+test('evidence that completes a loop fetches the items that the loop saved', async () => {
+  const server = createFakeReviewServer([]);
+  const result = { ...buildEvidence().result, isLoopCompleted: true };
+  mockApi.onPost(TYPED_PATH).reply(200, buildEndedSession(buildEvidence({ result })));
+  const { store } = await renderTypedDraft();
+  server.putItem(buildReviewItem(1));
+
+  await pressButton('Send answer');
+
+  expect(Object.keys(store.getState().review.itemsById)).toHaveLength(1);
+});
+
+test('a reopened result does not celebrate again', async () => {
+  const { services } = await renderTargetResult(0);
+
+  await restartApp({ services, url: SCREEN_URL });
+
+  expect(screen.getByText('This mission completed your loop.')).toBeVisible();
+  expect(screen.queryByText('Daily target reached!')).toBeNull();
+});

@@ -1,5 +1,5 @@
 export { useCallRecovery } from './hooks/useCallRecovery';
-export { missionsSlice } from './missionsSlice';
+export { missionsSlice, selectEvidenceRecordings } from './missionsSlice';
 export { missionsOutboxHandlers } from './outboxHandlers';
 export { CallScreen } from './screens/CallScreen';
 export { LobbyScreen } from './screens/LobbyScreen';

@@ -17,10 +17,13 @@ const evidenceDraftSchema = z.object({
 const slice = createSlice({
   name: 'missions',
   // `activeSessionId` outlives the process only when it is killed during a call.
-  initialState: { activeSessionId: null, evidenceDrafts: {} },
+  initialState: { activeSessionId: null, celebratedSessionId: null, evidenceDrafts: {} },
   reducers: {
     activeSessionChanged(state, { payload: sessionId }) {
       state.activeSessionId = sessionId;
+    },
+    sessionCelebrated(state, { payload: sessionId }) {
+      state.celebratedSessionId = sessionId;
     },
     evidenceDraftChanged(state, { payload: { sessionId, draft } }) {
       state.evidenceDrafts[sessionId] = draft;
@@ -31,19 +34,23 @@ const slice = createSlice({
   },
   selectors: {
     selectActiveSessionId: (state) => state.activeSessionId,
+    selectCelebratedSessionId: (state) => state.celebratedSessionId,
+    selectEvidenceRecordings: (state) => Object.values(state.evidenceDrafts).map((draft) => draft.recording),
     selectEvidenceDraft: (state, sessionId) => state.evidenceDrafts[sessionId],
   },
 });
 
-export const { activeSessionChanged, evidenceDraftChanged } = slice.actions;
-export const { selectActiveSessionId, selectEvidenceDraft } = slice.selectors;
+export const { activeSessionChanged, evidenceDraftChanged, sessionCelebrated } = slice.actions;
+export const { selectActiveSessionId, selectCelebratedSessionId, selectEvidenceDraft, selectEvidenceRecordings } = slice.selectors;
 
 export const missionsSlice = persistSlice(slice, {
   version: 1,
   schema: z.object({
     activeSessionId: z.string().nullable(),
+    celebratedSessionId: z.string().nullable(),
     evidenceDrafts: z.record(z.string(), evidenceDraftSchema),
   }),
+  scope: 'draft',
 });
 
 /** Removes the session's draft and deletes its recording from the device. */

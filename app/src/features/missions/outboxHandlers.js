@@ -29,9 +29,10 @@ async function buildRequest({ id, recordingId, payload }, { recordingStore }) {
 function applyResponse({ recordingId }, session) {
   return async (dispatch, _getState, { recordingStore }) => {
     dispatch(missionsApi.util.updateQueryData('getMissionSession', session.id, () => session));
-    dispatch(missionsApi.util.invalidateTags(['MissionLobby']));
+    const isLoopCompleted = session.evidence?.result?.isLoopCompleted;
+    dispatch(missionsApi.util.invalidateTags(isLoopCompleted ? ['Home', 'MissionLobby'] : ['MissionLobby']));
     await dispatch(removeEvidenceDraft(session.id));
-    // An invalid token removes the draft, and leaves the recording to the entry alone.
+    // Another account's sign-out removes the draft, and leaves the recording to the entry alone.
     if (recordingId) await recordingStore.delete(recordingId);
   };
 }

@@ -24,6 +24,8 @@ export function selectDraft(state, itemKey) {
   return draft.itemKey === itemKey ? draft : EMPTY_DRAFT;
 }
 
+export const selectPlacementRecording = (state) => slice.selectSlice(state).recording;
+
 export const clearDraft = () => (dispatch, getState, services) => {
   const { recording } = slice.selectSlice(getState());
   if (recording) services.recordingStore.delete(recording.id);
@@ -42,4 +44,5 @@ export const placementDraftSlice = persistSlice(slice, {
     text: z.string(),
     recording: recordingSchema.nullable(),
   }),
+  scope: 'draft',
 });

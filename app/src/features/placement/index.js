@@ -1,3 +1,3 @@
-export { placementDraftSlice } from './draftSlice';
+export { placementDraftSlice, selectPlacementRecording } from './draftSlice';
 export { openPlacement } from './openPlacement';
 export { PlacementScreen } from './screens/PlacementScreen';

@@ -69,6 +69,7 @@ export const { answerChanged, answerIdAssigned, answerPrefilled } = slice.action
 export const practiceDraftsSlice = persistSlice(slice, {
   version: 1,
   schema: z.object({ byAttemptId: z.record(z.string(), draftSchema) }),
+  scope: 'draft',
 });
 
 export function selectDraft(state, attemptId) {
@@ -90,6 +91,10 @@ function listRecordings({ answers, sentRecordings }) {
     ...Object.values(answers).map((answer) => answer.recording),
     ...Object.values(sentRecordings),
   ];
+}
+
+export function selectPracticeRecordings(state) {
+  return Object.values(state.practiceDrafts.byAttemptId).flatMap(listRecordings);
 }
 
 function deleteRecordings(recordingStore, recordings) {

@@ -13,7 +13,7 @@ export { ScoreParts } from './components/ScoreParts';
 export { ScoreRing } from './components/ScoreRing';
 export { SpokenExample } from './components/SpokenExample';
 export { TargetText, WordPressContext } from './components/TargetText';
-export { practiceDraftsSlice } from './draftsSlice';
+export { practiceDraftsSlice, selectPracticeRecordings } from './draftsSlice';
 export { practiceOutboxHandlers } from './outboxHandlers';
 export { AttemptScreen } from './screens/AttemptScreen';
 export { NewAttemptScreen } from './screens/NewAttemptScreen';

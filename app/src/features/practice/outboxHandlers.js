@@ -37,7 +37,7 @@ function applyResponse({ id, recordingId, payload: { attemptId, step } }, attemp
     else if (answerId === id) {
       dispatch(clearAnswer({ attemptId, step, sentRecording: recordingId ? recording : null }));
     }
-    // An invalid token removes the draft, and leaves the recording to the entry alone.
+    // Another account's sign-out removes the draft, and leaves the recording to the entry alone.
     dispatch(releaseRecording({ attemptId, recordingId }));
 
     dispatch(feedbackArrived(attempt));

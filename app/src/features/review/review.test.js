@@ -121,6 +121,19 @@ test('a saved word appears in the list at once', async () => {
   expect(screen.getByRole('button', { name: 'answer 1, cue 1, Due tomorrow' })).toBeOnTheScreen();
 });
 
+test('an item saved from a chat appears in the list at once', async () => {
+  const { server, store } = await renderReview([], '/saved');
+  mockApi.onAny(/^\/chat\//).reply(() => {
+    server.putItem(buildReviewItem(1));
+    return [204, ''];
+  });
+
+  await act(() => store.dispatch(api.endpoints.saveChatItem.initiate({ chatId: 'a', itemId: 'b' })));
+  await flushUpdates();
+
+  expect(screen.getByRole('button', { name: /^answer 1/ })).toBeOnTheScreen();
+});
+
 test('the list renders only a window of its items', async () => {
   const items = Array.from({ length: 300 }, (_, index) => buildReviewItem(index));
 

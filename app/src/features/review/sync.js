@@ -39,19 +39,26 @@ const mayChangeItems = isAnyOf(
   internalActions.onOnline,
   ...[
     endpoints.deleteReviewItem,
+    endpoints.saveChatItem,
     endpoints.saveFeedbackItem,
     endpoints.saveModelAnswer,
     endpoints.saveWord,
+    endpoints.unsaveChatItem,
     endpoints.unsaveFeedbackItem,
     endpoints.unsaveModelAnswer,
     endpoints.updateProfile,
   ].map((endpoint) => endpoint.matchFulfilled),
 );
 
+/** `response` is an attempt, a mission session or a review item. */
+function isLoopCompleted(response) {
+  return response?.step === 'done' || Boolean(response?.evidence?.result?.isLoopCompleted);
+}
+
 function shouldSync(action, state) {
   if (!entrySent.match(action)) return mayChangeItems(action);
   // Completing a loop saves its confirmed items.
-  return action.payload.response?.step === 'done' || selectReview(state).syncError !== null;
+  return isLoopCompleted(action.payload.response) || selectReview(state).syncError !== null;
 }
 
 /** Applies changes from the server to the store, then to the shards that hold them. */

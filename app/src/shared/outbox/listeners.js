@@ -12,14 +12,17 @@ async function loadEntries(userId, handlers) {
   );
 }
 
-/** Keeps the recordings of every account whose outbox waits for its next sign-in. */
-async function deleteUnqueuedRecordings(recordingStore) {
-  const keptIds = (await readAllEntries()).flatMap((entry) => entry.recordingId ?? []);
-  await recordingStore.deleteAll({ keptIds });
+/** Keeps the recordings of drafts, and of every outbox that waits for its account's next sign-in. */
+async function deleteUnusedRecordings(recordingStore, draftRecordingIds) {
+  const queuedIds = (await readAllEntries()).flatMap((entry) => entry.recordingId ?? []);
+  await recordingStore.deleteAll({ keptIds: [...new Set([...queuedIds, ...draftRecordingIds])] });
 }
 
-/** @param {Record<string, import('./sender').OutboxHandler>} handlers Keyed by entry type. */
-export function addOutboxListeners(startListening, handlers) {
+/**
+ * @param {Record<string, import('./sender').OutboxHandler>} handlers Keyed by entry type.
+ * @param {(state: object) => string[]} selectDraftRecordingIds
+ */
+export function addOutboxListeners(startListening, handlers, selectDraftRecordingIds) {
   // Outlives the session, because a sign-out request can itself be answered with 401.
   let lastUserId = null;
 
@@ -37,9 +40,10 @@ export function addOutboxListeners(startListening, handlers) {
 
   startListening({
     actionCreator: signedOut,
-    async effect({ payload }, { extra: services }) {
+    async effect({ payload }, { extra: services, getState }) {
+      const draftRecordingIds = selectDraftRecordingIds(getState());
       if (lastUserId && !payload?.isTokenInvalid) await deleteUserEntries(lastUserId);
-      await deleteUnqueuedRecordings(services.recordingStore);
+      await deleteUnusedRecordings(services.recordingStore, draftRecordingIds);
     },
   });
 }

@@ -2,6 +2,6 @@ import { createAction } from '@reduxjs/toolkit';
 
 /**
  * Removes the token and all data of the account from the device. With `{isTokenInvalid: true}`,
- * the account's outbox stays on disk until it signs in again.
+ * the account's outbox and drafts stay on disk until it signs in again.
  */
 export const signedOut = createAction('session/signedOut');

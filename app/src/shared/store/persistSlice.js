@@ -3,6 +3,11 @@ import { createMigrate, persistReducer } from 'redux-persist';
 
 import { signedOut } from './actions';
 
+function shouldReset(scope, action) {
+  if (scope === 'device' || !signedOut.match(action)) return false;
+  return scope === 'account' || !action.payload?.isTokenInvalid;
+}
+
 /**
  * Stores the fields of `slice` that `schema` names. Stored state that fails `schema` after
  * migration is discarded, so it cannot stop start-up.
@@ -12,7 +17,9 @@ import { signedOut } from './actions';
  * @param {number} options.version Increase it, and add a migration, when the stored shape changes.
  * @param {import('zod').ZodObject} options.schema
  * @param {Record<number, (state: object) => object>} [options.migrations] Keyed by target version.
- * @param {'account' | 'device'} [options.scope] An `account` slice is reset on sign-out.
+ * @param {'account' | 'draft' | 'device'} [options.scope] An `account` slice is reset on sign-out.
+ *   A `draft` slice outlives an invalid token, so its state must be keyed by the ids of server
+ *   records, which no other account can open. A `device` slice is never reset.
  */
 export function persistSlice(slice, { version, schema, migrations = {}, scope = 'account' }) {
   const applyMigrations = createMigrate(migrations);
@@ -22,8 +29,7 @@ export function persistSlice(slice, { version, schema, migrations = {}, scope = 
   }
 
   function reduceState(state, action) {
-    const isReset = scope === 'account' && signedOut.match(action);
-    return slice.reducer(isReset ? undefined : state, action);
+    return slice.reducer(shouldReset(scope, action) ? undefined : state, action);
   }
 
   const config = {

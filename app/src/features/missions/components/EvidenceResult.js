@@ -24,7 +24,7 @@ function SolutionCard({ solution }) {
   );
 }
 
-export function EvidenceResult({ header, session: { evidence }, isLoop, onExit }) {
+export function EvidenceResult({ header, session: { id, evidence }, isLoop, onExit }) {
   const { t } = useTranslation('missions');
   const { evalScore, evalNote, isPassed, isLoopCompleted, corrections, solution } = evidence.result;
 
@@ -38,7 +38,7 @@ export function EvidenceResult({ header, session: { evidence }, isLoop, onExit }
         title={t(isPassed ? 'result.passed' : 'result.failed')}
         message={evalNote}
       />
-      {isLoopCompleted && <LoopCompletedNotice targetDay={evidence.result.targetDay} />}
+      {isLoopCompleted && <LoopCompletedNotice sessionId={id} targetDay={evidence.result.targetDay} />}
       <SolutionCard solution={solution} />
       <Section title={t('result.statement')}>
         <Card>

@@ -1,17 +1,24 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { api } from '../../../shared/api';
 import { useDeviceDate } from '../../../shared/calendar';
 import { Notice } from '../../../shared/components';
 import { Celebration } from '../../practice';
+import { selectCelebratedSessionId, sessionCelebrated } from '../missionsSlice';
 
-/** Says that the mission completed a loop, and celebrates if that reached today's target. */
-export function LoopCompletedNotice({ targetDay }) {
+/** Says that the mission completed a loop, and celebrates once if that reached today's target. */
+export function LoopCompletedNotice({ sessionId, targetDay }) {
   const { t } = useTranslation('missions');
   const dispatch = useDispatch();
   const today = useDeviceDate();
+  const celebratedSessionId = useSelector(selectCelebratedSessionId);
+  const [isCelebrating] = useState(targetDay?.date === today && sessionId !== celebratedSessionId);
+
+  useEffect(() => {
+    if (isCelebrating) dispatch(sessionCelebrated(sessionId));
+  }, [dispatch, isCelebrating, sessionId]);
 
   // The daily reminder follows Home's count.
   useEffect(() => {
@@ -20,7 +27,7 @@ export function LoopCompletedNotice({ targetDay }) {
 
   return (
     <>
-      <Celebration result={{ isDailyTargetJustMet: targetDay?.date === today, day: targetDay }} />
+      <Celebration result={{ isDailyTargetJustMet: isCelebrating, day: targetDay }} />
       <Notice tone="primary" message={t('result.loopCompleted')} />
     </>
   );
