@@ -3,7 +3,7 @@ export const SESSION_ID = 'session-1';
 /** Returns the ISO time that is `seconds` from now. */
 export const getTimeAfter = (seconds) => new Date(Date.now() + seconds * 1000).toISOString();
 
-export function buildMission(overrides) {
+function buildMission(overrides) {
   return {
     id: 'en-a1-hotel',
     title: 'Choose a hotel',
@@ -32,7 +32,7 @@ export function buildLobby(overrides) {
   };
 }
 
-export function buildSession(overrides) {
+function buildSession(overrides) {
   return {
     id: SESSION_ID,
     state: 'matching',

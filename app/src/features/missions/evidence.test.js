@@ -100,11 +100,14 @@ test('after a failed evaluation, the statement is ready to send again', async ()
 test.each([
   [0, true],
   [1, false],
-])('a target that the mission reached %i days ago is celebrated: %s', async (daysAgo, isCelebrated) => {
-  await renderTargetResult(daysAgo);
+])(
+  'a target that the mission reached %i days ago is celebrated: %s',
+  async (daysAgo, isCelebrated) => {
+    await renderTargetResult(daysAgo);
 
-  expect(screen.queryByText('Daily target reached!') !== null).toBe(isCelebrated);
-});
+    expect(screen.queryByText('Daily target reached!') !== null).toBe(isCelebrated);
+  },
+);
 
 test('evidence that completes a loop fetches the items that the loop saved', async () => {
   const server = createFakeReviewServer([]);

@@ -35,13 +35,19 @@ const slice = createSlice({
   selectors: {
     selectActiveSessionId: (state) => state.activeSessionId,
     selectCelebratedSessionId: (state) => state.celebratedSessionId,
-    selectEvidenceRecordings: (state) => Object.values(state.evidenceDrafts).map((draft) => draft.recording),
+    selectEvidenceRecordings: (state) =>
+      Object.values(state.evidenceDrafts).map((draft) => draft.recording),
     selectEvidenceDraft: (state, sessionId) => state.evidenceDrafts[sessionId],
   },
 });
 
 export const { activeSessionChanged, evidenceDraftChanged, sessionCelebrated } = slice.actions;
-export const { selectActiveSessionId, selectCelebratedSessionId, selectEvidenceDraft, selectEvidenceRecordings } = slice.selectors;
+export const {
+  selectActiveSessionId,
+  selectCelebratedSessionId,
+  selectEvidenceDraft,
+  selectEvidenceRecordings,
+} = slice.selectors;
 
 export const missionsSlice = persistSlice(slice, {
   version: 1,

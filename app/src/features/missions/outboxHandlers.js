@@ -30,7 +30,11 @@ function applyResponse({ recordingId }, session) {
   return async (dispatch, _getState, { recordingStore }) => {
     dispatch(missionsApi.util.updateQueryData('getMissionSession', session.id, () => session));
     const isLoopCompleted = session.evidence?.result?.isLoopCompleted;
-    dispatch(missionsApi.util.invalidateTags(isLoopCompleted ? ['Home', 'MissionLobby'] : ['MissionLobby']));
+    dispatch(
+      missionsApi.util.invalidateTags(
+        isLoopCompleted ? ['Home', 'MissionLobby'] : ['MissionLobby'],
+      ),
+    );
     await dispatch(removeEvidenceDraft(session.id));
     // Another account's sign-out removes the draft, and leaves the recording to the entry alone.
     if (recordingId) await recordingStore.delete(recordingId);

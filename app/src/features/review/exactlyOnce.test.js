@@ -43,7 +43,7 @@ test('1,000 grades survive random disconnects, duplicates and restarts exactly o
   let isOnline = true;
   let hasCrashed = false;
 
-  function crash() {
+  function simulateCrash() {
     faultCounts.crash += 1;
     hasCrashed = true;
     stopStore();
@@ -58,7 +58,7 @@ test('1,000 grades survive random disconnects, duplicates and restarts exactly o
   };
   server.transmit = (_request, respond) => {
     if (!isOnline) return failWithNetworkError();
-    if (random() < 0.02) return respond() && crash();
+    if (random() < 0.02) return respond() && simulateCrash();
     const faultName = Object.keys(faults).find(() => random() < 0.06);
     if (!faultName) return respond();
     faultCounts[faultName] += 1;
@@ -67,7 +67,7 @@ test('1,000 grades survive random disconnects, duplicates and restarts exactly o
   // A crash after the server has answered and before the entry leaves the disk.
   const removeItem = AsyncStorage.removeItem.getMockImplementation();
   AsyncStorage.removeItem.mockImplementation((key) =>
-    key.startsWith('outbox/') && random() < 0.02 ? crash() : removeItem(key),
+    key.startsWith('outbox/') && random() < 0.02 ? simulateCrash() : removeItem(key),
   );
 
   async function advanceTime(durationMs) {
@@ -86,7 +86,7 @@ test('1,000 grades survive random disconnects, duplicates and restarts exactly o
     await store.dispatch(gradeItem(item, grade));
     expectedGrades.push({ itemId: item.id, grade });
     if (random() < 0.05) isOnline = !isOnline;
-    if (random() < 0.02) crash();
+    if (random() < 0.02) simulateCrash();
     await advanceTime(random() * 3000);
   }
   isOnline = true;

@@ -128,7 +128,9 @@ test('an item saved from a chat appears in the list at once', async () => {
     return [204, ''];
   });
 
-  await act(() => store.dispatch(api.endpoints.saveChatItem.initiate({ chatId: 'a', itemId: 'b' })));
+  await act(() =>
+    store.dispatch(api.endpoints.saveChatItem.initiate({ chatId: 'a', itemId: 'b' })),
+  );
   await flushUpdates();
 
   expect(screen.getByRole('button', { name: /^answer 1/ })).toBeOnTheScreen();

@@ -59,7 +59,7 @@ export function SpeakButton({
   const { isSpeaking, speak, stop } = useSpeech();
   const [isVoiceMissing, setIsVoiceMissing] = useState(false);
 
-  async function play() {
+  async function playText() {
     const outcome = await speak(text, { language, rate });
     if (outcome === 'noVoice') setIsVoiceMissing(true);
     if (outcome === 'failed') showToast(t('playbackFailed'), { isError: true });
@@ -68,7 +68,7 @@ export function SpeakButton({
   const idleIcon = isSlow ? 'hourglass-outline' : 'volume-high-outline';
   const buttonProps = {
     icon: isSpeaking ? 'stop' : idleIcon,
-    onPress: isSpeaking ? stop : play,
+    onPress: isSpeaking ? stop : playText,
     style,
   };
   return (

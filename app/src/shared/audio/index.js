@@ -1,7 +1,6 @@
 export { AnswerComposer } from './AnswerComposer';
 export { MicrophonePrompt } from './MicrophonePrompt';
 export { RecorderNotice } from './RecorderNotice';
-export { RecorderView } from './RecorderView';
 export { ListenButton, RecordingPlayer } from './RecordingPlayer';
 export { NoVoiceNotice, SpeakButton } from './SpeakButton';
 export { Waveform } from './Waveform';
@@ -11,7 +10,7 @@ export { formatDuration } from './formatDuration';
 export { playSuccessHaptic, playTapHaptic } from './haptics';
 export { requestMicrophonePermission } from './microphonePermission';
 export { METER_INTERVAL_MS, recordingSchema } from './recorder';
-export { SPEECH_RATES, hasVoice, speakText } from './speech';
+export { hasVoice, speakText } from './speech';
 export { useRecorder, useRecorderMeter } from './useRecorder';
 export { useRecordingPlayback } from './useRecordingPlayback';
 export { useSpeech } from './useSpeech';

@@ -41,14 +41,14 @@ export function speakText(text, { language, rate = SPEECH_RATES.normal }) {
     resolveOutcome(result);
   }
 
-  async function stop() {
+  async function stopSpeech() {
     if (isEnded) return;
     endWith('stopped');
     await Speech.stop();
   }
 
-  async function start() {
-    await claimAudioSession(stop);
+  async function startSpeech() {
+    await claimAudioSession(stopSpeech);
     if (!(await hasVoice(language))) endWith('noVoice');
     if (isEnded) return;
     Speech.speak(text, {
@@ -60,6 +60,6 @@ export function speakText(text, { language, rate = SPEECH_RATES.normal }) {
     });
   }
 
-  start().catch(() => endWith('failed'));
-  return { outcome, stop };
+  startSpeech().catch(() => endWith('failed'));
+  return { outcome, stop: stopSpeech };
 }

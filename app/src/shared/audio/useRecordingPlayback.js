@@ -29,7 +29,7 @@ export function useRecordingPlayback(recording, loadUri) {
   }, []);
   useEffect(() => stop, [stop, recording.id]);
 
-  async function play() {
+  async function startPlayback() {
     const playback = {};
     playbackRef.current = playback;
     setPositionMs(0);
@@ -52,6 +52,6 @@ export function useRecordingPlayback(recording, loadUri) {
   return {
     isPlaying,
     progress: isPlaying ? positionMs / Math.max(1, recording.durationMs) : 0,
-    togglePlayback: isPlaying ? stop : play,
+    togglePlayback: isPlaying ? stop : startPlayback,
   };
 }

@@ -6,7 +6,7 @@ export { Card, Divider, FeatureCard } from './Card';
 export { Checkbox } from './Checkbox';
 export { ConfirmDialog } from './ConfirmDialog';
 export { FadeIn } from './FadeIn';
-export { FloatingTabBar, useTabBarClearance } from './FloatingTabBar';
+export { FloatingTabBar } from './FloatingTabBar';
 export { Header, NavigationBar, Section } from './Header';
 export { Icon, IconCircle } from './Icon';
 export { IconButton } from './IconButton';

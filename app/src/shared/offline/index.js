@@ -1,4 +1,4 @@
-export { lastDataSlice, useLastData } from './lastData';
+export { lastDataSlice } from './lastData';
 export { RefreshError } from './RefreshError';
 export { useRefresh } from './useRefresh';
 export { useTabData } from './useTabData';

@@ -30,7 +30,7 @@ export function createConversation({ chatId, realtime, recorder, recordingStore,
 
   const speechQueue = createSpeechQueue({
     onIdle(outcome) {
-      update({ type: 'speechEnded', outcome });
+      applyAction({ type: 'speechEnded', outcome });
       // `stopped` means that a replayed line took the audio session.
       if (outcome !== 'stopped') openMicrophone();
     },
@@ -42,20 +42,20 @@ export function createConversation({ chatId, realtime, recorder, recordingStore,
     onRecorded: handleRecording,
   });
 
-  function update(action) {
+  function applyAction(action) {
     state = reduceConversation(state, action);
     listeners.forEach((listener) => listener());
   }
 
-  function speak(text) {
+  function speakSentence(text) {
     if (!isActive() || isReplyMuted || state.isVoiceMissing) return;
-    update({ type: 'speechStarted' });
+    applyAction({ type: 'speechStarted' });
     speechQueue.add(text, { language: state.chat.lang, rate: getPacing().speechRate });
   }
 
   function stopSpeech() {
     speechQueue.clear();
-    update({ type: 'speechEnded', outcome: 'stopped' });
+    applyAction({ type: 'speechEnded', outcome: 'stopped' });
   }
 
   /** Opens it only when it is the learner's turn, and never asks twice for a denied permission. */
@@ -67,9 +67,9 @@ export function createConversation({ chatId, realtime, recorder, recordingStore,
 
   function receiveChat(chat) {
     const previousState = state;
-    update({ type: 'chatReceived', chat });
+    applyAction({ type: 'chatReceived', chat });
     const texts = listUnspokenTexts(previousState, state);
-    texts.forEach(speak);
+    texts.forEach(speakSentence);
     if (texts.length > 0 || (previousState.turn && !state.turn)) openMicrophone();
   }
 
@@ -78,7 +78,7 @@ export function createConversation({ chatId, realtime, recorder, recordingStore,
     if (previousRecordingId && previousRecordingId !== turn?.recordingId) {
       recordingStore.delete(previousRecordingId);
     }
-    update({ type: 'turnChanged', turn });
+    applyAction({ type: 'turnChanged', turn });
   }
 
   /** Safe to repeat: the server stores and answers each turn id once. */
@@ -94,7 +94,8 @@ export function createConversation({ chatId, realtime, recorder, recordingStore,
 
   /** Android's speech engine can start too slowly for the opening line. */
   async function recheckVoice() {
-    if (state.isVoiceMissing && (await hasVoice(state.chat.lang))) update({ type: 'voiceFound' });
+    if (state.isVoiceMissing && (await hasVoice(state.chat.lang)))
+      applyAction({ type: 'voiceFound' });
   }
 
   async function uploadRecording() {
@@ -107,11 +108,11 @@ export function createConversation({ chatId, realtime, recorder, recordingStore,
     } catch (error) {
       if (UNUSABLE_AUDIO_CODES.includes(error.code)) {
         setTurn(null);
-        update({ type: 'audioRejected', code: error.code });
+        applyAction({ type: 'audioRejected', code: error.code });
       } else {
-        update({ type: 'turnFailed', error });
+        applyAction({ type: 'turnFailed', error });
       }
-      if (error.code === 'chat_ended') update({ type: 'ended' });
+      if (error.code === 'chat_ended') applyAction({ type: 'ended' });
       return false;
     } finally {
       isUploading = false;
@@ -121,7 +122,7 @@ export function createConversation({ chatId, realtime, recorder, recordingStore,
   function handleRecording({ recordingId, isSilent, isComplete }) {
     if (isSilent || isTurnInFlight(state)) {
       recordingStore.delete(recordingId);
-      if (isComplete && !state.turn) update({ type: 'audioRejected', code: 'no_speech' });
+      if (isComplete && !state.turn) applyAction({ type: 'audioRejected', code: 'no_speech' });
       return;
     }
     setTurn({ id: createId(), recordingId, isHeld: !isComplete });
@@ -132,36 +133,36 @@ export function createConversation({ chatId, realtime, recorder, recordingStore,
     if (event.type === 'chat.state' && event.chat.id === chatId) {
       receiveChat(event.chat);
     } else if (event.type === 'chat.sentence' && event.turnId === state.turn?.id) {
-      update({ type: 'sentenceReceived', text: event.text });
-      speak(event.text);
+      applyAction({ type: 'sentenceReceived', text: event.text });
+      speakSentence(event.text);
     } else if (event.type === 'chat.ended' && event.chatId === chatId) {
-      update({ type: 'ended' });
+      applyAction({ type: 'ended' });
     } else if (event.type === 'error' && event.eventType === 'chat.turn' && state.turn) {
       stopSpeech();
-      update({ type: 'turnFailed', error: { kind: 'server', code: event.code } });
+      applyAction({ type: 'turnFailed', error: { kind: 'server', code: event.code } });
     }
   }
 
   function handleOpen() {
-    update({ type: 'connected' });
+    applyAction({ type: 'connected' });
     realtime.send({ type: 'chat.resume', chatId });
     if (isTurnInFlight(state) || state.turn?.error?.kind === 'offline') deliverTurn();
   }
 
   function handleClose() {
     if (state.sentences.length > 0) stopSpeech();
-    update({ type: 'disconnected' });
+    applyAction({ type: 'disconnected' });
   }
 
-  async function load() {
+  async function loadChat() {
     isStopped = false;
-    update({ type: 'loadErrorChanged', error: null });
+    applyAction({ type: 'loadErrorChanged', error: null });
     try {
       const chat = await requests.startChat();
       if (isStopped || cleanups.length > 0) return;
       receiveChat(chat);
     } catch (error) {
-      update({ type: 'loadErrorChanged', error });
+      applyAction({ type: 'loadErrorChanged', error });
       return;
     }
     cleanups.push(
@@ -171,9 +172,9 @@ export function createConversation({ chatId, realtime, recorder, recordingStore,
   }
 
   return {
-    load,
+    loadChat,
     retryTurn: deliverTurn,
-    end: () => update({ type: 'ended' }),
+    end: () => applyAction({ type: 'ended' }),
     finishTurn: turnInput.finishTurn,
     /** Ends the learner's turn, or interrupts Kkachi and starts one. */
     pressMicrophone() {

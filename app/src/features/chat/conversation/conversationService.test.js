@@ -44,7 +44,7 @@ async function startConversation() {
     recordingStore,
     requests,
   });
-  await conversation.load();
+  await conversation.loadChat();
   await advanceTime();
   const socket = realtime.subscribe.mock.lastCall[0];
   const listTurnEvents = () =>

@@ -26,7 +26,7 @@ export function useConversation({ chatId, situationId }) {
   useEffect(() => conversation.setOptions({ isHandsFree }), [conversation, isHandsFree]);
 
   useEffect(() => {
-    conversation.load();
+    conversation.loadChat();
     // An incoming call makes iOS `inactive` and Android `background`.
     const subscription = AppState.addEventListener('change', (appState) =>
       conversation.setOptions({ isForeground: appState === 'active' }),

@@ -1,9 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { useErrorMessage } from '../../../shared/api';
-import { playTapHaptic } from '../../../shared/audio';
-import { useToast } from '../../../shared/components';
+import { useSaveRequest } from '../../practice';
 import { chatApi, sendRequest } from '../api';
 
 const needsSummary = (chat) => chat.endReason === null || chat.unanalysedTurnCount > 0;
@@ -28,12 +26,8 @@ export function useSummary(chatId) {
 
 /** Saves feedback items and examples. A change shows at once and is undone if it fails. */
 export function useItemChanges(chatId) {
-  const dispatch = useDispatch();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const sendSaveRequest = useSaveRequest();
   const [changesById, setChangesById] = useState({});
-  // Requests run in order, so that a quick save and unsave cannot reach the server reversed.
-  const lastRequestRef = useRef(null);
 
   const changeItem = ({ id }, changes) =>
     setChangesById((current) => ({ ...current, [id]: { ...current[id], ...changes } }));
@@ -43,14 +37,10 @@ export function useItemChanges(chatId) {
     markReported: (item) => changeItem(item, { isReported: true }),
     setSaved(item, isSaved) {
       changeItem(item, { isSaved });
-      playTapHaptic();
-      const endpointName = isSaved ? 'saveChatItem' : 'unsaveChatItem';
-      lastRequestRef.current = Promise.resolve(lastRequestRef.current)
-        .then(() => dispatch(sendRequest(endpointName, { chatId, itemId: item.id })))
-        .catch((error) => {
-          changeItem(item, { isSaved: !isSaved });
-          showToast(getErrorMessage(error), { isError: true });
-        });
+      const { saveChatItem, unsaveChatItem } = chatApi.endpoints;
+      sendSaveRequest(isSaved ? saveChatItem : unsaveChatItem, { chatId, itemId: item.id }, () =>
+        changeItem(item, { isSaved: !isSaved }),
+      );
     },
   };
 }

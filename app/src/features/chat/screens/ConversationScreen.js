@@ -39,7 +39,7 @@ export function ConversationScreen() {
   return (
     <Screen hasGradient header={<NavigationBar title={t('title')} onClose={navigateBack} />}>
       {state.loadError ? (
-        <RequestErrorState error={state.loadError} onRetry={conversation.load} />
+        <RequestErrorState error={state.loadError} onRetry={conversation.loadChat} />
       ) : (
         <SkeletonGroup>
           <Skeleton width={148} height={148} radius={74} style={styles.portrait} />

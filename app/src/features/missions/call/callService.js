@@ -34,7 +34,7 @@ export function createCall({ realtime, callDevice, request }) {
 
   const sendCallEvent = (event) => realtime.send({ ...event, sessionId: state.sessionId });
 
-  function dispatch(event) {
+  function dispatchEvent(event) {
     const previousState = state;
     state = reduceCall(state, { ...event, serverTimeMs: realtime.getServerTime() });
     if (state === previousState) return;
@@ -67,12 +67,12 @@ export function createCall({ realtime, callDevice, request }) {
         // On iOS, WebRTC sets its own session mode when its audio starts, which selects the earpiece.
         if (isConnected) callDevice.setSpeakerOn(state.isSpeakerOn);
         sendCallEvent({ type: 'media', isConnected });
-        dispatch({ type: 'mediaChanged', isConnected });
+        dispatchEvent({ type: 'mediaChanged', isConnected });
       },
     });
     disposers.push(
       peer.close,
-      monitorSpeaking(peer, (speaking) => dispatch({ type: 'speakingChanged', speaking })),
+      monitorSpeaking(peer, (speaking) => dispatchEvent({ type: 'speakingChanged', speaking })),
     );
   }
 
@@ -83,7 +83,7 @@ export function createCall({ realtime, callDevice, request }) {
     } else {
       sendCallEvent({ type: 'resume' });
     }
-    dispatch({ type: 'socketOpened' });
+    dispatchEvent({ type: 'socketOpened' });
   }
 
   function handleServerEvent(event) {
@@ -92,7 +92,7 @@ export function createCall({ realtime, callDevice, request }) {
     if (event.type === 'matched' && !peer) openPeer(event.rtcConfiguration);
     if (event.type === 'signal' && event.sessionId === state.sessionId) peer?.receiveSignal(event);
     const wasOffering = needsOffer(state);
-    dispatch(event);
+    dispatchEvent(event);
 
     if (isResumed) {
       // Either may have changed while there was no socket, or have been reset by a restart.
@@ -111,35 +111,35 @@ export function createCall({ realtime, callDevice, request }) {
     return callDevice.openMicrophone();
   }
 
-  async function start() {
+  async function startCall() {
     try {
       stream = await openMicrophone();
     } catch {
-      return dispatch({ type: 'microphoneFailed', isDenied: false });
+      return dispatchEvent({ type: 'microphoneFailed', isDenied: false });
     }
-    if (!stream) return dispatch({ type: 'microphoneFailed', isDenied: true });
+    if (!stream) return dispatchEvent({ type: 'microphoneFailed', isDenied: true });
     if (isFinal(state)) return callDevice.closeMicrophone(stream);
     disposers.push(() => callDevice.closeMicrophone(stream));
-    dispatch({ type: 'microphoneOpened' });
+    dispatchEvent({ type: 'microphoneOpened' });
     disposers.push(
       realtime.subscribe({
         onEvent: handleServerEvent,
         onOpen: handleSocketOpen,
-        onClose: () => dispatch({ type: 'socketClosed' }),
+        onClose: () => dispatchEvent({ type: 'socketClosed' }),
       }),
     );
   }
 
-  const changeControls = (controls) => dispatch({ type: 'controlsChanged', controls });
+  const changeControls = (controls) => dispatchEvent({ type: 'controlsChanged', controls });
 
   return {
-    start,
+    start: startCall,
     /** Cancels the search or leaves the call. The audio stops at once, even without a socket. */
     leave() {
       if (isInCall(state)) sendCallEvent({ type: 'leave' });
-      dispatch({ type: 'learnerLeft' });
+      dispatchEvent({ type: 'learnerLeft' });
     },
-    handleBackground: () => dispatch({ type: 'appBackgrounded' }),
+    handleBackground: () => dispatchEvent({ type: 'appBackgrounded' }),
     setMuted(isMuted) {
       for (const track of stream.getAudioTracks()) track.enabled = !isMuted;
       changeControls({ isMuted });

@@ -1,4 +1,4 @@
-export const SAMPLE_INTERVAL_MS = 250;
+const SAMPLE_INTERVAL_MS = 250;
 // WebRTC's linear 0–1 level, after noise suppression. 0.03 is about -30 dBFS.
 const SPEECH_LEVEL = 0.03;
 // Bridges the pauses between words.

@@ -59,7 +59,7 @@ function ClaimStep({ header, mission, solvedClaim, onChange, onContinue }) {
 export function EvidenceForm({ header, session, isSuspended }) {
   const { t } = useTranslation('missions');
   const styles = useStyles();
-  const { draft, changeDraft, submit, isPending, isQueued, error } = useEvidence(session);
+  const { draft, changeDraft, submitDraft, isPending, isQueued, error } = useEvidence(session);
   const [isClaimOpen, setIsClaimOpen] = useState(draft.solvedClaim === null);
 
   if (isPending) return <EvaluatingView header={header} />;
@@ -99,7 +99,7 @@ export function EvidenceForm({ header, session, isSuspended }) {
           onPress: () => setIsClaimOpen(true),
         }}
         onChange={changeDraft}
-        onSubmit={submit}
+        onSubmit={submitDraft}
       />
     </>
   );

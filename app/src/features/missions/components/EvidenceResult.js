@@ -38,7 +38,9 @@ export function EvidenceResult({ header, session: { id, evidence }, isLoop, onEx
         title={t(isPassed ? 'result.passed' : 'result.failed')}
         message={evalNote}
       />
-      {isLoopCompleted && <LoopCompletedNotice sessionId={id} targetDay={evidence.result.targetDay} />}
+      {isLoopCompleted && (
+        <LoopCompletedNotice sessionId={id} targetDay={evidence.result.targetDay} />
+      )}
       <SolutionCard solution={solution} />
       <Section title={t('result.statement')}>
         <Card>

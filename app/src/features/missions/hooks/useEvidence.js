@@ -35,7 +35,7 @@ export function useEvidence(session) {
     dispatch(evidenceDraftChanged({ sessionId, draft: changedDraft }));
   }
 
-  async function submit() {
+  async function submitDraft() {
     const sentDraft = { ...draft, evidenceId: draft.evidenceId ?? createId() };
     dispatch(evidenceDraftChanged({ sessionId, draft: sentDraft }));
     setSubmission({ isPending: true, error: null });
@@ -46,7 +46,7 @@ export function useEvidence(session) {
   return {
     draft,
     changeDraft,
-    submit,
+    submitDraft,
     isPending: submission.isPending,
     isQueued: Boolean(entry) && !entry.refusal,
     error: entry?.refusal ?? submission.error,

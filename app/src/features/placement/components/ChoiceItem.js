@@ -16,7 +16,7 @@ export function ChoiceItem({ placement, onClose }) {
   const { t } = useTranslation('placement');
   const styles = useStyles();
   const scrollRef = useRef(null);
-  const { send, pendingName, error } = usePlacementRequest();
+  const { sendRequest, pendingName, error } = usePlacementRequest();
   const [earlierChoices, setEarlierChoices] = useState([]);
   const [selectedIndex, setSelectedIndex] = useState(null);
   const { skill, text, questions } = placement.item;
@@ -26,7 +26,7 @@ export function ChoiceItem({ placement, onClose }) {
   function answerQuestion(requestName, choice) {
     const choices = [...earlierChoices, choice];
     if (choices.length === questions.length) {
-      send(requestName, submitChoices(placement, choices));
+      sendRequest(requestName, submitChoices(placement, choices));
       return;
     }
     setEarlierChoices(choices);

@@ -27,16 +27,16 @@ export function Intro({ placement, onOpenCheck, onBack }) {
   const { t } = useTranslation('placement');
   const isShortScreen = useIsShortScreen();
   const [checkId] = useState(createId);
-  const { send, pendingName, error, clearError } = usePlacementRequest();
+  const { sendRequest, pendingName, error, clearError } = usePlacementRequest();
   const [skipPlacement, skipRequest] = useSkipPlacementMutation();
   const { lang, item, itemCount, result } = placement;
 
-  async function start() {
+  async function startNewCheck() {
     skipRequest.reset();
-    if (await send('start', startCheck(checkId))) onOpenCheck();
+    if (await sendRequest('start', startCheck(checkId))) onOpenCheck();
   }
 
-  function skip() {
+  function skipCheck() {
     clearError();
     skipPlacement();
   }
@@ -45,10 +45,10 @@ export function Intro({ placement, onOpenCheck, onBack }) {
 
   const isStarting = pendingName === 'start';
   const secondaryActions = [
-    item && { label: t('intro.restart'), isLoading: isStarting, onPress: start },
+    item && { label: t('intro.restart'), isLoading: isStarting, onPress: startNewCheck },
     result
       ? { label: t('intro.keepLevel', { level: result.overallLevel }), onPress: onBack }
-      : { label: t('intro.skip'), isLoading: skipRequest.isLoading, onPress: skip },
+      : { label: t('intro.skip'), isLoading: skipRequest.isLoading, onPress: skipCheck },
   ];
 
   return (
@@ -66,7 +66,7 @@ export function Intro({ placement, onOpenCheck, onBack }) {
               onPress={onOpenCheck}
             />
           ) : (
-            <Button label={t('intro.start')} isLoading={isStarting} onPress={start} />
+            <Button label={t('intro.start')} isLoading={isStarting} onPress={startNewCheck} />
           )}
           <ActionRow actions={secondaryActions} />
         </>

@@ -63,7 +63,7 @@ export function ListeningPlayer({ text, language }) {
     hasVoice(language).then((isAvailable) => setIsVoiceMissing(!isAvailable));
   }, [language]);
 
-  async function play() {
+  async function playAudio() {
     const outcome = await speak(text, { language });
     if (outcome === 'noVoice') setIsVoiceMissing(true);
     else if (outcome === 'failed') showToast(t('audio:playbackFailed'), { isError: true });
@@ -91,7 +91,7 @@ export function ListeningPlayer({ text, language }) {
   const idleState = hasPlayed ? 'replay' : 'play';
   const state = isSpeaking ? 'stop' : idleState;
   return (
-    <Touchable aria-label={t(`listening.${state}`)} onPress={isSpeaking ? stop : play}>
+    <Touchable aria-label={t(`listening.${state}`)} onPress={isSpeaking ? stop : playAudio}>
       <FeatureCard style={styles.player}>
         <View style={[styles.button, { width: diameter, height: diameter }]}>
           <Icon name={STATE_ICONS[state]} size={diameter * 0.45} color="onPrimary" />

@@ -24,7 +24,7 @@ export function SpeakingItem({ placement, onClose }) {
   }
 
   async function skipSpeaking() {
-    await request.send('skip', skipItem(placement));
+    await request.sendRequest('skip', skipItem(placement));
     setIsSkipVisible(false);
   }
 
@@ -44,7 +44,7 @@ export function SpeakingItem({ placement, onClose }) {
           isSubmitting={request.pendingName === 'answer'}
           extraAction={{ label: t('speaking.skip'), onPress: () => setIsSkipVisible(true) }}
           onChange={changeAnswer}
-          onSubmit={() => request.send('answer', submitRecording(placement, recording))}
+          onSubmit={() => request.sendRequest('answer', submitRecording(placement, recording))}
         />
       }
     >

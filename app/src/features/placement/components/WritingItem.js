@@ -30,9 +30,9 @@ export function WritingItem({ placement, onClose }) {
           label={t(getSubmitLabelKey(request))}
           canAnswer={!isEmpty && !isTooLong}
           pendingName={request.pendingName}
-          onAnswer={() => request.send('answer', submitText(placement, text))}
+          onAnswer={() => request.sendRequest('answer', submitText(placement, text))}
           // It disappears with the first character, so that one tap cannot discard an answer.
-          onSkip={isEmpty ? () => request.send('skip', skipItem(placement)) : undefined}
+          onSkip={isEmpty ? () => request.sendRequest('skip', skipItem(placement)) : undefined}
         />
       }
     >

@@ -6,12 +6,12 @@ import { placementApi } from '../api';
 // Another device has advanced or restarted the check.
 const STALE_CHECK_CODES = ['step_out_of_order', 'not_found'];
 
-/** `send(name, thunk)` resolves to whether it succeeded. `pendingName` names the running request. */
+/** `sendRequest(name, thunk)` resolves to whether it succeeded. `pendingName` names the running request. */
 export function usePlacementRequest() {
   const dispatch = useDispatch();
   const [{ pendingName, error }, setStatus] = useState({});
 
-  async function send(name, thunk) {
+  async function sendRequest(name, thunk) {
     setStatus({ pendingName: name });
     try {
       await dispatch(thunk);
@@ -25,5 +25,5 @@ export function usePlacementRequest() {
     }
   }
 
-  return { send, pendingName, error, clearError: () => setStatus({}) };
+  return { sendRequest, pendingName, error, clearError: () => setStatus({}) };
 }

@@ -87,7 +87,7 @@ export function FailureState({ header, loop, stuckAction }) {
         { label: t('audio:typeInstead'), onPress: () => answerAgain('text') },
       ]
     : [
-        { label: t('failure.retry'), icon: 'refresh', onPress: loop.submit },
+        { label: t('failure.retry'), icon: 'refresh', onPress: loop.submitDraft },
         { label: t('failure.changeAnswer'), onPress: loop.dismissFailure },
       ];
 

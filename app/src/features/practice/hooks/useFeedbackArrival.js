@@ -4,8 +4,8 @@ import { useDispatch } from 'react-redux';
 
 import { feedbackArrived, feedbackShown } from '../arrivalsSlice';
 
-/** Passes feedback that the outbox receives for `attemptId` to the loop's `send`. */
-export function useFeedbackArrival(attemptId, send) {
+/** Passes feedback that the outbox receives for `attemptId` to the loop's `sendEvent`. */
+export function useFeedbackArrival(attemptId, sendEvent) {
   const dispatch = useDispatch();
   useEffect(() => {
     dispatch(feedbackShown(attemptId));
@@ -13,10 +13,10 @@ export function useFeedbackArrival(attemptId, send) {
       addListener({
         predicate: (action) => feedbackArrived.match(action) && action.payload.id === attemptId,
         effect({ payload: attempt }) {
-          send({ type: 'attemptReceived', attempt });
+          sendEvent({ type: 'attemptReceived', attempt });
           dispatch(feedbackShown(attemptId));
         },
       }),
     );
-  }, [attemptId, dispatch, send]);
+  }, [attemptId, dispatch, sendEvent]);
 }

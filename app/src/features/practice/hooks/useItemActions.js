@@ -1,33 +1,19 @@
-import { useRef } from 'react';
-import { useDispatch } from 'react-redux';
-
-import { useErrorMessage } from '../../../shared/api';
-import { playTapHaptic } from '../../../shared/audio';
-import { useToast } from '../../../shared/components';
 import { practiceApi } from '../api';
+import { useSaveRequest } from './useSaveRequest';
 
 const { endpoints } = practiceApi;
 
 /** Saves feedback items and model answers. A change shows at once and is undone if it fails. */
-export function useItemActions({ attemptId, itemChanges, send }) {
-  const dispatch = useDispatch();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
-  // Requests run in order, so that a quick save and unsave cannot reach the server reversed.
-  const lastRequestRef = useRef(null);
+export function useItemActions({ attemptId, itemChanges, sendEvent }) {
+  const sendSaveRequest = useSaveRequest();
 
-  const changeItem = (item, changes) => send({ type: 'itemChanged', itemId: item.id, changes });
+  const changeItem = (item, changes) =>
+    sendEvent({ type: 'itemChanged', itemId: item.id, changes });
 
   function setSaved(item, isSaved, endpoint, argument) {
     const previousValues = { isSaved: item.isSaved, willAutoSave: item.willAutoSave };
     changeItem(item, { isSaved, willAutoSave: false });
-    playTapHaptic();
-    lastRequestRef.current = Promise.resolve(lastRequestRef.current)
-      .then(() => dispatch(endpoint.initiate(argument, { track: false })).unwrap())
-      .catch((error) => {
-        changeItem(item, previousValues);
-        showToast(getErrorMessage(error), { isError: true });
-      });
+    sendSaveRequest(endpoint, argument, () => changeItem(item, previousValues));
   }
 
   return {

@@ -26,19 +26,19 @@ export function useLoop(initialAttempt) {
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const draft = useSelector((storeState) => selectDraft(storeState, attemptId));
-  const [state, send] = useReducer(
+  const [state, sendEvent] = useReducer(
     reduceLoop,
     { attempt: initialAttempt, draftSteps: getDraftSteps(draft) },
     createLoopState,
   );
-  const itemActions = useItemActions({ attemptId, itemChanges: state.itemChanges, send });
+  const itemActions = useItemActions({ attemptId, itemChanges: state.itemChanges, sendEvent });
   const [fetchAttempt] = practiceApi.useLazyGetAttemptQuery();
   const [skipSay, { isLoading: isSkippingSay }] = practiceApi.useSkipSayMutation();
   const [startLive, { isLoading: isStartingLive }] = practiceApi.useStartLiveMutation();
   const isRequestingRef = useRef(false);
   const step = getStep(state.view);
   const refusal = useSelector((storeState) => selectAnswerEntry(storeState, attemptId)?.refusal);
-  useFeedbackArrival(attemptId, send);
+  useFeedbackArrival(attemptId, sendEvent);
 
   // Covers a loop that was finished on another device, or whose last response was lost.
   useEffect(() => {
@@ -64,20 +64,20 @@ export function useLoop(initialAttempt) {
   }
 
   function showAttempt(attempt) {
-    if (attempt) send({ type: 'attemptReceived', attempt });
+    if (attempt) sendEvent({ type: 'attemptReceived', attempt });
   }
 
   const showError = (error) => showToast(getErrorMessage(error), { isError: true });
-  const openView = (view) => send({ type: 'viewOpened', view });
+  const openView = (view) => sendEvent({ type: 'viewOpened', view });
   const queueLive = () => requestAttempt(() => startLive(attemptId).unwrap(), showError);
 
-  async function submit() {
+  async function submitDraft() {
     const attempt = await requestAttempt(
       () => {
-        send({ type: 'answerSubmitted' });
+        sendEvent({ type: 'answerSubmitted' });
         return dispatch(submitAnswer({ attempt: state.attempt, step }));
       },
-      (error) => send({ type: 'answerFailed', error }),
+      (error) => sendEvent({ type: 'answerFailed', error }),
     );
     showAttempt(attempt);
   }
@@ -105,7 +105,7 @@ export function useLoop(initialAttempt) {
 
   function dismissFailure() {
     dispatch(withdrawAnswer(attemptId));
-    send({ type: 'failureDismissed' });
+    sendEvent({ type: 'failureDismissed' });
   }
 
   // An answer that was queued offline can be refused later, while its failure is still on screen.
@@ -129,6 +129,6 @@ export function useLoop(initialAttempt) {
     openView,
     queueLive,
     reopenSay,
-    submit,
+    submitDraft,
   };
 }

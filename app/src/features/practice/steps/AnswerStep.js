@@ -97,7 +97,7 @@ export function AnswerStep({ header, loop, isSuspended }) {
           isSuspended={isSuspended}
           onChange={loop.changeAnswer}
           onRecordingChange={setIsRecording}
-          onSubmit={loop.submit}
+          onSubmit={loop.submitDraft}
         />
       }
     >
