@@ -1,12 +1,19 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildChat } from '../../../test/chatFactories';
-import { buildUser } from '../../../test/factories';
+import { buildSituation, buildUser } from '../../../test/factories';
 import { flushUpdates, mockApi, renderApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/userActions';
 
 const LIVE_URL = '/chat/live?chatId=chat-1&situationId=cafe';
 const EXCHANGE = [{ id: 'turn-1', text: 'Good morning.' }, 'What will it be?'];
+
+async function openLobby() {
+  const canDo = { skillTag: 'ask', skillName: 'Ask for things' };
+  const situations = [buildSituation({ title: 'Taxi' })];
+  mockApi.onGet('/catalog').reply(200, { skills: [{ canDo, situations }] });
+  await renderApp({ url: '/chat', user: buildUser() });
+}
 
 async function openConversation() {
   mockApi.onPost('/chat').reply(200, buildChat());
@@ -29,6 +36,29 @@ test('a chat that cannot start needs a connection and can be retried', async () 
   await pressButton('Try again');
 
   expect(screen.getByText('AI · Guided conversation')).toBeOnTheScreen();
+});
+
+test('a double tap on a situation starts one chat', async () => {
+  mockApi.onPost('/chat').reply(200, buildChat());
+  await openLobby();
+  const row = screen.getByRole('button', { name: /^Taxi/ });
+
+  fireEvent.press(row);
+  fireEvent.press(row);
+  await flushUpdates();
+
+  expect(mockApi.history.post).toHaveLength(1);
+});
+
+test('the lobby starts another chat after a return to it', async () => {
+  mockApi.onPost('/chat').networkError();
+  await openLobby();
+  await pressButton(/^Taxi/);
+  await pressButton('Close');
+
+  await pressButton(/^Taxi/);
+
+  expect(mockApi.history.post).toHaveLength(2);
 });
 
 test('the hint shows an example for the open objective', async () => {

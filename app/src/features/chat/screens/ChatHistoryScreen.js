@@ -57,7 +57,7 @@ function ChatPage({ cursor }) {
                 formatDateTime(chat.startedAt, i18n.language),
                 t('turnCount', { count: chat.turnCount }),
               ].join(' · ')}
-              onPress={() => router.push(getSummaryPath(chat.id))}
+              onPress={() => router.navigate(getSummaryPath(chat.id))}
             />
           </Fragment>
         ))}

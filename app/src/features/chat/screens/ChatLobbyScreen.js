@@ -1,4 +1,5 @@
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,6 +12,21 @@ import { startConversation } from '../navigation';
 export function ChatLobbyScreen() {
   const { t } = useTranslation('chat');
   const styles = useStyles();
+  // Every start has a new chat id, so a double tap would open two chats with two microphones.
+  const isStartingRef = useRef(false);
+
+  useFocusEffect(
+    useCallback(() => {
+      isStartingRef.current = false;
+    }, []),
+  );
+
+  function selectSituation({ id }) {
+    if (isStartingRef.current) return;
+    isStartingRef.current = true;
+    startConversation(id);
+  }
+
   return (
     <Screen hasGradient header={<NavigationBar title={t('title')} onBack={navigateBack} />}>
       <View style={styles.intro}>
@@ -27,10 +43,10 @@ export function ChatLobbyScreen() {
           icon="time-outline"
           tone="neutral"
           title={t('history.title')}
-          onPress={() => router.push('/chat/history')}
+          onPress={() => router.navigate('/chat/history')}
         />
       </Card>
-      <SituationBrowser onSelect={({ id }) => startConversation(id)} />
+      <SituationBrowser onSelect={selectSituation} />
     </Screen>
   );
 }
