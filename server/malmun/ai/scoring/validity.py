@@ -23,6 +23,8 @@ MIN_WORD_COUNTS: dict[Language, dict[Level, int]] = {
     "ko": {"A1": 2, "A2": 3, "B1": 7, "B2": 9, "C1": 12},
 }
 
+# A shorter text is a fragment, whose word order says nothing.
+MIN_ORDERED_WORD_COUNT = 3
 # Under these log odds (natural logarithm), a text is a shuffle. Korean word order is freer, so
 # its shuffles score higher.
 MIN_ORDER_LOG_ODDS: dict[Language, float] = {"en": -7, "ko": -3.5}
@@ -62,6 +64,8 @@ def is_target_language(text: str, language: Language) -> bool:
 
 
 def is_scrambled(index: TermIndex, rubric: Rubric) -> bool:
+    if len(index.words) < MIN_ORDERED_WORD_COUNT:
+        return False
     statistics = get_word_statistics(rubric.language)
     log_odds = sum(statistics.get_order_log_odds(*pairs) for pairs in index.class_pairs)
     limit = MIN_ORDER_LOG_ODDS[rubric.language] + MIN_ORDER_LOG_ODDS_PER_WORD * len(index.words)

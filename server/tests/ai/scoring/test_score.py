@@ -90,6 +90,7 @@ def test_error_in_the_skill_caps_the_score():
             "incomplete",
         ),
         ("Please.", CAFE, "too_short"),
+        ("기차을", STATION, "too_short"),
         ("커피 큰 걸로 주세요.", CAFE, "wrong_language"),
         ("Two tickets to Busan, please.", STATION, "wrong_language"),
         (CAFE.prompt, CAFE, "copied_prompt"),
