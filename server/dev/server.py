@@ -50,8 +50,10 @@ def create_dev_ai_provider(settings: DevSettings) -> ManagedAiProvider:
     if settings.ai_provider == "fake":
         return FakeAiProvider()
     ai_settings = load_settings(AiSettings)
-    url = ai_settings.speech_server_url
-    recognizer = WhisperSpeechRecognizer(str(url)) if url else SampleSpeechRecognizer()
+    url, timeout_seconds = ai_settings.speech_server_url, ai_settings.feedback_timeout_seconds
+    recognizer = (
+        WhisperSpeechRecognizer(str(url), timeout_seconds) if url else SampleSpeechRecognizer()
+    )
     return create_ai_provider(ai_settings, recognizer)
 
 

@@ -21,7 +21,9 @@ def create_production_services(settings: ProductionSettings) -> Services:
     ai_settings = load_settings(AiSettings)
     if ai_settings.speech_server_url is None:
         raise StartupError("Invalid settings. SPEECH_SERVER_URL: Field required")
-    recognizer = WhisperSpeechRecognizer(str(ai_settings.speech_server_url))
+    recognizer = WhisperSpeechRecognizer(
+        str(ai_settings.speech_server_url), ai_settings.feedback_timeout_seconds
+    )
     return Services(
         ai_provider=create_ai_provider(ai_settings, recognizer),
         clock=SystemClock(),

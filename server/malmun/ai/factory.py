@@ -25,4 +25,5 @@ def create_ai_provider(
 ) -> ManagedAiProvider:
     if ai_settings.language_model_url is None:
         return RuleAiProvider(speech_recognizer)
-    return ModelAiProvider(speech_recognizer, ChatClient(str(ai_settings.language_model_url)))
+    client = ChatClient(str(ai_settings.language_model_url), ai_settings.feedback_timeout_seconds)
+    return ModelAiProvider(speech_recognizer, client)

@@ -10,8 +10,6 @@ from pydantic import BaseModel, ValidationError
 
 from malmun.ai.errors import FeedbackUnavailableError
 
-DEFAULT_TIMEOUT_SECONDS = 20.0
-
 ResponseModel = TypeVar("ResponseModel", bound=BaseModel)
 
 logger = structlog.get_logger()

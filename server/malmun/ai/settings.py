@@ -1,10 +1,12 @@
-"""Addresses of the operator's model servers."""
+"""Addresses and timeout of the operator's model servers."""
 
 from pydantic import HttpUrl
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_settings import SettingsConfigDict
+
+from malmun.core.settings import FeedbackSettings
 
 
-class AiSettings(BaseSettings):
+class AiSettings(FeedbackSettings):
     """Each address is a server's base URL, without `/v1`."""
 
     model_config = SettingsConfigDict(env_ignore_empty=True)

@@ -9,6 +9,7 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
 
+DEFAULT_FEEDBACK_TIMEOUT_SECONDS = 20
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 8
 PLACEHOLDER_PATTERN = re.compile(r"change|replace|example|placeholder|secret|password", re.I)
@@ -44,14 +45,17 @@ class PasswordSettings(DatabaseSettings):
     password_hash_rounds: int = Field(default=12, ge=4, le=31)
 
 
-class Settings(PasswordSettings):
+class FeedbackSettings(BaseSettings):
+    feedback_timeout_seconds: float = Field(default=DEFAULT_FEEDBACK_TIMEOUT_SECONDS, gt=0)
+
+
+class Settings(FeedbackSettings, PasswordSettings):
     session_secret: SecretStr
     # The legal texts, mails and the app name these two.
     operator_name: str
     support_email: EmailStr
     # A browser then sends the console's cookie over HTTPS only.
     is_cookie_secure: bool = True
-    feedback_timeout_seconds: float = Field(default=20, gt=0)
     # Without these two, partners connect directly and see each other's IP address.
     turn_url: str | None = Field(default=None, pattern=TURN_URLS_PATTERN)
     turn_secret: SecretStr | None = None

@@ -6,7 +6,8 @@ from typing import Literal, TypedDict
 
 from pydantic import BaseModel, Field
 
-from malmun.ai.model_server import DEFAULT_TIMEOUT_SECONDS, ModelServer, ResponseModel
+from malmun.ai.model_server import ModelServer, ResponseModel
+from malmun.core.settings import DEFAULT_FEEDBACK_TIMEOUT_SECONDS
 
 
 class ChatMessage(TypedDict):
@@ -43,7 +44,9 @@ class CompletionChunk(BaseModel):
 
 
 class ChatClient:
-    def __init__(self, base_url: str, timeout_seconds: float = DEFAULT_TIMEOUT_SECONDS) -> None:
+    def __init__(
+        self, base_url: str, timeout_seconds: float = DEFAULT_FEEDBACK_TIMEOUT_SECONDS
+    ) -> None:
         self._server = ModelServer("language model", base_url, timeout_seconds)
 
     async def complete_json(

@@ -4,10 +4,11 @@ import io
 import wave
 
 from malmun.ai.feedback import Transcript
-from malmun.ai.model_server import DEFAULT_TIMEOUT_SECONDS, ModelServer
+from malmun.ai.model_server import ModelServer
 from malmun.ai.speech.decoding import SAMPLE_RATE_HZ, Samples
 from malmun.ai.speech.recognizer import Recording
 from malmun.ai.speech.whisper_response import WhisperResponse, build_transcript
+from malmun.core.settings import DEFAULT_FEEDBACK_TIMEOUT_SECONDS
 from malmun.core.vocabulary import Language
 
 # Some versions keep a request's fields for the next request, so every field is sent each time.
@@ -23,7 +24,9 @@ REQUEST_FIELDS = {
 
 
 class WhisperSpeechRecognizer:
-    def __init__(self, base_url: str, timeout_seconds: float = DEFAULT_TIMEOUT_SECONDS) -> None:
+    def __init__(
+        self, base_url: str, timeout_seconds: float = DEFAULT_FEEDBACK_TIMEOUT_SECONDS
+    ) -> None:
         self._server = ModelServer("speech", base_url, timeout_seconds)
 
     async def recognize_speech(self, recording: Recording, language: Language) -> Transcript:
