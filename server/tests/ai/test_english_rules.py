@@ -1,3 +1,4 @@
+from datetime import date
 from pathlib import Path
 
 import pytest
@@ -43,6 +44,13 @@ def test_confirmed_findings_give_the_reference(case):
 )
 def test_spoken_and_typed_variants_get_the_same_correction(text, expected):
     assert correct_text(text) == expected
+
+
+@pytest.mark.parametrize(("year_offset", "expected_verb"), [(-1, "graduated"), (0, "graduate")])
+def test_only_a_year_before_the_current_one_needs_the_past_tense(year_offset, expected_verb):
+    year = date.today().year + year_offset
+
+    assert correct_text(f"I graduate in {year}.") == f"I {expected_verb} in {year}."
 
 
 @pytest.mark.parametrize("text", ["", "?!", "um uh", "i realy like pizza ,its good", "안녕하세요"])

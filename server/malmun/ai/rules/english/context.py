@@ -1,5 +1,6 @@
 """Adds the labels that depend on a word's neighbours."""
 
+from datetime import date
 from itertools import pairwise
 
 from malmun.ai.rules.english.subjects import get_token, label_subjects
@@ -14,8 +15,6 @@ EMBEDDING_VERBS = ("~tell", "~say", "~ask", "~explain", "~know", "~wonder", "~de
 # The words after "and" that hold a subject and its modal verb.
 CONSEQUENCE_WINDOW = 4
 MAX_DURATION_LENGTH = 4
-# Later years may lie in the future.
-LAST_PAST_YEAR = 2025
 
 
 def find_ago_start(tokens: list[Token], ago_index: int) -> int:
@@ -47,7 +46,7 @@ def find_time_phrase(tokens: list[Token], index: int) -> tuple[str, int, int] | 
     if (
         token.has_label("in")
         and following.has_label("YEAR")
-        and int(following.text) <= LAST_PAST_YEAR
+        and int(following.text) < date.today().year
     ):
         return "PAST_TIME", index, index + 1
     return None
