@@ -4,8 +4,11 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy.ext.asyncio import AsyncSession
+
 from malmun.accounts.errors import OnboardingIncompleteError
 from malmun.accounts.models import User
+from malmun.core.rate_limits import RateLimit, enforce_rate_limit
 from malmun.core.vocabulary import Goal, Language, Level
 
 
@@ -36,3 +39,10 @@ class Caller:
         if not (user.target_lang and user.goal and user.daily_target and self.level):
             raise OnboardingIncompleteError("targetLang, goal, dailyTarget and level must be set")
         return LearningPlan(user.target_lang, user.goal, self.level, user.daily_target)
+
+
+async def enforce_caller_limit(database: AsyncSession, limit: RateLimit, caller: Caller) -> None:
+    """`enforce_rate_limit` for the caller's account and address. Commits."""
+    await enforce_rate_limit(
+        database, limit, str(caller.user.id), caller.client_address, caller.now
+    )

@@ -8,7 +8,7 @@ from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from malmun.accounts.caller import Caller
+from malmun.accounts.caller import Caller, enforce_caller_limit
 from malmun.accounts.errors import InvalidCodeError, WrongPasswordError
 from malmun.accounts.models import PasswordReset, User, UserSession
 from malmun.accounts.passwords import hash_password, verify_password
@@ -51,9 +51,7 @@ async def change_password(
     database: AsyncSession, settings: Settings, caller: Caller, change: PasswordChange
 ) -> None:
     user = caller.user
-    await enforce_rate_limit(
-        database, CHANGE_LIMIT, str(user.id), caller.client_address, caller.now
-    )
+    await enforce_caller_limit(database, CHANGE_LIMIT, caller)
     if not await verify_password(settings, change.current_password, user.password_hash):
         raise WrongPasswordError("currentPassword is wrong")
     password_hash = await hash_password(settings, change.new_password)

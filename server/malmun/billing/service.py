@@ -7,7 +7,7 @@ from typing import get_args
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from malmun.accounts.caller import Caller
+from malmun.accounts.caller import Caller, enforce_caller_limit
 from malmun.billing.errors import PurchaseInUseError, PurchasesUnavailableError
 from malmun.billing.models import Purchase, PurchaseStatus
 from malmun.billing.schemas import (
@@ -20,7 +20,7 @@ from malmun.billing.schemas import (
     VerifyRequest,
 )
 from malmun.billing.subscriptions import Verification, record_verification, request_verification
-from malmun.core.rate_limits import RateLimit, enforce_rate_limit
+from malmun.core.rate_limits import RateLimit
 from malmun.integrations.purchase_verifier import InvalidReceiptError, PurchaseVerifier
 from malmun.missions.quota import DAILY_LIMITS
 
@@ -108,9 +108,7 @@ async def authorize_store_request(
 ) -> PurchaseVerifier:
     if verifier is None:
         raise PurchasesUnavailableError("the server has no PurchaseVerifier")
-    await enforce_rate_limit(
-        database, PURCHASE_LIMIT, str(caller.user.id), caller.client_address, caller.now
-    )
+    await enforce_caller_limit(database, PURCHASE_LIMIT, caller)
     return verifier
 
 

@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm.attributes import set_committed_value
 
-from malmun.accounts.caller import Caller
+from malmun.accounts.caller import Caller, enforce_caller_limit
 from malmun.accounts.service import lock_account
 from malmun.ai.conversation.request import Speaker
 from malmun.ai.feedback import Transcript
@@ -20,7 +20,7 @@ from malmun.chat.scenes import SITUATIONS_WITH_CONTENT, build_scene
 from malmun.chat.schemas import StartChatRequest
 from malmun.core.errors import NotFoundError
 from malmun.core.pagination import PageRequest, fetch_page, order_newest_first
-from malmun.core.rate_limits import RateLimit, enforce_rate_limit
+from malmun.core.rate_limits import RateLimit
 from malmun.curriculum.models import Situation
 from malmun.curriculum.service import IS_ACTIVE_BASE_SITUATION
 
@@ -43,9 +43,7 @@ LINES_QUERY = (
 
 async def enforce_chat_limit(database: AsyncSession, caller: Caller) -> None:
     """Commits, which returns the connection to the pool for the length of an AI call."""
-    await enforce_rate_limit(
-        database, CHAT_LIMIT, str(caller.user.id), caller.client_address, caller.now
-    )
+    await enforce_caller_limit(database, CHAT_LIMIT, caller)
 
 
 async def start_chat(

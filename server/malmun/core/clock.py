@@ -27,3 +27,8 @@ def get_next_local_midnight(instant: datetime, time_zone: str, day_count: int = 
 
 def get_seconds_until_next_day(instant: datetime, time_zone: str) -> int:
     return ceil((get_next_local_midnight(instant, time_zone) - instant).total_seconds())
+
+
+def clamp_device_time(device_time: datetime | None, earliest: datetime, now: datetime) -> datetime:
+    """A device's clock can be wrong, so its time is held between `earliest` and `now`."""
+    return min(max(device_time or now, earliest), now)

@@ -6,11 +6,10 @@ from uuid import UUID, uuid4
 from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from malmun.accounts.caller import Caller
+from malmun.accounts.caller import Caller, enforce_caller_limit
 from malmun.accounts.service import lock_account
 from malmun.ai.errors import InvalidAudioError
 from malmun.core.errors import DomainError
-from malmun.core.rate_limits import enforce_rate_limit
 from malmun.core.services import Services
 from malmun.core.settings import Settings
 from malmun.files.service import cancel_deletion, delete_file, schedule_deletion
@@ -35,7 +34,7 @@ async def submit_evidence(
     if await is_repeated(database, caller, session_id, request):
         return
     user_id, now, store = caller.user.id, caller.now, services.file_store
-    await enforce_rate_limit(database, AI_LIMIT, str(user_id), caller.client_address, now)
+    await enforce_caller_limit(database, AI_LIMIT, caller)
     evidence = Evidence(
         id=uuid4(),
         session_id=session_id,

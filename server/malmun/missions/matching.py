@@ -8,10 +8,10 @@ from sqlalchemy import bindparam, delete, exists, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
-from malmun.accounts.caller import Caller
+from malmun.accounts.caller import Caller, enforce_caller_limit
 from malmun.accounts.models import User
 from malmun.core.errors import NotFoundError
-from malmun.core.rate_limits import RateLimit, enforce_rate_limit
+from malmun.core.rate_limits import RateLimit
 from malmun.curriculum.models import Skill
 from malmun.missions.aliases import generate_aliases
 from malmun.missions.calls import build_matched_event, resume_call
@@ -72,7 +72,7 @@ async def join_queue(
 ) -> None:
     database, caller, user = context.database, context.caller, context.caller.user
     level = caller.get_plan().level
-    await enforce_rate_limit(database, QUEUE_LIMIT, str(user.id), caller.client_address, caller.now)
+    await enforce_caller_limit(database, QUEUE_LIMIT, caller)
     if mission_id or attempt_id:
         mission_id = await resolve_mission(database, caller, mission_id, attempt_id)
 

@@ -102,7 +102,9 @@ async def end_session(
 async def end_for_both(
     database: AsyncSession, session: MissionSession, reason: EndReason, now: datetime
 ) -> None:
-    await end_session(database, session, {p.user_id: reason for p in session.participants}, now)
+    await end_session(
+        database, session, {each.user_id: reason for each in session.participants}, now
+    )
 
 
 async def abort_session(

@@ -86,7 +86,9 @@ async def end_if_expired(database: AsyncSession, session: MissionSession, now: d
         await end_for_both(database, session, "partnerLeft", now)
         return
     checked_until = min(now, session.ends_at or now)
-    deadlines = [p.reconnect_deadline for p in session.participants if p.reconnect_deadline]
+    deadlines = [
+        each.reconnect_deadline for each in session.participants if each.reconnect_deadline
+    ]
     if any(deadline <= checked_until for deadline in deadlines):
         # Both sides notice lost audio, so only a missing socket shows whose network failed.
         match [each for each in session.participants if each.connection_id is None]:

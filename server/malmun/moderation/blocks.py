@@ -7,10 +7,10 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from malmun.accounts.caller import Caller
+from malmun.accounts.caller import Caller, enforce_caller_limit
 from malmun.core.errors import NotFoundError
 from malmun.core.pagination import Page, PageRequest, fetch_page, order_newest_first
-from malmun.core.rate_limits import RateLimit, enforce_rate_limit
+from malmun.core.rate_limits import RateLimit
 from malmun.missions.models import MissionSession
 from malmun.missions.sessions import (
     abort_session,
@@ -32,9 +32,7 @@ NEWEST_FIRST = order_newest_first(Block.created_at, Block.id)
 
 async def lock_matching(database: AsyncSession, caller: Caller, session_id: UUID) -> MissionSession:
     """Returns the caller's session `session_id`, with the queue locked."""
-    await enforce_rate_limit(
-        database, EXCLUSION_LIMIT, str(caller.user.id), caller.client_address, caller.now
-    )
+    await enforce_caller_limit(database, EXCLUSION_LIMIT, caller)
     await lock_queue(database)
     return await get_session(database, caller.user.id, session_id)
 

@@ -5,9 +5,9 @@ from uuid import UUID
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from malmun.accounts.caller import Caller
+from malmun.accounts.caller import Caller, enforce_caller_limit
 from malmun.ai import feedback
-from malmun.core.rate_limits import RateLimit, enforce_rate_limit
+from malmun.core.rate_limits import RateLimit
 from malmun.core.vocabulary import Language
 from malmun.missions.sessions import get_session, lock_queue
 from malmun.moderation.models import IS_OPEN, AiOutputKind, AiReport, Report
@@ -28,9 +28,7 @@ class AiOutput:
 
 
 async def enforce_report_limit(database: AsyncSession, caller: Caller) -> None:
-    await enforce_rate_limit(
-        database, REPORT_LIMIT, str(caller.user.id), caller.client_address, caller.now
-    )
+    await enforce_caller_limit(database, REPORT_LIMIT, caller)
 
 
 def describe_feedback_item(item: FeedbackItem | feedback.FeedbackItem, ui_lang: Language) -> str:

@@ -5,11 +5,10 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from malmun.accounts.caller import Caller
+from malmun.accounts.caller import Caller, enforce_caller_limit
 from malmun.accounts.service import lock_account
 from malmun.ai.proficiency import OpenTask
 from malmun.core.errors import InvalidRequestError, NotFoundError
-from malmun.core.rate_limits import enforce_rate_limit
 from malmun.core.services import Services
 from malmun.core.settings import Settings
 from malmun.core.vocabulary import Language
@@ -60,9 +59,7 @@ async def submit_open_answer(
     task = build_task(item.content, check.lang, is_spoken=skill == "speaking")
 
     # This commits, which releases the lock and the connection for the length of the AI call.
-    await enforce_rate_limit(
-        database, AI_LIMIT, str(caller.user.id), caller.client_address, caller.now
-    )
+    await enforce_caller_limit(database, AI_LIMIT, caller)
     answer = (
         request.text if isinstance(request, WrittenAnswerRequest) else await request.audio.read()
     )

@@ -6,9 +6,10 @@ from uuid import UUID
 from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from malmun.accounts.caller import Caller
+from malmun.accounts.caller import Caller, enforce_caller_limit
 from malmun.ai.rubric import Rubric
-from malmun.core.rate_limits import RateLimit, enforce_rate_limit
+from malmun.core.clock import clamp_device_time
+from malmun.core.rate_limits import RateLimit
 from malmun.core.services import Services
 from malmun.core.settings import Settings
 from malmun.curriculum.service import assign_transfer, build_situation_rubric, record_practice
@@ -48,9 +49,7 @@ async def submit_answer(
     rubric = build_situation_rubric(attempt.get_current_situation())
 
     # This commits, which returns the connection to the pool for the length of the AI call.
-    await enforce_rate_limit(
-        database, AI_LIMIT, str(caller.user.id), caller.client_address, caller.now
-    )
+    await enforce_caller_limit(database, AI_LIMIT, caller)
     evaluation = await evaluate_answer(
         services.ai_provider,
         request.text if isinstance(request, TypedAnswerRequest) else await request.audio.read(),
@@ -101,8 +100,7 @@ def build_answer(
         ],
         checked_error_classes=list(analysis.checked_error_classes),
         alternative=analysis.alternative,
-        # A device's clock can be wrong, so the time stays between the attempt's start and now.
-        answered_at=min(max(request.recorded_at or now, attempt.created_at), now),
+        answered_at=clamp_device_time(request.recorded_at, attempt.created_at, now),
         items=build_feedback_items(attempt, evaluation),
     )
 

@@ -12,8 +12,8 @@ from pydantic.alias_generators import to_camel
 from sqlalchemy import Table, Text, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from malmun.accounts.caller import Caller
-from malmun.core.rate_limits import RateLimit, enforce_rate_limit
+from malmun.accounts.caller import Caller, enforce_caller_limit
+from malmun.core.rate_limits import RateLimit
 from malmun.core.vocabulary import LocalizedText
 from malmun.integrations.file_store import FileStore, StorageUnavailableError
 from malmun.missions.kept_audio import get_media_type, read_recording, select_recordings
@@ -45,9 +45,7 @@ README = LocalizedText(
 
 async def create_archive(database: AsyncSession, caller: Caller, store: FileStore) -> IO[bytes]:
     """Returns an unlinked temporary file, so a slow download holds no database connection."""
-    await enforce_rate_limit(
-        database, EXPORT_LIMIT, str(caller.user.id), caller.client_address, caller.now
-    )
+    await enforce_caller_limit(database, EXPORT_LIMIT, caller)
     # One snapshot for all tables.
     await database.connection(execution_options={"isolation_level": "REPEATABLE READ"})
     try:

@@ -1,13 +1,12 @@
 """Grades and edits, which a device may send late, repeatedly, or after another device's."""
 
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from malmun.accounts.caller import Caller
-from malmun.core.clock import get_next_local_midnight
+from malmun.core.clock import clamp_device_time, get_next_local_midnight
 from malmun.core.errors import NotFoundError
 from malmun.review.models import ReviewEdit, ReviewGrade, ReviewItem
 from malmun.review.scheduling import Schedule, apply_grade
@@ -33,7 +32,7 @@ async def insert_grade(
         id=request.id,
         user_id=caller.user.id,
         grade=request.grade,
-        graded_at=clamp_time(request.graded_at, item, caller),
+        graded_at=clamp_device_time(request.graded_at, item.created_at, caller.now),
     )
     result = await database.scalars(
         select(ReviewGrade)
@@ -60,7 +59,7 @@ async def edit_item(
 ) -> ReviewItemResponse:
     item = await lock_item(database, caller, item_id)
     if await database.get(ReviewEdit, (item.id, request.id)) is None:
-        edited_at = clamp_time(request.edited_at, item, caller)
+        edited_at = clamp_device_time(request.edited_at, item.created_at, caller.now)
         is_superseded = await database.scalar(
             select(exists().where(ReviewEdit.item_id == item.id, ReviewEdit.edited_at > edited_at))
         )
@@ -88,8 +87,3 @@ async def flush_item(
     """The flush assigns the `change_number` of a modified item."""
     await database.flush()
     return build_item_response(item, caller.user.ui_lang)
-
-
-def clamp_time(device_time: datetime | None, item: ReviewItem, caller: Caller) -> datetime:
-    """A device's clock can be wrong, so the time stays between the item's creation and now."""
-    return min(max(device_time or caller.now, item.created_at), caller.now)
