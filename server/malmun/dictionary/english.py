@@ -9,17 +9,8 @@ from malmun.dictionary.analysis import (
 )
 from malmun.dictionary.english_context import OBJECT_PRONOUNS, rank_parts_of_speech
 from malmun.dictionary.entry import PartOfSpeech
-from malmun.language.english import APOSTROPHES, WORD_PATTERN, get_lemmas
+from malmun.language.english import APOSTROPHES, CONTRACTION_READINGS, WORD_PATTERN, get_lemmas
 
-CONTRACTIONS = {
-    "n't": "not",
-    "'m": "am",
-    "'re": "are",
-    "'s": "is",
-    "'ve": "have",
-    "'ll": "will",
-    "'d": "would",
-}
 IRREGULAR_NEGATIVES = {"can't": "can", "won't": "will", "shan't": "shall", "ain't": "be"}
 LEXICON_TAGS: dict[PartOfSpeech, str] = {
     "noun": "NOUN",
@@ -31,7 +22,7 @@ LEXICON_TAGS: dict[PartOfSpeech, str] = {
 
 def split_contraction(word: str) -> tuple[str, str | None]:
     """Returns the base and the contracted part: "don't" gives ("do", "n't")."""
-    for suffix in CONTRACTIONS:
+    for suffix in CONTRACTION_READINGS:
         if word.endswith(suffix) and word not in (suffix, "let's"):
             return IRREGULAR_NEGATIVES.get(word, word.removesuffix(suffix)), suffix
     return word, None
@@ -40,7 +31,7 @@ def split_contraction(word: str) -> tuple[str, str | None]:
 def expand_contractions(words: list[str]) -> list[str]:
     expanded: list[str] = []
     for base, suffix in map(split_contraction, words):
-        expanded += [base, CONTRACTIONS[suffix]] if suffix else [base]
+        expanded += [base, CONTRACTION_READINGS[suffix][0]] if suffix else [base]
     return expanded
 
 

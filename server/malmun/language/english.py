@@ -11,6 +11,16 @@ FILLERS = frozenset({"um", "umm", "uh", "uhh", "uhm", "er", "erm", "hmm", "hm", 
 
 APOSTROPHES = str.maketrans("’‘ʼ`´", "'''''")
 WORD_PATTERN = re.compile(r"\d+(?:[.,:]\d+)*(?:st|nd|rd|th)?|[^\W\d_]+(?:'[^\W\d_]+)*")
+# The first reading is the usual one.
+CONTRACTION_READINGS: dict[str, tuple[str, ...]] = {
+    "n't": ("not",),
+    "'m": ("am",),
+    "'re": ("are",),
+    "'ve": ("have",),
+    "'ll": ("will",),
+    "'d": ("would", "had"),
+    "'s": ("is", "has"),
+}
 # num2words raises OverflowError on very long numbers; people read those digit by digit.
 MAX_CARDINAL_DIGITS = 9
 

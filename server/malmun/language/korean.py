@@ -9,6 +9,8 @@ from kiwipiepy import Kiwi
 # A filler stands alone. 아 and 그 are left out because they are also an ending and a determiner.
 FILLER_PATTERN = re.compile(r"(?<![^\s,.…!?])(?:음+|어+|으+음*|엄|흠)(?![^\s,.…!?])")
 SYLLABLE_PATTERN = re.compile(r"[가-힣]")
+# The tag prefixes of particles, endings, suffixes and the copula, which start no word.
+DEPENDENT_TAGS = ("J", "E", "XS", "VCP", "Z")
 # The analyser writes an ending such as -ㄹ까요 with a final-consonant jamo (U+11A8 to U+11C2).
 FINAL_JAMO_TO_LETTER = str.maketrans(
     "".join(map(chr, range(0x11A8, 0x11C3))),

@@ -13,7 +13,6 @@ PlacementSkill = Literal["listening", "reading", "writing", "speaking"]
 Branch = Literal["first", "easier", "harder"]
 
 PLACEMENT_SKILLS: tuple[PlacementSkill, ...] = get_args(PlacementSkill)
-BRANCHES: tuple[Branch, ...] = get_args(Branch)
 MIN_ALTERNATIVE_COUNT = 3
 
 Phrases = Annotated[tuple[str, ...], Field(min_length=1)]

@@ -6,7 +6,13 @@ from itertools import groupby, pairwise, product
 
 from malmun.ai.scoring.term_index import ContentWord, KeySequence, TermIndex
 from malmun.ai.scoring.word_lists import ENGLISH
-from malmun.language.english import get_lemmas, get_tags, spell_number, split_words
+from malmun.language.english import (
+    CONTRACTION_READINGS,
+    get_lemmas,
+    get_tags,
+    spell_number,
+    split_words,
+)
 
 MAX_GAP_WORDS = 12
 
@@ -17,16 +23,6 @@ SYMBOL_READINGS = (
     (re.compile("%"), " percent"),
     (re.compile(r"(?<![a-z])([ap])\.m\b", re.IGNORECASE), r"\1m"),
 )
-# The first reading is the usual one.
-CONTRACTION_READINGS = {
-    "n't": ("not",),
-    "'m": ("am",),
-    "'re": ("are",),
-    "'ve": ("have",),
-    "'ll": ("will",),
-    "'d": ("would", "had"),
-    "'s": ("is", "has"),
-}
 CLASS_KEYS_BY_TAG = {
     "NN": "$noun",
     "NNS": "$noun",

@@ -10,7 +10,12 @@ from kiwipiepy import KiwiConfig
 
 from malmun.ai.scoring.term_index import ClassPair, ContentWord, KeySequence, TermIndex
 from malmun.ai.scoring.word_lists import KOREAN
-from malmun.language.korean import FILLER_PATTERN, get_analyser
+from malmun.language.korean import (
+    DEPENDENT_TAGS,
+    FILLER_PATTERN,
+    FINAL_JAMO_TO_LETTER,
+    get_analyser,
+)
 from malmun.language.korean_numbers import (
     MAX_NATIVE_NUMBER,
     NATIVE_UNITS,
@@ -26,7 +31,6 @@ CLASS_KEYS = frozenset({"$number", "$noun", "$verb", "$adjective"})
 # Sejong part-of-speech tags, or their first letters.
 NOUN_TAGS = ("NN", "NP", "NR", "SL")
 PREDICATE_TAGS = ("VV", "VA", "VX", "VC", "XSV", "XSA")
-SUFFIX_TAGS = ("E", "J", "XS", "VCP", "Z")
 CONTENT_TAGS = ("NNG", "NNP", "VV", "VA", "XR", "SL")
 SKIPPABLE_TAGS = ("J", "EP", "XSN", "MAG")
 BOUNDARY_TAG = "BOUNDARY"
@@ -51,11 +55,9 @@ ENDING_VARIANTS = (
     (re.compile("^ㅇ[ㅏㅕ]"), "ㅇㅓ"),
     (re.compile("^(?:ㄴㅡ)?ㄴㄷㅏ"), "ㄷㅏ"),
 )
-JAMO_TO_LETTER = str.maketrans(
-    "".join(map(chr, [*range(0x1100, 0x1113), *range(0x1161, 0x1176), *range(0x11A8, 0x11C3)])),
-    "ㄱㄲㄴㄷㄸㄹㅁㅂㅃㅅㅆㅇㅈㅉㅊㅋㅌㅍㅎ"
-    "ㅏㅐㅑㅒㅓㅔㅕㅖㅗㅘㅙㅚㅛㅜㅝㅞㅟㅠㅡㅢㅣ"
-    "ㄱㄲㄳㄴㄵㄶㄷㄹㄺㄻㄼㄽㄾㄿㅀㅁㅂㅄㅅㅆㅇㅈㅊㅋㅌㅍㅎ",
+JAMO_TO_LETTER = FINAL_JAMO_TO_LETTER | str.maketrans(
+    "".join(map(chr, [*range(0x1100, 0x1113), *range(0x1161, 0x1176)])),
+    "ㄱㄲㄴㄷㄸㄹㅁㅂㅃㅅㅆㅇㅈㅉㅊㅋㅌㅍㅎㅏㅐㅑㅒㅓㅔㅕㅖㅗㅘㅙㅚㅛㅜㅝㅞㅟㅠㅡㅢㅣ",
 )
 
 
@@ -79,7 +81,7 @@ def index_text(text: str) -> TermIndex:
         if morpheme.tag.startswith(PREDICATE_TAGS):
             preceding = morphemes[max(0, position - MAX_MORPHEMES_PER_KEY + 1) : position + 1]
             add_dictionary_forms(index, compact_text, preceding)
-        if morpheme.tag.startswith(SUFFIX_TAGS):
+        if morpheme.tag.startswith(DEPENDENT_TAGS):
             add_endings(index, morphemes[position : position + MAX_MORPHEMES_PER_KEY])
     for match in COUNTED_NUMBER_PATTERN.finditer(compact_text):
         index.ranges_by_key["$number"].add(match.span())
@@ -129,7 +131,7 @@ def split_morphemes(compact_text: str) -> list[Morpheme]:
 
 def join_words(compact_text: str, morphemes: list[Morpheme]) -> list[str]:
     """Return each stem with its particles and endings."""
-    starts = sorted({each.start for each in morphemes if not each.tag.startswith(SUFFIX_TAGS)})
+    starts = sorted({each.start for each in morphemes if not each.tag.startswith(DEPENDENT_TAGS)})
     return [compact_text[start:end] for start, end in pairwise([*starts, len(compact_text)])]
 
 
@@ -137,7 +139,7 @@ def add_literals(index: TermIndex, compact_text: str, morpheme: Morpheme) -> Non
     start = morpheme.start
     if start == morpheme.end:
         return
-    if not morpheme.tag.startswith(SUFFIX_TAGS):
+    if not morpheme.tag.startswith(DEPENDENT_TAGS):
         index.ranges_by_key[morpheme.form].add((start, morpheme.end))
     # 표 must not match the start of 표현.
     first_end = min(morpheme.end, start + 2)
@@ -206,7 +208,7 @@ def group_words(morphemes: list[Morpheme]) -> list[list[Morpheme]]:
     boundary = Morpheme("", BOUNDARY_TAG, 0, 0)
     words = [[boundary]]
     for morpheme in morphemes:
-        if not morpheme.tag.startswith(SUFFIX_TAGS):
+        if not morpheme.tag.startswith(DEPENDENT_TAGS):
             words.append([])
         words[-1].append(morpheme)
     return [*words, [boundary]]
@@ -226,7 +228,7 @@ def list_class_pairs(words: list[list[Morpheme]]) -> list[tuple[ClassPair, Class
 def classify_morpheme(morpheme: Morpheme) -> str:
     """Return the tag of an open-class morpheme, and the form of any other."""
     # Without punctuation, the analyser tags the same ending as final or as connective.
-    if morpheme.tag.startswith(SUFFIX_TAGS):
+    if morpheme.tag.startswith(DEPENDENT_TAGS):
         is_polite_final = morpheme.form.endswith(("요", "니다", "죠"))
         return "FINAL" if is_polite_final else f"{morpheme.tag[0]}{build_ending_key(morpheme.form)}"
     if morpheme.tag in ("VX", "NNB") or morpheme.form in (*KOREAN.generic, *NEGATIONS):

@@ -15,12 +15,11 @@ from malmun.ai.rules.data_files import read_word_lists
 from malmun.ai.rules.korean.answer import Answer, Comparison
 from malmun.ai.rules.korean.conjugation_table import Stem, WrongForm, generate_wrong_forms
 from malmun.ai.rules.korean.inflection import join_morphemes
-from malmun.ai.rules.korean.morphology import Word, group_words
+from malmun.ai.rules.korean.morphology import STEM_TAGS, Word, group_words
 from malmun.ai.rules.korean.rule import Rule
 from malmun.ai.rules.korean.word_lists import get_words
 from malmun.language.korean import remove_final_consonant
 
-STEM_TAGS = ("VV", "VA", "VX", "VV-I", "VA-I")
 # The part of a generated form that lies after the predicate.
 NEXT_WORD_PATTERN = re.compile(
     r"(\.|거예요|거야|겁니|수있|수없|때|싶|않|(?<=[^요])[주줘보봐봤버])$"

@@ -53,7 +53,7 @@ class Stem:
     def irregular_rule_id(self) -> str | None:
         return IRREGULAR_RULE_IDS.get(self.final) if self.tag.endswith("-I") else None
 
-    def conjugate(self, ending: str, tag: str = "EC") -> str:
+    def attach_ending(self, ending: str, tag: str = "EC") -> str:
         return join_morphemes([(self.text, self.tag), (ending, tag)])
 
 
@@ -117,11 +117,11 @@ def list_wrong_infinitives(stem: Stem, infinitive: str) -> tuple[list[str], str]
 
 
 def generate_infinitive_errors(stem: Stem) -> Iterator[tuple[str, str, str]]:
-    infinitive = stem.conjugate("어")
+    infinitive = stem.attach_ending("어")
     past = add_final_consonant(infinitive, "ㅆ")
     wrong_infinitives, rule_id = list_wrong_infinitives(stem, infinitive)
     if stem.final in ("ㅂ", "ㄷ", "ㅅ") and not stem.irregular_rule_id:
-        overapplied = Stem(stem.text, stem.tag[:2] + "-I").conjugate("어")
+        overapplied = Stem(stem.text, stem.tag[:2] + "-I").attach_ending("어")
         yield from attach_infinitive_suffixes(overapplied, infinitive, "regular_stem")
     for wrong in wrong_infinitives:
         yield from attach_infinitive_suffixes(wrong, infinitive, rule_id)
@@ -154,7 +154,7 @@ def generate_linking_errors(stem: Stem) -> Iterator[tuple[str, str, str]]:
     rule_id = stem.irregular_rule_id or (
         "rieul_deletion" if stem.final == "ㄹ" else "linking_vowel"
     )
-    linked = stem.conjugate("으면").removesuffix("면")
+    linked = stem.attach_ending("으면").removesuffix("면")
     open_stem = remove_final_consonant(linked)
     for ending in LINKED_ENDINGS:
         corrected = (open_stem if ending[0] in "세니셨십시" else linked) + ending
@@ -173,9 +173,9 @@ def generate_linking_errors(stem: Stem) -> Iterator[tuple[str, str, str]]:
 
 
 def generate_formal_errors(stem: Stem) -> Iterator[tuple[str, str, str]]:
-    corrected = stem.conjugate("습니다", "EF").removesuffix("다")
+    corrected = stem.attach_ending("습니다", "EF").removesuffix("다")
     rule_id = "rieul_deletion" if stem.final == "ㄹ" else "formal_ending"
-    bases = [stem.conjugate("어"), stem.conjugate("으면").removesuffix("면")]
+    bases = [stem.attach_ending("어"), stem.attach_ending("으면").removesuffix("면")]
     wrong_forms = [stem.text + "습니", stem.text + "니", bases[0] + "습니"]
     wrong_forms += [
         add_final_consonant(base, "ㅂ") + "니" for base in bases if base != stem.text + "으"
@@ -193,7 +193,7 @@ def generate_formal_errors(stem: Stem) -> Iterator[tuple[str, str, str]]:
 
 def generate_stem_errors(stem: Stem) -> Iterator[tuple[str, str, str]]:
     """Yield a stem's changed form before an ending that takes the plain stem: 추우고, 달르지만."""
-    infinitive = stem.conjugate("어")
+    infinitive = stem.attach_ending("어")
     if stem.irregular_rule_id == "bieup_irregular":
         for ending in CONSONANT_ENDINGS:
             yield (
@@ -204,7 +204,7 @@ def generate_stem_errors(stem: Stem) -> Iterator[tuple[str, str, str]]:
     if stem.text.endswith("르"):
         for ending in (*CONSONANT_ENDINGS, "면", "니까", "는", "세요"):
             yield infinitive[:-1] + "르" + ending, stem.text + ending, "reu_irregular"
-    for wrong in (infinitive, infinitive + "요", stem.conjugate("은", "ETM")):
+    for wrong in (infinitive, infinitive + "요", stem.attach_ending("은", "ETM")):
         yield wrong + "지만", stem.text + "지만", "regular_stem"
     yield infinitive + "고싶", stem.text + "고싶", "regular_stem"
     yield infinitive + "지않", stem.text + "지않", "regular_stem"
@@ -215,7 +215,7 @@ def generate_word_class_errors(stem: Stem) -> Iterator[tuple[str, str, str]]:
     if stem.text.endswith(("있", "없")):
         yield stem.text + "은", stem.text + "는", "verb_ending"
     elif stem.tag.startswith(("VA", "XSA")):
-        yield stem.text + "는", stem.conjugate("은", "ETM"), "adjective_ending"
+        yield stem.text + "는", stem.attach_ending("은", "ETM"), "adjective_ending"
         if stem.final in ("", "ㄹ"):
             plain = add_final_consonant(remove_final_consonant(stem.text), "ㄴ") + "다"
         else:

@@ -8,11 +8,11 @@ from functools import cached_property
 from kiwipiepy import PretokenizedToken
 
 from malmun.ai.rules.korean.word_lists import get_words
-from malmun.language.korean import get_analyser
+from malmun.language.korean import DEPENDENT_TAGS, get_analyser
 
 NOUN_TAGS = ("NN", "NP", "NR", "XSN", "SL")
+STEM_TAGS = ("VV", "VA", "VX", "VV-I", "VA-I")
 PREDICATE_TAGS = ("VV", "VA", "VX", "VCN", "XSV", "XSA")
-DEPENDENT_TAGS = ("J", "E", "XS", "VCP", "Z")
 # The analyser splits 재미있다 and 좋아하다, which take other particles than their parts.
 EXISTENCE_COMPOUND_NOUNS = frozenset({"재미", "맛", "멋", "필요", "상관"})
 # Honorific verbs that the analyser can take for nouns or for the adjective 드세다.

@@ -11,7 +11,7 @@ from rapidfuzz import process
 from rapidfuzz.distance import Levenshtein
 
 from malmun.ai.rules.korean.inflection import join_morphemes
-from malmun.ai.rules.korean.morphology import Morpheme
+from malmun.ai.rules.korean.morphology import STEM_TAGS, Morpheme
 from malmun.ai.rules.korean.word_lists import get_words
 from malmun.dictionary.entry import AFFIX_PARTS_OF_SPEECH
 from malmun.dictionary.glossary import get_glossary
@@ -20,7 +20,6 @@ from malmun.language.korean import FINAL_JAMO_TO_LETTER, add_final_consonant, ge
 MIN_FORM_LENGTH = 2
 MAX_FORM_LENGTH = 5
 NOUN_LISTS = ("places", "people", "things", "one_syllable_nouns", "event_nouns", "roles")
-STEM_TAGS = ("VV", "VA", "VX", "VV-I", "VA-I")
 INDEXED_ENDINGS = ("어", "어요", "어서", "고", "지", "게", "는", "은", "을", "으면", "습니다")
 ENDINGS_AFTER_PAST = ("어", "습", "다", "는", "지", "고")
 INITIAL_JAMO_TO_LETTER = str.maketrans(

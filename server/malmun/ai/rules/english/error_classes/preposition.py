@@ -2,7 +2,6 @@
 
 from malmun.ai.rules.english.rule import Rule
 
-OBJECT = "DETERMINER|OBJECT_PRONOUN&!every|this|that|each"
 VERB_USE = "!DETERMINER|ADJECTIVE"
 
 RULES = [
