@@ -6,12 +6,12 @@ from sqlalchemy import text
 from tests.support.learner import build_registration, get_error
 
 
-async def register(client, **fields):
+async def register_account(client, **fields):
     return await client.post("/auth/register", json=build_registration(**fields))
 
 
 async def test_a_new_account_is_free_and_needs_onboarding(client):
-    response = await register(client, email=" Mina@Example.com ")
+    response = await register_account(client, email=" Mina@Example.com ")
 
     user = response.json()["user"]
     assert response.status_code == 201
@@ -21,7 +21,7 @@ async def test_a_new_account_is_free_and_needs_onboarding(client):
 
 @pytest.mark.parametrize("fields", [{"birthYear": 2010}, {"isAdultConfirmed": False}])
 async def test_a_minor_is_refused_and_nothing_is_stored(client, connection, fields):
-    response = await register(client, **fields)
+    response = await register_account(client, **fields)
 
     assert response.status_code == 403
     assert response.json() == {"code": "adults_only", "message": "adults only"}
@@ -30,23 +30,28 @@ async def test_a_minor_is_refused_and_nothing_is_stored(client, connection, fiel
 
 
 async def test_a_birth_year_18_years_ago_is_accepted(client):
-    assert (await register(client, birthYear=2009)).status_code == 201
+    assert (await register_account(client, birthYear=2009)).status_code == 201
 
 
 async def test_the_terms_must_be_accepted(client):
-    response = await register(client, hasAcceptedTerms=False)
+    response = await register_account(client, hasAcceptedTerms=False)
 
     assert get_error(response) == (422, "terms_not_accepted")
 
 
 async def test_an_email_is_taken_whatever_its_case(client):
-    await register(client, email="mina@example.com")
+    await register_account(client, email="mina@example.com")
 
-    assert get_error(await register(client, email="MINA@example.com")) == (409, "email_taken")
+    assert get_error(await register_account(client, email="MINA@example.com")) == (
+        409,
+        "email_taken",
+    )
 
 
 async def test_a_double_tap_creates_one_account(client):
-    responses = await asyncio.gather(*(register(client, email="a@example.com") for _ in range(2)))
+    responses = await asyncio.gather(
+        *(register_account(client, email="a@example.com") for _ in range(2))
+    )
 
     assert sorted(response.status_code for response in responses) == [201, 409]
 
@@ -65,7 +70,7 @@ async def test_a_double_tap_creates_one_account(client):
     ],
 )
 async def test_an_invalid_field_is_named(client, field, value):
-    response = await register(client, **{field: value})
+    response = await register_account(client, **{field: value})
 
     assert get_error(response) == (422, "invalid_request")
     assert response.json()["message"].startswith(f"{field}:")

@@ -19,7 +19,7 @@ def create_finding(text, original, corrected, confidence=0.95, alternative=None)
     return Finding("rule", "other", "form", span, corrected, REASON, confidence, alternative)
 
 
-def check(text, rule_findings=(), model_findings=(), uncertain_words=()):
+def check_text(text, rule_findings=(), model_findings=(), uncertain_words=()):
     uncertain_spans = tuple(find_span(text, word) for word in uncertain_words)
     transcript = Transcript(text, "en", uncertain_spans=uncertain_spans)
     return check_findings(transcript, CAFE_RUBRIC, rule_findings, model_findings)
@@ -28,7 +28,7 @@ def check(text, rule_findings=(), model_findings=(), uncertain_words=()):
 def test_a_rule_keeps_its_measured_confidence():
     text = "I want a apple."
 
-    [item] = check(text, [create_finding(text, "a apple", "an apple")])
+    [item] = check_text(text, [create_finding(text, "a apple", "an apple")])
 
     assert (item.original, item.corrected, item.confidence) == ("a apple", "an apple", 0.95)
 
@@ -41,7 +41,7 @@ def test_the_alternative_is_the_own_sentence_with_every_correction():
         create_finding(text, "He go", "He goes"),
     ]
 
-    alternatives = [item.alternative for item in check(text, findings)]
+    alternatives = [item.alternative for item in check_text(text, findings)]
 
     assert alternatives == ["I'd like an apple.", "Please give me an apple.", "He goes home."]
 
@@ -49,7 +49,9 @@ def test_the_alternative_is_the_own_sentence_with_every_correction():
 def test_uncertain_recognition_makes_an_item_uncertain_and_says_so():
     text = "I want a apple."
 
-    [item] = check(text, [create_finding(text, "a apple", "an apple")], uncertain_words=["apple"])
+    [item] = check_text(
+        text, [create_finding(text, "a apple", "an apple")], uncertain_words=["apple"]
+    )
 
     assert not item.is_confirmed
     assert "misheard" in item.reason.en
@@ -59,7 +61,9 @@ def test_uncertain_recognition_makes_an_item_uncertain_and_says_so():
 def test_uncertain_recognition_of_other_words_changes_nothing():
     text = "I want a apple."
 
-    [item] = check(text, [create_finding(text, "a apple", "an apple")], uncertain_words=["want"])
+    [item] = check_text(
+        text, [create_finding(text, "a apple", "an apple")], uncertain_words=["want"]
+    )
 
     assert item.is_confirmed
 
@@ -68,19 +72,21 @@ def test_uncertain_recognition_of_other_words_changes_nothing():
 def test_a_change_of_case_punctuation_or_spacing_is_dropped(corrected):
     text = "i dont know"
 
-    assert check(text, [create_finding(text, "i dont", corrected)]) == []
+    assert check_text(text, [create_finding(text, "i dont", corrected)]) == []
 
 
 def test_a_finding_outside_the_transcript_is_dropped():
     finding = replace(create_finding("Hello", "Hello", "Hi"), span=Span(3, 40))
 
-    assert check("Hello", [finding]) == []
+    assert check_text("Hello", [finding]) == []
 
 
 def test_a_models_own_confidence_confirms_nothing():
     text = "I drinked tea."
 
-    [item] = check(text, model_findings=[create_finding(text, "drinked", "drank", confidence=1)])
+    [item] = check_text(
+        text, model_findings=[create_finding(text, "drinked", "drank", confidence=1)]
+    )
 
     assert not item.is_confirmed
 
@@ -88,7 +94,7 @@ def test_a_models_own_confidence_confirms_nothing():
 def test_a_model_answer_confirms_a_models_correction():
     text = "Can I have a cup for coffee?"
 
-    [item] = check(text, model_findings=[create_finding(text, "for", "of")])
+    [item] = check_text(text, model_findings=[create_finding(text, "for", "of")])
 
     assert item.is_confirmed
 
@@ -96,7 +102,7 @@ def test_a_model_answer_confirms_a_models_correction():
 def test_a_model_answer_that_has_the_word_in_another_context_confirms_nothing():
     text = "This is for you."
 
-    [item] = check(text, model_findings=[create_finding(text, "for", "of")])
+    [item] = check_text(text, model_findings=[create_finding(text, "for", "of")])
 
     assert not item.is_confirmed
 
@@ -104,7 +110,7 @@ def test_a_model_answer_that_has_the_word_in_another_context_confirms_nothing():
 def test_a_rule_replaces_a_models_finding_on_the_same_words():
     text = "I want a apple."
 
-    items = check(
+    items = check_text(
         text,
         rule_findings=[create_finding(text, "a apple", "an apple")],
         model_findings=[create_finding(text, "apple", "pear")],
@@ -116,7 +122,7 @@ def test_a_rule_replaces_a_models_finding_on_the_same_words():
 def test_an_unsupported_correction_stays_out_of_other_alternatives():
     text = "I want a apple."
 
-    items = check(
+    items = check_text(
         text,
         rule_findings=[create_finding(text, "a apple", "an apple")],
         model_findings=[create_finding(text, "want", "sell")],

@@ -8,12 +8,12 @@ from tests.support.learner import get_error, register_learner
 TRAVEL_SITUATION_IDS = ("order-2", "ask-1", "ask-2", "ask-3", "order-1", "order-3")
 
 
-def summarize(recommendation):
+def summarise_recommendation(recommendation):
     return recommendation["reason"], recommendation["situation"]["id"]
 
 
 async def get_recommendation(learner):
-    return summarize((await learner.get("/home"))["recommendation"])
+    return summarise_recommendation((await learner.get("/home"))["recommendation"])
 
 
 async def test_a_new_learner_gets_the_first_situation_of_their_language(learner):
@@ -22,7 +22,7 @@ async def test_a_new_learner_gets_the_first_situation_of_their_language(learner)
 
     home = await learner.get("/home")
 
-    assert summarize(home["recommendation"]) == ("unseen", "greet-1")
+    assert summarise_recommendation(home["recommendation"]) == ("unseen", "greet-1")
     assert (home["today"]["loopsCompleted"], home["today"]["dailyTarget"]) == (0, 3)
     assert (home["newLoop"], home["alternatives"]) == (None, [])
 
@@ -57,9 +57,9 @@ async def test_a_draft_comes_before_a_new_loop(learner):
 
     home = await learner.get("/home")
 
-    assert summarize(home["recommendation"]) == ("draft", "ask-1")
+    assert summarise_recommendation(home["recommendation"]) == ("draft", "ask-1")
     assert home["recommendation"]["attemptId"] == home["drafts"][0]["id"] == draft["id"]
-    assert summarize(home["newLoop"]) == ("unseen", "ask-2")
+    assert summarise_recommendation(home["newLoop"]) == ("unseen", "ask-2")
 
 
 async def test_a_queued_live_shows_its_transfer(learner):
@@ -67,7 +67,7 @@ async def test_a_queued_live_shows_its_transfer(learner):
 
     home = await learner.get("/home")
 
-    assert summarize(home["recommendation"]) == ("queuedLive", "ask-transfer-1")
+    assert summarise_recommendation(home["recommendation"]) == ("queuedLive", "ask-transfer-1")
     assert (len(home["queuedLives"]), home["drafts"]) == (1, [])
 
 
@@ -78,7 +78,7 @@ async def test_a_failed_skill_comes_before_a_draft(learner, ai_provider):
 
     home = await learner.get("/home")
 
-    assert summarize(home["recommendation"]) == ("retry", "order-transfer-2")
+    assert summarise_recommendation(home["recommendation"]) == ("retry", "order-transfer-2")
     assert home["newLoop"]["reason"] == "unseen"
 
 
@@ -120,8 +120,8 @@ async def test_with_none_unseen_home_offers_the_oldest_and_alternatives(learner)
 
     home = await learner.get("/home")
 
-    assert summarize(home["recommendation"]) == ("leastRecent", "order-2")
-    assert list(map(summarize, home["alternatives"])) == [
+    assert summarise_recommendation(home["recommendation"]) == ("leastRecent", "order-2")
+    assert list(map(summarise_recommendation, home["alternatives"])) == [
         ("nextLevel", "complain-1"),
         ("otherGoal", "schedule-1"),
     ]

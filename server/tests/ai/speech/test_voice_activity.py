@@ -27,33 +27,33 @@ NON_SPEECH_SIGNALS = {
 }
 
 
-def detect(signal):
+def detect_speech(signal):
     return detect_voice_activity(convert_to_samples(signal))
 
 
 @pytest.mark.parametrize("name", NON_SPEECH_SIGNALS)
 @pytest.mark.parametrize("gain", [0.002, 0.1, 1])
 def test_continuous_non_speech_is_rejected(name, gain):
-    assert not detect(NON_SPEECH_SIGNALS[name] * gain).has_speech()
+    assert not detect_speech(NON_SPEECH_SIGNALS[name] * gain).has_speech()
 
 
 @pytest.mark.parametrize("name", NON_SPEECH_SIGNALS)
 def test_intermittent_non_speech_is_rejected(name):
-    assert not detect(NON_SPEECH_SIGNALS[name] * (TIMES % 1 < 0.4)).has_speech()
+    assert not detect_speech(NON_SPEECH_SIGNALS[name] * (TIMES % 1 < 0.4)).has_speech()
 
 
 def test_a_recording_shorter_than_one_window_is_rejected():
-    assert not detect(create_speech(0.02)).has_speech()
+    assert not detect_speech(create_speech(0.02)).has_speech()
 
 
 @pytest.mark.parametrize("pitch_hz", [85, 140, 280])
 @pytest.mark.parametrize("gain", [0.005, 1])
 def test_speech_is_detected_at_any_pitch_and_level(pitch_hz, gain):
-    assert detect(create_speech(2, pitch_hz) * gain).has_speech()
+    assert detect_speech(create_speech(2, pitch_hz) * gain).has_speech()
 
 
 def test_speech_is_detected_in_noise():
-    assert detect(0.5 * create_speech(3) + 0.3 * create_noise(1, 3)).has_speech()
+    assert detect_speech(0.5 * create_speech(3) + 0.3 * create_noise(1, 3)).has_speech()
 
 
 @pytest.mark.parametrize("name", ["espeak_one_syllable.wav", "espeak_recorded_in_chromium.webm"])
@@ -64,7 +64,9 @@ def test_a_short_synthesised_answer_is_detected(name):
 
 
 def test_speech_is_located_between_long_pauses():
-    activity = detect(np.concatenate([create_silence(20), create_speech(1), create_silence(20)]))
+    activity = detect_speech(
+        np.concatenate([create_silence(20), create_speech(1), create_silence(20)])
+    )
 
     assert not activity.has_speech(0, 19)
     assert activity.has_speech(20, 21)

@@ -21,7 +21,7 @@ async def server():
         yield stand_in
 
 
-async def transcribe(url, audio=SHORT_ANSWER, **options):
+async def transcribe_recording(url, audio=SHORT_ANSWER, **options):
     async with close_on_exit(WhisperSpeechRecognizer(url, **options)) as recognizer:
         return await transcribe_upload(recognizer, audio, "ko", 65)
 
@@ -32,7 +32,7 @@ def get_form_field(request_body, name):
 
 
 async def test_a_recording_becomes_a_spoken_transcript(server):
-    transcript = await transcribe(server.url)
+    transcript = await transcribe_recording(server.url)
 
     assert (transcript.text, transcript.is_typed) == ("안녕하세요", False)
     assert server.request_paths == ["/v1/audio/transcriptions"]
@@ -49,7 +49,7 @@ async def test_a_recording_becomes_a_spoken_transcript(server):
     ],
 )
 async def test_the_request_overrides_the_server_defaults(server, name, expected):
-    await transcribe(server.url)
+    await transcribe_recording(server.url)
 
     assert get_form_field(server.request_bodies[0], name) == expected
 
@@ -63,7 +63,7 @@ async def test_a_full_minute_with_a_long_pause_is_sent_and_transcribed(server):
         ]
     }
 
-    transcript = await transcribe(server.url, encode_audio(signal))
+    transcript = await transcribe_recording(server.url, encode_audio(signal))
 
     sent_samples = decode_audio(get_form_field(server.request_bodies[0], "file"), 65)
     assert len(sent_samples) == 60 * SAMPLE_RATE_HZ
@@ -72,7 +72,7 @@ async def test_a_full_minute_with_a_long_pause_is_sent_and_transcribed(server):
 
 async def test_noise_never_reaches_the_server(server):
     with pytest.raises(NoSpeechError):
-        await transcribe(server.url, encode_audio(create_noise(1, 2)))
+        await transcribe_recording(server.url, encode_audio(create_noise(1, 2)))
 
     assert server.request_paths == []
 
@@ -92,21 +92,21 @@ async def test_an_unusable_response_makes_feedback_unavailable(server, status_co
     server.status_code, server.body = status_code, body
 
     with pytest.raises(FeedbackUnavailableError):
-        await transcribe(server.url)
+        await transcribe_recording(server.url)
 
 
 async def test_an_interrupted_response_makes_feedback_unavailable(server):
     server.is_interrupted = True
 
     with pytest.raises(FeedbackUnavailableError):
-        await transcribe(server.url)
+        await transcribe_recording(server.url)
 
 
 async def test_a_busy_server_times_out(server):
     server.is_stalled = True
 
     with pytest.raises(FeedbackUnavailableError, match="no response"):
-        await transcribe(server.url, timeout_seconds=0.2)
+        await transcribe_recording(server.url, timeout_seconds=0.2)
 
 
 async def test_a_refused_connection_makes_feedback_unavailable():
@@ -114,4 +114,4 @@ async def test_a_refused_connection_makes_feedback_unavailable():
         bound_socket.bind(("127.0.0.1", 0))
 
         with pytest.raises(FeedbackUnavailableError):
-            await transcribe(f"http://127.0.0.1:{bound_socket.getsockname()[1]}")
+            await transcribe_recording(f"http://127.0.0.1:{bound_socket.getsockname()[1]}")
