@@ -3,6 +3,7 @@
 import re
 from difflib import SequenceMatcher
 
+from malmun.ai.edits import normalize_wording
 from malmun.ai.feedback import Span
 from malmun.practice.models import Answer, FeedbackItem
 
@@ -14,7 +15,9 @@ def split_words(text: str) -> list[str]:
 
 
 def contains_words(text: str, phrase: str) -> bool:
-    return f" {' '.join(split_words(phrase))} " in f" {' '.join(split_words(text))} "
+    """Ignores the spacing inside `phrase`, which varies in Korean."""
+    pattern = " ?".join(map(re.escape, "".join(split_words(phrase))))
+    return re.search(f" {pattern} ", f" {' '.join(split_words(text))} ") is not None
 
 
 def find_changed_spans(first_text: str, second_text: str) -> list[Span]:
@@ -40,5 +43,5 @@ def is_item_fixed(item: FeedbackItem, rebuild: Answer) -> bool:
 
 
 def is_same_mistake(first: FeedbackItem, second: FeedbackItem) -> bool:
-    has_same_words = split_words(first.original) == split_words(second.original)
+    has_same_words = normalize_wording(first.original) == normalize_wording(second.original)
     return has_same_words and first.error_class == second.error_class

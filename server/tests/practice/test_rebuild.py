@@ -70,6 +70,23 @@ async def test_a_point_is_fixed_by_the_correction_or_a_passing_rephrase(
     assert attempt["rebuild"]["points"][0]["isFixed"] is expected
 
 
+@pytest.mark.parametrize(
+    ("rebuild_text", "score", "expected"),
+    [("오늘 안공부해요", 90, False), ("오늘 공부안해요", 50, True)],
+)
+async def test_korean_spacing_does_not_decide_whether_a_point_is_fixed(
+    learner, ai_provider, rebuild_text, score, expected
+):
+    first_text = "오늘 안 공부해요"
+    ai_provider.items = (build_item(first_text, "안 공부해요", "공부 안 해요"),)
+    attempt = await learner.reach_think(text=first_text)
+    ai_provider.items, ai_provider.score = (), score
+
+    attempt = await learner.answer_step(attempt, "rebuild", rebuild_text)
+
+    assert attempt["rebuild"]["points"][0]["isFixed"] is expected
+
+
 async def test_a_missed_objective_is_fixed_when_it_is_met(learner, ai_provider):
     reason = "Missing: “Ask the price”."
     ai_provider.items = (build_item("Hello", "Hello", "How much?", 0.5, "objective", reason),)
