@@ -2,6 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { speak } from 'expo-speech';
 
 import { buildAnswer, buildAttempt } from '../../../test/attemptFactories';
+import { IGNORING_WORD_JOINERS } from '../../../test/koreanText';
 import { renderLoop } from '../../../test/practiceActions';
 import { flushUpdates, mockApi } from '../../../test/renderApp';
 import { pressButton } from '../../../test/userActions';
@@ -59,7 +60,7 @@ test('an entry has its headword, part of speech, gloss, example and tapped form'
 
   expect(screen.getByRole('heading', { name: 'go' })).toBeOnTheScreen();
   for (const text of ['Verb', '가다', 'I go by bus.', 'You tapped “went”']) {
-    expect(screen.getByText(text)).toBeOnTheScreen();
+    expect(screen.getByText(text, IGNORING_WORD_JOINERS)).toBeOnTheScreen();
   }
 });
 
@@ -155,5 +156,5 @@ test('a failed look-up can be retried', async () => {
 
   await pressButton('Try again');
 
-  expect(screen.getByText('가다')).toBeOnTheScreen();
+  expect(screen.getByText('가다', IGNORING_WORD_JOINERS)).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
 import { buildHome, buildUser } from '../../../test/factories';
+import { IGNORING_WORD_JOINERS } from '../../../test/koreanText';
 import { flushUpdates, mockApi, renderApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/userActions';
 
@@ -52,16 +53,17 @@ test('Home drops the former language even if the new one cannot be loaded', asyn
   acceptUpdates();
   mockApi.onGet('/home').reply(200, buildHome());
   await renderApp({ user });
-  // On Android, `Text` puts word joiners between the syllables.
-  const koreanTitle = /^기\u2060?차\u2060?표/;
-  expect(screen.getByText(koreanTitle)).toBeOnTheScreen();
+  const koreanTitle = '기차표 사기';
+  expect(screen.getByText(koreanTitle, IGNORING_WORD_JOINERS)).toBeOnTheScreen();
   mockApi.onGet('/home').networkError();
   fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
   await flushUpdates();
 
   await saveOption('I’m learning, Korean', /^English/);
 
-  expect(screen.queryByText(koreanTitle, { includeHiddenElements: true })).toBeNull();
+  expect(
+    screen.queryByText(koreanTitle, { ...IGNORING_WORD_JOINERS, includeHiddenElements: true }),
+  ).toBeNull();
 });
 
 test('the language row translates the screen without a connection', async () => {

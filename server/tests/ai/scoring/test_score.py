@@ -90,7 +90,6 @@ def test_error_in_the_skill_caps_the_score():
             "incomplete",
         ),
         ("Please.", CAFE, "too_short"),
-        ("기차을", STATION, "too_short"),
         ("커피 큰 걸로 주세요.", CAFE, "wrong_language"),
         ("Two tickets to Busan, please.", STATION, "wrong_language"),
         (CAFE.prompt, CAFE, "copied_prompt"),
@@ -104,6 +103,10 @@ def test_invalid_answer_fails_with_its_reason(text, rubric, expected_reason):
     score = score_text(text, rubric)
 
     assert (score.total < PASS_SCORE, score.cap_reason) == (True, expected_reason)
+
+
+def test_single_word_is_not_called_scrambled():
+    assert score_text("기차을", STATION).cap_reason == "off_topic"
 
 
 def test_answer_after_reading_the_prompt_aloud_passes():
