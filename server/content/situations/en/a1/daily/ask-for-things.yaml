@@ -20,7 +20,7 @@ situations:
       - I'd like three oranges. Do you have a bag?
     translation:
       title: 과일 가게에서
-      prompt: 시장에 왔어요. 과일을 몇 개 달라고 하고 봉투도 달라고 하세요.
+      prompt: 시장에 왔어요. 과일을 개수와 함께 주문하고 봉투도 달라고 하세요.
       opening_line: 오늘 과일이 싱싱해요! 뭘 드릴까요?
       model_answers:
         - 사과 다섯 개하고 봉투 하나 주시겠어요?

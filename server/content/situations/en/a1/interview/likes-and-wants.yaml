@@ -31,7 +31,7 @@ situations:
     icon: happy
     register: polite
     partner: Interviewer
-    prompt: The interview is almost over. The last question is easy. Say a hobby you like. Say who you like to do it with.
+    prompt: The interview is almost over. The last question is easy. Name a hobby you like. Say who you like to do it with.
     opening_line: One more thing. What do you like to do in your free time?
     objectives:
       - label: { en: Name a hobby, ko: 취미 말하기 }

@@ -122,10 +122,10 @@ situations:
     icon: documents
     register: casual
     partner: Study group leader
-    prompt: Your group leader wants everyone to write one section of the report alone and paste them together the night before it is due. You fear repetition and contradictions. Accept the appeal of her plan, explain your doubts, and propose a better process.
+    prompt: Your group leader wants everyone to write one section of the report alone and paste them together the night before it is due. You fear repetition and contradictions. Acknowledge the appeal of her plan, explain your doubts, and propose a better process.
     opening_line: No more meetings. We each do our bit and I'll paste it together. Deal?
     objectives:
-      - label: { en: Accept the appeal, ko: 장점 인정하기 }
+      - label: { en: Acknowledge the appeal, ko: 장점 인정하기 }
         phrases: [$acknowledgement]
         follow_up: Aren't you sick of meetings too?
       - label: { en: Explain your doubts, ko: 우려 설명하기 }

@@ -40,7 +40,7 @@ situations:
     prompt: Your eighty-two-year-old father-in-law is proud of his driving, but today he ran a red light without noticing, and there are new dents in the car. Show respect for his independence, tell him what you have seen, and propose a first step that preserves his dignity.
     opening_line: Sixty years and never an accident. You were very quiet on the way home.
     objectives:
-      - label: { en: Respect his independence, ko: 독립성 존중하기 }
+      - label: { en: Respect his independence, ko: 자립심 존중하기 }
         phrases:
           - independence|independent|freedom|respect|record|proud
           - mean to you

@@ -55,7 +55,7 @@ situations:
       opening_line: You've seen both rooms. Which do you like?
       model_answers:
         - The floor room is bigger and cheaper than the one with a bed. I'll take the floor room.
-        - The room with a bed is smaller and dearer, but I'm more comfortable in a bed. That one, please.
+        - The room with a bed is smaller and more expensive, but I'm more comfortable in a bed. That one, please.
 
   - id: ko-a2-travel-hallasan-trail
     title: 한라산 등산 코스
@@ -112,7 +112,7 @@ situations:
       opening_line: I'm starving. Which is better, rice soup or raw fish?
       model_answers:
         - The rice-soup place is closer and cheaper than the raw-fish place. Let's have rice soup today.
-        - The raw-fish place is further and dearer, but we're in Busan, so I want raw fish.
+        - The raw-fish place is further and more expensive, but we're in Busan, so I want raw fish.
 
   - id: ko-a2-travel-new-suitcase
     transfer_of: ko-a2-travel-hanok-room
@@ -170,4 +170,4 @@ situations:
       opening_line: We have a day boat and a night boat. Which would you prefer?
       model_answers:
         - The day boat is cheaper than the night boat and less crowded. The day boat, please.
-        - The night boat is dearer and more crowded, but I want to see the city lights. I'll take the night boat.
+        - The night boat is more expensive and more crowded, but I want to see the city lights. I'll take the night boat.

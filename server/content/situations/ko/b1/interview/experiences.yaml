@@ -113,7 +113,7 @@ situations:
       opening_line: Have you ever helped someone you couldn't talk to at all?
       model_answers:
         - I once helped a lost tourist on the subway. We couldn't talk, so I drew a map. Thanks to that, they found their hotel safely.
-        - I helped an elderly foreign lady at a pharmacy. I asked her symptoms with an app and gestures, and we got the right medicine.
+        - I helped an elderly foreign lady at a pharmacy. I asked about her symptoms with an app and gestures, and we got the right medicine.
 
   - id: ko-b1-interview-second-attempt
     transfer_of: ko-b1-interview-learning-from-mistake

@@ -111,7 +111,7 @@ situations:
       prompt: Someone in your exercise group plans to eat one sweet potato a day for a month. Acknowledge the goal but disagree politely, and say what worries you and what would work better.
       opening_line: I have to lose ten kilos before my wedding. Fasting is fastest.
       model_answers:
-        - I understand the hurry. But starve like that and you'll lose muscle first, and might you not faint on the day? Eat three small meals and exercise with me instead.
+        - I understand the hurry. But starve like that and you'll lose muscle first, and what if you faint on the day? Eat three small meals and exercise with me instead.
         - Of course it comes off fast at first. But poor nutrition harms your skin and the weight soon returns. Rather than starve, cut late snacks and build meals round protein.
 
   - id: ko-b2-daily-no-kids-zone

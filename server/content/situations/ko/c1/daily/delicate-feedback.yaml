@@ -137,7 +137,7 @@ situations:
       - 가까운 사이라서 믿고 드리는 말씀이니 오해 없이 들어 주세요. 준우가 신기해서 그랬겠지만 저희 애 머리 모양을 자꾸 놀려서 조금 상처가 된 듯해요. 저도 한쪽 말만 들은 거라 조심스러워요. 주말에 같이 놀게 하면서 우리가 함께 지켜보면 좋겠어요.
     translation:
       title: What their child has been doing
-      prompt: A friendly parent's child has repeatedly teased yours about their looks, and the parent has no idea. Affirm the relationship, say what happened without blame and propose something to do together.
+      prompt: You are close to another parent whose child has repeatedly teased yours about their looks. The parent has no idea. Affirm the relationship, say what happened without blame and propose something to do together.
       opening_line: Junwoo says your child is his best friend. I'm so glad they get on.
       model_answers:
         - Mine is very fond of Junwoo too. So I hesitated to bring this up, but it seems there's been some teasing about looks. I'm sure he meant no harm, but there were tears at home. Rather than scold, might you talk with him about how people differ?
@@ -149,7 +149,7 @@ situations:
     icon: exit
     register: casual
     partner: 삼 년 된 룸메이트
-    prompt: 삼 년을 함께 산 친구는 당연히 계약을 연장할 줄 알지만, 여러분은 생활 리듬이 달라 지쳐서 따로 살기로 했어요. 반말로 함께한 시간에 고마움을 전하고, 결정과 이유를 상처 주지 않게 말하고, 친구의 부담을 덜 방법을 제안하세요.
+    prompt: 삼 년을 함께 산 친구는 당연히 계약을 연장할 줄 알지만, 여러분은 생활 리듬이 달라 지쳐서 따로 살기로 했어요. 반말로 함께한 시간에 고마움을 전하고, 결정과 이유를 상처 주지 않게 말하고, 친구의 부담을 덜어 줄 방법을 제안하세요.
     opening_line: 집주인이 연장할 거냐고 묻길래 당연하다고 했어. 우리 소파도 새로 살까?
     objectives:
       - label: { en: Appreciate the time together, ko: 고마움 전하기 }

@@ -149,13 +149,13 @@ situations:
     icon: home
     register: polite
     partner: 채용 팀장
-    prompt: 입사 제안을 받았지만 회사는 매일 출근이 원칙이에요. 여러분은 아이 하원 때문에 주 이틀 재택이 필요해요. 필요한 조건과 이유를 밝히고, 회사의 걱정을 덜 양보를 내놓고, 시범 기간을 제안하세요.
+    prompt: 입사 제안을 받았지만 회사는 매일 출근이 원칙이에요. 여러분은 아이 하원 때문에 주 이틀 재택이 필요해요. 필요한 조건과 이유를 밝히고, 회사의 걱정을 덜어 줄 양보안을 내놓고, 시범 기간을 제안하세요.
     opening_line: 한 분만 예외로 해 드리면 다른 팀원들이 뭐라고 하겠어요?
     objectives:
       - label: { en: State your need and reason, ko: 조건과 이유 밝히기 }
         phrases: [아이, 하원, 육아, 어린이집, 아들, 딸, 유치원, 데리러]
         follow_up: 재택이 왜 꼭 필요하세요?
-      - label: { en: Offer a concession, ko: 양보 내놓기 }
+      - label: { en: Offer a concession, ko: 양보안 내놓기 }
         phrases: [회의, 일찍, 보고, 출근, 당번, 연봉, 공유, 연락, 성과, 메신저, 언제든, 응답]
         follow_up: 협업에 지장은 없을까요?
       - label: { en: Propose a trial, ko: 시범 기간 제안하기 }
@@ -170,4 +170,4 @@ situations:
       opening_line: If we make an exception for you, what will the rest of the team say?
       model_answers:
         - It's natural to worry about fairness. I need two days for the pickup, but in return I'll take the early customer shift nobody wants, and come in for key meetings regardless. What about a three-month trial, to be revisited if it causes trouble?
-        - If childcare is solved, I'd join at once. I'll come in daily the first month to settle in, then work at home Tuesdays and Thursdays. If you agree, I'll share progress daily and abide by the team's verdict when probation ends.
+        - If childcare can be worked out, I'd like to join at once. I'll come in daily the first month to settle in, but then please let me work at home on Tuesdays and Thursdays. If you agree, I'll share progress daily and abide by the team's verdict when probation ends.

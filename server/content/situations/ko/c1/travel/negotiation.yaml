@@ -6,13 +6,13 @@ situations:
     icon: home
     register: polite
     partner: 독채 민박 주인
-    prompt: 비수기에 제주 독채를 한 달 빌리려는데 주인은 200만 원에 공과금 별도를 불러요. 예산은 170만 원이에요. 원하는 금액을 근거와 함께 제시하고, 선불 같은 양보를 내놓고, 공과금 조건도 조율하세요.
+    prompt: 비수기에 제주 독채를 한 달 빌리려는데 주인은 200만 원에 공과금 별도를 불러요. 예산은 170만 원이에요. 원하는 금액을 근거와 함께 제시하고, 선불 같은 양보를 제안하고, 공과금 조건도 조율하세요.
     opening_line: 하루씩 받는 것에 비하면 이백도 많이 빼 드린 거예요.
     objectives:
       - label: { en: Name and justify your price, ko: 금액과 근거 제시하기 }
         phrases: ["170", 백칠십, 비수기, 예산, 시세, 만 원, 가격, 겨울, 장기]
         follow_up: 얼마를 생각하셨는데요?
-      - label: { en: Offer a concession, ko: 양보 내놓기 }
+      - label: { en: Offer a concession, ko: 양보 제안하기 }
         phrases: [선불, 한꺼번에, 미리, 청소, 후기, 현금, 일시불, 입금, 선금, 전액, 깨끗, 관리, 홍보]
         follow_up: 그럼 저한테는 뭐가 좋은데요?
       - label: { en: Settle the utilities, ko: 공과금 조율하기 }
@@ -65,13 +65,13 @@ situations:
     prompt: 인사동에서 120만 원짜리 반닫이를 발견했는데 경첩이 하나 상했고 해외 배송비도 따로예요. 물건을 깎아내리지 않으면서 흠을 근거로 값을 흥정하고, 배송 조건을 조율하고, 여러분도 무언가를 양보하세요.
     opening_line: 백 년 된 물건이에요. 이런 건 값을 깎는 게 아닙니다.
     objectives:
-      - label: { en: Bargain from the flaw, ko: 흠을 근거로 흥정하기 }
+      - label: { en: Use the flaw to bargain, ko: 흠을 근거로 흥정하기 }
         phrases: [경첩, 수리, 흠, 상하다, 손보다, 깎다, 만 원, 고장, 망가지다, 할인]
         follow_up: 왜 깎아야 한다는 거예요?
       - label: { en: Negotiate shipping, ko: 배송 조건 조율하기 }
         phrases: [배송, 운송, 포장, 보내다, 택배, 해외, 운임]
         follow_up: 배송은 어떻게 하시게요?
-      - label: { en: Offer something in return, ko: 양보 내놓기 }
+      - label: { en: Offer something in return, ko: 양보 제안하기 }
         phrases: [현금, 소반, 같이 사다, 함께 사다, 바로, 오늘, 직접, 소개, 지금, 결제, 구매]
         follow_up: 손님은 뭘 해 주실 건데요?
     model_answers:
@@ -79,7 +79,7 @@ situations:
       - 나뭇결이 정말 곱네요. 경첩 수리는 제가 알아서 하는 조건으로 백만 원 선에서 안 될까요? 운송비는 제가 부담하되 포장만 튼튼하게 해 주세요. 그렇게 해 주시면 아까 본 저 소반도 같이 살게요.
     translation:
       title: An antique chest in Insadong
-      prompt: In Insadong you find a chest for 1.2 million won, with one damaged hinge and shipping extra. Without belittling it, bargain from the flaw, negotiate shipping and offer something in return.
+      prompt: In Insadong you find a chest for 1.2 million won, with one damaged hinge and shipping extra. Without belittling it, use the flaw to bargain, negotiate shipping and offer something in return.
       opening_line: It's a hundred years old. One doesn't haggle over such things.
       model_answers:
         - I know it's precious; that's why I can't walk away. But the hinge will cost something to mend. If you make it 1.2 million including shipping, I'll say no more and pay cash on the spot.

@@ -152,7 +152,7 @@ situations:
     prompt: 의뢰인이 시안을 보고 "좀 더 눈에 띄게, 시장 간판처럼"이라고 하자 디자이너가 모욕으로 받아들였어요. 의뢰인의 고객은 대부분 노인이라 작은 글씨를 못 읽어요. 디자이너의 기분을 헤아리고, 요구의 본뜻을 풀어 주고, 절충안을 내세요.
     opening_line: 시장 간판이라니요. 제 작업을 그렇게 볼 거면 다른 사람 쓰라고 하세요.
     objectives:
-      - label: { en: Recognise the offence, ko: 기분 헤아리기 }
+      - label: { en: Recognise the hurt feelings, ko: 기분 헤아리기 }
         phrases: [$empathy]
         follow_up: 이런 말까지 들어야 해요?
       - label: { en: Reframe the request, ko: 요구의 본뜻 풀기 }
@@ -166,7 +166,7 @@ situations:
       - 속상하신 마음 충분히 이해해요. 사실 그분도 분위기는 마음에 든다고 하셨어요. 취향의 문제라기보다 고객 대부분이 노인이라 작은 글씨가 걱정이신 거예요. 두 분 다 잘 전달되는 디자인을 원하시잖아요. 색은 그대로 두고 제목만 키운 안을 하나 더 보여 드려요.
     translation:
       title: Like a market sign?
-      prompt: A client asked for something "bolder, like a market sign", and the designer took it as an insult. The client's customers are mostly elderly and cannot read small type. Recognise the offence, reframe the request and propose a compromise.
+      prompt: A client asked for something "bolder, like a market sign", and the designer took it as an insult. The client's customers are mostly elderly and cannot read small type. Recognise the hurt feelings, reframe the request and propose a compromise.
       opening_line: A market sign? If that's how they see my work, tell them to hire someone else.
       model_answers:
         - Hearing that about careful work, no wonder you're offended. But they didn't mean make it tacky, only that older people must read it from a distance. They just lack the vocabulary. What if you keep the layout and raise only the type size and contrast?
