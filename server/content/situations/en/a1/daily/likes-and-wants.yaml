@@ -34,10 +34,10 @@ situations:
     prompt: You are at a hair salon. Say if you like short or long hair. Say what color you want.
     opening_line: So, what style do you like?
     objectives:
-      - label: { en: Say short or long, ko: 길이 말하기 }
+      - label: { en: Choose short or long, ko: 길이 말하기 }
         phrases: [short|long & hair|style|hairstyle|cut|color, like|love|want|prefer short|long]
         follow_up: Do you like it short or long?
-      - label: { en: Say the color, ko: 원하는 색 말하기 }
+      - label: { en: Name a color, ko: 원하는 색 말하기 }
         phrases: [$colour, blonde|blond|dark|light]
         follow_up: What color do you want?
     model_answers:
@@ -91,7 +91,7 @@ situations:
       - label: { en: Say what stories you like, ko: 좋아하는 이야기 말하기 }
         phrases: [story|novel|mystery|fantasy|romance|history|fiction|comic|thriller|essay|adventure|detective|crime, book about]
         follow_up: What kind of stories do you like?
-      - label: { en: Say short or long, ko: 책 길이 말하기 }
+      - label: { en: Choose short or long, ko: 책 길이 말하기 }
         phrases: [short|long|thin|thick]
         follow_up: A short book or a long one?
     model_answers:
@@ -117,7 +117,7 @@ situations:
       - label: { en: Name an animal, ko: 좋아하는 동물 말하기 }
         phrases: [dog|cat|puppy|kitten|rabbit|bird|hamster|turtle|parrot]
         follow_up: Do you like dogs or cats?
-      - label: { en: Say big or small, ko: 크기 말하기 }
+      - label: { en: Choose big or small, ko: 크기 말하기 }
         phrases: [big|small|little|medium|tiny]
         follow_up: Do you want a big one or a small one?
     model_answers:

@@ -34,7 +34,7 @@ situations:
     prompt: A trainer asks about your week. Say what exercise you do. Say how often.
     opening_line: Welcome! Do you exercise now?
     objectives:
-      - label: { en: Name your exercise, ko: 하는 운동 말하기 }
+      - label: { en: Say what exercise you do, ko: 하는 운동 말하기 }
         phrases:
           - i $verb & i run|jog|swim|walk|hike|cycle|dance|stretch|exercise|climb|ride
           - i go|do|play|take|practice|like $sport|walking|pilates|dancing|weight

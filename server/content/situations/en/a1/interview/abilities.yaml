@@ -6,7 +6,7 @@ situations:
     icon: language
     register: polite
     partner: Hotel manager
-    prompt: You want a job at a hotel desk. Name a language you can speak. Name one you can't.
+    prompt: You want a job at a hotel front desk. Name a language you can speak. Name one you can't.
     opening_line: Our guests come from many countries. What languages can you speak?
     objectives:
       - label: { en: Name a language you speak, ko: 할 수 있는 언어 말하기 }
@@ -31,7 +31,7 @@ situations:
     icon: car
     register: polite
     partner: Delivery manager
-    prompt: You want a delivery job. A car is no problem for you, but a truck is. Say what you can and can't drive.
+    prompt: You want a delivery job. Cars are no problem for you, but trucks are. Say what you can and can't drive.
     opening_line: We have cars and trucks. Can you drive?
     objectives:
       - label: { en: Say what you can drive, ko: 운전할 수 있는 것 말하기 }
@@ -56,7 +56,7 @@ situations:
     icon: calendar
     register: polite
     partner: Store manager
-    prompt: The manager is making the work schedule. Say which days you can work. Say one day you can't.
+    prompt: The manager is making the work schedule. Say which days you can work. Name one day you can't.
     opening_line: We're open every day. When can you work?
     objectives:
       - label: { en: Say when you can work, ko: 가능한 요일 말하기 }
@@ -108,7 +108,7 @@ situations:
     icon: flame
     register: polite
     partner: Head chef
-    prompt: You want to work in a kitchen. Tell the chef one dish you can make. Say one thing you can't make.
+    prompt: You want to work in a kitchen. Tell the chef one dish you can make. Name one thing you can't make.
     opening_line: So, can you cook?
     objectives:
       - label: { en: Name a dish you can make, ko: 만들 수 있는 요리 말하기 }

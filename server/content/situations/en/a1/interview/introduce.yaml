@@ -62,7 +62,7 @@ situations:
       - label: { en: Say your name, ko: 이름 말하기 }
         phrases: [$my_name]
         follow_up: Sorry, what's your name?
-      - label: { en: Say your job, ko: 직업 말하기 }
+      - label: { en: Say what you do, ko: 직업 말하기 }
         phrases: [cook|chef]
         follow_up: What do you do?
     model_answers:
@@ -70,7 +70,7 @@ situations:
       - My name is Eunji, and I work as a cook.
     translation:
       title: 취업 박람회에서
-      prompt: 요리사예요. 취업 박람회에서 호텔 채용 담당자를 만났어요. 이름과 직업을 말하며 자신을 소개하세요.
+      prompt: 나는 요리사예요. 취업 박람회에서 호텔 채용 담당자를 만났어요. 이름과 직업을 말하며 자신을 소개하세요.
       opening_line: 안녕하세요! 저희 호텔에 일자리가 많아요. 성함이 어떻게 되세요?
       model_answers:
         - 안녕하세요, 도윤이에요. 요리사예요. 반갑습니다.
@@ -82,7 +82,7 @@ situations:
     icon: call
     register: polite
     partner: Shop manager
-    prompt: A shop manager calls about your job application. He can't read your writing. Say your full name. Say which city you live in.
+    prompt: A shop manager calls about your job application. He can't read your handwriting. Say your full name. Say which city you live in.
     opening_line: Hello, I have your application here. Who am I speaking to?
     objectives:
       - label: { en: Say your full name, ko: 성과 이름 말하기 }
@@ -140,7 +140,7 @@ situations:
       - label: { en: Say your name, ko: 이름 말하기 }
         phrases: [$my_name]
         follow_up: What is your name, please?
-      - label: { en: Say your job, ko: 직업 말하기 }
+      - label: { en: Say what you do, ko: 직업 말하기 }
         phrases: [teacher|teach|math]
         follow_up: What is your job now?
     model_answers:
@@ -148,7 +148,7 @@ situations:
       - Hello, I'm Minsu Kang. I teach math at a school.
     translation:
       title: 그룹 면접에서 내 차례
-      prompt: 네 명이 그룹 면접을 봐요. 학교에서 수학을 가르치고 있어요. 이제 내 차례예요. 이름과 직업을 말하세요.
+      prompt: 네 명이 그룹 면접을 봐요. 나는 학교에서 수학을 가르치고 있어요. 이제 내 차례예요. 이름과 직업을 말하세요.
       opening_line: 감사합니다. 다음 분 말씀해 주세요.
       model_answers:
         - 안녕하십니까. 제 이름은 윤하나입니다. 수학 교사입니다.

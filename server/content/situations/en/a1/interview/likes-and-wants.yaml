@@ -56,10 +56,10 @@ situations:
     icon: people
     register: formal
     partner: Team leader
-    prompt: Do you like working in a team or alone? Tell the interviewer. Say one thing you want to learn at this company.
+    prompt: Do you like working in a team or alone? Tell the interviewer. Name one thing you want to learn at this company.
     opening_line: How do you like to work?
     objectives:
-      - label: { en: Choose team or alone, ko: 팀과 혼자 중 고르기 }
+      - label: { en: Choose team or alone, ko: 팀으로 일할지 혼자 일할지 고르기 }
         phrases: [team|teamwork|alone|together, by myself, with people|others, on my own]
         follow_up: In a team or alone?
       - label: { en: Say what you want to learn, ko: 배우고 싶은 것 말하기 }

@@ -47,7 +47,7 @@ situations:
       - Sorry, I can't read the board. I can hear you well.
     translation:
       title: 맨 뒷자리에서
-      prompt: 교실 맨 뒤에 앉아 있어요. 선생님 목소리는 잘 들리지만 칠판이 너무 멀어요. 되는 것과 안 되는 것을 말하세요.
+      prompt: 교실 맨 뒤에 앉아 있어요. 선생님 목소리는 잘 들리지만 칠판이 너무 멀어요. 할 수 있는 것과 할 수 없는 것을 말하세요.
       opening_line: 뒤쪽은 다 괜찮아요?
       model_answers:
         - 목소리는 들리는데 칠판이 안 보여요.
@@ -139,7 +139,7 @@ situations:
     prompt: You take a swimming class at college. Say how far you can swim. You don't know how to dive. Tell the coach.
     opening_line: Before we start, can you swim and dive?
     objectives:
-      - label: { en: Say how far you can swim, ko: 수영 실력 말하기 }
+      - label: { en: Say how far you can swim, ko: 수영할 수 있는 거리 말하기 }
         phrases: [swim|metre|lap]
         follow_up: How far can you swim?
       - label: { en: Say you can't dive, ko: 다이빙은 못한다고 말하기 }

@@ -56,13 +56,13 @@ situations:
     icon: help-circle
     register: casual
     partner: Classmate
-    prompt: Your classmate talks about a test. This is news to you! Ask the day of the test. Ask which room.
+    prompt: Your classmate talks about a test. This is news to you! Ask what day the test is. Ask which room it is in.
     opening_line: Are you ready for the test?
     objectives:
-      - label: { en: Ask the day, ko: 시험 날짜 묻기 }
+      - label: { en: Ask what day, ko: 시험 날짜 묻기 }
         phrases: [$ask_when]
         follow_up: It's soon! Do you know the day?
-      - label: { en: Ask the room, ko: 교실 묻기 }
+      - label: { en: Ask which room, ko: 교실 묻기 }
         phrases: [where, which|what room|classroom]
         follow_up: It's not in our room. Did you know?
     model_answers:
@@ -88,7 +88,7 @@ situations:
       - label: { en: Ask where the study room is, ko: 열람실 위치 묻기 }
         phrases: [$ask_where & study|room]
         follow_up: What are you looking for?
-      - label: { en: Ask the closing time, ko: 닫는 시간 묻기 }
+      - label: { en: Ask when it closes, ko: 닫는 시간 묻기 }
         phrases: [close|closing, $ask_when & open]
         follow_up: Do you know our hours?
     model_answers:

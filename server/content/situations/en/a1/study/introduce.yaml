@@ -12,7 +12,7 @@ situations:
       - label: { en: Say your name, ko: 이름 말하기 }
         phrases: [$my_name]
         follow_up: What's your name?
-      - label: { en: Say your country, ko: 나라 말하기 }
+      - label: { en: Name your country, ko: 출신 국가 말하기 }
         phrases: [from $country|$city, from south korea, am korean, country|hometown is, live in $country|$city & name|hi|hello]
         follow_up: Which country are you from?
     model_answers:
@@ -20,7 +20,7 @@ situations:
       - Hi! My name is Jihoon. I'm Korean. Nice to meet you.
     translation:
       title: 첫 영어 수업
-      prompt: 어학원 첫 수업이에요. 일어나서 모두에게 이름과 나라를 말하세요.
+      prompt: 어학원 첫 수업이에요. 일어나서 모두에게 이름과 출신 국가를 말하세요.
       opening_line: 오늘 새 학생이 왔어요. 인사해 주세요!
       model_answers:
         - 여러분, 안녕하세요. 저는 수민이고 한국에서 왔어요.
@@ -88,7 +88,7 @@ situations:
       - label: { en: Say your name, ko: 이름 말하기 }
         phrases: [$my_name]
         follow_up: What can I call you?
-      - label: { en: Say your job, ko: 직업 말하기 }
+      - label: { en: Say what you do, ko: 직업 말하기 }
         phrases: [$job]
         follow_up: What do you do?
     model_answers:
@@ -114,7 +114,7 @@ situations:
       - label: { en: Say your name, ko: 이름 말하기 }
         phrases: [$my_name]
         follow_up: What is your name?
-      - label: { en: Say your class, ko: 듣는 수업 말하기 }
+      - label: { en: Name your class, ko: 듣는 수업 말하기 }
         phrases: [biology]
         follow_up: Which class are you in?
     model_answers:

@@ -34,10 +34,10 @@ situations:
     prompt: It is your first night at a hotel. Ask about breakfast. Ask when and where it is.
     opening_line: Here is your key. Any questions?
     objectives:
-      - label: { en: Ask the breakfast time, ko: 조식 시간 묻기 }
+      - label: { en: Ask when breakfast is, ko: 조식 시간 묻기 }
         phrases: [$ask_when]
         follow_up: Breakfast is free. Do you know when it is?
-      - label: { en: Ask the place, ko: 장소 묻기 }
+      - label: { en: Ask where it is, ko: 장소 묻기 }
         phrases: [$ask_where]
         follow_up: Do you know where it is?
     model_answers:

@@ -88,7 +88,7 @@ situations:
       - label: { en: Ask for chairs, ko: 의자 요청하기 }
         phrases: [chair]
         follow_up: What can I bring you?
-      - label: { en: Say the room, ko: 회의실 말하기 }
+      - label: { en: Say which room, ko: 회의실 말하기 }
         phrases: [room b]
         follow_up: Which room is it?
     model_answers:
@@ -114,7 +114,7 @@ situations:
       - label: { en: Ask for two pizzas, ko: 피자 두 판 주문하기 }
         phrases: [pizza]
         follow_up: How many pizzas would you like?
-      - label: { en: Say the time, ko: 받을 시간 말하기 }
+      - label: { en: Say what time, ko: 받을 시간 말하기 }
         phrases: [$clock_time, in $duration, for seven|eight|nine|six, now]
         follow_up: What time do you want them?
     model_answers:

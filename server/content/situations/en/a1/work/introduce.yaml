@@ -6,13 +6,13 @@ situations:
     icon: hand-left
     register: polite
     partner: New coworker
-    prompt: It is your first day on the sales team. A coworker says hello. Say your name and your team.
+    prompt: It is your first day on the sales team. A coworker says hello. Say your name and which team you are on.
     opening_line: Hi, I'm Rachel. Are you new here?
     objectives:
       - label: { en: Say your name, ko: 이름 말하기 }
         phrases: [$my_name]
         follow_up: What's your name?
-      - label: { en: Say your team, ko: 소속 팀 말하기 }
+      - label: { en: Name your team, ko: 소속 팀 말하기 }
         phrases: [sales|team|department]
         follow_up: Which team are you on?
     model_answers:
@@ -37,7 +37,7 @@ situations:
       - label: { en: Say your name, ko: 이름 말하기 }
         phrases: [$my_name]
         follow_up: May I have your name?
-      - label: { en: Say your company, ko: 회사 말하기 }
+      - label: { en: Name your company, ko: 회사 말하기 }
         phrases: [star food]
         follow_up: Which company are you from?
     model_answers:
@@ -56,13 +56,13 @@ situations:
     icon: people
     register: polite
     partner: Your manager
-    prompt: Tom is the new designer. Your manager does not know him. Introduce Tom. Say his job.
+    prompt: Tom is the new designer. Your manager does not know him. Introduce Tom. Say what he does.
     opening_line: Good morning! Who is this?
     objectives:
       - label: { en: Introduce Tom, ko: 톰 소개하기 }
         phrases: [tom]
         follow_up: What is his name?
-      - label: { en: Say his job, ko: 하는 일 말하기 }
+      - label: { en: Say what he does, ko: 하는 일 말하기 }
         phrases: [designer|design]
         follow_up: What does he do?
     model_answers:
@@ -108,13 +108,13 @@ situations:
     icon: id-card
     register: polite
     partner: Visitor at the fair
-    prompt: You are an engineer at a car company. A visitor comes to your table at a fair. Say your name and your job.
+    prompt: You are an engineer at a car company. A visitor comes to your table at a fair. Say your name and what you do.
     opening_line: Hello, I'm Carlos. Here is my card.
     objectives:
       - label: { en: Say your name, ko: 이름 말하기 }
         phrases: [$my_name]
         follow_up: And your name is?
-      - label: { en: Say your job, ko: 직업 말하기 }
+      - label: { en: Say what you do, ko: 직업 말하기 }
         phrases: [engineer|engineering, car company]
         follow_up: What do you do?
     model_answers:
@@ -134,13 +134,13 @@ situations:
     icon: wine
     register: casual
     partner: Coworker
-    prompt: You bring your sister Mina to the office party. She is a nurse. Introduce her and say her job.
+    prompt: You bring your sister Mina to the office party. She is a nurse. Introduce her and say what she does.
     opening_line: Hey, you're here! Who's with you?
     objectives:
       - label: { en: Introduce your sister, ko: 여동생 소개하기 }
         phrases: [sister|mina]
         follow_up: Is she your friend?
-      - label: { en: Say her job, ko: 직업 말하기 }
+      - label: { en: Say what she does, ko: 직업 말하기 }
         phrases: [nurse|hospital]
         follow_up: What does she do?
     model_answers:

@@ -45,7 +45,7 @@ situations:
     prompt: You meet a coworker in the elevator. Say how you come to work every day. Say when you leave home.
     opening_line: You're always early! How do you get here?
     objectives:
-      - label: { en: Say how you travel, ko: 교통수단 말하기 }
+      - label: { en: Say how you get to work, ko: 교통수단 말하기 }
         phrases: [bus|train|subway|taxi|car|bike|walk|drive|cycle|shuttle|scooter|tram, on foot]
         follow_up: Do you drive or take the bus?
       - label: { en: Say when you leave home, ko: 집을 나서는 시간 말하기 }
@@ -67,13 +67,13 @@ situations:
     icon: mail
     register: polite
     partner: Intern
-    prompt: An intern wants to learn your job. Email comes first, in the morning. Meetings are in the afternoon. Tell her what you do and when.
+    prompt: An intern wants to learn about your job. Email comes first, in the morning. Meetings are in the afternoon. Tell her what you do and when.
     opening_line: What do you do every day?
     objectives:
-      - label: { en: Say your morning task, ko: 오전 업무 말하기 }
+      - label: { en: Name your morning task, ko: 오전 업무 말하기 }
         phrases: [email|mail]
         follow_up: What do you do in the morning?
-      - label: { en: Say your afternoon task, ko: 오후 업무 말하기 }
+      - label: { en: Name your afternoon task, ko: 오후 업무 말하기 }
         phrases: [meeting|meet]
         follow_up: And in the afternoon?
     model_answers:
@@ -93,7 +93,7 @@ situations:
     icon: storefront
     register: polite
     partner: Delivery driver
-    prompt: You work at a bakery. A new driver needs your hours. Say when you open and when you close.
+    prompt: You work at a bakery. A new driver asks about your hours. Say when you open and when you close.
     opening_line: Hi, I'm your new milk driver. When are you open?
     objectives:
       - label: { en: Say when you open, ko: 여는 시간 말하기 }
@@ -122,7 +122,7 @@ situations:
     prompt: A visitor is at your office this week. Tell him what time you eat lunch. Say where you usually eat.
     opening_line: What do you do for lunch here?
     objectives:
-      - label: { en: Say your lunch time, ko: 점심시간 말하기 }
+      - label: { en: Say when you eat lunch, ko: 점심시간 말하기 }
         phrases: [$clock_time]
         follow_up: What time is your lunch?
       - label: { en: Say where you eat, ko: 먹는 곳 말하기 }
@@ -148,10 +148,10 @@ situations:
     prompt: You work in the office on some days and at home on others. Tell your new manager your office days and your home days.
     opening_line: I'm making the team calendar. What is your week like?
     objectives:
-      - label: { en: Say your office days, ko: 출근 요일 말하기 }
+      - label: { en: Name your office days, ko: 출근 요일 말하기 }
         phrases: [office & $weekday, come here|in ... $weekday & home]
         follow_up: When do you come to the office?
-      - label: { en: Say your home days, ko: 재택 요일 말하기 }
+      - label: { en: Name your days at home, ko: 재택 요일 말하기 }
         phrases: [home|remotely]
         follow_up: When do you work at home?
     model_answers:

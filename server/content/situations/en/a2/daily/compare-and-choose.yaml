@@ -152,10 +152,10 @@ situations:
     prompt: Your brother works long hours and lives in a small apartment. He wants a cat or a dog. Compare how much care and how much space they need, and choose one for him.
     opening_line: I love both. Which is better for me, a cat or a dog?
     objectives:
-      - label: { en: Compare the care, ko: 손이 얼마나 가는지 비교하기 }
+      - label: { en: Compare the care they need, ko: 손이 얼마나 가는지 비교하기 }
         phrases: [care|easy|walk|time|attention|independent|alone|work]
         follow_up: Which one is less work?
-      - label: { en: Compare the space, ko: 공간 비교하기 }
+      - label: { en: Compare the space they need, ko: 공간 비교하기 }
         phrases: [space|room|small|big|flat]
         follow_up: Is my home big enough?
       - label: { en: Choose one, ko: 하나 고르기 }

@@ -62,7 +62,7 @@ situations:
     icon: volume-high
     register: polite
     partner: Upstairs neighbor
-    prompt: It is eleven at night, and your neighbor's music is keeping you awake. Knock on his door. Explain the problem, say why it matters to you and politely ask for a change.
+    prompt: It is eleven at night, and your neighbor's music is keeping you awake. Knock on his door. Explain the problem, say why it matters to you and politely ask him to be quieter.
     opening_line: Oh, hello. You live downstairs, don't you?
     objectives:
       - label: { en: Explain the problem, ko: 문제 설명하기 }
@@ -71,7 +71,7 @@ situations:
       - label: { en: Say why it matters, ko: 곤란한 이유 말하기 }
         phrases: [sleep|awake|early|work|baby|bed|tired]
         follow_up: Is it really a problem for you?
-      - label: { en: Ask for a change, ko: 부탁하기 }
+      - label: { en: Ask him to be quieter, ko: 소리를 줄여 달라고 하기 }
         phrases: [turn|keep ... down|off, lower|quiet|volume|headphone|stop]
         follow_up: What would you like me to do?
     model_answers:
@@ -79,7 +79,7 @@ situations:
       - Your music is a little loud, and I have to get up early. Can you lower the volume, please?
     translation:
       title: 윗집 음악 소리
-      prompt: 밤 11시인데 윗집 음악 소리 때문에 잠을 못 자요. 문을 두드리세요. 문제를 설명하고, 왜 곤란한지 말하고, 정중하게 부탁하세요.
+      prompt: 밤 11시인데 윗집 음악 소리 때문에 잠을 못 자요. 문을 두드리세요. 문제를 설명하고, 왜 곤란한지 말하고, 소리를 줄여 달라고 정중하게 부탁하세요.
       opening_line: 아, 안녕하세요. 아래층 사시죠?
       model_answers:
         - 네. 죄송하지만 음악 소리가 너무 커서 잠을 못 자겠어요. 소리 좀 줄여 주시겠어요?

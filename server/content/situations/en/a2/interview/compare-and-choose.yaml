@@ -91,10 +91,10 @@ situations:
     icon: restaurant
     register: polite
     partner: Restaurant owner
-    prompt: A server earns $18 an hour and finishes at eleven. A kitchen helper earns $15 and finishes at nine. Compare the money and the hours, and tell the owner which job you want.
+    prompt: A server earns $18 an hour and finishes at eleven. A kitchen helper earns $15 and finishes at nine. Compare the pay and the hours, and tell the owner which job you want.
     opening_line: I can offer you two jobs. Which one is better for you?
     objectives:
-      - label: { en: Compare the money, ko: 급여 비교하기 }
+      - label: { en: Compare the pay, ko: 급여 비교하기 }
         phrases: [pay|money|earn|salary|wage|dollar]
         follow_up: What do you think about the pay?
       - label: { en: Compare the hours, ko: 근무 시간 비교하기 }
@@ -123,10 +123,10 @@ situations:
     prompt: This job can be done at home or at the office. Compare the two. Say where it is easier to focus and where it is easier to talk to your team. Then make your choice.
     opening_line: We let people choose where they work. What's best for you?
     objectives:
-      - label: { en: Compare focus, ko: 집중도 비교하기 }
+      - label: { en: Say where you focus better, ko: 집중이 더 잘되는 곳 말하기 }
         phrases: [focus|concentrate|quiet|distraction|productive]
         follow_up: Where do you focus better?
-      - label: { en: Compare talking to the team, ko: 소통 비교하기 }
+      - label: { en: Say where talking is easier, ko: 소통이 더 쉬운 곳 말하기 }
         phrases: [talk|team|communicate|communication|coworker|ask|speak]
         follow_up: And what about talking to your team?
       - label: { en: Make your choice, ko: 고르기 }

@@ -27,7 +27,7 @@ situations:
       - I was an assistant at a bank for two years. I wrote reports and planned meetings.
     translation:
       title: 이전 직장
-      prompt: 사무직 면접을 보고 있어요. 이전 직장에 대해 말하세요. 어디서 일했는지, 얼마나 있었는지, 무슨 일을 했는지 말하세요.
+      prompt: 사무직 면접을 보고 있어요. 이전 직장에 대해 말하세요. 어디서 일했는지, 얼마나 오래 일했는지, 무슨 일을 했는지 말하세요.
       opening_line: 이전 직장에 대해 말씀해 주십시오.
       model_answers:
         - 여행사에서 3년 동안 일했습니다. 전화를 받고 고객을 도왔습니다.

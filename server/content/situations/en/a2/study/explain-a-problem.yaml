@@ -68,7 +68,7 @@ situations:
       - label: { en: Say which question, ko: 문제 번호 말하기 }
         phrases: [five|fifth]
         follow_up: Which question is it?
-      - label: { en: Explain the trouble, ko: 어려운 점 설명하기 }
+      - label: { en: Explain the problem, ko: 어려운 점 설명하기 }
         phrases: [wrong|stuck|difficult|hard|tried, not understand|solve|get|do]
         follow_up: What's the trouble with it?
       - label: { en: Ask her to explain, ko: 설명 부탁하기 }

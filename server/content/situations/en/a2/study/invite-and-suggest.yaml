@@ -161,7 +161,7 @@ situations:
       - label: { en: Say when and where, ko: 시간과 장소 말하기 }
         phrases: [saturday|nine|gate]
         follow_up: When and where do you meet?
-      - label: { en: Suggest what to bring or wear, ko: 준비물 제안하기 }
+      - label: { en: Suggest what to bring or wear, ko: 준비물이나 옷차림 제안하기 }
         phrases: [bring|wear|shoe|water|jacket]
         follow_up: Do I need anything?
     model_answers:

@@ -6,7 +6,7 @@ situations:
     icon: document-text
     register: polite
     partner: Teacher
-    prompt: Your essay is due tomorrow, but you had the flu this week. Ask your teacher for permission to hand it in late. Give the reason and name a new day.
+    prompt: Your essay is due tomorrow, but you had the flu this week. Ask your teacher for permission to hand it in late. Give the reason and suggest a new day.
     opening_line: Welcome back. How is the essay going?
     objectives:
       - label: { en: Ask to hand it in late, ko: 늦게 내도 되는지 묻기 }
@@ -15,7 +15,7 @@ situations:
       - label: { en: Give the reason, ko: 이유 말하기 }
         phrases: [flu|sick|fever|cold]
         follow_up: Why do you need more time?
-      - label: { en: Name a new day, ko: 새 날짜 말하기 }
+      - label: { en: Suggest a new day, ko: 새 제출일 제안하기 }
         phrases: [$weekday, next week, $duration, after tomorrow]
         follow_up: When can you give it to me?
     model_answers:

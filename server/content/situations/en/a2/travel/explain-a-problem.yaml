@@ -120,13 +120,13 @@ situations:
     icon: phone-portrait
     register: polite
     partner: Security guard
-    prompt: You are leaving a castle, and your phone is not in your pocket. You last used it in the garden. Tell the guard the problem and where you had it. Ask for help.
+    prompt: You are leaving a castle, and your phone is not in your pocket. You last used it in the garden. Tell the guard the problem and where you last had it. Ask for help.
     opening_line: We're closing soon. Are you all right?
     objectives:
       - label: { en: Explain the problem, ko: 문제 설명하기 }
         phrases: [phone]
         follow_up: What did you lose?
-      - label: { en: Say where you had it, ko: 마지막으로 쓴 곳 말하기 }
+      - label: { en: Say where you last had it, ko: 마지막으로 쓴 곳 말하기 }
         phrases: [garden]
         follow_up: Where did you last have it?
       - label: { en: Ask for help, ko: 도움 청하기 }

@@ -155,7 +155,7 @@ situations:
       - label: { en: Say why you stopped, ko: 멈춘 이유 말하기 }
         phrases: [photo]
         follow_up: Why did you stop?
-      - label: { en: Say what went wrong, ko: 잘못된 일 말하기 }
+      - label: { en: Say what went wrong, ko: 무엇이 잘못됐는지 말하기 }
         phrases: [lose|lost|miss|gone, not find|see]
         follow_up: And then what happened?
       - label: { en: Say who helped, ko: 도와준 사람 말하기 }

@@ -126,10 +126,10 @@ situations:
       - label: { en: Say when you are moving, ko: 이전 시기 말하기 }
         phrases: [next month, $month]
         follow_up: When are you moving?
-      - label: { en: Say where to, ko: 이전 장소 말하기 }
+      - label: { en: Say where you are moving, ko: 이전 장소 말하기 }
         phrases: [station|central]
         follow_up: Where is the new office?
-      - label: { en: Say how long you will close, ko: 휴무 기간 말하기 }
+      - label: { en: Say how long you will be closed, ko: 휴무 기간 말하기 }
         phrases: [two day, close ... $duration]
         follow_up: Will you be open during the move?
     model_answers:

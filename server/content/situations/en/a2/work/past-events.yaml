@@ -108,7 +108,7 @@ situations:
       - We got ten boxes this morning. I moved them to the back room. Then someone brought back a lamp.
     translation:
       title: 교대 시간
-      prompt: 매장 근무가 끝났어요. 오늘 상자 열 개가 도착했고, 그것을 창고에 넣었고, 손님이 램프를 반품했어요. 다음 근무자에게 이 세 가지를 전하세요.
+      prompt: 매장 근무가 끝났어요. 오늘 상자 열 개가 도착해서 창고에 넣어 뒀고, 손님이 램프를 반품했어요. 다음 근무자에게 이 세 가지를 전하세요.
       opening_line: 저 왔어요. 오늘 별일 있었어요?
       model_answers:
         - 상자 열 개가 와서 창고에 넣어 뒀어요. 그리고 손님 한 분이 램프를 반품했어요.

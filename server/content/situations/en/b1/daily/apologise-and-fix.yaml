@@ -23,7 +23,7 @@ situations:
       - I feel terrible about this. I forgot to close the window, and the rain ruined your book. Let me order another one today. Shall I send it straight to your sister?
     translation:
       title: 빌린 책
-      prompt: 친구의 소설책을 빌려 열린 창가에 뒀다가 비에 젖어 망가졌어요. 친구가 돌려 달라고 해요. 사과하고, 무슨 일이 있었는지 말하고, 보상하겠다고 하세요.
+      prompt: 친구에게 빌린 소설책을 열린 창문 옆에 뒀는데 비에 젖어 망가졌어요. 친구가 돌려 달라고 해요. 사과하고, 무슨 일이 있었는지 말하고, 보상하겠다고 하세요.
       opening_line: 내 책 다 읽었어? 다음엔 동생이 읽고 싶대.
       model_answers:
         - 정말 미안한데, 창가에 뒀다가 비에 젖어 버렸어. 새 책 사서 이번 주말에 가져다줄게.

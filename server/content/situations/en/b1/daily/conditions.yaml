@@ -6,13 +6,13 @@ situations:
     icon: musical-notes
     register: casual
     partner: Friend
-    prompt: A friend invites you to a concert on Friday at seven. You can go only if your meeting ends by six. Otherwise, you could meet her for a drink afterward. Explain the condition, give your second plan, and say when you will know.
+    prompt: A friend invites you to a concert on Friday at seven. You can go only if your meeting ends by six. Otherwise, you could meet her for a drink afterward. Explain the condition, give your backup plan, and say when you will know.
     opening_line: I need to know about Friday. Are you in or not?
     objectives:
       - label: { en: Explain the condition, ko: 조건 설명하기 }
         phrases: [meeting]
         follow_up: What does it depend on?
-      - label: { en: Give your second plan, ko: 차선책 말하기 }
+      - label: { en: Give your backup plan, ko: 차선책 말하기 }
         phrases: [drink|afterward|afterwards|beer|bar, after concert|show]
         follow_up: And if you can't make it?
       - label: { en: Say when you will know, ko: 언제 알 수 있는지 말하기 }

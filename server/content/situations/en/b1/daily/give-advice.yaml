@@ -9,10 +9,10 @@ situations:
     prompt: Your friend can't sleep. You know that he drinks coffee after dinner and watches videos on his phone in bed. Give him advice about both habits, and recommend something relaxing to do instead.
     opening_line: I was awake until three again. What am I doing wrong?
     objectives:
-      - label: { en: Advise about coffee, ko: 커피에 대해 조언하기 }
+      - label: { en: Give advice about coffee, ko: 커피에 대해 조언하기 }
         phrases: [coffee|caffeine|decaf]
         follow_up: Is it something I drink?
-      - label: { en: Advise about the phone, ko: 휴대폰에 대해 조언하기 }
+      - label: { en: Give advice about the phone, ko: 휴대폰에 대해 조언하기 }
         phrases: [phone|video|screen]
         follow_up: But videos help me relax, don't they?
       - label: { en: Recommend something relaxing, ko: 편안한 활동 추천하기 }
@@ -97,10 +97,10 @@ situations:
     prompt: A friend has started running every day in old sneakers, and now her knees hurt. Give her advice about how often to run and about her shoes, and recommend another exercise for the days in between.
     opening_line: My knees are killing me, but I don't want to give up.
     objectives:
-      - label: { en: Advise how often to run, ko: 달리는 횟수 조언하기 }
+      - label: { en: Suggest how often to run, ko: 달리는 횟수 조언하기 }
         phrases: [rest|break|twice, times|days a week, every other, not ... every day, less often]
         follow_up: Should I keep running every day?
-      - label: { en: Advise about shoes, ko: 신발에 대해 조언하기 }
+      - label: { en: Give advice about shoes, ko: 신발에 대해 조언하기 }
         phrases: [shoe|sneaker|trainers]
         follow_up: Are these okay to run in?
       - label: { en: Recommend another exercise, ko: 다른 운동 추천하기 }
@@ -129,7 +129,7 @@ situations:
       - label: { en: Recommend a gift, ko: 선물 추천하기 }
         phrases: [$fruit, flower|ginseng|wine|whiskey|cake|tea|beef|gift]
         follow_up: Should I take something?
-      - label: { en: Advise what to wear, ko: 옷차림 조언하기 }
+      - label: { en: Suggest what to wear, ko: 옷차림 조언하기 }
         phrases: [wear|dress|shirt|jacket|suit|sock|clothes]
         follow_up: Are jeans okay?
       - label: { en: Give a tip about manners, ko: 예절 알려 주기 }
@@ -155,7 +155,7 @@ situations:
     prompt: Your elderly neighbor shows you a text message. It says that his account is locked and asks him to tap a link and enter his password. Advise him what not to do, explain why, and tell him how to check safely.
     opening_line: You're good with phones. Should I do what it says?
     objectives:
-      - label: { en: Say what not to do, ko: 하지 말 일 말하기 }
+      - label: { en: Say what not to do, ko: 하면 안 되는 일 말하기 }
         phrases: [not|never ... tap|click|open|enter|give|touch|press|type, delete|ignore]
         follow_up: Shall I tap here, then?
       - label: { en: Explain why, ko: 이유 설명하기 }

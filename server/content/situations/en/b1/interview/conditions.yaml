@@ -6,7 +6,7 @@ situations:
     icon: hourglass
     register: polite
     partner: Office manager
-    prompt: "The interviewer gives you an imaginary problem: two managers each need a report today, and you only have time for one. Say what you would do first, what your choice would depend on, and what you would do about the other report."
+    prompt: "The interviewer describes an imaginary problem: two managers each need a report today, and you only have time for one. Say what you would do first, what your choice would depend on, and what you would do about the other report."
     opening_line: What would you do if you couldn't finish both?
     objectives:
       - label: { en: Say what you would do first, ko: 먼저 할 일 말하기 }
@@ -23,7 +23,7 @@ situations:
       - I'd ask them what each report is for. If one was for a client, I'd do that first. Then I might ask a colleague to help with the second.
     translation:
       title: 같은 날 마감 두 개
-      prompt: 면접관이 가상의 상황을 줘요. 관리자 두 명이 오늘까지 보고서를 달라는데 하나밖에 쓸 시간이 없어요. 먼저 무엇을 할지, 무엇을 기준으로 고를지, 나머지 보고서는 어떻게 할지 말하세요.
+      prompt: 면접관이 가상의 상황을 제시해요. 관리자 두 명이 오늘까지 보고서를 달라는데 하나밖에 쓸 시간이 없어요. 먼저 무엇을 할지, 무엇을 기준으로 고를지, 나머지 보고서는 어떻게 할지 말하세요.
       opening_line: 둘 다 끝낼 수 없다면 어떻게 하시겠어요?
       model_answers:
         - 그런 일이 생기면 먼저 두 분께 말씀드리겠습니다. 더 급한 보고서부터 하고, 다른 하나는 내일 아침까지 미뤄도 되는지 여쭤보겠어요.
@@ -34,7 +34,7 @@ situations:
     icon: briefcase
     register: polite
     partner: Sales director
-    prompt: The job includes business trips. You can travel if you know two weeks ahead and if trips are under five days, because you need to arrange childcare. Give your two conditions, and say what you could do if a sudden trip came up.
+    prompt: The job includes business trips. You can travel if you know two weeks in advance and if trips are under five days, because you need to arrange childcare. Give your two conditions, and say what you could do if a sudden trip came up.
     opening_line: This role involves some travel. Would that be a problem?
     objectives:
       - label: { en: Say how much notice you need, ko: 필요한 사전 통보 기간 말하기 }
@@ -62,7 +62,7 @@ situations:
     icon: rocket
     register: polite
     partner: Café owner
-    prompt: You are applying to manage a café that is nearly empty in the afternoons. Say what you would do first if you got the job, what you would try to bring people in, and what you would do if that didn't work.
+    prompt: You are applying to manage a café that is nearly empty in the afternoons. Say what you would do first if you got the job, how you would try to bring people in, and what you would do if that didn't work.
     opening_line: Suppose I gave you the job. How would you fill these tables?
     objectives:
       - label: { en: Say what you would do first, ko: 먼저 할 일 말하기 }
@@ -72,7 +72,7 @@ situations:
       - label: { en: Say what you would try, ko: 시도할 것 말하기 }
         phrases: [discount|menu|dessert|cake|event|coupon|promotion|advertise|instagram, happy hour, social media]
         follow_up: How would you bring people in?
-      - label: { en: Give a second plan, ko: 차선책 말하기 }
+      - label: { en: Give a backup plan, ko: 차선책 말하기 }
         phrases: [not work|help, fail|otherwise, if not, still empty|quiet]
         follow_up: And if nobody came?
     model_answers:
@@ -153,7 +153,7 @@ situations:
     prompt: You study nursing and work nights at a convenience store to pay for it. Tell a scholarship committee what you would stop doing if you won, how you would use the time, and what you will do if you don't get it.
     opening_line: What difference would this scholarship make to you?
     objectives:
-      - label: { en: Say what you would stop, ko: 그만둘 일 말하기 }
+      - label: { en: Say what you would stop doing, ko: 그만둘 일 말하기 }
         phrases: [quit|stop|leave|give & job|work|night|store]
         follow_up: Would you keep your job?
       - label: { en: Say how you would use the time, ko: 시간 활용 말하기 }

@@ -176,7 +176,7 @@ situations:
       - I used to run a small candle shop. Customers loved it, but delivery costs ate all my profit. It didn't last, but I've been very good at managing money ever since.
     translation:
       title: 문 닫은 쇼핑몰
-      prompt: 면접관이 내가 온라인 양초 가게를 운영했던 걸 봤어요. 배송비가 너무 들어 2년 만에 닫았지만 예산 관리에 능숙해졌어요. 어떤 사업이었는지, 왜 접었는지, 무엇을 얻었는지 말하세요.
+      prompt: 면접관이 내가 온라인 양초 가게를 운영했던 이력에 관심을 보여요. 배송비가 너무 들어 2년 만에 닫았지만 예산 관리에 능숙해졌어요. 어떤 사업이었는지, 왜 접었는지, 무엇을 얻었는지 말하세요.
       opening_line: 직접 사업을 해 보셨네요? 어땠어요?
       model_answers:
         - 네, 2년간 수제 양초를 온라인으로 팔았습니다. 배송비가 너무 비싸서 결국 문을 닫아야 했어요. 하지만 예산을 꼼꼼히 짜는 법을 배웠습니다.

@@ -80,7 +80,7 @@ situations:
       - For me, the best part is how fast you can search. The weakest part is the checkout. I believe six steps is too many, and you might lose sales.
     translation:
       title: 저희 앱 어떠셨어요?
-      prompt: 면접 전에 그 회사의 쇼핑 앱을 써 봤어요. 검색은 빨랐지만 결제는 여섯 단계나 걸렸어요. 가장 좋은 점과 가장 아쉬운 점에 대한 의견을 말하고, 그 점이 왜 중요한지 설명하세요.
+      prompt: 면접 전에 그 회사의 쇼핑 앱을 써 봤어요. 검색은 빨랐지만 결제는 여섯 단계나 걸렸어요. 가장 좋은 점과 가장 아쉬운 점에 대한 의견을 말하고, 아쉬운 점이 왜 문제가 되는지 설명하세요.
       opening_line: 저희 앱을 써 보셨죠. 솔직한 의견을 듣고 싶어요.
       model_answers:
         - 뭐든 몇 초 만에 찾을 수 있어서 검색은 훌륭하다고 생각합니다. 하지만 결제는 단계가 너무 많은 것 같아요. 바쁜 고객은 중간에 포기하니까 중요한 문제입니다.

@@ -9,7 +9,7 @@ situations:
     prompt: Your classmate tries to memorize a hundred words every Sunday and forgets them by Wednesday. Advise him on how often to study, recommend a method or tool, and explain why it works.
     opening_line: You always remember new words. What's your secret?
     objectives:
-      - label: { en: Advise how often to study, ko: 공부 빈도 조언하기 }
+      - label: { en: Suggest how often to study, ko: 공부 빈도 조언하기 }
         phrases: [daily|everyday|regularly, every|each day|morning|night, a day]
         follow_up: Isn't once a week enough?
       - label: { en: Recommend a method or tool, ko: 방법이나 도구 추천하기 }
@@ -42,7 +42,7 @@ situations:
           - text|keyword|picture|image|bullet|font
           - slide & simple|short|less|fewer|word|cut|clean|simplify|reduce
         follow_up: Are my slides okay?
-      - label: { en: Advise how to prepare, ko: 준비 방법 조언하기 }
+      - label: { en: Suggest how to prepare, ko: 준비 방법 조언하기 }
         phrases: [practise|rehearse|record|mirror]
         follow_up: What should I do before Thursday?
       - label: { en: Advise on speaking, ko: 발표 요령 조언하기 }
@@ -64,10 +64,10 @@ situations:
     icon: calendar
     register: casual
     partner: First-year student
-    prompt: You are a mentor for new students. One plans to take seven courses and also work part-time. You loved Professor Hall's writing class in your first year. Advise him on how many courses to take, recommend one, and give a reason.
+    prompt: You are a mentor for new students. One plans to take seven courses and also work part-time. You loved Professor Hall's writing class in your first year. Advise him on how many courses to take, recommend a class, and give a reason.
     opening_line: Here's my timetable. Do you think it looks okay?
     objectives:
-      - label: { en: Advise how many courses, ko: 과목 수 조언하기 }
+      - label: { en: Say how many courses to take, ko: 과목 수 조언하기 }
         phrases: [four|five|fewer|drop|reduce, too many|much]
         follow_up: How many should I take?
       - label: { en: Recommend a class, ko: 수업 추천하기 }
@@ -125,13 +125,13 @@ situations:
     prompt: Your roommate has an exam at nine tomorrow. He plans to stay up all night on energy drinks and read the whole textbook. Advise him on what to study, on sleep, and on what to do in the morning.
     opening_line: Four hundred pages and six cans. I can do this, right?
     objectives:
-      - label: { en: Advise what to study, ko: 공부할 것 조언하기 }
+      - label: { en: Suggest what to study, ko: 공부할 것 조언하기 }
         phrases: [note|summary|key|main|important|focus|chapter, past|old exam|paper|question]
         follow_up: What should I read, then?
-      - label: { en: Advise about sleep, ko: 수면에 대해 조언하기 }
+      - label: { en: Give advice about sleep, ko: 수면에 대해 조언하기 }
         phrases: [sleep|bed|rest, not stay up]
         follow_up: Do I really need to sleep?
-      - label: { en: Advise about the morning, ko: 아침에 할 일 조언하기 }
+      - label: { en: Give advice for the morning, ko: 아침에 할 일 조언하기 }
         phrases: [breakfast|morning|early|alarm]
         follow_up: And tomorrow before the exam?
     model_answers:
@@ -161,7 +161,7 @@ situations:
           - finish semester|year|term
           - before ... decide|decision|quit|leave
         follow_up: Should I hand in the form tomorrow?
-      - label: { en: Suggest a way to test it, ko: 적성을 확인할 방법 제안하기 }
+      - label: { en: Suggest how to test her interest, ko: 적성을 확인할 방법 제안하기 }
         phrases: [class|course|internship|workshop|club]
         follow_up: How do I know if design is right for me?
       - label: { en: Say who to talk to, ko: 상담할 사람 말하기 }

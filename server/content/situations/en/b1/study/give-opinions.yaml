@@ -132,7 +132,7 @@ situations:
       - label: { en: Say why, ko: 이유 말하기 }
         phrases: [because|since|reason|feedback|recording|convenient|flexible]
         follow_up: What do you like about it?
-      - label: { en: Name the other's weak point, ko: 다른 쪽의 약점 말하기 }
+      - label: { en: Name the other's weak point, ko: 다른 쪽의 단점 말하기 }
         phrases: [commute|travel|traffic|distract|concentrate|focus|lonely|connection|tired|late|boring]
         follow_up: What's the problem with the other kind?
     model_answers:
@@ -140,7 +140,7 @@ situations:
       - I think online is best for adults, since we can watch the recording again. Coming here after work takes an hour, and I often arrive late and tired.
     translation:
       title: 다음 학기는 온라인?
-      prompt: 저녁 디자인 강좌가 다음 학기에 온라인으로 바뀔 수도 있어요. 담당자에게 성인에게 온라인과 대면 중 어느 쪽이 나은지, 이유와 다른 쪽의 약점을 말하세요.
+      prompt: 저녁 디자인 강좌가 다음 학기에 온라인으로 바뀔 수도 있어요. 성인에게는 온라인과 대면 중 어느 쪽이 나은지, 그 이유와 다른 쪽의 단점을 담당자에게 말하세요.
       opening_line: 의견을 모으고 있어요. 온라인과 대면 중 어느 쪽이 나아요?
       model_answers:
         - 선생님이 작업을 보고 바로 피드백을 주실 수 있어서 저는 대면 수업이 나아요. 집에서는 집중하기가 정말 어렵더라고요.

@@ -91,7 +91,7 @@ situations:
     icon: airplane
     register: polite
     partner: Check-in agent
-    prompt: You are flying to Lima and changing planes in Madrid. You think the agent means that you don't need to collect your suitcase there. Check this. Then politely ask which terminal your second flight uses and whether you go through security again.
+    prompt: You are flying to Lima and changing planes in Madrid. You think the agent means that you don't need to collect your suitcase there. Check this. Then politely ask which terminal your second flight uses and whether you have to go through security again.
     opening_line: Your bag is checked through, so you're all set.
     objectives:
       - label: { en: Check about your suitcase, ko: 가방을 찾아야 하는지 확인하기 }
@@ -126,7 +126,7 @@ situations:
       - label: { en: Check what a hold is, ko: 가승인의 뜻 확인하기 }
         phrases: [deposit|charge|payment]
         follow_up: Are you familiar with holds?
-      - label: { en: Ask when you get it back, ko: 언제 돌려받는지 묻기 }
+      - label: { en: Ask when you will get it back, ko: 언제 돌려받는지 묻기 }
         phrases: [when|long|soon & back|return|refund|release]
         follow_up: Do you have any questions about it?
       - label: { en: Ask about cash, ko: 현금도 되는지 묻기 }

@@ -37,7 +37,7 @@ situations:
     prompt: People at your hostel are sharing travel stories. In Portugal, you once took the wrong bus, arrived in a fishing village and liked it enough to stay three days. Tell them what went wrong, where you ended up and what came of it.
     opening_line: Your turn! Has a trip ever gone totally wrong for you?
     objectives:
-      - label: { en: Say what went wrong, ko: 잘못된 일 말하기 }
+      - label: { en: Say what went wrong, ko: 무엇이 잘못됐는지 말하기 }
         phrases: [bus]
         follow_up: So what went wrong?
       - label: { en: Say where you ended up, ko: 도착한 곳 말하기 }

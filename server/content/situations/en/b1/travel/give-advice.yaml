@@ -138,7 +138,7 @@ situations:
       - If I were you, I'd bring a blanket and some headphones, as it's cold and really noisy. Be careful with your valuables, too. It's best to lock your bag.
     translation:
       title: 첫 야간열차
-      prompt: 한 배낭여행자가 내가 지난주에 탄 야간열차를 타려고 해요. 몹시 춥고 시끄러웠고 누군가 지갑을 도난당했어요. 따뜻하게 지내는 법, 잠자는 법, 소지품 지키는 법을 조언하세요.
+      prompt: 한 배낭여행자가 내가 지난주에 탄 야간열차를 타려고 해요. 몹시 춥고 시끄러웠고 누군가 지갑을 도난당했어요. 추위에 대비하는 법, 잘 자는 법, 소지품 지키는 법을 조언하세요.
       opening_line: 그 기차를 열두 시간이나 타야 해. 알아 둘 거 있어?
       model_answers:
         - 밤에 엄청 추우니까 따뜻한 재킷을 가져가. 귀마개도 사는 걸 추천해. 그리고 지갑은 꼭 베개 밑에 둬.

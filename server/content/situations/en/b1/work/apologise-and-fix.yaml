@@ -161,7 +161,7 @@ situations:
       - label: { en: Explain how it happened, ko: 경위 설명하기 }
         phrases: [box|container|lunchbox, was mine, like mine]
         follow_up: Didn't you notice it wasn't yours?
-      - label: { en: Offer him lunch, ko: 점심 제안하기 }
+      - label: { en: Offer him lunch, ko: 점심 대접 제안하기 }
         phrases: [buy|treat|order|pay, have|take|eat mine, on me, get you]
         follow_up: So what am I going to eat?
     model_answers:

@@ -71,7 +71,7 @@ situations:
       - label: { en: Say how it would help, ko: 효과 말하기 }
         phrases: [faster|quickly|productive|productivity|efficient|efficiently|skill|improve, save ... time|hour]
         follow_up: What difference would that make?
-      - label: { en: Give a plan for half, ko: 절반일 때의 계획 말하기 }
+      - label: { en: Give a plan for half the money, ko: 절반일 때의 계획 말하기 }
         phrases: [half, less money, two thousand five hundred]
         follow_up: And if I could only get half?
     model_answers:
@@ -108,7 +108,7 @@ situations:
       - It might just be the battery, and that's a hundred and fifty. But if the motor is broken, you'll pay around four hundred. I'll test it first and let you know.
     translation:
       title: 배터리일까, 모터일까
-      prompt: 전기 자전거를 수리해요. 손님 자전거는 배터리(150달러)나 모터(400달러) 문제인데 검사해 봐야 알 수 있어요. 두 가능성을 설명하고, 수리를 시작하기 전에 무엇을 할지 말하세요.
+      prompt: 전기 자전거 수리점에서 일해요. 손님 자전거는 배터리(150달러)나 모터(400달러) 문제인데 검사해 봐야 알 수 있어요. 두 가능성을 설명하고, 수리를 시작하기 전에 무엇을 할지 말하세요.
       opening_line: 그래서 비용이 얼마나 들까요?
       model_answers:
         - 어디가 문제냐에 달렸어요. 배터리면 150달러고, 모터면 400달러예요. 시작하기 전에 전화드릴게요.
@@ -123,10 +123,10 @@ situations:
     prompt: A teammate is covering for you next week. New orders go to Priya, and invoices can wait until you are back. You only want a call if the website goes down. Tell him what to do in each of the three cases.
     opening_line: Before you go, what do I do if something comes up?
     objectives:
-      - label: { en: Explain new orders, ko: 새 주문 처리법 설명하기 }
+      - label: { en: Explain how to handle orders, ko: 새 주문 처리법 설명하기 }
         phrases: [priya|order]
         follow_up: What if someone places an order?
-      - label: { en: Explain invoices, ko: 청구서 처리법 설명하기 }
+      - label: { en: Explain how to handle invoices, ko: 청구서 처리법 설명하기 }
         phrases: [invoice|bill]
         follow_up: What about invoices?
       - label: { en: Say when to call you, ko: 언제 전화할지 말하기 }

@@ -65,7 +65,7 @@ situations:
     prompt: Your spouse wants to sign your eight-year-old daughter up for a fourth after-school class, so that she won't fall behind in math. She is already tired and has no time to play. Acknowledge the worry, explain why you disagree, and suggest another approach.
     opening_line: All her friends are going. We can't let her fall behind.
     objectives:
-      - label: { en: Acknowledge the worry, ko: 걱정 인정하기 }
+      - label: { en: Acknowledge the worry, ko: 걱정에 공감하기 }
         phrases: [$acknowledgement]
         follow_up: Aren't you worried about her at all?
       - label: { en: Explain why you disagree, ko: 반대 이유 설명하기 }
@@ -83,7 +83,7 @@ situations:
       - I understand the worry, but I don't think we should copy the other parents. She's eight, and she needs time to play. If math really is the priority, let's drop one of the other classes instead of adding a fourth.
     translation:
       title: 학원 하나 더?
-      prompt: 배우자가 여덟 살 딸이 수학에서 뒤처질까 봐 학원을 하나 더 보내자고 해요. 벌써 네 번째 학원이에요. 아이는 이미 지쳐 있고 놀 시간도 없어요. 걱정을 인정하고, 반대하는 이유를 설명하고, 다른 방법을 제안하세요.
+      prompt: 배우자가 여덟 살 딸이 수학에서 뒤처질까 봐 학원을 하나 더 보내자고 해요. 벌써 네 번째 학원이에요. 아이는 이미 지쳐 있고 놀 시간도 없어요. 걱정에 공감하고, 반대하는 이유를 설명하고, 다른 방법을 제안하세요.
       opening_line: 친구들은 다 다녀. 우리 애만 뒤처지게 할 순 없잖아.
       model_answers:
         - 당신이 아이를 위해서 그러는 거 알아. 나도 그래. 그런데 이미 지쳐 있어서 눈도 못 뜨는 애한테 학원을 하나 더 보낸다고 도움이 될지 모르겠어. 내가 집에서 20분씩 수학을 봐 주면 어떨까?
@@ -124,10 +124,10 @@ situations:
     icon: paw
     register: polite
     partner: Neighbor
-    prompt: A neighbor wants to ban feeding street cats because of the mess. You think that hungry cats would tear open the trash bags, and you know that the city has a free neutering program. Accept his complaint, counter his idea, and propose something else.
+    prompt: A neighbor wants to ban feeding street cats because of the mess. You think that hungry cats would tear open the trash bags, and you know that the city has a free neutering program. Acknowledge his complaint, counter his idea, and propose something else.
     opening_line: Stop the food and the cats will leave. Will you sign my petition?
     objectives:
-      - label: { en: Accept his complaint, ko: 불만 인정하기 }
+      - label: { en: Acknowledge his complaint, ko: 불만 인정하기 }
         phrases: [$acknowledgement]
         follow_up: You've seen the mess, haven't you?
       - label: { en: Counter his idea, ko: 반론 펴기 }
@@ -156,10 +156,10 @@ situations:
     icon: balloon
     register: casual
     partner: Your sister
-    prompt: Your sister wants a surprise party with eighty guests for your father's seventieth birthday. He hates being the center of attention and has always wanted a family trip. Appreciate her idea, say why you disagree, and suggest an alternative.
+    prompt: Your sister wants a surprise party with eighty guests for your father's seventieth birthday. He hates being the center of attention and has always wanted a family trip. Show appreciation for her idea, say why you disagree, and suggest an alternative.
     opening_line: I've found the perfect hall. He's going to love it!
     objectives:
-      - label: { en: Appreciate her idea, ko: 마음 인정하기 }
+      - label: { en: Show appreciation, ko: 마음 알아주기 }
         phrases: [$acknowledgement, lovely|sweet|thoughtful|generous]
         follow_up: Don't you think he deserves it?
       - label: { en: Say why you disagree, ko: 반대 이유 말하기 }
@@ -173,7 +173,7 @@ situations:
       - I agree that seventy deserves something special, but don't you think eighty people would make him uncomfortable? He'd smile all night and secretly want to go home. I'd rather surprise him with tickets for a vacation with all of us.
     translation:
       title: 아버지를 위한 깜짝 파티
-      prompt: 여동생이 아버지 칠순에 여든 명을 초대해 깜짝 파티를 열자고 해요. 아버지는 주목받는 걸 싫어하시고 늘 가족 여행을 바라셨어요. 마음은 인정하되 반대하는 이유를 말하고 대안을 제안하세요.
+      prompt: 여동생이 아버지 칠순에 여든 명을 초대해 깜짝 파티를 열자고 해요. 아버지는 주목받는 걸 싫어하시고 늘 가족 여행을 바라셨어요. 그 마음은 알아주되 반대하는 이유를 말하고 대안을 제안하세요.
       opening_line: 딱 맞는 연회장을 찾았어. 아빠가 정말 좋아하실 거야!
       model_answers:
         - 마음이 참 예쁘고 네가 얼마나 애썼는지도 알아. 다만 아빠는 주목받는 걸 싫어하셔서 좋아하실지 모르겠어. 늘 가족 여행 이야기를 하셨으니까 그 돈을 거기에 쓰면 어때?

@@ -79,7 +79,7 @@ situations:
       - It has shrunk so much that I can't button it. I'm really disappointed, because I was assured you'd follow the instructions on the label. The coat cost three hundred dollars, and I expect to be compensated, not just refunded for the cleaning.
     translation:
       title: 줄어든 코트
-      prompt: 맡길 때 세탁 라벨까지 짚어 줬는데 세탁소가 300달러짜리 울 코트를 줄여 놨어요. 주인은 멀쩡해 보인다고 해요. 손상된 상태를 설명하고, 왜 세탁소 책임인지 말하고, 보상을 요구하세요.
+      prompt: 맡길 때 세탁 라벨까지 짚어 줬는데 세탁소에서 300달러짜리 울 코트가 줄어서 왔어요. 주인은 멀쩡해 보인다고 해요. 손상된 상태를 설명하고, 왜 세탁소 책임인지 말하고, 보상을 요구하세요.
       opening_line: 제가 보기엔 멀쩡한데요. 원래 그랬던 거 아니에요?
       model_answers:
         - 절대 아니에요. 지난주엔 딱 맞았는데 지금은 소매가 손목에도 안 와요. 맡길 때 세탁 라벨을 보여 드렸으니 이런 일은 없었어야죠. 새로 사는 비용을 물어 주셨으면 해요.
@@ -166,7 +166,7 @@ situations:
       - The noise you were supposed to fix came back within three days, which worries me. On top of that, nobody asked me before changing the oil. I'd appreciate it if you could look at it today at no extra cost and credit me for the oil.
     translation:
       title: 돈은 냈는데 그대로
-      prompt: 지난주 정비소에 450달러를 내고 끽끽거리는 브레이크를 고쳤어요. 소리가 다시 나고, 청구서에는 동의한 적 없는 오일 교환이 들어 있어요. 사장에게 두 문제를 제기하고 해결 방법을 요구하세요.
+      prompt: 지난주 정비소에 450달러를 내고 끽끽거리는 브레이크를 고쳤어요. 소리가 다시 나고, 청구서에는 동의한 적 없는 오일 교환이 들어 있어요. 사장에게 두 문제를 제기하고 어떻게 해결해 주길 원하는지 말하세요.
       opening_line: 벌써 또 오셨어요? 무슨 문제예요?
       model_answers:
         - 브레이크 수리에 450달러를 냈는데 전과 똑같이 끽끽거려요. 동의한 적 없는 오일 교환 비용도 청구됐고요. 수리는 무료로 다시 해 주시고 그 비용은 환불해 주세요.

@@ -40,13 +40,13 @@ situations:
     icon: flash
     register: polite
     partner: Car salesperson
-    prompt: You are considering an electric car. It is cheap to run and quiet, but it costs $8,000 more, and your building has no charger. Tell the salesperson what speaks for it, what speaks against it, and which way you are leaning.
+    prompt: You are considering an electric car. It is cheap to run and quiet, but it costs $8,000 more, and your building has no charger. Tell the salesperson what appeals to you, what puts you off, and which way you are leaning.
     opening_line: So, how did you find the test drive? Are you convinced?
     objectives:
-      - label: { en: Say what speaks for it, ko: 좋은 점 말하기 }
+      - label: { en: Say what appeals to you, ko: 좋은 점 말하기 }
         phrases: [quiet|fuel|gas|environment|smooth, cheap to run, running cost]
         follow_up: What did you like most?
-      - label: { en: Say what speaks against it, ko: 걸리는 점 말하기 }
+      - label: { en: Say what puts you off, ko: 걸리는 점 말하기 }
         phrases: [charger|charge|charging|upfront, eight thousand]
         follow_up: What's stopping you?
       - label: { en: Say which way you are leaning, ko: 마음이 기우는 쪽 말하기 }
@@ -155,7 +155,7 @@ situations:
     icon: phone-portrait
     register: casual
     partner: Another parent
-    prompt: Another parent asks whether you will give your ten-year-old a smartphone. It would let you reach him and keep him in touch with friends, but you worry about games and sleep. Set out both sides and where you have ended up.
+    prompt: Another parent asks whether you will give your ten-year-old a smartphone. It would let you reach him and keep him in touch with friends, but you worry about games and sleep. Set out both sides and say what you have decided.
     opening_line: Mine asks every single day. What are you going to do?
     objectives:
       - label: { en: Give the case for a phone, ko: 찬성 근거 말하기 }
@@ -164,7 +164,7 @@ situations:
       - label: { en: Give the case against, ko: 반대 근거 말하기 }
         phrases: [game|sleep|addicted|addiction|screen|distraction]
         follow_up: What worries you?
-      - label: { en: Say where you have ended up, ko: 결론 말하기 }
+      - label: { en: Say what you have decided, ko: 결론 말하기 }
         phrases: [$verdict, decide, going to get|give|wait]
         follow_up: So what's the decision?
     model_answers:

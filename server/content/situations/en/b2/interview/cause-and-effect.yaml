@@ -51,7 +51,7 @@ situations:
       - The firm depended heavily on one client, and when that contract ended, it had to cut costs. Consequently, twelve of us were laid off, regardless of performance. One positive effect is that it pushed me to get a qualification in data analysis.
     translation:
       title: 전 직장을 떠난 이유
-      prompt: 전 직장이 매출의 60퍼센트를 차지하던 최대 고객을 잃고 내 부서를 없앴어요. 그 기간에 데이터 자격증을 땄어요. 퇴직의 원인과 그에 따른 일, 경력에 미친 영향을 설명하세요.
+      prompt: 전 직장이 매출의 60퍼센트를 차지하던 최대 고객을 잃고 내 부서를 없앴어요. 쉬는 동안 데이터 자격증을 땄어요. 퇴직의 원인과 그 뒤에 벌어진 일, 경력에 미친 영향을 설명하세요.
       opening_line: 14개월 만에 나오셨네요. 어떤 사정이 있었나요?
       model_answers:
         - 매출의 60퍼센트를 차지하던 최대 고객을 회사가 잃었기 때문입니다. 그 일로 저희 부서 전체가 없어졌어요. 충격이었지만 데이터 자격증을 딸 시간이 생겼고 그래서 이곳에 지원하게 됐습니다.

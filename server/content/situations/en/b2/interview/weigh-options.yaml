@@ -113,7 +113,7 @@ situations:
       - The discount is a clear advantage, but once we depend on one supplier, we lose our bargaining power. With two or three, there's more paperwork, yet competition keeps them honest. For something as essential as flour, I'd recommend splitting the order.
     translation:
       title: 공급처는 하나? 여럿?
-      prompt: 베이커리 체인의 구매 담당자에 지원했어요. 이사가 밀가루를 한 업체에서 다 살지 여러 업체에서 살지 물어요. 두 전략을 따져 보고 제안하세요.
+      prompt: 베이커리 체인의 구매 담당자에 지원했어요. 이사가 밀가루를 한 업체에서 다 살지 여러 업체에서 살지 물어요. 두 전략을 따져 보고 어느 쪽이 좋을지 제안하세요.
       opening_line: 한 업체가 물량을 다 주면 좋은 조건을 주겠대요. 어떻게 보세요?
       model_answers:
         - 한 업체와 거래하면 가격이 좋고 품질이 일정하지만 파업 한 번에 모든 오븐이 멈출 수 있다는 게 단점입니다. 여러 곳은 관리가 번거로워도 더 안전합니다. 그래서 저라면 그 업체에 물량 대부분을 주되 예비 업체를 두겠습니다.

@@ -36,10 +36,10 @@ situations:
     icon: clipboard
     register: casual
     partner: Project partner
-    prompt: Your project is about the shopping habits of the whole city. To save time, your partner wants to survey only your own friends. Recognize the time pressure, explain why you object, and suggest a practical alternative.
+    prompt: Your project is about the shopping habits of the whole city. To save time, your partner wants to survey only your own friends. Acknowledge the time pressure, explain why you object, and suggest a practical alternative.
     opening_line: We'd have fifty answers by tonight. Nobody will know the difference.
     objectives:
-      - label: { en: Recognize the time pressure, ko: 시간이 촉박함을 인정하기 }
+      - label: { en: Acknowledge the time pressure, ko: 시간이 촉박함을 인정하기 }
         phrases: [$acknowledgement]
         follow_up: You know it's due next week?
       - label: { en: Explain your objection, ko: 반대 이유 설명하기 }
@@ -64,7 +64,7 @@ situations:
     icon: hand-left
     register: formal
     partner: Professor
-    prompt: Your professor plans to base 40 percent of the grade on how often students speak in class. You think that this rewards quantity and is hard on shy and international students. Respectfully acknowledge her aim, disagree, and propose another measure.
+    prompt: Your professor plans to base 40 percent of the grade on how often students speak in class. You think that this rewards quantity and is hard on shy and international students. Respectfully acknowledge her aim, disagree, and propose another way to grade.
     opening_line: If students aren't talking, they aren't engaged. Any objections?
     objectives:
       - label: { en: Acknowledge her aim, ko: 취지 인정하기 }
@@ -73,7 +73,7 @@ situations:
       - label: { en: Give your counter-argument, ko: 반론 펴기 }
         phrases: [shy|quiet|international|quantity|quality|introvert|loudest, second language]
         follow_up: Why would it be unfair?
-      - label: { en: Propose another measure, ko: 다른 방법 제안하기 }
+      - label: { en: Propose another way to grade, ko: 다른 방법 제안하기 }
         phrases: [written|write|online|forum|journal|post|reflection, small group, twenty|ten percent]
         follow_up: How else could I measure it?
     model_answers:

@@ -23,7 +23,7 @@ situations:
       - That tram was so packed that it might have been stolen without my noticing. I should have kept my bag in front of me. If I'd been more careful, we wouldn't have lost a week of pictures. I'd better report it tonight.
     translation:
       title: 카메라는 어디에
-      prompt: 호텔에 돌아오니 카메라가 없어요. 카페에서 마지막으로 썼고 그 뒤 붐비는 트램을 탔어요. 사진은 백업하지 않았어요. 어떻게 된 건지 추측하고, 후회되는 점과 지금 할 일을 말하세요.
+      prompt: 호텔에 돌아오니 카메라가 없어요. 카페에서 마지막으로 썼고 그 뒤 붐비는 트램을 탔어요. 사진은 백업하지 않았어요. 어떻게 된 건지 추측하고, 후회되는 점을 말하고, 지금 할 일을 제안하세요.
       opening_line: 내 가방에도 없어. 어떻게 된 것 같아?
       model_answers:
         - 카페 테이블에 두고 온 게 틀림없어. 트램에서 누가 가져갔을 수도 있지만. 어젯밤에 사진을 백업해 둘걸. 먼저 카페에 전화해 보고 없으면 경찰서에 가자.
@@ -158,7 +158,7 @@ situations:
       - label: { en: Say what would have been different, ko: 보험이 있었다면 어땠을지 말하기 }
         phrases: [thousand|bill|covered|hospital]
         follow_up: How much difference would it have made?
-      - label: { en: Say how it could have been worse, ko: 더 나쁠 뻔한 상황 말하기 }
+      - label: { en: Say how it could have been worse, ko: 하마터면 어떻게 될 뻔했는지 말하기 }
         phrases: [worse|helmet|head|lucky|killed|surgery|leg|died]
         follow_up: Is there a bright side?
     model_answers:

@@ -6,7 +6,7 @@ situations:
     icon: bed
     register: casual
     partner: Travel companion
-    prompt: You and a friend are booking four nights in Lisbon. The hotel in the old town is within walking distance of everything but noisy. The beach apartment is half the price but forty minutes away by train. Weigh up each option, then say where you come down.
+    prompt: You and a friend are booking four nights in Lisbon. The hotel in the old town is within walking distance of everything but noisy. The beach apartment is half the price but forty minutes away by train. Weigh up each option, then say which you would choose.
     opening_line: I've got both tabs open and I can't decide. Talk me through it.
     objectives:
       - label: { en: Weigh up the hotel, ko: 호텔 따져 보기 }
@@ -105,13 +105,13 @@ situations:
     icon: bonfire
     register: casual
     partner: Friend
-    prompt: A friend wants to tour Iceland in a camper van. You could stop anywhere and skip hotel bills, but it would be cold and cramped, with no shower. Go through the good and bad sides, and tell her whether you are in.
+    prompt: A friend wants to tour Iceland in a camper van. You could stop anywhere and skip hotel bills, but it would be cold and cramped, with no shower. Go through the pros and cons, and tell her whether you are in.
     opening_line: Ten days, one van, total freedom. What do you say?
     objectives:
-      - label: { en: Give the good side, ko: 장점 말하기 }
+      - label: { en: Give the pros, ko: 장점 말하기 }
         phrases: [anywhere|wherever|freedom|flexible|flexibility, save|skip|no|without ... hotel|accommodation]
         follow_up: You can see the appeal, can't you?
-      - label: { en: Give the bad side, ko: 단점 말하기 }
+      - label: { en: Give the cons, ko: 단점 말하기 }
         phrases: [cold|cramped|shower|freezing|uncomfortable|tiny]
         follow_up: What's putting you off?
       - label: { en: Say whether you are in, ko: 함께할지 말하기 }

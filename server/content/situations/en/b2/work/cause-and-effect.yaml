@@ -23,7 +23,7 @@ situations:
       - The drop was caused by construction on our street. Because nobody could park, we lost the shoppers who buy in bulk, and that had a big impact on our total. The lot reopened on Monday, so things should be back to normal soon.
     translation:
       title: 3월 매출이 떨어진 이유
-      prompt: 매장을 관리해요. 3월에 도로 공사로 주차장이 폐쇄돼 방문객이 줄고 매출이 18퍼센트 떨어졌어요. 이사님에게 원인과 그 영향을 설명하고, 공사가 끝난 지금의 전망을 말하세요.
+      prompt: 나는 매장 점장이에요. 3월에 도로 공사로 주차장이 폐쇄돼 방문객이 줄고 매출이 18퍼센트 떨어졌어요. 이사님에게 원인과 그 영향을 설명하고, 공사가 끝난 지금의 전망을 말하세요.
       opening_line: 지난달에 매출이 떨어진 건 그 매장뿐이에요. 왜죠?
       model_answers:
         - 주로 매장 앞 도로 공사 때문이었습니다. 한 달 내내 주차장이 폐쇄돼 고객이 크게 줄었고 그 결과 매출이 18퍼센트 떨어졌어요. 이제 공사가 끝났으니 4월에는 회복할 것으로 봅니다.
@@ -68,7 +68,7 @@ situations:
       - label: { en: Explain how it began, ko: 발단 설명하기 }
         phrases: [replace|understaffed|shortage|short-staffed|unfilled, two nurses]
         follow_up: When did this start?
-      - label: { en: Explain the chain of effects, ko: 연쇄 효과 설명하기 }
+      - label: { en: Explain the chain of effects, ko: 악순환 과정 설명하기 }
         phrases: [overtime|burnout|exhausted|exhaustion|workload, burn out, extra shift|hour]
         follow_up: Why would that make others leave?
       - label: { en: Say what would break the cycle, ko: 해결책 말하기 }
@@ -108,7 +108,7 @@ situations:
       - A photo of a pop star holding our bottle went viral, which triggered three times the usual demand. Unfortunately, that's led to a month-long backlog and some angry emails. I think we should find a second supplier, at least for now.
     translation:
       title: 뜻밖의 품절 대란
-      prompt: 인기 가수가 우리 회사 물병을 든 모습이 포착됐어요. 주문이 세 배로 늘고 재고가 바닥나 고객이 한 달을 기다려요. 창업자에게 급증의 계기와 그로 인한 문제, 제안을 말하세요.
+      prompt: 인기 가수가 우리 회사 물병을 든 모습이 포착됐어요. 주문이 세 배로 늘고 재고가 바닥나 고객이 한 달을 기다려요. 창업자에게 주문이 급증한 계기와 그로 인한 문제를 말하고 대책을 제안하세요.
       opening_line: 일주일 자리를 비웠는데 그래프가 이렇다고요? 설명해 봐요!
       model_answers:
         - 우리 물병을 들고 사진이 찍힌 가수 덕분이에요. 그 일로 하룻밤 새 주문이 세 배가 돼서 재고가 바닥났고 그 결과 고객들이 한 달을 기다리고 있어요. 관심이 식기 전에 생산을 늘리는 게 좋겠습니다.

@@ -6,10 +6,10 @@ situations:
     icon: bug
     register: polite
     partner: Product director
-    prompt: Your director wants to skip the last two weeks of testing to launch before a competitor. You know that payments still fail for one user in twenty. Acknowledge her reason, push back with your own argument, and offer an alternative.
+    prompt: Your director wants to skip the last two weeks of testing to launch before a competitor. You know that payments still fail for one user in twenty. Acknowledge her reasoning, push back with your own argument, and offer an alternative.
     opening_line: If we wait, they'll beat us to it. I say we launch on Monday.
     objectives:
-      - label: { en: Acknowledge her reason, ko: 상대의 이유 인정하기 }
+      - label: { en: Acknowledge her reasoning, ko: 일리 있는 점 인정하기 }
         phrases: [$acknowledgement]
         follow_up: You do see why speed matters?
       - label: { en: Give your counter-argument, ko: 반론 제시하기 }
@@ -23,7 +23,7 @@ situations:
       - That's a fair point about the competition. My concern is that a payment bug would earn us terrible reviews on day one, which is exactly what they'd want. What if we announced it on Monday and took one week to fix that?
     translation:
       title: 일단 출시하자고요?
-      prompt: 이사님이 경쟁사보다 먼저 출시하려고 마지막 2주 테스트를 건너뛰자고 해요. 아직 스무 명 중 한 명은 결제에 실패해요. 이사님의 이유를 인정하고, 근거를 들어 반대하고, 대안을 제시하세요.
+      prompt: 이사님이 경쟁사보다 먼저 출시하려고 마지막 2주 테스트를 건너뛰자고 해요. 아직 스무 명 중 한 명은 결제에 실패해요. 이사님 말에도 일리가 있음을 인정하고, 근거를 들어 반대하고, 대안을 제시하세요.
       opening_line: 기다리면 선수를 뺏겨요. 월요일에 출시합시다.
       model_answers:
         - 먼저 내놓고 싶으신 건 이해하지만 위험을 감수할 만한지는 모르겠습니다. 아직 스무 명 중 한 명은 결제에 실패하고 그분들은 돌아오지 않을 거예요. 대신 월요일에 소수에게 베타로 공개하면 어떨까요?
@@ -34,10 +34,10 @@ situations:
     icon: pricetag
     register: polite
     partner: Sales colleague
-    prompt: A colleague proposes cutting all prices by 20 percent to win customers back. Your survey shows that they left because of slow delivery, not price. Recognize what is sensible in his idea, explain why you disagree, and propose something else.
+    prompt: A colleague proposes cutting all prices by 20 percent to win customers back. Your survey shows that they left because of slow delivery, not price. Acknowledge what is sensible in his idea, explain why you disagree, and propose something else.
     opening_line: It's simple. Lower the prices and they'll come back.
     objectives:
-      - label: { en: Recognize his point, ko: 일리 있는 점 인정하기 }
+      - label: { en: Acknowledge his point, ko: 일리 있는 점 인정하기 }
         phrases: [$acknowledgement]
         follow_up: Everyone loves a discount, don't they?
       - label: { en: Explain why you disagree, ko: 반대 이유 설명하기 }
@@ -91,10 +91,10 @@ situations:
     icon: call
     register: polite
     partner: Clinic manager
-    prompt: You work at a clinic's front desk. To save money, the manager wants to replace phone bookings with a chatbot. Over half of the patients are elderly. Accept what is valid in her plan, explain your objection, and put forward another option.
+    prompt: You work at a clinic's front desk. To save money, the manager wants to replace phone bookings with a chatbot. Over half of the patients are elderly. Acknowledge what is valid in her plan, explain your objection, and put forward another option.
     opening_line: The chatbot costs almost nothing, so the phone line goes next month.
     objectives:
-      - label: { en: Accept what is valid, ko: 타당한 점 인정하기 }
+      - label: { en: Acknowledge what is valid, ko: 타당한 점 인정하기 }
         phrases: [$acknowledgement]
         follow_up: You know how tight our budget is?
       - label: { en: Explain your objection, ko: 반대 이유 설명하기 }
@@ -120,10 +120,10 @@ situations:
     icon: desktop
     register: polite
     partner: Client
-    prompt: You are a web designer. Your client wants all forty products on the home page so that nothing is missed. You know that it would load slowly and overwhelm visitors. Respect his aim, disagree with your reasons, and suggest a better layout.
+    prompt: You are a web designer. Your client wants all forty products on the home page so that nothing is missed. You know that it would load slowly and overwhelm visitors. Acknowledge his aim, explain why you disagree, and suggest a better layout.
     opening_line: If people can't see a product, they won't buy it. Put them all on.
     objectives:
-      - label: { en: Respect his aim, ko: 의도 존중하기 }
+      - label: { en: Acknowledge his aim, ko: 의도 존중하기 }
         phrases: [$acknowledgement]
         follow_up: Isn't it natural to want them all seen?
       - label: { en: Give your reasons, ko: 반대 이유 말하기 }
@@ -137,7 +137,7 @@ situations:
       - That's true up to a point, but I'm not sure more choice means more sales. When people feel overwhelmed, they tend to buy nothing at all. What if we highlighted a few items and rotated them every week?
     translation:
       title: 첫 화면에 전부 다
-      prompt: 웹 디자이너예요. 고객이 하나도 빠짐없이 보이도록 제품 마흔 개를 모두 첫 화면에 넣어 달래요. 그러면 로딩이 느리고 방문자가 질려 버려요. 의도를 존중하되 이유를 들어 반대하고 더 나은 구성을 제안하세요.
+      prompt: 나는 웹 디자이너예요. 고객이 하나도 빠짐없이 보이도록 제품 마흔 개를 모두 첫 화면에 넣어 달래요. 그러면 로딩이 느리고 방문자가 질려 버려요. 의도를 존중하되 이유를 들어 반대하고 더 나은 구성을 제안하세요.
       opening_line: 안 보이면 안 사잖아요. 전부 넣어 주세요.
       model_answers:
         - 모든 제품을 보여 주고 싶으신 마음은 충분히 이해합니다. 문제는 사진 마흔 장이면 로딩이 느리고 방문자 대부분이 몇 초 만에 나간다는 거예요. 인기 상품 여섯 개를 내세우고 나머지는 그 아래 카테고리로 정리하길 권해 드려요.
@@ -152,7 +152,7 @@ situations:
     prompt: Another team leader wants to post everyone's sales ranking on the wall to motivate them. You think that it would embarrass beginners and stop people from helping each other. Give her idea some credit, make your case against it, and offer another way to motivate the staff.
     opening_line: A little competition never hurt anyone. Are you with me?
     objectives:
-      - label: { en: Give her idea credit, ko: 좋은 점 인정하기 }
+      - label: { en: Give her idea some credit, ko: 좋은 점 인정하기 }
         phrases: [$acknowledgement]
         follow_up: Don't you think it would push people?
       - label: { en: Make your case against it, ko: 반대 근거 대기 }

@@ -50,7 +50,7 @@ situations:
       - label: { en: Say what you have seen, ko: 본 것 말하기 }
         phrases: [red light, dent, scratch|signal|intersection|scrape]
         follow_up: What exactly did I do?
-      - label: { en: Propose a first step, ko: 첫 단계 제안하기 }
+      - label: { en: Propose a first step, ko: 우선 해 볼 일 제안하기 }
         phrases:
           - eye|eyesight|doctor|assessment|checkup|test|daytime|taxi
           - drive you
@@ -61,7 +61,7 @@ situations:
       - I was working out how to bring something up, because I respect you enormously. I've noticed a few new dents lately, and that last intersection frightened me a little. I'd never forgive myself if I kept quiet and something happened. Perhaps we could get an independent assessment, and I'll drive you anywhere you like until then.
     translation:
       title: 운전을 그만두실 때
-      prompt: 여든둘인 장인어른은 운전에 자부심이 있지만 오늘 빨간불을 모르고 지나쳤고 차에는 새로 찌그러진 곳도 있어요. 스스로 다니고 싶으신 마음을 존중하고, 본 것을 말씀드리고, 자존심을 지켜 드릴 첫 단계를 제안하세요.
+      prompt: 여든둘인 장인어른은 운전에 자부심이 있지만 오늘 빨간불을 모르고 지나쳤고 차에는 새로 찌그러진 곳도 있어요. 스스로 다니고 싶으신 마음을 존중하고, 본 것을 말씀드리고, 자존심이 상하지 않으시게 우선 해 볼 일을 제안하세요.
       opening_line: 60년 무사고야. 자네 오는 길에 아주 조용하더군.
       model_answers:
         - 대단한 기록이고 직접 운전해서 다니시는 게 얼마나 중요한지 잘 아니까 말씀드리기가 어렵네요. 오늘 빨간불을 지나쳤는데 못 보신 것 같았어요. 안경 같은 단순한 문제일 수도 있어요. 제 마음 편하자고 그러는 건데 시력 검사를 예약해도 될까요?
@@ -140,7 +140,7 @@ situations:
     prompt: For a year, every conversation with an old friend has been about her problems. She never asked about your recent operation. She has noticed that you have been distant. Affirm the friendship, tell her how it has felt without accusing her, and say what you would like.
     opening_line: You've been weird with me lately. Is something going on?
     objectives:
-      - label: { en: Affirm the friendship, ko: 우정 확인하기 }
+      - label: { en: Affirm the friendship, ko: 소중한 친구라고 말하기 }
         phrases:
           - friendship|care|value
           - love you
@@ -177,13 +177,13 @@ situations:
     icon: color-palette
     register: polite
     partner: Elderly neighbor
-    prompt: As a favor, you took your elderly neighbor's treasured painting to an appraiser. She hoped that it would pay for her granddaughter's studies, but it is a reproduction worth about $200. Prepare her, give her the truth, and offer some comfort or practical help.
+    prompt: As a favor, you took your elderly neighbor's treasured painting to an appraiser. She hoped that it would pay for her granddaughter's studies, but it is a reproduction worth about $200. Prepare her, tell her the truth, and offer some comfort or practical help.
     opening_line: My husband always said it would make our fortune. What did the man say?
     objectives:
-      - label: { en: Prepare her, ko: 마음의 준비 시키기 }
+      - label: { en: Prepare her, ko: 마음의 준비 돕기 }
         phrases: [$softener, sit down, sorry, brace|disappointing|hoped]
         follow_up: Why the long face, dear?
-      - label: { en: Give her the truth, ko: 사실 전하기 }
+      - label: { en: Tell her the truth, ko: 사실 전하기 }
         phrases: [reproduction|copy|replica|print, two hundred, not ... original, fake|imitation|authentic|genuine]
         follow_up: So what is it worth?
       - label: { en: Offer comfort or help, ko: 위로나 도움 건네기 }
@@ -197,7 +197,7 @@ situations:
       - I'm so sorry, because this isn't the answer either of us wanted. It's a very fine copy, but it isn't an original, and it wouldn't sell for much. None of that changes what it meant to your husband, though, and at least now you needn't part with it. We could always get a second opinion.
     translation:
       title: 가보가 복제품이라면
-      prompt: 부탁을 받고 나이 드신 이웃이 아끼는 그림을 감정사에게 가져갔어요. 손녀 학비가 되길 기대하셨지만 200달러쯤 하는 복제품이에요. 마음의 준비를 시키고, 사실을 전하고, 위로나 실질적인 도움을 건네세요.
+      prompt: 부탁을 받고 나이 드신 이웃이 아끼는 그림을 감정사에게 가져갔어요. 손녀 학비가 되길 기대하셨지만 200달러쯤 하는 복제품이에요. 마음의 준비를 하시게 하고, 사실을 전하고, 위로나 실질적인 도움을 건네세요.
       opening_line: 남편이 늘 이게 큰돈이 될 거라고 했거든요. 그 사람이 뭐래요?
       model_answers:
         - 잠깐 앉으실까요? 좋은 소식을 드리고 싶었는데요. 아주 꼼꼼히 살펴봤는데 안타깝게도 복제품이고 200달러쯤 한대요. 그걸로 뭘 하려고 하셨는지 아니까, 괜찮으시면 손녀분이 장학금 알아보는 걸 돕고 싶어요.

@@ -122,10 +122,10 @@ situations:
           - poor|poverty|scared|afraid|fear|worried|security|struggle|protect
           - anxious|anxiety|hardship|insecurity|money
         follow_up: Then why did he say that?
-      - label: { en: Correct her conclusion, ko: 결론 바로잡기 }
+      - label: { en: Correct her conclusion, ko: 오해 바로잡기 }
         phrases: [proud|drawings|talent|talented|brag, gifted|boast|admire|sketches]
         follow_up: How do you know he likes my work?
-      - label: { en: Suggest how to reopen it, ko: 다시 대화할 방법 제안하기 }
+      - label: { en: Suggest how to talk to him again, ko: 다시 대화할 방법 제안하기 }
         phrases: [plan|career|scholarship|graduate|research|job, sit down, budget|income|calmly|reassure|prospects]
         follow_up: How am I supposed to talk to him?
     model_answers:
@@ -133,7 +133,7 @@ situations:
       - I can see why it felt like that, but he's ridiculously proud of you. What he meant was that he never wants you to struggle the way he did. Deep down, you both want the same thing, which is a good life for you. Why not show him what that school's graduates go on to do?
     translation:
       title: 아빠와 딸 사이에서
-      prompt: 조카가 미대에 가고 싶어 해요. 아빠가 "월세는 어떻게 낼 건데?"라고 묻자 재능이 없다는 뜻이라고 결론지었어요. 아빠는 가난하게 자랐고 딸의 그림을 모두에게 자랑해요. 그 반응의 속뜻을 전하고, 조카의 결론을 바로잡고, 다시 대화할 방법을 제안하세요.
+      prompt: 조카가 미대에 가고 싶어 해요. 아빠가 "월세는 어떻게 낼 건데?"라고 묻자 재능이 없다는 뜻으로 받아들였어요. 아빠는 가난하게 자랐고 딸의 그림을 모두에게 자랑해요. 그 반응의 속뜻을 전하고, 조카의 오해를 바로잡고, 다시 대화할 방법을 제안하세요.
       opening_line: 내 포트폴리오는 보지도 않았어. 내가 못한다고 생각하는 게 뻔해.
       model_answers:
         - 둘이 서로 딴 얘기를 하고 있는 것 같아. 넌 아빠가 널 믿는지 물은 건데, 아빠는 가난하게 자라서 걱정부터 앞선 거야. 만나는 사람마다 네 그림을 보여 주는 걸 보면 재능 문제가 아니야. 어떻게 먹고살지 대략 계획을 세워서 다시 가 봐. 나도 같이 갈게.

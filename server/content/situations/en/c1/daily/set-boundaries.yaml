@@ -30,7 +30,7 @@ situations:
       - I really care about you, so I'll give you a straight answer instead of stringing you along. Another loan isn't something I can do, whatever the amount. That doesn't mean you're on your own, though. I know a good debt counselor, and I'll gladly come with you to the first appointment.
     translation:
       title: 또 돈을 빌려 달라는 친구
-      prompt: 오랜 친구가 작년에 빌린 돈도 안 갚았는데 3,000달러를 빌려 달래요. 다시는 빌려주지 않기로 했어요. 걱정하는 마음을 보이고, 창피를 주거나 여지를 남기지 않고 거절하고, 다른 도움을 제안하세요.
+      prompt: 오랜 친구가 작년에 빌린 돈도 안 갚았는데 3,000달러를 빌려 달래요. 다시는 빌려주지 않기로 했어요. 걱정하는 마음을 보이고, 창피를 주지도 여지를 남기지도 않으면서 거절하고, 다른 도움을 제안하세요.
       opening_line: 달리 부탁할 데가 있으면 이러지도 않아. 여름까지만 쓸게.
       model_answers:
         - 부탁하기 쉽지 않았을 거 알고 그렇게 힘들다니 마음이 안 좋아. 그래도 돈은 다시 빌려주지 않을 거야. 돈 때문에 우리 사이가 불편해지는 걸 느꼈고 나한텐 우정이 더 중요하거든. 대신 이번 주말에 수입과 지출을 같이 따져 볼 수는 있어.
@@ -73,10 +73,10 @@ situations:
     icon: heart
     register: casual
     partner: University friend
-    prompt: A dear friend asks you to be in her wedding party in Italy, which means a week off and about $4,000. You are saving for a home and have decided not to go. Share her joy, decline clearly with an honest reason, and propose another way to celebrate her.
+    prompt: A dear friend asks you to be in her wedding party in Italy, which means a week off and about $4,000. You are saving for a home and have decided not to go. Share in her joy, decline clearly with an honest reason, and propose another way to celebrate her.
     opening_line: I can't imagine getting married without you there. Say yes!
     objectives:
-      - label: { en: Share her joy, ko: 기쁨 함께하기 }
+      - label: { en: Share in her joy, ko: 기쁨 함께하기 }
         phrases: [$gratitude, thrilled|congratulations|delighted, happy|excited for you, overjoyed|magical|wonderful]
         follow_up: Aren't you happy for me?
       - label: { en: Decline with a reason, ko: 이유를 들어 거절하기 }
@@ -90,7 +90,7 @@ situations:
       - It means the world that you want me there, and I hate that the answer has to be no. I've been over the figures again and again, and I simply can't afford it this year. Please don't change a thing on my account. When you're back, dinner's on me, and I want to see every single photo.
     translation:
       title: 토스카나에서의 결혼식
-      prompt: 소중한 친구가 이탈리아에서 올리는 결혼식에 들러리를 서 달래요. 일주일 휴가와 4,000달러쯤이 들어요. 집 살 돈을 모으는 중이라 안 가기로 했어요. 기쁨을 함께하고, 솔직한 이유로 분명히 거절하고, 축하할 다른 방법을 제안하세요.
+      prompt: 소중한 친구가 이탈리아에서 올리는 결혼식에 들러리를 서 달래요. 일주일 휴가와 4,000달러쯤이 들어요. 집 살 돈을 모으는 중이라 안 가기로 했어요. 기쁨을 함께하고, 솔직한 이유를 들어 분명히 거절하고, 축하할 다른 방법을 제안하세요.
       opening_line: 너 없이 결혼하는 건 상상이 안 돼. 온다고 해 줘!
       model_answers:
         - 정말 기쁘고 부탁해 줘서 감동이야. 그래서 몇 달씩 애매하게 끌지 않고 지금 말하는 거야. 있는 돈을 전부 집 계약금으로 모으고 있어서 갈 수가 없어. 대신 내가 여기서 파티도 열어 주고 드레스도 같이 골라 주면 안 될까?
@@ -108,7 +108,7 @@ situations:
       - label: { en: Say you were glad to see her, ko: 반가움 전하기 }
         phrases: [$gratitude, good|great|lovely|glad|nice|happy to see|hear, seeing you, reconnect|pleasure|enjoyed]
         follow_up: Aren't you glad I got in touch?
-      - label: { en: Rule it out for good, ko: 완전히 거절하기 }
+      - label: { en: Rule it out for good, ko: 여지없이 거절하기 }
         phrases: [$turning_down & sell|business|supplement|join|recruit|kit, interested|cup & not]
         follow_up: Will you at least think about it?
       - label: { en: Say what you would like, ko: 바라는 관계 말하기 }
@@ -119,7 +119,7 @@ situations:
       - I was so happy to hear from you, and I appreciate the vote of confidence. But this kind of business isn't for me, and I'd rather you didn't spend your energy trying to change my mind. If you ever want to meet just to catch up, with the brochures left at home, I'm there.
     translation:
       title: 좋은 사업이 있다는 지인
-      prompt: 옛 동창이 커피를 마시자더니 건강 보조 식품을 함께 팔고 친구들도 모집하자는 권유였어요. 만나서 반가웠다는 마음을 전하고, 완전히 거절하고, 어떤 관계로 지내고 싶은지 말하세요.
+      prompt: 옛 동창이 커피를 마시자더니 건강 보조 식품을 함께 팔고 친구들도 모집하자는 권유였어요. 만나서 반가웠다는 마음을 전하고, 여지없이 거절하고, 어떤 관계로 지내고 싶은지 말하세요.
       opening_line: 네 인맥이면 대박일 거야. 시작 세트는 500달러밖에 안 해.
       model_answers:
         - 만나서 정말 반가웠고 네가 신나게 할 일을 찾았다니 잘됐다. 그래도 난 안 할게. 아는 사람한테는 절대 팔지 않는 게 원칙이라 마음이 바뀔 일은 없어. 사업 얘기 없이 친구로 지내고 싶어. 그러니까 애들은 어떻게 지내는지 얘기해 줘.

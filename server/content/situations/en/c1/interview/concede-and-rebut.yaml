@@ -9,7 +9,7 @@ situations:
     prompt: You have run a department of forty and are now applying for a hands-on analyst role, by choice. The interviewer expects you to get bored and leave. Concede that the concern is reasonable, rebut it with your motivation, and turn your seniority into an advantage.
     opening_line: Frankly, you could do my job. Why wouldn't you be gone in six months?
     objectives:
-      - label: { en: Concede the concern, ko: 우려 인정하기 }
+      - label: { en: Acknowledge the concern, ko: 우려 인정하기 }
         phrases: [$acknowledgement, on paper, same question|thing|concern, asking|wonder|natural]
         follow_up: You see why I'm asking?
       - label: { en: Rebut it with your motivation, ko: 지원 동기로 반박하기 }
@@ -18,7 +18,7 @@ situations:
           - miss ... work|doing
           - purpose|intentional|energize|passion|data|digging|management
         follow_up: Why would you want a step down?
-      - label: { en: Turn it into an advantage, ko: 장점으로 바꾸기 }
+      - label: { en: Turn it into an advantage, ko: 경력을 장점으로 내세우기 }
         phrases:
           - mentor|supervision|advantage|bonus|asset|perspective|coach
           - day one
@@ -31,7 +31,7 @@ situations:
       - Admittedly, people do take a step down as a stopgap. I turned down two management offers to be here, though, because hands-on work is what I enjoy. I could perhaps do your job, and that's precisely why I don't want it. What you'd gain is someone who needs no supervision and can mentor your juniors.
     translation:
       title: 경력이 과하지 않나요?
-      prompt: 마흔 명 규모의 부서를 이끌다가 스스로 원해서 실무 분석가 자리에 지원했어요. 면접관은 지루해져 떠날 거라고 봐요. 우려가 타당함을 인정하고, 동기를 들어 반박하고, 경력을 장점으로 바꿔 보세요.
+      prompt: 마흔 명 규모의 부서를 이끌다가 스스로 원해서 실무 분석가 자리에 지원했어요. 면접관은 지루해져 떠날 거라고 봐요. 우려가 타당함을 인정하고, 동기를 들어 반박하고, 풍부한 경력을 장점으로 내세우세요.
       opening_line: 솔직히 제 자리를 맡으셔도 될 경력이네요. 6개월 안에 안 떠나신다는 보장이 있나요?
       model_answers:
         - 타당한 우려이고 서류만 보면 저도 같은 의문을 가질 겁니다. 하지만 더 큰 자리를 겪어 보니 매일 그리웠던 건 분석 그 자체였고, 그래서 일부러 이 자리를 택했습니다. 오히려 아직 올라가려는 사람보다 떠날 가능성이 낮고, 경영진이 뭘 원하는지 정확히 아는 분석가를 뽑으시는 셈입니다.
@@ -48,7 +48,7 @@ situations:
       - label: { en: Grant the point, ko: 지적 인정하기 }
         phrases: [$acknowledgement, learning curve, lack|newcomer|outsider]
         follow_up: You accept that it's a gap?
-      - label: { en: Argue for your skills, ko: 역량 주장하기 }
+      - label: { en: Argue for your skills, ko: 내 역량 내세우기 }
         phrases:
           - explain|teach|teaching|classroom|teenager|student|audience
           - simplify|communication|patience|learner|engage|complex|transferable
@@ -121,7 +121,7 @@ situations:
           - job|role is
           - humility|trust|facilitate|leadership|credibility|enable
         follow_up: Then what would you bring?
-      - label: { en: Cite your record, ko: 실적 들기 }
+      - label: { en: Cite your record, ko: 실적 제시하기 }
         phrases: [upgrade|veteran|crew|equipment, previously|delivered|schedule|seasoned]
         follow_up: Have you ever done it?
     model_answers:
@@ -129,7 +129,7 @@ situations:
       - At first they may not, and that's understandable. Even so, in my experience respect follows from keeping your word rather than from age. The last crew I ran called me "the intern" for a month. By the end of the upgrade, their most senior member had asked to join my next project.
     translation:
       title: 이끌기엔 너무 젊다?
-      prompt: 스물아홉에 경력이 20년 더 많은 기술자들을 관리하는 자리에 지원했어요. 예전에 베테랑 팀을 이끌고 설비 교체를 한 적이 있어요. 공장장은 기술자들이 나를 따를지 의심해요. 격차를 인정하고, 그게 결격 사유는 아니라고 반박하고, 실적을 드세요.
+      prompt: 스물아홉에 경력이 20년 더 많은 기술자들을 관리하는 자리에 지원했어요. 예전에 베테랑 팀을 이끌고 설비 교체를 한 적이 있어요. 공장장은 기술자들이 나를 따를지 의심해요. 격차를 인정하고, 그게 결격 사유는 아니라고 반박하고, 실적을 근거로 제시하세요.
       opening_line: 지원자가 글을 깨치기도 전에 기계를 고치던 사람들이에요. 왜 말을 듣겠어요?
       model_answers:
         - 그 기계에 대해서는 제가 평생 배워도 그분들을 못 따라간다는 걸 인정합니다. 하지만 그분들께 필요한 건 또 다른 기술자가 아니라 귀 기울이고 걸림돌을 치워 줄 사람입니다. 그런 방식으로 베테랑 팀을 이끌어 설비를 교체했고 대부분 그분들 아이디어로 2주 일찍 끝냈습니다.
@@ -147,7 +147,7 @@ situations:
       - label: { en: Concede a point, ko: 한 가지 인정하기 }
         phrases: [$acknowledgement, idiom|slang|wordplay|pun|instinct, intuition|colloquial|edge|natural]
         follow_up: Wouldn't a native speaker have an edge?
-      - label: { en: Argue that it is an asset, ko: 내 배경이 강점임을 주장하기 }
+      - label: { en: Present your background as an asset, ko: 내 배경이 강점임을 주장하기 }
         phrases:
           - customer|reader|audience & second|non-native|clear|plain|confuse|stumble|international|learned
           - asset|advantage|empathy|clarity|accessible|jargon|perspective

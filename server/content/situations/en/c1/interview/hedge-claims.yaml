@@ -6,10 +6,10 @@ situations:
     icon: trending-up
     register: polite
     partner: Chief executive
-    prompt: A chief executive asks whether you can double online sales in a year. You achieved 70 percent growth at your last company, in a booming market, and you haven't seen this company's data. Give a calibrated estimate, qualify your past result, and say what you would need to know.
+    prompt: A chief executive asks whether you can double online sales in a year. You achieved 70 percent growth at your last company, in a booming market, and you haven't seen this company's data. Give a realistic estimate, qualify your past result, and say what you would need to know.
     opening_line: The last candidate promised to double sales in a year. Can you?
     objectives:
-      - label: { en: Give a calibrated estimate, ko: 신중한 전망 내놓기 }
+      - label: { en: Give a realistic estimate, ko: 신중한 전망 내놓기 }
         phrases:
           - realistic|plausible|achievable|possible|promise|guarantee|feasible & double|growth|percent|doubling
           - ambitious|estimate|irresponsible|thirty|forty|fifty
@@ -38,13 +38,13 @@ situations:
     icon: telescope
     register: polite
     partner: Head of localization
-    prompt: In an interview at a localization firm, you are asked to predict whether AI will have replaced translators in ten years. Say what seems likely, mark the exceptions, and be open about the limits of any forecast.
+    prompt: In an interview at a localization firm, you are asked to predict whether AI will have replaced translators in ten years. Say what seems likely, note the exceptions, and be open about the limits of any forecast.
     opening_line: Ten years from now, is there still a job for human translators?
     objectives:
       - label: { en: Say what seems likely, ko: 유력한 전망 말하기 }
         phrases: [routine|manual|automated|machine|editing|edit|reviewing|ai, automation|technical|bulk|shrink|evolve]
         follow_up: What do you expect to happen?
-      - label: { en: Mark the exceptions, ko: 예외 짚기 }
+      - label: { en: Note the exceptions, ko: 예외 짚기 }
         phrases:
           - legal|literary|literature|medical|creative|marketing|nuance|humor|cultural|law
           - poetry|diplomacy|high-stakes|sensitive|specialized
@@ -93,7 +93,7 @@ situations:
       - I'd hesitate to put it that strongly, because the pay raise almost certainly played a part. Our staff survey does suggest that mentoring contributed, particularly among first-year hires, although people tend to be polite in surveys. It's probably fair to say that the money bought us time, and the program gave people a reason to stay.
     translation:
       title: 그중 본인의 몫은?
-      prompt: 멘토링 제도를 도입한 뒤 이직률이 30퍼센트에서 18퍼센트로 떨어졌지만 같은 해에 회사가 연봉도 올렸어요. 면접관이 본인의 공인지 물어요. 정당한 몫을 주장하고, 다른 요인을 인정하고, 가진 근거를 드세요.
+      prompt: 멘토링 제도를 도입한 뒤 이직률이 30퍼센트에서 18퍼센트로 떨어졌지만 같은 해에 회사가 연봉도 올렸어요. 면접관이 본인의 공인지 물어요. 정당한 몫을 주장하고, 다른 요인을 인정하고, 근거를 제시하세요.
       opening_line: 그 제도가 이직률을 12퍼센트포인트 낮췄다, 그런 주장인가요?
       model_answers:
         - 전부는 아닙니다. 같은 해에 연봉이 올랐고 두 효과를 분리하기는 어렵습니다. 말씀드릴 수 있는 건 같은 급여에서 멘토가 있던 사람이 없던 사람보다 눈에 띄게 오래 다닌 것으로 보였다는 점입니다. 그래서 조심스럽게 감소분의 절반쯤을 그 제도의 몫으로 보겠습니다.

@@ -28,7 +28,7 @@ situations:
       - I'm excited about the role, though the figure is somewhat below the market, particularly given my network in Korea. Is there any room to move toward eighty-seven? I'd be prepared to meet you halfway for now, in exchange for a guaranteed review after six months, by which time you'll have seen the results.
     translation:
       title: 기대보다 낮은 연봉 제안
-      prompt: 원하던 자리에서 7만 8천 달러를 제안받았어요. 비슷한 직무는 8만 8천 달러 정도이고 나는 한국 고객 인맥도 있어요. 더 높은 금액의 근거를 대고, 금액을 제시하고, 대신 유연하게 조정할 수 있는 부분을 보여 주세요.
+      prompt: 원하던 자리에서 7만 8천 달러를 제안받았어요. 비슷한 직무는 8만 8천 달러 정도이고 나는 한국 고객 인맥도 있어요. 더 높은 금액의 근거를 대고, 금액을 제시하고, 대신 유연하게 조정할 수 있는 부분을 밝히세요.
       opening_line: 꼭 모시고 싶습니다. 7만 8천 달러를 드릴 수 있어요.
       model_answers:
         - 감사합니다. 정말 기쁘고 꼭 성사시키고 싶습니다. 비슷한 직무는 8만 8천에 가깝고, 저는 지금 귀사에 없는 한국 고객을 데려올 수 있습니다. 기본급이 거기까지 어렵다면 제가 유치한 사업에 연동된 보너스를 더하는 조건으로 8만 4천도 가능합니다.
@@ -78,7 +78,7 @@ situations:
       - label: { en: Propose a date, ko: 날짜 제안하기 }
         phrases: [four|five|six|seven weeks, month, realistic & date]
         follow_up: When could you start?
-      - label: { en: Offer a bridge, ko: 대안 내기 }
+      - label: { en: Offer an alternative, ko: 대안 내기 }
         phrases:
           - signing|sign-on|onboarding|evening|part-time|meantime|compensate|match|cover
           - remotely|advance|buyout|documentation|interim
@@ -88,7 +88,7 @@ situations:
       - I understand the urgency, though I doubt you'd want someone who drops a project halfway through. Would you consider a start in six weeks? In return, I'd be happy to do my onboarding in the evenings and join your planning calls, so that I'm productive from the very first morning.
     translation:
       title: 2주 안에 출근하라면
-      prompt: 회사가 2주 뒤 출근을 원해요. 그렇게 빨리 나가면 프로젝트를 중간에 놓고 6주 뒤 받을 보너스 5,000달러도 잃어요. 사정을 설명하고, 날짜를 제안하고, 간극을 메울 대안을 내세요.
+      prompt: 회사가 2주 뒤 출근을 원해요. 그렇게 빨리 나가면 프로젝트를 중간에 놓고 6주 뒤 받을 보너스 5,000달러도 잃어요. 사정을 설명하고, 날짜를 제안하고, 입장 차이를 좁힐 대안을 내세요.
       opening_line: 팀이 급해요. 2주 뒤 월요일부터 출근하실 수 있나요?
       model_answers:
         - 빨리 시작하고 싶지만 그렇게 일찍 나가면 프로젝트를 중간에 놓아야 하고 보너스 5,000달러도 포기해야 합니다. 6주면 깔끔하게 마무리할 수 있어요. 날짜가 정말 중요하다면, 잃는 금액을 입사 보너스로 보전해 주시는 조건으로 4주 안에 인계할 수 있습니다. 어느 쪽이 더 중요하신가요?
@@ -100,13 +100,13 @@ situations:
     icon: pie-chart
     register: polite
     partner: Startup founder
-    prompt: A founder offers 30 percent less than you earn now, plus half a percent of the company. You believe in the product but have a mortgage. Explain your constraint, counter on the shares, and link your salary to a future milestone.
+    prompt: A founder offers 30 percent less than you earn now, plus half a percent of the company. You believe in the product but have a mortgage. Explain your constraint, make a counteroffer on the shares, and link your salary to a future milestone.
     opening_line: Cash is tight, but those shares could be worth a fortune one day.
     objectives:
       - label: { en: Explain your constraint, ko: 내 사정 설명하기 }
         phrases: [mortgage|bills, pay|percent cut, obligations|expenses|commitments|loan]
         follow_up: Don't you believe in what we're building?
-      - label: { en: Counter on the shares, ko: 지분 역제안하기 }
+      - label: { en: Make a counteroffer on shares, ko: 지분 역제안하기 }
         phrases:
           - equity|stake|shares & one|two|double|more|increase|larger|bigger
           - percent & equity|stake|ownership|shares
@@ -134,7 +134,7 @@ situations:
     icon: airplane
     register: formal
     partner: HR director
-    prompt: You have been offered a post in Berlin with no relocation support. Moving your family will cost about $15,000, and the company fears paying for people who soon leave. Set out the obstacle, ask for specific support, and offer a commitment that answers their fear.
+    prompt: You have been offered a post in Berlin with no relocation support. Moving your family will cost about $15,000, and the company fears paying for people who soon leave. Set out the obstacle, ask for specific support, and offer a commitment that addresses their concern.
     opening_line: We stopped funding relocation after two hires left within a year.
     objectives:
       - label: { en: Set out the obstacle, ko: 걸림돌 밝히기 }

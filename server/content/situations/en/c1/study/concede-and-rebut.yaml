@@ -123,7 +123,7 @@ situations:
       - No doubt they are, but every model leaves something out, and the question is whether it's wrong in ways that matter. When we tested it against last year's data, the error was under ten centimeters. A full simulation might shave a little off that, yet it takes three days, and an emergency warning can't wait.
     translation:
       title: 시뮬레이션일 뿐이잖아요
-      prompt: 학회에서 원로 연구자가 지형을 단순화했다며 내 홍수 모형을 깎아내려요. 단순화한 건 맞지만 작년 홍수를 오차 10센티미터 이내로 예측했고 며칠이 아닌 몇 분이면 돌아가요. 단순화를 인정하고, 증거로 반박하고, 실용적 가치를 주장하세요.
+      prompt: 학회에서 원로 연구자가 지형을 단순화했다며 내 홍수 모형을 깎아내려요. 단순화한 건 맞지만 작년 홍수를 오차 10센티미터 이내로 예측했고 며칠이 아닌 몇 분이면 돌아가요. 단순화했다는 점을 인정하고, 증거로 반박하고, 실용적 가치를 주장하세요.
       opening_line: 실제 하천은 이보다 훨씬 복잡합니다. 왜 이 모형을 믿어야 하죠?
       model_answers:
         - 지형을 단순화했다는 말씀은 전적으로 맞고, 댐을 설계한다면 저도 더 정교한 것을 쓰겠습니다. 그럼에도 작년 홍수를 10센티미터 이내로 예측했고, 이는 생략한 세부 요소가 생각보다 덜 중요함을 시사합니다. 또 몇 분이면 돌아가므로 대피할 시간이 남아 있을 때 결과가 나옵니다.
@@ -135,7 +135,7 @@ situations:
     icon: planet
     register: formal
     partner: Debate opponent
-    prompt: In a formal debate, your opponent argues that funding space research is indefensible while people live in poverty. It is your rebuttal. Grant the moral force of her point, expose the flaw in her reasoning, and give a concrete benefit that supports your side.
+    prompt: In a formal debate, your opponent argues that funding space research is indefensible while people live in poverty. It is your turn to rebut. Grant the moral force of her point, expose the flaw in her reasoning, and give a concrete benefit that supports your side.
     opening_line: How can you justify a single rocket while children go hungry?
     objectives:
       - label: { en: Grant her point, ko: 상대 주장 인정하기 }
@@ -147,7 +147,7 @@ situations:
           - do|fund both
           - dichotomy|dilemma|zero-sum|flaw|budget
         follow_up: Isn't every dollar a dollar not spent on food?
-      - label: { en: Give a concrete benefit, ko: 구체적 혜택 들기 }
+      - label: { en: Give a concrete benefit, ko: 구체적 이점 제시하기 }
         phrases:
           - satellite|gps|forecast|solar|crop|weather|purification
           - agriculture|disaster|medical|technology|communication|farmer
@@ -157,7 +157,7 @@ situations:
       - Nobody could hear that question and be unmoved, and I accept that poverty must come first. Yet it assumes that money saved on research would reach the hungry, which history hardly supports. We can afford to do both. Indeed, weather forecasts and crop monitoring, both products of space programs, already save countless lives each year.
     translation:
       title: 우주에 왜 돈을 쓰나
-      prompt: 정식 토론에서 상대가 빈곤이 존재하는 한 우주 연구 지원은 정당화될 수 없다고 주장해요. 내 반론 차례예요. 그 주장의 도덕적 무게를 인정하고, 논리의 허점을 드러내고, 우리 쪽을 뒷받침할 구체적인 혜택을 드세요.
+      prompt: 정식 토론에서 상대가 빈곤이 존재하는 한 우주 연구 지원은 정당화될 수 없다고 주장해요. 내 반론 차례예요. 그 주장이 도덕적으로 설득력 있음을 인정하고, 논리의 허점을 드러내고, 우리 쪽을 뒷받침할 구체적인 이점을 제시하세요.
       opening_line: 아이들이 굶주리는데 로켓을 단 한 대라도 쏘는 게 정당합니까?
       model_answers:
         - 굶주림이 부끄러운 일이라는 상대측 말은 옳고, 로켓을 멈춰서 굶주림이 사라진다면 저도 편을 바꾸겠습니다. 하지만 우주 예산은 공공 지출의 극히 일부이니 둘 중 하나만 골라야 하는 것이 아닙니다. 게다가 농민에게 가뭄을, 마을에 태풍을 미리 알려 주는 것이 바로 위성입니다. 그 예산을 줄이면 상대측이 지키려는 바로 그 사람들이 피해를 봅니다.
@@ -198,7 +198,7 @@ situations:
       - I recognize that you have hard choices to make, and calls would certainly be cheaper. Even so, they'd be a false economy, because nobody describes a current or a tool to a stranger on a screen. It has to be done in person, and soon. When this generation retires, those words will disappear with them.
     translation:
       title: 온라인으로 하면 안 되나요?
-      prompt: 제주의 고령 해녀들을 직접 만나 기록하려고 6,000달러를 신청했어요. 위원회는 화상 통화면 돈이 안 든다고 해요. 인터넷을 쓰는 해녀는 드물고 어휘 상당수는 일할 때만 나와요. 비용을 인정하고, 대안을 반박하고, 시급함을 전하세요.
+      prompt: 제주의 고령 해녀들을 직접 만나 기록하려고 6,000달러를 신청했어요. 위원회는 화상 통화면 돈이 안 든다고 해요. 인터넷을 쓰는 해녀는 드물고 어휘 상당수는 일할 때만 나와요. 비용이 크다는 점을 인정하고, 대안을 반박하고, 시급함을 전하세요.
       opening_line: 그 금액이면 다른 학생 셋을 지원합니다. 화상 통화로 하면 안 됩니까?
       model_answers:
         - 상당한 금액이라는 데 동의하고 대부분의 연구라면 화상 통화로 충분할 겁니다. 하지만 이분들 중 인터넷을 쓰는 분은 드물고, 제가 찾는 어휘는 바닷가에서 일하실 때만 나옵니다. 대부분 80대이셔서, 다른 연구는 미룰 수 있어도 이 연구는 머지않아 얼마를 들여도 불가능해질 수 있습니다.

@@ -94,7 +94,7 @@ situations:
       - When we do meet, it's enormously helpful. If I may be candid, though, we've missed our last three meetings, and I'm hesitant to go further until I know the chapter is on the right track. I wonder whether it would be easier for you if I sent shorter sections, with two or three specific questions each.
     translation:
       title: 지도 교수님께 드리는 말씀
-      prompt: 지도 교수님의 코멘트는 더없이 귀하지만 내 원고를 두 달째 갖고 계시고 면담을 세 번 취소하셨어요. 연구비는 6월에 끝나요. 교수님이 근황을 물으세요. 감사를 표하고, 문제와 그 영향을 정중히 제기하고, 실행 가능한 방식을 제안하세요.
+      prompt: 지도 교수님의 코멘트는 더없이 귀하지만 내 원고를 두 달째 갖고 계시고 면담을 세 번 취소하셨어요. 연구비는 6월에 끝나요. 교수님이 근황을 물으세요. 감사를 표하고, 문제와 그 영향을 정중히 제기하고, 실행 가능한 지도 방식을 제안하세요.
       opening_line: 지도받는 데 부족한 건 없죠?
       model_answers:
         - 교수님의 코멘트가 더없이 귀해서 사실 더 많이 받고 싶습니다. 얼마나 바쁘신지 알지만 원고 피드백을 두 달째 기다리고 있고 연구비가 6월에 끝나서 조금 걱정이 됩니다. 격주로 20분씩 정기 면담을 하는 게 가능할까요?

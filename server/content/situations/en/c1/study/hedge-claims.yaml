@@ -77,7 +77,7 @@ situations:
       - label: { en: Say what it depends on, ko: 좌우하는 요인 말하기 }
         phrases: [region|industry|sector|local|rural, how high|large|fast|much, size|context|economy|location]
         follow_up: Why do they disagree?
-      - label: { en: Warn against overstating, ko: 과장 경계하기 }
+      - label: { en: Warn against overstating it, ko: 과장 경계하기 }
         phrases:
           - overstate|avoid|careful|cautious|wary|sweeping|definitive|settled|oversimplify
           - nuance|nuanced|absolute|blanket|qualify|hedge
@@ -87,7 +87,7 @@ situations:
       - Not necessarily. By and large, job losses appear to be limited, at least for the sort of increases that have been tried. Much seems to hinge on how high the wage is relative to local pay. Economists still argue about it, so be wary of any source that presents the matter as settled.
     translation:
       title: 예, 아니요로 답한다면
-      prompt: 경제학 조교예요. 학생이 최저 임금을 올리면 일자리가 사라지는지 물어요. 연구들은 대체로 완만한 인상의 영향이 작다고 보지만 지역과 업종에 따라 달라요. 근거를 요약하고, 무엇에 달렸는지 말하고, 과장하지 않도록 주의를 주세요.
+      prompt: 나는 경제학 조교예요. 학생이 최저 임금을 올리면 일자리가 사라지는지 물어요. 연구들은 대체로 완만한 인상의 영향이 작다고 보지만 지역과 업종에 따라 달라요. 근거를 요약하고, 무엇에 달렸는지 말하고, 과장하지 않도록 주의를 주세요.
       opening_line: 에세이 때문에 그것만 알면 돼요. 일자리가 사라져요, 안 사라져요?
       model_answers:
         - 아쉽지만 솔직한 답은 경우에 따라 다르다는 거예요. 대부분의 연구는 완만한 인상이 고용에 미치는 영향은 크지 않다고 보지만, 큰 폭의 인상은 특히 가난한 지역이나 마진이 낮은 업종에서 더 해로울 수 있어요. 그러니 에세이에서는 "증명한다" 같은 말은 피하고 어떤 조건인지 명시하세요.

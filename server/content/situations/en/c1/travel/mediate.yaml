@@ -58,7 +58,7 @@ situations:
       - I can see why you'd think so, but it's purely a misunderstanding. Back home, you're expected to call the staff over, and service is always included in the price. He meant no disrespect. In fact, he said it was the best meal of our trip. Please accept this from both of us, with our thanks.
     translation:
       title: 무례하려던 게 아니에요
-      prompt: 해외 식당에서 아버지가 큰 소리로 종업원을 부르고 팁도 남기지 않았어요. 둘 다 한국에서는 평범한 일이에요. 종업원은 기분이 상한 기색이에요. 오해를 풀고, 아버지가 식사를 실제로 어떻게 생각했는지 전하고, 상황을 바로잡으세요.
+      prompt: 해외 식당에서 아버지가 큰 소리로 종업원을 부르고 팁도 남기지 않았어요. 둘 다 한국에서는 흔한 일이에요. 종업원은 기분이 상한 기색이에요. 두 가지 오해를 각각 풀고, 아버지가 식사를 실제로 어떻게 생각했는지 전하고, 상황을 바로잡으세요.
       opening_line: 제 서비스에 문제가 있었나요? 저 손님께서 아주 언짢아 보이시던데요.
       model_answers:
         - 전혀요, 문화 차이로 뜻이 잘못 전해진 것 같아요. 한국에서는 종업원을 소리 내어 부르는 게 전혀 실례가 아니고 팁도 없어서 아버지는 어떻게 비쳤는지 전혀 모르세요. 사실 저녁 내내 칭찬하셨어요. 팁은 당연히 받으셔야 하니 제가 드릴게요.
@@ -69,13 +69,13 @@ situations:
     icon: airplane
     register: polite
     partner: Passenger beside you
-    prompt: "On a night flight, the man beside you is arguing with the woman in front, who has reclined her seat. She has a bad back, and he has to finish some work on his laptop. Neither has heard the other's reason. Defuse it: put each side's need into words and suggest a compromise."
+    prompt: "On a night flight, the man beside you is arguing with the woman in front, who has reclined her seat. She has a bad back, and he has to finish some work on his laptop. Neither has heard the other's reason. Defuse it: explain what each side needs and suggest a compromise."
     opening_line: You saw that, didn't you? She's doing it on purpose now!
     objectives:
-      - label: { en: Explain her need, ko: 여자의 사정 설명하기 }
+      - label: { en: Explain what she needs, ko: 여자의 사정 설명하기 }
         phrases: [pain|spine, bad|sore back, back problem|hurt|trouble, her back, ache|uncomfortable|backache]
         follow_up: Why else would she push it so far?
-      - label: { en: Put his need into words, ko: 남자의 사정 정리하기 }
+      - label: { en: Explain what he needs, ko: 남자의 사정 정리하기 }
         phrases: [laptop|deadline, finish|do|get ... work, need to work, computer|screen|tray]
         follow_up: And what about me?
       - label: { en: Suggest a compromise, ko: 절충안 내기 }
@@ -169,13 +169,13 @@ situations:
     icon: trail-sign
     register: casual
     partner: Fellow trekker
-    prompt: Your guide says that the group will "maybe try the summit another time". Another trekker thinks he is lazy and wants a refund. You realize that he is indirectly warning of a storm. Explain what he is really saying, recognize her disappointment, and propose a way forward.
+    prompt: Your guide says that the group will "maybe try the summit another time". Another trekker thinks he is lazy and wants a refund. You realize that he is indirectly warning of a storm. Explain what he is really saying, acknowledge her disappointment, and propose a way forward.
     opening_line: "\"Maybe another time\"? I paid for the summit. He just wants an early night."
     objectives:
       - label: { en: Explain what he means, ko: 진짜 뜻 설명하기 }
         phrases: [storm|weather|dangerous|unsafe|cloud|danger, risk|lightning|safety|conditions]
         follow_up: If there's a problem, why doesn't he say so?
-      - label: { en: Recognize her disappointment, ko: 실망한 마음 알아주기 }
+      - label: { en: Acknowledge her disappointment, ko: 실망한 마음 알아주기 }
         phrases:
           - disappointed|disappointing|disappointment|frustrating|frustrated|gutted|trained
           - mean to you
@@ -195,7 +195,7 @@ situations:
       - I'm frustrated too, believe me. But people here rarely give a client a flat no, so what he's actually saying is that it's dangerous up there. It's not about saving himself the effort. Before anyone mentions refunds, why don't we go over the forecast with him and see whether tomorrow looks any better?
     translation:
       title: 하산하자는 가이드
-      prompt: 가이드가 "정상은 아마 다음에" 가자고 해요. 다른 등반객은 가이드가 게으르다며 환불을 요구하려 해요. 나는 가이드가 폭풍을 에둘러 경고하고 있다는 걸 알아챘어요. 진짜 뜻을 설명하고, 실망한 마음을 알아주고, 앞으로의 방법을 제안하세요.
+      prompt: 가이드가 "정상은 아마 다음에" 가자고 해요. 다른 등반객은 가이드가 게으르다며 환불을 요구하려 해요. 나는 가이드가 폭풍을 에둘러 경고하고 있다는 걸 알아챘어요. 진짜 뜻을 설명하고, 실망한 마음을 알아주고, 앞으로 어떻게 할지 제안하세요.
       opening_line: "\"아마 다음에\"라고? 난 정상 가려고 돈 냈어. 그냥 일찍 쉬고 싶은 거잖아."
       model_answers:
         - 몇 달을 훈련했으니 얼마나 실망스러운지 알아. 그런데 가이드 말을 오해한 것 같아. 한 시간째 저 구름을 보고 있고, "아마"는 폭풍이 온다는 걸 돌려 말하는 거야. 둘 다 정상에 올랐다가 무사히 내려오고 싶은 거잖아. 새벽에 시도할 수 있는지 물어보자.

@@ -85,7 +85,7 @@ situations:
       - label: { en: Make a counteroffer, ko: 역제안하기 }
         phrases: [seven|eight|thousand, $number for ... both|pair|two, offer|pay|say $number, counteroffer]
         follow_up: So what is your price?
-      - label: { en: Use the second rug, ko: 두 번째 양탄자 활용하기 }
+      - label: { en: Use the second rug as leverage, ko: 두 번째 양탄자 활용하기 }
         phrases: [smaller|second|ship|shipping|pair, small one|rug, both|bundle|delivery]
         follow_up: Why should I come down so far?
     model_answers:
@@ -111,7 +111,7 @@ situations:
       - label: { en: Propose an all-inclusive price, ko: 전부 포함한 금액 제안하기 }
         phrases: [fuel|gas|all-inclusive|flat|inclusive, everything included, petrol|total|package]
         follow_up: What price are you thinking of?
-      - label: { en: Make the shops a condition, ko: 가게 방문 제외를 조건으로 걸기 }
+      - label: { en: Make skipping the shops a condition, ko: 가게 방문 제외를 조건으로 걸기 }
         phrases: [shop|shopping|commission, gem|detour]
         follow_up: The shops are part of my income, you know.
       - label: { en: Make it worthwhile for him, ko: 기사가 얻을 이득 제시하기 }

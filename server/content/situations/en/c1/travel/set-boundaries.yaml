@@ -9,7 +9,7 @@ situations:
     prompt: You have enjoyed three days with a traveler from your hostel, and now he proposes joining you for your remaining two weeks. You took this trip specifically to be alone. Show that you have valued his company, turn him down unambiguously, and suggest a warm way to part.
     opening_line: I've been thinking, why don't I just change my ticket and come with you?
     objectives:
-      - label: { en: Value his company, ko: 함께한 시간에 감사하기 }
+      - label: { en: Say you enjoyed his company, ko: 함께한 시간에 감사하기 }
         phrases:
           - enjoyed|loved|fun|company|highlight|flattered
           - great|good|wonderful time
@@ -37,10 +37,10 @@ situations:
     icon: wine
     register: polite
     partner: Homestay host
-    prompt: At a family feast in your honor, your host presses his homemade brandy on you and hints that refusing would be an insult. You don't drink, and you don't wish to explain why. Honor his hospitality, decline firmly, and find another way to join the toast.
+    prompt: At a family feast in your honor, your host presses his homemade brandy on you and hints that refusing would be an insult. You don't drink, and you don't wish to explain why. Thank him for his hospitality, decline firmly, and find another way to join the toast.
     opening_line: My grandfather's recipe! No guest has ever refused it in this house.
     objectives:
-      - label: { en: Honor his hospitality, ko: 환대에 예 표하기 }
+      - label: { en: Thank him for his hospitality, ko: 환대에 감사하기 }
         phrases: [$gratitude, honor|honour, privilege|feast|warmth|kindness]
         follow_up: Is our table not good enough for you?
       - label: { en: Decline firmly, ko: 단호히 사양하기 }
@@ -54,7 +54,7 @@ situations:
       - You've been so generous that it pains me to refuse you anything. But I never touch alcohol, and it's one rule I can't bend, even for this table. Please don't take it as a lack of respect. Let me raise a glass of tea to your family, and I'll make up for it with a third helping.
     translation:
       title: 집주인이 담근 술
-      prompt: 나를 위해 차린 가족 잔치에서 집주인이 직접 담근 브랜디를 권하며 거절하면 모욕이라는 눈치를 줘요. 나는 술을 안 마시고 이유는 말하고 싶지 않아요. 환대에 예를 표하고, 단호히 사양하고, 건배에 함께할 다른 방법을 찾으세요.
+      prompt: 나를 위해 차린 가족 잔치에서 집주인이 직접 담근 브랜디를 권하며 거절하면 모욕이라는 눈치를 줘요. 나는 술을 안 마시고 이유는 말하고 싶지 않아요. 환대에 감사를 표하고, 단호히 사양하고, 건배에 함께할 다른 방법을 찾으세요.
       opening_line: 할아버지 비법이에요! 이 집에서 이걸 마다한 손님은 없었습니다.
       model_answers:
         - 정말 영광이고 할아버님의 비법으로 담근 술을 권해 주시는 게 어떤 의미인지 압니다. 죄송하지만 개인적인 이유로 술을 전혀 안 마셔서, 처음으로 사양하는 손님이 되더라도 양해해 주세요. 저 체리 주스를 채워 주시면 할아버님을 위해 건배를 제안하고 싶습니다.
@@ -71,7 +71,7 @@ situations:
       - label: { en: Acknowledge her kindness, ko: 친절에 감사하기 }
         phrases: [$gratitude, kindness, been kind|wonderful|good, indebted|guide]
         follow_up: After the week we've had together?
-      - label: { en: Refuse without suspicion, ko: 의심하는 기색 없이 거절하기 }
+      - label: { en: Refuse without implying suspicion, ko: 의심하는 기색 없이 거절하기 }
         phrases: [rule|customs|security|airline|policy|packed|sealed, regulation|principle|parcel]
         follow_up: Don't you trust me?
       - label: { en: Offer another way, ko: 다른 방법 제안하기 }
@@ -94,10 +94,10 @@ situations:
     icon: diamond
     register: casual
     partner: Wealthy friend
-    prompt: On a trip together, your friend keeps choosing places that you can't afford. Now she wants a $400 tasting menu and insists on paying for you, which makes you uncomfortable. Recognize her generosity, decline the offer, and propose how to handle the rest of the trip.
+    prompt: On a trip together, your friend keeps choosing places that you can't afford. Now she wants a $400 tasting menu and insists on paying for you, which makes you uncomfortable. Acknowledge her generosity, decline the offer, and propose how to handle the rest of the trip.
     opening_line: Don't even look at the price. It's my treat, and I won't hear another word.
     objectives:
-      - label: { en: Recognize her generosity, ko: 호의에 고마워하기 }
+      - label: { en: Acknowledge her generosity, ko: 호의에 고마워하기 }
         phrases: [$gratitude, generosity, sweet|kind]
         follow_up: Can't I do something nice for you?
       - label: { en: Decline the offer, ko: 제안 사양하기 }

@@ -111,7 +111,7 @@ situations:
     icon: brush
     register: polite
     partner: Freelance illustrator
-    prompt: An illustrator you love working with has delivered beautiful but dark, gloomy artwork for a children's dental clinic. Your own brief was vague. Praise the craft, explain why you can't use it while owning your share, and agree on a next step.
+    prompt: An illustrator you love working with has delivered beautiful but dark, gloomy artwork for a children's dental clinic. Your own brief was vague. Praise the craft, explain why you can't use it while accepting your share of the blame, and agree on a next step.
     opening_line: I really poured myself into these. What did you think?
     objectives:
       - label: { en: Praise the craft, ko: 솜씨 칭찬하기 }
@@ -132,7 +132,7 @@ situations:
       - The care you've taken shows in every line, and that makes this hard to say. I should have been much clearer about the tone, because I worry these might frighten a child in a waiting room. The characters themselves are lovely, so what if we kept them and I sent you some references for a lighter palette?
     translation:
       title: 아름답지만 요청과 달라요
-      prompt: 손발이 잘 맞는 일러스트레이터가 어린이 치과용으로 아름답지만 어둡고 음울한 그림을 보내왔어요. 내 의뢰서도 모호했어요. 솜씨를 칭찬하고, 내 책임을 인정하면서 쓸 수 없는 이유를 설명하고, 다음 단계를 정하세요.
+      prompt: 손발이 잘 맞는 일러스트레이터가 어린이 치과용으로 아름답지만 어둡고 음울한 그림을 보내왔어요. 내 의뢰서도 모호했어요. 솜씨를 칭찬하고, 내 책임을 인정하면서 쓸 수 없는 이유를 설명하고, 다음 단계를 함께 정하세요.
       opening_line: 이번 건 정말 혼을 쏟았어요. 어떠셨어요?
       model_answers:
         - 정말 멋져서 집에 한 점 걸고 싶을 정도예요. 문제는 보는 사람이 긴장한 다섯 살 아이들이라 분위기가 다소 어둡다는 거예요. 의뢰서가 모호했으니 제 탓도 있어요. 더 밝은 스케치를 두어 개 해 주시겠어요? 추가 작업비는 물론 드릴게요.
@@ -156,7 +156,7 @@ situations:
           - pull funding
           - shut|wind down
         follow_up: Why do you look so serious?
-      - label: { en: Separate it from her work, ko: 성과와 무관함 밝히기 }
+      - label: { en: Separate it from her performance, ko: 성과와 무관함 밝히기 }
         phrases:
           - market|strategic|strategy|reflection
           - nothing to do

@@ -94,7 +94,7 @@ situations:
       - Three months is a nonstarter with the auditors coming, and the audit matters to the CEO too. Here's what I can offer. You get her exclusively for six weeks, while you're setting things up, provided that I can borrow your designer for the same period and we put the return date in writing.
     translation:
       title: 에이스를 빌려 달라는 팀
-      prompt: 다른 부서장이 우리 팀 최고의 분석가 그레이스를 석 달간 전담으로 보내 달라고 해요. 우리는 4월에 감사가 있고, 전부터 그 팀 디자이너의 도움을 받고 싶었어요. 지켜야 할 것을 설명하고, 일부만 지원하는 안을 내고, 대신 받을 것을 요청하세요.
+      prompt: 다른 부서장이 우리 팀 최고의 분석가 그레이스를 석 달간 전담으로 보내 달라고 해요. 우리는 4월에 회계 감사가 있고, 전부터 그 팀 디자이너의 도움을 받고 싶었어요. 지켜야 할 것을 설명하고, 일부만 지원하는 안을 내고, 대신 받을 것을 요청하세요.
       opening_line: 대표님이 아끼는 프로젝트예요. 월요일부터 그레이스가 필요해요.
       model_answers:
         - 프로젝트가 잘되길 바라지만 그레이스가 완전히 빠지면 4월 감사가 위태로워요. 그달에는 완전히 복귀한다는 전제로 주 3일은 내드릴 수 있어요. 대신 저희 대시보드에 그 팀 디자이너의 도움을 좀 받고 싶어요. 괜찮으시겠어요?
@@ -106,13 +106,13 @@ situations:
     icon: globe
     register: formal
     partner: Overseas distributor
-    prompt: A distributor wants five years of exclusive rights to sell your cosmetics in Canada but has promised no sales volume. You could grant two years if there were a minimum order. Voice your concern, counter on the term, and attach a condition.
+    prompt: A distributor wants five years of exclusive rights to sell your cosmetics in Canada but has promised no sales volume. You could grant two years if there were a minimum order. Voice your concern, propose a shorter term, and attach a condition.
     opening_line: We'll be investing heavily in your brand, so we need five years, exclusive.
     objectives:
       - label: { en: Voice your concern, ko: 우려 밝히기 }
         phrases: [risk|guarantee|locked|tie|commitment|exposed|untested, concern|assurance|unproven]
         follow_up: Don't you have confidence in us?
-      - label: { en: Counter on the term, ko: 기간 역제안하기 }
+      - label: { en: Propose a shorter term, ko: 기간 역제안하기 }
         phrases: [two years, twenty four months, shorter|renewable]
         follow_up: How long would you give us?
       - label: { en: Attach a condition, ko: 조건 붙이기 }
@@ -135,7 +135,7 @@ situations:
     icon: ribbon
     register: polite
     partner: Your director
-    prompt: Your director asks you to lead a second team, but salaries are frozen until July. You are interested, though not for nothing. Signal your interest, secure a commitment on pay, and ask for something in the meantime.
+    prompt: Your director asks you to lead a second team, but salaries are frozen until July. You are interested, but you won't do it for nothing. Signal your interest, secure a commitment on pay, and ask for something in the meantime.
     opening_line: It's a great opportunity. I just can't do anything about money right now.
     objectives:
       - label: { en: Signal your interest, ko: 관심 표하기 }
@@ -147,7 +147,7 @@ situations:
       - label: { en: Secure a commitment on pay, ko: 연봉 약속 받기 }
         phrases: [july|backdated|retroactive, in writing, freeze lifts|ends, raise|increase|adjustment|compensation]
         follow_up: What do you need from me on salary?
-      - label: { en: Ask for something meanwhile, ko: 그때까지의 보상 요청하기 }
+      - label: { en: Ask for something in the meantime, ko: 그때까지의 보상 요청하기 }
         phrases:
           - title|holiday|training|deputy|assistant|bonus|remote|coaching
           - days|time off

@@ -9,7 +9,7 @@ situations:
     prompt: A vice president personally invites you to chair a high-profile committee. You are already stretched by a system migration that runs until October. Show that you value the invitation, decline with a reason that she will respect, and offer something smaller.
     opening_line: Your name was the first that came to mind. I hope I can count on you.
     objectives:
-      - label: { en: Value the invitation, ko: 제안에 감사하기 }
+      - label: { en: Show appreciation, ko: 제안에 감사하기 }
         phrases: [$gratitude, privilege|confidence|trust]
         follow_up: I don't offer this to just anyone.
       - label: { en: Decline with a reason, ko: 이유를 들어 거절하기 }
@@ -38,7 +38,7 @@ situations:
     icon: moon
     register: polite
     partner: Important client
-    prompt: A valued client has started messaging your personal phone late at night and on weekends, and complains when you don't reply. Reassure him that he matters, set a clear limit on your availability, and give him a route for real emergencies.
+    prompt: A valued client has started messaging your personal phone late at night and on weekends, and complains when you don't reply. Reassure him that he matters, set a clear limit on your availability, and tell him how to get help in a real emergency.
     opening_line: I texted you at eleven on Saturday and heard nothing until Monday.
     objectives:
       - label: { en: Reassure him, ko: 안심시키기 }
@@ -52,7 +52,7 @@ situations:
           - offline|unavailable|overnight
           - personal phone|number
         follow_up: So when can I reach you?
-      - label: { en: Give a route for emergencies, ko: 긴급 연락 방법 알리기 }
+      - label: { en: Give an emergency contact, ko: 긴급 연락 방법 알리기 }
         phrases: [emergency|urgent|hotline|on-call|critical, helpline|duty|crisis]
         follow_up: And if something really can't wait?
     model_answers:
@@ -71,13 +71,13 @@ situations:
     icon: document-text
     register: polite
     partner: Former colleague
-    prompt: A former colleague asks you to recommend him for a management role. You only worked together briefly and never saw him lead anyone, so you can't honestly vouch for him. Respond warmly, decline the reference, and offer help that you can give sincerely.
+    prompt: A former colleague asks you to recommend him for a management role. You only worked together briefly and never saw him lead anyone, so you can't honestly vouch for him. Respond warmly, decline to give the reference, and offer help that you can give sincerely.
     opening_line: Just say I'm a natural leader. It'll take you ten minutes.
     objectives:
       - label: { en: Respond warmly, ko: 따뜻하게 답하기 }
         phrases: [$gratitude, congratulations|delighted|exciting|rooting|luck, enjoyed working, pleased|wish|promotion]
         follow_up: I thought you'd be pleased for me.
-      - label: { en: Decline the reference, ko: 추천서 거절하기 }
+      - label: { en: Decline to give a reference, ko: 추천서 거절하기 }
         phrases:
           - vouch|briefly|firsthand
           - never|not ... see|saw|seen ... lead|manage
@@ -123,7 +123,7 @@ situations:
       - I'm glad the advice has been useful, and the plan deserves more than a skim over coffee. This is where I have to draw the line, as it wouldn't be fair to my paying clients. Why don't we book a half-day session? And if the budget isn't there yet, no hard feelings at all.
     translation:
       title: 또 공짜 자문 요청
-      prompt: 마케팅 컨설턴트예요. 지인이 세 번이나 무료로 "커피 한잔" 자문을 받더니 이번엔 출시 전략 전체를 그냥 봐 달래요. 호의를 보이되 더 이상의 무보수 일에는 선을 긋고, 함께 일할 방법을 알려 주세요.
+      prompt: 나는 마케팅 컨설턴트예요. 지인이 세 번이나 무료로 "커피 한잔" 자문을 받더니 이번엔 출시 전략 전체를 그냥 봐 달래요. 호의를 보이되 더 이상의 무보수 일에는 선을 긋고, 함께 일할 방법을 알려 주세요.
       opening_line: 30쪽밖에 안 돼요. 커피는 당연히 또 제가 살게요!
       model_answers:
         - 그동안 이야기 즐거웠고 응원하고 있어요. 다만 전략 전체를 검토하는 건 제 생업이라 그냥 해 드릴 수 있는 일이 아니에요. 제대로 해 보고 싶으시면 제안서를 보내 드릴게요. 스타트업에는 할인 요금도 있어요.
