@@ -152,4 +152,4 @@ situations:
       opening_line: Have a seat. What would you like done?
       model_answers:
         - Please cut it short. And a shampoo, please.
-        - Please cut just a little. A shampoo too, please.
+        - Just a little trim, please. A shampoo too, please.

@@ -137,7 +137,7 @@ situations:
     prompt: 아파트 앞에서 경비 아저씨하고 날씨 이야기를 해요. 좋아하는 계절과 그때 하고 싶은 일을 말하세요.
     opening_line: 한국에는 사계절이 있지요. 언제가 제일 좋아요?
     objectives:
-      - label: { en: Say your favourite season, ko: 좋아하는 계절 말하기 }
+      - label: { en: Name your favourite season, ko: 좋아하는 계절 말하기 }
         phrases: [$season]
         follow_up: 어느 계절을 좋아해요?
       - label: { en: Say what you want to do, ko: 하고 싶은 일 말하기 }

@@ -43,15 +43,15 @@ situations:
       - label: { en: Say where you are from, ko: 나라 말하기 }
         phrases: [$origin]
         follow_up: 어느 나라에서 오셨습니까?
-      - label: { en: Say your job, ko: 직업 말하기 }
+      - label: { en: Say what you do, ko: 직업 말하기 }
         phrases: [선생님|교사|강사, 가르치다]
         follow_up: 직업이 무엇입니까?
     model_answers:
       - 저는 제니입니다. 미국에서 왔습니다. 영어 선생님입니다.
       - 안녕하십니까? 폴이라고 합니다. 아일랜드 사람이고 영어를 가르칩니다.
     translation:
-      title: At an English academy
-      prompt: This is an interview at an English academy. You are an English teacher. Give your name, country and job with formal -습니다 endings.
+      title: At an English language school
+      prompt: This is an interview at an English language school. You are an English teacher. Give your name, country and job with formal -습니다 endings.
       opening_line: Thank you for coming. Please introduce yourself.
       model_answers:
         - I'm Jenny. I'm from the United States. I'm an English teacher.
@@ -94,7 +94,7 @@ situations:
       - label: { en: Give your name, ko: 이름 말하기 }
         phrases: [$own_name]
         follow_up: 이름이 어떻게 되세요?
-      - label: { en: Say your job, ko: 직업 말하기 }
+      - label: { en: Say what you do, ko: 직업 말하기 }
         phrases: [간호사, 병원]
         follow_up: 평일에는 무슨 일을 하세요?
       - label: { en: Say where you live, ko: 사는 곳 말하기 }
@@ -123,10 +123,10 @@ situations:
       - label: { en: Give your name, ko: 이름 말하기 }
         phrases: [$own_name]
         follow_up: 이름을 말씀해 주십시오.
-      - label: { en: Say your hometown, ko: 고향 말하기 }
+      - label: { en: Name your hometown, ko: 고향 말하기 }
         phrases: [$origin]
         follow_up: 고향은 어디입니까?
-      - label: { en: Say your job, ko: 직업 말하기 }
+      - label: { en: Say what you do, ko: 직업 말하기 }
         phrases: [프로그래머, 개발, 프로그래밍]
         follow_up: 지금 무슨 일을 하십니까?
     model_answers:

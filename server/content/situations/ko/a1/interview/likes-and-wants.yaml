@@ -134,7 +134,7 @@ situations:
     icon: mic
     register: polite
     partner: 라디오 피디
-    prompt: 라디오에서 외국인 손님을 찾아요. 피디하고 면접을 해요. 좋아하는 한국 드라마나 노래, 그리고 만나고 싶은 사람을 말하세요.
+    prompt: 라디오에서 외국인 출연자를 찾아요. 피디하고 면접을 해요. 좋아하는 한국 드라마나 노래, 그리고 만나고 싶은 사람을 말하세요.
     opening_line: 한국 문화 중에서 뭘 제일 좋아해요?
     objectives:
       - label: { en: Name a drama or song you like, ko: 좋아하는 드라마나 노래 말하기 }

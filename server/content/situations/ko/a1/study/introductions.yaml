@@ -15,7 +15,7 @@ situations:
       - label: { en: Say where you are from, ko: 나라 말하기 }
         phrases: [$origin]
         follow_up: 어느 나라 사람이에요?
-      - label: { en: Say your hobby, ko: 취미 말하기 }
+      - label: { en: Say what your hobby is, ko: 취미 말하기 }
         phrases: [$hobby, 좋아하다]
         follow_up: 취미는 뭐예요?
     model_answers:
@@ -43,7 +43,7 @@ situations:
       - label: { en: Give your name, ko: 이름 말하기 }
         phrases: [$own_name]
         follow_up: 이름이 어떻게 됩니까?
-      - label: { en: Say your major, ko: 전공 말하기 }
+      - label: { en: Say what you study, ko: 전공 말하기 }
         phrases: [역사, 사학]
         follow_up: 무엇을 공부합니까?
     model_answers:
@@ -68,7 +68,7 @@ situations:
       - label: { en: Say who it is, ko: 누구인지 말하기 }
         phrases: [$family]
         follow_up: 가족 중에서 누구예요?
-      - label: { en: Say their job, ko: 직업 말하기 }
+      - label: { en: Say what they do, ko: 직업 말하기 }
         phrases: [$job]
         follow_up: 그분은 무슨 일을 하세요?
     model_answers:
@@ -152,7 +152,7 @@ situations:
       - label: { en: Give her name, ko: 이름 말하기 }
         phrases: [유키]
         follow_up: 이름이 뭐야?
-      - label: { en: Say her country, ko: 나라 말하기 }
+      - label: { en: Say where she is from, ko: 나라 말하기 }
         phrases: [일본]
         follow_up: 어느 나라에서 왔어?
     model_answers:

@@ -9,7 +9,7 @@ situations:
     prompt: 인천공항에 도착했어요. 명동까지 버스로 가요. 버스 타는 곳과 요금을 물어보세요.
     opening_line: 안녕하세요. 무엇을 도와드릴까요?
     objectives:
-      - label: { en: Ask where the bus leaves, ko: 버스 타는 곳 묻기 }
+      - label: { en: Ask where to catch the bus, ko: 버스 타는 곳 묻기 }
         phrases: [버스|정류장|타다|명동 & $ask_place]
         follow_up: 어디를 찾으세요?
       - label: { en: Ask the fare, ko: 요금 묻기 }

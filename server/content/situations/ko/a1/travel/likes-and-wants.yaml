@@ -34,7 +34,7 @@ situations:
     prompt: 친한 친구하고 속초에 왔어요. 산과 바다 중에서 뭐가 좋아요? 거기에서 뭘 하고 싶어요? 반말로 말하세요.
     opening_line: 날씨 좋다! 우리 오늘 어디 갈까?
     objectives:
-      - label: { en: Say mountains or sea, ko: 산이나 바다 고르기 }
+      - label: { en: Choose mountains or sea, ko: 산이나 바다 고르기 }
         phrases: [산, 바다, 설악산, 해변]
         follow_up: 산이 좋아, 바다가 좋아?
       - label: { en: Say what you want to do, ko: 하고 싶은 일 말하기 }

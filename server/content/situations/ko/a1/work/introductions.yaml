@@ -15,7 +15,7 @@ situations:
       - label: { en: Say where you are from, ko: 나라 말하기 }
         phrases: [$origin]
         follow_up: 어느 나라에서 왔어요?
-      - label: { en: Say your job, ko: 직업 말하기 }
+      - label: { en: Say what you do, ko: 직업 말하기 }
         phrases: [디자이너, 디자인]
         follow_up: 무슨 일을 해요?
     model_answers:
@@ -68,10 +68,10 @@ situations:
       - label: { en: Give her name, ko: 이름 말하기 }
         phrases: [리나]
         follow_up: 이분 성함이 어떻게 되세요?
-      - label: { en: Say her country, ko: 나라 말하기 }
+      - label: { en: Say where she is from, ko: 나라 말하기 }
         phrases: [독일]
         follow_up: 어느 나라 분이세요?
-      - label: { en: Say her job, ko: 직업 말하기 }
+      - label: { en: Say what she does, ko: 직업 말하기 }
         phrases: [엔지니어]
         follow_up: 무슨 일을 하세요?
     model_answers:
@@ -100,7 +100,7 @@ situations:
       - label: { en: Say where you are from, ko: 나라 말하기 }
         phrases: [$origin]
         follow_up: 고향이 어디예요?
-      - label: { en: Say your job, ko: 직업 말하기 }
+      - label: { en: Say what you do, ko: 직업 말하기 }
         phrases: [요리사, 요리, 셰프]
         follow_up: 여기에서 무슨 일을 해요?
     model_answers:

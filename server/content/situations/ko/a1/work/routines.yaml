@@ -114,10 +114,10 @@ situations:
     prompt: 여러분은 회사에서도 일하고 집에서도 일해요. 새 팀장님께 회사에 오는 요일과 집에서 일하는 요일을 말하세요.
     opening_line: 매일 사무실에 나와요?
     objectives:
-      - label: { en: Say your office days, ko: 회사에 오는 요일 말하기 }
+      - label: { en: Say which days you come in, ko: 회사에 오는 요일 말하기 }
         phrases: [$weekday & 회사|사무실 & 집|재택|일하다|와요|가요, $weekday ... 출근|나와요]
         follow_up: 회사에는 무슨 요일에 와요?
-      - label: { en: Say your days at home, ko: 집에서 일하는 요일 말하기 }
+      - label: { en: Say which days you work from home, ko: 집에서 일하는 요일 말하기 }
         phrases: [집 & 일하다|일|근무, 재택]
         follow_up: 집에서는 언제 일해요?
     model_answers:

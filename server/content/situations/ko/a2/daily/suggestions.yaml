@@ -166,7 +166,7 @@ situations:
       - 오늘 저녁에 대청소할까? 거실은 내가 치울게. 네가 설거지할래?
     translation:
       title: A big clean
-      prompt: The flat is very dirty. In casual speech, suggest a big clean to your flatmate, who is a close friend. Suggest when to do it and who takes which room too.
+      prompt: The flat is very dirty. In casual speech, suggest a big clean to your flatmate, who is a close friend. Suggest when to do it and who cleans which room too.
       opening_line: Wow, this place is a mess. There's nowhere to sit.
       model_answers:
         - Let's clean together on Saturday morning. I'll do the bathroom. How about you take the kitchen?

@@ -55,7 +55,7 @@ situations:
       opening_line: Your Korean is good. How did you learn?
       model_answers:
         - I started two years ago. I studied by watching dramas, and the pronunciation was hard.
-        - I've been learning Korean at an academy since last year. At first the honorifics were very hard.
+        - I've been learning Korean at a language school since last year. At first the honorifics were very hard.
 
   - id: ko-a2-interview-busiest-day
     title: 가장 바빴던 날

@@ -15,7 +15,7 @@ situations:
       - label: { en: Say how you will study Korean, ko: 한국어 공부 계획 말하기 }
         phrases: [한국어]
         follow_up: 한국어 공부는 어떻게 하시겠습니까?
-      - label: { en: Say your three-year goal, ko: 3년 후 계획 말하기 }
+      - label: { en: Give your three-year goal, ko: 3년 후 계획 말하기 }
         phrases: [$number 년, 나중, 팀장|매니저|전문가]
         follow_up: 3년 후에는 무엇을 하고 싶습니까?
     model_answers:

@@ -100,7 +100,7 @@ situations:
       - label: { en: Ask to miss class, ko: 수업에 빠져도 되는지 묻기 }
         phrases: [빠지다, 결석, 쉬다, 안|못 오다|가다|와도|가도|나오다]
         follow_up: 그날 수업은 어떻게 할 거예요?
-      - label: { en: Ask about homework, ko: 숙제 묻기 }
+      - label: { en: Ask about homework, ko: 숙제가 있는지 묻기 }
         phrases: [숙제]
         follow_up: 더 물어볼 게 있어요?
     model_answers:

@@ -54,7 +54,7 @@ situations:
       prompt: Finals ended today. In casual speech, tell a close friend where you will spend the vacation, what you will learn and when you will be back on campus.
       opening_line: Vacation at last! What are you going to do?
       model_answers:
-        - I'm going home and learning to drive. I plan to come back at the end of February.
+        - I'm going to go home and learn to drive. I plan to come back at the end of February.
         - I'm planning to stay in Seoul and learn to ski. I'll be back on campus in March.
 
   - id: ko-a2-study-presentation-topic
@@ -170,4 +170,4 @@ situations:
       opening_line: I have your application. How do you plan to prepare?
       model_answers:
         - I plan to speak about Korean food for five minutes. I will practise every day with a Korean friend.
-        - I intend to introduce my hometown for about three minutes. I am going to practise with my roommate.
+        - I intend to talk about my hometown for about three minutes. I am going to practise with my roommate.

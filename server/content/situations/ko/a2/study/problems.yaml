@@ -170,4 +170,4 @@ situations:
       opening_line: Everyone understands the homework? Shall we finish, then?
       model_answers:
         - My internet cut out and I missed the homework instructions. Would you say them again?
-        - I couldn't hear well, so I don't know the homework. Could you write it in the chat?
+        - I couldn't hear well, so I don't know what the homework is. Could you write it in the chat?

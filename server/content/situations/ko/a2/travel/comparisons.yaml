@@ -54,7 +54,7 @@ situations:
       prompt: A hanok guesthouse has two rooms left. The heated-floor room is spacious and 60,000 won; the room with a bed is small and 80,000. Compare size and price, and choose a room.
       opening_line: You've seen both rooms. Which do you like?
       model_answers:
-        - The floor room is bigger and cheaper than the one with a bed. I'll take the floor room.
+        - The heated-floor room is bigger and cheaper than the one with a bed. I'll take the heated-floor room.
         - The room with a bed is smaller and more expensive, but I'm more comfortable in a bed. That one, please.
 
   - id: ko-a2-travel-hallasan-trail
@@ -62,7 +62,7 @@ situations:
     icon: trail-sign
     register: polite
     partner: 국립공원 안내원
-    prompt: 한라산에 길이 두 개 있어요. 숲길은 쉽고 두 시간, 정상 길은 힘들고 여덟 시간 걸려요. 어느 길이 쉬운지, 시간은 어떤지 비교하고 하나를 고르세요.
+    prompt: 한라산에 길이 두 개 있어요. 숲길은 쉽고 두 시간, 정상 길은 힘들고 여덟 시간 걸려요. 어느 길이 쉬운지, 시간은 얼마나 걸리는지 비교하고 하나를 고르세요.
     opening_line: 오늘은 어느 길로 가실 거예요?
     objectives:
       - label: { en: Compare the difficulty, ko: 어느 길이 쉬운지 비교하기 }

@@ -12,7 +12,7 @@ situations:
       - label: { en: Say how long you will stay, ko: 머무는 기간 말하기 }
         phrases: [$number 일|주|주일|달|개월|년|박, 까지 있다|지내다|머물다, 하루|이틀|사흘|나흘|열흘|보름|일주일, 며칠 동안]
         follow_up: 얼마 동안 계실 겁니까?
-      - label: { en: Say where you will sleep, ko: 숙소 말하기 }
+      - label: { en: Say where you are staying, ko: 숙소 말하기 }
         phrases: [호텔, 게스트하우스, 호스텔, 숙소, 친구 집, 에어비앤비, 한옥]
         follow_up: 어디에서 지내실 겁니까?
       - label: { en: Say what you will do, ko: 할 일 말하기 }
@@ -152,7 +152,7 @@ situations:
     prompt: 내일은 여행 마지막 날이고 비행기는 밤에 떠나요. 친한 친구에게 오전에 할 일, 살 선물, 공항에 갈 시간을 반말로 말하세요.
     opening_line: 벌써 내일 가? 가기 전에 뭐 할 거야?
     objectives:
-      - label: { en: Say your morning plan, ko: 오전에 할 일 말하기 }
+      - label: { en: Give your morning plan, ko: 오전에 할 일 말하기 }
         phrases: [오전|아침 ... $verb|$activity]
         follow_up: 오전에는 뭐 할 거야?
       - label: { en: Say what you will buy, ko: 살 선물 말하기 }

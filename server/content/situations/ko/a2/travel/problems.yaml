@@ -82,7 +82,7 @@ situations:
       prompt: Traffic made you late for the terminal. The three o'clock coach to Gangneung has already left. At the counter, explain the problem and the reason, and ask to change your ticket.
       opening_line: Next, please. Are you buying a ticket?
       model_answers:
-        - The traffic was bad and I missed the coach to Gangneung. Would you change it to the next one?
+        - The traffic was bad and I missed the coach to Gangneung. Would you change my ticket to the next one?
         - I arrived late and couldn't catch the three o'clock. Could I change my ticket?
 
   - id: ko-a2-travel-rental-car-stalled
@@ -107,7 +107,7 @@ situations:
       - 차가 고장 났어요. 지금 성산 주차장인데 빨리 와 주실 수 있어요?
       - 성산에 있는데 렌터카가 갑자기 멈췄어요. 다른 차를 보내 주시겠어요?
     translation:
-      title: The hire car won't go
+      title: The hire car won't move
       prompt: Your hire car won't move in the Seongsan car park on Jeju. Call the rental company, explain the problem, say where you are and ask for help.
       opening_line: Halla Car Hire. What seems to be the problem?
       model_answers:

@@ -43,7 +43,7 @@ situations:
       - label: { en: Say what happened, ko: 무슨 일이 있었는지 말하기 }
         phrases: [지하철 & $broken|서다|늦다|안]
         follow_up: 왜 늦었어요?
-      - label: { en: Say how you got in, ko: 어떻게 왔는지 말하기 }
+      - label: { en: Say how you got to work, ko: 어떻게 왔는지 말하기 }
         phrases: [택시, 버스, 걸어, 걷다, 뛰다, 갈아타다, 다음 지하철|열차, 자전거 타다, 자전거로, 기다렸]
         follow_up: 그래서 어떻게 왔어요?
     model_answers:

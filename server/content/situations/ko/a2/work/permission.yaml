@@ -112,7 +112,7 @@ situations:
       opening_line: I'm making next week's rota. Everything's fine, isn't it?
       model_answers:
         - I have to move house. May I take Friday off? I'll work on Saturday instead.
-        - Can I miss Friday? I'm moving that day. I can come in on Sunday.
+        - Can I have Friday off? I'm moving that day. I can come in on Sunday.
 
   - id: ko-a2-work-kitchen-rules
     transfer_of: ko-a2-work-factory-visitor
@@ -123,13 +123,13 @@ situations:
     prompt: 식당 주방에 새 아르바이트생이 왔어요. 벽에 '손 씻기, 앞치마 입기, 휴대폰 금지'라고 쓰여 있어요. 해야 하는 일 두 가지와 하면 안 되는 일을 알려 주세요.
     opening_line: 오늘 처음이에요. 뭘 조심해야 해요?
     objectives:
-      - label: { en: Say to wash hands, ko: 손 씻기 말하기 }
+      - label: { en: Tell them to wash their hands, ko: 손을 씻어야 한다고 말하기 }
         phrases: [손 & 씻다]
         follow_up: 일하기 전에 뭘 해야 해요?
-      - label: { en: Say to wear an apron, ko: 앞치마 입기 말하기 }
+      - label: { en: Tell them to wear an apron, ko: 앞치마를 입어야 한다고 말하기 }
         phrases: [앞치마]
         follow_up: 옷은 이대로 괜찮아요?
-      - label: { en: Say no phones, ko: 휴대폰 금지 말하기 }
+      - label: { en: Say phones are not allowed, ko: 휴대폰 금지 말하기 }
         phrases: [휴대폰, 전화]
         follow_up: 휴대폰은 봐도 돼요?
     model_answers:

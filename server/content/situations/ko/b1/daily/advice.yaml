@@ -43,7 +43,7 @@ situations:
       - label: { en: Recommend exercise, ko: 운동 추천하기 }
         phrases: [$sport, 스트레칭, 체조, 목 돌리다, 자주 쉬다]
         follow_up: 운동도 도움이 될까요?
-      - label: { en: Say where to go, ko: 갈 곳 추천하기 }
+      - label: { en: Recommend where to go, ko: 갈 곳 추천하기 }
         phrases: [병원, 한의원, 정형외과, 마사지, 치료, 의사, 클리닉]
         follow_up: 그래도 아프면요?
     model_answers:
@@ -126,10 +126,10 @@ situations:
       - label: { en: Advise on the boiler, ko: 보일러 사용 조언하기 }
         phrases: [보일러, 온도, 외출, $number 도, 난방, 끄다]
         follow_up: 보일러는 어떻게 맞춰요?
-      - label: { en: Advise on windows, ko: 창문 조언하기 }
+      - label: { en: Advise on windows, ko: 창문에 대해 조언하기 }
         phrases: [창문, 커튼, 뽁뽁이, 문풍지, 비닐, 테이프, 막다]
         follow_up: 창가가 특히 추운데요?
-      - label: { en: Advise on clothes, ko: 옷 조언하기 }
+      - label: { en: Advise on clothes, ko: 옷차림 조언하기 }
         phrases: [내복, $clothes, 입다, 잠옷, 담요, 슬리퍼, 스웨터]
         follow_up: 그래도 추우면요?
     model_answers:

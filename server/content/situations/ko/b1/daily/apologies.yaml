@@ -158,7 +158,7 @@ situations:
       - label: { en: Explain why, ko: 이유 설명하기 }
         phrases: [회의, 회사]
         follow_up: 무슨 일이 있었어요?
-      - label: { en: Offer a new plan, ko: 새 약속이나 할인 제안하기 }
+      - label: { en: Offer a new time or a discount, ko: 새 약속이나 할인 제안하기 }
         phrases: [깎다, 할인, 내일, 가져다, 댁, 저녁, 싸게, 다시 만나다]
         follow_up: 그럼 자전거는 언제 받아요?
     model_answers:

@@ -169,5 +169,5 @@ situations:
       prompt: A restaurant owner recommends the hottest option. Tell them about a very spicy dish you once ate, what happened and how you have ordered since.
       opening_line: Our hottest level is the favourite. Have you tried spicy food?
       model_answers:
-        - I once had the hottest tteokbokki. My stomach suffered for two days. Since then I always order mild.
-        - I tried a fiery jjamppong with a friend, but I cried and couldn't eat half. Since then I always ask for it less spicy.
+        - I once had the hottest tteokbokki. I had an upset stomach for two days. Since then I always order mild.
+        - I tried a fiery jjamppong with a friend, but I cried and couldn't even eat half. Since then I always ask for it less spicy.

@@ -9,10 +9,10 @@ situations:
     prompt: 면접관이 울산 공장에서 일할 수 있는지 묻습니다. 숙소와 근무 기간에 대한 조건을 말하고, 가족이 함께 갈 가능성도 격식 있게 말하세요.
     opening_line: 합격하면 울산에서 근무할 수도 있습니다. 괜찮습니까?
     objectives:
-      - label: { en: Give a housing condition, ko: 숙소 조건 말하기 }
+      - label: { en: Give a condition about housing, ko: 숙소 조건 말하기 }
         phrases: [숙소, 기숙사, 집, 사택, 월세, 살 곳, 주택]
         follow_up: 지낼 곳은 어떻게 하겠습니까?
-      - label: { en: Give a time condition, ko: 기간 조건 말하기 }
+      - label: { en: Give a condition about how long, ko: 기간 조건 말하기 }
         phrases: [$duration, 기간]
         follow_up: 얼마 동안 가능합니까?
       - label: { en: Say if family may come, ko: 가족이 갈 가능성 말하기 }
@@ -27,7 +27,7 @@ situations:
       opening_line: If hired, you may be posted to Ulsan. Is that all right?
       model_answers:
         - I could go if the company helps with housing. About three years would be fine. If it's longer, my family might move too.
-        - If there's a dormitory, no problem. My wife might not come because of her job, though, so I'd prefer it to be within two years.
+        - If there's a dormitory, no problem. My wife might not come because of her job, though, so I'd prefer it to be two years or less.
 
   - id: ko-b1-interview-missed-deadline-if
     title: 마감을 못 지킨다면
@@ -65,7 +65,7 @@ situations:
     prompt: 채용 담당자가 출근 가능한 날을 물어요. 비자가 제때 나올 경우의 시작일, 늦어질 가능성, 늦어질 때 할 수 있는 일을 말하세요.
     opening_line: 다음 달 1일부터 나오실 수 있어요?
     objectives:
-      - label: { en: Give the start condition, ko: 시작 조건 말하기 }
+      - label: { en: Say what your start date depends on, ko: 시작 조건 말하기 }
         phrases: [비자]
         follow_up: 뭐가 해결돼야 해요?
       - label: { en: Say it may be delayed, ko: 늦어질 가능성 말하기 }
@@ -94,13 +94,13 @@ situations:
     prompt: 영화관 아르바이트 면접이에요. 주말 근무와 심야 근무를 할 수 있는 조건을 각각 말하고, 시험 기간에는 어떻게 될 수 있는지도 말하세요.
     opening_line: 주말이랑 심야에 일할 사람이 필요한데 가능해요?
     objectives:
-      - label: { en: Give a weekend condition, ko: 주말 근무 조건 말하기 }
+      - label: { en: Give a condition for weekends, ko: 주말 근무 조건 말하기 }
         phrases: [주말, 토요일, 일요일]
         follow_up: 주말은 다 돼요?
-      - label: { en: Give a night condition, ko: 심야 근무 조건 말하기 }
+      - label: { en: Give a condition for late nights, ko: 심야 근무 조건 말하기 }
         phrases: [심야, 밤, 막차, 택시, 새벽, 늦게]
         follow_up: 늦게 끝나도 괜찮아요?
-      - label: { en: Mention exam periods, ko: 시험 기간 말하기 }
+      - label: { en: Mention exam periods, ko: 시험 기간의 사정 말하기 }
         phrases: [시험]
         follow_up: 못 나오는 때도 있어요?
     model_answers:
@@ -137,7 +137,7 @@ situations:
       - 길을 잃으셨을지도 모르니 안내 방송부터 부탁하겠습니다. 나머지 손님은 버스에서 쉬시게 하고, 만약 계속 연락이 안 되면 신고하겠습니다.
     translation:
       title: If a tourist goes missing
-      prompt: "At a tour guide interview, say formally what you would do if a guest missed departure: your first step, what about the others, and your last resort."
+      prompt: "At a tour guide interview, say formally what you would do if a guest did not turn up for departure: your first step, how you would look after the others, and your last resort."
       opening_line: The bus is due to leave and one guest is missing. What would you do?
       model_answers:
         - If a guest didn't come, I'd phone first and ask the others to bear with us. If I hadn't found them in half an hour, I'd tell the office and police.
@@ -158,7 +158,7 @@ situations:
       - label: { en: Plan for success, ko: 잘될 때의 계획 말하기 }
         phrases: [잘되다, 직원, 수업, 성공, 넓히다, 확장, 이호점, 매출, 손님 늘다|많다]
         follow_up: 장사가 잘되면요?
-      - label: { en: Plan for refusal, ko: 못 받을 때의 계획 말하기 }
+      - label: { en: Plan for being turned down, ko: 못 받을 때의 계획 말하기 }
         phrases: [못 받다, 온라인, 대출, 모으다, 안 되다, 아르바이트, 저축, 다시 지원, 떨어지면|떨어진다면|떨어져도|떨어지더라도]
         follow_up: 선정되지 않으면요?
     model_answers:

@@ -27,7 +27,7 @@ situations:
       opening_line: Have you ever dealt with an angry customer?
       model_answers:
         - At a café, a customer once got angry over a wrong drink. I apologised and remade it. Afterwards they became a regular.
-        - At a clothes shop I handled a complaint about late delivery. I listened to the end and explained, and they actually thanked me.
+        - At a clothes shop I handled a complaint about late delivery. I heard them out and explained, and they actually thanked me.
 
   - id: ko-b1-interview-learning-from-mistake
     title: 실수에서 배운 것
@@ -138,7 +138,7 @@ situations:
       - 처음에는 혼자 외우기만 하다가 실패했습니다. 그래서 스터디에 들어가 서로 설명해 봤습니다. 그 덕분에 높은 점수로 붙게 되었습니다.
     translation:
       title: Trying again
-      prompt: "At a bank interview, formally describe failing a certificate exam and trying again: why you failed, what you changed and the result."
+      prompt: "At a bank interview, formally describe failing a certification exam and trying again: why you failed, what you changed and the result."
       opening_line: Did you get this certificate first time?
       model_answers:
         - No. I failed once through lack of preparation. Then I did two hours of questions daily and passed the second time.

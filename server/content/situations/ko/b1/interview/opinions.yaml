@@ -111,8 +111,8 @@ situations:
       prompt: At a children's language school interview, say formally what a good teacher needs most. Give a reason and a classroom example.
       opening_line: What kind of person do you think is a good teacher for children?
       model_answers:
-        - I think a good teacher is one who waits, because each child learns at a different pace. You mustn't rush a slow answer in class.
-        - I consider fun most important, because children remember what they enjoy. For example, words learned through songs or games last.
+        - I think a good teacher is one who is patient, because each child learns at a different pace. You mustn't rush a child who is slow to answer in class.
+        - I consider fun most important, because children remember what they enjoy. For example, words learned through songs or games stick.
 
   - id: ko-b1-interview-taste-or-price
     transfer_of: ko-b1-interview-speed-or-accuracy
@@ -158,7 +158,7 @@ situations:
       - label: { en: Give a reason, ko: 이유 말하기 }
         phrases: [$reason]
         follow_up: 왜요?
-      - label: { en: Suggest an event, ko: 행사 말하기 }
+      - label: { en: Suggest an event, ko: 행사 제안하기 }
         phrases: [모임, 행사, 작가, 낭독, 강연, 이벤트, 전시]
         follow_up: 우리 가게에서는 뭘 해 보면 좋을까요?
     model_answers:

@@ -27,7 +27,7 @@ situations:
       opening_line: I learn a hundred a day and forget them all by the next.
       model_answers:
         - It's best to learn just twenty a day, in sentences. Review once before bed. Try easy webtoons too.
-        - Don't just look; try reading aloud. Go over them next morning to make them last. I also recommend a flashcard app.
+        - Don't just look; try reading aloud. Go over them next morning to make them stick. I also recommend a flashcard app.
 
   - id: ko-b1-study-course-signup
     title: 수강 신청 요령
@@ -152,7 +152,7 @@ situations:
     prompt: 친한 기숙사 친구가 내일 시험 때문에 밤을 새우려고 해요. 잠, 공부할 부분, 내일 아침 식사에 대해 반말로 조언해 주세요.
     opening_line: 에너지 음료 세 캔 샀어. 오늘 책 한 권 다 볼 거야.
     objectives:
-      - label: { en: Advise on sleep, ko: 잠 조언하기 }
+      - label: { en: Advise on sleep, ko: 잠에 대해 조언하기 }
         phrases: [자다, 잠, 밤새, 새우다, 밤샘, 눈 붙이다]
         follow_up: 안 자면 안 돼?
       - label: { en: Say what to study, ko: 공부할 부분 말하기 }

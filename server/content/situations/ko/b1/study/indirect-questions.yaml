@@ -15,7 +15,7 @@ situations:
       - label: { en: Ask how to submit, ko: 제출 방법 묻기 }
         phrases: [제출, 이메일, 내다, 출력, 올리다]
         follow_up: 내는 방법은 알아요?
-      - label: { en: Ask about English sources, ko: 영어 자료 묻기 }
+      - label: { en: Ask about English sources, ko: 영어 자료를 써도 되는지 묻기 }
         phrases: [영어]
         follow_up: 자료는 찾았어요?
     model_answers:
@@ -43,7 +43,7 @@ situations:
       - label: { en: Ask if foreigners can apply, ko: 외국인 신청 여부 묻기 }
         phrases: [외국인, 유학생, 국적, 교환 학생]
         follow_up: 자격에 대해 더 궁금한 점이 있으세요?
-      - label: { en: Ask when results come, ko: 결과 발표일 묻기 }
+      - label: { en: Ask when results come out, ko: 결과 발표일 묻기 }
         phrases: [결과, 발표, 언제]
         follow_up: 다른 질문은요?
     model_answers:
@@ -100,7 +100,7 @@ situations:
       - label: { en: Ask where to buy a brush, ko: 붓 사는 곳 묻기 }
         phrases: [붓]
         follow_up: 도구는 있어요?
-      - label: { en: Ask about paper, ko: 종이 묻기 }
+      - label: { en: Ask about paper, ko: 종이에 대해 묻기 }
         phrases: [종이, 한지, 화선지, 신문지]
         follow_up: 더 궁금한 건요?
     model_answers:
@@ -108,7 +108,7 @@ situations:
       - 이름만 연습하면 되는 거죠? 혹시 근처에 붓을 파는 가게가 있는지 아세요? 신문지에 써도 되는지도 궁금해요.
     translation:
       title: Before calligraphy class
-      prompt: Your calligraphy teacher has set practice. Confirm it, and politely ask where to buy a brush and whether you need special paper.
+      prompt: Your calligraphy teacher has set some homework. Confirm it, and politely ask where to buy a brush and whether you need special paper.
       opening_line: Write your name ten times for next week.
       model_answers:
         - You mean write my name ten times? May I ask where I can buy a brush and what paper I should use?
@@ -137,7 +137,7 @@ situations:
       - 신청하면 여기에서 받는 게 맞죠? 과제 때문에 급한데 언제쯤 도착하는지 궁금해요. 혹시 무료인지도 알려 주시겠어요?
     translation:
       title: A book from another library
-      prompt: The library lacks the book you want. Check that you understood the librarian, and politely ask how long it takes and what it costs.
+      prompt: The library does not have the book you want. Check that you understood the librarian, and politely ask how long it takes and what it costs.
       opening_line: Another university has that book. Put in a request and you can collect it here.
       model_answers:
         - You mean I don't have to go myself? Could you tell me how many days it takes and whether there's a charge?
@@ -155,7 +155,7 @@ situations:
       - label: { en: Confirm the new place, ko: 바뀐 장소 확인하기 }
         phrases: [수원, 화성, 민속촌]
         follow_up: 장소는 들으셨죠?
-      - label: { en: Ask about lunch, ko: 점심 묻기 }
+      - label: { en: Ask about lunch, ko: 점심이 나오는지 묻기 }
         phrases: [점심, 도시락, 식사]
         follow_up: 준비물은 아세요?
       - label: { en: Ask when you get back, ko: 돌아오는 시간 묻기 }

@@ -55,7 +55,7 @@ situations:
       opening_line: For the final, would you prefer an exam or an essay?
       model_answers:
         - I think an essay is better, because we can study a topic we like in depth. We'd probably need about three weeks.
-        - In my view an exam is fairer. Everyone works under the same conditions. If you tell us the scope, ten days should do.
+        - In my view an exam is fairer. Everyone works under the same conditions. If you tell us what it covers, ten days should do.
 
   - id: ko-b1-study-cafe-study
     title: 카페에서 공부하기
@@ -111,8 +111,8 @@ situations:
       prompt: The class debate is on whether primary pupils need smartphones. Formally give your position and a reason, and say what parents should do.
       opening_line: Next speaker, please state your position.
       model_answers:
-        - I think primary pupils need smartphones, because they can call at once in danger. But parents must set time limits.
-        - I am against, because long screen time from an early age harms concentration. I believe parents should play with their children more.
+        - I think primary pupils need smartphones, because they can call at once in an emergency. But parents must set time limits.
+        - I am against it, because long screen time from an early age harms concentration. I believe parents should play with their children more.
 
   - id: ko-b1-study-festival-budget
     transfer_of: ko-b1-study-exam-or-essay
@@ -141,7 +141,7 @@ situations:
       opening_line: We're doing a survey. How do you feel about booking a star for the festival?
       model_answers:
         - I think half is too much for a singer, because the festival is about the students. I'd like that money to go to club shows.
-        - I'm for it. Concerts are too dear for us to go normally. It'll be crowded, so the rest should probably go on safety.
+        - I'm for it. Concerts are usually too expensive for us to go to. It'll be crowded, so the rest should probably go on safety.
 
   - id: ko-b1-study-paper-or-tablet
     transfer_of: ko-b1-study-cafe-study

@@ -9,7 +9,7 @@ situations:
     prompt: 친한 친구와 제주도에 있는데 내일 태풍이 올 수도 있대요. 비행기가 뜰 경우와 취소될 경우에 각각 어떻게 할지, 회사에는 어떻게 할지 반말로 말하세요.
     opening_line: 뉴스 봤어? 우리 내일 서울 못 가면 어떡해?
     objectives:
-      - label: { en: Plan for a normal flight, ko: 비행기가 뜰 때의 계획 말하기 }
+      - label: { en: Plan for the flight going ahead, ko: 비행기가 뜰 때의 계획 말하기 }
         phrases: [뜨다, 공항, 예정대로, 출발, 안 오다, 그냥 가다, 타다]
         follow_up: 비행기가 뜨면 어떻게 해?
       - label: { en: Plan for a cancellation, ko: 취소될 때의 계획 말하기 }
@@ -40,7 +40,7 @@ situations:
       - label: { en: Say you may be late, ko: 늦을 가능성 알리기 }
         phrases: [막히다, 늦다, 밀리다]
         follow_up: 지금 길은 어때요?
-      - label: { en: Give the barbecue condition, ko: 바비큐 조건 말하기 }
+      - label: { en: Say when you would want the barbecue, ko: 바비큐 조건 말하기 }
         phrases: [바비큐, 바베큐, 고기, 숯불]
         follow_up: 바비큐는 하실 거예요?
       - label: { en: Give the other dinner plan, ko: 다른 저녁 계획 말하기 }
@@ -97,7 +97,7 @@ situations:
       - label: { en: Plan for clear skies, ko: 맑을 때의 계획 말하기 }
         phrases: [맑다, 날씨 좋다, 해돋이, 일출, 바닷가, 해 보다, 해 뜨다]
         follow_up: 날씨가 좋으면 몇 시에 나가?
-      - label: { en: Plan for clouds, ko: 흐릴 때의 계획 말하기 }
+      - label: { en: Plan for cloudy weather, ko: 흐릴 때의 계획 말하기 }
         phrases: [흐리다, 구름, 비, 안 좋다]
         follow_up: 흐리면 뭐 해?
       - label: { en: Plan for oversleeping, ko: 못 일어날 때의 계획 말하기 }

@@ -27,7 +27,7 @@ situations:
       opening_line: Yes, can I help you?
       model_answers:
         - The Yeosu train is twenty minutes late, is that right? Could you tell me where to board and what time it gets to Yeosu?
-        - I didn't catch the announcement. Is the Yeosu train really delayed? I'm wondering if the platform has changed too, and when it arrives.
+        - I didn't catch the announcement. Is it right that the Yeosu train is delayed? I'm wondering if the platform has changed too, and when it arrives.
 
   - id: ko-b1-travel-hanok-curfew
     title: 한옥 숙소의 대문
@@ -97,7 +97,7 @@ situations:
       - label: { en: Confirm there is no bus, ko: 버스가 없는지 확인하기 }
         phrases: [버스, 막차, 끊기다]
         follow_up: 내 말 알아들었어요?
-      - label: { en: Ask about a taxi, ko: 택시 묻기 }
+      - label: { en: Ask about a taxi, ko: 택시를 부를 수 있는지 묻기 }
         phrases: [택시]
         follow_up: 읍내까지 어떻게 가려고요?
       - label: { en: Ask about a place to stay, ko: 잘 곳 묻기 }
@@ -141,7 +141,7 @@ situations:
       opening_line: Fires are only allowed until nine.
       model_answers:
         - You mean we have to put the fire out at nine? And could you tell me where the showers are and how to get rid of rubbish?
-        - Fires until nine, right? It's my first time, so I'm wondering where to wash. Do I need to buy rubbish bags separately, by any chance?
+        - Fires until nine, right? It's my first time, so I'm wondering where the showers are. Do I need to buy rubbish bags separately, by any chance?
 
   - id: ko-b1-travel-luggage-delivery
     transfer_of: ko-b1-travel-tax-refund

@@ -43,7 +43,7 @@ situations:
       - label: { en: Ask about taxi fares, ko: 택시비 묻기 }
         phrases: [택시, 교통비]
         follow_up: 어떤 비용이 있으세요?
-      - label: { en: Ask when you are paid, ko: 입금일 묻기 }
+      - label: { en: Ask when you will be paid, ko: 입금일 묻기 }
         phrases: [입금, 들어오다, 언제 ... 받다|나오다, 지급]
         follow_up: 또 궁금한 거 있으세요?
     model_answers:
@@ -158,7 +158,7 @@ situations:
       - label: { en: Ask how many are coming, ko: 인원 묻기 }
         phrases: [몇 분|명, 인원, 일행, 혼자]
         follow_up: 차량은 준비해 주실 수 있습니까?
-      - label: { en: Ask about food, ko: 음식 묻기 }
+      - label: { en: Ask about food, ko: 못 드시는 음식 묻기 }
         phrases: [음식, 드시다, 알레르기, 채식, 식사]
         follow_up: 더 필요한 정보가 있습니까?
     model_answers:

@@ -37,7 +37,7 @@ situations:
     prompt: 회사가 '과장님' 같은 직급 대신 영어 이름을 쓰려고 해요. 인사팀 직원에게 찬성인지 반대인지와 그 이유를 말하고, 회의 분위기가 어떻게 될지도 말하세요.
     opening_line: 다음 달부터 서로 영어 이름으로 부르는 거, 어떠세요?
     objectives:
-      - label: { en: Say for or against, ko: 찬반 말하기 }
+      - label: { en: Say if you are for or against, ko: 찬반 말하기 }
         phrases: [찬성, 반대, 영어 이름, 직급, 호칭, 좋은 생각, 이름, 좋다고|좋을|괜찮다고|별로|어색하다]
         follow_up: 찬성하세요, 반대하세요?
       - label: { en: Give a reason, ko: 이유 말하기 }

@@ -27,7 +27,7 @@ situations:
       opening_line: You cancelled? The system still shows you as a member.
       model_answers:
         - I handed in the form two months ago and have been charged twice since. When I rang last month you said you'd fix it at once. I'd like a full refund today.
-        - Isn't it your mistake if the system wasn't updated? I phoned and was charged again, so I've come in person. Please cancel it in front of me and return both months.
+        - Isn't it your mistake if the system wasn't updated? I phoned and was charged again, so I've come in person. Please cancel it in front of me and refund both months.
 
   - id: ko-b2-daily-moving-damage
     title: 이사하다 생긴 흠집
@@ -68,7 +68,7 @@ situations:
       - label: { en: Describe the damage, ko: 상태 설명하기 }
         phrases: [곰팡이, 새다, 누수, 젖다, 벽, 냄새, 물]
         follow_up: 지금 어느 정도인데요?
-      - label: { en: Recall the promise, ko: 약속 짚기 }
+      - label: { en: Remind them of the promise, ko: 약속 짚기 }
         phrases: [한 달, 지난달, 약속, 하셨, 말씀하시, 소식, 기다리다]
         follow_up: 제가 언제 고쳐 준다고 했나요?
       - label: { en: Demand repair by a date, ko: 기한을 정해 요구하기 }
@@ -79,7 +79,7 @@ situations:
       - 매일 창문을 여는데도 곰팡이가 심해져서 기침까지 나요. 지난달 약속만 믿고 기다렸는데 더는 어렵겠어요. 금요일까지 기사를 보내 주시거나 제가 고치고 월세에서 빼게 해 주세요.
     translation:
       title: The landlord won't fix it
-      prompt: A leak has made your wall mouldy. The landlord promised a repair a month ago and has gone quiet. Describe its state, recall the promise and demand repair by a set date.
+      prompt: A leak has made your wall mouldy. The landlord promised a repair a month ago and has gone quiet. Describe the damage, remind the landlord of the promise and demand repair by a set date.
       opening_line: Oh, that wall? It should be fine if you air the room.
       model_answers:
         - It's not ventilation; the wall is leaking. You promised to fix it a month ago, and the mould has since reached the wardrobe. I'd like it repaired this week.
@@ -94,10 +94,10 @@ situations:
     prompt: 인터넷이 삼 주째 자꾸 끊겨서 재택근무에 지장이 있어요. 기사가 두 번 다녀갔지만 그대로예요. 피해와 그동안의 경과를 말하고, 요금 감면이나 위약금 없는 해지를 요구하세요.
     opening_line: 불편을 드려 죄송합니다. 공유기를 껐다 켜 보셨나요?
     objectives:
-      - label: { en: Describe the harm, ko: 피해 설명하기 }
+      - label: { en: Describe the disruption, ko: 피해 설명하기 }
         phrases: [끊기다, 재택, 화상, 업무, 느리다, 연결, 일 못, 지장]
         follow_up: 어떤 불편을 겪고 계세요?
-      - label: { en: Give the history, ko: 경과 말하기 }
+      - label: { en: Say what has happened so far, ko: 경과 말하기 }
         phrases: [기사, 두 번, 삼 주, 방문, 수리, 점검, 그대로, 여전히]
         follow_up: 점검은 받아 보셨어요?
       - label: { en: Demand a remedy, ko: 조치 요구하기 }
@@ -108,11 +108,11 @@ situations:
       - 벌써 삼 주째 같은 안내만 듣고 있어요. 집에서 일하는데 인터넷 때문에 업무에 지장이 커요. 고치지 못하는 건 회사 책임이니까 위약금 없이 해지해 주세요.
     translation:
       title: The internet keeps dropping
-      prompt: Your internet has been dropping for three weeks, disrupting your work, and two engineer visits changed nothing. Describe the harm and history, and demand a reduction or penalty-free cancellation.
+      prompt: Your internet has been dropping for three weeks, disrupting your work, and two engineer visits changed nothing. Describe the disruption and what has happened so far, and demand a reduction or penalty-free cancellation.
       opening_line: Sorry for the trouble. Have you tried restarting the router?
       model_answers:
         - Dozens of times. An engineer has been twice and it still drops, so I can't hold video meetings. I'd like this month's bill reduced, as I've barely had service.
-        - I've had the same advice for three weeks. I work from home and this is badly disrupting my job. Failing to fix it is your responsibility, so cancel without a penalty.
+        - I've had the same advice for three weeks. I work from home and this is badly disrupting my job. Failing to fix it is your responsibility, so please cancel my contract without a penalty.
 
   - id: ko-b2-daily-ruined-coat
     transfer_of: ko-b2-daily-moving-damage
@@ -126,7 +126,7 @@ situations:
       - label: { en: Describe the damage, ko: 손상 설명하기 }
         phrases: [색, 변색, 단추, 얼룩, 망가지다, 바래다, 손상]
         follow_up: 어디가 이상하다는 거예요?
-      - label: { en: Recall its earlier state, ko: 맡길 때 상태 짚기 }
+      - label: { en: Point out its earlier condition, ko: 맡길 때 상태 짚기 }
         phrases: [맡기다, 확인, 멀쩡, 접수증, 영수증, 처음, 원래, 문제 없다, 가져오다, 이상 없다]
         follow_up: 처음부터 그랬던 거 아니에요?
       - label: { en: Demand compensation, ko: 배상 요구하기 }
@@ -137,7 +137,7 @@ situations:
       - 접수증 어디에도 얼룩이 있다는 말은 없어요. 사십만 원 주고 사서 몇 번 입지도 않은 코트가 변색돼서 왔는데 그냥 넘어갈 수는 없죠. 세탁비 환불은 물론이고 보상도 해 주세요.
     translation:
       title: The ruined coat
-      prompt: Your 400,000-won coat came back from the cleaner's discoloured and missing a button. You both checked it beforehand. Describe the damage, recall its earlier state and demand compensation.
+      prompt: Your 400,000-won coat came back from the cleaner's discoloured and missing a button. You both checked it beforehand. Describe the damage, point out its earlier condition and demand compensation.
       opening_line: I think that coat was a bit like that already.
       model_answers:
         - When I left it, you checked with me that it was fine. Now the sleeves have changed colour and a button's gone. If it can't be restored, I'd like you to pay for the coat.
@@ -149,7 +149,7 @@ situations:
     icon: volume-high
     register: formal
     partner: 구청 민원 담당자
-    prompt: 집 옆 공사장이 안내문과 달리 새벽 여섯 시부터, 일요일에도 공사를 합니다. 구청에 위반 내용과 생활의 피해를 격식 있게 설명하고 조치를 요구하세요.
+    prompt: 집 옆 공사장이 안내문과 달리 새벽 여섯 시부터, 일요일에도 공사를 합니다. 구청에 위반 내용과 생활에서 겪는 피해를 격식 있게 설명하고 조치를 요구하세요.
     opening_line: 구청 환경과입니다. 어떤 일로 전화하셨습니까?
     objectives:
       - label: { en: State the breach, ko: 위반 내용 말하기 }
@@ -169,5 +169,5 @@ situations:
       prompt: Contrary to its notice, the site next door works from six in the morning and on Sundays. Formally tell the district office about the breach and the harm, and demand action.
       opening_line: District environment office. What are you calling about?
       model_answers:
-        - The notice says weekdays from eight, but the site next door starts at six. The noise is costing my whole family sleep. Please inspect the site and take action.
+        - The notice says weekdays from eight, but the site next door starts at six. My whole family is losing sleep because of the noise. Please inspect the site and take action.
         - I'm calling about building work that goes on even on Sundays. Complaining to the firm changed nothing, and my child wakes in fright daily. Please measure the noise and enforce the hours.

@@ -26,7 +26,7 @@ situations:
       prompt: An old friend plans to take a loan and put it all into one stock. Acknowledge the wish to get ahead but disagree. Explain the risk and suggest another way. Use casual speech (반말).
       opening_line: When will I ever buy a home on a salary? They say this one's a sure thing.
       model_answers:
-        - I get how frustrating a salary is. But what stock is ever sure? If it falls, you're left with just debt. Wouldn't it be better to start small with spare money?
+        - I get how frustrating it is to rely on a salary alone. But what stock is ever sure? If it falls, you're left with just debt. Wouldn't it be better to start small with spare money?
         - Given house prices you have a point, but I'm against it. Interest is due monthly whatever the shares do. Rather than borrow, spread what you have.
 
   - id: ko-b2-daily-playground-parking
@@ -78,8 +78,8 @@ situations:
       - 불안한 마음은 나도 이해해. 그런데 지금도 피곤해하는데 더 보내면 오히려 공부를 싫어하게 되지 않을까? 차라리 저녁마다 우리가 집에서 같이 책을 읽어 주자.
       - 기초가 중요하다는 당신 말도 맞지만 이제 겨우 여덟 살이잖아. 놀 시간까지 없어질까 봐 걱정이야. 우리끼리 정하기보다는 뭘 배우고 싶은지 애한테 먼저 물어보자.
     translation:
-      title: Yet another academy
-      prompt: Your spouse wants to send your eight-year-old to two more academies. Acknowledge the worry but disagree. Give a reason and offer an alternative. Use casual speech (반말).
+      title: Yet more after-school classes
+      prompt: Your spouse wants to send your eight-year-old to two more after-school academies. Acknowledge the worry but disagree. Give a reason and offer an alternative. Use casual speech (반말).
       opening_line: All the other children go. What if ours falls behind?
       model_answers:
         - I understand the anxiety. But she's tired already, so wouldn't more just put her off studying? Let's read with her at home each evening instead.
@@ -109,7 +109,7 @@ situations:
     translation:
       title: The one-meal diet
       prompt: Someone in your exercise group plans to eat one sweet potato a day for a month. Acknowledge the goal but disagree politely, and say what worries you and what would work better.
-      opening_line: I have to lose ten kilos before my wedding. Fasting is fastest.
+      opening_line: I have to lose ten kilos before my wedding. Starving myself is the quickest way.
       model_answers:
         - I understand the hurry. But starve like that and you'll lose muscle first, and what if you faint on the day? Eat three small meals and exercise with me instead.
         - Of course it comes off fast at first. But poor nutrition harms your skin and the weight soon returns. Rather than starve, cut late snacks and build meals round protein.
@@ -170,4 +170,4 @@ situations:
       opening_line: I'm sick of the city. I'm moving down next month.
       model_answers:
         - I know you're worn out. But you've never farmed, so isn't staking everything too much? Why not take leave and live there a few months instead?
-        - I understand wanting the countryside, but they say there's hardly any income at first. I worry you'll go for a rest and suffer more. Start with an allotment rather than buying land.
+        - I understand wanting the countryside, but they say there's hardly any income at first. I worry you'll go there to rest and end up having a harder time. Start with an allotment rather than buying land.

@@ -22,11 +22,11 @@ situations:
       - 언제까지 놀 거냐는 말은 하지 말았어야 했어. 안 그래도 불안했을 텐데 상처를 많이 받았나 봐. 그냥 힘내라고 응원해 줬더라면 이렇게까지 되지는 않았을 거야.
       - 친구 동생이랑 비교를 해 버렸어. 그때 한 번만 참을 걸 그랬어. 자존심이 많이 상한 모양이야. 밥이나 사 주면서 얘기를 들어 줬으면 좋았을 텐데.
     translation:
-      title: Words you wish unsaid
-      prompt: You spoke harshly to your job-hunting younger sibling, who now will not answer. Tell a friend your regret, guess how they felt and imagine having acted differently. Use casual speech (반말).
+      title: Words you wish you could take back
+      prompt: You spoke harshly to your job-hunting younger sibling, who now will not answer your calls. Tell a friend your regret, guess how they felt and imagine having acted differently. Use casual speech (반말).
       opening_line: Still not talking? What on earth did you say?
       model_answers:
-        - I shouldn't have asked how long he meant to loaf about. He must have been anxious already, and it seems I really hurt him. If I'd just encouraged him, it wouldn't have come to this.
+        - I shouldn't have asked how long he was going to sit around doing nothing. He must have been anxious already, and it seems I really hurt him. If I'd just encouraged him, it wouldn't have come to this.
         - I compared her with a friend's sister. I wish I'd held my tongue. Her pride seems badly hurt. I should have bought her a meal and listened.
 
   - id: ko-b2-daily-dead-plant
@@ -54,8 +54,8 @@ situations:
       prompt: A plant you were given has died and you take it to the florist. Guess why, and say what you regret and how it might have been otherwise.
       opening_line: The roots have all rotted. How have you been looking after it?
       model_answers:
-        - I watered it daily to do it right, and I suppose that was too much. I should have brought it when the leaves yellowed. If I'd come then, we could have saved it.
-        - It seems it was cold on the balcony all winter. I should have looked up how to care for it. If I'd just brought it indoors, it might be flowering now.
+        - I wanted it to do well, so I watered it every day, and I suppose that was too much. I should have brought it when the leaves yellowed. If I'd come then, we could have saved it.
+        - It must have got too cold, out on the balcony all winter. I should have looked up how to care for it. If I'd just brought it indoors, it might be flowering now.
 
   - id: ko-b2-daily-missed-apartment
     title: 놓친 전셋집
@@ -137,7 +137,7 @@ situations:
       - 같은 표를 여러 명한테 판 모양이야. 돈부터 보내지 말고 직접 만나서 받을 걸 그랬어. 전화번호만 검색해 봤으면 이렇게 돈을 날리지는 않았을 거야.
     translation:
       title: The fake concert tickets
-      prompt: The concert tickets you bought second-hand were fake and you were turned away. Tell your friend your guess about the seller, your regret and how being more careful would have changed things. Use casual speech (반말).
+      prompt: The concert tickets you bought second-hand were fake and you were turned away. Talking to your friend, guess what the seller was up to, and say what you regret and how being more careful would have changed things. Use casual speech (반말).
       opening_line: The seller's account is gone. Have we been scammed?
       model_answers:
         - He must have meant to cheat us all along. I should have been suspicious at that price. If I'd waited for official returns, we'd be singing inside now. I'm so sorry.
@@ -167,7 +167,7 @@ situations:
     translation:
       title: The tooth you ignored
       prompt: After six months of toothache, the dentist says you need major work. Guess what caused the decay, and say what you regret and how it would have been had you come sooner.
-      opening_line: It's reached the nerve. It must have hurt, so why only come now?
+      opening_line: It's reached the nerve. It must have hurt, so why didn't you come sooner?
       model_answers:
         - I suppose it's from eating sweets on late shifts and not brushing. I should have come at the first twinge. Then a simple treatment would have done.
         - My daily cola seems to have been the trouble. I regret getting by on painkillers out of fear. With regular check-ups it would have cost far less.

@@ -24,7 +24,7 @@ situations:
     translation:
       title: A year's gap
       prompt: "Your CV has a one-year gap: your company closed and you studied data analysis. Formally explain the cause, what you did and what changed as a result."
-      opening_line: There's a year missing from your record. What happened?
+      opening_line: There's a one-year gap in your work history. What happened?
       model_answers:
         - My company closed owing to the downturn. It was sudden, but I used the time to study data analysis properly. As a result I can now judge by numbers, not instinct.
         - The gap arose when the firm lost its main client and folded. Wishing I had seen it coming, I earned an analytics certificate, which equipped me for this role.
@@ -169,5 +169,5 @@ situations:
       prompt: At a tourism agency interview, formally explain why visitors to Korea have increased, and give one good and one bad local effect.
       opening_line: Explain the background to the recent surge in visitors, and its effects.
       model_answers:
-        - The main cause is the global popularity of Korean drama and music. Thanks to that, businesses near filming sites have revived. But crowds in residential streets plague residents with noise.
+        - The main cause is the global popularity of Korean drama and music. Thanks to that, businesses near filming sites have revived. But crowds spill into residential streets, and residents suffer from the noise.
         - I believe interest in Korean content has led to real visits. As a result, regional jobs in lodging and guiding have grown. But rising rents also push out old shops.

@@ -83,7 +83,7 @@ situations:
       opening_line: Job rotation divides opinion. How do you see it?
       model_answers:
         - You come to understand the whole company, though it's hard to build expertise. But I enjoy learning new work, so I think it suits me well.
-        - The drawback is lost efficiency, as you move just when you've settled. In return, you find your aptitude through varied work. On balance it's a good chance for someone as junior as me.
+        - The drawback is lost efficiency, as you move just when you've settled. On the other hand, the varied work helps you find what you're good at. On balance it's a good chance for someone as junior as me.
 
   - id: ko-b2-interview-foreign-background
     transfer_of: ko-b2-interview-perfectionism
@@ -109,10 +109,10 @@ situations:
     translation:
       title: Being the foreign candidate
       prompt: A trading company executive asks about your strengths and weaknesses as a foreign employee. Formally weigh both, and end with why the company still gains.
-      opening_line: Compared with Korean applicants, what works for you and what against?
+      opening_line: Compared with Korean applicants, what are your advantages and disadvantages?
       model_answers:
         - My advantage is negotiating with overseas buyers in my own language. On the other hand, I'm still slow at Korean reports. But given your export goals, the benefit is greater.
-        - Being new to Korean work customs and needing a visa count against me. In return, I know what consumers abroad want. Customs are quickly learned, and I'll help open new markets.
+        - Being new to Korean work customs and needing a visa count against me. On the other hand, I know what consumers abroad want. Customs are quickly learned, and I'll help open new markets.
 
   - id: ko-b2-interview-influencer-marketing
     transfer_of: ko-b2-interview-ai-translation
@@ -152,10 +152,10 @@ situations:
     prompt: 영업직 면접에서 고정급과 성과급 중 하나를 고르라고 합니다. 각각의 장단점을 격식 있게 비교하고 하나를 선택하세요.
     opening_line: 급여 방식은 두 가지입니다. 비교해 보고 골라 보시겠습니까?
     objectives:
-      - label: { en: Weigh a fixed salary, ko: 고정급 따져 보기 }
+      - label: { en: Weigh up a fixed salary, ko: 고정급 따져 보기 }
         phrases: [고정, 안정, 월급, 기본급, 일정]
         follow_up: 고정급은 어떻게 보십니까?
-      - label: { en: Weigh commission, ko: 성과급 따져 보기 }
+      - label: { en: Weigh up commission, ko: 성과급 따져 보기 }
         phrases: [성과, 실적, 인센티브, 능력, 판매, 수당]
         follow_up: 성과급은요?
       - label: { en: Make your choice, ko: 선택하기 }

@@ -56,7 +56,7 @@ situations:
       opening_line: Why do you think you lost it? Couldn't it have been prevented?
       model_answers:
         - I stressed only price, but it seems the client worried more about after-sales care. I should have asked what they needed first. Then I wouldn't have lost the contract.
-        - While I took an old client for granted, the rival must have worked hard on them. I wish I'd visited even monthly. Had I known their grievances early, things might have been different.
+        - While I took an old client for granted, the rival must have worked hard on them. I wish I'd visited even monthly. Had I known about their complaints earlier, things might have been different.
 
   - id: ko-b2-interview-quit-too-soon
     title: 너무 빨랐던 퇴사
@@ -69,7 +69,7 @@ situations:
       - label: { en: Say what you regret, ko: 후회 말하기 }
         phrases: [대화|면담|이야기|성급|그만두다|상의|참다 & $regret, 후회, 노력]
         follow_up: 무엇이 아쉽습니까?
-      - label: { en: Guess the boss's side, ko: 상사 입장 추측하기 }
+      - label: { en: Guess how your boss saw it, ko: 상사 입장 추측하기 }
         phrases: [상사, 팀장, 그분, 부담, 책임, 기대, 입장]
         follow_up: 상사는 왜 그랬을 것 같습니까?
       - label: { en: Imagine having stayed, ko: 남았다면 어땠을지 말하기 }
@@ -80,7 +80,7 @@ situations:
       - 성급했던 점이 후회됩니다. 당시에는 상사의 지적이 비난으로 들렸지만 저를 빨리 키우고 싶으셨던 모양입니다. 그 뜻을 알았다면 오해도 풀고 프로젝트도 끝까지 경험했을 텐데 아쉽습니다.
     translation:
       title: Leaving too soon
-      prompt: You left your first job after six months over friction with your boss. Formally say what you regret, guess at the boss's side and imagine having stayed.
+      prompt: You left your first job after six months over friction with your boss. Formally say what you regret, guess how your boss saw it and imagine having stayed.
       opening_line: You left your first firm after six months. Do you still think that was right?
       model_answers:
         - Looking back, I should have talked frankly before quitting. I think my manager was under pressure over results too. Had I stayed another year, I'd have learned far more.
@@ -95,7 +95,7 @@ situations:
     prompt: 직접 운영하던 카페를 이 년 만에 닫았습니다. 손님이 적었던 이유를 추측하고, 후회되는 결정과 다르게 했다면 어땠을지를 격식 있게 말하세요.
     opening_line: 창업 경험이 있군요. 돌이켜 보면 무엇이 가장 아쉽습니까?
     objectives:
-      - label: { en: Guess why few came, ko: 손님이 적은 이유 추측하기 }
+      - label: { en: Guess why few customers came, ko: 손님이 적은 이유 추측하기 }
         phrases: [위치, 골목, 가격, 홍보, 메뉴, 경쟁, 상권, 맛, 차별, 멀다, 유동]
         follow_up: 손님이 왜 적었다고 봅니까?
       - label: { en: Say what you regret, ko: 후회되는 결정 말하기 }
@@ -109,7 +109,7 @@ situations:
       - 학생이 많은 동네인데 가격이 부담스러웠던 모양입니다. 인테리어에 자금을 다 쓴 것이 가장 후회됩니다. 그 돈을 남겨 두었다면 단골이 생길 때까지 버틸 수 있었을 겁니다.
     translation:
       title: The café you had to close
-      prompt: You closed your own café after two years. Formally guess why customers were few, and say which decision you regret and how things would have been otherwise.
+      prompt: You closed your own café after two years. Formally guess why you had so few customers, and say which decision you regret and how things would have been otherwise.
       opening_line: So you've run a business. Looking back, what do you regret most?
       model_answers:
         - It was down an alley, and I think many never knew it existed. I shouldn't have signed just for the low rent. With proper research I'd still be running it.
@@ -170,5 +170,5 @@ situations:
       prompt: You saw an outdoor show had no rain plan but kept quiet as the most junior, and rain cancelled it. At an interview, say what you regret, what speaking up would have changed and how you act now.
       opening_line: What moment at work do you regret most?
       model_answers:
-        - I knew we had no rain plan but kept quiet as the junior. I should have spoken, even if told off. With just a canopy the show wouldn't have been cancelled. Now I share worries at once.
+        - I knew we had no rain plan but kept quiet as the junior. I should have spoken up, even if I got told off. With just a canopy the show wouldn't have been cancelled. Now I share worries at once.
         - The day an outdoor show was rained off. I should have raised it instead of leaving it to my senior colleagues. We'd have booked an indoor backup. Since then I speak up regardless of rank.

@@ -15,7 +15,7 @@ situations:
       - label: { en: Explain the effects, ko: 영향 설명하기 }
         phrases: [인구, 노동, 고령, 연금, 학교, 일할 사람, 경제 성장, 군대, 세금, 소멸, 노인]
         follow_up: 사회에는 어떤 영향을 줍니까?
-      - label: { en: Give one measure, ko: 대책 말하기 }
+      - label: { en: Suggest one solution, ko: 대책 말하기 }
         phrases: [지원, 휴직, 정책, 제도, 대책, 어린이집, 주택, 정부, 보육, 늘리다, 수당]
         follow_up: 어떤 대책이 필요합니까?
     model_answers:
@@ -23,7 +23,7 @@ situations:
       - 일과 육아를 병행하기 어려운 환경이 주된 원인입니다. 아이가 줄다 보니 지방의 학교가 문을 닫고, 이것이 다시 지역의 쇠퇴로 이어집니다. 눈치 보지 않고 휴직할 수 있는 제도가 필요합니다.
     translation:
       title: Korea's low birth rate
-      prompt: You present on the low birth rate in a Korean society class. Formally explain its main causes and social effects, and give one measure.
+      prompt: You present on the low birth rate in a Korean society class. Formally explain its main causes and social effects, and suggest one solution.
       opening_line: Why is the birth rate so low, and with what result?
       model_answers:
         - High housing and education costs make many give up on children. As a result the workforce shrinks and pension burdens on the young grow. So housing support for newlyweds is urgent.
@@ -111,7 +111,7 @@ situations:
       prompt: In a history oral exam, formally explain why King Sejong created Hangul, what it changed for ordinary people then, and its effect today.
       opening_line: Why was Hangul created, and what did it change?
       model_answers:
-        - Chinese characters were so hard that commoners couldn't put grievances in writing. With Hangul they came to write letters, and this led to today's low illiteracy.
+        - Chinese characters were so hard that commoners couldn't put grievances in writing. With Hangul they came to write letters, and this led to today's high literacy rate.
         - A new script was needed because Chinese writing didn't fit Korean. Being easy to learn, it spread novels among women and commoners. It's also why foreigners today can read it in days.
 
   - id: ko-b2-study-urban-heat
@@ -145,7 +145,7 @@ situations:
 
   - id: ko-b2-study-speaking-leap
     transfer_of: ko-b2-study-falling-grades
-    title: 말하기가 는 비결
+    title: 말하기 실력이 좋아진 비결
     icon: rocket
     register: casual
     partner: 어학당 친구
@@ -169,5 +169,5 @@ situations:
       prompt: Your speaking improved greatly after you began lodging with a Korean family. Explain to a friend the cause, the change in your skills and the effect on your life. Use casual speech (반말).
       opening_line: How did you get so fluent in three months?
       model_answers:
-        - It's thanks to moving into a boarding house. Chatting with the landlady every evening, I picked up phrases no textbook has. So I got confident, and now I even book the doctor by phone.
+        - It's thanks to moving into a boarding house. Chatting with the landlady every evening, I picked up phrases no textbook has. So I got confident, and now I even make doctor's appointments by phone.
         - The main reason is living with a family who speak no English. I had to get things across somehow, so I stopped translating in my head. That led to making Korean friends.

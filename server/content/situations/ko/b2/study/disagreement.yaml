@@ -27,7 +27,7 @@ situations:
       opening_line: We're short of time, so let's just survey friends in the department.
       model_answers:
         - We are short of time, but students in one department think alike, so won't the results be skewed? Post a link on the campus board and we'd get a hundred in a day.
-        - I understand wanting to finish fast. But I think the professor will find twenty unreliable. Rather than narrow the sample, why not cut questions and ask outside the cafeteria?
+        - I understand wanting to finish fast. But I think the professor will find twenty unreliable. Rather than narrow the sample, why not use fewer questions and survey people outside the cafeteria?
 
   - id: ko-b2-study-humanities-cuts
     title: 인문학은 필요 없다?
@@ -82,7 +82,7 @@ situations:
       prompt: A close classmate wants to quit class and learn only from dramas. Acknowledge their benefit but disagree, and give the limits and a better way. Use casual speech (반말).
       opening_line: Grammar's a waste of time. I improve just by watching dramas.
       model_answers:
-        - Dramas do help listening. But nobody corrects you when you're wrong. Rather than quit, wouldn't it be better to spot what we learn in class in the dramas?
+        - Dramas do help with listening. But nobody corrects you when you're wrong. Rather than quit, wouldn't it be better to spot what we learn in class in the dramas?
         - I agree grammar's dull, but I see it differently. For graduate school you need to write, and dialogue won't teach that. Cut class to twice a week and do both.
 
   - id: ko-b2-study-same-group-grade
@@ -111,8 +111,8 @@ situations:
       prompt: Your professor will give all group members the same grade. Acknowledge the aim but disagree politely, and give your concern and an alternative.
       opening_line: The point is cooperation, so each group gets one grade. Any objections?
       model_answers:
-        - I fully understand you want us to learn cooperation. But with one grade, won't the work fall on one or two? It would be good if peer assessment counted twenty percent.
-        - You're right, but I think it's unfair for non-participants to get the same mark. Could you keep the group grade but have us each submit what we did?
+        - I fully understand you want us to learn cooperation. But with one grade, won't the work fall on one or two? It would be good if peer assessment counted for twenty percent.
+        - You're right, but I think it's unfair for non-participants to get the same mark. Could you keep the group grade but have us each write down our own role?
 
   - id: ko-b2-study-close-night-library
     transfer_of: ko-b2-study-humanities-cuts

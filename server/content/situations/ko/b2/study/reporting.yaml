@@ -9,7 +9,7 @@ situations:
     prompt: 친한 친구가 수업에 빠졌어요. 교수님 말씀은 "시험은 5장까지입니다. 계산기를 가져오세요. 다음 주에는 박물관에서 만납시다."였어요. 세 가지를 반말로 전하세요.
     opening_line: 오늘 교수님이 중요한 얘기 하셨어?
     objectives:
-      - label: { en: Report the exam scope, ko: 시험 범위 전하기 }
+      - label: { en: Report what the exam covers, ko: 시험 범위 전하기 }
         phrases: [5장, 오 장, 범위]
         follow_up: 시험은 어디까지래?
       - label: { en: Report what to bring, ko: 준비물 전하기 }
@@ -26,7 +26,7 @@ situations:
       prompt: "A close friend missed class. The professor said: \"The exam covers up to chapter 5. Bring a calculator. Let's meet at the museum next week.\" Pass on all three. Use casual speech (반말)."
       opening_line: Did the professor say anything important today?
       model_answers:
-        - Yes, she said the exam goes up to chapter five. There'll be sums, so she said to bring a calculator. And she said to meet at the museum next week, not the classroom, so don't mix it up.
+        - Yes, she said the exam goes up to chapter five. There'll be calculations, so she said to bring a calculator. And she said to meet at the museum next week, not the classroom, so don't mix it up.
         - Three things, in short. The exam only goes to chapter five. We were told to bring our own calculators, and next week's class is at the museum. I'll send my notes later.
 
   - id: ko-b2-study-sleep-article
@@ -83,7 +83,7 @@ situations:
       opening_line: How was the meeting? What did the professor say?
       model_answers:
         - Better than expected. She said the topic's interesting. But the evidence is thin, so she told us to find three more cases. She asked when she could see a draft, and I said we'd discuss it.
-        - In short, the direction's right but we lack material. He finds the topic interesting and wants three more cases. He also asked when the draft will be ready. Would month's end do?
+        - In short, the direction's right but we lack material. He finds the topic interesting and wants three more cases. He also asked when the draft will be ready. Would the end of the month work?
 
   - id: ko-b2-study-career-talk
     transfer_of: ko-b2-study-exam-announcement
@@ -100,7 +100,7 @@ situations:
       - label: { en: Report the writing advice, ko: 자기소개서 조언 전하기 }
         phrases: [자기소개서, 자소서, 구체]
         follow_up: 서류 얘기도 하셨어요?
-      - label: { en: Pass on how to ask, ko: 질문 방법 전하기 }
+      - label: { en: Say how to send questions, ko: 질문 방법 전하기 }
         phrases: [이메일]
         follow_up: 따로 질문할 수 있을까요?
     model_answers:
@@ -108,7 +108,7 @@ situations:
       - 그 선배님에 따르면 회사는 성적보다 뭘 해 봤는지를 본대요. 아르바이트도 좋은 경험이라고 하셨어요. 자소서는 숫자를 넣어서 쓰라고 하셨고, 질문은 메일로 보내 달라고 하셨어요.
     translation:
       title: The careers talk
-      prompt: At a careers talk, a graduate said experience beats grades, advised writing applications concretely and invited questions by email. Summarise it for a younger student who missed it.
+      prompt: At a careers talk, a graduate said experience beats grades, advised being specific in applications and invited questions by email. Summarise it for a younger student who missed it.
       opening_line: I couldn't go because of work. What did the speaker say?
       model_answers:
         - The key point was that experience matters more than grades. She said to write what you actually did instead of calling yourself diligent. She said to email any questions.
@@ -137,10 +137,10 @@ situations:
       - 인터뷰를 요약하면 시장에 올 이유를 만들어야 한다는 것입니다. 상인들에 따르면 청년들은 주차가 불편해서 마트로 간다고 합니다. 그래서 주차 시설을 원했고, 회장님은 야시장이 해법이라고 강조하셨습니다.
     translation:
       title: What the traders told you
-      prompt: You interviewed market traders. They said young customers have dwindled and want a car park, and their chairman proposed a night market. Report this formally in class.
+      prompt: You interviewed market traders. They said they have fewer young customers and would like a car park built, and their chairman proposed a night market. Report this formally in class.
       opening_line: What did the traders tell you?
       model_answers:
-        - They all said young customers have dwindled. Many asked for a car park, as there's nowhere to leave a car. The chairman proposed a night market every weekend.
+        - They all said they have fewer young customers. Many asked for a car park, as there's nowhere to leave a car. The chairman proposed a night market every weekend.
         - To sum up, people need a reason to come. According to the traders, the young go to supermarkets because parking is hard. So they want parking, and the chairman stressed a night market as the answer.
 
   - id: ko-b2-study-dorm-meeting

@@ -51,10 +51,10 @@ situations:
       - 사전 안내도 없이 쇼핑 일정을 넣으신 것은 납득하기 어렵습니다. 불국사를 보려고 신청한 상품인데 정작 그곳이 빠졌습니다. 어떻게 보상하실지 이번 주 안으로 답변해 주시기 바랍니다.
     translation:
       title: A tour of the shops
-      prompt: A day tour advertised as shopping-free spent two hours in a ginseng shop, so you missed Bulguksa. Complain formally about the difference and what you missed, and ask for compensation.
+      prompt: A day tour advertised as shopping-free spent two hours in a ginseng shop, so you missed Bulguksa. Complain formally about how it differed from the advert and what you missed, and ask for compensation.
       opening_line: I understand you're calling about yesterday's Gyeongju tour.
       model_answers:
-        - The advert clearly said no shopping, yet we spent two hours in a ginseng shop. As a result we never reached Bulguksa, the part I most wanted. I'd like half the fee refunded.
+        - The advert clearly said no shopping, yet we spent two hours in a ginseng shop. As a result we never reached Bulguksa, the part I was most looking forward to. I'd like half the fee refunded.
         - Adding a shopping stop without notice is hard to accept. I booked to see Bulguksa, and that was the very thing left out. Please tell me this week how you will compensate me.
 
   - id: ko-b2-travel-broken-suitcase
@@ -112,7 +112,7 @@ situations:
       opening_line: You've checked in? Anything you need?
       model_answers:
         - I booked because you said we could use the pool, and there's no water in it. The duvets smell too. Please change the bedding now and reduce the rate, since we can't use the pool.
-        - Frankly, I'm very disappointed. Unlike the website, the pool is empty, and the bedding seems unwashed. If it isn't fixed in an hour, I'd like a full refund.
+        - Frankly, I'm very disappointed. Despite what the website shows, the pool is empty, and the bedding seems unwashed. If it isn't fixed in an hour, I'd like a full refund.
 
   - id: ko-b2-travel-rental-surcharge
     transfer_of: ko-b2-travel-shopping-tour
@@ -129,7 +129,7 @@ situations:
       - label: { en: Give your evidence, ko: 증거 대기 }
         phrases: [사진, 원래, 빌릴 때, 증거, 처음부터, 기록, 영상, 이미]
         follow_up: 증명하실 수 있습니까?
-      - label: { en: Demand a reversal, ko: 취소 요구하기 }
+      - label: { en: Ask them to cancel the charge, ko: 취소 요구하기 }
         phrases: [취소, 환불, 돌려주다, 반환, 철회, 환급]
         follow_up: 어떻게 처리해 드리기를 원하십니까?
     model_answers:
@@ -137,7 +137,7 @@ situations:
       - 반납할 때는 아무 문제가 없다고 하셨는데 이제 와서 수리비를 청구하시니 당황스럽습니다. 차를 받자마자 찍은 사진을 보내 드릴 테니 확인하시고 전액 환불해 주십시오.
     translation:
       title: A surprise rental charge
-      prompt: After you returned a hire car, 200,000 won was charged for repairs without notice. The scratch was already there and you have photos. Object formally, give your evidence and demand a reversal.
+      prompt: After you returned a hire car, 200,000 won was charged for repairs without notice. The scratch was already there and you have photos. Object formally, give your evidence and ask them to cancel the charge.
       opening_line: We found a scratch on the bumper and charged according to our terms.
       model_answers:
         - That scratch was there when I hired it, and I have dated photos. Charging 200,000 won without so much as a call is unfair. Please cancel it today.
@@ -170,4 +170,4 @@ situations:
       opening_line: We can't refund a coach that has already left.
       model_answers:
         - I wasn't late; the coach left five minutes early. Because of that I'll miss the cruise I booked. I'd like my ticket changed to the next coach free of charge.
-        - The ticket says ten o'clock, but it went ahead of time. Now I stand to lose the cruise fare too. Please check the log and have the company compensate me.
+        - The ticket says ten o'clock, but it left early. Now I stand to lose the cruise fare too. Please check the log and have the company compensate me.

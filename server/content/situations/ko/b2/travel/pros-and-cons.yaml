@@ -9,10 +9,10 @@ situations:
     prompt: 친한 친구와 제주도 여행을 준비해요. 렌터카와 버스의 장단점을 각각 따져 보고, 어느 쪽으로 할지 반말로 결론을 내리세요.
     opening_line: 차를 빌릴까, 버스로 다닐까? 네가 좀 따져 봐.
     objectives:
-      - label: { en: Weigh the hire car, ko: 렌터카 따져 보기 }
+      - label: { en: Weigh up hiring a car, ko: 렌터카 따져 보기 }
         phrases: [렌터카, 렌트, 운전, 주차, 차 빌리다, 차, 자동차]
         follow_up: 차를 빌리면 어떤데?
-      - label: { en: Weigh the bus, ko: 버스 따져 보기 }
+      - label: { en: Weigh up taking the bus, ko: 버스 따져 보기 }
         phrases: [버스, 대중교통]
         follow_up: 버스는 어때?
       - label: { en: Reach a conclusion, ko: 결론 내리기 }
@@ -23,10 +23,10 @@ situations:
       - 차를 빌리면 짐 걱정이 없다는 게 장점인데 우리 둘 다 운전이 서툴잖아. 버스는 느리긴 하지만 둘 다 경치를 볼 수 있어. 그러니까 이번에는 버스로 다니자.
     translation:
       title: Hiring a car on Jeju
-      prompt: You are planning Jeju with a close friend. Weigh the pros and cons of a hire car and of buses, and reach a conclusion. Use casual speech (반말).
+      prompt: You are planning a trip to Jeju with a close friend. Weigh the pros and cons of a hire car and of buses, and reach a conclusion. Use casual speech (반말).
       opening_line: Hire a car or go by bus? You weigh it up.
       model_answers:
-        - A car goes anywhere, but insurance and fuel add up. Buses are cheap, but miss one and you wait ages. Given how short the trip is, we'd better hire.
+        - A car goes anywhere, but insurance and fuel add up. Buses are cheap, but miss one and you wait ages. Given how short the trip is, we'd better hire one.
         - A car means no luggage worries, but neither of us drives well. The bus is slow, but we can both enjoy the view. So let's take the bus this time.
 
   - id: ko-b2-travel-hanok-or-hotel
@@ -37,13 +37,13 @@ situations:
     prompt: 동료가 어린아이와 전주에 가는데 숙소를 못 정했어요. 한옥과 호텔의 장단점을 비교해 주고, 아이를 고려해서 하나를 권하세요.
     opening_line: 한옥에서 자 보셨죠? 다섯 살짜리 데리고 가기에 호텔보다 나을까요?
     objectives:
-      - label: { en: Weigh the hanok, ko: 한옥 따져 보기 }
+      - label: { en: Weigh up the hanok, ko: 한옥 따져 보기 }
         phrases: [한옥, 온돌, 마당, 전통]
         follow_up: 한옥은 어떤 점이 좋고 나빠요?
-      - label: { en: Weigh the hotel, ko: 호텔 따져 보기 }
+      - label: { en: Weigh up the hotel, ko: 호텔 따져 보기 }
         phrases: [호텔, 침대, 시설]
         follow_up: 호텔은요?
-      - label: { en: Recommend one for the child, ko: 아이를 고려해 권하기 }
+      - label: { en: Recommend one with the child in mind, ko: 아이를 고려해 권하기 }
         phrases: [아이|애|자녀|아기 & $choice, $choice]
         follow_up: 저희 아이한테는 어디가 맞을까요?
     model_answers:
@@ -80,10 +80,10 @@ situations:
     translation:
       title: Travelling alone
       prompt: You are a guest on a travel podcast. Weigh the good and bad sides of travelling alone, and conclude who it suits.
-      opening_line: You toured the whole country alone. What did you gain and lose?
+      opening_line: You toured the whole country alone. What were the pros and cons?
       model_answers:
-        - The biggest advantage is changing plans as you please. On the other hand, with no one to split rooms, it's costly. Still, I recommend it to anyone tired of fitting in with others.
-        - You answer to no one and meet locals easily. In exchange, nights are lonely and no one helps when you're ill. All told, it suits people who enjoy time alone.
+        - The biggest advantage is changing plans as you please. On the other hand, with no one to share room costs, it's costly. Still, I recommend it to anyone tired of fitting in with others.
+        - You answer to no one and meet locals easily. On the downside, nights are lonely and no one helps when you're ill. All told, it suits people who enjoy time alone.
 
   - id: ko-b2-travel-layover-or-direct
     transfer_of: ko-b2-travel-jeju-car-or-bus
@@ -94,10 +94,10 @@ situations:
     prompt: 친한 사촌 언니와 유럽행 항공권을 골라요. 직항은 150만 원, 열 시간을 기다리는 경유 편은 95만 원이에요. 각각의 장단점을 따지고 반말로 결론을 내리세요.
     opening_line: 오십오만 원 차이면 큰데, 넌 어떻게 하고 싶어?
     objectives:
-      - label: { en: Weigh the direct flight, ko: 직항 따져 보기 }
+      - label: { en: Weigh up the direct flight, ko: 직항 따져 보기 }
         phrases: [직항, 바로 가다, 150만, 한 번에]
         follow_up: 직항은 뭐가 좋아?
-      - label: { en: Weigh the stopover, ko: 경유 편 따져 보기 }
+      - label: { en: Weigh up the stopover, ko: 경유 편 따져 보기 }
         phrases: [경유, 갈아타다, 환승, 95만, 열 시간, 대기]
         follow_up: 경유는 많이 힘들까?
       - label: { en: Reach a conclusion, ko: 결론 내리기 }
@@ -111,8 +111,8 @@ situations:
       prompt: "You and a close cousin are choosing flights to Europe: direct for 1.5 million won, or 950,000 with a ten-hour stopover. Weigh each and reach a conclusion. Use casual speech (반말)."
       opening_line: 550,000 won is a big gap. What do you want to do?
       model_answers:
-        - Direct is dear, but we can start enjoying ourselves on arrival. The stopover saves money, but it's a day lost in an airport. With such a short holiday, direct is better.
-        - The stopover is tiring, but that money is four hotel nights. Direct is easier, but the budget gets very tight. We have time, so let's take the stopover.
+        - Direct is expensive, but we can start enjoying ourselves on arrival. The stopover saves money, but it's a day lost in an airport. With such a short holiday, direct is better.
+        - The stopover is tiring, but the saving would pay for four hotel nights. Direct is easier, but the budget gets very tight. We have time, so let's take the stopover.
 
   - id: ko-b2-travel-off-season
     transfer_of: ko-b2-travel-hanok-or-hotel
@@ -123,10 +123,10 @@ situations:
     prompt: 산악회에서 내장산에 갈 날짜를 정해요. 단풍이 절정인 시월 말과 한산한 십일월 중순의 장단점을 비교하고, 하나를 고르세요.
     opening_line: 회원들 의견이 반반이에요. 언제 가는 게 좋을까요?
     objectives:
-      - label: { en: Weigh the peak season, ko: 단풍철 따져 보기 }
+      - label: { en: Weigh up the peak season, ko: 단풍철 따져 보기 }
         phrases: [시월, 10월, 절정, 단풍, 성수기, 붐비다]
         follow_up: 절정일 때 가면 어때요?
-      - label: { en: Weigh the later date, ko: 십일월 따져 보기 }
+      - label: { en: Weigh up the later date, ko: 십일월 따져 보기 }
         phrases: [11월, 십일월, 중순, 한산, 비수기, 조용]
         follow_up: 좀 늦게 가면요?
       - label: { en: Choose a date, ko: 날짜 고르기 }
@@ -170,4 +170,4 @@ situations:
       opening_line: My children say take a package. You've travelled a lot, so what do you think?
       model_answers:
         - On a package the guide handles everything, so language is no worry. On the other hand, it's rushed and you get taken shopping. Still, as it's your first time, I recommend one.
-        - The advantage is not booking rooms and transport yourself. In exchange, you aren't free to linger where you like. Considering both, a tour with a free day would be best.
+        - The advantage is not booking rooms and transport yourself. On the downside, you aren't free to linger where you like. Considering both, a tour with a free day would be best.

@@ -15,7 +15,7 @@ situations:
       - label: { en: Say how it would have been, ko: 어땠을지 가정하기 }
         phrases: [벌써, 지금쯤, 도착, 이미, $number 시간, 금방, 편하다, 갔겠, 안 막히다]
         follow_up: 기차를 탔으면 어땠을까?
-      - label: { en: Guess why it is jammed, ko: 막히는 이유 추측하기 }
+      - label: { en: Guess why the traffic is so bad, ko: 막히는 이유 추측하기 }
         phrases: [사고, 공사, 몰리다, 다들, 한꺼번에, 명절, 추석, 귀성, 차 많다, 연휴]
         follow_up: 근데 왜 이렇게 안 움직여?
     model_answers:
@@ -23,7 +23,7 @@ situations:
       - 내가 차로 가자고 우기지 말았어야 했는데. 기차를 탔더라면 벌써 한숨 자고 일어났겠다. 새벽이면 한산할 줄 알았는데 다들 나랑 똑같은 생각을 한 모양이야.
     translation:
       title: Stuck on the motorway
-      prompt: It was your idea to drive rather than take the train at Chuseok, and you have been on the road seven hours. Tell your spouse your regret, imagine the train journey and guess why it is jammed. Use casual speech (반말).
+      prompt: It was your idea to drive rather than take the train at Chuseok, and you have been on the road seven hours. Tell your spouse your regret, imagine the train journey and guess why the traffic is so bad. Use casual speech (반말).
       opening_line: We're not even at Daejeon. Whose idea was it to drive?
       model_answers:
         - Sorry, I should have bought train tickets as you said. We'd be there eating rice cakes by now. The way nothing's moving, there must have been an accident.
@@ -111,7 +111,7 @@ situations:
       prompt: You overslept, set off late and were stopped halfway up Jirisan at the cut-off time. Tell your friend your regret, how it would have gone had you been on time, and your plan for next time. Use casual speech (반말).
       opening_line: Turned back for being ten minutes late. What a let-down.
       model_answers:
-        - I shouldn't have switched off the alarm and dozed. Half an hour earlier and we'd be heading for the summit now. Next time let's sleep at the foot of the mountain.
+        - I shouldn't have switched off the alarm and gone back to sleep. Half an hour earlier and we'd be heading for the summit now. Next time let's sleep at the foot of the mountain.
         - I should have gone to bed instead of watching a film. In weather this clear we'd have seen the sea from the peak. When we come back next month, I'll wake you.
 
   - id: ko-b2-travel-no-insurance
@@ -158,7 +158,7 @@ situations:
       - label: { en: Say what you would have done, ko: 어떻게 했을지 가정하기 }
         phrases: [선물, $family, 마시다, 쓰다, 기념, 집 놓다, 매일, 가져가다]
         follow_up: 어디에 쓰시려던 거예요?
-      - label: { en: Ask for a similar one, ko: 비슷한 것 묻기 }
+      - label: { en: Ask for a similar one, ko: 비슷한 것이 있는지 묻기 }
         phrases: [비슷하다, 같은, 주문, 다른 찻잔, 만들다, 구하다, 재고, 또 있다]
         follow_up: 다른 걸 보여 드릴까요?
     model_answers:

@@ -15,7 +15,7 @@ situations:
       - label: { en: Explain the effects, ko: 영향 설명하기 }
         phrases: [재고, 손님|매출|방문객 ... 줄다|떨어지다|끊기다, 감소, 하락, 쌓이다, 접근]
         follow_up: 어떤 영향이 있었습니까?
-      - label: { en: Give a countermeasure, ko: 대책 말하기 }
+      - label: { en: Say what you will do about it, ko: 대책 말하기 }
         phrases: [할인, 배달, 배송, 온라인, 행사, 홍보, 안내판, 대책, 이벤트, 계획, 마케팅, 쿠폰, 세일]
         follow_up: 대책은 있습니까?
     model_answers:
@@ -26,7 +26,7 @@ situations:
       prompt: Sales at your shop fell 30% because of roadworks outside and a long rainy season, and stock has piled up. Formally explain the causes and effects to head office, and give a remedy.
       opening_line: Why did sales fall so much last month?
       model_answers:
-        - Roadworks hid our entrance, and the rainy season dragged on too. As a result, customers fell sharply and summer stock piled up. We'll make it up with a sale this month.
+        - Roadworks hid our entrance, and the rainy season dragged on too. As a result, customer numbers fell sharply and summer stock piled up. We'll make it up with a sale this month.
         - The main cause is the roadworks. With no parking, regulars stopped coming, and three weeks of rain pushed sales lower. We plan to sell the remaining stock online.
 
   - id: ko-b2-work-site-outage
@@ -82,8 +82,8 @@ situations:
       prompt: Three of five new hires quit this year. You put it down to poor training and frequent overtime. Explain the causes and the effect on those who remain, and suggest an improvement.
       opening_line: Your team loses far more people than others. Why do you think that is?
       model_answers:
-        - It's largely because they start real work untrained. Being slow, they work late, and that leads to quitting. The rest of us carry more too. I'd give each a mentor.
-        - I see constant overtime as the root cause. Senior staff are too busy to teach. With three gone, existing staff are wearing out too. We need to hire someone experienced first.
+        - It's largely because they start real work untrained. They're new to the job, so they work late and end up quitting. The rest of us carry more too. I'd give each a mentor.
+        - I see constant overtime as the root cause. Senior staff are too busy to teach. With three gone, existing staff are burning out too. We need to hire someone experienced first.
 
   - id: ko-b2-work-viral-bread
     transfer_of: ko-b2-work-sales-drop
@@ -111,7 +111,7 @@ situations:
       prompt: Your rice-cake shop became famous through one customer's video. Explain to a reporter the cause, the changes at the shop and the effect on the neighbourhood.
       opening_line: That's quite a queue so early. How did this happen?
       model_answers:
-        - It's thanks to a customer's video of us at work. As it spread, orders rose fivefold, so we hired two more staff. The busier alley pleases the shops next door too.
+        - It's thanks to a customer's video of us at work. As it spread, orders rose fivefold, so we hired two more staff. The alley is busier, so the shops next door are happy too.
         - One short video led to word of mouth. With people coming from all over, we sell out by noon. The market is livelier, but it has also worsened local parking.
 
   - id: ko-b2-work-construction-delay
@@ -170,4 +170,4 @@ situations:
       opening_line: Apples are twice last year's price. Isn't that a bit much?
       model_answers:
         - Spring frost killed much of the blossom, and then came the heatwave. As a result the harvest shrank and wholesale prices rose. How about tangerines for now?
-        - We're not taking more; it's the freak weather. Heat spoiled so many apples that supply is short, which pushed prices up. They won't fall until next autumn.
+        - We're not making more profit; it's the freak weather. Heat spoiled so many apples that supply is short, which pushed prices up. They won't fall until next autumn.

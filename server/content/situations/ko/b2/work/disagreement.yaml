@@ -94,7 +94,7 @@ situations:
     prompt: 이사님이 십 년 거래한 부품 업체를 15% 더 싼 새 업체로 바꾸자고 합니다. 비용 절감의 필요는 인정하면서 격식 있게 반대하고, 위험과 대안을 말하세요.
     opening_line: 같은 부품이 십오 퍼센트나 싼데 안 바꿀 이유가 있습니까?
     objectives:
-      - label: { en: Acknowledge the saving, ko: 절감 필요 인정하기 }
+      - label: { en: Acknowledge the need to save, ko: 비용 절감의 필요성 인정하기 }
         phrases: [$acknowledgement, 매력적, 절감]
         follow_up: 비용을 줄여야 하는 건 알지요?
       - label: { en: Name the risk, ko: 위험 말하기 }
@@ -126,7 +126,7 @@ situations:
       - label: { en: Acknowledge the aim, ko: 좋은 뜻 인정하기 }
         phrases: [$acknowledgement, 취지, 단합]
         follow_up: 친해질 기회가 필요하지 않아요?
-      - label: { en: Cite the team's circumstances, ko: 팀원 사정 들기 }
+      - label: { en: Cite the team's circumstances, ko: 팀원 사정을 근거로 들기 }
         phrases: [아이, 가족, 육아, 부담, 체력, 무릎, 개인, 주말, 약속, 피곤, 사정, 싫어하다, 일정, 바쁘다, 힘들다, 쉬다 & 주말|팀원|사람|분|다들|싶다]
         follow_up: 토요일이 왜 안 돼요?
       - label: { en: Propose something else, ko: 다른 방안 제안하기 }
@@ -169,5 +169,5 @@ situations:
       prompt: The friend you run a noodle shop with wants to double the menu. Acknowledge the worry but disagree, and give the likely problem and an alternative. Use casual speech (반말).
       opening_line: Noodles alone won't do. Let's add cutlets and rice bowls too.
       model_answers:
-        - I agree something has to change. But with more dishes, won't we waste ingredients and let the noodles slip? Let's just add one seasonal dish instead.
+        - I agree something has to change. But with more dishes, won't we waste ingredients and let the quality of the noodles slip? Let's just add one seasonal dish instead.
         - I understand being anxious about sales, but it's too much. With two of us in the kitchen, how would we cook it all? Why not start delivering instead?

@@ -82,7 +82,7 @@ situations:
       prompt: "You have surveyed reviews of a new vacuum cleaner: praise for its light weight, complaints about the battery, requests for more colours. Formally summarise them for the director."
       opening_line: It's been out a month. What are customers saying?
       model_answers:
-        - According to the reviews, the commonest comment is that it's light on the wrist. But many complain the battery runs down fast. Requests for more colours keep coming too.
+        - According to the reviews, the most common comment is that it's light and easy on the wrist. But many complain the battery runs down fast. Requests for more colours keep coming too.
         - In summary, the response is positive. Most said they like the weight. But they say it needs charging before the house is done, and ask for colours other than white.
 
   - id: ko-b2-work-inspector-visit
@@ -100,7 +100,7 @@ situations:
       - label: { en: Report the instruction, ko: 지시 전하기 }
         phrases: [냉장고, 온도]
         follow_up: 고치라는 건 없었어요?
-      - label: { en: Report the return visit, ko: 재방문 전하기 }
+      - label: { en: Report the return visit, ko: 재방문 일정 전하기 }
         phrases: [수요일, 다음 주, 다시 오다]
         follow_up: 그걸로 끝이래요?
     model_answers:
@@ -109,7 +109,7 @@ situations:
     translation:
       title: The inspector's visit
       prompt: "A health inspector came while the owner was out: \"The kitchen is clean. Lower the fridge temperature. I'll be back next Wednesday.\" Pass this on to the owner."
-      opening_line: I hear the district office came. What did they say?
+      opening_line: I hear someone from the district office came. What did they say?
       model_answers:
         - Don't worry too much. They praised the clean kitchen. But they told us to turn the fridge down as it's too warm. They'll be back next Wednesday to check.
         - In short, there was just one issue. The inspector says to keep the fridge colder. Kitchen hygiene was fine. They're visiting again on Wednesday, so we should fix it before then.
@@ -129,7 +129,7 @@ situations:
       - label: { en: Report the announcement, ko: 발표 전하기 }
         phrases: [베트남, 지사]
         follow_up: 새로운 소식은 없었어?
-      - label: { en: Report the appeal, ko: 당부 전하기 }
+      - label: { en: Report what he urged, ko: 당부 전하기 }
         phrases: [야근, 퇴근]
         follow_up: 우리한테 하신 말씀은?
     model_answers:
@@ -169,5 +169,5 @@ situations:
       prompt: You meet the plant manager as staff representative. Staff like the new break room, say there are too few shuttle buses, and want rotas earlier. Formally pass this on.
       opening_line: What did the staff say at the meeting?
       model_answers:
-        - First, everyone said they're happy with the new break room. But many complained of standing on the shuttle. They also asked for rotas at least two weeks ahead.
-        - "It comes down to three points: that the break room has made resting easier, that the morning bus has no seats, and a request for earlier rotas."
+        - First, everyone said they're happy with the new break room. But many complained about having to stand on the shuttle. They also asked for rotas at least two weeks ahead.
+        - "It comes down to three points: the break room has made resting easier, the morning bus has no free seats, and staff would like rotas earlier."

@@ -27,7 +27,7 @@ situations:
       opening_line: I'm only asking because it's you. Three months, and I'll repay it with interest.
       model_answers:
         - I know how hard that was to say. It isn't distrust; since losing a friend over money, my rule is never to lend. You're the one I don't want to lose. Instead, let's look into small-business loans, and I'll handle the paperwork.
-        - Thanks for trusting me with this, but I really can't lend that much. I don't want to waste your time by saying I'll think about it. I won't look the other way, though. I'll work weekends at the shop for a while to save you wages.
+        - Thanks for trusting me with this, but I really can't lend that much. I don't want to waste your time by saying I'll think about it. I won't just leave you to it, though. I'll work weekends at the shop for a while so you can save on wages.
 
   - id: ko-c1-daily-door-code
     title: 비밀번호를 묻는 어머님
@@ -51,11 +51,11 @@ situations:
       - 늘 챙겨 주셔서 정말 감사한데, 빈집에 다녀가시게 하는 건 아무래도 제 마음이 편치 않아요. 정리 안 된 모습을 보여 드리기도 부담스럽고요. 오시기 전날 전화만 주시면 제가 시간을 맞춰서 모시러 갈게요. 얼굴 뵙고 받고 싶어요.
     translation:
       title: Your in-law wants the door code
-      prompt: Your mother-in-law wants your door code so she can drop off food. You and your spouse do not want unannounced visits. Thank her, politely set the boundary and offer an alternative that will not hurt.
+      prompt: Your mother-in-law wants your door code so she can drop off food. You and your spouse do not want unannounced visits. Thank her, politely set the boundary and offer an alternative that will not hurt her feelings.
       opening_line: I'll just fill the fridge while you're out. What's a door code between family?
       model_answers:
         - We eat so well thanks to you. But we've agreed not to give the code to either family, and I hope you'll understand. I also feel bad about you carrying heavy things. We'll come for the food at the weekend and eat with you.
-        - I'm so grateful for your care, but I'm uneasy about you coming to an empty home, or seeing it untidy. Just ring the day before and I'll come and fetch you. I'd rather see you when you bring it.
+        - I'm so grateful for your care, but I'm uneasy about you coming to an empty home, or seeing it untidy. Just ring the day before and I'll come and fetch you. I'd rather see you and get it in person.
 
   - id: ko-c1-daily-residents-chair
     title: 동 대표를 맡아 달라니
@@ -65,7 +65,7 @@ situations:
     prompt: 관리소장이 주민들의 추천이라며 이 년 임기의 동 대표를 맡아 달라고 거듭 청합니다. 여러분은 가족 간병으로 여력이 없습니다. 신뢰에 감사하고, 여지를 남기지 않되 정중하게 고사하고, 가능한 작은 기여를 격식 있게 제안하세요.
     opening_line: 다들 선생님밖에 없다고 합니다. 이름만 올려 주셔도 됩니다.
     objectives:
-      - label: { en: Thank them for the trust, ko: 신뢰에 감사하기 }
+      - label: { en: Thank them for their trust, ko: 신뢰에 감사하기 }
         phrases: [$appreciation, 추천, 믿다]
         follow_up: 주민들 뜻인데 다들 섭섭해하지 않겠습니까?
       - label: { en: Decline with your reason, ko: 사정을 들어 고사하기 }
@@ -79,10 +79,10 @@ situations:
       - 과분한 말씀이라 거절하기가 더 송구합니다. 그러나 어머니가 편찮으셔서 병원을 오가는 형편이라 이번에는 사양하겠습니다. 기다리시게 하지 않으려고 분명히 말씀드립니다. 적임자를 찾는 일은 거들 수 있으니, 관심을 보이셨던 이웃 한 분께 제가 여쭤보겠습니다.
     translation:
       title: Asked to represent the block
-      prompt: The building manager keeps urging you to serve two years as block representative, at residents' request. You are caring for a relative. Formally thank them, decline courteously but finally, and offer a small contribution.
-      opening_line: Everyone says it has to be you. You need only lend your name.
+      prompt: The building manager keeps urging you to serve two years as block representative, at residents' request. You are caring for a relative. Formally thank them, decline courteously but firmly, and offer a small contribution.
+      opening_line: Everyone says it has to be you. You'd only have to put your name down.
       model_answers:
-        - Thank you for your confidence, but I'm caring for a relative and simply have no capacity. Lending only my name wouldn't be fair to residents. I will, though, translate notices for foreign households whenever needed.
+        - Thank you for your confidence, but I'm caring for a relative and simply can't take on any more. Lending only my name wouldn't be fair to residents. I will, though, translate notices for foreign households whenever needed.
         - You flatter me, which makes refusing harder. But my mother is ill and I'm back and forth to the hospital, so I must decline. I say so plainly so as not to keep you waiting. I can help find someone, and will ask a neighbour who showed interest.
 
   - id: ko-c1-daily-insurance-pitch
@@ -111,8 +111,8 @@ situations:
       prompt: An older friend who once helped you greatly now sells insurance and asks you to take a 300,000-won monthly policy. You already have one like it. Express gratitude and support, refuse without raising false hopes, and offer other help.
       opening_line: I'm just one sale short this month. Take one out, for my sake.
       model_answers:
-        - Given what I owe you, I'd like to do anything. But I have a policy with the same cover, so I really can't. Signing up and cancelling would hurt you more. Give me your cards and I'll pass them to anyone who really needs one.
-        - I sincerely wish you well in your new start. But 300,000 a month is beyond me, so I'm sorry to decline. I'm being frank because I don't want things awkward between us. I'll come to you first when my car policy ends, and lunch is on me.
+        - Given what I owe you, I'd do anything for you. But I have a policy with the same cover, so I really can't. Signing up and cancelling would hurt you more. Give me your cards and I'll pass them to anyone who really needs one.
+        - I sincerely wish you well in your new start. But 300,000 a month is beyond me, so I'm sorry, but I have to say no. I'm being frank because I don't want things awkward between us. I'll come to you first when my car policy ends, and lunch is on me.
 
   - id: ko-c1-daily-free-english-lessons
     transfer_of: ko-c1-daily-door-code
@@ -158,7 +158,7 @@ situations:
       - label: { en: Decline the meeting, ko: 만남 거절하기 }
         phrases: [조카, 만남, 소개, 만나다, 선, 맞선, 생각 없다, 토요일]
         follow_up: 차 한 잔도 안 돼요?
-      - label: { en: Ask to drop the subject, ko: 화제 삼가 달라고 하기 }
+      - label: { en: Ask them to drop the subject, ko: 화제 삼가 달라고 하기 }
         phrases: [결혼|연애|이런|그런|그 이야기|말씀|얘기|걱정, 먼저 말씀, 화제, 앞으로, 결혼, 그만, 다른 이야기]
         follow_up: 그럼 다음에 다른 사람은 어때요?
     model_answers:
@@ -169,5 +169,5 @@ situations:
       prompt: A shopkeeper who treats you like family brings up marriage at every visit and now wants you to meet a relative. Thank them for caring, decline the meeting and gently ask them to drop the subject.
       opening_line: My nephew's a civil servant and as good as gold. Keep this Saturday free.
       model_answers:
-        - Thank you for thinking well enough of me to introduce him. But going without interest would be rude to him, so I'll say no, with thanks. I love my life as it is. If that changes I'll tell you, so let's shelve marriage until then.
-        - I'm always grateful you care like family, but I'll decline. Honestly, that talk weighs on me a little and makes me hesitate to come. This is where I feel most at home, and I don't want that. Let's just chat about life and see each other often.
+        - Thank you for thinking well enough of me to introduce him. But going without interest would be rude to him, so I'll say no, with thanks. I love my life as it is. If that changes I'll tell you, so could we leave the subject of marriage until then?
+        - I'm always grateful that you treat me like family, but I'll decline. Honestly, that talk weighs on me a little and makes me hesitate to come. This is where I feel most at home, and I don't want that. Let's just chat about life and see each other often.

@@ -23,11 +23,11 @@ situations:
       - 일 년 만에 이만큼 만드는 건 대단한 솜씨야. 그래서 말하기가 조심스러운데, 아는 사람의 칭찬하고 돈 내는 손님의 평가는 다르잖아. 지금은 다소 평범한 감이 있어. 난 네가 오래 했으면 하니까 잘되는 빵집에서 반년만 일해 보고 열었으면 좋겠어.
     translation:
       title: Not ready to open a bakery
-      prompt: A close friend plans to open a bakery with their severance pay and asks you to taste. It is fine at home but ordinary for sale, and underbaked. Say what is good, give an honest verdict without crushing the dream, and suggest a next step. Use casual speech (반말).
+      prompt: A close friend plans to open a bakery with their severance pay and asks you to taste their bread. It is good for home baking but too ordinary to sell, and underbaked. Say what is good, give an honest verdict without crushing the dream, and suggest a next step. Use casual speech (반말).
       opening_line: Everyone says I could sell these. I'm signing a lease next week. You agree, right?
       model_answers:
         - It smells great and the care shows; I'd be thrilled to get it as a gift. But as your severance is at stake, honestly it's a bit underbaked and not yet distinctive enough to draw people. Why not hold off on the lease and try a weekend market first?
-        - Getting this good in a year is impressive. So I hate to say it, but friends' praise and paying customers differ. Right now it's a touch ordinary. I want you to last, so I'd like you to work six months in a successful bakery first.
+        - Getting this good in a year is impressive. So I hate to say it, but friends' praise and paying customers differ. Right now it's a touch ordinary. I want your shop to last, so I'd like you to work six months in a successful bakery first.
 
   - id: ko-c1-daily-stop-driving
     title: 운전을 그만두실 때
@@ -51,11 +51,11 @@ situations:
       - 서운하게 들리실까 봐 며칠을 망설였어요. 오십 년 무사고는 아무나 못 하는 일이잖아요. 다만 지난번에 신호를 놓치신 일이 계속 마음에 걸려요. 그 기록을 명예롭게 마무리하셨으면 해서요. 우선 한 달만 택시로 다녀 보시면 어떨까요? 비용은 저희가 낼게요.
     translation:
       title: Time to stop driving
-      prompt: Your father-in-law, now eighty and proud of a lifetime without accidents, has lately missed a light and had two scrapes. Respect his pride, gently raise giving up driving and offer a way to get around.
+      prompt: Your father-in-law, now eighty and proud of a lifetime without accidents, has recently gone through a red light and had two scrapes. Respect his pride, gently raise giving up driving and offer a way to get around.
       opening_line: You had something to say? Take your time; I'll run you to the station after.
       model_answers:
         - You've driven the family safely all your life, so this is hard to say. But with these recent scrapes I lie awake fearing you'll be hurt. I wonder if it's time to hand us the wheel. I'll take you to the hospital and your gatherings.
-        - I hesitated for days in case this hurt. Fifty years without an accident is rare. But that missed light keeps troubling me, and I'd like you to close that record with honour. Try taxis for just a month, and we'll cover the cost.
+        - I hesitated for days in case this hurt. Fifty years without an accident is rare. But that red light keeps troubling me, and I'd like you to finish with a record to be proud of. Try taxis for just a month, and we'll cover the cost.
 
   - id: ko-c1-daily-miss-the-wedding
     title: 못 가게 된 결혼식
@@ -71,7 +71,7 @@ situations:
       - label: { en: Recognise the disappointment, ko: 실망 헤아리기 }
         phrases: [$empathy, $apology, 실망, 기대]
         follow_up: 그럼 정말 못 오는 거야?
-      - label: { en: Offer to fill the gap, ko: 메울 방법 제안하기 }
+      - label: { en: Offer to make up for it, ko: 대신할 방법 제안하기 }
         phrases: [영상, 편지, 대신 읽다, 녹화, 돌아오다, 화상, 메시지, 전화, 선물, 대신]
         follow_up: 축사는 어떡하지?
     model_answers:
@@ -79,10 +79,10 @@ situations:
       - 좋은 날 앞두고 이런 얘기를 꺼내서 마음이 무거워. 아빠가 수술을 받으시는데 곁에 있을 사람이 나뿐이라 그때 한국에 없을 것 같아. 많이 서운하지? 나도 너무 속상해. 편지는 이미 다 써 놨으니까 민지한테 대신 읽어 달라고 부탁해 보면 어떨까?
     translation:
       title: Missing the wedding
-      prompt: You were to give the speech at your best friend's wedding, but your father's surgery means flying home that week. In casual speech, gently give the news and reason, recognise the disappointment and offer to fill the gap.
+      prompt: You were to give the speech at your best friend's wedding, but your father's surgery means flying home that week. In casual speech, gently give the news and reason, recognise the disappointment and offer a way to make up for it.
       opening_line: Perfect timing! Your speech is in the programme. Seeing your name makes me tear up already.
       model_answers:
-        - That makes it even harder to say. Dad's surgery has been set for that very week, so I can't be there. I know how much you were counting on it, and I'm so sorry. If you like, I'll film the speech with care. You two will be my first stop when I'm back.
+        - That makes it even harder to say. Dad's surgery has been set for that very week, so I can't be there. I know how much you were counting on it, and I'm so sorry. If you like, I'll put my heart into a video speech. You two will be my first stop when I'm back.
         - I hate raising this before your big day. Dad's having surgery and I'm the only one who can be with him, so I won't be in Korea. You must be so disappointed; I am too. The letter's written, so could we ask Minji to read it for me?
 
   - id: ko-c1-daily-choir-solo
@@ -137,11 +137,11 @@ situations:
       - 가까운 사이라서 믿고 드리는 말씀이니 오해 없이 들어 주세요. 준우가 신기해서 그랬겠지만 저희 애 머리 모양을 자꾸 놀려서 조금 상처가 된 듯해요. 저도 한쪽 말만 들은 거라 조심스러워요. 주말에 같이 놀게 하면서 우리가 함께 지켜보면 좋겠어요.
     translation:
       title: What their child has been doing
-      prompt: You are close to another parent whose child has repeatedly teased yours about their looks. The parent has no idea. Affirm the relationship, say what happened without blame and propose something to do together.
+      prompt: You are close to another parent whose child has repeatedly teased yours about their looks. The parent has no idea. Affirm the relationship, say what happened without blame and suggest how to handle it together.
       opening_line: Junwoo says your child is his best friend. I'm so glad they get on.
       model_answers:
-        - Mine is very fond of Junwoo too. So I hesitated to bring this up, but it seems there's been some teasing about looks. I'm sure he meant no harm, but there were tears at home. Rather than scold, might you talk with him about how people differ?
-        - I'm telling you because we're close, so please don't take it amiss. He's probably just curious, but his teasing about my child's hair seems to have hurt a little. I've only heard one side. Let's have them play this weekend and watch together.
+        - Mine is very fond of Junwoo too. So I hesitated to bring this up, but it seems there's been some teasing about looks. I'm sure he meant no harm, but there were tears at home. Rather than scold, could you talk to him about how people differ?
+        - I'm telling you because we're close, so please don't take it the wrong way. He's probably just curious, but his teasing about my child's hair seems to have hurt a little. I've only heard one side. Let's have them play this weekend while we both keep an eye on them.
 
   - id: ko-c1-daily-moving-out
     transfer_of: ko-c1-daily-miss-the-wedding
@@ -158,7 +158,7 @@ situations:
       - label: { en: Give the decision and reason, ko: 결정과 이유 말하기 }
         phrases: [따로, 혼자, 리듬, 독립, 이사, 연장, 패턴, 습관, 생활 방식|시간, 집 나가다, 나가서 살다, 나가려고, 나가기로]
         follow_up: 갑자기 왜?
-      - label: { en: Ease their burden, ko: 부담 덜 방법 제안하기 }
+      - label: { en: Ease their burden, ko: 부담을 덜어 줄 방법 제안하기 }
         phrases: [구하다, 월세, 보증금, 새 룸메이트, 찾다, 때까지, 돕다, 도와, 시간 주다, 비용]
         follow_up: 나 혼자 이 집을 어떻게 감당해?
     model_answers:
@@ -166,7 +166,7 @@ situations:
       - 더 일찍 말했어야 하는데 네가 서운해할까 봐 망설였어. 나 이제 따로 사는 게 좋을 것 같아. 누구 잘못이 아니라 생활 리듬이 다른 거고, 고마운 친구한테 짜증 내는 사람이 되기 싫어서 그래. 보증금은 천천히 줘도 되고 사람 찾는 것도 내가 맡을게.
     translation:
       title: Time to live apart
-      prompt: Your flatmate of three years assumes you will renew, but different routines have worn you out and you have decided to leave. Thank them, give the decision and reason without wounding, and offer to ease their burden. Use casual speech (반말).
+      prompt: Your flatmate of three years assumes you will renew, but different routines have worn you out and you have decided to leave. Thank them, give the decision and reason without hurting them, and offer to ease their burden. Use casual speech (반말).
       opening_line: The landlord asked if we're renewing and I said of course. Shall we get a new sofa?
       model_answers:
         - Before the sofa, there's something I need to say. I'm sorry, but when the lease ends I'm going to live alone. You've been a rock these three years. It's just that our sleeping hours differ so much I've got worn out. I'll pay my share until you find someone.

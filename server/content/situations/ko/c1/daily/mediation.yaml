@@ -23,7 +23,7 @@ situations:
       - 그 입장이면 저라도 불쾌했을 거예요. 다만 윗집은 놀리려던 게 아니라 얼굴 뵐 면목이 없어서 그렇게 사과한 거였어요. 두 집 다 조용히 지내고 싶은 마음은 같잖아요. 주말에 저희 집에서 차 한잔하면서 조심할 시간대를 정해 보시면 어떨까요?
     translation:
       title: Noise between floors
-      prompt: After complaining of noise, the downstairs neighbour found earplugs and fruit at the door and is furious at the mockery. Upstairs meant it as an apology until their mats arrive. Knowing both, recognise the distress, explain and propose an agreement.
+      prompt: After complaining of noise, the downstairs neighbour found earplugs and fruit at the door and is furious, taking it as mockery. Upstairs meant it as an apology until their mats arrive. Knowing both, recognise the distress, explain and propose an agreement.
       opening_line: Earplugs! They're telling me to block my ears and live with it!
       model_answers:
         - After months without sleep, no wonder that made you angry. But they didn't mean put up with it; they felt awful while waiting for the mats they ordered. One note would have prevented this. Shall we go and agree on no running after nine?
@@ -54,7 +54,7 @@ situations:
       prompt: A cousin suggested buying the food for simpler ancestral rites, and your uncle heard it as abandoning the ancestors. The cousin was worried about your aunt's knees. Recognise your uncle's feelings, convey the intent and propose a compromise.
       opening_line: Shop-bought offerings? That's as good as abolishing the rites. I raised him badly.
       model_answers:
-        - You've kept them devotedly all your life, so of course you're hurt. But he didn't mean abolish them; he's worried about Aunt's knees. You're both thinking of the family. What if we make the soup and greens and buy only the laborious pancakes?
+        - You've held the rites faithfully all your life, so of course you're hurt. But he didn't mean abolish them; he's worried about Aunt's knees. You're both thinking of the family. What if we make the soup and greens and buy only the pancakes, which take the most work?
         - For you it must have felt like a loss. But he isn't making light of tradition; he meant it can only last if his mother doesn't suffer. If he wanted to stop, he wouldn't be agonising. This year let each of us bring one dish.
 
   - id: ko-c1-daily-group-chat-silence
@@ -80,10 +80,10 @@ situations:
     translation:
       title: Read but not answered
       prompt: Yuna posted her exam success in the group chat and thinks Seojun's silence is envy. His grandmother was hospitalised that day, and he asked you to explain. Sympathise with Yuna, explain and propose a way to make up. Use casual speech (반말).
-      opening_line: He read it and hasn't said a word in three days. Does my success pain him that much?
+      opening_line: He read it and hasn't said a word in three days. Is he that jealous of my success?
       model_answers:
-        - Silence from the friend you most wanted to hear from would hurt. But it's not envy; his grandmother was admitted that day. He didn't want to darken your happy day and missed the moment. It came from caring, so why not ask after him first?
-        - Not knowing, of course you're upset. But he's been at his grandmother's bedside for three days. He wasn't ignoring you; he didn't want to congratulate you half-heartedly. He told me he's proud. When things settle, the three of us will celebrate properly. I'll set the date.
+        - Silence from the friend you most wanted to hear from would hurt. But it's not envy; his grandmother was admitted that day. He didn't want to darken your happy day and missed the moment. It only happened because you care about each other, so why not check on him first?
+        - You didn't know, so of course you're upset. But he's been at his grandmother's bedside for three days. He wasn't ignoring you; he didn't want to congratulate you half-heartedly. He told me he's proud. When things settle, the three of us will celebrate properly. I'll set the date.
 
   - id: ko-c1-daily-stray-cats
     transfer_of: ko-c1-daily-floor-noise
@@ -108,10 +108,10 @@ situations:
       - 겪으신 불편은 충분히 이해합니다. 그런데 이 일은 사람이냐 동물이냐의 문제라기보다 방법의 차이로 보입니다. 중성화를 마치면 밤에 우는 소리도 줄어든다고 합니다. 돌보시는 쪽은 장소와 청소를 책임지고, 선생님께서는 그릇을 그대로 두시는 것으로 한발씩 물러서 주십시오.
     translation:
       title: The stray cats' bowls
-      prompt: A resident removed the stray cats' bowls and clashed with their feeder, who he thinks attracts cats but who is really neutering them to cut numbers. At a meeting, formally recognise the nuisance, explain the aim and propose an agreement.
+      prompt: A resident removed the stray cats' bowls and clashed with the woman who feeds them. He thinks she is attracting cats, but she is having them neutered to cut their numbers. At a meeting, formally recognise the nuisance, explain the aim and propose an agreement.
       opening_line: They howl all night and scratch cars. Do cats matter more to her than people?
       model_answers:
-        - With lost sleep and a damaged car, of course you're angry. But she isn't trying to increase them; she feeds them to gather and neuter them. You both want fewer cats. Shall we move the feeding spot away from the car park and watch for three months?
+        - With lost sleep and a damaged car, of course you're angry. But she isn't trying to attract more; she feeds them to gather and neuter them. You both want fewer cats. Shall we move the feeding spot away from the car park and watch for three months?
         - "I fully understand the nuisance. But this seems less people versus animals than a difference of method. Neutering is said to reduce night howling too. Let each give a little: she takes charge of the site and cleaning, and you leave the bowls alone."
 
   - id: ko-c1-daily-caring-for-mother
@@ -138,7 +138,7 @@ situations:
     translation:
       title: Siblings and their mother's care
       prompt: A friend caring for her mother alone is furious that her brother only sends money and mentioned a care home. He told you he fears she will collapse. Recognise her burden, convey his meaning and propose a shared step. Use casual speech (반말).
-      opening_line: He sends a bit of money and says care home. He wants Mum out of the way.
+      opening_line: He sends a bit of money and then brings up a care home. He wants Mum out of the way.
       model_answers:
         - After two years alone, of course that made you angry. But he didn't mean offloading her. He told me he's scared you'll collapse first. You're both trying to protect the family. Why not shelve the care home and have him take weekends?
         - To you it must look like buying his way out. But he's not indifferent; he feels guilty that it's all he can do from afar, and spoke too soon from worry for you. Tell him exactly what you need. You could start by discussing a daytime carer.
@@ -158,7 +158,7 @@ situations:
       - label: { en: Explain the proposal's aim, ko: 제안의 취지 설명하기 }
         phrases: [나누다, 덜다, 돕다, 부담, 혼자, 짐, 도와, 분담, 투명, 함께]
         follow_up: 의심이 아니면 왜 보자는 거예요?
-      - label: { en: Propose a face-saving step, ko: 체면 서는 방안 내기 }
+      - label: { en: Propose a face-saving step, ko: 체면을 살릴 방안 제안하기 }
         phrases: [통장, 직접, 총회, 고문, 부총무, 맡기다, 앞으로, 인수, 공개, 회계, 역할, 감사패, 같이]
         follow_up: 그래서 나더러 어쩌라고요?
     model_answers:

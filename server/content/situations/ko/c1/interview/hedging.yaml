@@ -23,10 +23,10 @@ situations:
       - 적어도 대도시의 신차 시장에 한해서는 비중이 상당히 커질 것으로 보입니다. 다만 충전 시설이 부족한 지역까지 일반화하기는 어렵습니다. 제가 본 것은 공개된 통계뿐이어서 한계가 있고, 유가가 크게 떨어진다면 전망을 낮춰야 할 수도 있습니다.
     translation:
       title: The market in five years
-      prompt: A securities interviewer presses you for a one-word forecast of the electric car market in five years. Formally give a direction without overclaiming, name the variables and state your basis or its limits.
+      prompt: An interviewer at a securities firm presses you for a one-word forecast of the electric car market in five years. Formally give a direction without overclaiming, name the variables and state your basis or its limits.
       opening_line: Will electric cars dominate in five years or not? Pick one.
       model_answers:
-        - If I must choose, I lean to growth, but it's early to declare dominance. The pace could vary greatly with subsidies and battery prices. Even this assumes recent sales trends continue, so I can't rule out a temporary plateau.
+        - If I must choose, I lean to growth, but it's too early to say they'll dominate. The pace could vary greatly with subsidies and battery prices. Even this assumes recent sales trends continue, so I can't rule out a temporary plateau.
         - At least in big-city new car sales, their share looks set to grow considerably. It's hard to generalise to areas short of chargers. I've seen only public statistics, and if oil fell sharply I might have to lower the forecast.
 
   - id: ko-c1-interview-own-contribution
@@ -68,7 +68,7 @@ situations:
       - label: { en: Give grounds for staying, ko: 머물 근거 말하기 }
         phrases: [배우자, 가족, 정착, 영주권, 기반, 집, 결혼, 한국 생활, 오래, 친구, 좋아하다, 계획]
         follow_up: 오래 있을 거라고 어떻게 믿습니까?
-      - label: { en: Admit what could change, ko: 달라질 사정 인정하기 }
+      - label: { en: Admit what could change, ko: 달라질 수 있는 사정 인정하기 }
         phrases: [부모, 건강, 비자, 사정, 변수, 예상, 미래, 상황, 인생, 모르다]
         follow_up: 떠날 수도 있다는 말입니까?
       - label: { en: Say what you can promise, ko: 약속할 범위 말하기 }
@@ -109,7 +109,7 @@ situations:
     translation:
       title: What's wrong with our company?
       prompt: The interviewer asks why more members are leaving. You have seen only app reviews and news. Formally state the limits of your knowledge, offer a cautious hypothesis and say how to test it.
-      opening_line: From outside, why do you think our members leave? Give it to me straight.
+      opening_line: As an outsider, why do you think our members leave? Give it to me straight.
       model_answers:
         - Without internal data I hesitate to be definite. But from reviews alone, frustration after the app redesign appears to matter more than the price rise. As it's the dissatisfied who tend to write, I'd test that by comparing cancellations before and after.
         - I know only what's in the press, so this is conjecture, but it may be the reduced benefits for long-standing members. It could also be an industry-wide slump. Interviewing leavers by length of membership should tell the two apart to some extent.

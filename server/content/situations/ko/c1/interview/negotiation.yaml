@@ -23,11 +23,11 @@ situations:
       - 기존 직원과의 형평성은 존중합니다. 저 역시 이곳에서 오래 함께하고 싶습니다. 그러나 해외 매출을 두 배로 키운 실적에 비하면 아쉬운 금액입니다. 기본급을 수용하는 대신 차액을 목표 달성 시 성과급으로 보장해 주신다면 오늘 서명할 의향이 있습니다.
     translation:
       title: Negotiating the salary
-      prompt: You are offered 55 million won; you expected 62. Formally show that you want the job, justify your figure and propose a trade-off in case base pay cannot move.
-      opening_line: For internal fairness, going above fifty-five is difficult.
+      prompt: You are offered 55 million won; you expected 62 million. Formally show that you want the job, justify your figure and propose a trade-off in case base pay cannot move.
+      opening_line: To be fair to our current staff, we can't easily go above fifty-five million.
       model_answers:
         - Thank you for the offer; I certainly want to join. But given seven years' experience and industry levels, I consider sixty-two fair. If base pay is hard to move, could we start at fifty-eight on condition of a performance review in six months?
-        - I respect fairness to existing staff, and I too want a long future here. But it's low against my record of doubling overseas sales. If, in return for my accepting the base, you guarantee the difference as a target bonus, I'm willing to sign today.
+        - I respect fairness to existing staff, and I too want a long future here. But it's low against my record of doubling overseas sales. If, in return for my accepting the base, you guarantee the difference as a bonus for meeting targets, I'm willing to sign today.
 
   - id: ko-c1-interview-start-date
     title: 입사일 줄다리기
@@ -43,7 +43,7 @@ situations:
       - label: { en: Propose a date, ko: 절충 날짜 제시하기 }
         phrases: [$number 주|개월|달, 주 뒤|후, 다음 달, 월말, 입사일, 출근일, $month, 한 달, 날짜, 절충, 사 주, 삼 주, 4주, 3주]
         follow_up: 가장 빠른 날이 언제입니까?
-      - label: { en: Offer something meanwhile, ko: 대가 제안하기 }
+      - label: { en: Offer something in return, ko: 대신 할 수 있는 일 제안하기 }
         phrases: [자료, 회의, 미리, 주말, 원격, 온라인, 참석, 퇴근 후, 공부, 준비, 메일, 파악]
         follow_up: 그동안의 공백은 어떻게 합니까?
     model_answers:
@@ -79,7 +79,7 @@ situations:
       - 말씀하신 연봉을 받아들이되 기간을 일 년으로 한정하면 어떨까요? 제가 현금을 양보하는 만큼 스톡옵션은 두 배로 늘려 주시고 행사 시기도 앞당겨 주세요. 그 전에 투자가 들어오면 그 시점에 바로 다시 조율하는 걸로 하고요.
     translation:
       title: Equity instead of pay
-      prompt: A start-up founder offers stock options in place of 30% of your salary. You believe in the firm but need to live. State the cut you can take, set equity terms and negotiate an adjustment after the next funding round.
+      prompt: A start-up founder offers stock options in place of 30% of your salary. You believe in the firm but have living costs to cover. State the cut you can take, set equity terms and negotiate an adjustment after the next funding round.
       opening_line: Cash is tight just now. But as the company grows, so do you.
       model_answers:
         - I believe in it, so I'm ready to share the risk. But given living costs, a fifteen percent cut is my limit. If you can meet that, I'll be content with one percent. And I'd like the contract to restore my salary once you raise the next round.
@@ -100,7 +100,7 @@ situations:
       - label: { en: Negotiate the materials, ko: 교재 조건 조율하기 }
         phrases: [교재, 자료, 제작, 맞춤, 별도]
         follow_up: 교재는 포함되는 겁니까?
-      - label: { en: Trade against volume, ko: 횟수 보장과 맞바꾸기 }
+      - label: { en: Trade price for guaranteed sessions, ko: 횟수 보장과 맞바꾸기 }
         phrases: [보장, 횟수, 연속, 장기, 두 반, 정기, 학기, 계약, $number 회|개월|번 이상|넘다|정도|맡기다, $number 회]
         follow_up: 단가를 낮출 방법은 없습니까?
     model_answers:
@@ -111,7 +111,7 @@ situations:
       prompt: At an interview for corporate teaching, you are offered a low 50,000 won an hour with custom materials expected. Formally state and justify your rate, negotiate the materials and trade price against guaranteed sessions.
       opening_line: The budget is fixed. We'd like 50,000 an hour, with materials tailored to our work.
       model_answers:
-        - Including preparation I normally charge 70,000. But if you guarantee twice a week for six months, I'm willing to go to 60,000. I'd use my existing materials, adding some of your cases at no extra cost.
+        - Including preparation I normally charge 70,000. But if you guarantee twice a week for six months, I'm willing to go to 60,000. I'd use my existing materials, adding some examples from your company at no extra cost.
         - I understand the budget, but developing materials at that fee would hurt quality. If you schedule two classes back to back, I'll accept 50,000. In return, please budget a separate one-off fee for the custom materials.
 
   - id: ko-c1-interview-lower-title
@@ -129,7 +129,7 @@ situations:
       - label: { en: Ask for authority, ko: 권한 요구하기 }
         phrases: [권한, 결정권, 주도, 책임자, 보고, 맡기다, 참여, 재량, 리드, 예산|책임 ... 주시|주십|맡겨]
         follow_up: 그 밖에 필요한 것이 있습니까?
-      - label: { en: Fix the review, ko: 심사 시기와 기준 정하기 }
+      - label: { en: Agree on review timing and criteria, ko: 심사 시기와 기준 정하기 }
         phrases: [심사, 평가, 승진, 기준, 목표, 개월, 성과, 검토, 일 년]
         follow_up: 언제까지 기다릴 수 있습니까?
     model_answers:
@@ -155,7 +155,7 @@ situations:
       - label: { en: State your need and reason, ko: 조건과 이유 밝히기 }
         phrases: [아이, 하원, 육아, 어린이집, 아들, 딸, 유치원, 데리러]
         follow_up: 재택이 왜 꼭 필요하세요?
-      - label: { en: Offer a concession, ko: 양보안 내놓기 }
+      - label: { en: Offer a concession, ko: 양보안 제시하기 }
         phrases: [회의, 일찍, 보고, 출근, 당번, 연봉, 공유, 연락, 성과, 메신저, 언제든, 응답]
         follow_up: 협업에 지장은 없을까요?
       - label: { en: Propose a trial, ko: 시범 기간 제안하기 }

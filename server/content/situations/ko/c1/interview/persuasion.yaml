@@ -43,7 +43,7 @@ situations:
       - label: { en: Rebut with your motive, ko: 동기로 반박하기 }
         phrases: [실무, 현장, 직접, 관리, 선택, 원하다, 보람, 하고 싶다, 좋아하다]
         follow_up: 왜 굳이 낮춰서 오십니까?
-      - label: { en: Show the company's gain, ko: 회사의 이익 보여 주기 }
+      - label: { en: Show what the company gains, ko: 회사의 이익 보여 주기 }
         phrases: [시행착오, 노하우, 경험, 체계, 거래처, 후배, 성장, 인맥, 기여, 도움, 네트워크, 전문, 시스템, 배우다, 적용, 대기업]
         follow_up: 우리에게는 무엇이 남습니까?
     model_answers:
@@ -54,8 +54,8 @@ situations:
       prompt: Once a department head at a conglomerate, you apply for a hands-on job at a small firm. The CEO expects you to get bored and leave. Formally concede the concern, rebut it with your motive and show what the firm gains.
       opening_line: Could a former department head put up with photocopying and cold calls?
       model_answers:
-        - It's a natural concern, and I know it often happens. But I wasn't pushed; I chose the front line because I disliked only signing things. For one staff salary you get someone who has already been through a growing firm's mistakes.
-        - It may be awkward at first, of course. But a title doesn't decide how rewarding work is. I was happiest meeting customers myself. Having been up there, I've no longing for rank, and can put twenty years of contacts and know-how into this firm.
+        - It's a natural concern, and I know it often happens. But I wasn't pushed; I chose the front line because I didn't like a job that was all signing things off. For one staff salary you get someone who has already been through a growing firm's mistakes.
+        - It may be awkward at first, of course. But a title doesn't decide how rewarding work is. I was happiest meeting customers myself. Having been at the top, I don't miss the rank, and can put twenty years of contacts and know-how into this firm.
 
   - id: ko-c1-interview-investor-doubt
     title: 대기업이 따라 하면요?
@@ -82,8 +82,8 @@ situations:
       prompt: You are pitching a meal service for the elderly. The investor thinks a big company's entry would finish you. Formally concede the risk, rebut with what cannot be copied and persuade with figures.
       opening_line: If a major delivery app launched the same thing tomorrow, could you survive?
       model_answers:
-        - Of course we can't match their capital or speed. But we sell not delivery but the trust of the same person checking in daily, which is hardest for efficiency-driven giants to copy. Our ninety percent reorder rate, even after cheaper rivals appeared, is the proof.
-        - I admit it's a real threat. But even if they entered tomorrow, they couldn't build medical diets and ties with forty welfare centres overnight. It took us three years. Their interest would prove the market is big, and partnering would be quicker than competing.
+        - Of course we can't match their capital or speed. But what we sell isn't delivery; it's the trust that comes from the same person checking in daily, which is hardest for efficiency-driven giants to copy. Our ninety percent reorder rate, even after cheaper rivals appeared, is the proof.
+        - I admit it's a real threat. But even if they entered tomorrow, they couldn't build tailored medical menus and ties with forty welfare centres overnight. It took us three years. Their interest would prove the market is big, and partnering would be quicker than competing.
 
   - id: ko-c1-interview-job-hopping
     transfer_of: ko-c1-interview-no-industry-experience
@@ -91,16 +91,16 @@ situations:
     icon: shuffle
     register: formal
     partner: 인사 부장
-    prompt: 육 년 동안 회사를 네 번 옮긴 이력을 면접관이 문제 삼습니다. 그렇게 보일 수 있음을 인정하고, 이직에 일관된 이유가 있었다고 반박하고, 이번에는 다른 까닭을 들어 격식 있게 설득하세요.
+    prompt: 육 년 동안 회사를 네 번 옮긴 이력을 면접관이 문제 삼습니다. 그렇게 보일 수 있음을 인정하고, 이직에 일관된 이유가 있었다고 반박하고, 이번에는 왜 다른지 격식 있게 설득하세요.
     opening_line: 이력서만 보면 끈기가 없어 보입니다. 우리 회사도 거쳐 가는 곳 아닙니까?
     objectives:
-      - label: { en: Concede how it looks, ko: 그렇게 보임을 인정하기 }
+      - label: { en: Concede how it looks, ko: 그렇게 보일 수 있음을 인정하기 }
         phrases: [$acknowledgement, 당연, 보이다, 보실 수, 우려]
         follow_up: 잦은 건 사실이지요?
       - label: { en: Show the consistent thread, ko: 일관된 이유 보여 주기 }
         phrases: [일관, 폐업, 프로젝트, 방향, 계약직, 역량, 목표, 성장, 경력, 선택, 이유, 분야|전문|배우다|성장 & 이직|옮겼|옮긴|옮길|매번|모두|그동안, 매번, -려고 옮기다]
         follow_up: 왜 그렇게 옮겼습니까?
-      - label: { en: Say why this time differs, ko: 이번이 다른 까닭 말하기 }
+      - label: { en: Say why this time is different, ko: 이번에는 왜 다른지 말하기 }
         phrases: [이번, 귀사, 이곳, 이제, 정착, 장기, 이 회사, 오래, 여기]
         follow_up: 이번에는 왜 다릅니까?
     model_answers:
@@ -112,7 +112,7 @@ situations:
       opening_line: On paper you lack staying power. Aren't we just another stop?
       model_answers:
         - By the count alone, that's a fair reading. But though employers changed, I never left logistics or dropped a project midway. I learned each stage from warehouse to delivery. Your firm, handling the whole chain, is exactly where I mean to settle.
-        - I won't deny it's frequent, and once I was hasty. But the rest were closures and contracts ending, and even so I built expertise without a gap. Having seen several firms, I know what suits me, and I waited a year to apply only here.
+        - I won't deny I've moved often, and once I was hasty. But the rest were closures and contracts ending, and even so I built expertise without a gap. Having seen several firms, I know what suits me, and I waited a year to apply only here.
 
   - id: ko-c1-interview-non-native-writer
     transfer_of: ko-c1-interview-overqualified
@@ -136,7 +136,7 @@ situations:
       - 물론 사투리나 옛말의 어감은 제가 놓칠 수 있어요. 그렇다고 좋은 편집이 감만으로 되는 건 아니잖아요. 저는 당연하게 넘기는 문장이 없어서 오히려 모호한 표현을 더 잘 잡아내고, 고친 근거도 설명할 수 있어요. 원고 하나만 맡겨 보시고 결과로 판단해 주세요.
       - 타고난 감각이 중요하다는 말씀에는 일리가 있어요. 하지만 그런 분은 편집부에 이미 많으시잖아요. 익숙한 소재를 낯설게 보는 시선이야말로 새 독자를 찾는 이 잡지에 필요한 것 아닐까요? 이름을 가리고 다른 지원자와 같은 과제로 시험해 보셔도 좋아요.
     translation:
-      title: An editor, but not a native
+      title: A non-native editor
       prompt: At an interview for a Korean magazine, the editor says non-natives cannot catch nuance. Concede the limit, rebut with the strengths of someone who learned the language, and propose a way to prove it.
       opening_line: You speak beautifully, but isn't a feel for prose something you're born with?
       model_answers:
@@ -170,4 +170,4 @@ situations:
       opening_line: Frankly, even twenty-year-olds quit. Can you learn while being told off by someone far younger?
       model_answers:
         - Of course my hands won't learn as fast as at twenty. That doesn't mean I lack staying power. I've hauled timber every weekend for two years, and anyone better than me is my teacher. And after fifteen years in sales, I can take client consultations from day one.
-        - It's natural to worry, and I am starting late. But I learned well under a boss ten years younger, and I exercise daily. The young leave because they have other roads; I chose this after trying the rest, so I won't waver. That hunger is my real asset.
+        - It's natural to worry, and I am starting late. But I learned well under a boss ten years younger, and I exercise daily. Young people leave because they have other options; I chose this after trying the rest, so I won't waver. That hunger is my real asset.

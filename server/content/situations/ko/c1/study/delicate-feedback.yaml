@@ -51,11 +51,11 @@ situations:
       - 읽을 때마다 새로 배우는 책이라 이런 말씀을 꺼내기가 송구합니다. 다만 핵심 표의 합계가 원자료와 맞지 않는 듯하고, 그러면 해석도 조금 달라지지 않을까 싶습니다. 오래 읽힐 책이기에 말씀드립니다. 허락하시면 주말 동안 나머지 표도 모두 대조해 보겠습니다.
     translation:
       title: An error in the professor's book
-      prompt: Studying a senior professor's book, you find that a key table is miscalculated and changes the conclusion. A new edition is imminent. Formally show respect, point out the error without loss of face and offer help.
+      prompt: Studying a senior professor's book, you find that a key table is miscalculated and changes the conclusion. A new edition is imminent. Formally show respect, point out the error without embarrassing the professor and offer help.
       opening_line: The new edition goes to press next week. You've read it closely, so what did you think?
       model_answers:
-        - It has guided me throughout my studies. I may have misunderstood, so I hesitate, but reworking the table in chapter three I get different figures, which seem to affect the conclusion. I've written out my steps; would you look before it prints?
-        - I learn from it at every reading, so I'm sorry to raise this. But the key table's totals don't seem to match the source data, which might shift the interpretation. I mention it because the book will be read for years. With your leave, I'll check the other tables this weekend.
+        - It has guided me throughout my studies. I may have misunderstood, so I hesitate, but reworking the table in chapter three I get different figures, which seem to affect the conclusion. I've written out my steps; would you look before it goes to print?
+        - I learn from it at every reading, so I'm sorry to raise this. But the key table's totals don't seem to match the source data, which might shift the interpretation. I mention it because the book will be read for years. With your permission, I'll check the other tables this weekend.
 
   - id: ko-c1-study-repeat-level
     title: 유급 소식 전하기
@@ -109,7 +109,7 @@ situations:
     translation:
       title: A friend's first novel
       prompt: A close friend shows you a first novel for a contest. The prose is lovely but nothing happens for a hundred pages, and it is based on their late mother. Say what is good, gently raise the problem and suggest a direction. Use casual speech (반말).
-      opening_line: I wept writing it, thinking of Mum. I couldn't cut a line. What did you think?
+      opening_line: I cried as I wrote it, thinking of Mum. I couldn't cut a line. What did you think?
       model_answers:
         - The kitchen scene choked me up; your love is in every sentence. So I hate to say it, but the plot comes a little late, and I worry the judges won't reach the best part. Don't cut, but what about moving the early memories into flashbacks?
         - Thank you for showing me something so precious. The description is beautiful. But to readers who never knew her, the first hundred pages may feel long. I say it because I want more people to meet her. Keep this version, and start the contest one on the day the letter comes.

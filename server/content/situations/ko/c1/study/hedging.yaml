@@ -9,7 +9,7 @@ situations:
     prompt: 논문 심사입니다. 대학생 120명을 조사했더니 SNS를 오래 쓸수록 우울감이 높았습니다. 인과 관계를 묻는 질문에 결과가 말해 주는 범위를 한정하고, 다른 해석의 가능성과 연구의 한계를 격식 있게 밝히세요.
     opening_line: 그러니까 SNS가 우울증을 일으킨다는 것이 결론입니까?
     objectives:
-      - label: { en: Limit the finding, ko: 결과의 범위 한정하기 }
+      - label: { en: Qualify the finding, ko: 결과의 범위 한정하기 }
         phrases: [상관, 관련, 연관, 인과, 경향, 관계, 원인]
         follow_up: 이 연구가 보여 준 것은 정확히 무엇입니까?
       - label: { en: Offer another reading, ko: 다른 해석 제시하기 }
@@ -23,7 +23,7 @@ situations:
       - 적어도 이번 조사 대상에 한해서는 사용 시간이 길수록 우울감이 높은 경향이 있었습니다. 다만 수면 부족 같은 다른 요인이 양쪽에 영향을 주었을 수도 있습니다. 한 시점의 설문에 의존했다는 한계가 있어, 인과 관계에 대해서는 판단을 유보하는 것이 타당할 듯합니다.
     translation:
       title: Correlation or cause?
-      prompt: "At your thesis defence: among 120 students, longer social media use went with lower mood. Asked about causation, formally limit what the result shows, and give another reading and the study's limits."
+      prompt: "At your thesis defence: among 120 students, longer social media use went with lower mood. Asked about causation, formally say how much the result really shows, and give another reading and the study's limits."
       opening_line: So your conclusion is that social media causes depression?
       model_answers:
         - I can't assert that. The study shows only some correlation. I can't rule out the reverse, that depressed students stay online longer. With just 120 students, generalising would seem to need long-term follow-up.
@@ -94,13 +94,13 @@ situations:
     prompt: 여러분 연구실의 물질이 쥐 스무 마리의 기억력을 개선했습니다. 기자는 치매 치료제가 나왔다고 쓰려 합니다. 성과의 의미를 한정하고, 사람에게 적용할 때의 불확실성을 설명하고, 앞으로 필요한 과정을 격식 있게 말하세요.
     opening_line: 치매 정복이 눈앞이라고 제목을 뽑아도 되겠습니까?
     objectives:
-      - label: { en: Limit the finding, ko: 성과의 의미 한정하기 }
+      - label: { en: Qualify the finding, ko: 성과의 의미 한정하기 }
         phrases: [쥐, 동물, 초기, 단서, 실험, 스무 마리, 단계]
         follow_up: 정확히 무엇을 확인하신 겁니까?
       - label: { en: Explain the uncertainty, ko: 불확실성 설명하기 }
         phrases: [사람, 인체, 인간, 부작용, 환자, 안전, 효과, 다르다]
         follow_up: 사람에게도 듣지 않겠습니까?
-      - label: { en: Say what must follow, ko: 필요한 과정 말하기 }
+      - label: { en: Say what still needs to be done, ko: 필요한 과정 말하기 }
         phrases: [임상, 검증, 후속, 재현, 추가, $number 년, 연구, 시험, 확인, 시간]
         follow_up: 언제쯤 약이 나옵니까?
     model_answers:
@@ -108,7 +108,7 @@ situations:
       - 의미 있는 단서인 것은 맞습니다만 치료제라고 단정하시면 환자와 가족에게 섣부른 기대를 드릴 수 있습니다. 인체에서 예상치 못한 부작용이 나타날 가능성도 배제할 수 없습니다. 다른 연구진이 결과를 재현해야 하는 만큼, 가능성을 엿본 초기 연구 정도로 소개해 주십시오.
     translation:
       title: It worked in mice
-      prompt: Your lab's compound improved memory in twenty mice, and a reporter wants to announce a dementia cure. Formally limit the finding, explain the uncertainty for humans and say what must follow.
+      prompt: Your lab's compound improved memory in twenty mice, and a reporter wants to announce a dementia cure. Formally qualify the finding, explain the uncertainty for humans and say what still needs to be done.
       opening_line: May I run the headline "Dementia all but conquered"?
       model_answers:
         - It's far too early. Memory merely appeared to improve somewhat in twenty mice. Compounds that work in animals often fail in people, so I can promise nothing. Even if trials go smoothly, I'd expect at least ten years.
@@ -169,5 +169,5 @@ situations:
       prompt: A county's young population rose 3% after it paid a youth grant, but a factory opened the same year. In a seminar, formally assess the effect with caution, name other factors and qualify the case for national rollout.
       opening_line: The population rose, so it's a success and should go nationwide, yes?
       model_answers:
-        - The grant may have contributed somewhat, but it's early to declare success. A factory opened that year, so it's hard to separate from the effect of jobs. It would seem soon enough to decide after pilots in a few similar places.
+        - The grant may have contributed somewhat, but it's too early to declare success. A factory opened that year, so it's hard to separate from the effect of jobs. A decision on going nationwide can probably wait until after pilots in a few similar places.
         - In the short term at least, there appears to be a positive effect. But we can't rule out young people from nearby areas merely changing their address. If so, it might cancel out once everyone does it, so we should be careful generalising one year's figure.

@@ -12,7 +12,7 @@ situations:
       - label: { en: Concede the concern, ko: 우려 인정하기 }
         phrases: [$acknowledgement, 걱정, 늦어지다]
         follow_up: 졸업이 늦어져도 괜찮습니까?
-      - label: { en: Show the work carries over, ko: 기존 작업의 쓸모 들기 }
+      - label: { en: Show the work carries over, ko: 기존 작업의 쓸모 설명하기 }
         phrases: [이론, 방법, 기존, 그대로, 활용, 선행, 자료, 문헌, 헛되다, 바탕, 지금까지]
         follow_up: 그동안 한 것은 어떻게 합니까?
       - label: { en: Argue the new topic's value, ko: 새 주제의 가치로 설득하기 }
@@ -52,9 +52,9 @@ situations:
     translation:
       title: Taxes for basic science?
       prompt: It is your closing speech in a debate. Your opponents want money moved from "useless" basic science to welfare. Formally concede their best point, rebut with an example and close persuasively.
-      opening_line: What does black hole research mean to citizens worried about today's meal?
+      opening_line: What does black hole research mean to citizens worried about their next meal?
       model_answers:
-        - Of course nothing is more urgent than today's meal. That doesn't mean we must give up one for the other. Vaccines that saved countless lives came from research called useless for decades. Basic science is welfare for a generation that has no voice yet.
+        - Of course nothing is more urgent than the next meal. That doesn't mean we must give up one for the other. Vaccines that saved countless lives came from research called useless for decades. Basic science is welfare for a generation that has no voice yet.
         - I admit results are slow and failures many. That is exactly why the state, not business, must do it. The semiconductors that fund our welfare were once pure curiosity. However hungry we are, we cannot eat next year's seed.
 
   - id: ko-c1-study-back-to-school
@@ -100,7 +100,7 @@ situations:
       - label: { en: Argue the record's value, ko: 기록의 가치로 반박하기 }
         phrases: [지식, 문화, 역사, 옛, 중세, 교육, 자산, 해녀, 가치, 유산, 언어학, 정체성, 후손, 연구 자료]
         follow_up: 기록해서 어디에 씁니까?
-      - label: { en: Stress the urgency, ko: 시급성 들기 }
+      - label: { en: Stress the urgency, ko: 시급성 강조하기 }
         phrases: [고령, 여든, 팔십, 마지막, 지금, 돌아가시, 늦다, 시급, 노인, 어르신, 시간 없다, 세대]
         follow_up: 왜 올해여야 합니까?
     model_answers:
@@ -112,7 +112,7 @@ situations:
       opening_line: Will recording it make the young speak it again? I see no practical use.
       model_answers:
         - Of course recordings alone can hardly revive everyday speech. That doesn't make them worthless. Jeju speech holds traces of old Korean and the divers' knowledge of the sea. With most speakers over eighty, other studies can wait a year; this one can't.
-        - I admit there's no immediate return. But it's because it will vanish that we must record it. With records we can teach or restore it one day; without them no budget can. Now, while the last fluent generation lives, is when it costs least.
+        - I admit there's no immediate return. But it's because it will vanish that we must record it. With records we can teach or restore it one day; without them no budget can. Now, while the last fluent generation is still alive, is when it costs least.
 
   - id: ko-c1-study-recorded-lectures
     transfer_of: ko-c1-study-basic-science
@@ -120,16 +120,16 @@ situations:
     icon: videocam
     register: formal
     partner: 학과장
-    prompt: 학생 대표로서 전공 강의의 녹화 제공을 건의합니다. 학과장은 출석률이 떨어질 것이라며 반대합니다. 그 우려를 인정하고, 막을 장치를 들어 반박하고, 혜택을 볼 학생들을 내세워 격식 있게 설득하세요.
+    prompt: 학생 대표로서 전공 강의의 녹화 제공을 건의합니다. 학과장은 출석률이 떨어질 것이라며 반대합니다. 그 우려를 인정하고, 방지책을 들어 반박하고, 혜택을 볼 학생들을 내세워 격식 있게 설득하세요.
     opening_line: 영상이 있는데 누가 강의실에 오겠습니까? 교육은 얼굴을 보고 하는 것입니다.
     objectives:
       - label: { en: Concede the concern, ko: 우려 인정하기 }
         phrases: [$acknowledgement, 걱정, 우려]
         follow_up: 출석이 줄지 않겠습니까?
-      - label: { en: Offer a safeguard, ko: 막을 장치 들기 }
+      - label: { en: Offer a safeguard, ko: 방지책 제시하기 }
         phrases: [출석, 기간, 제한, 일주일, 공개, 권한, 조건, 퀴즈, 점수, 로그인, 비밀번호]
         follow_up: 그걸 어떻게 막습니까?
-      - label: { en: Show who benefits, ko: 혜택 볼 학생 내세우기 }
+      - label: { en: Show who benefits, ko: 혜택을 볼 학생 언급하기 }
         phrases: [유학생, 장애, 복습, 아프다, 외국인, 청각, 결석, 아르바이트, 도움, 이해]
         follow_up: 누구에게 그렇게 필요합니까?
     model_answers:
@@ -141,7 +141,7 @@ situations:
       opening_line: Who will come if there's a video? Teaching is done face to face.
       model_answers:
         - I agree video can't replace the classroom, and some will abuse it. But releasing it for a week, only to those who attended, prevents that. For international and deaf students who can't catch it first time, recordings are the only way to keep up.
-        - It's a fair concern. But a few absences shouldn't deny the diligent majority a chance to review. Attendance marks can stay as they are. Freed from copying, students will actually look up and ask questions. Please try it in just one course.
+        - It's a fair concern. But a few absences shouldn't deny the diligent majority a chance to review. Attendance marks can stay as they are. Freed from constant note-taking, students will actually look up and ask questions. Please try it in just one course.
 
   - id: ko-c1-study-why-learn-languages
     transfer_of: ko-c1-study-back-to-school
@@ -158,7 +158,7 @@ situations:
       - label: { en: Say what it cannot replace, ko: 대신할 수 없는 것 말하기 }
         phrases: [관계, 마음, 농담, 문화, 감정, 사고, 신뢰, 눈치, 정, 사람, 친해지다, 뉘앙스, 느낌, 소통, 진심]
         follow_up: 기계가 못 하는 게 뭔데?
-      - label: { en: Draw on your experience, ko: 경험 들기 }
+      - label: { en: Draw on your experience, ko: 경험을 예로 들기 }
         phrases: [적 있다, 처음, 지난, 그때, 할머니, 예전, 작년, 더라, 경험, 나는, 내가, 배우고 나다]
         follow_up: 넌 배워서 뭐가 달라졌는데?
     model_answers:

@@ -15,7 +15,7 @@ situations:
       - label: { en: Decline the drink, ko: 술 사양하기 }
         phrases: [술, 마시다, 입에 대다, 인삼주, 못 하다, 한 잔, 체질]
         follow_up: 한 모금도 안 돼요?
-      - label: { en: Offer another way to join, ko: 다른 방법 제안하기 }
+      - label: { en: Offer another way to join in, ko: 다른 방법 제안하기 }
         phrases: [따르다, 따라 드리다, 차, 보리차, 식혜, 물, 건배, 말동무, 이야기, $drink, 안주, 옆에, 함께]
         follow_up: 그럼 나 혼자 마시라고요?
     model_answers:
@@ -50,7 +50,7 @@ situations:
       - 덕분에 이틀 동안 힘든 줄도 모르고 걸었어요. 그런데 이번 여행은 혼자 정리할 일이 있어서 떠나온 거라 남은 길까지 함께하기는 아무래도 어려울 것 같아요. 대신 마지막 날 저녁에 만나서 서로 걸은 이야기를 나누면 어때요?
       - 그렇게 말씀해 주셔서 고마운데, 너무 즐거워서 오히려 제가 여기 온 이유를 자꾸 잊게 되네요. 내일부터는 저만의 시간을 좀 가지려고 해요. 서운하게 듣지 않으셨으면 좋겠어요. 서울에 돌아가면 제가 먼저 연락드릴게요.
     translation:
-      title: A companion who won't part
+      title: A companion who wants to stay on
       prompt: Someone you have walked the Olle Trail with for two days wants to share the remaining week. You came to think alone. Thank them, decline so it is clearly not their fault, and leave a door open.
       opening_line: Don't we get on well? Shall we just book the rest of our rooms together?
       model_answers:
@@ -79,7 +79,7 @@ situations:
       - 난처하신 건 알겠는데 이것만은 아무래도 곤란해요. 수속할 때 남의 짐이 있느냐고 물으면 사실대로 답해야 하고, 그러면 둘 다 번거로워지거든요. 아래층에 우체국이 있던데 거기까지 제가 들어 드릴 테니 택배로 부치시는 게 어떠세요?
     translation:
       title: Asked to carry a parcel
-      prompt: A fellow tourist who has been kind all trip asks you to put a wrapped box in your case at the airport. Recognise their kindness or predicament, decline without seeming suspicious and suggest another solution.
+      prompt: A fellow tourist who has been kind all trip asks you to put a wrapped box in your case at the airport. Recognise their kindness or predicament, decline without seeming to suspect them and suggest another solution.
       opening_line: It's only a present. You've lots of room. Surely you trust me?
       model_answers:
         - It's not about trust; you've looked after me all trip. It's just my rule never to carry what I didn't pack, even for family, so please understand. There's time, so let's go and ask about the excess fee together.
@@ -109,7 +109,7 @@ situations:
     translation:
       title: You must stay with us
       prompt: In Daegu, a friend's mother tells you to cancel your hotel and stay all three nights. You have night-time video meetings and prefer the hotel. Thank her, decline with a reason and offer another way to spend time together.
-      opening_line: A hotel, when there's our home? I've washed the bedding and all.
+      opening_line: Why a hotel when you can stay with us? I've washed the bedding and all.
       model_answers:
         - You've even got the bedding ready; how can I thank you? But I have late video meetings and would disturb everyone's sleep, so I'm afraid I can't. I'll only sleep elsewhere, and I'll certainly come for your cooking tomorrow evening.
         - I'm touched that you treat me like your own, but this time I'll have to say no. I work into the small hours and would feel too guilty to do it in your home. Let me take you somewhere nice for lunch before I leave.
@@ -129,7 +129,7 @@ situations:
       - label: { en: Set your boundary, ko: 선 긋기 }
         phrases: [얼굴, 대본, 연출, 촬영, 출연, 카메라, 방송, 나오다, 연기, 화면]
         follow_up: 어떤 점이 걸리십니까?
-      - label: { en: Say what you can do, ko: 도울 범위 말하기 }
+      - label: { en: Say what you can do, ko: 도울 수 있는 범위 말하기 }
         phrases: [목소리, 소감, 익명, 글, 뒷모습, 소개, 음성, 인터뷰, 의견, 다른 분, 통역]
         follow_up: 다른 방식이라면 가능하십니까?
     model_answers:
@@ -137,7 +137,7 @@ situations:
       - 더운 날 수고가 많으신데 죄송하지만 출연은 사양하겠습니다. 한국에 산 지 팔 년이라 김치를 처음 먹는 척하기는 곤란합니다. 대신 외국인 방문객에게 무엇이 좋았고 불편했는지 궁금하시다면 익명으로 글을 보내 드릴 수는 있습니다.
     translation:
       title: Asked to appear on TV
-      prompt: At a festival, a producer asks you to appear as a foreign tourist and marvel on cue. You want neither your face shown nor a staged scene. Respond courteously, formally draw the line and say how you can help.
+      prompt: At a festival, a producer asks you to appear as a foreign tourist and act amazed on cue. You want neither your face shown nor a staged scene. Respond courteously, formally draw the line and say how you can help.
       opening_line: Just take a bite of kimchi and give a thumbs-up. It'll take five minutes.
       model_answers:
         - Thank you for asking, but I'm not comfortable having my face broadcast, and acting a set reaction isn't for me. I am enjoying the festival, so if voice alone will do, I'll gladly give my honest impressions.
@@ -166,8 +166,8 @@ situations:
       - 사정은 안타깝고 챙겨 주신 것도 감사하지만 마음만 받을게요. 다른 여행자들이 믿고 보는 거라 이 자리에서 별부터 누르기는 곤란해요. 대신 가이드님 설명이 얼마나 좋았는지는 여행사에 따로 메일을 보내서 전할게요.
     translation:
       title: Asked for five stars
-      prompt: Your guide, whose next contract is at stake, offers a gift and asks for five stars on the spot. The commentary was good, the schedule a mess. Recognise the effort, tactfully refuse gift and request, and say what you can do.
+      prompt: Your guide, whose next contract is at stake, offers a gift and asks for five stars on the spot. The commentary was good, the schedule a mess. Recognise the effort, tactfully refuse the gift and the request, and say what you can do.
       opening_line: Here's a little something. Couldn't you just tap five stars now?
       model_answers:
-        - You worked hard for three days and your commentary was excellent. But rating after taking a gift wouldn't sit right, so I'll decline. I'll write it calmly at home, making clear the schedule wasn't your fault.
+        - You worked hard for three days and your commentary was excellent. But rating after taking a gift wouldn't sit right, so I'll decline. I'll take my time writing it at home, making clear the schedule wasn't your fault.
         - I feel for you and I'm grateful, but I can't accept it. Other travellers rely on these, so I can't tap the stars here and now. I will email the agency separately to say how good your guiding was.

@@ -23,10 +23,10 @@ situations:
       - 기분 상하게 해 드려 죄송해요. 문화가 달라서 생긴 오해예요. 동정이라기보다는 한국에서 먹은 것 중 최고였다는 칭찬이었어요. 사장님은 정으로 주셨고 친구는 그 정에 답하고 싶었던 거죠. 이건 도로 넣고 내일 아침에 한 그릇 더 먹으러 올게요.
     translation:
       title: A tip taken badly
-      prompt: Your visiting friend left a tip, and the soup-shop owner is offended at being pitied. Recognise the owner's feelings, explain your friend's intent and the cultural gap, and propose an ending that embarrasses no one.
-      opening_line: Did my shabby shop look pitiful? Tell your friend to take this back.
+      prompt: Your visiting friend left a tip, and the soup-shop owner is offended, taking it as pity. Recognise the owner's feelings, explain your friend's intent and the cultural gap, and propose an ending that embarrasses no one.
+      opening_line: Did you feel sorry for me because my place is shabby? Tell your friend to take this back.
       model_answers:
-        - From your side it's quite natural to be offended. But it wasn't looking down on you; in my friend's country that's how you say you enjoyed a meal. I'll explain and return it, so would you pack us some pork to that value instead?
+        - From your side it's quite natural to be offended. But it wasn't looking down on you; in my friend's country that's how you say you enjoyed a meal. I'll explain and return it, so could we spend it on some boiled pork to take away instead?
         - I'm sorry we upset you. It's a cultural misunderstanding. It was less pity than praise for the best meal in Korea. You served us with warmth and my friend wanted to return it. We'll take this back and come for another bowl tomorrow.
 
   - id: ko-c1-travel-planner-and-drifter
@@ -50,12 +50,12 @@ situations:
       - 그렇게 공들였는데 그런 말을 들으면 나라도 서운하지. 근데 네 계획이 싫다는 뜻이 아니라 발이 아파서 좀 쉬고 싶다는 말이 삐딱하게 나온 것 같아. 둘 다 재밌게 놀고 싶은 거잖아. 내일 오전은 계획대로 하고 오후는 비워 두자.
       - 네가 속상한 건 당연해. 말은 민수가 심했어. 그런데 걔 입장에서는 야근하다 겨우 온 휴가라 여유가 간절했나 봐. 너를 탓했다기보다는 지쳐서 투정한 거지. 내일은 꼭 갈 데 두 곳만 네가 고르고 나머지는 걔한테 맡겨 보면 어때?
     translation:
-      title: The planner and the drifter
+      title: The planner and the free spirit
       prompt: On a trip for three, Minsu said "This is boot camp, not a holiday", angering Jihyeon, who planned it. Recognise her feelings, reframe what he meant and propose a compromise for tomorrow. Use casual speech (반말).
-      opening_line: I stayed up a week planning this and he calls it boot camp. Tell him we'll go our own ways.
+      opening_line: I stayed up late for a week planning this and he calls it boot camp. Tell him we'll go our own ways.
       model_answers:
         - After all that work I'd be hurt too. But I don't think he meant he hates your plan; his feet hurt, he wanted a rest and it came out wrong. You both want a good time. Let's follow the plan tomorrow morning and leave the afternoon free.
-        - Of course you're upset; he went too far. But for him this is a hard-won break from overtime and he's desperate to slow down. He was grumbling from tiredness rather than blaming you. Why not pick two musts tomorrow and leave the rest to him?
+        - Of course you're upset; he went too far. But for him this is a hard-won break from overtime and he's desperate to slow down. He was grumbling from tiredness rather than blaming you. Why not pick two must-sees tomorrow and leave the rest to him?
 
   - id: ko-c1-travel-temple-photo
     title: 법당에서 찍은 사진
@@ -80,7 +80,7 @@ situations:
     translation:
       title: Photos in the prayer hall
       prompt: A tourist in your group took photos during a service, and the temple asks you all to leave. He could not read the Korean sign. Formally respect the temple's position, explain it was unintended and propose a remedy.
-      opening_line: This is a place of worship first and a tourist site second. We cannot have it disregarded.
+      opening_line: This is a place of worship first and a tourist site second. We cannot accept such disrespect.
       model_answers:
         - Your service was disturbed, so of course you're displeased. But he wasn't making light of this place; he couldn't read the Korean sign. I should have told him. May we delete the photos in front of you, hand in our cameras and pay our respects quietly?
         - As group leader, I apologise. He was deeply moved and wanted a keepsake; he meant no disrespect and didn't know it was forbidden. I believe we all treasure this place. We'll delete the photos and, if you allow, I'll translate the sign into English.
@@ -111,7 +111,7 @@ situations:
       prompt: On a coach, a foreigner reclined fully and only smiled when the passenger behind protested, not understanding. He has a back injury. Recognise the passenger's discomfort, explain the smile and the injury, and offer a solution.
       opening_line: I ask him to put it up and he just grins. Is he mocking me or what?
       model_answers:
-        - With the seat against your knees and him smiling, no wonder you're angry. I asked, and he wasn't mocking; he didn't understand and was flustered. He reclined for an injured back and didn't realise. Could you meet halfway, with the seat half up?
+        - With the seat against your knees and him smiling, no wonder you're angry. I asked, and he wasn't mocking; he didn't understand and was flustered. He reclined because he's hurt his back, and didn't realise it bothered you. Could you meet halfway, with the seat half up?
         - That must have been frustrating, but I think there's a misunderstanding. He smiled from embarrassment rather than scorn, and his back makes sitting upright hard. You both deserve a comfortable ride, so would you like the empty seat beside me?
 
   - id: ko-c1-travel-splitting-costs
@@ -140,7 +140,7 @@ situations:
       prompt: Taeho drove the whole trip and is hurt that even fuel was split equally. Sujin, who did the sums, only meant to be fair. Sympathise with him, explain her intent and propose a new split. Use casual speech (반말).
       opening_line: It's not the money. Am I the chauffeur? Sujin got out the calculator without a word of thanks.
       model_answers:
-        - After driving three days, no wonder you're hurt. I'm sorry I missed it too. But Sujin wasn't ignoring your effort; she was so keen no one lost out that she saw only numbers. I'll suggest the rest of us pay the fuel.
+        - After driving three days, no wonder you're hurt. I'm sorry I missed it too. But Sujin wasn't ignoring your effort; she was so keen no one lost out that she saw only numbers. I'll suggest the rest of us pay for the fuel.
         - What you wanted was a word of thanks, not money. I get that. For Sujin, settling up promptly was being considerate. You just had different ideas of fair. Let's redo it counting the driving as a cost, and we'll get the car washed.
 
   - id: ko-c1-travel-two-per-portion
@@ -149,7 +149,7 @@ situations:
     icon: restaurant
     register: polite
     partner: 기분이 상한 여행자
-    prompt: 숙소에서 만난 여행자가 식당에서 외국인이라 쫓겨났다며 고발 글을 올리겠대요. 여러분이 알아보니 그 집 전골은 2인분부터라 혼자 온 손님은 누구든 받지 않아요. 기분을 헤아리고, 식당의 사정을 설명하고, 풀 방법을 제안하세요.
+    prompt: 숙소에서 만난 여행자가 식당에서 외국인이라 쫓겨났다며 고발 글을 올리겠대요. 여러분이 알아보니 그 집 전골은 2인분부터라 혼자 온 손님은 누구든 받지 않아요. 기분을 헤아리고, 식당의 사정을 설명하고, 오해를 풀 방법을 제안하세요.
     opening_line: 빈자리가 많은데 저를 보자마자 손을 내젓더라고요. 이게 차별이 아니면 뭐예요?
     objectives:
       - label: { en: Recognise the hurt, ko: 기분 헤아리기 }
@@ -158,7 +158,7 @@ situations:
       - label: { en: Explain the restaurant's rule, ko: 식당의 사정 설명하기 }
         phrases: [2인분, 이 인분, 혼자, 두 명, 전골, 1인, 규칙, 메뉴, 누구나, 최소]
         follow_up: 그럼 왜 저를 안 받았는데요?
-      - label: { en: Propose a way forward, ko: 풀 방법 제안하기 }
+      - label: { en: Propose a way forward, ko: 오해를 풀 방법 제안하기 }
         phrases: [같이, 함께, 안내문, 저랑, 말씀드리다, 건의, 다시 가다, 주인, 물어보다, 다른 식당]
         follow_up: 그냥 넘어가라고요?
     model_answers:
@@ -169,5 +169,5 @@ situations:
       prompt: A traveller at your hostel says a restaurant turned them away for being foreign and plans to post about it. You learn its hotpot starts at two portions, so it takes no solo diners. Recognise the hurt, explain and propose a way forward.
       opening_line: There were plenty of tables, and they waved me off on sight. What's that if not discrimination?
       model_answers:
-        - Waved off without explanation, of course you felt that. But it wasn't because you're foreign; they meant the hotpot is for two or more. Koreans get turned away too. Before you post, would you go with me tonight?
+        - They waved you off without explanation, so of course you felt that way. But it wasn't because you're foreign; they meant the hotpot is for two or more. Koreans get turned away too. Before you post, would you go with me tonight?
         - Anyone would be upset, refused at the door when hungry. But I think the owner wasn't discriminating and simply had no way to explain the two-person rule. It was poorly handled, so why don't we suggest a sign at the entrance together?

@@ -12,7 +12,7 @@ situations:
       - label: { en: Name and justify your price, ko: 금액과 근거 제시하기 }
         phrases: ["170", 백칠십, 비수기, 예산, 시세, 만 원, 가격, 겨울, 장기]
         follow_up: 얼마를 생각하셨는데요?
-      - label: { en: Offer a concession, ko: 양보 제안하기 }
+      - label: { en: Offer a concession, ko: 양보안 제시하기 }
         phrases: [선불, 한꺼번에, 미리, 청소, 후기, 현금, 일시불, 입금, 선금, 전액, 깨끗, 관리, 홍보]
         follow_up: 그럼 저한테는 뭐가 좋은데요?
       - label: { en: Settle the utilities, ko: 공과금 조율하기 }
@@ -55,7 +55,7 @@ situations:
       opening_line: If you move to tomorrow morning's flight, we'll give you a 100,000-won voucher.
       model_answers:
         - I'm willing to help, but I'd lose a day's holiday and a booking, so that isn't enough. If you provide a hotel tonight and business class tomorrow, I'll forgo the voucher and give up my seat right now.
-        - I understand your position, but the offer is rather weak against my loss. Provided you arrange a room near the airport, could we settle at 300,000 in cash instead of the voucher? On those terms I'll persuade my companion too.
+        - I understand your position, but the offer is rather low for what I'd lose. Provided you arrange a room near the airport, could we settle at 300,000 in cash instead of the voucher? On those terms I'll persuade my companion too.
 
   - id: ko-c1-travel-antique-chest
     title: 인사동의 반닫이
@@ -71,7 +71,7 @@ situations:
       - label: { en: Negotiate shipping, ko: 배송 조건 조율하기 }
         phrases: [배송, 운송, 포장, 보내다, 택배, 해외, 운임]
         follow_up: 배송은 어떻게 하시게요?
-      - label: { en: Offer something in return, ko: 양보 제안하기 }
+      - label: { en: Offer something in return, ko: 양보안 제시하기 }
         phrases: [현금, 소반, 같이 사다, 함께 사다, 바로, 오늘, 직접, 소개, 지금, 결제, 구매]
         follow_up: 손님은 뭘 해 주실 건데요?
     model_answers:
@@ -80,7 +80,7 @@ situations:
     translation:
       title: An antique chest in Insadong
       prompt: In Insadong you find a chest for 1.2 million won, with one damaged hinge and shipping extra. Without belittling it, use the flaw to bargain, negotiate shipping and offer something in return.
-      opening_line: It's a hundred years old. One doesn't haggle over such things.
+      opening_line: It's a hundred years old. You don't haggle over a piece like this.
       model_answers:
         - I know it's precious; that's why I can't walk away. But the hinge will cost something to mend. If you make it 1.2 million including shipping, I'll say no more and pay cash on the spot.
         - The grain is beautiful. Could you do around a million if I see to the hinge myself? I'll pay the freight, provided you pack it well. Do that and I'll take the little table I saw too.
@@ -109,9 +109,9 @@ situations:
     translation:
       title: A shrinking group booking
       prompt: Your club trip has shrunk from thirty to twenty, and the resort wants a 50% penalty on cancelled rooms. Formally ask to adjust it, offer meals or a return visit in exchange, and propose a deadline.
-      opening_line: For cancellations a week ahead, our terms require half.
+      opening_line: For cancellations a week ahead, our policy is to charge half.
       model_answers:
-        - I respect your terms. But if you waive the penalty, we'll hold both dinners here instead of outside, which should earn you more. If you agree, I'll send the final list and balance by tomorrow.
+        - I respect your terms. But if you waive the penalty, we'll hold both dinners here instead of eating out, which should earn you more. If you agree, I'll send the final list and balance by tomorrow.
         - This is our doing, so I'm not refusing to pay. What if we pay the penalty but you credit it as the deposit for our autumn event? On those terms I'm prepared to fix a date by Friday and commit to returning.
 
   - id: ko-c1-travel-day-taxi
@@ -129,7 +129,7 @@ situations:
       - label: { en: Propose a fare, ko: 요금 제안하기 }
         phrases: [$number 원, 만 원, 요금, 가격, 비용]
         follow_up: 얼마를 생각하세요?
-      - label: { en: Offer a benefit, ko: 득이 될 조건 내놓기 }
+      - label: { en: Offer a benefit, ko: 득이 될 조건 제시하기 }
         phrases: [오전, 주차, 내일, 터미널, 영업, 다른 손님, 저녁값, 통행료, 점심, 식사, 소개, 후기, 현금, 기름값]
         follow_up: 그럼 제가 손해 아닌가요?
     model_answers:
@@ -169,5 +169,5 @@ situations:
       prompt: A hanok hotel offers you, a travel photographer, one night in exchange for fifty photos and all rights. Negotiate nights, quantity and usage so that both sides gain.
       opening_line: We'll host you for a night; just shoot about fifty and sign over the copyright.
       model_answers:
-        - I welcome the offer, but to catch dawn and night I need two nights. If you agree, I'll deliver thirty edited photos. I'd keep the copyright while you use them on your site indefinitely, so neither of us loses.
+        - I welcome the offer, but to get dawn and night shots I need two nights. If you agree, I'll deliver thirty edited photos. I'd keep the copyright while you use them on your site indefinitely, so neither of us loses.
         - Full rights are too much to trade for one night. If it stays at one, fifteen photos for a year's use is fair. In return I'll feature the hotel on my account, and we'd only renegotiate for advertising.

@@ -26,7 +26,7 @@ situations:
       prompt: "Your hardest worker was not promoted: results were good, but they lack experience leading juniors. Credit their work, give the result and reason gently but clearly, and promise support."
       opening_line: The results are out, aren't they? I've already told my parents it looks likely.
       model_answers:
-        - "I know how much you hoped, so this is hard: sadly you're not on the list. No one questioned your results. But some felt you've had little experience leading juniors. I'll put you in charge of the next project, and we'll fill that gap together."
+        - "I know how much you were hoping for this, so this is hard: sadly you're not on the list. No one questioned your results. But some felt you've had little experience leading juniors. I'll put you in charge of the next project, and we'll fill that gap together."
         - I'm sorry not to have good news. I know best how hard you worked. It's less about ability than that, doing everything yourself, you had no chance to show leadership. That's partly my doing, so I'll back you fully until next year's review.
 
   - id: ko-c1-work-boss-slides
@@ -51,11 +51,11 @@ situations:
       - 논리가 탄탄해서 저도 많이 배웠습니다. 말씀드리기 조심스럽지만, 투자자들이 삼 년 전 수치를 문제 삼으면 좋은 내용까지 가려지지 않을까 싶습니다. 예순 장을 다 보기도 벅찰 듯합니다. 핵심만 추린 요약본을 제가 따로 준비해 봐도 되겠습니까?
     translation:
       title: The director's slides
-      prompt: A director proudly shows you the investor deck he made. It runs to sixty slides and the market figures are three years old. Formally praise what works, raise the problems without loss of face and offer help.
+      prompt: A director proudly shows you the investor deck he made. It runs to sixty slides and the market figures are three years old. Formally praise what works, raise the problems without embarrassing him and offer help.
       opening_line: I spent all weekend on it. Good enough to present tomorrow as it is?
       model_answers:
         - The opening vision is especially impressive. It does feel a little long for the time, though, and I believe newer market data has come out. With your permission, I'll update the figures today and move the detail to an appendix.
-        - The logic is so solid I learned a lot. I hesitate to say it, but if investors query three-year-old figures, it might overshadow the good content. Sixty slides may be a lot too. Might I prepare a summary version?
+        - The logic is so solid I learned a lot. I hesitate to say it, but if investors query three-year-old figures, it might overshadow the good content. Sixty slides may be a lot too. Could I prepare a summary version?
 
   - id: ko-c1-work-ending-contract
     title: 오랜 협력사와의 이별
@@ -71,7 +71,7 @@ situations:
       - label: { en: Deliver the decision, ko: 결정과 배경 전하기 }
         phrases: [카탈로그, 디지털, 온라인, 종료, 계약, 중단, 거래, 끝내다, 마무리, 없애다, 방침]
         follow_up: 무슨 말씀이십니까?
-      - label: { en: Soften the impact, ko: 충격 줄일 방안 제시하기 }
+      - label: { en: Soften the impact, ko: 충격을 줄일 방안 제시하기 }
         phrases: [소개, 추천, 유예, 명함, 상반기, 남은, 정산, 포장, 기간, 마지막, 다른 일|업체, 연결, 보상]
         follow_up: 저희는 당장 어떡합니까?
     model_answers:
@@ -83,7 +83,7 @@ situations:
       opening_line: You've come about next year's volume? I mean to order plenty of paper in advance.
       model_answers:
         - That's the difficult matter I've come about. Sadly the catalogue is going online, so we can't continue next year. I'm nothing but grateful for twelve years of steady help. We'll keep first-half orders, and I'll introduce other clients where I can.
-        - It pains me to begin by asking you not to order paper. It's nothing to do with quality; company policy is ending the printed catalogue. I won't forget the nights you worked for us. I've recommended we keep cards and packaging with you.
+        - It pains me to begin by asking you not to order paper. It's nothing to do with quality; the company has decided to end the printed catalogue. I won't forget the nights you worked for us. I've recommended we keep cards and packaging with you.
 
   - id: ko-c1-work-interrupting-star
     transfer_of: ko-c1-work-missed-promotion
@@ -112,7 +112,7 @@ situations:
       opening_line: Good meeting, wasn't it? Though nobody had opinions, so I did all the talking.
       model_answers:
         - Your ideas were the best again. It's just that you think so fast you tend to come in before others finish. So it's less that they have no views than that they can't find a gap. What if you jot things down and speak a beat later?
-        - I say this because your energy matters to the team, so don't take it amiss. Minji started twice and was cut off, and seemed to withdraw after that. Next time I'd like you to ask questions first and sum up at the end.
+        - I say this because your energy matters to the team, so don't take it the wrong way. Minji started twice and was cut off, and seemed to withdraw after that. Next time I'd like you to ask questions first and sum up at the end.
 
   - id: ko-c1-work-friend-logo
     transfer_of: ko-c1-work-boss-slides
@@ -140,7 +140,7 @@ situations:
       prompt: A close colleague's logo, three weeks in the making, looks very like a rival's. It seems accidental, and the board sees it tomorrow. Credit the effort, raise it without sounding accusing and offer help. Use casual speech (반말).
       opening_line: Finished at last! My masterpiece. You're the first to see it.
       model_answers:
-        - The work really shows, and the colours are great. So I hate to bring it up, but the central shape looks a bit like our rival's new logo. I know it's chance, but it would be unfair on you if it came up tomorrow. I'll stay late and we'll rework that part.
+        - The work really shows, and the colours are great. So I hate to bring it up, but the central shape looks a bit like our rival's new logo. I know it's a coincidence, but it would be unfair on you if it came up tomorrow. I'll stay late and we'll rework that part.
         - "It's the most polished thing you've done. But better from me than someone else tomorrow: maybe because logos in this trade are all alike, it overlaps with our rival's. What about reviving the second draft you showed me last week? I'll help."
 
   - id: ko-c1-work-cancelled-project
@@ -169,5 +169,5 @@ situations:
       prompt: Budget cuts have killed an eight-month project just before launch. Formally tell the project lead the decision and reason with care, credit the team, and explain what happens to the people and the work.
       opening_line: Final checks are done. We only need a launch date from you.
       model_answers:
-        - It weighs on me to say this at such a stage. Company-wide cuts mean the project is being stopped. It is in no way for lack of your eight months' dedication. The technology will go into the next product, and the team will get first choice of department.
+        - It weighs on me to say this at such a stage. Company-wide cuts mean the project is being stopped. It is no reflection on your eight months of dedication. The technology will go into the next product, and the team will get first choice of department.
         - I argued to the end but regrettably couldn't save the budget, and the launch is off. Management rated the quality highly, which makes me sorrier still. I'll see that appraisals don't suffer. It's only right that I tell the team myself tomorrow.

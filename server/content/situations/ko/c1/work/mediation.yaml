@@ -9,7 +9,7 @@ situations:
     prompt: 개발팀이 고객 요청에 "불가능합니다"라고만 답해 영업 팀장이 격분했습니다. 실은 이달 안에 전부는 어렵다는 뜻이었습니다. 영업팀의 처지를 인정하고, 그 답의 본뜻을 설명하고, 양쪽이 받아들일 방안을 격식 있게 제안하세요.
     opening_line: 우리는 밖에서 고개 숙여 계약을 따 오는데, 개발팀은 일할 생각이 없는 겁니까?
     objectives:
-      - label: { en: Recognise the sales side, ko: 영업팀의 처지 인정하기 }
+      - label: { en: Recognise the sales team's position, ko: 영업팀의 처지 인정하기 }
         phrases: [$empathy, 고객, 노력]
         follow_up: 제가 화내는 게 지나칩니까?
       - label: { en: Clarify what was meant, ko: 본뜻 설명하기 }
@@ -23,8 +23,8 @@ situations:
       - 한 줄짜리 답을 받고 얼마나 답답하셨을지 이해합니다. 개발팀은 비협조적이라기보다 무리한 기한을 약속했다가 영업팀이 곤란해질 것을 걱정했습니다. 표현이 서툴러 생긴 오해입니다. 다음 고객 미팅에는 개발자가 동석해서 우선순위를 그 자리에서 정하도록 하겠습니다.
     translation:
       title: Between sales and engineering
-      prompt: Engineering answered a client request with just "Impossible", enraging the sales lead. They meant not all of it this month. Formally recognise the sales side, clarify the meaning and propose something both can accept.
-      opening_line: We bow and scrape to win contracts. Does engineering not intend to work?
+      prompt: Engineering answered a client request with just "Impossible", enraging the sales lead. They meant not all of it this month. Formally recognise the sales team's position, clarify the meaning and propose something both can accept.
+      opening_line: We bow and scrape to win contracts. Does engineering even want to work?
       model_answers:
         - As the one facing the client, you've reason to be angry. But I checked, and they didn't mean they won't, only that all of it this month is too much. Both sides want to keep our word. Shall we plan a phased release together, core features first?
         - I understand how frustrating a one-line reply was. They weren't being unhelpful so much as worried that an unrealistic promise would land you in trouble. It was clumsy wording. I'll have a developer join the next client meeting to set priorities on the spot.
@@ -107,12 +107,12 @@ situations:
       - 후배들 앞이었으니 자존심이 상하신 게 당연해요. 다만 매니저는 실력을 의심한 게 아니라 손님 항의에 마음이 급해서 말이 거칠게 나온 거래요. 두 분 다 가게 평판을 지키려던 거잖아요. 앞으로 음식에 대한 이야기는 저를 통해 따로 전하게 할게요.
       - 저라도 그 자리에서는 불쾌했을 거예요. 방식은 분명히 잘못됐어요. 그런데 매니저 입장에서는 다음 접시가 나가기 전에 손님 반응을 알려야 한다는 생각뿐이었대요. 주방장님이면 금방 바로잡아 주실 거라고 믿은 거죠. 마감 후에 셋이 앉아서 전달 방법을 정해 봐요.
     translation:
-      title: Kitchen against floor
+      title: Kitchen versus front of house
       prompt: The floor manager brought back a plate and said "Check the seasoning", and the chef is threatening to quit. The manager was hurrying to relay a complaint. As general manager, recognise the chef's pride, explain the intent and propose a new practice.
       opening_line: Telling a cook with twenty years' experience to check his seasoning, in front of the juniors! I can't work with that man.
       model_answers:
         - In front of your juniors, of course it stung. But he wasn't doubting your skill; the complaint had him rushed and he was curt. You were both protecting our name. From now on, comments on food will come through me, privately.
-        - I'd have been offended too, and the manner was wrong. But all he was thinking of was telling you before the next plate went out. He trusted you to fix it at once. After closing, let's sit down, the three of us, and agree how to pass things on.
+        - I'd have been offended too, and it was the wrong way to say it. But all he was thinking of was telling you before the next plate went out. He trusted you to fix it at once. After closing, let's sit down, the three of us, and agree how to pass things on.
 
   - id: ko-c1-work-stolen-credit
     transfer_of: ko-c1-work-leaving-on-time
@@ -120,7 +120,7 @@ situations:
     icon: bulb
     register: casual
     partner: 친한 입사 동기
-    prompt: 선배가 임원 보고에서 자기 아이디어를 가로챘다며 친한 동기가 분개해요. 여러분은 선배가 보고서에 동기의 이름을 넣었고 발표 시간이 갑자기 줄었다는 걸 알아요. 반말로 공감하고, 빠진 맥락을 알려 주고, 풀 방법을 제안하세요.
+    prompt: 친한 동기가 임원 보고에서 선배에게 아이디어를 빼앗겼다며 분개해요. 여러분은 선배가 보고서에 동기의 이름을 넣었고 발표 시간이 갑자기 줄었다는 걸 알아요. 반말로 공감하고, 빠진 맥락을 알려 주고, 오해를 풀 방법을 제안하세요.
     opening_line: 내 이름은 한 번도 안 나왔어. 나 지금 인사팀에 메일 쓸 거야.
     objectives:
       - label: { en: Recognise the anger, ko: 마음 알아주기 }
@@ -129,7 +129,7 @@ situations:
       - label: { en: Supply the missing context, ko: 빠진 맥락 알려 주기 }
         phrases: [보고서, 시간, 줄다, 표지, 적히다, 이름, 짧아지다, 생략, 빠뜨리다]
         follow_up: 내가 모르는 게 있어?
-      - label: { en: Propose a next step, ko: 풀 방법 제안하기 }
+      - label: { en: Propose a next step, ko: 오해를 풀 방법 제안하기 }
         phrases: [직접, 먼저, 만나다, 커피, 이야기, 다음 보고|발표, 자리, 물어보다, 대화, 말해, 확인]
         follow_up: 그럼 가만히 있으라고?
     model_answers:
@@ -155,7 +155,7 @@ situations:
       - label: { en: Recognise the hurt feelings, ko: 기분 헤아리기 }
         phrases: [$empathy]
         follow_up: 이런 말까지 들어야 해요?
-      - label: { en: Reframe the request, ko: 요구의 본뜻 풀기 }
+      - label: { en: Reframe the request, ko: 요구의 본뜻 설명하기 }
         phrases: [노인, 어르신, 글씨, 읽다, 가독성, 연세, 고객, 글자, 잘 보이다, 나이]
         follow_up: 그럼 대체 뭘 원하는 건데요?
       - label: { en: Propose a compromise, ko: 절충안 내기 }
@@ -170,4 +170,4 @@ situations:
       opening_line: A market sign? If that's how they see my work, tell them to hire someone else.
       model_answers:
         - Hearing that about careful work, no wonder you're offended. But they didn't mean make it tacky, only that older people must read it from a distance. They just lack the vocabulary. What if you keep the layout and raise only the type size and contrast?
-        - I quite understand. In fact they said they like the mood. It's less taste than worry about small type, as most customers are elderly. You both want a design that communicates. Let's show one more version with the same colours and a larger heading.
+        - I quite understand. In fact they said they like the mood. It's not about taste; they're worried about small type, as most customers are elderly. You both want a design that communicates. Let's show one more version with the same colours and a larger heading.

@@ -12,7 +12,7 @@ situations:
       - label: { en: State and justify your limit, ko: 한계와 근거 밝히기 }
         phrases: [원자재, 원가, 4 퍼센트|프로, 재료값, 한계, 사 퍼센트, 비용, 적자, 인건비, 최대]
         follow_up: 어디까지 가능하십니까?
-      - label: { en: Ask for volume or term, ko: 물량이나 기간 요구하기 }
+      - label: { en: Ask for more volume or a longer term, ko: 물량이나 기간 요구하기 }
         phrases: [물량, 발주, 주문량, 계약 기간, 장기, $number 년, 수량, 주문, 연장, 보장]
         follow_up: 그 대가로 무엇을 원하십니까?
       - label: { en: Negotiate payment terms, ko: 지급 조건 조율하기 }
@@ -40,10 +40,10 @@ situations:
       - label: { en: Point to the agreed scope, ko: 계약 범위 짚기 }
         phrases: [계약, 범위, 견적, 당초, 처음, 합의, 원래, 포함, 약속, 기존]
         follow_up: 그 정도는 포함된 거 아니에요?
-      - label: { en: Trade against cost or time, ko: 비용이나 일정과 맞바꾸기 }
+      - label: { en: Ask for more money or time, ko: 비용이나 일정과 맞바꾸기 }
         phrases: [비용, 일정, 미루다, 추가, 연장, 오픈, 빼다, $number 주, 금액, 기간, 날짜, 늦추다, 요금]
         follow_up: 그럼 뭐가 달라지는데요?
-      - label: { en: Offer a concession, ko: 양보 제시하기 }
+      - label: { en: Offer a concession, ko: 양보안 제시하기 }
         phrases: [무료, 무상, 할인, 서비스, 받지 않다, 안 받다, 유지 보수, 그냥, 간단, 깎다, 수정, 저렴]
         follow_up: 조금도 못 봐주세요?
     model_answers:
@@ -51,7 +51,7 @@ situations:
       - 금액과 날짜를 둘 다 고정하면 품질을 장담하기 어려워요. 처음 견적에 있던 게시판을 빼는 조건이라면 같은 일정 안에 예약 기능을 넣을 수 있어요. 작업량은 이쪽이 더 많지만 그 차액은 제가 양보해서 받지 않을게요.
     translation:
       title: The ever-growing brief
-      prompt: A website is nearly done when the client wants a booking feature for the same fee and date. Gently point to the agreed scope, trade it against cost or time, and offer a concession of your own.
+      prompt: A website is nearly done when the client wants a booking feature for the same fee and date. Gently point to the agreed scope, offer the feature in exchange for more money or time, and offer a concession of your own.
       opening_line: Just add a booking feature. It's simple, so the launch date stands, right?
       model_answers:
         - I see you need it, but it's outside the contract and more work than it looks. What if we launch on time and add booking two weeks later at extra cost? If you agree, I'll give three months' maintenance free.
@@ -100,7 +100,7 @@ situations:
       - label: { en: Make a counter-offer, ko: 인상안 역제안하기 }
         phrases: [$number 원, 만 원, 단계, 인상, 절반, 퍼센트, 월세, 내년, 동결, 나누다]
         follow_up: 얼마면 되겠습니까?
-      - label: { en: Offer something in return, ko: 대가 내놓기 }
+      - label: { en: Offer something in return, ko: 대가 제시하기 }
         phrases: [장기, 계약 기간, 수리, 보증금, 공사, 화장실, 연장, $number 년 계약, 계약, 인테리어, 시설, 고치다]
         follow_up: 제게는 무슨 이득이 있습니까?
     model_answers:
@@ -141,7 +141,7 @@ situations:
       opening_line: Without five years guaranteed, we can't invest in marketing.
       model_answers:
         - I understand that investment needs security. We'd grant two years' exclusivity in Vietnam and Thailand, on condition of 100,000 units a year. Meet that and it renews automatically, with first refusal on other countries.
-        - Five years is a heavy commitment for a first deal. If you accept three, with exclusivity lapsing when targets are missed, we'll give ground too. We're prepared to share half the first year's advertising.
+        - Five years is a heavy commitment for a first deal. If you accept three, with exclusivity lapsing when targets are missed, we'll give ground too. We're prepared to cover half the first year's advertising costs.
 
   - id: ko-c1-work-peak-season-shifts
     transfer_of: ko-c1-work-lend-engineer
@@ -170,4 +170,4 @@ situations:
       opening_line: Volume has doubled. I need everyone in on all four Saturdays.
       model_answers:
         - Staff agree we should pull together. But two teams on alternate weeks is our limit. If you guarantee two days' paid leave afterwards and exempt those with young children, I'll take responsibility for getting their consent.
-        - Could we compromise on all four, but finishing at three? In return, set Saturday pay at double the weekday rate. And it's on condition that you put in writing that no one absent for health or similar reasons is penalised.
+        - Could we compromise by working all four but finishing at three o'clock? In return, please set Saturday pay at double the weekday rate. And it's on condition that you put in writing that no one absent for health or similar reasons is penalised.
