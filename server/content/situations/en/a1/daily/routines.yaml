@@ -117,7 +117,7 @@ situations:
     register: polite
     partner: Store worker
     prompt: A worker at the supermarket has two questions. Say how often you shop here. Say what you usually buy.
-    opening_line: Excuse me, do you come here often?
+    opening_line: Excuse me, do you shop here often?
     objectives:
       - label: { en: Say how often you shop, ko: 장 보는 횟수 말하기 }
         phrases:
@@ -136,7 +136,7 @@ situations:
     translation:
       title: 마트 설문 조사
       prompt: 마트 직원이 두 가지를 물어요. 얼마나 자주 장을 보는지, 보통 무엇을 사는지 말하세요.
-      opening_line: 실례합니다, 여기 자주 오세요?
+      opening_line: 실례합니다, 여기서 자주 장을 보세요?
       model_answers:
         - 토요일마다 와요. 보통 우유하고 달걀을 사요.
         - 일주일에 두 번 여기서 장을 봐요. 과일은 꼭 사요.

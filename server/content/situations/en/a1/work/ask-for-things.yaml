@@ -81,7 +81,7 @@ situations:
     title: Not enough chairs
     icon: easel
     register: polite
-    partner: Building worker
+    partner: Building manager
     prompt: Your meeting starts soon. Room B needs three more chairs. Ask for them. Say which room.
     opening_line: Building services. What do you need?
     objectives:

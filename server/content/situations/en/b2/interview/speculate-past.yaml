@@ -56,14 +56,14 @@ situations:
         phrases: [$lesson, that is why]
         follow_up: What did it teach you?
     model_answers:
-      - I wish I had accepted an offer to work abroad in my twenties. I turned it down because I was scared of my English. If I'd gone, I would have grown much faster. It taught me to say yes before I feel completely ready.
+      - I wish I had accepted an offer to work abroad in my twenties. I turned it down because I was worried about my English. If I'd gone, I would have grown much faster. It taught me to say yes before I feel completely ready.
       - I should have left my first company sooner. I stayed six years because it was comfortable, and I could have spent that time building new skills. I might have been leading a team by now. These days, I review my goals every year.
     translation:
       title: 되돌리고 싶은 결정
       prompt: 면접관이 후회되는 진로나 학업 결정에 대해 물어요. 어떻게 했으면 좋았을지, 그랬다면 삶이 어떻게 달랐을지, 거기서 무엇을 얻었는지 말하세요.
       opening_line: 과거로 돌아가 결정 하나를 바꿀 수 있다면 무엇을 바꾸시겠어요?
       model_answers:
-        - 20대에 해외 근무 제안을 받아들일걸 하는 후회가 있습니다. 영어가 두려워서 거절했거든요. 갔더라면 훨씬 빨리 성장했을 거예요. 그 일로 준비가 덜 됐다고 느껴져도 도전하는 법을 배웠습니다.
+        - 20대에 해외 근무 제안을 받아들일걸 하는 후회가 있습니다. 영어가 걱정돼서 거절했거든요. 갔더라면 훨씬 빨리 성장했을 거예요. 그 일로 준비가 덜 됐다고 느껴져도 도전하는 법을 배웠습니다.
         - 첫 회사를 더 일찍 떠났어야 했습니다. 편하다는 이유로 6년을 있었는데 그 시간에 새 역량을 쌓을 수 있었을 거예요. 지금쯤 팀을 이끌고 있었을지도 모르죠. 요즘은 해마다 목표를 점검합니다.
 
   - id: en-b2-interview-vanished-customer

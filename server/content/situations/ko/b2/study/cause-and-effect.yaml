@@ -112,7 +112,7 @@ situations:
       opening_line: Why was Hangul created, and what did it change?
       model_answers:
         - Chinese characters were so hard that commoners couldn't put grievances in writing. With Hangul they came to write letters, and this led to today's high literacy rate.
-        - A new script was needed because Chinese writing didn't fit Korean. Being easy to learn, it spread novels among women and commoners. It's also why foreigners today can read it in days.
+        - A new script was needed because Chinese writing didn't fit Korean. Because it was easy to learn, novels spread among women and commoners. It's also why foreigners today can read it in days.
 
   - id: ko-b2-study-urban-heat
     transfer_of: ko-b2-study-failed-experiment

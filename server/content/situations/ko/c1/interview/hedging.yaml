@@ -48,14 +48,14 @@ situations:
         follow_up: 그렇게 볼 근거가 있습니까?
     model_answers:
       - 전부 제 공이라고 말씀드리기는 어렵습니다. 마침 경쟁사가 철수했고 경기도 좋았습니다. 다만 캠페인을 진행한 지역이 그렇지 않은 곳보다 십오 퍼센트가량 더 성장한 것을 보면, 적어도 삼분의 일 정도는 기여한 것으로 추정합니다.
-      - 호황이 겹친 해라 효과를 정확히 가려내는 데에는 한계가 있습니다. 캠페인이 없었어도 어느 정도는 올랐을 것입니다. 그래도 신규 고객 설문에서 절반이 광고를 보고 왔다고 답한 만큼, 젊은 층에 한해서는 의미 있는 역할을 한 것으로 보입니다.
+      - 호황이 겹친 해라 효과를 정확히 가려내는 데에는 한계가 있습니다. 캠페인이 없었어도 어느 정도는 올랐을 것입니다. 그래도 신규 고객 설문에서 절반이 광고를 보고 왔다고 답한 만큼, 고객 유치에 한해서는 의미 있는 역할을 한 것으로 보입니다.
     translation:
       title: Was it really your doing?
       prompt: Sales rose 40% the year you ran the campaign, but a rival withdrew and the economy boomed. Formally qualify your contribution without boasting or false modesty, admit other factors and offer evidence.
       opening_line: Forty percent growth. May we put it all down to your campaign?
       model_answers:
         - I can hardly claim it all. A rival happened to withdraw and the economy was good. But as regions with the campaign grew some fifteen percent more than those without, I estimate it contributed at least a third.
-        - In a boom year there are limits to isolating the effect. Sales would have risen somewhat anyway. Still, as half of new customers surveyed cited the advert, it appears to have played a real part, among the young at least.
+        - In a boom year there are limits to isolating the effect. Sales would have risen somewhat anyway. Still, as half of new customers surveyed cited the advert, it appears to have played a real part, in winning customers at least.
 
   - id: ko-c1-interview-ten-year-promise
     title: 십 년 뒤에도 한국에?

@@ -141,7 +141,7 @@ situations:
       opening_line: We recognise your ability, but making you team leader from the start is a risk.
       model_answers:
         - I understand you need proof, and I can concede the title. But to show results I need authority to lead one project. If you put in writing a promotion review in six months against agreed criteria, I'll gladly accept.
-        - To lower the risk for us both, what if I start as acting leader? Keep the pay as offered, but give me a say over budget and staff. If I hit the sales target by year end I'm confirmed; if not, I stay a team member.
+        - To lower the risk for us both, what if I start as acting leader? Keep the pay as offered, but give me control over budget and staff. If I hit the sales target by year end I'm confirmed; if not, I stay a team member.
 
   - id: ko-c1-interview-remote-days
     transfer_of: ko-c1-interview-startup-equity

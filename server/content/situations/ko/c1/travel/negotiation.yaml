@@ -141,7 +141,7 @@ situations:
       opening_line: Even half a day costs me the day's trade, so the price is the same.
       model_answers:
         - Then how about working as usual in the morning and driving us from two until sunset? As you won't lose the whole day, I'd hope for around 160,000. In return we'll pay all the parking.
-        - I see your point, but we'd only ride for five hours in the afternoon. If you'll do 180,000, dropping us at our guesthouse after sunset, I'll call you for the terminal tomorrow too.
+        - I see your point, but we'd only ride for five hours in the afternoon. If you'll do 180,000, dropping us at our guesthouse after sunset, I'll call you for the ride to the terminal tomorrow too.
 
   - id: ko-c1-travel-photo-for-stay
     transfer_of: ko-c1-travel-antique-chest
