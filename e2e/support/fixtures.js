@@ -1,5 +1,6 @@
 const path = require('node:path');
 
+const { AxeBuilder } = require('@axe-core/playwright');
 const { expect, test: baseTest } = require('@playwright/test');
 const { createInstance } = require('i18next');
 
@@ -11,6 +12,15 @@ const {
 } = require('./accounts');
 const { apiUrl, previewUrl, screenshotDirectory } = require('./environment');
 const { loadTranslations } = require('./translations');
+
+const SERIOUS_IMPACTS = ['serious', 'critical'];
+
+async function listSeriousViolations(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  return violations
+    .filter(({ impact }) => SERIOUS_IMPACTS.includes(impact))
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
 
 const test = baseTest.extend({
   uiLang: ['en', { option: true }],
@@ -67,7 +77,10 @@ const test = baseTest.extend({
     await use(await createInstance().init({ ...options, interpolation: { escapeValue: false } }));
   },
 
-  /** `capture(name)` writes screenshots/FEATURE/NAME.VARIANT.png; FEATURE is the spec's name. */
+  /**
+   * `capture(name)` writes screenshots/FEATURE/NAME.VARIANT.png, where FEATURE is the spec's name,
+   * and fails the test if axe finds a serious violation.
+   */
   capture: ({ page }, use, testInfo) =>
     use(async (name) => {
       const featureName = path.basename(testInfo.file, '.spec.js');
@@ -77,6 +90,7 @@ const test = baseTest.extend({
       await page.screenshot({
         path: path.join(screenshotDirectory, featureName, `${name}.${testInfo.project.name}.png`),
       });
+      expect.soft(await listSeriousViolations(page), `axe violations in ${name}`).toEqual([]);
     }),
 });
 

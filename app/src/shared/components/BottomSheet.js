@@ -57,7 +57,11 @@ export function BottomSheet({ isVisible, title, onClose, footer, children }) {
               <IconButton icon="close" label={t('close')} onPress={onClose} />
             </View>
           </View>
-          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+          <ScrollView
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+          >
             {children}
             {hasLargeText && footer}
           </ScrollView>

@@ -78,6 +78,7 @@ export function Screen({
             contentContainerStyle={contentStyles}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
+            tabIndex={0}
           >
             {children}
             {footer && isFooterScrolled && <View style={styles.scrolledFooter}>{footer}</View>}

@@ -103,7 +103,7 @@ export function SignUpScreen() {
         placeholder={t('fields.birthYearPlaceholder')}
         icon="calendar-outline"
         inputMode="numeric"
-        autoComplete="birthdate-year"
+        autoComplete="bday-year"
         enterKeyHint="done"
       />
       <ConsentCard control={form.control} />
