@@ -26,6 +26,8 @@ test('console: signing out closes the queue', async ({ page }) => {
   await signInToConsole(page);
 
   await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('button', { name: 'Sign in' }).waitFor();
+  await page.waitForLoadState();
   await page.goBack();
 
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
