@@ -5,21 +5,13 @@ from collections.abc import Iterable, Sequence
 from dataclasses import replace
 
 from malmun.ai.feedback import Finding, Span
+from malmun.ai.rules.overlaps import remove_overlaps
 from malmun.ai.scoring.references import SENTENCE_END_PATTERN
 
 
 def normalize_wording(text: str) -> str:
     """Remove what speech does not have: case, punctuation and spacing."""
     return re.sub(r"[\W_]+", "", text.casefold())
-
-
-def remove_overlaps(findings: Iterable[Finding]) -> list[Finding]:
-    """Return `findings` in text order. Of two that overlap, the earlier in `findings` is kept."""
-    kept: list[Finding] = []
-    for finding in findings:
-        if not any(finding.span.overlaps(other.span) for other in kept):
-            kept.append(finding)
-    return sorted(kept, key=lambda finding: finding.span.start_index)
 
 
 def apply_findings(text: str, findings: Iterable[Finding], extent: Span | None = None) -> str:

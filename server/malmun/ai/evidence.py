@@ -4,10 +4,11 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
 from malmun.ai import scoring
-from malmun.ai.edits import apply_findings, build_alternative, normalize_wording, remove_overlaps
+from malmun.ai.edits import apply_findings, build_alternative, normalize_wording
 from malmun.ai.feedback import CONFIRMED_CONFIDENCE, FeedbackItem, Finding, Span, Transcript
 from malmun.ai.rubric import Rubric
 from malmun.ai.rules.korean import SPELLING_RULE_IDS
+from malmun.ai.rules.overlaps import remove_overlaps
 from malmun.core.vocabulary import LocalizedText
 
 # The ceiling for an item without evidence.
