@@ -146,7 +146,7 @@ test('a typed draft is resumed from Home after a restart', async ({ page }) => {
   await loop.submitText('say', FLAWED_ANSWER);
   await loop.pressButton('practice:think.continue');
   await loop.typeAnswer('Can I have an');
-  await loop.pressButton('components:close');
+  await loop.pressButton('common:close');
   await loop.pressButton('practice:exit.save');
   await expect(loop.getButton('home:resume')).toBeVisible();
 

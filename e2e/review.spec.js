@@ -28,7 +28,7 @@ test('acceptance 6: two saved items are due the next day, and "again" is due in 
   const saveButtons = page.getByRole('article').getByRole('button', { name: /^Save to Review/ });
   await saveButtons.first().click();
   await saveButtons.first().click();
-  await loop.pressButton('components:close');
+  await loop.pressButton('common:close');
   await loop.pressButton('practice:exit.save');
   await page.getByRole('tab', { name: 'Review' }).click();
   await expect(page.getByText('2 phrases are due tomorrow.').last()).toBeVisible();

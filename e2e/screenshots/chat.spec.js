@@ -24,7 +24,7 @@ test('conversation and summary', async ({ callApi, capture, page, signIn, t, uiL
   await chat.getButton('chat:hint.dismiss').click();
   await chat.getLines('partner').last().getByRole('button').last().click();
   await capture('report');
-  await chat.getButton('components:close').last().click();
+  await chat.getButton('common:close').last().click();
   await chat.getButton('chat:controls.type').click();
   await callApi('POST', '/dev/ai', { error: 'feedback_unavailable' });
   await chat.sendText(targetLang === 'en' ? 'I am very thirsty.' : '오늘 날씨가 좋아요.');

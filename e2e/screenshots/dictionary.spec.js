@@ -27,7 +27,7 @@ test('dictionary sheet', async ({ page, signIn, uiLang, t, capture }) => {
   }
 
   async function closeSheet(sheet) {
-    await sheet.getByRole('button', { name: t('components:close') }).click();
+    await sheet.getByRole('button', { name: t('common:close') }).click();
     await expect(sheet).toBeHidden();
   }
 

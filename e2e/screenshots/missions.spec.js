@@ -26,7 +26,7 @@ test('lobby and matching', async ({ advanceClock, capture, context, learner, pag
   await advanceClock(MATCHING_TIMEOUT_SECONDS);
   await expect(learner.getHeading('missions:stopped.timeout.title')).toBeVisible();
   await capture('no-partner');
-  await learner.pressButton('components:close');
+  await learner.pressButton('common:close');
   await context.setOffline(true);
   await expect(learner.getHeading('components:offlineTitle')).toBeVisible();
   await capture('offline');

@@ -124,7 +124,7 @@ test('typed answer', async ({ page, t, capture }) => {
     .click();
   await capture('think-menu');
   await closeSheet(page);
-  await loop.pressButton('components:close');
+  await loop.pressButton('common:close');
   await capture('exit');
   await loop.pressButton('practice:exit.stay');
   await loop.pressButton('practice:think.continue');

@@ -37,7 +37,7 @@ function useDragToClose(onClose) {
  * pinned unless the text is large.
  */
 export function BottomSheet({ isVisible, title, onClose, footer, children }) {
-  const { t } = useTranslation('components');
+  const { t } = useTranslation();
   const { spacing } = useTheme();
   const styles = useStyles();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);

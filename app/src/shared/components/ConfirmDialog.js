@@ -21,7 +21,7 @@ export function ConfirmDialog({
   onCancel,
   children,
 }) {
-  const { t } = useTranslation('components');
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Overlay isVisible={isVisible} label={title} onClose={onCancel} style={styles.overlay}>

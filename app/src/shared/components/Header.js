@@ -24,7 +24,7 @@ export function Header({ overline, title, subtitle, trailing, style }) {
 
 /** The bar of a stacked screen: a back or close button, then `title` or children, then `trailing`. */
 export function NavigationBar({ onBack, onClose, title, trailing, children }) {
-  const { t } = useTranslation('components');
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View style={[styles.row, styles.bar]}>

@@ -48,7 +48,7 @@ export function EmptyState({ title, message, pose, icon, action, secondaryAction
 }
 
 function RetryState({ onRetry, isRetrying, action, ...stateProps }) {
-  const { t } = useTranslation('components');
+  const { t } = useTranslation();
   const retryAction = onRetry && { label: t('retry'), onPress: onRetry, isLoading: isRetrying };
   return (
     <EmptyState
