@@ -92,6 +92,29 @@ const test = baseTest.extend({
       });
       expect.soft(await listSeriousViolations(page), `axe violations in ${name}`).toEqual([]);
     }),
+
+  /**
+   * `captureRequestStates(name, apiPath, openScreen)` captures NAME-loading, NAME-error and
+   * NAME-offline. It intercepts the glob `apiPath` and calls `openScreen()` once for each.
+   */
+  captureRequestStates: ({ page, t, capture }, use) =>
+    use(async (name, apiPath, openScreen) => {
+      const states = {
+        loading: [() => {}, page.getByLabel(t('components:loading'))],
+        error: [
+          (route) => route.fulfill({ status: 500 }),
+          page.getByText(t('errors:kinds.server')),
+        ],
+        offline: [(route) => route.abort(), page.getByText(t('components:offlineTitle'))],
+      };
+      for (const [stateName, [handleRoute, indicator]] of Object.entries(states)) {
+        await page.route(apiUrl + apiPath, handleRoute);
+        await openScreen();
+        await expect(indicator.first()).toBeVisible();
+        await capture(`${name}-${stateName}`);
+        await page.unroute(apiUrl + apiPath);
+      }
+    }),
 });
 
 module.exports = { expect, test };
