@@ -6,21 +6,21 @@ situations:
     icon: nutrition
     register: polite
     partner: Fruit seller
-    prompt: You are at the market. Ask for some fruit and say how many. Ask for a bag, too.
+    prompt: You are at the market. Choose a fruit and say how many you want. Ask for a bag, too.
     opening_line: Fresh fruit today! What would you like?
     objectives:
       - label: { en: Ask for fruit, ko: 과일 달라고 하기 }
         phrases: [$fruit]
-        follow_up: Which fruit, and how many?
+        follow_up: What fruit would you like?
       - label: { en: Ask for a bag, ko: 봉투 요청하기 }
         phrases: [bag]
-        follow_up: How will you carry them?
+        follow_up: Anything else? Maybe a bag?
     model_answers:
       - Can I have five apples and a bag, please?
       - I'd like three oranges. Do you have a bag?
     translation:
       title: 과일 가게에서
-      prompt: 시장에 왔어요. 과일을 개수와 함께 주문하고 봉투도 달라고 하세요.
+      prompt: 시장에 왔어요. 과일을 골라 몇 개 살지 말하고 봉투도 달라고 하세요.
       opening_line: 오늘 과일이 싱싱해요! 뭘 드릴까요?
       model_answers:
         - 사과 다섯 개하고 봉투 하나 주시겠어요?
@@ -39,7 +39,7 @@ situations:
         follow_up: Where does it hurt?
       - label: { en: Ask for medicine, ko: 약 달라고 하기 }
         phrases: [medicine|pill|painkiller|tablet|aspirin|tylenol, something|anything for]
-        follow_up: What would you like for it?
+        follow_up: What can I get you for the pain?
     model_answers:
       - I have a headache. Can I have some medicine, please?
       - Do you have anything for a headache?
@@ -49,7 +49,7 @@ situations:
       opening_line: 안녕하세요. 뭘 도와드릴까요?
       model_answers:
         - 머리가 아파요. 약 좀 주시겠어요?
-        - 두통에 먹는 약 있나요?
+        - 두통약 있나요?
 
   - id: en-a1-daily-neighbor-eggs
     title: Eggs from next door
@@ -70,7 +70,7 @@ situations:
       - Could I borrow two eggs, please? They're for a cake.
     translation:
       title: 옆집에서 달걀 얻기
-      prompt: 케이크를 만드는데 달걀이 없어요. 옆집에 가서 달걀 두 개를 부탁하고 이유를 말하세요.
+      prompt: 케이크를 만드는데 달걀이 없어요. 옆집에 가서 달걀 두 개만 달라고 부탁하고 이유를 말하세요.
       opening_line: 어, 안녕하세요! 무슨 일 있어요?
       model_answers:
         - 안녕하세요! 케이크를 만들고 있는데요. 달걀 두 개만 얻을 수 있을까요?
@@ -90,7 +90,7 @@ situations:
         follow_up: Which flowers would you like?
       - label: { en: Ask for a card, ko: 카드 요청하기 }
         phrases: [card]
-        follow_up: Do you want to write a message?
+        follow_up: What would you like with the flowers?
     model_answers:
       - I'd like ten roses and a birthday card, please.
       - Can I get some pink flowers? I need a card, too.
@@ -142,7 +142,7 @@ situations:
         follow_up: What can I bring you?
       - label: { en: Ask for more water, ko: 물 더 달라고 하기 }
         phrases: [water]
-        follow_up: Your glass is empty. Anything else?
+        follow_up: Your glass is empty. What would you like to drink?
     model_answers:
       - Sorry, can I have a new fork and some more water?
       - Could you bring me another fork? More water too, please.

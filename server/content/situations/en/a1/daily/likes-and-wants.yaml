@@ -17,7 +17,7 @@ situations:
         follow_up: What do you want to eat?
     model_answers:
       - I like action movies. I want some popcorn, too.
-      - I love comedies! And I want to eat pizza.
+      - I love comedies! And I want some pizza.
     translation:
       title: 영화 보는 밤
       prompt: 친구와 볼 영화를 고르고 있어요. 어떤 영화를 좋아하는지, 어떤 간식을 먹고 싶은지 말하세요.
@@ -44,7 +44,7 @@ situations:
       - I like short hair. I want it dark brown.
       - I prefer long hair, and I want it black.
     translation:
-      title: 새 머리 스타일
+      title: 새로운 헤어스타일
       prompt: 미용실에 왔어요. 짧은 머리와 긴 머리 중 무엇을 좋아하는지, 어떤 색을 원하는지 말하세요.
       opening_line: 어떤 스타일을 좋아하세요?
       model_answers:
@@ -56,8 +56,8 @@ situations:
     icon: gift
     register: casual
     partner: Close friend
-    prompt: Your friend needs an idea for your birthday gift. Tell her a hobby you like. Say what gift you want.
-    opening_line: Help me! What do you want for your birthday?
+    prompt: Your friend needs an idea for your birthday gift. Tell her about a hobby you like. Say what gift you want.
+    opening_line: I need your help! What do you want for your birthday?
     objectives:
       - label: { en: Name a hobby you like, ko: 좋아하는 취미 말하기 }
         phrases: [like|love|enjoy $hobby, like|love|enjoy to|$ing ... $hobby, hobby, like|love|enjoy $ing]
@@ -85,7 +85,7 @@ situations:
     icon: book
     register: polite
     partner: Bookseller
-    prompt: A bookseller wants to help you. Say what stories you like. Say if you want a short book or a long one.
+    prompt: A bookseller wants to help you. Say what kind of stories you like. Say if you want a short book or a long one.
     opening_line: I can help you find a book. What do you like to read?
     objectives:
       - label: { en: Say what stories you like, ko: 좋아하는 이야기 말하기 }
@@ -103,7 +103,7 @@ situations:
       opening_line: 책을 찾아 드릴게요. 어떤 걸 즐겨 읽으세요?
       model_answers:
         - 사랑 이야기를 좋아해요. 짧은 책이면 좋겠어요.
-        - 추리물을 즐겨 읽어요. 긴 걸로 읽고 싶어요.
+        - 추리물을 즐겨 읽어요. 긴 책이면 좋겠어요.
 
   - id: en-a1-daily-animal-shelter
     transfer_of: en-a1-daily-hair-salon
@@ -112,7 +112,7 @@ situations:
     register: polite
     partner: Shelter worker
     prompt: You visit an animal shelter. Say which animal you like. Say if you want a big one or a small one.
-    opening_line: We have many animals here. Which do you like?
+    opening_line: We have lots of animals here. What kind do you like?
     objectives:
       - label: { en: Name an animal, ko: 좋아하는 동물 말하기 }
         phrases: [dog|cat|puppy|kitten|rabbit|bird|hamster|turtle|parrot]

@@ -19,9 +19,9 @@ situations:
       - I get up at six and take a shower at seven.
       - I usually wake up at eight. I shower at night.
     translation:
-      title: 욕실 하나에 두 사람
+      title: 욕실은 하나, 사람은 둘
       prompt: 새 룸메이트와 욕실을 같이 써요. 몇 시에 일어나는지, 언제 샤워하는지 말하세요.
-      opening_line: 아침에 보통 어떻게 해?
+      opening_line: 아침 일과가 어떻게 돼?
       model_answers:
         - 6시에 일어나서 7시에 샤워해.
         - 보통 8시에 일어나. 샤워는 밤에 해.
@@ -32,9 +32,9 @@ situations:
     register: polite
     partner: Gym trainer
     prompt: A trainer asks about your week. Say what exercise you do. Say how often.
-    opening_line: Welcome! Do you exercise now?
+    opening_line: Welcome! Do you usually exercise?
     objectives:
-      - label: { en: Say what exercise you do, ko: 하는 운동 말하기 }
+      - label: { en: Say what exercise you do, ko: 무슨 운동을 하는지 말하기 }
         phrases:
           - i $verb & i run|jog|swim|walk|hike|cycle|dance|stretch|exercise|climb|ride
           - i go|do|play|take|practice|like $sport|walking|pilates|dancing|weight
@@ -42,7 +42,7 @@ situations:
           - work out
           - lift weight
           - go for walk|run
-        follow_up: What exercise do you do?
+        follow_up: What kind of exercise do you do?
       - label: { en: Say how often, ko: 횟수 말하기 }
         phrases:
           - i run|jog|swim|walk|hike|cycle|dance|stretch|exercise|climb|ride|lift|play|do|go|work|like|take|practice & $frequency
@@ -54,9 +54,9 @@ situations:
     translation:
       title: 헬스장 첫날
       prompt: 트레이너가 평소 생활을 물어요. 어떤 운동을 하는지, 얼마나 자주 하는지 말하세요.
-      opening_line: 어서 오세요! 요즘 운동하세요?
+      opening_line: 어서 오세요! 평소에 운동하세요?
       model_answers:
-        - 네, 매일 아침 공원에서 달려요.
+        - 네, 매일 아침 공원에서 달리기를 해요.
         - 일주일에 두 번 수영하러 가요.
 
   - id: en-a1-daily-dog-sitter
@@ -75,14 +75,14 @@ situations:
         follow_up: When do you walk her?
     model_answers:
       - Coco eats at eight. I walk her every evening.
-      - We walk in the morning, and I feed her at six.
+      - I walk her in the morning, and I feed her at six.
     translation:
       title: 강아지의 하루
       prompt: 펫시터가 강아지 코코를 돌봐 줄 거예요. 코코가 언제 밥을 먹는지, 언제 산책시키는지 말하세요.
       opening_line: 정말 귀엽네요! 하루 일과를 알려 주세요.
       model_answers:
         - 코코는 8시에 밥을 먹어요. 산책은 매일 저녁에 시켜요.
-        - 아침에 산책하고 밥은 6시에 줘요.
+        - 아침에 산책시키고 밥은 6시에 줘요.
 
   - id: en-a1-daily-doctor-sleep
     transfer_of: en-a1-daily-roommate-morning
@@ -91,7 +91,7 @@ situations:
     register: polite
     partner: Doctor
     prompt: You are always tired, so you see a doctor. Say when you go to bed. Say when you drink coffee.
-    opening_line: Tell me about your sleep and your coffee.
+    opening_line: When do you go to bed? And do you drink coffee?
     objectives:
       - label: { en: Say when you go to bed, ko: 자는 시간 말하기 }
         phrases: [i ... bed|sleep|asleep & $time|$number, bed|sleep at|around|after|late|early, bedtime]
@@ -105,7 +105,7 @@ situations:
     translation:
       title: 늘 피곤해요
       prompt: 늘 피곤해서 병원에 갔어요. 몇 시에 자는지, 언제 커피를 마시는지 말하세요.
-      opening_line: 수면과 커피 습관을 말씀해 주세요.
+      opening_line: 언제 주무세요? 그리고 커피는 드시나요?
       model_answers:
         - 1시에 자요. 저녁 먹고 커피를 마셔요.
         - 매일 오후에 커피를 마시고, 보통 자정에 자요.
@@ -115,7 +115,7 @@ situations:
     title: A quick store survey
     icon: cart
     register: polite
-    partner: Store worker
+    partner: Store employee
     prompt: A worker at the supermarket has two questions. Say how often you shop here. Say what you usually buy.
     opening_line: Excuse me, do you shop here often?
     objectives:
@@ -127,7 +127,7 @@ situations:
           - $number times a week|month
           - yes ... $frequency
         follow_up: How often do you shop here?
-      - label: { en: Say what you buy, ko: 사는 것 말하기 }
+      - label: { en: Say what you buy, ko: 주로 사는 물건 말하기 }
         phrases: [i buy|get ... $food|$drink|grocery]
         follow_up: What do you usually buy?
     model_answers:
@@ -148,7 +148,7 @@ situations:
     register: casual
     partner: Friend
     prompt: A friend visits your home. Tell him which day you clean. Say when you wash your clothes.
-    opening_line: Wow, your home is so clean! How do you do it?
+    opening_line: Wow, your place is so clean! How do you do it?
     objectives:
       - label: { en: Say when you clean, ko: 청소하는 날 말하기 }
         phrases: [clean|vacuum|tidy]

@@ -6,7 +6,7 @@ situations:
     icon: library
     register: polite
     partner: Bookshop owner
-    prompt: You have an interview at a bookshop. Say what you like about books. Say that you want the job.
+    prompt: You have an interview at a bookshop. Say that you like books. Say that you want the job.
     opening_line: Why do you want to work in my shop?
     objectives:
       - label: { en: Say you like books, ko: 책을 좋아한다고 말하기 }
@@ -17,17 +17,17 @@ situations:
         follow_up: So, do you want this job?
     model_answers:
       - I love reading new books. I want to work here.
-      - I like stories very much, so I really want this job.
+      - I love books, so I really want this job.
     translation:
       title: 왜 서점인가요?
-      prompt: 서점에서 면접을 봐요. 책의 어떤 점을 좋아하는지 말하고, 이 일을 하고 싶다고 하세요.
+      prompt: 서점에서 면접을 봐요. 책을 좋아한다고 말하고, 이 일을 하고 싶다고 하세요.
       opening_line: 왜 우리 서점에서 일하고 싶어요?
       model_answers:
         - 새 책 읽는 걸 정말 좋아해요. 여기서 일하고 싶어요.
-        - 이야기를 아주 좋아해서 이 일을 꼭 하고 싶어요.
+        - 책을 아주 좋아해서 이 일을 꼭 하고 싶어요.
 
   - id: en-a1-interview-free-time
-    title: Outside work
+    title: In your free time
     icon: happy
     register: polite
     partner: Interviewer
@@ -36,7 +36,7 @@ situations:
     objectives:
       - label: { en: Name a hobby, ko: 취미 말하기 }
         phrases: [$hobby]
-        follow_up: What is your hobby?
+        follow_up: Do you have any hobbies?
       - label: { en: Say who you do it with, ko: 함께하는 사람 말하기 }
         phrases: [with $companion, alone, by myself, on my own]
         follow_up: Who do you do it with?
@@ -44,9 +44,9 @@ situations:
       - I like hiking with my friends.
       - My hobby is tennis. I love playing with my brother.
     translation:
-      title: 일하지 않을 때
-      prompt: 면접이 거의 끝났어요. 마지막 질문은 쉬워요. 좋아하는 취미와 누구와 함께 하는 걸 좋아하는지 말하세요.
-      opening_line: 하나만 더요. 여가 시간에 뭘 하는 걸 좋아하세요?
+      title: 여가 시간에는
+      prompt: 면접이 거의 끝났어요. 마지막 질문은 쉬워요. 취미가 무엇인지, 누구와 함께 하는 걸 좋아하는지 말하세요.
+      opening_line: 하나만 더 여쭤볼게요. 여가 시간에 뭘 하는 걸 좋아하세요?
       model_answers:
         - 친구들과 등산하는 걸 좋아해요.
         - 제 취미는 테니스예요. 형과 치는 걸 정말 좋아해요.
@@ -61,7 +61,7 @@ situations:
     objectives:
       - label: { en: Choose team or alone, ko: 팀으로 일할지 혼자 일할지 고르기 }
         phrases: [team|teamwork|alone|together, by myself, with people|others, on my own]
-        follow_up: In a team or alone?
+        follow_up: Do you like working in a team or alone?
       - label: { en: Say what you want to learn, ko: 배우고 싶은 것 말하기 }
         phrases: [to learn|study|improve]
         follow_up: What do you want to learn here?
@@ -83,7 +83,7 @@ situations:
     register: polite
     partner: Daycare director
     prompt: You want a job at a daycare. Say how you feel about children. Say what you want to do with them.
-    opening_line: We have twenty children here. Why this job?
+    opening_line: We have twenty children here. Why do you want this job?
     objectives:
       - label: { en: Say you like children, ko: 아이들을 좋아한다고 말하기 }
         phrases: [child|baby]
@@ -97,18 +97,18 @@ situations:
     translation:
       title: 아이들과 함께하는 일
       prompt: 어린이집에 지원했어요. 아이들을 어떻게 생각하는지, 아이들과 무엇을 하고 싶은지 말하세요.
-      opening_line: 여기 아이가 스무 명 있어요. 왜 이 일을 하려고 하세요?
+      opening_line: 저희 어린이집에는 아이가 스무 명 있어요. 왜 이 일을 하려고 하세요?
       model_answers:
         - 아이들을 정말 좋아해요. 같이 노래하고 놀고 싶어요.
         - 아이들을 참 좋아하고, 책을 읽어 주고 싶어요.
 
   - id: en-a1-interview-sports-shop
     transfer_of: en-a1-interview-free-time
-    title: A job at a sports shop
+    title: A job at a sports store
     icon: football
     register: polite
-    partner: Sports shop manager
-    prompt: "You want a job at a sports shop. Tell the manager which sport you like. Say what you want to sell: shoes, clothes or bags."
+    partner: Store manager
+    prompt: "You want a job at a sports store. Tell the manager which sport you like. Say what you want to sell: shoes, clothes or bags."
     opening_line: We all love sports here. Do you?
     objectives:
       - label: { en: Name a sport, ko: 좋아하는 운동 말하기 }
@@ -145,11 +145,11 @@ situations:
         follow_up: Full-time or part-time?
     model_answers:
       - I like working outside. I want a full-time job.
-      - I want part-time work, and I prefer to be inside.
+      - I want part-time work, and I prefer to work inside.
     translation:
       title: 실내 일, 야외 일
       prompt: 상담사가 일자리를 찾아 주고 있어요. 실내와 야외 중 어디서 일하는 게 좋은지, 풀타임과 파트타임 중 무엇을 원하는지 말하세요.
       opening_line: 어떤 일을 원하세요?
       model_answers:
         - 밖에서 일하는 걸 좋아해요. 풀타임으로 일하고 싶어요.
-        - 파트타임으로 일하고 싶고, 실내가 더 좋아요.
+        - 파트타임으로 일하고 싶고, 실내에서 일하는 게 더 좋아요.

@@ -2,7 +2,7 @@ skill: en-a1-abilities
 goal: study
 situations:
   - id: en-a1-study-level-check
-    title: Your English today
+    title: Your English level
     icon: clipboard
     register: polite
     partner: Teacher
@@ -21,7 +21,7 @@ situations:
       - I can read English, but I can't speak well.
       - I can write short emails. I'm not good at speaking.
     translation:
-      title: 지금 내 영어 실력
+      title: 내 영어 실력
       prompt: 선생님이 반을 정하고 있어요. 읽기, 쓰기, 말하기 중 영어로 할 수 있는 것과 잘 못하는 것을 말하세요.
       opening_line: 영어 실력이 어느 정도인지 말해 주세요.
       model_answers:
@@ -47,7 +47,7 @@ situations:
       - Sorry, I can't read the board. I can hear you well.
     translation:
       title: 맨 뒷자리에서
-      prompt: 교실 맨 뒤에 앉아 있어요. 선생님 목소리는 잘 들리지만 칠판이 너무 멀어요. 할 수 있는 것과 할 수 없는 것을 말하세요.
+      prompt: 교실 맨 뒤에 앉아 있어요. 선생님 목소리는 크지만 칠판이 너무 멀어요. 할 수 있는 것과 할 수 없는 것을 말하세요.
       opening_line: 뒤쪽은 다 괜찮아요?
       model_answers:
         - 목소리는 들리는데 칠판이 안 보여요.
@@ -63,7 +63,7 @@ situations:
     objectives:
       - label: { en: Say what you can do, ko: 할 수 있는 것 말하기 }
         phrases: [draw|write|picture|word]
-        follow_up: Can you draw or write?
+        follow_up: What are you good at, drawing or writing?
       - label: { en: Say what you can't do, ko: 못하는 것 말하기 }
         phrases: [$inability & draw|write|picture|word]
         follow_up: And what can't you do?
@@ -85,7 +85,7 @@ situations:
     register: casual
     partner: Club leader
     prompt: You visit the school music club. Say if you can sing. Say if you can play the piano or guitar.
-    opening_line: Welcome! What can you do?
+    opening_line: Welcome! Can you sing or play an instrument?
     objectives:
       - label: { en: Talk about singing, ko: 노래에 대해 말하기 }
         phrases: [sing|singer]
@@ -99,23 +99,23 @@ situations:
     translation:
       title: 음악 동아리 가입
       prompt: 학교 음악 동아리에 찾아갔어요. 노래를 할 수 있는지, 피아노나 기타를 칠 수 있는지 말하세요.
-      opening_line: 어서 와! 뭘 할 수 있어?
+      opening_line: 어서 와! 노래나 악기 연주 할 줄 알아?
       model_answers:
         - 기타는 칠 수 있는데 노래는 못해.
         - 노래를 잘하고 피아노도 조금 칠 수 있어.
 
   - id: en-a1-study-online-class-camera
     transfer_of: en-a1-study-back-row
-    title: No picture in online class
+    title: A broken camera
     icon: videocam-off
     register: polite
     partner: Online teacher
-    prompt: Your camera is broken today, but your microphone works. Tell the teacher what you can't use. Say that you can still talk.
-    opening_line: Please turn on your camera, everyone.
+    prompt: You are in an online class. Your camera is broken today, but your microphone works. Tell the teacher what you can't use. Say that you can still talk.
+    opening_line: Please turn on your cameras, everyone.
     objectives:
       - label: { en: Say you can't use the camera, ko: 카메라를 못 쓴다고 말하기 }
         phrases: [camera|video]
-        follow_up: Why can't I see you?
+        follow_up: I can't see you. Is your camera working?
       - label: { en: Say you can talk, ko: 말은 할 수 있다고 하기 }
         phrases: [talk|speak|microphone|mic]
         follow_up: Can you talk in class today?
@@ -123,8 +123,8 @@ situations:
       - Sorry, I can't use my camera, but I can talk.
       - My camera is broken. I can use my microphone.
     translation:
-      title: 화면이 안 나오는 온라인 수업
-      prompt: 오늘 카메라는 고장 났지만 마이크는 돼요. 선생님에게 무엇을 쓸 수 없는지 말하고, 말하는 건 할 수 있다고 하세요.
+      title: 고장 난 카메라
+      prompt: 온라인 수업 중이에요. 오늘 카메라는 고장 났지만 마이크는 돼요. 선생님에게 무엇을 쓸 수 없는지 말하고, 말은 할 수 있다고 하세요.
       opening_line: 모두 카메라를 켜 주세요.
       model_answers:
         - 죄송해요, 카메라는 못 쓰지만 말은 할 수 있어요.
@@ -136,7 +136,7 @@ situations:
     icon: water
     register: polite
     partner: Swimming coach
-    prompt: You take a swimming class at college. Say how far you can swim. You don't know how to dive. Tell the coach.
+    prompt: You are taking a swimming class in college. Say how far you can swim. You don't know how to dive. Tell the coach.
     opening_line: Before we start, can you swim and dive?
     objectives:
       - label: { en: Say how far you can swim, ko: 수영할 수 있는 거리 말하기 }

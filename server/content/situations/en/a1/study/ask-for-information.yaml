@@ -5,7 +5,7 @@ situations:
     title: Finding your class
     icon: compass
     register: polite
-    partner: School office worker
+    partner: School receptionist
     prompt: It is your first day. You are looking for the writing class. Ask where it is. Ask when it starts.
     opening_line: You look lost. Can I help?
     objectives:
@@ -39,7 +39,7 @@ situations:
         follow_up: Do you know where to get it?
       - label: { en: Ask the price, ko: 가격 묻기 }
         phrases: [$ask_price]
-        follow_up: Bring some money. Any other questions?
+        follow_up: Do you know how much the book costs?
     model_answers:
       - Where can I buy the textbook? How much is it?
       - How much does the book cost, and where do I get it?
@@ -49,22 +49,22 @@ situations:
       opening_line: 다음 주에는 교재를 가져오세요.
       model_answers:
         - 교재는 어디서 살 수 있어요? 얼마예요?
-        - 책은 얼마이고 어디서 구하나요?
+        - 책은 얼마예요? 그리고 어디서 구할 수 있어요?
 
   - id: en-a1-study-missed-test-news
     title: A test? When?
     icon: help-circle
     register: casual
     partner: Classmate
-    prompt: Your classmate talks about a test. This is news to you! Ask what day the test is. Ask which room it is in.
+    prompt: Your classmate talks about a test. You didn't know about it! Ask what day the test is. Ask which room it is in.
     opening_line: Are you ready for the test?
     objectives:
       - label: { en: Ask what day, ko: 시험 날짜 묻기 }
         phrases: [$ask_when]
-        follow_up: It's soon! Do you know the day?
+        follow_up: It's soon! Do you know when it is?
       - label: { en: Ask which room, ko: 교실 묻기 }
         phrases: [where, which|what room|classroom]
-        follow_up: It's not in our room. Did you know?
+        follow_up: It's not in our classroom. Do you know where it is?
     model_answers:
       - What? When is the test? Which room is it in?
       - No! What day is the test, and where is it?
@@ -74,7 +74,7 @@ situations:
       opening_line: 시험 준비 다 했어?
       model_answers:
         - 뭐? 시험이 언제야? 어느 교실에서 봐?
-        - 아니! 시험이 무슨 요일이고 어디서 봐?
+        - 아니! 시험이 무슨 요일이야? 어디서 봐?
 
   - id: en-a1-study-library-hours
     transfer_of: en-a1-study-find-classroom
@@ -90,7 +90,7 @@ situations:
         follow_up: What are you looking for?
       - label: { en: Ask when it closes, ko: 닫는 시간 묻기 }
         phrases: [close|closing, $ask_when & open]
-        follow_up: Do you know our hours?
+        follow_up: Do you know when we close?
     model_answers:
       - Yes. Where is the study room? When does the library close?
       - What time do you close? And where can I study?
@@ -108,15 +108,15 @@ situations:
     icon: print
     register: casual
     partner: Another student
-    prompt: You need to print your homework now. Ask a student where the printer is. Ask the price for one page.
-    opening_line: Hi, do you need something?
+    prompt: You need to print your homework now. Ask a student where the printer is. Ask the price of one page.
+    opening_line: Hi, are you looking for something?
     objectives:
       - label: { en: Ask where the printer is, ko: 프린터 위치 묻기 }
         phrases: [$ask_where & printer|print]
         follow_up: What are you looking for?
       - label: { en: Ask the price, ko: 가격 묻기 }
         phrases: [$ask_price]
-        follow_up: It isn't free. Do you know the price?
+        follow_up: Printing isn't free. Do you know the price?
     model_answers:
       - Yes, where is the printer? How much is one page?
       - Where can I print my homework? How much does it cost?
@@ -126,7 +126,7 @@ situations:
       opening_line: 안녕하세요, 뭐 찾으세요?
       model_answers:
         - 네, 프린터가 어디 있어요? 한 장에 얼마예요?
-        - 숙제를 어디서 출력할 수 있어요? 얼마 들어요?
+        - 숙제를 어디서 출력할 수 있어요? 요금은 얼마예요?
 
   - id: en-a1-study-school-trip
     transfer_of: en-a1-study-missed-test-news
@@ -139,10 +139,10 @@ situations:
     objectives:
       - label: { en: Ask when the bus leaves, ko: 출발 시간 묻기 }
         phrases: [$ask_when]
-        follow_up: We go by bus. Do you know when we leave?
+        follow_up: We're going by bus. Do you know when we leave?
       - label: { en: Ask the price, ko: 비용 묻기 }
         phrases: [$ask_price]
-        follow_up: You pay on Friday. Anything else?
+        follow_up: The trip isn't free. Do you know the price?
     model_answers:
       - What time does the bus leave? How much is the trip?
       - How much does it cost? And when do we leave?

@@ -6,7 +6,7 @@ situations:
     icon: school
     register: polite
     partner: English teacher
-    prompt: It is your first class at a language school. Stand up. Tell everyone your name and your country.
+    prompt: It is your first class at a language school. Stand up. Tell everyone your name and where you are from.
     opening_line: We have a new student today. Please say hello!
     objectives:
       - label: { en: Say your name, ko: 이름 말하기 }
@@ -87,19 +87,19 @@ situations:
     objectives:
       - label: { en: Say your name, ko: 이름 말하기 }
         phrases: [$my_name]
-        follow_up: What can I call you?
+        follow_up: What's your name?
       - label: { en: Say what you do, ko: 직업 말하기 }
         phrases: [$job]
         follow_up: What do you do?
     model_answers:
-      - Hello! My name is Jiwon. I'm an office worker.
+      - Hello! My name is Jiwon. I'm a designer.
       - Hi, I'm Junho. I work at a bank.
     translation:
       title: 새 화상 수업 선생님
       prompt: 화상 수업 선생님을 처음 만나요. 이름과 직업을 말하세요.
-      opening_line: 안녕하세요! 이제 화면이 보이네요. 자기소개를 해 주세요.
+      opening_line: 안녕하세요! 이제 얼굴이 보이네요. 자기소개를 해 주세요.
       model_answers:
-        - 안녕하세요! 제 이름은 지원이에요. 회사원이에요.
+        - 안녕하세요! 제 이름은 지원이에요. 디자이너예요.
         - 안녕하세요, 준호예요. 은행에서 일해요.
 
   - id: en-a1-study-professor-door
@@ -108,8 +108,8 @@ situations:
     icon: person
     register: formal
     partner: Professor
-    prompt: You visit a professor. You take her biology class, but she does not know you. Say who you are and which class you take.
-    opening_line: Come in. I'm sorry, do I know you?
+    prompt: You visit a professor. You are in her biology class, but she does not know you. Say who you are and which class you are taking.
+    opening_line: Come in. I'm sorry, have we met?
     objectives:
       - label: { en: Say your name, ko: 이름 말하기 }
         phrases: [$my_name]
@@ -119,11 +119,11 @@ situations:
         follow_up: Which class are you in?
     model_answers:
       - Hello, Professor. I'm Dana Shin. I'm in your biology class.
-      - My name is Minjun Cho. I take your biology class.
+      - My name is Minjun Cho. I'm taking your biology class.
     translation:
       title: 교수님 연구실 앞에서
       prompt: 교수님을 찾아갔어요. 생물학 수업을 듣고 있지만 교수님은 나를 몰라요. 자신이 누구인지, 어떤 수업을 듣는지 말하세요.
-      opening_line: 들어오세요. 미안하지만 누구시죠?
+      opening_line: 들어오세요. 미안하지만 우리 만난 적이 있던가요?
       model_answers:
         - 안녕하세요, 교수님. 신다나입니다. 교수님의 생물학 수업을 듣습니다.
         - 제 이름은 조민준입니다. 생물학 수업을 듣고 있습니다.
@@ -145,11 +145,11 @@ situations:
         follow_up: Where does he live?
     model_answers:
       - This is my father. He lives in Daegu.
-      - Hi! Meet my dad. He's from Daegu in Korea.
+      - Hi! Meet my dad. He lives in Daegu, Korea.
     translation:
       title: 학교에 오신 아버지
       prompt: 아버지가 학교에 오셨어요. 아버지 댁은 대구예요. 같은 반 친구를 만났어요. 아버지를 소개하고 어디에 사시는지 말하세요.
       opening_line: 안녕! 같이 오신 분은 누구셔?
       model_answers:
-        - 우리 아버지야. 대구에 사셔.
-        - 안녕! 우리 아빠야. 한국 대구에서 오셨어.
+        - 우리 아버지셔. 대구에 사셔.
+        - 안녕! 우리 아빠야. 한국 대구에 사셔.

@@ -14,7 +14,7 @@ situations:
         follow_up: What are you looking for?
       - label: { en: Ask the price, ko: 요금 묻기 }
         phrases: [$ask_price]
-        follow_up: You need a ticket. Any questions about it?
+        follow_up: You need a ticket. Do you know the price?
     model_answers:
       - Where is the bus stop? And how much is a ticket?
       - Where can I get the bus to the city? How much is it?
@@ -39,7 +39,7 @@ situations:
         follow_up: Breakfast is free. Do you know when it is?
       - label: { en: Ask where it is, ko: 장소 묻기 }
         phrases: [$ask_where]
-        follow_up: Do you know where it is?
+        follow_up: Do you know where to go for breakfast?
     model_answers:
       - What time is breakfast? And where is the restaurant?
       - When does breakfast start, and where is it?
@@ -55,7 +55,7 @@ situations:
     title: At the museum door
     icon: color-palette
     register: polite
-    partner: Museum worker
+    partner: Museum attendant
     prompt: You get to a museum late in the day. Ask the ticket price. Ask when it closes.
     opening_line: Good afternoon. Are you coming in?
     objectives:
@@ -64,7 +64,7 @@ situations:
         follow_up: You need a ticket. Do you know the price?
       - label: { en: Ask when it closes, ko: 닫는 시간 묻기 }
         phrases: [close|closing, $ask_when & open]
-        follow_up: It is late. Do you know our hours?
+        follow_up: It's getting late. Do you know when we close?
     model_answers:
       - How much is a ticket? What time do you close?
       - When does the museum close? And how much does it cost?
@@ -81,7 +81,7 @@ situations:
     title: A locker for your bag
     icon: lock-closed
     register: polite
-    partner: Station worker
+    partner: Station attendant
     prompt: Your bag is heavy. You need a locker at the station. Ask where to go and what it costs.
     opening_line: That's a big bag! Do you need help?
     objectives:
@@ -90,7 +90,7 @@ situations:
         follow_up: What are you looking for?
       - label: { en: Ask the price, ko: 요금 묻기 }
         phrases: [$ask_price]
-        follow_up: They are not free. Any other questions?
+        follow_up: Do you know how much the lockers cost?
     model_answers:
       - Yes, where are the lockers? How much are they?
       - Is there a locker here? How much does it cost?
@@ -107,7 +107,7 @@ situations:
     title: The boat to the island
     icon: boat
     register: polite
-    partner: Tour seller
+    partner: Ticket clerk
     prompt: You have a boat ticket for tomorrow. Ask when the boat leaves. Ask where to get on.
     opening_line: Here's your ticket. See you tomorrow!
     objectives:
@@ -119,21 +119,21 @@ situations:
         follow_up: Do you know where to go?
     model_answers:
       - What time does the boat leave? Where do I get on?
-      - Wait, when is the boat? And where can I find it?
+      - Wait, when does the boat leave? And where do I go?
     translation:
       title: 섬으로 가는 배
       prompt: 내일 타는 배표가 있어요. 배가 언제 떠나는지, 어디서 타는지 물어보세요.
       opening_line: 표 여기 있어요. 내일 봬요!
       model_answers:
         - 배는 몇 시에 떠나요? 어디서 타요?
-        - 잠깐만요, 배는 언제예요? 그리고 어디로 가면 돼요?
+        - 잠깐만요, 배는 언제 출발해요? 그리고 어디로 가면 돼요?
 
   - id: en-a1-travel-hostel-pool
     transfer_of: en-a1-travel-museum-door
     title: A swim on a hot day
     icon: water
     register: polite
-    partner: Pool worker
+    partner: Pool attendant
     prompt: It is hot. You find a city pool, but it is closed. Ask when it opens. Ask the price.
     opening_line: Sorry, you can't come in yet.
     objectives:
@@ -142,7 +142,7 @@ situations:
         follow_up: Do you want to know our hours?
       - label: { en: Ask the price, ko: 요금 묻기 }
         phrases: [$ask_price]
-        follow_up: You pay at the door. Any questions?
+        follow_up: You pay at the door. Do you know the price?
     model_answers:
       - Oh, what time does the pool open? How much is it?
       - When do you open? And what's the price for one person?
@@ -152,4 +152,4 @@ situations:
       opening_line: 죄송하지만 아직 들어오실 수 없어요.
       model_answers:
         - 아, 수영장은 몇 시에 열어요? 얼마예요?
-        - 언제 여세요? 그리고 한 사람 요금은 얼마예요?
+        - 언제 문을 여나요? 그리고 한 사람 요금은 얼마예요?

@@ -61,7 +61,7 @@ situations:
     objectives:
       - label: { en: Ask for a ticket to Boston, ko: 보스턴행 표 요청하기 }
         phrases: [ticket|boston]
-        follow_up: Which city is the ticket for?
+        follow_up: Where would you like to go?
       - label: { en: Say the day, ko: 가는 날 말하기 }
         phrases: [$day, this morning|afternoon|evening]
         follow_up: Which day do you want to go?
@@ -108,7 +108,7 @@ situations:
     icon: bicycle
     register: polite
     partner: Bike shop owner
-    prompt: You and a friend are at a bike shop. Ask for two bikes. Say how many hours.
+    prompt: You and a friend are at a bike shop. Ask for two bikes. Say how many hours you need.
     opening_line: Hi there! It's a great day for a ride.
     objectives:
       - label: { en: Ask for two bikes, ko: 자전거 두 대 요청하기 }
@@ -133,7 +133,7 @@ situations:
     title: A T-shirt from London
     icon: shirt
     register: polite
-    partner: Shop assistant
+    partner: Salesperson
     prompt: You are in a gift shop in London. Ask for a T-shirt. Say the color.
     opening_line: Hello! Are you looking for something?
     objectives:
@@ -142,7 +142,7 @@ situations:
         follow_up: What would you like to buy?
       - label: { en: Say the color, ko: 색깔 말하기 }
         phrases: [$colour & shirt|tshirt|tee|color, in $colour, $colour one|please]
-        follow_up: Which color do you want?
+        follow_up: What color would you like?
     model_answers:
       - Yes, I'd like a blue T-shirt, please.
       - Do you have this T-shirt in white?

@@ -6,7 +6,7 @@ situations:
     icon: map
     register: polite
     partner: Tour guide
-    prompt: "A guide plans your day in Rome. Say what you like: art, history or shopping. Say where you want to go."
+    prompt: "A guide is planning your day in Rome. Say what you like: art, history or shopping. Say where you want to go."
     opening_line: We have all day. What do you like?
     objectives:
       - label: { en: Say what you like, ko: 좋아하는 것 말하기 }
@@ -61,7 +61,7 @@ situations:
     icon: chatbubbles
     register: casual
     partner: Another traveler
-    prompt: You are traveling in Canada. A traveler talks to you on the train. Say what you like here. Say what you want to see next.
+    prompt: You are traveling in Canada. A traveler talks to you on the train. Say what you like about the country. Say what you want to see next.
     opening_line: So, how do you like Canada?
     objectives:
       - label: { en: Say what you like here, ko: 마음에 드는 점 말하기 }
@@ -78,7 +78,7 @@ situations:
       - I like the people. Next, I'd like to visit Toronto.
     translation:
       title: 기차에서 나누는 이야기
-      prompt: 캐나다를 여행 중이에요. 기차에서 다른 여행자가 말을 걸어요. 이곳에서 무엇이 좋은지, 다음에 무엇을 보고 싶은지 말하세요.
+      prompt: 캐나다를 여행 중이에요. 기차에서 다른 여행자가 말을 걸어요. 캐나다의 어떤 점이 좋은지, 다음에 무엇을 보고 싶은지 말하세요.
       opening_line: 캐나다 여행은 어때요?
       model_answers:
         - 여기 호수가 정말 좋아요. 나이아가라 폭포를 보고 싶어요.
@@ -89,7 +89,7 @@ situations:
     title: Fun at the resort
     icon: sunny
     register: polite
-    partner: Resort worker
+    partner: Resort employee
     prompt: Your resort has swimming, yoga and tennis. Say which one you like. Say when you want to do it.
     opening_line: All our classes are free. What do you enjoy?
     objectives:
@@ -105,7 +105,7 @@ situations:
     translation:
       title: 리조트에서 놀기
       prompt: 리조트에서 수영, 요가, 테니스를 할 수 있어요. 무엇을 좋아하는지, 언제 하고 싶은지 말하세요.
-      opening_line: 수업은 모두 무료예요. 어떤 걸 즐기세요?
+      opening_line: 수업은 모두 무료예요. 어떤 걸 좋아하세요?
       model_answers:
         - 요가를 좋아해요. 내일 아침에 하고 싶어요.
         - 테니스를 정말 좋아해요. 오늘 오후에 치고 싶어요.
@@ -115,7 +115,7 @@ situations:
     title: Music for the road
     icon: musical-notes
     register: casual
-    partner: Travel friend
+    partner: Friend
     prompt: You are on a long car trip with a friend. Say what music you like. Say what music you don't like.
     opening_line: Three more hours! What music do you like?
     objectives:
@@ -143,7 +143,7 @@ situations:
     register: polite
     partner: Travel agent
     prompt: You are at a travel agency. Do you like the beach or the mountains? Tell the agent. Name a country you want to visit.
-    opening_line: Let's find your next trip. What do you like?
+    opening_line: Let's plan your next trip. What kind of place do you like?
     objectives:
       - label: { en: Choose beach or mountains, ko: 바다나 산 고르기 }
         phrases: [beach|mountain|sea|ocean]
@@ -157,7 +157,7 @@ situations:
     translation:
       title: 바다냐 산이냐
       prompt: 여행사에 왔어요. 바다와 산 중 어디를 좋아하나요? 직원에게 말하고, 가고 싶은 나라도 말하세요.
-      opening_line: 다음 여행지를 찾아볼까요? 어떤 곳을 좋아하세요?
+      opening_line: 다음 여행을 계획해 볼까요? 어떤 곳을 좋아하세요?
       model_answers:
         - 바다를 좋아해요. 태국에 가고 싶어요.
         - 산을 정말 좋아해요. 스위스에 가 보고 싶어요.

@@ -14,7 +14,7 @@ situations:
         follow_up: Do you need something to write with?
       - label: { en: Ask for a notebook, ko: 공책 요청하기 }
         phrases: [notebook|notepad, note book]
-        follow_up: And something to write in?
+        follow_up: What else do you need for your desk?
     model_answers:
       - Can I have a pen and a notebook, please?
       - I need a notebook. Could I get a pen, too?
@@ -56,13 +56,13 @@ situations:
     icon: battery-dead
     register: casual
     partner: Coworker
-    prompt: Your laptop battery is low. Your coworker has a charger. Ask to borrow it. Say for how long.
+    prompt: Your laptop battery is low. Your coworker has a charger. Ask to borrow it. Say how long you need it.
     opening_line: You look worried. What's up?
     objectives:
       - label: { en: Ask for the charger, ko: 충전기 빌리기 }
         phrases: [charger|cable]
         follow_up: What do you need?
-      - label: { en: Say for how long, ko: 쓸 시간 말하기 }
+      - label: { en: Say how long, ko: 얼마 동안 쓸지 말하기 }
         phrases: [$duration, until|till]
         follow_up: How long do you need it?
     model_answers:
@@ -71,7 +71,7 @@ situations:
     translation:
       title: 배터리가 없어요
       prompt: 노트북 배터리가 얼마 안 남았어요. 동료에게 충전기가 있어요. 빌려 달라고 하고 얼마 동안 쓸지 말하세요.
-      opening_line: 걱정 있어 보여요. 무슨 일이에요?
+      opening_line: 걱정이 있어 보이네요. 무슨 일이에요?
       model_answers:
         - 충전기 한 시간만 빌릴 수 있을까요?
         - 충전기가 필요해요. 30분만 써도 될까요?
@@ -82,13 +82,13 @@ situations:
     icon: easel
     register: polite
     partner: Building manager
-    prompt: Your meeting starts soon. Room B needs three more chairs. Ask for them. Say which room.
-    opening_line: Building services. What do you need?
+    prompt: Your meeting starts soon. Room B needs three more chairs. Call the building manager and ask for them. Say which room.
+    opening_line: Building services. How can I help?
     objectives:
       - label: { en: Ask for chairs, ko: 의자 요청하기 }
         phrases: [chair]
         follow_up: What can I bring you?
-      - label: { en: Say which room, ko: 회의실 말하기 }
+      - label: { en: Say which room, ko: 어느 회의실인지 말하기 }
         phrases: [room b]
         follow_up: Which room is it?
     model_answers:
@@ -96,8 +96,8 @@ situations:
       - I'm in Room B. Could you bring three chairs?
     translation:
       title: 의자가 모자라요
-      prompt: 곧 회의가 시작돼요. B 회의실에 의자가 세 개 더 필요해요. 의자를 달라고 하고 어느 방인지 말하세요.
-      opening_line: 시설팀입니다. 뭐가 필요하세요?
+      prompt: 곧 회의가 시작돼요. B 회의실에 의자가 세 개 더 필요해요. 건물 관리자에게 전화해서 의자를 달라고 하고 어느 방인지 말하세요.
+      opening_line: 시설팀입니다. 무엇을 도와드릴까요?
       model_answers:
         - B 회의실에 의자 세 개 더 주시겠어요?
         - B 회의실인데요. 의자 세 개 가져다주시겠어요?
@@ -118,7 +118,7 @@ situations:
         phrases: [$clock_time, in $duration, for seven|eight|nine|six, now]
         follow_up: What time do you want them?
     model_answers:
-      - I'd like two cheese pizzas at seven, please.
+      - I'd like two cheese pizzas for seven o'clock, please.
       - Can we get two large pizzas by eight o'clock?
     translation:
       title: 팀원들과 먹을 피자
@@ -139,7 +139,7 @@ situations:
     objectives:
       - label: { en: Ask for the password, ko: 비밀번호 묻기 }
         phrases: [password|wifi, wi fi]
-        follow_up: Do you need the internet?
+        follow_up: Do you need to use the Wi-Fi?
       - label: { en: Ask for a drink, ko: 음료 부탁하기 }
         phrases: [$drink]
         follow_up: Would you like something to drink?

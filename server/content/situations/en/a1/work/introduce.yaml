@@ -31,13 +31,13 @@ situations:
     icon: business
     register: formal
     partner: Receptionist
-    prompt: You work for Star Foods. Today you visit a client's office. Give your name and your company at the desk.
+    prompt: You work for Star Foods. Today you are visiting a client's office. Give your name and your company at the desk.
     opening_line: Good morning. How can I help you?
     objectives:
       - label: { en: Say your name, ko: 이름 말하기 }
         phrases: [$my_name]
         follow_up: May I have your name?
-      - label: { en: Name your company, ko: 회사 말하기 }
+      - label: { en: Name your company, ko: 회사 이름 말하기 }
         phrases: [star food]
         follow_up: Which company are you from?
     model_answers:
@@ -78,7 +78,7 @@ situations:
 
   - id: en-a1-work-video-call-hello
     transfer_of: en-a1-work-first-morning
-    title: Hello on a video call
+    title: Saying hello on a video call
     icon: videocam
     register: polite
     partner: Meeting host
@@ -97,7 +97,7 @@ situations:
     translation:
       title: 화상 회의 첫인사
       prompt: 런던 팀과의 화상 회의에 들어왔어요. 서울 사무소에서 일해요. 자신이 누구인지, 어디서 일하는지 말하세요.
-      opening_line: 새로운 얼굴이 보이네요. 인사해 주세요!
+      opening_line: 처음 뵙는 분이 계시네요. 인사해 주세요!
       model_answers:
         - 여러분, 안녕하세요. 서울 사무소의 지호입니다.
         - 안녕하세요, 제 이름은 유나예요. 서울에서 일해요.
@@ -108,7 +108,7 @@ situations:
     icon: id-card
     register: polite
     partner: Visitor at the fair
-    prompt: You are an engineer at a car company. A visitor comes to your table at a fair. Say your name and what you do.
+    prompt: You are an engineer at a car company. A visitor comes to your table at a trade fair. Say your name and what you do.
     opening_line: Hello, I'm Carlos. Here is my card.
     objectives:
       - label: { en: Say your name, ko: 이름 말하기 }

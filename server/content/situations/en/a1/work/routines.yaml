@@ -67,7 +67,7 @@ situations:
     icon: mail
     register: polite
     partner: Intern
-    prompt: An intern wants to learn about your job. Email comes first, in the morning. Meetings are in the afternoon. Tell her what you do and when.
+    prompt: An intern wants to learn about your job. Your mornings are for email. Your afternoons are for meetings. Tell her what you do and when.
     opening_line: What do you do every day?
     objectives:
       - label: { en: Name your morning task, ko: 오전 업무 말하기 }
@@ -75,7 +75,7 @@ situations:
         follow_up: What do you do in the morning?
       - label: { en: Name your afternoon task, ko: 오후 업무 말하기 }
         phrases: [meeting|meet]
-        follow_up: And in the afternoon?
+        follow_up: What do you do in the afternoon?
     model_answers:
       - I check email in the morning. I have meetings after lunch.
       - I usually answer emails first. In the afternoon, I go to meetings.
@@ -84,7 +84,7 @@ situations:
       prompt: 인턴이 업무를 배우고 싶어 해요. 오전에는 이메일을 처리하고 오후에는 회의를 해요. 언제 무엇을 하는지 알려 주세요.
       opening_line: 매일 어떤 일을 하세요?
       model_answers:
-        - 오전에는 이메일을 확인해요. 점심 후에는 회의를 해요.
+        - 오전에는 이메일을 확인해요. 점심을 먹고 나서는 회의를 해요.
         - 보통 이메일에 먼저 답해요. 오후에는 회의에 들어가요.
 
   - id: en-a1-work-bakery-shift
@@ -94,7 +94,7 @@ situations:
     register: polite
     partner: Delivery driver
     prompt: You work at a bakery. A new driver asks about your hours. Say when you open and when you close.
-    opening_line: Hi, I'm your new milk driver. When are you open?
+    opening_line: Hi, I'm your new delivery driver. When are you open?
     objectives:
       - label: { en: Say when you open, ko: 여는 시간 말하기 }
         phrases: [open ... $number, from $number]
@@ -108,7 +108,7 @@ situations:
     translation:
       title: 빵집 영업시간
       prompt: 빵집에서 일해요. 새 배달 기사가 영업시간을 알고 싶어 해요. 몇 시에 열고 닫는지 말하세요.
-      opening_line: 안녕하세요, 새로 온 우유 배달 기사예요. 가게는 언제 여세요?
+      opening_line: 안녕하세요, 새로 온 배달 기사예요. 가게는 언제 여세요?
       model_answers:
         - 매일 7시에 열고 8시에 닫아요.
         - 빵집은 6시에 열어요. 보통 5시에 닫아요.
@@ -124,7 +124,7 @@ situations:
     objectives:
       - label: { en: Say when you eat lunch, ko: 점심시간 말하기 }
         phrases: [$clock_time]
-        follow_up: What time is your lunch?
+        follow_up: What time do you have lunch?
       - label: { en: Say where you eat, ko: 먹는 곳 말하기 }
         phrases: [cafeteria|canteen|restaurant|cafe|desk|kitchen|outside|downstairs|lounge, eat|lunch & $place, eat|go out]
         follow_up: Where do you usually eat?
@@ -134,7 +134,7 @@ situations:
     translation:
       title: 평일 점심시간
       prompt: 이번 주에 손님이 사무실에 와 있어요. 몇 시에 점심을 먹는지, 보통 어디서 먹는지 알려 주세요.
-      opening_line: 여기서는 점심을 어떻게 하세요?
+      opening_line: 여기서는 점심을 보통 어떻게 드세요?
       model_answers:
         - 12시에 점심을 먹어요. 보통 구내식당에서 먹어요.
         - 1시에 먹어요. 식당에 자주 가요.
@@ -145,7 +145,7 @@ situations:
     icon: home
     register: polite
     partner: New manager
-    prompt: You work in the office on some days and at home on others. Tell your new manager your office days and your home days.
+    prompt: You work in the office on some days and at home on others. Tell your new manager which days you are in the office and which days you are at home.
     opening_line: I'm making the team calendar. What is your week like?
     objectives:
       - label: { en: Name your office days, ko: 출근 요일 말하기 }
@@ -155,7 +155,7 @@ situations:
         phrases: [home|remotely]
         follow_up: When do you work at home?
     model_answers:
-      - I come to the office on Mondays. Other days, I work at home.
+      - I come to the office on Mondays. On other days, I work at home.
       - I work from home on Fridays. Monday to Thursday, I'm in the office.
     translation:
       title: 출근하는 날, 재택하는 날

@@ -6,21 +6,21 @@ situations:
     icon: nutrition
     register: polite
     partner: 과일 가게 주인
-    prompt: 집 앞 과일 가게에 왔어요. 사과를 몇 개 사세요. 가방이 없어요. 봉투도 부탁하세요.
+    prompt: 집 앞 과일 가게에 왔어요. 사과를 사세요. 가방이 없어요. 봉투도 부탁하세요.
     opening_line: 오늘 사과가 아주 달아요. 좀 드릴까요?
     objectives:
-      - label: { en: Ask for some apples, ko: 사과 사기 }
+      - label: { en: Buy some apples, ko: 사과 사기 }
         phrases: [사과, $number 개]
-        follow_up: 몇 개 드릴까요?
+        follow_up: 사과는 몇 개 드릴까요?
       - label: { en: Ask for a bag, ko: 봉투 부탁하기 }
         phrases: [봉투, 봉지, 비닐]
-        follow_up: 그냥 들고 가세요?
+        follow_up: 더 필요한 건 없으세요?
     model_answers:
       - 사과 다섯 개 주세요. 봉투도 하나 주세요.
       - 네, 사과 세 개하고 봉투 부탁해요.
     translation:
       title: At the fruit shop
-      prompt: You are at the fruit shop near your home. Buy a few apples. You have nothing to carry them in. Ask for a bag too.
+      prompt: You are at the fruit shop near your home. Buy some apples. You have nothing to carry them in. Ask for a bag too.
       opening_line: The apples are very sweet today. Would you like some?
       model_answers:
         - Five apples, please. And a bag, please.
@@ -31,13 +31,13 @@ situations:
     icon: medkit
     register: polite
     partner: 약사
-    prompt: 감기에 걸려서 약국에 갔어요. 감기약을 부탁하세요. 마스크도 사세요.
+    prompt: 감기에 걸려서 약국에 갔어요. 감기약을 사세요. 마스크도 사세요.
     opening_line: 어서 오세요. 어디가 불편하세요?
     objectives:
-      - label: { en: Ask for cold medicine, ko: 감기약 부탁하기 }
+      - label: { en: Buy cold medicine, ko: 감기약 사기 }
         phrases: [감기, 약]
         follow_up: 무슨 약을 드릴까요?
-      - label: { en: Ask for a mask, ko: 마스크 사기 }
+      - label: { en: Buy a mask, ko: 마스크 사기 }
         phrases: [마스크]
         follow_up: 다른 것도 필요하세요?
     model_answers:
@@ -45,8 +45,8 @@ situations:
       - 목이 아파요. 감기약하고 마스크가 필요해요.
     translation:
       title: At the pharmacy
-      prompt: You have a cold and go to the pharmacy. Ask for cold medicine. Buy a mask too.
-      opening_line: Come in. What seems to be the trouble?
+      prompt: You have a cold and go to the pharmacy. Buy some cold medicine. Buy a mask too.
+      opening_line: Hello. What seems to be the trouble?
       model_answers:
         - Some cold medicine, please. And one mask, please.
         - My throat hurts. I need cold medicine and a mask.
@@ -85,7 +85,7 @@ situations:
     prompt: 오늘은 친구 생일이에요. 꽃집에서 장미를 사세요. 생일 카드도 부탁하세요.
     opening_line: 안녕하세요. 어떤 꽃을 찾으세요?
     objectives:
-      - label: { en: Ask for roses, ko: 장미 사기 }
+      - label: { en: Buy roses, ko: 장미 사기 }
         phrases: [장미]
         follow_up: 무슨 꽃으로 드릴까요?
       - label: { en: Ask for a card, ko: 카드 부탁하기 }
@@ -108,13 +108,13 @@ situations:
     icon: basket
     register: polite
     partner: 편의점 직원
-    prompt: 이사한 첫날이에요. 편의점에 갔어요. 쓰레기봉투를 부탁하세요. 교통카드도 하나 사세요.
+    prompt: 이사한 첫날이에요. 편의점에 갔어요. 쓰레기봉투를 사세요. 교통카드도 하나 사세요.
     opening_line: 어서 오세요. 찾는 거 있으세요?
     objectives:
-      - label: { en: Ask for rubbish bags, ko: 쓰레기봉투 부탁하기 }
+      - label: { en: Buy rubbish bags, ko: 쓰레기봉투 사기 }
         phrases: [쓰레기, 종량제, 봉투]
-        follow_up: 어떤 봉투가 필요하세요?
-      - label: { en: Ask for a transport card, ko: 교통카드 사기 }
+        follow_up: 뭐가 필요하세요?
+      - label: { en: Buy a transport card, ko: 교통카드 사기 }
         phrases: [교통, 티머니, 카드 & 봉투|쓰레기]
         follow_up: 더 필요한 건 없으세요?
     model_answers:
@@ -122,8 +122,8 @@ situations:
       - 쓰레기봉투가 필요해요. 교통카드도 한 장 부탁해요.
     translation:
       title: At the convenience store
-      prompt: It is your first day in a new home. You go to the convenience store. Ask for rubbish bags. Buy a transport card too.
-      opening_line: Welcome. Are you looking for something?
+      prompt: It is your first day in a new home. You go to the convenience store. Buy some rubbish bags. Buy a transport card too.
+      opening_line: Hello. Are you looking for anything?
       model_answers:
         - Ten rubbish bags and one transport card, please.
         - I need rubbish bags. One transport card too, please.

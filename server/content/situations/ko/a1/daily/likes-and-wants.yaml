@@ -19,7 +19,7 @@ situations:
       - 나는 코미디 영화를 좋아해. 팝콘도 먹고 싶어.
       - 액션 영화가 좋아. 그리고 치킨 먹고 싶어.
     translation:
-      title: Movie night
+      title: Film night
       prompt: You are watching a film at a close friend's place. Say what kind of film you like and what snack you want. Use casual speech.
       opening_line: What shall we watch? What films do you like?
       model_answers:
@@ -82,7 +82,7 @@ situations:
     icon: balloon
     register: casual
     partner: 친구 서연
-    prompt: 다음 주가 여러분 생일이에요. 친한 친구가 파티를 준비해요. 좋아하는 케이크와 받고 싶은 선물을 반말로 말하세요.
+    prompt: 다음 주가 생일이에요. 친한 친구가 파티를 준비해요. 좋아하는 케이크와 받고 싶은 선물을 반말로 말하세요.
     opening_line: 곧 생일이지? 케이크는 뭐가 좋아?
     objectives:
       - label: { en: Say what cake you like, ko: 좋아하는 케이크 말하기 }
@@ -95,9 +95,9 @@ situations:
       - 나는 딸기 케이크를 좋아해. 선물은 책을 받고 싶어.
       - 초콜릿 케이크가 좋아. 그리고 모자를 갖고 싶어.
     translation:
-      title: Birthday wishes
+      title: Birthday plans
       prompt: It is your birthday next week. A close friend is planning a party. In casual speech, say what cake you like and what present you want.
-      opening_line: It's nearly your birthday, right? What cake do you like?
+      opening_line: It's nearly your birthday, right? What kind of cake do you like?
       model_answers:
         - I like strawberry cake. For a present I'd like a book.
         - I like chocolate cake. And I want a hat.

@@ -34,10 +34,10 @@ situations:
     prompt: 헬스장에 처음 갔어요. 보통 무슨 운동을 해요? 언제 해요? 트레이너에게 말하세요.
     opening_line: 평소에 운동을 좀 하세요?
     objectives:
-      - label: { en: Say what exercise you do, ko: 하는 운동 말하기 }
+      - label: { en: Say what exercise you do, ko: 무슨 운동을 하는지 말하기 }
         phrases: [$sport|산책 해요|합니다|하고|쳐요|타요|가요|다녀요|좋아해요|좋아하고, 걸어요|뛰어요|달려요|걷습니다|뜁니다|달립니다]
         follow_up: 무슨 운동을 하세요?
-      - label: { en: Say when you do it, ko: 운동하는 때 말하기 }
+      - label: { en: Say when you do it, ko: 언제 운동하는지 말하기 }
         phrases:
           - $weekday|$time_of_day|$frequency|$clock_time ... 해요|합니다|쳐요|타요|가요|다녀요|걸어요|뛰어요|달려요 & $sport|산책|걷다|뛰다|달리다
         follow_up: 언제 운동하세요?
@@ -71,7 +71,7 @@ situations:
           - 일요일에는|일요일은|일요일엔|일요일에도|일요일마다 ... $activity|친구|집|늦잠|교회|장|학원|카페|공원|회사
           - 일요일 ... $activity|친구|집|늦잠|교회|장|학원|카페|공원|회사 & 토요일 & 일요일
           - 일요일에 ... $activity|친구|집|늦잠|교회|장|학원|카페|공원|회사
-        follow_up: 그럼 일요일에는?
+        follow_up: 일요일에는 뭐 해?
     model_answers:
       - 토요일에는 청소하고 빨래해. 일요일에는 집에서 쉬어.
       - 보통 토요일에 친구를 만나. 일요일 아침에는 등산해.
@@ -128,7 +128,7 @@ situations:
       - 아침 여덟 시에 나가요. 저녁 일곱 시에 집에 와요.
       - 매일 아홉 시에 출근하고 여섯 시에 돌아와요.
     translation:
-      title: When you're home
+      title: A parcel delivery
       prompt: A delivery driver calls. You are not at home during the day. Say what time you go out and what time you get home each day.
       opening_line: I have a parcel for you. When are you usually at home?
       model_answers:
@@ -141,13 +141,13 @@ situations:
     icon: call
     register: casual
     partner: 친구 유나
-    prompt: 친한 친구하고 가족 이야기를 해요. 고향의 가족 중에서 누구에게 전화해요? 언제 해요? 반말로 말하세요.
+    prompt: 친한 친구하고 가족 이야기를 해요. 가족 중에서 누구에게 자주 전화해요? 언제 해요? 반말로 말하세요.
     opening_line: 가족이 멀리 있지? 전화 자주 해?
     objectives:
-      - label: { en: Say who you call, ko: 전화하는 사람 말하기 }
+      - label: { en: Say who you call, ko: 누구에게 전화하는지 말하기 }
         phrases: [$family]
         follow_up: 누구한테 전화해?
-      - label: { en: Say when you call, ko: 전화하는 때 말하기 }
+      - label: { en: Say when you call, ko: 언제 전화하는지 말하기 }
         phrases: [$weekday|$time_of_day|$frequency|$clock_time & 전화|통화|연락|$family]
         follow_up: 보통 언제 통화해?
     model_answers:
@@ -155,7 +155,7 @@ situations:
       - 매일 아침 여덟 시에 동생하고 통화해.
     translation:
       title: Calling home
-      prompt: You are talking about family with a close friend. Who do you call back home? When do you call? Use casual speech.
+      prompt: You are talking about family with a close friend. Who in your family do you often call? When do you call? Use casual speech.
       opening_line: Your family's far away, right? Do you call often?
       model_answers:
         - Yes, I call my mum on Sunday nights.

@@ -35,8 +35,8 @@ situations:
     title: 배달 일 면접
     icon: car
     register: polite
-    partner: 꽃 배달 가게 사장
-    prompt: 꽃 배달 일을 찾고 있어요. 여러분은 자동차 운전은 하지만 오토바이는 안 타요. 할 수 있는 것과 없는 것을 말하세요.
+    partner: 꽃집 사장
+    prompt: 꽃 배달 일을 찾고 있어요. 여러분은 자동차 운전은 하지만 오토바이는 못 타요. 할 수 있는 것과 할 수 없는 것을 말하세요.
     opening_line: 우리는 차하고 오토바이로 배달해요. 괜찮아요?
     objectives:
       - label: { en: Say you can drive, ko: 운전할 수 있다고 말하기 }
@@ -50,7 +50,7 @@ situations:
       - 운전은 잘해요. 그런데 오토바이는 탈 수 없어요.
     translation:
       title: A delivery job
-      prompt: You are looking for work delivering flowers. You drive a car but don't ride a motorbike. Say what you can and can't do.
+      prompt: You are looking for work delivering flowers. You drive a car but can't ride a motorbike. Say what you can and can't do.
       opening_line: We deliver by car and motorbike. Is that all right?
       model_answers:
         - I can drive a car. I can't ride a motorbike.
@@ -87,7 +87,7 @@ situations:
     icon: desktop
     register: formal
     partner: 인사 담당자
-    prompt: 사무실 면접입니다. 여러분은 엑셀은 잘 알지만 포토샵은 모릅니다. 할 수 있는 것과 못하는 것을 '-습니다'로 말하세요.
+    prompt: 회사 면접입니다. 여러분은 엑셀은 잘 알지만 포토샵은 모릅니다. 할 수 있는 것과 못하는 것을 '-습니다'로 말하세요.
     opening_line: 어떤 프로그램을 쓸 수 있습니까?
     objectives:
       - label: { en: Say you can use Excel, ko: 엑셀을 할 수 있다고 말하기 }
@@ -101,7 +101,7 @@ situations:
       - 엑셀은 잘합니다. 하지만 포토샵은 할 수 없습니다.
     translation:
       title: Good with computers?
-      prompt: This is an interview for an office job. You know Excel well but not Photoshop. Say what you can and can't do with formal -습니다 endings.
+      prompt: This is a job interview at a company. You know Excel well but not Photoshop. Say what you can and can't do with formal -습니다 endings.
       opening_line: Which programs can you use?
       model_answers:
         - I can use Excel. I can't use Photoshop.
@@ -135,7 +135,7 @@ situations:
 
   - id: ko-a1-interview-start-date
     transfer_of: ko-a1-interview-bookshop-days
-    title: 언제부터 와요?
+    title: 첫 출근은 언제?
     icon: today
     register: polite
     partner: 마트 점장
@@ -144,8 +144,8 @@ situations:
     objectives:
       - label: { en: Say tomorrow is no good, ko: 내일은 안 된다고 말하기 }
         phrases: [내일 & $negation|병원|어렵다|힘들다]
-        follow_up: 내일은 시간이 없어요?
-      - label: { en: Say when you can start, ko: 시작할 수 있는 때 말하기 }
+        follow_up: 내일은 어때요?
+      - label: { en: Say when you can start, ko: 시작할 수 있는 날 말하기 }
         phrases: [다음 주, 월요일]
         follow_up: 그럼 언제부터 올 수 있어요?
     model_answers:

@@ -7,7 +7,7 @@ situations:
     register: polite
     partner: 카페 사장
     prompt: 카페 아르바이트 면접이에요. 여러분은 학생이고 신촌에 살아요. 이름, 직업, 사는 곳을 말하세요.
-    opening_line: 편하게 앉으세요. 먼저 소개 좀 해 줄래요?
+    opening_line: 편하게 앉으세요. 먼저 자기소개 좀 해 줄래요?
     objectives:
       - label: { en: Give your name, ko: 이름 말하기 }
         phrases: [$own_name]
@@ -27,31 +27,31 @@ situations:
       opening_line: Make yourself comfortable. Could you introduce yourself first?
       model_answers:
         - Hello. I'm Lucy. I'm a student and I live in Sinchon.
-        - My name is Sam. I'm a university student. My home is in Sinchon.
+        - My name is Sam. I'm a university student. I live in Sinchon.
 
   - id: ko-a1-interview-english-academy
     title: 영어 학원 면접
     icon: school
     register: formal
     partner: 학원 원장
-    prompt: 영어 학원 면접입니다. 여러분은 영어 선생님입니다. 이름, 나라, 직업을 '-습니다'로 말하세요.
+    prompt: 영어 학원 면접입니다. 여러분은 영어 선생님입니다. 이름, 국적, 직업을 '-습니다'로 말하세요.
     opening_line: 와 주셔서 감사합니다. 자기소개를 해 주십시오.
     objectives:
       - label: { en: Give your name, ko: 이름 말하기 }
         phrases: [$own_name]
         follow_up: 성함이 어떻게 되십니까?
-      - label: { en: Say where you are from, ko: 나라 말하기 }
+      - label: { en: Say where you are from, ko: 국적 말하기 }
         phrases: [$origin]
         follow_up: 어느 나라에서 오셨습니까?
       - label: { en: Say what you do, ko: 직업 말하기 }
         phrases: [선생님|교사|강사, 가르치다]
-        follow_up: 직업이 무엇입니까?
+        follow_up: 지금 무슨 일을 하십니까?
     model_answers:
-      - 저는 제니입니다. 미국에서 왔습니다. 영어 선생님입니다.
+      - 저는 제니입니다. 미국에서 왔습니다. 영어 강사입니다.
       - 안녕하십니까? 폴이라고 합니다. 아일랜드 사람이고 영어를 가르칩니다.
     translation:
       title: At an English language school
-      prompt: This is an interview at an English language school. You are an English teacher. Give your name, country and job with formal -습니다 endings.
+      prompt: This is an interview at an English language school. You are an English teacher. Give your name, nationality and job with formal -습니다 endings.
       opening_line: Thank you for coming. Please introduce yourself.
       model_answers:
         - I'm Jenny. I'm from the United States. I'm an English teacher.
@@ -62,7 +62,7 @@ situations:
     icon: id-card
     register: polite
     partner: 안내 데스크 직원
-    prompt: 두 시에 면접이 있어요. 회사 1층 안내 데스크에 왔어요. 이름을 말하세요. 왜 왔어요? 그것도 말하세요.
+    prompt: 두 시에 면접이 있어요. 회사 1층 안내 데스크에 왔어요. 이름과 여기에 온 이유를 말하세요.
     opening_line: 안녕하세요. 어떻게 오셨어요?
     objectives:
       - label: { en: Give your name, ko: 이름 말하기 }
@@ -88,8 +88,8 @@ situations:
     icon: heart
     register: polite
     partner: 동물 보호소 소장
-    prompt: 동물 보호소에서 봉사하고 싶어요. 여러분은 간호사이고 수원에 살아요. 소장님께 이름, 직업, 사는 곳을 소개하세요.
-    opening_line: 반가워요. 어떤 분인지 궁금해요.
+    prompt: 동물 보호소에서 봉사하고 싶어요. 여러분은 간호사이고 수원에 살아요. 소장님께 이름, 직업, 사는 곳을 말하세요.
+    opening_line: 반가워요. 자기소개 좀 해 주시겠어요?
     objectives:
       - label: { en: Give your name, ko: 이름 말하기 }
         phrases: [$own_name]
@@ -106,7 +106,7 @@ situations:
     translation:
       title: A volunteer interview
       prompt: You want to volunteer at an animal shelter. You are a nurse and live in Suwon. Tell the director your name, job and where you live.
-      opening_line: Nice to meet you. I'd like to know a little about you.
+      opening_line: Nice to meet you. Could you introduce yourself?
       model_answers:
         - I'm Olivia. I'm a nurse. I live in Suwon.
         - Pleased to meet you. I'm Jack and I live in Suwon. I work as a nurse.
@@ -117,12 +117,12 @@ situations:
     icon: game-controller
     register: formal
     partner: 개발팀장
-    prompt: 게임 회사의 온라인 면접입니다. 여러분은 프로그래머입니다. 이름, 고향, 직업을 소개하세요. '-습니다'를 쓰세요.
-    opening_line: 화면 잘 보입니까? 짧게 소개해 주십시오.
+    prompt: 게임 회사의 온라인 면접입니다. 여러분은 프로그래머입니다. 이름, 고향, 직업을 '-습니다'로 말하세요.
+    opening_line: 화면 잘 보입니까? 간단히 자기소개를 해 주십시오.
     objectives:
       - label: { en: Give your name, ko: 이름 말하기 }
         phrases: [$own_name]
-        follow_up: 이름을 말씀해 주십시오.
+        follow_up: 성함이 어떻게 되십니까?
       - label: { en: Name your hometown, ko: 고향 말하기 }
         phrases: [$origin]
         follow_up: 고향은 어디입니까?
@@ -146,7 +146,7 @@ situations:
     icon: people
     register: polite
     partner: 채용 담당자
-    prompt: 친구 흐엉 씨하고 취업 박람회에 왔어요. 흐엉 씨는 베트남 사람이에요. 담당자에게 여러분 이름을 말하고 친구도 소개하세요.
+    prompt: 친구 흐엉 씨하고 취업 박람회에 왔어요. 흐엉 씨는 베트남 사람이에요. 담당자에게 자기 이름을 말하고 친구도 소개하세요.
     opening_line: 어서 오세요. 두 분이 같이 오셨어요?
     objectives:
       - label: { en: Give your name, ko: 이름 말하기 }
@@ -157,11 +157,11 @@ situations:
         follow_up: 옆에 계신 분은 누구세요?
     model_answers:
       - 네, 저는 에릭이에요. 이쪽은 제 친구 흐엉 씨예요.
-      - 제 이름은 클로이예요. 친구 흐엉 씨는 베트남에서 왔어요.
+      - 네, 제 이름은 클로이예요. 제 친구 흐엉 씨는 베트남에서 왔어요.
     translation:
       title: At the job fair
       prompt: You are at a job fair with your friend Huong. She is Vietnamese. Give the recruiter your name and introduce your friend too.
       opening_line: Welcome. Did you two come together?
       model_answers:
         - Yes, I'm Eric. This is my friend Huong.
-        - My name is Chloe. My friend Huong is from Vietnam.
+        - Yes, my name is Chloe. My friend Huong is from Vietnam.

@@ -2,12 +2,12 @@ skill: ko-a1-likes-and-wants
 goal: interview
 situations:
   - id: ko-a1-interview-bakery-reason
-    title: 왜 빵집이에요?
+    title: 빵집 면접
     icon: storefront
     register: polite
     partner: 빵집 사장
     prompt: 빵집 면접을 봐요. 사장님께 좋아하는 빵을 말하세요. 여기에서 배우고 싶은 것도 말하세요.
-    opening_line: 빵 좋아해요? 왜 우리 가게에 왔어요?
+    opening_line: 빵 좋아해요? 왜 여기에서 일하고 싶어요?
     objectives:
       - label: { en: Say what bread you like, ko: 좋아하는 빵 말하기 }
         phrases: [빵|식빵|소금빵|크림빵|단팥빵|바게트|크루아상|베이글|케이크 & $liking]
@@ -17,14 +17,14 @@ situations:
         follow_up: 여기에서 뭘 배우고 싶어요?
     model_answers:
       - 소금빵을 아주 좋아해요. 빵 만들기를 배우고 싶어요.
-      - 저는 식빵이 제일 좋아요. 여기에서 케이크도 만들고 싶어요.
+      - 저는 식빵이 제일 좋아요. 여기에서 케이크 만드는 것도 배우고 싶어요.
     translation:
-      title: Why a bakery?
+      title: A bakery interview
       prompt: You have an interview at a bakery. Tell the owner what bread you like. Say what you want to learn here too.
-      opening_line: Do you like bread? Why did you come to our shop?
+      opening_line: Do you like bread? Why do you want to work here?
       model_answers:
         - I love salt bread. I want to learn to bake.
-        - I like sandwich bread best. I want to make cakes here too.
+        - I like sandwich bread best. I want to learn to make cakes here too.
 
   - id: ko-a1-interview-hotel-position
     title: 하고 싶은 일
@@ -41,7 +41,7 @@ situations:
         phrases: [프런트|프론트|식당|호텔|서빙|서비스|안내 & $liking]
         follow_up: 어떤 일을 좋아합니까?
     model_answers:
-      - 프런트에서 일하고 싶습니다. 손님 안내를 좋아합니다.
+      - 프런트에서 일하고 싶습니다. 손님을 돕는 일을 좋아합니다.
       - 저는 요리를 좋아합니다. 그래서 식당에서 일하고 싶습니다.
     translation:
       title: The job you want
@@ -74,7 +74,7 @@ situations:
       opening_line: All our staff like sport. Which sports do you like?
       model_answers:
         - I like tennis. I don't like golf.
-        - I like basketball best. But I dislike running.
+        - I like basketball best. But I don't like running.
 
   - id: ko-a1-interview-travel-agency
     transfer_of: ko-a1-interview-bakery-reason
@@ -97,7 +97,7 @@ situations:
     translation:
       title: At a travel agency
       prompt: You want to work at a travel agency. Tell the director which Korean city you like. Say where you would like to take customers too.
-      opening_line: You like travelling, don't you? Where do you like in Korea?
+      opening_line: You like travelling, don't you? Which places do you like in Korea?
       model_answers:
         - I like Busan. I want to go to Haeundae with customers.
         - I like Gyeongju best. I want to visit Bulguksa with customers.
@@ -114,12 +114,12 @@ situations:
       - label: { en: Say which shift you like, ko: 좋아하는 근무 시간 말하기 }
         phrases: [오전|오후|아침]
         follow_up: 오전이 좋습니까, 오후가 좋습니까?
-      - label: { en: Say how many days you want, ko: 일하고 싶은 날수 말하기 }
+      - label: { en: Say how many days you want, ko: 며칠 일하고 싶은지 말하기 }
         phrases: [$number 일|번, 이틀|사흘|나흘|매일, $weekday]
         follow_up: 일주일에 며칠 일하고 싶습니까?
     model_answers:
       - 오전 근무가 좋습니다. 일주일에 5일 일하고 싶습니다.
-      - 저는 오후를 더 좋아합니다. 일주일에 세 번 나오고 싶습니다.
+      - 저는 오후가 더 좋습니다. 일주일에 세 번 나오고 싶습니다.
     translation:
       title: Early or late shift
       prompt: This is a factory interview. There is a morning shift and an afternoon shift. With formal -습니다 endings, say which you prefer and how many days a week you want to work.
@@ -130,11 +130,11 @@ situations:
 
   - id: ko-a1-interview-radio-guest
     transfer_of: ko-a1-interview-sports-shop
-    title: 라디오 출연 면접
+    title: 라디오 오디션
     icon: mic
     register: polite
     partner: 라디오 피디
-    prompt: 라디오에서 외국인 출연자를 찾아요. 피디하고 면접을 해요. 좋아하는 한국 드라마나 노래, 그리고 만나고 싶은 사람을 말하세요.
+    prompt: 라디오 방송에서 외국인 출연자를 찾아요. 피디하고 인터뷰를 해요. 좋아하는 한국 드라마나 노래, 그리고 만나고 싶은 사람을 말하세요.
     opening_line: 한국 문화 중에서 뭘 제일 좋아해요?
     objectives:
       - label: { en: Name a drama or song you like, ko: 좋아하는 드라마나 노래 말하기 }
@@ -144,12 +144,12 @@ situations:
         phrases: [만나다 ... 싶다]
         follow_up: 방송에서 누구를 만나고 싶어요?
     model_answers:
-      - 한국 드라마를 좋아해요. 드라마 배우를 만나고 싶어요.
+      - 드라마 '도깨비'를 좋아해요. 배우 공유 씨를 만나고 싶어요.
       - 저는 아이유 노래가 좋아요. 아이유를 꼭 만나고 싶어요.
     translation:
       title: A radio audition
       prompt: A radio show is looking for guests from abroad. The producer interviews you. Name a Korean drama or song you like and someone you want to meet.
       opening_line: What do you like best about Korean culture?
       model_answers:
-        - I like Korean dramas. I want to meet a drama actor.
+        - I like the drama "Goblin". I want to meet the actor Gong Yoo.
         - I like IU's songs. I really want to meet IU.

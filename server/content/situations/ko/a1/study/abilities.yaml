@@ -31,8 +31,8 @@ situations:
     icon: easel
     register: polite
     partner: 같은 조 학생
-    prompt: 조별 과제를 해요. 발표를 하고, 그림을 그리고, 사진을 찍어요. 할 수 있는 일과 잘 못하는 일을 말하세요.
-    opening_line: 우리 일을 나눌까요? 뭘 할 수 있어요?
+    prompt: 조별 과제를 해요. 발표할 사람, 그림 그릴 사람, 사진 찍을 사람이 필요해요. 할 수 있는 일과 잘 못하는 일을 말하세요.
+    opening_line: 이제 일을 나눌까요? 뭘 할 수 있어요?
     objectives:
       - label: { en: Say what you can do, ko: 할 수 있는 일 말하기 }
         phrases: [발표|그림|사진 ... 있다|잘하다|알다|잘|가능]
@@ -56,13 +56,13 @@ situations:
     icon: time
     register: casual
     partner: 친구 소라
-    prompt: 친한 친구가 같이 공부하고 싶어 해요. 여러분은 오전에 수업이 있고 저녁에 시간이 있어요. 안 되는 때와 되는 때를 반말로 말하세요.
+    prompt: 친한 친구가 같이 공부하고 싶어 해요. 여러분은 오전에 수업이 있고 저녁에 시간이 있어요. 안 되는 시간과 되는 시간을 반말로 말하세요.
     opening_line: 내일 오전에 도서관에 올 수 있어?
     objectives:
       - label: { en: Say the morning is no good, ko: 오전은 안 된다고 말하기 }
         phrases: [오전|아침 & $negation|수업, 수업 있다]
         follow_up: 오전에는 바빠?
-      - label: { en: Say when you can come, ko: 갈 수 있는 때 말하기 }
+      - label: { en: Say when you can come, ko: 갈 수 있는 시간 말하기 }
         phrases: [저녁 & 있다|되다|괜찮다|가능|좋다]
         follow_up: 그럼 언제 올 수 있어?
     model_answers:
@@ -70,10 +70,10 @@ situations:
       - 미안, 오전은 안 돼. 저녁에 만날 수 있어.
     translation:
       title: Time to study together
-      prompt: A close friend wants to study with you. You have class in the morning and are free in the evening. In casual speech, say when you can't and when you can.
+      prompt: A close friend wants to study with you. You have class in the morning and are free in the evening. In casual speech, say when you can and can't meet.
       opening_line: Can you come to the library tomorrow morning?
       model_answers:
-        - I can't go in the morning. I can go in the evening.
+        - I can't come in the morning. I can come in the evening.
         - Sorry, the morning's no good. I can meet in the evening.
 
   - id: ko-a1-study-cooking-class
@@ -93,7 +93,7 @@ situations:
         follow_up: 아직 못 만드는 음식은 뭐예요?
     model_answers:
       - 볶음밥을 만들 수 있어요. 김치는 못 만들어요.
-      - 파스타는 잘 만들어요. 하지만 불고기는 만들 수 없어요.
+      - 파스타는 잘 만들어요. 하지만 불고기는 못 만들어요.
     translation:
       title: First cooking lesson
       prompt: You are at a Korean cooking class. Tell the teacher one dish you can make and one you can't.
@@ -108,7 +108,7 @@ situations:
     icon: musical-note
     register: polite
     partner: 밴드 동아리 선배
-    prompt: 학교 밴드에 들어가고 싶어요. 밴드에는 노래, 피아노, 드럼이 필요해요. 할 수 있는 것과 못 하는 것을 말하세요.
+    prompt: 학교 밴드에 들어가고 싶어요. 밴드에서 노래할 사람, 피아노 칠 사람, 드럼 칠 사람을 찾아요. 할 수 있는 것과 못 하는 것을 말하세요.
     opening_line: 잘 왔어요! 노래나 악기 할 수 있어요?
     objectives:
       - label: { en: Say what you can do, ko: 할 수 있는 것 말하기 }
@@ -116,10 +116,10 @@ situations:
         follow_up: 뭘 제일 잘해요?
       - label: { en: Say what you can't do, ko: 못 하는 것 말하기 }
         phrases: [노래|피아노|드럼|기타|악기 못|못하다|모르다, 노래|피아노|드럼|기타|악기 ... 못 하다|치다|부르다, 노래|피아노|드럼|기타|악기 ... 못하다|없다|모르다]
-        follow_up: 다른 것도 다 할 수 있어요?
+        follow_up: 못 하는 것도 있어요?
     model_answers:
       - 피아노를 칠 수 있어요. 드럼은 못 쳐요.
-      - 노래는 잘해요. 그런데 피아노는 칠 수 없어요.
+      - 노래는 잘해요. 그런데 피아노는 못 쳐요.
     translation:
       title: The band club
       prompt: You want to join the campus band. They need a singer, a pianist and a drummer. Say what you can and can't do.
@@ -134,7 +134,7 @@ situations:
     icon: calculator
     register: casual
     partner: 친구 준서
-    prompt: 친한 친구가 영어 숙제와 수학 숙제를 가져왔어요. 여러분은 영어만 자신 있어요. 도와줄 수 있는 것과 없는 것을 반말로 말하세요.
+    prompt: 친한 친구가 영어 숙제와 수학 숙제를 가져왔어요. 여러분은 영어만 자신 있어요. 도와줄 수 있는 것과 도와줄 수 없는 것을 반말로 말하세요.
     opening_line: 숙제가 너무 어려워. 나 좀 도와줄 수 있어?
     objectives:
       - label: { en: Say you can help with English, ko: 영어는 도와줄 수 있다고 말하기 }

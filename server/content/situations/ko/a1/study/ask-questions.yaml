@@ -11,8 +11,8 @@ situations:
     objectives:
       - label: { en: Ask where the classroom is, ko: 교실 위치 묻기 }
         phrases: [교실|반|수업|강의실|급 & $ask_place]
-        follow_up: 교실은 찾았어요?
-      - label: { en: Ask when class starts, ko: 수업 시간 묻기 }
+        follow_up: 교실이 어디인지 알아요?
+      - label: { en: Ask when class starts, ko: 수업 시작 시간 묻기 }
         phrases: [$ask_time]
         follow_up: 수업 시간은 알아요?
     model_answers:
@@ -64,7 +64,7 @@ situations:
         follow_up: 시험 날짜는 알아요?
       - label: { en: Ask where it is, ko: 시험 장소 묻기 }
         phrases: [$ask_place]
-        follow_up: 시험 장소도 알아요?
+        follow_up: 시험 장소는 알아요?
     model_answers:
       - 선생님, 말하기 시험이 언제예요? 어디에서 봐요?
       - 시험은 무슨 요일이에요? 장소는 어디예요?
@@ -109,11 +109,11 @@ situations:
     register: casual
     partner: 기숙사 친구
     prompt: 기숙사에서 처음 빨래를 해요. 친한 친구에게 세탁실 위치와 요금을 물어보세요. 반말로 말하세요.
-    opening_line: 옷이 왜 그렇게 많아? 빨래해?
+    opening_line: 옷이 왜 그렇게 많아? 빨래하러 가?
     objectives:
       - label: { en: Ask where the laundry room is, ko: 세탁실 위치 묻기 }
         phrases: [세탁실|세탁기|빨래 & $ask_place]
-        follow_up: 세탁실은 찾았어?
+        follow_up: 세탁실이 어디인지 알아?
       - label: { en: Ask what it costs, ko: 요금 묻기 }
         phrases: [$ask_price]
         follow_up: 돈은 가져왔어? 요금 알아?
@@ -123,7 +123,7 @@ situations:
     translation:
       title: The dormitory laundry
       prompt: You are doing laundry in the dormitory for the first time. Ask a close friend where the laundry room is and what it costs. Use casual speech.
-      opening_line: Why all the clothes? Doing laundry?
+      opening_line: Why all the clothes? Off to do laundry?
       model_answers:
         - Yes, where's the laundry room? How much is one load?
         - Which floor are the washing machines on? What does it cost?
@@ -151,5 +151,5 @@ situations:
       prompt: You saw a poster for the taekwondo club on campus. Ask the club president when and where they practise.
       opening_line: Interested in taekwondo? Ask me anything.
       model_answers:
-        - What day do you practise? Where do you do it?
-        - When is taekwondo practice? Where is the practice held?
+        - What day do you practise? And where?
+        - When is taekwondo practice? Where is it held?

@@ -7,7 +7,7 @@ situations:
     register: polite
     partner: 한국어 선생님
     prompt: 한국어 수업 첫 시간이에요. 이제 여러분 차례예요. 반 친구들에게 이름, 나라, 취미를 말하세요.
-    opening_line: 다음 학생, 앞으로 나와서 소개해 보세요.
+    opening_line: 다음 학생, 앞으로 나와서 자기소개를 해 보세요.
     objectives:
       - label: { en: Give your name, ko: 이름 말하기 }
         phrases: [$own_name]
@@ -20,14 +20,14 @@ situations:
         follow_up: 취미는 뭐예요?
     model_answers:
       - 저는 라이언이에요. 뉴질랜드에서 왔어요. 취미는 등산이에요.
-      - 제 이름은 사라예요. 미국 사람이에요. 사진을 좋아해요.
+      - 제 이름은 사라예요. 미국 사람이에요. 사진 찍는 것을 좋아해요.
     translation:
       title: Your first class
       prompt: It is your first Korean class. Now it is your turn. Tell your classmates your name, country and hobby.
-      opening_line: Next student, come to the front and introduce yourself.
+      opening_line: Next, please. Come to the front and introduce yourself.
       model_answers:
         - I'm Ryan. I'm from New Zealand. My hobby is hiking.
-        - My name is Sarah. I'm American. I like photography.
+        - My name is Sarah. I'm American. I like taking photos.
 
   - id: ko-a1-study-professor-office
     title: 교수님께 인사
@@ -45,7 +45,7 @@ situations:
         follow_up: 이름이 어떻게 됩니까?
       - label: { en: Say what you study, ko: 전공 말하기 }
         phrases: [역사, 사학]
-        follow_up: 무엇을 공부합니까?
+        follow_up: 전공이 무엇입니까?
     model_answers:
       - 안녕하십니까? 교환 학생 헨리입니다. 전공은 역사입니다.
       - 처음 뵙겠습니다. 저는 릴리라고 합니다. 역사를 공부합니다.
@@ -67,20 +67,20 @@ situations:
     objectives:
       - label: { en: Say who it is, ko: 누구인지 말하기 }
         phrases: [$family]
-        follow_up: 가족 중에서 누구예요?
+        follow_up: 사진에 있는 이분은 누구예요?
       - label: { en: Say what they do, ko: 직업 말하기 }
         phrases: [$job]
-        follow_up: 그분은 무슨 일을 하세요?
+        follow_up: 이분은 무슨 일을 하세요?
     model_answers:
-      - 이분은 우리 어머니예요. 어머니는 의사세요.
-      - 제 여동생이에요. 이름은 조이이고 회사원이에요.
+      - 이분은 우리 어머니세요. 어머니는 의사세요.
+      - 제 여동생이에요. 이름은 에린이고 회사원이에요.
     translation:
       title: Showing a family photo
       prompt: You have brought a family photo to class. Introduce one person in it. Say who they are and what they do.
       opening_line: What a nice photo. Who is this?
       model_answers:
         - This is my mother. She is a doctor.
-        - This is my younger sister. Her name is Zoe and she's an office worker.
+        - This is my younger sister. Her name is Erin and she's an office worker.
 
   - id: ko-a1-study-language-exchange
     transfer_of: ko-a1-study-first-class
@@ -88,7 +88,7 @@ situations:
     icon: chatbubbles
     register: polite
     partner: 모임에서 만난 사람
-    prompt: 카페의 언어 교환 모임에 처음 나왔어요. 앞사람에게 이름과 나라를 말하세요. 지금 뭘 배워요? 그것도 말하세요.
+    prompt: 카페의 언어 교환 모임에 처음 나왔어요. 앞에 앉은 사람에게 이름과 나라를 말하세요. 지금 배우는 언어도 말하세요.
     opening_line: 안녕하세요. 저는 김도윤이에요. 영어를 배워요.
     objectives:
       - label: { en: Give your name, ko: 이름 말하기 }
@@ -97,7 +97,7 @@ situations:
       - label: { en: Say where you are from, ko: 나라 말하기 }
         phrases: [$origin]
         follow_up: 어디에서 오셨어요?
-      - label: { en: Say what you are learning, ko: 배우는 것 말하기 }
+      - label: { en: Say what you are learning, ko: 배우는 언어 말하기 }
         phrases: [$language & 배우다|공부]
         follow_up: 지금 어느 나라 말을 배우세요?
     model_answers:
@@ -105,11 +105,11 @@ situations:
       - 저는 에이미예요. 호주에서 왔어요. 요즘 한국어를 공부해요.
     translation:
       title: A language exchange
-      prompt: It is your first time at a language exchange in a café. Tell the person opposite your name and country. Say what you are learning too.
+      prompt: It is your first time at a language exchange in a café. Tell the person opposite your name and country. Say what language you are learning too.
       opening_line: Hello. I'm Kim Doyun. I'm learning English.
       model_answers:
         - Nice to meet you. I'm Leo. I'm British. I'm learning Korean.
-        - I'm Amy. I'm from Australia. I'm studying Korean these days.
+        - I'm Amy. I'm from Australia. I'm studying Korean at the moment.
 
   - id: ko-a1-study-freshman-welcome
     transfer_of: ko-a1-study-professor-office
@@ -117,7 +117,7 @@ situations:
     icon: megaphone
     register: formal
     partner: 학생회장
-    prompt: 신입생 환영회입니다. 경영학과에 입학했습니다. 먼저 인사하세요. 학과와 이름도 '-습니다'로 말하세요.
+    prompt: 신입생 환영회입니다. 여러분은 경영학과 1학년입니다. 먼저 인사하세요. 학과와 이름도 '-습니다'로 말하세요.
     opening_line: 다음 신입생입니다. 모두 박수 부탁드립니다!
     objectives:
       - label: { en: Say hello, ko: 인사하기 }
@@ -146,21 +146,21 @@ situations:
     icon: happy
     register: casual
     partner: 친구 태민
-    prompt: 학생 식당에서 친한 친구 태민을 만났어요. 옆에는 일본에서 온 반 친구 유키가 있어요. 유키의 이름과 나라를 반말로 소개하세요.
+    prompt: 학생 식당에서 친한 친구 태민을 만났어요. 옆에는 일본에서 온 반 친구 유키가 있어요. 반말로 유키를 소개하세요. 이름과 나라를 말하세요.
     opening_line: 안녕! 옆에는 누구야?
     objectives:
       - label: { en: Give her name, ko: 이름 말하기 }
         phrases: [유키]
-        follow_up: 이름이 뭐야?
+        follow_up: 친구 이름이 뭐야?
       - label: { en: Say where she is from, ko: 나라 말하기 }
         phrases: [일본]
-        follow_up: 어느 나라에서 왔어?
+        follow_up: 친구는 어느 나라에서 왔어?
     model_answers:
       - 얘는 우리 반 친구 유키야. 일본에서 왔어.
       - 내 친구야. 이름은 유키고 일본 사람이야.
     translation:
       title: Introducing a classmate
-      prompt: In the student canteen you run into your close friend Taemin. With you is Yuki, a classmate from Japan. Introduce Yuki by name and country in casual speech.
+      prompt: In the student canteen you run into your close friend Taemin. With you is Yuki, a classmate from Japan. Introduce Yuki in casual speech. Say her name and where she is from.
       opening_line: Hi! Who's that with you?
       model_answers:
         - This is my classmate Yuki. She's from Japan.

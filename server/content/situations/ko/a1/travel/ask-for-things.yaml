@@ -9,7 +9,7 @@ situations:
     prompt: 서울역이에요. 친구하고 둘이 부산에 가요. 표가 몇 장 필요해요? 기차표를 사세요.
     opening_line: 안녕하세요. 어디까지 가세요?
     objectives:
-      - label: { en: Ask for tickets to Busan, ko: 부산 가는 표 사기 }
+      - label: { en: Buy tickets to Busan, ko: 부산 가는 표 사기 }
         phrases: [부산]
         follow_up: 어디 가는 표를 드릴까요?
       - label: { en: Say how many, ko: 몇 장인지 말하기 }
@@ -66,15 +66,15 @@ situations:
         phrases: [$number 호, 번호 ... $number]
         follow_up: 몇 호세요?
     model_answers:
-      - 여기 302호예요. 수건 좀 주세요.
+      - 여기 302호예요. 수건 좀 갖다주세요.
       - 수건이 두 장 필요해요. 505호로 부탁해요.
     translation:
       title: No towels
       prompt: There are no towels in your hotel room. You call reception. Ask for towels and give your room number.
       opening_line: Hello, reception.
       model_answers:
-        - This is room 302. Some towels, please.
-        - I need two towels. To room 505, please.
+        - This is room 302. Please bring me some towels.
+        - I need two towels. Please send them to room 505.
 
   - id: ko-a1-travel-udo-ferry
     transfer_of: ko-a1-travel-train-ticket
@@ -87,16 +87,16 @@ situations:
     objectives:
       - label: { en: Say where you are going, ko: 가는 곳 말하기 }
         phrases: [우도]
-        follow_up: 어디에 가세요?
-      - label: { en: Ask for three tickets, ko: 표 세 장 사기 }
+        follow_up: 어디까지 가세요?
+      - label: { en: Buy three tickets, ko: 표 세 장 사기 }
         phrases: [$number 장|명|개|사람, 셋]
         follow_up: 모두 몇 분이세요?
     model_answers:
       - 우도 가는 표 세 장 주세요.
-      - 세 명이에요. 우도까지 표 부탁해요.
+      - 세 명이에요. 우도 가는 표 부탁해요.
     translation:
       title: The boat to Udo
-      prompt: You are taking a boat from Jeju to Udo. There are three of you in the family. Say where you are going and buy the tickets.
+      prompt: You are taking a boat from Jeju to Udo. You are a family of three. Say where you are going and buy the tickets.
       opening_line: Next, please. Come this way.
       model_answers:
         - Three tickets to Udo, please.
@@ -104,14 +104,14 @@ situations:
 
   - id: ko-a1-travel-market-hotteok
     transfer_of: ko-a1-travel-jeonju-bibimbap
-    title: 시장의 호떡
+    title: 시장에서 호떡 사기
     icon: fast-food
     register: polite
     partner: 호떡 가게 주인
     prompt: 남대문시장에서 호떡 가게를 봤어요. 배가 고파요. 몇 개 먹고 싶어요? 호떡을 사세요.
     opening_line: 따뜻한 호떡 있어요! 드릴까요?
     objectives:
-      - label: { en: Ask for hotteok, ko: 호떡 사기 }
+      - label: { en: Buy hotteok, ko: 호떡 사기 }
         phrases: [호떡, 이거|그거|이것, $quantity 주세요]
         follow_up: 뭐 드릴까요?
       - label: { en: Say how many, ko: 개수 말하기 }
@@ -123,14 +123,14 @@ situations:
     translation:
       title: Hotteok at the market
       prompt: You spot a hotteok stall at Namdaemun Market. You are hungry. Buy some hotteok. Say how many too.
-      opening_line: Hot hotteok here! Would you like some?
+      opening_line: Hotteok, nice and warm! Would you like some?
       model_answers:
         - Yes, two hotteok, please.
         - They look delicious. Just one hotteok, please.
 
   - id: ko-a1-travel-flight-blanket
     transfer_of: ko-a1-travel-hotel-towels
-    title: 비행기가 추워요
+    title: 비행기 안이 추워요
     icon: airplane
     register: polite
     partner: 승무원
@@ -147,7 +147,7 @@ situations:
       - 담요 좀 주세요. 주스도 한 잔 주세요.
       - 좀 추워요. 담요하고 따뜻한 차 부탁해요.
     translation:
-      title: A cold flight
+      title: Cold on the plane
       prompt: It is cold on the plane. You are thirsty too. Ask the flight attendant for a blanket and a drink.
       opening_line: Is there anything you need?
       model_answers:

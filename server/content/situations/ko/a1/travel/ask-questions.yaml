@@ -32,7 +32,7 @@ situations:
     register: polite
     partner: 호텔 직원
     prompt: 내일 호텔에서 아침을 먹어요. 그런데 시간과 장소를 몰라요. 직원에게 둘 다 물어보세요.
-    opening_line: 열쇠 여기 있습니다. 다른 질문 있으세요?
+    opening_line: 열쇠 여기 있습니다. 더 궁금한 거 있으세요?
     objectives:
       - label: { en: Ask when breakfast is, ko: 아침 식사 시간 묻기 }
         phrases: [아침|조식|식사|식당|먹다|밥 & $ask_time]
@@ -42,14 +42,14 @@ situations:
         follow_up: 식당 위치는 아세요?
     model_answers:
       - 아침 식사는 몇 시예요? 식당은 어디예요?
-      - 아침은 언제 먹어요? 식당이 몇 층에 있어요?
+      - 아침은 언제 먹을 수 있어요? 식당이 몇 층에 있어요?
     translation:
       title: Hotel breakfast
       prompt: You are having breakfast at the hotel tomorrow, but you don't know the time or the place. Ask the receptionist about both.
-      opening_line: Here is your key. Do you have any questions?
+      opening_line: Here is your key. Do you have any other questions?
       model_answers:
         - What time is breakfast? Where is the restaurant?
-        - When is breakfast? Which floor is the restaurant on?
+        - When can I have breakfast? Which floor is the restaurant on?
 
   - id: ko-a1-travel-hanbok-rental
     title: 한복 빌리기
@@ -67,7 +67,7 @@ situations:
         follow_up: 문 닫는 시간은 아세요?
     model_answers:
       - 이 한복 얼마예요? 몇 시에 문을 닫아요?
-      - 하루에 얼마예요? 가게는 언제까지 해요?
+      - 하루에 얼마예요? 가게는 몇 시까지 해요?
     translation:
       title: Renting a hanbok
       prompt: You are renting a hanbok near Gyeongbokgung. Ask the price. Ask what time the shop closes too.
@@ -109,7 +109,7 @@ situations:
     register: polite
     partner: 민속촌 직원
     prompt: 민속촌에서 오늘 춤 공연이 있어요. 꼭 보고 싶어요. 공연 시간과 장소를 물어보세요.
-    opening_line: 민속촌에 잘 오셨어요. 도와드릴까요?
+    opening_line: 어서 오세요. 뭘 도와드릴까요?
     objectives:
       - label: { en: Ask when the show is, ko: 공연 시간 묻기 }
         phrases: [$ask_time]
@@ -123,14 +123,14 @@ situations:
     translation:
       title: The folk village show
       prompt: There is a dance show at the folk village today. You really want to see it. Ask when and where it is.
-      opening_line: Welcome to the folk village. Can I help you?
+      opening_line: Welcome. How can I help you?
       model_answers:
         - What time does the dance show start? Where is it held?
-        - When is today's show? Where is the venue?
+        - When is today's show? And where is it?
 
   - id: ko-a1-travel-gyeongju-bicycle
     transfer_of: ko-a1-travel-hanbok-rental
-    title: 경주에서 자전거
+    title: 경주에서 자전거 타기
     icon: bicycle
     register: polite
     partner: 자전거 가게 주인
@@ -145,11 +145,11 @@ situations:
         follow_up: 어디에 가세요? 길은 아세요?
     model_answers:
       - 네, 한 시간에 얼마예요? 첨성대는 어디에 있어요?
-      - 이 자전거는 얼마예요? 그리고 첨성대에 어떻게 가요?
+      - 이 자전거는 하루에 얼마예요? 그리고 첨성대에 어떻게 가요?
     translation:
       title: Cycling in Gyeongju
-      prompt: You are renting a bicycle in Gyeongju to ride to Cheomseongdae. Ask what the bicycle costs. Ask where Cheomseongdae is too.
+      prompt: You are renting a bicycle in Gyeongju to ride to Cheomseongdae. Ask how much it costs. Ask where Cheomseongdae is too.
       opening_line: Have you come to rent a bicycle?
       model_answers:
         - Yes, how much is it for an hour? Where is Cheomseongdae?
-        - How much is this bicycle? And how do I get to Cheomseongdae?
+        - How much is this bicycle for a day? And how do I get to Cheomseongdae?

@@ -71,10 +71,10 @@ situations:
     translation:
       title: A gift for Mum
       prompt: You are looking for a gift for your mother in Insadong. There are fans, cups and bags. Say what you want to buy and what colour you like.
-      opening_line: Looking for a gift? What do you like?
+      opening_line: Looking for a gift? What would you like?
       model_answers:
         - I want to buy a fan. I like blue.
-        - I like this cup. As for the colour, I like white.
+        - I like this cup. I'd like it in white.
 
   - id: ko-a1-travel-boseong-teahouse
     transfer_of: ko-a1-travel-guesthouse-dinner
@@ -99,8 +99,8 @@ situations:
       prompt: You are at a teahouse in Boseong. They have green tea, citron tea and coffee. Say what you want to drink and what you don't like.
       opening_line: Welcome. Do you like tea?
       model_answers:
-        - I want to drink green tea. I don't like coffee.
-        - I dislike coffee. Citron tea sounds good.
+        - I'd like green tea. I don't like coffee.
+        - I don't like coffee. Citron tea sounds good.
 
   - id: ko-a1-travel-seoul-free-day
     transfer_of: ko-a1-travel-sokcho-day
@@ -116,7 +116,7 @@ situations:
         follow_up: 세 곳 중에서 어디가 좋으세요?
       - label: { en: Say what you like, ko: 좋아하는 것 말하기 }
         phrases: [$liking]
-        follow_up: 보통 뭘 좋아하세요?
+        follow_up: 뭐 하는 걸 좋아하세요?
     model_answers:
       - 박물관에 가고 싶어요. 한국 역사를 좋아해요.
       - 저는 쇼핑이 좋아요. 시장을 구경하고 싶어요.

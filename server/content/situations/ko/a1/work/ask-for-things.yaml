@@ -6,12 +6,12 @@ situations:
     icon: pencil
     register: polite
     partner: 총무팀 직원
-    prompt: 새 책상에 아무것도 없어요. 총무팀에 갔어요. 펜과 공책을 부탁하세요. 몇 개 필요해요? 그것도 말하세요.
+    prompt: 새 책상에 아무것도 없어요. 총무팀에 갔어요. 펜과 공책을 부탁하세요. 몇 개 필요한지도 말하세요.
     opening_line: 안녕하세요. 뭐가 필요하세요?
     objectives:
       - label: { en: Ask for pens and notebooks, ko: 펜과 공책 부탁하기 }
         phrases: [펜|볼펜|공책|노트]
-        follow_up: 어떤 물건을 드릴까요?
+        follow_up: 뭘 드릴까요?
       - label: { en: Say how many, ko: 개수 말하기 }
         phrases: [$quantity]
         follow_up: 몇 개 드릴까요?
@@ -56,7 +56,7 @@ situations:
     icon: copy
     register: polite
     partner: 동료 수진 씨
-    prompt: 곧 회의가 있어요. 자료가 다섯 장 필요해요. 동료가 복사기 앞에 있어요. 복사를 부탁하세요. 몇 장이에요? 그것도 말하세요.
+    prompt: 곧 회의가 있어요. 자료가 다섯 장 필요해요. 동료가 복사기 앞에 있어요. 복사를 부탁하세요. 몇 장 필요한지도 말하세요.
     opening_line: 바쁘세요? 제가 도와드릴까요?
     objectives:
       - label: { en: Ask for copies, ko: 복사 부탁하기 }
@@ -74,7 +74,7 @@ situations:
       opening_line: Are you busy? Can I help?
       model_answers:
         - Thanks. Please make five copies of this.
-        - Yes, some copies, please. I need five.
+        - Yes, could you make some copies? I need five.
 
   - id: ko-a1-work-warehouse-gloves
     transfer_of: ko-a1-work-office-supplies
@@ -82,8 +82,8 @@ situations:
     icon: cube
     register: polite
     partner: 창고 반장
-    prompt: 오늘은 창고에서 일해요. 장갑과 상자가 없어요. 반장님께 두 가지를 부탁하세요. 상자는 몇 개 필요해요? 그것도 말하세요.
-    opening_line: 자, 일 시작합시다. 다 있어요?
+    prompt: 오늘은 창고에서 일해요. 장갑과 상자가 없어요. 반장님께 두 가지를 부탁하세요. 상자가 몇 개 필요한지도 말하세요.
+    opening_line: 자, 일 시작합시다. 필요한 건 다 있어요?
     objectives:
       - label: { en: Ask for gloves, ko: 장갑 부탁하기 }
         phrases: [장갑]
@@ -99,7 +99,7 @@ situations:
       prompt: You are working in the warehouse today. You have no gloves or boxes. Ask the foreman for both. Say how many boxes too.
       opening_line: Right, let's get started. Have you got everything?
       model_answers:
-        - No, some gloves, please. And ten boxes, please.
+        - No. Some gloves, please. And ten boxes, please.
         - I need gloves and five boxes.
 
   - id: ko-a1-work-overtime-gimbap
@@ -113,7 +113,7 @@ situations:
     objectives:
       - label: { en: Order three rolls of gimbap, ko: 김밥 세 줄 주문하기 }
         phrases: [김밥]
-        follow_up: 뭐로 몇 개 드릴까요?
+        follow_up: 어떤 김밥으로 몇 줄 드릴까요?
       - label: { en: Ask for chopsticks, ko: 젓가락 부탁하기 }
         phrases: [젓가락]
         follow_up: 더 필요한 건 없으세요?
@@ -134,13 +134,13 @@ situations:
     icon: mail
     register: polite
     partner: 홍보팀 민호 씨
-    prompt: 어제 행사 사진이 필요해요. 사진은 민호 씨한테 있어요. 사진을 부탁하세요. 이메일로 받고 싶어요. 그것도 말하세요.
+    prompt: 어제 행사 사진이 필요해요. 사진은 민호 씨한테 있어요. 사진을 이메일로 받고 싶어요. 민호 씨에게 부탁하세요.
     opening_line: 저를 찾으셨어요? 무슨 일이에요?
     objectives:
       - label: { en: Ask for the photos, ko: 사진 부탁하기 }
         phrases: [사진]
         follow_up: 뭐가 필요하세요?
-      - label: { en: Say how to send them, ko: 받는 방법 말하기 }
+      - label: { en: Say how to send them, ko: 보내는 방법 말하기 }
         phrases: [이메일]
         follow_up: 어떻게 보내 드릴까요?
     model_answers:
@@ -148,7 +148,7 @@ situations:
       - 행사 사진이 필요해요. 이메일로 부탁해요.
     translation:
       title: Please send the photos
-      prompt: You need the photos of yesterday's event. Minho has them. Ask him for the photos. You want them by email. Say that too.
+      prompt: You need the photos of yesterday's event. Minho has them. You want them by email. Ask him to send them.
       opening_line: Were you looking for me? What's up?
       model_answers:
         - Minho, please email me yesterday's photos.

@@ -6,12 +6,12 @@ situations:
     icon: business
     register: polite
     partner: 팀장
-    prompt: 오늘 회사에 처음 왔어요. 팀 사람들이 모두 모였어요. 이름과 나라를 말하세요. 직업은 디자이너예요. 그것도 말하세요.
+    prompt: 오늘 회사에 처음 왔어요. 팀 사람들이 모두 모였어요. 여러분은 디자이너예요. 이름, 나라, 직업을 말하세요.
     opening_line: 우리 팀에 잘 왔어요. 자기소개 부탁해요.
     objectives:
       - label: { en: Give your name, ko: 이름 말하기 }
         phrases: [$own_name]
-        follow_up: 이름이 뭐예요?
+        follow_up: 팀원들한테 이름을 말해 줄래요?
       - label: { en: Say where you are from, ko: 나라 말하기 }
         phrases: [$origin]
         follow_up: 어느 나라에서 왔어요?
@@ -23,7 +23,7 @@ situations:
       - 디자이너 톰입니다. 호주 사람입니다. 잘 부탁드립니다.
     translation:
       title: First day at work
-      prompt: It is your first day at the company. The whole team has gathered. Give your name and country. You are a designer. Say that too.
+      prompt: It is your first day at the company. The whole team has gathered. You are a designer. Give your name, country and job.
       opening_line: Welcome to our team. Please introduce yourself.
       model_answers:
         - Hello. I'm Emma. I'm from the UK. I'm a designer.
@@ -37,7 +37,7 @@ situations:
     prompt: 다른 회사 사람을 처음 만납니다. 여러분은 한빛전자에서 일합니다. 회사와 이름을 말하고 인사하세요. '-습니다'로 말하세요.
     opening_line: 처음 뵙겠습니다. 대한무역 박준호입니다.
     objectives:
-      - label: { en: Name your company, ko: 회사 말하기 }
+      - label: { en: Name your company, ko: 회사 이름 말하기 }
         phrases: [한빛, 전자]
         follow_up: 어느 회사에서 오셨습니까?
       - label: { en: Give your name, ko: 이름 말하기 }
@@ -62,7 +62,7 @@ situations:
     icon: people
     register: polite
     partner: 옆 팀 대리
-    prompt: 새 동료 리나 씨하고 휴게실에 있어요. 리나 씨는 독일에서 온 엔지니어예요. 이름, 나라, 직업을 소개하세요.
+    prompt: 새 동료 리나 씨하고 휴게실에 있어요. 리나 씨는 독일에서 온 엔지니어예요. 리나 씨를 소개하세요. 이름, 나라, 직업을 말하세요.
     opening_line: 어, 옆에 계신 분은 누구세요?
     objectives:
       - label: { en: Give her name, ko: 이름 말하기 }
@@ -73,16 +73,16 @@ situations:
         follow_up: 어느 나라 분이세요?
       - label: { en: Say what she does, ko: 직업 말하기 }
         phrases: [엔지니어]
-        follow_up: 무슨 일을 하세요?
+        follow_up: 이분은 무슨 일을 하세요?
     model_answers:
       - 이분은 리나 씨예요. 독일 사람이고 엔지니어예요.
       - 우리 팀 엔지니어 리나 씨예요. 독일에서 왔어요.
     translation:
       title: Introducing a colleague
-      prompt: You are in the break room with Lina, a new colleague. She is an engineer from Germany. Introduce her by name, country and job.
+      prompt: You are in the break room with Lina, a new colleague. She is an engineer from Germany. Introduce her. Give her name, country and job.
       opening_line: Oh, who is this with you?
       model_answers:
-        - This is Lina. She's German and an engineer.
+        - This is Lina. She's German and she's an engineer.
         - This is Lina, our team's engineer. She's from Germany.
 
   - id: ko-a1-work-kitchen-crew
@@ -91,7 +91,7 @@ situations:
     icon: flame
     register: polite
     partner: 주방장
-    prompt: 호텔 주방에서 일을 시작해요. 여러분은 새 요리사예요. 주방장에게 이름, 나라, 직업을 말하세요.
+    prompt: 호텔 주방에서 일을 시작해요. 여러분은 새로 온 요리사예요. 주방장님께 이름, 나라, 직업을 말하세요.
     opening_line: 처음 보는 얼굴이네요. 누구세요?
     objectives:
       - label: { en: Give your name, ko: 이름 말하기 }
@@ -99,12 +99,12 @@ situations:
         follow_up: 이름이 어떻게 돼요?
       - label: { en: Say where you are from, ko: 나라 말하기 }
         phrases: [$origin]
-        follow_up: 고향이 어디예요?
+        follow_up: 어느 나라에서 왔어요?
       - label: { en: Say what you do, ko: 직업 말하기 }
         phrases: [요리사, 요리, 셰프]
         follow_up: 여기에서 무슨 일을 해요?
     model_answers:
-      - 안녕하세요. 새 요리사 마르코예요. 이탈리아에서 왔어요.
+      - 안녕하세요. 새로 온 요리사 마르코예요. 이탈리아에서 왔어요.
       - 제 이름은 안나예요. 캐나다 사람이고 요리사예요.
     translation:
       title: New in the kitchen
@@ -121,12 +121,12 @@ situations:
     register: formal
     partner: 회의 진행자
     prompt: 서울 본사와 화상 회의를 합니다. 여러분은 마케팅팀 직원입니다. 인사하고 팀과 이름을 말하세요. '-습니다'로 말하세요.
-    opening_line: 오늘 새로 오신 분이 있습니다. 소개 부탁드립니다.
+    opening_line: 오늘 새로 오신 분이 있습니다. 자기소개 부탁드립니다.
     objectives:
       - label: { en: Say hello, ko: 인사하기 }
         phrases: [$greeting]
         follow_up: 잘 들립니까? 인사 부탁드립니다.
-      - label: { en: Name your team, ko: 팀 말하기 }
+      - label: { en: Name your team, ko: 팀 이름 말하기 }
         phrases: [마케팅]
         follow_up: 어느 팀에서 일하십니까?
       - label: { en: Give your name, ko: 이름 말하기 }
@@ -136,7 +136,7 @@ situations:
       - 안녕하십니까? 마케팅팀 제임스입니다. 잘 부탁드립니다.
       - 반갑습니다. 저는 케이트라고 합니다. 마케팅팀에서 일합니다.
     translation:
-      title: Hello on a video call
+      title: Saying hello on a video call
       prompt: You are on a video call with the Seoul head office. You are in the marketing team. Say hello and give your team and name. Use formal -습니다 endings.
       opening_line: We have someone new today. Please introduce yourself.
       model_answers:
@@ -157,10 +157,10 @@ situations:
         follow_up: 두 사람은 어떤 사이예요?
       - label: { en: Give his name, ko: 이름 말하기 }
         phrases: [벤]
-        follow_up: 이름이 뭐예요?
+        follow_up: 같이 온 분은 이름이 뭐예요?
       - label: { en: Say what he does, ko: 직업 말하기 }
         phrases: [학생, 대학생, 대학교, 대학]
-        follow_up: 동생도 회사에 다녀요?
+        follow_up: 이분은 무슨 일을 해요?
     model_answers:
       - 네, 제 동생이에요. 이름은 벤이고 대학생이에요.
       - 부장님, 이쪽은 제 동생 벤이에요. 대학교에 다녀요.

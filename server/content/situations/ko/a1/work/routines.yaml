@@ -64,10 +64,10 @@ situations:
     objectives:
       - label: { en: Say when you have lunch, ko: 점심 먹는 시간 말하기 }
         phrases: [$clock_time ... 먹어요|먹습니다|먹고|식사해요, 점심 ... $clock_time 에]
-        follow_up: 몇 시에 드세요?
+        follow_up: 보통 몇 시에 드세요?
       - label: { en: Say where you eat, ko: 먹는 곳 말하기 }
         phrases: [$place|자리|밖|근처 에서 & 먹다|점심|식사, $clock_time & 식당]
-        follow_up: 어디에서 드세요?
+        follow_up: 점심은 어디에서 드세요?
     model_answers:
       - 보통 열두 시에 회사 식당에서 먹어요.
       - 한 시에 점심을 먹어요. 매일 사무실에서 도시락을 먹어요.
@@ -81,10 +81,10 @@ situations:
 
   - id: ko-a1-work-bakery-hours
     transfer_of: ko-a1-work-office-hours
-    title: 빵집의 하루
+    title: 빵집 영업시간
     icon: storefront
     register: polite
-    partner: 단골손님
+    partner: 손님
     prompt: 여러분은 빵집에서 일해요. 손님이 영업시간을 물어요. 문 여는 시간과 닫는 시간을 말하세요.
     opening_line: 여기 빵이 참 맛있어요. 아침에도 해요?
     objectives:
@@ -96,14 +96,14 @@ situations:
         follow_up: 저녁에는 몇 시까지 해요?
     model_answers:
       - 네, 아침 일곱 시에 열고 밤 아홉 시에 닫아요.
-      - 매일 여덟 시부터 저녁 여덟 시까지 해요.
+      - 네, 매일 아침 여덟 시부터 저녁 여덟 시까지 해요.
     translation:
       title: Hours at the bakery
       prompt: You work at a bakery. A customer asks about the shop's hours. Say when you open and close.
       opening_line: The bread here is so good. Are you open in the morning too?
       model_answers:
         - Yes, we open at seven in the morning and close at nine at night.
-        - We're open every day from eight until eight in the evening.
+        - Yes, we're open every day from eight in the morning until eight in the evening.
 
   - id: ko-a1-work-working-from-home
     transfer_of: ko-a1-work-weekly-meeting
