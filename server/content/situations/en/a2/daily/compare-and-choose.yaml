@@ -20,20 +20,20 @@ situations:
         follow_up: Which one will you take?
     model_answers:
       - The riverside apartment is bigger, but the downtown one is closer to work. I prefer the downtown one.
-      - I'll take the riverside one. It's farther from my office, but it's much larger than the other.
+      - I'll take the riverside one. It's farther from my office, but it's much larger than the other one.
     translation:
-      title: 두 아파트
+      title: 아파트 두 곳
       prompt: 시내 아파트는 작고 직장에서 10분 거리예요. 강변 아파트는 넓고 한 시간 거리예요. 중개인에게 크기와 위치를 비교해 말하고 하나를 고르세요.
       opening_line: 월세는 같아요. 어느 쪽이 마음에 드세요?
       model_answers:
         - 강변 아파트가 더 크지만 시내 쪽이 직장에 더 가까워요. 시내 쪽이 더 좋아요.
-        - 강변 쪽으로 할게요. 회사에서는 더 멀지만 다른 곳보다 훨씬 넓으니까요.
+        - 강변 쪽으로 할게요. 회사에서는 더 멀지만 시내 쪽보다 훨씬 넓으니까요.
 
   - id: en-a2-daily-phone-plans
     title: Picking a phone plan
     icon: cellular
     register: polite
-    partner: Phone shop clerk
+    partner: Phone store clerk
     prompt: The Basic plan gives you 5 GB for $20 a month. The Plus plan gives you 50 GB for $45. Compare the data and the price, and tell the clerk which plan suits you.
     opening_line: These are our two most popular plans. What do you think?
     objectives:
@@ -45,7 +45,7 @@ situations:
         follow_up: And how about the price?
       - label: { en: Choose a plan, ko: 요금제 고르기 }
         phrases: [$choice & basic|plus]
-        follow_up: Which plan shall I set up?
+        follow_up: Which plan would you like?
     model_answers:
       - The Plus plan is more expensive, but it has more data than Basic. I'll take Plus.
       - I prefer the Basic plan. It has less data, but it's much cheaper, and I use Wi-Fi.
@@ -62,13 +62,13 @@ situations:
     icon: footsteps
     register: casual
     partner: Friend
-    prompt: Your friend will stand all day at a wedding. The black shoes look plain but feel soft. The silver ones look great but hurt a bit. Compare looks and comfort, and pick a pair for her.
+    prompt: Your friend will be standing all day at a wedding. The black shoes look plain but feel soft. The silver ones look great but hurt a bit. Compare looks and comfort, and pick a pair for her.
     opening_line: Be honest. Black or silver?
     objectives:
-      - label: { en: Compare the looks, ko: 모양 비교하기 }
+      - label: { en: Compare how they look, ko: 모양 비교하기 }
         phrases: [look|pretty|beautiful|nice|stylish|plain|elegant|cute]
         follow_up: Which ones look better?
-      - label: { en: Compare the comfort, ko: 편안함 비교하기 }
+      - label: { en: Compare how they feel, ko: 어느 쪽이 편한지 비교하기 }
         phrases: [comfortable|comfy|comfort|uncomfortable|soft|hurt|painful]
         follow_up: But what about my feet?
       - label: { en: Pick a pair, ko: 한 켤레 고르기 }
@@ -76,14 +76,14 @@ situations:
         follow_up: So which ones should I buy?
     model_answers:
       - The silver shoes are prettier, but the black ones are more comfortable. I'd choose the black ones.
-      - Get the black pair. The silver ones look nicer, but the black ones are softer for a long day.
+      - Get the black pair. The silver ones look nicer, but the black ones are softer, and it's a long day.
     translation:
       title: 결혼식에 신을 신발
       prompt: 친구가 결혼식에서 하루 종일 서 있어야 해요. 검은 구두는 평범하지만 편하고, 은색 구두는 예쁘지만 발이 조금 아파요. 모양과 편안함을 비교하고 한 켤레를 골라 주세요.
       opening_line: 솔직하게 말해 줘. 검은색, 아니면 은색?
       model_answers:
         - 은색이 더 예쁘지만 검은색이 더 편하잖아. 나라면 검은색으로 하겠어.
-        - 검은색으로 사. 은색이 더 멋있긴 한데 검은색이 더 부드러워서 오래 신기 좋아.
+        - 검은색으로 사. 은색이 더 멋있긴 한데 검은색이 더 부드럽잖아. 하루 종일 신어야 하고.
 
   - id: en-a2-daily-gym-or-pool
     transfer_of: en-a2-daily-two-apartments
@@ -125,10 +125,10 @@ situations:
     objectives:
       - label: { en: Compare the weight, ko: 무게 비교하기 }
         phrases: [light|heavy|weight|weigh|kilo]
-        follow_up: Could you carry them upstairs?
+        follow_up: Which one is easier for you to carry?
       - label: { en: Compare the price, ko: 가격 비교하기 }
         phrases: [cheap|expensive|cost|price|dollar|money]
-        follow_up: How do the prices look to you?
+        follow_up: What do you think about the prices?
       - label: { en: Decide, ko: 결정하기 }
         phrases: [$choice|buy & new|used|secondhand|old]
         follow_up: So, new or used?
@@ -157,7 +157,7 @@ situations:
         follow_up: Which one is less work?
       - label: { en: Compare the space they need, ko: 공간 비교하기 }
         phrases: [space|room|small|big|flat]
-        follow_up: Is my home big enough?
+        follow_up: Is my apartment big enough?
       - label: { en: Choose one, ko: 하나 고르기 }
         phrases: [$choice|get|recommend & cat|dog]
         follow_up: So which should I get?

@@ -70,7 +70,7 @@ situations:
         follow_up: Is something wrong?
       - label: { en: Say why it matters, ko: 곤란한 이유 말하기 }
         phrases: [sleep|awake|early|work|baby|bed|tired]
-        follow_up: Is it really a problem for you?
+        follow_up: Oh, is it keeping you awake?
       - label: { en: Ask him to be quieter, ko: 소리를 줄여 달라고 하기 }
         phrases: [turn|keep ... down|off, lower|quiet|volume|headphone|stop]
         follow_up: What would you like me to do?
@@ -91,16 +91,16 @@ situations:
     icon: wifi
     register: polite
     partner: Internet support agent
-    prompt: Your home internet stopped this morning. Restarting the router did not help. Call the company. Describe the problem, say what you tried and ask them to do something.
-    opening_line: Thanks for calling FastNet. What's the trouble?
+    prompt: Your home internet stopped working this morning. Restarting the router did not help. Call the company. Describe the problem, say what you tried and ask for help.
+    opening_line: Thanks for calling FastNet. What seems to be the problem?
     objectives:
       - label: { en: Describe the problem, ko: 문제 설명하기 }
         phrases: [internet|wi-fi|connection|online]
         follow_up: What isn't working?
       - label: { en: Say what you tried, ko: 해 본 것 말하기 }
         phrases: [restart|reset|reboot|router|unplug, turn ... off]
-        follow_up: Have you tried anything?
-      - label: { en: Ask for help, ko: 조치 요청하기 }
+        follow_up: What have you tried so far?
+      - label: { en: Ask for help, ko: 도움 청하기 }
         phrases: [$repair, technician|engineer|send]
         follow_up: How would you like us to help?
     model_answers:
@@ -108,7 +108,7 @@ situations:
       - I've had no internet since this morning. I turned the router off and on. Can you check it, please?
     translation:
       title: 집 인터넷이 끊겼어요
-      prompt: 오늘 아침부터 집 인터넷이 안 돼요. 공유기를 다시 켜 봐도 소용없었어요. 통신사에 전화해서 문제를 설명하고, 해 본 것을 말하고, 조치를 요청하세요.
+      prompt: 오늘 아침부터 집 인터넷이 안 돼요. 공유기를 다시 켜 봐도 소용없었어요. 통신사에 전화해서 문제를 설명하고, 해 본 것을 말하고, 도움을 청하세요.
       opening_line: 패스트넷입니다. 어떤 문제가 있으세요?
       model_answers:
         - 인터넷이 안 돼요. 공유기를 다시 켰는데 그대로예요. 오늘 사람을 보내 주시겠어요?
@@ -125,7 +125,7 @@ situations:
     objectives:
       - label: { en: Explain the mistake, ko: 잘못된 점 설명하기 }
         phrases: [mushroom|wrong|mistake, not ... order]
-        follow_up: Isn't this your order?
+        follow_up: Is something wrong with your order?
       - label: { en: Say why you can't eat it, ko: 못 먹는 이유 말하기 }
         phrases: [allergic|allergy]
         follow_up: Would you like to keep this one?
@@ -154,7 +154,7 @@ situations:
     objectives:
       - label: { en: Explain the problem, ko: 문제 설명하기 }
         phrases: [block|behind|stuck, not get|go|drive|leave, in the|my way]
-        follow_up: Is my van a problem?
+        follow_up: Is my van in your way?
       - label: { en: Say why you are in a hurry, ko: 급한 이유 말하기 }
         phrases: [daughter|child]
         follow_up: Can you wait ten minutes?

@@ -39,13 +39,13 @@ situations:
     objectives:
       - label: { en: Invite your friend to the concert, ko: 콘서트에 초대하기 }
         phrases: [concert|jazz|ticket]
-        follow_up: What are you doing on Friday?
+        follow_up: I'm free on Friday. Do you have any plans?
       - label: { en: Suggest a time, ko: 시간 제안하기 }
         phrases: [$clock_time]
         follow_up: What time should we meet?
       - label: { en: Suggest a place, ko: 장소 제안하기 }
         phrases: [$place, in front, outside, there]
-        follow_up: And where?
+        follow_up: Where should we meet?
     model_answers:
       - Do you want to go to a jazz concert on Friday? Let's meet at seven at the station.
       - I have an extra concert ticket. Would you like to come? How about meeting outside the hall at seven thirty?
@@ -55,7 +55,7 @@ situations:
       opening_line: 안녕! 메시지 봤어. 좋은 소식이 뭐야?
       model_answers:
         - 금요일에 재즈 콘서트 갈래? 7시에 역에서 만나자.
-        - 콘서트 표가 한 장 남아. 같이 갈래? 7시 30분에 공연장 밖에서 만나는 거 어때?
+        - 콘서트 표가 한 장 남아. 같이 갈래? 7시 30분에 공연장 앞에서 만나는 거 어때?
 
   - id: en-a2-daily-rainy-picnic
     title: Rain on picnic day
@@ -71,7 +71,7 @@ situations:
       - label: { en: Say where to meet, ko: 만날 곳 말하기 }
         phrases: [$place]
         follow_up: Where should we meet?
-      - label: { en: Suggest a new picnic day, ko: 새 소풍 날짜 제안하기 }
+      - label: { en: Suggest a new day for the picnic, ko: 소풍 날짜 다시 잡기 }
         phrases: [picnic & $day|another|later]
         follow_up: And what about our picnic?
     model_answers:
@@ -87,7 +87,7 @@ situations:
 
   - id: en-a2-daily-neighbor-barbecue
     transfer_of: en-a2-daily-housewarming
-    title: A barbecue for the street
+    title: A neighborhood barbecue
     icon: flame
     register: polite
     partner: New neighbor
@@ -131,7 +131,7 @@ situations:
         follow_up: When could we play?
       - label: { en: Suggest where, ko: 장소 제안하기 }
         phrases: [$place, court|here]
-        follow_up: Where do you play?
+        follow_up: Where could we play?
     model_answers:
       - Do you want to play badminton with me? How about Saturday morning at the sports center?
       - Why don't we try badminton together? We could play in the park tomorrow after work.
@@ -140,7 +140,7 @@ situations:
       prompt: 헬스장에서 알게 된 사람이 달리기가 지겹대요. 나는 배드민턴을 같이 칠 사람이 필요해요. 같이 치자고 하고 시간과 장소를 제안하세요.
       opening_line: 이 러닝머신 정말 지겨워요.
       model_answers:
-        - 저랑 배드민턴 칠래요? 토요일 아침에 체육 센터에서 어때요?
+        - 저랑 배드민턴 칠래요? 토요일 아침에 스포츠 센터에서 치는 거 어때요?
         - 같이 배드민턴 해 보는 건 어때요? 내일 퇴근하고 공원에서 치면 돼요.
 
   - id: en-a2-daily-surprise-for-sam
@@ -165,7 +165,7 @@ situations:
         follow_up: When can we go shopping?
     model_answers:
       - Let's have a surprise party! We could buy Sam some headphones. Shall we go shopping on Saturday?
-      - How about dinner at a nice restaurant? We can get him a book. Why don't we shop tomorrow?
+      - How about dinner at a nice restaurant? We can get him a book. Why don't we go shopping tomorrow?
     translation:
       title: 샘을 위한 깜짝 파티
       prompt: 친구 샘이 다음 주에 서른 살이 되는데 룸메이트는 아이디어가 없대요. 축하할 방법, 선물, 쇼핑하러 갈 날을 제안하세요.

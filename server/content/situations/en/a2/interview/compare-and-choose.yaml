@@ -39,7 +39,7 @@ situations:
     objectives:
       - label: { en: Compare the people, ko: 동료 관계 비교하기 }
         phrases: [people|team|coworker|friendly|close|everyone|staff|employee]
-        follow_up: How are the people different?
+        follow_up: What about the people you would work with?
       - label: { en: Compare the chance to learn, ko: 배울 기회 비교하기 }
         phrases: [learn|training|grow|experience|opportunity|chance]
         follow_up: Where can you learn more?
@@ -73,7 +73,7 @@ situations:
         follow_up: What about getting there?
       - label: { en: Choose a branch, ko: 지점 고르기 }
         phrases: [$choice & airport|park]
-        follow_up: Which branch shall I write down?
+        follow_up: So which branch do you prefer?
     model_answers:
       - The airport branch is bigger, but the park branch is closer to my home. I prefer the park branch.
       - I'd choose the airport branch. The trip is longer, but it's larger, so I can learn more.
@@ -83,7 +83,7 @@ situations:
       opening_line: 두 지점 모두 사람이 필요해요. 어디서 일하고 싶으세요?
       model_answers:
         - 공항 지점이 더 크지만 공원 지점이 집에서 더 가까워요. 공원 지점이 더 좋아요.
-        - 공항 지점으로 하겠어요. 출퇴근은 더 오래 걸리지만 규모가 커서 더 많이 배울 수 있으니까요.
+        - 공항 지점으로 할게요. 출퇴근은 더 오래 걸리지만 규모가 커서 더 많이 배울 수 있으니까요.
 
   - id: en-a2-interview-server-or-kitchen
     transfer_of: en-a2-interview-day-or-night-shift
@@ -99,19 +99,19 @@ situations:
         follow_up: What do you think about the pay?
       - label: { en: Compare the hours, ko: 근무 시간 비교하기 }
         phrases: [early|late|finish|hours|nine|eleven]
-        follow_up: And the finishing time?
+        follow_up: And what about the hours?
       - label: { en: Choose a job, ko: 일 고르기 }
         phrases: [$choice & server|serving|kitchen|helper|waiter|waitress]
-        follow_up: So which job is it?
+        follow_up: So which job would you like?
     model_answers:
       - A server earns more, but a kitchen helper finishes earlier. I'd like the kitchen job, please.
       - I prefer the server job. It finishes later, but the pay is higher than in the kitchen.
     translation:
       title: 홀이냐 주방이냐
-      prompt: 홀 직원은 시급 18달러에 11시 퇴근, 주방 보조는 15달러에 9시 퇴근이에요. 급여와 근무 시간을 비교하고 사장님에게 어느 일을 원하는지 말하세요.
+      prompt: 홀 직원은 시급 18달러에 11시 퇴근, 주방 보조는 15달러에 9시 퇴근이에요. 급여와 근무 시간을 비교하고 사장님께 어느 일을 원하는지 말하세요.
       opening_line: 두 자리 중 하나를 드릴 수 있어요. 어느 쪽이 더 나아요?
       model_answers:
-        - 홀 직원이 더 많이 벌지만 주방 보조가 더 일찍 끝나네요. 주방 일로 하고 싶어요.
+        - 홀 직원이 더 많이 벌지만 주방 보조가 더 일찍 끝나네요. 주방 일을 하고 싶어요.
         - 홀 일이 더 좋아요. 더 늦게 끝나지만 주방보다 급여가 높으니까요.
 
   - id: en-a2-interview-office-or-remote
@@ -129,16 +129,16 @@ situations:
       - label: { en: Say where talking is easier, ko: 소통이 더 쉬운 곳 말하기 }
         phrases: [talk|team|communicate|communication|coworker|ask|speak]
         follow_up: And what about talking to your team?
-      - label: { en: Make your choice, ko: 고르기 }
+      - label: { en: Make your choice, ko: 하나 고르기 }
         phrases: [$choice & home|office|remote|remotely]
-        follow_up: So where would you work?
+        follow_up: So where would you like to work?
     model_answers:
       - I focus better at home, but talking to the team is easier at the office. I prefer the office.
       - I'd rather work at home. The office is better for talking to coworkers, but my home is quieter.
     translation:
       title: 재택근무와 사무실 근무
       prompt: 이 일은 집에서도, 사무실에서도 할 수 있어요. 둘을 비교하세요. 어디서 집중이 더 잘되는지, 어디서 팀과 이야기하기 더 쉬운지 말하고 하나를 고르세요.
-      opening_line: 저희는 근무 장소를 직접 고르게 합니다. 어느 쪽이 더 좋으십니까?
+      opening_line: 저희 회사에서는 근무 장소를 직접 고를 수 있습니다. 어느 쪽이 더 좋으십니까?
       model_answers:
         - 집중은 집에서 더 잘되지만 팀과 이야기하기는 사무실이 더 쉽습니다. 사무실이 더 좋습니다.
         - 재택근무를 하고 싶습니다. 동료와 이야기하기에는 사무실이 낫지만 집이 더 조용합니다.

@@ -12,7 +12,7 @@ situations:
       - label: { en: Say what you will learn, ko: 배울 것 말하기 }
         phrases: [learn|study|improve|training, get|gain ... skill|experience]
         follow_up: What will you learn first?
-      - label: { en: Name your future job, ko: 맡고 싶은 직책 말하기 }
+      - label: { en: Say what job you hope to have, ko: 맡고 싶은 직책 말하기 }
         phrases: [manager|leader|lead|senior|expert|specialist|director|promotion|promoted, become|be $job]
         follow_up: What job do you hope to have?
       - label: { en: Say when, ko: 시기 말하기 }
@@ -23,7 +23,7 @@ situations:
       - I plan to improve my sales skills. In five years, I'd like to be a manager here.
     translation:
       title: 3년 뒤의 나
-      prompt: 면접관이 입사 후 계획을 물어요. 먼저 무엇을 배울지, 나중에 어떤 직책을 맡고 싶은지, 언제쯤이길 바라는지 말하세요.
+      prompt: 면접관이 입사 후 계획을 물어요. 먼저 무엇을 배울지, 나중에 어떤 직책을 맡고 싶은지, 그 시기는 언제쯤일지 말하세요.
       opening_line: 앞으로 몇 년간의 계획은 무엇입니까?
       model_answers:
         - 먼저 귀사의 제품부터 익히겠습니다. 3년 뒤에는 팀장이 되고 싶습니다.
@@ -73,7 +73,7 @@ situations:
         follow_up: How often will you do that?
       - label: { en: Say when you will take a test, ko: 시험 시기 말하기 }
         phrases: [test|toeic|ielts|toefl]
-        follow_up: Are you going to take a test?
+        follow_up: When will you take an English test?
     model_answers:
       - I'm going to take a speaking class three times a week. I'll take an English test in June.
       - I plan to practice with a tutor every morning, and I'm taking the test next month.
@@ -120,12 +120,12 @@ situations:
     icon: calendar
     register: formal
     partner: Recruiter
-    prompt: A recruiter calls with an offer, but you still have a job and one open project. Say when you will tell your boss, what you will do about the project and when you will start.
+    prompt: A recruiter calls with an offer, but you still have a job and an unfinished project. Say when you will tell your boss, what you will do about the project and when you will start.
     opening_line: We'd love to have you. What are your next steps?
     objectives:
       - label: { en: Say when you will tell your boss, ko: 상사에게 알릴 시기 말하기 }
         phrases: [boss|notice]
-        follow_up: When will you tell your company?
+        follow_up: When will you tell your boss?
       - label: { en: Talk about the project, ko: 프로젝트 계획 말하기 }
         phrases: [project]
         follow_up: Do you have any work to finish?
@@ -137,10 +137,10 @@ situations:
       - I'm going to talk to my manager on Monday. I plan to complete the project and join you in four weeks.
     translation:
       title: 지금 직장 정리하기
-      prompt: 채용 담당자가 합격 전화를 했는데, 아직 직장에 다니고 있고 진행 중인 프로젝트가 하나 있어요. 상사에게 언제 말할지, 프로젝트는 어떻게 할지, 언제 출근할지 말하세요.
+      prompt: 채용 담당자가 합격 전화를 했는데, 아직 직장에 다니고 있고 진행 중인 프로젝트가 하나 있어요. 상사에게 언제 말할지, 프로젝트는 어떻게 할지, 언제부터 출근할지 말하세요.
       opening_line: 함께 일하고 싶습니다. 앞으로 일정이 어떻게 되십니까?
       model_answers:
-        - 감사합니다! 내일 상사에게 말하겠습니다. 프로젝트를 마무리하고 다음 달에 출근하겠습니다.
+        - 감사합니다! 내일 상사에게 말하겠습니다. 프로젝트를 마무리하고 다음 달부터 출근하겠습니다.
         - 월요일에 팀장님께 말씀드릴 겁니다. 프로젝트를 끝내고 4주 뒤에 합류할 계획입니다.
 
   - id: en-a2-interview-trial-lesson
@@ -166,7 +166,7 @@ situations:
       - I plan to teach food words. I'll bring some Korean snacks, and we're going to play a game.
     translation:
       title: 시범 수업 계획
-      prompt: 어학원에서 한국어를 가르치고 싶고, 내일 시범 수업이 있어요. 원장님에게 어떤 주제를 가르칠지, 어떤 활동을 할지, 무엇을 가져올지 말하세요.
+      prompt: 어학원에서 한국어를 가르치고 싶고, 내일 시범 수업이 있어요. 원장님께 어떤 주제를 가르칠지, 어떤 활동을 할지, 무엇을 가져올지 말하세요.
       opening_line: 내일 초급 학생이 여섯 명이에요. 어떤 수업을 계획하고 있어요?
       model_answers:
         - 한국어 인사를 가르칠 거예요. 짝을 지어 연습하고, 그림 카드를 가져올게요.

@@ -30,7 +30,7 @@ situations:
       prompt: 사무직 면접을 보고 있어요. 이전 직장에 대해 말하세요. 어디서 일했는지, 얼마나 오래 일했는지, 무슨 일을 했는지 말하세요.
       opening_line: 이전 직장에 대해 말씀해 주십시오.
       model_answers:
-        - 여행사에서 3년 동안 일했습니다. 전화를 받고 고객을 도왔습니다.
+        - 여행사에서 3년 동안 일했습니다. 전화를 받고 고객을 응대했습니다.
         - 은행에서 2년간 사무 보조로 있었습니다. 보고서를 쓰고 회의 일정을 잡았습니다.
 
   - id: en-a2-interview-unhappy-customer
@@ -58,7 +58,7 @@ situations:
       prompt: 예전에 카페에서 일할 때 손님이 식은 커피를 받은 적이 있고, 내가 해결했어요. 매니저에게 무엇이 문제였는지, 어떻게 했는지, 손님 반응이 어땠는지 이야기하세요.
       opening_line: 불만이 있는 손님을 응대했던 일을 말해 주세요.
       model_answers:
-        - 손님 커피가 식어 있었어요. 사과드리고 새로 만들어 드렸어요. 결국 만족하셨어요.
+        - 손님 커피가 식어 있었어요. 사과드리고 새로 만들어 드렸어요. 나중에는 만족하셨어요.
         - 한번은 남자 손님이 식은 커피를 받았어요. 새 커피와 쿠키를 드렸더니 고맙다고 하셨어요.
 
   - id: en-a2-interview-college-years
@@ -116,7 +116,7 @@ situations:
       opening_line: 봉사 활동을 하셨네요. 이야기해 주시겠어요?
       model_answers:
         - 지난여름에 동물 보호소에서 봉사했어요. 고양이에게 밥을 주고 개를 산책시켰어요.
-        - 지난여름에 두 달간 보호소에서 일했어요. 우리를 청소하고 방문객을 도왔어요.
+        - 지난여름에 두 달간 보호소에서 일했어요. 동물 우리를 청소하고 방문객을 도왔어요.
 
   - id: en-a2-interview-busiest-day
     transfer_of: en-a2-interview-unhappy-customer
@@ -124,7 +124,7 @@ situations:
     icon: flash
     register: polite
     partner: Store manager
-    prompt: One Saturday at your old shop, two coworkers were sick and you had to work alone. Tell the interviewer what happened, what you did and how the day ended.
+    prompt: One Saturday at your last job, two coworkers were sick and you had to work alone. Tell the interviewer what happened, what you did and how the day ended.
     opening_line: We get very busy here. Tell me about your hardest day at work.
     objectives:
       - label: { en: Say what happened, ko: 있었던 일 말하기 }
@@ -141,7 +141,7 @@ situations:
       - My coworkers got sick, so I did everything by myself. I was tired, but the day went well.
     translation:
       title: 정말 바빴던 날
-      prompt: 예전 가게에서 어느 토요일, 동료 두 명이 아파서 혼자 일해야 했어요. 면접관에게 무슨 일이 있었는지, 어떻게 했는지, 하루가 어떻게 끝났는지 말하세요.
+      prompt: 예전 직장에서 어느 토요일에 동료 두 명이 아파서 혼자 일해야 했어요. 면접관에게 무슨 일이 있었는지, 어떻게 했는지, 하루가 어떻게 끝났는지 말하세요.
       opening_line: 여기는 아주 바빠요. 일하면서 가장 힘들었던 날을 말해 주세요.
       model_answers:
         - 어느 토요일에 동료 두 명이 아팠어요. 혼자서 손님을 다 응대했어요. 나중에 사장님이 고맙다고 하셨어요.
@@ -156,7 +156,7 @@ situations:
     prompt: There is a one-year gap on your CV. That year, you did farm work and took English classes in Australia. Tell the interviewer where you were, what work you did and what you studied.
     opening_line: There's a gap here on your CV. What did you do that year?
     objectives:
-      - label: { en: Say where you were, ko: 있던 곳 말하기 }
+      - label: { en: Say where you were, ko: 어디에 있었는지 말하기 }
         phrases: [australia]
         follow_up: Where were you living?
       - label: { en: Say what work you did, ko: 한 일 말하기 }

@@ -23,19 +23,19 @@ situations:
       - Level 4 is too difficult for me. I can't understand the teacher. Can I change to Level 3?
     translation:
       title: 수업이 너무 어려워요
-      prompt: 4단계 반인데 선생님 말이 너무 빨라요. 상담 선생님에게 어느 반인지, 무엇이 문제인지 말하고 반을 바꿔 달라고 하세요.
+      prompt: 4단계 반인데 선생님 말씀이 너무 빨라요. 상담 선생님께 어느 반인지, 무엇이 문제인지 말하고 반을 바꿔 달라고 하세요.
       opening_line: 들어오세요. 첫 주는 어땠어요?
       model_answers:
-        - 4단계 반인데 선생님 말이 너무 빨라요. 더 쉬운 반으로 옮길 수 있을까요?
-        - 4단계는 저한테 너무 어려워요. 선생님 말을 못 알아듣겠어요. 3단계로 바꿀 수 있을까요?
+        - 4단계 반인데 선생님 말씀이 너무 빨라요. 더 쉬운 반으로 옮길 수 있을까요?
+        - 4단계는 저한테 너무 어려워요. 선생님 말씀을 못 알아듣겠어요. 3단계로 바꿀 수 있을까요?
 
   - id: en-a2-study-cannot-log-in
     title: Locked out of the website
     icon: lock-closed
     register: polite
-    partner: Help desk worker
+    partner: Help desk assistant
     prompt: The school website does not accept your password, and your homework is due tonight. Go to the help desk. Explain the problem, say why it is urgent and ask for help.
-    opening_line: Student help desk. What's the matter?
+    opening_line: Student help desk. How can I help?
     objectives:
       - label: { en: Explain the problem, ko: 문제 설명하기 }
         phrases: [password|login|website|account, log|sign in|into|on]
@@ -48,11 +48,11 @@ situations:
         follow_up: What would you like me to do?
     model_answers:
       - I can't log in to the school website, and my homework is due tonight. Could you reset my password?
-      - My password doesn't work, and I have to send my homework tonight. Can you help me, please?
+      - My password doesn't work, and I have to submit my homework tonight. Can you help me, please?
     translation:
       title: 사이트에 로그인이 안 돼요
       prompt: 학교 사이트에서 비밀번호가 맞지 않는다고 나오는데 숙제 마감이 오늘 밤이에요. 지원 창구에 가서 문제를 설명하고, 왜 급한지 말하고, 도움을 청하세요.
-      opening_line: 학생 지원 창구입니다. 무슨 일이세요?
+      opening_line: 학생 지원 창구입니다. 무엇을 도와드릴까요?
       model_answers:
         - 학교 사이트에 로그인이 안 되는데 숙제 마감이 오늘 밤이에요. 비밀번호를 초기화해 주시겠어요?
         - 비밀번호가 안 맞는데 오늘 밤에 숙제를 내야 해요. 좀 도와주시겠어요?
@@ -73,7 +73,7 @@ situations:
         follow_up: What's the trouble with it?
       - label: { en: Ask her to explain, ko: 설명 부탁하기 }
         phrases: [explain|show|help|teach]
-        follow_up: Do you want me to do something?
+        follow_up: How can I help?
     model_answers:
       - I don't understand question five. I tried three times, but my answer is wrong. Can you explain it?
       - Not really. I can't solve number five in the math homework. Could you show me how to do it?
@@ -102,7 +102,7 @@ situations:
         follow_up: What's wrong with them?
       - label: { en: Ask to move one, ko: 변경 요청하기 }
         phrases: [move|change|switch, another|different day|time]
-        follow_up: How can I fix it for you?
+        follow_up: What would you like me to do?
     model_answers:
       - Yes, my grammar and speaking classes are at the same time. Could you move one to Tuesday?
       - I have grammar and speaking on Monday at ten, and I can't go to both. Can I change one?

@@ -11,7 +11,7 @@ situations:
     objectives:
       - label: { en: Invite her to study, ko: 같이 공부하자고 하기 }
         phrases: [study|review|prepare|practice|quiz]
-        follow_up: What can I do about this exam?
+        follow_up: I hate studying alone. Any ideas?
       - label: { en: Suggest a place, ko: 장소 제안하기 }
         phrases: [$place]
         follow_up: Where should we go?
@@ -24,10 +24,10 @@ situations:
     translation:
       title: 같이 시험공부하기
       prompt: 다음 주가 역사 시험인데 반 친구가 걱정해요. 같이 공부하자고 하고 장소와 시간을 제안하세요.
-      opening_line: 이 연도들을 혼자서는 절대 못 외우겠어.
+      opening_line: 이 많은 연도를 혼자서는 절대 못 외우겠어.
       model_answers:
         - 같이 공부할래? 내일 3시에 도서관에서 만나자.
-        - 시험 복습을 같이 하는 건 어때? 토요일 아침에 카페 어때?
+        - 같이 시험공부하는 건 어때? 토요일 아침에 카페 어때?
 
   - id: en-a2-study-presentation-topic
     title: A topic for the presentation
@@ -95,12 +95,12 @@ situations:
     register: casual
     partner: Exchange student
     prompt: A Canadian student is learning Korean, and you need English practice. Suggest that you help each other. Suggest how often to meet and where.
-    opening_line: Korean is so hard, and I have nobody to talk to.
+    opening_line: Korean is so hard, and I have nobody to speak it with.
     objectives:
       - label: { en: Suggest helping each other, ko: 서로 돕자고 제안하기 }
         phrases: [korean|english|exchange, each other, practice together]
         follow_up: Do you know anyone who can help?
-      - label: { en: Suggest how often, ko: 횟수 제안하기 }
+      - label: { en: Suggest how often, ko: 만날 횟수 제안하기 }
         phrases: [$frequency, $weekday]
         follow_up: How often should we meet?
       - label: { en: Suggest where, ko: 장소 제안하기 }
@@ -111,8 +111,8 @@ situations:
       - Let's do a language exchange! How about meeting every Tuesday in the student lounge?
     translation:
       title: 언어 교환
-      prompt: 캐나다 학생이 한국어를 배우고 있고, 나는 영어 연습이 필요해요. 서로 도와주자고 제안하세요. 얼마나 자주, 어디서 만날지도 제안하세요.
-      opening_line: 한국어 너무 어려운데 같이 말할 사람이 없어.
+      prompt: 캐나다 학생이 한국어를 배우고 있고, 나는 영어 연습이 필요해요. 서로 돕자고 제안하세요. 얼마나 자주, 어디서 만날지도 제안하세요.
+      opening_line: 한국어 너무 어려운데 같이 말해 볼 사람이 없어.
       model_answers:
         - 한국어랑 영어를 같이 연습하는 건 어때? 일주일에 두 번 학교 카페에서 만나면 되잖아.
         - 언어 교환 하자! 화요일마다 학생 휴게실에서 만나는 거 어때?
@@ -124,7 +124,7 @@ situations:
     register: casual
     partner: Club president
     prompt: Your photo club needs money for a trip. Suggest something the club could sell. Suggest a good place on campus and a day to do it.
-    opening_line: We need three hundred dollars more. Does anyone have an idea?
+    opening_line: We need another three hundred dollars. Does anyone have an idea?
     objectives:
       - label: { en: Suggest something to sell, ko: 팔 것 제안하기 }
         phrases: [sell|sale|postcard|calendar|poster|photo]
@@ -136,14 +136,14 @@ situations:
         phrases: [$day, festival]
         follow_up: Which day is best?
     model_answers:
-      - Why don't we sell postcards of our photos? We could put a table outside the library on Friday.
+      - Why don't we sell postcards of our photos? We could set up a table outside the library on Friday.
       - Let's sell coffee and cookies. How about next Monday, in front of the main gate?
     translation:
       title: 동아리 여행 경비 모으기
       prompt: 사진 동아리에 여행 경비가 필요해요. 동아리에서 팔 만한 것을 제안하세요. 교내의 좋은 장소와 날짜도 제안하세요.
       opening_line: 300달러가 더 필요해. 좋은 생각 있는 사람?
       model_answers:
-        - 우리 사진으로 엽서를 만들어 파는 건 어때? 금요일에 도서관 밖에 테이블을 놓으면 돼.
+        - 우리 사진으로 엽서를 만들어 파는 건 어때? 금요일에 도서관 앞에 테이블을 놓으면 돼.
         - 커피랑 쿠키를 팔자. 다음 주 월요일에 정문 앞에서 하는 거 어때?
 
   - id: en-a2-study-new-student-club

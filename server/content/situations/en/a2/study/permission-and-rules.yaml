@@ -23,7 +23,7 @@ situations:
       - Sorry, I was sick, so it isn't ready. May I submit it late, maybe next Wednesday?
     translation:
       title: 에세이 기한 연장
-      prompt: 에세이 마감이 내일인데 이번 주에 독감에 걸렸어요. 선생님에게 늦게 내도 되는지 물어보세요. 이유와 언제까지 낼지도 말하세요.
+      prompt: 에세이 마감이 내일인데 이번 주에 독감에 걸렸어요. 선생님께 늦게 내도 되는지 물어보세요. 이유와 언제까지 낼지도 말하세요.
       opening_line: 다시 보니 반가워요. 에세이는 잘돼 가요?
       model_answers:
         - 이번 주에 독감에 걸렸어요. 에세이를 월요일에 내도 될까요?
@@ -42,10 +42,10 @@ situations:
         follow_up: What's that book on your desk?
       - label: { en: Ask about using a pen, ko: 펜에 대해 묻기 }
         phrases: [pen|pencil]
-        follow_up: Do you know what to write with?
+        follow_up: Any questions about pens or pencils?
       - label: { en: Ask about leaving, ko: 퇴실에 대해 묻기 }
         phrases: [leave, go out|home|early]
-        follow_up: Anything about the end of the exam?
+        follow_up: You might finish early. Any questions about that?
     model_answers:
       - Can I use a dictionary? Do I have to write in pen? And may I leave when I finish?
       - Are dictionaries allowed? Is it okay to use a pencil? Also, can we leave early?
@@ -76,14 +76,14 @@ situations:
         follow_up: What if a friend visits?
     model_answers:
       - You have to be back by midnight, and you can't cook in your room. Guests must sign in.
-      - Cooking in the rooms isn't allowed. Your friends need to sign in, and we must come home before twelve.
+      - Cooking in the rooms isn't allowed. Your friends need to sign in, and you have to be home before twelve.
     translation:
       title: 기숙사 규칙
       prompt: 기숙사에 새 학생이 들어왔어요. 공지에 "자정까지 귀가. 방에서 취사 금지. 방문객은 서명"이라고 쓰여 있어요. 해야 하는 일과 하면 안 되는 일을 알려 주세요.
-      opening_line: 여기 엄격해? 내가 알아야 할 게 뭐야?
+      opening_line: 여기 규칙 엄해? 뭘 알아 둬야 돼?
       model_answers:
         - 자정까지는 들어와야 하고 방에서 요리하면 안 돼. 방문객은 꼭 서명해야 해.
-        - 방에서 요리는 금지야. 친구들은 서명해야 하고, 우리는 12시 전에 들어와야 해.
+        - 방에서 요리는 금지야. 놀러 온 친구는 서명해야 하고, 너는 12시 전에 들어와야 해.
 
   - id: en-a2-study-miss-a-class
     transfer_of: en-a2-study-essay-extension
@@ -99,10 +99,10 @@ situations:
         follow_up: Will you be here next week?
       - label: { en: Explain why, ko: 이유 설명하기 }
         phrases: [wedding|marry|married]
-        follow_up: What is the reason?
+        follow_up: May I ask why?
       - label: { en: Ask about homework, ko: 과제에 대해 묻기 }
         phrases: [homework|assignment, extra work]
-        follow_up: You will miss some work. Any questions?
+        follow_up: You'll miss some classwork. Do you have any questions about that?
     model_answers:
       - May I miss class next week? It's my sister's wedding. Do I have to do any extra homework?
       - My sister is getting married next week. Is it okay if I'm absent? Should I do an extra assignment?
@@ -128,13 +128,13 @@ situations:
         follow_up: Do you want to borrow anything besides books?
       - label: { en: Ask about coffee, ko: 커피에 대해 묻기 }
         phrases: [coffee|drink]
-        follow_up: Is that a cup in your hand?
+        follow_up: Is that a cup of coffee?
       - label: { en: Ask about returning books, ko: 반납에 대해 묻기 }
         phrases: [return|due|keep, bring|give ... back]
         follow_up: Do you know how long you can keep books?
     model_answers:
       - Can I take magazines home? Is it okay to bring coffee inside? And when do I have to return books?
-      - Am I allowed to borrow magazines and drink coffee here? Also, when must I bring the books back?
+      - Am I allowed to borrow magazines and drink coffee here? Also, when do I need to bring the books back?
     translation:
       title: 새 도서관 카드
       prompt: 방금 도서관 카드를 만들었어요. 잡지를 집에 가져가도 되는지, 커피를 들고 들어와도 되는지 물어보세요. 책을 언제까지 반납해야 하는지도 물어보세요.
@@ -154,7 +154,7 @@ situations:
     objectives:
       - label: { en: Explain the glasses rule, ko: 보안경 수칙 설명하기 }
         phrases: [glasses|goggles]
-        follow_up: Do I need to wear anything?
+        follow_up: Do I need to wear anything special?
       - label: { en: Explain the food rule, ko: 음식 수칙 설명하기 }
         phrases: [food|eat|sandwich]
         follow_up: Can I finish my lunch?

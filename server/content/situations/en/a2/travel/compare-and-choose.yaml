@@ -39,13 +39,13 @@ situations:
     objectives:
       - label: { en: Compare the size, ko: 크기 비교하기 }
         phrases: [big|small|space|spacious|size]
-        follow_up: How do they compare in size?
+        follow_up: What do you think about the size?
       - label: { en: Compare the price, ko: 가격 비교하기 }
         phrases: [cheap|expensive|cost|price|dollar|money]
         follow_up: And what about the price?
       - label: { en: Choose a room, ko: 방 고르기 }
         phrases: [$choice & sea|garden|ocean]
-        follow_up: Which room shall I give you?
+        follow_up: Which room would you like?
     model_answers:
       - The sea-view room is bigger, but the garden room is cheaper. I'll take the garden room.
       - I'd like the sea-view room. It's more expensive, but it's larger than the other one.
@@ -62,15 +62,15 @@ situations:
     icon: trail-sign
     register: polite
     partner: Park ranger
-    prompt: The lake trail is 3 kilometers and flat. The mountain trail is 10 kilometers and steep. Tell the ranger how they differ in length and difficulty. Then pick one.
+    prompt: The lake trail is 3 kilometers long and flat. The mountain trail is 10 kilometers long and steep. Tell the ranger how they differ in length and difficulty. Then pick one.
     opening_line: Here's the map. Which trail looks better for you?
     objectives:
       - label: { en: Compare the length, ko: 길이 비교하기 }
         phrases: [short|long|kilometer|km|far]
-        follow_up: Which one is shorter?
+        follow_up: Do you want the shorter one or the longer one?
       - label: { en: Compare the difficulty, ko: 난이도 비교하기 }
         phrases: [easy|hard|difficult|flat|steep|challenging|tiring]
-        follow_up: Which one is easier to walk?
+        follow_up: Which one looks easier to you?
       - label: { en: Pick a trail, ko: 길 고르기 }
         phrases: [$choice & lake|mountain]
         follow_up: So which way will you go?
@@ -79,7 +79,7 @@ situations:
       - I prefer the mountain trail. It's longer and harder, but I want some exercise.
     translation:
       title: 두 갈래 등산로
-      prompt: 호수 길은 3킬로미터이고 평평해요. 산길은 10킬로미터이고 가팔라요. 관리인에게 길이와 난이도가 어떻게 다른지 말하고 하나를 고르세요.
+      prompt: 호수 길은 3킬로미터이고 평평해요. 산길은 10킬로미터이고 가팔라요. 공원 관리인에게 길이와 난이도가 어떻게 다른지 말하고 하나를 고르세요.
       opening_line: 지도 여기 있어요. 어느 길이 더 맞을 것 같아요?
       model_answers:
         - 호수 길이 산길보다 짧고 쉬우니까 그 길로 갈게요.
@@ -136,7 +136,7 @@ situations:
       - The cotton bag is lighter and cheaper than the leather one, so I'll buy it.
       - The leather bag is heavier and more expensive, but it looks nicer. I'll take it.
     translation:
-      title: 여행 가방 하나 더
+      title: 가방이 하나 더 필요해요
       prompt: 기념품을 담을 가방이 하나 더 필요해요. 가죽 가방은 무겁고 70달러, 면 가방은 가볍고 25달러예요. 무게와 가격을 비교하고 어느 것을 살지 말하세요.
       opening_line: 둘 다 수제품이에요! 어느 게 더 마음에 드세요?
       model_answers:
@@ -148,8 +148,8 @@ situations:
     title: Where to eat in Bangkok
     icon: restaurant
     register: casual
-    partner: Travel friend
-    prompt: The night market is close but noisy. The river restaurant is far but quiet. Your friend can't decide. Compare the distance and the noise, and choose a place for dinner.
+    partner: Travel companion
+    prompt: The night market is close but noisy. The riverside restaurant is quiet, but it is a long walk. Your friend can't decide. Compare the distance and the noise, and choose a place for dinner.
     opening_line: I'm so hungry, I can't think. You decide!
     objectives:
       - label: { en: Compare the distance, ko: 거리 비교하기 }
@@ -159,14 +159,14 @@ situations:
         phrases: [quiet|noisy|loud|noise|peaceful|calm]
         follow_up: Where can we talk more easily?
       - label: { en: Choose a place, ko: 장소 고르기 }
-        phrases: [$choice & market|river|restaurant]
+        phrases: [$choice & market|river|riverside|restaurant]
         follow_up: So where are we going?
     model_answers:
       - The night market is noisier, but it's closer than the restaurant. Let's eat at the market.
-      - I prefer the river restaurant. It's farther away, but it's much quieter there.
+      - I prefer the riverside restaurant. It's farther away, but it's much quieter there.
     translation:
-      title: 방콕에서 어디서 먹을까
-      prompt: 야시장은 가깝지만 시끄러워요. 강변 식당은 멀지만 조용해요. 친구가 결정을 못 해요. 거리와 소음을 비교하고 저녁 먹을 곳을 고르세요.
+      title: 방콕에서 저녁 먹을 곳
+      prompt: 야시장은 가깝지만 시끄러워요. 강변 식당은 조용하지만 한참 걸어야 해요. 친구가 결정을 못 해요. 거리와 소음을 비교하고 저녁 먹을 곳을 고르세요.
       opening_line: 너무 배고파서 아무 생각도 안 나. 네가 정해!
       model_answers:
         - 야시장이 더 시끄럽지만 식당보다 가까워. 야시장에서 먹자.

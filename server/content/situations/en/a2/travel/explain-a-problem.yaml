@@ -26,7 +26,7 @@ situations:
       prompt: 412호 에어컨이 켜지지 않는데 바깥은 32도예요. 프런트에 전화하세요. 방 번호를 말하고, 문제를 설명하고, 도움을 청하세요.
       opening_line: 프런트의 대니얼입니다. 무엇을 도와드릴까요?
       model_answers:
-        - 여보세요, 412호인데요. 에어컨이 안 돼요. 고칠 분을 보내 주시겠어요?
+        - 여보세요, 412호인데요. 에어컨이 안 돼요. 사람을 보내서 고쳐 주시겠어요?
         - 412호입니다. 에어컨이 고장 나서 너무 더워요. 방을 바꿀 수 있을까요?
 
   - id: en-a2-travel-suitcase-missing
@@ -34,25 +34,25 @@ situations:
     icon: briefcase
     register: polite
     partner: Baggage desk agent
-    prompt: Everyone from your flight has a bag, but your suitcase is not on the belt. Tell the agent the problem. Describe the suitcase and ask her to look for it.
-    opening_line: Baggage services. Is something wrong?
+    prompt: The other passengers have their bags, but your suitcase is not on the belt. Tell the agent the problem. Describe the suitcase and ask her to look for it.
+    opening_line: Baggage services. How can I help you?
     objectives:
       - label: { en: Explain the problem, ko: 문제 설명하기 }
         phrases: [suitcase|bag|luggage & not|missing|lost|never]
-        follow_up: What happened?
-      - label: { en: Describe the suitcase, ko: 가방 묘사하기 }
+        follow_up: What's the problem?
+      - label: { en: Describe the suitcase, ko: 가방 생김새 설명하기 }
         phrases: [$colour, big|small|medium|tag|sticker|ribbon|wheel]
         follow_up: What does it look like?
       - label: { en: Ask her to look for it, ko: 찾아 달라고 하기 }
         phrases: [help|check|search|track|locate, look for, you|please find]
-        follow_up: How can I help you with it?
+        follow_up: What would you like me to do?
     model_answers:
       - I can't find my suitcase. It's big and blue. Could you look for it, please?
       - My bag didn't come out. It's a black one with a red tag. Can you check where it is?
     translation:
       title: 내 여행 가방은 어디에?
-      prompt: 같은 비행기 승객들은 모두 짐을 찾았는데 내 가방만 나오지 않았어요. 직원에게 문제를 말하세요. 가방의 생김새를 설명하고 찾아 달라고 하세요.
-      opening_line: 수하물 서비스입니다. 무슨 문제가 있으세요?
+      prompt: 다른 승객들은 모두 짐을 찾았는데 내 가방만 나오지 않았어요. 직원에게 문제를 말하세요. 가방의 생김새를 설명하고 찾아 달라고 하세요.
+      opening_line: 수하물 서비스입니다. 무엇을 도와드릴까요?
       model_answers:
         - 제 여행 가방을 못 찾겠어요. 크고 파란색이에요. 찾아봐 주시겠어요?
         - 제 가방이 안 나왔어요. 빨간 이름표가 달린 검은 가방이에요. 어디 있는지 확인해 주시겠어요?
@@ -62,12 +62,12 @@ situations:
     icon: train
     register: polite
     partner: Ticket agent
-    prompt: Your taxi was slow, and the ten o'clock train to Edinburgh has already left. At the ticket office, say what the problem is and why it happened. Ask to change your ticket.
+    prompt: Your taxi was late, and the ten o'clock train to Edinburgh has already left. At the ticket office, say what the problem is and why it happened. Ask to change your ticket.
     opening_line: Good morning. What can I do for you?
     objectives:
       - label: { en: Say you missed the train, ko: 기차를 놓쳤다고 말하기 }
         phrases: [miss, train ... left|gone, not catch|take|get ... train]
-        follow_up: What's the problem with your trip?
+        follow_up: This ticket is for ten o'clock. What happened?
       - label: { en: Say why, ko: 이유 말하기 }
         phrases: [taxi|traffic]
         follow_up: Why were you late?
@@ -75,7 +75,7 @@ situations:
         phrases: [change|exchange|switch ... ticket|it, next|later|another train|one, new|another ticket]
         follow_up: What would you like to do now?
     model_answers:
-      - I missed the ten o'clock train because my taxi was slow. Can I change my ticket?
+      - I missed the ten o'clock train because my taxi was late. Can I change my ticket?
       - There was a lot of traffic, and I missed my train to Edinburgh. Could you put me on the next one?
     translation:
       title: 기차를 놓쳤어요
@@ -91,8 +91,8 @@ situations:
     icon: car
     register: polite
     partner: Car rental agent
-    prompt: Your rental car has a flat tire. You are at a gas station near the beach. Phone the rental company. Explain what is wrong, say where you are and ask for help.
-    opening_line: Sunny Cars help line. What's happened?
+    prompt: Your rental car has a flat tire. You are at a gas station near the beach. Call the rental company. Explain what is wrong, say where you are and ask for help.
+    opening_line: Sunny Car Rental customer service. What's the problem?
     objectives:
       - label: { en: Explain what is wrong, ko: 문제 설명하기 }
         phrases: [tire|wheel|puncture]
@@ -105,14 +105,14 @@ situations:
         follow_up: What do you need from us?
     model_answers:
       - My car has a flat tire. I'm at a gas station near the beach. Could you send someone?
-      - I have a problem with a tire, and I can't drive. I'm near the beach. Please come and fix it.
+      - I have a problem with a tire, and I can't drive. I'm near the beach. Can you come and fix it?
     translation:
       title: 펑크 난 타이어
       prompt: 렌터카 타이어에 펑크가 났어요. 지금 해변 근처 주유소에 있어요. 렌터카 회사에 전화해서 문제를 설명하고, 위치를 말하고, 도움을 청하세요.
       opening_line: 서니 렌터카 고객 센터입니다. 무슨 일이세요?
       model_answers:
         - 차 타이어에 펑크가 났어요. 해변 근처 주유소에 있어요. 사람을 보내 주시겠어요?
-        - 타이어에 문제가 있어서 운전을 못 해요. 해변 근처에 있어요. 와서 고쳐 주세요.
+        - 타이어에 문제가 있어서 운전을 못 해요. 해변 근처에 있어요. 와서 고쳐 주시겠어요?
 
   - id: en-a2-travel-lost-phone-museum
     transfer_of: en-a2-travel-suitcase-missing
@@ -125,7 +125,7 @@ situations:
     objectives:
       - label: { en: Explain the problem, ko: 문제 설명하기 }
         phrases: [phone]
-        follow_up: What did you lose?
+        follow_up: Have you lost something?
       - label: { en: Say where you last had it, ko: 마지막으로 쓴 곳 말하기 }
         phrases: [garden]
         follow_up: Where did you last have it?
@@ -169,5 +169,5 @@ situations:
       prompt: 고래 투어 표에는 목요일이라고 적혀 있는데 수요일에 귀국해요. 투어 사무실에서 문제를 설명하세요. 왜 갈 수 없는지 말하고 다른 날로 바꿔 달라고 하세요.
       opening_line: 안녕하세요! 고래 투어 때문에 오셨나요?
       model_answers:
-        - 표는 목요일인데 제가 수요일에 귀국해요. 화요일로 바꿔 주시겠어요?
+        - 목요일 표인데 제가 수요일에 귀국해요. 화요일로 바꿔 주시겠어요?
         - 표의 날짜가 잘못됐어요. 비행기가 수요일이거든요. 다른 날에 갈 수 있을까요?

@@ -27,7 +27,7 @@ situations:
       opening_line: 좋은 아침이에요! 어제 뭐 했어요?
       model_answers:
         - 에펠탑에 갔다가 양파 수프를 먹었어요. 멋진 하루였어요.
-        - 루브르에 가고 카페에서 크루아상을 먹었어요. 피곤했지만 정말 좋았어요.
+        - 루브르에 갔다가 카페에서 크루아상을 먹었어요. 피곤했지만 정말 좋았어요.
 
   - id: en-a2-travel-stolen-wallet
     title: At the police station
@@ -39,7 +39,7 @@ situations:
     objectives:
       - label: { en: Say what happened, ko: 있었던 일 말하기 }
         phrases: [wallet|purse]
-        follow_up: What did he take?
+        follow_up: Was something stolen?
       - label: { en: Say when and where, ko: 시간과 장소 말하기 }
         phrases: [subway|train|morning]
         follow_up: When and where was this?
@@ -71,7 +71,7 @@ situations:
       - label: { en: Talk about the flight, ko: 비행기 이야기하기 }
         phrases: [flight|plane]
         follow_up: Was your flight on time?
-      - label: { en: Say how you got here, ko: 온 방법 말하기 }
+      - label: { en: Say how you got here, ko: 어떻게 왔는지 말하기 }
         phrases: [taxi]
         follow_up: How did you get here from the airport?
     model_answers:
@@ -108,7 +108,7 @@ situations:
       - I went surfing for the first time, and I bought a shirt. It rained only once.
     translation:
       title: 하와이에서의 일주일
-      prompt: 하와이에서의 일주일이 끝났어요. 공항 가는 길에 기사님이 물어봐요. 한 일 하나, 산 것, 날씨가 어땠는지 말하세요.
+      prompt: 하와이에서의 일주일이 끝났어요. 공항 가는 길에 기사님이 물어봐요. 무엇을 했는지, 무엇을 샀는지, 날씨가 어땠는지 말하세요.
       opening_line: 벌써 돌아가세요? 휴가는 어땠어요?
       model_answers:
         - 아주 좋았어요! 매일 수영하고 커피도 샀어요. 날씨는 따뜻하고 맑았어요.
@@ -121,7 +121,7 @@ situations:
     register: polite
     partner: Doctor at the ski resort
     prompt: An hour ago, you had a fall while skiing, and now your knee hurts. Tell the doctor what happened, when it happened and which part of your body you hurt.
-    opening_line: Come in slowly. How did this happen?
+    opening_line: Come in and sit down. How did this happen?
     objectives:
       - label: { en: Say what happened, ko: 있었던 일 말하기 }
         phrases: [fall|slip|crash|ski]
@@ -134,11 +134,11 @@ situations:
         follow_up: Where does it hurt?
     model_answers:
       - I fell when I was skiing about an hour ago, and I hurt my left knee.
-      - An hour ago, I skied too fast and fell down. I hit my knee on the ice.
+      - An hour ago, I was skiing too fast and fell. I hit my knee on the ice.
     translation:
       title: 눈밭에서 넘어졌어요
       prompt: 한 시간 전에 스키를 타다 넘어져서 무릎이 아파요. 의사에게 무슨 일이 있었는지, 언제였는지, 어디를 다쳤는지 말하세요.
-      opening_line: 천천히 들어오세요. 어쩌다 이렇게 됐어요?
+      opening_line: 들어와서 앉으세요. 어쩌다 이렇게 됐어요?
       model_answers:
         - 한 시간쯤 전에 스키를 타다가 넘어져서 왼쪽 무릎을 다쳤어요.
         - 한 시간 전에 스키를 너무 빨리 타다가 넘어졌어요. 얼음에 무릎을 부딪혔어요.
@@ -155,7 +155,7 @@ situations:
       - label: { en: Say why you stopped, ko: 멈춘 이유 말하기 }
         phrases: [photo]
         follow_up: Why did you stop?
-      - label: { en: Say what went wrong, ko: 무엇이 잘못됐는지 말하기 }
+      - label: { en: Say what went wrong, ko: 무슨 문제가 생겼는지 말하기 }
         phrases: [lose|lost|miss|gone, not find|see]
         follow_up: And then what happened?
       - label: { en: Say who helped, ko: 도와준 사람 말하기 }
@@ -166,7 +166,7 @@ situations:
       - I took some pictures, and then I couldn't see you. Luckily, a kind shop owner helped me.
     translation:
       title: 일행을 다시 만났어요
-      prompt: 사진을 찍으려고 멈췄다가 일행을 놓쳤고, 가게 주인의 도움으로 버스를 찾았어요. 가이드에게 왜 멈췄는지, 무엇이 잘못됐는지, 누가 도와줬는지 이야기하세요.
+      prompt: 사진을 찍으려고 멈췄다가 일행을 놓쳤고, 가게 주인의 도움으로 버스를 찾았어요. 가이드에게 왜 멈췄는지, 무슨 문제가 생겼는지, 누가 도와줬는지 이야기하세요.
       opening_line: 여기저기 찾아다녔어요! 어디 계셨어요?
       model_answers:
         - 죄송해요. 사진을 찍으려고 멈췄다가 일행을 놓쳤어요. 가게 주인이 길을 알려 줬어요.

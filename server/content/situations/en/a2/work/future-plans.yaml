@@ -11,7 +11,7 @@ situations:
     objectives:
       - label: { en: Talk about the report, ko: 보고서 계획 말하기 }
         phrases: [report|budget]
-        follow_up: What about the budget?
+        follow_up: What about the budget report?
       - label: { en: Talk about the call, ko: 전화 계획 말하기 }
         phrases: [supplier|call|phone]
         follow_up: Do you need to contact anyone?
@@ -94,10 +94,10 @@ situations:
     prompt: "You are a house painter, and you have two rooms to do: the kitchen and the bedroom. Tell the owner your plan for each room and which day the job will be done."
     opening_line: We need to move the furniture. What's the plan?
     objectives:
-      - label: { en: Give the plan for the kitchen, ko: 부엌 계획 말하기 }
+      - label: { en: Give the plan for the kitchen, ko: 부엌 작업 계획 말하기 }
         phrases: [kitchen]
         follow_up: When will you do the kitchen?
-      - label: { en: Give the plan for the bedroom, ko: 침실 계획 말하기 }
+      - label: { en: Give the plan for the bedroom, ko: 침실 작업 계획 말하기 }
         phrases: [bedroom]
         follow_up: And the bedroom?
       - label: { en: Say when it will be done, ko: 끝나는 날 말하기 }
@@ -120,7 +120,7 @@ situations:
     icon: cube
     register: polite
     partner: Regular customer
-    prompt: Your company moves next month to a building near Central Station. It will be closed for two days. Tell a customer when you are moving, where to and how long you will be closed.
+    prompt: Your company is moving to a building near Central Station next month. It will be closed for two days. Tell a customer when you are moving, where to and how long you will be closed.
     opening_line: I see a lot of boxes. What's going on?
     objectives:
       - label: { en: Say when you are moving, ko: 이전 시기 말하기 }
@@ -137,7 +137,7 @@ situations:
       - We're moving next month. Our new office will be near the station, and we plan to close for two days.
     translation:
       title: 사무실 이전
-      prompt: 회사가 다음 달에 중앙역 근처 건물로 이전해요. 이틀 동안은 문을 닫아요. 고객에게 언제, 어디로 옮기는지, 얼마 동안 닫는지 말하세요.
+      prompt: 회사가 다음 달에 중앙역 근처 건물로 이전해요. 이틀 동안은 문을 닫아요. 고객에게 언제, 어디로 옮기는지, 얼마 동안 문을 닫는지 말하세요.
       opening_line: 상자가 많네요. 무슨 일이에요?
       model_answers:
         - 다음 달에 중앙역 근처 건물로 이전할 거예요. 이틀 동안 문을 닫습니다.
@@ -169,5 +169,5 @@ situations:
       prompt: 린다가 퇴직해서 송별회를 준비하고 있어요. 부장님이 계획을 듣고 싶어 해요. 언제, 어디서 할지, 어떤 선물을 살지 말하세요.
       opening_line: 그래서 린다 송별회는 어떻게 하나요?
       model_answers:
-        - 금요일에 이탈리아 식당에서 송별회를 할 거예요. 꽃을 사 드릴게요.
+        - 금요일에 이탈리아 식당에서 송별회를 할 거예요. 선물로는 꽃을 살 거예요.
         - 송별회는 다음 주 목요일에 회의실에서 해요. 시계를 선물할 계획이에요.

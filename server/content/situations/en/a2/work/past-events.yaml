@@ -23,7 +23,7 @@ situations:
       - I met the client and presented the product. She was very happy and bought two hundred units.
     translation:
       title: 방문은 어땠어요?
-      prompt: 어제 고객에게 신제품을 보여 줬어요. 고객은 마음에 들어 하며 200개를 주문했어요. 팀장님에게 무엇을 했는지, 고객의 반응과 주문 내용을 보고하세요.
+      prompt: 어제 고객에게 신제품을 보여 줬어요. 고객은 마음에 들어 하며 200개를 주문했어요. 팀장님께 무엇을 했는지, 고객의 반응과 주문 내용을 보고하세요.
       opening_line: 어제 외근이었죠. 어떻게 됐어요?
       model_answers:
         - 잘됐어요. 신제품을 보여 드렸더니 마음에 들어 하셨어요. 200개를 주문하셨어요.
@@ -79,7 +79,7 @@ situations:
       - Sorry about that. The bus stopped on the bridge, and I had to walk for thirty minutes.
     translation:
       title: 40분 지각
-      prompt: 오늘 아침 버스가 고장 나서 회사까지 걸어왔어요. 팀장님에게 사과하고, 무슨 일이 있었는지와 어떻게 출근했는지 말하세요.
+      prompt: 오늘 아침 버스가 고장 나서 회사까지 걸어왔어요. 팀장님께 사과하고, 무슨 일이 있었는지와 어떻게 출근했는지 말하세요.
       opening_line: 9시 40분이에요. 무슨 일 있었어요?
       model_answers:
         - 늦어서 죄송합니다. 버스가 고장 나서 회사까지 걸어왔어요.
@@ -102,7 +102,7 @@ situations:
         follow_up: Where did you put everything?
       - label: { en: Mention the return, ko: 반품 이야기하기 }
         phrases: [lamp|return]
-        follow_up: Did anyone bring something back?
+        follow_up: Did anyone return anything?
     model_answers:
       - Ten boxes arrived, and I put them in the back room. Also, a customer returned a lamp.
       - We got ten boxes this morning. I moved them to the back room. Then someone brought back a lamp.
@@ -141,7 +141,7 @@ situations:
       opening_line: 응급 처치 교육 받았죠? 어땠는지 얘기해 줘요.
       model_answers:
         - 지난 금요일에 갔어요. 화상 입은 사람을 돕는 법을 배웠어요. 정말 유익했어요.
-        - 금요일에 듣고 심폐 소생술을 연습했어요. 하루 종일 해서 힘들었지만 강사님이 훌륭했어요.
+        - 금요일에 교육을 받으면서 심폐 소생술을 연습했어요. 하루 종일 해서 힘들었지만 강사님이 훌륭했어요.
 
   - id: en-a2-work-coffee-on-laptop
     transfer_of: en-a2-work-late-to-work
@@ -154,7 +154,7 @@ situations:
     objectives:
       - label: { en: Say what happened, ko: 있었던 일 말하기 }
         phrases: [coffee|spill]
-        follow_up: What got into it?
+        follow_up: Did you spill something on it?
       - label: { en: Say when, ko: 언제였는지 말하기 }
         phrases: [last night, yesterday]
         follow_up: When was that?

@@ -11,7 +11,7 @@ situations:
     objectives:
       - label: { en: Say whose wedding it was, ko: 누구의 결혼식인지 말하기 }
         phrases: [결혼]
-        follow_up: 누가 결혼했는데?
+        follow_up: 혹시 결혼식 갔어? 누가 결혼했는데?
       - label: { en: Say what you did, ko: 한 일 말하기 }
         phrases: [사진|뷔페|축하|먹다|노래|박수|인사|축의금|만나다]
         follow_up: 가서 뭐 했어?
@@ -26,7 +26,7 @@ situations:
       prompt: Last Saturday you went to your first Korean wedding. In casual speech, tell a close friend whose wedding it was, what you did there and how it was.
       opening_line: Where did you go in a suit on Saturday?
       model_answers:
-        - I went to a colleague's wedding. We took photos and had a buffet. It was great fun.
+        - I went to a colleague's wedding. We took photos and ate at the buffet. It was great fun.
         - A friend got married, so I went to congratulate her. The ceremony was short, but the bride was beautiful.
 
   - id: ko-a2-daily-twisted-ankle
@@ -37,7 +37,7 @@ situations:
     prompt: 발목이 아파서 병원에 왔어요. 의사에게 언제 다쳤는지, 어떻게 다쳤는지, 그 후에 집에서 뭘 했는지 이야기하세요.
     opening_line: 발목이 많이 부었네요. 어쩌다가 다치셨어요?
     objectives:
-      - label: { en: Say when it happened, ko: 다친 때 말하기 }
+      - label: { en: Say when it happened, ko: 언제 다쳤는지 말하기 }
         phrases: [$past_time|오늘]
         follow_up: 언제 다치셨어요?
       - label: { en: Say how it happened, ko: 어떻게 다쳤는지 말하기 }
@@ -67,10 +67,10 @@ situations:
     objectives:
       - label: { en: Say what you made, ko: 만든 것 말하기 }
         phrases: [찌개]
-        follow_up: 무슨 요리를 했어요?
+        follow_up: 무슨 요리를 하셨어요?
       - label: { en: Say what you put in, ko: 넣은 재료 말하기 }
         phrases: [넣다, 두부|돼지고기|고기|참치|양파|파|마늘|햄]
-        follow_up: 뭘 넣었어요?
+        follow_up: 뭘 넣으셨어요?
       - label: { en: Say how it tasted, ko: 맛 말하기 }
         phrases: [$taste, 매웠]
         follow_up: 맛은 어땠어요?
@@ -120,12 +120,12 @@ situations:
     icon: wallet
     register: polite
     partner: 경찰관
-    prompt: 길에서 다른 사람의 지갑을 발견해서 파출소에 가져왔어요. 경찰관에게 언제, 어디에서 봤는지, 그다음에 어떻게 했는지 이야기하세요.
+    prompt: 길에서 다른 사람의 지갑을 발견해서 파출소에 가져왔어요. 경찰관에게 언제, 어디에서 발견했는지, 그다음에 어떻게 했는지 이야기하세요.
     opening_line: 지갑을 가져오셨네요. 어떻게 된 일이에요?
     objectives:
-      - label: { en: Say when you found it, ko: 발견한 때 말하기 }
+      - label: { en: Say when you found it, ko: 언제 발견했는지 말하기 }
         phrases: [$past_time|오늘]
-        follow_up: 언제 보셨어요?
+        follow_up: 언제 발견하셨어요?
       - label: { en: Say where it was, ko: 발견한 곳 말하기 }
         phrases: [$place|길|벤치|의자|앞 에서, $place|길|벤치|의자|앞 ... 있었|떨어지다|지갑]
         follow_up: 지갑이 어디에 있었어요?
@@ -157,17 +157,17 @@ situations:
         follow_up: 어디에 다녀오셨어요?
       - label: { en: Say what you ate, ko: 먹은 것 말하기 }
         phrases: [떡국, 만두|잡채|전|갈비찜]
-        follow_up: 설날 음식도 드셨어요?
-      - label: { en: Say what you played, ko: 한 놀이 말하기 }
+        follow_up: 거기에서 뭘 드셨어요?
+      - label: { en: Say what you played, ko: 뭘 하고 놀았는지 말하기 }
         phrases: [윷놀이, 윷, 게임, 세배]
         follow_up: 식사하고 뭐 하셨어요?
     model_answers:
-      - 친구 집에 가서 떡국을 먹었어요. 그다음에 가족들하고 윷놀이도 했어요.
+      - 친구 집에 가서 떡국을 먹었어요. 그다음에 친구 가족하고 윷놀이도 했어요.
       - 한국 친구 가족하고 보냈어요. 떡국도 두 그릇 먹고 윷놀이도 배웠어요.
     translation:
       title: Your Lunar New Year
       prompt: You were invited to a Korean friend's home for Lunar New Year. Rice-cake soup and the game yut were new to you. Tell your hairdresser where you went, what you ate and what you played.
       opening_line: Happy New Year! How did you spend the holiday?
       model_answers:
-        - I went to a friend's home and had rice-cake soup. Then I played yut with the family.
+        - I went to a friend's home and had rice-cake soup. Then I played yut with my friend's family.
         - I spent it with a Korean friend's family. I had two bowls of rice-cake soup and learned to play yut.

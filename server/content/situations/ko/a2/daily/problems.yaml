@@ -6,18 +6,18 @@ situations:
     icon: water
     register: polite
     partner: 집주인
-    prompt: 어젯밤부터 집에 따뜻한 물이 안 나와요. 보일러 문제 같아요. 집주인에게 전화해서 문제와 시작된 때를 말하고 수리를 부탁하세요.
+    prompt: 어젯밤부터 집에 따뜻한 물이 안 나와요. 보일러 문제 같아요. 집주인에게 전화해서 뭐가 문제인지, 언제부터 그랬는지 말하고 수리를 부탁하세요.
     opening_line: 여보세요. 202호지요? 무슨 일이에요?
     objectives:
       - label: { en: Explain the problem, ko: 문제 설명하기 }
         phrases: [보일러, 온수, 찬물, 따뜻한|뜨거운 물]
         follow_up: 뭐가 안 돼요?
-      - label: { en: Say when it started, ko: 시작된 때 말하기 }
+      - label: { en: Say when it started, ko: 언제부터인지 말하기 }
         phrases: [어제, 어젯밤, 밤 부터]
         follow_up: 언제부터 그랬어요?
       - label: { en: Ask for a repair, ko: 수리 부탁하기 }
         phrases: [$repair, 기사, 와 주다]
-        follow_up: 제가 어떻게 해 주면 될까요?
+        follow_up: 제가 어떻게 해 드리면 될까요?
     model_answers:
       - 어젯밤부터 보일러가 안 돼서 찬물만 나와요. 오늘 고쳐 주실 수 있어요?
       - 보일러가 고장 난 것 같아요. 어제부터 샤워를 못 했어요. 좀 봐 주시겠어요?
@@ -30,12 +30,12 @@ situations:
         - I think the boiler is broken. I haven't been able to shower since yesterday. Would you take a look?
 
   - id: ko-a2-daily-tight-trainers
-    title: 작은 운동화
+    title: 운동화가 안 맞아요
     icon: footsteps
     register: polite
     partner: 신발 가게 직원
     prompt: 어제 산 운동화를 집에서 신어 보니까 발이 아파요. 한 사이즈 큰 것이 필요해요. 가게에서 언제 샀는지, 뭐가 문제인지 말하고 교환을 부탁하세요.
-    opening_line: 어서 오세요. 뭐 도와드릴까요?
+    opening_line: 어서 오세요. 뭘 도와드릴까요?
     objectives:
       - label: { en: Say when you bought them, ko: 언제 샀는지 말하기 }
         phrases: [어제]
@@ -58,7 +58,7 @@ situations:
         - The shoes I bought yesterday don't fit and my feet hurt. Could I exchange them?
 
   - id: ko-a2-daily-upstairs-noise
-    title: 윗집의 피아노
+    title: 윗집 피아노 소리
     icon: volume-high
     register: polite
     partner: 윗집 이웃
@@ -67,23 +67,23 @@ situations:
     objectives:
       - label: { en: Name the noise, ko: 무슨 소리인지 말하기 }
         phrases: [피아노]
-        follow_up: 무슨 소리가 들리세요?
+        follow_up: 혹시 저희 집에서 무슨 소리가 나요?
       - label: { en: Say how it affects you, ko: 힘든 점 말하기 }
         phrases: [잠, 자다, 시끄럽다, 시끄러워, 피곤, 쉬다, 깨다]
-        follow_up: 많이 불편하셨어요?
+        follow_up: 그 소리 때문에 어떤 점이 불편하세요?
       - label: { en: Make a request, ko: 부탁하기 }
         phrases: [조용히, 작게, 낮에, 줄이다, 말다, 까지만, 일찍, 전에, 조심]
         follow_up: 제가 어떻게 하면 될까요?
     model_answers:
       - 밤에 피아노 소리가 커서 잠을 못 자요. 낮에 쳐 주실 수 있어요?
-      - 죄송하지만 피아노 소리가 좀 시끄러워요. 밤에는 조용히 해 주시겠어요?
+      - 죄송하지만 피아노 소리가 시끄러워서 쉬기가 힘들어요. 밤에는 조용히 해 주시겠어요?
     translation:
       title: The piano upstairs
       prompt: Your upstairs neighbour plays the piano as late as eleven at night. You run into her. Say what noise is the problem and how it affects you, and make a polite request.
       opening_line: Oh, you live downstairs, don't you? Hello.
       model_answers:
         - The piano is so loud at night that I can't sleep. Could you play during the day?
-        - I'm sorry, but the piano is a bit noisy. Would you keep it down at night?
+        - I'm sorry, but the piano is so noisy that it's hard to rest. Would you keep it down at night?
 
   - id: ko-a2-daily-cracked-phone
     transfer_of: ko-a2-daily-no-hot-water
@@ -96,8 +96,8 @@ situations:
     objectives:
       - label: { en: Explain the problem, ko: 문제 설명하기 }
         phrases: [화면|휴대폰|액정 & $broken|까맣다|까매]
-        follow_up: 휴대폰이 지금 어때요?
-      - label: { en: Say how it happened, ko: 이유 말하기 }
+        follow_up: 휴대폰에 어떤 문제가 있나요?
+      - label: { en: Say how it happened, ko: 고장 난 이유 말하기 }
         phrases: [떨어뜨리다, 떨어지다, 떨어트리다]
         follow_up: 어쩌다가 그렇게 됐어요?
       - label: { en: Ask for a repair, ko: 수리 부탁하기 }
@@ -120,7 +120,7 @@ situations:
     icon: fast-food
     register: polite
     partner: 치킨집 사장
-    prompt: 치킨과 콜라를 배달시켰는데 봉투에 치킨만 있어요. 여러분 집은 행복빌라 301호예요. 가게에 전화해서 주소와 문제를 말하고 해결을 부탁하세요.
+    prompt: 치킨과 콜라를 배달시켰는데 봉투에 치킨만 있어요. 집 주소는 행복빌라 301호예요. 가게에 전화해서 주소와 문제를 말하고 해결해 달라고 하세요.
     opening_line: 네, 바삭치킨입니다.
     objectives:
       - label: { en: Give your address, ko: 주소 말하기 }
@@ -128,8 +128,8 @@ situations:
         follow_up: 주소가 어떻게 되세요?
       - label: { en: Explain the problem, ko: 문제 설명하기 }
         phrases: [콜라 & 안|없다|빠지다|못|않다, 치킨만]
-        follow_up: 주문에 문제가 있었어요?
-      - label: { en: Ask them to put it right, ko: 해결 부탁하기 }
+        follow_up: 주문에 무슨 문제가 있나요?
+      - label: { en: Ask them to put it right, ko: 해결해 달라고 하기 }
         phrases: [보내다, 갖다 주다, 가져다, 배달해, 환불, 다시, 확인, 콜라 주세요|부탁]
         follow_up: 어떻게 해 드릴까요?
     model_answers:
@@ -137,11 +137,11 @@ situations:
       - 방금 치킨을 받았는데 콜라가 없어요. 행복빌라 301호로 갖다주실 수 있어요?
     translation:
       title: The missing cola
-      prompt: You ordered fried chicken and cola, but there is only chicken in the bag. You live at 301 Haengbok Villa. Call the shop, give your address, explain the problem and ask them to put it right.
+      prompt: You ordered fried chicken and cola, but there is only chicken in the bag. You live in Flat 301, Haengbok Villa. Call the shop, give your address, explain the problem and ask them to put it right.
       opening_line: Hello, Basak Chicken.
       model_answers:
-        - This is 301 Haengbok Villa. The cola didn't come. Would you send it over?
-        - I've just got the chicken, but there's no cola. Could you bring it to 301 Haengbok Villa?
+        - This is Flat 301, Haengbok Villa. The cola didn't come. Would you send it over?
+        - I've just got the chicken, but there's no cola. Could you bring it to Flat 301, Haengbok Villa?
 
   - id: ko-a2-daily-atm-card
     transfer_of: ko-a2-daily-upstairs-noise
@@ -149,7 +149,7 @@ situations:
     icon: card
     register: polite
     partner: 은행 직원
-    prompt: 은행 기계에서 돈을 찾았는데 카드가 기계 안에 그대로 있어요. 오늘 그 카드가 꼭 필요해요. 직원에게 뭘 하고 있었는지, 뭐가 문제인지 말하고 도움을 부탁하세요.
+    prompt: 은행 기계에서 돈을 찾았는데 카드가 기계 안에 그대로 있어요. 오늘 그 카드가 꼭 필요해요. 직원에게 뭘 하고 있었는지, 뭐가 문제인지 말하고 도움을 요청하세요.
     opening_line: 고객님, 기계에 문제가 있나요?
     objectives:
       - label: { en: Say what you were doing, ko: 하던 일 말하기 }
@@ -158,7 +158,7 @@ situations:
       - label: { en: Explain the problem, ko: 문제 설명하기 }
         phrases: [카드 & $broken|안|기계]
         follow_up: 카드가 어떻게 됐어요?
-      - label: { en: Ask for help, ko: 도움 부탁하기 }
+      - label: { en: Ask for help, ko: 도움 요청하기 }
         phrases: [꺼내다, 빼다, 열다, 도와, 확인, 찾아 주다]
         follow_up: 제가 어떻게 도와드릴까요?
     model_answers:

@@ -48,14 +48,14 @@ situations:
         follow_up: 뭘 만드실 거예요?
     model_answers:
       - 네, 토요일 여섯 시에 집들이를 하는데 오실래요? 제가 파스타를 만들 거예요.
-      - 이번 일요일 점심에 저희 집에 놀러 오세요. 불고기를 준비할게요. 열두 시 어떠세요?
+      - 네, 다 했어요. 이번 일요일 점심에 저희 집에 놀러 오세요. 불고기를 준비할게요. 열두 시 어떠세요?
     translation:
       title: A housewarming
       prompt: You have moved and are having a housewarming. Invite your next-door neighbour. Suggest a day and time, and say what food you will make.
       opening_line: Did the move go well? Are you all unpacked now?
       model_answers:
         - Yes. I'm having a housewarming at six on Saturday. Would you like to come? I'm making pasta.
-        - Come over for lunch this Sunday. I'll make bulgogi. How about twelve?
+        - Yes, all done. Come over for lunch this Sunday. I'll make bulgogi. How about twelve?
 
   - id: ko-a2-daily-rained-off-hike
     title: 비가 오면
@@ -96,7 +96,7 @@ situations:
     objectives:
       - label: { en: Invite her to the game, ko: 야구 경기에 초대하기 }
         phrases: [야구, 경기]
-        follow_up: 무슨 표인데?
+        follow_up: 왜? 어디 같이 가자고?
       - label: { en: Say when it is, ko: 경기하는 날 말하기 }
         phrases: [금요일]
         follow_up: 경기가 언제야?
@@ -111,7 +111,7 @@ situations:
       prompt: You have two tickets for Friday evening's baseball game at Jamsil. Call a close friend and invite her in casual speech. Say when the game is and suggest where to meet.
       opening_line: Hello? What's up?
       model_answers:
-        - Want to go to the baseball on Friday evening? Let's meet outside Jamsil Stadium.
+        - Want to go to a baseball game on Friday evening? Let's meet outside Jamsil Stadium.
         - I've got baseball tickets. Are you free on Friday? How about meeting at the subway exit?
 
   - id: ko-a2-daily-flea-market
@@ -154,15 +154,15 @@ situations:
     objectives:
       - label: { en: Suggest cleaning, ko: 청소 제안하기 }
         phrases: [청소, 치우다, 정리]
-        follow_up: 우리 어떻게 하지?
+        follow_up: 이걸 다 어떡하지?
       - label: { en: Suggest when, ko: 청소할 시간 제안하기 }
         phrases: [$time]
         follow_up: 언제 할까?
-      - label: { en: Divide the rooms, ko: 맡을 곳 나누기 }
+      - label: { en: Say who cleans what, ko: 맡을 곳 나누기 }
         phrases: [화장실|욕실|부엌|주방|거실|방|설거지|베란다|빨래]
-        follow_up: 나는 어디를 하면 돼?
+        follow_up: 나는 어디를 청소하면 돼?
     model_answers:
-      - 토요일 아침에 같이 청소하자. 내가 화장실을 할게. 너는 부엌 어때?
+      - 토요일 아침에 같이 청소하자. 화장실은 내가 할게. 너는 부엌 어때?
       - 오늘 저녁에 대청소할까? 거실은 내가 치울게. 네가 설거지할래?
     translation:
       title: A big clean

@@ -6,7 +6,7 @@ situations:
     icon: storefront
     register: polite
     partner: 커피 회사 채용 담당자
-    prompt: 일할 지점을 고를 수 있어요. 강남점은 집에서 한 시간이고 손님이 많아요. 마포점은 십 분이고 조용해요. 거리와 분위기를 비교하고 한 곳을 고르세요.
+    prompt: 일할 지점을 고를 수 있어요. 강남점은 집에서 한 시간 거리이고 손님이 많아요. 마포점은 십 분 거리이고 조용해요. 거리와 분위기를 비교하고 한 곳을 고르세요.
     opening_line: 두 지점 중에서 어디에서 일하고 싶어요?
     objectives:
       - label: { en: Compare the distance, ko: 거리 비교하기 }
@@ -14,7 +14,7 @@ situations:
         follow_up: 어디가 집에서 가까워요?
       - label: { en: Compare the atmosphere, ko: 분위기 비교하기 }
         phrases: [조용|손님|바쁘다|복잡|한가|사람|분위기 & 강남|마포]
-        follow_up: 분위기는 어디가 더 맞아요?
+        follow_up: 분위기는 어디가 더 마음에 들어요?
       - label: { en: Choose a branch, ko: 지점 고르기 }
         phrases: [강남|마포 ... 일하다|싶다|할게|좋다|고르다|하겠]
         follow_up: 그럼 어디로 할까요?
@@ -45,10 +45,10 @@ situations:
         follow_up: 팀으로 일하면 무엇이 좋습니까?
       - label: { en: Choose one, ko: 하나 고르기 }
         phrases: [혼자|팀|함께|같이 ... 좋다|좋아하다|맞다|싶다|선호|고르다]
-        follow_up: 그러면 어느 쪽이 더 맞습니까?
+        follow_up: 그러면 어느 쪽이 더 잘 맞습니까?
     model_answers:
       - 혼자 일하면 편하지만 팀으로 일하면 더 많이 배웁니다. 저는 팀이 더 좋습니다.
-      - 함께 일하는 것이 더 즐겁지만 혼자 할 때 더 빠릅니다. 혼자 일하는 것이 더 맞습니다.
+      - 함께 일하는 것이 더 즐겁지만 혼자 할 때 더 빠릅니다. 저는 혼자 일하는 것이 더 잘 맞습니다.
     translation:
       title: Alone or in a team
       prompt: The interviewer asks how you like to work. Compare working alone with working in a team. Say what is good about each, and choose one. Use formal -습니다 endings.
@@ -63,7 +63,7 @@ situations:
     register: polite
     partner: 물류 센터 팀장
     prompt: 물류 센터 면접이에요. 낮 근무는 한 시간에 만 천 원, 밤 근무는 만 오천 원이에요. 돈은 어느 쪽이 많은지, 몸은 어느 쪽이 힘든지 비교하고 하나를 고르세요.
-    opening_line: 낮하고 밤에 다 자리가 있어요. 어떻게 생각해요?
+    opening_line: 낮 근무하고 밤 근무 모두 자리가 있어요. 어느 쪽이 좋아요?
     objectives:
       - label: { en: Compare the pay, ko: 시급 비교하기 }
         phrases: [돈|시급|월급|벌다|받다|$price & 낮|밤|야간]
@@ -71,7 +71,7 @@ situations:
       - label: { en: Compare how tiring they are, ko: 힘든 정도 비교하기 }
         phrases: [힘들다|피곤|편하다|건강|졸리다|잠|쉽다 & 낮|밤|야간]
         follow_up: 밤에 일하면 힘들지 않겠어요?
-      - label: { en: Choose a shift, ko: 근무 고르기 }
+      - label: { en: Choose a shift, ko: 근무 시간 고르기 }
         phrases: [낮|밤|야간 ... 할게|할래|싶다|좋다|하겠|고르다|일할]
         follow_up: 어느 쪽으로 할래요?
     model_answers:
@@ -80,7 +80,7 @@ situations:
     translation:
       title: Days or nights
       prompt: This is an interview at a distribution centre. Days pay 11,000 won an hour and nights 15,000. Compare the pay and how tiring they are, and choose one.
-      opening_line: We have openings on both days and nights. What do you think?
+      opening_line: We have openings on both days and nights. Which do you prefer?
       model_answers:
         - Nights pay more, but they're more tiring than days. I'll take days.
         - Days are easier, but the night rate is much higher. I'd like to work nights.
@@ -91,13 +91,13 @@ situations:
     icon: business
     register: polite
     partner: 인사팀 직원
-    prompt: 최종 면접에서 살 곳을 물어봐요. 회사 기숙사는 무료이고 두 명이 한방을 써요. 원룸은 한 달에 삼십만 원이고 혼자 써요. 비용과 생활을 비교하고 하나를 고르세요.
+    prompt: 최종 면접에서 숙소에 대한 질문을 받았어요. 회사 기숙사는 무료이고 두 명이 한방을 써요. 원룸은 한 달에 삼십만 원이고 혼자 써요. 비용은 어떤지, 살기에는 어떤지 비교하고 하나를 고르세요.
     opening_line: 기숙사와 원룸 중에 어디가 더 좋으세요?
     objectives:
       - label: { en: Compare the cost, ko: 비용 비교하기 }
         phrases: [$price|월세]
         follow_up: 비용은 어떻게 생각하세요?
-      - label: { en: Compare the comfort, ko: 생활 비교하기 }
+      - label: { en: Compare the comfort, ko: 어디가 편한지 비교하기 }
         phrases: [혼자|편하다|불편|조용|같이|자유|룸메이트|넓다|좁다]
         follow_up: 방을 같이 써도 괜찮으세요?
       - label: { en: Choose one, ko: 하나 고르기 }
@@ -120,7 +120,7 @@ situations:
     icon: podium
     register: formal
     partner: 스타트업 대표
-    prompt: 직원이 열 명인 회사의 면접입니다. 큰 회사와 작은 회사의 좋은 점을 하나씩 비교하고, 어디에서 일하고 싶은지 '-습니다'로 말하세요.
+    prompt: 직원이 열 명인 회사의 면접입니다. 큰 회사와 작은 회사의 좋은 점을 하나씩 들어 비교하고, 어디에서 일하고 싶은지 '-습니다'로 말하세요.
     opening_line: 큰 회사도 많은데 왜 저희 회사에 지원하셨습니까?
     objectives:
       - label: { en: Name a good point of big firms, ko: 큰 회사의 좋은 점 말하기 }
@@ -154,8 +154,8 @@ situations:
     objectives:
       - label: { en: Compare the time, ko: 시간 비교하기 }
         phrases: [시간|멀다|걸리다|빠르다|편하다]
-        follow_up: 시간은 어느 쪽이 나으세요?
-      - label: { en: Compare how easy it is to talk, ko: 이야기하기 좋은 쪽 비교하기 }
+        follow_up: 시간은 어느 쪽이 덜 걸릴까요?
+      - label: { en: Compare how easy it is to talk, ko: 어느 쪽이 이야기하기 편한지 비교하기 }
         phrases: [이야기|말하다|대화|얼굴|듣다|들리다|소통|이해]
         follow_up: 이야기하기는 어느 쪽이 편하세요?
       - label: { en: Choose one, ko: 하나 고르기 }

@@ -33,11 +33,11 @@ situations:
     title: 한국어를 배운 이야기
     icon: language
     register: polite
-    partner: 통역 봉사 담당자
-    prompt: 축제 통역 봉사자 면접이에요. 담당자에게 한국어를 언제 시작했는지, 어떻게 공부했는지, 뭐가 어려웠는지 이야기하세요.
+    partner: 자원봉사 담당자
+    prompt: 축제 자원봉사자 면접이에요. 담당자에게 한국어를 언제 시작했는지, 어떻게 공부했는지, 뭐가 어려웠는지 이야기하세요.
     opening_line: 한국어를 잘하시네요. 어떻게 배우셨어요?
     objectives:
-      - label: { en: Say when you started, ko: 시작한 때 말하기 }
+      - label: { en: Say when you started, ko: 언제 시작했는지 말하기 }
         phrases: [$past_time|$duration]
         follow_up: 언제 시작하셨어요?
       - label: { en: Say how you studied, ko: 공부한 방법 말하기 }
@@ -51,7 +51,7 @@ situations:
       - 작년부터 학원에서 한국어를 배웠어요. 처음에는 존댓말이 너무 힘들었어요.
     translation:
       title: How you learned Korean
-      prompt: This is an interview for volunteer interpreters at a festival. Say when you started Korean, how you studied and what was difficult.
+      prompt: This is an interview for volunteers at a festival. Say when you started Korean, how you studied and what was difficult.
       opening_line: Your Korean is good. How did you learn?
       model_answers:
         - I started two years ago. I studied by watching dramas, and the pronunciation was hard.
@@ -62,7 +62,7 @@ situations:
     icon: timer
     register: polite
     partner: 식당 매니저
-    prompt: 식당 면접이에요. 전에 일한 식당에서 아주 바빴던 날을 떠올려 보세요. 그날이 언제였는지, 왜 바빴는지, 여러분이 뭘 했는지 이야기하세요.
+    prompt: 식당 면접이에요. 전에 일한 식당에서 아주 바빴던 날을 떠올려 보세요. 그날이 언제였는지, 왜 바빴는지, 그때 뭘 했는지 이야기하세요.
     opening_line: 우리 가게는 정말 바빠요. 바쁜 날 일해 본 적 있어요?
     objectives:
       - label: { en: Say when it was, ko: 언제였는지 말하기 }
@@ -83,21 +83,21 @@ situations:
       opening_line: We get really busy here. Have you worked a busy day before?
       model_answers:
         - Last Christmas over a hundred customers came. I took orders and did the dishes too.
-        - Last summer it was really busy because a colleague was ill. I served on my own and even did the till.
+        - Last summer it was really busy because a colleague was ill. I served on my own and even worked the till.
 
   - id: ko-a2-interview-university-years
     transfer_of: ko-a2-interview-previous-job
     title: 대학교 시절
     icon: school
     register: formal
-    partner: 인턴 면접관
+    partner: 무역 회사 면접관
     prompt: 무역 회사 인턴 면접입니다. 대학교에서 무엇을 전공했는지, 언제 졸업했는지, 수업 외에 어떤 활동을 했는지 '-습니다'로 말하세요.
-    opening_line: 대학교 생활에 대해 말씀해 주십시오.
+    opening_line: 대학 생활에 대해 말씀해 주십시오.
     objectives:
       - label: { en: Say what you studied, ko: 전공 말하기 }
         phrases: [$major, 무역]
-        follow_up: 전공이 무엇이었습니까?
-      - label: { en: Say when you graduated, ko: 졸업한 때 말하기 }
+        follow_up: 무엇을 전공하셨습니까?
+      - label: { en: Say when you graduated, ko: 언제 졸업했는지 말하기 }
         phrases: [졸업]
         follow_up: 언제 졸업하셨습니까?
       - label: { en: Name an activity, ko: 활동 말하기 }
@@ -112,7 +112,7 @@ situations:
       opening_line: Please tell us about your time at university.
       model_answers:
         - I majored in economics and graduated last year. I was in the photography club.
-        - I graduated in business this February. I did volunteer work every vacation.
+        - I graduated with a business degree this February. I did volunteer work every vacation.
 
   - id: ko-a2-interview-babysitting-history
     transfer_of: ko-a2-interview-learning-korean
@@ -149,10 +149,10 @@ situations:
     icon: color-palette
     register: formal
     partner: 디자인 실장
-    prompt: 디자인 회사 면접에서 여러분이 만든 축제 포스터를 보여 줍니다. 언제 만들었는지, 얼마나 걸렸는지, 사람들의 반응이 어땠는지 '-습니다'로 말하세요.
-    opening_line: 이 포스터가 눈에 띕니다. 설명해 주시겠습니까?
+    prompt: 디자인 회사 면접에서 직접 만든 축제 포스터를 보여 줍니다. 언제 만들었는지, 얼마나 걸렸는지, 사람들의 반응이 어땠는지 '-습니다'로 말하세요.
+    opening_line: 이 포스터가 눈에 띄네요. 설명해 주시겠습니까?
     objectives:
-      - label: { en: Say when you made it, ko: 만든 때 말하기 }
+      - label: { en: Say when you made it, ko: 언제 만들었는지 말하기 }
         phrases: [$past_time|올해 & 만들다|만든|포스터|그리다]
         follow_up: 언제 만드셨습니까?
       - label: { en: Say how long it took, ko: 걸린 시간 말하기 }
@@ -162,7 +162,7 @@ situations:
         phrases: [반응, 칭찬, 인기, 좋아하다, 상 받다, 마음에 들다, 예쁘다|멋있다|멋지다]
         follow_up: 사람들의 반응은 어땠습니까?
     model_answers:
-      - 작년 가을에 만든 축제 포스터입니다. 2주일 걸렸고 반응이 아주 좋았습니다.
+      - 작년 가을에 만든 축제 포스터입니다. 2주가 걸렸고 반응이 아주 좋았습니다.
       - 지난 오월에 열흘 동안 만들었습니다. 많은 사람이 좋아해서 상도 받았습니다.
     translation:
       title: A poster you made

@@ -19,14 +19,14 @@ situations:
         phrases: [$number 년, 나중, 팀장|매니저|전문가]
         follow_up: 3년 후에는 무엇을 하고 싶습니까?
     model_answers:
-      - 먼저 제품을 배우고 저녁마다 한국어 학원에 다닐 겁니다. 3년 후에는 해외 영업을 할 계획입니다.
+      - 먼저 제품에 대해 배우고 저녁마다 한국어 학원에 다닐 겁니다. 3년 후에는 해외 영업을 할 계획입니다.
       - 처음에는 업무를 열심히 배우겠습니다. 한국어도 매일 연습하려고 합니다. 3년 뒤에는 팀장이 되고 싶습니다.
     translation:
       title: Plans after joining
       prompt: It is the last question of an interview at a cosmetics company. With formal -습니다 endings, say what you will learn first, how you will study Korean and what you will be doing in three years.
       opening_line: Please tell us your plans after joining.
       model_answers:
-        - First I will learn the products, and I will take Korean classes every evening. In three years I plan to work in overseas sales.
+        - First I will learn about the products, and I will take Korean classes every evening. In three years I plan to work in overseas sales.
         - At first I will work hard to learn the job. I intend to practise Korean every day. In three years I want to be a team leader.
 
   - id: ko-a2-interview-relocation
@@ -67,13 +67,13 @@ situations:
     objectives:
       - label: { en: Say how you will use the money, ko: 장학금을 쓸 곳 말하기 }
         phrases: [등록금, 학비, 생활비, 기숙사, 책|노트북|교과서 ... 사다|살, 장학금 ... 쓰다|내다|사다]
-        follow_up: 장학금은 어디에 쓰겠습니까?
+        follow_up: 장학금은 어디에 쓸 생각입니까?
       - label: { en: Say what you will study, ko: 공부할 것 말하기 }
         phrases: [$major|한국어|문화 & 공부|배우다|연구|전공]
         follow_up: 무엇을 공부할 계획입니까?
       - label: { en: Say what comes after graduating, ko: 졸업 후 계획 말하기 }
         phrases: [졸업, 취직, 취업, 대학원]
-        follow_up: 졸업 후에는 무엇을 하겠습니까?
+        follow_up: 졸업 후에는 무엇을 하고 싶습니까?
     model_answers:
       - 장학금으로 등록금을 내고 컴퓨터 공학을 공부할 겁니다. 졸업 후에는 한국에서 취직할 계획입니다.
       - 생활비로 쓰면서 한국 역사를 열심히 공부하겠습니다. 졸업하면 대학원에 가려고 합니다.
@@ -83,7 +83,7 @@ situations:
       opening_line: What do you plan to do if you receive the scholarship?
       model_answers:
         - I will pay my tuition with it and study computer science. After graduating I plan to get a job in Korea.
-        - I will use it for living costs and study Korean history hard. When I graduate I intend to go to graduate school.
+        - I will use it for living costs and work hard at Korean history. When I graduate I intend to go to graduate school.
 
   - id: ko-a2-interview-trial-lesson
     transfer_of: ko-a2-interview-first-year-plan
@@ -92,12 +92,12 @@ situations:
     register: polite
     partner: 어린이 영어 교실 원장
     prompt: 어린이 영어 교실 선생님 면접이에요. 첫 수업에서 뭘 가르칠지, 어떤 놀이를 할지, 뭘 준비할지 계획을 말하세요.
-    opening_line: 다음 주에 첫 수업을 하면 어떻게 하실 거예요?
+    opening_line: 다음 주에 첫 수업을 한다면 어떻게 하실 거예요?
     objectives:
       - label: { en: Say what you will teach, ko: 가르칠 것 말하기 }
         phrases: [가르치다, 인사|알파벳|단어|색깔|동물|숫자|자기소개]
         follow_up: 뭘 가르치실 거예요?
-      - label: { en: Name an activity, ko: 할 놀이 말하기 }
+      - label: { en: Name an activity, ko: 어떤 놀이를 할지 말하기 }
         phrases: [게임, 놀이, 노래, 춤, 퀴즈]
         follow_up: 아이들하고 어떤 놀이를 하실 거예요?
       - label: { en: Say what you will prepare, ko: 준비할 것 말하기 }

@@ -6,7 +6,7 @@ situations:
     icon: document-text
     register: polite
     partner: 쓰기 선생님
-    prompt: 감기 때문에 오늘까지인 쓰기 숙제를 못 끝냈어요. 선생님께 이유를 말하고 늦게 내도 되는지 물어보세요. 낼 수 있는 날도 말하세요.
+    prompt: 감기 때문에 쓰기 숙제를 못 끝냈어요. 숙제는 오늘까지예요. 선생님께 이유를 말하고 늦게 내도 되는지 물어보세요. 낼 수 있는 날도 말하세요.
     opening_line: 숙제를 아직 안 냈네요. 가져왔어요?
     objectives:
       - label: { en: Give the reason, ko: 이유 말하기 }
@@ -15,7 +15,7 @@ situations:
       - label: { en: Ask to hand it in late, ko: 늦게 내도 되는지 묻기 }
         phrases: [내다|내도|제출|드리다|보내다|가져오다 & 숙제|늦게|까지|$day]
         follow_up: 그럼 숙제는 어떻게 할 거예요?
-      - label: { en: Say when, ko: 낼 날 말하기 }
+      - label: { en: Say when, ko: 언제 낼지 말하기 }
         phrases: [내일|모레|$weekday, 다음 주|시간|수업]
         follow_up: 언제까지 낼 수 있어요?
     model_answers:
@@ -34,7 +34,7 @@ situations:
     icon: bed
     register: casual
     partner: 새 룸메이트
-    prompt: 동갑인 새 룸메이트가 기숙사 규칙을 몰라요. 규칙은 밤 열두 시 전에 들어오기, 방에서 요리 금지, 쓰레기 분리하기예요. 세 가지를 반말로 알려 주세요.
+    prompt: 동갑인 새 룸메이트가 기숙사 규칙을 몰라요. 규칙은 밤 열두 시 전에 들어오기, 방에서 요리 금지, 쓰레기 분리수거예요. 세 가지를 반말로 알려 주세요.
     opening_line: 우리 말 편하게 하자. 여기 규칙이 많아?
     objectives:
       - label: { en: Explain the curfew, ko: 들어오는 시간 말하기 }
@@ -47,7 +47,7 @@ situations:
         phrases: [쓰레기, 분리]
         follow_up: 쓰레기는 그냥 버리면 돼?
     model_answers:
-      - 열두 시까지 들어와야 해. 방에서 요리하면 안 되고 쓰레기는 분리해야 돼.
+      - 열두 시까지 들어와야 해. 방에서 요리하면 안 되고 쓰레기는 분리해서 버려야 돼.
       - 방에서는 요리할 수 없어. 쓰레기는 나눠서 버려야 하고 밤 열두 시 넘어서 오면 안 돼.
     translation:
       title: Dormitory rules
@@ -70,20 +70,20 @@ situations:
         follow_up: 수업에 어려운 점이 있습니까?
       - label: { en: Ask to record, ko: 녹음해도 되는지 묻기 }
         phrases: [녹음]
-        follow_up: 그래서 어떻게 하고 싶습니까?
+        follow_up: 그러면 어떻게 하는 것이 좋겠습니까?
       - label: { en: Ask to photograph the board, ko: 칠판을 찍어도 되는지 묻기 }
         phrases: [칠판, 사진]
         follow_up: 또 필요한 것이 있습니까?
     model_answers:
       - 교수님, 강의가 조금 어렵습니다. 녹음해도 되겠습니까? 칠판 사진을 찍어도 됩니까?
-      - 집에서 복습해야 해서 수업을 녹음하고 싶습니다. 그리고 칠판을 찍어도 괜찮겠습니까?
+      - 집에서 복습하고 싶은데 수업을 녹음해도 되겠습니까? 그리고 칠판을 찍어도 괜찮겠습니까?
     translation:
       title: Recording a lecture
       prompt: The professor speaks fast and you can't follow everything. Give the reason and ask if you may record the lecture. Ask permission to photograph the board too. Use formal -습니다 endings.
       opening_line: Was there something you wanted to say before class?
       model_answers:
         - Professor, I find the lectures a little difficult. May I record them? May I also photograph the board?
-        - I need to review at home, so I would like to record the class. Would it be all right to photograph the board too?
+        - I would like to review at home. May I record the class? Would it be all right to photograph the board too?
 
   - id: ko-a2-study-absent-for-parents
     transfer_of: ko-a2-study-late-homework
@@ -96,7 +96,7 @@ situations:
     objectives:
       - label: { en: Give the reason, ko: 이유 말하기 }
         phrases: [부모님, 공항, 어머니|아버지]
-        follow_up: 누가 오세요?
+        follow_up: 무슨 일인데요? 누가 한국에 와요?
       - label: { en: Ask to miss class, ko: 수업에 빠져도 되는지 묻기 }
         phrases: [빠지다, 결석, 쉬다, 안|못 오다|가다|와도|가도|나오다]
         follow_up: 그날 수업은 어떻게 할 거예요?
@@ -116,7 +116,7 @@ situations:
 
   - id: ko-a2-study-topik-rules
     transfer_of: ko-a2-study-dormitory-rules
-    title: 시험장에서 지킬 것
+    title: 시험 날 지켜야 할 규칙
     icon: clipboard
     register: casual
     partner: 친구 아리
@@ -134,14 +134,14 @@ situations:
         follow_up: 사전은 봐도 돼?
     model_answers:
       - 아홉 시까지 교실에 들어가야 해. 신분증을 꼭 가져가고 사전은 보면 안 돼.
-      - 신분증이 꼭 있어야 돼. 아홉 시보다 늦으면 안 되고 사전도 쓸 수 없어.
+      - 신분증이 꼭 있어야 돼. 아홉 시 넘어서 가면 안 되고 사전도 쓸 수 없어.
     translation:
       title: Exam day rules
-      prompt: A close friend takes TOPIK for the first time tomorrow. The notice says "Be seated by nine, ID required, no dictionaries". Explain all three simply, in casual speech.
+      prompt: A close friend takes TOPIK for the first time tomorrow. The notice says "Be in the room by nine, ID required, no dictionaries". Explain all three simply, in casual speech.
       opening_line: This notice is so hard to read. What do I have to do tomorrow?
       model_answers:
         - You have to be in the room by nine. Be sure to take your ID, and you can't use a dictionary.
-        - You must have your ID. You can't be later than nine, and you can't use a dictionary.
+        - You must have your ID. You can't arrive after nine, and you can't use a dictionary.
 
   - id: ko-a2-study-pottery-studio
     transfer_of: ko-a2-study-record-lecture
@@ -154,10 +154,10 @@ situations:
     objectives:
       - label: { en: Give the reason, ko: 이유 말하기 }
         phrases: [컵, 아직, 못 끝내다|만들다|하다]
-        follow_up: 아직 다 못 만들었어요?
+        follow_up: 컵은 얼마나 만들었어요?
       - label: { en: Ask to stay, ko: 더 있어도 되는지 묻기 }
         phrases: [남다, 더 있다|하다|만들다|해도|있어도, 까지 있다]
-        follow_up: 얼마나 더 하고 싶어요?
+        follow_up: 그럼 남아서 더 하고 싶어요?
       - label: { en: Ask to use the tools, ko: 도구를 써도 되는지 묻기 }
         phrases: [도구, 붓, 칼]
         follow_up: 필요한 게 또 있어요?
@@ -165,7 +165,7 @@ situations:
       - 컵을 아직 다 못 만들었어요. 삼십 분만 더 있어도 돼요? 선생님 도구를 써도 될까요?
       - 오늘 이 컵을 끝내야 하는데 남아서 해도 될까요? 도구도 좀 빌려도 돼요?
     translation:
-      title: Staying on at pottery
+      title: Staying after pottery class
       prompt: Pottery class is over, but your cup is only half done. Give the reason and ask if you may stay longer. Ask if you may use the teacher's tools too.
       opening_line: Right, that's it for today. Shall we tidy up?
       model_answers:

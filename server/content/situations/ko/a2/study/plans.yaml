@@ -62,8 +62,8 @@ situations:
     icon: easel
     register: formal
     partner: 한국 문화 교수
-    prompt: 한국 문화 수업에서 발표를 합니다. 여러분의 주제는 전통 시장입니다. 교수님께 주제, 조사 방법, 준비를 끝낼 날을 '-습니다'로 말하세요.
-    opening_line: 발표 계획을 간단히 말해 보십시오.
+    prompt: 한국 문화 수업에서 발표를 합니다. 맡은 주제는 전통 시장입니다. 교수님께 주제, 조사 방법, 준비를 끝낼 날을 '-습니다'로 말하세요.
+    opening_line: 발표 계획을 간단히 말해 보세요.
     objectives:
       - label: { en: Give your topic, ko: 주제 말하기 }
         phrases: [시장]
@@ -71,7 +71,7 @@ situations:
       - label: { en: Say how you will research it, ko: 조사 방법 말하기 }
         phrases: [인터뷰, 사진, 인터넷, 책, 도서관, 직접, 묻다, 조사, 자료, 방문]
         follow_up: 어떻게 조사할 겁니까?
-      - label: { en: Say when you will be ready, ko: 끝낼 날 말하기 }
+      - label: { en: Say when you will be ready, ko: 언제까지 준비할지 말하기 }
         phrases: [$future_time & 끝내다|까지|준비]
         follow_up: 언제까지 준비할 수 있습니까?
     model_answers:
@@ -92,12 +92,12 @@ situations:
     register: polite
     partner: 운전 학원 상담원
     prompt: 운전면허를 따려고 학원에 왔어요. 상담원에게 언제부터 다닐지, 일주일에 몇 번 올지, 면허 시험은 언제 볼지 계획을 말하세요.
-    opening_line: 등록하러 오셨어요? 일정은 어떻게 생각하세요?
+    opening_line: 등록하러 오셨어요? 일정은 어떻게 생각하고 계세요?
     objectives:
       - label: { en: Say when you will start, ko: 언제 시작할지 말하기 }
         phrases: [$future_time ... 부터|시작]
         follow_up: 언제부터 나오실 거예요?
-      - label: { en: Say how often you will come, ko: 올 횟수 말하기 }
+      - label: { en: Say how often you will come, ko: 몇 번 올지 말하기 }
         phrases: [$number 번|회, 매일, 마다, 매주]
         follow_up: 일주일에 몇 번 오실 거예요?
       - label: { en: Say when you will take the test, ko: 언제 시험을 볼지 말하기 }
@@ -125,7 +125,7 @@ situations:
     objectives:
       - label: { en: Say where you will live, ko: 살 곳 말하기 }
         phrases: [$city|$country|고향 & 살다|살|돌아가다|남다|있다|이사|지내다]
-        follow_up: 계속 여기에서 살 거야?
+        follow_up: 앞으로 어디에서 살 거야?
       - label: { en: Say what you will do, ko: 할 일 말하기 }
         phrases: [취직, 취업, 회사, 대학, 일하다, 일자리, 일 찾다, $job]
         follow_up: 무슨 일을 할 거야?
@@ -133,14 +133,14 @@ situations:
         phrases: [한국어 & 공부|연습|배우다|드라마|수업|책|친구]
         follow_up: 한국어 공부는 어떻게 할 거야?
     model_answers:
-      - 서울에 살면서 회사에 취직할 거야. 한국어는 드라마로 계속 공부하려고 해.
+      - 회사에 취직해서 서울에서 살 거야. 한국어는 드라마로 계속 공부하려고 해.
       - 고향에 돌아가서 대학원에 가려고 해. 한국어 수업은 온라인으로 들을 거야.
     translation:
       title: After the language course
       prompt: Today is your language course graduation. In casual speech, tell a close friend where you will live, what you will do and how you will keep up your Korean.
       opening_line: Congratulations on finishing! What are you going to do now?
       model_answers:
-        - I'm going to live in Seoul and get an office job. I plan to keep studying Korean with dramas.
+        - I'm going to get an office job and live in Seoul. I plan to keep studying Korean by watching dramas.
         - I'm planning to go home and start graduate school. I'll take Korean classes online.
 
   - id: ko-a2-study-speech-contest
@@ -149,15 +149,15 @@ situations:
     icon: trophy
     register: formal
     partner: 대회 담당 선생님
-    prompt: 외국인 한국어 말하기 대회에 신청합니다. 담당 선생님께 무엇에 대해 말할지, 몇 분 동안 말할지, 누구와 연습할지 '-습니다'로 말하세요.
+    prompt: 외국인 한국어 말하기 대회에 참가합니다. 담당 선생님께 무엇에 대해 말할지, 몇 분 동안 말할지, 누구와 연습할지 '-습니다'로 말하세요.
     opening_line: 신청서를 받았습니다. 어떻게 준비하실 계획입니까?
     objectives:
       - label: { en: Give your topic, ko: 주제 말하기 }
         phrases: [대해, 대한, 주제, 소개, 이야기, 관해]
-        follow_up: 무엇에 대해 말씀하실 겁니까?
-      - label: { en: Say how long you will speak, ko: 말할 시간 말하기 }
+        follow_up: 무엇에 대해 발표하실 겁니까?
+      - label: { en: Say how long you will speak, ko: 발표 시간 말하기 }
         phrases: [$number 분]
-        follow_up: 몇 분 동안 말씀하실 겁니까?
+        follow_up: 몇 분 동안 발표하실 겁니까?
       - label: { en: Say who you will practise with, ko: 같이 연습할 사람 말하기 }
         phrases: [$companion|선생님 & 연습]
         follow_up: 누구와 연습하실 겁니까?

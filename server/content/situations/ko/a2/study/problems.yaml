@@ -11,7 +11,7 @@ situations:
     objectives:
       - label: { en: Say the class is too hard, ko: 수업이 어렵다고 말하기 }
         phrases: [수업|반|급 & 어렵다|어려워|힘들다|빠르다|못]
-        follow_up: 지금 반이 어때요?
+        follow_up: 지금 듣는 수업은 어때요?
       - label: { en: Say what is hardest, ko: 특히 어려운 것 말하기 }
         phrases: [문법|단어|듣기|말하기|쓰기|읽기|발음|어휘, 말 ... 빠르다|빨라]
         follow_up: 특히 뭐가 어려워요?
@@ -34,16 +34,16 @@ situations:
     icon: lock-closed
     register: polite
     partner: 학교 전산실 직원
-    prompt: 학교 홈페이지에 들어갈 수 없어요. 비밀번호가 기억나지 않아요. 오늘이 수강 신청 마지막 날이에요. 전산실에 문제와 급한 이유를 말하고 도움을 부탁하세요.
+    prompt: 학교 홈페이지에 들어갈 수 없어요. 비밀번호가 기억나지 않아요. 오늘이 수강 신청 마지막 날이에요. 전산실에 문제와 급한 이유를 말하고 도움을 요청하세요.
     opening_line: 전산실입니다. 무슨 일이세요?
     objectives:
       - label: { en: Explain the problem, ko: 문제 설명하기 }
         phrases: [비밀번호, 로그인, 홈페이지, 사이트]
-        follow_up: 어디에서 문제가 생겼어요?
+        follow_up: 어떤 문제가 있으세요?
       - label: { en: Say why it is urgent, ko: 급한 이유 말하기 }
         phrases: [수강, 신청, 마지막 날, 오늘 까지]
-        follow_up: 많이 급하세요?
-      - label: { en: Ask for help, ko: 도움 부탁하기 }
+        follow_up: 오늘 꼭 하셔야 하는 일이 있어요?
+      - label: { en: Ask for help, ko: 도움 요청하기 }
         phrases: [$repair, 바꾸다, 알려 주다, 새 비밀번호, 초기화, 찾아 주다, 다시 만들다]
         follow_up: 어떻게 도와드릴까요?
     model_answers:
@@ -62,16 +62,16 @@ situations:
     icon: journal
     register: casual
     partner: 친구 시우
-    prompt: 모레가 시험인데 수업 공책이 없어졌어요. 친한 반 친구에게 반말로 문제와 급한 이유를 말하고, 친구의 공책을 부탁하세요.
+    prompt: 모레가 시험인데 수업 공책이 없어졌어요. 친한 반 친구에게 반말로 문제와 급한 이유를 말하고, 필기를 보여 달라고 하세요.
     opening_line: 가방을 왜 그렇게 뒤져? 뭐 찾아?
     objectives:
       - label: { en: Explain the problem, ko: 문제 설명하기 }
         phrases: [공책|노트|필기 & $lost]
-        follow_up: 뭐가 없어?
+        follow_up: 뭐가 없어졌어?
       - label: { en: Say why it is urgent, ko: 급한 이유 말하기 }
         phrases: [시험]
-        follow_up: 그게 지금 꼭 필요해?
-      - label: { en: Ask for their notes, ko: 공책 부탁하기 }
+        follow_up: 그게 왜 그렇게 급해?
+      - label: { en: Ask for their notes, ko: 필기 보여 달라고 하기 }
         phrases: [빌리다, 빌려, 보여 주다|줘|줄래, 복사, 찍다, 보내다]
         follow_up: 내가 뭘 해 주면 돼?
     model_answers:
@@ -92,7 +92,7 @@ situations:
     register: polite
     partner: 문법 선생님
     prompt: 맨 뒷자리에 앉았는데 칠판 글씨를 읽을 수 없어요. 오늘 안경을 집에 두고 왔어요. 선생님께 문제와 이유를 말하고 자리 변경을 부탁하세요.
-    opening_line: 뒤에 있는 학생, 왜 안 써요?
+    opening_line: 뒤에 있는 학생, 왜 필기를 안 해요?
     objectives:
       - label: { en: Explain the problem, ko: 문제 설명하기 }
         phrases: [칠판|글씨|글자 & 안|못|없다|작다|않다, 안 보이다]
@@ -109,9 +109,9 @@ situations:
     translation:
       title: You can't see the board
       prompt: You are in the back row and can't read the board. You left your glasses at home today. Tell the teacher the problem and the reason, and ask to change seats.
-      opening_line: You at the back, why aren't you writing?
+      opening_line: You at the back, why aren't you taking notes?
       model_answers:
-        - I didn't bring my glasses, so I can't see the board well. Would you change my seat?
+        - I didn't bring my glasses, so I can't see the board well. Would you move me to another seat?
         - I don't have my glasses today and can't read the writing. Could I move to the front?
 
   - id: ko-a2-study-library-printer
@@ -120,16 +120,16 @@ situations:
     icon: print
     register: polite
     partner: 도서관 근로 학생
-    prompt: 도서관 프린터에 종이가 걸렸어요. 십 분 후 수업에 보고서를 내야 해요. 직원에게 문제와 급한 이유를 말하고 도움을 부탁하세요.
-    opening_line: 프린터에서 소리가 나네요. 괜찮으세요?
+    prompt: 도서관 프린터에 종이가 걸렸어요. 십 분 후에 수업에서 보고서를 내야 해요. 직원에게 문제와 급한 이유를 말하고 도움을 요청하세요.
+    opening_line: 프린터에서 이상한 소리가 나네요. 괜찮으세요?
     objectives:
       - label: { en: Explain the problem, ko: 문제 설명하기 }
         phrases: [프린터|종이|인쇄 & $broken|걸리다]
         follow_up: 프린터가 어떻게 됐어요?
       - label: { en: Say why it is urgent, ko: 급한 이유 말하기 }
         phrases: [보고서, 수업, 십 분, 숙제]
-        follow_up: 지금 바로 필요하세요?
-      - label: { en: Ask for help, ko: 도움 부탁하기 }
+        follow_up: 언제까지 인쇄하셔야 돼요?
+      - label: { en: Ask for help, ko: 도움 요청하기 }
         phrases: [$repair, 빼다, 꺼내다, 다른 프린터, 인쇄해 주다]
         follow_up: 제가 어떻게 해 드릴까요?
     model_answers:
@@ -138,7 +138,7 @@ situations:
     translation:
       title: The printer has stopped
       prompt: Paper is jammed in the library printer. Your report is due in class in ten minutes. Tell the assistant the problem and why it is urgent, and ask for help.
-      opening_line: That printer is beeping. Is everything all right?
+      opening_line: That printer is making a strange noise. Is everything all right?
       model_answers:
         - The paper is jammed and it won't print. I have to hand in a report soon. Would you take a look?
         - The printer has suddenly stopped. I have class in ten minutes. Could you fix it quickly?
@@ -149,7 +149,7 @@ situations:
     icon: wifi
     register: polite
     partner: 온라인 수업 선생님
-    prompt: 온라인 수업 중에 인터넷이 느려서 숙제 설명을 놓쳤어요. 선생님께 무슨 문제가 있는지, 뭘 못 들었는지 말하고 도움을 부탁하세요.
+    prompt: 온라인 수업 중에 인터넷이 느려서 숙제 설명을 놓쳤어요. 선생님께 무슨 문제가 있는지, 뭘 못 들었는지 말하고 도움을 요청하세요.
     opening_line: 숙제는 다 이해했지요? 그럼 마칠까요?
     objectives:
       - label: { en: Explain the problem, ko: 문제 설명하기 }
@@ -158,12 +158,12 @@ situations:
       - label: { en: Say what you missed, ko: 못 들은 것 말하기 }
         phrases: [숙제|설명 & 못|놓치다|안|모르다]
         follow_up: 어느 부분을 못 들었어요?
-      - label: { en: Ask for help, ko: 도움 부탁하기 }
+      - label: { en: Ask for help, ko: 도움 요청하기 }
         phrases: [다시, 한 번 더, 채팅, 써 주다, 보내다, 알려 주다]
         follow_up: 어떻게 도와줄까요?
     model_answers:
       - 선생님, 인터넷이 끊겨서 숙제 설명을 못 들었어요. 다시 말씀해 주시겠어요?
-      - 소리가 잘 안 들려서 숙제를 모르겠어요. 채팅에 써 주실 수 있어요?
+      - 소리가 잘 안 들려서 숙제가 뭔지 모르겠어요. 채팅창에 써 주실 수 있어요?
     translation:
       title: The sound keeps cutting out
       prompt: In an online class your internet was slow and you missed the homework instructions. Tell the teacher what is wrong and what you missed, and ask for help.

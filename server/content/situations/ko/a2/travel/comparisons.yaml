@@ -62,27 +62,27 @@ situations:
     icon: trail-sign
     register: polite
     partner: 국립공원 안내원
-    prompt: 한라산에 길이 두 개 있어요. 숲길은 쉽고 두 시간, 정상 길은 힘들고 여덟 시간 걸려요. 어느 길이 쉬운지, 시간은 얼마나 걸리는지 비교하고 하나를 고르세요.
+    prompt: 한라산에 왔어요. 오늘 갈 수 있는 길은 두 개예요. 숲길은 쉽고 두 시간, 정상 길은 힘들고 여덟 시간 걸려요. 어느 길이 쉬운지, 시간은 얼마나 걸리는지 비교하고 하나를 고르세요.
     opening_line: 오늘은 어느 길로 가실 거예요?
     objectives:
       - label: { en: Compare the difficulty, ko: 어느 길이 쉬운지 비교하기 }
         phrases: [쉽다|어렵다|힘들다|편하다|쉬워]
-        follow_up: 어느 길이 더 쉬울까요?
+        follow_up: 어느 길이 더 걷기 쉬울 것 같으세요?
       - label: { en: Compare the time, ko: 시간 비교하기 }
         phrases: [시간|오래|짧다|길다|걸리다|빠르다|빨리]
-        follow_up: 시간은 괜찮으세요?
+        follow_up: 걸리는 시간도 비교해 보셨어요?
       - label: { en: Choose a trail, ko: 길 고르기 }
         phrases: [숲|숲길|정상 ... 가다|할게|좋다|고르다|올라가다|걷다]
         follow_up: 그럼 어디로 가시겠어요?
     model_answers:
-      - 숲길이 정상 길보다 쉽고 시간도 짧아요. 숲길로 갈게요.
+      - 숲길이 정상 길보다 쉽고 시간도 덜 걸려요. 숲길로 갈게요.
       - 정상 길이 더 힘들고 오래 걸리지만 그 길로 가고 싶어요.
     translation:
       title: Trails on Hallasan
-      prompt: There are two trails on Hallasan. The forest trail is easy and takes two hours; the summit trail is hard and takes eight. Compare difficulty and time, and choose one.
+      prompt: You are at Hallasan, and two trails are open today. The forest trail is easy and takes two hours; the summit trail is hard and takes eight. Compare difficulty and time, and choose one.
       opening_line: Which trail are you taking today?
       model_answers:
-        - The forest trail is easier and shorter than the summit trail. I'll take the forest trail.
+        - The forest trail is easier and takes less time than the summit trail. I'll take the forest trail.
         - The summit trail is harder and takes longer, but I want to take it.
 
   - id: ko-a2-travel-busan-lunch
@@ -91,7 +91,7 @@ situations:
     icon: fish
     register: casual
     partner: 친구 동현
-    prompt: 부산에서 친한 친구와 점심을 골라요. 국밥집은 걸어서 오 분 거리이고 만 원, 횟집은 삼십 분 거리이고 사만 원이에요. 반말로 거리와 가격을 비교하고 한 곳을 고르세요.
+    prompt: 부산에서 친한 친구와 점심 먹을 곳을 골라요. 국밥집은 걸어서 오 분 거리이고 만 원, 횟집은 삼십 분 거리이고 사만 원이에요. 반말로 거리와 가격을 비교하고 한 곳을 고르세요.
     opening_line: 아, 배고파. 국밥이랑 회 중에 뭐가 나아?
     objectives:
       - label: { en: Compare the distance, ko: 거리 비교하기 }
@@ -108,7 +108,7 @@ situations:
       - 횟집이 더 멀고 비싸지만 부산에 왔으니까 회를 먹고 싶어.
     translation:
       title: Lunch in Busan
-      prompt: You and a close friend are choosing lunch in Busan. The rice-soup place is a five-minute walk and 10,000 won; the raw-fish place is thirty minutes and 40,000. In casual speech, compare distance and price, and choose one.
+      prompt: You and a close friend are choosing where to have lunch in Busan. The rice-soup place is a five-minute walk and 10,000 won; the raw-fish place is thirty minutes and 40,000. In casual speech, compare distance and price, and choose one.
       opening_line: I'm starving. Which is better, rice soup or raw fish?
       model_answers:
         - The rice-soup place is closer and cheaper than the raw-fish place. Let's have rice soup today.
@@ -125,7 +125,7 @@ situations:
     objectives:
       - label: { en: Compare the size, ko: 크기 비교하기 }
         phrases: [크다|작다|크기 & 가방|$colour]
-        follow_up: 크기는 어느 게 좋아요?
+        follow_up: 크기는 어느 게 마음에 드세요?
       - label: { en: Compare the weight, ko: 무게 비교하기 }
         phrases: [가볍다|무겁다|무게|가벼워|무거워]
         follow_up: 무게는 어때요?
@@ -154,7 +154,7 @@ situations:
     objectives:
       - label: { en: Compare the price, ko: 가격 비교하기 }
         phrases: [$price & 낮|밤]
-        follow_up: 가격은 보셨어요?
+        follow_up: 가격은 어느 쪽이 괜찮으세요?
       - label: { en: Compare the crowds, ko: 사람 수 비교하기 }
         phrases: [사람|조용|복잡|붐비다|한가 & 낮|밤]
         follow_up: 사람이 많아도 괜찮으세요?

@@ -6,8 +6,8 @@ situations:
     icon: id-card
     register: formal
     partner: 입국 심사관
-    prompt: 인천공항 입국 심사대입니다. 한국에 얼마 동안 있을지, 어디에서 잘지, 무엇을 할지 계획을 말하세요. '-습니다'로 대답하세요.
-    opening_line: 한국에서의 일정이 어떻게 되십니까?
+    prompt: 인천공항 입국 심사대입니다. 한국에 얼마 동안 있을지, 어디에서 지낼지, 무엇을 할지 계획을 말하세요. '-습니다'로 대답하세요.
+    opening_line: 한국에서 일정이 어떻게 되십니까?
     objectives:
       - label: { en: Say how long you will stay, ko: 머무는 기간 말하기 }
         phrases: [$number 일|주|주일|달|개월|년|박, 까지 있다|지내다|머물다, 하루|이틀|사흘|나흘|열흘|보름|일주일, 며칠 동안]
@@ -19,14 +19,14 @@ situations:
         phrases: [여행, 관광, 구경, 쇼핑, 만나다, 출장, 방문, 먹다, $city ... 가다]
         follow_up: 한국에서 무엇을 하실 겁니까?
     model_answers:
-      - 일주일 동안 서울의 호텔에 있을 겁니다. 경복궁과 시장을 구경할 계획입니다.
+      - 일주일 동안 서울에 있는 호텔에서 지낼 겁니다. 경복궁과 시장을 구경할 계획입니다.
       - 열흘 동안 여행할 예정입니다. 부산에 있는 친구 집에서 지내려고 합니다.
     translation:
       title: At passport control
       prompt: You are at passport control at Incheon Airport. Say how long you will be in Korea, where you will stay and what you plan to do. Answer with formal -습니다 endings.
       opening_line: What are your plans in Korea?
       model_answers:
-        - I will be at a hotel in Seoul for a week. I plan to see Gyeongbokgung and the markets.
+        - I will stay at a hotel in Seoul for a week. I plan to see Gyeongbokgung and the markets.
         - I am going to travel for ten days. I intend to stay at a friend's home in Busan.
 
   - id: ko-a2-travel-andong-tomorrow
@@ -34,7 +34,7 @@ situations:
     icon: map
     register: polite
     partner: 민박집 할머니
-    prompt: 안동의 민박집에 묵고 있어요. 내일 일정은 하회마을이에요. 주인 할머니께 어디에 갈지, 몇 시에 나갈지, 뭘 타고 갈지 말하세요.
+    prompt: 안동의 민박집에 묵고 있어요. 내일 갈 곳은 하회마을이에요. 주인 할머니께 어디에 갈지, 몇 시에 나갈지, 뭘 타고 갈지 말하세요.
     opening_line: 내일은 뭐 할 거예요? 아침을 준비해야 해서요.
     objectives:
       - label: { en: Say where you are going, ko: 갈 곳 말하기 }
@@ -51,7 +51,7 @@ situations:
       - 여덟 시쯤 출발하려고 해요. 택시를 타고 하회마을을 구경하러 갈 거예요.
     translation:
       title: Plans in Andong
-      prompt: You are staying at a family guesthouse in Andong. Tomorrow's plan is Hahoe Village. Tell your elderly host where you are going, what time you will leave and how you will get there.
+      prompt: You are staying at a family guesthouse in Andong. Tomorrow's destination is Hahoe Village. Tell your elderly host where you are going, what time you will leave and how you will get there.
       opening_line: What are you doing tomorrow? I need to get breakfast ready.
       model_answers:
         - Tomorrow I'm going to Hahoe Village. I'll leave at nine and take the bus.
@@ -62,7 +62,7 @@ situations:
     icon: moon
     register: casual
     partner: 친구 수아
-    prompt: 곧 추석 연휴예요. 여러분은 제주도 비행기표를 샀어요. 친한 친구에게 어디에, 누구하고 가서 뭘 할지 반말로 이야기하세요.
+    prompt: 곧 추석 연휴예요. 제주도에 가는 비행기표를 샀어요. 친한 친구에게 어디에 가는지, 누구하고 가는지, 가서 뭘 할지 반말로 이야기하세요.
     opening_line: 나는 할머니 댁에 가. 너는 연휴에 뭐 해?
     objectives:
       - label: { en: Say where you are going, ko: 갈 곳 말하기 }
@@ -79,7 +79,7 @@ situations:
       - 혼자 제주도에 가려고 해. 한라산에 올라갈 계획이야.
     translation:
       title: Plans for Chuseok
-      prompt: The Chuseok holiday is coming. You have bought a flight to Jeju. In casual speech, tell a close friend where you are going, who with and what you will do.
+      prompt: The Chuseok holiday is coming. You have booked a flight to Jeju. In casual speech, tell a close friend where you are going, who with and what you will do.
       opening_line: I'm going to my grandmother's. What are you doing over the holiday?
       model_answers:
         - I'm going to Jeju with my younger sister. We'll see the sea and eat black pork.
@@ -169,5 +169,5 @@ situations:
       prompt: Tomorrow is the last day of your trip and your flight leaves at night. In casual speech, tell a close friend what you will do in the morning, what gifts you will buy and when you will go to the airport.
       opening_line: You're leaving tomorrow already? What are you doing before you go?
       model_answers:
-        - In the morning I'll go to Namsan and buy seaweed as a gift. I'll go to the airport at five.
+        - In the morning I'll go to Namsan and buy dried seaweed as a gift. I'll go to the airport at five.
         - I'm planning to look round a market in the morning. I'll buy snacks for my family and go to the airport in the evening.

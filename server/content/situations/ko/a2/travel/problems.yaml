@@ -6,7 +6,7 @@ situations:
     icon: thermometer
     register: polite
     partner: 호텔 직원
-    prompt: 한여름인데 호텔 방 에어컨에서 바람이 안 나와요. 프런트에 전화해서 방 번호와 문제를 말하고, 해결을 부탁하세요.
+    prompt: 한여름인데 호텔 방 에어컨에서 바람이 안 나와요. 프런트에 전화해서 방 번호와 문제를 말하고, 해결해 달라고 하세요.
     opening_line: 프런트입니다. 무엇을 도와드릴까요?
     objectives:
       - label: { en: Give your room number, ko: 방 번호 말하기 }
@@ -15,7 +15,7 @@ situations:
       - label: { en: Explain the problem, ko: 문제 설명하기 }
         phrases: [에어컨 & $broken|덥다|더워|바람]
         follow_up: 어떤 문제가 있나요?
-      - label: { en: Ask for a repair or another room, ko: 수리나 다른 방 부탁하기 }
+      - label: { en: Ask for a repair or another room, ko: 수리나 방 변경 부탁하기 }
         phrases: [$repair, $exchange, 다른 방, 보내 주다, 와 주다]
         follow_up: 어떻게 해 드리면 될까요?
     model_answers:
@@ -23,7 +23,7 @@ situations:
       - 에어컨이 안 돼서 너무 더워요. 305호인데 좀 고쳐 주시겠어요?
     translation:
       title: A very hot room
-      prompt: It is midsummer and no air is coming from the air conditioner in your hotel room. Call reception, give your room number, explain the problem and ask for what you want done.
+      prompt: It is midsummer and no air is coming from the air conditioner in your hotel room. Call reception, give your room number, explain the problem and ask them to put it right.
       opening_line: Reception. How can I help you?
       model_answers:
         - This is room 708. The air conditioner is broken. Could you change my room?
@@ -34,8 +34,8 @@ situations:
     icon: subway
     register: polite
     partner: 역무원
-    prompt: 지하철에서 내렸는데 가방이 없어요. 안에 여권이 있어요. 역무원에게 무슨 일인지 설명하고, 가방 색깔을 말하고, 도움을 부탁하세요.
-    opening_line: 얼굴이 안 좋으시네요. 무슨 일이세요?
+    prompt: 지하철에서 내렸는데 가방이 없어요. 안에 여권이 있어요. 역무원에게 무슨 일인지 설명하고, 가방 색깔을 말하고, 도움을 요청하세요.
+    opening_line: 표정이 안 좋으시네요. 무슨 일이세요?
     objectives:
       - label: { en: Say what happened, ko: 무슨 일인지 말하기 }
         phrases: [가방|배낭 & $lost]
@@ -43,7 +43,7 @@ situations:
       - label: { en: Say the colour, ko: 색깔 말하기 }
         phrases: [$colour]
         follow_up: 가방이 무슨 색이에요?
-      - label: { en: Ask for help, ko: 도움 부탁하기 }
+      - label: { en: Ask for help, ko: 도움 요청하기 }
         phrases: [찾다|찾아 ... 주다|있다, 도와, 알아보다, 확인]
         follow_up: 제가 어떻게 도와드릴까요?
     model_answers:
@@ -67,7 +67,7 @@ situations:
     objectives:
       - label: { en: Say you missed the coach, ko: 버스를 놓쳤다고 말하기 }
         phrases: [놓치다, 버스|차 못 타다, 떠났, 벌써|이미 가다|떠나다, 출발했, 가 버리다]
-        follow_up: 몇 시 버스였어요? 못 타셨어요?
+        follow_up: 이건 세 시 표네요. 버스를 못 타셨어요?
       - label: { en: Give the reason, ko: 이유 말하기 }
         phrases: [막히다, 늦게, 밀리다, 교통, 늦었|늦어서, 차 많다]
         follow_up: 왜 못 타셨어요?
@@ -91,7 +91,7 @@ situations:
     icon: car
     register: polite
     partner: 렌터카 상담원
-    prompt: 제주도 성산 주차장에서 렌터카가 안 움직여요. 렌터카 회사에 전화해서 문제와 지금 있는 곳을 말하고 도움을 부탁하세요.
+    prompt: 제주도 성산 주차장에서 렌터카가 안 움직여요. 렌터카 회사에 전화해서 문제와 지금 있는 곳을 말하고 도움을 요청하세요.
     opening_line: 한라렌터카입니다. 무슨 일이세요?
     objectives:
       - label: { en: Explain the problem, ko: 문제 설명하기 }
@@ -100,7 +100,7 @@ situations:
       - label: { en: Say where you are, ko: 있는 곳 말하기 }
         phrases: [성산, 주차장]
         follow_up: 지금 어디에 계세요?
-      - label: { en: Ask for help, ko: 도움 부탁하기 }
+      - label: { en: Ask for help, ko: 도움 요청하기 }
         phrases: [$repair, $exchange, 와 주다, 오다 ... 있다, 보내다, 다른 차]
         follow_up: 저희가 어떻게 해 드릴까요?
     model_answers:
@@ -120,7 +120,7 @@ situations:
     icon: key
     register: polite
     partner: 찜질방 직원
-    prompt: 찜질방에서 나가려고 하는데 옷장 열쇠가 안 보여요. 옷장은 25번이에요. 직원에게 문제와 옷장 번호를 말하고 도움을 부탁하세요.
+    prompt: 찜질방에서 나가려고 하는데 옷장 열쇠가 안 보여요. 옷장은 25번이에요. 직원에게 문제와 옷장 번호를 말하고 도움을 요청하세요.
     opening_line: 손님, 뭐 찾으세요?
     objectives:
       - label: { en: Say you lost the key, ko: 열쇠가 없다고 말하기 }
@@ -129,7 +129,7 @@ situations:
       - label: { en: Give the locker number, ko: 옷장 번호 말하기 }
         phrases: [이십오, $number 번]
         follow_up: 옷장이 몇 번이에요?
-      - label: { en: Ask for help, ko: 도움 부탁하기 }
+      - label: { en: Ask for help, ko: 도움 요청하기 }
         phrases: [열다, 열어, 도와, 찾아 주다, 다른|새 열쇠]
         follow_up: 어떻게 도와드릴까요?
     model_answers:

@@ -11,7 +11,7 @@ situations:
     objectives:
       - label: { en: Say where you went, ko: 간 곳 말하기 }
         phrases: [공장, 대구]
-        follow_up: 어디에 다녀왔습니까?
+        follow_up: 대구에서는 어디에 갔습니까?
       - label: { en: Say who you met, ko: 만난 사람 말하기 }
         phrases: [고객, 사장님|담당자|직원|거래처 & 만나다|회의]
         follow_up: 누구를 만났습니까?
@@ -39,7 +39,7 @@ situations:
     objectives:
       - label: { en: Apologise, ko: 사과하기 }
         phrases: [$apology]
-        follow_up: 다들 기다렸어요. 알고 있지요?
+        follow_up: 삼십 분이나 늦었네요. 다들 기다렸어요.
       - label: { en: Say what happened, ko: 무슨 일이 있었는지 말하기 }
         phrases: [지하철 & $broken|서다|늦다|안]
         follow_up: 왜 늦었어요?
@@ -47,14 +47,14 @@ situations:
         phrases: [택시, 버스, 걸어, 걷다, 뛰다, 갈아타다, 다음 지하철|열차, 자전거 타다, 자전거로, 기다렸]
         follow_up: 그래서 어떻게 왔어요?
     model_answers:
-      - 늦어서 죄송해요. 지하철이 고장 나서 중간에 내렸어요. 그리고 택시를 타고 왔어요.
+      - 늦어서 죄송합니다. 지하철이 고장 나서 중간에 내렸어요. 거기에서 택시를 타고 왔어요.
       - 죄송합니다. 지하철이 갑자기 멈췄어요. 그래서 버스로 갈아타고 왔어요.
     translation:
       title: Late for work
       prompt: A subway breakdown made you thirty minutes late this morning. Apologise to your team leader, and say what happened and how you got to the office.
       opening_line: You're only just in? Did something happen on the way?
       model_answers:
-        - I'm sorry I'm late. The subway broke down, so I got off halfway. Then I came by taxi.
+        - I'm sorry I'm late. The subway broke down, so I got off halfway. I took a taxi from there.
         - I'm sorry. The subway suddenly stopped. So I changed to a bus.
 
   - id: ko-a2-work-team-dinner
@@ -91,13 +91,13 @@ situations:
     icon: swap-horizontal
     register: polite
     partner: 저녁 근무자
-    prompt: 편의점 낮 근무가 끝났어요. 오늘 한 일은 우유 정리와 바닥 청소예요. 다음 근무자에게 한 일 두 가지와 손님이 많았는지 말해 주세요.
+    prompt: 편의점 낮 근무가 끝났어요. 오늘 한 일은 우유 정리와 바닥 청소예요. 다음 근무자에게 한 일 두 가지를 말하고, 손님이 많았는지도 알려 주세요.
     opening_line: 수고하셨어요. 낮에 별일 없었어요?
     objectives:
-      - label: { en: Say you stocked the milk, ko: 우유 정리한 일 말하기 }
+      - label: { en: Say you stocked the milk, ko: 우유를 정리했다고 말하기 }
         phrases: [우유]
-        follow_up: 우유는 들어왔어요?
-      - label: { en: Say you cleaned, ko: 청소한 일 말하기 }
+        follow_up: 우유 정리는 하셨어요?
+      - label: { en: Say you cleaned, ko: 청소했다고 말하기 }
         phrases: [청소, 바닥]
         follow_up: 청소는 하셨어요?
       - label: { en: Say how busy it was, ko: 손님이 많았는지 말하기 }
@@ -149,7 +149,7 @@ situations:
     icon: shield-checkmark
     register: formal
     partner: 인사팀 과장
-    prompt: 지난주에 회사 안전 교육이 있었습니다. 내용은 소화기 사용법이었습니다. 인사팀에 언제 들었는지, 무엇을 배웠는지, 어땠는지 '-습니다'로 말하세요.
+    prompt: 지난주에 회사 안전 교육이 있었습니다. 내용은 소화기 사용법이었습니다. 인사팀 과장님께 교육을 언제 들었는지, 무엇을 배웠는지, 어땠는지 '-습니다'로 말하세요.
     opening_line: 안전 교육에 참석하셨습니까? 소감을 듣고 싶습니다.
     objectives:
       - label: { en: Say when you attended, ko: 언제 들었는지 말하기 }
@@ -166,7 +166,7 @@ situations:
       - 네, 지난 금요일에 참석했습니다. 소화기로 불을 꺼 봤습니다. 생각보다 쉬웠습니다.
     translation:
       title: After safety training
-      prompt: There was safety training at work last week on how to use a fire extinguisher. With formal -습니다 endings, tell HR when you attended, what you learned and how it was.
+      prompt: There was safety training at work last week on how to use a fire extinguisher. With formal -습니다 endings, tell the HR manager when you attended, what you learned and how it was.
       opening_line: Did you attend the safety training? I'd like to hear what you thought.
       model_answers:
         - I had the training last Tuesday. I learned how to use an extinguisher, and it was very helpful.

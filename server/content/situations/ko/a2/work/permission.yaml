@@ -7,14 +7,14 @@ situations:
     register: polite
     partner: 팀장
     prompt: 이가 아파서 오늘 네 시에 치과 예약이 있어요. 팀장님께 이유를 말하고, 일찍 퇴근해도 되는지 물어보세요. 몇 시에 나갈지도 말하세요.
-    opening_line: 네, 할 말 있어요?
+    opening_line: 네, 무슨 일이에요?
     objectives:
       - label: { en: Give the reason, ko: 이유 말하기 }
         phrases: [치과, 이가 아프다, 병원]
-        follow_up: 무슨 일 있어요?
+        follow_up: 왜요? 어디 아파요?
       - label: { en: Ask to leave early, ko: 일찍 퇴근해도 되는지 묻기 }
         phrases: [퇴근, 조퇴, 일찍|먼저 가다|나가다|들어가다, 나가도|가도]
-        follow_up: 그래서 오늘 어떻게 하고 싶어요?
+        follow_up: 그럼 오늘 근무는 어떻게 할 거예요?
       - label: { en: Say what time, ko: 나갈 시간 말하기 }
         phrases: [$clock_time]
         follow_up: 몇 시에 나가야 해요?
@@ -24,7 +24,7 @@ situations:
     translation:
       title: Off to the dentist
       prompt: You have toothache and a dental appointment at four today. Give your team leader the reason and ask if you may leave early. Say what time you would go too.
-      opening_line: Yes, did you want to tell me something?
+      opening_line: Yes, what is it?
       model_answers:
         - I have to go to the dentist today. May I leave at half past three?
         - My tooth really hurts, so I've booked the dentist. Would it be all right to leave at three?
@@ -39,7 +39,7 @@ situations:
     objectives:
       - label: { en: Explain the hard hat rule, ko: 안전모 규칙 말하기 }
         phrases: [안전모, 헬멧, 모자]
-        follow_up: 머리에 무엇을 써야 합니까?
+        follow_up: 저도 안전모가 필요합니까?
       - label: { en: Explain the photo rule, ko: 사진 규칙 말하기 }
         phrases: [사진, 촬영, 카메라]
         follow_up: 사진을 찍어도 됩니까?
@@ -48,7 +48,7 @@ situations:
         follow_up: 간식은 먹어도 됩니까?
     model_answers:
       - 먼저 안전모를 쓰셔야 합니다. 안에서 사진을 찍거나 음식을 드시면 안 됩니다.
-      - 안전모를 꼭 써야 합니다. 사진은 찍을 수 없고 음식도 먹으면 안 됩니다.
+      - 안전모를 꼭 쓰셔야 합니다. 사진은 찍으실 수 없고 음식도 드시면 안 됩니다.
     translation:
       title: Rules for a visitor
       prompt: "You are showing a visitor round the factory. The rules: hard hat required, no photos, no food. Explain the three rules with formal -습니다 endings."
@@ -92,7 +92,7 @@ situations:
     register: polite
     partner: 카페 점장
     prompt: 다음 주 금요일이 이삿날이에요. 카페 점장님께 그날 쉬어도 되는지 물어보세요. 이유를 말하고, 대신 일할 수 있는 날도 말하세요.
-    opening_line: 다음 주 근무표를 만들고 있어요. 다 괜찮지요?
+    opening_line: 다음 주 근무표를 만들고 있어요. 안 되는 날 있어요?
     objectives:
       - label: { en: Ask for Friday off, ko: 금요일에 쉬어도 되는지 묻기 }
         phrases: [금요일|그날|하루 & 쉬다|휴가|빠지다|안|못]
@@ -109,7 +109,7 @@ situations:
     translation:
       title: A day off to move
       prompt: Next Friday is moving day. Ask your café manager if you may have the day off. Give the reason and offer another day you can work.
-      opening_line: I'm making next week's rota. Everything's fine, isn't it?
+      opening_line: I'm making next week's rota. Are there any days you can't work?
       model_answers:
         - I have to move house. May I take Friday off? I'll work on Saturday instead.
         - Can I have Friday off? I'm moving that day. I can come in on Sunday.
@@ -129,7 +129,7 @@ situations:
       - label: { en: Tell them to wear an apron, ko: 앞치마를 입어야 한다고 말하기 }
         phrases: [앞치마]
         follow_up: 옷은 이대로 괜찮아요?
-      - label: { en: Say phones are not allowed, ko: 휴대폰 금지 말하기 }
+      - label: { en: Say phones are not allowed, ko: 휴대폰은 안 된다고 말하기 }
         phrases: [휴대폰, 전화]
         follow_up: 휴대폰은 봐도 돼요?
     model_answers:
@@ -149,12 +149,12 @@ situations:
     icon: car
     register: polite
     partner: 과장
-    prompt: 오늘 오후에 무거운 상자 열 개를 우체국에서 보내요. 과장님께 회사 차를 써도 되는지 물어보세요. 이유와 돌아올 시간도 말하세요.
+    prompt: 오늘 오후에 우체국에 가서 무거운 상자 열 개를 보낼 거예요. 과장님께 회사 차를 써도 되는지 물어보세요. 이유와 돌아올 시간도 말하세요.
     opening_line: 그 상자들은 다 뭐예요?
     objectives:
       - label: { en: Ask to use the car, ko: 회사 차를 써도 되는지 묻기 }
         phrases: [차|자동차 & 쓰다|사용|타다|빌리다|가져가다|운전|써도]
-        follow_up: 뭐가 필요해요?
+        follow_up: 그걸 다 어떻게 가져갈 거예요?
       - label: { en: Give the reason, ko: 이유 말하기 }
         phrases: [우체국, 상자, 무겁다, 택배]
         follow_up: 차가 왜 필요해요?
@@ -163,11 +163,11 @@ situations:
         follow_up: 몇 시까지 올 수 있어요?
     model_answers:
       - 이 상자들을 우체국에 가져가야 해요. 회사 차를 써도 될까요? 세 시까지 돌아올게요.
-      - 상자가 너무 무거운데 회사 차를 빌려도 돼요? 한 시간 후에 돌아오겠습니다.
+      - 택배로 보낼 상자인데 너무 무거워요. 회사 차를 빌려도 돼요? 한 시간 후에 돌아오겠습니다.
     translation:
       title: Borrowing the company car
       prompt: This afternoon you are sending ten heavy boxes from the post office. Ask your manager if you may use the company car. Give the reason and say when you will be back.
       opening_line: What are all those boxes?
       model_answers:
         - I have to take these boxes to the post office. May I use the company car? I'll be back by three.
-        - The boxes are very heavy. Can I borrow the company car? I'll be back in an hour.
+        - They're parcels to send, and they're very heavy. Can I borrow the company car? I'll be back in an hour.

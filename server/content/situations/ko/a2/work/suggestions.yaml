@@ -9,7 +9,7 @@ situations:
     prompt: 새 동료가 매일 혼자 점심을 먹어요. 회사 앞에 맛있는 칼국숫집이 있어요. 점심을 같이 먹자고 하고, 메뉴와 만날 시간을 제안하세요.
     opening_line: 벌써 열한 시 반이네요. 배고프지 않으세요?
     objectives:
-      - label: { en: Invite them to lunch, ko: 점심에 초대하기 }
+      - label: { en: Invite them to lunch, ko: 점심을 같이 먹자고 하기 }
         phrases: [점심|밥|식사|먹다 & 같이|함께|저하고|저랑|우리]
         follow_up: 오늘 점심은 누구하고 드세요?
       - label: { en: Suggest what to eat, ko: 메뉴 제안하기 }
@@ -19,14 +19,14 @@ situations:
         phrases: [$clock_time, $duration 후|뒤, 지금]
         follow_up: 몇 시에 갈까요?
     model_answers:
-      - 오늘 같이 점심 먹을래요? 회사 앞 칼국수 어때요? 열두 시에 만나요.
+      - 오늘 같이 점심 드실래요? 회사 앞 칼국수 어때요? 열두 시에 만나요.
       - 저하고 칼국수 먹으러 가실래요? 열두 시 십 분에 출발할까요?
     translation:
       title: Lunch together
       prompt: A new colleague has lunch alone every day. There is a good noodle-soup place outside the office. Invite them to lunch, and suggest what to eat and when to meet.
       opening_line: It's half past eleven already. Aren't you hungry?
       model_answers:
-        - Shall we have lunch together today? How about the noodle soup outside the office? Let's meet at twelve.
+        - Shall we have lunch together today? How about noodle soup at the place just outside the office? Let's meet at twelve.
         - Would you like to go for noodle soup with me? Shall we leave at ten past twelve?
 
   - id: ko-a2-work-farewell-gift
@@ -40,7 +40,7 @@ situations:
       - label: { en: Suggest a present, ko: 선물 제안하기 }
         phrases: [커피|컵|텀블러|등산|모자|가방|물병|장갑|꽃|상품권]
         follow_up: 대리님이 뭘 좋아하실까요?
-      - label: { en: Suggest an amount, ko: 낼 돈 제안하기 }
+      - label: { en: Suggest an amount, ko: 금액 제안하기 }
         phrases: [$number 원, 만원|천원]
         follow_up: 한 사람이 얼마씩 낼까요?
       - label: { en: Suggest when to buy it, ko: 사러 갈 날 제안하기 }
@@ -83,7 +83,7 @@ situations:
       opening_line: I'd like to see the new product in person. When would be good?
       model_answers:
         - How about two o'clock on Wednesday? I will show you the product at our office.
-        - Would you come to our company at ten next Tuesday? I will see you in the meeting room.
+        - Would you come to our office at ten next Tuesday? I will see you in the meeting room.
 
   - id: ko-a2-work-badminton-club
     transfer_of: ko-a2-work-lunch-invitation
@@ -91,10 +91,10 @@ situations:
     icon: tennisball
     register: casual
     partner: 입사 동기 현우
-    prompt: 여러분은 회사 배드민턴 모임에 다녀요. 모임은 목요일 저녁, 장소는 구청 체육관이에요. 친한 입사 동기를 반말로 초대하고 때와 장소를 알려 주세요.
+    prompt: 회사 배드민턴 모임에 나가고 있어요. 모임은 목요일 저녁, 장소는 구청 체육관이에요. 친한 입사 동기를 반말로 초대하고 시간과 장소를 알려 주세요.
     opening_line: 요즘 앉아만 있어서 몸이 너무 무거워.
     objectives:
-      - label: { en: Invite him to badminton, ko: 배드민턴에 초대하기 }
+      - label: { en: Invite him to the club, ko: 배드민턴 모임에 초대하기 }
         phrases: [배드민턴]
         follow_up: 무슨 운동이 좋을까?
       - label: { en: Say when, ko: 모임 시간 말하기 }
@@ -120,7 +120,7 @@ situations:
     icon: rainy
     register: polite
     partner: 카페 사장
-    prompt: 여러분이 일하는 카페는 비 오는 날에 손님이 적어요. 사장님께 행사 하나를 제안하세요. 언제 할지, 어떻게 알릴지도 제안하세요.
+    prompt: 카페에서 일하는데 비 오는 날에는 손님이 적어요. 사장님께 행사 하나를 제안하세요. 언제 할지, 어떻게 알릴지도 제안하세요.
     opening_line: 오늘도 손님이 없네요. 좋은 생각 없어요?
     objectives:
       - label: { en: Suggest a promotion, ko: 행사 제안하기 }
@@ -128,7 +128,7 @@ situations:
         follow_up: 어떤 행사를 하면 좋을까요?
       - label: { en: Say when to run it, ko: 언제 할지 말하기 }
         phrases: [비 오다|올|오는|오면, 장마, 다음|이번 주|달, 내일 부터]
-        follow_up: 언제 하는 게 좋아요?
+        follow_up: 언제 하는 게 좋을까요?
       - label: { en: Say how to advertise it, ko: 알리는 방법 말하기 }
         phrases: [포스터, 인스타, sns, 에스엔에스, 인터넷, 광고, 문자, 붙이다, 올리다, 전단지, 알리다]
         follow_up: 손님들한테 어떻게 알릴까요?
