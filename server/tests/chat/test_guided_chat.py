@@ -43,7 +43,7 @@ async def test_a_stalled_scene_is_left_incomplete(chat):
 async def test_corrections_appear_only_in_the_summary(chat):
     state = await chat.take_turn("She go to the station for a ticket.")
 
-    summary = await chat.summarise()
+    summary = await chat.request_summary()
 
     assert state["transcript"][1]["items"] == []
     items = summary["transcript"][1]["items"]

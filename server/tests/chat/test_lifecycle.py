@@ -22,7 +22,7 @@ async def test_an_ended_chat_takes_no_typed_turn(chat, advance_time):
 
 
 async def test_an_ended_chat_takes_no_recording(chat):
-    await chat.summarise()
+    await chat.request_summary()
 
     assert get_error(await chat.send_recording(str(uuid4()))) == (409, "chat_ended")
 
@@ -31,7 +31,7 @@ async def test_a_resume_within_the_window_keeps_the_chat_active(chat, advance_ti
     await chat.socket.close()
     await advance_time(seconds=20)
 
-    await chat.resume(await open_socket(chat.learner))
+    await chat.resume_on_socket(await open_socket(chat.learner))
     await advance_time(seconds=60)
 
     assert (await chat.get_state())["endReason"] is None
@@ -42,7 +42,7 @@ async def test_a_chat_ends_after_the_resume_window(chat, advance_time, open_sock
     await chat.socket.close()
     await advance_time(seconds=30)
 
-    state = await chat.resume(await open_socket(chat.learner))
+    state = await chat.resume_on_socket(await open_socket(chat.learner))
 
     assert (state["endReason"], state["turnCount"]) == ("disconnected", 1)
 

@@ -11,7 +11,7 @@ from tests.support.learner import get_error
 @pytest.fixture
 async def summary(chat):
     await chat.take_turn("I want ticket")
-    return await chat.summarise()
+    return await chat.request_summary()
 
 
 def get_items(state):
@@ -24,7 +24,7 @@ async def test_an_item_of_confidence_one_half_is_uncertain_and_nothing_is_saved(
 
 
 async def test_a_repeated_summary_keeps_its_items(chat, summary):
-    assert await chat.summarise() == summary
+    assert await chat.request_summary() == summary
 
 
 async def test_a_failed_summary_ends_the_chat_and_can_be_retried(chat, ai_provider):
@@ -34,7 +34,7 @@ async def test_a_failed_summary_ends_the_chat_and_can_be_retried(chat, ai_provid
     state = await chat.get_state()
     ai_provider.error = None
 
-    summary = await chat.summarise()
+    summary = await chat.request_summary()
 
     assert get_error(response) == (503, "feedback_unavailable")
     assert (state["endReason"], state["unanalysedTurnCount"]) == ("learner", 1)
@@ -45,7 +45,7 @@ async def test_a_turn_without_a_reply_counts_towards_the_objectives(chat, ai_pro
     ai_provider.transcript_text = "I need a ticket."
     await chat.send_recording(str(uuid4()))
 
-    summary = await chat.summarise()
+    summary = await chat.request_summary()
 
     assert [each["isMet"] for each in summary["scenes"][0]["objectives"]] == [True, False]
 

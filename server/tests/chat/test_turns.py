@@ -132,7 +132,7 @@ async def test_a_resume_on_another_worker_during_a_reply_doubles_nothing(
     turn_id = chat.send_turn("Hello")
     old_socket = chat.socket
     await old_socket.expect_event("chat.sentence")
-    await chat.resume(await open_socket(chat.learner, other_app))
+    await chat.resume_on_socket(await open_socket(chat.learner, other_app))
 
     chat.send_turn("Hello", turn_id)
     release_reply.set()

@@ -22,14 +22,14 @@ VALID_ENVIRONMENT = {
 def start_server(monkeypatch):
     """Returns the message with which the production entry exits."""
 
-    def start(**variables):
+    def start_with_variables(**variables):
         for name, value in (VALID_ENVIRONMENT | variables).items():
             monkeypatch.setenv(name, value)
         with pytest.raises(SystemExit) as exit_info:
             create_production_app()
         return exit_info.value.code
 
-    return start
+    return start_with_variables
 
 
 @pytest.mark.parametrize("name", VALID_ENVIRONMENT)

@@ -68,7 +68,7 @@ async def test_a_call_and_a_chat_resume_on_another_process(server, create_player
     await first.socket.receive_close_code()
 
     first.socket = await open_socket(first.learner)
-    chat_state = await chat.resume(first.socket)
+    chat_state = await chat.resume_on_socket(first.socket)
     first.send_call_event("resume")
     await first.receive_match()
     await finish_call(first, second)

@@ -21,7 +21,7 @@ async def records(finished_call, first):
     learner = first.learner
     chat = await start_chat(learner, first.socket)
     await chat.take_turn("I want ticket")
-    chat_item = (await chat.summarise())["transcript"][1]["items"][0]
+    chat_item = (await chat.request_summary())["transcript"][1]["items"][0]
     session = get_body(await first.send_recorded_evidence(keepAudio="true"))
     await first.post_control("/blocks")
     await learner.complete_loop("ask-2")

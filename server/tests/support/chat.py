@@ -17,7 +17,7 @@ class ChatClient:
     def path(self):
         return f"/chat/{self.id}"
 
-    async def resume(self, socket):
+    async def resume_on_socket(self, socket):
         self.socket = socket
         socket.send_event("chat.resume", chatId=self.id)
         return await self.receive_state()
@@ -47,14 +47,14 @@ class ChatClient:
     async def get_state(self):
         return await self.learner.get(self.path)
 
-    async def summarise(self):
+    async def request_summary(self):
         return await self.learner.post(f"{self.path}/summary")
 
 
 async def start_chat(learner, socket, situation_id="ask-1"):
     state = await learner.post("/chat", id=str(uuid4()), situationId=situation_id)
     chat = ChatClient(learner, socket, state["id"])
-    await chat.resume(socket)
+    await chat.resume_on_socket(socket)
     return chat
 
 
