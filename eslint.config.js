@@ -41,6 +41,8 @@ const importZones = [
   },
 ];
 
+const ZOD_4_MODULES = ['zod', 'zod/v4', 'zod/mini', '@hookform/resolvers/zod'];
+
 const TEST_FILES = ['app/**/*.test.js', 'app/test/**'];
 
 module.exports = defineConfig([
@@ -70,6 +72,13 @@ module.exports = defineConfig([
       'no-restricted-globals': [
         'error',
         { name: '__DEV__', message: 'Hand the behaviour in as a service from dev/.' },
+      ],
+      'no-restricted-imports': [
+        'error',
+        ...ZOD_4_MODULES.map((name) => ({
+          name,
+          message: 'Use zod/v3 and standardSchemaResolver: Metro bundles every locale of Zod 4.',
+        })),
       ],
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',

@@ -13,7 +13,7 @@ const UNCOMPILED_PACKAGE_PREFIXES = [
 const createProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/mockNativeModules.js'],
+  setupFiles: ['<rootDir>/test/mockNativeModules.js'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGE_PREFIXES.join('|')})`],
 });

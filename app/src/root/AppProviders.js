@@ -1,6 +1,5 @@
 import { setupListeners } from '@reduxjs/toolkit/query';
 import { useEffect } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Provider as StoreProvider } from 'react-redux';
 
@@ -14,11 +13,9 @@ export function AppProviders({ services, store, children }) {
   return (
     <ServicesContext value={services}>
       <StoreProvider store={store}>
-        <GestureHandlerRootView>
-          <KeyboardProvider>
-            <RealtimeProvider>{children}</RealtimeProvider>
-          </KeyboardProvider>
-        </GestureHandlerRootView>
+        <KeyboardProvider>
+          <RealtimeProvider>{children}</RealtimeProvider>
+        </KeyboardProvider>
       </StoreProvider>
     </ServicesContext>
   );

@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { api } from '../../shared/api';
 import { persistSlice } from '../../shared/store';

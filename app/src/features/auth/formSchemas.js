@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 // formSchemas.test.js compares these limits with server/openapi.json. The age rule is the server's.
 export const LIMITS = {
@@ -8,20 +8,20 @@ export const LIMITS = {
   codeLength: 6,
 };
 
+// zod's `email()` refuses the non-ASCII addresses that the server accepts.
+const EMAIL_PATTERN = /^[^\s@"]{1,64}@[^\s@]+\.[^\s@]+$/u;
+
 // The server counts code points after NFC normalisation.
 const countCharacters = (text) => [...text.normalize('NFC')].length;
 
 // Each message is a key under `validation` in the `auth` namespace.
-const email = z
-  .string()
-  .trim()
-  .pipe(z.email({ pattern: z.regexes.unicodeEmail, error: 'email' }).regex(/@.+\..+/, 'email'));
+const email = z.string().trim().regex(EMAIL_PATTERN, 'email');
 
 const password = z
   .string()
   .refine((text) => countCharacters(text) <= LIMITS.maxPasswordLength, 'passwordTooLong');
 
-const currentPassword = password.min(1, 'passwordMissing');
+const currentPassword = password.refine((text) => text !== '', 'passwordMissing');
 
 const newPassword = password.refine(
   (text) => countCharacters(text) >= LIMITS.minPasswordLength,
@@ -55,11 +55,10 @@ export const signUpSchema = z.object({
   password: newPassword,
   birthYear: z
     .string()
-    .normalize('NFKC')
-    .trim()
-    .regex(/^\d{4}$/, 'birthYear')
+    .transform((text) => text.normalize('NFKC').trim())
+    .refine((text) => /^\d{4}$/.test(text), 'birthYear')
     .transform(Number)
     .refine((year) => year >= LIMITS.minBirthYear && year <= new Date().getFullYear(), 'birthYear'),
-  isAdultConfirmed: z.literal(true, 'adultConfirmation'),
-  hasAcceptedTerms: z.literal(true, 'terms'),
+  isAdultConfirmed: z.boolean().refine(Boolean, 'adultConfirmation'),
+  hasAcceptedTerms: z.boolean().refine(Boolean, 'terms'),
 });

@@ -23,6 +23,7 @@ test('the limits are those of the server', () => {
 
 test.each([
   ['email', ' mina+travel@example.co.kr ', 'mina+travel@example.co.kr'],
+  ['email', '미나@예시.한국', '미나@예시.한국'],
   ['birthYear', ' １９９０ ', 1990],
   ['password', ' spaces stay ', ' spaces stay '],
 ])('%s %j is sent as %j', (field, input, expectedValue) => {

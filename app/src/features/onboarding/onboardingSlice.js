@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { LANGUAGES } from '../../shared/i18n';
 import { persistSlice } from '../../shared/store';
@@ -31,11 +31,11 @@ export const selectOnboarding = slice.selectSlice;
 export const onboardingSlice = persistSlice(slice, {
   version: 1,
   schema: z.object({
-    stepIndex: z.int().min(0).lt(STEP_FIELDS.length),
+    stepIndex: z.number().int().min(0).lt(STEP_FIELDS.length),
     answers: z.object({
       targetLang: z.enum(LANGUAGES).nullable(),
       goal: z.enum(GOALS).nullable(),
-      dailyTarget: z.int().min(DAILY_TARGET.min).max(DAILY_TARGET.max),
+      dailyTarget: z.number().int().min(DAILY_TARGET.min).max(DAILY_TARGET.max),
     }),
   }),
 });

@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { recordingSchema } from '../../shared/audio';
 import { persistSlice } from '../../shared/store';

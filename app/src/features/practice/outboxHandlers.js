@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { MISSING_RECORDING_ERROR } from '../../shared/audio';
 import { practiceApi } from './api';

@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { api } from '../../shared/api';
 import { persistSlice } from '../../shared/store';
@@ -30,8 +30,8 @@ export const reminderSlice = persistSlice(slice, {
   version: 1,
   schema: z.object({
     isEnabled: z.boolean(),
-    hour: z.int().min(0).max(23),
-    minute: z.int().min(0).max(59),
-    targetMetDate: z.iso.date().nullable(),
+    hour: z.number().int().min(0).max(23),
+    minute: z.number().int().min(0).max(59),
+    targetMetDate: z.string().date().nullable(),
   }),
 });

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { readValues, removeKeys } from '../../shared/store';
 

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { api } from '../../shared/api';
 import { addEntry } from '../../shared/outbox';

@@ -1,5 +1,5 @@
 import { RecordingPresets } from 'expo-audio';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { createId } from '../api';
 import { claimAudioSession } from './audioSession';

@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 import Constants from 'expo-constants';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { useCurrentUser } from '../session';
 import { persistSlice } from '../store';
@@ -24,7 +24,7 @@ const recordSchema = z.object({
   appVersion: z.string().nullable(),
   userId: z.string(),
   targetLang: z.string().nullable(),
-  data: z.looseObject({}),
+  data: z.object({}).passthrough(),
 });
 
 export const lastDataSlice = persistSlice(slice, {

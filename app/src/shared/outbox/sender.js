@@ -14,7 +14,7 @@ import { deleteEntry, writeEntry } from './storage';
 
 /**
  * @typedef {object} OutboxHandler
- * @property {import('zod').ZodType} payloadSchema
+ * @property {import('zod/v3').ZodType} payloadSchema
  * @property {(payload: object) => string} getGroup A server error delays only its entry's group.
  * @property {(entry: object, services: object) => Function | Promise<Function>} buildRequest
  *   Returns an endpoint's `initiate` thunk, or rejects with an `ApiError`.

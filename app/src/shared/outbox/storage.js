@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { listKeys, readValues, removeKeys } from '../store';
 
@@ -19,7 +19,7 @@ const entrySchema = z.object({
   // A file in the recording store that must outlive an invalid token.
   recordingId: z.string().optional(),
   // The `ApiError` with which the server refused the entry. It is not sent while this is set.
-  refusal: z.looseObject({ kind: z.string() }).nullable(),
+  refusal: z.object({ kind: z.string() }).passthrough().nullable(),
 });
 
 /** @typedef {Omit<z.infer<typeof entrySchema>, 'version'>} OutboxEntry */

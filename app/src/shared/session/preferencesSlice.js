@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { getDeviceLanguage, LANGUAGES } from '../i18n';
 import { persistSlice } from '../store';

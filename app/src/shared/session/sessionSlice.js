@@ -1,5 +1,5 @@
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { api } from '../api';
 import { persistSlice, signedOut } from '../store';
@@ -78,5 +78,7 @@ export const isSessionChange = isAnyOf(sessionRestored, isSignInAction, signedOu
 // The token is absent from the schema because it is stored by `services.tokenStorage`.
 export const sessionSlice = persistSlice(slice, {
   version: 1,
-  schema: z.object({ user: z.looseObject({ id: z.string(), email: z.string() }).nullable() }),
+  schema: z.object({
+    user: z.object({ id: z.string(), email: z.string() }).passthrough().nullable(),
+  }),
 });

@@ -15,7 +15,7 @@ function shouldReset(scope, action) {
  * @param {import('@reduxjs/toolkit').Slice} slice
  * @param {object} options
  * @param {number} options.version Increase it, and add a migration, when the stored shape changes.
- * @param {import('zod').ZodObject} options.schema
+ * @param {import('zod/v3').ZodObject} options.schema
  * @param {Record<number, (state: object) => object>} [options.migrations] Keyed by target version.
  * @param {'account' | 'draft' | 'device'} [options.scope] An `account` slice is reset on sign-out.
  *   A `draft` slice outlives an invalid token, so its state must be keyed by the ids of server

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createSlice, legacy_createStore as createStore } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { persistSlice, signedOut } from '.';
 

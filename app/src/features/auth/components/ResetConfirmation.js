@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -43,7 +43,7 @@ export function ResetConfirmation({ email, onBack }) {
   const [requestReset, resending] = useRequestPasswordResetMutation();
   const { isWaiting, seconds, restartDelay } = useResendDelay();
   const form = useForm({
-    resolver: zodResolver(resetConfirmationSchema),
+    resolver: standardSchemaResolver(resetConfirmationSchema),
     defaultValues: { code: '', newPassword: '' },
   });
 

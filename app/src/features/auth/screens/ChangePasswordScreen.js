@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -20,7 +20,7 @@ export function ChangePasswordScreen() {
   const showToast = useToast();
   const [changePassword, { error, isLoading }] = useChangePasswordMutation();
   const form = useForm({
-    resolver: zodResolver(passwordChangeSchema),
+    resolver: standardSchemaResolver(passwordChangeSchema),
     defaultValues: { currentPassword: '', newPassword: '' },
   });
 

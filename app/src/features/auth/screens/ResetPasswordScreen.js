@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useLocalSearchParams } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,10 @@ export function ResetPasswordScreen() {
   const { t } = useTranslation('auth');
   const { email = '' } = useLocalSearchParams();
   const [requestReset, request] = useRequestPasswordResetMutation();
-  const form = useForm({ resolver: zodResolver(resetRequestSchema), defaultValues: { email } });
+  const form = useForm({
+    resolver: standardSchemaResolver(resetRequestSchema),
+    defaultValues: { email },
+  });
   const submitForm = form.handleSubmit((values) => requestReset(values));
 
   if (request.isSuccess) {

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,7 @@ export function SignInScreen() {
   const { email = '' } = useLocalSearchParams();
   const [logIn, { error, isLoading }] = useLogInMutation();
   const form = useForm({
-    resolver: zodResolver(signInSchema),
+    resolver: standardSchemaResolver(signInSchema),
     defaultValues: { email, password: '' },
   });
   const submitForm = form.handleSubmit((credentials) => logIn(credentials));

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
@@ -47,7 +47,7 @@ export function SignUpScreen() {
   const deviceProfile = useDeviceProfile();
   const [registerAccount, { error, isLoading }] = useRegisterAccountMutation();
   const form = useForm({
-    resolver: zodResolver(signUpSchema),
+    resolver: standardSchemaResolver(signUpSchema),
     defaultValues: { ...EMPTY_VALUES, email },
   });
   const scrollRef = useRef(null);
