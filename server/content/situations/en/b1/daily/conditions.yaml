@@ -22,7 +22,7 @@ situations:
       - I'll come if my meeting ends by six. If it runs late, I can meet you for a drink afterward. I'll let you know by Thursday night.
       - It depends on a meeting at work. I should be there unless it goes past six. Otherwise, let's get a beer after the show. I'll text you on Friday morning.
     translation:
-      title: 금요일, 될지도 몰라
+      title: 금요일에 갈 수 있을까
       prompt: 친구가 금요일 7시 콘서트에 가자고 해요. 회의가 6시까지 끝나야 갈 수 있고, 못 가면 공연 후에 한잔하러 만날 수 있어요. 조건과 차선책, 언제 알 수 있는지 말하세요.
       opening_line: 금요일 어떻게 할지 알려 줘. 갈 거야, 말 거야?
       model_answers:
@@ -34,7 +34,7 @@ situations:
     icon: happy
     register: polite
     partner: Babysitter
-    prompt: You are going out, and your son has a slight cold. He can have a banana if he is hungry, and a story helps if he wakes up. A fever means you want a call. Tell the babysitter what to do in each case.
+    prompt: You are going out, and your son has a slight cold. He can have a banana if he is hungry, and a story helps if he wakes up. You want a call if he gets a fever. Tell the babysitter what to do in each case.
     opening_line: Is there anything I should know before you leave?
     objectives:
       - label: { en: Say what to do if he is hungry, ko: 배고플 때 할 일 말하기 }
@@ -42,7 +42,7 @@ situations:
         follow_up: Can he have a snack?
       - label: { en: Say what to do if he wakes up, ko: 깼을 때 할 일 말하기 }
         phrases: [story|book|read]
-        follow_up: What if he can't sleep?
+        follow_up: What if he wakes up?
       - label: { en: Say when to call, ko: 언제 전화할지 말하기 }
         phrases: [fever|temperature]
         follow_up: When should I call you?
@@ -50,12 +50,12 @@ situations:
       - If he gets hungry, you can give him a banana. If he wakes up, a story will usually help. And if he has a fever, please call me right away.
       - He might wake up because of his cold. In that case, just read to him. There are bananas in case he's hungry. You don't need to call unless his temperature goes up.
     translation:
-      title: 베이비시터에게
+      title: 베이비시터에게 남기는 당부
       prompt: 외출하려는데 아들이 가벼운 감기에 걸렸어요. 배고프면 바나나를 줘도 되고, 깨면 책을 읽어 주면 돼요. 열이 나면 전화해 줬으면 해요. 베이비시터에게 각 경우에 할 일을 말하세요.
       opening_line: 나가시기 전에 제가 알아 둘 게 있을까요?
       model_answers:
         - 배고파하면 바나나를 주셔도 돼요. 깨면 보통 책을 읽어 주면 괜찮아져요. 그리고 열이 나면 바로 전화 주세요.
-        - 감기 때문에 깰 수도 있어요. 그러면 책만 읽어 주세요. 배고파할까 봐 바나나도 뒀어요. 열이 오르지 않으면 전화 안 하셔도 돼요.
+        - 감기 때문에 깰 수도 있어요. 그러면 책만 읽어 주세요. 배고파할 수도 있어서 바나나도 준비해 뒀어요. 열이 오르지 않으면 전화 안 하셔도 돼요.
 
   - id: en-b1-daily-lottery-daydream
     title: If you won the lottery
@@ -73,9 +73,9 @@ situations:
         follow_up: Would you go to work on Monday?
       - label: { en: Say who you would share with, ko: 나눌 사람 말하기 }
         phrases: [share|donate|charity, give|rest|half|some ... $family|friend|you]
-        follow_up: Would you keep it all?
+        follow_up: Would you share it with anyone?
     model_answers:
-      - If I won, I'd buy a house by the sea. I wouldn't quit my job, because I'd get bored, but I'd give half of the money to my parents.
+      - If I won, I'd buy a house by the ocean. I wouldn't quit my job, because I'd get bored, but I'd give half of the money to my parents.
       - I'd stop working the next day if I had that much! First I'd get a camper van, and then I'd share the rest with my sisters. You might get some, too.
     translation:
       title: 복권에 당첨된다면
@@ -91,12 +91,12 @@ situations:
     icon: key
     register: polite
     partner: Landlord
-    prompt: Your landlord asks whether you will renew your lease. You will stay if the rent doesn't go up, but your company may move you to another city. Explain both things that it depends on, and say when you can give an answer.
+    prompt: Your landlord asks whether you will renew your lease. You will stay if the rent doesn't go up, but your company may move you to another city. Explain the two things your decision depends on, and say when you can give an answer.
     opening_line: Your lease ends in May. Are you planning to stay?
     objectives:
       - label: { en: Give the condition about rent, ko: 월세 조건 말하기 }
         phrases: [rent|price]
-        follow_up: Is there anything I can do to keep you?
+        follow_up: Is the rent a concern?
       - label: { en: Mention the possible move, ko: 발령 가능성 말하기 }
         phrases: [company|transfer|job|city|office]
         follow_up: Is there any other reason you might leave?
@@ -104,7 +104,7 @@ situations:
         phrases: [know|answer|tell|decide|confirm & $month|week|month|$weekday|soon]
         follow_up: When will you know?
     model_answers:
-      - I'll stay if the rent doesn't go up. However, my company might send me to another city, and then I'd have to leave. I can give you an answer next month.
+      - I'll stay if the rent doesn't go up. But my company might send me to another city, and then I'd have to leave. I can give you an answer next month.
       - I'd love to, as long as the rent stays the same. It also depends on my job, because I may be transferred. I should know by the end of March.
     translation:
       title: 1년 더 사실 건가요?
@@ -116,7 +116,7 @@ situations:
 
   - id: en-b1-daily-lend-your-car
     transfer_of: en-b1-daily-babysitter-notes
-    title: Yes, on three conditions
+    title: Yes, on two conditions
     icon: speedometer
     register: casual
     partner: Younger cousin
@@ -128,7 +128,7 @@ situations:
         follow_up: Can I keep it until late?
       - label: { en: Give the condition about fuel, ko: 주유 조건 말하기 }
         phrases: [tank|gas|fuel|fill|petrol]
-        follow_up: Do I need to pay you anything?
+        follow_up: What about gas?
       - label: { en: Say what to do in an accident, ko: 사고 시 할 일 말하기 }
         phrases: [accident|crash|police, call ... insurance, anything|something happen]
         follow_up: What if something goes wrong?
@@ -136,9 +136,9 @@ situations:
       - You can take it as long as you bring it back by six and fill the tank. If you have an accident, call me first, and I'll contact the insurance company.
       - Okay, but only if you're home by six. And I won't lend it to you again unless you put gas in it. If anything happens, stop and call me immediately.
     translation:
-      title: 조건 세 가지
+      title: 조건 두 가지
       prompt: 사촌 동생이 토요일에 차를 빌려 달래요. 괜찮지만 6시까지 돌려받아야 하고 기름도 채워 왔으면 해요. 조건을 말하고, 사고가 나면 어떻게 할지 알려 주세요.
-      opening_line: 제발, 응? 딱 하루야. 진짜 조심할게.
+      opening_line: 제발, 응? 딱 하루만. 진짜 조심할게.
       model_answers:
         - 6시까지 가져오고 기름만 채워 오면 가져가도 돼. 사고가 나면 나한테 먼저 전화해. 내가 보험사에 연락할게.
         - 좋아, 대신 6시까지 집에 와야 해. 기름 안 넣어 오면 다시는 안 빌려줄 거야. 무슨 일 생기면 차 세우고 바로 전화해.
@@ -149,7 +149,7 @@ situations:
     icon: flower
     register: casual
     partner: Friend
-    prompt: You and a friend are driving past some beautiful farms. Imagine living there. Say what you would do every day, what you would miss about the city, and on what condition you would really move.
+    prompt: You and a friend are driving past some beautiful farms. Imagine living there. Say what you would do every day, what you would miss about the city, and what it would take for you to really move.
     opening_line: Look at that farmhouse. Could you ever live out here?
     objectives:
       - label: { en: Say what you would do, ko: 매일 할 일 말하기 }
@@ -162,7 +162,7 @@ situations:
         phrases: [move & $condition, remote|remotely|retire|internet, work from home]
         follow_up: What would make you actually do it?
     model_answers:
-      - If I lived here, I'd grow my own vegetables and walk every morning. I'd miss food delivery, though. I'd only move if I could work from home.
+      - If I lived here, I'd grow my own vegetables and go for a walk every morning. I'd miss food delivery, though. I'd only move if I could work from home.
       - I'd probably keep chickens and spend all day in the garden, but I'd miss my friends. I wouldn't move unless there was a good hospital nearby.
     translation:
       title: 시골에 산다면

@@ -11,19 +11,19 @@ situations:
     objectives:
       - label: { en: Give advice about coffee, ko: 커피에 대해 조언하기 }
         phrases: [coffee|caffeine|decaf]
-        follow_up: Is it something I drink?
+        follow_up: Could it be the coffee?
       - label: { en: Give advice about the phone, ko: 휴대폰에 대해 조언하기 }
         phrases: [phone|video|screen]
         follow_up: But videos help me relax, don't they?
-      - label: { en: Recommend something relaxing, ko: 편안한 활동 추천하기 }
+      - label: { en: Recommend something relaxing, ko: 긴장을 푸는 활동 추천하기 }
         phrases: [read|book|bath|shower|walk|stretch|yoga|music|meditate|meditation|tea|milk]
         follow_up: What should I do instead?
     model_answers:
       - You should stop drinking coffee after dinner. And if I were you, I'd leave my phone in another room. Why don't you read a book in bed instead?
-      - Try switching to decaf in the evening, and don't watch videos in bed, because the light keeps you awake. I really recommend taking a warm bath first.
+      - Try switching to decaf in the evening, and don't watch videos in bed, because the light keeps you awake. I really recommend taking a warm bath before bed.
     translation:
       title: 또 새벽 세 시
-      prompt: 친구가 잠을 못 자요. 저녁 먹고 커피를 마시고 침대에서 휴대폰으로 영상을 본다는 걸 알아요. 두 습관에 대해 조언하고, 대신 할 만한 편안한 활동을 추천하세요.
+      prompt: 친구가 잠을 못 자요. 알고 보니 저녁 식사 후에 커피를 마시고 침대에서 휴대폰으로 영상을 봐요. 두 습관에 대해 조언하고, 대신 긴장을 풀 수 있는 활동을 추천하세요.
       opening_line: 또 3시까지 못 잤어. 내가 뭘 잘못하고 있는 걸까?
       model_answers:
         - 저녁 먹고 커피 마시는 건 끊어야 해. 그리고 나라면 휴대폰은 다른 방에 두겠어. 대신 침대에서 책을 읽는 건 어때?
@@ -35,7 +35,7 @@ situations:
     register: polite
     partner: New neighbor
     prompt: Your new neighbor works from home and doesn't know anyone in town. She likes running and cooking. Recommend a way to meet people, tell her where to find information, and say why it will work.
-    opening_line: I've been here a month, and you're the only person I've talked to!
+    opening_line: I've been here a month, and you're the first person I've talked to!
     objectives:
       - label: { en: Recommend a way to meet people, ko: 만날 방법 추천하기 }
         phrases: [run|cook|runner & club|class|group|crew|join]
@@ -48,14 +48,14 @@ situations:
         follow_up: Do you really think that would help?
     model_answers:
       - You should join the running club that meets in the park. You can find it on the neighborhood app. It's easy to make friends when you see the same people every week.
-      - How about taking a cooking class? I'd suggest checking the board at the community center. Everyone eats together afterward, so you'll have something in common to talk about.
+      - How about taking a cooking class? I'd suggest checking the board at the community center. Everyone eats together afterward, so it's easy to start a conversation.
     translation:
       title: 낯선 동네에서
       prompt: 새 이웃은 재택근무를 하고 동네에 아는 사람이 없어요. 달리기와 요리를 좋아해요. 사람을 만날 방법을 추천하고, 정보를 어디서 찾을지, 왜 효과가 있을지 말하세요.
-      opening_line: 이사 온 지 한 달인데 다른 분하고는 이야기해 본 적이 없어요!
+      opening_line: 이사 온 지 한 달인데 이 동네에서 누구랑 이야기해 보는 건 처음이에요!
       model_answers:
         - 공원에서 모이는 달리기 동호회에 들어가 보세요. 동네 앱에서 찾을 수 있어요. 매주 같은 사람들을 보면 쉽게 친해져요.
-        - 요리 수업을 들어 보는 건 어때요? 주민 센터 게시판을 확인해 보세요. 끝나고 다 같이 먹으니까 함께 나눌 이야깃거리가 생길 거예요.
+        - 요리 수업을 들어 보는 건 어때요? 주민 센터 게시판을 확인해 보세요. 끝나고 다 같이 먹으니까 말을 걸기도 쉬워요.
 
   - id: en-b1-daily-used-car-deal
     title: A suspiciously cheap car
@@ -78,7 +78,7 @@ situations:
           - lose money
         follow_up: What could go wrong?
     model_answers:
-      - I wouldn't send anything if I were you. That price is too low, so it could be a scam. You should see the car first and take it for a drive.
+      - I wouldn't send anything if I were you. That price is too low, so it could be a scam. You should see the car first and take it for a test drive.
       - No, you'd better not pay yet. It's strange that he's in such a hurry. I recommend asking a mechanic to check the car before you decide anything.
     translation:
       title: 수상하게 싼 중고차
@@ -102,15 +102,15 @@ situations:
         follow_up: Should I keep running every day?
       - label: { en: Give advice about shoes, ko: 신발에 대해 조언하기 }
         phrases: [shoe|sneaker|trainers]
-        follow_up: Are these okay to run in?
+        follow_up: Are these sneakers okay to run in?
       - label: { en: Recommend another exercise, ko: 다른 운동 추천하기 }
         phrases: [swim|cycle|bike|yoga|pilates|walk|stretch|weights|strength]
         follow_up: What can I do on the other days?
     model_answers:
-      - You shouldn't run every day. Three times a week is enough at first. I'd also get some proper running shoes. On the other days, why don't you try swimming?
+      - You shouldn't run every day. Three times a week is enough at first. I'd also get some good running shoes. On the other days, why don't you try swimming?
       - My advice is to rest for a week and throw away those old sneakers. After that, run every other day. I recommend cycling in between, since it's easier on your knees.
     translation:
-      title: 너무 급하게 달리면
+      title: 처음부터 무리하면
       prompt: 친구가 낡은 운동화로 매일 달리기 시작하더니 무릎이 아프대요. 달리는 횟수와 신발에 대해 조언하고, 쉬는 날 할 다른 운동을 추천하세요.
       opening_line: 무릎이 너무 아픈데 포기하긴 싫어.
       model_answers:
@@ -128,16 +128,16 @@ situations:
     objectives:
       - label: { en: Recommend a gift, ko: 선물 추천하기 }
         phrases: [$fruit, flower|ginseng|wine|whiskey|cake|tea|beef|gift]
-        follow_up: Should I take something?
+        follow_up: Should I bring a gift?
       - label: { en: Suggest what to wear, ko: 옷차림 조언하기 }
         phrases: [wear|dress|shirt|jacket|suit|sock|clothes]
         follow_up: Are jeans okay?
       - label: { en: Give a tip about manners, ko: 예절 알려 주기 }
         phrases: [bow|shoes|chopstick|greet|pour, two|both hands, wait|before ... eat|start]
-        follow_up: Is there anything I must not do?
+        follow_up: Any tips on Korean manners?
     model_answers:
       - You should bring a nice box of fruit and wear a shirt and jacket. At dinner, make sure you wait until her parents start eating. They'll love you!
-      - I'd recommend flowers for her mother, and remember to give them with two hands. Dress neatly and check your socks, because you'll have to take off your shoes.
+      - I'd recommend flowers for her mother, and remember to give them with both hands. Dress neatly and check your socks, because you'll have to take off your shoes.
     translation:
       title: 여자 친구 부모님 댁에
       prompt: 아일랜드인 친구가 한국인 여자 친구의 부모님 댁에 처음 인사하러 가요. 선물을 추천하고, 옷차림을 조언하고, 예절에 관한 팁을 하나 알려 주세요.
@@ -157,16 +157,16 @@ situations:
     objectives:
       - label: { en: Say what not to do, ko: 하면 안 되는 일 말하기 }
         phrases: [not|never ... tap|click|open|enter|give|touch|press|type, delete|ignore]
-        follow_up: Shall I tap here, then?
+        follow_up: So should I tap this link?
       - label: { en: Explain why, ko: 이유 설명하기 }
         phrases: [scam|fake|fraud|phishing|steal|trick|criminal|suspicious, never ask, not ask|real]
-        follow_up: But it looks real. Why not?
+        follow_up: But it looks real. What's wrong with it?
       - label: { en: Say how to check safely, ko: 안전한 확인 방법 말하기 }
         phrases: [call|phone|visit|contact|go|ask|check ... bank|branch|number]
         follow_up: How do I know my account is all right?
     model_answers:
       - No, you shouldn't tap that link. It's probably a scam, because banks never ask for your password by text. I suggest calling the number on your card.
-      - If I were you, I'd delete it. Someone is trying to steal your money. If you're worried about your account, it's best to visit the bank and ask them.
+      - If I were you, I'd delete it. Someone is trying to steal your money. If you're worried about your account, it's best to go to the bank and ask.
     translation:
       title: 은행에서 온 문자?
       prompt: 나이 드신 이웃이 문자를 보여 줘요. 계좌가 잠겼으니 링크를 눌러 비밀번호를 입력하라는 내용이에요. 하지 말아야 할 일과 그 이유, 안전하게 확인하는 방법을 조언하세요.

@@ -11,23 +11,23 @@ situations:
     objectives:
       - label: { en: Say what you would do first, ko: 먼저 할 일 말하기 }
         phrases: [talk|ask|tell|speak|check|explain|discuss & manager|them|both]
-        follow_up: What's your first step?
+        follow_up: What would your first step be?
       - label: { en: Say what it would depend on, ko: 기준 말하기 }
         phrases: [urgent|important|priority|prioritise|client|deadline|urgency]
         follow_up: How would you choose?
       - label: { en: Deal with the other report, ko: 나머지 보고서 처리하기 }
         phrases: [tomorrow|extension|colleague|help|later, more time, next day|morning, stay late]
-        follow_up: And the other one?
+        follow_up: And what about the other report?
     model_answers:
       - If that happened, I'd talk to both managers first. I'd start with the more urgent report, and I'd ask if the other one could wait until tomorrow morning.
-      - I'd ask them what each report is for. If one was for a client, I'd do that first. Then I might ask a colleague to help with the second.
+      - First, I'd ask them what each report is for. If one was for a client, I'd start with that one. Then I might ask a colleague to help with the second.
     translation:
       title: 같은 날 마감 두 개
-      prompt: 면접관이 가상의 상황을 제시해요. 관리자 두 명이 오늘까지 보고서를 달라는데 하나밖에 쓸 시간이 없어요. 먼저 무엇을 할지, 무엇을 기준으로 고를지, 나머지 보고서는 어떻게 할지 말하세요.
+      prompt: 면접관이 가상의 상황을 제시해요. 상사 두 명이 오늘까지 보고서를 달라는데 하나밖에 쓸 시간이 없어요. 먼저 무엇을 할지, 무엇을 기준으로 고를지, 나머지 보고서는 어떻게 할지 말하세요.
       opening_line: 둘 다 끝낼 수 없다면 어떻게 하시겠어요?
       model_answers:
         - 그런 일이 생기면 먼저 두 분께 말씀드리겠습니다. 더 급한 보고서부터 하고, 다른 하나는 내일 아침까지 미뤄도 되는지 여쭤보겠어요.
-        - 각 보고서의 용도를 여쭤보겠습니다. 하나가 고객용이라면 그것부터 하겠어요. 그리고 두 번째는 동료에게 도움을 청할 수도 있겠죠.
+        - 먼저 각 보고서의 용도를 여쭤보겠습니다. 하나가 고객용이라면 그것부터 하겠어요. 그리고 두 번째는 동료에게 도움을 청할 수도 있겠죠.
 
   - id: en-b1-interview-business-travel
     title: Could you travel for work?
@@ -37,7 +37,7 @@ situations:
     prompt: The job includes business trips. You can travel if you know two weeks in advance and if trips are under five days, because you need to arrange childcare. Give your two conditions, and say what you could do if a sudden trip came up.
     opening_line: This role involves some travel. Would that be a problem?
     objectives:
-      - label: { en: Say how much notice you need, ko: 필요한 사전 통보 기간 말하기 }
+      - label: { en: Say how much notice you need, ko: 얼마나 미리 알아야 하는지 말하기 }
         phrases: [two weeks, advance|notice|ahead]
         follow_up: How early would you need to know?
       - label: { en: Say how long you can be away, ko: 가능한 기간 말하기 }
@@ -52,10 +52,10 @@ situations:
     translation:
       title: 출장 갈 수 있나요?
       prompt: 출장이 있는 직무예요. 아이 맡길 곳을 구해야 해서, 일정을 2주 전에 알 수 있고 기간이 5일 미만이면 갈 수 있어요. 두 조건을 말하고, 갑자기 출장이 생기면 어떻게 할 수 있을지 말하세요.
-      opening_line: 이 직무는 출장이 좀 있습니다. 문제가 될까요?
+      opening_line: 이 직무는 출장이 좀 있습니다. 괜찮으시겠어요?
       model_answers:
         - 2주 전에 알려 주시고 기간이 5일 미만이기만 하면 갈 수 있습니다. 급한 일이 생기면 부모님께 딸을 봐 달라고 부탁드리겠어요.
-        - 출장이 짧고 아이 맡길 곳을 구할 수 있게 미리 알려 주시면 문제없습니다. 갑작스러워 못 가게 되면 화상으로 참여할 수 있어요.
+        - 출장이 짧고 아이 맡길 곳을 구할 수 있게 미리 알려 주시면 문제없습니다. 갑자기 생긴 출장이라 못 가게 되면 화상으로 참여할 수 있어요.
 
   - id: en-b1-interview-first-month-plan
     title: If we hired you tomorrow
@@ -74,9 +74,9 @@ situations:
         follow_up: How would you bring people in?
       - label: { en: Give a backup plan, ko: 차선책 말하기 }
         phrases: [not work|help, fail|otherwise, if not, still empty|quiet]
-        follow_up: And if nobody came?
+        follow_up: And if that didn't work?
     model_answers:
-      - If I got the job, I'd ask customers what they want first. Then I'd offer an afternoon discount on coffee and cake. If that didn't work, I'd try small events.
+      - If I got the job, I'd start by asking customers what they want. Then I'd offer an afternoon discount on coffee and cake. If that didn't work, I'd try small events.
       - First, I'd look at other cafés in the neighborhood. I might add a dessert menu for students. If it was still quiet after a month, I'd start a delivery service.
     translation:
       title: 내일 바로 채용된다면
@@ -105,7 +105,7 @@ situations:
         phrases: [group|others|everyone|passenger|driver, other tourist|people]
         follow_up: What about everyone on the bus?
     model_answers:
-      - I'd call his phone first. If he didn't answer, I'd go back and look for him. I'd explain the delay to the group and ask them to wait with the driver.
+      - I'd call him first. If he didn't answer, I'd go back and look for him. I'd explain the delay to the group and ask them to wait with the driver.
       - First I'd try to contact him. If I couldn't reach him in ten minutes, I'd tell the office. The others could go on to lunch while I stayed behind.
     translation:
       title: 관광객 한 명이 없다면
@@ -126,7 +126,7 @@ situations:
     objectives:
       - label: { en: Give the earlier date, ko: 빠른 경우 말하기 }
         phrases: [march]
-        follow_up: What's the earliest?
+        follow_up: What's the earliest you could start?
       - label: { en: Give the later date, ko: 늦어지는 경우 말하기 }
         phrases: [in|until|be may, two months]
         follow_up: And if the visa is delayed?
@@ -149,7 +149,7 @@ situations:
     title: If you got the scholarship
     icon: school
     register: polite
-    partner: Scholarship chair
+    partner: Scholarship committee chair
     prompt: You study nursing and work nights at a convenience store to pay for it. Tell a scholarship committee what you would stop doing if you won, how you would use the time, and what you will do if you don't get it.
     opening_line: What difference would this scholarship make to you?
     objectives:
@@ -163,7 +163,7 @@ situations:
         phrases: [not get|win|receive|chosen, without|otherwise|loan, if not]
         follow_up: And if we choose someone else?
     model_answers:
-      - If I got it, I'd quit my night job and spend that time practicing at the hospital. If I don't get it, I'll keep working and graduate a year later.
+      - If I got it, I'd quit my night job and spend that time getting experience at the hospital. If I don't get it, I'll keep working and graduate a year later.
       - I could stop working nights if I had this support, so I'd finally have the energy to study properly. Without it, I might take out a loan, but I won't give up.
     translation:
       title: 장학금을 받는다면

@@ -28,7 +28,7 @@ situations:
         phrases: [$lesson, double-check|checklist]
         follow_up: What do you do differently now?
     model_answers:
-      - In my last job, I sent an order to the wrong address. I called the customer, apologized and delivered it myself. Since then, I've always checked every address twice.
+      - In my last job, I sent an order to the wrong address. I called the customer, apologized and delivered it myself. Since then, I've double-checked every address.
       - I once missed a deadline because I hadn't written it down. I told my professor right away and finished that night. It taught me to put everything in my calendar.
     translation:
       title: 실수에서 배운 것
@@ -43,7 +43,7 @@ situations:
     icon: camera
     register: polite
     partner: Marketing manager
-    prompt: You are applying for a marketing job. For a year you ran a café's Instagram account. You started posting short videos, and its followers grew from 500 to 3,000. Describe your experience, what you tried and the result.
+    prompt: You are applying for a marketing job. For a year you ran a café's Instagram account. You started posting short videos, and the account grew from 500 to 3,000 followers. Describe your experience, what you tried and the result.
     opening_line: Have you ever managed social media for a business?
     objectives:
       - label: { en: Describe your experience, ko: 경험 설명하기 }
@@ -51,13 +51,13 @@ situations:
         follow_up: Who did you do that for?
       - label: { en: Say what you tried, ko: 시도한 것 말하기 }
         phrases: [video|reel|clip]
-        follow_up: What did you do that was new?
+        follow_up: Did you try anything new?
       - label: { en: Give the result, ko: 결과 말하기 }
         phrases: [follower, three thousand, six times]
         follow_up: Did it work?
     model_answers:
       - Yes, I have. I managed a café's Instagram account for a year. I started posting short videos of our baristas, and as a result, we grew from five hundred to three thousand followers.
-      - I have. When I worked at a café, our photos weren't getting much attention, so I tried making videos. In the end, we had six times as many followers.
+      - Yes. When I worked at a café, our photos weren't getting much attention, so I tried making videos. In the end, we had six times as many followers.
     translation:
       title: SNS 운영 경험
       prompt: 마케팅 직무에 지원했어요. 1년간 카페 인스타그램 계정을 운영했고, 짧은 영상을 올리기 시작하자 팔로워가 500명에서 3,000명으로 늘었어요. 경험과 시도한 것, 결과를 설명하세요.
@@ -85,14 +85,14 @@ situations:
         follow_up: What did you get out of it?
     model_answers:
       - I worked on a strawberry farm there. At first I couldn't understand the local accent, so I kept asking questions. Since then, I've been much more confident with strangers.
-      - It's the best thing I've ever done. I picked fruit with people from ten countries, and their accents were really hard for me. Now I'm not afraid to speak up.
+      - It's the best thing I've ever done. I picked fruit with people from ten countries, and their accents were really hard to understand. Now I'm not afraid to speak up.
     translation:
       title: 호주에서 보낸 1년
       prompt: 이력서에 호주 워킹 홀리데이가 적혀 있어요. 농장에서 일했고, 낯선 억양을 알아듣느라 고생했고, 자신감을 얻어 돌아왔어요. 채용 담당자에게 한 일, 힘들었던 점, 달라진 점을 말하세요.
-      opening_line: 호주에서 1년을 보내셨네요. 그 이야기를 해 주세요.
+      opening_line: 호주에서 1년을 보내셨네요. 그때 이야기 좀 해 주세요.
       model_answers:
         - 거기 딸기 농장에서 일했습니다. 처음엔 현지 억양을 못 알아들어서 계속 물어봤어요. 그 뒤로 낯선 사람을 대하는 데 훨씬 자신이 생겼습니다.
-        - 제가 해 본 일 중 최고였습니다. 열 개 나라 사람들과 과일을 땄는데 억양이 정말 어려웠어요. 이제는 나서서 말하는 게 두렵지 않습니다.
+        - 제가 해 본 일 중 최고였습니다. 10개국에서 온 사람들과 과일을 땄는데 억양을 알아듣기가 정말 어려웠어요. 이제는 나서서 말하는 게 두렵지 않습니다.
 
   - id: en-b1-interview-teammate-conflict
     transfer_of: en-b1-interview-mistake-you-made
@@ -146,11 +146,11 @@ situations:
       - I've trained five part-time workers so far. They kept forgetting the steps, so I made a checklist with photos. As a result, training now takes one week instead of three.
       - Training used to take three weeks at our store. When I taught our five newest people, I gave them a simple photo checklist, and they were all ready in a week.
     translation:
-      title: 교육해 본 적 있나요?
+      title: 직원을 교육해 본 적 있나요?
       prompt: 매장 관리자 승진 면접이에요. 아르바이트생 다섯 명을 교육했고, 사진이 든 체크리스트를 만들어 교육 기간을 3주에서 1주로 줄였어요. 경험과 방법, 결과를 설명하세요.
       opening_line: 관리자는 가르칠 일이 많아요. 어떤 경험이 있나요?
       model_answers:
-        - 지금까지 아르바이트생 다섯 명을 교육했습니다. 순서를 자꾸 잊길래 사진이 든 체크리스트를 만들었어요. 그 결과 교육이 3주가 아니라 1주면 끝납니다.
+        - 지금까지 아르바이트생 다섯 명을 교육했습니다. 순서를 자꾸 잊길래 사진이 든 체크리스트를 만들었어요. 그 결과 3주 걸리던 교육이 이제 일주일이면 끝납니다.
         - 저희 매장은 교육에 원래 3주가 걸렸습니다. 신입 다섯 명을 가르칠 때 간단한 사진 체크리스트를 줬더니 모두 일주일 만에 일을 다 익혔어요.
 
   - id: en-b1-interview-closed-online-shop
@@ -170,10 +170,10 @@ situations:
         follow_up: Why did you stop?
       - label: { en: Say what you gained, ko: 얻은 것 말하기 }
         phrases: [budget|finance, manage|control|track money|cost|spending]
-        follow_up: Was it worth it?
+        follow_up: What did you learn from it?
     model_answers:
       - Yes, I sold handmade candles online for two years. Shipping was so expensive that I had to close in the end. But I learned how to plan a budget carefully.
-      - I used to run a small candle shop. Customers loved it, but delivery costs ate all my profit. It didn't last, but I've been very good at managing money ever since.
+      - I used to run a small candle shop. Customers loved it, but delivery costs ate up all my profits. It didn't last, but I've been very good at managing money ever since.
     translation:
       title: 문 닫은 쇼핑몰
       prompt: 면접관이 내가 온라인 양초 가게를 운영했던 이력에 관심을 보여요. 배송비가 너무 들어 2년 만에 닫았지만 예산 관리에 능숙해졌어요. 어떤 사업이었는지, 왜 접었는지, 무엇을 얻었는지 말하세요.

@@ -34,7 +34,7 @@ situations:
     icon: mic
     register: casual
     partner: Friend from class
-    prompt: A friend gives her first presentation on Thursday. She speaks too fast when she is nervous, and her slides are full of text. Advise her on her slides, on how to prepare and on what to do while she is speaking.
+    prompt: A friend is giving her first presentation on Thursday. She speaks too fast when she is nervous, and her slides are full of text. Advise her on her slides, on how to prepare and on what to do while she is speaking.
     opening_line: I feel sick just thinking about Thursday. Help!
     objectives:
       - label: { en: Advise on her slides, ko: 슬라이드에 대해 조언하기 }
@@ -49,14 +49,14 @@ situations:
         phrases: [slow|slowly|breath|breathe|pause, eye contact]
         follow_up: What if I panic in the middle?
     model_answers:
-      - First, you should cut most of the text from your slides. Why don't you practice with me tomorrow? And on the day, remember to take a deep breath and speak slowly.
+      - First, you should cut most of the text from your slides. Why don't you practice with me tomorrow? And on Thursday, remember to take a deep breath and speak slowly.
       - I'd use pictures and a few keywords if I were you. I also suggest recording yourself once or twice. When you feel nervous, just pause and have some water.
     translation:
       title: 발표가 떨려요
       prompt: 친구가 목요일에 첫 발표를 해요. 긴장하면 말이 너무 빨라지고 슬라이드는 글로 가득해요. 슬라이드, 준비 방법, 발표 중에 할 일에 대해 조언하세요.
       opening_line: 목요일 생각만 해도 속이 울렁거려. 도와줘!
       model_answers:
-        - 먼저 슬라이드에서 글을 대부분 빼. 내일 나랑 연습해 보는 건 어때? 그리고 당일엔 심호흡하고 천천히 말하는 거 잊지 마.
+        - 먼저 슬라이드에서 글을 대부분 빼. 내일 나랑 연습해 보는 건 어때? 그리고 목요일엔 심호흡하고 천천히 말하는 거 잊지 마.
         - 나라면 그림이랑 키워드 몇 개만 쓰겠어. 한두 번 녹음해 보는 것도 좋아. 긴장되면 잠깐 멈추고 물을 마셔.
 
   - id: en-b1-study-first-year-timetable
@@ -64,8 +64,8 @@ situations:
     icon: calendar
     register: casual
     partner: First-year student
-    prompt: You are a mentor for new students. One plans to take seven courses and also work part-time. You loved Professor Hall's writing class in your first year. Advise him on how many courses to take, recommend a class, and give a reason.
-    opening_line: Here's my timetable. Do you think it looks okay?
+    prompt: You are a mentor for new students. One of them plans to take seven courses and also work part-time. You loved Professor Hall's writing class in your first year. Advise him on how many courses to take, recommend a class, and give a reason.
+    opening_line: Here's my schedule. Do you think it looks okay?
     objectives:
       - label: { en: Say how many courses to take, ko: 과목 수 조언하기 }
         phrases: [four|five|fewer|drop|reduce, too many|much]
@@ -78,14 +78,14 @@ situations:
         follow_up: Why do you say that?
     model_answers:
       - I think you should drop two courses, because you'll be exhausted with a job as well. I really recommend Professor Hall's writing class. It'll help with all your essays.
-      - Seven is too many if you're working part-time. If I were you, I'd start with five. Make sure you take the writing class, as it was the most useful one for me.
+      - Seven is too many if you're working part-time. If I were you, I'd start with five. Make sure you take the writing class. It taught me so much.
     translation:
       title: 일곱 과목은 무리야
       prompt: 신입생 멘토를 맡고 있어요. 한 학생이 일곱 과목을 들으면서 아르바이트도 하려고 해요. 나는 1학년 때 홀 교수님의 글쓰기 수업이 정말 좋았어요. 과목 수를 조언하고, 수업을 추천하고, 이유를 말하세요.
       opening_line: 제 시간표예요. 괜찮아 보여요?
       model_answers:
         - 아르바이트까지 하면 지칠 테니까 두 과목은 빼는 게 좋겠어. 홀 교수님 글쓰기 수업은 정말 추천해. 모든 과제에 도움이 될 거야.
-        - 아르바이트를 한다면 일곱 개는 너무 많아. 나라면 다섯 개로 시작하겠어. 글쓰기 수업은 꼭 들어. 나한테 제일 유익했거든.
+        - 아르바이트를 한다면 일곱 개는 너무 많아. 나라면 다섯 개로 시작하겠어. 글쓰기 수업은 꼭 들어. 그 수업에서 정말 많이 배웠거든.
 
   - id: en-b1-study-korean-listening
     transfer_of: en-b1-study-forgetting-words
@@ -104,7 +104,7 @@ situations:
         follow_up: Do I just sit and listen?
       - label: { en: Say how often, ko: 빈도 말하기 }
         phrases: [$frequency, a day]
-        follow_up: How much do I need to do?
+        follow_up: How often should I practice?
     model_answers:
       - I recommend watching family dramas, because they use everyday language. You should pause after each line and repeat it. Try to do that for fifteen minutes every day.
       - Why don't you try Korean vlogs on YouTube? Watch each one with subtitles first and then without them. If I were you, I'd do it four times a week.
@@ -123,7 +123,7 @@ situations:
     register: casual
     partner: Roommate
     prompt: Your roommate has an exam at nine tomorrow. He plans to stay up all night on energy drinks and read the whole textbook. Advise him on what to study, on sleep, and on what to do in the morning.
-    opening_line: Four hundred pages and six cans. I can do this, right?
+    opening_line: Four hundred pages and six energy drinks. I can do this, right?
     objectives:
       - label: { en: Suggest what to study, ko: 공부할 것 조언하기 }
         phrases: [note|summary|key|main|important|focus|chapter, past|old exam|paper|question]
@@ -133,17 +133,17 @@ situations:
         follow_up: Do I really need to sleep?
       - label: { en: Give advice for the morning, ko: 아침에 할 일 조언하기 }
         phrases: [breakfast|morning|early|alarm]
-        follow_up: And tomorrow before the exam?
+        follow_up: What should I do in the morning?
     model_answers:
       - You shouldn't try to read everything. Just focus on your notes, and make sure you get six hours of sleep. In the morning, have breakfast and review them once more.
       - I wouldn't do that if I were you. It's better to go through the chapter summaries and be in bed by midnight. Then get up early and test yourself.
     translation:
       title: 밤새우겠다는 친구
       prompt: 룸메이트가 내일 9시에 시험을 봐요. 에너지 음료를 마시며 밤새 교재를 다 읽겠대요. 무엇을 공부할지, 잠은 얼마나 잘지, 아침에 무엇을 할지 조언하세요.
-      opening_line: 400쪽에 음료 여섯 캔. 할 수 있겠지?
+      opening_line: 책 400쪽에 에너지 음료 여섯 캔. 할 수 있겠지?
       model_answers:
         - 다 읽으려고 하지 마. 필기에만 집중하고 꼭 여섯 시간은 자. 아침엔 밥 먹고 한 번 더 훑어봐.
-        - 나라면 안 그래. 단원 요약을 훑어보고 자정까지는 자는 게 나아. 그리고 일찍 일어나서 스스로 문제를 내 봐.
+        - 나라면 안 그래. 단원 요약을 훑어보고 자정 전에는 자는 게 나아. 그리고 일찍 일어나서 스스로 문제를 내 봐.
 
   - id: en-b1-study-wrong-major
     transfer_of: en-b1-study-first-year-timetable
@@ -173,7 +173,7 @@ situations:
     translation:
       title: 전공이 안 맞는다면
       prompt: 후배가 회계가 싫어서 디자이너가 되겠다며 내일 자퇴하려고 해요. 디자인 수업은 들어 본 적이 없어요. 자퇴에 대해 조언하고, 적성을 확인할 방법과 상담할 사람을 말하세요.
-      opening_line: 더는 못 하겠어요. 자퇴할래요. 제가 미친 걸까요?
+      opening_line: 더는 못 하겠어요. 자퇴할래요. 제가 이상한 걸까요?
       model_answers:
         - 나라면 아직 안 그만둬. 먼저 디자인 수업을 들어 보고 맞는지 보는 게 어때? 전과에 대해 지도 교수님과도 상담해 봐.
-        - 미친 건 아닌데, 이번 학기는 마치라고 하고 싶어. 여름에 디자인 강좌를 들어 보고, 현직 디자이너한테 일이 어떤지 물어봐.
+        - 이상한 건 아닌데, 이번 학기는 마치는 게 좋겠어. 여름에 디자인 강좌를 들어 보고, 현직 디자이너한테 일이 어떤지 물어봐.

@@ -6,7 +6,7 @@ situations:
     icon: megaphone
     register: polite
     partner: Commuter on the platform
-    prompt: "You only caught part of an announcement: your train to Leeds seems to be canceled. Check with a stranger that you understood. Then ask, as politely as you can, when the next train leaves and whether your ticket is still valid."
+    prompt: "You only caught part of an announcement: your train to Leeds seems to be cancelled. Check with a stranger that you understood. Then ask, as politely as you can, when the next train leaves and whether your ticket is still valid."
     opening_line: Oh, not again. You look a bit lost. Are you all right?
     objectives:
       - label: { en: Check what you heard, ko: 들은 내용 확인하기 }
@@ -14,13 +14,13 @@ situations:
         follow_up: What did you hear?
       - label: { en: Ask about the next train, ko: 다음 기차 묻기 }
         phrases: [next|another|later train|one]
-        follow_up: Do you still need to get there today?
+        follow_up: Do you know about the next train?
       - label: { en: Ask about your ticket, ko: 표에 대해 묻기 }
         phrases: [ticket|valid]
-        follow_up: Is there anything else you're worried about?
+        follow_up: Are you worried about your ticket?
     model_answers:
-      - Sorry, did they say the Leeds train is canceled? Do you know when the next one leaves? I was also wondering if I can use the same ticket.
-      - If I understood correctly, my train has been canceled. Is that right? Could you tell me what time the next train is and whether this ticket is still valid?
+      - Sorry, did they say the Leeds train is cancelled? Do you know when the next one leaves? I was also wondering if I can use the same ticket.
+      - If I understood correctly, my train has been cancelled. Is that right? Could you tell me what time the next train is and whether this ticket is still valid?
     translation:
       title: 방금 무슨 방송이었죠?
       prompt: 안내 방송을 일부만 들었는데 리즈행 기차가 취소된 것 같아요. 옆 사람에게 맞게 이해했는지 확인하세요. 그리고 다음 기차가 언제인지, 표를 그대로 쓸 수 있는지 최대한 정중하게 물어보세요.
@@ -42,10 +42,10 @@ situations:
         follow_up: Is the fuel policy clear?
       - label: { en: Ask about a gas station, ko: 주유소 위치 묻기 }
         phrases: [gas|petrol|service station, get|buy gas|fuel]
-        follow_up: Do you know the area?
+        follow_up: Do you know where to get gas?
       - label: { en: Ask about insurance, ko: 보험 포함 여부 묻기 }
         phrases: [insurance|insured|coverage]
-        follow_up: Anything else before you sign?
+        follow_up: Any questions about the insurance?
     model_answers:
       - Do you mean I have to fill the tank before I return it? Could you tell me where the nearest gas station is? I'd also like to know if insurance is included.
       - Just to check, I bring it back with a full tank, right? Do you know if there's a gas station nearby? And may I ask whether the price includes insurance?
@@ -70,10 +70,10 @@ situations:
         follow_up: Did you get the time?
       - label: { en: Ask where to wait, ko: 기다릴 곳 묻기 }
         phrases: [where ... wait|meet|pick|be|stand, lobby, meeting|pickup point|place]
-        follow_up: Do you know where to go?
+        follow_up: Do you know where to wait?
       - label: { en: Ask about lunch, ko: 점심이 나오는지 묻기 }
         phrases: [lunch|meal|food]
-        follow_up: Any other questions about the day?
+        follow_up: Any questions about meals?
     model_answers:
       - Sorry, did you say seven fifteen or seven fifty? Could you also tell me where I should wait? And I was wondering if lunch is provided on the tour.
       - I didn't quite catch that. Do you mean seven fifty? I'd also like to know where the driver will meet me and whether I need to bring my own lunch.
@@ -91,7 +91,7 @@ situations:
     icon: airplane
     register: polite
     partner: Check-in agent
-    prompt: You are flying to Lima and changing planes in Madrid. You think the agent means that you don't need to collect your suitcase there. Check this. Then politely ask which terminal your second flight uses and whether you have to go through security again.
+    prompt: You are flying to Lima and changing planes in Madrid. You think the agent means that you don't need to pick up your suitcase there. Check this. Then politely ask which terminal your second flight uses and whether you have to go through security again.
     opening_line: Your bag is checked through, so you're all set.
     objectives:
       - label: { en: Check about your suitcase, ko: 가방을 찾아야 하는지 확인하기 }
@@ -102,13 +102,13 @@ situations:
         follow_up: Do you know where to go in Madrid?
       - label: { en: Ask about security, ko: 보안 검색 여부 묻기 }
         phrases: [security]
-        follow_up: Anything else about the connection?
+        follow_up: Any questions about security in Madrid?
     model_answers:
-      - Does that mean I don't need to collect my suitcase in Madrid? Could you tell me which terminal my next flight leaves from, and if I have to go through security again?
+      - Does that mean I don't need to pick up my suitcase in Madrid? Could you tell me which terminal my next flight leaves from, and if I have to go through security again?
       - So my bag goes straight to Lima, is that right? I'd like to know which terminal I need in Madrid. Also, do you know whether there's another security check?
     translation:
       title: 짐은 최종 목적지까지
-      prompt: 마드리드에서 갈아타고 리마로 가요. 직원 말은 경유지에서 가방을 찾을 필요가 없다는 뜻 같아요. 맞는지 확인하고, 두 번째 비행기의 터미널과 보안 검색을 다시 받는지 정중하게 물어보세요.
+      prompt: 마드리드에서 갈아타고 리마로 가요. 직원 말은 경유지에서 가방을 찾을 필요가 없다는 뜻 같아요. 맞는지 확인하고, 두 번째 비행기는 어느 터미널에서 타는지, 보안 검색을 다시 받아야 하는지 정중하게 물어보세요.
       opening_line: 짐은 최종 목적지까지 연결해 드렸고, 수속은 끝났습니다.
       model_answers:
         - 마드리드에서 가방을 안 찾아도 된다는 뜻인가요? 다음 비행기가 어느 터미널에서 출발하는지, 보안 검색을 다시 받아야 하는지 알려 주시겠어요?
@@ -128,20 +128,20 @@ situations:
         follow_up: Are you familiar with holds?
       - label: { en: Ask when you will get it back, ko: 언제 돌려받는지 묻기 }
         phrases: [when|long|soon & back|return|refund|release]
-        follow_up: Do you have any questions about it?
+        follow_up: Do you have any questions about the refund?
       - label: { en: Ask about cash, ko: 현금도 되는지 묻기 }
         phrases: [cash]
-        follow_up: Is this card okay to use?
+        follow_up: Is a card okay, or would you prefer another way to pay?
     model_answers:
       - Do you mean it's just a deposit? Could you tell me when I'll get the money back? I was also wondering if I could leave cash instead.
-      - Just to be sure, that isn't a real charge, right? Do you know how long it takes to come back to my account? And may I ask if you accept cash?
+      - Just to be sure, that isn't a real charge, right? Do you know how long it takes to get the money back? And may I ask if you accept cash?
     translation:
       title: 카드 보증금
       prompt: 체크인 중에 직원이 200달러 "hold"를 이야기해요. 실제 결제가 아니라 보증금인 것 같아요. 맞는지 확인하고, 돈을 언제 돌려받는지와 현금으로 맡겨도 되는지 정중하게 물어보세요.
       opening_line: 카드에 200달러만 가승인해 두겠습니다.
       model_answers:
         - 그냥 보증금이라는 말씀이세요? 돈은 언제 돌려받는지 알려 주시겠어요? 대신 현금을 맡겨도 되는지도 궁금해요.
-        - 확인차 여쭤보는데, 실제로 결제되는 건 아니죠? 계좌로 돌아오는 데 얼마나 걸리는지 아세요? 그리고 현금도 받으시는지 여쭤봐도 될까요?
+        - 확인차 여쭤보는데, 실제로 결제되는 건 아니죠? 돈을 돌려받는 데 얼마나 걸리는지 아세요? 그리고 현금도 받으시는지 여쭤봐도 될까요?
 
   - id: en-b1-travel-pharmacy-abroad
     transfer_of: en-b1-travel-tour-pickup-call
@@ -150,7 +150,7 @@ situations:
     register: polite
     partner: Pharmacist
     prompt: On vacation, you buy allergy tablets, and the pharmacist speaks very fast. You think she said to take one twice a day. Check that. Then politely ask whether they will make you sleepy and whether you need to take them with food.
-    opening_line: One twice daily, no more than two in twenty-four hours. Okay?
+    opening_line: Take one twice daily, no more than two in twenty-four hours. Okay?
     objectives:
       - label: { en: Check how often to take them, ko: 복용 횟수 확인하기 }
         phrases: [twice, two times, two ... day, morning & night|evening]
@@ -160,14 +160,14 @@ situations:
         follow_up: Are you worried about side effects?
       - label: { en: Ask about food, ko: 식후에 먹는지 묻기 }
         phrases: [food|meal|eat|stomach]
-        follow_up: Anything else you'd like to know?
+        follow_up: Any questions about taking them with meals?
     model_answers:
       - Sorry, did you say one tablet twice a day? Could you tell me if they'll make me sleepy? I'd also like to know whether I should take them with food.
       - Let me check that I understood. It's one in the morning and one at night, right? Do you know if they make people drowsy, and if I need to eat first?
     translation:
       title: 두 알? 두 번?
       prompt: 여행 중에 알레르기 약을 사는데 약사의 말이 아주 빨라요. 하루 두 번 한 알씩이라고 한 것 같아요. 맞는지 확인하고, 졸음이 오는지와 식사와 함께 먹어야 하는지 정중하게 물어보세요.
-      opening_line: 1회 1정 1일 2회, 24시간에 두 알을 넘기지 마세요. 아셨죠?
+      opening_line: 한 알씩 하루 두 번 드시고, 24시간 안에 두 알을 넘기지 마세요. 아셨죠?
       model_answers:
         - 죄송한데 하루 두 번 한 알씩이라고 하셨어요? 먹으면 졸린지 알려 주시겠어요? 식사와 함께 먹어야 하는지도 알고 싶어요.
         - 제대로 이해했는지 확인할게요. 아침에 한 알, 밤에 한 알이죠? 졸음이 오는 약인지, 먼저 밥을 먹어야 하는지 아세요?

@@ -17,7 +17,7 @@ situations:
         follow_up: Did you have any trouble underwater?
       - label: { en: Say how it ended, ko: 결과 말하기 }
         phrases: [slow|slowly|finish|complete|continue, was fine|okay]
-        follow_up: And were you able to carry on?
+        follow_up: And were you able to finish the dive?
     model_answers:
       - Yes, I've been diving once, in Cebu. My ears really hurt at first, so I went down more slowly. In the end, I finished the dive and loved it.
       - I tried it in Cebu last year. I had some pain in my ears, but the guide told me to slow down, and after that I was fine.
@@ -34,7 +34,7 @@ situations:
     icon: bus
     register: casual
     partner: Backpacker
-    prompt: People at your hostel are sharing travel stories. In Portugal, you once took the wrong bus, arrived in a fishing village and liked it enough to stay three days. Tell them what went wrong, where you ended up and what came of it.
+    prompt: People at your hostel are sharing travel stories. In Portugal, you once took the wrong bus, arrived in a fishing village and liked it so much that you stayed for three days. Tell them what went wrong, where you ended up and what came of it.
     opening_line: Your turn! Has a trip ever gone totally wrong for you?
     objectives:
       - label: { en: Say what went wrong, ko: 무엇이 잘못됐는지 말하기 }
@@ -42,20 +42,20 @@ situations:
         follow_up: So what went wrong?
       - label: { en: Say where you ended up, ko: 도착한 곳 말하기 }
         phrases: [village|fishing, small|little town]
-        follow_up: Where did it take you?
+        follow_up: Where did you end up?
       - label: { en: Say what came of it, ko: 결과 말하기 }
         phrases: [stay, three days|nights]
         follow_up: Did you go straight back?
     model_answers:
       - Yes, I once got on the wrong bus in Portugal and ended up in a tiny fishing village. It was so beautiful that I stayed for three days.
-      - I was traveling in Portugal, and my bus went to a village I'd never heard of. I spent three days there, and it turned out to be the best part of my trip.
+      - I was traveling in Portugal, and I took the wrong bus to a village I'd never heard of. I spent three days there, and it turned out to be the best part of my trip.
     translation:
       title: 잘못 든 길의 행운
       prompt: 호스텔에서 여행담을 나누고 있어요. 포르투갈에서 버스를 잘못 타 어촌에 도착했는데, 마음에 들어 사흘을 머문 적이 있어요. 무엇이 잘못됐는지, 어디에 도착했는지, 그래서 어떻게 됐는지 들려주세요.
       opening_line: 네 차례야! 여행이 완전히 꼬인 적 있어?
       model_answers:
         - 응, 포르투갈에서 버스를 잘못 타서 작은 어촌에 간 적이 있어. 너무 아름다워서 사흘이나 있었지.
-        - 포르투갈을 여행하는데 버스가 들어 본 적도 없는 마을로 가는 거야. 거기서 사흘을 보냈는데 그게 여행에서 제일 좋았어.
+        - 포르투갈을 여행하는데 버스를 잘못 타서 들어 본 적도 없는 마을에 간 거야. 거기서 사흘을 보냈는데 그게 여행에서 제일 좋았어.
 
   - id: en-b1-travel-first-solo-trip
     title: Traveling on your own
@@ -83,14 +83,14 @@ situations:
         follow_up: Did it change you at all?
     model_answers:
       - I've been to Japan by myself. I got lost on the first night and felt really scared, but a student helped me. I learned that it's okay to ask for help.
-      - I went to Spain alone two years ago. Eating dinner was lonely at first, so I joined a food tour. Since then, I've been much more confident with new people.
+      - I went to Spain alone two years ago. At first I felt lonely eating by myself, so I joined a food tour. Since then, I've been much more confident with new people.
     translation:
       title: 혼자 떠난 여행
       prompt: 비행기 옆자리 승객이 처음으로 혼자 여행을 가게 돼 긴장하고 있어요. 내 여행 경험을 들려주세요. 어디에 갔는지, 무엇이 어려웠는지, 무엇을 배웠는지 말하세요.
       opening_line: 혼자 여행하는 건 처음이에요. 해 보셨어요? 어땠어요?
       model_answers:
         - 혼자 일본에 가 봤어요. 첫날 밤에 길을 잃어서 정말 무서웠는데 한 학생이 도와줬어요. 도움을 청해도 괜찮다는 걸 배웠죠.
-        - 2년 전에 혼자 스페인에 갔어요. 처음엔 저녁 먹을 때 외로워서 맛집 투어에 참가했어요. 그 뒤로 새로운 사람을 만나는 데 훨씬 자신이 생겼어요.
+        - 2년 전에 혼자 스페인에 갔어요. 처음엔 혼자 밥 먹는 게 외로워서 맛집 투어에 참가했어요. 그 뒤로 새로운 사람을 만나는 데 훨씬 자신이 생겼어요.
 
   - id: en-b1-travel-riding-stable
     transfer_of: en-b1-travel-dive-shop
@@ -98,7 +98,7 @@ situations:
     icon: paw
     register: polite
     partner: Ranch guide
-    prompt: A ranch guide is choosing a horse for you. You rode on Jeju two years ago. A dog scared your horse and you fell off, so you have been nervous ever since. Describe your experience, what happened and how it affected you.
+    prompt: A ranch guide is choosing a horse for you. You rode a horse on Jeju Island two years ago. A dog scared your horse and you fell off, so you have been nervous ever since. Describe your experience, what happened and how it affected you.
     opening_line: So, how much riding have you done?
     objectives:
       - label: { en: Say when or where you rode, ko: 언제 어디서 탔는지 말하기 }
@@ -115,10 +115,10 @@ situations:
       - Not much. Two years ago I was riding when a dog ran out, and the horse threw me off. As a result, I'm a bit afraid, so I'd like a calm one.
     translation:
       title: 다시 말 위에
-      prompt: 목장 가이드가 말을 골라 주고 있어요. 2년 전 제주에서 말을 탔는데, 개 때문에 말이 놀라 떨어졌고 그 뒤로 겁이 나요. 경험과 그때 있었던 일, 그 영향을 설명하세요.
+      prompt: 목장 가이드가 말을 골라 주고 있어요. 2년 전 제주에서 말을 탔는데, 개 때문에 말이 놀라는 바람에 말에서 떨어졌고 그 뒤로 겁이 나요. 경험과 그때 있었던 일, 그 영향을 설명하세요.
       opening_line: 승마는 얼마나 해 보셨어요?
       model_answers:
-        - 제주도에서 딱 한 번 타 봤어요. 개 때문에 말이 놀라서 떨어졌어요. 다치진 않았지만 그 뒤로 말 옆에 가면 긴장돼요.
+        - 제주도에서 딱 한 번 타 봤어요. 개 때문에 말이 놀라는 바람에 제가 떨어졌어요. 다치진 않았지만 그 뒤로 말 옆에 가면 긴장돼요.
         - 많이는 안 타 봤어요. 2년 전에 말을 타다가 개가 뛰어나와서 말에서 떨어졌어요. 그래서 좀 무서우니까 순한 말로 부탁드려요.
 
   - id: en-b1-travel-snowed-in
@@ -138,14 +138,14 @@ situations:
         follow_up: What did you do all night?
       - label: { en: Say what came of it, ko: 결과 말하기 }
         phrases: [friend|friendship, in touch]
-        follow_up: Did you ever see that person again?
+        follow_up: Did anything good come out of it?
     model_answers:
       - I've had worse! I once spent a whole night at the airport in Chicago because of snow. I played cards with a stranger, and we ended up becoming close friends.
-      - Yes, a snowstorm stopped all the flights when I was in Chicago. A woman asked me to play cards, and we talked until morning. We've kept in touch ever since.
+      - Yes, a snowstorm grounded all the flights when I was in Chicago. A woman asked me to play cards, and we talked until morning. We've kept in touch ever since.
     translation:
       title: 공항에서 보낸 하룻밤
       prompt: 비행기가 지연되자 다른 승객이 말을 걸어요. 예전에 눈 때문에 시카고 공항에서 밤을 새웠는데, 그때 카드놀이를 한 사람과 지금은 친한 친구예요. 왜 발이 묶였는지, 시간을 어떻게 보냈는지, 그래서 어떻게 됐는지 말하세요.
-      opening_line: 네 시간이나 더래요! 이런 일 겪어 본 적 있어요?
+      opening_line: 네 시간이나 더 기다려야 한대요! 이런 일 겪어 본 적 있어요?
       model_answers:
         - 더한 적도 있어요! 눈 때문에 시카고 공항에서 밤을 꼬박 새웠거든요. 모르는 사람이랑 카드놀이를 했는데 결국 친한 친구가 됐어요.
         - 네, 시카고에 있을 때 눈보라로 비행기가 다 멈췄어요. 어떤 여자분이 카드놀이를 하자고 해서 아침까지 이야기했죠. 그 뒤로 계속 연락하고 지내요.
@@ -170,8 +170,8 @@ situations:
         phrases: [again|since|never|favourite, every time, now i]
         follow_up: Have you had it again?
     model_answers:
-      - I've eaten fried insects at a night market in Thailand. I was nervous, but they tasted like salty chips. Since then, I've had them on every visit.
-      - I tried durian when I was in Malaysia. The smell was so strong that I had to hold my nose. I finished one piece, but I've never touched it again.
+      - I once ate fried insects at a night market in Thailand. I was nervous, but they tasted like salty chips. Since then, I've had them on every visit.
+      - I tried durian when I was in Malaysia. The smell was so strong that I had to hold my nose. I finished one piece, but I haven't touched it since.
     translation:
       title: 용기 내서 먹어 본 음식
       prompt: 길거리 음식 투어에서 가이드가 특이한 음식에 대해 물어요. 처음 먹어 본 음식 이야기를 들려주세요. 어디서 먹었는지, 맛이나 냄새가 어땠는지, 그 뒤로 또 먹었는지 말하세요.

@@ -11,7 +11,7 @@ situations:
     objectives:
       - label: { en: Recommend a place, ko: 장소 추천하기 }
         phrases: [palace|museum|temple|gyeongbokgung|gyeongbok|changdeokgung|bukchon|insadong|hanok|namsan|market]
-        follow_up: Which place shouldn't I miss?
+        follow_up: What's the one place I shouldn't miss?
       - label: { en: Advise on getting around, ko: 이동 방법 조언하기 }
         phrases: [subway|bus|taxi|transport|transportation|transit]
         follow_up: Is a rental car a good idea?
@@ -20,7 +20,7 @@ situations:
         follow_up: Why do you say that?
     model_answers:
       - You should definitely see Gyeongbokgung Palace. But if I were you, I wouldn't rent a car, because the traffic is terrible. The subway goes almost everywhere.
-      - Since you love history, I recommend visiting the National Museum and Bukchon. It's better to use the bus or subway, as parking is really hard to find.
+      - Since you love history, I recommend visiting the National Museum and Bukchon. It's better to use the bus or subway, because parking is really hard to find.
     translation:
       title: 서울에서의 하루
       prompt: 기차에서 만난 여행자가 다음 달 서울에서 하루를 보낸대요. 역사를 좋아하고 차를 빌릴 생각이에요. 가 볼 곳을 추천하고, 더 나은 이동 방법을 조언하고, 이유를 말하세요.
@@ -39,7 +39,7 @@ situations:
     objectives:
       - label: { en: Advise on shoes, ko: 신발에 대해 조언하기 }
         phrases: [shoe|boot|sneaker|sandal|trainers]
-        follow_up: Are these okay on my feet?
+        follow_up: Will these sandals be okay?
       - label: { en: Say what to bring, ko: 준비물 말하기 }
         phrases: [water|snack|food|drink|sandwich]
         follow_up: Do I need to take anything?
@@ -70,12 +70,12 @@ situations:
         follow_up: Where should I look?
       - label: { en: Say who to contact, ko: 연락할 곳 말하기 }
         phrases: [embassy|police|consulate|guide]
-        follow_up: And if it isn't there?
+        follow_up: Who should I contact if I can't find it?
       - label: { en: Say how soon to act, ko: 얼마나 서두를지 말하기 }
         phrases: [today|now|immediately|soon|quickly|hurry|tomorrow, right|straight away, before friday|flight]
         follow_up: Can it wait a day or two?
     model_answers:
-      - First, you should call the restaurant, because you might have left it there. If they don't have it, I suggest going to your embassy today. A new one takes time.
+      - First, you should call the restaurant, because you might have left it there. If they don't have it, I suggest going to your embassy today. Getting a new one takes time.
       - Try to stay calm. Why don't we go back to the restaurant together? If it isn't there, you'd better tell the police and the embassy right away.
     translation:
       title: 여권이 사라졌어요
@@ -87,12 +87,12 @@ situations:
 
   - id: en-b1-travel-korean-menu-help
     transfer_of: en-b1-travel-one-day-in-seoul
-    title: Lost in a Korean menu
+    title: Help with a Korean menu
     icon: fast-food
     register: polite
     partner: Diner at the next table
     prompt: You are eating at a Korean restaurant abroad. The man at the next table has never had Korean food and can't eat anything spicy. Recommend a dish, say why it suits him, and tell him what to avoid.
-    opening_line: Sorry to bother you. You seem to know this food. What's good?
+    opening_line: Sorry to bother you. You seem to know Korean food. What's good?
     objectives:
       - label: { en: Recommend a dish, ko: 음식 추천하기 }
         phrases:
@@ -100,7 +100,7 @@ situations:
         follow_up: What would you order?
       - label: { en: Say why it suits him, ko: 잘 맞는 이유 말하기 }
         phrases: [mild|sweet|soy, not spicy|hot, no chili|pepper]
-        follow_up: Will I be able to eat it?
+        follow_up: Why do you recommend that one?
       - label: { en: Say what to avoid, ko: 피할 음식 말하기 }
         phrases: [kimchi|tteokbokki|red|gochujang|avoid, stay away, not order]
         follow_up: Is there anything I shouldn't order?
@@ -132,10 +132,10 @@ situations:
         follow_up: How can I get some sleep?
       - label: { en: Advise on keeping things safe, ko: 소지품 관리법 조언하기 }
         phrases: [wallet|valuables|passport|lock|money|belongings]
-        follow_up: Is it safe?
+        follow_up: Will my things be safe?
     model_answers:
       - You should take a warm jacket, because it's freezing at night. I also recommend buying earplugs. And make sure you keep your wallet under your pillow.
-      - If I were you, I'd bring a blanket and some headphones, as it's cold and really noisy. Be careful with your valuables, too. It's best to lock your bag.
+      - If I were you, I'd bring a blanket and some headphones, because it's cold and really noisy. Be careful with your valuables, too. It's best to lock your bag.
     translation:
       title: 첫 야간열차
       prompt: 한 배낭여행자가 내가 지난주에 탄 야간열차를 타려고 해요. 몹시 춥고 시끄러웠고 누군가 지갑을 도난당했어요. 추위에 대비하는 법, 잘 자는 법, 소지품 지키는 법을 조언하세요.
@@ -164,10 +164,10 @@ situations:
         follow_up: Is there anything I can take?
     model_answers:
       - You should stop looking at your phone, because that makes it worse. Why don't you go outside and get some fresh air? Ginger tea from the café might help, too.
-      - I wouldn't read right now if I were you. Try standing on the deck and looking at the horizon. I'd also suggest getting some medicine at the café.
+      - I wouldn't read right now if I were you. Try standing on deck and looking at the horizon. I'd also suggest getting some medicine at the café.
     translation:
       title: 배 위에서 멀미
-      prompt: 페리에서 한 남자가 뱃멀미를 해요. 실내에 앉아 휴대폰을 보고 있어요. 매점에서 생강차와 약을 판다는 걸 알아요. 어디로 갈지, 무엇을 그만할지, 무엇을 먹을지 조언하세요.
+      prompt: 페리에서 한 남자가 뱃멀미를 해요. 실내에 앉아 휴대폰을 보고 있어요. 매점에서는 생강차와 약을 팔아요. 어디로 갈지, 무엇을 그만할지, 무엇을 먹을지 조언하세요.
       opening_line: 속이 너무 안 좋은데 두 시간이나 남았어요. 어떡하죠?
       model_answers:
         - 휴대폰을 보면 더 심해지니까 그만 보세요. 밖에 나가서 바람을 좀 쐬는 게 어때요? 매점 생강차도 도움이 될 거예요.

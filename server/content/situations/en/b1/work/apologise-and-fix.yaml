@@ -11,20 +11,20 @@ situations:
     objectives:
       - label: { en: Apologize, ko: 사과하기 }
         phrases: [$apology]
-        follow_up: This has caused some confusion here.
+        follow_up: This has caused us a lot of trouble.
       - label: { en: Explain the mistake, ko: 실수 설명하기 }
         phrases: [last year, old|wrong|previous|outdated price|list|file|version|attachment]
         follow_up: Why are the prices different?
       - label: { en: Offer to put it right, ko: 해결책 제안하기 }
         phrases: [send|email ... new|correct|right|updated|current|latest, resend, ten minutes]
-        follow_up: When can I have the real prices?
+        follow_up: When can I have the correct prices?
     model_answers:
       - I'm so sorry for the confusion. I attached last year's price list by mistake. I'll send you the correct one in the next ten minutes.
       - That's my fault, and I apologize. It looks like I sent you the old file. Let me email the new list right now, and then we can go through it together.
     translation:
       title: 잘못 보낸 첨부 파일
       prompt: 고객이 가격이 이상하다며 전화했어요. 작년 가격표를 보냈다는 걸 깨달았어요. 사과하고, 실수를 설명하고, 10분 안에 바로잡겠다고 하세요.
-      opening_line: 이 숫자들이 전화로 말씀하신 것과 다른데요.
+      opening_line: 여기 금액이 전화로 말씀하신 것과 다른데요.
       model_answers:
         - 혼란을 드려 정말 죄송합니다. 실수로 작년 가격표를 첨부했어요. 10분 안에 맞는 파일을 보내 드릴게요.
         - 제 잘못입니다. 죄송합니다. 예전 파일을 보낸 것 같아요. 지금 바로 새 가격표를 보내 드릴 테니 같이 살펴보시죠.
@@ -34,7 +34,7 @@ situations:
     icon: easel
     register: polite
     partner: Colleague
-    prompt: You promised a colleague your slides by noon, but you spent the morning on an urgent customer problem. She presents tomorrow. Apologize, tell her why they are late, and offer a new time or some other help.
+    prompt: You promised a colleague your slides by noon, but you spent the morning on an urgent customer problem. She is presenting tomorrow. Apologize, tell her why they are late, and offer a new time or some other help.
     opening_line: It's one o'clock, and I still don't have your slides.
     objectives:
       - label: { en: Apologize, ko: 사과하기 }
@@ -76,17 +76,17 @@ situations:
         follow_up: How could this happen?
       - label: { en: Offer something, ko: 보상 제안하기 }
         phrases: [$drink, dessert|appetizer|starter|bar|discount|complimentary, on the house]
-        follow_up: Do we just stand here until then?
+        follow_up: So are we supposed to just stand here and wait?
     model_answers:
       - I do apologize. I wrote down the wrong date when you called. We'll have a table in twenty minutes. May I offer you a free drink while you wait?
-      - I'm very sorry. It's my mistake, as I put your booking on the wrong day. Please have a seat at the bar for twenty minutes, and dessert will be on the house.
+      - I'm very sorry. It's my mistake. I put your reservation down for the wrong day. Your table will be ready in twenty minutes, so please have a drink at the bar, on the house.
     translation:
       title: 예약이 빠졌어요
       prompt: 식당에서 일해요. 손님이 오늘 저녁으로 예약했는데 내가 날짜를 잘못 적었어요. 20분 뒤에 자리가 나요. 사과하고, 경위를 설명하고, 기다리는 동안 드릴 서비스를 제안하세요.
       opening_line: 명단에 없다니요? 지난주에 전화했는데요!
       model_answers:
         - 정말 죄송합니다. 전화 주셨을 때 제가 날짜를 잘못 적었습니다. 20분 뒤에 자리가 납니다. 기다리시는 동안 음료를 무료로 드려도 될까요?
-        - 대단히 죄송합니다. 예약을 다른 날로 잡은 제 실수입니다. 바에서 20분만 기다려 주시면 디저트는 무료로 드리겠습니다.
+        - 대단히 죄송합니다. 제가 실수로 예약을 다른 날짜로 잡았습니다. 20분 뒤에 자리가 준비되니 그동안 바에서 음료를 한 잔 드시고 계세요. 서비스로 드리겠습니다.
 
   - id: en-b1-work-misprinted-cards
     transfer_of: en-b1-work-old-price-list
@@ -123,8 +123,8 @@ situations:
     icon: globe
     register: polite
     partner: Colleague in London
-    prompt: You missed a video call with a colleague in London because you got the time difference wrong. He waited for half an hour. Apologize, explain why you weren't there, and suggest a new time that is easy for him.
-    opening_line: I sat in that call for thirty minutes. Where were you?
+    prompt: You missed a video call with a colleague in London because you got the time difference wrong. He waited for half an hour. Apologize, explain why you weren't there, and suggest a new time that is convenient for him.
+    opening_line: I waited on that call for thirty minutes. Where were you?
     objectives:
       - label: { en: Apologize, ko: 사과하기 }
         phrases: [$apology]
@@ -141,9 +141,9 @@ situations:
     translation:
       title: 놓쳐 버린 화상 회의
       prompt: 시차를 잘못 계산해서 런던 동료와의 화상 회의를 놓쳤어요. 동료는 30분을 기다렸어요. 사과하고, 못 들어간 이유를 설명하고, 동료가 편한 시간으로 다시 잡자고 하세요.
-      opening_line: 회의방에서 30분을 기다렸어요. 어디 있었어요?
+      opening_line: 화상 회의에 들어가서 30분을 기다렸어요. 왜 안 들어오셨어요?
       model_answers:
-        - 시간을 허비하게 해서 정말 미안해요. 시차를 잘못 계산해서 한 시간 뒤인 줄 알았어요. 내일 그쪽 시간으로 10시에 이야기할 수 있을까요?
+        - 시간을 뺏어서 정말 미안해요. 시차를 잘못 계산해서 한 시간 뒤인 줄 알았어요. 내일 그쪽 시간으로 10시에 이야기할 수 있을까요?
         - 죄송해요, 전적으로 제 잘못이에요. 시간대를 헷갈렸어요. 편하신 시간으로 다시 잡아요. 초대 링크는 바로 보낼게요.
 
   - id: en-b1-work-someone-elses-lunch
@@ -152,8 +152,8 @@ situations:
     icon: fast-food
     register: casual
     partner: Coworker
-    prompt: You have just eaten a coworker's sandwich from the office fridge, because it was in the same kind of box as yours. Apologize, explain how it happened, and offer a way for him to get lunch.
-    opening_line: Has anyone seen my sandwich? It was in a blue box.
+    prompt: You have just eaten a coworker's sandwich from the office fridge, because it was in the same kind of container as yours. Apologize, explain how it happened, and offer to get him lunch.
+    opening_line: Has anyone seen my sandwich? It was in a blue container.
     objectives:
       - label: { en: Apologize, ko: 사과하기 }
         phrases: [$apology]
@@ -165,11 +165,11 @@ situations:
         phrases: [buy|treat|order|pay, have|take|eat mine, on me, get you]
         follow_up: So what am I going to eat?
     model_answers:
-      - Oh no, I'm so sorry. I ate it! My box looks exactly the same, so I thought it was mine. Let me buy you lunch to make up for it.
-      - That was me, and I feel terrible. I have a blue box too, and I didn't check. You can have mine, or I'll order anything you like.
+      - Oh no, I'm so sorry. I ate it! My container looks exactly the same, so I thought it was mine. Let me buy you lunch to make up for it.
+      - That was me, and I feel terrible. I have a blue container too, and I didn't check. You can have mine, or I'll order anything you like.
     translation:
       title: 그거 내 샌드위치인데
-      prompt: 사무실 냉장고에 있던 동료의 샌드위치를 방금 먹어 버렸어요. 내 것과 같은 통에 들어 있었거든요. 사과하고, 어떻게 된 일인지 설명하고, 동료의 점심을 해결할 방법을 제안하세요.
+      prompt: 사무실 냉장고에 있던 동료의 샌드위치를 방금 먹어 버렸어요. 내 것과 같은 통에 들어 있었거든요. 사과하고, 어떻게 된 일인지 설명하고, 대신 점심을 마련해 주겠다고 하세요.
       opening_line: 내 샌드위치 본 사람 있어요? 파란 통에 들어 있었는데.
       model_answers:
         - 어머, 정말 미안해요. 제가 먹었어요! 제 통이랑 똑같이 생겨서 제 건 줄 알았어요. 사과의 뜻으로 점심 살게요.

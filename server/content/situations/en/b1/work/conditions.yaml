@@ -14,7 +14,7 @@ situations:
         follow_up: What does it depend on?
       - label: { en: Say what happens otherwise, ko: 안 될 경우 말하기 }
         phrases: [monday, next week]
-        follow_up: And if they're late?
+        follow_up: And what happens if there's a delay?
       - label: { en: Say when you will update her, ko: 언제 연락할지 말하기 }
         phrases: [call|update|email|contact|text, let you know, tell you]
         follow_up: When will I know for sure?
@@ -40,9 +40,9 @@ situations:
       - label: { en: Give the plan for light rain, ko: 비가 조금 올 때의 계획 말하기 }
         phrases: [tent]
         follow_up: What if there are a few showers?
-      - label: { en: Give the plan for a storm, ko: 폭풍일 때의 계획 말하기 }
+      - label: { en: Give the plan for a storm, ko: 폭풍우가 칠 때의 계획 말하기 }
         phrases: [lobby|inside|indoors]
-        follow_up: And if it's really bad?
+        follow_up: And if there's a storm?
       - label: { en: Say when you will decide, ko: 결정 시점 말하기 }
         phrases: [decide|decision|thursday|friday|morning, day before]
         follow_up: When will you make the call?
@@ -51,10 +51,10 @@ situations:
       - We can stay outside under tents as long as the rain is light. Otherwise, we'll use the lobby. I'm going to check the forecast the day before and make a decision then.
     translation:
       title: 비가 오면요?
-      prompt: 옥상에서 열 고객 파티를 준비 중이에요. 비가 조금 오면 천막을 치고, 폭풍이 오면 로비로 옮길 수 있어요. 이사님에게 각 경우에 어떻게 할지, 언제 결정할지 말하세요.
-      opening_line: 토요일 예보가 불안하네요. 어떻게 할 계획이에요?
+      prompt: 옥상에서 열 고객 파티를 준비 중이에요. 비가 조금 오면 천막을 치고, 폭풍우가 치면 로비로 옮길 수 있어요. 이사님에게 각 경우에 어떻게 할지, 언제 결정할지 말하세요.
+      opening_line: 예보를 보니 토요일 날씨가 불안하네요. 어떻게 할 계획이에요?
       model_answers:
-        - 비가 조금만 오면 옥상에 천막을 칠 거예요. 폭풍이 오면 전부 로비로 옮기고요. 금요일 아침에 결정하겠습니다.
+        - 비가 조금만 오면 옥상에 천막을 칠 거예요. 폭풍우가 치면 전부 로비로 옮기고요. 금요일 아침에 결정하겠습니다.
         - 비가 많이 오지만 않으면 천막을 치고 야외에서 진행할 수 있어요. 아니면 로비를 쓰고요. 전날 예보를 확인하고 그때 결정할게요.
 
   - id: en-b1-work-extra-budget
@@ -62,7 +62,7 @@ situations:
     icon: cash
     register: polite
     partner: Department head
-    prompt: Your team might get an extra $5,000. Its laptops are very slow, and nobody has had any training this year. Say what you would do if you got the money, how that would help, and what you would do if you only got half.
+    prompt: Your team might get an extra $5,000. The team's laptops are very slow, and nobody has had any training this year. Say what you would do if you got the money, how that would help, and what you would do if you only got half.
     opening_line: Nothing is certain yet, but how would you spend it?
     objectives:
       - label: { en: Say what you would do, ko: 무엇을 할지 말하기 }
@@ -76,7 +76,7 @@ situations:
         follow_up: And if I could only get half?
     model_answers:
       - If we got the money, I'd buy new laptops, because everyone could work much faster. If we only got half, I'd replace the two oldest ones first.
-      - I'd send the team on a training course, as it would really improve our skills. With half the money, we might take an online course instead.
+      - I'd pay for a training course for the team, because it would really improve our skills. With half the money, we might take an online course instead.
     translation:
       title: 5천 달러가 더 생긴다면
       prompt: 팀에 5천 달러가 추가로 배정될지도 몰라요. 노트북은 아주 느리고 올해 교육을 받은 사람도 없어요. 돈을 받으면 무엇을 할지, 어떤 도움이 될지, 절반만 받으면 어떻게 할지 말하세요.
@@ -91,7 +91,7 @@ situations:
     icon: bicycle
     register: polite
     partner: Customer
-    prompt: You repair electric bikes. A customer's bike has either a bad battery, which costs $150, or a bad motor, which costs $400. You won't know until you test it. Explain both possibilities and say what you will do before you start the repair.
+    prompt: You repair electric bikes. A customer's bike has either a bad battery, which costs $150 to replace, or a bad motor, which costs $400. You won't know until you test it. Explain both possibilities and say what you will do before you start the repair.
     opening_line: So how much is this going to cost me?
     objectives:
       - label: { en: Explain the cheaper case, ko: 싼 경우 설명하기 }
@@ -102,7 +102,7 @@ situations:
         follow_up: And the worst case?
       - label: { en: Say what you will do first, ko: 먼저 할 일 말하기 }
         phrases: [test|check|call|text|contact, let you know]
-        follow_up: Will you just go ahead with it?
+        follow_up: Are you going to start the repair right away?
     model_answers:
       - It depends on the problem. If it's the battery, it'll cost a hundred and fifty dollars. If it's the motor, it'll be four hundred. I'll call you before I start.
       - It might just be the battery, and that's a hundred and fifty. But if the motor is broken, you'll pay around four hundred. I'll test it first and let you know.
@@ -140,7 +140,7 @@ situations:
       prompt: 다음 주에 팀원이 내 일을 대신 맡아요. 새 주문은 프리야에게 넘기고, 청구서는 돌아올 때까지 둬도 돼요. 웹사이트가 멈출 때만 전화해 줬으면 해요. 세 경우에 각각 어떻게 할지 말하세요.
       opening_line: 가기 전에 하나만요. 무슨 일 생기면 어떻게 해요?
       model_answers:
-        - 새 주문이 들어오면 프리야에게 넘기면 돼요. 청구서가 오면 제 책상에 그냥 두세요. 웹사이트가 멈추지 않는 한 전화하지 마요!
+        - 새 주문이 들어오면 프리야에게 넘기면 돼요. 청구서가 오면 제 책상에 그냥 두세요. 웹사이트가 멈추지 않는 한 전화하지 마세요!
         - 주문이 있으면 프리야가 처리할 거고, 청구서는 제가 올 때까지 둬도 돼요. 하지만 웹사이트가 멈추면 바로 전화 주세요.
 
   - id: en-b1-work-singapore-opening

@@ -23,7 +23,7 @@ situations:
       - In my opinion, we should keep the meeting but make it shorter. The main reason is that people don't read long emails. For urgent questions, a quick call is best.
     translation:
       title: 월요일 회의, 계속할까요?
-      prompt: 팀은 매주 월요일 두 시간 동안 주로 진행 상황을 듣는 회의를 해요. 팀장님이 회의를 이메일로 대체할까 고민해요. 의견과 이유를 말하고, 급한 질문은 어떻게 처리하면 좋을지 말하세요.
+      prompt: 매주 월요일에 두 시간씩 팀 회의를 하는데 주로 진행 상황만 들어요. 팀장님이 회의를 이메일로 대체할까 고민해요. 의견과 이유를 말하고, 급한 질문은 어떻게 처리하면 좋을지 말하세요.
       opening_line: 솔직히 말해 봐요. 월요일 회의가 정말 필요할까요?
       model_answers:
         - 두 시간 동안 진행 상황만 듣고 있으니 이메일로 충분하다고 생각해요. 급한 일은 언제든 팀 채팅에서 물어보면 되고요.
@@ -35,7 +35,7 @@ situations:
     register: polite
     partner: Designer
     prompt: Your company is launching a tea for people in their twenties. The designer shows you a simple green box and a traditional gold one. Say which you think is better, give a reason connected to the customers, and suggest one change.
-    opening_line: I've looked at these for too long. What do you think?
+    opening_line: I've been looking at these for too long. What do you think?
     objectives:
       - label: { en: Say which is better, ko: 나은 쪽 말하기 }
         phrases: [green|gold]
@@ -80,14 +80,14 @@ situations:
         follow_up: Who would notice the change most?
     model_answers:
       - I think lunch is a great idea, because most of us are tired in the evening. It would especially help parents who have to pick up their children.
-      - To me, dinners are better, since nobody can relax with only one hour. New employees would lose the most, because that's when they get to know everyone.
+      - To me, dinners are better, since it's hard to relax when you only have an hour. New employees would miss out the most, because that's when they get to know everyone.
     translation:
       title: 저녁 회식, 점심 회식
       prompt: 인사팀이 저녁 회식을 점심으로 옮길까 고민 중이에요. 어떻게 생각하는지와 그 이유를 말하고, 어떤 직원들에게 영향이 가장 클지도 말하세요.
-      opening_line: 모두에게 묻고 있어요. 저녁 대신 점심 회식은 어때요?
+      opening_line: 전 직원에게 의견을 묻고 있어요. 저녁 대신 점심 회식은 어떠세요?
       model_answers:
         - 저녁엔 대부분 피곤하니까 점심 회식이 아주 좋을 것 같아요. 아이를 데리러 가야 하는 부모들에게 특히 도움이 될 거예요.
-        - 한 시간으로는 아무도 편하게 못 있으니까 저는 저녁이 나아요. 신입 직원들이 제일 아쉬울 거예요. 그때 사람들과 친해지니까요.
+        - 한 시간밖에 없으면 편하게 즐기기 어려워서 저는 저녁이 나아요. 신입 직원들이 제일 아쉬울 거예요. 그때 사람들과 친해지니까요.
 
   - id: en-b1-work-sunday-opening
     transfer_of: en-b1-work-monday-meeting
@@ -121,7 +121,7 @@ situations:
       prompt: 사람이 많은 공원 옆 빵집에서 일해요. 직원이 넷뿐인데 사장님이 일요일 영업을 고민해요. 의견과 이유를 말하고, 직원 근무표는 어떻게 하면 좋을지 말하세요.
       opening_line: 손님들을 잘 알잖아요. 일요일에도 열어야 할까요?
       model_answers:
-        - 일요일엔 공원이 가족들로 가득하니까 여는 게 좋다고 생각해요. 대신 월요일에 쉬면 직원들도 하루는 쉴 수 있어요.
+        - 일요일엔 공원에 가족 나들이객이 많으니까 여는 게 좋다고 생각해요. 대신 월요일에 쉬면 직원들도 하루는 쉴 수 있어요.
         - 저희 넷이 이미 지쳐 있어서 매일 여는 건 좋은 생각이 아닌 것 같아요. 먼저 주말에 일할 사람을 뽑으셔야 한다고 봐요.
 
   - id: en-b1-work-pick-a-candidate
@@ -135,10 +135,10 @@ situations:
     objectives:
       - label: { en: Say who is better, ko: 더 나은 사람 말하기 }
         phrases: [dana|marcus]
-        follow_up: Which name should I write down?
+        follow_up: So who's your choice?
       - label: { en: Say why, ko: 이유 말하기 }
         phrases: [friendly|experience|experienced|attitude|personality|warm, five years]
-        follow_up: Why that one?
+        follow_up: What makes you say that?
       - label: { en: Say what support is needed, ko: 필요한 지원 말하기 }
         phrases: [training|train|teach|mentor|coach|feedback|support|guidance]
         follow_up: What help would that person need?
@@ -150,7 +150,7 @@ situations:
       prompt: 고객 서비스 담당자 면접에 참여했어요. 데이나는 경력이 5년이지만 차가워 보였고, 마커스는 경험은 없지만 아주 친절해요. 누가 더 나은지, 왜 그런지, 그 사람에게 어떤 지원이 필요할지 말하세요.
       opening_line: 오늘 결정해야 해요. 누구를 뽑겠어요?
       model_answers:
-        - 고객은 친절한 사람을 원하니까 마커스가 더 낫다고 생각해요. 몇 주 교육은 필요하겠지만 태도보다 기술을 가르치는 게 쉬워요.
+        - 고객은 친절한 사람을 원하니까 마커스가 더 낫다고 생각해요. 몇 주 교육은 필요하겠지만 태도보다는 업무를 가르치는 게 더 쉬워요.
         - 저라면 데이나를 뽑겠어요. 우리가 많이 바쁜데 경력이 있어서 바로 일할 수 있잖아요. 긴장했던 것 같긴 한데 말투에 대한 피드백을 주면 도움이 될 거예요.
 
   - id: en-b1-work-dogs-at-the-office
@@ -160,7 +160,7 @@ situations:
     register: casual
     partner: Coworker
     prompt: A coworker wants the company to let people bring their dogs to work. She asks what you think before she suggests it. Give your view and a reason, and name a group of people she needs to think about.
-    opening_line: Imagine it, dogs in the office every Friday! Good idea?
+    opening_line: Just imagine, dogs in the office every Friday! Good idea?
     objectives:
       - label: { en: Give your view, ko: 의견 말하기 }
         phrases: [$viewpoint|idea]
@@ -172,7 +172,7 @@ situations:
         phrases: [allergy|allergic|afraid|scared|fear|visitor|client, not like dog|animal]
         follow_up: Would anyone have a problem with it?
     model_answers:
-      - I think it's a lovely idea, because dogs help people feel less stressed. But you should ask first if anyone on our floor is allergic to them.
+      - I think it's a great idea, because dogs help people feel less stressed. But you should ask first if anyone on our floor is allergic to them.
       - Honestly, I don't think it would work. It's hard to concentrate when dogs are barking. And some people are really afraid of them, so it wouldn't be fair.
     translation:
       title: 사무실에 반려견을?

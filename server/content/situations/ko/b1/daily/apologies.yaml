@@ -35,15 +35,15 @@ situations:
     register: polite
     partner: 이웃 주민
     prompt: 아파트 주차장에서 주차하다가 이웃의 차를 긁었어요. 전화로 사과하고, 무슨 일이 있었는지 설명하고, 수리를 어떻게 할지 제안하세요.
-    opening_line: 네, 그 흰색 차 주인인데요. 무슨 일이세요?
+    opening_line: 네, 그 흰색 차가 제 차인데요. 무슨 일이세요?
     objectives:
       - label: { en: Apologise, ko: 사과하기 }
         phrases: [$apology]
-        follow_up: 제 차에 문제가 생겼어요?
+        follow_up: 산 지 얼마 안 된 차인데 속상하네요.
       - label: { en: Explain what happened, ko: 상황 설명하기 }
         phrases: [긁다, 긁히다, 주차, 부딪히다, 흠집]
-        follow_up: 어쩌다가요?
-      - label: { en: Offer to pay for repairs, ko: 수리 방법 제안하기 }
+        follow_up: 어떻게 된 일이에요?
+      - label: { en: Offer to arrange the repair, ko: 수리 방법 제안하기 }
         phrases: [보험, 수리, 비용, 고치다, 물어 드리다, 보상]
         follow_up: 수리는 어떻게 하실 거예요?
     model_answers:
@@ -52,7 +52,7 @@ situations:
     translation:
       title: A scratch in the car park
       prompt: You scratched a neighbour's car while parking. Phone to apologise, explain what happened and offer to arrange the repair.
-      opening_line: Yes, the white car is mine. What is it?
+      opening_line: Yes, the white car is mine. What's this about?
       model_answers:
         - I'm very sorry. I scratched your rear door a little while parking. I'll call my insurer right away and have it repaired.
         - I live in the next block. I bumped your car while reversing and left a mark. I'm sorry. If you come and look, I'll pay for the whole repair.
@@ -63,14 +63,14 @@ situations:
     register: polite
     partner: 옆집 사람
     prompt: 옆집 택배를 내 것인 줄 알고 뜯었어요. 안에 있던 귤도 몇 개 먹었어요. 사과하고, 상황을 설명하고, 해결 방법을 제안하세요.
-    opening_line: 혹시 저희 집 귤 상자가 그쪽으로 갔나요?
+    opening_line: 혹시 저희 집 귤 상자가 여기로 잘못 왔나요?
     objectives:
       - label: { en: Apologise, ko: 사과하기 }
         phrases: [$apology]
-        follow_up: 상자가 열려 있네요?
+        follow_up: 상자가 뜯겨 있네요. 좀 당황스러운데요.
       - label: { en: Explain the mix-up, ko: 상황 설명하기 }
         phrases: [뜯다, 열다, 줄 알다, 착각, 먹다]
-        follow_up: 이름을 안 보셨어요?
+        follow_up: 어쩌다 뜯으신 거예요?
       - label: { en: Offer a solution, ko: 해결 방법 제안하기 }
         phrases: [새로, 새것, 주문, 사다, 돈, 값, 한 상자]
         follow_up: 그럼 이 귤은 어떡하죠?
@@ -109,7 +109,7 @@ situations:
     translation:
       title: The shrunken jumper
       prompt: You put your flatmate's jumper in the dryer and it shrank. In casual speech, apologise, explain what happened and offer a solution.
-      opening_line: Why has my jumper got so small?
+      opening_line: Why is my jumper suddenly so small?
       model_answers:
         - Sorry, it's my fault. I put it in the dryer with my washing and it shrank. Tell me where you got it and I'll buy you the same one.
         - I'm really sorry. I ran the dryer without knowing it was in there. I'll take it to the cleaner's tomorrow, and order a new one if that fails.
@@ -125,7 +125,7 @@ situations:
     objectives:
       - label: { en: Apologise, ko: 사과하기 }
         phrases: [$apology]
-        follow_up: 이게 무슨 일이에요?
+        follow_up: 갑자기 물이 떨어져서 얼마나 놀랐는지 몰라요.
       - label: { en: Explain the cause, ko: 원인 설명하기 }
         phrases: [세탁기, 호스]
         follow_up: 어디서 새는 거예요?
@@ -137,15 +137,15 @@ situations:
       - 놀라게 해 드려서 죄송합니다. 호스가 빠지는 바람에 물이 넘쳤어요. 지금 내려가서 닦아 드리고 수리 비용도 낼게요.
     translation:
       title: A leak downstairs
-      prompt: Your washing machine hose came off and water leaked through the ceiling below. Apologise to the neighbour, explain the cause and say how you will put it right.
+      prompt: Your washing machine hose came off and water leaked into the flat below. Apologise to the neighbour, explain the cause and say how you will put it right.
       opening_line: Water's dripping from our ceiling. The wallpaper is soaked.
       model_answers:
         - I'm so sorry. I didn't know the washing machine hose had come off. I've just shut off the water, and I'll replace the wallpaper.
-        - I'm sorry for the shock. The hose came off and it flooded. I'll come down now to mop up, and I'll pay for the repair.
+        - I'm sorry to have given you a fright. The hose came off and the water went everywhere. I'll come down now to mop up, and I'll pay for the repair.
 
   - id: ko-b1-daily-secondhand-no-show
     transfer_of: ko-b1-daily-opened-parcel
-    title: 못 나간 중고 거래
+    title: 못 지킨 중고 거래 약속
     icon: bicycle
     register: polite
     partner: 중고 거래 구매자
@@ -170,4 +170,4 @@ situations:
       opening_line: I've been waiting outside the station for half an hour. Aren't you coming?
       model_answers:
         - I'm so sorry to keep you waiting. My meeting overran and I couldn't leave. I'll bring the bike to your door this evening.
-        - I'm sorry. The meeting wouldn't end and I couldn't even call. Could we meet at the same time tomorrow? I'll take 10,000 won off.
+        - I'm sorry. My meeting dragged on and I couldn't even call. Could we meet at the same time tomorrow? I'll take 10,000 won off.

@@ -76,14 +76,14 @@ situations:
         phrases: [$result, 상, $number 등, 우승, 수상, 마치다, 달성, 칭찬, 성과를|성과는|성과도|성과가]
         follow_up: 성과는 어땠습니까?
     model_answers:
-      - 대학교 공모전에서 팀장을 맡은 적이 있습니다. 의견이 달라서 힘들었지만 매주 모여 이야기했습니다. 그 결과 이 등을 했습니다.
-      - 사진 동아리 회장으로 전시회를 준비해 봤습니다. 예산이 부족해서 동네 가게들을 찾아다녔더니 후원을 받게 되었습니다.
+      - 대학교 공모전에서 팀장을 맡은 적이 있습니다. 의견이 달라서 힘들었지만 매주 모여 이야기했습니다. 그 결과 우수상을 받았습니다.
+      - 사진 동아리 회장으로 전시회를 준비해 봤습니다. 예산이 부족해서 동네 가게들을 찾아다녔더니 후원을 받을 수 있었습니다.
     translation:
       title: Leading a team
-      prompt: "At an advertising interview, formally describe leading a team: what team it was, what was hard and what you achieved."
+      prompt: "At an advertising agency interview, formally describe leading a team: what team it was, what was hard and what you achieved."
       opening_line: Have you ever been a leader?
       model_answers:
-        - I led a team in a university competition. Differing opinions made it hard, but we met weekly to talk. As a result we came second.
+        - I led a team in a university competition. Differing opinions made it hard, but we met weekly to talk. As a result we won an award.
         - As photo club president I organised an exhibition. We were short of money, so I went round local shops and won sponsorship.
 
   - id: ko-b1-interview-language-barrier
@@ -103,17 +103,17 @@ situations:
         follow_up: 어떻게 소통했습니까?
       - label: { en: Give the result, ko: 결과 말하기 }
         phrases: [$result, 무사히, 고맙다, 찾다, 도착, 감사, 기뻐하다]
-        follow_up: 그분은 어떻게 되셨습니까?
+        follow_up: 결과는 어땠습니까?
     model_answers:
       - 지하철에서 길을 잃은 관광객을 도운 적이 있습니다. 말이 안 통해서 지도를 그려 드렸습니다. 덕분에 그분은 무사히 숙소를 찾으셨습니다.
-      - 약국에서 외국인 할머니를 도와드린 적이 있습니다. 번역 앱과 손짓으로 증상을 여쭤봤더니 필요한 약을 찾아 드릴 수 있었습니다.
+      - 약국에서 외국인 할머니를 도와드린 적이 있습니다. 번역 앱과 손짓으로 증상을 여쭤보고 약사에게 전했습니다. 그 덕분에 할머니는 필요한 약을 받으실 수 있었습니다.
     translation:
       title: When words failed
-      prompt: "At an interview for an airport help desk, formally describe helping someone with no shared language: the situation, your method and the result."
-      opening_line: Have you ever helped someone you couldn't talk to at all?
+      prompt: "At an interview for an airport help desk, formally describe helping someone who did not speak your language: the situation, your method and the result."
+      opening_line: Have you ever helped someone who didn't speak your language at all?
       model_answers:
-        - I once helped a lost tourist on the subway. We couldn't talk, so I drew a map. Thanks to that, they found their hotel safely.
-        - I helped an elderly foreign lady at a pharmacy. I asked about her symptoms with an app and gestures, and we got the right medicine.
+        - I once helped a lost tourist on the subway. We couldn't understand each other, so I drew a map. Thanks to that, they found their hotel safely.
+        - I helped an elderly foreign lady at a pharmacy. I asked about her symptoms using a translation app and gestures, and told the pharmacist. Thanks to that, she was able to get the medicine she needed.
 
   - id: ko-b1-interview-second-attempt
     transfer_of: ko-b1-interview-learning-from-mistake
@@ -135,14 +135,14 @@ situations:
         follow_up: 그래서 어떻게 됐습니까?
     model_answers:
       - 아닙니다. 준비가 부족해서 한 번 떨어진 적이 있습니다. 그 뒤로 매일 두 시간씩 문제를 풀었더니 두 번째에는 합격했습니다.
-      - 처음에는 혼자 외우기만 하다가 실패했습니다. 그래서 스터디에 들어가 서로 설명해 봤습니다. 그 덕분에 높은 점수로 붙게 되었습니다.
+      - 처음에는 혼자 외우기만 하다가 실패했습니다. 그래서 스터디에 들어가 서로 설명해 봤습니다. 그 덕분에 높은 점수로 합격했습니다.
     translation:
       title: Trying again
       prompt: "At a bank interview, formally describe failing a certification exam and trying again: why you failed, what you changed and the result."
-      opening_line: Did you get this certificate first time?
+      opening_line: Did you pass this exam on your first try?
       model_answers:
-        - No. I failed once through lack of preparation. Then I did two hours of questions daily and passed the second time.
-        - At first I just memorised alone and failed. So I joined a study group where we explained things to each other, and I passed with a high score.
+        - No. I failed once through lack of preparation. Then I did two hours of practice questions a day and passed the second time.
+        - At first I just memorised things on my own and failed. So I joined a study group where we explained things to each other, and I passed with a high score.
 
   - id: ko-b1-interview-small-improvement
     transfer_of: ko-b1-interview-leading-team

@@ -17,16 +17,16 @@ situations:
         follow_up: 왜 그렇습니까?
       - label: { en: Give a hotel example, ko: 호텔에서의 예 들기 }
         phrases: [손님, 객실, 체크인, 짐, 호텔, 고객, 투숙객]
-        follow_up: 호텔에서라면 어떤 모습입니까?
+        follow_up: 호텔 업무를 예로 들어 설명해 주시겠습니까?
     model_answers:
-      - 저는 먼저 살피는 태도가 가장 중요하다고 생각합니다. 불편해도 말하지 않는 손님이 많기 때문입니다. 예를 들어 짐이 많으면 먼저 다가가야 합니다.
+      - 저는 손님을 먼저 살피는 태도가 가장 중요하다고 생각합니다. 불편해도 말하지 않는 손님이 많기 때문입니다. 예를 들어 짐이 많은 손님께는 먼저 다가가야 합니다.
       - 좋은 서비스는 빠른 서비스라고 봅니다. 여행 온 손님은 피곤하기 때문입니다. 체크인만 빨라도 첫인상이 좋아진다고 생각합니다.
     translation:
       title: What good service means
-      prompt: At a hotel interview, say formally what matters most in good service. Give a reason and one example from a hotel.
+      prompt: At a hotel interview, say formally what matters most in good service. Give a reason and one example from hotel work.
       opening_line: What do you think good service is?
       model_answers:
-        - I think anticipating needs matters most, because many guests don't mention problems. For example, if they have a lot of luggage, we should go to them.
+        - I think anticipating needs matters most, because many guests don't mention problems. For example, if they have a lot of luggage, we should go over and offer to help.
         - I see good service as quick service, because travellers are tired. I think even a fast check-in improves the first impression.
 
   - id: ko-b1-interview-speed-or-accuracy
@@ -39,7 +39,7 @@ situations:
     objectives:
       - label: { en: Choose one, ko: 하나 고르기 }
         phrases: [속도, 정확, 빠르다, 빨리]
-        follow_up: 하나만 고른다면요?
+        follow_up: 하나만 고른다면 어느 쪽입니까?
       - label: { en: Give a reason, ko: 이유 말하기 }
         phrases: [$reason]
         follow_up: 이유가 무엇입니까?
@@ -55,7 +55,7 @@ situations:
       opening_line: Which matters more, doing it fast or doing it right?
       model_answers:
         - I think accuracy matters more, because a wrong shipment takes twice the time. Customers also trust a firm that makes no mistakes.
-        - In logistics I'd put speed first, because fresh food spoils in a day. If delivery is late, I doubt customers will order again.
+        - In logistics I'd put speed first, because fresh food spoils if it is even a day late. If delivery is late, I doubt customers will order again.
 
   - id: ko-b1-interview-our-app
     title: 우리 앱을 써 보니
@@ -70,7 +70,7 @@ situations:
         follow_up: 뭐가 제일 좋았어요?
       - label: { en: Name a weakness, ko: 아쉬운 점 말하기 }
         phrases: [아쉽다, 불편, 어렵다, 부족, 느리다, 복잡, 비싸다, 단점, 오류, 개선]
-        follow_up: 아쉬운 점은요?
+        follow_up: 아쉬운 점은 없었어요?
       - label: { en: Give a reason, ko: 이유 말하기 }
         phrases: [$reason & 앱|주문|메뉴|배달|결제|화면|검색|광고|음식|가게|식당|쿠폰|리뷰]
         follow_up: 왜 그렇게 느꼈어요?
@@ -104,12 +104,12 @@ situations:
         phrases: [수업, 게임, 노래, 틀리다, 교실, $example]
         follow_up: 수업에서는 어떻게 하시겠습니까?
     model_answers:
-      - 기다려 주는 선생님이 좋은 선생님이라고 생각합니다. 아이마다 배우는 속도가 다르기 때문입니다. 수업에서 답이 늦어도 재촉하면 안 됩니다.
-      - 저는 재미가 가장 중요하다고 봅니다. 아이들은 즐거워야 기억하기 때문입니다. 예를 들어 단어도 노래나 게임으로 배우면 오래갑니다.
+      - 기다려 주는 선생님이 좋은 선생님이라고 생각합니다. 아이마다 배우는 속도가 다르기 때문입니다. 수업 시간에 아이가 대답을 빨리 못 해도 재촉하면 안 됩니다.
+      - 저는 재미가 가장 중요하다고 봅니다. 아이들은 즐거워야 기억하기 때문입니다. 예를 들어 단어도 노래나 게임으로 배우면 오래 기억합니다.
     translation:
       title: What makes a good teacher
       prompt: At a children's language school interview, say formally what a good teacher needs most. Give a reason and a classroom example.
-      opening_line: What kind of person do you think is a good teacher for children?
+      opening_line: What do you think makes a good teacher for children?
       model_answers:
         - I think a good teacher is one who is patient, because each child learns at a different pace. You mustn't rush a child who is slow to answer in class.
         - I consider fun most important, because children remember what they enjoy. For example, words learned through songs or games stick.
@@ -121,14 +121,14 @@ situations:
     register: formal
     partner: 식품 회사 면접관
     prompt: 식품 회사 면접입니다. 편의점 도시락에서 맛과 가격 중 무엇이 더 중요한지 격식 있게 말하세요. 이유를 대고, 주로 누가 사는지도 언급하세요.
-    opening_line: 도시락은 맛과 가격 중에 무엇으로 승부해야 합니까?
+    opening_line: 도시락은 맛과 가격 중에 무엇으로 승부해야 한다고 봅니까?
     objectives:
       - label: { en: Choose one, ko: 하나 고르기 }
         phrases: [맛, 가격]
         follow_up: 어느 쪽입니까?
       - label: { en: Give a reason, ko: 이유 말하기 }
         phrases: [$reason]
-        follow_up: 근거가 있습니까?
+        follow_up: 그렇게 생각하는 이유는 무엇입니까?
       - label: { en: Say who buys them, ko: 구매자 언급하기 }
         phrases: [학생, 직장인, 회사원, 혼자, 젊다, 고객]
         follow_up: 주로 누가 삽니까?
@@ -138,7 +138,7 @@ situations:
     translation:
       title: Taste or price
       prompt: At a food company interview, say formally whether taste or price matters more for convenience-store lunches. Give a reason and mention who buys them.
-      opening_line: Should our lunch boxes compete on taste or on price?
+      opening_line: Do you think our lunch boxes should compete on taste or on price?
       model_answers:
         - I think price matters more, because it's mostly students saving on meals who buy them. Above 5,000 won I doubt they'd sell.
         - In my view taste comes first, because office workers choose what's tasty even if it costs a bit more. Nobody buys a bad one twice.
@@ -154,20 +154,20 @@ situations:
     objectives:
       - label: { en: Give your view, ko: 의견 말하기 }
         phrases: [서점, 책방, 필요]
-        follow_up: 어떻게 생각해요?
+        follow_up: 동네 서점이 앞으로도 필요하다고 생각해요?
       - label: { en: Give a reason, ko: 이유 말하기 }
         phrases: [$reason]
-        follow_up: 왜요?
+        follow_up: 왜 그렇게 생각해요?
       - label: { en: Suggest an event, ko: 행사 제안하기 }
         phrases: [모임, 행사, 작가, 낭독, 강연, 이벤트, 전시]
-        follow_up: 우리 가게에서는 뭘 해 보면 좋을까요?
+        follow_up: 우리 가게에서는 어떤 행사를 해 보면 좋을까요?
     model_answers:
       - 동네 서점은 꼭 필요하다고 생각해요. 몰랐던 책을 우연히 만날 수 있거든요. 주말에 독서 모임을 열면 좋을 것 같아요.
-      - 저는 앞으로 더 필요할 것 같아요. 인터넷에서는 사람을 만날 수 없기 때문이에요. 작가를 초대하는 행사도 하면 좋겠어요.
+      - 저는 앞으로 더 필요할 것 같아요. 인터넷에서는 사람을 직접 만날 수 없기 때문이에요. 작가를 초대하는 행사도 하면 좋겠어요.
     translation:
       title: Do we still need bookshops?
       prompt: You are interviewing at a local bookshop. Say whether such shops are still needed and why, and suggest an event it could hold.
-      opening_line: Everyone buys books online. Is a shop like this needed?
+      opening_line: Everyone buys books online. Do we still need shops like this?
       model_answers:
-        - I think local bookshops are essential. You stumble on books you didn't know. A weekend book club would be good.
-        - I think they'll be needed even more, because you can't meet people online. It would be good to invite authors too.
+        - I think local bookshops are essential. You stumble on books you've never heard of. A weekend book club would be good.
+        - I think they'll be needed even more, because you can't meet people in person when you shop online. It would be good to invite authors too.

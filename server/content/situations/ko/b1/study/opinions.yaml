@@ -20,21 +20,21 @@ situations:
         follow_up: 쉬는 시간에는요?
     model_answers:
       - 저는 그 규칙에 찬성해요. 교실 밖에서는 말할 기회가 별로 없거든요. 하지만 쉬는 시간에는 자유롭게 말해도 된다고 생각해요.
-      - 한국어만 쓰는 건 좀 힘들 것 같아요. 어려운 문법은 질문하기도 어렵기 때문이에요. 오히려 쉬는 시간에 연습하는 게 좋겠어요.
+      - 한국어만 쓰는 건 좀 힘들 것 같아요. 복잡한 문법은 한국어로 질문하기 어렵기 때문이에요. 대신 쉬는 시간에 한국어로 이야기하면 좋겠어요.
     translation:
       title: Korean only in class
-      prompt: Your teacher wants a Korean-only rule in class. Give your opinion and a reason, and say what should apply at break time.
+      prompt: Your teacher wants a Korean-only rule in class. Give your opinion and a reason, and say what should happen during breaks.
       opening_line: How about speaking only Korean in class from next week?
       model_answers:
-        - I'm for the rule. We have few chances to speak outside class. But I think we should be free at break time.
-        - I think Korean only would be tough, because it's hard even to ask about difficult grammar. I'd rather practise in the breaks.
+        - I'm for the rule. We have few chances to speak outside class. But I think we should be able to speak freely during breaks.
+        - I think Korean only would be tough, because it's hard to ask about complicated grammar in Korean. It would be nice to speak Korean during breaks instead.
 
   - id: ko-b1-study-exam-or-essay
     title: 시험이냐 보고서냐
     icon: create
     register: polite
     partner: 교수
-    prompt: 교수님이 기말 평가를 시험으로 할지 보고서로 할지 물으세요. 의견과 이유를 말하고, 준비 기간이 얼마나 필요할지도 말하세요.
+    prompt: 교수님이 기말 평가를 시험으로 할지 보고서로 할지 물어보셨어요. 의견과 이유를 말하고, 준비 기간이 얼마나 필요할지도 말하세요.
     opening_line: 기말 평가는 시험과 보고서 중에 뭐가 좋겠어요?
     objectives:
       - label: { en: Choose one, ko: 하나 고르기 }
@@ -42,7 +42,7 @@ situations:
         follow_up: 어느 쪽이 좋아요?
       - label: { en: Give a reason, ko: 이유 말하기 }
         phrases: [$reason]
-        follow_up: 이유가 있어요?
+        follow_up: 왜 그렇게 생각해요?
       - label: { en: Say how long you need, ko: 준비 기간 말하기 }
         phrases: [$duration, 기간]
         follow_up: 준비는 얼마나 걸릴까요?
@@ -70,7 +70,7 @@ situations:
         follow_up: 넌 괜찮다고 봐?
       - label: { en: Give a reason, ko: 이유 말하기 }
         phrases: [$reason]
-        follow_up: 왜?
+        follow_up: 왜 그렇게 생각해?
       - label: { en: Give a fair time limit, ko: 적당한 시간 말하기 }
         phrases: [$number 시간, 두세, 서너]
         follow_up: 그럼 몇 시간까지 괜찮아?
@@ -80,7 +80,7 @@ situations:
     translation:
       title: Studying in cafés
       prompt: A close classmate asks about people who study in cafés for hours. Give your opinion and a reason, and say how many hours is fair. Use casual speech (반말).
-      opening_line: One coffee and studying all day. What do you make of that?
+      opening_line: What do you think about people who order one coffee and study all day?
       model_answers:
         - I don't think staying all day on one coffee is right. Other customers can't sit down. About three hours seems fair.
         - I think studying in cafés is fine. There are no seats in the library. But past four hours you ought to order again.
@@ -92,7 +92,7 @@ situations:
     register: formal
     partner: 토론 사회자
     prompt: 토론 수업의 주제는 '초등학생에게 스마트폰이 필요한가'입니다. 격식 있게 입장과 이유를 말하고, 부모가 할 일도 말하세요.
-    opening_line: 다음 토론자, 입장을 말씀해 주십시오.
+    opening_line: 다음 토론자께서 입장을 말씀해 주십시오.
     objectives:
       - label: { en: State your position, ko: 입장 말하기 }
         phrases: [스마트폰, 찬성, 반대, 필요]
@@ -133,14 +133,14 @@ situations:
         phrases: [동아리, 음식, 부스, 안전, 장학금, 남다, 나머지, 청소]
         follow_up: 남은 돈은 어디에 쓸까요?
     model_answers:
-      - 가수를 부르는 데 절반은 너무 많다고 생각해요. 축제의 주인공은 학생이기 때문이에요. 그 돈은 동아리 공연에 쓰면 좋겠어요.
+      - 가수를 부르는 데 예산의 절반을 쓰는 건 아깝다고 생각해요. 축제의 주인공은 학생이기 때문이에요. 남은 예산은 동아리 공연에 쓰면 좋겠어요.
       - 저는 찬성이에요. 콘서트는 비싸서 평소에 못 가거든요. 사람이 많이 올 테니까 나머지는 안전 관리에 써야 할 것 같아요.
     translation:
       title: A star for the festival?
       prompt: The student council wants to spend half the festival budget on a famous singer. Give your opinion and a reason, and say how the rest should be used.
       opening_line: We're doing a survey. How do you feel about booking a star for the festival?
       model_answers:
-        - I think half is too much for a singer, because the festival is about the students. I'd like that money to go to club shows.
+        - I think it's a waste to spend half the budget on a singer, because the festival is about the students. I'd like the rest of the budget to go to performances by student clubs.
         - I'm for it. Concerts are usually too expensive for us to go to. It'll be crowded, so the rest should probably go on safety.
 
   - id: ko-b1-study-paper-or-tablet
@@ -158,7 +158,7 @@ situations:
       - label: { en: Give a reason, ko: 이유 말하기 }
         phrases: [$reason]
         follow_up: 왜 그게 나아?
-      - label: { en: Comment on cost, ko: 비용 말하기 }
+      - label: { en: Comment on cost, ko: 비용에 대해 말하기 }
         phrases: [$price, 책값]
         follow_up: 돈은 어느 쪽이 덜 들어?
     model_answers:

@@ -20,14 +20,14 @@ situations:
         follow_up: 가방에는 뭘 넣을까요?
     model_answers:
       - 바위가 많아서 운동화를 신는 게 좋아요. 산은 금방 어두워지니까 아침 일찍 출발하시고, 물도 꼭 챙겨 가세요.
-      - 샌들은 위험하니까 입구에서 등산화를 빌려 보세요. 오후보다는 오전에 가는 게 나아요. 정상은 추워서 겉옷도 가져가야 돼요.
+      - 샌들은 위험하니까 등산화를 빌려서 신고 가세요. 오후보다는 오전에 가는 게 나아요. 정상은 추우니까 겉옷도 가져가야 돼요.
     translation:
       title: New to Seoraksan
       prompt: A guest at your hostel plans to climb Seoraksan tomorrow afternoon in sandals. You went yesterday. Advise them on shoes, when to leave and what to take.
       opening_line: I'm going up after lunch in these sandals. That'll be fine, right?
       model_answers:
         - It's rocky, so you'd better wear trainers. It gets dark quickly up there, so leave early, and be sure to take water.
-        - Sandals are dangerous, so try renting boots at the entrance. Morning is better than afternoon. The top is cold, so take a jacket too.
+        - Sandals are dangerous, so rent some hiking boots. Morning is better than afternoon. The top is cold, so take a jacket too.
 
   - id: ko-b1-travel-busan-tips
     title: 부산 여행 조언
@@ -39,7 +39,7 @@ situations:
     objectives:
       - label: { en: Recommend a place, ko: 갈 곳 추천하기 }
         phrases: [해운대, 광안리, 감천, 자갈치, 태종대, 바다, 해변, 시장, 마을, 송정, 남포동, 서면, 용궁사, 공원, 절]
-        follow_up: 어디가 제일 좋았어?
+        follow_up: 어디가 제일 가 볼 만해?
       - label: { en: Recommend a dish, ko: 음식 추천하기 }
         phrases: [$food, 밀면, 어묵, 먹다, 국밥, 해물, 곰장어]
         follow_up: 거기서는 뭘 먹어야 돼?
@@ -51,11 +51,11 @@ situations:
       - 나는 감천 문화 마을을 추천해. 점심으로는 밀면이 먹을 만해. 주차가 힘드니까 차는 빌리지 말고 버스로 다녀.
     translation:
       title: Tips for Busan
-      prompt: A close friend is going to Busan for the first time. You know it well. Recommend a place and a dish, and advise on getting around. Use casual speech (반말).
-      opening_line: I'm off to Busan this weekend and I know nothing. Help me out.
+      prompt: A close friend is going to Busan for the first time. Recommend a place and a dish, and advise on getting around. Use casual speech (반말).
+      opening_line: I'm off to Busan this weekend and I don't know a thing about it. Help me out.
       model_answers:
-        - Gwangalli is lovely at night, so do go then. Try the pork soup too. The roads jam at weekends, so it's best to take the subway.
-        - I recommend Gamcheon Culture Village. Milmyeon is worth having for lunch. Parking is hard, so skip the car and go by bus.
+        - Gwangalli is lovely at night, so make sure you go after dark. Try the pork and rice soup too. The traffic's bad at weekends, so it's best to take the subway.
+        - I recommend Gamcheon Culture Village. Milmyeon is worth trying for lunch. Parking is hard, so skip the car and go by bus.
 
   - id: ko-b1-travel-jet-lag
     title: 시차 적응 요령
@@ -79,7 +79,7 @@ situations:
       - 지금 비행기에서 좀 자 두세요. 술은 안 마시는 게 나아요. 도착한 날에는 호텔에만 있지 말고 가볍게 시내를 구경하세요.
     translation:
       title: Beating jet lag
-      prompt: The passenger beside you is on a first long flight and worried about jet lag. Advise them when to sleep, what to drink and what to do on arrival day.
+      prompt: The passenger beside you is on their first long-haul flight and worried about jet lag. Advise them when to sleep, what to drink and what to do on arrival day.
       opening_line: It'll be morning when we land. Can I go straight to bed at the hotel?
       model_answers:
         - Even if you're tired, it's best to wait until night to sleep. Drink lots of water instead of coffee, and take a walk in the sun.
@@ -102,16 +102,16 @@ situations:
         follow_up: 휴대폰은 들고 다녀도 돼요?
       - label: { en: Advise about the sun, ko: 햇볕 대비 조언하기 }
         phrases: [선크림, 햇볕, 햇빛, 모자, 선글라스, 자외선, 로션, 타다]
-        follow_up: 날씨는 많이 더워요?
+        follow_up: 거기는 햇볕이 많이 강해요?
     model_answers:
       - 진흙이 잘 안 지워지니까 헌 옷을 입는 게 좋아요. 휴대폰은 방수 팩에 넣고, 햇볕이 강하니까 선크림도 꼭 바르세요.
-      - 흰옷은 입지 마세요. 저도 작년에 한 벌 버렸거든요. 휴대폰은 보관함에 맡기는 게 낫고, 그늘이 없어서 모자도 써야 돼요.
+      - 흰옷은 입지 마세요. 저도 작년에 한 벌 버렸거든요. 휴대폰은 보관함에 맡기는 게 낫고, 그늘이 없으니까 모자도 써야 돼요.
     translation:
       title: Ready for the mud festival
-      prompt: A traveller on your train is going to the Boryeong Mud Festival in new white clothes. You went last year. Advise on clothes, keeping a phone safe and the sun.
+      prompt: A traveller on your train is going to the Boryeong Mud Festival in new white clothes. You went last year. Advise on clothes, keeping a phone safe and sun protection.
       opening_line: I bought white clothes for the photos. What else do I need?
       model_answers:
-        - Mud doesn't wash out, so it's best to wear old clothes. Put your phone in a waterproof pouch, and wear sunscreen as the sun is strong.
+        - Mud is hard to wash out, so it's best to wear old clothes. Put your phone in a waterproof pouch, and wear sunscreen as the sun is strong.
         - Don't wear white. I ruined an outfit last year. Better to leave your phone in a locker, and you need a hat as there's no shade.
 
   - id: ko-b1-travel-parents-trip
@@ -133,14 +133,14 @@ situations:
         phrases: [일정, 군데, 하루, 천천히, 여유, 쉬다, 무리]
         follow_up: 다섯 군데는 너무 많아?
     model_answers:
-      - 경주는 길이 평평해서 부모님과 가 볼 만해. 숙소는 침대가 있는 호텔로 하고, 하루에 두 군데만 가는 게 좋겠어.
+      - 경주는 길이 평평해서 부모님 모시고 가 볼 만해. 숙소는 침대가 있는 호텔로 하고, 하루에 두 군데만 가는 게 좋겠어.
       - 무릎이 안 좋으시면 온천이 어때? 식당이 같이 있는 리조트를 예약해 봐. 일정은 너무 많이 잡지 말고 천천히 다녀.
     translation:
       title: A trip with the parents
       prompt: A close university friend wants to travel with parents who have bad knees. Recommend a destination and a place to stay, and advise on the schedule. Use casual speech (반말).
       opening_line: I'm thinking five sights a day. Where should I take them?
       model_answers:
-        - Gyeongju is flat, so it's worth going with your parents. Pick a hotel with beds, and you'd better see just two places a day.
+        - Gyeongju is flat, so it's a good place to take your parents. Pick a hotel with Western-style beds, and I'd stick to two places a day.
         - If their knees are bad, how about a hot spring? Try a resort with its own restaurant. Don't plan too much, and take it slowly.
 
   - id: ko-b1-travel-seasick
@@ -148,7 +148,7 @@ situations:
     title: 뱃멀미가 걱정돼요
     icon: boat
     register: polite
-    partner: 여객 터미널의 승객
+    partner: 배를 기다리는 승객
     prompt: 울릉도행 배를 기다리는데 옆 사람이 멀미를 걱정해요. 멀미약, 앉을 자리, 배 안에서 피해야 할 행동에 대해 조언해 주세요.
     opening_line: 세 시간이나 간다면서요? 멀미가 심한데 어떡하죠?
     objectives:
@@ -163,7 +163,7 @@ situations:
         follow_up: 가면서 영화를 봐도 될까요?
     model_answers:
       - 타기 삼십 분 전에 멀미약을 드세요. 앞쪽은 많이 흔들리니까 가운데에 앉는 게 좋아요. 휴대폰은 보지 마시고요.
-      - 저기 약국에서 약부터 사 보세요. 자리는 아래층 뒤쪽을 추천해요. 배 안에서 책을 읽으면 더 어지러우니까 그냥 자는 게 나아요.
+      - 저기 약국에서 약부터 사 드세요. 자리는 아래층 뒤쪽을 추천해요. 배 안에서 책을 읽으면 더 어지러우니까 그냥 자는 게 나아요.
     translation:
       title: Worried about seasickness
       prompt: As you wait for the Ulleungdo ferry, the person next to you worries about seasickness. Advise on medicine, where to sit and what to avoid on board.

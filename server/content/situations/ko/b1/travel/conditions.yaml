@@ -5,7 +5,7 @@ situations:
     title: 태풍이 온다면
     icon: thunderstorm
     register: casual
-    partner: 여행 친구
+    partner: 함께 여행 중인 친구
     prompt: 친한 친구와 제주도에 있는데 내일 태풍이 올 수도 있대요. 비행기가 뜰 경우와 취소될 경우에 각각 어떻게 할지, 회사에는 어떻게 할지 반말로 말하세요.
     opening_line: 뉴스 봤어? 우리 내일 서울 못 가면 어떡해?
     objectives:
@@ -15,7 +15,7 @@ situations:
       - label: { en: Plan for a cancellation, ko: 취소될 때의 계획 말하기 }
         phrases: [취소, 결항, 숙소, 호텔, 하루 더, 못 가다, 안 뜨다]
         follow_up: 취소되면 어디서 자?
-      - label: { en: Say what to do about work, ko: 회사 문제 말하기 }
+      - label: { en: Say what to do about work, ko: 출근 문제 말하기 }
         phrases: [회사, 출근, 휴가, 팀장, 연차, 상사, 부장]
         follow_up: 출근은 어떡하지?
     model_answers:
@@ -26,7 +26,7 @@ situations:
       prompt: You are on Jeju with a close friend and a typhoon may arrive tomorrow. Say what to do if the flight leaves, what to do if it is cancelled, and what to do about work. Use casual speech (반말).
       opening_line: Seen the news? What if we can't get back to Seoul tomorrow?
       model_answers:
-        - If the plane flies we go as planned, and if it's cancelled let's stay here another night. We might miss work, so let's warn the office.
+        - If the flight leaves, we'll go as planned, and if it's cancelled let's stay here another night. We might miss work, so let's warn the office.
         - The typhoon might miss us, so let's go to the airport anyway. If it's cancelled we'll get a hotel nearby and take another day off.
 
   - id: ko-b1-travel-late-check-in
@@ -34,27 +34,27 @@ situations:
     icon: time
     register: polite
     partner: 펜션 주인
-    prompt: 펜션에 가는 길인데 고속도로가 막혀요. 주인에게 늦을 가능성을 알리세요. 여덟 시 전에 도착하면 바비큐를 하고, 더 늦으면 저녁을 어떻게 할지도 말하세요.
+    prompt: 펜션에 가는 길인데 고속도로가 막혀요. 주인에게 늦을 가능성을 알리세요. 여덟 시 전에 도착하면 바비큐를 하겠다고 하고, 더 늦으면 저녁을 어떻게 할지도 말하세요.
     opening_line: 몇 시쯤 오세요? 바비큐 준비를 해 둘까요?
     objectives:
       - label: { en: Say you may be late, ko: 늦을 가능성 알리기 }
         phrases: [막히다, 늦다, 밀리다]
-        follow_up: 지금 길은 어때요?
+        follow_up: 제시간에 오실 수 있어요?
       - label: { en: Say when you would want the barbecue, ko: 바비큐 조건 말하기 }
         phrases: [바비큐, 바베큐, 고기, 숯불]
         follow_up: 바비큐는 하실 거예요?
       - label: { en: Give the other dinner plan, ko: 다른 저녁 계획 말하기 }
         phrases: [휴게소, 식당, 먹고, 취소, 라면, 배달, 내일, 사다]
-        follow_up: 더 늦으면 식사는요?
+        follow_up: 많이 늦어지면 저녁은 어떻게 하실 거예요?
     model_answers:
       - 길이 많이 막혀서 늦을지도 몰라요. 여덟 시 전에 도착하면 바비큐를 할게요. 더 늦어지면 휴게소에서 먹고 갈게요.
       - 차가 밀려서 아홉 시가 넘을 수도 있어요. 여덟 시까지 갈 수 있으면 바비큐를 부탁드리고, 안 되면 그냥 배달을 시킬게요.
     translation:
       title: We might be late
-      prompt: You are driving to a holiday cottage and the motorway is jammed. Tell the owner you may be late. You will barbecue if you arrive before eight; say what you will do for dinner otherwise.
+      prompt: You are driving to a holiday cottage and the motorway is jammed. Tell the owner you may be late. Say you will have the barbecue if you arrive before eight, and what you will do for dinner otherwise.
       opening_line: What time will you be here? Shall I set up the barbecue?
       model_answers:
-        - The traffic's bad, so we might be late. If we arrive before eight, we'll barbecue. If it gets later, we'll eat at a service area.
+        - The traffic's bad, so we might be late. If we arrive before eight, we'll have the barbecue. If we're any later, we'll eat at a service station on the way.
         - With this traffic it could be after nine. If we can make it by eight, we'd like the barbecue; if not, we'll just order in.
 
   - id: ko-b1-travel-island-tour-terms
@@ -62,7 +62,7 @@ situations:
     icon: ticket
     register: polite
     partner: 여행사 직원
-    prompt: 남이섬 투어에 관심이 있지만 친구가 못 갈 수도 있어요. 그 가능성을 말하고, 영어 안내와 무료 취소가 된다는 조건으로 예약하겠다고 하세요.
+    prompt: 남이섬 투어에 관심이 있지만 친구가 못 갈 수도 있어요. 그 가능성을 말하고, 영어 안내가 있고 무료 취소가 되면 예약하겠다고 하세요.
     opening_line: 토요일 남이섬 투어, 두 분 예약해 드릴까요?
     objectives:
       - label: { en: Say your friend may not come, ko: 친구가 못 갈 가능성 말하기 }
@@ -73,17 +73,17 @@ situations:
         follow_up: 안내는 한국어로 해도 괜찮으세요?
       - label: { en: Ask for free cancellation, ko: 무료 취소 조건 말하기 }
         phrases: [취소, 환불, 수수료]
-        follow_up: 또 어떤 조건이 필요하세요?
+        follow_up: 취소하시면 수수료가 있는데 괜찮으세요?
     model_answers:
       - 친구가 일이 생겨서 못 갈 수도 있어요. 전날까지 무료로 취소할 수 있고 영어 안내도 있으면 지금 예약할게요.
-      - 영어를 하는 가이드가 있다면 가고 싶어요. 그런데 친구가 못 올지도 몰라서요. 그럴 경우에 환불이 되면 두 명으로 할게요.
+      - 영어로 안내해 주는 가이드가 있다면 가고 싶어요. 그런데 친구가 못 올지도 몰라서요. 그럴 경우에 환불이 되면 두 명으로 할게요.
     translation:
       title: To book or not to book
       prompt: You like the Nami Island tour, but your friend might not make it. Say so, and offer to book provided there is an English-speaking guide and free cancellation.
-      opening_line: Shall I book two for Saturday's Nami Island tour?
+      opening_line: Shall I book two places on Saturday's Nami Island tour?
       model_answers:
         - Something's come up and my friend may not be able to go. If I can cancel for free until the day before and there's an English-speaking guide, I'll book now.
-        - I'd like to go if the guide speaks English. But my friend might not come. If I'd get a refund in that case, I'll book for two.
+        - I'd like to go if there's an English-speaking guide. But my friend might not come. If I can get a refund in that case, I'll book for two.
 
   - id: ko-b1-travel-sunrise-clouds
     transfer_of: ko-b1-travel-typhoon-plan
@@ -102,14 +102,14 @@ situations:
         follow_up: 흐리면 뭐 해?
       - label: { en: Plan for oversleeping, ko: 못 일어날 때의 계획 말하기 }
         phrases: [일어나다, 깨우다, 혼자, 알람, 사진]
-        follow_up: 내가 계속 자면?
+        follow_up: 내가 못 일어나면 어떡해?
     model_answers:
       - 날씨가 맑으면 여섯 시에 바닷가로 나가자. 흐리면 푹 자고 순두부나 먹으러 가고. 네가 못 일어나면 내가 깨워 줄게.
       - 구름이 많으면 못 볼 수도 있어. 그럼 카페에 가자. 날씨가 좋은데 네가 안 일어나면 나 혼자 일출 보러 갈 거야.
     translation:
       title: Will we see the sunrise?
       prompt: You are in Jeongdongjin with a younger cousin and tomorrow's weather is uncertain. Give a plan for clear skies, one for clouds, and one for your cousin not waking up. Use casual speech (반말).
-      opening_line: Will we see the sunrise tomorrow? I doubt I can get up.
+      opening_line: Will we see the sunrise tomorrow? I don't think I'll be able to get up.
       model_answers:
         - If it's clear, let's go to the beach at six. If it's cloudy, we'll sleep in and go for soft tofu. If you can't get up, I'll wake you.
         - If it's cloudy we may not see it. Then let's go to a café. If it's fine and you don't get up, I'm going to see the sunrise alone.
@@ -120,25 +120,25 @@ situations:
     icon: airplane
     register: polite
     partner: 항공사 직원
-    prompt: 비행기가 늦어져서 인천에서 환승을 못 할 수도 있어요. 직원에게 그 가능성을 말하세요. 놓칠 경우에 원하는 항공편과, 밤을 보내야 할 경우에 필요한 것도 말하세요.
-    opening_line: 출발이 사십 분 늦어집니다. 다음 일정이 있으세요?
+    prompt: 비행기가 늦어져서 인천에서 환승을 못 할 수도 있어요. 직원에게 그 가능성을 말하세요. 놓칠 경우에 원하는 항공편과, 하룻밤 묵어야 할 경우에 필요한 것도 말하세요.
+    opening_line: 출발이 사십 분 늦어집니다. 혹시 환승하시나요?
     objectives:
       - label: { en: Say you may miss the connection, ko: 환승을 못 할 가능성 말하기 }
         phrases: [환승, 갈아타다, 놓치다, 연결, 비행기|항공편 ... 못 타다]
-        follow_up: 어떤 점이 걱정되세요?
+        follow_up: 환승 시간은 충분하세요?
       - label: { en: Say which flight you would take, ko: 원하는 항공편 말하기 }
         phrases: [다음|다른|빠른|저녁|아침 비행기|항공편|편, 바꾸다, 가장 빠르다, 다시 예약]
         follow_up: 놓치시면 어떻게 해 드릴까요?
-      - label: { en: Say what you need overnight, ko: 밤에 필요한 것 말하기 }
+      - label: { en: Say what you need overnight, ko: 하룻밤 묵을 때 필요한 것 말하기 }
         phrases: [호텔, 숙소, 숙박, 식사, 방, 바우처, 잘 곳]
-        follow_up: 내일 편만 남아 있으면요?
+        follow_up: 내일 출발하시게 되면 따로 필요한 게 있으세요?
     model_answers:
       - 그러면 인천에서 비행기를 놓칠 수도 있어요. 놓치면 다음 항공편으로 바꿔 주세요. 내일까지 기다려야 한다면 호텔도 필요해요.
-      - 환승 시간이 한 시간뿐이라서 못 탈지도 몰라요. 그럴 경우에는 제일 빠른 비행기를 타고 싶어요. 밤을 보내게 되면 숙소를 부탁드려요.
+      - 환승 시간이 한 시간뿐이라서 못 탈지도 몰라요. 그럴 경우에는 제일 빠른 비행기를 타고 싶어요. 하룻밤 묵게 되면 숙소를 부탁드려요.
     translation:
       title: A tight connection
       prompt: Your flight is late and you may miss your connection at Incheon. Tell the agent. Say which flight you want if you miss it, and what you need if you must stay overnight.
-      opening_line: Departure is forty minutes late. Do you have an onward journey?
+      opening_line: Departure is forty minutes late. Do you have a connecting flight?
       model_answers:
         - Then I could miss my flight at Incheon. If I do, please move me to the next one. If I have to wait until tomorrow, I'll need a hotel too.
         - I only have an hour to transfer, so I might not make it. In that case I'd like the earliest flight. If I end up staying overnight, please arrange a room.
@@ -160,7 +160,7 @@ situations:
         follow_up: 방은 옮겨도 괜찮아요?
       - label: { en: Give a condition about the price, ko: 가격 조건 말하기 }
         phrases: [$price, 깎다, 숙박비]
-        follow_up: 주말에는 만 원 더 비싼데요?
+        follow_up: 주말에는 만 원 더 비싼데 괜찮으세요?
     model_answers:
       - 통영이 너무 좋아서 이틀 더 있을지도 몰라요. 지금 방을 계속 쓸 수 있고 가격도 같으면 연장할게요.
       - 며칠 더 묵을 수도 있어요. 바다가 보이는 방이 있다면 좋겠어요. 숙박비를 조금 깎아 주시면 오늘 바로 결정할게요.

@@ -11,13 +11,13 @@ situations:
     objectives:
       - label: { en: Apologise, ko: 사과하기 }
         phrases: [$apology]
-        follow_up: 그쪽 실수라는 말씀입니까?
+        follow_up: 이러시면 저희도 곤란합니다.
       - label: { en: Explain the mistake, ko: 실수 설명하기 }
         phrases: [작년, 예전, 지난해, 잘못 보내다|첨부, 파일]
         follow_up: 어떻게 된 일입니까?
       - label: { en: Say how you will fix it, ko: 해결 방법 말하기 }
         phrases: [다시|새로|바로 ... 보내다, 새 견적서, 수정, 올해 견적서]
-        follow_up: 맞는 견적서는 언제 받을 수 있습니까?
+        follow_up: 정확한 견적서는 언제 받을 수 있습니까?
     model_answers:
       - 혼란을 드려 죄송합니다. 제가 실수로 작년 견적서를 첨부했습니다. 삼십 분 안에 올해 견적서를 다시 보내 드리겠습니다.
       - 정말 죄송합니다. 파일 이름이 비슷해서 예전 것을 보냈습니다. 금액을 확인한 후에 두 시까지 새 견적서를 드리겠습니다.
@@ -34,7 +34,7 @@ situations:
     icon: alarm
     register: polite
     partner: 편의점 동료
-    prompt: 근무 시간을 착각해서 동료가 두 시간을 더 일했어요. 사과하고 늦은 이유를 설명하세요. 어떻게 갚을지도 제안하세요.
+    prompt: 근무 시간을 착각해서 동료가 두 시간을 더 일했어요. 사과하고 늦은 이유를 설명하세요. 어떻게 만회할지도 제안하세요.
     opening_line: 이제 오세요? 저 약속도 취소했어요.
     objectives:
       - label: { en: Apologise, ko: 사과하기 }
@@ -43,9 +43,9 @@ situations:
       - label: { en: Explain why, ko: 이유 설명하기 }
         phrases: [착각, 헷갈리다, 잘못 보다|알다, 줄 알다, 근무표, 깜빡, 잊다, 늦잠, 실수]
         follow_up: 왜 늦으신 거예요?
-      - label: { en: Offer to make up for it, ko: 갚을 방법 제안하기 }
+      - label: { en: Offer to make up for it, ko: 만회할 방법 제안하기 }
         phrases: [대신, 일찍, 사다, 근무 ... -ㄹ게, 갚다, 다음 근무, 커피, 보답]
-        follow_up: 제 두 시간은 어떡해요?
+        follow_up: 제가 더 일한 두 시간은 어떻게 하실 거예요?
     model_answers:
       - 정말 미안해요. 근무표를 잘못 보는 바람에 여섯 시부터인 줄 알았어요. 다음 주에 제가 두 시간 대신 일할게요.
       - 저 때문에 약속까지 취소하게 해서 죄송해요. 시간을 착각했어요. 내일은 제가 두 시간 일찍 나오고 저녁도 살게요.
@@ -67,13 +67,13 @@ situations:
     objectives:
       - label: { en: Apologise, ko: 사과하기 }
         phrases: [$apology]
-        follow_up: 주문서에는 제대로 썼는데요?
+        follow_up: 주문서에는 제대로 썼는데, 너무 속상하네요.
       - label: { en: Say how you will fix it, ko: 고칠 방법 말하기 }
         phrases: [다시 쓰다|만들다|써, 새로, 고치다, 새 케이크]
         follow_up: 오늘 저녁이 파티인데 어떡해요?
       - label: { en: Offer something extra, ko: 보상 제안하기 }
         phrases: [할인, 무료, 쿠폰, 서비스, 쿠키, 환불, 배달, 깎다]
-        follow_up: 그냥 기다리기만 하라고요?
+        follow_up: 가게 실수인데 따로 보상은 없나요?
     model_answers:
       - 정말 죄송합니다. 저희가 주문서를 잘못 읽었어요. 십 분만 기다려 주시면 이름을 다시 써 드릴게요. 쿠키도 서비스로 드릴게요.
       - 따님 생일인데 실수해서 죄송해요. 한 시간 안에 새로 만들어서 댁까지 배달해 드릴게요. 가격도 할인해 드리겠습니다.
@@ -92,11 +92,11 @@ situations:
     register: formal
     partner: 식당 사장
     prompt: 트럭이 고장 나서 식당에 채소를 제때 보내지 못했습니다. 납품 담당자로서 격식 있게 사과하고, 원인과 해결 방법을 말하세요.
-    opening_line: 아홉 시에 온다던 채소가 아직입니다. 점심 장사는 어떻게 합니까?
+    opening_line: 아홉 시에 온다던 채소가 아직 안 왔습니다. 점심 장사는 어떻게 하라는 겁니까?
     objectives:
       - label: { en: Apologise, ko: 사과하기 }
         phrases: [$apology]
-        follow_up: 연락도 없이 이러시면 됩니까?
+        follow_up: 연락도 없이 이러시면 어떡합니까?
       - label: { en: Explain the cause, ko: 원인 설명하기 }
         phrases: [트럭, 고장, 차량]
         follow_up: 왜 늦는 겁니까?
@@ -109,7 +109,7 @@ situations:
     translation:
       title: A late delivery
       prompt: A truck broke down, so a restaurant's vegetables are late. As the supplier, apologise formally, and give the cause and a solution.
-      opening_line: The vegetables due at nine still aren't here. How do I serve lunch?
+      opening_line: The vegetables due at nine still aren't here. How am I supposed to serve lunch?
       model_answers:
         - I apologise for the trouble. The truck broke down and we left late. We'll get them to you by eleven in another vehicle.
         - I'm sorry we didn't call. The vehicle had a problem on the way. I'll bring them myself now and waive the delivery fee.
@@ -125,20 +125,20 @@ situations:
     objectives:
       - label: { en: Apologise, ko: 사과하기 }
         phrases: [$apology]
-        follow_up: 설마 없어진 거예요?
+        follow_up: 며칠 동안 고생해서 만든 자료인데요.
       - label: { en: Explain what happened, ko: 상황 설명하기 }
         phrases: [지우다, 삭제, 정리, 없애다, 청소, 날리다]
-        follow_up: 어쩌다 그랬어요?
+        follow_up: 어떻게 된 거예요?
       - label: { en: Offer a solution, ko: 해결 방법 제안하기 }
         phrases: [복구, 다시 만들다, 전산, 백업, 찾다, 살리다, 돕다, 휴지통, 새로 만들다, 복원]
         follow_up: 내일 발표는 어떡하죠?
     model_answers:
-      - 선배님, 정말 죄송해요. 폴더를 정리하다가 제가 실수로 지웠어요. 지금 바로 전산팀에 복구할 수 있는지 알아볼게요.
+      - 선배님, 정말 죄송해요. 폴더를 정리하다가 제가 실수로 지웠어요. 지금 바로 전산팀에 연락해서 복구할 수 있는지 알아볼게요.
       - 제 잘못이에요. 옛날 파일인 줄 알고 삭제해 버렸어요. 죄송합니다. 출력해 둔 것이 있으니까 오늘 안에 다시 만들어 드릴게요.
     translation:
       title: The file you deleted
       prompt: While tidying the shared folder you deleted a senior colleague's slides for tomorrow. Apologise, explain what happened and offer a solution.
-      opening_line: Have you seen my slides that were in the folder?
+      opening_line: Have you seen my slides? They were in the folder.
       model_answers:
         - I'm so sorry. I deleted them by accident while tidying the folder. I'll ask IT right now whether they can be recovered.
         - It's my fault. I thought it was an old file and deleted it. I'm sorry. I have a printout, so I'll remake them today.
@@ -158,16 +158,16 @@ situations:
       - label: { en: Explain the mix-up, ko: 상황 설명하기 }
         phrases: [겹치다, 같은 시간, 중복, 두 분|명, 잘못 받다|적다|잡다]
         follow_up: 예약이 안 된 거예요?
-      - label: { en: Offer a time or a discount, ko: 시간이나 보상 제안하기 }
+      - label: { en: Offer a new time or compensation, ko: 다른 시간이나 보상 제안하기 }
         phrases: [할인, 무료, 기다리다, 내일, 다른 시간|날, 서비스, 네 시]
         follow_up: 그럼 저는 어떻게 해요?
     model_answers:
-      - 죄송합니다, 손님. 제가 같은 시간에 예약을 두 개 받았어요. 삼십 분만 기다려 주시면 이십 퍼센트 할인해 드릴게요.
+      - 죄송합니다, 고객님. 제가 같은 시간에 예약을 두 개 받았어요. 삼십 분만 기다려 주시면 이십 퍼센트 할인해 드릴게요.
       - 제 실수로 예약이 겹쳤어요. 정말 죄송해요. 괜찮으시면 내일 편하신 시간으로 옮기고 트리트먼트도 무료로 해 드릴게요.
     translation:
       title: Double-booked
       prompt: At the salon you booked two clients for the same time. Apologise to the second, explain, and offer another time or compensation.
-      opening_line: I booked for three, and you're saying there's no chair?
+      opening_line: I booked for three, and you're saying you can't fit me in?
       model_answers:
         - I'm sorry. I took two bookings for the same time. If you can wait half an hour, I'll give you twenty percent off.
-        - The bookings clashed through my mistake. I'm really sorry. If you like, I'll move you to any time tomorrow and add a free treatment.
+        - I double-booked you by mistake. I'm really sorry. If you like, I'll move you to any time tomorrow and add a free treatment.

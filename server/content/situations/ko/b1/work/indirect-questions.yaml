@@ -14,20 +14,20 @@ situations:
         follow_up: 어떤 자료인지 알죠?
       - label: { en: Ask about the deadline, ko: 마감 묻기 }
         phrases: [언제, 마감, 까지]
-        follow_up: 일정은 괜찮겠어요?
+        follow_up: 언제까지 해야 하는지는 알아요?
       - label: { en: Ask about the format, ko: 형식 묻기 }
         phrases: [형식, 양식, 엑셀, 표, 그래프, 보고서, 어떻게 정리]
-        follow_up: 더 물어볼 거 있어요?
+        follow_up: 어떤 형식으로 만들어야 하는지 알아요?
     model_answers:
       - 지난달 매출 자료를 말씀하시는 거죠? 언제까지 드리면 되는지, 어떤 형식을 원하시는지 여쭤봐도 될까요?
-      - 네, 지난달 자료가 맞나요? 혹시 표로 만들어야 하는지 그래프도 필요한지 궁금해요. 마감이 언제인지도 알려 주시겠어요?
+      - 네, 지난달 자료가 맞나요? 혹시 표로만 만들면 되는지, 그래프도 필요한지 여쭤봐도 될까요? 마감이 언제인지도 알려 주시겠어요?
     translation:
       title: A vague instruction
       prompt: Your department head only said to put the sales data together. Confirm that it is last month's, and politely ask about the deadline and format.
-      opening_line: About that sales data, just tidy it up for me.
+      opening_line: About that sales data, just put something together for me.
       model_answers:
         - You mean last month's sales data? May I ask when you need it and what format you'd like?
-        - Sure. It's last month's, is that right? I'm wondering if it should be a table or needs graphs too. Could you tell me the deadline as well?
+        - Sure. It's last month's, is that right? May I ask if a table is enough or if you need graphs too? Could you tell me the deadline as well?
 
   - id: ko-b1-work-expense-claim
     title: 출장비 처리
@@ -42,20 +42,20 @@ situations:
         follow_up: 기한은 들으셨죠?
       - label: { en: Ask about taxi fares, ko: 택시비 묻기 }
         phrases: [택시, 교통비]
-        follow_up: 어떤 비용이 있으세요?
+        follow_up: 교통비에 대해서는 궁금한 점 없으세요?
       - label: { en: Ask when you will be paid, ko: 입금일 묻기 }
         phrases: [입금, 들어오다, 언제 ... 받다|나오다, 지급]
-        follow_up: 또 궁금한 거 있으세요?
+        follow_up: 입금 날짜는 알고 계세요?
     model_answers:
       - 금요일까지 올려야 한다는 말씀이시죠? 혹시 택시비도 받을 수 있는지, 돈은 언제 들어오는지 알 수 있을까요?
-      - 이번 주 안에만 내면 되는 거죠? 택시를 두 번 탔는데 그것도 포함되는지 궁금해요. 입금일이 언제인지도 알려 주시겠어요?
+      - 이번 주 금요일까지만 내면 되는 거죠? 택시를 두 번 탔는데 그것도 포함되는지 궁금해요. 입금일이 언제인지도 알려 주시겠어요?
     translation:
       title: Claiming travel expenses
       prompt: You are back from your first business trip. Confirm the deadline the accounts clerk gave, and politely ask whether taxi fares count and when you will be paid.
       opening_line: You need to upload your receipts by this Friday.
       model_answers:
         - You mean I have to upload them by Friday? Could you tell me if taxi fares are covered and when the money comes in?
-        - So any time this week is fine? I took two taxis and wonder if those are included. Could you tell me the payment date too?
+        - So any time up to this Friday is fine? I took two taxis and was wondering if those are included. Could you tell me the payment date too?
 
   - id: ko-b1-work-phone-order
     title: 전화로 받은 주문
@@ -70,10 +70,10 @@ situations:
         follow_up: 수량은 적으셨습니까?
       - label: { en: Ask about the colour, ko: 색상 묻기 }
         phrases: [색상, $colour]
-        follow_up: 또 못 들으신 것이 있습니까?
+        follow_up: 색상은 들으셨습니까?
       - label: { en: Ask about the date, ko: 배송 날짜 묻기 }
         phrases: [배송, 날짜, 언제, 며칠, 납품]
-        follow_up: 더 확인하실 것이 있습니까?
+        follow_up: 배송에 대해 확인하실 것은 없습니까?
     model_answers:
       - 의자 사십 개라고 하셨습니까? 통화가 자꾸 끊겨서 그러는데 어떤 색상을 원하시는지, 언제까지 필요하신지 다시 말씀해 주시겠습니까?
       - 확인하겠습니다. 수량은 마흔 개가 맞습니까? 색은 무엇으로 하실지, 배송 날짜는 언제가 좋으신지 여쭤봐도 되겠습니까?
@@ -82,7 +82,7 @@ situations:
       prompt: A client is ordering chairs on a bad line. Confirm that the quantity is 40, and formally ask about the colour and delivery date.
       opening_line: Forty office chairs, please. The colour... hello?
       model_answers:
-        - Did you say forty chairs? The line cut out, so could you tell me again which colour you want and when you need them?
+        - Did you say forty chairs? The line keeps cutting out, so could you tell me again which colour you want and when you need them?
         - Let me confirm. Is the quantity forty? May I ask which colour you'd like and what delivery date suits you?
 
   - id: ko-b1-work-event-setup
@@ -96,23 +96,23 @@ situations:
     objectives:
       - label: { en: Confirm the place, ko: 장소 확인하기 }
         phrases: [행사장, 현장, 바로]
-        follow_up: 어디로 오는지 알죠?
+        follow_up: 어디로 와야 하는지 알죠?
       - label: { en: Ask the time, ko: 시간 묻기 }
         phrases: [몇 시, 시간, 언제]
-        follow_up: 늦지 않게 올 수 있죠?
+        follow_up: 몇 시까지 와야 하는지는 알아요?
       - label: { en: Ask what to wear, ko: 복장 묻기 }
         phrases: [복장, $clothes, 입다, 유니폼]
-        follow_up: 다른 질문은요?
+        follow_up: 복장 얘기는 들었어요?
     model_answers:
       - 행사장으로 바로 오라는 말씀이세요? 정확히 몇 시까지 가면 되는지, 어떤 옷을 입어야 하는지 알려 주시겠어요?
       - 그쪽이 행사장 맞지요? 혹시 모이는 시간이 정해졌는지 궁금해요. 정장을 입어야 하는지도 여쭤보고 싶어요.
     translation:
       title: Setting up the hall
       prompt: The event manager only told you to come early tomorrow. Confirm that you go straight to the venue, and politely ask the exact time and what to wear.
-      opening_line: Tomorrow, skip the office and come over there a bit early.
+      opening_line: Tomorrow, skip the office and meet me over there a bit early.
       model_answers:
         - You mean come straight to the venue? Could you tell me exactly what time to be there and what to wear?
-        - By "there" you mean the venue, right? I wonder if a meeting time is set. I'd also like to ask if I need a suit.
+        - By "there" you mean the venue, right? I was wondering if you've decided what time we're meeting. I'd also like to ask if I need a suit.
 
   - id: ko-b1-work-staff-checkup
     transfer_of: ko-b1-work-expense-claim
@@ -131,7 +131,7 @@ situations:
         follow_up: 가는 길은 아세요?
       - label: { en: Ask about coming to work, ko: 출근 여부 묻기 }
         phrases: [출근, 회사, 쉬다, 휴가, 사무실]
-        follow_up: 그날 일정은 확인하셨어요?
+        follow_up: 그날 근무에 대해서는 궁금한 점 없으세요?
     model_answers:
       - 공복이면 아침을 먹지 말라는 뜻이죠? 병원이 어디에 있는지, 검진 후에 출근해야 하는지도 알 수 있을까요?
       - 아무것도 먹으면 안 된다는 말씀이세요? 혹시 어느 병원인지 알려 주시겠어요? 그날은 하루 쉬어도 되는지도 궁금해요.
@@ -141,7 +141,7 @@ situations:
       opening_line: Your check-up is on Thursday, and you must fast beforehand.
       model_answers:
         - Fasting means no breakfast, right? Could you tell me where the clinic is and whether I have to come to work afterwards?
-        - You mean I mustn't eat anything? Could you tell me which clinic it is? I also wonder if I can take the day off.
+        - You mean I mustn't eat anything? Could you tell me which clinic it is? I was also wondering if I can take the day off.
 
   - id: ko-b1-work-buyer-pickup
     transfer_of: ko-b1-work-phone-order
@@ -157,10 +157,10 @@ situations:
         follow_up: 날짜는 적으셨습니까?
       - label: { en: Ask how many are coming, ko: 인원 묻기 }
         phrases: [몇 분|명, 인원, 일행, 혼자]
-        follow_up: 차량은 준비해 주실 수 있습니까?
+        follow_up: 인원에 대해 확인하실 것은 없습니까?
       - label: { en: Ask about food, ko: 못 드시는 음식 묻기 }
         phrases: [음식, 드시다, 알레르기, 채식, 식사]
-        follow_up: 더 필요한 정보가 있습니까?
+        follow_up: 식사와 관련해서 필요한 정보가 있습니까?
     model_answers:
       - 십이 일 오후에 도착하신다는 말씀이십니까? 모두 몇 분이 오시는지, 못 드시는 음식이 있는지 여쭤봐도 되겠습니까?
       - 이십 일이 아니라 십이 일이 맞습니까? 혹시 일행이 있으신지 궁금합니다. 음식 알레르기가 있으신지도 알려 주시면 감사하겠습니다.
@@ -170,4 +170,4 @@ situations:
       opening_line: Our CEO arrives at Incheon on the afternoon of the twelfth.
       model_answers:
         - You mean the afternoon of the twelfth? May I ask how many are coming and whether there is anything they can't eat?
-        - Is that the twelfth, not the twentieth? I wonder if anyone is accompanying them. I'd be grateful to know of any food allergies too.
+        - Is that the twelfth, not the twentieth? May I ask if anyone is accompanying them? I'd be grateful to know of any food allergies too.

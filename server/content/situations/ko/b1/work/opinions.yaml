@@ -20,14 +20,14 @@ situations:
         follow_up: 어디로 가면 좋을까요?
     model_answers:
       - 저는 점심 회식이 더 좋다고 생각해요. 아이가 있는 분들도 참석할 수 있거든요. 장소는 회사 근처 한식집이 좋을 것 같아요.
-      - 점심시간은 짧아서 이야기를 많이 못 하기 때문에 저녁이 나은 것 같아요. 메뉴는 다들 좋아하는 삼겹살이 좋겠어요.
+      - 저는 저녁이 나은 것 같아요. 점심시간은 짧아서 이야기를 많이 못 하거든요. 메뉴는 다들 좋아하는 삼겹살이 좋겠어요.
     translation:
       title: Team lunch or team dinner?
       prompt: Your team leader is thinking of swapping team dinners for lunches. Give your opinion and a reason, and add your thoughts on the food or venue.
       opening_line: Some people want our get-togethers at lunchtime. What do you think?
       model_answers:
         - I think lunch is better, because people with children can come too. The Korean place near the office would be good.
-        - Lunch is too short to talk much, so I think evenings are better. Pork belly would be good, as everyone likes it.
+        - I think evenings are better, because lunch is too short to talk much. Pork belly would be good, as everyone likes it.
 
   - id: ko-b1-work-english-nicknames
     title: 직급 대신 영어 이름
@@ -42,12 +42,12 @@ situations:
         follow_up: 찬성하세요, 반대하세요?
       - label: { en: Give a reason, ko: 이유 말하기 }
         phrases: [$reason]
-        follow_up: 이유가 뭐예요?
+        follow_up: 왜 그렇게 생각하세요?
       - label: { en: Comment on meetings, ko: 회의 분위기 말하기 }
         phrases: [회의, 분위기, 의견 말하다]
         follow_up: 회의 때는 어떨까요?
     model_answers:
-      - 저는 찬성이에요. 직급을 안 부르면 선배한테도 말을 걸기 쉽기 때문이에요. 회의 분위기도 더 자유로워질 것 같아요.
+      - 저는 찬성이에요. 직급으로 부르지 않으면 선배한테도 말을 걸기 쉽기 때문이에요. 회의 분위기도 더 자유로워질 것 같아요.
       - 영어 이름은 별로 도움이 안 된다고 생각해요. 이름을 두 개씩 외워야 하거든요. 회의 때도 오히려 어색할 것 같아요.
     translation:
       title: English names instead of titles
@@ -62,15 +62,15 @@ situations:
     icon: color-palette
     register: formal
     partner: 마케팅 부장
-    prompt: 회의에서 20대를 위한 새 음료의 포장을 정합니다. 화려한 노란색과 단순한 흰색 중 어느 쪽이 좋은지 격식 있게 말하세요. 고객과 연결해 이유를 대고, 고칠 점도 하나 말하세요.
+    prompt: 회의에서 20대를 위한 새 음료의 포장을 정합니다. 화려한 노란색과 단순한 흰색 중 어느 쪽이 좋은지 격식 있게 말하세요. 고객의 입장에서 이유를 설명하고, 고칠 점도 하나 말하세요.
     opening_line: 두 시안 중에서 어느 쪽이 낫다고 봅니까?
     objectives:
       - label: { en: Choose a design, ko: 디자인 고르기 }
         phrases: [노란, 노랑, 흰색, 하얀, 화려, 단순]
         follow_up: 어느 쪽입니까?
-      - label: { en: Link it to the customers, ko: 고객과 연결해 이유 대기 }
+      - label: { en: Link it to the customers, ko: 고객 입장에서 이유 말하기 }
         phrases: [고객, 20대, 젊다, 소비자, 눈에 띄다]
-        follow_up: 고객들이 좋아하겠습니까?
+        follow_up: 고객들이 왜 그쪽을 좋아할 거라고 봅니까?
       - label: { en: Name one change, ko: 고칠 점 말하기 }
         phrases: [글씨, 글자, 로고, 크기, 바꾸다, 고치다, 그림, 다만, 수정]
         follow_up: 고칠 점은 없습니까?
@@ -79,7 +79,7 @@ situations:
       - 제 생각에는 흰색이 좋습니다. 요즘 젊은 소비자는 깔끔한 디자인을 선호하기 때문입니다. 로고만 가운데로 옮기면 좋겠습니다.
     translation:
       title: Choosing the packaging
-      prompt: A meeting is choosing packaging for a drink aimed at people in their twenties. Say formally whether bright yellow or plain white is better, link your reason to the customers, and name one change.
+      prompt: In a meeting, you are choosing packaging for a drink aimed at people in their twenties. Say formally whether bright yellow or plain white is better, link your reason to the customers, and name one change.
       opening_line: Which of the two designs do you consider better?
       model_answers:
         - I think yellow is better, because it will catch young customers' eyes in shops. The lettering should be a little bigger, though.
@@ -100,18 +100,18 @@ situations:
       - label: { en: Give a reason, ko: 이유 말하기 }
         phrases: [$reason, 환경, 쓰레기]
         follow_up: 왜 그렇게 보세요?
-      - label: { en: Say what to do for visitors, ko: 손님이 올 때의 방법 말하기 }
+      - label: { en: Say what to do for visitors, ko: 손님 응대 방법 말하기 }
         phrases: [손님, 방문, 고객]
         follow_up: 손님이 오시면 어쩌죠?
     model_answers:
       - 종이컵을 없애는 건 좋은 생각인 것 같아요. 매일 쓰레기가 너무 많이 나오거든요. 손님용 머그잔은 몇 개 사 두면 좋겠어요.
-      - 저는 다 없애는 데에는 반대예요. 컵을 씻을 곳이 하나뿐이기 때문이에요. 손님이 오실 때는 종이컵이 필요하다고 생각해요.
+      - 저는 다 없애는 건 반대예요. 컵을 씻을 곳이 하나뿐이기 때문이에요. 손님이 오실 때는 종이컵이 필요하다고 생각해요.
     translation:
       title: An office without paper cups
       prompt: The admin team wants to get rid of paper cups. Give your opinion and a reason, and say what to do when visitors come.
       opening_line: We're planning to drop paper cups altogether. Any thoughts?
       model_answers:
-        - I think dropping paper cups is a good idea. We make so much rubbish every day. It would be good to buy a few mugs for visitors.
+        - I think dropping paper cups is a good idea. We throw away so much rubbish every day. It would be good to buy a few mugs for visitors.
         - I'm against removing them all, because there's only one place to wash cups. I think we need paper ones when visitors come.
 
   - id: ko-b1-work-order-kiosk
@@ -121,7 +121,7 @@ situations:
     register: polite
     partner: 분식집 사장
     prompt: 여러분이 일하는 분식집의 사장님이 주문용 키오스크를 놓을지 물어요. 의견과 이유를 말하고, 어르신 손님들에게는 어떨지도 말하세요.
-    opening_line: 우리도 키오스크를 놓을까 하는데, 일해 보니까 어때요?
+    opening_line: 우리도 키오스크를 놓을까 하는데, 직접 일해 보니까 필요할 것 같아요?
     objectives:
       - label: { en: Give your view, ko: 의견 말하기 }
         phrases: [키오스크, 기계, 찬성, 반대, 주문]
@@ -138,7 +138,7 @@ situations:
     translation:
       title: Should we get a kiosk?
       prompt: The owner of the snack bar where you work asks about installing an ordering kiosk. Give your opinion and a reason, and say how it would be for older customers.
-      opening_line: I'm thinking of getting a kiosk. You work here, so what do you say?
+      opening_line: I'm thinking of getting a kiosk. From working here, do you think we need one?
       model_answers:
         - I think we need one. At lunch, taking orders holds up the food. I could help the older customers with it.
         - I don't think a machine suits us, because most regulars are elderly. If ordering is hard, I think they'll stop coming.
@@ -160,14 +160,14 @@ situations:
         follow_up: 이유는 무엇입니까?
       - label: { en: Suggest a length, ko: 기간 말하기 }
         phrases: [$duration, 기간]
-        follow_up: 기간은 얼마가 적당합니까?
+        follow_up: 기간은 어느 정도가 적당하겠습니까?
     model_answers:
-      - 저는 현장 교육이 더 효과적이라고 생각합니다. 모르는 것을 선배에게 바로 물어볼 수 있기 때문입니다. 기간은 이 주가 적당할 것 같습니다.
+      - 저는 현장 교육이 더 효과적이라고 생각합니다. 모르는 것을 선배에게 바로 물어볼 수 있기 때문입니다. 기간은 삼 주 정도가 적당할 것 같습니다.
       - 제 생각에는 온라인이 낫습니다. 어려운 부분을 여러 번 다시 볼 수 있기 때문입니다. 기간은 일주일이면 충분하다고 봅니다.
     translation:
       title: How to train new staff
       prompt: A director asks whether new staff should be trained online or on site. Formally give your opinion and a reason, and say how long training should last.
       opening_line: You went through the training last year. How should we do it this year?
       model_answers:
-        - I think on-site training is more effective, because you can ask senior staff right away. Two weeks seems about right.
-        - In my view online is better, because you can replay the hard parts. I consider a week enough.
+        - I think on-site training is more effective, because you can ask senior staff right away. Three weeks seems about right.
+        - In my view online is better, because you can replay the hard parts. I think a week would be enough.
