@@ -16,7 +16,11 @@ const { loadTranslations } = require('./translations');
 const SERIOUS_IMPACTS = ['serious', 'critical'];
 
 async function listSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // Legacy mode opens no second tab. It skips only cross-origin frames, and no page has one.
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
   return violations
     .filter(({ impact }) => SERIOUS_IMPACTS.includes(impact))
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
