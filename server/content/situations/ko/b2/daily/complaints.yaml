@@ -6,7 +6,7 @@ situations:
     icon: barbell
     register: polite
     partner: 헬스장 매니저
-    prompt: 두 달 전에 헬스장을 해지했는데 회비가 계속 빠져나갔어요. 이미 한 번 전화했지만 처리되지 않았어요. 문제와 그동안의 경과를 말하고 조치를 요구하세요.
+    prompt: 두 달 전에 헬스장 회원권을 해지했는데 회비가 계속 빠져나갔어요. 이미 한 번 전화했지만 처리되지 않았어요. 문제와 그동안의 경과를 말하고 조치를 요구하세요.
     opening_line: 해지하셨다고요? 전산에는 아직 회원으로 나오는데요.
     objectives:
       - label: { en: State the problem, ko: 문제 말하기 }
@@ -39,7 +39,7 @@ situations:
     objectives:
       - label: { en: Complain about the delay, ko: 지각 항의하기 }
         phrases: [늦다, 세 시간, 지각, 지연, 약속 시간]
-        follow_up: 진행에 문제가 있었습니까?
+        follow_up: 도착 시간에 문제가 있었습니까?
       - label: { en: Describe the damage, ko: 파손 설명하기 }
         phrases: [냉장고, 찌그러지다, 파손, 흠집, 망가지다, 손상]
         follow_up: 물건에 이상이 있습니까?
@@ -62,7 +62,7 @@ situations:
     icon: home
     register: polite
     partner: 집주인
-    prompt: 벽에 물이 새서 곰팡이가 생겼어요. 집주인은 한 달 전에 고쳐 준다고 하고는 소식이 없어요. 현재 상태와 지켜지지 않은 약속을 말하고, 기한을 정해 수리를 요구하세요.
+    prompt: 벽에서 물이 새서 곰팡이가 생겼어요. 집주인은 한 달 전에 고쳐 준다고 하고는 소식이 없어요. 현재 상태와 지켜지지 않은 약속을 말하고, 기한을 정해 수리를 요구하세요.
     opening_line: 아, 그 벽이요? 환기만 잘하면 괜찮을 텐데요.
     objectives:
       - label: { en: Describe the damage, ko: 상태 설명하기 }
@@ -149,12 +149,12 @@ situations:
     icon: volume-high
     register: formal
     partner: 구청 민원 담당자
-    prompt: 집 옆 공사장이 안내문과 달리 새벽 여섯 시부터, 일요일에도 공사를 합니다. 구청에 위반 내용과 생활에서 겪는 피해를 격식 있게 설명하고 조치를 요구하세요.
+    prompt: 집 옆 공사장이 안내문과 달리 새벽 여섯 시부터 공사를 하고 일요일에도 쉬지 않습니다. 구청에 위반 내용과 생활에서 겪는 피해를 격식 있게 설명하고 조치를 요구하세요.
     opening_line: 구청 환경과입니다. 어떤 일로 전화하셨습니까?
     objectives:
       - label: { en: State the breach, ko: 위반 내용 말하기 }
         phrases: [새벽, 여섯 시, 일요일, 안내문, 주말, 아침 일찍, 규정, 위반]
-        follow_up: 공사를 언제 합니까?
+        follow_up: 공사는 주로 언제 합니까?
       - label: { en: Describe the harm, ko: 피해 설명하기 }
         phrases: [잠, 자다, 깨다, 소음, 스트레스, 먼지, 시끄럽다, 쉬다, 피곤, 수면]
         follow_up: 어떤 피해를 보셨습니까?

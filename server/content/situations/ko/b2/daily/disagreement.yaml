@@ -9,7 +9,7 @@ situations:
     prompt: 오랜 친구가 대출을 받아 한 회사의 주식에 전부 넣겠대요. 돈을 모으고 싶은 마음은 인정하되 반말로 반대하세요. 위험을 설명하고 다른 방법을 권하세요.
     opening_line: 월급만 모아서 언제 집을 사? 이번엔 진짜 확실하대.
     objectives:
-      - label: { en: Acknowledge the feeling, ko: 마음 인정하기 }
+      - label: { en: Acknowledge the feeling, ko: 마음 알아주기 }
         phrases: [$acknowledgement, 모으고 싶다]
         follow_up: 너도 답답하지 않아?
       - label: { en: Explain the risk, ko: 위험 설명하기 }
@@ -19,7 +19,7 @@ situations:
         phrases: [$alternative, 적금, 여윳돈, 조금씩, 나누다, 분산, 저축, 펀드, 소액, 예금, 적은 돈]
         follow_up: 그럼 나보고 어쩌라고?
     model_answers:
-      - 월급만으로 답답한 건 나도 이해해. 그래도 주식에 확실한 게 어디 있어? 떨어지면 돈은 없어지고 빚만 남잖아. 차라리 여윳돈으로 조금씩 해 보는 게 낫지 않을까?
+      - 월급만으로는 답답한 건 나도 이해해. 그래도 주식에 확실한 게 어디 있어? 떨어지면 돈은 없어지고 빚만 남잖아. 차라리 여윳돈으로 조금씩 해 보는 게 낫지 않을까?
       - 집값 생각하면 네 말도 맞긴 한데 난 반대야. 주가가 어떻게 되든 이자는 매달 나가잖아. 대출을 받기보다는 있는 돈을 여러 군데에 나눠서 넣어 봐.
     translation:
       title: Borrowing to invest
@@ -100,7 +100,7 @@ situations:
       - label: { en: Say what worries you, ko: 걱정되는 점 말하기 }
         phrases: [건강, 근육, 요요, 쓰러지다, 영양, 어지럽다, 다시 찌다, 몸, 위험, 해롭다, 기운, 병]
         follow_up: 한 달인데 무슨 일 있겠어요?
-      - label: { en: Suggest a better way, ko: 나은 방법 권하기 }
+      - label: { en: Suggest a better way, ko: 더 나은 방법 권하기 }
         phrases: [$alternative, 단백질, 세 끼, 식단, 줄이다, 운동, 골고루, 천천히, 채소]
         follow_up: 그럼 어떻게 빼요?
     model_answers:
@@ -152,7 +152,7 @@ situations:
     prompt: 형이 회사를 그만두고 전 재산으로 시골에 땅을 사서 농사를 짓겠대요. 지친 마음은 인정하되 반말로 반대하고, 현실적인 문제와 대안을 말하세요.
     opening_line: 도시 생활 지긋지긋해. 다음 달에 바로 내려갈 거야.
     objectives:
-      - label: { en: Acknowledge the feeling, ko: 마음 인정하기 }
+      - label: { en: Acknowledge the feeling, ko: 마음 알아주기 }
         phrases: [$acknowledgement, 지치다]
         follow_up: 내가 얼마나 지쳤는지 알지?
       - label: { en: Name the practical problem, ko: 현실적인 문제 말하기 }

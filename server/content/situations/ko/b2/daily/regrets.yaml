@@ -42,7 +42,7 @@ situations:
         follow_up: 왜 이렇게 된 것 같으세요?
       - label: { en: Say what you regret, ko: 후회 말하기 }
         phrases: [물어보다|찾아보다|일찍|진작|가져오다|들여놓다|알아보다|주다 & $regret, 관리, 신경, 돌보다]
-        follow_up: 이상한 건 언제 아셨어요?
+        follow_up: 돌아보면 어떤 점이 아쉬우세요?
       - label: { en: Say how it would have been, ko: 어땠을지 가정하기 }
         phrases: [살다, 살리다, 꽃, 죽다, 자라다, 건강, 싱싱, 시들다]
         follow_up: 다르게 키우셨으면 어땠을까요?
@@ -62,15 +62,15 @@ situations:
     icon: key
     register: polite
     partner: 부동산 중개인
-    prompt: 마음에 든 전셋집을 주말 동안 고민하는 사이에 다른 사람이 계약했어요. 중개인에게 후회를 말하고, 그 집에 살았다면 어땠을지 말한 뒤, 다음 매물을 부탁하세요.
+    prompt: 마음에 든 전셋집을 두고 주말 동안 고민하는 사이에 다른 사람이 계약했어요. 중개인에게 후회를 말하고, 그 집에 살았다면 어땠을지 말한 뒤, 다음 매물을 부탁하세요.
     opening_line: 그 집은 어제 다른 분이 계약하셨어요. 아깝게 됐네요.
     objectives:
       - label: { en: Say what you regret, ko: 후회 말하기 }
         phrases: [계약|결정|고민|망설이다 & $regret, 놓치다]
-        follow_up: 그날 왜 결정을 못 하셨어요?
+        follow_up: 그날 바로 정하지 못해서 아쉬우시죠?
       - label: { en: Imagine living there, ko: 살았다면 어땠을지 말하기 }
         phrases: [회사, 출근, 출퇴근, 햇빛, 가깝다, 넓다, 살다, 공원, 편하다, 좋았, 이사, 역]
-        follow_up: 그 집이 그렇게 마음에 드셨어요?
+        follow_up: 그 집에 사셨으면 뭐가 제일 좋았을까요?
       - label: { en: Ask about the next one, ko: 다음 매물 부탁하기 }
         phrases: [비슷하다, 연락, 매물, 다른 집, 나오면, 알리다, 소개, 찾아]
         follow_up: 다른 집을 찾아봐 드릴까요?
@@ -92,7 +92,7 @@ situations:
     register: polite
     partner: 어학당 동창
     prompt: 첫 한국어 선생님이 지난달에 퇴직하고 외국으로 떠나셨대요. 몇 년 동안 연락을 못 드렸어요. 동창에게 후회를 말하고, 알았다면 무엇을 했을지, 선생님 마음은 어땠을지 추측해 보세요.
-    opening_line: 송별회 때 선생님이 안부를 물으시더라고요. 몰랐어요?
+    opening_line: 송별회 때 선생님이 안부를 물으시더라고요. 떠나신 거 몰랐어요?
     objectives:
       - label: { en: Say what you regret, ko: 후회 말하기 }
         phrases: [연락|찾아뵙다|찾아뵐|진작|전화|인사|편지 & $regret, 연락]
@@ -102,14 +102,14 @@ situations:
         follow_up: 알았으면 왔을 거예요?
       - label: { en: Guess how the teacher felt, ko: 선생님 마음 추측하기 }
         phrases: [서운, 섭섭, 기다리다, 궁금, 보고 싶다, 기억, 슬프다, 실망, 생각]
-        follow_up: 선생님은 어떠셨을까요?
+        follow_up: 선생님 마음은 어떠셨을까요?
     model_answers:
       - 전혀 몰랐어요. 바쁘다는 핑계 대지 말고 진작 찾아뵐 걸 그랬어요. 알았더라면 무슨 일이 있어도 송별회에 갔을 텐데요. 소식 한 번 없어서 많이 서운하셨을 거예요.
       - 스승의 날에 전화라도 드렸어야 했는데 후회되네요. 떠나시는 줄 알았으면 감사 편지라도 써서 드렸을 거예요. 안부까지 물으신 걸 보면 제 소식이 궁금하셨나 봐요.
     translation:
       title: The teacher you never wrote to
       prompt: Your first Korean teacher retired and moved abroad last month, and you had not been in touch for years. Tell an old classmate your regret and what you would have done, and guess how the teacher felt.
-      opening_line: She asked after you at the farewell party. Didn't you know?
+      opening_line: She asked after you at the farewell party. Didn't you know she'd left?
       model_answers:
         - I had no idea. I should have visited instead of saying I was too busy. Had I known, I'd have gone to the party no matter what. She must have been hurt to hear nothing.
         - I should at least have rung on Teachers' Day. If I'd known she was leaving, I'd have written to thank her. Since she asked after me, she must have wondered how I was.
@@ -128,12 +128,12 @@ situations:
         follow_up: 그 사람 일부러 그런 걸까?
       - label: { en: Say what you regret, ko: 후회 말하기 }
         phrases: [의심|확인|직접|공식|입금|보내다|믿다 & $regret, 조심, 싸다]
-        follow_up: 이상한 낌새는 없었어?
+        follow_up: 표 살 때 어떻게 했어야 했을까?
       - label: { en: Say how it would have been, ko: 어땠을지 가정하기 }
         phrases: [지금쯤, 공연, 노래, 안에, 날리다, 당하다, 콘서트, 들어가다, 속다, 돈]
         follow_up: 조심했으면 달랐을까?
     model_answers:
-      - 처음부터 속일 작정이었나 봐. 값이 너무 쌀 때 의심했어야 했는데. 공식 사이트에서 취소 표를 기다렸더라면 지금쯤 안에서 노래 부르고 있을 텐데, 정말 미안해.
+      - 처음부터 속일 작정이었나 봐. 값이 너무 싸다 싶을 때 의심했어야 했는데. 공식 사이트에서 취소 표를 기다렸더라면 지금쯤 안에서 노래 부르고 있을 텐데, 정말 미안해.
       - 같은 표를 여러 명한테 판 모양이야. 돈부터 보내지 말고 직접 만나서 받을 걸 그랬어. 전화번호만 검색해 봤으면 이렇게 돈을 날리지는 않았을 거야.
     translation:
       title: The fake concert tickets
@@ -157,7 +157,7 @@ situations:
         follow_up: 짐작 가는 원인이 있으세요?
       - label: { en: Say what you regret, ko: 후회 말하기 }
         phrases: [참다|미루다|진작|바로|검진|일찍 & $regret, 미루다, 참다]
-        follow_up: 처음 아팠을 때는 어떻게 하셨어요?
+        follow_up: 그동안 참으신 게 후회되지 않으세요?
       - label: { en: Say how it would have been, ko: 어땠을지 가정하기 }
         phrases: [간단, 치료, 비용, 돈, 고생, 신경, 심하다, 아프다, 금방]
         follow_up: 일찍 오셨으면 어땠을까요?

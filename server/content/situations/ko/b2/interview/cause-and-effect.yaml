@@ -7,7 +7,7 @@ situations:
     register: formal
     partner: 인사 담당 임원
     prompt: 이력서에 일 년의 공백이 있습니다. 회사가 문을 닫았고 그사이 데이터 분석을 공부했습니다. 공백이 생긴 원인, 그 기간에 한 일, 그로 인한 변화를 격식 있게 설명하세요.
-    opening_line: 경력에 일 년이 비어 있는데, 어떻게 된 일입니까?
+    opening_line: 경력이 일 년 비어 있는데, 어떻게 된 일입니까?
     objectives:
       - label: { en: Explain the cause, ko: 원인 설명하기 }
         phrases: [문 닫다, 폐업, 경영, 부도, 망하다, 파산, 사정, 없어지다]
@@ -47,7 +47,7 @@ situations:
         phrases: [절반, 줄다, 비용, 만족, 재구매, 매출, 감소, 불만, 신뢰, 향상]
         follow_up: 어떤 효과가 있었습니까?
     model_answers:
-      - 조사해 보니 부정확한 치수 안내가 반품의 주된 원인이었습니다. 그래서 모든 상품을 직접 재서 표를 고쳤습니다. 그 결과 반품이 절반으로 줄었고 배송 비용 절감으로도 이어졌습니다.
+      - 조사해 보니 부정확한 치수 안내가 반품의 주된 원인이었습니다. 그래서 모든 상품을 직접 재서 치수표를 고쳤습니다. 그 결과 반품이 절반으로 줄었고 배송 비용 절감으로도 이어졌습니다.
       - 업체마다 사이즈 기준이 다른 탓에 고객들이 맞지 않는 옷을 받고 있었습니다. 체형별 착용 사진을 추가했더니 잘못된 주문이 줄었고, 그 덕분에 재구매율까지 올랐습니다.
     translation:
       title: What drove the result
@@ -63,7 +63,7 @@ situations:
     register: formal
     partner: 유통 회사 면접관
     prompt: 유통 회사 면접입니다. 1인 가구가 늘어나는 원인과 그것이 소비에 미치는 영향을 격식 있게 설명하고, 회사가 할 일을 한 가지 말하세요.
-    opening_line: 1인 가구는 왜 늘고 있고, 우리 업계에는 어떤 의미입니까?
+    opening_line: 1인 가구는 왜 늘고 있고, 우리 업계에는 어떤 영향을 줍니까?
     objectives:
       - label: { en: Explain the causes, ko: 원인 설명하기 }
         phrases: [결혼, 고령, 취업, 집값, 독립, 가치관, 비혼, 이혼, 혼자, 개인, 수명, 경제, 직장, 도시]
@@ -73,14 +73,14 @@ situations:
         follow_up: 소비는 어떻게 달라집니까?
       - label: { en: Say what the firm should do, ko: 회사가 할 일 말하기 }
         phrases: [상품, 제품, 매장, 배송, 개발, 서비스, 1인용, 만들다, 출시, 늘리다, 전략]
-        follow_up: 우리는 무엇을 해야 합니까?
+        follow_up: 우리 회사는 무엇을 해야 합니까?
     model_answers:
       - 결혼이 늦어지고 고령 인구가 많아진 것이 주된 원인입니다. 그로 인해 한 번에 많이 사기보다 조금씩 자주 사는 소비가 늘었습니다. 따라서 소포장 상품을 확대해야 한다고 생각합니다.
       - 취업 때문에 고향을 떠나 혼자 사는 청년이 많아졌습니다. 요리할 여유가 없다 보니 간편식 수요가 커졌고, 이것이 대형 마트의 부진으로 이어졌습니다. 주택가의 작은 매장을 늘릴 때입니다.
     translation:
       title: The rise of living alone
       prompt: At a retail interview, formally explain why one-person households are growing and how this affects spending, and name one thing the company should do.
-      opening_line: Why are one-person households growing, and what does it mean for us?
+      opening_line: Why are one-person households growing, and how does it affect our industry?
       model_answers:
         - Later marriage and an ageing population are the main causes. Because of that, people buy little and often. So I think we should expand small-pack products.
         - More young people leave home for work and live alone. With no time to cook, demand for ready meals grew, which hurt big supermarkets. It's time for more small neighbourhood stores.
@@ -91,7 +91,7 @@ situations:
     icon: code-slash
     register: polite
     partner: 의료 스타트업 대표
-    prompt: 간호사로 일하다가 불편한 병원 기록 프로그램 때문에 개발자가 됐어요. 그 문제가 현장에 미친 영향, 진로를 바꾼 과정, 그 경력이 지금 주는 효과를 설명하세요.
+    prompt: 간호사로 일하다가 불편한 병원 기록 프로그램 때문에 개발자가 됐어요. 그 문제가 현장에 미친 영향, 진로를 바꾼 과정, 그 경력이 지금 도움이 되는 점을 설명하세요.
     opening_line: 간호사에서 개발자라니 특이하네요. 무슨 계기가 있었어요?
     objectives:
       - label: { en: Explain the problem's effect, ko: 문제의 영향 설명하기 }
@@ -100,12 +100,12 @@ situations:
       - label: { en: Explain your change of path, ko: 진로를 바꾼 과정 말하기 }
         phrases: [코딩, 개발, 프로그래밍, 배우다, 공부, 학원, 전향, 진로 바꾸다]
         follow_up: 그래서 어떻게 하셨어요?
-      - label: { en: Say how it helps now, ko: 지금의 효과 말하기 }
+      - label: { en: Say how it helps now, ko: 지금 도움이 되는 점 말하기 }
         phrases: [사용자, 의료진, 이해, 덕분, 병원, 간호사, 현장 겪다|알다|이해]
         follow_up: 간호사 경력이 도움이 돼요?
     model_answers:
       - 기록 프로그램이 너무 복잡한 탓에 환자보다 화면을 보는 시간이 더 길었어요. 답답해서 코딩을 배우다 보니 직업까지 바꾸게 됐죠. 그 덕분에 의료진이 뭘 원하는지 바로 알아요.
-      - 같은 내용을 세 번씩 입력해야 했고, 그게 야근과 실수로 이어졌어요. 직접 고치고 싶었기 때문에 개발 공부를 시작했어요. 현장을 겪어 본 결과 사용자 입장에서 설계하는 습관이 생겼고요.
+      - 같은 내용을 세 번씩 입력해야 했고, 그게 야근과 실수로 이어졌어요. 직접 고치고 싶었기 때문에 개발 공부를 시작했어요. 현장을 겪어 본 덕분에 사용자 입장에서 설계하는 습관이 생겼고요.
     translation:
       title: From nurse to developer
       prompt: You were a nurse and became a developer because of clumsy hospital record software. Explain its effect on the ward, how you changed path and how that background helps now.
@@ -163,7 +163,7 @@ situations:
         follow_up: 부작용은 없습니까?
     model_answers:
       - 한국 드라마와 음악이 세계적으로 인기를 얻은 것이 가장 큰 원인입니다. 그 덕분에 촬영지 주변의 상권이 살아났습니다. 반면 주택가까지 사람이 몰린 탓에 주민들이 소음에 시달리고 있습니다.
-      - 한류 콘텐츠에 대한 관심이 실제 방문으로 이어졌다고 봅니다. 그 결과 지방에도 숙박과 안내 일자리가 늘었습니다. 그러나 임대료 상승으로 인해 오래된 가게들이 밀려나기도 합니다.
+      - 한류 콘텐츠에 대한 관심이 실제 방문으로 이어졌다고 봅니다. 그 결과 지방에도 숙박이나 관광 안내 분야의 일자리가 늘었습니다. 그러나 임대료 상승으로 인해 오래된 가게들이 밀려나기도 합니다.
     translation:
       title: Dramas and tourism
       prompt: At a tourism agency interview, formally explain why visitors to Korea have increased, and give one good and one bad local effect.

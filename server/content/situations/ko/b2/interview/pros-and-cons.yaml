@@ -6,12 +6,12 @@ situations:
     icon: search
     register: formal
     partner: 회계 법인 면접관
-    prompt: 자기소개서에 꼼꼼한 성격이라고 썼습니다. 그 성격이 일할 때 갖는 장점과 단점을 격식 있게 따져 보고, 단점을 어떻게 보완하는지 말하세요.
-    opening_line: 꼼꼼하다는 것이 늘 좋기만 할까요? 양쪽을 다 말씀해 보십시오.
+    prompt: 자기소개서에 꼼꼼한 성격이라고 썼습니다. 일할 때 드러나는 그 성격의 장점과 단점을 격식 있게 따져 보고, 단점을 어떻게 보완하는지 말하세요.
+    opening_line: 꼼꼼하다는 것이 늘 좋기만 할까요? 장단점을 모두 말씀해 보십시오.
     objectives:
       - label: { en: Give the advantage, ko: 장점 말하기 }
         phrases: [실수, 정확, 오류, 신뢰, 믿다, 품질, 완벽, 확인, 놓치다, 정확도]
-        follow_up: 어떤 도움이 됩니까?
+        follow_up: 일할 때 어떤 도움이 됩니까?
       - label: { en: Give the drawback, ko: 단점 말하기 }
         phrases: [시간, 느리다, 속도, 오래, 스트레스, 늦다, 피곤, 부담, 집착, 예민]
         follow_up: 불리한 점은 없습니까?
@@ -39,10 +39,10 @@ situations:
     objectives:
       - label: { en: Give the advantage, ko: 장점 말하기 }
         phrases: [빠르다, 속도, 비용, 시간, 효율, 싸다, 편리, 생산성, 대량]
-        follow_up: 얻는 것은 무엇입니까?
+        follow_up: 도입하면 어떤 점이 좋습니까?
       - label: { en: Give the drawback, ko: 단점 말하기 }
         phrases: [뉘앙스, 오역, 맥락, 문맥, 보안, 유출, 어색, 틀리다, 오류, 품질, 문화, 부자연, 감정, 정확]
-        follow_up: 잃는 것은 무엇입니까?
+        follow_up: 문제점은 없습니까?
       - label: { en: Say how far to use it, ko: 활용 범위 말하기 }
         phrases: [초안, 초벌, 검토, 검수, 사람, 단순, 설명서, 보조, 도구, 확인, 최종, 수정]
         follow_up: 어디까지 써야겠습니까?
@@ -104,15 +104,15 @@ situations:
         phrases: [수출, 기여, 도움, 이득, 시장, 보탬, 강점, 필요, 성장, 거래처]
         follow_up: 그래도 뽑아야 할 이유가 있습니까?
     model_answers:
-      - 해외 바이어와 모국어로 협상할 수 있다는 것이 장점입니다. 반면 한국어 보고서를 쓰는 속도는 아직 부족합니다. 다만 수출 확대라는 목표를 고려하면 회사에 도움이 되는 면이 더 큽니다.
-      - 한국의 업무 관행이 낯설고 비자 절차가 필요하다는 점은 불리합니다. 그 대신 현지 소비자가 무엇을 원하는지 잘 압니다. 관행은 금방 배울 수 있으니 새 시장을 여는 데 기여하겠습니다.
+      - 해외 바이어와 모국어로 협상할 수 있다는 것이 장점입니다. 반면 한국어 보고서를 쓰는 속도는 아직 느립니다. 다만 수출 확대라는 목표를 고려하면 회사에 도움이 되는 면이 더 큽니다.
+      - 한국의 업무 관행이 낯설고 비자 절차가 필요하다는 점은 불리합니다. 그 대신 현지 소비자가 무엇을 원하는지 잘 압니다. 관행은 빨리 익히고, 새 시장을 여는 데 기여하겠습니다.
     translation:
       title: Being the foreign candidate
       prompt: A trading company executive asks about your strengths and weaknesses as a foreign employee. Formally weigh both, and end with why the company still gains.
       opening_line: Compared with Korean applicants, what are your advantages and disadvantages?
       model_answers:
         - My advantage is negotiating with overseas buyers in my own language. On the other hand, I'm still slow at Korean reports. But given your export goals, the benefit is greater.
-        - Being new to Korean work customs and needing a visa count against me. On the other hand, I know what consumers abroad want. Customs are quickly learned, and I'll help open new markets.
+        - Being new to Korean work customs and needing a visa count against me. On the other hand, I know what consumers abroad want. I'll adapt quickly and help open new markets.
 
   - id: ko-b2-interview-influencer-marketing
     transfer_of: ko-b2-interview-ai-translation
@@ -133,14 +133,14 @@ situations:
         phrases: [$choice]
         follow_up: 그래서 저희는 어떻게 할까요?
     model_answers:
-      - 짧은 시간에 젊은 고객에게 브랜드를 알릴 수 있다는 게 장점이에요. 반면에 그 사람에게 논란이 생기면 저희 이미지도 같이 떨어져요. 예산을 고려하면 작은 채널 여러 곳에 맡기는 게 낫겠어요.
-      - 팬들이 믿고 사니까 효과는 빠르지만 비용이 크고 관심도 금방 식어요. 장단점을 따져 보면 유명인 한 명보다는 실제 고객에게 제품을 보내 후기를 받는 쪽을 추천해요.
+      - 짧은 시간에 젊은 고객에게 브랜드를 알릴 수 있다는 게 장점이에요. 반면에 그 사람에게 논란이 생기면 회사 이미지도 같이 나빠져요. 예산을 고려하면 작은 채널 여러 곳에 맡기는 게 낫겠어요.
+      - 팬들이 믿고 사니까 효과는 빠르지만 비용이 많이 들고 관심도 금방 식어요. 장단점을 따져 보면 유명인 한 명보다는 실제 고객에게 제품을 보내 후기를 받는 쪽을 추천해요.
     translation:
       title: Advertising with influencers
       prompt: At a cosmetics marketing interview, weigh the advantages and drawbacks of influencer advertising, and conclude what this low-budget firm should do.
       opening_line: Is it right for a small brand like ours to spend on influencers?
       model_answers:
-        - The advantage is reaching young customers quickly. On the other hand, any scandal drags our image down too. Given the budget, several small channels would be better.
+        - The advantage is reaching young customers quickly. On the other hand, any scandal drags the company's image down too. Given the budget, several small channels would be better.
         - Fans buy on trust, so it works fast, but it's costly and interest soon fades. On balance I'd recommend sending products to real customers for reviews over one big name.
 
   - id: ko-b2-interview-commission-pay

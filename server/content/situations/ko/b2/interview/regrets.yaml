@@ -7,7 +7,7 @@ situations:
     register: formal
     partner: 신입 공채 면접관
     open_question: true
-    prompt: 면접관이 대학 시절에서 아쉬운 점을 묻습니다. 하지 않아서 후회되는 일, 했더라면 어땠을지, 그래서 지금 하고 있는 노력을 격식 있게 말하세요.
+    prompt: 면접관이 대학 시절에 아쉬웠던 점을 묻습니다. 하지 않아서 후회되는 일, 했더라면 어땠을지, 그래서 지금 하고 있는 노력을 격식 있게 말하세요.
     opening_line: 대학 시절로 돌아간다면 무엇을 다르게 하겠습니까?
     objectives:
       - label: { en: Say what you regret, ko: 후회 말하기 }
@@ -43,13 +43,13 @@ situations:
         follow_up: 고객은 왜 마음을 바꿨다고 봅니까?
       - label: { en: Say what you should have done, ko: 했어야 하는 일 말하기 }
         phrases: [방문|연락|듣다|묻다|확인|제안|찾아가다|찾아뵙다|설명 & $regret, 소통, 관리, 관심, 만나다 & $regret]
-        follow_up: 무엇을 했어야 합니까?
+        follow_up: 그때 무엇을 했어야 한다고 봅니까?
       - label: { en: Say how it would have been, ko: 어땠을지 가정하기 }
         phrases: [계약, 결과, 지키다, 따내다, 놓치다, 빼앗기다, 성사, 유지, 떠나다]
         follow_up: 그랬다면 결과가 달랐겠습니까?
     model_answers:
       - 저는 가격만 강조했는데 고객은 사후 관리가 더 걱정이었던 모양입니다. 제안서를 쓰기 전에 무엇이 필요한지 물어봤어야 했습니다. 그랬더라면 계약을 놓치지 않았을 것입니다.
-      - 오래된 거래처라 안심한 사이에 경쟁사가 공을 많이 들였던 것 같습니다. 한 달에 한 번이라도 직접 방문할 걸 그랬습니다. 불만을 일찍 알았다면 결과는 달랐을지도 모릅니다.
+      - 오래된 거래처라 방심한 사이에 경쟁사가 공을 많이 들였던 것 같습니다. 한 달에 한 번이라도 직접 방문할 걸 그랬습니다. 불만을 일찍 알았다면 결과는 달랐을지도 모릅니다.
     translation:
       title: The contract you lost
       prompt: You once lost a big contract to a rival. Formally guess why the client left, and say what you should have done and how it would have turned out.
@@ -95,7 +95,7 @@ situations:
     prompt: 직접 운영하던 카페를 이 년 만에 닫았습니다. 손님이 적었던 이유를 추측하고, 후회되는 결정과 다르게 했다면 어땠을지를 격식 있게 말하세요.
     opening_line: 창업 경험이 있군요. 돌이켜 보면 무엇이 가장 아쉽습니까?
     objectives:
-      - label: { en: Guess why few customers came, ko: 손님이 적은 이유 추측하기 }
+      - label: { en: Guess why few customers came, ko: 손님이 적었던 이유 추측하기 }
         phrases: [위치, 골목, 가격, 홍보, 메뉴, 경쟁, 상권, 맛, 차별, 멀다, 유동]
         follow_up: 손님이 왜 적었다고 봅니까?
       - label: { en: Say what you regret, ko: 후회되는 결정 말하기 }
@@ -129,7 +129,7 @@ situations:
         follow_up: 무엇이 부족했다고 봅니까?
       - label: { en: Say what you should have done, ko: 했어야 하는 일 말하기 }
         phrases: [$regret]
-        follow_up: 그때 어떻게 했어야 합니까?
+        follow_up: 그때 어떻게 했어야 한다고 생각합니까?
       - label: { en: Say what is different, ko: 달라진 점 말하기 }
         phrases: [올해, 이번, 지금, 그동안, 일 년, 달라지다, 노력]
         follow_up: 올해는 무엇이 다릅니까?
@@ -155,13 +155,13 @@ situations:
     objectives:
       - label: { en: Say what you regret, ko: 후회 말하기 }
         phrases: [말하다|말|의견|보고|건의|말씀드리다 & $regret, 용기, 침묵]
-        follow_up: 그때 왜 가만히 있었어요?
+        follow_up: 그 일에서 어떤 점이 제일 후회돼요?
       - label: { en: Say how it would have been, ko: 어땠을지 가정하기 }
         phrases: [천막, 실내, 취소, 대비, 공연, 관객, 대책, 연기, 막다, 피해, 준비]
         follow_up: 말했다면 달라졌을까요?
       - label: { en: Say how you act now, ko: 지금의 태도 말하기 }
         phrases: [지금, 이제, 요즘, 그 후|뒤|이후, 적극, 앞으로]
-        follow_up: 지금이라면 어떻게 해요?
+        follow_up: 지금은 그런 상황에서 어떻게 해요?
     model_answers:
       - 비 대책이 없는 걸 알면서도 막내라서 가만히 있었어요. 혼나더라도 말했어야 했는데요. 천막만 준비했더라면 공연이 취소되지는 않았을 거예요. 지금은 걱정되는 게 있으면 바로 공유해요.
       - 야외 공연이 비로 무산된 날이요. 선배들이 알아서 하겠지 하고 넘기지 말고 건의할 걸 그랬어요. 그랬으면 실내 장소라도 잡아 뒀을 텐데요. 그 뒤로는 직급과 상관없이 의견을 내요.

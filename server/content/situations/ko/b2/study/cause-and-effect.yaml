@@ -7,7 +7,7 @@ situations:
     register: formal
     partner: 한국 사회 수업 교수
     prompt: 한국 사회 수업에서 저출산에 대해 발표합니다. 주요 원인과 사회에 미치는 영향을 격식 있게 설명하고, 필요한 대책을 하나 말하세요.
-    opening_line: 출산율은 왜 이렇게 낮고, 그 결과는 무엇입니까?
+    opening_line: 출산율은 왜 이렇게 낮고, 그로 인해 어떤 문제가 생깁니까?
     objectives:
       - label: { en: Explain the causes, ko: 원인 설명하기 }
         phrases: [집값, 주거, 교육비, 양육, 육아, 경력, 경쟁, 근무 시간, 경제, 비용, 취업, 돈, 결혼, 부담]
@@ -24,7 +24,7 @@ situations:
     translation:
       title: Korea's low birth rate
       prompt: You present on the low birth rate in a Korean society class. Formally explain its main causes and social effects, and suggest one solution.
-      opening_line: Why is the birth rate so low, and with what result?
+      opening_line: Why is the birth rate so low, and what problems does that cause?
       model_answers:
         - High housing and education costs make many give up on children. As a result the workforce shrinks and pension burdens on the young grow. So housing support for newlyweds is urgent.
         - The main cause is how hard it is to combine work and childcare. With fewer children rural schools close, which leads to further decline. People need to be able to take leave without stigma.
@@ -102,7 +102,7 @@ situations:
         follow_up: 백성의 삶은 어떻게 달라졌습니까?
       - label: { en: Explain the effect today, ko: 오늘날의 영향 설명하기 }
         phrases: [오늘날, 지금, 현재, 현대, 문맹, 요즘, 컴퓨터, 디지털, 세계]
-        follow_up: 지금은 어떤 영향이 남아 있습니까?
+        follow_up: 오늘날에는 어떤 영향을 미치고 있습니까?
     model_answers:
       - 한자가 너무 어려운 탓에 백성들은 억울한 일이 있어도 글로 알릴 수 없었습니다. 한글이 만들어진 결과 평민도 편지를 쓰게 되었고, 이는 오늘날의 낮은 문맹률로 이어졌습니다.
       - 우리말과 중국 글자가 서로 맞지 않았기 때문에 새 문자가 필요했습니다. 배우기 쉬운 덕분에 여성과 서민 사이에 소설이 널리 퍼졌습니다. 지금 외국인이 며칠 만에 글자를 읽는 것도 그 영향입니다.
@@ -150,7 +150,7 @@ situations:
     register: casual
     partner: 어학당 친구
     prompt: 한국인 가족의 집에서 하숙을 시작한 뒤 말하기가 크게 늘었어요. 친한 친구에게 그 원인과 실력에 생긴 변화, 그것이 생활에 미친 영향을 반말로 설명하세요.
-    opening_line: 너 석 달 만에 왜 이렇게 말을 잘하게 됐어?
+    opening_line: 너 어떻게 석 달 만에 이렇게 말을 잘하게 됐어?
     objectives:
       - label: { en: Explain the cause, ko: 원인 설명하기 }
         phrases: [하숙, 가족, 아주머니, 홈스테이, 같이 살다, 매일 대화]
@@ -162,12 +162,12 @@ situations:
         phrases: [자신감, 친구, 전화, 아르바이트, 병원, 혼자, 생활, 편하다, 주문, 사람들]
         follow_up: 생활도 달라졌어?
     model_answers:
-      - 하숙집으로 옮긴 덕분이야. 저녁마다 아주머니랑 수다를 떨다 보니 교과서에 없는 표현이 입에 붙더라. 그 결과 자신감이 생겨서 이제는 병원 예약도 전화로 해.
-      - 영어를 못하는 가족이랑 사는 게 제일 큰 이유야. 손짓으로라도 말해야 했기 때문에 머릿속으로 번역하는 버릇이 없어졌어. 그게 한국 친구를 사귀는 걸로 이어졌고.
+      - 하숙집으로 옮긴 덕분이야. 저녁마다 아주머니랑 수다를 떨다 보니 교과서에 없는 표현이 입에 붙더라. 그래서 자신감이 생겨서 이제는 병원 예약도 전화로 해.
+      - 영어를 못하는 가족이랑 사는 게 제일 큰 이유야. 어떻게든 한국어로 말해야 하다 보니 머릿속으로 번역하는 버릇이 없어졌어. 그 덕분에 한국 친구도 많이 사귀었고.
     translation:
       title: Why your speaking took off
       prompt: Your speaking improved greatly after you began lodging with a Korean family. Explain to a friend the cause, the change in your skills and the effect on your life. Use casual speech (반말).
       opening_line: How did you get so fluent in three months?
       model_answers:
         - It's thanks to moving into a boarding house. Chatting with the landlady every evening, I picked up phrases no textbook has. So I got confident, and now I even make doctor's appointments by phone.
-        - The main reason is living with a family who speak no English. I had to get things across somehow, so I stopped translating in my head. That led to making Korean friends.
+        - The main reason is living with a family who speak no English. I had to get things across in Korean somehow, so I stopped translating in my head. Thanks to that, I've made lots of Korean friends too.

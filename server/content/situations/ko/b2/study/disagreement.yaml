@@ -20,7 +20,7 @@ situations:
         follow_up: 그럼 어떻게 모아요?
     model_answers:
       - 시간이 부족한 건 맞지만 같은 과 학생들은 생각이 비슷해서 결과가 한쪽으로 치우치지 않을까요? 차라리 학교 게시판에 링크를 올리면 하루 만에 백 명은 모일 거예요.
-      - 빨리 끝내자는 마음은 이해해요. 그런데 스무 명으로는 교수님이 신뢰하기 어렵다고 하실 것 같아요. 대상을 좁히기보다는 질문 수를 줄이고 학생 식당 앞에서 받아 보면 어떨까요?
+      - 빨리 끝내고 싶은 마음은 이해해요. 그런데 스무 명으로는 교수님이 신뢰하기 어렵다고 하실 것 같아요. 대상을 좁히기보다는 질문 수를 줄이고 학생 식당 앞에서 설문을 받아 보면 어떨까요?
     translation:
       title: Surveying only your friends
       prompt: To save time, your group leader wants to survey just twenty friends in your department. Acknowledge the constraint but disagree politely, and give the flaw and an alternative.
@@ -34,7 +34,7 @@ situations:
     icon: library
     register: formal
     partner: 토론 상대
-    prompt: 토론에서 상대가 취업률이 낮은 인문학과를 없애야 한다고 주장합니다. 일부는 인정하면서 격식 있게 반론하세요. 인문학의 가치를 근거로 들고 대안을 제시하세요.
+    prompt: 토론에서 상대가 취업률이 낮은 인문 계열 학과를 없애야 한다고 주장합니다. 일부는 인정하면서 격식 있게 반론하세요. 인문학의 가치를 근거로 들고 대안을 제시하세요.
     opening_line: 취업도 안 되는 학과에 등록금을 쓰는 것은 낭비입니다.
     objectives:
       - label: { en: Acknowledge a point, ko: 일부 인정하기 }
@@ -47,7 +47,7 @@ situations:
         phrases: [$alternative, 복수 전공, 융합, 연계, 인턴, 지원, 개편, 프로그램, 결합, 교육 과정]
         follow_up: 그럼 취업 문제는 어떻게 합니까?
     model_answers:
-      - 취업률이 낮다는 지적은 사실입니다. 그러나 기술이 발전할수록 윤리적으로 판단하는 능력이 오히려 더 필요합니다. 학과를 없애기보다는 공학과 연계한 과정을 만드는 것이 낫지 않겠습니까?
+      - 취업률이 낮은 것은 사실입니다. 그러나 기술이 발전할수록 윤리적으로 판단하는 능력이 오히려 더 필요합니다. 학과를 없애기보다는 공학과 연계한 과정을 만드는 것이 낫지 않겠습니까?
       - 학생들의 진로를 걱정하시는 점에는 공감하지만 결론에는 동의하기 어렵습니다. 대학은 비판적 사고를 기르는 곳이기도 합니다. 폐지 대신 복수 전공과 인턴 기회를 늘려야 합니다.
     translation:
       title: Are the humanities useless?
@@ -63,7 +63,7 @@ situations:
     register: casual
     partner: 어학당 친구
     prompt: 친한 어학당 친구가 수업을 그만두고 드라마만 보면서 공부하겠대요. 드라마의 효과는 인정하되 반말로 반대하고, 한계와 더 나은 방법을 말하세요.
-    opening_line: 문법은 시간 낭비야. 드라마만 봐도 다 늘던데?
+    opening_line: 문법은 시간 낭비야. 드라마만 봐도 실력이 늘던데?
     objectives:
       - label: { en: Acknowledge the benefit, ko: 효과 인정하기 }
         phrases: [$acknowledgement, 드라마 & 도움|재미있다]
@@ -71,7 +71,7 @@ situations:
       - label: { en: Point out the limits, ko: 한계 말하기 }
         phrases: [글, 틀리다, 고치다, 존댓말, 시험, 격식, 토픽, 정확, 반말, 기초, 문장, 한계, 쓰기 & 문법|드라마|시험]
         follow_up: 드라마만 보면 뭐가 문제야?
-      - label: { en: Suggest a better way, ko: 나은 방법 말하기 }
+      - label: { en: Suggest a better way, ko: 더 나은 방법 말하기 }
         phrases: [둘 다, 병행, 복습, 계속, 수업, 같이 공부|하다, $alternative & 수업|문법|드라마|공부|책|학원]
         follow_up: 그럼 어떻게 하라고?
     model_answers:
@@ -133,7 +133,7 @@ situations:
         phrases: [$alternative, 한 층, 일부, 근로, 무인, 자원봉사, 예약, 기간만, 연장]
         follow_up: 비용은 어떻게 줄입니까?
     model_answers:
-      - 운영비가 부담된다는 점은 이해합니다. 하지만 낮에 아르바이트를 하는 학생들은 밤밖에 공부할 시간이 없습니다. 전부 닫기보다는 한 층만 열어 두는 것이 어떻겠습니까?
+      - 운영비가 부담된다는 점은 이해합니다. 하지만 낮에 아르바이트를 하는 학생들은 공부할 시간이 밤밖에 없습니다. 전부 닫기보다는 한 층만 열어 두는 것이 어떻겠습니까?
       - 평소에 이용자가 적은 것은 사실입니다. 그렇지만 시험 기간에는 새벽에도 자리가 모자라고, 카페에 갈 형편이 안 되는 학생도 있습니다. 폐쇄 대신 무인 출입 방식을 검토해 주십시오.
     translation:
       title: Closing the library at night

@@ -48,7 +48,7 @@ situations:
         follow_up: 어떤 제안을 했습니까?
     model_answers:
       - 기사에 따르면 한국 청소년은 하루 평균 여섯 시간밖에 자지 않는다고 합니다. 연구진은 수면 부족이 기억력을 떨어뜨린다고 지적하면서 등교 시간을 늦추자고 제안했습니다.
-      - 한마디로 잠을 줄여 공부하면 오히려 손해라는 내용입니다. 청소년의 수면은 여섯 시간에 그치는데, 그러면 배운 것을 기억하기 어렵다고 합니다. 그래서 연구진은 학교가 등교를 늦춰야 한다고 주장합니다.
+      - 한마디로 잠을 줄여 공부하면 오히려 손해라는 내용입니다. 청소년의 수면 시간은 여섯 시간에 그치는데, 그러면 배운 것을 기억하기 어렵다고 합니다. 그래서 연구진은 학교가 등교 시간을 늦춰야 한다고 주장합니다.
     translation:
       title: Summarising an article
       prompt: "You present an article: Korean teenagers sleep six hours on average, researchers find this harms memory, and they propose later school starts. Summarise it formally."
@@ -70,10 +70,10 @@ situations:
         follow_up: 주제는 괜찮대요?
       - label: { en: Report the instruction, ko: 지시 전하기 }
         phrases: [사례, 세 개]
-        follow_up: 보완하라는 건요?
+        follow_up: 보완하라고 하신 건 없어요?
       - label: { en: Report the question, ko: 질문 전하기 }
         phrases: [초안]
-        follow_up: 일정 얘기는 없으셨어요?
+        follow_up: 일정 얘기는 안 하셨어요?
     model_answers:
       - 생각보다 분위기가 좋았어요. 주제는 흥미롭다고 하셨어요. 다만 근거가 약하니까 사례를 세 개 더 찾으라고 하시더라고요. 초안은 언제 볼 수 있냐고 물으셔서 상의해 보겠다고 했어요.
       - 요약하면 방향은 맞는데 자료가 부족하다는 말씀이었어요. 주제 자체는 재미있대요. 사례를 세 가지 추가하래요. 그리고 초안이 언제쯤 나오냐고 하셨는데, 이달 말이면 될까요?
@@ -105,7 +105,7 @@ situations:
         follow_up: 따로 질문할 수 있을까요?
     model_answers:
       - 핵심은 학점보다 경험이 중요하다는 얘기였어요. 자기소개서에는 성실하다는 말 대신 실제로 한 일을 구체적으로 쓰라고 하셨어요. 궁금한 게 있으면 이메일로 물어보래요.
-      - 그 선배님에 따르면 회사는 성적보다 뭘 해 봤는지를 본대요. 아르바이트도 좋은 경험이라고 하셨어요. 자소서는 숫자를 넣어서 쓰라고 하셨고, 질문은 메일로 보내 달라고 하셨어요.
+      - 그 선배님 말씀으로는 회사는 성적보다 뭘 해 봤는지를 본대요. 아르바이트도 좋은 경험이라고 하셨어요. 자소서는 숫자를 넣어서 쓰라고 하셨고, 질문은 메일로 보내 달라고 하셨어요.
     translation:
       title: The careers talk
       prompt: At a careers talk, a graduate said experience beats grades, advised being specific in applications and invited questions by email. Summarise it for a younger student who missed it.
@@ -150,7 +150,7 @@ situations:
     register: casual
     partner: 기숙사 룸메이트
     prompt: 친한 룸메이트 대신 기숙사 설명회에 다녀왔어요. "다음 학기에 기숙사비가 오릅니다. 방학에는 짐을 빼 주세요. 연장 신청은 20일까지 하세요." 들은 내용을 반말로 전하세요.
-    opening_line: 설명회에서 뭐래? 나 알아야 되는 거 있어?
+    opening_line: 설명회에서 뭐래? 내가 알아야 되는 거 있어?
     objectives:
       - label: { en: Report the fee news, ko: 비용 소식 전하기 }
         phrases: [기숙사비, 오르다, 인상, 비싸지다]
@@ -163,7 +163,7 @@ situations:
         follow_up: 계속 살려면 어떡해?
     model_answers:
       - 안 좋은 소식부터 말하면 다음 학기에 기숙사비가 오른대. 그리고 방학에는 방을 비워야 하니까 짐을 다 빼 달라고 하더라. 계속 살 사람은 이십 일까지 신청하래.
-      - 제일 급한 건 연장 신청인데 이십 일까지 하라고 했어. 사감 선생님에 따르면 비용은 다음 학기부터 인상된다고 해. 방학 동안 짐을 두고 가는 것도 안 된대.
+      - 제일 급한 건 연장 신청인데 이십 일까지 하라고 했어. 사감 선생님 말로는 다음 학기부터 기숙사비가 인상된대. 방학 동안 짐을 두고 가는 것도 안 된대.
     translation:
       title: News from the dorm meeting
       prompt: "You attended the dorm meeting for your roommate: \"Fees rise next term. Clear your things out for the vacation. Apply to extend by the 20th.\" Pass it on. Use casual speech (반말)."

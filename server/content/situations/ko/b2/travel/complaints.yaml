@@ -73,7 +73,7 @@ situations:
         follow_up: 사용은 하실 수 있지 않나요?
       - label: { en: Ask for compensation, ko: 보상 요구하기 }
         phrases: [수리, 보상, 배상, 새 가방, 대체, 교환, 고치다, 변상, 책임, 새것, 물어 주다]
-        follow_up: 무엇을 원하세요?
+        follow_up: 그럼 어떻게 해 드리면 될까요?
     model_answers:
       - 맡길 때는 멀쩡했는데 바퀴가 완전히 부서져서 나왔어요. 여행이 일주일이나 남았는데 끌 수도 없으니 작은 파손이 아니죠. 수리비를 보상해 주셨으면 합니다.
       - 출발 전에 찍은 사진을 보시면 운송 중에 파손된 게 분명해요. 이 무거운 걸 여행 내내 들고 다닐 수는 없잖아요. 오늘 바로 쓸 수 있는 대체 가방을 마련해 주세요.
@@ -125,7 +125,7 @@ situations:
     objectives:
       - label: { en: Object to the charge, ko: 결제에 항의하기 }
         phrases: [결제, 청구, 수리비, 20만, 요금, 돈, 부당, 동의]
-        follow_up: 어떤 점이 문제라는 말씀입니까?
+        follow_up: 어떤 점이 문제라는 말씀이십니까?
       - label: { en: Give your evidence, ko: 증거 대기 }
         phrases: [사진, 원래, 빌릴 때, 증거, 처음부터, 기록, 영상, 이미]
         follow_up: 증명하실 수 있습니까?
@@ -157,12 +157,12 @@ situations:
         follow_up: 손님이 늦으신 거 아닌가요?
       - label: { en: Explain your loss, ko: 손해 설명하기 }
         phrases: [유람선, 예약, 손해, 배, 일정, 못 타다]
-        follow_up: 그래서 무슨 문제가 생기셨어요?
+        follow_up: 그것 때문에 손해 보신 게 있으세요?
       - label: { en: Ask for a remedy, ko: 조치 요구하기 }
         phrases: [다음 버스|차, 환불, 보상, 무료, 바꾸다, 책임, 새 표, 배상, 다른 표, 돌려주다, 돈]
         follow_up: 어떻게 해 드릴까요?
     model_answers:
-      - 제가 늦은 게 아니라 버스가 오 분 일찍 떠난 거예요. 그 바람에 예약해 둔 유람선까지 못 타게 됐어요. 다음 버스표로 무료로 바꿔 주셨으면 합니다.
+      - 제가 늦은 게 아니라 버스가 오 분 일찍 떠난 거예요. 그 바람에 예약해 둔 유람선까지 못 타게 됐어요. 추가 요금 없이 다음 버스표로 바꿔 주셨으면 합니다.
       - 표에는 열 시 출발이라고 되어 있는데 예정보다 먼저 가 버렸잖아요. 유람선 요금까지 날리게 생겼어요. 운행 기록을 확인해 보시고 회사에서 보상해 주세요.
     translation:
       title: The coach left early

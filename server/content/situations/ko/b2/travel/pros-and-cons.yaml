@@ -39,7 +39,7 @@ situations:
     objectives:
       - label: { en: Weigh up the hanok, ko: 한옥 따져 보기 }
         phrases: [한옥, 온돌, 마당, 전통]
-        follow_up: 한옥은 어떤 점이 좋고 나빠요?
+        follow_up: 한옥은 장단점이 뭐예요?
       - label: { en: Weigh up the hotel, ko: 호텔 따져 보기 }
         phrases: [호텔, 침대, 시설]
         follow_up: 호텔은요?
@@ -47,7 +47,7 @@ situations:
         phrases: [아이|애|자녀|아기 & $choice, $choice]
         follow_up: 저희 아이한테는 어디가 맞을까요?
     model_answers:
-      - 한옥은 마당에서 놀 수 있다는 장점이 있지만 방음이 잘 안 돼요. 호텔은 편리한 반면에 특별한 추억은 없죠. 아이가 밤에 잘 자는 편이면 한옥을 추천해요.
+      - 한옥은 마당에서 놀 수 있다는 장점이 있지만 방음이 잘 안 돼요. 호텔은 편리한 반면에 특별한 추억을 만들기는 어렵죠. 아이가 밤에 잘 자는 편이면 한옥을 추천해요.
       - 한옥은 분위기가 좋은 대신 화장실이 좁고 겨울에는 추워요. 호텔은 좀 비싸긴 해도 욕조가 있고 조식도 나오고요. 아이가 아직 어리니까 호텔이 낫겠어요.
     translation:
       title: Hanok or hotel?
@@ -63,7 +63,7 @@ situations:
     register: polite
     partner: 여행 방송 진행자
     prompt: 여행 팟캐스트에 출연했어요. 혼자 하는 여행의 좋은 점과 나쁜 점을 따져 보고, 어떤 사람에게 맞는지 결론을 내리세요.
-    opening_line: 혼자서 전국을 도셨다고요. 해 보니 득과 실이 뭐던가요?
+    opening_line: 혼자서 전국을 도셨다고요. 해 보니 어떤 점이 좋고 어떤 점이 아쉽던가요?
     objectives:
       - label: { en: Give an advantage, ko: 장점 말하기 }
         phrases: [자유, 마음대로, 눈치, 원하다, 사귀다, 내 속도, 편하다, 마음껏, 집중, 스스로, 맞추다]
@@ -76,7 +76,7 @@ situations:
         follow_up: 어떤 분께 권하시겠어요?
     model_answers:
       - 일정을 마음대로 바꿀 수 있다는 게 가장 큰 장점이에요. 반면에 숙박비를 나눌 수 없어서 비용 부담은 크죠. 그래도 남에게 맞추느라 지친 분들께는 꼭 추천해요.
-      - 눈치 볼 일이 없고 현지 사람과도 쉽게 친해져요. 그 대신 밤에는 외롭고, 아플 때 도와줄 사람이 없어요. 따져 보면 혼자 있는 시간을 즐기는 성격에 잘 맞아요.
+      - 눈치 볼 일이 없고 현지 사람과도 쉽게 친해져요. 그 대신 밤에는 외롭고, 아플 때 도와줄 사람이 없어요. 따져 보면 혼자 있는 시간을 즐기는 분께 잘 맞아요.
     translation:
       title: Travelling alone
       prompt: You are a guest on a travel podcast. Weigh the good and bad sides of travelling alone, and conclude who it suits.
@@ -105,7 +105,7 @@ situations:
         follow_up: 그래서 뭘로 예약해?
     model_answers:
       - 직항은 비싼 대신 도착한 날부터 바로 놀 수 있어. 경유는 돈을 아낄 수 있지만 공항에서 하루를 버리는 셈이잖아. 휴가가 짧은 걸 생각하면 직항이 나을 것 같아.
-      - 경유는 피곤하다는 단점이 있긴 한데 그 돈이면 호텔에서 나흘은 자. 직항은 몸이 편한 반면에 예산이 너무 빠듯해져. 우리 시간은 많으니까 경유로 가자.
+      - 경유는 피곤하다는 단점이 있긴 한데 그 돈이면 호텔에서 나흘은 잘 수 있어. 직항은 몸이 편한 반면에 예산이 너무 빠듯해져. 우리 시간은 많으니까 경유로 가자.
     translation:
       title: Direct or with a stopover?
       prompt: "You and a close cousin are choosing flights to Europe: direct for 1.5 million won, or 950,000 with a ten-hour stopover. Weigh each and reach a conclusion. Use casual speech (반말)."
@@ -120,7 +120,7 @@ situations:
     icon: leaf
     register: polite
     partner: 산악회 총무
-    prompt: 산악회에서 내장산에 갈 날짜를 정해요. 단풍이 절정인 시월 말과 한산한 십일월 중순의 장단점을 비교하고, 하나를 고르세요.
+    prompt: 산악회에서 속리산에 갈 날짜를 정해요. 단풍이 절정인 시월 말과 한산한 십일월 중순의 장단점을 비교하고, 하나를 고르세요.
     opening_line: 회원들 의견이 반반이에요. 언제 가는 게 좋을까요?
     objectives:
       - label: { en: Weigh up the peak season, ko: 단풍철 따져 보기 }
@@ -134,18 +134,18 @@ situations:
         follow_up: 결국 언제가 낫겠어요?
     model_answers:
       - 시월 말은 단풍이 제일 예쁜 반면에 주차하는 데만 두 시간이 걸려요. 십일월은 잎이 좀 지긴 하지만 여유롭게 걸을 수 있고요. 인원이 많은 걸 고려하면 십일월이 낫겠어요.
-      - 중순에 가면 한산하고 숙소도 싸다는 장점이 있어요. 대신 춥고 해가 짧죠. 절정일 때는 붐비지만 일 년에 한 번뿐인 풍경이니까 저는 시월 말을 추천해요.
+      - 십일월 중순에 가면 한산하고 숙소도 싸다는 장점이 있어요. 대신 춥고 해가 짧죠. 절정일 때는 붐비지만 일 년에 한 번뿐인 풍경이니까 저는 시월 말을 추천해요.
     translation:
       title: Peak season or later?
-      prompt: Your hiking club is fixing a date for Naejangsan. Compare late October, when the leaves peak, with quiet mid-November, and choose one.
+      prompt: Your hiking club is fixing a date for Songnisan. Compare late October, when the leaves peak, with quiet mid-November, and choose one.
       opening_line: The members are split. When should we go?
       model_answers:
         - Late October has the best leaves, but parking alone takes two hours. In November some leaves are down, but we can walk in peace. Given our numbers, November is better.
-        - Mid-month has the advantage of quiet trails and cheap rooms, but it's cold with short days. The peak is crowded, but it's a once-a-year sight, so I recommend late October.
+        - Mid-November has the advantage of quiet trails and cheap rooms, but it's cold with short days. The peak is crowded, but it's a once-a-year sight, so I recommend late October.
 
   - id: ko-b2-travel-package-tour
     transfer_of: ko-b2-travel-solo-travel
-    title: 패키지여행의 득실
+    title: 패키지여행, 괜찮을까요
     icon: people
     register: polite
     partner: 이웃 어른
@@ -163,7 +163,7 @@ situations:
         follow_up: 나한테는 뭐가 맞겠어요?
     model_answers:
       - 패키지는 가이드가 다 알아서 해 주니까 말이 안 통해도 걱정이 없어요. 반면에 일정이 빡빡하고 쇼핑도 따라다녀야 해요. 그래도 처음이시니까 패키지를 추천해 드려요.
-      - 숙소와 교통을 직접 예약할 필요가 없다는 게 장점이에요. 대신 마음에 드는 곳이 있어도 오래 머물 자유가 없죠. 둘 다 고려하면 자유 시간이 하루쯤 있는 상품이 낫겠어요.
+      - 숙소와 교통을 직접 예약할 필요가 없다는 게 장점이에요. 대신 마음에 드는 곳이 있어도 자유롭게 오래 머물 수가 없죠. 둘 다 고려하면 자유 시간이 하루쯤 있는 상품이 낫겠어요.
     translation:
       title: Is a package tour worth it?
       prompt: An older neighbour asks whether to make a first trip abroad on a package tour. Explain its advantages and drawbacks, and recommend what suits them.

@@ -11,7 +11,7 @@ situations:
     objectives:
       - label: { en: Say what you regret, ko: 후회 말하기 }
         phrases: [기차|차|표|말|출발 & $regret, 내 잘못, 후회, 탈걸]
-        follow_up: 지금은 어떻게 생각해?
+        follow_up: 차로 오자고 한 거 후회 안 돼?
       - label: { en: Say how it would have been, ko: 어땠을지 가정하기 }
         phrases: [벌써, 지금쯤, 도착, 이미, $number 시간, 금방, 편하다, 갔겠, 안 막히다]
         follow_up: 기차를 탔으면 어땠을까?
@@ -67,15 +67,15 @@ situations:
     objectives:
       - label: { en: Guess where you lost it, ko: 잃어버린 곳 추측하기 }
         phrases: [$transport|$place|벤치|선반|화장실|의자 & 두다|놓다|떨어뜨리다|잃어버리다]
-        follow_up: 마지막으로 본 게 어디예요?
+        follow_up: 마지막으로 보신 게 어디예요?
       - label: { en: Say what you regret, ko: 후회되는 행동 말하기 }
         phrases: [가방|목|확인|백업|저장|이름|연락처 & $regret, 조심, 챙기다]
-        follow_up: 따로 챙겨 두지는 않으셨어요?
+        follow_up: 많이 속상하시죠? 뭐가 제일 후회되세요?
       - label: { en: Say how it would have been, ko: 어땠을지 가정하기 }
         phrases: [사진|카메라|잃어버리다|찾다 & 텐데|거예요|겁니다|않았을, 잃어버리다, 추억]
-        follow_up: 중요한 게 들어 있나 봐요?
+        follow_up: 미리 대비해 두셨으면 좀 달랐을까요?
     model_answers:
-      - 졸다가 급하게 내리느라 기차 선반에 두고 내렸나 봐요. 그냥 목에 걸고 있을 걸 그랬어요. 어젯밤에 백업만 했더라면 사진이라도 남았을 텐데 너무 속상하네요.
+      - 졸다가 급하게 내리느라 기차 선반에 두고 왔나 봐요. 그냥 목에 걸고 있을 걸 그랬어요. 어젯밤에 백업만 했더라면 사진이라도 남았을 텐데 너무 속상하네요.
       - 아마 역 앞 벤치에 놓고 온 것 같아요. 일어날 때 자리를 한 번 더 확인했어야 했어요. 연락처라도 붙여 놨으면 금방 찾을 수 있었을 거예요.
     translation:
       title: The missing camera
@@ -157,12 +157,12 @@ situations:
         follow_up: 어제는 왜 그냥 가셨어요?
       - label: { en: Say what you would have done, ko: 어떻게 했을지 가정하기 }
         phrases: [선물, $family, 마시다, 쓰다, 기념, 집 놓다, 매일, 가져가다]
-        follow_up: 어디에 쓰시려던 거예요?
+        follow_up: 사셨으면 어디에 쓰셨을 것 같아요?
       - label: { en: Ask for a similar one, ko: 비슷한 것이 있는지 묻기 }
         phrases: [비슷하다, 같은, 주문, 다른 찻잔, 만들다, 구하다, 재고, 또 있다]
         follow_up: 다른 걸 보여 드릴까요?
     model_answers:
-      - 아, 어제 망설이지 말고 바로 살 걸 그랬어요. 어머니께 선물했으면 정말 좋아하셨을 텐데요. 밤새 눈에 아른거려서 다시 왔는데, 혹시 비슷한 찻잔은 없을까요?
+      - 아, 어제 망설이지 말고 바로 살 걸 그랬어요. 어머니께 선물해 드렸으면 정말 좋아하셨을 텐데요. 밤새 눈에 아른거려서 다시 왔는데, 혹시 비슷한 찻잔은 없을까요?
       - 하나뿐인 줄 알았더라면 예약이라도 해 뒀을 거예요. 그걸로 차를 마실 때마다 이번 여행이 생각났을 텐데 아쉽네요. 같은 색으로 하나 주문할 수 있을까요?
     translation:
       title: The teacup that got away

@@ -76,7 +76,7 @@ situations:
         follow_up: 뭘 바꾸면 될까요?
     model_answers:
       - 교육도 없이 바로 실무에 투입한 탓이 커요. 일이 서툴다 보니 야근이 잦아지고 결국 퇴사로 이어져요. 남은 팀원들의 부담도 커졌고요. 신입마다 멘토를 정해 주면 좋겠어요.
-      - 잦은 야근이 근본적인 원인이라고 봐요. 선배들이 바빠서 가르칠 틈이 없거든요. 세 명이 나간 결과 기존 직원들까지 지쳐 가고 있어요. 경력자를 먼저 뽑아야 해요.
+      - 잦은 야근이 근본적인 원인이라고 봐요. 선배들이 바빠서 가르칠 틈이 없거든요. 세 명이 나간 탓에 기존 직원들까지 지쳐 가고 있어요. 경력자를 먼저 뽑아야 해요.
     translation:
       title: Why new hires keep leaving
       prompt: Three of five new hires quit this year. You put it down to poor training and frequent overtime. Explain the causes and the effect on those who remain, and suggest an improvement.
@@ -105,14 +105,14 @@ situations:
         follow_up: 주변에도 영향이 있나요?
     model_answers:
       - 한 손님이 올린 떡 만드는 영상 덕분이에요. 그게 퍼지면서 주문이 다섯 배로 늘었고 그 결과 직원도 두 명 더 뽑았어요. 골목에 사람이 많아져서 옆 가게들도 좋아하세요.
-      - 짧은 영상 하나가 입소문으로 이어졌어요. 전국에서 찾아오시다 보니 오전이면 떡이 다 팔려요. 시장에는 활기가 생겼지만 그로 인해 동네 주차 문제도 심해졌어요.
+      - 짧은 영상 하나 덕분에 입소문이 났어요. 전국에서 찾아오시다 보니 오전이면 떡이 다 팔려요. 시장에는 활기가 생겼지만 그로 인해 동네 주차 문제도 심해졌어요.
     translation:
       title: A sudden rush of orders
       prompt: Your rice-cake shop became famous through one customer's video. Explain to a reporter the cause, the changes at the shop and the effect on the neighbourhood.
       opening_line: That's quite a queue so early. How did this happen?
       model_answers:
         - It's thanks to a customer's video of us at work. As it spread, orders rose fivefold, so we hired two more staff. The alley is busier, so the shops next door are happy too.
-        - One short video led to word of mouth. With people coming from all over, we sell out by noon. The market is livelier, but it has also worsened local parking.
+        - Word spread thanks to one short video. With people coming from all over, we sell out by noon. The market is livelier, but it has also worsened local parking.
 
   - id: ko-b2-work-construction-delay
     transfer_of: ko-b2-work-site-outage
@@ -120,8 +120,8 @@ situations:
     icon: construct
     register: formal
     partner: 건물주
-    prompt: 사무실 공사가 이 주 늦어졌습니다. 항구 파업으로 타일이 늦게 들어와 가구 설치까지 밀렸습니다. 건물주에게 원인과 연쇄적인 영향을 격식 있게 설명하고 새 일정을 말하세요.
-    opening_line: 이번 주에 끝난다던 공사가 왜 아직입니까?
+    prompt: 사무실 공사가 2주 늦어졌습니다. 항구 파업으로 타일이 늦게 들어와 가구 설치까지 밀렸습니다. 건물주에게 원인과 연쇄적인 영향을 격식 있게 설명하고 새 일정을 말하세요.
+    opening_line: 이번 주에 끝난다던 공사가 왜 아직도 안 끝났습니까?
     objectives:
       - label: { en: Explain the cause, ko: 원인 설명하기 }
         phrases: [파업, 항구, 타일, 자재, 배송, 수입]
@@ -134,14 +134,14 @@ situations:
         follow_up: 그럼 언제 끝납니까?
     model_answers:
       - 항구 파업으로 인해 수입 타일이 열흘 늦게 들어왔습니다. 바닥이 끝나야 다음 작업을 할 수 있기 때문에 가구 설치도 함께 밀렸습니다. 이달 말까지는 반드시 마무리하겠습니다.
-      - 직접적인 원인은 자재입니다. 파업 탓에 배가 묶이면서 바닥 공사가 멈췄고, 그 결과 가구 업체의 일정까지 다시 잡아야 했습니다. 이 주 뒤에는 입주하실 수 있습니다.
+      - 직접적인 원인은 자재 공급 문제입니다. 파업 탓에 배가 묶이면서 바닥 공사가 멈췄고, 그 결과 가구 업체의 일정까지 다시 잡아야 했습니다. 이 주 뒤에는 입주하실 수 있습니다.
     translation:
       title: The delayed renovation
       prompt: An office renovation is two weeks late. A port strike held up the tiles, which delayed the furniture. Formally explain the cause and knock-on effects to the owner, and give a new date.
       opening_line: It was due to finish this week. Why hasn't it?
       model_answers:
         - Owing to a port strike, the imported tiles came ten days late. As the floor must be done first, the furniture was pushed back too. We will finish by the end of the month.
-        - The direct cause is materials. The strike held the ship, flooring stopped, and as a result we had to rebook the furniture firm. You can move in two weeks from now.
+        - The direct cause is the supply of materials. The strike held the ship, flooring stopped, and as a result we had to rebook the furniture firm. You can move in two weeks from now.
 
   - id: ko-b2-work-apple-prices
     transfer_of: ko-b2-work-staff-turnover
@@ -157,12 +157,12 @@ situations:
         follow_up: 왜 이렇게 오른 거예요?
       - label: { en: Explain the effect, ko: 결과 설명하기 }
         phrases: [수확, 생산, 물량, 공급, 흉작, 부족, 줄다, 열매]
-        follow_up: 날씨하고 값이 무슨 상관이에요?
+        follow_up: 그게 사과값하고 무슨 상관이에요?
       - label: { en: Give an option or outlook, ko: 대안이나 전망 말하기 }
         phrases: [대신, 귤, 배, 내년, 당분간, 내리다, 딸기, $fruit, 전망, 가을]
         follow_up: 그럼 저희는 어떡해요?
     model_answers:
-      - 봄에 서리가 내린 탓에 꽃이 많이 죽었고 여름 폭염까지 겹쳤어요. 그 결과 수확량이 크게 줄어서 도매가부터 올랐어요. 당분간은 사과 대신 귤을 써 보시면 어떨까요?
+      - 봄에 서리가 내린 탓에 꽃이 많이 얼어 죽었고 여름 폭염까지 겹쳤어요. 그 결과 수확량이 크게 줄어서 도매가부터 올랐어요. 당분간은 사과 대신 귤을 써 보시면 어떨까요?
       - 저희가 더 남기는 게 아니라 이상 기후 때문이에요. 더위로 인해 상한 사과가 많다 보니 물량이 부족하고, 그게 가격 상승으로 이어졌어요. 내년 가을은 돼야 내릴 거예요.
     translation:
       title: Why apples cost more

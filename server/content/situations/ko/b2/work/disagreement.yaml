@@ -47,7 +47,7 @@ situations:
         phrases: [$alternative, 일주일에, 이틀, 화상, 요일, 하이브리드, 주 $number, 정기, 번갈아]
         follow_up: 그럼 어떻게 하자는 거예요?
     model_answers:
-      - 소통이 줄었다는 건 저도 동의해요. 그렇지만 재택을 시작하고 나서 팀 실적은 오히려 좋아졌잖아요. 완전히 없애기보다는 일주일에 이틀만 다 같이 나오는 게 어떨까요?
+      - 소통이 줄었다는 데는 저도 동의해요. 그렇지만 재택을 시작하고 나서 팀 실적은 오히려 좋아졌잖아요. 완전히 없애기보다는 일주일에 이틀만 다 같이 나오는 게 어떨까요?
       - 걱정하시는 건 충분히 이해하지만 출퇴근에 세 시간씩 쓰면 업무 효율이 떨어지지 않을까요? 매일 아침 짧게 화상 회의를 하는 방법부터 시도해 봤으면 해요.
     translation:
       title: Ending work from home
@@ -128,7 +128,7 @@ situations:
         follow_up: 친해질 기회가 필요하지 않아요?
       - label: { en: Cite the team's circumstances, ko: 팀원 사정을 근거로 들기 }
         phrases: [아이, 가족, 육아, 부담, 체력, 무릎, 개인, 주말, 약속, 피곤, 사정, 싫어하다, 일정, 바쁘다, 힘들다, 쉬다 & 주말|팀원|사람|분|다들|싶다]
-        follow_up: 토요일이 왜 안 돼요?
+        follow_up: 토요일은 왜 안 돼요?
       - label: { en: Propose something else, ko: 다른 방안 제안하기 }
         phrases: [$alternative, 평일, 점심, 금요일, 회식, 근무 시간, 희망자, 투표]
         follow_up: 그럼 뭘 하면 좋겠어요?
@@ -149,7 +149,7 @@ situations:
     icon: restaurant
     register: casual
     partner: 동업하는 친구
-    prompt: 함께 국숫집을 하는 친구가 손님을 늘리려고 메뉴를 두 배로 늘리자고 해요. 친구의 고민은 인정하되 반말로 반대하고, 생길 문제와 대안을 말하세요.
+    prompt: 함께 국숫집을 하는 친구가 손님을 더 끌려고 메뉴를 두 배로 늘리자고 해요. 친구의 고민은 인정하되 반말로 반대하고, 생길 문제와 대안을 말하세요.
     opening_line: 국수만 팔아서는 안 되겠어. 돈가스랑 덮밥도 다 하자.
     objectives:
       - label: { en: Acknowledge the worry, ko: 고민 인정하기 }

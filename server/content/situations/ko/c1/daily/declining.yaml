@@ -45,9 +45,9 @@ situations:
         follow_up: 내가 남이니?
       - label: { en: Offer an alternative, ko: 대안 말씀드리기 }
         phrases: [가지러, 찾아뵙다, 주말, 미리, 전화, 모시다, 식사, 들르다, 연락, 초대, 집에 있다, 받으러]
-        follow_up: 그럼 반찬은 어떻게 주니?
+        follow_up: 그럼 반찬은 어떻게 전해 주면 되니?
     model_answers:
-      - 어머님 반찬 덕분에 저희가 얼마나 잘 먹는지 몰라요. 그런데 비밀번호는 양가 어느 쪽에도 알려 드리지 않기로 둘이 정해서 양해해 주셨으면 해요. 무거운 걸 들고 오시는 것도 마음에 걸리고요. 저희가 주말에 가지러 가서 같이 식사할게요.
+      - 어머님 반찬 덕분에 저희가 얼마나 잘 먹는지 몰라요. 그런데 비밀번호는 양가 어느 쪽에도 알려 드리지 않기로 둘이 정한 거라 양해해 주셨으면 해요. 무거운 걸 들고 오시는 것도 마음에 걸리고요. 저희가 주말에 가지러 가서 같이 식사할게요.
       - 늘 챙겨 주셔서 정말 감사한데, 빈집에 다녀가시게 하는 건 아무래도 제 마음이 편치 않아요. 정리 안 된 모습을 보여 드리기도 부담스럽고요. 오시기 전날 전화만 주시면 제가 시간을 맞춰서 모시러 갈게요. 얼굴 뵙고 받고 싶어요.
     translation:
       title: Your in-law wants the door code
@@ -70,13 +70,13 @@ situations:
         follow_up: 주민들 뜻인데 다들 섭섭해하지 않겠습니까?
       - label: { en: Decline with your reason, ko: 사정을 들어 고사하기 }
         phrases: [간병, 가족, 돌보다, 여력, 편찮다, 병원, 사정, 시간, 맡다, 아프다]
-        follow_up: 한 달에 한 번 회의도 어렵습니까?
+        follow_up: 회의는 한 달에 한 번뿐인데 그것도 어려우십니까?
       - label: { en: Offer a small contribution, ko: 작은 기여 제안하기 }
         phrases: [번역, 안내문, 추천, 검토, 행사, 돕다, 거들다, 의견, 봉사, 참여, 가끔, 협조, 청소]
-        follow_up: 그럼 다른 도움이라도 안 되겠습니까?
+        follow_up: 그럼 작은 일이라도 도와주실 수 없겠습니까?
     model_answers:
       - 부족한 저를 믿고 추천해 주셔서 감사합니다만 지금은 가족을 간병하고 있어 도저히 여력이 없습니다. 이름만 올려 두는 것은 주민들께도 도리가 아니라고 생각합니다. 대신 외국인 세대를 위한 안내문 번역은 필요하실 때마다 맡겠습니다.
-      - 과분한 말씀이라 거절하기가 더 송구합니다. 그러나 어머니가 편찮으셔서 병원을 오가는 형편이라 이번에는 사양하겠습니다. 기다리시게 하지 않으려고 분명히 말씀드립니다. 적임자를 찾는 일은 거들 수 있으니, 관심을 보이셨던 이웃 한 분께 제가 여쭤보겠습니다.
+      - 과분한 말씀이라 거절하기가 더 송구합니다. 그러나 어머니가 편찮으셔서 병원을 오가는 형편이라 이번에는 사양하겠습니다. 괜히 기다리실까 봐 분명히 말씀드립니다. 적임자를 찾는 일은 거들 수 있으니, 관심을 보이셨던 이웃 한 분께 제가 여쭤보겠습니다.
     translation:
       title: Asked to represent the block
       prompt: The building manager keeps urging you to serve two years as block representative, at residents' request. You are caring for a relative. Formally thank them, decline courteously but firmly, and offer a small contribution.
@@ -96,13 +96,13 @@ situations:
     objectives:
       - label: { en: Express gratitude and support, ko: 고마움과 응원 전하기 }
         phrases: [$appreciation, 응원, 신세, 도와주시, 도움, 도와주다, 잊지 않다]
-        follow_up: 내가 너한테 어떻게 했는데?
+        follow_up: 우리가 어떤 사이인데, 내 일은 응원도 안 해 주는 거야?
       - label: { en: Decline the policy, ko: 가입 거절하기 }
         phrases: [보험, 가입, 해지, 보장, 삼십만, 상품, 이미, 들다, 부담]
         follow_up: 몇 달만 넣어 주면 안 돼?
       - label: { en: Offer other help, ko: 다른 도움 말하기 }
         phrases: [소개, 명함, 주변, 밥, 만기, 필요한 사람, 홍보, 알리다, 지인, 추천, 동료, 친구, 관심, 물어보다]
-        follow_up: 정말 방법이 없을까?
+        follow_up: 그럼 달리 도와줄 방법은 없을까?
     model_answers:
       - 제가 힘들 때 선배님께 신세 진 걸 생각하면 뭐든 해 드리고 싶어요. 그런데 보장이 겹치는 보험이 이미 있어서 가입은 아무래도 어렵겠어요. 억지로 들었다가 해지하면 선배님께 더 손해잖아요. 명함을 주시면 정말 필요한 사람이 있을 때 꼭 전할게요.
       - 새 출발 하신 건 진심으로 응원해요. 다만 매달 삼십만 원은 지금 제 형편에 무리라서 죄송하지만 사양할게요. 이 일로 선배님 뵙기가 불편해지는 건 싫어서 솔직히 말씀드리는 거예요. 자동차 보험 만기 때는 제일 먼저 상담받을게요. 오늘 밥은 제가 사고요.
@@ -120,7 +120,7 @@ situations:
     icon: school
     register: polite
     partner: 친한 이웃
-    prompt: 이웃의 아이 숙제를 한 번 봐줬더니 이제 매주 영어를 가르쳐 달라고 해요. 저녁 시간은 쉬는 데 쓰고 싶어요. 아이와 이웃에 대한 호감을 표현하고, 정기적인 수업은 어렵다고 선을 긋고, 대안을 알려 주세요.
+    prompt: 이웃집 아이의 숙제를 한 번 봐줬더니 이제 매주 영어를 가르쳐 달라고 해요. 저녁 시간은 쉬는 데 쓰고 싶어요. 아이와 이웃에 대한 호감을 표현하고, 정기적인 수업은 어렵다고 선을 긋고, 대안을 알려 주세요.
     opening_line: 애가 지난번에 너무 좋아하더라고요. 그냥 화요일, 목요일에 한 시간씩 놀아 준다고 생각하세요.
     objectives:
       - label: { en: Express goodwill, ko: 호감 표현하기 }
@@ -140,7 +140,7 @@ situations:
       prompt: You helped a neighbour's child with homework once, and now they want weekly English lessons. You want your evenings for rest. Express goodwill, draw the line at regular lessons and suggest an alternative.
       opening_line: She loved it last time. Just think of it as an hour's play on Tuesdays and Thursdays.
       model_answers:
-        - I'm delighted she likes me. But I need my evenings to recover for work, so weekly really isn't possible. She'd be more disappointed if I promised and missed it. The district library has a good English programme; I'll give you the details.
+        - I'm delighted she enjoyed it. But I need my evenings to recover for work, so weekly really isn't possible. She'd be more disappointed if I promised and missed it. The district library has a good English programme; I'll give you the details.
         - Thank you for trusting me, but I'll decline anything regular. Speaking English and teaching it are different, and I'd like to stay a good neighbour for years. I'll chat in English when we meet, and pick out some books at her level.
 
   - id: ko-c1-daily-unwanted-matchmaking
@@ -148,21 +148,21 @@ situations:
     title: 원하지 않는 맞선
     icon: heart-dislike
     register: polite
-    partner: 단골 가게 사장
+    partner: 단골 가게 사장님
     prompt: 가족처럼 지내는 단골 가게 사장님이 볼 때마다 결혼 이야기를 하더니 이번에는 조카와의 만남까지 잡으려 해요. 아껴 주는 마음에 감사하고, 만남을 거절하고, 앞으로 이 화제는 삼가 달라고 부드럽게 부탁하세요.
     opening_line: 우리 조카가 공무원인데 사람이 참 진국이에요. 이번 토요일에 시간 비워 놔요.
     objectives:
       - label: { en: Thank them for caring, ko: 마음에 감사하기 }
         phrases: [$appreciation, 걱정, 아끼다]
-        follow_up: 내가 괜한 참견을 했나?
+        follow_up: 내가 괜한 참견을 한 거예요?
       - label: { en: Decline the meeting, ko: 만남 거절하기 }
         phrases: [조카, 만남, 소개, 만나다, 선, 맞선, 생각 없다, 토요일]
         follow_up: 차 한 잔도 안 돼요?
-      - label: { en: Ask them to drop the subject, ko: 화제 삼가 달라고 하기 }
+      - label: { en: Ask them to drop the subject, ko: 결혼 이야기 삼가 달라고 부탁하기 }
         phrases: [결혼|연애|이런|그런|그 이야기|말씀|얘기|걱정, 먼저 말씀, 화제, 앞으로, 결혼, 그만, 다른 이야기]
         follow_up: 그럼 다음에 다른 사람은 어때요?
     model_answers:
-      - 귀한 조카분을 소개하실 만큼 저를 좋게 봐 주셔서 감사해요. 그런데 생각이 없는 채로 나가는 건 그분께도 실례라서 마음만 받을게요. 저는 지금 생활이 참 좋거든요. 마음이 바뀌면 제가 먼저 말씀드릴 테니 결혼 얘기는 그때까지 접어 두시면 좋겠어요.
+      - 귀한 조카분을 소개하실 만큼 저를 좋게 봐 주셔서 감사해요. 그런데 결혼 생각도 없이 나가는 건 그분께도 실례라서 마음만 받을게요. 저는 지금 생활이 참 좋거든요. 마음이 바뀌면 제가 먼저 말씀드릴 테니 결혼 얘기는 그때까지 접어 두시면 좋겠어요.
       - 가족처럼 걱정해 주시는 건 늘 고맙지만 이번 만남은 사양할게요. 솔직히 그런 말씀을 들을 때마다 조금 부담스러워서 발길이 망설여지더라고요. 여기가 제일 편한 곳인데 그러고 싶지 않아요. 앞으로는 사는 얘기만 하면서 자주 뵈면 좋겠어요.
     translation:
       title: Unwanted matchmaking

@@ -14,12 +14,12 @@ situations:
         follow_up: 맛은 어때?
       - label: { en: Give your honest verdict, ko: 솔직한 평가 전하기 }
         phrases: [덜 익다, 평범, 속, 특색, 개성, 돈 내다|주다, 아직, 부족, 팔다, 굽다, 경쟁, 특별]
-        follow_up: 그럼 뭐가 부족한데?
+        follow_up: 솔직히 말해 봐. 팔아도 될 것 같아?
       - label: { en: Suggest a next step, ko: 다음 단계 제안하기 }
         phrases: [장터, 마켓, 배우다, 일해, 미루다, 시험, 먼저, 온라인, 연습, 학원, 준비, 경험, 천천히, 개발]
-        follow_up: 그럼 가게는 하지 말라고?
+        follow_up: 그럼 이제 어떻게 하면 좋을까?
     model_answers:
-      - 향도 좋고 정성이 느껴져서 선물로 받으면 정말 기쁠 맛이야. 다만 퇴직금이 걸린 일이라 솔직히 말하면, 속이 조금 덜 익었고 일부러 찾아올 만한 특색은 아직 약한 것 같아. 계약은 잠깐 미루고 주말 장터에서 먼저 팔아 보면 어떨까?
+      - 향도 좋고 정성이 느껴져서 선물로 받으면 정말 기쁠 것 같아. 다만 퇴직금이 걸린 일이라 솔직히 말하면, 속이 조금 덜 익었고 일부러 찾아올 만한 특색은 아직 약한 것 같아. 계약은 잠깐 미루고 주말 장터에서 먼저 팔아 보면 어떨까?
       - 일 년 만에 이만큼 만드는 건 대단한 솜씨야. 그래서 말하기가 조심스러운데, 아는 사람의 칭찬하고 돈 내는 손님의 평가는 다르잖아. 지금은 다소 평범한 감이 있어. 난 네가 오래 했으면 하니까 잘되는 빵집에서 반년만 일해 보고 열었으면 좋겠어.
     translation:
       title: Not ready to open a bakery
@@ -47,8 +47,8 @@ situations:
         phrases: [모시다, 모셔, 택시, 교통, 제가 운전, 버스, 태워, 지하철, 데려다, 기사]
         follow_up: 차 없이 어떻게 다니라는 건가?
     model_answers:
-      - 아버님이 평생 가족을 안전하게 태워 주신 걸 알아서 말씀드리기가 참 조심스러워요. 그런데 요즘 접촉 사고가 이어지니 혹시 다치실까 봐 잠이 안 와요. 이제 운전대는 저희에게 넘기시면 어떨까 싶어요. 병원과 모임은 제가 모시고 다닐게요.
-      - 서운하게 들리실까 봐 며칠을 망설였어요. 오십 년 무사고는 아무나 못 하는 일이잖아요. 다만 지난번에 신호를 놓치신 일이 계속 마음에 걸려요. 그 기록을 명예롭게 마무리하셨으면 해서요. 우선 한 달만 택시로 다녀 보시면 어떨까요? 비용은 저희가 낼게요.
+      - 아버님이 평생 가족을 안전하게 태우고 다니신 걸 잘 아니까 말씀드리기가 참 조심스러워요. 그런데 요즘 접촉 사고가 이어지니 혹시 다치실까 봐 잠이 안 와요. 이제 운전대는 저희에게 넘기시면 어떨까 싶어요. 병원과 모임은 제가 모시고 다닐게요.
+      - 서운하게 들으실까 봐 며칠을 망설였어요. 오십 년 무사고는 아무나 못 하는 일이잖아요. 다만 지난번에 신호를 놓치신 일이 계속 마음에 걸려요. 그 기록을 명예롭게 마무리하셨으면 해서요. 우선 한 달만 택시로 다녀 보시면 어떨까요? 비용은 저희가 낼게요.
     translation:
       title: Time to stop driving
       prompt: Your father-in-law, now eighty and proud of a lifetime without accidents, has recently gone through a red light and had two scrapes. Respect his pride, gently raise giving up driving and offer a way to get around.
@@ -63,14 +63,14 @@ situations:
     register: casual
     partner: 결혼을 앞둔 단짝
     prompt: 단짝의 결혼식에서 축사를 하기로 했는데, 아버지의 수술 날짜가 잡혀 그 주에 고국에 가야 해요. 반말로 소식과 이유를 조심스럽게 전하고, 친구의 실망을 헤아리고, 빈자리를 메울 방법을 제안하세요.
-    opening_line: 마침 전화 잘했다! 식순에 축사 순서도 넣었어. 네 이름 보니까 벌써 눈물 나.
+    opening_line: 마침 전화 잘했다! 식순에 네 축사도 넣었어. 네 이름 보니까 벌써 눈물 나.
     objectives:
       - label: { en: Break the news with the reason, ko: 소식과 이유 전하기 }
         phrases: [수술, 아버지, 못 가다, 참석]
         follow_up: 왜, 무슨 일 있어?
       - label: { en: Recognise the disappointment, ko: 실망 헤아리기 }
         phrases: [$empathy, $apology, 실망, 기대]
-        follow_up: 그럼 정말 못 오는 거야?
+        follow_up: 내가 얼마나 기대했는지 알아?
       - label: { en: Offer to make up for it, ko: 대신할 방법 제안하기 }
         phrases: [영상, 편지, 대신 읽다, 녹화, 돌아오다, 화상, 메시지, 전화, 선물, 대신]
         follow_up: 축사는 어떡하지?
@@ -99,24 +99,24 @@ situations:
         follow_up: 그동안 내 노래가 별로였어요?
       - label: { en: Give the decision and reason, ko: 결정과 이유 전하기 }
         phrases: [고음, 높은 음, 다른 분|단원|사람, 목에, 음역, 독창, 솔로, 불안, 목 상태]
-        follow_up: 왜 내가 아니에요?
+        follow_up: 독창은 어떻게 되는 거예요? 이유도 솔직히 말해 줘요.
       - label: { en: Offer a new role, ko: 새 역할 제안하기 }
         phrases: [이중창, 지도, 사회, 중창, 파트장, 낭송, 가르치다, 맡아, 역할, 듀엣, 멘토, 코치, 합창]
         follow_up: 그럼 나는 뭘 해요?
     model_answers:
-      - 십 년 동안 선생님 목소리가 저희 합창단의 얼굴이었어요. 그래서 말씀드리기가 참 어려운데, 이번 곡은 고음이 많아 목에 무리가 될 듯해서 다른 분께 맡기게 됐어요. 대신 선생님의 깊은 중저음이 살아나는 이중창을 부탁드리고 싶어요.
-      - 드레스를 맞추시기 전에 제가 직접 말씀드리는 게 도리일 것 같아요. 아쉽지만 올해 독창은 바꾸기로 했어요. 요즘 높은 음에서 조금 힘들어하시는 게 느껴져서요. 여기까지 온 건 다 선생님 덕분이니, 첫 무대의 인사말과 후배 지도를 맡아 주시면 어떨까요?
+      - 십 년 동안 선생님 목소리가 저희 합창단의 자랑이었어요. 그래서 말씀드리기가 참 어려운데, 이번 곡은 고음이 많아 목에 무리가 될 듯해서 다른 분께 맡기게 됐어요. 대신 선생님의 깊은 중저음이 살아나는 이중창을 부탁드리고 싶어요.
+      - 드레스를 맞추시기 전에 제가 직접 말씀드리는 게 도리일 것 같아요. 아쉽지만 올해 독창은 다른 분께 맡기기로 했어요. 요즘 높은 음에서 조금 힘들어하시는 게 느껴져서요. 여기까지 온 건 다 선생님 덕분이니, 첫 무대의 인사말과 후배 지도를 맡아 주시면 어떨까요?
     translation:
       title: Losing the solo
       prompt: Your community choir's longest-serving member has sung the solo for ten years, but their high notes have become unsteady and it is going to someone else. As director, honour their contribution, give the decision and reason with care, and offer a new role.
       opening_line: What's this year's solo? The grandchildren are coming, so I may have a new dress made.
       model_answers:
-        - "For ten years your voice has been the face of this choir. So this is hard to say: the piece has many high notes that might strain you, and it's going to someone else. I'd love you to take a duet that shows off your rich lower range."
+        - "For ten years your voice has been the pride of this choir. So this is hard to say: the piece has many high notes that might strain you, and it's going to someone else. I'd love you to take a duet that shows off your rich lower range."
         - It's only right you hear it from me before ordering the dress. Sadly we're changing the soloist, as I've sensed the high notes are a bit of a struggle. We owe everything to you, so would you give the opening address and coach the newer singers?
 
   - id: ko-c1-daily-neighbour-child
     transfer_of: ko-c1-daily-stop-driving
-    title: 이웃 아이의 거친 말
+    title: 이웃집 아이의 놀림
     icon: people
     register: polite
     partner: 친한 학부모
@@ -125,7 +125,7 @@ situations:
     objectives:
       - label: { en: Affirm the relationship, ko: 관계의 소중함 전하기 }
         phrases: [친하다, 좋아하다, 사이, 믿다, 가깝다, $appreciation, 친구, 소중, 잘 지내다]
-        follow_up: 무슨 일 있었어요?
+        follow_up: 혹시 저희한테 마음이 많이 상하셨어요?
       - label: { en: Say what happened, ko: 있었던 일 알리기 }
         phrases: [놀리다, 외모, 피부, 머리, 생김새, 상처, 놀림, 장난, 속상, 울다]
         follow_up: 준우가 뭘 어쨌는데요?
@@ -136,7 +136,7 @@ situations:
       - 저희 애도 준우를 참 좋아해요. 그래서 말을 꺼낼까 많이 망설였는데, 요즘 외모를 두고 놀리는 일이 몇 번 있었나 봐요. 나쁜 뜻은 없었겠지만 아이가 집에서 울더라고요. 혼내시기보다는 서로 다른 모습에 대해 한번 이야기해 주시면 어떨까 싶어요.
       - 가까운 사이라서 믿고 드리는 말씀이니 오해 없이 들어 주세요. 준우가 신기해서 그랬겠지만 저희 애 머리 모양을 자꾸 놀려서 조금 상처가 된 듯해요. 저도 한쪽 말만 들은 거라 조심스러워요. 주말에 같이 놀게 하면서 우리가 함께 지켜보면 좋겠어요.
     translation:
-      title: What their child has been doing
+      title: Teased by a neighbour's child
       prompt: You are close to another parent whose child has repeatedly teased yours about their looks. The parent has no idea. Affirm the relationship, say what happened without blame and suggest how to handle it together.
       opening_line: Junwoo says your child is his best friend. I'm so glad they get on.
       model_answers:
@@ -148,8 +148,8 @@ situations:
     title: 따로 살자는 말
     icon: exit
     register: casual
-    partner: 삼 년 된 룸메이트
-    prompt: 삼 년을 함께 산 친구는 당연히 계약을 연장할 줄 알지만, 여러분은 생활 리듬이 달라 지쳐서 따로 살기로 했어요. 반말로 함께한 시간에 고마움을 전하고, 결정과 이유를 상처 주지 않게 말하고, 친구의 부담을 덜어 줄 방법을 제안하세요.
+    partner: 삼 년을 함께 산 룸메이트
+    prompt: 삼 년을 함께 산 친구는 당연히 계약을 연장할 거라고 생각하지만, 여러분은 생활 리듬이 달라 지쳐서 따로 살기로 했어요. 반말로 함께한 시간에 고마움을 전하고, 결정과 이유를 상처 주지 않게 말하고, 친구의 부담을 덜어 줄 방법을 제안하세요.
     opening_line: 집주인이 연장할 거냐고 묻길래 당연하다고 했어. 우리 소파도 새로 살까?
     objectives:
       - label: { en: Appreciate the time together, ko: 고마움 전하기 }
@@ -162,7 +162,7 @@ situations:
         phrases: [구하다, 월세, 보증금, 새 룸메이트, 찾다, 때까지, 돕다, 도와, 시간 주다, 비용]
         follow_up: 나 혼자 이 집을 어떻게 감당해?
     model_answers:
-      - 소파 얘기 전에 먼저 꺼낼 말이 있어. 미안하지만 이번 계약이 끝나면 혼자 살아 보려고 해. 삼 년 동안 네 덕분에 정말 든든했어. 다만 자는 시간이 너무 달라서 내가 좀 지쳤나 봐. 새 룸메이트를 구할 때까지 내 몫의 월세는 계속 낼게.
+      - 소파 얘기 전에 먼저 할 말이 있어. 미안하지만 이번 계약이 끝나면 혼자 살아 보려고 해. 삼 년 동안 네 덕분에 정말 든든했어. 다만 자는 시간이 너무 달라서 내가 좀 지쳤나 봐. 새 룸메이트를 구할 때까지 내 몫의 월세는 계속 낼게.
       - 더 일찍 말했어야 하는데 네가 서운해할까 봐 망설였어. 나 이제 따로 사는 게 좋을 것 같아. 누구 잘못이 아니라 생활 리듬이 다른 거고, 고마운 친구한테 짜증 내는 사람이 되기 싫어서 그래. 보증금은 천천히 줘도 되고 사람 찾는 것도 내가 맡을게.
     translation:
       title: Time to live apart

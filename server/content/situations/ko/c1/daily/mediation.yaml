@@ -6,7 +6,7 @@ situations:
     icon: volume-high
     register: polite
     partner: 아랫집 주민
-    prompt: 아랫집 주민이 항의한 뒤 윗집이 문 앞에 귀마개와 과일을 두고 가자 조롱이라며 격분했어요. 윗집은 매트가 올 때까지 미안해서 둔 것이래요. 양쪽을 아는 이웃으로서 고충을 인정하고, 본뜻을 설명하고, 합의안을 제안하세요.
+    prompt: 아랫집 주민이 항의한 뒤 윗집이 문 앞에 귀마개와 과일을 두고 가자 조롱이라며 격분했어요. 윗집은 매트가 올 때까지만 쓰라고 미안한 마음에 둔 거래요. 양쪽을 아는 이웃으로서 고충을 인정하고, 본뜻을 설명하고, 합의안을 제안하세요.
     opening_line: 귀마개라니, 시끄러우면 귀나 막고 살라는 거잖아요!
     objectives:
       - label: { en: Recognise the distress, ko: 고충 인정하기 }
@@ -19,14 +19,14 @@ situations:
         phrases: [$clock_time, 시간, 만나다, 문자, 자리, 약속, 정하다, 이야기, 대화, 조심, 규칙]
         follow_up: 앞으로는 어쩌자는 건데요?
     model_answers:
-      - 몇 달을 못 주무셨는데 그걸 보셨으니 화가 나실 만해요. 그런데 참고 살라는 뜻이 아니라, 주문한 매트가 올 때까지 너무 미안해서 둔 거래요. 쪽지 한 장이 없어서 생긴 오해 같아요. 밤 아홉 시 이후에는 뛰지 않기로 제가 같이 약속을 받아 볼까요?
+      - 몇 달을 못 주무셨는데 그걸 보셨으니 화가 나실 만해요. 그런데 참고 살라는 뜻이 아니라, 주문한 매트가 올 때까지만이라도 쓰시라고 미안한 마음에 둔 거래요. 쪽지 한 장이 없어서 생긴 오해 같아요. 밤 아홉 시 이후에는 뛰지 않기로 저랑 같이 가서 약속을 받아 볼까요?
       - 그 입장이면 저라도 불쾌했을 거예요. 다만 윗집은 놀리려던 게 아니라 얼굴 뵐 면목이 없어서 그렇게 사과한 거였어요. 두 집 다 조용히 지내고 싶은 마음은 같잖아요. 주말에 저희 집에서 차 한잔하면서 조심할 시간대를 정해 보시면 어떨까요?
     translation:
       title: Noise between floors
       prompt: After complaining of noise, the downstairs neighbour found earplugs and fruit at the door and is furious, taking it as mockery. Upstairs meant it as an apology until their mats arrive. Knowing both, recognise the distress, explain and propose an agreement.
       opening_line: Earplugs! They're telling me to block my ears and live with it!
       model_answers:
-        - After months without sleep, no wonder that made you angry. But they didn't mean put up with it; they felt awful while waiting for the mats they ordered. One note would have prevented this. Shall we go and agree on no running after nine?
+        - After months without sleep, no wonder that made you angry. But they didn't mean put up with it; they felt awful and left them to tide you over until their mats arrive. One note would have prevented this. Shall we go and agree on no running after nine?
         - In your place I'd be offended too. But they weren't mocking; they were too ashamed to face you and apologised that way. Both homes want peace. How about tea at mine this weekend to settle which hours to keep quiet?
 
   - id: ko-c1-daily-ancestral-rites
@@ -75,7 +75,7 @@ situations:
         phrases: [연락, 안부, 전화, 셋이, 먼저, 만나다, 문자, 위로, 기다리다, 메시지, 물어보다]
         follow_up: 그럼 내가 어떻게 해야 돼?
     model_answers:
-      - 제일 축하받고 싶던 친구가 조용하니 서운할 만해. 근데 질투가 아니라 그날 할머니가 입원하셔서 정신이 없었대. 네 기쁜 날에 무거운 얘기를 얹기 싫어서 미루다 때를 놓친 거래. 서로 아끼다 생긴 오해니까 네가 먼저 안부를 물어봐 주면 어때?
+      - 제일 축하받고 싶던 친구가 조용하니 서운할 만해. 근데 질투가 아니라 그날 할머니가 입원하셔서 정신이 없었대. 좋은 날에 무거운 얘기를 꺼내기 싫어서 미루다 때를 놓친 거래. 서로 아끼다 생긴 오해니까 네가 먼저 안부를 물어봐 주면 어때?
       - 사정을 모르는 네 입장에서는 속상한 게 당연해. 그런데 서준이는 사흘째 병원에서 할머니 곁을 지키고 있어. 무시했다기보다는 대충 축하하기 싫었던 거야. 나한테는 네가 자랑스럽다고 하더라. 좀 안정되면 셋이 만나서 제대로 축하하자. 날은 내가 잡을게.
     translation:
       title: Read but not answered
@@ -104,7 +104,7 @@ situations:
         phrases: [옮기다, 장소, 급식소, 떨어지다, 청소, 시범, 치우다, 위치, 정하다, 멀리, 시간, 규칙]
         follow_up: 그래서 어떻게 하자는 겁니까?
     model_answers:
-      - 잠도 설치고 차까지 상했으니 화가 나시는 것이 당연합니다. 다만 저분은 고양이를 늘리려는 것이 아니라 한곳에 모아 중성화하려고 밥을 주신 것입니다. 결국 두 분 다 수가 줄기를 바라십니다. 급식소를 주차장에서 먼 곳으로 옮기고 석 달간 지켜보면 어떻겠습니까?
+      - 잠도 설치고 차까지 상했으니 화가 나시는 것이 당연합니다. 다만 저분은 고양이를 늘리려는 것이 아니라 한곳에 모아 중성화하려고 밥을 주신 것입니다. 결국 두 분 다 고양이 수가 줄기를 바라시는 셈입니다. 급식소를 주차장에서 먼 곳으로 옮기고 석 달간 지켜보면 어떻겠습니까?
       - 겪으신 불편은 충분히 이해합니다. 그런데 이 일은 사람이냐 동물이냐의 문제라기보다 방법의 차이로 보입니다. 중성화를 마치면 밤에 우는 소리도 줄어든다고 합니다. 돌보시는 쪽은 장소와 청소를 책임지고, 선생님께서는 그릇을 그대로 두시는 것으로 한발씩 물러서 주십시오.
     translation:
       title: The stray cats' bowls
@@ -116,7 +116,7 @@ situations:
 
   - id: ko-c1-daily-caring-for-mother
     transfer_of: ko-c1-daily-ancestral-rites
-    title: 간병을 둘러싼 남매
+    title: 간병을 둘러싼 남매 갈등
     icon: medkit
     register: casual
     partner: 어머니를 돌보는 친구
@@ -133,8 +133,8 @@ situations:
         phrases: [주말, 교대, 나누다, 주간, 간병인, 번갈아, 보호사, 맡다, 이야기, 대화, 의논, 상의, 같이]
         follow_up: 그래서 나보고 어쩌라고?
     model_answers:
-      - 이 년을 혼자 버텼는데 그 말을 들었으니 화나는 게 당연해. 근데 엄마를 떠넘기자는 뜻이 아니었어. 나한테는 누나가 먼저 쓰러질까 봐 겁난다고 하더라. 둘 다 가족을 지키려는 거잖아. 요양원 얘기는 접어 두고 주말만이라도 동생이랑 교대해 보면 어때?
-      - 네 입장에서는 돈으로 때우는 것처럼 보여서 서운했겠다. 그런데 걔는 무심하다기보다 멀리서 해 줄 게 그것뿐이라 미안한 거야. 네 걱정을 하다가 말이 앞선 거고. 필요한 걸 구체적으로 말해 봐. 낮에 요양 보호사를 부르는 것부터 둘이 의논할 수 있잖아.
+      - 이 년을 혼자 버텼는데 그 말을 들었으니 화나는 게 당연해. 근데 어머니를 떠넘기자는 뜻이 아니었어. 나한테는 누나가 먼저 쓰러질까 봐 겁난다고 하더라. 둘 다 가족을 지키려는 거잖아. 요양원 얘기는 접어 두고 주말만이라도 동생이랑 교대해 보면 어때?
+      - 네 입장에서는 돈으로 때우는 것처럼 보여서 서운했겠다. 그런데 걔는 무심하다기보다 멀리서 해 줄 게 그것뿐이라 미안한 거야. 네 걱정을 하다가 말이 성급하게 나온 거고. 필요한 걸 구체적으로 말해 봐. 낮에 요양 보호사를 부르는 것부터 둘이 의논할 수 있잖아.
     translation:
       title: Siblings and their mother's care
       prompt: A friend caring for her mother alone is furious that her brother only sends money and mentioned a care home. He told you he fears she will collapse. Recognise her burden, convey his meaning and propose a shared step. Use casual speech (반말).
@@ -149,7 +149,7 @@ situations:
     icon: tennisball
     register: polite
     partner: 동호회 창립 회원
-    prompt: 테니스 동호회의 신입 회원들이 회비 내역을 공개하자고 하자 십 년간 총무를 맡은 창립 회원이 의심받았다며 탈퇴하겠대요. 신입들은 일을 나누려던 것이에요. 그분의 마음을 헤아리고, 제안의 취지를 설명하고, 체면이 서는 방안을 내세요.
+    prompt: 테니스 동호회의 신입 회원들이 회비 내역을 공개하자고 하자 십 년간 총무를 맡은 창립 회원이 의심받았다며 탈퇴하겠대요. 신입들은 일을 나누려던 거예요. 그분의 마음을 헤아리고, 제안의 취지를 설명하고, 체면이 서는 방안을 내세요.
     opening_line: 내 돈 보태 가며 십 년을 했는데 이제 와서 장부를 보자고요? 내가 도둑이에요?
     objectives:
       - label: { en: Recognise the hurt, ko: 마음 헤아리기 }
@@ -162,11 +162,11 @@ situations:
         phrases: [통장, 직접, 총회, 고문, 부총무, 맡기다, 앞으로, 인수, 공개, 회계, 역할, 감사패, 같이]
         follow_up: 그래서 나더러 어쩌라고요?
     model_answers:
-      - 사비까지 보태 오셨는데 그런 말을 들으셨으니 섭섭하실 만해요. 그런데 의심해서가 아니라 혼자 지신 짐을 나누고 싶다는 뜻이었대요. 얼마나 드는지 알아야 회비도 올리자고 할 수 있으니까요. 앞으로 기록은 신입에게 맡기시고 총무님은 결재만 해 주시면 어떨까요?
-      - 그 마음 충분히 이해해요. 다만 젊은 회원들 입장에서는 내역 공유가 어느 모임에서나 하는 일이라 실례인 줄 몰랐고, 오히려 돕고 싶었대요. 모임을 아끼는 건 서로 같잖아요. 다음 총회에서 총무님이 직접 모임 통장을 제안하시면 그동안의 수고도 다들 알게 될 거예요.
+      - 사비까지 보태 오셨는데 그런 말을 들으셨으니 섭섭하실 만해요. 그런데 의심해서가 아니라 혼자 짊어지신 짐을 나누고 싶다는 뜻이었대요. 얼마나 드는지 알아야 회비도 올리자고 할 수 있으니까요. 앞으로 기록은 신입에게 맡기시고 총무님은 결재만 해 주시면 어떨까요?
+      - 그 마음 충분히 이해해요. 다만 젊은 회원들 입장에서는 내역 공유가 어느 모임에서나 하는 일이라 실례인 줄 몰랐고, 오히려 돕고 싶었대요. 모임을 아끼는 마음은 서로 같잖아요. 다음 총회에서 총무님이 직접 모임 통장을 제안하시면 그동안의 수고도 다들 알게 될 거예요.
     translation:
       title: Old guard and newcomers
-      prompt: New members of your tennis club proposed open accounts, and the founder, treasurer for ten years, feels accused and wants to leave. They meant to share the work. Recognise the hurt, explain the aim and propose a face-saving step.
+      prompt: New members of your tennis club proposed open accounts, and a founding member, treasurer for ten years, feels accused and wants to leave. They meant to share the work. Recognise the hurt, explain the aim and propose a face-saving step.
       opening_line: Ten years, topping it up from my own pocket, and now they want the books? Am I a thief?
       model_answers:
         - Having put in your own money, no wonder you're hurt. But it wasn't suspicion; they want to share the load you carry alone, and need to know the costs to propose higher dues. What if a newcomer keeps the records and you just approve them?

@@ -19,14 +19,14 @@ situations:
         phrases: [성과급, 보너스, 재협상, 재검토, 재택, 휴가, 인센티브, 상여, 스톡, 다시 논의, 복지, 인상, 교육비, 수당, 유연, 조정]
         follow_up: 기본급이 안 된다면 어떻게 하시겠습니까?
     model_answers:
-      - 제안에 감사드리며, 합류하고 싶은 마음은 분명합니다. 다만 칠 년의 경력과 업계 수준을 고려하면 육천이백만 원이 적정하다고 봅니다. 기본급 조정이 어렵다면 오천팔백으로 시작하되 여섯 달 뒤 성과를 보고 재협상하는 조건은 어떻겠습니까?
+      - 제안에 감사드리며, 합류하고 싶은 마음은 분명합니다. 다만 칠 년의 경력과 업계 수준을 고려하면 육천이백만 원이 적정하다고 봅니다. 한 번에 맞춰 주시기 어렵다면 오천팔백으로 시작하되 여섯 달 뒤 성과를 보고 재협상하는 조건은 어떻겠습니까?
       - 기존 직원과의 형평성은 존중합니다. 저 역시 이곳에서 오래 함께하고 싶습니다. 그러나 해외 매출을 두 배로 키운 실적에 비하면 아쉬운 금액입니다. 기본급을 수용하는 대신 차액을 목표 달성 시 성과급으로 보장해 주신다면 오늘 서명할 의향이 있습니다.
     translation:
       title: Negotiating the salary
       prompt: You are offered 55 million won; you expected 62 million. Formally show that you want the job, justify your figure and propose a trade-off in case base pay cannot move.
       opening_line: To be fair to our current staff, we can't easily go above fifty-five million.
       model_answers:
-        - Thank you for the offer; I certainly want to join. But given seven years' experience and industry levels, I consider sixty-two fair. If base pay is hard to move, could we start at fifty-eight on condition of a performance review in six months?
+        - Thank you for the offer; I certainly want to join. But given seven years' experience and industry levels, I consider sixty-two fair. If you can't get there in one step, could we start at fifty-eight and renegotiate in six months based on my results?
         - I respect fairness to existing staff, and I too want a long future here. But it's low against my record of doubling overseas sales. If, in return for my accepting the base, you guarantee the difference as a bonus for meeting targets, I'm willing to sign today.
 
   - id: ko-c1-interview-start-date
@@ -34,10 +34,10 @@ situations:
     icon: calendar
     register: formal
     partner: 채용 부서장
-    prompt: 새 회사는 이 주 뒤 출근을 원하지만 지금 직장의 인수인계에 여섯 주가 필요합니다. 그 시간이 필요한 이유를 설명하고, 절충할 날짜를 제시하고, 기다려 주는 대가로 할 수 있는 일을 격식 있게 제안하세요.
-    opening_line: 프로젝트가 곧 시작됩니다. 이 주 안에 못 오시면 저희도 곤란합니다.
+    prompt: 새 회사는 2주 뒤 출근을 원하지만 지금 직장의 인수인계에 6주가 필요합니다. 그 시간이 필요한 이유를 설명하고, 절충할 날짜를 제시하고, 기다려 주는 대가로 할 수 있는 일을 격식 있게 제안하세요.
+    opening_line: 프로젝트가 곧 시작됩니다. 이 주일 안에 못 오시면 저희도 곤란합니다.
     objectives:
-      - label: { en: Explain why you need time, ko: 필요한 이유 설명하기 }
+      - label: { en: Explain why you need time, ko: 시간이 필요한 이유 설명하기 }
         phrases: [인수인계, 후임, 마무리, 책임, 지금 회사|직장, 인계, 업무, 동료, 프로젝트, 넘기다, 맡은 일]
         follow_up: 왜 그렇게 오래 걸립니까?
       - label: { en: Propose a date, ko: 절충 날짜 제시하기 }
@@ -47,14 +47,14 @@ situations:
         phrases: [자료, 회의, 미리, 주말, 원격, 온라인, 참석, 퇴근 후, 공부, 준비, 메일, 파악]
         follow_up: 그동안의 공백은 어떻게 합니까?
     model_answers:
-      - 급한 사정은 잘 알겠습니다. 다만 인수인계를 소홀히 하고 떠나는 사람이라면 귀사도 믿기 어려우실 것입니다. 제가 남은 휴가를 포기할 테니 사 주 뒤로 절충하면 어떻겠습니까? 그 대신 자료는 미리 받아 첫날부터 실무에 들어가겠습니다.
-      - 후임이 아직 정해지지 않아 이 주는 현실적으로 어렵습니다. 입사일을 다섯 주 뒤로 잡아 주신다면, 현 직장의 양해를 얻어 착수 회의와 주요 회의에는 원격으로 참석할 용의가 있습니다. 정리가 일찍 끝나면 그만큼 앞당기는 조건으로 하겠습니다.
+      - 급한 사정은 잘 알겠습니다. 다만 인수인계를 소홀히 하고 떠나는 사람이라면 귀사도 믿기 어려우실 것입니다. 제가 남은 휴가를 포기할 테니 한 달 뒤로 절충하면 어떻겠습니까? 그 대신 자료는 미리 받아 첫날부터 실무에 들어가겠습니다.
+      - 후임이 아직 정해지지 않아 이 주일 안에는 현실적으로 어렵습니다. 입사일을 다섯 주 뒤로 잡아 주신다면, 현 직장의 양해를 얻어 착수 회의와 주요 회의에는 원격으로 참석할 용의가 있습니다. 정리가 일찍 끝나면 그만큼 앞당겨 출근하겠습니다.
     translation:
       title: When can you really start?
       prompt: Your new employer wants you in two weeks, but your handover needs six. Formally explain why, propose a compromise date and offer something in return for the wait.
       opening_line: The project starts soon. If you can't come within two weeks, we have a problem.
       model_answers:
-        - I understand the urgency. But you could hardly trust someone who left without a proper handover. I'll give up my remaining leave, so could we settle on four weeks? In return I'll study the materials beforehand and start real work on day one.
+        - I understand the urgency. But you could hardly trust someone who left without a proper handover. I'll give up my remaining leave, so could we settle on a month from now? In return I'll study the materials beforehand and start real work on day one.
         - With no successor named, two weeks isn't realistic. If you set it five weeks out, I'm prepared, with my employer's consent, to join the kick-off and key meetings remotely. And if I finish early, I'll come that much sooner.
 
   - id: ko-c1-interview-startup-equity
@@ -67,7 +67,7 @@ situations:
     objectives:
       - label: { en: State the cut you can take, ko: 감수할 삭감 폭 밝히기 }
         phrases: [삭감, 생활비, 연봉, 낮추다, 깎다, 퍼센트, 월급, 급여]
-        follow_up: 연봉은 어디까지 가능하세요?
+        follow_up: 연봉은 어디까지 양보하실 수 있어요?
       - label: { en: Set equity terms, ko: 지분 조건 요구하기 }
         phrases: [지분, 스톡옵션, 행사, 주식, 옵션, 베스팅]
         follow_up: 스톡옵션은 어느 정도 생각하세요?
@@ -104,7 +104,7 @@ situations:
         phrases: [보장, 횟수, 연속, 장기, 두 반, 정기, 학기, 계약, $number 회|개월|번 이상|넘다|정도|맡기다, $number 회]
         follow_up: 단가를 낮출 방법은 없습니까?
     model_answers:
-      - 준비 시간을 포함해 통상 시간당 칠만 원을 받고 있습니다. 다만 여섯 달 동안 주 이 회를 보장해 주신다면 육만 원까지 조정할 의향이 있습니다. 교재는 기존 것을 쓰되 귀사의 사례를 일부 넣는 선에서 추가 비용 없이 해 드리겠습니다.
+      - 준비 시간을 포함해 통상 시간당 칠만 원을 받고 있습니다. 다만 여섯 달 동안 주 두 차례 강의를 보장해 주신다면 육만 원까지 조정할 의향이 있습니다. 교재는 기존 것을 쓰되 귀사의 사례를 일부 넣는 선에서 추가 비용 없이 해 드리겠습니다.
       - 예산 사정은 이해합니다만 그 강의료로 교재 개발까지 맡으면 수업의 질을 지키기 어렵습니다. 같은 날 두 반을 연속으로 배정해 주시는 조건이라면 오만 원을 수용하겠습니다. 그 대신 맞춤 교재는 별도 항목으로 한 번만 제작비를 책정해 주십시오.
     translation:
       title: A trainer's fee
@@ -128,13 +128,13 @@ situations:
         follow_up: 팀원으로 시작해도 괜찮겠습니까?
       - label: { en: Ask for authority, ko: 권한 요구하기 }
         phrases: [권한, 결정권, 주도, 책임자, 보고, 맡기다, 참여, 재량, 리드, 예산|책임 ... 주시|주십|맡겨]
-        follow_up: 그 밖에 필요한 것이 있습니까?
+        follow_up: 성과를 내려면 어떤 권한이 필요합니까?
       - label: { en: Agree on review timing and criteria, ko: 심사 시기와 기준 정하기 }
         phrases: [심사, 평가, 승진, 기준, 목표, 개월, 성과, 검토, 일 년]
-        follow_up: 언제까지 기다릴 수 있습니까?
+        follow_up: 승진 심사는 언제, 어떤 기준으로 하면 되겠습니까?
     model_answers:
       - 검증이 필요하다는 판단은 이해하며 직함은 양보할 수 있습니다. 다만 성과를 보여 드리려면 프로젝트 하나는 제가 주도할 권한이 있어야 합니다. 여섯 달 뒤 미리 합의한 기준으로 승진을 심사한다는 점을 명시해 주신다면 기꺼이 받아들이겠습니다.
-      - 서로의 위험을 줄이는 뜻에서 팀장 대행으로 시작하면 어떻겠습니까? 처우는 제시하신 수준에 맞추되 예산과 인력에 대한 결정권은 주십시오. 연말까지 매출 목표를 달성하면 정식으로 발령하고, 미치지 못하면 팀원으로 남는 조건입니다.
+      - 서로 부담을 더는 차원에서 팀장 대행으로 시작하면 어떻겠습니까? 처우는 제시하신 수준에 맞추되 예산과 인력에 대한 결정권은 주십시오. 연말까지 매출 목표를 달성하면 정식으로 발령하고, 미치지 못하면 팀원으로 남는 조건입니다.
     translation:
       title: A step down in title
       prompt: You applied to lead a team, but lacking Korean market experience you are asked to start as an ordinary team member. Formally say what you can accept, ask for the authority you need and negotiate when and how promotion is reviewed.
@@ -162,7 +162,7 @@ situations:
         phrases: [시범, 시험, 수습, 석 달, 개월, 해 보고, 평가, 한 달, 기간, 테스트, 일단]
         follow_up: 해 봤다가 안 맞으면요?
     model_answers:
-      - 형평성을 걱정하시는 건 당연해요. 아이 하원 때문에 주 이틀이 필요한데, 그 대신 다들 꺼리는 아침 고객 대응을 제가 맡을게요. 중요한 회의가 있으면 재택일이라도 나오고요. 석 달만 시범으로 해 보고 지장이 있으면 다시 조율하는 조건이면 어떨까요?
+      - 형평성을 걱정하시는 건 당연해요. 아이 하원 때문에 주 이틀은 재택이 필요한데, 그 대신 다들 꺼리는 아침 고객 대응을 제가 맡을게요. 중요한 회의가 있으면 재택일이라도 나오고요. 석 달만 시범 삼아 해 보고 지장이 있으면 다시 조율하는 조건이면 어떨까요?
       - 육아 문제만 풀리면 바로 입사하고 싶어요. 첫 달은 매일 출근해서 손발을 맞추되 그 뒤로 화요일과 목요일만 집에서 일하게 해 주세요. 그렇게 해 주신다면 진행 상황을 매일 공유하고, 수습이 끝날 때 팀원들의 평가에 따를 의향이 있어요.
     translation:
       title: Two days at home

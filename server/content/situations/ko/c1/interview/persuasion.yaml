@@ -14,7 +14,7 @@ situations:
         follow_up: 업계를 모르는 건 사실이지요?
       - label: { en: Turn it into a strength, ko: 강점으로 뒤집기 }
         phrases: [고객, 시각, 관점, 서비스, 신뢰, 응대, 호텔, 사람, 관리]
-        follow_up: 그게 어떻게 강점이 됩니까?
+        follow_up: 호텔 경력이 여기서 어떻게 강점이 됩니까?
       - label: { en: Give concrete evidence, ko: 구체적인 근거 대기 }
         phrases: [재방문, 퍼센트, 자격, 공부, 불만, $number 년|배|개월, 예를 들다, $example, 만족도, 수상, VIP, 성과|실적 & 호텔|고객]
         follow_up: 증명할 수 있습니까?
@@ -42,12 +42,12 @@ situations:
         follow_up: 제 걱정이 지나칩니까?
       - label: { en: Rebut with your motive, ko: 동기로 반박하기 }
         phrases: [실무, 현장, 직접, 관리, 선택, 원하다, 보람, 하고 싶다, 좋아하다]
-        follow_up: 왜 굳이 낮춰서 오십니까?
+        follow_up: 왜 굳이 직급을 낮춰서 오시려는 겁니까?
       - label: { en: Show what the company gains, ko: 회사의 이익 보여 주기 }
         phrases: [시행착오, 노하우, 경험, 체계, 거래처, 후배, 성장, 인맥, 기여, 도움, 네트워크, 전문, 시스템, 배우다, 적용, 대기업]
-        follow_up: 우리에게는 무엇이 남습니까?
+        follow_up: 우리 회사에는 어떤 도움이 됩니까?
     model_answers:
-      - 그렇게 우려하시는 것은 당연하고, 실제로 그런 사례가 많다는 것도 압니다. 하지만 저는 밀려서 온 것이 아니라 결재만 하는 자리가 싫어 현장을 선택했습니다. 회사가 커질 때 겪는 시행착오를 미리 경험한 사람을 실무자 한 명의 비용으로 쓰시는 셈입니다.
+      - 그렇게 우려하시는 것은 당연하고, 실제로 그런 사례가 많다는 것도 압니다. 하지만 저는 밀려나서 온 것이 아니라 결재만 하는 자리가 싫어 현장을 선택했습니다. 회사가 커질 때 겪는 시행착오를 미리 경험한 사람을 실무자 한 명의 비용으로 쓰시는 셈입니다.
       - 물론 처음에는 서로 어색할 수 있습니다. 그렇다고 직함이 일의 보람을 정하는 것은 아닙니다. 돌아보면 직접 고객을 만나던 때가 가장 즐거웠습니다. 이미 올라가 보았기에 오히려 자리에 미련이 없고, 이십 년간 쌓은 거래처와 노하우를 온전히 이곳에 쏟을 수 있습니다.
     translation:
       title: Overqualified
@@ -70,7 +70,7 @@ situations:
         follow_up: 자본으로는 상대가 안 되지 않습니까?
       - label: { en: Say what cannot be copied, ko: 따라 할 수 없는 점 말하기 }
         phrases: [신뢰, 관계, 식단, 안부, 복지관, 맞춤, 돌봄, 병원, 노인, 어르신, 전문, 건강, 지역, 노하우]
-        follow_up: 무엇이 다릅니까?
+        follow_up: 대기업이 따라 할 수 없는 점이 무엇입니까?
       - label: { en: Cite figures, ko: 수치 들기 }
         phrases: [퍼센트, 재구매, 유지율, $number 명|곳|년|배, $number 원, 고객 수, 이용자, 성장률, 매출 ... $number]
         follow_up: 숫자로 보여 줄 수 있습니까?
@@ -83,7 +83,7 @@ situations:
       opening_line: If a major delivery app launched the same thing tomorrow, could you survive?
       model_answers:
         - Of course we can't match their capital or speed. But what we sell isn't delivery; it's the trust that comes from the same person checking in daily, which is hardest for efficiency-driven giants to copy. Our ninety percent reorder rate, even after cheaper rivals appeared, is the proof.
-        - I admit it's a real threat. But even if they entered tomorrow, they couldn't build tailored medical menus and ties with forty welfare centres overnight. It took us three years. Their interest would prove the market is big, and partnering would be quicker than competing.
+        - I admit it's a real threat. But even if they entered tomorrow, they couldn't build menus for each medical condition and ties with forty welfare centres overnight. It took us three years. Their interest would prove the market is big, and partnering would be quicker than competing.
 
   - id: ko-c1-interview-job-hopping
     transfer_of: ko-c1-interview-no-industry-experience
@@ -96,16 +96,16 @@ situations:
     objectives:
       - label: { en: Concede how it looks, ko: 그렇게 보일 수 있음을 인정하기 }
         phrases: [$acknowledgement, 당연, 보이다, 보실 수, 우려]
-        follow_up: 잦은 건 사실이지요?
+        follow_up: 이직이 잦은 건 사실이지요?
       - label: { en: Show the consistent thread, ko: 일관된 이유 보여 주기 }
         phrases: [일관, 폐업, 프로젝트, 방향, 계약직, 역량, 목표, 성장, 경력, 선택, 이유, 분야|전문|배우다|성장 & 이직|옮겼|옮긴|옮길|매번|모두|그동안, 매번, -려고 옮기다]
-        follow_up: 왜 그렇게 옮겼습니까?
+        follow_up: 왜 그렇게 자주 옮겼습니까?
       - label: { en: Say why this time is different, ko: 이번에는 왜 다른지 말하기 }
         phrases: [이번, 귀사, 이곳, 이제, 정착, 장기, 이 회사, 오래, 여기]
-        follow_up: 이번에는 왜 다릅니까?
+        follow_up: 이번에는 무엇이 다릅니까?
     model_answers:
       - 횟수만 보면 그렇게 판단하시는 것도 일리가 있습니다. 그러나 회사는 바뀌었어도 물류라는 분야를 벗어난 적은 없고, 맡은 프로젝트를 도중에 놓은 적도 없습니다. 창고부터 배송까지 차례로 익힌 셈입니다. 그 전 과정을 한곳에서 다루는 귀사야말로 제가 정착할 곳입니다.
-      - 잦았다는 점은 부인하지 않겠습니다. 한 번은 제 판단이 성급했던 것도 사실입니다. 다만 나머지는 폐업과 계약 만료 때문이었고, 그럼에도 공백 없이 전문성을 쌓았습니다. 여러 곳을 겪었기에 오히려 제게 맞는 조직을 분명히 알고, 이번에는 일 년을 기다려 이곳에만 지원했습니다.
+      - 이직이 잦았다는 점은 부인하지 않겠습니다. 한 번은 제 판단이 성급했던 것도 사실입니다. 다만 나머지는 폐업과 계약 만료 때문이었고, 그럼에도 공백 없이 전문성을 쌓았습니다. 여러 곳을 겪었기에 오히려 제게 맞는 조직을 분명히 알고, 이번에는 일 년을 기다려 이곳에만 지원했습니다.
     translation:
       title: Frequent job changes
       prompt: The interviewer questions your four job changes in six years. Formally concede how it looks, rebut by showing a consistent thread and persuade them that this time is different.
@@ -120,7 +120,7 @@ situations:
     icon: create
     register: polite
     partner: 잡지사 편집장
-    prompt: 한국어 잡지의 편집자 면접에서 편집장이 원어민이 아니면 어감을 살리기 어렵다고 해요. 그 한계를 인정하고, 외국어로 배운 사람만의 강점으로 반박하고, 실력을 확인할 방법을 제안하며 설득하세요.
+    prompt: 한국어 잡지의 편집자 면접에서 편집장이 원어민이 아니면 어감을 살리기 어렵다고 해요. 그 한계를 인정하고, 한국어를 외국어로 배운 사람만의 강점으로 반박하고, 실력을 확인할 방법을 제안하며 설득하세요.
     opening_line: 말씀은 정말 잘하시는데, 글맛은 타고나야 하는 거 아닐까요?
     objectives:
       - label: { en: Concede the limit, ko: 한계 인정하기 }
@@ -133,7 +133,7 @@ situations:
         phrases: [원고, 시험, 테스트, 맡기다, 포트폴리오, 과제, 수습, 샘플, 보여, 편집해, 글 ... 주시|보시|고치다|다듬다]
         follow_up: 그걸 어떻게 믿죠?
     model_answers:
-      - 물론 사투리나 옛말의 어감은 제가 놓칠 수 있어요. 그렇다고 좋은 편집이 감만으로 되는 건 아니잖아요. 저는 당연하게 넘기는 문장이 없어서 오히려 모호한 표현을 더 잘 잡아내고, 고친 근거도 설명할 수 있어요. 원고 하나만 맡겨 보시고 결과로 판단해 주세요.
+      - 물론 사투리나 옛말의 어감은 제가 놓칠 수 있어요. 그렇다고 좋은 편집이 감만으로 되는 건 아니잖아요. 저는 어떤 문장도 당연하게 넘기지 않아서 오히려 모호한 표현을 더 잘 잡아내고, 고친 근거도 설명할 수 있어요. 원고 하나만 맡겨 보시고 결과로 판단해 주세요.
       - 타고난 감각이 중요하다는 말씀에는 일리가 있어요. 하지만 그런 분은 편집부에 이미 많으시잖아요. 익숙한 소재를 낯설게 보는 시선이야말로 새 독자를 찾는 이 잡지에 필요한 것 아닐까요? 이름을 가리고 다른 지원자와 같은 과제로 시험해 보셔도 좋아요.
     translation:
       title: A non-native editor
@@ -157,17 +157,17 @@ situations:
         follow_up: 늦은 나이인 건 아시죠?
       - label: { en: Rebut the worries, ko: 걱정 반박하기 }
         phrases: [체력, 선배, 어리다, 스승, 운동, 배우다, 건강, 존중, 자존심, 겸손]
-        follow_up: 몸도 자존심도 괜찮으시겠어요?
+        follow_up: 체력도 그렇고, 어린 선배 밑에서 괜찮으시겠어요?
       - label: { en: Show what age brings, ko: 나이의 이점 보여 주기 }
         phrases: [고객, 영업, 끈기, 각오, 경험, 사회생활, 견적, 절실, 책임감, 인내, 성실, 경력, 성숙]
         follow_up: 젊은 사람보다 나은 게 있어요?
     model_answers:
-      - 물론 손이 느는 속도는 스무 살을 못 따라가겠죠. 그렇다고 버티는 힘까지 약한 건 아니에요. 이 년째 주말마다 목재를 나르며 체력을 길렀고, 저보다 잘하면 나이와 상관없이 스승이에요. 게다가 영업을 십오 년 해서 고객 상담은 첫날부터 맡기실 수 있어요.
+      - 물론 기술이 느는 속도는 스무 살을 못 따라가겠죠. 그렇다고 버티는 힘까지 약한 건 아니에요. 이 년째 주말마다 목재를 나르며 체력을 길렀고, 저보다 잘하면 나이와 상관없이 스승이에요. 게다가 영업을 십오 년 해서 고객 상담은 첫날부터 맡기실 수 있어요.
       - 걱정하시는 게 당연하고 늦은 것도 사실이에요. 하지만 전 직장에서도 열 살 어린 팀장 밑에서 잘 배웠고 운동도 매일 해요. 젊은 친구들은 다른 길이 많아서 떠나지만, 저는 다 겪어 보고 고른 길이라 오히려 흔들리지 않아요. 그 절실함이야말로 제 무기예요.
     translation:
       title: An apprentice at forty-five
       prompt: At forty-five you apply to be a furniture maker's apprentice. The owner worries about stamina and working under younger colleagues. Concede the drawback of age, rebut both worries and persuade with what age brings.
       opening_line: Frankly, even twenty-year-olds quit. Can you learn while being told off by someone far younger?
       model_answers:
-        - Of course my hands won't learn as fast as at twenty. That doesn't mean I lack staying power. I've hauled timber every weekend for two years, and anyone better than me is my teacher. And after fifteen years in sales, I can take client consultations from day one.
+        - Of course I won't pick up skills as fast as a twenty-year-old. That doesn't mean I lack staying power. I've hauled timber every weekend for two years, and anyone better than me is my teacher. And after fifteen years in sales, I can take client consultations from day one.
         - It's natural to worry, and I am starting late. But I learned well under a boss ten years younger, and I exercise daily. Young people leave because they have other options; I chose this after trying the rest, so I won't waver. That hunger is my real asset.

@@ -19,15 +19,15 @@ situations:
         phrases: [한 문장, 목차, 순서, 같이, 덜어, 재배치, 중심으로, 정리, 수정, 개요, 함께, 고치다]
         follow_up: 처음부터 다시 써야 해요?
     model_answers:
-      - 이만큼 자료를 모은 초고는 정말 드물어요. 지친 걸 알아서 말하기가 조심스러운데, 재료가 많다 보니 정작 본인의 주장이 조금 묻힌 감이 있어요. 새로 쓰라는 건 아니에요. 하고 싶은 말을 한 문장으로 정한 다음 목차만 저랑 같이 다시 짜 보면 어떨까요?
-      - 인터뷰를 분석한 4장은 그대로 학회에 내도 될 만큼 좋았어요. 다만 전체로 보면 각 장이 나열돼 있어서 심사 때 논지가 뭐냐는 질문을 받지 않을까 싶어요. 이대로 내기에는 아까워요. 며칠 푹 쉬고 나서 4장을 중심으로 나머지를 덜어 내 봐요.
+      - 이만큼 자료를 모은 초고는 정말 드물어요. 지친 걸 아니까 말하기가 조심스러운데, 내용이 워낙 많다 보니 정작 본인의 주장이 조금 묻힌 감이 있어요. 새로 쓰라는 건 아니에요. 하고 싶은 말을 한 문장으로 정한 다음 목차만 저랑 같이 다시 짜 보면 어떨까요?
+      - 인터뷰를 분석한 4장은 그대로 학회에 내도 될 만큼 좋았어요. 다만 전체로 보면 각 장이 따로 노는 느낌이라 심사 때 논지가 뭐냐는 질문을 받지 않을까 싶어요. 이대로 내기에는 아까워요. 며칠 푹 쉬고 나서 4장을 중심으로 나머지를 덜어 내 봐요.
     translation:
       title: A younger student's thesis draft
       prompt: You have read a younger student's thesis draft, six months' work. It is rich in material but has no central argument and needs restructuring. Credit what is good, name the core problem without discouraging them and suggest a fix.
       opening_line: I just fix the typos and submit, right? I can't write another line.
       model_answers:
         - Few drafts gather this much material. I know you're exhausted, so I hesitate, but with so much of it your own argument feels a little buried. I don't mean rewrite it. What if you put your point in one sentence and we redo just the outline together?
-        - Chapter four, on the interviews, is good enough for a conference. But overall the chapters sit side by side, and I suspect examiners will ask what your argument is. It's too good to submit like this. Rest a few days, then trim the rest around chapter four.
+        - Chapter four, on the interviews, is good enough for a conference. But overall the chapters don't hang together, and I suspect examiners will ask what your argument is. It's too good to submit like this. Rest a few days, then trim the rest around chapter four.
 
   - id: ko-c1-study-professor-error
     title: 교수님 책의 오류
@@ -39,7 +39,7 @@ situations:
     objectives:
       - label: { en: Show your respect, ko: 존경 표하기 }
         phrases: [배우다, 존경, 감명, 길잡이, 도움, 덕분, 영향, 훌륭, 유익, 좋은 책, 인상, $appreciation]
-        follow_up: 도움이 좀 됐습니까?
+        follow_up: 책이 공부에 도움이 좀 됐습니까?
       - label: { en: Point out the error, ko: 오류 알리기 }
         phrases: [표, 계산, 수치, 합계, 오류, 숫자, 잘못, 다르다, 오차]
         follow_up: 마음에 걸리는 데가 있습니까?
@@ -47,7 +47,7 @@ situations:
         phrases: [정리, 검토, 대조, 확인, 가져오다, 보내다, 살펴, 돕다, 도와, 수정, 교정, 재계산]
         follow_up: 그럼 어떻게 하면 좋겠습니까?
     model_answers:
-      - 이 분야를 공부하는 내내 길잡이가 되어 준 책입니다. 제가 잘못 이해했을 수도 있어 조심스럽습니다만, 삼 장의 표를 따라 계산해 보니 수치가 다르게 나오고 결론에도 영향이 있을 듯합니다. 과정을 정리해 왔는데 인쇄 전에 한번 살펴봐 주시겠습니까?
+      - 이 분야를 공부하는 내내 길잡이가 되어 준 책입니다. 제가 잘못 이해했을 수도 있어 조심스럽습니다만, 삼 장에 나오는 표를 다시 계산해 보니 수치가 다르게 나오고 결론에도 영향이 있을 듯합니다. 과정을 정리해 왔는데 인쇄 전에 한번 살펴봐 주시겠습니까?
       - 읽을 때마다 새로 배우는 책이라 이런 말씀을 꺼내기가 송구합니다. 다만 핵심 표의 합계가 원자료와 맞지 않는 듯하고, 그러면 해석도 조금 달라지지 않을까 싶습니다. 오래 읽힐 책이기에 말씀드립니다. 허락하시면 주말 동안 나머지 표도 모두 대조해 보겠습니다.
     translation:
       title: An error in the professor's book
@@ -75,8 +75,8 @@ situations:
         phrases: [다음 학기, 연습, 보충, 재시험, 따로, 일대일, 매주, 회화, 돕다, 도와, 함께, 계획]
         follow_up: 그럼 똑같은 걸 또 배워요?
     model_answers:
-      - 하루도 빠지지 않고 애쓰신 걸 알아서 저도 마음이 무거워요. 안타깝게도 말하기 점수가 기준에 조금 못 미쳐서 이 단계를 한 번 더 하시게 됐어요. 읽기와 쓰기는 이미 충분하세요. 다음 학기에는 매주 십 분씩 저와 따로 대화 연습을 해 봐요.
-      - 기대하셨을 텐데 아쉬운 소식을 전하게 돼서 죄송해요. 성실함으로는 반에서 으뜸이셨어요. 다만 아는 만큼 입이 아직 따라오지 않아서, 지금 진급하면 오히려 자신감을 잃으실까 싶어요. 그 교재는 곧 쓰시게 될 거예요. 한 달 보충하고 재시험을 보시면 어떨까요?
+      - 하루도 빠지지 않고 애쓰신 걸 아니까 저도 마음이 무거워요. 안타깝게도 말하기 점수가 기준에 조금 못 미쳐서 이 단계를 한 번 더 하시게 됐어요. 읽기와 쓰기는 이미 충분히 잘하세요. 다음 학기에는 매주 십 분씩 저와 따로 대화 연습을 해 봐요.
+      - 기대하셨을 텐데 아쉬운 소식을 전하게 돼서 죄송해요. 반에서 누구보다 성실하셨어요. 다만 아직은 아시는 만큼 말이 나오지 않아서, 지금 진급하면 오히려 자신감을 잃으시지 않을까 싶어요. 그 교재는 곧 쓰시게 될 거예요. 한 달 보충하고 재시험을 보시면 어떨까요?
     translation:
       title: Having to repeat the level
       prompt: A student with perfect attendance in your adult English class has failed to move up because of their speaking score. Credit the effort, give the result and reason with care and propose a plan.
@@ -92,7 +92,7 @@ situations:
     register: casual
     partner: 글쓰기 모임 친구
     prompt: 친한 친구가 공모전에 낼 첫 소설을 보여 줬어요. 문장은 아름답지만 사건이 백 쪽이 지나서야 시작되고, 돌아가신 어머니가 모델이라 애착이 커요. 반말로 좋은 점을 말하고, 문제를 조심스럽게 전하고, 고칠 방향을 제안하세요.
-    opening_line: 엄마 생각하면서 울면서 썼어. 한 줄도 못 빼겠더라. 어땠어?
+    opening_line: 엄마 생각에 울면서 썼어. 한 줄도 못 빼겠더라. 어땠어?
     objectives:
       - label: { en: Say what moved you, ko: 좋은 점 말하기 }
         phrases: [문장, 묘사, 아름답다, 뭉클, 감동, 장면, 진심, 표현, 문체, 마음, 따뜻, 좋았]
@@ -119,7 +119,7 @@ situations:
     title: 출처가 빠진 원고
     icon: copy
     register: polite
-    partner: 공동 발표자
+    partner: 보고서를 같이 쓰는 동료
     prompt: 공동 보고서에서 동료가 쓴 부분이 출처 표시 없이 다른 논문과 거의 같다는 것을 발견했어요. 제출은 모레예요. 동료의 수고를 인정하고, 표절로 몰아붙이지 않으면서 문제와 위험을 알리고, 해결 방법을 제안하세요.
     opening_line: 제 부분 읽어 보셨어요? 아르바이트 끝나고 새벽까지 겨우 썼어요.
     objectives:
@@ -134,7 +134,7 @@ situations:
         follow_up: 모레 제출인데 어떡하죠?
     model_answers:
       - 바쁜 중에 정말 고생하셨어요. 고른 자료도 주제에 딱 맞고요. 다만 메모를 옮기다 섞인 건지 몇 문단이 원문과 거의 같은데 출처가 빠져 있더라고요. 의도와 상관없이 표절로 판정될 수 있어서 조심스럽게 말씀드려요. 내일 같이 각주를 달고 문장도 다듬어요.
-      - 새벽까지 애쓰신 걸 알아서 말을 꺼낼까 망설였어요. 탓하려는 건 아닌데, 검사 프로그램을 돌려 보니 그 부분이 기존 논문과 많이 겹치게 나와요. 이대로면 우리 둘 다 곤란해질 듯해요. 아직 이틀 있으니까 반씩 나눠서 우리 표현으로 풀어 쓰면 어떨까요?
+      - 새벽까지 애쓰신 걸 아니까 말을 꺼낼까 망설였어요. 탓하려는 건 아닌데, 검사 프로그램을 돌려 보니 그 부분이 기존 논문과 많이 겹치게 나와요. 이대로면 우리 둘 다 곤란해질 듯해요. 아직 이틀 있으니까 반씩 나눠서 우리 표현으로 풀어 쓰면 어떨까요?
     translation:
       title: The missing citations
       prompt: Your partner's section of a joint report is almost identical to a published paper, with no citations. It is due in two days. Credit the effort, raise the problem and risk without accusing, and propose a fix.
@@ -154,15 +154,15 @@ situations:
     objectives:
       - label: { en: Honour their contribution, ko: 기여 인정하기 }
         phrases: [자료, 조사, $appreciation, 기여, 헌신, 노력, 최고, 열심히, 고생]
-        follow_up: 내가 그동안 한 건 뭐야?
+        follow_up: 내가 그동안 한 건 뭐가 돼?
       - label: { en: Give the result and reason, ko: 결과와 이유 전하기 }
         phrases: [반론, 즉석, 점수, 명단, 선발, 대표, 빠지다, 순발력, 뽑히다]
         follow_up: 왜 내가 빠진 건데?
       - label: { en: Ask them to take a role, ko: 역할 부탁하기 }
         phrases: [코치, 전략, 지도, 맡다, 도와, 함께, 자문, 조언, 도움, 멘토, 부탁, 준비]
-        follow_up: 그럼 난 이제 빠지면 돼?
+        follow_up: 그럼 난 이제 할 일이 없는 거야?
     model_answers:
-      - 마지막 대회인 걸 알아서 공지 전에 직접 말씀드리고 싶었어요. 안타깝게도 이번 명단에는 선배님이 들지 못하셨어요. 자료 조사는 단연 최고였는데 즉석 반론에서 근소하게 갈렸어요. 염치없지만 전략 코치로 함께해 주실 수 있을까요? 대답은 천천히 주셔도 돼요.
+      - 마지막 대회인 걸 아니까 공지 전에 직접 말씀드리고 싶었어요. 안타깝게도 이번 명단에는 선배님이 들지 못하셨어요. 자료 조사는 단연 최고였는데 즉석 반론에서 근소하게 갈렸어요. 염치없지만 전략 코치로 함께해 주실 수 있을까요? 답은 천천히 주셔도 돼요.
       - 저희가 여기까지 온 게 선배님 덕분이라 이 말씀을 드리기가 정말 죄송해요. 선발전 점수대로 정하다 보니 반론 항목에서 차이가 나서 후배들이 나가게 됐어요. 서운하신 게 당연해요. 그래도 논거를 짜는 일만큼은 대신할 사람이 없어서 그 부분을 맡아 주셨으면 해요.
     translation:
       title: Left off the debate team

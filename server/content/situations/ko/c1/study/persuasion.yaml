@@ -33,7 +33,7 @@ situations:
     title: 기초 과학에 세금을?
     icon: planet
     register: formal
-    partner: 토론 대회 상대 팀
+    partner: 상대 팀 토론자
     prompt: 토론 대회의 최종 발언입니다. 상대는 당장 쓸모없는 기초 과학 대신 복지에 예산을 써야 한다고 주장합니다. 상대의 가장 강한 논점을 인정하고, 사례를 들어 반박하고, 청중에게 남길 결론으로 격식 있게 설득하세요.
     opening_line: 오늘 끼니를 걱정하는 국민 앞에서 블랙홀 연구가 무슨 의미가 있습니까?
     objectives:
@@ -47,18 +47,18 @@ situations:
         phrases: [미래, 다음 세대, 내일, 투자, 장기, 씨앗, 앞날, 후손, 포기, 결국, 발전, 국가]
         follow_up: 그래서 결론이 무엇입니까?
     model_answers:
-      - 물론 오늘의 끼니보다 절박한 문제는 없습니다. 그렇다고 해서 둘 중 하나를 버려야 하는 것은 아닙니다. 수많은 생명을 구한 백신도 수십 년간 쓸모없다는 말을 듣던 연구에서 나왔습니다. 기초 과학이야말로 아직 목소리를 낼 수 없는 다음 세대를 위한 복지입니다.
-      - 성과가 더디고 실패가 많다는 지적은 인정합니다. 그러나 바로 그 때문에 기업이 아닌 국가가 맡아야 합니다. 지금 복지 재원을 벌어들이는 반도체도 한때는 순수한 호기심의 산물이었습니다. 아무리 배가 고프더라도 내년에 뿌릴 씨앗까지 먹어 버릴 수는 없습니다.
+      - 물론 당장의 끼니보다 절박한 문제는 없습니다. 그렇다고 해서 둘 중 하나를 버려야 하는 것은 아닙니다. 수많은 생명을 구한 백신도 수십 년간 쓸모없다는 말을 듣던 연구에서 나왔습니다. 기초 과학이야말로 아직 목소리를 낼 수 없는 다음 세대를 위한 복지입니다.
+      - 성과가 더디고 실패가 많다는 지적은 인정합니다. 그러나 바로 그 때문에 기업이 아닌 국가가 맡아야 합니다. 지금 복지 재원을 뒷받침하는 반도체도 처음에는 순수한 호기심의 산물이었습니다. 아무리 배가 고프더라도 내년에 뿌릴 씨앗까지 먹어 버릴 수는 없습니다.
     translation:
       title: Taxes for basic science?
       prompt: It is your closing speech in a debate. Your opponents want money moved from "useless" basic science to welfare. Formally concede their best point, rebut with an example and close persuasively.
       opening_line: What does black hole research mean to citizens worried about their next meal?
       model_answers:
         - Of course nothing is more urgent than the next meal. That doesn't mean we must give up one for the other. Vaccines that saved countless lives came from research called useless for decades. Basic science is welfare for a generation that has no voice yet.
-        - I admit results are slow and failures many. That is exactly why the state, not business, must do it. The semiconductors that fund our welfare were once pure curiosity. However hungry we are, we cannot eat next year's seed.
+        - I admit results are slow and failures many. That is exactly why the state, not business, must do it. The semiconductors that fund our welfare began as pure curiosity. However hungry we are, we cannot eat next year's seed.
 
   - id: ko-c1-study-back-to-school
-    title: 직장을 두고 대학원에
+    title: 직장을 그만두고 대학원으로
     icon: school
     register: polite
     partner: 걱정하는 멘토
@@ -76,7 +76,7 @@ situations:
         follow_up: 꼭 지금이어야 해요?
     model_answers:
       - 교수 자리가 드물고 수입이 줄어드는 건 사실이에요. 그렇다고 대책 없이 뛰어드는 건 아니에요. 이 년 치 생활비를 모았고 번역 일도 이어 갈 거예요. 부양할 가족이 없는 지금이야말로 실패해도 감당할 수 있는 때예요. 믿고 한 번만 힘을 실어 주세요.
-      - 저를 아껴서 하시는 말씀이고 일리도 있어요. 하지만 장학금을 받지 못하면 가지 않겠다는 기준을 세웠고, 설령 학계에 못 남더라도 경력에 전문성을 더해 복귀할 수 있어요. 오 년을 미뤄도 마음이 그대로인데, 더 늦추면 오히려 잃을 것만 많아질 거예요.
+      - 저를 아껴서 하시는 말씀이고 일리도 있어요. 하지만 장학금을 받지 못하면 가지 않겠다는 기준을 세웠고, 설령 학계에 못 남더라도 경력에 전문성을 더해 복귀할 수 있어요. 오 년을 미뤘는데도 마음이 그대로예요. 더 늦추면 오히려 잃을 것만 많아질 거예요.
     translation:
       title: Leaving work for graduate school
       prompt: You plan to leave a secure job for Korean studies, and the mentor you asked for a reference says it will never pay. Concede the realities, rebut with your plan and persuade them that now is the time.
@@ -91,7 +91,7 @@ situations:
     icon: mic
     register: formal
     partner: 연구비 심사 위원
-    prompt: 사라져 가는 제주어를 기록하는 연구의 지원 심사입니다. 위원은 어차피 없어질 말에 돈을 쓸 이유가 없다고 합니다. 소멸을 막기 어렵다는 점을 인정하고, 기록의 가치로 반박하고, 시급성을 들어 격식 있게 설득하세요.
+    prompt: 사라져 가는 제주어를 기록하려고 연구비 심사를 받고 있습니다. 위원은 어차피 없어질 말에 돈을 쓸 이유가 없다고 합니다. 소멸을 막기 어렵다는 점을 인정하고, 기록의 가치로 반박하고, 시급성을 들어 격식 있게 설득하세요.
     opening_line: 녹음해 둔다고 젊은 사람들이 다시 쓰겠습니까? 실용성이 없어 보입니다.
     objectives:
       - label: { en: Concede the decline, ko: 소멸의 현실 인정하기 }
@@ -116,11 +116,11 @@ situations:
 
   - id: ko-c1-study-recorded-lectures
     transfer_of: ko-c1-study-basic-science
-    title: 강의 녹화를 허락받기
+    title: 강의 녹화 건의
     icon: videocam
     register: formal
     partner: 학과장
-    prompt: 학생 대표로서 전공 강의의 녹화 제공을 건의합니다. 학과장은 출석률이 떨어질 것이라며 반대합니다. 그 우려를 인정하고, 방지책을 들어 반박하고, 혜택을 볼 학생들을 내세워 격식 있게 설득하세요.
+    prompt: 학생 대표로서 전공 강의의 녹화 영상 제공을 건의합니다. 학과장은 출석률이 떨어질 것이라며 반대합니다. 그 우려를 인정하고, 방지책을 들어 반박하고, 혜택을 볼 학생들을 내세워 격식 있게 설득하세요.
     opening_line: 영상이 있는데 누가 강의실에 오겠습니까? 교육은 얼굴을 보고 하는 것입니다.
     objectives:
       - label: { en: Concede the concern, ko: 우려 인정하기 }
@@ -128,13 +128,13 @@ situations:
         follow_up: 출석이 줄지 않겠습니까?
       - label: { en: Offer a safeguard, ko: 방지책 제시하기 }
         phrases: [출석, 기간, 제한, 일주일, 공개, 권한, 조건, 퀴즈, 점수, 로그인, 비밀번호]
-        follow_up: 그걸 어떻게 막습니까?
+        follow_up: 결석이 느는 것은 어떻게 막겠습니까?
       - label: { en: Show who benefits, ko: 혜택을 볼 학생 언급하기 }
         phrases: [유학생, 장애, 복습, 아프다, 외국인, 청각, 결석, 아르바이트, 도움, 이해]
         follow_up: 누구에게 그렇게 필요합니까?
     model_answers:
       - 대면 수업을 영상이 대신할 수 없다는 말씀에 동의하며, 악용하는 학생도 물론 있을 것입니다. 그러나 출석한 학생에게만 일주일간 공개하면 그 문제는 막을 수 있습니다. 한 번에 알아듣기 어려운 유학생과 청각 장애 학생에게는 녹화야말로 수업을 따라갈 유일한 방법입니다.
-      - 충분히 일리 있는 우려입니다. 그렇다고 일부의 결석 때문에 성실한 다수의 복습 기회까지 막을 일은 아니라고 생각합니다. 출석 점수는 지금대로 유지하면 됩니다. 받아 적는 부담이 줄면 학생들이 오히려 고개를 들고 질문하게 될 것입니다. 한 과목만이라도 시험해 주십시오.
+      - 충분히 일리 있는 우려입니다. 그렇다고 일부의 결석 때문에 성실한 다수의 복습 기회까지 막을 일은 아니라고 생각합니다. 출석 점수는 지금처럼 유지하면 됩니다. 받아 적는 부담이 줄면 학생들이 오히려 고개를 들고 질문하게 될 것입니다. 한 과목만이라도 시범적으로 운영해 주십시오.
     translation:
       title: The case for recorded lectures
       prompt: As student representative you ask for lectures to be recorded. The department head fears attendance will fall. Formally concede the concern, rebut with a safeguard and persuade by showing who benefits.
@@ -162,12 +162,12 @@ situations:
         phrases: [적 있다, 처음, 지난, 그때, 할머니, 예전, 작년, 더라, 경험, 나는, 내가, 배우고 나다]
         follow_up: 넌 배워서 뭐가 달라졌는데?
     model_answers:
-      - 물론 길 묻고 계약서 읽는 건 기계가 나보다 나아. 그렇다고 관계까지 대신 맺어 주는 건 아니잖아. 예전에 하숙집 할머니가 내 서툰 한국어를 듣고서야 살아온 얘기를 꺼내시더라. 누구나 통역기를 쓰는 세상일수록 직접 배운 수고가 오히려 더 큰 진심이 되는 거야.
-      - 효율만 따지면 네 말이 맞아. 그건 인정해. 하지만 차가 있다고 걷는 게 쓸모없어지지는 않잖아. 처음으로 친구들 농담에 동시에 웃었을 때, 비로소 손님이 아니라 그 자리의 한 사람이 된 기분이었어. 그 일 초의 차이야말로 기계가 못 채워 주는 거야.
+      - 물론 길 묻고 계약서 읽는 건 기계가 나보다 나아. 그렇다고 관계까지 대신 맺어 주는 건 아니잖아. 예전에 하숙집 할머니가 내 서툰 한국어를 듣고서야 살아온 얘기를 꺼내시더라. 누구나 통역기를 쓰는 세상일수록 직접 배운 말에서 오히려 진심이 더 느껴지는 거야.
+      - 효율만 따지면 네 말이 맞아. 그건 인정해. 하지만 차가 있다고 걷는 게 쓸모없어지지는 않잖아. 처음으로 친구들 농담을 바로 알아듣고 같이 웃었을 때, 비로소 손님이 아니라 그 모임의 일원이 된 기분이었어. 그 일 초의 차이야말로 기계가 못 채워 주는 거야.
     translation:
       title: Why learn when AI translates?
       prompt: A close friend says years of Korean are wasted now that AI interprets everything. Freely concede what technology does, rebut with what it cannot replace and persuade from your experience. Use casual speech (반말).
       opening_line: You just put in earbuds and it's all translated. Why not learn something else?
       model_answers:
         - Sure, a machine beats me at directions and contracts. But it doesn't build relationships for you. My old landlady only told me her life story once she heard my clumsy Korean. The more everyone uses translators, the more the effort of learning shows you mean it.
-        - On efficiency you're right, I admit. But cars don't make walking useless. The first time I laughed at my friends' joke at the same moment, I felt like one of them rather than a guest. That one second is what no machine can give.
+        - On efficiency you're right, I admit. But cars don't make walking useless. The first time I got my friends' joke and laughed along with them, I felt like one of them rather than a guest. That one second is what no machine can give.

@@ -11,7 +11,7 @@ situations:
     objectives:
       - label: { en: Honour the gesture, ko: 정성에 감사하기 }
         phrases: [$appreciation, 귀하다]
-        follow_up: 내 성의가 별로예요?
+        follow_up: 큰맘 먹고 꺼낸 건데 마음에 안 들어요?
       - label: { en: Decline the drink, ko: 술 사양하기 }
         phrases: [술, 마시다, 입에 대다, 인삼주, 못 하다, 한 잔, 체질]
         follow_up: 한 모금도 안 돼요?
@@ -19,12 +19,12 @@ situations:
         phrases: [따르다, 따라 드리다, 차, 보리차, 식혜, 물, 건배, 말동무, 이야기, $drink, 안주, 옆에, 함께]
         follow_up: 그럼 나 혼자 마시라고요?
     model_answers:
-      - 아드님께도 아끼신 걸 내주시니 몸 둘 바를 모르겠어요. 그런데 제가 술을 전혀 못 해서 이 귀한 걸 받아도 맛을 모를 거예요. 마음만 감사히 받고, 대신 제가 한 잔 따라 드릴 테니 담그신 이야기 좀 들려주세요.
-      - 이렇게까지 대접해 주셔서 정말 감사한데, 건강 때문에 술은 입에 대지 않기로 했거든요. 어르신 앞이라도 이것만은 아무래도 어렵겠어요. 괜찮으시면 저는 보리차로 잔을 채우고 건배할게요. 오늘 밤 말동무는 끝까지 해 드릴게요.
+      - 아드님께도 안 주신 걸 내주시니 몸 둘 바를 모르겠어요. 그런데 제가 술을 전혀 못 해서 이 귀한 걸 받아도 맛을 모를 거예요. 마음만 감사히 받고, 대신 제가 한 잔 따라 드릴 테니 담그신 이야기 좀 들려주세요.
+      - 이렇게까지 대접해 주셔서 정말 감사한데, 건강 때문에 술은 입에 대지 않기로 했거든요. 어르신께서 권하셔도 이것만은 아무래도 어렵겠어요. 괜찮으시면 저는 보리차로 잔을 채우고 건배할게요. 오늘 밤 말동무는 끝까지 해 드릴게요.
     translation:
       title: Your host's homemade liquor
       prompt: Your elderly host keeps pressing on you a ten-year-old ginseng liquor reserved for special guests. You do not drink. Thank him, decline without hurting him and suggest another way to keep him company.
-      opening_line: I didn't even give this to my son. It's from an elder, so take just one glass.
+      opening_line: I didn't even give this to my son. You can't refuse an elder, so have just one glass.
       model_answers:
         - I'm overwhelmed that you'd bring out what you kept even from your son. But I can't drink at all, and it would be wasted on me. I'm grateful for the thought, so let me pour you a glass instead and hear how you made it.
         - I'm so grateful for this welcome, but I've given up alcohol for my health. Even for you, I'm afraid I can't. If you don't mind, I'll toast with barley tea, and keep you company to the end of the evening.
@@ -34,7 +34,7 @@ situations:
     icon: walk
     register: polite
     partner: 여행지에서 만난 동행
-    prompt: 올레길에서 만나 이틀을 함께 걸은 사람이 남은 일주일도 같이 다니자고 해요. 여러분은 혼자 생각을 정리하러 왔어요. 함께한 시간에 고마움을 전하고, 상대 탓이 아님이 드러나게 거절하고, 여지를 하나 남기세요.
+    prompt: 올레길에서 만나 이틀을 함께 걸은 사람이 남은 일주일도 같이 다니자고 해요. 여러분은 혼자 생각을 정리하러 왔어요. 함께한 시간에 고마움을 전하고, 상대 탓이 아니라는 점을 분명히 하며 거절하고, 다시 만날 여지를 남기세요.
     opening_line: 우리 정말 잘 맞지 않아요? 남은 숙소도 아예 같이 예약해 버릴까요?
     objectives:
       - label: { en: Appreciate the company, ko: 고마움 전하기 }
@@ -50,7 +50,7 @@ situations:
       - 덕분에 이틀 동안 힘든 줄도 모르고 걸었어요. 그런데 이번 여행은 혼자 정리할 일이 있어서 떠나온 거라 남은 길까지 함께하기는 아무래도 어려울 것 같아요. 대신 마지막 날 저녁에 만나서 서로 걸은 이야기를 나누면 어때요?
       - 그렇게 말씀해 주셔서 고마운데, 너무 즐거워서 오히려 제가 여기 온 이유를 자꾸 잊게 되네요. 내일부터는 저만의 시간을 좀 가지려고 해요. 서운하게 듣지 않으셨으면 좋겠어요. 서울에 돌아가면 제가 먼저 연락드릴게요.
     translation:
-      title: A companion who wants to stay on
+      title: A companion who wants to stick together
       prompt: Someone you have walked the Olle Trail with for two days wants to share the remaining week. You came to think alone. Thank them, decline so it is clearly not their fault, and leave a door open.
       opening_line: Don't we get on well? Shall we just book the rest of our rooms together?
       model_answers:
@@ -58,11 +58,11 @@ situations:
         - That's kind of you, but I've had such fun that I keep forgetting why I came. From tomorrow I'm going to take some time to myself. I hope you won't take it badly. I'll get in touch once we're back in Seoul.
 
   - id: ko-c1-travel-carry-a-parcel
-    title: 대신 들어 달라는 짐
+    title: 가방에 넣어 달라는 상자
     icon: briefcase
     register: polite
-    partner: 같은 단체 여행객
-    prompt: 여행 내내 친절했던 일행이 공항에서 짐이 넘친다며 포장된 상자를 여러분 가방에 넣어 달라고 해요. 그동안의 호의나 난처한 사정을 헤아려 주고, 의심하는 인상 없이 거절하고, 다른 해결책을 제안하세요.
+    partner: 단체 여행 일행
+    prompt: 여행 내내 친절했던 일행이 공항에서 짐이 넘친다며 포장된 상자를 여러분 가방에 넣어 달라고 해요. 그동안의 호의나 난처한 사정을 헤아려 주고, 의심한다는 인상을 주지 않으면서 거절하고, 다른 해결책을 제안하세요.
     opening_line: 그냥 선물이에요. 가방에 자리 많던데, 설마 저를 못 믿는 건 아니죠?
     objectives:
       - label: { en: Show goodwill, ko: 호의 헤아리기 }
@@ -75,7 +75,7 @@ situations:
         phrases: [추가, 택배, 우체국, 카운터, 초과, 부치다, 기내, 요금, 항공사, 배송, 직원, 소포]
         follow_up: 그럼 이걸 어떡해요?
     model_answers:
-      - 못 믿어서라니요, 여행 내내 얼마나 잘 챙겨 주셨는데요. 다만 저는 가족 것이라도 직접 싸지 않은 짐은 맡지 않는 게 원칙이라서 양해 부탁드려요. 아직 시간이 있으니까 카운터에 같이 가서 추가 요금을 알아봐요.
+      - 못 믿다니요, 여행 내내 얼마나 잘 챙겨 주셨는데요. 다만 저는 가족 것이라도 직접 싸지 않은 짐은 맡지 않는 게 원칙이라서 양해 부탁드려요. 아직 시간이 있으니까 카운터에 같이 가서 추가 요금을 알아봐요.
       - 난처하신 건 알겠는데 이것만은 아무래도 곤란해요. 수속할 때 남의 짐이 있느냐고 물으면 사실대로 답해야 하고, 그러면 둘 다 번거로워지거든요. 아래층에 우체국이 있던데 거기까지 제가 들어 드릴 테니 택배로 부치시는 게 어떠세요?
     translation:
       title: Asked to carry a parcel
@@ -104,8 +104,8 @@ situations:
         phrases: [저녁, 식사, 밥, 점심, 아침, 들르다, 모시다, 놀러, 찾아뵙다, 인사, 낮, 차 한잔]
         follow_up: 그럼 얼굴도 못 보고 가요?
     model_answers:
-      - 이불까지 준비해 주셨다니 정말 감사해서 어쩌죠. 그런데 제가 밤늦게 화상 회의가 있어서 식구들 주무시는 데 방해가 될까 봐 아무래도 어렵겠어요. 잠만 밖에서 자고, 내일 저녁에는 어머님이 해 주시는 밥 먹으러 꼭 올게요.
-      - 자식처럼 챙겨 주시는 마음은 정말 고맙지만 이번에는 마음만 받을게요. 새벽까지 업무를 봐야 해서 댁에 있으면 제가 죄송해서 일을 못 할 것 같아요. 그 대신 떠나기 전날 점심은 제가 좋은 데로 모시게 해 주세요.
+      - 이불까지 준비해 주셨다니 감사해서 어쩌죠. 그런데 제가 밤늦게 화상 회의가 있어서 식구들 주무시는 데 방해가 될까 봐 아무래도 어렵겠어요. 잠만 밖에서 자고, 내일 저녁에는 어머님이 해 주시는 밥 먹으러 꼭 올게요.
+      - 자식처럼 챙겨 주셔서 정말 감사하지만 이번에는 마음만 받을게요. 새벽까지 업무를 봐야 해서 댁에 있으면 제가 죄송해서 일을 못 할 것 같아요. 그 대신 떠나기 전날 점심은 제가 좋은 데로 모시게 해 주세요.
     translation:
       title: You must stay with us
       prompt: In Daegu, a friend's mother tells you to cancel your hotel and stay all three nights. You have night-time video meetings and prefer the hotel. Thank her, decline with a reason and offer another way to spend time together.
@@ -125,7 +125,7 @@ situations:
     objectives:
       - label: { en: Respond courteously, ko: 예의 표하기 }
         phrases: [$appreciation, 고생, 수고, 제안, 관심]
-        follow_up: 잠깐도 안 되시겠습니까?
+        follow_up: 혹시 제 부탁이 불쾌하셨습니까?
       - label: { en: Set your boundary, ko: 선 긋기 }
         phrases: [얼굴, 대본, 연출, 촬영, 출연, 카메라, 방송, 나오다, 연기, 화면]
         follow_up: 어떤 점이 걸리십니까?
@@ -134,14 +134,14 @@ situations:
         follow_up: 다른 방식이라면 가능하십니까?
     model_answers:
       - 좋게 봐 주셔서 감사합니다만 얼굴이 방송에 나가는 것은 아무래도 부담스럽습니다. 정해진 반응을 연기하는 것도 제게는 맞지 않고요. 축제는 정말 즐기고 있으니, 목소리만 나가도 괜찮다면 솔직한 소감은 기꺼이 말씀드리겠습니다.
-      - 더운 날 수고가 많으신데 죄송하지만 출연은 사양하겠습니다. 한국에 산 지 팔 년이라 김치를 처음 먹는 척하기는 곤란합니다. 대신 외국인 방문객에게 무엇이 좋았고 불편했는지 궁금하시다면 익명으로 글을 보내 드릴 수는 있습니다.
+      - 더운 날 수고가 많으신데 죄송하지만 출연은 사양하겠습니다. 한국에 산 지 팔 년이라 김치를 처음 먹는 척하기는 곤란합니다. 대신 외국인 방문객 입장에서 무엇이 좋았고 무엇이 불편했는지 궁금하시다면 익명으로 글을 보내 드릴 수는 있습니다.
     translation:
       title: Asked to appear on TV
       prompt: At a festival, a producer asks you to appear as a foreign tourist and act amazed on cue. You want neither your face shown nor a staged scene. Respond courteously, formally draw the line and say how you can help.
       opening_line: Just take a bite of kimchi and give a thumbs-up. It'll take five minutes.
       model_answers:
         - Thank you for asking, but I'm not comfortable having my face broadcast, and acting a set reaction isn't for me. I am enjoying the festival, so if voice alone will do, I'll gladly give my honest impressions.
-        - You're working hard in this heat, but I must decline. After eight years in Korea I can hardly pretend it's my first kimchi. If you'd like to know what works for foreign visitors, I could send you something anonymously.
+        - You're working hard in this heat, but I must decline. After eight years in Korea I can hardly pretend it's my first kimchi. If you'd like to know what works for foreign visitors and what doesn't, I could send you something anonymously.
 
   - id: ko-c1-travel-guide-review
     transfer_of: ko-c1-travel-carry-a-parcel

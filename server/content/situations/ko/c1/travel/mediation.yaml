@@ -19,8 +19,8 @@ situations:
         phrases: [돌려, 도로, 포장, 다시 오다, 내일, 사다, 대신, 가져가다, 받아, 음료, 인사]
         follow_up: 이 돈은 어떡해요?
     model_answers:
-      - 사장님 입장에서는 충분히 언짢으실 만해요. 그런데 가게를 낮춰 본 게 아니라, 이 친구 나라에서는 맛있게 먹었다는 인사를 그렇게 하거든요. 돈은 제가 잘 설명하고 돌려줄 테니, 대신 그 값만큼 수육을 포장해 주시겠어요?
-      - 기분 상하게 해 드려 죄송해요. 문화가 달라서 생긴 오해예요. 동정이라기보다는 한국에서 먹은 것 중 최고였다는 칭찬이었어요. 사장님은 정으로 주셨고 친구는 그 정에 답하고 싶었던 거죠. 이건 도로 넣고 내일 아침에 한 그릇 더 먹으러 올게요.
+      - 사장님 입장에서는 충분히 언짢으실 만해요. 그런데 가게를 얕본 게 아니라, 이 친구 나라에서는 맛있게 먹었다는 인사를 그렇게 하거든요. 돈은 제가 잘 설명하고 돌려줄 테니, 대신 그 값만큼 수육을 포장해 주시겠어요?
+      - 기분 상하게 해 드려 죄송해요. 문화가 달라서 생긴 오해예요. 동정이라기보다는 한국에서 먹은 것 중 최고였다는 칭찬이었어요. 사장님은 정성껏 차려 주셨고 친구는 그 정성에 보답하고 싶었던 거죠. 이건 도로 넣고 내일 아침에 한 그릇 더 먹으러 올게요.
     translation:
       title: A tip taken badly
       prompt: Your visiting friend left a tip, and the soup-shop owner is offended, taking it as pity. Recognise the owner's feelings, explain your friend's intent and the cultural gap, and propose an ending that embarrasses no one.
@@ -68,15 +68,15 @@ situations:
       - label: { en: Respect the temple's position, ko: 사찰의 입장 존중하기 }
         phrases: [$empathy, $apology, 존중, 수행]
         follow_up: 저희가 지나치다고 보십니까?
-      - label: { en: Explain the misunderstanding, ko: 오해 설명하기 }
+      - label: { en: Explain the misunderstanding, ko: 고의가 아니었음을 설명하기 }
         phrases: [안내문, 한글, 읽다, 모르다, 고의, 표지, 몰랐, 한국어, 실수, 일부러]
         follow_up: 금지라고 쓰여 있지 않습니까?
       - label: { en: Propose a remedy, ko: 수습 방안 제안하기 }
         phrases: [지우다, 삭제, 맡기다, 번역, 영어, 가방, 직접 사과, 주의, 조용히, 약속, 다시는, 교육]
-        follow_up: 어떻게 하시겠습니까?
+        follow_up: 이미 찍은 사진은 어떻게 하시겠습니까?
     model_answers:
       - 예불을 방해받으셨으니 불쾌하신 것이 당연합니다. 다만 이곳을 가볍게 여긴 것이 아니라 한글 안내문을 읽지 못해 생긴 일입니다. 미리 알리지 못한 제 불찰입니다. 사진은 보시는 앞에서 지우고 카메라를 모두 맡긴 뒤 조용히 참배해도 되겠습니까?
-      - 먼저 인솔자로서 사과드립니다. 그분은 의식에 깊이 감동해서 간직하려던 것이지 무시할 의도는 없었고, 금지인 줄도 몰랐습니다. 이곳을 귀하게 여기는 마음은 서로 같다고 생각합니다. 사진을 삭제하고, 허락하신다면 안내문도 영어로 번역해 드리겠습니다.
+      - 먼저 인솔자로서 사과드립니다. 그분은 의식에 깊이 감동해서 그 순간을 간직하려던 것이지 무시할 의도는 없었고, 금지인 줄도 몰랐습니다. 이곳을 귀하게 여기는 마음은 서로 같다고 생각합니다. 사진을 삭제하고, 허락하신다면 안내문도 영어로 번역해 드리겠습니다.
     translation:
       title: Photos in the prayer hall
       prompt: A tourist in your group took photos during a service, and the temple asks you all to leave. He could not read the Korean sign. Formally respect the temple's position, explain it was unintended and propose a remedy.
@@ -91,18 +91,18 @@ situations:
     icon: bus
     register: polite
     partner: 화가 난 승객
-    prompt: 고속버스에서 앞자리 외국인이 의자를 끝까지 젖히자 뒷자리 승객이 항의했는데, 그 외국인은 못 알아듣고 웃기만 했어요. 알고 보니 허리를 다쳤대요. 뒷자리 승객의 불편을 인정하고, 웃음의 뜻과 사정을 설명하고, 해결책을 내세요.
+    prompt: 고속버스에서 앞자리 외국인이 의자를 끝까지 젖히자 뒷자리 승객이 항의했는데, 그 외국인은 못 알아듣고 웃기만 했어요. 알고 보니 허리를 다쳤대요. 뒷자리 승객의 불편을 인정하고, 웃은 이유와 사정을 설명하고, 해결책을 내세요.
     opening_line: 좀 올려 달라니까 실실 웃기만 하잖아요. 사람 놀리는 거예요, 뭐예요?
     objectives:
       - label: { en: Recognise the discomfort, ko: 불편 인정하기 }
         phrases: [$empathy, 좁다]
         follow_up: 제가 화낼 만하지 않아요?
-      - label: { en: Explain the smile and the injury, ko: 웃음과 사정 설명하기 }
+      - label: { en: Explain the smile and the injury, ko: 웃은 이유와 사정 설명하기 }
         phrases: [못 알아듣다, 알아듣다, 한국어, 허리, 당황, 민망, 다치다, 이해 못, 외국, 아프다]
         follow_up: 그럼 왜 웃은 건데요?
       - label: { en: Offer a solution, ko: 해결책 내기 }
         phrases: [절반, 반만, 자리, 바꾸다, 옮기다, 조금만, 세우다, 올리다, 부탁, 말해, 통역]
-        follow_up: 저는 계속 이러고 가요?
+        follow_up: 저는 계속 이러고 가라고요?
     model_answers:
       - 무릎이 닿을 정도인데 웃기까지 하니 화나실 만해요. 제가 물어보니까 놀리려던 게 아니라 한국어를 못 알아들어서 당황한 거래요. 허리를 다쳐서 젖혔다는데 불편하신 줄은 몰랐대요. 절반만 세우는 걸로 서로 조금씩 양보하시면 어떨까요?
       - 많이 답답하셨죠. 그런데 오해가 좀 있었던 것 같아요. 저분은 비웃었다기보다는 무슨 말인지 몰라 민망해서 웃은 거고, 허리가 아파 똑바로 앉기가 어렵대요. 두 분 다 편하게 가셔야 하니까 비어 있는 제 옆자리로 옮기시겠어요?
@@ -134,7 +134,7 @@ situations:
         follow_up: 이제 와서 어쩌자고?
     model_answers:
       - 사흘 내내 혼자 운전했는데 서운할 만하지. 나도 미처 못 챙겨서 미안해. 근데 수진이는 네 수고를 무시한 게 아니라 누구도 손해 안 보게 하려다 숫자만 본 거야. 기름값은 너 빼고 우리끼리 내는 걸로 내가 얘기할게.
-      - 네가 바란 건 돈이 아니라 고생했다는 한마디였잖아. 그 마음 알아. 수진이 입장에서는 빨리 깔끔하게 정리하는 게 배려였을 거야. 서로 공평하다는 기준이 달랐던 거지. 운전도 비용으로 쳐서 다시 정산하고 세차는 우리가 맡을게.
+      - 네가 바란 건 돈이 아니라 고생했다는 한마디였잖아. 그 마음 알아. 수진이 입장에서는 빨리 깔끔하게 정리하는 게 배려였을 거야. 뭐가 공평한지 서로 기준이 달랐던 거지. 운전도 비용으로 쳐서 다시 정산하고 세차는 우리가 맡을게.
     translation:
       title: Splitting the trip's costs
       prompt: Taeho drove the whole trip and is hurt that even fuel was split equally. Sujin, who did the sums, only meant to be fair. Sympathise with him, explain her intent and propose a new split. Use casual speech (반말).
@@ -154,7 +154,7 @@ situations:
     objectives:
       - label: { en: Recognise the hurt, ko: 기분 헤아리기 }
         phrases: [$empathy, 기분]
-        follow_up: 제가 오해했다는 거예요?
+        follow_up: 그런 일을 당하면 기분 나쁘지 않겠어요?
       - label: { en: Explain the restaurant's rule, ko: 식당의 사정 설명하기 }
         phrases: [2인분, 이 인분, 혼자, 두 명, 전골, 1인, 규칙, 메뉴, 누구나, 최소]
         follow_up: 그럼 왜 저를 안 받았는데요?
@@ -162,12 +162,12 @@ situations:
         phrases: [같이, 함께, 안내문, 저랑, 말씀드리다, 건의, 다시 가다, 주인, 물어보다, 다른 식당]
         follow_up: 그냥 넘어가라고요?
     model_answers:
-      - 설명도 없이 손부터 내저었으니 그렇게 느끼실 만해요. 그런데 외국인이라서가 아니라 전골이 이 인분부터라 혼자는 안 된다는 뜻이었대요. 한국 사람도 똑같이 돌아간다고 하더라고요. 글을 올리시기 전에 오늘 저녁에 저랑 같이 가 보실래요?
+      - 설명도 없이 손부터 내저었으니 그렇게 느끼실 만해요. 그런데 외국인이라서가 아니라 전골이 이 인분부터라 혼자는 안 된다는 뜻이었대요. 한국 사람도 혼자 오면 못 받는다고 하더라고요. 글을 올리시기 전에 오늘 저녁에 저랑 같이 가 보실래요?
       - 배고픈데 문 앞에서 거절당하면 누구라도 속상하죠. 다만 주인 입장에서는 차별하려던 게 아니라 두 명부터 받는다는 걸 설명할 방법이 없었던 것 같아요. 전달 방식은 분명 아쉬우니까, 입구에 안내문을 붙여 달라고 함께 건의해 보면 어떨까요?
     translation:
       title: Turned away for dining alone
       prompt: A traveller at your hostel says a restaurant turned them away for being foreign and plans to post about it. You learn its hotpot starts at two portions, so it takes no solo diners. Recognise the hurt, explain and propose a way forward.
       opening_line: There were plenty of tables, and they waved me off on sight. What's that if not discrimination?
       model_answers:
-        - They waved you off without explanation, so of course you felt that way. But it wasn't because you're foreign; they meant the hotpot is for two or more. Koreans get turned away too. Before you post, would you go with me tonight?
+        - They waved you off without explanation, so of course you felt that way. But it wasn't because you're foreign; they meant the hotpot is for two or more. Koreans who come alone get turned away too. Before you post, would you go with me tonight?
         - Anyone would be upset, refused at the door when hungry. But I think the owner wasn't discriminating and simply had no way to explain the two-person rule. It was poorly handled, so why don't we suggest a sign at the entrance together?

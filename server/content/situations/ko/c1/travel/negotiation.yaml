@@ -14,13 +14,13 @@ situations:
         follow_up: 얼마를 생각하셨는데요?
       - label: { en: Offer a concession, ko: 양보안 제시하기 }
         phrases: [선불, 한꺼번에, 미리, 청소, 후기, 현금, 일시불, 입금, 선금, 전액, 깨끗, 관리, 홍보]
-        follow_up: 그럼 저한테는 뭐가 좋은데요?
+        follow_up: 깎아 드리면 저한테는 뭐가 좋은데요?
       - label: { en: Settle the utilities, ko: 공과금 조율하기 }
         phrases: [공과금, 난방비, 전기, 가스, 관리비, 수도, 포함, 요금]
         follow_up: 공과금은 어떻게 하실래요?
     model_answers:
       - 많이 배려해 주신 건 알지만 비수기에 한 달을 통째로 채우는 거잖아요. 백칠십만 원에 맞춰 주신다면 오늘 전액을 선불로 드릴 의향이 있어요. 공과금은 십만 원까지 포함하되 넘는 만큼은 제가 부담하는 걸로 하면 어떨까요?
-      - 집은 마음에 쏙 드는데 예산을 조금 웃도네요. 중간 청소와 침구 교체를 받지 않는 조건으로 백칠십까지 안 될까요? 그 대신 겨울이라 걱정되실 난방비는 쓴 만큼 따로 낼게요. 사장님도 빈집으로 두시는 것보다는 나으실 거예요.
+      - 집은 마음에 쏙 드는데 예산을 조금 웃도네요. 중간 청소와 침구 교체를 받지 않는 조건으로 백칠십까지 안 될까요? 그 대신 겨울이라 난방비가 걱정되실 테니 그건 쓴 만큼 따로 낼게요. 사장님도 빈집으로 두시는 것보다는 나으실 거예요.
     translation:
       title: A month on Jeju
       prompt: You want a Jeju cottage for a month off season. The owner asks 2 million won plus utilities; your budget is 1.7 million. Name and justify your price, offer a concession such as prepayment, and settle the utilities.
@@ -42,20 +42,20 @@ situations:
         follow_up: 하루 늦어지면 곤란하십니까?
       - label: { en: Set a lodging condition, ko: 숙박 조건 걸기 }
         phrases: [호텔, 숙박, 숙소, 잠자리, 방, 묵다, 식사]
-        follow_up: 오늘 밤은 어떻게 하시겠습니까?
+        follow_up: 오늘 밤 숙소는 어떻게 하시겠습니까?
       - label: { en: Bargain over compensation, ko: 보상 협상하기 }
         phrases: [현금, 마일리지, 승급, 비즈니스, 업그레이드, 보상, 상품권, 만 원, 금액, 라운지, 항공권]
         follow_up: 보상은 어느 정도를 생각하십니까?
     model_answers:
       - 협조할 의향은 있습니다만 휴가 하루와 현지 예약을 포기해야 해서 그 정도로는 어렵습니다. 오늘 묵을 호텔을 제공하고 내일 좌석을 비즈니스석으로 올려 주신다면 상품권은 받지 않고 지금 바로 자리를 양보하겠습니다.
-      - 사정은 이해합니다. 다만 제가 감수할 손해에 비해 제안이 다소 약합니다. 공항 근처 숙박을 해결해 주신다는 전제로, 상품권 대신 현금 삼십만 원 선에서 정리하면 어떻겠습니까? 그 조건이라면 일행도 함께 설득해 보겠습니다.
+      - 사정은 이해합니다. 다만 하루 일정을 통째로 취소해야 하는 손해에 비하면 보상이 다소 부족합니다. 공항 근처 숙박을 해결해 주신다는 전제로, 상품권 대신 현금 삼십만 원 선에서 정리하면 어떻겠습니까? 그 조건이라면 일행도 함께 설득해 보겠습니다.
     translation:
       title: The price of your seat
       prompt: An overbooked airline offers a 100,000-won voucher to anyone who will fly tomorrow. Explain what a day's delay costs you, and formally negotiate lodging and compensation.
       opening_line: If you move to tomorrow morning's flight, we'll give you a 100,000-won voucher.
       model_answers:
         - I'm willing to help, but I'd lose a day's holiday and a booking, so that isn't enough. If you provide a hotel tonight and business class tomorrow, I'll forgo the voucher and give up my seat right now.
-        - I understand your position, but the offer is rather low for what I'd lose. Provided you arrange a room near the airport, could we settle at 300,000 in cash instead of the voucher? On those terms I'll persuade my companion too.
+        - I understand your position, but the offer is rather low when I'd have to cancel a whole day's plans. Provided you arrange a room near the airport, could we settle at 300,000 in cash instead of the voucher? On those terms I'll persuade my companion too.
 
   - id: ko-c1-travel-antique-chest
     title: 인사동의 반닫이
@@ -73,7 +73,7 @@ situations:
         follow_up: 배송은 어떻게 하시게요?
       - label: { en: Offer something in return, ko: 양보안 제시하기 }
         phrases: [현금, 소반, 같이 사다, 함께 사다, 바로, 오늘, 직접, 소개, 지금, 결제, 구매]
-        follow_up: 손님은 뭘 해 주실 건데요?
+        follow_up: 저만 양보하라는 말씀이세요?
     model_answers:
       - 귀한 물건인 줄 아니까 이렇게 못 떠나고 있죠. 다만 경첩을 손보려면 따로 비용이 들잖아요. 배송비까지 포함해서 백이십에 맞춰 주신다면 더 말씀 안 드리고 이 자리에서 바로 현금으로 계산할게요.
       - 나뭇결이 정말 곱네요. 경첩 수리는 제가 알아서 하는 조건으로 백만 원 선에서 안 될까요? 운송비는 제가 부담하되 포장만 튼튼하게 해 주세요. 그렇게 해 주시면 아까 본 저 소반도 같이 살게요.
@@ -96,7 +96,7 @@ situations:
     objectives:
       - label: { en: Ask to adjust the penalty, ko: 위약금 조정 요청하기 }
         phrases: [위약금, 수수료, 면제, 취소, 퍼센트, 낮추다, 줄이다, 감면]
-        follow_up: 어느 정도를 원하십니까?
+        follow_up: 위약금은 어떻게 해 드리면 되겠습니까?
       - label: { en: Offer business in return, ko: 대가 제시하기 }
         phrases: [식사, 저녁, 연회, 재방문, 다음|가을|내년 행사|모임|여행, 조식, 식당, 바비큐, 이용, 다시 오다, 정기]
         follow_up: 저희에게는 어떤 이점이 있습니까?
@@ -105,7 +105,7 @@ situations:
         follow_up: 언제까지 결정해 주시겠습니까?
     model_answers:
       - 규정은 충분히 존중합니다. 다만 위약금을 면제해 주신다면 밖에서 하려던 저녁 식사 두 번을 모두 리조트에서 하겠습니다. 매출로 보면 오히려 이득이실 겁니다. 동의해 주시면 최종 명단과 잔금은 내일까지 보내 드리겠습니다.
-      - 저희 사정으로 생긴 일이니 전혀 안 내겠다는 것은 아닙니다. 위약금은 내되 그 금액을 가을 행사의 계약금으로 돌려 주시면 어떻겠습니까? 그 조건이라면 금요일까지 다음 날짜를 확정해서 재방문을 약속드릴 용의가 있습니다.
+      - 저희 사정으로 생긴 일이니 전혀 안 내겠다는 것은 아닙니다. 위약금은 내되 그 금액을 가을 행사의 계약금으로 전환해 주시면 어떻겠습니까? 그 조건이라면 금요일까지 다음 날짜를 확정해서 재방문을 약속드릴 용의가 있습니다.
     translation:
       title: A shrinking group booking
       prompt: Your club trip has shrunk from thirty to twenty, and the resort wants a 50% penalty on cancelled rooms. Formally ask to adjust it, offer meals or a return visit in exchange, and propose a deadline.
@@ -162,8 +162,8 @@ situations:
         phrases: [저작권, 사용, 권리, 홈페이지, 광고, 출처, 홍보, SNS, 상업, 용도, 라이선스]
         follow_up: 사진은 저희 마음대로 써도 되죠?
     model_answers:
-      - 제안은 반갑지만 새벽과 야경까지 담으려면 이 박은 필요해요. 그렇게 해 주신다면 보정한 사진 서른 장을 드릴게요. 저작권은 제가 갖되 홈페이지에는 기간 제한 없이 쓰시는 걸로 하면 서로 손해가 없을 것 같은데요.
-      - 권리를 전부 넘기는 건 하룻밤 숙박과 맞바꾸기에는 너무 커요. 일 박을 유지하신다면 열다섯 장을 일 년간 사용하시는 선이 적당해요. 대신 제 계정에도 호텔을 소개해 드리고, 광고에 쓰실 때만 따로 협의하면 어떨까요?
+      - 제안은 반갑지만 새벽 풍경과 야경까지 담으려면 이틀 밤은 묵어야 해요. 그렇게 해 주신다면 보정한 사진 서른 장을 드릴게요. 저작권은 제가 갖되 홈페이지에는 기간 제한 없이 쓰시는 걸로 하면 서로 손해가 없을 것 같은데요.
+      - 하룻밤 숙박에 권리를 전부 넘기는 건 저한테 손해가 너무 커요. 일 박 그대로라면 열다섯 장을 일 년간 사용하시는 선이 적당해요. 대신 제 계정에도 호텔을 소개해 드리고, 광고에 쓰실 때만 따로 협의하면 어떨까요?
     translation:
       title: Photos for a stay
       prompt: A hanok hotel offers you, a travel photographer, one night in exchange for fifty photos and all rights. Negotiate nights, quantity and usage so that both sides gain.

@@ -19,7 +19,7 @@ situations:
         phrases: [다음, 내년, 맡기다, 기회, 돕다, 지원, 멘토, 밀어주다, 앞으로, 교육, 함께, 같이]
         follow_up: 저는 이제 어떻게 해야 하죠?
     model_answers:
-      - 기대가 컸던 걸 알아서 마음이 무거운데, 안타깝게도 이번 명단에는 들지 못했어요. 올해 실적은 누구도 이견이 없었어요. 다만 후배를 이끌어 본 경험이 아직 적다는 의견이 있었어요. 다음 프로젝트의 책임을 맡길 테니 그 부분을 같이 채워 봐요.
+      - 기대가 컸던 걸 아니까 마음이 무거운데, 안타깝게도 이번 명단에는 들지 못했어요. 올해 실적은 누구도 이견이 없었어요. 다만 후배를 이끌어 본 경험이 아직 적다는 의견이 있었어요. 다음 프로젝트 총괄을 맡길 테니 그 부분을 같이 채워 봐요.
       - 좋은 소식을 전하지 못해서 미안해요. 얼마나 애썼는지는 제가 제일 잘 알아요. 능력이 모자라서라기보다 혼자 다 해내다 보니 리더로서의 모습을 보여 줄 자리가 없었던 게 아닌가 싶어요. 거기에는 제 책임도 있으니 내년 심사까지 확실히 도울게요.
     translation:
       title: Passed over for promotion
@@ -45,9 +45,9 @@ situations:
         follow_up: 걸리는 데라도 있습니까?
       - label: { en: Offer to help, ko: 도울 방법 제안하기 }
         phrases: [부록, 요약, 정리, 추리다, 반영, 다듬다, 오늘, 고치다, 업데이트, 수정, 줄이다, 돕다, 찾아보다, 압축]
-        follow_up: 내일인데 어떻게 합니까?
+        follow_up: 발표가 내일인데 어떻게 하면 좋겠습니까?
     model_answers:
-      - 사업의 비전을 보여 주는 도입부가 특히 인상적입니다. 다만 주어진 시간에 비해 분량이 다소 많은 감이 있고, 시장 통계는 그사이 새 자료가 나온 것으로 압니다. 허락하시면 제가 오늘 중으로 수치를 반영하고 세부 내용은 부록으로 옮겨 보겠습니다.
+      - 사업의 비전을 보여 주는 도입부가 특히 인상적입니다. 다만 주어진 시간에 비해 분량이 다소 많은 감이 있고, 시장 통계는 그사이 새 자료가 나온 것으로 압니다. 허락하시면 제가 오늘 중으로 최신 수치를 반영하고 세부 내용은 부록으로 옮겨 보겠습니다.
       - 논리가 탄탄해서 저도 많이 배웠습니다. 말씀드리기 조심스럽지만, 투자자들이 삼 년 전 수치를 문제 삼으면 좋은 내용까지 가려지지 않을까 싶습니다. 예순 장을 다 보기도 벅찰 듯합니다. 핵심만 추린 요약본을 제가 따로 준비해 봐도 되겠습니까?
     translation:
       title: The director's slides
@@ -58,7 +58,7 @@ situations:
         - The logic is so solid I learned a lot. I hesitate to say it, but if investors query three-year-old figures, it might overshadow the good content. Sixty slides may be a lot too. Could I prepare a summary version?
 
   - id: ko-c1-work-ending-contract
-    title: 오랜 협력사와의 이별
+    title: 오랜 협력사와의 계약 종료
     icon: document-text
     register: formal
     partner: 인쇄소 사장
@@ -70,19 +70,19 @@ situations:
         follow_up: 저희가 뭘 잘못했습니까?
       - label: { en: Deliver the decision, ko: 결정과 배경 전하기 }
         phrases: [카탈로그, 디지털, 온라인, 종료, 계약, 중단, 거래, 끝내다, 마무리, 없애다, 방침]
-        follow_up: 무슨 말씀이십니까?
+        follow_up: 내년 계약에 무슨 문제라도 생겼습니까?
       - label: { en: Soften the impact, ko: 충격을 줄일 방안 제시하기 }
         phrases: [소개, 추천, 유예, 명함, 상반기, 남은, 정산, 포장, 기간, 마지막, 다른 일|업체, 연결, 보상]
         follow_up: 저희는 당장 어떡합니까?
     model_answers:
-      - 그 일로 어려운 말씀을 드리러 왔습니다. 안타깝게도 카탈로그를 온라인으로 전환하게 되어 내년에는 계약을 이어 가지 못하게 되었습니다. 십이 년간 한결같이 도와주셔서 감사할 따름입니다. 상반기 물량은 유지하고, 다른 거래처도 힘닿는 대로 소개하겠습니다.
+      - 그 일로 어려운 말씀을 드리러 왔습니다. 안타깝게도 카탈로그를 온라인으로 전환하면서 내년 하반기부터는 계약을 이어 가지 못하게 되었습니다. 십이 년간 한결같이 도와주셔서 감사할 따름입니다. 상반기 물량은 유지하고, 다른 거래처도 힘닿는 대로 소개하겠습니다.
       - 종이는 주문하지 마시라는 말씀부터 드리게 되어 마음이 무겁습니다. 품질 문제는 전혀 아니고, 회사 방침으로 종이 카탈로그를 중단하게 되었습니다. 급할 때마다 밤새워 주신 노고는 잊지 않겠습니다. 명함과 포장 인쇄만큼은 계속 맡기도록 건의해 두었습니다.
     translation:
       title: Ending a long partnership
-      prompt: Your company is dropping paper catalogues, so you must end a twelve-year contract with a printer. Formally thank them, deliver the decision and its background with care, and offer ways to soften the blow.
+      prompt: Your company is dropping paper catalogues, so you must end a twelve-year relationship with a printer. Formally thank them, deliver the decision and its background with care, and offer ways to soften the blow.
       opening_line: You've come about next year's volume? I mean to order plenty of paper in advance.
       model_answers:
-        - That's the difficult matter I've come about. Sadly the catalogue is going online, so we can't continue next year. I'm nothing but grateful for twelve years of steady help. We'll keep first-half orders, and I'll introduce other clients where I can.
+        - That's the difficult matter I've come about. Sadly the catalogue is going online, so we can't continue beyond the middle of next year. I'm nothing but grateful for twelve years of steady help. We'll keep first-half orders, and I'll introduce other clients where I can.
         - It pains me to begin by asking you not to order paper. It's nothing to do with quality; the company has decided to end the printed catalogue. I won't forget the nights you worked for us. I've recommended we keep cards and packaging with you.
 
   - id: ko-c1-work-interrupting-star
@@ -105,14 +105,14 @@ situations:
         follow_up: 그럼 어떻게 하면 좋을까요?
     model_answers:
       - 아이디어는 오늘도 단연 좋았어요. 다만 생각이 워낙 빠르다 보니 남의 말이 끝나기 전에 끼어드는 면이 있어요. 그래서 다들 의견이 없다기보다 꺼낼 틈을 못 찾는 것 같아요. 떠오른 건 메모해 뒀다가 한 박자 뒤에 말해 보면 어떨까요?
-      - 그 열정이 팀에 큰 힘이 돼서 하는 말이니 오해 없이 들어 줘요. 아까 민지 씨가 두 번 말을 꺼냈다가 중간에 끊겼는데, 그 뒤로 조금 위축된 듯했어요. 다음에는 먼저 질문을 던지고 마지막에 정리하는 역할을 맡아 보면 좋겠어요.
+      - 그 열정은 팀에 큰 힘이 돼요. 아껴서 하는 말이니 오해 없이 들어 줘요. 아까 민지 씨가 두 번 말을 꺼냈다가 중간에 끊겼는데, 그 뒤로 조금 위축된 듯했어요. 다음에는 먼저 질문을 던지고 마지막에 정리하는 역할을 맡아 보면 좋겠어요.
     translation:
       title: The star who interrupts
       prompt: A talented junior interrupts in every meeting, and others have gone quiet. They have no idea. Credit their strengths, name the behaviour and its effect without crushing them, and suggest a technique.
       opening_line: Good meeting, wasn't it? Though nobody had opinions, so I did all the talking.
       model_answers:
         - Your ideas were the best again. It's just that you think so fast you tend to come in before others finish. So it's less that they have no views than that they can't find a gap. What if you jot things down and speak a beat later?
-        - I say this because your energy matters to the team, so don't take it the wrong way. Minji started twice and was cut off, and seemed to withdraw after that. Next time I'd like you to ask questions first and sum up at the end.
+        - Your energy is a real asset to the team. I say this because I value you, so don't take it the wrong way. Minji started twice and was cut off, and seemed to withdraw after that. Next time I'd like you to ask questions first and sum up at the end.
 
   - id: ko-c1-work-friend-logo
     transfer_of: ko-c1-work-boss-slides
@@ -133,15 +133,15 @@ situations:
         phrases: [같이, 돕다, 수정, 바꾸다, 시안, 손보다, 고치다, 함께, 밤새, 변경]
         follow_up: 내일이 보고인데 어떡해?
     model_answers:
-      - 고생한 게 한눈에 보인다. 색감도 정말 좋아. 그래서 말 꺼내기가 조심스러운데, 가운데 모양이 경쟁사 새 로고랑 좀 닮아 보여. 우연인 건 내가 알지만 보고 자리에서 나오면 네가 억울하잖아. 오늘 나도 남을 테니까 그 부분만 같이 손보자.
-      - 완성도는 지금까지 한 것 중에 최고야. 다만 내일 다른 사람 입으로 듣는 것보다 나을 것 같아서 말할게. 이 업계 로고가 워낙 거기서 거기라 그런지 경쟁사 것하고 겹치는 느낌이 있어. 지난주에 보여 준 두 번째 시안을 살려 보면 어떨까? 내가 도울게.
+      - 고생한 게 한눈에 보인다. 색감도 정말 좋아. 그래서 말 꺼내기가 조심스러운데, 가운데 모양이 경쟁사 새 로고랑 좀 닮아 보여. 우연인 건 내가 알지만 보고 자리에서 그 얘기가 나오면 네가 억울하잖아. 오늘 나도 남을 테니까 그 부분만 같이 손보자.
+      - 완성도는 지금까지 한 것 중에 최고야. 다만 내일 다른 사람한테 듣는 것보다 나을 것 같아서 말할게. 이 업계 로고가 워낙 거기서 거기라 그런지 경쟁사 것하고 겹치는 느낌이 있어. 지난주에 보여 준 두 번째 시안을 살려 보면 어떨까? 내가 도울게.
     translation:
       title: Your friend's logo
       prompt: A close colleague's logo, three weeks in the making, looks very like a rival's. It seems accidental, and the board sees it tomorrow. Credit the effort, raise it without sounding accusing and offer help. Use casual speech (반말).
       opening_line: Finished at last! My masterpiece. You're the first to see it.
       model_answers:
         - The work really shows, and the colours are great. So I hate to bring it up, but the central shape looks a bit like our rival's new logo. I know it's a coincidence, but it would be unfair on you if it came up tomorrow. I'll stay late and we'll rework that part.
-        - "It's the most polished thing you've done. But better from me than someone else tomorrow: maybe because logos in this trade are all alike, it overlaps with our rival's. What about reviving the second draft you showed me last week? I'll help."
+        - "It's the most polished thing you've done. But better from me than someone else tomorrow: maybe because logos in this trade are all alike, it looks a bit like our rival's. What about reviving the second draft you showed me last week? I'll help."
 
   - id: ko-c1-work-cancelled-project
     transfer_of: ko-c1-work-ending-contract
@@ -158,12 +158,12 @@ situations:
       - label: { en: Credit the team, ko: 성과 인정하기 }
         phrases: [$appreciation, 여덟 달, 헌신, 노고, 성과, 완성도, 고생, 노력, 훌륭, 자랑, 수고]
         follow_up: 저희 결과물이 부족했습니까?
-      - label: { en: Say what happens next, ko: 이후의 일 설명하기 }
+      - label: { en: Say what happens next, ko: 향후 계획 설명하기 }
         phrases: [배치, 활용, 평가, 불이익, 옮기다, 기술, 고용, 희망, 다른 프로젝트|팀|부서, 합류, 보관, 재개, 앞으로]
         follow_up: 팀원들은 어떻게 됩니까?
     model_answers:
-      - 여기까지 온 시점에 이런 말을 전하게 되어 마음이 무겁습니다. 전사적인 예산 삭감으로 프로젝트를 중단하게 되었습니다. 여덟 달의 헌신이 부족해서가 결코 아닙니다. 개발한 기술은 차기 제품에 활용하고, 팀원들은 희망 부서에 우선 배치하겠습니다.
-      - 끝까지 설득해 보았지만 유감스럽게도 예산을 지키지 못했고, 출시는 취소되었습니다. 완성도만큼은 경영진도 높이 평가했기에 더욱 미안합니다. 인사 평가에 불이익이 없도록 제가 책임지겠습니다. 팀원들에게는 내일 제가 직접 설명하는 것이 도리일 듯합니다.
+      - 여기까지 온 시점에 이런 말을 전하게 되어 마음이 무겁습니다. 전사적인 예산 삭감으로 프로젝트를 중단하게 되었습니다. 지난 여덟 달 동안 팀의 노력이 부족해서가 결코 아닙니다. 개발한 기술은 차기 제품에 활용하고, 팀원들은 희망 부서에 우선 배치하겠습니다.
+      - 끝까지 설득해 보았지만 유감스럽게도 예산 삭감을 막지 못했고, 출시는 취소되었습니다. 완성도만큼은 경영진도 높이 평가했기에 더욱 미안합니다. 인사 평가에 불이익이 없도록 제가 책임지겠습니다. 팀원들에게는 내일 제가 직접 설명하는 것이 도리일 듯합니다.
     translation:
       title: The project is cancelled
       prompt: Budget cuts have killed an eight-month project just before launch. Formally tell the project lead the decision and reason with care, credit the team, and explain what happens to the people and the work.

@@ -14,12 +14,12 @@ situations:
         follow_up: 제가 화내는 게 지나칩니까?
       - label: { en: Clarify what was meant, ko: 본뜻 설명하기 }
         phrases: [이달, 이번 달, 일정, 전부, 기한, 한꺼번에, 시간, 일부, 당장, 모두]
-        follow_up: 불가능하다는 게 거절 아닙니까?
+        follow_up: 불가능하다는 건 안 하겠다는 말 아닙니까?
       - label: { en: Propose a joint way forward, ko: 방안 제안하기 }
         phrases: [단계, 핵심, 우선순위, 나누다, 함께, 같이, 동석, 회의, 조율, 먼저, 일정표, 협의]
         follow_up: 그럼 고객에게는 뭐라고 합니까?
     model_answers:
-      - 고객 앞에 서시는 입장에서는 화가 나실 만합니다. 다만 확인해 보니 안 하겠다는 뜻이 아니라 이달 안에 전부는 어렵다는 말이었습니다. 결국 양쪽 다 고객과의 약속을 지키고 싶은 것입니다. 핵심 기능부터 단계적으로 내놓는 일정을 함께 짜 보시면 어떻겠습니까?
+      - 고객을 직접 상대하시는 입장에서는 화가 나실 만합니다. 다만 확인해 보니 안 하겠다는 뜻이 아니라 이달 안에 전부는 어렵다는 말이었습니다. 결국 양쪽 다 고객과의 약속을 지키고 싶은 것입니다. 핵심 기능부터 단계적으로 내놓는 일정을 함께 짜 보시면 어떻겠습니까?
       - 한 줄짜리 답을 받고 얼마나 답답하셨을지 이해합니다. 개발팀은 비협조적이라기보다 무리한 기한을 약속했다가 영업팀이 곤란해질 것을 걱정했습니다. 표현이 서툴러 생긴 오해입니다. 다음 고객 미팅에는 개발자가 동석해서 우선순위를 그 자리에서 정하도록 하겠습니다.
     translation:
       title: Between sales and engineering
@@ -47,8 +47,8 @@ situations:
         phrases: [공유, 미리, 나누다, 점검, 요청, 다섯 시, 규칙, 말씀해, 이야기, 대화, 알려, 부탁]
         follow_up: 그럼 바쁠 때는 어떡해요?
     model_answers:
-      - 늘 끝까지 남아 팀을 챙기신 차장님 입장에서는 서운하실 만해요. 그런데 그 친구는 선배를 무시하는 게 아니라 제시간에 끝내는 걸 성실함으로 배웠더라고요. 두 분 다 책임감이 강한 건 마찬가지예요. 오후에 남은 일을 미리 공유하고 나누면 어떨까요?
-      - 그렇게 느끼시는 것도 이해해요. 제가 얘기해 보니 나 몰라라 했다기보다는 다들 바쁜 줄 정말 몰랐고, 말해 주셨으면 도왔을 거래요. 눈치로 아는 세대와 말로 듣는 세대의 차이 같아요. 손이 필요한 날은 다섯 시 전에 요청하는 걸로 정해 보시죠.
+      - 늘 끝까지 남아 팀을 챙기신 차장님 입장에서는 서운하실 만해요. 그런데 그 친구는 선배를 무시하는 게 아니라 제시간에 끝내는 게 성실한 거라고 배웠더라고요. 두 분 다 책임감이 강한 건 마찬가지예요. 오후에 남은 일을 미리 공유하고 나누면 어떨까요?
+      - 그렇게 느끼시는 것도 이해해요. 제가 얘기해 보니 나 몰라라 했다기보다는 다들 바쁜 줄 정말 몰랐고, 말해 주셨으면 도왔을 거래요. 눈치로 아는 세대와 말해 줘야 아는 세대의 차이 같아요. 손이 필요한 날은 다섯 시 전에 요청하는 걸로 정해 보시죠.
     translation:
       title: The new hire who leaves at six
       prompt: A senior manager thinks a new hire who leaves on time is snubbing the team. The newcomer sees finishing on time as diligence and did not know work remained. Recognise his feelings, explain the newcomer's view and propose common ground.
@@ -76,7 +76,7 @@ situations:
         follow_up: 이미 나간 공지는 어떻게 합니까?
     model_answers:
       - 이사님 입장에서는 충분히 당혹스러우셨을 것입니다. 압박하려는 의도는 전혀 없었고, 본사가 검토라는 말을 글자 그대로 긍정적인 신호로 받아들인 것입니다. 예의를 갖추신 표현이 다르게 전달된 셈입니다. 공지는 오늘 철회하고, 앞으로 결론은 서면으로 확인하겠습니다.
-      - 중간에서 어감을 살리지 못해 죄송합니다. 본사가 밀어붙였다기보다는 거절을 분명히 말하는 문화이다 보니 승낙으로 오해한 것입니다. 양쪽 모두 이 관계를 중요하게 여기는 만큼, 먼저 공지를 정정한 뒤 우려하시는 점을 듣는 자리를 마련하면 어떻겠습니까?
+      - 중간에서 말씀의 속뜻을 제대로 전하지 못해 죄송합니다. 본사가 밀어붙였다기보다는 거절을 분명히 말하는 문화이다 보니 승낙으로 오해한 것입니다. 양쪽 모두 이 관계를 중요하게 여기는 만큼, 먼저 공지를 정정한 뒤 우려하시는 점을 듣는 자리를 마련하면 어떻겠습니까?
     translation:
       title: What "we'll review it" meant
       prompt: A Korean partner's director declined politely with "We'll review it", but your overseas head office took it as a yes and announced a schedule. Formally recognise the dismay, explain the misreading and propose a remedy.
@@ -116,7 +116,7 @@ situations:
 
   - id: ko-c1-work-stolen-credit
     transfer_of: ko-c1-work-leaving-on-time
-    title: 가로챈 아이디어?
+    title: 빼앗긴 아이디어?
     icon: bulb
     register: casual
     partner: 친한 입사 동기
@@ -162,12 +162,12 @@ situations:
         phrases: [유지, 살리다, 키우다, 대비, 두 가지, 크기, 그대로, 크게, 수정, 조정, 폰트, 굵게]
         follow_up: 제 디자인을 다 버리라고요?
     model_answers:
-      - 공들인 시안에 그런 비유를 들으셨으니 불쾌하실 만해요. 그런데 촌스럽게 만들라는 뜻이 아니라 어르신들이 멀리서도 읽을 수 있어야 한다는 얘기였어요. 디자인 용어를 몰라서 나온 표현이에요. 지금의 구도는 살리되 글자 크기와 대비만 높여 보면 어떨까요?
-      - 속상하신 마음 충분히 이해해요. 사실 그분도 분위기는 마음에 든다고 하셨어요. 취향의 문제라기보다 고객 대부분이 노인이라 작은 글씨가 걱정이신 거예요. 두 분 다 잘 전달되는 디자인을 원하시잖아요. 색은 그대로 두고 제목만 키운 안을 하나 더 보여 드려요.
+      - 공들인 시안을 두고 그런 말을 들으셨으니 불쾌하실 만해요. 그런데 촌스럽게 만들라는 뜻이 아니라 어르신들이 멀리서도 읽을 수 있어야 한다는 얘기였어요. 디자인 용어를 몰라서 나온 표현이에요. 지금의 구도는 살리되 글자 크기와 대비만 높여 보면 어떨까요?
+      - 속상하신 마음 충분히 이해해요. 사실 그분도 분위기는 마음에 든다고 하셨어요. 취향의 문제라기보다 고객 대부분이 어르신이라 작은 글씨가 걱정이신 거예요. 두 분 다 잘 전달되는 디자인을 원하시잖아요. 색은 그대로 두고 제목만 키운 안을 하나 더 보여 드리면 어떨까요?
     translation:
       title: Like a market sign?
       prompt: A client asked for something "bolder, like a market sign", and the designer took it as an insult. The client's customers are mostly elderly and cannot read small type. Recognise the hurt feelings, reframe the request and propose a compromise.
       opening_line: A market sign? If that's how they see my work, tell them to hire someone else.
       model_answers:
         - Hearing that about careful work, no wonder you're offended. But they didn't mean make it tacky, only that older people must read it from a distance. They just lack the vocabulary. What if you keep the layout and raise only the type size and contrast?
-        - I quite understand. In fact they said they like the mood. It's not about taste; they're worried about small type, as most customers are elderly. You both want a design that communicates. Let's show one more version with the same colours and a larger heading.
+        - I quite understand. In fact they said they like the mood. It's not about taste; they're worried about small type, as most customers are elderly. You both want a design that communicates. Why not show one more version with the same colours and a larger heading?

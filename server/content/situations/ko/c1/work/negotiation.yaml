@@ -17,9 +17,9 @@ situations:
         follow_up: 그 대가로 무엇을 원하십니까?
       - label: { en: Negotiate payment terms, ko: 지급 조건 조율하기 }
         phrases: [대금, 결제, 지급, 정산, 현금, 선금, 입금, 어음]
-        follow_up: 그 밖의 조건도 있습니까?
+        follow_up: 대금 지급 조건은 어떻게 하면 되겠습니까?
     model_answers:
-      - 오래 거래해 온 만큼 최대한 맞춰 드리고 싶지만 원자재 가격이 올라 십 퍼센트는 적자입니다. 연간 물량을 이십 퍼센트 늘려 주신다면 사 퍼센트까지 조정할 의향이 있습니다. 단, 대금 지급을 삼십 일 이내로 앞당겨 주신다는 전제입니다.
+      - 오래 거래해 온 만큼 최대한 맞춰 드리고 싶지만 원자재 가격이 올라 십 퍼센트를 내리면 적자입니다. 연간 물량을 이십 퍼센트 늘려 주신다면 사 퍼센트까지 조정할 의향이 있습니다. 단, 대금 지급을 삼십 일 이내로 앞당겨 주시는 조건입니다.
       - 그 수준에 맞추려면 품질을 낮춰야 하는데, 그것은 귀사도 원하지 않으실 겁니다. 원가를 감안해 사 퍼센트 선에서 절충하되 계약을 이 년으로 연장하면 어떻겠습니까? 그렇게 해 주시면 결제 조건은 지금 그대로 두고 행사 비용도 일부 분담하겠습니다.
     translation:
       title: Negotiating the unit price
@@ -42,13 +42,13 @@ situations:
         follow_up: 그 정도는 포함된 거 아니에요?
       - label: { en: Ask for more money or time, ko: 비용이나 일정과 맞바꾸기 }
         phrases: [비용, 일정, 미루다, 추가, 연장, 오픈, 빼다, $number 주, 금액, 기간, 날짜, 늦추다, 요금]
-        follow_up: 그럼 뭐가 달라지는데요?
+        follow_up: 그 기능을 넣으면 비용이나 일정이 달라져요?
       - label: { en: Offer a concession, ko: 양보안 제시하기 }
         phrases: [무료, 무상, 할인, 서비스, 받지 않다, 안 받다, 유지 보수, 그냥, 간단, 깎다, 수정, 저렴]
-        follow_up: 조금도 못 봐주세요?
+        follow_up: 조금이라도 양보해 주실 수는 없어요?
     model_answers:
-      - 필요하신 기능인 건 알겠는데 당초 계약 범위 밖이고 보기보다 손이 많이 가요. 오픈은 예정대로 하되 예약 기능은 이 주 뒤에 추가 비용으로 붙이면 어떨까요? 그렇게 해 주시면 석 달 치 유지 보수는 무상으로 해 드릴게요.
-      - 금액과 날짜를 둘 다 고정하면 품질을 장담하기 어려워요. 처음 견적에 있던 게시판을 빼는 조건이라면 같은 일정 안에 예약 기능을 넣을 수 있어요. 작업량은 이쪽이 더 많지만 그 차액은 제가 양보해서 받지 않을게요.
+      - 필요하신 기능인 건 알겠는데 당초 계약 범위 밖이고 보기보다 손이 많이 가요. 오픈은 예정대로 하되 예약 기능은 별도 비용으로 이 주일 뒤에 추가하면 어떨까요? 그렇게 해 주시면 석 달 치 유지 보수는 무상으로 해 드릴게요.
+      - 금액과 날짜를 둘 다 고정하면 품질을 장담하기 어려워요. 처음 견적에 있던 게시판을 빼는 조건이라면 같은 일정 안에 예약 기능을 넣을 수 있어요. 작업량은 예약 기능 쪽이 더 많지만 그 차액은 제가 양보해서 받지 않을게요.
     translation:
       title: The ever-growing brief
       prompt: A website is nearly done when the client wants a booking feature for the same fee and date. Gently point to the agreed scope, offer the feature in exchange for more money or time, and offer a concession of your own.
@@ -75,14 +75,14 @@ situations:
         phrases: [테스트, 인력, 디자이너, 예산, 평가, 한 명, 검수, 지원, 인원, 보내 주다, 도움, 대체]
         follow_up: 우리가 뭘 해 주면 돼요?
     model_answers:
-      - 급하신 건 알지만 저희도 다음 달이 출시라 통째로 보내기는 어려워요. 출시 전에는 주 이틀만 지원하되 그 뒤 한 달은 전담으로 붙이면 어떨까요? 그 대신 그쪽 테스트 인력 한 명을 이번 달에 보내 주셨으면 해요.
-      - 회사 전체로 보면 도와드리는 게 맞죠. 다만 저희 마감이 밀리는 걸 본부장님께 같이 말씀드려 주신다는 전제가 필요해요. 그리고 그 성과가 김 선임 평가에 반영된다면 우선 삼 주 동안 파견하고 그때 다시 조율할 의향이 있어요.
+      - 급하신 건 알지만 저희도 다음 달이 출시라 두 달 내내 보내기는 어려워요. 출시 전에는 주 이틀만 지원하되 그 뒤 한 달은 전담으로 붙이면 어떨까요? 그 대신 그쪽 테스트 인력 한 명을 이번 달에 보내 주셨으면 해요.
+      - 회사 전체로 보면 도와드리는 게 맞죠. 다만 저희 마감이 밀린다는 건 본부장님께 같이 말씀드려 주셔야 해요. 그리고 그 성과가 김 선임 평가에 반영된다면 우선 삼 주 동안 파견하고 그때 다시 조율할 의향이 있어요.
     translation:
       title: Lending your best engineer
       prompt: Another team's leader wants your key developer for two months, but you launch next month. State your constraint, offer limited support and ask for what you need in return.
       opening_line: Send me Kim for just two months. The division head says our project comes first.
       model_answers:
-        - I know it's urgent, but we launch next month, so I can't release him entirely. What about two days a week until launch, then a month full time? In return I'd like one of your testers this month.
+        - I know it's urgent, but we launch next month, so I can't release him for the whole two months. What about two days a week until launch, then a month full time? In return I'd like one of your testers this month.
         - For the company as a whole, helping is right. But I'd need you to join me in telling the division head our deadline will slip. And if the work counts in Kim's appraisal, I'm willing to second him for three weeks and then review.
 
   - id: ko-c1-work-lease-renewal
@@ -104,7 +104,7 @@ situations:
         phrases: [장기, 계약 기간, 수리, 보증금, 공사, 화장실, 연장, $number 년 계약, 계약, 인테리어, 시설, 고치다]
         follow_up: 제게는 무슨 이득이 있습니까?
     model_answers:
-      - 시세는 저도 압니다만 오 년 동안 월세를 하루도 밀린 적이 없다는 점을 헤아려 주십시오. 올해 이십만 원, 내년에 십만 원을 단계적으로 올리는 선에서 맞춰 주신다면 삼 년 계약을 하겠습니다. 공실 걱정을 더시는 셈입니다.
+      - 시세는 저도 압니다만 오 년 동안 월세가 하루도 밀린 적이 없다는 점을 헤아려 주십시오. 올해 이십만 원, 내년에 십만 원을 단계적으로 올리는 선에서 맞춰 주신다면 삼 년 계약을 하겠습니다. 그동안은 공실 걱정도 없으실 겁니다.
       - 그동안 제 건물처럼 관리해 온 것은 잘 아실 겁니다. 한꺼번에 그만큼 오르면 버티기 어렵습니다. 인상 폭을 절반으로 낮춰 주시는 대신 낡은 화장실 수리를 제 비용으로 하면 어떻겠습니까? 건물 가치에도 보탬이 될 것입니다.
     translation:
       title: Renewing the shop lease
@@ -134,7 +134,7 @@ situations:
         follow_up: 저희 투자는 어떻게 보호됩니까?
     model_answers:
       - 투자에 보장이 필요하다는 점은 이해합니다. 우선 베트남과 태국에 한해 이 년간 독점권을 드리되 연간 최소 십만 개 판매를 조건으로 하고 싶습니다. 이를 달성하시면 계약은 자동으로 연장하고 다른 나라의 우선 협상권도 드리겠습니다.
-      - 첫 거래부터 오 년을 묶는 것은 저희에게 부담이 큽니다. 기간을 삼 년으로 줄이고, 매출 목표에 못 미치면 독점을 푼다는 조항에 동의해 주신다면 저희도 양보하겠습니다. 첫해 광고비의 절반을 분담할 용의가 있습니다.
+      - 첫 거래부터 오 년을 보장하는 것은 저희에게 부담이 큽니다. 기간을 삼 년으로 줄이고, 매출 목표에 못 미치면 독점을 푼다는 조항에 동의해 주신다면 저희도 양보하겠습니다. 첫해 광고비의 절반을 분담할 용의가 있습니다.
     translation:
       title: Exclusive rights
       prompt: A distributor wants five years' exclusive rights to your cosmetics across Southeast Asia. You want the deal but the risk is high. Formally narrow the region or term, set minimum sales and offer an incentive.
@@ -150,19 +150,19 @@ situations:
     register: formal
     partner: 물류 센터장
     prompt: 회사가 명절 성수기 한 달 동안 토요일 근무를 요구합니다. 직원 대표로서 협조할 수 있는 범위를 밝히고, 수당이나 휴가를 대가로 요구하고, 사정이 있는 직원을 위한 예외 조건을 격식 있게 협상하세요.
-    opening_line: 물량이 두 배입니다. 네 번의 토요일 모두 전원이 나와 줘야겠습니다.
+    opening_line: 물량이 두 배입니다. 토요일 네 번 모두 전원이 나와 줘야겠습니다.
     objectives:
       - label: { en: Say how far staff will go, ko: 협조 범위 밝히기 }
         phrases: [격주, 교대, 두 번, 세 번, 토요일, 절반, 주말, 번갈아, 일부, 반나절]
         follow_up: 어디까지 협조할 수 있습니까?
       - label: { en: Ask for pay or leave, ko: 수당이나 휴가 요구하기 }
         phrases: [수당, 휴가, 휴무, 보상, 상여, 임금, 추가 급여, 보너스, 연차]
-        follow_up: 무엇을 원합니까?
+        follow_up: 그 대신 회사에 바라는 것은 무엇입니까?
       - label: { en: Secure exemptions, ko: 예외 조건 협상하기 }
         phrases: [예외, 제외, 육아, 아이, 건강, 사정, 자원, 빼다, 임산부, 가족, 면제, 선택, 개인]
-        follow_up: 그 밖에 또 있습니까?
+        follow_up: 한 명도 빠짐없이 나올 수 있는 겁니까?
     model_answers:
-      - 회사가 어려울 때 힘을 보태자는 데에는 직원들도 뜻이 같습니다. 다만 두 조로 나눠 격주로 나오는 선이 한계입니다. 성수기 뒤에 유급 휴가 이틀을 보장하고 육아 중인 직원은 제외해 주신다면 제가 책임지고 동의를 받아 오겠습니다.
+      - 회사가 바쁠 때 힘을 보태자는 데에는 직원들도 뜻이 같습니다. 다만 두 조로 나눠 격주로 나오는 선이 한계입니다. 성수기 뒤에 유급 휴가 이틀을 보장하고 육아 중인 직원은 제외해 주신다면 제가 책임지고 동의를 받아 오겠습니다.
       - 네 번 모두 나오되 오후 세 시에 마치는 것으로 절충하면 어떻겠습니까? 그 대신 토요일 수당은 평일의 두 배로 책정해 주십시오. 또한 건강 등의 사정으로 빠지는 직원에게 불이익이 없다는 점을 문서로 남기는 조건입니다.
     translation:
       title: Weekend shifts at peak season
