@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { Children, Fragment } from 'react';
 import { View } from 'react-native';
 
 import { createStyles, useTheme } from '../theme';
@@ -34,6 +35,20 @@ export function FeatureCard({ style, children }) {
 export function Divider({ style }) {
   const styles = useStyles();
   return <View style={[styles.divider, style]} />;
+}
+
+/** A card of rows, such as `ListRow`s, with a divider between them. */
+export function ListCard({ children, ...cardProps }) {
+  return (
+    <Card isPadded={false} {...cardProps}>
+      {Children.toArray(children).map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
 }
 
 const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({

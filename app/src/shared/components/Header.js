@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { createStyles } from '../theme';
 import { IconButton } from './IconButton';
+import { ProgressBar } from './Progress';
 import { Text } from './Text';
 
 /** A screen's title, with an `overline` above, a `subtitle` below and a `trailing` element. */
@@ -44,6 +45,18 @@ export function NavigationBar({ onBack, onClose, title, trailing, children }) {
       </View>
       {trailing}
     </View>
+  );
+}
+
+/** A `NavigationBar` that shows step `number` of `total`. `label` is the bar's accessible name. */
+export function StepBar({ label, number, total, ...navigationProps }) {
+  return (
+    <NavigationBar
+      trailing={<Text variant="small" color="caption">{`${number} / ${total}`}</Text>}
+      {...navigationProps}
+    >
+      <ProgressBar label={label} value={number} max={total} />
+    </NavigationBar>
   );
 }
 

@@ -6,7 +6,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /**
- * A row for `<Card isPadded={false}>` or a sheet. With `onPress` it is a button with a chevron.
+ * A row for `ListCard` or a sheet. With `onPress` it is a button with a chevron.
  *
  * @param {object} props
  * @param {string} props.title

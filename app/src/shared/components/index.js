@@ -2,12 +2,12 @@
 export { ActionRow } from './ActionRow';
 export { BottomSheet } from './BottomSheet';
 export { Button } from './Button';
-export { Card, Divider, FeatureCard } from './Card';
+export { Card, Divider, FeatureCard, ListCard } from './Card';
 export { Checkbox } from './Checkbox';
 export { ConfirmDialog } from './ConfirmDialog';
 export { FadeIn } from './FadeIn';
 export { FloatingTabBar } from './FloatingTabBar';
-export { Header, NavigationBar, Section } from './Header';
+export { Header, NavigationBar, Section, StepBar } from './Header';
 export { Icon, IconCircle } from './Icon';
 export { IconButton } from './IconButton';
 export { Kkachi } from './Kkachi';

@@ -1,7 +1,6 @@
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Divider, ListRow, Section } from '../../../shared/components';
+import { ListCard, ListRow, Section } from '../../../shared/components';
 import { openPractice } from '../openPractice';
 
 /** `entries` have the shape of the API's `Recommendation`. Renders nothing without entries. */
@@ -11,20 +10,18 @@ export function PracticeList({ title, entries, tone }) {
 
   return (
     <Section title={title}>
-      <Card isPadded={false}>
-        {entries.map((entry, index) => (
-          <Fragment key={entry.attemptId ?? entry.situation.id}>
-            {index > 0 && <Divider />}
-            <ListRow
-              icon={`${entry.situation.icon}-outline`}
-              tone={tone}
-              title={entry.situation.title}
-              subtitle={t(`reasons.${entry.reason}`)}
-              onPress={() => openPractice(entry)}
-            />
-          </Fragment>
+      <ListCard>
+        {entries.map((entry) => (
+          <ListRow
+            key={entry.attemptId ?? entry.situation.id}
+            icon={`${entry.situation.icon}-outline`}
+            tone={tone}
+            title={entry.situation.title}
+            subtitle={t(`reasons.${entry.reason}`)}
+            onPress={() => openPractice(entry)}
+          />
         ))}
-      </Card>
+      </ListCard>
     </Section>
   );
 }

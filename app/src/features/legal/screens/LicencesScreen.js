@@ -1,10 +1,9 @@
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   BottomSheet,
-  Card,
-  Divider,
+  ListCard,
   ListRow,
   NavigationBar,
   Screen,
@@ -37,18 +36,16 @@ export function LicencesScreen() {
     <Screen header={<NavigationBar title={t('licences')} onBack={navigateBack} />}>
       {Object.entries(noticesByGroup).map(([group, notices]) => (
         <Section key={group} title={t(`licenceGroups.${group}`)}>
-          <Card isPadded={false}>
-            {notices.map((notice, index) => (
-              <Fragment key={notice.name}>
-                {index > 0 && <Divider />}
-                <ListRow
-                  title={notice.name}
-                  subtitle={notice.licence}
-                  onPress={() => openNotice(notice)}
-                />
-              </Fragment>
+          <ListCard>
+            {notices.map((notice) => (
+              <ListRow
+                key={notice.name}
+                title={notice.name}
+                subtitle={notice.licence}
+                onPress={() => openNotice(notice)}
+              />
             ))}
-          </Card>
+          </ListCard>
         </Section>
       ))}
       <BottomSheet

@@ -6,11 +6,9 @@ import {
   Button,
   FadeIn,
   Header,
-  NavigationBar,
   RequestErrorNotice,
-  ProgressBar,
   Screen,
-  Text,
+  StepBar,
 } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
 import { SignOutDialog } from '../../auth';
@@ -39,14 +37,12 @@ export function OnboardingScreen() {
   return (
     <Screen
       header={
-        <NavigationBar
+        <StepBar
+          label={t('progress', progress)}
+          number={progress.step}
+          total={progress.total}
           onBack={stepIndex === 0 ? () => setIsSignOutVisible(true) : goBack}
-          trailing={
-            <Text variant="small" color="caption">{`${progress.step} / ${progress.total}`}</Text>
-          }
-        >
-          <ProgressBar label={t('progress', progress)} value={progress.step} max={progress.total} />
-        </NavigationBar>
+        />
       }
       footer={
         <>

@@ -1,5 +1,5 @@
 import { Redirect } from 'expo-router';
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,10 +7,9 @@ import { createId, useSkipPlacementMutation } from '../../../shared/api';
 import {
   ActionRow,
   Button,
-  Card,
-  Divider,
   Header,
   Kkachi,
+  ListCard,
   ListRow,
   NavigationBar,
   Notice,
@@ -82,18 +81,16 @@ export function Intro({ placement, onOpenCheck, onBack }) {
         title={t(result ? 'intro.retakeTitle' : 'intro.title')}
         subtitle={t('intro.subtitle', { total: itemCount })}
       />
-      <Card isPadded={false}>
-        {SKILLS.map((skill, index) => (
-          <Fragment key={skill}>
-            {index > 0 && <Divider />}
-            <ListRow
-              icon={SKILL_ICONS[skill]}
-              title={t(`skills.${skill}`)}
-              subtitle={t(`intro.skills.${skill}`)}
-            />
-          </Fragment>
+      <ListCard>
+        {SKILLS.map((skill) => (
+          <ListRow
+            key={skill}
+            icon={SKILL_ICONS[skill]}
+            title={t(`skills.${skill}`)}
+            subtitle={t(`intro.skills.${skill}`)}
+          />
         ))}
-      </Card>
+      </ListCard>
       <Notice
         message={result ? t('intro.retakeNote', { level: result.overallLevel }) : t('intro.note')}
       />

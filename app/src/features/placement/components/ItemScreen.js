@@ -2,13 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import {
   FadeIn,
-  NavigationBar,
   Notice,
   Pill,
-  ProgressBar,
   RequestErrorNotice,
   Screen,
-  Text,
+  StepBar,
 } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
 import { SKILL_ICONS } from '../skills';
@@ -31,12 +29,12 @@ export function ItemScreen({ placement, onClose, error, footer, scrollRef, child
     <Screen
       scrollRef={scrollRef}
       header={
-        <NavigationBar
+        <StepBar
+          label={t('progress', { number, total })}
+          number={number}
+          total={total}
           onClose={onClose}
-          trailing={<Text variant="small" color="caption">{`${number} / ${total}`}</Text>}
-        >
-          <ProgressBar label={t('progress', { number, total })} value={number} max={total} />
-        </NavigationBar>
+        />
       }
       footer={
         <>

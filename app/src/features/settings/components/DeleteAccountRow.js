@@ -29,8 +29,9 @@ export function DeleteAccountRow() {
     setRequest({ error: result.error });
     // In both cases the dialog is gone, with the session.
     if (!result.error) showToast(t('deletion.done'));
-    if (result.error?.kind === 'unauthorized')
+    if (result.error?.kind === 'unauthorized') {
       showToast(t('deletion.signedOut'), { isError: true });
+    }
   }
 
   return (

@@ -22,7 +22,7 @@ export function KeptAudioCard({ recording, onDelete }) {
   const { isPlaying, togglePlayback } = useRecordingPlayback(recording, loadUri);
 
   return (
-    <Card style={styles.card}>
+    <Card>
       <View style={styles.row}>
         <IconButton
           tone="primary"
@@ -52,7 +52,6 @@ export function KeptAudioCard({ recording, onDelete }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  card: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   labels: { flex: 1 },
   deleteButton: { marginRight: -spacing.sm },

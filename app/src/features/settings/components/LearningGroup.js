@@ -40,7 +40,7 @@ export function LearningGroup({ user: { targetLang, goal, dailyTarget, level } }
         icon="speedometer-outline"
         title={t('placement')}
         value={level}
-        onPress={() => openPlacement()}
+        onPress={openPlacement}
       />
     </SettingsGroup>
   );

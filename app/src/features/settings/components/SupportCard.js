@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 
 import { useGetOperatorQuery } from '../../../shared/api';
 import {
-  Card,
+  ListCard,
   ListRow,
   RequestErrorNotice,
   Skeleton,
@@ -37,14 +37,14 @@ export function SupportCard() {
 
   return (
     <>
-      <Card isPadded={false}>
+      <ListCard>
         <ListRow
           icon="mail-outline"
           title={t('about.support')}
           subtitle={operator.supportEmail}
           onPress={openMailApp}
         />
-      </Card>
+      </ListCard>
       <Text variant="caption" align="center">
         {t('about.operator', operator)}
       </Text>

@@ -1,5 +1,4 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -11,6 +10,7 @@ import {
   SkeletonGroup,
   Text,
 } from '../../../shared/components';
+import { useRefresh } from '../../../shared/offline';
 import { useCurrentUser } from '../../../shared/session';
 import { LEVELS } from '../../onboarding';
 import { useGetCatalogQuery } from '../api';
@@ -20,12 +20,7 @@ import { SkillGroup } from './SkillGroup';
 function SituationList({ filter, hasProgress, onSelect }) {
   const { t } = useTranslation('situations');
   const { currentData: catalog, error, isFetching, refetch } = useGetCatalogQuery(filter);
-
-  useFocusEffect(
-    useCallback(() => {
-      refetch();
-    }, [refetch]),
-  );
+  useRefresh(refetch);
 
   if (!catalog && error) {
     return <RequestErrorState error={error} isRetrying={isFetching} onRetry={refetch} />;

@@ -1,12 +1,10 @@
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
-  Card,
-  Divider,
   Icon,
   IconCircle,
+  ListCard,
   ListRow,
   ProgressRing,
   Text,
@@ -52,7 +50,7 @@ export function SkillGroup({ skill, hasProgress, onSelect }) {
   const { canDo, situations } = skill;
 
   return (
-    <Card isPadded={false}>
+    <ListCard>
       <View style={styles.header}>
         <View style={styles.labels}>
           <Text variant="subheading" color="heading" role="heading">
@@ -65,20 +63,18 @@ export function SkillGroup({ skill, hasProgress, onSelect }) {
       {situations.map((situation) => {
         const status = hasProgress ? getStatus(situation) : 'new';
         return (
-          <Fragment key={situation.id}>
-            <Divider />
-            <ListRow
-              icon={`${situation.icon}-outline`}
-              tone={STATUS_TONES[status]}
-              title={situation.title}
-              subtitle={status === 'new' ? undefined : t(`statuses.${status}`)}
-              trailing={status === 'done' ? <Icon name="checkmark-circle" size={24} /> : undefined}
-              onPress={() => onSelect(situation)}
-            />
-          </Fragment>
+          <ListRow
+            key={situation.id}
+            icon={`${situation.icon}-outline`}
+            tone={STATUS_TONES[status]}
+            title={situation.title}
+            subtitle={status === 'new' ? undefined : t(`statuses.${status}`)}
+            trailing={status === 'done' ? <Icon name="checkmark-circle" size={24} /> : undefined}
+            onPress={() => onSelect(situation)}
+          />
         );
       })}
-    </Card>
+    </ListCard>
   );
 }
 
