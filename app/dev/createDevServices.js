@@ -38,9 +38,10 @@ export function createDevServices() {
     Platform.OS === 'web'
       ? createBrowserServices()
       : createDeviceServices({ apiUrl: getPhoneApiUrl() });
+  const hasAdBanner = Platform.OS !== 'web' || localStorage.getItem('adBanner') !== 'off';
   return {
     ...platformServices,
-    AdBanner: PlaceholderAdBanner,
+    AdBanner: hasAdBanner ? PlaceholderAdBanner : null,
     billingClient: createFakeBillingClient(platformServices.apiUrl),
     recorderNotice,
   };

@@ -84,6 +84,38 @@ describe('the offer', () => {
   });
 });
 
+describe('a learner of Korean in a build without ads', () => {
+  const options = { user: { targetLang: 'ko' }, services: { AdBanner: null } };
+
+  test('is told that Premium adds nothing, and cannot pay', async () => {
+    await renderPremium(options);
+
+    expect(screen.getByText('You don’t need Premium')).toBeVisible();
+    expect(querySubscribeButton()).toBeNull();
+  });
+
+  test('can restore an earlier purchase', async () => {
+    await renderPremium(options);
+
+    await pressButton('Restore purchases');
+
+    expect(screen.getByText('Welcome to Premium')).toBeVisible();
+  });
+
+  test('is warned while subscribed', async () => {
+    await renderPremium({ ...options, membership: PREMIUM });
+
+    expect(screen.getByText(/adds nothing while you learn Korean/)).toBeVisible();
+  });
+
+  test('is not invited to upgrade in Settings', async () => {
+    await renderPremium({ ...options, url: '/settings' });
+
+    expect(screen.getByText('Malmun Premium')).toBeVisible();
+    expect(screen.queryByText('Upgrade to Premium')).toBeNull();
+  });
+});
+
 describe('a payment', () => {
   test('is verified, then finished and welcomed', async () => {
     const { billingClient } = await renderPremium();

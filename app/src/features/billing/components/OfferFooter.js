@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, RequestErrorNotice } from '../../../shared/components';
+import { navigateBack } from '../../../shared/navigation';
 import { useTheme } from '../../../shared/theme';
 
 const NOTICE_PROPS_BY_OUTCOME = {
@@ -29,11 +30,35 @@ function OutcomeNotice({ outcome }) {
   );
 }
 
-/** `upgrade` is the result of `useUpgrade`, and `productQuery` that of the store's product. */
-export function OfferFooter({ upgrade, productQuery }) {
+function SubscribeButton({ upgrade, productQuery: { data: product, isFetching, refetch } }) {
   const { t } = useTranslation('billing');
-  const { data: product, isFetching, refetch } = productQuery;
-  const error = upgrade.error ?? (product ? undefined : productQuery.error);
+  if (!product) {
+    return (
+      <Button
+        label={t(isFetching ? 'loadingPrice' : 'common:retry')}
+        isLoading={isFetching}
+        onPress={() => refetch()}
+      />
+    );
+  }
+  return (
+    <Button
+      label={t('subscribe')}
+      detail={t('autoRenewingPrice', { price: t(`price.${product.period}`, product) })}
+      isLoading={upgrade.isBuying}
+      isDisabled={upgrade.isRestoring}
+      onPress={upgrade.buyPremium}
+    />
+  );
+}
+
+/**
+ * `upgrade` is the result of `useUpgrade`, and `productQuery` that of the store's product. Without
+ * `isOffered`, an earlier purchase can be checked or restored, but no new one starts.
+ */
+export function OfferFooter({ upgrade, productQuery, isOffered }) {
+  const { t } = useTranslation('billing');
+  const error = upgrade.error ?? (productQuery.data ? undefined : productQuery.error);
 
   if (UNSETTLED_OUTCOMES.includes(upgrade.outcome)) {
     return (
@@ -51,20 +76,10 @@ export function OfferFooter({ upgrade, productQuery }) {
   return (
     <>
       {error ? <RequestErrorNotice error={error} /> : <OutcomeNotice outcome={upgrade.outcome} />}
-      {product ? (
-        <Button
-          label={t('subscribe')}
-          detail={t('autoRenewingPrice', { price: t(`price.${product.period}`, product) })}
-          isLoading={upgrade.isBuying}
-          isDisabled={upgrade.isRestoring}
-          onPress={upgrade.buyPremium}
-        />
+      {isOffered ? (
+        <SubscribeButton upgrade={upgrade} productQuery={productQuery} />
       ) : (
-        <Button
-          label={t(isFetching ? 'loadingPrice' : 'common:retry')}
-          isLoading={isFetching}
-          onPress={() => refetch()}
-        />
+        <Button label={t('stayFree')} onPress={navigateBack} />
       )}
       <Button
         variant="text"

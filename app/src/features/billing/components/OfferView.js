@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Notice, Text } from '../../../shared/components';
 import { useServices } from '../../../shared/services';
-import { useCurrentUser } from '../../../shared/session';
 import { useGetStoreProductQuery } from '../api';
+import { usePremiumBenefit } from '../hooks/usePremiumBenefit';
 import { useUpgrade } from '../hooks/useUpgrade';
 import { OfferFooter } from './OfferFooter';
 import { PlanComparison } from './PlanComparison';
@@ -23,19 +23,19 @@ function PriceCard({ product, store }) {
   );
 }
 
-/** Premium for a learner on the free tier. */
+/** Premium for a learner on the free tier. It is not sold to one who would gain nothing. */
 export function OfferView({ membership }) {
   const { t } = useTranslation('billing');
-  const { AdBanner, billingClient } = useServices();
-  const user = useCurrentUser();
+  const { billingClient } = useServices();
+  const benefit = usePremiumBenefit();
   const upgrade = useUpgrade(membership.subscription);
   // A payment that the server cannot verify would grant nothing.
   const store = membership.canPurchase ? billingClient?.store : undefined;
-  const productQuery = useGetStoreProductQuery(undefined, { skip: !store });
-  const hasMissions = user?.targetLang === 'en';
+  const isOffered = Boolean(store) && benefit !== 'none';
+  const productQuery = useGetStoreProductQuery(undefined, { skip: !isOffered });
 
   const footer = store ? (
-    <OfferFooter upgrade={upgrade} productQuery={productQuery} />
+    <OfferFooter upgrade={upgrade} productQuery={productQuery} isOffered={isOffered} />
   ) : (
     <Notice title={t('unavailable.title')} message={t('unavailable.message')} />
   );
@@ -43,14 +43,14 @@ export function OfferView({ membership }) {
     <PremiumFrame footer={footer}>
       <PremiumHero
         pose="speaking"
-        title={t(hasMissions || !AdBanner ? 'offer.missionsTitle' : 'offer.noAdsTitle')}
-        message={t(hasMissions ? 'offer.message' : 'offer.englishOnlyMessage', {
+        title={t(`offer.${benefit}.title`)}
+        message={t(`offer.${benefit}.message`, {
           limit: membership.dailyMissionLimits.premium,
         })}
       />
       <PlanComparison dailyMissionLimits={membership.dailyMissionLimits} />
-      {productQuery.data && <PriceCard product={productQuery.data} store={store} />}
-      <SubscriptionTerms store={store} />
+      {isOffered && productQuery.data && <PriceCard product={productQuery.data} store={store} />}
+      <SubscriptionTerms store={isOffered ? store : undefined} />
     </PremiumFrame>
   );
 }

@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { useErrorMessage } from '../../../shared/api';
-import { Card, Divider, ListRow, Section, useToast } from '../../../shared/components';
+import { ListCard, ListRow, Section, useToast } from '../../../shared/components';
 import { useCurrentUser } from '../../../shared/session';
 import { useTheme } from '../../../shared/theme';
 import { useRestoreReceiptsMutation } from '../api';
 import { describeRenewal } from '../describeRenewal';
 import { useMembership } from '../hooks/useMembership';
+import { usePremiumBenefit } from '../hooks/usePremiumBenefit';
 import { openPremium } from '../openPremium';
 
 function PlanRow() {
@@ -15,10 +16,11 @@ function PlanRow() {
   const user = useCurrentUser();
   const { data: membership } = useMembership();
   const isPremium = user?.tier === 'premium';
+  const benefit = usePremiumBenefit();
   return (
     <ListRow
       icon="sparkles-outline"
-      title={t(isPremium ? 'name' : 'settings.upgrade')}
+      title={t(isPremium || benefit === 'none' ? 'name' : 'settings.upgrade')}
       subtitle={
         isPremium
           ? describeRenewal(t, user.premiumUntil, membership?.subscription?.willRenew)
@@ -59,11 +61,10 @@ export function PurchasesGroup() {
   const { t } = useTranslation('billing');
   return (
     <Section title={t('settings.title')}>
-      <Card isPadded={false}>
+      <ListCard>
         <PlanRow />
-        <Divider />
         <RestoreRow />
-      </Card>
+      </ListCard>
     </Section>
   );
 }

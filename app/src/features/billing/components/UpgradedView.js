@@ -1,16 +1,15 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { playSuccessHaptic } from '../../../shared/audio';
 import { Button, EmptyState, Pill } from '../../../shared/components';
 import { navigateBack } from '../../../shared/navigation';
-import { createStyles } from '../../../shared/theme';
 import { describeRenewal } from '../describeRenewal';
 import { PremiumFrame } from './PremiumFrame';
 
 export function UpgradedView({ membership: { premiumUntil, subscription } }) {
   const { t } = useTranslation('billing');
-  const styles = useStyles();
   useEffect(() => playSuccessHaptic(), []);
   return (
     <PremiumFrame
@@ -33,4 +32,4 @@ export function UpgradedView({ membership: { premiumUntil, subscription } }) {
   );
 }
 
-const useStyles = createStyles(() => ({ pill: { alignSelf: 'center' } }));
+const styles = StyleSheet.create({ pill: { alignSelf: 'center' } });
