@@ -78,7 +78,7 @@ test('the language row translates the screen without a connection', async () => 
 });
 
 test.each([
-  ['Retake level check, A1', '/placement'],
+  ['Level check, A1', '/placement'],
   ['Blocked users', '/blocked-users'],
   ['Kept audio', '/kept-audio'],
   ['Change password', '/change-password'],
