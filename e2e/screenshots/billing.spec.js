@@ -1,6 +1,6 @@
 const { test } = require('../support/billing');
-const { apiUrl } = require('../support/environment');
 const { expect } = require('../support/fixtures');
+const { patchResponse } = require('../support/screenshots');
 
 /** `captureText(key, name)` captures once the translation of `key` is in view. */
 const billingTest = test.extend({
@@ -13,18 +13,11 @@ const billingTest = test.extend({
     }),
 });
 
-/** Applies `changes` to the responses of GET `path`. */
-function patchResponse(page, path, changes) {
-  return page.route(apiUrl + path, async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({ response, json: { ...(await response.json()), ...changes } });
-  });
-}
-
 billingTest('purchase', async ({ page, t, signIn, store, captureText }) => {
   await signIn();
   await page.goto('/premium');
   await captureText('billing:subscribe', 'offer');
+  await captureText('legal:terms', 'offer-end');
   await page.getByRole('button', { name: t('billing:restore') }).click();
   await captureText('billing:outcomes.nothingToRestore.title', 'nothing-to-restore');
   await store.setScript({ paymentOutcome: 'declined' });
@@ -40,10 +33,11 @@ billingTest('purchase', async ({ page, t, signIn, store, captureText }) => {
   await captureText('billing:upgraded.title', 'upgraded');
   await page.reload();
   await captureText('billing:member.title', 'member');
+  await captureText('legal:terms', 'member-end');
 });
 
 billingTest('failures', async ({ page, signIn, store, captureText }) => {
-  await signIn({ targetLang: 'ko' });
+  await signIn();
   await store.setScript({ isReachable: false });
   await page.goto('/premium');
   await store.subscribe();
@@ -51,19 +45,34 @@ billingTest('failures', async ({ page, signIn, store, captureText }) => {
   await patchResponse(page, '/purchases', { canPurchase: false });
   await page.reload();
   await captureText('billing:unavailable.title', 'unavailable');
-  await page.route(`${apiUrl}/purchases`, (route) => route.abort('internetdisconnected'));
-  await page.reload();
-  await captureText('billing:offline', 'offline');
 });
 
-billingTest('entry points', async ({ page, t, signIn, captureText }) => {
+billingTest('learner of Korean', async ({ page, signIn, store, captureText }) => {
+  const learner = await signIn({ targetLang: 'ko' });
+  await page.goto('/premium');
+  await captureText('billing:subscribe', 'offer-no-ads');
+  await page.evaluate(() => localStorage.setItem('adBanner', 'off'));
+  await page.reload();
+  await captureText('billing:stayFree', 'no-benefit');
+  await store.addSubscription(learner);
+  await page.reload();
+  await captureText('billing:member.noBenefit', 'member-no-benefit');
+});
+
+billingTest('request states', async ({ page, signIn, captureRequestStates }) => {
   await signIn();
-  await page.goto('/');
-  await captureText('billing:removeAds', 'ad');
-  await page.getByRole('button', { name: t('billing:removeAds') }).click();
-  await captureText('legal:terms', 'terms');
+  await captureRequestStates('premium', '/purchases', () => page.goto('/premium'));
+});
+
+billingTest('restore from Settings', async ({ page, t, signIn, captureText }) => {
+  await signIn();
   await page.goto('/settings');
-  await captureText('billing:settings.upgrade', 'settings');
+  await page.getByRole('button', { name: t('billing:restore') }).click();
+  await captureText('billing:outcomes.nothingToRestore.title', 'restore-toast');
+});
+
+billingTest('used-up mission quota', async ({ page, signIn, captureText }) => {
+  await signIn();
   await patchResponse(page, '/missions', {
     unavailableReason: 'mission_quota_exceeded',
     quota: { tier: 'free', limit: 1, remaining: 0, resetsAt: '2027-03-10T15:00:00Z' },

@@ -1,5 +1,6 @@
 const { expect, test } = require('../support/fixtures');
 const { createPlacementDriver, installVoices, openPlacement } = require('../support/placement');
+const { scrollToEnd } = require('../support/screenshots');
 
 const LANGUAGES = { en: 'ko', ko: 'en' };
 const ANSWERS = {
@@ -11,18 +12,23 @@ test.describe('with a microphone', () => {
   test.use({ permissions: ['microphone'] });
 
   test('check', async ({ page, t, uiLang, signIn, callApi, capture }) => {
+    test.slow();
     const language = LANGUAGES[uiLang];
     const check = createPlacementDriver(page, t, language);
     await installVoices(page);
     await openPlacement({ page, signIn }, language);
     await expect(check.getButton('placement:intro.start')).toBeVisible();
     await capture('intro');
+    await scrollToEnd(page);
+    await capture('intro-end');
 
     await check.pressButton('placement:intro.start');
     await check.selectOption(true);
     await capture('listening');
     await check.answerQuestions(4, true);
     await capture('reading');
+    await scrollToEnd(page);
+    await capture('reading-end');
     await check.answerQuestions(2, false);
     await capture('writing');
 
@@ -34,9 +40,12 @@ test.describe('with a microphone', () => {
     await check.pressButton('retry');
     await check.submitText(6, ANSWERS[language]);
 
-    await check.startRecording();
+    await check.waitForItem(7);
     await capture('speaking');
+    await check.startRecording();
+    await capture('speaking-recording');
     await check.pressButton('audio:finishRecording');
+    await capture('speaking-recorded');
     await check.pressButton('placement:submit');
     await check.waitForItem(8);
     await check.pressButton('placement:speaking.skip');
@@ -44,6 +53,8 @@ test.describe('with a microphone', () => {
     await check.pressButton('placement:speaking.skipConfirm');
     await expect(check.getButton('placement:result.finish')).toBeVisible();
     await capture('result');
+    await scrollToEnd(page);
+    await capture('result-end');
   });
 });
 
@@ -54,6 +65,8 @@ test('retake without a voice or a microphone', async ({ page, t, uiLang, signIn,
   await check.pressButton('placement:intro.start');
   await expect(check.getButton('placement:listening.showText')).toBeVisible();
   await capture('no-voice');
+  await check.pressButton('placement:listening.showText');
+  await capture('no-voice-text');
 
   for (let number = 1; number <= 6; number += 1) {
     await check.waitForItem(number);
@@ -64,4 +77,9 @@ test('retake without a voice or a microphone', async ({ page, t, uiLang, signIn,
   await capture('microphone-denied');
   await check.pressButton('close');
   await capture('resume');
+});
+
+test('request states', async ({ page, signIn, captureRequestStates }) => {
+  await signIn({ isPlaced: false });
+  await captureRequestStates('intro', '/placement', () => page.goto('/'));
 });

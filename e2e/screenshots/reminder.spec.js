@@ -1,12 +1,22 @@
 const { expect, test } = require('../support/fixtures');
 
-test('time and denied permission', async ({ page, t, capture, signIn }) => {
+test('reminder', async ({ page, t, capture, signIn }) => {
+  const row = page.getByRole('button', { name: t('reminder:title') });
   await signIn();
   await page.goto('/settings');
-  await page.getByRole('button', { name: t('reminder:title') }).click();
-  await capture('time');
-  await page.evaluate(() => localStorage.setItem('reminderPermission', 'denied'));
+  await row.click();
+  await capture('off');
+
   await page.getByRole('button', { name: t('reminder:enable') }).click();
-  await expect(page.getByText(t('reminder:denied.title'))).toBeVisible();
+  await row.click();
+  await capture('on');
+
+  await page.evaluate(() => localStorage.setItem('reminderPermission', 'denied'));
+  await page.getByRole('button', { name: t('reminder:save') }).click();
+  await expect(page.getByText(t('reminder:denied.message'))).toBeVisible();
   await capture('denied');
+
+  await page.keyboard.press('Escape');
+  await row.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await capture('denied-row');
 });

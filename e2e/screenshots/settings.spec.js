@@ -1,6 +1,7 @@
 const { apiUrl } = require('../support/environment');
 const { expect, test } = require('../support/fixtures');
 const { test: missionTest } = require('../support/missions');
+const { abortRequests, scrollToEnd } = require('../support/screenshots');
 const { createSettingsDriver, keepAudioAndBlock } = require('../support/settings');
 
 const ROW_KEYS_BY_SHEET = {
@@ -12,65 +13,101 @@ const ROW_KEYS_BY_SHEET = {
   deletion: 'settings:deletion.action',
 };
 
+const LISTS = [
+  { name: 'blocked-users', apiPath: '/blocks*', textKey: 'settings:blocks' },
+  { name: 'kept-audio', apiPath: '/missions/audio*', textKey: 'settings:keptAudio' },
+];
+
 test('settings', async ({ page, t, signIn, capture }) => {
   const settings = createSettingsDriver(page, t);
-  await signIn();
+  await signIn({ goal: 'daily' });
   await page.goto('/settings');
   await expect(settings.getRow('settings:goal.title')).toBeVisible();
   await capture('settings');
+  await settings.getRow('settings:blocks.title').evaluate((row) => row.scrollIntoView());
+  await capture('settings-middle');
+  await scrollToEnd(page);
+  await capture('settings-end');
 
   for (const [name, rowKey] of Object.entries(ROW_KEYS_BY_SHEET)) {
     await settings.getRow(rowKey).click();
     await capture(name);
     await page.keyboard.press('Escape');
   }
-  await capture('settings-end');
+});
 
+test('changes while offline', async ({ page, t, signIn, capture }) => {
+  const settings = createSettingsDriver(page, t);
+  const offlineNotice = page.getByText(t('errors:kinds.offline'));
+  await signIn();
+  await page.goto('/settings');
+  await settings.getRow('settings:goal.title').click();
+  await abortRequests(page, '/me');
+  await page.getByRole('radio', { name: t('goals.work') }).click();
+  await settings.pressButton('settings:save');
+  await expect(offlineNotice).toBeVisible();
+  await capture('goal-offline');
+
+  await page.keyboard.press('Escape');
+  await settings.getRow('settings:deletion.action').click();
+  await settings.pressButton('settings:deletion.confirm');
+  await expect(offlineNotice).toBeVisible();
+  await capture('deletion-offline');
+});
+
+test('export', async ({ page, t, signIn, capture }) => {
+  const settings = createSettingsDriver(page, t);
+  await signIn();
+  await page.goto('/settings');
   await settings.pressButton('settings:export.title');
+  await capture('export');
+
+  const firstRoute = new Promise((resolve) => {
+    page.route(`${apiUrl}/me/export`, resolve, { times: 1 });
+  });
+  await settings.pressButton('settings:export.prepare');
+  await capture('export-preparing');
+  await (await firstRoute).fulfill({ status: 500 });
+  await expect(page.getByText(t('errors:kinds.server'))).toBeVisible();
+  await capture('export-error');
+
   await settings.pressButton('settings:export.prepare');
   await expect(page.getByText(t('settings:export.ready'))).toBeVisible();
-  await capture('export');
+  await capture('export-ready');
 });
 
-test('pages', async ({ page, signIn, capture }) => {
+test('about', async ({ page, t, signIn, capture }) => {
   await signIn();
-  for (const name of ['about', 'change-password', 'blocked-users', 'kept-audio', 'licences']) {
-    await page.goto(`/${name}`, { waitUntil: 'networkidle' });
-    await capture(name);
-  }
-  await page.getByRole('button', { name: 'Pretendard' }).click();
-  await capture('licence');
+  await page.goto('/about');
+  await expect(page.getByText(t('settings:about.support'))).toBeVisible();
+  await capture('about');
+  await scrollToEnd(page);
+  await capture('about-end');
+
+  await abortRequests(page, '/operator');
+  await page.reload();
+  await expect(page.getByText(t('errors:kinds.offline'))).toBeVisible();
+  await scrollToEnd(page);
+  await capture('about-offline');
 });
 
-missionTest('lists', async ({ page, learner, partner, capture }) => {
+for (const { name, apiPath, textKey } of LISTS) {
+  test(`${name} without items`, async ({ page, t, signIn, capture, captureRequestStates }) => {
+    await signIn();
+    await page.goto(`/${name}`);
+    await expect(page.getByText(t(`${textKey}.emptyTitle`))).toBeVisible();
+    await capture(`${name}-empty`);
+    await captureRequestStates(name, apiPath, () => page.reload());
+  });
+}
+
+missionTest('lists with items', async ({ page, t, learner, partner, capture }) => {
   await keepAudioAndBlock(learner, partner);
-  for (const name of ['blocked-users', 'kept-audio']) {
-    await page.goto(`/${name}`, { waitUntil: 'networkidle' });
-    await capture(`${name}-filled`);
+  for (const { name, textKey } of LISTS) {
+    await page.goto(`/${name}`);
+    await expect(page.getByText(t(`${textKey}.intro`))).toBeVisible();
+    await capture(name);
+    await page.getByRole('button').last().click();
+    await capture(`${name}-removal`);
   }
-});
-
-test('password reset', async ({ page, t, capture }) => {
-  const settings = createSettingsDriver(page, t);
-  await page.goto('/reset-password');
-  await settings.fillField('auth:fields.email', 'mina@example.com');
-  await capture('reset-email');
-
-  await settings.pressButton('auth:reset.send');
-  await settings.fillField('auth:fields.code', '4821');
-  await capture('reset-code');
-
-  await settings.fillField('auth:fields.code', '482193');
-  await settings.fillField('auth:fields.newPassword', 'a brand new phrase');
-  await settings.pressButton('auth:reset.submit');
-  await expect(page.getByText(t('errors:codes.invalid_code'))).toBeVisible();
-  await capture('reset-wrong-code');
-});
-
-test('public pages', async ({ page, uiLang, capture }) => {
-  await page.goto(`${apiUrl}/delete-account?lang=${uiLang}`);
-  await capture('web-deletion');
-
-  await page.goto(`${apiUrl}/policies/privacy?lang=${uiLang}`);
-  await capture('web-privacy');
 });

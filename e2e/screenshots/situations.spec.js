@@ -1,8 +1,8 @@
 const { randomUUID } = require('node:crypto');
 
-const { apiUrl } = require('../support/environment');
 const { expect, test } = require('../support/fixtures');
 const { advanceToLive } = require('../support/loop');
+const { patchResponse, scrollToEnd } = require('../support/screenshots');
 
 test('situations', async ({ page, t, uiLang, signIn, callApi, capture }) => {
   await callApi('POST', '/dev/ai', { provider: 'fake' });
@@ -17,9 +17,16 @@ test('situations', async ({ page, t, uiLang, signIn, callApi, capture }) => {
   await page.goto('/situations');
   await expect(page.getByText(done.title)).toBeVisible();
   await capture('list');
+  await scrollToEnd(page);
+  await capture('list-end');
 
-  await page.route(`${apiUrl}/catalog*`, (route) => route.abort());
+  await patchResponse(page, '/catalog*', { skills: [] });
   await page.getByRole('radio', { name: 'B1' }).click();
-  await expect(page.getByText(t('components:offlineTitle'))).toBeVisible();
-  await capture('offline');
+  await expect(page.getByText(t('situations:empty.title'))).toBeVisible();
+  await capture('empty');
+});
+
+test('request states', async ({ page, signIn, captureRequestStates }) => {
+  await signIn();
+  await captureRequestStates('list', '/catalog*', () => page.goto('/situations'));
 });
