@@ -14,20 +14,20 @@ situations:
         follow_up: Have you seen how much it's gone up?
       - label: { en: Argue against the plan, ko: 반론 펴기 }
         phrases: [wedding|crash|risky|guarantee|married, lose everything|it|money|savings]
-        follow_up: What have I got to lose?
+        follow_up: What could possibly go wrong?
       - label: { en: Suggest something safer, ko: 더 안전한 방법 제안하기 }
         phrases: [small|little part|amount|portion, percent|diversify|spread|fund|bank|deposit|tenth, afford to lose]
-        follow_up: So I should just do nothing?
+        follow_up: What else should I do with the money?
     model_answers:
       - I can see why you're tempted, but I really don't think it's a good idea. A stock that doubles can fall just as fast, and you need that money for the wedding. Why not invest ten percent and leave the rest alone?
-      - You may be right about the company, but I'm not so sure about the timing. If it crashes in March, you won't have time to wait for it to recover. I'd only put in what you can afford to lose.
+      - You may be right about the company, but I'm not so sure about the timing. If it crashes in March, you won't have time to wait for it to recover. Just put in what you can afford to lose.
     translation:
       title: 전 재산을 한 종목에
       prompt: 친구가 올해 두 배 오른 주식 하나에 저축을 전부 넣으려 해요. 내년 봄 결혼에 써야 할 돈이에요. 끌리는 마음은 인정하되 반론을 펴고 더 안전한 방법을 제안하세요.
       opening_line: 계속 오르기만 해. 안 사면 바보지, 안 그래?
       model_answers:
         - 솔깃한 건 알겠는데 아무래도 좋은 생각은 아닌 것 같아. 두 배 오른 주식은 그만큼 빨리 떨어질 수도 있고 그 돈은 결혼에 써야 하잖아. 10퍼센트만 투자하고 나머지는 그냥 두는 게 어때?
-        - 회사에 대해선 네 말이 맞을지 몰라도 시기는 잘 모르겠어. 3월에 폭락하면 회복을 기다릴 시간이 없잖아. 나라면 잃어도 되는 만큼만 넣겠어.
+        - 회사에 대해선 네 말이 맞을지 몰라도 시기는 잘 모르겠어. 3월에 폭락하면 회복을 기다릴 시간이 없잖아. 잃어도 되는 만큼만 넣어.
 
   - id: en-b2-daily-garden-into-parking
     title: Pave over the garden?
@@ -39,13 +39,13 @@ situations:
     objectives:
       - label: { en: Acknowledge the problem, ko: 문제 인정하기 }
         phrases: [$acknowledgement]
-        follow_up: You must know how bad the parking is?
+        follow_up: You do know how bad the parking is, don't you?
       - label: { en: Give your objection, ko: 반대 이유 말하기 }
         phrases: [child|play|green]
-        follow_up: Why keep a bit of grass?
+        follow_up: Is there any reason to keep the garden?
       - label: { en: Offer an alternative, ko: 대안 내기 }
         phrases: [office|rent, next door]
-        follow_up: Then where do the cars go?
+        follow_up: Where else could we put the cars?
     model_answers:
       - Actually, I do have a concern. I agree that parking is a real problem, but the garden is the only safe place our children have to play. The office next door is empty at night, so couldn't we ask about renting their spaces?
       - I understand the frustration, since I circle the block most evenings myself. Even so, I'm afraid I have to disagree. Once our only green space is gone, we'll never get it back. Let's talk to the office next door before we decide.
@@ -70,7 +70,7 @@ situations:
         follow_up: Aren't you worried about her at all?
       - label: { en: Explain why you disagree, ko: 반대 이유 설명하기 }
         phrases: [play|stress|pressure, burn out, she|daughter|child ... tired|exhausted, too much, only eight]
-        follow_up: What's one more class?
+        follow_up: What's the harm in one more class?
       - label: { en: Suggest another approach, ko: 다른 방법 제안하기 }
         phrases:
           - home|myself|swap|replace|drop
@@ -103,7 +103,7 @@ situations:
         follow_up: Don't you want me to be healthier?
       - label: { en: Challenge the method, ko: 방법에 반대하기 }
         phrases: [protein|muscle|energy|dizzy|nutrient|faint|sugar|dangerous, gain|put ... back]
-        follow_up: What's wrong with juice?
+        follow_up: You don't see anything wrong with it, do you?
       - label: { en: Suggest a realistic method, ko: 현실적인 방법 제안하기 }
         phrases: [balanced|meal|breakfast|dietitian|nutritionist|doctor|snack|portion, cut out|down]
         follow_up: What would you do, then?
@@ -125,14 +125,14 @@ situations:
     register: polite
     partner: Neighbor
     prompt: A neighbor wants to ban feeding street cats because of the mess. You think that hungry cats would tear open the trash bags, and you know that the city has a free neutering program. Acknowledge his complaint, counter his idea, and propose something else.
-    opening_line: Stop the food and the cats will leave. Will you sign my petition?
+    opening_line: If people stop feeding them, the cats will leave. Will you sign my petition?
     objectives:
       - label: { en: Acknowledge his complaint, ko: 불만 인정하기 }
         phrases: [$acknowledgement]
         follow_up: You've seen the mess, haven't you?
       - label: { en: Counter his idea, ko: 반론 펴기 }
         phrases: [trash|hungry|bin|starve]
-        follow_up: Why wouldn't a ban work?
+        follow_up: A ban would solve the problem, wouldn't it?
       - label: { en: Propose something else, ko: 다른 방법 제안하기 }
         phrases:
           - neuter|neutering|programme|station|volunteer
@@ -164,13 +164,13 @@ situations:
         follow_up: Don't you think he deserves it?
       - label: { en: Say why you disagree, ko: 반대 이유 말하기 }
         phrases: [attention|embarrassed|uncomfortable|shy|crowd|spotlight|hate]
-        follow_up: Why wouldn't he enjoy it?
+        follow_up: Is there any reason he wouldn't enjoy it?
       - label: { en: Suggest an alternative, ko: 대안 제안하기 }
         phrases: [trip|travel|holiday, small|quiet|family dinner]
         follow_up: What would you do instead?
     model_answers:
       - It's a lovely thought, and I know how much work you've put in. I'm just not sure he'd enjoy it, because he hates being the center of attention. He's always talked about a family trip, so how about spending the money on that?
-      - I agree that seventy deserves something special, but don't you think eighty people would make him uncomfortable? He'd smile all night and secretly want to go home. I'd rather surprise him with tickets for a vacation with all of us.
+      - I agree that turning seventy deserves something special, but don't you think eighty people would make him uncomfortable? He'd smile all night and secretly want to go home. I'd rather surprise him with tickets for a vacation with all of us.
     translation:
       title: 아버지를 위한 깜짝 파티
       prompt: 여동생이 아버지 칠순에 여든 명을 초대해 깜짝 파티를 열자고 해요. 아버지는 주목받는 걸 싫어하시고 늘 가족 여행을 바라셨어요. 그 마음은 알아주되 반대하는 이유를 말하고 대안을 제안하세요.

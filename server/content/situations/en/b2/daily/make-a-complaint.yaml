@@ -11,10 +11,10 @@ situations:
     objectives:
       - label: { en: State the facts, ko: 사실 관계 말하기 }
         phrases: [cancel|cancellation & january|charge|membership|email]
-        follow_up: When did you cancel?
+        follow_up: Can you tell me exactly what happened?
       - label: { en: Mention your earlier attempts, ko: 앞서 연락한 일 말하기 }
         phrases: [twice, two times|calls, third time, called|phoned|contacted]
-        follow_up: Why didn't you tell us sooner?
+        follow_up: Have you contacted us about this before?
       - label: { en: Say what you expect, ko: 요구 사항 말하기 }
         phrases: [$money_back, reverse]
         follow_up: How can I resolve this?
@@ -34,8 +34,8 @@ situations:
     icon: snow
     register: polite
     partner: Landlord
-    prompt: Your heating broke two weeks ago. Your landlord has promised a repair twice, but nobody came, and you had to buy an electric heater. Complain about the broken promises, describe the effect on you, and ask for a deadline and some compensation.
-    opening_line: Oh, hello. Is this about the heating again? It's on my list.
+    prompt: Your heat stopped working two weeks ago. Your landlord has promised a repair twice, but nobody has come, and you have had to buy an electric heater. Complain about the broken promises, describe the effect on you, and ask for a deadline and some compensation.
+    opening_line: Oh, hello. Is this about the heat again? It's on my list.
     objectives:
       - label: { en: Point out the broken promises, ko: 어긴 약속 지적하기 }
         phrases: [promise|twice|supposed, two weeks]
@@ -87,10 +87,10 @@ situations:
 
   - id: en-b2-daily-internet-bill-jump
     transfer_of: en-b2-daily-gym-kept-charging
-    title: The price was meant to be fixed
+    title: So much for a fixed price
     icon: wifi
     register: polite
-    partner: Internet provider's agent
+    partner: Customer service agent
     prompt: You signed up for internet at a fixed $35 a month for two years. After six months, the bill has jumped to $52 without notice. Tell the agent what you agreed to, what has happened, and what you want done.
     opening_line: Thanks for holding. I can see that your bill is fifty-two dollars.
     objectives:
@@ -99,13 +99,13 @@ situations:
         follow_up: What price were you expecting?
       - label: { en: Say what has happened, ko: 벌어진 일 말하기 }
         phrases: [notice|warning|notify|seventeen|raised|jumped|increased, fifty two, gone|went up]
-        follow_up: Weren't you informed of a change?
+        follow_up: Has something changed on your bill?
       - label: { en: Say what you want done, ko: 조치 요구하기 }
         phrases: [$money_back, restore|honor|honour|cancel|correct, original|agreed price|rate]
         follow_up: What would you like me to do?
     model_answers:
       - That's exactly the problem. I was promised a fixed price of thirty-five dollars for two years, and you've raised it after six months without any notice. I'd like you to restore the original rate and refund the difference, please.
-      - It's supposed to be thirty-five, and I have the contract in front of me. Adding seventeen dollars without warning isn't acceptable. Either you correct this bill and honor our agreement, or I expect to be allowed to cancel with no penalty.
+      - It's supposed to be thirty-five, and I have the contract in front of me. Adding seventeen dollars without warning isn't acceptable. I expect you to either correct this bill and honor our agreement or let me cancel with no penalty.
     translation:
       title: 고정 요금이라더니
       prompt: 2년간 월 35달러 고정 요금으로 인터넷에 가입했는데 6개월 만에 통보 없이 52달러로 올랐어요. 상담원에게 계약 내용과 벌어진 일, 원하는 조치를 말하세요.
@@ -119,7 +119,7 @@ situations:
     title: The wrong sofa, at last
     icon: cube
     register: polite
-    partner: Furniture store agent
+    partner: Furniture store employee
     prompt: Your sofa arrived three weeks late, after you had taken two days off work for deliveries that never came. It is also brown, and you ordered gray. Complain about the delay and the mistake, and say what the store should do.
     opening_line: Our system shows that your sofa was delivered. Is everything okay?
     objectives:
@@ -134,14 +134,14 @@ situations:
         follow_up: How would you like us to fix this?
     model_answers:
       - No, it isn't. It came three weeks late, after I'd taken two days off for nothing, and it's brown when I ordered gray. I'd like it exchanged this Saturday, and I think you should refund the delivery charge as well.
-      - I'm afraid I'm extremely unhappy with the whole experience. After all those delays and missed appointments, you've sent the wrong color. I'm not prepared to wait again, so please collect it at your expense and give me my money back.
+      - No, I'm extremely unhappy with the whole experience. After all those delays and missed appointments, you've sent the wrong color. I'm not prepared to wait again, so please pick it up at your expense and give me my money back.
     translation:
       title: 늦게 온 데다 엉뚱한 소파
       prompt: 소파가 3주 늦게 왔어요. 오지도 않은 배송을 기다리느라 이틀이나 휴가를 냈고, 회색을 주문했는데 갈색이에요. 지연과 오배송에 항의하고 매장이 해야 할 일을 말하세요.
       opening_line: 소파가 배송 완료로 나오는데요. 문제없으신가요?
       model_answers:
         - 아니요, 문제가 있어요. 이틀이나 휴가를 날리고 3주 늦게 받았는데 회색을 주문했더니 갈색이 왔어요. 이번 토요일에 교환해 주시고 배송비도 환불해 주셔야 할 것 같아요.
-        - 처음부터 끝까지 너무 실망스러워요. 그렇게 지연되고 약속을 어기더니 색상까지 잘못 보내셨어요. 또 기다릴 생각은 없으니 그쪽 비용으로 회수하고 환불해 주세요.
+        - 아니요, 처음부터 끝까지 너무 실망스러워요. 그렇게 지연되고 약속을 어기더니 색상까지 잘못 보내셨어요. 또 기다릴 생각은 없으니 그쪽 비용으로 회수하고 환불해 주세요.
 
   - id: en-b2-daily-same-noise-after-repair
     transfer_of: en-b2-daily-shrunken-coat
@@ -154,7 +154,7 @@ situations:
     objectives:
       - label: { en: Complain about the repair, ko: 수리 문제 따지기 }
         phrases: [brake|squeak|noise]
-        follow_up: Isn't the car running well?
+        follow_up: Is there a problem with the brakes?
       - label: { en: Complain about the bill, ko: 청구 내역 따지기 }
         phrases: [oil]
         follow_up: Was something wrong with the bill?

@@ -20,14 +20,14 @@ situations:
         follow_up: And what did that lead to?
     model_answers:
       - I found that most complaints were caused by customers not knowing where their order was. So I introduced automatic tracking texts. As a result, complaints fell by half, which in turn freed the team to deal with the serious cases faster.
-      - The real problem wasn't slow delivery but a lack of information. Because people were left guessing, they got anxious and phoned us. Sending a message at each stage removed that worry, and it led to fifty percent fewer calls within three months.
+      - The real problem wasn't slow delivery but a lack of information. Because people were left guessing, they got anxious and called us. Sending a message at each stage removed that worry, and it led to fifty percent fewer complaints within three months.
     translation:
       title: 이력서 속 숫자의 배경
       prompt: 이력서에 고객 불만을 절반으로 줄였다고 적었어요. 대부분 배송 상황을 몰라서 생긴 불만임을 알아내고 배송 조회 문자를 도입했어요. 근본 원인과 바꾼 점, 그 효과를 설명하세요.
       opening_line: 불만 50퍼센트 감소라. 실제로 무엇 때문이었나요?
       model_answers:
         - 불만 대부분이 고객이 배송 상황을 모르는 데서 생긴다는 걸 알아냈습니다. 그래서 자동 배송 조회 문자를 도입했어요. 그 결과 불만이 절반으로 줄었고 덕분에 팀이 심각한 건을 더 빨리 처리하게 됐습니다.
-        - 진짜 문제는 느린 배송이 아니라 정보 부족이었습니다. 알 길이 없으니 불안해서 전화를 했던 거죠. 단계마다 메시지를 보내자 그 걱정이 사라졌고 석 달 만에 전화가 50퍼센트 줄었습니다.
+        - 진짜 문제는 느린 배송이 아니라 정보 부족이었습니다. 알 길이 없으니 불안해서 전화를 했던 거죠. 단계마다 메시지를 보내자 그 걱정이 사라졌고 석 달 만에 불만이 50퍼센트 줄었습니다.
 
   - id: en-b2-interview-why-laid-off
     title: Why your last job ended
@@ -48,14 +48,14 @@ situations:
         follow_up: What have you done since?
     model_answers:
       - It was due to the company losing its biggest client, which accounted for sixty percent of revenue. That led to my whole department being closed. It was a shock, but it gave me time to earn a data certificate, which is why I'm applying here.
-      - The firm depended heavily on one client, and when that contract ended, it had to cut costs. Consequently, twelve of us were laid off, regardless of performance. One positive effect is that it pushed me to get a qualification in data analysis.
+      - The firm depended heavily on one client, and when that contract ended, it had to cut costs. Consequently, twelve of us were laid off, regardless of performance. One positive effect is that it pushed me to get certified in data analysis.
     translation:
       title: 전 직장을 떠난 이유
       prompt: 전 직장이 매출의 60퍼센트를 차지하던 최대 고객을 잃고 내 부서를 없앴어요. 쉬는 동안 데이터 자격증을 땄어요. 퇴직의 원인과 그 뒤에 벌어진 일, 경력에 미친 영향을 설명하세요.
       opening_line: 14개월 만에 나오셨네요. 어떤 사정이 있었나요?
       model_answers:
         - 매출의 60퍼센트를 차지하던 최대 고객을 회사가 잃었기 때문입니다. 그 일로 저희 부서 전체가 없어졌어요. 충격이었지만 데이터 자격증을 딸 시간이 생겼고 그래서 이곳에 지원하게 됐습니다.
-        - 회사가 한 고객에게 크게 의존했는데 그 계약이 끝나자 비용을 줄여야 했습니다. 그 결과 성과와 무관하게 열두 명이 해고됐어요. 좋았던 점이라면 그 덕에 데이터 분석 자격을 따게 됐다는 점입니다.
+        - 회사가 한 고객에게 크게 의존했는데 그 계약이 끝나자 비용을 줄여야 했습니다. 그 결과 성과와 무관하게 열두 명이 해고됐어요. 그래도 그 일을 계기로 데이터 분석 자격증을 딴 것은 좋은 점이었습니다.
 
   - id: en-b2-interview-single-households
     title: More people living alone
@@ -70,20 +70,20 @@ situations:
         follow_up: What's causing it?
       - label: { en: Explain the effect on eating, ko: 식생활에 미치는 영향 설명하기 }
         phrases: [cook|delivery|convenience|waste|ready-made|takeout|eat]
-        follow_up: How does it change their habits?
+        follow_up: How does it change the way they eat and shop?
       - label: { en: Say what it means for the company, ko: 회사에 주는 의미 말하기 }
         phrases: [portion|package|pack|packaging|single-serving|product|kit|size]
         follow_up: What should we do about it?
     model_answers:
       - It's largely due to people marrying later and moving to cities for work. Since cooking for one leads to a lot of waste, they rely on delivery and convenience stores. That means there's growing demand for healthy products in single portions.
-      - Two factors are high housing costs, which delay marriage, and an aging population. As a result, fewer people do a big weekly shop or cook from scratch. Family-size packs will therefore keep declining, so I'd invest in small meal kits.
+      - Two factors are high housing costs, which delay marriage, and an aging population. As a result, fewer people buy a week's groceries at once or cook from scratch. Sales of family-size packs will therefore keep declining, so I'd invest in small meal kits.
     translation:
       title: 1인 가구의 증가
       prompt: 식품 회사 면접에서 1인 가구 증가라는 시장 흐름에 대해 물어요. 그 원인과 식생활 및 소비에 미치는 영향, 회사에 주는 의미를 설명하세요.
       opening_line: 왜 이렇게 혼자 사는 사람이 많고, 우리가 왜 신경 써야 하죠?
       model_answers:
         - 주로 결혼이 늦어지고 일자리를 찾아 도시로 오기 때문입니다. 1인분 요리는 버리는 게 많다 보니 배달과 편의점에 의존하죠. 그만큼 건강한 1인분 제품 수요가 커지고 있다는 뜻입니다.
-        - 요인은 두 가지입니다. 집값이 비싸 결혼이 늦어지고, 인구가 고령화되고 있죠. 그 결과 일주일 치 장을 보거나 재료부터 요리하는 사람이 줄었어요. 따라서 대용량 제품은 계속 줄어들 테니 소용량 밀키트에 투자하겠습니다.
+        - 요인은 두 가지입니다. 집값이 비싸 결혼이 늦어지고, 인구가 고령화되고 있죠. 그 결과 일주일 치 장을 보거나 재료부터 요리하는 사람이 줄었어요. 따라서 대용량 제품 판매는 계속 줄어들 테니 소용량 밀키트에 투자하겠습니다.
 
   - id: en-b2-interview-factory-accidents
     transfer_of: en-b2-interview-halved-complaints
@@ -121,7 +121,7 @@ situations:
     register: formal
     partner: Graduate admissions professor
     prompt: Your grades dropped in your second year because your father fell ill and you ran the family shop. The experience made you far better at managing time, and your grades recovered. Explain the cause, its effect on your studies, and its lasting effect on you.
-    opening_line: Your transcript is strong, apart from your second year. Could you explain?
+    opening_line: Your transcript is strong, apart from your second year. Could you tell us what happened?
     objectives:
       - label: { en: Explain the cause, ko: 원인 설명하기 }
         phrases: [father|illness|shop]
@@ -137,7 +137,7 @@ situations:
         follow_up: Did anything good come of it?
     model_answers:
       - Certainly. That was the result of my father's illness. I had to run our family shop, which meant missing many lectures, and my grades suffered. However, it forced me to manage my time carefully, and that's why my final two years were my best.
-      - My father was in the hospital that year, so the shop became my responsibility. Working forty hours a week had a serious impact on my studies, and my marks fell. In the long run, though, it made me far more disciplined, and they recovered as a result.
+      - My father was in the hospital that year, so the shop became my responsibility. Working forty hours a week had a serious impact on my studies, and my grades fell. In the long run, though, it made me far more disciplined, and they recovered as a result.
     translation:
       title: 성적이 떨어진 학기
       prompt: 2학년 때 아버지가 편찮으셔서 가게를 맡느라 성적이 떨어졌어요. 그 경험으로 시간 관리를 훨씬 잘하게 됐고 성적도 회복했어요. 원인과 학업에 미친 영향, 나에게 생긴 변화를 설명하세요.
@@ -165,12 +165,12 @@ situations:
         phrases: [limit|restrict|tax|fee|regulate|route|cap|spread, visiting|quiet hours]
         follow_up: What could we do about it?
     model_answers:
-      - The drama triggered it, and social media multiplied the effect. More visitors mean more cafés, which pushes up rents, and as a result long-term residents are forced out. The city could limit visiting hours and use a small tourist tax to support them.
-      - Because fans all want the same photo from the TV series, they crowd into a few narrow streets. That leads to noise and litter right outside people's bedrooms, while the profits go elsewhere. Promoting other walking routes would help spread the pressure.
+      - The drama triggered it, and social media multiplied the effect. More visitors mean more cafés, which pushes up rents, and as a result long-term residents are forced out. The city could limit visiting hours and use a small tourist tax to support those residents.
+      - Because fans all want the same photo from the TV series, they crowd into a few narrow streets. That leads to noise and litter right outside people's bedrooms, while the profits go elsewhere. Promoting other walking routes would help ease the pressure.
     translation:
       title: 관광객이 몰린 마을
       prompt: 시 관광과 면접이에요. 조용한 옛 동네가 드라마에 나온 뒤 갑자기 관광객으로 붐벼요. 왜 이런 현상이 생기는지, 주민에게 어떤 영향을 주는지, 시가 무엇을 할 수 있는지 설명하세요.
       opening_line: 방문객은 늘었는데 주민들은 화가 났어요. 어쩌다 이렇게 됐을까요?
       model_answers:
         - 드라마가 계기였고 SNS가 그 효과를 키웠습니다. 방문객이 늘면 카페가 늘고 그러면 임대료가 올라 결국 오래 산 주민이 밀려납니다. 시는 방문 시간을 제한하고 소액의 관광세로 주민을 지원할 수 있습니다.
-        - 팬들이 모두 드라마 속 같은 사진을 원하다 보니 좁은 골목 몇 곳에 몰립니다. 그래서 주민들은 바로 집 앞에서 소음과 쓰레기에 시달리는데 수익은 다른 데로 가죠. 다른 도보 코스를 알리면 부담을 분산하는 데 도움이 될 겁니다.
+        - 팬들이 모두 드라마 속 같은 사진을 원하다 보니 좁은 골목 몇 곳에 몰립니다. 그래서 주민들은 바로 집 앞에서 소음과 쓰레기에 시달리는데 수익은 다른 데로 가죠. 다른 도보 코스를 알리면 부담을 더는 데 도움이 될 겁니다.

@@ -21,7 +21,7 @@ situations:
       - label: { en: Imagine the other outcome, ko: 다른 결과 상상하기 }
         phrases:
           - would|could|might have saved|found|discovered|learned|built|succeeded|realized|avoided|noticed|changed|made|been|known|seen
-        follow_up: Would that have changed the result?
+        follow_up: How might things have turned out differently?
     model_answers:
       - We must have misjudged what people wanted, because they found it far too complicated. I should have tested a simple prototype in the first month. If we'd done that, we would have discovered the problem early and might have saved a year's work.
       - In hindsight, we built it on our own assumptions. I wish I had interviewed even ten users before we started. They would probably have told us to drop half the features, and we could have built something people actually opened every day.
@@ -30,7 +30,7 @@ situations:
       prompt: 예전에 피트니스 앱 출시를 이끌었는데 쓰는 사람이 거의 없었어요. 사용자에게 한 번도 보여 주지 않고 1년을 개발했어요. 왜 실패했다고 보는지, 어떻게 했어야 했는지, 그랬다면 어땠을지 말하세요.
       opening_line: 그 앱을 만들던 때로 돌아간다면 무엇을 다르게 하시겠어요?
       model_answers:
-        - 사람들이 너무 복잡하다고 느낀 걸 보면 저희가 수요를 잘못 판단한 게 틀림없습니다. 첫 달에 간단한 시제품을 테스트했어야 했어요. 그랬다면 문제를 일찍 발견하고 1년의 수고를 아꼈을지도 모릅니다.
+        - 사람들이 너무 복잡하다고 느낀 걸 보면 저희가 사용자의 요구를 잘못 판단한 게 틀림없습니다. 첫 달에 간단한 시제품을 테스트했어야 했어요. 그랬다면 문제를 일찍 발견하고 1년의 수고를 아꼈을지도 모릅니다.
         - 돌이켜 보면 저희 짐작만으로 만들었습니다. 시작하기 전에 사용자 열 명이라도 인터뷰할 걸 그랬어요. 기능 절반은 빼라고 했을 테고, 그러면 사람들이 정말 매일 쓰는 앱을 만들 수 있었을 겁니다.
 
   - id: en-b2-interview-road-not-taken
@@ -71,7 +71,7 @@ situations:
     icon: help-circle
     register: polite
     partner: Sales director
-    prompt: "The interviewer gives you a case: a loyal customer left without a word, soon after a price rise and a change of account manager. Speculate about what may have happened, say what the company should have done, and judge whether that would have kept them."
+    prompt: "The interviewer gives you a case: a loyal customer left without a word, soon after a price increase and a change of account manager. Speculate about what may have happened, say what the company should have done, and judge whether that would have kept them."
     opening_line: Eight years, and then nothing. What do you think went wrong?
     objectives:
       - label: { en: Speculate about what happened, ko: 있었던 일 추측하기 }
@@ -82,9 +82,9 @@ situations:
         follow_up: What should we have done?
       - label: { en: Judge whether it would have helped, ko: 효과 판단하기 }
         phrases: [stayed|kept|retained|saved|remained, not have left|lost|gone]
-        follow_up: Would they still be with us?
+        follow_up: If we'd handled it better, would they still be with us?
     model_answers:
-      - They might have accepted the price rise from someone they trusted, but hearing it from a stranger must have felt cold. The old manager should have introduced the new one in person. If that had happened, I think they would have stayed.
+      - They might have accepted the price increase from someone they trusted, but hearing it from a stranger must have felt cold. The old manager should have introduced the new one in person. If that had happened, I think they would have stayed.
       - A competitor may have approached them just when they were feeling neglected. Someone should have called to explain the increase before the invoice arrived. You might not have kept the whole account, but at least you would have had a chance to negotiate.
     translation:
       title: 연락이 끊긴 고객
@@ -100,7 +100,7 @@ situations:
     icon: easel
     register: polite
     partner: Events director
-    prompt: A conference that you organized drew only half the expected audience. It fell just before a long weekend, and you began advertising only three weeks ahead. Reflect on the likely reasons, what you should have done, and what difference it would have made.
+    prompt: A conference that you organized drew only half the expected audience. It took place just before a long weekend, and you began advertising only three weeks ahead. Reflect on the likely reasons, what you should have done, and what difference it would have made.
     opening_line: You mentioned an event that disappointed you. What's your analysis now?
     objectives:
       - label: { en: Give the likely reason, ko: 짐작되는 이유 말하기 }
@@ -111,16 +111,16 @@ situations:
         follow_up: What should you have done?
       - label: { en: Say what difference it would have made, ko: 결과가 어땠을지 말하기 }
         phrases: [would|could|might ... fill|full|double|attend|attendance|come|came|audience|sold|attract]
-        follow_up: Would it have changed the turnout?
+        follow_up: What difference would better planning have made?
     model_answers:
-      - A lot of people must have already made plans for the long weekend. I should have checked the calendar, and I should have started advertising months earlier. If I had, I believe we would have filled the hall, because the feedback was excellent.
+      - A lot of people must have already made plans for the long weekend. I should have checked the calendar, and I should have started advertising months earlier. If I had, I believe we would have filled the hall, because the people who came loved it.
       - The date probably hurt us most, though some people may never have heard about it at all. I regret leaving the promotion so late. With two more months, companies could have budgeted for tickets, and we might have doubled the attendance.
     translation:
       title: 절반이 빈 행사장
       prompt: 내가 기획한 콘퍼런스에 예상 인원의 절반만 왔어요. 연휴 직전이었고 홍보는 3주 전에야 시작했어요. 이유가 무엇이었을지, 어떻게 했어야 했는지, 그랬다면 무엇이 달랐을지 돌아보세요.
       opening_line: 아쉬웠던 행사가 있다고 하셨죠. 지금은 어떻게 분석하세요?
       model_answers:
-        - 많은 분이 이미 연휴 계획을 세웠던 게 틀림없습니다. 달력을 확인했어야 했고 홍보도 몇 달 일찍 시작했어야 했어요. 반응은 아주 좋았으니 그랬다면 행사장을 채웠을 거라고 봅니다.
+        - 많은 분이 이미 연휴 계획을 세웠던 게 틀림없습니다. 달력을 확인했어야 했고 홍보도 몇 달 일찍 시작했어야 했어요. 오신 분들의 반응은 아주 좋았으니 그랬다면 행사장을 채웠을 거라고 봅니다.
         - 아마 날짜가 가장 타격이 컸을 테고 행사를 아예 몰랐던 분도 있었을 겁니다. 홍보를 그렇게 늦춘 게 후회됩니다. 두 달만 더 있었다면 기업들이 참가비 예산을 잡을 수 있었을 테고 참석자가 두 배였을지도 모릅니다.
 
   - id: en-b2-interview-best-employee-quit
@@ -129,7 +129,7 @@ situations:
     icon: person-remove
     register: polite
     partner: Senior manager
-    prompt: Your best team member resigned suddenly last year. She had gone quiet in meetings, and you had kept postponing your one-on-ones. Say how she may have been feeling, what you regret, and whether she might have stayed.
+    prompt: Your best team member resigned suddenly last year. She had gone quiet in meetings, and you kept postponing your one-on-ones. Say how she may have been feeling, what you regret, and whether she might have stayed.
     opening_line: Have you ever lost someone you wanted to keep? Could it have been avoided?
     objectives:
       - label: { en: Say how she may have felt, ko: 마음 추측하기 }
@@ -140,10 +140,10 @@ situations:
         follow_up: What do you think was going on for her?
       - label: { en: Say what you regret, ko: 후회되는 점 말하기 }
         phrases: [$regret & one-on-one|meeting|notice|sign|postpone|ask|listen|talk]
-        follow_up: What would you do differently?
+        follow_up: What do you wish you'd done differently?
       - label: { en: Say whether she might have stayed, ko: 남았을지 판단하기 }
         phrases: [stayed|kept|remained, have left|quit|gone]
-        follow_up: Would it have changed her mind?
+        follow_up: Do you think she might have stayed?
     model_answers:
       - Yes, last year. She must have felt ignored, because I kept postponing our one-on-ones. I should have noticed when she went quiet in meetings. If I'd asked what was wrong, I could have offered her a new project, and she might have stayed.
       - I have, and I still think about it. She may have been bored for months, and I assumed silence meant she was fine. I wish I'd made time to listen. She might have left anyway, but it wouldn't have come as a surprise.
@@ -152,7 +152,7 @@ situations:
       prompt: 작년에 가장 뛰어난 팀원이 갑자기 사직했어요. 회의에서 말수가 줄었고 나는 면담을 계속 미뤘어요. 그 팀원의 마음이 어땠을지, 무엇이 후회되는지, 붙잡을 수 있었을지 말하세요.
       opening_line: 붙잡고 싶은 사람을 놓친 적 있나요? 막을 수 있었을까요?
       model_answers:
-        - 네, 작년에요. 제가 면담을 계속 미뤘으니 무시당한다고 느꼈을 겁니다. 회의에서 조용해졌을 때 알아챘어야 했어요. 무슨 일인지 물었다면 새 프로젝트를 제안할 수 있었을 테고 남았을지도 모릅니다.
+        - 네, 작년에요. 제가 면담을 계속 미뤘으니 무시당한다고 느꼈을 겁니다. 회의에서 조용해졌을 때 알아챘어야 했어요. 무슨 일인지 물었다면 새 프로젝트를 제안할 수 있었을 테고, 그 팀원도 남았을지 모릅니다.
         - 있습니다. 지금도 생각이 나요. 몇 달째 일이 지루했을 수도 있는데 저는 말이 없으니 괜찮은 줄 알았습니다. 시간을 내서 들어 볼 걸 그랬어요. 그래도 떠났을지 모르지만 그렇게 갑작스럽지는 않았을 겁니다.
 
   - id: en-b2-interview-closed-restaurant-case
@@ -161,7 +161,7 @@ situations:
     icon: restaurant
     register: polite
     partner: Bank loan officer
-    prompt: "You are interviewing at a bank. The case: a popular restaurant borrowed heavily to open three branches in one year, and then went bankrupt. Speculate on what went wrong, say what the owner should have done, and imagine how it could have ended."
+    prompt: "You are interviewing at a bank. The case: a popular restaurant borrowed heavily to open three new locations in one year, and then went bankrupt. Speculate on what went wrong, say what the owner should have done, and imagine how it could have ended."
     opening_line: There was a line out the door two years ago. What do you suppose happened?
     objectives:
       - label: { en: Speculate on what went wrong, ko: 원인 추측하기 }
@@ -172,9 +172,9 @@ situations:
         follow_up: What should the owner have done?
       - label: { en: Imagine how it could have ended, ko: 다른 결말 상상하기 }
         phrases: [would|could|might ... survive|succeed|successful|business|open|profitable|bankruptcy|chain|thriving]
-        follow_up: Could it have been saved?
+        follow_up: How could things have turned out differently?
     model_answers:
-      - They must have run out of cash, since new branches take time to make a profit and loans don't wait. The owner should have opened one location and tested it first. If he had, the business would probably have survived a slow year.
+      - They must have run out of cash, since new restaurants take time to make a profit and loans don't wait. The owner should have opened one location and tested it first. If he had, the business would probably have survived a slow year.
       - The quality may have slipped once the chef was split between four kitchens, and regulars might have stopped coming. It would have been wiser to grow gradually, using profits instead of debt. They could have become a successful chain by now.
     translation:
       title: 그 식당은 왜 망했을까

@@ -6,16 +6,16 @@ situations:
     icon: git-branch
     register: polite
     partner: HR director
-    prompt: You are interviewing for an HR role. The director asks whether it is better to promote managers from within or to recruit them from outside. Weigh up each approach, and say which you would generally favor.
-    opening_line: We have a manager's seat to fill. Inside or outside? Talk me through it.
+    prompt: You are interviewing for an HR role. The director asks whether it is better to promote managers from within or to recruit them from outside. Weigh each approach, and say which you would generally favor.
+    opening_line: We have a management position to fill. Do we promote or hire from outside? Talk me through it.
     objectives:
-      - label: { en: Weigh up promoting, ko: 내부 승진 따져 보기 }
+      - label: { en: Evaluate promoting, ko: 내부 승진 따져 보기 }
         phrases:
           - promote|internal|internally|within|insider & know|culture|motivate|loyalty|morale|trust|cheap|familiar|understand
         follow_up: What's the case for someone internal?
-      - label: { en: Weigh up recruiting, ko: 외부 채용 따져 보기 }
+      - label: { en: Evaluate recruiting, ko: 외부 채용 따져 보기 }
         phrases: [outside|external|outsider|externally & fresh|new|perspective|skill|risk|cost|expensive|adapt|time]
-        follow_up: And for an outsider?
+        follow_up: What about hiring from outside?
       - label: { en: Say which you favor, ko: 선호하는 쪽 말하기 }
         phrases: [$verdict, favour]
         follow_up: Which would you go with?
@@ -25,7 +25,7 @@ situations:
     translation:
       title: 내부 승진, 외부 채용
       prompt: 인사 직무 면접이에요. 이사가 관리자를 내부에서 승진시키는 것과 외부에서 뽑는 것 중 무엇이 나은지 물어요. 각 방식의 장단점을 따져 보고 대체로 어느 쪽을 선호하는지 말하세요.
-      opening_line: 관리자 자리가 하나 비었어요. 내부일까요, 외부일까요? 설명해 보세요.
+      opening_line: 관리자 자리가 하나 비었어요. 내부 승진이 나을까요, 외부 채용이 나을까요? 설명해 보세요.
       model_answers:
         - 내부 승진의 장점은 이미 문화를 알고 다른 직원에게도 동기 부여가 된다는 점입니다. 외부 인재는 새로운 아이디어를 가져오지만 비용이 더 들고 적응에 몇 달이 걸립니다. 따져 보면 팀에 큰 변화가 필요하지 않은 한 내부부터 보겠습니다.
         - 내부 후보는 팀의 신뢰를 받지만 동료였던 사람을 관리하기가 껄끄러울 수 있습니다. 반면 외부 채용은 부족한 역량을 채워 주되 맞지 않을 위험이 더 큽니다. 전체적으로는 인재 이탈을 막아 주는 승진을 선호합니다.
@@ -36,17 +36,17 @@ situations:
     register: polite
     partner: Startup founder
     prompt: You work at a large bank and are interviewing at a ten-person startup. The founder wants to know that you have thought it through. Describe what you would gain, what you would give up, and why you have concluded that the move is right.
-    opening_line: We can't match a bank. Have you really weighed this up?
+    opening_line: We can't match what a bank pays. Have you really thought this through?
     objectives:
       - label: { en: Say what you would gain, ko: 얻는 것 말하기 }
         phrases: [responsibility|learn|growth|grow|impact|ownership|decision|influence|build]
-        follow_up: What do you get out of it?
+        follow_up: What would you gain by joining us?
       - label: { en: Say what you would give up, ko: 포기하는 것 말하기 }
         phrases: [salary|security|stability|stable|pension|paycheck|secure, lower|less pay, pay cut]
-        follow_up: And what are you leaving behind?
+        follow_up: And what would you be giving up?
       - label: { en: Give your conclusion, ko: 결론 말하기 }
         phrases: [$verdict, right move|time|choice|decision, matter more]
-        follow_up: So why make the move?
+        follow_up: So why is this the right move for you?
     model_answers:
       - I have. The downside is obvious, as I'd be giving up a good salary and job security. On the other hand, I'd have real responsibility here and see the impact of my work. At this stage of my career, that outweighs the risk.
       - The bank offers stability, whereas a startup could be gone in two years. But in my current role, I've stopped learning, and that's a risk too. Here I'd help build something from scratch, so all things considered, it's worth the pay cut.
@@ -63,7 +63,7 @@ situations:
     icon: hardware-chip
     register: polite
     partner: Head of customer service
-    prompt: In an interview for a support team lead, you are asked about using AI to answer customers. Set out the main benefits and the main risks, then give your overall position.
+    prompt: In an interview for a job as a support team lead, you are asked about using AI to answer customers. Set out the main benefits and the main risks, then give your overall position.
     opening_line: Everyone's pushing us to automate. What are the pros and cons, as you see them?
     objectives:
       - label: { en: Set out the benefits, ko: 이점 말하기 }
@@ -80,7 +80,7 @@ situations:
         follow_up: So would you use it?
     model_answers:
       - The biggest benefit is that customers get instant answers, even at night. The drawback is that AI can be confidently wrong, and it has no empathy when someone's upset. On balance, I'd use it for simple questions and make it easy to reach a person.
-      - On the plus side, it takes repetitive work off the team and cuts costs. However, it struggles with complicated cases, and one bad experience can lose a loyal customer. Overall, I think it's worth doing, provided that people review what it says.
+      - On the plus side, it takes repetitive work off the team and cuts costs. However, it struggles with complicated cases, and one bad experience can cost you a loyal customer. Overall, I think it's worth doing, provided that people review what it says.
     translation:
       title: 고객 상담에 AI를?
       prompt: 고객 지원 팀장 면접에서 AI로 고객을 응대하는 것에 대한 질문을 받았어요. 주요 이점과 위험을 짚고 종합적인 입장을 말하세요.
@@ -95,13 +95,13 @@ situations:
     icon: git-network
     register: polite
     partner: Purchasing director
-    prompt: You are applying to be a buyer for a bakery chain. The director asks whether the company should get all its flour from one supplier or from several. Weigh up both strategies and make a recommendation.
+    prompt: You are applying to be a buyer for a bakery chain. The director asks whether the company should get all its flour from one supplier or from several. Weigh both strategies and make a recommendation.
     opening_line: One supplier is offering us a great deal for all our business. Thoughts?
     objectives:
-      - label: { en: Weigh up one supplier, ko: 단일 공급처 따져 보기 }
+      - label: { en: Evaluate using one supplier, ko: 단일 공급처 따져 보기 }
         phrases: [one|single supplier & discount|price|cheap|simple|consistent|depend|dependent|risk|relationship]
-        follow_up: What's attractive about having just one?
-      - label: { en: Weigh up several, ko: 복수 공급처 따져 보기 }
+        follow_up: What are the pros and cons of having just one?
+      - label: { en: Evaluate using several, ko: 복수 공급처 따져 보기 }
         phrases:
           - several|multiple|two|three|more|second & backup|safe|safer|competition|paperwork|manage|flexible|flexibility|risk|protect|complex
         follow_up: And what about using several?
@@ -109,7 +109,7 @@ situations:
         phrases: [$verdict, i would give|split|use|suggest]
         follow_up: What would you recommend?
     model_answers:
-      - A single supplier means a better price and consistent quality, but the downside is that one strike could stop every oven. Using several is safer, although it's more work to manage. On balance, I'd give them most of our business and keep a backup.
+      - A single supplier means a better price and consistent quality, but the downside is that one strike could stop every oven. Using several is safer, although it's more work to manage. On balance, I'd give this supplier most of our business and keep a backup.
       - The discount is a clear advantage, but once we depend on one supplier, we lose our bargaining power. With two or three, there's more paperwork, yet competition keeps them honest. For something as essential as flour, I'd recommend splitting the order.
     translation:
       title: 공급처는 하나? 여럿?
@@ -128,25 +128,25 @@ situations:
     prompt: "The company offers two career paths: staying a technical specialist or managing people. The interviewer asks how you see them. Discuss what is attractive and unattractive about each, and say which suits you."
     opening_line: In three years, you'd have to choose a track. How do they compare for you?
     objectives:
-      - label: { en: Weigh up the specialist path, ko: 전문가의 길 따져 보기 }
+      - label: { en: Evaluate the specialist path, ko: 전문가의 길 따져 보기 }
         phrases: [specialist|technical|expert|expertise & deep|problem|narrow|skill|focus|hands-on|limited|influence]
         follow_up: What about staying technical?
-      - label: { en: Weigh up management, ko: 관리자의 길 따져 보기 }
+      - label: { en: Evaluate management, ko: 관리자의 길 따져 보기 }
         phrases: [manage|manager|management & people|team|meeting|influence|impact|lead|stress|responsibility]
-        follow_up: And managing?
+        follow_up: And how do you feel about managing people?
       - label: { en: Say which suits you, ko: 맞는 쪽 말하기 }
         phrases: [$verdict, suit, see myself]
-        follow_up: Which one is more you?
+        follow_up: Which one suits you better?
     model_answers:
       - As a specialist, I'd keep solving hard problems, which I love, though my influence might be limited. Management has the advantage of shaping a whole team, but it means more meetings and less building. Overall, I think the technical track suits me better.
-      - The appeal of being an expert is the depth, while the drawback is that your skills can become narrow. Managing people is more stressful, and I'd miss coding. Then again, I enjoy watching juniors grow, so I'm leaning toward management.
+      - The appeal of being an expert is the depth, while the drawback is that your skills can become narrow. Managing people is more stressful, and I'd miss coding. Then again, I enjoy helping junior engineers grow, so I'm leaning toward management.
     translation:
       title: 전문가 트랙, 관리자 트랙
       prompt: 회사에는 기술 전문가로 남는 길과 관리자가 되는 길이 있어요. 면접관이 어떻게 보는지 물어요. 각각의 매력과 아쉬운 점을 짚고 어느 쪽이 나에게 맞는지 말하세요.
       opening_line: 3년 뒤에는 트랙을 골라야 해요. 비교해 보면 어떠세요?
       model_answers:
         - 전문가라면 제가 좋아하는 어려운 문제를 계속 풀 수 있지만 영향력은 제한될 수 있습니다. 관리직은 팀 전체를 이끈다는 장점이 있지만 회의는 늘고 직접 개발하는 일은 줄죠. 전체적으로 기술 트랙이 더 맞는 것 같습니다.
-        - 전문가의 매력은 깊이이고 단점은 역량이 좁아질 수 있다는 점입니다. 사람을 관리하는 건 스트레스가 더 크고 코딩도 그리울 겁니다. 그래도 후배가 성장하는 걸 보는 게 좋아서 관리직 쪽으로 기웁니다.
+        - 전문가의 매력은 깊이이고 단점은 역량이 좁아질 수 있다는 점입니다. 사람을 관리하는 건 스트레스가 더 크고 코딩도 그리울 겁니다. 그래도 후배의 성장을 돕는 게 좋아서 관리직 쪽으로 기웁니다.
 
   - id: en-b2-interview-four-day-week
     transfer_of: en-b2-interview-ai-in-support
@@ -154,7 +154,7 @@ situations:
     icon: calendar-number
     register: polite
     partner: Consulting partner
-    prompt: "A consulting firm tests your reasoning with a case: a small factory is considering a four-day week on the same pay. Outline the advantages and the disadvantages for the business, and give your verdict."
+    prompt: "A consulting firm tests your reasoning with a case: a small factory is considering a four-day week at the same pay. Outline the advantages and the disadvantages for the business, and give your verdict."
     opening_line: The owner wants a balanced view and then a straight answer. Go ahead.
     objectives:
       - label: { en: Outline the advantages, ko: 장점 정리하기 }
@@ -167,7 +167,7 @@ situations:
         phrases: [$verdict, trial|pilot]
         follow_up: So should they do it?
     model_answers:
-      - The main advantage is that it would attract skilled workers and reduce turnover. The disadvantage is that machines don't run faster because people are rested, so output could fall. On balance, I'd recommend a three-month trial on one line before committing.
+      - The main advantage is that it would attract skilled workers and reduce turnover. The disadvantage is that machines don't run faster just because people are rested, so output could fall. On balance, I'd recommend a three-month trial on one production line before committing.
       - On the one hand, morale would improve and there'd be fewer sick days. On the other, labor costs per hour would jump by a quarter, which is a lot for a small firm. For now, I'd say the risks outweigh the benefits.
     translation:
       title: 주 4일 근무

@@ -37,14 +37,14 @@ situations:
     register: casual
     partner: Project partner
     prompt: Your project is about the shopping habits of the whole city. To save time, your partner wants to survey only your own friends. Acknowledge the time pressure, explain why you object, and suggest a practical alternative.
-    opening_line: We'd have fifty answers by tonight. Nobody will know the difference.
+    opening_line: We'd have fifty responses by tonight. Nobody will know the difference.
     objectives:
       - label: { en: Acknowledge the time pressure, ko: 시간이 촉박함을 인정하기 }
         phrases: [$acknowledgement]
-        follow_up: You know it's due next week?
+        follow_up: You know it's due next week, right?
       - label: { en: Explain your objection, ko: 반대 이유 설명하기 }
         phrases: [bias|biased|represent|representative|sample|reliable, same age, all students]
-        follow_up: What's wrong with our friends?
+        follow_up: What's wrong with just asking our friends?
       - label: { en: Suggest an alternative, ko: 대안 제안하기 }
         phrases: [station|mall|market|supermarket|street|online|forum|community|park|stranger]
         follow_up: Where else would we find people?
@@ -53,7 +53,7 @@ situations:
       - It's tempting, I admit. My worry is that such a biased sample would make our whole conclusion meaningless. Posting the survey in a few neighborhood forums would be almost as quick, and we'd hear from parents and retired people too.
     translation:
       title: 친구들한테만 설문하자고?
-      prompt: 시민 전체의 소비 습관에 관한 과제를 하고 있어요. 짝이 시간을 아끼려고 친구들에게만 설문하자고 해요. 시간이 촉박한 건 인정하되 반대 이유를 설명하고 현실적인 대안을 제안하세요.
+      prompt: 시민 전체의 소비 습관에 관한 과제를 하고 있어요. 같이 하는 친구가 시간을 아끼려고 주변 친구들에게만 설문하자고 해요. 시간이 촉박한 건 인정하되 반대 이유를 설명하고 현실적인 대안을 제안하세요.
       opening_line: 오늘 밤이면 응답 50개는 모여. 아무도 차이를 모를걸.
       model_answers:
         - 시간이 없는 건 알지만 그건 안 될 것 같아. 우리 친구들은 다 또래라서 결과가 시 전체를 대표하지 못하고 교수님도 눈치채실 거야. 토요일 오전에 역 앞에서 사람들한테 물어보면 어때?
@@ -72,7 +72,7 @@ situations:
         follow_up: Don't you think participation matters?
       - label: { en: Give your counter-argument, ko: 반론 펴기 }
         phrases: [shy|quiet|international|quantity|quality|introvert|loudest, second language]
-        follow_up: Why would it be unfair?
+        follow_up: Do you see any problem with my plan?
       - label: { en: Propose another way to grade, ko: 다른 방법 제안하기 }
         phrases: [written|write|online|forum|journal|post|reflection, small group, twenty|ten percent]
         follow_up: How else could I measure it?
@@ -122,8 +122,8 @@ situations:
     icon: documents
     register: casual
     partner: Study group leader
-    prompt: Your group leader wants everyone to write one section of the report alone and paste them together the night before it is due. You fear repetition and contradictions. Acknowledge the appeal of her plan, explain your doubts, and propose a better process.
-    opening_line: No more meetings. We each do our bit and I'll paste it together. Deal?
+    prompt: Your group leader wants everyone to write one section of the report alone and then put the sections together the night before it is due. You fear repetition and contradictions. Acknowledge the appeal of her plan, explain your doubts, and propose a better process.
+    opening_line: No more meetings. We each write our part and I'll put it all together. Deal?
     objectives:
       - label: { en: Acknowledge the appeal, ko: 장점 인정하기 }
         phrases: [$acknowledgement]
@@ -136,14 +136,14 @@ situations:
         follow_up: How would you do it?
     model_answers:
       - I get that everyone's busy, and splitting it up makes sense. But I'm worried we'll repeat or even contradict each other and only find out at midnight. Could we agree on an outline today and swap drafts three days before the deadline?
-      - I like the idea of fewer meetings, but I'm not convinced about the last part. It would read like four different reports, with no time to fix it. Why don't we all write in one shared document, so we can see what's there?
+      - I like the idea of fewer meetings, but I'm not convinced about combining it all at the last minute. It would read like four different reports, and we'd have no time to fix it. Why don't we all write in one shared document, so we can see what's there?
     translation:
       title: 각자 써서 합치자고?
       prompt: 조장이 보고서를 각자 한 부분씩 써서 마감 전날 밤에 합치자고 해요. 내용이 겹치고 서로 어긋날까 걱정돼요. 그 계획의 장점을 인정하고, 우려를 설명하고, 더 나은 방식을 제안하세요.
       opening_line: 모임은 그만하자. 각자 쓰면 내가 합칠게. 됐지?
       model_answers:
         - 다들 바쁜 거 알고 나누는 것도 맞아. 그런데 내용이 겹치거나 심지어 어긋나는 걸 자정에야 알게 될까 봐 걱정돼. 오늘 개요를 정하고 마감 사흘 전에 초안을 돌려 보면 어때?
-        - 모임을 줄이자는 건 좋은데 마지막 부분은 잘 모르겠어. 서로 다른 보고서 네 개처럼 읽힐 텐데 고칠 시간도 없잖아. 서로 내용을 볼 수 있게 공유 문서 하나에 같이 쓰는 게 어때?
+        - 모임을 줄이자는 건 좋은데 막판에 합치는 건 좀 걸려. 서로 다른 보고서 네 개처럼 읽힐 텐데 고칠 시간도 없잖아. 서로 내용을 볼 수 있게 공유 문서 하나에 같이 쓰는 게 어때?
 
   - id: en-b2-study-library-without-books
     transfer_of: en-b2-study-grade-by-speaking-up
@@ -156,7 +156,7 @@ situations:
     objectives:
       - label: { en: Acknowledge the need, ko: 필요성 인정하기 }
         phrases: [$acknowledgement]
-        follow_up: You've seen how crowded it gets?
+        follow_up: You've seen how crowded it gets, haven't you?
       - label: { en: Give your objection, ko: 반대 이유 말하기 }
         phrases: [digital|digitized|art|history|ebook|e-book|online]
         follow_up: Who still needs printed books?
@@ -169,7 +169,7 @@ situations:
           - one floor
         follow_up: Then where do I put the desks?
     model_answers:
-      - You're right that we badly need more desks, but I'm afraid I can't support the plan as it stands. Many art and history titles have no digital version, so those students would lose their sources. Could we remove only the books that are available online?
+      - You're right that we badly need more desks, but I'm afraid I can't support the plan as it stands. Many art and history titles have no digital version, so students in those fields would lose their sources. Could we remove only the books that are available online?
       - I appreciate that you're responding to our complaints about space. However, I'm not sure it has to be one or the other, and a lot of older material simply isn't online. Opening empty classrooms in the evening might solve the problem more cheaply.
     translation:
       title: 책 없는 도서관

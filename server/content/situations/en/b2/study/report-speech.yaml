@@ -6,7 +6,7 @@ situations:
     icon: mic
     register: casual
     partner: Classmate
-    prompt: A classmate missed a guest lecture by an urban planner. She argued that wider roads create more traffic, gave Seoul's Cheonggyecheon stream as an example of removing a highway, and urged cities to invest in buses. Summarize her talk.
+    prompt: A classmate missed a guest lecture by an urban planner. She argued that wider roads create more traffic, gave the removal of the highway over Seoul's Cheonggyecheon stream as an example, and urged cities to invest in buses. Summarize her talk.
     opening_line: I overslept, and it's going to be on the exam. What did she say?
     objectives:
       - label: { en: Report her main argument, ko: 핵심 주장 전하기 }
@@ -34,7 +34,7 @@ situations:
     icon: chatbox
     register: casual
     partner: Project teammate
-    prompt: "You met the professor on behalf of your group. He told you: \"Your topic is original, but it's too broad. Focus on one country. And send me a new outline by Monday.\" Report his feedback to your teammate."
+    prompt: "You met with the professor on behalf of your group. He told you: \"Your topic is original, but it's too broad. Focus on one country. And send me a new outline by Monday.\" Report his feedback to your teammate."
     opening_line: You were in there for ages. Did he hate it?
     objectives:
       - label: { en: Report his opinion, ko: 평가 전하기 }
@@ -61,8 +61,8 @@ situations:
     title: Two authors, two views
     icon: newspaper
     register: polite
-    partner: Seminar tutor
-    prompt: You read two articles on social media. Dr. Patel claims that it makes teenagers anxious. Dr. Moore replies that anxious teenagers simply use it more. Both call for better data. Summarize each view and what they agree on.
+    partner: Seminar instructor
+    prompt: You read two articles about social media. Dr. Patel claims that it makes teenagers anxious. Dr. Moore replies that anxious teenagers simply use it more. Both call for better data. Summarize each view and what they agree on.
     opening_line: Could you sum up this week's readings for the group?
     objectives:
       - label: { en: Report the first view, ko: 첫 번째 견해 전하기 }
@@ -91,7 +91,7 @@ situations:
     icon: storefront
     register: polite
     partner: Sociology lecturer
-    prompt: For your fieldwork, you interviewed a woman who has sold vegetables for forty years. She said that supermarkets had taken her younger customers, that regulars come mainly to chat, and that she doesn't want her son to take over. Report back to the class.
+    prompt: For your fieldwork, you interviewed a woman who has sold vegetables for forty years. She said that supermarkets had taken her younger customers, that her regulars came mainly to chat, and that she didn't want her son to take over. Report back to the class.
     opening_line: Tell us about your interviewee. What did she have to say?
     objectives:
       - label: { en: Report what has changed, ko: 달라진 점 전하기 }
@@ -99,13 +99,13 @@ situations:
         follow_up: How has her business changed?
       - label: { en: Report why regulars come, ko: 단골이 오는 이유 전하기 }
         phrases: [chat|talk|conversation|company|regulars]
-        follow_up: Who still shops there?
+        follow_up: Why do her regulars still come?
       - label: { en: Report her view of the future, ko: 앞날에 대한 생각 전하기 }
         phrases: [son]
         follow_up: What does she think will happen to the stall?
     model_answers:
       - She told me that she had lost most of her younger customers to supermarkets. She explained that her regulars came as much for a chat as for the vegetables. When I asked about the future, she admitted she didn't want her son to take over.
-      - According to her, supermarkets have changed everything in the forty years she's been there. She joked that people pay for conversation and get the onions free. Surprisingly, she insisted that her son should do something else, because the life is too hard.
+      - According to her, supermarkets have changed everything in the forty years she's been there. She joked that people pay for conversation and get the onions for free. Surprisingly, she insisted that her son should do something else, because the life is too hard.
     translation:
       title: 시장 상인 인터뷰
       prompt: 현장 조사로 40년간 채소를 팔아 온 상인을 인터뷰했어요. 젊은 손님은 마트에 뺏겼고, 단골은 주로 이야기하러 오고, 아들이 물려받는 건 원치 않는다고 했어요. 수업에서 보고하세요.
@@ -120,7 +120,7 @@ situations:
     icon: airplane
     register: casual
     partner: Friend
-    prompt: Your friend missed the exchange program briefing. The coordinator warned that visas take eight weeks, recommended applying for a dorm early, and said that grades count as pass or fail. Pass on what she said.
+    prompt: Your friend missed the exchange program briefing. The coordinator warned that visas take eight weeks, recommended applying for a dorm early, and said that courses are graded pass or fail. Pass on what she said.
     opening_line: I had a shift and couldn't go. Did I miss anything important?
     objectives:
       - label: { en: Report the warning, ko: 주의 사항 전하기 }
@@ -133,7 +133,7 @@ situations:
         phrases: [grade|gpa, pass or fail, pass fail]
         follow_up: What about our grades?
     model_answers:
-      - Quite a lot. The coordinator warned us that visas could take eight weeks, so we need to start now. She also recommended applying for a dorm as early as possible. The good news is that she said our grades would only count as pass or fail.
+      - Quite a lot. The coordinator warned us that visas could take eight weeks, so we need to start now. She also recommended applying for a dorm as early as possible. The good news is that she said our courses would only be graded pass or fail.
       - The main message was not to wait. Apparently, the visa takes about two months, and we were told that campus housing fills up fast. Someone asked whether the courses would affect our GPA, and she explained that they're just pass or fail.
     translation:
       title: 교환 학생 설명회
@@ -148,8 +148,8 @@ situations:
     title: Speaking for the class
     icon: people
     register: formal
-    partner: Head of department
-    prompt: As class representative, you collected opinions on a new statistics course. Most students praised the lecturer, many said that the weekly homework takes ten hours, and a few asked for recorded lectures. Summarize their views for the head of department.
+    partner: Department chair
+    prompt: As class representative, you collected opinions on a new statistics course. Most students praised the lecturer, many said that the weekly homework takes ten hours, and a few asked for recorded lectures. Summarize their views for the department chair.
     opening_line: Thank you for coming. What are the students saying?
     objectives:
       - label: { en: Report the praise, ko: 칭찬 전하기 }

@@ -5,22 +5,22 @@ situations:
     title: The sea view that wasn't
     icon: eye
     register: polite
-    partner: Duty manager
-    prompt: "You paid $40 extra a night for a sea view. Your room faces a construction site, and drilling has woken you at seven for two days. Complain to the manager: say what you booked, how your stay has been affected and what you want done."
-    opening_line: I'm the duty manager. I understand you asked to see me?
+    partner: Manager on duty
+    prompt: "You paid $40 extra a night for a sea view. Your room faces a construction site, and drilling has woken you up at seven two days in a row. Complain to the manager: say what you booked, how your stay has been affected and what you want done."
+    opening_line: I'm the manager on duty. I understand you asked to see me?
     objectives:
       - label: { en: Say what you booked, ko: 예약 내용 말하기 }
         phrases: [sea|ocean view]
         follow_up: What kind of room did you reserve?
       - label: { en: Say how you were affected, ko: 겪은 불편 말하기 }
         phrases: [drill|noise|noisy|wake|sleep|construction]
-        follow_up: What has the problem been?
+        follow_up: How has this affected your stay?
       - label: { en: Ask for a remedy, ko: 조치 요구하기 }
         phrases: [$money_back, move|upgrade|switch, another|different room, change room]
         follow_up: What would you like us to do?
     model_answers:
       - Yes, I'm afraid I have a complaint. I paid extra for a sea view, but my room faces a construction site, and the drilling has woken me up two mornings in a row. I'd like to be moved today and have the extra charge refunded.
-      - My room was supposed to have an ocean view, and all I can see is a crane. With the noise starting at seven, it's hardly been a vacation. I'd appreciate it if you could find me another room and give me the eighty dollars back.
+      - My room was supposed to have a sea view, but all I can see is a crane. With the noise starting at seven, it's hardly been a vacation. I'd appreciate it if you could find me another room and give me the eighty dollars back.
     translation:
       title: 바다 전망이라더니
       prompt: 바다 전망 객실이라 1박에 40달러를 더 냈는데 방은 공사장을 향해 있고 이틀째 7시에 드릴 소리에 깼어요. 지배인에게 예약한 내용, 겪은 불편, 원하는 조치를 말하며 항의하세요.
@@ -42,7 +42,7 @@ situations:
         follow_up: What were you told at the airport?
       - label: { en: Mention your expenses, ko: 지출 말하기 }
         phrases: [clothes|clothing|eighty|essentials]
-        follow_up: Have you had any costs?
+        follow_up: Have you had to buy anything in the meantime?
       - label: { en: Say what you expect, ko: 요구 사항 말하기 }
         phrases: [$money_back, deliver|delivered|find|locate ... today|tonight|tomorrow|immediately]
         follow_up: What are you asking us to do?
@@ -55,7 +55,7 @@ situations:
       opening_line: 수하물 센터입니다. 아직 처리 중으로 나오네요. 무엇을 도와드릴까요?
       model_answers:
         - 24시간 안에 가방을 보내 준다고 했는데 사흘이 지나도록 전화 한 통 없었어요. 옷을 사느라 180달러를 써야 했고요. 그 비용을 보상해 주시고 가방이 정확히 어디 있는지 알려 주세요.
-        - 상담원님 개인 잘못이 아닌 건 알지만 사흘 동안 소식이 없는 건 받아들일 수 없어요. 다음 날 오기로 돼 있었잖아요. 옷을 산 영수증이 있으니 보상과 함께 확실한 배송 시간을 알려 주세요.
+        - 상담원님 개인 잘못이 아닌 건 알지만 사흘 동안 소식이 없는 건 받아들일 수 없어요. 다음 날 오기로 돼 있었잖아요. 옷을 산 영수증이 있으니 보상해 주시고, 확실한 배송 시간도 알려 주세요.
 
   - id: en-b2-travel-small-group-tour
     title: A small group of forty
@@ -70,7 +70,7 @@ situations:
         follow_up: Was there a problem with the group?
       - label: { en: Complain about the route, ko: 일정 문제 항의하기 }
         phrases: [castle|souvenir]
-        follow_up: Didn't you see everything?
+        follow_up: Did you get to see everything on the itinerary?
       - label: { en: Ask for a remedy, ko: 보상 요구하기 }
         phrases: [$money_back, another|free|private tour]
         follow_up: What can I do to make it up to you?
@@ -91,7 +91,7 @@ situations:
     icon: home
     register: polite
     partner: Apartment host
-    prompt: You arrive at a vacation rental after paying a $70 cleaning fee. The sheets are used, the trash is full, and the advertised washing machine doesn't work. Call the host, complain about the cleaning and the machine, and ask for a remedy.
+    prompt: You arrive at a vacation rental after paying a $70 cleaning fee. The sheets are dirty, the trash is full, and the advertised washing machine doesn't work. Call the host, complain about the cleaning and the machine, and ask for a remedy.
     opening_line: Hi! Did you get in all right? Isn't it a lovely place?
     objectives:
       - label: { en: Complain about the cleaning, ko: 청소 상태 항의하기 }
@@ -105,7 +105,7 @@ situations:
         follow_up: What would you like me to do?
     model_answers:
       - We got in, but I'm not happy with the state of it. The sheets have been slept in, the trash is full, and the washing machine you advertised doesn't work. Could you send a cleaner this afternoon and refund the cleaning fee?
-      - I'm afraid it clearly hasn't been cleaned, even though we were charged seventy dollars for that. The washer is broken too, and we chose this place because of it. I'd expect both to be fixed by tonight, or we'll need our money back.
+      - I'm afraid it clearly hasn't been cleaned, even though we were charged seventy dollars for that. The washer is broken too, and we chose this place because of it. I expect both to be fixed by tonight, or we'll need our money back.
     translation:
       title: 사진과 다른 숙소
       prompt: 청소비 70달러를 내고 숙소에 도착했는데 침구는 쓰던 것이고 쓰레기통은 가득하고 광고에 있던 세탁기는 고장이에요. 호스트에게 전화해 청소와 세탁기에 대해 항의하고 조치를 요구하세요.
@@ -120,21 +120,21 @@ situations:
     icon: car
     register: polite
     partner: Car rental representative
-    prompt: A week after your trip, the car rental company took $350 from your card for a dent, without telling you. Your photos show that the dent was there at pickup. Object to the charge, present your evidence and say what you want, and by when.
+    prompt: A week after your trip, the car rental company charged $350 to your card for a dent, without telling you. Your photos show that the dent was there at pickup. Object to the charge, present your evidence and say what you want, and by when.
     opening_line: According to our records, the vehicle came back damaged.
     objectives:
       - label: { en: Object to the charge, ko: 청구에 이의 제기하기 }
         phrases: [charge|fifty & dent|damage|card|notice|telling, take|charge ... without, unacceptable|dispute|object]
-        follow_up: Which payment are you calling about?
+        follow_up: So are you disputing the charge?
       - label: { en: Present your evidence, ko: 증거 제시하기 }
         phrases: [photo|evidence|proof]
-        follow_up: Can you prove that?
+        follow_up: Do you have any proof that it wasn't your fault?
       - label: { en: Say what you want, ko: 요구 사항 말하기 }
         phrases: [$money_back, reverse|cancel|remove]
         follow_up: What are you asking for?
     model_answers:
       - That dent was already there when I picked up the car, and I have dated photos to prove it. Charging my card three hundred and fifty dollars without notice is simply not acceptable. I'd like a full refund by Friday, please.
-      - Then I'm afraid your records are wrong. I've been charged for damage I didn't cause, and nobody even contacted me. I'll email you the pictures I took at pickup, and I expect the payment to be reversed within a week.
+      - Then I'm afraid your records are wrong. I've been charged for damage I didn't cause, and nobody even contacted me. I'll email you the pictures I took at pickup, and I expect the charge to be reversed within a week.
     translation:
       title: 내가 내지 않은 흠집
       prompt: 여행 일주일 뒤 렌터카 회사가 아무 말 없이 흠집 수리비 350달러를 카드로 청구했어요. 인수할 때 찍은 사진에는 이미 그 흠집이 있어요. 청구에 이의를 제기하고, 증거를 대고, 원하는 조치와 기한을 말하세요.
@@ -154,16 +154,16 @@ situations:
     objectives:
       - label: { en: Complain about the seat, ko: 좌석 문제 항의하기 }
         phrases: [first class, stand|stood]
-        follow_up: What was wrong with your journey?
+        follow_up: Was there a problem with your seat?
       - label: { en: Complain about the service, ko: 직원 응대에 항의하기 }
         phrases: [conductor|staff]
         follow_up: Did you speak to anyone on board?
       - label: { en: Ask for compensation, ko: 보상 요구하기 }
         phrases: [$money_back, voucher]
-        follow_up: And what are you requesting?
+        follow_up: And what would you like us to do?
     model_answers:
       - I'd like to make a complaint. I reserved a first-class seat, but that car wasn't on the train, so I stood for three hours. When I asked the conductor for help, he just walked away. I believe I'm entitled to a full refund.
-      - I paid for first class and ended up standing next to the toilets the whole way. What made it worse was that your staff refused to look for another seat. Could you tell me how you're going to compensate me for that?
+      - I paid for first class and ended up standing next to the restroom the whole way. What made it worse was that your staff refused to look for another seat. Could you tell me how you're going to compensate me for that?
     translation:
       title: 일등석 표로 서서 가다
       prompt: 일등석 지정 좌석을 샀는데 열차에 그 칸이 아예 없었어요. 세 시간을 서서 왔고 차장은 도와주지 않았어요. 고객 센터에서 좌석과 응대에 대해 항의하고 보상을 요구하세요.

@@ -14,7 +14,7 @@ situations:
         follow_up: Where could it be?
       - label: { en: Say what you regret, ko: 후회되는 점 말하기 }
         phrases: [$regret|$unreal_result & photo|backup|careful|check|bag|attention|back]
-        follow_up: And all our photos were on it?
+        follow_up: All our photos were on it! Is there anything you wish you'd done?
       - label: { en: Suggest what to do now, ko: 할 일 제안하기 }
         phrases: [call|police|report|ask, go back, lost and found]
         follow_up: What do we do now?
@@ -39,15 +39,15 @@ situations:
     objectives:
       - label: { en: Guess why the time was wrong, ko: 시간을 잘못 안 이유 추측하기 }
         phrases: [$past_guess|think & timetable|schedule|website|misread|summer|old|changed]
-        follow_up: Where did you get six from?
+        follow_up: Why did you think it left at six?
       - label: { en: Say what you should have done, ko: 했어야 할 일 말하기 }
         phrases: [$regret|$unreal_result & check|ask|confirm|lunch|earlier]
         follow_up: Could we have avoided this?
       - label: { en: Imagine the other outcome, ko: 다른 결과 상상하기 }
         phrases: [would|could ... caught|made|hotel|home|mainland|ferry|boat|stuck|dinner]
-        follow_up: Where would we be now otherwise?
+        follow_up: What would we be doing now if we'd caught it?
     model_answers:
-      - I must have been looking at the summer timetable. I should have checked when we got off this morning. If we hadn't spent so long over lunch, we would have caught it anyway, and we'd be on our way to the hotel now.
+      - I must have been looking at the summer schedule. I should have checked when we got off this morning. If we hadn't spent so long over lunch, we would have caught it anyway, and we'd be on our way to the hotel now.
       - They may have changed the schedule, or maybe I just misread it. I wish I'd asked someone at the restaurant. If I had, we could have skipped dessert and been back on the mainland in time for dinner. Sorry!
     translation:
       title: 떠나가는 마지막 배
@@ -79,10 +79,10 @@ situations:
       - Looking back, I wish I'd slowed down, because I mostly remember train stations. Three cities would have been plenty. With more time in Prague, I could have explored beyond the main square and maybe met some local people.
     translation:
       title: 열흘에 여섯 도시
-      prompt: 열흘 동안 유럽 여섯 도시를 돌고 지쳐서 귀국하는 길이에요. 프라하가 정말 좋았는데 하룻밤뿐이었어요. 옆자리 승객에게 무엇이 후회되는지, 다시 간다면 어떻게 할지, 무엇을 놓쳤을지 말하세요.
+      prompt: 열흘 동안 유럽 여섯 도시를 돌고 지쳐서 귀국하는 길이에요. 프라하가 정말 좋았는데 하룻밤뿐이었어요. 옆자리 승객에게 무엇이 후회되는지, 어떻게 했으면 좋았을지, 무엇을 놓쳤을지 말하세요.
       opening_line: 여섯 도시요! 다시 가도 그렇게 하시겠어요?
       model_answers:
-        - 절대 아니요. 그렇게 많은 곳을 넣으려고 하지 말았어야 했어요. 프라하가 그렇게 아름다운 줄 알았다면 나흘은 묵었을 거예요. 사람들이 실제로 사는 작은 동네들은 다 놓쳤을 거예요.
+        - 절대 아니죠. 그렇게 많은 곳을 넣으려고 하지 말았어야 했어요. 프라하가 그렇게 아름다운 줄 알았다면 나흘은 묵었을 거예요. 사람들이 실제로 사는 작은 동네들은 다 놓쳤을 거예요.
         - 돌아보면 좀 천천히 다닐 걸 그랬어요. 기억나는 게 거의 기차역뿐이거든요. 세 도시면 충분했을 거예요. 프라하에 더 있었다면 중앙 광장 말고 다른 곳도 둘러보고 현지 사람들도 만났을 텐데요.
 
   - id: en-b2-travel-raided-campsite
@@ -91,27 +91,27 @@ situations:
     icon: paw
     register: casual
     partner: Camping partner
-    prompt: You wake up to find your food bag torn open, with small paw prints all around. You left it outside last night instead of in the car. Work out what probably happened, admit what you should have done, and say what to do about breakfast.
+    prompt: You wake up to find your food bag torn open, with small paw prints all around. You left it outside last night instead of in the car. Figure out what probably happened, admit what you should have done, and say what to do about breakfast.
     opening_line: Look at this mess! Do you think it was a bear?
     objectives:
-      - label: { en: Work out what happened, ko: 있었던 일 추측하기 }
+      - label: { en: Figure out what happened, ko: 있었던 일 추측하기 }
         phrases: [raccoon|fox|squirrel|animal|dog|cat|print|bear]
         follow_up: What could have done this?
       - label: { en: Admit what you should have done, ko: 했어야 할 일 인정하기 }
         phrases: [$regret|$unreal_result & car|outside|inside|away]
-        follow_up: Why was the bag out here?
+        follow_up: Wasn't the food supposed to be in the car?
       - label: { en: Say what to do about breakfast, ko: 아침 식사 대책 말하기 }
         phrases: [breakfast|town|shop|cafe|diner|buy]
         follow_up: So what are we going to eat?
     model_answers:
       - It can't have been a bear, because the prints are too small. A raccoon must have smelled the bread. I should have locked the bag in the car, so this is on me. Let's drive into town, and I'll buy breakfast.
-      - I doubt it. It might have been a fox, judging by those prints. If I hadn't left the food outside, it would never have come near us. There was a little shop by the gate, so I'll go and get us something.
+      - I doubt it. It might have been a fox, judging by those prints. If I hadn't left the food outside, it would never have come near us. There was a little shop by the gate, so I'll go get us something.
     translation:
       title: 누가 우리 아침을 먹었지?
       prompt: 일어나 보니 식량 가방이 찢겨 있고 주변에 작은 발자국이 가득해요. 어젯밤 차에 넣지 않고 밖에 뒀어요. 무슨 일이 있었을지 추측하고, 어떻게 했어야 했는지 인정하고, 아침은 어떻게 할지 말하세요.
       opening_line: 이 난장판 좀 봐! 곰이었을까?
       model_answers:
-        - 발자국이 너무 작아서 곰이었을 리는 없어. 너구리가 빵 냄새를 맡은 게 틀림없어. 가방을 차에 넣고 잠갔어야 했는데 내 탓이야. 시내로 나가자, 아침은 내가 살게.
+        - 발자국이 너무 작아서 곰이었을 리는 없어. 라쿤이 빵 냄새를 맡은 게 틀림없어. 가방을 차에 넣고 잠갔어야 했는데 내 탓이야. 시내로 나가자, 아침은 내가 살게.
         - 아닐걸. 발자국을 보니 여우였을지도 몰라. 내가 음식을 밖에 두지만 않았어도 근처에 오지도 않았을 텐데. 입구에 작은 가게가 있었으니까 가서 뭐 좀 사 올게.
 
   - id: en-b2-travel-ill-after-oysters
@@ -131,17 +131,17 @@ situations:
         follow_up: What makes you suspect that?
       - label: { en: Say what you wish you had done, ko: 후회되는 점 말하기 }
         phrases: [$regret, if ... had, would not have]
-        follow_up: Didn't you have doubts at the time?
+        follow_up: Looking back, is there anything you'd have done differently?
     model_answers:
       - It must have been the oysters I had at a street stall. My friend ate everything else I did, and she's perfectly fine. They'd been sitting in the sun, so I really should have known better than to eat them.
-      - I think some oysters may have gone bad in the heat. It can't have been dinner, because my friend shared that with me. I wish I'd walked past that stall. If I had, I wouldn't have spent the night in the bathroom.
+      - I think the oysters I ate may have gone bad in the heat. It can't have been my dinner, because my friend shared that with me. I wish I'd walked past that stall. If I had, I wouldn't have spent the night in the bathroom.
     translation:
       title: 굴 때문이었을까
       prompt: 밤새 아팠어요. 어제 노점에서 햇볕에 놓여 있던 굴을 먹었고, 굴을 안 먹은 친구는 멀쩡해요. 의사에게 원인으로 짐작되는 것과 그 근거, 후회되는 점을 말하세요.
       opening_line: 왜 이렇게 됐는지 짐작 가는 게 있으세요?
       model_answers:
         - 노점에서 먹은 굴 때문인 게 틀림없어요. 친구는 그것만 빼고 저랑 똑같이 먹었는데 아주 멀쩡하거든요. 햇볕에 놓여 있었으니 먹지 말았어야 했어요.
-        - 굴이 더위에 상했던 것 같아요. 저녁은 친구와 나눠 먹었으니 그것 때문일 리는 없고요. 그 노점을 그냥 지나칠 걸 그랬어요. 그랬다면 밤새 화장실에 있진 않았을 텐데요.
+        - 제가 먹은 굴이 더위에 상했던 것 같아요. 저녁은 친구와 나눠 먹었으니 그것 때문일 리는 없고요. 그 노점을 그냥 지나칠 걸 그랬어요. 그랬다면 밤새 화장실에 있진 않았을 텐데요.
 
   - id: en-b2-travel-skipped-insurance
     transfer_of: en-b2-travel-six-cities-ten-days
@@ -154,16 +154,16 @@ situations:
     objectives:
       - label: { en: Say what you regret, ko: 후회되는 점 말하기 }
         phrases: [insurance|insured|policy|scooter & $regret|$unreal_result]
-        follow_up: You mean you weren't?
+        follow_up: Is there anything you wish you'd done differently?
       - label: { en: Say what would have been different, ko: 보험이 있었다면 어땠을지 말하기 }
         phrases: [thousand|bill|covered|hospital]
-        follow_up: How much difference would it have made?
+        follow_up: How much difference would insurance have made?
       - label: { en: Say how it could have been worse, ko: 하마터면 어떻게 될 뻔했는지 말하기 }
         phrases: [worse|helmet|head|lucky|killed|surgery|leg|died]
-        follow_up: Is there a bright side?
+        follow_up: Could it have been worse?
     model_answers:
       - I wish I had been. If I'd spent thirty dollars on insurance, I wouldn't have had to pay two thousand at the hospital. Still, it could have been a lot worse. Without a helmet, I might have hit my head.
-      - No, and I really regret it. I should never have gotten on that scooter without a policy, because it would have covered the whole bill. I suppose I'm lucky, though. If a car had been coming, I could have been killed.
+      - No, and I really regret it. I should never have gotten on that scooter without insurance. It would have covered the whole bill. I suppose I'm lucky, though. If a car had been coming, I could have been killed.
     translation:
       title: 들지 않은 여행자 보험
       prompt: 30달러를 아끼려고 여행자 보험을 안 들었는데 스쿠터를 타다 손목이 부러져 병원비로 2,000달러를 냈어요. 다른 여행자가 깁스에 대해 물어요. 무엇이 후회되는지, 보험이 있었다면 어땠을지, 하마터면 어떻게 될 뻔했는지 말하세요.

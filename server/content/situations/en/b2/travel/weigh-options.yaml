@@ -6,13 +6,13 @@ situations:
     icon: bed
     register: casual
     partner: Travel companion
-    prompt: You and a friend are booking four nights in Lisbon. The hotel in the old town is within walking distance of everything but noisy. The beach apartment is half the price but forty minutes away by train. Weigh up each option, then say which you would choose.
+    prompt: You and a friend are booking four nights in Lisbon. The hotel in the old town is within walking distance of everything but noisy. The beach apartment is half the price but forty minutes away by train. Weigh each option, then say which you would choose.
     opening_line: I've got both tabs open and I can't decide. Talk me through it.
     objectives:
-      - label: { en: Weigh up the hotel, ko: 호텔 따져 보기 }
+      - label: { en: Evaluate the hotel, ko: 호텔 따져 보기 }
         phrases: [walk|noisy|noise|loud|central|location|convenient & hotel|town]
         follow_up: What's good and bad about the hotel?
-      - label: { en: Weigh up the apartment, ko: 아파트 따져 보기 }
+      - label: { en: Evaluate the apartment, ko: 아파트 따져 보기 }
         phrases: [half|cheap|train|forty|far|save & apartment|beach]
         follow_up: And the place by the beach?
       - label: { en: Give your conclusion, ko: 결론 말하기 }
@@ -34,14 +34,14 @@ situations:
     icon: people
     register: polite
     partner: Travel agent
-    prompt: You are taking your seventy-year-old mother to Italy. A package tour would handle all the transportation but moves fast. Traveling independently means freedom and a lot of planning. Talk through both with the agent and say which suits you better.
+    prompt: You are taking your seventy-year-old mother to Italy. A package tour would handle all the transportation but moves fast. Traveling independently means freedom but also a lot of planning. Talk through both with the agent and say which suits you better.
     opening_line: I can arrange either. What are your thoughts so far?
     objectives:
-      - label: { en: Weigh up the package, ko: 패키지 따져 보기 }
+      - label: { en: Evaluate the package, ko: 패키지 따져 보기 }
         phrases:
           - package|tour & transport|transportation|fast|pace|rushed|tiring|schedule|arranged|organised|convenient|care
         follow_up: How do you feel about the package?
-      - label: { en: Weigh up going independently, ko: 자유 여행 따져 보기 }
+      - label: { en: Evaluate going on your own, ko: 자유 여행 따져 보기 }
         phrases: [freedom|flexible|flexibility|planning|independent|independently|ourselves, own pace, on our own]
         follow_up: And going on your own?
       - label: { en: Say which suits you, ko: 더 맞는 쪽 말하기 }
@@ -87,7 +87,7 @@ situations:
           - i think|vote|say|prefer
           - worth it
           - turn ... down
-        follow_up: So do I put my hand up or not?
+        follow_up: So do we volunteer or not?
     model_answers:
       - On the one hand, twelve hundred dollars in vouchers would pay for our next trip. On the other, we'd lose a whole day and miss the boat tour we've already paid for. All things considered, I'd say we take the offer.
       - The vouchers are tempting, and a free hotel isn't bad either. The catch is that we only have five days off, and the boat trip is what I've been looking forward to most. I don't think it's worth it.
@@ -118,14 +118,14 @@ situations:
         phrases: [$verdict, i am in, count me]
         follow_up: So are you in?
     model_answers:
-      - I can see the appeal. We could stop wherever we liked and save a fortune on hotels. The downside is that we'd be cold and cramped, with nowhere to shower. Still, on balance I'm in, as long as we book one proper bed halfway.
+      - I can see the appeal. We could stop wherever we liked and save a fortune on hotels. The downside is that we'd be cold and cramped, with nowhere to shower. Still, on balance I'm in, as long as we spend one night in a hotel halfway through.
       - The freedom is definitely the best part, especially if the northern lights come out. But ten freezing nights without a shower is a pretty big drawback. For me, the discomfort outweighs the savings, so I'd rather stay in guesthouses.
     translation:
       title: 캠핑카로 아이슬란드
       prompt: 친구가 캠핑카로 아이슬란드를 돌자고 해요. 어디서든 멈출 수 있고 숙박비도 안 들지만, 춥고 비좁고 샤워실도 없어요. 장단점을 짚어 보고 함께할지 말하세요.
       opening_line: 열흘, 캠핑카 한 대, 완전한 자유. 어때?
       model_answers:
-        - 끌리긴 해. 아무 데서나 멈출 수 있고 숙박비도 엄청 아끼잖아. 단점은 춥고 비좁고 씻을 데가 없다는 거지. 그래도 중간에 하루만 제대로 된 숙소를 잡는다면 난 갈게.
+        - 끌리긴 해. 아무 데서나 멈출 수 있고 숙박비도 엄청 아끼잖아. 단점은 춥고 비좁고 씻을 데가 없다는 거지. 그래도 중간에 하루만 호텔에서 잔다면 난 갈게.
         - 자유롭다는 게 확실히 제일 좋은 점이지. 오로라라도 뜨면 더 그렇고. 그런데 샤워도 못 하고 열흘 밤을 떠는 건 꽤 큰 단점이야. 난 아끼는 돈보다 불편함이 커서 게스트하우스가 낫겠어.
 
   - id: en-b2-travel-jeju-in-winter
@@ -147,7 +147,7 @@ situations:
         phrases: [$verdict, if you ... go]
         follow_up: What would you do?
     model_answers:
-      - There are pros and cons. In January, hotels are far cheaper and you'll have the trails to yourself. However, it's too cold to swim, and the wind sometimes grounds flights. Overall, I'd go in winter, but leave a spare day at the end.
+      - There are pros and cons. In January, hotels are far cheaper and you'll have the trails to yourself. However, it's too cold to swim, and the wind sometimes grounds flights. Overall, I'd go in winter, but leave an extra day at the end.
       - The main benefit is that you avoid the summer crowds and prices. The trade-off is the weather, since your flight could be canceled and the beaches will be freezing. If swimming matters to you, August is the better choice.
     translation:
       title: 비수기의 제주
@@ -163,13 +163,13 @@ situations:
     icon: time
     register: casual
     partner: Friend on your flight
-    prompt: You have a seven-hour layover in Istanbul. Going into the city means seeing the old mosques, but traffic could make you miss your connection. The lounge is safe and restful, if dull. Weigh the two and decide.
+    prompt: You have a seven-hour layover in Istanbul. Going into the city means seeing the old mosques, but traffic could make you miss your connection. The lounge is safe and restful but boring. Weigh the two and decide.
     opening_line: City or lounge? We need to choose before passport control.
     objectives:
-      - label: { en: Weigh up the city, ko: 시내 따져 보기 }
+      - label: { en: Evaluate going into the city, ko: 시내 관광 따져 보기 }
         phrases: [mosque|traffic|sightseeing|connection, miss flight]
         follow_up: What about going into town?
-      - label: { en: Weigh up the lounge, ko: 라운지 따져 보기 }
+      - label: { en: Evaluate staying in the lounge, ko: 라운지 이용 따져 보기 }
         phrases: [lounge|airport & safe|rest|restful|relax|sleep|dull|boring|shower|comfortable]
         follow_up: And if we stay here?
       - label: { en: Make a decision, ko: 결정하기 }

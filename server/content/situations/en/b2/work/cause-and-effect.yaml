@@ -6,20 +6,20 @@ situations:
     icon: trending-down
     register: polite
     partner: Regional director
-    prompt: You manage a store. In March, roadworks closed your parking lot, so fewer people came in and sales fell by 18 percent. Explain the cause to your director, trace its effects, and say what you expect now that the work is finished.
-    opening_line: Yours was the only store that went down last month. Why?
+    prompt: You manage a store. In March, roadwork closed your parking lot, so fewer people came in and sales fell by 18 percent. Explain the cause to your director, trace its effects, and say what you expect now that the work is finished.
+    opening_line: Yours was the only store where sales went down last month. Why?
     objectives:
       - label: { en: Explain the cause, ko: 원인 설명하기 }
         phrases: [roadworks|construction|parking, road work]
         follow_up: What was different about March?
       - label: { en: Trace the effects, ko: 영향 설명하기 }
         phrases: [$fall & customer|people|visitor|shopper|sales|traffic]
-        follow_up: How did that hit the numbers?
+        follow_up: How did that affect the numbers?
       - label: { en: Say what you expect now, ko: 전망 말하기 }
         phrases: [recover|recovery|rebound|normal|april, pick|go|bounce|come up|back, expect ... $rise]
         follow_up: Should I be worried about next month?
     model_answers:
-      - It was mainly due to the roadworks outside. They closed our parking lot for the whole month, which led to far fewer customers, and as a result sales fell by eighteen percent. Now that the work's finished, I expect us to recover in April.
+      - It was mainly due to the roadwork outside. Our parking lot was closed for the whole month, which led to far fewer customers, and as a result sales fell by eighteen percent. Now that the work's finished, I expect us to recover in April.
       - The drop was caused by construction on our street. Because nobody could park, we lost the shoppers who buy in bulk, and that had a big impact on our total. The lot reopened on Monday, so things should be back to normal soon.
     translation:
       title: 3월 매출이 떨어진 이유
@@ -45,13 +45,13 @@ situations:
         follow_up: How much damage did it do?
       - label: { en: Say how to prevent it, ko: 예방법 말하기 }
         phrases: [batch|stage|gradually|stagger|spread|capacity|upgrade|groups|advance, more|bigger|extra server]
-        follow_up: How do we stop it happening again?
+        follow_up: How do we keep it from happening again?
     model_answers:
       - The discount email went to everyone at the same moment, which caused a huge rush of visitors. That overloaded the server, and as a result we were offline for three hours and lost about four hundred orders. Next time, let's send it in batches.
       - Basically, your campaign worked too well. The crash resulted from more traffic than our server could handle, which in turn cost us roughly four hundred orders. If you warn us in advance, we can add extra capacity for the day.
     translation:
       title: 세 시간의 접속 장애
-      prompt: 할인 메일이 전 고객에게 한꺼번에 발송됐어요. 갑작스러운 접속으로 서버에 과부하가 걸려 세 시간 동안 사이트가 멈췄고 주문 약 400건을 놓쳤어요. 비전문가 동료에게 원인과 결과, 예방법을 설명하세요.
+      prompt: 할인 메일이 전 고객에게 한꺼번에 발송됐어요. 접속이 갑자기 몰리면서 서버에 과부하가 걸려 세 시간 동안 사이트가 멈췄고 주문 약 400건을 놓쳤어요. 기술을 잘 모르는 동료에게 원인과 결과, 예방법을 설명하세요.
       opening_line: 쉬운 말로 부탁해요. 사이트가 왜 멈춘 거예요?
       model_answers:
         - 할인 메일이 모두에게 동시에 나가면서 방문자가 한꺼번에 몰렸어요. 그래서 서버에 과부하가 걸렸고 그 결과 세 시간 동안 멈춰 주문을 400건쯤 놓쳤어요. 다음엔 나눠서 보내죠.
@@ -70,12 +70,12 @@ situations:
         follow_up: When did this start?
       - label: { en: Explain the chain of effects, ko: 악순환 과정 설명하기 }
         phrases: [overtime|burnout|exhausted|exhaustion|workload, burn out, extra shift|hour]
-        follow_up: Why would that make others leave?
+        follow_up: How has that affected the rest of the staff?
       - label: { en: Say what would break the cycle, ko: 해결책 말하기 }
         phrases: [hire|recruit|temporary|agency, fill position|post|vacancy, more staff|nurse]
         follow_up: What do you need from me?
     model_answers:
-      - It all stems from the two nurses who were never replaced. That forced everyone else to work overtime, which has led to burnout, and every resignation makes it worse for those who stay. Hiring even two people would break the cycle.
+      - It all stems from not replacing the two nurses who left. That forced everyone else to work overtime, which has led to burnout, and every resignation makes it worse for those who stay. Hiring even two people would break the cycle.
       - The root cause is that we've been understaffed since January. Because people keep covering extra shifts, they're exhausted, and consequently they look for other jobs. Unless we bring in some temporary staff now, I'm afraid more will follow.
     translation:
       title: 퇴사가 이어지는 이유
@@ -91,7 +91,7 @@ situations:
     icon: trending-up
     register: polite
     partner: Company founder
-    prompt: A popular singer was seen with your company's water bottle. Orders tripled, stock ran out, and customers now wait a month. Tell the founder what triggered the jump, what problems it has created, and what you recommend.
+    prompt: A popular singer was seen with your company's water bottle. Orders tripled, stock ran out, and customers now have to wait a month. Tell the founder what triggered the jump, what problems it has created, and what you recommend.
     opening_line: I go away for one week and the chart looks like this? Explain!
     objectives:
       - label: { en: Say what triggered it, ko: 계기 말하기 }
@@ -105,7 +105,7 @@ situations:
         follow_up: What should we do?
     model_answers:
       - It's all thanks to a singer who was photographed with our bottle. That caused orders to triple overnight, so we ran out of stock, and as a result customers are waiting a month. I'd recommend increasing production before they lose interest.
-      - A photo of a pop star holding our bottle went viral, which triggered three times the usual demand. Unfortunately, that's led to a month-long backlog and some angry emails. I think we should find a second supplier, at least for now.
+      - A photo of a pop star holding our bottle went viral, which caused demand to triple. Unfortunately, that's led to a month-long backlog and some angry emails. I think we should find a second supplier, at least for now.
     translation:
       title: 뜻밖의 품절 대란
       prompt: 인기 가수가 우리 회사 물병을 든 모습이 포착됐어요. 주문이 세 배로 늘고 재고가 바닥나 고객이 한 달을 기다려요. 창업자에게 주문이 급증한 계기와 그로 인한 문제를 말하고 대책을 제안하세요.
@@ -133,8 +133,8 @@ situations:
         phrases: [go|switch|change back, stronger|thicker|padding|sturdier, old|original|previous box|packaging|one]
         follow_up: What do you propose?
     model_answers:
-      - The saving is actually the cause. The thinner boxes don't protect the plates, so more of them break in transit. That's resulted in twice as many returns, and it's affecting our reviews too. Going back to the old boxes would be cheaper overall.
-      - Because the new packaging is so weak, breakages have shot up. Every broken plate means a refund and a bad review, which in turn puts off new buyers. I'd suggest using stronger boxes, at least for the larger orders.
+      - Cutting those costs is actually what caused it. The thinner boxes don't protect the plates, so more of them break in transit. That's resulted in twice as many returns, and it's affecting our reviews too. Going back to the old boxes would be cheaper overall.
+      - Because the new packaging is so weak, breakage has shot up. Every broken plate means a refund and a bad review, which in turn drives away new buyers. I'd suggest using stronger boxes, at least for the larger orders.
     translation:
       title: 접시가 깨져 도착하는 이유
       prompt: 회사가 비용을 아끼려고 더 얇은 상자로 바꿨어요. 그 뒤로 배송 중 접시 파손이 늘고 반품은 두 배가 되고 후기도 나빠졌어요. 재무 담당자에게 원인과 결과, 해결책을 설명하세요.
@@ -149,20 +149,20 @@ situations:
     icon: hammer
     register: polite
     partner: Café owner
-    prompt: You are managing a café renovation. The permit came three weeks late, by which time the electrician had taken another job, so the walls can't be closed. Explain to the owner what started the delay, its knock-on effects and what it means for her opening date.
+    prompt: You are managing a café renovation. The permit came three weeks late, by which time the electrician had taken another job, so the walls can't be closed up. Explain to the owner what started the delay, what other problems that caused, and what it means for her opening date.
     opening_line: I expected to see paint by now. Why is nothing finished?
     objectives:
       - label: { en: Say what started the delay, ko: 발단 말하기 }
         phrases: [permit|permission|approval]
         follow_up: What went wrong first?
-      - label: { en: Explain the knock-on effects, ko: 연쇄 영향 설명하기 }
+      - label: { en: Explain the chain of effects, ko: 연쇄 영향 설명하기 }
         phrases: [electrician|wiring|wall]
-        follow_up: Why couldn't you catch up?
+        follow_up: And how did that affect the rest of the work?
       - label: { en: Say what it means for the opening, ko: 개업일에 생기는 차질 말하기 }
         phrases: [open|opening|postpone, push back]
         follow_up: Can I still open on time?
     model_answers:
-      - The original cause was the permit, which came three weeks late. Because of that, our electrician took another job, and we can't close the walls until the wiring is done. As a result, I'm afraid the opening will have to move back a month.
+      - The original cause was the permit, which came three weeks late. Because of that, our electrician took another job, and we can't close up the walls until the wiring is done. As a result, I'm afraid the opening will have to be pushed back a month.
       - It's been a chain reaction. The city was slow with the permit, which meant we lost our slot with the electrician, and that in turn has held up the walls and the painting. Realistically, you won't be able to open until next month.
     translation:
       title: 한 달 밀린 공사

@@ -11,7 +11,7 @@ situations:
     objectives:
       - label: { en: Acknowledge her reasoning, ko: 일리 있는 점 인정하기 }
         phrases: [$acknowledgement]
-        follow_up: You do see why speed matters?
+        follow_up: You do see why speed matters, don't you?
       - label: { en: Give your counter-argument, ko: 반론 제시하기 }
         phrases: [payment|bug|fail|failure, one in twenty, five percent]
         follow_up: What's the worst that could happen?
@@ -42,7 +42,7 @@ situations:
         follow_up: Everyone loves a discount, don't they?
       - label: { en: Explain why you disagree, ko: 반대 이유 설명하기 }
         phrases: [survey|slow|margin|profit, not ... price]
-        follow_up: Why wouldn't it work?
+        follow_up: Is there any reason it wouldn't work?
       - label: { en: Propose something else, ko: 다른 안 제안하기 }
         phrases: [faster|speed|improve|invest|courier|express|fix|spend|focus|try & delivery|shipping|courier|logistics]
         follow_up: So what's your plan?
@@ -83,7 +83,7 @@ situations:
       opening_line: 얼굴을 봐야 협업이 잘되죠. 동의하지 않아요?
       model_answers:
         - 직접 만나야 잘되는 대화가 있다는 데는 동의하지만 주 5일이 답인지는 모르겠습니다. 재택 이후 성과가 15퍼센트 올랐고 좋은 인재 두 명을 잃을 수도 있어요. 매주 이틀을 정해 함께 출근하면 어떨까요?
-        - 특히 신입 직원을 생각하면 무슨 말씀인지 압니다. 하지만 팀은 실제로 집에서 생산성이 더 높았고 그만두는 사람이 나올까 걱정돼요. 혼합 근무라면 그런 손실 없이 팀워크를 살릴 수 있을 겁니다.
+        - 특히 신입 직원을 생각하면 무슨 말씀인지 압니다. 하지만 팀은 실제로 집에서 생산성이 더 높았고 그만두는 사람이 나올까 걱정돼요. 재택과 출근을 병행하면 그런 손실 없이 팀워크를 살릴 수 있을 겁니다.
 
   - id: en-b2-work-chatbot-for-phones
     transfer_of: en-b2-work-skip-the-testing
@@ -92,19 +92,19 @@ situations:
     register: polite
     partner: Clinic manager
     prompt: You work at a clinic's front desk. To save money, the manager wants to replace phone bookings with a chatbot. Over half of the patients are elderly. Acknowledge what is valid in her plan, explain your objection, and put forward another option.
-    opening_line: The chatbot costs almost nothing, so the phone line goes next month.
+    opening_line: The chatbot costs almost nothing, so we're dropping the phone line next month.
     objectives:
       - label: { en: Acknowledge what is valid, ko: 타당한 점 인정하기 }
         phrases: [$acknowledgement]
-        follow_up: You know how tight our budget is?
+        follow_up: You know how tight our budget is, don't you?
       - label: { en: Explain your objection, ko: 반대 이유 설명하기 }
         phrases: [elderly|older|senior|seventy, old people|patient]
-        follow_up: Who could possibly object?
+        follow_up: Do you see any problem with it?
       - label: { en: Put forward another option, ko: 다른 방안 내기 }
         phrases: [keep ... phone|line, both|alongside|trial|gradually|morning]
         follow_up: What else can we do?
     model_answers:
-      - I realize we need to cut costs, and younger patients would probably love it. But more than half of our patients are elderly, and I doubt they'd manage. Could we keep the phone line open in the mornings at least?
+      - I realize we need to cut costs, and younger patients would probably love it. But more than half of our patients are elderly, and I doubt they'd be able to use it. Could we keep the phone line open in the mornings at least?
       - It makes sense financially, but I'm afraid we'd lose more than we save. Many older people don't even have a smartphone, so they'd just go to another clinic. Why don't we run both for a few months and see who uses what?
     translation:
       title: 전화 대신 챗봇?
@@ -121,11 +121,11 @@ situations:
     register: polite
     partner: Client
     prompt: You are a web designer. Your client wants all forty products on the home page so that nothing is missed. You know that it would load slowly and overwhelm visitors. Acknowledge his aim, explain why you disagree, and suggest a better layout.
-    opening_line: If people can't see a product, they won't buy it. Put them all on.
+    opening_line: If people can't see a product, they won't buy it. Put them all on the home page.
     objectives:
       - label: { en: Acknowledge his aim, ko: 의도 존중하기 }
         phrases: [$acknowledgement]
-        follow_up: Isn't it natural to want them all seen?
+        follow_up: You understand why I want people to see them all, don't you?
       - label: { en: Give your reasons, ko: 반대 이유 말하기 }
         phrases: [slow|slowly|load|overwhelm|confuse|cluttered|crowded, too many|much]
         follow_up: What's wrong with showing everything?
@@ -138,7 +138,7 @@ situations:
     translation:
       title: 첫 화면에 전부 다
       prompt: 나는 웹 디자이너예요. 고객이 하나도 빠짐없이 보이도록 제품 마흔 개를 모두 첫 화면에 넣어 달래요. 그러면 로딩이 느리고 방문자가 질려 버려요. 의도를 존중하되 이유를 들어 반대하고 더 나은 구성을 제안하세요.
-      opening_line: 안 보이면 안 사잖아요. 전부 넣어 주세요.
+      opening_line: 안 보이면 안 사잖아요. 첫 화면에 전부 넣어 주세요.
       model_answers:
         - 모든 제품을 보여 주고 싶으신 마음은 충분히 이해합니다. 문제는 사진 마흔 장이면 로딩이 느리고 방문자 대부분이 몇 초 만에 나간다는 거예요. 인기 상품 여섯 개를 내세우고 나머지는 그 아래 카테고리로 정리하길 권해 드려요.
         - 어느 정도는 맞는 말씀이지만 선택지가 많다고 매출이 느는지는 모르겠어요. 너무 많다고 느끼면 아예 아무것도 안 사는 경향이 있거든요. 몇 개만 돋보이게 하고 매주 바꿔 주면 어떨까요?
@@ -163,7 +163,7 @@ situations:
         follow_up: How would you motivate them?
     model_answers:
       - I take your point that competition can be motivating, but I think it could backfire. Beginners would be embarrassed every day, and the top sellers would stop sharing tips. What about setting a team target, with a bonus for everyone if we hit it?
-      - It might work for the stars, and I like the idea of recognizing them. I just don't think anyone sells more after seeing their name at the bottom. I'd rather celebrate the top three and coach the others privately.
+      - It might work for the top performers, and I like the idea of recognizing them. I just don't think anyone sells more after seeing their name at the bottom. I'd rather celebrate the top three and coach the others privately.
     translation:
       title: 벽에 붙인 실적 순위
       prompt: 다른 팀장이 동기 부여를 위해 전 직원의 판매 순위를 벽에 붙이자고 해요. 신입은 창피해하고 서로 돕지도 않게 될 것 같아요. 좋은 점을 인정하고, 반대 근거를 대고, 다른 동기 부여 방법을 제안하세요.

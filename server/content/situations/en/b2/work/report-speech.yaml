@@ -6,7 +6,7 @@ situations:
     icon: call
     register: polite
     partner: Your manager
-    prompt: "Your manager missed the call with Ms. Ortiz, a client. Your notes read: \"loves design / price 10% over budget / will decide by Friday after talking to CEO\". Report all three points in your own words."
+    prompt: "Your manager missed the call with Ms. Ortiz, a client. Your notes read: \"loves design / price 10% over budget / will decide by Friday after talking to CEO.\" Report all three points in your own words."
     opening_line: Sorry, I got held up. What did she have to say?
     objectives:
       - label: { en: Report her view of the design, ko: 디자인 평가 전하기 }
@@ -34,7 +34,7 @@ situations:
     icon: megaphone
     register: casual
     partner: Coworker back from leave
-    prompt: A coworker missed the company meeting and has heard rumors. The CEO announced a merger in June, promised that there would be no layoffs, and admitted that the office might move. Fill her in on what he said.
+    prompt: A coworker missed the company meeting and has heard rumors. The CEO announced that a merger would take place in June, promised that there would be no layoffs, and admitted that the office might move. Fill her in on what he said.
     opening_line: Everyone's whispering about yesterday. Are we losing our jobs?
     objectives:
       - label: { en: Report the announcement, ko: 발표 전하기 }
@@ -62,7 +62,7 @@ situations:
     icon: stats-chart
     register: polite
     partner: HR director
-    prompt: You interviewed twenty employees. Most praised the flexible hours, about half complained about too many meetings, and several asked for clearer promotion rules. Summarize what they told you for the HR director.
+    prompt: You interviewed twenty employees. Most praised the flexible hours, about half complained about too many meetings, and several asked for clearer promotion rules. Give the HR director a summary of what they told you.
     opening_line: I've got two minutes. What did people tell you?
     objectives:
       - label: { en: Report the praise, ko: 칭찬 전하기 }
@@ -91,7 +91,7 @@ situations:
     icon: clipboard
     register: polite
     partner: Restaurant owner
-    prompt: "A health inspector visited while the owner was out. His words were: \"The kitchen is very clean. That fridge is too warm, so get it repaired. I'll be back on Tuesday.\" Pass on what he said to the owner."
+    prompt: "A health inspector visited while the owner was out. His words were: \"The kitchen is very clean. That fridge is too warm, so get it repaired. I'll be back on Tuesday.\" Tell the owner what he said."
     opening_line: I heard we had an inspection! How bad was it?
     objectives:
       - label: { en: Report the good news, ko: 좋은 소식 전하기 }
@@ -120,7 +120,7 @@ situations:
     icon: cube
     register: polite
     partner: Production manager
-    prompt: Your fabric supplier has just phoned. He apologized for a two-week delay, blamed a flood at the factory, and offered a 5 percent discount if you keep the order. Relay the conversation to your production manager.
+    prompt: Your fabric supplier just called. He apologized for a two-week delay, blamed a flood at the factory, and offered a 5 percent discount if you keep the order. Relay the conversation to your production manager.
     opening_line: Was that the supplier? Please tell me the fabric's on its way.
     objectives:
       - label: { en: Report the delay, ko: 지연 소식 전하기 }
@@ -131,7 +131,7 @@ situations:
         follow_up: What's his excuse?
       - label: { en: Report his offer, ko: 제안 전하기 }
         phrases: [discount, five percent]
-        follow_up: Is he doing anything about it?
+        follow_up: Did he offer anything to make up for it?
     model_answers:
       - I'm afraid not. He apologized and said the fabric would be two weeks late. He explained that the factory had been flooded, so they'd had to stop production. He offered us a five percent discount if we don't cancel.
       - Bad news, unfortunately. According to him, a flood has shut down the factory, and he warned me to expect a two-week delay. He asked if we'd be willing to wait and promised to take five percent off the bill.
@@ -160,9 +160,9 @@ situations:
         follow_up: What didn't they like?
       - label: { en: Report the suggestion, ko: 제안 전하기 }
         phrases: [travel|carrying|carry case, add|include ... case, pouch]
-        follow_up: Any ideas from them?
+        follow_up: Did they have any suggestions?
     model_answers:
-      - They all said the sound was fantastic, and one even asked if she could keep them. The main criticism was the weight. Six people complained that they felt heavy after an hour. A couple also suggested including a travel case.
+      - They all said the sound was fantastic, and one even asked if she could keep the headphones. The main criticism was the weight. Six people complained that they got heavy after an hour. A couple also suggested including a travel case.
       - The general feeling was very positive, and everyone agreed that the audio quality was excellent. However, more than half mentioned that they got too heavy to wear for long. Two testers told me they'd expect a carrying case at this price.
     translation:
       title: 체험단의 반응

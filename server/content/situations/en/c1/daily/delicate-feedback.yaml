@@ -58,11 +58,11 @@ situations:
         follow_up: And what do you expect me to do?
     model_answers:
       - It's a remarkable record, and I know how much your independence means to you, so this is hard to say. We went through a red light today, and I don't think you saw it. It may be something as simple as your glasses. Would you let me book an eye test, just to put my mind at rest?
-      - I was working out how to bring something up, because I respect you enormously. I've noticed a few new dents lately, and that last intersection frightened me a little. I'd never forgive myself if I kept quiet and something happened. Perhaps we could get an independent assessment, and I'll drive you anywhere you like until then.
+      - I was figuring out how to bring something up, because I respect you enormously. I've noticed a few new dents lately, and that last intersection frightened me a little. I'd never forgive myself if I kept quiet and something happened. Perhaps we could get an independent assessment, and I'll drive you anywhere you like until then.
     translation:
       title: 운전을 그만두실 때
       prompt: 여든둘인 장인어른은 운전에 자부심이 있지만 오늘 빨간불을 모르고 지나쳤고 차에는 새로 찌그러진 곳도 있어요. 스스로 다니고 싶으신 마음을 존중하고, 본 것을 말씀드리고, 자존심이 상하지 않으시게 우선 해 볼 일을 제안하세요.
-      opening_line: 60년 무사고야. 자네 오는 길에 아주 조용하더군.
+      opening_line: 60년 무사고야. 그런데 자네, 오는 길에 통 말이 없더군.
       model_answers:
         - 대단한 기록이고 직접 운전해서 다니시는 게 얼마나 중요한지 잘 아니까 말씀드리기가 어렵네요. 오늘 빨간불을 지나쳤는데 못 보신 것 같았어요. 안경 같은 단순한 문제일 수도 있어요. 제 마음 편하자고 그러는 건데 시력 검사를 예약해도 될까요?
         - 아버님을 정말 존경해서 어떻게 말을 꺼낼지 고민하고 있었어요. 요즘 새로 찌그러진 곳이 몇 군데 보였고 아까 교차로에서는 조금 무서웠어요. 가만있다가 무슨 일이 생기면 저 자신을 용서 못 할 거예요. 객관적인 평가를 한번 받아 보시면 어떨까요? 그때까지는 어디든 제가 모실게요.
@@ -82,7 +82,7 @@ situations:
         phrases:
           - stop|break|end|discontinue & dread|anxious|pressure|strict|enjoy|joy|stress|nervous|gentler
           - dread|intense|overwhelmed|tears
-        follow_up: Is something wrong?
+        follow_up: So shall we go ahead with next year, or is something wrong?
       - label: { en: End on good terms, ko: 좋게 마무리하기 }
         phrases:
           - recommend|goodbye|recital|notice
@@ -90,17 +90,17 @@ situations:
           - final|last lesson
           - in touch
           - wish|fondly|reference|gratitude
-        follow_up: So that's it, after four years?
+        follow_up: I'd hate for us to part on bad terms after four years.
     model_answers:
       - We're so grateful for your dedication, which makes this difficult to say. We've decided to stop his lessons. He's become quite anxious about making mistakes, and I think he needs a gentler pace if he's going to keep loving music. We'd like to finish out the month, so he can say goodbye properly.
-      - He owes everything he can play to you, and I'm sorry to disappoint you. I'm afraid we're going to take a break, because the pressure has started to outweigh the joy for him. It's a question of fit rather than your teaching, and I'd gladly recommend you to any family with a more ambitious child.
+      - He owes all his progress to you, and I'm sorry to disappoint you. I'm afraid we've decided to stop the lessons, because the pressure has started to outweigh the joy for him. It's a question of fit rather than your teaching, and I'd gladly recommend you to any family whose child wants to compete.
     translation:
       title: 피아노 선생님과의 작별
       prompt: 피아노 선생님이 4년간 아들을 정성껏 가르쳐 주셨지만, 너무 엄하셔서 아이가 수업을 두려워해요. 그래서 그만두기로 했어요. 그동안의 가르침에 감사하고, 결정과 솔직한 이유를 전하고, 좋게 마무리하세요.
       opening_line: 내년 계획을 다 짜 놨어요. 조금만 더 엄하게 하면 콩쿠르도 나갈 수 있어요.
       model_answers:
         - 그동안 정성껏 가르쳐 주셔서 정말 감사한 만큼 말씀드리기가 어렵네요. 수업을 그만두기로 했어요. 아이가 틀릴까 봐 많이 불안해해서, 음악을 계속 좋아하려면 좀 더 천천히 가야 할 것 같아요. 아이가 제대로 인사드릴 수 있게 이번 달까지는 하고 싶어요.
-        - 아이가 이만큼 치는 건 모두 선생님 덕분인데 실망을 드려 죄송해요. 아이에게 즐거움보다 부담이 커지기 시작해서 쉬려고 해요. 선생님이 잘못 가르치셔서가 아니라 아이와 잘 안 맞는 것뿐이에요. 더 욕심 있는 아이를 둔 집에는 기꺼이 선생님을 추천할게요.
+        - 아이가 이만큼 치는 건 모두 선생님 덕분인데 실망을 드려 죄송해요. 아이에게 즐거움보다 부담이 커지기 시작해서 그만두기로 했어요. 선생님이 잘못 가르치셔서가 아니라 아이와 잘 안 맞는 것뿐이에요. 콩쿠르에 나가고 싶어 하는 아이가 있는 집에는 기꺼이 선생님을 추천할게요.
 
   - id: en-c1-daily-best-man-speech
     transfer_of: en-c1-daily-friends-first-novel
@@ -116,10 +116,10 @@ situations:
         follow_up: Is any of it good?
       - label: { en: Warn him about the joke, ko: 농담에 대해 주의 주기 }
         phrases: [bride|grandmother|parent|family|embarrass|mortify, offend|awkward|uncomfortable|inappropriate|in-laws]
-        follow_up: What's wrong with the joke?
+        follow_up: And the joke about his exes is fine, right?
       - label: { en: Suggest a replacement, ko: 대안 제안하기 }
         phrases: [story|swap|replace|instead|anecdote|memory, childhood|harmless|tale|met]
-        follow_up: Then where do I get my laugh?
+        follow_up: If I cut that joke, what do I put in instead?
     model_answers:
       - The ending is beautiful, and you actually had me tearing up. I just wonder how the ex-girlfriend part will land with the bride's parents sitting ten feet away. It's funny to us, but it might come across as a dig at her. What about the story of your disastrous camping trip instead?
       - At the bachelor party, it absolutely would. To be honest, though, I think it could embarrass her family, and I'd hate for that to be what people remember, when the last part is so heartfelt. Could you swap it for something where you're the butt of the joke? You've got plenty of material.
@@ -128,7 +128,7 @@ situations:
       prompt: 남동생이 가장 친한 친구의 결혼식 축사를 연습해요. 마무리는 감동적이지만 신랑의 옛 여자 친구들에 관한 긴 농담은 신부 가족을 몹시 민망하게 할 거예요. 좋은 점을 말하고, 농담에 대해 요령 있게 주의를 주고, 대신 넣을 것을 제안하세요.
       opening_line: 그리고 전 여친들 얘기에서 다들 뒤집어지겠지, 그치?
       model_answers:
-        - 마무리가 정말 좋아서 진짜 눈물이 날 뻔했어. 다만 신부 부모님이 바로 앞에 앉아 계신데 전 여친 얘기가 어떻게 들릴지 모르겠어. 우리한텐 웃겨도 신부를 깎아내리는 것처럼 비칠 수 있거든. 대신 너희 둘이 망친 캠핑 얘기는 어때?
+        - 마무리가 정말 좋아서 진짜 눈물이 날 뻔했어. 다만 신부 부모님이 바로 앞에 앉아 계신데 전 여친 얘기가 어떻게 들릴지 모르겠어. 우리한텐 웃겨도 신부를 깎아내리는 것처럼 비칠 수 있거든. 대신 너희 둘이 캠핑 가서 고생한 얘기는 어때?
         - 총각 파티였다면 당연히 그랬겠지. 그런데 솔직히 신부 가족이 민망해할 것 같고, 마지막 부분이 그렇게 감동적인데 사람들이 그 농담만 기억하면 속상하잖아. 네가 웃음거리가 되는 얘기로 바꾸면 어때? 소재는 넘치잖아.
 
   - id: en-c1-daily-always-about-her
@@ -161,7 +161,7 @@ situations:
           - mutual|two-way|listen|reciprocal
         follow_up: What do you want me to do?
     model_answers:
-      - You're one of my closest friends, which is why I'd rather say this than drift away. I know you've had a brutal year, and I'm sure you didn't mean to, but when my operation never came up, I felt a bit invisible. I'd just love it if you asked how I'm doing sometimes.
+      - You're one of my closest friends, which is why I'd rather say this than drift away. I know you've had a brutal year, and I'm sure it wasn't deliberate, but when my operation never came up, I felt a bit invisible. I'd just love it if you asked how I'm doing sometimes.
       - There is, and it's not easy to say, because I care about you so much. I'm glad you lean on me, but our conversations have started to feel a little one-sided, and I went through the surgery feeling quite alone. I don't want you to share less. I'd just like it to go both ways.
     translation:
       title: 한쪽으로 기운 우정
@@ -194,11 +194,11 @@ situations:
         follow_up: What will I tell my granddaughter?
     model_answers:
       - Shall we sit down for a moment? I wish I had better news. He examined it very carefully, and I'm afraid it's a reproduction, worth around two hundred dollars. I know what you were hoping to do with it, so if you'll let me, I'd like to help your granddaughter look into scholarships.
-      - I'm so sorry, because this isn't the answer either of us wanted. It's a very fine copy, but it isn't an original, and it wouldn't sell for much. None of that changes what it meant to your husband, though, and at least now you needn't part with it. We could always get a second opinion.
+      - I'm so sorry. This isn't the answer either of us wanted. It's a very fine copy, but it isn't an original, and it wouldn't sell for much. None of that changes what it meant to your husband, though, and at least now you don't have to part with it. We could always get a second opinion.
     translation:
       title: 가보가 복제품이라면
       prompt: 부탁을 받고 나이 드신 이웃이 아끼는 그림을 감정사에게 가져갔어요. 손녀 학비가 되길 기대하셨지만 200달러쯤 하는 복제품이에요. 마음의 준비를 하시게 하고, 사실을 전하고, 위로나 실질적인 도움을 건네세요.
       opening_line: 남편이 늘 이게 큰돈이 될 거라고 했거든요. 그 사람이 뭐래요?
       model_answers:
-        - 잠깐 앉으실까요? 좋은 소식을 드리고 싶었는데요. 아주 꼼꼼히 살펴봤는데 안타깝게도 복제품이고 200달러쯤 한대요. 그걸로 뭘 하려고 하셨는지 아니까, 괜찮으시면 손녀분이 장학금 알아보는 걸 돕고 싶어요.
+        - 잠깐 앉으실까요? 좋은 소식을 드리고 싶었는데요. 감정사가 아주 꼼꼼히 살펴봤는데 안타깝게도 복제품이고 200달러쯤 한대요. 그걸로 뭘 하려고 하셨는지 아니까, 괜찮으시면 손녀분이 장학금 알아보는 걸 돕고 싶어요.
         - 정말 안타깝게도 바라던 답이 아니네요. 아주 잘 만든 모작이지만 진품은 아니어서 팔아도 얼마 안 된대요. 그래도 남편분이 아끼시던 그림인 건 변함없고, 적어도 이제 팔지 않으셔도 되잖아요. 다른 곳에 한 번 더 물어볼 수도 있고요.

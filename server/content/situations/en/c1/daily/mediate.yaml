@@ -58,12 +58,12 @@ situations:
         follow_up: Why else would she refuse?
       - label: { en: Restate what he needs, ko: 정말 필요한 것 짚기 }
         phrases: [sun|sunlight|light|shade|vegetable|tomato, sunshine|garden|crop]
-        follow_up: And what about my garden?
+        follow_up: Do you even understand what I need here?
       - label: { en: Propose a solution, ko: 해결책 제안하기 }
         phrases: [trim|prune|branch|thin, cut back, arborist|overhanging|canopy|relocate]
         follow_up: What do you suggest, then?
     model_answers:
-      - I don't think it's about you, Frank. Her husband planted that tree, so when you said "cut it down," she probably heard something very different from what you meant. And what you really need is sunlight, not a stump. If you offered to have a few branches pruned, I suspect you'd get another answer.
+      - I don't think it's about you, Frank. Her husband planted that tree, so when you said "cut it down," she probably heard something very different from what you meant. And what you really need is sunlight, not a stump. If you offered to have a few branches pruned, I suspect you'd get a different answer.
       - I can see how it looked, but I think there's been a misunderstanding. To you it's shade on your tomatoes, while to her it's a living memory of her husband. You're both protecting something you've looked after for years. Would you let me ask her about trimming just your side, with her there to supervise?
     translation:
       title: 담장 옆 나무
@@ -124,7 +124,7 @@ situations:
         follow_up: Then why did he say that?
       - label: { en: Correct her conclusion, ko: 오해 바로잡기 }
         phrases: [proud|drawings|talent|talented|brag, gifted|boast|admire|sketches]
-        follow_up: How do you know he likes my work?
+        follow_up: But he doesn't think I have any talent, does he?
       - label: { en: Suggest how to talk to him again, ko: 다시 대화할 방법 제안하기 }
         phrases: [plan|career|scholarship|graduate|research|job, sit down, budget|income|calmly|reassure|prospects]
         follow_up: How am I supposed to talk to him?
@@ -133,7 +133,7 @@ situations:
       - I can see why it felt like that, but he's ridiculously proud of you. What he meant was that he never wants you to struggle the way he did. Deep down, you both want the same thing, which is a good life for you. Why not show him what that school's graduates go on to do?
     translation:
       title: 아빠와 딸 사이에서
-      prompt: 조카가 미대에 가고 싶어 해요. 아빠가 "월세는 어떻게 낼 건데?"라고 묻자 재능이 없다는 뜻으로 받아들였어요. 아빠는 가난하게 자랐고 딸의 그림을 모두에게 자랑해요. 그 반응의 속뜻을 전하고, 조카의 오해를 바로잡고, 다시 대화할 방법을 제안하세요.
+      prompt: 조카가 미대에 가고 싶어 해요. 조카의 아빠가 "월세는 어떻게 낼 건데?"라고 묻자 재능이 없다는 뜻으로 받아들였어요. 아빠는 가난하게 자랐고 딸의 그림을 모두에게 자랑해요. 그 반응의 속뜻을 전하고, 조카의 오해를 바로잡고, 다시 대화할 방법을 제안하세요.
       opening_line: 내 포트폴리오는 보지도 않았어. 내가 못한다고 생각하는 게 뻔해.
       model_answers:
         - 둘이 서로 딴 얘기를 하고 있는 것 같아. 넌 아빠가 널 믿는지 물은 건데, 아빠는 가난하게 자라서 걱정부터 앞선 거야. 만나는 사람마다 네 그림을 보여 주는 걸 보면 재능 문제가 아니야. 어떻게 먹고살지 대략 계획을 세워서 다시 가 봐. 나도 같이 갈게.
@@ -153,7 +153,7 @@ situations:
         follow_up: Why can't she just talk to me?
       - label: { en: Name the real issue, ko: 진짜 문제 짚기 }
         phrases: [timing|schedule|six|cook, evening|routine|midnight|dinner]
-        follow_up: So she thinks I'm a slob?
+        follow_up: But the dishes always get done. So what's the actual problem?
       - label: { en: Broker an agreement, ko: 합의 이끌기 }
         phrases:
           - agree|tub|basin|rinse|stack|deal|clear
@@ -162,11 +162,11 @@ situations:
           - compromise|aside|rack|arrangement|text
         follow_up: What do you want me to do about it?
     model_answers:
-      - I don't think she's trying to patronize you. She dreads confrontation, so a note feels gentler to her, even though it has the opposite effect. And the real issue is timing, since you wash up at midnight and she cooks at six. What if you kept the sink clear until then, and she agreed to drop the notes?
+      - I don't think she's trying to patronize you. She dreads confrontation, so a note feels gentler to her, even though it has the opposite effect. And the real issue is timing, since you do your dishes at midnight and she cooks at six. What if you kept the sink clear until then, and she agreed to drop the notes?
       - The notes would annoy me too, but they're her way of avoiding an argument. She's not saying you never clean up, only that she can't cook around a full sink. Neither of you is wrong. You're just on different schedules. Let's get a tub for your things, and I'll ask her to knock on your door next time.
     translation:
       title: 설거지가 문제가 아니야
-      prompt: 하우스메이트 라지가 엘레나의 설거지 쪽지에 화가 났어요. 엘레나는 대놓고 부딪치는 걸 피하고 싱크대가 차 있으면 6시에 요리를 못 해요. 라지는 밤늦게 한꺼번에 설거지해요. 쪽지의 의도를 설명하고, 진짜 문제를 짚고, 합의를 이끌어 내세요.
+      prompt: 하우스메이트 라지가 엘레나의 설거지 쪽지에 화가 났어요. 엘레나는 대놓고 부딪치는 걸 피하는 편이고, 싱크대가 차 있으면 6시에 요리를 못 해요. 라지는 밤늦게 한꺼번에 설거지해요. 쪽지의 의도를 설명하고, 진짜 문제를 짚고, 합의를 이끌어 내세요.
       opening_line: 또 쪽지야! 난 늘 설거지한다고. 날 애 취급하잖아.
       model_answers:
         - 널 깔보려는 건 아닐 거야. 부딪치는 걸 무서워해서 쪽지가 더 부드럽다고 느끼는 거지. 효과는 정반대지만. 그리고 진짜 문제는 시간이야. 넌 자정에 설거지하고 걔는 6시에 요리하잖아. 그때까지 싱크대만 비워 두고, 걔는 쪽지를 그만 쓰기로 하면 어때?

@@ -19,7 +19,7 @@ situations:
         follow_up: I thought we were friends.
       - label: { en: Say no clearly, ko: 분명하게 거절하기 }
         phrases: [$turning_down & lend|loan|money, lend|lending|loan & not|no|never]
-        follow_up: What about half of it, then?
+        follow_up: So is that a yes or a no? Even half would help.
       - label: { en: Offer other support, ko: 다른 도움 제안하기 }
         phrases:
           - budget|advisor|adviser|counselor|bank|finances|numbers|job|resume|options
@@ -42,7 +42,7 @@ situations:
     register: polite
     partner: Your mother-in-law
     prompt: Your mother-in-law uses her emergency key to drop in unannounced, fill your fridge and tidy up. Today she walked in during a work call. Thank her sincerely, ask her to stop coming without notice, and offer an arrangement that keeps her close.
-    opening_line: Don't mind me, dear. I've just brought soup, and I'll do your closets.
+    opening_line: Don't mind me, dear. I just brought some soup, and I thought I'd organize your closets.
     objectives:
       - label: { en: Thank her sincerely, ko: 진심으로 감사하기 }
         phrases: [$gratitude, lucky, kindness|cooking|spoil|caring]
@@ -53,17 +53,17 @@ situations:
           - unannounced|notice|emergency
           - let us|me know
           - heads-up|privacy|knock|advance
-        follow_up: Am I not welcome here?
+        follow_up: You don't mind me letting myself in, do you?
       - label: { en: Offer an arrangement, ko: 가까이 지낼 방법 제안하기 }
         phrases: [$weekday|weekly|regular|dinner|lunch, every|a week, invite|routine|schedule|weekend]
-        follow_up: Then when will I see you?
+        follow_up: If I don't drop by, when will I ever see you?
     model_answers:
       - You're so generous to us, and that soup gets me through the week. I do need to ask you to call before you come, though, and to keep the key for emergencies, because I can't relax or work when the door might open. Why don't we make Sunday lunch a regular thing, so I can enjoy your company properly?
       - Thank you, truly. I know it's all done out of love. But I'm not comfortable with unannounced visits, especially now that this is my office too, and I'd rather look after the closets myself. I'd much prefer to have you here as our guest, so could you come for dinner every Thursday?
     translation:
       title: 비상 열쇠
       prompt: 시어머니가 비상 열쇠로 예고 없이 들어와 냉장고를 채우고 집을 정리하세요. 오늘은 업무 통화 중에 들어오셨어요. 진심으로 감사드리고, 오시기 전에 연락해 달라고 하고, 가까이 지낼 방법을 제안하세요.
-      opening_line: 난 신경 쓰지 마라. 국 좀 가져왔고 옷장만 정리하마.
+      opening_line: 난 신경 쓰지 마라. 국 좀 가져왔다. 온 김에 옷장도 정리해 주마.
       model_answers:
         - 저희한테 늘 넉넉히 베풀어 주시고 그 국 덕에 한 주를 버텨요. 그래도 오시기 전에 전화해 주시고 열쇠는 비상시에만 써 주셨으면 해요. 언제 문이 열릴지 모르면 쉬지도 일하지도 못해서요. 느긋하게 뵐 수 있게 일요일마다 점심을 같이 하면 어떨까요?
         - 정말 감사해요. 다 저희 생각해서 그러시는 거 알아요. 그런데 예고 없이 오시는 건 편치 않아요. 이제 여기가 제 사무실이기도 하고 옷장은 제가 직접 정리하고 싶어요. 손님으로 모시는 게 훨씬 좋으니 목요일마다 저녁 드시러 오시겠어요?
@@ -72,7 +72,7 @@ situations:
     title: A wedding in Tuscany
     icon: heart
     register: casual
-    partner: University friend
+    partner: College friend
     prompt: A dear friend asks you to be in her wedding party in Italy, which means a week off and about $4,000. You are saving for a home and have decided not to go. Share in her joy, decline clearly with an honest reason, and propose another way to celebrate her.
     opening_line: I can't imagine getting married without you there. Say yes!
     objectives:
@@ -81,7 +81,7 @@ situations:
         follow_up: Aren't you happy for me?
       - label: { en: Decline with a reason, ko: 이유를 들어 거절하기 }
         phrases: [save|afford|deposit|budget|financially|mortgage, down payment, money|cost|expense|house|finances]
-        follow_up: Why can't you come?
+        follow_up: So are you coming? If not, at least tell me why.
       - label: { en: Propose another way to celebrate, ko: 축하 방법 제안하기 }
         phrases: [celebrate|dinner|party|shower|video|dress|host|throw, toast|bachelorette|livestream|gift|brunch]
         follow_up: So you won't be part of it at all?
@@ -102,7 +102,7 @@ situations:
     icon: bag-check
     register: casual
     partner: Former classmate
-    prompt: A former classmate invited you for coffee, which turns out to be a pitch to join her selling health supplements and recruiting your friends. Let her know that you were glad to see her, rule it out for good, and say what kind of relationship you would like.
+    prompt: A former classmate invited you for coffee, which turns out to be a pitch to join her in selling health supplements and recruiting your friends. Let her know that you were glad to see her, rule it out for good, and say what kind of relationship you would like.
     opening_line: With your network, you'd be amazing. The starter kit's only five hundred.
     objectives:
       - label: { en: Say you were glad to see her, ko: 반가움 전하기 }
@@ -113,13 +113,13 @@ situations:
         follow_up: Will you at least think about it?
       - label: { en: Say what you would like, ko: 바라는 관계 말하기 }
         phrases: [friendship|catch, as|stay|be friends, hear about, in touch, socially|hang|coffee|chat]
-        follow_up: So is that it for us?
+        follow_up: If you don't join, will we still see each other?
     model_answers:
       - It's been lovely to see you, and I'm glad you've found something you're excited about. I'm going to pass, though, and it's a definite no, as I make it a rule never to sell to people I know. I'd love to stay friends without any business attached, so tell me how the kids are.
       - I was so happy to hear from you, and I appreciate the vote of confidence. But this kind of business isn't for me, and I'd rather you didn't spend your energy trying to change my mind. If you ever want to meet just to catch up, with the brochures left at home, I'm there.
     translation:
       title: 좋은 사업이 있다는 지인
-      prompt: 옛 동창이 커피를 마시자더니 건강 보조 식품을 함께 팔고 친구들도 모집하자는 권유였어요. 만나서 반가웠다는 마음을 전하고, 여지없이 거절하고, 어떤 관계로 지내고 싶은지 말하세요.
+      prompt: 옛 동창이 커피를 마시자고 해서 나갔더니 건강 보조 식품을 함께 팔고 친구들도 모집하자는 권유였어요. 만나서 반가웠다는 마음을 전하고, 여지없이 거절하고, 어떤 관계로 지내고 싶은지 말하세요.
       opening_line: 네 인맥이면 대박일 거야. 시작 세트는 500달러밖에 안 해.
       model_answers:
         - 만나서 정말 반가웠고 네가 신나게 할 일을 찾았다니 잘됐다. 그래도 난 안 할게. 아는 사람한테는 절대 팔지 않는 게 원칙이라 마음이 바뀔 일은 없어. 사업 얘기 없이 친구로 지내고 싶어. 그러니까 애들은 어떻게 지내는지 얘기해 줘.
@@ -145,7 +145,7 @@ situations:
         phrases:
           - $turning_down & work|deadline|regular|afternoon|meeting
           - unsustainable|productivity|concentrate|distracted|job
-        follow_up: But it's only a couple of hours?
+        follow_up: So we can keep doing this every afternoon, right?
       - label: { en: Offer what you can manage, ko: 가능한 것 제안하기 }
         phrases:
           - emergency|occasional|occasionally|pinch|$weekday
@@ -153,10 +153,10 @@ situations:
           - end of month
           - two weeks
           - backup|sitter|daycare|sometimes
-        follow_up: What am I going to do with him?
+        follow_up: Is there any time you could still take him?
     model_answers:
-      - Today's fine, but I've been meaning to talk to you. Leo's a delight, and this has nothing to do with him. I may be home, but I'm working, and I can't keep covering the afternoons. I can carry on for two weeks while you sort something out, and after that I'm happy to be your emergency backup.
-      - Actually, I should have said something sooner. I'm very fond of Leo, but it's turned into a regular commitment, and I've started missing deadlines, so I need to step back. Fridays are quiet for me, and I'd enjoy having him then. For the other days, I hear the school runs a good club.
+      - Today's fine, but I've been meaning to talk to you. Leo's a delight, and this has nothing to do with him. I may be home, but I'm working, and I can't keep covering the afternoons. I can do two more weeks while you work something out, and after that I'm happy to be your emergency backup.
+      - Actually, I should have said something sooner. I'm very fond of Leo, but it's turned into a regular commitment, and I've started missing deadlines, so I need to step back. Fridays are quiet for me, and I'd enjoy having him then. For the other days, I hear the school runs a good aftercare program.
     translation:
       title: 어느새 전담 베이비시터
       prompt: 재택근무를 한다는 이유로 이웃이 거의 매일 방과 후에 아들을 봐 주는 걸 당연하게 여기게 됐어요. 일에 지장이 있어요. 아이를 아낀다는 마음을 전하고, 더는 맡기 어렵다고 말하고, 현실적으로 해 줄 수 있는 것을 제안하세요.
@@ -184,7 +184,7 @@ situations:
         follow_up: Aren't you pleased I'm coming?
       - label: { en: Refuse the long stay, ko: 오래 머무는 건 거절하기 }
         phrases: [$turning_down & month|space|long-term|bedroom|roommate, cramped|tiny|strain|nerves|privacy]
-        follow_up: It's only three months. Why not?
+        follow_up: So I can stay for the three months, right?
       - label: { en: Make a limited offer, ko: 가능한 선에서 도움 제안하기 }
         phrases:
           - week|weekend|sublet|viewing
@@ -194,11 +194,11 @@ situations:
         follow_up: Where am I supposed to go?
     model_answers:
       - Congratulations, I'm thrilled you'll be living nearby. Mom spoke a little too soon, though. I can't do three months, because in a place this size we'd be at each other's throats, and I like you too much for that. You're welcome for the first week, and I'll help you find somewhere of your own.
-      - That's fantastic news about the job. I wish she'd checked with me first, as I'm afraid having a roommate just isn't going to work. I need my own space more than most people do. What I can offer is ten nights on the sofa, and I'll line up some viewings before you arrive.
+      - That's fantastic news about the job. I wish she'd checked with me first, as I'm afraid having a roommate just isn't going to work. I need my own space more than most people do. What I can offer is ten nights on the sofa, and I'll line up some apartments for you to see.
     translation:
       title: 석 달만 재워 달라는 사촌
       prompt: 사촌이 내가 사는 도시에 취직했고 방 하나짜리 우리 집에서 석 달 지내는 걸 당연하게 여겨요. 그러면 사이가 틀어질 게 뻔해요. 축하하고, 오래 머무는 건 거절하고, 가능한 선에서 도움을 제안하세요.
       opening_line: 이모가 너는 괜찮을 거라던데. 자리도 거의 안 차지할게!
       model_answers:
         - 축하해, 가까이 살게 돼서 정말 기뻐. 그런데 엄마가 좀 성급하게 말했네. 석 달은 안 돼. 이만한 집에서는 서로 으르렁댈 텐데 너랑 그렇게 되긴 싫거든. 첫 주는 환영이고 네가 살 곳 찾는 것도 도울게.
-        - 취직했다니 정말 좋은 소식이다. 엄마가 나한테 먼저 물어봤으면 좋았을 텐데, 미안하지만 누구랑 같이 사는 건 안 되겠어. 난 남들보다 혼자만의 공간이 더 필요하거든. 소파에서 열흘은 재워 줄 수 있고, 오기 전에 보러 갈 집도 몇 군데 잡아 둘게.
+        - 취직했다니 정말 좋은 소식이다. 엄마가 나한테 먼저 물어봤으면 좋았을 텐데, 미안하지만 누구랑 같이 사는 건 안 되겠어. 난 남들보다 혼자만의 공간이 더 필요하거든. 소파에서 열흘은 재워 줄 수 있고, 보러 갈 집도 몇 군데 잡아 둘게.

@@ -11,13 +11,13 @@ situations:
     objectives:
       - label: { en: Acknowledge the concern, ko: 우려 인정하기 }
         phrases: [$acknowledgement, on paper, same question|thing|concern, asking|wonder|natural]
-        follow_up: You see why I'm asking?
+        follow_up: You can see why I'm asking, can't you?
       - label: { en: Rebut it with your motivation, ko: 지원 동기로 반박하기 }
         phrases:
           - hands-on|deliberate|deliberately|choice|chose|analysis|analyst|analytical
           - miss ... work|doing
           - purpose|intentional|energize|passion|data|digging|management
-        follow_up: Why would you want a step down?
+        follow_up: Why would you want to take a step down?
       - label: { en: Turn it into an advantage, ko: 경력을 장점으로 내세우기 }
         phrases:
           - mentor|supervision|advantage|bonus|asset|perspective|coach
@@ -27,15 +27,15 @@ situations:
           - ground running
         follow_up: What do we gain from all that experience?
     model_answers:
-      - It's a fair concern, and on paper I'd wonder the same. But I've had the bigger job, and what I missed every day was the analysis itself, so this is a deliberate choice. If anything, I'm less likely to leave than someone still climbing, and you'd get an analyst who knows exactly what executives need.
-      - Admittedly, people do take a step down as a stopgap. I turned down two management offers to be here, though, because hands-on work is what I enjoy. I could perhaps do your job, and that's precisely why I don't want it. What you'd gain is someone who needs no supervision and can mentor your juniors.
+      - It's a fair concern, and on paper I'd wonder the same thing. But I've had the bigger job, and what I missed every day was the analysis itself, so this is a deliberate choice. If anything, I'm less likely to leave than someone still climbing, and you'd get an analyst who knows exactly what executives need.
+      - Admittedly, people do take a step down as a stopgap. I turned down two management offers to be here, though, because hands-on work is what I enjoy. I've already done a job like yours, and that's precisely why I know I'm happier as an analyst. What you'd gain is someone who needs no supervision and can mentor junior staff.
     translation:
       title: 경력이 과하지 않나요?
       prompt: 마흔 명 규모의 부서를 이끌다가 스스로 원해서 실무 분석가 자리에 지원했어요. 면접관은 지루해져 떠날 거라고 봐요. 우려가 타당함을 인정하고, 동기를 들어 반박하고, 풍부한 경력을 장점으로 내세우세요.
       opening_line: 솔직히 제 자리를 맡으셔도 될 경력이네요. 6개월 안에 안 떠나신다는 보장이 있나요?
       model_answers:
         - 타당한 우려이고 서류만 보면 저도 같은 의문을 가질 겁니다. 하지만 더 큰 자리를 겪어 보니 매일 그리웠던 건 분석 그 자체였고, 그래서 일부러 이 자리를 택했습니다. 오히려 아직 올라가려는 사람보다 떠날 가능성이 낮고, 경영진이 뭘 원하는지 정확히 아는 분석가를 뽑으시는 셈입니다.
-        - 임시방편으로 낮춰 가는 사람이 있는 건 사실입니다. 하지만 저는 실무가 즐거워서 관리직 제안 두 개를 거절하고 왔습니다. 면접관님 일을 할 수 있을지도 모르지만 바로 그래서 원하지 않습니다. 저를 뽑으시면 일일이 챙기실 필요가 없고 후배 지도까지 맡기실 수 있습니다.
+        - 임시방편으로 직급을 낮춰 이직하는 사람이 있는 건 사실입니다. 하지만 저는 실무가 즐거워서 관리직 제안 두 개를 거절하고 왔습니다. 관리직을 이미 해 봤기 때문에 분석가 일이 제게 더 맞는다는 걸 잘 압니다. 저를 뽑으시면 일일이 챙기실 필요가 없고 후배 지도까지 맡기실 수 있습니다.
 
   - id: en-c1-interview-teacher-to-tech
     title: No industry experience
@@ -47,18 +47,18 @@ situations:
     objectives:
       - label: { en: Grant the point, ko: 지적 인정하기 }
         phrases: [$acknowledgement, learning curve, lack|newcomer|outsider]
-        follow_up: You accept that it's a gap?
+        follow_up: Wouldn't you agree that your lack of tech experience is a drawback?
       - label: { en: Argue for your skills, ko: 내 역량 내세우기 }
         phrases:
           - explain|teach|teaching|classroom|teenager|student|audience
           - simplify|communication|patience|learner|engage|complex|transferable
-        follow_up: What does teaching have to do with it?
+        follow_up: What does teaching have to do with this role?
       - label: { en: Back it up with evidence, ko: 근거 대기 }
         phrases:
           - $example
           - trained|introduced|led|rolled|certificate|certification|completed|built
           - results|scores|digital|platform|workshop
-        follow_up: Can you prove that you'd pick it up?
+        follow_up: What evidence do you have that you could do this job?
     model_answers:
       - I won't deny that they know the industry better. But your product can be learned in weeks, whereas explaining hard things to a reluctant audience takes years, and I've done it daily for a decade. Last year, I trained eighty skeptical colleagues on a new grading system, and every one of them was using it within a month.
       - Granted, I'd have a learning curve. Even so, your customers aren't from tech either, and I still remember what it's like not to understand. That's exactly what makes teaching work. I've already completed your certification and built a sample lesson around the three points where I got stuck, if you'd like to see it.
@@ -80,7 +80,7 @@ situations:
     objectives:
       - label: { en: Concede what is fair, ko: 타당한 부분 인정하기 }
         phrases: [$acknowledgement, misjudgment|misjudged|mistake, on paper, flag|concerning|fault|responsibility]
-        follow_up: You must admit how it looks.
+        follow_up: You have to admit that it doesn't look good.
       - label: { en: Challenge her conclusion, ko: 결론에 반박하기 }
         phrases: [contract|fixed-term|bankrupt|bankruptcy, went under, temporary|collapsed|folded|control|circumstances]
         follow_up: What's the explanation, then?
@@ -97,7 +97,7 @@ situations:
       - Four employers is a lot, admittedly, but it doesn't follow that I run from difficulty. I only chose to leave once. The rest were contracts ending and a firm going under. That's precisely why I've researched you so carefully and applied for just this one permanent role, because I want to put down roots.
     translation:
       title: 5년간 직장 네 곳
-      prompt: 5년간 직장이 네 곳이었어요. 둘은 계약직, 하나는 회사 파산, 하나는 내 판단 착오였어요. 면접관이 철새 같다고 해요. 타당한 부분은 인정하고, 그 결론에 반박하고, 오래 다닐 거라고 설득하세요.
+      prompt: 5년간 직장이 네 곳이었어요. 둘은 계약직, 하나는 회사 파산, 하나는 내 판단 착오였어요. 면접관이 이직이 너무 잦다고 지적해요. 타당한 부분은 인정하고, 그 결론에 반박하고, 오래 다닐 거라고 설득하세요.
       opening_line: 이 이력서를 보면 힘들어지면 떠나는 분 같은데요.
       model_answers:
         - 그렇게 보실 만합니다. 그중 한 번은 제 판단 착오였습니다. 하지만 둘은 끝까지 마친 계약직이었고, 파산한 회사에서는 마지막까지 남은 사람 중 하나였습니다. 오히려 그 시간 때문에 오래 경력을 쌓아 갈 수 있는 곳이 간절해졌습니다.
@@ -120,19 +120,19 @@ situations:
           - listen|obstacle|earn|earned|respect|coordinate|support
           - job|role is
           - humility|trust|facilitate|leadership|credibility|enable
-        follow_up: Then what would you bring?
+        follow_up: Why shouldn't your age rule you out?
       - label: { en: Cite your record, ko: 실적 제시하기 }
         phrases: [upgrade|veteran|crew|equipment, previously|delivered|schedule|seasoned]
-        follow_up: Have you ever done it?
+        follow_up: Have you ever led a team with far more experience than you?
     model_answers:
-      - They know far more about those machines than I ever will, and I won't pretend otherwise. But they don't need another technician. They need someone who listens and clears obstacles out of their way. That's how I led a veteran crew through our equipment upgrade, and we finished two weeks early, largely on their ideas.
+      - They know far more about those machines than I ever will, and I won't pretend otherwise. But they don't need another technician. They need someone who listens and clears obstacles out of their way. That's how I led a veteran crew through our equipment upgrade, and we finished two weeks early, largely thanks to their ideas.
       - At first they may not, and that's understandable. Even so, in my experience respect follows from keeping your word rather than from age. The last crew I ran called me "the intern" for a month. By the end of the upgrade, their most senior member had asked to join my next project.
     translation:
       title: 이끌기엔 너무 젊다?
       prompt: 스물아홉에 경력이 20년 더 많은 기술자들을 관리하는 자리에 지원했어요. 예전에 베테랑 팀을 이끌고 설비 교체를 한 적이 있어요. 공장장은 기술자들이 나를 따를지 의심해요. 격차를 인정하고, 그게 결격 사유는 아니라고 반박하고, 실적을 근거로 제시하세요.
       opening_line: 지원자가 글을 깨치기도 전에 기계를 고치던 사람들이에요. 왜 말을 듣겠어요?
       model_answers:
-        - 그 기계에 대해서는 제가 평생 배워도 그분들을 못 따라간다는 걸 인정합니다. 하지만 그분들께 필요한 건 또 다른 기술자가 아니라 귀 기울이고 걸림돌을 치워 줄 사람입니다. 그런 방식으로 베테랑 팀을 이끌어 설비를 교체했고 대부분 그분들 아이디어로 2주 일찍 끝냈습니다.
+        - 그 기계에 대해서는 제가 평생 배워도 그분들을 못 따라간다는 걸 인정합니다. 하지만 그분들께 필요한 건 또 다른 기술자가 아니라 귀 기울이고 걸림돌을 치워 줄 사람입니다. 그런 방식으로 베테랑 팀을 이끌어 설비를 교체했고 그분들의 아이디어 덕분에 2주 일찍 끝냈습니다.
         - 처음엔 안 들을 수도 있고 그럴 만합니다. 그래도 제 경험상 존중은 나이보다 약속을 지키는 데서 나옵니다. 지난번 팀은 한 달 동안 저를 "인턴"이라고 불렀습니다. 설비 교체가 끝날 무렵에는 최고참이 제 다음 프로젝트에 함께하고 싶다고 먼저 말했습니다.
 
   - id: en-c1-interview-not-a-native-speaker
@@ -151,10 +151,10 @@ situations:
         phrases:
           - customer|reader|audience & second|non-native|clear|plain|confuse|stumble|international|learned
           - asset|advantage|empathy|clarity|accessible|jargon|perspective
-        follow_up: How could it be an advantage?
+        follow_up: What would you bring that a native speaker wouldn't?
       - label: { en: Propose a way to prove it, ko: 입증 방법 제안하기 }
         phrases: [test|sample|trial|blind|rewrite|compare|assignment, task|exercise|piece|draft|portfolio]
-        follow_up: How could I be sure?
+        follow_up: How could I be sure you're up to it?
     model_answers:
       - It's true that a native speaker might be quicker with wordplay. But most of your customers read English as a second language, and clever idioms are precisely what they stumble over. I notice those instantly, because I once stumbled over them myself. I could rewrite one of your pages, and you could test both versions on real users.
       - Granted, I had to study what others absorbed as children. Yet that's arguably why I'm more attentive to nuance, not less, and I know what an international audience finds confusing. Rather than take my word for it, why not judge the finalists' writing samples blind and see whether you can pick out mine?
@@ -192,7 +192,7 @@ situations:
     translation:
       title: 6년의 경력 공백
       prompt: 6년간 아이를 키우고 회계 일로 복귀하려 해요. 올봄에 자격을 갱신했고 자선 단체의 장부를 맡아 왔어요. 면접관은 감이 떨어졌을까 걱정해요. 변화가 있었음을 인정하고, 그 짐작을 반박하고, 나를 뽑아야 할 이유를 말하세요.
-      opening_line: 규정도 소프트웨어도 다 바뀌었어요. 뒤처지지 않으셨을까요?
+      opening_line: 규정도 소프트웨어도 다 바뀌었어요. 그사이 뒤처지신 건 아닌가요?
       model_answers:
         - 분명 많이 바뀌었고 제가 가만히 있었다면 저도 걱정했을 겁니다. 하지만 올봄에 자격을 갱신해서 계속 현직에 있던 웬만한 분들보다 새 규정을 더 최근에 공부했습니다. 소프트웨어는 몇 주면 배우지만 틀린 숫자를 알아보는 판단력은 기르는 데 몇 년이 걸리고, 그건 어디 가지 않았습니다.
         - 타당한 질문이고 귀사 시스템에 적응하는 데는 시간이 조금 필요할 수 있다는 건 인정합니다. 그렇지만 사무실을 떠나 있었다고 손을 놓은 건 아닙니다. 자선 단체의 회계를 혼자서 클라우드로 옮겼습니다. 10년 경력에 의욕까지 남다른 사람을 뽑으시는 셈입니다.

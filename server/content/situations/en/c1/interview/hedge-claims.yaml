@@ -13,10 +13,10 @@ situations:
         phrases:
           - realistic|plausible|achievable|possible|promise|guarantee|feasible & double|growth|percent|doubling
           - ambitious|estimate|irresponsible|thirty|forty|fifty
-        follow_up: So is that a yes or a no?
+        follow_up: So what kind of growth could I realistically expect?
       - label: { en: Qualify your past result, ko: 과거 성과에 단서 달기 }
         phrases: [seventy|booming|boom|market|tailwind, favorable|circumstances|previous|conditions]
-        follow_up: Didn't you do something like it before?
+        follow_up: You got seventy percent at your last company. Was that all your doing?
       - label: { en: Say what you need to know, ko: 알아야 할 것 말하기 }
         phrases:
           - data|numbers|figures|budget|conversion|margin|retention
@@ -24,14 +24,14 @@ situations:
         follow_up: What would it depend on?
     model_answers:
       - I'd be wary of anyone who promises that without seeing your numbers. I did deliver seventy percent growth in my last role, though that was arguably helped by a booming market. Something like forty percent seems plausible here, and possibly more, depending on your budget and how many customers come back.
-      - It's not impossible, but I wouldn't go so far as to guarantee a doubling. My own best is seventy percent, and conditions were unusually favorable. From the outside, there appears to be real room for improvement in your checkout. After a month with the conversion data, I could offer a forecast I'd stand behind.
+      - It's not impossible, but I wouldn't go so far as to guarantee it. My best result so far is seventy percent growth, and conditions were unusually favorable. From the outside, there appears to be real room for improvement in your checkout. After a month with the conversion data, I could offer a forecast I'd stand behind.
     translation:
       title: 매출을 두 배로 만들 수 있나요?
       prompt: 대표가 1년 안에 온라인 매출을 두 배로 만들 수 있는지 물어요. 전 회사에서 70퍼센트 성장을 이뤘지만 시장이 호황이었고, 이 회사의 자료는 아직 못 봤어요. 신중한 전망을 내놓고, 과거 성과에 단서를 달고, 무엇을 알아야 하는지 말하세요.
       opening_line: 앞선 지원자는 1년 안에 두 배를 약속했어요. 할 수 있나요?
       model_answers:
         - 수치를 보지도 않고 그걸 약속하는 사람이 있다면 저는 오히려 경계하겠습니다. 전 직장에서 70퍼센트 성장을 이루긴 했지만 호황의 덕도 있었다고 할 수 있죠. 여기서는 40퍼센트 정도가 현실적으로 보이고, 예산과 재구매 고객 수에 따라 그 이상도 가능할 겁니다.
-        - 불가능하지는 않지만 두 배를 보장한다고까지는 말하지 않겠습니다. 제 최고 기록은 70퍼센트이고 여건이 유난히 좋았습니다. 밖에서 보기에는 결제 과정에 개선 여지가 꽤 있는 듯합니다. 전환 자료를 한 달만 보게 해 주시면 책임질 수 있는 전망을 드릴 수 있습니다.
+        - 불가능하지는 않지만 두 배를 보장한다고까지는 말하지 않겠습니다. 제 최고 기록은 70퍼센트 성장인데, 그때는 여건이 유난히 좋았습니다. 밖에서 보기에는 결제 과정에 개선 여지가 꽤 있는 듯합니다. 전환 자료를 한 달만 보게 해 주시면 책임질 수 있는 전망을 드릴 수 있습니다.
 
   - id: en-c1-interview-industry-in-ten-years
     title: Will translators still exist?
@@ -39,7 +39,7 @@ situations:
     register: polite
     partner: Head of localization
     prompt: In an interview at a localization firm, you are asked to predict whether AI will have replaced translators in ten years. Say what seems likely, note the exceptions, and be open about the limits of any forecast.
-    opening_line: Ten years from now, is there still a job for human translators?
+    opening_line: Ten years from now, will there still be work for human translators?
     objectives:
       - label: { en: Say what seems likely, ko: 유력한 전망 말하기 }
         phrases: [routine|manual|automated|machine|editing|edit|reviewing|ai, automation|technical|bulk|shrink|evolve]
@@ -48,7 +48,7 @@ situations:
         phrases:
           - legal|literary|literature|medical|creative|marketing|nuance|humor|cultural|law
           - poetry|diplomacy|high-stakes|sensitive|specialized
-        follow_up: Will that be true of every field?
+        follow_up: Will every kind of translation be affected in the same way?
       - label: { en: Admit the limits of forecasts, ko: 예측의 한계 밝히기 }
         phrases:
           - predict|prediction|forecast|wrong|uncertain|guess|speculative|speculation
@@ -56,7 +56,7 @@ situations:
           - crystal|foresee|unpredictable|certainty|humility
         follow_up: How confident are you?
     model_answers:
-      - I suspect so, though it may look rather different. Routine material will in all likelihood be automated, whereas legal and literary work tends to need someone who can be held accountable for a choice. That said, predictions in this field have aged badly, so I'd treat mine as an educated guess.
+      - I suspect so, though it may look very different. Routine material will in all likelihood be automated, whereas legal and literary work tends to need someone who can be held accountable for a choice. That said, predictions in this field have aged badly, so I'd treat mine as an educated guess.
       - Broadly speaking, the trend seems to be toward fewer people translating and more people editing what machines produce. Creative and medical texts may well hold out longer, at least where mistakes are expensive. But I could easily be wrong about the pace, since hardly anyone foresaw the last five years.
     translation:
       title: 10년 뒤에도 번역가가 있을까
@@ -89,7 +89,7 @@ situations:
           - exit|cited|retention|anecdotal
         follow_up: What makes you think it helped?
     model_answers:
-      - Not all of it, no. Salaries went up the same year, and it's difficult to separate the two effects. What I can say is that people who had a mentor appeared to stay noticeably longer than those who didn't, on the same pay. So I'd cautiously credit the program with perhaps half of the drop.
+      - Not all of it, no. Salaries went up the same year, and it's difficult to separate the two effects. What I can say is that people who had a mentor appeared to stay noticeably longer than those who didn't, even at the same pay. So I'd cautiously credit the program with perhaps half of the drop.
       - I'd hesitate to put it that strongly, because the pay raise almost certainly played a part. Our staff survey does suggest that mentoring contributed, particularly among first-year hires, although people tend to be polite in surveys. It's probably fair to say that the money bought us time, and the program gave people a reason to stay.
     translation:
       title: 그중 본인의 몫은?
@@ -110,18 +110,18 @@ situations:
     objectives:
       - label: { en: Offer a range, ko: 범위 제시하기 }
         phrases: [nine|twelve|fifteen|eighteen ... months, a year, ballpark|range]
-        follow_up: Roughly, then?
+        follow_up: Just give me a ballpark. How many months?
       - label: { en: State your assumptions, ko: 전제 밝히기 }
         phrases: [assume|assuming|assumption|provided|similar|comparable, based on, presume|supposing|dedicated|stable]
-        follow_up: What's that based on?
+        follow_up: What assumptions would you be making?
       - label: { en: Flag the risks, ko: 위험 요인 짚기 }
         phrases:
           - undocumented|documentation|legacy|data|dependency|surprise|hidden|integration|unknown
           - complexity|debt|unexpected|compliance|scope
-        follow_up: What could make it longer?
+        follow_up: What could make it take longer?
     model_answers:
       - With the caveat that I haven't seen a line of the code, I'd say somewhere between nine and fifteen months. That assumes a dedicated team and no major new features along the way. Systems of that age tend to hide undocumented dependencies, though, so I'd regard the lower end as fairly optimistic.
-      - Based on comparable projects, my best guess would be roughly a year, give or take three months. I wouldn't want that to end up in a board paper just yet, however. A great deal depends on the state of your data, and if it's as messy as it often is, it could well take longer.
+      - Based on comparable projects, my best guess would be roughly a year, give or take three months. I wouldn't want that to end up in a board report just yet, however. A great deal depends on the state of your data, and if it's as messy as it often is, it could well take longer.
     translation:
       title: 얼마나 걸리겠어요?
       prompt: CTO가 5분간 설명하고는 20년 된 시스템을 클라우드로 옮기는 데 얼마나 걸릴지 물어요. 비슷한 프로젝트는 9개월에서 15개월이 걸렸어요. 범위를 제시하고, 전제를 밝히고, 예상을 어긋나게 할 요인을 짚으세요.
@@ -149,13 +149,13 @@ situations:
           - seoul|young|younger|professional|generalize|generalise
           - speak for
           - urban|rural|demographic|segment|older|circle
-        follow_up: Is that true of the whole country?
+        follow_up: And you can speak for the whole country, right?
       - label: { en: Recommend a test, ko: 검증 방법 권하기 }
         phrases: [pilot|pop-up|research|survey|test|trial, focus group, experiment|validate|launch|interviews]
         follow_up: How could we find out for sure?
     model_answers:
-      - I'd be reluctant to speak for fifty million people, but I can offer an impression. Young professionals in Seoul tend to favor compact designs and expect very fast delivery, so your range may well appeal. Whether that holds for families elsewhere is much less clear, and I'd want to run a pop-up store first.
-      - Some of them probably would. By and large, there seems to be an appetite for minimalist European brands, although people are generally less keen on assembling things themselves. Bear in mind that my view is shaped by a fairly narrow, younger crowd, so I'd treat it as a hypothesis for proper research.
+      - I'd be reluctant to speak for fifty million people, but I can offer an impression. Young professionals in Seoul tend to favor compact designs and expect very fast delivery, so your products may well appeal to them. Whether that holds for families elsewhere is much less clear, and I'd want to run a pop-up store first.
+      - Some of them probably would. By and large, there seems to be an appetite for minimalist European brands, although people are generally less enthusiastic about assembling things themselves. Bear in mind that my view is shaped by a fairly narrow, younger crowd, so I'd treat it as a hypothesis for proper research.
     translation:
       title: 한국 소비자는 뭘 원하죠?
       prompt: 면접관은 내가 한국인이니 자기네 가구 브랜드가 한국에서 성공할지 알 거라고 여겨요. 내 경험은 서울의 젊은 직장인에 한정돼요. 쓸모 있는 일반론을 제시하고, 그 적용 범위를 한정하고, 검증 방법을 권하세요.

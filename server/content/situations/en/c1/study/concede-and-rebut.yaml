@@ -52,23 +52,23 @@ situations:
           - catch up
           - over time|career
           - worth|value|reduced|lifetime|earnings|thrive
-        follow_up: What are they missing, then?
+        follow_up: Don't those numbers show that we should close it?
       - label: { en: Make a positive case, ko: 존치 이유 내세우기 }
         phrases:
           - ethics|ethical|critical|reasoning|reason|ai
           - think clearly|critically
           - judgment|cultivate|citizens|analytical|profession|argument
-        follow_up: What does it give the university?
+        follow_up: What does the department actually contribute?
     model_answers:
       - I don't dispute your figures, but they measure the wrong thing. The department may have thirty majors, yet it teaches hundreds of students from other departments, including every future doctor who takes ethics. And at a time when machines can produce any answer, training people to question one is hardly a luxury.
-      - Granted, nobody studies philosophy for the first paycheck. Even so, a starting salary is a snapshot, and those graduates tend to catch up over a career, often in law or management. Employers keep telling us they want people who can reason and write. If anything, that's an argument for promoting the department rather than closing it.
+      - Granted, nobody studies philosophy for the first paycheck. Even so, a starting salary is a snapshot, and philosophy graduates tend to catch up over a career, often in law or management. Employers keep telling us they want people who can reason and write. If anything, that's an argument for promoting the department rather than closing it.
     translation:
       title: 철학과에 왜 돈을 쓰나
-      prompt: 공개 토론회에서 이사가 등록 인원이 적고 졸업생 초봉이 낮다며 철학과 폐지를 주장해요. 나는 학생 대표예요. 수치는 인정하고, 거기서 끌어낸 결론에 반박하고, 존치해야 할 이유를 내세우세요.
+      prompt: 공개 토론회에서 이사가 전공생이 적고 졸업생 초봉이 낮다며 철학과 폐지를 주장해요. 나는 학생 대표예요. 수치는 인정하고, 거기서 끌어낸 결론에 반박하고, 존치해야 할 이유를 내세우세요.
       opening_line: 전공생 서른 명에 초봉은 교내 최하위입니다. 왜 유지해야 하죠?
       model_answers:
         - 수치에 이의는 없지만 잣대가 잘못됐습니다. 전공생은 서른 명일지 몰라도 윤리학을 듣는 모든 예비 의사를 포함해 다른 학과 학생 수백 명을 가르칩니다. 그리고 기계가 어떤 답이든 내놓는 시대에 답을 의심하도록 훈련하는 일은 결코 사치가 아닙니다.
-        - 첫 월급을 보고 철학을 공부하는 사람이 없다는 건 인정합니다. 그렇더라도 초봉은 한 시점의 수치일 뿐이고, 졸업생들은 흔히 법조계나 경영 분야에서 경력을 쌓으며 격차를 좁히는 편입니다. 고용주들은 추론하고 글 쓸 줄 아는 사람을 원한다고 거듭 말합니다. 오히려 폐지가 아니라 육성해야 할 근거입니다.
+        - 첫 월급을 보고 철학을 공부하는 사람이 없다는 건 인정합니다. 그렇더라도 초봉은 한 시점의 수치일 뿐이고, 졸업생들은 주로 법조계나 경영 분야에서 경력을 쌓으며 격차를 좁히는 편입니다. 고용주들은 추론하고 글 쓸 줄 아는 사람을 원한다고 거듭 말합니다. 오히려 폐지가 아니라 육성해야 할 근거입니다.
 
   - id: en-c1-study-risky-thesis-topic
     title: Too risky for a thesis?
@@ -80,23 +80,23 @@ situations:
     objectives:
       - label: { en: Acknowledge the risk, ko: 위험 인정하기 }
         phrases: [$acknowledgement, risky|riskier|safer, scarce|sparse|limited|thin]
-        follow_up: You do see the danger?
+        follow_up: You do see the risk, don't you?
       - label: { en: Turn the objection around, ko: 반대 논리 뒤집기 }
         phrases: [gap|original|contribution|opportunity|unexplored|first, pioneer|novel|originality|emerging|untapped]
-        follow_up: Why is that a good thing?
+        follow_up: Isn't the lack of research a reason to stay away?
       - label: { en: Show that it is feasible, ko: 실행 가능성 보이기 }
         phrases: [archive|publisher|access|framework, corpus|data|material|timeline|sources]
         follow_up: What would you even work with?
     model_answers:
       - You're right that it's riskier, and a conventional topic would be easier to defend. But that gap is precisely why it's worth doing, since millions read these translations and nobody has studied them. Nor would I be starting from nothing. I can borrow a framework from subtitling research, and a publisher has already opened its archive to me.
-      - Admittedly, the literature review would be thin. Then again, on an established topic I'd be the hundredth voice, whereas here even modest findings would be an original contribution. I already have access to five years of drafts, so give me a month to produce a pilot chapter, and if it doesn't convince you, I'll switch.
+      - Admittedly, the literature review would be thin. Then again, on an established topic I'd be the hundredth voice, whereas here even modest findings would be an original contribution. I already have access to five years of drafts, so give me a month to produce a sample chapter, and if it doesn't convince you, I'll switch.
     translation:
       title: 논문 주제로는 너무 위험하다?
       prompt: 웹툰 번역으로 학위 논문을 쓰고 싶어요. 지도 교수는 선행 연구가 거의 없다며 검증된 주제를 권해요. 나는 이미 한 출판사의 자료를 쓸 수 있어요. 위험을 인정하고, 반론을 뒤집고, 실행 가능함을 보여 주세요.
       opening_line: 관련 연구가 거의 없어요. 모래 위에 집을 짓는 셈이에요.
       model_answers:
-        - 위험이 더 크고, 흔한 주제가 심사받기 쉽다는 말씀은 맞습니다. 하지만 수백만 명이 이 번역을 읽는데 아무도 연구하지 않았으니 바로 그 공백 때문에 할 가치가 있습니다. 맨땅에서 시작하는 것도 아닙니다. 자막 연구의 틀을 빌릴 수 있고 한 출판사가 이미 자료를 열어 줬습니다.
-        - 선행 연구 검토가 빈약해지는 건 인정합니다. 하지만 검증된 주제로는 수많은 논문 중 하나가 될 뿐인 반면 여기서는 소박한 결과도 독창적인 기여가 됩니다. 이미 5년 치 번역 초고를 볼 수 있으니 한 달만 주시면 한 장을 시험 삼아 써 오겠고, 납득이 안 되시면 주제를 바꾸겠습니다.
+        - 위험이 더 크고, 무난한 주제가 심사를 통과하기 쉽다는 말씀은 맞습니다. 하지만 수백만 명이 이 번역을 읽는데 아무도 연구하지 않았으니 바로 그 공백 때문에 할 가치가 있습니다. 맨땅에서 시작하는 것도 아닙니다. 자막 연구의 틀을 빌릴 수 있고 한 출판사가 이미 자료를 열어 줬습니다.
+        - 선행 연구 검토가 빈약해지는 건 인정합니다. 하지만 검증된 주제로는 수많은 논문 중 하나가 될 뿐인 반면 여기서는 소박한 결과도 독창적인 기여가 됩니다. 이미 5년 치 번역 초고를 볼 수 있으니 한 달만 주시면 한 챕터를 시험 삼아 써 오겠고, 납득이 안 되시면 주제를 바꾸겠습니다.
 
   - id: en-c1-study-simulation-not-reality
     transfer_of: en-c1-study-twelve-interviews
@@ -119,14 +119,14 @@ situations:
           - real-time|fast|faster|responders|authorities|lives
         follow_up: Why not use a full model?
     model_answers:
-      - You're quite right that it simplifies the terrain, and for designing a dam I'd use something richer. Nevertheless, it predicted last year's flood to within ten centimeters, which suggests the details we omit matter less than one might expect. And because it runs in minutes, it gives an answer while there's still time to evacuate.
+      - You're quite right that it simplifies the terrain, and for designing a dam I'd use something more detailed. Nevertheless, it predicted last year's flood to within ten centimeters, which suggests the details we omit matter less than one might expect. And because it runs in minutes, it gives an answer while there's still time to evacuate.
       - No doubt they are, but every model leaves something out, and the question is whether it's wrong in ways that matter. When we tested it against last year's data, the error was under ten centimeters. A full simulation might shave a little off that, yet it takes three days, and an emergency warning can't wait.
     translation:
       title: 시뮬레이션일 뿐이잖아요
-      prompt: 학회에서 원로 연구자가 지형을 단순화했다며 내 홍수 모형을 깎아내려요. 단순화한 건 맞지만 작년 홍수를 오차 10센티미터 이내로 예측했고 며칠이 아닌 몇 분이면 돌아가요. 단순화했다는 점을 인정하고, 증거로 반박하고, 실용적 가치를 주장하세요.
+      prompt: 학회에서 원로 연구자가 지형을 단순화했다며 내 홍수 모형을 깎아내려요. 단순화한 건 맞지만 작년 홍수를 오차 10센티미터 이내로 예측했고 계산도 며칠이 아니라 몇 분이면 끝나요. 단순화했다는 점을 인정하고, 증거로 반박하고, 실용적 가치를 주장하세요.
       opening_line: 실제 하천은 이보다 훨씬 복잡합니다. 왜 이 모형을 믿어야 하죠?
       model_answers:
-        - 지형을 단순화했다는 말씀은 전적으로 맞고, 댐을 설계한다면 저도 더 정교한 것을 쓰겠습니다. 그럼에도 작년 홍수를 10센티미터 이내로 예측했고, 이는 생략한 세부 요소가 생각보다 덜 중요함을 시사합니다. 또 몇 분이면 돌아가므로 대피할 시간이 남아 있을 때 결과가 나옵니다.
+        - 지형을 단순화했다는 말씀은 전적으로 맞고, 댐을 설계한다면 저도 더 정교한 것을 쓰겠습니다. 그럼에도 작년 홍수를 10센티미터 이내로 예측했고, 이는 생략한 세부 요소가 생각보다 덜 중요함을 시사합니다. 또 계산이 몇 분이면 끝나므로 대피할 시간이 남아 있을 때 결과가 나옵니다.
         - 물론 그렇지만 모든 모형은 무언가를 생략하며, 문제는 중요한 지점에서 틀리느냐입니다. 작년 자료로 검증했을 때 오차는 10센티미터 미만이었습니다. 정밀 시뮬레이션을 하면 오차가 조금 줄지 모르지만 사흘이 걸리고, 긴급 경보를 그때까지 미룰 수는 없습니다.
 
   - id: en-c1-study-space-money-debate
@@ -140,28 +140,28 @@ situations:
     objectives:
       - label: { en: Grant her point, ko: 상대 주장 인정하기 }
         phrases: [$acknowledgement, opponent is right, i share, moral|urgent|compassion|tragedy]
-        follow_up: Does poverty not come first?
+        follow_up: Shouldn't ending poverty come first?
       - label: { en: Expose the flaw, ko: 허점 드러내기 }
         phrases:
           - false|choice|fraction|either|assume|tiny|exclusive|percent
           - do|fund both
           - dichotomy|dilemma|zero-sum|flaw|budget
-        follow_up: Isn't every dollar a dollar not spent on food?
+        follow_up: Isn't every dollar spent on space a dollar taken from the hungry?
       - label: { en: Give a concrete benefit, ko: 구체적 이점 제시하기 }
         phrases:
           - satellite|gps|forecast|solar|crop|weather|purification
           - agriculture|disaster|medical|technology|communication|farmer
         follow_up: What has space ever done for the poor?
     model_answers:
-      - My opponent is right that hunger is a scandal, and if grounding rockets would end it, I'd change sides. But she's offering a false choice, since space takes a tiny fraction of public spending. What's more, it's satellites that warn farmers of drought and villages of cyclones. Cutting them would hurt the very people she's defending.
-      - Nobody could hear that question and be unmoved, and I accept that poverty must come first. Yet it assumes that money saved on research would reach the hungry, which history hardly supports. We can afford to do both. Indeed, weather forecasts and crop monitoring, both products of space programs, already save countless lives each year.
+      - My opponent is right that hunger is a scandal, and if grounding rockets would end it, I'd change sides. But she's offering a false choice, since space research accounts for a tiny fraction of public spending. What's more, it's satellites that warn farmers of drought and villages of cyclones. Cutting that funding would hurt the very people she's defending.
+      - Nobody could hear that question and be unmoved, and I accept that fighting poverty must come first. Yet it assumes that money saved on research would reach the hungry, which history hardly supports. We can afford to do both. Indeed, weather forecasts and crop monitoring, both products of space programs, already save countless lives each year.
     translation:
       title: 우주에 왜 돈을 쓰나
       prompt: 정식 토론에서 상대가 빈곤이 존재하는 한 우주 연구 지원은 정당화될 수 없다고 주장해요. 내 반론 차례예요. 그 주장이 도덕적으로 설득력 있음을 인정하고, 논리의 허점을 드러내고, 우리 쪽을 뒷받침할 구체적인 이점을 제시하세요.
       opening_line: 아이들이 굶주리는데 로켓을 단 한 대라도 쏘는 게 정당합니까?
       model_answers:
         - 굶주림이 부끄러운 일이라는 상대측 말은 옳고, 로켓을 멈춰서 굶주림이 사라진다면 저도 편을 바꾸겠습니다. 하지만 우주 예산은 공공 지출의 극히 일부이니 둘 중 하나만 골라야 하는 것이 아닙니다. 게다가 농민에게 가뭄을, 마을에 태풍을 미리 알려 주는 것이 바로 위성입니다. 그 예산을 줄이면 상대측이 지키려는 바로 그 사람들이 피해를 봅니다.
-        - 그 질문을 듣고 마음이 움직이지 않을 사람은 없으며 빈곤이 우선이어야 한다는 점을 인정합니다. 그러나 그 질문은 연구에서 아낀 돈이 굶주린 이들에게 간다고 전제하는데 역사적으로 그런 예는 거의 없습니다. 우리는 둘 다 할 수 있습니다. 실제로 우주 계획의 산물인 기상 예보와 작황 관측은 이미 해마다 수많은 생명을 구합니다.
+        - 그 질문을 듣고 마음이 움직이지 않을 사람은 없으며 빈곤 해결이 우선이어야 한다는 점을 인정합니다. 그러나 그 질문은 연구에서 아낀 돈이 굶주린 이들에게 간다고 전제하는데 역사적으로 그런 예는 거의 없습니다. 우리는 둘 다 할 수 있습니다. 실제로 우주 계획의 산물인 기상 예보와 작황 관측은 이미 해마다 수많은 생명을 구합니다.
 
   - id: en-c1-study-fieldwork-grant
     transfer_of: en-c1-study-risky-thesis-topic
@@ -195,11 +195,11 @@ situations:
         follow_up: Couldn't it wait until next year?
     model_answers:
       - It's a substantial sum, I agree, and for most projects video calls would do. But few of these women use the internet, and the vocabulary I'm after only surfaces on the shore, while they're working. Most are in their eighties, so while other studies can be postponed, this one may soon be impossible at any price.
-      - I recognize that you have hard choices to make, and calls would certainly be cheaper. Even so, they'd be a false economy, because nobody describes a current or a tool to a stranger on a screen. It has to be done in person, and soon. When this generation retires, those words will disappear with them.
+      - I recognize that you have hard choices to make, and calls would certainly be cheaper. Even so, they'd be a false economy, because nobody describes a current or a tool to a stranger on a screen. It has to be done in person, and soon. When this generation of divers is gone, those words will disappear too.
     translation:
       title: 온라인으로 하면 안 되나요?
       prompt: 제주의 고령 해녀들을 직접 만나 기록하려고 6,000달러를 신청했어요. 위원회는 화상 통화면 돈이 안 든다고 해요. 인터넷을 쓰는 해녀는 드물고 어휘 상당수는 일할 때만 나와요. 비용이 크다는 점을 인정하고, 대안을 반박하고, 시급함을 전하세요.
       opening_line: 그 금액이면 다른 학생 셋을 지원합니다. 화상 통화로 하면 안 됩니까?
       model_answers:
         - 상당한 금액이라는 데 동의하고 대부분의 연구라면 화상 통화로 충분할 겁니다. 하지만 이분들 중 인터넷을 쓰는 분은 드물고, 제가 찾는 어휘는 바닷가에서 일하실 때만 나옵니다. 대부분 80대이셔서, 다른 연구는 미룰 수 있어도 이 연구는 머지않아 얼마를 들여도 불가능해질 수 있습니다.
-        - 어려운 선택을 하셔야 한다는 것도, 통화가 더 싸다는 것도 압니다. 그렇더라도 아끼려다 더 큰 것을 잃게 됩니다. 화면 속 낯선 사람에게 물살이나 도구를 설명하는 사람은 없으니까요. 직접 만나서, 그것도 하루빨리 해야 합니다. 이 세대가 물러나면 그 말들도 함께 사라집니다.
+        - 어려운 선택을 하셔야 한다는 것도, 통화가 더 싸다는 것도 압니다. 그렇더라도 아끼려다 더 큰 것을 잃게 됩니다. 화면 속 낯선 사람에게 물살이나 도구를 설명하는 사람은 없으니까요. 직접 만나서, 그것도 하루빨리 해야 합니다. 이 세대의 해녀들이 떠나면 그 말들도 함께 사라집니다.

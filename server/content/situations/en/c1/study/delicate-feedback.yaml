@@ -21,17 +21,17 @@ situations:
           - numbers|data together
           - run ... again
           - reanalyze|analysis|clean|correct|recheck
-        follow_up: What on earth do I do now?
+        follow_up: So what do I do now?
     model_answers:
       - The writing is excellent, honestly. There's one thing I'd hate for an examiner to spot first, though. I may be misreading the table, but it looks as if some participants were counted twice, which could affect your main result. Two weeks is enough to fix it, so shall we rerun the numbers together tonight?
-      - I wish I could, because it's an impressive piece of work. I'm afraid I noticed some duplicate entries in the data, and the effect might be smaller without them. It's an easy slip to make, and the argument may well survive. Let's check how much changes first, and then you can take it to your advisor.
+      - I wish I could. It's an impressive piece of work. I'm afraid I noticed some duplicate entries in the data, and the effect might be smaller without them. It's an easy slip to make, and the argument may well survive. Let's check how much changes first, and then you can take it to your advisor.
     translation:
       title: 친구 논문의 결함
       prompt: 마감 2주 전 친구의 학위 논문을 교정하다가 일부 참가자가 중복 집계된 걸 발견했어요. 핵심 결과가 약해질 수 있어요. 글은 훌륭해요. 잘한 점을 인정하고, 당황하지 않게 소식을 전하고, 계획을 제안하세요.
       opening_line: 제발 쉼표 문제뿐이라고 해 줘. 더는 못 보겠어.
       model_answers:
         - 글은 정말 훌륭해. 그런데 심사 위원이 먼저 발견하면 안 될 게 하나 있어. 내가 표를 잘못 읽었을 수도 있지만 일부 참가자가 두 번 집계된 것 같고 핵심 결과에 영향이 있을 수 있어. 2주면 고치기 충분하니까 오늘 밤에 같이 다시 돌려 볼까?
-        - 인상적인 논문이라 나도 그렇게 말하고 싶어. 안타깝지만 자료에 중복 항목이 좀 보였고 그걸 빼면 효과가 작아질 수도 있어. 누구나 하기 쉬운 실수고 논지는 그대로 유지될 가능성이 높아. 먼저 얼마나 달라지는지 확인하고 그다음에 지도 교수님께 가져가자.
+        - 인상적인 논문이라 나도 그렇게 말하고 싶어. 안타깝지만 자료에 중복 항목이 좀 보였고 그걸 빼면 효과가 작아질 수도 있어. 누구나 하기 쉬운 실수고 논지는 그대로 유지될 가능성이 높아. 먼저 얼마나 달라지는지 확인하고 그다음에 지도 교수님께 말씀드려 봐.
 
   - id: en-c1-study-hardworking-but-failing
     title: So much effort, a low grade
@@ -49,7 +49,7 @@ situations:
           - summary|summarise|argument|voice
           - own view|position|opinion|idea
           - descriptive|analysis|stance|critical
-        follow_up: Then why isn't it an A?
+        follow_up: So what did I get, and why?
       - label: { en: Show how to improve, ko: 개선 방법 알려 주기 }
         phrases:
           - thesis|outline|rewrite|revise|draft|claim
@@ -59,7 +59,7 @@ situations:
         follow_up: What should I do differently?
     model_answers:
       - The effort really shows, and your reading is the most thorough in the class. So I know this will be disappointing, but I'm afraid it's a C. You summarize everyone else so carefully that your own argument never appears. That's very fixable. If you bring me a one-sentence thesis for the next essay, we'll build from there.
-      - It's not the news you were hoping for, and I want to explain, because a C doesn't reflect your ability. The research is impressive. What I kept waiting for was your own view, and that's what carries most of the marks. Try using half as many sources to defend one claim, and I'll gladly read a draft.
+      - It's not the news you were hoping for, and I want to explain, because a C doesn't reflect your ability. The research is impressive. What I kept waiting for was your own view, and that's what most of the grade is based on. Try using half as many sources to defend one claim, and I'll gladly read a draft.
     translation:
       title: 노력했지만 낮은 점수
       prompt: 조교로서 정말 열심히 한 학생에게 C를 줬어요. 에세이는 자료 스무 개를 요약했지만 자기 주장이 없어요. 학생은 A를 기대해요. 노력을 인정하고, 점수를 설명하고, 나아질 방법을 알려 주세요.
@@ -74,7 +74,7 @@ situations:
     register: formal
     partner: Your thesis supervisor
     prompt: Your supervisor's comments are invaluable, but she has had your chapter for two months and canceled three meetings, and your funding ends in June. She asks how things are going. Express appreciation, raise the problem and its consequences respectfully, and propose a workable routine.
-    opening_line: I trust you're getting everything you need from me?
+    opening_line: How are things going? Are you getting everything you need from me?
     objectives:
       - label: { en: Express appreciation, ko: 감사 표하기 }
         phrases: [$praise|$gratitude, invaluable|helpful|valuable, insightful|guidance|insight]
@@ -95,7 +95,7 @@ situations:
     translation:
       title: 지도 교수님께 드리는 말씀
       prompt: 지도 교수님의 코멘트는 더없이 귀하지만 내 원고를 두 달째 갖고 계시고 면담을 세 번 취소하셨어요. 연구비는 6월에 끝나요. 교수님이 근황을 물으세요. 감사를 표하고, 문제와 그 영향을 정중히 제기하고, 실행 가능한 지도 방식을 제안하세요.
-      opening_line: 지도받는 데 부족한 건 없죠?
+      opening_line: 요즘 어때요? 지도받는 데 부족한 건 없고요?
       model_answers:
         - 교수님의 코멘트가 더없이 귀해서 사실 더 많이 받고 싶습니다. 얼마나 바쁘신지 알지만 원고 피드백을 두 달째 기다리고 있고 연구비가 6월에 끝나서 조금 걱정이 됩니다. 격주로 20분씩 정기 면담을 하는 게 가능할까요?
         - 뵐 때마다 큰 도움이 됩니다. 다만 솔직히 말씀드리면 최근 면담을 세 번 못 했고, 원고 방향이 맞는지 알기 전에는 더 진행하기가 망설여집니다. 구체적인 질문 두세 개와 함께 더 짧게 나눠 보내 드리면 교수님께 더 수월하실지 여쭙고 싶습니다.
@@ -116,7 +116,7 @@ situations:
         follow_up: Is something wrong with my section?
       - label: { en: Explain the stakes, ko: 불이익 설명하기 }
         phrases: [plagiarism|fail|flag|software|misconduct|zero|penalize, trouble|integrity|penalty|risk|consequences]
-        follow_up: Does it really matter?
+        follow_up: What's the worst that could happen if we hand it in as is?
       - label: { en: Propose a fix, ko: 해결책 제안하기 }
         phrases: [cite|citation|paraphrase|rewrite|rephrase|quote|reference, own words, reword|credit|attribute|revise]
         follow_up: What do you want me to do?
@@ -128,7 +128,7 @@ situations:
       prompt: 공동 보고서에서 조원이 쓴 부분의 세 문단이 출처 표시 없이 논문을 거의 그대로 옮겼어요. 부정이라기보다 부주의 같지만 모두 낙제할 수 있어요. 몰아세우지 않고 문제를 꺼내고, 어떤 불이익이 따르는지 설명하고, 해결책을 제안하세요.
       opening_line: 내 부분 끝났어, 하루 일찍! 제출해도 되지?
       model_answers:
-        - 거의 다 됐어, 빨리 해 줘서 고마워. 그런데 세 문단이 원래 논문이랑 아주 비슷하더라. 메모가 초안에 섞여 들어간 걸 거야. 나도 그런 적 있어. 그래도 검사 프로그램에 걸리면 우리 다 낙제할 수 있어. 오늘 밤에 바꿔 쓰고 출처를 달아 줄래?
+        - 거의 다 됐어, 빨리 해 줘서 고마워. 그런데 세 문단이 원래 논문이랑 아주 비슷하더라. 아마 메모가 초안에 섞여 들어갔을 거야. 나도 그런 적 있어. 그래도 검사 프로그램에 걸리면 우리 다 낙제할 수 있어. 오늘 밤에 바꿔 쓰고 출처를 달아 줄래?
         - 좀 민망한 얘긴데 오해하지 말아 줘. 일부 표현이 원문 그대로인 것 같아. 일부러 그랬다고는 조금도 생각하지 않지만 교수님은 표절로 처리하실 수밖에 없을 거야. 하루 여유가 있으니까 같이 우리 표현으로 바꿔 쓰자.
 
   - id: en-c1-study-cut-from-debate-team
@@ -154,17 +154,17 @@ situations:
           - on your feet
           - on the spot
           - nerves|questions|stumble|hesitate|challenged
-        follow_up: Why not me?
+        follow_up: What did the decision come down to?
       - label: { en: Offer a role or route back, ko: 역할이나 재도전의 길 제시하기 }
         phrases:
           - researcher|coach|reserve|practise|alternate|drill
           - next year|tournament|season|time
           - lead|head|run research
           - strategist|analyst|mock|training|prep
-        follow_up: So all that work was for nothing?
+        follow_up: So where do I go from here?
     model_answers:
-      - It is, and I wanted to tell you myself. I'm afraid you're not on the team this time. Nobody prepares a case better, but cross-examination still seems to throw you, and at nationals that decides rounds. I'd love you to come as our lead researcher, and I'll practice with you every week for the spring tournament.
-      - This is hard to say to someone who's given the club so much, but you didn't make the lineup. It came down to thinking on your feet under pressure, and that's a skill, not a verdict on you. Would you consider traveling as our reserve? With some regular drills, I can see you starting next year.
+      - It is, and I wanted to tell you myself. I'm afraid you're not on the team this time. Nobody prepares a case better, but cross-examination still seems to throw you, and at nationals that decides rounds. I'd love for you to come as our lead researcher, and I'll practice with you every week for the spring tournament.
+      - This is hard to say to someone who's given the club so much, but you didn't make the lineup. It came down to thinking on your feet under pressure, and that's a skill you can learn, not a verdict on you. Would you consider coming along as our alternate? With some regular drills, I can see you starting next year.
     translation:
       title: 대표 선발에서 탈락한 부원
       prompt: 주장으로서 가장 헌신적인 부원에게 전국 대회 대표에 들지 못했다고 알려야 해요. 자료 조사는 동아리 최고지만 질문을 받으면 얼어붙어요. 결정을 전하고, 솔직한 이유를 말하고, 의미 있는 역할이나 재도전할 길을 제시하세요.
@@ -191,7 +191,7 @@ situations:
           - keep up
           - too fast
           - follow|skip|quickly|overwhelmed|shy
-        follow_up: Is the silence a bad sign?
+        follow_up: So everyone's keeping up, then?
       - label: { en: Suggest an adjustment, ko: 조정 방법 제안하기 }
         phrases: [example|anonymous|anonymously|pause|recap|quiz|poll, slow down, slower|summary|check|step|practise]
         follow_up: What would you change?

@@ -21,7 +21,7 @@ situations:
         phrases:
           - closer|near|nearby|commute|sleep|income|wealthier|motivated|disciplined|healthier
           - confounding|variable|nearer|lifestyle|factor
-        follow_up: What else could account for it?
+        follow_up: Could anything else account for the result?
     model_answers:
       - I wouldn't go quite that far. The data suggest an association between walking and grades, but with sixty students at a single university, I'd be cautious about generalizing. It may simply be that those who walk live closer and therefore get more sleep. At most, I'd say it merits a larger study.
       - That would make a wonderful headline, but all we have is a correlation, and a fairly modest one at that. The sample was small, so the finding should be treated as preliminary. Exercise could well play a part, though it's equally plausible that more disciplined students are just more likely to walk.
@@ -43,7 +43,7 @@ situations:
     objectives:
       - label: { en: Say how strong the case is, ko: 근거가 얼마나 확실한지 말하기 }
         phrases: [handwriting|date, script|style|timeline|chronology]
-        follow_up: What points to her?
+        follow_up: How strong is the evidence that she wrote it?
       - label: { en: Say what counts against it, ko: 반대 증거 말하기 }
         phrases: [city|visit|travel|trip, discrepancy|inconsistency|location|journey]
         follow_up: Is there anything that doesn't fit?
@@ -76,12 +76,12 @@ situations:
         follow_up: What do most studies find?
       - label: { en: Say what it depends on, ko: 좌우하는 요인 말하기 }
         phrases: [region|industry|sector|local|rural, how high|large|fast|much, size|context|economy|location]
-        follow_up: Why do they disagree?
+        follow_up: Is the effect the same everywhere?
       - label: { en: Warn against overstating it, ko: 과장 경계하기 }
         phrases:
           - overstate|avoid|careful|cautious|wary|sweeping|definitive|settled|oversimplify
           - nuance|nuanced|absolute|blanket|qualify|hedge
-        follow_up: So what should I write?
+        follow_up: So can I write that it's been proven?
     model_answers:
       - I'm afraid the honest answer is that it depends. Most studies suggest that modest increases have fairly small effects on employment, but larger ones may do more harm, particularly in poorer regions or low-margin industries. So in your essay, I'd avoid words like "proves" and specify the conditions you're talking about.
       - Not necessarily. By and large, job losses appear to be limited, at least for the sort of increases that have been tried. Much seems to hinge on how high the wage is relative to local pay. Economists still argue about it, so be wary of any source that presents the matter as settled.
@@ -107,17 +107,17 @@ situations:
         follow_up: What did you actually find?
       - label: { en: Explain the need for caution, ko: 신중해야 하는 이유 설명하기 }
         phrases: [human|trial|fail|patient, false hope, clinical|misleading|premature|years|hype]
-        follow_up: Why be so careful?
+        follow_up: What's the harm in calling it a cure?
       - label: { en: Suggest safer wording, ko: 안전한 표현 제안하기 }
         phrases:
           - promising|promise|potential|step|clue|avenue
           - could we|you say
           - how|what about
           - early-stage|encouraging|headline|wording
-        follow_up: Then what can I write?
+        follow_up: What headline would you suggest?
     model_answers:
-      - I'd be very wary of the word "cure." What we've seen is that the compound appears to slow memory loss in mice, which doesn't necessarily tell us much about people. Most candidates fail in human trials, and families could be given false hope. Could we say "a promising early step" instead?
-      - Not quite, I'm afraid. The results are encouraging, but they're preliminary, they come from animals, and they suggest a slowing rather than a reversal. Even if all goes well, any benefit to patients is probably a decade away. I'd be comfortable with something like "Study may offer a new clue to memory loss."
+      - I'd be very wary of the word "cure." What we've seen is that the compound appears to slow memory loss in mice, which doesn't necessarily tell us much about people. Most drug candidates fail in human trials, and families could be given false hope. Could we say "a promising early step" instead?
+      - Not quite, I'm afraid. The results are encouraging, but they're preliminary, they come from animals, and they suggest a slowing rather than a reversal. Even if all goes well, any benefit to patients is probably a decade away. I'd be comfortable with something like "Study may offer new clues about memory loss."
     translation:
       title: 치료제라고 쓰겠다는 홍보팀
       prompt: 우리 연구실의 화합물이 쥐의 기억력 감퇴를 늦췄어요. 홍보 담당자는 치매 치료제라고 발표하고 싶어 해요. 임상 시험은 몇 년 뒤이고 이런 화합물은 대부분 실패해요. 결과를 정확히 설명하고, 신중해야 하는 이유와 더 안전한 표현을 제시하세요.
@@ -143,7 +143,7 @@ situations:
         follow_up: What do you think is going on?
       - label: { en: Support it, ko: 근거 대기 }
         phrases: [clock, nobody|one ... speak|address|acknowledge|talk, frozen|time|interact|silence]
-        follow_up: Where's that in the text?
+        follow_up: What in the text supports that?
       - label: { en: Allow for other readings, ko: 다른 해석의 여지 두기 }
         phrases:
           - ambiguous|ambiguity|author|literal|literally|equally
@@ -179,15 +179,15 @@ situations:
           - only ... ten|know
           - happen to know
           - handful|circle|limited|personal
-        follow_up: Are those the real odds?
+        follow_up: Is that based on official numbers?
       - label: { en: Say what it depends on, ko: 좌우하는 요인 말하기 }
         phrases:
           - supervisor|advisor|publication|publish|field|luck|timing|relocate|topic
           - networking|market|funding|record|mobility
         follow_up: What makes the difference?
     model_answers:
-      - You might, but I wouldn't count on it. Roughly a third of the graduates I know are teaching, and the rest seem pretty happy in industry. That's only ten people, mind you, so it's hardly representative. As far as I can tell, it tends to come down to your supervisor, your publications and a fair amount of luck.
-      - It's possible, though the odds are probably against any one of us. I can think of three who managed it, but that's purely anecdotal, and the department may have proper figures. Those who got there were generally willing to relocate almost anywhere, so I suspect flexibility matters at least as much as talent.
+      - You might, but I wouldn't count on it. Roughly a third of the graduates I know are teaching, and the rest seem pretty happy in industry. That's only ten people, though, so it's hardly representative. As far as I can tell, it tends to come down to your advisor, your publications and a fair amount of luck.
+      - It's possible, though the odds are probably against any one of us. I can think of three who managed it, but that's purely anecdotal, and the department may have actual numbers. Those who got there were generally willing to relocate almost anywhere, so I suspect flexibility matters at least as much as talent.
     translation:
       title: 박사 학위가 취업에 도움이 될까
       prompt: 학과 설명회에서 지원자가 이 학과 박사가 교수직으로 이어지는지 물어요. 내가 아는 졸업생 열 명 중 셋은 대학에서 가르치고 나머지는 기업에서 잘 지내요. 현실을 있는 그대로 알려 주고, 개인적 사례일 뿐임을 밝히고, 가능성이 무엇에 달렸을지 말하세요.

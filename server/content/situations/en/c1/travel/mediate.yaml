@@ -6,7 +6,7 @@ situations:
     icon: map
     register: casual
     partner: Your friend Nora
-    prompt: "Two friends on your trip have stopped speaking. Nora spent weeks on the itinerary and feels unappreciated. Theo called it \"boot camp\", but he is simply exhausted. Talk to Nora: reinterpret his remark, point out what they both want, and propose a plan for tomorrow."
+    prompt: "Two friends on your trip have stopped speaking. Nora spent weeks on the itinerary and feels unappreciated. Theo called it \"boot camp,\" but he is simply exhausted. Talk to Nora: reinterpret his remark, point out what they both want, and propose a plan for tomorrow."
     opening_line: Boot camp! Fine. He can plan the rest of the trip himself.
     objectives:
       - label: { en: Reinterpret his remark, ko: 말의 속뜻 전하기 }
@@ -25,7 +25,7 @@ situations:
         follow_up: So what happens tomorrow?
     model_answers:
       - It was a clumsy thing to say, but I don't think he meant it as a dig at your planning. He's exhausted and too proud to admit he can't keep up. You both want this trip to be memorable. What if we followed your itinerary in the morning and left the afternoon open?
-      - I can see why that stung, after all the work you've put in. To me, though, it sounded less about your plan than about how tired he is. We all came here to enjoy each other's company. Why don't we let him sleep in tomorrow, do the museum ourselves, and meet for lunch?
+      - I can see why that stung, after all the work you've put in. To me, though, it sounded less like criticism and more like exhaustion. We all came here to enjoy each other's company. Why don't we let him sleep in tomorrow, do the museum ourselves, and meet for lunch?
     translation:
       title: 계획파와 즉흥파
       prompt: 함께 여행 중인 두 친구가 말을 안 해요. 노라는 몇 주 동안 일정을 짰는데 인정받지 못한다고 느끼고, 테오는 "극기 훈련"이라고 했지만 그저 지쳤을 뿐이에요. 노라에게 그 말의 속뜻과 둘 다 원하는 것을 짚어 주고 내일 계획을 제안하세요.
@@ -44,28 +44,28 @@ situations:
     objectives:
       - label: { en: Explain the custom, ko: 관습 설명하기 }
         phrases: [korea|korean|custom|culture|cultural, back home, customary|etiquette|norm]
-        follow_up: Then why did he shout at me?
+        follow_up: Then why did he shout at me and leave no tip?
       - label: { en: Convey what he really thought, ko: 진짜 생각 전하기 }
         phrases:
           - loved|enjoyed|delighted|impressed|wonderful|excellent|praising|best|delicious|pleased
           - adored|impeccable|superb|fantastic|thrilled|attentive|happy
-        follow_up: So he wasn't unhappy?
+        follow_up: What did he really think of the meal?
       - label: { en: Put things right, ko: 바로잡기 }
         phrases: [add|leave|accept|take|give ... tip|this|percent|gratuity, let me|us ... tip, gratuity, here is|you]
-        follow_up: I just assumed, since there was nothing on the table.
+        follow_up: I see. So shall I close out the check as it is?
     model_answers:
       - Not at all, and I think something's been lost in translation. In Korea, calling out to a server is perfectly polite, and tipping doesn't exist, so he had no idea how it came across. He's actually been praising you all evening. Please let me add the tip that you've more than earned.
-      - I can see why you'd think so, but it's purely a misunderstanding. Back home, you're expected to call the staff over, and service is always included in the price. He meant no disrespect. In fact, he said it was the best meal of our trip. Please accept this from both of us, with our thanks.
+      - I can see why you'd think so, but it's purely a misunderstanding. Back home, you're expected to call the staff over, and service is always included in the price. He meant no disrespect. In fact, he said it was the best meal of our trip. Please accept this tip from both of us, with our thanks.
     translation:
       title: 무례하려던 게 아니에요
       prompt: 해외 식당에서 아버지가 큰 소리로 종업원을 부르고 팁도 남기지 않았어요. 둘 다 한국에서는 흔한 일이에요. 종업원은 기분이 상한 기색이에요. 두 가지 오해를 각각 풀고, 아버지가 식사를 실제로 어떻게 생각했는지 전하고, 상황을 바로잡으세요.
       opening_line: 제 서비스에 문제가 있었나요? 저 손님께서 아주 언짢아 보이시던데요.
       model_answers:
         - 전혀요, 문화 차이로 뜻이 잘못 전해진 것 같아요. 한국에서는 종업원을 소리 내어 부르는 게 전혀 실례가 아니고 팁도 없어서 아버지는 어떻게 비쳤는지 전혀 모르세요. 사실 저녁 내내 칭찬하셨어요. 팁은 당연히 받으셔야 하니 제가 드릴게요.
-        - 그렇게 생각하실 만하지만 순전히 오해예요. 저희 나라에서는 직원을 불러야 하고 봉사료는 늘 가격에 포함돼 있거든요. 무례하게 굴 뜻은 없으셨어요. 오히려 이번 여행 최고의 식사였다고 하셨어요. 감사의 뜻으로 저희 둘이 드리는 것이니 받아 주세요.
+        - 그렇게 생각하실 만하지만 순전히 오해예요. 저희 나라에서는 직원을 불러야 하고 봉사료는 늘 가격에 포함돼 있거든요. 무례하게 굴 뜻은 없으셨어요. 오히려 이번 여행 최고의 식사였다고 하셨어요. 감사의 뜻으로 저희 둘이 드리는 팁이니 받아 주세요.
 
   - id: en-c1-travel-reclining-seat-row
-    title: The battle of the seat back
+    title: The battle of the reclining seat
     icon: airplane
     register: polite
     partner: Passenger beside you
@@ -74,15 +74,15 @@ situations:
     objectives:
       - label: { en: Explain what she needs, ko: 여자의 사정 설명하기 }
         phrases: [pain|spine, bad|sore back, back problem|hurt|trouble, her back, ache|uncomfortable|backache]
-        follow_up: Why else would she push it so far?
+        follow_up: Why else would she put her seat so far back?
       - label: { en: Explain what he needs, ko: 남자의 사정 정리하기 }
         phrases: [laptop|deadline, finish|do|get ... work, need to work, computer|screen|tray]
-        follow_up: And what about me?
+        follow_up: And what about me? Doesn't anyone see my problem here?
       - label: { en: Suggest a compromise, ko: 절충안 내기 }
         phrases: [halfway|hour|swap|switch|partway|until, half way, upright|partially|middle|turns]
         follow_up: So what am I supposed to do?
     model_answers:
-      - I honestly don't think she's trying to provoke you. I heard her tell the crew she has a bad back, and I doubt she realizes you can't open your laptop. You both just want to get through the flight. Suppose she came up halfway for an hour, and then reclined once you've finished?
+      - I honestly don't think she's trying to provoke you. I heard her tell the crew she has a bad back, and I doubt she realizes you can't open your laptop. You both just want to get through the flight. What if she raised her seat halfway for an hour, then reclined it again once you're done?
       - If I may, I think you two are talking at cross purposes. She's in pain and hears you telling her to put up with it, while you have a deadline and feel ignored. Neither of you is being unreasonable. The seat in front of me is upright, so why don't you and I swap?
     translation:
       title: 좌석 등받이 전쟁
@@ -110,7 +110,7 @@ situations:
         follow_up: What else am I supposed to think?
       - label: { en: Reframe the issue, ko: 문제 새롭게 정리하기 }
         phrases: [tight|budget|afford|skipped|wine|diving, short of|on, finances|cash|struggling|broke|embarrassed]
-        follow_up: Then why bring it up now?
+        follow_up: Then what's this really about?
       - label: { en: Suggest a fair method, ko: 공평한 방법 제안하기 }
         phrases:
           - split|divide|share ... evenly|equally|house|rent|car|shared|basics|accommodation
@@ -118,8 +118,8 @@ situations:
           - separately|individually|communal|itemize
         follow_up: So how should we settle up?
     model_answers:
-      - I really don't think she's accusing you of anything. Notice that she skipped the wine and the diving all week. I suspect it's less about trust than about sticking to a budget, and that's awkward to say out loud. Why don't we split the house and car evenly and each cover our own extras?
-      - I can see how it came across that way, but this isn't about you at all. She's been careful with every cent, and an equal share would mean paying for things she went without. Nobody wants a friend to go home short of money. Let's divide the shared costs, and you could be the one to suggest it.
+      - I really don't think she's accusing you of anything. You may have noticed that she skipped the wine and the diving all week. I suspect it's less about trust than about sticking to a budget, and that's awkward to say out loud. Why don't we split the house and car evenly and each cover our own extras?
+      - I can see how it came across that way, but this isn't about you at all. She's been careful with every cent, and an equal share would mean paying for things she went without. Nobody wants a friend to go home broke. Let's divide the shared costs, and you could be the one to suggest it.
     translation:
       title: 여행 경비 정산
       prompt: 단체 여행 마지막 밤에 미아가 항목별로 정산하자고 하자 샘은 얻어먹는 사람 취급을 받았다고 느껴요. 미아는 형편이 빠듯해서 와인도 다이빙도 마다했어요. 샘의 오해를 바로잡고, 문제를 새롭게 정리하고, 공평한 방법을 제안하세요.
@@ -134,7 +134,7 @@ situations:
     icon: chatbubble-ellipses
     register: polite
     partner: Local host
-    prompt: You told your host that her village feels "frozen in time". You meant it as praise for its traditions, but she heard "backward" and has turned cold. Acknowledge how it sounded, clarify what you meant, and invite her own view of the place.
+    prompt: You told your host that her village feels "frozen in time." You meant it as praise for its traditions, but she heard "backward" and has turned cold. Acknowledge how it sounded, clarify what you meant, and invite her own view of the place.
     opening_line: We do have the internet, you know. We're not a museum for tourists.
     objectives:
       - label: { en: Acknowledge how it sounded, ko: 어떻게 들렸을지 인정하기 }
@@ -143,7 +143,7 @@ situations:
           - came out|across
           - choice of words
           - offensive|insulting|rude|thoughtless|dismissive
-        follow_up: Do you know how often we hear that?
+        follow_up: Do you know how that sounds to someone who lives here?
       - label: { en: Clarify what you meant, ko: 본뜻 밝히기 }
         phrases:
           - tradition|preserve|heritage|admire|community|compliment|craft
@@ -151,9 +151,9 @@ situations:
         follow_up: Then what did you mean?
       - label: { en: Invite her view, ko: 상대의 생각 묻기 }
         phrases: [tell me, hear how|what|about|your, how do|would you, show me, perspective, what is ... like]
-        follow_up: You've only seen it for two days.
+        follow_up: You've only been here two days. Isn't there anything you'd like to ask me about the village?
     model_answers:
-      - You're right, and that came out badly. I can hear how patronizing it must have sounded. What I meant was that you've kept traditions alive that my own city bulldozed years ago, and I envy that. But I've only seen the surface, so I'd love to hear how the village has been changing.
+      - You're right, and that came out badly. I can hear how patronizing it must have sounded. What I meant was that you've kept traditions alive that my own city lost years ago, and I envy that. But I've only seen the surface, so I'd love to hear how the village has been changing.
       - I'm sorry, that was a poor choice of words, and I certainly didn't mean backward. I was trying to say how much I admire a community where people still know their neighbors and bake their own bread. Clearly there's far more going on than a visitor sees. How would you describe it yourself?
     translation:
       title: 그런 뜻이 아니었어요
@@ -169,7 +169,7 @@ situations:
     icon: trail-sign
     register: casual
     partner: Fellow trekker
-    prompt: Your guide says that the group will "maybe try the summit another time". Another trekker thinks he is lazy and wants a refund. You realize that he is indirectly warning of a storm. Explain what he is really saying, acknowledge her disappointment, and propose a way forward.
+    prompt: Your guide says that the group will "maybe try the summit another time." A fellow trekker thinks he is lazy and wants a refund. You realize that he is indirectly warning of a storm. Explain what he is really saying, acknowledge her disappointment, and propose a way forward.
     opening_line: "\"Maybe another time\"? I paid for the summit. He just wants an early night."
     objectives:
       - label: { en: Explain what he means, ko: 진짜 뜻 설명하기 }

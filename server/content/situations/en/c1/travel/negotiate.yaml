@@ -25,8 +25,8 @@ situations:
         phrases: [upfront|advance|cleaning|housekeeping|cash, up front, prepay|linen|towel|lump]
         follow_up: And what's in it for me?
     model_answers:
-      - I appreciate that, and in summer I wouldn't dream of asking. But it's the off-season, and I'd be guaranteeing you thirty nights in a room that might otherwise sit empty. If you could come down to forty, I'd be prepared to pay the whole month up front and do without daily cleaning.
-      - It's a fair price for a short stay, but a full month is rather a different proposition, especially when things are quiet. Would you consider twelve hundred for the lot? In return, I'd settle the bill in advance and take care of my own housekeeping, so I'd cost you next to nothing.
+      - I understand that, and in the summer I wouldn't dream of asking. But it's the off-season, and I'd be guaranteeing you thirty nights in a room that might otherwise sit empty. If you could come down to forty, I'd be prepared to pay the whole month up front and do without daily cleaning.
+      - It's a fair price for a short stay, but a full month is a different proposition, especially when things are quiet. Would you consider twelve hundred in total? In return, I'd settle the bill in advance and take care of my own housekeeping, so I'd cost you next to nothing.
     translation:
       title: 게스트하우스 한 달 살기
       prompt: 비수기라 절반이 빈 게스트하우스에 한 달 묵고 싶어요. 주인은 1박 60달러를 부르고 내 한도는 40달러쯤이에요. 선불로 낼 수 있고 매일 청소도 필요 없어요. 할인의 근거를 대고, 금액을 제시하고, 대신 해 줄 수 있는 것을 제안하세요.
@@ -59,17 +59,17 @@ situations:
           - seat is yours
           - rebook|overnight
           - stay behind
-        follow_up: And then you'd give up the seat?
+        follow_up: And if we agree on terms, what can you do for us?
     model_answers:
       - I'd like to help, but a voucher isn't worth much to me, since I rarely fly with you, and I'd be losing an entire day. If you could make it five hundred in cash and cover a hotel for tonight, I'd be happy to give up my seat and travel tomorrow.
-      - Possibly, though not on those terms, as the voucher would probably expire before I used it. Is there any flexibility on the cabin? I'd be willing to take the morning flight, provided that it's in business class and you arrange accommodation. That costs you very little, and it solves your problem right now.
+      - Possibly, though not on those terms, as the voucher would probably expire before I used it. Is there any chance of an upgrade? I'd be willing to take the morning flight, provided that it's in business class and you arrange a hotel. That costs you very little, and it solves your problem right now.
     translation:
       title: 탑승구에서의 협상
       prompt: 초과 예약된 장거리 항공편에서 항공사가 급히 좌석을 양보해 달라며 300달러 바우처를 제안해요. 내일 가도 되지만 이 항공사는 거의 이용하지 않아요. 제안이 왜 부족한지, 어떤 조건이면 받아들일지, 대신 무엇을 해 줄지 밝히세요.
       opening_line: 300달러 바우처를 드릴 수 있습니다. 양보해 주시겠어요?
       model_answers:
         - 도와드리고 싶지만 이 항공사를 거의 안 타서 바우처는 저한테 별 쓸모가 없고, 하루를 통째로 날리게 돼요. 현금 500달러로 해 주시고 오늘 밤 호텔을 잡아 주시면 기꺼이 좌석을 양보하고 내일 가겠습니다.
-        - 가능은 한데 그 조건으로는 어렵겠어요. 바우처는 쓰기도 전에 만료될 테니까요. 좌석 등급은 조정할 여지가 있나요? 비즈니스석으로 해 주시고 숙소를 마련해 주신다면 아침 비행기를 타겠습니다. 그쪽은 비용이 거의 안 들고 문제는 당장 해결되잖아요.
+        - 가능은 한데 그 조건으로는 어렵겠어요. 바우처는 쓰기도 전에 만료될 테니까요. 좌석 승급은 가능할까요? 비즈니스석으로 해 주시고 숙소를 마련해 주신다면 아침 비행기를 타겠습니다. 항공사는 비용이 거의 안 들고 문제는 당장 해결되잖아요.
 
   - id: en-c1-travel-handwoven-rugs
     title: Two rugs and the shipping
@@ -87,9 +87,9 @@ situations:
         follow_up: So what is your price?
       - label: { en: Use the second rug as leverage, ko: 두 번째 양탄자 활용하기 }
         phrases: [smaller|second|ship|shipping|pair, small one|rug, both|bundle|delivery]
-        follow_up: Why should I come down so far?
+        follow_up: For just one rug, why should I lower my price?
     model_answers:
-      - The workmanship is exquisite, and I've no wish to undervalue it. That said, I've seen comparable pieces for around six fifty, so nine hundred is hard to justify. Suppose I took the smaller one as well. Would you consider a thousand for the pair, on the understanding that you cover the shipping?
+      - The workmanship is exquisite, and I don't want to undervalue it. That said, I've seen comparable pieces for around six fifty, so nine hundred is hard to justify. Suppose I took the smaller one as well. Would you consider a thousand for the pair, on the understanding that you cover the shipping?
       - I don't doubt it, and it's the loveliest I've seen all week. Unfortunately, it's well beyond my budget, and similar rugs are going for considerably less. I could stretch to seven hundred. And if you were willing to ship it to Seoul, I'd take that second one off your hands today, too.
     translation:
       title: 양탄자 두 장과 배송비
@@ -113,7 +113,7 @@ situations:
         follow_up: What price are you thinking of?
       - label: { en: Make skipping the shops a condition, ko: 가게 방문 제외를 조건으로 걸기 }
         phrases: [shop|shopping|commission, gem|detour]
-        follow_up: The shops are part of my income, you know.
+        follow_up: And you're happy to stop at a few shops along the way?
       - label: { en: Make it worthwhile for him, ko: 기사가 얻을 이득 제시하기 }
         phrases:
           - bonus|tip|review|recommend|guaranteed|advance|upfront|deposit
@@ -121,16 +121,16 @@ situations:
           - up front
           - afternoon off
           - referral|meal|steady
-        follow_up: Why would I agree to that?
+        follow_up: And what's in it for me?
     model_answers:
-      - I'd much rather agree on one figure and have no surprises. How about six hundred for the week, fuel included, on condition that we skip the shops? I realize that costs you commission, but two of the seven are only half days, and I'd gladly pay half in advance.
+      - I'd much rather agree on one figure and have no surprises. How about six hundred for the week, fuel included, on condition that we skip the shops? I realize that costs you commission, but two of the seven days are only half days, and I'd gladly pay three hundred up front.
       - Let me suggest something that might suit us both. I'd be prepared to pay a flat eighty-five a day, covering everything, as long as there are no shopping stops. In exchange, you get a full week of guaranteed work, plus a bonus and a glowing review if all goes well.
     translation:
       title: 일주일 전용 기사
       prompt: 스리랑카에서 기사가 하루 90달러에 기름값은 별도이고, 수수료를 받는 가게에도 들른다고 해요. 7일간 필요하고 그중 이틀은 반나절이에요. 전부 포함한 금액을 제안하고, 가게 방문 제외를 조건으로 걸고, 기사에게도 이득이 될 것을 제시하세요.
       opening_line: 하루 90달러에 기름값 별도고, 아주 좋은 보석 가게도 안내해 드릴게요.
       model_answers:
-        - 총액을 미리 정해서 추가 비용이 없는 편이 훨씬 좋겠어요. 가게는 들르지 않는 조건으로 기름값 포함 일주일에 600달러 어때요? 수수료를 놓치시는 건 알지만 7일 중 이틀은 반나절이고 절반은 기꺼이 미리 드릴게요.
+        - 총액을 미리 정해서 추가 비용이 없는 편이 훨씬 좋겠어요. 가게는 들르지 않는 조건으로 기름값 포함 일주일에 600달러 어때요? 수수료를 놓치시는 건 알지만 7일 중 이틀은 반나절이고 300달러는 기꺼이 미리 드릴게요.
         - 서로에게 좋을 만한 제안을 할게요. 쇼핑하러 들르지만 않는다면 전부 포함해 하루 85달러를 낼 용의가 있어요. 대신 일주일 내내 일이 보장되고, 잘 끝나면 보너스에 좋은 후기까지 드릴게요.
 
   - id: en-c1-travel-nonrefundable-villa
@@ -147,7 +147,7 @@ situations:
           - policy|terms|nonrefundable|obligation|rule|entitled
           - not asking|expecting ... refund
           - conditions|signed|agreed
-        follow_up: You did accept the conditions when you booked?
+        follow_up: You did accept the conditions when you booked, didn't you?
       - label: { en: Propose a deal, ko: 타협안 내기 }
         phrases:
           - november|credit|resell|rebook|reschedule
@@ -184,7 +184,7 @@ situations:
     objectives:
       - label: { en: State your budget, ko: 예산 밝히기 }
         phrases: [six hundred, ceiling|maximum]
-        follow_up: How far apart are we?
+        follow_up: What's your budget?
       - label: { en: Offer trade-offs, ko: 맞바꿀 조건 제시하기 }
         phrases: [lunch|gear|equipment|weekday|quietest|flexible|midweek, mask|fins|picnic|food, any day]
         follow_up: How am I supposed to make up the difference?
@@ -193,11 +193,11 @@ situations:
         follow_up: Are you ready to commit?
     model_answers:
       - That's reasonable on a day when you'd sell out, but six hundred really is our ceiling. What if we went on whichever day is quietest for you and brought our own lunch and gear? That should close most of the gap. If that works, I can leave a deposit right now.
-      - I can see the logic, though I doubt you fill every seat midweek. We can manage six hundred between us. In exchange, we'd be happy to go on a weekday, and you wouldn't need to provide any food or equipment. Throw in a stop at the turtle reef, and we have a deal.
+      - I can see the logic, though I doubt you fill every seat midweek. We can manage six hundred between us. In exchange, we'd be happy to go on a weekday, and you wouldn't need to provide any food or equipment. Throw in a stop at the reef with the turtles, and we have a deal.
     translation:
       title: 여덟 명이 배 한 척을
       prompt: 여덟 명이 단독 스노클링 투어를 하고 싶어요. 업체는 열두 석 값인 800달러를 부르고 일행은 600달러까지 가능해요. 날짜는 조정할 수 있고 점심과 장비도 가져갈 수 있어요. 예산을 밝히고, 맞바꿀 조건을 제시하고, 거래를 매듭지어 보세요.
       opening_line: 배를 단독으로 쓰시려면 열두 석 값을 다 내셔야 해요.
       model_answers:
         - 자리가 다 차는 날이라면 그럴 만하지만 저희는 정말 600달러가 한계예요. 가장 한가한 날에 가고 점심과 장비를 저희가 가져오면 어떨까요? 그러면 차이가 거의 메워질 거예요. 괜찮으시면 지금 바로 계약금을 낼게요.
-        - 무슨 말씀인지는 알겠지만 주중에 자리가 다 차지는 않을 것 같은데요. 저희는 다 합쳐 600달러까지 가능해요. 대신 평일에 가도 좋고 음식이나 장비는 준비하지 않으셔도 돼요. 거북이 산호초에 한 번 들러 주시면 그걸로 계약하죠.
+        - 무슨 말씀인지는 알겠지만 주중에 자리가 다 차지는 않을 것 같은데요. 저희는 다 합쳐 600달러까지 가능해요. 대신 평일에 가도 좋고 음식이나 장비는 준비하지 않으셔도 돼요. 거북이가 있는 산호초에 한 번 들러 주시면 그걸로 계약하죠.

@@ -17,7 +17,7 @@ situations:
         follow_up: Haven't we been having a good time?
       - label: { en: Turn him down clearly, ko: 분명하게 거절하기 }
         phrases: [alone|solo|solitude, on my own, by|to|for myself, independently|separate|space]
-        follow_up: So is that a no?
+        follow_up: So should I change my ticket or not?
       - label: { en: Suggest a way to part, ko: 헤어질 방법 제안하기 }
         phrases: [dinner|drink|farewell|visit|beer, in touch, meet up|again, goodbye|swap|exchange|coffee|reunion]
         follow_up: Is this goodbye, then?
@@ -70,10 +70,10 @@ situations:
     objectives:
       - label: { en: Acknowledge her kindness, ko: 친절에 감사하기 }
         phrases: [$gratitude, kindness, been kind|wonderful|good, indebted|guide]
-        follow_up: After the week we've had together?
+        follow_up: Haven't I taken good care of you this week?
       - label: { en: Refuse without implying suspicion, ko: 의심하는 기색 없이 거절하기 }
         phrases: [rule|customs|security|airline|policy|packed|sealed, regulation|principle|parcel]
-        follow_up: Don't you trust me?
+        follow_up: So will you take it? You do trust me, don't you?
       - label: { en: Offer another way, ko: 다른 방법 제안하기 }
         phrases: [post|mail|courier|postage|ship|shipping, fedex|dhl|delivery|express]
         follow_up: Then how will he get it?
@@ -82,7 +82,7 @@ situations:
       - I'm so grateful for everything, and I wish I could. The trouble is that customs will ask whether I'm carrying anything for someone else, and I'm not comfortable being in that position, whoever it's for. Could we send it by courier instead? I'd be glad to check that it reaches your nephew.
     translation:
       title: 작은 소포 하나만
-      prompt: 관광을 시켜 준 친절한 분이 서울에 있는 조카에게 줄 밀봉된 소포를 비행기로 가져가 달라고 해요. 나는 직접 싸지 않은 짐은 절대 운반하지 않아요. 친절에 감사하고, 의심하는 기색 없이 거절하고, 소포를 보낼 다른 방법을 제안하세요.
+      prompt: 이곳저곳 구경을 시켜 준 친절한 분이 서울에 있는 조카에게 줄 밀봉된 소포를 비행기로 가져가 달라고 해요. 나는 직접 싸지 않은 짐은 절대 운반하지 않아요. 친절에 감사하고, 의심하는 기색 없이 거절하고, 소포를 보낼 다른 방법을 제안하세요.
       opening_line: 무게도 안 나가고 포장도 다 했어요. 괜찮죠?
       model_answers:
         - 그렇게 잘해 주셨는데 거절하려니 마음이 안 좋네요. 결코 못 믿어서가 아니라, 제 가족 것이라도 직접 싸지 않은 건 비행기에 안 가져가는 게 제 원칙이에요. 대신 우체국에 같이 가서 우편 요금은 제가 낼게요.
@@ -105,7 +105,7 @@ situations:
           - $turning_down|uncomfortable & pay|treat|accept|budget|afford|share|dinner
           - uneasy|indebted
           - own way|share
-        follow_up: Why won't you just let me pay?
+        follow_up: So you'll let me pay, right?
       - label: { en: Propose a plan for the trip, ko: 남은 여행 계획 제안하기 }
         phrases:
           - alternate|separately|split|cheaper|market|afterward
@@ -117,14 +117,14 @@ situations:
         follow_up: So what do we do from now on?
     model_answers:
       - That's incredibly generous, and I know it comes from a good place. But I wouldn't feel comfortable letting you pay, because I'd spend the evening keeping score. You should absolutely go, and I'll meet you afterward. For the rest of the trip, could we take turns choosing, so that I can pay my own way?
-      - I'm touched, really, but I'm going to have to pass. It matters to me that we're equals on this trip, and that dinner is simply beyond my budget. I should have said something days ago. How about we do the odd fancy thing separately, and tomorrow you let me show you the night market?
+      - I'm touched, really, but I'm going to have to pass. It matters to me that we're equals on this trip, and that dinner is simply beyond my budget. I should have said something days ago. How about you do the fancier things without me now and then, and tomorrow you let me show you the night market?
     translation:
       title: 내 예산 밖의 여행
       prompt: 함께 여행 중인 친구가 내 형편에 안 맞는 곳만 골라요. 이번엔 400달러짜리 코스 요리를 먹자며 자기가 내겠다는데 마음이 불편해요. 마음 써 준 데 고마워하고, 제안을 사양하고, 남은 여행을 어떻게 할지 제안하세요.
       opening_line: 가격은 보지도 마. 내가 쏘는 거니까 딴소리하기 없기야.
       model_answers:
         - 정말 고맙고 좋은 뜻으로 그러는 것도 알아. 그런데 얻어먹으면 저녁 내내 속으로 셈을 하느라 편치 않을 거야. 너는 꼭 다녀와. 끝나고 만나자. 남은 여행에선 내 몫은 내가 낼 수 있게 번갈아 고르면 어떨까?
-        - 정말 감동인데 이번엔 사양할게. 이 여행에서 우리가 대등한 게 나한텐 중요하고 그 저녁은 내 예산을 완전히 넘어. 며칠 전에 말했어야 했는데. 비싼 데는 가끔 따로 가고, 내일은 내가 야시장을 구경시켜 주면 어때?
+        - 정말 감동인데 이번엔 사양할게. 이 여행에서 우리가 대등한 게 나한텐 중요하고 그 저녁은 내 예산을 완전히 넘어. 며칠 전에 말했어야 했는데. 비싼 데는 가끔 너 혼자 다녀오고, 내일은 내가 야시장을 구경시켜 주면 어때?
 
   - id: en-c1-travel-personal-questions-train
     transfer_of: en-c1-travel-hosts-homemade-brandy
@@ -198,4 +198,4 @@ situations:
       opening_line: 1분이면 돼요. 지금 별 다섯 개 주시면 10퍼센트 돌려드릴게요.
       model_answers:
         - 정말 훌륭한 가이드셨고 이런 평점이 얼마나 중요한지도 알아요. 그래도 할인을 대가로 후기를 쓰는 건 편치 않으니 돈은 넣어 두세요. 대신 오늘 밤에 솔직한 후기를 올려서 성함을 적어 칭찬하고 일정이 늦어진 건 가이드님 탓이 아니었다고 분명히 쓸게요.
-        - 오늘 얼마나 애쓰셨는지 알고 그런 압박을 받으신다니 안타까워요. 죄송하지만 저는 그 자리에서 후기를 쓰지 않고, 양심상 회사에 별 다섯 개를 줄 수도 없어요. 그래도 상사분께 메일을 보내 오늘 가장 좋았던 건 가이드님이었다고 기꺼이 전할게요.
+        - 오늘 얼마나 애쓰셨는지 알고 그런 압박을 받으신다니 안타까워요. 죄송하지만 저는 후기를 즉석에서 쓰지 않고, 양심상 회사에 별 다섯 개를 줄 수도 없어요. 그래도 상사분께 메일을 보내 오늘 가장 좋았던 건 가이드님이었다고 기꺼이 전할게요.

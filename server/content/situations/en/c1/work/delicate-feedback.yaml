@@ -21,12 +21,12 @@ situations:
           - stopped speaking|contributing
           - dominate|intimidated|newer|hesitant|clam
           - go|gone|stay|fall silent|quiet
-        follow_up: What exactly am I doing?
+        follow_up: Is there something I'm doing that bothers people?
       - label: { en: Ask for a specific change, ko: 구체적 변화 요청하기 }
         phrases: [finish|pause|wait|invite|listen, speak|go last, hold back, space|encourage|floor|thought|respond]
         follow_up: What would you like me to do differently?
     model_answers:
-      - Technically, it's been outstanding. There is one thing you may not be aware of. You think so fast that you tend to jump in before others have finished, and a couple of the juniors have stopped contributing. I wonder if you could try speaking last for a while and drawing them out.
+      - Technically, it's been outstanding. There is one thing you may not be aware of. You think so fast that you tend to jump in before others have finished, and a couple of the junior engineers have stopped contributing. I wonder if you could try speaking last for a while and drawing them out.
       - I really value what you bring, and people look up to you, which is why this matters. I've noticed that you sometimes cut colleagues off mid-sentence. I'm sure it's enthusiasm, but it can come across as dismissive, and some have gone quiet. Would you be open to pausing and asking a question before you respond?
     translation:
       title: 말을 끊는 에이스
@@ -34,7 +34,7 @@ situations:
       opening_line: 꽤 흠잡을 데 없는 한 해였던 것 같은데요. 고칠 점이 있을까요?
       model_answers:
         - 기술 면에서는 정말 훌륭했어요. 본인은 모를 수도 있는 게 하나 있어요. 생각이 워낙 빨라서 다른 사람 말이 끝나기 전에 끼어드는 편인데, 후배 두어 명이 의견을 내지 않게 됐어요. 당분간 맨 마지막에 말하면서 그 친구들 생각을 끌어내 보면 어떨까 해요.
-        - 팀에 정말 큰 힘이 되고 다들 믿고 따르는 분이라 하는 말이에요. 가끔 동료 말을 중간에 끊는 걸 봤어요. 열의 때문인 건 알지만 무시하는 것처럼 비칠 수 있고 말수가 준 사람들도 있어요. 대답하기 전에 잠깐 멈추고 질문을 하나 해 보겠어요?
+        - 팀에 정말 큰 힘이 되고 다들 믿고 따르는 분이라 하는 말이에요. 가끔 동료 말을 중간에 끊는 걸 봤어요. 열의 때문인 건 알지만 무시하는 것처럼 비칠 수 있고 말수가 준 사람들도 있어요. 대답하기 전에 잠깐 멈추고 질문을 먼저 해 보면 어떨까요?
 
   - id: en-c1-work-promotion-went-elsewhere
     title: She didn't get the promotion
@@ -52,10 +52,10 @@ situations:
           - gone|went to
           - not go your way
           - unsuccessful|offered|appointed|unfortunately
-        follow_up: Are you saying I didn't get it?
+        follow_up: So did I get it or not?
       - label: { en: Give the real reason, ko: 진짜 이유 말하기 }
         phrases: [budget|financial|finance, spending|forecasting]
-        follow_up: What did they have that I don't?
+        follow_up: What did the decision come down to?
       - label: { en: Offer a path forward, ko: 앞으로의 계획 제시하기 }
         phrases:
           - mentor|training|shadow|plan|course|coach
@@ -64,7 +64,7 @@ situations:
           - develop|development|exposure|opportunity|responsibility
         follow_up: Is there any future for me here?
     model_answers:
-      - I wish it were, and I won't keep you in suspense. I'm afraid the role has gone to someone else. It was very close, and it came down to experience with budgets, not your ability or commitment. I'd like you to take over our project budget next quarter, so that gap is closed by the next opening.
+      - I wish it were, and I won't keep you in suspense. I'm afraid the role has gone to someone else. It was very close, and it came down to experience with budgets, not your ability or commitment. I'd like you to take over our project budget next quarter, so you'll have that experience when the next role opens up.
       - I know this isn't the news you were hoping for, and I'm sorry. The panel chose another candidate, who has managed large budgets for years. That's no reflection on your work, which has been excellent. Take some time, and when you're ready, let's draw up a plan, starting with a mentor in finance.
     translation:
       title: 승진에서 떨어진 팀원
@@ -72,7 +72,7 @@ situations:
       opening_line: 일주일 내내 기다렸어요. 그래서, 좋은 소식인가요?
       model_answers:
         - 그랬으면 좋았을 텐데요. 뜸 들이지 않을게요. 안타깝지만 그 자리는 다른 분에게 갔어요. 차이는 아주 근소했고 능력이나 열의가 아니라 예산 경험에서 갈렸어요. 다음 자리가 날 때까지 그 부분을 채울 수 있게 다음 분기 프로젝트 예산을 맡아 줬으면 해요.
-        - 바라던 소식이 아니라는 걸 알아요. 미안해요. 심사단은 수년간 큰 예산을 관리해 온 다른 후보를 택했어요. 그동안의 업무가 부족해서가 아니에요. 훌륭했어요. 시간을 좀 갖고, 준비되면 재무 쪽 멘토부터 시작해서 계획을 함께 세워 봐요.
+        - 바라던 소식이 아니라는 걸 알아요. 미안해요. 심사단은 수년간 큰 예산을 관리해 온 다른 후보를 택했어요. 일을 못해서가 아니에요. 그동안 정말 잘해 왔어요. 시간을 좀 갖고, 준비되면 재무 쪽 멘토부터 시작해서 계획을 함께 세워 봐요.
 
   - id: en-c1-work-ceo-keynote-too-long
     title: The boss's sixty slides
@@ -96,7 +96,7 @@ situations:
         follow_up: It's tomorrow. What could I change now?
     model_answers:
       - The opening story is superb, and I wouldn't touch a word of it. If I may, my one concern is that the funding request gets a little lost in the technical detail, and investors may tire before they reach it. Moving most of those slides to an appendix would take an hour and lose nothing.
-      - You had me completely with the opening. I just wonder whether people who don't know the product as we do will stay with you for sixty slides. It would be a shame if they missed what we're asking for. Might it be worth bringing that forward and keeping the rest as backup for questions?
+      - You had me completely with the opening. I just wonder whether people who don't know the product as we do will stay with you for sixty slides. It would be a shame if they missed what we're asking for. Might it be worth moving that up front and keeping the rest as backup for questions?
     translation:
       title: 대표님의 슬라이드 60장
       prompt: 대표님이 내일 있을 투자 발표를 자랑스럽게 리허설해 보여요. 도입부 이야기는 훌륭하지만 기술 설명으로 가득한 슬라이드 60장에 투자 요청이 묻혀요. 좋은 점을 말하고, 문제를 요령 있게 제기하고, 하룻밤에 가능한 수정안을 제안하세요.
@@ -121,14 +121,14 @@ situations:
         phrases:
           - dark|gloomy|frighten|scary|scare|nervous|somber|moody|anxious
           - eerie|spooky|unsettling|intimidating|vague
-        follow_up: What's wrong with them?
+        follow_up: Is there any reason they wouldn't work for the clinic?
       - label: { en: Agree on a next step, ko: 다음 단계 정하기 }
         phrases:
           - sketch|brighter|revise|revision|rework|reference|lighter|palette|version
           - cheerful|playful|colorful|warmer|redo|draft
         follow_up: Where do we go from here?
     model_answers:
-      - They're stunning, and I'd happily hang one at home. The difficulty is that the audience is nervous five-year-olds, and I'm afraid the mood is rather too dark for them. That's partly on me, as my brief was vague. Could you try a couple of brighter sketches? We'll pay for the extra round, of course.
+      - They're stunning, and I'd happily hang one at home. The difficulty is that the audience is nervous five-year-olds, and I'm afraid the mood is a little too dark for them. That's partly on me, as my brief was vague. Could you try a couple of brighter sketches? We'll pay for the extra round, of course.
       - The care you've taken shows in every line, and that makes this hard to say. I should have been much clearer about the tone, because I worry these might frighten a child in a waiting room. The characters themselves are lovely, so what if we kept them and I sent you some references for a lighter palette?
     translation:
       title: 아름답지만 요청과 달라요
@@ -145,7 +145,7 @@ situations:
     register: polite
     partner: Project lead
     prompt: The board has canceled a project that your colleague has led for eight months, because the company is leaving that market. Nobody will lose their job, and her technology can be reused. Tell her the decision, separate it from her performance, and explain what happens next.
-    opening_line: Perfect timing! We've just got the prototype working. Want to see?
+    opening_line: Perfect timing! We just got the prototype working. Want to see?
     objectives:
       - label: { en: Tell her the decision, ko: 결정 알리기 }
         phrases:
@@ -174,7 +174,7 @@ situations:
       opening_line: 마침 잘 오셨어요! 방금 시제품이 돌아가기 시작했어요. 보실래요?
       model_answers:
         - 보고 싶은데 먼저 할 말이 있어요. 쉽지 않은 얘기예요. 이사회가 프로젝트를 중단하기로 했어요. 그 시장에서 아예 철수하는 거라 팀이 뭘 잘못해서가 아니에요. 자리를 잃는 사람은 없고, 그 기술을 다음 제품의 핵심으로 삼고 싶어요.
-        - 그러니 더 말하기 어렵네요. 정말 미안해요. 프로젝트가 중단되는데, 제가 직접 전하고 싶었어요. 순전히 전략적인 결정이고, 맡은 일은 모두 훌륭히 해내셨어요. 나가는 사람은 없어요. 마음이 좀 정리되면 만든 것을 어떻게 다시 쓸지 이야기해요.
+        - 그러니 더 말하기 어렵네요. 정말 미안해요. 프로젝트가 중단되는데, 제가 직접 전하고 싶었어요. 순전히 전략적인 결정이고, 맡은 일은 모두 훌륭히 해내셨어요. 회사를 나가야 하는 사람은 없어요. 마음이 좀 정리되면 만든 것을 어떻게 다시 쓸지 이야기해요.
 
   - id: en-c1-work-colleagues-perfume
     transfer_of: en-c1-work-ceo-keynote-too-long
@@ -182,8 +182,8 @@ situations:
     icon: rose
     register: polite
     partner: Colleague at the next desk
-    prompt: A new colleague whom you like wears a strong perfume that gives you headaches in your small shared office. You have asked her for a quiet word. Lead in gently, explain the problem without embarrassing her, and make a modest request.
-    opening_line: You wanted a word? Oh no, have I done something wrong?
+    prompt: A new colleague whom you like wears a strong perfume that gives you headaches in your small shared office. You have asked to speak to her privately. Lead in gently, explain the problem without embarrassing her, and make a modest request.
+    opening_line: You wanted to talk? Oh no, have I done something wrong?
     objectives:
       - label: { en: Lead in gently, ko: 부드럽게 말 꺼내기 }
         phrases:
@@ -204,8 +204,8 @@ situations:
       - You've done nothing wrong, and there's no way you could have known. I hope you don't mind my mentioning it, but scents tend to trigger my migraines, and this room has hardly any ventilation. I was wondering if you might save that perfume for after work. And do tell me if anything I do bothers you.
     translation:
       title: 향수 이야기를 꺼내며
-      prompt: 호감이 가는 새 동료가 진한 향수를 쓰는데 좁은 사무실을 같이 쓰다 보니 머리가 아파요. 조용히 이야기하자고 청했어요. 부드럽게 말을 꺼내고, 민망하지 않게 문제를 설명하고, 부담 없는 부탁을 하세요.
+      prompt: 사이좋게 지내는 새 동료가 진한 향수를 쓰는데 좁은 사무실을 같이 쓰다 보니 머리가 아파요. 조용히 이야기하자고 청했어요. 부드럽게 말을 꺼내고, 민망하지 않게 문제를 설명하고, 부담 없는 부탁을 하세요.
       opening_line: 하실 말씀 있다고요? 어머, 제가 뭐 잘못했나요?
       model_answers:
         - 전혀요, 같이 사무실 쓰는 거 정말 좋아요. 좀 민망한 얘기인데 사실 제 문제예요. 향수가 참 좋은데 제가 향에 유난히 예민해서 방이 좁다 보니 머리가 아프더라고요. 둘 다 출근하는 날엔 조금만 덜 뿌려 주실 수 있을까요?
-        - 잘못하신 건 없어요. 모르시는 게 당연하고요. 이런 말 해도 괜찮을지 모르겠는데, 제가 향을 맡으면 편두통이 오는 편이고 이 방은 환기가 거의 안 되거든요. 그 향수는 퇴근 후에 쓰시면 어떨까 해서요. 저한테도 불편한 점이 있으면 꼭 말씀해 주시고요.
+        - 잘못하신 건 없어요. 모르시는 게 당연하고요. 이런 말 해도 괜찮을지 모르겠는데, 제가 향을 맡으면 편두통이 오는 편이고 이 방은 환기가 거의 안 되거든요. 그 향수는 퇴근 후에 쓰시면 어떨까 해서요. 저 때문에 불편한 점이 있으면 꼭 말씀해 주시고요.

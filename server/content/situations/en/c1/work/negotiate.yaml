@@ -6,8 +6,8 @@ situations:
     icon: trending-up
     register: polite
     partner: Supplier's account manager
-    prompt: Your main supplier announces a 12 percent price increase. You can absorb about 5, and you have the authority to offer a two-year contract or faster payment. Push back on the figure, make a counteroffer, and tie it to a concession.
-    opening_line: Our costs have soared. I'm afraid it's twelve percent from January.
+    prompt: Your main supplier announces a 12 percent price increase. You can absorb about 5 percent, and you have the authority to offer a two-year contract or faster payment. Push back on the figure, make a counteroffer, and tie it to a concession.
+    opening_line: Our costs have soared. I'm afraid prices are going up twelve percent in January.
     objectives:
       - label: { en: Push back on the figure, ko: 인상 폭에 이의 제기하기 }
         phrases:
@@ -62,8 +62,8 @@ situations:
           - preferable|sensible|wiser|favour
         follow_up: Which would you choose?
     model_answers:
-      - I'd love to build it, but it's a month's work, so something has to give. We could keep the date, provided that we drop the blog and the gallery. Alternatively, we launch as planned and add booking as a second phase, at a reduced rate. I'd recommend the latter, since nothing gets rushed.
-      - It looks small from the outside, but it needs four weeks and we have three. If you can stretch the budget to cover an extra developer, I can commit to the original date. Failing that, I'd hold the price in exchange for moving the launch. Honestly, the second is the safer bet.
+      - I'd love to build it, but it's a month's work, so something has to give. We could keep the date, provided that we drop the blog and the gallery. Alternatively, we could launch as planned and add booking as a second phase, at a reduced rate. I'd recommend the latter, since nothing gets rushed.
+      - It looks small from the outside, but it needs four weeks and we have three. If you can stretch the budget to cover an extra developer, I can commit to the original date. Failing that, I'd keep the price the same if we could push back the launch. Honestly, the second is the safer bet.
     translation:
       title: 기능은 추가, 기한은 그대로
       prompt: 출시 3주 전에 고객이 일정과 예산은 그대로 두고 예약 시스템을 추가해 달래요. 한 달은 걸리는 일이에요. 제약을 분명히 하고, 서로 다른 절충안 두 가지를 내고, 추천하는 쪽으로 이끄세요.
@@ -78,7 +78,7 @@ situations:
     register: polite
     partner: Head of another team
     prompt: Another department head wants your best analyst, Grace, full-time for three months. You have an audit in April, and you have long wanted some of his designer's time. Explain what you need to protect, offer a partial arrangement, and ask for something in return.
-    opening_line: It's the CEO's pet project, and I need Grace from Monday.
+    opening_line: It's the CEO's pet project, and I need Grace starting Monday.
     objectives:
       - label: { en: Explain what you must protect, ko: 지켜야 할 것 설명하기 }
         phrases: [audit|april, compliance]
@@ -88,7 +88,7 @@ situations:
         follow_up: How much of her time can I have?
       - label: { en: Ask for something in return, ko: 대가 요청하기 }
         phrases: [designer|design, mockup|ux]
-        follow_up: And what do you want for it?
+        follow_up: And what would you want in return?
     model_answers:
       - I want the project to succeed, but losing Grace entirely would put our April audit at risk. I could spare her three days a week, on the understanding that she comes back full-time for that month. In return, I'd like some of your designer's time for our dashboard. Would that work for you?
       - Three months is a nonstarter with the auditors coming, and the audit matters to the CEO too. Here's what I can offer. You get her exclusively for six weeks, while you're setting things up, provided that I can borrow your designer for the same period and we put the return date in writing.
@@ -111,7 +111,7 @@ situations:
     objectives:
       - label: { en: Voice your concern, ko: 우려 밝히기 }
         phrases: [risk|guarantee|locked|tie|commitment|exposed|untested, concern|assurance|unproven]
-        follow_up: Don't you have confidence in us?
+        follow_up: Do you have any concerns about five years?
       - label: { en: Propose a shorter term, ko: 기간 역제안하기 }
         phrases: [two years, twenty four months, shorter|renewable]
         follow_up: How long would you give us?
@@ -153,16 +153,16 @@ situations:
           - days|time off
           - extra leave
           - perk|flexible|flexibility|support|budget
-        follow_up: And until then?
+        follow_up: And what would you need between now and July?
     model_answers:
-      - I'm definitely interested, and I understand that your hands are tied for now. Still, it's effectively two jobs. I'd be willing to start next month, provided that we agree in writing on a raise from July. In the meantime, I'd want the title to reflect the role, along with an extra week of vacation.
-      - I'd love to take it on, so let's look at what isn't frozen. If you can commit to a salary review in July, backdated to my start, I can live with the wait. What I'd need in return right away is a deputy for my current team, or both groups will end up shortchanged.
+      - I'm definitely interested, and I understand that your hands are tied for now. Still, it's effectively two jobs. I'd be willing to start next month, provided that we agree in writing on a raise starting in July. In the meantime, I'd want the title to reflect the role, along with an extra week of vacation.
+      - I'd love to take it on, so let's look at what isn't frozen. If you can commit to a salary review in July, retroactive to my start date, I can live with the wait. What I'd need in return right away is a deputy for my current team, or both groups will end up shortchanged.
     translation:
       title: 일은 늘고 연봉은 그대로
       prompt: 이사님이 팀을 하나 더 맡아 달라는데 연봉은 7월까지 동결이에요. 관심은 있지만 대가 없이는 싫어요. 관심을 표하고, 연봉에 대한 약속을 받아 내고, 그때까지의 보상을 요청하세요.
-      opening_line: 좋은 기회예요. 다만 지금 당장 돈은 어떻게 해 줄 수가 없어요.
+      opening_line: 좋은 기회예요. 다만 지금 당장 연봉은 어떻게 해 줄 수가 없어요.
       model_answers:
-        - 분명히 관심 있고 지금은 어쩔 수 없으시다는 것도 이해합니다. 그래도 사실상 두 사람 몫이에요. 7월부터 인상한다고 서면으로 합의해 주시면 다음 달에 시작하겠습니다. 그동안은 역할에 맞는 직함과 휴가 일주일을 더 받고 싶습니다.
+        - 물론 관심이 있고 지금은 어쩔 수 없으시다는 것도 이해합니다. 그래도 사실상 두 사람 몫이에요. 7월부터 인상한다고 서면으로 합의해 주시면 다음 달에 시작하겠습니다. 그동안은 역할에 맞는 직함과 휴가 일주일을 더 받고 싶습니다.
         - 꼭 맡고 싶으니 연봉 말고 조정할 수 있는 부분을 살펴보죠. 7월에 연봉을 재검토하고 시작 시점부터 소급해 주신다고 약속하시면 기다릴 수 있습니다. 대신 당장 필요한 건 지금 팀의 부팀장입니다. 아니면 두 팀 다 소홀해질 거예요.
 
   - id: en-c1-work-office-lease-renewal
@@ -180,7 +180,7 @@ situations:
           - other building|offer|option
           - on time
           - unoccupied|elsewhere|floors|loyal
-        follow_up: Why should you pay less than the market?
+        follow_up: Why should you pay less than the market rate?
       - label: { en: Propose terms on the rent, ko: 임대료 조건 제안하기 }
         phrases: [freeze|flat|rent-free, current rent|rate, two|three|four|five percent, unchanged|cap|reduction|hold]
         follow_up: What rent are you proposing?
@@ -191,9 +191,9 @@ situations:
           - year three
           - third year
           - outgrow|termination|sublease|shorter
-        follow_up: And you'd commit to the full five?
+        follow_up: And you'd commit to the full five years, with no early exit?
     model_answers:
-      - With two floors standing empty, I suspect a reliable tenant is worth rather more to you than eight percent. We'd be prepared to sign for five years at a three percent increase, provided that there's a break clause after year three. And if we do expand, we'd look at your vacant space first.
+      - With two floors standing empty, I suspect a reliable tenant is worth more to you than an extra eight percent. We'd be prepared to sign for five years at a three percent increase, provided that there's an option to terminate after year three. And if we do expand, we'd look at your vacant space first.
       - We'd like to stay, but we do have other options, and we've paid on time for six years. If you kept the current rent for the first two years, we could accept modest increases after that. In exchange for the longer term, though, we'd need the right to sublet should we outgrow the place.
     translation:
       title: 사무실 임대 재계약

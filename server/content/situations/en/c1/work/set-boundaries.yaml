@@ -14,7 +14,7 @@ situations:
         follow_up: I don't offer this to just anyone.
       - label: { en: Decline with a reason, ko: 이유를 들어 거절하기 }
         phrases: [migration|october|stretched|capacity|bandwidth, plate|overcommitted|workload|justice]
-        follow_up: What's standing in the way?
+        follow_up: So is that a yes, or is something standing in the way?
       - label: { en: Offer something smaller, ko: 부담이 덜한 역할 제안하기 }
         phrases:
           - recommend|review|advise|suggest|attend|nominate|input|contribute
@@ -30,8 +30,8 @@ situations:
       prompt: 부사장님이 주목받는 위원회의 위원장을 맡아 달라고 직접 청해요. 나는 10월까지 이어지는 시스템 이전 작업으로 이미 여력이 없어요. 제안에 감사를 표하고, 납득할 만한 이유로 거절하고, 부담이 덜한 역할을 제안하세요.
       opening_line: 적임자로 제일 먼저 떠올랐어요. 맡아 주리라 믿어요.
       model_answers:
-        - 저를 떠올려 주셔서 영광이고 올해만 아니었다면 바로 맡았을 겁니다. 하지만 이전 작업이 10월까지 이어져 그 일에 제대로 힘을 쏟을 형편이 못 됩니다. 대신 위원회의 제안서는 검토할 수 있고 위원장으로는 대니얼을 적극 추천합니다.
-        - 감사합니다. 그렇게 말씀해 주시니 큰 힘이 됩니다. 죄송하지만 사양해야겠습니다. 맡게 되면 중요한 두 가지를 다 그르치게 되는데 이전 작업은 이미 약속드린 일이니까요. 누가 이끌든 기꺼이 의논 상대가 되겠고 내년에 다시 고려해 주시면 좋겠습니다.
+        - 저를 떠올려 주셔서 영광이고 올해만 아니었다면 바로 맡았을 겁니다. 하지만 시스템 이전이 10월까지 이어져 위원회 일에 제대로 힘을 쏟을 형편이 못 됩니다. 대신 위원회의 제안서는 검토할 수 있고 위원장으로는 대니얼을 적극 추천합니다.
+        - 감사합니다. 그렇게 말씀해 주시니 큰 힘이 됩니다. 죄송하지만 사양해야겠습니다. 맡게 되면 중요한 두 가지를 다 그르치게 되는데 시스템 이전은 이미 약속드린 일이니까요. 누가 이끌든 기꺼이 의논 상대가 되겠고 내년에 다시 고려해 주시면 좋겠습니다.
 
   - id: en-c1-work-midnight-messages
     title: Messages at midnight
@@ -56,7 +56,7 @@ situations:
         phrases: [emergency|urgent|hotline|on-call|critical, helpline|duty|crisis]
         follow_up: And if something really can't wait?
     model_answers:
-      - I'm sorry you were left wondering, and I should have been clearer from the start. Your account is a real priority, but I'm not able to respond in the evenings or on weekends. Anything you send will be answered by ten the next working day, and for a genuine emergency, our on-call line is always staffed.
+      - I'm sorry you were left wondering, and I should have been clearer from the start. Your account is a real priority, but I'm not able to respond in the evenings or on weekends. Anything you send will be answered by ten the next business day, and for a genuine emergency, our on-call line is always staffed.
       - I value our work together, and I want you to get my best thinking, which you won't at eleven at night. So I make it a rule to keep client matters to business hours, and I'd ask you to use my work email. If something is truly urgent, the support desk can reach me within minutes.
     translation:
       title: 한밤중의 메시지
@@ -83,12 +83,12 @@ situations:
           - never|not ... see|saw|seen ... lead|manage
           - right|best person
           - leadership|credible|endorse|observe|witness
-        follow_up: Why can't you write it?
+        follow_up: So you'll write it for me?
       - label: { en: Offer other help, ko: 다른 도움 제안하기 }
         phrases:
           - resume|interview|application|confirm|technical|introduce|practise
           - proofread|mock|prepare|connect|linkedin
-        follow_up: Is there anything you can do?
+        follow_up: Is there any other way you could help?
     model_answers:
       - I'm flattered you asked, and I hope you get it. But I don't think I'm the right person, since I never saw you manage anyone, and a vague letter could do you more harm than good. What I can do is go over your résumé or run a practice interview with you.
       - That's an exciting step, and I enjoyed working with you. I'm afraid I wouldn't feel comfortable vouching for your leadership, though, as we overlapped so briefly, and they'd see through it the moment they called me. I'd be happy to confirm the technical work we did together, if that would be of any use.
@@ -111,13 +111,13 @@ situations:
     objectives:
       - label: { en: Show goodwill, ko: 호의 보이기 }
         phrases: [$gratitude, enjoyed|rooting|succeed|exciting|useful|promising, pleasure|glad|believe|venture]
-        follow_up: I thought you liked the project?
+        follow_up: You do like the project, don't you?
       - label: { en: Draw the line, ko: 선 긋기 }
         phrases: [favour|unpaid|living, for free, paying clients, charge, professional|billable|informal|consulting]
         follow_up: Couldn't you just take a quick look?
       - label: { en: Say how you could work together, ko: 함께 일할 방법 말하기 }
         phrases: [proposal|quote|rate|package|session|workshop|fee|hire, engagement|retainer|contract|hourly|formal]
-        follow_up: So what would it take?
+        follow_up: So what would it take to get your help?
     model_answers:
       - I've really enjoyed our chats, and I'm rooting for you. A full strategy review is what I do for a living, though, so it's not something I can take on as a favor. If you'd like to do it properly, I'll send you a proposal, and I do have a reduced rate for startups.
       - I'm glad the advice has been useful, and the plan deserves more than a skim over coffee. This is where I have to draw the line, as it wouldn't be fair to my paying clients. Why don't we book a half-day session? And if the budget isn't there yet, no hard feelings at all.
@@ -127,7 +127,7 @@ situations:
       opening_line: 30쪽밖에 안 돼요. 커피는 당연히 또 제가 살게요!
       model_answers:
         - 그동안 이야기 즐거웠고 응원하고 있어요. 다만 전략 전체를 검토하는 건 제 생업이라 그냥 해 드릴 수 있는 일이 아니에요. 제대로 해 보고 싶으시면 제안서를 보내 드릴게요. 스타트업에는 할인 요금도 있어요.
-        - 조언이 도움이 됐다니 기쁘고, 그 계획은 커피 마시며 훑어볼 게 아니에요. 비용을 내는 고객들에게 공평하지 않으니 여기서는 선을 그어야겠어요. 반나절 자문을 잡는 건 어때요? 아직 예산이 없으셔도 전혀 서운하지 않아요.
+        - 조언이 도움이 됐다니 기쁘고, 그 계획은 커피 마시며 대충 훑어보기엔 아까워요. 비용을 내는 고객들에게 공평하지 않으니 여기서는 선을 그어야겠어요. 반나절 자문을 잡는 건 어때요? 아직 예산이 없으셔도 전혀 서운하지 않아요.
 
   - id: en-c1-work-backdate-the-invoice
     transfer_of: en-c1-work-midnight-messages
@@ -135,7 +135,7 @@ situations:
     icon: calculator
     register: polite
     partner: Sales manager
-    prompt: You work in accounting. A sales manager you get along with asks you to date an April contract in March so that his team hits its quarterly target. Show that you understand the pressure, refuse without lecturing him, and suggest a legitimate route.
+    prompt: You work in accounting. A sales manager you get along with asks you to backdate an April contract to March so that his team hits its quarterly target. Show that you understand the pressure, refuse without lecturing him, and suggest a legitimate route.
     opening_line: It's two days. Six people's bonuses depend on it. Who would ever know?
     objectives:
       - label: { en: Show understanding, ko: 이해한다고 말하기 }
@@ -154,7 +154,7 @@ situations:
           - make ... case
           - leadership|escalate|approve|boss
           - next quarter
-        follow_up: Then what do I tell my team?
+        follow_up: Is there any other way to get them their bonuses?
     model_answers:
       - I know how hard your team worked, and missing by two days is painful. But changing the date isn't something I can do, and it would leave us both exposed in an audit. What I can do is write a note confirming the deal was essentially complete, so you can ask the director for an exception.
       - I sympathize, and I'd help if there were any room for judgment. There isn't, I'm afraid, so it has to go in the books as April. It seems to me the real problem is the bonus rule, and I'd gladly come with you to management and make the case for your people.
