@@ -25,6 +25,7 @@ from malmun.moderation import decisions, report_queue
 from malmun.moderation.models import AiDecision, Moderator, PartnerDecision
 
 Outcome = Literal[PartnerDecision, AiDecision, "alreadyDecided"]
+LiftOutcome = Literal["lifted", "alreadyOver"]
 FormText = Annotated[str, Form()]
 
 
@@ -162,10 +163,13 @@ async def show_ai_reports(
 
 @router.get("/history")
 async def show_history(
-    visit: CurrentVisit, database: Database, before: AwareDatetime | None = None
+    visit: CurrentVisit,
+    database: Database,
+    before: AwareDatetime | None = None,
+    outcome: LiftOutcome | None = None,
 ) -> Response:
     history = await report_queue.list_decided_reports(database, before)
-    return await render_tab("history.html", visit, database, history=history, outcome=None)
+    return await render_tab("history.html", visit, database, history=history, outcome=outcome)
 
 
 @router.post("/reports/{report_id}")
@@ -179,6 +183,12 @@ async def decide_report(
         database, visit.moderator, report_id, decision, visit.now
     )
     return pages.redirect_to(f"?outcome={decision if is_applied else 'alreadyDecided'}")
+
+
+@router.post("/reports/{report_id}/lift")
+async def lift_suspension(report_id: UUID, visit: FormVisit, database: Database) -> Response:
+    is_lifted = await decisions.lift_suspension(database, visit.moderator, report_id, visit.now)
+    return pages.redirect_to(f"/history?outcome={'lifted' if is_lifted else 'alreadyOver'}")
 
 
 @router.post("/ai-reports/{report_id}")

@@ -1,13 +1,13 @@
 """What a moderator does with a report."""
 
-from datetime import datetime, timedelta
+from datetime import datetime
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import func, update
+from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from malmun.accounts.models import PERMANENT_SUSPENSION_END, User
+from malmun.accounts.models import User
 from malmun.core.errors import NotFoundError
 from malmun.missions.sessions import lock_queue, remove_from_missions
 from malmun.moderation.models import (
@@ -20,9 +20,16 @@ from malmun.moderation.models import (
 )
 from malmun.notifications.service import enqueue_push
 
-SUSPENSION_DURATIONS = {"suspend1Day": timedelta(days=1), "suspend7Days": timedelta(days=7)}
-
 ReportType = TypeVar("ReportType", Report, AiReport)
+
+
+async def lock_report(
+    database: AsyncSession, report_class: type[ReportType], report_id: UUID
+) -> ReportType:
+    report = await database.get(report_class, report_id, with_for_update=True)
+    if report is None:
+        raise NotFoundError(f"report {report_id} does not exist")
+    return report
 
 
 async def close_report(
@@ -34,9 +41,7 @@ async def close_report(
     now: datetime,
 ) -> ReportType | None:
     """Returns None if the report was decided already."""
-    report = await database.get(report_class, report_id, with_for_update=True)
-    if report is None:
-        raise NotFoundError(f"report {report_id} does not exist")
+    report = await lock_report(database, report_class, report_id)
     if report.status != "open":
         return None
     report.status = "dismissed" if decision == "dismiss" else "actioned"
@@ -56,9 +61,7 @@ async def decide_report(
     """Returns False if the report was decided already."""
     await lock_queue(database)
     report = await close_report(database, Report, report_id, moderator, decision, now)
-    if report and report.reported_id and decision != "dismiss":
-        duration = SUSPENSION_DURATIONS.get(decision)
-        until = now + duration if duration else PERMANENT_SUSPENSION_END
+    if report and report.reported_id and (until := report.get_suspension_end(now)):
         await suspend_user(database, report.reported_id, until, now)
     return report is not None
 
@@ -84,3 +87,22 @@ async def suspend_user(
         .values(suspended_until=func.greatest(User.suspended_until, until))
     )
     await remove_from_missions(database, user_id, now, is_suspended=True)
+
+
+async def lift_suspension(
+    database: AsyncSession, moderator: Moderator, report_id: UUID, now: datetime
+) -> bool:
+    """Returns False if the report's suspension is over. Those of other reports remain."""
+    await lock_queue(database)
+    report = await lock_report(database, Report, report_id)
+    if report.get_suspension_end(now) is None:
+        return False
+    report.lifted_at, report.lifted_by_id = now, moderator.id
+    reports = await database.scalars(select(Report).where(Report.reported_id == report.reported_id))
+    remaining_ends = [end for each in reports if (end := each.get_suspension_end(now))]
+    await database.execute(
+        update(User)
+        .where(User.id == report.reported_id)
+        .values(suspended_until=max(remaining_ends, default=None))
+    )
+    return True

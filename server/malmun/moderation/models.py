@@ -1,4 +1,4 @@
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from typing import Annotated, Any, Literal
 from uuid import UUID
 
@@ -15,7 +15,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column, relationship
 
-from malmun.accounts.models import User
+from malmun.accounts.models import PERMANENT_SUSPENSION_END, User
 from malmun.core.models import NOT_EXPORTED, Base, OwnerId, PrimaryId
 from malmun.core.vocabulary import Language
 from malmun.moderation.schemas import AiReportReason, ReportReason
@@ -30,6 +30,7 @@ Decision = Literal[PartnerDecision, AiDecision]
 AnonymisedId = Annotated[UUID | None, mapped_column(ForeignKey("users.id", ondelete="SET NULL"))]
 
 IS_OPEN = text("status = 'open'")
+SUSPENSION_DURATIONS = {"suspend1Day": timedelta(days=1), "suspend7Days": timedelta(days=7)}
 
 
 class Moderator(Base):
@@ -68,8 +69,9 @@ class BaseReport(Base):
     moderator_id: Mapped[UUID | None] = mapped_column(ForeignKey("moderators.id"))
 
     @declared_attr
-    def moderator(cls) -> Mapped[Moderator | None]:  # noqa: N805
-        return relationship(lazy="raise")
+    @classmethod
+    def moderator(cls) -> Mapped[Moderator | None]:
+        return relationship(foreign_keys=cls.moderator_id, lazy="raise")
 
 
 class Report(BaseReport):
@@ -88,9 +90,22 @@ class Report(BaseReport):
     )
     mission_title: Mapped[str]
     reason: Mapped[ReportReason] = mapped_column(Text)
+    # These two record who lifted the suspension that `decision` imposed.
+    lifted_at: Mapped[datetime | None] = mapped_column(info=NOT_EXPORTED)
+    lifted_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("moderators.id"))
 
     reporter: Mapped[User | None] = relationship(foreign_keys=reporter_id, lazy="raise")
     reported: Mapped[User | None] = relationship(foreign_keys=reported_id, lazy="raise")
+    lifted_by: Mapped[Moderator | None] = relationship(foreign_keys=lifted_by_id, lazy="raise")
+
+    def get_suspension_end(self, now: datetime) -> datetime | None:
+        """None unless this report's decision suspends an existing account at `now`."""
+        if self.status != "actioned" or self.lifted_at or self.reported_id is None:
+            return None
+        if self.decided_at and self.decision in SUSPENSION_DURATIONS:
+            end = self.decided_at + SUSPENSION_DURATIONS[self.decision]
+            return end if end > now else None
+        return PERMANENT_SUSPENSION_END
 
 
 class AiReport(BaseReport):

@@ -87,12 +87,15 @@ async def list_open_ai_reports(database: AsyncSession) -> list[AiReport]:
 async def list_decided_reports(database: AsyncSession, before: datetime | None) -> History:
     """Reports of both kinds that were decided before `before`, latest decision first."""
     reports: list[BaseReport] = []
-    for table, user in ((Report, Report.reported), (AiReport, AiReport.reporter)):
+    for table, relationships in (
+        (Report, (Report.moderator, Report.reported, Report.lifted_by)),
+        (AiReport, (AiReport.moderator,)),
+    ):
         reports += await database.scalars(
             select(table)
             .where(table.decided_at < before if before else table.decided_at.is_not(None))
             .order_by(table.decided_at.desc())
-            .options(joinedload(table.moderator), joinedload(user))
+            .options(*map(joinedload, relationships))
             .limit(PAGE_SIZE + 1)
         )
     reports.sort(key=lambda report: cast(datetime, report.decided_at), reverse=True)

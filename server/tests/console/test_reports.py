@@ -10,18 +10,8 @@ from tests.support.feedback import get_say_items
 from tests.support.missions import grant_premium, leave_call
 
 
-@pytest.fixture
-async def report(live_call, first):
-    """`first` reports `second` during their call."""
-    await first.post_control("/reports", reason="harassment", note="Insulted my accent")
-
-
 async def get_email(player):
     return (await player.learner.get("/me"))["email"]
-
-
-async def get_suspension(player):
-    return (await player.learner.get("/missions"))["suspension"]
 
 
 async def test_the_queue_shows_who_why_and_when(console, report, first, second):
@@ -70,7 +60,7 @@ async def test_a_report_survives_the_deletion_of_both_users(console, report, con
 async def test_a_decision_without_the_csrf_token_changes_nothing(console, report, second):
     response = await console.decide_report("suspend1Day", csrf_token="forged")
 
-    assert (response.status_code, await get_suspension(second)) == (403, None)
+    assert (response.status_code, await second.get_suspension()) == (403, None)
 
 
 async def test_an_unknown_decision_is_refused(console, report):
@@ -83,7 +73,7 @@ async def test_dismissing_records_the_moderator_and_suspends_nobody(console, rep
     [card] = await console.list_cards("/history")
     assert "Dismissed" in card
     assert MODERATOR_EMAIL in card
-    assert (await console.list_cards(), await get_suspension(second)) == ([], None)
+    assert (await console.list_cards(), await second.get_suspension()) == ([], None)
 
 
 @pytest.mark.parametrize(("decision", "days"), [("suspend1Day", 1), ("suspend7Days", 7)])
@@ -92,7 +82,7 @@ async def test_a_suspension_has_its_end_in_the_lobby(
 ):
     await console.decide_report(decision)
 
-    remaining = datetime.fromisoformat((await get_suspension(second))["until"]) - clock.get_time()
+    remaining = datetime.fromisoformat((await second.get_suspension())["until"]) - clock.get_time()
     assert round(remaining / timedelta(days=1), 2) == days
 
 
@@ -102,7 +92,7 @@ async def test_a_later_shorter_suspension_leaves_a_permanent_one(console, report
 
     await console.decide_report("suspend1Day")
 
-    assert await get_suspension(second) == {"until": None}
+    assert await second.get_suspension() == {"until": None}
 
 
 async def test_a_suspension_ends_the_call(console, report, first, second):
@@ -154,7 +144,7 @@ async def test_only_the_first_of_two_decisions_applies(console, report, second):
     response = await console.submit_form(form, decision="suspendPermanently")
 
     assert response.headers["location"].endswith("alreadyDecided")
-    assert await get_suspension(second) is None
+    assert await second.get_suspension() is None
 
 
 async def test_the_history_links_to_older_decisions(console, report, first, monkeypatch):

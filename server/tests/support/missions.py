@@ -44,6 +44,9 @@ class Player:
     async def get_remaining_quota(self):
         return (await self.learner.get("/missions"))["quota"]["remaining"]
 
+    async def get_suspension(self):
+        return (await self.learner.get("/missions"))["suspension"]
+
     async def post_control(self, path, **fields):
         body = {"sessionId": self.session_id, **fields}
         response = await self.learner.request("POST", path, json=body)

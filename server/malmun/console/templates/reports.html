@@ -36,7 +36,7 @@
       {% for earlier in entry.earlier_reports %}
       <li>
         <div class="row">
-          <strong>{{ parts.REASONS[earlier.reason] }} · {{ parts.DECISIONS.get(earlier.decision, "Open") }}</strong>
+          <strong>{{ parts.REASONS[earlier.reason] }} · {{ parts.DECISIONS.get(earlier.decision, "Open") }}{{ ", then lifted" if earlier.lifted_at }}</strong>
           {{ parts.render_time(earlier.created_at) }}
         </div>
         {{ parts.render_note(earlier) }}

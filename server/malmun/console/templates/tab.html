@@ -31,6 +31,10 @@
   <p class="lead">{% block lead %}{% endblock %}</p>
   {% if outcome == "alreadyDecided" %}
   <p class="notice warning" role="status">That report was already decided. See History.</p>
+  {% elif outcome == "alreadyOver" %}
+  <p class="notice warning" role="status">That suspension was already over.</p>
+  {% elif outcome == "lifted" %}
+  <p class="notice" role="status">Suspension lifted. Any suspension from another report still applies.</p>
   {% elif outcome %}
   <p class="notice" role="status">{{ parts.DECISIONS[outcome] }}. The report is now in History.</p>
   {% endif %}
