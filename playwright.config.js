@@ -40,7 +40,8 @@ const screenshotProjects = Object.entries(LOCALES).flatMap(([uiLang, locale]) =>
 
 function selectProjects() {
   if (process.env.E2E_SCREENSHOTS) return screenshotProjects;
-  if (process.env.E2E_BENCHMARKS) return [{ name: 'benchmarks', testDir: 'e2e/benchmarks' }];
+  if (process.env.E2E_BENCHMARKS)
+    return [{ name: 'benchmarks', testDir: 'e2e/benchmarks', timeout: 600_000 }];
   return [{ name: 'e2e', testDir: 'e2e', testIgnore: ['e2e/screenshots/**', 'e2e/benchmarks/**'] }];
 }
 
