@@ -69,6 +69,8 @@ async def store_ai_report(
         .on_conflict_do_update(
             index_elements=[AiReport.reporter_id, AiReport.output_kind, AiReport.output_id],
             set_=request.model_dump(),
+            # The history shows what the moderator read.
+            where=AiReport.status == "open",
         )
     )
 

@@ -48,3 +48,14 @@ async def test_a_long_note_is_refused(learner):
     response = await report_first_item(learner, await learner.reach_think(), note="x" * 1001)
 
     assert get_error(response) == (422, "invalid_request")
+
+
+async def test_a_repeat_does_not_rewrite_a_decided_report(learner, console):
+    attempt = await learner.reach_think()
+    await report_first_item(learner, attempt, note="What the moderator read")
+    await console.decide_report("confirm", "/ai-reports")
+    expected_cards = await console.list_cards("/history")
+
+    await report_first_item(learner, attempt, reason="offensive", note="Written later")
+
+    assert await console.list_cards("/history") == expected_cards
