@@ -66,6 +66,14 @@ async def sign_in(
     password_hash = moderator.password_hash if moderator else None
     if not await verify_password(settings, request.password, password_hash) or moderator is None:
         raise WrongCredentialsError("wrong email or password")
+    # The shared lock makes a concurrent `save_moderator` either refuse or revoke this session.
+    is_unchanged = await database.scalar(
+        select(Moderator.password_hash == password_hash)
+        .where(Moderator.id == moderator.id)
+        .with_for_update(read=True)
+    )
+    if not is_unchanged:
+        raise WrongCredentialsError("wrong email or password")
     await reset_account_limit(database, SIGN_IN_LIMIT, request.email, client_address)
     token = secrets.token_urlsafe()
     database.add(

@@ -5,8 +5,10 @@ from sqlalchemy import text
 from typer.testing import CliRunner
 
 from malmun.__main__ import cli
-from malmun.console.accounts import SIGN_IN_LIMIT
+from malmun.console import accounts
+from malmun.console.accounts import SIGN_IN_LIMIT, NewModerator, save_moderator
 from malmun.console.pages import COOKIE_NAME
+from tests.support.console import MODERATOR_EMAIL
 from tests.support.learner import PASSWORD
 
 
@@ -50,6 +52,22 @@ async def test_sign_in_is_rate_limited(browser):
         await browser.sign_in(password="wrong")
 
     assert (await browser.sign_in()).status_code == 429
+
+
+async def test_a_password_that_is_replaced_during_sign_in_opens_no_session(
+    app, browser, settings, clock, monkeypatch
+):
+    verify_password = accounts.verify_password
+
+    async def verify_after_replacement(*arguments):
+        async with app.state.create_session.begin() as database:
+            moderator = NewModerator(email=MODERATOR_EMAIL, password="another password")
+            await save_moderator(database, settings, moderator, clock.get_time())
+        return await verify_password(*arguments)
+
+    monkeypatch.setattr(accounts, "verify_password", verify_after_replacement)
+
+    assert (await browser.sign_in()).status_code == 401
 
 
 async def test_a_session_expires(console, clock):
