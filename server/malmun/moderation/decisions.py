@@ -26,6 +26,8 @@ ReportType = TypeVar("ReportType", Report, AiReport)
 async def lock_report(
     database: AsyncSession, report_class: type[ReportType], report_id: UUID
 ) -> ReportType:
+    """Locks the queue first, as account deletion does, so that the two cannot deadlock."""
+    await lock_queue(database)
     report = await database.get(report_class, report_id, with_for_update=True)
     if report is None:
         raise NotFoundError(f"report {report_id} does not exist")
@@ -59,7 +61,6 @@ async def decide_report(
     now: datetime,
 ) -> bool:
     """Returns False if the report was decided already."""
-    await lock_queue(database)
     report = await close_report(database, Report, report_id, moderator, decision, now)
     if report and report.reported_id and (until := report.get_suspension_end(now)):
         await suspend_user(database, report.reported_id, until, now)
@@ -93,7 +94,6 @@ async def lift_suspension(
     database: AsyncSession, moderator: Moderator, report_id: UUID, now: datetime
 ) -> bool:
     """Returns False if the report's suspension is over. Those of other reports remain."""
-    await lock_queue(database)
     report = await lock_report(database, Report, report_id)
     if report.get_suspension_end(now) is None:
         return False

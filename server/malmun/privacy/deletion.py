@@ -27,8 +27,9 @@ async def delete_account(
         return
     await remove_from_missions(database, user_id, now, is_suspended=False)
     await retain_suspension(database, settings, user, now)
+    # `remove_audio` locks the evidence before it schedules a deletion, so this order must match.
     audio_paths = await database.scalars(
-        select(Evidence.audio_path).where(Evidence.user_id == user_id)
+        select(Evidence.audio_path).where(Evidence.user_id == user_id).with_for_update()
     )
     file_keys = [key for key in audio_paths if key]
     for key in file_keys:

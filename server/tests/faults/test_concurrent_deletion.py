@@ -7,16 +7,13 @@ import pytest
 from sqlalchemy import text
 
 from malmun.accounts.models import User
+from malmun.files.service import schedule_deletion
 from malmun.missions.sessions import lock_queue
-from malmun.privacy.deletion import delete_account
+from malmun.privacy import deletion
 from tests.support.chat import start_chat
-from tests.support.learner import get_error
-from tests.support.waiting import wait_until
-
-WAITING_COUNT_QUERY = text(
-    "SELECT count(*) FROM pg_stat_activity "
-    "WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
+from tests.support.feedback import get_say_items
+from tests.support.learner import get_body, get_error
+from tests.support.waiting import wait_for_blocked_query
 
 
 @pytest.fixture
@@ -29,8 +26,8 @@ def delete_during(app, connection, settings, file_store, clock):
             await lock_queue(database)
             user = await database.get(User, user_id, with_for_update=True)
             task = asyncio.create_task(request)
-            await wait_until(lambda: connection.scalar(WAITING_COUNT_QUERY))
-            await delete_account(database, settings, file_store, user.id, clock.get_time())
+            await wait_for_blocked_query(connection)
+            await deletion.delete_account(database, settings, file_store, user.id, clock.get_time())
         return await task
 
     return delete_during_request
@@ -61,3 +58,31 @@ async def test_a_report_on_the_deleted_partner_is_stored(first, second, delete_d
     await delete_during(second.learner, first.post_control("/reports", reason="harassment"))
 
     assert connection.scalar(text("SELECT count(*) FROM reports")) == 1
+
+
+async def test_a_decision_on_the_learner_s_ai_report_finds_no_report(
+    learner, console, delete_during
+):
+    item = get_say_items(await learner.reach_think())[0]
+    await learner.request("POST", f"/feedback/{item['id']}/report", json={"reason": "wrong"})
+
+    response = await delete_during(learner, console.decide_report("confirm", "/ai-reports"))
+
+    assert response.status_code == 404
+
+
+@pytest.mark.usefixtures("finished_call")
+async def test_deleting_kept_audio_is_refused_without_a_deadlock(first, connection, monkeypatch):
+    evidence = get_body(await first.send_recorded_evidence(keepAudio="true"))["evidence"]
+    tasks = []
+
+    async def schedule_and_start_request(*arguments):
+        await schedule_deletion(*arguments)
+        tasks.append(asyncio.create_task(first.learner.request("DELETE", evidence["audioPath"])))
+        await wait_for_blocked_query(connection)
+
+    monkeypatch.setattr(deletion, "schedule_deletion", schedule_and_start_request)
+
+    response = await first.learner.request("DELETE", "/me")
+
+    assert (response.status_code, (await tasks[0]).status_code) == (204, 404)
