@@ -62,7 +62,7 @@ async def mail_moderators(database: AsyncSession, runtime: Runtime, now: datetim
 
 
 async def send_pushes(database: AsyncSession, runtime: Runtime, now: datetime) -> None:
-    await send_due_pushes(database, runtime.services.push_sender, now)
+    await send_due_pushes(database, runtime.services.push_sender, runtime.services.clock)
 
 
 async def delete_expired(database: AsyncSession, runtime: Runtime, now: datetime) -> None:

@@ -4,11 +4,12 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 import structlog
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from malmun.accounts.models import User
-from malmun.core.vocabulary import LocalizedText
+from malmun.core.clock import Clock
+from malmun.core.vocabulary import Language, LocalizedText
 from malmun.integrations.push_sender import PushError, PushMessage, PushSender
 from malmun.notifications.models import PendingPush, PushKind
 
@@ -42,9 +43,24 @@ def enqueue_push(
     )
 
 
-async def send_due_pushes(database: AsyncSession, sender: PushSender | None, now: datetime) -> None:
+async def send_due_pushes(database: AsyncSession, sender: PushSender | None, clock: Clock) -> None:
     """Discards the messages if `sender` is None."""
-    query = (
+    while claim := await claim_push(database, clock.get_time()):
+        push, language = claim
+        title, body = TITLES[push.kind].get_text(language), BODIES[push.kind].get_text(language)
+        try:
+            if sender:
+                await sender.send_message(PushMessage(push.user_id, title, body, push.path))
+        except PushError:
+            logger.exception("push_failed", kind=push.kind)
+        else:
+            await database.execute(delete(PendingPush).where(PendingPush.id == push.id))
+            await database.commit()
+
+
+async def claim_push(database: AsyncSession, now: datetime) -> tuple[PendingPush, Language] | None:
+    """Postpones the next attempt and commits, so that no row is locked while it is sent."""
+    result = await database.execute(
         select(PendingPush, User.ui_lang)
         .join(User)
         .where(PendingPush.next_attempt_at <= now, PendingPush.expires_at > now)
@@ -52,15 +68,10 @@ async def send_due_pushes(database: AsyncSession, sender: PushSender | None, now
         .limit(1)
         .with_for_update(of=PendingPush, skip_locked=True)
     )
-    while row := (await database.execute(query)).first():
-        push, language = row
-        title, body = TITLES[push.kind].get_text(language), BODIES[push.kind].get_text(language)
-        try:
-            if sender:
-                await sender.send_message(PushMessage(push.user_id, title, body, push.path))
-        except PushError:
-            logger.exception("push_failed", kind=push.kind)
-            push.next_attempt_at = now + RETRY_DELAY
-        else:
-            await database.delete(push)
-        await database.commit()
+    row = result.first()
+    if row is None:
+        return None
+    push, language = row
+    push.next_attempt_at = now + RETRY_DELAY
+    await database.commit()
+    return push, language

@@ -1,9 +1,11 @@
 import asyncio
 from dataclasses import replace
+from unittest.mock import AsyncMock
 
 import pytest
 from sqlalchemy import func, select
 
+from malmun.notifications.models import PendingPush
 from malmun.privacy.retention import EXPIRY_COLUMNS
 from tests.support.console import MODERATOR_EMAIL
 from tests.support.mail import send_reset_request
@@ -94,6 +96,36 @@ async def test_a_failed_push_is_retried(app, finished_call, first, push_sender, 
     await advance_time(minutes=5)
 
     assert len(push_sender.sent_messages) == 1
+
+
+async def test_no_row_is_locked_while_a_push_is_sent(
+    app, finished_call, first, push_sender, connection
+):
+    await first.send_typed_evidence()
+    unlocked_ids = []
+
+    async def record_unlocked_ids(message):
+        query = select(PendingPush.id).with_for_update(skip_locked=True)
+        unlocked_ids.extend(connection.scalars(query))
+
+    push_sender.send_message = record_unlocked_ids
+
+    await run_jobs(app)
+
+    assert len(unlocked_ids) == 1
+
+
+async def test_a_push_that_breaks_the_sender_delays_no_other(
+    app, finished_call, first, second, push_sender
+):
+    for player in (first, second):
+        await player.send_typed_evidence()
+    push_sender.send_message = AsyncMock(side_effect=ValueError("malformed token"))
+
+    for _ in range(2):
+        await run_jobs(app)
+
+    assert len({call.args[0].user_id for call in push_sender.send_message.await_args_list}) == 2
 
 
 async def test_pushes_are_discarded_without_a_sender(
