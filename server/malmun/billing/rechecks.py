@@ -63,7 +63,10 @@ async def recheck_purchase(
         logger.warning("stored_receipt_refused", purchase_id=str(purchase.id))
         if purchase.get_status(now) != "active":
             await database.execute(
-                update(Purchase).where(Purchase.id == purchase.id).values(next_check_at=None)
+                update(Purchase)
+                # The app may have sent a valid receipt while the store responded.
+                .where(Purchase.id == purchase.id, Purchase.verified_at == purchase.verified_at)
+                .values(next_check_at=None)
             )
     else:
         # The account can be deleted while the store responds.

@@ -120,6 +120,25 @@ async def test_a_refused_receipt_is_not_checked_again_after_its_expiry(store, cl
     assert store.verify_receipt.await_count == 1
 
 
+async def test_a_slow_refusal_does_not_stop_the_checks_of_a_renewed_subscription(
+    subscriber, receipt, store, clock, run_rechecks, monkeypatch
+):
+    async def refuse_after_verification(*_):
+        monkeypatch.undo()
+        await verify_receipt(subscriber, receipt)
+        raise InvalidReceiptError("unknown")
+
+    monkeypatch.setattr(store, "verify_receipt", refuse_after_verification)
+    clock.advance_time(BILLING_PERIOD)
+    await run_rechecks()
+    store.apply_event(STORE_ACCOUNT, "refund")
+    clock.advance_time(ACTIVE_CHECK_INTERVAL)
+
+    await run_rechecks()
+
+    assert await get_tier(subscriber) == "free"
+
+
 @pytest.mark.usefixtures("subscriber")
 async def test_two_workers_check_a_purchase_once(store, clock, run_rechecks):
     store.verify_receipt = AsyncMock(wraps=store.verify_receipt)
