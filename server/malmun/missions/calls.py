@@ -63,6 +63,9 @@ def check_connection(context: EventContext, participant: Participant) -> None:
 async def resume_call(context: EventContext, session_id: UUID) -> None:
     database, caller, connection_id = context.database, context.caller, context.connection.id
     session, participant = await lock_call(context, session_id)
+    # A socket that closed while it waited for the lock must not take the call from the next one.
+    if context.connection.is_closed:
+        return
     if participant.end_reason:
         end_event = build_end_event(session.id, participant.end_reason)
         await publish_event(database, connection_id, end_event)

@@ -1,4 +1,8 @@
-"""The queue. Every change holds the queue lock, so no two waiting learners are compatible."""
+"""The queue. Every change holds the queue lock, so no two waiting learners are compatible.
+
+A socket that closed while it waited for the lock joins nothing, because the learner's next socket
+may hold the entry by then.
+"""
 
 import random
 from datetime import timedelta
@@ -77,6 +81,8 @@ async def join_queue(
         mission_id = await resolve_mission(database, caller, mission_id, attempt_id)
 
     await lock_queue(database)
+    if context.connection.is_closed:
+        return
     await check_eligibility(database, caller)
     entry = await database.get(QueueEntry, user.id) or QueueEntry(user_id=user.id)
     entry.mission_id, entry.attempt_id, entry.level = mission_id, attempt_id, level
@@ -115,6 +121,8 @@ async def resume_queue(context: EventContext) -> None:
     """Keeps the entry's position and deadline."""
     database, caller = context.database, context.caller
     await lock_queue(database)
+    if context.connection.is_closed:
+        return
     entry = await database.get(QueueEntry, caller.user.id)
     call = await find_active_call(database, caller.user.id)
     if (claim := entry or call) and claim.device_id != caller.session_id:
