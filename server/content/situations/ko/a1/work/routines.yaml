@@ -63,7 +63,7 @@ situations:
     opening_line: 점심은 보통 언제 드세요?
     objectives:
       - label: { en: Say when you have lunch, ko: 점심 먹는 시간 말하기 }
-        phrases: [$clock_time ... 먹어요|먹습니다|먹고|식사해요, 점심 ... $clock_time 에]
+        phrases: [$clock_time ... 먹어요|먹습니다|먹고|식사해요, 점심은|점심을|점심시간 ... $clock_time 에, 점심 $clock_time 에]
         follow_up: 보통 몇 시에 드세요?
       - label: { en: Say where you eat, ko: 먹는 곳 말하기 }
         phrases: [$place|자리|밖|근처 에서 & 먹다|점심|식사, $clock_time & 식당]
