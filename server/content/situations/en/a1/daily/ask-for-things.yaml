@@ -90,7 +90,7 @@ situations:
         follow_up: Which flowers would you like?
       - label: { en: Ask for a card, ko: 카드 요청하기 }
         phrases: [card]
-        follow_up: What would you like with the flowers?
+        follow_up: Anything else? Do you need a card?
     model_answers:
       - I'd like ten roses and a birthday card, please.
       - Can I get some pink flowers? I need a card, too.

@@ -14,7 +14,7 @@ situations:
         follow_up: Which languages can you speak?
       - label: { en: Name one you can't speak, ko: 못하는 언어 말하기 }
         phrases: [$inability & $language]
-        follow_up: Is there a language you can't speak?
+        follow_up: Can you speak Chinese or French?
     model_answers:
       - I can speak Korean and English, but I can't speak Chinese.
       - I speak a little Japanese. I can't speak French.

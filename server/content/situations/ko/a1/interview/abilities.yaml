@@ -19,7 +19,7 @@ situations:
           - $language ... 못하다
           - $language ... 수 없다
           - $language ... 줄 모르다
-        follow_up: 못하는 외국어도 있어요?
+        follow_up: 영어하고 중국어 중에서 못하는 것도 있어요?
     model_answers:
       - 영어는 할 수 있어요. 중국어는 못해요.
       - 영어하고 스페인어를 잘해요. 하지만 중국어는 할 수 없어요.

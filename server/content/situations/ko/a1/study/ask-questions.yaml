@@ -45,7 +45,7 @@ situations:
       - 네, 한국어 책은 어디에 있어요? 한 권에 얼마예요?
     translation:
       title: Buying the textbook
-      prompt: You are in the campus bookshop. You couldn't find the Korean textbook. Ask where it is and what it costs.
+      prompt: You are in the campus bookshop. You can't find the Korean textbook. Ask where it is and what it costs.
       opening_line: Are you looking for a particular book?
       model_answers:
         - Where are the Korean textbooks? How much are they?

@@ -64,7 +64,7 @@ situations:
         follow_up: 무엇이 필요하세요?
       - label: { en: Give your room number, ko: 방 번호 말하기 }
         phrases: [$number 호, 번호 ... $number]
-        follow_up: 몇 호세요?
+        follow_up: 방 번호가 어떻게 되세요?
     model_answers:
       - 여기 302호예요. 수건 좀 갖다주세요.
       - 수건이 두 장 필요해요. 505호로 부탁해요.

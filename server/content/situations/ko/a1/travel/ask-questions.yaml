@@ -96,7 +96,7 @@ situations:
       - 케이블카는 어디에서 타요? 한 사람에 얼마예요?
     translation:
       title: The Namsan cable car
-      prompt: You are looking for the cable car at Namsan. A tourist guide comes over. Ask where it is and what a ticket costs.
+      prompt: You are looking for the cable car at Namsan. A tourist guide comes over. Ask where the cable car is and what a ticket costs.
       opening_line: Do you need directions?
       model_answers:
         - Yes, where is the cable car? How much is a ticket?

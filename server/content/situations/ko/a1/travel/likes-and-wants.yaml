@@ -52,12 +52,12 @@ situations:
         - I like the mountains. I want to take photos there.
 
   - id: ko-a1-travel-insadong-gift
-    title: 어머니 선물
+    title: 인사동 기념품
     icon: gift
     register: polite
     partner: 기념품 가게 직원
-    prompt: 인사동에서 어머니 선물을 찾아요. 부채, 컵, 가방이 있어요. 사고 싶은 것과 좋아하는 색을 말하세요.
-    opening_line: 선물 찾으세요? 어떤 게 좋으세요?
+    prompt: 인사동의 기념품 가게에 왔어요. 부채, 컵, 가방이 있어요. 사고 싶은 것과 좋아하는 색을 말하세요.
+    opening_line: 기념품 찾으세요? 어떤 게 좋으세요?
     objectives:
       - label: { en: Say what you want to buy, ko: 사고 싶은 것 말하기 }
         phrases: [부채|컵|가방]
@@ -69,9 +69,9 @@ situations:
       - 부채를 사고 싶어요. 저는 파란색을 좋아해요.
       - 이 컵이 마음에 들어요. 색은 흰색이 좋아요.
     translation:
-      title: A gift for Mum
-      prompt: You are looking for a gift for your mother in Insadong. There are fans, cups and bags. Say what you want to buy and what colour you like.
-      opening_line: Looking for a gift? What would you like?
+      title: A souvenir from Insadong
+      prompt: You are in a souvenir shop in Insadong. There are fans, cups and bags. Say what you want to buy and what colour you like.
+      opening_line: Looking for a souvenir? What would you like?
       model_answers:
         - I want to buy a fan. I like blue.
         - I like this cup. I'd like it in white.
@@ -92,15 +92,15 @@ situations:
         phrases: [$disliking, 안 마시다]
         follow_up: 안 좋아하는 것도 있으세요?
     model_answers:
-      - 녹차를 마시고 싶어요. 커피는 안 좋아해요.
-      - 저는 커피를 싫어해요. 유자차가 좋아요.
+      - 네, 녹차를 마시고 싶어요. 커피는 안 좋아해요.
+      - 네, 유자차를 마시고 싶어요. 커피는 싫어해요.
     translation:
       title: A teahouse in Boseong
       prompt: You are at a teahouse in Boseong. They have green tea, citron tea and coffee. Say what you want to drink and what you don't like.
       opening_line: Welcome. Do you like tea?
       model_answers:
-        - I'd like green tea. I don't like coffee.
-        - I don't like coffee. Citron tea sounds good.
+        - Yes, I'd like green tea. I don't like coffee.
+        - Yes, I'd like citron tea. I don't like coffee.
 
   - id: ko-a1-travel-seoul-free-day
     transfer_of: ko-a1-travel-sokcho-day

@@ -20,14 +20,14 @@ situations:
         follow_up: 한국 결혼식은 어땠어?
     model_answers:
       - 회사 동료 결혼식에 갔어. 사진도 찍고 뷔페도 먹었어. 정말 재미있었어.
-      - 친구가 결혼해서 축하해 주고 왔어. 식은 짧았지만 신부가 아주 예뻤어.
+      - 친구가 결혼해서 축하해 주고 왔어. 신부도 예쁘고 분위기도 좋았어.
     translation:
       title: Back from a wedding
       prompt: Last Saturday you went to your first Korean wedding. In casual speech, tell a close friend whose wedding it was, what you did there and how it was.
       opening_line: Where did you go in a suit on Saturday?
       model_answers:
         - I went to a colleague's wedding. We took photos and ate at the buffet. It was great fun.
-        - A friend got married, so I went to congratulate her. The ceremony was short, but the bride was beautiful.
+        - A friend got married, so I went to congratulate her. The bride was beautiful and the atmosphere was lovely.
 
   - id: ko-a2-daily-twisted-ankle
     title: 발목을 다쳤어요
@@ -163,11 +163,11 @@ situations:
         follow_up: 식사하고 뭐 하셨어요?
     model_answers:
       - 친구 집에 가서 떡국을 먹었어요. 그다음에 친구 가족하고 윷놀이도 했어요.
-      - 한국 친구 가족하고 보냈어요. 떡국도 두 그릇 먹고 윷놀이도 배웠어요.
+      - 한국 친구 집에서 보냈어요. 떡국도 두 그릇 먹고 윷놀이도 배웠어요.
     translation:
       title: Your Lunar New Year
       prompt: You were invited to a Korean friend's home for Lunar New Year. Rice-cake soup and the game yut were new to you. Tell your hairdresser where you went, what you ate and what you played.
       opening_line: Happy New Year! How did you spend the holiday?
       model_answers:
         - I went to a friend's home and had rice-cake soup. Then I played yut with my friend's family.
-        - I spent it with a Korean friend's family. I had two bowls of rice-cake soup and learned to play yut.
+        - I spent it at a Korean friend's home. I had two bowls of rice-cake soup and learned to play yut.

@@ -105,14 +105,14 @@ situations:
         follow_up: 수리를 맡기시겠어요?
     model_answers:
       - 아침에 휴대폰을 떨어뜨렸는데 화면이 안 나와요. 고쳐 주실 수 있어요?
-      - 휴대폰이 바닥에 떨어져서 화면이 깨졌어요. 오늘 수리 좀 부탁드려요.
+      - 휴대폰이 바닥에 떨어졌어요. 화면이 깨져서 안 켜져요. 오늘 수리 좀 부탁드려요.
     translation:
       title: A cracked phone
       prompt: Your phone screen has been black since you dropped it this morning. At the service centre, explain the problem and how it happened, and ask for a repair.
       opening_line: Number twelve, please. What seems to be the problem?
       model_answers:
         - I dropped my phone this morning and the screen is blank. Could you fix it?
-        - My phone fell on the floor and the screen cracked. I'd like it repaired today, please.
+        - My phone fell on the floor. The screen is cracked and won't turn on. I'd like it repaired today, please.
 
   - id: ko-a2-daily-missing-cola
     transfer_of: ko-a2-daily-tight-trainers

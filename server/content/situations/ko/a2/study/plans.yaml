@@ -48,14 +48,14 @@ situations:
         follow_up: 학교에는 언제 와?
     model_answers:
       - 고향에 가서 운전을 배울 거야. 이월 말에 돌아오려고 해.
-      - 서울에서 지내면서 스키를 배우려고 해. 학교에는 삼월에 올 거야.
+      - 서울에서 지내면서 수영을 배우려고 해. 학교에는 삼월에 올 거야.
     translation:
       title: Winter vacation plans
       prompt: Finals ended today. In casual speech, tell a close friend where you will spend the vacation, what you will learn and when you will be back on campus.
       opening_line: Vacation at last! What are you going to do?
       model_answers:
         - I'm going to go home and learn to drive. I plan to come back at the end of February.
-        - I'm planning to stay in Seoul and learn to ski. I'll be back on campus in March.
+        - I'm planning to stay in Seoul and learn to swim. I'll be back on campus in March.
 
   - id: ko-a2-study-presentation-topic
     title: 발표 주제 정하기

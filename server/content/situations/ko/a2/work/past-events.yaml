@@ -137,7 +137,7 @@ situations:
       - 아까 회의할 때 커피를 흘렸어요. 화면이 꺼져서 수건으로 닦고 가져왔어요.
     translation:
       title: Coffee and a laptop
-      prompt: Coffee has killed your work laptop. Tell the IT technician when it happened, what happened and what you did next.
+      prompt: Your work laptop shut down after a coffee spill. Tell the IT technician when it happened, what happened and what you did next.
       opening_line: This laptop is wet. What happened?
       model_answers:
         - I spilled coffee on the laptop this morning. So I wiped it with tissues straight away.
