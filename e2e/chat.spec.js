@@ -1,5 +1,6 @@
 const { createChatDriver } = require('./support/chat');
 const { expect, test } = require('./support/fixtures');
+const { interceptSocket } = require('./support/interception');
 const { MATCHING_TIMEOUT_SECONDS, test: missionTest } = require('./support/missions');
 
 const SAVE_BUTTON_NAME = /^Save to Review/;
@@ -64,7 +65,7 @@ test('chat: a typed Korean conversation ends in a saved summary item', async ({
   await expect(page.getByText(/^Kkachi plays/)).toHaveCount(2);
   await chat.end();
 
-  await expect(page.getByLabel('Objectives met: 2/2')).toBeVisible();
+  await expect(page.getByLabel('Objectives: 2/2')).toBeVisible();
   expect((await saveFirstCorrection(page, learner)).back).toBe('부산에 가는 기차를 타고 싶어요.');
 });
 
@@ -73,22 +74,15 @@ test('chat: a turn typed during a dropped connection is answered once', async ({
   signIn,
   t,
 }) => {
-  let isReachable = true;
-  let pageSocket;
-  await page.routeWebSocket('**/ws', (socket) => {
-    pageSocket = socket;
-    if (isReachable) socket.connectToServer();
-    else socket.close();
-  });
+  const socket = await interceptSocket(page);
   const { chat } = await startChat({ page, signIn, t });
   await chat.getButton('chat:controls.type').click();
   await chat.typeTurn('Hello!');
 
-  isReachable = false;
-  await pageSocket.close();
+  await socket.refuseConnections();
   await expect(page.getByText(t('chat:notices.reconnecting.message'))).toBeVisible();
   await chat.sendText('A latte, please.');
-  isReachable = true;
+  socket.allowConnections();
 
   await expect(chat.getLines('partner').last()).toContainText('What size would you like?');
   await page.reload();
@@ -146,6 +140,6 @@ missionTest(
 
     await learner.pressButton('chat:tile');
 
-    await expect(page.getByRole('button', { name: 'Past conversations' })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Past chats' })).toBeVisible();
   },
 );

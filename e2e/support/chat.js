@@ -11,6 +11,8 @@ function createChatDriver(page, t) {
     page.getByRole('listitem', { name: t(`chat:speakers.${speaker}`), exact: true });
   const getStatus = (phase) => page.getByText(t(`chat:status.${phase}`), { exact: true });
 
+  const getSituation = (language) => page.getByRole('button', { name: SITUATION_TITLES[language] });
+
   async function waitForReply(sendTurn) {
     const replayButtons = getLines('partner').getByRole('button');
     const buttonCount = await replayButtons.count();
@@ -26,15 +28,20 @@ function createChatDriver(page, t) {
   return {
     getButton,
     getLines,
+    getSituation,
     getStatus,
     sendText,
     typeTurn: (text) => waitForReply(() => sendText(text)),
+    scrollToHeading: (key) =>
+      page
+        .getByRole('heading', { name: t(key), exact: true })
+        .evaluate((heading) => heading.scrollIntoView()),
     async openLobby() {
       await page.goto('/');
       await page.getByRole('button', { name: new RegExp(`^${t('chat:title')},`) }).click();
     },
     async startSituation(language) {
-      await page.getByRole('button', { name: SITUATION_TITLES[language] }).click();
+      await getSituation(language).click();
       await expect(getLines('partner')).toHaveCount(1);
     },
     async speakTurn() {

@@ -1,5 +1,5 @@
 import { authSlice } from '../features/auth';
-import { chatSlice } from '../features/chat';
+import { chatDraftsSlice, chatSlice } from '../features/chat';
 import { missionsSlice } from '../features/missions';
 import { onboardingSlice } from '../features/onboarding';
 import { placementDraftSlice } from '../features/placement';
@@ -13,6 +13,7 @@ import { preferencesSlice, sessionSlice } from '../shared/session';
 /** Every slice of the store. The outbox and Review store themselves; the others use `persistSlice`. */
 export const slices = [
   authSlice,
+  chatDraftsSlice,
   chatSlice,
   lastDataSlice,
   missionsSlice,

@@ -1,3 +1,4 @@
+export { chatDraftsSlice } from './chatDraftsSlice';
 export { chatSlice } from './chatSlice';
 export { ChatHistoryScreen } from './screens/ChatHistoryScreen';
 export { ChatLobbyScreen } from './screens/ChatLobbyScreen';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../../shared/api';
 import { MicrophonePrompt } from '../../../shared/audio';
 import { Notice } from '../../../shared/components';
+import { isTurnInFlight } from '../conversation/conversationMachine';
 
 function TurnNotice({ turn, onRetry }) {
   const { t } = useTranslation('chat');
@@ -29,21 +30,19 @@ function TurnNotice({ turn, onRetry }) {
   );
 }
 
-/** What keeps the conversation from continuing, shown under the last line. */
+/** What keeps the conversation from continuing, shown under the last line. The most urgent is last. */
 export function ConversationNotices({ state, recorderStatus, isTyping, onRetry }) {
   const { t } = useTranslation('chat');
   const getErrorMessage = useErrorMessage();
+  const isMicrophoneNeeded = !isTyping && !state.isReconnecting && !isTurnInFlight(state);
   return (
     <>
-      {state.isReconnecting && (
-        <Notice
-          tone="warning"
-          icon="cloud-offline"
-          title={t('notices.reconnecting.title')}
-          message={t('notices.reconnecting.message')}
-        />
+      {isMicrophoneNeeded && recorderStatus === 'denied' && (
+        <MicrophonePrompt message={t('audio:denied.messageWithTyping')} />
       )}
-      {state.turn && <TurnNotice turn={state.turn} onRetry={onRetry} />}
+      {isMicrophoneNeeded && recorderStatus === 'failed' && (
+        <Notice tone="error" icon="mic-off" message={t('notices.microphoneFailed')} />
+      )}
       {state.audioErrorCode && recorderStatus !== 'recording' && (
         <Notice
           tone="warning"
@@ -51,9 +50,14 @@ export function ConversationNotices({ state, recorderStatus, isTyping, onRetry }
           message={getErrorMessage({ kind: 'refused', code: state.audioErrorCode })}
         />
       )}
-      {!isTyping && recorderStatus === 'denied' && <MicrophonePrompt />}
-      {!isTyping && recorderStatus === 'failed' && (
-        <Notice tone="error" icon="mic-off" message={t('notices.microphoneFailed')} />
+      {state.turn && <TurnNotice turn={state.turn} onRetry={onRetry} />}
+      {state.isReconnecting && (
+        <Notice
+          tone="warning"
+          icon="cloud-offline"
+          title={t('notices.reconnecting.title')}
+          message={t('notices.reconnecting.message')}
+        />
       )}
     </>
   );

@@ -2,6 +2,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { RecorderNotice } from '../../../shared/audio';
 import { Button, ConfirmDialog, Screen, Text, useIsShortScreen } from '../../../shared/components';
@@ -9,6 +10,7 @@ import { createStyles } from '../../../shared/theme';
 import { useHardwareBack } from '../../../shared/useHardwareBack';
 import { DictionarySheet } from '../../dictionary';
 import { WordPressContext } from '../../practice';
+import { selectDraft } from '../chatDraftsSlice';
 import { getPhase, hasUnstoredTurn, isTurnInFlight } from '../conversation/conversationMachine';
 import { ConversationNotices } from './ConversationNotices';
 import { Countdown } from './Countdown';
@@ -34,11 +36,12 @@ export function ConversationView({ conversation, state, recorder, recorderStatus
   const isShortScreen = useIsShortScreen();
   const scrollRef = useRef(null);
   const [isTyping, setIsTyping] = useState(false);
-  const [draft, setDraft] = useState('');
+  const [isScrolled, setIsScrolled] = useState(false);
   // The one open sheet or dialog: `{name: 'hint' | 'end' | 'word' | 'report', value}`.
   const [overlay, setOverlay] = useState(null);
   const [reportedIds, setReportedIds] = useState([]);
   const { chat } = state;
+  const hasDraft = useSelector((root) => selectDraft(root, chat.id).text.trim() !== '');
   const scene = chat.scenes.at(-1);
   const phase = getPhase(state, recorderStatus);
   const isTurnUnsent = hasUnstoredTurn(state) && (state.isReconnecting || !isTurnInFlight(state));
@@ -77,14 +80,9 @@ export function ConversationView({ conversation, state, recorder, recorderStatus
   );
   const footer = isTyping ? (
     <TextComposer
-      text={draft}
-      language={chat.lang}
+      chat={chat}
       isBusy={isTurnInFlight(state)}
-      onChange={setDraft}
-      onSend={(text) => {
-        conversation.sendText(text);
-        setDraft('');
-      }}
+      onSend={conversation.sendText}
       onSpeak={() => setIsTyping(false)}
       onEnd={confirmEnd}
     />
@@ -107,16 +105,23 @@ export function ConversationView({ conversation, state, recorder, recorderStatus
       contentStyle={styles.content}
     >
       {!(isTyping && isShortScreen) && (
-        <Stage phase={phase} isGuided={chat.isGuided} isCompact={isShortScreen || isTyping} />
+        <Stage
+          phase={phase}
+          isReconnecting={state.isReconnecting}
+          isGuided={chat.isGuided}
+          isCompact={isShortScreen || isTyping}
+        />
       )}
       <WordPressContext value={openDictionary}>
         <ScrollView
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
-          style={styles.scroll}
+          style={[styles.scroll, isScrolled && styles.scrolled]}
           contentContainerStyle={styles.scrollContent}
           onContentSizeChange={scrollToEnd}
           onLayout={scrollToEnd}
+          onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+          scrollEventThrottle={100}
         >
           {!isTyping && <RecorderNotice />}
           {state.isVoiceMissing && (
@@ -164,7 +169,7 @@ export function ConversationView({ conversation, state, recorder, recorderStatus
         isVisible={overlay?.name === 'end'}
         icon="chatbubbles-outline"
         title={t('end.title')}
-        message={t(draft.trim() || isTurnUnsent ? 'end.unsentMessage' : 'end.message')}
+        message={t(hasDraft || isTurnUnsent ? 'end.unsentMessage' : 'end.message')}
         confirmLabel={t('end.confirm')}
         onConfirm={() => {
           closeOverlay();
@@ -176,10 +181,16 @@ export function ConversationView({ conversation, state, recorder, recorderStatus
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createStyles(({ colors, spacing }) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
   content: { gap: spacing.sm, paddingBottom: 0 },
-  scroll: { flex: 1, marginHorizontal: -spacing.gutter },
+  scroll: {
+    flex: 1,
+    marginHorizontal: -spacing.gutter,
+    borderTopWidth: 1,
+    borderColor: 'transparent',
+  },
+  scrolled: { borderColor: `${colors.primary}66` },
   scrollContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
 }));

@@ -2,10 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { Kkachi, Pill, Text, useOscillation } from '../../../shared/components';
+import { Kkachi, Pill, Skeleton, Text, useOscillation } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
 
 const PULSE_PERIOD_MS = 1400;
+// The portrait with its rings, relative to its diameter.
+const PORTRAIT_SCALE = 1.3;
 const DIAMETERS = { regular: 116, compact: 44 };
 
 function Portrait({ phase, diameter }) {
@@ -14,7 +16,7 @@ function Portrait({ phase, diameter }) {
   const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: 1 + pulse.get() * 0.06 }] }));
   const getSize = (scale) => ({ width: diameter * scale, height: diameter * scale });
   return (
-    <View style={[styles.centered, getSize(1.3)]}>
+    <View style={[styles.centered, getSize(PORTRAIT_SCALE)]}>
       <Animated.View style={[styles.ring, styles.outerRing, getSize(1.28), pulseStyle]} />
       <View style={[styles.ring, styles.innerRing, getSize(1.12)]} />
       <View style={[styles.centered, styles.disc, getSize(1)]}>
@@ -25,7 +27,7 @@ function Portrait({ phase, diameter }) {
 }
 
 /** Kkachi and the status line. `isCompact` puts them in one row. */
-export function Stage({ phase, isGuided, isCompact }) {
+export function Stage({ phase, isReconnecting, isGuided, isCompact }) {
   const { t } = useTranslation('chat');
   const styles = useStyles();
   return (
@@ -33,7 +35,7 @@ export function Stage({ phase, isGuided, isCompact }) {
       <Portrait phase={phase} diameter={isCompact ? DIAMETERS.compact : DIAMETERS.regular} />
       <View style={isCompact ? styles.compactLabels : styles.column}>
         <Text variant="label" role="status" aria-live="polite">
-          {t(`status.${phase}`)}
+          {t(`status.${isReconnecting ? 'reconnecting' : phase}`)}
         </Text>
         <Pill
           tone="surface"
@@ -42,6 +44,17 @@ export function Stage({ phase, isGuided, isCompact }) {
           style={!isCompact && styles.centeredPill}
         />
       </View>
+    </View>
+  );
+}
+
+export function StageSkeleton({ isCompact }) {
+  const styles = useStyles();
+  const diameter = (isCompact ? DIAMETERS.compact : DIAMETERS.regular) * PORTRAIT_SCALE;
+  return (
+    <View style={isCompact ? styles.row : styles.column}>
+      <Skeleton width={diameter} height={diameter} radius={diameter / 2} />
+      <Skeleton width="50%" height={20} />
     </View>
   );
 }

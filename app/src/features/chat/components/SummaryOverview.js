@@ -18,19 +18,18 @@ function SceneResult({ scene, language, itemChanges }) {
       </Text>
       <ObjectiveList objectives={scene.objectives} />
       {openObjectives.map(itemChanges.applyChanges).map((objective) => (
-        <View key={objective.id} style={styles.example}>
-          <View style={styles.fill}>
-            <SpokenExample
-              overline={t('summary.example', { label: objective.label })}
+        <View key={objective.id}>
+          <View style={styles.exampleHeader}>
+            <Text variant="small" weight="semibold" color="strong" style={styles.fill}>
+              {t('summary.example', { label: objective.label })}
+            </Text>
+            <SaveButton
               text={objective.example}
-              language={language}
+              isSaved={objective.isSaved}
+              onChange={(isSaved) => itemChanges.setSaved(objective, isSaved)}
             />
           </View>
-          <SaveButton
-            text={objective.example}
-            isSaved={objective.isSaved}
-            onChange={(isSaved) => itemChanges.setSaved(objective, isSaved)}
-          />
+          <SpokenExample text={objective.example} language={language} />
         </View>
       ))}
     </Card>
@@ -81,5 +80,10 @@ export function SummaryOverview({ chat, itemChanges }) {
 const useStyles = createStyles(({ spacing }) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
-  example: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
+  exampleHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: -spacing.sm,
+    paddingRight: 2,
+  },
 }));

@@ -14,10 +14,14 @@ const MICROPHONE_ICONS = {
   thinking: 'ellipsis-horizontal',
 };
 
-function RoundControl({ icon, label, color, diameter, style, ...touchableProps }) {
+function RoundControl({ icon, label, color, diameter, isMain, style, ...touchableProps }) {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} style={styles.control} {...touchableProps}>
+    <Touchable
+      aria-label={label}
+      style={[styles.control, isMain && styles.mainControl]}
+      {...touchableProps}
+    >
       <View style={[styles.circle, { width: diameter, height: diameter }, style]}>
         <Icon name={icon} size={diameter * 0.42} color={color} />
       </View>
@@ -86,6 +90,7 @@ export function VoiceControls({ phase, recorder, onMicrophonePress, onType, onEn
           onPress={onType}
         />
         <RoundControl
+          isMain
           icon={MICROPHONE_ICONS[phase]}
           label={t(`controls.microphone.${phase}`)}
           color="onPrimary"
@@ -119,6 +124,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   switch: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   controls: { flexDirection: 'row', alignItems: 'flex-end' },
   control: { flex: 1, alignItems: 'center', gap: spacing.xs + 2 },
+  mainControl: { flex: 1.5 },
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },
   type: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
   microphone: { backgroundColor: colors.primary },

@@ -185,11 +185,14 @@ export function createConversation({ chatId, realtime, recorder, recordingStore,
       setTurn(null);
       recorder.start();
     },
+    /** Returns the new turn, or null while another one is in flight. */
     sendText(text) {
-      if (isTurnInFlight(state)) return;
+      if (isTurnInFlight(state)) return null;
+      const turn = { id: createId(), text };
       stopSpeech();
-      setTurn({ id: createId(), text });
+      setTurn(turn);
       deliverTurn();
+      return turn;
     },
     /** @param {Partial<typeof options>} changes */
     setOptions(changes) {

@@ -3,7 +3,14 @@ import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Kkachi, ListRow, NavigationBar, Screen, Text } from '../../../shared/components';
+import {
+  Button,
+  Kkachi,
+  NavigationBar,
+  Screen,
+  Text,
+  useIsShortScreen,
+} from '../../../shared/components';
 import { navigateBack } from '../../../shared/navigation';
 import { createStyles } from '../../../shared/theme';
 import { SituationBrowser } from '../../situations';
@@ -12,6 +19,7 @@ import { startConversation } from '../navigation';
 export function ChatLobbyScreen() {
   const { t } = useTranslation('chat');
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
   // Every start has a new chat id, so a double tap would open two chats with two microphones.
   const isStartingRef = useRef(false);
 
@@ -27,10 +35,24 @@ export function ChatLobbyScreen() {
     startConversation(id);
   }
 
+  const historyButton = (
+    <Button
+      isCompact
+      variant="text"
+      icon="time-outline"
+      label={t('history.title')}
+      style={styles.historyButton}
+      onPress={() => router.navigate('/chat/history')}
+    />
+  );
+
   return (
-    <Screen hasGradient header={<NavigationBar title={t('title')} onBack={navigateBack} />}>
+    <Screen
+      hasGradient
+      header={<NavigationBar title={t('title')} trailing={historyButton} onBack={navigateBack} />}
+    >
       <View style={styles.intro}>
-        <Kkachi pose="speaking" size={80} isAnimated={false} />
+        {!isShortScreen && <Kkachi pose="speaking" size={80} isAnimated={false} />}
         <View style={styles.labels}>
           <Text variant="heading" role="heading">
             {t('lobby.title')}
@@ -38,20 +60,13 @@ export function ChatLobbyScreen() {
           <Text variant="small">{t('lobby.message')}</Text>
         </View>
       </View>
-      <Card isPadded={false}>
-        <ListRow
-          icon="time-outline"
-          tone="neutral"
-          title={t('history.title')}
-          onPress={() => router.navigate('/chat/history')}
-        />
-      </Card>
       <SituationBrowser onSelect={selectSituation} />
     </Screen>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
+  historyButton: { maxWidth: '55%', marginRight: -spacing.md },
   intro: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   labels: { flex: 1, gap: spacing.xs },
 }));

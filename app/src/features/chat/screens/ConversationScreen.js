@@ -1,7 +1,6 @@
 import { Stack, router, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import {
   NavigationBar,
@@ -9,9 +8,11 @@ import {
   Screen,
   Skeleton,
   SkeletonGroup,
+  useIsShortScreen,
 } from '../../../shared/components';
 import { navigateBack } from '../../../shared/navigation';
 import { ConversationView } from '../components/ConversationView';
+import { StageSkeleton } from '../components/Stage';
 import { isFinished } from '../conversation/conversationMachine';
 import { useConversation } from '../hooks/useConversation';
 import { getSummaryPath } from '../navigation';
@@ -19,6 +20,7 @@ import { getSummaryPath } from '../navigation';
 export function ConversationScreen() {
   const { t } = useTranslation('chat');
   const { chatId, situationId } = useLocalSearchParams();
+  const isShortScreen = useIsShortScreen();
   const session = useConversation({ chatId, situationId });
   const { conversation, state } = session;
   const isSummaryDue = isFinished(state);
@@ -42,7 +44,7 @@ export function ConversationScreen() {
         <RequestErrorState error={state.loadError} onRetry={conversation.loadChat} />
       ) : (
         <SkeletonGroup>
-          <Skeleton width={148} height={148} radius={74} style={styles.portrait} />
+          <StageSkeleton isCompact={isShortScreen} />
           <Skeleton height={104} radius={16} />
           <Skeleton width="70%" height={48} radius={16} />
         </SkeletonGroup>
@@ -50,5 +52,3 @@ export function ConversationScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ portrait: { alignSelf: 'center' } });

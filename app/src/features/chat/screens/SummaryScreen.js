@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 
 import { useErrorMessage } from '../../../shared/api';
 import {
@@ -20,14 +21,17 @@ import { navigateBack } from '../../../shared/navigation';
 import { DictionarySheet } from '../../dictionary';
 import { WordPressContext } from '../../practice';
 import { chatApi } from '../api';
+import { draftRemoved } from '../chatDraftsSlice';
 import { ReplyReportSheet } from '../components/ReplyReportSheet';
 import { SummaryFeedback } from '../components/SummaryFeedback';
 import { SummaryOverview } from '../components/SummaryOverview';
 import { Transcript } from '../components/Transcript';
+import { UnsentReplies } from '../components/UnsentReplies';
 import { useItemChanges, useSummary } from '../hooks/useSummary';
 
 function DeleteButton({ chatId }) {
   const { t } = useTranslation('chat');
+  const dispatch = useDispatch();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -38,6 +42,7 @@ function DeleteButton({ chatId }) {
     setIsConfirming(false);
     // 404 follows a deletion whose response was lost.
     if (error && error.status !== 404) return showToast(getErrorMessage(error), { isError: true });
+    dispatch(draftRemoved(chatId));
     showToast(t('delete.done'));
     navigateBack();
   }
@@ -138,6 +143,7 @@ export function SummaryScreen() {
       }
       footer={hasTurns && <Button label={t('summary.done')} onPress={navigateBack} />}
     >
+      {summary.chat && <UnsentReplies chat={summary.chat} />}
       <SummaryBody summary={summary} />
     </Screen>
   );
