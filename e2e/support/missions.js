@@ -31,6 +31,13 @@ async function createMissionDriver(page, learner, t) {
     getHeading,
     getText: (key) => page.getByText(t(key), { exact: true }),
     pressButton: (key) => getButton(key).click(),
+    scrollToHeading: (key) => getHeading(key).evaluate((heading) => heading.scrollIntoView()),
+    /** `hidden` puts the app in the background. */
+    setVisibility: (visibilityState) =>
+      page.evaluate((value) => {
+        Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+        document.dispatchEvent(new Event('visibilitychange'));
+      }, visibilityState),
     /** A row's accessible name continues with its subtitle. */
     pressRow: (key) => page.getByRole('button', { name: `${t(key)}, ` }).click(),
     selectOption: (key) => page.getByRole('radio', { name: t(key) }).click(),

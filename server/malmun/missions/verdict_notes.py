@@ -12,7 +12,7 @@ VERDICT_NOTES: dict[Verdict, LocalizedText] = {
     ),
     "wrongOption": LocalizedText(
         en="That choice doesn’t fit all the facts. See what your partner knew.",
-        ko="그 선택은 모든 조건에 맞지 않아요. 파트너가 알고 있던 정보를 확인해 보세요.",
+        ko="조건에 맞지 않는 부분이 있어요. 파트너가 받은 단서를 확인해 보세요.",
     ),
     "severalOptions": LocalizedText(
         en="You named several options without choosing one. Try “We chose … because …”.",
@@ -23,7 +23,7 @@ VERDICT_NOTES: dict[Verdict, LocalizedText] = {
         ko="무엇을 골랐는지 알 수 없었어요. “We chose … because …”처럼 말해 보세요.",
     ),
     "wrongLanguage": LocalizedText(
-        en="Mission evidence needs to be in English.",
-        ko="미션 결과는 영어로 말해야 해요.",
+        en="Your answer needs to be in English.",
+        ko="미션 답변은 영어로 해 주세요.",
     ),
 }

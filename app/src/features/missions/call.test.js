@@ -19,6 +19,12 @@ import { renderReview } from '../../../test/reviewActions';
 import { pressButton } from '../../../test/userActions';
 
 const user = buildUser({ targetLang: 'en' });
+const TIME_UP_EVENT = {
+  type: 'ended',
+  sessionId: SESSION_ID,
+  reason: 'timeUp',
+  isEvidenceDue: true,
+};
 
 async function sendServerEvent(event) {
   act(() => socketServer.sendEvent(event));
@@ -214,12 +220,7 @@ describe('the call', () => {
     fireEvent.press(screen.getByRole('radio', { name: 'Seems to be under 18' }));
     fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'Said they were 15.');
 
-    await sendServerEvent({
-      type: 'ended',
-      sessionId: SESSION_ID,
-      reason: 'timeUp',
-      isEvidenceDue: true,
-    });
+    await sendServerEvent(TIME_UP_EVENT);
     await pressButton('Send report');
     await pressButton('Close');
     await flushUpdates();
@@ -230,6 +231,22 @@ describe('the call', () => {
       note: 'Said they were 15.',
     });
     expect(screen.getByText('Did you solve it?')).toBeVisible();
+  });
+
+  test('a note in a closed report is still there after the call', async () => {
+    mockApi.onGet(`/missions/sessions/${SESSION_ID}`).reply(200, buildEndedSession());
+    await renderLiveCall();
+    await pressButton('Report');
+    await pressButton(/^Report,/);
+    fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'Said they were 15.');
+    await pressButton('Close');
+
+    await sendServerEvent(TIME_UP_EVENT);
+    await flushUpdates();
+    await pressButton('Report or block');
+    await pressButton(/^Report,/);
+
+    expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('Said they were 15.');
   });
 });
 

@@ -17,7 +17,12 @@ const evidenceDraftSchema = z.object({
 const slice = createSlice({
   name: 'missions',
   // `activeSessionId` outlives the process only when it is killed during a call.
-  initialState: { activeSessionId: null, celebratedSessionId: null, evidenceDrafts: {} },
+  initialState: {
+    activeSessionId: null,
+    celebratedSessionId: null,
+    evidenceDrafts: {},
+    reportDrafts: {},
+  },
   reducers: {
     activeSessionChanged(state, { payload: sessionId }) {
       state.activeSessionId = sessionId;
@@ -27,6 +32,9 @@ const slice = createSlice({
     },
     evidenceDraftChanged(state, { payload: { sessionId, draft } }) {
       state.evidenceDrafts[sessionId] = draft;
+    },
+    reportDraftChanged(state, { payload: { sessionId, draft } }) {
+      state.reportDrafts[sessionId] = draft;
     },
     evidenceDraftRemoved(state, { payload: sessionId }) {
       delete state.evidenceDrafts[sessionId];
@@ -38,15 +46,18 @@ const slice = createSlice({
     selectEvidenceRecordings: (state) =>
       Object.values(state.evidenceDrafts).map((draft) => draft.recording),
     selectEvidenceDraft: (state, sessionId) => state.evidenceDrafts[sessionId],
+    selectReportDraft: (state, sessionId) => state.reportDrafts[sessionId],
   },
 });
 
-export const { activeSessionChanged, evidenceDraftChanged, sessionCelebrated } = slice.actions;
+export const { activeSessionChanged, evidenceDraftChanged, reportDraftChanged, sessionCelebrated } =
+  slice.actions;
 export const {
   selectActiveSessionId,
   selectCelebratedSessionId,
   selectEvidenceDraft,
   selectEvidenceRecordings,
+  selectReportDraft,
 } = slice.selectors;
 
 export const missionsSlice = persistSlice(slice, {

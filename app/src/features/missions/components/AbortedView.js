@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, NavigationBar, Screen } from '../../../shared/components';
+import { NavigationBar } from '../../../shared/components';
+import { OutcomeView } from './OutcomeView';
 
 const REASON_ICONS = {
   partnerLeft: 'exit-outline',
@@ -14,21 +15,15 @@ const REASON_ICONS = {
 /** A call that ended early, which takes no evidence. */
 export function AbortedView({ session: { endReason, partner }, isLoop, onReport, onExit }) {
   const { t } = useTranslation('missions');
-  const footer = (
-    <>
-      <Button label={t(isLoop ? 'backToLoop' : 'backToLobby')} onPress={onExit} />
-      {partner && (
-        <Button variant="text" icon="shield-outline" label={t('safety.open')} onPress={onReport} />
-      )}
-    </>
-  );
+  const reportAction = { icon: 'shield-outline', label: t('safety.open'), onPress: onReport };
   return (
-    <Screen header={<NavigationBar onClose={onExit} />} footer={footer}>
-      <EmptyState
-        icon={REASON_ICONS[endReason]}
-        title={t(`aborted.${endReason}.title`)}
-        message={t(`aborted.${endReason}.message`)}
-      />
-    </Screen>
+    <OutcomeView
+      header={<NavigationBar onClose={onExit} />}
+      icon={REASON_ICONS[endReason]}
+      title={t(`aborted.${endReason}.title`)}
+      message={t(`aborted.${endReason}.message`)}
+      action={{ label: t(isLoop ? 'backToLoop' : 'backToLobby'), onPress: onExit }}
+      secondaryAction={partner && reportAction}
+    />
   );
 }

@@ -51,7 +51,7 @@ function Countdown({ endsAt, durationMs }) {
     <ProgressRing
       value={remainingMs}
       max={durationMs}
-      size={isShortScreen ? 80 : 116}
+      size={isShortScreen ? 72 : 116}
       strokeWidth={isShortScreen ? 5 : 7}
       color={remainingMs <= LAST_MINUTE_MS ? 'accent' : 'primary'}
       trackColor="callTint"

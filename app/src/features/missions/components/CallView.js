@@ -5,7 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, Notice, Pill, useAnnouncement } from '../../../shared/components';
+import {
+  Button,
+  Notice,
+  Pill,
+  useAnnouncement,
+  useIsShortScreen,
+} from '../../../shared/components';
 import { useTimeRemaining } from '../../../shared/realtime';
 import { createStyles, useTheme } from '../../../shared/theme';
 import { getConnection } from '../call/callMachine';
@@ -47,6 +53,7 @@ export function CallView({ call, state, onReport, onLeave }) {
   const connection = getConnection(state);
   const isConnected = connection.status === 'connected';
   useAnnouncement(t(`call.status.${connection.status}`));
+  const gap = useIsShortScreen() ? spacing.sm : spacing.md;
   const padding = {
     paddingTop: insets.top + spacing.md,
     paddingBottom: Math.max(insets.bottom, spacing.md),
@@ -56,7 +63,7 @@ export function CallView({ call, state, onReport, onLeave }) {
   return (
     <LinearGradient colors={[colors.callStart, colors.callEnd]} style={styles.screen}>
       <StatusBar style="light" />
-      <View style={[styles.column, padding]}>
+      <View style={[styles.column, padding, { gap }]}>
         <View style={styles.statusRow}>
           <Pill
             tone="call"
@@ -74,7 +81,7 @@ export function CallView({ call, state, onReport, onLeave }) {
             action={{ label: t('call.finishNow'), onPress: () => call.setReadyToFinish(true) }}
           />
         )}
-        <ScrollView style={styles.scroller} contentContainerStyle={styles.content}>
+        <ScrollView style={styles.scroller} contentContainerStyle={{ gap }}>
           <GoalCard session={state.session} />
           <RoleCard role={state.session.role} />
           {state.phase === 'live' && (
@@ -91,7 +98,6 @@ const useStyles = createStyles(({ radii, sizes, spacing }) => ({
   screen: { flex: 1 },
   column: {
     flex: 1,
-    gap: spacing.md,
     width: '100%',
     maxWidth: sizes.maxContentWidth,
     alignSelf: 'center',
@@ -99,5 +105,4 @@ const useStyles = createStyles(({ radii, sizes, spacing }) => ({
   },
   statusRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   scroller: { flex: 1, borderRadius: radii.card },
-  content: { gap: spacing.md },
 }));

@@ -8,11 +8,13 @@ import {
   Card,
   Checkbox,
   Header,
+  Icon,
   Notice,
   OptionCard,
   RequestErrorNotice,
   Screen,
   Text,
+  useIsShortScreen,
 } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
 import { useEvidence } from '../hooks/useEvidence';
@@ -52,6 +54,29 @@ function ClaimStep({ header, mission, solvedClaim, onChange, onContinue }) {
         ))}
       </View>
     </Screen>
+  );
+}
+
+function StatementPrompt({ options, claimName }) {
+  const { t } = useTranslation('missions');
+  const styles = useStyles();
+  const titleVariant = useIsShortScreen() ? 'subheading' : 'title';
+  return (
+    <View style={styles.prompt}>
+      <View>
+        <Text variant="overline">{t('evidence.starterLabel')}</Text>
+        <Text variant={titleVariant} color="heading" role="heading">
+          {t(`evidence.prompts.${claimName}`)}
+        </Text>
+      </View>
+      <OptionPills options={options} tone="neutral" />
+      <View style={styles.starter}>
+        <Icon name="bulb-outline" color="primaryText" />
+        <Text variant="label" style={styles.fill}>
+          {t(`evidence.starters.${claimName}`)}
+        </Text>
+      </View>
+    </View>
   );
 }
 
@@ -113,16 +138,7 @@ export function EvidenceForm({ header, session, isSuspended }) {
           message={t('evidence.failed.message')}
         />
       )}
-      <Card>
-        <Text variant="subheading" role="heading">
-          {t(`evidence.prompts.${draft.solvedClaim ? 'yes' : 'no'}`)}
-        </Text>
-        <OptionPills options={session.options} tone="neutral" />
-        <View style={styles.starter}>
-          <Text variant="overline">{t('evidence.starterLabel')}</Text>
-          <Text variant="label">{t(`evidence.starters.${draft.solvedClaim ? 'yes' : 'no'}`)}</Text>
-        </View>
-      </Card>
+      <StatementPrompt options={session.options} claimName={draft.solvedClaim ? 'yes' : 'no'} />
       {draft.mode === 'voice' && (
         <Card style={styles.keepAudio}>
           <Checkbox
@@ -141,10 +157,14 @@ export function EvidenceForm({ header, session, isSuspended }) {
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   goal: { gap: spacing.xs },
+  prompt: { gap: spacing.sm },
+  fill: { flex: 1 },
   claims: { gap: spacing.sm },
   keepAudio: { gap: 0, paddingTop: spacing.xs, paddingBottom: spacing.md },
   starter: {
-    gap: 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
     padding: spacing.md,
     backgroundColor: colors.primaryTint,
     borderRadius: radii.input,

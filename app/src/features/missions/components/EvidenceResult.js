@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Button, Card, IconCircle, Pill, Screen, Section, Text } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
 import { Correction, ResultHeader } from '../../practice';
-import { FactList } from './MissionBrief';
 import { LoopCompletedNotice } from './LoopCompletedNotice';
+import { FactList } from './MissionBrief';
 
 function SolutionCard({ solution }) {
   const { t } = useTranslation('missions');

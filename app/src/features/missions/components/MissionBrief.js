@@ -2,7 +2,15 @@ import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Card, Divider, Icon, Pill, Text } from '../../../shared/components';
+import {
+  Button,
+  Card,
+  Divider,
+  Icon,
+  Pill,
+  Text,
+  useIsShortScreen,
+} from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
 
 /** The Korean translation of the goal, in the Korean interface only. */
@@ -27,11 +35,13 @@ export function OptionPills({ options, tone }) {
   );
 }
 
-export function FactList({ facts }) {
+export function FactList({ facts, variant }) {
   return facts.map((fact, index) => (
     <Fragment key={fact}>
       {index > 0 && <Divider />}
-      <Text color="strong">{fact}</Text>
+      <Text variant={variant} color="strong">
+        {fact}
+      </Text>
     </Fragment>
   ));
 }
@@ -39,6 +49,7 @@ export function FactList({ facts }) {
 export function GoalCard({ session: { mission, options } }) {
   const { t } = useTranslation('missions');
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
   return (
     <View style={styles.goalCard}>
       <View style={styles.goalTitle}>
@@ -47,7 +58,7 @@ export function GoalCard({ session: { mission, options } }) {
           {t('sharedGoal')}
         </Text>
       </View>
-      <Text variant="label" color="onFeature">
+      <Text variant={isShortScreen ? 'small' : 'label'} weight="semibold" color="onFeature">
         {mission.sharedGoal}
       </Text>
       <GoalTranslation mission={mission} color="onFeature" />
@@ -59,17 +70,20 @@ export function GoalCard({ session: { mission, options } }) {
 export function RoleCard({ role }) {
   const { t } = useTranslation('missions');
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
   const [arePhrasesShown, setArePhrasesShown] = useState(false);
   return (
     <Card style={styles.roleCard}>
-      <View>
-        <Text variant="overline">{t('call.yourRole')}</Text>
-        <Text variant="heading" role="heading">
-          {role.name}
-        </Text>
+      <View style={styles.roleHeader}>
+        <View>
+          <Text variant="overline">{t('call.yourRole')}</Text>
+          <Text variant={isShortScreen ? 'label' : 'heading'} color="heading" role="heading">
+            {role.name}
+          </Text>
+        </View>
+        <Pill tone="warning" icon="eye-off" label={t('call.private')} style={styles.privatePill} />
       </View>
-      <Pill tone="warning" icon="eye-off" label={t('call.private')} />
-      <FactList facts={role.privateInfo} />
+      <FactList facts={role.privateInfo} variant={isShortScreen ? 'small' : 'body'} />
       <Divider />
       <Button
         isCompact
@@ -106,6 +120,14 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   },
   goalTitle: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   roleCard: { gap: spacing.sm },
+  roleHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  privatePill: { alignSelf: 'center' },
   phrasesButton: {
     alignSelf: 'flex-start',
     marginLeft: -spacing.md,

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
 
 import {
   BottomSheet,
@@ -17,6 +18,7 @@ import {
 } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
 import { missionsApi } from '../api';
+import { reportDraftChanged, selectReportDraft } from '../missionsSlice';
 
 const REPORT_REASONS = ['harassment', 'minor', 'offTopic', 'other'];
 const MAX_NOTE_LENGTH = 1000;
@@ -77,20 +79,23 @@ function ReportFields({ report, isTooLong, onChange }) {
 }
 
 /**
- * Report, "Don't match us again" and block, during the call or after it. It stays mounted while
- * hidden, so closing it keeps an unsent report. `onBlock` runs before the request is sent.
+ * Report, "Don't match us again" and block, during the call or after it. An unsent report
+ * is kept in the store, so it outlasts the screen. `onBlock` runs before the request is sent.
  */
 export function SafetySheet({ isVisible, session, isInCall = false, onBlock, onClose }) {
   const { t } = useTranslation('missions');
+  const styles = useStyles();
+  const dispatch = useDispatch();
   const sessionId = session.id;
   const [page, setPage] = useState('menu');
-  const [report, setReport] = useState(EMPTY_REPORT);
+  const report = useSelector((state) => selectReportDraft(state, sessionId)) ?? EMPTY_REPORT;
   const [sendReport, reporting] = missionsApi.useReportPartnerMutation();
   const [sendBlock, blocking] = missionsApi.useBlockPartnerMutation();
   const [declineRematch, declining] = missionsApi.useDeclineRematchMutation();
   const { partner } = session;
   const isTooLong = [...report.note].length > MAX_NOTE_LENGTH;
   const isBlocked = partner?.isBlocked || blocking.isSuccess;
+  const setReport = (draft) => dispatch(reportDraftChanged({ sessionId, draft }));
   const openMenu = () => setPage('menu');
 
   async function submitReport() {
@@ -109,8 +114,10 @@ export function SafetySheet({ isVisible, session, isInCall = false, onBlock, onC
   const renderFooter = (request, buttonProps) => (
     <>
       <RequestErrorNotice error={request.error} />
-      <Button isLoading={request.isLoading} {...buttonProps} />
-      <Button variant="text" label={t('common:back')} onPress={openMenu} />
+      <View style={styles.actions}>
+        <Button variant="text" label={t('common:back')} onPress={openMenu} />
+        <Button isLoading={request.isLoading} style={styles.submit} {...buttonProps} />
+      </View>
     </>
   );
 
@@ -180,5 +187,7 @@ export function SafetySheet({ isVisible, session, isInCall = false, onBlock, onC
 
 const useStyles = createStyles(({ spacing }) => ({
   reasons: { gap: spacing.sm },
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  submit: { flex: 1 },
   note: { minHeight: 72 },
 }));

@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '../../../shared/api';
-import { EmptyState, NavigationBar, Screen } from '../../../shared/components';
+import { NavigationBar } from '../../../shared/components';
 import { useServices } from '../../../shared/services';
+import { OutcomeView } from './OutcomeView';
 
 const ILLUSTRATIONS = {
   timeout: { icon: 'hourglass-outline' },
@@ -36,18 +37,17 @@ export function StoppedView({ state: { stopReason, errorCode }, isLoop, onRetry,
   const [action, secondaryAction] = actionsByReason[stopReason] ?? [retryAction, exitAction];
 
   return (
-    <Screen header={<NavigationBar onClose={onExit} />}>
-      <EmptyState
-        {...ILLUSTRATIONS[stopReason]}
-        title={t(`stopped.${stopReason}.title`)}
-        message={
-          errorCode
-            ? getErrorMessage({ kind: 'refused', code: errorCode })
-            : t(`stopped.${stopReason}.message`)
-        }
-        action={action}
-        secondaryAction={secondaryAction}
-      />
-    </Screen>
+    <OutcomeView
+      header={<NavigationBar onClose={onExit} />}
+      {...ILLUSTRATIONS[stopReason]}
+      title={t(`stopped.${stopReason}.title`)}
+      message={
+        errorCode
+          ? getErrorMessage({ kind: 'refused', code: errorCode })
+          : t(`stopped.${stopReason}.message`)
+      }
+      action={action}
+      secondaryAction={secondaryAction}
+    />
   );
 }

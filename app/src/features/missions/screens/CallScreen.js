@@ -2,13 +2,14 @@ import { Stack, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, NavigationBar, Screen } from '../../../shared/components';
+import { NavigationBar } from '../../../shared/components';
 import { useHardwareBack } from '../../../shared/useHardwareBack';
 import { useUpgradeAction } from '../../billing';
 import { missionsApi } from '../api';
 import { CallFlow } from '../components/CallFlow';
 import { GroundRulesView } from '../components/GroundRulesView';
 import { LoadingView } from '../components/LoadingView';
+import { OutcomeView } from '../components/OutcomeView';
 import { useRestriction } from '../hooks/useRestriction';
 import { exitMission } from '../navigation';
 
@@ -35,13 +36,12 @@ function CallGate({ lobby, request, onRetry, onExit }) {
   return (
     <PreCallFrame onExit={onExit}>
       {restriction ? (
-        <Screen header={<NavigationBar onClose={onExit} />}>
-          <EmptyState
-            {...restriction}
-            action={{ label: t(request.attemptId ? 'backToLoop' : 'backToLobby'), onPress: onExit }}
-            secondaryAction={upgradeAction}
-          />
-        </Screen>
+        <OutcomeView
+          header={<NavigationBar onClose={onExit} />}
+          {...restriction}
+          action={{ label: t(request.attemptId ? 'backToLoop' : 'backToLobby'), onPress: onExit }}
+          secondaryAction={upgradeAction}
+        />
       ) : (
         <GroundRulesView onClose={onExit} />
       )}
