@@ -8,18 +8,16 @@ test('console: a moderator suspends a reported learner', async ({ page, createLe
   await reporter.callApi('POST', '/reports', { sessionId, reason: 'minor', note });
 
   await signInToConsole(page);
-  const card = page.getByRole('article', { name: reported.email });
-  await expect(card).toContainText(note);
-  await card.getByRole('button', { name: 'Suspend permanently' }).click();
+  const row = page.getByRole('row').filter({ hasText: reported.email });
+  await expect(row).toContainText(note);
+  await row.getByRole('button', { name: 'Suspend permanently' }).click();
   await page.getByRole('button', { name: 'Yes, suspend' }).click();
 
   await expect(page.getByRole('status')).toContainText('Suspended permanently');
-  await expect(card).toHaveCount(0);
+  await expect(row).toHaveCount(0);
   expect((await reported.callApi('GET', '/missions')).suspension).toEqual({ until: null });
   await page.getByRole('link', { name: 'History' }).click();
-  await expect(page.getByRole('article').filter({ hasText: reported.email })).toContainText(
-    MODERATOR.email,
-  );
+  await expect(row).toContainText(MODERATOR.email);
 });
 
 test('console: signing out closes the queue', async ({ page }) => {

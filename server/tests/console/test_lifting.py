@@ -17,7 +17,7 @@ async def lift_form(console, report):
 
 
 async def count_lift_forms(console):
-    return len((await console.get_page("/history")).xpath("//article/form"))
+    return len((await console.get_page("/history")).xpath("//tbody//form"))
 
 
 async def test_a_lifted_learner_can_queue_again(console, lift_form, second, connection):
@@ -32,9 +32,9 @@ async def test_a_lifted_learner_can_queue_again(console, lift_form, second, conn
 async def test_the_history_keeps_the_decision_and_names_who_lifted_it(console, lift_form):
     await console.submit_form(lift_form)
 
-    [card] = await console.list_cards("/history")
-    assert "Suspended permanently, then lifted" in card
-    assert f"Lifted by{MODERATOR_EMAIL}" in card
+    [row] = await console.list_rows("/history")
+    assert "Suspended permanently, then lifted" in row
+    assert f"Lifted by {MODERATOR_EMAIL}" in row
 
 
 async def test_a_later_report_shows_the_suspension_as_lifted(console, lift_form, first):
@@ -42,8 +42,8 @@ async def test_a_later_report_shows_the_suspension_as_lifted(console, lift_form,
 
     await first.post_control("/reports", reason="other")
 
-    [card] = await console.list_cards()
-    assert "Suspended permanently, then lifted" in card
+    [row] = await console.list_rows()
+    assert "Suspended permanently, then lifted" in row
 
 
 async def test_the_suspension_of_another_report_remains(console, report, first, second):

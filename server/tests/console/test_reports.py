@@ -15,20 +15,20 @@ async def get_email(player):
 
 
 async def test_the_queue_shows_who_why_and_when(console, report, first, second):
-    [card] = await console.list_cards()
+    [row] = await console.list_rows()
 
-    assert f"Reported user {await get_email(second)}" in card
-    assert f"Reporter{await get_email(first)}" in card
-    assert all(each in card for each in ("Harassment", "Insulted my accent", "10 Mar 2027"))
+    assert f"{await get_email(second)} Birth year" in row
+    assert f"{await get_email(first)} Mission:" in row
+    assert all(each in row for each in ("Harassment", "Insulted my accent", "10 Mar 2027"))
 
 
 async def test_a_report_of_a_minor_comes_first_with_the_earlier_report(console, report, first):
     await first.post_control("/reports", reason="minor")
 
-    card = (await console.list_cards())[0]
+    row = (await console.list_rows())[0]
 
-    assert card.startswith("May be a minor")
-    assert "Harassment · Open" in card
+    assert row.startswith("May be a minor")
+    assert "Harassment · Open" in row
 
 
 async def test_a_repeated_report_replaces_the_note(console, report, first, second):
@@ -36,8 +36,8 @@ async def test_a_repeated_report_replaces_the_note(console, report, first, secon
 
     await first.post_control("/reports", reason="harassment", note="And then left")
 
-    [card] = await console.list_cards()
-    assert "And then left" in card
+    [row] = await console.list_rows()
+    assert "And then left" in row
 
 
 async def test_a_note_stays_text(console, report, first):
@@ -51,10 +51,10 @@ async def test_a_note_stays_text(console, report, first):
 async def test_a_report_survives_the_deletion_of_both_users(console, report, connection):
     connection.execute(text("DELETE FROM users"))
 
-    [card] = await console.list_cards()
+    [row] = await console.list_rows()
 
-    assert card.count("Deleted account") == 2
-    assert "@" not in card
+    assert row.count("Deleted account") == 2
+    assert "@" not in row
 
 
 async def test_a_decision_without_the_csrf_token_changes_nothing(console, report, second):
@@ -70,10 +70,10 @@ async def test_an_unknown_decision_is_refused(console, report):
 async def test_dismissing_records_the_moderator_and_suspends_nobody(console, report, second):
     await console.decide_report("dismiss")
 
-    [card] = await console.list_cards("/history")
-    assert "Dismissed" in card
-    assert MODERATOR_EMAIL in card
-    assert (await console.list_cards(), await second.get_suspension()) == ([], None)
+    [row] = await console.list_rows("/history")
+    assert "Dismissed" in row
+    assert MODERATOR_EMAIL in row
+    assert (await console.list_rows(), await second.get_suspension()) == ([], None)
 
 
 @pytest.mark.parametrize(("decision", "days"), [("suspend1Day", 1), ("suspend7Days", 7)])
@@ -155,8 +155,8 @@ async def test_the_history_links_to_older_decisions(console, report, first, monk
 
     [link] = (await console.get_page("/history")).xpath("//main//a/@href")
 
-    [card] = await console.list_cards(link.removeprefix("/console"))
-    assert "Dismissed" in card
+    [row] = await console.list_rows(link.removeprefix("/console"))
+    assert "Dismissed" in row
 
 
 async def test_a_report_on_ai_output_can_be_confirmed(console, learner):
@@ -165,6 +165,6 @@ async def test_a_report_on_ai_output_can_be_confirmed(console, learner):
 
     await console.decide_report("confirm", "/ai-reports")
 
-    [card] = await console.list_cards("/history")
-    assert "Confirmed" in card
-    assert item["corrected"] in card
+    [row] = await console.list_rows("/history")
+    assert "Confirmed" in row
+    assert item["corrected"] in row

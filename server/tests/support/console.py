@@ -19,9 +19,9 @@ class Console:
         assert response.status_code == 200
         return html.fromstring(response.text)
 
-    async def list_cards(self, path=""):
-        cards = (await self.get_page(path)).xpath("//article")
-        return [" ".join(card.text_content().split()) for card in cards]
+    async def list_rows(self, path=""):
+        rows = (await self.get_page(path)).xpath("//tbody/tr")
+        return [" ".join(row.text_content().split()) for row in rows]
 
     async def submit_form(self, form, **fields):
         data = {"csrf_token": form.fields["csrf_token"], **fields}
@@ -33,7 +33,7 @@ class Console:
         return await self.submit_form(form, **login)
 
     async def get_report_form(self, path=""):
-        return (await self.get_page(path)).xpath("//article/form")[0]
+        return (await self.get_page(path)).xpath("//tbody//form")[0]
 
     async def decide_report(self, decision, path="", **fields):
         return await self.submit_form(await self.get_report_form(path), decision=decision, **fields)

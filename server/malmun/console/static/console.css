@@ -5,7 +5,7 @@ header {
 .bar,
 nav,
 main {
-  max-width: 820px;
+  max-width: 1240px;
   margin-inline: auto;
   padding-inline: 16px;
 }
@@ -57,7 +57,7 @@ main {
 }
 .centred {
   max-width: 420px;
-  padding-top: 12vh;
+  padding-top: clamp(16px, 30vh - 150px, 120px);
   text-align: center;
 }
 .centred img {
@@ -84,9 +84,6 @@ form.card {
 form.card > * {
   margin: 0;
 }
-.card.urgent {
-  border-color: var(--error);
-}
 .empty {
   padding-block: 48px;
   text-align: center;
@@ -107,9 +104,10 @@ form.card > * {
   flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
-  gap: 4px 12px;
+  gap: 8px 12px;
 }
 .pill {
+  display: inline-block;
   padding: 4px 12px;
   border-radius: 16px;
   background: var(--heading-tint);
@@ -124,6 +122,10 @@ form.card > * {
   color: var(--primary-text);
   font-size: 14px;
   font-weight: 600;
+}
+.success {
+  background: var(--primary-tint);
+  color: var(--primary-text);
 }
 .warning {
   background: var(--warning-tint);
@@ -140,89 +142,24 @@ time,
   color: var(--caption);
   font-size: 13px;
 }
-.alert {
-  color: var(--error);
-  font-weight: 600;
-}
 .footnote {
   text-align: center;
 }
 .overline,
-dt {
+th,
+td::before {
   color: var(--caption);
   font-size: 12px;
   font-weight: 600;
   letter-spacing: 0.04em;
   text-transform: uppercase;
 }
-dl {
-  display: flex;
-  flex-wrap: wrap;
-  gap: 12px 32px;
-}
-dd {
-  font-size: 14px;
-  font-weight: 400;
-}
-blockquote,
-.transcript {
-  color: var(--strong);
-  white-space: pre-wrap;
-}
-figure {
-  padding: 12px 16px;
-  border-radius: 12px;
-  background: var(--heading-tint);
-}
-.card > details {
-  margin-top: 4px;
-}
-summary {
-  padding-block: 12px;
-  cursor: pointer;
-  font-size: 14px;
-}
-.earlier {
-  display: grid;
-  gap: 12px;
-  padding-left: 12px;
-  border-left: 3px solid var(--border);
-  font-size: 14px;
-  list-style: none;
-}
-.earlier figure {
-  padding: 4px 0 0;
-  background: none;
-}
-
-.actions {
-  display: flex;
-  justify-content: end;
-  gap: 8px;
-}
-form.actions {
-  padding-top: 16px;
-  border-top: 1px solid var(--border);
-}
-.actions > [value='dismiss'] {
-  margin-right: auto;
-}
 
 @media (width < 680px) {
   .account {
     display: none;
   }
-  .card {
+  .card:not(.empty) {
     padding: 16px;
-  }
-  .actions {
-    display: grid;
-    grid-template-columns: 1fr 1fr;
-  }
-  .actions button {
-    padding-inline: 6px;
-  }
-  .actions > [value='dismiss'] {
-    margin-right: 0;
   }
 }

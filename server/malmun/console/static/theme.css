@@ -51,7 +51,6 @@ body {
 h1,
 h2,
 strong,
-dd,
 label {
   color: var(--strong);
   font-weight: 600;
@@ -103,7 +102,9 @@ button {
   line-height: 1.2;
   overflow-wrap: normal;
 }
-button:hover,
+button:not(.text):hover {
+  box-shadow: inset 0 0 0 1px currentColor;
+}
 button:active {
   opacity: 0.8;
 }

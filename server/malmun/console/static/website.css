@@ -1,4 +1,7 @@
 /* The public pages. It adds to console.css. */
+:lang(ko) body {
+  font-family: Pretendard, system-ui, sans-serif;
+}
 .bar,
 main,
 footer {

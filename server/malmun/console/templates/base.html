@@ -8,6 +8,7 @@
     <link rel="stylesheet" href="/console/static/theme.css">
     <link rel="stylesheet" href="/console/static/console.css">
     {% block head %}
+    <link rel="stylesheet" href="/console/static/table.css">
     <meta name="robots" content="noindex">
     {% endblock %}
   </head>

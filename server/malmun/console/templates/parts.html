@@ -7,9 +7,24 @@
   "dismiss": "Dismissed", "confirm": "Confirmed", "suspend1Day": "Suspended for 1 day",
   "suspend7Days": "Suspended for 7 days", "suspendPermanently": "Suspended permanently",
 } %}
+{% set DECISION_TONES = {"dismiss": "", "confirm": "success"} %}
 
-{% macro render_reason(report) %}
-<span class="pill {{ REASON_TONES.get(report.reason, '') }}">{{ REASONS[report.reason] }}</span>
+{% macro render_table(headings) %}
+<table>
+  <thead>
+    <tr>{% for heading in headings %}<th scope="col">{{ heading }}</th>{% endfor %}</tr>
+  </thead>
+  <tbody>{{ caller() }}</tbody>
+</table>
+{% endmacro %}
+
+{% macro render_reason_cell(report, instant) %}
+<td>
+  <div class="row">
+    <span class="pill {{ REASON_TONES.get(report.reason, '') }}">{{ REASONS[report.reason] }}</span>
+    {{ render_time(instant) }}
+  </div>
+</td>
 {% endmacro %}
 
 {% macro render_time(instant) %}

@@ -7,7 +7,7 @@
 <main class="centred">
   <img src="/console/static/icon.png" alt="" width="72" height="72">
   <h1>Malmun moderation</h1>
-  <p class="lead">Sign in with your moderator account.</p>
+  <p class="lead">Sign in as a moderator.</p>
   <form class="card" method="post" action="/console/sign-in">
     {{ parts.render_csrf_field(csrf_token) }}
     {% if problem is defined %}
