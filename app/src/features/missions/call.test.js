@@ -90,7 +90,7 @@ describe('the lobby', () => {
     await renderLobby();
 
     await pressButton(/^Choose a hotel/);
-    await pressButton('Find partner for this mission');
+    await pressButton('Start this mission');
     await flushUpdates();
 
     expect(socketServer.receivedEvents).toEqual([{ type: 'queue', missionId: 'en-a1-hotel' }]);

@@ -24,10 +24,10 @@ footer {
   padding: 0 16px 32px;
 }
 .links {
-  display: flex;
-  flex-wrap: wrap;
-  justify-content: center;
-  gap: 0 20px;
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  margin-bottom: 8px;
+  text-align: center;
 }
 section.card > * + *,
 .card.facts > * + * {

@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   Button,
-  Card,
-  Divider,
   EmptyState,
+  ListCard,
   ListRow,
   NavigationBar,
   RequestErrorState,
@@ -46,22 +45,20 @@ function ChatPage({ cursor }) {
   }
   return (
     <>
-      <Card isPadded={false}>
-        {page.items.map((chat, index) => (
-          <Fragment key={chat.id}>
-            {index > 0 && <Divider />}
-            <ListRow
-              icon={`${chat.icon}-outline`}
-              title={chat.title}
-              subtitle={[
-                formatDateTime(chat.startedAt, i18n.language),
-                t('turnCount', { count: chat.turnCount }),
-              ].join(' · ')}
-              onPress={() => router.navigate(getSummaryPath(chat.id))}
-            />
-          </Fragment>
+      <ListCard>
+        {page.items.map((chat) => (
+          <ListRow
+            key={chat.id}
+            icon={`${chat.icon}-outline`}
+            title={chat.title}
+            subtitle={[
+              formatDateTime(chat.startedAt, i18n.language),
+              t('turnCount', { count: chat.turnCount }),
+            ].join(' · ')}
+            onPress={() => router.navigate(getSummaryPath(chat.id))}
+          />
         ))}
-      </Card>
+      </ListCard>
       {page.nextCursor &&
         (isNextPageShown ? (
           <ChatPage cursor={page.nextCursor} />

@@ -106,6 +106,7 @@ export function EvidenceForm({ header, session, isSuspended }) {
         <Notice
           tone="warning"
           message={t(error?.kind === 'offline' ? 'evidence.offline' : 'evidence.queued')}
+          style={styles.notice}
         />
       ) : (
         <RequestErrorNotice error={error} />
@@ -159,6 +160,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   goal: { gap: spacing.xs },
   prompt: { gap: spacing.sm },
   fill: { flex: 1 },
+  notice: { marginBottom: spacing.sm },
   claims: { gap: spacing.sm },
   keepAudio: { gap: 0, paddingTop: spacing.xs, paddingBottom: spacing.md },
   starter: {

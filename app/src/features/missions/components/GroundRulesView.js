@@ -1,11 +1,9 @@
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   Button,
-  Card,
-  Divider,
   Header,
+  ListCard,
   ListRow,
   NavigationBar,
   RequestErrorNotice,
@@ -33,18 +31,16 @@ export function GroundRulesView({ onClose }) {
   return (
     <Screen header={<NavigationBar onClose={onClose} />} footer={footer}>
       <Header overline={t('rules.overline')} title={t('rules.title')} subtitle={t('rules.intro')} />
-      <Card isPadded={false}>
-        {Object.entries(RULE_ICONS).map(([name, icon], index) => (
-          <Fragment key={name}>
-            {index > 0 && <Divider />}
-            <ListRow
-              icon={icon}
-              title={t(`rules.${name}.title`)}
-              subtitle={t(`rules.${name}.message`)}
-            />
-          </Fragment>
+      <ListCard>
+        {Object.entries(RULE_ICONS).map(([name, icon]) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            title={t(`rules.${name}.title`)}
+            subtitle={t(`rules.${name}.message`)}
+          />
         ))}
-      </Card>
+      </ListCard>
     </Screen>
   );
 }

@@ -51,7 +51,7 @@ function StartCard({ lobby, restriction }) {
       {unavailableReason === 'missions_english_only' && (
         <Button label={t('lobby.openSettings')} onPress={() => router.navigate('/settings')} />
       )}
-      {upgradeAction && <Button {...upgradeAction} />}
+      {upgradeAction && <Button label={upgradeAction.label} onPress={upgradeAction.onPress} />}
     </FeatureCard>
   );
 }

@@ -30,11 +30,7 @@ export function MissionList({ title, missions, onSelect }) {
           <ListRow
             icon={`${mission.icon}-outline`}
             title={mission.title}
-            subtitle={[
-              mission.level,
-              formatMinutes(t, mission),
-              t(`common:goals.${mission.goal}`),
-            ].join(' · ')}
+            subtitle={`${mission.level} · ${formatMinutes(t, mission)}`}
             onPress={() => onSelect(mission)}
           />
         </Card>
@@ -60,6 +56,7 @@ export function MissionSheet({ mission, restriction, onClose }) {
       <View style={styles.pills}>
         <Pill label={mission.level} />
         <Pill icon="time-outline" label={formatMinutes(t, mission)} />
+        <Pill label={t(`common:goals.${mission.goal}`)} />
         <Pill tone="primary" label={mission.skillName} />
       </View>
       <View style={styles.goal}>

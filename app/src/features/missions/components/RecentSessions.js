@@ -1,16 +1,30 @@
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Divider, ListRow, Section } from '../../../shared/components';
+import { Button, ListCard, ListRow, Section } from '../../../shared/components';
 import { formatDateTime } from '../../../shared/formatDateTime';
 import { openSession } from '../navigation';
 
 const COLLAPSED_COUNT = 2;
+const OUTCOME_TONES = {
+  aborted: 'neutral',
+  pending: 'neutral',
+  score: 'primary',
+  evidenceDue: 'warning',
+};
 
-function describeOutcome(t, { state, evidenceStatus, evalScore }) {
-  if (state === 'aborted') return t('recent.aborted');
-  if (evidenceStatus === 'evaluated') return t('recent.score', { score: evalScore });
-  return t(evidenceStatus === 'pending' ? 'recent.pending' : 'recent.evidenceDue');
+function getOutcome({ state, evidenceStatus }) {
+  if (state === 'aborted') return 'aborted';
+  if (evidenceStatus === 'evaluated') return 'score';
+  return evidenceStatus === 'pending' ? 'pending' : 'evidenceDue';
+}
+
+function describeSession(t, language, session) {
+  const outcome = t(`recent.${getOutcome(session)}`, { score: session.evalScore });
+  // A no-break space keeps the alias on one line.
+  const alias = session.partnerAlias?.replaceAll(' ', '\u00a0');
+  const summary = [outcome, alias].filter(Boolean).join(' · ');
+  return `${summary}\n${formatDateTime(session.createdAt, language)}`;
 }
 
 /** Past calls, each of which leads to its result and to the safety controls. */
@@ -22,26 +36,18 @@ export function RecentSessions({ sessions }) {
 
   return (
     <Section title={t('recent.title')}>
-      <Card isPadded={false}>
-        {shownSessions.map((session, index) => (
-          <Fragment key={session.id}>
-            {index > 0 && <Divider />}
-            <ListRow
-              icon={`${session.mission.icon}-outline`}
-              tone="neutral"
-              title={session.mission.title}
-              subtitle={[
-                describeOutcome(t, session),
-                session.partnerAlias,
-                formatDateTime(session.createdAt, i18n.language),
-              ]
-                .filter(Boolean)
-                .join(' · ')}
-              onPress={() => openSession(session.id)}
-            />
-          </Fragment>
+      <ListCard>
+        {shownSessions.map((session) => (
+          <ListRow
+            key={session.id}
+            icon={`${session.mission.icon}-outline`}
+            tone={OUTCOME_TONES[getOutcome(session)]}
+            title={session.mission.title}
+            subtitle={describeSession(t, i18n.language, session)}
+            onPress={() => openSession(session.id)}
+          />
         ))}
-      </Card>
+      </ListCard>
       {shownSessions.length < sessions.length && (
         <Button variant="text" label={t('recent.showMore')} onPress={() => setIsExpanded(true)} />
       )}

@@ -6,9 +6,8 @@ import { useDispatch, useSelector } from 'react-redux';
 import {
   BottomSheet,
   Button,
-  Card,
-  Divider,
   Icon,
+  ListCard,
   ListRow,
   Notice,
   OptionCard,
@@ -70,7 +69,7 @@ function ReportFields({ report, isTooLong, onChange }) {
         label={t('safety.report.note')}
         value={report.note}
         characterLimit={MAX_NOTE_LENGTH}
-        error={isTooLong ? t('audio:tooLong', { limit: MAX_NOTE_LENGTH }) : undefined}
+        error={isTooLong ? t('safety.report.noteTooLong', { limit: MAX_NOTE_LENGTH }) : undefined}
         inputStyle={styles.note}
         onChangeText={(note) => onChange({ ...report, note })}
       />
@@ -134,14 +133,13 @@ export function SafetySheet({ isVisible, session, isInCall = false, onBlock, onC
             />
           )}
           <RequestErrorNotice error={declining.error} />
-          <Card isPadded={false}>
+          <ListCard>
             <SafetyRow
               name="report"
               icon="flag-outline"
               tone="warning"
               onPress={() => setPage('report')}
             />
-            <Divider />
             <SafetyRow
               name="noRematch"
               icon="person-remove-outline"
@@ -150,7 +148,6 @@ export function SafetySheet({ isVisible, session, isInCall = false, onBlock, onC
               isLoading={declining.isLoading}
               onPress={() => declineRematch({ sessionId })}
             />
-            <Divider />
             <SafetyRow
               name="block"
               icon="ban-outline"
@@ -158,7 +155,7 @@ export function SafetySheet({ isVisible, session, isInCall = false, onBlock, onC
               isDone={isBlocked}
               onPress={() => setPage('block')}
             />
-          </Card>
+          </ListCard>
         </>
       ),
     },

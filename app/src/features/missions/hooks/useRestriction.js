@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '../../../shared/services';
 import { formatDateTime } from '../../../shared/formatDateTime';
+import { useServices } from '../../../shared/services';
 
 /** Returns `{icon, title, message}` when the learner cannot queue from `lobby`, otherwise null. */
 export function useRestriction(lobby) {

@@ -25,6 +25,6 @@
     {% endfor %}
     <a href="/delete-account?lang={{ language }}">{{ texts.deletion_title }}</a>
   </p>
-  <p class="footnote">{{ operator_name }} · <a href="mailto:{{ support_email }}">{{ support_email }}</a></p>
+  <p class="footnote">{{ operator_name }}<br><a href="mailto:{{ support_email }}">{{ support_email }}</a></p>
 </footer>
 {% endblock %}
