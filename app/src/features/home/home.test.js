@@ -1,12 +1,15 @@
 import { screen, testRouter } from 'expo-router/testing-library';
 
 import { buildDay, buildHome, buildSituation, buildUser } from '../../../test/factories';
-import { flushUpdates, mockApi, renderApp } from '../../../test/renderApp';
+import { flushUpdates, mockApi, renderApp, restartApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/userActions';
+
+// Every start sends these, whichever screen it opens. Here they get 404.
+const BACKGROUND_SYNC_URLS = ['/me', '/review/changes'];
 
 async function openHome(overrides) {
   mockApi.onGet('/home').reply(200, buildHome(overrides));
-  await renderApp({ user: buildUser() });
+  return renderApp({ user: buildUser() });
 }
 
 async function leaveAndReturn() {
@@ -19,7 +22,19 @@ test('Home loads with one request', async () => {
   await openHome();
 
   expect(screen.getByText('0/3')).toBeOnTheScreen();
-  expect(mockApi.history.get.filter(({ url }) => url === '/home')).toHaveLength(1);
+  const urls = mockApi.history.map(({ url }) => url);
+  expect(urls.filter((url) => !BACKGROUND_SYNC_URLS.includes(url))).toEqual(['/home']);
+});
+
+test('a warm start shows the stored Home while no request is answered', async () => {
+  const { services } = await openHome();
+  mockApi.reset();
+  mockApi.onAny().reply(() => new Promise(() => {}));
+
+  await restartApp({ services });
+
+  expect(screen.getByText('0/3')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Start speaking' })).toBeOnTheScreen();
 });
 
 test('the recommendation starts a loop on its situation', async () => {

@@ -3,9 +3,11 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import * as Speech from 'expo-speech';
 
 import { buildAttempt, buildLive } from '../../../test/attemptFactories';
+import { listRerenders } from '../../../test/listRerenders';
 import {
   ATTEMPT_PATH,
   ATTEMPT_URL,
+  advanceTime,
   recordAnswer,
   renderLoop,
   typeAnswer,
@@ -34,6 +36,15 @@ test('the prompt plays slowly with its opening line', async () => {
     'Buy some fruit.\nWhat would you like?',
     expect.objectContaining({ rate: 0.65 }),
   );
+});
+
+test('a running recording re-renders only the waveform, the timer and its ring', async () => {
+  await renderLoop(buildAttempt('say'));
+  await pressButton('Start recording');
+
+  const componentNames = await listRerenders(() => advanceTime(3000));
+
+  expect(componentNames).toEqual(['Waveform', 'Text', 'ProgressRing']);
 });
 
 test('a device without the voice explains how to add one', async () => {
