@@ -55,6 +55,30 @@ test('5,000 corrections are all stored', async () => {
   expect([items.length, checkpoint.cursor]).toEqual([ITEM_COUNT, ITEM_COUNT]);
 });
 
+test('a sync of several pages writes each shard once', async () => {
+  AsyncStorage.multiSet.mockClear();
+
+  await syncItems(ITEM_COUNT, CORRECTION);
+
+  const keys = AsyncStorage.multiSet.mock.calls.flatMap(([rows]) => rows.map(([key]) => key));
+  expect(keys.filter((key) => key === 'reviewCache/user-1/0')).toHaveLength(1);
+});
+
+test('a sync that loses its connection stores the pages that arrived', async () => {
+  const server = createFakeReviewServer([1, 2, 3].map((index) => buildReviewItem(index)));
+  server.pageSize = 2;
+  server.transmit = (_request, respond) => {
+    server.disconnect();
+    return respond();
+  };
+  await startStore({ user: buildUser() });
+  await jest.advanceTimersByTimeAsync(1000);
+
+  const { items, checkpoint } = await readCache('user-1');
+
+  expect([items.length, checkpoint.cursor]).toEqual([2, 2]);
+});
+
 test('items that do not fit stay in memory, and the next start fetches them again', async () => {
   const store = await syncItems(1000, LONGEST_CARD);
 

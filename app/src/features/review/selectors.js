@@ -1,4 +1,5 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import { selectEntries, selectIsOutboxLoaded } from '../../shared/outbox';
 import { selectCurrentUser } from '../../shared/session';
@@ -18,7 +19,12 @@ const ITEM_UPDATES = {
   reviewDeletion: () => null,
 };
 
-const isReviewEntry = (entry) => entry.type in ITEM_UPDATES;
+// An equal result keeps its identity, so another feature's entry does not sort every item again.
+const selectReviewEntries = createSelector(
+  selectEntries,
+  (entries) => entries.filter((entry) => entry.type in ITEM_UPDATES),
+  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
 
 function compareByDueTime(first, second) {
   return first.dueTime - second.dueTime || first.changeNumber - second.changeNumber;
@@ -27,11 +33,11 @@ function compareByDueTime(first, second) {
 /** The items of the target language with the unsent changes applied, earliest due first. */
 export const selectItems = createSelector(
   (state) => selectReview(state).itemsById,
-  selectEntries,
+  selectReviewEntries,
   (state) => selectCurrentUser(state)?.targetLang,
   (itemsById, entries, targetLang) => {
     const items = new Map(Object.entries(itemsById));
-    for (const { type, payload, refusal } of entries.filter(isReviewEntry)) {
+    for (const { type, payload, refusal } of entries) {
       const item = items.get(payload.itemId);
       if (item && !refusal) items.set(item.id, ITEM_UPDATES[type](item, payload));
     }
@@ -39,8 +45,8 @@ export const selectItems = createSelector(
   },
 );
 
-export const selectRefusedEntries = createSelector(selectEntries, (entries) =>
-  entries.filter((entry) => isReviewEntry(entry) && entry.refusal),
+export const selectRefusedEntries = createSelector(selectReviewEntries, (entries) =>
+  entries.filter((entry) => entry.refusal),
 );
 
 /** False until the device has items to show or knows that there are none. */

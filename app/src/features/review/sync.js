@@ -61,15 +61,19 @@ function shouldSync(action, state) {
   return isLoopCompleted(action.payload.response) || selectReview(state).syncError !== null;
 }
 
-/** Applies changes from the server to the store, then to the shards that hold them. */
-export function storeChanges({ items = [], deletedIds = [], checkpoint, isFullSync = false }) {
-  return async (dispatch, getState) => {
-    const userId = selectUserId(getState());
+/** Applies changes from the server to the store. Returns the indexes of the shards that hold them. */
+function applyChanges({ items = [], deletedIds = [], checkpoint }) {
+  return (dispatch) => {
     dispatch(changesReceived({ items: items.map(toCachedItem), deletedIds, checkpoint }));
+    return [...items.map((item) => item.id), ...deletedIds].map(getShardIndex);
+  };
+}
 
-    const changedIds = [...items.map((item) => item.id), ...deletedIds];
-    const shardIndexes = isFullSync ? ALL_SHARD_INDEXES : changedIds.map(getShardIndex);
+/** Writes the store's items to the shards at `shardIndexes`, then `checkpoint` if there is one. */
+function writeCache(shardIndexes, checkpoint) {
+  return async (dispatch, getState) => {
     if (shardIndexes.length === 0) return;
+    const userId = selectUserId(getState());
     const allItems = Object.values(selectReview(getState()).itemsById);
     const isStored = await writeShards(userId, allItems, shardIndexes).catch(() => false);
     if (selectUserId(getState()) !== userId) return;
@@ -84,8 +88,14 @@ export function storeChanges({ items = [], deletedIds = [], checkpoint, isFullSy
   };
 }
 
+/** Applies `{items, deletedIds}` from the server to the store and to the cache. */
+export function storeChanges(changes) {
+  return (dispatch) => dispatch(writeCache(dispatch(applyChanges(changes))));
+}
+
 /** Fetches every page of changes. Resolves to the `ApiError` that stopped it, or to null. */
 async function fetchChanges({ dispatch, getState, pause }) {
+  const shardIndexes = [];
   for (;;) {
     const { uiLang } = selectCurrentUser(getState());
     const { checkpoint } = selectReview(getState());
@@ -93,12 +103,17 @@ async function fetchChanges({ dispatch, getState, pause }) {
     const isFullSync = checkpoint?.uiLang !== uiLang;
     const after = isFullSync ? 0 : checkpoint.cursor;
     const request = dispatch(endpoints.fetchReviewChanges.initiate(after, { track: false }));
-    const { data: page, error } = await pause(request);
-    if (error) return error;
-    const { items, deletedIds, cursor } = page;
-    const changes = { items, deletedIds, checkpoint: { cursor, uiLang }, isFullSync };
-    await pause(dispatch(storeChanges(changes)));
-    if (!page.hasMore) return null;
+    const { data: page, error = null } = await pause(request);
+    if (!error) {
+      const changes = { ...page, checkpoint: { cursor: page.cursor, uiLang } };
+      const changedIndexes = dispatch(applyChanges(changes));
+      shardIndexes.push(...(isFullSync ? ALL_SHARD_INDEXES : changedIndexes));
+    }
+    // A full page touches every shard, so writing each page would take quadratic time.
+    if (error || !page.hasMore) {
+      await pause(dispatch(writeCache(shardIndexes, selectReview(getState()).checkpoint)));
+      return error;
+    }
   }
 }
 
