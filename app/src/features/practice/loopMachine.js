@@ -7,6 +7,8 @@
  * In `say`, `rebuild` and `live`, `submission` runs idle -> pending -> idle or failed.
  */
 
+import { shallowEqual } from 'react-redux';
+
 const IDLE = { status: 'idle' };
 
 const VIEW_BY_SERVER_STEP = {
@@ -64,13 +66,12 @@ export function reduceLoop(state, event) {
       return isPending ? { ...state, submission: { status: 'failed', error: event.error } } : state;
     case 'failureDismissed':
       return isPending ? state : { ...state, submission: IDLE };
-    case 'attemptReceived':
-      return {
-        ...state,
-        attempt: event.attempt,
-        view: VIEW_BY_SERVER_STEP[event.attempt.step],
-        submission: IDLE,
-      };
+    case 'attemptReceived': {
+      const view = VIEW_BY_SERVER_STEP[event.attempt.step];
+      const nextState = { ...state, attempt: event.attempt, view, submission: IDLE };
+      // An answer's response arrives twice: from the outbox and from its own request.
+      return shallowEqual(nextState, state) ? state : nextState;
+    }
     case 'viewOpened':
       if (isPending || !canOpenView(state.attempt, event.view)) return state;
       return { ...state, view: event.view, submission: IDLE };

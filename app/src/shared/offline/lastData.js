@@ -48,7 +48,7 @@ function storeData(name, data) {
 export function useLastData(name, data) {
   const dispatch = useDispatch();
   const user = useCurrentUser();
-  const record = useSelector((state) => state.lastData.byName[name]);
+  const record = useSelector((state) => (data ? undefined : state.lastData.byName[name]));
 
   useEffect(() => {
     if (data) dispatch(storeData(name, data));

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../shared/components';
@@ -21,7 +22,7 @@ function listUnfinishedEntries({ drafts, queuedLives, recommendation }) {
 }
 
 /** @param {{home: import('../../../shared/api/generated/schema').components['schemas']['Home']}} props */
-export function HomeContent({ home }) {
+export const HomeContent = memo(function HomeContent({ home }) {
   const { t } = useTranslation('home');
   const { today, week, recommendation, newLoop, alternatives, canDos } = home;
 
@@ -46,4 +47,4 @@ export function HomeContent({ home }) {
       <AdSlot />
     </>
   );
-}
+});

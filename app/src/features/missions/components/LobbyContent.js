@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -57,7 +57,7 @@ function StartCard({ lobby, restriction }) {
 }
 
 /** `onChange` refetches the lobby. */
-export function LobbyContent({ lobby, sessions, onChange }) {
+export const LobbyContent = memo(function LobbyContent({ lobby, sessions = [], onChange }) {
   const { t } = useTranslation('missions');
   const restriction = useRestriction(lobby);
   const [selectedMission, setSelectedMission] = useState(null);
@@ -102,7 +102,7 @@ export function LobbyContent({ lobby, sessions, onChange }) {
       )}
     </>
   );
-}
+});
 
 const useStyles = createStyles(({ spacing }) => ({
   row: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },

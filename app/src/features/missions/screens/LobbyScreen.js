@@ -63,7 +63,7 @@ export function LobbyScreen() {
     if (error?.kind === 'offline') return <LobbyOfflineState {...retryProps} />;
     if (error) return <RequestErrorState error={error} {...retryProps} />;
     if (lobby) {
-      return <LobbyContent lobby={lobby} sessions={sessions?.items ?? []} onChange={refetch} />;
+      return <LobbyContent lobby={lobby} sessions={sessions?.items} onChange={refetch} />;
     }
     return (
       <SkeletonGroup>

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -31,7 +32,7 @@ function LevelPill({ level }) {
   );
 }
 
-function ProgressContent({ progress, elapsedDays }) {
+const ProgressContent = memo(function ProgressContent({ progress, elapsedDays }) {
   const { t } = useTranslation('progress');
   const { transferRate, achievedCount, loopCount, days, canDos, nextSkillTag, mistakes } = progress;
 
@@ -61,7 +62,7 @@ function ProgressContent({ progress, elapsedDays }) {
       {mistakes.length > 0 && <MistakeList mistakes={mistakes} />}
     </>
   );
-}
+});
 
 export function ProgressScreen() {
   const { t } = useTranslation('progress');
