@@ -47,14 +47,14 @@ situations:
         phrases: [$choice & big|small & company|one]
         follow_up: So which do you prefer?
     model_answers:
-      - I prefer a small company. The people are closer, and I can learn faster than in a big one.
+      - I prefer a small company. People know each other better, and I can learn faster than in a big one.
       - A big company is better for me. I can meet more people, and the training is better.
     translation:
       title: 대기업과 작은 회사
       prompt: 면접관이 어떤 규모의 회사가 맞는지 궁금해해요. 큰 회사와 작은 회사를 비교하세요. 동료 관계와 배울 기회를 견주어 보고 어느 쪽이 좋은지 말하세요.
       opening_line: 큰 회사와 작은 회사 중 어디에서 일하고 싶으십니까?
       model_answers:
-        - 작은 회사가 더 좋습니다. 사람들 사이가 더 가깝고 큰 회사보다 빨리 배울 수 있습니다.
+        - 작은 회사가 더 좋습니다. 직원들이 서로를 더 잘 알고, 큰 회사보다 빨리 배울 수 있습니다.
         - 저에게는 큰 회사가 더 맞습니다. 더 많은 사람을 만날 수 있고 교육도 더 좋습니다.
 
   - id: en-a2-interview-two-branches
@@ -169,5 +169,5 @@ situations:
       prompt: 두 곳에 합격했어요. 호텔은 급여가 높고 휴가가 10일, 박물관은 급여가 더 낮고 휴가가 25일이에요. 상담사에게 급여와 휴가를 비교해 말하고 하나를 고르세요.
       opening_line: 두 군데나요! 잘했어요. 비교해 보니 어때요?
       model_answers:
-        - 호텔이 급여는 더 좋지만 박물관이 휴가가 더 길어요. 박물관으로 할래요.
+        - 급여는 호텔이 더 높지만 휴가는 박물관이 더 길어요. 박물관으로 할래요.
         - 호텔 일이 더 좋아요. 박물관보다 휴가는 적지만 급여가 더 높거든요.

@@ -9,7 +9,7 @@ situations:
     prompt: You are in Level 4, but the teacher speaks too fast for you. Tell the adviser which class you are in and what the problem is. Ask to change classes.
     opening_line: Come in. How was your first week?
     objectives:
-      - label: { en: Say which class you are in, ko: 지금 반 말하기 }
+      - label: { en: Say which class you are in, ko: 어느 반인지 말하기 }
         phrases: [level four]
         follow_up: Which level are you in?
       - label: { en: Explain the problem, ko: 문제 설명하기 }

@@ -87,7 +87,7 @@ situations:
 
   - id: en-b1-daily-dead-houseplants
     transfer_of: en-b1-daily-borrowed-book
-    title: You had one job
+    title: The plants you forgot
     icon: leaf
     register: polite
     partner: Neighbor
@@ -107,7 +107,7 @@ situations:
       - Actually, I owe you an apology. I forgot to water the plants on the balcony, and they died. I'd like to buy you some new ones this weekend.
       - I'm so sorry. The ones inside are fine, but I didn't check the balcony, and those dried out. Please let me replace them. We could choose them together.
     translation:
-      title: 말라 버린 화분
+      title: 깜빡한 화분
       prompt: 이웃이 집을 비운 동안 화분에 물을 주기로 했어요. 그런데 발코니 화분을 깜빡하는 바람에 식물이 다 죽었어요. 이웃이 막 돌아왔어요. 사과하고, 무엇이 잘못됐는지 설명하고, 해결책을 제안하세요.
       opening_line: 도와줘서 정말 고마워요! 화분 때문에 힘들진 않았어요?
       model_answers:

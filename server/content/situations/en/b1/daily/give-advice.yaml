@@ -14,7 +14,7 @@ situations:
         follow_up: Could it be the coffee?
       - label: { en: Give advice about the phone, ko: 휴대폰에 대해 조언하기 }
         phrases: [phone|video|screen]
-        follow_up: But videos help me relax, don't they?
+        follow_up: Is it okay to watch videos in bed?
       - label: { en: Recommend something relaxing, ko: 긴장을 푸는 활동 추천하기 }
         phrases: [read|book|bath|shower|walk|stretch|yoga|music|meditate|meditation|tea|milk]
         follow_up: What should I do instead?

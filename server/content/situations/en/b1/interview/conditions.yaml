@@ -81,7 +81,7 @@ situations:
     translation:
       title: 내일 바로 채용된다면
       prompt: 오후에 손님이 거의 없는 카페의 매니저에 지원했어요. 채용되면 먼저 무엇을 할지, 손님을 모으려고 무엇을 시도할지, 효과가 없으면 어떻게 할지 말하세요.
-      opening_line: 제가 채용한다고 해 보죠. 이 자리들을 어떻게 채우시겠어요?
+      opening_line: 채용됐다고 생각해 보세요. 이 빈 테이블을 어떻게 채우시겠어요?
       model_answers:
         - 채용된다면 먼저 손님들께 무엇을 원하는지 묻겠습니다. 그리고 오후에 커피와 케이크를 할인하겠어요. 효과가 없으면 작은 행사를 열어 보겠습니다.
         - 먼저 동네 다른 카페들을 살펴보겠습니다. 학생들을 위한 디저트 메뉴를 추가할 수도 있고요. 한 달 뒤에도 한산하면 배달을 시작하겠어요.
@@ -98,7 +98,7 @@ situations:
       - label: { en: Say what you would do first, ko: 먼저 할 일 말하기 }
         phrases: [call|phone|text|contact|message]
         follow_up: What's the first thing you'd do?
-      - label: { en: Plan for no answer, ko: 연락이 안 될 때의 계획 말하기 }
+      - label: { en: Say what to do if he doesn't answer, ko: 연락이 안 될 때의 계획 말하기 }
         phrases: [search|police|security|office|announcement, look for, go back, find him]
         follow_up: And if he didn't pick up?
       - label: { en: Look after the group, ko: 일행 챙기기 }

@@ -14,7 +14,7 @@ situations:
         follow_up: What did you hear?
       - label: { en: Ask about the next train, ko: 다음 기차 묻기 }
         phrases: [next|another|later train|one]
-        follow_up: Do you know about the next train?
+        follow_up: Are you going to take the next train?
       - label: { en: Ask about your ticket, ko: 표에 대해 묻기 }
         phrases: [ticket|valid]
         follow_up: Are you worried about your ticket?
@@ -170,4 +170,4 @@ situations:
       opening_line: 한 알씩 하루 두 번 드시고, 24시간 안에 두 알을 넘기지 마세요. 아셨죠?
       model_answers:
         - 죄송한데 하루 두 번 한 알씩이라고 하셨어요? 먹으면 졸린지 알려 주시겠어요? 식사와 함께 먹어야 하는지도 알고 싶어요.
-        - 제대로 이해했는지 확인할게요. 아침에 한 알, 밤에 한 알이죠? 졸음이 오는 약인지, 먼저 밥을 먹어야 하는지 아세요?
+        - 제대로 이해했는지 확인할게요. 아침에 한 알, 밤에 한 알이죠? 졸음이 오는 약인지, 먼저 밥을 먹어야 하는지 알 수 있을까요?

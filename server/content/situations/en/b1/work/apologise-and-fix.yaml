@@ -169,7 +169,7 @@ situations:
       - That was me, and I feel terrible. I have a blue container too, and I didn't check. You can have mine, or I'll order anything you like.
     translation:
       title: 그거 내 샌드위치인데
-      prompt: 사무실 냉장고에 있던 동료의 샌드위치를 방금 먹어 버렸어요. 내 것과 같은 통에 들어 있었거든요. 사과하고, 어떻게 된 일인지 설명하고, 대신 점심을 마련해 주겠다고 하세요.
+      prompt: 사무실 냉장고에 있던 동료의 샌드위치를 방금 먹어 버렸어요. 내 것과 같은 통에 들어 있었거든요. 사과하고, 어떻게 된 일인지 설명하고, 대신 점심을 사 주겠다고 하세요.
       opening_line: 내 샌드위치 본 사람 있어요? 파란 통에 들어 있었는데.
       model_answers:
         - 어머, 정말 미안해요. 제가 먹었어요! 제 통이랑 똑같이 생겨서 제 건 줄 알았어요. 사과의 뜻으로 점심 살게요.

@@ -45,7 +45,7 @@ situations:
         follow_up: And if there's a storm?
       - label: { en: Say when you will decide, ko: 결정 시점 말하기 }
         phrases: [decide|decision|thursday|friday|morning, day before]
-        follow_up: When will you make the call?
+        follow_up: When will you decide?
     model_answers:
       - If it only rains a little, we'll put up tents on the roof. If there's a storm, we'll move everything to the lobby. I'll decide on Friday morning.
       - We can stay outside under tents as long as the rain is light. Otherwise, we'll use the lobby. I'm going to check the forecast the day before and make a decision then.

@@ -51,7 +51,7 @@ situations:
       - Personally, I prefer the gold box. Traditional styles are popular with people in their twenties right now, and it looks like a gift. Maybe you could add a picture of tea leaves.
     translation:
       title: 초록 상자, 금색 상자
-      prompt: 회사에서 20대를 겨냥한 차를 출시해요. 디자이너가 심플한 초록 상자와 전통적인 금색 상자를 보여 줘요. 어느 쪽이 나은지 고객 입장에서 이유를 들어 말하고, 바꿀 점도 하나 제안하세요.
+      prompt: 회사에서 20대를 겨냥한 티백 차를 출시해요. 디자이너가 심플한 초록 상자와 전통적인 금색 상자를 보여 줘요. 어느 쪽이 나은지 고객 입장에서 이유를 들어 말하고, 바꿀 점도 하나 제안하세요.
       opening_line: 너무 오래 봐서 모르겠어요. 어떻게 생각해요?
       model_answers:
         - 젊은 고객은 심플한 디자인을 좋아하니까 초록색이 낫다고 생각해요. 다만 진열대에서 잘 보이게 로고를 조금 키우겠어요.

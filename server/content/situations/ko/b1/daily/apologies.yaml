@@ -165,7 +165,7 @@ situations:
       - 기다리게 해서 정말 죄송해요. 회의가 길어지는 바람에 못 나갔어요. 오늘 저녁에 자전거를 댁 앞까지 가져다드릴게요.
       - 죄송합니다. 회의가 안 끝나서 연락도 못 드렸어요. 내일 같은 시간에 만날 수 있을까요? 대신 만 원 깎아 드릴게요.
     translation:
-      title: Missing a second-hand sale
+      title: Keeping a buyer waiting
       prompt: You agreed to sell a used bike, but a meeting overran and you did not turn up. Apologise to the buyer, explain, and offer a new arrangement or a discount.
       opening_line: I've been waiting outside the station for half an hour. Aren't you coming?
       model_answers:

@@ -99,7 +99,7 @@ situations:
         follow_up: 봉사하실 때 어떤 일을 하셨어요?
       - label: { en: Share a memory, ko: 기억에 남는 일 말하기 }
         phrases: [기억, 할머니, 할아버지, 어르신, 고맙다, 인사, 감사, 웃다, 아저씨]
-        follow_up: 기억에 남는 분이 있어요?
+        follow_up: 기억에 남는 일이 있어요?
       - label: { en: Say what changed, ko: 달라진 점 말하기 }
         phrases: [$result, 이제, 지금은, 생각, 마음]
         follow_up: 그 뒤로 달라진 게 있나요?
@@ -169,5 +169,5 @@ situations:
       prompt: A restaurant owner recommends the hottest option. Tell them about a very spicy dish you once ate, what happened and how you have ordered since.
       opening_line: Our spiciest option is really popular. Have you tried spicy food?
       model_answers:
-        - I once had the hottest tteokbokki. I had an upset stomach for two days. Since then I always order mild.
-        - I tried a fiery jjamppong with a friend, but my eyes watered and I couldn't even eat half. Since then I always ask for it less spicy.
+        - I once had the hottest tteokbokki. I had an upset stomach for two days. Since then I've always ordered mild.
+        - I tried a fiery jjamppong with a friend, but my eyes watered and I couldn't even eat half. Since then I've always asked for it less spicy.

@@ -55,7 +55,7 @@ situations:
       prompt: The interviewer asks about a mistake. Formally say what it was, how you fixed it and what you learned.
       opening_line: Could you tell us about a mistake you made at work?
       model_answers:
-        - I once entered the wrong order quantity. I told my manager at once and corrected it. Since then I always check numbers twice.
+        - I once entered the wrong order quantity. I told my manager at once and corrected it. Since then I've always checked numbers twice.
         - As an intern I mixed up a meeting date. I apologised to the client and rescheduled. It taught me the importance of taking notes.
 
   - id: ko-b1-interview-leading-team
@@ -105,15 +105,15 @@ situations:
         phrases: [$result, 무사히, 고맙다, 찾다, 도착, 감사, 기뻐하다]
         follow_up: 결과는 어땠습니까?
     model_answers:
-      - 지하철에서 길을 잃은 관광객을 도운 적이 있습니다. 말이 안 통해서 지도를 그려 드렸습니다. 덕분에 그분은 무사히 숙소를 찾으셨습니다.
-      - 약국에서 외국인 할머니를 도와드린 적이 있습니다. 번역 앱과 손짓으로 증상을 여쭤보고 약사에게 전했습니다. 그 덕분에 할머니는 필요한 약을 받으실 수 있었습니다.
+      - 지하철에서 길을 잃은 관광객을 도운 적이 있습니다. 말이 안 통해서 지도를 그려 드렸습니다. 다행히 그분은 무사히 숙소를 찾으셨습니다.
+      - 약국에서 외국인 할머니를 도와드린 적이 있습니다. 번역 앱과 손짓으로 증상을 여쭤보고 약사에게 전했습니다. 그 결과 할머니는 필요한 약을 받으실 수 있었습니다.
     translation:
       title: When words failed
       prompt: "At an interview for an airport help desk, formally describe helping someone who did not speak your language: the situation, your method and the result."
       opening_line: Have you ever helped someone who didn't speak your language at all?
       model_answers:
-        - I once helped a lost tourist on the subway. We couldn't understand each other, so I drew a map. Thanks to that, they found their hotel safely.
-        - I helped an elderly foreign lady at a pharmacy. I asked about her symptoms using a translation app and gestures, and told the pharmacist. Thanks to that, she was able to get the medicine she needed.
+        - I once helped a lost tourist on the subway. We couldn't understand each other, so I drew a map. Fortunately, they got to their hotel safely.
+        - I helped an elderly foreign lady at a pharmacy. I asked about her symptoms using a translation app and gestures, and told the pharmacist. As a result, she was able to get the medicine she needed.
 
   - id: ko-b1-interview-second-attempt
     transfer_of: ko-b1-interview-learning-from-mistake

@@ -40,7 +40,7 @@ situations:
       - label: { en: Confirm the grade rule, ko: 성적 기준 확인하기 }
         phrases: [평점, 성적, 이상, 학기, 넘다]
         follow_up: 기준은 이해하셨어요?
-      - label: { en: Ask if foreigners can apply, ko: 외국인 신청 여부 묻기 }
+      - label: { en: Ask if foreigners can apply, ko: 외국인도 신청할 수 있는지 묻기 }
         phrases: [외국인, 유학생, 국적, 교환 학생]
         follow_up: 자격에 대해 더 궁금한 점이 있으세요?
       - label: { en: Ask when results come out, ko: 결과 발표일 묻기 }

@@ -6,7 +6,7 @@ situations:
     icon: thunderstorm
     register: casual
     partner: 함께 여행 중인 친구
-    prompt: 친한 친구와 제주도에 있는데 내일 태풍이 올 수도 있대요. 비행기가 뜰 경우와 취소될 경우에 각각 어떻게 할지, 회사에는 어떻게 할지 반말로 말하세요.
+    prompt: 친한 친구와 제주도에 있는데 내일 태풍이 올 수도 있대요. 비행기가 뜰 경우와 취소될 경우에 각각 어떻게 할지, 출근은 어떻게 할지 반말로 말하세요.
     opening_line: 뉴스 봤어? 우리 내일 서울 못 가면 어떡해?
     objectives:
       - label: { en: Plan for the flight going ahead, ko: 비행기가 뜰 때의 계획 말하기 }
@@ -133,14 +133,14 @@ situations:
         phrases: [호텔, 숙소, 숙박, 식사, 방, 바우처, 잘 곳]
         follow_up: 내일 출발하시게 되면 따로 필요한 게 있으세요?
     model_answers:
-      - 그러면 인천에서 비행기를 놓칠 수도 있어요. 놓치면 다음 항공편으로 바꿔 주세요. 내일까지 기다려야 한다면 호텔도 필요해요.
+      - 네, 그러면 인천에서 비행기를 놓칠 수도 있어요. 놓치면 다음 항공편으로 바꿔 주세요. 내일까지 기다려야 한다면 호텔도 필요해요.
       - 환승 시간이 한 시간뿐이라서 못 탈지도 몰라요. 그럴 경우에는 제일 빠른 비행기를 타고 싶어요. 하룻밤 묵게 되면 숙소를 부탁드려요.
     translation:
       title: A tight connection
       prompt: Your flight is late and you may miss your connection at Incheon. Tell the agent. Say which flight you want if you miss it, and what you need if you must stay overnight.
       opening_line: Departure is forty minutes late. Do you have a connecting flight?
       model_answers:
-        - Then I could miss my flight at Incheon. If I do, please move me to the next one. If I have to wait until tomorrow, I'll need a hotel too.
+        - Yes, so I could miss my flight at Incheon. If I do, please move me to the next one. If I have to wait until tomorrow, I'll need a hotel too.
         - I only have an hour to transfer, so I might not make it. In that case I'd like the earliest flight. If I end up staying overnight, please arrange a room.
 
   - id: ko-b1-travel-extra-nights

@@ -129,7 +129,7 @@ situations:
       - label: { en: Give a reason, ko: 이유 말하기 }
         phrases: [$reason, 바쁘다, 편하다]
         follow_up: 왜 그렇게 생각해요?
-      - label: { en: Consider older customers, ko: 어르신 손님 생각하기 }
+      - label: { en: Consider older customers, ko: 어르신 손님에 대해 말하기 }
         phrases: [어르신, 할머니, 할아버지, 노인, 나이, 연세, 어려워하다]
         follow_up: 어르신들은 괜찮으실까요?
     model_answers:
