@@ -71,6 +71,8 @@ test('password reset', async ({ page, t, capture }) => {
   await fillField('auth:fields.newPassword', 'a brand new phrase');
   await pressButton('auth:reset.submit');
   await expect(page.getByText(t('errors:codes.invalid_code'))).toBeVisible();
+  await page.clock.setSystemTime(Date.now() + 60_000);
+  await expect(page.getByRole('button', { name: t('auth:reset.resend') })).toBeVisible();
   await scrollToEnd(page);
   await capture('reset-wrong-code');
 });

@@ -1,6 +1,6 @@
 const { expect, test } = require('../support/fixtures');
 const { createPlacementDriver, installVoices, openPlacement } = require('../support/placement');
-const { scrollToEnd } = require('../support/screenshots');
+const { holdRequest, scrollToEnd } = require('../support/screenshots');
 
 const LANGUAGES = { en: 'ko', ko: 'en' };
 const ANSWERS = {
@@ -33,7 +33,10 @@ test.describe('with a microphone', () => {
     await capture('writing');
 
     await callApi('POST', '/dev/ai', { provider: 'fake', error: 'feedback_unavailable' });
+    const answerRoute = holdRequest(page, '/placement/**');
     await check.submitText(5, ANSWERS[language]);
+    await capture('scoring');
+    await (await answerRoute).continue();
     await expect(check.getButton('retry')).toBeVisible();
     await capture('scoring-failed');
     await callApi('POST', '/dev/ai', { provider: 'fake', score: 75 });

@@ -1,7 +1,7 @@
-const { apiUrl } = require('../support/environment');
 const { expect, test } = require('../support/fixtures');
+const { createLoopDriver, SITUATION_IDS } = require('../support/loop');
 const { test: missionTest } = require('../support/missions');
-const { abortRequests, scrollToEnd } = require('../support/screenshots');
+const { abortRequests, holdRequest, scrollToEnd } = require('../support/screenshots');
 const { createSettingsDriver, keepAudioAndBlock } = require('../support/settings');
 
 const ROW_KEYS_BY_SHEET = {
@@ -55,6 +55,19 @@ test('changes while offline', async ({ page, t, signIn, capture }) => {
   await capture('deletion-offline');
 });
 
+test('sign-out with an unsent answer', async ({ page, t, signIn, capture }) => {
+  const loop = createLoopDriver(page, t);
+  await signIn();
+  await abortRequests(page, '/attempts/*/answers/*');
+  await loop.openSituation(SITUATION_IDS.en);
+  await loop.submitText('say', 'One coffee, please.');
+  await expect(page.getByText(t('practice:failure.offline.text'))).toBeVisible();
+  await page.goto('/settings');
+  await loop.pressButton('auth:signOut.action');
+  await expect(loop.getButton('auth:signOut.actionWithUnsent')).toBeVisible();
+  await capture('sign-out-unsent');
+});
+
 test('export', async ({ page, t, signIn, capture }) => {
   const settings = createSettingsDriver(page, t);
   await signIn();
@@ -62,12 +75,10 @@ test('export', async ({ page, t, signIn, capture }) => {
   await settings.pressButton('settings:export.title');
   await capture('export');
 
-  const firstRoute = new Promise((resolve) => {
-    page.route(`${apiUrl}/me/export`, resolve, { times: 1 });
-  });
+  const exportRoute = holdRequest(page, '/me/export');
   await settings.pressButton('settings:export.prepare');
   await capture('export-preparing');
-  await (await firstRoute).fulfill({ status: 500 });
+  await (await exportRoute).fulfill({ status: 500 });
   await expect(page.getByText(t('errors:kinds.server'))).toBeVisible();
   await capture('export-error');
 

@@ -22,4 +22,11 @@ function abortRequests(page, apiPath) {
   return page.route(apiUrl + apiPath, (route) => route.abort('internetdisconnected'));
 }
 
-module.exports = { abortRequests, patchResponse, scrollToEnd };
+/** Resolves to the route of the next request to the glob `apiPath`, which the caller must handle. */
+function holdRequest(page, apiPath) {
+  return new Promise((resolve) => {
+    page.route(apiUrl + apiPath, resolve, { times: 1 });
+  });
+}
+
+module.exports = { abortRequests, holdRequest, patchResponse, scrollToEnd };

@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, useTheme } from '../theme';
+import { EdgeFade } from './EdgeFade';
 import { FadeIn } from './FadeIn';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
@@ -65,7 +66,12 @@ export function BottomSheet({ isVisible, title, onClose, footer, children }) {
             {children}
             {hasLargeText && footer}
           </ScrollView>
-          {footer && !hasLargeText && <View style={styles.footer}>{footer}</View>}
+          {footer && !hasLargeText && (
+            <View style={styles.footer}>
+              <EdgeFade color="surface" height={spacing.md} />
+              {footer}
+            </View>
+          )}
         </Animated.View>
       </FadeIn>
     </Overlay>
@@ -97,6 +103,11 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     paddingVertical: spacing.xs,
   },
   title: { flex: 1 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
-  footer: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+  footer: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
 }));

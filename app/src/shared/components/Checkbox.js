@@ -6,6 +6,8 @@ import { Text } from './Text';
 import { FieldError } from './TextField';
 import { Touchable } from './Touchable';
 
+const BOX_SIZE = 24;
+
 /** `onChange` receives the new value. */
 export function Checkbox({ label, isChecked, onChange, error }) {
   const styles = useStyles();
@@ -25,7 +27,7 @@ export function Checkbox({ label, isChecked, onChange, error }) {
           {label}
         </Text>
       </Touchable>
-      {error ? <FieldError message={error} /> : null}
+      {error ? <FieldError message={error} style={styles.error} /> : null}
     </View>
   );
 }
@@ -38,8 +40,8 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
     minHeight: sizes.touchTarget,
   },
   box: {
-    width: 24,
-    height: 24,
+    width: BOX_SIZE,
+    height: BOX_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.surface,
@@ -50,4 +52,5 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   checked: { backgroundColor: colors.primaryText, borderColor: colors.primaryText },
   invalid: { borderColor: colors.error },
   label: { flex: 1 },
+  error: { marginLeft: BOX_SIZE + spacing.md, marginBottom: spacing.sm },
 }));

@@ -65,6 +65,8 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     maxWidth: 360,
     maxHeight: '85%',
     backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderWidth: 1,
     borderRadius: radii.feature,
   },
   content: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.md },

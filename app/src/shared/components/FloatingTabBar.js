@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, useTheme } from '../theme';
+import { EdgeFade } from './EdgeFade';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -22,6 +23,7 @@ export function useTabBarClearance() {
  * an Ionicons name that also has an `-outline` form.
  */
 export function FloatingTabBar({ state, descriptors, navigation }) {
+  const { sizes } = useTheme();
   const styles = useStyles();
   const bottom = useTabBarOffset();
 
@@ -31,7 +33,10 @@ export function FloatingTabBar({ state, descriptors, navigation }) {
   }
 
   return (
-    <View style={[styles.container, { bottom }]}>
+    <View style={[styles.container, { paddingBottom: bottom }]}>
+      <View style={[styles.backdrop, { height: bottom }]}>
+        <EdgeFade color="background" height={sizes.tabBar} />
+      </View>
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
           const { title, iconName } = descriptors[route.key].options;
@@ -70,10 +75,21 @@ export function FloatingTabBar({ state, descriptors, navigation }) {
 const useStyles = createStyles(({ colors, radii, shadows, sizes, spacing }) => ({
   container: {
     position: 'absolute',
-    right: spacing.md,
-    left: spacing.md,
+    right: 0,
+    bottom: 0,
+    left: 0,
     alignItems: 'center',
+    paddingHorizontal: spacing.md,
     pointerEvents: 'box-none',
+  },
+  // Hides the content that scrolls between the bar and the bottom of the screen.
+  backdrop: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    backgroundColor: colors.background,
+    pointerEvents: 'none',
   },
   bar: {
     flexDirection: 'row',

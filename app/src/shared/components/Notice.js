@@ -19,8 +19,9 @@ const DEFAULT_ICONS = {
  * @param {object} props
  * @param {keyof typeof DEFAULT_ICONS} [props.tone]
  * @param {{label: string, onPress: () => void}} [props.action]
+ * @param {import('react').ReactNode} [props.trailing] An element beside the text.
  */
-export function Notice({ title, message, tone = 'neutral', icon, action, style }) {
+export function Notice({ title, message, tone = 'neutral', icon, action, trailing, style }) {
   const { colors } = useTheme();
   const styles = useStyles();
   const { foreground, background } = TONES[tone];
@@ -46,6 +47,7 @@ export function Notice({ title, message, tone = 'neutral', icon, action, style }
         )}
         {action && <Button isCompact variant="text" style={styles.action} {...action} />}
       </View>
+      {trailing}
     </View>
   );
 }

@@ -9,6 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, useTheme } from '../theme';
+import { EdgeFade } from './EdgeFade';
 import { useTabBarClearance } from './FloatingTabBar';
 import { useHasLargeText } from './useHasLargeText';
 
@@ -42,6 +43,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const tabBarClearance = useTabBarClearance();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
   const isFooterScrolled = useHasLargeText() && isScrollable;
   const hasPinnedFooter = Boolean(footer) && !isFooterScrolled;
 
@@ -51,7 +53,7 @@ export function Screen({
   const contentStyles = [
     styles.column,
     styles.content,
-    { paddingTop: header ? spacing.sm : spacing.lg },
+    { paddingTop: header ? spacing.xs : spacing.lg },
     { paddingBottom: hasPinnedFooter ? spacing.lg : bottomPadding },
     contentStyle,
   ];
@@ -62,7 +64,7 @@ export function Screen({
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       {hasGradient && (
-        <LinearGradient colors={[colors.highlight, colors.background]} style={styles.gradient} />
+        <LinearGradient colors={[colors.pageTint, colors.background]} style={styles.gradient} />
       )}
       <KeyboardAvoidingView
         behavior="padding"
@@ -70,7 +72,11 @@ export function Screen({
         keyboardVerticalOffset={-coveredPadding}
         style={styles.fill}
       >
-        {header && <View style={[styles.column, styles.header]}>{header}</View>}
+        {header && (
+          <View style={[styles.headerEdge, isScrolled && styles.scrolledHeaderEdge]}>
+            <View style={[styles.column, styles.header]}>{header}</View>
+          </View>
+        )}
         {isScrollable ? (
           <KeyboardAwareScrollView
             bottomOffset={(hasPinnedFooter ? footerHeight - coveredPadding : 0) + spacing.xxl}
@@ -78,6 +84,7 @@ export function Screen({
             contentContainerStyle={contentStyles}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
+            onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
             tabIndex={0}
           >
             {children}
@@ -88,10 +95,7 @@ export function Screen({
         )}
         {hasPinnedFooter && (
           <KeyboardStickyView enabled={isScrollable} offset={{ opened: coveredPadding }}>
-            <LinearGradient
-              colors={[`${colors.background}00`, colors.background]}
-              style={styles.footerFade}
-            />
+            <EdgeFade color="background" height={spacing.lg} />
             <View
               onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
               style={[styles.column, styles.footer, { paddingBottom: bottomPadding }]}
@@ -115,15 +119,9 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
     alignSelf: 'center',
     paddingHorizontal: spacing.gutter,
   },
-  footerFade: {
-    position: 'absolute',
-    top: -spacing.lg,
-    right: 0,
-    left: 0,
-    height: spacing.lg,
-    pointerEvents: 'none',
-  },
-  header: { paddingTop: spacing.sm },
+  header: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  headerEdge: { borderBottomWidth: 1, borderColor: 'transparent' },
+  scrolledHeaderEdge: { borderColor: colors.edge },
   content: { flexGrow: 1, gap: spacing.lg },
   scrolledFooter: { alignSelf: 'stretch', gap: spacing.xs, marginTop: 'auto' },
   footer: { gap: spacing.xs, paddingTop: spacing.sm, backgroundColor: colors.background },

@@ -96,5 +96,5 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
   },
   badge: { position: 'absolute', right: 0, bottom: 0, boxShadow: shadows.card },
   labels: { gap: spacing.sm, maxWidth: 320 },
-  actions: { width: '100%', maxWidth: 280, gap: spacing.xs },
+  actions: { width: '100%', maxWidth: 280, gap: spacing.xs, marginTop: spacing.xs },
 }));

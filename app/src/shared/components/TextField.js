@@ -8,11 +8,22 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
-export function FieldError({ message }) {
+/** The border and focus ring of an input. Its children form a row. */
+export function FieldBox({ isFocused, isInvalid, style, children }) {
+  const styles = useStyles();
+  const focusStyle = isInvalid ? styles.focusedInvalid : styles.focused;
+  return (
+    <View style={[styles.box, isInvalid && styles.invalid, isFocused && focusStyle, style]}>
+      {children}
+    </View>
+  );
+}
+
+export function FieldError({ message, style }) {
   const styles = useStyles();
   useAnnouncement(message);
   return (
-    <View role="alert" style={styles.error}>
+    <View role="alert" style={[styles.error, style]}>
       <Icon name="alert-circle" size={16} color="error" style={styles.errorIcon} />
       <Text variant="small" color="error" style={styles.fill}>
         {message}
@@ -64,7 +75,7 @@ export function TextField({
           </Text>
         )}
       </View>
-      <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+      <FieldBox isFocused={isFocused} isInvalid={Boolean(error)}>
         {icon && <Icon name={icon} color="caption" style={styles.icon} />}
         <TextInput
           aria-label={label}
@@ -96,7 +107,7 @@ export function TextField({
             onPress={() => setIsRevealed(!isRevealed)}
           />
         )}
-      </View>
+      </FieldBox>
       {error ? <FieldError message={error} /> : hint && <Text variant="caption">{hint}</Text>}
     </View>
   );
@@ -115,6 +126,7 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     borderRadius: radii.input,
   },
   focused: { borderColor: colors.primaryText, boxShadow: `0px 0px 0px 3px ${colors.highlight}` },
+  focusedInvalid: { boxShadow: `0px 0px 0px 3px ${colors.errorTint}` },
   invalid: { borderColor: colors.error },
   icon: { marginLeft: spacing.md + 2 },
   input: {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '../api';
-import { Notice, RequestErrorState } from '../components';
+import { IconButton, Notice, RequestErrorState } from '../components';
 
 /** The failure of a query: a notice above `data`, or the whole state when there is no `data`. */
 export function RefreshError({ query: { data, error, isFetching, refetch } }) {
@@ -13,7 +13,15 @@ export function RefreshError({ query: { data, error, isFetching, refetch } }) {
     <Notice
       tone="warning"
       message={getErrorMessage(error)}
-      action={{ label: t('retry'), isLoading: isFetching, onPress: refetch }}
+      trailing={
+        <IconButton
+          icon="refresh"
+          color="warning"
+          label={t('retry')}
+          isDisabled={isFetching}
+          onPress={refetch}
+        />
+      }
     />
   );
 }

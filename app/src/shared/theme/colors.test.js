@@ -21,6 +21,7 @@ const TEXT_PAIRS = [
     [foreground, background],
     ['body', background],
   ]),
+  ...['heading', 'body', 'caption', 'primaryText', 'error'].map((token) => [token, 'pageTint']),
   ['placeholder', 'surface'],
   ['strong', 'highlight'],
   ['onPrimary', 'primary'],

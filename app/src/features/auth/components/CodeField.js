@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { FieldError, Text } from '../../../shared/components';
+import { FieldBox, FieldError, Text } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
 import { extractCode, LIMITS } from '../formSchemas';
 import { useField } from './FormFields';
@@ -31,14 +31,16 @@ export function CodeField({ form, onComplete }) {
       <View>
         <View aria-hidden style={styles.boxes}>
           {BOX_INDEXES.map((index) => (
-            <View
+            <FieldBox
               key={index}
-              style={[styles.box, index === activeIndex && styles.active, error && styles.invalid]}
+              isFocused={index === activeIndex}
+              isInvalid={Boolean(error)}
+              style={styles.box}
             >
               <Text variant="title" color="strong" maxFontSizeMultiplier={1.3}>
                 {value[index]}
               </Text>
-            </View>
+            </FieldBox>
           ))}
         </View>
         <TextInput
@@ -62,21 +64,10 @@ export function CodeField({ form, onComplete }) {
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createStyles(({ spacing }) => ({
   field: { gap: spacing.xs + 2 },
   boxes: { flexDirection: 'row', gap: spacing.sm },
-  box: {
-    flex: 1,
-    minHeight: 56,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.surface,
-    borderColor: colors.controlBorder,
-    borderWidth: 1,
-    borderRadius: radii.input,
-  },
-  active: { borderColor: colors.primaryText, boxShadow: `0px 0px 0px 3px ${colors.highlight}` },
-  invalid: { borderColor: colors.error },
+  box: { flex: 1, minHeight: 56, justifyContent: 'center' },
   // iOS sends no touches to a view whose opacity is 0.01 or less.
   input: { opacity: 0.02, color: 'transparent' },
 }));

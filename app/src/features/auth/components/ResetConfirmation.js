@@ -7,7 +7,14 @@ import {
   useConfirmPasswordResetMutation,
   useRequestPasswordResetMutation,
 } from '../../../shared/api';
-import { Button, Header, RequestErrorNotice, Text, useToast } from '../../../shared/components';
+import {
+  Button,
+  Header,
+  Pill,
+  RequestErrorNotice,
+  Text,
+  useToast,
+} from '../../../shared/components';
 import { resetConfirmationSchema } from '../formSchemas';
 import { AuthScreen } from './AuthScreen';
 import { CodeField } from './CodeField';
@@ -80,7 +87,8 @@ export function ResetConfirmation({ email, onBack }) {
         </>
       }
     >
-      <Header title={t('reset.codeTitle')} subtitle={t('reset.codeSubtitle', { email })} />
+      <Header title={t('reset.codeTitle')} subtitle={t('reset.codeSubtitle')} />
+      <Pill icon="mail-outline" label={email} />
       <CodeField form={form} onComplete={() => form.setFocus('newPassword')} />
       <NewPasswordField form={form} onSubmit={submitForm} />
       {isWaiting ? (

@@ -1,7 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RequestErrorState, Skeleton, SkeletonGroup } from '../../../shared/components';
+import {
+  RequestErrorState,
+  Skeleton,
+  SkeletonGroup,
+  SkeletonRows,
+  SkeletonText,
+} from '../../../shared/components';
 import { MemberView } from '../components/MemberView';
 import { OfferView } from '../components/OfferView';
 import { PremiumFrame } from '../components/PremiumFrame';
@@ -28,9 +34,9 @@ export function PremiumScreen() {
         />
       ) : (
         <SkeletonGroup>
-          <Skeleton height={180} radius={20} />
-          <Skeleton height={250} radius={16} />
-          <Skeleton height={128} radius={16} />
+          <Skeleton height={160} radius={20} />
+          <SkeletonRows rowCount={3} />
+          <SkeletonText />
         </SkeletonGroup>
       )}
     </PremiumFrame>

@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard, ListRow } from '../../../shared/components';
 
-export function BrowseRow() {
+export function BrowseRow({ onPress }) {
   const { t } = useTranslation('situations');
   return (
     <ListCard>
@@ -11,7 +10,7 @@ export function BrowseRow() {
         icon="compass-outline"
         title={t('entry')}
         subtitle={t('entryHint')}
-        onPress={() => router.navigate('/situations')}
+        onPress={onPress}
       />
     </ListCard>
   );

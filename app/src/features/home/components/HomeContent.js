@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +12,8 @@ import { LoopGuide } from './LoopGuide';
 import { PracticeList } from './PracticeList';
 import { RecommendationCard } from './RecommendationCard';
 import { TodayCard } from './TodayCard';
+
+const openSituations = () => router.navigate('/situations');
 
 /** Returns the drafts and queued Live steps other than the recommended one. */
 function listUnfinishedEntries({ drafts, queuedLives, recommendation }) {
@@ -32,7 +35,11 @@ export const HomeContent = memo(function HomeContent({ home }) {
       {recommendation ? (
         <RecommendationCard recommendation={recommendation} />
       ) : (
-        <EmptyState title={t('empty.title')} message={t('empty.message')} />
+        <EmptyState
+          title={t('empty.title')}
+          message={t('empty.message')}
+          action={{ label: t('situations:entry'), onPress: openSituations }}
+        />
       )}
       <DueReviewRow serverCount={home.dueReviewCount} />
       <EntryTiles />
@@ -42,7 +49,7 @@ export const HomeContent = memo(function HomeContent({ home }) {
         title={t('alternatives')}
         entries={newLoop ? [newLoop, ...alternatives] : alternatives}
       />
-      <BrowseRow />
+      {recommendation && <BrowseRow onPress={openSituations} />}
       {canDos.length === 0 && <LoopGuide />}
       <AdSlot />
     </>

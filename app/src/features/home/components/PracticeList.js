@@ -3,6 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow, Section } from '../../../shared/components';
 import { openPractice } from '../openPractice';
 
+function describeEntry(t, { reason, situation }) {
+  if (reason !== 'otherGoal') return t(`reasons.${reason}`);
+  return `${t(`common:goals.${situation.goal}`)} · ${situation.skillName}`;
+}
+
 /** `entries` have the shape of the API's `Recommendation`. Renders nothing without entries. */
 export function PracticeList({ title, entries, tone }) {
   const { t } = useTranslation('home');
@@ -17,7 +22,7 @@ export function PracticeList({ title, entries, tone }) {
             icon={`${entry.situation.icon}-outline`}
             tone={tone}
             title={entry.situation.title}
-            subtitle={t(`reasons.${entry.reason}`)}
+            subtitle={describeEntry(t, entry)}
             onPress={() => openPractice(entry)}
           />
         ))}

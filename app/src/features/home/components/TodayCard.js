@@ -43,7 +43,7 @@ export function TodayCard({ today, week }) {
     <Card style={styles.card}>
       <ProgressRing label={t('today.progress')} value={loopsCompleted} max={dailyTarget} size={60}>
         <Text
-          variant={fraction.length > 3 ? 'caption' : 'label'}
+          variant={fraction.length > 3 ? 'small' : 'label'}
           weight="bold"
           color="heading"
           maxFontSizeMultiplier={1.1}

@@ -1,6 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { Header, Kkachi, Screen, Skeleton, SkeletonGroup } from '../../../shared/components';
+import {
+  Header,
+  Kkachi,
+  Screen,
+  Skeleton,
+  SkeletonGroup,
+  SkeletonRows,
+} from '../../../shared/components';
 import { RefreshError, useTabData } from '../../../shared/offline';
 import { useCurrentUser } from '../../../shared/session';
 import { AnswerDeliveries } from '../../practice';
@@ -46,10 +53,9 @@ export function HomeScreen() {
       {home && <HomeContent home={home} />}
       {!home && !error && (
         <SkeletonGroup>
-          <Skeleton height={86} radius={16} />
+          <SkeletonRows />
           <Skeleton height={216} radius={20} />
-          <Skeleton width="40%" />
-          <Skeleton height={128} radius={16} />
+          <SkeletonRows rowCount={3} />
         </SkeletonGroup>
       )}
     </Screen>

@@ -11,6 +11,7 @@ import {
   Screen,
   Skeleton,
   SkeletonGroup,
+  SkeletonText,
   Text,
 } from '../../../shared/components';
 import { navigateBack } from '../../../shared/navigation';
@@ -57,8 +58,10 @@ export function LegalScreen() {
     return (
       <SkeletonGroup>
         <Skeleton width="70%" height={32} />
-        <Skeleton height={140} />
-        <Skeleton height={140} />
+        <Skeleton width="40%" height={20} />
+        <SkeletonText lineCount={5} />
+        <Skeleton width="50%" height={20} />
+        <SkeletonText lineCount={4} />
       </SkeletonGroup>
     );
   }

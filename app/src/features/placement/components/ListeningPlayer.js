@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { NoVoiceNotice, hasVoice, useSpeech } from '../../../shared/audio';
 import {
-  ActionRow,
+  Button,
   Card,
   FeatureCard,
   Icon,
@@ -38,12 +38,16 @@ function NoVoiceCard({ language, onVoiceFound, onShowText }) {
         {title}
       </Text>
       <NoVoiceNotice language={language} />
-      <ActionRow
-        actions={[
-          { label: t('listening.checkVoice'), isLoading: isChecking, onPress: checkVoice },
-          { label: t('listening.showText'), variant: 'tonal', onPress: onShowText },
-        ]}
-      />
+      <View>
+        <Button isCompact variant="tonal" label={t('listening.showText')} onPress={onShowText} />
+        <Button
+          isCompact
+          variant="text"
+          label={t('listening.checkVoice')}
+          isLoading={isChecking}
+          onPress={checkVoice}
+        />
+      </View>
     </Card>
   );
 }

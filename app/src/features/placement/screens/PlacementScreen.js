@@ -8,6 +8,8 @@ import {
   Screen,
   Skeleton,
   SkeletonGroup,
+  SkeletonRows,
+  SkeletonText,
 } from '../../../shared/components';
 import { navigateBack } from '../../../shared/navigation';
 import { useCurrentUser } from '../../../shared/session';
@@ -59,8 +61,8 @@ export function PlacementScreen() {
         ) : (
           <SkeletonGroup>
             <Skeleton width="70%" height={32} />
-            <Skeleton height={48} />
-            <Skeleton height={280} radius={16} />
+            <SkeletonText lineCount={2} />
+            <SkeletonRows rowCount={4} />
           </SkeletonGroup>
         )}
       </Screen>

@@ -19,6 +19,7 @@ export function ReminderRow() {
   const savedTime = dayjs().hour(hour).minute(minute).toDate();
   const isDenied = permission === 'denied';
   const isBlocked = isEnabled && permission !== null && permission !== 'granted';
+  const statusLabel = isEnabled ? t('common:time', { time: savedTime }) : t('off');
 
   const closeSheet = () => setSelectedTime(null);
 
@@ -53,7 +54,7 @@ export function ReminderRow() {
         tone={isBlocked ? 'warning' : 'primary'}
         title={t('title')}
         subtitle={isBlocked ? t('denied.title') : undefined}
-        value={isEnabled ? t('common:time', { time: savedTime }) : t('off')}
+        value={isBlocked ? undefined : statusLabel}
         onPress={() => setSelectedTime(savedTime)}
       />
       <BottomSheet

@@ -5,8 +5,9 @@ import {
   Button,
   RequestErrorNotice,
   RequestErrorState,
-  Skeleton,
   SkeletonGroup,
+  SkeletonRows,
+  SkeletonText,
 } from '../../../shared/components';
 
 /**
@@ -28,9 +29,9 @@ export function ListPage({ endpoint, renderItem, intro, emptyState, cursor }) {
   if (!page) {
     return (
       <SkeletonGroup>
-        <Skeleton width="80%" />
-        <Skeleton height={72} radius={16} />
-        <Skeleton height={72} radius={16} />
+        <SkeletonText lineCount={2} />
+        <SkeletonRows />
+        <SkeletonRows />
       </SkeletonGroup>
     );
   }

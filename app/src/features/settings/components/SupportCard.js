@@ -6,8 +6,8 @@ import {
   ListCard,
   ListRow,
   RequestErrorNotice,
-  Skeleton,
   SkeletonGroup,
+  SkeletonRows,
   Text,
   useToast,
 } from '../../../shared/components';
@@ -24,7 +24,7 @@ export function SupportCard() {
   if (!operator) {
     return (
       <SkeletonGroup>
-        <Skeleton height={68} radius={16} />
+        <SkeletonRows />
       </SkeletonGroup>
     );
   }

@@ -8,6 +8,7 @@ import {
   SegmentedControl,
   Skeleton,
   SkeletonGroup,
+  SkeletonRows,
   Text,
 } from '../../../shared/components';
 import { useRefresh } from '../../../shared/offline';
@@ -28,9 +29,9 @@ function SituationList({ filter, hasProgress, onSelect }) {
   if (!catalog) {
     return (
       <SkeletonGroup>
-        <Skeleton width="60%" />
-        <Skeleton height={280} radius={16} />
-        <Skeleton height={280} radius={16} />
+        <Skeleton width="45%" height={12} />
+        <SkeletonRows rowCount={4} />
+        <SkeletonRows rowCount={4} />
       </SkeletonGroup>
     );
   }
