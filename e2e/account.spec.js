@@ -180,5 +180,5 @@ test('on a small phone, sign-up scrolls to a missing consent', async ({ page }) 
 
   await clickButton(page, 'Create account');
 
-  await expect(page.getByText('Accept the terms to continue.')).toBeInViewport();
+  await expect(page.getByText('Accept the terms.')).toBeInViewport();
 });

@@ -70,7 +70,7 @@ test('a failed sign-in offers sign-up with the same email', async () => {
   enterCredentials();
   await pressButton('Sign in');
 
-  await pressButton('Create an account with this email');
+  await pressButton('Sign up with this email');
 
   expect(screen).toHavePathname('/sign-up');
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('mina@example.com');

@@ -6,7 +6,7 @@ import { buildLobby } from '../../../test/missionFactories';
 import { flushUpdates, mockApi } from '../../../test/renderApp';
 import { pressButton } from '../../../test/userActions';
 
-const UPGRADE_LABEL = 'Get more with Premium';
+const UPGRADE_LABEL = 'More with Premium';
 
 const queryAd = () => screen.queryByText(AD_TEXT, { includeHiddenElements: true });
 
@@ -105,7 +105,7 @@ describe('a used-up mission quota', () => {
 test('the plan row of Settings opens Premium', async () => {
   await renderWithStore({ url: '/settings' });
 
-  await pressButton(/^Upgrade to Premium/);
+  await pressButton(/^Get Premium/);
 
   expect(screen).toHavePathname('/premium');
 });

@@ -112,7 +112,7 @@ describe('a learner of Korean in a build without ads', () => {
     await renderPremium({ ...options, url: '/settings' });
 
     expect(screen.getByText('Malmun Premium')).toBeVisible();
-    expect(screen.queryByText('Upgrade to Premium')).toBeNull();
+    expect(screen.queryByText('Get Premium')).toBeNull();
   });
 });
 

@@ -21,6 +21,7 @@ const CONTENT_COLORS = {
  * @param {keyof typeof CONTENT_COLORS} [props.variant]
  * @param {string} [props.icon] An Ionicons name, shown before the label.
  * @param {string} [props.detail] A second, smaller line.
+ * @param {'left' | 'center'} [props.align] Of a label that wraps.
  * @param {boolean} [props.isCompact] 44 points high, with a smaller label.
  * @param {boolean} [props.isLoading] Shows a spinner and ignores presses.
  * @param {boolean} [props.isDisabled]
@@ -30,6 +31,7 @@ export function Button({
   variant = 'primary',
   icon,
   detail,
+  align = 'center',
   isCompact = false,
   isLoading = false,
   isDisabled = false,
@@ -51,16 +53,11 @@ export function Button({
       {isLoading && <ActivityIndicator aria-hidden size="small" color={colors[color]} />}
       {icon && !isLoading && <Icon name={icon} size={isCompact ? 17 : 20} color={color} />}
       <View style={styles.labels}>
-        <Text
-          variant={isCompact ? 'small' : 'label'}
-          weight="semibold"
-          color={color}
-          align="center"
-        >
+        <Text variant={isCompact ? 'small' : 'label'} weight="semibold" color={color} align={align}>
           {label}
         </Text>
         {detail && (
-          <Text variant="caption" color={color} align="center">
+          <Text variant="caption" color={color} align={align}>
             {detail}
           </Text>
         )}

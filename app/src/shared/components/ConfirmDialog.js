@@ -6,6 +6,7 @@ import { Button } from './Button';
 import { IconCircle } from './Icon';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
+import { useIsShortScreen } from './useIsShortScreen';
 
 /** Asks before an action. Children, such as a notice or a field, go above the buttons. */
 export function ConfirmDialog({
@@ -23,11 +24,12 @@ export function ConfirmDialog({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
   return (
     <Overlay isVisible={isVisible} label={title} onClose={onCancel} style={styles.overlay}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, isShortScreen && styles.compactContent]}
         style={styles.dialog}
       >
         {icon && (
@@ -41,7 +43,11 @@ export function ConfirmDialog({
         <Text variant="heading" role="heading" align="center">
           {title}
         </Text>
-        {message && <Text align="center">{message}</Text>}
+        {message && (
+          <Text variant={isShortScreen ? 'small' : 'body'} align="center">
+            {message}
+          </Text>
+        )}
         {children}
         <View style={styles.actions}>
           <Button
@@ -58,11 +64,11 @@ export function ConfirmDialog({
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
-  overlay: { justifyContent: 'center', paddingHorizontal: spacing.xl },
+  overlay: { justifyContent: 'center', paddingHorizontal: spacing.gutter },
   dialog: {
     flexGrow: 0,
     width: '100%',
-    maxWidth: 360,
+    maxWidth: 344,
     maxHeight: '85%',
     backgroundColor: colors.surface,
     borderColor: colors.border,
@@ -70,6 +76,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.feature,
   },
   content: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.md },
+  compactContent: { paddingHorizontal: spacing.lg },
   icon: { alignSelf: 'center' },
   actions: { gap: spacing.xs, marginTop: spacing.sm },
 }));

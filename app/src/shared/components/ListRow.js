@@ -5,6 +5,11 @@ import { Icon, IconCircle } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+function Chevron() {
+  const styles = useStyles();
+  return <Icon name="chevron-forward" size={18} color="caption" style={styles.chevron} />;
+}
+
 /**
  * A row for `ListCard` or a sheet. With `onPress` it is a button with a chevron.
  *
@@ -24,7 +29,7 @@ export function ListRow({
   tone = 'primary',
   leading,
   onPress,
-  trailing = onPress && <Icon name="chevron-forward" size={18} color="caption" />,
+  trailing = onPress && <Chevron />,
   style,
   ...touchableProps
 }) {
@@ -68,6 +73,8 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  // The glyph is narrower than its box.
+  chevron: { marginLeft: -spacing.sm, marginRight: -spacing.xs },
   labels: { flex: 1 },
   value: { maxWidth: '40%' },
 }));

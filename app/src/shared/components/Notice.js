@@ -45,7 +45,9 @@ export function Notice({ title, message, tone = 'neutral', icon, action, trailin
             {message}
           </Text>
         )}
-        {action && <Button isCompact variant="text" style={styles.action} {...action} />}
+        {action && (
+          <Button isCompact variant="text" align="left" style={styles.action} {...action} />
+        )}
       </View>
       {trailing}
     </View>

@@ -31,5 +31,5 @@ const useStyles = createStyles(({ radii, spacing }) => ({
     paddingVertical: spacing.xs,
     borderRadius: radii.round,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 }));

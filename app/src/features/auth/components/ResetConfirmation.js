@@ -7,14 +7,7 @@ import {
   useConfirmPasswordResetMutation,
   useRequestPasswordResetMutation,
 } from '../../../shared/api';
-import {
-  Button,
-  Header,
-  Pill,
-  RequestErrorNotice,
-  Text,
-  useToast,
-} from '../../../shared/components';
+import { Button, Header, RequestErrorNotice, Text, useToast } from '../../../shared/components';
 import { resetConfirmationSchema } from '../formSchemas';
 import { AuthScreen } from './AuthScreen';
 import { CodeField } from './CodeField';
@@ -88,7 +81,9 @@ export function ResetConfirmation({ email, onBack }) {
       }
     >
       <Header title={t('reset.codeTitle')} subtitle={t('reset.codeSubtitle')} />
-      <Pill icon="mail-outline" label={email} />
+      <Text variant="label" color="primaryText">
+        {email}
+      </Text>
       <CodeField form={form} onComplete={() => form.setFocus('newPassword')} />
       <NewPasswordField form={form} onSubmit={submitForm} />
       {isWaiting ? (

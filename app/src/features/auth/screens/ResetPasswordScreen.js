@@ -4,7 +4,13 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useRequestPasswordResetMutation } from '../../../shared/api';
-import { Button, Header, Kkachi, RequestErrorNotice } from '../../../shared/components';
+import {
+  Button,
+  Header,
+  Kkachi,
+  RequestErrorNotice,
+  useIsShortScreen,
+} from '../../../shared/components';
 import { AuthScreen } from '../components/AuthScreen';
 import { EmailField } from '../components/FormFields';
 import { ResetConfirmation } from '../components/ResetConfirmation';
@@ -12,6 +18,7 @@ import { resetRequestSchema } from '../formSchemas';
 
 export function ResetPasswordScreen() {
   const { t } = useTranslation('auth');
+  const isShortScreen = useIsShortScreen();
   const { email = '' } = useLocalSearchParams();
   const [requestReset, request] = useRequestPasswordResetMutation();
   const form = useForm({
@@ -35,7 +42,7 @@ export function ResetPasswordScreen() {
       <Header
         title={t('reset.title')}
         subtitle={t('reset.subtitle')}
-        trailing={<Kkachi pose="thinking" size={72} />}
+        trailing={!isShortScreen && <Kkachi pose="thinking" size={72} />}
       />
       <EmailField form={form} enterKeyHint="send" onSubmitEditing={submitForm} />
     </AuthScreen>

@@ -4,13 +4,20 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useLogInMutation } from '../../../shared/api';
-import { Button, Header, Kkachi, RequestErrorNotice } from '../../../shared/components';
+import {
+  Button,
+  Header,
+  Kkachi,
+  RequestErrorNotice,
+  useIsShortScreen,
+} from '../../../shared/components';
 import { AuthScreen } from '../components/AuthScreen';
 import { EmailField, FormTextField } from '../components/FormFields';
 import { signInSchema } from '../formSchemas';
 
 export function SignInScreen() {
   const { t } = useTranslation('auth');
+  const isShortScreen = useIsShortScreen();
   const { email = '' } = useLocalSearchParams();
   const [logIn, { error, isLoading }] = useLogInMutation();
   const form = useForm({
@@ -37,7 +44,7 @@ export function SignInScreen() {
       <Header
         title={t('signIn.title')}
         subtitle={t('signIn.subtitle')}
-        trailing={<Kkachi size={72} />}
+        trailing={!isShortScreen && <Kkachi size={72} />}
       />
       <EmailField form={form} />
       <FormTextField
