@@ -1,6 +1,7 @@
 const { createEmail, PASSWORD } = require('../support/accounts');
 const { expect, test } = require('../support/fixtures');
-const { abortRequests, scrollToEnd } = require('../support/screenshots');
+const { abortRequests } = require('../support/interception');
+const { scrollToEnd } = require('../support/screenshots');
 const { createSettingsDriver } = require('../support/settings');
 
 test('welcome', async ({ page, t, capture }) => {

@@ -1,6 +1,6 @@
 const { test } = require('../support/billing');
 const { expect } = require('../support/fixtures');
-const { patchResponse } = require('../support/screenshots');
+const { patchResponses } = require('../support/interception');
 
 /** `captureText(key, name)` captures once the translation of `key` is in view. */
 const billingTest = test.extend({
@@ -42,7 +42,7 @@ billingTest('failures', async ({ page, signIn, store, captureText }) => {
   await page.goto('/premium');
   await store.subscribe();
   await captureText('billing:outcomes.unconfirmed.title', 'unconfirmed');
-  await patchResponse(page, '/purchases', { canPurchase: false });
+  await patchResponses(page, '/purchases', { canPurchase: false });
   await page.reload();
   await captureText('billing:unavailable.title', 'unavailable');
 });
@@ -73,7 +73,7 @@ billingTest('restore from Settings', async ({ page, t, signIn, captureText }) =>
 
 billingTest('used-up mission quota', async ({ page, signIn, captureText }) => {
   await signIn();
-  await patchResponse(page, '/missions', {
+  await patchResponses(page, '/missions', {
     unavailableReason: 'mission_quota_exceeded',
     quota: { tier: 'free', limit: 1, remaining: 0, resetsAt: '2027-03-10T15:00:00Z' },
   });

@@ -1,6 +1,7 @@
 const { expect, test } = require('../support/fixtures');
+const { abortRequests, patchResponses } = require('../support/interception');
 const { advanceToLive, SITUATION_IDS } = require('../support/loop');
-const { abortRequests, patchResponse, scrollToEnd } = require('../support/screenshots');
+const { scrollToEnd } = require('../support/screenshots');
 
 const getTargetLang = (uiLang) => (uiLang === 'en' ? 'ko' : 'en');
 
@@ -33,7 +34,7 @@ test('target reached', async ({ page, t, signIn, capture }) => {
   const home = await learner.callApi('GET', '/home');
   const today = { ...home.today, loopsCompleted: home.today.dailyTarget, isTargetMet: true };
   const week = home.week.map((day) => (day.date === today.date ? today : day));
-  await patchResponse(page, '/home', { today, week });
+  await patchResponses(page, '/home', { today, week });
   await page.goto('/');
   await expect(page.getByText(t('home:today.targetMet'))).toBeVisible();
   await capture('target-reached');
@@ -41,7 +42,7 @@ test('target reached', async ({ page, t, signIn, capture }) => {
 
 test('no situation', async ({ page, t, signIn, capture }) => {
   await signIn();
-  await patchResponse(page, '/home', { recommendation: null });
+  await patchResponses(page, '/home', { recommendation: null });
   await page.goto('/');
   await expect(page.getByText(t('home:empty.title'))).toBeVisible();
   await capture('empty');

@@ -1,5 +1,6 @@
 const { expect, test } = require('../support/fixtures');
-const { abortRequests, scrollToEnd } = require('../support/screenshots');
+const { abortRequests } = require('../support/interception');
+const { scrollToEnd } = require('../support/screenshots');
 
 test('onboarding', async ({ page, t, signIn, capture }) => {
   const continueButton = page.getByRole('button', { name: t('continue') });

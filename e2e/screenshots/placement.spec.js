@@ -1,6 +1,7 @@
 const { expect, test } = require('../support/fixtures');
+const { holdRequest } = require('../support/interception');
 const { createPlacementDriver, installVoices, openPlacement } = require('../support/placement');
-const { holdRequest, scrollToEnd } = require('../support/screenshots');
+const { scrollToEnd } = require('../support/screenshots');
 
 const LANGUAGES = { en: 'ko', ko: 'en' };
 const ANSWERS = {

@@ -1,5 +1,5 @@
 const { expect, test } = require('../support/fixtures');
-const { patchResponse } = require('../support/screenshots');
+const { patchResponses } = require('../support/interception');
 
 test('unknown link', async ({ page, t, capture }) => {
   await page.goto('/unknown');
@@ -8,7 +8,7 @@ test('unknown link', async ({ page, t, capture }) => {
 });
 
 test('render error', async ({ page, t, capture }) => {
-  await patchResponse(page, '/legal/*', { sections: null });
+  await patchResponses(page, '/legal/*', { sections: null });
   await page.goto('/legal/terms');
   await expect(page.getByText(t('errors:crash.title'))).toBeVisible();
   await capture('crash');

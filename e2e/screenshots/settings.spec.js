@@ -1,7 +1,8 @@
 const { expect, test } = require('../support/fixtures');
+const { abortRequests, holdRequest } = require('../support/interception');
 const { createLoopDriver, SITUATION_IDS } = require('../support/loop');
 const { test: missionTest } = require('../support/missions');
-const { abortRequests, holdRequest, scrollToEnd } = require('../support/screenshots');
+const { scrollToEnd } = require('../support/screenshots');
 const { createSettingsDriver, keepAudioAndBlock } = require('../support/settings');
 
 const ROW_KEYS_BY_SHEET = {

@@ -1,8 +1,9 @@
 const { randomUUID } = require('node:crypto');
 
 const { expect, test } = require('../support/fixtures');
+const { patchResponses } = require('../support/interception');
 const { advanceToLive } = require('../support/loop');
-const { patchResponse, scrollToEnd } = require('../support/screenshots');
+const { scrollToEnd } = require('../support/screenshots');
 
 test('situations', async ({ page, t, uiLang, signIn, callApi, capture }) => {
   await callApi('POST', '/dev/ai', { provider: 'fake' });
@@ -20,7 +21,7 @@ test('situations', async ({ page, t, uiLang, signIn, callApi, capture }) => {
   await scrollToEnd(page);
   await capture('list-end');
 
-  await patchResponse(page, '/catalog*', { skills: [] });
+  await patchResponses(page, '/catalog*', { skills: [] });
   await page.getByRole('radio', { name: 'B1' }).click();
   await expect(page.getByText(t('situations:empty.title'))).toBeVisible();
   await capture('empty');

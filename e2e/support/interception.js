@@ -13,6 +13,18 @@ function patchResponses(page, apiPath, changes) {
   });
 }
 
+/** Fails requests to the glob `apiPath` as a lost connection does. */
+function abortRequests(page, apiPath) {
+  return page.route(apiUrl + apiPath, (route) => route.abort('internetdisconnected'));
+}
+
+/** Resolves to the route of the next request to the glob `apiPath`, which the caller must handle. */
+function holdRequest(page, apiPath) {
+  return new Promise((resolve) => {
+    page.route(apiUrl + apiPath, resolve, { times: 1 });
+  });
+}
+
 /** Proxies the WebSockets that `page` opens after its next navigation. */
 async function interceptSocket(page) {
   const droppedEventTypes = new Set();
@@ -51,4 +63,4 @@ function failMicrophone(page, errorName) {
   }, errorName);
 }
 
-module.exports = { failMicrophone, interceptSocket, patchResponses };
+module.exports = { abortRequests, failMicrophone, holdRequest, interceptSocket, patchResponses };

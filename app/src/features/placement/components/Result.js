@@ -45,7 +45,11 @@ export function Result({ result, onFinish }) {
   const { lang, overallLevel, skillLevels } = result;
 
   return (
-    <Screen hasGradient footer={<Button label={t('result.finish')} onPress={onFinish} />}>
+    <Screen
+      hasGradient
+      contentStyle={styles.content}
+      footer={<Button label={t('result.finish')} onPress={onFinish} />}
+    >
       <FadeIn style={styles.summary}>
         <Text variant="overline">
           {t('result.overline', { language: t(`common:languages.${lang}`) })}
@@ -56,7 +60,7 @@ export function Result({ result, onFinish }) {
           max={LEVELS.length}
           size={isShortScreen ? 112 : 156}
           strokeWidth={isShortScreen ? 9 : 12}
-          trackColor="surface"
+          trackColor="edge"
         >
           <Text variant="score" maxFontSizeMultiplier={1.2}>
             {overallLevel}
@@ -80,6 +84,7 @@ export function Result({ result, onFinish }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
+  content: { justifyContent: 'center' },
   summary: { alignItems: 'center', gap: spacing.md, marginTop: spacing.sm },
   skills: { gap: spacing.lg },
   skill: { gap: spacing.xs },
