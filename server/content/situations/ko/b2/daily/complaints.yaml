@@ -55,7 +55,7 @@ situations:
       opening_line: Did the move go well? I'm calling about the balance.
       model_answers:
         - Before the balance, there's something I must raise. You came three hours late, and the fridge door was dented. Please pay for the repair as the contract states.
-        - I'm afraid it didn't. You were late without calling, so we unpacked into the night, and a nearly new fridge was damaged. I'd like the cost of a door taken off the balance.
+        - I'm afraid it didn't. You were late without calling, so we unpacked into the night, and a nearly new fridge was damaged. I'd like the cost of a new door taken off the balance.
 
   - id: ko-b2-daily-mouldy-wall
     title: 고쳐 주지 않는 집주인

@@ -47,14 +47,14 @@ situations:
         phrases: [살다, 살리다, 꽃, 죽다, 자라다, 건강, 싱싱, 시들다]
         follow_up: 다르게 키우셨으면 어땠을까요?
     model_answers:
-      - 잘 키우고 싶어서 매일 물을 줬는데 그게 너무 많았나 봐요. 잎이 노래졌을 때 바로 가져올 걸 그랬어요. 그때 왔더라면 살릴 수 있었을 텐데요.
+      - 잘 키우고 싶어서 매일 물을 줬는데 그게 문제였나 봐요. 잎이 노래졌을 때 바로 가져올 걸 그랬어요. 그때 왔더라면 살릴 수 있었을 텐데요.
       - 겨울 내내 베란다에 둬서 추웠던 모양이에요. 키우는 법부터 찾아봤어야 했는데 너무 무심했어요. 거실에 들여놓기만 했으면 지금쯤 꽃이 피었을지도 몰라요.
     translation:
       title: The plant that died
       prompt: A plant you were given has died and you take it to the florist. Guess why, and say what you regret and how it might have been otherwise.
       opening_line: The roots have all rotted. How have you been looking after it?
       model_answers:
-        - I wanted it to do well, so I watered it every day, and I suppose that was too much. I should have brought it when the leaves yellowed. If I'd come then, we could have saved it.
+        - I wanted it to do well, so I watered it every day, and I suppose that was the problem. I should have brought it when the leaves yellowed. If I'd come then, we could have saved it.
         - It must have got too cold, out on the balcony all winter. I should have looked up how to care for it. If I'd just brought it indoors, it might be flowering now.
 
   - id: ko-b2-daily-missed-apartment

@@ -19,7 +19,7 @@ situations:
         phrases: [지원, 휴직, 정책, 제도, 대책, 어린이집, 주택, 정부, 보육, 늘리다, 수당]
         follow_up: 어떤 대책이 필요합니까?
     model_answers:
-      - 높은 집값과 교육비로 인해 출산을 포기하는 사람이 많습니다. 그 결과 일할 인구가 줄고 젊은 세대의 연금 부담이 커지고 있습니다. 따라서 신혼부부의 주거 지원이 시급합니다.
+      - 높은 집값과 교육비로 인해 출산을 포기하는 사람이 많습니다. 그 결과 일할 인구가 줄고 젊은 세대의 연금 부담이 커지고 있습니다. 따라서 신혼부부를 위한 주거 지원이 시급합니다.
       - 일과 육아를 병행하기 어려운 환경이 주된 원인입니다. 아이가 줄다 보니 지방의 학교가 문을 닫고, 이것이 다시 지역의 쇠퇴로 이어집니다. 눈치 보지 않고 휴직할 수 있는 제도가 필요합니다.
     translation:
       title: Korea's low birth rate
@@ -133,7 +133,7 @@ situations:
         phrases: [나무, 공원, 숲, 옥상, 심다, 대중교통, 녹색, 정원, 그늘, 지붕]
         follow_up: 줄일 방법은 없어요?
     model_answers:
-      - 아스팔트와 콘크리트가 낮 동안 열을 저장하기 때문이에요. 그 열이 밤에 나오다 보니 열대야가 길어지고 전기 사용도 늘어요. 가로수 같은 나무를 많이 심으면 온도를 낮출 수 있어요.
+      - 아스팔트와 콘크리트가 낮 동안 열을 저장하기 때문이에요. 그 열이 밤에 나오다 보니 열대야가 길어지고 전기 사용도 늘어요. 길가에 나무를 많이 심으면 온도를 낮출 수 있어요.
       - 높은 건물로 인해 바람이 막히는 데다가 자동차도 열을 내뿜어요. 그 결과 에어컨을 더 틀게 되고, 그게 다시 기온 상승으로 이어져요. 옥상에 정원을 만드는 게 한 가지 방법이에요.
     translation:
       title: Why cities are hotter
@@ -163,7 +163,7 @@ situations:
         follow_up: 생활도 달라졌어?
     model_answers:
       - 하숙집으로 옮긴 덕분이야. 저녁마다 아주머니랑 수다를 떨다 보니 교과서에 없는 표현이 입에 붙더라. 그래서 자신감이 생겨서 이제는 병원 예약도 전화로 해.
-      - 영어를 못하는 가족이랑 사는 게 제일 큰 이유야. 어떻게든 한국어로 말해야 하다 보니 머릿속으로 번역하는 버릇이 없어졌어. 그 덕분에 한국 친구도 많이 사귀었고.
+      - 영어를 못하는 가족이랑 사는 게 제일 큰 이유야. 어떻게든 한국어로 말하다 보니 머릿속으로 번역하는 버릇이 없어졌어. 그 덕분에 한국 친구도 많이 사귀었고.
     translation:
       title: Why your speaking took off
       prompt: Your speaking improved greatly after you began lodging with a Korean family. Explain to a friend the cause, the change in your skills and the effect on your life. Use casual speech (반말).

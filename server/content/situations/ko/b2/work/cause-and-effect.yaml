@@ -121,7 +121,7 @@ situations:
     register: formal
     partner: 건물주
     prompt: 사무실 공사가 2주 늦어졌습니다. 항구 파업으로 타일이 늦게 들어와 가구 설치까지 밀렸습니다. 건물주에게 원인과 연쇄적인 영향을 격식 있게 설명하고 새 일정을 말하세요.
-    opening_line: 이번 주에 끝난다던 공사가 왜 아직도 안 끝났습니까?
+    opening_line: 오늘까지 끝낸다던 공사가 왜 아직도 안 끝났습니까?
     objectives:
       - label: { en: Explain the cause, ko: 원인 설명하기 }
         phrases: [파업, 항구, 타일, 자재, 배송, 수입]
@@ -138,7 +138,7 @@ situations:
     translation:
       title: The delayed renovation
       prompt: An office renovation is two weeks late. A port strike held up the tiles, which delayed the furniture. Formally explain the cause and knock-on effects to the owner, and give a new date.
-      opening_line: It was due to finish this week. Why hasn't it?
+      opening_line: The work was due to be finished by today. Why isn't it?
       model_answers:
         - Owing to a port strike, the imported tiles came ten days late. As the floor must be done first, the furniture was pushed back too. We will finish by the end of the month.
         - The direct cause is the supply of materials. The strike held the ship, flooring stopped, and as a result we had to rebook the furniture firm. You can move in two weeks from now.

@@ -20,13 +20,13 @@ situations:
         follow_up: 그럼 난 어떡하냐?
     model_answers:
       - 이 말 꺼내기까지 얼마나 힘들었을지 알아. 그런데 너를 못 믿어서가 아니라, 돈 때문에 친구를 잃어 본 뒤로 돈거래는 안 하는 게 내 원칙이야. 너만은 잃고 싶지 않아. 대신 소상공인 지원 대출을 같이 알아보고 서류도 내가 챙길게.
-      - 나를 믿고 얘기해 줘서 고마운데 그만한 큰돈을 빌려주는 건 아무래도 어렵겠어. 괜히 생각해 보겠다고 해서 네 시간만 뺏고 싶지는 않아. 그래도 모른 척할 생각은 없어. 인건비라도 줄이게 당분간 주말마다 내가 가게에 나가서 도울게.
+      - 나를 믿고 얘기해 줘서 고마운데 그렇게 큰돈을 빌려주는 건 아무래도 어렵겠어. 괜히 생각해 보겠다고 해서 네 시간만 뺏고 싶지는 않아. 그래도 모른 척할 생각은 없어. 인건비라도 줄이게 당분간 주말마다 내가 가게에 나가서 도울게.
     translation:
       title: A friend asks for a loan
       prompt: A friend of twenty years asks to borrow twenty million won for their shop. You do not lend to friends. Recognise how hard it was to ask, decline without harming the friendship and offer other help. Use casual speech (반말).
       opening_line: I'm only asking because it's you. Three months, and I'll repay it with interest.
       model_answers:
-        - I know how hard that was to say. It isn't distrust; since losing a friend over money, my rule is never to lend. You're the one I don't want to lose. Instead, let's look into small-business loans, and I'll handle the paperwork.
+        - I know how hard that was to say. It isn't distrust; since losing a friend over money, my rule is never to lend. I don't want to lose you too. Instead, let's look into small-business loans, and I'll handle the paperwork.
         - Thanks for trusting me with this, but I really can't lend that much. I don't want to waste your time by saying I'll think about it. I won't just leave you to it, though. I'll work weekends at the shop for a while so you can save on wages.
 
   - id: ko-c1-daily-door-code
@@ -133,7 +133,7 @@ situations:
         phrases: [도서관, 프로그램, 소개, 추천, 가끔, 마주치다, 학원, 책, 온라인, 앱, 선생님, 유튜브, 영상]
         follow_up: 그럼 어디서 배우면 좋을까요?
     model_answers:
-      - 아이가 좋아해 준다니 저도 정말 기뻐요. 그런데 퇴근 후에는 쉬어야 다음 날 일을 할 수 있어서 매주 시간을 내기는 아무래도 어려워요. 약속해 놓고 빠지면 아이가 더 실망할 거고요. 구립 도서관에 좋은 영어 프로그램이 있던데 알려 드릴게요.
+      - 아이가 좋아했다니 저도 정말 기뻐요. 그런데 퇴근 후에는 쉬어야 다음 날 일을 할 수 있어서 매주 시간을 내기는 아무래도 어려워요. 약속해 놓고 빠지면 아이가 더 실망할 거고요. 구립 도서관에 좋은 영어 프로그램이 있던데 알려 드릴게요.
       - 저를 믿고 부탁해 주신 건 감사하지만 정기적으로 맡는 건 사양할게요. 영어를 하는 것과 가르치는 건 다른 일이고, 저는 좋은 이웃으로 오래 지내고 싶거든요. 가끔 마주치면 영어로 인사 나누고, 수준에 맞는 책도 몇 권 골라 드릴게요.
     translation:
       title: Free English lessons

@@ -48,14 +48,14 @@ situations:
         follow_up: 차 없이 어떻게 다니라는 건가?
     model_answers:
       - 아버님이 평생 가족을 안전하게 태우고 다니신 걸 잘 아니까 말씀드리기가 참 조심스러워요. 그런데 요즘 접촉 사고가 이어지니 혹시 다치실까 봐 잠이 안 와요. 이제 운전대는 저희에게 넘기시면 어떨까 싶어요. 병원과 모임은 제가 모시고 다닐게요.
-      - 서운하게 들으실까 봐 며칠을 망설였어요. 오십 년 무사고는 아무나 못 하는 일이잖아요. 다만 지난번에 신호를 놓치신 일이 계속 마음에 걸려요. 그 기록을 명예롭게 마무리하셨으면 해서요. 우선 한 달만 택시로 다녀 보시면 어떨까요? 비용은 저희가 낼게요.
+      - 서운하게 들으실까 봐 며칠을 망설였어요. 오십 년 무사고는 아무나 못 하는 일이잖아요. 다만 지난번에 신호를 놓치신 일이 계속 마음에 걸려요. 큰 사고가 나기 전에 운전을 그만두셨으면 해서요. 우선 한 달만 택시로 다녀 보시면 어떨까요? 비용은 저희가 낼게요.
     translation:
       title: Time to stop driving
       prompt: Your father-in-law, now eighty and proud of a lifetime without accidents, has recently gone through a red light and had two scrapes. Respect his pride, gently raise giving up driving and offer a way to get around.
       opening_line: You had something to say? Take your time; I'll run you to the station after.
       model_answers:
         - You've driven the family safely all your life, so this is hard to say. But with these recent scrapes I lie awake fearing you'll be hurt. I wonder if it's time to hand us the wheel. I'll take you to the hospital and your gatherings.
-        - I hesitated for days in case this hurt. Fifty years without an accident is rare. But that red light keeps troubling me, and I'd like you to finish with a record to be proud of. Try taxis for just a month, and we'll cover the cost.
+        - I hesitated for days in case this hurt. Fifty years without an accident is rare. But that red light keeps troubling me, and I'd like you to stop driving before there's a serious accident. Try taxis for just a month, and we'll cover the cost.
 
   - id: ko-c1-daily-miss-the-wedding
     title: 못 가게 된 결혼식
@@ -75,7 +75,7 @@ situations:
         phrases: [영상, 편지, 대신 읽다, 녹화, 돌아오다, 화상, 메시지, 전화, 선물, 대신]
         follow_up: 축사는 어떡하지?
     model_answers:
-      - 그 말을 들으니까 더 입이 안 떨어진다. 사실 아버지 수술이 하필 그 주로 잡혀서 결혼식에 못 가게 됐어. 네가 얼마나 기대했는지 알아서 정말 미안해. 괜찮다면 축사는 영상으로 정성껏 찍어 보낼게. 돌아오면 너희 둘한테 제일 먼저 갈게.
+      - 그 말을 들으니까 더 입이 안 떨어진다. 사실 아버지 수술이 하필 그 주로 잡혀서 결혼식에 못 가게 됐어. 네가 얼마나 기대했는지 아니까 정말 미안해. 괜찮다면 축사는 영상으로 정성껏 찍어 보낼게. 돌아오면 너희 둘한테 제일 먼저 갈게.
       - 좋은 날 앞두고 이런 얘기를 꺼내서 마음이 무거워. 아빠가 수술을 받으시는데 곁에 있을 사람이 나뿐이라 그때 한국에 없을 것 같아. 많이 서운하지? 나도 너무 속상해. 편지는 이미 다 써 놨으니까 민지한테 대신 읽어 달라고 부탁해 보면 어떨까?
     translation:
       title: Missing the wedding
@@ -105,7 +105,7 @@ situations:
         follow_up: 그럼 나는 뭘 해요?
     model_answers:
       - 십 년 동안 선생님 목소리가 저희 합창단의 자랑이었어요. 그래서 말씀드리기가 참 어려운데, 이번 곡은 고음이 많아 목에 무리가 될 듯해서 다른 분께 맡기게 됐어요. 대신 선생님의 깊은 중저음이 살아나는 이중창을 부탁드리고 싶어요.
-      - 드레스를 맞추시기 전에 제가 직접 말씀드리는 게 도리일 것 같아요. 아쉽지만 올해 독창은 다른 분께 맡기기로 했어요. 요즘 높은 음에서 조금 힘들어하시는 게 느껴져서요. 여기까지 온 건 다 선생님 덕분이니, 첫 무대의 인사말과 후배 지도를 맡아 주시면 어떨까요?
+      - 드레스를 맞추시기 전에 제가 직접 말씀드리는 게 도리일 것 같아요. 아쉽지만 올해 독창은 다른 분께 맡기기로 했어요. 요즘 높은 음에서 조금 힘들어하시는 게 느껴져서요. 여기까지 온 건 다 선생님 덕분이니, 공연을 여는 인사말과 후배 지도를 맡아 주시면 어떨까요?
     translation:
       title: Losing the solo
       prompt: Your community choir's longest-serving member has sung the solo for ten years, but their high notes have become unsteady and it is going to someone else. As director, honour their contribution, give the decision and reason with care, and offer a new role.

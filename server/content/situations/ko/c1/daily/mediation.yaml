@@ -19,14 +19,14 @@ situations:
         phrases: [$clock_time, 시간, 만나다, 문자, 자리, 약속, 정하다, 이야기, 대화, 조심, 규칙]
         follow_up: 앞으로는 어쩌자는 건데요?
     model_answers:
-      - 몇 달을 못 주무셨는데 그걸 보셨으니 화가 나실 만해요. 그런데 참고 살라는 뜻이 아니라, 주문한 매트가 올 때까지만이라도 쓰시라고 미안한 마음에 둔 거래요. 쪽지 한 장이 없어서 생긴 오해 같아요. 밤 아홉 시 이후에는 뛰지 않기로 저랑 같이 가서 약속을 받아 볼까요?
+      - 몇 달을 못 주무셨는데 그걸 보셨으니 화가 나실 만해요. 그런데 참고 살라는 뜻이 아니라, 주문한 매트가 올 때까지만이라도 쓰시라고 미안한 마음에 둔 거래요. 쪽지 한 장이 없어서 생긴 오해 같아요. 저랑 같이 올라가서 밤 아홉 시 이후에는 뛰지 않겠다는 약속을 받아 볼까요?
       - 그 입장이면 저라도 불쾌했을 거예요. 다만 윗집은 놀리려던 게 아니라 얼굴 뵐 면목이 없어서 그렇게 사과한 거였어요. 두 집 다 조용히 지내고 싶은 마음은 같잖아요. 주말에 저희 집에서 차 한잔하면서 조심할 시간대를 정해 보시면 어떨까요?
     translation:
       title: Noise between floors
       prompt: After complaining of noise, the downstairs neighbour found earplugs and fruit at the door and is furious, taking it as mockery. Upstairs meant it as an apology until their mats arrive. Knowing both, recognise the distress, explain and propose an agreement.
       opening_line: Earplugs! They're telling me to block my ears and live with it!
       model_answers:
-        - After months without sleep, no wonder that made you angry. But they didn't mean put up with it; they felt awful and left them to tide you over until their mats arrive. One note would have prevented this. Shall we go and agree on no running after nine?
+        - After months without sleep, no wonder that made you angry. But they didn't mean put up with it; they felt awful and left them to tide you over until their mats arrive. One note would have prevented this. Shall we go up together and get them to promise no running after nine?
         - In your place I'd be offended too. But they weren't mocking; they were too ashamed to face you and apologised that way. Both homes want peace. How about tea at mine this weekend to settle which hours to keep quiet?
 
   - id: ko-c1-daily-ancestral-rites

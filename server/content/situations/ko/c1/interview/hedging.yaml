@@ -83,7 +83,7 @@ situations:
       opening_line: We train them and they all go home. Can you promise me ten years?
       model_answers:
         - Guaranteeing ten years would be the dishonest answer. I can't rule out things like my parents' health. But my spouse's job and our whole life are in Korea, so leaving is unlikely. I'll repay you with results for at least five years.
-        - For now I'm set on settling, to the point of preparing for permanent residency. Even so, visa rules or family matters could change things, so I hesitate to be absolute. What I can say is that I'd consult you six months ahead and train a successor.
+        - For now I'm set on settling, to the point of preparing for permanent residency. Even so, visa rules or family matters could change things, so I hesitate to be absolute. What I can say is that if it ever happened, I'd consult you six months ahead and train a successor.
 
   - id: ko-c1-interview-diagnose-company
     transfer_of: ko-c1-interview-market-forecast

@@ -27,7 +27,7 @@ situations:
       opening_line: I just fix the typos and submit, right? I can't write another line.
       model_answers:
         - Few drafts gather this much material. I know you're exhausted, so I hesitate, but with so much of it your own argument feels a little buried. I don't mean rewrite it. What if you put your point in one sentence and we redo just the outline together?
-        - Chapter four, on the interviews, is good enough for a conference. But overall the chapters don't hang together, and I suspect examiners will ask what your argument is. It's too good to submit like this. Rest a few days, then trim the rest around chapter four.
+        - Chapter four, on the interviews, is good enough for a conference. But overall the chapters don't hang together, and I suspect examiners will ask what your argument is. It would be a shame to submit it like this. Rest a few days, then trim the rest around chapter four.
 
   - id: ko-c1-study-professor-error
     title: 교수님 책의 오류

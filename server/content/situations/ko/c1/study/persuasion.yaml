@@ -19,14 +19,14 @@ situations:
         phrases: [이주, 노동자, 현장, 공백, 기여, 드물다, 사회, 의미, 가치, 필요, 중요]
         follow_up: 그 주제여야 하는 이유가 있습니까?
     model_answers:
-      - 끝낼 수 있어야 한다는 말씀은 전적으로 옳고, 한 학기쯤 늦어질 수 있는 것도 사실입니다. 그렇다고 일 년을 버리는 것은 아닙니다. 이론과 분석 방법은 그대로 쓰고 대상만 바뀝니다. 이주 노동자 연구는 드문 데다 참여자도 이미 확보해서 오히려 완성할 가능성이 높습니다.
+      - 끝낼 수 있어야 한다는 말씀은 전적으로 옳고, 한 학기쯤 늦어질 수 있는 것도 사실입니다. 그렇다고 일 년을 버리는 것은 아닙니다. 이론과 분석 방법은 그대로 쓰고 대상만 바뀝니다. 새 주제는 선행 연구가 드물어 가치가 크고, 참여자도 이미 확보해서 오히려 완성할 가능성이 높습니다.
       - 물론 지금 바꾸는 데에는 위험이 따릅니다. 그러나 기존 주제는 비슷한 논문이 잇따라 나와, 설령 제때 끝내더라도 새로 보탤 것이 적습니다. 정리해 둔 선행 연구는 대부분 활용할 수 있습니다. 제가 삼 년간 봉사해 온 현장이야말로 저만 쓸 수 있는 논문의 바탕입니다.
     translation:
       title: Changing your thesis topic
       prompt: After a year's work you want to change your thesis to migrant workers' language learning. Your supervisor objects that it will delay graduation. Formally concede the concern, show the work carries over and argue the new topic's value.
       opening_line: You'd throw away a year? Write the thesis you can finish, not the one you fancy.
       model_answers:
-        - You're entirely right, and it may cost a term. But it isn't throwing away a year. The theory and method stay; only the subjects change. Research on migrant workers is scarce and I already have participants, so I'm actually likelier to finish.
+        - You're entirely right, and it may cost a term. But it isn't throwing away a year. The theory and method stay; only the subjects change. The new topic is valuable because it's so little studied, and as I already have participants, I'm actually likelier to finish.
         - Changing now is risky, of course. But with similar papers appearing, my old topic would add little even if finished on time. Most of my literature review carries over. The community where I've volunteered for three years is the basis of a thesis only I can write.
 
   - id: ko-c1-study-basic-science
@@ -76,14 +76,14 @@ situations:
         follow_up: 꼭 지금이어야 해요?
     model_answers:
       - 교수 자리가 드물고 수입이 줄어드는 건 사실이에요. 그렇다고 대책 없이 뛰어드는 건 아니에요. 이 년 치 생활비를 모았고 번역 일도 이어 갈 거예요. 부양할 가족이 없는 지금이야말로 실패해도 감당할 수 있는 때예요. 믿고 한 번만 힘을 실어 주세요.
-      - 저를 아껴서 하시는 말씀이고 일리도 있어요. 하지만 장학금을 받지 못하면 가지 않겠다는 기준을 세웠고, 설령 학계에 못 남더라도 경력에 전문성을 더해 복귀할 수 있어요. 오 년을 미뤘는데도 마음이 그대로예요. 더 늦추면 오히려 잃을 것만 많아질 거예요.
+      - 저를 아껴서 하시는 말씀인 거 알아요. 일리도 있고요. 하지만 장학금을 받지 못하면 가지 않겠다는 기준을 세웠고, 설령 학계에 못 남더라도 경력에 전문성을 더해 복귀할 수 있어요. 오 년을 미뤘는데도 마음이 그대로예요. 더 늦추면 오히려 잃을 것만 많아질 거예요.
     translation:
       title: Leaving work for graduate school
       prompt: You plan to leave a secure job for Korean studies, and the mentor you asked for a reference says it will never pay. Concede the realities, rebut with your plan and persuade them that now is the time.
       opening_line: There are no posts even with a degree. I care about you too much to write that letter.
       model_answers:
         - It's true posts are scarce and I'll earn less. But I'm not leaping without a plan. I've saved two years' living costs and will keep translating. Now, with no dependants, is exactly when I can afford to fail. Please trust me and back me this once.
-        - You say it because you care, and you have a point. But I've resolved not to go without a scholarship, and even outside academia I could return with added expertise. Five years' delay hasn't changed my mind, and waiting will only raise the stakes.
+        - I know you say it because you care, and you have a point. But I've resolved not to go without a scholarship, and even outside academia I could return with added expertise. Five years' delay hasn't changed my mind, and waiting will only raise the stakes.
 
   - id: ko-c1-study-dialect-archive
     transfer_of: ko-c1-study-change-topic
@@ -133,14 +133,14 @@ situations:
         phrases: [유학생, 장애, 복습, 아프다, 외국인, 청각, 결석, 아르바이트, 도움, 이해]
         follow_up: 누구에게 그렇게 필요합니까?
     model_answers:
-      - 대면 수업을 영상이 대신할 수 없다는 말씀에 동의하며, 악용하는 학생도 물론 있을 것입니다. 그러나 출석한 학생에게만 일주일간 공개하면 그 문제는 막을 수 있습니다. 한 번에 알아듣기 어려운 유학생과 청각 장애 학생에게는 녹화야말로 수업을 따라갈 유일한 방법입니다.
+      - 대면 수업을 영상이 대신할 수 없다는 말씀에 동의하며, 악용하는 학생도 물론 있을 것입니다. 그러나 출석한 학생에게만 일주일간 공개하면 그 문제는 막을 수 있습니다. 한 번에 알아듣기 어려운 유학생들에게는 녹화 영상이야말로 수업을 따라가는 데 가장 큰 도움이 됩니다.
       - 충분히 일리 있는 우려입니다. 그렇다고 일부의 결석 때문에 성실한 다수의 복습 기회까지 막을 일은 아니라고 생각합니다. 출석 점수는 지금처럼 유지하면 됩니다. 받아 적는 부담이 줄면 학생들이 오히려 고개를 들고 질문하게 될 것입니다. 한 과목만이라도 시범적으로 운영해 주십시오.
     translation:
       title: The case for recorded lectures
       prompt: As student representative you ask for lectures to be recorded. The department head fears attendance will fall. Formally concede the concern, rebut with a safeguard and persuade by showing who benefits.
       opening_line: Who will come if there's a video? Teaching is done face to face.
       model_answers:
-        - I agree video can't replace the classroom, and some will abuse it. But releasing it for a week, only to those who attended, prevents that. For international and deaf students who can't catch it first time, recordings are the only way to keep up.
+        - I agree video can't replace the classroom, and some will abuse it. But releasing it for a week, only to those who attended, prevents that. For international students who can't catch everything first time, recordings are the biggest help in keeping up.
         - It's a fair concern. But a few absences shouldn't deny the diligent majority a chance to review. Attendance marks can stay as they are. Freed from constant note-taking, students will actually look up and ask questions. Please try it in just one course.
 
   - id: ko-c1-study-why-learn-languages

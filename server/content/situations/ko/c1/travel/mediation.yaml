@@ -163,11 +163,11 @@ situations:
         follow_up: 그냥 넘어가라고요?
     model_answers:
       - 설명도 없이 손부터 내저었으니 그렇게 느끼실 만해요. 그런데 외국인이라서가 아니라 전골이 이 인분부터라 혼자는 안 된다는 뜻이었대요. 한국 사람도 혼자 오면 못 받는다고 하더라고요. 글을 올리시기 전에 오늘 저녁에 저랑 같이 가 보실래요?
-      - 배고픈데 문 앞에서 거절당하면 누구라도 속상하죠. 다만 주인 입장에서는 차별하려던 게 아니라 두 명부터 받는다는 걸 설명할 방법이 없었던 것 같아요. 전달 방식은 분명 아쉬우니까, 입구에 안내문을 붙여 달라고 함께 건의해 보면 어떨까요?
+      - 배고픈데 문 앞에서 거절당하면 누구라도 속상하죠. 다만 차별하려던 게 아니라 두 명부터 받는다는 뜻이었는데, 주인이 말이 안 통할 줄 알고 손짓만 한 것 같아요. 전달 방식은 분명 아쉬우니까, 입구에 안내문을 붙여 달라고 함께 건의해 보면 어떨까요?
     translation:
       title: Turned away for dining alone
       prompt: A traveller at your hostel says a restaurant turned them away for being foreign and plans to post about it. You learn its hotpot starts at two portions, so it takes no solo diners. Recognise the hurt, explain and propose a way forward.
       opening_line: There were plenty of tables, and they waved me off on sight. What's that if not discrimination?
       model_answers:
         - They waved you off without explanation, so of course you felt that way. But it wasn't because you're foreign; they meant the hotpot is for two or more. Koreans who come alone get turned away too. Before you post, would you go with me tonight?
-        - Anyone would be upset, refused at the door when hungry. But I think the owner wasn't discriminating and simply had no way to explain the two-person rule. It was poorly handled, so why don't we suggest a sign at the entrance together?
+        - Anyone would be upset, refused at the door when hungry. But it wasn't discrimination; they only serve two or more, and I think the owner just gestured, assuming you wouldn't understand Korean. It was poorly handled, so why don't we suggest a sign at the entrance together?

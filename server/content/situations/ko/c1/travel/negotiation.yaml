@@ -6,7 +6,7 @@ situations:
     icon: home
     register: polite
     partner: 독채 민박 주인
-    prompt: 비수기에 제주 독채를 한 달 빌리려는데 주인은 200만 원에 공과금 별도를 불러요. 예산은 170만 원이에요. 원하는 금액을 근거와 함께 제시하고, 선불 같은 양보를 제안하고, 공과금 조건도 조율하세요.
+    prompt: 비수기에 제주 독채를 한 달 빌리려는데 주인은 공과금 별도로 200만 원을 불러요. 예산은 170만 원이에요. 원하는 금액을 근거와 함께 제시하고, 선불 같은 양보를 제안하고, 공과금 조건도 조율하세요.
     opening_line: 하루씩 받는 것에 비하면 이백도 많이 빼 드린 거예요.
     objectives:
       - label: { en: Name and justify your price, ko: 금액과 근거 제시하기 }

@@ -27,7 +27,7 @@ situations:
       opening_line: The results are out, aren't they? I've already told my parents it looks likely.
       model_answers:
         - "I know how much you were hoping for this, so this is hard: sadly you're not on the list. No one questioned your results. But some felt you've had little experience leading juniors. I'll put you in charge of the next project, and we'll fill that gap together."
-        - I'm sorry not to have good news. I know best how hard you worked. It's less about ability than that, doing everything yourself, you had no chance to show leadership. That's partly my doing, so I'll back you fully until next year's review.
+        - I'm sorry not to have good news. I know best how hard you worked. I don't think it's about ability. You did everything yourself, so you had no chance to show leadership. That's partly my doing, so I'll back you fully until next year's review.
 
   - id: ko-c1-work-boss-slides
     title: 상무님의 발표 자료
@@ -162,12 +162,12 @@ situations:
         phrases: [배치, 활용, 평가, 불이익, 옮기다, 기술, 고용, 희망, 다른 프로젝트|팀|부서, 합류, 보관, 재개, 앞으로]
         follow_up: 팀원들은 어떻게 됩니까?
     model_answers:
-      - 여기까지 온 시점에 이런 말을 전하게 되어 마음이 무겁습니다. 전사적인 예산 삭감으로 프로젝트를 중단하게 되었습니다. 지난 여덟 달 동안 팀의 노력이 부족해서가 결코 아닙니다. 개발한 기술은 차기 제품에 활용하고, 팀원들은 희망 부서에 우선 배치하겠습니다.
+      - 여기까지 온 시점에 이런 말을 전하게 되어 마음이 무겁습니다. 전사적인 예산 삭감으로 프로젝트를 중단하게 되었습니다. 여덟 달 동안 최선을 다해 노력한 팀의 잘못이 결코 아닙니다. 개발한 기술은 차기 제품에 활용하고, 팀원들은 희망 부서에 우선 배치하겠습니다.
       - 끝까지 설득해 보았지만 유감스럽게도 예산 삭감을 막지 못했고, 출시는 취소되었습니다. 완성도만큼은 경영진도 높이 평가했기에 더욱 미안합니다. 인사 평가에 불이익이 없도록 제가 책임지겠습니다. 팀원들에게는 내일 제가 직접 설명하는 것이 도리일 듯합니다.
     translation:
       title: The project is cancelled
       prompt: Budget cuts have killed an eight-month project just before launch. Formally tell the project lead the decision and reason with care, credit the team, and explain what happens to the people and the work.
       opening_line: Final checks are done. We only need a launch date from you.
       model_answers:
-        - It weighs on me to say this at such a stage. Company-wide cuts mean the project is being stopped. It is no reflection on your eight months of dedication. The technology will go into the next product, and the team will get first choice of department.
+        - It weighs on me to say this at such a stage. Company-wide cuts mean the project is being stopped. It is in no way the fault of the team, who gave it their all for eight months. The technology will go into the next product, and the team will get first choice of department.
         - I argued to the end but regrettably couldn't save the budget, and the launch is off. Management rated the quality highly, which makes me sorrier still. I'll see that appraisals don't suffer. It's only right that I tell the team myself tomorrow.

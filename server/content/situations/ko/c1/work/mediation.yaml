@@ -26,7 +26,7 @@ situations:
       prompt: Engineering answered a client request with just "Impossible", enraging the sales lead. They meant not all of it this month. Formally recognise the sales team's position, clarify the meaning and propose something both can accept.
       opening_line: We bow and scrape to win contracts. Does engineering even want to work?
       model_answers:
-        - As the one facing the client, you've reason to be angry. But I checked, and they didn't mean they won't, only that all of it this month is too much. Both sides want to keep our word. Shall we plan a phased release together, core features first?
+        - As the one facing the client, you've reason to be angry. But I checked, and they didn't mean they won't, only that all of it this month is too much. Both sides want to keep their word to the client. Shall we plan a phased release together, core features first?
         - I understand how frustrating a one-line reply was. They weren't being unhelpful so much as worried that an unrealistic promise would land you in trouble. It was clumsy wording. I'll have a developer join the next client meeting to set priorities on the spot.
 
   - id: ko-c1-work-leaving-on-time

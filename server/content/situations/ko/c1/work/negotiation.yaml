@@ -26,7 +26,7 @@ situations:
       prompt: A supermarket chain demands a 10% price cut; with material costs up, 4% is your limit. Formally state and justify your limit, ask for volume or a longer term in return, and negotiate payment terms.
       opening_line: If ten percent is impossible, we'll have to look at other suppliers.
       model_answers:
-        - After so long together I want to accommodate you, but with materials up, ten percent means a loss. If you raise annual volume by a fifth, I'm willing to go to four, on condition that you pay within thirty days.
+        - After so long together I want to accommodate you, but with materials up, ten percent means a loss. If you raise annual volume by a fifth, I'm willing to go to four percent, on condition that you pay within thirty days.
         - To reach that we'd have to lower quality, which you wouldn't want either. Given our costs, could we settle at four percent and extend the contract to two years? Then we'd leave payment terms as they are and share some promotion costs.
 
   - id: ko-c1-work-scope-creep
@@ -48,14 +48,14 @@ situations:
         follow_up: 조금이라도 양보해 주실 수는 없어요?
     model_answers:
       - 필요하신 기능인 건 알겠는데 당초 계약 범위 밖이고 보기보다 손이 많이 가요. 오픈은 예정대로 하되 예약 기능은 별도 비용으로 이 주일 뒤에 추가하면 어떨까요? 그렇게 해 주시면 석 달 치 유지 보수는 무상으로 해 드릴게요.
-      - 금액과 날짜를 둘 다 고정하면 품질을 장담하기 어려워요. 처음 견적에 있던 게시판을 빼는 조건이라면 같은 일정 안에 예약 기능을 넣을 수 있어요. 작업량은 예약 기능 쪽이 더 많지만 그 차액은 제가 양보해서 받지 않을게요.
+      - 금액과 날짜를 둘 다 고정하면 품질을 장담하기 어려워요. 처음 견적에 있던 게시판을 빼는 조건이라면 같은 일정 안에 예약 기능을 넣을 수 있어요. 작업량은 예약 기능 쪽이 더 많지만 그 차액은 따로 받지 않을게요.
     translation:
       title: The ever-growing brief
       prompt: A website is nearly done when the client wants a booking feature for the same fee and date. Gently point to the agreed scope, offer the feature in exchange for more money or time, and offer a concession of your own.
       opening_line: Just add a booking feature. It's simple, so the launch date stands, right?
       model_answers:
         - I see you need it, but it's outside the contract and more work than it looks. What if we launch on time and add booking two weeks later at extra cost? If you agree, I'll give three months' maintenance free.
-        - With both fee and date fixed I can't guarantee quality. If we drop the forum from the original quote, I can fit booking into the same schedule. It's more work, but I'll concede that and not charge the difference.
+        - With both fee and date fixed I can't guarantee quality. If we drop the forum from the original quote, I can fit booking into the same schedule. It's more work, but I won't charge the difference.
 
   - id: ko-c1-work-lend-engineer
     title: 인력을 빌려 달라는 팀
