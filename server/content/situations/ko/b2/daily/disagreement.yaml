@@ -145,7 +145,7 @@ situations:
 
   - id: ko-b2-daily-move-to-country
     transfer_of: ko-b2-daily-more-academies
-    title: 당장 귀농하겠다는 형
+    title: 당장 시골로 가겠다는 형
     icon: leaf
     register: casual
     partner: 친형

@@ -91,7 +91,7 @@ situations:
     icon: trail-sign
     register: casual
     partner: 등산 친구
-    prompt: 늦잠을 자고 늦게 출발하는 바람에 지리산 중턱에서 입산이 통제됐어요. 친한 친구에게 반말로 후회되는 점, 제때 왔다면 어땠을지, 다음에는 어떻게 할지 말하세요.
+    prompt: 늦잠을 자고 늦게 출발하는 바람에 지리산을 오르던 중에 입산이 통제됐어요. 친한 친구에게 반말로 후회되는 점, 제때 왔다면 어땠을지, 다음에는 어떻게 할지 말하세요.
     opening_line: 십 분 차이로 못 올라간다니, 너무 허무하다.
     objectives:
       - label: { en: Say what you regret, ko: 후회 말하기 }
