@@ -4,7 +4,7 @@ from typing import Literal
 from sqlalchemy import Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from malmun.core.models import Base, OwnerId, PrimaryId
+from malmun.core.models import NOT_EXPORTED, Base, OwnerId, PrimaryId
 from malmun.integrations.purchase_verifier import PaymentStatus, StoreName
 
 PurchaseStatus = Literal["active", "pending", "expired", "revoked"]
@@ -20,8 +20,8 @@ class Purchase(Base):
     user_id: Mapped[OwnerId] = mapped_column(index=True)
     store: Mapped[StoreName] = mapped_column(Text)
     # Whoever holds either of these can claim the subscription once it is free.
-    subscription_id: Mapped[str] = mapped_column(info={"is_exported": False})
-    receipt: Mapped[str] = mapped_column(info={"is_exported": False})
+    subscription_id: Mapped[str] = mapped_column(info=NOT_EXPORTED)
+    receipt: Mapped[str] = mapped_column(info=NOT_EXPORTED)
     payment_status: Mapped[PaymentStatus] = mapped_column(Text)
     expires_at: Mapped[datetime | None]
     will_renew: Mapped[bool]

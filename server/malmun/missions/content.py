@@ -68,7 +68,8 @@ class MissionContent(ContentModel):
     def list_remaining_options(self, role_keys: Collection[str]) -> list[str]:
         """The options that the facts of `role_keys` do not rule out."""
         known_clues = [clue for clue in self.clues if all(key in role_keys for key in clue.facts)]
-        return [name for name in self.options if not any(name in c.excludes for c in known_clues)]
+        excluded_names = {name for clue in known_clues for name in clue.excludes}
+        return [name for name in self.options if name not in excluded_names]
 
     def get_role(self, role_key: str) -> RoleContent:
         return next(role for role in self.roles if role.key == role_key)

@@ -99,8 +99,7 @@ async def play_kept_audio(
     audio, media_type = await kept_audio.read_audio(
         database, caller, services.file_store, evidence_id
     )
-    headers = {"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"}
-    return Response(audio, media_type=media_type, headers=headers)
+    return Response(audio, media_type=media_type, headers={"X-Content-Type-Options": "nosniff"})
 
 
 @router.delete("/audio/{evidence_id}", status_code=HTTPStatus.NO_CONTENT)

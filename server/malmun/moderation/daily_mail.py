@@ -14,7 +14,7 @@ logger = structlog.get_logger()
 
 
 async def send_daily_mails(database: AsyncSession, mailer: Mailer, now: datetime) -> None:
-    """The mail has counts only, because a mailbox is no place for learners' data."""
+    """The mail has counts only, so that no learner's data leaves the server."""
     counts = await count_open_reports(database)
     total_count = counts.report_count + counts.ai_report_count
     if total_count == 0:

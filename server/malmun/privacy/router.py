@@ -21,7 +21,6 @@ async def export_account(
     """Errors: 429 rate_limited."""
     file = await export.create_archive(database, caller, services.file_store)
     headers = {
-        "Cache-Control": "no-store",
         "Content-Disposition": 'attachment; filename="malmun-export.zip"',
         "Content-Length": str(file.tell()),
     }
