@@ -1,4 +1,4 @@
-from tests.privacy.test_export import download_files, read_records
+from tests.support.export import download_files, read_records
 
 
 async def test_the_export_has_the_purchase_without_its_receipt(subscriber, receipt):

@@ -14,7 +14,7 @@ from malmun.billing.subscriptions import (
     get_next_check_time,
 )
 from malmun.integrations.purchase_verifier import InvalidReceiptError, StoreSubscription
-from tests.support.billing import STORE_ACCOUNT, delete_account, get_tier, verify_receipt
+from tests.support.billing import STORE_ACCOUNT, get_tier, verify_receipt
 
 NOW = datetime(2027, 3, 10, tzinfo=UTC)
 
@@ -155,7 +155,7 @@ async def test_an_account_deleted_during_a_check_leaves_no_purchase(
     verify_with_store = store.verify_receipt
 
     async def respond_after_deletion(*arguments):
-        await delete_account(subscriber)
+        await subscriber.delete_account()
         return await verify_with_store(*arguments)
 
     store.verify_receipt = respond_after_deletion

@@ -1,7 +1,6 @@
 from dev.fake_store import BILLING_PERIOD
 from tests.support.billing import (
     STORE_ACCOUNT,
-    delete_account,
     get_tier,
     restore_receipts,
     send_restore,
@@ -53,7 +52,7 @@ async def test_the_subscription_of_a_deleted_account_is_restored_with_its_expiry
     subscriber, other_learner, receipt
 ):
     expected_expiry = (await subscriber.get("/me"))["premiumUntil"]
-    await delete_account(subscriber)
+    await subscriber.delete_account()
 
     result = await restore_receipts(other_learner, receipt)
 

@@ -1,11 +1,11 @@
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import event, text
+from sqlalchemy import text
 
 from malmun.ai.errors import FeedbackUnavailableError
-from tests.core.test_requests import MAX_QUERIES_PER_READ
 from tests.support.learner import get_error
+from tests.support.queries import MAX_QUERIES_PER_READ, record_statements
 
 
 @pytest.fixture
@@ -123,10 +123,7 @@ async def test_another_learners_chat_id_starts_nothing(chat, other_learner):
 async def test_a_read_takes_a_bounded_number_of_queries(app, chat, summary, path):
     # Without a socket, the process runs no timer queries.
     await chat.socket.close()
-    statements = []
-    event.listen(
-        app.state.engine.sync_engine, "before_cursor_execute", lambda *call: statements.append(call)
-    )
+    statements = record_statements(app)
 
     await chat.learner.get(path.format(id=chat.id))
 

@@ -4,8 +4,8 @@ import pytest
 from alembic import command
 
 from malmun.core.migrations import create_alembic_config
-from tests.privacy.test_export import download_files, read_records
 from tests.support.console import MODERATOR_EMAIL
+from tests.support.export import download_files, read_records
 from tests.support.missions import grant_premium
 
 
@@ -84,7 +84,7 @@ async def test_a_report_without_a_current_suspension_offers_no_lift(
 
 
 async def test_a_deleted_account_offers_no_lift(console, lift_form, second):
-    await second.learner.request("DELETE", "/me")
+    await second.learner.delete_account()
 
     assert await count_lift_forms(console) == 0
 

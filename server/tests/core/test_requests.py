@@ -1,11 +1,11 @@
 import pytest
-from sqlalchemy import event, text
+from sqlalchemy import text
 
 from dev.databases import drop_database
 from malmun.core.body_limits import MAX_JSON_BYTES
 from tests.support.learner import get_error
+from tests.support.queries import MAX_QUERIES_PER_READ, record_statements
 
-MAX_QUERIES_PER_READ = 6
 JSON_HEADERS = {"Content-Type": "application/json"}
 
 
@@ -93,10 +93,7 @@ async def test_an_unexpected_error_has_the_error_body(learner, connection):
 async def test_a_read_takes_a_bounded_number_of_queries(app, learner, path):
     attempt = await learner.complete_loop()
     await learner.reach_live("ask-2")
-    statements = []
-    event.listen(
-        app.state.engine.sync_engine, "before_cursor_execute", lambda *call: statements.append(call)
-    )
+    statements = record_statements(app)
 
     await learner.get(path.format(id=attempt["id"]))
 

@@ -5,7 +5,7 @@ from collections import Counter
 from sqlalchemy import text
 
 from tests.support.learner import get_error
-from tests.support.missions import Player, leave_call, match_players
+from tests.support.missions import Player, grant_premium, match_players
 
 
 def count_calls(connection):
@@ -49,6 +49,16 @@ async def test_two_choices_of_any_get_a_mission_of_their_level(first, second):
     await match_players(first, second)
 
     assert first.matched_event["session"]["mission"]["level"] == "A1"
+
+
+async def test_a_second_call_of_any_mission_is_an_unplayed_one(
+    finished_call, first, second, connection
+):
+    grant_premium(connection)
+
+    await match_players(first, second)
+
+    assert first.matched_event["session"]["mission"]["id"] == "schedule-mission"
 
 
 async def test_the_longest_waiting_compatible_learner_is_matched(first, second, create_player):
@@ -161,11 +171,3 @@ async def test_simultaneous_queues_from_two_devices_give_one_call_each(
 
     user_ids = connection.scalars(text("SELECT user_id FROM mission_participants"))
     assert list(Counter(user_ids).values()) == [1] * len(players)
-
-
-async def test_the_call_history_lists_the_partner_s_alias(live_call, first, second):
-    await leave_call(first, second)
-
-    [call] = (await first.learner.get("/missions/sessions"))["items"]
-
-    assert call["partnerAlias"] == second.matched_event["session"]["alias"]

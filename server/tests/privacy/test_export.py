@@ -1,24 +1,10 @@
-import json
-from io import BytesIO
-from zipfile import ZipFile
-
 import pytest
 from sqlalchemy import func, select, text
 
 from malmun.privacy import export
 from malmun.privacy.tables import build_owner_filter, list_exported_tables
+from tests.support.export import download_files, read_records
 from tests.support.learner import get_error
-
-
-async def download_files(learner):
-    response = await learner.request("GET", "/me/export")
-    assert response.headers["content-type"] == "application/zip"
-    with ZipFile(BytesIO(response.content)) as archive:
-        return {name: archive.read(name) for name in archive.namelist()}
-
-
-def read_records(files, table_name):
-    return json.loads(files[f"records/{table_name}.json"])
 
 
 @pytest.fixture

@@ -23,7 +23,3 @@ async def restore_receipts(learner, *receipts):
 
 async def get_tier(learner):
     return (await learner.get("/me"))["tier"]
-
-
-async def delete_account(learner):
-    (await learner.request("DELETE", "/me")).raise_for_status()

@@ -54,6 +54,13 @@ class Learner:
     async def delete(self, path):
         return get_body(await self.request("DELETE", path))
 
+    async def delete_account(self):
+        """Returns the profile that the account had."""
+        profile = await self.get("/me")
+        response = await self.request("DELETE", "/me")
+        assert response.status_code == 204, response.text
+        return profile
+
     async def update_profile(self, **fields):
         return get_body(await self.request("PATCH", "/me", json=fields))
 
