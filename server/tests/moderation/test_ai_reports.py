@@ -54,8 +54,8 @@ async def test_a_repeat_does_not_rewrite_a_decided_report(learner, console):
     attempt = await learner.reach_think()
     await report_first_item(learner, attempt, note="What the moderator read")
     await console.decide_report("confirm", "/ai-reports")
-    expected_cards = await console.list_cards("/history")
+    expected_rows = await console.list_rows("/history")
 
     await report_first_item(learner, attempt, reason="offensive", note="Written later")
 
-    assert await console.list_cards("/history") == expected_cards
+    assert await console.list_rows("/history") == expected_rows
