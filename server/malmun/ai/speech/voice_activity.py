@@ -19,6 +19,8 @@ Flags = NDArray[np.bool_]
 FRAME_SECONDS = 0.01
 FRAME_LENGTH = round(FRAME_SECONDS * SAMPLE_RATE_HZ)
 WINDOW_LENGTH = 768
+# The spectra of a whole 60 s recording need about 100 MB, which malloc then keeps for each thread.
+BLOCK_FRAME_COUNT = 50
 WINDOW = np.hanning(WINDOW_LENGTH).astype(np.float32)
 # At least WINDOW_LENGTH + MAX_PITCH_LAG, so that the autocorrelation does not wrap around.
 FFT_LENGTH = 1024
@@ -61,34 +63,40 @@ class VoiceActivity:
 def detect_voice_activity(samples: Samples) -> VoiceActivity:
     if len(samples) < WINDOW_LENGTH or not samples.any():
         return VoiceActivity(np.zeros(0, dtype=np.bool_))
-    spectra = _compute_power_spectra(samples)
-    periodicity, pitch_lags = _estimate_pitch(spectra)
+    windows = sliding_window_view(samples, WINDOW_LENGTH)[::FRAME_LENGTH]
+    blocks = np.split(windows, range(BLOCK_FRAME_COUNT, len(windows), BLOCK_FRAME_COUNT))
+    power, is_pitched, pitch_lags = map(
+        np.concatenate, zip(*map(_measure_windows, blocks), strict=True)
+    )
     candidates = (
-        _run_webrtc_detector(samples)[: len(spectra)]
-        & _exceeds_noise_floor(spectra)
-        & (periodicity >= MIN_PERIODICITY)
-        & ~_is_pure_tone(spectra)
+        _run_webrtc_detector(samples)[: len(windows)] & _exceeds_noise_floor(power) & is_pitched
     )
     return VoiceActivity(_keep_pitch_contours(candidates, pitch_lags))
 
 
-def _compute_power_spectra(samples: Samples) -> Floats:
-    windows = sliding_window_view(samples.astype(np.float32), WINDOW_LENGTH)[::FRAME_LENGTH]
+def _measure_windows(windows: Samples) -> tuple[Floats, Flags, NDArray[np.intp]]:
+    """Return each window's power, whether it is periodic but no pure tone, and its pitch lag."""
+    spectra = _compute_power_spectra(windows)
+    periodicity, pitch_lags = _estimate_pitch(spectra)
+    is_pitched = (periodicity >= MIN_PERIODICITY) & ~_is_pure_tone(spectra)
+    return spectra.sum(axis=1), is_pitched, pitch_lags
+
+
+def _compute_power_spectra(windows: Samples) -> Floats:
     spectra = np.fft.rfft(windows * WINDOW, FFT_LENGTH)
     power: Floats = np.abs(spectra) ** 2 * SPEECH_BAND
     return power
 
 
 def _run_webrtc_detector(samples: Samples) -> Flags:
-    gain = WEBRTC_PEAK_AMPLITUDE / np.abs(samples.astype(np.int32)).max()
-    normalised = (samples * gain).astype(np.int16)
+    gain = WEBRTC_PEAK_AMPLITUDE / max(int(samples.max()), -int(samples.min()))
     detector = webrtcvad.Vad(WEBRTC_AGGRESSIVENESS)
-    frames = sliding_window_view(normalised, FRAME_LENGTH)[::FRAME_LENGTH]
-    return np.array([detector.is_speech(frame.tobytes(), SAMPLE_RATE_HZ) for frame in frames])
+    frames = sliding_window_view(samples, FRAME_LENGTH)[::FRAME_LENGTH]
+    normalised = ((frame * gain).astype(np.int16) for frame in frames)
+    return np.array([detector.is_speech(frame.tobytes(), SAMPLE_RATE_HZ) for frame in normalised])
 
 
-def _exceeds_noise_floor(spectra: Floats) -> Flags:
-    power = spectra.sum(axis=1)
+def _exceeds_noise_floor(power: Floats) -> Flags:
     noise_floor = np.percentile(power, NOISE_FLOOR_PERCENTILE)
     return np.asarray(power > MIN_SIGNAL_TO_NOISE_RATIO * noise_floor)
 

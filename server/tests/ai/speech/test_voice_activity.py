@@ -1,3 +1,5 @@
+import tracemalloc
+
 import numpy as np
 import pytest
 
@@ -71,3 +73,16 @@ def test_speech_is_located_between_long_pauses():
     assert not activity.has_speech(0, 19)
     assert activity.has_speech(20, 21)
     assert not activity.has_speech(22, 41)
+
+
+def test_the_longest_recording_allocates_under_5_megabytes():
+    samples = convert_to_samples(create_speech(60))
+
+    tracemalloc.start()
+    try:
+        detect_voice_activity(samples)
+        _, peak_byte_count = tracemalloc.get_traced_memory()
+    finally:
+        tracemalloc.stop()
+
+    assert peak_byte_count < 5_000_000
