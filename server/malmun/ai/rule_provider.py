@@ -53,8 +53,10 @@ class RuleAiProvider:
             yield sentence
 
     async def warm_up(self) -> None:
+        # Not in a thread: malloc keeps freed memory for each thread separately, and the main thread
+        # can reuse the 50 MB that loading the Korean analyser frees.
         for language in LANGUAGES:
-            await asyncio.to_thread(load_language_data, language)
+            load_language_data(language)
         # The language data lives as long as the process. A full garbage collection that visits it
         # stalls every request for hundreds of milliseconds.
         gc.collect()

@@ -23,6 +23,8 @@ CONTRACTION_READINGS: dict[str, tuple[str, ...]] = {
 }
 # num2words raises OverflowError on very long numbers; people read those digit by digit.
 MAX_CARDINAL_DIGITS = 9
+# For each cache of word properties. Together they take about 2 KB a word.
+WORD_CACHE_SIZE = 2048
 
 
 @dataclass(frozen=True)
@@ -41,19 +43,19 @@ def split_words(source: str) -> list[Word]:
     return [word for word in words if word.text not in FILLERS]
 
 
-@lru_cache(maxsize=20_000)
+@lru_cache(maxsize=WORD_CACHE_SIZE)
 def get_lemmas(word: str) -> dict[str, tuple[str, ...]]:
     """Map each part of speech that `word` can have (NOUN, VERB, AUX, ADJ, ADV) to its lemmas."""
     return dict(lemminflect.getAllLemmas(word))
 
 
-@lru_cache(maxsize=20_000)
+@lru_cache(maxsize=WORD_CACHE_SIZE)
 def get_inflections(lemma: str) -> dict[str, tuple[str, ...]]:
     """Map each Penn Treebank tag of `lemma` (NNS, VBD, JJR, ...) to its forms."""
     return dict(lemminflect.getAllInflections(lemma))
 
 
-@lru_cache(maxsize=20_000)
+@lru_cache(maxsize=WORD_CACHE_SIZE)
 def get_tags(word: str) -> frozenset[str]:
     """Return every Penn Treebank tag that `word` can have."""
     lemmas = {lemma for lemmas in get_lemmas(word).values() for lemma in lemmas}

@@ -6,6 +6,8 @@ from functools import cache
 
 from kiwipiepy import Kiwi
 
+# Each thread keeps its own buffers, and the default is one thread for each core.
+ANALYSER_THREAD_COUNT = 4
 # A filler stands alone. 아 and 그 are left out because they are also an ending and a determiner.
 FILLER_PATTERN = re.compile(r"(?<![^\s,.…!?])(?:음+|어+|으+음*|엄|흠)(?![^\s,.…!?])")
 SYLLABLE_PATTERN = re.compile(r"[가-힣]")
@@ -22,7 +24,7 @@ LETTER_TO_FINAL_JAMO = {chr(letter): chr(jamo) for jamo, letter in FINAL_JAMO_TO
 @cache
 def get_analyser() -> Kiwi:
     """Return the process's one analyser, which takes about 3 s and 500 MB to load."""
-    analyser = Kiwi()
+    analyser = Kiwi(num_workers=ANALYSER_THREAD_COUNT)
     # The model loads on first use.
     analyser.tokenize("가")
     return analyser

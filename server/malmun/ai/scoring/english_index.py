@@ -1,13 +1,15 @@
 """Indexes English text for phrase matching."""
 
 import re
+from collections.abc import Sequence
 from functools import lru_cache
 from itertools import groupby, pairwise, product
 
-from malmun.ai.scoring.term_index import ContentWord, KeySequence, TermIndex
+from malmun.ai.scoring.term_index import ContentWord, KeySequence, TermIndex, WordIndex
 from malmun.ai.scoring.word_lists import ENGLISH
 from malmun.language.english import (
     CONTRACTION_READINGS,
+    WORD_CACHE_SIZE,
     get_lemmas,
     get_tags,
     spell_number,
@@ -85,6 +87,10 @@ def index_text(text: str) -> TermIndex:
     return index
 
 
+def index_words(texts: Sequence[str]) -> list[WordIndex]:
+    return list(map(index_text, texts))
+
+
 def parse_term(term: str) -> set[KeySequence]:
     """Return the spellings of one term of a phrase: "wi-fi" is also "wifi"."""
     sequences = set(product(*list_readings(term)))
@@ -157,7 +163,7 @@ def list_class_keys(word: str) -> set[str]:
     return {CLASS_KEYS_BY_TAG[tag] for tag in tags if tag in CLASS_KEYS_BY_TAG}
 
 
-@lru_cache(maxsize=20_000)
+@lru_cache(maxsize=WORD_CACHE_SIZE)
 def classify_word(word: str) -> tuple[str, str]:
     """Return the coarse and the fine grammatical class of `word`."""
     if word in ENGLISH.numbers:

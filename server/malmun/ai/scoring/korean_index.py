@@ -2,13 +2,22 @@
 
 import re
 import unicodedata
-from dataclasses import dataclass
+from collections import Counter
+from collections.abc import Iterable, Sequence
 from functools import lru_cache
-from itertools import pairwise
+from itertools import islice, pairwise
+from typing import NamedTuple
 
-from kiwipiepy import KiwiConfig
+from kiwipiepy import KiwiConfig, Token
 
-from malmun.ai.scoring.term_index import ClassPair, ContentWord, KeySequence, TermIndex
+from malmun.ai.scoring.term_index import (
+    MAX_LITERAL_PREFIX_LENGTH,
+    ClassPair,
+    ContentWord,
+    KeySequence,
+    TermIndex,
+    WordIndex,
+)
 from malmun.ai.scoring.word_lists import KOREAN
 from malmun.language.korean import (
     DEPENDENT_TAGS,
@@ -24,7 +33,6 @@ from malmun.language.korean_numbers import (
 )
 
 MAX_GAP_CHARACTERS = 36
-MAX_LITERAL_LENGTH = 12
 MAX_MORPHEMES_PER_KEY = 4
 
 CLASS_KEYS = frozenset({"$number", "$noun", "$verb", "$adjective"})
@@ -61,8 +69,7 @@ JAMO_TO_LETTER = FINAL_JAMO_TO_LETTER | str.maketrans(
 )
 
 
-@dataclass(frozen=True)
-class Morpheme:
+class Morpheme(NamedTuple):
     """An ending inside its stem's last syllable, such as -ㄹ in 갈, has an empty range."""
 
     form: str
@@ -71,10 +78,29 @@ class Morpheme:
     end: int
 
 
+def index_words(texts: Sequence[str]) -> list[WordIndex]:
+    """Index only the words of `texts`, which takes less time than `index_text` for each."""
+    compact_texts = list(map(build_compact_text, texts))
+    return list(map(build_word_index, compact_texts, split_texts(compact_texts)))
+
+
+def build_word_index(compact_text: str, morphemes: list[Morpheme]) -> WordIndex:
+    return WordIndex(
+        words=join_words(compact_text, morphemes),
+        unit_counts=Counter(compact_text),
+        content_words=[
+            ContentWord(frozenset({morpheme.form}), morpheme.start)
+            for morpheme in morphemes
+            if morpheme.tag.startswith(CONTENT_TAGS) and morpheme.form not in KOREAN.generic
+        ],
+    )
+
+
 def index_text(text: str) -> TermIndex:
-    compact_text = remove_spacing(FILLER_PATTERN.sub("", text))
+    compact_text = build_compact_text(text)
     morphemes = split_morphemes(compact_text)
-    index = TermIndex(MAX_GAP_CHARACTERS, words=join_words(compact_text, morphemes))
+    word_index = build_word_index(compact_text, morphemes)
+    index = TermIndex(MAX_GAP_CHARACTERS, **vars(word_index), literal_text=compact_text)
     for position, morpheme in enumerate(morphemes):
         add_literals(index, compact_text, morpheme)
         add_word_classes(index, morpheme)
@@ -85,7 +111,6 @@ def index_text(text: str) -> TermIndex:
             add_endings(index, morphemes[position : position + MAX_MORPHEMES_PER_KEY])
     for match in COUNTED_NUMBER_PATTERN.finditer(compact_text):
         index.ranges_by_key["$number"].add(match.span())
-    index.unit_counts.update(compact_text)
     index.order_violation_count = count_order_violations(morphemes)
     words = group_words(morphemes)
     index.class_pairs = list_class_pairs(words)
@@ -115,13 +140,35 @@ def remove_spacing(text: str) -> str:
     return re.sub(r"[\W_]", "", spell_digits(text.replace("%", "퍼센트")).lower())
 
 
+def build_compact_text(text: str) -> str:
+    return remove_spacing(FILLER_PATTERN.sub("", text))
+
+
 def split_morphemes(compact_text: str) -> list[Morpheme]:
+    return split_texts([compact_text])[0]
+
+
+def split_texts(compact_texts: list[str]) -> list[list[Morpheme]]:
+    """Return the morphemes of each text."""
+    sentences_by_text = [list(SENTENCE_PATTERN.finditer(text)) for text in compact_texts]
+    # Given a list, the analyser works on its items in parallel.
+    token_lists = get_analyser().tokenize(
+        [sentence.group() for sentences in sentences_by_text for sentence in sentences],
+        oov_handling="rule",
+        override_config=ANALYSER_CONFIG,
+    )
+    return [
+        build_morphemes(sentences, islice(token_lists, len(sentences)))
+        for sentences in sentences_by_text
+    ]
+
+
+def build_morphemes(
+    sentences: list[re.Match[str]], token_lists: Iterable[list[Token]]
+) -> list[Morpheme]:
     morphemes = []
     previous_end = 0
-    for sentence in SENTENCE_PATTERN.finditer(compact_text):
-        tokens = get_analyser().tokenize(
-            sentence.group(), oov_handling="rule", override_config=ANALYSER_CONFIG
-        )
+    for sentence, tokens in zip(sentences, token_lists, strict=True):
         for token in tokens:
             start = max(sentence.start() + token.start, previous_end)
             previous_end = max(sentence.start() + token.end, start)
@@ -142,9 +189,8 @@ def add_literals(index: TermIndex, compact_text: str, morpheme: Morpheme) -> Non
     if not morpheme.tag.startswith(DEPENDENT_TAGS):
         index.ranges_by_key[morpheme.form].add((start, morpheme.end))
     # 표 must not match the start of 표현.
-    first_end = min(morpheme.end, start + 2)
-    for end in range(first_end, min(start + MAX_LITERAL_LENGTH, len(compact_text)) + 1):
-        index.ranges_by_key[compact_text[start:end]].add((start, end))
+    prefix = compact_text[start : morpheme.end][:MAX_LITERAL_PREFIX_LENGTH]
+    index.literal_starts_by_prefix.setdefault(prefix, []).append(start)
     # 기차표 is one morpheme to the analyser, and still a 표.
     if morpheme.tag.startswith("NN"):
         for part_start in range(start + 1, morpheme.end if len(morpheme.form) > 2 else start):
@@ -164,8 +210,6 @@ def add_word_classes(index: TermIndex, morpheme: Morpheme) -> None:
         index.ranges_by_key["$adjective"].add((start, end))
     if tag.startswith(SKIPPABLE_TAGS) and form not in NEGATIONS and start < end:
         index.skippable_ranges[start] = end
-    if tag.startswith(CONTENT_TAGS) and form not in KOREAN.generic:
-        index.content_words.append(ContentWord(frozenset({form}), start))
 
 
 def add_dictionary_forms(index: TermIndex, compact_text: str, morphemes: list[Morpheme]) -> None:

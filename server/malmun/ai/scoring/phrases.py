@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from dataclasses import dataclass, field
-from functools import cache, lru_cache
+from functools import lru_cache
 
 from malmun.ai.scoring import english_index, korean_index
 from malmun.ai.scoring.phrase_sets import get_phrase_sets
@@ -17,7 +17,7 @@ class PhraseError(ValueError):
     pass
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class Term:
     spellings: frozenset[KeySequence]
     set_names: tuple[str, ...]
@@ -28,7 +28,7 @@ class Term:
 Phrase = tuple[tuple[Term, ...], ...]
 
 
-@cache
+@lru_cache(maxsize=1024)
 def parse_phrase(phrase: str, language: Language) -> Phrase:
     """Raises PhraseError if `phrase` has an empty part or names an unknown set."""
     parts = tuple(parse_part(part, language) for part in phrase.split("&"))
@@ -95,13 +95,11 @@ class PhraseMatcher:
         return ranges
 
     def find_term(self, term: Term) -> set[Range]:
-        ranges_by_key = self.index.ranges_by_key
         term_ranges: set[Range] = set()
         for keys in term.spellings:
-            if keys[0] in ranges_by_key:
-                ranges = ranges_by_key[keys[0]]
+            if ranges := self.index.find_key(keys[0]):
                 for key in keys[1:]:
-                    ranges = self.join_ranges(ranges, ranges_by_key.get(key, set()), False)
+                    ranges = self.join_ranges(ranges, self.index.find_key(key), False)
                 term_ranges |= ranges
         for name in term.set_names:
             if name not in self.ranges_by_set_name:
@@ -126,7 +124,7 @@ class PhraseMatcher:
         }
 
 
-@lru_cache(maxsize=64)
+@lru_cache(maxsize=16)
 def get_matcher(text: str, language: Language) -> PhraseMatcher:
     """The cache lets the analysis and the scoring of one answer share its index."""
     return PhraseMatcher(INDEXERS[language].index_text(text), language)

@@ -8,8 +8,10 @@ from itertools import pairwise
 
 from malmun.ai.rubric import Rubric
 from malmun.ai.scoring.phrases import INDEXERS, get_matcher
-from malmun.ai.scoring.term_index import TermIndex
+from malmun.ai.scoring.term_index import WordIndex
 
+# For each cache with a rubric in its key. Together they take about 50 KB a rubric.
+RUBRIC_CACHE_SIZE = 64
 SENTENCE_END_PATTERN = re.compile(r"(?<!\b[A-Z][a-z]\.)(?<!Mrs\.)(?<![ap]\.m\.)(?<=[.!?])\s+")
 
 
@@ -27,11 +29,11 @@ class References:
     word_pairs: frozenset[tuple[str, str]]
 
 
-@lru_cache(maxsize=1024)
+@lru_cache(maxsize=RUBRIC_CACHE_SIZE)
 def get_references(rubric: Rubric) -> References:
     follow_ups = " ".join(objective.follow_up for objective in rubric.objectives)
     texts = (rubric.title, rubric.prompt, rubric.opening_line, follow_ups, *rubric.model_answers)
-    indexes = [INDEXERS[rubric.language].index_text(text) for text in texts]
+    indexes = INDEXERS[rubric.language].index_words(texts)
     title, prompt, opening_line, follow_up_index, *model_answers = indexes
     return References(
         prompt_words=prompt.words,
@@ -44,7 +46,7 @@ def get_references(rubric: Rubric) -> References:
     )
 
 
-def collect_lemmas(*indexes: TermIndex) -> frozenset[str]:
+def collect_lemmas(*indexes: WordIndex) -> frozenset[str]:
     return frozenset(
         lemma for index in indexes for word in index.content_words for lemma in word.lemmas
     )
@@ -61,7 +63,7 @@ def is_backed_by_rubric(text: str, rubric: Rubric) -> bool:
     )
 
 
-@lru_cache(maxsize=4096)
+@lru_cache(maxsize=RUBRIC_CACHE_SIZE)
 def find_example_sentence(rubric: Rubric, objective_index: int) -> str:
     """Return a model answer's sentence that meets the objective, or else a whole model answer."""
     phrases = rubric.objectives[objective_index].phrases

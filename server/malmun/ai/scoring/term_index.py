@@ -10,8 +10,11 @@ KeySequence = tuple[str, ...]
 # The grammatical classes of two adjacent words: ("the", "NN").
 ClassPair = tuple[str, str]
 
+MAX_LITERAL_LENGTH = 12
+MAX_LITERAL_PREFIX_LENGTH = 2
 
-@dataclass(frozen=True)
+
+@dataclass(frozen=True, slots=True)
 class ContentWord:
     """A word that carries topic, with every dictionary form that it can have."""
 
@@ -19,16 +22,20 @@ class ContentWord:
     offset: int
 
 
-@dataclass
-class TermIndex:
-    # The longest distance that `...` bridges, in offsets.
-    max_gap: int
+@dataclass(kw_only=True)
+class WordIndex:
     # The normalised words, in order.
     words: list[str] = field(default_factory=list)
     # What a shuffle leaves unchanged: English words, or Korean syllables, since the analyser
     # divides a shuffled Korean text into other words.
     unit_counts: Counter[str] = field(default_factory=Counter)
     content_words: list[ContentWord] = field(default_factory=list)
+
+
+@dataclass
+class TermIndex(WordIndex):
+    # The longest distance that `...` bridges, in offsets.
+    max_gap: int
     # Content words without a particle or an ending. In English, that is every content word.
     bare_word_count: int = 0
     # Adjacent word pairs that the language's grammar does not allow.
@@ -38,6 +45,22 @@ class TermIndex:
     ranges_by_key: defaultdict[str, set[Range]] = field(default_factory=lambda: defaultdict(set))
     # Start to end offset of each word that may stand between two terms of a phrase.
     skippable_ranges: dict[int, int] = field(default_factory=dict)
+    # Korean only: a key also matches as a substring of this text. Each offset at which it may start
+    # is listed under the shortest key that matches there, of one or two characters.
+    literal_text: str = ""
+    literal_starts_by_prefix: dict[str, list[int]] = field(default_factory=dict)
+
+    def find_key(self, key: str) -> set[Range]:
+        """Return the ranges at which `key` occurs. The caller must not modify the set."""
+        ranges = self.ranges_by_key.get(key, set())
+        if key not in self.literal_text or len(key) > MAX_LITERAL_LENGTH:
+            return ranges
+        return ranges | {
+            (start, start + len(key))
+            for prefix in {key[:1], key[:MAX_LITERAL_PREFIX_LENGTH]}
+            for start in self.literal_starts_by_prefix.get(prefix, ())
+            if self.literal_text.startswith(key, start)
+        }
 
     def list_next_offsets(self, offset: int) -> list[int]:
         """Return the offsets at which a term may start when the previous one ends at `offset`."""

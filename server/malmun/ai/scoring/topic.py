@@ -8,7 +8,7 @@ from functools import lru_cache
 from malmun.ai.rubric import Rubric
 from malmun.ai.scoring.phrase_sets import SET_NAME_PATTERN, get_phrase_sets
 from malmun.ai.scoring.phrases import INDEXERS, PhraseMatcher
-from malmun.ai.scoring.references import get_references
+from malmun.ai.scoring.references import RUBRIC_CACHE_SIZE, get_references
 from malmun.ai.scoring.word_statistics import get_word_statistics
 from malmun.core.vocabulary import Language, Level
 
@@ -77,7 +77,7 @@ def match_topic(matcher: PhraseMatcher, rubric: Rubric) -> TopicMatch:
     return TopicMatch(evidence, unrelated_count)
 
 
-@lru_cache(maxsize=1024)
+@lru_cache(maxsize=RUBRIC_CACHE_SIZE)
 def get_topic_keys(rubric: Rubric) -> TopicKeys:
     references, language = get_references(rubric), rubric.language
     phrases = " ".join(phrase for objective in rubric.objectives for phrase in objective.phrases)

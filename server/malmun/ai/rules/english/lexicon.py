@@ -13,7 +13,7 @@ from malmun.ai.rules.english.forms import (
     inflect_lemma,
     select_article,
 )
-from malmun.language.english import get_inflections, get_lemmas, get_tags
+from malmun.language.english import WORD_CACHE_SIZE, get_inflections, get_lemmas, get_tags
 
 FUNCTION_WORDS = read_word_lists("en", "function_words")
 NOUN_LISTS = read_word_lists("en", "nouns")
@@ -132,7 +132,7 @@ def get_dictionary_labels(word: str) -> set[str]:
     return labels
 
 
-@lru_cache(maxsize=20_000)
+@lru_cache(maxsize=WORD_CACHE_SIZE)
 def get_word_labels(word: str) -> frozenset[str]:
     """Return `word` itself, `~LEMMA` if it can be a verb, and its classes in upper case."""
     labels = {word, *LISTED_LABELS.get(word, ())}

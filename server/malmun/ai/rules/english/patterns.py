@@ -12,6 +12,7 @@ MAX_REPEAT_COUNT times, which keeps matching linear. `name=` captures the matche
 import re
 from collections.abc import Iterator
 from dataclasses import dataclass
+from functools import cache
 
 from malmun.ai.rules.english.tokens import Token
 
@@ -40,6 +41,7 @@ class Match:
     captures: dict[str, list[Token]]
 
 
+@cache
 def parse_element(source: str) -> Element:
     parts = ELEMENT_PATTERN.fullmatch(source)
     if not parts:

@@ -25,10 +25,11 @@ A_VOWEL, EO_VOWEL, EU_VOWEL, WA_VOWEL, WO_VOWEL = "ᅡᅥᅳᅪᅯ"
 OPPOSITE_VOWELS = str.maketrans(
     A_VOWEL + EO_VOWEL + WA_VOWEL + WO_VOWEL, EO_VOWEL + A_VOWEL + WO_VOWEL + WA_VOWEL
 )
-STEM_CACHE_SIZE = 1024
+# The forms of one stem take about 20 KB.
+STEM_CACHE_SIZE = 512
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class WrongForm:
     text: str
     corrected: str
