@@ -3,9 +3,6 @@
 from dataclasses import dataclass
 from typing import Protocol
 
-from aiosmtplib import SMTPException
-from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
-from fastapi_mail.errors import ConnectionErrors
 from pydantic import NameEmail
 
 from malmun.core.settings import SmtpSettings
@@ -32,22 +29,27 @@ class Mailer(Protocol):
 
 class SmtpMailer:
     def __init__(self, settings: SmtpSettings) -> None:
-        self._client = FastMail(
-            ConnectionConfig(
-                MAIL_SERVER=settings.smtp_host,
-                MAIL_PORT=settings.smtp_port,
-                MAIL_STARTTLS=settings.smtp_security == "starttls",
-                MAIL_SSL_TLS=settings.smtp_security == "tls",
-                USE_CREDENTIALS=bool(settings.smtp_username),
-                MAIL_USERNAME=settings.smtp_username,
-                MAIL_PASSWORD=settings.smtp_password,
-                MAIL_FROM=settings.smtp_sender,
-                MAIL_FROM_NAME="Malmun",
-                TIMEOUT=SMTP_TIMEOUT_SECONDS,
-            )
-        )
+        self._settings = settings
 
     async def send_mail(self, mail: Mail) -> None:
+        # These take 7 MB, and only the job worker sends mail.
+        from aiosmtplib import SMTPException
+        from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
+        from fastapi_mail.errors import ConnectionErrors
+
+        settings = self._settings
+        config = ConnectionConfig(
+            MAIL_SERVER=settings.smtp_host,
+            MAIL_PORT=settings.smtp_port,
+            MAIL_STARTTLS=settings.smtp_security == "starttls",
+            MAIL_SSL_TLS=settings.smtp_security == "tls",
+            USE_CREDENTIALS=bool(settings.smtp_username),
+            MAIL_USERNAME=settings.smtp_username,
+            MAIL_PASSWORD=settings.smtp_password,
+            MAIL_FROM=settings.smtp_sender,
+            MAIL_FROM_NAME="Malmun",
+            TIMEOUT=SMTP_TIMEOUT_SECONDS,
+        )
         message = MessageSchema(
             recipients=[NameEmail("", mail.recipient)],
             subject=mail.subject,
@@ -55,6 +57,6 @@ class SmtpMailer:
             subtype=MessageType.plain,
         )
         try:
-            await self._client.send_message(message)
+            await FastMail(config).send_message(message)
         except (ConnectionErrors, SMTPException, ValueError) as error:
             raise MailError("the SMTP server did not accept the message") from error
