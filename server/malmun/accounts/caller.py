@@ -34,6 +34,14 @@ class Caller:
             raise OnboardingIncompleteError("targetLang is not set")
         return self.user.target_lang
 
+    def get_query_parameters(self) -> dict[str, object]:
+        """The values of the bound parameters that scope a query to the caller."""
+        return {
+            "user_id": self.user.id,
+            "lang": self.get_target_language(),
+            "ui_lang": self.user.ui_lang,
+        }
+
     def get_plan(self) -> LearningPlan:
         user = self.user
         if not (user.target_lang and user.goal and user.daily_target and self.level):

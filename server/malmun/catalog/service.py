@@ -7,7 +7,8 @@ from malmun.core.vocabulary import Goal, Level
 from malmun.curriculum.models import Situation, SituationHistory
 from malmun.curriculum.service import HISTORY_JOIN, IS_ACTIVE_BASE_SITUATION, build_summary
 from malmun.practice.models import IS_UNFINISHED, Attempt
-from malmun.progress.service import CanDoCounts, build_can_do_progress, list_can_dos
+from malmun.progress.can_dos import build_can_do_progress, list_can_dos
+from malmun.progress.service import CanDoCounts
 
 UNTRIED_COUNTS = CanDoCounts(0, 0, 0, None)
 
@@ -36,7 +37,8 @@ async def build_catalog(
     database: AsyncSession, caller: Caller, goal: Goal, level: Level
 ) -> Catalog:
     ui_lang = caller.user.ui_lang
-    counts_by_tag = {each.skill.tag: each.counts for each in await list_can_dos(database, caller)}
+    can_dos = await list_can_dos(database, caller)
+    progress_by_tag = {each.progress.skill_tag: each.progress for each in can_dos}
     rows = await database.execute(
         SITUATIONS_QUERY,
         {
@@ -49,8 +51,9 @@ async def build_catalog(
     skills: dict[str, CatalogSkill] = {}
     for situation, is_completed, attempt_id in rows:
         if situation.skill_tag not in skills:
-            counts = counts_by_tag.get(situation.skill_tag, UNTRIED_COUNTS)
-            can_do = build_can_do_progress(counts, situation.skill, ui_lang)
+            can_do = progress_by_tag.get(situation.skill_tag) or build_can_do_progress(
+                UNTRIED_COUNTS, situation.skill, ui_lang
+            )
             skills[situation.skill_tag] = CatalogSkill(can_do=can_do, situations=[])
         skills[situation.skill_tag].situations.append(
             CatalogSituation(

@@ -1,6 +1,6 @@
 """Connections to PostgreSQL."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Mapping, Sequence
 from contextlib import asynccontextmanager
 
 from pydantic_core import from_json
@@ -8,6 +8,7 @@ from sqlalchemy import URL, Connection, NullPool, create_engine, make_url
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 
+from malmun.core.models import AnyRow, AnySelect
 from malmun.core.settings import DatabaseSettings, StartupError
 
 CONNECT_ARGUMENTS = {
@@ -49,6 +50,18 @@ async def open_transaction(settings: DatabaseSettings) -> AsyncIterator[AsyncSes
             yield database
     finally:
         await engine.dispose()
+
+
+async def fetch_rows(
+    database: AsyncSession, query: AnySelect, parameters: Mapping[str, object] | None = None
+) -> Sequence[AnyRow]:
+    """Runs a `query` of columns in the session's transaction, without the overhead of the ORM.
+
+    It does not flush, so `query` does not see pending changes to entities. In a loop, unpack each
+    row: reading its columns by name takes several times as long.
+    """
+    connection = await database.connection()
+    return (await connection.execute(query, parameters)).all()
 
 
 def open_connection(database_url: str) -> Connection:

@@ -5,11 +5,26 @@ from typing import Annotated, Any
 from uuid import UUID, uuid4
 
 from pydantic import TypeAdapter
-from sqlalchemy import DateTime, Dialect, ForeignKey, MetaData, Text, TypeDecorator
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    Dialect,
+    ForeignKey,
+    MetaData,
+    Row,
+    Select,
+    SQLColumnExpression,
+    Text,
+    TypeDecorator,
+    bindparam,
+)
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 
 from malmun.core.vocabulary import Goal, Language, Level, LocalizedText
+
+AnySelect = Select[*tuple[Any, ...]]
+AnyRow = Row[*tuple[Any, ...]]
 
 
 class TypedJson(TypeDecorator[Any]):
@@ -30,6 +45,11 @@ class TypedJson(TypeDecorator[Any]):
 
     def process_result_value(self, value: object, dialect: Dialect) -> object:
         return None if value is None else self.adapter.validate_python(value)
+
+
+def extract_ui_text(column: SQLColumnExpression[Any]) -> ColumnElement[str]:
+    """The text of a LocalizedText `column` in the language of the query parameter `ui_lang`."""
+    return column.op("->>", return_type=Text)(bindparam("ui_lang", type_=Text))
 
 
 class Base(DeclarativeBase):

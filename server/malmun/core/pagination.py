@@ -1,6 +1,7 @@
 """Keyset pagination with an opaque cursor."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Annotated, Any, Generic, TypeVar
@@ -12,7 +13,9 @@ from sqlalchemy import Select, literal, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
+from malmun.core.database import fetch_rows
 from malmun.core.errors import InvalidRequestError
+from malmun.core.models import AnyRow, AnySelect
 from malmun.core.schemas import Schema
 
 DEFAULT_PAGE_SIZE = 50
@@ -60,16 +63,35 @@ RequestedPage = Annotated[PageRequest, Depends(get_page_request)]
 async def fetch_page(
     database: AsyncSession, query: Select[Item], ordering: Ordering, page: PageRequest
 ) -> tuple[list[Item], str | None]:
-    """Returns the rows after `page.cursor`, and the cursor of the next page."""
+    """Returns the entities after `page.cursor`, and the cursor of the next page."""
+    entities = await database.scalars(restrict_to_page(query, ordering, page))
+    return split_page(entities.all(), ordering, page)
+
+
+async def fetch_row_page(
+    database: AsyncSession, query: AnySelect, ordering: Ordering, page: PageRequest
+) -> tuple[list[AnyRow], str | None]:
+    """`fetch_page` through `fetch_rows`. `query` must select the columns of `ordering`."""
+    rows = await fetch_rows(database, restrict_to_page(query, ordering, page))
+    return split_page(rows, ordering, page)
+
+
+def restrict_to_page(query: AnySelect, ordering: Ordering, page: PageRequest) -> AnySelect:
+    """Selects one row more than `page.limit`, which shows whether a next page exists."""
     if page.cursor:
         key = tuple_(*ordering.columns)
         last_key = tuple_(*map(literal, decode_cursor(page.cursor, ordering)))
         query = query.where(key < last_key if ordering.is_descending else key > last_key)
     order = [column.desc() if ordering.is_descending else column for column in ordering.columns]
-    rows = list(await database.scalars(query.order_by(*order).limit(page.limit + 1)))
+    return query.order_by(*order).limit(page.limit + 1)
+
+
+def split_page(
+    rows: Sequence[Item], ordering: Ordering, page: PageRequest
+) -> tuple[list[Item], str | None]:
     if len(rows) <= page.limit:
-        return rows, None
-    return rows[:-1], encode_cursor(rows[-2], ordering)
+        return list(rows), None
+    return list(rows[:-1]), encode_cursor(rows[-2], ordering)
 
 
 def encode_cursor(row: object, ordering: Ordering) -> str:

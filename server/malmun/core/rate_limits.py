@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from hashlib import sha256
 from math import ceil
 
-from sqlalchemy import case, delete
+from sqlalchemy import ARRAY, DateTime, Text, bindparam, case, delete, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
@@ -29,6 +29,28 @@ class RateLimitCounter(Base):
     key: Mapped[str] = mapped_column(primary_key=True)
     request_count: Mapped[int]
     expires_at: Mapped[datetime]
+
+
+IS_EXPIRED = RateLimitCounter.expires_at <= bindparam("now")
+WINDOW_END = bindparam("window_end", type_=DateTime(timezone=True))
+# The keys are one array, because SQLAlchemy compiles a list of VALUES again on every call.
+COUNT_STATEMENT = (
+    insert(RateLimitCounter)
+    .from_select(
+        ["key", "request_count", "expires_at"],
+        select(func.unnest(bindparam("keys", type_=ARRAY(Text))), literal(1), WINDOW_END),
+    )
+    .on_conflict_do_update(
+        index_elements=[RateLimitCounter.key],
+        set_={
+            "request_count": case((IS_EXPIRED, 1), else_=RateLimitCounter.request_count + 1),
+            "expires_at": case((IS_EXPIRED, WINDOW_END), else_=RateLimitCounter.expires_at),
+        },
+    )
+    .returning(RateLimitCounter.key, RateLimitCounter.request_count, RateLimitCounter.expires_at)
+    # By default, the ORM takes parameters as rows to insert.
+    .execution_options(dml_strategy="raw")
+)
 
 
 @dataclass(frozen=True)
@@ -65,22 +87,8 @@ async def enforce_rate_limit(
     if limit.max_per_account_and_address:
         pair_key = limit.build_key("pair", account, client_address)
         maximums[pair_key] = limit.max_per_account_and_address
-    expires_at = now + limit.window
-    is_expired = RateLimitCounter.expires_at <= now
-    result = await database.execute(
-        insert(RateLimitCounter)
-        .values([{"key": key, "request_count": 1, "expires_at": expires_at} for key in maximums])
-        .on_conflict_do_update(
-            index_elements=[RateLimitCounter.key],
-            set_={
-                "request_count": case((is_expired, 1), else_=RateLimitCounter.request_count + 1),
-                "expires_at": case((is_expired, expires_at), else_=RateLimitCounter.expires_at),
-            },
-        )
-        .returning(
-            RateLimitCounter.key, RateLimitCounter.request_count, RateLimitCounter.expires_at
-        )
-    )
+    parameters = {"keys": list(maximums), "now": now, "window_end": now + limit.window}
+    result = await database.execute(COUNT_STATEMENT, parameters)
     exceeded_until = [row.expires_at for row in result if row.request_count > maximums[row.key]]
     if exceeded_until:
         await database.rollback()

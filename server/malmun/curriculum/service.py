@@ -1,8 +1,8 @@
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Any
 
 from pydantic import Field, TypeAdapter
-from sqlalchemy import ARRAY, Text, and_, any_, bindparam, select
+from sqlalchemy import and_, bindparam, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import undefer
@@ -10,10 +10,11 @@ from sqlalchemy.orm import undefer
 from malmun.accounts.caller import Caller
 from malmun.ai.rubric import Rubric
 from malmun.core.errors import NotFoundError
-from malmun.core.pagination import Ordering, Page, PageRequest, fetch_page
+from malmun.core.models import AnyRow, extract_ui_text
+from malmun.core.pagination import Ordering, Page, PageRequest, fetch_row_page
 from malmun.core.vocabulary import Goal, Language, Level
 from malmun.curriculum.content_loader import LoadedSituation, LoadedSkill, build_rubric
-from malmun.curriculum.models import Situation, SituationHistory
+from malmun.curriculum.models import Situation, SituationHistory, Skill
 from malmun.curriculum.schemas import SituationListItem, SituationPrompt, SituationSummary
 
 TEACHING_ORDER = Ordering(
@@ -24,9 +25,24 @@ IS_ACTIVE_BASE_SITUATION = and_(~Situation.is_retired, Situation.transfer_of_id.
 HISTORY_JOIN = and_(
     SituationHistory.situation_id == Situation.id, SituationHistory.user_id == bindparam("user_id")
 )
-COMPLETED_IDS_QUERY = select(SituationHistory.situation_id).where(
-    SituationHistory.user_id == bindparam("user_id"),
-    SituationHistory.situation_id == any_(bindparam("ids", type_=ARRAY(Text))),
+# The fields of SituationSummary, for a query that joins `Situation.skill` and binds `ui_lang`.
+SUMMARY_COLUMNS = (
+    # Labelled, so that `id` can name another table's column in the same row.
+    Situation.id.label("situation_id"),
+    Situation.lang,
+    Situation.goal,
+    Situation.level,
+    Situation.title,
+    Situation.icon,
+    Situation.skill_tag,
+    extract_ui_text(Skill.name).label("skill_name"),
+    Situation.transfer_of_id,
+)
+SUMMARY_FIELD_NAMES = ("id", *(column.key for column in SUMMARY_COLUMNS[1:]))
+LIST_QUERY = (
+    select(*SUMMARY_COLUMNS, exists().where(HISTORY_JOIN).label("is_completed"), Situation.position)
+    .join(Situation.skill)
+    .where(IS_ACTIVE_BASE_SITUATION, Situation.lang == bindparam("lang"))
 )
 
 
@@ -37,22 +53,14 @@ async def list_situations(
     level: Level | None,
     page: PageRequest,
 ) -> Page[SituationListItem]:
-    query = select(Situation).where(
-        IS_ACTIVE_BASE_SITUATION, Situation.lang == caller.get_target_language()
-    )
+    query = LIST_QUERY.params(caller.get_query_parameters())
     if goal:
         query = query.where(Situation.goal == goal)
     if level:
         query = query.where(Situation.level == level)
-    situations, next_cursor = await fetch_page(database, query, TEACHING_ORDER, page)
-    parameters = {"user_id": caller.user.id, "ids": [situation.id for situation in situations]}
-    completed_ids = set(await database.scalars(COMPLETED_IDS_QUERY, parameters))
+    rows, next_cursor = await fetch_row_page(database, query, TEACHING_ORDER, page)
     items = [
-        SituationListItem(
-            **dict(build_summary(situation, caller.user.ui_lang)),
-            is_completed=situation.id in completed_ids,
-        )
-        for situation in situations
+        SituationListItem(**get_summary_fields(row), is_completed=row.is_completed) for row in rows
     ]
     return Page(items=items, next_cursor=next_cursor)
 
@@ -109,6 +117,11 @@ def build_situation_rubric(situation: Situation) -> Rubric:
     skill = LoadedSkill(situation.lang, situation.level, situation.skill.content)
     # The database does not keep the path of the file, and a rubric does not use it.
     return build_rubric(LoadedSituation(skill, situation.goal, situation.content, Path()))
+
+
+def get_summary_fields(row: AnyRow) -> dict[str, Any]:
+    """The fields of SituationSummary from a `row` that starts with SUMMARY_COLUMNS."""
+    return dict(zip(SUMMARY_FIELD_NAMES, row, strict=False))
 
 
 def build_summary(situation: Situation, ui_lang: Language) -> SituationSummary:

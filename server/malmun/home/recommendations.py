@@ -8,13 +8,22 @@ from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from malmun.accounts.caller import Caller, LearningPlan
-from malmun.core.vocabulary import GOALS, LEVELS, Language
+from malmun.core.database import fetch_rows
+from malmun.core.models import AnyRow
+from malmun.core.vocabulary import GOALS, LEVELS
 from malmun.curriculum.models import Situation, SituationHistory
-from malmun.curriculum.service import HISTORY_JOIN, IS_ACTIVE_BASE_SITUATION, build_summary
+from malmun.curriculum.schemas import SituationSummary
+from malmun.curriculum.service import (
+    HISTORY_JOIN,
+    IS_ACTIVE_BASE_SITUATION,
+    SUMMARY_COLUMNS,
+    get_summary_fields,
+)
 from malmun.home.schemas import Recommendation, RecommendationReason
 from malmun.practice.models import IS_UNFINISHED, Attempt
+from malmun.practice.schemas import AttemptSummary
+from malmun.progress.can_dos import CanDoEntry
 from malmun.progress.models import CanDo
-from malmun.progress.service import CanDoEntry
 
 NEXT_LEVELS = dict(pairwise(LEVELS))
 
@@ -24,8 +33,13 @@ CAN_DO_NEARNESS = case(
 )
 # The best situation to start in each goal of the learner's level, and in the next level.
 CANDIDATES_QUERY = (
-    select(Situation, SituationHistory.last_practised_at.is_(None), CAN_DO_NEARNESS)
+    select(
+        *SUMMARY_COLUMNS,
+        SituationHistory.last_practised_at.is_(None).label("is_unseen"),
+        CAN_DO_NEARNESS.label("nearness"),
+    )
     .ext(distinct_on(Situation.level, Situation.goal))
+    .join(Situation.skill)
     .outerjoin(SituationHistory, HISTORY_JOIN)
     .outerjoin(
         CanDo, and_(CanDo.skill_tag == Situation.skill_tag, CanDo.user_id == bindparam("user_id"))
@@ -62,32 +76,31 @@ class NewLoops:
 
 async def recommend_new_loops(database: AsyncSession, caller: Caller) -> NewLoops:
     plan = caller.get_plan()
-    rows = await database.execute(
+    rows = await fetch_rows(
+        database,
         CANDIDATES_QUERY,
         {
-            "user_id": caller.user.id,
-            "lang": plan.language,
+            **caller.get_query_parameters(),
             "goal": plan.goal,
             "level": plan.level,
             "next_level": NEXT_LEVELS.get(plan.level, plan.level),
         },
     )
-    candidates = [
-        Recommendation(
-            reason=get_reason(plan, situation, is_unseen, nearness),
-            situation=build_summary(situation, caller.user.ui_lang),
-            attempt_id=None,
-        )
-        for situation, is_unseen, nearness in rows
-    ]
+    candidates = [build_candidate(plan, row) for row in rows]
     if not candidates:
         return NewLoops(None, [])
     best, *others = sorted(candidates, key=lambda candidate: get_rank(plan, candidate))
     return NewLoops(best, [] if best.reason in ("unseen", "nearCanDo") else others)
 
 
+def build_candidate(plan: LearningPlan, row: AnyRow) -> Recommendation:
+    situation = SituationSummary(**get_summary_fields(row))
+    reason = get_reason(plan, situation, row.is_unseen, row.nearness)
+    return Recommendation(reason=reason, situation=situation, attempt_id=None)
+
+
 def get_reason(
-    plan: LearningPlan, situation: Situation, is_unseen: bool, nearness: int
+    plan: LearningPlan, situation: SituationSummary, is_unseen: bool, nearness: int
 ) -> RecommendationReason:
     if situation.level != plan.level:
         return "nextLevel"
@@ -105,29 +118,30 @@ def get_rank(plan: LearningPlan, candidate: Recommendation) -> tuple[bool, bool,
 
 
 def recommend_retry(
-    can_dos: list[CanDoEntry], unfinished_attempts: list[Attempt], ui_lang: Language
+    can_dos: list[CanDoEntry], unfinished_attempts: list[AttemptSummary]
 ) -> Recommendation | None:
     """The retry of the skill that failed most recently."""
     for can_do in sorted(can_dos, key=lambda can_do: can_do.last_tried_at, reverse=True):
-        situation = can_do.retry_situation
-        if situation and not situation.is_retired:
+        if situation := can_do.retry_situation:
             attempt_ids = (
-                each.id for each in unfinished_attempts if each.situation_id == situation.id
+                each.id
+                for each in unfinished_attempts
+                if each.kind == "retry" and each.situation.id == situation.id
             )
             return Recommendation(
                 reason="retry",
-                situation=build_summary(situation, ui_lang),
+                situation=situation,
                 attempt_id=next(attempt_ids, None),
             )
     return None
 
 
-def recommend_unfinished(attempts: list[Attempt], ui_lang: Language) -> Recommendation | None:
+def recommend_unfinished(attempts: list[AttemptSummary]) -> Recommendation | None:
     if not attempts:
         return None
     attempt = attempts[0]
     return Recommendation(
         reason="queuedLive" if attempt.step == "live" else "draft",
-        situation=build_summary(attempt.get_current_situation(), ui_lang),
+        situation=attempt.situation,
         attempt_id=attempt.id,
     )

@@ -4,23 +4,21 @@ from malmun.accounts.caller import Caller
 from malmun.core.clock import get_local_date, get_seconds_until_next_day
 from malmun.home.recommendations import recommend_new_loops, recommend_retry, recommend_unfinished
 from malmun.home.schemas import Home
-from malmun.practice.responses import build_attempt_summary
-from malmun.practice.service import list_unfinished_attempts
-from malmun.progress.service import build_can_do_progress, list_can_dos, list_week
+from malmun.practice.summaries import list_unfinished_attempts
+from malmun.progress.can_dos import list_can_dos
+from malmun.progress.service import list_week
 from malmun.review.service import count_due_items
 
 
 async def build_home(database: AsyncSession, caller: Caller) -> Home:
     plan = caller.get_plan()
-    ui_lang = caller.user.ui_lang
     today = get_local_date(caller.now, caller.user.time_zone)
     week = await list_week(database, caller, today)
     can_dos = await list_can_dos(database, caller)
     attempts = await list_unfinished_attempts(database, caller)
     new_loops = await recommend_new_loops(database, caller)
 
-    pending = recommend_retry(can_dos, attempts, ui_lang) or recommend_unfinished(attempts, ui_lang)
-    summaries = [build_attempt_summary(attempt, ui_lang) for attempt in attempts]
+    pending = recommend_retry(can_dos, attempts) or recommend_unfinished(attempts)
     return Home(
         target_lang=plan.language,
         goal=plan.goal,
@@ -32,8 +30,8 @@ async def build_home(database: AsyncSession, caller: Caller) -> Home:
         recommendation=pending or new_loops.best,
         new_loop=new_loops.best if pending else None,
         alternatives=new_loops.alternatives,
-        drafts=[summary for summary in summaries if summary.step != "live"],
-        queued_lives=[summary for summary in summaries if summary.step == "live"],
+        drafts=[attempt for attempt in attempts if attempt.step != "live"],
+        queued_lives=[attempt for attempt in attempts if attempt.step == "live"],
         due_review_count=await count_due_items(database, caller),
-        can_dos=[build_can_do_progress(each.counts, each.skill, ui_lang) for each in can_dos],
+        can_dos=[each.progress for each in can_dos],
     )

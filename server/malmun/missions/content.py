@@ -51,6 +51,23 @@ class MissionContent(ContentModel):
     solution: str
     explanation: str
 
+    def get_role(self, role_key: str) -> RoleContent:
+        return next(role for role in self.roles if role.key == role_key)
+
+    def list_facts(self, role_key: str) -> list[str]:
+        return [clue.facts[role_key] for clue in self.clues if role_key in clue.facts]
+
+    def build_solution_key(self) -> SolutionKey:
+        return SolutionKey(
+            option_phrases=tuple((name, *phrases) for name, phrases in self.options.items()),
+            solution_index=list(self.options).index(self.solution),
+            reason_phrases=tuple(clue.phrases for clue in self.clues),
+        )
+
+
+class CheckedMissionContent(MissionContent):
+    """A mission as a file states it. A stored mission has passed this check already."""
+
     @model_validator(mode="after")
     def check_logic(self) -> Self:
         role_keys = {role.key for role in self.roles}
@@ -71,22 +88,9 @@ class MissionContent(ContentModel):
         excluded_names = {name for clue in known_clues for name in clue.excludes}
         return [name for name in self.options if name not in excluded_names]
 
-    def get_role(self, role_key: str) -> RoleContent:
-        return next(role for role in self.roles if role.key == role_key)
-
-    def list_facts(self, role_key: str) -> list[str]:
-        return [clue.facts[role_key] for clue in self.clues if role_key in clue.facts]
-
-    def build_solution_key(self) -> SolutionKey:
-        return SolutionKey(
-            option_phrases=tuple((name, *phrases) for name, phrases in self.options.items()),
-            solution_index=list(self.options).index(self.solution),
-            reason_phrases=tuple(clue.phrases for clue in self.clues),
-        )
-
 
 class MissionFile(ContentModel):
-    missions: tuple[MissionContent, ...]
+    missions: tuple[CheckedMissionContent, ...]
 
 
 def load_missions(content_directory: Path, curriculum: Curriculum) -> list[MissionContent]:

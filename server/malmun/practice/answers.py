@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from malmun.accounts.caller import Caller, enforce_caller_limit
@@ -17,7 +17,7 @@ from malmun.practice.evaluation import Evaluation, evaluate_answer
 from malmun.practice.models import Answer, Attempt, FeedbackItem, ObjectiveOutcome
 from malmun.practice.saving import auto_save_items
 from malmun.practice.schemas import AnswerRequest, RecordedAnswerRequest, TypedAnswerRequest
-from malmun.practice.service import check_step, get_attempt, lock_attempt
+from malmun.practice.service import check_step, get_attempt, load_current_answers, lock_attempt
 from malmun.practice.vocabulary import AnswerStep, Step
 from malmun.progress.service import ScoredText, TransferTry, record_transfer
 
@@ -31,6 +31,11 @@ ALLOWED_STEPS: dict[AnswerStep, tuple[Step, ...]] = {
 }
 # Live moves on to done only when its answer counts as a try.
 NEXT_STEPS: dict[AnswerStep, Step] = {"say": "think", "rebuild": "rebuild", "live": "live"}
+IS_STORED_QUERY = select(
+    exists().where(
+        Answer.attempt_id == bindparam("attempt_id"), Answer.client_id == bindparam("client_id")
+    )
+)
 
 
 async def submit_answer(
@@ -68,7 +73,7 @@ async def submit_answer(
     database.add(answer)
     attempt.step = NEXT_STEPS[request.step]
     attempt.updated_at = caller.now
-    attempt = await get_attempt(database, caller, attempt_id)
+    await load_current_answers(database, attempt)
     if request.step == "live" and (answer.is_passed or not answer.score.is_possibly_misheard):
         await complete_attempt(database, caller, attempt, answer)
     return attempt
@@ -77,8 +82,8 @@ async def submit_answer(
 async def is_answer_stored(
     database: AsyncSession, attempt: Attempt, request: AnswerRequest
 ) -> bool:
-    query = select(exists().where(Answer.attempt_id == attempt.id, Answer.client_id == request.id))
-    return bool(await database.scalar(query))
+    parameters = {"attempt_id": attempt.id, "client_id": request.id}
+    return bool(await database.scalar(IS_STORED_QUERY, parameters))
 
 
 def build_answer(

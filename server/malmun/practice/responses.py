@@ -9,7 +9,7 @@ from malmun.accounts.caller import Caller
 from malmun.ai.rubric import MAX_ACCURACY_POINTS, MAX_OBJECTIVE_POINTS, MAX_SKILL_POINTS
 from malmun.core.vocabulary import Language
 from malmun.curriculum.models import Situation
-from malmun.curriculum.service import build_prompt, build_summary
+from malmun.curriculum.service import build_prompt
 from malmun.practice import schemas
 from malmun.practice.cards import (
     MODEL_ANSWER_IDS,
@@ -20,7 +20,7 @@ from malmun.practice.cards import (
 from malmun.practice.comparison import find_changed_spans, is_item_fixed
 from malmun.practice.models import Answer, Attempt, FeedbackItem
 from malmun.practice.vocabulary import AnswerStep, ModelAnswerId
-from malmun.progress.service import build_can_do_progress
+from malmun.progress.can_dos import build_can_do_progress
 from malmun.review.card import Card
 from malmun.review.service import find_saved_keys
 
@@ -71,17 +71,6 @@ async def build_attempt_response(
         think=build_think(attempt, viewer),
         rebuild=build_rebuild(say, rebuild, viewer) if rebuild else None,
         live=build_live(attempt, viewer),
-    )
-
-
-def build_attempt_summary(attempt: Attempt, ui_lang: Language) -> schemas.AttemptSummary:
-    return schemas.AttemptSummary(
-        id=attempt.id,
-        kind=attempt.kind,
-        step=attempt.step,
-        situation=build_summary(attempt.get_current_situation(), ui_lang),
-        live_success=attempt.live_success,
-        created_at=attempt.created_at,
     )
 
 

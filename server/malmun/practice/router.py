@@ -7,7 +7,7 @@ from fastapi import APIRouter, Form
 from malmun.accounts.dependencies import CurrentCaller
 from malmun.core.dependencies import AppServices, AppSettings, Database
 from malmun.core.pagination import Page, RequestedPage
-from malmun.practice import answers, responses, saving, service
+from malmun.practice import answers, responses, saving, service, summaries
 from malmun.practice.schemas import (
     AttemptResponse,
     AttemptSummary,
@@ -38,9 +38,7 @@ async def list_attempts(
     database: Database, caller: CurrentCaller, page: RequestedPage
 ) -> Page[AttemptSummary]:
     """The attempts of the target language, newest first."""
-    attempts, next_cursor = await service.list_attempts(database, caller, page)
-    items = [responses.build_attempt_summary(each, caller.user.ui_lang) for each in attempts]
-    return Page(items=items, next_cursor=next_cursor)
+    return await summaries.list_attempts(database, caller, page)
 
 
 @router.get("/attempts/{attempt_id}")

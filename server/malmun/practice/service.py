@@ -5,12 +5,12 @@ from uuid import UUID
 from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import defer, joinedload, selectinload, undefer
+from sqlalchemy.orm import joinedload, undefer
+from sqlalchemy.orm.attributes import set_committed_value
 
 from malmun.accounts.caller import Caller
 from malmun.accounts.service import lock_account
 from malmun.core.errors import NotFoundError
-from malmun.core.pagination import PageRequest, fetch_page, order_newest_first
 from malmun.curriculum.models import Situation, Skill
 from malmun.curriculum.service import assign_transfer, get_active_situation
 from malmun.practice.errors import RetryUnavailableError, StepOutOfOrderError
@@ -18,9 +18,6 @@ from malmun.practice.models import IS_UNFINISHED, Answer, Attempt
 from malmun.practice.vocabulary import Step
 from malmun.progress.service import find_can_do
 
-MAX_LISTED_UNFINISHED_ATTEMPTS = 50
-
-NEWEST_FIRST = order_newest_first(Attempt.created_at, Attempt.id)
 ATTEMPT_QUERY = (
     select(Attempt)
     .where(Attempt.id == bindparam("attempt_id"), Attempt.user_id == bindparam("user_id"))
@@ -31,17 +28,16 @@ ATTEMPT_QUERY = (
             )
             for relation in (Attempt.situation, Attempt.live_situation)
         ),
-        selectinload(Attempt.current_answers).joinedload(Answer.items),
     )
     # A request reads the attempt again after a lock or a write, and must not see its earlier copy.
     .execution_options(populate_existing=True)
 )
-UNFINISHED_QUERY = (
-    select(Attempt)
-    .where(Attempt.user_id == bindparam("user_id"), Attempt.lang == bindparam("lang"))
-    .where(IS_UNFINISHED)
-    .order_by(Attempt.updated_at.desc())
-    .limit(MAX_LISTED_UNFINISHED_ATTEMPTS)
+# Built once. `selectinload` would build the same statement again for every attempt.
+CURRENT_ANSWERS_QUERY = (
+    select(Answer)
+    .where(Answer.attempt_id == bindparam("attempt_id"), Answer.is_current)
+    .options(joinedload(Answer.items))
+    .execution_options(populate_existing=True)
 )
 
 
@@ -51,29 +47,19 @@ async def get_attempt(database: AsyncSession, caller: Caller, attempt_id: UUID) 
     attempt = await database.scalar(ATTEMPT_QUERY, parameters)
     if attempt is None:
         raise NotFoundError(f"attempt {attempt_id} does not exist")
+    await load_current_answers(database, attempt)
     return attempt
+
+
+async def load_current_answers(database: AsyncSession, attempt: Attempt) -> None:
+    """Flushes the session, and sets `attempt.current_answers` with their items."""
+    answers = await database.scalars(CURRENT_ANSWERS_QUERY, {"attempt_id": attempt.id})
+    set_committed_value(attempt, "current_answers", answers.unique().all())
 
 
 async def lock_attempt(database: AsyncSession, caller: Caller, attempt_id: UUID) -> Attempt:
     await lock_account(database, caller)
     return await get_attempt(database, caller, attempt_id)
-
-
-async def list_attempts(
-    database: AsyncSession, caller: Caller, page: PageRequest
-) -> tuple[list[Attempt], str | None]:
-    query = (
-        select(Attempt)
-        .where(Attempt.user_id == caller.user.id, Attempt.lang == caller.get_target_language())
-        .options(defer(Attempt.progress_change, raiseload=True))
-    )
-    return await fetch_page(database, query, NEWEST_FIRST, page)
-
-
-async def list_unfinished_attempts(database: AsyncSession, caller: Caller) -> list[Attempt]:
-    """The drafts and queued Live steps of the target language, last used first."""
-    parameters = {"user_id": caller.user.id, "lang": caller.get_target_language()}
-    return list(await database.scalars(UNFINISHED_QUERY, parameters))
 
 
 async def start_attempt(

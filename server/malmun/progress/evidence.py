@@ -8,12 +8,13 @@ from malmun.accounts.caller import Caller
 from malmun.ai.rubric import PASS_SCORE
 from malmun.core.clock import get_local_date
 from malmun.core.errors import NotFoundError
-from malmun.core.pagination import Page, PageRequest, fetch_page, order_newest_first
+from malmun.core.pagination import Page, PageRequest, fetch_row_page, order_newest_first
 from malmun.curriculum.models import Situation, SituationHistory, Skill
 from malmun.curriculum.service import HISTORY_JOIN, IS_ACTIVE_BASE_SITUATION
+from malmun.progress.can_dos import build_can_do_progress
 from malmun.progress.models import CanDo, CanDoEvidence
 from malmun.progress.schemas import CanDoDetail, EvidenceEntry
-from malmun.progress.service import build_can_do_progress, get_counts
+from malmun.progress.service import get_counts
 
 NEWEST_FIRST = order_newest_first(CanDoEvidence.answered_at, CanDoEvidence.id)
 
@@ -59,21 +60,27 @@ async def find_practice_situation_id(
 async def list_evidence(
     database: AsyncSession, caller: Caller, skill_tag: str, page: PageRequest
 ) -> Page[EvidenceEntry]:
-    query = select(CanDoEvidence).where(
-        CanDoEvidence.user_id == caller.user.id, CanDoEvidence.skill_tag == skill_tag
-    )
-    rows, next_cursor = await fetch_page(database, query, NEWEST_FIRST, page)
+    query = select(
+        CanDoEvidence.id,
+        CanDoEvidence.source,
+        CanDoEvidence.title,
+        CanDoEvidence.text,
+        CanDoEvidence.score,
+        CanDoEvidence.is_typed,
+        CanDoEvidence.answered_at,
+    ).where(CanDoEvidence.user_id == caller.user.id, CanDoEvidence.skill_tag == skill_tag)
+    rows, next_cursor = await fetch_row_page(database, query, NEWEST_FIRST, page)
     items = [
         EvidenceEntry(
-            id=row.id,
-            source=row.source,
-            title=row.title,
-            text=row.text,
-            score=row.score,
-            is_passed=row.score >= PASS_SCORE,
-            is_typed=row.is_typed,
-            date=get_local_date(row.answered_at, caller.user.time_zone),
+            id=evidence_id,
+            source=source,
+            title=title,
+            text=text,
+            score=score,
+            is_passed=score >= PASS_SCORE,
+            is_typed=is_typed,
+            date=get_local_date(answered_at, caller.user.time_zone),
         )
-        for row in rows
+        for evidence_id, source, title, text, score, is_typed, answered_at in rows
     ]
     return Page(items=items, next_cursor=next_cursor)

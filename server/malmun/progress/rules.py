@@ -1,16 +1,15 @@
 """The transfer rate, and when a can-do is achieved."""
 
-from fractions import Fraction
 from math import ceil
 
 MIN_TRANSFER_SUCCESSES = 3
-MIN_SUCCESS_RATE = Fraction(60, 100)
+MIN_SUCCESS_PERCENT = 60
 
 
 def count_required_successes(success_count: int, try_count: int) -> int:
     """The least number of successes that meets both minimums, given the failures so far."""
     failure_count = try_count - success_count
-    for_rate = ceil(failure_count * MIN_SUCCESS_RATE / (1 - MIN_SUCCESS_RATE))
+    for_rate = ceil(failure_count * MIN_SUCCESS_PERCENT / (100 - MIN_SUCCESS_PERCENT))
     return max(MIN_TRANSFER_SUCCESSES, for_rate)
 
 

@@ -7,44 +7,20 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from malmun.accounts.caller import Caller
 from malmun.core.clock import get_local_date
-from malmun.core.vocabulary import Language, LocalizedText
-from malmun.curriculum.models import Situation, Skill
+from malmun.core.database import fetch_rows
 from malmun.progress.models import CanDo, CanDoEvidence, DailyLog, EvidenceSource
 from malmun.progress.rules import (
-    compute_transfer_rate,
-    count_required_successes,
     is_can_do_achieved,
 )
-from malmun.progress.schemas import CanDoProgress, DayActivity, DayProgress
+from malmun.progress.schemas import DayActivity, DayProgress
 
 DAYS_PER_WEEK = 7
 # For a learner who finishes a loop before onboarding has set a target.
 DEFAULT_DAILY_TARGET = 1
 
-CAN_DOS_QUERY = (
-    # Columns and not entities, which take several times as long to load.
-    select(
-        Situation,
-        CanDo.last_tried_at,
-        Skill.tag,
-        Skill.name,
-        Skill.statement,
-        CanDo.evidence_count,
-        CanDo.transfer_successes,
-        CanDo.transfer_tries,
-        CanDo.achieved_at,
-    )
-    .select_from(CanDo)
-    .join(CanDo.skill)
-    .outerjoin(CanDo.retry_situation)
-    .where(CanDo.user_id == bindparam("user_id"), Skill.lang == bindparam("lang"))
-    .order_by(
-        CanDo.achieved_at.desc().nulls_last(),
-        CanDo.transfer_successes.desc(),
-        CanDo.last_tried_at.desc(),
-    )
-)
-DAILY_LOGS_QUERY = select(DailyLog.__table__).where(
+DAILY_LOGS_QUERY = select(
+    DailyLog.date, DailyLog.loops_completed, DailyLog.successful_reuses, DailyLog.daily_target
+).where(
     DailyLog.user_id == bindparam("user_id"),
     DailyLog.date.between(bindparam("first_date"), bindparam("last_date")),
 )
@@ -56,21 +32,6 @@ class CanDoCounts:
     transfer_successes: int
     transfer_tries: int
     achieved_at: datetime | None
-
-
-@dataclass(frozen=True)
-class SkillTexts:
-    tag: str
-    name: LocalizedText
-    statement: LocalizedText
-
-
-@dataclass(frozen=True)
-class CanDoEntry:
-    skill: SkillTexts
-    counts: CanDoCounts
-    last_tried_at: datetime
-    retry_situation: Situation | None
 
 
 @dataclass(frozen=True)
@@ -201,21 +162,6 @@ async def add_to_daily_log(
     return build_day_progress(local_date, result.scalar_one(), daily_target)
 
 
-async def list_can_dos(database: AsyncSession, caller: Caller) -> list[CanDoEntry]:
-    """Achieved first, then the nearest."""
-    parameters = {"user_id": caller.user.id, "lang": caller.get_target_language()}
-    rows = await database.execute(CAN_DOS_QUERY, parameters)
-    return [
-        CanDoEntry(
-            SkillTexts(tag, name, statement),
-            CanDoCounts(evidence, successes, tries, achieved_at),
-            tried_at,
-            retry,
-        )
-        for retry, tried_at, tag, name, statement, evidence, successes, tries, achieved_at in rows
-    ]
-
-
 async def list_week(database: AsyncSession, caller: Caller, today: date) -> list[DayActivity]:
     """Monday to Sunday."""
     monday = today - timedelta(days=today.weekday())
@@ -229,14 +175,17 @@ async def list_days(
     today = get_local_date(caller.now, caller.user.time_zone)
     dates = [first_date + timedelta(days=offset) for offset in range(day_count)]
     parameters = {"user_id": caller.user.id, "first_date": dates[0], "last_date": dates[-1]}
-    logs = {log.date: log for log in await database.execute(DAILY_LOGS_QUERY, parameters)}
+    logs = {
+        day: counts for day, *counts in await fetch_rows(database, DAILY_LOGS_QUERY, parameters)
+    }
     current_target = caller.get_plan().daily_target
 
     def build_day(day: date) -> DayActivity:
-        log = logs.get(day)
-        target = log.daily_target if log and day < today else current_target
-        progress = build_day_progress(day, log.loops_completed if log else 0, target)
-        return DayActivity(**dict(progress), successful_reuses=log.successful_reuses if log else 0)
+        loop_count, reuse_count, logged_target = logs.get(day, (0, 0, current_target))
+        target = logged_target if day < today else current_target
+        return DayActivity(
+            **dict(build_day_progress(day, loop_count, target)), successful_reuses=reuse_count
+        )
 
     return [build_day(day) for day in dates]
 
@@ -253,24 +202,4 @@ def build_day_progress(day: date, loops_completed: int, daily_target: int) -> Da
 def get_counts(can_do: CanDo) -> CanDoCounts:
     return CanDoCounts(
         can_do.evidence_count, can_do.transfer_successes, can_do.transfer_tries, can_do.achieved_at
-    )
-
-
-def build_can_do_progress(
-    counts: CanDoCounts, skill: Skill | SkillTexts, ui_lang: Language
-) -> CanDoProgress:
-    required_successes = count_required_successes(counts.transfer_successes, counts.transfer_tries)
-    if counts.achieved_at:
-        # An achieved can-do stays achieved, whatever fails later.
-        required_successes = min(required_successes, counts.transfer_successes)
-    return CanDoProgress(
-        skill_tag=skill.tag,
-        skill_name=skill.name.get_text(ui_lang),
-        statement=skill.statement.get_text(ui_lang),
-        evidence_count=counts.evidence_count,
-        transfer_successes=counts.transfer_successes,
-        transfer_tries=counts.transfer_tries,
-        transfer_rate=compute_transfer_rate(counts.transfer_successes, counts.transfer_tries),
-        required_successes=required_successes,
-        achieved_at=counts.achieved_at,
     )

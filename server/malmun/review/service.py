@@ -1,5 +1,6 @@
 from collections.abc import Iterable
 from dataclasses import asdict
+from functools import lru_cache
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Text, bindparam, delete, exists, func, select, true
@@ -8,18 +9,36 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from malmun.accounts.caller import Caller
 from malmun.core.clock import get_next_local_midnight
+from malmun.core.database import fetch_rows
 from malmun.core.errors import NotFoundError
-from malmun.core.pagination import Page, PageRequest, fetch_page, order_newest_first
+from malmun.core.models import extract_ui_text
+from malmun.core.pagination import Page, PageRequest, fetch_row_page, order_newest_first
 from malmun.core.vocabulary import Language
 from malmun.review.card import Card
 from malmun.review.models import ReviewDeletion, ReviewItem
-from malmun.review.scheduling import INITIAL_SCHEDULE, apply_grade
+from malmun.review.scheduling import INITIAL_SCHEDULE, Schedule, apply_grade
 from malmun.review.schemas import NextIntervalDays, ReviewItemResponse, SaveWordRequest
 
 # An arbitrary first key that no other two-key advisory lock uses.
 ITEMS_LOCK_KEY = 5001
 
 NEWEST_FIRST = order_newest_first(ReviewItem.created_at, ReviewItem.id)
+LIST_QUERY = select(
+    ReviewItem.id,
+    ReviewItem.lang,
+    ReviewItem.kind,
+    ReviewItem.feedback_item_id,
+    ReviewItem.front,
+    ReviewItem.back,
+    ReviewItem.category,
+    extract_ui_text(ReviewItem.reason).label("reason"),
+    ReviewItem.interval_days,
+    ReviewItem.ease,
+    ReviewItem.due_at,
+    ReviewItem.created_at,
+    ReviewItem.change_number,
+).where(ReviewItem.user_id == bindparam("user_id"), ReviewItem.lang == bindparam("lang"))
+LIST_FIELD_NAMES = LIST_QUERY.selected_columns.keys()
 DUE_COUNT_QUERY = select(func.count()).where(
     ReviewItem.user_id == bindparam("user_id"),
     ReviewItem.lang == bindparam("lang"),
@@ -109,20 +128,18 @@ async def delete_item(database: AsyncSession, caller: Caller, item_id: UUID) -> 
 async def list_items(
     database: AsyncSession, caller: Caller, page: PageRequest
 ) -> Page[ReviewItemResponse]:
-    query = select(ReviewItem).where(
-        ReviewItem.user_id == caller.user.id, ReviewItem.lang == caller.get_target_language()
-    )
-    rows, next_cursor = await fetch_page(database, query, NEWEST_FIRST, page)
-    items = [build_item_response(row, caller.user.ui_lang) for row in rows]
-    return Page(items=items, next_cursor=next_cursor)
+    query = LIST_QUERY.params(caller.get_query_parameters())
+    rows, next_cursor = await fetch_row_page(database, query, NEWEST_FIRST, page)
+    items = [dict(zip(LIST_FIELD_NAMES, row, strict=True)) for row in rows]
+    for item in items:
+        item["next_interval_days"] = get_next_interval_days(item["interval_days"], item["ease"])
+    return Page[ReviewItemResponse](items=items, next_cursor=next_cursor)
 
 
 async def count_due_items(database: AsyncSession, caller: Caller) -> int:
-    result = await database.execute(
-        DUE_COUNT_QUERY,
-        {"user_id": caller.user.id, "lang": caller.get_target_language(), "now": caller.now},
-    )
-    return result.scalar_one()
+    parameters = {**caller.get_query_parameters(), "now": caller.now}
+    ((due_count,),) = await fetch_rows(database, DUE_COUNT_QUERY, parameters)
+    return int(due_count)
 
 
 def build_item_response(item: ReviewItem, ui_lang: Language) -> ReviewItemResponse:
@@ -139,9 +156,16 @@ def build_item_response(item: ReviewItem, ui_lang: Language) -> ReviewItemRespon
         ease=item.ease,
         due_at=item.due_at,
         created_at=item.created_at,
-        next_interval_days=NextIntervalDays(
-            got_it=apply_grade(item.schedule, "gotIt").interval_days,
-            again=apply_grade(item.schedule, "again").interval_days,
-        ),
+        next_interval_days=get_next_interval_days(item.interval_days, item.ease),
         change_number=item.change_number,
+    )
+
+
+@lru_cache(maxsize=1024)
+def get_next_interval_days(interval_days: int, ease: float) -> NextIntervalDays:
+    """Cached, because decimal arithmetic is slow and most items share a few schedules."""
+    schedule = Schedule(interval_days, ease)
+    return NextIntervalDays(
+        got_it=apply_grade(schedule, "gotIt").interval_days,
+        again=apply_grade(schedule, "again").interval_days,
     )

@@ -6,7 +6,7 @@ from malmun.ai.scoring import score_evidence
 from malmun.core.content_files import CONTENT_DIRECTORY, read_content_file
 from malmun.core.vocabulary import GOALS, LEVELS
 from malmun.curriculum.content_loader import load_curriculum
-from malmun.missions.content import MissionContent, MissionFile, load_missions
+from malmun.missions.content import CheckedMissionContent, MissionFile, load_missions
 from tests.support.content import build_mission
 
 MISSIONS = [
@@ -79,4 +79,4 @@ def test_a_mission_with_faulty_logic_is_refused(second_clue, expected_message):
     mission["clues"][1] |= second_clue
 
     with pytest.raises(ValidationError, match=expected_message):
-        MissionContent.model_validate(mission)
+        CheckedMissionContent.model_validate(mission)
