@@ -96,14 +96,18 @@ async def upsert_purchase(
         "verified_at": verification.started_at,
         "next_check_at": get_next_check_time(subscription, verification.started_at),
     }
+    is_claimable = Purchase.user_id == user_id
+    if state["next_check_at"] is not None:
+        # A store can reuse the id of an ended subscription for a new payment by another account.
+        is_claimable |= Purchase.next_check_at.is_(None)
     # The unique key decides between concurrent claims. A slow response never replaces a later one.
     await database.execute(
         insert(Purchase)
         .values(user_id=user_id, **key, **state)
         .on_conflict_do_update(
             index_elements=list(key),
-            set_=state,
-            where=(Purchase.user_id == user_id) & (Purchase.verified_at <= verification.started_at),
+            set_={"user_id": user_id, **state},
+            where=is_claimable & (Purchase.verified_at <= verification.started_at),
         )
     )
     query = select(Purchase).filter_by(**key).execution_options(populate_existing=True)

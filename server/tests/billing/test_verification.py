@@ -56,6 +56,29 @@ async def test_a_receipt_of_another_account_is_refused(subscriber, other_learner
     assert (await get_tier(subscriber), await get_tier(other_learner)) == ("premium", "free")
 
 
+async def test_a_new_payment_moves_an_ended_subscription_to_its_account(
+    subscriber, other_learner, receipt, store
+):
+    store.apply_event(STORE_ACCOUNT, "refund")
+    await verify_receipt(subscriber, receipt)
+    store.apply_event(STORE_ACCOUNT, "approve")
+
+    await verify_receipt(other_learner, receipt)
+
+    assert (await get_tier(subscriber), await get_tier(other_learner)) == ("free", "premium")
+
+
+async def test_an_ended_subscription_is_not_moved_without_a_new_payment(
+    subscriber, other_learner, receipt, store
+):
+    store.apply_event(STORE_ACCOUNT, "refund")
+    await verify_receipt(subscriber, receipt)
+
+    response = await send_receipt(other_learner, receipt)
+
+    assert get_error(response) == (409, "purchase_in_use")
+
+
 async def test_concurrent_claims_grant_one_account(client, receipt):
     learners = [await create_learner(client) for _ in range(5)]
 
