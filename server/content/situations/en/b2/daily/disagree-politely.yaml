@@ -2,7 +2,7 @@ skill: en-b2-disagree-politely
 goal: daily
 situations:
   - id: en-b2-daily-savings-in-one-stock
-    title: All his savings on one tip
+    title: All his savings in one stock
     icon: trending-up
     register: casual
     partner: Old friend

@@ -137,14 +137,14 @@ situations:
         follow_up: Did anything good come of it?
     model_answers:
       - Certainly. That was the result of my father's illness. I had to run our family shop, which meant missing many lectures, and my grades suffered. However, it forced me to manage my time carefully, and that's why my final two years were my best.
-      - My father was in the hospital that year, so the shop became my responsibility. Working forty hours a week had a serious impact on my studies, and my grades fell. In the long run, though, it made me far more disciplined, and they recovered as a result.
+      - My father was in the hospital that year, so the shop became my responsibility. Working forty hours a week had a serious impact on my studies, and my grades fell. In the long run, though, it made me far more disciplined, and my grades recovered as a result.
     translation:
       title: 성적이 떨어진 학기
       prompt: 2학년 때 아버지가 편찮으셔서 가게를 맡느라 성적이 떨어졌어요. 그 경험으로 시간 관리를 훨씬 잘하게 됐고 성적도 회복했어요. 원인과 학업에 미친 영향, 나에게 생긴 변화를 설명하세요.
       opening_line: 2학년만 빼면 성적이 우수하군요. 설명해 주시겠습니까?
       model_answers:
         - 네. 아버지의 병환 때문이었습니다. 제가 가게를 맡아야 해서 강의에 많이 빠졌고 성적이 떨어졌습니다. 하지만 그 때문에 시간을 철저히 관리하게 됐고, 그래서 마지막 2년의 성적이 가장 좋습니다.
-        - 그해 아버지가 입원하셔서 제가 가게를 맡게 됐습니다. 주 40시간을 일하니 학업에 큰 지장이 있었고 점수가 떨어졌습니다. 하지만 길게 보면 자기 관리를 훨씬 잘하게 됐고 그 결과 성적도 회복했습니다.
+        - 그해 아버지가 입원하셔서 제가 가게를 맡게 됐습니다. 주 40시간을 일하니 학업에 큰 지장이 있었고 성적이 떨어졌습니다. 하지만 길게 보면 자기 관리를 훨씬 잘하게 됐고 그 결과 성적도 회복했습니다.
 
   - id: en-b2-interview-tourism-boom-town
     transfer_of: en-b2-interview-single-households

@@ -22,7 +22,7 @@ situations:
       - Her main point was that building wider roads actually creates more traffic. She explained that Seoul had torn down a highway to restore a stream, and the chaos everyone expected never came. At the end, she urged cities to spend the money on buses instead.
       - Basically, she argued that extra lanes just attract extra cars. She mentioned Cheonggyecheon as proof that you can remove a major road and end up with a better city. According to her, good public transportation is the only thing that really works.
     translation:
-      title: 1분 특강 요약
+      title: 1분으로 요약하는 특강
       prompt: 친구가 도시 계획가의 특강을 놓쳤어요. 강연자는 도로를 넓히면 교통량이 는다고 주장했고, 고가 도로를 없앤 예로 청계천을 들었고, 버스에 투자하라고 촉구했어요. 강연을 요약해 주세요.
       opening_line: 늦잠 잤는데 그거 시험에 나온대. 뭐라고 했어?
       model_answers:

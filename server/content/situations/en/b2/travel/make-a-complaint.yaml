@@ -68,7 +68,7 @@ situations:
       - label: { en: Complain about the group size, ko: 인원 문제 항의하기 }
         phrases: [forty|eight, small group]
         follow_up: Was there a problem with the group?
-      - label: { en: Complain about the route, ko: 일정 문제 항의하기 }
+      - label: { en: Complain about the itinerary, ko: 일정 문제 항의하기 }
         phrases: [castle|souvenir]
         follow_up: Did you get to see everything on the itinerary?
       - label: { en: Ask for a remedy, ko: 보상 요구하기 }

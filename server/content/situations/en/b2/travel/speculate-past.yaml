@@ -14,7 +14,7 @@ situations:
         follow_up: Where could it be?
       - label: { en: Say what you regret, ko: 후회되는 점 말하기 }
         phrases: [$regret|$unreal_result & photo|backup|careful|check|bag|attention|back]
-        follow_up: All our photos were on it! Is there anything you wish you'd done?
+        follow_up: All our photos were on it! Could we have done anything differently?
       - label: { en: Suggest what to do now, ko: 할 일 제안하기 }
         phrases: [call|police|report|ask, go back, lost and found]
         follow_up: What do we do now?

@@ -162,8 +162,8 @@ situations:
         phrases: [travel|carrying|carry case, add|include ... case, pouch]
         follow_up: Did they have any suggestions?
     model_answers:
-      - They all said the sound was fantastic, and one even asked if she could keep the headphones. The main criticism was the weight. Six people complained that they got heavy after an hour. A couple also suggested including a travel case.
-      - The general feeling was very positive, and everyone agreed that the audio quality was excellent. However, more than half mentioned that they got too heavy to wear for long. Two testers told me they'd expect a carrying case at this price.
+      - They all said the sound was fantastic, and one even asked if she could keep the headphones. The main criticism was the weight. Six people said they found them heavy after an hour. A couple also suggested including a travel case.
+      - The general feeling was very positive, and everyone agreed that the audio quality was excellent. However, more than half mentioned that the headphones were too heavy to wear for long. Two testers told me they'd expect a carrying case at this price.
     translation:
       title: 체험단의 반응
       prompt: 열 명이 회사의 새 헤드폰을 써 봤어요. 모두 음질을 좋아했고, 여섯 명은 한 시간 뒤 무겁다고 느꼈고, 두 명은 휴대용 케이스를 제안했어요. 설계한 엔지니어에게 의견을 요약해 전하세요.

@@ -14,7 +14,7 @@ situations:
         follow_up: What did you like best?
       - label: { en: Be honest about the problem, ko: 문제 솔직히 짚기 }
         phrases: [slow|slowly|pace|pacing|drag, hundred pages, get going, while to, momentum|plot|sluggish|hook]
-        follow_up: But? I can hear a "but".
+        follow_up: But? I can hear a "but" coming.
       - label: { en: Suggest what to do first, ko: 먼저 할 일 제안하기 }
         phrases:
           - cut|trim|tighten|revise|edit|editor|rework
@@ -26,10 +26,10 @@ situations:
       - There's so much to love, especially the way your characters talk. My one reservation is that the beginning felt rather slow, and it doesn't do justice to what comes later. You only get one shot with each agent, so would you consider starting with the funeral chapter and weaving the rest in afterward?
     translation:
       title: 친구의 첫 소설
-      prompt: 친구가 첫 소설을 에이전트들에게 보내려 해요. 대화는 훌륭하지만 처음 100쪽 동안 아무 일도 일어나지 않아 읽다가 포기할 뻔했어요. 감탄한 점을 말하고, 문제를 솔직히 짚고, 보내기 전에 할 일을 제안하세요.
+      prompt: 친구가 첫 소설을 에이전트들에게 보내려 해요. 대사는 훌륭하지만 처음 100쪽 동안 아무 일도 일어나지 않아 읽다가 포기할 뻔했어요. 감탄한 점을 말하고, 문제를 솔직히 짚고, 보내기 전에 할 일을 제안하세요.
       opening_line: 꼬박 4년을 바쳤어! 내일 보낼 거야. 재밌었지, 그치?
       model_answers:
-        - 대화가 정말 훌륭해서 인물들 목소리가 다 들리는 것 같았어. 잘되길 바라니까 솔직히 말할게. 이야기가 본격적으로 시작되기까지 한참 걸리는데 에이전트는 100쪽을 기다려 주지 않을 수도 있어. 한 달만 미루고 도입부를 다듬어 보면 어떨까 싶어.
+        - 대사가 정말 훌륭해서 인물들 목소리가 다 들리는 것 같았어. 잘되길 바라니까 솔직히 말할게. 이야기가 본격적으로 시작되기까지 한참 걸리는데 에이전트는 100쪽을 기다려 주지 않을 수도 있어. 한 달만 미루고 도입부를 다듬어 보면 어떨까 싶어.
         - 좋은 점이 정말 많아. 특히 인물들이 말하는 방식이. 하나 걸리는 건 앞부분이 좀 느려서 뒤쪽의 좋은 내용이 빛을 못 본다는 거야. 에이전트마다 기회는 한 번뿐이니까 장례식 장면으로 시작하고 나머지는 뒤에 엮어 넣는 걸 생각해 볼래?
 
   - id: en-c1-daily-time-to-stop-driving
@@ -57,7 +57,7 @@ situations:
           - evaluation|refresher|vision|optician|ride|lift
         follow_up: And what do you expect me to do?
     model_answers:
-      - It's a remarkable record, and I know how much your independence means to you, so this is hard to say. We went through a red light today, and I don't think you saw it. It may be something as simple as your glasses. Would you let me book an eye test, just to put my mind at rest?
+      - It's a remarkable record, and I know how much your independence means to you, so this is hard to say. We went through a red light today, and I don't think you saw it. It may be something as simple as your glasses. Would you let me schedule an eye exam, just to put my mind at rest?
       - I was figuring out how to bring something up, because I respect you enormously. I've noticed a few new dents lately, and that last intersection frightened me a little. I'd never forgive myself if I kept quiet and something happened. Perhaps we could get an independent assessment, and I'll drive you anywhere you like until then.
     translation:
       title: 운전을 그만두실 때
@@ -165,7 +165,7 @@ situations:
       - There is, and it's not easy to say, because I care about you so much. I'm glad you lean on me, but our conversations have started to feel a little one-sided, and I went through the surgery feeling quite alone. I don't want you to share less. I'd just like it to go both ways.
     translation:
       title: 한쪽으로 기운 우정
-      prompt: 1년째 오랜 친구와의 대화는 늘 그 친구의 고민뿐이에요. 최근 내 수술에 대해서도 묻지 않았어요. 친구가 내가 멀어졌다는 걸 눈치챘어요. 소중한 친구라고 말해 주고, 비난하지 않으면서 내 마음을 전하고, 바라는 점을 말하세요.
+      prompt: 1년째 오랜 친구와의 대화는 늘 그 친구의 고민뿐이에요. 최근 내 수술에 대해서도 묻지 않았어요. 내가 거리를 두는 걸 친구도 눈치챘어요. 소중한 친구라고 말해 주고, 비난하지 않으면서 내 마음을 전하고, 바라는 점을 말하세요.
       opening_line: 너 요즘 나 대하는 게 좀 이상해. 무슨 일 있어?
       model_answers:
         - 넌 나한테 정말 소중한 친구니까 이대로 멀어지느니 말할게. 네가 정말 힘든 한 해를 보낸 것도, 일부러 그런 게 아닌 것도 알아. 그런데 내 수술 얘기가 한 번도 안 나왔을 때 좀 투명 인간이 된 기분이었어. 가끔 내 안부도 물어봐 주면 정말 좋겠어.

@@ -120,7 +120,7 @@ situations:
     translation:
       title: 좋은 사업이 있다는 지인
       prompt: 옛 동창이 커피를 마시자고 해서 나갔더니 건강 보조 식품을 함께 팔고 친구들도 모집하자는 권유였어요. 만나서 반가웠다는 마음을 전하고, 여지없이 거절하고, 어떤 관계로 지내고 싶은지 말하세요.
-      opening_line: 네 인맥이면 대박일 거야. 시작 세트는 500달러밖에 안 해.
+      opening_line: 네 인맥이면 대박일 거야. 스타터 키트는 500달러밖에 안 해.
       model_answers:
         - 만나서 정말 반가웠고 네가 신나게 할 일을 찾았다니 잘됐다. 그래도 난 안 할게. 아는 사람한테는 절대 팔지 않는 게 원칙이라 마음이 바뀔 일은 없어. 사업 얘기 없이 친구로 지내고 싶어. 그러니까 애들은 어떻게 지내는지 얘기해 줘.
         - 연락 와서 정말 기뻤고 믿어 줘서 고마워. 그런데 이런 사업은 나랑 안 맞고, 내 마음을 바꾸려고 힘 빼지 않았으면 해. 홍보 책자는 집에 두고 그냥 근황 얘기하러 만나고 싶으면 언제든 나갈게.
@@ -159,7 +159,7 @@ situations:
       - Actually, I should have said something sooner. I'm very fond of Leo, but it's turned into a regular commitment, and I've started missing deadlines, so I need to step back. Fridays are quiet for me, and I'd enjoy having him then. For the other days, I hear the school runs a good aftercare program.
     translation:
       title: 어느새 전담 베이비시터
-      prompt: 재택근무를 한다는 이유로 이웃이 거의 매일 방과 후에 아들을 봐 주는 걸 당연하게 여기게 됐어요. 일에 지장이 있어요. 아이를 아낀다는 마음을 전하고, 더는 맡기 어렵다고 말하고, 현실적으로 해 줄 수 있는 것을 제안하세요.
+      prompt: 내가 재택근무를 하다 보니 이웃이 거의 매일 방과 후에 아들을 맡기는 걸 당연하게 여기게 됐어요. 일에 지장이 있어요. 아이를 아낀다는 마음을 전하고, 더는 맡기 어렵다고 말하고, 현실적으로 해 줄 수 있는 것을 제안하세요.
       opening_line: 평소처럼 3시에 레오 맡길게요. 어차피 집에 계시죠?
       model_answers:
         - 오늘은 괜찮은데 말씀드리려던 게 있어요. 레오는 정말 사랑스러워요. 아이 때문에 그러는 건 아니에요. 집에 있어도 일하는 중이라 오후마다 계속 봐 줄 수는 없어요. 다른 방법을 찾으실 동안 2주는 계속하고, 그 뒤로는 급할 때 기꺼이 도울게요.

@@ -31,7 +31,7 @@ situations:
       opening_line: 제발 쉼표 문제뿐이라고 해 줘. 더는 못 보겠어.
       model_answers:
         - 글은 정말 훌륭해. 그런데 심사 위원이 먼저 발견하면 안 될 게 하나 있어. 내가 표를 잘못 읽었을 수도 있지만 일부 참가자가 두 번 집계된 것 같고 핵심 결과에 영향이 있을 수 있어. 2주면 고치기 충분하니까 오늘 밤에 같이 다시 돌려 볼까?
-        - 인상적인 논문이라 나도 그렇게 말하고 싶어. 안타깝지만 자료에 중복 항목이 좀 보였고 그걸 빼면 효과가 작아질 수도 있어. 누구나 하기 쉬운 실수고 논지는 그대로 유지될 가능성이 높아. 먼저 얼마나 달라지는지 확인하고 그다음에 지도 교수님께 말씀드려 봐.
+        - 나도 그렇게 말해 주고 싶어. 논문은 정말 인상적이야. 그런데 안타깝게도 자료에 중복 항목이 좀 보였고 그걸 빼면 효과가 작아질 수도 있어. 누구나 하기 쉬운 실수고 논지는 그대로 유지될 가능성이 높아. 먼저 얼마나 달라지는지 확인하고 그다음에 지도 교수님께 말씀드려 봐.
 
   - id: en-c1-study-hardworking-but-failing
     title: So much effort, a low grade
@@ -62,10 +62,10 @@ situations:
       - It's not the news you were hoping for, and I want to explain, because a C doesn't reflect your ability. The research is impressive. What I kept waiting for was your own view, and that's what most of the grade is based on. Try using half as many sources to defend one claim, and I'll gladly read a draft.
     translation:
       title: 노력했지만 낮은 점수
-      prompt: 조교로서 정말 열심히 한 학생에게 C를 줬어요. 에세이는 자료 스무 개를 요약했지만 자기 주장이 없어요. 학생은 A를 기대해요. 노력을 인정하고, 점수를 설명하고, 나아질 방법을 알려 주세요.
+      prompt: 나는 조교예요. 정말 열심히 한 학생에게 C를 줬어요. 에세이는 자료 스무 개를 요약했지만 자기 주장이 없어요. 학생은 A를 기대해요. 노력을 인정하고, 점수를 설명하고, 나아질 방법을 알려 주세요.
       opening_line: 그 에세이에 3주를 썼어요. 이번엔 처음으로 A를 받고 싶어요.
       model_answers:
-        - 노력한 게 눈에 보이고 자료 조사는 반에서 가장 철저해요. 그래서 실망스럽겠지만 아쉽게도 C예요. 다른 사람들 말을 워낙 꼼꼼히 요약하다 보니 본인 주장이 끝내 나오지 않아요. 충분히 고칠 수 있어요. 다음 에세이는 한 문장짜리 논지를 가져오면 거기서부터 같이 쌓아 봐요.
+        - 노력한 게 눈에 보이고 자료 조사는 반에서 가장 철저해요. 그만큼 실망이 크겠지만 아쉽게도 C예요. 다른 사람들 말을 워낙 꼼꼼히 요약하다 보니 본인 주장이 끝내 나오지 않아요. 충분히 고칠 수 있어요. 다음 에세이는 한 문장짜리 논지를 가져오면 거기서부터 같이 쌓아 봐요.
         - 바라던 소식은 아니에요. C가 학생의 능력을 말해 주는 건 아니라서 설명하고 싶어요. 조사는 인상적이에요. 그런데 아무리 읽어도 본인의 견해가 안 나왔고, 그게 배점이 가장 큰 부분이에요. 자료는 절반만 써서 주장 하나를 뒷받침해 봐요. 초안은 기꺼이 읽어 줄게요.
 
   - id: en-c1-study-absent-supervisor
@@ -167,7 +167,7 @@ situations:
       - This is hard to say to someone who's given the club so much, but you didn't make the lineup. It came down to thinking on your feet under pressure, and that's a skill you can learn, not a verdict on you. Would you consider coming along as our alternate? With some regular drills, I can see you starting next year.
     translation:
       title: 대표 선발에서 탈락한 부원
-      prompt: 주장으로서 가장 헌신적인 부원에게 전국 대회 대표에 들지 못했다고 알려야 해요. 자료 조사는 동아리 최고지만 질문을 받으면 얼어붙어요. 결정을 전하고, 솔직한 이유를 말하고, 의미 있는 역할이나 재도전할 길을 제시하세요.
+      prompt: 나는 토론 팀 주장이에요. 가장 헌신적인 부원에게 전국 대회 대표에 들지 못했다고 알려야 해요. 자료 조사는 동아리 최고지만 질문을 받으면 얼어붙어요. 결정을 전하고, 솔직한 이유를 말하고, 의미 있는 역할이나 재도전할 길을 제시하세요.
       opening_line: 부모님이 벌써 호텔 알아보신대. 명단 확정됐어?
       model_answers:
         - 확정됐고 내가 직접 말하고 싶었어. 안타깝지만 이번엔 대표에 들지 못했어. 논거 준비는 누구보다 잘하는데 교차 질의에서 아직 흔들리는 것 같고 전국 대회에서는 그게 승패를 가르거든. 수석 조사 담당으로 함께 가 줬으면 좋겠고, 봄 대회를 위해 매주 같이 연습할게.
@@ -204,4 +204,4 @@ situations:
       opening_line: 아무도 질문을 안 하니 다 이해한 것 같은데, 속도를 올릴까요?
       model_answers:
         - 선생님의 열정 덕분에 다들 계속 나옵니다. 진심입니다. 다만 질문이 없다고 다 이해한 건 아닌 것 같습니다. 꽤 많은 학생이 따라가기 벅찬데 창피해서 말을 못 하고 있어요. 선생님께는 당연해 보이는 단계까지 포함해 예제 하나를 끝까지 풀어 주시면 도움이 될 것 같습니다.
-        - 물어봐 주셔서 다행입니다. 선생님이 이 과목을 얼마나 아끼시는지 다들 고맙게 생각하거든요. 솔직히 저라면 오히려 속도를 늦추겠습니다. 제 느낌에는 많은 학생이 뭘 물어야 할지도 모를 만큼 헤매고 있습니다. 수업 중간에 익명 설문을 하시면 실상을 더 정확히 아실 수 있지 않을까 합니다.
+        - 물어봐 주셔서 다행입니다. 선생님이 이 과목에 쏟으시는 정성을 다들 고맙게 생각하거든요. 솔직히 저라면 오히려 속도를 늦추겠습니다. 제 느낌에는 많은 학생이 뭘 물어야 할지도 모를 만큼 헤매고 있습니다. 수업 중간에 익명 설문을 하시면 실상을 더 정확히 아실 수 있지 않을까 합니다.

@@ -59,7 +59,7 @@ situations:
           - seat is yours
           - rebook|overnight
           - stay behind
-        follow_up: And if we agree on terms, what can you do for us?
+        follow_up: If we can agree on terms, will you give up your seat?
     model_answers:
       - I'd like to help, but a voucher isn't worth much to me, since I rarely fly with you, and I'd be losing an entire day. If you could make it five hundred in cash and cover a hotel for tonight, I'd be happy to give up my seat and travel tomorrow.
       - Possibly, though not on those terms, as the voucher would probably expire before I used it. Is there any chance of an upgrade? I'd be willing to take the morning flight, provided that it's in business class and you arrange a hotel. That costs you very little, and it solves your problem right now.
@@ -97,7 +97,7 @@ situations:
       opening_line: 여섯 달 걸린 작품입니다, 손님. 900달러면 거저예요.
       model_answers:
         - 솜씨는 정말 훌륭하고 그걸 깎아내릴 생각은 없어요. 다만 비슷한 물건을 650달러쯤에 봐서 900달러는 납득하기 어렵네요. 작은 것도 같이 산다고 해 보죠. 배송을 맡아 주시는 조건으로 두 장에 1,000달러는 어떠세요?
-        - 그러시겠죠. 이번 주에 본 것 중 가장 아름다워요. 아쉽게도 제 예산을 훌쩍 넘고 비슷한 양탄자는 훨씬 싸게 팔리더군요. 700달러까지는 낼 수 있어요. 그리고 서울까지 보내 주신다면 저 두 번째 것도 오늘 가져갈게요.
+        - 그러시겠죠. 이번 주에 본 것 중 가장 아름다워요. 아쉽게도 제 예산을 훌쩍 넘고 비슷한 양탄자는 훨씬 싸게 팔리더군요. 700달러까지는 낼 수 있어요. 그리고 서울까지 보내 주신다면 저 두 번째 것도 오늘 같이 살게요.
 
   - id: en-c1-travel-driver-for-a-week
     transfer_of: en-c1-travel-month-long-stay
@@ -127,7 +127,7 @@ situations:
       - Let me suggest something that might suit us both. I'd be prepared to pay a flat eighty-five a day, covering everything, as long as there are no shopping stops. In exchange, you get a full week of guaranteed work, plus a bonus and a glowing review if all goes well.
     translation:
       title: 일주일 전용 기사
-      prompt: 스리랑카에서 기사가 하루 90달러에 기름값은 별도이고, 수수료를 받는 가게에도 들른다고 해요. 7일간 필요하고 그중 이틀은 반나절이에요. 전부 포함한 금액을 제안하고, 가게 방문 제외를 조건으로 걸고, 기사에게도 이득이 될 것을 제시하세요.
+      prompt: 스리랑카에서 기사가 하루 90달러에 기름값은 별도이고, 자기에게 수수료를 주는 가게에도 들른다고 해요. 7일간 필요하고 그중 이틀은 반나절이에요. 전부 포함한 금액을 제안하고, 가게 방문 제외를 조건으로 걸고, 기사에게도 이득이 될 것을 제시하세요.
       opening_line: 하루 90달러에 기름값 별도고, 아주 좋은 보석 가게도 안내해 드릴게요.
       model_answers:
         - 총액을 미리 정해서 추가 비용이 없는 편이 훨씬 좋겠어요. 가게는 들르지 않는 조건으로 기름값 포함 일주일에 600달러 어때요? 수수료를 놓치시는 건 알지만 7일 중 이틀은 반나절이고 300달러는 기꺼이 미리 드릴게요.

@@ -48,7 +48,7 @@ situations:
         follow_up: Just one small glass, surely?
       - label: { en: Join the toast another way, ko: 다른 방법으로 건배하기 }
         phrases: [toast|juice|tea|water, raise ... glass, cheers|soda|lemonade]
-        follow_up: Then how will we toast you?
+        follow_up: Then how will you join our toast?
     model_answers:
       - I'm deeply honored, and I know what it means to be offered your grandfather's recipe. I'm afraid I don't drink at all, for reasons of my own, so I hope you'll forgive me for being the first. If you'll fill my glass with that cherry juice, I'd love to propose a toast to him.
       - You've been so generous that it pains me to refuse you anything. But I never touch alcohol, and it's one rule I can't bend, even for this table. Please don't take it as a lack of respect. Let me raise a glass of tea to your family, and I'll make up for it with a third helping.

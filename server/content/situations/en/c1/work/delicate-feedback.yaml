@@ -26,7 +26,7 @@ situations:
         phrases: [finish|pause|wait|invite|listen, speak|go last, hold back, space|encourage|floor|thought|respond]
         follow_up: What would you like me to do differently?
     model_answers:
-      - Technically, it's been outstanding. There is one thing you may not be aware of. You think so fast that you tend to jump in before others have finished, and a couple of the junior engineers have stopped contributing. I wonder if you could try speaking last for a while and drawing them out.
+      - Your technical work has been outstanding. There is one thing you may not be aware of. You think so fast that you tend to jump in before others have finished, and a couple of the junior engineers have stopped contributing. I wonder if you could try speaking last for a while and drawing them out.
       - I really value what you bring, and people look up to you, which is why this matters. I've noticed that you sometimes cut colleagues off mid-sentence. I'm sure it's enthusiasm, but it can come across as dismissive, and some have gone quiet. Would you be open to pausing and asking a question before you respond?
     translation:
       title: 말을 끊는 에이스
@@ -102,7 +102,7 @@ situations:
       prompt: 대표님이 내일 있을 투자 발표를 자랑스럽게 리허설해 보여요. 도입부 이야기는 훌륭하지만 기술 설명으로 가득한 슬라이드 60장에 투자 요청이 묻혀요. 좋은 점을 말하고, 문제를 요령 있게 제기하고, 하룻밤에 가능한 수정안을 제안하세요.
       opening_line: 내가 만든 발표 중 최고인 것 같은데, 안 그래요?
       model_answers:
-        - 도입부 이야기는 훌륭해서 한 단어도 손대지 않겠습니다. 외람되지만 한 가지 걱정은 투자 요청이 기술적인 내용에 조금 묻혀서 투자자들이 그 대목까지 가기 전에 지칠 수 있다는 점입니다. 그 슬라이드 대부분을 부록으로 옮기면 한 시간이면 되고 빠지는 내용도 없습니다.
+        - 도입부 이야기는 훌륭해서 한 단어도 고칠 데가 없습니다. 외람되지만 한 가지 걱정은 투자 요청이 기술적인 내용에 조금 묻혀서 투자자들이 그 대목까지 가기 전에 지칠 수 있다는 점입니다. 그 슬라이드 대부분을 부록으로 옮기면 한 시간이면 되고 빠지는 내용도 없습니다.
         - 도입부에서는 완전히 빠져들었습니다. 다만 저희만큼 제품을 모르는 분들이 60장 내내 따라올지 모르겠습니다. 정작 투자 요청을 놓친다면 아까운 일이죠. 그 부분을 앞으로 당기고 나머지는 질의응답용으로 두시면 어떨까요?
 
   - id: en-c1-work-freelancer-off-brief

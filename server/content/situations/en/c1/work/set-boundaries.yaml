@@ -160,7 +160,7 @@ situations:
       - I sympathize, and I'd help if there were any room for judgment. There isn't, I'm afraid, so it has to go in the books as April. It seems to me the real problem is the bonus rule, and I'd gladly come with you to management and make the case for your people.
     translation:
       title: 날짜만 바꿔 달라고요?
-      prompt: 회계팀에서 일해요. 사이좋은 영업 팀장이 분기 목표를 채우려고 4월 계약을 3월 날짜로 처리해 달래요. 부담을 이해한다고 하고, 훈계하지 않으면서 거절하고, 정당한 방법을 제안하세요.
+      prompt: 회계팀에서 일해요. 친하게 지내는 영업 팀장이 분기 목표를 채우려고 4월 계약을 3월 날짜로 처리해 달래요. 부담을 이해한다고 하고, 훈계하지 않으면서 거절하고, 정당한 방법을 제안하세요.
       opening_line: 이틀 차이예요. 여섯 명 보너스가 걸려 있어요. 누가 알겠어요?
       model_answers:
         - 팀이 얼마나 애썼는지 알아요. 이틀 차이로 놓치다니 뼈아프죠. 하지만 날짜를 바꾸는 건 제가 할 수 없는 일이고 감사 때 우리 둘 다 위험해져요. 대신 계약이 사실상 마무리돼 있었다는 확인서를 써 드릴 테니 이사님께 예외를 요청해 보세요.
