@@ -37,7 +37,9 @@ export function useLoop(initialAttempt) {
   const [startLive, { isLoading: isStartingLive }] = practiceApi.useStartLiveMutation();
   const isRequestingRef = useRef(false);
   const step = getStep(state.view);
-  const refusal = useSelector((storeState) => selectAnswerEntry(storeState, attemptId)?.refusal);
+  const refusal = useSelector(
+    (storeState) => selectAnswerEntry(storeState, attemptId)?.refusal ?? null,
+  );
   useFeedbackArrival(attemptId, sendEvent);
 
   // Covers a loop that was finished on another device, or whose last response was lost.
