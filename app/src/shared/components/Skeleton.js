@@ -63,7 +63,7 @@ export function SkeletonGroup({ style, children }) {
 }
 
 const useStyles = createStyles(({ colors, spacing }) => ({
-  block: { backgroundColor: colors.track },
+  block: { backgroundColor: colors.skeleton },
   group: { gap: spacing.lg },
   lines: { gap: spacing.md },
   row: {

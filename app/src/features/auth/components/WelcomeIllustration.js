@@ -43,6 +43,8 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
     alignSelf: 'flex-start',
     marginLeft: spacing.sm,
     backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderWidth: 1,
     borderBottomRightRadius: spacing.xs,
   },
   koreanBubble: {
