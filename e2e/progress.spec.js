@@ -1,17 +1,10 @@
-const { randomUUID } = require('node:crypto');
-
 const { apiUrl } = require('./support/environment');
 const { expect, test } = require('./support/fixtures');
-const { SITUATION_IDS, advanceToLive, createLoopDriver } = require('./support/loop');
+const { SITUATION_IDS, advanceToLive, completeLoop, createLoopDriver } = require('./support/loop');
 
 const ANSWER = 'Can I have a small latte, please?';
 
-async function completeLoop(learner) {
-  const { id } = await advanceToLive(learner, SITUATION_IDS.en, ANSWER);
-  const answer = { id: randomUUID(), step: 'live', text: ANSWER };
-  await learner.callApi('POST', `/attempts/${id}/answers/typed`, answer);
-}
-
+const completeSampleLoop = (learner) => completeLoop(learner, SITUATION_IDS.en, ANSWER);
 const blockApi = (page) => page.route(`${apiUrl}/**`, (route) => route.abort());
 
 test.beforeEach(({ callApi }) => callApi('POST', '/dev/ai', {}));
@@ -21,7 +14,7 @@ test('a badge on Home opens its evidence, and "Practise this" starts a loop', as
   t,
   signIn,
 }) => {
-  await completeLoop(await signIn());
+  await completeSampleLoop(await signIn());
   await page.goto('/');
 
   await page.getByRole('button', { name: /1\/3$/ }).click();
@@ -33,7 +26,7 @@ test('a badge on Home opens its evidence, and "Practise this" starts a loop', as
 });
 
 test('tapping the chart shows the nearest day', async ({ page, t, signIn }) => {
-  await completeLoop(await signIn());
+  await completeSampleLoop(await signIn());
   await page.goto('/progress');
   await expect(page.getByText('1 of 3 loops · 1 reused well', { exact: true })).toBeVisible();
 
@@ -44,7 +37,7 @@ test('tapping the chart shows the nearest day', async ({ page, t, signIn }) => {
 });
 
 test('Progress shows its last data after an offline start', async ({ page, signIn }) => {
-  await completeLoop(await signIn());
+  await completeSampleLoop(await signIn());
   await page.goto('/progress');
   await page.waitForFunction(() => localStorage.getItem('persist:lastData')?.includes('loopCount'));
   await blockApi(page);
@@ -63,7 +56,7 @@ test('an open Home rolls over at local midnight without a connection', async ({
   const time = '2027-03-14T23:58:00+09:00';
   await callApi('POST', '/dev/clock', { time });
   await page.clock.install({ time });
-  await completeLoop(await signIn());
+  await completeSampleLoop(await signIn());
   await page.goto('/');
   await expect(page.getByText('2 loops to go today')).toBeVisible();
   await blockApi(page);
@@ -84,7 +77,7 @@ test.describe('after a move from Seoul to Los Angeles', () => {
   }) => {
     await callApi('POST', '/dev/clock', { time: '2027-03-12T23:59:00+09:00' });
     const learner = await signIn();
-    await completeLoop(learner);
+    await completeSampleLoop(learner);
     const attempt = await advanceToLive(learner, SITUATION_IDS.en, ANSWER);
     const time = '2027-03-14T23:59:00-07:00';
     await page.clock.setFixedTime(time);

@@ -1,5 +1,6 @@
 const { openThink, tapWord } = require('../support/dictionary');
 const { expect, test } = require('../support/fixtures');
+const { closeSheet, scrollToElement } = require('../support/layout');
 
 const SAMPLES = {
   en: {
@@ -12,12 +13,11 @@ const SAMPLES = {
   },
 };
 
-test('dictionary sheet', async ({ page, signIn, uiLang, t, capture }) => {
+test('dictionary sheet', async ({ page, signIn, uiLang, t, capture, captureRequestStates }) => {
   const targetLang = uiLang === 'en' ? 'ko' : 'en';
   const { text, words } = SAMPLES[targetLang];
   await openThink({ page, signIn }, targetLang, text);
   await expect(page.getByText(t('dictionary:hint'))).toBeVisible();
-  await capture('hint');
 
   async function captureWord(word, name, expectedKey) {
     const sheet = await tapWord(page, word);
@@ -26,18 +26,22 @@ test('dictionary sheet', async ({ page, signIn, uiLang, t, capture }) => {
     return sheet;
   }
 
-  async function closeSheet(sheet) {
-    await sheet.getByRole('button', { name: t('common:close') }).click();
-    await expect(sheet).toBeHidden();
-  }
-
   const sheet = await captureWord(words.inflected, 'entry', 'dictionary:save');
   await sheet.getByRole('button', { name: t('dictionary:save'), exact: true }).click();
   await expect(sheet.getByText(t('dictionary:saved'))).toBeVisible();
   await capture('saved');
-  await closeSheet(sheet);
-  await closeSheet(await captureWord(words.expression, 'expression', 'dictionary:related'));
-  await closeSheet(await captureWord(words.unknown, 'unknown', 'dictionary:unknown.listen'));
-  await page.route('**/dictionary/lookup', (route) => route.abort());
-  await captureWord(words.inflected, 'offline', 'components:offlineTitle');
+  await page.route('**/review/*', (route) => route.abort(), { times: 1 });
+  await sheet.getByRole('button', { name: t('dictionary:saved') }).click();
+  await expect(sheet.getByText(t('errors:kinds.offline'))).toBeVisible();
+  await capture('save-offline');
+  await closeSheet(page);
+  await captureWord(words.expression, 'expression', 'dictionary:related');
+  await scrollToElement(sheet.getByText(t('dictionary:related')));
+  await capture('expression-end');
+  await closeSheet(page);
+  await captureWord(words.unknown, 'unknown', 'dictionary:unknown.listen');
+  await captureRequestStates('lookup', '/dictionary/lookup', async () => {
+    await closeSheet(page);
+    await tapWord(page, words.inflected);
+  });
 });

@@ -1,17 +1,19 @@
 const { randomUUID } = require('node:crypto');
 
-const { apiUrl } = require('../support/environment');
 const { expect, test } = require('../support/fixtures');
 const { SITUATION_IDS, createLoopDriver } = require('../support/loop');
 const { blockServer, createCalendar, gradeCard, saveCards } = require('../support/review');
 
-const CHANGES_URL = `${apiUrl}/review/changes*`;
 const FLAWED_ANSWERS = { ko: '부산에 가는 기차을 타고 싶어요.', en: 'Can I have a apple, please?' };
 const WORDS = [
   { en: 'platform', ko: '승강장' },
   { en: 'one-way ticket', ko: '편도 표' },
   { en: 'receipt', ko: '영수증' },
 ];
+const LONG_PHRASE = {
+  en: 'If I may, my one concern is that the funding request gets a little lost in the technical detail, and investors may tire before they reach it. Moving most of those slides to an appendix would take an hour.',
+  ko: '외람되지만 한 가지 걱정은 투자 요청이 기술적인 내용에 조금 묻혀서 투자자들이 그 대목까지 가기 전에 지칠 수 있다는 점입니다. 그 슬라이드 대부분을 부록으로 옮기면 한 시간이면 됩니다.',
+};
 
 let learner;
 let targetLang;
@@ -96,22 +98,43 @@ test('queued answer', async ({ page, t, capture }) => {
   await capture('home-arrived');
 });
 
+test('nothing due yet', async ({ page, t, capture, uiLang }) => {
+  await saveSampleItems(uiLang);
+  await page.goto('/review');
+  await expect(page.getByRole('button', { name: t('review:saved.browse') })).toBeVisible();
+  await capture('none-due');
+});
+
+test('long phrase and its editing', async ({ page, t, capture, callApi, uiLang }) => {
+  const pressButton = (key) => page.getByRole('button', { name: t(key), exact: true }).click();
+  await saveCards(learner, [{ front: LONG_PHRASE[uiLang], back: LONG_PHRASE[targetLang] }]);
+  await createCalendar(page, callApi)(1);
+  await page.goto('/review');
+  await pressButton('review:reveal');
+  await capture('long-answer');
+  await pressButton('review:edit.open');
+  await page.getByRole('textbox', { name: t('review:edit.front') }).fill('');
+  await capture('edit-invalid');
+  await pressButton('close');
+  await capture('discard');
+});
+
 test('empty', async ({ page, t, capture }) => {
   await page.goto('/review');
-  await expect(page.getByText(t('review:empty.title'))).toBeVisible();
+  await expect(page.getByText(t('review:empty.message'))).toBeVisible();
   await capture('empty');
+  await page.goto('/saved');
+  await expect(page.getByText(t('review:saved.empty'))).toBeVisible();
+  await capture('saved-empty');
 });
 
-test('loading', async ({ page, t, capture }) => {
-  await page.route(CHANGES_URL, () => {});
-  await page.goto('/review');
-  await expect(page.getByLabel(t('components:loading'))).toBeVisible();
-  await capture('loading');
-});
-
-test('offline before the first sync', async ({ page, t, capture }) => {
-  await blockServer(page);
-  await page.goto('/review');
-  await expect(page.getByText(t('review:firstSync'))).toBeVisible();
-  await capture('needs-connection');
+test('request states before the first sync', async ({ page, captureRequestStates }) => {
+  // Removing an interception releases its pending request, which completes the first sync.
+  await page.addInitScript(() =>
+    Object.keys(localStorage)
+      .filter((key) => key.endsWith('/checkpoint'))
+      .forEach((key) => localStorage.removeItem(key)),
+  );
+  await captureRequestStates('review', '/review/changes*', () => page.goto('/review'));
+  await captureRequestStates('saved', '/review/changes*', () => page.goto('/saved'));
 });

@@ -5,6 +5,20 @@ const { expect } = require('./fixtures');
 /** A1 travel situations that the sample recordings of the dev server answer. */
 const SITUATION_IDS = { en: 'en-a1-travel-airport-cafe', ko: 'ko-a1-travel-train-ticket' };
 
+/** Answers to `SITUATION_IDS`. */
+const SAMPLE_ANSWERS = {
+  en: {
+    flawed: 'I want a apple juice.',
+    correct: 'Can I have an apple juice, please? A small one.',
+    offTopic: 'My brother plays football on Sundays.',
+  },
+  ko: {
+    flawed: '부산 가는 기차을 타고 싶어요. 표 줘.',
+    correct: '부산 가는 기차를 타고 싶어요. 표 두 장 주세요.',
+    offTopic: '제 동생은 주말에 축구를 해요.',
+  },
+};
+
 /** Drives the loop's screens as a learner does. */
 function createLoopDriver(page, t) {
   const getButton = (key) => page.getByRole('button', { name: t(key), exact: true });
@@ -31,6 +45,7 @@ function createLoopDriver(page, t) {
   return {
     answerField,
     getButton,
+    getHeading: (key) => page.getByRole('heading', { name: t(key), exact: true }),
     recordAnswer,
     startRecording,
     submitStep,
@@ -57,4 +72,11 @@ async function advanceToLive({ callApi }, situationId, text) {
   return callApi('POST', `/attempts/${id}/live`);
 }
 
-module.exports = { SITUATION_IDS, advanceToLive, createLoopDriver };
+/** Finishes a new attempt through the API, with `text` as every answer. */
+async function completeLoop(learner, situationId, text) {
+  const { id } = await advanceToLive(learner, situationId, text);
+  const answer = { id: randomUUID(), step: 'live', text };
+  await learner.callApi('POST', `/attempts/${id}/answers/typed`, answer);
+}
+
+module.exports = { SAMPLE_ANSWERS, SITUATION_IDS, advanceToLive, completeLoop, createLoopDriver };

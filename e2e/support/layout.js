@@ -1,0 +1,14 @@
+const { expect } = require('./fixtures');
+
+/** Scrolls the element of `locator` to the top of its scroll view, or as far as the view goes. */
+function scrollToElement(locator) {
+  return locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
+}
+
+/** Closes the open sheet through its backdrop. */
+async function closeSheet(page) {
+  await page.mouse.click(10, 10);
+  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
+}
+
+module.exports = { closeSheet, scrollToElement };
