@@ -16,6 +16,16 @@ import {
 import { createStyles } from '../../../shared/theme';
 import { TargetText, getChangeMarks } from '../../practice';
 
+const LONG_TEXT_LENGTH = 70;
+
+function getTextVariants({ front, back }, isShortScreen) {
+  if (Math.max(front.length, back.length) > LONG_TEXT_LENGTH) {
+    return { frontVariant: 'body', backVariant: isShortScreen ? 'label' : 'subheading' };
+  }
+  if (isShortScreen) return { frontVariant: 'subheading', backVariant: 'subheading' };
+  return { frontVariant: 'target', backVariant: 'title' };
+}
+
 function getMarks({ kind, front, back }) {
   if (kind !== 'correction') return { frontMarks: [], backMarks: [] };
   return {
@@ -25,11 +35,12 @@ function getMarks({ kind, front, back }) {
 }
 
 /** The cue of `item` and, once `isRevealed`, its answer. `hasNext` draws the card beneath. */
-export function ReviewCard({ item, isRevealed, hasNext, onEdit }) {
+export function ReviewCard({ item, isRevealed, hasNext, onEdit, onAnswerLayout }) {
   const { t } = useTranslation('review');
   const styles = useStyles();
   const isShortScreen = useIsShortScreen();
   const { frontMarks, backMarks } = getMarks(item);
+  const { frontVariant, backVariant } = getTextVariants(item, isShortScreen);
   const iconSize = isShortScreen ? 44 : 56;
   useAnnouncement(isRevealed && item.back);
 
@@ -53,7 +64,7 @@ export function ReviewCard({ item, isRevealed, hasNext, onEdit }) {
             text={item.front}
             language={item.kind === 'correction' ? item.lang : undefined}
             marks={frontMarks}
-            variant={isShortScreen ? 'subheading' : 'target'}
+            variant={frontVariant}
             color="body"
             weight="regular"
             align="center"
@@ -62,13 +73,13 @@ export function ReviewCard({ item, isRevealed, hasNext, onEdit }) {
         <Divider />
         <View style={[styles.side, styles.back]}>
           {isRevealed ? (
-            <FadeIn style={styles.answer}>
+            <FadeIn onLayout={onAnswerLayout} style={styles.answer}>
               <TargetText
                 canHoldHangul
                 text={item.back}
                 language={item.lang}
                 marks={backMarks}
-                variant={isShortScreen ? 'subheading' : 'title'}
+                variant={backVariant}
                 color="strong"
                 align="center"
               />
@@ -115,7 +126,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     gap: spacing.sm,
     paddingVertical: spacing.sm,
   },
-  spaciousFront: { minHeight: 168, paddingBottom: spacing.xl },
+  spaciousFront: { minHeight: 200, paddingBottom: spacing.xl },
   // Only the back grows, so that revealing the answer does not move the cue.
   back: { flexGrow: 1 },
   answer: { alignItems: 'center', alignSelf: 'stretch', gap: spacing.sm },

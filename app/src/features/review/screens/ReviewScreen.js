@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -32,6 +32,7 @@ function DueCard({ item, gradedCount, remainingCount, onGraded, onEdit }) {
   const { t } = useTranslation('review');
   const { saveChange, error } = useItemChange();
   const [isRevealed, setIsRevealed] = useState(false);
+  const scrollRef = useRef(null);
   const position = gradedCount + 1;
   const total = gradedCount + remainingCount;
 
@@ -45,6 +46,7 @@ function DueCard({ item, gradedCount, remainingCount, onGraded, onEdit }) {
   return (
     <Screen
       hasTabBar
+      scrollRef={scrollRef}
       footer={
         <>
           {error && <RequestErrorNotice error={error} />}
@@ -64,6 +66,8 @@ function DueCard({ item, gradedCount, remainingCount, onGraded, onEdit }) {
         isRevealed={isRevealed}
         hasNext={remainingCount > 1}
         onEdit={() => onEdit(item)}
+        // A long cue leaves the answer below the visible area.
+        onAnswerLayout={() => scrollRef.current.scrollToEnd()}
       />
     </Screen>
   );

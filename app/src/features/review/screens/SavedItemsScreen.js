@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
@@ -10,7 +11,7 @@ import { EditItemSheet } from '../components/EditItemSheet';
 import { ItemsPlaceholder } from '../components/ItemsPlaceholder';
 import { RefusalNotice } from '../components/RefusalNotice';
 import { SavedItemRow } from '../components/SavedItemRow';
-import { useCurrentTime } from '../hooks/useDueItems';
+import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useSyncOnFocus } from '../hooks/useSyncOnFocus';
 import { createItemSearch } from '../search';
 import { selectHasData, selectItems } from '../selectors';
@@ -83,7 +84,12 @@ export function SavedItemsScreen() {
       {!hasData && <ItemsPlaceholder heights={SKELETON_HEIGHTS} />}
       {hasData && items.length > 0 && <SearchableList items={items} onEdit={setEditedItem} />}
       {hasData && items.length === 0 && (
-        <EmptyState icon="bookmark-outline" title={t('saved.empty')} message={t('empty.message')} />
+        <EmptyState
+          icon="bookmark-outline"
+          title={t('saved.empty')}
+          message={t('empty.message')}
+          action={{ label: t('empty.action'), icon: 'mic', onPress: () => router.dismissTo('/') }}
+        />
       )}
       {editedItem && <EditItemSheet item={editedItem} onClose={() => setEditedItem(null)} />}
     </Screen>
