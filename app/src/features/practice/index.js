@@ -1,8 +1,8 @@
 export { practiceArrivalsSlice } from './arrivalsSlice';
 export { AnswerDeliveries } from './components/AnswerDeliveries';
+export { CanDoMarker } from './components/CanDoMarker';
 export { Celebration } from './components/Celebration';
 export { Correction } from './components/Correction';
-export { CountRing } from './components/CountRing';
 export { FeedbackCard } from './components/FeedbackCard';
 export { FeedbackMenu } from './components/FeedbackMenu';
 export { NoMistakesCard } from './components/NoMistakesCard';

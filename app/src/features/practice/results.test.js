@@ -36,6 +36,19 @@ describe('Think', () => {
     expect(screen.getByText('Could I have an apple?')).toBeOnTheScreen();
   });
 
+  test('the corrected sentence is not called more natural', async () => {
+    await renderThink({ items: [buildFeedbackItem({ alternative: 'I want an apple.' })] });
+
+    expect(screen.getByText('In your sentence')).toBeOnTheScreen();
+    expect(screen.queryByText('More natural')).toBeNull();
+  });
+
+  test('a natural version of the whole answer follows the cards', async () => {
+    await renderThink();
+
+    expect(screen.getByText('One apple, please.')).toBeOnTheScreen();
+  });
+
   test('an unconfirmed item is uncertain', async () => {
     await renderThink({ items: [buildFeedbackItem({ confirmed: false, willAutoSave: false })] });
 

@@ -13,10 +13,12 @@ const NEXT_WORD_PATTERN = /^ [A-Za-z0-9'’-]+/;
 
 const countCodePoints = (text) => [...text].length;
 
+export const isMissedObjective = (item) => item.errorClass === 'objective';
+
 /** Returns a mark for each feedback item, except a missed objective, which spans the whole text. */
 export function getFeedbackMarks(items) {
   return items
-    .filter((item) => item.errorClass !== 'objective')
+    .filter((item) => !isMissedObjective(item))
     .map((item) => ({ ...item.span, kind: item.confirmed ? 'confirmed' : 'uncertain' }));
 }
 

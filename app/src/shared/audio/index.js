@@ -3,6 +3,7 @@ export { MicrophonePrompt } from './MicrophonePrompt';
 export { RecorderNotice } from './RecorderNotice';
 export { ListenButton, RecordingPlayer } from './RecordingPlayer';
 export { NoVoiceNotice, SpeakButton } from './SpeakButton';
+export { SpokenPanel } from './SpokenPanel';
 export { Waveform } from './Waveform';
 export { MISSING_RECORDING_ERROR, UNUSABLE_AUDIO_CODES } from './audioErrors';
 export { claimAudioSession } from './audioSession';

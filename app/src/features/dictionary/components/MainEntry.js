@@ -1,26 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SpeakButton } from '../../../shared/audio';
+import { SpeakButton, SpokenPanel } from '../../../shared/audio';
 import { Button, Pill, RequestErrorNotice, Text } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
 import { useSavedEntry } from '../hooks/useSavedEntry';
-
-function Example({ text, language }) {
-  const { t } = useTranslation('dictionary');
-  const styles = useStyles();
-  return (
-    <View style={styles.example}>
-      <View style={styles.labels}>
-        <Text variant="overline">{t('example')}</Text>
-        <Text variant="label" color="strong" accessibilityLanguage={language}>
-          {text}
-        </Text>
-      </View>
-      <SpeakButton text={text} language={language} tone="surface" size={36} />
-    </View>
-  );
-}
 
 export function MainEntry({ entry, tappedForm, language }) {
   const { t } = useTranslation('dictionary');
@@ -48,7 +32,13 @@ export function MainEntry({ entry, tappedForm, language }) {
       <Text variant="subheading" color="strong">
         {gloss}
       </Text>
-      {example && <Example text={example} language={language} />}
+      {example && (
+        <SpokenPanel overline={t('example')} text={example} language={language}>
+          <Text variant="label" accessibilityLanguage={language}>
+            {example}
+          </Text>
+        </SpokenPanel>
+      )}
     </>
   );
 }
@@ -71,18 +61,9 @@ export function SaveEntryButton({ entry, language }) {
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createStyles(({ spacing }) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   labels: { flex: 1, gap: spacing.xs },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   tappedForm: { flexShrink: 1 },
-  example: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    padding: spacing.md,
-    paddingRight: spacing.sm,
-    backgroundColor: colors.primaryTint,
-    borderRadius: radii.input,
-  },
 }));

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Confetti } from './Confetti';
 import { FadeIn, FeatureCard, KkachiPortrait, Text } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
+import { Confetti } from './Confetti';
 
 /** Celebrates a can-do or a daily target that this answer reached. Renders nothing otherwise. */
 export function Celebration({ result }) {

@@ -30,9 +30,8 @@ export function ExitSheet({ attemptId, onLeave, onClose }) {
       footer={
         <>
           <Button label={t('exit.save')} onPress={onLeave} />
-          <Button variant="text" label={t('exit.stay')} onPress={onClose} />
+          <Button variant="tonal" label={t('exit.stay')} onPress={onClose} />
           <Button
-            isCompact
             variant="dangerText"
             label={t('exit.discard')}
             isLoading={isLoading}

@@ -2,14 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SpeakButton } from '../../../shared/audio';
+import { Card, IconButton, Pill, Text } from '../../../shared/components';
+import { createStyles } from '../../../shared/theme';
+import { getAlternativeKind, getAlternativeMarks } from '../alternatives';
+import { isMissedObjective } from '../textMarks';
 import { Correction } from './Correction';
 import { FeedbackMenu } from './FeedbackMenu';
 import { SaveButton } from './SaveButton';
 import { SpokenExample } from './SpokenExample';
 import { TargetText } from './TargetText';
-import { SpeakButton } from '../../../shared/audio';
-import { Card, IconButton, Pill, Text } from '../../../shared/components';
-import { createStyles } from '../../../shared/theme';
 
 function getFootnoteKey(item) {
   if (item.isReported) return 'feedback.reported';
@@ -32,7 +34,7 @@ export function FeedbackCard({ item, language, sendReport, onSavedChange, onRepo
   const { t } = useTranslation('practice');
   const styles = useStyles();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const isMissedObjective = item.errorClass === 'objective';
+  const alternativeKind = getAlternativeKind(item);
   const footnoteKey = getFootnoteKey(item);
 
   return (
@@ -54,7 +56,7 @@ export function FeedbackCard({ item, language, sendReport, onSavedChange, onRepo
         />
       </View>
       <View style={styles.correctionRow}>
-        {isMissedObjective ? (
+        {isMissedObjective(item) ? (
           <View style={styles.fill}>
             <Text variant="overline">{t('feedback.couldSay')}</Text>
             <TargetText text={item.corrected} language={language} variant="subheading" />
@@ -62,15 +64,18 @@ export function FeedbackCard({ item, language, sendReport, onSavedChange, onRepo
         ) : (
           <Correction item={item} language={language} style={styles.fill} />
         )}
-        <SpeakButton text={item.corrected} language={language} size={36} style={styles.play} />
+        {alternativeKind !== 'wholeSentence' && (
+          <SpeakButton text={item.corrected} language={language} size={36} style={styles.play} />
+        )}
       </View>
       <Text variant="small" canHoldHangul={language === 'ko'}>
         {item.reason}
       </Text>
-      {item.alternative !== item.corrected && (
+      {alternativeKind && (
         <SpokenExample
-          overline={t(isMissedObjective ? 'feedback.anotherWay' : 'feedback.moreNatural')}
+          overline={t(`feedback.${alternativeKind}`)}
           text={item.alternative}
+          marks={getAlternativeMarks(item)}
           language={language}
         />
       )}

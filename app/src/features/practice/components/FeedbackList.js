@@ -1,12 +1,13 @@
+import { FadeIn } from '../../../shared/components';
+import { mergeMissedObjectives } from '../alternatives';
 import { getItemsWithContext } from '../textMarks';
 import { FeedbackCard } from './FeedbackCard';
-import { FadeIn } from '../../../shared/components';
 
 const STAGGER_MS = 70;
 
 /** The cards of `answer`, connected to the loop's save and report actions. */
 export function FeedbackList({ answer, language, loop }) {
-  return getItemsWithContext(answer)
+  return mergeMissedObjectives(getItemsWithContext(answer))
     .map(loop.applyItemChanges)
     .map((item, index) => (
       <FadeIn key={item.id} delayMs={index * STAGGER_MS}>

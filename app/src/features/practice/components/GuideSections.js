@@ -2,22 +2,26 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SaveButton } from './SaveButton';
-import { SpokenExample } from './SpokenExample';
-import { TargetText } from './TargetText';
 import { SpeakButton } from '../../../shared/audio';
 import { Card, Divider, Section, Text } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
+import { SaveButton } from './SaveButton';
+import { SpokenExample } from './SpokenExample';
+import { TargetText } from './TargetText';
+
+// Longer text takes the card's whole width, with its buttons below it.
+const LONG_LINE_LENGTH = 120;
 
 function TranslatedLine({ text, translation, language, children }) {
   const styles = useStyles();
+  const isLong = Math.max(text.length, translation.length) > LONG_LINE_LENGTH;
   return (
-    <View style={styles.line}>
-      <View style={styles.labels}>
+    <View style={!isLong && styles.line}>
+      <View style={isLong ? styles.longLabels : styles.labels}>
         <TargetText text={text} language={language} variant="label" />
         {translation !== text && <Text variant="small">{translation}</Text>}
       </View>
-      <View style={styles.actions}>
+      <View style={[styles.actions, isLong && styles.longActions]}>
         {children}
         <SpeakButton text={text} language={language} size={36} />
       </View>
@@ -99,6 +103,8 @@ const useStyles = createStyles(({ spacing }) => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   labels: { flex: 1, gap: 2 },
   actions: { flexDirection: 'row', marginRight: -spacing.xs },
+  longLabels: { gap: spacing.xs },
+  longActions: { alignSelf: 'flex-end', marginBottom: -spacing.xs },
   skill: { gap: spacing.xs },
   examples: { gap: spacing.sm },
 }));

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { StepBar } from './StepBar';
 import { RequestErrorState, Screen, Skeleton, SkeletonGroup } from '../../../shared/components';
 import { navigateBack } from '../../../shared/navigation';
+import { StepBar } from './StepBar';
 
 /** The loop before its attempt has arrived: a skeleton, or `error` with the next step. */
 export function LoopPlaceholder({ error, onRetry }) {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, Divider, IconCircle, ListRow } from '../../../shared/components';
+import { Card, Divider, ListRow } from '../../../shared/components';
+import { CanDoMarker } from './CanDoMarker';
 import { CountRing } from './CountRing';
 
 const RING_SIZE = 52;
@@ -11,19 +12,15 @@ export function LoopProgressCard({ canDo, day }) {
   const { statement, transferSuccesses, transferTries, requiredSuccesses, achievedAt } = canDo;
   return (
     <Card isPadded={false}>
-      {achievedAt ? (
-        <ListRow
-          leading={<IconCircle name="ribbon" tone="warning" size={RING_SIZE} />}
-          title={statement}
-          subtitle={t('canDo.achieved', { successCount: transferSuccesses, count: transferTries })}
-        />
-      ) : (
-        <ListRow
-          leading={<CountRing size={RING_SIZE} value={transferSuccesses} max={requiredSuccesses} />}
-          title={statement}
-          subtitle={t('canDo.remaining', { count: requiredSuccesses - transferSuccesses })}
-        />
-      )}
+      <ListRow
+        leading={<CanDoMarker canDo={canDo} size={RING_SIZE} />}
+        title={statement}
+        subtitle={
+          achievedAt
+            ? t('canDo.achieved', { successCount: transferSuccesses, count: transferTries })
+            : t('canDo.remaining', { count: requiredSuccesses - transferSuccesses })
+        }
+      />
       {day && (
         <>
           <Divider />

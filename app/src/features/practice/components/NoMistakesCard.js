@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SpokenExample } from './SpokenExample';
 import { Card, Kkachi, Text } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
+import { SpokenExample } from './SpokenExample';
 
 /** Names what was checked in an answer with no feedback items. It does not call the answer correct. */
 export function NoMistakesCard({ checkedErrorClasses, alternative, language }) {

@@ -1,13 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { TargetText } from './TargetText';
 
 import { SpeakButton } from '../../../shared/audio';
 import { Card, IconCircle, Text, useIsShortScreen } from '../../../shared/components';
 import { createStyles, useTheme } from '../../../shared/theme';
+import { TargetText } from './TargetText';
 
 const LONG_PROMPT_LENGTH = 110;
 

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getItemsWithContext } from '../textMarks';
+import { Button, Card, Divider, Notice, Text } from '../../../shared/components';
+import { getItemsWithContext, isMissedObjective } from '../textMarks';
 import { Correction } from './Correction';
 import { ObjectiveList } from './ObjectiveList';
 import { SpokenExample } from './SpokenExample';
-import { Button, Card, Notice, Text } from '../../../shared/components';
 
 /** What to aim for in Rebuild. The model answer opens on request and never while recording. */
 export function RebuildHints({ attempt, isRecording }) {
@@ -16,14 +16,15 @@ export function RebuildHints({ attempt, isRecording }) {
   const { guide } = attempt.think;
   const answer = attempt.rebuild?.answer ?? attempt.think.answer;
   const corrections = (answer ? getItemsWithContext(answer) : []).filter(
-    (item) => item.confirmed && item.errorClass !== 'objective',
+    (item) => item.confirmed && !isMissedObjective(item),
   );
   const objectives =
     answer?.objectives ?? guide.objectiveLabels.map((label) => ({ label, isMet: false }));
 
   function renderModelAnswer() {
-    if (isRecording)
+    if (isRecording) {
       return <Notice icon="eye-off-outline" message={t('rebuild.modelAnswerHidden')} />;
+    }
     if (isModelAnswerOpen) {
       return (
         <SpokenExample
@@ -52,6 +53,7 @@ export function RebuildHints({ attempt, isRecording }) {
       {corrections.map((item) => (
         <Correction key={item.id} item={item} language={language} variant="subheading" />
       ))}
+      {corrections.length > 0 && <Divider />}
       <ObjectiveList objectives={objectives} />
       {renderModelAnswer()}
     </Card>

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
 
-import { ScoreRing } from './ScoreRing';
 import { playSuccessHaptic } from '../../../shared/audio';
 import { Text, useAnnouncement } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
+import { ScoreRing } from './ScoreRing';
 
 export function ResultHeader({ score, previousScore, title, message }) {
   const styles = useStyles();

@@ -1,25 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { ListenButton } from '../../../shared/audio';
-import {
-  ActionRow,
-  Button,
-  Card,
-  Divider,
-  Screen,
-  Section,
-  Text,
-  useToast,
-} from '../../../shared/components';
-import { createStyles } from '../../../shared/theme';
+import { ActionRow, Button, Card, Screen, Section, useToast } from '../../../shared/components';
+import { AnswerComparison } from '../components/AnswerComparison';
 import { FeedbackList } from '../components/FeedbackList';
 import { ObjectiveList } from '../components/ObjectiveList';
 import { ResultHeader } from '../components/ResultHeader';
 import { ScoreCapNotice, ScoreParts } from '../components/ScoreParts';
-import { TargetText } from '../components/TargetText';
-import { getFeedbackMarks } from '../textMarks';
 
 const LARGE_GAIN = 15;
 
@@ -41,60 +28,6 @@ function describeRebuild(t, { answer, points }) {
     });
   }
   return t(answer.score.isPassed ? 'rebuildResult.ready' : 'rebuildResult.keepGoing');
-}
-
-function TryLine({ title, isTyped, recording, children }) {
-  const { t } = useTranslation('practice');
-  const styles = useStyles();
-  return (
-    <View style={styles.tryLine}>
-      <View style={styles.tryHeader}>
-        <Text variant="overline" style={styles.fill}>
-          {isTyped ? `${title} · ${t('transcript.typed')}` : title}
-        </Text>
-        {!isTyped && recording && <ListenButton recording={recording} style={styles.listen} />}
-      </View>
-      {children}
-    </View>
-  );
-}
-
-function Comparison({ attempt, recordings }) {
-  const { t } = useTranslation('practice');
-  const { answer, changedSpans } = attempt.rebuild;
-  const firstAnswer = attempt.think.answer;
-  const language = attempt.situation.lang;
-  // A highlight reads as praise, so a change that lowered the score gets none.
-  const isImproved = firstAnswer && answer.score.total >= firstAnswer.score.total;
-  const changeMarks = isImproved ? changedSpans.map((span) => ({ ...span, kind: 'changed' })) : [];
-  return (
-    <Card>
-      {firstAnswer && (
-        <>
-          <TryLine
-            title={t('rebuildResult.firstTry')}
-            isTyped={firstAnswer.isTyped}
-            recording={recordings.say}
-          >
-            <TargetText text={firstAnswer.transcript} language={language} variant="body" />
-          </TryLine>
-          <Divider />
-        </>
-      )}
-      <TryLine
-        title={t('rebuildResult.now')}
-        isTyped={answer.isTyped}
-        recording={recordings.rebuild}
-      >
-        <TargetText
-          text={answer.transcript}
-          language={language}
-          variant="subheading"
-          marks={[...getFeedbackMarks(answer.items), ...changeMarks]}
-        />
-      </TryLine>
-    </Card>
-  );
 }
 
 function RebuildActions({ loop, isPassed, onLeave }) {
@@ -151,7 +84,7 @@ export function RebuildResultStep({ header, loop, onLeave }) {
         message={describeRebuild(t, attempt.rebuild)}
       />
       <ScoreCapNotice score={answer.score} />
-      <Comparison attempt={attempt} recordings={loop.sentRecordings} />
+      <AnswerComparison attempt={attempt} recordings={loop.sentRecordings} />
       <Card>
         <ObjectiveList objectives={answer.objectives} />
       </Card>
@@ -164,10 +97,3 @@ export function RebuildResultStep({ header, loop, onLeave }) {
     </Screen>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  fill: { flex: 1 },
-  tryLine: { gap: spacing.xs },
-  tryHeader: { flexDirection: 'row', alignItems: 'center' },
-  listen: { marginVertical: -spacing.md, marginRight: -spacing.md },
-}));

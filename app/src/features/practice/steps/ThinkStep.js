@@ -5,12 +5,14 @@ import { View } from 'react-native';
 import { Button, Divider, Header, Kkachi, Screen } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
 import { DictionaryHint, DictionarySheet } from '../../dictionary';
+import { getAnswerAlternative } from '../alternatives';
 import { FeedbackList } from '../components/FeedbackList';
 import { ModelAnswerSection, SkillSection, TranslationSection } from '../components/GuideSections';
 import { MisheardSheet } from '../components/MisheardSheet';
 import { NoMistakesCard } from '../components/NoMistakesCard';
 import { ObjectiveList } from '../components/ObjectiveList';
 import { ScoreCapNotice, ScoreParts } from '../components/ScoreParts';
+import { SpokenExample } from '../components/SpokenExample';
 import { WordPressContext } from '../components/TargetText';
 import { Transcript } from '../components/Transcript';
 
@@ -18,6 +20,7 @@ function SayFeedback({ loop, answer, language }) {
   const { t } = useTranslation('practice');
   const styles = useStyles();
   const [isMisheardSheetOpen, setIsMisheardSheetOpen] = useState(false);
+  const alternative = getAnswerAlternative(answer);
   const canReplaceTranscript = !answer.isTyped && loop.attempt.step === 'think';
 
   return (
@@ -41,6 +44,13 @@ function SayFeedback({ loop, answer, language }) {
         <NoMistakesCard
           checkedErrorClasses={answer.checkedErrorClasses}
           alternative={answer.alternative}
+          language={language}
+        />
+      )}
+      {answer.items.length > 0 && alternative && (
+        <SpokenExample
+          overline={t('feedback.naturalAnswer')}
+          text={alternative}
           language={language}
         />
       )}

@@ -2,10 +2,11 @@ import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Svg from 'react-native-svg';
 
 import { Card, Divider, IconButton, Text, announceText } from '../../../shared/components';
 import { createStyles, useTheme } from '../../../shared/theme';
-import { ActivityChart, SERIES_COLORS } from './ActivityChart';
+import { ActivityChart, SERIES_COLORS, TargetLine } from './ActivityChart';
 
 const hasActivity = (day) => day.loopsCompleted > 0 || day.successfulReuses > 0;
 const formatDay = (t, day) => t('chart.date', { date: dayjs(day.date).toDate() });
@@ -78,7 +79,9 @@ export function ActivityCard({ days }) {
         <View aria-hidden style={styles.row}>
           <Text variant="caption">{t('date', { date: dayjs(days[0].date).toDate() })}</Text>
           <View style={styles.legendEntry}>
-            <View style={styles.targetLine} />
+            <Svg width={17} height={2}>
+              <TargetLine width={17} y={1} />
+            </Svg>
             <Text variant="caption">{t('chart.target', { dailyTarget })}</Text>
           </View>
           <Text variant="caption">{t('chart.today')}</Text>
@@ -111,7 +114,7 @@ export function ActivityCard({ days }) {
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createStyles(({ radii, spacing }) => ({
   chart: { gap: spacing.sm, padding: spacing.lg, paddingBottom: spacing.md },
   row: {
     flexDirection: 'row',
@@ -123,7 +126,6 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   legend: { flexDirection: 'row', gap: spacing.sm },
   legendEntry: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   swatch: { width: 10, height: 10, borderRadius: radii.round },
-  targetLine: { width: 16, height: 1, backgroundColor: colors.controlBorder },
   selection: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
   day: { flex: 1 },
 }));

@@ -1,19 +1,29 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import Svg, { G, Line, Rect } from 'react-native-svg';
+import Svg, { Circle, G, Line, Rect } from 'react-native-svg';
 
 import { createStyles, useTheme } from '../../../shared/theme';
 
 export const SERIES_COLORS = { reuses: 'primaryText', loops: 'chartSecondary' };
 
-const CHART_HEIGHT = 116;
-const VERTICAL_PADDING = 4;
+const CHART_HEIGHT = 120;
+const TOP_PADDING = 4;
+const BASELINE_Y = 108;
+const MARKER_RADIUS = 3.5;
 const EMPTY_BAR_HEIGHT = 3;
 const BAR_WIDTH_RATIO = 0.68;
 
+/** The dashed line of the daily target, for use inside an `Svg`. */
+export function TargetLine({ width, y }) {
+  const { colors } = useTheme();
+  return (
+    <Line x1={0} x2={width} y1={y} y2={y} stroke={colors.controlBorder} strokeDasharray={[3, 4]} />
+  );
+}
+
 /**
  * A bar of loops and a bar of successful reuses for each day, under the line of `dailyTarget`.
- * A bar is too narrow for a finger, so a touch anywhere selects the nearest day.
+ * A bar is too narrow for a finger, so a touch anywhere selects the nearest day, which gets a dot.
  */
 export function ActivityChart({ days, dailyTarget, selectedIndex, label, onSelect }) {
   const { colors } = useTheme();
@@ -21,9 +31,8 @@ export function ActivityChart({ days, dailyTarget, selectedIndex, label, onSelec
   const [width, setWidth] = useState(0);
 
   const counts = days.flatMap((day) => [day.loopsCompleted, day.successfulReuses]);
-  const unitHeight = (CHART_HEIGHT - 2 * VERTICAL_PADDING) / Math.max(dailyTarget, ...counts);
-  const baseline = CHART_HEIGHT - VERTICAL_PADDING;
-  const targetY = baseline - dailyTarget * unitHeight;
+  const unitHeight = (BASELINE_Y - TOP_PADDING) / Math.max(dailyTarget, ...counts);
+  const targetY = BASELINE_Y - dailyTarget * unitHeight;
   const columnWidth = width / days.length;
   const barWidth = columnWidth * BAR_WIDTH_RATIO;
 
@@ -39,7 +48,7 @@ export function ActivityChart({ days, dailyTarget, selectedIndex, label, onSelec
     return (
       <Rect
         x={x}
-        y={baseline - height}
+        y={BASELINE_Y - height}
         width={barWidth}
         height={height}
         rx={radius}
@@ -60,23 +69,13 @@ export function ActivityChart({ days, dailyTarget, selectedIndex, label, onSelec
     >
       <View style={styles.drawing}>
         <Svg width={width} height={CHART_HEIGHT}>
-          <Rect
-            x={selectedIndex * columnWidth + 0.5}
-            y={0.5}
-            width={Math.max(columnWidth - 1, 0)}
-            height={CHART_HEIGHT - 1}
-            rx={columnWidth / 2}
-            fill={colors.headingTint}
-            stroke={colors.controlBorder}
+          <Circle
+            cx={(selectedIndex + 0.5) * columnWidth}
+            cy={CHART_HEIGHT - MARKER_RADIUS}
+            r={MARKER_RADIUS}
+            fill={colors.heading}
           />
-          <Line
-            x1={0}
-            x2={width}
-            y1={targetY}
-            y2={targetY}
-            stroke={colors.controlBorder}
-            strokeDasharray={[3, 4]}
-          />
+          <TargetLine width={width} y={targetY} />
           {days.map((day, index) => (
             <G key={day.date}>
               {renderBar(index, EMPTY_BAR_HEIGHT, 'track')}

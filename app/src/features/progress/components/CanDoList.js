@@ -1,28 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, ListRow, Notice, Section } from '../../../shared/components';
-import { openCanDo } from '../openCanDo';
-import { CanDoMarker } from './CanDoMarker';
+import { Button, Notice, Section } from '../../../shared/components';
+import { CanDoCard } from './CanDoCard';
 
 const COLLAPSED_COUNT = 4;
-
-function describeCanDo(t, canDo, isNext) {
-  const { achievedAt, evidenceCount, transferRate, transferSuccesses, transferTries } = canDo;
-  const status = [
-    achievedAt && t('canDo.achieved'),
-    t('canDo.evidenceCount', { count: evidenceCount }),
-  ];
-  const transfers = [
-    transferTries > 0 &&
-      t('canDo.tries', { successCount: transferSuccesses, count: transferTries, transferRate }),
-    isNext && t('canDo.next'),
-  ];
-  return [status, transfers]
-    .map((parts) => parts.filter(Boolean).join(' · '))
-    .filter(Boolean)
-    .join('\n');
-}
 
 export function CanDoList({ canDos, nextSkillTag }) {
   const { t } = useTranslation('progress');
@@ -34,14 +16,7 @@ export function CanDoList({ canDos, nextSkillTag }) {
     <Section title={t('canDo.title')}>
       {canDos.length === 0 && <Notice message={t('canDo.none')} />}
       {visibleCanDos.map((canDo) => (
-        <Card key={canDo.skillTag} isPadded={false}>
-          <ListRow
-            leading={<CanDoMarker canDo={canDo} size={48} />}
-            title={canDo.statement}
-            subtitle={describeCanDo(t, canDo, canDo.skillTag === nextSkillTag)}
-            onPress={() => openCanDo(canDo.skillTag)}
-          />
-        </Card>
+        <CanDoCard key={canDo.skillTag} canDo={canDo} isNext={canDo.skillTag === nextSkillTag} />
       ))}
       {visibleCanDos.length < canDos.length && (
         <Button

@@ -26,7 +26,9 @@ function MistakeRow({ mistake, maxCount }) {
       </View>
       <ProgressBar value={attemptCount} max={maxCount} color="accent" height={6} />
       <Text variant="small" canHoldHangul>
-        <Text color="error">{original}</Text>
+        <Text color="error" style={styles.struck}>
+          {original}
+        </Text>
         {'  →  '}
         <Text color="primaryText" weight="semibold">
           {corrected}
@@ -61,4 +63,5 @@ const useStyles = createStyles(({ spacing }) => ({
   mistake: { gap: spacing.xs + 2 },
   labels: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flex: 1 },
+  struck: { textDecorationLine: 'line-through' },
 }));

@@ -15,8 +15,8 @@ import {
 import { navigateBack } from '../../../shared/navigation';
 import { RefreshError } from '../../../shared/offline';
 import { createStyles } from '../../../shared/theme';
+import { CanDoMarker } from '../../practice';
 import { useGetCanDoQuery } from '../api';
-import { CanDoMarker } from '../components/CanDoMarker';
 import { EvidencePage } from '../components/EvidencePage';
 import { createRateStatistic, StatisticsRow } from '../components/StatisticsRow';
 

@@ -1,5 +1,5 @@
 import { IconCircle } from '../../../shared/components';
-import { CountRing } from '../../practice';
+import { CountRing } from './CountRing';
 
 /** The badge of an achieved can-do, or the ring of its successes so far. */
 export function CanDoMarker({ canDo, size }) {
