@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useErrorMessage } from '../../../shared/api';
-import { Card, ListRow, Notice } from '../../../shared/components';
+import { ListCard, ListRow, Notice } from '../../../shared/components';
 import { feedbackShown, selectArrivals } from '../arrivalsSlice';
 import { selectAnswerEntries, withdrawAnswer } from '../submitAnswer';
 
@@ -27,14 +27,14 @@ function QueuedAnswer({ entry: { payload, recordingId, refusal } }) {
     );
   }
   return (
-    <Card isPadded={false}>
+    <ListCard>
       <ListRow
         icon="cloud-upload-outline"
         tone="neutral"
         title={t(`deliveries.queued.${recordingId ? 'voice' : 'text'}`)}
         subtitle={situationTitle}
       />
-    </Card>
+    </ListCard>
   );
 }
 
@@ -53,14 +53,14 @@ export function AnswerDeliveries() {
   return (
     <>
       {Object.entries(titlesByAttemptId).map(([attemptId, situationTitle]) => (
-        <Card key={attemptId} isPadded={false}>
+        <ListCard key={attemptId}>
           <ListRow
             icon="sparkles"
             title={t('deliveries.arrived')}
             subtitle={situationTitle}
             onPress={() => openFeedback(attemptId)}
           />
-        </Card>
+        </ListCard>
       ))}
       {entries.map((entry) => (
         <QueuedAnswer key={entry.id} entry={entry} />

@@ -30,7 +30,7 @@ export function ExitSheet({ attemptId, onLeave, onClose }) {
       footer={
         <>
           <Button label={t('exit.save')} onPress={onLeave} />
-          <Button variant="tonal" label={t('exit.stay')} onPress={onClose} />
+          <Button variant="text" label={t('exit.stay')} onPress={onClose} />
           <Button
             variant="dangerText"
             label={t('exit.discard')}

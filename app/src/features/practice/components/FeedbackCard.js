@@ -49,11 +49,6 @@ export function FeedbackCard({ item, language, sendReport, onSavedChange, onRepo
           )}
         </View>
         <SaveButton text={item.corrected} isSaved={item.isSaved} onChange={onSavedChange} />
-        <IconButton
-          icon="ellipsis-horizontal"
-          label={t('feedback.openMenu', { text: item.corrected })}
-          onPress={() => setIsMenuOpen(true)}
-        />
       </View>
       <View style={styles.correctionRow}>
         {isMissedObjective(item) ? (
@@ -79,7 +74,16 @@ export function FeedbackCard({ item, language, sendReport, onSavedChange, onRepo
           language={language}
         />
       )}
-      {footnoteKey && <Text variant="caption">{t(footnoteKey)}</Text>}
+      <View style={styles.footer}>
+        <Text variant="caption" style={styles.fill}>
+          {footnoteKey && t(footnoteKey)}
+        </Text>
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t('feedback.openMenu', { text: item.corrected })}
+          onPress={() => setIsMenuOpen(true)}
+        />
+      </View>
       {isMenuOpen && (
         <FeedbackMenu
           item={item}
@@ -106,6 +110,13 @@ const useStyles = createStyles(({ spacing }) => ({
     flexWrap: 'wrap',
     gap: spacing.xs + 2,
     paddingVertical: spacing.sm,
+  },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.md,
+    marginRight: -spacing.xs,
   },
   correctionRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   play: { marginRight: -spacing.xs, marginVertical: -spacing.xs },

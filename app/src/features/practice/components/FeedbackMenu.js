@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { useErrorMessage } from '../../../shared/api';
-import { BottomSheet, Card, Divider, ListRow, Notice, useToast } from '../../../shared/components';
+import { BottomSheet, ListCard, ListRow, Notice, useToast } from '../../../shared/components';
 import { practiceApi } from '../api';
 
 /**
@@ -59,7 +59,7 @@ export function FeedbackMenu({
     <BottomSheet isVisible title={t(`${textPrefix}.title`)} onClose={onClose}>
       {error && <Notice tone="error" message={getErrorMessage(error)} />}
       {item.willAutoSave && (
-        <Card isPadded={false}>
+        <ListCard>
           <ListRow
             icon="remove-circle-outline"
             tone="neutral"
@@ -67,13 +67,12 @@ export function FeedbackMenu({
             trailing={null}
             onPress={excludeFromReview}
           />
-        </Card>
+        </ListCard>
       )}
-      <Card isPadded={false}>
+      <ListCard>
         <ListRow icon="flag-outline" tone="warning" {...getReportProps('wrong')} />
-        <Divider />
         <ListRow icon="warning-outline" tone="warning" {...getReportProps('offensive')} />
-      </Card>
+      </ListCard>
     </BottomSheet>
   );
 }

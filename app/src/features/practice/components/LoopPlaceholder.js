@@ -1,9 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { RequestErrorState, Screen, Skeleton, SkeletonGroup } from '../../../shared/components';
+import {
+  Card,
+  RequestErrorState,
+  Screen,
+  Skeleton,
+  SkeletonGroup,
+  SkeletonText,
+} from '../../../shared/components';
 import { navigateBack } from '../../../shared/navigation';
-import { StepBar } from './StepBar';
+import { LoopHeader } from './LoopHeader';
 
 /** The loop before its attempt has arrived: a skeleton, or `error` with the next step. */
 export function LoopPlaceholder({ error, onRetry }) {
@@ -14,13 +21,18 @@ export function LoopPlaceholder({ error, onRetry }) {
       : { onRetry };
 
   return (
-    <Screen header={<StepBar onClose={navigateBack} />}>
+    <Screen header={<LoopHeader onClose={navigateBack} />}>
       {error ? (
         <RequestErrorState error={error} {...nextStepProps} />
       ) : (
         <SkeletonGroup style={styles.skeleton}>
-          <Skeleton height={280} radius={20} />
-          <Skeleton width={96} height={96} radius={48} />
+          <Card>
+            <Skeleton width={48} height={48} radius={24} />
+            <SkeletonText />
+            <Skeleton width="70%" height={56} />
+            <Skeleton height={44} />
+          </Card>
+          <Skeleton width={96} height={96} radius={48} style={styles.recordButton} />
         </SkeletonGroup>
       )}
     </Screen>
@@ -28,5 +40,6 @@ export function LoopPlaceholder({ error, onRetry }) {
 }
 
 const styles = StyleSheet.create({
-  skeleton: { flex: 1, alignItems: 'center', justifyContent: 'space-between', paddingBottom: 80 },
+  skeleton: { flex: 1, justifyContent: 'space-between', paddingBottom: 80 },
+  recordButton: { alignSelf: 'center' },
 });

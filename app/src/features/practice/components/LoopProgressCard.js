@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, Divider, ListRow } from '../../../shared/components';
+import { ListCard, ListRow } from '../../../shared/components';
 import { CanDoMarker } from './CanDoMarker';
 import { CountRing } from './CountRing';
 
@@ -11,7 +11,7 @@ export function LoopProgressCard({ canDo, day }) {
   const { t } = useTranslation('practice');
   const { statement, transferSuccesses, transferTries, requiredSuccesses, achievedAt } = canDo;
   return (
-    <Card isPadded={false}>
+    <ListCard>
       <ListRow
         leading={<CanDoMarker canDo={canDo} size={RING_SIZE} />}
         title={statement}
@@ -22,21 +22,16 @@ export function LoopProgressCard({ canDo, day }) {
         }
       />
       {day && (
-        <>
-          <Divider />
-          <ListRow
-            leading={
-              <CountRing size={RING_SIZE} value={day.loopsCompleted} max={day.dailyTarget} />
-            }
-            title={t('day.title')}
-            subtitle={
-              day.isTargetMet
-                ? t('day.met')
-                : t('day.remaining', { count: day.dailyTarget - day.loopsCompleted })
-            }
-          />
-        </>
+        <ListRow
+          leading={<CountRing size={RING_SIZE} value={day.loopsCompleted} max={day.dailyTarget} />}
+          title={t('day.title')}
+          subtitle={
+            day.isTargetMet
+              ? t('day.met')
+              : t('day.remaining', { count: day.dailyTarget - day.loopsCompleted })
+          }
+        />
       )}
-    </Card>
+    </ListCard>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, Card, Divider, ListRow, Text } from '../../../shared/components';
+import { BottomSheet, ListCard, ListRow, Text } from '../../../shared/components';
 
 /** Offers the two ways to replace a wrong transcript. `onSelect` receives `voice` or `text`. */
 export function MisheardSheet({ isVisible, onSelect, onClose }) {
@@ -8,20 +8,19 @@ export function MisheardSheet({ isVisible, onSelect, onClose }) {
   return (
     <BottomSheet isVisible={isVisible} title={t('misheard.title')} onClose={onClose}>
       <Text>{t('misheard.message')}</Text>
-      <Card isPadded={false}>
+      <ListCard>
         <ListRow
           icon="mic-outline"
           title={t('audio:recordAgain')}
           onPress={() => onSelect('voice')}
         />
-        <Divider />
         <ListRow
           icon="create-outline"
           title={t('misheard.edit')}
           subtitle={t('misheard.editNote')}
           onPress={() => onSelect('text')}
         />
-      </Card>
+      </ListCard>
     </BottomSheet>
   );
 }

@@ -20,10 +20,10 @@ export function NoMistakesCard({ checkedErrorClasses, alternative, language }) {
           {t('noMistakes.title')}
         </Text>
       </View>
-      {checks !== '' && <Text variant="small">{t('noMistakes.checked', { checks })}</Text>}
       {alternative && (
         <SpokenExample overline={t('feedback.anotherWay')} text={alternative} language={language} />
       )}
+      {checks !== '' && <Text variant="caption">{t('noMistakes.checked', { checks })}</Text>}
     </Card>
   );
 }

@@ -10,8 +10,14 @@ import { TargetText } from './TargetText';
 
 const LONG_PROMPT_LENGTH = 110;
 
+/** Returns the text variant of `promptText`: one size down when it is long, and one when `isCompact`. */
+export function getPromptVariant(promptText, isCompact) {
+  if (promptText.length > LONG_PROMPT_LENGTH) return isCompact ? 'label' : 'subheading';
+  return isCompact ? 'subheading' : 'target';
+}
+
 /** The situation in the target language, with no translation. */
-export function PromptCard({ situation }) {
+export function PromptCard({ situation, isRecording }) {
   const { t } = useTranslation('practice');
   const { colors } = useTheme();
   const styles = useStyles();
@@ -19,7 +25,8 @@ export function PromptCard({ situation }) {
   // The keyboard and the text field leave room for the prompt only.
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const { lang: language, promptText, openingLine } = situation;
-  const isDense = isShortScreen || isKeyboardVisible || promptText.length > LONG_PROMPT_LENGTH;
+  // On a short screen the recorder's waveform takes the space of the playback buttons.
+  const hasPlayback = !(isShortScreen && isRecording);
   const spokenText = `${promptText}\n${openingLine}`;
 
   return (
@@ -44,7 +51,7 @@ export function PromptCard({ situation }) {
         <TargetText
           text={promptText}
           language={language}
-          variant={isDense ? 'subheading' : 'target'}
+          variant={getPromptVariant(promptText, isShortScreen || isKeyboardVisible)}
         />
         <View style={styles.partner}>
           <IconCircle name="person" tone="neutral" size={36} />
@@ -53,21 +60,23 @@ export function PromptCard({ situation }) {
             <TargetText text={openingLine} language={language} variant="label" />
           </View>
         </View>
-        <View style={styles.playback}>
-          <SpeakButton
-            text={spokenText}
-            language={language}
-            label={t('prompt.listen')}
-            style={styles.fill}
-          />
-          <SpeakButton
-            isSlow
-            text={spokenText}
-            language={language}
-            label={t('prompt.listenSlowly')}
-            style={styles.fill}
-          />
-        </View>
+        {hasPlayback && (
+          <View style={styles.playback}>
+            <SpeakButton
+              text={spokenText}
+              language={language}
+              label={t('prompt.listen')}
+              style={styles.fill}
+            />
+            <SpeakButton
+              isSlow
+              text={spokenText}
+              language={language}
+              label={t('prompt.listenSlowly')}
+              style={styles.fill}
+            />
+          </View>
+        )}
       </View>
     </Card>
   );

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ListenButton } from '../../../shared/audio';
-import { Pill, Text } from '../../../shared/components';
+import { Pill, Text, useIsShortScreen } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
 import { getFeedbackMarks } from '../textMarks';
 import { TargetText } from './TargetText';
@@ -14,6 +14,7 @@ export function Transcript({ answer, language, recording, children }) {
   const { t } = useTranslation('practice');
   const styles = useStyles();
   const { transcript, isTyped, items } = answer;
+  const isDense = useIsShortScreen() || transcript.length > LONG_TRANSCRIPT_LENGTH;
   return (
     <View>
       <View style={styles.header}>
@@ -27,7 +28,7 @@ export function Transcript({ answer, language, recording, children }) {
         text={transcript}
         language={language}
         marks={getFeedbackMarks(items)}
-        variant={transcript.length > LONG_TRANSCRIPT_LENGTH ? 'subheading' : 'target'}
+        variant={isDense ? 'subheading' : 'target'}
       />
       {children}
     </View>

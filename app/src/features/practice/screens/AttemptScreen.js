@@ -6,7 +6,7 @@ import { useHardwareBack } from '../../../shared/useHardwareBack';
 import { practiceApi } from '../api';
 import { ExitSheet } from '../components/ExitSheet';
 import { LoopPlaceholder } from '../components/LoopPlaceholder';
-import { StepBar } from '../components/StepBar';
+import { LoopHeader } from '../components/LoopHeader';
 import { useLoop } from '../hooks/useLoop';
 import { getPreviousView } from '../loopMachine';
 import { AnswerStep } from '../steps/AnswerStep';
@@ -55,7 +55,7 @@ function Loop({ initialAttempt }) {
       <StepComponent
         key={loop.view}
         loop={loop}
-        header={<StepBar step={loop.step} onClose={requestExit} />}
+        header={<LoopHeader step={loop.step} onClose={requestExit} />}
         isSuspended={isExitSheetOpen}
         onLeave={navigateBack}
       />

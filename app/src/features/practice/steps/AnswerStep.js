@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { AnswerComposer } from '../../../shared/audio';
 import { Card, FadeIn, Notice, Pill, Screen, Text } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
-import { PromptCard } from '../components/PromptCard';
+import { PromptCard, getPromptVariant } from '../components/PromptCard';
 import { RebuildHints } from '../components/RebuildHints';
 import { FailureState, PendingState } from '../components/SubmissionState';
 import { TargetText } from '../components/TargetText';
@@ -21,14 +21,18 @@ function RebuildBrief({ attempt, isRecording }) {
         <Text variant="overline" role="heading">
           {t('rebuild.title')}
         </Text>
-        <TargetText text={promptText} language={language} variant="subheading" />
+        <TargetText
+          text={promptText}
+          language={language}
+          variant={getPromptVariant(promptText, true)}
+        />
       </Card>
       <RebuildHints attempt={attempt} isRecording={isRecording} />
     </>
   );
 }
 
-function LiveBrief({ live }) {
+function LiveBrief({ live, isRecording }) {
   const { t } = useTranslation('practice');
   const styles = useStyles();
   const { situation, misheardTranscript } = live;
@@ -46,7 +50,7 @@ function LiveBrief({ live }) {
           message={t('live.misheardMessage', { transcript: misheardTranscript })}
         />
       )}
-      <PromptCard situation={situation} />
+      <PromptCard situation={situation} isRecording={isRecording} />
     </>
   );
 }
@@ -102,9 +106,9 @@ export function AnswerStep({ header, loop, isSuspended }) {
       }
     >
       <FadeIn style={styles.brief}>
-        {step === 'say' && <PromptCard situation={attempt.situation} />}
+        {step === 'say' && <PromptCard situation={attempt.situation} isRecording={isRecording} />}
         {step === 'rebuild' && <RebuildBrief attempt={attempt} isRecording={isRecording} />}
-        {step === 'live' && <LiveBrief live={attempt.live} />}
+        {step === 'live' && <LiveBrief live={attempt.live} isRecording={isRecording} />}
       </FadeIn>
     </Screen>
   );

@@ -8,8 +8,8 @@ import {
   Card,
   Pill,
   RequestErrorNotice,
-  Skeleton,
   SkeletonGroup,
+  SkeletonText,
   Text,
 } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
@@ -65,7 +65,9 @@ export function EvidencePage({ skillTag, cursor }) {
   if (!page) {
     return (
       <SkeletonGroup>
-        <Skeleton height={120} radius={16} />
+        <Card>
+          <SkeletonText />
+        </Card>
       </SkeletonGroup>
     );
   }

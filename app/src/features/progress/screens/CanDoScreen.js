@@ -10,6 +10,8 @@ import {
   Section,
   Skeleton,
   SkeletonGroup,
+  SkeletonRows,
+  SkeletonText,
   Text,
 } from '../../../shared/components';
 import { navigateBack } from '../../../shared/navigation';
@@ -83,10 +85,14 @@ export function CanDoScreen() {
       {canDo && <CanDoContent canDo={canDo} />}
       {!canDo && !error && (
         <SkeletonGroup>
-          <Skeleton height={64} radius={16} />
-          <Skeleton height={76} radius={16} />
+          <SkeletonRows />
+          <Card>
+            <Skeleton height={44} />
+          </Card>
           <Skeleton width="40%" />
-          <Skeleton height={120} radius={16} />
+          <Card>
+            <SkeletonText />
+          </Card>
         </SkeletonGroup>
       )}
     </Screen>

@@ -5,12 +5,14 @@ import { View } from 'react-native';
 
 import { addDays, listDays } from '../../../shared/calendar';
 import {
+  Card,
   EmptyState,
   Header,
   Pill,
   Screen,
   Skeleton,
   SkeletonGroup,
+  SkeletonRows,
   useIsShortScreen,
 } from '../../../shared/components';
 import { RefreshError, useTabData } from '../../../shared/offline';
@@ -80,11 +82,16 @@ export function ProgressScreen() {
       {progress && <ProgressContent progress={progress} elapsedDays={elapsedDays} />}
       {!progress && !error && (
         <SkeletonGroup>
-          <Skeleton height={76} radius={16} />
-          <Skeleton height={256} radius={16} />
+          <Card>
+            <Skeleton height={44} />
+          </Card>
+          <Card>
+            <Skeleton width="40%" />
+            <Skeleton height={160} />
+            <Skeleton height={24} />
+          </Card>
           <Skeleton width="40%" />
-          <Skeleton height={72} radius={16} />
-          <Skeleton height={72} radius={16} />
+          <SkeletonRows rowCount={2} />
         </SkeletonGroup>
       )}
     </Screen>

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { Card, ListRow } from '../../../shared/components';
+import { ListCard, ListRow } from '../../../shared/components';
 import { formatNextReview } from '../dueDates';
 import { useDueItems } from '../hooks/useDueItems';
 import { useSyncOnFocus } from '../hooks/useSyncOnFocus';
@@ -22,7 +22,7 @@ export function DueReviewRow({ serverCount }) {
   }
 
   return (
-    <Card isPadded={false}>
+    <ListCard>
       <ListRow
         icon="albums-outline"
         tone={count > 0 ? 'warning' : 'primary'}
@@ -30,6 +30,6 @@ export function DueReviewRow({ serverCount }) {
         subtitle={getSubtitle()}
         onPress={() => router.navigate('/review')}
       />
-    </Card>
+    </ListCard>
   );
 }

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { RequestErrorState, Skeleton, SkeletonGroup } from '../../../shared/components';
+import { RequestErrorState, SkeletonGroup } from '../../../shared/components';
 import { selectReview, syncRequested } from '../reviewSlice';
 
-/** Shown before the first sync: skeletons of `heights`, or the error that stopped the sync. */
-export function ItemsPlaceholder({ heights }) {
+/** Shown before the first sync: the skeleton in `children`, or the error that stopped the sync. */
+export function ItemsPlaceholder({ children }) {
   const { t } = useTranslation('review');
   const dispatch = useDispatch();
   const { isSyncing, syncError } = useSelector(selectReview);
@@ -20,11 +20,5 @@ export function ItemsPlaceholder({ heights }) {
       />
     );
   }
-  return (
-    <SkeletonGroup>
-      {heights.map((height, index) => (
-        <Skeleton key={index} height={height} radius={16} />
-      ))}
-    </SkeletonGroup>
-  );
+  return <SkeletonGroup>{children}</SkeletonGroup>;
 }

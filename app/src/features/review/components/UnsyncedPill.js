@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { Pill } from '../../../shared/components';
+import { Pill, useIsShortScreen } from '../../../shared/components';
 import { selectIsSendingDelayed } from '../../../shared/outbox';
 import { selectReview } from '../reviewSlice';
 
@@ -12,8 +12,9 @@ export function UnsyncedPill() {
   const isUnsynced = useSelector(
     (state) => selectIsSendingDelayed(state) || selectReview(state).syncError !== null,
   );
+  const label = t(useIsShortScreen() ? 'savedOnDeviceShort' : 'savedOnDevice');
   if (!isUnsynced) return null;
-  return <Pill icon="cloud-offline-outline" label={t('savedOnDevice')} style={styles.pill} />;
+  return <Pill icon="cloud-offline-outline" label={label} style={styles.pill} />;
 }
 
 const styles = StyleSheet.create({ pill: { alignSelf: 'center', flexShrink: 1 } });

@@ -6,10 +6,13 @@ import { useSelector } from 'react-redux';
 import { playSuccessHaptic, playTapHaptic } from '../../../shared/audio';
 import {
   Button,
+  Card,
   EmptyState,
   ProgressBar,
   RequestErrorNotice,
   Screen,
+  Skeleton,
+  SkeletonText,
 } from '../../../shared/components';
 import { EditItemSheet } from '../components/EditItemSheet';
 import { GradeButtons } from '../components/GradeButtons';
@@ -25,8 +28,6 @@ import { useItemChange } from '../hooks/useItemChange';
 import { useSyncOnFocus } from '../hooks/useSyncOnFocus';
 import { gradeItem } from '../outboxHandlers';
 import { selectHasData } from '../selectors';
-
-const SKELETON_HEIGHTS = [8, 320, 52];
 
 function DueCard({ item, gradedCount, remainingCount, onGraded, onEdit }) {
   const { t } = useTranslation('review');
@@ -118,7 +119,15 @@ export function ReviewScreen() {
           {hasData ? (
             <NothingDue items={items} now={now} gradedCount={gradedCount} />
           ) : (
-            <ItemsPlaceholder heights={SKELETON_HEIGHTS} />
+            <ItemsPlaceholder>
+              <Skeleton height={8} />
+              <Card>
+                <Skeleton width="25%" height={28} />
+                <SkeletonText lineCount={2} />
+                <Skeleton height={140} />
+              </Card>
+              <Skeleton height={52} radius={16} />
+            </ItemsPlaceholder>
           )}
         </Screen>
       )}

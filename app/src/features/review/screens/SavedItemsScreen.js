@@ -4,7 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { EmptyState, NavigationBar, Screen, Text, TextField } from '../../../shared/components';
+import {
+  EmptyState,
+  NavigationBar,
+  Screen,
+  Skeleton,
+  SkeletonRows,
+  Text,
+  TextField,
+} from '../../../shared/components';
 import { navigateBack } from '../../../shared/navigation';
 import { createStyles } from '../../../shared/theme';
 import { EditItemSheet } from '../components/EditItemSheet';
@@ -15,8 +23,6 @@ import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useSyncOnFocus } from '../hooks/useSyncOnFocus';
 import { createItemSearch } from '../search';
 import { selectHasData, selectItems } from '../selectors';
-
-const SKELETON_HEIGHTS = [52, 104, 104, 104];
 
 function SearchableList({ items, onEdit }) {
   const { t } = useTranslation('review');
@@ -81,7 +87,12 @@ export function SavedItemsScreen() {
       header={<NavigationBar title={t('saved.title')} onBack={navigateBack} />}
     >
       <RefusalNotice />
-      {!hasData && <ItemsPlaceholder heights={SKELETON_HEIGHTS} />}
+      {!hasData && (
+        <ItemsPlaceholder>
+          <Skeleton height={52} />
+          <SkeletonRows rowCount={4} />
+        </ItemsPlaceholder>
+      )}
       {hasData && items.length > 0 && <SearchableList items={items} onEdit={setEditedItem} />}
       {hasData && items.length === 0 && (
         <EmptyState

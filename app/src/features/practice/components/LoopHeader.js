@@ -7,7 +7,7 @@ import { createStyles } from '../../../shared/theme';
 const STEPS = ['say', 'think', 'rebuild', 'live'];
 
 /** The close button and the four steps. Without `step`, none is current. */
-export function StepBar({ step, onClose }) {
+export function LoopHeader({ step, onClose }) {
   const { t } = useTranslation('practice');
   const styles = useStyles();
   const currentIndex = STEPS.indexOf(step);
