@@ -1,6 +1,7 @@
 const { randomUUID } = require('node:crypto');
 
 const { expect, test } = require('../support/fixtures');
+const { scrollToElement } = require('../support/layout');
 const { SITUATION_IDS, createLoopDriver } = require('../support/loop');
 const { blockServer, createCalendar, gradeCard, saveCards } = require('../support/review');
 
@@ -44,7 +45,7 @@ test('cards', async ({ page, t, capture, callApi, uiLang }) => {
   await createCalendar(page, callApi)(1);
   await page.goto('/');
   const dueRow = page.getByRole('button', { name: t('review:dueCount', { count: 5 }) });
-  await dueRow.scrollIntoViewIfNeeded();
+  await scrollToElement(dueRow);
   await capture('home');
   await dueRow.click();
   await capture('cue');
