@@ -1,6 +1,5 @@
 """Feedback from the language rules and the situation's rubric, without a language model."""
 
-import asyncio
 import gc
 from collections.abc import AsyncGenerator
 
@@ -15,6 +14,7 @@ from malmun.ai.solution import EvidenceScore, SolutionKey
 from malmun.ai.speech.recognizer import SpeechRecognizer
 from malmun.ai.speech.transcription import transcribe_upload
 from malmun.core.vocabulary import LANGUAGES, Language
+from malmun.language.executor import run_analysis
 
 
 class RuleAiProvider:
@@ -31,25 +31,25 @@ class RuleAiProvider:
         )
 
     async def analyse_transcript(self, transcript: Transcript, rubric: Rubric | None) -> Analysis:
-        return await asyncio.to_thread(build_analysis, transcript, rubric)
+        return await run_analysis(build_analysis, transcript, rubric)
 
     async def score_evidence(
         self, transcript: Transcript, key: SolutionKey, analysis: Analysis
     ) -> EvidenceScore:
-        return await asyncio.to_thread(scoring.score_evidence, transcript, key, analysis)
+        return await run_analysis(scoring.score_evidence, transcript, key, analysis)
 
     async def score_answer(
         self, transcript: Transcript, rubric: Rubric, analysis: Analysis
     ) -> Score:
-        return await asyncio.to_thread(scoring.score_answer, transcript, rubric, analysis)
+        return await run_analysis(scoring.score_answer, transcript, rubric, analysis)
 
     async def score_proficiency(
         self, transcript: Transcript, task: OpenTask, analysis: Analysis
     ) -> ProficiencyScore:
-        return await asyncio.to_thread(score_proficiency, transcript, task, analysis)
+        return await run_analysis(score_proficiency, transcript, task, analysis)
 
     async def stream_reply(self, request: ReplyRequest) -> AsyncGenerator[str]:
-        for sentence in await asyncio.to_thread(build_guided_reply, request):
+        for sentence in await run_analysis(build_guided_reply, request):
             yield sentence
 
     async def warm_up(self) -> None:

@@ -1,6 +1,5 @@
 """Starting, reading and deleting chats."""
 
-import asyncio
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
@@ -23,6 +22,7 @@ from malmun.core.pagination import PageRequest, fetch_page, order_newest_first
 from malmun.core.rate_limits import RateLimit
 from malmun.curriculum.models import Situation
 from malmun.curriculum.service import IS_ACTIVE_BASE_SITUATION
+from malmun.language.executor import run_analysis
 
 # A spoken turn counts twice: for its transcription and for its reply.
 CHAT_LIMIT = RateLimit("chat", timedelta(minutes=10), max_per_account=240, max_per_address=4800)
@@ -60,7 +60,7 @@ async def start_chat(
     if situation is None:
         raise NotFoundError(f"situation {request.situation_id} does not exist")
     await enforce_chat_limit(database, caller)
-    scene = await asyncio.to_thread(build_scene, situation)
+    scene = await run_analysis(build_scene, situation)
     await lock_account(database, caller)
     await database.execute(
         insert(ChatSession)

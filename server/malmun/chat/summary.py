@@ -1,6 +1,5 @@
 """The feedback after a chat, and saving and reporting its items."""
 
-import asyncio
 import time
 from uuid import UUID
 
@@ -18,6 +17,7 @@ from malmun.core.services import Services
 from malmun.core.settings import Settings
 from malmun.core.vocabulary import Language
 from malmun.curriculum.service import build_situation_rubric
+from malmun.language.executor import run_analysis
 from malmun.moderation.schemas import AiReportRequest
 from malmun.moderation.service import (
     AiOutput,
@@ -62,7 +62,7 @@ async def analyse_line(
             transcript, build_situation_rubric(situation)
         )
     # The chat's last line may have had no reply, so its objectives are not matched yet.
-    scene = await asyncio.to_thread(scenes.match_scene, chat, index, situation)
+    scene = await run_analysis(scenes.match_scene, chat, index, situation)
 
     chat = await lock_chat(database, caller, chat.id)
     stored_line = chat.lines[line.position]

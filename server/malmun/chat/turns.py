@@ -1,6 +1,5 @@
 """A learner's line and the partner's reply. No connection is held during an AI call."""
 
-import asyncio
 from contextlib import aclosing
 from uuid import UUID
 
@@ -21,6 +20,7 @@ from malmun.core.services import Services
 from malmun.core.settings import Settings
 from malmun.curriculum.models import Situation
 from malmun.curriculum.service import build_situation_rubric
+from malmun.language.executor import run_analysis
 from malmun.practice.evaluation import MAX_AUDIO_SECONDS, limit_ai_calls, transcribe_answer
 from malmun.realtime.registry import EventContext
 
@@ -92,16 +92,14 @@ async def reply_to_turn(context: EventContext, chat: ChatSession, turn_id: UUID)
     situation = await scenes.load_situation(database, chat.scenes[-1].situation_id)
     await database.commit()
 
-    scene = await asyncio.to_thread(scenes.match_scene, chat, len(chat.scenes) - 1, situation)
+    scene = await run_analysis(scenes.match_scene, chat, len(chat.scenes) - 1, situation)
     next_situation = None
     if chat.is_guided and scenes.is_scene_finished(scene):
         next_situation = await scenes.find_related_situation(database, chat, situation)
         await database.commit()
     request = build_reply_request(chat, scene, situation, next_situation is not None)
     reply_text = await stream_reply(context, turn_id, request)
-    next_scenes = (
-        [await asyncio.to_thread(scenes.build_scene, next_situation)] if next_situation else []
-    )
+    next_scenes = [await run_analysis(scenes.build_scene, next_situation)] if next_situation else []
 
     chat = await lock_chat(database, context.caller, chat.id)
     # A socket that resumed meanwhile requests its own reply, which is the one the learner hears.

@@ -1,4 +1,3 @@
-import asyncio
 from collections import ChainMap, defaultdict
 from uuid import UUID
 
@@ -18,6 +17,7 @@ from malmun.dictionary.schemas import (
     LookupRequest,
     LookupResponse,
 )
+from malmun.language.executor import run_analysis
 from malmun.review.card import Card
 from malmun.review.models import ReviewItem
 
@@ -82,8 +82,8 @@ async def look_up_word(
     database: AsyncSession, caller: Caller, request: LookupRequest
 ) -> LookupResponse:
     # The first call of each loads data for up to several seconds.
-    glossary = await asyncio.to_thread(get_glossary, request.lang)
-    analysis = await asyncio.to_thread(analyse_word, request.lang, request.text, request.index)
+    glossary = await run_analysis(get_glossary, request.lang)
+    analysis = await run_analysis(analyse_word, request.lang, request.text, request.index)
     imported_entries = await fetch_imported_entries(database, request.lang, analysis.lookup_keys)
     result = resolve_word(analysis, ChainMap(glossary, imported_entries))
     item_ids = await fetch_review_item_ids(database, caller, request.lang, result.entries)

@@ -7,7 +7,7 @@ from functools import cache
 from kiwipiepy import Kiwi
 
 # Each thread keeps its own buffers, and the default is one thread for each core.
-ANALYSER_THREAD_COUNT = 4
+ANALYSER_THREAD_COUNT = 3
 # A filler stands alone. 아 and 그 are left out because they are also an ending and a determiner.
 FILLER_PATTERN = re.compile(r"(?<![^\s,.…!?])(?:음+|어+|으+음*|엄|흠)(?![^\s,.…!?])")
 SYLLABLE_PATTERN = re.compile(r"[가-힣]")

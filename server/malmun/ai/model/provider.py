@@ -1,6 +1,5 @@
 """Feedback from the rules and from the operator's language model."""
 
-import asyncio
 from collections.abc import AsyncGenerator
 from contextlib import aclosing
 
@@ -17,6 +16,7 @@ from malmun.ai.model.review import build_review
 from malmun.ai.rubric import Rubric
 from malmun.ai.rule_provider import RuleAiProvider
 from malmun.ai.speech.recognizer import SpeechRecognizer
+from malmun.language.executor import run_analysis
 
 MAX_OUTPUT_TOKENS = 1_500
 
@@ -35,8 +35,8 @@ class ModelAiProvider(RuleAiProvider):
             return await super().analyse_transcript(transcript, rubric)
         messages = build_messages(transcript, rubric)
         output = await self._chat_client.complete_json(messages, ModelOutput, MAX_OUTPUT_TOKENS)
-        review = await asyncio.to_thread(build_review, output, transcript, rubric)
-        return await asyncio.to_thread(build_analysis, transcript, rubric, review)
+        review = await run_analysis(build_review, output, transcript, rubric)
+        return await run_analysis(build_analysis, transcript, rubric, review)
 
     async def stream_reply(self, request: ReplyRequest) -> AsyncGenerator[str]:
         """A sentence in another language is dropped. Closing the stream stops the generation."""
