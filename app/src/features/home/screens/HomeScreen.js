@@ -44,10 +44,12 @@ export function HomeScreen() {
   const query = useTabData('home', useGetHomeQuery(undefined, { refetchOnFocus: true }));
   const { data, elapsedDays, error } = query;
   const home = data && rollOverHome(data, elapsedDays);
+  // The empty and error states draw Kkachi themselves.
+  const hasStateView = home ? !home.recommendation : Boolean(error);
 
   return (
     <Screen hasTabBar isRefreshing={query.isRefreshing} onRefresh={query.refreshData}>
-      <HomeHeader isTargetMet={home?.today.isTargetMet} hasMascot={Boolean(home) || !error} />
+      <HomeHeader isTargetMet={home?.today.isTargetMet} hasMascot={!hasStateView} />
       <RefreshError query={query} />
       <AnswerDeliveries />
       {home && <HomeContent home={home} />}
