@@ -34,7 +34,11 @@ export function EmptyState({ title, message, pose, icon, action, secondaryAction
         <Text variant="title" role="heading" align="center">
           {title}
         </Text>
-        {message && <Text align="center">{message}</Text>}
+        {message && (
+          <Text align="center" style={styles.message}>
+            {message}
+          </Text>
+        )}
       </View>
       {children}
       {(action || secondaryAction) && (
@@ -96,5 +100,6 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
   },
   badge: { position: 'absolute', right: 0, bottom: 0, boxShadow: shadows.card },
   labels: { gap: spacing.sm, maxWidth: 320 },
+  message: { alignSelf: 'center', maxWidth: 288 },
   actions: { width: '100%', maxWidth: 280, gap: spacing.xs, marginTop: spacing.xs },
 }));

@@ -55,8 +55,9 @@ export function TargetLanguageQuestion({ value, onChange, hasMascot = true }) {
 export function GoalQuestion({ value, onChange }) {
   const { t } = useTranslation('onboarding');
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
   return (
-    <View role="radiogroup" style={styles.options}>
+    <View role="radiogroup" style={isShortScreen ? styles.compactOptions : styles.options}>
       {GOALS.map((goal) => (
         <OptionCard
           key={goal}
@@ -103,6 +104,7 @@ export function DailyTargetQuestion({ value, onChange, hasMascot = true }) {
 
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   options: { gap: spacing.md },
+  compactOptions: { gap: spacing.sm },
   mascot: {
     alignSelf: 'center',
     marginVertical: spacing.lg,

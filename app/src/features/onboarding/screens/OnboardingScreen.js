@@ -68,4 +68,4 @@ export function OnboardingScreen() {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({ page: { gap: spacing.xl } }));
+const useStyles = createStyles(({ spacing }) => ({ page: { gap: spacing.lg } }));
