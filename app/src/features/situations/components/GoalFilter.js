@@ -50,9 +50,9 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.xs + 2,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     backgroundColor: colors.surface,
     borderColor: colors.border,
     borderWidth: 1,
