@@ -1,7 +1,7 @@
 const { createEmail, PASSWORD } = require('../support/accounts');
 const { expect, test } = require('../support/fixtures');
 const { abortRequests } = require('../support/interception');
-const { scrollToEnd } = require('../support/screenshots');
+const { scrollToEnd } = require('../support/layout');
 const { createSettingsDriver } = require('../support/settings');
 
 test('welcome', async ({ page, t, capture }) => {

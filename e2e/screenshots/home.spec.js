@@ -1,7 +1,7 @@
 const { expect, test } = require('../support/fixtures');
 const { abortRequests, patchResponses } = require('../support/interception');
 const { advanceToLive, SITUATION_IDS } = require('../support/loop');
-const { scrollToEnd } = require('../support/screenshots');
+const { scrollToEnd } = require('../support/layout');
 
 const getTargetLang = (uiLang) => (uiLang === 'en' ? 'ko' : 'en');
 

@@ -1,5 +1,5 @@
 const { expect, test } = require('../support/fixtures');
-const { scrollToEnd } = require('../support/screenshots');
+const { scrollToEnd } = require('../support/layout');
 
 test('documents', async ({ page, capture }) => {
   for (const name of ['terms', 'privacy', 'community']) {

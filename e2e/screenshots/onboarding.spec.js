@@ -1,6 +1,6 @@
 const { expect, test } = require('../support/fixtures');
 const { abortRequests } = require('../support/interception');
-const { scrollToEnd } = require('../support/screenshots');
+const { scrollToEnd } = require('../support/layout');
 
 test('onboarding', async ({ page, t, signIn, capture }) => {
   const continueButton = page.getByRole('button', { name: t('continue') });

@@ -1,7 +1,7 @@
 const { expect, test } = require('../support/fixtures');
 const { holdRequest } = require('../support/interception');
 const { createPlacementDriver, installVoices, openPlacement } = require('../support/placement');
-const { scrollToEnd } = require('../support/screenshots');
+const { scrollToEnd } = require('../support/layout');
 
 const LANGUAGES = { en: 'ko', ko: 'en' };
 const ANSWERS = {

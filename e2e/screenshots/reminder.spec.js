@@ -1,4 +1,5 @@
 const { expect, test } = require('../support/fixtures');
+const { closeSheet } = require('../support/layout');
 
 test('reminder', async ({ page, t, capture, signIn }) => {
   const row = page.getByRole('button', { name: t('reminder:title') });
@@ -16,7 +17,7 @@ test('reminder', async ({ page, t, capture, signIn }) => {
   await expect(page.getByText(t('reminder:denied.message'))).toBeVisible();
   await capture('denied');
 
-  await page.keyboard.press('Escape');
+  await closeSheet(page);
   await row.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await capture('denied-row');
 });

@@ -2,7 +2,7 @@ const { expect, test } = require('../support/fixtures');
 const { abortRequests, holdRequest } = require('../support/interception');
 const { createLoopDriver, SITUATION_IDS } = require('../support/loop');
 const { test: missionTest } = require('../support/missions');
-const { scrollToEnd } = require('../support/screenshots');
+const { scrollToElement, scrollToEnd } = require('../support/layout');
 const { createSettingsDriver, keepAudioAndBlock } = require('../support/settings');
 
 const ROW_KEYS_BY_SHEET = {
@@ -25,7 +25,7 @@ test('settings', async ({ page, t, signIn, capture }) => {
   await page.goto('/settings');
   await expect(settings.getRow('settings:goal.title')).toBeVisible();
   await capture('settings');
-  await settings.getRow('settings:blocks.title').evaluate((row) => row.scrollIntoView());
+  await scrollToElement(settings.getRow('settings:blocks.title'));
   await capture('settings-middle');
   await scrollToEnd(page);
   await capture('settings-end');

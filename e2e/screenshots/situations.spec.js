@@ -3,7 +3,7 @@ const { randomUUID } = require('node:crypto');
 const { expect, test } = require('../support/fixtures');
 const { patchResponses } = require('../support/interception');
 const { advanceToLive } = require('../support/loop');
-const { scrollToEnd } = require('../support/screenshots');
+const { scrollToEnd } = require('../support/layout');
 
 test('situations', async ({ page, t, uiLang, signIn, callApi, capture }) => {
   await callApi('POST', '/dev/ai', { provider: 'fake' });
