@@ -16,5 +16,5 @@ EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="analysis")
 
 
 async def run_analysis(function: Callable[[*Arguments], Result], *arguments: *Arguments) -> Result:
-    """`asyncio.to_thread` for a `function` that analyses text. It must not wait for I/O."""
+    """`asyncio.to_thread` for a `function` that analyses text. Calls run in turn."""
     return await asyncio.get_running_loop().run_in_executor(EXECUTOR, function, *arguments)
