@@ -30,32 +30,32 @@ situations:
         - Isn't it your mistake if the system wasn't updated? I phoned and was charged again, so I've come in person. Please cancel it in front of me and refund both months.
 
   - id: ko-b2-daily-moving-damage
-    title: 이사하다 생긴 흠집
+    title: 찌그러진 냉장고
     icon: cube
     register: formal
     partner: 이삿짐센터 실장
     prompt: 이삿짐센터가 세 시간 늦게 온 데다가 냉장고 문을 찌그러뜨렸습니다. 계약서에는 파손 시 배상한다고 되어 있습니다. 두 가지 문제에 대해 격식 있게 항의하고 배상을 요구하세요.
-    opening_line: 이사는 잘 끝나셨습니까? 잔금 때문에 연락드렸습니다.
+    opening_line: 이사는 잘 마치셨습니까? 잔금 때문에 연락드렸습니다.
     objectives:
       - label: { en: Complain about the delay, ko: 지각 항의하기 }
         phrases: [늦다, 세 시간, 지각, 지연, 약속 시간]
-        follow_up: 도착 시간에 문제가 있었습니까?
+        follow_up: 저희 직원들은 제시간에 도착했습니까?
       - label: { en: Describe the damage, ko: 파손 설명하기 }
         phrases: [냉장고, 찌그러지다, 파손, 흠집, 망가지다, 손상]
-        follow_up: 물건에 이상이 있습니까?
+        follow_up: 짐은 모두 이상 없습니까?
       - label: { en: Demand compensation, ko: 배상 요구하기 }
         phrases: [배상, 보상, 수리비, 교체, 빼다, 계약서, 책임, 변상, 물어 주다, 수리]
-        follow_up: 어떻게 해 드리기를 원하십니까?
+        follow_up: 저희가 어떻게 해 드리면 되겠습니까?
     model_answers:
-      - 잔금보다 먼저 말씀드릴 것이 있습니다. 약속보다 세 시간이나 늦게 오신 데다가 냉장고 문까지 찌그러졌습니다. 계약서에 적힌 대로 수리비를 배상해 주시기 바랍니다.
-      - 유감스럽게도 잘 끝나지 않았습니다. 연락도 없이 늦으셔서 밤까지 짐을 풀었고, 산 지 일 년도 안 된 냉장고가 파손됐습니다. 문 교체 비용을 잔금에서 빼 주셨으면 합니다.
+      - 잔금을 보내기 전에 말씀드릴 것이 있습니다. 약속보다 세 시간이나 늦게 오신 데다가 냉장고 문까지 찌그러졌습니다. 계약서에 적힌 대로 수리비를 배상해 주시기 바랍니다.
+      - 사실 문제가 좀 있었습니다. 연락도 없이 늦으셔서 밤까지 짐을 풀었고, 산 지 일 년도 안 된 냉장고가 파손됐습니다. 문 교체 비용을 잔금에서 빼 주셨으면 합니다.
     translation:
-      title: Damage on moving day
+      title: The dented fridge
       prompt: The movers came three hours late and dented your fridge door. The contract promises compensation for damage. Complain formally about both and demand compensation.
       opening_line: Did the move go well? I'm calling about the balance.
       model_answers:
-        - Before the balance, there's something I must raise. You came three hours late, and the fridge door was dented. Please pay for the repair as the contract states.
-        - I'm afraid it didn't. You were late without calling, so we unpacked into the night, and a nearly new fridge was damaged. I'd like the cost of a new door taken off the balance.
+        - Before I pay the balance, there's something I must raise. You came three hours late, and the fridge door was dented. Please pay for the repair as the contract states.
+        - Actually, there were problems. You were late without calling, so we unpacked into the night, and a nearly new fridge was damaged. I'd like the cost of a new door taken off the balance.
 
   - id: ko-b2-daily-mouldy-wall
     title: 고쳐 주지 않는 집주인
@@ -70,10 +70,10 @@ situations:
         follow_up: 지금 어느 정도인데요?
       - label: { en: Remind them of the promise, ko: 약속 짚기 }
         phrases: [한 달, 지난달, 약속, 하셨, 말씀하시, 소식, 기다리다]
-        follow_up: 제가 언제 고쳐 준다고 했나요?
+        follow_up: 제가 지난번에 뭐라고 했었죠?
       - label: { en: Demand repair by a date, ko: 기한을 정해 요구하기 }
         phrases: [$day|$duration & 수리|고치다|기사|공사|해결|업체, 수리, 고치다]
-        follow_up: 언제까지 해 달라는 거예요?
+        follow_up: 그래서 언제까지 뭘 해 드리면 돼요?
     model_answers:
       - 환기 문제가 아니라 벽에서 물이 새는 거예요. 한 달 전에 고쳐 준다고 하셨는데 그사이 곰팡이가 옷장까지 번졌어요. 이번 주 안으로 수리해 주셨으면 합니다.
       - 매일 창문을 여는데도 곰팡이가 심해져서 기침까지 나요. 지난달 약속만 믿고 기다렸는데 더는 어렵겠어요. 금요일까지 기사를 보내 주시거나 제가 고치고 월세에서 빼게 해 주세요.
@@ -162,12 +162,12 @@ situations:
         phrases: [조치, 단속, 점검, 측정, 중단, 지키다, 현장, 멈추다, 경고, 확인, 조사, 지도]
         follow_up: 어떤 조치를 원하십니까?
     model_answers:
-      - 집 옆 공사장이 평일 여덟 시부터 작업한다는 안내문과 달리 새벽 여섯 시에 시작합니다. 소음 때문에 온 가족이 잠을 설치고 있습니다. 현장을 점검하고 조치해 주시기 바랍니다.
-      - 일요일에도 쉬지 않는 공사 때문에 전화드렸습니다. 업체에 항의했는데도 달라지지 않아 아이가 매일 놀라서 깹니다. 소음을 측정하고 작업 시간을 지키도록 단속해 주십시오.
+      - 집 옆 공사장이 안내문에는 여덟 시부터라고 해 놓고 새벽 여섯 시부터 작업을 합니다. 소음 때문에 온 가족이 잠을 설치고 있습니다. 현장을 점검하고 조치해 주시기 바랍니다.
+      - 집 옆 공사장이 안내문과 달리 일요일에도 공사를 합니다. 업체에 항의해도 그대로이고, 아이가 새벽마다 공사 소리에 놀라서 깹니다. 소음을 측정하고 작업 시간을 지키도록 단속해 주십시오.
     translation:
       title: Building work at dawn
       prompt: Contrary to its notice, the site next door works from six in the morning and on Sundays. Formally tell the district office about the breach and the harm, and demand action.
       opening_line: District environment office. What are you calling about?
       model_answers:
-        - The notice says weekdays from eight, but the site next door starts at six. My whole family is losing sleep because of the noise. Please inspect the site and take action.
-        - I'm calling about building work that goes on even on Sundays. Complaining to the firm changed nothing, and my child wakes in fright daily. Please measure the noise and enforce the hours.
+        - The notice says work begins at eight, but the site next door starts at six. My whole family is losing sleep because of the noise. Please inspect the site and take action.
+        - Contrary to its notice, the site next door works even on Sundays. Complaining to the firm changed nothing, and the noise startles my child awake every morning. Please measure the noise and enforce the hours.

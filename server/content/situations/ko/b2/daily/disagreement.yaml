@@ -14,10 +14,10 @@ situations:
         follow_up: 너도 답답하지 않아?
       - label: { en: Explain the risk, ko: 위험 설명하기 }
         phrases: [빚, 이자, 떨어지다, 손해, 위험, 망하다, 폭락, 갚다, 날리다, 대출 ... 남다|갚다|투자|주식, 돈|다|전부|원금 잃다, 잃으면|잃을]
-        follow_up: 뭐가 그렇게 위험한데?
+        follow_up: 설마 잘못될 일이 있겠어?
       - label: { en: Suggest another way, ko: 다른 방법 권하기 }
         phrases: [$alternative, 적금, 여윳돈, 조금씩, 나누다, 분산, 저축, 펀드, 소액, 예금, 적은 돈]
-        follow_up: 그럼 나보고 어쩌라고?
+        follow_up: 이거 말고 돈 모을 방법이 있어?
     model_answers:
       - 월급만으로는 답답한 건 나도 이해해. 그래도 주식에 확실한 게 어디 있어? 떨어지면 돈은 없어지고 빚만 남잖아. 차라리 여윳돈으로 조금씩 해 보는 게 낫지 않을까?
       - 집값 생각하면 네 말도 맞긴 한데 난 반대야. 주가가 어떻게 되든 이자는 매달 나가잖아. 대출을 받기보다는 있는 돈을 여러 군데에 나눠서 넣어 봐.
@@ -35,7 +35,7 @@ situations:
     register: formal
     partner: 입주자 대표
     prompt: 아파트 주민 회의에서 놀이터를 없애고 주차장을 만들자는 안이 나왔습니다. 주차 문제는 인정하면서 격식 있게 반대하고, 근거와 대안을 말하세요.
-    opening_line: 주차난이 심각하니 놀이터를 없애자는 안입니다. 다른 의견 있으십니까?
+    opening_line: 주차난이 심각하니 놀이터 자리에 주차장을 만들자는 안입니다. 다른 의견 있으십니까?
     objectives:
       - label: { en: Acknowledge the problem, ko: 문제 인정하기 }
         phrases: [$acknowledgement, 주차 어렵다|불편|부족]
@@ -52,7 +52,7 @@ situations:
     translation:
       title: Playground or car park?
       prompt: A residents' meeting proposes replacing the playground with parking. Accept that parking is a problem, disagree formally, and give a reason and an alternative.
-      opening_line: The parking shortage is severe, so the motion is to remove the playground. Any other views?
+      opening_line: The parking shortage is severe, so the motion is to turn the playground into a car park. Any other views?
       model_answers:
         - I agree parking is a serious problem. But without the playground, won't children end up playing in the road? How about renting the shops' car park at night instead?
         - I hunt for a space every night, so I understand the aim. But I oppose removing the children's area for just ten cars. I'd like to restrict outside vehicles first.
@@ -70,20 +70,20 @@ situations:
         follow_up: 당신은 걱정도 안 돼?
       - label: { en: Give a counter-argument, ko: 반대 이유 대기 }
         phrases: [지치다, 피곤, 스트레스, 놀다, 싫어하다, 흥미, 학원비, 어리다, 힘들다, 부담, 쉬다, 잠, 돈]
-        follow_up: 더 보내면 왜 안 되는데?
+        follow_up: 두 군데 더 보낸다고 무슨 문제 있겠어?
       - label: { en: Offer an alternative, ko: 대안 제안하기 }
         phrases: [집에서, 물어보다, 도서관, 하나만, 원하다, 나중, 학습지, 차라리|대신|보다는|우선|일단|어때|어떨까|낫다, -자, -면 좋겠]
         follow_up: 그럼 그냥 두자고?
     model_answers:
       - 불안한 마음은 나도 이해해. 그런데 지금도 피곤해하는데 더 보내면 오히려 공부를 싫어하게 되지 않을까? 차라리 저녁마다 우리가 집에서 같이 책을 읽어 주자.
-      - 기초가 중요하다는 당신 말도 맞지만 이제 겨우 여덟 살이잖아. 놀 시간까지 없어질까 봐 걱정이야. 우리끼리 정하기보다는 뭘 배우고 싶은지 애한테 먼저 물어보자.
+      - 당신이 걱정하는 것도 이해하지만 이제 겨우 여덟 살이잖아. 학원을 더 다니면 놀 시간도 없어. 우리끼리 정하기보다는 뭘 배우고 싶은지 애한테 먼저 물어보자.
     translation:
       title: Yet more after-school classes
       prompt: Your spouse wants to send your eight-year-old to two more after-school academies. Acknowledge the worry but disagree. Give a reason and offer an alternative. Use casual speech (반말).
       opening_line: All the other children go. What if ours falls behind?
       model_answers:
         - I understand the anxiety. But she's tired already, so wouldn't more just put her off studying? Let's read with her at home each evening instead.
-        - You're right that basics matter, but he's only eight. I worry he'll have no time to play. Rather than decide for him, let's ask what he wants to learn.
+        - I understand why you're worried, but he's only eight. With more classes he'll have no time to play. Rather than decide for him, let's ask what he wants to learn.
 
   - id: ko-b2-daily-one-meal-diet
     transfer_of: ko-b2-daily-borrow-to-invest
@@ -96,7 +96,7 @@ situations:
     objectives:
       - label: { en: Acknowledge the goal, ko: 목표 인정하기 }
         phrases: [$acknowledgement, 빼고 싶다]
-        follow_up: 빨리 빠지는 건 맞잖아요?
+        follow_up: 제가 왜 이렇게 급한지 아시죠?
       - label: { en: Say what worries you, ko: 걱정되는 점 말하기 }
         phrases: [건강, 근육, 요요, 쓰러지다, 영양, 어지럽다, 다시 찌다, 몸, 위험, 해롭다, 기운, 병]
         follow_up: 한 달인데 무슨 일 있겠어요?
@@ -105,14 +105,14 @@ situations:
         follow_up: 그럼 어떻게 빼요?
     model_answers:
       - 결혼식을 앞두고 마음이 급한 건 이해해요. 하지만 그렇게 굶으면 근육부터 빠지고 식 당일에 쓰러지지 않을까요? 차라리 세 끼를 조금씩 드시면서 저랑 같이 운동해요.
-      - 물론 처음에는 빨리 빠지긴 하죠. 그렇지만 영양이 부족하면 피부도 상하고 금방 요요가 와요. 무조건 굶기보다는 야식을 끊고 단백질 위주로 식단을 짜 보세요.
+      - 빨리 빼고 싶은 마음은 알겠어요. 그렇지만 영양이 부족하면 피부도 상하고 금방 요요가 와요. 무조건 굶기보다는 야식을 끊고 단백질 위주로 식단을 짜 보세요.
     translation:
       title: The one-meal diet
       prompt: Someone in your exercise group plans to eat one sweet potato a day for a month. Acknowledge the goal but disagree politely, and say what worries you and what would work better.
       opening_line: I have to lose ten kilos before my wedding. Starving myself is the quickest way.
       model_answers:
         - I understand the hurry. But starve like that and you'll lose muscle first, and what if you faint on the day? Eat three small meals and exercise with me instead.
-        - Of course it comes off fast at first. But poor nutrition harms your skin and the weight soon returns. Rather than starve, cut late snacks and build meals round protein.
+        - I can see why you want to lose it fast. But poor nutrition harms your skin and the weight soon returns. Rather than starve, cut late snacks and build meals round protein.
 
   - id: ko-b2-daily-no-kids-zone
     transfer_of: ko-b2-daily-playground-parking
@@ -128,20 +128,20 @@ situations:
         follow_up: 시끄러운 건 사실이잖아요?
       - label: { en: Give a counter-argument, ko: 반대 근거 대기 }
         phrases: [차별, 부모, 모든 아이, 일부, 어른, 배우다, 갈 곳, 권리, 가족, 불공평, 조용한 아이]
-        follow_up: 금지하면 왜 안 돼요?
+        follow_up: 노키즈존으로 해도 문제 될 건 없잖아요?
       - label: { en: Offer another solution, ko: 다른 해결책 말하기 }
         phrases: [$alternative, 공간, 구역, 규칙, 시간대, 주의, 따로, 안내, 매너, 일부 카페]
         follow_up: 그럼 어떻게 해결해요?
     model_answers:
       - 책 읽을 때 시끄러우면 짜증 나는 건 저도 공감해요. 하지만 일부 때문에 모든 아이를 막는 건 차별 아닐까요? 차라리 조용한 구역을 따로 만드는 게 좋겠어요.
-      - 그 말씀도 일리가 있지만 제 생각은 좀 달라요. 큰 소리로 통화하는 어른도 많고, 부모들은 갈 곳이 없어지잖아요. 나이로 막기보다는 방해하는 행동에 대한 규칙을 정하면 어떨까요?
+      - 그 말씀도 일리가 있지만 제 생각은 좀 달라요. 큰 소리로 통화하는 어른도 많고, 부모들은 갈 곳이 없어지잖아요. 나이로 막기보다는 누구든 떠들지 못하게 규칙을 정하면 어떨까요?
     translation:
       title: Child-free cafés
       prompt: A book club member says all cafés should ban children. Acknowledge the annoyance but disagree politely, and give a reason and another solution.
       opening_line: Children ran about yesterday and I couldn't read a line. Every café should be child-free.
       model_answers:
         - I do sympathise; noise is irritating when you read. But isn't it discrimination to bar all children because of a few? A separate quiet area would be better.
-        - You have a point, but I see it differently. Plenty of adults shout into phones, and parents would have nowhere to go. Why not set rules on behaviour rather than age?
+        - You have a point, but I see it differently. Plenty of adults shout into phones, and parents would have nowhere to go. Rather than ban by age, why not make a rule against noise for everyone?
 
   - id: ko-b2-daily-move-to-country
     transfer_of: ko-b2-daily-more-academies
@@ -157,17 +157,17 @@ situations:
         follow_up: 내가 얼마나 지쳤는지 알지?
       - label: { en: Name the practical problem, ko: 현실적인 문제 말하기 }
         phrases: [농사, 수입, 경험, 재산, 돈, 실패, 힘들다, 위험, 생활비, 어렵다]
-        follow_up: 내가 못 할 것 같아?
+        follow_up: 농사가 뭐 그렇게 어렵겠어?
       - label: { en: Offer an alternative, ko: 대안 말하기 }
         phrases: [$alternative, 주말농장, 휴직, 한 달 살기, 빌리다, 체험, 교육, 배우다, 천천히, 준비]
         follow_up: 그럼 계속 이렇게 살라고?
     model_answers:
       - 형이 많이 지친 건 알아. 그래도 농사를 한 번도 안 지어 봤는데 전 재산을 거는 건 무리 아닐까? 차라리 휴직하고 몇 달만 살아 보는 게 어때?
-      - 시골에서 살고 싶은 마음은 이해하지만 첫 몇 년은 수입이 거의 없대. 쉬러 갔다가 오히려 더 고생할까 봐 걱정돼. 땅을 사기보다는 주말농장부터 시작해 봐.
+      - 지쳐서 떠나고 싶은 마음은 이해하지만 농사는 처음 몇 년 동안 수입이 거의 없대. 쉬러 갔다가 오히려 더 고생할까 봐 걱정돼. 땅을 사기보다는 작은 밭을 빌려서 시작해 봐.
     translation:
       title: Your brother's country dream
       prompt: Your older brother wants to quit and spend all his savings on farmland. Acknowledge his exhaustion but disagree, and give a practical problem and an alternative. Use casual speech (반말).
       opening_line: I'm sick of the city. I'm moving down next month.
       model_answers:
         - I know you're worn out. But you've never farmed, so isn't staking everything too much? Why not take leave and live there a few months instead?
-        - I understand wanting the countryside, but they say there's hardly any income at first. I worry you'll go there to rest and end up having a harder time. Start with an allotment rather than buying land.
+        - I understand you're tired and want to get away, but they say farming brings in hardly any income for the first few years. I worry you'll go there to rest and end up having a harder time. Start by renting a small plot rather than buying land.

@@ -34,7 +34,7 @@ situations:
     icon: trophy
     register: formal
     partner: 온라인 쇼핑몰 본부장
-    prompt: 전 직장에서 반품률을 절반으로 줄였습니다. 반품의 원인은 부정확한 치수 안내였습니다. 원인, 여러분이 취한 조치, 그것이 가져온 결과를 격식 있게 설명하세요.
+    prompt: 전 직장에서 반품률을 절반으로 줄였습니다. 반품의 원인은 부정확한 치수 안내였습니다. 원인과 본인이 취한 조치, 그 결과를 격식 있게 설명하세요.
     opening_line: 반품률을 절반으로 줄였다고요? 어떻게 가능했습니까?
     objectives:
       - label: { en: Explain the cause, ko: 원인 설명하기 }
@@ -104,14 +104,14 @@ situations:
         phrases: [사용자, 의료진, 이해, 덕분, 병원, 간호사, 현장 겪다|알다|이해]
         follow_up: 간호사 경력이 도움이 돼요?
     model_answers:
-      - 기록 프로그램이 너무 복잡한 탓에 환자보다 화면을 보는 시간이 더 길었어요. 답답해서 코딩을 배우다 보니 직업까지 바꾸게 됐죠. 그 덕분에 의료진이 뭘 원하는지 바로 알아요.
+      - 기록 프로그램이 너무 복잡한 탓에 환자보다 화면을 보는 시간이 더 길었어요. 답답해서 코딩을 배우다 보니 직업까지 바꾸게 됐죠. 간호사로 일한 덕분에 의료진이 뭘 원하는지 바로 알아요.
       - 같은 내용을 세 번씩 입력해야 했고, 그게 야근과 실수로 이어졌어요. 직접 고치고 싶었기 때문에 개발 공부를 시작했어요. 현장을 겪어 본 덕분에 사용자 입장에서 설계하는 습관이 생겼고요.
     translation:
       title: From nurse to developer
       prompt: You were a nurse and became a developer because of clumsy hospital record software. Explain its effect on the ward, how you changed path and how that background helps now.
       opening_line: Nurse to developer is unusual. What prompted it?
       model_answers:
-        - The records software was so complex that I spent longer with screens than patients. Out of frustration I learned to code and ended up switching. Thanks to that I know what clinicians want.
+        - The records software was so complex that I spent longer with screens than patients. Out of frustration I learned to code and ended up switching. Having been a nurse, I know what clinicians want.
         - We entered the same thing three times, which led to overtime and errors. I wanted to fix it myself, so I studied programming. Having been on the ward, I design from the user's side.
 
   - id: ko-b2-interview-failed-launch
@@ -120,7 +120,7 @@ situations:
     icon: alert-circle
     register: formal
     partner: 식품 회사 임원
-    prompt: 여러분이 기획한 음료가 석 달 만에 단종됐습니다. 시장 조사가 부족했고 가격도 높았습니다. 실패의 원인, 회사에 미친 영향, 그 뒤 달라진 업무 방식을 격식 있게 설명하세요.
+    prompt: 직접 기획한 음료가 석 달 만에 단종됐습니다. 시장 조사가 부족했고 가격도 높았습니다. 실패의 원인, 회사에 미친 영향, 그 뒤 달라진 업무 방식을 격식 있게 설명하세요.
     opening_line: 그 제품은 왜 실패했다고 분석합니까?
     objectives:
       - label: { en: Explain the causes, ko: 원인 설명하기 }
@@ -134,14 +134,14 @@ situations:
         follow_up: 그 뒤로 무엇이 달라졌습니까?
     model_answers:
       - 출시를 서두르느라 시장 조사를 소홀히 한 것이 원인입니다. 그로 인해 가격을 너무 높게 잡았고 결국 재고만 쌓인 채 단종됐습니다. 그 뒤로는 반드시 소규모 판매부터 해 봅니다.
-      - 맛에만 집중한 탓에 경쟁 제품보다 두 배나 비싸졌습니다. 재구매가 일어나지 않았고 이것이 큰 손실로 이어졌습니다. 그 일을 계기로 지금은 고객이 낼 수 있는 금액부터 확인합니다.
+      - 맛에만 집중한 탓에 경쟁 제품보다 두 배나 비싸졌습니다. 다시 사는 고객이 거의 없었고 이것이 큰 손실로 이어졌습니다. 그 일을 계기로 지금은 고객이 낼 수 있는 금액부터 확인합니다.
     translation:
       title: The launch that failed
       prompt: A drink you planned was withdrawn after three months, owing to thin research and a high price. Formally explain the causes, the effect on the company and how your approach changed.
       opening_line: Why, in your analysis, did that product fail?
       model_answers:
         - In our rush to launch we neglected research. Because of that we priced too high, and it was dropped with stock piled up. Since then I always run a small trial first.
-        - Focusing only on taste made it twice the price of rivals. Nobody bought again, which led to a heavy loss. Since then I start from what customers will pay.
+        - Focusing only on taste made it twice the price of rivals. Hardly anyone bought it again, which led to a heavy loss. Since then I start from what customers will pay.
 
   - id: ko-b2-interview-korean-wave-tourism
     transfer_of: ko-b2-interview-single-households

@@ -14,7 +14,7 @@ situations:
         follow_up: 일할 때 어떤 도움이 됩니까?
       - label: { en: Give the drawback, ko: 단점 말하기 }
         phrases: [시간, 느리다, 속도, 오래, 스트레스, 늦다, 피곤, 부담, 집착, 예민]
-        follow_up: 불리한 점은 없습니까?
+        follow_up: 그 성격 때문에 곤란했던 적은 없습니까?
       - label: { en: Say how you manage it, ko: 보완 방법 말하기 }
         phrases: [우선순위, 마감, 보완, 정하다, 목록, 노력, 체크, 계획, 관리, 기준, 제한, 연습]
         follow_up: 그 점은 어떻게 보완합니까?
@@ -45,7 +45,7 @@ situations:
         follow_up: 문제점은 없습니까?
       - label: { en: Say how far to use it, ko: 활용 범위 말하기 }
         phrases: [초안, 초벌, 검토, 검수, 사람, 단순, 설명서, 보조, 도구, 확인, 최종, 수정]
-        follow_up: 어디까지 써야겠습니까?
+        follow_up: 어느 범위까지 쓰는 것이 좋겠습니까?
     model_answers:
       - 인공 지능은 많은 양을 빠르게 처리한다는 장점이 있습니다. 반면 맥락을 놓쳐서 그럴듯한 오역을 만들기도 합니다. 이 점을 고려하면 초안에만 쓰고 검토는 사람이 해야 합니다.
       - 비용을 줄일 수 있는 대신 고객의 문서가 외부로 유출될 위험이 있습니다. 농담이나 뉘앙스에도 약합니다. 따라서 설명서처럼 단순한 글에만 쓰고 계약서나 문학은 제외하는 것이 좋겠습니다.
@@ -73,7 +73,7 @@ situations:
         follow_up: 문제점은 무엇입니까?
       - label: { en: Say if it suits you, ko: 본인에게 맞는지 말하기 }
         phrases: [저 & 맞다|좋다|기회|도움|긍정|선호, $choice & 순환|제도|부서]
-        follow_up: 본인에게는 맞겠습니까?
+        follow_up: 본인에게는 잘 맞을 것 같습니까?
     model_answers:
       - 여러 부서를 거치며 회사 전체를 이해할 수 있는 반면에 한 분야의 전문성을 쌓기는 어렵습니다. 하지만 저는 새로운 일을 배우는 것을 즐기기 때문에 잘 맞는 제도라고 생각합니다.
       - 익숙해질 만하면 옮겨야 해서 효율이 떨어진다는 단점이 있습니다. 대신 다양한 업무 속에서 적성을 찾을 수 있습니다. 따져 보면 경력이 짧은 저에게는 좋은 기회입니다.
@@ -87,7 +87,7 @@ situations:
 
   - id: ko-b2-interview-foreign-background
     transfer_of: ko-b2-interview-perfectionism
-    title: 외국인이라는 조건
+    title: 외국인 지원자로서
     icon: globe
     register: formal
     partner: 무역 회사 임원
@@ -104,7 +104,7 @@ situations:
         phrases: [수출, 기여, 도움, 이득, 시장, 보탬, 강점, 필요, 성장, 거래처]
         follow_up: 그래도 뽑아야 할 이유가 있습니까?
     model_answers:
-      - 해외 바이어와 모국어로 협상할 수 있다는 것이 장점입니다. 반면 한국어 보고서를 쓰는 속도는 아직 느립니다. 다만 수출 확대라는 목표를 고려하면 회사에 도움이 되는 면이 더 큽니다.
+      - 해외 바이어와 모국어로 협상할 수 있다는 것이 장점입니다. 반면 한국어 보고서를 쓰는 속도는 아직 느립니다. 그래도 수출 확대라는 목표를 고려하면 회사에 도움이 되는 면이 더 큽니다.
       - 한국의 업무 관행이 낯설고 비자 절차가 필요하다는 점은 불리합니다. 그 대신 현지 소비자가 무엇을 원하는지 잘 압니다. 관행은 빨리 익히고, 새 시장을 여는 데 기여하겠습니다.
     translation:
       title: Being the foreign candidate
@@ -150,7 +150,7 @@ situations:
     register: formal
     partner: 자동차 대리점 지점장
     prompt: 영업직 면접에서 고정급과 성과급 중 하나를 고르라고 합니다. 각각의 장단점을 격식 있게 비교하고 하나를 선택하세요.
-    opening_line: 급여 방식은 두 가지입니다. 비교해 보고 골라 보시겠습니까?
+    opening_line: 급여는 고정급과 성과급 중에서 고를 수 있습니다. 어느 쪽이 낫다고 보십니까?
     objectives:
       - label: { en: Weigh up a fixed salary, ko: 고정급 따져 보기 }
         phrases: [고정, 안정, 월급, 기본급, 일정]
@@ -162,12 +162,12 @@ situations:
         phrases: [$choice, 로 하겠]
         follow_up: 어느 쪽으로 하시겠습니까?
     model_answers:
-      - 고정급은 생활이 안정되는 반면에 더 노력할 동기가 약합니다. 성과급은 수입이 불규칙하지만 일한 만큼 보상받습니다. 저는 영업 경험이 있는 만큼 성과급을 선택하겠습니다.
+      - 고정급은 생활이 안정되는 반면에 더 노력할 동기가 약합니다. 성과급은 수입이 불규칙하지만 일한 만큼 보상받습니다. 저는 영업 경험이 있기 때문에 성과급을 선택하겠습니다.
       - 성과급은 많이 벌 수 있는 대신 실적에 쫓겨 무리하게 팔 위험이 있습니다. 고정급은 액수가 적기는 해도 배우는 데 집중할 수 있습니다. 첫해에는 고정급이 낫다고 생각합니다.
     translation:
       title: Salary or commission?
       prompt: At a sales interview you must pick a fixed salary or commission. Formally compare the pros and cons of each and choose.
-      opening_line: There are two pay schemes. Would you compare them and choose?
+      opening_line: You can choose a fixed salary or commission. Which do you think is better?
       model_answers:
         - A fixed salary gives stability, but there's less drive to try harder. Commission is irregular but rewards effort. As I have sales experience, I'll choose commission.
         - Commission can pay well, but chasing targets risks pushy selling. A salary is smaller but lets me focus on learning. For the first year I think a salary is better.

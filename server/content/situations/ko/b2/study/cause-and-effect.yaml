@@ -76,7 +76,7 @@ situations:
         follow_up: 앞으로 어떻게 할 생각이에요?
     model_answers:
       - 월세가 오르는 바람에 야간 아르바이트를 시작했어요. 잠이 부족하다 보니 수업에 집중을 못 했고, 그 결과 시험을 망쳤어요. 다음 학기에는 근무를 주말로 옮기려고 해요.
-      - 새벽까지 하는 아르바이트가 가장 큰 원인이에요. 피곤한 탓에 오전 수업에 자주 결석했고 그게 성적 하락으로 이어졌어요. 일을 줄이고 대신 교내 장학금을 신청해 볼 생각입니다.
+      - 새벽까지 하는 아르바이트가 가장 큰 원인이에요. 피곤한 탓에 오전 수업에 자주 결석했고 그게 성적 하락으로 이어졌어요. 일을 줄이고 대신 교내 장학금을 신청해 볼 생각이에요.
     translation:
       title: Why your grades slipped
       prompt: You took a night job this term, lost sleep and your grades fell. Explain to your adviser the cause and its effect on your studies, and what you will change.
@@ -105,14 +105,14 @@ situations:
         follow_up: 오늘날에는 어떤 영향을 미치고 있습니까?
     model_answers:
       - 한자가 너무 어려운 탓에 백성들은 억울한 일이 있어도 글로 알릴 수 없었습니다. 한글이 만들어진 결과 평민도 편지를 쓰게 되었고, 이는 오늘날의 낮은 문맹률로 이어졌습니다.
-      - 우리말과 중국 글자가 서로 맞지 않았기 때문에 새 문자가 필요했습니다. 배우기 쉬운 덕분에 여성과 서민 사이에 소설이 널리 퍼졌습니다. 지금 외국인이 며칠 만에 글자를 읽는 것도 그 영향입니다.
+      - 우리말과 중국 글자가 서로 맞지 않았기 때문에 새 문자가 필요했습니다. 한글은 배우기 쉬워서 여성과 서민도 소설을 읽게 되었습니다. 오늘날 외국인이 며칠 만에 글자를 익히는 것도 그 덕분입니다.
     translation:
       title: What Hangul changed
       prompt: In a history oral exam, formally explain why King Sejong created Hangul, what it changed for ordinary people then, and its effect today.
       opening_line: Why was Hangul created, and what did it change?
       model_answers:
         - Chinese characters were so hard that commoners couldn't put grievances in writing. With Hangul they came to write letters, and this led to today's high literacy rate.
-        - A new script was needed because Chinese writing didn't fit Korean. Because it was easy to learn, novels spread among women and commoners. It's also why foreigners today can read it in days.
+        - A new script was needed because Chinese writing didn't fit Korean. Because Hangul was easy to learn, women and commoners came to read novels too. It's also why foreigners today can learn it in days.
 
   - id: ko-b2-study-urban-heat
     transfer_of: ko-b2-study-failed-experiment
@@ -125,7 +125,7 @@ situations:
     objectives:
       - label: { en: Explain the causes, ko: 원인 설명하기 }
         phrases: [아스팔트, 콘크리트, 건물, 빌딩, 자동차, 실외기, 녹지, 도로, 열, 인구, 공장]
-        follow_up: 열이 어디서 나오는데요?
+        follow_up: 도시는 시골하고 뭐가 다른데요?
       - label: { en: Explain the effects, ko: 영향 설명하기 }
         phrases: [열대야, 잠, 전기, 건강, 냉방, 환자, 에어컨, 덥다, 불편, 노인, 요금, 열사병]
         follow_up: 생활에는 어떤 영향이 있어요?
@@ -154,7 +154,7 @@ situations:
     objectives:
       - label: { en: Explain the cause, ko: 원인 설명하기 }
         phrases: [하숙, 가족, 아주머니, 홈스테이, 같이 살다, 매일 대화]
-        follow_up: 뭘 바꿨는데?
+        follow_up: 비결이 뭔데?
       - label: { en: Explain the change in skill, ko: 실력의 변화 설명하기 }
         phrases: [표현, 발음, 듣기, 단어, 자연스럽다, 들리다, 번역, 말하기, 실력, 어휘, 늘다, 말 ... 나오다|되다|편하다|빨라지다, 알아듣다, 자신감]
         follow_up: 뭐가 제일 늘었어?

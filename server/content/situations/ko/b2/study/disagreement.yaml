@@ -14,7 +14,7 @@ situations:
         follow_up: 시간이 없는 건 맞잖아요?
       - label: { en: Name the flaw, ko: 문제점 말하기 }
         phrases: [대표, 신뢰, 치우치다, 비슷하다, 적다, 표본, 객관, 결과, 정확, 편향, 다양, 부족, 의미]
-        follow_up: 스무 명이면 왜 안 돼요?
+        follow_up: 과 친구 스무 명이면 충분하지 않아요?
       - label: { en: Offer an alternative, ko: 대안 말하기 }
         phrases: [$alternative, 게시판, 온라인, 커뮤니티, 식당, 다른 과, SNS, 링크, 더 많이]
         follow_up: 그럼 어떻게 모아요?
@@ -47,15 +47,15 @@ situations:
         phrases: [$alternative, 복수 전공, 융합, 연계, 인턴, 지원, 개편, 프로그램, 결합, 교육 과정]
         follow_up: 그럼 취업 문제는 어떻게 합니까?
     model_answers:
-      - 취업률이 낮은 것은 사실입니다. 그러나 기술이 발전할수록 윤리적으로 판단하는 능력이 오히려 더 필요합니다. 학과를 없애기보다는 공학과 연계한 과정을 만드는 것이 낫지 않겠습니까?
-      - 학생들의 진로를 걱정하시는 점에는 공감하지만 결론에는 동의하기 어렵습니다. 대학은 비판적 사고를 기르는 곳이기도 합니다. 폐지 대신 복수 전공과 인턴 기회를 늘려야 합니다.
+      - 취업률이 낮은 것은 사실입니다. 그러나 기술이 발전할수록 인문학이 길러 주는 윤리적 판단력이 오히려 더 필요합니다. 학과를 없애기보다는 공학과 연계한 과정을 만드는 것이 낫지 않겠습니까?
+      - 학생들의 진로를 걱정하시는 점에는 공감하지만 결론에는 동의하기 어렵습니다. 인문학은 어느 직업에나 필요한 비판적 사고를 길러 줍니다. 폐지 대신 복수 전공과 인턴 기회를 늘려야 합니다.
     translation:
       title: Are the humanities useless?
       prompt: Your debate opponent says humanities departments with poor job rates should close. Concede a little, then counter formally. Argue for their value and offer an alternative.
       opening_line: Spending tuition on departments that don't lead to jobs is a waste.
       model_answers:
-        - It's true employment rates are low. But as technology advances, ethical judgement is needed all the more. Rather than close them, why not create courses linked to engineering?
-        - I share your concern for students' careers but can't accept the conclusion. Universities also develop critical thinking. Instead of closure, we should expand double majors and internships.
+        - It's true employment rates are low. But as technology advances, the ethical judgement that the humanities teach is needed all the more. Rather than close them, why not create courses linked to engineering?
+        - I share your concern for students' careers but can't accept the conclusion. The humanities develop the critical thinking that every job needs. Instead of closure, we should expand double majors and internships.
 
   - id: ko-b2-study-grammar-useless
     title: 문법은 필요 없다는 친구
@@ -76,14 +76,14 @@ situations:
         follow_up: 그럼 어떻게 하라고?
     model_answers:
       - 드라마가 듣기에 도움이 되는 건 맞아. 그런데 네가 틀리게 말해도 고쳐 줄 사람이 없잖아. 그만두기보다는 수업에서 배운 표현을 드라마에서 찾아보는 게 낫지 않을까?
-      - 문법이 지루하다는 건 나도 공감하지만 내 생각은 좀 달라. 대학원에 가려면 글을 써야 하는데 대사만으로는 어렵거든. 차라리 수업을 일주일에 두 번으로 줄이고 둘 다 해 봐.
+      - 물론 드라마로 자연스러운 표현을 배울 수 있긴 하지. 그래도 글을 제대로 쓰려면 문법이 필요한데 대사만 들어서는 익히기 어렵거든. 차라리 수업을 일주일에 두 번으로 줄이고 둘 다 해 봐.
     translation:
       title: Who needs grammar?
       prompt: A close classmate wants to quit class and learn only from dramas. Acknowledge their benefit but disagree, and give the limits and a better way. Use casual speech (반말).
       opening_line: Grammar's a waste of time. I improve just by watching dramas.
       model_answers:
         - Dramas do help with listening. But nobody corrects you when you're wrong. Rather than quit, wouldn't it be better to spot what we learn in class in the dramas?
-        - I agree grammar's dull, but I see it differently. For graduate school you need to write, and dialogue won't teach that. Cut class to twice a week and do both.
+        - Of course you can learn natural expressions from dramas. But you need grammar to write properly, and it's hard to pick up from dialogue alone. Cut class to twice a week and do both.
 
   - id: ko-b2-study-same-group-grade
     transfer_of: ko-b2-study-online-survey-only
@@ -92,27 +92,27 @@ situations:
     register: polite
     partner: 교수
     prompt: 교수님이 조별 과제에서 모든 조원에게 같은 점수를 주겠다고 하세요. 그 취지를 인정하면서 정중하게 반대하고, 우려되는 점과 대안을 말씀드리세요.
-    opening_line: 협동이 목적이니까 점수는 조별로 똑같이 주겠어요. 이의 있나요?
+    opening_line: 협동이 목적이니까 점수는 조별로 똑같이 줄 거예요. 다른 의견 있나요?
     objectives:
       - label: { en: Acknowledge the aim, ko: 취지 인정하기 }
         phrases: [$acknowledgement, 취지, 협동]
         follow_up: 협동이 중요하지 않나요?
       - label: { en: State your concern, ko: 우려 말하기 }
         phrases: [불공평, 공정, 무임승차, 참여, 몇 명, 한두, 안 하다, 억울, 열심히, 불만, 노력, 차이]
-        follow_up: 무엇이 걱정인가요?
+        follow_up: 점수를 똑같이 주면 문제가 될까요?
       - label: { en: Offer an alternative, ko: 대안 말하기 }
         phrases: [$alternative, 동료 평가, 기여, 개인, 역할, 개별, 따로, 반영]
         follow_up: 다른 방법이 있을까요?
     model_answers:
       - 협동을 배우게 하시려는 취지는 충분히 이해합니다. 다만 점수가 같으면 오히려 한두 명에게만 일이 몰리지 않을까요? 동료 평가를 이십 퍼센트 정도 반영해 주시면 좋겠어요.
-      - 교수님 말씀도 맞지만 참여하지 않은 사람까지 같은 점수를 받는 건 불공평하다고 생각해요. 조 점수는 그대로 두는 대신 각자 맡은 역할을 적어 내게 하시면 어떨까요?
+      - 협동이 중요하다는 말씀은 맞지만 참여하지 않은 사람까지 같은 점수를 받는 건 불공평하다고 생각해요. 조 점수만 주시기보다는 각자 한 일에 따라 개인 점수도 주시면 어떨까요?
     translation:
       title: One grade for the whole group
       prompt: Your professor will give all group members the same grade. Acknowledge the aim but disagree politely, and give your concern and an alternative.
-      opening_line: The point is cooperation, so each group gets one grade. Any objections?
+      opening_line: The point is cooperation, so each group gets one grade. Any other views?
       model_answers:
         - I fully understand you want us to learn cooperation. But with one grade, won't the work fall on one or two? It would be good if peer assessment counted for twenty percent.
-        - You're right, but I think it's unfair for non-participants to get the same mark. Could you keep the group grade but have us each write down our own role?
+        - You're right that cooperation matters, but I think it's unfair for non-participants to get the same mark. Rather than just a group grade, could you also give individual marks for each person's work?
 
   - id: ko-b2-study-close-night-library
     transfer_of: ko-b2-study-humanities-cuts
@@ -121,24 +121,24 @@ situations:
     register: formal
     partner: 도서관장
     prompt: 도서관장이 비용 때문에 열람실의 야간 운영을 없애겠다고 합니다. 학생 간담회에서 그 사정을 인정하면서 격식 있게 반대하고, 근거와 대안을 말하세요.
-    opening_line: 밤에는 이용자가 적어서 아홉 시에 닫으려고 합니다.
+    opening_line: 운영비 부담이 크고 밤에는 이용자도 적어서 아홉 시에 닫으려고 합니다.
     objectives:
       - label: { en: Acknowledge the cost, ko: 사정 인정하기 }
         phrases: [$acknowledgement, 비용, 예산]
-        follow_up: 비용 문제는 이해하십니까?
+        follow_up: 예산이 빠듯한 사정은 알고 계시지요?
       - label: { en: Give a counter-argument, ko: 반대 근거 대기 }
         phrases: [아르바이트, 시험, 공부할 곳|공간, 직장, 기숙사, 형편, 공부, 필요, 집, 밤]
         follow_up: 꼭 밤에 열어야 합니까?
       - label: { en: Offer an alternative, ko: 대안 말하기 }
         phrases: [$alternative, 한 층, 일부, 근로, 무인, 자원봉사, 예약, 기간만, 연장]
-        follow_up: 비용은 어떻게 줄입니까?
+        follow_up: 비용을 줄일 다른 방법이 있습니까?
     model_answers:
       - 운영비가 부담된다는 점은 이해합니다. 하지만 낮에 아르바이트를 하는 학생들은 공부할 시간이 밤밖에 없습니다. 전부 닫기보다는 한 층만 열어 두는 것이 어떻겠습니까?
       - 평소에 이용자가 적은 것은 사실입니다. 그렇지만 시험 기간에는 새벽에도 자리가 모자라고, 카페에 갈 형편이 안 되는 학생도 있습니다. 폐쇄 대신 무인 출입 방식을 검토해 주십시오.
     translation:
       title: Closing the library at night
       prompt: The head librarian plans to end night opening to save money. At a student forum, acknowledge this but disagree formally, and give a reason and an alternative.
-      opening_line: Few people come at night, so we intend to close at nine.
+      opening_line: Running costs are high and few people come at night, so we intend to close at nine.
       model_answers:
         - I understand the running costs are a burden. But students who work by day can only study at night. Rather than close it all, could one floor stay open?
         - It's true use is normally low. But at exam time seats run out even in the small hours, and some students can't afford cafés. Please consider unstaffed entry instead of closure.
@@ -157,17 +157,17 @@ situations:
         follow_up: 너도 바쁘잖아?
       - label: { en: Name the problem, ko: 문제점 말하기 }
         phrases: [표절, 걸리다, 들키다, 부정, 틀리다, 점수, 질문, 배우다, 가짜, 규정, 정직, 징계, 교수, 실력, 베끼다]
-        follow_up: 뭐가 문제인데?
+        follow_up: 그대로 내도 별일 없겠지?
       - label: { en: Offer an alternative, ko: 대안 말하기 }
         phrases: [$alternative, 나누다, 직접, 목차, 반씩, 참고, 자료, 초안, 같이, 연장]
         follow_up: 그럼 언제 다 써?
     model_answers:
       - 과제가 밀려서 힘든 건 나도 알아. 그래도 그대로 냈다가 표절로 걸리면 둘 다 낙제하지 않을까? 차라리 목차 잡는 데만 도움을 받고 내용은 반씩 나눠서 쓰자.
-      - 물론 그게 빠르긴 하지. 근데 없는 논문을 지어내기도 하고, 발표 때 질문을 받으면 우리가 대답을 못 하잖아. 다 맡기기보다는 분량을 줄이더라도 직접 쓰는 게 좋겠어.
+      - 물론 우리가 바쁘긴 하지. 근데 인공 지능은 없는 논문을 지어내기도 하고, 발표 때 질문을 받으면 우리가 대답을 못 하잖아. 다 맡기기보다는 분량을 줄이더라도 직접 쓰는 게 좋겠어.
     translation:
       title: Let AI write it?
       prompt: A close friend wants to have AI write your joint report and submit it as is. Acknowledge the pressure but disagree, and give the problem and an alternative. Use casual speech (반말).
       opening_line: We've so much else on. Let's just have AI write it. No one will know.
       model_answers:
         - I know the work's piling up. But if we're caught plagiarising, won't we both fail? Let's just use it for the outline and write half each.
-        - Sure, it's quicker. But it invents papers, and we couldn't answer questions at the presentation. Rather than hand it all over, let's write it ourselves, even if it's shorter.
+        - Sure, we're busy. But AI invents papers, and we couldn't answer questions at the presentation. Rather than hand it all over, let's write it ourselves, even if it's shorter.

@@ -35,14 +35,14 @@ situations:
     register: formal
     partner: 세미나 담당 교수
     prompt: 읽어 온 기사를 발표합니다. 한국 청소년은 평균 여섯 시간을 자고, 연구진은 수면 부족이 기억력을 떨어뜨린다고 보며, 등교 시간을 늦출 것을 제안했습니다. 격식 있게 요약해 전하세요.
-    opening_line: 읽어 온 기사의 핵심을 소개해 주겠습니까?
+    opening_line: 읽어 온 기사의 핵심을 소개해 주시겠습니까?
     objectives:
       - label: { en: Report the figure, ko: 수치 전하기 }
         phrases: [여섯 시간, 평균]
         follow_up: 청소년은 얼마나 잔다고 합니까?
       - label: { en: Report the finding, ko: 연구 결과 전하기 }
         phrases: [기억]
-        follow_up: 연구진은 무엇을 발견했습니까?
+        follow_up: 잠이 부족하면 어떤 문제가 생긴다고 합니까?
       - label: { en: Report the proposal, ko: 제안 전하기 }
         phrases: [등교, 늦추다, 수업 시작]
         follow_up: 어떤 제안을 했습니까?
@@ -105,14 +105,14 @@ situations:
         follow_up: 따로 질문할 수 있을까요?
     model_answers:
       - 핵심은 학점보다 경험이 중요하다는 얘기였어요. 자기소개서에는 성실하다는 말 대신 실제로 한 일을 구체적으로 쓰라고 하셨어요. 궁금한 게 있으면 이메일로 물어보래요.
-      - 그 선배님 말씀으로는 회사는 성적보다 뭘 해 봤는지를 본대요. 아르바이트도 좋은 경험이라고 하셨어요. 자소서는 숫자를 넣어서 쓰라고 하셨고, 질문은 메일로 보내 달라고 하셨어요.
+      - 그 선배님 말씀으로는 회사는 성적보다 뭘 해 봤는지를 본대요. 아르바이트도 좋은 경험이라고 하셨어요. 자소서는 숫자를 넣어서 구체적으로 쓰라고 하셨고, 질문은 메일로 보내 달라고 하셨어요.
     translation:
       title: The careers talk
       prompt: At a careers talk, a graduate said experience beats grades, advised being specific in applications and invited questions by email. Summarise it for a younger student who missed it.
       opening_line: I couldn't go because of work. What did the speaker say?
       model_answers:
         - The key point was that experience matters more than grades. She said to write what you actually did instead of calling yourself diligent. She said to email any questions.
-        - According to him, firms look at what you've done more than marks. He said part-time jobs count too. He advised putting numbers in applications and asked for questions by email.
+        - According to him, firms look at what you've done more than marks. He said part-time jobs count too. He advised making applications specific, with numbers, and asked for questions by email.
 
   - id: ko-b2-study-market-interviews
     transfer_of: ko-b2-study-sleep-article
@@ -131,7 +131,7 @@ situations:
         follow_up: 바라는 것은 무엇입니까?
       - label: { en: Report the proposal, ko: 제안 전하기 }
         phrases: [야시장]
-        follow_up: 상인회의 계획도 있습니까?
+        follow_up: 상인회에서 내놓은 방안은 없습니까?
     model_answers:
       - 상인들은 하나같이 젊은 손님이 줄었다고 했습니다. 차를 댈 곳이 없으니 주차장을 만들어 달라는 요청도 많았습니다. 상인회장님은 주말마다 야시장을 열자고 제안하셨습니다.
       - 인터뷰를 요약하면 시장에 올 이유를 만들어야 한다는 것입니다. 상인들에 따르면 청년들은 주차가 불편해서 마트로 간다고 합니다. 그래서 주차 시설을 원했고, 회장님은 야시장이 해법이라고 강조하셨습니다.

@@ -7,7 +7,7 @@ situations:
     register: polite
     partner: 호텔 프런트 직원
     prompt: 오만 원을 더 내고 바다 전망 객실을 예약했는데 창밖은 공사장이고 소음도 심해요. 프런트에 예약 내용과 실제의 차이, 겪은 불편을 말하고 조치를 요구하세요.
-    opening_line: 네, 프런트입니다. 객실은 마음에 드십니까?
+    opening_line: 네, 프런트입니다. 무엇을 도와드릴까요?
     objectives:
       - label: { en: Say what you booked, ko: 예약 내용 말하기 }
         phrases: [바다, 전망, 오션, 추가 요금, 씨뷰, 오만]
@@ -20,14 +20,14 @@ situations:
         follow_up: 어떻게 해 드리면 되겠습니까?
     model_answers:
       - 추가 요금까지 내고 바다 전망으로 예약했는데 창밖으로 공사장만 보여요. 게다가 소음이 심해서 쉴 수가 없네요. 예약한 대로 방을 바꿔 주셨으면 합니다.
-      - 예약 사이트의 사진과 달리 바다는 전혀 안 보이는 데다가 공사 소리 때문에 창문도 못 열어요. 다른 객실이 없다면 차액 오만 원이라도 환불해 주세요.
+      - 바다 전망 객실을 예약했는데 사진과 달리 바다는 전혀 안 보이는 데다가 공사 소리 때문에 창문도 못 열어요. 다른 객실이 없다면 차액 오만 원이라도 환불해 주세요.
     translation:
       title: No sea in the sea view
       prompt: You paid 50,000 won extra for a sea view, but the window faces a noisy building site. Tell reception what you booked and what the problem is, and ask for a remedy.
-      opening_line: Reception. Are you happy with your room?
+      opening_line: Reception. How may I help you?
       model_answers:
         - I paid extra for a sea view, but all I can see is a building site. It's also too noisy to rest. I'd like to be moved to the room I booked.
-        - Unlike the photos online, there's no sea at all, and the construction noise means I can't open the window. If there's no other room, at least refund the 50,000 won.
+        - I booked a sea-view room, but unlike in the photos there's no sea at all, and the construction noise means I can't open the window. If there's no other room, at least refund the 50,000 won.
 
   - id: ko-b2-travel-shopping-tour
     title: 쇼핑만 한 관광
@@ -39,23 +39,23 @@ situations:
     objectives:
       - label: { en: Say how it differed from the ad, ko: 광고와 다른 점 말하기 }
         phrases: [쇼핑, 인삼, 광고, 가게, 홍보, 상품 설명]
-        follow_up: 안내와 무엇이 달랐습니까?
+        follow_up: 안내해 드린 내용과 다른 점이 있었습니까?
       - label: { en: Say what you missed, ko: 놓친 일정 말하기 }
         phrases: [불국사, 못 보다|가다, 빠지다, 놓치다, 관광지, 구경, 시간 없다]
         follow_up: 일정에 차질이 있었습니까?
       - label: { en: Ask for compensation, ko: 보상 요구하기 }
         phrases: [환불, 보상, 돌려주다, 배상, 무료, 반환, 책임, 할인]
-        follow_up: 어떤 보상을 원하십니까?
+        follow_up: 저희가 어떻게 해 드리면 되겠습니까?
     model_answers:
       - 광고에는 분명히 쇼핑이 없다고 되어 있었는데 인삼 가게에서 두 시간을 보냈습니다. 그 탓에 가장 기대했던 불국사는 가지도 못했습니다. 요금의 절반을 환불해 주셨으면 합니다.
-      - 사전 안내도 없이 쇼핑 일정을 넣으신 것은 납득하기 어렵습니다. 불국사를 보려고 신청한 상품인데 정작 그곳이 빠졌습니다. 어떻게 보상하실지 이번 주 안으로 답변해 주시기 바랍니다.
+      - 쇼핑이 없다고 광고해 놓고 인삼 가게에 데려가신 것은 납득하기 어렵습니다. 불국사를 보려고 신청한 상품인데 정작 그곳이 빠졌습니다. 어떻게 보상하실지 이번 주 안으로 답변해 주시기 바랍니다.
     translation:
       title: A tour of the shops
       prompt: A day tour advertised as shopping-free spent two hours in a ginseng shop, so you missed Bulguksa. Complain formally about how it differed from the advert and what you missed, and ask for compensation.
       opening_line: I understand you're calling about yesterday's Gyeongju tour.
       model_answers:
         - The advert clearly said no shopping, yet we spent two hours in a ginseng shop. As a result we never reached Bulguksa, the part I was most looking forward to. I'd like half the fee refunded.
-        - Adding a shopping stop without notice is hard to accept. I booked to see Bulguksa, and that was the very thing left out. Please tell me this week how you will compensate me.
+        - Advertising no shopping and then taking us to a ginseng shop is hard to accept. I booked to see Bulguksa, and that was the very thing left out. Please tell me this week how you will compensate me.
 
   - id: ko-b2-travel-broken-suitcase
     title: 부서져 나온 가방
@@ -67,7 +67,7 @@ situations:
     objectives:
       - label: { en: Describe the damage, ko: 파손 상태 설명하기 }
         phrases: [바퀴, 부서지다, 깨지다, 파손, 망가지다, 고장, 빠지다, 손상]
-        follow_up: 원래 그랬던 건 아닌가요?
+        follow_up: 어느 정도로 파손됐나요?
       - label: { en: Explain the trouble it causes, ko: 불편 설명하기 }
         phrases: [일주일, 여행, 끌다, 들고, 불편, 이동, 무겁다]
         follow_up: 사용은 하실 수 있지 않나요?
@@ -76,14 +76,14 @@ situations:
         follow_up: 그럼 어떻게 해 드리면 될까요?
     model_answers:
       - 맡길 때는 멀쩡했는데 바퀴가 완전히 부서져서 나왔어요. 여행이 일주일이나 남았는데 끌 수도 없으니 작은 파손이 아니죠. 수리비를 보상해 주셨으면 합니다.
-      - 출발 전에 찍은 사진을 보시면 운송 중에 파손된 게 분명해요. 이 무거운 걸 여행 내내 들고 다닐 수는 없잖아요. 오늘 바로 쓸 수 있는 대체 가방을 마련해 주세요.
+      - 바퀴가 아예 깨졌어요. 출발 전에 찍은 사진을 보시면 운송 중에 파손된 게 분명해요. 이 무거운 걸 여행 내내 들고 다닐 수는 없잖아요. 오늘 바로 쓸 수 있는 대체 가방을 마련해 주세요.
     translation:
       title: A smashed suitcase
       prompt: Your suitcase came out at Gimpo with a broken wheel. It was fine at check-in and you have a week's travel left. Describe the damage and the trouble it causes, and ask for compensation.
       opening_line: We don't normally cover minor damage such as wheels.
       model_answers:
         - It was fine when I checked it in, and the wheel came out smashed. With a week to go and no way to pull it, that isn't minor. I'd like you to cover the repair.
-        - This photo from before the flight shows it was damaged in transit. I can't carry this heavy thing all trip. Please provide a replacement I can use today.
+        - The wheel is completely broken. This photo from before the flight shows it was damaged in transit. I can't carry this heavy thing all trip. Please provide a replacement I can use today.
 
   - id: ko-b2-travel-dirty-pool-villa
     transfer_of: ko-b2-travel-no-sea-view
@@ -125,13 +125,13 @@ situations:
     objectives:
       - label: { en: Object to the charge, ko: 결제에 항의하기 }
         phrases: [결제, 청구, 수리비, 20만, 요금, 돈, 부당, 동의]
-        follow_up: 어떤 점이 문제라는 말씀이십니까?
+        follow_up: 청구 내용에 문제가 있습니까?
       - label: { en: Give your evidence, ko: 증거 대기 }
         phrases: [사진, 원래, 빌릴 때, 증거, 처음부터, 기록, 영상, 이미]
-        follow_up: 증명하실 수 있습니까?
+        follow_up: 차를 받으실 때 찍어 두신 사진이 있습니까?
       - label: { en: Ask them to cancel the charge, ko: 취소 요구하기 }
         phrases: [취소, 환불, 돌려주다, 반환, 철회, 환급]
-        follow_up: 어떻게 처리해 드리기를 원하십니까?
+        follow_up: 어떻게 처리해 드리면 되겠습니까?
     model_answers:
       - 그 흠집은 빌릴 때부터 있었고 날짜가 찍힌 사진도 가지고 있습니다. 확인 전화 한 통 없이 이십만 원을 결제하신 것은 부당합니다. 오늘 중으로 취소해 주시기 바랍니다.
       - 반납할 때는 아무 문제가 없다고 하셨는데 이제 와서 수리비를 청구하시니 당황스럽습니다. 차를 받자마자 찍은 사진을 보내 드릴 테니 확인하시고 전액 환불해 주십시오.
@@ -157,17 +157,17 @@ situations:
         follow_up: 손님이 늦으신 거 아닌가요?
       - label: { en: Explain your loss, ko: 손해 설명하기 }
         phrases: [유람선, 예약, 손해, 배, 일정, 못 타다]
-        follow_up: 그것 때문에 손해 보신 게 있으세요?
+        follow_up: 속초에서 급한 일정이 있으세요?
       - label: { en: Ask for a remedy, ko: 조치 요구하기 }
         phrases: [다음 버스|차, 환불, 보상, 무료, 바꾸다, 책임, 새 표, 배상, 다른 표, 돌려주다, 돈]
         follow_up: 어떻게 해 드릴까요?
     model_answers:
       - 제가 늦은 게 아니라 버스가 오 분 일찍 떠난 거예요. 그 바람에 예약해 둔 유람선까지 못 타게 됐어요. 추가 요금 없이 다음 버스표로 바꿔 주셨으면 합니다.
-      - 표에는 열 시 출발이라고 되어 있는데 예정보다 먼저 가 버렸잖아요. 유람선 요금까지 날리게 생겼어요. 운행 기록을 확인해 보시고 회사에서 보상해 주세요.
+      - 표에는 열 시 출발이라고 되어 있는데 예정보다 먼저 가 버렸잖아요. 예약해 둔 유람선 요금까지 날리게 생겼어요. 운행 기록을 확인해 보시고 회사에서 보상해 주세요.
     translation:
       title: The coach left early
       prompt: The Sokcho coach left five minutes early, so you missed it and will miss a cruise you booked. Explain what happened and your loss at the ticket office, and ask for a remedy.
       opening_line: We can't refund a coach that has already left.
       model_answers:
         - I wasn't late; the coach left five minutes early. Because of that I'll miss the cruise I booked. I'd like my ticket changed to the next coach free of charge.
-        - The ticket says ten o'clock, but it left early. Now I stand to lose the cruise fare too. Please check the log and have the company compensate me.
+        - The ticket says ten o'clock, but it left early. Now I stand to lose the fare for a cruise I booked too. Please check the log and have the company compensate me.

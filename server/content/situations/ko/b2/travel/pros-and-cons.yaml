@@ -7,7 +7,7 @@ situations:
     register: casual
     partner: 여행 친구
     prompt: 친한 친구와 제주도 여행을 준비해요. 렌터카와 버스의 장단점을 각각 따져 보고, 어느 쪽으로 할지 반말로 결론을 내리세요.
-    opening_line: 차를 빌릴까, 버스로 다닐까? 네가 좀 따져 봐.
+    opening_line: 차를 빌릴까, 버스로 다닐까? 넌 뭐가 나을 것 같아?
     objectives:
       - label: { en: Weigh up hiring a car, ko: 렌터카 따져 보기 }
         phrases: [렌터카, 렌트, 운전, 주차, 차 빌리다, 차, 자동차]
@@ -17,17 +17,17 @@ situations:
         follow_up: 버스는 어때?
       - label: { en: Reach a conclusion, ko: 결론 내리기 }
         phrases: [$choice]
-        follow_up: 그래서 어떻게 하자는 거야?
+        follow_up: 그래서 어느 쪽으로 할까?
     model_answers:
       - 렌터카는 어디든 갈 수 있는 반면에 보험료랑 기름값이 꽤 들어. 버스는 싼 대신 한 번 놓치면 한참 기다려야 하고. 일정이 짧은 걸 고려하면 빌리는 게 낫겠어.
-      - 차를 빌리면 짐 걱정이 없다는 게 장점인데 우리 둘 다 운전이 서툴잖아. 버스는 느리긴 하지만 둘 다 경치를 볼 수 있어. 그러니까 이번에는 버스로 다니자.
+      - 차를 빌리면 짐 걱정이 없다는 게 장점인데 우리 둘 다 운전이 서툴잖아. 버스는 느리긴 하지만 편하게 경치를 볼 수 있어. 그러니까 이번에는 버스로 다니자.
     translation:
       title: Hiring a car on Jeju
       prompt: You are planning a trip to Jeju with a close friend. Weigh the pros and cons of a hire car and of buses, and reach a conclusion. Use casual speech (반말).
-      opening_line: Hire a car or go by bus? You weigh it up.
+      opening_line: Hire a car or go by bus? Which do you think is better?
       model_answers:
         - A car goes anywhere, but insurance and fuel add up. Buses are cheap, but miss one and you wait ages. Given how short the trip is, we'd better hire one.
-        - A car means no luggage worries, but neither of us drives well. The bus is slow, but we can both enjoy the view. So let's take the bus this time.
+        - A car means no luggage worries, but neither of us drives well. The bus is slow, but we can relax and enjoy the view. So let's take the bus this time.
 
   - id: ko-b2-travel-hanok-or-hotel
     title: 한옥이냐 호텔이냐
@@ -39,7 +39,7 @@ situations:
     objectives:
       - label: { en: Weigh up the hanok, ko: 한옥 따져 보기 }
         phrases: [한옥, 온돌, 마당, 전통]
-        follow_up: 한옥은 장단점이 뭐예요?
+        follow_up: 한옥은 지내기 어때요?
       - label: { en: Weigh up the hotel, ko: 호텔 따져 보기 }
         phrases: [호텔, 침대, 시설]
         follow_up: 호텔은요?
@@ -105,7 +105,7 @@ situations:
         follow_up: 그래서 뭘로 예약해?
     model_answers:
       - 직항은 비싼 대신 도착한 날부터 바로 놀 수 있어. 경유는 돈을 아낄 수 있지만 공항에서 하루를 버리는 셈이잖아. 휴가가 짧은 걸 생각하면 직항이 나을 것 같아.
-      - 경유는 피곤하다는 단점이 있긴 한데 그 돈이면 호텔에서 나흘은 잘 수 있어. 직항은 몸이 편한 반면에 예산이 너무 빠듯해져. 우리 시간은 많으니까 경유로 가자.
+      - 경유는 피곤하다는 단점이 있긴 한데 아낀 돈이면 호텔에서 나흘은 잘 수 있어. 직항은 몸이 편한 반면에 예산이 너무 빠듯해져. 우리 시간은 많으니까 경유로 가자.
     translation:
       title: Direct or with a stopover?
       prompt: "You and a close cousin are choosing flights to Europe: direct for 1.5 million won, or 950,000 with a ten-hour stopover. Weigh each and reach a conclusion. Use casual speech (반말)."
@@ -125,16 +125,16 @@ situations:
     objectives:
       - label: { en: Weigh up the peak season, ko: 단풍철 따져 보기 }
         phrases: [시월, 10월, 절정, 단풍, 성수기, 붐비다]
-        follow_up: 절정일 때 가면 어때요?
+        follow_up: 단풍이 한창일 때 가면 어때요?
       - label: { en: Weigh up the later date, ko: 십일월 따져 보기 }
         phrases: [11월, 십일월, 중순, 한산, 비수기, 조용]
         follow_up: 좀 늦게 가면요?
       - label: { en: Choose a date, ko: 날짜 고르기 }
         phrases: [$choice]
-        follow_up: 결국 언제가 낫겠어요?
+        follow_up: 그럼 언제가 낫겠어요?
     model_answers:
       - 시월 말은 단풍이 제일 예쁜 반면에 주차하는 데만 두 시간이 걸려요. 십일월은 잎이 좀 지긴 하지만 여유롭게 걸을 수 있고요. 인원이 많은 걸 고려하면 십일월이 낫겠어요.
-      - 십일월 중순에 가면 한산하고 숙소도 싸다는 장점이 있어요. 대신 춥고 해가 짧죠. 절정일 때는 붐비지만 일 년에 한 번뿐인 풍경이니까 저는 시월 말을 추천해요.
+      - 십일월 중순에 가면 한산하고 숙소도 싸다는 장점이 있어요. 대신 춥고 해가 짧죠. 단풍이 절정일 때는 붐비지만 일 년에 한 번뿐인 풍경이니까 저는 시월 말을 추천해요.
     translation:
       title: Peak season or later?
       prompt: Your hiking club is fixing a date for Songnisan. Compare late October, when the leaves peak, with quiet mid-November, and choose one.
@@ -163,11 +163,11 @@ situations:
         follow_up: 나한테는 뭐가 맞겠어요?
     model_answers:
       - 패키지는 가이드가 다 알아서 해 주니까 말이 안 통해도 걱정이 없어요. 반면에 일정이 빡빡하고 쇼핑도 따라다녀야 해요. 그래도 처음이시니까 패키지를 추천해 드려요.
-      - 숙소와 교통을 직접 예약할 필요가 없다는 게 장점이에요. 대신 마음에 드는 곳이 있어도 자유롭게 오래 머물 수가 없죠. 둘 다 고려하면 자유 시간이 하루쯤 있는 상품이 낫겠어요.
+      - 숙소와 교통을 직접 예약할 필요가 없다는 게 장점이에요. 대신 마음에 드는 곳이 있어도 자유롭게 오래 머물 수가 없죠. 그런 점을 고려하면 자유 시간이 하루쯤 있는 상품이 낫겠어요.
     translation:
       title: Is a package tour worth it?
       prompt: An older neighbour asks whether to make a first trip abroad on a package tour. Explain its advantages and drawbacks, and recommend what suits them.
       opening_line: My children say take a package. You've travelled a lot, so what do you think?
       model_answers:
         - On a package the guide handles everything, so language is no worry. On the other hand, it's rushed and you get taken shopping. Still, as it's your first time, I recommend one.
-        - The advantage is not booking rooms and transport yourself. On the downside, you aren't free to linger where you like. Considering both, a tour with a free day would be best.
+        - The advantage is not booking rooms and transport yourself. On the downside, you aren't free to linger where you like. Considering that, a tour with a free day would be best.

@@ -6,7 +6,7 @@ situations:
     icon: trending-down
     register: formal
     partner: 본사 지역 관리자
-    prompt: 여러분이 맡은 매장의 매출이 30% 줄었습니다. 가게 앞 도로 공사와 긴 장마가 원인이고 재고도 쌓였습니다. 본사에 원인과 그 영향을 격식 있게 설명하고 대책을 말하세요.
+    prompt: 맡고 있는 매장의 매출이 30% 줄었습니다. 가게 앞 도로 공사와 긴 장마가 원인이고 재고도 쌓였습니다. 본사에 원인과 그 영향을 격식 있게 설명하고 대책을 말하세요.
     opening_line: 지난달 매출이 왜 이렇게 떨어졌습니까?
     objectives:
       - label: { en: Explain the causes, ko: 원인 설명하기 }
@@ -62,7 +62,7 @@ situations:
     icon: exit
     register: polite
     partner: 인사팀장
-    prompt: 올해 신입 사원 다섯 명 중 세 명이 그만뒀어요. 여러분이 보기에는 교육 부족과 잦은 야근이 원인이에요. 원인과 남은 팀원에게 미친 영향을 설명하고 개선책을 말하세요.
+    prompt: 올해 신입 사원 다섯 명 중 세 명이 그만뒀어요. 교육 부족과 잦은 야근 때문인 것 같아요. 원인과 남은 팀원에게 미친 영향을 설명하고 개선책을 말하세요.
     opening_line: 그 팀만 유독 퇴사가 많은데, 왜 그런 것 같아요?
     objectives:
       - label: { en: Explain the causes, ko: 원인 설명하기 }
@@ -76,14 +76,14 @@ situations:
         follow_up: 뭘 바꾸면 될까요?
     model_answers:
       - 교육도 없이 바로 실무에 투입한 탓이 커요. 일이 서툴다 보니 야근이 잦아지고 결국 퇴사로 이어져요. 남은 팀원들의 부담도 커졌고요. 신입마다 멘토를 정해 주면 좋겠어요.
-      - 잦은 야근이 근본적인 원인이라고 봐요. 선배들이 바빠서 가르칠 틈이 없거든요. 세 명이 나간 탓에 기존 직원들까지 지쳐 가고 있어요. 경력자를 먼저 뽑아야 해요.
+      - 잦은 야근이 근본적인 원인이라고 봐요. 선배들도 바빠서 가르칠 틈이 없고요. 세 명이 나간 탓에 기존 직원들까지 지쳐 가고 있어요. 경력자를 먼저 뽑아야 해요.
     translation:
       title: Why new hires keep leaving
       prompt: Three of five new hires quit this year. You put it down to poor training and frequent overtime. Explain the causes and the effect on those who remain, and suggest an improvement.
       opening_line: Your team loses far more people than others. Why do you think that is?
       model_answers:
         - It's largely because they start real work untrained. They're new to the job, so they work late and end up quitting. The rest of us carry more too. I'd give each a mentor.
-        - I see constant overtime as the root cause. Senior staff are too busy to teach. With three gone, existing staff are burning out too. We need to hire someone experienced first.
+        - I see constant overtime as the root cause. And senior staff are too busy to teach. With three gone, existing staff are burning out too. We need to hire someone experienced first.
 
   - id: ko-b2-work-viral-bread
     transfer_of: ko-b2-work-sales-drop
@@ -104,14 +104,14 @@ situations:
         phrases: [동네, 시장, 골목, 주변, 이웃, 옆 가게, 상권, 관광객, 근처, 지역]
         follow_up: 주변에도 영향이 있나요?
     model_answers:
-      - 한 손님이 올린 떡 만드는 영상 덕분이에요. 그게 퍼지면서 주문이 다섯 배로 늘었고 그 결과 직원도 두 명 더 뽑았어요. 골목에 사람이 많아져서 옆 가게들도 좋아하세요.
+      - 한 손님이 올린 떡 만드는 영상 덕분이에요. 그게 퍼지면서 주문이 다섯 배로 늘었고 그 결과 직원도 두 명 더 뽑았어요. 골목에 사람이 많아져서 옆 가게 사장님들도 좋아하세요.
       - 짧은 영상 하나 덕분에 입소문이 났어요. 전국에서 찾아오시다 보니 오전이면 떡이 다 팔려요. 시장에는 활기가 생겼지만 그로 인해 동네 주차 문제도 심해졌어요.
     translation:
       title: A sudden rush of orders
       prompt: Your rice-cake shop became famous through one customer's video. Explain to a reporter the cause, the changes at the shop and the effect on the neighbourhood.
       opening_line: That's quite a queue so early. How did this happen?
       model_answers:
-        - It's thanks to a customer's video of us at work. As it spread, orders rose fivefold, so we hired two more staff. The alley is busier, so the shops next door are happy too.
+        - It's thanks to a customer's video of us at work. As it spread, orders rose fivefold, so we hired two more staff. The alley is busier, so the shopkeepers next door are happy too.
         - Word spread thanks to one short video. With people coming from all over, we sell out by noon. The market is livelier, but it has also worsened local parking.
 
   - id: ko-b2-work-construction-delay
@@ -128,13 +128,13 @@ situations:
         follow_up: 무엇 때문에 늦어졌습니까?
       - label: { en: Explain the knock-on effect, ko: 이어진 영향 설명하기 }
         phrases: [가구, 설치, 밀리다, 작업, 지연, 공정]
-        follow_up: 다른 작업은 왜 못 했습니까?
+        follow_up: 다른 작업에도 차질이 있습니까?
       - label: { en: Give the new schedule, ko: 새 일정 말하기 }
         phrases: [$day, $duration, 완료, 마무리, 끝내다]
         follow_up: 그럼 언제 끝납니까?
     model_answers:
       - 항구 파업으로 인해 수입 타일이 열흘 늦게 들어왔습니다. 바닥이 끝나야 다음 작업을 할 수 있기 때문에 가구 설치도 함께 밀렸습니다. 이달 말까지는 반드시 마무리하겠습니다.
-      - 직접적인 원인은 자재 공급 문제입니다. 파업 탓에 배가 묶이면서 바닥 공사가 멈췄고, 그 결과 가구 업체의 일정까지 다시 잡아야 했습니다. 이 주 뒤에는 입주하실 수 있습니다.
+      - 직접적인 원인은 자재 공급 문제입니다. 파업 탓에 배가 묶이면서 바닥 공사가 멈췄고, 그 결과 가구 업체의 일정까지 다시 잡아야 했습니다. 보름 뒤에는 입주하실 수 있습니다.
     translation:
       title: The delayed renovation
       prompt: An office renovation is two weeks late. A port strike held up the tiles, which delayed the furniture. Formally explain the cause and knock-on effects to the owner, and give a new date.
@@ -157,7 +157,7 @@ situations:
         follow_up: 왜 이렇게 오른 거예요?
       - label: { en: Explain the effect, ko: 결과 설명하기 }
         phrases: [수확, 생산, 물량, 공급, 흉작, 부족, 줄다, 열매]
-        follow_up: 그게 사과값하고 무슨 상관이에요?
+        follow_up: 올해 수확량은 어떤데요?
       - label: { en: Give an option or outlook, ko: 대안이나 전망 말하기 }
         phrases: [대신, 귤, 배, 내년, 당분간, 내리다, 딸기, $fruit, 전망, 가을]
         follow_up: 그럼 저희는 어떡해요?

@@ -11,7 +11,7 @@ situations:
     objectives:
       - label: { en: Acknowledge the point, ko: 취지 인정하기 }
         phrases: [$acknowledgement, 경쟁 심하다, 대응]
-        follow_up: 대응이 필요하다는 건 인정합니까?
+        follow_up: 이대로 보고만 있을 수는 없지 않습니까?
       - label: { en: Name the risk, ko: 문제 지적하기 }
         phrases: [이익, 수익, 이미지, 브랜드, 적자, 품질, 올리다, 손해, 마진, 가격 경쟁, 남다, 매출, 싸구려, 손실, 출혈, 부담]
         follow_up: 내리면 무슨 문제가 있습니까?
@@ -70,20 +70,20 @@ situations:
         follow_up: 너도 시간 없는 거 알잖아?
       - label: { en: Explain the risk, ko: 위험 설명하기 }
         phrases: [오류, 버그, 환불, 돈, 신뢰, 사고, 항의, 위험, 문제 생기다, 장애, 고객, 사용자, 안 되다]
-        follow_up: 뭐가 그렇게 걱정인데?
+        follow_up: 한 번 뺀다고 무슨 일 나겠어?
       - label: { en: Propose another way, ko: 다른 방법 제안하기 }
         phrases: [$alternative, 미루다, 나누다, 핵심, 야근, 연기, 최소, 간단, 자동]
         follow_up: 그럼 출시일은 어떡해?
     model_answers:
-      - 일정이 급한 건 나도 알아. 그래도 결제에서 오류가 나면 고객 돈이 걸린 문제라 일이 훨씬 커지지 않을까? 차라리 덜 중요한 기능 하나를 다음으로 미루자.
-      - 네 말도 맞긴 한데 이번에는 코드를 많이 바꿨잖아. 첫날부터 환불 요청이 쏟아질까 봐 걱정돼. 전부 빼는 대신 핵심 항목만 둘이 나눠서 확인하는 게 어때?
+      - 일정이 급한 건 나도 알아. 그래도 결제는 고객 돈이 걸린 문제라 오류가 나면 일이 훨씬 커지지 않을까? 차라리 덜 중요한 기능 하나를 다음으로 미루자.
+      - 시간이 없는 건 맞는데 이번에는 코드를 많이 바꿨잖아. 첫날부터 환불 요청이 쏟아질까 봐 걱정돼. 전부 빼는 대신 핵심 항목만 둘이 나눠서 확인하는 게 어때?
     translation:
       title: Skip the testing?
       prompt: A close colleague wants to skip payment testing to hit the launch date. Acknowledge the pressure but disagree. Explain the risk and propose another way. Use casual speech (반말).
       opening_line: We're out of time, so let's skip the payment tests. It was fine last time.
       model_answers:
         - I know it's tight. But a payment bug involves customers' money, so wouldn't that be far worse? Let's postpone a minor feature instead.
-        - True, but we changed a lot of code this time. I'm worried we'll be flooded with refund requests on day one. Instead of dropping it all, why not split the key checks between us?
+        - We are short of time, but we changed a lot of code this time. I'm worried we'll be flooded with refund requests on day one. Instead of dropping it all, why not split the key checks between us?
 
   - id: ko-b2-work-cheaper-supplier
     transfer_of: ko-b2-work-price-cut
@@ -99,20 +99,20 @@ situations:
         follow_up: 비용을 줄여야 하는 건 알지요?
       - label: { en: Name the risk, ko: 위험 말하기 }
         phrases: [품질, 불량, 납기, 검증, 신뢰, 납품, 믿다, 관계, 안정, 확인, 위험, 공급]
-        follow_up: 무엇이 걱정입니까?
+        follow_up: 업체를 바꾸면 문제 될 것이 있습니까?
       - label: { en: Offer an alternative, ko: 대안 말하기 }
         phrases: [$alternative, 일부, 협상, 소량, 시험, 비교, 샘플, 기존, 병행]
         follow_up: 다른 방법이 있습니까?
     model_answers:
       - 비용을 줄여야 한다는 데에는 동의합니다. 다만 새 업체는 품질이 검증되지 않아 불량이 나오면 손해가 더 클 수 있습니다. 우선 일부만 시험 삼아 주문해 보는 것이 어떻겠습니까?
-      - 물론 매력적인 가격이기는 합니다. 하지만 지금 업체는 십 년 동안 납기를 한 번도 어기지 않았습니다. 바로 바꾸기보다는 그 견적을 근거로 단가를 다시 협상했으면 합니다.
+      - 물론 비용 절감은 필요합니다. 하지만 새 업체가 납기를 못 맞추면 생산이 멈출 위험이 있습니다. 바로 바꾸기보다는 그 견적을 근거로 지금 업체와 단가를 다시 협상했으면 합니다.
     translation:
       title: A cheaper supplier
       prompt: A director wants to replace your supplier of ten years with one 15% cheaper. Accept the need to save, disagree formally, and give the risk and an alternative.
       opening_line: The same part for fifteen percent less. Any reason not to switch?
       model_answers:
         - I agree we must cut costs. However, the new firm's quality is unproven, and defects could cost us more. How about a partial trial order first?
-        - It is an attractive price. But our supplier hasn't missed a delivery in ten years. Rather than switch now, I'd like to use that quote to renegotiate.
+        - Of course we need to cut costs. But if the new firm misses a delivery, production could stop. Rather than switch now, I'd like to use that quote to renegotiate with our current supplier.
 
   - id: ko-b2-work-weekend-hike
     transfer_of: ko-b2-work-end-remote-work
@@ -128,20 +128,20 @@ situations:
         follow_up: 친해질 기회가 필요하지 않아요?
       - label: { en: Cite the team's circumstances, ko: 팀원 사정을 근거로 들기 }
         phrases: [아이, 가족, 육아, 부담, 체력, 무릎, 개인, 주말, 약속, 피곤, 사정, 싫어하다, 일정, 바쁘다, 힘들다, 쉬다 & 주말|팀원|사람|분|다들|싶다]
-        follow_up: 토요일은 왜 안 돼요?
+        follow_up: 다들 토요일에 시간 괜찮겠죠?
       - label: { en: Propose something else, ko: 다른 방안 제안하기 }
         phrases: [$alternative, 평일, 점심, 금요일, 회식, 근무 시간, 희망자, 투표]
         follow_up: 그럼 뭘 하면 좋겠어요?
     model_answers:
       - 친해질 자리를 만들자는 취지는 정말 좋은데요, 주말에는 아이를 돌봐야 하는 분들이 많아서 오히려 부담이 되지 않을까요? 차라리 금요일 오후에 볼링을 치러 가면 어떨까요?
-      - 요즘 분위기가 가라앉은 건 맞아요. 그렇지만 다들 야근으로 지쳐서 주말만큼은 쉬고 싶어 할 것 같아요. 등산 대신 평일 점심에 맛있는 걸 먹으러 가면 좋겠어요.
+      - 팀 분위기를 생각하시는 마음은 이해해요. 그렇지만 다들 야근으로 지쳐서 주말만큼은 쉬고 싶어 할 것 같아요. 등산 대신 평일 점심에 맛있는 걸 먹으러 가면 좋겠어요.
     translation:
       title: Team bonding on a Saturday
       prompt: Your manager wants the whole team to hike on Saturday for morale. Acknowledge the aim but disagree politely. Cite people's circumstances and propose something else.
       opening_line: Sweating together brings people closer. Bukhansan on Saturday, yes?
       model_answers:
         - Getting us together is a great aim, but many have children to mind at weekends, so wouldn't it be a burden? How about bowling on Friday afternoon instead?
-        - It's true the mood is low. But everyone's worn out from overtime and will want the weekend to rest. I'd prefer a nice weekday lunch to a hike.
+        - I understand you're thinking of team morale. But everyone's worn out from overtime and will want the weekend to rest. I'd prefer a nice weekday lunch to a hike.
 
   - id: ko-b2-work-double-the-menu
     transfer_of: ko-b2-work-skip-testing
@@ -157,10 +157,10 @@ situations:
         follow_up: 손님이 줄어든 건 너도 알지?
       - label: { en: Name the problem, ko: 생길 문제 말하기 }
         phrases: [재료, 주방, 맛, 품질, 버리다, 일손, 느리다, 기다리다, 비용, 힘들다, 관리, 전문, 복잡, 재고]
-        follow_up: 메뉴가 많으면 왜 안 돼?
+        follow_up: 메뉴가 많아서 나쁠 건 없잖아?
       - label: { en: Offer an alternative, ko: 대안 말하기 }
         phrases: [$alternative, 계절, 배달, 하나만, 홍보, 할인, 집중, 광고, 세트]
-        follow_up: 그럼 넌 어쩌자는 거야?
+        follow_up: 그럼 더 좋은 생각 있어?
     model_answers:
       - 뭔가 바꿔야 한다는 건 나도 동의해. 근데 메뉴가 늘면 버리는 재료도 많아지고 국수 맛까지 떨어지지 않을까? 차라리 계절 메뉴를 하나만 추가해 보자.
       - 매출 때문에 불안한 마음은 이해하지만 그건 무리인 것 같아. 주방에 우리 둘뿐인데 그걸 다 어떻게 만들어? 메뉴를 늘리기보다는 배달을 시작하는 게 어때?

@@ -20,17 +20,17 @@ situations:
         follow_up: 만나자는 말은 없었습니까?
     model_answers:
       - 한빛상사에서 전화가 왔는데 디자인은 마음에 든다고 했습니다. 다만 납품을 일주일 앞당겨 달라고 요청했습니다. 자세한 이야기는 목요일에 만나서 하자고 하는데, 시간 괜찮으십니까?
-      - 네, 한빛상사 담당자에 따르면 디자인에는 만족한답니다. 정리하면 문제는 일정인데, 물건을 일주일 먼저 받고 싶다고 합니다. 그리고 목요일에 뵙고 의논하자는 제안도 있었습니다.
+      - 네, 한빛상사 담당자가 전화했는데 디자인에는 만족한답니다. 문제는 일정인데, 물건을 일주일 일찍 받고 싶다고 합니다. 그리고 목요일에 뵙고 의논하자는 제안도 있었습니다.
     translation:
       title: A call from the client
       prompt: "While your boss was out, Hanbit Trading rang: \"We like the design. Please deliver a week earlier. Let's meet on Thursday.\" Formally pass on all three points."
       opening_line: Did anyone call while I was out?
       model_answers:
         - Hanbit Trading rang and said they like the design. But they asked us to deliver a week earlier. They suggest discussing it on Thursday. Are you free?
-        - "Yes, according to Hanbit they're happy with the design. In short, the issue is timing: they want the goods a week sooner. They also proposed meeting on Thursday."
+        - "Yes, our contact at Hanbit rang to say they're happy with the design. The issue is timing: they want the goods a week sooner. They also proposed meeting on Thursday."
 
   - id: ko-b2-work-missed-meeting
-    title: 못 들어간 회의
+    title: 회의에 빠진 동료에게
     icon: people
     register: polite
     partner: 휴가에서 돌아온 동료
@@ -105,14 +105,14 @@ situations:
         follow_up: 그걸로 끝이래요?
     model_answers:
       - 너무 걱정 안 하셔도 돼요. 주방은 깨끗하다고 칭찬했어요. 다만 냉장고 온도가 높으니까 좀 낮추라고 하더라고요. 그걸 확인하러 다음 주 수요일에 다시 오겠대요.
-      - 정리하면 지적받은 건 하나뿐이에요. 점검관이 냉장고를 더 차갑게 유지하래요. 주방 청결 상태는 문제없다고 했고요. 수요일에 한 번 더 방문한다고 했으니까 그 전에 손봐야겠어요.
+      - 정리하면 지적받은 건 하나뿐이에요. 점검관이 냉장고를 더 차갑게 유지하래요. 주방 청결 상태는 문제없다고 했고요. 다음 주 수요일에 한 번 더 방문한다고 했으니까 그 전에 손봐야겠어요.
     translation:
       title: The inspector's visit
       prompt: "A health inspector came while the owner was out: \"The kitchen is clean. Lower the fridge temperature. I'll be back next Wednesday.\" Pass this on to the owner."
       opening_line: I hear someone from the district office came. What did they say?
       model_answers:
         - Don't worry too much. They praised the clean kitchen. But they told us to turn the fridge down as it's too warm. They'll be back next Wednesday to check.
-        - In short, there was just one issue. The inspector says to keep the fridge colder. Kitchen hygiene was fine. They're visiting again on Wednesday, so we should fix it before then.
+        - In short, there was just one issue. The inspector says to keep the fridge colder. Kitchen hygiene was fine. They're visiting again next Wednesday, so we should fix it before then.
 
   - id: ko-b2-work-ceo-new-year
     transfer_of: ko-b2-work-missed-meeting
@@ -162,12 +162,12 @@ situations:
         phrases: [근무표, 일정, 근무 시간]
         follow_up: 회사에 바라는 것은 무엇입니까?
     model_answers:
-      - 우선 새 휴게실은 다들 만족스럽다고 했습니다. 하지만 통근 버스가 부족해서 서서 온다는 불만이 많았습니다. 또 근무표를 적어도 이 주 전에는 알려 달라고 했습니다.
+      - 우선 새 휴게실은 다들 만족스럽다고 했습니다. 하지만 통근 버스가 부족해서 서서 온다는 불만이 많았습니다. 또 근무표를 적어도 열흘 전에는 알려 달라고 했습니다.
       - 의견은 크게 세 가지로 요약됩니다. 휴게실 덕분에 쉬기 편해졌다는 의견, 아침 버스에 자리가 없다는 지적, 그리고 근무표를 미리 공지해 달라는 요청입니다.
     translation:
       title: Speaking for the staff
       prompt: You meet the plant manager as staff representative. Staff like the new break room, say there are too few shuttle buses, and want rotas earlier. Formally pass this on.
       opening_line: What did the staff say at the meeting?
       model_answers:
-        - First, everyone said they're happy with the new break room. But many complained about having to stand on the shuttle. They also asked for rotas at least two weeks ahead.
+        - First, everyone said they're happy with the new break room. But many complained about having to stand on the shuttle. They also asked for rotas at least ten days ahead.
         - "It comes down to three points: the break room has made resting easier, the morning bus has no free seats, and staff would like rotas earlier."
