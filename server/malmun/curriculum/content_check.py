@@ -58,21 +58,27 @@ def find_passing_foreign_answers(
         rubric = build_rubric(situation)
         rubrics_by_skill[situation.skill].append((situation.content.id, rubric))
 
-    for other in all_situations:
-        for index, answer in enumerate(other.content.model_answers):
-            for skill, rubrics in rubrics_by_skill.items():
-                if skill == other.skill or skill.language != other.skill.language:
-                    continue
-                matcher = get_matcher(answer, skill.language)
-                # Most pairs lack the skill or the objectives, and need no analysis to fail.
-                if not matcher.has_any(skill.content.patterns):
-                    continue
-                for situation_id, rubric in rubrics:
-                    if (
-                        is_relevant(answer, rubric)
-                        and evaluate_text(answer, rubric)[1].total >= PASS_SCORE
-                    ):
-                        yield f"{situation_id}: passes model_answers.{index} of {other.content.id}"
+    languages = {skill.language for skill in rubrics_by_skill}
+    answers = [
+        (other, index, answer, get_matcher(answer, other.skill.language))
+        for other in all_situations
+        if other.skill.language in languages
+        for index, answer in enumerate(other.content.model_answers)
+    ]
+    # One skill at a time, because the scoring caches hold only some of the rubrics.
+    for skill, rubrics in rubrics_by_skill.items():
+        for other, index, answer, matcher in answers:
+            if skill == other.skill or skill.language != other.skill.language:
+                continue
+            # Most pairs lack the skill or the objectives, and need no analysis to fail.
+            if not matcher.has_any(skill.content.patterns):
+                continue
+            for situation_id, rubric in rubrics:
+                if (
+                    is_relevant(matcher, rubric)
+                    and evaluate_text(answer, rubric)[1].total >= PASS_SCORE
+                ):
+                    yield f"{situation_id}: passes model_answers.{index} of {other.content.id}"
 
 
 def find_duplicate_prompts(

@@ -3,7 +3,7 @@
 from difflib import SequenceMatcher
 
 from malmun.ai.rubric import Rubric
-from malmun.ai.scoring.phrases import get_matcher
+from malmun.ai.scoring.phrases import PhraseMatcher, get_matcher
 from malmun.ai.scoring.references import get_references
 from malmun.ai.scoring.topic import is_on_topic
 
@@ -23,7 +23,9 @@ def is_copied_prompt(words: list[str], rubric: Rubric) -> bool:
     own_words = words
     for source_words in (references.prompt_words, references.opening_line_words):
         own_words = remove_recitation(own_words, source_words)
-    return len(own_words) < len(words) and not is_relevant(" ".join(own_words), rubric)
+    if len(own_words) == len(words):
+        return False
+    return not is_relevant(get_matcher(" ".join(own_words), rubric.language), rubric)
 
 
 def remove_recitation(words: list[str], source_words: list[str]) -> list[str]:
@@ -38,9 +40,8 @@ def remove_recitation(words: list[str], source_words: list[str]) -> list[str]:
     return [word for offset, word in enumerate(words) if offset not in offsets]
 
 
-def is_relevant(text: str, rubric: Rubric) -> bool:
-    """Whether `text` alone meets half of the objectives and is on topic."""
-    matcher = get_matcher(text, rubric.language)
+def is_relevant(matcher: PhraseMatcher, rubric: Rubric) -> bool:
+    """Whether the text of `matcher` alone meets half of the objectives and is on topic."""
     missed_count = sum(not matcher.has_any(objective.phrases) for objective in rubric.objectives)
     missed_share = missed_count / len(rubric.objectives)
     return missed_share <= 1 / 2 and is_on_topic(matcher, rubric, missed_share)
