@@ -6,7 +6,7 @@ situations:
     icon: volume-high
     register: polite
     partner: 아랫집 주민
-    prompt: 아랫집 주민이 항의한 뒤 윗집이 문 앞에 귀마개와 과일을 두고 가자 조롱이라며 격분했어요. 윗집은 매트가 올 때까지만 쓰라고 미안한 마음에 둔 거래요. 양쪽을 아는 이웃으로서 고충을 인정하고, 본뜻을 설명하고, 합의안을 제안하세요.
+    prompt: 소음 때문에 항의했던 아랫집 주민이 윗집에서 문 앞에 두고 간 귀마개와 과일을 보고 조롱이라며 격분했어요. 윗집은 매트가 올 때까지만 쓰라고 미안한 마음에 둔 거래요. 양쪽을 아는 이웃으로서 고충을 인정하고, 본뜻을 설명하고, 합의안을 제안하세요.
     opening_line: 귀마개라니, 시끄러우면 귀나 막고 살라는 거잖아요!
     objectives:
       - label: { en: Recognise the distress, ko: 고충 인정하기 }
@@ -14,7 +14,7 @@ situations:
         follow_up: 제가 유난스러운 거예요?
       - label: { en: Explain the gesture, ko: 본뜻 설명하기 }
         phrases: [매트, 미안하다, 사과, 임시, 죄송, 배려, 조롱, 주문]
-        follow_up: 그럼 그걸 왜 두고 가요?
+        follow_up: 대체 그걸 왜 두고 간 거래요?
       - label: { en: Propose an agreement, ko: 합의안 제안하기 }
         phrases: [$clock_time, 시간, 만나다, 문자, 자리, 약속, 정하다, 이야기, 대화, 조심, 규칙]
         follow_up: 앞으로는 어쩌자는 건데요?
@@ -42,27 +42,27 @@ situations:
         follow_up: 내가 고집을 부리는 거냐?
       - label: { en: Convey the cousin's intent, ko: 사촌의 본뜻 전하기 }
         phrases: [큰어머니, 무릎, 건강, 어머니, 고생, 아프다, 걱정, 힘드시]
-        follow_up: 그럼 그놈은 왜 그런 소리를 해?
+        follow_up: 그 녀석은 대체 왜 그런 소리를 한다더냐?
       - label: { en: Propose a compromise, ko: 절충안 말씀드리기 }
         phrases: [몇 가지, 나누다, 직접, 가짓수, 한 가지씩, 나머지, 각자, 일부, 반만, 같이, 돕다, 줄이다]
         follow_up: 그래서 어떻게 하자는 거냐?
     model_answers:
       - 평생 정성으로 모셔 오셨으니 서운하신 게 당연해요. 그런데 형은 제사를 없애자는 뜻이 아니라 큰어머니 무릎이 걱정돼서 한 말이에요. 두 분 다 가족을 위하는 마음이잖아요. 탕과 나물은 직접 하고 손이 많이 가는 전만 사면 어떨까요?
-      - 큰아버지 입장에서는 허전하고 섭섭하셨을 거예요. 하지만 전통을 가볍게 여긴다기보다는 큰어머니가 고생하지 않으셔야 오래 이어 갈 수 있다는 얘기였어요. 그만둘 생각이면 그런 고민도 안 했겠죠. 올해는 저희가 각자 한 가지씩 만들어 오는 걸로 하면 어떨까요?
+      - 큰아버지 입장에서는 많이 섭섭하셨을 거예요. 하지만 형이 전통을 가볍게 여긴다기보다는, 큰어머니가 고생하지 않으셔야 제사도 오래 이어 갈 수 있다는 얘기였어요. 그만둘 생각이면 그런 고민도 안 했겠죠. 올해는 저희가 각자 한 가지씩 만들어 오는 걸로 하면 어떨까요?
     translation:
       title: Scaling down the rites
       prompt: A cousin suggested buying the food for simpler ancestral rites, and your uncle heard it as abandoning the ancestors. The cousin was worried about your aunt's knees. Recognise your uncle's feelings, convey the intent and propose a compromise.
       opening_line: Shop-bought offerings? That's as good as abolishing the rites. I raised him badly.
       model_answers:
         - You've held the rites faithfully all your life, so of course you're hurt. But he didn't mean abolish them; he's worried about Aunt's knees. You're both thinking of the family. What if we make the soup and greens and buy only the pancakes, which take the most work?
-        - For you it must have felt like a loss. But he isn't making light of tradition; he meant it can only last if his mother doesn't suffer. If he wanted to stop, he wouldn't be agonising. This year let each of us bring one dish.
+        - It must have been very hurtful for you. But he isn't making light of tradition; he meant it can only last if his mother doesn't suffer. If he wanted to stop, he wouldn't be agonising. What if each of us brings one dish this year?
 
   - id: ko-c1-daily-group-chat-silence
     title: 읽고 답하지 않은 친구
     icon: chatbubble-ellipses
     register: casual
     partner: 서운해하는 친구
-    prompt: 유나가 단체 대화방에 합격 소식을 올렸는데 서준이만 답이 없어서 질투한다고 생각해요. 서준이는 그날 할머니가 입원하셔서 경황이 없었고, 사정을 전해 달라고 했어요. 반말로 유나에게 공감하고, 사정을 설명하고, 화해할 길을 제안하세요.
+    prompt: 유나는 단체 대화방에 올린 합격 소식에 서준이만 답이 없자 서준이가 질투한다고 생각해요. 서준이는 그날 할머니가 입원하셔서 경황이 없었고, 사정을 전해 달라고 했어요. 반말로 유나에게 공감하고, 사정을 설명하고, 화해할 길을 제안하세요.
     opening_line: 읽어 놓고 사흘째 한마디도 없어. 내가 잘된 게 그렇게 배 아픈가?
     objectives:
       - label: { en: Recognise her hurt, ko: 마음 알아주기 }
@@ -70,7 +70,7 @@ situations:
         follow_up: 내가 서운한 게 이상해?
       - label: { en: Explain his situation, ko: 사정 설명하기 }
         phrases: [할머니, 입원, 병원, 경황, 편찮다, 아프시, 정신 없다]
-        follow_up: 무슨 사정이 있는데?
+        follow_up: 너 혹시 서준이한테 뭐 들은 거 있어?
       - label: { en: Propose a way to make up, ko: 화해할 길 제안하기 }
         phrases: [연락, 안부, 전화, 셋이, 먼저, 만나다, 문자, 위로, 기다리다, 메시지, 물어보다]
         follow_up: 그럼 내가 어떻게 해야 돼?
@@ -105,14 +105,14 @@ situations:
         follow_up: 그래서 어떻게 하자는 겁니까?
     model_answers:
       - 잠도 설치고 차까지 상했으니 화가 나시는 것이 당연합니다. 다만 저분은 고양이를 늘리려는 것이 아니라 한곳에 모아 중성화하려고 밥을 주신 것입니다. 결국 두 분 다 고양이 수가 줄기를 바라시는 셈입니다. 급식소를 주차장에서 먼 곳으로 옮기고 석 달간 지켜보면 어떻겠습니까?
-      - 겪으신 불편은 충분히 이해합니다. 그런데 이 일은 사람이냐 동물이냐의 문제라기보다 방법의 차이로 보입니다. 중성화를 마치면 밤에 우는 소리도 줄어든다고 합니다. 돌보시는 쪽은 장소와 청소를 책임지고, 선생님께서는 그릇을 그대로 두시는 것으로 한발씩 물러서 주십시오.
+      - 겪으신 불편은 충분히 이해합니다. 그런데 저분은 고양이를 불러 모으려는 것이 아니라 중성화해서 수를 줄이려고 밥을 주시는 것입니다. 중성화를 마치면 밤에 우는 소리도 줄어든다고 합니다. 서로 한발씩 양보해서, 저분은 밥그릇을 주차장 밖으로 옮기시고 선생님께서는 그릇을 치우지 않으시면 어떻겠습니까?
     translation:
       title: The stray cats' bowls
       prompt: A resident removed the stray cats' bowls and clashed with the woman who feeds them. He thinks she is attracting cats, but she is having them neutered to cut their numbers. At a meeting, formally recognise the nuisance, explain the aim and propose an agreement.
       opening_line: They howl all night and scratch cars. Do cats matter more to her than people?
       model_answers:
         - With lost sleep and a damaged car, of course you're angry. But she isn't trying to attract more; she feeds them to gather and neuter them. You both want fewer cats. Shall we move the feeding spot away from the car park and watch for three months?
-        - "I fully understand the nuisance. But this seems less people versus animals than a difference of method. Neutering is said to reduce night howling too. Let each give a little: she takes charge of the site and cleaning, and you leave the bowls alone."
+        - "I fully understand the nuisance. But she isn't feeding them to attract more; she wants to have them neutered and cut their numbers. Neutering is said to reduce night howling too. Could you each give a little, with her moving the bowls out of the car park and you leaving them alone?"
 
   - id: ko-c1-daily-caring-for-mother
     transfer_of: ko-c1-daily-ancestral-rites
@@ -120,7 +120,7 @@ situations:
     icon: medkit
     register: casual
     partner: 어머니를 돌보는 친구
-    prompt: 친구가 혼자 어머니를 간병하는데, 돈만 보내던 남동생이 요양원 이야기를 꺼내자 크게 화가 났어요. 동생은 여러분에게 누나가 쓰러질까 봐 겁난다고 했어요. 반말로 친구의 고생을 인정하고, 동생의 속뜻을 전하고, 둘이 할 수 있는 일을 제안하세요.
+    prompt: 친구가 혼자 어머니를 간병하는데, 돈만 보내던 남동생이 요양원 이야기를 꺼내자 크게 화가 났어요. 동생은 나에게 누나가 쓰러질까 봐 겁난다고 했어요. 반말로 친구의 고생을 인정하고, 동생의 속뜻을 전하고, 둘이 할 수 있는 일을 제안하세요.
     opening_line: 돈 몇 푼 보내고는 요양원이래. 엄마를 치워 버리자는 거잖아.
     objectives:
       - label: { en: Recognise her burden, ko: 고생 인정하기 }
@@ -128,19 +128,19 @@ situations:
         follow_up: 내가 얼마나 힘든지 걔가 알아?
       - label: { en: Convey her brother's meaning, ko: 동생의 속뜻 전하기 }
         phrases: [쓰러지다, 걱정, 겁나다, 네 건강, 무섭다, 누나, 지치다, 건강]
-        follow_up: 그럼 왜 그런 말을 해?
+        follow_up: 걔는 대체 무슨 생각으로 그런 말을 한 거야?
       - label: { en: Propose a shared step, ko: 함께 할 일 제안하기 }
         phrases: [주말, 교대, 나누다, 주간, 간병인, 번갈아, 보호사, 맡다, 이야기, 대화, 의논, 상의, 같이]
         follow_up: 그래서 나보고 어쩌라고?
     model_answers:
-      - 이 년을 혼자 버텼는데 그 말을 들었으니 화나는 게 당연해. 근데 어머니를 떠넘기자는 뜻이 아니었어. 나한테는 누나가 먼저 쓰러질까 봐 겁난다고 하더라. 둘 다 가족을 지키려는 거잖아. 요양원 얘기는 접어 두고 주말만이라도 동생이랑 교대해 보면 어때?
-      - 네 입장에서는 돈으로 때우는 것처럼 보여서 서운했겠다. 그런데 걔는 무심하다기보다 멀리서 해 줄 게 그것뿐이라 미안한 거야. 네 걱정을 하다가 말이 성급하게 나온 거고. 필요한 걸 구체적으로 말해 봐. 낮에 요양 보호사를 부르는 것부터 둘이 의논할 수 있잖아.
+      - 몇 년을 혼자 버텼는데 그 말을 들었으니 화나는 게 당연해. 근데 어머니를 떠넘기자는 뜻이 아니었어. 나한테는 누나가 먼저 쓰러질까 봐 겁난다고 하더라. 둘 다 가족을 지키려는 거잖아. 요양원 얘기는 접어 두고 주말만이라도 동생이랑 교대해 보면 어때?
+      - 네 입장에서는 돈으로 때우는 것처럼 보여서 서운했겠다. 그런데 걔는 무심하다기보다 멀리서 해 줄 게 그것뿐이라 미안한 거야. 네 걱정을 하다가 말이 성급하게 나온 거고. 뭐가 필요한지 동생한테 구체적으로 말해 봐. 낮에 요양 보호사를 부르는 것부터 둘이 의논할 수 있잖아.
     translation:
       title: Siblings and their mother's care
       prompt: A friend caring for her mother alone is furious that her brother only sends money and mentioned a care home. He told you he fears she will collapse. Recognise her burden, convey his meaning and propose a shared step. Use casual speech (반말).
       opening_line: He sends a bit of money and then brings up a care home. He wants Mum out of the way.
       model_answers:
-        - After two years alone, of course that made you angry. But he didn't mean offloading her. He told me he's scared you'll collapse first. You're both trying to protect the family. Why not shelve the care home and have him take weekends?
+        - After years of coping alone, of course that made you angry. But he didn't mean offloading her. He told me he's scared you'll collapse first. You're both trying to protect the family. Why not shelve the care home and have him take weekends?
         - To you it must look like buying his way out. But he's not indifferent; he feels guilty that it's all he can do from afar, and spoke too soon from worry for you. Tell him exactly what you need. You could start by discussing a daytime carer.
 
   - id: ko-c1-daily-club-old-and-new
@@ -162,12 +162,12 @@ situations:
         phrases: [통장, 직접, 총회, 고문, 부총무, 맡기다, 앞으로, 인수, 공개, 회계, 역할, 감사패, 같이]
         follow_up: 그래서 나더러 어쩌라고요?
     model_answers:
-      - 사비까지 보태 오셨는데 그런 말을 들으셨으니 섭섭하실 만해요. 그런데 의심해서가 아니라 혼자 짊어지신 짐을 나누고 싶다는 뜻이었대요. 얼마나 드는지 알아야 회비도 올리자고 할 수 있으니까요. 앞으로 기록은 신입에게 맡기시고 총무님은 결재만 해 주시면 어떨까요?
-      - 그 마음 충분히 이해해요. 다만 젊은 회원들 입장에서는 내역 공유가 어느 모임에서나 하는 일이라 실례인 줄 몰랐고, 오히려 돕고 싶었대요. 모임을 아끼는 마음은 서로 같잖아요. 다음 총회에서 총무님이 직접 모임 통장을 제안하시면 그동안의 수고도 다들 알게 될 거예요.
+      - 사비까지 보태 오셨는데 그런 말을 들으셨으니 섭섭하실 만해요. 그런데 의심해서가 아니라 혼자 짊어지신 짐을 나누고 싶다는 뜻이었대요. 돈이 얼마나 드는지 알아야 같이 부담할 수 있으니까요. 앞으로 기록은 신입에게 맡기시고 총무님은 결재만 해 주시면 어떨까요?
+      - 그 마음 충분히 이해해요. 다만 젊은 회원들 입장에서는 내역 공유가 어느 모임에서나 하는 일이라 실례인 줄 몰랐고, 오히려 돕고 싶었대요. 모임을 아끼는 마음은 서로 같잖아요. 다음 총회에서 총무님이 직접 내역을 공개하시면 그동안의 수고도 다들 알게 될 거예요.
     translation:
       title: Old guard and newcomers
       prompt: New members of your tennis club proposed open accounts, and a founding member, treasurer for ten years, feels accused and wants to leave. They meant to share the work. Recognise the hurt, explain the aim and propose a face-saving step.
       opening_line: Ten years, topping it up from my own pocket, and now they want the books? Am I a thief?
       model_answers:
-        - Having put in your own money, no wonder you're hurt. But it wasn't suspicion; they want to share the load you carry alone, and need to know the costs to propose higher dues. What if a newcomer keeps the records and you just approve them?
-        - I quite understand. But for younger members shared accounts are routine; they didn't know it would offend and wanted to help. You all care about the club. If you propose a club account yourself at the next meeting, everyone will see what you've done.
+        - Having put in your own money, no wonder you're hurt. But it wasn't suspicion; they want to share the load you carry alone, and need to know the costs to help cover them. What if a newcomer keeps the records and you just approve them?
+        - I quite understand. But for younger members shared accounts are routine; they didn't know it would offend and wanted to help. You all care about the club. If you present the accounts yourself at the next meeting, everyone will see what you've done.

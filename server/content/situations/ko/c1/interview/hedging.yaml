@@ -34,7 +34,7 @@ situations:
     icon: trophy
     register: formal
     partner: 마케팅 총괄 임원
-    prompt: 여러분이 캠페인을 맡은 해에 매출이 40% 올랐지만 경쟁사의 철수와 호황도 겹쳤습니다. 과장도 지나친 겸손도 없이 자신의 기여를 한정해 말하고, 다른 요인을 인정하고, 뒷받침할 근거를 격식 있게 제시하세요.
+    prompt: 내가 캠페인을 맡은 해에 매출이 40% 올랐지만 경쟁사의 철수와 호황도 겹쳤습니다. 과장도 지나친 겸손도 없이 내 기여를 한정해 말하고, 다른 요인을 인정하고, 뒷받침할 근거를 격식 있게 제시하세요.
     opening_line: 매출 사십 퍼센트 성장, 전부 본인의 캠페인 덕이라고 봐도 됩니까?
     objectives:
       - label: { en: Qualify your contribution, ko: 기여를 한정해 말하기 }
@@ -47,14 +47,14 @@ situations:
         phrases: [비교, 지역, 신규, 데이터, 유입, 수치, 설문, 지표, 전환율, 클릭, 분석, 조사, 방문]
         follow_up: 그렇게 볼 근거가 있습니까?
     model_answers:
-      - 전부 제 공이라고 말씀드리기는 어렵습니다. 마침 경쟁사가 철수했고 경기도 좋았습니다. 다만 캠페인을 진행한 지역이 그렇지 않은 곳보다 십오 퍼센트가량 더 성장한 것을 보면, 적어도 삼분의 일 정도는 기여한 것으로 추정합니다.
+      - 전부 제 공이라고 말씀드리기는 어렵습니다. 마침 경쟁사가 철수했고 경기도 좋았습니다. 다만 캠페인을 진행한 지역이 그렇지 않은 곳보다 성장률이 십오 퍼센트포인트가량 높았던 것을 보면, 적어도 삼분의 일 정도는 기여한 것으로 추정합니다.
       - 호황이 겹친 해라 효과를 정확히 가려내는 데에는 한계가 있습니다. 캠페인이 없었어도 어느 정도는 올랐을 것입니다. 그래도 신규 고객 설문에서 절반이 광고를 보고 왔다고 답한 만큼, 고객 유치에 한해서는 의미 있는 역할을 한 것으로 보입니다.
     translation:
       title: Was it really your doing?
       prompt: Sales rose 40% the year you ran the campaign, but a rival withdrew and the economy boomed. Formally qualify your contribution without boasting or false modesty, admit other factors and offer evidence.
       opening_line: Forty percent growth. May we put it all down to your campaign?
       model_answers:
-        - I can hardly claim it all. A rival happened to withdraw and the economy was good. But as regions with the campaign grew some fifteen percent more than those without, I estimate it contributed at least a third.
+        - I can hardly claim it all. A rival happened to withdraw and the economy was good. But as regions with the campaign grew some fifteen percentage points more than those without, I estimate it contributed at least a third.
         - In a boom year there are limits to isolating the effect. Sales would have risen somewhat anyway. Still, as half of new customers surveyed cited the advert, it appears to have played a real part, in winning customers at least.
 
   - id: ko-c1-interview-ten-year-promise
@@ -70,7 +70,7 @@ situations:
         follow_up: 오래 있을 거라고 어떻게 믿습니까?
       - label: { en: Admit what could change, ko: 달라질 수 있는 사정 인정하기 }
         phrases: [부모, 건강, 비자, 사정, 변수, 예상, 미래, 상황, 인생, 모르다]
-        follow_up: 떠날 수도 있다는 말입니까?
+        follow_up: 무슨 일이 있어도 떠나지 않겠습니까?
       - label: { en: Say what you can promise, ko: 약속할 범위 말하기 }
         phrases: [적어도, 최소, $number 년, 미리, 인수인계, 최선, 책임, 동안, 약속드리다]
         follow_up: 그럼 무엇을 약속할 수 있습니까?
@@ -91,7 +91,7 @@ situations:
     icon: search
     register: formal
     partner: 전략 기획 실장
-    prompt: 면접관이 최근 회원 이탈이 늘어난 원인을 진단해 보라고 합니다. 여러분은 앱 후기와 기사만 봤습니다. 정보의 한계를 밝히고, 조심스럽게 가설을 제시하고, 그것을 검증할 방법을 격식 있게 말하세요.
+    prompt: 면접관이 최근 회원 이탈이 늘어난 원인을 진단해 보라고 합니다. 지금까지 본 것은 앱 후기와 기사뿐입니다. 정보의 한계를 밝히고, 조심스럽게 가설을 제시하고, 그것을 검증할 방법을 격식 있게 말하세요.
     opening_line: 밖에서 보기에 우리 회원들이 왜 떠나는 것 같습니까? 딱 잘라 말해 보십시오.
     objectives:
       - label: { en: State the limits of your knowledge, ko: 정보의 한계 밝히기 }
@@ -104,19 +104,19 @@ situations:
         phrases: [검증, 확인, 비교, 분석, 인터뷰, 설문, 조사, 테스트, 데이터, 물어보다, 살펴보다]
         follow_up: 맞는지 어떻게 알 수 있습니까?
     model_answers:
-      - 내부 자료를 보지 못한 상태라 단정하기는 조심스럽습니다. 다만 후기만 놓고 보면 요금 인상 자체보다 앱 개편 뒤의 불편이 더 크게 작용한 것으로 보입니다. 불만이 있는 분들이 주로 글을 남기는 경향이 있으니, 개편 전후의 해지율을 비교해 검증해 보고 싶습니다.
-      - 기사로 접한 것이 전부여서 어디까지나 추측입니다만, 오래된 회원이 받는 혜택이 줄어든 영향이 아닐까 합니다. 물론 업계 전체가 침체된 탓일 가능성도 있습니다. 떠난 회원을 가입 기간별로 나눠 인터뷰해 보면 어느 정도 가려낼 수 있을 듯합니다.
+      - 내부 자료를 보지 못한 상태라 단정하기는 조심스럽습니다. 다만 후기만 놓고 보면 요금보다는 앱 개편 뒤의 불편이 더 크게 작용한 것으로 보입니다. 불만이 있는 분들이 주로 글을 남기는 경향이 있으니, 개편 전후의 해지율을 비교해 검증해 보고 싶습니다.
+      - 후기와 기사로 접한 것이 전부여서 어디까지나 추측입니다만, 오래된 회원이 받는 혜택이 줄어든 영향이 아닐까 합니다. 물론 업계 전체가 침체된 탓일 가능성도 있습니다. 떠난 회원을 가입 기간별로 나눠 인터뷰해 보면 어느 정도 가려낼 수 있을 듯합니다.
     translation:
       title: What's wrong with our company?
       prompt: The interviewer asks why more members are leaving. You have seen only app reviews and news. Formally state the limits of your knowledge, offer a cautious hypothesis and say how to test it.
       opening_line: As an outsider, why do you think our members leave? Give it to me straight.
       model_answers:
-        - Without internal data I hesitate to be definite. But from reviews alone, frustration after the app redesign appears to matter more than the price rise. As it's the dissatisfied who tend to write, I'd test that by comparing cancellations before and after.
-        - I know only what's in the press, so this is conjecture, but it may be the reduced benefits for long-standing members. It could also be an industry-wide slump. Interviewing leavers by length of membership should tell the two apart to some extent.
+        - Without internal data I hesitate to be definite. But from reviews alone, frustration after the app redesign appears to matter more than price. As it's the dissatisfied who tend to write, I'd test that by comparing cancellations before and after.
+        - I know only what's in reviews and the press, so this is conjecture, but it may be the reduced benefits for long-standing members. It could also be an industry-wide slump. Interviewing leavers by length of membership should tell the two apart to some extent.
 
   - id: ko-c1-interview-delivery-estimate
     transfer_of: ko-c1-interview-own-contribution
-    title: 석 달이면 됩니까
+    title: 석 달이면 되나요?
     icon: construct
     register: polite
     partner: 기술 책임자
@@ -128,12 +128,12 @@ situations:
         follow_up: 대략 얼마나 걸릴까요?
       - label: { en: Name what it depends on, ko: 좌우할 요인 짚기 }
         phrases: [문서, 데이터, 연동, 상태, 코드, 복잡, 규모, 구조, 시스템, 인력|테스트 ... 따라|달리다|있다면]
-        follow_up: 뭐에 따라 달라지는데요?
+        follow_up: 기간은 뭐에 따라 달라지나요?
       - label: { en: Say when you could commit, ko: 확답 시점 말하기 }
         phrases: [확답, 살펴보다, 파악, 분석, 진단, 검토, 보고 나다, 본 뒤|후|다음, 정확 ... 말씀, 확인 후|뒤]
         follow_up: 언제쯤이면 확실히 알 수 있어요?
     model_answers:
-      - 코드를 보기 전이라 장담하기는 어렵고, 비슷한 경험으로 미루어 보면 넉 달에서 여섯 달 정도로 예상해요. 테스트가 잘 갖춰져 있다면 석 달도 가능하겠지만 데이터 이전에서 늦어지는 경향이 있거든요. 이 주 정도만 살펴보게 해 주시면 훨씬 정확하게 말씀드릴게요.
+      - 코드를 보기 전이라 장담하기는 어렵고, 비슷한 경험으로 미루어 보면 넉 달에서 여섯 달 정도로 예상해요. 테스트가 잘 갖춰져 있다면 석 달도 가능하겠지만 데이터 이전에서 늦어지는 경향이 있거든요. 2주 정도만 살펴보게 해 주시면 훨씬 정확하게 말씀드릴게요.
       - 핵심 기능에 한해서라면 석 달도 불가능하지는 않을 듯해요. 다만 외부 연동이 몇 개인지에 따라 반년까지 늘어날 가능성도 있어요. 돈이 오가는 시스템이라 섣불리 약속드리고 싶지는 않고요. 입사 후 열흘 동안 구조를 파악한 다음에 확답을 드릴게요.
     translation:
       title: Can you do it in three months?
@@ -149,12 +149,12 @@ situations:
     icon: earth
     register: formal
     partner: 식품 회사 해외 사업부장
-    prompt: 면접관이 여러분 나라 사람들이 이 회사의 매운 떡볶이를 좋아할지 묻습니다. 한 사람이 나라 전체를 대변할 수 없음을 밝히고, 통할 만한 소비층을 한정해 전망하고, 확인할 방법을 격식 있게 제안하세요.
+    prompt: 면접관이 이 회사의 매운 떡볶이를 내 모국 사람들도 좋아할지 묻습니다. 한 사람이 나라 전체를 대변할 수 없음을 밝히고, 통할 만한 소비층을 한정해 전망하고, 확인할 방법을 격식 있게 제안하세요.
     opening_line: 그 나라 분이니 잘 아시겠지요. 우리 떡볶이, 거기서 통하겠습니까?
     objectives:
       - label: { en: Say you can't speak for everyone, ko: 경험의 한계 밝히기 }
         phrases: [대변, 대표, 일반화, 개인, 제 주변, 제 경험, 지역마다, 사람마다, 모든 사람, 전체, 다양, 입맛]
-        follow_up: 현지인이면 알 수 있지 않습니까?
+        follow_up: 그 나라 사람들 입맛은 다 비슷하다고 봐도 되겠습니까?
       - label: { en: Narrow the audience, ko: 소비층 한정하기 }
         phrases: [젊다, 20대, 대도시, 한류, 드라마, 학생, 소비층, 좋아하는 사람, 케이팝, 매운 음식, 청년]
         follow_up: 누가 살 것 같습니까?
@@ -163,7 +163,7 @@ situations:
         follow_up: 어떻게 확인하면 되겠습니까?
     model_answers:
       - 지역마다 입맛이 달라 제 경험만으로 일반화하기는 어렵습니다. 다만 한국 드라마에 익숙한 대도시의 젊은 층에 한해서는 가능성이 충분해 보입니다. 매운맛보다 떡의 식감이 걸림돌이 될 수도 있으니, 본격적인 진출에 앞서 시식 행사로 반응을 살펴보시기를 권합니다.
-      - 제가 나라 전체를 대변할 수는 없어 조심스럽습니다만, 학생들은 대체로 새로운 매운 음식에 호기심을 보이는 경향이 있습니다. 그것이 재구매로 이어질지는 속단하기 이릅니다. 맵기를 두 단계로 나눠 온라인에서 소량만 팔아 보면 어느 정도 답이 나올 듯합니다.
+      - 제가 나라 전체를 대변할 수는 없어 조심스럽습니다만, 학생들은 대체로 새로운 매운 음식에 호기심을 보이는 경향이 있습니다. 그것이 재구매로 이어질지는 아직 단정하기 이릅니다. 맵기를 두 단계로 나눠 온라인에서 소량만 팔아 보면 어느 정도 답이 나올 듯합니다.
     translation:
       title: Will your country like it?
       prompt: The interviewer asks whether people in your country will like the firm's spicy tteokbokki. Formally explain that you cannot speak for a nation, narrow the likely audience and propose a way to find out.

@@ -14,7 +14,7 @@ situations:
         follow_up: 읽어 보니 어떠셨어요?
       - label: { en: Name the core problem, ko: 핵심 문제 전하기 }
         phrases: [주장, 논지, 구성, 초점, 연구 질문, 나열, 핵심, 중심, 흐름, 구조, 메시지]
-        follow_up: 뭐가 부족한데요?
+        follow_up: 그럼 이대로 내도 될까요?
       - label: { en: Suggest how to fix it, ko: 고칠 방법 제안하기 }
         phrases: [한 문장, 목차, 순서, 같이, 덜어, 재배치, 중심으로, 정리, 수정, 개요, 함께, 고치다]
         follow_up: 처음부터 다시 써야 해요?
@@ -47,14 +47,14 @@ situations:
         phrases: [정리, 검토, 대조, 확인, 가져오다, 보내다, 살펴, 돕다, 도와, 수정, 교정, 재계산]
         follow_up: 그럼 어떻게 하면 좋겠습니까?
     model_answers:
-      - 이 분야를 공부하는 내내 길잡이가 되어 준 책입니다. 제가 잘못 이해했을 수도 있어 조심스럽습니다만, 삼 장에 나오는 표를 다시 계산해 보니 수치가 다르게 나오고 결론에도 영향이 있을 듯합니다. 과정을 정리해 왔는데 인쇄 전에 한번 살펴봐 주시겠습니까?
+      - 이 분야를 공부하는 내내 길잡이가 되어 준 책입니다. 제가 잘못 이해했을 수도 있어 조심스럽습니다만, 3장에 나오는 표를 다시 계산해 보니 수치가 다르게 나오고 결론에도 영향이 있을 듯합니다. 계산 과정을 한번 살펴봐 주시겠습니까? 수정이 필요하다면 인쇄 전까지 제가 돕겠습니다.
       - 읽을 때마다 새로 배우는 책이라 이런 말씀을 꺼내기가 송구합니다. 다만 핵심 표의 합계가 원자료와 맞지 않는 듯하고, 그러면 해석도 조금 달라지지 않을까 싶습니다. 오래 읽힐 책이기에 말씀드립니다. 허락하시면 주말 동안 나머지 표도 모두 대조해 보겠습니다.
     translation:
       title: An error in the professor's book
       prompt: Studying a senior professor's book, you find that a key table is miscalculated and changes the conclusion. A new edition is imminent. Formally show respect, point out the error without embarrassing the professor and offer help.
       opening_line: The new edition goes to press next week. You've read it closely, so what did you think?
       model_answers:
-        - It has guided me throughout my studies. I may have misunderstood, so I hesitate, but reworking the table in chapter three I get different figures, which seem to affect the conclusion. I've written out my steps; would you look before it goes to print?
+        - It has guided me throughout my studies. I may have misunderstood, so I hesitate, but reworking the table in chapter three I get different figures, which seem to affect the conclusion. Would you look over my working? If it needs correcting, I'll help before it goes to print.
         - I learn from it at every reading, so I'm sorry to raise this. But the key table's totals don't seem to match the source data, which might shift the interpretation. I mention it because the book will be read for years. With your permission, I'll check the other tables this weekend.
 
   - id: ko-c1-study-repeat-level
@@ -62,28 +62,28 @@ situations:
     icon: school
     register: polite
     partner: 성실한 수강생
-    prompt: 여러분이 가르치는 성인 영어반에서 한 번도 결석하지 않은 수강생이 말하기 점수가 모자라 진급하지 못했어요. 노력을 인정하고, 결과와 이유를 배려 있게 전하고, 다음 학기의 계획을 제안하세요.
+    prompt: 내가 가르치는 성인 영어반에서 한 번도 결석하지 않은 수강생이 말하기 점수가 모자라 진급하지 못했어요. 노력을 인정하고, 결과와 이유를 배려 있게 전하고, 다음 학기의 계획을 제안하세요.
     opening_line: 선생님, 저도 반 친구들이랑 같이 올라가는 거죠? 교재도 벌써 샀어요.
     objectives:
       - label: { en: Credit the effort, ko: 노력 인정하기 }
         phrases: [결석, 성실, 노력, 열심히, 빠지다, 숙제, 출석, 수고, 고생, 꾸준]
-        follow_up: 제가 열심히 안 한 건가요?
+        follow_up: 저 이번 학기에 정말 열심히 한 거 아시죠?
       - label: { en: Give the result and reason, ko: 결과와 이유 전하기 }
         phrases: [말하기, 점수, 기준, 한 번 더, 진급, 부족, 레벨, 단계, 올라가다, 유급]
-        follow_up: 왜 저만 못 올라가요?
+        follow_up: 그럼 저도 올라가는 거 맞죠?
       - label: { en: Propose a plan, ko: 계획 제안하기 }
         phrases: [다음 학기, 연습, 보충, 재시험, 따로, 일대일, 매주, 회화, 돕다, 도와, 함께, 계획]
         follow_up: 그럼 똑같은 걸 또 배워요?
     model_answers:
       - 하루도 빠지지 않고 애쓰신 걸 아니까 저도 마음이 무거워요. 안타깝게도 말하기 점수가 기준에 조금 못 미쳐서 이 단계를 한 번 더 하시게 됐어요. 읽기와 쓰기는 이미 충분히 잘하세요. 다음 학기에는 매주 십 분씩 저와 따로 대화 연습을 해 봐요.
-      - 기대하셨을 텐데 아쉬운 소식을 전하게 돼서 죄송해요. 반에서 누구보다 성실하셨어요. 다만 아직은 아시는 만큼 말이 나오지 않아서, 지금 진급하면 오히려 자신감을 잃으시지 않을까 싶어요. 그 교재는 곧 쓰시게 될 거예요. 한 달 보충하고 재시험을 보시면 어떨까요?
+      - 기대하셨을 텐데 아쉬운 소식을 전하게 돼서 죄송해요. 반에서 누구보다 성실하셨어요. 다만 아직은 아시는 만큼 말이 나오지 않아서 이번에는 진급이 어렵게 됐어요. 그래도 그 교재는 곧 쓰시게 될 거예요. 다음 학기에 한 달 동안 보충 수업을 듣고 재시험을 보시면 어떨까요?
     translation:
       title: Having to repeat the level
       prompt: A student with perfect attendance in your adult English class has failed to move up because of their speaking score. Credit the effort, give the result and reason with care and propose a plan.
       opening_line: I'm moving up with my classmates, right? I've already bought the book.
       model_answers:
         - Knowing you never missed a day, this is hard for me too. Sadly your speaking fell just short, so you'll be repeating the level. Your reading and writing are already there. Next term let's do ten minutes' conversation together each week.
-        - I'm sorry to bring disappointing news. No one in class was more diligent. But your speech hasn't caught up with what you know, and moving up now might cost you confidence. You'll use that book soon. How about a month's extra practice and a resit?
+        - I'm sorry to bring disappointing news. No one in class was more diligent. But your speech hasn't caught up with what you know, so you can't move up this time. You'll still use that book soon. How about a month of extra classes next term and then a resit?
 
   - id: ko-c1-study-friend-novel
     transfer_of: ko-c1-study-thesis-draft
@@ -99,20 +99,20 @@ situations:
         follow_up: 어디가 제일 좋았어?
       - label: { en: Raise the slow start, ko: 느린 도입 짚기 }
         phrases: [사건, 앞부분, 초반, 도입, 백 쪽, 전개, 느리다, 시작, 처음, 늦다, 길다, 이야기]
-        follow_up: 지루했어?
+        follow_up: 지루한 데는 없었어?
       - label: { en: Suggest a direction, ko: 고칠 방향 제안하기 }
         phrases: [옮기다, 순서, 회상, 시작, 줄이다, 나누다, 배치, 앞으로, 앞당기다, 구성, 편집, 압축]
         follow_up: 그럼 엄마 얘기를 빼라고?
     model_answers:
       - 부엌 장면에서는 나도 울컥했어. 문장마다 어머니에 대한 마음이 느껴지더라. 그래서 더 조심스러운데, 사건이 조금 늦게 나오는 감이 있어서 심사위원이 그 좋은 데까지 못 갈까 봐 걱정돼. 빼지는 말고 앞의 추억들을 중간중간 회상으로 옮겨 보면 어떨까?
-      - 이렇게 소중한 글을 먼저 보여 줘서 고마워. 묘사는 정말 아름다워. 다만 어머니를 모르는 독자한테는 초반 백 쪽이 다소 길게 느껴질 듯해. 더 많은 사람이 그분을 만났으면 해서 하는 말이야. 이 원고는 그대로 간직하고, 공모전용은 편지가 오는 날부터 시작해 봐.
+      - 이렇게 소중한 글을 먼저 보여 줘서 고마워. 묘사는 정말 아름다워. 다만 어머니를 모르는 독자한테는 초반 백 쪽이 다소 길게 느껴질 듯해. 더 많은 사람이 그분을 만났으면 해서 하는 말이야. 이 원고는 그대로 간직하고, 공모전용은 첫 사건이 터지는 장면부터 시작해 봐.
     translation:
       title: A friend's first novel
       prompt: A close friend shows you a first novel for a contest. The prose is lovely but nothing happens for a hundred pages, and it is based on their late mother. Say what is good, gently raise the problem and suggest a direction. Use casual speech (반말).
       opening_line: I cried as I wrote it, thinking of Mum. I couldn't cut a line. What did you think?
       model_answers:
         - The kitchen scene choked me up; your love is in every sentence. So I hate to say it, but the plot comes a little late, and I worry the judges won't reach the best part. Don't cut, but what about moving the early memories into flashbacks?
-        - Thank you for showing me something so precious. The description is beautiful. But to readers who never knew her, the first hundred pages may feel long. I say it because I want more people to meet her. Keep this version, and start the contest one on the day the letter comes.
+        - Thank you for showing me something so precious. The description is beautiful. But to readers who never knew her, the first hundred pages may feel long. I say it because I want more people to meet her. Keep this version, and start the contest one with the scene where the plot takes off.
 
   - id: ko-c1-study-missing-citations
     transfer_of: ko-c1-study-professor-error
@@ -154,10 +154,10 @@ situations:
     objectives:
       - label: { en: Honour their contribution, ko: 기여 인정하기 }
         phrases: [자료, 조사, $appreciation, 기여, 헌신, 노력, 최고, 열심히, 고생]
-        follow_up: 내가 그동안 한 건 뭐가 돼?
+        follow_up: 내가 그동안 동아리에 얼마나 공들였는지 알지?
       - label: { en: Give the result and reason, ko: 결과와 이유 전하기 }
         phrases: [반론, 즉석, 점수, 명단, 선발, 대표, 빠지다, 순발력, 뽑히다]
-        follow_up: 왜 내가 빠진 건데?
+        follow_up: 그래서 어떻게 됐어? 솔직하게 말해 줘.
       - label: { en: Ask them to take a role, ko: 역할 부탁하기 }
         phrases: [코치, 전략, 지도, 맡다, 도와, 함께, 자문, 조언, 도움, 멘토, 부탁, 준비]
         follow_up: 그럼 난 이제 할 일이 없는 거야?

@@ -45,7 +45,7 @@ situations:
         follow_up: 근거는 무엇입니까?
       - label: { en: Say why it is uncertain, ko: 확정할 수 없는 이유 말하기 }
         phrases: [서명, 날짜, 대필, 베끼다, 필사, 기록, 대조, 증거, 이름, 확인, 자료]
-        follow_up: 왜 확정하지 못하십니까?
+        follow_up: 그 정도 근거면 확정해도 되지 않습니까?
     model_answers:
       - 왕비라고까지 특정하기에는 무리가 있습니다. 궁중에서 쓰던 어휘와 고급 종이로 미루어 왕실 주변의 여성이 쓴 것으로 추정할 따름입니다. 서명과 날짜가 없는 데다 상궁이 대필하던 관행도 있어, 다른 자료와 대조하기 전에는 단언하기 어렵습니다.
       - 그럴 가능성도 열어 두고는 있습니다만 아직은 조심스럽습니다. 문체와 글씨가 궁중 여성의 편지와 상당히 닮은 것은 분명해 보입니다. 그러나 후대에 누군가 베껴 쓴 것일 수도 있고 작성자를 알려 주는 기록도 없으므로, 현재로서는 하나의 가설로 받아들여 주시기 바랍니다.
@@ -91,7 +91,7 @@ situations:
     icon: flask
     register: formal
     partner: 과학 담당 기자
-    prompt: 여러분 연구실에서 개발한 물질이 쥐 스무 마리의 기억력을 개선했습니다. 기자는 치매 치료제가 나왔다고 쓰려 합니다. 성과의 의미를 한정하고, 사람에게 적용할 때의 불확실성을 설명하고, 앞으로 필요한 과정을 격식 있게 말하세요.
+    prompt: 우리 연구실에서 개발한 물질이 쥐 스무 마리의 기억력을 개선했습니다. 기자는 치매 치료제가 나왔다고 쓰려 합니다. 성과의 의미를 한정하고, 사람에게 적용할 때의 불확실성을 설명하고, 앞으로 필요한 과정을 격식 있게 말하세요.
     opening_line: 치매 정복이 눈앞이라고 제목을 뽑아도 되겠습니까?
     objectives:
       - label: { en: Qualify the finding, ko: 성과의 의미 한정하기 }
@@ -131,17 +131,17 @@ situations:
         follow_up: 달리 읽을 수도 있나요?
       - label: { en: Say why it stays open, ko: 확정하기 어려운 이유 말하기 }
         phrases: [시인, 작가, 본문, 작품, 상징, 독자, 기록, 다양, 의미, 의도, 모호, 열리다]
-        follow_up: 왜 하나로 정할 수 없지요?
+        follow_up: 그래도 어느 한쪽으로 정할 수 있지 않을까요?
     model_answers:
       - 시대 상황을 고려하면 조국으로 읽는 것이 어느 정도 설득력이 있다고 생각해요. 다만 이별의 묘사가 워낙 구체적이어서 실제 연인으로 볼 여지도 있는 듯해요. 시인이 직접 뜻을 밝힌 기록이 없는 이상 하나로 단정하면 작품이 오히려 좁아지지 않을까 싶어요.
-      - 적어도 마지막 연에 한해서는 독립에 대한 염원이 담긴 것으로 보여요. 그런데 앞부분은 종교적인 절대자를 향한 기도에 가까워서 전체를 그렇게 읽기는 조심스러워요. 시가 끝까지 대상을 감추는 걸 보면 여러 뜻이 겹치도록 의도했을 가능성도 있고요.
+      - 적어도 마지막 연에 한해서는 독립에 대한 염원이 담긴 것으로 보여요. 그런데 앞부분은 종교적인 절대자를 향한 기도에 가까워서 전체를 조국에 대한 시로 읽기는 조심스러워요. 시가 끝까지 대상을 감추는 걸 보면 여러 뜻이 겹치도록 의도했을 가능성도 있고요.
     translation:
       title: What did the poet mean?
       prompt: In a literature seminar, the professor asks whether "the beloved" in a colonial-era poem simply means the nation. Grant that reading some weight, offer another and say why it cannot be settled.
       opening_line: "\"The beloved\" here is obviously the nation, isn't it? How did you read it?"
       model_answers:
         - Given the times, reading it as the nation is fairly persuasive. But the parting is so concretely described that there seems room for a real lover. With no record of the poet's intent, I suspect fixing one meaning would narrow the work.
-        - The last stanza, at least, appears to hold a longing for independence. But the opening is closer to a prayer to the divine, so I'm wary of reading it all that way. As the text hides its object to the end, the layering may be deliberate.
+        - The last stanza, at least, appears to hold a longing for independence. But the opening is closer to a prayer to the divine, so I'm wary of reading it all as a poem about the nation. As the text hides its object to the end, the layering may be deliberate.
 
   - id: ko-c1-study-policy-effect
     transfer_of: ko-c1-study-best-age
@@ -160,10 +160,10 @@ situations:
         follow_up: 인구가 늘어난 다른 이유는 없겠습니까?
       - label: { en: Qualify the case for expansion, ko: 확대에 유보적인 의견 말하기 }
         phrases: [전국, 확대, 다른 지역, 시범, 추가 연구|분석, 신중, 장기, 검증]
-        follow_up: 확대에는 반대입니까?
+        follow_up: 그럼 전국 확대는 어떻게 봅니까?
     model_answers:
       - 지원금이 어느 정도 기여했을 가능성은 있습니다만 성공이라고 단정하기는 이릅니다. 같은 해에 공장이 들어선 터라 일자리가 늘어난 영향과 구분하기 어렵기 때문입니다. 전국 확대는 조건이 비슷한 몇 곳에서 시범 운영을 해 본 뒤에 판단해도 늦지 않을 듯합니다.
-      - 적어도 단기적으로는 긍정적인 효과가 있었던 것으로 보입니다. 다만 인근 지역의 청년이 주소만 옮겼을 가능성을 배제할 수 없습니다. 만약 그렇다면 모든 지역이 시행할 때는 서로 상쇄될 수도 있으므로, 한 해의 수치를 전국에 일반화하는 데에는 신중해야 한다고 봅니다.
+      - 적어도 단기적으로는 긍정적인 효과가 있었던 것으로 보입니다. 다만 인근 지역의 청년이 주소만 옮겼을 가능성을 배제할 수 없습니다. 만약 그렇다면 모든 지역이 시행할 때는 효과가 상쇄될 수도 있으므로, 한 해의 수치를 전국에 일반화하는 데에는 신중해야 한다고 봅니다.
     translation:
       title: Did the policy work?
       prompt: A county's young population rose 3% after it paid a youth grant, but a factory opened the same year. In a seminar, formally assess the effect with caution, name other factors and qualify the case for national rollout.

@@ -19,15 +19,15 @@ situations:
         phrases: [이주, 노동자, 현장, 공백, 기여, 드물다, 사회, 의미, 가치, 필요, 중요]
         follow_up: 그 주제여야 하는 이유가 있습니까?
     model_answers:
-      - 끝낼 수 있어야 한다는 말씀은 전적으로 옳고, 한 학기쯤 늦어질 수 있는 것도 사실입니다. 그렇다고 일 년을 버리는 것은 아닙니다. 이론과 분석 방법은 그대로 쓰고 대상만 바뀝니다. 새 주제는 선행 연구가 드물어 가치가 크고, 참여자도 이미 확보해서 오히려 완성할 가능성이 높습니다.
-      - 물론 지금 바꾸는 데에는 위험이 따릅니다. 그러나 기존 주제는 비슷한 논문이 잇따라 나와, 설령 제때 끝내더라도 새로 보탤 것이 적습니다. 정리해 둔 선행 연구는 대부분 활용할 수 있습니다. 제가 삼 년간 봉사해 온 현장이야말로 저만 쓸 수 있는 논문의 바탕입니다.
+      - 끝낼 수 있어야 한다는 말씀에 전적으로 동의합니다. 졸업이 한 학기쯤 늦어질 수 있는 것도 사실입니다. 그렇다고 일 년을 버리는 것은 아닙니다. 이론과 분석 방법은 그대로 쓰고 대상만 바뀝니다. 새 주제는 선행 연구가 드물어 가치가 크고, 참여자도 이미 확보해서 오히려 완성할 가능성이 높습니다.
+      - 물론 지금 바꾸면 졸업이 늦어질 위험이 있습니다. 그러나 기존 주제는 비슷한 논문이 잇따라 나와, 설령 제때 끝내더라도 새로 보탤 것이 적습니다. 정리해 둔 선행 연구는 대부분 활용할 수 있습니다. 이주 노동자 한국어 교실에서 삼 년간 봉사해 온 만큼, 새 주제야말로 제가 기여할 수 있는 분야입니다.
     translation:
       title: Changing your thesis topic
       prompt: After a year's work you want to change your thesis to migrant workers' language learning. Your supervisor objects that it will delay graduation. Formally concede the concern, show the work carries over and argue the new topic's value.
       opening_line: You'd throw away a year? Write the thesis you can finish, not the one you fancy.
       model_answers:
-        - You're entirely right, and it may cost a term. But it isn't throwing away a year. The theory and method stay; only the subjects change. The new topic is valuable because it's so little studied, and as I already have participants, I'm actually likelier to finish.
-        - Changing now is risky, of course. But with similar papers appearing, my old topic would add little even if finished on time. Most of my literature review carries over. The community where I've volunteered for three years is the basis of a thesis only I can write.
+        - I fully agree that it must be one I can finish, and it's true I may graduate a term late. But it isn't throwing away a year. The theory and method stay; only the subjects change. The new topic is valuable because it's so little studied, and as I already have participants, I'm actually likelier to finish.
+        - Changing now risks delaying graduation, of course. But with similar papers appearing, my old topic would add little even if finished on time. Most of my literature review carries over. After three years volunteering at Korean classes for migrant workers, the new topic is where I can really contribute.
 
   - id: ko-c1-study-basic-science
     title: 기초 과학에 세금을?
@@ -48,14 +48,14 @@ situations:
         follow_up: 그래서 결론이 무엇입니까?
     model_answers:
       - 물론 당장의 끼니보다 절박한 문제는 없습니다. 그렇다고 해서 둘 중 하나를 버려야 하는 것은 아닙니다. 수많은 생명을 구한 백신도 수십 년간 쓸모없다는 말을 듣던 연구에서 나왔습니다. 기초 과학이야말로 아직 목소리를 낼 수 없는 다음 세대를 위한 복지입니다.
-      - 성과가 더디고 실패가 많다는 지적은 인정합니다. 그러나 바로 그 때문에 기업이 아닌 국가가 맡아야 합니다. 지금 복지 재원을 뒷받침하는 반도체도 처음에는 순수한 호기심의 산물이었습니다. 아무리 배가 고프더라도 내년에 뿌릴 씨앗까지 먹어 버릴 수는 없습니다.
+      - 당장 생계가 급한 국민을 도와야 한다는 점은 인정합니다. 그러나 기초 과학은 성과가 더디기 때문에 기업이 아닌 국가가 맡아야 합니다. 지금 복지 재원을 뒷받침하는 반도체도 처음에는 순수한 호기심의 산물이었습니다. 아무리 배가 고프더라도 내년에 뿌릴 씨앗까지 먹어 버릴 수는 없습니다.
     translation:
       title: Taxes for basic science?
       prompt: It is your closing speech in a debate. Your opponents want money moved from "useless" basic science to welfare. Formally concede their best point, rebut with an example and close persuasively.
       opening_line: What does black hole research mean to citizens worried about their next meal?
       model_answers:
         - Of course nothing is more urgent than the next meal. That doesn't mean we must give up one for the other. Vaccines that saved countless lives came from research called useless for decades. Basic science is welfare for a generation that has no voice yet.
-        - I admit results are slow and failures many. That is exactly why the state, not business, must do it. The semiconductors that fund our welfare began as pure curiosity. However hungry we are, we cannot eat next year's seed.
+        - I accept that we must help people in urgent need. But basic science is slow to pay off, so the state, not business, must support it. The semiconductors that fund our welfare began as pure curiosity. However hungry we are, we cannot eat next year's seed.
 
   - id: ko-c1-study-back-to-school
     title: 직장을 그만두고 대학원으로
@@ -63,7 +63,7 @@ situations:
     register: polite
     partner: 걱정하는 멘토
     prompt: 안정된 직장을 그만두고 한국학 대학원에 가려는데, 추천서를 부탁드린 멘토가 돈도 안 되는 공부라며 말려요. 현실적인 지적을 인정하고, 준비한 대책으로 반박하고, 지금이어야 하는 이유로 설득하세요.
-    opening_line: 학위를 받아도 자리가 없어요. 아끼는 사람이라 추천서를 못 써 주겠네요.
+    opening_line: 학위를 받아도 자리가 없어요. 아끼는 후배라서 추천서는 선뜻 못 써 주겠네요.
     objectives:
       - label: { en: Concede the realities, ko: 현실 인정하기 }
         phrases: [$acknowledgement, 현실, 걱정하시|걱정해]
@@ -75,15 +75,15 @@ situations:
         phrases: [후회, 나중, 늦다, 늦추다, 미루다, 시기, 기회, 나이, 꿈, 젊다, 지금이|지금밖에|지금부터, 지금 아니다|안|해야|시작]
         follow_up: 꼭 지금이어야 해요?
     model_answers:
-      - 교수 자리가 드물고 수입이 줄어드는 건 사실이에요. 그렇다고 대책 없이 뛰어드는 건 아니에요. 이 년 치 생활비를 모았고 번역 일도 이어 갈 거예요. 부양할 가족이 없는 지금이야말로 실패해도 감당할 수 있는 때예요. 믿고 한 번만 힘을 실어 주세요.
-      - 저를 아껴서 하시는 말씀인 거 알아요. 일리도 있고요. 하지만 장학금을 받지 못하면 가지 않겠다는 기준을 세웠고, 설령 학계에 못 남더라도 경력에 전문성을 더해 복귀할 수 있어요. 오 년을 미뤘는데도 마음이 그대로예요. 더 늦추면 오히려 잃을 것만 많아질 거예요.
+      - 교수 자리가 드물고 수입이 줄어드는 건 사실이에요. 그렇다고 대책 없이 뛰어드는 건 아니에요. 2년 치 생활비를 모았고 번역 일도 이어 갈 거예요. 부양할 가족이 없는 지금이야말로 실패해도 감당할 수 있는 때예요. 믿고 한 번만 힘을 실어 주세요.
+      - 저를 아껴서 하시는 말씀인 거 알아요. 일리도 있고요. 하지만 장학금을 받지 못하면 가지 않겠다는 기준을 세웠고, 설령 학계에 못 남더라도 전문성을 살려서 다시 취업할 수 있어요. 오 년을 미뤘는데도 마음이 그대로예요. 더 늦추면 오히려 잃을 것만 많아질 거예요.
     translation:
       title: Leaving work for graduate school
       prompt: You plan to leave a secure job for Korean studies, and the mentor you asked for a reference says it will never pay. Concede the realities, rebut with your plan and persuade them that now is the time.
       opening_line: There are no posts even with a degree. I care about you too much to write that letter.
       model_answers:
         - It's true posts are scarce and I'll earn less. But I'm not leaping without a plan. I've saved two years' living costs and will keep translating. Now, with no dependants, is exactly when I can afford to fail. Please trust me and back me this once.
-        - I know you say it because you care, and you have a point. But I've resolved not to go without a scholarship, and even outside academia I could return with added expertise. Five years' delay hasn't changed my mind, and waiting will only raise the stakes.
+        - I know you say it because you care, and you have a point. But I've resolved not to go without a scholarship, and even outside academia I could use the expertise to find another job. Five years' delay hasn't changed my mind, and waiting will only raise the stakes.
 
   - id: ko-c1-study-dialect-archive
     transfer_of: ko-c1-study-change-topic
@@ -105,14 +105,14 @@ situations:
         follow_up: 왜 올해여야 합니까?
     model_answers:
       - 물론 녹음만으로 일상의 언어를 되살리기는 어렵습니다. 그렇다고 기록할 가치까지 없는 것은 아닙니다. 제주어에는 옛 한국어의 흔적과 바다에 관한 해녀들의 지식이 담겨 있습니다. 화자 대부분이 여든을 넘긴 만큼, 다른 연구는 내년에도 할 수 있지만 이 연구는 그럴 수 없습니다.
-      - 당장의 수익이 없다는 지적은 인정합니다. 그러나 사라질 말이기에 오히려 기록해야 합니다. 자료가 남아 있으면 훗날 교육에든 복원에든 쓸 수 있지만, 없으면 아무리 큰 예산으로도 되찾을 수 없습니다. 온전하게 말하는 마지막 세대가 살아 계신 지금이야말로 비용이 가장 적게 드는 때입니다.
+      - 기록만으로 소멸을 막기 어렵다는 지적은 인정합니다. 그러나 사라질 말이기에 오히려 기록해야 합니다. 자료가 남아 있으면 훗날 교육에든 복원에든 쓸 수 있지만, 없으면 아무리 큰 예산으로도 되찾을 수 없습니다. 제주어를 온전히 구사하는 어르신들이 살아 계신 지금이야말로 마지막 기회입니다.
     translation:
       title: Why record a dialect?
       prompt: You seek a grant to record the vanishing Jeju language. A panellist sees no point funding what will die anyway. Formally concede the decline, rebut with the record's value and stress the urgency.
       opening_line: Will recording it make the young speak it again? I see no practical use.
       model_answers:
         - Of course recordings alone can hardly revive everyday speech. That doesn't make them worthless. Jeju speech holds traces of old Korean and the divers' knowledge of the sea. With most speakers over eighty, other studies can wait a year; this one can't.
-        - I admit there's no immediate return. But it's because it will vanish that we must record it. With records we can teach or restore it one day; without them no budget can. Now, while the last fluent generation is still alive, is when it costs least.
+        - I admit that records alone can hardly stop it dying out. But it's because it will vanish that we must record it. With records we can teach or restore it one day; without them no budget can. Now, while fluent older speakers are still alive, is our last chance.
 
   - id: ko-c1-study-recorded-lectures
     transfer_of: ko-c1-study-basic-science
@@ -134,14 +134,14 @@ situations:
         follow_up: 누구에게 그렇게 필요합니까?
     model_answers:
       - 대면 수업을 영상이 대신할 수 없다는 말씀에 동의하며, 악용하는 학생도 물론 있을 것입니다. 그러나 출석한 학생에게만 일주일간 공개하면 그 문제는 막을 수 있습니다. 한 번에 알아듣기 어려운 유학생들에게는 녹화 영상이야말로 수업을 따라가는 데 가장 큰 도움이 됩니다.
-      - 충분히 일리 있는 우려입니다. 그렇다고 일부의 결석 때문에 성실한 다수의 복습 기회까지 막을 일은 아니라고 생각합니다. 출석 점수는 지금처럼 유지하면 됩니다. 받아 적는 부담이 줄면 학생들이 오히려 고개를 들고 질문하게 될 것입니다. 한 과목만이라도 시범적으로 운영해 주십시오.
+      - 충분히 일리 있는 우려입니다. 그렇다고 일부의 결석 때문에 성실한 다수의 복습 기회까지 막을 일은 아니라고 생각합니다. 결석은 출석 점수의 비중을 높이면 줄일 수 있습니다. 받아 적는 부담이 줄면 학생들이 오히려 고개를 들고 질문하게 될 것입니다. 한 과목만이라도 시범적으로 운영해 주십시오.
     translation:
       title: The case for recorded lectures
       prompt: As student representative you ask for lectures to be recorded. The department head fears attendance will fall. Formally concede the concern, rebut with a safeguard and persuade by showing who benefits.
       opening_line: Who will come if there's a video? Teaching is done face to face.
       model_answers:
         - I agree video can't replace the classroom, and some will abuse it. But releasing it for a week, only to those who attended, prevents that. For international students who can't catch everything first time, recordings are the biggest help in keeping up.
-        - It's a fair concern. But a few absences shouldn't deny the diligent majority a chance to review. Attendance marks can stay as they are. Freed from constant note-taking, students will actually look up and ask questions. Please try it in just one course.
+        - It's a fair concern. But a few absences shouldn't deny the diligent majority a chance to review. Giving attendance more weight in the grade would reduce absences. Freed from constant note-taking, students will actually look up and ask questions. Please try it in just one course.
 
   - id: ko-c1-study-why-learn-languages
     transfer_of: ko-c1-study-back-to-school
@@ -149,7 +149,7 @@ situations:
     icon: language
     register: casual
     partner: 회의적인 친구
-    prompt: 친한 친구가 인공 지능이 다 통역해 주는데 한국어를 몇 년씩 배우는 건 낭비라고 해요. 기술의 장점을 시원하게 인정하고, 그것이 대신할 수 없는 것으로 반박하고, 여러분의 경험을 들어 반말로 설득하세요.
+    prompt: 친한 친구가 인공 지능이 다 통역해 주는데 한국어를 몇 년씩 배우는 건 낭비라고 해요. 기술의 장점을 시원하게 인정하고, 그것이 대신할 수 없는 것으로 반박하고, 내 경험을 들어 반말로 설득하세요.
     opening_line: 이어폰만 끼면 다 통역되는 세상이야. 그 시간에 차라리 딴 걸 배우지 그래?
     objectives:
       - label: { en: Concede what technology does, ko: 기술의 장점 인정하기 }
@@ -163,11 +163,11 @@ situations:
         follow_up: 넌 배워서 뭐가 달라졌는데?
     model_answers:
       - 물론 길 묻고 계약서 읽는 건 기계가 나보다 나아. 그렇다고 관계까지 대신 맺어 주는 건 아니잖아. 예전에 하숙집 할머니가 내 서툰 한국어를 듣고서야 살아온 얘기를 꺼내시더라. 누구나 통역기를 쓰는 세상일수록 직접 배운 말에서 오히려 진심이 더 느껴지는 거야.
-      - 효율만 따지면 네 말이 맞아. 그건 인정해. 하지만 차가 있다고 걷는 게 쓸모없어지지는 않잖아. 처음으로 친구들 농담을 바로 알아듣고 같이 웃었을 때, 비로소 손님이 아니라 그 모임의 일원이 된 기분이었어. 그 일 초의 차이야말로 기계가 못 채워 주는 거야.
+      - 효율만 따지면 네 말이 맞아. 그건 인정해. 하지만 차가 있다고 걷는 게 쓸모없어지지는 않잖아. 처음으로 친구들 농담을 바로 알아듣고 같이 웃었을 때, 드디어 나도 손님이 아니라 진짜 친구가 된 것 같았어. 그런 기분이야말로 기계가 못 주는 거야.
     translation:
       title: Why learn when AI translates?
       prompt: A close friend says years of Korean are wasted now that AI interprets everything. Freely concede what technology does, rebut with what it cannot replace and persuade from your experience. Use casual speech (반말).
       opening_line: You just put in earbuds and it's all translated. Why not learn something else?
       model_answers:
         - Sure, a machine beats me at directions and contracts. But it doesn't build relationships for you. My old landlady only told me her life story once she heard my clumsy Korean. The more everyone uses translators, the more the effort of learning shows you mean it.
-        - On efficiency you're right, I admit. But cars don't make walking useless. The first time I got my friends' joke and laughed along with them, I felt like one of them rather than a guest. That one second is what no machine can give.
+        - On efficiency you're right, I admit. But cars don't make walking useless. The first time I got my friends' joke and laughed along with them, I finally felt like a real friend rather than a guest. That feeling is what no machine can give.

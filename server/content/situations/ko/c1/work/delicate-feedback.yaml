@@ -11,23 +11,23 @@ situations:
     objectives:
       - label: { en: Credit their work, ko: 기여 인정하기 }
         phrases: [실적, 성과, 열심히, 노력, 기여, 애쓰다, 고생, 수고, $appreciation, 잘하다, 훌륭]
-        follow_up: 제가 일을 못한 건가요?
+        follow_up: 저 올해 정말 열심히 한 거 아시죠?
       - label: { en: Give the result and reason, ko: 결과와 이유 전하기 }
         phrases: [후배, 이끌다, 리더, 명단, 누락, 탈락, 승진 ... 못|어렵다|빠지다|안, 관리 경험, 승진 & 이번|아쉽다|안타깝다]
-        follow_up: 그럼 왜 안 된 거예요?
+        follow_up: 그래서 결과는 어떻게 됐어요? 솔직히 말씀해 주세요.
       - label: { en: Promise support, ko: 지원 약속하기 }
         phrases: [다음, 내년, 맡기다, 기회, 돕다, 지원, 멘토, 밀어주다, 앞으로, 교육, 함께, 같이]
         follow_up: 저는 이제 어떻게 해야 하죠?
     model_answers:
-      - 기대가 컸던 걸 아니까 마음이 무거운데, 안타깝게도 이번 명단에는 들지 못했어요. 올해 실적은 누구도 이견이 없었어요. 다만 후배를 이끌어 본 경험이 아직 적다는 의견이 있었어요. 다음 프로젝트 총괄을 맡길 테니 그 부분을 같이 채워 봐요.
-      - 좋은 소식을 전하지 못해서 미안해요. 얼마나 애썼는지는 제가 제일 잘 알아요. 능력이 모자라서라기보다 혼자 다 해내다 보니 리더로서의 모습을 보여 줄 자리가 없었던 게 아닌가 싶어요. 거기에는 제 책임도 있으니 내년 심사까지 확실히 도울게요.
+      - 기대가 컸던 걸 아니까 마음이 무거운데, 안타깝게도 이번 승진 명단에는 들지 못했어요. 올해 실적에는 누구도 이견이 없었어요. 다만 후배를 이끌어 본 경험이 아직 적다는 의견이 있었어요. 다음 프로젝트 총괄을 맡길 테니 그 부분을 같이 채워 봐요.
+      - 이런 소식을 전해서 미안한데, 이번에는 승진이 안 됐어요. 얼마나 애썼는지는 제가 제일 잘 알아요. 능력이 모자라서라기보다 혼자 다 해내다 보니 리더로서의 모습을 보여 줄 자리가 없었던 게 아닌가 싶어요. 거기에는 제 책임도 있으니 내년 심사까지 확실히 도울게요.
     translation:
       title: Passed over for promotion
       prompt: "Your hardest worker was not promoted: results were good, but they lack experience leading juniors. Credit their work, give the result and reason gently but clearly, and promise support."
       opening_line: The results are out, aren't they? I've already told my parents it looks likely.
       model_answers:
-        - "I know how much you were hoping for this, so this is hard: sadly you're not on the list. No one questioned your results. But some felt you've had little experience leading juniors. I'll put you in charge of the next project, and we'll fill that gap together."
-        - I'm sorry not to have good news. I know best how hard you worked. I don't think it's about ability. You did everything yourself, so you had no chance to show leadership. That's partly my doing, so I'll back you fully until next year's review.
+        - "I know how much you were hoping for this, so this is hard: sadly you're not on the promotion list. No one questioned your results. But some felt you've had little experience leading juniors. I'll put you in charge of the next project, and we'll fill that gap together."
+        - I'm sorry to bring this news, but you weren't promoted this time. I know best how hard you worked. I don't think it's about ability. You did everything yourself, so you had no chance to show leadership. That's partly my doing, so I'll back you fully until next year's review.
 
   - id: ko-c1-work-boss-slides
     title: 상무님의 발표 자료
@@ -67,23 +67,23 @@ situations:
     objectives:
       - label: { en: Thank them, ko: 노고에 감사하기 }
         phrases: [$appreciation, 노고, 십이 년, 오랫동안, 그동안, 함께]
-        follow_up: 저희가 뭘 잘못했습니까?
+        follow_up: 벌써 십이 년째인데, 그동안 저희 인쇄물은 마음에 드셨습니까?
       - label: { en: Deliver the decision, ko: 결정과 배경 전하기 }
         phrases: [카탈로그, 디지털, 온라인, 종료, 계약, 중단, 거래, 끝내다, 마무리, 없애다, 방침]
-        follow_up: 내년 계약에 무슨 문제라도 생겼습니까?
+        follow_up: 그럼 내년에도 올해만큼 준비하면 되겠습니까?
       - label: { en: Soften the impact, ko: 충격을 줄일 방안 제시하기 }
         phrases: [소개, 추천, 유예, 명함, 상반기, 남은, 정산, 포장, 기간, 마지막, 다른 일|업체, 연결, 보상]
         follow_up: 저희는 당장 어떡합니까?
     model_answers:
       - 그 일로 어려운 말씀을 드리러 왔습니다. 안타깝게도 카탈로그를 온라인으로 전환하면서 내년 하반기부터는 계약을 이어 가지 못하게 되었습니다. 십이 년간 한결같이 도와주셔서 감사할 따름입니다. 상반기 물량은 유지하고, 다른 거래처도 힘닿는 대로 소개하겠습니다.
-      - 종이는 주문하지 마시라는 말씀부터 드리게 되어 마음이 무겁습니다. 품질 문제는 전혀 아니고, 회사 방침으로 종이 카탈로그를 중단하게 되었습니다. 급할 때마다 밤새워 주신 노고는 잊지 않겠습니다. 명함과 포장 인쇄만큼은 계속 맡기도록 건의해 두었습니다.
+      - 종이는 주문하지 마시라는 말씀부터 드리게 되어 마음이 무겁습니다. 품질 문제는 전혀 아니고, 회사 방침으로 종이 카탈로그를 없애면서 계약도 종료하게 되었습니다. 급할 때마다 밤새워 주신 노고는 잊지 않겠습니다. 명함과 포장 인쇄만큼은 앞으로 사장님께 맡기자고 회사에 건의해 두었습니다.
     translation:
       title: Ending a long partnership
       prompt: Your company is dropping paper catalogues, so you must end a twelve-year relationship with a printer. Formally thank them, deliver the decision and its background with care, and offer ways to soften the blow.
       opening_line: You've come about next year's volume? I mean to order plenty of paper in advance.
       model_answers:
         - That's the difficult matter I've come about. Sadly the catalogue is going online, so we can't continue beyond the middle of next year. I'm nothing but grateful for twelve years of steady help. We'll keep first-half orders, and I'll introduce other clients where I can.
-        - It pains me to begin by asking you not to order paper. It's nothing to do with quality; the company has decided to end the printed catalogue. I won't forget the nights you worked for us. I've recommended we keep cards and packaging with you.
+        - It pains me to begin by asking you not to order paper. It's nothing to do with quality; the company is dropping the printed catalogue, so the contract is ending too. I won't forget the nights you worked for us. I've recommended that we give you our business cards and packaging from now on.
 
   - id: ko-c1-work-interrupting-star
     transfer_of: ko-c1-work-missed-promotion
@@ -96,23 +96,23 @@ situations:
     objectives:
       - label: { en: Credit their strengths, ko: 강점 인정하기 }
         phrases: [아이디어, 열정, 적극, 빠르다, 능력, 날카롭다, 덕분, 유능, 좋은 의견, 똑똑, 에너지, 실력]
-        follow_up: 제 의견이 별로였나요?
+        follow_up: 오늘 제 의견은 어땠어요?
       - label: { en: Name the behaviour and its effect, ko: 행동과 영향 짚기 }
         phrases: [끊다, 끝나다, 중간, 끼어들다, 위축, 말할 틈|기회, 자르다, 가로막다, 말 못, 발언, 조용]
-        follow_up: 제가 뭘 어떻게 했는데요?
+        follow_up: 다들 왜 그렇게 말이 없을까요?
       - label: { en: Suggest a technique, ko: 방법 제안하기 }
         phrases: [메모, 기다리다, 끝까지, 질문, 마지막, 먼저 듣다|묻다, 적다, 경청, 들어 보다, 차례, 순서, 물어보다]
         follow_up: 그럼 어떻게 하면 좋을까요?
     model_answers:
       - 아이디어는 오늘도 단연 좋았어요. 다만 생각이 워낙 빠르다 보니 남의 말이 끝나기 전에 끼어드는 면이 있어요. 그래서 다들 의견이 없다기보다 꺼낼 틈을 못 찾는 것 같아요. 떠오른 건 메모해 뒀다가 한 박자 뒤에 말해 보면 어떨까요?
-      - 그 열정은 팀에 큰 힘이 돼요. 아껴서 하는 말이니 오해 없이 들어 줘요. 아까 민지 씨가 두 번 말을 꺼냈다가 중간에 끊겼는데, 그 뒤로 조금 위축된 듯했어요. 다음에는 먼저 질문을 던지고 마지막에 정리하는 역할을 맡아 보면 좋겠어요.
+      - 그 열정은 팀에 큰 힘이 돼요. 더 잘됐으면 해서 하는 말이니까 오해 없이 들어 줘요. 아까 회의에서 민지 씨 말을 두 번 끊었는데, 그 뒤로 민지 씨가 조금 위축된 듯했어요. 다음에는 먼저 질문을 던지고 마지막에 정리하는 역할을 맡아 보면 좋겠어요.
     translation:
       title: The star who interrupts
       prompt: A talented junior interrupts in every meeting, and others have gone quiet. They have no idea. Credit their strengths, name the behaviour and its effect without crushing them, and suggest a technique.
       opening_line: Good meeting, wasn't it? Though nobody had opinions, so I did all the talking.
       model_answers:
         - Your ideas were the best again. It's just that you think so fast you tend to come in before others finish. So it's less that they have no views than that they can't find a gap. What if you jot things down and speak a beat later?
-        - Your energy is a real asset to the team. I say this because I value you, so don't take it the wrong way. Minji started twice and was cut off, and seemed to withdraw after that. Next time I'd like you to ask questions first and sum up at the end.
+        - Your energy is a real asset to the team. I say this because I want you to do even better, so don't take it the wrong way. You cut Minji off twice in the meeting, and she seemed to withdraw after that. Next time I'd like you to ask questions first and sum up at the end.
 
   - id: ko-c1-work-friend-logo
     transfer_of: ko-c1-work-boss-slides
@@ -128,7 +128,7 @@ situations:
         follow_up: 어때, 괜찮지?
       - label: { en: Raise the resemblance, ko: 닮은 점 알리기 }
         phrases: [경쟁사, 비슷하다, 닮다, 겹치다, 유사, 똑같다, 다른 회사, 표절, 오해]
-        follow_up: 왜, 뭐가 걸려?
+        follow_up: 고칠 데는 없어 보여?
       - label: { en: Offer to help, ko: 수습 돕기 }
         phrases: [같이, 돕다, 수정, 바꾸다, 시안, 손보다, 고치다, 함께, 밤새, 변경]
         follow_up: 내일이 보고인데 어떡해?
@@ -154,7 +154,7 @@ situations:
     objectives:
       - label: { en: Deliver the decision, ko: 결정과 이유 전하기 }
         phrases: [중단, 예산, 취소, 보류, 접다, 멈추다, 종료, 삭감, 무산]
-        follow_up: 출시에 문제가 생겼습니까?
+        follow_up: 그럼 출시일은 언제로 잡으면 되겠습니까?
       - label: { en: Credit the team, ko: 성과 인정하기 }
         phrases: [$appreciation, 여덟 달, 헌신, 노고, 성과, 완성도, 고생, 노력, 훌륭, 자랑, 수고]
         follow_up: 저희 결과물이 부족했습니까?
@@ -162,12 +162,12 @@ situations:
         phrases: [배치, 활용, 평가, 불이익, 옮기다, 기술, 고용, 희망, 다른 프로젝트|팀|부서, 합류, 보관, 재개, 앞으로]
         follow_up: 팀원들은 어떻게 됩니까?
     model_answers:
-      - 여기까지 온 시점에 이런 말을 전하게 되어 마음이 무겁습니다. 전사적인 예산 삭감으로 프로젝트를 중단하게 되었습니다. 여덟 달 동안 최선을 다해 노력한 팀의 잘못이 결코 아닙니다. 개발한 기술은 차기 제품에 활용하고, 팀원들은 희망 부서에 우선 배치하겠습니다.
-      - 끝까지 설득해 보았지만 유감스럽게도 예산 삭감을 막지 못했고, 출시는 취소되었습니다. 완성도만큼은 경영진도 높이 평가했기에 더욱 미안합니다. 인사 평가에 불이익이 없도록 제가 책임지겠습니다. 팀원들에게는 내일 제가 직접 설명하는 것이 도리일 듯합니다.
+      - 여기까지 온 시점에 이런 말을 전하게 되어 마음이 무겁습니다. 전사적인 예산 삭감으로 프로젝트를 중단하게 되었습니다. 팀의 잘못은 결코 아니며, 여덟 달 동안 보여 준 노력과 성과는 훌륭했습니다. 개발한 기술은 차기 제품에 활용하고, 팀원들은 희망 부서에 우선 배치하겠습니다.
+      - 끝까지 설득해 보았지만 유감스럽게도 예산 삭감을 막지 못했고, 출시는 취소되었습니다. 완성도만큼은 경영진도 높이 평가했기에 더욱 미안합니다. 결과물은 다른 제품에 활용하고, 팀원들은 불이익 없이 재배치되도록 제가 책임지겠습니다. 이 소식은 내일 팀원들에게 제가 직접 설명하는 것이 도리일 듯합니다.
     translation:
       title: The project is cancelled
       prompt: Budget cuts have killed an eight-month project just before launch. Formally tell the project lead the decision and reason with care, credit the team, and explain what happens to the people and the work.
       opening_line: Final checks are done. We only need a launch date from you.
       model_answers:
-        - It weighs on me to say this at such a stage. Company-wide cuts mean the project is being stopped. It is in no way the fault of the team, who gave it their all for eight months. The technology will go into the next product, and the team will get first choice of department.
-        - I argued to the end but regrettably couldn't save the budget, and the launch is off. Management rated the quality highly, which makes me sorrier still. I'll see that appraisals don't suffer. It's only right that I tell the team myself tomorrow.
+        - It weighs on me to say this at such a stage. Company-wide cuts mean the project is being stopped. It is in no way the fault of the team, whose effort and results over eight months were excellent. The technology will go into the next product, and the team will get first choice of department.
+        - I argued to the end but regrettably couldn't save the budget, and the launch is off. Management rated the quality highly, which makes me sorrier still. I'll see that the work is used in other products and that everyone is reassigned without penalty. It's only right that I tell the team myself tomorrow.

@@ -20,14 +20,14 @@ situations:
         follow_up: 그럼 고객에게는 뭐라고 합니까?
     model_answers:
       - 고객을 직접 상대하시는 입장에서는 화가 나실 만합니다. 다만 확인해 보니 안 하겠다는 뜻이 아니라 이달 안에 전부는 어렵다는 말이었습니다. 결국 양쪽 다 고객과의 약속을 지키고 싶은 것입니다. 핵심 기능부터 단계적으로 내놓는 일정을 함께 짜 보시면 어떻겠습니까?
-      - 한 줄짜리 답을 받고 얼마나 답답하셨을지 이해합니다. 개발팀은 비협조적이라기보다 무리한 기한을 약속했다가 영업팀이 곤란해질 것을 걱정했습니다. 표현이 서툴러 생긴 오해입니다. 다음 고객 미팅에는 개발자가 동석해서 우선순위를 그 자리에서 정하도록 하겠습니다.
+      - 한 줄짜리 답을 받고 얼마나 답답하셨을지 이해합니다. 개발팀은 비협조적이라기보다 이달 안에 전부 끝내겠다고 약속했다가 영업팀이 곤란해질까 봐 걱정한 것입니다. 표현이 서툴러 생긴 오해입니다. 다음 고객 미팅에는 개발자가 동석해서 우선순위를 그 자리에서 정하도록 하겠습니다.
     translation:
       title: Between sales and engineering
       prompt: Engineering answered a client request with just "Impossible", enraging the sales lead. They meant not all of it this month. Formally recognise the sales team's position, clarify the meaning and propose something both can accept.
       opening_line: We bow and scrape to win contracts. Does engineering even want to work?
       model_answers:
         - As the one facing the client, you've reason to be angry. But I checked, and they didn't mean they won't, only that all of it this month is too much. Both sides want to keep their word to the client. Shall we plan a phased release together, core features first?
-        - I understand how frustrating a one-line reply was. They weren't being unhelpful so much as worried that an unrealistic promise would land you in trouble. It was clumsy wording. I'll have a developer join the next client meeting to set priorities on the spot.
+        - I understand how frustrating a one-line reply was. They weren't being unhelpful so much as worried that promising it all this month would land you in trouble. It was clumsy wording. I'll have a developer join the next client meeting to set priorities on the spot.
 
   - id: ko-c1-work-leaving-on-time
     title: 칼퇴근하는 신입
@@ -47,14 +47,14 @@ situations:
         phrases: [공유, 미리, 나누다, 점검, 요청, 다섯 시, 규칙, 말씀해, 이야기, 대화, 알려, 부탁]
         follow_up: 그럼 바쁠 때는 어떡해요?
     model_answers:
-      - 늘 끝까지 남아 팀을 챙기신 차장님 입장에서는 서운하실 만해요. 그런데 그 친구는 선배를 무시하는 게 아니라 제시간에 끝내는 게 성실한 거라고 배웠더라고요. 두 분 다 책임감이 강한 건 마찬가지예요. 오후에 남은 일을 미리 공유하고 나누면 어떨까요?
+      - 늘 끝까지 남아 팀을 챙기신 차장님 입장에서는 서운하실 만해요. 그런데 그 친구는 선배를 무시하는 게 아니라 제시간에 끝내는 게 성실한 거라고 생각하더라고요. 두 분 다 책임감이 강한 건 마찬가지예요. 오후에 남은 일을 미리 공유하고 나누면 어떨까요?
       - 그렇게 느끼시는 것도 이해해요. 제가 얘기해 보니 나 몰라라 했다기보다는 다들 바쁜 줄 정말 몰랐고, 말해 주셨으면 도왔을 거래요. 눈치로 아는 세대와 말해 줘야 아는 세대의 차이 같아요. 손이 필요한 날은 다섯 시 전에 요청하는 걸로 정해 보시죠.
     translation:
       title: The new hire who leaves at six
       prompt: A senior manager thinks a new hire who leaves on time is snubbing the team. The newcomer sees finishing on time as diligence and did not know work remained. Recognise his feelings, explain the newcomer's view and propose common ground.
       opening_line: Everyone senior to him is still here and he's off on the stroke of six. Does he think we're a joke?
       model_answers:
-        - Having always stayed to look after the team, you've reason to feel hurt. But he isn't snubbing anyone; he learned that finishing on time is diligence. You're both conscientious. What if we share and divide remaining work each afternoon?
+        - Having always stayed to look after the team, you've reason to feel hurt. But he isn't snubbing anyone; he believes that finishing on time is diligence. You're both conscientious. What if we share and divide remaining work each afternoon?
         - "I understand the feeling. I spoke to him, and it's not indifference: he truly didn't know and would have helped if asked. It's the gap between reading the room and being told. Let's agree to ask before five when we need a hand."
 
   - id: ko-c1-work-we-will-review
@@ -62,7 +62,7 @@ situations:
     icon: mail
     register: formal
     partner: 한국 협력사 이사
-    prompt: 협력사 이사님은 "검토해 보겠습니다"로 완곡히 거절했는데, 여러분의 해외 본사는 이를 승낙으로 알고 일정을 공지했습니다. 이사님의 당혹감을 인정하고, 본사가 그렇게 이해한 까닭을 설명하고, 수습책을 격식 있게 제안하세요.
+    prompt: 협력사 이사님은 "검토해 보겠습니다"로 완곡히 거절했는데, 우리 회사의 해외 본사는 이를 승낙으로 알고 일정을 공지했습니다. 이사님의 당혹감을 인정하고, 본사가 그렇게 이해한 까닭을 설명하고, 수습책을 격식 있게 제안하세요.
     opening_line: 저희는 동의한 적이 없습니다. 이렇게 기정사실로 만들어 압박하시는 겁니까?
     objectives:
       - label: { en: Recognise the dismay, ko: 당혹감 인정하기 }
@@ -76,14 +76,14 @@ situations:
         follow_up: 이미 나간 공지는 어떻게 합니까?
     model_answers:
       - 이사님 입장에서는 충분히 당혹스러우셨을 것입니다. 압박하려는 의도는 전혀 없었고, 본사가 검토라는 말을 글자 그대로 긍정적인 신호로 받아들인 것입니다. 예의를 갖추신 표현이 다르게 전달된 셈입니다. 공지는 오늘 철회하고, 앞으로 결론은 서면으로 확인하겠습니다.
-      - 중간에서 말씀의 속뜻을 제대로 전하지 못해 죄송합니다. 본사가 밀어붙였다기보다는 거절을 분명히 말하는 문화이다 보니 승낙으로 오해한 것입니다. 양쪽 모두 이 관계를 중요하게 여기는 만큼, 먼저 공지를 정정한 뒤 우려하시는 점을 듣는 자리를 마련하면 어떻겠습니까?
+      - 많이 당황하셨을 텐데, 중간에서 말씀의 속뜻을 제대로 전하지 못해 죄송합니다. 본사가 밀어붙였다기보다는 거절을 분명히 말하는 문화에 익숙하다 보니 승낙으로 오해한 것입니다. 양쪽 모두 이 관계를 중요하게 여기는 만큼, 먼저 공지를 정정한 뒤 우려하시는 점을 듣는 자리를 마련하면 어떻겠습니까?
     translation:
       title: What "we'll review it" meant
       prompt: A Korean partner's director declined politely with "We'll review it", but your overseas head office took it as a yes and announced a schedule. Formally recognise the dismay, explain the misreading and propose a remedy.
       opening_line: We never agreed. Are you pressuring us with a fait accompli?
       model_answers:
         - From your side it must have been a real shock. No pressure was intended; head office took "review" literally, as a positive sign. Your courtesy came across differently. We'll withdraw the notice today and confirm conclusions in writing from now on.
-        - I'm sorry I failed to convey the nuance. They weren't pushing; in their culture refusals are explicit, so they mistook it for a yes. As both sides value this relationship, may we correct the notice and then meet to hear your concerns?
+        - You must have been taken aback, and I'm sorry I failed to convey the nuance. They weren't pushing; in their culture refusals are explicit, so they mistook it for a yes. As both sides value this relationship, may we correct the notice and then meet to hear your concerns?
 
   - id: ko-c1-work-kitchen-vs-floor
     transfer_of: ko-c1-work-sales-vs-dev
@@ -120,7 +120,7 @@ situations:
     icon: bulb
     register: casual
     partner: 친한 입사 동기
-    prompt: 친한 동기가 임원 보고에서 선배에게 아이디어를 빼앗겼다며 분개해요. 여러분은 선배가 보고서에 동기의 이름을 넣었고 발표 시간이 갑자기 줄었다는 걸 알아요. 반말로 공감하고, 빠진 맥락을 알려 주고, 오해를 풀 방법을 제안하세요.
+    prompt: 친한 동기가 임원 보고에서 선배에게 아이디어를 빼앗겼다며 분개해요. 하지만 나는 선배가 보고서에 동기의 이름을 넣었고 발표 시간이 갑자기 줄었다는 걸 알아요. 반말로 공감하고, 빠진 맥락을 알려 주고, 오해를 풀 방법을 제안하세요.
     opening_line: 내 이름은 한 번도 안 나왔어. 나 지금 인사팀에 메일 쓸 거야.
     objectives:
       - label: { en: Recognise the anger, ko: 마음 알아주기 }
@@ -128,12 +128,12 @@ situations:
         follow_up: 너 같으면 화 안 나?
       - label: { en: Supply the missing context, ko: 빠진 맥락 알려 주기 }
         phrases: [보고서, 시간, 줄다, 표지, 적히다, 이름, 짧아지다, 생략, 빠뜨리다]
-        follow_up: 내가 모르는 게 있어?
+        follow_up: 일부러 내 이름을 뺀 게 아니면 뭐겠어?
       - label: { en: Propose a next step, ko: 오해를 풀 방법 제안하기 }
         phrases: [직접, 먼저, 만나다, 커피, 이야기, 다음 보고|발표, 자리, 물어보다, 대화, 말해, 확인]
         follow_up: 그럼 가만히 있으라고?
     model_answers:
-      - 몇 주를 매달린 건데 억울한 게 당연하지. 근데 가로채려던 건 아닌 것 같아. 보고서 첫 장에 네 이름이 제안자로 적혀 있고, 발표가 갑자기 오 분으로 줄어서 앞부분을 통째로 건너뛴 거래. 메일 보내기 전에 선배랑 직접 얘기해 봐. 내가 자리 만들게.
+      - 몇 주를 매달린 건데 억울한 게 당연하지. 근데 선배가 가로채려던 건 아닌 것 같아. 보고서 첫 장에 네 이름이 제안자로 적혀 있고, 발표가 갑자기 오 분으로 줄어서 앞부분을 통째로 건너뛴 거래. 메일 보내기 전에 선배랑 직접 얘기해 봐. 내가 자리 만들게.
       - 네 입장에서는 그렇게 보일 수밖에 없었겠다. 나라도 속상해. 그런데 선배는 숨겼다기보다 시간에 쫓겨서 놓친 거야. 임원들이 받은 보고서에는 네가 기획했다고 돼 있거든. 서운했다고 먼저 말하고, 다음 발표는 네가 하겠다고 해 보는 게 어때?
     translation:
       title: A stolen idea?
@@ -157,7 +157,7 @@ situations:
         follow_up: 이런 말까지 들어야 해요?
       - label: { en: Reframe the request, ko: 요구의 본뜻 설명하기 }
         phrases: [노인, 어르신, 글씨, 읽다, 가독성, 연세, 고객, 글자, 잘 보이다, 나이]
-        follow_up: 그럼 대체 뭘 원하는 건데요?
+        follow_up: 그분은 대체 뭘 원하는 거예요?
       - label: { en: Propose a compromise, ko: 절충안 내기 }
         phrases: [유지, 살리다, 키우다, 대비, 두 가지, 크기, 그대로, 크게, 수정, 조정, 폰트, 굵게]
         follow_up: 제 디자인을 다 버리라고요?
