@@ -122,3 +122,23 @@ def test_spans_are_ordered_and_do_not_overlap(text):
     for finding in find_errors(text, "polite"):
         assert end_index <= finding.span.start_index < finding.span.end_index <= len(text)
         end_index = finding.span.end_index
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("My favorite sports is soccer.", "are"),
+        ("My names is Jisu Kim.", "are"),
+        ("My hobbies is reading books.", "are"),
+        ("My sisters is a nurse.", "are"),
+        ("Our friend are all the same age.", "is"),
+        ("I'm afraid I have disagree.", "disagreed"),
+        ("I have send it tomorrow.", "sent"),
+        ("I learned how for plan a budget.", "planning"),
+        ("I'd ask you for use my work email.", "using"),
+    ],
+)
+def test_finding_in_an_ambiguous_context_is_not_confirmed(text, expected):
+    [finding] = find_errors(text, None)
+
+    assert (finding.corrected, finding.confidence < CONFIRMED_CONFIDENCE) == (expected, True)

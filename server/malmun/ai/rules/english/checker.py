@@ -79,7 +79,5 @@ def find_errors(text: str, register: Register | None) -> list[Finding]:
         rewrite = REWRITES[rewrite_index]
         if rewrite.error_class == "politeness" and register not in ("polite", "formal"):
             continue
-        if match := rewrite.pattern.match_at(tokens, token_index):
-            is_sentence_start = tokens[token_index - 1].has_label("STOP")
-            findings.append(rewrite.create_finding(text, match, is_sentence_start))
+        findings.append(rewrite.create_finding(text, tokens, token_index))
     return resolve_overlaps(filter(None, findings))

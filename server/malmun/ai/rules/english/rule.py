@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from malmun.ai.feedback import Category, ErrorClass, Finding, Span
 from malmun.ai.rules.confidence import DOUBTFUL_CONFIDENCE, get_confidence
 from malmun.ai.rules.english.forms import build_form
-from malmun.ai.rules.english.patterns import Match, Pattern
+from malmun.ai.rules.english.patterns import Pattern
 from malmun.ai.rules.english.tokens import Token
 from malmun.core.vocabulary import LocalizedText
 
@@ -29,6 +29,9 @@ class Rule:
     reason_ko: str
     # The words also have a correct reading, so the finding is never confirmed.
     is_doubtful: bool = False
+    # Patterns for the contexts in which another correction is as plausible. A finding whose first
+    # word also starts the brackets of one of them is not confirmed.
+    ambiguous_contexts: tuple[str, ...] = ()
 
 
 def join_tokens(tokens: list[Token]) -> str:
@@ -58,12 +61,23 @@ class Rewrite:
     def __init__(self, error_class: ErrorClass, rule: Rule, source: str) -> None:
         pattern, self.correction, *alternatives = source.split(" -> ")
         self.pattern = Pattern(pattern)
+        self.ambiguous_patterns = list(map(Pattern, rule.ambiguous_contexts))
         self.alternative = next(iter(alternatives), None)
         self.error_class = error_class
         self.rule = rule
         self.rule_id = f"{error_class}.{rule.name}"
 
-    def create_finding(self, text: str, match: Match, is_sentence_start: bool) -> Finding | None:
+    def get_confidence(self, tokens: list[Token], index: int) -> float:
+        is_ambiguous = any(pattern.match_at(tokens, index) for pattern in self.ambiguous_patterns)
+        if self.rule.is_doubtful or is_ambiguous:
+            return DOUBTFUL_CONFIDENCE
+        return get_confidence("en", self.rule_id)
+
+    def create_finding(self, text: str, tokens: list[Token], index: int) -> Finding | None:
+        """Return the finding whose first replaced word is `tokens[index]`, if there is one."""
+        match = self.pattern.match_at(tokens, index)
+        if match is None:
+            return None
         values = {name: join_tokens(tokens) for name, tokens in match.captures.items()}
         values["original"] = join_tokens(match.target)
         corrected = render_template(self.correction, values)
@@ -76,7 +90,7 @@ class Rewrite:
             return None
         span = Span(match.target[0].start_index, match.target[-1].end_index)
         alternative = self.alternative and render_template(self.alternative, values)
-        confidence = get_confidence("en", self.rule_id)
+        is_sentence_start = tokens[index - 1].has_label("STOP")
         return Finding(
             rule_id=self.rule_id,
             error_class=self.error_class,
@@ -84,7 +98,7 @@ class Rewrite:
             span=span,
             corrected=copy_capitalisation(text, span, corrected, is_sentence_start),
             reason=LocalizedText(en=reason_en, ko=reason_ko),
-            confidence=DOUBTFUL_CONFIDENCE if self.rule.is_doubtful else confidence,
+            confidence=self.get_confidence(tokens, index),
             alternative=alternative
             and copy_capitalisation(text, span, alternative, is_sentence_start),
         )

@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 
 from malmun.ai.feedback import ErrorClass, Finding
+from malmun.ai.rules.korean.ambiguity import limit_confidence
 from malmun.ai.rules.korean.answer import Answer, analyse_answer
 from malmun.ai.rules.korean.canonical_text import map_findings_to_source
 from malmun.ai.rules.korean.case_particle import find_case_particle_errors
@@ -56,6 +57,7 @@ def find_errors(text: str, register: Register | None) -> list[Finding]:
     findings = [item for item in iterate_findings(answer) if is_verified(answer, item)]
     misspellings = find_word_spelling_errors(answer, findings)
     findings += [item for item in misspellings if is_verified(answer, item)]
+    findings = [limit_confidence(answer, item) for item in findings]
     return map_findings_to_source(answer.canonical, resolve_overlaps(findings))
 
 

@@ -85,7 +85,7 @@ def map_findings_to_source(canonical: CanonicalText, findings: list[Finding]) ->
         word_span = extend_to_whitespace(source, span, Span(lower_bound, upper_bound))
         prefix = source[word_span.start_index : span.start_index]
         suffix = source[span.end_index : word_span.end_index]
-        corrected = prefix + restore_spacing(canonical, finding.span, finding.corrected) + suffix
+        corrected = prefix + restore_spacing(canonical, finding) + suffix
         alternative = finding.alternative and prefix + finding.alternative + suffix
         mapped.append(
             replace(finding, span=word_span, corrected=corrected, alternative=alternative)
@@ -103,8 +103,9 @@ def extend_to_whitespace(source: str, span: Span, bounds: Span) -> Span:
     return span if len(longest_word) > MAX_WORD_LENGTH else Span(start_index, end_index)
 
 
-def restore_spacing(canonical: CanonicalText, span: Span, corrected: str) -> str:
-    """Return `corrected` with its unchanged start and end as the learner wrote them."""
+def restore_spacing(canonical: CanonicalText, finding: Finding) -> str:
+    """Return `finding.corrected` with its unchanged start and end as the learner wrote them."""
+    span, corrected = finding.span, finding.corrected
     original = canonical.text[span.start_index : span.end_index]
     prefix_length = Prefix.similarity(original, corrected)
     suffix_length = Postfix.similarity(original[prefix_length:], corrected[prefix_length:])
@@ -112,4 +113,7 @@ def restore_spacing(canonical: CanonicalText, span: Span, corrected: str) -> str
     suffix_start_index = span.end_index - suffix_length
     prefix = canonical.get_source_text(span.start_index, prefix_end_index) if prefix_length else ""
     suffix = canonical.get_source_text(suffix_start_index, span.end_index) if suffix_length else ""
+    # A predicate's changed syllable can start a written word: 알려 주을. A particle cannot.
+    if prefix and finding.error_class == "conjugation" and prefix_end_index < suffix_start_index:
+        prefix += " " if canonical.has_space_before(prefix_end_index) else ""
     return prefix + corrected[prefix_length : len(corrected) - suffix_length] + suffix

@@ -14,7 +14,7 @@ from malmun.ai.feedback import Finding
 from malmun.ai.rules.data_files import read_word_lists
 from malmun.ai.rules.korean.answer import Answer, Comparison
 from malmun.ai.rules.korean.conjugation_table import Stem, WrongForm, generate_wrong_forms
-from malmun.ai.rules.korean.inflection import join_morphemes
+from malmun.ai.rules.korean.inflection import attach_particle, join_morphemes
 from malmun.ai.rules.korean.morphology import STEM_TAGS, Word, group_words
 from malmun.ai.rules.korean.rule import Rule
 from malmun.ai.rules.korean.word_lists import get_words
@@ -105,17 +105,16 @@ def verify_form(answer: Answer, index: int, form: WrongForm) -> Comparison | Non
         return None
     text, corrected = form.text.removesuffix("."), form.corrected.removesuffix(".")
     comparison = answer.compare_replacement(index, index + len(text), corrected)
-    is_read_as_stem = any(
-        item.is_predicate and item.start_index == index and not item.is_unknown
-        for item in comparison.corrected_morphemes
-    )
-    if follows_fragment(comparison, index):
+    if follows_fragment(comparison, index) or is_noun_with_particle(answer, index, form):
+        return None
+    if is_other_auxiliary(comparison, index, form):
         return None
     if is_same_stem and (
         comparison.has_same_morphemes or comparison.score_gain > MIN_SAME_STEM_GAIN
     ):
         return comparison
-    return comparison if is_read_as_stem and comparison.score_gain > MIN_SCORE_GAIN else None
+    is_better = is_read_as_stem(comparison, index) and comparison.score_gain > MIN_SCORE_GAIN
+    return comparison if is_better else None
 
 
 def is_analysed_as_stem(answer: Answer, index: int, form: WrongForm) -> bool:
@@ -130,6 +129,32 @@ def follows_fragment(comparison: Comparison, index: int) -> bool:
     """True when the match is only the end of a misspelt word: 다러요 in 기다러요."""
     previous = [item for item in comparison.corrected_morphemes if item.end_index == index]
     return any(item.is_fragment or item.is_predicate for item in previous[-1:])
+
+
+def is_noun_with_particle(answer: Answer, index: int, form: WrongForm) -> bool:
+    """True when the stem reads better as a noun with 는 in place of 은: 말는, 물는."""
+    if form.text != form.stem + "는" or form.stem not in get_words("one_syllable_nouns"):
+        return False
+    end_index = index + len(form.text)
+    as_noun = answer.compare_replacement(index, end_index, attach_particle(form.stem, "은"))
+    as_predicate = answer.compare_replacement(index, end_index, form.corrected)
+    return as_noun.score_gain > as_predicate.score_gain or not is_read_as_stem(as_predicate, index)
+
+
+def is_read_as_stem(comparison: Comparison, index: int) -> bool:
+    """True when the corrected passage has a known predicate that starts at `index`."""
+    return any(
+        item.is_predicate and item.start_index == index and not item.is_unknown
+        for item in comparison.corrected_morphemes
+    )
+
+
+def is_other_auxiliary(comparison: Comparison, index: int, form: WrongForm) -> bool:
+    """True when the correction reads as an auxiliary: 지어서 in 느껴지어서 is no form of 짓다."""
+    return any(
+        item.tag == "VX" and item.start_index == index and item.form != form.stem
+        for item in comparison.corrected_morphemes
+    )
 
 
 def is_other_predicate(answer: Answer, index: int, form: WrongForm) -> bool:

@@ -170,6 +170,8 @@ def generate_linking_errors(stem: Stem) -> Iterator[tuple[str, str, str]]:
         is_verb = stem.tag.startswith("VV")
         modifier = open_stem + "는" if is_verb else add_final_consonant(open_stem, "ㄴ")
         yield stem.text + "는", modifier, rule_id
+        if is_verb:
+            yield stem.text + "는다", add_final_consonant(open_stem, "ㄴ") + "다", rule_id
         yield stem.text + "네요", open_stem + "네요", rule_id
 
 

@@ -56,14 +56,18 @@ def replace_noun(word: Word, noun: str) -> str:
 def join_morphemes(morphemes: Iterable[tuple[str, str]]) -> str:
     """Conjugate (form, tag) pairs into one word, with the contractions of speech."""
     parts = [
-        (LETTER_TO_FINAL_JAMO.get(form[0], form[0]) + form[1:], mark_regular(form, tag), False)
+        (LETTER_TO_FINAL_JAMO.get(form[0], form[0]) + form[1:], get_joining_tag(form, tag), False)
         for form, tag in morphemes
     ]
     return str(get_analyser().join(parts))
 
 
-def mark_regular(form: str, tag: str) -> str:
-    """The analyser tags an irregular stem -I, but when joining it guesses: 닫 would give 달아."""
+def get_joining_tag(form: str, tag: str) -> str:
+    """Return the tag with which the analyser conjugates `form` correctly."""
+    # As an auxiliary, 못하 would give 못하아.
+    if tag == "VX" and form.endswith("하"):
+        return "VV"
+    # The analyser tags an irregular stem -I, but when joining it guesses: 닫 would give 달아.
     is_ambiguous = tag in ("VV", "VA") and get_final_consonant(form[-1]) in ("ㄷ", "ㅂ", "ㅅ", "ㅎ")
     return tag + "-R" if is_ambiguous else tag
 

@@ -9,6 +9,7 @@ from malmun.ai.rules.korean.inflection import CONSONANT_FORMS, attach_particle, 
 from malmun.ai.rules.korean.morphology import Morpheme
 from malmun.ai.rules.korean.rule import Rule
 from malmun.ai.rules.korean.word_lists import get_words
+from malmun.ai.rules.korean.written_spacing import is_written_word_start
 from malmun.language.korean import get_final_consonant
 
 AFTER_VOWEL = Rule("particle_after_vowel", "particle_form")
@@ -132,6 +133,9 @@ def has_other_reading(answer: Answer, noun: str, index: int, particle: str) -> b
         return True
     if particle == "이" and following.startswith(("였", "었", "예요", "에요", "입니")):
         return True
+    # No particle follows the object particle, so 를는 cannot repair 을는.
+    if particle in ("을", "를") and following.startswith("는"):
+        return True
     if particle == "나":
         return noun not in get_words("things", "places", "vehicles", "time_parts")
     if particle == "이" and answer.get_morpheme(index).tag == "MM":
@@ -139,7 +143,11 @@ def has_other_reading(answer: Answer, noun: str, index: int, particle: str) -> b
     if particle in ("이", "은") and is_name(answer.get_morpheme(index - 1)):
         return not answer.get_morpheme(index).tag.startswith("J")
     if particle == "과":
-        return following.startswith(tuple(get_words("department_followers")))
+        # 과 is also the noun for a department or a lesson: 두 번째 과.
+        return noun.endswith("째") or following.startswith(tuple(get_words("department_followers")))
+    # The 나 of 이나 can be the pronoun: 기계이 나보다.
+    if particle == "이나" and is_written_word_start(answer.canonical, index + 1):
+        return True
     return particle in WORD_LIKE_FORMS and following.startswith((".", "?", "!", "요."))
 
 

@@ -24,6 +24,8 @@ SELF_TALK_ENDINGS = ("지", "네", "ㄹ까", "을까", "는데", "ㄴ데", "은�
 HUMBLE_PRONOUNS = {"나": "저", "내": "제", "난": "전", "날": "저를"}
 POLITE_WORDS = {"응": "네", "안녕": "안녕하세요", "아니": "아니요"}
 FORMAL_ALTERNATIVES = {"고맙": "감사합니다", "미안하": "죄송합니다", "반갑": "반갑습니다"}
+POLITE_ENDING_SPELLINGS = {"니따": "니다", "니타": "니다", "져": "죠", "여": "요"}
+MIN_POLITE_SPELLING_GAIN = 5.0
 QUOTATION_PATTERN = re.compile(r"""["“'‘「][^"“”'‘’「」]{1,200}["”'’」]""")
 REPORTED_ENDING_PATTERN = re.compile(r"(다|라|냐|자)(고|는|며|면서|던)$")
 QUOTATIVE_PATTERN = re.compile(r"[,.?!]*(이?라고|이?라는|하고(?!싶)|하는생각|하면서|싶)")
@@ -59,7 +61,7 @@ def check_ending(answer: Answer, index: int) -> Finding | None:
         return None
     if word.morphemes[-1] != word.endings[-1] or word.morphemes[0].tag.startswith("E"):
         return None
-    if word.text in ("아냐", "말야", "테니"):
+    if word.text in ("아냐", "말야", "테니") or is_misspelt_polite_ending(answer, word):
         return None
     # 맛있다! is an exclamation, which speakers use in front of anyone.
     is_exclamation = ending == "다" and not word.has_tag("VCP") and not word.has_ending("었")
@@ -73,6 +75,16 @@ def check_ending(answer: Answer, index: int) -> Finding | None:
     rule = POSSIBLE_SELF_TALK if is_self_talk else CASUAL_ENDING
     return rule.build_finding(
         word.start_index, word.end_index, polite, alternative=alternative, original=word.text
+    )
+
+
+def is_misspelt_polite_ending(answer: Answer, word: Word) -> bool:
+    """True when `word` ends in a polite ending typed as it sounds: 죄송합니따, 있져."""
+    return any(
+        answer.compare_replacement(word.end_index - len(typed), word.end_index, polite).score_gain
+        > MIN_POLITE_SPELLING_GAIN
+        for typed, polite in POLITE_ENDING_SPELLINGS.items()
+        if answer.text.endswith(typed, 0, word.end_index)
     )
 
 
@@ -153,6 +165,9 @@ def check_pronoun(answer: Answer, index: int) -> Finding | None:
     if word.text[0] not in HUMBLE_PRONOUNS or answer.text.startswith(
         tuple(get_words("plain_pronoun_idioms")), word.start_index
     ):
+        return None
+    # 내 needs a noun after it. Alone, it is a misspelling of 네.
+    if word.text == "내" and answer.get_word(index + 1).is_punctuation:
         return None
     following = [item for _, item in answer.iterate_following(index)]
     if word.particle != "는" and word.text != "난" and any(map(is_reported_clause, following)):

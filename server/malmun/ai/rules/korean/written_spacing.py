@@ -9,7 +9,7 @@ from malmun.ai.rules.korean.vocabulary import is_common_morpheme
 CONTEXT_LENGTH = 8
 # Bound nouns that are written with the ending before them: 좋은데, 먹는거.
 ATTACHED_NOUNS = ("데", "것", "거", "수", "때")
-SINGLE_WORD_RULE_IDS = ("word_spelling", "stacked_particles")
+SINGLE_WORD_RULE_IDS = ("word_spelling", "sound_spelling", "stacked_particles")
 
 
 def is_inside_written_word(canonical: CanonicalText, index: int) -> bool:
@@ -17,6 +17,11 @@ def is_inside_written_word(canonical: CanonicalText, index: int) -> bool:
     if not canonical.has_word_spacing or canonical.has_space_before(index):
         return False
     return canonical.text[index - 1 : index + 1].isalpha()
+
+
+def is_written_word_start(canonical: CanonicalText, index: int) -> bool:
+    """True when `index` starts a word of an answer that is spaced as words."""
+    return canonical.has_word_spacing and canonical.has_space_before(index)
 
 
 def is_contradicted_by_spacing(answer: Answer, finding: Finding) -> bool:
@@ -53,7 +58,7 @@ def has_word_remainder(answer: Answer, finding: Finding, index: int) -> bool:
 
 
 def is_reliable(morpheme: Morpheme) -> bool:
-    is_short_noun = morpheme.is_noun and len(morpheme.form) == 1
+    is_short_noun = (morpheme.is_noun or morpheme.tag == "XPN") and len(morpheme.form) == 1
     return morpheme.form in ATTACHED_NOUNS or (is_common_morpheme(morpheme) and not is_short_noun)
 
 

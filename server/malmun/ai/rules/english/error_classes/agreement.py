@@ -95,6 +95,8 @@ RULES = [
         ],
         "“{subject}” is one person or thing, so the verb is “{corrected}”, not “{original}”.",
         "주어(“{subject}”)가 3인칭 단수라서 동사는 “{original}” 대신 “{corrected}” 형태로 써요.",
+        # The error can be in the noun: "Our friend are all here".
+        ambiguous_contexts=("NOUN [are|were] all|both",),
     ),
     Rule(
         "plural_subject",
@@ -143,6 +145,13 @@ RULES = [
         ],
         "This subject (“{subject}”) takes the plural verb “{corrected}”, not “{original}”.",
         "이 주어(“{subject}”) 뒤에는 “{original}” 대신 복수형 동사 “{corrected}” 형태를 써요.",
+        # The error can be in the noun: "My favorite sports is soccer".
+        ambiguous_contexts=(
+            "PLURAL [is|was] "
+            "NAME|UNKNOWN|PLACE_NAME|SPORT|LANGUAGE&!ADJECTIVE|PARTICIPLE|GERUND+ STOP",
+            "hobbies [is|was] GERUND COMPLEMENT* STOP",
+            "PERSON_NOUNS [is|was] a|an ADJECTIVE* PERSON_NOUN",
+        ),
     ),
     Rule(
         "first_person",

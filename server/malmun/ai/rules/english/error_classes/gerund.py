@@ -90,6 +90,11 @@ RULES = [
         ],
         "A verb after “{first}” takes the -ing form here: “{corrected}”.",
         "여기서 “{first}” 다음에 오는 동사는 -ing형으로 써요. “{corrected}”처럼요.",
+        # The error can be "for" in place of "to": "I learned how for plan a trip".
+        ambiguous_contexts=(
+            "how for [BASE]",
+            "~ask|~want|~need|~tell you for [BASE]",
+        ),
     ),
     Rule(
         "gerund_subject",

@@ -193,5 +193,10 @@ RULES = [
         ],
         "After “{auxiliary}”, you need the past participle here: “{corrected}”.",
         "여기서는 “{auxiliary}” 뒤에 과거분사 “{corrected}” 형태를 써요.",
+        # The error can be a missing "to": "I have leave tomorrow".
+        ambiguous_contexts=(
+            "SUBJECT have|has [BASE] STOP",
+            "SUBJECT have|has [BASE] COMPLEMENT* tomorrow|tonight|next|soon",
+        ),
     ),
 ]
