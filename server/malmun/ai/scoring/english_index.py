@@ -17,6 +17,7 @@ from malmun.language.english import (
 )
 
 MAX_GAP_WORDS = 12
+MIN_ENUMERATION_LENGTH = 4
 
 SYMBOL_READINGS = (
     (re.compile(r"\$\s?(\d+(?:[.,]\d+)*)"), r"\1 dollars"),
@@ -45,6 +46,7 @@ CLASS_KEYS = frozenset({"$number", "$name", *CLASS_KEYS_BY_TAG.values()})
 
 PRONOUNS = ENGLISH.subject_pronouns | ENGLISH.object_pronouns
 FINITE_VERBS = ENGLISH.modals | ENGLISH.auxiliaries
+CLAUSE_WORDS = ENGLISH.subject_pronouns | ENGLISH.auxiliaries
 LINKING_WORDS = ENGLISH.prepositions | ENGLISH.conjunctions
 FUNCTION_WORDS = ENGLISH.articles | PRONOUNS | FINITE_VERBS | LINKING_WORDS
 NON_CONTENT_WORDS = FUNCTION_WORDS | ENGLISH.skippable | ENGLISH.generic | ENGLISH.numbers
@@ -76,11 +78,13 @@ def index_text(text: str) -> TermIndex:
             index.content_words.append(ContentWord(lemmas, offset))
             for root in set().union(*map(list_roots, lemmas)):
                 index.ranges_by_key[root].add((offset, offset + 1))
-    index.bare_word_count = len(index.content_words)
+    ordered_words = shorten_enumerations(index.words)
+    index.bare_word_count = len(index.content_words) - (len(index.words) - len(ordered_words))
+    index.has_clause = any(map(is_subject_with_verb, index.words, index.words[1:]))
     add_compounds(index)
     index.unit_counts.update(index.words)
     index.order_violation_count = count_order_violations(index.words)
-    classes = [BOUNDARY_CLASSES, *map(classify_word, index.words), BOUNDARY_CLASSES]
+    classes = [BOUNDARY_CLASSES, *map(classify_word, ordered_words), BOUNDARY_CLASSES]
     index.class_pairs = [
         ((left[0], right[0]), (left[1], right[1])) for left, right in pairwise(classes)
     ]
@@ -188,6 +192,27 @@ def add_compounds(index: TermIndex) -> None:
             index.ranges_by_key["$number"].add((number_start, offset + 2))
         else:
             number_start = offset + 1
+
+
+def shorten_enumerations(words: list[str]) -> list[str]:
+    """Keep only the first and last of a clause's run of nouns: "I like apples pears figs plums"."""
+    shortened: list[str] = []
+    for is_noun_run, group in groupby(words, key=is_content_noun):
+        run = list(group)
+        is_in_clause = bool(CLAUSE_WORDS.intersection(shortened[-2:]))
+        is_enumeration = is_noun_run and is_in_clause and len(run) >= MIN_ENUMERATION_LENGTH
+        shortened += [run[0], run[-1]] if is_enumeration else run
+    return shortened
+
+
+def is_content_noun(word: str) -> bool:
+    is_noun = "NOUN" in get_lemmas(word) or not get_lemmas(word)
+    return is_noun and not list_lemmas(word) & NON_CONTENT_WORDS
+
+
+def is_subject_with_verb(word: str, following: str) -> bool:
+    is_verb = following in FINITE_VERBS or "VERB" in get_lemmas(following)
+    return word in ENGLISH.subject_pronouns and is_verb
 
 
 def count_order_violations(words: list[str]) -> int:

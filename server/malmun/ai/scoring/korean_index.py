@@ -113,8 +113,9 @@ def index_text(text: str) -> TermIndex:
         index.ranges_by_key["$number"].add(match.span())
     index.order_violation_count = count_order_violations(morphemes)
     words = group_words(morphemes)
-    index.class_pairs = list_class_pairs(words)
+    index.class_pairs = list_class_pairs(remove_misplaced_negations(words))
     index.bare_word_count = sum(word[-1].tag.startswith(CONTENT_TAGS) for word in words)
+    index.has_clause = ends_in_clause(words[1:-1])
     return index
 
 
@@ -256,6 +257,22 @@ def group_words(morphemes: list[Morpheme]) -> list[list[Morpheme]]:
             words.append([])
         words[-1].append(morpheme)
     return [*words, [boundary]]
+
+
+def ends_in_clause(words: list[list[Morpheme]]) -> bool:
+    """Whether the last word is a predicate, and one of the two before it has a case particle."""
+    has_case = any(word[-1].tag in ("JKS", "JKO", "JKB") for word in words[-3:-1])
+    return has_case and words[-1][-1].tag in ("EF", "EC")
+
+
+def remove_misplaced_negations(words: list[list[Morpheme]]) -> list[list[Morpheme]]:
+    """Omit the 안 of 안 숙제했어요, a learner's error that the feedback rules correct."""
+    kept_words = [
+        word
+        for word, following in pairwise(words)
+        if word[0].form not in NEGATIONS or all(each.tag != "XSV" for each in following)
+    ]
+    return [*kept_words, words[-1]]
 
 
 def list_class_pairs(words: list[list[Morpheme]]) -> list[tuple[ClassPair, ClassPair]]:

@@ -38,6 +38,8 @@ class TermIndex(WordIndex):
     max_gap: int
     # Content words without a particle or an ending. In English, that is every content word.
     bare_word_count: int = 0
+    # English: a subject pronoun before a verb. Korean: a case particle before the final predicate.
+    has_clause: bool = False
     # Adjacent word pairs that the language's grammar does not allow.
     order_violation_count: int = 0
     # One entry per word boundary, including both ends of the text: its coarse and its fine pair.

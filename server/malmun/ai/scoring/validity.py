@@ -9,6 +9,7 @@ from malmun.ai.scoring.phrases import PhraseMatcher, get_matcher
 from malmun.ai.scoring.recitation import is_copied_prompt
 from malmun.ai.scoring.references import References, get_references
 from malmun.ai.scoring.term_index import TermIndex
+from malmun.ai.scoring.word_order import compute_order_log_odds, compute_relative_log_odds
 from malmun.ai.scoring.word_statistics import get_word_statistics
 from malmun.core.vocabulary import Language, Level
 from malmun.language.korean import SYLLABLE_PATTERN
@@ -25,11 +26,14 @@ MIN_WORD_COUNTS: dict[Language, dict[Level, int]] = {
 
 # A shorter text is a fragment, whose word order says nothing.
 MIN_ORDERED_WORD_COUNT = 3
-# Under these log odds (natural logarithm), a text is a shuffle. Korean word order is freer, so
-# its shuffles score higher.
-MIN_ORDER_LOG_ODDS: dict[Language, float] = {"en": -7, "ko": -3.5}
+# From these log odds (natural logarithm), the order is accepted without the slower comparison.
+CLEAR_ORDER_LOG_ODDS = 3
+# Under these relative log odds, a text is a shuffle. Korean word order is freer, so its shuffles
+# score higher.
+MIN_RELATIVE_LOG_ODDS: dict[Language, float] = {"en": -7, "ko": -2}
 # The minimum rises with each word, up to 0, since longer sentences gather evidence of their order.
-MIN_ORDER_LOG_ODDS_PER_WORD = 0.2
+MIN_RELATIVE_LOG_ODDS_PER_WORD: dict[Language, float] = {"en": 0.3, "ko": 0.1}
+PLAUSIBLE_RELATIVE_LOG_ODDS = 2
 # A list of keywords has at least this count and this share of bare content words.
 MIN_KEYWORD_COUNT = 5
 MIN_KEYWORD_SHARES: dict[Language, float] = {"en": 0.75, "ko": 0.55}
@@ -67,14 +71,25 @@ def is_scrambled(index: TermIndex, rubric: Rubric) -> bool:
     if len(index.words) < MIN_ORDERED_WORD_COUNT:
         return False
     statistics = get_word_statistics(rubric.language)
-    log_odds = sum(statistics.get_order_log_odds(*pairs) for pairs in index.class_pairs)
-    limit = MIN_ORDER_LOG_ODDS[rubric.language] + MIN_ORDER_LOG_ODDS_PER_WORD * len(index.words)
-    if log_odds < min(0, limit) or is_keyword_list(index, rubric.language):
+    log_odds = compute_order_log_odds(index, statistics)
+    # A sentence can consist mostly of bare words: 김치, 김밥, 라면, 불고기, 비빔밥을 좋아해요.
+    is_sentence = index.has_clause and log_odds > 0
+    if is_keyword_list(index, rubric.language) and not is_sentence:
+        return True
+    if log_odds >= CLEAR_ORDER_LOG_ODDS:
+        return False
+    relative_log_odds = compute_relative_log_odds(index, statistics)
+    if relative_log_odds < get_min_relative_log_odds(len(index.words), rubric.language):
         return True
     # A learner's errors can trigger either sign below, so neither overrules a plausible order.
-    return log_odds < 0 and (
+    return relative_log_odds < PLAUSIBLE_RELATIVE_LOG_ODDS and (
         has_broken_order(index) or is_shuffled_reference(index, get_references(rubric))
     )
+
+
+def get_min_relative_log_odds(word_count: int, language: Language) -> float:
+    increase = MIN_RELATIVE_LOG_ODDS_PER_WORD[language] * word_count
+    return min(0, MIN_RELATIVE_LOG_ODDS[language] + increase)
 
 
 def is_keyword_list(index: TermIndex, language: Language) -> bool:
