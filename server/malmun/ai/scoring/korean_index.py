@@ -267,12 +267,19 @@ def ends_in_clause(words: list[list[Morpheme]]) -> bool:
 
 def remove_misplaced_negations(words: list[list[Morpheme]]) -> list[list[Morpheme]]:
     """Omit the 안 of 안 숙제했어요, a learner's error that the feedback rules correct."""
-    kept_words = [
+    return [
         word
-        for word, following in pairwise(words)
-        if word[0].form not in NEGATIONS or all(each.tag != "XSV" for each in following)
+        for position, word in enumerate(words)
+        if word[0].form not in NEGATIONS or not starts_with_hada_verb(words[position + 1 :][:2])
     ]
-    return [*kept_words, words[-1]]
+
+
+def starts_with_hada_verb(words: list[list[Morpheme]]) -> bool:
+    """The analyser reads the 하 of 숙제하다 as a suffix or as a word of its own."""
+    morphemes = [morpheme for word in words for morpheme in word]
+    if len(morphemes) < 2 or morphemes[0].tag != "NNG":
+        return False
+    return morphemes[1].form == "하" and morphemes[1].tag in ("XSV", "VV")
 
 
 def list_class_pairs(words: list[list[Morpheme]]) -> list[tuple[ClassPair, ClassPair]]:

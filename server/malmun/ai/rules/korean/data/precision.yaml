@@ -88,8 +88,8 @@ governed_particle:
   correct_count: 8
   source: model_written
 hada_conjugation:
-  match_count: 11
-  correct_count: 11
+  match_count: 12
+  correct_count: 12
   source: public_and_model_written
 hieut_irregular:
   match_count: 6
@@ -100,8 +100,8 @@ liking_verb:
   correct_count: 5
   source: public_and_model_written
 linking_vowel:
-  match_count: 7
-  correct_count: 7
+  match_count: 8
+  correct_count: 8
   source: public_and_model_written
 means_particle:
   match_count: 3
@@ -132,8 +132,8 @@ object_particle:
   correct_count: 19
   source: public_and_model_written
 particle_after_consonant:
-  match_count: 73
-  correct_count: 73
+  match_count: 75
+  correct_count: 75
   source: public_and_model_written
 particle_after_rieul:
   match_count: 6
@@ -176,8 +176,8 @@ reu_irregular:
   correct_count: 18
   source: public_and_model_written
 rieul_deletion:
-  match_count: 22
-  correct_count: 22
+  match_count: 23
+  correct_count: 23
   source: public_and_model_written
 self_honorific:
   match_count: 38
@@ -244,6 +244,6 @@ vowel_harmony:
   correct_count: 33
   source: public_and_model_written
 word_spelling:
-  match_count: 28
+  match_count: 29
   correct_count: 28
   source: public_and_model_written
