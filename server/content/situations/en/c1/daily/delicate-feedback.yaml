@@ -40,16 +40,16 @@ situations:
     prompt: Your eighty-two-year-old father-in-law is proud of his driving, but today he ran a red light without noticing, and there are new dents in the car. Show respect for his independence, tell him what you have seen, and propose a first step that preserves his dignity.
     opening_line: Sixty years and never an accident. You were very quiet on the way home.
     objectives:
-      - label: { en: Respect his independence, ko: 자립심 존중하기 }
+      - label: { en: Respect his independence, ko: 직접 다니고 싶은 마음 존중하기 }
         phrases:
           - independence|independent|freedom|respect|record|proud
           - mean to you
           - careful|good|excellent driver
           - admire|pride|self-reliant|decades
-        follow_up: Are you saying I'm too old?
+        follow_up: I'd be lost without that car, you know.
       - label: { en: Say what you have seen, ko: 본 것 말하기 }
         phrases: [red light, dent, scratch|signal|intersection|scrape]
-        follow_up: What exactly did I do?
+        follow_up: Was there something wrong with my driving today?
       - label: { en: Propose a first step, ko: 우선 해 볼 일 제안하기 }
         phrases:
           - eye|eyesight|doctor|assessment|checkup|test|daytime|taxi
@@ -58,14 +58,14 @@ situations:
         follow_up: And what do you expect me to do?
     model_answers:
       - It's a remarkable record, and I know how much your independence means to you, so this is hard to say. We went through a red light today, and I don't think you saw it. It may be something as simple as your glasses. Would you let me schedule an eye exam, just to put my mind at rest?
-      - I was figuring out how to bring something up, because I respect you enormously. I've noticed a few new dents lately, and that last intersection frightened me a little. I'd never forgive myself if I kept quiet and something happened. Perhaps we could get an independent assessment, and I'll drive you anywhere you like until then.
+      - I was figuring out how to bring something up, because I respect you and I know you value your independence. But I've noticed a few new dents lately, and that last intersection frightened me a little. I'd never forgive myself if I kept quiet and something happened. Perhaps we could book a driving assessment, and I'll take you anywhere you like until then.
     translation:
       title: 운전을 그만두실 때
       prompt: 여든둘인 장인어른은 운전에 자부심이 있지만 오늘 빨간불을 모르고 지나쳤고 차에는 새로 찌그러진 곳도 있어요. 스스로 다니고 싶으신 마음을 존중하고, 본 것을 말씀드리고, 자존심이 상하지 않으시게 우선 해 볼 일을 제안하세요.
       opening_line: 60년 무사고야. 그런데 자네, 오는 길에 통 말이 없더군.
       model_answers:
         - 대단한 기록이고 직접 운전해서 다니시는 게 얼마나 중요한지 잘 아니까 말씀드리기가 어렵네요. 오늘 빨간불을 지나쳤는데 못 보신 것 같았어요. 안경 같은 단순한 문제일 수도 있어요. 제 마음 편하자고 그러는 건데 시력 검사를 예약해도 될까요?
-        - 아버님을 정말 존경해서 어떻게 말을 꺼낼지 고민하고 있었어요. 요즘 새로 찌그러진 곳이 몇 군데 보였고 아까 교차로에서는 조금 무서웠어요. 가만있다가 무슨 일이 생기면 저 자신을 용서 못 할 거예요. 객관적인 평가를 한번 받아 보시면 어떨까요? 그때까지는 어디든 제가 모실게요.
+        - 아버님을 존경하고 직접 운전해 다니고 싶으신 마음도 잘 아니까 어떻게 말을 꺼낼지 고민하고 있었어요. 그런데 요즘 새로 찌그러진 곳이 몇 군데 보였고 아까 교차로에서는 조금 무서웠어요. 가만있다가 무슨 일이 생기면 저 자신을 용서 못 할 거예요. 운전 능력 검사를 한번 받아 보시면 어떨까요? 그때까지는 어디든 제가 모실게요.
 
   - id: en-c1-daily-letting-the-tutor-go
     title: Letting the piano teacher go
@@ -93,14 +93,14 @@ situations:
         follow_up: I'd hate for us to part on bad terms after four years.
     model_answers:
       - We're so grateful for your dedication, which makes this difficult to say. We've decided to stop his lessons. He's become quite anxious about making mistakes, and I think he needs a gentler pace if he's going to keep loving music. We'd like to finish out the month, so he can say goodbye properly.
-      - He owes all his progress to you, and I'm sorry to disappoint you. I'm afraid we've decided to stop the lessons, because the pressure has started to outweigh the joy for him. It's a question of fit rather than your teaching, and I'd gladly recommend you to any family whose child wants to compete.
+      - Thank you for everything. He owes all his progress to you, so I'm sorry to disappoint you. I'm afraid we've decided to stop the lessons, because the pressure has started to outweigh the joy for him. It's a question of fit rather than your teaching, and I'd gladly recommend you to any family whose child wants to compete.
     translation:
       title: 피아노 선생님과의 작별
       prompt: 피아노 선생님이 4년간 아들을 정성껏 가르쳐 주셨지만, 너무 엄하셔서 아이가 수업을 두려워해요. 그래서 그만두기로 했어요. 그동안의 가르침에 감사하고, 결정과 솔직한 이유를 전하고, 좋게 마무리하세요.
       opening_line: 내년 계획을 다 짜 놨어요. 조금만 더 엄하게 하면 콩쿠르도 나갈 수 있어요.
       model_answers:
         - 그동안 정성껏 가르쳐 주셔서 정말 감사한 만큼 말씀드리기가 어렵네요. 수업을 그만두기로 했어요. 아이가 틀릴까 봐 많이 불안해해서, 음악을 계속 좋아하려면 좀 더 천천히 가야 할 것 같아요. 아이가 제대로 인사드릴 수 있게 이번 달까지는 하고 싶어요.
-        - 아이가 이만큼 치는 건 모두 선생님 덕분인데 실망을 드려 죄송해요. 아이에게 즐거움보다 부담이 커지기 시작해서 그만두기로 했어요. 선생님이 잘못 가르치셔서가 아니라 아이와 잘 안 맞는 것뿐이에요. 콩쿠르에 나가고 싶어 하는 아이가 있는 집에는 기꺼이 선생님을 추천할게요.
+        - 그동안 정말 감사했어요. 아이가 이만큼 치는 건 모두 선생님 덕분인데 실망을 드려 죄송해요. 아이에게 즐거움보다 부담이 커지기 시작해서 그만두기로 했어요. 선생님이 잘못 가르치셔서가 아니라 아이와 잘 안 맞는 것뿐이에요. 콩쿠르에 나가고 싶어 하는 아이가 있는 집에는 기꺼이 선생님을 추천할게요.
 
   - id: en-c1-daily-best-man-speech
     transfer_of: en-c1-daily-friends-first-novel
@@ -121,7 +121,7 @@ situations:
         phrases: [story|swap|replace|instead|anecdote|memory, childhood|harmless|tale|met]
         follow_up: If I cut that joke, what do I put in instead?
     model_answers:
-      - The ending is beautiful, and you actually had me tearing up. I just wonder how the ex-girlfriend part will land with the bride's parents sitting ten feet away. It's funny to us, but it might come across as a dig at her. What about the story of your disastrous camping trip instead?
+      - The ending is beautiful, and you actually had me tearing up. I just wonder how the ex-girlfriend part will land with the bride's parents sitting ten feet away. It's funny to us, but it might come across as a dig at the bride. What about the story of your disastrous camping trip instead?
       - At the bachelor party, it absolutely would. To be honest, though, I think it could embarrass her family, and I'd hate for that to be what people remember, when the last part is so heartfelt. Could you swap it for something where you're the butt of the joke? You've got plenty of material.
     translation:
       title: 그 축사는 좀
@@ -150,7 +150,7 @@ situations:
         follow_up: Do you even still want to be friends?
       - label: { en: Say how it has felt, ko: 마음 전하기 }
         phrases: [operation|surgery|one-sided|invisible|unheard|hurt, overlooked|lonely|unseen|neglected|drained|stung]
-        follow_up: What have I done?
+        follow_up: Have I done something to upset you?
       - label: { en: Say what you would like, ko: 바라는 점 말하기 }
         phrases:
           - balance
@@ -197,7 +197,7 @@ situations:
       - I'm so sorry. This isn't the answer either of us wanted. It's a very fine copy, but it isn't an original, and it wouldn't sell for much. None of that changes what it meant to your husband, though, and at least now you don't have to part with it. We could always get a second opinion.
     translation:
       title: 가보가 복제품이라면
-      prompt: 부탁을 받고 나이 드신 이웃이 아끼는 그림을 감정사에게 가져갔어요. 손녀 학비가 되길 기대하셨지만 200달러쯤 하는 복제품이에요. 마음의 준비를 하시게 하고, 사실을 전하고, 위로나 실질적인 도움을 건네세요.
+      prompt: 부탁을 받고 나이 드신 이웃이 아끼는 그림을 감정사에게 가져갔어요. 이웃분은 그림을 팔아 손녀 학비를 대고 싶어 하셨지만 200달러쯤 하는 복제품이에요. 마음의 준비를 하시게 하고, 사실을 전하고, 위로나 실질적인 도움을 건네세요.
       opening_line: 남편이 늘 이게 큰돈이 될 거라고 했거든요. 그 사람이 뭐래요?
       model_answers:
         - 잠깐 앉으실까요? 좋은 소식을 드리고 싶었는데요. 감정사가 아주 꼼꼼히 살펴봤는데 안타깝게도 복제품이고 200달러쯤 한대요. 그걸로 뭘 하려고 하셨는지 아니까, 괜찮으시면 손녀분이 장학금 알아보는 걸 돕고 싶어요.

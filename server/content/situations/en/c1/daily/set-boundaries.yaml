@@ -16,7 +16,7 @@ situations:
           - easy to ask
           - struggle|struggling|sympathize|rough|hardship
           - feel for
-        follow_up: I thought we were friends.
+        follow_up: Things are really bad right now. You know I hate asking.
       - label: { en: Say no clearly, ko: 분명하게 거절하기 }
         phrases: [$turning_down & lend|loan|money, lend|lending|loan & not|no|never]
         follow_up: So is that a yes or a no? Even half would help.
@@ -26,7 +26,7 @@ situations:
           - repayment|debt|plan|work|groceries|income|expenses
         follow_up: So what am I supposed to do?
     model_answers:
-      - I know it can't have been easy to ask, and I'm sorry things are so tight. But I'm not going to lend money again, because I've felt it coming between us, and our friendship matters more to me. What I can do is sit down with you this weekend and go through the numbers.
+      - I know it can't have been easy to ask, and I'm sorry things are so tight. But I'm not going to lend you money again, because I've felt it coming between us, and our friendship matters more to me. What I can do is sit down with you this weekend and go through the numbers.
       - I really care about you, so I'll give you a straight answer instead of stringing you along. Another loan isn't something I can do, whatever the amount. That doesn't mean you're on your own, though. I know a good debt counselor, and I'll gladly come with you to the first appointment.
     translation:
       title: 또 돈을 빌려 달라는 친구
@@ -46,7 +46,7 @@ situations:
     objectives:
       - label: { en: Thank her sincerely, ko: 진심으로 감사하기 }
         phrases: [$gratitude, lucky, kindness|cooking|spoil|caring]
-        follow_up: I'm only trying to help.
+        follow_up: It does help when I bring food over, doesn't it?
       - label: { en: Ask for notice, ko: 미리 연락 부탁하기 }
         phrases:
           - call|text|phone|ring ... first|before|ahead|beforehand
@@ -58,15 +58,15 @@ situations:
         phrases: [$weekday|weekly|regular|dinner|lunch, every|a week, invite|routine|schedule|weekend]
         follow_up: If I don't drop by, when will I ever see you?
     model_answers:
-      - You're so generous to us, and that soup gets me through the week. I do need to ask you to call before you come, though, and to keep the key for emergencies, because I can't relax or work when the door might open. Why don't we make Sunday lunch a regular thing, so I can enjoy your company properly?
+      - Thank you. You're so generous to us, and that soup gets me through the week. I do need to ask you to call before you come, though, and to keep the key for emergencies, because I can't relax or work when the door might open any minute. Why don't we make Sunday lunch a regular thing, so I can enjoy your company properly?
       - Thank you, truly. I know it's all done out of love. But I'm not comfortable with unannounced visits, especially now that this is my office too, and I'd rather look after the closets myself. I'd much prefer to have you here as our guest, so could you come for dinner every Thursday?
     translation:
       title: 비상 열쇠
       prompt: 시어머니가 비상 열쇠로 예고 없이 들어와 냉장고를 채우고 집을 정리하세요. 오늘은 업무 통화 중에 들어오셨어요. 진심으로 감사드리고, 오시기 전에 연락해 달라고 하고, 가까이 지낼 방법을 제안하세요.
       opening_line: 난 신경 쓰지 마라. 국 좀 가져왔다. 온 김에 옷장도 정리해 주마.
       model_answers:
-        - 저희한테 늘 넉넉히 베풀어 주시고 그 국 덕에 한 주를 버텨요. 그래도 오시기 전에 전화해 주시고 열쇠는 비상시에만 써 주셨으면 해요. 언제 문이 열릴지 모르면 쉬지도 일하지도 못해서요. 느긋하게 뵐 수 있게 일요일마다 점심을 같이 하면 어떨까요?
-        - 정말 감사해요. 다 저희 생각해서 그러시는 거 알아요. 그런데 예고 없이 오시는 건 편치 않아요. 이제 여기가 제 사무실이기도 하고 옷장은 제가 직접 정리하고 싶어요. 손님으로 모시는 게 훨씬 좋으니 목요일마다 저녁 드시러 오시겠어요?
+        - 늘 이렇게 챙겨 주셔서 감사해요. 그 국 덕에 한 주를 버텨요. 그래도 오시기 전에 전화해 주시고 열쇠는 비상시에만 써 주셨으면 해요. 언제 문이 열릴지 모르면 쉬지도 일하지도 못해서요. 느긋하게 뵐 수 있게 일요일마다 점심을 같이 하면 어떨까요?
+        - 정말 감사해요. 다 저희 생각해서 그러시는 거 알아요. 그런데 이제 집에서 일도 하다 보니 예고 없이 오시는 건 편치 않아요. 옷장도 제가 직접 정리하고 싶고요. 손님으로 모시는 게 훨씬 좋으니 목요일마다 저녁 드시러 오시겠어요?
 
   - id: en-c1-daily-destination-wedding
     title: A wedding in Tuscany
@@ -84,17 +84,17 @@ situations:
         follow_up: So are you coming? If not, at least tell me why.
       - label: { en: Propose another way to celebrate, ko: 축하 방법 제안하기 }
         phrases: [celebrate|dinner|party|shower|video|dress|host|throw, toast|bachelorette|livestream|gift|brunch]
-        follow_up: So you won't be part of it at all?
+        follow_up: If you can't come, how are we going to celebrate?
     model_answers:
       - I'm thrilled for you, and so touched that you asked. That's why I'm telling you now instead of saying maybe for months. I won't be able to come, because everything we have is going toward a down payment. Would you let me throw you a party here and help you hunt for the dress?
-      - It means the world that you want me there, and I hate that the answer has to be no. I've been over the figures again and again, and I simply can't afford it this year. Please don't change a thing on my account. When you're back, dinner's on me, and I want to see every single photo.
+      - I'm so happy for you, and it means the world that you want me there. I hate that the answer has to be no. I've been over the figures again and again, and I simply can't afford it this year. Please don't change a thing on my account. When you're back, dinner's on me, and I want to see every single photo.
     translation:
       title: 토스카나에서의 결혼식
       prompt: 소중한 친구가 이탈리아에서 올리는 결혼식에 들러리를 서 달래요. 일주일 휴가와 4,000달러쯤이 들어요. 집 살 돈을 모으는 중이라 안 가기로 했어요. 기쁨을 함께하고, 솔직한 이유를 들어 분명히 거절하고, 축하할 다른 방법을 제안하세요.
       opening_line: 너 없이 결혼하는 건 상상이 안 돼. 온다고 해 줘!
       model_answers:
         - 정말 기쁘고 부탁해 줘서 감동이야. 그래서 몇 달씩 애매하게 끌지 않고 지금 말하는 거야. 있는 돈을 전부 집 계약금으로 모으고 있어서 갈 수가 없어. 대신 내가 여기서 파티도 열어 주고 드레스도 같이 골라 주면 안 될까?
-        - 꼭 와 달라고 해 줘서 정말 고마운데 못 간다고 하려니 속상하다. 몇 번이고 계산해 봤는데 올해는 도저히 감당이 안 돼. 나 때문에 아무것도 바꾸지 마. 돌아오면 저녁은 내가 살게. 사진도 한 장도 빠짐없이 보고 싶어.
+        - 정말 축하해. 꼭 와 달라고 해 줘서 너무 고마운데 못 간다고 하려니 속상하다. 몇 번이고 계산해 봤는데 올해는 도저히 감당이 안 돼. 나 때문에 아무것도 바꾸지 마. 돌아오면 저녁은 내가 살게. 사진은 하나도 빼지 말고 다 보여 줘.
 
   - id: en-c1-daily-friends-sales-pitch
     transfer_of: en-c1-daily-another-loan
@@ -115,14 +115,14 @@ situations:
         phrases: [friendship|catch, as|stay|be friends, hear about, in touch, socially|hang|coffee|chat]
         follow_up: If you don't join, will we still see each other?
     model_answers:
-      - It's been lovely to see you, and I'm glad you've found something you're excited about. I'm going to pass, though, and it's a definite no, as I make it a rule never to sell to people I know. I'd love to stay friends without any business attached, so tell me how the kids are.
-      - I was so happy to hear from you, and I appreciate the vote of confidence. But this kind of business isn't for me, and I'd rather you didn't spend your energy trying to change my mind. If you ever want to meet just to catch up, with the brochures left at home, I'm there.
+      - It's been lovely to see you, and I'm glad you've found something you're excited about. I'm going to pass, though, and it's a definite no, because I make it a rule never to sell to people I know. I'd love to stay friends without any business attached, so tell me how the kids are.
+      - I was so happy to hear from you, and I appreciate the vote of confidence. But this kind of business isn't for me, and I'd rather you didn't spend your energy trying to change my mind. If you ever want to meet just to catch up, minus the brochures, I'm there.
     translation:
-      title: 좋은 사업이 있다는 지인
+      title: 좋은 사업이 있다는 동창
       prompt: 옛 동창이 커피를 마시자고 해서 나갔더니 건강 보조 식품을 함께 팔고 친구들도 모집하자는 권유였어요. 만나서 반가웠다는 마음을 전하고, 여지없이 거절하고, 어떤 관계로 지내고 싶은지 말하세요.
       opening_line: 네 인맥이면 대박일 거야. 스타터 키트는 500달러밖에 안 해.
       model_answers:
-        - 만나서 정말 반가웠고 네가 신나게 할 일을 찾았다니 잘됐다. 그래도 난 안 할게. 아는 사람한테는 절대 팔지 않는 게 원칙이라 마음이 바뀔 일은 없어. 사업 얘기 없이 친구로 지내고 싶어. 그러니까 애들은 어떻게 지내는지 얘기해 줘.
+        - 만나서 정말 반가웠고 네가 신나게 할 일을 찾았다니 잘됐다. 그래도 난 안 할게. 아는 사람한테는 절대 팔지 않는 게 원칙이라 마음이 바뀔 일은 없어. 사업 얘기 없이 친구로 지내고 싶어. 그러니까 이제 애들 얘기 좀 해 봐.
         - 연락 와서 정말 기뻤고 믿어 줘서 고마워. 그런데 이런 사업은 나랑 안 맞고, 내 마음을 바꾸려고 힘 빼지 않았으면 해. 홍보 책자는 집에 두고 그냥 근황 얘기하러 만나고 싶으면 언제든 나갈게.
 
   - id: en-c1-daily-default-babysitter
@@ -140,7 +140,7 @@ situations:
           - love|enjoy having|leo|him
           - great|wonderful kid|boy
           - joy|pleasure|charming|adorable
-        follow_up: Has he been misbehaving?
+        follow_up: He's no trouble, is he? He loves coming over.
       - label: { en: End the arrangement, ko: 더는 못 맡는다고 말하기 }
         phrases:
           - $turning_down & work|deadline|regular|afternoon|meeting
@@ -191,14 +191,14 @@ situations:
           - $number|few nights|days
           - help ... find|look
           - couch|hunt|listing|temporary|rental
-        follow_up: Where am I supposed to go?
+        follow_up: Is there any way you could help me out when I first get there?
     model_answers:
       - Congratulations, I'm thrilled you'll be living nearby. Mom spoke a little too soon, though. I can't do three months, because in a place this size we'd be at each other's throats, and I like you too much for that. You're welcome for the first week, and I'll help you find somewhere of your own.
-      - That's fantastic news about the job. I wish she'd checked with me first, as I'm afraid having a roommate just isn't going to work. I need my own space more than most people do. What I can offer is ten nights on the sofa, and I'll line up some apartments for you to see.
+      - That's fantastic news about the job. I wish Mom had checked with me first, because I'm afraid three months just isn't going to work. I need my own space more than most people do. What I can offer is ten nights on the sofa, and I'll line up some apartments for you to see.
     translation:
       title: 석 달만 재워 달라는 사촌
       prompt: 사촌이 내가 사는 도시에 취직했고 방 하나짜리 우리 집에서 석 달 지내는 걸 당연하게 여겨요. 그러면 사이가 틀어질 게 뻔해요. 축하하고, 오래 머무는 건 거절하고, 가능한 선에서 도움을 제안하세요.
       opening_line: 이모가 너는 괜찮을 거라던데. 자리도 거의 안 차지할게!
       model_answers:
         - 축하해, 가까이 살게 돼서 정말 기뻐. 그런데 엄마가 좀 성급하게 말했네. 석 달은 안 돼. 이만한 집에서는 서로 으르렁댈 텐데 너랑 그렇게 되긴 싫거든. 첫 주는 환영이고 네가 살 곳 찾는 것도 도울게.
-        - 취직했다니 정말 좋은 소식이다. 엄마가 나한테 먼저 물어봤으면 좋았을 텐데, 미안하지만 누구랑 같이 사는 건 안 되겠어. 난 남들보다 혼자만의 공간이 더 필요하거든. 소파에서 열흘은 재워 줄 수 있고, 보러 갈 집도 몇 군데 잡아 둘게.
+        - 취직했다니 정말 좋은 소식이다. 엄마가 나한테 먼저 물어봤으면 좋았을 텐데, 미안하지만 석 달은 안 되겠어. 난 남들보다 혼자만의 공간이 더 필요하거든. 소파에서 열흘은 재워 줄 수 있고, 보러 갈 집도 몇 군데 잡아 둘게.

@@ -126,14 +126,14 @@ situations:
         follow_up: Have you ever led a team with far more experience than you?
     model_answers:
       - They know far more about those machines than I ever will, and I won't pretend otherwise. But they don't need another technician. They need someone who listens and clears obstacles out of their way. That's how I led a veteran crew through our equipment upgrade, and we finished two weeks early, largely thanks to their ideas.
-      - At first they may not, and that's understandable. Even so, in my experience respect follows from keeping your word rather than from age. The last crew I ran called me "the intern" for a month. By the end of the upgrade, their most senior member had asked to join my next project.
+      - At first they may not, and that's understandable, given how much more experience they have. Even so, I've found that respect comes from keeping your word rather than from age. The last crew I ran called me "the intern" for a month. By the end of the upgrade, their most senior member had asked to join my next project.
     translation:
       title: 이끌기엔 너무 젊다?
       prompt: 스물아홉에 경력이 20년 더 많은 기술자들을 관리하는 자리에 지원했어요. 예전에 베테랑 팀을 이끌고 설비 교체를 한 적이 있어요. 공장장은 기술자들이 나를 따를지 의심해요. 격차를 인정하고, 그게 결격 사유는 아니라고 반박하고, 실적을 근거로 제시하세요.
       opening_line: 지원자가 글을 깨치기도 전에 기계를 고치던 사람들이에요. 왜 말을 듣겠어요?
       model_answers:
         - 그 기계에 대해서는 제가 평생 배워도 그분들을 못 따라간다는 걸 인정합니다. 하지만 그분들께 필요한 건 또 다른 기술자가 아니라 귀 기울이고 걸림돌을 치워 줄 사람입니다. 그런 방식으로 베테랑 팀을 이끌어 설비를 교체했고 그분들의 아이디어 덕분에 2주 일찍 끝냈습니다.
-        - 처음엔 안 들을 수도 있고 그럴 만합니다. 그래도 제 경험상 존중은 나이보다 약속을 지키는 데서 나옵니다. 지난번 팀은 한 달 동안 저를 "인턴"이라고 불렀습니다. 설비 교체가 끝날 무렵에는 최고참이 제 다음 프로젝트에 함께하고 싶다고 먼저 말했습니다.
+        - 경력 차이가 워낙 크니 처음엔 안 들을 수도 있고 그럴 만합니다. 그래도 제 경험상 존중은 나이보다 약속을 지키는 데서 나옵니다. 지난번 팀은 한 달 동안 저를 "인턴"이라고 불렀습니다. 설비 교체가 끝날 무렵에는 최고참이 제 다음 프로젝트에 함께하고 싶다고 먼저 말했습니다.
 
   - id: en-c1-interview-not-a-native-speaker
     transfer_of: en-c1-interview-teacher-to-tech
@@ -142,7 +142,7 @@ situations:
     register: polite
     partner: Communications director
     prompt: You are applying to write for a company whose customers mostly use English as a second language. The director says that she had pictured a native speaker. Concede what a native speaker might do better, argue that your background is an asset, and propose a way to prove it.
-    opening_line: Your English is excellent, but this job is all about nuance.
+    opening_line: Your English is excellent, but this job is all about nuance, and I'd pictured a native speaker.
     objectives:
       - label: { en: Concede a point, ko: 한 가지 인정하기 }
         phrases: [$acknowledgement, idiom|slang|wordplay|pun|instinct, intuition|colloquial|edge|natural]
@@ -157,14 +157,14 @@ situations:
         follow_up: How could I be sure you're up to it?
     model_answers:
       - It's true that a native speaker might be quicker with wordplay. But most of your customers read English as a second language, and clever idioms are precisely what they stumble over. I notice those instantly, because I once stumbled over them myself. I could rewrite one of your pages, and you could test both versions on real users.
-      - Granted, I had to study what others absorbed as children. Yet that's arguably why I'm more attentive to nuance, not less, and I know what an international audience finds confusing. Rather than take my word for it, why not judge the finalists' writing samples blind and see whether you can pick out mine?
+      - Granted, a native speaker knows by instinct what I had to study. Yet that's arguably why I'm more attentive to nuance, not less, and I know what an international audience finds confusing. Rather than take my word for it, why not judge the finalists' writing samples blind and see whether you can pick out mine?
     translation:
       title: 원어민을 생각했는데요
       prompt: 고객 대부분이 영어를 제2언어로 쓰는 회사의 글쓰기 직무에 지원했어요. 이사는 원어민을 염두에 뒀다고 해요. 원어민이 더 잘할 만한 점을 인정하고, 내 배경이 자산이라고 주장하고, 입증할 방법을 제안하세요.
-      opening_line: 영어가 훌륭하시지만 이 일은 뉘앙스가 전부라서요.
+      opening_line: 영어가 훌륭하시지만 이 일은 뉘앙스가 전부라서 원어민을 생각하고 있었어요.
       model_answers:
-        - 언어유희는 원어민이 더 능숙할 수 있습니다. 하지만 귀사 고객 대부분은 영어를 제2언어로 읽고, 바로 그 재치 있는 관용구에서 막힙니다. 저도 막혀 봤기에 바로 알아봅니다. 제가 한 페이지를 고쳐 쓸 테니 두 버전을 실제 사용자에게 시험해 보십시오.
-        - 남들이 어릴 때 저절로 익힌 것을 저는 공부해야 했던 건 맞습니다. 하지만 그래서 뉘앙스에 오히려 더 민감하다고 할 수 있고, 해외 독자가 무엇을 헷갈려 하는지 압니다. 제 말만 믿지 마시고 최종 후보들의 글을 이름을 가리고 평가해서 제 것을 골라낼 수 있는지 보시면 어떨까요?
+        - 언어유희는 원어민이 더 능숙할 수 있습니다. 하지만 귀사 고객 대부분은 영어를 제2언어로 읽고, 바로 그 재치 있는 관용구에서 막힙니다. 저도 막혀 봤기에 바로 알아봅니다. 제가 한 페이지를 고쳐 쓸 테니 두 버전을 실제 사용자에게 시험해 보시면 어떨까요?
+        - 원어민은 감으로 아는 것을 저는 공부해야 했던 건 맞습니다. 하지만 그래서 뉘앙스에 오히려 더 민감하다고 할 수 있고, 해외 독자가 무엇을 헷갈려 하는지 압니다. 제 말만 믿지 마시고 최종 후보들의 글을 이름을 가리고 평가해서 제 것을 골라낼 수 있는지 보시면 어떨까요?
 
   - id: en-c1-interview-six-years-away
     transfer_of: en-c1-interview-four-jobs-five-years
@@ -188,11 +188,11 @@ situations:
         follow_up: Why you, and not someone who never left?
     model_answers:
       - A lot has changed, certainly, and I'd be worried too if I'd stood still. But I renewed my certification this spring, so I've studied the new rules more recently than most people who never left. Software takes a few weeks to learn, whereas the judgment to spot a wrong number takes years, and that hasn't gone anywhere.
-      - It's a reasonable question, and I'll admit I may need a little time on your particular system. That said, being out of an office isn't the same as being out of practice. I moved a charity's accounts to the cloud single-handedly. You'd be getting ten years of experience from someone who's unusually motivated to use it.
+      - It's true that things have changed, and I'll admit I may need a little time on your particular system. That said, being out of an office isn't the same as being out of practice. I moved a charity's accounts to the cloud single-handedly. You'd be getting ten years of experience from someone who's unusually motivated to use it.
     translation:
       title: 6년의 경력 공백
       prompt: 6년간 아이를 키우고 회계 일로 복귀하려 해요. 올봄에 자격을 갱신했고 자선 단체의 장부를 맡아 왔어요. 면접관은 감이 떨어졌을까 걱정해요. 변화가 있었음을 인정하고, 그 짐작을 반박하고, 나를 뽑아야 할 이유를 말하세요.
       opening_line: 규정도 소프트웨어도 다 바뀌었어요. 그사이 뒤처지신 건 아닌가요?
       model_answers:
         - 분명 많이 바뀌었고 제가 가만히 있었다면 저도 걱정했을 겁니다. 하지만 올봄에 자격을 갱신해서 계속 현직에 있던 웬만한 분들보다 새 규정을 더 최근에 공부했습니다. 소프트웨어는 몇 주면 배우지만 틀린 숫자를 알아보는 판단력은 기르는 데 몇 년이 걸리고, 그건 어디 가지 않았습니다.
-        - 타당한 질문이고 귀사 시스템에 적응하는 데는 시간이 조금 필요할 수 있다는 건 인정합니다. 그렇지만 사무실을 떠나 있었다고 손을 놓은 건 아닙니다. 자선 단체의 회계를 혼자서 클라우드로 옮겼습니다. 10년 경력에 의욕까지 남다른 사람을 뽑으시는 셈입니다.
+        - 많이 바뀐 건 사실이고 귀사 시스템에 적응하는 데 시간이 조금 필요할 수도 있습니다. 그렇지만 사무실을 떠나 있었다고 손을 놓은 건 아닙니다. 자선 단체의 회계를 혼자서 클라우드로 옮겼습니다. 10년 경력에 의욕까지 남다른 사람을 뽑으시는 셈입니다.

@@ -11,7 +11,7 @@ situations:
     objectives:
       - label: { en: Justify a higher figure, ko: 근거 대기 }
         phrases: [market|comparable|similar|network|client, benchmark|contacts|connections|research|revenue]
-        follow_up: What makes you worth more?
+        follow_up: We think that's a fair offer. Is there a reason it should be higher?
       - label: { en: Name your figure, ko: 금액 제시하기 }
         phrases: [eighty|ninety, mid-eighties]
         follow_up: What number did you have in mind?
@@ -40,7 +40,7 @@ situations:
     register: polite
     partner: Department director
     prompt: The offer requires five days a week in the office, but you need two at home because you care for a parent. You could be on site full-time at first and accept a trial period. State what you need, address her worry about teamwork, and offer a concession.
-    opening_line: We're an in-person team. I'd worry about you being out of the loop.
+    opening_line: You asked about working from home, but we're an in-person team. I'd worry about you being out of the loop.
     objectives:
       - label: { en: State what you need, ko: 필요한 것 밝히기 }
         phrases: [two ... home|remote|remotely, hybrid|caregiving|parent|mother|father]
@@ -55,14 +55,14 @@ situations:
         follow_up: What could you offer in return?
     model_answers:
       - That's a reasonable worry. I do need two days at home, as I help care for my father, but I'm flexible about which ones, and I'd always come in for key meetings. I'd also be willing to be here full-time for the first two months, provided that we move to that pattern afterward.
-      - I value that culture, and it's partly why I applied. Suppose we treated two remote days as a three-month trial. In return, I'd be reachable throughout office hours and plan my week around the team's. If you feel collaboration has suffered by the end of it, we can revisit the arrangement, with no argument from me.
+      - I value that culture, but I need two remote days to look after my mother. Suppose we treated it as a three-month trial. In return, you could pick the days, and I'd come in for every team meeting. If you feel collaboration has suffered by the end of it, we can revisit the arrangement, with no argument from me.
     translation:
       title: 주 2일 재택 협상
       prompt: 입사 조건은 주 5일 출근이지만 부모님을 돌봐야 해서 이틀은 재택이 필요해요. 초기에는 매일 출근하고 시범 기간도 받아들일 수 있어요. 필요한 것을 밝히고, 팀워크에 대한 우려에 답하고, 양보안을 내세요.
-      opening_line: 우리는 대면으로 일하는 팀이에요. 소통에서 소외되실까 봐 걱정돼요.
+      opening_line: 재택근무를 문의하셨는데, 우리는 대면으로 일하는 팀이에요. 소통에서 소외되실까 봐 걱정돼요.
       model_answers:
         - 걱정하실 만합니다. 아버지를 돌봐야 해서 이틀은 재택이 꼭 필요하지만 요일은 조정할 수 있고 중요한 회의에는 항상 나오겠습니다. 이후 그 방식으로 전환한다는 조건이라면 처음 두 달은 매일 출근할 용의도 있습니다.
-        - 저도 그 문화를 소중히 여기고, 그것이 지원한 이유이기도 합니다. 주 2일 재택을 석 달간 시범으로 해 보면 어떨까요? 대신 근무 시간 내내 연락이 닿도록 하고 팀 일정에 맞춰 한 주를 짜겠습니다. 그 뒤에 협업에 지장이 있었다고 느끼시면 이의 없이 다시 논의하겠습니다.
+        - 저도 그런 문화가 좋지만 어머니를 돌봐야 해서 주 2일은 재택이 필요합니다. 석 달간 시범으로 해 보면 어떨까요? 대신 요일은 정해 주시는 대로 따르고 팀 회의에는 빠짐없이 나오겠습니다. 그 뒤에 협업에 지장이 있었다고 느끼시면 이의 없이 다시 논의하겠습니다.
 
   - id: en-c1-interview-start-in-two-weeks
     title: They want you in two weeks
@@ -84,15 +84,15 @@ situations:
           - remotely|advance|buyout|documentation|interim
         follow_up: Is there any way we could meet in the middle?
     model_answers:
-      - I'm eager to start, but leaving that soon means walking out on a project and forfeiting a five-thousand-dollar bonus. Six weeks would let me leave cleanly. If the date really is critical, I could wrap things up in four, provided that you covered what I'd lose with a signing bonus. Which matters more to you?
-      - I understand the urgency, though I doubt you'd want someone who drops a project halfway through. Would you consider a start date six weeks from now? In return, I'd be happy to do my onboarding in the evenings and join your planning calls, so that I'm productive from the very first morning.
+      - I'm eager to start, but leaving that soon means walking out on a project and forfeiting a five-thousand-dollar bonus. Six weeks would let me leave cleanly. If the date really is critical, I could wrap things up in four, provided that you covered what I'd lose with a signing bonus. Which would you prefer?
+      - I understand the urgency, but I'm in the middle of a project, and I doubt you'd want someone who drops things halfway through. Would you consider a start date six weeks from now? In return, I'd be happy to do my onboarding in the evenings and join your planning calls, so that I'm productive from the very first morning.
     translation:
       title: 2주 안에 출근하라면
       prompt: 회사가 2주 뒤 출근을 원해요. 그렇게 빨리 나가면 프로젝트를 중간에 놓고 6주 뒤 받을 보너스 5,000달러도 잃어요. 사정을 설명하고, 날짜를 제안하고, 입장 차이를 좁힐 대안을 내세요.
       opening_line: 팀이 급해요. 2주 뒤 월요일부터 출근하실 수 있나요?
       model_answers:
-        - 빨리 시작하고 싶지만 그렇게 일찍 나가면 프로젝트를 중간에 놓아야 하고 보너스 5,000달러도 포기해야 합니다. 6주면 깔끔하게 마무리할 수 있어요. 날짜가 정말 중요하다면, 잃는 금액을 입사 보너스로 보전해 주시는 조건으로 4주 안에 인계할 수 있습니다. 어느 쪽이 더 중요하신가요?
-        - 급하신 건 이해하지만 프로젝트를 중간에 놓는 사람을 원하시진 않을 겁니다. 6주 뒤 입사는 어떠실까요? 대신 저녁에 입문 교육을 받고 기획 회의에도 참여해서 첫날 아침부터 바로 일할 수 있게 하겠습니다.
+        - 빨리 시작하고 싶지만 그렇게 일찍 나가면 프로젝트를 중간에 놓아야 하고 보너스 5,000달러도 포기해야 합니다. 6주면 깔끔하게 마무리할 수 있어요. 날짜가 정말 중요하다면, 잃는 금액을 입사 보너스로 보전해 주시는 조건으로 4주 안에 인계할 수 있습니다. 어느 쪽이 좋으신가요?
+        - 급하신 건 이해하지만 지금 진행 중인 프로젝트가 있고, 일을 중간에 놓는 사람을 원하시진 않을 겁니다. 6주 뒤 입사는 어떠실까요? 대신 저녁에 입사 교육을 받고 기획 회의에도 참여해서 첫날 아침부터 바로 일할 수 있게 하겠습니다.
 
   - id: en-c1-interview-equity-for-salary
     transfer_of: en-c1-interview-offer-below-range
@@ -125,7 +125,7 @@ situations:
       prompt: 창업자가 현재보다 30퍼센트 낮은 연봉에 지분 0.5퍼센트를 제안해요. 제품에는 확신이 있지만 주택 대출이 있어요. 내 사정을 설명하고, 지분을 역제안하고, 연봉을 앞으로의 목표 달성과 연결하세요.
       opening_line: 현금은 빠듯하지만 그 지분이 언젠가 큰돈이 될 수 있어요.
       model_answers:
-        - 그럴 수 있다고 믿지만 대출금은 어쨌든 매달 나갑니다. 그만한 위험을 진다면 보상도 그에 맞아야죠. 다음 투자 유치 후 연봉을 시장 수준으로 되돌린다는 전제로, 지분 1.5퍼센트를 받는다면 그 연봉을 받아들일 용의가 있습니다.
+        - 그럴 수 있다고 믿지만 대출금은 어쨌든 매달 나갑니다. 그만한 위험을 진다면 보상도 그에 맞아야죠. 지분을 1.5퍼센트로 올려 주시고 다음 투자 유치 후에 연봉을 시장 수준으로 맞춰 주신다면 지금 제안하신 연봉을 받아들일 용의가 있습니다.
         - 그렇게 생각하지 않았다면 여기 오지도 않았을 겁니다. 그래도 주택 대출이 있어서 30퍼센트 삭감은 오래 감당하기 어렵습니다. 지분을 두 배로 하고, 매출이 100만 달러를 넘으면 연봉을 올리기로 지금 합의하면 어떨까요? 그러면 회사가 여력이 있을 때만 더 주시면 됩니다.
 
   - id: en-c1-interview-relocation-package
@@ -143,7 +143,7 @@ situations:
           - expense|burden|costly|expensive
           - move|moving|relocating ... family
           - not afford|fund|manage|cover
-        follow_up: Is the move really such a problem?
+        follow_up: Would paying for the move yourself be a problem?
       - label: { en: Ask for specific support, ko: 구체적 지원 요청하기 }
         phrases:
           - cover|fund|contribute|reimburse|allowance|housing|flight|shipping
@@ -154,14 +154,14 @@ situations:
         follow_up: How do we know that you'll stay?
     model_answers:
       - I can understand the caution. For me, though, moving a family means fifteen thousand dollars out of pocket before my first paycheck. If you were willing to cover that, I'd be happy to agree in writing to repay it in full should I leave within two years. That way, the risk sits with me.
-      - That's a costly lesson, and I'm not asking you to repeat it. The cost of moving my family is the one thing standing between me and a yes. Would you consider funding the flights and three months of housing, while I pay for the shipping? In return, I'd commit to three years, in writing.
+      - That must have been expensive, and I wouldn't ask you to take that risk again. Still, the cost of moving my family is the one thing standing between me and a yes. Would you consider funding the flights and three months of housing, while I pay for the shipping? In return, I'd commit to three years, in writing.
     translation:
       title: 이주 비용은 누가?
       prompt: 이주 지원 없이 베를린 근무를 제안받았어요. 가족이 옮기는 데 1만 5천 달러쯤 들고, 회사는 금방 나갈 사람에게 돈을 쓸까 봐 꺼려요. 걸림돌을 밝히고, 구체적인 지원을 요청하고, 그 우려를 덜어 줄 약속을 하세요.
       opening_line: 두 명이 1년도 안 돼 나간 뒤로 이주 지원은 중단했습니다.
       model_answers:
         - 신중하신 건 이해합니다. 하지만 가족과 함께 옮기려면 첫 월급도 받기 전에 1만 5천 달러를 써야 합니다. 그 비용을 부담해 주신다면 2년 안에 퇴사할 경우 전액 상환하겠다고 기꺼이 서면으로 약속하겠습니다. 그러면 위험은 제가 지게 됩니다.
-        - 손해가 크셨겠습니다. 그런 일을 또 겪으시라는 건 아닙니다. 가족의 이주 비용 문제만 풀리면 바로 수락하겠습니다. 이삿짐 운송비는 제가 낼 테니 항공료와 석 달 치 주거비를 지원해 주시겠습니까? 대신 3년 근무를 서면으로 약속하겠습니다.
+        - 손해가 크셨겠습니다. 그런 일을 또 겪으시라는 건 아닙니다. 다만 가족의 이주 비용 문제만 풀리면 바로 수락하겠습니다. 이삿짐 운송비는 제가 낼 테니 항공료와 석 달 치 주거비를 지원해 주시겠습니까? 대신 3년 근무를 서면으로 약속하겠습니다.
 
   - id: en-c1-interview-unpaid-trial-project
     transfer_of: en-c1-interview-start-in-two-weeks

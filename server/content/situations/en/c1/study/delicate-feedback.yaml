@@ -14,7 +14,7 @@ situations:
         follow_up: Is it any good at all?
       - label: { en: Break the news, ko: 소식 전하기 }
         phrases: [twice|duplicate|double, counting|repeated|duplicated]
-        follow_up: What did you find?
+        follow_up: So did you find anything serious?
       - label: { en: Offer a plan, ko: 계획 제안하기 }
         phrases:
           - rerun|redo|recalculate|supervisor|advisor
@@ -24,13 +24,13 @@ situations:
         follow_up: So what do I do now?
     model_answers:
       - The writing is excellent, honestly. There's one thing I'd hate for an examiner to spot first, though. I may be misreading the table, but it looks as if some participants were counted twice, which could affect your main result. Two weeks is enough to fix it, so shall we rerun the numbers together tonight?
-      - I wish I could. It's an impressive piece of work. I'm afraid I noticed some duplicate entries in the data, and the effect might be smaller without them. It's an easy slip to make, and the argument may well survive. Let's check how much changes first, and then you can take it to your advisor.
+      - I wish I could. It's an impressive piece of work, but I'm afraid I noticed some duplicate entries in the data, and the effect might be smaller without them. It's an easy slip to make, and the argument may well survive. Let's check how much changes first, and then you can take it to your advisor.
     translation:
       title: 친구 논문의 결함
       prompt: 마감 2주 전 친구의 학위 논문을 교정하다가 일부 참가자가 중복 집계된 걸 발견했어요. 핵심 결과가 약해질 수 있어요. 글은 훌륭해요. 잘한 점을 인정하고, 당황하지 않게 소식을 전하고, 계획을 제안하세요.
       opening_line: 제발 쉼표 문제뿐이라고 해 줘. 더는 못 보겠어.
       model_answers:
-        - 글은 정말 훌륭해. 그런데 심사 위원이 먼저 발견하면 안 될 게 하나 있어. 내가 표를 잘못 읽었을 수도 있지만 일부 참가자가 두 번 집계된 것 같고 핵심 결과에 영향이 있을 수 있어. 2주면 고치기 충분하니까 오늘 밤에 같이 다시 돌려 볼까?
+        - 글은 정말 훌륭해. 그런데 심사 위원이 먼저 발견하면 안 될 게 하나 있어. 내가 표를 잘못 읽었을 수도 있지만 일부 참가자가 두 번 집계된 것 같고 핵심 결과에 영향이 있을 수 있어. 2주면 고치기 충분하니까 오늘 밤에 같이 분석을 다시 돌려 볼까?
         - 나도 그렇게 말해 주고 싶어. 논문은 정말 인상적이야. 그런데 안타깝게도 자료에 중복 항목이 좀 보였고 그걸 빼면 효과가 작아질 수도 있어. 누구나 하기 쉬운 실수고 논지는 그대로 유지될 가능성이 높아. 먼저 얼마나 달라지는지 확인하고 그다음에 지도 교수님께 말씀드려 봐.
 
   - id: en-c1-study-hardworking-but-failing
@@ -59,14 +59,14 @@ situations:
         follow_up: What should I do differently?
     model_answers:
       - The effort really shows, and your reading is the most thorough in the class. So I know this will be disappointing, but I'm afraid it's a C. You summarize everyone else so carefully that your own argument never appears. That's very fixable. If you bring me a one-sentence thesis for the next essay, we'll build from there.
-      - It's not the news you were hoping for, and I want to explain, because a C doesn't reflect your ability. The research is impressive. What I kept waiting for was your own view, and that's what most of the grade is based on. Try using half as many sources to defend one claim, and I'll gladly read a draft.
+      - I'm afraid it's a C, and I know that's not the news you were hoping for. You clearly worked hard, and the research is impressive. What I kept waiting for was your own view, and that's what most of the grade is based on. Try using half as many sources to defend one claim, and I'll gladly read a draft.
     translation:
       title: 노력했지만 낮은 점수
       prompt: 나는 조교예요. 정말 열심히 한 학생에게 C를 줬어요. 에세이는 자료 스무 개를 요약했지만 자기 주장이 없어요. 학생은 A를 기대해요. 노력을 인정하고, 점수를 설명하고, 나아질 방법을 알려 주세요.
       opening_line: 그 에세이에 3주를 썼어요. 이번엔 처음으로 A를 받고 싶어요.
       model_answers:
         - 노력한 게 눈에 보이고 자료 조사는 반에서 가장 철저해요. 그만큼 실망이 크겠지만 아쉽게도 C예요. 다른 사람들 말을 워낙 꼼꼼히 요약하다 보니 본인 주장이 끝내 나오지 않아요. 충분히 고칠 수 있어요. 다음 에세이는 한 문장짜리 논지를 가져오면 거기서부터 같이 쌓아 봐요.
-        - 바라던 소식은 아니에요. C가 학생의 능력을 말해 주는 건 아니라서 설명하고 싶어요. 조사는 인상적이에요. 그런데 아무리 읽어도 본인의 견해가 안 나왔고, 그게 배점이 가장 큰 부분이에요. 자료는 절반만 써서 주장 하나를 뒷받침해 봐요. 초안은 기꺼이 읽어 줄게요.
+        - 아쉽지만 C예요. 바라던 소식이 아니라는 거 알아요. 열심히 한 게 보이고 자료 조사도 인상적이에요. 그런데 아무리 읽어도 본인의 견해가 안 나왔고, 그게 배점이 가장 큰 부분이에요. 자료는 절반만 써서 주장 하나를 뒷받침해 봐요. 초안은 기꺼이 읽어 줄게요.
 
   - id: en-c1-study-absent-supervisor
     title: Feedback for your supervisor
@@ -90,15 +90,15 @@ situations:
           - schedule|check-in|turnaround|recurring|slot
         follow_up: What would help?
     model_answers:
-      - Your comments are invaluable, which is really why I'd like more of them. I realize how stretched you are, but I've been waiting on the chapter for two months, and with my funding ending in June, I'm getting a little concerned. Would a standing twenty-minute meeting every other week be feasible?
-      - When we do meet, it's enormously helpful. If I may be candid, though, we've missed our last three meetings, and I'm hesitant to go further until I know the chapter is on the right track. I wonder whether it would be easier for you if I sent shorter sections, with two or three specific questions each.
+      - Your comments are invaluable, which is really why I'd like more of them. I realize how stretched you are, but I've been waiting two months for feedback on my chapter, and with my funding ending in June, I'm getting a little concerned. Would a standing twenty-minute meeting every other week be feasible?
+      - When we do meet, it's enormously helpful. If I may be candid, though, we've missed our last three meetings, and I'm hesitant to go further until I know the chapter is on the right track. I wonder whether it would be easier for you if I sent a short section every other week, with two or three specific questions.
     translation:
       title: 지도 교수님께 드리는 말씀
-      prompt: 지도 교수님의 코멘트는 더없이 귀하지만 내 원고를 두 달째 갖고 계시고 면담을 세 번 취소하셨어요. 연구비는 6월에 끝나요. 교수님이 근황을 물으세요. 감사를 표하고, 문제와 그 영향을 정중히 제기하고, 실행 가능한 지도 방식을 제안하세요.
+      prompt: 지도 교수님의 조언은 큰 도움이 되지만, 교수님은 내 원고를 두 달째 돌려주지 않으시고 면담도 세 번 취소하셨어요. 연구비는 6월에 끝나요. 교수님이 근황을 물으세요. 감사를 표하고, 문제와 그 영향을 정중히 제기하고, 실행 가능한 지도 방식을 제안하세요.
       opening_line: 요즘 어때요? 지도받는 데 부족한 건 없고요?
       model_answers:
-        - 교수님의 코멘트가 더없이 귀해서 사실 더 많이 받고 싶습니다. 얼마나 바쁘신지 알지만 원고 피드백을 두 달째 기다리고 있고 연구비가 6월에 끝나서 조금 걱정이 됩니다. 격주로 20분씩 정기 면담을 하는 게 가능할까요?
-        - 뵐 때마다 큰 도움이 됩니다. 다만 솔직히 말씀드리면 최근 면담을 세 번 못 했고, 원고 방향이 맞는지 알기 전에는 더 진행하기가 망설여집니다. 구체적인 질문 두세 개와 함께 더 짧게 나눠 보내 드리면 교수님께 더 수월하실지 여쭙고 싶습니다.
+        - 교수님의 조언이 정말 큰 도움이 돼서 사실 더 많이 받고 싶습니다. 얼마나 바쁘신지 알지만 원고 피드백을 두 달째 기다리고 있고 연구비가 6월에 끝나서 조금 걱정이 됩니다. 격주로 20분씩 정기 면담을 하는 게 가능할까요?
+        - 뵐 때마다 큰 도움이 됩니다. 다만 솔직히 말씀드리면 최근 면담을 세 번 못 했고, 원고 방향이 맞는지 알기 전에는 더 진행하기가 망설여집니다. 구체적인 질문 두세 개와 함께 원고를 짧게 나눠 격주로 보내 드리면 교수님께 더 수월하실지 여쭙고 싶습니다.
 
   - id: en-c1-study-too-close-to-the-source
     transfer_of: en-c1-study-flaw-in-friends-thesis
@@ -122,14 +122,14 @@ situations:
         follow_up: What do you want me to do?
     model_answers:
       - Almost, and thanks for being so quick. I noticed that three paragraphs are very close to the original article. I'm sure it's just notes that slipped into the draft, which I've done myself, but the software would flag it, and we could all fail. Could you rephrase them and add citations tonight?
-      - This is a bit awkward, and please don't take it the wrong way. Some of the wording seems to have come straight from your source. I don't think for a second that you meant it, but the professor would have to treat it as plagiarism. Since we've got a spare day, let's put it in our own words together.
+      - This is a bit awkward, and please don't take it the wrong way. Some of the wording seems to have come straight from your source. I don't think for a second that you meant it, but the professor would have to treat it as plagiarism. Since we've got a spare day, let's put it in our own words and add the citation.
     translation:
       title: 원문과 너무 닮은 글
       prompt: 공동 보고서에서 조원이 쓴 부분의 세 문단이 출처 표시 없이 논문을 거의 그대로 옮겼어요. 부정이라기보다 부주의 같지만 모두 낙제할 수 있어요. 몰아세우지 않고 문제를 꺼내고, 어떤 불이익이 따르는지 설명하고, 해결책을 제안하세요.
       opening_line: 내 부분 끝났어, 하루 일찍! 제출해도 되지?
       model_answers:
         - 거의 다 됐어, 빨리 해 줘서 고마워. 그런데 세 문단이 원래 논문이랑 아주 비슷하더라. 아마 메모가 초안에 섞여 들어갔을 거야. 나도 그런 적 있어. 그래도 검사 프로그램에 걸리면 우리 다 낙제할 수 있어. 오늘 밤에 바꿔 쓰고 출처를 달아 줄래?
-        - 좀 민망한 얘긴데 오해하지 말아 줘. 일부 표현이 원문 그대로인 것 같아. 일부러 그랬다고는 조금도 생각하지 않지만 교수님은 표절로 처리하실 수밖에 없을 거야. 하루 여유가 있으니까 같이 우리 표현으로 바꿔 쓰자.
+        - 좀 민망한 얘긴데 오해하지 말아 줘. 일부 표현이 원문 그대로인 것 같아. 일부러 그랬다고는 조금도 생각하지 않지만 교수님은 표절로 처리하실 수밖에 없을 거야. 하루 여유가 있으니까 같이 우리 표현으로 바꿔 쓰고 출처도 달자.
 
   - id: en-c1-study-cut-from-debate-team
     transfer_of: en-c1-study-hardworking-but-failing

@@ -31,7 +31,7 @@ situations:
       opening_line: 그러니까 걸으면 학생이 똑똑해진다는 걸 밝히신 건가요?
       model_answers:
         - 그렇게까지 말하지는 않겠습니다. 자료는 걷기와 성적 사이의 연관성을 시사하지만 한 대학의 학생 예순 명만 조사한 것이라 일반화는 조심스럽습니다. 걷는 학생이 더 가까이 살아서 잠을 더 자는 것일 수도 있습니다. 지금으로서는 더 큰 규모로 연구를 해 볼 만하다는 정도입니다.
-        - 멋진 기사 제목이 되겠지만 저희가 가진 건 상관관계뿐이고 그마저 그리 크지 않습니다. 표본이 작아 예비적인 결과로 보셔야 합니다. 운동이 한몫할 가능성도 있지만 자기 관리가 철저한 학생일수록 걸어 다니는 경우가 많은 것일 뿐이라는 설명도 그만큼 그럴듯합니다.
+        - 멋진 기사 제목이 되겠지만 저희가 가진 건 상관관계뿐이고 그마저 그리 크지 않습니다. 표본이 작아 예비적인 결과로 보셔야 합니다. 운동이 한몫할 가능성도 있지만 원래 자기 관리가 철저한 학생이 더 많이 걷는다는 설명도 그에 못지않게 그럴듯합니다.
 
   - id: en-c1-study-unsigned-letter
     title: Who wrote the letter?
@@ -69,7 +69,7 @@ situations:
     register: polite
     partner: First-year student
     prompt: You are a teaching assistant in economics. A student wants to know whether raising the minimum wage destroys jobs. Studies mostly find small effects for modest increases, but results vary by region and industry. Summarize the evidence, say what it depends on, and warn against overstating it.
-    opening_line: I just need to know for my essay. Does it destroy jobs or not?
+    opening_line: I just need to know for my essay. Does raising the minimum wage destroy jobs or not?
     objectives:
       - label: { en: Summarize the evidence, ko: 근거 요약하기 }
         phrases: [modest|moderate|small|little|limited & effect|impact|increase|loss, minimal|negligible|mixed|gradual]
@@ -88,7 +88,7 @@ situations:
     translation:
       title: 예, 아니요로 답한다면
       prompt: 나는 경제학 조교예요. 학생이 최저 임금을 올리면 일자리가 사라지는지 물어요. 연구들은 대체로 완만한 인상의 영향이 작다고 보지만 지역과 업종에 따라 달라요. 근거를 요약하고, 무엇에 달렸는지 말하고, 과장하지 않도록 주의를 주세요.
-      opening_line: 에세이 때문에 그것만 알면 돼요. 일자리가 사라져요, 안 사라져요?
+      opening_line: 에세이 때문에 그것만 알면 돼요. 최저 임금을 올리면 일자리가 사라져요, 안 사라져요?
       model_answers:
         - 아쉽지만 솔직한 답은 경우에 따라 다르다는 거예요. 대부분의 연구는 완만한 인상이 고용에 미치는 영향은 크지 않다고 보지만, 큰 폭의 인상은 특히 가난한 지역이나 마진이 낮은 업종에서 더 해로울 수 있어요. 그러니 에세이에서는 "증명한다" 같은 말은 피하고 어떤 조건인지 명시하세요.
         - 꼭 그렇지는 않아요. 대체로, 적어도 지금까지 시도된 정도의 인상에서는 일자리 감소가 제한적인 것으로 보여요. 그 지역 임금에 비해 얼마나 높으냐가 관건인 것 같고요. 경제학자들도 아직 논쟁 중이니 결론이 난 것처럼 말하는 자료는 경계하세요.
@@ -124,7 +124,7 @@ situations:
       opening_line: "\"지역 과학자들, 치매 치료제 발견\" 어때요? 대충 맞죠?"
       model_answers:
         - "\"치료제\"라는 말은 아주 조심스럽습니다. 저희가 본 건 이 화합물이 쥐의 기억력 감퇴를 늦추는 듯하다는 것이고, 사람에게도 그러리라는 보장은 없어요. 후보 물질 대부분이 임상에서 실패하고 가족들에게 헛된 희망을 줄 수 있습니다. 대신 \"유망한 첫걸음\"이라고 하면 어떨까요?"
-        - 아쉽지만 그렇지는 않아요. 결과는 고무적이지만 예비 단계이고 동물 실험이며, 증상을 되돌리는 게 아니라 늦추는 정도로 보입니다. 다 잘돼도 환자가 혜택을 보는 건 아마 10년 뒤일 거예요. "기억력 감퇴의 새 단서가 될 수도" 정도라면 괜찮겠습니다.
+        - 아쉽지만 그렇지는 않아요. 결과는 고무적이지만 예비 단계이고 동물 실험이며, 증상을 되돌리는 게 아니라 늦추는 정도로 보입니다. 다 잘돼도 환자가 혜택을 보는 건 아마 10년 뒤일 거예요. "기억력 감퇴의 새 단서 찾았나" 정도라면 괜찮겠습니다.
 
   - id: en-c1-study-ambiguous-ending
     transfer_of: en-c1-study-unsigned-letter
@@ -151,19 +151,19 @@ situations:
           - open|definitive|confirmed|valid|readers
         follow_up: Could it be read any other way?
     model_answers:
-      - I'm suggesting it might take place only in her mind. The stopped clocks seem to lift the scene out of ordinary time, and it's striking that nobody else speaks to him. I wouldn't claim that's conclusive, though. A literal reading is perfectly defensible, and the ambiguity may well be the point.
+      - I'm suggesting it might take place only in the narrator's imagination. The stopped clocks seem to lift the scene out of ordinary time, and it's striking that nobody else speaks to her son. I wouldn't claim that's conclusive, though. A literal reading is perfectly defensible, and the ambiguity may well be the point.
       - "\"Never\" is perhaps too strong, but the text arguably invites us to see it as a fantasy. No one acknowledges the son, and every clock in the house has stopped. Of course, those details could simply reflect how absorbed she is, and since the author stayed silent, I'd offer it as one possibility among several."
     translation:
       title: 결말의 의미
       prompt: 세미나에서 소설의 화자가 아들과의 마지막 재회를 상상했을 뿐이라고 주장해요. 그 장면에서 시계가 멈춰 있고 아무도 아들에게 말을 걸지 않지만 작가가 확인해 준 적은 없어요. 해석을 제시하고, 근거를 대고, 다른 해석의 여지를 두세요.
       opening_line: 대담한 해석이군요. 재회가 아예 없었다는 말인가요?
       model_answers:
-        - 그 일이 화자의 마음속에서만 일어났을 수도 있다는 겁니다. 멈춘 시계는 그 장면을 일상의 시간에서 떼어 놓는 듯하고, 아무도 아들에게 말을 걸지 않는 점도 눈에 띕니다. 다만 결정적이라고 주장하지는 않겠습니다. 문자 그대로 읽는 것도 충분히 타당하고 모호함 자체가 핵심일 수도 있습니다.
+        - 그 일이 화자의 상상 속에서만 일어났을 수도 있다는 겁니다. 멈춘 시계는 그 장면을 일상의 시간에서 떼어 놓는 듯하고, 아무도 아들에게 말을 걸지 않는 점도 눈에 띕니다. 다만 결정적이라고 주장하지는 않겠습니다. 문자 그대로 읽는 것도 충분히 타당하고 모호함 자체가 핵심일 수도 있습니다.
         - "\"아예\"는 지나칠지 모르지만 텍스트가 그 장면을 환상으로 보도록 이끈다고 할 수 있습니다. 아무도 아들을 알은체하지 않고 집 안의 시계가 모두 멈춰 있죠. 물론 그런 세부 묘사는 화자가 그만큼 몰입했음을 보여 주는 것일 수도 있고 작가도 밝힌 바가 없으니, 여러 가능성 중 하나로 제시하겠습니다."
 
   - id: en-c1-study-is-a-phd-worth-it
     transfer_of: en-c1-study-minimum-wage-question
-    title: Will a PhD get me a job?
+    title: Will I end up a professor?
     icon: school
     register: casual
     partner: Prospective student
@@ -172,7 +172,7 @@ situations:
     objectives:
       - label: { en: Give a realistic picture, ko: 현실을 그대로 알려 주기 }
         phrases: [three|third|minority|industry|thirty, academia|faculty|competitive|private]
-        follow_up: What happened to the people you know?
+        follow_up: Where have the graduates you know ended up?
       - label: { en: Flag that it is anecdotal, ko: 개인적 사례임을 밝히기 }
         phrases:
           - anecdotal|sample|representative|official|statistics
@@ -186,12 +186,12 @@ situations:
           - networking|market|funding|record|mobility
         follow_up: What makes the difference?
     model_answers:
-      - You might, but I wouldn't count on it. Roughly a third of the graduates I know are teaching, and the rest seem pretty happy in industry. That's only ten people, though, so it's hardly representative. As far as I can tell, it tends to come down to your advisor, your publications and a fair amount of luck.
-      - It's possible, though the odds are probably against any one of us. I can think of three who managed it, but that's purely anecdotal, and the department may have actual numbers. Those who got there were generally willing to relocate almost anywhere, so I suspect flexibility matters at least as much as talent.
+      - You might, but I wouldn't count on it. Roughly a third of the graduates I know teach at universities, and the rest seem pretty happy in industry. That's only ten people, though, so it's hardly representative. As far as I can tell, it tends to come down to your advisor, your publications and a fair amount of luck.
+      - It's possible, though the odds probably aren't great. Three of the ten graduates I know managed it, but that's purely anecdotal, and the department may have actual numbers. Those who got there were generally willing to relocate almost anywhere, so I suspect flexibility matters at least as much as talent.
     translation:
-      title: 박사 학위가 취업에 도움이 될까
+      title: 교수가 될 수 있을까
       prompt: 학과 설명회에서 지원자가 이 학과 박사가 교수직으로 이어지는지 물어요. 내가 아는 졸업생 열 명 중 셋은 대학에서 가르치고 나머지는 기업에서 잘 지내요. 현실을 있는 그대로 알려 주고, 개인적 사례일 뿐임을 밝히고, 가능성이 무엇에 달렸을지 말하세요.
       opening_line: 솔직히 말해 주세요. 박사를 하면 교수가 될까요?
       model_answers:
         - 될 수도 있지만 기대하진 않는 게 좋아요. 제가 아는 졸업생의 3분의 1쯤이 대학에서 가르치고 나머지는 기업에서 꽤 만족하는 것 같아요. 그래 봐야 열 명이라 대표성은 거의 없고요. 제가 보기엔 지도 교수와 논문 실적, 그리고 상당한 운에 달린 편이에요.
-        - 가능은 하지만 누구에게든 확률은 낮을 거예요. 해낸 사람이 셋 떠오르지만 순전히 제 주변 얘기고 학과에 제대로 된 통계가 있을지도 몰라요. 성공한 사람들은 대체로 어디로든 옮길 각오가 있었으니 그런 유연함이 재능 못지않게 중요한 것 같아요.
+        - 가능은 하지만 확률이 높진 않을 거예요. 제가 아는 졸업생 열 명 중 셋이 해냈지만 순전히 제 주변 얘기고 학과에 제대로 된 통계가 있을지도 몰라요. 성공한 사람들은 대체로 어디로든 옮길 각오가 있었으니 그런 유연함이 재능 못지않게 중요한 것 같아요.

@@ -44,20 +44,20 @@ situations:
     objectives:
       - label: { en: Explain the custom, ko: 관습 설명하기 }
         phrases: [korea|korean|custom|culture|cultural, back home, customary|etiquette|norm]
-        follow_up: Then why did he shout at me and leave no tip?
+        follow_up: It's just that he called to me across the room, and then there was no tip.
       - label: { en: Convey what he really thought, ko: 진짜 생각 전하기 }
         phrases:
           - loved|enjoyed|delighted|impressed|wonderful|excellent|praising|best|delicious|pleased
           - adored|impeccable|superb|fantastic|thrilled|attentive|happy
-        follow_up: What did he really think of the meal?
+        follow_up: So he did enjoy his meal?
       - label: { en: Put things right, ko: 바로잡기 }
         phrases: [add|leave|accept|take|give ... tip|this|percent|gratuity, let me|us ... tip, gratuity, here is|you]
-        follow_up: I see. So shall I close out the check as it is?
+        follow_up: I see. Will there be anything else before I close out the check?
     model_answers:
       - Not at all, and I think something's been lost in translation. In Korea, calling out to a server is perfectly polite, and tipping doesn't exist, so he had no idea how it came across. He's actually been praising you all evening. Please let me add the tip that you've more than earned.
       - I can see why you'd think so, but it's purely a misunderstanding. Back home, you're expected to call the staff over, and service is always included in the price. He meant no disrespect. In fact, he said it was the best meal of our trip. Please accept this tip from both of us, with our thanks.
     translation:
-      title: 무례하려던 게 아니에요
+      title: 나쁜 뜻은 없으셨어요
       prompt: 해외 식당에서 아버지가 큰 소리로 종업원을 부르고 팁도 남기지 않았어요. 둘 다 한국에서는 흔한 일이에요. 종업원은 기분이 상한 기색이에요. 두 가지 오해를 각각 풀고, 아버지가 식사를 실제로 어떻게 생각했는지 전하고, 상황을 바로잡으세요.
       opening_line: 제 서비스에 문제가 있었나요? 저 손님께서 아주 언짢아 보이시던데요.
       model_answers:
@@ -82,15 +82,15 @@ situations:
         phrases: [halfway|hour|swap|switch|partway|until, half way, upright|partially|middle|turns]
         follow_up: So what am I supposed to do?
     model_answers:
-      - I honestly don't think she's trying to provoke you. I heard her tell the crew she has a bad back, and I doubt she realizes you can't open your laptop. You both just want to get through the flight. What if she raised her seat halfway for an hour, then reclined it again once you're done?
-      - If I may, I think you two are talking at cross purposes. She's in pain and hears you telling her to put up with it, while you have a deadline and feel ignored. Neither of you is being unreasonable. The seat in front of me is upright, so why don't you and I swap?
+      - I honestly don't think she's trying to provoke you. I heard her tell the crew she has a bad back, and I doubt she realizes you can't open your laptop. You both just want to get through the flight. What if she raised her seat halfway for an hour, just until you're done?
+      - If I may, I think you two are talking at cross purposes. She has a bad back, which you couldn't have known, and she has no idea that you have a deadline. Neither of you is being unreasonable. The seat in front of me is upright, so why don't you and I swap?
     translation:
       title: 좌석 등받이 전쟁
       prompt: 야간 비행 중 옆자리 남자가 등받이를 젖힌 앞자리 여자와 다퉈요. 여자는 허리가 아프고 남자는 노트북으로 일을 끝내야 해요. 서로 상대의 사정은 듣지 못했어요. 양쪽 입장을 정리해 주고 절충안을 내서 상황을 가라앉히세요.
       opening_line: 보셨죠? 이제 일부러 저러는 거예요!
       model_answers:
-        - 일부러 약 올리려는 건 정말 아닐 거예요. 승무원에게 허리가 아프다고 하는 걸 들었고, 선생님이 노트북을 못 여신다는 건 모르는 것 같아요. 두 분 다 비행을 무사히 버티고 싶으신 거잖아요. 한 시간만 반쯤 세웠다가 일이 끝나면 젖히시라고 하면 어떨까요?
-        - 끼어들어서 죄송하지만 두 분 말이 서로 엇갈리는 것 같아요. 저분은 아픈데도 참으라는 말로 들으시고, 선생님은 마감이 있는데 무시당한다고 느끼시는 거죠. 어느 쪽도 억지를 부리는 게 아니에요. 제 앞 좌석은 세워져 있으니 저랑 자리를 바꾸시겠어요?
+        - 일부러 약 올리려는 건 정말 아닐 거예요. 승무원에게 허리가 아프다고 하는 걸 들었고, 선생님이 노트북을 못 여신다는 건 모르는 것 같아요. 두 분 다 비행을 무사히 버티고 싶으신 거잖아요. 일을 마치실 때까지 한 시간만 등받이를 반쯤 세워 달라고 하면 어떨까요?
+        - 끼어들어서 죄송하지만 두 분 말이 서로 엇갈리는 것 같아요. 모르셨겠지만 저분은 허리가 아프세요. 선생님께 마감이 있는 줄은 전혀 모르시고요. 어느 쪽도 억지를 부리는 게 아니에요. 제 앞 좌석은 세워져 있으니 저랑 자리를 바꾸시겠어요?
 
   - id: en-c1-travel-splitting-the-trip-bill
     transfer_of: en-c1-travel-planner-and-wanderer
@@ -119,14 +119,14 @@ situations:
         follow_up: So how should we settle up?
     model_answers:
       - I really don't think she's accusing you of anything. You may have noticed that she skipped the wine and the diving all week. I suspect it's less about trust than about sticking to a budget, and that's awkward to say out loud. Why don't we split the house and car evenly and each cover our own extras?
-      - I can see how it came across that way, but this isn't about you at all. She's been careful with every cent, and an equal share would mean paying for things she went without. Nobody wants a friend to go home broke. Let's divide the shared costs, and you could be the one to suggest it.
+      - I can see how it came across that way, but this isn't about you at all. She's been careful with every cent, and an equal share would mean paying for things she went without. Nobody wants a friend to go home broke. Let's divide the shared costs, and the rest of us can cover the wine and the diving.
     translation:
       title: 여행 경비 정산
       prompt: 단체 여행 마지막 밤에 미아가 항목별로 정산하자고 하자 샘은 얻어먹는 사람 취급을 받았다고 느껴요. 미아는 형편이 빠듯해서 와인도 다이빙도 마다했어요. 샘의 오해를 바로잡고, 문제를 새롭게 정리하고, 공평한 방법을 제안하세요.
       opening_line: 엑셀 표라니? 10년 친구인데 내가 자기를 등쳐 먹는다고 생각하는 거야?
       model_answers:
         - 너를 비난하는 건 정말 아닐 거야. 일주일 내내 와인도 안 마시고 다이빙도 안 했잖아. 널 못 믿어서가 아니라 예산에 맞추려고 그러는 것 같은데 그걸 입 밖에 내기는 민망하잖아. 숙소랑 차는 똑같이 나누고 나머지는 각자 내면 어때?
-        - 그렇게 들렸을 수 있지만 너 때문에 그러는 게 전혀 아니야. 미아는 한 푼까지 아껴 썼는데 똑같이 나누면 자기는 하지도 않은 것까지 내야 하잖아. 친구가 돈에 쪼들려 돌아가길 바라는 사람은 없지. 공동 경비만 나누자. 네가 먼저 제안해도 좋고.
+        - 그렇게 들렸을 수 있지만 너 때문에 그러는 게 전혀 아니야. 미아는 한 푼까지 아껴 썼는데 똑같이 나누면 자기는 하지도 않은 것까지 내야 하잖아. 친구가 돈에 쪼들려 돌아가길 바라는 사람은 없지. 공동 경비만 다 같이 나누고 와인이랑 다이빙 값은 우리끼리 내자.
 
   - id: en-c1-travel-compliment-gone-wrong
     transfer_of: en-c1-travel-father-and-the-waiter
@@ -148,10 +148,10 @@ situations:
         phrases:
           - tradition|preserve|heritage|admire|community|compliment|craft
           - charm|authentic|praise|culture|character|customs
-        follow_up: Then what did you mean?
+        follow_up: What exactly did you mean by "frozen in time"?
       - label: { en: Invite her view, ko: 상대의 생각 묻기 }
         phrases: [tell me, hear how|what|about|your, how do|would you, show me, perspective, what is ... like]
-        follow_up: You've only been here two days. Isn't there anything you'd like to ask me about the village?
+        follow_up: You've only been here two days. There's a lot I could tell you about this village.
     model_answers:
       - You're right, and that came out badly. I can hear how patronizing it must have sounded. What I meant was that you've kept traditions alive that my own city lost years ago, and I envy that. But I've only seen the surface, so I'd love to hear how the village has been changing.
       - I'm sorry, that was a poor choice of words, and I certainly didn't mean backward. I was trying to say how much I admire a community where people still know their neighbors and bake their own bread. Clearly there's far more going on than a visitor sees. How would you describe it yourself?
@@ -174,7 +174,7 @@ situations:
     objectives:
       - label: { en: Explain what he means, ko: 진짜 뜻 설명하기 }
         phrases: [storm|weather|dangerous|unsafe|cloud|danger, risk|lightning|safety|conditions]
-        follow_up: If there's a problem, why doesn't he say so?
+        follow_up: What other reason could he have?
       - label: { en: Acknowledge her disappointment, ko: 실망한 마음 알아주기 }
         phrases:
           - disappointed|disappointing|disappointment|frustrating|frustrated|gutted|trained
@@ -192,11 +192,11 @@ situations:
         follow_up: So I just give up?
     model_answers:
       - I know how disappointing this is after months of training, but I think you may be misreading him. He's been watching those clouds for an hour, and "maybe" is his polite way of saying that a storm is coming. You both want to reach the top and get down safely. Let's ask him about trying at dawn.
-      - I'm frustrated too, believe me. But people here rarely give a client a flat no, so what he's actually saying is that it's dangerous up there. It's not about saving himself the effort. Before anyone mentions refunds, why don't we go over the forecast with him and see whether tomorrow looks any better?
+      - I know you're disappointed, and so am I. But people here rarely give a client a flat no, so what he's actually saying is that the weather's getting dangerous up there. It's not about saving himself the effort. Before anyone mentions refunds, why don't we go over the forecast with him and see whether tomorrow looks any better?
     translation:
       title: 하산하자는 가이드
       prompt: 가이드가 "정상은 아마 다음에" 가자고 해요. 다른 등반객은 가이드가 게으르다며 환불을 요구하려 해요. 나는 가이드가 폭풍을 에둘러 경고하고 있다는 걸 알아챘어요. 진짜 뜻을 설명하고, 실망한 마음을 알아주고, 앞으로 어떻게 할지 제안하세요.
       opening_line: "\"아마 다음에\"라고? 난 정상 가려고 돈 냈어. 그냥 일찍 쉬고 싶은 거잖아."
       model_answers:
         - 몇 달을 훈련했으니 얼마나 실망스러운지 알아. 그런데 가이드 말을 오해한 것 같아. 한 시간째 저 구름을 보고 있고, "아마"는 폭풍이 온다는 걸 돌려 말하는 거야. 둘 다 정상에 올랐다가 무사히 내려오고 싶은 거잖아. 새벽에 시도할 수 있는지 물어보자.
-        - 나도 속상해, 정말이야. 그런데 여기 사람들은 손님한테 딱 잘라 안 된다고 잘 안 하니까, 사실은 위가 위험하다는 말이야. 수고를 덜려는 게 아니고. 환불 얘기를 꺼내기 전에 같이 예보를 보고 내일은 나을지 알아보는 게 어때?
+        - 실망한 거 알아. 나도 그래. 그런데 여기 사람들은 손님한테 딱 잘라 안 된다고 잘 안 하니까, 사실은 정상 쪽 날씨가 위험해지고 있다는 말이야. 수고를 덜려는 게 아니고. 환불 얘기를 꺼내기 전에 같이 예보를 보고 내일은 나을지 알아보는 게 어때?

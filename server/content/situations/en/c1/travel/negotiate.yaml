@@ -17,7 +17,7 @@ situations:
           - thirty nights
           - long-term|occupied|unoccupied|steady
           - long|extended stay
-        follow_up: Why should I make an exception?
+        follow_up: Is there any reason I should charge you less than everyone else?
       - label: { en: Name your figure, ko: 금액 제시하기 }
         phrases: [forty|thousand, thirty five|eight, twelve hundred, nightly & $number]
         follow_up: What did you have in mind?
@@ -47,7 +47,7 @@ situations:
         phrases:
           - voucher & rarely|hardly|seldom|never|use|little|expire|worth|day
           - voucher & useless|frequent|appeal|value|good
-        follow_up: What's wrong with the voucher?
+        follow_up: Is there any reason the voucher wouldn't work for you?
       - label: { en: Set out your terms, ko: 조건 제시하기 }
         phrases: [cash|hotel|upgrade|business|lounge|meal|accommodation, transfer|dinner|taxi]
         follow_up: What would it take?
@@ -62,14 +62,14 @@ situations:
         follow_up: If we can agree on terms, will you give up your seat?
     model_answers:
       - I'd like to help, but a voucher isn't worth much to me, since I rarely fly with you, and I'd be losing an entire day. If you could make it five hundred in cash and cover a hotel for tonight, I'd be happy to give up my seat and travel tomorrow.
-      - Possibly, though not on those terms, as the voucher would probably expire before I used it. Is there any chance of an upgrade? I'd be willing to take the morning flight, provided that it's in business class and you arrange a hotel. That costs you very little, and it solves your problem right now.
+      - Possibly, though not on those terms, as the voucher would probably expire before I used it. Is there any chance of an upgrade? I'd be willing to take the morning flight, provided that it's in business class and you arrange a hotel. If there's a spare seat, that costs you very little, and it solves your problem right now.
     translation:
       title: 탑승구에서의 협상
       prompt: 초과 예약된 장거리 항공편에서 항공사가 급히 좌석을 양보해 달라며 300달러 바우처를 제안해요. 내일 가도 되지만 이 항공사는 거의 이용하지 않아요. 제안이 왜 부족한지, 어떤 조건이면 받아들일지, 대신 무엇을 해 줄지 밝히세요.
       opening_line: 300달러 바우처를 드릴 수 있습니다. 양보해 주시겠어요?
       model_answers:
         - 도와드리고 싶지만 이 항공사를 거의 안 타서 바우처는 저한테 별 쓸모가 없고, 하루를 통째로 날리게 돼요. 현금 500달러로 해 주시고 오늘 밤 호텔을 잡아 주시면 기꺼이 좌석을 양보하고 내일 가겠습니다.
-        - 가능은 한데 그 조건으로는 어렵겠어요. 바우처는 쓰기도 전에 만료될 테니까요. 좌석 승급은 가능할까요? 비즈니스석으로 해 주시고 숙소를 마련해 주신다면 아침 비행기를 타겠습니다. 항공사는 비용이 거의 안 들고 문제는 당장 해결되잖아요.
+        - 가능은 한데 그 조건으로는 어렵겠어요. 바우처는 쓰기도 전에 만료될 테니까요. 좌석 승급은 가능할까요? 비즈니스석으로 해 주시고 숙소를 마련해 주신다면 아침 비행기를 타겠습니다. 빈자리만 있다면 항공사는 비용이 거의 안 들고 문제는 당장 해결되잖아요.
 
   - id: en-c1-travel-handwoven-rugs
     title: Two rugs and the shipping
@@ -90,14 +90,14 @@ situations:
         follow_up: For just one rug, why should I lower my price?
     model_answers:
       - The workmanship is exquisite, and I don't want to undervalue it. That said, I've seen comparable pieces for around six fifty, so nine hundred is hard to justify. Suppose I took the smaller one as well. Would you consider a thousand for the pair, on the understanding that you cover the shipping?
-      - I don't doubt it, and it's the loveliest I've seen all week. Unfortunately, it's well beyond my budget, and similar rugs are going for considerably less. I could stretch to seven hundred. And if you were willing to ship it to Seoul, I'd take that second one off your hands today, too.
+      - I don't doubt it, and it's the loveliest I've seen all week. Unfortunately, it's well beyond my budget, and similar rugs are going for considerably less. I could stretch to seven hundred. And if you were willing to ship to Seoul for free, I'd take that second one off your hands today, too.
     translation:
       title: 양탄자 두 장과 배송비
       prompt: 상인이 마음에 쏙 드는 수제 양탄자에 900달러를 불러요. 비슷한 것을 650달러에 본 적이 있고, 배송을 해 준다면 작은 것도 하나 더 살 생각이 있어요. 솜씨를 깎아내리지 않으면서 가격에 이의를 제기하고, 역제안을 하고, 두 번째 양탄자를 협상 카드로 쓰세요.
       opening_line: 여섯 달 걸린 작품입니다, 손님. 900달러면 거저예요.
       model_answers:
-        - 솜씨는 정말 훌륭하고 그걸 깎아내릴 생각은 없어요. 다만 비슷한 물건을 650달러쯤에 봐서 900달러는 납득하기 어렵네요. 작은 것도 같이 산다고 해 보죠. 배송을 맡아 주시는 조건으로 두 장에 1,000달러는 어떠세요?
-        - 그러시겠죠. 이번 주에 본 것 중 가장 아름다워요. 아쉽게도 제 예산을 훌쩍 넘고 비슷한 양탄자는 훨씬 싸게 팔리더군요. 700달러까지는 낼 수 있어요. 그리고 서울까지 보내 주신다면 저 두 번째 것도 오늘 같이 살게요.
+        - 솜씨는 정말 훌륭하고 그걸 깎아내릴 생각은 없어요. 다만 비슷한 물건을 650달러쯤에 봐서 900달러는 납득하기 어렵네요. 그럼 작은 것도 같이 살 테니 배송을 맡아 주시는 조건으로 두 장에 1,000달러는 어떠세요?
+        - 그러시겠죠. 이번 주에 본 것 중 가장 아름다워요. 아쉽게도 제 예산을 훌쩍 넘고 비슷한 양탄자는 훨씬 싸게 팔리더군요. 700달러까지는 낼 수 있어요. 그리고 서울까지 무료로 보내 주신다면 저것도 오늘 같이 살게요.
 
   - id: en-c1-travel-driver-for-a-week
     transfer_of: en-c1-travel-month-long-stay
@@ -171,7 +171,7 @@ situations:
       opening_line: 사정은 안타깝지만 선택하신 요금은 환불이 전혀 안 됩니다.
       model_answers:
         - 규정은 전적으로 인정하고 돈을 돌려 달라는 것도 아니에요. 다만 제가 오늘 방을 내놓으면 거의 틀림없이 성수기 요금으로 다시 파실 수 있잖아요. 대신 제 숙박을 11월로 옮겨 주시겠어요? 차액은 기꺼이 포기할 테니 리조트가 이득이에요.
-        - 해 주실 의무가 없다는 건 알아요. 그래도 방이 비면 서로 득 될 게 없으니 절충할 여지가 있을 것 같아요. 예약을 비수기에 쓸 수 있는 적립금으로 바꿔 주시면 변경 수수료를 내고 5박 대신 4박으로 만족할게요.
+        - 해 주실 의무가 없다는 건 알아요. 그래도 방이 비면 서로 득 될 게 없으니 절충할 여지가 있을 것 같아요. 예약을 비수기에 쓸 수 있는 적립금으로 바꿔 주시면 변경 수수료를 내고 5박 대신 4박만 할게요.
 
   - id: en-c1-travel-private-boat-charter
     transfer_of: en-c1-travel-handwoven-rugs
@@ -190,14 +190,14 @@ situations:
         follow_up: How am I supposed to make up the difference?
       - label: { en: Try to close the deal, ko: 거래 매듭짓기 }
         phrases: [deposit|deal|shake|confirm, book|pay ... now|today|spot, cash|upfront|agreed]
-        follow_up: Are you ready to commit?
+        follow_up: If we can agree on a price, can you book today?
     model_answers:
       - That's reasonable on a day when you'd sell out, but six hundred really is our ceiling. What if we went on whichever day is quietest for you and brought our own lunch and gear? That should close most of the gap. If that works, I can leave a deposit right now.
-      - I can see the logic, though I doubt you fill every seat midweek. We can manage six hundred between us. In exchange, we'd be happy to go on a weekday, and you wouldn't need to provide any food or equipment. Throw in a stop at the reef with the turtles, and we have a deal.
+      - I can see the logic, though I doubt you fill every seat midweek. We can manage six hundred between us. In exchange, we'd be happy to go on a weekday, and you wouldn't need to provide any food or equipment. If you can live with that, we have a deal.
     translation:
       title: 여덟 명이 배 한 척을
       prompt: 여덟 명이 단독 스노클링 투어를 하고 싶어요. 업체는 열두 석 값인 800달러를 부르고 일행은 600달러까지 가능해요. 날짜는 조정할 수 있고 점심과 장비도 가져갈 수 있어요. 예산을 밝히고, 맞바꿀 조건을 제시하고, 거래를 매듭지어 보세요.
       opening_line: 배를 단독으로 쓰시려면 열두 석 값을 다 내셔야 해요.
       model_answers:
         - 자리가 다 차는 날이라면 그럴 만하지만 저희는 정말 600달러가 한계예요. 가장 한가한 날에 가고 점심과 장비를 저희가 가져오면 어떨까요? 그러면 차이가 거의 메워질 거예요. 괜찮으시면 지금 바로 계약금을 낼게요.
-        - 무슨 말씀인지는 알겠지만 주중에 자리가 다 차지는 않을 것 같은데요. 저희는 다 합쳐 600달러까지 가능해요. 대신 평일에 가도 좋고 음식이나 장비는 준비하지 않으셔도 돼요. 거북이가 있는 산호초에 한 번 들러 주시면 그걸로 계약하죠.
+        - 무슨 말씀인지는 알겠지만 주중에 자리가 다 차지는 않을 것 같은데요. 저희는 다 합쳐 600달러까지 가능해요. 대신 평일에 가도 좋고 음식이나 장비는 준비하지 않으셔도 돼요. 그 조건이 괜찮으시면 바로 계약하죠.

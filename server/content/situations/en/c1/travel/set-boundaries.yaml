@@ -22,15 +22,15 @@ situations:
         phrases: [dinner|drink|farewell|visit|beer, in touch, meet up|again, goodbye|swap|exchange|coffee|reunion]
         follow_up: Is this goodbye, then?
     model_answers:
-      - These three days have honestly been a highlight, so please don't take this personally. I promised myself I'd do this trip alone, because I've got some thinking to do, and I'd rather stick to that. Let me buy you dinner tonight, though, and let's definitely stay in touch afterward.
+      - These three days have honestly been a highlight, so please don't take this personally. I promised myself I'd take this trip alone and do some thinking, so I'm afraid I have to say no. Let me buy you dinner tonight, though, and let's definitely stay in touch afterward.
       - I'm flattered, and I've loved having your company. But I'm going to say no, before you go changing anything. Time on my own is the whole reason I came, and I'd be a terrible companion if I gave it up. How about we meet up in Bangkok at the end and swap stories?
     translation:
       title: 뜻하지 않은 동행
       prompt: 호스텔에서 만난 여행자와 사흘을 즐겁게 보냈는데 남은 2주도 함께하자고 해요. 이번 여행은 혼자 있으려고 떠난 거예요. 함께해서 좋았다는 마음을 전하고, 분명하게 거절하고, 기분 좋게 헤어질 방법을 제안하세요.
       opening_line: 생각해 봤는데, 그냥 표 바꿔서 너랑 같이 갈까?
       model_answers:
-        - 지난 사흘은 정말 이번 여행의 하이라이트였으니까 서운하게 듣지 마. 생각할 게 좀 있어서 이번 여행은 혼자 하기로 다짐했고 그걸 지키고 싶어. 그래도 오늘 저녁은 내가 살게. 그 뒤에도 꼭 연락하고 지내자.
-        - 그렇게 말해 줘서 고맙고 같이 다녀서 정말 좋았어. 그래도 네가 표를 바꾸기 전에 말할게. 같이 가는 건 안 되겠어. 혼자 있으려고 온 여행이라 그걸 포기하면 같이 다녀도 즐겁지 않을 거야. 마지막에 방콕에서 만나 서로 이야기 나누는 건 어때?
+        - 지난 사흘은 정말 이번 여행의 하이라이트였으니까 서운하게 듣지 마. 생각할 게 좀 있어서 이번 여행은 혼자 하기로 다짐했거든. 그래서 미안하지만 같이 가는 건 안 되겠어. 그래도 오늘 저녁은 내가 살게. 그 뒤에도 꼭 연락하고 지내자.
+        - 그렇게 말해 줘서 고맙고 같이 다녀서 정말 좋았어. 그래도 네가 표를 바꾸기 전에 말할게. 같이 가는 건 안 되겠어. 혼자 있으려고 온 여행이라 그걸 포기하면 나도 좋은 길동무가 못 될 거야. 마지막에 방콕에서 만나 서로 이야기 나누는 건 어때?
 
   - id: en-c1-travel-hosts-homemade-brandy
     title: The host's homemade brandy
@@ -42,22 +42,22 @@ situations:
     objectives:
       - label: { en: Thank him for his hospitality, ko: 환대에 감사하기 }
         phrases: [$gratitude, honor|honour, privilege|feast|warmth|kindness]
-        follow_up: Is our table not good enough for you?
+        follow_up: We've brought out the best we have for you. I hope you're enjoying it.
       - label: { en: Decline firmly, ko: 단호히 사양하기 }
         phrases: [not|never drink|touch, alcohol, $turning_down & brandy|glass|drink, abstain|teetotal|sober]
-        follow_up: Just one small glass, surely?
+        follow_up: You'll have one small glass, won't you?
       - label: { en: Join the toast another way, ko: 다른 방법으로 건배하기 }
         phrases: [toast|juice|tea|water, raise ... glass, cheers|soda|lemonade]
-        follow_up: Then how will you join our toast?
+        follow_up: We're about to make a toast. You can't sit there with an empty glass!
     model_answers:
-      - I'm deeply honored, and I know what it means to be offered your grandfather's recipe. I'm afraid I don't drink at all, for reasons of my own, so I hope you'll forgive me for being the first. If you'll fill my glass with that cherry juice, I'd love to propose a toast to him.
-      - You've been so generous that it pains me to refuse you anything. But I never touch alcohol, and it's one rule I can't bend, even for this table. Please don't take it as a lack of respect. Let me raise a glass of tea to your family, and I'll make up for it with a third helping.
+      - Thank you. I'm deeply honored, and I know what it means to be offered your grandfather's recipe. I'm afraid I don't drink at all, for reasons of my own, so I hope you'll forgive me for being the first to refuse. If you'll fill my glass with that cherry juice, I'd love to propose a toast to him.
+      - You've been so generous that it pains me to refuse you anything. But I never touch alcohol, and it's one rule I can't bend, even on an occasion like this. Please don't take it as a lack of respect. Let me raise a glass of tea to your family, and I'll make up for it with another helping.
     translation:
       title: 집주인이 담근 술
       prompt: 나를 위해 차린 가족 잔치에서 집주인이 직접 담근 브랜디를 권하며 거절하면 모욕이라는 눈치를 줘요. 나는 술을 안 마시고 이유는 말하고 싶지 않아요. 환대에 감사를 표하고, 단호히 사양하고, 건배에 함께할 다른 방법을 찾으세요.
       opening_line: 할아버지 비법이에요! 이 집에서 이걸 마다한 손님은 없었습니다.
       model_answers:
-        - 정말 영광이고 할아버님의 비법으로 담근 술을 권해 주시는 게 어떤 의미인지 압니다. 죄송하지만 개인적인 이유로 술을 전혀 안 마셔서, 처음으로 사양하는 손님이 되더라도 양해해 주세요. 저 체리 주스를 채워 주시면 할아버님을 위해 건배를 제안하고 싶습니다.
+        - 감사합니다. 정말 영광이고 할아버님의 비법으로 담근 술을 권해 주시는 게 어떤 의미인지 압니다. 죄송하지만 개인적인 이유로 술을 전혀 안 마셔서, 처음으로 사양하는 손님이 되더라도 양해해 주세요. 저 체리 주스를 채워 주시면 할아버님을 위해 건배를 제안하고 싶습니다.
         - 너무 후하게 대해 주셔서 뭐든 거절하기가 괴롭네요. 하지만 저는 술을 입에 대지 않고, 이 자리에서도 그것만은 어길 수 없어요. 성의를 무시해서 그러는 건 아니니 오해하지 말아 주세요. 가족분들을 위해 차로 건배하고, 대신 음식을 한 그릇 더 먹겠습니다.
 
   - id: en-c1-travel-carry-this-package
@@ -70,13 +70,13 @@ situations:
     objectives:
       - label: { en: Acknowledge her kindness, ko: 친절에 감사하기 }
         phrases: [$gratitude, kindness, been kind|wonderful|good, indebted|guide]
-        follow_up: Haven't I taken good care of you this week?
+        follow_up: It's been so nice showing you around. I hope you've enjoyed it.
       - label: { en: Refuse without implying suspicion, ko: 의심하는 기색 없이 거절하기 }
         phrases: [rule|customs|security|airline|policy|packed|sealed, regulation|principle|parcel]
-        follow_up: So will you take it? You do trust me, don't you?
+        follow_up: So you'll take it with you?
       - label: { en: Offer another way, ko: 다른 방법 제안하기 }
         phrases: [post|mail|courier|postage|ship|shipping, fedex|dhl|delivery|express]
-        follow_up: Then how will he get it?
+        follow_up: How else could I get it to him?
     model_answers:
       - You've been so kind to me that I hate to say no. It's no reflection on you at all, but I make it a rule never to fly with anything I haven't packed myself, even for my own family. What I can do is take it to the post office with you and cover the postage.
       - I'm so grateful for everything, and I wish I could. The trouble is that customs will ask whether I'm carrying anything for someone else, and I'm not comfortable being in that position, whoever it's for. Could we send it by courier instead? I'd be glad to check that it reaches your nephew.
@@ -99,7 +99,7 @@ situations:
     objectives:
       - label: { en: Acknowledge her generosity, ko: 호의에 고마워하기 }
         phrases: [$gratitude, generosity, sweet|kind]
-        follow_up: Can't I do something nice for you?
+        follow_up: I just want to do something nice for you.
       - label: { en: Decline the offer, ko: 제안 사양하기 }
         phrases:
           - $turning_down|uncomfortable & pay|treat|accept|budget|afford|share|dinner
@@ -114,7 +114,7 @@ situations:
           - rest of trip|week
           - i pick|choose
           - affordable|modest|casual|mix|picnic
-        follow_up: So what do we do from now on?
+        follow_up: So what do you want to do for the rest of the trip?
     model_answers:
       - That's incredibly generous, and I know it comes from a good place. But I wouldn't feel comfortable letting you pay, because I'd spend the evening keeping score. You should absolutely go, and I'll meet you afterward. For the rest of the trip, could we take turns choosing, so that I can pay my own way?
       - I'm touched, really, but I'm going to have to pass. It matters to me that we're equals on this trip, and that dinner is simply beyond my budget. I should have said something days ago. How about you do the fancier things without me now and then, and tomorrow you let me show you the night market?
@@ -141,7 +141,7 @@ situations:
           - enjoy|interest|aunt|mother|grandmother|pleasure
           - mean well
           - curious|curiosity|chat|conversation
-        follow_up: Have I offended you?
+        follow_up: You don't mind an old chatterbox like me, do you?
       - label: { en: Say that it is private, ko: 사적인 주제임을 밝히기 }
         phrases: [private|personal, to myself, rather|prefer not ... discuss|talk|go|get|say, secret|mystery|off-limits]
         follow_up: Oh, you can tell me, can't you?
@@ -160,7 +160,7 @@ situations:
       - It's kind of you to take an interest, and I'm really enjoying our chat. I'd rather not go into either of those, though, as they're a little personal for me. But since we have five hours ahead of us, tell me where you'd go if you had just one weekend on the coast.
     translation:
       title: 선을 넘는 질문
-      prompt: 장거리 기차에서 친절한 노년의 승객이 잡담을 넘어 연봉과 결혼 안 한 이유까지 물어요. 앞으로 다섯 시간을 더 함께 가야 해요. 분위기는 따뜻하게 유지하면서 사적인 주제임을 분명히 하고 화제를 돌리세요.
+      prompt: 장거리 기차에서 만난 붙임성 좋은 어르신이 잡담을 넘어 연봉과 결혼 안 한 이유까지 물어요. 앞으로 다섯 시간을 더 함께 가야 해요. 분위기는 따뜻하게 유지하면서 사적인 주제임을 분명히 하고 화제를 돌리세요.
       opening_line: 그러지 말고, 월급은 얼마나 받아요? 결혼반지는 왜 없고?
       model_answers:
         - 저희 이모랑 똑같이 말씀하시네요. 이모한테 하는 대답을 그대로 드릴게요. 괜찮으시다면 돈과 연애, 이 두 가지는 저만 알고 있으려고요. 그보다 어르신 이야기가 훨씬 듣고 싶어요. 이 철길 근처에서 자라셨다고 했는데 그땐 어땠어요?
@@ -182,7 +182,7 @@ situations:
           - great|wonderful|excellent|good guide
           - you were|been great|wonderful|fantastic
           - charming|friendly|knowledgeable|likable|warm
-        follow_up: Didn't you like me as a guide?
+        follow_up: I took good care of you today, didn't I?
       - label: { en: Decline those terms, ko: 그 조건 거절하기 }
         phrases: [$turning_down & discount|star|money|spot|exchange|review, dishonest|misleading|bribe|conscience]
         follow_up: So you'll do it now?

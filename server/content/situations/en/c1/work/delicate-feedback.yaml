@@ -11,7 +11,7 @@ situations:
     objectives:
       - label: { en: Give genuine credit, ko: 공 인정하기 }
         phrases: [$praise, contribution|exceptional|invaluable|stellar|expertise, second to none]
-        follow_up: Are you unhappy with my work?
+        follow_up: Overall, you're happy with my work, right?
       - label: { en: Describe the behavior and effect, ko: 행동과 영향 설명하기 }
         phrases:
           - interrupt|junior
@@ -21,7 +21,7 @@ situations:
           - stopped speaking|contributing
           - dominate|intimidated|newer|hesitant|clam
           - go|gone|stay|fall silent|quiet
-        follow_up: Is there something I'm doing that bothers people?
+        follow_up: So, no complaints from the team?
       - label: { en: Ask for a specific change, ko: 구체적 변화 요청하기 }
         phrases: [finish|pause|wait|invite|listen, speak|go last, hold back, space|encourage|floor|thought|respond]
         follow_up: What would you like me to do differently?
@@ -68,10 +68,10 @@ situations:
       - I know this isn't the news you were hoping for, and I'm sorry. The panel chose another candidate, who has managed large budgets for years. That's no reflection on your work, which has been excellent. Take some time, and when you're ready, let's draw up a plan, starting with a mentor in finance.
     translation:
       title: 승진에서 떨어진 팀원
-      prompt: 성실한 팀원이 승진을 확신하고 있지만 그 자리는 예산 관리 경험이 더 많은 사람에게 갔어요. 이 팀원을 잃고 싶지 않아요. 소식을 분명하고 따뜻하게 전하고, 진짜 이유를 말하고, 앞으로의 계획을 구체적으로 제시하세요.
+      prompt: 성실한 팀원이 승진을 확신하고 있지만 그 자리는 예산 관리 경험이 더 많은 사람에게 돌아갔어요. 이 팀원을 잃고 싶지 않아요. 소식을 분명하고 따뜻하게 전하고, 진짜 이유를 말하고, 앞으로의 계획을 구체적으로 제시하세요.
       opening_line: 일주일 내내 기다렸어요. 그래서, 좋은 소식인가요?
       model_answers:
-        - 그랬으면 좋았을 텐데요. 뜸 들이지 않을게요. 안타깝지만 그 자리는 다른 분에게 갔어요. 차이는 아주 근소했고 능력이나 열의가 아니라 예산 경험에서 갈렸어요. 다음 자리가 날 때까지 그 부분을 채울 수 있게 다음 분기 프로젝트 예산을 맡아 줬으면 해요.
+        - 그랬으면 좋았을 텐데요. 뜸 들이지 않을게요. 안타깝지만 그 자리는 다른 분으로 결정됐어요. 차이는 아주 근소했고 능력이나 열의가 아니라 예산 경험에서 갈렸어요. 다음 자리가 날 때까지 그 부분을 채울 수 있게 다음 분기 프로젝트 예산을 맡아 줬으면 해요.
         - 바라던 소식이 아니라는 걸 알아요. 미안해요. 심사단은 수년간 큰 예산을 관리해 온 다른 후보를 택했어요. 일을 못해서가 아니에요. 그동안 정말 잘해 왔어요. 시간을 좀 갖고, 준비되면 재무 쪽 멘토부터 시작해서 계획을 함께 세워 봐요.
 
   - id: en-c1-work-ceo-keynote-too-long
@@ -96,7 +96,7 @@ situations:
         follow_up: It's tomorrow. What could I change now?
     model_answers:
       - The opening story is superb, and I wouldn't touch a word of it. If I may, my one concern is that the funding request gets a little lost in the technical detail, and investors may tire before they reach it. Moving most of those slides to an appendix would take an hour and lose nothing.
-      - You had me completely with the opening. I just wonder whether people who don't know the product as we do will stay with you for sixty slides. It would be a shame if they missed what we're asking for. Might it be worth moving that up front and keeping the rest as backup for questions?
+      - I was completely drawn in by the opening. I just wonder whether people who don't know the product as we do will stay with you for sixty slides. It would be a shame if they missed what we're asking for. Might it be worth moving that up front and keeping the rest as backup for questions?
     translation:
       title: 대표님의 슬라이드 60장
       prompt: 대표님이 내일 있을 투자 발표를 자랑스럽게 리허설해 보여요. 도입부 이야기는 훌륭하지만 기술 설명으로 가득한 슬라이드 60장에 투자 요청이 묻혀요. 좋은 점을 말하고, 문제를 요령 있게 제기하고, 하룻밤에 가능한 수정안을 제안하세요.
@@ -107,7 +107,7 @@ situations:
 
   - id: en-c1-work-freelancer-off-brief
     transfer_of: en-c1-work-star-who-interrupts
-    title: Beautiful, but not the brief
+    title: Beautiful, but too dark
     icon: brush
     register: polite
     partner: Freelance illustrator
@@ -116,12 +116,12 @@ situations:
     objectives:
       - label: { en: Praise the craft, ko: 솜씨 칭찬하기 }
         phrases: [$praise, stunning|gorgeous|striking, craftsmanship|exquisite|skill]
-        follow_up: Don't you like them?
+        follow_up: Do you like how they turned out?
       - label: { en: Explain why they won't work, ko: 쓸 수 없는 이유 설명하기 }
         phrases:
           - dark|gloomy|frighten|scary|scare|nervous|somber|moody|anxious
           - eerie|spooky|unsettling|intimidating|vague
-        follow_up: Is there any reason they wouldn't work for the clinic?
+        follow_up: So they'll work for the clinic?
       - label: { en: Agree on a next step, ko: 다음 단계 정하기 }
         phrases:
           - sketch|brighter|revise|revision|rework|reference|lighter|palette|version
@@ -129,14 +129,14 @@ situations:
         follow_up: Where do we go from here?
     model_answers:
       - They're stunning, and I'd happily hang one at home. The difficulty is that the audience is nervous five-year-olds, and I'm afraid the mood is a little too dark for them. That's partly on me, as my brief was vague. Could you try a couple of brighter sketches? We'll pay for the extra round, of course.
-      - The care you've taken shows in every line, and that makes this hard to say. I should have been much clearer about the tone, because I worry these might frighten a child in a waiting room. The characters themselves are lovely, so what if we kept them and I sent you some references for a lighter palette?
+      - The care you've taken shows in every line, and that makes this hard to say. I worry these might frighten a child in a waiting room, and I should have been much clearer about the tone. The characters themselves are lovely, so what if we kept them and I sent you some references for a lighter palette?
     translation:
-      title: 아름답지만 요청과 달라요
+      title: 아름답지만 너무 어두운 그림
       prompt: 손발이 잘 맞는 일러스트레이터가 어린이 치과용으로 아름답지만 어둡고 음울한 그림을 보내왔어요. 내 의뢰서도 모호했어요. 솜씨를 칭찬하고, 내 책임을 인정하면서 쓸 수 없는 이유를 설명하고, 다음 단계를 함께 정하세요.
       opening_line: 이번 건 정말 혼을 쏟았어요. 어떠셨어요?
       model_answers:
         - 정말 멋져서 집에 한 점 걸고 싶을 정도예요. 문제는 보는 사람이 긴장한 다섯 살 아이들이라 분위기가 다소 어둡다는 거예요. 의뢰서가 모호했으니 제 탓도 있어요. 더 밝은 스케치를 두어 개 해 주시겠어요? 추가 작업비는 물론 드릴게요.
-        - 선 하나하나에 정성이 보여서 말씀드리기가 어렵네요. 제가 분위기를 훨씬 분명히 전했어야 했어요. 대기실의 아이가 무서워할까 봐 걱정되거든요. 캐릭터 자체는 사랑스러우니 그대로 두고, 더 밝은 색감의 참고 자료를 보내 드리면 어떨까요?
+        - 선 하나하나에 정성이 보여서 말씀드리기가 어렵네요. 대기실에서 아이들이 보고 무서워할까 봐 걱정돼요. 제가 원하는 분위기를 훨씬 분명히 전했어야 했어요. 캐릭터 자체는 사랑스러우니 그대로 두고, 더 밝은 색감의 참고 자료를 보내 드리면 어떨까요?
 
   - id: en-c1-work-project-is-canceled
     transfer_of: en-c1-work-promotion-went-elsewhere
@@ -167,14 +167,14 @@ situations:
         follow_up: What happens to my team?
     model_answers:
       - I do, but there's something I need to tell you first, and it isn't easy. The board has decided to cancel the project. We're pulling out of that market altogether, so it's no reflection on you or the team. Everyone's job is safe, and I want your technology at the heart of what we build next.
-      - That makes this even harder, and I'm so sorry. I'm afraid the project is being stopped, and I wanted you to hear it from me. It's a purely strategic decision, and you've delivered everything we asked for. Nobody is being let go, and once it's sunk in, let's talk about how we can reuse what you've built.
+      - That makes this even harder, and I'm so sorry. I'm afraid the project has been canceled, and I wanted you to hear it from me. It's a purely strategic decision, and you've delivered everything we asked for. Nobody is being let go, and once it's sunk in, let's talk about how we can reuse what you've built.
     translation:
       title: 8개월 만에 중단된 프로젝트
       prompt: 동료가 8개월간 이끈 프로젝트를 이사회가 중단했어요. 회사가 그 시장에서 철수하기 때문이에요. 일자리를 잃는 사람은 없고 기술은 재활용할 수 있어요. 결정을 알리고, 성과와는 무관함을 밝히고, 앞으로의 일을 설명하세요.
       opening_line: 마침 잘 오셨어요! 방금 시제품이 돌아가기 시작했어요. 보실래요?
       model_answers:
         - 보고 싶은데 먼저 할 말이 있어요. 쉽지 않은 얘기예요. 이사회가 프로젝트를 중단하기로 했어요. 그 시장에서 아예 철수하는 거라 팀이 뭘 잘못해서가 아니에요. 자리를 잃는 사람은 없고, 그 기술을 다음 제품의 핵심으로 삼고 싶어요.
-        - 그러니 더 말하기 어렵네요. 정말 미안해요. 프로젝트가 중단되는데, 제가 직접 전하고 싶었어요. 순전히 전략적인 결정이고, 맡은 일은 모두 훌륭히 해내셨어요. 회사를 나가야 하는 사람은 없어요. 마음이 좀 정리되면 만든 것을 어떻게 다시 쓸지 이야기해요.
+        - 그러니 더 말하기 어렵네요. 정말 미안해요. 프로젝트가 중단됐는데, 제가 직접 전하고 싶었어요. 순전히 전략적인 결정이고, 맡은 일은 모두 훌륭히 해내셨어요. 회사를 나가야 하는 사람은 없어요. 마음이 좀 정리되면 그동안 만든 기술을 어떻게 살릴지 이야기해요.
 
   - id: en-c1-work-colleagues-perfume
     transfer_of: en-c1-work-ceo-keynote-too-long

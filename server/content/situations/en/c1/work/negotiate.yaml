@@ -62,14 +62,14 @@ situations:
           - preferable|sensible|wiser|favour
         follow_up: Which would you choose?
     model_answers:
-      - I'd love to build it, but it's a month's work, so something has to give. We could keep the date, provided that we drop the blog and the gallery. Alternatively, we could launch as planned and add booking as a second phase, at a reduced rate. I'd recommend the latter, since nothing gets rushed.
+      - I'd love to build it, but it's a month's work, so something has to give. We could fit it in before launch, provided that we drop the blog and the gallery. Alternatively, we could launch as planned and add booking as a second phase, at a reduced rate. I'd recommend the latter, since nothing gets rushed.
       - It looks small from the outside, but it needs four weeks and we have three. If you can stretch the budget to cover an extra developer, I can commit to the original date. Failing that, I'd keep the price the same if we could push back the launch. Honestly, the second is the safer bet.
     translation:
       title: 기능은 추가, 기한은 그대로
       prompt: 출시 3주 전에 고객이 일정과 예산은 그대로 두고 예약 시스템을 추가해 달래요. 한 달은 걸리는 일이에요. 제약을 분명히 하고, 서로 다른 절충안 두 가지를 내고, 추천하는 쪽으로 이끄세요.
       opening_line: 기능 하나 더하는 것뿐이잖아요. 끼워 넣으실 수 있죠?
       model_answers:
-        - 저도 만들고 싶지만 한 달짜리 일이라 뭔가는 포기해야 합니다. 블로그와 갤러리를 뺀다면 날짜는 지킬 수 있어요. 아니면 예정대로 출시하고 예약은 할인된 비용으로 2단계에 추가하는 겁니다. 서두를 일이 없으니 후자를 권합니다.
+        - 저도 만들고 싶지만 한 달짜리 일이라 뭔가는 포기해야 합니다. 블로그와 갤러리를 뺀다면 출시 전에 넣을 수 있어요. 아니면 예정대로 출시하고 예약은 할인된 비용으로 2단계에 추가하는 겁니다. 무리하게 서두르지 않아도 되니 후자를 권합니다.
         - 겉보기엔 작아도 4주가 필요한데 저희에겐 3주뿐입니다. 개발자 한 명을 더 쓸 만큼 예산을 늘려 주시면 원래 날짜를 약속드릴 수 있어요. 그게 어려우면 출시를 미루는 대신 가격은 그대로 두겠습니다. 솔직히 두 번째가 더 안전합니다.
 
   - id: en-c1-work-lend-your-analyst
@@ -98,7 +98,7 @@ situations:
       opening_line: 대표님이 아끼는 프로젝트예요. 월요일부터 그레이스가 필요해요.
       model_answers:
         - 프로젝트가 잘되길 바라지만 그레이스가 완전히 빠지면 4월 감사가 위태로워요. 그달에는 완전히 복귀한다는 전제로 주 3일은 내드릴 수 있어요. 대신 저희 대시보드에 그 팀 디자이너의 도움을 좀 받고 싶어요. 괜찮으시겠어요?
-        - 감사를 앞두고 석 달은 불가능하고, 감사는 대표님께도 중요해요. 이렇게는 해 드릴 수 있어요. 초기 준비 기간 6주 동안은 전담으로 보내 드릴게요. 같은 기간 그 팀 디자이너를 빌리고 복귀 날짜를 문서로 남긴다는 조건으로요.
+        - 회계 감사를 앞두고 석 달은 불가능하고, 감사는 대표님께도 중요해요. 이렇게는 해 드릴 수 있어요. 초기 준비 기간 6주 동안은 전담으로 보내 드릴게요. 같은 기간 그 팀 디자이너를 빌리고 복귀 날짜를 문서로 남긴다는 조건으로요.
 
   - id: en-c1-work-exclusive-distribution
     transfer_of: en-c1-work-supplier-price-rise
@@ -120,14 +120,14 @@ situations:
         follow_up: What would you need from our side?
     model_answers:
       - We understand that you need to protect your investment. As it stands, however, we'd be locked in for five years with no guarantee of sales. We'd be prepared to grant exclusivity for two years, subject to a minimum annual order, and to extend it automatically if you exceed that figure.
-      - Exclusivity is certainly on the table, but the risk has to be shared. Suppose we began with two years and agreed on quarterly sales targets. As long as those are met, the market is yours alone, and we'd contribute to your launch campaign. If they aren't, we'd be free to appoint a second partner.
+      - Exclusivity is certainly on the table, but five years with no sales commitment leaves all the risk with us. Suppose we began with two years and agreed on quarterly sales targets. As long as those are met, the market is yours alone, and we'd contribute to your launch campaign. If they aren't, we'd be free to appoint a second partner.
     translation:
       title: 독점권을 달라는 유통사
       prompt: 유통사가 캐나다에서 우리 화장품을 5년간 독점 판매하겠다면서 판매량은 약속하지 않아요. 최소 주문량이 있다면 2년은 줄 수 있어요. 우려를 밝히고, 기간을 역제안하고, 조건을 붙이세요.
       opening_line: 귀사 브랜드에 크게 투자할 예정이라 5년 독점이 필요합니다.
       model_answers:
         - 투자하시는 만큼 안전장치가 필요하시다는 점은 이해합니다. 하지만 현재 안으로는 저희가 판매 보장 없이 5년간 묶이게 됩니다. 연간 최소 주문을 조건으로 2년 독점권을 드리고, 그 수치를 넘기시면 자동 연장할 용의가 있습니다.
-        - 독점권은 물론 논의할 수 있지만 위험은 나눠야 합니다. 2년으로 시작하고 분기별 판매 목표를 정한다고 해 보죠. 목표를 달성하시는 한 그 시장은 귀사에만 맡기고 출시 캠페인도 지원하겠습니다. 달성하지 못하면 저희가 두 번째 파트너를 지정할 수 있고요.
+        - 독점권은 물론 논의할 수 있지만 판매 약속 없이 5년이면 위험을 저희가 전부 떠안게 됩니다. 2년으로 시작하고 분기별 판매 목표를 정하면 어떻겠습니까? 목표를 달성하시는 한 그 시장은 귀사에만 맡기고 출시 캠페인도 지원하겠습니다. 달성하지 못하면 저희가 두 번째 파트너를 지정할 수 있고요.
 
   - id: en-c1-work-title-without-raise
     transfer_of: en-c1-work-more-scope-same-date
@@ -156,14 +156,14 @@ situations:
         follow_up: And what would you need between now and July?
     model_answers:
       - I'm definitely interested, and I understand that your hands are tied for now. Still, it's effectively two jobs. I'd be willing to start next month, provided that we agree in writing on a raise starting in July. In the meantime, I'd want the title to reflect the role, along with an extra week of vacation.
-      - I'd love to take it on, so let's look at what isn't frozen. If you can commit to a salary review in July, retroactive to my start date, I can live with the wait. What I'd need in return right away is a deputy for my current team, or both groups will end up shortchanged.
+      - I'd love to take it on, and I realize salaries are frozen for now. If you can commit to a raise in July, retroactive to the day I take over, I can live with the wait. What I'd need in return right away is a deputy for my current team, or both groups will end up shortchanged.
     translation:
       title: 일은 늘고 연봉은 그대로
       prompt: 이사님이 팀을 하나 더 맡아 달라는데 연봉은 7월까지 동결이에요. 관심은 있지만 대가 없이는 싫어요. 관심을 표하고, 연봉에 대한 약속을 받아 내고, 그때까지의 보상을 요청하세요.
       opening_line: 좋은 기회예요. 다만 지금 당장 연봉은 어떻게 해 줄 수가 없어요.
       model_answers:
         - 물론 관심이 있고 지금은 어쩔 수 없으시다는 것도 이해합니다. 그래도 사실상 두 사람 몫이에요. 7월부터 인상한다고 서면으로 합의해 주시면 다음 달에 시작하겠습니다. 그동안은 역할에 맞는 직함과 휴가 일주일을 더 받고 싶습니다.
-        - 꼭 맡고 싶으니 연봉 말고 조정할 수 있는 부분을 살펴보죠. 7월에 연봉을 재검토하고 시작 시점부터 소급해 주신다고 약속하시면 기다릴 수 있습니다. 대신 당장 필요한 건 지금 팀의 부팀장입니다. 아니면 두 팀 다 소홀해질 거예요.
+        - 꼭 맡고 싶고 지금은 연봉이 동결이라는 것도 압니다. 7월에 연봉을 올리고 팀을 맡은 날부터 소급해 주신다고 약속하시면 기다릴 수 있습니다. 대신 당장 필요한 건 지금 팀의 부팀장입니다. 아니면 두 팀 다 소홀해질 거예요.
 
   - id: en-c1-work-office-lease-renewal
     transfer_of: en-c1-work-lend-your-analyst
@@ -180,7 +180,7 @@ situations:
           - other building|offer|option
           - on time
           - unoccupied|elsewhere|floors|loyal
-        follow_up: Why should you pay less than the market rate?
+        follow_up: I could easily find another tenant at that price, you know.
       - label: { en: Propose terms on the rent, ko: 임대료 조건 제안하기 }
         phrases: [freeze|flat|rent-free, current rent|rate, two|three|four|five percent, unchanged|cap|reduction|hold]
         follow_up: What rent are you proposing?
@@ -200,5 +200,5 @@ situations:
       prompt: 건물주가 8퍼센트 인상에 5년 재계약을 원해요. 건물은 두 층이 비어 있고 우리 회사는 3년 뒤면 공간이 모자랄 수 있어요. 유리한 점을 활용하고, 임대료 조건을 제안하고, 중도에 나갈 수 있는 조건을 확보하세요.
       opening_line: 5년에 8퍼센트 인상이면 딱 시세입니다.
       model_answers:
-        - 두 층이 비어 있는 상황이라면 믿을 만한 임차인이 8퍼센트보다 더 값질 것 같은데요. 3년 뒤 해지 조항을 넣는다면 3퍼센트 인상에 5년 계약을 할 용의가 있습니다. 그리고 확장하게 되면 이 건물의 빈 공간부터 보겠습니다.
+        - 두 층이 비어 있는 상황이라면 믿을 만한 임차인이 8퍼센트보다 더 값질 것 같은데요. 3년 뒤에 해지할 수 있다는 조항을 넣는다면 3퍼센트 인상에 5년 계약을 할 용의가 있습니다. 그리고 확장하게 되면 이 건물의 빈 공간부터 보겠습니다.
         - 계속 있고 싶지만 다른 선택지도 있고, 저희는 6년간 제때 임대료를 냈습니다. 처음 2년은 현재 임대료를 유지해 주시면 그 뒤의 완만한 인상은 받아들일 수 있어요. 다만 장기 계약의 대가로, 공간이 모자라게 되면 전대할 권리가 필요합니다.

@@ -64,7 +64,7 @@ situations:
       opening_line: 토요일 밤 11시에 문자 했는데 월요일까지 답이 없더군요.
       model_answers:
         - 답을 기다리시게 해서 죄송합니다. 처음부터 분명히 말씀드렸어야 했습니다. 저희에게 정말 중요한 고객이시지만 저녁이나 주말에는 답을 드릴 수 없습니다. 보내 주신 내용은 다음 근무일 10시까지 답변드리고, 정말 급한 일은 당직 전화로 언제든 연락하실 수 있습니다.
-        - 고객님과의 일이 중요한 만큼 맑은 정신으로 답을 드리고 싶은데 밤 11시에는 그럴 수가 없습니다. 그래서 고객 업무는 근무 시간에만 하는 걸 원칙으로 하고 있으니 회사 메일을 이용해 주셨으면 합니다. 정말 급한 일이면 지원 데스크에서 몇 분 안에 제게 연락이 닿습니다.
+        - 고객님과의 일이 중요한 만큼 맑은 정신으로 답을 드리고 싶은데 밤 11시에는 그럴 수가 없습니다. 그래서 고객 업무는 근무 시간에만 하는 걸 원칙으로 하고 있으니 회사 메일을 이용해 주셨으면 합니다. 정말 급한 일이면 지원 데스크로 연락해 주세요. 몇 분 안에 제게 전달됩니다.
 
   - id: en-c1-work-reference-you-cannot-give
     title: A reference you can't give
@@ -76,7 +76,7 @@ situations:
     objectives:
       - label: { en: Respond warmly, ko: 따뜻하게 답하기 }
         phrases: [$gratitude, congratulations|delighted|exciting|rooting|luck, enjoyed working, pleased|wish|promotion]
-        follow_up: I thought you'd be pleased for me.
+        follow_up: It would be a big step up for me. Exciting, isn't it?
       - label: { en: Decline to give a reference, ko: 추천서 거절하기 }
         phrases:
           - vouch|briefly|firsthand
@@ -120,14 +120,14 @@ situations:
         follow_up: So what would it take to get your help?
     model_answers:
       - I've really enjoyed our chats, and I'm rooting for you. A full strategy review is what I do for a living, though, so it's not something I can take on as a favor. If you'd like to do it properly, I'll send you a proposal, and I do have a reduced rate for startups.
-      - I'm glad the advice has been useful, and the plan deserves more than a skim over coffee. This is where I have to draw the line, as it wouldn't be fair to my paying clients. Why don't we book a half-day session? And if the budget isn't there yet, no hard feelings at all.
+      - I've been glad to help so far, and the plan deserves more than a skim over coffee. I have to draw the line at more free advice, though, as it wouldn't be fair to my paying clients. Why don't we book a paid half-day session? And if the budget isn't there yet, no hard feelings at all.
     translation:
       title: 또 공짜 자문 요청
       prompt: 나는 마케팅 컨설턴트예요. 지인이 세 번이나 무료로 "커피 한잔" 자문을 받더니 이번엔 출시 전략 전체를 그냥 봐 달래요. 호의를 보이되 더 이상의 무보수 일에는 선을 긋고, 함께 일할 방법을 알려 주세요.
       opening_line: 30쪽밖에 안 돼요. 커피는 당연히 또 제가 살게요!
       model_answers:
         - 그동안 이야기 즐거웠고 응원하고 있어요. 다만 전략 전체를 검토하는 건 제 생업이라 그냥 해 드릴 수 있는 일이 아니에요. 제대로 해 보고 싶으시면 제안서를 보내 드릴게요. 스타트업에는 할인 요금도 있어요.
-        - 조언이 도움이 됐다니 기쁘고, 그 계획은 커피 마시며 대충 훑어보기엔 아까워요. 비용을 내는 고객들에게 공평하지 않으니 여기서는 선을 그어야겠어요. 반나절 자문을 잡는 건 어때요? 아직 예산이 없으셔도 전혀 서운하지 않아요.
+        - 그동안 도울 수 있어 좋았고, 그 계획은 커피 마시며 대충 훑어보기엔 아까워요. 다만 비용을 내는 고객들에게 공평하지 않으니 무료 조언은 여기까지만 할게요. 반나절 유료 자문을 잡는 건 어때요? 아직 예산이 없으셔도 전혀 서운하지 않아요.
 
   - id: en-c1-work-backdate-the-invoice
     transfer_of: en-c1-work-midnight-messages
@@ -156,15 +156,15 @@ situations:
           - next quarter
         follow_up: Is there any other way to get them their bonuses?
     model_answers:
-      - I know how hard your team worked, and missing by two days is painful. But changing the date isn't something I can do, and it would leave us both exposed in an audit. What I can do is write a note confirming the deal was essentially complete, so you can ask the director for an exception.
+      - I know how hard your team worked, and missing by two days is painful. But changing the date isn't something I can do, and it would leave us both exposed in an audit. What I can do is write a note confirming the deal was essentially complete in March, so you can ask the director for an exception.
       - I sympathize, and I'd help if there were any room for judgment. There isn't, I'm afraid, so it has to go in the books as April. It seems to me the real problem is the bonus rule, and I'd gladly come with you to management and make the case for your people.
     translation:
       title: 날짜만 바꿔 달라고요?
-      prompt: 회계팀에서 일해요. 친하게 지내는 영업 팀장이 분기 목표를 채우려고 4월 계약을 3월 날짜로 처리해 달래요. 부담을 이해한다고 하고, 훈계하지 않으면서 거절하고, 정당한 방법을 제안하세요.
+      prompt: 회계팀에서 일해요. 친하게 지내는 영업 팀장이 분기 목표를 채우려고 4월 계약을 3월 날짜로 처리해 달래요. 실적 압박을 이해한다고 말하고, 훈계하지 않으면서 거절하고, 정당한 방법을 제안하세요.
       opening_line: 이틀 차이예요. 여섯 명 보너스가 걸려 있어요. 누가 알겠어요?
       model_answers:
-        - 팀이 얼마나 애썼는지 알아요. 이틀 차이로 놓치다니 뼈아프죠. 하지만 날짜를 바꾸는 건 제가 할 수 없는 일이고 감사 때 우리 둘 다 위험해져요. 대신 계약이 사실상 마무리돼 있었다는 확인서를 써 드릴 테니 이사님께 예외를 요청해 보세요.
-        - 마음은 이해하고 재량의 여지가 있다면 도왔을 거예요. 안타깝게도 없어서 장부에는 4월로 올려야 해요. 진짜 문제는 보너스 규정인 것 같으니 경영진에게 같이 가서 팀원들 입장을 기꺼이 대변할게요.
+        - 팀이 얼마나 애썼는지 알아요. 이틀 차이로 놓치다니 뼈아프죠. 하지만 날짜를 바꾸는 건 제가 할 수 없는 일이고 감사 때 우리 둘 다 위험해져요. 대신 계약이 3월에 사실상 마무리돼 있었다는 확인서를 써 드릴 테니 이사님께 예외를 요청해 보세요.
+        - 마음은 이해하고 재량의 여지가 있다면 도왔을 거예요. 안타깝지만 그럴 수가 없어서 장부에는 4월로 올려야 해요. 진짜 문제는 보너스 규정인 것 같으니 경영진에게 같이 가서 팀원들 입장을 기꺼이 대변할게요.
 
   - id: en-c1-work-fishing-for-secrets
     transfer_of: en-c1-work-reference-you-cannot-give
@@ -186,7 +186,7 @@ situations:
           - confidential|confidence
           - not ... discuss|share|tell|hint|comment|nod|say|talk
           - liberty|sworn|disclose|reveal|secret
-        follow_up: Not even a hint?
+        follow_up: Come on, just give me a hint.
       - label: { en: Say what you can do, ko: 해 줄 수 있는 일 말하기 }
         phrases:
           - push|press|announce|announcement|raise
