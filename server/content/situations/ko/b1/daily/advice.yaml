@@ -105,14 +105,14 @@ situations:
         follow_up: 건강은 어떻게 챙겨야 돼?
     model_answers:
       - 먼저 동물 보호소에 가 봐. 데려오기 전에 사료랑 화장실을 사 두는 게 좋아. 예방 접종도 꼭 해야 돼.
-      - 나는 입양을 추천해. 모래하고 장난감은 미리 준비하고, 집에 오면 일주일 안에 동물 병원에서 검사를 받아 봐.
+      - 나는 보호소에서 입양하는 걸 추천해. 모래하고 장난감은 미리 준비하고, 데려오면 일주일 안에 동물 병원에서 검사를 받아 봐.
     translation:
       title: Thinking of getting a cat
       prompt: A close friend wants a cat. Advise on where to get one, what to prepare and how to look after its health. Use casual speech (반말).
       opening_line: I've decided to get a cat! What do I do first?
       model_answers:
         - Try an animal shelter first. It's best to buy food and a litter box beforehand. You must get it vaccinated too.
-        - I recommend adopting. Get litter and toys ready, and have it checked by a vet in the first week.
+        - I recommend adopting from a shelter. Get litter and toys ready, and have it checked by a vet in the first week.
 
   - id: ko-b1-daily-heating-bill
     transfer_of: ko-b1-daily-stiff-neck

@@ -48,14 +48,14 @@ situations:
         follow_up: 수리는 어떻게 하실 거예요?
     model_answers:
       - 정말 죄송합니다. 제가 주차하다가 차 뒷문을 조금 긁었어요. 바로 보험 회사에 연락해서 수리해 드릴게요.
-      - 옆 동에 사는 사람인데요, 후진하다가 부딪혀서 흠집을 냈어요. 죄송해요. 내려와서 확인해 주시면 수리비는 제가 다 낼게요.
+      - 옆 동에 사는 사람인데요, 후진하다가 부딪혀서 흠집을 냈어요. 죄송해요. 수리비는 제가 다 낼게요. 잠깐 내려와서 봐 주시겠어요?
     translation:
       title: A scratch in the car park
       prompt: You scratched a neighbour's car while parking. Phone to apologise, explain what happened and offer to arrange the repair.
       opening_line: Yes, the white car is mine. What's this about?
       model_answers:
         - I'm very sorry. I scratched your rear door a little while parking. I'll call my insurer right away and have it repaired.
-        - I live in the next block. I bumped your car while reversing and left a mark. I'm sorry. If you come and look, I'll pay for the whole repair.
+        - I live in the next block. I bumped your car while reversing and left a mark. I'm sorry. I'll pay for the whole repair. Could you come down and take a look?
 
   - id: ko-b1-daily-opened-parcel
     title: 잘못 뜯은 택배
@@ -131,7 +131,7 @@ situations:
         follow_up: 어디서 새는 거예요?
       - label: { en: Offer to put it right, ko: 책임질 방법 말하기 }
         phrases: [벽지, 도배, 수리, 비용, 닦다, 기사, 보상, 청소]
-        follow_up: 젖은 데는 어떡해요?
+        follow_up: 젖은 벽지는 어떡해요?
     model_answers:
       - 정말 죄송해요. 세탁기 호스가 빠진 걸 몰랐어요. 물은 방금 잠갔고요, 젖은 벽지는 제가 새로 해 드릴게요.
       - 놀라게 해 드려서 죄송합니다. 호스가 빠지는 바람에 물이 넘쳤어요. 지금 내려가서 닦아 드리고 수리 비용도 낼게요.
@@ -157,7 +157,7 @@ situations:
         follow_up: 연락이라도 주셨어야죠.
       - label: { en: Explain why, ko: 이유 설명하기 }
         phrases: [회의, 회사]
-        follow_up: 무슨 일이 있었어요?
+        follow_up: 무슨 일 있으세요?
       - label: { en: Offer a new time or a discount, ko: 새 약속이나 할인 제안하기 }
         phrases: [깎다, 할인, 내일, 가져다, 댁, 저녁, 싸게, 다시 만나다]
         follow_up: 그럼 자전거는 언제 받아요?

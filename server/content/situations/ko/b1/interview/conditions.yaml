@@ -7,17 +7,17 @@ situations:
     register: formal
     partner: 제조 회사 면접관
     prompt: 면접관이 울산 공장에서 일할 수 있는지 묻습니다. 숙소와 근무 기간에 대한 조건을 말하고, 가족이 함께 갈 가능성도 격식 있게 말하세요.
-    opening_line: 합격하면 울산에서 근무할 수도 있습니다. 괜찮으시겠습니까?
+    opening_line: 합격하면 울산에서 근무하게 될 수도 있습니다. 괜찮으시겠습니까?
     objectives:
       - label: { en: Give a condition about housing, ko: 숙소 조건 말하기 }
         phrases: [숙소, 기숙사, 집, 사택, 월세, 살 곳, 주택]
-        follow_up: 숙소와 관련해서 원하는 조건이 있습니까?
+        follow_up: 숙소와 관련해서 원하시는 조건이 있습니까?
       - label: { en: Say how long you could stay, ko: 기간 조건 말하기 }
         phrases: [$duration, 기간]
-        follow_up: 얼마 동안 근무할 수 있습니까?
+        follow_up: 얼마 동안 근무하실 수 있습니까?
       - label: { en: Say if family may come, ko: 가족이 갈 가능성 말하기 }
         phrases: [$family]
-        follow_up: 가족도 함께 갈 수 있습니까?
+        follow_up: 가시게 되면 가족도 함께 가십니까?
     model_answers:
       - 회사에서 숙소를 지원해 주신다면 갈 수 있습니다. 기간은 삼 년 정도면 괜찮습니다. 더 길어지면 가족이 함께 이사할 수도 있습니다.
       - 기숙사가 있으면 문제없습니다. 다만 아내는 직장 때문에 못 갈지도 모릅니다. 그래서 근무 기간이 이 년 이내라면 좋겠습니다.
@@ -35,17 +35,17 @@ situations:
     register: formal
     partner: 출판사 편집장
     prompt: 출판사 면접입니다. 마감을 못 지킬 것 같으면 어떻게 할지 격식 있게 답하세요. 누구에게 알릴지, 무엇부터 할지, 그래도 안 되면 어떻게 할지 말하세요.
-    opening_line: 마감이 내일인데 일이 반이나 남았다면 어떻게 하겠습니까?
+    opening_line: 마감이 내일인데 일이 반이나 남았다면 어떻게 하시겠습니까?
     objectives:
       - label: { en: Say who you would tell, ko: 알릴 사람 말하기 }
         phrases: [팀장, 편집장, 상사, 보고, 알리다, 말씀드리다]
-        follow_up: 누구에게 먼저 말하겠습니까?
+        follow_up: 누구에게 먼저 알리시겠습니까?
       - label: { en: Say what comes first, ko: 먼저 할 일 말하기 }
         phrases: [중요하다, 급하다, 우선, 순서, 부터]
-        follow_up: 무엇부터 하겠습니까?
+        follow_up: 무엇부터 하시겠습니까?
       - label: { en: Give a fallback, ko: 안 될 때의 방법 말하기 }
         phrases: [동료, 도움, 연장, 미루다, 야근, 조정, 부탁]
-        follow_up: 그래도 시간이 부족하면 어떻게 하겠습니까?
+        follow_up: 그래도 시간이 부족하면 어떻게 하시겠습니까?
     model_answers:
       - 그런 상황이라면 바로 편집장님께 보고하겠습니다. 그리고 중요한 원고부터 끝내겠습니다. 그래도 시간이 부족하면 동료에게 도움을 청하겠습니다.
       - 늦을 가능성이 보이면 먼저 팀장님께 알리겠습니다. 급한 부분을 우선 처리하고, 만약 다 못 하면 하루만 더 달라고 부탁드리겠습니다.
@@ -120,28 +120,28 @@ situations:
     icon: compass
     register: formal
     partner: 여행사 실장
-    prompt: 여행 가이드 면접입니다. 출발 시간에 손님 한 명이 안 오면 어떻게 할지 격식 있게 답하세요. 먼저 할 일, 다른 손님들을 챙길 방법, 끝내 못 찾을 때의 방법을 말하세요.
-    opening_line: 버스가 떠날 시간인데 한 분이 안 보입니다. 어떻게 하겠습니까?
+    prompt: 여행 가이드 면접입니다. 출발 시간에 손님 한 명이 안 오면 어떻게 할지 격식 있게 답하세요. 먼저 할 일, 다른 손님들을 챙길 방법, 끝내 못 찾았을 때 할 일을 말하세요.
+    opening_line: 버스가 떠날 시간인데 한 분이 안 보입니다. 어떻게 하시겠습니까?
     objectives:
       - label: { en: Say what you would do first, ko: 먼저 할 일 말하기 }
         phrases: [전화, 연락, 방송, 찾아보다, 찾다]
-        follow_up: 가장 먼저 무엇을 하겠습니까?
+        follow_up: 가장 먼저 무엇을 하시겠습니까?
       - label: { en: Look after the others, ko: 다른 손님 챙기기 }
         phrases: [다른 손님|분, 나머지, 버스, 양해, 기다리다, 그룹, 일행]
-        follow_up: 기다리는 다른 손님들은 어떻게 하겠습니까?
+        follow_up: 기다리는 다른 손님들은 어떻게 하시겠습니까?
       - label: { en: Give a last resort, ko: 못 찾을 때의 방법 말하기 }
         phrases: [경찰, 신고, 회사, 사무실, 남다, 안내소, 본사, 호텔]
-        follow_up: 끝내 못 찾으면 어떻게 하겠습니까?
+        follow_up: 끝내 못 찾으면 어떻게 하시겠습니까?
     model_answers:
       - 손님이 안 오시면 먼저 전화를 드리겠습니다. 다른 분들께는 양해를 구하겠습니다. 삼십 분이 지나도 못 찾으면 회사와 경찰에 알리겠습니다.
-      - 길을 잃으셨을지도 모르니 안내 방송부터 부탁하겠습니다. 나머지 손님은 버스에서 쉬시게 하고, 만약 계속 연락이 안 되면 신고하겠습니다.
+      - 길을 잃으셨을지도 모르니 안내 방송부터 부탁하겠습니다. 나머지 손님은 버스에서 쉬시게 하고, 만약 계속 연락이 안 되면 경찰에 신고하겠습니다.
     translation:
       title: If a tourist goes missing
       prompt: "At a tour guide interview, say formally what you would do if a guest did not turn up for departure: your first step, how you would look after the others, and your last resort."
       opening_line: The bus is due to leave and one guest is missing. What would you do?
       model_answers:
         - If a guest didn't come, I'd phone first and ask the others to bear with us. If I hadn't found them in half an hour, I'd tell the office and the police.
-        - They might be lost, so I'd ask for an announcement. I'd let the rest relax on the bus, and report it if I still couldn't reach them.
+        - They might be lost, so I'd ask for an announcement. I'd let the rest relax on the bus, and call the police if I still couldn't reach them.
 
   - id: ko-b1-interview-startup-grant
     transfer_of: ko-b1-interview-start-date-visa

@@ -14,7 +14,7 @@ situations:
         follow_up: 가장 중요한 한 가지는 무엇입니까?
       - label: { en: Give a reason, ko: 이유 말하기 }
         phrases: [$reason]
-        follow_up: 왜 그렇습니까?
+        follow_up: 왜 그렇게 생각하십니까?
       - label: { en: Give a hotel example, ko: 호텔에서의 예 들기 }
         phrases: [손님, 객실, 체크인, 짐, 호텔, 고객, 투숙객]
         follow_up: 호텔 업무를 예로 들어 설명해 주시겠습니까?
@@ -45,7 +45,7 @@ situations:
         follow_up: 이유가 무엇입니까?
       - label: { en: Mention the customer, ko: 고객에게 주는 영향 말하기 }
         phrases: [고객, 소비자, 신뢰, 반품]
-        follow_up: 고객 입장에서는 어떻습니까?
+        follow_up: 고객 입장에서는 어떨 것 같습니까?
     model_answers:
       - 저는 정확성이 더 중요하다고 생각합니다. 잘못 보내면 시간이 두 배로 들기 때문입니다. 고객도 실수가 없는 회사를 믿습니다.
       - 물류에서는 속도가 먼저라고 봅니다. 신선 식품은 하루만 늦어도 상하기 때문입니다. 배송이 늦으면 고객이 다시 주문하지 않을 것 같습니다.
@@ -76,14 +76,14 @@ situations:
         follow_up: 왜 그렇게 느꼈어요?
     model_answers:
       - 주문이 간단한 게 장점이라고 생각해요. 세 번만 누르면 끝나거든요. 그런데 영어 메뉴가 없어서 외국인에게는 좀 불편할 것 같아요.
-      - 사진이 커서 메뉴를 고르기 쉬운 것 같아요. 다만 검색은 아쉽다고 생각해요. 광고가 너무 많이 나오기 때문이에요.
+      - 사진이 커서 메뉴를 고르기 쉬운 것 같아요. 그런데 검색 기능은 좀 아쉬웠어요. 광고가 너무 많이 나오거든요.
     translation:
       title: What do you think of our app?
       prompt: You have a relaxed interview with the head of a delivery app. Give your opinion of its strengths and weaknesses, with reasons.
       opening_line: You've used our app, right? Honestly, how was it?
       model_answers:
         - I think simple ordering is its strength. It takes just three taps. But with no English menu, it's probably awkward for foreigners.
-        - The big photos make it easy to choose. I think search is a let-down, though, because it shows too many ads.
+        - The big photos make it easy to choose. The search was a bit of a let-down, though. It shows too many ads.
 
   - id: ko-b1-interview-good-teacher
     transfer_of: ko-b1-interview-good-service
@@ -96,7 +96,7 @@ situations:
     objectives:
       - label: { en: Name the key quality, ko: 필요한 것 말하기 }
         phrases: [선생님, 교사, 인내, 칭찬, 사랑, 재미, 기다리다]
-        follow_up: 무엇이 가장 필요합니까?
+        follow_up: 선생님에게 가장 필요한 것은 무엇입니까?
       - label: { en: Give a reason, ko: 이유 말하기 }
         phrases: [$reason]
         follow_up: 왜 그렇게 생각하십니까?
@@ -120,28 +120,28 @@ situations:
     icon: pricetag
     register: formal
     partner: 식품 회사 면접관
-    prompt: 식품 회사 면접입니다. 편의점 도시락에서 맛과 가격 중 무엇이 더 중요한지 격식 있게 말하세요. 이유를 대고, 주로 누가 사는지도 언급하세요.
-    opening_line: 도시락은 맛과 가격 중에 무엇으로 승부해야 한다고 봅니까?
+    prompt: 식품 회사 면접입니다. 편의점 도시락에서 맛과 가격 중 무엇이 더 중요한지 격식 있게 말하세요. 이유를 대고, 주로 누가 사는지도 말하세요.
+    opening_line: 도시락은 맛과 가격 중에 무엇이 더 중요하다고 보십니까?
     objectives:
       - label: { en: Choose one, ko: 하나 고르기 }
         phrases: [맛, 가격]
-        follow_up: 어느 쪽입니까?
+        follow_up: 하나만 고른다면 어느 쪽입니까?
       - label: { en: Give a reason, ko: 이유 말하기 }
         phrases: [$reason]
         follow_up: 그렇게 생각하는 이유는 무엇입니까?
       - label: { en: Say who buys them, ko: 구매자 언급하기 }
         phrases: [학생, 직장인, 회사원, 혼자, 젊다, 고객]
-        follow_up: 주로 누가 삽니까?
+        follow_up: 주로 어떤 고객이 산다고 보십니까?
     model_answers:
       - 저는 가격이 더 중요하다고 생각합니다. 도시락은 주로 학생들이 식비를 아끼려고 사기 때문입니다. 오천 원이 넘으면 안 팔릴 것 같습니다.
-      - 제 생각에는 맛이 먼저입니다. 직장인들은 조금 비싸도 맛있는 것을 고르기 때문입니다. 맛이 없으면 두 번 사지 않습니다.
+      - 제 생각에는 맛이 먼저입니다. 주요 고객인 직장인들은 조금 비싸도 맛있는 것을 고르기 때문입니다. 맛이 없으면 다시 사지 않습니다.
     translation:
       title: Taste or price
       prompt: At a food company interview, say formally whether taste or price matters more for convenience-store lunches. Give a reason and mention who buys them.
-      opening_line: Do you think our lunch boxes should compete on taste or on price?
+      opening_line: Which do you think matters more in a lunch box, taste or price?
       model_answers:
         - I think price matters more, because it's mostly students saving on meals who buy them. Above 5,000 won I doubt they'd sell.
-        - In my view taste comes first, because office workers choose what's tasty even if it costs a bit more. Nobody buys a bad one twice.
+        - In my view taste comes first, because office workers, the main customers, choose what's tasty even if it costs a bit more. Nobody buys a bad one twice.
 
   - id: ko-b1-interview-bookshop-future
     transfer_of: ko-b1-interview-our-app
@@ -163,7 +163,7 @@ situations:
         follow_up: 우리 가게에서는 어떤 행사를 해 보면 좋을까요?
     model_answers:
       - 동네 서점은 꼭 필요하다고 생각해요. 몰랐던 책을 우연히 만날 수 있거든요. 주말에 독서 모임을 열면 좋을 것 같아요.
-      - 저는 앞으로 더 필요할 것 같아요. 인터넷에서는 사람을 직접 만날 수 없기 때문이에요. 작가를 초대하는 행사도 하면 좋겠어요.
+      - 저는 앞으로 더 필요할 것 같아요. 인터넷에서는 사람을 직접 만날 수 없잖아요. 작가를 초대하는 행사도 하면 좋겠어요.
     translation:
       title: Do we still need bookshops?
       prompt: You are interviewing at a local bookshop. Say whether such shops are still needed and why, and suggest an event it could hold.

@@ -7,7 +7,7 @@ situations:
     register: polite
     partner: 초급반 학생
     prompt: 초급반 학생이 단어를 외워도 금방 잊어버린대요. 외우는 방법과 복습 시기를 조언하고, 도움이 되는 자료도 추천하세요.
-    opening_line: 하루에 백 개씩 외우는데 다음 날 다 잊어버려요.
+    opening_line: 단어를 하루에 백 개씩 외우는데 다음 날 다 잊어버려요.
     objectives:
       - label: { en: Advise how to learn words, ko: 외우는 방법 조언하기 }
         phrases: [문장, 예문, 소리, 카드, 쓰다, $number 개, 그림, 말하다, 조금씩]
@@ -24,7 +24,7 @@ situations:
     translation:
       title: Words won't stick
       prompt: A beginner keeps forgetting words. Advise how to learn them and when to review, and recommend a resource.
-      opening_line: I learn a hundred a day and forget them all by the next day.
+      opening_line: I learn a hundred words a day and forget them all by the next day.
       model_answers:
         - It's best to learn just twenty a day, in sentences. Review once before bed. Try easy webtoons too.
         - Don't just look; try reading aloud. Go over them the next morning to make them stick. I also recommend a flashcard app.
@@ -91,7 +91,7 @@ situations:
     icon: headset
     register: polite
     partner: 스터디 회원
-    prompt: 스터디 회원이 토픽 듣기 점수가 안 올라서 고민이에요. 들을 자료를 추천하고, 연습 방법과 시험장에서의 요령을 조언해 주세요.
+    prompt: 스터디 회원이 토픽 듣기 점수가 안 올라서 고민이래요. 들을 자료를 추천하고, 연습 방법과 시험장에서의 요령을 조언해 주세요.
     opening_line: 읽기는 괜찮은데 듣기는 너무 빨라서 못 따라가겠어요.
     objectives:
       - label: { en: Recommend what to listen to, ko: 들을 자료 추천하기 }
@@ -154,7 +154,7 @@ situations:
     objectives:
       - label: { en: Advise on sleep, ko: 잠에 대해 조언하기 }
         phrases: [자다, 잠, 밤새, 새우다, 밤샘, 눈 붙이다]
-        follow_up: 안 자면 안 돼?
+        follow_up: 하루쯤은 안 자도 괜찮지 않아?
       - label: { en: Say what to study, ko: 공부할 부분 말하기 }
         phrases: [중요하다, 요약, 필기, 노트, 기출, 강조, 틀리다, 핵심, 문제, 범위, 공부]
         follow_up: 그럼 어느 부분을 봐야 돼?
@@ -163,11 +163,11 @@ situations:
         follow_up: 아침은 굶어도 되지?
     model_answers:
       - 적어도 다섯 시간은 자는 게 좋아. 다 보려고 하지 말고 교수님이 강조한 부분만 봐. 아침도 꼭 먹어야 돼.
-      - 밤새우지 마. 시험 때 아무 생각도 안 나. 필기만 두 번 읽어 보고, 아침에는 바나나라도 먹는 게 좋아.
+      - 밤새우지 마. 잠을 안 자면 시험 때 아무 생각도 안 나. 필기만 두 번 읽어 보고, 아침에는 바나나라도 먹는 게 좋아.
     translation:
       title: Planning an all-nighter
       prompt: A close dorm friend plans to stay up all night for tomorrow's exam. Advise on sleep, what to study and breakfast. Use casual speech (반말).
       opening_line: I've bought three energy drinks. I'm going to get through the whole book tonight.
       model_answers:
         - You'd better sleep at least five hours. Don't try to cover it all, just what the professor stressed. And you must have breakfast.
-        - Don't stay up. Your mind goes blank in the exam. Read your notes twice, and eat at least a banana in the morning.
+        - Don't stay up. Without sleep, your mind goes blank in the exam. Read your notes twice, and eat at least a banana in the morning.

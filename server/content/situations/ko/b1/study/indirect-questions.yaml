@@ -11,10 +11,10 @@ situations:
     objectives:
       - label: { en: Confirm the length, ko: 분량 확인하기 }
         phrases: [다섯 쪽|장|페이지, 표지, 분량]
-        follow_up: 분량은 제대로 들었어요?
+        follow_up: 분량은 헷갈리는 거 없죠?
       - label: { en: Ask how to submit, ko: 제출 방법 묻기 }
         phrases: [제출, 이메일, 내다, 출력, 올리다]
-        follow_up: 내는 방법은 알아요?
+        follow_up: 어떻게 내는지는 알아요?
       - label: { en: Ask about English sources, ko: 영어 자료를 써도 되는지 묻기 }
         phrases: [영어]
         follow_up: 참고 자료에 대해서는 궁금한 거 없어요?
@@ -42,10 +42,10 @@ situations:
         follow_up: 기준은 이해하셨어요?
       - label: { en: Ask if foreigners can apply, ko: 외국인도 신청할 수 있는지 묻기 }
         phrases: [외국인, 유학생, 국적, 교환 학생]
-        follow_up: 자격에 대해 더 궁금한 점이 있으세요?
+        follow_up: 혹시 유학생이세요?
       - label: { en: Ask when results come out, ko: 결과 발표일 묻기 }
         phrases: [결과, 발표, 언제]
-        follow_up: 결과 발표에 대해서는 궁금한 점 없으세요?
+        follow_up: 결과가 언제 나오는지는 알고 계세요?
     model_answers:
       - 지난 학기 성적만 본다는 말씀이세요? 혹시 외국인도 신청할 수 있는지, 결과는 언제 나오는지 알 수 있을까요?
       - 평점이 삼 점 오 이상이면 되는 거죠? 제가 유학생인데 자격이 되는지 궁금해요. 발표가 언제인지도 알려 주시겠어요?
@@ -67,13 +67,13 @@ situations:
     objectives:
       - label: { en: Confirm the cancellation, ko: 휴강 확인하기 }
         phrases: [내일, 휴강]
-        follow_up: 휴강이 무슨 뜻인지 알죠?
+        follow_up: 바뀐 일정은 안 헷갈리죠?
       - label: { en: Ask about the room, ko: 강의실 묻기 }
         phrases: [강의실, 교실, 어디, 장소]
-        follow_up: 장소는 알아요?
+        follow_up: 보강하는 강의실은 알아요?
       - label: { en: Ask about attendance, ko: 출석 확인 여부 묻기 }
         phrases: [출석, 결석, 빠지다]
-        follow_up: 출석에 대해서는 궁금한 거 없어요?
+        follow_up: 토요일에 올 수 있어요? 다들 출석 때문에 걱정하더라고요.
     model_answers:
       - 내일은 수업이 없다는 뜻이죠? 혹시 보강을 어느 강의실에서 하는지 아세요? 그날 출석을 부르시는지도 궁금해요.
       - 내일 대신 토요일에 한다고요? 장소가 그대로인지 알려 줄 수 있어요? 못 가면 결석이 되는지도 알고 싶어요.
@@ -96,13 +96,13 @@ situations:
     objectives:
       - label: { en: Confirm the homework, ko: 숙제 확인하기 }
         phrases: [이름, 열 번]
-        follow_up: 숙제가 뭔지 아시겠지요?
+        follow_up: 숙제는 이해하셨죠?
       - label: { en: Ask where to buy a brush, ko: 붓 사는 곳 묻기 }
         phrases: [붓]
         follow_up: 붓은 아직 없으시죠?
       - label: { en: Ask about paper, ko: 종이에 대해 묻기 }
         phrases: [종이, 한지, 화선지, 신문지]
-        follow_up: 종이에 대해서는 궁금한 거 없으세요?
+        follow_up: 집에 연습할 종이는 있으세요?
     model_answers:
       - 제 이름을 열 번 쓰라는 말씀이시죠? 붓은 어디에서 살 수 있는지, 어떤 종이에 써야 하는지 여쭤봐도 될까요?
       - 이름만 연습하면 되는 거죠? 혹시 근처에 붓을 파는 가게가 있는지 아세요? 신문지에 써도 되는지도 궁금해요.
@@ -131,7 +131,7 @@ situations:
         follow_up: 급하게 필요하세요?
       - label: { en: Ask about the cost, ko: 비용 묻기 }
         phrases: [$price, 배송비, 수수료]
-        follow_up: 비용 안내는 필요 없으세요?
+        follow_up: 비용도 안내해 드릴까요?
     model_answers:
       - 제가 직접 안 가도 된다는 말씀이세요? 책이 오는 데 며칠 걸리는지, 비용이 드는지 알 수 있을까요?
       - 신청하면 여기에서 받는 게 맞죠? 과제 때문에 급한데 언제쯤 도착하는지 궁금해요. 혹시 무료인지도 알려 주시겠어요?
@@ -154,20 +154,20 @@ situations:
     objectives:
       - label: { en: Confirm the new place, ko: 바뀐 장소 확인하기 }
         phrases: [수원, 화성, 민속촌]
-        follow_up: 장소는 들으셨죠?
+        follow_up: 어디로 가는지 아시겠죠?
       - label: { en: Ask about lunch, ko: 점심이 나오는지 묻기 }
         phrases: [점심, 도시락, 식사]
-        follow_up: 점심에 대해서는 궁금한 거 없어요?
+        follow_up: 그날 점심 얘기는 들으셨어요?
       - label: { en: Ask when you get back, ko: 돌아오는 시간 묻기 }
         phrases: [돌아오다, 끝나다, 몇 시, 도착]
-        follow_up: 돌아오는 시간은 알고 있어요?
+        follow_up: 돌아오는 시간은 알고 계세요?
     model_answers:
       - 민속촌이 아니라 수원 화성에 간다는 말씀이죠? 점심이 나오는지, 학교에는 몇 시에 돌아오는지 알려 주시겠어요?
-      - 장소가 수원으로 바뀐 게 맞나요? 혹시 도시락을 싸 가야 하는지 궁금해요. 저녁에 일이 있는데 언제 끝나는지도 아세요?
+      - 장소가 수원으로 바뀐 게 맞나요? 혹시 도시락을 싸 가야 하는지 궁금해요. 저녁에 일이 있는데 몇 시에 돌아오는지도 알 수 있을까요?
     translation:
       title: The field trip notice
       prompt: The language school says the field trip venue has changed. Confirm the new place, and politely ask whether lunch is provided and when you get back.
       opening_line: Friday's trip is to Suwon Hwaseong instead of the folk village.
       model_answers:
         - You mean we're going to Suwon Hwaseong, not the folk village? Could you tell me if lunch is provided and when we get back?
-        - It's changed to Suwon, is that right? I was wondering if I need a packed lunch. I have plans that evening, so do you know when it ends?
+        - It's changed to Suwon, is that right? I was wondering if I need a packed lunch. I have plans that evening, so could you tell me what time we get back?

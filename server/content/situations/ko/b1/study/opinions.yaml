@@ -48,14 +48,14 @@ situations:
         follow_up: 준비는 얼마나 걸릴까요?
     model_answers:
       - 저는 보고서가 낫다고 생각해요. 관심 있는 주제를 깊이 공부할 수 있기 때문이에요. 기간은 삼 주쯤 필요할 것 같아요.
-      - 제 생각에는 시험이 더 공평해요. 모두 같은 조건에서 문제를 풀거든요. 범위만 알려 주시면 열흘이면 충분할 것 같아요.
+      - 제 생각에는 시험이 더 공평해요. 모두 같은 조건에서 문제를 풀거든요. 준비 기간은 열흘이면 충분할 것 같아요.
     translation:
       title: Exam or essay?
       prompt: Your professor asks whether the final should be an exam or an essay. Give your opinion and a reason, and say how long you would need.
       opening_line: For the final, would you prefer an exam or an essay?
       model_answers:
         - I think an essay is better, because we can study a topic we like in depth. We'd probably need about three weeks.
-        - In my view an exam is fairer. Everyone works under the same conditions. If you tell us what it covers, ten days should do.
+        - In my view an exam is fairer. Everyone works under the same conditions. Ten days should be enough to prepare.
 
   - id: ko-b1-study-cafe-study
     title: 카페에서 공부하기
@@ -105,14 +105,14 @@ situations:
         follow_up: 부모는 무엇을 해야 합니까?
     model_answers:
       - 저는 초등학생에게도 스마트폰이 필요하다고 생각합니다. 위험할 때 바로 연락할 수 있기 때문입니다. 대신 부모가 사용 시간을 정해 줘야 합니다.
-      - 저는 반대합니다. 어릴 때부터 화면을 오래 보면 집중력이 떨어지기 때문입니다. 부모가 아이와 함께 노는 시간을 늘려야 한다고 봅니다.
+      - 저는 초등학생의 스마트폰 사용에 반대합니다. 어릴 때부터 화면을 오래 보면 집중력이 떨어지기 때문입니다. 부모가 아이와 함께 노는 시간을 늘려야 한다고 봅니다.
     translation:
       title: Children and smartphones
       prompt: The class debate is on whether primary pupils need smartphones. Formally give your position and a reason, and say what parents should do.
       opening_line: Next speaker, please state your position.
       model_answers:
         - I think primary pupils need smartphones, because they can call at once in an emergency. But parents must set time limits.
-        - I am against it, because long screen time from an early age harms concentration. I believe parents should play with their children more.
+        - I am against primary pupils using smartphones, because long screen time from an early age harms concentration. I believe parents should play with their children more.
 
   - id: ko-b1-study-festival-budget
     transfer_of: ko-b1-study-exam-or-essay
@@ -121,7 +121,7 @@ situations:
     register: polite
     partner: 학생회 임원
     prompt: 학생회가 축제 예산의 절반으로 유명 가수를 부르려고 해요. 의견과 이유를 말하고, 남은 예산을 어디에 쓰면 좋을지도 말하세요.
-    opening_line: 설문 조사 중인데요, 축제에 유명 가수를 부르는 거 어떠세요?
+    opening_line: 설문 조사 중인데요, 축제 예산의 절반으로 유명 가수를 부르는 거 어떠세요?
     objectives:
       - label: { en: Give your view, ko: 의견 말하기 }
         phrases: [가수, 찬성, 반대, 연예인]
@@ -131,16 +131,16 @@ situations:
         follow_up: 이유도 말씀해 주실래요?
       - label: { en: Say how to use the rest, ko: 남은 예산 쓸 곳 말하기 }
         phrases: [동아리, 음식, 부스, 안전, 장학금, 남다, 나머지, 청소]
-        follow_up: 남은 돈은 어디에 쓸까요?
+        follow_up: 가수를 부른다면 남은 예산은 어디에 쓰는 게 좋을까요?
     model_answers:
-      - 가수를 부르는 데 예산의 절반을 쓰는 건 아깝다고 생각해요. 축제의 주인공은 학생이기 때문이에요. 남은 예산은 동아리 공연에 쓰면 좋겠어요.
+      - 가수를 부르는 데 예산의 절반을 쓰는 건 아깝다고 생각해요. 축제의 주인공은 학생이잖아요. 그래도 부른다면 남은 예산은 동아리 공연에 쓰면 좋겠어요.
       - 저는 찬성이에요. 콘서트는 비싸서 평소에 못 가거든요. 사람이 많이 올 테니까 나머지는 안전 관리에 써야 할 것 같아요.
     translation:
       title: A star for the festival?
       prompt: The student council wants to spend half the festival budget on a famous singer. Give your opinion and a reason, and say how the rest should be used.
-      opening_line: We're doing a survey. How do you feel about booking a star for the festival?
+      opening_line: We're doing a survey. How do you feel about spending half the festival budget on a famous singer?
       model_answers:
-        - I think it's a waste to spend half the budget on a singer, because the festival is about the students. I'd like the rest of the budget to go to performances by student clubs.
+        - I think it's a waste to spend half the budget on a singer, because the festival is about the students. If you do book one, I'd like the rest of the budget to go to performances by student clubs.
         - I'm for it. Concerts are usually too expensive for us to go to. It'll be crowded, so the rest should probably go on safety.
 
   - id: ko-b1-study-paper-or-tablet
@@ -150,7 +150,7 @@ situations:
     register: casual
     partner: 스터디 친구
     prompt: 친한 스터디 친구가 종이 교재와 태블릿 중에서 고민해요. 공부에 어느 쪽이 나은지 의견과 이유를 반말로 말하고, 비용에 대한 생각도 말하세요.
-    opening_line: 다들 태블릿으로 공부하던데, 넌 뭐가 낫다고 생각해?
+    opening_line: 다들 태블릿으로 공부하던데, 넌 종이책이랑 태블릿 중에 뭐가 나은 것 같아?
     objectives:
       - label: { en: Choose one, ko: 하나 고르기 }
         phrases: [종이, 태블릿, 아이패드]
@@ -167,7 +167,7 @@ situations:
     translation:
       title: Paper or tablet?
       prompt: A close study partner is torn between paper books and a tablet. Say which is better for studying and why, and comment on the cost. Use casual speech (반말).
-      opening_line: Everyone studies on a tablet. Which do you think is better?
+      opening_line: Everyone studies on a tablet. Which do you think is better, paper books or a tablet?
       model_answers:
         - I think paper is better. On a tablet I keep playing videos. And second-hand books are much cheaper.
         - I'd say a tablet. You don't have to carry heavy books. It's expensive at first, but I think it pays off over time.

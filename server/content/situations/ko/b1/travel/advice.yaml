@@ -7,7 +7,7 @@ situations:
     register: polite
     partner: 게스트하우스 손님
     prompt: 같은 숙소의 손님이 내일 오후에 샌들을 신고 설악산에 가겠다고 해요. 어제 다녀온 사람으로서 신발, 출발 시간, 챙길 물건에 대해 조언해 주세요.
-    opening_line: 점심 먹고 이 샌들 신고 올라가려고요. 괜찮겠죠?
+    opening_line: 내일 점심 먹고 설악산에 가려고요. 이 샌들 신고 가도 괜찮겠죠?
     objectives:
       - label: { en: Advise on shoes, ko: 신발 조언하기 }
         phrases: [등산화, 운동화, 신발, 샌들, 트레킹화]
@@ -24,7 +24,7 @@ situations:
     translation:
       title: New to Seoraksan
       prompt: A guest at your hostel plans to climb Seoraksan tomorrow afternoon in sandals. You went yesterday. Advise them on shoes, when to leave and what to take.
-      opening_line: I'm going up after lunch in these sandals. That'll be fine, right?
+      opening_line: I'm going up Seoraksan after lunch tomorrow. These sandals will be fine, right?
       model_answers:
         - It's rocky, so you'd better wear trainers. It gets dark quickly up there, so leave early, and be sure to take water.
         - Sandals are dangerous, so rent some hiking boots. Morning is better than afternoon. The top is cold, so take a jacket too.
@@ -48,14 +48,14 @@ situations:
         follow_up: 차를 빌리는 게 나을까?
     model_answers:
       - 광안리는 야경이 예쁘니까 밤에 꼭 가 봐. 돼지국밥도 먹어 보고. 주말에는 길이 막히니까 지하철을 타는 게 좋아.
-      - 나는 감천 문화 마을을 추천해. 점심으로는 밀면이 먹을 만해. 주차가 힘드니까 차는 빌리지 말고 버스로 다녀.
+      - 나는 감천 문화 마을을 추천해. 점심으로는 밀면을 먹어 봐. 주차가 힘드니까 차는 빌리지 말고 버스로 다녀.
     translation:
       title: Tips for Busan
       prompt: A close friend is going to Busan for the first time. Recommend a place and a dish, and advise on getting around. Use casual speech (반말).
       opening_line: I'm off to Busan this weekend and I don't know a thing about it. Help me out.
       model_answers:
         - Gwangalli is lovely at night, so make sure you go after dark. Try the pork and rice soup too. The traffic's bad at weekends, so it's best to take the subway.
-        - I recommend Gamcheon Culture Village. Milmyeon is worth trying for lunch. Parking is hard, so skip the car and go by bus.
+        - I recommend Gamcheon Culture Village. Try milmyeon for lunch. Parking is hard, so skip the car and go by bus.
 
   - id: ko-b1-travel-jet-lag
     title: 시차 적응 요령
@@ -73,17 +73,17 @@ situations:
         follow_up: 커피는 마셔도 돼요?
       - label: { en: Suggest a first-day activity, ko: 첫날 할 일 추천하기 }
         phrases: [산책, 햇빛, 햇볕, 걷다, 구경, 운동, 밖, 돌아다니, 관광, 활동, 나가다]
-        follow_up: 낮에는 뭘 하죠?
+        follow_up: 첫날 낮에는 뭘 하면 좋을까요?
     model_answers:
       - 피곤해도 밤까지 기다렸다가 자는 게 좋아요. 커피 대신 물을 많이 드시고, 낮에는 햇볕을 쬐면서 산책해 보세요.
-      - 지금 비행기에서 좀 자 두세요. 술은 안 마시는 게 나아요. 도착한 날에는 호텔에만 있지 말고 가볍게 시내를 구경하세요.
+      - 도착해서 바로 자지 말고 지금 비행기에서 좀 자 두세요. 술은 안 마시는 게 나아요. 첫날에는 호텔에만 있지 말고 가볍게 시내를 구경하세요.
     translation:
       title: Beating jet lag
       prompt: The passenger beside you is on their first long-haul flight and worried about jet lag. Advise them when to sleep, what to drink and what to do on arrival day.
       opening_line: It'll be morning when we land. Can I go straight to bed at the hotel?
       model_answers:
         - Even if you're tired, it's best to wait until night to sleep. Drink lots of water instead of coffee, and take a walk in the sun.
-        - Get some sleep now, on the plane. Better not to drink alcohol. On the first day, don't stay in the hotel; do some easy sightseeing.
+        - Don't go straight to bed when you arrive; get some sleep now, on the plane. Better not to drink alcohol. On the first day, don't stay in the hotel; do some easy sightseeing.
 
   - id: ko-b1-travel-mud-festival
     transfer_of: ko-b1-travel-seorak-first-hike
@@ -92,7 +92,7 @@ situations:
     register: polite
     partner: 기차에서 만난 여행자
     prompt: 기차에서 만난 여행자가 새 흰옷을 입고 보령 머드 축제에 가요. 작년에 가 본 경험을 살려 옷차림, 휴대폰 보관, 햇볕 대비에 대해 조언해 주세요.
-    opening_line: 사진 찍으려고 흰옷을 새로 샀어요. 또 뭘 준비하면 돼요?
+    opening_line: 머드 축제에서 사진 찍으려고 흰옷을 새로 샀어요. 또 뭘 준비하면 돼요?
     objectives:
       - label: { en: Advise on clothes, ko: 옷차림 조언하기 }
         phrases: [$clothes, 흰옷, 수영복, 입다]
@@ -109,7 +109,7 @@ situations:
     translation:
       title: Ready for the mud festival
       prompt: A traveller on your train is going to the Boryeong Mud Festival in new white clothes. You went last year. Advise on clothes, keeping a phone safe and sun protection.
-      opening_line: I bought white clothes for the photos. What else do I need?
+      opening_line: I bought new white clothes for photos at the mud festival. What else do I need?
       model_answers:
         - Mud is hard to wash out, so it's best to wear old clothes. Put your phone in a waterproof pouch, and wear sunscreen as the sun is strong.
         - Don't wear white. I ruined an outfit last year. Better to leave your phone in a locker, and you need a hat as there's no shade.
@@ -121,7 +121,7 @@ situations:
     register: casual
     partner: 대학 동기
     prompt: 친한 대학 동기가 무릎이 안 좋은 부모님과 여행을 가려고 해요. 여행지와 숙소를 추천하고, 일정을 어떻게 짜면 좋을지 반말로 조언해 주세요.
-    opening_line: 하루에 다섯 군데쯤 돌까 하는데, 어디로 모시고 가지?
+    opening_line: 부모님 모시고 여행 가려는데 어디가 좋을까? 하루에 다섯 군데쯤 돌까 해.
     objectives:
       - label: { en: Recommend a destination, ko: 여행지 추천하기 }
         phrases: [$city, 온천, 바다, 섬, 공원, 휴양]
@@ -134,14 +134,14 @@ situations:
         follow_up: 다섯 군데는 너무 많아?
     model_answers:
       - 경주는 길이 평평해서 부모님 모시고 가 볼 만해. 숙소는 침대가 있는 호텔로 하고, 하루에 두 군데만 가는 게 좋겠어.
-      - 무릎이 안 좋으시면 온천이 어때? 식당이 같이 있는 리조트를 예약해 봐. 일정은 너무 많이 잡지 말고 천천히 다녀.
+      - 부모님 무릎이 안 좋으시니까 온천은 어때? 식당이 같이 있는 리조트를 예약해 봐. 일정은 너무 많이 잡지 말고 천천히 다녀.
     translation:
       title: A trip with the parents
       prompt: A close university friend wants to travel with parents who have bad knees. Recommend a destination and a place to stay, and advise on the schedule. Use casual speech (반말).
-      opening_line: I'm thinking five sights a day. Where should I take them?
+      opening_line: I'm taking my parents on a trip. Where should we go? I'm thinking about five sights a day.
       model_answers:
         - Gyeongju is flat, so it's a good place to take your parents. Pick a hotel with Western-style beds, and I'd stick to two places a day.
-        - If their knees are bad, how about a hot spring? Try a resort with its own restaurant. Don't plan too much, and take it slowly.
+        - Since your parents have bad knees, how about a hot spring? Try a resort with its own restaurant. Don't plan too much, and take it slowly.
 
   - id: ko-b1-travel-seasick
     transfer_of: ko-b1-travel-jet-lag

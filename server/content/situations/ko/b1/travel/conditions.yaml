@@ -11,7 +11,7 @@ situations:
     objectives:
       - label: { en: Plan for the flight going ahead, ko: 비행기가 뜰 때의 계획 말하기 }
         phrases: [뜨다, 공항, 예정대로, 출발, 안 오다, 그냥 가다, 타다]
-        follow_up: 비행기가 뜨면 어떻게 해?
+        follow_up: 비행기가 뜨면 그냥 타고 갈 거야?
       - label: { en: Plan for a cancellation, ko: 취소될 때의 계획 말하기 }
         phrases: [취소, 결항, 숙소, 호텔, 하루 더, 못 가다, 안 뜨다]
         follow_up: 취소되면 어디서 자?
@@ -20,14 +20,14 @@ situations:
         follow_up: 출근은 어떡하지?
     model_answers:
       - 비행기가 뜨면 예정대로 가고, 취소되면 이 숙소에서 하루 더 자자. 출근을 못 할 수도 있으니까 회사에는 미리 연락해 두자.
-      - 태풍이 안 올지도 모르니까 일단 공항에 가 보자. 만약 결항되면 근처 호텔을 잡고, 회사에는 휴가를 하루 더 내면 돼.
+      - 태풍이 안 올지도 모르니까 일단 공항에 가서 비행기가 뜨면 타자. 만약 취소되면 근처 호텔을 잡고, 회사에는 휴가를 하루 더 내면 돼.
     translation:
       title: If the typhoon comes
       prompt: You are on Jeju with a close friend and a typhoon may arrive tomorrow. Say what to do if the flight leaves, what to do if it is cancelled, and what to do about work. Use casual speech (반말).
       opening_line: Seen the news? What if we can't get back to Seoul tomorrow?
       model_answers:
         - If the flight leaves, we'll go as planned, and if it's cancelled let's stay here another night. We might miss work, so let's warn the office.
-        - The typhoon might miss us, so let's go to the airport anyway. If it's cancelled we'll get a hotel nearby and take another day off.
+        - The typhoon might miss us, so let's go to the airport and take the flight if it leaves. If it's cancelled we'll get a hotel nearby and take another day off.
 
   - id: ko-b1-travel-late-check-in
     title: 늦을지도 몰라요
@@ -76,14 +76,14 @@ situations:
         follow_up: 취소하시면 수수료가 있는데 괜찮으세요?
     model_answers:
       - 친구가 일이 생겨서 못 갈 수도 있어요. 전날까지 무료로 취소할 수 있고 영어 안내도 있으면 지금 예약할게요.
-      - 영어로 안내해 주는 가이드가 있다면 가고 싶어요. 그런데 친구가 못 올지도 몰라서요. 그럴 경우에 환불이 되면 두 명으로 할게요.
+      - 영어로 안내해 주는 가이드가 있다면 가고 싶어요. 그런데 친구가 못 올지도 몰라서요. 그럴 경우에 무료로 취소할 수 있으면 두 명 예약할게요.
     translation:
       title: To book or not to book
       prompt: You like the Nami Island tour, but your friend might not make it. Say so, and offer to book provided there is an English-speaking guide and free cancellation.
       opening_line: Shall I book two places on Saturday's Nami Island tour?
       model_answers:
         - Something's come up and my friend may not be able to go. If I can cancel for free until the day before and there's an English-speaking guide, I'll book now.
-        - I'd like to go if there's an English-speaking guide. But my friend might not come. If I can get a refund in that case, I'll book for two.
+        - I'd like to go if there's an English-speaking guide. But my friend might not come. If I can cancel for free in that case, I'll book for two.
 
   - id: ko-b1-travel-sunrise-clouds
     transfer_of: ko-b1-travel-typhoon-plan
@@ -105,14 +105,14 @@ situations:
         follow_up: 내가 못 일어나면 어떡해?
     model_answers:
       - 날씨가 맑으면 여섯 시에 바닷가로 나가자. 흐리면 푹 자고 순두부나 먹으러 가고. 네가 못 일어나면 내가 깨워 줄게.
-      - 구름이 많으면 못 볼 수도 있어. 그럼 카페에 가자. 날씨가 좋은데 네가 안 일어나면 나 혼자 일출 보러 갈 거야.
+      - 날씨가 좋으면 일출 보러 가자. 구름이 많으면 못 볼 수도 있으니까 그냥 카페에 가고. 네가 안 일어나면 나 혼자 갈 거야.
     translation:
       title: Will we see the sunrise?
       prompt: You are in Jeongdongjin with a younger cousin and tomorrow's weather is uncertain. Give a plan for clear skies, one for clouds, and one for your cousin not waking up. Use casual speech (반말).
       opening_line: Will we see the sunrise tomorrow? I don't think I'll be able to get up.
       model_answers:
         - If it's clear, let's go to the beach at six. If it's cloudy, we'll sleep in and go for soft tofu. If you can't get up, I'll wake you.
-        - If it's cloudy we may not see it. Then let's go to a café. If it's fine and you don't get up, I'm going to see the sunrise alone.
+        - If it's fine, let's go and see the sunrise. If it's cloudy we may not see it, so we'll just go to a café. If you don't get up, I'm going on my own.
 
   - id: ko-b1-travel-tight-connection
     transfer_of: ko-b1-travel-late-check-in
@@ -154,20 +154,20 @@ situations:
     objectives:
       - label: { en: Say you may stay longer, ko: 더 머물 가능성 말하기 }
         phrases: [더 있다|머물다|묵다|지내다|자다, 연장, 이틀, 며칠]
-        follow_up: 일정이 바뀌셨어요?
+        follow_up: 혹시 더 계실 생각도 있으세요?
       - label: { en: Give a condition about the room, ko: 방 조건 말하기 }
         phrases: [방, 바다, 전망]
-        follow_up: 방은 옮겨도 괜찮아요?
+        follow_up: 더 계시게 되면 방을 옮겨도 괜찮으세요?
       - label: { en: Give a condition about the price, ko: 가격 조건 말하기 }
         phrases: [$price, 깎다, 숙박비]
         follow_up: 주말에는 만 원 더 비싼데 괜찮으세요?
     model_answers:
       - 통영이 너무 좋아서 이틀 더 있을지도 몰라요. 지금 방을 계속 쓸 수 있고 가격도 같으면 연장할게요.
-      - 며칠 더 묵을 수도 있어요. 바다가 보이는 방이 있다면 좋겠어요. 숙박비를 조금 깎아 주시면 오늘 바로 결정할게요.
+      - 며칠 더 묵을 수도 있어요. 바다가 보이는 방이 있다면 그 방으로 옮기고 싶어요. 숙박비를 조금 깎아 주시면 오늘 바로 결정할게요.
     translation:
       title: Staying a little longer
       prompt: You love Tongyeong and might stay on. Tell the guesthouse owner, and give one condition about the room and one about the price.
       opening_line: You're leaving tomorrow, right? Can I take the next booking?
       model_answers:
         - I like Tongyeong so much I might stay two more days. If I can keep this room at the same price, I'll extend.
-        - I may stay a few more days. It would be nice if you had a sea-view room. If you take a bit off the rate, I'll decide today.
+        - I may stay a few more days. If you have a sea-view room, I'd like to move there. If you take a bit off the rate, I'll decide today.

@@ -17,7 +17,7 @@ situations:
         follow_up: 타는 곳은 알고 계세요?
       - label: { en: Ask about the arrival, ko: 도착 시간 묻기 }
         phrases: [도착]
-        follow_up: 도착 시간 안내도 필요하세요?
+        follow_up: 도착 시간도 확인해 드릴까요?
     model_answers:
       - 여수행 기차가 이십 분 늦는 게 맞죠? 어디에서 타는지, 그리고 여수에 몇 시에 도착하는지 알 수 있을까요?
       - 방송을 잘 못 들었는데 여수 가는 열차가 지연된 게 맞나요? 혹시 승강장도 바뀌었는지, 도착은 언제인지 궁금해요.
@@ -39,7 +39,7 @@ situations:
     objectives:
       - label: { en: Confirm the closing time, ko: 문 닫는 시간 확인하기 }
         phrases: [열 시, 잠그다, 닫다, 잠기다]
-        follow_up: 문 닫는 시간은 들으셨죠?
+        follow_up: 문 닫는 시간은 괜찮으시겠어요?
       - label: { en: Ask about coming in late, ko: 늦게 들어올 방법 묻기 }
         phrases: [늦다, 늦게, 열쇠, 비밀번호, 이후]
         follow_up: 혹시 오늘 늦게 들어오세요?
@@ -67,23 +67,23 @@ situations:
     objectives:
       - label: { en: Confirm where to collect it, ko: 받는 곳 확인하기 }
         phrases: [공항, 출국]
-        follow_up: 어디서 받는지 이해하셨어요?
+        follow_up: 받으시는 곳을 다시 말씀드릴까요?
       - label: { en: Ask about documents, ko: 필요한 서류 묻기 }
         phrases: [서류, 영수증, 여권, 필요, 준비]
         follow_up: 필요한 서류는 알고 계세요?
       - label: { en: Ask about the amount, ko: 금액 묻기 }
         phrases: [얼마, 금액, 퍼센트]
-        follow_up: 환급 금액은 궁금하지 않으세요?
+        follow_up: 환급 금액도 확인해 드릴까요?
     model_answers:
       - 여기가 아니라 공항에서 받는다는 말씀이죠? 어떤 서류가 필요한지, 얼마를 돌려받을 수 있는지 알려 주시겠어요?
-      - 출국할 때 신청하는 게 맞나요? 혹시 영수증만 있으면 되는지 궁금해요. 환급 금액이 얼마인지도 알 수 있을까요?
+      - 출국할 때 공항에서 받는 게 맞나요? 혹시 영수증만 있으면 되는지 궁금해요. 환급 금액이 얼마인지도 알 수 있을까요?
     translation:
       title: Getting a tax refund
       prompt: You bought cosmetics and the assistant explained the tax refund quickly. Confirm that you get it at the airport, and politely ask about documents and the amount.
       opening_line: You can collect the refund at the airport when you leave.
       model_answers:
         - You mean I get it at the airport, not here? Could you tell me which documents I need and how much I'll get back?
-        - I apply when I leave the country, is that right? I was wondering if the receipt is all I need. Could you also tell me how much the refund is?
+        - I collect it at the airport when I leave the country, is that right? I was wondering if the receipt is all I need. Could you also tell me how much the refund is?
 
   - id: ko-b1-travel-village-last-bus
     transfer_of: ko-b1-travel-platform-change
@@ -96,7 +96,7 @@ situations:
     objectives:
       - label: { en: Confirm there is no bus, ko: 버스가 없는지 확인하기 }
         phrases: [버스, 막차, 끊기다]
-        follow_up: 내 말이 무슨 뜻인지 알겠어요?
+        follow_up: 계속 기다리려고요? 버스 끊겼다니까요.
       - label: { en: Ask about a taxi, ko: 택시를 부를 수 있는지 묻기 }
         phrases: [택시]
         follow_up: 읍내까지 어떻게 가려고요?
@@ -125,7 +125,7 @@ situations:
     objectives:
       - label: { en: Confirm the fire rule, ko: 모닥불 규칙 확인하기 }
         phrases: [불, 아홉 시, 끄다, 모닥불]
-        follow_up: 규칙은 이해하셨죠?
+        follow_up: 불 끄는 시간은 아시겠죠?
       - label: { en: Ask where the showers are, ko: 샤워장 위치 묻기 }
         phrases: [샤워, 씻다]
         follow_up: 샤워장 위치는 아세요?
@@ -134,14 +134,14 @@ situations:
         follow_up: 쓰레기 버리는 방법은 아세요?
     model_answers:
       - 아홉 시가 되면 불을 꺼야 한다는 말씀이죠? 그리고 샤워장이 어디인지, 쓰레기는 어떻게 버리는지 알려 주시겠어요?
-      - 불은 아홉 시까지 맞지요? 처음 와서 그러는데 씻는 곳이 어디에 있는지 궁금해요. 혹시 쓰레기봉투를 따로 사야 하나요?
+      - 모닥불은 아홉 시까지만 되는 거 맞지요? 처음 와서 그러는데 씻는 곳이 어디에 있는지 궁금해요. 혹시 쓰레기봉투를 따로 사야 하나요?
     translation:
       title: At the campsite office
       prompt: The campsite warden has told you the rule about fires. Check your understanding, and politely ask where the showers are and how to dispose of rubbish.
       opening_line: Fires are only allowed until nine.
       model_answers:
         - You mean we have to put the fire out at nine? And could you tell me where the showers are and how to get rid of rubbish?
-        - Fires until nine, right? It's my first time, so I'm wondering where the showers are. Do I need to buy rubbish bags separately, by any chance?
+        - Campfires are only allowed until nine, right? It's my first time, so I'm wondering where the showers are. Do I need to buy rubbish bags separately, by any chance?
 
   - id: ko-b1-travel-luggage-delivery
     transfer_of: ko-b1-travel-tax-refund

@@ -48,22 +48,22 @@ situations:
         follow_up: 제가 더 일한 두 시간은 어떻게 하실 거예요?
     model_answers:
       - 정말 미안해요. 근무표를 잘못 보는 바람에 여섯 시부터인 줄 알았어요. 다음 주에 제가 대신 두 시간 일할게요.
-      - 저 때문에 약속까지 취소하게 해서 죄송해요. 시간을 착각했어요. 내일은 제가 두 시간 일찍 나오고 저녁도 살게요.
+      - 저 때문에 약속까지 취소하셨네요. 정말 죄송해요. 시간을 착각했어요. 내일은 제가 두 시간 일찍 나오고 저녁도 살게요.
     translation:
       title: The shift you forgot
       prompt: You mixed up your shift, so a colleague worked two extra hours. Apologise, explain why you are late, and offer a way to make up for it.
       opening_line: You're only getting here now? I had to cancel my plans.
       model_answers:
         - I'm so sorry. I misread the rota and thought I started at six. I'll cover two hours for you next week.
-        - I'm sorry you had to cancel because of me. I got the time wrong. Tomorrow I'll come two hours early and buy you dinner too.
+        - You even had to cancel because of me. I'm really sorry. I got the time wrong. Tomorrow I'll come two hours early and buy you dinner too.
 
   - id: ko-b1-work-misspelled-cake
     title: 이름이 틀린 케이크
     icon: gift
     register: polite
     partner: 빵집 손님
-    prompt: 여러분이 일하는 빵집에서 케이크에 이름을 잘못 썼어요. 손님에게 사과하고, 어떻게 고칠지와 걸리는 시간을 말하세요. 보상도 하나 제안하세요.
-    opening_line: 우리 딸 이름은 서연인데 서현이라고 쓰여 있네요.
+    prompt: 빵집에서 일하다가 손님이 주문한 케이크에 이름을 잘못 썼어요. 손님에게 사과하고, 어떻게 고칠지와 걸리는 시간을 말하세요. 보상도 하나 제안하세요.
+    opening_line: 우리 딸 이름은 서연인데 생일 케이크에 서현이라고 쓰여 있네요.
     objectives:
       - label: { en: Apologise, ko: 사과하기 }
         phrases: [$apology]
@@ -79,8 +79,8 @@ situations:
       - 따님 생일인데 실수해서 죄송해요. 한 시간 안에 새로 만들어서 댁까지 배달해 드릴게요. 가격도 할인해 드리겠습니다.
     translation:
       title: The wrong name on the cake
-      prompt: The bakery where you work put the wrong name on a cake. Apologise, say how you will fix it and how long it will take, and offer something extra.
-      opening_line: My daughter's name is Seoyeon, but this says Seohyeon.
+      prompt: Working at a bakery, you put the wrong name on a customer's cake. Apologise, say how you will fix it and how long it will take, and offer something extra.
+      opening_line: My daughter's name is Seoyeon, but the birthday cake says Seohyeon.
       model_answers:
         - I'm very sorry. We misread the order. If you can wait ten minutes, I'll redo the name. I'll add some free cookies too.
         - I'm sorry for the mistake on your daughter's birthday. We'll make a new one within an hour and deliver it. We'll give you a discount too.
@@ -105,7 +105,7 @@ situations:
         follow_up: 그래서 언제 옵니까?
     model_answers:
       - 불편을 드려 죄송합니다. 트럭이 고장 나는 바람에 출발이 늦어졌습니다. 다른 차로 열한 시까지 꼭 보내 드리겠습니다.
-      - 미리 연락드리지 못해 죄송합니다. 오는 길에 차량에 문제가 생겼습니다. 제가 지금 직접 가져다드리고 배송비는 받지 않겠습니다.
+      - 미리 연락드리지 못해 죄송합니다. 가는 길에 차량에 문제가 생겼습니다. 제가 지금 직접 가져다드리고 배송비는 받지 않겠습니다.
     translation:
       title: A late delivery
       prompt: A truck broke down, so a restaurant's vegetables are late. As the supplier, apologise formally, and give the cause and a solution.
@@ -134,7 +134,7 @@ situations:
         follow_up: 내일 발표는 어떡하죠?
     model_answers:
       - 선배님, 정말 죄송해요. 폴더를 정리하다가 제가 실수로 지웠어요. 지금 바로 전산팀에 연락해서 복구할 수 있는지 알아볼게요.
-      - 제 잘못이에요. 옛날 파일인 줄 알고 삭제해 버렸어요. 죄송합니다. 출력해 둔 것이 있으니까 오늘 안에 다시 만들어 드릴게요.
+      - 제 잘못이에요. 옛날 파일인 줄 알고 삭제해 버렸어요. 죄송합니다. 출력해 둔 게 있으니까 오늘 안에 다시 만들어 드릴게요.
     translation:
       title: The file you deleted
       prompt: While tidying the shared folder you deleted a senior colleague's slides for tomorrow. Apologise, explain what happened and offer a solution.

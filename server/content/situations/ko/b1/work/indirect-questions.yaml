@@ -14,10 +14,10 @@ situations:
         follow_up: 어떤 자료인지 알죠?
       - label: { en: Ask about the deadline, ko: 마감 묻기 }
         phrases: [언제, 마감, 까지]
-        follow_up: 언제까지 해야 하는지는 알아요?
+        follow_up: 내가 언제까지 달라고 얘기했던가요?
       - label: { en: Ask about the format, ko: 형식 묻기 }
         phrases: [형식, 양식, 엑셀, 표, 그래프, 보고서, 어떻게 정리]
-        follow_up: 어떤 형식으로 만들어야 하는지 알아요?
+        follow_up: 형식은 내가 아직 얘기 안 했죠?
     model_answers:
       - 지난달 매출 자료를 말씀하시는 거죠? 언제까지 드리면 되는지, 어떤 형식을 원하시는지 여쭤봐도 될까요?
       - 네, 지난달 자료가 맞나요? 혹시 표로만 만들면 되는지, 그래프도 필요한지 여쭤봐도 될까요? 마감이 언제인지도 알려 주시겠어요?
@@ -39,10 +39,10 @@ situations:
     objectives:
       - label: { en: Confirm the deadline, ko: 기한 확인하기 }
         phrases: [금요일, 이번 주]
-        follow_up: 기한은 들으셨죠?
+        follow_up: 기한은 맞추실 수 있죠?
       - label: { en: Ask about taxi fares, ko: 택시비 묻기 }
         phrases: [택시, 교통비]
-        follow_up: 교통비에 대해서는 궁금한 점 없으세요?
+        follow_up: 출장 가서 택시도 타셨어요?
       - label: { en: Ask when you will be paid, ko: 입금일 묻기 }
         phrases: [입금, 들어오다, 언제 ... 받다|나오다, 지급]
         follow_up: 입금 날짜는 알고 계세요?
@@ -73,16 +73,16 @@ situations:
         follow_up: 색상은 들으셨습니까?
       - label: { en: Ask about the date, ko: 배송 날짜 묻기 }
         phrases: [배송, 날짜, 언제, 며칠, 납품]
-        follow_up: 배송에 대해 확인하실 것은 없습니까?
+        follow_up: 제가 배송 날짜는 말씀드렸습니까?
     model_answers:
-      - 의자 사십 개라고 하셨습니까? 통화가 자꾸 끊겨서 그러는데 어떤 색상을 원하시는지, 언제까지 필요하신지 다시 말씀해 주시겠습니까?
+      - 의자 사십 개라고 하셨습니까? 통화가 자꾸 끊겨서 그러는데 어떤 색상을 원하시는지, 언제까지 필요하신지 말씀해 주시겠습니까?
       - 확인하겠습니다. 수량은 마흔 개가 맞습니까? 색은 무엇으로 하실지, 배송 날짜는 언제가 좋으신지 여쭤봐도 되겠습니까?
     translation:
       title: An order over the phone
       prompt: A client is ordering chairs on a bad line. Confirm that the quantity is 40, and formally ask about the colour and delivery date.
       opening_line: Forty office chairs, please. The colour... hello?
       model_answers:
-        - Did you say forty chairs? The line keeps cutting out, so could you tell me again which colour you want and when you need them?
+        - Did you say forty chairs? The line keeps cutting out, so could you tell me which colour you want and when you need them?
         - Let me confirm. Is the quantity forty? May I ask which colour you'd like and what delivery date suits you?
 
   - id: ko-b1-work-event-setup
@@ -99,13 +99,13 @@ situations:
         follow_up: 어디로 와야 하는지 알죠?
       - label: { en: Ask the time, ko: 시간 묻기 }
         phrases: [몇 시, 시간, 언제]
-        follow_up: 몇 시까지 와야 하는지는 알아요?
+        follow_up: 내가 몇 시까지 오라고 얘기했던가요?
       - label: { en: Ask what to wear, ko: 복장 묻기 }
         phrases: [복장, $clothes, 입다, 유니폼]
         follow_up: 복장 얘기는 들었어요?
     model_answers:
       - 행사장으로 바로 오라는 말씀이세요? 정확히 몇 시까지 가면 되는지, 어떤 옷을 입어야 하는지 알려 주시겠어요?
-      - 그쪽이 행사장 맞지요? 혹시 모이는 시간이 정해졌는지 궁금해요. 정장을 입어야 하는지도 여쭤보고 싶어요.
+      - 말씀하신 곳이 행사장 맞지요? 혹시 모이는 시간이 정해졌는지 궁금해요. 정장을 입어야 하는지도 여쭤보고 싶어요.
     translation:
       title: Setting up the hall
       prompt: The event manager only told you to come early tomorrow. Confirm that you go straight to the venue, and politely ask the exact time and what to wear.
@@ -128,20 +128,20 @@ situations:
         follow_up: 공복이 무슨 뜻인지 아세요?
       - label: { en: Ask where the clinic is, ko: 병원 위치 묻기 }
         phrases: [병원, 어디, 위치]
-        follow_up: 가는 길은 아세요?
+        follow_up: 병원 가는 길은 아세요?
       - label: { en: Ask about coming to work, ko: 출근 여부 묻기 }
         phrases: [출근, 회사, 쉬다, 휴가, 사무실]
-        follow_up: 그날 근무에 대해서는 궁금한 점 없으세요?
+        follow_up: 그날 출근은 어떻게 하는지 들으셨어요?
     model_answers:
       - 공복이면 아침을 먹지 말라는 뜻이죠? 병원이 어디에 있는지, 검진 후에 출근해야 하는지도 알 수 있을까요?
-      - 아무것도 먹으면 안 된다는 말씀이세요? 혹시 어느 병원인지 알려 주시겠어요? 그날은 하루 쉬어도 되는지도 궁금해요.
+      - 아무것도 먹으면 안 된다는 말씀이세요? 혹시 병원이 어디인지 알려 주시겠어요? 그날은 하루 쉬어도 되는지도 궁금해요.
     translation:
       title: The staff health check
       prompt: HR has told you about your health check. Check that it means no breakfast, and politely ask where the clinic is and whether you must work that day.
       opening_line: Your check-up is on Thursday, and you must fast beforehand.
       model_answers:
         - Fasting means no breakfast, right? Could you tell me where the clinic is and whether I have to come to work afterwards?
-        - You mean I mustn't eat anything? Could you tell me which clinic it is? I was also wondering if I can take the day off.
+        - You mean I mustn't eat anything? Could you tell me where the clinic is? I was also wondering if I can take the day off.
 
   - id: ko-b1-work-buyer-pickup
     transfer_of: ko-b1-work-phone-order
@@ -157,10 +157,10 @@ situations:
         follow_up: 날짜는 적으셨습니까?
       - label: { en: Ask how many are coming, ko: 인원 묻기 }
         phrases: [몇 분|명, 인원, 일행, 혼자]
-        follow_up: 인원에 대해 확인하실 것은 없습니까?
+        follow_up: 제가 방문 인원은 말씀드렸습니까?
       - label: { en: Ask about food, ko: 못 드시는 음식 묻기 }
         phrases: [음식, 드시다, 알레르기, 채식, 식사]
-        follow_up: 식사와 관련해서 필요한 정보가 있습니까?
+        follow_up: 그날 저녁 식사도 준비해 주신다고 들었습니다.
     model_answers:
       - 십이 일 오후에 도착하신다는 말씀이십니까? 모두 몇 분이 오시는지, 못 드시는 음식이 있는지 여쭤봐도 되겠습니까?
       - 이십 일이 아니라 십이 일이 맞습니까? 혹시 일행이 있으신지 궁금합니다. 음식 알레르기가 있으신지도 알려 주시면 감사하겠습니다.

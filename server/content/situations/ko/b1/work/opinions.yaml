@@ -6,7 +6,7 @@ situations:
     icon: restaurant
     register: polite
     partner: 팀장
-    prompt: 팀장님이 저녁 회식을 점심 회식으로 바꿀지 고민해요. 여러분의 의견과 이유를 말하고, 메뉴나 장소에 대한 생각도 덧붙이세요.
+    prompt: 팀장님이 저녁 회식을 점심 회식으로 바꿀지 고민해요. 내 의견과 이유를 말하고, 메뉴나 장소에 대한 생각도 덧붙이세요.
     opening_line: 회식을 점심에 하자는 말이 있던데, 어떻게 생각해요?
     objectives:
       - label: { en: Give your view, ko: 의견 말하기 }
@@ -47,15 +47,15 @@ situations:
         phrases: [회의, 분위기, 의견 말하다]
         follow_up: 회의 때는 어떨까요?
     model_answers:
-      - 저는 찬성이에요. 직급으로 부르지 않으면 선배한테도 말을 걸기 쉽기 때문이에요. 회의 분위기도 더 자유로워질 것 같아요.
-      - 영어 이름은 별로 도움이 안 된다고 생각해요. 이름을 두 개씩 외워야 하거든요. 회의 때도 오히려 어색할 것 같아요.
+      - 저는 찬성이에요. 직급으로 부르지 않으면 선배한테도 말을 걸기 쉽거든요. 회의 분위기도 더 자유로워질 것 같아요.
+      - 저는 반대예요. 영어 이름을 쓰면 사람마다 이름을 두 개씩 외워야 하거든요. 회의 때도 오히려 어색할 것 같아요.
     translation:
       title: English names instead of titles
       prompt: Your company plans to use English names instead of job titles. Tell HR whether you are for or against and why, and how it would affect meetings.
       opening_line: How do you feel about using English names from next month?
       model_answers:
         - I'm for it, because without titles it's easier to approach senior colleagues. I think meetings will feel freer too.
-        - I don't think English names help much. We'd have to learn two names each. Meetings would probably be more awkward, if anything.
+        - I'm against it. With English names, we'd have to learn two names for everyone. Meetings would probably be more awkward, if anything.
 
   - id: ko-b1-work-package-design
     title: 포장 디자인 고르기
@@ -63,14 +63,14 @@ situations:
     register: formal
     partner: 마케팅 부장
     prompt: 회의에서 20대를 위한 새 음료의 포장을 정합니다. 화려한 노란색과 단순한 흰색 중 어느 쪽이 좋은지 격식 있게 말하세요. 고객의 입장에서 이유를 설명하고, 고칠 점도 하나 말하세요.
-    opening_line: 두 시안 중에서 어느 쪽이 낫다고 봅니까?
+    opening_line: 두 디자인 중에서 어느 쪽이 낫다고 보십니까?
     objectives:
       - label: { en: Choose a design, ko: 디자인 고르기 }
         phrases: [노란, 노랑, 흰색, 하얀, 화려, 단순]
-        follow_up: 어느 쪽입니까?
+        follow_up: 하나만 고른다면 어느 쪽입니까?
       - label: { en: Link it to the customers, ko: 고객 입장에서 이유 말하기 }
         phrases: [고객, 20대, 젊다, 소비자, 눈에 띄다]
-        follow_up: 고객들이 왜 그쪽을 좋아할 거라고 봅니까?
+        follow_up: 고객들이 왜 그쪽을 좋아할 거라고 보십니까?
       - label: { en: Name one change, ko: 고칠 점 말하기 }
         phrases: [글씨, 글자, 로고, 크기, 바꾸다, 고치다, 그림, 다만, 수정]
         follow_up: 고칠 점은 없습니까?
@@ -105,7 +105,7 @@ situations:
         follow_up: 손님이 오시면 어쩌죠?
     model_answers:
       - 종이컵을 없애는 건 좋은 생각인 것 같아요. 매일 쓰레기가 너무 많이 나오거든요. 손님용 머그잔은 몇 개 사 두면 좋겠어요.
-      - 저는 다 없애는 건 반대예요. 컵을 씻을 곳이 하나뿐이기 때문이에요. 손님이 오실 때는 종이컵이 필요하다고 생각해요.
+      - 저는 다 없애는 건 반대예요. 컵을 씻을 곳이 한 군데밖에 없거든요. 손님이 오실 때는 종이컵이 필요하다고 생각해요.
     translation:
       title: An office without paper cups
       prompt: The admin team wants to get rid of paper cups. Give your opinion and a reason, and say what to do when visitors come.
@@ -120,7 +120,7 @@ situations:
     icon: tablet-portrait
     register: polite
     partner: 분식집 사장
-    prompt: 여러분이 일하는 분식집의 사장님이 주문용 키오스크를 놓을지 물어요. 의견과 이유를 말하고, 어르신 손님들에게는 어떨지도 말하세요.
+    prompt: 분식집에서 일하는데 사장님이 주문용 키오스크를 놓을지 물어요. 의견과 이유를 말하고, 어르신 손님들에게는 어떨지도 말하세요.
     opening_line: 우리도 키오스크를 놓을까 하는데, 직접 일해 보니까 필요할 것 같아요?
     objectives:
       - label: { en: Give your view, ko: 의견 말하기 }
@@ -134,7 +134,7 @@ situations:
         follow_up: 어르신들은 괜찮으실까요?
     model_answers:
       - 키오스크가 필요하다고 생각해요. 점심때 주문을 받느라 음식이 늦게 나가거든요. 어르신들은 제가 옆에서 도와드리면 될 것 같아요.
-      - 우리 가게에는 기계가 안 맞는 것 같아요. 단골이 대부분 어르신이기 때문이에요. 주문이 어려우면 그분들이 안 오실 것 같아요.
+      - 우리 가게에는 기계가 안 맞는 것 같아요. 단골이 대부분 어르신이잖아요. 주문이 어려우면 그분들이 안 오실 것 같아요.
     translation:
       title: Should we get a kiosk?
       prompt: The owner of the snack bar where you work asks about installing an ordering kiosk. Give your opinion and a reason, and say how it would be for older customers.
@@ -150,7 +150,7 @@ situations:
     register: formal
     partner: 교육 담당 이사
     prompt: 이사님이 신입 사원 교육을 온라인으로 할지 현장에서 할지 묻습니다. 격식 있게 의견과 이유를 말하고, 알맞은 교육 기간도 말하세요.
-    opening_line: 작년에 교육을 받아 봤지요? 올해는 어떻게 하는 게 좋겠습니까?
+    opening_line: 올해 신입 사원 교육은 온라인과 현장 중 어느 쪽이 좋겠습니까?
     objectives:
       - label: { en: Choose a format, ko: 방식 고르기 }
         phrases: [온라인, 현장, 대면, 직접]
@@ -167,7 +167,7 @@ situations:
     translation:
       title: How to train new staff
       prompt: A director asks whether new staff should be trained online or on site. Formally give your opinion and a reason, and say how long training should last.
-      opening_line: You went through the training last year. How should we do it this year?
+      opening_line: Should we train this year's new staff online or on site?
       model_answers:
         - I think on-site training is more effective, because you can ask senior staff right away. Three weeks seems about right.
         - In my view online is better, because you can replay the hard parts. I think a week would be enough.
