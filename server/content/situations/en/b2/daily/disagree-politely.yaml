@@ -17,17 +17,17 @@ situations:
         follow_up: What could possibly go wrong?
       - label: { en: Suggest something safer, ko: 더 안전한 방법 제안하기 }
         phrases: [small|little part|amount|portion, percent|diversify|spread|fund|bank|deposit|tenth, afford to lose]
-        follow_up: What else should I do with the money?
+        follow_up: Well, what would you do with the money?
     model_answers:
       - I can see why you're tempted, but I really don't think it's a good idea. A stock that doubles can fall just as fast, and you need that money for the wedding. Why not invest ten percent and leave the rest alone?
-      - You may be right about the company, but I'm not so sure about the timing. If it crashes in March, you won't have time to wait for it to recover. Just put in what you can afford to lose.
+      - I can see the attraction, but I'm not so sure about the timing. If it crashes just before the wedding, you won't have time to wait for it to recover. Only put in what you can afford to lose.
     translation:
       title: 전 재산을 한 종목에
       prompt: 친구가 올해 두 배 오른 주식 하나에 저축을 전부 넣으려 해요. 내년 봄 결혼에 써야 할 돈이에요. 끌리는 마음은 인정하되 반론을 펴고 더 안전한 방법을 제안하세요.
       opening_line: 계속 오르기만 해. 안 사면 바보지, 안 그래?
       model_answers:
         - 솔깃한 건 알겠는데 아무래도 좋은 생각은 아닌 것 같아. 두 배 오른 주식은 그만큼 빨리 떨어질 수도 있고 그 돈은 결혼에 써야 하잖아. 10퍼센트만 투자하고 나머지는 그냥 두는 게 어때?
-        - 회사에 대해선 네 말이 맞을지 몰라도 시기는 잘 모르겠어. 3월에 폭락하면 회복을 기다릴 시간이 없잖아. 잃어도 되는 만큼만 넣어.
+        - 끌리는 건 알겠는데 지금이 그럴 때인지는 모르겠어. 결혼 직전에 폭락하면 회복을 기다릴 시간이 없잖아. 잃어도 되는 만큼만 넣어.
 
   - id: en-b2-daily-garden-into-parking
     title: Pave over the garden?
@@ -48,14 +48,14 @@ situations:
         follow_up: Where else could we put the cars?
     model_answers:
       - Actually, I do have a concern. I agree that parking is a real problem, but the garden is the only safe place our children have to play. The office next door is empty at night, so couldn't we ask about renting their spaces?
-      - I understand the frustration, since I circle the block most evenings myself. Even so, I'm afraid I have to disagree. Once our only green space is gone, we'll never get it back. Let's talk to the office next door before we decide.
+      - I understand the frustration. I circle the block looking for a space most evenings myself. Even so, I'm afraid I have to disagree. Once our only green space is gone, we'll never get it back. Before we decide, let's ask the office next door if we can park there at night.
     translation:
       title: 정원을 주차장으로?
       prompt: 입주민 회의에서 회장이 공용 정원을 주차장으로 바꾸자고 해요. 주차난은 사실이지만 정원은 아이들이 놀 유일한 공간이고, 옆 사무실 건물은 밤에 주차장이 비어요. 문제를 인정하고, 반대하고, 대안을 내세요.
-      opening_line: 그러면 열두 면이 늘어납니다. 반대하시는 분 없죠?
+      opening_line: 그러면 주차 공간이 열두 자리 늘어납니다. 반대하시는 분 없죠?
       model_answers:
         - 사실 걱정되는 점이 있습니다. 주차가 정말 문제라는 데는 동의하지만 정원은 아이들이 안전하게 놀 수 있는 유일한 곳이에요. 옆 사무실은 밤에 비니까 그쪽 주차장을 빌릴 수 있는지 물어보면 어떨까요?
-        - 저도 저녁마다 동네를 빙빙 도니까 답답하신 건 이해합니다. 그래도 반대해야겠어요. 하나뿐인 녹지는 한번 없애면 되찾을 수 없습니다. 결정하기 전에 옆 사무실과 이야기해 보죠.
+        - 저도 저녁마다 주차할 자리를 찾아 동네를 빙빙 도니까 답답하신 건 이해합니다. 그래도 반대해야겠어요. 하나뿐인 녹지는 한번 없애면 되찾을 수 없습니다. 결정하기 전에 옆 사무실에 밤에 주차해도 되는지 물어보죠.
 
   - id: en-b2-daily-fourth-after-school-class
     title: One class too many
@@ -67,7 +67,7 @@ situations:
     objectives:
       - label: { en: Acknowledge the worry, ko: 걱정에 공감하기 }
         phrases: [$acknowledgement]
-        follow_up: Aren't you worried about her at all?
+        follow_up: You're worried about her math too, aren't you?
       - label: { en: Explain why you disagree, ko: 반대 이유 설명하기 }
         phrases: [play|stress|pressure, burn out, she|daughter|child ... tired|exhausted, too much, only eight]
         follow_up: What's the harm in one more class?
@@ -86,7 +86,7 @@ situations:
       prompt: 배우자가 여덟 살 딸이 수학에서 뒤처질까 봐 학원을 하나 더 보내자고 해요. 벌써 네 번째 학원이에요. 아이는 이미 지쳐 있고 놀 시간도 없어요. 걱정에 공감하고, 반대하는 이유를 설명하고, 다른 방법을 제안하세요.
       opening_line: 친구들은 다 다녀. 우리 애만 뒤처지게 할 순 없잖아.
       model_answers:
-        - 당신이 아이를 위해서 그러는 거 알아. 나도 그래. 그런데 이미 지쳐 있어서 눈도 못 뜨는 애한테 학원을 하나 더 보낸다고 도움이 될지 모르겠어. 내가 집에서 20분씩 수학을 봐 주면 어떨까?
+        - 당신이 아이를 위해서 그러는 거 알아. 나도 그래. 그런데 벌써 지쳐서 꾸벅꾸벅 조는 애한테 학원을 하나 더 보낸다고 도움이 될지 모르겠어. 내가 집에서 20분씩 수학을 봐 주면 어떨까?
         - 걱정은 이해하지만 다른 부모들을 따라 할 필요는 없다고 생각해. 여덟 살이면 놀 시간이 필요해. 정말 수학이 우선이면 학원을 넷으로 늘리지 말고 다른 학원 하나를 빼자.
 
   - id: en-b2-daily-nothing-but-juice
@@ -100,7 +100,7 @@ situations:
     objectives:
       - label: { en: Support her goal, ko: 목표 응원하기 }
         phrases: [$acknowledgement, great|good that|you, support|admire]
-        follow_up: Don't you want me to be healthier?
+        follow_up: It's good that I'm doing something about my health, right?
       - label: { en: Challenge the method, ko: 방법에 반대하기 }
         phrases: [protein|muscle|energy|dizzy|nutrient|faint|sugar|dangerous, gain|put ... back]
         follow_up: You don't see anything wrong with it, do you?
@@ -109,14 +109,14 @@ situations:
         follow_up: What would you do, then?
     model_answers:
       - It's great that you want to get healthier, but I'm not convinced one video proves much. Juice has almost no protein, so you'd lose muscle and feel dizzy at the gym. Why not have it for breakfast and eat normally after that?
-      - I can see why it's appealing, but I doubt he kept the weight off. You train four times a week, and you need energy for that. Honestly, cutting out late-night snacks would probably do you more good in the long run.
+      - It's good that you're thinking about your health, and I can see why it's appealing, but I doubt he kept the weight off. You train four times a week, and you need energy for that. Honestly, cutting out late-night snacks would probably do you more good.
     translation:
       title: 한 달 내내 주스만
       prompt: 친구가 영상을 보고 건강을 위해 한 달간 주스만 마시겠대요. 운동도 일주일에 네 번 해요. 목표는 응원하되 이유를 들어 방법에 반대하고, 더 현실적인 방법을 제안하세요.
       opening_line: 영상에 나온 사람은 10킬로 뺐대. 효과는 확실해!
       model_answers:
         - 건강해지려는 건 좋은데 영상 하나로 증명이 되는지는 모르겠어. 주스엔 단백질이 거의 없어서 근육이 빠지고 운동하다 어지러울 거야. 아침에만 마시고 그 뒤엔 평소처럼 먹는 게 어때?
-        - 왜 끌리는지는 알겠는데 그 사람이 그 몸무게를 유지했을지는 의문이야. 넌 일주일에 네 번 운동하니까 에너지가 필요해. 솔직히 길게 보면 야식을 끊는 게 더 도움이 될걸.
+        - 건강을 챙기는 건 좋고 왜 끌리는지도 알겠는데 그 사람이 그 몸무게를 유지했을지는 의문이야. 넌 일주일에 네 번 운동하니까 에너지가 필요해. 솔직히 야식을 끊는 게 더 도움이 될걸.
 
   - id: en-b2-daily-feeding-street-cats
     transfer_of: en-b2-daily-garden-into-parking
@@ -141,18 +141,18 @@ situations:
         follow_up: Do you have a better idea?
     model_answers:
       - You're right that it's gotten messy back there, but I don't think a ban would make them leave. Hungry cats would just tear open the trash bags. The city has a free neutering program, so why don't we try that first?
-      - I understand why you're fed up, but I'd rather not sign. My worry is that they'd go through our garbage and make things worse. Wouldn't it be better to have one feeding spot, with volunteers who keep it clean?
+      - I understand why you're fed up, but I'd rather not sign. My worry is that hungry cats would go through our garbage and make things worse. Wouldn't it be better to have one feeding spot, with volunteers who keep it clean?
     translation:
       title: 건물 뒤의 길고양이
-      prompt: 이웃이 지저분하다며 길고양이 먹이 주기를 금지하자고 해요. 배고픈 고양이는 쓰레기봉투를 뜯을 것 같고, 시에서 무료 중성화 사업을 한다는 것도 알아요. 불만은 인정하되 반론을 펴고 다른 방법을 제안하세요.
+      prompt: 이웃이 지저분하다며 길고양이 먹이 주기를 금지하자고 해요. 하지만 배고픈 고양이는 쓰레기봉투를 뜯을 것 같아요. 마침 시에서는 무료 중성화 사업을 하고 있어요. 불만은 인정하되 반론을 펴고 다른 방법을 제안하세요.
       opening_line: 먹이를 끊으면 고양이도 떠나요. 서명해 주시겠어요?
       model_answers:
         - 뒤쪽이 지저분해진 건 맞지만 금지한다고 고양이가 떠날 것 같진 않아요. 배고프면 쓰레기봉투를 뜯을 거예요. 시에서 무료 중성화 사업을 하니까 그것부터 해 보면 어떨까요?
-        - 지긋지긋하신 건 이해하지만 서명은 안 할게요. 고양이들이 쓰레기를 뒤져서 더 나빠질까 봐 걱정돼요. 급식소를 한 곳만 두고 자원봉사자가 깨끗이 관리하는 게 낫지 않을까요?
+        - 지긋지긋하신 건 이해하지만 서명은 안 할게요. 배고픈 고양이들이 쓰레기를 뒤져서 상황이 더 나빠질까 봐 걱정돼요. 급식소를 한 곳만 두고 자원봉사자가 깨끗이 관리하는 게 낫지 않을까요?
 
   - id: en-b2-daily-surprise-party-for-dad
     transfer_of: en-b2-daily-fourth-after-school-class
-    title: Eighty guests for Dad
+    title: A surprise party for Dad
     icon: balloon
     register: casual
     partner: Your sister
@@ -161,10 +161,10 @@ situations:
     objectives:
       - label: { en: Show appreciation, ko: 마음 알아주기 }
         phrases: [$acknowledgement, lovely|sweet|thoughtful|generous]
-        follow_up: Don't you think he deserves it?
+        follow_up: Don't you think he deserves something special?
       - label: { en: Say why you disagree, ko: 반대 이유 말하기 }
         phrases: [attention|embarrassed|uncomfortable|shy|crowd|spotlight|hate]
-        follow_up: Is there any reason he wouldn't enjoy it?
+        follow_up: You do think he'll enjoy it, don't you?
       - label: { en: Suggest an alternative, ko: 대안 제안하기 }
         phrases: [trip|travel|holiday, small|quiet|family dinner]
         follow_up: What would you do instead?
@@ -177,4 +177,4 @@ situations:
       opening_line: 딱 맞는 연회장을 찾았어. 아빠가 정말 좋아하실 거야!
       model_answers:
         - 마음이 참 예쁘고 네가 얼마나 애썼는지도 알아. 다만 아빠는 주목받는 걸 싫어하셔서 좋아하실지 모르겠어. 늘 가족 여행 이야기를 하셨으니까 그 돈을 거기에 쓰면 어때?
-        - 칠순이니 특별해야 한다는 데는 동의하는데 여든 명이면 불편해하시지 않을까? 밤새 웃고 계셔도 속으론 집에 가고 싶으실 거야. 차라리 다 같이 가는 여행 티켓으로 놀라게 해 드리고 싶어.
+        - 칠순이니 특별해야 한다는 데는 동의하는데 여든 명이면 불편해하시지 않을까? 저녁 내내 웃고 계셔도 속으론 집에 가고 싶으실 거야. 차라리 다 같이 가는 여행 티켓으로 놀라게 해 드리고 싶어.

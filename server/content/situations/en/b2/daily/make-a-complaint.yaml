@@ -6,7 +6,7 @@ situations:
     icon: barbell
     register: polite
     partner: Gym manager
-    prompt: "You canceled your gym membership in January and have the confirmation email. You have still been charged $55 a month for three months, despite calling twice. Complain to the manager: state the facts, mention your earlier attempts, and say what you expect."
+    prompt: "You canceled your gym membership in January and have the confirmation email. The gym has kept charging you $55 a month for three months, even though you have called twice. Complain to the manager: state the facts, mention your earlier attempts, and say what you expect."
     opening_line: I hear there's some confusion about your account?
     objectives:
       - label: { en: State the facts, ko: 사실 관계 말하기 }
@@ -17,17 +17,17 @@ situations:
         follow_up: Have you contacted us about this before?
       - label: { en: Say what you expect, ko: 요구 사항 말하기 }
         phrases: [$money_back, reverse]
-        follow_up: How can I resolve this?
+        follow_up: What can I do to make this right?
     model_answers:
       - It's more than confusion, I'm afraid. I canceled in January, and I have the email to prove it, yet I've been charged for three more months. I've already called twice. I'd like a full refund today and written confirmation that the payments have stopped.
-      - This is the third time I've raised it, and each time I was told it would be fixed. My membership was canceled in January, but you're still taking fifty-five dollars a month. I expect the money back by Friday, or I'll contact my bank.
+      - I've called about this twice, and both times I was told it would be fixed. My membership was canceled in January, but you're still taking fifty-five dollars a month. I expect the money back by Friday, or I'll contact my bank.
     translation:
       title: 해지했는데 또 결제
       prompt: 1월에 헬스장을 해지했고 확인 메일도 있어요. 두 번이나 전화했는데도 석 달째 월 55달러가 결제됐어요. 매니저에게 사실 관계와 앞서 연락한 일을 말하고 원하는 조치를 요구하세요.
-      opening_line: 회원 계정에 뭔가 혼선이 있다고요?
+      opening_line: 회원권에 뭔가 착오가 있었다고요?
       model_answers:
-        - 혼선 정도가 아니에요. 1월에 해지했고 증명할 메일도 있는데 석 달이나 더 결제됐어요. 벌써 두 번 전화했고요. 오늘 전액 환불해 주시고 결제가 중단됐다는 확인서를 주세요.
-        - 이 문제를 말씀드리는 게 세 번째인데 매번 해결해 준다고 했어요. 회원권은 1월에 해지됐는데 아직도 매달 55달러를 빼 가고 있어요. 금요일까지 돌려주시지 않으면 은행에 연락하겠습니다.
+        - 착오 정도가 아니에요. 1월에 해지했고 증명할 메일도 있는데 석 달이나 더 결제됐어요. 벌써 두 번 전화했고요. 오늘 전액 환불해 주시고 결제가 중단됐다는 확인서를 주세요.
+        - 이 문제로 두 번 전화했는데 두 번 다 해결해 준다고 했어요. 회원권은 1월에 해지됐는데 아직도 매달 55달러를 빼 가고 있어요. 금요일까지 돌려주시지 않으면 은행에 연락하겠습니다.
 
   - id: en-b2-daily-heating-still-broken
     title: Two weeks without heat
@@ -83,7 +83,7 @@ situations:
       opening_line: 제가 보기엔 멀쩡한데요. 원래 그랬던 거 아니에요?
       model_answers:
         - 절대 아니에요. 지난주엔 딱 맞았는데 지금은 소매가 손목에도 안 와요. 맡길 때 세탁 라벨을 보여 드렸으니 이런 일은 없었어야죠. 새로 사는 비용을 물어 주셨으면 해요.
-        - 단추를 못 잠글 만큼 줄었어요. 라벨의 지시대로 해 주신다고 해서 믿었는데 정말 실망이에요. 300달러짜리 코트이니 세탁비 환불만이 아니라 배상을 해 주세요.
+        - 단추를 못 잠글 만큼 줄었어요. 라벨에 적힌 대로 해 주신다고 해서 믿었는데 정말 실망이에요. 300달러짜리 코트이니 세탁비 환불만이 아니라 배상을 해 주세요.
 
   - id: en-b2-daily-internet-bill-jump
     transfer_of: en-b2-daily-gym-kept-charging
@@ -99,7 +99,7 @@ situations:
         follow_up: What price were you expecting?
       - label: { en: Say what has happened, ko: 벌어진 일 말하기 }
         phrases: [notice|warning|notify|seventeen|raised|jumped|increased, fifty two, gone|went up]
-        follow_up: Has something changed on your bill?
+        follow_up: Were you told about any change in price?
       - label: { en: Say what you want done, ko: 조치 요구하기 }
         phrases: [$money_back, restore|honor|honour|cancel|correct, original|agreed price|rate]
         follow_up: What would you like me to do?
@@ -125,10 +125,10 @@ situations:
     objectives:
       - label: { en: Complain about the delay, ko: 배송 지연에 항의하기 }
         phrases: [three weeks, two days, late|delay]
-        follow_up: Didn't it arrive as scheduled?
+        follow_up: Did it arrive on time?
       - label: { en: Complain about the mistake, ko: 오배송에 항의하기 }
         phrases: [brown|gray|colour]
-        follow_up: Is there something wrong with it?
+        follow_up: And are you happy with the sofa itself?
       - label: { en: Say what the store should do, ko: 조치 요구하기 }
         phrases: [$money_back, replace|exchange|swap|collect|discount]
         follow_up: How would you like us to fix this?
@@ -140,7 +140,7 @@ situations:
       prompt: 소파가 3주 늦게 왔어요. 오지도 않은 배송을 기다리느라 이틀이나 휴가를 냈고, 회색을 주문했는데 갈색이에요. 지연과 오배송에 항의하고 매장이 해야 할 일을 말하세요.
       opening_line: 소파가 배송 완료로 나오는데요. 문제없으신가요?
       model_answers:
-        - 아니요, 문제가 있어요. 이틀이나 휴가를 날리고 3주 늦게 받았는데 회색을 주문했더니 갈색이 왔어요. 이번 토요일에 교환해 주시고 배송비도 환불해 주셔야 할 것 같아요.
+        - 아니요, 문제가 있어요. 이틀이나 휴가를 날리고 3주나 늦게 받았어요. 게다가 회색을 주문했는데 갈색이 왔고요. 이번 토요일에 교환해 주시고 배송비도 환불해 주셔야 할 것 같아요.
         - 아니요, 처음부터 끝까지 너무 실망스러워요. 그렇게 지연되고 약속을 어기더니 색상까지 잘못 보내셨어요. 또 기다릴 생각은 없으니 그쪽 비용으로 회수하고 환불해 주세요.
 
   - id: en-b2-daily-same-noise-after-repair
@@ -157,7 +157,7 @@ situations:
         follow_up: Is there a problem with the brakes?
       - label: { en: Complain about the bill, ko: 청구 내역 따지기 }
         phrases: [oil]
-        follow_up: Was something wrong with the bill?
+        follow_up: Was everything else okay? Any questions about the bill?
       - label: { en: Say how to resolve it, ko: 해결 요구하기 }
         phrases: [$money_back, free|redo|remove, no extra|additional cost|charge]
         follow_up: What are you asking me to do?
@@ -170,4 +170,4 @@ situations:
       opening_line: 벌써 또 오셨어요? 무슨 문제예요?
       model_answers:
         - 브레이크 수리에 450달러를 냈는데 전과 똑같이 끽끽거려요. 동의한 적 없는 오일 교환 비용도 청구됐고요. 수리는 무료로 다시 해 주시고 그 비용은 환불해 주세요.
-        - 고쳤다고 하신 브레이크에서 사흘 만에 소리가 다시 나서 걱정돼요. 게다가 오일을 갈기 전에 아무도 묻지 않았어요. 오늘 추가 비용 없이 봐 주시고 오일값은 돌려주시면 감사하겠습니다.
+        - 고쳤다고 하신 브레이크에서 사흘 만에 소리가 다시 나서 걱정돼요. 게다가 저한테 묻지도 않고 오일을 교환하셨더라고요. 오늘 추가 비용 없이 봐 주시고 오일값은 돌려주시면 감사하겠습니다.

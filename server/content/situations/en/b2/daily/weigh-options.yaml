@@ -7,7 +7,7 @@ situations:
     register: casual
     partner: Your partner
     prompt: You and your partner have looked at a house in the suburbs. It has a yard and twice the space for the same rent, but your commute would go from twenty to seventy minutes, and you would be far from your friends. Weigh the advantages against the disadvantages and say what you would do.
-    opening_line: The agent wants an answer tonight. Where's your head at?
+    opening_line: The agent wants an answer tonight. What do you think?
     objectives:
       - label: { en: Give the advantages, ko: 장점 말하기 }
         phrases:
@@ -20,7 +20,7 @@ situations:
         follow_up: What did you like about it?
       - label: { en: Give the disadvantages, ko: 단점 말하기 }
         phrases: [commute|seventy|friend|far|traffic]
-        follow_up: What's holding you back?
+        follow_up: Is there anything that worries you?
       - label: { en: Say what you would do, ko: 결론 말하기 }
         phrases: [$verdict]
         follow_up: So is it a yes or a no?
@@ -48,20 +48,20 @@ situations:
         follow_up: What did you like most?
       - label: { en: Say what puts you off, ko: 걸리는 점 말하기 }
         phrases: [charger|charge|charging|upfront, eight thousand]
-        follow_up: What's stopping you?
+        follow_up: Do you have any concerns?
       - label: { en: Say which way you are leaning, ko: 마음이 기우는 쪽 말하기 }
         phrases: [$verdict, hybrid]
         follow_up: So which way are you leaning?
     model_answers:
       - It's wonderfully quiet, and the low operating costs are a big plus. The downside is that it's eight thousand dollars more, and I'd have nowhere to charge it at home. Overall, I'm leaning toward a hybrid until my building installs chargers.
-      - Although the upfront price is high, I drive enough to make that back in gas savings in a few years. Charging is the bigger drawback, since I'd have to do it at work. Still, all things considered, I think it's worth it.
+      - Although the upfront price is high, I drive enough to make up the difference in a few years by saving on gas. Charging is the bigger drawback, since I'd have to do it at work. Still, all things considered, I think it's worth it.
     translation:
       title: 전기차로 바꿀 때?
       prompt: 전기차를 고민 중이에요. 유지비가 적고 조용하지만 8천 달러 더 비싸고 아파트에 충전기가 없어요. 영업 사원에게 좋은 점과 걸리는 점, 어느 쪽으로 기우는지 말하세요.
       opening_line: 시승은 어떠셨어요? 마음이 정해지셨나요?
       model_answers:
         - 정말 조용하고 유지비가 적은 것도 큰 장점이에요. 단점은 8천 달러가 더 비싸고 집에서 충전할 데가 없다는 거예요. 아무래도 아파트에 충전기가 생길 때까지는 하이브리드 쪽으로 기울어요.
-        - 초기 가격은 높지만 운전을 많이 해서 몇 년이면 기름값으로 뽑을 거예요. 더 큰 단점은 충전이에요. 회사에서 해야 하니까요. 그래도 이것저것 따져 보면 살 만한 것 같아요.
+        - 초기 가격은 높지만 운전을 많이 해서 몇 년이면 아낀 기름값으로 차액을 뽑을 거예요. 더 큰 단점은 충전이에요. 회사에서 해야 하니까요. 그래도 이것저것 따져 보면 살 만한 것 같아요.
 
   - id: en-b2-daily-friend-going-freelance
     title: Should she go freelance?
@@ -81,14 +81,14 @@ situations:
         phrases: [$verdict]
         follow_up: What would you do in my shoes?
     model_answers:
-      - The upside is the freedom. You'd choose your own projects and finally draw what you like. The downside is that with two clients and three months of savings, one late payment could sink you. On balance, I'd wait six months and build it up on the side.
+      - The upside is the freedom. You'd choose your own projects and finally draw what you like. The downside is that with two clients and three months of savings, one late payment could sink you. On balance, I'd wait six months and freelance on the side.
       - Your job gives you a steady salary, whereas freelancing gives you flexible hours and work you care about. Losing that security is no small thing. Then again, you could always find another office job, so I'd say it's worth the risk.
     translation:
       title: 프리랜서가 될까 말까
       prompt: 친구가 안정된 직장을 그만두고 프리랜서 일러스트레이터가 될까 고민해요. 일과 시간을 스스로 정할 수 있지만 고객은 둘뿐이고 저축은 석 달 치예요. 장단점을 함께 따져 보고 솔직한 결론을 말하세요.
       opening_line: 응원만 하지 말고 양쪽 다 말해 줘.
       model_answers:
-        - 좋은 점은 자유롭다는 거야. 일을 직접 고르고 드디어 그리고 싶은 걸 그리겠지. 단점은 고객 둘에 저축 석 달 치로는 대금이 한 번만 밀려도 휘청한다는 거야. 이것저것 따져 볼 때 나라면 반년 기다리면서 부업으로 키우겠어.
+        - 좋은 점은 자유롭다는 거야. 일을 직접 고르고 드디어 그리고 싶은 걸 그리겠지. 단점은 고객 둘에 저축 석 달 치로는 대금이 한 번만 밀려도 휘청한다는 거야. 이것저것 따져 볼 때 나라면 반년 기다리면서 우선 부업으로 해 보겠어.
         - 직장에 다니면 월급이 꼬박꼬박 나오는 반면 프리랜서는 시간도 자유롭고 좋아하는 일을 할 수 있지. 안정을 포기하는 건 작은 일이 아니야. 그래도 직장은 언제든 다시 구할 수 있으니 위험을 감수할 만하다고 봐.
 
   - id: en-b2-daily-spare-room-tenant
@@ -98,7 +98,7 @@ situations:
     register: casual
     partner: Your brother
     prompt: Your brother suggests renting your spare room to a student. It would bring in $600 a month and give you some company, but you would lose your privacy and your home office. Go over the benefits and the drawbacks, and say what you have decided.
-    opening_line: That room's just sitting there. Why not make some money from it?
+    opening_line: You only use that room for work. Why not rent it out and make some money?
     objectives:
       - label: { en: Give the benefits, ko: 장점 말하기 }
         phrases: [income|company|mortgage|lonely, six hundred, extra money|cash]
@@ -115,10 +115,10 @@ situations:
     translation:
       title: 남는 방을 세놓을까
       prompt: 형이 남는 방을 학생에게 세놓으라고 해요. 월 600달러가 생기고 적적하지도 않겠지만 사생활과 서재를 잃어요. 장단점을 짚어 보고 어떻게 하기로 했는지 말하세요.
-      opening_line: 그 방 그냥 놀고 있잖아. 돈 좀 벌어 보지 그래?
+      opening_line: 그 방은 일할 때만 쓰잖아. 세놓고 돈 좀 벌어 보지 그래?
       model_answers:
         - 한 달에 600달러가 더 생기면 분명 도움이 되고 누가 있으면 좋을 수도 있지. 단점은 서재가 없어지고 모르는 사람과 욕실을 같이 써야 한다는 거야. 아무래도 나한텐 월세보다 사생활이 더 소중해.
-        - 나도 따져 보고 있었어. 사생활은 줄고 일은 식탁에서 해야겠지. 좋은 점은 그 수입으로 대출금 절반을 낸다는 거야. 한 학기만 해 보고 어떤지 볼까 해.
+        - 나도 따져 보고 있었어. 사생활은 줄고 일은 식탁에서 해야겠지. 좋은 점은 그 수입으로 매달 나가는 대출금의 절반을 낼 수 있다는 거야. 한 학기만 해 보고 어떤지 볼까 해.
 
   - id: en-b2-daily-knee-surgery-choice
     transfer_of: en-b2-daily-going-electric
@@ -140,14 +140,14 @@ situations:
         follow_up: So which would you prefer?
     model_answers:
       - The advantage of surgery is that it would probably fix the problem for good, but six weeks off work would be very hard for me. Therapy is slower, though it carries less risk. On balance, I'd like to try that first.
-      - Physical therapy is the safer route, but I could spend months on it and end up needing the operation anyway. Surgery means a long recovery, but at least the result is more certain. All in all, I'd rather get it over with.
+      - Physical therapy is the safer route, but I could spend months on it and end up needing the operation anyway. Surgery means a long recovery, but at least the result is more certain. All in all, I'd rather have the surgery and get it over with.
     translation:
-      title: 수술이냐 재활이냐
+      title: 수술이냐 물리 치료냐
       prompt: 의사가 무릎 치료법 두 가지를 제시해요. 수술은 완치 가능성이 높지만 6주를 쉬어야 하고, 물리 치료는 더 안전하지만 느리고 효과가 없을 수도 있어요. 각각을 따져 보고 어느 쪽이 좋은지 말하세요.
       opening_line: 둘 다 괜찮은 방법이에요. 어떻게 생각하세요?
       model_answers:
         - 수술은 완전히 나을 가능성이 높다는 게 장점이지만 6주를 쉬는 건 저한테 아주 어려워요. 물리 치료는 더 느려도 위험이 적고요. 따져 보면 그것부터 해 보고 싶어요.
-        - 물리 치료가 더 안전한 길이지만 몇 달을 하고도 결국 수술이 필요할 수 있잖아요. 수술은 회복이 오래 걸리지만 적어도 결과는 더 확실하고요. 이것저것 따져 보면 그냥 수술을 받는 게 낫겠어요.
+        - 물리 치료가 더 안전한 길이지만 몇 달을 하고도 결국 수술이 필요할 수 있잖아요. 수술은 회복이 오래 걸리지만 적어도 결과는 더 확실하고요. 이것저것 따져 보면 그냥 수술을 받고 끝내는 게 낫겠어요.
 
   - id: en-b2-daily-first-smartphone
     transfer_of: en-b2-daily-friend-going-freelance
@@ -156,24 +156,24 @@ situations:
     register: casual
     partner: Another parent
     prompt: Another parent asks whether you will give your ten-year-old a smartphone. It would let you reach him and help him keep in touch with friends, but you worry about games and sleep. Set out both sides and say what you have decided.
-    opening_line: Mine asks every single day. What are you going to do?
+    opening_line: My daughter asks for a smartphone every single day. Are you getting your son one?
     objectives:
       - label: { en: Give the case for a phone, ko: 찬성 근거 말하기 }
         phrases: [reach|contact|safety|emergency|friend, in touch, where he is]
-        follow_up: What would be good about it?
+        follow_up: Do you think he really needs one?
       - label: { en: Give the case against, ko: 반대 근거 말하기 }
         phrases: [game|sleep|addicted|addiction|screen|distraction]
-        follow_up: What worries you?
+        follow_up: Does anything about it worry you?
       - label: { en: Say what you have decided, ko: 결론 말하기 }
         phrases: [$verdict, decide, going to get|give|wait]
-        follow_up: So what's the decision?
+        follow_up: So what are you going to do?
     model_answers:
       - I keep going back and forth. The main benefit is that I could reach him after school, and he wouldn't feel left out. The downside is that he might play games instead of sleeping. Overall, I think we'll get one but keep it out of his bedroom.
       - On the one hand, it's useful in an emergency, and all his friends chat online. On the other hand, I can't even control my own screen time. For now, the risks outweigh the benefits, so he's getting a basic phone.
     translation:
       title: 열 살에 스마트폰?
       prompt: 다른 학부모가 열 살 아이에게 스마트폰을 사 줄 건지 물어요. 연락이 되고 친구들과도 어울릴 수 있지만 게임과 수면이 걱정이에요. 양쪽을 짚어 보고 내린 결론을 말하세요.
-      opening_line: 우리 애는 매일 졸라요. 어떻게 하실 거예요?
+      opening_line: 우리 딸은 매일 스마트폰을 사 달라고 졸라요. 아드님한테 사 주실 거예요?
       model_answers:
         - 마음이 계속 왔다 갔다 해요. 가장 큰 장점은 방과 후에 연락이 되고 아이가 소외감을 안 느낀다는 거예요. 단점은 잠 안 자고 게임을 할지도 모른다는 거고요. 그래서 사 주기는 하되 방에는 못 가져가게 하려고요.
         - 한편으론 급할 때 유용하고 친구들도 다 온라인으로 이야기해요. 그런데 저부터도 휴대폰 보는 시간을 조절 못 하잖아요. 지금은 위험이 더 커서 기본 기능만 있는 폰을 주려고요.

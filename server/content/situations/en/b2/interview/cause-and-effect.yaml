@@ -24,7 +24,7 @@ situations:
     translation:
       title: 이력서 속 숫자의 배경
       prompt: 이력서에 고객 불만을 절반으로 줄였다고 적었어요. 대부분 배송 상황을 몰라서 생긴 불만임을 알아내고 배송 조회 문자를 도입했어요. 근본 원인과 바꾼 점, 그 효과를 설명하세요.
-      opening_line: 불만 50퍼센트 감소라. 실제로 무엇 때문이었나요?
+      opening_line: 고객 불만이 50퍼센트 줄었네요. 실제로 어떤 요인 덕분이었나요?
       model_answers:
         - 불만 대부분이 고객이 배송 상황을 모르는 데서 생긴다는 걸 알아냈습니다. 그래서 자동 배송 조회 문자를 도입했어요. 그 결과 불만이 절반으로 줄었고 덕분에 팀이 심각한 건을 더 빨리 처리하게 됐습니다.
         - 진짜 문제는 느린 배송이 아니라 정보 부족이었습니다. 알 길이 없으니 불안해서 전화를 했던 거죠. 단계마다 메시지를 보내자 그 걱정이 사라졌고 석 달 만에 불만이 50퍼센트 줄었습니다.
@@ -39,7 +39,7 @@ situations:
     objectives:
       - label: { en: Explain the cause, ko: 원인 설명하기 }
         phrases: [biggest|main|largest|major|key|one client, lose ... client|contract|account, sixty percent]
-        follow_up: What happened at the company?
+        follow_up: Did something change at the company?
       - label: { en: Say what followed, ko: 이어진 일 말하기 }
         phrases: [department|layoff|redundant|restructuring, laid off, let go]
         follow_up: How did that affect your position?
@@ -62,7 +62,7 @@ situations:
     icon: person
     register: polite
     partner: Head of product planning
-    prompt: "A food company asks about a market trend: more and more people live alone. Explain what is driving the trend, how it changes the way people eat and shop, and what that means for the company."
+    prompt: "In an interview at a food company, you are asked about a market trend: more and more people live alone. Explain what is driving the trend, how it changes the way people eat and shop, and what that means for the company."
     opening_line: Why are so many people living alone, and why should we care?
     objectives:
       - label: { en: Explain what drives it, ko: 원인 설명하기 }
@@ -76,14 +76,14 @@ situations:
         follow_up: What should we do about it?
     model_answers:
       - It's largely due to people marrying later and moving to cities for work. Since cooking for one leads to a lot of waste, they rely on delivery and convenience stores. That means there's growing demand for healthy products in single portions.
-      - Two factors are high housing costs, which delay marriage, and an aging population. As a result, fewer people buy a week's groceries at once or cook from scratch. Sales of family-size packs will therefore keep declining, so I'd invest in small meal kits.
+      - The two main factors are high housing costs, which delay marriage, and an aging population. As a result, fewer people buy a week's groceries at once or cook from scratch. Sales of family-size packs will therefore keep declining, so I'd invest in small meal kits.
     translation:
       title: 1인 가구의 증가
       prompt: 식품 회사 면접에서 1인 가구 증가라는 시장 흐름에 대해 물어요. 그 원인과 식생활 및 소비에 미치는 영향, 회사에 주는 의미를 설명하세요.
       opening_line: 왜 이렇게 혼자 사는 사람이 많고, 우리가 왜 신경 써야 하죠?
       model_answers:
         - 주로 결혼이 늦어지고 일자리를 찾아 도시로 오기 때문입니다. 1인분 요리는 버리는 게 많다 보니 배달과 편의점에 의존하죠. 그만큼 건강한 1인분 제품 수요가 커지고 있다는 뜻입니다.
-        - 요인은 두 가지입니다. 집값이 비싸 결혼이 늦어지고, 인구가 고령화되고 있죠. 그 결과 일주일 치 장을 보거나 재료부터 요리하는 사람이 줄었어요. 따라서 대용량 제품 판매는 계속 줄어들 테니 소용량 밀키트에 투자하겠습니다.
+        - 주된 요인은 두 가지입니다. 집값이 비싸 결혼이 늦어지고, 인구가 고령화되고 있죠. 그 결과 일주일 치 장을 보거나 재료부터 요리하는 사람이 줄었어요. 따라서 대용량 제품 판매는 계속 줄어들 테니 소용량 밀키트에 투자하겠습니다.
 
   - id: en-b2-interview-factory-accidents
     transfer_of: en-b2-interview-halved-complaints
@@ -99,7 +99,7 @@ situations:
         follow_up: Why were accidents happening?
       - label: { en: Say what you changed, ko: 바꾼 점 말하기 }
         phrases: [break|rest]
-        follow_up: What did you do?
+        follow_up: What did you do about it?
       - label: { en: Explain the effects, ko: 효과 설명하기 }
         phrases: [zero, no|single injury|accident, injury|accident ... $fall|stop]
         follow_up: What was the outcome?
@@ -109,10 +109,10 @@ situations:
     translation:
       title: 무사고 1년
       prompt: 전 공장에서 사고 대부분이 긴 근무 막바지에 피로 때문에 난다는 걸 발견했어요. 짧은 휴식을 넣자 부상이 0건이 됐어요. 원인과 바꾼 점, 효과를 설명하세요.
-      opening_line: 안전 기록이 인상적이네요. 운이었나요?
+      opening_line: 안전 기록이 인상적이네요. 운이 좋았던 건가요?
       model_answers:
         - 그렇지 않다고 생각합니다. 기록을 보니 사고 대부분이 근무 마지막 두 시간의 피로 때문이었어요. 90분마다 짧은 휴식을 넣었고 그 결과 부상이 0건으로 줄었습니다. 불량까지 줄었고요.
-        - 다들 부주의를 탓했지만 진짜 이유는 긴 근무였습니다. 지친 작업자는 집중력을 잃고 그게 기계 앞에서의 실수로 이어지죠. 10분 휴식 두 번을 더한 덕분에 집중을 유지했고 1년 내내 사고가 한 건도 없었습니다.
+        - 다들 부주의를 탓했지만 진짜 이유는 긴 근무였습니다. 지친 작업자는 집중력을 잃고 그게 기계 앞에서의 실수로 이어지죠. 10분 휴식 두 번을 더한 덕분에 집중력을 유지했고 1년 내내 사고가 한 건도 없었습니다.
 
   - id: en-b2-interview-dip-in-grades
     transfer_of: en-b2-interview-why-laid-off
@@ -125,7 +125,7 @@ situations:
     objectives:
       - label: { en: Explain the cause, ko: 원인 설명하기 }
         phrases: [father|illness|shop]
-        follow_up: What happened that year?
+        follow_up: Was there a particular reason for the drop?
       - label: { en: Explain the effect on your studies, ko: 학업에 미친 영향 설명하기 }
         phrases: [grade|class|lecture|marks|studies & $fall|miss|suffer|affect|slip]
         follow_up: How did that affect your coursework?
@@ -134,14 +134,14 @@ situations:
           - manage|organise|plan time|week|hour
           - time management
           - disciplined|efficient|efficiently|prioritise|organised
-        follow_up: Did anything good come of it?
+        follow_up: How has that experience changed you?
     model_answers:
       - Certainly. That was the result of my father's illness. I had to run our family shop, which meant missing many lectures, and my grades suffered. However, it forced me to manage my time carefully, and that's why my final two years were my best.
       - My father was in the hospital that year, so the shop became my responsibility. Working forty hours a week had a serious impact on my studies, and my grades fell. In the long run, though, it made me far more disciplined, and my grades recovered as a result.
     translation:
       title: 성적이 떨어진 학기
       prompt: 2학년 때 아버지가 편찮으셔서 가게를 맡느라 성적이 떨어졌어요. 그 경험으로 시간 관리를 훨씬 잘하게 됐고 성적도 회복했어요. 원인과 학업에 미친 영향, 나에게 생긴 변화를 설명하세요.
-      opening_line: 2학년만 빼면 성적이 우수하군요. 설명해 주시겠습니까?
+      opening_line: 2학년만 빼면 성적이 우수하군요. 무슨 일이 있었는지 말씀해 주시겠습니까?
       model_answers:
         - 네. 아버지의 병환 때문이었습니다. 제가 가게를 맡아야 해서 강의에 많이 빠졌고 성적이 떨어졌습니다. 하지만 그 때문에 시간을 철저히 관리하게 됐고, 그래서 마지막 2년의 성적이 가장 좋습니다.
         - 그해 아버지가 입원하셔서 제가 가게를 맡게 됐습니다. 주 40시간을 일하니 학업에 큰 지장이 있었고 성적이 떨어졌습니다. 하지만 길게 보면 자기 관리를 훨씬 잘하게 됐고 그 결과 성적도 회복했습니다.
@@ -173,4 +173,4 @@ situations:
       opening_line: 방문객은 늘었는데 주민들은 화가 났어요. 어쩌다 이렇게 됐을까요?
       model_answers:
         - 드라마가 계기였고 SNS가 그 효과를 키웠습니다. 방문객이 늘면 카페가 늘고 그러면 임대료가 올라 결국 오래 산 주민이 밀려납니다. 시는 방문 시간을 제한하고 소액의 관광세로 주민을 지원할 수 있습니다.
-        - 팬들이 모두 드라마 속 같은 사진을 원하다 보니 좁은 골목 몇 곳에 몰립니다. 그래서 주민들은 바로 집 앞에서 소음과 쓰레기에 시달리는데 수익은 다른 데로 가죠. 다른 도보 코스를 알리면 부담을 더는 데 도움이 될 겁니다.
+        - 팬들이 모두 드라마 장면과 똑같은 사진을 찍으려다 보니 좁은 골목 몇 곳에 몰립니다. 그래서 주민들은 바로 집 앞에서 소음과 쓰레기에 시달리는데 수익은 다른 데로 가죠. 다른 도보 코스를 알리면 부담을 더는 데 도움이 될 겁니다.

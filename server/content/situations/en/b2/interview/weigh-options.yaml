@@ -21,13 +21,13 @@ situations:
         follow_up: Which would you go with?
     model_answers:
       - The advantage of promoting from within is that the person already knows the culture, and it motivates everyone else. An outsider brings fresh ideas, but costs more and takes months to settle in. On balance, I'd look inside first unless the team needs real change.
-      - Internal candidates have the team's trust, although managing former peers can be awkward. External hires, on the other hand, offer skills you may lack, at a higher risk of a poor fit. Overall, I favor promoting, because it keeps good people from leaving.
+      - Internal candidates have the team's trust, although managing former peers can be awkward. External hires, on the other hand, offer skills you may lack, but there's a higher risk of a poor fit. Overall, I favor promoting, because it keeps good people from leaving.
     translation:
       title: 내부 승진, 외부 채용
       prompt: 인사 직무 면접이에요. 이사가 관리자를 내부에서 승진시키는 것과 외부에서 뽑는 것 중 무엇이 나은지 물어요. 각 방식의 장단점을 따져 보고 대체로 어느 쪽을 선호하는지 말하세요.
       opening_line: 관리자 자리가 하나 비었어요. 내부 승진이 나을까요, 외부 채용이 나을까요? 설명해 보세요.
       model_answers:
-        - 내부 승진의 장점은 이미 문화를 알고 다른 직원에게도 동기 부여가 된다는 점입니다. 외부 인재는 새로운 아이디어를 가져오지만 비용이 더 들고 적응에 몇 달이 걸립니다. 따져 보면 팀에 큰 변화가 필요하지 않은 한 내부부터 보겠습니다.
+        - 내부 승진의 장점은 그 사람이 이미 조직 문화를 알고 있고 다른 직원에게도 동기 부여가 된다는 점입니다. 외부 인재는 새로운 아이디어를 가져오지만 비용이 더 들고 적응에 몇 달이 걸립니다. 따져 보면 팀에 큰 변화가 필요하지 않은 한 내부부터 보겠습니다.
         - 내부 후보는 팀의 신뢰를 받지만 동료였던 사람을 관리하기가 껄끄러울 수 있습니다. 반면 외부 채용은 부족한 역량을 채워 주되 맞지 않을 위험이 더 큽니다. 전체적으로는 인재 이탈을 막아 주는 승진을 선호합니다.
 
   - id: en-b2-interview-startup-risk
@@ -53,7 +53,7 @@ situations:
     translation:
       title: 안정된 직장을 떠나는 이유
       prompt: 대형 은행에 다니면서 열 명 규모 스타트업 면접을 보고 있어요. 창업자는 충분히 고민했는지 알고 싶어 해요. 얻는 것과 포기하는 것, 그래도 옮기는 게 맞다고 결론 내린 이유를 말하세요.
-      opening_line: 저희는 은행만큼 못 드려요. 정말 따져 보셨어요?
+      opening_line: 저희는 은행만큼 못 드려요. 정말 충분히 생각해 보셨어요?
       model_answers:
         - 네. 좋은 연봉과 고용 안정을 포기하니 단점은 분명합니다. 반면 여기서는 책임 있는 일을 맡고 제 일의 성과를 직접 볼 수 있습니다. 지금 제 경력에서는 위험보다 얻는 것이 더 큽니다.
         - 은행은 안정적인 반면 스타트업은 2년 뒤 없어질 수도 있죠. 하지만 지금 자리에서는 더 배우는 게 없고 그것도 위험입니다. 여기서는 처음부터 함께 만들 수 있으니 모든 걸 고려하면 연봉이 줄어도 옮길 가치가 있습니다.
@@ -96,7 +96,7 @@ situations:
     register: polite
     partner: Purchasing director
     prompt: You are applying to be a buyer for a bakery chain. The director asks whether the company should get all its flour from one supplier or from several. Weigh both strategies and make a recommendation.
-    opening_line: One supplier is offering us a great deal for all our business. Thoughts?
+    opening_line: One supplier is offering us a big discount if we buy all our flour from them. What do you think?
     objectives:
       - label: { en: Evaluate using one supplier, ko: 단일 공급처 따져 보기 }
         phrases: [one|single supplier & discount|price|cheap|simple|consistent|depend|dependent|risk|relationship]
@@ -114,7 +114,7 @@ situations:
     translation:
       title: 공급처는 하나? 여럿?
       prompt: 베이커리 체인의 구매 담당자에 지원했어요. 이사가 밀가루를 한 업체에서 다 살지 여러 업체에서 살지 물어요. 두 전략을 따져 보고 어느 쪽이 좋을지 제안하세요.
-      opening_line: 한 업체가 물량을 다 주면 좋은 조건을 주겠대요. 어떻게 보세요?
+      opening_line: 한 업체가 밀가루를 전부 자기네한테서 사면 크게 할인해 주겠대요. 어떻게 보세요?
       model_answers:
         - 한 업체와 거래하면 가격이 좋고 품질이 일정하지만 파업 한 번에 모든 오븐이 멈출 수 있다는 게 단점입니다. 여러 곳은 관리가 번거로워도 더 안전합니다. 그래서 저라면 그 업체에 물량 대부분을 주되 예비 업체를 두겠습니다.
         - 할인은 분명한 장점이지만 한 업체에 의존하면 협상력을 잃습니다. 두세 곳이면 서류 작업은 늘어도 경쟁 때문에 업체들이 긴장을 늦추지 않죠. 밀가루처럼 필수적인 품목이라면 주문을 나누길 권합니다.
@@ -138,14 +138,14 @@ situations:
         phrases: [$verdict, suit, see myself]
         follow_up: Which one suits you better?
     model_answers:
-      - As a specialist, I'd keep solving hard problems, which I love, though my influence might be limited. Management has the advantage of shaping a whole team, but it means more meetings and less building. Overall, I think the technical track suits me better.
+      - As a specialist, I'd keep solving hard problems, which I love, though my influence might be limited. Management has the advantage of shaping a whole team, but it means more meetings and less hands-on work. Overall, I think the technical track suits me better.
       - The appeal of being an expert is the depth, while the drawback is that your skills can become narrow. Managing people is more stressful, and I'd miss coding. Then again, I enjoy helping junior engineers grow, so I'm leaning toward management.
     translation:
       title: 전문가 트랙, 관리자 트랙
       prompt: 회사에는 기술 전문가로 남는 길과 관리자가 되는 길이 있어요. 면접관이 어떻게 보는지 물어요. 각각의 매력과 아쉬운 점을 짚고 어느 쪽이 나에게 맞는지 말하세요.
       opening_line: 3년 뒤에는 트랙을 골라야 해요. 비교해 보면 어떠세요?
       model_answers:
-        - 전문가라면 제가 좋아하는 어려운 문제를 계속 풀 수 있지만 영향력은 제한될 수 있습니다. 관리직은 팀 전체를 이끈다는 장점이 있지만 회의는 늘고 직접 개발하는 일은 줄죠. 전체적으로 기술 트랙이 더 맞는 것 같습니다.
+        - 전문가라면 제가 좋아하는 어려운 문제를 계속 풀 수 있지만 영향력은 제한될 수 있습니다. 관리직은 팀 전체를 이끈다는 장점이 있지만 회의는 늘고 실무는 줄죠. 전체적으로 기술 트랙이 더 맞는 것 같습니다.
         - 전문가의 매력은 깊이이고 단점은 역량이 좁아질 수 있다는 점입니다. 사람을 관리하는 건 스트레스가 더 크고 코딩도 그리울 겁니다. 그래도 후배의 성장을 돕는 게 좋아서 관리직 쪽으로 기웁니다.
 
   - id: en-b2-interview-four-day-week

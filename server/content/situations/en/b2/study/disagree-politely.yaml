@@ -16,7 +16,7 @@ situations:
         phrases:
           - feedback|network|employer|motivation|discipline|structure|discussion|connection|finish|lab
           - degree|diploma|friend|professor|contact
-        follow_up: What does college add?
+        follow_up: What does college give you that the internet doesn't?
       - label: { en: Support it with an example, ko: 예 들기 }
         phrases: [$example, nurse|doctor|surgeon|engineer|lawyer|medicine, this seminar|discussion]
         follow_up: Can you give me an example?
@@ -50,14 +50,14 @@ situations:
         follow_up: Where else would we find people?
     model_answers:
       - I know we're short on time, but I don't think that would work. Our friends are all the same age, so the results wouldn't represent the city, and the professor would spot it. What if we spent Saturday morning asking people outside the station?
-      - It's tempting, I admit. My worry is that such a biased sample would make our whole conclusion meaningless. Posting the survey in a few neighborhood forums would be almost as quick, and we'd hear from parents and retired people too.
+      - It's tempting, I admit, with the deadline so close. My worry is that the sample would be so biased that our results wouldn't mean anything. Posting the survey in a few neighborhood forums would be almost as quick, and we'd hear from parents and retired people too.
     translation:
       title: 친구들한테만 설문하자고?
       prompt: 시민 전체의 소비 습관에 관한 과제를 하고 있어요. 같이 하는 친구가 시간을 아끼려고 주변 친구들에게만 설문하자고 해요. 시간이 촉박한 건 인정하되 반대 이유를 설명하고 현실적인 대안을 제안하세요.
       opening_line: 오늘 밤이면 응답 50개는 모여. 아무도 차이를 모를걸.
       model_answers:
         - 시간이 없는 건 알지만 그건 안 될 것 같아. 우리 친구들은 다 또래라서 결과가 시 전체를 대표하지 못하고 교수님도 눈치채실 거야. 토요일 오전에 역 앞에서 사람들한테 물어보면 어때?
-        - 솔깃한 건 인정해. 걱정되는 건 그렇게 치우친 표본이면 결론 전체가 무의미해진다는 거야. 동네 커뮤니티 몇 곳에 설문을 올리면 거의 그만큼 빠르고 아이 키우는 분들이나 은퇴한 분들 응답도 받을 수 있어.
+        - 마감이 코앞이니 솔깃한 건 인정해. 그런데 표본이 너무 치우쳐서 결과가 아무 의미도 없을까 봐 걱정돼. 동네 커뮤니티 몇 곳에 설문을 올리면 거의 그만큼 빠르고 아이 키우는 분들이나 은퇴한 분들 응답도 받을 수 있어.
 
   - id: en-b2-study-grade-by-speaking-up
     title: Graded on speaking up
@@ -98,7 +98,7 @@ situations:
     objectives:
       - label: { en: Concede what apps do well, ko: 앱의 장점 인정하기 }
         phrases: [$acknowledgement, app ... useful|great|helpful|good]
-        follow_up: You use them too, don't you?
+        follow_up: You use translation apps too, don't you?
       - label: { en: Argue the other side, ko: 반대 주장 펴기 }
         phrases: [culture|relationship|trust|humor|humour|joke|nuance|emotion|connection|friendship|tone|connect]
         follow_up: What can't an app do?
@@ -106,15 +106,15 @@ situations:
         phrases: [$example, imagine|picture, try ... date|dinner|interview]
         follow_up: Like when, exactly?
     model_answers:
-      - I agree they're great for menus and directions, but I don't think they can replace a real conversation. Relationships depend on timing, tone and humor. Imagine telling a joke on a first date and then waiting for your phone to explain it.
-      - Fair point, and they'll only get better. Still, I'd argue that making the effort is what builds trust. When I greeted a client in Vietnamese last year, the whole mood of the meeting changed, and no app could have done that.
+      - I agree that apps are great for menus and directions, but I don't think they can replace a real conversation. Relationships depend on timing, tone and humor. Imagine telling a joke on a first date and then waiting for your phone to explain it.
+      - Fair point. The apps are fast, and they'll only get better. Still, I'd argue that making the effort is what builds trust. When I greeted my friend's parents in Vietnamese last year, the whole mood changed, and no app could have done that.
     translation:
       title: 번역기가 있는데 굳이?
       prompt: 토론 동아리에서 누군가 번역 앱 때문에 곧 외국어 공부가 필요 없어질 거라고 주장해요. 앱이 잘하는 점을 인정하고, 반대 주장을 펴고, 예를 들어 보세요.
       opening_line: 내 폰은 40개 언어를 할 줄 알아. 우리 다 시간 낭비하는 거 아니야?
       model_answers:
-        - 메뉴나 길 찾기에 좋다는 건 동의하지만 진짜 대화를 대신할 수는 없다고 봐. 관계는 타이밍과 어조, 유머에 달려 있잖아. 첫 데이트에서 농담을 하고 폰이 설명해 주길 기다린다고 상상해 봐.
-        - 일리 있어. 앞으로 점점 더 좋아지겠지. 그래도 노력하는 모습이 신뢰를 만든다고 생각해. 작년에 고객한테 베트남어로 인사했더니 회의 분위기가 완전히 바뀌었는데 어떤 앱도 그렇게는 못 했을 거야.
+        - 앱이 메뉴를 읽거나 길을 물을 때 좋다는 건 동의하지만 진짜 대화를 대신할 수는 없다고 봐. 관계는 타이밍과 어조, 유머에 달려 있잖아. 첫 데이트에서 농담을 하고 폰이 설명해 주길 기다린다고 상상해 봐.
+        - 일리 있어. 앱은 빠르고 앞으로 점점 더 좋아지겠지. 그래도 노력하는 모습이 신뢰를 만든다고 생각해. 작년에 친구 부모님께 베트남어로 인사했더니 분위기가 완전히 바뀌었는데 어떤 앱도 그렇게는 못 했을 거야.
 
   - id: en-b2-study-split-and-paste
     transfer_of: en-b2-study-survey-our-friends
@@ -123,7 +123,7 @@ situations:
     register: casual
     partner: Study group leader
     prompt: Your group leader wants everyone to write one section of the report alone and then put the sections together the night before it is due. You fear repetition and contradictions. Acknowledge the appeal of her plan, explain your doubts, and propose a better process.
-    opening_line: No more meetings. We each write our part and I'll put it all together. Deal?
+    opening_line: No more meetings. We each write our part and I'll put it all together the night before. Deal?
     objectives:
       - label: { en: Acknowledge the appeal, ko: 장점 인정하기 }
         phrases: [$acknowledgement]
@@ -140,9 +140,9 @@ situations:
     translation:
       title: 각자 써서 합치자고?
       prompt: 조장이 보고서를 각자 한 부분씩 써서 마감 전날 밤에 합치자고 해요. 내용이 겹치고 서로 어긋날까 걱정돼요. 그 계획의 장점을 인정하고, 우려를 설명하고, 더 나은 방식을 제안하세요.
-      opening_line: 모임은 그만하자. 각자 쓰면 내가 합칠게. 됐지?
+      opening_line: 모임은 그만하자. 각자 쓰면 내가 마감 전날 밤에 합칠게. 괜찮지?
       model_answers:
-        - 다들 바쁜 거 알고 나누는 것도 맞아. 그런데 내용이 겹치거나 심지어 어긋나는 걸 자정에야 알게 될까 봐 걱정돼. 오늘 개요를 정하고 마감 사흘 전에 초안을 돌려 보면 어때?
+        - 다들 바쁜 거 알아. 나눠 쓰는 것도 좋고. 그런데 내용이 겹치거나 심지어 어긋나는 걸 자정에야 알게 될까 봐 걱정돼. 오늘 개요를 정하고 마감 사흘 전에 초안을 돌려 보면 어때?
         - 모임을 줄이자는 건 좋은데 막판에 합치는 건 좀 걸려. 서로 다른 보고서 네 개처럼 읽힐 텐데 고칠 시간도 없잖아. 서로 내용을 볼 수 있게 공유 문서 하나에 같이 쓰는 게 어때?
 
   - id: en-b2-study-library-without-books
@@ -167,7 +167,7 @@ situations:
           - only remove|clear
           - remove|clear only
           - one floor
-        follow_up: Then where do I put the desks?
+        follow_up: Then how do we find room for more desks?
     model_answers:
       - You're right that we badly need more desks, but I'm afraid I can't support the plan as it stands. Many art and history titles have no digital version, so students in those fields would lose their sources. Could we remove only the books that are available online?
       - I appreciate that you're responding to our complaints about space. However, I'm not sure it has to be one or the other, and a lot of older material simply isn't online. Opening empty classrooms in the evening might solve the problem more cheaply.

@@ -7,7 +7,7 @@ situations:
     register: casual
     partner: Classmate
     prompt: A classmate missed a guest lecture by an urban planner. She argued that wider roads create more traffic, gave the removal of the highway over Seoul's Cheonggyecheon stream as an example, and urged cities to invest in buses. Summarize her talk.
-    opening_line: I overslept, and it's going to be on the exam. What did she say?
+    opening_line: I overslept and missed the guest lecture, and it's going to be on the exam. What did she say?
     objectives:
       - label: { en: Report her main argument, ko: 핵심 주장 전하기 }
         phrases: [road|lane & traffic|car|congestion|driver]
@@ -24,7 +24,7 @@ situations:
     translation:
       title: 1분으로 요약하는 특강
       prompt: 친구가 도시 계획가의 특강을 놓쳤어요. 강연자는 도로를 넓히면 교통량이 는다고 주장했고, 고가 도로를 없앤 예로 청계천을 들었고, 버스에 투자하라고 촉구했어요. 강연을 요약해 주세요.
-      opening_line: 늦잠 잤는데 그거 시험에 나온대. 뭐라고 했어?
+      opening_line: 늦잠 자서 특강을 놓쳤는데 그거 시험에 나온대. 뭐라고 했어?
       model_answers:
         - 핵심은 도로를 넓히면 오히려 교통량이 는다는 거였어. 서울이 하천을 복원하려고 고가 도로를 철거했는데 다들 예상한 혼란은 없었다고 설명했어. 마지막엔 도시들이 그 돈을 버스에 써야 한다고 강조했고.
         - 요컨대 차선을 늘리면 차만 더 몰린다고 주장했어. 큰 도로를 없애고도 더 나은 도시가 될 수 있다는 증거로 청계천을 언급했고. 그분 말로는 정말 효과가 있는 건 좋은 대중교통뿐이래.
@@ -76,14 +76,14 @@ situations:
         follow_up: Do they agree on anything?
     model_answers:
       - Patel argues that social media is making teenagers more anxious. Moore, however, suggests that it's the other way around, and that teenagers who are already anxious spend more time online. Both admit that we need better data before anyone can be sure.
-      - According to Patel, these apps are a direct cause of teenage anxiety. Moore accepts that there's a link but points out that unhappy teens may simply turn to their phones. The one thing they agree on is that the current research isn't good enough.
+      - According to Patel, these apps are a direct cause of teenage anxiety. Moore accepts that there's a link but points out that anxious teens may simply turn to their phones. The one thing they agree on is that the current research isn't good enough.
     translation:
       title: 두 저자, 두 견해
       prompt: SNS에 관한 글 두 편을 읽었어요. 파텔 박사는 SNS가 청소년을 불안하게 만든다고 주장하고, 무어 박사는 불안한 청소년이 더 많이 쓸 뿐이라고 반박해요. 둘 다 더 나은 자료가 필요하다고 해요. 각 견해와 공통점을 요약하세요.
       opening_line: 이번 주 읽기 자료를 요약해 주겠어요?
       model_answers:
         - 파텔은 SNS가 청소년을 더 불안하게 만든다고 주장합니다. 하지만 무어는 그 반대로, 이미 불안한 청소년이 온라인에서 더 많은 시간을 보낸다고 봅니다. 둘 다 확신하려면 더 나은 자료가 필요하다고 인정합니다.
-        - 파텔에 따르면 이런 앱은 청소년 불안의 직접적 원인입니다. 무어는 관련성은 인정하지만 불행한 청소년이 휴대폰을 찾는 것일 수도 있다고 지적합니다. 둘이 동의하는 한 가지는 현재 연구가 충분하지 않다는 점입니다.
+        - 파텔에 따르면 이런 앱은 청소년 불안의 직접적 원인입니다. 무어는 관련성은 인정하지만 원래 불안한 청소년이 휴대폰을 찾는 것일 수도 있다고 지적합니다. 둘이 동의하는 한 가지는 현재 연구가 충분하지 않다는 점입니다.
 
   - id: en-b2-study-market-vendor-interview
     transfer_of: en-b2-study-missed-guest-lecture
@@ -99,20 +99,20 @@ situations:
         follow_up: How has her business changed?
       - label: { en: Report why regulars come, ko: 단골이 오는 이유 전하기 }
         phrases: [chat|talk|conversation|company|regulars]
-        follow_up: Why do her regulars still come?
+        follow_up: Does she still have regulars? What keeps them coming?
       - label: { en: Report her view of the future, ko: 앞날에 대한 생각 전하기 }
         phrases: [son]
-        follow_up: What does she think will happen to the stall?
+        follow_up: Did she say anything about the future of the business?
     model_answers:
-      - She told me that she had lost most of her younger customers to supermarkets. She explained that her regulars came as much for a chat as for the vegetables. When I asked about the future, she admitted she didn't want her son to take over.
-      - According to her, supermarkets have changed everything in the forty years she's been there. She joked that people pay for conversation and get the onions for free. Surprisingly, she insisted that her son should do something else, because the life is too hard.
+      - She told me that she had lost most of her younger customers to supermarkets. She explained that her regulars came more for a chat than for the vegetables. When I asked about the future, she admitted she didn't want her son to take over.
+      - According to her, supermarkets have taken most of her younger customers. She joked that her regulars pay for conversation and get the onions for free. Surprisingly, she insisted that her son should do something else, because the life is too hard.
     translation:
       title: 시장 상인 인터뷰
       prompt: 현장 조사로 40년간 채소를 팔아 온 상인을 인터뷰했어요. 젊은 손님은 마트에 뺏겼고, 단골은 주로 이야기하러 오고, 아들이 물려받는 건 원치 않는다고 했어요. 수업에서 보고하세요.
       opening_line: 인터뷰한 분 이야기를 해 주세요. 뭐라고 하시던가요?
       model_answers:
-        - 젊은 손님 대부분을 마트에 뺏겼다고 하셨어요. 단골들은 채소도 채소지만 이야기를 나누러 온다고 설명하셨고요. 앞날에 대해 여쭙자 아들이 물려받는 건 원치 않는다고 털어놓으셨어요.
-        - 그분 말로는 장사한 40년 동안 마트가 모든 걸 바꿔 놨대요. 사람들이 말동무값을 내고 양파는 덤으로 받아 간다고 농담하셨어요. 뜻밖에도 너무 고된 삶이라며 아들은 다른 일을 해야 한다고 강조하셨어요.
+        - 젊은 손님 대부분을 마트에 뺏겼다고 하셨어요. 단골들은 채소를 사러 온다기보다 이야기를 나누러 온다고 설명하셨고요. 앞날에 대해 여쭙자 아들이 물려받는 건 원치 않는다고 털어놓으셨어요.
+        - 그분 말로는 젊은 손님은 대부분 마트에 뺏겼대요. 단골들은 말동무값을 내고 양파는 덤으로 받아 간다고 농담하셨어요. 뜻밖에도 너무 고된 삶이라며 아들은 다른 일을 해야 한다고 강조하셨어요.
 
   - id: en-b2-study-exchange-briefing
     transfer_of: en-b2-study-advisor-feedback-relay
@@ -134,14 +134,14 @@ situations:
         follow_up: What about our grades?
     model_answers:
       - Quite a lot. The coordinator warned us that visas could take eight weeks, so we need to start now. She also recommended applying for a dorm as early as possible. The good news is that she said our courses would only be graded pass or fail.
-      - The main message was not to wait. Apparently, the visa takes about two months, and we were told that campus housing fills up fast. Someone asked whether the courses would affect our GPA, and she explained that they're just pass or fail.
+      - The main message was not to wait. Apparently, the visa takes about two months, and we were told that campus housing fills up fast. Someone asked whether the courses would affect our GPA, and the coordinator explained that they're just pass or fail.
     translation:
       title: 교환 학생 설명회
       prompt: 친구가 교환 학생 설명회에 못 왔어요. 담당자는 비자가 8주 걸리니 주의하라고 했고, 기숙사를 일찍 신청하라고 권했고, 성적은 이수 여부로만 반영된다고 했어요. 내용을 전해 주세요.
       opening_line: 알바 때문에 못 갔어. 중요한 얘기 있었어?
       model_answers:
         - 꽤 많아. 담당자가 비자는 8주까지 걸릴 수 있다고 했으니까 지금부터 준비해야 해. 기숙사도 최대한 일찍 신청하라고 권했고. 다행히 성적은 이수 여부로만 반영된대.
-        - 요지는 미루지 말라는 거였어. 비자는 두 달쯤 걸린다고 하고 교내 숙소는 금방 찬대. 누가 수업이 평점에 영향을 주는지 물었더니 이수 여부만 나온다고 설명했어.
+        - 요지는 미루지 말라는 거였어. 비자는 두 달쯤 걸린다고 하고 교내 숙소는 금방 찬대. 거기서 듣는 수업이 평점에 영향을 주는지 누가 묻자 담당자가 이수 여부만 나온다고 설명했어.
 
   - id: en-b2-study-class-rep-report
     transfer_of: en-b2-study-two-authors-on-screens
@@ -154,10 +154,10 @@ situations:
     objectives:
       - label: { en: Report the praise, ko: 칭찬 전하기 }
         phrases: [lecturer|teaching|teacher|professor|instructor]
-        follow_up: Is anything going well?
+        follow_up: What do they like about the course?
       - label: { en: Report the concern, ko: 우려 전하기 }
         phrases: [homework|assignment|workload, ten hours]
-        follow_up: What are they unhappy about?
+        follow_up: Do they have any concerns?
       - label: { en: Report the request, ko: 요청 전하기 }
         phrases: [record|recording|video]
         follow_up: Have they asked for anything?

@@ -20,22 +20,22 @@ situations:
         follow_up: What would you like us to do?
     model_answers:
       - Yes, I'm afraid I have a complaint. I paid extra for a sea view, but my room faces a construction site, and the drilling has woken me up two mornings in a row. I'd like to be moved today and have the extra charge refunded.
-      - My room was supposed to have a sea view, but all I can see is a crane. With the noise starting at seven, it's hardly been a vacation. I'd appreciate it if you could find me another room and give me the eighty dollars back.
+      - My room was supposed to have a sea view, but all I can see is a crane. With the noise starting at seven, it's hardly been a vacation. I'd appreciate it if you could find me another room and refund the extra forty dollars a night.
     translation:
       title: 바다 전망이라더니
       prompt: 바다 전망 객실이라 1박에 40달러를 더 냈는데 방은 공사장을 향해 있고 이틀째 7시에 드릴 소리에 깼어요. 지배인에게 예약한 내용, 겪은 불편, 원하는 조치를 말하며 항의하세요.
       opening_line: 당직 지배인입니다. 저를 찾으셨다고요?
       model_answers:
         - 네, 드릴 말씀이 있어서요. 바다 전망으로 추가 요금을 냈는데 방은 공사장 쪽이고 이틀 연속 드릴 소리에 깼어요. 오늘 방을 옮겨 주시고 추가 요금은 환불해 주셨으면 합니다.
-        - 바다 전망 방이어야 하는데 보이는 건 크레인뿐이에요. 7시부터 소음이 시작되니 휴가라고 할 수가 없네요. 다른 방을 찾아 주시고 80달러를 돌려주시면 감사하겠습니다.
+        - 바다 전망 방이어야 하는데 보이는 건 크레인뿐이에요. 7시부터 소음이 시작되니 휴가라고 할 수가 없네요. 다른 방을 찾아 주시고 1박에 40달러씩 더 낸 요금을 돌려주시면 감사하겠습니다.
 
   - id: en-b2-travel-three-days-no-bag
     title: Three days without your bag
     icon: bag-handle
     register: polite
     partner: Airline agent
-    prompt: The airline promised to deliver your delayed suitcase within 24 hours. It has been three days, nobody has called, and you have spent $180 on clothes. Make a complaint that covers the broken promise, your expenses and what you now expect.
-    opening_line: Baggage services. I see your case is still open. How can I help?
+    prompt: The airline promised to deliver your delayed suitcase within 24 hours. It has been three days, nobody has called, and you have spent $180 on clothes. Call and make a complaint that covers the broken promise, your expenses and what you now expect.
+    opening_line: Thanks for holding. I have your baggage report here. How can I help?
     objectives:
       - label: { en: Point out the broken promise, ko: 어긴 약속 지적하기 }
         phrases: [twenty four, three days, next day]
@@ -48,14 +48,14 @@ situations:
         follow_up: What are you asking us to do?
     model_answers:
       - I was promised my suitcase within twenty-four hours, and three days later nobody has even called. I've had to spend a hundred and eighty dollars on clothes. I expect you to reimburse that and tell me exactly where my bag is.
-      - I know it isn't your fault personally, but three days without any news is unacceptable. It was supposed to arrive the next day. I have receipts for the clothes I've bought, and I'd like compensation, as well as a firm delivery time.
+      - I know it isn't your fault personally, but three days without any news is unacceptable. My suitcase was supposed to arrive the next day. I have receipts for the clothes I've bought, and I'd like compensation, as well as a firm delivery time.
     translation:
       title: 짐 없이 사흘째
-      prompt: 항공사가 지연된 가방을 24시간 안에 보내 주겠다고 했어요. 사흘이 지났는데 연락도 없고 옷값으로 180달러를 썼어요. 지켜지지 않은 약속, 지출, 요구 사항을 담아 항의하세요.
-      opening_line: 수하물 센터입니다. 아직 처리 중으로 나오네요. 무엇을 도와드릴까요?
+      prompt: 항공사가 지연된 가방을 24시간 안에 보내 주겠다고 했어요. 사흘이 지났는데 연락도 없고 옷값으로 180달러를 썼어요. 항공사에 전화해 지켜지지 않은 약속, 지출, 요구 사항을 담아 항의하세요.
+      opening_line: 기다려 주셔서 감사합니다. 수하물 신고 내역 확인했습니다. 무엇을 도와드릴까요?
       model_answers:
         - 24시간 안에 가방을 보내 준다고 했는데 사흘이 지나도록 전화 한 통 없었어요. 옷을 사느라 180달러를 써야 했고요. 그 비용을 보상해 주시고 가방이 정확히 어디 있는지 알려 주세요.
-        - 상담원님 개인 잘못이 아닌 건 알지만 사흘 동안 소식이 없는 건 받아들일 수 없어요. 다음 날 오기로 돼 있었잖아요. 옷을 산 영수증이 있으니 보상해 주시고, 확실한 배송 시간도 알려 주세요.
+        - 상담원님 개인 잘못이 아닌 건 알지만 사흘 동안 소식이 없는 건 받아들일 수 없어요. 가방은 다음 날 오기로 돼 있었잖아요. 옷을 산 영수증이 있으니 보상해 주시고, 확실한 배송 시간도 알려 주세요.
 
   - id: en-b2-travel-small-group-tour
     title: A small group of forty
@@ -67,7 +67,7 @@ situations:
     objectives:
       - label: { en: Complain about the group size, ko: 인원 문제 항의하기 }
         phrases: [forty|eight, small group]
-        follow_up: Was there a problem with the group?
+        follow_up: How was your group?
       - label: { en: Complain about the itinerary, ko: 일정 문제 항의하기 }
         phrases: [castle|souvenir]
         follow_up: Did you get to see everything on the itinerary?
@@ -83,7 +83,7 @@ situations:
       opening_line: 잘 다녀오셨어요? 투어는 즐거우셨죠?
       model_answers:
         - 솔직히 많이 실망했어요. 여덟 명이라고 광고했는데 마흔 명이었어요. 기념품점에서 두 시간을 보내느라 성은 보지도 못했고요. 적어도 절반은 환불해 주셔야 맞다고 생각해요.
-        - 유감이지만 제가 돈을 낸 상품과 달랐어요. 마흔 명이라 가이드 말은 거의 안 들렸고, 성을 보려고 예약한 건데 정작 거기는 건너뛰었어요. 환불해 주시든지 내일 단독 투어를 해 주셨으면 해요.
+        - 유감이지만 제가 결제한 상품과 달랐어요. 마흔 명이라 가이드 말은 거의 안 들렸고, 성을 보려고 예약한 건데 정작 거기는 건너뛰었어요. 환불해 주시든지 내일 단독 투어를 해 주셨으면 해요.
 
   - id: en-b2-travel-dirty-rental-flat
     transfer_of: en-b2-travel-sea-view-parking-lot
@@ -91,12 +91,12 @@ situations:
     icon: home
     register: polite
     partner: Apartment host
-    prompt: You arrive at a vacation rental after paying a $70 cleaning fee. The sheets are dirty, the trash is full, and the advertised washing machine doesn't work. Call the host, complain about the cleaning and the machine, and ask for a remedy.
+    prompt: You arrive at a vacation rental after paying a $70 cleaning fee. The sheets are dirty, the trash is full, and the advertised washing machine doesn't work. The host calls to see how you are doing. Complain about the cleaning and the machine, and ask for a remedy.
     opening_line: Hi! Did you get in all right? Isn't it a lovely place?
     objectives:
       - label: { en: Complain about the cleaning, ko: 청소 상태 항의하기 }
         phrases: [sheet|trash|dirty|bedding|filthy|bed|bin|mess|towel, not been cleaned, not clean]
-        follow_up: Is something wrong with the apartment?
+        follow_up: Is everything clean and tidy?
       - label: { en: Complain about the machine, ko: 세탁기 고장 항의하기 }
         phrases: [washing|washer|laundry]
         follow_up: Is everything else working?
@@ -104,14 +104,14 @@ situations:
         phrases: [$money_back, send|arrange ... cleaner|someone, fix|waive]
         follow_up: What would you like me to do?
     model_answers:
-      - We got in, but I'm not happy with the state of it. The sheets have been slept in, the trash is full, and the washing machine you advertised doesn't work. Could you send a cleaner this afternoon and refund the cleaning fee?
+      - We got in, but I'm not happy with the state of it. The sheets have been slept in, the trash is full, and the washing machine you advertised doesn't work. Could you send someone to take care of it all today and refund the cleaning fee?
       - I'm afraid it clearly hasn't been cleaned, even though we were charged seventy dollars for that. The washer is broken too, and we chose this place because of it. I expect both to be fixed by tonight, or we'll need our money back.
     translation:
       title: 사진과 다른 숙소
-      prompt: 청소비 70달러를 내고 숙소에 도착했는데 침구는 쓰던 것이고 쓰레기통은 가득하고 광고에 있던 세탁기는 고장이에요. 호스트에게 전화해 청소와 세탁기에 대해 항의하고 조치를 요구하세요.
+      prompt: 청소비 70달러를 내고 숙소에 도착했는데 침구는 더럽고 쓰레기통은 꽉 차 있고 광고에 있던 세탁기는 고장이에요. 마침 호스트가 안부 전화를 했어요. 청소와 세탁기에 대해 항의하고 조치를 요구하세요.
       opening_line: 안녕하세요! 잘 들어가셨어요? 집 예쁘죠?
       model_answers:
-        - 들어오긴 했는데 상태가 마음에 들지 않네요. 침구는 누가 쓴 거고 쓰레기통은 가득 찼고 광고하신 세탁기는 안 돼요. 오늘 오후에 청소하실 분을 보내 주시고 청소비는 환불해 주시겠어요?
+        - 들어오긴 했는데 상태가 마음에 들지 않네요. 침구는 누가 쓴 거고 쓰레기통은 가득 찼고 광고하신 세탁기는 안 돼요. 오늘 사람을 보내서 전부 해결해 주시고 청소비는 환불해 주시겠어요?
         - 청소비로 70달러를 냈는데 청소가 안 된 게 분명하네요. 세탁기 때문에 이 집을 골랐는데 그것도 고장이고요. 오늘 밤까지 둘 다 해결해 주세요. 아니면 환불받아야겠어요.
 
   - id: en-b2-travel-charged-for-a-dent
@@ -154,7 +154,7 @@ situations:
     objectives:
       - label: { en: Complain about the seat, ko: 좌석 문제 항의하기 }
         phrases: [first class, stand|stood]
-        follow_up: Was there a problem with your seat?
+        follow_up: Was there a problem with your trip?
       - label: { en: Complain about the service, ko: 직원 응대에 항의하기 }
         phrases: [conductor|staff]
         follow_up: Did you speak to anyone on board?

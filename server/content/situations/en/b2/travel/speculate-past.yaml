@@ -14,7 +14,7 @@ situations:
         follow_up: Where could it be?
       - label: { en: Say what you regret, ko: 후회되는 점 말하기 }
         phrases: [$regret|$unreal_result & photo|backup|careful|check|bag|attention|back]
-        follow_up: All our photos were on it! Could we have done anything differently?
+        follow_up: All our photos were on it! You did back them up, didn't you?
       - label: { en: Suggest what to do now, ko: 할 일 제안하기 }
         phrases: [call|police|report|ask, go back, lost and found]
         follow_up: What do we do now?
@@ -42,16 +42,16 @@ situations:
         follow_up: Why did you think it left at six?
       - label: { en: Say what you should have done, ko: 했어야 할 일 말하기 }
         phrases: [$regret|$unreal_result & check|ask|confirm|lunch|earlier]
-        follow_up: Could we have avoided this?
+        follow_up: Why didn't we double-check the time?
       - label: { en: Imagine the other outcome, ko: 다른 결과 상상하기 }
         phrases: [would|could ... caught|made|hotel|home|mainland|ferry|boat|stuck|dinner]
-        follow_up: What would we be doing now if we'd caught it?
+        follow_up: Do you think we'd have made it if we'd skipped dessert?
     model_answers:
       - I must have been looking at the summer schedule. I should have checked when we got off this morning. If we hadn't spent so long over lunch, we would have caught it anyway, and we'd be on our way to the hotel now.
       - They may have changed the schedule, or maybe I just misread it. I wish I'd asked someone at the restaurant. If I had, we could have skipped dessert and been back on the mainland in time for dinner. Sorry!
     translation:
       title: 떠나가는 마지막 배
-      prompt: 점심을 오래 먹고 항구에 오니 마지막 배가 예상보다 한 시간 일찍 막 떠나요. 왜 시간을 잘못 알았을지 추측하고, 어떻게 했어야 했는지, 그랬다면 저녁이 어땠을지 말하세요.
+      prompt: 친구와 점심을 오래 먹고 항구에 오니 마지막 배가 예상보다 한 시간 일찍 막 떠나요. 왜 시간을 잘못 알았을지 추측하고, 어떻게 했어야 했는지, 그랬다면 저녁이 어땠을지 말하세요.
       opening_line: 6시 출발이라며! 어떻게 된 거야?
       model_answers:
         - 여름 시간표를 보고 있었나 봐. 아침에 내릴 때 확인했어야 했는데. 점심을 그렇게 오래 먹지만 않았어도 탔을 거고 지금쯤 호텔로 가고 있을 텐데.
@@ -128,19 +128,19 @@ situations:
         follow_up: What did you eat yesterday?
       - label: { en: Say why you think so, ko: 근거 말하기 }
         phrases: [friend|sun|heat]
-        follow_up: What makes you suspect that?
+        follow_up: Did anyone else eat the same thing?
       - label: { en: Say what you wish you had done, ko: 후회되는 점 말하기 }
         phrases: [$regret, if ... had, would not have]
-        follow_up: Looking back, is there anything you'd have done differently?
+        follow_up: Didn't you have any doubts about the food at the time?
     model_answers:
-      - It must have been the oysters I had at a street stall. My friend ate everything else I did, and she's perfectly fine. They'd been sitting in the sun, so I really should have known better than to eat them.
+      - It must have been the oysters I had at a street stall. My friend ate everything else I did, and she's perfectly fine. The oysters had been sitting in the sun, so I really should have known better than to eat them.
       - I think the oysters I ate may have gone bad in the heat. It can't have been my dinner, because my friend shared that with me. I wish I'd walked past that stall. If I had, I wouldn't have spent the night in the bathroom.
     translation:
       title: 굴 때문이었을까
-      prompt: 밤새 아팠어요. 어제 노점에서 햇볕에 놓여 있던 굴을 먹었고, 굴을 안 먹은 친구는 멀쩡해요. 의사에게 원인으로 짐작되는 것과 그 근거, 후회되는 점을 말하세요.
+      prompt: 밤새 배탈로 고생했어요. 어제 노점에서 햇볕에 놓여 있던 굴을 먹었고, 굴을 안 먹은 친구는 멀쩡해요. 의사에게 원인으로 짐작되는 것과 그 근거, 후회되는 점을 말하세요.
       opening_line: 왜 이렇게 됐는지 짐작 가는 게 있으세요?
       model_answers:
-        - 노점에서 먹은 굴 때문인 게 틀림없어요. 친구는 그것만 빼고 저랑 똑같이 먹었는데 아주 멀쩡하거든요. 햇볕에 놓여 있었으니 먹지 말았어야 했어요.
+        - 노점에서 먹은 굴 때문인 게 틀림없어요. 친구는 그것만 빼고 저랑 똑같이 먹었는데 아주 멀쩡하거든요. 굴이 햇볕에 놓여 있었으니 먹지 말았어야 했어요.
         - 제가 먹은 굴이 더위에 상했던 것 같아요. 저녁은 친구와 나눠 먹었으니 그것 때문일 리는 없고요. 그 노점을 그냥 지나칠 걸 그랬어요. 그랬다면 밤새 화장실에 있진 않았을 텐데요.
 
   - id: en-b2-travel-skipped-insurance
@@ -154,20 +154,20 @@ situations:
     objectives:
       - label: { en: Say what you regret, ko: 후회되는 점 말하기 }
         phrases: [insurance|insured|policy|scooter & $regret|$unreal_result]
-        follow_up: Is there anything you wish you'd done differently?
+        follow_up: Wait, so did you get insurance or not?
       - label: { en: Say what would have been different, ko: 보험이 있었다면 어땠을지 말하기 }
         phrases: [thousand|bill|covered|hospital]
-        follow_up: How much difference would insurance have made?
+        follow_up: Would insurance have covered the hospital bill?
       - label: { en: Say how it could have been worse, ko: 하마터면 어떻게 될 뻔했는지 말하기 }
         phrases: [worse|helmet|head|lucky|killed|surgery|leg|died]
-        follow_up: Could it have been worse?
+        follow_up: I guess it could have been worse. Did you hurt anything else?
     model_answers:
-      - I wish I had been. If I'd spent thirty dollars on insurance, I wouldn't have had to pay two thousand at the hospital. Still, it could have been a lot worse. Without a helmet, I might have hit my head.
-      - No, and I really regret it. I should never have gotten on that scooter without insurance. It would have covered the whole bill. I suppose I'm lucky, though. If a car had been coming, I could have been killed.
+      - I wish I had been. If I'd spent thirty dollars on insurance, I wouldn't have had to pay two thousand at the hospital. Still, it could have been a lot worse. I fell off a scooter, and without a helmet I might have hurt my head too.
+      - No, and I really regret it. I should never have gotten on a scooter without insurance. It would have covered the whole hospital bill. I suppose I'm lucky, though. If a car had been coming, I could have been killed.
     translation:
       title: 들지 않은 여행자 보험
       prompt: 30달러를 아끼려고 여행자 보험을 안 들었는데 스쿠터를 타다 손목이 부러져 병원비로 2,000달러를 냈어요. 다른 여행자가 깁스에 대해 물어요. 무엇이 후회되는지, 보험이 있었다면 어땠을지, 하마터면 어떻게 될 뻔했는지 말하세요.
       opening_line: 아이고, 아프겠다. 그래도 보험은 들었지?
       model_answers:
-        - 그랬으면 좋았을 텐데. 보험에 30달러만 썼어도 병원에 2,000달러를 낼 일은 없었을 거야. 그래도 이만하길 다행이야. 헬멧이 없었으면 머리를 다쳤을지도 몰라.
-        - 아니, 정말 후회돼. 보험도 없이 스쿠터를 타는 게 아니었어. 병원비가 전부 처리됐을 텐데. 그래도 운이 좋았던 것 같아. 차라도 오고 있었으면 죽었을 수도 있어.
+        - 그랬으면 좋았을 텐데. 보험에 30달러만 썼어도 병원에 2,000달러를 낼 일은 없었을 거야. 그래도 이만하길 다행이야. 스쿠터에서 떨어졌는데 헬멧이 없었으면 머리까지 다쳤을지도 몰라.
+        - 아니, 정말 후회돼. 보험도 없이 스쿠터를 타는 게 아니었어. 보험만 있었으면 병원비가 전부 처리됐을 텐데. 그래도 운이 좋았던 것 같아. 차라도 오고 있었으면 죽었을 수도 있어.

@@ -2,7 +2,7 @@ skill: en-b2-weigh-options
 goal: travel
 situations:
   - id: en-b2-travel-old-town-or-beach
-    title: Old town or out of town
+    title: Old town or beach?
     icon: bed
     register: casual
     partner: Travel companion
@@ -11,7 +11,7 @@ situations:
     objectives:
       - label: { en: Evaluate the hotel, ko: 호텔 따져 보기 }
         phrases: [walk|noisy|noise|loud|central|location|convenient & hotel|town]
-        follow_up: What's good and bad about the hotel?
+        follow_up: What do you think of the hotel?
       - label: { en: Evaluate the apartment, ko: 아파트 따져 보기 }
         phrases: [half|cheap|train|forty|far|save & apartment|beach]
         follow_up: And the place by the beach?
@@ -22,7 +22,7 @@ situations:
       - The big advantage of the hotel is that we could walk everywhere, although it might be noisy at night. The apartment is half the price, but we'd spend ages on the train. On balance, I'd go for the hotel and pack earplugs.
       - Staying in the old town is convenient, whereas the beach would be quieter and much cheaper. The downside is the forty-minute ride, but I think the savings outweigh that. Let's take the apartment and spend the difference on food.
     translation:
-      title: 구시가지냐 외곽이냐
+      title: 구시가지냐 해변이냐
       prompt: 친구와 리스본에서 4박 할 숙소를 예약 중이에요. 구시가지 호텔은 어디든 걸어갈 수 있지만 시끄럽고, 해변 아파트는 반값이지만 기차로 40분 걸려요. 각각의 장단점을 따져 보고 결론을 말하세요.
       opening_line: 두 곳 다 띄워 놨는데 못 고르겠어. 정리 좀 해 줘.
       model_answers:
@@ -55,7 +55,7 @@ situations:
       prompt: 일흔이신 어머니를 모시고 이탈리아에 가요. 패키지는 교통편을 다 해결해 주지만 일정이 빠듯하고, 자유 여행은 자유롭지만 준비할 게 많아요. 여행사 직원과 양쪽을 따져 보고 어느 쪽이 더 맞는지 말하세요.
       opening_line: 어느 쪽이든 준비해 드릴 수 있어요. 생각해 보신 건 있으세요?
       model_answers:
-        - 패키지는 교통편이 다 해결된다는 게 정말 장점이에요. 어머니가 쉽게 지치셔서 빠른 일정이 단점이고요. 자유 여행은 제가 준비할 게 많지만 마음대로 다닐 수 있으니 그 정도 수고는 할 만한 것 같아요.
+        - 패키지는 교통편이 다 해결된다는 게 정말 장점이에요. 단점은 빠듯한 일정이에요. 어머니가 쉽게 지치시거든요. 자유 여행은 제가 준비할 게 많지만 마음대로 다닐 수 있으니 그 정도 수고는 할 만한 것 같아요.
         - 자유 여행은 쉬고 싶을 때 쉴 수 있겠죠. 반면에 제가 가방 두 개를 끌고 기차역을 다녀야 해요. 투어는 빠듯할 수 있어도 다 준비돼 있으니, 좀 여유로운 상품이 있다면 그쪽으로 기울어요.
 
   - id: en-b2-travel-bumped-for-voucher
@@ -63,7 +63,7 @@ situations:
     icon: airplane
     register: casual
     partner: Your partner
-    prompt: Your flight is overbooked. The airline is offering each of you a $600 voucher and a hotel room to fly tomorrow, but you would lose a day of vacation and a prepaid boat trip. Lay out what you would gain and what you would lose, and make a recommendation.
+    prompt: You are traveling with your partner, and your flight is overbooked. The airline is offering each of you a $600 voucher and a hotel room to fly tomorrow, but you would lose a day of vacation and a prepaid boat trip. Lay out what you would gain and what you would lose, and make a recommendation.
     opening_line: They need two volunteers in the next five minutes. Should we?
     objectives:
       - label: { en: Say what you would gain, ko: 얻는 것 말하기 }
@@ -93,7 +93,7 @@ situations:
       - The vouchers are tempting, and a free hotel isn't bad either. The catch is that we only have five days off, and the boat trip is what I've been looking forward to most. I don't think it's worth it.
     translation:
       title: 600달러에 좌석 양보?
-      prompt: 항공편이 초과 예약됐어요. 내일 출발하면 1인당 600달러 바우처와 호텔을 주지만, 휴가 하루와 미리 결제한 보트 투어를 날려요. 얻는 것과 잃는 것을 따져 보고 어떻게 할지 제안하세요.
+      prompt: 배우자와 함께 탈 항공편이 초과 예약됐어요. 내일 출발하면 1인당 600달러 바우처와 호텔을 주지만, 휴가 하루와 미리 결제한 보트 투어를 날려요. 얻는 것과 잃는 것을 따져 보고 어떻게 할지 제안하세요.
       opening_line: 5분 안에 자원자 두 명이 필요하대. 우리가 할까?
       model_answers:
         - 바우처 1,200달러면 다음 여행 비용이 나와. 반면에 하루를 통째로 날리고 이미 결제한 보트 투어도 놓치지. 이것저것 따져 보면 제안을 받아들이는 게 좋겠어.
@@ -113,7 +113,7 @@ situations:
         follow_up: You can see the appeal, can't you?
       - label: { en: Give the cons, ko: 단점 말하기 }
         phrases: [cold|cramped|shower|freezing|uncomfortable|tiny]
-        follow_up: What's putting you off?
+        follow_up: Is anything putting you off?
       - label: { en: Say whether you are in, ko: 함께할지 말하기 }
         phrases: [$verdict, i am in, count me]
         follow_up: So are you in?
@@ -148,14 +148,14 @@ situations:
         follow_up: What would you do?
     model_answers:
       - There are pros and cons. In January, hotels are far cheaper and you'll have the trails to yourself. However, it's too cold to swim, and the wind sometimes grounds flights. Overall, I'd go in winter, but leave an extra day at the end.
-      - The main benefit is that you avoid the summer crowds and prices. The trade-off is the weather, since your flight could be canceled and the beaches will be freezing. If swimming matters to you, August is the better choice.
+      - The main benefit is that you avoid the summer crowds and prices. The trade-off is the weather, since your flight could be canceled and the beaches will be freezing. If swimming matters to you, August is the better choice. Otherwise, I'd go in January.
     translation:
       title: 비수기의 제주
       prompt: 외국인 동료가 8월 대신 1월에 제주에 갈까 고민해요. 겨울엔 싸고 한적하지만 강풍으로 결항될 수 있고 수영하기엔 너무 추워요. 양쪽을 균형 있게 설명하고 어느 쪽이 나은지 추천하세요.
       opening_line: 1월에 가는 게 잘하는 걸까요, 괜한 짓일까요?
       model_answers:
         - 장단점이 있어요. 1월엔 호텔이 훨씬 싸고 산책로도 독차지할 수 있어요. 하지만 수영하기엔 너무 춥고 바람 때문에 비행기가 못 뜰 때도 있어요. 그래도 저라면 겨울에 가되 마지막에 하루 여유를 두겠어요.
-        - 가장 큰 이점은 여름의 인파와 물가를 피한다는 거예요. 대신 날씨를 감수해야 해요. 결항될 수도 있고 해변은 몹시 추울 테니까요. 수영이 중요하다면 8월이 더 나아요.
+        - 가장 큰 이점은 여름의 인파와 물가를 피한다는 거예요. 대신 날씨를 감수해야 해요. 결항될 수도 있고 해변은 몹시 추울 테니까요. 수영이 중요하다면 8월이 더 나아요. 그게 아니라면 저는 1월에 가겠어요.
 
   - id: en-b2-travel-long-layover
     transfer_of: en-b2-travel-bumped-for-voucher

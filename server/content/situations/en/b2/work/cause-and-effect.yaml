@@ -14,10 +14,10 @@ situations:
         follow_up: What was different about March?
       - label: { en: Trace the effects, ko: 영향 설명하기 }
         phrases: [$fall & customer|people|visitor|shopper|sales|traffic]
-        follow_up: How did that affect the numbers?
+        follow_up: How exactly did that hurt sales?
       - label: { en: Say what you expect now, ko: 전망 말하기 }
         phrases: [recover|recovery|rebound|normal|april, pick|go|bounce|come up|back, expect ... $rise]
-        follow_up: Should I be worried about next month?
+        follow_up: Should I be worried about April?
     model_answers:
       - It was mainly due to the roadwork outside. Our parking lot was closed for the whole month, which led to far fewer customers, and as a result sales fell by eighteen percent. Now that the work's finished, I expect us to recover in April.
       - The drop was caused by construction on our street. Because nobody could park, we lost the shoppers who buy in bulk, and that had a big impact on our total. The lot reopened on Monday, so things should be back to normal soon.
@@ -92,14 +92,14 @@ situations:
     register: polite
     partner: Company founder
     prompt: A popular singer was seen with your company's water bottle. Orders tripled, stock ran out, and customers now have to wait a month. Tell the founder what triggered the jump, what problems it has created, and what you recommend.
-    opening_line: I go away for one week and the chart looks like this? Explain!
+    opening_line: I go away for one week and the chart looks like this? What happened?
     objectives:
       - label: { en: Say what triggered it, ko: 계기 말하기 }
         phrases: [singer|celebrity|star|viral]
         follow_up: Where did all these orders come from?
       - label: { en: Describe the problems, ko: 문제 설명하기 }
         phrases: [stock|wait|backlog|inventory, sell|run out]
-        follow_up: Is there a downside?
+        follow_up: Can we keep up with the orders?
       - label: { en: Make a recommendation, ko: 제안하기 }
         phrases: [production|produce|factory|supplier|preorder|pre-order|restock|manufacture, make|order more]
         follow_up: What should we do?
@@ -109,7 +109,7 @@ situations:
     translation:
       title: 뜻밖의 품절 대란
       prompt: 인기 가수가 우리 회사 물병을 든 모습이 포착됐어요. 주문이 세 배로 늘고 재고가 바닥나 고객이 한 달을 기다려요. 창업자에게 주문이 급증한 계기와 그로 인한 문제를 말하고 대책을 제안하세요.
-      opening_line: 일주일 자리를 비웠는데 그래프가 이렇다고요? 설명해 봐요!
+      opening_line: 일주일 자리를 비웠는데 그래프가 이렇다고요? 무슨 일이에요?
       model_answers:
         - 우리 물병을 들고 사진이 찍힌 가수 덕분이에요. 그 일로 하룻밤 새 주문이 세 배가 돼서 재고가 바닥났고 그 결과 고객들이 한 달을 기다리고 있어요. 관심이 식기 전에 생산을 늘리는 게 좋겠습니다.
         - 팝 스타가 우리 물병을 든 사진이 퍼지면서 수요가 평소의 세 배가 됐어요. 안타깝게도 그 탓에 한 달 치 주문이 밀리고 항의 메일도 와요. 당분간이라도 공급처를 하나 더 찾아야 할 것 같습니다.
@@ -125,7 +125,7 @@ situations:
     objectives:
       - label: { en: Explain the cause, ko: 원인 설명하기 }
         phrases: [thin|thinner|weak|cheaper|flimsy & box|packaging]
-        follow_up: What changed?
+        follow_up: Does it have anything to do with the new boxes?
       - label: { en: Explain the consequences, ko: 결과 설명하기 }
         phrases: [return|review|refund|replacement]
         follow_up: Where is the money going?
@@ -154,7 +154,7 @@ situations:
     objectives:
       - label: { en: Say what started the delay, ko: 발단 말하기 }
         phrases: [permit|permission|approval]
-        follow_up: What went wrong first?
+        follow_up: What's causing the delay?
       - label: { en: Explain the chain of effects, ko: 연쇄 영향 설명하기 }
         phrases: [electrician|wiring|wall]
         follow_up: And how did that affect the rest of the work?

@@ -20,14 +20,14 @@ situations:
         follow_up: What would you do instead?
     model_answers:
       - I understand why you want to be first, but I'm not convinced it's worth the risk. Payments still fail for one user in twenty, and those people won't come back. Could we release a beta to a small group on Monday instead?
-      - That's a fair point about the competition. My concern is that a payment bug would earn us terrible reviews on day one, which is exactly what they'd want. What if we announced it on Monday and took one week to fix that?
+      - That's a fair point about the competition. My concern is that the payment bug would earn us terrible reviews on day one, which is exactly what they'd want. What if we just announced the product on Monday and took a week to fix the bug?
     translation:
       title: 일단 출시하자고요?
       prompt: 이사님이 경쟁사보다 먼저 출시하려고 마지막 2주 테스트를 건너뛰자고 해요. 아직 스무 명 중 한 명은 결제에 실패해요. 이사님 말에도 일리가 있음을 인정하고, 근거를 들어 반대하고, 대안을 제시하세요.
       opening_line: 기다리면 선수를 뺏겨요. 월요일에 출시합시다.
       model_answers:
         - 먼저 내놓고 싶으신 건 이해하지만 위험을 감수할 만한지는 모르겠습니다. 아직 스무 명 중 한 명은 결제에 실패하고 그분들은 돌아오지 않을 거예요. 대신 월요일에 소수에게 베타로 공개하면 어떨까요?
-        - 경쟁사에 대해서는 맞는 말씀입니다. 제가 걱정하는 건 결제 오류 때문에 첫날부터 악평을 받는 건데, 그게 바로 경쟁사가 바라는 일이죠. 월요일에는 발표만 하고 일주일 동안 그걸 고치면 어떨까요?
+        - 경쟁사에 대해서는 맞는 말씀입니다. 제가 걱정하는 건 결제 오류 때문에 첫날부터 악평을 받는 건데, 그게 바로 경쟁사가 바라는 일이죠. 월요일에는 발표만 하고 일주일 동안 오류를 고치면 어떨까요?
 
   - id: en-b2-work-cut-prices
     title: Twenty percent off everything
@@ -48,14 +48,14 @@ situations:
         follow_up: So what's your plan?
     model_answers:
       - You're right that a discount would get attention, but I'm not sure it solves the real problem. In our survey, most people said they left because delivery was slow. Wouldn't it be better to spend that money on faster shipping?
-      - I agree that we need to act, but I see it a bit differently. Cheaper products that still arrive late would just cut our profit. I'd rather keep prices where they are and try next-day delivery for three months.
+      - I agree that we need to act, but I see it a bit differently. Our survey shows that people left because of slow delivery, so a discount would just cut our profit. I'd rather keep prices where they are and try next-day delivery for three months.
     translation:
       title: 전 품목 20퍼센트 할인
       prompt: 동료가 고객을 되찾기 위해 전 품목 가격을 20퍼센트 내리자고 해요. 설문에 따르면 고객이 떠난 이유는 가격이 아니라 느린 배송이에요. 일리 있는 부분을 인정하고, 반대하는 이유를 설명하고, 다른 안을 내세요.
       opening_line: 간단해요. 가격을 내리면 돌아올 거예요.
       model_answers:
         - 할인이 눈길을 끈다는 건 맞지만 진짜 문제를 해결할지는 모르겠어요. 설문에서 대부분은 배송이 느려서 떠났다고 했거든요. 그 돈을 배송 속도를 높이는 데 쓰는 게 낫지 않을까요?
-        - 뭔가 해야 한다는 데는 동의하지만 저는 조금 다르게 봐요. 싸져도 여전히 늦게 오면 이익만 줄어요. 가격은 그대로 두고 석 달간 익일 배송을 해 보는 게 좋겠어요.
+        - 뭔가 해야 한다는 데는 동의하지만 저는 조금 다르게 봐요. 설문을 보면 배송이 느려서 떠난 거라 할인해 봤자 이익만 줄어요. 가격은 그대로 두고 석 달간 익일 배송을 해 보는 게 좋겠어요.
 
   - id: en-b2-work-five-days-in-office
     title: Back to the office full-time
@@ -80,7 +80,7 @@ situations:
     translation:
       title: 주 5일 출근 복귀
       prompt: 부서장이 팀워크를 위해 주 5일 출근을 원해요. 우리 팀은 재택근무로 성과가 15퍼센트 올랐고, 두 명은 퇴사할 가능성이 커요. 취지를 이해한다고 밝히고, 반론을 펴고, 절충안을 제안하세요.
-      opening_line: 얼굴을 봐야 협업이 잘되죠. 동의하지 않아요?
+      opening_line: 얼굴을 봐야 협업이 잘되죠. 그렇게 생각하지 않아요?
       model_answers:
         - 직접 만나야 잘되는 대화가 있다는 데는 동의하지만 주 5일이 답인지는 모르겠습니다. 재택 이후 성과가 15퍼센트 올랐고 좋은 인재 두 명을 잃을 수도 있어요. 매주 이틀을 정해 함께 출근하면 어떨까요?
         - 특히 신입 직원을 생각하면 무슨 말씀인지 압니다. 하지만 팀은 실제로 집에서 생산성이 더 높았고 그만두는 사람이 나올까 걱정돼요. 재택과 출근을 병행하면 그런 손실 없이 팀워크를 살릴 수 있을 겁니다.
@@ -111,7 +111,7 @@ situations:
       prompt: 병원 접수처에서 일해요. 실장님이 비용을 아끼려고 전화 예약을 챗봇으로 바꾸려 해요. 환자의 절반 이상이 고령이에요. 타당한 점을 인정하고, 반대 이유를 설명하고, 다른 방안을 내세요.
       opening_line: 챗봇은 비용이 거의 안 드니까 전화는 다음 달에 없앨 거예요.
       model_answers:
-        - 비용을 줄여야 하는 건 알고 젊은 환자들은 좋아할 거예요. 하지만 환자 절반 이상이 고령이라 쓰실 수 있을지 의문이에요. 적어도 오전에는 전화 예약을 받으면 안 될까요?
+        - 비용을 줄여야 하는 건 저도 알아요. 젊은 환자들은 좋아할 거고요. 하지만 환자 절반 이상이 고령이라 쓰실 수 있을지 의문이에요. 적어도 오전에는 전화 예약을 받으면 안 될까요?
         - 비용만 보면 맞는 말씀이지만 아끼는 것보다 잃는 게 많을까 봐 걱정돼요. 스마트폰조차 없는 어르신이 많아서 그냥 다른 병원으로 가실 거예요. 몇 달간 둘 다 운영해 보고 누가 뭘 쓰는지 보면 어떨까요?
 
   - id: en-b2-work-crowded-homepage
@@ -154,7 +154,7 @@ situations:
     objectives:
       - label: { en: Give her idea some credit, ko: 좋은 점 인정하기 }
         phrases: [$acknowledgement]
-        follow_up: Don't you think it would push people?
+        follow_up: Don't you think it would push people to sell more?
       - label: { en: Make your case against it, ko: 반대 근거 대기 }
         phrases: [embarrass|embarrassing|beginner|bottom|discourage|humiliate|morale, stop ... help|share, each other]
         follow_up: Where's the harm?

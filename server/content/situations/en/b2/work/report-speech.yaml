@@ -20,14 +20,14 @@ situations:
         follow_up: When will we hear back?
     model_answers:
       - She said she loved the design, so that's the good news. However, she pointed out that our price was about ten percent over their budget. She told me she would discuss it with her CEO and get back to us by Friday.
-      - Overall, it was positive. According to Ms. Ortiz, the design is exactly what they wanted, but she admitted that the cost was a problem, as it's ten percent too high. She promised to give us a decision by Friday.
+      - Overall, it was positive. According to Ms. Ortiz, the design is exactly what they wanted, but she said the price was ten percent over their budget. She promised to talk to her CEO and give us a decision by Friday.
     translation:
       title: 고객이 뭐라고 하던가요?
       prompt: 팀장님이 고객 오티스 씨와의 통화에 못 들어왔어요. 메모에는 "디자인 마음에 듦 / 가격이 예산보다 10% 높음 / 대표와 상의 후 금요일까지 결정"이라고 적혀 있어요. 세 가지 내용을 풀어서 전하세요.
       opening_line: 미안해요, 다른 일에 붙잡혀 있었어요. 뭐라고 하시던가요?
       model_answers:
         - 디자인은 아주 마음에 든다고 하셨어요. 그건 좋은 소식이죠. 다만 저희 가격이 예산보다 10퍼센트쯤 높다고 지적하셨어요. 대표님과 상의하고 금요일까지 연락 주겠다고 하셨습니다.
-        - 전반적으로 긍정적이었어요. 오티스 씨 말로는 디자인은 딱 원하던 것인데 비용이 10퍼센트 높아서 문제라고 하셨어요. 금요일까지 결정해 주겠다고 약속하셨습니다.
+        - 전반적으로 긍정적이었어요. 오티스 씨 말로는 디자인은 딱 원하던 것인데 가격이 예산보다 10퍼센트 높다고 하셨어요. 대표님과 상의해서 금요일까지 결정해 주겠다고 약속하셨습니다.
 
   - id: en-b2-work-town-hall-summary
     title: The meeting she missed
@@ -42,20 +42,20 @@ situations:
         follow_up: What was the big news?
       - label: { en: Report the promise, ko: 약속 전하기 }
         phrases: [layoff|fired, laid|lay off, lose|keep|cut ... job, job cuts]
-        follow_up: Did he say anything about jobs?
+        follow_up: Did the CEO say anything about jobs?
       - label: { en: Report what is uncertain, ko: 불확실한 점 전하기 }
         phrases: [office|relocate|building]
         follow_up: Will anything else change?
     model_answers:
       - No, don't panic. The CEO announced that we're merging with another company in June, but he promised there wouldn't be any layoffs. When someone asked about the office, he admitted that we might have to move, though nothing's been decided.
-      - Apparently not. He told us that a merger would go ahead in June and insisted that everyone would keep their job. The only thing he wouldn't rule out was relocating, so we could end up in a different building.
+      - Apparently not. The CEO told us that a merger would go ahead in June and insisted that everyone would keep their job. The only thing he wouldn't rule out was relocating, so we could end up in a different building.
     translation:
       title: 동료가 놓친 전체 회의
       prompt: 전체 회의에 빠진 동료가 소문을 들었대요. 대표는 6월 합병을 발표하고, 정리 해고는 없다고 약속하고, 사무실을 옮길 수도 있다고 인정했어요. 대표가 한 말을 전해 주세요.
       opening_line: 다들 어제 일로 수군거리던데, 우리 잘리는 거예요?
       model_answers:
         - 아니에요, 걱정 마요. 대표님이 6월에 다른 회사와 합병한다고 발표했는데 정리 해고는 없을 거라고 약속했어요. 누가 사무실에 대해 묻자 정해진 건 없지만 옮겨야 할 수도 있다고 인정했고요.
-        - 아니래요. 6월에 합병이 진행된다고 하면서 모두 자리는 유지될 거라고 강조했어요. 다만 사무실 이전 가능성은 열어 둬서 다른 건물로 가게 될 수도 있어요.
+        - 아니래요. 대표님이 6월에 합병이 진행된다고 하면서 모두 자리는 유지될 거라고 강조했어요. 다만 사무실 이전 가능성은 열어 둬서 다른 건물로 가게 될 수도 있어요.
 
   - id: en-b2-work-staff-survey-results
     title: What the staff really think
@@ -76,14 +76,14 @@ situations:
         follow_up: Did they ask for anything?
     model_answers:
       - Most people said the flexible hours were the best thing about working here. The main complaint was meetings, and about half told me they had no time left for real work. Several also asked whether the promotion rules could be made clearer.
-      - In short, they're fairly happy. Nearly everyone mentioned how much they value the flexibility. That said, ten of them felt that we hold too many meetings, and a few admitted they had no idea what it takes to get promoted.
+      - In short, they're fairly happy. Nearly everyone mentioned how much they value the flexibility. That said, ten of them felt that we hold too many meetings, and a few asked for clearer rules on how to get promoted.
     translation:
       title: 직원들의 속마음
       prompt: 직원 스무 명을 면담했어요. 대부분은 유연 근무를 칭찬했고, 절반쯤은 회의가 너무 많다고 했고, 몇 명은 더 분명한 승진 기준을 요청했어요. 인사 담당 이사에게 요약해 전하세요.
       opening_line: 2분밖에 없어요. 사람들이 뭐라고 하던가요?
       model_answers:
         - 대부분 유연 근무가 이 회사의 가장 좋은 점이라고 했습니다. 주된 불만은 회의였는데 절반쯤은 정작 일할 시간이 없다고 했어요. 몇 명은 승진 기준을 더 분명히 해 줄 수 있는지 물었습니다.
-        - 요약하면 꽤 만족하고 있습니다. 거의 모두가 유연 근무가 정말 좋다고 했어요. 다만 열 명은 회의가 너무 많다고 느꼈고 몇 명은 어떻게 해야 승진하는지 전혀 모르겠다고 털어놨습니다.
+        - 요약하면 꽤 만족하고 있습니다. 거의 모두가 유연 근무가 정말 좋다고 했어요. 다만 열 명은 회의가 너무 많다고 느꼈고 몇 명은 승진 기준을 더 분명히 해 달라고 했습니다.
 
   - id: en-b2-work-inspector-came-by
     transfer_of: en-b2-work-client-call-recap
@@ -92,7 +92,7 @@ situations:
     register: polite
     partner: Restaurant owner
     prompt: "A health inspector visited while the owner was out. His words were: \"The kitchen is very clean. That fridge is too warm, so get it repaired. I'll be back on Tuesday.\" Tell the owner what he said."
-    opening_line: I heard we had an inspection! How bad was it?
+    opening_line: I heard the inspector came by! How bad was it?
     objectives:
       - label: { en: Report the good news, ko: 좋은 소식 전하기 }
         phrases: [clean|spotless|cleanliness]
@@ -105,14 +105,14 @@ situations:
         follow_up: Is that the end of it?
     model_answers:
       - Not bad at all, actually. He said the kitchen was very clean. But he warned me that one of the fridges was too warm and told us to get it repaired. He added that he'd be back on Tuesday to check.
-      - He praised how clean we keep the place, so you can relax. The only problem he mentioned was the temperature of the big fridge. He asked us to have it fixed before Tuesday, which is when he plans to come again.
+      - He praised us for keeping the kitchen clean, so you can relax. The only problem he mentioned was the temperature of the big fridge. He asked us to have it fixed before Tuesday, which is when he plans to come again.
     translation:
       title: 위생 점검관이 다녀갔어요
       prompt: 사장님이 없을 때 위생 점검관이 다녀갔어요. "주방은 아주 깨끗하네요. 저 냉장고는 온도가 높으니 수리하세요. 화요일에 다시 오겠습니다"라고 했어요. 사장님에게 전하세요.
-      opening_line: 점검 나왔다면서요! 많이 안 좋았어요?
+      opening_line: 점검관이 다녀갔다면서요! 많이 안 좋았어요?
       model_answers:
         - 사실 전혀 나쁘지 않았어요. 주방은 아주 깨끗하다고 했어요. 그런데 냉장고 하나가 온도가 높다고 경고하면서 수리하라고 했어요. 화요일에 확인하러 다시 오겠다고도 했고요.
-        - 깨끗하게 관리한다고 칭찬했으니 안심하세요. 지적한 문제는 큰 냉장고 온도뿐이었어요. 화요일에 다시 올 예정이니 그 전에 고쳐 놓으라고 했어요.
+        - 주방을 깨끗하게 관리한다고 칭찬했으니 안심하세요. 지적한 문제는 큰 냉장고 온도뿐이었어요. 화요일에 다시 올 예정이니 그 전에 고쳐 놓으라고 했어요.
 
   - id: en-b2-work-supplier-voicemail
     transfer_of: en-b2-work-town-hall-summary
@@ -128,20 +128,20 @@ situations:
         follow_up: When is it coming?
       - label: { en: Report his explanation, ko: 해명 전하기 }
         phrases: [flood]
-        follow_up: What's his excuse?
+        follow_up: Did he say why?
       - label: { en: Report his offer, ko: 제안 전하기 }
         phrases: [discount, five percent]
         follow_up: Did he offer anything to make up for it?
     model_answers:
       - I'm afraid not. He apologized and said the fabric would be two weeks late. He explained that the factory had been flooded, so they'd had to stop production. He offered us a five percent discount if we don't cancel.
-      - Bad news, unfortunately. According to him, a flood has shut down the factory, and he warned me to expect a two-week delay. He asked if we'd be willing to wait and promised to take five percent off the bill.
+      - Bad news, unfortunately. According to him, a flood has shut down the factory. He apologized and warned me to expect a two-week delay. He asked if we'd be willing to wait and promised to take five percent off the bill.
     translation:
       title: 공급 업체의 연락
       prompt: 원단 공급 업체에서 방금 전화가 왔어요. 2주 지연을 사과하고, 공장 침수 때문이라고 하고, 주문을 유지하면 5퍼센트 할인해 주겠다고 했어요. 생산 관리자에게 통화 내용을 전하세요.
-      opening_line: 공급 업체였어요? 원단 오고 있다고 해 줘요.
+      opening_line: 공급 업체였어요? 제발 원단이 오고 있다고 말해 줘요.
       model_answers:
         - 안타깝게도 아니에요. 사과하면서 원단이 2주 늦는다고 했어요. 공장이 침수돼서 생산을 멈춰야 했다고 설명하더라고요. 취소하지 않으면 5퍼센트 할인해 주겠다고 했어요.
-        - 아쉽게도 나쁜 소식이에요. 그쪽 말로는 침수로 공장이 멈췄고 2주쯤 늦어질 거래요. 기다려 줄 수 있는지 물으면서 대금에서 5퍼센트를 빼 주겠다고 약속했어요.
+        - 아쉽게도 나쁜 소식이에요. 그쪽 말로는 침수로 공장이 멈췄대요. 사과하면서 2주쯤 늦어질 거라고 했어요. 기다려 줄 수 있는지 물으면서 대금에서 5퍼센트를 빼 주겠다고 약속했어요.
 
   - id: en-b2-work-user-test-debrief
     transfer_of: en-b2-work-staff-survey-results
@@ -157,7 +157,7 @@ situations:
         follow_up: Did they like anything?
       - label: { en: Report the criticism, ko: 지적 전하기 }
         phrases: [heavy|weight]
-        follow_up: What didn't they like?
+        follow_up: Was there anything they didn't like?
       - label: { en: Report the suggestion, ko: 제안 전하기 }
         phrases: [travel|carrying|carry case, add|include ... case, pouch]
         follow_up: Did they have any suggestions?
