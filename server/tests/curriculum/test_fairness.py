@@ -50,7 +50,7 @@ def test_valid_answer_passes(score_text, situation_id, text):
         ),
         (
             "ko-b1-interview-good-service",
-            "좋은 서비스란 무엇이라고 생각합니까? 네, 좋아요.",
+            "좋은 서비스란 무엇이라고 생각하십니까? 네, 좋아요.",
             "copied_prompt",
         ),
         (

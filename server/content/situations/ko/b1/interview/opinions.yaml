@@ -7,7 +7,7 @@ situations:
     register: formal
     partner: 호텔 지배인
     prompt: 호텔 면접입니다. 좋은 서비스에서 가장 중요한 것이 무엇인지 의견을 말하세요. 이유를 대고, 호텔에서의 예도 하나 드세요. 격식 있게 답하세요.
-    opening_line: 좋은 서비스란 무엇이라고 생각합니까?
+    opening_line: 좋은 서비스란 무엇이라고 생각하십니까?
     objectives:
       - label: { en: Say what matters most, ko: 중요한 것 말하기 }
         phrases: [서비스, 친절, 배려, 미소, 경청, 중요, 웃다, 마음, 진심]
