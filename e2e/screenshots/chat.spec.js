@@ -1,7 +1,10 @@
+const { randomUUID } = require('node:crypto');
+
 const { createChatDriver } = require('../support/chat');
 const { apiUrl } = require('../support/environment');
 const { expect, test: baseTest } = require('../support/fixtures');
 const { failMicrophone, interceptSocket, patchResponses } = require('../support/interception');
+const { SITUATION_IDS } = require('../support/loop');
 
 const CHAT_PATH = '/chat/*-*';
 const REPLIES = {
@@ -48,11 +51,8 @@ test('picker', async ({ capture, captureRequestStates, captureText, chat, page, 
   await page.goto('/chat');
   await expect(chat.getSituation(targetLang)).toBeVisible();
   await capture('lobby');
-  await captureRequestStates('live', '/chat', async () => {
-    if (page.url().includes('/live')) await chat.getButton('close').click();
-    await chat.getSituation(targetLang).click();
-  });
-  await chat.getButton('close').click();
+  const liveUrl = `/chat/live?chatId=${randomUUID()}&situationId=${SITUATION_IDS[targetLang]}`;
+  await captureRequestStates('live', '/chat', () => page.goto(liveUrl));
   await captureRequestStates('history', '/chat', () => page.goto('/chat/history'));
   await chat.getButton('retry').click();
   await captureText('history-empty', 'chat:history.empty.title');

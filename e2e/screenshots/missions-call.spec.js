@@ -17,7 +17,9 @@ test('call', async ({ advanceClock, capture, learner, page, partner, t }) => {
   await capture('waiting-to-finish');
   await page.getByText(t('missions:call.keepTalking')).click();
   await partner.pressButton('missions:call.finish');
-  await learner.scrollToHeading('missions:sharedGoal');
+  await learner
+    .getHeading('missions:sharedGoal')
+    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
   await expect(learner.getText('missions:call.partnerReady')).toBeVisible();
   await capture('partner-ready');
   await learner.pressButton('missions:call.leave');

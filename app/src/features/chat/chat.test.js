@@ -105,6 +105,17 @@ test('a failed analysis keeps the transcript, and a retry continues to the last 
   expect(screen.getByText('No mistakes found')).toBeOnTheScreen();
 });
 
+test('an example that meets two open objectives is shown once', async () => {
+  const [scene] = buildChat().scenes;
+  const [objective] = scene.objectives;
+  const objectives = [objective, { ...objective, id: 'objective-2', label: 'Be polite' }];
+
+  await openSummary({ scenes: [{ ...scene, objectives }] });
+
+  expect(screen.getByText('Next time: Order a drink · Be polite')).toBeOnTheScreen();
+  expect(screen.getAllByText('A latte, please.')).toHaveLength(1);
+});
+
 test('a failed save is undone', async () => {
   mockApi.onPut('/chat/chat-1/items/objective-1/save').networkError();
   await openSummary();

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BottomSheet, Button, Section, Text } from '../../../shared/components';
 import { ObjectiveList, SpokenExample, WordPressContext } from '../../practice';
+import { listExamples } from '../examples';
 
 // They keep a free conversation going once its objectives are met.
 const OPEN_QUESTIONS = {
@@ -13,8 +14,7 @@ const OPEN_QUESTIONS = {
 export function HintSheet({ chat, onClose }) {
   const { t } = useTranslation('chat');
   const scene = chat.scenes.at(-1);
-  const openObjectives = scene.objectives.filter(({ isMet }) => !isMet);
-  const examples = [...new Set(openObjectives.map(({ example }) => example))];
+  const examples = listExamples(scene.objectives).map(({ example }) => example);
   return (
     <BottomSheet
       isVisible

@@ -6,32 +6,34 @@ import { Card, Kkachi, Section, Text } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
 import { ObjectiveList, SaveButton, SpokenExample } from '../../practice';
 import { StatisticsRow } from '../../progress';
+import { listExamples } from '../examples';
 
 function SceneResult({ scene, language, itemChanges }) {
   const { t } = useTranslation('chat');
   const styles = useStyles();
-  const openObjectives = scene.objectives.filter(({ isMet }) => !isMet);
   return (
     <Card>
       <Text variant="label" canHoldHangul={language === 'ko'}>
         {scene.title}
       </Text>
       <ObjectiveList objectives={scene.objectives} />
-      {openObjectives.map(itemChanges.applyChanges).map((objective) => (
-        <View key={objective.id}>
-          <View style={styles.exampleHeader}>
-            <Text variant="small" weight="semibold" color="strong" style={styles.fill}>
-              {t('summary.example', { label: objective.label })}
-            </Text>
-            <SaveButton
-              text={objective.example}
-              isSaved={objective.isSaved}
-              onChange={(isSaved) => itemChanges.setSaved(objective, isSaved)}
-            />
+      {listExamples(scene.objectives)
+        .map(itemChanges.applyChanges)
+        .map((objective) => (
+          <View key={objective.id}>
+            <View style={styles.exampleHeader}>
+              <Text variant="small" weight="semibold" color="strong" style={styles.fill}>
+                {t('summary.example', { label: objective.label })}
+              </Text>
+              <SaveButton
+                text={objective.example}
+                isSaved={objective.isSaved}
+                onChange={(isSaved) => itemChanges.setSaved(objective, isSaved)}
+              />
+            </View>
+            <SpokenExample text={objective.example} language={language} />
           </View>
-          <SpokenExample text={objective.example} language={language} />
-        </View>
-      ))}
+        ))}
     </Card>
   );
 }
