@@ -1,5 +1,7 @@
 const { expect } = require('@playwright/test');
 
+const { scrollToElement } = require('./layout');
+
 const SITUATION_TITLES = { en: 'Coffee before the flight', ko: '부산행 기차표' };
 // The fake microphone needs this long to play a phrase of speech.wav.
 const UTTERANCE_MS = 2500;
@@ -33,9 +35,7 @@ function createChatDriver(page, t) {
     sendText,
     typeTurn: (text) => waitForReply(() => sendText(text)),
     scrollToHeading: (key) =>
-      page
-        .getByRole('heading', { name: t(key), exact: true })
-        .evaluate((heading) => heading.scrollIntoView()),
+      scrollToElement(page.getByRole('heading', { name: t(key), exact: true })),
     async openLobby() {
       await page.goto('/');
       await page.getByRole('button', { name: new RegExp(`^${t('chat:title')},`) }).click();

@@ -1,5 +1,6 @@
 const { storeSession } = require('./accounts');
 const { expect, test: baseTest } = require('./fixtures');
+const { scrollToElement } = require('./layout');
 
 const MISSION_ID = 'en-a1-hotel';
 const MISSION_DURATION_SECONDS = 480;
@@ -31,7 +32,7 @@ async function createMissionDriver(page, learner, t) {
     getHeading,
     getText: (key) => page.getByText(t(key), { exact: true }),
     pressButton: (key) => getButton(key).click(),
-    scrollToHeading: (key) => getHeading(key).evaluate((heading) => heading.scrollIntoView()),
+    scrollToHeading: (key) => scrollToElement(getHeading(key)),
     /** `hidden` puts the app in the background. */
     setVisibility: (visibilityState) =>
       page.evaluate((value) => {

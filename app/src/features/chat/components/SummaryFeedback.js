@@ -3,10 +3,11 @@ import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import {
+  Card,
   RequestErrorNotice,
   Section,
-  Skeleton,
   SkeletonGroup,
+  SkeletonText,
   Text,
 } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
@@ -62,7 +63,9 @@ export function SummaryFeedback({ chat, itemChanges, error, onRetry }) {
             {t('summary.analysing', { count: chat.unanalysedTurnCount })}
           </Text>
           <SkeletonGroup>
-            <Skeleton height={160} radius={16} />
+            <Card>
+              <SkeletonText lineCount={4} />
+            </Card>
           </SkeletonGroup>
         </>
       )}

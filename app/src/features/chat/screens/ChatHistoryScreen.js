@@ -10,8 +10,8 @@ import {
   NavigationBar,
   RequestErrorState,
   Screen,
-  Skeleton,
   SkeletonGroup,
+  SkeletonRows,
 } from '../../../shared/components';
 import { formatDateTime } from '../../../shared/formatDateTime';
 import { navigateBack } from '../../../shared/navigation';
@@ -28,7 +28,7 @@ function ChatPage({ cursor }) {
   if (!page) {
     return (
       <SkeletonGroup>
-        <Skeleton height={204} radius={16} />
+        <SkeletonRows rowCount={3} />
       </SkeletonGroup>
     );
   }

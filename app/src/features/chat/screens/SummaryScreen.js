@@ -6,6 +6,7 @@ import { useDispatch } from 'react-redux';
 import { useErrorMessage } from '../../../shared/api';
 import {
   Button,
+  Card,
   ConfirmDialog,
   EmptyState,
   IconButton,
@@ -15,6 +16,7 @@ import {
   Section,
   Skeleton,
   SkeletonGroup,
+  SkeletonText,
   useToast,
 } from '../../../shared/components';
 import { navigateBack } from '../../../shared/navigation';
@@ -121,7 +123,9 @@ function SummaryBody({ summary }) {
     <SkeletonGroup>
       <Skeleton width="70%" height={64} />
       <Skeleton height={76} radius={16} />
-      <Skeleton height={160} radius={16} />
+      <Card>
+        <SkeletonText lineCount={4} />
+      </Card>
     </SkeletonGroup>
   );
 }

@@ -36,7 +36,7 @@ function FinishVote({ isReady, onChange }) {
   const { t } = useTranslation('missions');
   return (
     <Button
-      variant={isReady ? 'tonal' : 'primary'}
+      variant={isReady ? 'secondary' : 'primary'}
       icon={isReady ? 'hourglass-outline' : 'checkmark-done'}
       label={t(isReady ? 'call.waitingToFinish' : 'call.finish')}
       detail={isReady ? t('call.keepTalking') : undefined}
@@ -53,12 +53,17 @@ export function CallView({ call, state, onReport, onLeave }) {
   const connection = getConnection(state);
   const isConnected = connection.status === 'connected';
   useAnnouncement(t(`call.status.${connection.status}`));
-  const gap = useIsShortScreen() ? spacing.sm : spacing.md;
+  const isShortScreen = useIsShortScreen();
+  const gap = isShortScreen ? spacing.sm : spacing.md;
   const padding = {
     paddingTop: insets.top + spacing.md,
     paddingBottom: Math.max(insets.bottom, spacing.md),
   };
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  const finishVote = state.phase === 'live' && (
+    <FinishVote isReady={state.isReadyToFinish} onChange={call.setReadyToFinish} />
+  );
 
   return (
     <LinearGradient colors={[colors.callStart, colors.callEnd]} style={styles.screen}>
@@ -84,10 +89,9 @@ export function CallView({ call, state, onReport, onLeave }) {
         <ScrollView style={styles.scroller} contentContainerStyle={{ gap }}>
           <GoalCard session={state.session} />
           <RoleCard role={state.session.role} />
-          {state.phase === 'live' && (
-            <FinishVote isReady={state.isReadyToFinish} onChange={call.setReadyToFinish} />
-          )}
+          {isShortScreen && finishVote}
         </ScrollView>
+        {!isShortScreen && finishVote}
         <CallControls call={call} state={state} onReport={onReport} onLeave={onLeave} />
       </View>
     </LinearGradient>

@@ -1,9 +1,12 @@
 import {
+  Card,
   NavigationBar,
   RequestErrorState,
   Screen,
   Skeleton,
   SkeletonGroup,
+  SkeletonRows,
+  SkeletonText,
 } from '../../../shared/components';
 
 /** A stacked mission screen whose data is loading, or failed to load with `error`. */
@@ -15,8 +18,10 @@ export function LoadingView({ error, onRetry, onClose }) {
       ) : (
         <SkeletonGroup>
           <Skeleton width="60%" height={28} />
-          <Skeleton height={112} radius={16} />
-          <Skeleton height={176} radius={16} />
+          <Card>
+            <SkeletonText />
+          </Card>
+          <SkeletonRows rowCount={2} />
         </SkeletonGroup>
       )}
     </Screen>

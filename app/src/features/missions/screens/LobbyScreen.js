@@ -10,6 +10,7 @@ import {
   Screen,
   Skeleton,
   SkeletonGroup,
+  SkeletonRows,
 } from '../../../shared/components';
 import { useRefresh } from '../../../shared/offline';
 import { useDueReviewCount } from '../../review';
@@ -69,8 +70,8 @@ export function LobbyScreen() {
       <SkeletonGroup>
         <Skeleton height={232} radius={20} />
         <Skeleton width="40%" />
-        <Skeleton height={88} radius={16} />
-        <Skeleton height={88} radius={16} />
+        <SkeletonRows />
+        <SkeletonRows />
       </SkeletonGroup>
     );
   }
