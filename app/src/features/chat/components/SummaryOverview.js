@@ -22,7 +22,7 @@ function SceneResult({ scene, language, itemChanges }) {
         .map((objective) => (
           <View key={objective.id}>
             <View style={styles.exampleHeader}>
-              <Text variant="small" weight="semibold" color="strong" style={styles.fill}>
+              <Text variant="small" weight="semibold" color="strong" style={styles.exampleLabel}>
                 {t('summary.example', { label: objective.label })}
               </Text>
               <SaveButton
@@ -82,6 +82,7 @@ export function SummaryOverview({ chat, itemChanges }) {
 const useStyles = createStyles(({ spacing }) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
+  exampleLabel: { flex: 1, paddingVertical: spacing.sm },
   exampleHeader: {
     flexDirection: 'row',
     alignItems: 'center',
