@@ -2,6 +2,7 @@ const { matchLearners } = require('../support/console');
 const { apiUrl } = require('../support/environment');
 const { expect } = require('../support/fixtures');
 const { interceptSocket, patchResponses } = require('../support/interception');
+const { scrollToElement } = require('../support/layout');
 const { startCall, test } = require('../support/missions');
 
 test('call', async ({ advanceClock, capture, learner, page, partner, t }) => {
@@ -11,7 +12,7 @@ test('call', async ({ advanceClock, capture, learner, page, partner, t }) => {
   await capture('live');
   await page.getByRole('switch').first().click();
   await learner.pressButton('missions:call.usefulPhrases');
-  await learner.getButton('missions:call.finish').scrollIntoViewIfNeeded();
+  await scrollToElement(learner.getButton('missions:call.usefulPhrases'));
   await capture('muted-phrases');
   await learner.pressButton('missions:call.finish');
   await capture('waiting-to-finish');
