@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, Divider, Notice, Text } from '../../../shared/components';
 import { getItemsWithContext, isMissedObjective } from '../textMarks';
@@ -9,7 +9,7 @@ import { ObjectiveList } from './ObjectiveList';
 import { SpokenExample } from './SpokenExample';
 
 /** What to aim for in Rebuild. The model answer opens on request and never while recording. */
-export function RebuildHints({ attempt, isRecording }) {
+export function RebuildHints({ attempt, isRecording, onModelAnswerLayout }) {
   const { t } = useTranslation('practice');
   const [isModelAnswerOpen, setIsModelAnswerOpen] = useState(false);
   const language = attempt.situation.lang;
@@ -27,11 +27,13 @@ export function RebuildHints({ attempt, isRecording }) {
     }
     if (isModelAnswerOpen) {
       return (
-        <SpokenExample
-          overline={t('rebuild.modelAnswer')}
-          text={guide.modelAnswers[0].text}
-          language={language}
-        />
+        <View onLayout={onModelAnswerLayout}>
+          <SpokenExample
+            overline={t('rebuild.modelAnswer')}
+            text={guide.modelAnswers[0].text}
+            language={language}
+          />
+        </View>
       );
     }
     return (

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,7 +12,7 @@ import { FailureState, PendingState } from '../components/SubmissionState';
 import { TargetText } from '../components/TargetText';
 import { getPreviousView } from '../loopMachine';
 
-function RebuildBrief({ attempt, isRecording }) {
+function RebuildBrief({ attempt, ...hintProps }) {
   const { t } = useTranslation('practice');
   const { promptText, lang: language } = attempt.situation;
   return (
@@ -27,7 +27,7 @@ function RebuildBrief({ attempt, isRecording }) {
           variant={getPromptVariant(promptText, true)}
         />
       </Card>
-      <RebuildHints attempt={attempt} isRecording={isRecording} />
+      <RebuildHints attempt={attempt} {...hintProps} />
     </>
   );
 }
@@ -60,6 +60,7 @@ export function AnswerStep({ header, loop, isSuspended }) {
   const { t } = useTranslation('practice');
   const styles = useStyles();
   const [isRecording, setIsRecording] = useState(false);
+  const scrollRef = useRef(null);
   const { attempt, step, answer, submission } = loop;
 
   const stuckAction = loop.canSkipSay && {
@@ -91,6 +92,7 @@ export function AnswerStep({ header, loop, isSuspended }) {
   return (
     <Screen
       header={header}
+      scrollRef={scrollRef}
       footer={
         <AnswerComposer
           answer={answer}
@@ -107,7 +109,14 @@ export function AnswerStep({ header, loop, isSuspended }) {
     >
       <FadeIn style={styles.brief}>
         {step === 'say' && <PromptCard situation={attempt.situation} isRecording={isRecording} />}
-        {step === 'rebuild' && <RebuildBrief attempt={attempt} isRecording={isRecording} />}
+        {step === 'rebuild' && (
+          <RebuildBrief
+            attempt={attempt}
+            isRecording={isRecording}
+            // On a short screen the model answer opens below the visible area.
+            onModelAnswerLayout={() => scrollRef.current.scrollToEnd()}
+          />
+        )}
         {step === 'live' && <LiveBrief live={attempt.live} isRecording={isRecording} />}
       </FadeIn>
     </Screen>
