@@ -47,6 +47,16 @@ billingTest('failures', async ({ page, signIn, store, captureText }) => {
   await captureText('billing:unavailable.title', 'unavailable');
 });
 
+billingTest('ended subscription', async ({ page, signIn, captureText }) => {
+  await signIn();
+  for (const status of ['expired', 'revoked']) {
+    const subscription = { store: 'appStore', status, willRenew: false };
+    await patchResponses(page, '/purchases', { subscription });
+    await page.goto('/premium');
+    await captureText(`billing:outcomes.${status}.title`, status);
+  }
+});
+
 billingTest('learner of Korean', async ({ page, signIn, store, captureText }) => {
   const learner = await signIn({ targetLang: 'ko' });
   await page.goto('/premium');

@@ -59,7 +59,5 @@ test('learner with history', async ({ page, t, capture, signInWithHistory }) => 
 
 test('request states', async ({ page, signIn, captureRequestStates }) => {
   await signIn();
-  // A stored response would be shown in place of each state.
-  await page.addInitScript(() => localStorage.removeItem('persist:lastData'));
   await captureRequestStates('home', '/home', () => page.goto('/'));
 });

@@ -103,8 +103,9 @@ const test = baseTest.extend({
    */
   captureRequestStates: ({ page, t, capture }, use) =>
     use(async (name, apiPath, openScreen) => {
+      const heldRoutes = [];
       const states = {
-        loading: [() => {}, page.getByLabel(t('components:loading'))],
+        loading: [(route) => heldRoutes.push(route), page.getByLabel(t('components:loading'))],
         error: [
           (route) => route.fulfill({ status: 500 }),
           page.getByText(t('errors:kinds.server')),
@@ -116,6 +117,8 @@ const test = baseTest.extend({
         await openScreen();
         await expect(indicator.first()).toBeVisible();
         await capture(`${name}-${stateName}`);
+        // `unroute` would let a held request finish, and the app would store its response.
+        await Promise.all(heldRoutes.splice(0).map((route) => route.abort()));
         await page.unroute(apiUrl + apiPath);
       }
     }),
