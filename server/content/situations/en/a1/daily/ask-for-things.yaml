@@ -14,7 +14,7 @@ situations:
         follow_up: What fruit would you like?
       - label: { en: Ask for a bag, ko: 봉투 요청하기 }
         phrases: [bag]
-        follow_up: Anything else? Maybe a bag?
+        follow_up: Do you need a bag?
     model_answers:
       - Can I have five apples and a bag, please?
       - I'd like three oranges. Do you have a bag?

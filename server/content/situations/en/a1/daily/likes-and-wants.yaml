@@ -16,14 +16,14 @@ situations:
         phrases: [want|eat|snack|like|love|have & popcorn|nachos|nut|$food & want|eat|snack|movie|popcorn]
         follow_up: What do you want to eat?
     model_answers:
-      - I like action movies. I want some popcorn, too.
+      - I like action movies, and I want some popcorn.
       - I love comedies! And I want some pizza.
     translation:
       title: 영화 보는 밤
       prompt: 친구와 볼 영화를 고르고 있어요. 어떤 영화를 좋아하는지, 어떤 간식을 먹고 싶은지 말하세요.
       opening_line: 오늘은 네가 골라. 어떤 영화 좋아해?
       model_answers:
-        - 액션 영화 좋아해. 팝콘도 먹고 싶어.
+        - 액션 영화 좋아해. 간식은 팝콘 먹고 싶어.
         - 코미디 정말 좋아해! 그리고 피자 먹고 싶어.
 
   - id: en-a1-daily-hair-salon
@@ -76,7 +76,7 @@ situations:
       prompt: 친구가 생일 선물을 고민하고 있어요. 좋아하는 취미와 받고 싶은 선물을 말하세요.
       opening_line: 나 좀 도와줘! 생일에 뭐 받고 싶어?
       model_answers:
-        - 독서를 좋아해서 책을 받고 싶어.
+        - 책 읽는 걸 좋아해서 책 받고 싶어.
         - 요리를 정말 좋아해. 생일에 새 프라이팬을 받고 싶어.
 
   - id: en-a1-daily-bookstore-help

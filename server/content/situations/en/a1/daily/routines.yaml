@@ -21,7 +21,7 @@ situations:
     translation:
       title: 욕실은 하나, 사람은 둘
       prompt: 새 룸메이트와 욕실을 같이 써요. 몇 시에 일어나는지, 언제 샤워하는지 말하세요.
-      opening_line: 아침 일과가 어떻게 돼?
+      opening_line: 넌 아침에 보통 뭐 해?
       model_answers:
         - 6시에 일어나서 7시에 샤워해.
         - 보통 8시에 일어나. 샤워는 밤에 해.
@@ -31,7 +31,7 @@ situations:
     icon: barbell
     register: polite
     partner: Gym trainer
-    prompt: A trainer asks about your week. Say what exercise you do. Say how often.
+    prompt: It is your first day at a gym. Tell the trainer what exercise you do. Say how often.
     opening_line: Welcome! Do you usually exercise?
     objectives:
       - label: { en: Say what exercise you do, ko: 무슨 운동을 하는지 말하기 }
@@ -53,7 +53,7 @@ situations:
       - I go swimming twice a week.
     translation:
       title: 헬스장 첫날
-      prompt: 트레이너가 평소 생활을 물어요. 어떤 운동을 하는지, 얼마나 자주 하는지 말하세요.
+      prompt: 헬스장에 처음 왔어요. 트레이너에게 평소 어떤 운동을 하는지, 얼마나 자주 하는지 말하세요.
       opening_line: 어서 오세요! 평소에 운동하세요?
       model_answers:
         - 네, 매일 아침 공원에서 달리기를 해요.
@@ -91,7 +91,7 @@ situations:
     register: polite
     partner: Doctor
     prompt: You are always tired, so you see a doctor. Say when you go to bed. Say when you drink coffee.
-    opening_line: When do you go to bed? And do you drink coffee?
+    opening_line: So, you're always tired. When do you go to bed? Do you drink coffee?
     objectives:
       - label: { en: Say when you go to bed, ko: 자는 시간 말하기 }
         phrases: [i ... bed|sleep|asleep & $time|$number, bed|sleep at|around|after|late|early, bedtime]
@@ -105,7 +105,7 @@ situations:
     translation:
       title: 늘 피곤해요
       prompt: 늘 피곤해서 병원에 갔어요. 몇 시에 자는지, 언제 커피를 마시는지 말하세요.
-      opening_line: 언제 주무세요? 그리고 커피는 드시나요?
+      opening_line: 늘 피곤하시다고요. 몇 시에 주무세요? 커피는 드시나요?
       model_answers:
         - 1시에 자요. 저녁 먹고 커피를 마셔요.
         - 매일 오후에 커피를 마시고, 보통 자정에 자요.
@@ -148,7 +148,7 @@ situations:
     register: casual
     partner: Friend
     prompt: A friend visits your home. Tell him which day you clean. Say when you wash your clothes.
-    opening_line: Wow, your place is so clean! How do you do it?
+    opening_line: Wow, your place is so clean! When do you do your housework?
     objectives:
       - label: { en: Say when you clean, ko: 청소하는 날 말하기 }
         phrases: [clean|vacuum|tidy]
@@ -162,7 +162,7 @@ situations:
     translation:
       title: 청소와 빨래
       prompt: 친구가 집에 놀러 왔어요. 무슨 요일에 청소하는지, 빨래는 언제 하는지 말하세요.
-      opening_line: 와, 집이 정말 깨끗하다! 비결이 뭐야?
+      opening_line: 와, 집이 정말 깨끗하다! 집안일은 언제 해?
       model_answers:
         - 토요일마다 청소해. 빨래는 일요일에 하고.
         - 빨래는 보통 밤에 하고, 청소는 금요일에 해.

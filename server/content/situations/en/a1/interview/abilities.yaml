@@ -134,7 +134,7 @@ situations:
     icon: today
     register: polite
     partner: Farm owner
-    prompt: A farm owner wants you to start tomorrow. You are busy tomorrow. Tell her. Say which day you can start.
+    prompt: A farm owner wants you to start tomorrow. Tell her that you can't. Say which day you can start.
     opening_line: The job is yours! Can you start tomorrow?
     objectives:
       - label: { en: Say you can't start tomorrow, ko: 내일은 안 된다고 말하기 }
@@ -151,11 +151,11 @@ situations:
         follow_up: Which day can you start?
     model_answers:
       - Sorry, I can't start tomorrow. I can start on Monday.
-      - Thank you! I can come next week, but not tomorrow.
+      - Thank you! I can come on Friday, but not tomorrow.
     translation:
       title: 언제부터 일할 수 있나요?
-      prompt: 농장 주인이 내일부터 일해 달래요. 내일은 바빠서 안 된다고 하고 언제 시작할 수 있는지 말하세요.
+      prompt: 농장 주인이 내일부터 일해 달래요. 내일은 안 된다고 하고 무슨 요일에 시작할 수 있는지 말하세요.
       opening_line: 합격이에요! 내일부터 일할 수 있어요?
       model_answers:
         - 죄송하지만 내일은 안 돼요. 월요일에 시작할 수 있어요.
-        - 감사합니다! 다음 주에는 올 수 있는데 내일은 안 돼요.
+        - 감사합니다! 금요일에는 올 수 있는데 내일은 안 돼요.

@@ -83,7 +83,7 @@ situations:
     register: polite
     partner: Shop manager
     prompt: A shop manager calls about your job application. He can't read your handwriting. Say your full name. Say which city you live in.
-    opening_line: Hello, I'm calling about your application. Sorry, I can't read your name.
+    opening_line: Hello, I'm calling about your application. Sorry, I can't read your name or address.
     objectives:
       - label: { en: Say your full name, ko: 성과 이름 말하기 }
         phrases: [$my_name]
@@ -97,7 +97,7 @@ situations:
     translation:
       title: 가게에서 온 전화
       prompt: 가게 매니저가 지원서를 보고 전화했어요. 글씨를 못 알아보겠대요. 성과 이름, 사는 도시를 말하세요.
-      opening_line: 여보세요, 지원서 보고 전화드려요. 죄송한데 성함을 알아보기가 어려워서요.
+      opening_line: 여보세요, 지원서 보고 전화드려요. 죄송한데 성함과 주소를 알아보기가 어려워서요.
       model_answers:
         - 제 이름은 최유진이에요. 토론토에 살아요.
         - 여보세요, 한지호입니다. 서울에 살고 있어요.
@@ -108,7 +108,7 @@ situations:
     icon: person-add
     register: polite
     partner: Restaurant manager
-    prompt: Your friend Ben wants a job at your restaurant. He is a student. Introduce him to the manager. Say what he does.
+    prompt: You work at a restaurant. Your friend Ben wants a job there. He is a student. Introduce him to the manager. Say what he does.
     opening_line: Is he here for the interview?
     objectives:
       - label: { en: Introduce Ben, ko: 벤 소개하기 }
@@ -134,7 +134,7 @@ situations:
     icon: people-circle
     register: formal
     partner: Interviewer
-    prompt: Four people are in a group interview. You teach math at a school. It is your turn. Give your name and your job.
+    prompt: You teach math at a school. You are in a group interview, and it is your turn. Give your name and your job.
     opening_line: Thank you. Next person, please.
     objectives:
       - label: { en: Say your name, ko: 이름 말하기 }
@@ -148,7 +148,7 @@ situations:
       - Hello, I'm Minsu Kang. I teach math at a school.
     translation:
       title: 그룹 면접에서 내 차례
-      prompt: 네 명이 그룹 면접을 봐요. 현재 학교에서 수학을 가르치고 있어요. 이제 내 차례예요. 이름과 직업을 말하세요.
+      prompt: 학교에서 수학을 가르치고 있어요. 그룹 면접을 보는데 이제 내 차례예요. 이름과 직업을 말하세요.
       opening_line: 감사합니다. 다음 분 말씀해 주세요.
       model_answers:
         - 안녕하십니까. 제 이름은 윤하나입니다. 수학 교사입니다.

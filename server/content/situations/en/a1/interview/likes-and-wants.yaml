@@ -16,14 +16,14 @@ situations:
         phrases: [want|like|love|hope ... work|job]
         follow_up: So, do you want this job?
     model_answers:
-      - I love reading new books. I want to work here.
+      - I love reading, and I like your shop. I want to work here.
       - I love books, so I really want this job.
     translation:
       title: 왜 서점인가요?
       prompt: 서점에서 면접을 봐요. 책을 좋아한다고 말하고, 이 일을 하고 싶다고 하세요.
       opening_line: 왜 우리 서점에서 일하고 싶어요?
       model_answers:
-        - 새 책 읽는 걸 정말 좋아해요. 여기서 일하고 싶어요.
+        - 책 읽는 걸 정말 좋아하고 이 서점도 마음에 들어요. 여기서 일하고 싶어요.
         - 책을 아주 좋아해서 이 일을 꼭 하고 싶어요.
 
   - id: en-a1-interview-free-time
@@ -82,7 +82,7 @@ situations:
     icon: balloon
     register: polite
     partner: Daycare director
-    prompt: You want a job at a daycare. Say how you feel about children. Say what you want to do with them.
+    prompt: You want a job at a daycare. Say that you like children. Say what you want to do with them.
     opening_line: We have twenty children here. Why do you want this job?
     objectives:
       - label: { en: Say you like children, ko: 아이들을 좋아한다고 말하기 }
@@ -96,7 +96,7 @@ situations:
       - I really like kids, and I'd like to read to them.
     translation:
       title: 아이들과 함께하는 일
-      prompt: 어린이집에 지원했어요. 아이들을 어떻게 생각하는지, 아이들과 무엇을 하고 싶은지 말하세요.
+      prompt: 어린이집에 지원했어요. 아이들을 좋아한다고 말하고, 함께 무엇을 하고 싶은지도 말하세요.
       opening_line: 저희 어린이집에는 아이가 스무 명 있어요. 왜 이 일을 하려고 하세요?
       model_answers:
         - 아이들을 정말 좋아해요. 같이 노래하고 놀고 싶어요.

@@ -33,7 +33,7 @@ situations:
     icon: eye
     register: polite
     partner: Teacher
-    prompt: You sit at the back of the class. The teacher speaks loudly, but the board is too far away. Say what you can and can't do.
+    prompt: You sit at the back of the class. The teacher speaks loudly, but the board is too far away. Say if you can hear and if you can see.
     opening_line: Is everything okay at the back?
     objectives:
       - label: { en: Say you can hear, ko: 들린다고 말하기 }
@@ -47,7 +47,7 @@ situations:
       - Sorry, I can't read the board. I can hear you well.
     translation:
       title: 맨 뒷자리에서
-      prompt: 교실 맨 뒤에 앉아 있어요. 선생님 목소리는 크지만 칠판이 너무 멀어요. 할 수 있는 것과 할 수 없는 것을 말하세요.
+      prompt: 교실 맨 뒤에 앉아 있어요. 선생님 목소리는 크지만 칠판이 너무 멀어요. 소리가 들리는지, 칠판이 보이는지 말하세요.
       opening_line: 뒤쪽은 다 괜찮아요?
       model_answers:
         - 목소리는 들리는데 칠판이 안 보여요.
@@ -66,7 +66,7 @@ situations:
         follow_up: What are you good at, drawing or writing?
       - label: { en: Say what you can't do, ko: 못하는 것 말하기 }
         phrases: [$inability & draw|write|picture|word]
-        follow_up: And what can't you do?
+        follow_up: Can you do both?
     model_answers:
       - I can draw the pictures, but I can't write well.
       - I'm bad at drawing. I can write the words.
@@ -118,7 +118,7 @@ situations:
         follow_up: I can't see you. Is your camera working?
       - label: { en: Say you can talk, ko: 말은 할 수 있다고 하기 }
         phrases: [talk|speak|microphone|mic]
-        follow_up: Can you talk in class today?
+        follow_up: Can you use your microphone?
     model_answers:
       - Sorry, I can't use my camera, but I can talk.
       - My camera is broken. I can use my microphone.
@@ -136,7 +136,7 @@ situations:
     icon: water
     register: polite
     partner: Swimming coach
-    prompt: You are taking a swimming class in college. Say how far you can swim. You don't know how to dive. Tell the coach.
+    prompt: You are taking a swimming class in college. Tell the coach how far you can swim. Say that you can't dive.
     opening_line: Before we start, can you swim and dive?
     objectives:
       - label: { en: Say how far you can swim, ko: 수영할 수 있는 거리 말하기 }
@@ -150,7 +150,7 @@ situations:
       - I can't dive at all. I can swim about one lap.
     translation:
       title: 첫 수영 수업
-      prompt: 대학에서 수영 수업을 들어요. 얼마나 멀리 수영할 수 있는지 말하세요. 다이빙은 할 줄 몰라요. 코치에게 알려 주세요.
+      prompt: 대학에서 수영 수업을 들어요. 코치에게 얼마나 멀리 수영할 수 있는지 말하고, 다이빙은 못한다고 하세요.
       opening_line: 시작하기 전에 물어볼게요. 수영과 다이빙을 할 수 있나요?
       model_answers:
         - 20미터는 수영할 수 있는데 다이빙은 못해요.

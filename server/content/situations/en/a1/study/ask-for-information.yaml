@@ -39,7 +39,7 @@ situations:
         follow_up: Do you know where to get it?
       - label: { en: Ask the price, ko: 가격 묻기 }
         phrases: [$ask_price]
-        follow_up: Do you know how much the book costs?
+        follow_up: The book is a little expensive.
     model_answers:
       - Where can I buy the textbook? How much is it?
       - How much does the book cost, and where do I get it?
@@ -90,7 +90,7 @@ situations:
         follow_up: What are you looking for?
       - label: { en: Ask when it closes, ko: 닫는 시간 묻기 }
         phrases: [close|closing, $ask_when & open]
-        follow_up: Do you know when we close?
+        follow_up: It's getting late. Do you know when we close?
     model_answers:
       - Yes. Where is the study room? When does the library close?
       - What time do you close? And where can I study?
@@ -108,7 +108,7 @@ situations:
     icon: print
     register: casual
     partner: Another student
-    prompt: You need to print your homework now. Ask a student where the printer is. Ask the price of one page.
+    prompt: You need to print your homework now. Ask a student where the printer is. Ask the price.
     opening_line: Hi, are you looking for something?
     objectives:
       - label: { en: Ask where the printer is, ko: 프린터 위치 묻기 }
@@ -116,13 +116,13 @@ situations:
         follow_up: What are you looking for?
       - label: { en: Ask the price, ko: 가격 묻기 }
         phrases: [$ask_price]
-        follow_up: Printing isn't free. Do you know the price?
+        follow_up: You have to pay to print here.
     model_answers:
       - Yes, where is the printer? How much is one page?
       - Where can I print my homework? How much does it cost?
     translation:
       title: 숙제 출력하기
-      prompt: 지금 숙제를 출력해야 해요. 다른 학생에게 프린터가 어디 있는지, 한 장에 얼마인지 물어보세요.
+      prompt: 지금 숙제를 출력해야 해요. 다른 학생에게 프린터가 어디 있는지, 요금이 얼마인지 물어보세요.
       opening_line: 안녕하세요, 뭐 찾으세요?
       model_answers:
         - 네, 프린터가 어디 있어요? 한 장에 얼마예요?
@@ -139,10 +139,10 @@ situations:
     objectives:
       - label: { en: Ask when the bus leaves, ko: 출발 시간 묻기 }
         phrases: [$ask_when]
-        follow_up: We're going by bus. Do you know when we leave?
+        follow_up: Please don't be late for the bus!
       - label: { en: Ask the price, ko: 비용 묻기 }
         phrases: [$ask_price]
-        follow_up: The trip isn't free. Do you know the price?
+        follow_up: The trip isn't free, but it's cheap.
     model_answers:
       - What time does the bus leave? How much is the trip?
       - How much does it cost? And when do we leave?

@@ -46,9 +46,9 @@ situations:
     translation:
       title: 룸메이트와 첫 만남
       prompt: 기숙사 방 문을 열었더니 룸메이트가 있어요. 이름과 전공을 말하세요.
-      opening_line: 어, 안녕! 난 루시야. 음악을 공부해.
+      opening_line: 어, 안녕! 난 루시야. 음악 전공이야.
       model_answers:
-        - 안녕, 루시. 난 유나야. 경영학을 공부해.
+        - 안녕, 루시. 난 유나야. 경영학 전공이야.
         - 반가워! 내 이름은 지민이야. 전공은 역사야.
 
   - id: en-a1-study-class-partner
@@ -139,10 +139,10 @@ situations:
     objectives:
       - label: { en: Introduce your father, ko: 아버지 소개하기 }
         phrases: [father]
-        follow_up: Who is this?
+        follow_up: Is this your dad?
       - label: { en: Say where he lives, ko: 사시는 곳 말하기 }
         phrases: [daegu|korea]
-        follow_up: Where does he live?
+        follow_up: Does he live near here?
     model_answers:
       - This is my father. He lives in Daegu.
       - Hi! Meet my dad. He lives in Daegu, Korea.

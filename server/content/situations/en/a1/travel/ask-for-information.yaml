@@ -14,7 +14,7 @@ situations:
         follow_up: What are you looking for?
       - label: { en: Ask the price, ko: 요금 묻기 }
         phrases: [$ask_price]
-        follow_up: You need a ticket. Do you know the price?
+        follow_up: You need a ticket for the bus. It isn't expensive.
     model_answers:
       - Where is the bus stop? And how much is a ticket?
       - Where can I get the bus to the city? How much is it?
@@ -61,19 +61,19 @@ situations:
     objectives:
       - label: { en: Ask the ticket price, ko: 표 가격 묻기 }
         phrases: [$ask_price]
-        follow_up: You need a ticket. Do you know the price?
+        follow_up: You need a ticket to go in.
       - label: { en: Ask when it closes, ko: 닫는 시간 묻기 }
         phrases: [close|closing, $ask_when & open]
         follow_up: It's getting late. Do you know when we close?
     model_answers:
-      - How much is a ticket? What time do you close?
+      - Yes. How much is a ticket? What time do you close?
       - When does the museum close? And how much does it cost?
     translation:
       title: 박물관 입구에서
       prompt: 늦은 오후에 박물관에 도착했어요. 표가 얼마인지, 언제 문을 닫는지 물어보세요.
       opening_line: 안녕하세요. 입장하시나요?
       model_answers:
-        - 표는 얼마예요? 몇 시에 닫아요?
+        - 네. 표는 얼마예요? 몇 시에 닫아요?
         - 박물관은 언제 닫나요? 그리고 요금은 얼마인가요?
 
   - id: en-a1-travel-station-lockers
@@ -90,7 +90,7 @@ situations:
         follow_up: What are you looking for?
       - label: { en: Ask the price, ko: 요금 묻기 }
         phrases: [$ask_price]
-        follow_up: Do you know how much the lockers cost?
+        follow_up: You have to pay for a locker.
     model_answers:
       - Yes, where are the lockers? How much are they?
       - Is there a locker here? How much does it cost?
@@ -108,7 +108,7 @@ situations:
     icon: boat
     register: polite
     partner: Ticket clerk
-    prompt: You have a boat ticket for tomorrow. Ask when the boat leaves. Ask where to get on.
+    prompt: You are buying a boat ticket for tomorrow. Ask when the boat leaves. Ask where to get on.
     opening_line: Here's your ticket. See you tomorrow!
     objectives:
       - label: { en: Ask when the boat leaves, ko: 출발 시간 묻기 }
@@ -122,7 +122,7 @@ situations:
       - Wait, when does the boat leave? And where do I go?
     translation:
       title: 섬으로 가는 배
-      prompt: 내일 타는 배표가 있어요. 배가 언제 떠나는지, 어디서 타는지 물어보세요.
+      prompt: 내일 출발하는 배표를 사고 있어요. 배가 언제 떠나는지, 어디서 타는지 물어보세요.
       opening_line: 표 여기 있어요. 내일 봬요!
       model_answers:
         - 배는 몇 시에 떠나요? 어디서 타요?
@@ -139,10 +139,10 @@ situations:
     objectives:
       - label: { en: Ask when it opens, ko: 여는 시간 묻기 }
         phrases: [$ask_when]
-        follow_up: Do you want to know our hours?
+        follow_up: Please come back later.
       - label: { en: Ask the price, ko: 요금 묻기 }
         phrases: [$ask_price]
-        follow_up: You pay at the door. Do you know the price?
+        follow_up: You need a ticket to swim here.
     model_answers:
       - Oh, what time does the pool open? How much is it?
       - When do you open? And what's the price for one person?

@@ -108,7 +108,7 @@ situations:
     icon: bicycle
     register: polite
     partner: Bike shop owner
-    prompt: You and a friend are at a bike shop. Ask for two bikes. Say how many hours you need.
+    prompt: You and a friend are at a bike shop. Ask for two bikes. Say how long you need them.
     opening_line: Hi there! It's a great day for a ride.
     objectives:
       - label: { en: Ask for two bikes, ko: 자전거 두 대 요청하기 }

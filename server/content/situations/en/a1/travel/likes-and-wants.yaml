@@ -82,7 +82,7 @@ situations:
       opening_line: 캐나다 여행은 어때요?
       model_answers:
         - 여기 호수가 정말 좋아요. 나이아가라 폭포를 보고 싶어요.
-        - 사람들이 좋아요. 다음에는 토론토에 가 보고 싶어요.
+        - 여기 사람들이 좋아요. 다음에는 토론토에 가 보고 싶어요.
 
   - id: en-a1-travel-resort-activities
     transfer_of: en-a1-travel-guide-first-day
@@ -124,7 +124,7 @@ situations:
         follow_up: What should I play?
       - label: { en: Say what you don't like, ko: 싫어하는 음악 말하기 }
         phrases: [$dislike]
-        follow_up: What music don't you like?
+        follow_up: Is there any music you don't like?
     model_answers:
       - I like jazz, but I don't like rock.
       - I love K-pop! I don't like slow songs.

@@ -71,7 +71,7 @@ situations:
     translation:
       title: 배터리가 없어요
       prompt: 노트북 배터리가 얼마 안 남았어요. 동료에게 충전기가 있어요. 빌려 달라고 하고 얼마 동안 쓸지 말하세요.
-      opening_line: 걱정이 있어 보이네요. 무슨 일이에요?
+      opening_line: 표정이 안 좋네요. 무슨 일이에요?
       model_answers:
         - 충전기 한 시간만 빌릴 수 있을까요?
         - 충전기가 필요해요. 30분만 써도 될까요?

@@ -24,7 +24,7 @@ situations:
       opening_line: 안녕하세요, 레이철이에요. 새로 오셨어요?
       model_answers:
         - 네, 민지예요. 영업팀이에요.
-        - 반가워요. 제 이름은 준이에요. 영업 일을 해요.
+        - 반가워요. 제 이름은 준이에요. 영업팀에서 일해요.
 
   - id: en-a1-work-client-lobby
     title: Visiting a client
@@ -67,14 +67,14 @@ situations:
         follow_up: What does he do?
     model_answers:
       - This is Tom. He's our new designer.
-      - His name is Tom, and he is a designer here.
+      - His name is Tom. He's a designer on our team.
     translation:
       title: 새 디자이너 소개
       prompt: 톰은 새로 온 디자이너예요. 팀장님은 아직 톰을 몰라요. 톰을 소개하고 하는 일을 말하세요.
       opening_line: 좋은 아침이에요! 이분은 누구세요?
       model_answers:
         - 이쪽은 톰이에요. 새로 온 디자이너예요.
-        - 이름은 톰이고 우리 회사 디자이너예요.
+        - 이름은 톰이고 우리 팀 디자이너예요.
 
   - id: en-a1-work-video-call-hello
     transfer_of: en-a1-work-first-morning

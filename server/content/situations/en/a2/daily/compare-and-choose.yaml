@@ -62,7 +62,7 @@ situations:
     icon: footsteps
     register: casual
     partner: Friend
-    prompt: Your friend will be standing all day at a wedding. The black shoes look plain but feel soft. The silver ones look great but hurt a bit. Compare looks and comfort, and pick a pair for her.
+    prompt: Your friend is buying shoes for a wedding, where she will stand all day. The black shoes look plain but feel soft. The silver ones look great but hurt a bit. Compare looks and comfort, and pick a pair for her.
     opening_line: Be honest. Black or silver?
     objectives:
       - label: { en: Compare how they look, ko: 모양 비교하기 }
@@ -70,7 +70,7 @@ situations:
         follow_up: Which ones look better?
       - label: { en: Compare how they feel, ko: 어느 쪽이 편한지 비교하기 }
         phrases: [comfortable|comfy|comfort|uncomfortable|soft|hurt|painful]
-        follow_up: But what about my feet?
+        follow_up: Which ones are better for standing all day?
       - label: { en: Pick a pair, ko: 한 켤레 고르기 }
         phrases: [$choice|buy|wear|get & black|silver]
         follow_up: So which ones should I buy?
@@ -79,7 +79,7 @@ situations:
       - Get the black pair. The silver ones look nicer, but the black ones are softer, and it's a long day.
     translation:
       title: 결혼식에 신을 신발
-      prompt: 친구가 결혼식에서 하루 종일 서 있어야 해요. 검은 구두는 평범하지만 편하고, 은색 구두는 예쁘지만 발이 조금 아파요. 모양과 편안함을 비교하고 한 켤레를 골라 주세요.
+      prompt: 친구가 결혼식에 신을 구두를 고르는데, 그날 종일 서 있어야 한대요. 검은 구두는 평범하지만 편하고, 은색 구두는 예쁘지만 발이 조금 아파요. 모양과 편안함을 비교하고 한 켤레를 골라 주세요.
       opening_line: 솔직하게 말해 줘. 검은색, 아니면 은색?
       model_answers:
         - 은색이 더 예쁘지만 검은색이 더 편하잖아. 나라면 검은색으로 하겠어.
@@ -99,7 +99,7 @@ situations:
         follow_up: Which one is easier to get to?
       - label: { en: Compare the cost, ko: 비용 비교하기 }
         phrases: [cheap|expensive|cost|price|dollar|money]
-        follow_up: What about the money?
+        follow_up: What about the cost?
       - label: { en: Say which you prefer, ko: 더 좋은 쪽 말하기 }
         phrases: [$choice|join & gym|pool]
         follow_up: So which one should we join?
@@ -120,7 +120,7 @@ situations:
     icon: bicycle
     register: polite
     partner: Bike seller
-    prompt: A new bike weighs 9 kilos and is $500. A used one weighs 15 kilos and is $150. You live on the third floor. Tell the seller how they compare in weight and price, and decide.
+    prompt: A new bike weighs 9 kilos and is $500. A used one weighs 15 kilos and is $150. You have to carry your bike upstairs. Compare weight and price, and tell the seller your choice.
     opening_line: You've tried them both. Have you decided?
     objectives:
       - label: { en: Compare the weight, ko: 무게 비교하기 }
@@ -137,7 +137,7 @@ situations:
       - I want the used one. It's heavier than the new bike, but the price is much lower.
     translation:
       title: 새 자전거와 중고 자전거
-      prompt: 새 자전거는 9킬로그램에 500달러, 중고는 15킬로그램에 150달러예요. 집은 3층이에요. 판매원에게 무게와 가격을 비교해 말하고 결정하세요.
+      prompt: 새 자전거는 9킬로그램에 500달러, 중고는 15킬로그램에 150달러예요. 집에서는 자전거를 들고 계단을 올라가야 해요. 무게와 가격을 비교하고 판매원에게 어느 것을 살지 말하세요.
       opening_line: 둘 다 타 보셨네요. 결정하셨어요?
       model_answers:
         - 중고가 더 싸지만 새 자전거가 더 가볍네요. 새것으로 할게요.

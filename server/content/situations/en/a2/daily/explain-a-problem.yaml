@@ -7,7 +7,7 @@ situations:
     register: polite
     partner: Landlord
     prompt: Your kitchen sink started leaking two days ago. Call your landlord. Tell him what is wrong and when it started, and ask him to repair it.
-    opening_line: Hello, this is Mr. Harris. Is everything okay with the apartment?
+    opening_line: Hello, Tom Harris speaking.
     objectives:
       - label: { en: Say what is wrong, ko: 문제 말하기 }
         phrases: [sink|leak|pipe]
@@ -17,14 +17,14 @@ situations:
         follow_up: When did it start?
       - label: { en: Ask for a repair, ko: 수리 요청하기 }
         phrases: [$repair, plumber|come]
-        follow_up: What would you like me to do?
+        follow_up: Do you need someone to come and look at it?
     model_answers:
       - The kitchen sink is leaking. It started two days ago. Could you come and fix it?
       - I have a problem with the sink. The floor has been wet for two days. Can you send a plumber?
     translation:
       title: 싱크대 밑에 물이 새요
       prompt: 이틀 전부터 부엌 싱크대에서 물이 새요. 집주인에게 전화하세요. 무엇이 문제이고 언제부터인지 말한 뒤 고쳐 달라고 하세요.
-      opening_line: 여보세요, 해리스입니다. 집에 별문제 없죠?
+      opening_line: 여보세요, 톰 해리스입니다.
       model_answers:
         - 부엌 싱크대에서 물이 새요. 이틀 전부터 그래요. 와서 고쳐 주시겠어요?
         - 싱크대에 문제가 있어요. 이틀째 바닥이 젖어 있어요. 배관공을 보내 주시겠어요?
@@ -45,7 +45,7 @@ situations:
         follow_up: What's wrong with it?
       - label: { en: Ask for another size, ko: 다른 사이즈 요청하기 }
         phrases: [size|exchange|change|big|medium]
-        follow_up: What would you like instead?
+        follow_up: Would you like your money back or a different size?
     model_answers:
       - I bought this sweater yesterday, but it's too tight. Can I exchange it for a bigger size?
       - This sweater doesn't fit me. I got it here yesterday. Do you have it in a large?
@@ -73,7 +73,7 @@ situations:
         follow_up: Oh, is it keeping you awake?
       - label: { en: Ask him to be quieter, ko: 소리를 줄여 달라고 하기 }
         phrases: [turn|keep ... down|off, lower|quiet|volume|headphone|stop]
-        follow_up: What would you like me to do?
+        follow_up: Should I turn it off, or just turn it down?
     model_answers:
       - Yes. Sorry, but your music is too loud, and I can't sleep. Could you turn it down?
       - Your music is a little loud, and I have to get up early. Can you lower the volume, please?
@@ -102,7 +102,7 @@ situations:
         follow_up: What have you tried so far?
       - label: { en: Ask for help, ko: 도움 청하기 }
         phrases: [$repair, technician|engineer|send]
-        follow_up: How would you like us to help?
+        follow_up: We can check it from here or send someone. What would you like?
     model_answers:
       - My internet isn't working. I restarted the router, but nothing changed. Could you send someone today?
       - I've had no internet since this morning. I turned the router off and on. Can you check it, please?
@@ -128,10 +128,10 @@ situations:
         follow_up: Is something wrong with your order?
       - label: { en: Say why you can't eat it, ko: 못 먹는 이유 말하기 }
         phrases: [allergic|allergy]
-        follow_up: Would you like to keep this one?
+        follow_up: Would you like to keep this one anyway?
       - label: { en: Ask for the right dish, ko: 주문한 음식 요청하기 }
         phrases: [change|bring|replace|exchange|make, right|correct|new|another one|dish|pasta|order, can|could i get|have]
-        follow_up: What can I do for you?
+        follow_up: What can I bring you instead?
     model_answers:
       - Excuse me, I ordered the mushroom pasta, but this is shrimp. I'm allergic. Could you change it?
       - Sorry, this is the wrong dish. I have a shrimp allergy. Can you bring me the mushroom pasta?
@@ -160,7 +160,7 @@ situations:
         follow_up: Can you wait ten minutes?
       - label: { en: Ask him to move, ko: 차를 빼 달라고 하기 }
         phrases: [move, park somewhere]
-        follow_up: What do you want me to do?
+        follow_up: So do you need me to move right now?
     model_answers:
       - Your van is behind my car, and I can't get out. I have to pick up my daughter. Could you move it?
       - Sorry, you're blocking my car, and my daughter is waiting at school. Can you move, please?

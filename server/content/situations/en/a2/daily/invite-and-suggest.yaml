@@ -39,7 +39,7 @@ situations:
     objectives:
       - label: { en: Invite your friend to the concert, ko: 콘서트에 초대하기 }
         phrases: [concert|jazz|ticket]
-        follow_up: I'm free on Friday. Do you have any plans?
+        follow_up: You sound excited. Are we going somewhere?
       - label: { en: Suggest a time, ko: 시간 제안하기 }
         phrases: [$clock_time]
         follow_up: What time should we meet?
@@ -48,14 +48,14 @@ situations:
         follow_up: Where should we meet?
     model_answers:
       - Do you want to go to a jazz concert on Friday? Let's meet at seven at the station.
-      - I have an extra concert ticket. Would you like to come? How about meeting outside the hall at seven thirty?
+      - I have an extra concert ticket for Friday. Would you like to come? How about meeting outside the hall at seven?
     translation:
       title: 남는 콘서트 표
       prompt: 금요일 8시 재즈 콘서트 표가 두 장 있어요. 친구를 초대하고 만날 시간과 장소를 제안하세요.
       opening_line: 안녕! 메시지 봤어. 좋은 소식이 뭐야?
       model_answers:
         - 금요일에 재즈 콘서트 갈래? 7시에 역에서 만나자.
-        - 콘서트 표가 한 장 남아. 같이 갈래? 7시 30분에 공연장 앞에서 만나는 거 어때?
+        - 금요일 콘서트 표가 한 장 남아. 같이 갈래? 7시에 공연장 앞에서 만나는 거 어때?
 
   - id: en-a2-daily-rainy-picnic
     title: Rain on picnic day
@@ -105,14 +105,14 @@ situations:
         follow_up: Should I bring anything?
     model_answers:
       - Would you like to come to our barbecue on Sunday at noon? You could bring a salad.
-      - We're having a barbecue this Sunday. Why don't you join us? How about bringing some drinks?
+      - We're having a barbecue this Sunday at noon. Why don't you join us? How about bringing some drinks?
     translation:
       title: 동네 바비큐 파티
       prompt: 일요일 정오에 동네 사람들이 바비큐 파티를 해요. 새 이웃을 초대하세요. 언제인지 알려 주고, 가져올 만한 것도 제안하세요.
       opening_line: 지난주에 이사 왔어요. 아직 아는 사람이 없네요.
       model_answers:
         - 일요일 정오에 하는 바비큐 파티에 오실래요? 샐러드를 가져오셔도 좋고요.
-        - 이번 일요일에 바비큐 파티를 해요. 같이 하시겠어요? 음료를 좀 가져오시는 건 어때요?
+        - 이번 일요일 정오에 바비큐 파티를 해요. 같이 하시겠어요? 음료를 좀 가져오시는 건 어때요?
 
   - id: en-a2-daily-badminton-partner
     transfer_of: en-a2-daily-extra-ticket
@@ -125,7 +125,7 @@ situations:
     objectives:
       - label: { en: Invite him to play, ko: 같이 치자고 하기 }
         phrases: [badminton]
-        follow_up: Do you have a better idea?
+        follow_up: I want to try a new sport. Any ideas?
       - label: { en: Suggest when, ko: 시간 제안하기 }
         phrases: [$day|$time]
         follow_up: When could we play?
@@ -145,7 +145,7 @@ situations:
 
   - id: en-a2-daily-surprise-for-sam
     transfer_of: en-a2-daily-rainy-picnic
-    title: A surprise for Sam
+    title: Sam's big birthday
     icon: gift
     register: casual
     partner: Roommate
@@ -167,7 +167,7 @@ situations:
       - Let's have a surprise party! We could buy Sam some headphones. Shall we go shopping on Saturday?
       - How about dinner at a nice restaurant? We can get him a book. Why don't we go shopping tomorrow?
     translation:
-      title: 샘을 위한 깜짝 파티
+      title: 샘의 특별한 생일
       prompt: 친구 샘이 다음 주에 서른 살이 되는데 룸메이트는 아이디어가 없대요. 축하할 방법, 선물, 쇼핑하러 갈 날을 제안하세요.
       opening_line: 샘한테 뭐라도 해 줘야 하는데. 좋은 생각 있어?
       model_answers:

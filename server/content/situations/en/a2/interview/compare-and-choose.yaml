@@ -51,7 +51,7 @@ situations:
       - A big company is better for me. I can meet more people, and the training is better.
     translation:
       title: 대기업과 작은 회사
-      prompt: 면접관이 어떤 규모의 회사가 맞는지 궁금해해요. 큰 회사와 작은 회사를 비교하세요. 동료 관계와 배울 기회를 견주어 보고 어느 쪽이 좋은지 말하세요.
+      prompt: 면접관이 어떤 규모의 회사가 맞는지 궁금해해요. 큰 회사와 작은 회사를 비교하세요. 동료 관계와 배울 기회를 중심으로 이야기하고 어느 쪽이 좋은지 말하세요.
       opening_line: 큰 회사와 작은 회사 중 어디에서 일하고 싶으십니까?
       model_answers:
         - 작은 회사가 더 좋습니다. 직원들이 서로를 더 잘 알고, 큰 회사보다 빨리 배울 수 있습니다.
@@ -76,7 +76,7 @@ situations:
         follow_up: So which branch do you prefer?
     model_answers:
       - The airport branch is bigger, but the park branch is closer to my home. I prefer the park branch.
-      - I'd choose the airport branch. The trip is longer, but it's larger, so I can learn more.
+      - I'd choose the airport branch. The trip is longer, but the branch is larger, so I can learn more.
     translation:
       title: 어느 지점에서?
       prompt: 두 지점 중 한 곳에서 일할 수 있어요. 공항 지점은 크고 집에서 50분, 공원 지점은 작고 10분 거리예요. 규모와 통근 시간을 비교하고 고르세요.
@@ -162,7 +162,7 @@ situations:
         phrases: [$choice|accept & hotel|museum]
         follow_up: Which one will you accept?
     model_answers:
-      - The hotel pays better, but the museum gives more vacation days. I'll choose the museum.
+      - The hotel pays better, but the museum gives more vacation days. I'll take the museum job.
       - I prefer the hotel job. It has fewer vacation days than the museum, but the salary is higher.
     translation:
       title: 두 곳의 합격 통보

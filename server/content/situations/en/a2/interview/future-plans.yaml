@@ -2,7 +2,7 @@ skill: en-a2-future-plans
 goal: interview
 situations:
   - id: en-a2-interview-three-years-on
-    title: Three years from now
+    title: Your future at the company
     icon: trending-up
     register: formal
     partner: Interviewer
@@ -22,11 +22,11 @@ situations:
       - First, I'm going to learn about your products. I hope to become a team leader in three years.
       - I plan to improve my sales skills. In five years, I'd like to be a manager here.
     translation:
-      title: 3년 뒤의 나
+      title: 입사 후 계획
       prompt: 면접관이 입사 후 계획을 물어요. 먼저 무엇을 배울지, 나중에 어떤 직책을 맡고 싶은지, 그 시기는 언제쯤일지 말하세요.
       opening_line: 앞으로 몇 년간의 계획은 무엇입니까?
       model_answers:
-        - 먼저 귀사의 제품부터 익히겠습니다. 3년 뒤에는 팀장이 되고 싶습니다.
+        - 먼저 회사 제품부터 익히겠습니다. 3년 뒤에는 팀장이 되고 싶습니다.
         - 영업 역량을 키울 계획입니다. 5년 뒤에는 이곳에서 관리자가 되고 싶습니다.
 
   - id: en-a2-interview-moving-for-job
@@ -76,14 +76,14 @@ situations:
         follow_up: When will you take an English test?
     model_answers:
       - I'm going to take a speaking class three times a week. I'll take an English test in June.
-      - I plan to practice with a tutor every morning, and I'm taking the test next month.
+      - I plan to practice speaking every morning, and I'm taking an English test next month.
     translation:
       title: 업무에 필요한 영어 공부
       prompt: 매니저는 나를 마음에 들어 하지만 이 일을 하려면 영어를 더 잘해야 해요. 공부 계획을 말하세요. 무엇을 얼마나 자주 할지, 영어 시험은 언제 볼지 말하세요.
       opening_line: 하루 종일 손님과 이야기하게 돼요. 영어 실력을 어떻게 늘릴 건가요?
       model_answers:
         - 일주일에 세 번 회화 수업을 들을 거예요. 6월에 영어 시험을 볼 거고요.
-        - 매일 아침 선생님과 연습할 계획이고 시험은 다음 달에 봐요.
+        - 매일 아침 말하기를 연습할 계획이고 영어 시험은 다음 달에 봐요.
 
   - id: en-a2-interview-after-internship
     transfer_of: en-a2-interview-three-years-on
@@ -121,7 +121,7 @@ situations:
     register: formal
     partner: Recruiter
     prompt: A recruiter calls with an offer, but you still have a job and an unfinished project. Say when you will tell your boss, what you will do about the project and when you will start.
-    opening_line: We'd love to have you. What are your next steps?
+    opening_line: We'd like to offer you the job. When can you start?
     objectives:
       - label: { en: Say when you will tell your boss, ko: 상사에게 알릴 시기 말하기 }
         phrases: [boss|notice]
@@ -134,14 +134,14 @@ situations:
         follow_up: So when will you start with us?
     model_answers:
       - Thank you! I'll tell my boss tomorrow. I'm going to finish my project, and I'll start next month.
-      - I'm going to talk to my manager on Monday. I plan to complete the project and join you in four weeks.
+      - I'm going to talk to my manager on Monday. I plan to complete my current project and join you in four weeks.
     translation:
       title: 지금 직장 정리하기
       prompt: 채용 담당자가 합격 전화를 했는데, 아직 직장에 다니고 있고 진행 중인 프로젝트가 하나 있어요. 상사에게 언제 말할지, 프로젝트는 어떻게 할지, 언제부터 출근할지 말하세요.
-      opening_line: 함께 일하고 싶습니다. 앞으로 일정이 어떻게 되십니까?
+      opening_line: 합격하셨습니다. 언제부터 출근하실 수 있습니까?
       model_answers:
         - 감사합니다! 내일 상사에게 말하겠습니다. 프로젝트를 마무리하고 다음 달부터 출근하겠습니다.
-        - 월요일에 팀장님께 말씀드릴 겁니다. 프로젝트를 끝내고 4주 뒤에 합류할 계획입니다.
+        - 월요일에 팀장님께 말씀드릴 겁니다. 지금 맡은 프로젝트를 끝내고 4주 뒤에 합류할 계획입니다.
 
   - id: en-a2-interview-trial-lesson
     transfer_of: en-a2-interview-english-for-job

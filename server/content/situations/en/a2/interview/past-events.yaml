@@ -38,7 +38,7 @@ situations:
     icon: cafe
     register: polite
     partner: Café manager
-    prompt: "In your old café job, a customer once got a cold coffee, and you made it right. Tell the manager this story: what the problem was, what you did and how the customer felt in the end."
+    prompt: "In your old café job, a customer once got a cold coffee, and you solved the problem. Tell the manager this story: what the problem was, what you did and how the customer felt in the end."
     opening_line: Tell me about a time you helped an unhappy customer.
     objectives:
       - label: { en: Say what the problem was, ko: 문제 말하기 }
@@ -149,7 +149,7 @@ situations:
 
   - id: en-a2-interview-year-off
     transfer_of: en-a2-interview-college-years
-    title: A year without a job
+    title: A gap on your CV
     icon: earth
     register: formal
     partner: Hiring manager
@@ -169,7 +169,7 @@ situations:
       - I lived in Australia that year. I worked on a farm and studied English in the evenings.
       - I went to Australia. First I took English classes, and then I picked fruit on a farm.
     translation:
-      title: 일을 쉰 1년
+      title: 이력서의 공백
       prompt: 이력서에 1년의 공백이 있어요. 그동안 호주에서 농장 일을 하고 영어 수업을 들었어요. 면접관에게 어디에 있었는지, 어떤 일을 했는지, 무엇을 공부했는지 말하세요.
       opening_line: 이력서에 공백이 있네요. 그해에는 무엇을 하셨습니까?
       model_answers:

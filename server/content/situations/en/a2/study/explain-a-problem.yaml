@@ -14,7 +14,7 @@ situations:
         follow_up: Which level are you in?
       - label: { en: Explain the problem, ko: 문제 설명하기 }
         phrases: [fast|quickly|hard|difficult, not understand|follow]
-        follow_up: What's difficult about it?
+        follow_up: Are you having any problems in class?
       - label: { en: Ask to change classes, ko: 반 변경 요청하기 }
         phrases: [change|move|switch, easier|lower|another|different class|level, level three]
         follow_up: What would you like to do?
@@ -45,7 +45,7 @@ situations:
         follow_up: Can it wait until tomorrow?
       - label: { en: Ask for help, ko: 도움 청하기 }
         phrases: [$repair, reset, new password]
-        follow_up: What would you like me to do?
+        follow_up: Do you need me to reset your password?
     model_answers:
       - I can't log in to the school website, and my homework is due tonight. Could you reset my password?
       - My password doesn't work, and I have to submit my homework tonight. Can you help me, please?
@@ -67,10 +67,10 @@ situations:
     objectives:
       - label: { en: Say which question, ko: 문제 번호 말하기 }
         phrases: [five|fifth]
-        follow_up: Which question is it?
+        follow_up: Which question are you on?
       - label: { en: Explain the problem, ko: 어려운 점 설명하기 }
         phrases: [wrong|stuck|difficult|hard|tried, not understand|solve|get|do]
-        follow_up: What's the trouble with it?
+        follow_up: Are you having trouble with it?
       - label: { en: Ask her to explain, ko: 설명 부탁하기 }
         phrases: [explain|show|help|teach]
         follow_up: How can I help?
@@ -92,24 +92,24 @@ situations:
     register: polite
     partner: School office clerk
     prompt: Your new timetable shows both grammar and speaking on Monday at ten. Tell the clerk which classes they are and what is wrong. Ask her to move one.
-    opening_line: Hello. Is there a problem with your timetable?
+    opening_line: Hello. Are you here about your new timetable?
     objectives:
       - label: { en: Name the classes, ko: 수업 이름 말하기 }
         phrases: [grammar|speaking]
-        follow_up: Which classes do you mean?
+        follow_up: Which classes are you taking?
       - label: { en: Say what is wrong, ko: 잘못된 점 말하기 }
         phrases: [same time, both|overlap|clash, monday|ten]
-        follow_up: What's wrong with them?
+        follow_up: Is there a problem with them?
       - label: { en: Ask to move one, ko: 변경 요청하기 }
         phrases: [move|change|switch, another|different day|time]
-        follow_up: What would you like me to do?
+        follow_up: Which class would you like to move?
     model_answers:
       - Yes, my grammar and speaking classes are at the same time. Could you move one to Tuesday?
       - I have grammar and speaking on Monday at ten, and I can't go to both. Can I change one?
     translation:
       title: 시간이 겹친 두 수업
       prompt: 새 시간표에 문법과 회화가 둘 다 월요일 10시로 되어 있어요. 직원에게 어떤 수업인지, 무엇이 잘못됐는지 말하고 하나를 옮겨 달라고 하세요.
-      opening_line: 안녕하세요. 시간표에 문제가 있나요?
+      opening_line: 안녕하세요. 새 시간표 때문에 오셨나요?
       model_answers:
         - 네, 문법과 회화 수업이 같은 시간이에요. 하나를 화요일로 옮겨 주시겠어요?
         - 월요일 10시에 문법과 회화가 있어서 둘 다 들을 수가 없어요. 하나를 바꿀 수 있을까요?
@@ -160,7 +160,7 @@ situations:
         follow_up: Can you wait until next week?
       - label: { en: Ask for another copy, ko: 교환 요청하기 }
         phrases: [another|exchange|replace|change, new|different one|copy]
-        follow_up: What can I do for you?
+        follow_up: Would you like your money back or another copy?
     model_answers:
       - Yes, chapter three is missing, and I have a quiz tomorrow. Could I get another copy?
       - This textbook doesn't have chapter three. I need it for tomorrow's quiz. Can I exchange it?

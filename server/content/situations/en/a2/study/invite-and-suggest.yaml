@@ -70,7 +70,7 @@ situations:
     objectives:
       - label: { en: Invite your teacher, ko: 선생님 초대하기 }
         phrases: [dinner|join, come ... us]
-        follow_up: Is it only for students?
+        follow_up: Are you planning something? Is it only for students?
       - label: { en: Say where, ko: 장소 말하기 }
         phrases: [restaurant]
         follow_up: Where is it?
@@ -163,7 +163,7 @@ situations:
         follow_up: When and where do you meet?
       - label: { en: Suggest what to bring or wear, ko: 준비물이나 옷차림 제안하기 }
         phrases: [bring|wear|shoe|water|jacket]
-        follow_up: Do I need anything?
+        follow_up: Do I need to bring anything?
     model_answers:
       - Would you like to join our hiking club? We meet at the main gate on Saturday at nine. Bring some water!
       - Why don't you come hiking with us on Saturday? Let's meet at the gate at nine. You should wear good shoes.

@@ -42,10 +42,10 @@ situations:
         follow_up: What's that book on your desk?
       - label: { en: Ask about using a pen, ko: 펜에 대해 묻기 }
         phrases: [pen|pencil]
-        follow_up: Any questions about pens or pencils?
+        follow_up: Do you have something to write with?
       - label: { en: Ask about leaving, ko: 퇴실에 대해 묻기 }
         phrases: [leave, go out|home|early]
-        follow_up: You might finish early. Any questions about that?
+        follow_up: You have two hours, but some people finish early.
     model_answers:
       - Can I use a dictionary? Do I have to write in pen? And may I leave when I finish?
       - Are dictionaries allowed? Is it okay to use a pencil? Also, can we leave early?
@@ -92,24 +92,24 @@ situations:
     register: formal
     partner: Professor
     prompt: Your sister's wedding is on the same day as next week's class. Ask the professor if you may be absent. Explain why, and ask if you have to do any extra homework.
-    opening_line: Yes? Did you have a question about next week?
+    opening_line: Yes? Did you want to ask me something?
     objectives:
       - label: { en: Ask to miss the class, ko: 결석 허락 구하기 }
         phrases: [miss|absent|skip, not come|attend, day off]
-        follow_up: Will you be here next week?
+        follow_up: Is it about next week's class?
       - label: { en: Explain why, ko: 이유 설명하기 }
         phrases: [wedding|marry|married]
         follow_up: May I ask why?
       - label: { en: Ask about homework, ko: 과제에 대해 묻기 }
         phrases: [homework|assignment, extra work]
-        follow_up: You'll miss some classwork. Do you have any questions about that?
+        follow_up: You'll miss some important work, you know.
     model_answers:
       - May I miss class next week? It's my sister's wedding. Do I have to do any extra homework?
       - My sister is getting married next week. Is it okay if I'm absent? Should I do an extra assignment?
     translation:
       title: 결혼식 때문에 결석하기
       prompt: 언니 결혼식이 다음 주 수업과 같은 날이에요. 교수님께 결석해도 되는지 여쭤보세요. 이유를 설명하고, 추가 과제를 해야 하는지도 물어보세요.
-      opening_line: 네? 다음 주 수업에 대해 질문이 있나요?
+      opening_line: 네, 물어볼 게 있나요?
       model_answers:
         - 다음 주 수업에 빠져도 될까요? 언니 결혼식이라서요. 추가 과제를 해야 하나요?
         - 다음 주에 언니가 결혼합니다. 결석해도 괜찮을까요? 과제를 따로 해야 할까요?
@@ -120,12 +120,12 @@ situations:
     icon: card
     register: polite
     partner: Librarian
-    prompt: You have just got a library card. Ask if you are allowed to take magazines home and to bring coffee inside. Ask when you must return books.
+    prompt: You just got a library card. Ask if you are allowed to take magazines home and to bring coffee inside. Ask when you must return books.
     opening_line: Here's your card. Would you like to know anything else?
     objectives:
       - label: { en: Ask about magazines, ko: 잡지에 대해 묻기 }
         phrases: [magazine]
-        follow_up: Do you want to borrow anything besides books?
+        follow_up: We have magazines too, over by the window.
       - label: { en: Ask about coffee, ko: 커피에 대해 묻기 }
         phrases: [coffee|drink]
         follow_up: Is that a cup of coffee?

@@ -62,7 +62,7 @@ situations:
     icon: trail-sign
     register: polite
     partner: Park ranger
-    prompt: The lake trail is 3 kilometers long and flat. The mountain trail is 10 kilometers long and steep. Tell the ranger how they differ in length and difficulty. Then pick one.
+    prompt: The lake trail is 3 kilometers long and flat. The mountain trail is 10 kilometers long and steep. Compare their length and difficulty. Then tell the ranger which one you will take.
     opening_line: Here's the map. Which trail looks better for you?
     objectives:
       - label: { en: Compare the length, ko: 길이 비교하기 }
@@ -70,7 +70,7 @@ situations:
         follow_up: Do you want the shorter one or the longer one?
       - label: { en: Compare the difficulty, ko: 난이도 비교하기 }
         phrases: [easy|hard|difficult|flat|steep|challenging|tiring]
-        follow_up: Which one looks easier to you?
+        follow_up: Do you want an easy walk or something harder?
       - label: { en: Pick a trail, ko: 길 고르기 }
         phrases: [$choice & lake|mountain]
         follow_up: So which way will you go?
@@ -79,7 +79,7 @@ situations:
       - I prefer the mountain trail. It's longer and harder, but I want some exercise.
     translation:
       title: 두 갈래 등산로
-      prompt: 호수 길은 3킬로미터이고 평평해요. 산길은 10킬로미터이고 가팔라요. 공원 관리인에게 길이와 난이도가 어떻게 다른지 말하고 하나를 고르세요.
+      prompt: 호수 길은 3킬로미터이고 평평해요. 산길은 10킬로미터이고 가팔라요. 길이와 난이도를 비교하고 공원 관리인에게 어느 길로 갈지 말하세요.
       opening_line: 지도 여기 있어요. 어느 길이 더 맞을 것 같아요?
       model_answers:
         - 호수 길이 산길보다 짧고 쉬우니까 그 길로 갈게요.
@@ -128,7 +128,7 @@ situations:
         follow_up: Pick them up. How do they feel?
       - label: { en: Compare the price, ko: 가격 비교하기 }
         phrases: [cheap|expensive|cost|price|dollar|money]
-        follow_up: And the prices?
+        follow_up: What do you think of the prices?
       - label: { en: Choose a bag, ko: 가방 고르기 }
         phrases: [$choice|buy & leather|cotton]
         follow_up: Which one can I wrap for you?

@@ -17,7 +17,7 @@ situations:
         follow_up: What seems to be the problem?
       - label: { en: Ask for help, ko: 도움 청하기 }
         phrases: [$repair, come, move]
-        follow_up: What would you like us to do?
+        follow_up: We can send someone up or give you another room. What would you like?
     model_answers:
       - Hi, I'm in room 412. The air conditioner doesn't work. Could you send someone to fix it?
       - This is room 412. It's very hot because the air conditioner is broken. Can I change rooms?
@@ -45,7 +45,7 @@ situations:
         follow_up: What does it look like?
       - label: { en: Ask her to look for it, ko: 찾아 달라고 하기 }
         phrases: [help|check|search|track|locate, look for, you|please find]
-        follow_up: What would you like me to do?
+        follow_up: Would you like me to check where it is?
     model_answers:
       - I can't find my suitcase. It's big and blue. Could you look for it, please?
       - My bag didn't come out. It's a black one with a red tag. Can you check where it is?
@@ -92,7 +92,7 @@ situations:
     register: polite
     partner: Car rental agent
     prompt: Your rental car has a flat tire. You are at a gas station near the beach. Call the rental company. Explain what is wrong, say where you are and ask for help.
-    opening_line: Sunny Car Rental customer service. What's the problem?
+    opening_line: Sunny Car Rental customer service. How can I help?
     objectives:
       - label: { en: Explain what is wrong, ko: 문제 설명하기 }
         phrases: [tire|wheel|puncture]
@@ -102,14 +102,14 @@ situations:
         follow_up: Where are you right now?
       - label: { en: Ask for help, ko: 도움 청하기 }
         phrases: [$repair, come|send|tow]
-        follow_up: What do you need from us?
+        follow_up: Can you change the tire yourself, or do you need help?
     model_answers:
       - My car has a flat tire. I'm at a gas station near the beach. Could you send someone?
       - I have a problem with a tire, and I can't drive. I'm near the beach. Can you come and fix it?
     translation:
       title: 펑크 난 타이어
       prompt: 렌터카 타이어에 펑크가 났어요. 지금 해변 근처 주유소에 있어요. 렌터카 회사에 전화해서 문제를 설명하고, 위치를 말하고, 도움을 청하세요.
-      opening_line: 서니 렌터카 고객 센터입니다. 무슨 일이세요?
+      opening_line: 서니 렌터카 고객 센터입니다. 무엇을 도와드릴까요?
       model_answers:
         - 차 타이어에 펑크가 났어요. 해변 근처 주유소에 있어요. 사람을 보내 주시겠어요?
         - 타이어에 문제가 있어서 운전을 못 해요. 해변 근처에 있어요. 와서 고쳐 주시겠어요?
@@ -131,13 +131,13 @@ situations:
         follow_up: Where did you last have it?
       - label: { en: Ask for help, ko: 도움 청하기 }
         phrases: [help|check|search|call, look for, go back]
-        follow_up: What can I do for you?
+        follow_up: Do you need help looking for it?
     model_answers:
       - I can't find my phone. I last used it in the garden. Could you help me look for it?
       - I lost my phone. I think I left it in the garden. Can you check there, please?
     translation:
       title: 주머니에 휴대폰이 없어요
-      prompt: 성을 나서는데 주머니에 휴대폰이 없어요. 마지막으로 쓴 곳은 정원이에요. 경비원에게 문제와 마지막으로 가지고 있던 곳을 말하고 도움을 청하세요.
+      prompt: 성 구경을 마치고 나오는데 주머니에 휴대폰이 없어요. 마지막으로 쓴 곳은 정원이에요. 경비원에게 문제와 마지막으로 가지고 있던 곳을 말하고 도움을 청하세요.
       opening_line: 곧 문을 닫습니다. 괜찮으세요?
       model_answers:
         - 휴대폰을 못 찾겠어요. 정원에서 마지막으로 썼어요. 찾는 걸 도와주시겠어요?
@@ -154,7 +154,7 @@ situations:
     objectives:
       - label: { en: Explain the problem, ko: 문제 설명하기 }
         phrases: [thursday, wrong & date|day]
-        follow_up: What's wrong with your ticket?
+        follow_up: Is there a problem with your ticket?
       - label: { en: Say why you can't go, ko: 갈 수 없는 이유 말하기 }
         phrases: [fly|flight|leave|home|wednesday]
         follow_up: Why can't you go that day?

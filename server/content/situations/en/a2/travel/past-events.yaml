@@ -6,7 +6,7 @@ situations:
     icon: sunny
     register: casual
     partner: Another guest
-    prompt: You spent yesterday in Paris. At the hostel breakfast, another guest asks about it. Say where you went, what you ate and how the day was.
+    prompt: You are staying at a hostel in Paris. At breakfast, another guest asks about yesterday. Say where you went, what you ate and how the day was.
     opening_line: Morning! What did you do yesterday?
     objectives:
       - label: { en: Say where you went, ko: 간 곳 말하기 }
@@ -22,8 +22,8 @@ situations:
       - I went to the Eiffel Tower, and then I ate onion soup. It was a wonderful day.
       - We visited the Louvre and had croissants at a café. I was tired, but I loved it.
     translation:
-      title: 어제의 파리
-      prompt: 어제 하루를 파리에서 보냈어요. 호스텔 조식 자리에서 다른 투숙객이 물어봐요. 어디에 갔는지, 무엇을 먹었는지, 어땠는지 말하세요.
+      title: 파리에서 보낸 하루
+      prompt: 파리의 호스텔에 묵고 있어요. 아침을 먹는데 다른 투숙객이 어제 뭘 했는지 물어요. 어디에 갔는지, 무엇을 먹었는지, 어땠는지 말하세요.
       opening_line: 좋은 아침이에요! 어제 뭐 했어요?
       model_answers:
         - 에펠탑에 갔다가 양파 수프를 먹었어요. 멋진 하루였어요.
@@ -67,7 +67,7 @@ situations:
     objectives:
       - label: { en: Talk about the weather, ko: 날씨 이야기하기 }
         phrases: [storm|weather|rain|wind|snow]
-        follow_up: What was the weather like?
+        follow_up: Was the weather bad?
       - label: { en: Talk about the flight, ko: 비행기 이야기하기 }
         phrases: [flight|plane]
         follow_up: Was your flight on time?
@@ -154,7 +154,7 @@ situations:
     objectives:
       - label: { en: Say why you stopped, ko: 멈춘 이유 말하기 }
         phrases: [photo]
-        follow_up: Why did you stop?
+        follow_up: Did you stop somewhere?
       - label: { en: Say what went wrong, ko: 무슨 문제가 생겼는지 말하기 }
         phrases: [lose|lost|miss|gone, not find|see]
         follow_up: And then what happened?

@@ -14,7 +14,7 @@ situations:
         follow_up: What about the budget report?
       - label: { en: Talk about the call, ko: 전화 계획 말하기 }
         phrases: [supplier|call|phone]
-        follow_up: Do you need to contact anyone?
+        follow_up: And what about the supplier?
       - label: { en: Say when you will finish, ko: 언제 끝낼지 말하기 }
         phrases: [$time, end of the day]
         follow_up: When will you finish?
@@ -104,14 +104,14 @@ situations:
         phrases: [finish|done|ready|complete|by & $day|$duration]
         follow_up: When will everything be finished?
     model_answers:
-      - I'm going to paint the kitchen today and the bedroom tomorrow. I'll finish on Friday.
+      - I'm going to paint the kitchen on Wednesday and the bedroom on Thursday. I'll finish by Friday.
       - I'll start with the bedroom, and then I'll do the kitchen. Everything will be ready by Thursday.
     translation:
       title: 페인트 작업 일정
-      prompt: 나는 페인트공이고 부엌과 침실, 두 곳을 칠해야 해요. 집주인에게 각 공간의 작업 계획과 일이 끝나는 날을 말하세요.
+      prompt: 페인트공으로 일해요. 부엌과 침실, 두 곳을 칠해야 해요. 집주인에게 각 공간의 작업 계획과 일이 끝나는 날을 말하세요.
       opening_line: 가구를 옮겨야 해서요. 일정이 어떻게 되나요?
       model_answers:
-        - 오늘은 부엌, 내일은 침실을 칠할 거예요. 금요일에 끝납니다.
+        - 수요일에는 부엌, 목요일에는 침실을 칠할 거예요. 금요일까지는 끝낼게요.
         - 침실부터 시작하고 그다음에 부엌을 할게요. 목요일까지는 다 될 거예요.
 
   - id: en-a2-work-office-move

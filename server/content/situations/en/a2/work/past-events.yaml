@@ -14,19 +14,19 @@ situations:
         follow_up: What did you do there?
       - label: { en: Say what the client thought, ko: 고객 반응 말하기 }
         phrases: [liked|loved|happy|interested|pleased|impressed|satisfied]
-        follow_up: What did she think?
+        follow_up: What did the client think?
       - label: { en: Say what she ordered, ko: 주문 내용 말하기 }
         phrases: [order|buy, "200"]
         follow_up: Did she order anything?
     model_answers:
-      - It went well. I showed her our new product, and she liked it. She ordered two hundred.
+      - It went well. I showed the client our new product, and she liked it. She ordered two hundred.
       - I met the client and presented the product. She was very happy and bought two hundred units.
     translation:
       title: 방문은 어땠어요?
       prompt: 어제 고객에게 신제품을 보여 줬어요. 고객은 마음에 들어 하며 200개를 주문했어요. 팀장님께 무엇을 했는지, 고객의 반응과 주문 내용을 보고하세요.
       opening_line: 어제 외근이었죠. 어떻게 됐어요?
       model_answers:
-        - 잘됐어요. 신제품을 보여 드렸더니 마음에 들어 하셨어요. 200개를 주문하셨어요.
+        - 잘됐어요. 고객께 신제품을 보여 드렸더니 마음에 들어 하셨어요. 200개를 주문하셨어요.
         - 고객을 만나 제품을 소개했어요. 아주 만족하시고 200개를 사셨어요.
 
   - id: en-a2-work-monday-chat
@@ -67,7 +67,7 @@ situations:
     objectives:
       - label: { en: Say sorry, ko: 사과하기 }
         phrases: [$apology]
-        follow_up: We started without you, you know.
+        follow_up: We had to start the meeting without you.
       - label: { en: Say what happened, ko: 있었던 일 말하기 }
         phrases: [bus]
         follow_up: Why were you late?
@@ -76,14 +76,14 @@ situations:
         follow_up: So how did you get here?
     model_answers:
       - I'm sorry I'm late. My bus broke down, so I walked to the office.
-      - Sorry about that. The bus stopped on the bridge, and I had to walk for thirty minutes.
+      - Sorry about that. The bus broke down on the bridge, and I had to walk for thirty minutes.
     translation:
       title: 40분 지각
       prompt: 오늘 아침 버스가 고장 나서 회사까지 걸어왔어요. 팀장님께 사과하고, 무슨 일이 있었는지와 어떻게 출근했는지 말하세요.
       opening_line: 9시 40분이에요. 무슨 일 있었어요?
       model_answers:
         - 늦어서 죄송합니다. 버스가 고장 나서 회사까지 걸어왔어요.
-        - 죄송해요. 버스가 다리 위에서 멈춰서 30분을 걸어야 했어요.
+        - 죄송해요. 버스가 다리 위에서 고장 나서 30분을 걸어야 했어요.
 
   - id: en-a2-work-shift-handover
     transfer_of: en-a2-work-client-visit-report

@@ -67,13 +67,13 @@ situations:
     objectives:
       - label: { en: Ask to use the car, ko: 차 사용 허락 구하기 }
         phrases: [car]
-        follow_up: Do you need to borrow something?
+        follow_up: What do you need?
       - label: { en: Say why, ko: 이유 말하기 }
         phrases: [sample|customer]
         follow_up: What do you need it for?
       - label: { en: Ask about the form, ko: 신청서에 대해 묻기 }
         phrases: [form|paperwork|sign|document]
-        follow_up: There's some paperwork too. Any questions about that?
+        follow_up: There's usually some paperwork for the car.
     model_answers:
       - May I use the company car tomorrow? I need to take samples to a customer. Do I have to fill in a form?
       - I have to deliver some samples tomorrow. Can I borrow the car? And should I sign a form first?
@@ -154,7 +154,7 @@ situations:
     objectives:
       - label: { en: Ask to use the room, ko: 회의실 사용 허락 구하기 }
         phrases: [conference|big room, use ... room]
-        follow_up: Which room would you like?
+        follow_up: Do you need a meeting room?
       - label: { en: Give the reason, ko: 이유 말하기 }
         phrases: [guest|visitor|twelve|small]
         follow_up: Why do you need that one?
