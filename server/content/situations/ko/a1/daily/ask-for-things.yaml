@@ -17,14 +17,14 @@ situations:
         follow_up: 더 필요한 건 없으세요?
     model_answers:
       - 사과 다섯 개 주세요. 봉투도 하나 주세요.
-      - 네, 사과 세 개하고 봉투 부탁해요.
+      - 네, 사과 세 개 주세요. 봉투도 필요해요.
     translation:
       title: At the fruit shop
       prompt: You are at the fruit shop near your home. Buy some apples. You have nothing to carry them in. Ask for a bag too.
       opening_line: The apples are very sweet today. Would you like some?
       model_answers:
         - Five apples, please. And a bag, please.
-        - Yes, three apples and a bag, please.
+        - Yes, three apples, please. I need a bag too.
 
   - id: ko-a1-daily-pharmacy-cold
     title: 약국에서
@@ -78,7 +78,7 @@ situations:
 
   - id: ko-a1-daily-flower-shop
     transfer_of: ko-a1-daily-fruit-stall
-    title: 장미 세 송이
+    title: 꽃집에서
     icon: rose
     register: polite
     partner: 꽃집 주인
@@ -95,7 +95,7 @@ situations:
       - 장미 세 송이 주세요. 생일 카드도 주세요.
       - 빨간 장미하고 카드 한 장 부탁해요.
     translation:
-      title: Three roses
+      title: At the florist's
       prompt: It is your friend's birthday today. Buy roses at the florist's. Ask for a birthday card too.
       opening_line: Hello. What flowers are you looking for?
       model_answers:

@@ -36,7 +36,7 @@ situations:
     objectives:
       - label: { en: Say what you like, ko: 좋아하는 것 말하기 }
         phrases: [요리|그림|요가|운동|음식|미술 & $liking, $hobby & $liking & 배우다|수업|싶다]
-        follow_up: 취미가 뭐예요?
+        follow_up: 평소에 뭘 좋아하세요?
       - label: { en: Say what you want to learn, ko: 배우고 싶은 것 말하기 }
         phrases: [요리|그림|요가 & 배우다|수업|싶다]
         follow_up: 뭘 배우고 싶으세요?
@@ -56,7 +56,7 @@ situations:
     icon: paw
     register: polite
     partner: 이웃
-    prompt: 공원에서 강아지하고 산책하는 이웃을 만났어요. 좋아하는 동물을 말하세요. 강아지하고 뭘 하고 싶은지도 말하세요.
+    prompt: 공원에서 강아지하고 산책하는 이웃을 만났어요. 무슨 동물을 좋아해요? 강아지하고 뭘 하고 싶어요? 이웃에게 말하세요.
     opening_line: 얘는 초코예요. 동물 좋아하세요?
     objectives:
       - label: { en: Say what animals you like, ko: 좋아하는 동물 말하기 }
@@ -64,7 +64,7 @@ situations:
         follow_up: 무슨 동물을 제일 좋아하세요?
       - label: { en: Say what you want to do, ko: 하고 싶은 일 말하기 }
         phrases: [놀다|산책|만지다|안다|찍다|걷다|키우다|주다|뛰다 ... 싶다]
-        follow_up: 초코하고 뭘 하고 싶으세요?
+        follow_up: 초코하고 좀 놀고 싶으세요?
     model_answers:
       - 네, 강아지를 정말 좋아해요. 초코하고 놀고 싶어요.
       - 저는 개가 제일 좋아요. 같이 산책하고 싶어요.
@@ -113,7 +113,7 @@ situations:
     objectives:
       - label: { en: Say what clothes you want, ko: 사고 싶은 옷 말하기 }
         phrases: [$clothes, 스웨터|니트|목도리|장갑]
-        follow_up: 어떤 옷을 사고 싶으세요?
+        follow_up: 어떤 옷을 찾으세요?
       - label: { en: Say what colour you like, ko: 좋아하는 색 말하기 }
         phrases: [$colour]
         follow_up: 색은 뭐가 좋으세요?

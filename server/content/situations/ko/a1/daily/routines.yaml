@@ -90,7 +90,7 @@ situations:
     register: polite
     partner: 의사
     prompt: 요즘 피곤해서 병원에 갔어요. 의사에게 저녁 먹는 시간과 자는 시간을 말하세요.
-    opening_line: 많이 피곤하시군요. 저녁에는 보통 어떻게 지내세요?
+    opening_line: 요즘 많이 피곤하세요? 저녁에는 보통 뭘 하세요?
     objectives:
       - label: { en: Say when you have dinner, ko: 저녁 먹는 시간 말하기 }
         phrases: [$clock_time & 저녁|밥|식사 & 먹다|식사]
@@ -104,7 +104,7 @@ situations:
     translation:
       title: Are you sleeping well?
       prompt: You have been tired lately, so you see a doctor. Tell her when you have dinner and when you go to bed.
-      opening_line: You do seem tired. What are your evenings usually like?
+      opening_line: Have you been very tired lately? What do you usually do in the evening?
       model_answers:
         - I have dinner at nine. I go to bed at one in the morning.
         - I usually eat at about eight and go to bed at twelve.
@@ -115,7 +115,7 @@ situations:
     icon: cube
     register: polite
     partner: 택배 기사
-    prompt: 택배 기사님이 전화했어요. 여러분은 낮에 집에 없어요. 매일 몇 시에 나가요? 몇 시에 집에 와요? 기사님께 말하세요.
+    prompt: 택배 기사님이 전화했어요. 그런데 낮에는 집에 사람이 없어요. 매일 몇 시에 나가요? 몇 시에 집에 와요? 기사님께 말하세요.
     opening_line: 택배입니다. 보통 언제 집에 계세요?
     objectives:
       - label: { en: Say when you go out, ko: 나가는 시간 말하기 }
@@ -129,7 +129,7 @@ situations:
       - 매일 아홉 시에 출근하고 여섯 시에 돌아와요.
     translation:
       title: A parcel delivery
-      prompt: A delivery driver calls. You are not at home during the day. Say what time you go out and what time you get home each day.
+      prompt: A delivery driver calls. But nobody is at home during the day. Say what time you go out and what time you get home each day.
       opening_line: I have a parcel for you. When are you usually at home?
       model_answers:
         - I go out at eight in the morning. I get home at seven in the evening.

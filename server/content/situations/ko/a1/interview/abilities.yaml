@@ -19,7 +19,7 @@ situations:
           - $language ... 못하다
           - $language ... 수 없다
           - $language ... 줄 모르다
-        follow_up: 영어하고 중국어 중에서 못하는 것도 있어요?
+        follow_up: 영어하고 중국어 둘 다 잘해요?
     model_answers:
       - 영어는 할 수 있어요. 중국어는 못해요.
       - 영어하고 스페인어를 잘해요. 하지만 중국어는 할 수 없어요.
@@ -36,7 +36,7 @@ situations:
     icon: car
     register: polite
     partner: 꽃집 사장
-    prompt: 꽃 배달 일을 찾고 있어요. 여러분은 자동차 운전은 하지만 오토바이는 못 타요. 할 수 있는 것과 할 수 없는 것을 말하세요.
+    prompt: 꽃 배달 일을 찾고 있어요. 자동차 운전은 하지만 오토바이는 못 타요. 할 수 있는 것과 할 수 없는 것을 말하세요.
     opening_line: 우리는 차하고 오토바이로 배달해요. 괜찮아요?
     objectives:
       - label: { en: Say you can drive, ko: 운전할 수 있다고 말하기 }
@@ -61,7 +61,7 @@ situations:
     icon: book
     register: polite
     partner: 서점 점장
-    prompt: 서점에서 주말 직원을 뽑아요. 여러분은 토요일에 시간이 있고 일요일에는 바빠요. 되는 요일과 안 되는 요일을 말하세요.
+    prompt: 서점의 주말 직원 면접을 봐요. 토요일에는 시간이 있고 일요일에는 바빠요. 되는 요일과 안 되는 요일을 말하세요.
     opening_line: 주말에 이틀 다 나올 수 있어요?
     objectives:
       - label: { en: Say when you can work, ko: 일할 수 있는 날 말하기 }
@@ -75,7 +75,7 @@ situations:
       - 죄송해요. 일요일은 안 돼요. 토요일에만 나올 수 있어요.
     translation:
       title: Days you can work
-      prompt: A bookshop is hiring weekend staff. You are free on Saturdays but busy on Sundays. Say when you can and can't work.
+      prompt: You have an interview for a weekend job at a bookshop. You are free on Saturdays but busy on Sundays. Say when you can and can't work.
       opening_line: Can you come in on both days at the weekend?
       model_answers:
         - I can work on Saturdays. I can't on Sundays.
@@ -87,7 +87,7 @@ situations:
     icon: desktop
     register: formal
     partner: 인사 담당자
-    prompt: 회사 면접입니다. 여러분은 엑셀은 잘 알지만 포토샵은 모릅니다. 할 수 있는 것과 못하는 것을 '-습니다'로 말하세요.
+    prompt: 회사 면접입니다. 엑셀은 잘 알지만 포토샵은 모릅니다. 할 수 있는 것과 못하는 것을 '-습니다'로 말하세요.
     opening_line: 어떤 프로그램을 쓸 수 있습니까?
     objectives:
       - label: { en: Say you can use Excel, ko: 엑셀을 할 수 있다고 말하기 }
@@ -118,7 +118,7 @@ situations:
     objectives:
       - label: { en: Say what you can do, ko: 할 수 있는 것 말하기 }
         phrases: [수영|축구|기타 ... 있다|잘하다|알다|잘|가능]
-        follow_up: 세 가지 중에서 뭘 잘해요?
+        follow_up: 수영, 축구, 기타 중에서 뭘 잘해요?
       - label: { en: Say what you can't do, ko: 못 하는 것 말하기 }
         phrases: [수영|축구|기타 ... 못|못하다|없다|모르다]
         follow_up: 못 하는 것도 있어요?

@@ -6,8 +6,8 @@ situations:
     icon: cafe
     register: polite
     partner: 카페 사장
-    prompt: 카페 아르바이트 면접이에요. 여러분은 학생이고 신촌에 살아요. 이름, 직업, 사는 곳을 말하세요.
-    opening_line: 편하게 앉으세요. 먼저 자기소개 좀 해 줄래요?
+    prompt: 카페 아르바이트 면접이에요. 나는 학생이고 신촌에 살아요. 이름, 직업, 사는 곳을 말하세요.
+    opening_line: 편하게 앉으세요. 먼저 자기소개 좀 해 주세요.
     objectives:
       - label: { en: Give your name, ko: 이름 말하기 }
         phrases: [$own_name]
@@ -24,7 +24,7 @@ situations:
     translation:
       title: A café job
       prompt: This is an interview for a part-time café job. You are a student and live in Sinchon. Give your name, what you do and where you live.
-      opening_line: Make yourself comfortable. Could you introduce yourself first?
+      opening_line: Make yourself comfortable. First, please introduce yourself.
       model_answers:
         - Hello. I'm Lucy. I'm a student and I live in Sinchon.
         - My name is Sam. I'm a university student. I live in Sinchon.
@@ -34,8 +34,8 @@ situations:
     icon: school
     register: formal
     partner: 학원 원장
-    prompt: 영어 학원 면접입니다. 여러분은 영어 선생님입니다. 이름, 국적, 직업을 '-습니다'로 말하세요.
-    opening_line: 와 주셔서 감사합니다. 자기소개를 해 주십시오.
+    prompt: 영어 학원에서 면접을 봅니다. 내 직업은 영어 선생님입니다. 이름, 국적, 직업을 '-습니다'로 말하세요.
+    opening_line: 와 주셔서 감사합니다. 자기소개 부탁드립니다.
     objectives:
       - label: { en: Give your name, ko: 이름 말하기 }
         phrases: [$own_name]
@@ -88,8 +88,8 @@ situations:
     icon: heart
     register: polite
     partner: 동물 보호소 소장
-    prompt: 동물 보호소에서 봉사하고 싶어요. 여러분은 간호사이고 수원에 살아요. 소장님께 이름, 직업, 사는 곳을 말하세요.
-    opening_line: 반가워요. 자기소개 좀 해 주시겠어요?
+    prompt: 동물 보호소에서 봉사하고 싶어요. 나는 간호사이고 수원에 살아요. 소장님께 이름, 직업, 사는 곳을 말하세요.
+    opening_line: 반가워요. 자기소개 좀 해 주세요.
     objectives:
       - label: { en: Give your name, ko: 이름 말하기 }
         phrases: [$own_name]
@@ -106,7 +106,7 @@ situations:
     translation:
       title: A volunteer interview
       prompt: You want to volunteer at an animal shelter. You are a nurse and live in Suwon. Tell the director your name, job and where you live.
-      opening_line: Nice to meet you. Could you introduce yourself?
+      opening_line: Nice to meet you. Please introduce yourself.
       model_answers:
         - I'm Olivia. I'm a nurse. I live in Suwon.
         - Pleased to meet you. I'm Jack and I live in Suwon. I work as a nurse.
@@ -117,8 +117,8 @@ situations:
     icon: game-controller
     register: formal
     partner: 개발팀장
-    prompt: 게임 회사의 온라인 면접입니다. 여러분은 프로그래머입니다. 이름, 고향, 직업을 '-습니다'로 말하세요.
-    opening_line: 화면 잘 보입니까? 간단히 자기소개를 해 주십시오.
+    prompt: 게임 회사의 온라인 면접입니다. 내 직업은 프로그래머입니다. 이름, 고향, 직업을 '-습니다'로 말하세요.
+    opening_line: 화면 잘 보입니까? 간단히 자기소개 부탁드립니다.
     objectives:
       - label: { en: Give your name, ko: 이름 말하기 }
         phrases: [$own_name]

@@ -111,7 +111,7 @@ situations:
     prompt: 공장 면접입니다. 오전 근무와 오후 근무가 있습니다. 언제가 좋습니까? 일주일에 며칠 일하고 싶습니까? '-습니다'로 말하세요.
     opening_line: 근무 시간은 언제가 좋습니까?
     objectives:
-      - label: { en: Say which shift you like, ko: 좋아하는 근무 시간 말하기 }
+      - label: { en: Choose a shift, ko: 오전이나 오후 고르기 }
         phrases: [오전|오후|아침]
         follow_up: 오전이 좋습니까, 오후가 좋습니까?
       - label: { en: Say how many days you want, ko: 며칠 일하고 싶은지 말하기 }
@@ -125,7 +125,7 @@ situations:
       prompt: This is a factory interview. There is a morning shift and an afternoon shift. With formal -습니다 endings, say which you prefer and how many days a week you want to work.
       opening_line: Which hours would suit you?
       model_answers:
-        - I like the morning shift. I want to work five days a week.
+        - The morning shift suits me. I want to work five days a week.
         - I prefer afternoons. I want to come in three times a week.
 
   - id: ko-a1-interview-radio-guest
@@ -134,7 +134,7 @@ situations:
     icon: mic
     register: polite
     partner: 라디오 피디
-    prompt: 라디오 방송에서 외국인 출연자를 찾아요. 피디하고 인터뷰를 해요. 좋아하는 한국 드라마나 노래, 그리고 만나고 싶은 사람을 말하세요.
+    prompt: 라디오 방송에 나가고 싶어요. 피디하고 인터뷰를 해요. 좋아하는 한국 드라마나 노래, 그리고 만나고 싶은 사람을 말하세요.
     opening_line: 한국 문화 중에서 뭘 제일 좋아해요?
     objectives:
       - label: { en: Name a drama or song you like, ko: 좋아하는 드라마나 노래 말하기 }
@@ -148,7 +148,7 @@ situations:
       - 저는 아이유 노래가 좋아요. 아이유를 꼭 만나고 싶어요.
     translation:
       title: A radio audition
-      prompt: A radio show is looking for guests from abroad. The producer interviews you. Name a Korean drama or song you like and someone you want to meet.
+      prompt: You want to be on a radio show. The producer interviews you. Name a Korean drama or song you like and someone you want to meet.
       opening_line: What do you like best about Korean culture?
       model_answers:
         - I like the drama "Goblin". I want to meet the actor Gong Yoo.

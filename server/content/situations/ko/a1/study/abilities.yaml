@@ -6,7 +6,7 @@ situations:
     icon: reader
     register: polite
     partner: 어학당 선생님
-    prompt: 선생님이 여러분의 반을 정해요. 한국어 읽기, 쓰기, 말하기 중에서 할 수 있는 것과 아직 못하는 것을 말하세요.
+    prompt: 오늘 선생님을 만나서 반을 정해요. 한국어 읽기, 쓰기, 말하기 중에서 할 수 있는 것과 아직 못하는 것을 말하세요.
     opening_line: 한국어를 얼마나 할 수 있어요?
     objectives:
       - label: { en: Say what you can do, ko: 할 수 있는 것 말하기 }
@@ -20,7 +20,7 @@ situations:
       - 조금 말할 수 있어요. 쓰기는 아직 못해요.
     translation:
       title: Finding your level
-      prompt: A teacher is choosing your class. Of reading, writing and speaking Korean, say what you can do and what you can't do yet.
+      prompt: Today you meet a teacher to choose your class. Of reading, writing and speaking Korean, say what you can do and what you can't do yet.
       opening_line: How much Korean do you know?
       model_answers:
         - I can read Hangul. But I can't speak well.
@@ -31,7 +31,7 @@ situations:
     icon: easel
     register: polite
     partner: 같은 조 학생
-    prompt: 조별 과제를 해요. 발표할 사람, 그림 그릴 사람, 사진 찍을 사람이 필요해요. 할 수 있는 일과 잘 못하는 일을 말하세요.
+    prompt: 조별 과제를 해요. 발표도 하고, 그림도 그리고, 사진도 찍어요. 할 수 있는 일과 잘 못하는 일을 말하세요.
     opening_line: 이제 일을 나눌까요? 뭘 할 수 있어요?
     objectives:
       - label: { en: Say what you can do, ko: 할 수 있는 일 말하기 }
@@ -39,13 +39,13 @@ situations:
         follow_up: 어떤 일을 잘해요?
       - label: { en: Say what you can't do, ko: 못하는 일 말하기 }
         phrases: [발표|그림|사진 ... 못|못하다|없다|모르다]
-        follow_up: 자신 없는 일은 뭐예요?
+        follow_up: 잘 못하는 일도 있어요?
     model_answers:
       - 저는 사진을 찍을 수 있어요. 발표는 잘 못해요.
       - 발표는 할 수 있어요. 그런데 그림은 못 그려요.
     translation:
       title: A group project
-      prompt: Your group project needs someone to present, draw and take photos. Say what you can do and what you are not good at.
+      prompt: Your group project involves presenting, drawing and taking photos. Say what you can do and what you are not good at.
       opening_line: Shall we divide up the work? What can you do?
       model_answers:
         - I can take photos. I'm not good at presenting.
@@ -56,7 +56,7 @@ situations:
     icon: time
     register: casual
     partner: 친구 소라
-    prompt: 친한 친구가 같이 공부하고 싶어 해요. 여러분은 오전에 수업이 있고 저녁에 시간이 있어요. 안 되는 시간과 되는 시간을 반말로 말하세요.
+    prompt: 친한 친구가 같이 공부하고 싶어 해요. 나는 오전에 수업이 있고 저녁에 시간이 있어요. 안 되는 시간과 되는 시간을 반말로 말하세요.
     opening_line: 내일 오전에 도서관에 올 수 있어?
     objectives:
       - label: { en: Say the morning is no good, ko: 오전은 안 된다고 말하기 }
@@ -108,7 +108,7 @@ situations:
     icon: musical-note
     register: polite
     partner: 밴드 동아리 선배
-    prompt: 학교 밴드에 들어가고 싶어요. 밴드에서 노래할 사람, 피아노 칠 사람, 드럼 칠 사람을 찾아요. 할 수 있는 것과 못 하는 것을 말하세요.
+    prompt: 학교 밴드에 들어가고 싶어요. 노래, 피아노, 드럼 중에서 할 수 있는 것과 못 하는 것을 말하세요.
     opening_line: 잘 왔어요! 노래나 악기 할 수 있어요?
     objectives:
       - label: { en: Say what you can do, ko: 할 수 있는 것 말하기 }
@@ -122,7 +122,7 @@ situations:
       - 노래는 잘해요. 그런데 피아노는 못 쳐요.
     translation:
       title: The band club
-      prompt: You want to join the campus band. They need a singer, a pianist and a drummer. Say what you can and can't do.
+      prompt: You want to join the campus band. Of singing, piano and drums, say what you can and can't do.
       opening_line: Glad you came! Can you sing or play an instrument?
       model_answers:
         - I can play the piano. I can't play the drums.
@@ -134,7 +134,7 @@ situations:
     icon: calculator
     register: casual
     partner: 친구 준서
-    prompt: 친한 친구가 영어 숙제와 수학 숙제를 가져왔어요. 여러분은 영어만 자신 있어요. 도와줄 수 있는 것과 도와줄 수 없는 것을 반말로 말하세요.
+    prompt: 친한 친구가 영어 숙제와 수학 숙제를 가져왔어요. 나는 영어만 자신 있어요. 도와줄 수 있는 것과 도와줄 수 없는 것을 반말로 말하세요.
     opening_line: 숙제가 너무 어려워. 나 좀 도와줄 수 있어?
     objectives:
       - label: { en: Say you can help with English, ko: 영어는 도와줄 수 있다고 말하기 }

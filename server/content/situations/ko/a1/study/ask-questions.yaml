@@ -7,7 +7,7 @@ situations:
     register: polite
     partner: 어학당 직원
     prompt: 어학당 첫날이에요. 사무실에 갔어요. 1급 교실의 위치와 수업 시작 시간을 물어보세요.
-    opening_line: 새로 온 학생이에요? 뭐가 궁금해요?
+    opening_line: 새로 오셨어요? 뭘 도와드릴까요?
     objectives:
       - label: { en: Ask where the classroom is, ko: 교실 위치 묻기 }
         phrases: [교실|반|수업|강의실|급 & $ask_place]
@@ -17,14 +17,14 @@ situations:
         follow_up: 수업 시간은 알아요?
     model_answers:
       - 1급 교실이 어디예요? 수업은 몇 시에 시작해요?
-      - 네, 교실이 몇 층에 있어요? 수업은 언제 시작해요?
+      - 네, 1급 교실이 몇 층에 있어요? 수업은 언제 시작해요?
     translation:
       title: Finding your classroom
       prompt: It is your first day at the language institute. You go to the office. Ask where the Level 1 classroom is and when class starts.
-      opening_line: Are you a new student? What would you like to know?
+      opening_line: Are you new here? How can I help?
       model_answers:
         - Where is the Level 1 classroom? What time does class start?
-        - Yes, which floor is the classroom on? When does class start?
+        - Yes, which floor is the Level 1 classroom on? When does class start?
 
   - id: ko-a1-study-campus-bookshop
     title: 교과서 사기
@@ -39,7 +39,7 @@ situations:
         follow_up: 무슨 책을 찾으세요?
       - label: { en: Ask the price, ko: 가격 묻기 }
         phrases: [$ask_price]
-        follow_up: 가격도 알려 드릴까요?
+        follow_up: 더 궁금한 거 있으세요?
     model_answers:
       - 한국어 교과서가 어디에 있어요? 얼마예요?
       - 네, 한국어 책은 어디에 있어요? 한 권에 얼마예요?
@@ -139,10 +139,10 @@ situations:
     objectives:
       - label: { en: Ask when they practise, ko: 연습하는 날 묻기 }
         phrases: [$ask_time]
-        follow_up: 연습하는 날이 궁금해요?
+        follow_up: 연습에 한번 오세요. 요일은 알아요?
       - label: { en: Ask where they practise, ko: 연습 장소 묻기 }
         phrases: [$ask_place]
-        follow_up: 장소도 알려 줄까요?
+        follow_up: 연습 장소는 알아요?
     model_answers:
       - 연습은 무슨 요일에 해요? 어디에서 해요?
       - 태권도 연습이 언제예요? 연습 장소는 어디예요?

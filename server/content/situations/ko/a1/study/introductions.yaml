@@ -6,7 +6,7 @@ situations:
     icon: hand-left
     register: polite
     partner: 한국어 선생님
-    prompt: 한국어 수업 첫 시간이에요. 이제 여러분 차례예요. 반 친구들에게 이름, 나라, 취미를 말하세요.
+    prompt: 한국어 수업 첫 시간이에요. 이제 내 차례예요. 반 친구들에게 이름, 나라, 취미를 말하세요.
     opening_line: 다음 학생, 앞으로 나와서 자기소개를 해 보세요.
     objectives:
       - label: { en: Give your name, ko: 이름 말하기 }
@@ -34,7 +34,7 @@ situations:
     icon: school
     register: formal
     partner: 지도 교수
-    prompt: 여러분은 교환 학생이고 역사를 공부합니다. 교수님을 처음 만납니다. 인사하고 이름과 전공을 '-습니다'로 말하세요.
+    prompt: 나는 교환 학생이고 역사를 공부합니다. 교수님을 처음 만납니다. 인사하고 이름과 전공을 '-습니다'로 말하세요.
     opening_line: 들어오세요. 어떻게 오셨습니까?
     objectives:
       - label: { en: Greet the professor, ko: 인사하기 }
@@ -58,7 +58,7 @@ situations:
         - How do you do? My name is Lily. I study history.
 
   - id: ko-a1-study-family-photo
-    title: 가족사진 발표
+    title: 가족사진 보여 주기
     icon: image
     register: polite
     partner: 반 친구
@@ -117,7 +117,7 @@ situations:
     icon: megaphone
     register: formal
     partner: 학생회장
-    prompt: 신입생 환영회입니다. 여러분은 경영학과 1학년입니다. 먼저 인사하세요. 학과와 이름도 '-습니다'로 말하세요.
+    prompt: 신입생 환영회입니다. 나는 경영학과 1학년입니다. 먼저 인사하세요. 학과와 이름도 '-습니다'로 말하세요.
     opening_line: 다음 신입생입니다. 모두 박수 부탁드립니다!
     objectives:
       - label: { en: Say hello, ko: 인사하기 }

@@ -113,13 +113,13 @@ situations:
     objectives:
       - label: { en: Buy hotteok, ko: 호떡 사기 }
         phrases: [호떡, 이거|그거|이것, $quantity 주세요]
-        follow_up: 뭐 드릴까요?
+        follow_up: 호떡 좀 드릴까요?
       - label: { en: Say how many, ko: 개수 말하기 }
         phrases: [$number 개, 하나, 둘, 셋]
         follow_up: 몇 개 드려요?
     model_answers:
       - 네, 호떡 두 개 주세요.
-      - 맛있겠어요. 호떡 하나만 부탁해요.
+      - 맛있겠어요. 호떡 하나만 주세요.
     translation:
       title: Hotteok at the market
       prompt: You spot a hotteok stall at Namdaemun Market. You are hungry. Buy some hotteok. Say how many too.

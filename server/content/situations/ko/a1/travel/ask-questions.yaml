@@ -61,7 +61,7 @@ situations:
     objectives:
       - label: { en: Ask the price, ko: 가격 묻기 }
         phrases: [$ask_price]
-        follow_up: 가격이 궁금하세요?
+        follow_up: 가격은 보셨어요?
       - label: { en: Ask the closing time, ko: 문 닫는 시간 묻기 }
         phrases: [닫다|까지|끝나다 & $ask_time]
         follow_up: 문 닫는 시간은 아세요?
@@ -90,7 +90,7 @@ situations:
         follow_up: 뭘 찾으세요?
       - label: { en: Ask the ticket price, ko: 표 가격 묻기 }
         phrases: [$ask_price]
-        follow_up: 표 가격도 알려 드릴까요?
+        follow_up: 표는 사셨어요? 가격은 아세요?
     model_answers:
       - 네, 케이블카가 어디에 있어요? 표는 얼마예요?
       - 케이블카는 어디에서 타요? 한 사람에 얼마예요?
@@ -139,7 +139,7 @@ situations:
     objectives:
       - label: { en: Ask the price, ko: 요금 묻기 }
         phrases: [$ask_price]
-        follow_up: 요금을 알려 드릴까요?
+        follow_up: 요금은 보셨어요?
       - label: { en: Ask where Cheomseongdae is, ko: 첨성대 위치 묻기 }
         phrases: [첨성대 & $ask_place]
         follow_up: 어디에 가세요? 길은 아세요?

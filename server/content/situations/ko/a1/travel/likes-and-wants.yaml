@@ -61,7 +61,7 @@ situations:
     objectives:
       - label: { en: Say what you want to buy, ko: 사고 싶은 것 말하기 }
         phrases: [부채|컵|가방]
-        follow_up: 뭘 사고 싶으세요?
+        follow_up: 뭘 보여 드릴까요?
       - label: { en: Name a colour you like, ko: 좋아하는 색 말하기 }
         phrases: [$colour]
         follow_up: 무슨 색을 좋아하세요?
@@ -83,7 +83,7 @@ situations:
     register: polite
     partner: 찻집 주인
     prompt: 보성의 찻집에 왔어요. 녹차, 유자차, 커피가 있어요. 마시고 싶은 것과 안 좋아하는 것을 말하세요.
-    opening_line: 어서 오세요. 차 좋아하세요?
+    opening_line: 어서 오세요. 차도 있고 커피도 있어요. 뭘 좋아하세요?
     objectives:
       - label: { en: Say what you want to drink, ko: 마시고 싶은 것 말하기 }
         phrases: [$drink & 싶다|좋다|주세요|마실래|좋아하다]
@@ -92,15 +92,15 @@ situations:
         phrases: [$disliking, 안 마시다]
         follow_up: 안 좋아하는 것도 있으세요?
     model_answers:
-      - 네, 녹차를 마시고 싶어요. 커피는 안 좋아해요.
-      - 네, 유자차를 마시고 싶어요. 커피는 싫어해요.
+      - 녹차를 마시고 싶어요. 커피는 안 좋아해요.
+      - 저는 커피를 안 좋아해요. 유자차를 마시고 싶어요.
     translation:
       title: A teahouse in Boseong
       prompt: You are at a teahouse in Boseong. They have green tea, citron tea and coffee. Say what you want to drink and what you don't like.
-      opening_line: Welcome. Do you like tea?
+      opening_line: Welcome. We have tea and coffee. What do you like?
       model_answers:
-        - Yes, I'd like green tea. I don't like coffee.
-        - Yes, I'd like citron tea. I don't like coffee.
+        - I'd like green tea. I don't like coffee.
+        - I don't like coffee. I'd like citron tea.
 
   - id: ko-a1-travel-seoul-free-day
     transfer_of: ko-a1-travel-sokcho-day
@@ -113,7 +113,7 @@ situations:
     objectives:
       - label: { en: Say where you want to go, ko: 가고 싶은 곳 말하기 }
         phrases: [박물관|시장|공원]
-        follow_up: 세 곳 중에서 어디가 좋으세요?
+        follow_up: 박물관, 시장, 공원 중에서 어디가 좋으세요?
       - label: { en: Say what you like, ko: 좋아하는 것 말하기 }
         phrases: [$liking]
         follow_up: 뭐 하는 걸 좋아하세요?

@@ -61,7 +61,7 @@ situations:
     objectives:
       - label: { en: Ask for copies, ko: 복사 부탁하기 }
         phrases: [복사, 인쇄]
-        follow_up: 이 자료를 어떻게 할까요?
+        follow_up: 그 자료, 복사가 필요하세요?
       - label: { en: Say how many, ko: 몇 장인지 말하기 }
         phrases: [$number 장|부|개, 다섯]
         follow_up: 몇 장 필요해요?

@@ -6,18 +6,18 @@ situations:
     icon: business
     register: polite
     partner: 팀장
-    prompt: 오늘 회사에 처음 왔어요. 팀 사람들이 모두 모였어요. 여러분은 디자이너예요. 이름, 나라, 직업을 말하세요.
+    prompt: 오늘 회사에 처음 왔어요. 팀 사람들이 모두 모였어요. 내 직업은 디자이너예요. 이름, 나라, 직업을 말하세요.
     opening_line: 우리 팀에 잘 왔어요. 자기소개 부탁해요.
     objectives:
       - label: { en: Give your name, ko: 이름 말하기 }
         phrases: [$own_name]
-        follow_up: 팀원들한테 이름을 말해 줄래요?
+        follow_up: 팀원들한테 이름도 말해 주세요.
       - label: { en: Say where you are from, ko: 나라 말하기 }
         phrases: [$origin]
         follow_up: 어느 나라에서 왔어요?
       - label: { en: Say what you do, ko: 직업 말하기 }
         phrases: [디자이너, 디자인]
-        follow_up: 무슨 일을 해요?
+        follow_up: 하는 일도 소개해 주세요.
     model_answers:
       - 안녕하세요. 저는 에마예요. 영국에서 왔어요. 디자이너예요.
       - 디자이너 톰입니다. 호주 사람입니다. 잘 부탁드립니다.
@@ -30,11 +30,11 @@ situations:
         - I'm Tom, a designer. I'm Australian. I look forward to working with you.
 
   - id: ko-a1-work-business-card
-    title: 명함 주고받기
+    title: 처음 뵙겠습니다
     icon: card
     register: formal
     partner: 거래처 과장
-    prompt: 다른 회사 사람을 처음 만납니다. 여러분은 한빛전자에서 일합니다. 회사와 이름을 말하고 인사하세요. '-습니다'로 말하세요.
+    prompt: 다른 회사 사람을 처음 만납니다. 나는 한빛전자에서 일합니다. 회사와 이름을 말하고 인사하세요. '-습니다'로 말하세요.
     opening_line: 처음 뵙겠습니다. 대한무역 박준호입니다.
     objectives:
       - label: { en: Name your company, ko: 회사 이름 말하기 }
@@ -50,7 +50,7 @@ situations:
       - 반갑습니다. 저는 한빛전자 데이비드입니다.
       - 안녕하십니까? 제 이름은 소피입니다. 한빛전자에서 일합니다.
     translation:
-      title: Exchanging cards
+      title: How do you do?
       prompt: You are meeting someone from another company for the first time. You work at Hanbit Electronics. Give your company and name, and greet them. Use formal -습니다 endings.
       opening_line: How do you do? I'm Park Junho from Daehan Trading.
       model_answers:
@@ -91,7 +91,7 @@ situations:
     icon: flame
     register: polite
     partner: 주방장
-    prompt: 호텔 주방에서 일을 시작해요. 여러분은 새로 온 요리사예요. 주방장님께 이름, 나라, 직업을 말하세요.
+    prompt: 오늘부터 호텔 주방에서 요리사로 일해요. 주방장님께 이름, 나라, 직업을 말하세요.
     opening_line: 처음 보는 얼굴이네요. 누구세요?
     objectives:
       - label: { en: Give your name, ko: 이름 말하기 }
@@ -108,7 +108,7 @@ situations:
       - 제 이름은 안나예요. 캐나다 사람이고 요리사예요.
     translation:
       title: New in the kitchen
-      prompt: You are starting work in a hotel kitchen. You are the new cook. Tell the head chef your name, country and job.
+      prompt: Today you start work as a cook in a hotel kitchen. Tell the head chef your name, country and job.
       opening_line: I haven't seen you before. Who are you?
       model_answers:
         - Hello. I'm Marco, the new cook. I'm from Italy.
@@ -120,7 +120,7 @@ situations:
     icon: videocam
     register: formal
     partner: 회의 진행자
-    prompt: 서울 본사와 화상 회의를 합니다. 여러분은 마케팅팀 직원입니다. 인사하고 팀과 이름을 말하세요. '-습니다'로 말하세요.
+    prompt: 서울 본사와 화상 회의를 합니다. 나는 마케팅팀 직원입니다. 인사하고 팀과 이름을 말하세요. '-습니다'로 말하세요.
     opening_line: 오늘 새로 오신 분이 있습니다. 자기소개 부탁드립니다.
     objectives:
       - label: { en: Say hello, ko: 인사하기 }
@@ -145,16 +145,16 @@ situations:
 
   - id: ko-a1-work-company-picnic
     transfer_of: ko-a1-work-new-engineer
-    title: 야유회에 온 동생
+    title: 회사 소풍에 온 동생
     icon: person-add
     register: polite
     partner: 부장
-    prompt: 회사 야유회에 동생하고 같이 왔어요. 동생 이름은 벤이고 대학생이에요. 부장님께 동생을 소개하세요. 이름과 직업도 말하세요.
+    prompt: 회사 소풍에 동생하고 같이 왔어요. 동생 이름은 벤이고 대학생이에요. 부장님께 동생을 소개하세요. 이름과 직업도 말하세요.
     opening_line: 어서 와요. 같이 온 분은 가족이에요?
     objectives:
       - label: { en: Say who he is, ko: 누구인지 말하기 }
         phrases: [동생]
-        follow_up: 두 사람은 어떤 사이예요?
+        follow_up: 옆에 있는 분은 누구예요?
       - label: { en: Give his name, ko: 이름 말하기 }
         phrases: [벤]
         follow_up: 같이 온 분은 이름이 뭐예요?

@@ -6,7 +6,7 @@ situations:
     icon: time
     register: polite
     partner: 새 인턴
-    prompt: 새 인턴이 회사 생활을 물어봐요. 여러분의 출근 시간과 퇴근 시간을 알려 주세요.
+    prompt: 새 인턴이 회사 생활을 물어봐요. 보통 몇 시에 출근하고 몇 시에 퇴근해요? 인턴에게 알려 주세요.
     opening_line: 선배님은 보통 몇 시에 오세요?
     objectives:
       - label: { en: Say when you start, ko: 출근 시간 말하기 }
@@ -31,8 +31,8 @@ situations:
     icon: calendar
     register: polite
     partner: 다른 팀 과장
-    prompt: 여러분 팀은 매주 회의를 해요. 다른 팀 과장님도 회의실을 써요. 회의 요일과 시간을 말하세요.
-    opening_line: 그 팀은 회의실을 언제 써요?
+    prompt: 우리 팀은 매주 회의를 해요. 다른 팀 과장님도 회의실을 써요. 회의 요일과 시간을 말하세요.
+    opening_line: 그쪽 팀은 회의실을 언제 써요?
     objectives:
       - label: { en: Say the day of the meeting, ko: 회의 요일 말하기 }
         phrases:
@@ -85,7 +85,7 @@ situations:
     icon: storefront
     register: polite
     partner: 손님
-    prompt: 여러분은 빵집에서 일해요. 손님이 영업시간을 물어요. 문 여는 시간과 닫는 시간을 말하세요.
+    prompt: 빵집에서 일해요. 손님이 영업시간을 물어요. 문 여는 시간과 닫는 시간을 말하세요.
     opening_line: 여기 빵이 참 맛있어요. 아침에도 해요?
     objectives:
       - label: { en: Say when you open, ko: 여는 시간 말하기 }
@@ -111,7 +111,7 @@ situations:
     icon: laptop
     register: polite
     partner: 새 팀장
-    prompt: 여러분은 회사에서도 일하고 집에서도 일해요. 새 팀장님께 회사에 오는 요일과 집에서 일하는 요일을 말하세요.
+    prompt: 회사에서도 일하고 집에서도 일해요. 새 팀장님께 회사에 오는 요일과 집에서 일하는 요일을 말하세요.
     opening_line: 매일 사무실에 나와요?
     objectives:
       - label: { en: Say which days you come in, ko: 회사에 오는 요일 말하기 }
@@ -121,14 +121,14 @@ situations:
         phrases: [집 & 일하다|일|근무, 재택]
         follow_up: 집에서는 언제 일해요?
     model_answers:
-      - 월요일부터 목요일까지 회사에 와요. 금요일에는 집에서 일해요.
+      - 아니요, 월요일부터 목요일까지 회사에 와요. 금요일에는 집에서 일해요.
       - 아니요, 화요일에만 출근해요. 다른 날은 집에서 일해요.
     translation:
       title: Days at home
       prompt: You work both at the office and at home. Tell your new team leader which days you come in and which days you work from home.
       opening_line: Do you come to the office every day?
       model_answers:
-        - I come to the office from Monday to Thursday. On Fridays I work from home.
+        - No, I come to the office from Monday to Thursday. On Fridays I work from home.
         - No, I only come in on Tuesdays. On the other days I work from home.
 
   - id: ko-a1-work-morning-commute

@@ -121,7 +121,7 @@ situations:
     register: polite
     partner: 경찰관
     prompt: 길에서 다른 사람의 지갑을 발견해서 파출소에 가져왔어요. 경찰관에게 언제, 어디에서 발견했는지, 그다음에 어떻게 했는지 이야기하세요.
-    opening_line: 지갑을 가져오셨네요. 어떻게 된 일이에요?
+    opening_line: 안녕하세요. 무슨 일로 오셨어요?
     objectives:
       - label: { en: Say when you found it, ko: 언제 발견했는지 말하기 }
         phrases: [$past_time|오늘]
@@ -134,14 +134,14 @@ situations:
         follow_up: 그다음에 어떻게 하셨어요?
     model_answers:
       - 삼십 분 전에 버스 정류장에서 이 지갑을 주웠어요. 주인이 없어서 바로 가져왔어요.
-      - 오늘 아침에 공원 벤치에서 지갑을 봤어요. 조금 기다렸는데 아무도 안 왔어요.
+      - 오늘 아침에 공원 벤치에서 이 지갑을 봤어요. 조금 기다렸는데 아무도 안 와서 가져왔어요.
     translation:
       title: A wallet you found
       prompt: You found someone's wallet in the street and have brought it to the police station. Tell the officer when and where you found it, and what you did next.
-      opening_line: You've brought in a wallet. What happened?
+      opening_line: Hello. What brings you here?
       model_answers:
         - I picked up this wallet at the bus stop thirty minutes ago. The owner wasn't there, so I brought it straight here.
-        - I saw the wallet on a park bench this morning. I waited a while, but nobody came.
+        - I saw this wallet on a park bench this morning. I waited a while, but nobody came, so I brought it in.
 
   - id: ko-a2-daily-lunar-new-year
     transfer_of: ko-a2-daily-first-stew

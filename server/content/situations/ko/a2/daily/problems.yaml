@@ -70,7 +70,7 @@ situations:
         follow_up: 혹시 저희 집에서 무슨 소리가 나요?
       - label: { en: Say how it affects you, ko: 힘든 점 말하기 }
         phrases: [잠, 자다, 시끄럽다, 시끄러워, 피곤, 쉬다, 깨다]
-        follow_up: 그 소리 때문에 어떤 점이 불편하세요?
+        follow_up: 아, 죄송해요. 많이 불편하셨어요?
       - label: { en: Make a request, ko: 부탁하기 }
         phrases: [조용히, 작게, 낮에, 줄이다, 말다, 까지만, 일찍, 전에, 조심]
         follow_up: 제가 어떻게 하면 될까요?
@@ -87,7 +87,7 @@ situations:
 
   - id: ko-a2-daily-cracked-phone
     transfer_of: ko-a2-daily-no-hot-water
-    title: 깨진 휴대폰
+    title: 떨어뜨린 휴대폰
     icon: phone-portrait
     register: polite
     partner: 서비스 센터 기사
@@ -107,7 +107,7 @@ situations:
       - 아침에 휴대폰을 떨어뜨렸는데 화면이 안 나와요. 고쳐 주실 수 있어요?
       - 휴대폰이 바닥에 떨어졌어요. 화면이 깨져서 안 켜져요. 오늘 수리 좀 부탁드려요.
     translation:
-      title: A cracked phone
+      title: A dropped phone
       prompt: Your phone screen has been black since you dropped it this morning. At the service centre, explain the problem and how it happened, and ask for a repair.
       opening_line: Number twelve, please. What seems to be the problem?
       model_answers:
@@ -133,14 +133,14 @@ situations:
         phrases: [보내다, 갖다 주다, 가져다, 배달해, 환불, 다시, 확인, 콜라 주세요|부탁]
         follow_up: 어떻게 해 드릴까요?
     model_answers:
-      - 행복빌라 301호인데요, 콜라가 안 왔어요. 다시 보내 주시겠어요?
+      - 행복빌라 301호인데요, 콜라가 안 왔어요. 지금 보내 주시겠어요?
       - 방금 치킨을 받았는데 콜라가 없어요. 행복빌라 301호로 갖다주실 수 있어요?
     translation:
       title: The missing cola
       prompt: You ordered fried chicken and cola, but there is only chicken in the bag. You live in Flat 301, Haengbok Villa. Call the shop, give your address, explain the problem and ask them to put it right.
       opening_line: Hello, Basak Chicken.
       model_answers:
-        - This is Flat 301, Haengbok Villa. The cola didn't come. Would you send it over?
+        - This is Flat 301, Haengbok Villa. The cola didn't come. Would you send it over now?
         - I've just got the chicken, but there's no cola. Could you bring it to Flat 301, Haengbok Villa?
 
   - id: ko-a2-daily-atm-card
@@ -154,7 +154,7 @@ situations:
     objectives:
       - label: { en: Say what you were doing, ko: 하던 일 말하기 }
         phrases: [돈|현금 & 찾다|뽑다|빼다, 출금]
-        follow_up: 뭘 하고 계셨어요?
+        follow_up: 돈을 찾고 계셨어요?
       - label: { en: Explain the problem, ko: 문제 설명하기 }
         phrases: [카드 & $broken|안|기계]
         follow_up: 카드가 어떻게 됐어요?

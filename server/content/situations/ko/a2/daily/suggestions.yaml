@@ -6,7 +6,7 @@ situations:
     icon: sunny
     register: casual
     partner: 친구 다은
-    prompt: 이번 주말에 날씨가 아주 좋대요. 친한 친구에게 한강 소풍을 반말로 제안하세요. 언제 만날지, 뭘 먹을지도 제안하세요.
+    prompt: 이번 주말에 날씨가 아주 좋을 거예요. 친한 친구에게 한강 소풍을 반말로 제안하세요. 언제 만날지, 뭘 먹을지도 제안하세요.
     opening_line: 주말에 아무 계획도 없어. 심심해.
     objectives:
       - label: { en: Suggest the picnic, ko: 한강 소풍 제안하기 }
@@ -62,8 +62,8 @@ situations:
     icon: umbrella
     register: casual
     partner: 친구 성호
-    prompt: 친한 친구와 내일 등산하기로 했는데 비가 온대요. 반말로 실내에서 할 다른 일을 제안하세요. 만날 장소와 시간도 제안하세요.
-    opening_line: 내일 하루 종일 비 온대. 우리 등산 어떡하지?
+    prompt: 친한 친구와 내일 등산하기로 했는데 비 소식이 있어요. 반말로 실내에서 할 다른 일을 제안하세요. 만날 장소와 시간도 제안하세요.
+    opening_line: 내일 하루 종일 비가 올 것 같아. 우리 등산 어떡하지?
     objectives:
       - label: { en: Suggest an indoor activity, ko: 실내 활동 제안하기 }
         phrases: [영화|볼링|노래방|박물관|미술관|전시|쇼핑|게임|찜질방|카페|수영|요리|탁구|클라이밍]
@@ -80,7 +80,7 @@ situations:
     translation:
       title: If it rains
       prompt: You and a close friend were going hiking tomorrow, but rain is forecast. In casual speech, suggest something else to do indoors. Suggest where and when to meet too.
-      opening_line: It's going to rain all day tomorrow. What about our hike?
+      opening_line: It looks like rain all day tomorrow. What about our hike?
       model_answers:
         - How about a film instead of the hike? Let's meet outside the cinema at two.
         - Want to go bowling, then? Shall we meet at Gangnam Station at eleven?
@@ -96,7 +96,7 @@ situations:
     objectives:
       - label: { en: Invite her to the game, ko: 야구 경기에 초대하기 }
         phrases: [야구, 경기]
-        follow_up: 왜? 어디 같이 가자고?
+        follow_up: 나 요즘 심심해. 뭐 재미있는 일 없어?
       - label: { en: Say when it is, ko: 경기하는 날 말하기 }
         phrases: [금요일]
         follow_up: 경기가 언제야?
@@ -105,14 +105,14 @@ situations:
         follow_up: 어디에서 볼까?
     model_answers:
       - 금요일 저녁에 같이 야구 보러 갈래? 잠실 야구장 앞에서 만나자.
-      - 야구 표가 있는데 금요일에 시간 있어? 지하철역 출구에서 만나는 게 어때?
+      - 금요일 야구 표가 두 장 있는데 같이 갈까? 야구장 입구에서 만나는 게 어때?
     translation:
       title: Two baseball tickets
       prompt: You have two tickets for Friday evening's baseball game at Jamsil. Call a close friend and invite her in casual speech. Say when the game is and suggest where to meet.
       opening_line: Hello? What's up?
       model_answers:
         - Want to go to a baseball game on Friday evening? Let's meet outside Jamsil Stadium.
-        - I've got baseball tickets. Are you free on Friday? How about meeting at the subway exit?
+        - I've got two baseball tickets for Friday. Shall we go together? How about meeting at the stadium entrance?
 
   - id: ko-a2-daily-flea-market
     transfer_of: ko-a2-daily-housewarming
@@ -163,11 +163,11 @@ situations:
         follow_up: 나는 어디를 청소하면 돼?
     model_answers:
       - 토요일 아침에 같이 청소하자. 화장실은 내가 할게. 너는 부엌 어때?
-      - 오늘 저녁에 대청소할까? 거실은 내가 치울게. 네가 설거지할래?
+      - 오늘 저녁에 대청소할까? 거실은 내가 치울게. 부엌은 네가 할래?
     translation:
       title: A big clean
       prompt: The flat is very dirty. In casual speech, suggest a big clean to your flatmate, who is a close friend. Suggest when to do it and who cleans which room too.
       opening_line: Wow, this place is a mess. There's nowhere to sit.
       model_answers:
         - Let's clean together on Saturday morning. I'll do the bathroom. How about you take the kitchen?
-        - Shall we have a big clean this evening? I'll tidy the living room. Do you want to do the dishes?
+        - Shall we have a big clean this evening? I'll tidy the living room. Do you want to do the kitchen?

@@ -67,7 +67,7 @@ situations:
     objectives:
       - label: { en: Compare the pay, ko: 시급 비교하기 }
         phrases: [돈|시급|월급|벌다|받다|$price & 낮|밤|야간]
-        follow_up: 시급은 어느 쪽이 나아요?
+        follow_up: 낮하고 밤은 시급이 달라요. 알고 있어요?
       - label: { en: Compare how tiring they are, ko: 힘든 정도 비교하기 }
         phrases: [힘들다|피곤|편하다|건강|졸리다|잠|쉽다 & 낮|밤|야간]
         follow_up: 밤에 일하면 힘들지 않겠어요?
@@ -96,10 +96,10 @@ situations:
     objectives:
       - label: { en: Compare the cost, ko: 비용 비교하기 }
         phrases: [$price|월세]
-        follow_up: 비용은 어떻게 생각하세요?
+        follow_up: 원룸은 월세를 내야 해요. 알고 계세요?
       - label: { en: Compare the comfort, ko: 어디가 편한지 비교하기 }
         phrases: [혼자|편하다|불편|조용|같이|자유|룸메이트|넓다|좁다]
-        follow_up: 방을 같이 써도 괜찮으세요?
+        follow_up: 기숙사는 두 명이 같이 쓰는데 괜찮으세요?
       - label: { en: Choose one, ko: 하나 고르기 }
         phrases: [기숙사|원룸 ... 할게|할래|싶다|좋다|살다|하겠|고르다]
         follow_up: 어디로 신청해 드릴까요?
@@ -125,10 +125,10 @@ situations:
     objectives:
       - label: { en: Name a good point of big firms, ko: 큰 회사의 좋은 점 말하기 }
         phrases: [큰 회사|곳 ... 월급|돈|안정|유명|복지|연봉|많다|높다|좋다, 대기업]
-        follow_up: 큰 회사는 무엇이 좋습니까?
+        follow_up: 큰 회사에도 좋은 점이 있지 않습니까?
       - label: { en: Name a good point of small firms, ko: 작은 회사의 좋은 점 말하기 }
         phrases: [작은|스타트업 & 배우다|다양|가깝다|분위기|자유|빠르다|경험|친하다|기회|가족|재미있다]
-        follow_up: 작은 회사는 무엇이 좋습니까?
+        follow_up: 작은 회사는 어떤 점이 좋습니까?
       - label: { en: Say which you choose, ko: 일하고 싶은 곳 말하기 }
         phrases: [작은|큰|여기|이곳|스타트업 ... 싶다|좋다|맞다|지원|고르다]
         follow_up: 어디에서 일하고 싶습니까?
@@ -154,7 +154,7 @@ situations:
     objectives:
       - label: { en: Compare the time, ko: 시간 비교하기 }
         phrases: [시간|멀다|걸리다|빠르다|편하다]
-        follow_up: 시간은 어느 쪽이 덜 걸릴까요?
+        follow_up: 회사까지 오래 걸리지 않으세요?
       - label: { en: Compare how easy it is to talk, ko: 어느 쪽이 이야기하기 편한지 비교하기 }
         phrases: [이야기|말하다|대화|얼굴|듣다|들리다|소통|이해]
         follow_up: 이야기하기는 어느 쪽이 편하세요?

@@ -75,14 +75,14 @@ situations:
         phrases: [서빙, 주문 받다, 설거지, 나르다, 요리, 계산, 돕다|도왔, 치우다, 음식 만들다, 쉬다 -지 않다]
         follow_up: 그날 무슨 일을 했어요?
     model_answers:
-      - 작년 크리스마스에 손님이 백 명 넘게 왔어요. 저는 주문을 받고 설거지도 했어요.
+      - 네, 작년 크리스마스에 손님이 백 명 넘게 왔어요. 저는 주문을 받고 설거지도 했어요.
       - 지난여름에 동료가 아파서 정말 바빴어요. 제가 혼자 서빙하고 계산까지 했어요.
     translation:
       title: Your busiest day
       prompt: This is a restaurant interview. Think of a very busy day at the restaurant where you used to work. Say when it was, why it was busy and what you did.
       opening_line: We get really busy here. Have you worked a busy day before?
       model_answers:
-        - Last Christmas over a hundred customers came. I took orders and did the dishes too.
+        - Yes, last Christmas over a hundred customers came. I took orders and did the dishes too.
         - Last summer it was really busy because a colleague was ill. I served on my own and even worked the till.
 
   - id: ko-a2-interview-university-years
@@ -105,7 +105,7 @@ situations:
         follow_up: 수업 외에는 무엇을 하셨습니까?
     model_answers:
       - 경제학을 전공했고 작년에 졸업했습니다. 학교에서 사진 동아리 활동을 했습니다.
-      - 올해 이월에 경영학과를 졸업했습니다. 방학 때마다 봉사 활동을 했습니다.
+      - 올해 2월에 경영학과를 졸업했습니다. 방학 때마다 봉사 활동을 했습니다.
     translation:
       title: Your university years
       prompt: This is an internship interview at a trading company. With formal -습니다 endings, say what you studied at university, when you graduated and what you did outside class.
@@ -163,7 +163,7 @@ situations:
         follow_up: 사람들의 반응은 어땠습니까?
     model_answers:
       - 작년 가을에 만든 축제 포스터입니다. 2주가 걸렸고 반응이 아주 좋았습니다.
-      - 지난 오월에 열흘 동안 만들었습니다. 많은 사람이 좋아해서 상도 받았습니다.
+      - 지난 오월에 열흘 동안 만들었습니다. 사람들이 많이 좋아했고 상도 받았습니다.
     translation:
       title: A poster you made
       prompt: At a design interview you show a festival poster you made. With formal -습니다 endings, say when you made it, how long it took and how people reacted.

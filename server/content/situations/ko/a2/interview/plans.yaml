@@ -76,7 +76,7 @@ situations:
         follow_up: 졸업 후에는 무엇을 하고 싶습니까?
     model_answers:
       - 장학금으로 등록금을 내고 컴퓨터 공학을 공부할 겁니다. 졸업 후에는 한국에서 취직할 계획입니다.
-      - 생활비로 쓰면서 한국 역사를 열심히 공부하겠습니다. 졸업하면 대학원에 가려고 합니다.
+      - 장학금은 생활비로 쓰고, 한국 역사를 열심히 공부하겠습니다. 졸업하면 대학원에 가려고 합니다.
     translation:
       title: A scholarship interview
       prompt: This is a scholarship interview. With formal -습니다 endings, say what you will spend the money on, what you will study and what you will do after graduating.
@@ -91,13 +91,13 @@ situations:
     icon: easel
     register: polite
     partner: 어린이 영어 교실 원장
-    prompt: 어린이 영어 교실 선생님 면접이에요. 첫 수업에서 뭘 가르칠지, 어떤 놀이를 할지, 뭘 준비할지 계획을 말하세요.
+    prompt: 어린이 영어 교실 선생님 면접이에요. 첫 수업에서 뭘 가르칠지, 어떤 놀이나 활동을 할지, 뭘 준비할지 계획을 말하세요.
     opening_line: 다음 주에 첫 수업을 한다면 어떻게 하실 거예요?
     objectives:
       - label: { en: Say what you will teach, ko: 가르칠 것 말하기 }
         phrases: [가르치다, 인사|알파벳|단어|색깔|동물|숫자|자기소개]
         follow_up: 뭘 가르치실 거예요?
-      - label: { en: Name an activity, ko: 어떤 놀이를 할지 말하기 }
+      - label: { en: Name an activity, ko: 놀이나 활동 말하기 }
         phrases: [게임, 놀이, 노래, 춤, 퀴즈]
         follow_up: 아이들하고 어떤 놀이를 하실 거예요?
       - label: { en: Say what you will prepare, ko: 준비할 것 말하기 }
@@ -134,14 +134,14 @@ situations:
         follow_up: 일이 끝나면 뭐 할 거예요?
     model_answers:
       - 십일월에 제주도에 와서 세 달 동안 일할 거예요. 그 후에는 한국을 여행하려고 해요.
-      - 다음 주부터 이월까지 일할 계획이에요. 일이 끝나면 고향에 돌아갈 거예요.
+      - 다음 주에 와서 2월까지 일할 계획이에요. 일이 끝나면 고향에 돌아갈 거예요.
     translation:
       title: At a tangerine farm
       prompt: You want to work on a Jeju tangerine farm for the winter. Tell the farmer when you will come to Jeju, how long you will work and what you will do afterwards.
       opening_line: I need someone who'll stay a while. What are your plans?
       model_answers:
         - I'll come to Jeju in November and work for three months. After that I plan to travel round Korea.
-        - I plan to work from next week until February. When the job ends I'll go back home.
+        - I plan to come next week and work until February. When the job ends I'll go back home.
 
   - id: ko-a2-interview-food-truck-pitch
     transfer_of: ko-a2-interview-scholarship-plan
@@ -162,12 +162,12 @@ situations:
         phrases: [$future_time & 시작|열다|부터|오픈]
         follow_up: 언제 시작하실 계획입니까?
     model_answers:
-      - 멕시코 타코를 한 개에 오천 원에 팔 계획입니다. 다음 달부터 시작하려고 합니다.
+      - 멕시코 타코를 팔 계획입니다. 가격은 한 개에 오천 원입니다. 다음 달부터 시작하려고 합니다.
       - 오월에 문을 열 예정입니다. 햄버거를 직접 만들어서 팔천 원에 판매할 겁니다.
     translation:
       title: A food truck pitch
       prompt: You are being interviewed for a food truck spot at a night market. With formal -습니다 endings, say what you will sell, at what price and when you will start.
       opening_line: What kind of stall are you planning?
       model_answers:
-        - I plan to sell Mexican tacos at 5,000 won each. I intend to start next month.
+        - I plan to sell Mexican tacos. They will be 5,000 won each. I intend to start next month.
         - I expect to open in May. I will make the burgers myself and sell them for 8,000 won.

@@ -70,7 +70,7 @@ situations:
         follow_up: 수업에 어려운 점이 있습니까?
       - label: { en: Ask to record, ko: 녹음해도 되는지 묻기 }
         phrases: [녹음]
-        follow_up: 그러면 어떻게 하는 것이 좋겠습니까?
+        follow_up: 제가 어떻게 도와주면 되겠습니까?
       - label: { en: Ask to photograph the board, ko: 칠판을 찍어도 되는지 묻기 }
         phrases: [칠판, 사진]
         follow_up: 또 필요한 것이 있습니까?
@@ -96,7 +96,7 @@ situations:
     objectives:
       - label: { en: Give the reason, ko: 이유 말하기 }
         phrases: [부모님, 공항, 어머니|아버지]
-        follow_up: 무슨 일인데요? 누가 한국에 와요?
+        follow_up: 왜요? 무슨 일인데요?
       - label: { en: Ask to miss class, ko: 수업에 빠져도 되는지 묻기 }
         phrases: [빠지다, 결석, 쉬다, 안|못 오다|가다|와도|가도|나오다]
         follow_up: 그날 수업은 어떻게 할 거예요?

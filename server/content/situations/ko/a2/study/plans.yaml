@@ -47,7 +47,7 @@ situations:
         phrases: [돌아오다|오다|개강 & $future_time|말|전]
         follow_up: 학교에는 언제 와?
     model_answers:
-      - 고향에 가서 운전을 배울 거야. 이월 말에 돌아오려고 해.
+      - 고향에 가서 운전을 배울 거야. 2월 말에 돌아오려고 해.
       - 서울에서 지내면서 수영을 배우려고 해. 학교에는 삼월에 올 거야.
     translation:
       title: Winter vacation plans

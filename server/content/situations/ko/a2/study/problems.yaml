@@ -42,7 +42,7 @@ situations:
         follow_up: 어떤 문제가 있으세요?
       - label: { en: Say why it is urgent, ko: 급한 이유 말하기 }
         phrases: [수강, 신청, 마지막 날, 오늘 까지]
-        follow_up: 오늘 꼭 하셔야 하는 일이 있어요?
+        follow_up: 많이 급하세요?
       - label: { en: Ask for help, ko: 도움 요청하기 }
         phrases: [$repair, 바꾸다, 알려 주다, 새 비밀번호, 초기화, 찾아 주다, 다시 만들다]
         follow_up: 어떻게 도와드릴까요?
@@ -70,7 +70,7 @@ situations:
         follow_up: 뭐가 없어졌어?
       - label: { en: Say why it is urgent, ko: 급한 이유 말하기 }
         phrases: [시험]
-        follow_up: 그게 왜 그렇게 급해?
+        follow_up: 그거 지금 꼭 필요해?
       - label: { en: Ask for their notes, ko: 필기 보여 달라고 하기 }
         phrases: [빌리다, 빌려, 보여 주다|줘|줄래, 복사, 찍다, 보내다]
         follow_up: 내가 뭘 해 주면 돼?
@@ -99,7 +99,7 @@ situations:
         follow_up: 무슨 문제가 있어요?
       - label: { en: Give the reason, ko: 이유 말하기 }
         phrases: [안경, 눈 나쁘다, 멀다]
-        follow_up: 왜 안 보여요?
+        follow_up: 혹시 눈이 안 좋아요?
       - label: { en: Ask to change seats, ko: 자리 변경 부탁하기 }
         phrases: [자리, 앞 & 앉다|가다|옮기다]
         follow_up: 어떻게 해 줄까요?

@@ -67,10 +67,10 @@ situations:
     objectives:
       - label: { en: Compare the difficulty, ko: 어느 길이 쉬운지 비교하기 }
         phrases: [쉽다|어렵다|힘들다|편하다|쉬워]
-        follow_up: 어느 길이 더 걷기 쉬울 것 같으세요?
+        follow_up: 쉬운 길이 좋으세요, 힘든 길도 괜찮으세요?
       - label: { en: Compare the time, ko: 시간 비교하기 }
         phrases: [시간|오래|짧다|길다|걸리다|빠르다|빨리]
-        follow_up: 걸리는 시간도 비교해 보셨어요?
+        follow_up: 시간이 얼마나 걸리는지는 아세요?
       - label: { en: Choose a trail, ko: 길 고르기 }
         phrases: [숲|숲길|정상 ... 가다|할게|좋다|고르다|올라가다|걷다]
         follow_up: 그럼 어디로 가시겠어요?
@@ -154,10 +154,10 @@ situations:
     objectives:
       - label: { en: Compare the price, ko: 가격 비교하기 }
         phrases: [$price & 낮|밤]
-        follow_up: 가격은 어느 쪽이 괜찮으세요?
+        follow_up: 낮하고 밤은 가격이 다른데, 보셨어요?
       - label: { en: Compare the crowds, ko: 사람 수 비교하기 }
         phrases: [사람|조용|복잡|붐비다|한가 & 낮|밤]
-        follow_up: 사람이 많아도 괜찮으세요?
+        follow_up: 밤에는 사람이 많은데 괜찮으세요?
       - label: { en: Choose a ticket, ko: 표 고르기 }
         phrases: [낮|밤 ... 타다|할게|할래|주세요|좋다|고르다]
         follow_up: 어느 표로 드릴까요?

@@ -35,7 +35,7 @@ situations:
     register: polite
     partner: 역무원
     prompt: 지하철에서 내렸는데 가방이 없어요. 안에 여권이 있어요. 역무원에게 무슨 일인지 설명하고, 가방 색깔을 말하고, 도움을 요청하세요.
-    opening_line: 표정이 안 좋으시네요. 무슨 일이세요?
+    opening_line: 네, 고객님. 무슨 일이세요?
     objectives:
       - label: { en: Say what happened, ko: 무슨 일인지 말하기 }
         phrases: [가방|배낭 & $lost]
@@ -52,7 +52,7 @@ situations:
     translation:
       title: A bag left on the subway
       prompt: You get off the subway and your bag is gone. Your passport is in it. Tell the station attendant what happened, say what colour the bag is and ask for help.
-      opening_line: You look worried. What's the matter?
+      opening_line: Hello. What's the matter?
       model_answers:
         - I left my bag on the subway. It's black. Would you help me find it?
         - I've lost a blue backpack. My passport is in it. Please help me.
@@ -70,7 +70,7 @@ situations:
         follow_up: 이건 세 시 표네요. 버스를 못 타셨어요?
       - label: { en: Give the reason, ko: 이유 말하기 }
         phrases: [막히다, 늦게, 밀리다, 교통, 늦었|늦어서, 차 많다]
-        follow_up: 왜 못 타셨어요?
+        follow_up: 오시는 길에 무슨 일 있으셨어요?
       - label: { en: Ask to change the ticket, ko: 표 변경 부탁하기 }
         phrases: [$exchange, 다음 버스|차|표]
         follow_up: 표는 어떻게 해 드릴까요?
@@ -105,14 +105,14 @@ situations:
         follow_up: 저희가 어떻게 해 드릴까요?
     model_answers:
       - 차가 고장 났어요. 지금 성산 주차장인데 빨리 와 주실 수 있어요?
-      - 성산에 있는데 렌터카가 갑자기 멈췄어요. 다른 차를 보내 주시겠어요?
+      - 성산 주차장에 있는데 렌터카가 갑자기 멈췄어요. 다른 차를 보내 주시겠어요?
     translation:
       title: The hire car won't move
       prompt: Your hire car won't move in the Seongsan car park on Jeju. Call the rental company, explain the problem, say where you are and ask for help.
       opening_line: Halla Car Hire. What seems to be the problem?
       model_answers:
         - The car has broken down. I'm in the Seongsan car park. Could you come quickly?
-        - I'm in Seongsan and the car has suddenly stopped. Would you send another one?
+        - I'm in the Seongsan car park and the car has suddenly stopped. Would you send another one?
 
   - id: ko-a2-travel-sauna-locker-key
     transfer_of: ko-a2-travel-bag-on-subway
@@ -149,7 +149,7 @@ situations:
     icon: restaurant
     register: polite
     partner: 식당 직원
-    prompt: 춘천의 식당에서 물냉면을 시켰는데 비빔냉면이 나왔어요. 여러분은 매운 것을 못 먹어요. 문제와 못 먹는 이유를 말하고 바꿔 달라고 하세요.
+    prompt: 춘천의 식당에서 물냉면을 시켰는데 비빔냉면이 나왔어요. 원래 매운 것을 못 먹어요. 문제와 못 먹는 이유를 말하고 바꿔 달라고 하세요.
     opening_line: 음식 나왔습니다. 맛있게 드세요.
     objectives:
       - label: { en: Say it is the wrong dish, ko: 음식이 잘못 나왔다고 말하기 }

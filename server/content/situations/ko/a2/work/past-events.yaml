@@ -162,12 +162,12 @@ situations:
         phrases: [$impression]
         follow_up: 교육은 어땠습니까?
     model_answers:
-      - 지난주 화요일에 교육을 받았습니다. 소화기 쓰는 방법을 배웠는데 도움이 많이 됐습니다.
+      - 네, 지난주 화요일에 교육을 받았습니다. 소화기 쓰는 방법을 배웠는데 도움이 많이 됐습니다.
       - 네, 지난 금요일에 참석했습니다. 소화기로 불을 꺼 봤습니다. 생각보다 쉬웠습니다.
     translation:
       title: After safety training
       prompt: There was safety training at work last week on how to use a fire extinguisher. With formal -습니다 endings, tell the HR manager when you attended, what you learned and how it was.
       opening_line: Did you attend the safety training? I'd like to hear what you thought.
       model_answers:
-        - I had the training last Tuesday. I learned how to use an extinguisher, and it was very helpful.
+        - Yes, I had the training last Tuesday. I learned how to use an extinguisher, and it was very helpful.
         - Yes, I attended last Friday. I tried putting out a fire with an extinguisher. It was easier than I expected.

@@ -14,7 +14,7 @@ situations:
         follow_up: 왜요? 어디 아파요?
       - label: { en: Ask to leave early, ko: 일찍 퇴근해도 되는지 묻기 }
         phrases: [퇴근, 조퇴, 일찍|먼저 가다|나가다|들어가다, 나가도|가도]
-        follow_up: 그럼 오늘 근무는 어떻게 할 거예요?
+        follow_up: 오늘 퇴근 시간까지 일할 수 있겠어요?
       - label: { en: Say what time, ko: 나갈 시간 말하기 }
         phrases: [$clock_time]
         follow_up: 몇 시에 나가야 해요?
@@ -102,7 +102,7 @@ situations:
         follow_up: 그날 무슨 일 있어요?
       - label: { en: Offer another day, ko: 대신 일할 날 말하기 }
         phrases: [대신, 월요일|화요일|수요일|목요일|토요일|일요일|주말 & 일하다|일|나오다|근무]
-        follow_up: 그럼 언제 나올 수 있어요?
+        follow_up: 그럼 대신 언제 나올 수 있어요?
     model_answers:
       - 이사를 해야 하는데 금요일에 쉬어도 될까요? 대신 토요일에 일할게요.
       - 점장님, 금요일에 하루 빠져도 돼요? 그날 이사하거든요. 일요일에는 나올 수 있어요.

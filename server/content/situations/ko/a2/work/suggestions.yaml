@@ -163,11 +163,11 @@ situations:
         follow_up: 가서 무엇을 하면 좋겠습니까?
     model_answers:
       - 시월 둘째 주 금요일에 가평으로 가는 것이 어떻습니까? 함께 등산을 하면 좋겠습니다.
-      - 다음 달에 강릉은 어떠십니까? 바닷가에서 다 같이 자전거를 타면 좋을 것 같습니다.
+      - 다음 달 첫째 주에 강릉으로 가면 어떻겠습니까? 바닷가에서 다 같이 자전거를 타면 좋을 것 같습니다.
     translation:
       title: The autumn away day
       prompt: Your meeting turns to the autumn away day. Suggest a place, a date and a group activity to the division head. You are in a meeting, so use formal -습니다 endings.
       opening_line: What should we do for this year's away day?
       model_answers:
         - How about going to Gapyeong on the second Friday of October? It would be good to go hiking together.
-        - What about Gangneung next month? I think it would be nice to cycle along the coast together.
+        - What about going to Gangneung in the first week of next month? I think it would be nice to cycle along the coast together.
