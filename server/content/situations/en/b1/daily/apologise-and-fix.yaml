@@ -11,7 +11,7 @@ situations:
     objectives:
       - label: { en: Apologize, ko: 사과하기 }
         phrases: [$apology]
-        follow_up: Oh no, that was my favorite book.
+        follow_up: It's my favorite book, you know.
       - label: { en: Say what happened, ko: 있었던 일 말하기 }
         phrases: [rain|wet|window|soaked]
         follow_up: What happened to my book?
@@ -62,7 +62,7 @@ situations:
     icon: gift
     register: casual
     partner: Close friend
-    prompt: You worked late yesterday and completely forgot your friend's birthday dinner. She calls you this morning. Apologize, give her the honest reason, and suggest another way to celebrate.
+    prompt: You worked late yesterday and completely forgot your friend's birthday dinner. Now she is calling you. Apologize, give her the honest reason, and suggest another way to celebrate.
     opening_line: We saved you a seat all evening. What happened?
     objectives:
       - label: { en: Apologize, ko: 사과하기 }
@@ -79,11 +79,11 @@ situations:
       - I feel awful, and there's no excuse. I got stuck at the office and it slipped my mind. How about celebrating this weekend? I'll cook your favorite meal.
     translation:
       title: 깜빡한 생일 모임
-      prompt: 어제 야근하느라 친구의 생일 저녁 모임을 까맣게 잊었어요. 아침에 친구가 전화했어요. 사과하고, 이유를 솔직히 말하고, 따로 축하할 방법을 제안하세요.
+      prompt: 어제 야근하느라 친구의 생일 저녁 모임을 까맣게 잊었어요. 친구에게서 전화가 왔어요. 사과하고, 이유를 솔직히 말하고, 따로 축하할 방법을 제안하세요.
       opening_line: 저녁 내내 네 자리 비워 뒀는데. 어떻게 된 거야?
       model_answers:
         - 생일에 못 가서 정말 미안해. 야근하다가 완전히 잊어버렸어. 만회할 기회를 줘. 토요일에 내가 밥 사도 될까?
-        - 너무 미안해, 변명의 여지가 없어. 사무실에 붙잡혀 있다가 깜빡했어. 이번 주말에 축하하는 건 어때? 네가 제일 좋아하는 요리 해 줄게.
+        - 너무 미안해. 뭐라 할 말이 없다. 사무실에 붙잡혀 있다가 깜빡했어. 이번 주말에 축하하는 건 어때? 네가 제일 좋아하는 요리 해 줄게.
 
   - id: en-b1-daily-dead-houseplants
     transfer_of: en-b1-daily-borrowed-book
@@ -102,21 +102,21 @@ situations:
         follow_up: What happened to them?
       - label: { en: Offer a solution, ko: 해결책 제안하기 }
         phrases: [buy|replace|pay, new plant|one]
-        follow_up: What a shame. What can we do?
+        follow_up: What a shame. My balcony will look so empty now.
     model_answers:
       - Actually, I owe you an apology. I forgot to water the plants on the balcony, and they died. I'd like to buy you some new ones this weekend.
-      - I'm so sorry. The ones inside are fine, but I didn't check the balcony, and those dried out. Please let me replace them. We could choose them together.
+      - I'm so sorry. The ones inside are fine, but I didn't check the balcony, and the plants out there died. Please let me replace them. We could choose them together.
     translation:
       title: 깜빡한 화분
       prompt: 이웃이 집을 비운 동안 화분에 물을 주기로 했어요. 그런데 발코니 화분을 깜빡하는 바람에 식물이 다 죽었어요. 이웃이 막 돌아왔어요. 사과하고, 무엇이 잘못됐는지 설명하고, 해결책을 제안하세요.
       opening_line: 도와줘서 정말 고마워요! 화분 때문에 힘들진 않았어요?
       model_answers:
         - 사실 사과드릴 일이 있어요. 발코니 화분에 물 주는 걸 깜빡해서 식물이 죽었어요. 이번 주말에 새로 사 드리고 싶어요.
-        - 정말 죄송해요. 안에 있는 건 괜찮은데 발코니를 확인하지 않아서 그쪽은 말라 버렸어요. 제가 새로 사 드릴게요. 같이 골라도 좋고요.
+        - 정말 죄송해요. 안에 있는 건 괜찮은데 발코니를 확인하지 않아서 거기 있던 식물은 죽어 버렸어요. 제가 새로 사 드릴게요. 같이 골라도 좋고요.
 
   - id: en-b1-daily-kids-running-upstairs
     transfer_of: en-b1-daily-scratched-car
-    title: Footsteps overhead
+    title: A complaint from downstairs
     icon: footsteps
     register: polite
     partner: Downstairs neighbor
@@ -136,7 +136,7 @@ situations:
       - I'm so sorry for keeping you awake. My nephews are staying this week, and they love running around. I'll put down some mats and get them to bed by nine.
       - I apologize. I didn't realize it was so loud. My sister's kids are visiting until Sunday. I'll make sure they play quietly in the evening, starting right now.
     translation:
-      title: 위층의 발소리
+      title: 아래층의 항의
       prompt: 이번 주에 어린 조카들이 와 있는데 밤마다 뛰어다녀요. 아래층 이웃이 항의하러 올라왔어요. 사과하고, 소음의 원인을 설명하고, 어떻게 할지 말하세요.
       opening_line: 사흘째예요. 시끄러워서 잠을 잘 수가 없어요.
       model_answers:
@@ -145,7 +145,7 @@ situations:
 
   - id: en-b1-daily-cannot-help-move
     transfer_of: en-b1-daily-forgot-birthday-dinner
-    title: Backing out on moving day
+    title: You can't help with the move
     icon: cube
     register: casual
     partner: Friend
@@ -162,12 +162,12 @@ situations:
         phrases: [brother|drive]
         follow_up: How am I going to manage?
     model_answers:
-      - I'm really sorry to let you down, but I've hurt my back and can't lift anything. I can still drive the van, and I'll ask my brother to help.
+      - I'm really sorry to let you down, but I've hurt my back and can't lift anything. I can still drive, though, and I'll ask my brother to help.
       - Sorry for telling you so late. I injured my back yesterday, so I can't carry the sofa. How about I bring my brother? He's free, and he's stronger than me.
     translation:
       title: 이사를 못 돕게 됐어요
       prompt: 내일 친구 이사를 돕기로 했는데 허리를 다쳐 아무것도 들 수 없어요. 운전은 할 수 있고 남동생도 시간이 돼요. 사과하고, 사정을 설명하고, 다른 도움을 제안하세요.
       opening_line: 그럼 내일 8시에 보는 거지? 소파부터 옮기자!
       model_answers:
-        - 약속 못 지켜서 정말 미안한데 허리를 다쳐서 아무것도 못 들어. 그래도 밴 운전은 할 수 있고, 동생한테 도와 달라고 할게.
+        - 약속 못 지켜서 정말 미안한데 허리를 다쳐서 아무것도 못 들어. 그래도 운전은 할 수 있고, 동생한테 도와 달라고 할게.
         - 이렇게 늦게 말해서 미안해. 어제 허리를 다쳐서 소파는 못 들어. 동생을 데려가면 어때? 시간도 되고 나보다 힘도 세.

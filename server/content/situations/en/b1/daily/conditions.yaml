@@ -11,7 +11,7 @@ situations:
     objectives:
       - label: { en: Explain the condition, ko: 조건 설명하기 }
         phrases: [meeting]
-        follow_up: What does it depend on?
+        follow_up: Are you busy on Friday evening?
       - label: { en: Give your backup plan, ko: 차선책 말하기 }
         phrases: [drink|afterward|afterwards|beer|bar, after concert|show]
         follow_up: And if you can't make it?
@@ -19,15 +19,15 @@ situations:
         phrases: [know|text|tell|call|message|confirm]
         follow_up: When can you tell me for sure?
     model_answers:
-      - I'll come if my meeting ends by six. If it runs late, I can meet you for a drink afterward. I'll let you know by Thursday night.
-      - It depends on a meeting at work. I should be there unless it goes past six. Otherwise, let's get a beer after the show. I'll text you on Friday morning.
+      - I'll come if my meeting ends by six. If it runs late, I can meet you for a drink afterward. I'll let you know by five on Friday.
+      - It depends on a meeting at work. I should be there unless it goes past six. Otherwise, let's get a beer after the show. I'll text you on Friday afternoon.
     translation:
       title: 금요일에 갈 수 있을까
       prompt: 친구가 금요일 7시 콘서트에 가자고 해요. 회의가 6시까지 끝나야 갈 수 있고, 못 가면 공연 후에 한잔하러 만날 수 있어요. 조건과 차선책, 언제 알 수 있는지 말하세요.
       opening_line: 금요일 어떻게 할지 알려 줘. 갈 거야, 말 거야?
       model_answers:
-        - 회의가 6시까지 끝나면 갈게. 늦어지면 공연 끝나고 한잔하러 만나면 되고. 목요일 밤까지 알려 줄게.
-        - 회사 회의에 달렸어. 6시만 안 넘기면 갈 수 있을 거야. 안 되면 공연 끝나고 맥주 마시자. 금요일 아침에 문자 할게.
+        - 회의가 6시까지 끝나면 갈게. 늦어지면 공연 끝나고 한잔하러 만나면 되고. 금요일 5시까지는 알려 줄게.
+        - 회사 회의에 달렸어. 6시만 안 넘기면 갈 수 있을 거야. 안 되면 공연 끝나고 맥주 마시자. 금요일 오후에 문자 할게.
 
   - id: en-b1-daily-babysitter-notes
     title: Notes for the babysitter
@@ -47,14 +47,14 @@ situations:
         phrases: [fever|temperature]
         follow_up: When should I call you?
     model_answers:
-      - If he gets hungry, you can give him a banana. If he wakes up, a story will usually help. And if he has a fever, please call me right away.
+      - If he gets hungry, you can give him a banana. If he wakes up, a story will usually help. He has a cold, so please call me if he gets a fever.
       - He might wake up because of his cold. In that case, just read to him. There are bananas in case he's hungry. You don't need to call unless his temperature goes up.
     translation:
       title: 베이비시터에게 남기는 당부
       prompt: 외출하려는데 아들이 가벼운 감기에 걸렸어요. 배고프면 바나나를 줘도 되고, 깨면 책을 읽어 주면 돼요. 열이 나면 전화해 줬으면 해요. 베이비시터에게 각 경우에 할 일을 말하세요.
       opening_line: 나가시기 전에 제가 알아 둘 게 있을까요?
       model_answers:
-        - 배고파하면 바나나를 주셔도 돼요. 깨면 보통 책을 읽어 주면 괜찮아져요. 그리고 열이 나면 바로 전화 주세요.
+        - 배고파하면 바나나를 주셔도 돼요. 깨면 보통 책을 읽어 주면 괜찮아져요. 감기에 걸렸으니까 열이 나면 전화 주세요.
         - 감기 때문에 깰 수도 있어요. 그러면 그냥 책을 읽어 주세요. 배고파할 수도 있어서 바나나도 준비해 뒀어요. 열이 오르지 않으면 전화 안 하셔도 돼요.
 
   - id: en-b1-daily-lottery-daydream
@@ -75,7 +75,7 @@ situations:
         phrases: [share|donate|charity, give|rest|half|some ... $family|friend|you]
         follow_up: Would you share it with anyone?
     model_answers:
-      - If I won, I'd buy a house by the ocean. I wouldn't quit my job, because I'd get bored, but I'd give half of the money to my parents.
+      - If I won, I'd buy a house by the ocean. I wouldn't quit my job, because I'd get bored. And I'd give half of the money to my parents.
       - I'd stop working the next day if I had that much! First I'd get a camper van, and then I'd share the rest with my sisters. You might get some, too.
     translation:
       title: 복권에 당첨된다면
@@ -83,7 +83,7 @@ situations:
       opening_line: 천만 달러래! 당첨되면 뭐 할 거야?
       model_answers:
         - 당첨되면 바닷가에 집을 살 거야. 심심할 테니까 일은 안 그만두고, 돈의 절반은 부모님께 드릴래.
-        - 그만큼 있으면 다음 날 바로 일 그만두지! 먼저 캠핑카를 사고 나머지는 언니들이랑 나눌 거야. 너한테도 좀 줄지 몰라.
+        - 그만큼 있으면 다음 날 바로 일 그만두지! 먼저 캠핑카를 사고 나머지는 언니들이랑 나눌 거야. 너한테도 좀 줄지도 몰라.
 
   - id: en-b1-daily-renew-the-lease
     transfer_of: en-b1-daily-maybe-friday-concert
@@ -134,14 +134,14 @@ situations:
         follow_up: What if something goes wrong?
     model_answers:
       - You can take it as long as you bring it back by six and fill the tank. If you have an accident, call me first, and I'll contact the insurance company.
-      - Okay, but only if you're home by six. And I won't lend it to you again unless you put gas in it. If anything happens, stop and call me immediately.
+      - Okay, but only if you're back by six. And I won't lend it to you again unless you put gas in it. If anything happens, stop and call me immediately.
     translation:
       title: 조건 두 가지
-      prompt: 사촌 동생이 토요일에 차를 빌려 달래요. 괜찮지만 6시까지 돌려받아야 하고 기름도 채워 왔으면 해요. 조건을 말하고, 사고가 나면 어떻게 할지 알려 주세요.
+      prompt: 사촌 동생이 토요일에 차를 빌려 달래요. 빌려주는 건 괜찮지만 6시까지 돌려받아야 하고 기름도 채워 왔으면 해요. 조건을 말하고, 사고가 나면 어떻게 할지 알려 주세요.
       opening_line: 제발, 응? 딱 하루만. 진짜 조심할게.
       model_answers:
         - 6시까지 가져오고 기름만 채워 오면 가져가도 돼. 사고가 나면 나한테 먼저 전화해. 내가 보험사에 연락할게.
-        - 좋아, 대신 6시까지 집에 와야 해. 기름 안 넣어 오면 다시는 안 빌려줄 거야. 무슨 일 생기면 차 세우고 바로 전화해.
+        - 좋아, 대신 6시까지는 돌아와야 해. 기름 안 넣어 오면 다시는 안 빌려줄 거야. 무슨 일 생기면 차 세우고 바로 전화해.
 
   - id: en-b1-daily-life-in-the-country
     transfer_of: en-b1-daily-lottery-daydream

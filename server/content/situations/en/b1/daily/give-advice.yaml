@@ -27,7 +27,7 @@ situations:
       opening_line: 또 3시까지 못 잤어. 내가 뭘 잘못하고 있는 걸까?
       model_answers:
         - 저녁 먹고 커피 마시는 건 끊어야 해. 그리고 나라면 휴대폰은 다른 방에 두겠어. 대신 침대에서 책을 읽는 건 어때?
-        - 저녁엔 디카페인으로 바꿔 봐. 그리고 불빛 때문에 잠이 깨니까 침대에서 영상은 보지 마. 자기 전에 따뜻하게 목욕하는 걸 정말 추천해.
+        - 저녁엔 디카페인으로 바꿔 봐. 그리고 화면 불빛 때문에 잠이 안 오니까 침대에서 영상은 보지 마. 자기 전에 따뜻하게 목욕하는 걸 정말 추천해.
 
   - id: en-b1-daily-new-in-town
     title: New here and a bit lonely
@@ -67,7 +67,7 @@ situations:
     objectives:
       - label: { en: Advise her about paying, ko: 송금에 대해 조언하기 }
         phrases: [not ... pay|send|transfer, before pay|send|you, never pay|send]
-        follow_up: So I shouldn't pay today?
+        follow_up: The seller is waiting. Should I pay today or not?
       - label: { en: Say what to do first, ko: 먼저 할 일 말하기 }
         phrases: [mechanic|inspect|check|drive, see car|it, in person]
         follow_up: What should I do first?
@@ -79,14 +79,14 @@ situations:
         follow_up: What could go wrong?
     model_answers:
       - I wouldn't send anything if I were you. That price is too low, so it could be a scam. You should see the car first and take it for a test drive.
-      - No, you'd better not pay yet. It's strange that he's in such a hurry. I recommend asking a mechanic to check the car before you decide anything.
+      - No, you'd better not pay yet. It's strange that the seller is in such a hurry. I recommend asking a mechanic to check the car before you decide anything.
     translation:
       title: 수상하게 싼 중고차
       prompt: 친구가 인터넷에서 아주 싼 중고차를 찾았어요. 판매자는 차를 보기도 전에 오늘 돈을 보내라고 해요. 송금에 대해 조언하고, 먼저 할 일과 걱정되는 점을 말하세요.
       opening_line: 시세의 반값이야! 지금 돈 보낼까?
       model_answers:
         - 나라면 한 푼도 안 보내. 너무 싸서 사기일 수도 있어. 먼저 차를 보고 시승도 해 봐야 해.
-        - 아니, 아직 돈 내지 않는 게 좋아. 그렇게 서두르는 게 이상해. 결정하기 전에 정비사한테 차를 봐 달라고 해 봐.
+        - 아니, 아직 돈 내지 않는 게 좋아. 판매자가 그렇게 서두르는 게 이상해. 결정하기 전에 정비사한테 차를 봐 달라고 해 봐.
 
   - id: en-b1-daily-first-ten-k
     transfer_of: en-b1-daily-friend-cannot-sleep
@@ -119,7 +119,7 @@ situations:
 
   - id: en-b1-daily-meeting-her-parents
     transfer_of: en-b1-daily-new-in-town
-    title: Meeting her Korean parents
+    title: Meeting his girlfriend's parents
     icon: heart
     register: casual
     partner: Friend from Ireland
@@ -139,9 +139,9 @@ situations:
       - You should bring a nice box of fruit and wear a shirt and jacket. At dinner, make sure you wait until her parents start eating. They'll love you!
       - I'd recommend flowers for her mother, and remember to give them with both hands. Dress neatly and check your socks, because you'll have to take off your shoes.
     translation:
-      title: 여자 친구 부모님 댁에
+      title: 여자 친구 부모님께 첫인사
       prompt: 아일랜드인 친구가 한국인 여자 친구의 부모님 댁에 처음 인사하러 가요. 선물을 추천하고, 옷차림을 조언하고, 예절에 관한 팁을 하나 알려 주세요.
-      opening_line: 일요일 때문에 너무 긴장돼. 어떻게 하면 좋은 인상을 줄까?
+      opening_line: 일요일 때문에 너무 긴장돼. 어떻게 하면 좋은 인상을 드릴 수 있을까?
       model_answers:
         - 좋은 과일 한 상자를 가져가고 셔츠에 재킷을 입어. 식사할 땐 꼭 부모님이 먼저 드실 때까지 기다려. 널 좋아하실 거야!
         - 어머니께 드릴 꽃을 추천해. 두 손으로 드리는 거 잊지 말고. 옷은 단정히 입고, 신발을 벗어야 하니까 양말도 확인해.
@@ -166,11 +166,11 @@ situations:
         follow_up: How do I know my account is all right?
     model_answers:
       - No, you shouldn't tap that link. It's probably a scam, because banks never ask for your password by text. I suggest calling the number on your card.
-      - If I were you, I'd delete it. Someone is trying to steal your money. If you're worried about your account, it's best to go to the bank and ask.
+      - If I were you, I wouldn't enter my password. Someone is trying to steal your money. If you're worried about your account, it's best to go to the bank and ask.
     translation:
       title: 은행에서 온 문자?
       prompt: 나이 드신 이웃이 문자를 보여 줘요. 계좌가 잠겼으니 링크를 눌러 비밀번호를 입력하라는 내용이에요. 하지 말아야 할 일과 그 이유, 안전하게 확인하는 방법을 조언하세요.
       opening_line: 휴대폰 잘 알잖아요. 시키는 대로 해야 할까요?
       model_answers:
         - 아니요, 그 링크는 누르시면 안 돼요. 은행은 절대 문자로 비밀번호를 묻지 않으니 사기일 거예요. 카드에 적힌 번호로 전화해 보세요.
-        - 저라면 지우겠어요. 누가 돈을 빼 가려는 거예요. 계좌가 걱정되시면 은행에 직접 가서 물어보시는 게 제일 좋아요.
+        - 저라면 비밀번호는 입력하지 않겠어요. 누가 돈을 빼 가려는 거예요. 계좌가 걱정되시면 은행에 직접 가서 물어보시는 게 제일 좋아요.

@@ -20,14 +20,14 @@ situations:
         follow_up: And what about the other report?
     model_answers:
       - If that happened, I'd talk to both managers first. I'd start with the more urgent report, and I'd ask if the other one could wait until tomorrow morning.
-      - First, I'd ask them what each report is for. If one was for a client, I'd start with that one. Then I might ask a colleague to help with the second.
+      - First, I'd ask both managers what each report is for. If one was for a client, I'd start with that one. Then I might ask a colleague to help with the second.
     translation:
       title: 같은 날 마감 두 개
       prompt: 면접관이 가상의 상황을 제시해요. 상사 두 명이 오늘까지 보고서를 달라는데 하나밖에 쓸 시간이 없어요. 먼저 무엇을 할지, 무엇을 기준으로 고를지, 나머지 보고서는 어떻게 할지 말하세요.
       opening_line: 둘 다 끝낼 수 없다면 어떻게 하시겠어요?
       model_answers:
         - 그런 일이 생기면 먼저 두 분께 말씀드리겠습니다. 더 급한 보고서부터 하고, 다른 하나는 내일 아침까지 미뤄도 되는지 여쭤보겠어요.
-        - 먼저 각 보고서의 용도를 여쭤보겠습니다. 하나가 고객용이라면 그것부터 하겠어요. 그리고 두 번째는 동료에게 도움을 청할 수도 있겠죠.
+        - 먼저 두 분께 각 보고서의 용도를 여쭤보겠습니다. 하나가 고객용이라면 그것부터 하겠어요. 그리고 두 번째는 동료에게 도움을 청할 수도 있겠죠.
 
   - id: en-b1-interview-business-travel
     title: Could you travel for work?
@@ -48,14 +48,14 @@ situations:
         follow_up: What if we needed you to go tomorrow?
     model_answers:
       - I can travel as long as I know two weeks ahead and the trip is under five days. If something urgent came up, I'd ask my parents to look after my daughter.
-      - It won't be a problem if the trips are short and I have enough notice to arrange childcare. If I couldn't go at the last minute, I could join by video.
+      - It won't be a problem if the trips are short and I have enough notice to arrange childcare. If a sudden trip came up, I could join the meetings by video instead.
     translation:
       title: 출장 갈 수 있나요?
       prompt: 출장이 있는 직무예요. 아이 맡길 곳을 구해야 해서, 일정을 2주 전에 알 수 있고 기간이 5일 미만이면 갈 수 있어요. 두 조건을 말하고, 갑자기 출장이 생기면 어떻게 할 수 있을지 말하세요.
       opening_line: 이 직무는 출장이 좀 있습니다. 괜찮으시겠어요?
       model_answers:
         - 2주 전에 알려 주시고 기간이 5일 미만이기만 하면 갈 수 있습니다. 급한 일이 생기면 부모님께 딸을 봐 달라고 부탁드리겠어요.
-        - 출장이 짧고 아이 맡길 곳을 구할 수 있게 미리 알려 주시면 문제없습니다. 갑자기 생긴 출장이라 못 가게 되면 화상으로 참여할 수 있어요.
+        - 출장이 짧고 아이 맡길 곳을 구할 수 있게 미리 알려 주시면 문제없습니다. 갑자기 출장이 생기면 대신 화상으로 회의에 참여할 수 있어요.
 
   - id: en-b1-interview-first-month-plan
     title: If we hired you tomorrow
@@ -93,7 +93,7 @@ situations:
     register: polite
     partner: Tour company manager
     prompt: You want to be a tour guide. Imagine that the bus is ready to leave and one tourist hasn't come back. Say what you would do first, what you would do if you couldn't reach him, and how you would look after the rest of the group.
-    opening_line: You count heads, and someone's missing. What would you do?
+    opening_line: It's time to leave, and one man hasn't come back. What would you do?
     objectives:
       - label: { en: Say what you would do first, ko: 먼저 할 일 말하기 }
         phrases: [call|phone|text|contact|message]
@@ -110,7 +110,7 @@ situations:
     translation:
       title: 관광객 한 명이 없다면
       prompt: 여행 가이드에 지원했어요. 버스가 출발해야 하는데 관광객 한 명이 안 돌아왔다고 상상해 보세요. 먼저 무엇을 할지, 연락이 안 되면 어떻게 할지, 나머지 일행은 어떻게 챙길지 말하세요.
-      opening_line: 인원을 세어 보니 한 명이 없어요. 어떻게 하시겠어요?
+      opening_line: 출발할 시간인데 남자 손님 한 분이 안 돌아왔어요. 어떻게 하시겠어요?
       model_answers:
         - 먼저 전화를 걸겠습니다. 받지 않으면 돌아가서 찾아보겠어요. 일행에게는 늦어지는 이유를 설명하고 기사님과 기다려 달라고 하겠습니다.
         - 우선 연락해 보겠습니다. 10분 안에 연락이 안 되면 사무실에 알리겠어요. 제가 남아 있는 동안 다른 분들은 점심 장소로 이동하시면 됩니다.
@@ -132,17 +132,17 @@ situations:
         follow_up: And if the visa is delayed?
       - label: { en: Offer to work remotely, ko: 원격 근무 제안하기 }
         phrases: [remote|remotely|online, from home|korea|here]
-        follow_up: Could you do anything before then?
+        follow_up: Could you start working before you arrive?
     model_answers:
       - If my visa arrives this month, I can start in March. If not, I'll be there in May. I could work remotely until then if that helps.
-      - It depends on my visa. March is possible unless there's a delay. In that case, I might have to wait until May, but I'd be happy to work from Korea.
+      - It depends on my visa. March is possible unless there's a delay. In that case, I might have to wait until May, but I'd be happy to work remotely until then.
     translation:
       title: 비자에 달렸어요
       prompt: 캐나다 회사가 언제 일을 시작할 수 있는지 물어요. 비자가 이번 달에 나오면 3월, 아니면 5월이에요. 기다리는 동안 원격 근무는 가능해요. 두 가능성을 설명하고 원격 근무를 제안하세요.
       opening_line: 합격하시면 언제부터 오실 수 있어요?
       model_answers:
         - 비자가 이번 달에 나오면 3월에 시작할 수 있습니다. 아니면 5월에 가게 돼요. 도움이 된다면 그때까지 원격으로 일할 수 있습니다.
-        - 비자에 달려 있습니다. 지연만 없으면 3월에 가능해요. 지연되면 5월까지 기다려야 할 수도 있지만 그동안은 한국에서 원격으로 일할 수 있습니다.
+        - 비자에 달려 있습니다. 지연만 없으면 3월에 가능해요. 지연되면 5월까지 기다려야 할 수도 있지만 그동안은 원격으로 일할 수 있습니다.
 
   - id: en-b1-interview-grant-or-no-grant
     transfer_of: en-b1-interview-first-month-plan

@@ -48,7 +48,7 @@ situations:
     objectives:
       - label: { en: Describe your experience, ko: 경험 설명하기 }
         phrases: [cafe|instagram, coffee shop]
-        follow_up: Who did you do that for?
+        follow_up: What experience do you have with social media?
       - label: { en: Say what you tried, ko: 시도한 것 말하기 }
         phrases: [video|reel|clip]
         follow_up: Did you try anything new?
@@ -57,14 +57,14 @@ situations:
         follow_up: Did it work?
     model_answers:
       - Yes, I have. I managed a café's Instagram account for a year. I started posting short videos of our baristas, and as a result, we grew from five hundred to three thousand followers.
-      - Yes. When I worked at a café, our photos weren't getting much attention, so I tried making videos. In the end, we had six times as many followers.
+      - Yes. When I ran a café's Instagram account, our photos weren't getting much attention, so I tried making videos. In the end, we had six times as many followers.
     translation:
       title: SNS 운영 경험
       prompt: 마케팅 직무에 지원했어요. 1년간 카페 인스타그램 계정을 운영했고, 짧은 영상을 올리기 시작하자 팔로워가 500명에서 3,000명으로 늘었어요. 경험과 시도한 것, 결과를 설명하세요.
       opening_line: 업체의 SNS를 운영해 본 적 있으세요?
       model_answers:
         - 네, 1년간 카페 인스타그램 계정을 운영했습니다. 바리스타들의 짧은 영상을 올리기 시작했고, 그 결과 팔로워가 500명에서 3,000명으로 늘었습니다.
-        - 있습니다. 카페에서 일할 때 사진이 별로 관심을 못 받아서 영상을 만들어 봤어요. 결국 팔로워가 여섯 배가 됐습니다.
+        - 있습니다. 카페 인스타그램 계정을 운영할 때 사진이 별로 관심을 못 받아서 영상을 만들어 봤어요. 결국 팔로워가 여섯 배가 됐습니다.
 
   - id: en-b1-interview-working-holiday
     title: Your year in Australia
@@ -106,7 +106,7 @@ situations:
     objectives:
       - label: { en: Describe the disagreement, ko: 의견 충돌 설명하기 }
         phrases: [disagree|disagreement|argue|argument|conflict, different idea|opinion|view, not agree, wanted ... but]
-        follow_up: What was it about?
+        follow_up: Can you give me an example of a disagreement?
       - label: { en: Say what you did, ko: 한 일 말하기 }
         phrases: [talked|listened|discussed|suggested|asked|explained|compromised|voted|met|proposed, sat down]
         follow_up: How did you deal with it?
@@ -135,7 +135,7 @@ situations:
     objectives:
       - label: { en: Describe your experience, ko: 경험 설명하기 }
         phrases: [five|part-time|part-timer]
-        follow_up: Who have you trained?
+        follow_up: Have you ever trained new staff?
       - label: { en: Explain your method, ko: 방법 설명하기 }
         phrases: [checklist|photo|list|manual]
         follow_up: How did you teach them?

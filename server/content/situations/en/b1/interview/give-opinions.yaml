@@ -12,7 +12,7 @@ situations:
       - label: { en: Name a quality, ko: 자질 말하기 }
         phrases:
           - listen|communicate|communication|honest|honesty|trust|fair|fairness|responsibility|responsible|patience|patient|empathy|respect|vision|clear|decision
-        follow_up: Which one quality would you pick?
+        follow_up: If you had to pick one quality, what would it be?
       - label: { en: Explain why, ko: 이유 설명하기 }
         phrases: [because|since|reason, that is why, help team|people|everyone]
         follow_up: Why does that matter so much?
@@ -49,14 +49,14 @@ situations:
         follow_up: How should we deal with an angry customer?
     model_answers:
       - I don't think customers are always right, because anyone can misunderstand a rule. But I believe we should always listen calmly and treat them with respect, even when they're angry.
-      - I mostly agree, since an unhappy customer won't come back. In my opinion, winning the argument isn't important. Staff should stay polite and look for a solution.
+      - I mostly agree, since an unhappy customer won't come back. In my opinion, staff should stay polite with an angry customer and look for a solution.
     translation:
       title: 고객은 항상 옳은가
       prompt: 백화점 면접에서 "고객은 항상 옳다"는 말에 대한 질문을 받았어요. 동의하는지와 그 이유, 화난 고객을 직원이 어떻게 대해야 하는지 말하세요.
       opening_line: 고객은 항상 옳다고들 하죠. 동의하세요?
       model_answers:
         - 누구나 규정을 오해할 수 있으니 고객이 항상 옳다고 생각하지는 않습니다. 하지만 고객이 화가 났을 때도 늘 차분히 이야기를 듣고 존중해야 한다고 봅니다.
-        - 불만을 품은 고객은 다시 오지 않으니 대체로 동의합니다. 말싸움에서 이기는 건 중요하지 않다고 생각해요. 직원은 정중하게 해결책을 찾아야 합니다.
+        - 불만을 품은 고객은 다시 오지 않으니 대체로 동의합니다. 직원은 화난 고객도 정중하게 대하면서 해결책을 찾아야 한다고 생각합니다.
 
   - id: en-b1-interview-review-our-app
     title: What do you think of our app?
@@ -103,17 +103,17 @@ situations:
         follow_up: Why do you think so?
       - label: { en: Say how it affects residents, ko: 어르신에게 주는 영향 말하기 }
         phrases: [resident|elderly|patient|lonely|safe|comfortable|trust, old people]
-        follow_up: What does it mean for the people who live here?
+        follow_up: What difference would that make to our residents?
     model_answers:
       - I believe kindness matters more, because you can learn skills on the job. Many residents are lonely, and they feel safer with someone who really cares about them.
-      - Both are important, but I'd say skill comes first. The main reason is that one mistake with medicine can be dangerous. Elderly people need to trust us completely.
+      - Both are important, but I'd say skill comes first. The main reason is that one mistake with medicine can be dangerous. Residents feel safe when we know what we're doing.
     translation:
       title: 기술과 친절
       prompt: 요양원에 지원했어요. 원장이 요양 보호사에게 기술과 친절 중 무엇이 더 중요한지 물어요. 의견과 이유를 말하고, 그것이 어르신들에게 어떤 영향을 주는지 말하세요.
       opening_line: 꼭 골라야 한다면 여기서는 기술과 친절 중 뭐가 더 중요할까요?
       model_answers:
         - 기술은 일하면서 배울 수 있으니 친절이 더 중요하다고 생각합니다. 외로운 어르신이 많고, 진심으로 아껴 주는 사람과 있을 때 더 안심하시니까요.
-        - 둘 다 중요하지만 기술이 먼저라고 봅니다. 약을 한 번만 잘못 드려도 위험할 수 있기 때문입니다. 어르신들이 저희를 온전히 믿으실 수 있어야 해요.
+        - 둘 다 중요하지만 기술이 먼저라고 봅니다. 약을 한 번만 잘못 드려도 위험할 수 있기 때문입니다. 저희가 일을 제대로 알아야 어르신들도 안심하십니다.
 
   - id: en-b1-interview-homework-for-kids
     transfer_of: en-b1-interview-customer-always-right
@@ -129,20 +129,20 @@ situations:
         follow_up: Would you give homework or not?
       - label: { en: Give a reason, ko: 이유 말하기 }
         phrases: [because|since|reason|habit|play|tired|stress|review]
-        follow_up: What's your reason?
+        follow_up: Why do you feel that way?
       - label: { en: Describe the parents' role, ko: 부모의 역할 말하기 }
         phrases: [parent|family|mother|father]
-        follow_up: What should parents do?
+        follow_up: And how should parents help at home?
     model_answers:
       - I don't think seven-year-olds need homework, because they learn a lot by playing. It's more useful for parents to read with them for ten minutes every night.
-      - In my opinion, a little homework is good, since it builds good study habits. Parents should check it and encourage their children, but they shouldn't give them the answers.
+      - In my opinion, a little homework is useful, since it builds good study habits. Parents should check it and encourage their children, but they shouldn't give them the answers.
     translation:
       title: 어린아이에게 숙제를?
       prompt: 일곱 살 아이들을 가르치는 자리의 면접이에요. 교장이 그 나이 아이들에게 숙제를 내야 하는지 물어요. 의견과 이유, 부모가 어떤 역할을 해야 하는지 말하세요.
       opening_line: 숙제를 두고 선생님들 의견이 갈려요. 어느 쪽이세요?
       model_answers:
         - 일곱 살은 놀면서 많이 배우니까 숙제는 필요 없다고 생각합니다. 부모님이 매일 밤 10분씩 함께 책을 읽어 주는 게 더 유익해요.
-        - 공부 습관을 길러 주니까 약간의 숙제는 좋다고 생각합니다. 부모님은 확인하고 격려해 주시되 답을 알려 주셔서는 안 됩니다.
+        - 공부 습관을 길러 주니까 약간의 숙제는 도움이 된다고 생각합니다. 부모님은 확인하고 격려해 주시되 답을 알려 주셔서는 안 됩니다.
 
   - id: en-b1-interview-first-look-at-hotel
     transfer_of: en-b1-interview-review-our-app

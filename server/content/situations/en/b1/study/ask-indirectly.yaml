@@ -42,20 +42,20 @@ situations:
         follow_up: Do you know how the waitlist works?
       - label: { en: Ask how many are ahead, ko: 대기 순번 묻기 }
         phrases: [how many, ahead|position, what number]
-        follow_up: Any questions about your position on the list?
+        follow_up: Would you like to know where you are on the list?
       - label: { en: Ask about attending, ko: 수업을 들어도 되는지 묻기 }
         phrases: [attend|meantime|meanwhile, go|come|sit ... class|lecture]
-        follow_up: The first class is on Monday. Any questions about that?
+        follow_up: The first class is on Monday. Is there anything else you'd like to know?
     model_answers:
       - Does that mean I only get a spot if someone drops the course? Could you tell me how many people are ahead of me, and whether I can attend while I wait?
-      - So the class is full for now, is that right? Do you know what my position on the list is? I was also wondering if I could go to the first lecture anyway.
+      - So I only get in if someone cancels, is that right? Do you know what my position on the list is? I was also wondering if I could go to the first lecture.
     translation:
       title: 대기자 명단
       prompt: 학사과에서 통계학 수업에 "waitlisted" 상태라고 해요. 누가 수강을 취소해야 자리가 난다는 뜻 같아요. 맞는지 확인하고, 앞에 몇 명이 있는지와 그동안 수업을 들어도 되는지 정중하게 물어보세요.
       opening_line: 확인해 보니 통계학은 대기 상태예요.
       model_answers:
         - 누가 수강을 취소해야만 자리가 난다는 뜻인가요? 제 앞에 몇 명이 있는지, 기다리는 동안 수업을 들어도 되는지 알려 주시겠어요?
-        - 그럼 지금은 정원이 찼다는 거죠? 제가 명단에서 몇 번째인지 아세요? 그래도 첫 강의에 들어가도 되는지도 궁금해요.
+        - 그럼 누가 취소해야만 들어갈 수 있는 거죠? 제가 명단에서 몇 번째인지 아세요? 첫 강의에 들어가도 되는지도 궁금해요.
 
   - id: en-b1-study-tutor-comment
     title: What does this comment mean?
@@ -67,7 +67,7 @@ situations:
     objectives:
       - label: { en: Check your guess, ko: 짐작 확인하기 }
         phrases: [example|evidence]
-        follow_up: What do you think I meant?
+        follow_up: Was it clear what I meant by "needs support"?
       - label: { en: Ask which paragraph, ko: 고칠 문단 묻기 }
         phrases: [paragraph|section|weakest, which part]
         follow_up: Do you know where to start?
@@ -102,7 +102,7 @@ situations:
         follow_up: Do you know what to study?
       - label: { en: Ask how long it lasts, ko: 시험 시간 묻기 }
         phrases: [how long, much time, many minutes|hours]
-        follow_up: Any questions about the length of the exam?
+        follow_up: You'll need to watch the time, though. Any other questions?
     model_answers:
       - Does that mean we can bring our own notes, too? Could you tell us which chapters it covers? I'd also like to know how long the exam lasts.
       - Just to be sure, notes are allowed as well as the textbook, right? Do you know if chapter six is included, and how much time we'll have?
@@ -128,10 +128,10 @@ situations:
         follow_up: Do you understand what that involves?
       - label: { en: Ask what score you need, ko: 필요한 점수 묻기 }
         phrases: [what|which|minimum|required score|level|grade, how high]
-        follow_up: What would you like to know about the test?
+        follow_up: Do you know what score we require?
       - label: { en: Ask about the deadline, ko: 마감일 묻기 }
         phrases: [deadline|due, when ... send|submit|need|have]
-        follow_up: Do you have any questions about the deadline?
+        follow_up: Do you know when you need to send us the result?
     model_answers:
       - Thank you! Does that mean I'm accepted if I pass an English test? Could you tell me what score I need and when the deadline is?
       - That's wonderful. If I understand correctly, you still need my English test score. May I ask what the minimum score is? I'd also like to know when I have to send it.
@@ -145,7 +145,7 @@ situations:
 
   - id: en-b1-study-missed-group-meeting
     transfer_of: en-b1-study-tutor-comment
-    title: What's my part again?
+    title: What's my part?
     icon: people-circle
     register: polite
     partner: Project group leader
@@ -165,9 +165,9 @@ situations:
       - Okay. Do you mean I should make the charts? Could you tell me where I can find the data? And do you know when we're meeting next?
       - Just to check, you want me to do the graphs, right? I'm not sure where the data is saved. I was also wondering when the next meeting is.
     translation:
-      title: 내가 맡은 게 뭐였지?
-      prompt: 조 모임에 빠졌는데 조장이 내가 "on visuals"라고 해요. 도표를 만들라는 뜻 같아요. 맞는지 확인하고, 자료가 어디 있는지와 다음 모임이 언제인지 정중하게 물어보세요.
+      title: 내가 맡은 일은?
+      prompt: 조 모임에 빠졌는데 조장이 내 역할은 "on visuals"라고 해요. 도표를 만들라는 뜻 같아요. 맞는지 확인하고, 자료가 어디 있는지와 다음 모임이 언제인지 정중하게 물어보세요.
       opening_line: 어제 역할을 나눴는데, 시각 자료를 맡아 주시면 돼요.
       model_answers:
         - 알겠어요. 도표를 만들라는 말이죠? 자료를 어디서 찾을 수 있는지 알려 줄래요? 그리고 다음에 언제 모이는지 알아요?
-        - 그러니까 그래프를 맡으라는 거죠? 자료가 어디 저장돼 있는지 잘 모르겠어요. 다음 모임이 언제인지도 궁금했어요.
+        - 그러니까 그래프를 맡으라는 거죠? 자료가 어디 저장돼 있는지 잘 모르겠어요. 다음 모임이 언제인지도 궁금해요.

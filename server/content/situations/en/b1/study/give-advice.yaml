@@ -7,7 +7,7 @@ situations:
     register: casual
     partner: Classmate
     prompt: Your classmate tries to memorize a hundred words every Sunday and forgets them by Wednesday. Advise him on how often to study, recommend a method or tool, and explain why it works.
-    opening_line: You always remember new words. What's your secret?
+    opening_line: I learned a hundred words on Sunday, and I've already forgotten them. Any advice?
     objectives:
       - label: { en: Suggest how often to study, ko: 공부 빈도 조언하기 }
         phrases: [daily|everyday|regularly, every|each day|morning|night, a day]
@@ -24,7 +24,7 @@ situations:
     translation:
       title: 외워지지 않는 단어
       prompt: 반 친구가 일요일마다 단어 100개를 외우는데 수요일이면 잊어버려요. 얼마나 자주 공부할지 조언하고, 방법이나 도구를 추천하고, 왜 효과가 있는지 설명하세요.
-      opening_line: 너는 새 단어를 참 잘 외우더라. 비결이 뭐야?
+      opening_line: 일요일에 단어를 100개 외웠는데 벌써 다 잊어버렸어. 좋은 방법 없을까?
       model_answers:
         - 한 번에 100개 말고 하루에 열 개씩 외워. 잊어버리기 직전에 단어를 다시 보여 주는 단어 카드 앱을 추천해.
         - 나라면 매일 아침 조금씩 하겠어. 단어마다 문장을 직접 써 봐. 자기 생활과 관련된 건 훨씬 기억하기 쉬워.
@@ -78,14 +78,14 @@ situations:
         follow_up: Why do you say that?
     model_answers:
       - I think you should drop two courses, because you'll be exhausted with a job as well. I really recommend Professor Hall's writing class. It'll help with all your essays.
-      - Seven is too many if you're working part-time. If I were you, I'd start with five. Make sure you take the writing class. It taught me so much.
+      - Seven is too many if you're working part-time. If I were you, I'd start with five. Make sure you take Professor Hall's writing class. It taught me so much.
     translation:
       title: 일곱 과목은 무리야
       prompt: 신입생 멘토를 맡고 있어요. 한 학생이 일곱 과목을 들으면서 아르바이트도 하려고 해요. 나는 1학년 때 홀 교수님의 글쓰기 수업이 정말 좋았어요. 과목 수를 조언하고, 수업을 추천하고, 이유를 말하세요.
       opening_line: 제 시간표예요. 괜찮아 보여요?
       model_answers:
-        - 아르바이트까지 하면 지칠 테니까 두 과목은 빼는 게 좋겠어. 홀 교수님 글쓰기 수업은 정말 추천해. 모든 과제에 도움이 될 거야.
-        - 아르바이트를 한다면 일곱 개는 너무 많아. 나라면 다섯 개로 시작하겠어. 글쓰기 수업은 꼭 들어. 그 수업에서 정말 많이 배웠거든.
+        - 아르바이트까지 하면 지칠 테니까 두 과목은 빼는 게 좋겠어. 홀 교수님 글쓰기 수업은 정말 추천해. 리포트 쓸 때마다 도움이 될 거야.
+        - 아르바이트를 한다면 일곱 개는 너무 많아. 나라면 다섯 개로 시작하겠어. 홀 교수님 글쓰기 수업은 꼭 들어. 그 수업에서 정말 많이 배웠거든.
 
   - id: en-b1-study-korean-listening
     transfer_of: en-b1-study-forgetting-words
@@ -127,7 +127,7 @@ situations:
     objectives:
       - label: { en: Suggest what to study, ko: 공부할 것 조언하기 }
         phrases: [note|summary|key|main|important|focus|chapter, past|old exam|paper|question]
-        follow_up: What should I read, then?
+        follow_up: Do you think I need to read the whole book?
       - label: { en: Give advice about sleep, ko: 수면에 대해 조언하기 }
         phrases: [sleep|bed|rest, not stay up]
         follow_up: Do I really need to sleep?

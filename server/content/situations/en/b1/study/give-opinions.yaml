@@ -17,7 +17,7 @@ situations:
         follow_up: Why do you think that?
       - label: { en: Suggest a fair rule, ko: 공평한 규칙 제안하기 }
         phrases: [rule|allow|row|close|permission, only for|when|during, turn off]
-        follow_up: What rule would you make?
+        follow_up: What would be fair to everyone?
     model_answers:
       - I don't think you should ban laptops, because many of us need them to take notes. A fair rule would be to close them during discussions.
       - I agree with a ban, since other people's screens really distract me. Maybe students who need a laptop could ask for permission and sit in the back row.
@@ -30,7 +30,7 @@ situations:
         - 다른 사람 화면 때문에 정말 산만해져서 금지에 찬성해요. 노트북이 필요한 학생은 허락을 받고 뒷줄에 앉으면 될 것 같아요.
 
   - id: en-b1-study-exam-or-project
-    title: Final exam or final project
+    title: Final exam or group project
     icon: create
     register: polite
     partner: Professor
@@ -50,7 +50,7 @@ situations:
       - I think a project is better, because we can use what we've learned in a practical way. For exams, we just memorize things and forget them a week later.
       - In my opinion, an exam is fairer, since everyone gets their own grade. The problem with group projects is that one person often does all the work.
     translation:
-      title: 기말시험과 기말 과제
+      title: 기말시험과 조별 과제
       prompt: 교수님이 기말시험과 조별 과제 중에 고르라고 하셨어요. 어느 쪽이 더 나은 평가 방법인지와 그 이유, 다른 쪽의 문제점을 말하세요.
       opening_line: 투표하기 전에 의견을 말해 볼 사람 있나요?
       model_answers:
@@ -73,17 +73,17 @@ situations:
         follow_up: Why do you think so?
       - label: { en: Add your own example, ko: 내 경험을 예로 들기 }
         phrases: [$example, i started|began|learned, my niece|nephew|son|daughter|cousin|case|friend]
-        follow_up: How was it for you?
+        follow_up: When did you start, and how did it go?
     model_answers:
       - I think it's good to start early, because young children copy sounds naturally. For example, I started at four, and pronunciation has always been easy for me.
       - Personally, I feel four is too young, since lessons can cause stress. I started at five and hated English for years. I only began to enjoy it when I chose to study it myself.
     translation:
       title: 시작하기 좋은 나이
-      prompt: 오늘 토론 주제는 아이가 학교에 가기 전에 외국어를 시작해야 하는지예요. 의견과 이유를 말하고, 내 경험을 예로 들어 보세요.
+      prompt: 오늘 토론 주제는 아이가 학교에 입학하기 전에 외국어를 배우기 시작해야 하는지예요. 의견과 이유를 말하고, 내 경험을 예로 들어 보세요.
       opening_line: 네 살은 영어를 배우기에 너무 어릴까요? 어떻게 생각해요?
       model_answers:
         - 어린아이는 소리를 자연스럽게 따라 하니까 일찍 시작하는 게 좋다고 생각해요. 예를 들어 저는 네 살에 시작해서 발음이 어려웠던 적이 없어요.
-        - 수업이 스트레스가 될 수 있어서 개인적으로 네 살은 너무 어린 것 같아요. 저는 다섯 살에 시작해서 몇 년이나 영어를 싫어했어요. 스스로 선택하고 나서야 즐거워졌죠.
+        - 수업이 스트레스가 될 수 있어서 개인적으로 네 살은 너무 어린 것 같아요. 저는 다섯 살에 시작해서 몇 년이나 영어를 싫어했어요. 스스로 공부하기로 마음먹고 나서야 재미있어졌죠.
 
   - id: en-b1-study-library-all-night
     transfer_of: en-b1-study-laptops-in-lectures

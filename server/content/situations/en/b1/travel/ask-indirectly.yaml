@@ -6,28 +6,28 @@ situations:
     icon: megaphone
     register: polite
     partner: Commuter on the platform
-    prompt: "You only caught part of an announcement: your train to Leeds seems to be cancelled. Check with a stranger that you understood. Then ask, as politely as you can, when the next train leaves and whether your ticket is still valid."
-    opening_line: Oh, not again. You look a bit lost. Are you all right?
+    prompt: "You only caught part of an announcement: your train to Leeds seems to be canceled. Check with a stranger that you understood. Then ask, as politely as you can, when the next train leaves and whether your ticket is still valid."
+    opening_line: You look a bit lost. Is everything all right?
     objectives:
       - label: { en: Check what you heard, ko: 들은 내용 확인하기 }
         phrases: [cancel|cancellation, not running]
-        follow_up: What did you hear?
+        follow_up: Did you catch the announcement?
       - label: { en: Ask about the next train, ko: 다음 기차 묻기 }
         phrases: [next|another|later train|one]
         follow_up: Are you going to take the next train?
       - label: { en: Ask about your ticket, ko: 표에 대해 묻기 }
         phrases: [ticket|valid]
-        follow_up: Are you worried about your ticket?
+        follow_up: Have you already bought your ticket?
     model_answers:
-      - Sorry, did they say the Leeds train is cancelled? Do you know when the next one leaves? I was also wondering if I can use the same ticket.
-      - If I understood correctly, my train has been cancelled. Is that right? Could you tell me what time the next train is and whether this ticket is still valid?
+      - Sorry, did they say the Leeds train is canceled? Do you know when the next one leaves? I was also wondering if I can use the same ticket.
+      - If I understood correctly, the train to Leeds has been canceled. Is that right? Could you tell me what time the next train is and whether this ticket is still valid?
     translation:
       title: 방금 무슨 방송이었죠?
       prompt: 안내 방송을 일부만 들었는데 리즈행 기차가 취소된 것 같아요. 옆 사람에게 맞게 이해했는지 확인하세요. 그리고 다음 기차가 언제인지, 표를 그대로 쓸 수 있는지 최대한 정중하게 물어보세요.
-      opening_line: 아, 또야. 좀 당황하신 것 같은데 괜찮으세요?
+      opening_line: 좀 당황하신 것 같은데 괜찮으세요?
       model_answers:
         - 죄송한데 리즈행이 취소됐다고 했나요? 다음 기차가 언제 출발하는지 아세요? 이 표를 그대로 쓸 수 있는지도 궁금해요.
-        - 제가 맞게 들었다면 기차가 취소된 거죠? 다음 기차가 몇 시인지, 이 표가 아직 유효한지 알려 주시겠어요?
+        - 제가 맞게 들었다면 리즈행 기차가 취소된 거죠? 다음 기차가 몇 시인지, 이 표가 아직 유효한지 알려 주시겠어요?
 
   - id: en-b1-travel-rental-fuel-rule
     title: Full to full?
@@ -73,7 +73,7 @@ situations:
         follow_up: Do you know where to wait?
       - label: { en: Ask about lunch, ko: 점심이 나오는지 묻기 }
         phrases: [lunch|meal|food]
-        follow_up: Any questions about meals?
+        follow_up: We won't be back until after lunch. Any other questions?
     model_answers:
       - Sorry, did you say seven fifteen or seven fifty? Could you also tell me where I should wait? And I was wondering if lunch is provided on the tour.
       - I didn't quite catch that. Do you mean seven fifty? I'd also like to know where the driver will meet me and whether I need to bring my own lunch.
@@ -96,13 +96,13 @@ situations:
     objectives:
       - label: { en: Check about your suitcase, ko: 가방을 찾아야 하는지 확인하기 }
         phrases: [suitcase|bag|luggage]
-        follow_up: Do you understand what "checked through" means?
+        follow_up: Is everything clear about your bag?
       - label: { en: Ask about the terminal, ko: 터미널 묻기 }
         phrases: [terminal]
         follow_up: Do you know where to go in Madrid?
       - label: { en: Ask about security, ko: 보안 검색 여부 묻기 }
         phrases: [security]
-        follow_up: Any questions about security in Madrid?
+        follow_up: Is there anything else you'd like to know about changing planes?
     model_answers:
       - Does that mean I don't need to pick up my suitcase in Madrid? Could you tell me which terminal my next flight leaves from, and if I have to go through security again?
       - So my bag goes straight to Lima, is that right? I'd like to know which terminal I need in Madrid. Also, do you know whether there's another security check?
@@ -125,10 +125,10 @@ situations:
     objectives:
       - label: { en: Check what a hold is, ko: 가승인의 뜻 확인하기 }
         phrases: [deposit|charge|payment]
-        follow_up: Are you familiar with holds?
+        follow_up: Do you know how that works?
       - label: { en: Ask when you will get it back, ko: 언제 돌려받는지 묻기 }
         phrases: [when|long|soon & back|return|refund|release]
-        follow_up: Do you have any questions about the refund?
+        follow_up: It's only temporary. Do you have any questions about it?
       - label: { en: Ask about cash, ko: 현금도 되는지 묻기 }
         phrases: [cash]
         follow_up: Is a card okay, or would you prefer another way to pay?
@@ -154,13 +154,13 @@ situations:
     objectives:
       - label: { en: Check how often to take them, ko: 복용 횟수 확인하기 }
         phrases: [twice, two times, two ... day, morning & night|evening]
-        follow_up: Can you tell me how often you'll take them?
+        follow_up: Is it clear how often to take them?
       - label: { en: Ask about sleepiness, ko: 졸음이 오는지 묻기 }
         phrases: [sleepy|drowsy|tired|sleep|drowsiness]
         follow_up: Are you worried about side effects?
       - label: { en: Ask about food, ko: 식후에 먹는지 묻기 }
         phrases: [food|meal|eat|stomach]
-        follow_up: Any questions about taking them with meals?
+        follow_up: Do you have any other questions about how to take them?
     model_answers:
       - Sorry, did you say one tablet twice a day? Could you tell me if they'll make me sleepy? I'd also like to know whether I should take them with food.
       - Let me check that I understood. It's one in the morning and one at night, right? Do you know if they make people drowsy, and if I need to eat first?

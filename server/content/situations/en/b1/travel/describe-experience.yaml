@@ -11,7 +11,7 @@ situations:
     objectives:
       - label: { en: Say what experience you have, ko: 경험 말하기 }
         phrases: [cebu|philippines, dive & once|before|first]
-        follow_up: Where have you dived?
+        follow_up: Would this be your first dive?
       - label: { en: Describe the problem, ko: 문제 설명하기 }
         phrases: [ear|pain|pressure]
         follow_up: Did you have any trouble underwater?
@@ -27,10 +27,10 @@ situations:
       opening_line: 조를 정하기 전에 여쭤볼게요. 다이빙해 보신 적 있어요?
       model_answers:
         - 네, 세부에서 한 번 해 봤어요. 처음엔 귀가 너무 아파서 더 천천히 내려갔어요. 결국 끝까지 마쳤고 정말 좋았어요.
-        - 작년에 세부에서 해 봤어요. 귀가 좀 아팠는데 가이드가 속도를 늦추라고 했고, 그 뒤로는 괜찮았어요.
+        - 작년에 세부에서 해 봤어요. 귀가 좀 아팠는데 가이드 말대로 천천히 내려갔더니 그 뒤로는 괜찮았어요.
 
   - id: en-b1-travel-wrong-bus-story
-    title: The best wrong turn
+    title: A lucky mistake
     icon: bus
     register: casual
     partner: Backpacker
@@ -39,7 +39,7 @@ situations:
     objectives:
       - label: { en: Say what went wrong, ko: 무엇이 잘못됐는지 말하기 }
         phrases: [bus]
-        follow_up: So what went wrong?
+        follow_up: Come on, you must have a story!
       - label: { en: Say where you ended up, ko: 도착한 곳 말하기 }
         phrases: [village|fishing, small|little town]
         follow_up: Where did you end up?
@@ -50,7 +50,7 @@ situations:
       - Yes, I once got on the wrong bus in Portugal and ended up in a tiny fishing village. It was so beautiful that I stayed for three days.
       - I was traveling in Portugal, and I took the wrong bus to a village I'd never heard of. I spent three days there, and it turned out to be the best part of my trip.
     translation:
-      title: 잘못 든 길의 행운
+      title: 실수가 가져온 행운
       prompt: 호스텔에서 여행담을 나누고 있어요. 포르투갈에서 버스를 잘못 타 어촌에 도착했는데, 마음에 들어 사흘을 머문 적이 있어요. 무엇이 잘못됐는지, 어디에 도착했는지, 그래서 어떻게 됐는지 들려주세요.
       opening_line: 네 차례야! 여행이 완전히 꼬인 적 있어?
       model_answers:
@@ -63,7 +63,7 @@ situations:
     register: polite
     partner: Passenger next to you
     open_question: true
-    prompt: "The woman next to you on a plane is nervous about her first trip alone. Tell her about a trip of your own: where you went, something that was difficult, and what you learned from it."
+    prompt: "The woman next to you on a plane is nervous about her first trip alone. Tell her about a trip that you took alone: where you went, something that was difficult, and what you learned from it."
     opening_line: I've never traveled alone before. Have you? What was it like?
     objectives:
       - label: { en: Say where you went, ko: 간 곳 말하기 }
@@ -83,14 +83,14 @@ situations:
         follow_up: Did it change you at all?
     model_answers:
       - I've been to Japan by myself. I got lost on the first night and felt really scared, but a student helped me. I learned that it's okay to ask for help.
-      - I went to Spain alone two years ago. At first I felt lonely eating by myself, so I joined a food tour. Since then, I've been much more confident with new people.
+      - I went to Spain alone two years ago. At first I felt lonely, so I joined a food tour. I learned that it's easy to meet people, and I've been more confident since then.
     translation:
       title: 혼자 떠난 여행
-      prompt: 비행기 옆자리 승객이 처음으로 혼자 여행을 가게 돼 긴장하고 있어요. 내 여행 경험을 들려주세요. 어디에 갔는지, 무엇이 어려웠는지, 무엇을 배웠는지 말하세요.
+      prompt: 비행기 옆자리 승객이 처음으로 혼자 여행을 가게 돼 긴장하고 있어요. 혼자 여행해 본 경험을 들려주세요. 어디에 갔는지, 무엇이 어려웠는지, 무엇을 배웠는지 말하세요.
       opening_line: 혼자 여행하는 건 처음이에요. 해 보셨어요? 어땠어요?
       model_answers:
         - 혼자 일본에 가 봤어요. 첫날 밤에 길을 잃어서 정말 무서웠는데 한 학생이 도와줬어요. 도움을 청해도 괜찮다는 걸 배웠죠.
-        - 2년 전에 혼자 스페인에 갔어요. 처음엔 혼자 밥 먹는 게 외로워서 맛집 투어에 참가했어요. 그 뒤로 새로운 사람을 만나는 데 훨씬 자신이 생겼어요.
+        - 2년 전에 혼자 스페인에 갔어요. 처음엔 외로워서 맛집 투어에 참가했어요. 사람을 사귀는 게 어렵지 않다는 걸 배웠고, 그 뒤로 자신감이 더 생겼어요.
 
   - id: en-b1-travel-riding-stable
     transfer_of: en-b1-travel-dive-shop
@@ -112,14 +112,14 @@ situations:
         follow_up: How do you feel about horses now?
     model_answers:
       - I've only ridden once, on Jeju Island. A dog scared my horse, and I fell off. I wasn't hurt, but I've been nervous around horses since then.
-      - Not much. Two years ago I was riding when a dog ran out, and the horse threw me off. As a result, I'm a bit afraid, so I'd like a calm one.
+      - Not much. Two years ago I was riding when a dog ran out, and the horse threw me off. I've been a bit afraid ever since, so I'd like a calm one.
     translation:
       title: 다시 말 위에
-      prompt: 목장 가이드가 말을 골라 주고 있어요. 2년 전 제주에서 말을 탔는데, 개 때문에 말이 놀라는 바람에 말에서 떨어졌고 그 뒤로 겁이 나요. 경험과 그때 있었던 일, 그 영향을 설명하세요.
+      prompt: 목장 가이드가 말을 골라 주고 있어요. 2년 전 제주에서 말을 탔는데, 개 때문에 말이 놀라는 바람에 떨어졌고 그 뒤로 겁이 나요. 경험과 그때 있었던 일, 그 영향을 설명하세요.
       opening_line: 승마는 얼마나 해 보셨어요?
       model_answers:
         - 제주도에서 딱 한 번 타 봤어요. 개 때문에 말이 놀라는 바람에 제가 떨어졌어요. 다치진 않았지만 그 뒤로 말 옆에 가면 긴장돼요.
-        - 많이는 안 타 봤어요. 2년 전에 말을 타다가 개가 뛰어나와서 말에서 떨어졌어요. 그래서 좀 무서우니까 순한 말로 부탁드려요.
+        - 많이는 안 타 봤어요. 2년 전에 말을 타다가 개가 뛰어나와서 말에서 떨어졌어요. 그 뒤로 좀 겁이 나서요. 순한 말로 부탁드려요.
 
   - id: en-b1-travel-snowed-in
     transfer_of: en-b1-travel-wrong-bus-story
@@ -132,23 +132,23 @@ situations:
     objectives:
       - label: { en: Say why you were stuck, ko: 발이 묶인 이유 말하기 }
         phrases: [snow|snowstorm|storm|blizzard]
-        follow_up: Why couldn't you fly?
+        follow_up: What's the worst delay you've had? What caused it?
       - label: { en: Say how you passed the time, ko: 시간을 보낸 방법 말하기 }
         phrases: [cards|poker, card game]
-        follow_up: What did you do all night?
+        follow_up: How did you pass the time?
       - label: { en: Say what came of it, ko: 결과 말하기 }
         phrases: [friend|friendship, in touch]
         follow_up: Did anything good come out of it?
     model_answers:
       - I've had worse! I once spent a whole night at the airport in Chicago because of snow. I played cards with a stranger, and we ended up becoming close friends.
-      - Yes, a snowstorm grounded all the flights when I was in Chicago. A woman asked me to play cards, and we talked until morning. We've kept in touch ever since.
+      - Yes, I was once stuck in Chicago because of a snowstorm. I played cards with another passenger until morning. We've kept in touch ever since.
     translation:
       title: 공항에서 보낸 하룻밤
       prompt: 비행기가 지연되자 다른 승객이 말을 걸어요. 예전에 눈 때문에 시카고 공항에서 밤을 새웠는데, 그때 카드놀이를 한 사람과 지금은 친한 친구예요. 왜 발이 묶였는지, 시간을 어떻게 보냈는지, 그래서 어떻게 됐는지 말하세요.
       opening_line: 네 시간이나 더 기다려야 한대요! 이런 일 겪어 본 적 있어요?
       model_answers:
         - 더한 적도 있어요! 눈 때문에 시카고 공항에서 밤을 꼬박 새웠거든요. 모르는 사람이랑 카드놀이를 했는데 결국 친한 친구가 됐어요.
-        - 네, 시카고에 있을 때 눈보라로 비행기가 다 멈췄어요. 어떤 여자분이 카드놀이를 하자고 해서 아침까지 이야기했죠. 그 뒤로 계속 연락하고 지내요.
+        - 네, 눈보라 때문에 시카고에서 발이 묶인 적이 있어요. 다른 승객이랑 아침까지 카드놀이를 했죠. 그 뒤로 계속 연락하고 지내요.
 
   - id: en-b1-travel-food-tour-memory
     transfer_of: en-b1-travel-first-solo-trip

@@ -7,7 +7,7 @@ situations:
     register: polite
     partner: Traveler from Canada
     prompt: A traveler you meet on a train will have one day in Seoul next month. He loves history and plans to rent a car. Recommend a place to visit, advise him on a better way to get around, and give a reason.
-    opening_line: You're from Korea? Great! What should I do with my one day?
+    opening_line: You're from Korea? Great! I only have one day in Seoul. What should I do?
     objectives:
       - label: { en: Recommend a place, ko: 장소 추천하기 }
         phrases: [palace|museum|temple|gyeongbokgung|gyeongbok|changdeokgung|bukchon|insadong|hanok|namsan|market]
@@ -24,7 +24,7 @@ situations:
     translation:
       title: 서울에서의 하루
       prompt: 기차에서 만난 여행자가 다음 달 서울에서 하루를 보낸대요. 역사를 좋아하고 차를 빌릴 생각이에요. 가 볼 곳을 추천하고, 더 나은 이동 방법을 조언하고, 이유를 말하세요.
-      opening_line: 한국 분이세요? 잘됐네요! 하루 동안 뭘 하면 좋을까요?
+      opening_line: 한국 분이세요? 잘됐네요! 서울에 딱 하루 있는데 뭘 하면 좋을까요?
       model_answers:
         - 경복궁은 꼭 보세요. 그런데 저라면 차는 안 빌리겠어요. 길이 너무 막히거든요. 지하철로 거의 어디든 갈 수 있어요.
         - 역사를 좋아하시니까 국립중앙박물관과 북촌을 추천해요. 주차할 곳을 찾기가 정말 어려워서 버스나 지하철을 타는 게 나아요.
@@ -48,14 +48,14 @@ situations:
         follow_up: Is two o'clock all right?
     model_answers:
       - It takes six hours, so you should go tomorrow morning instead. Make sure you wear proper shoes, because it's slippery, and bring plenty of water with you.
-      - I wouldn't go in sandals if I were you. Why don't you borrow some boots and start early? There's no shop up there, so pack some food, too.
+      - I wouldn't go in sandals if I were you. Why don't you borrow some boots and start early tomorrow? There's no shop up there, so pack some food, too.
     translation:
       title: 샌들 신고 산에?
       prompt: 어제 근처 산에 올랐는데 길이 미끄럽고 가게도 없었고 여섯 시간이 걸렸어요. 다른 투숙객이 오후 2시에 샌들을 신고 가려고 해요. 신발, 준비물, 출발 시간에 대해 조언하세요.
       opening_line: 점심 먹고 올라가 볼까 하는데, 팁 있어?
       model_answers:
         - 여섯 시간 걸리니까 내일 아침에 가는 게 좋아. 미끄러우니까 꼭 제대로 된 신발을 신고 물도 넉넉히 가져가.
-        - 나라면 샌들 신고는 안 가. 등산화를 빌려서 일찍 출발하는 게 어때? 위에 가게가 없으니까 먹을 것도 챙겨.
+        - 나라면 샌들 신고는 안 가. 등산화를 빌려서 내일 일찍 출발하는 게 어때? 위에 가게가 없으니까 먹을 것도 챙겨.
 
   - id: en-b1-travel-missing-passport
     title: Her passport is gone
@@ -63,7 +63,7 @@ situations:
     register: polite
     partner: Woman in your tour group
     prompt: A woman in your tour group can't find her passport. She last saw it at the restaurant, and she flies home on Friday. Advise her where to check first, who to contact if it isn't there, and how soon to act.
-    opening_line: It's not in my bag! What on earth should I do?
+    opening_line: My passport isn't in my bag! What should I do?
     objectives:
       - label: { en: Say where to check first, ko: 먼저 확인할 곳 말하기 }
         phrases: [restaurant]
@@ -80,10 +80,10 @@ situations:
     translation:
       title: 여권이 사라졌어요
       prompt: 같은 투어의 일행이 여권을 못 찾고 있어요. 식당에서 마지막으로 봤고 금요일에 귀국해요. 먼저 어디를 확인할지, 없으면 어디에 연락할지, 얼마나 서둘러야 할지 조언하세요.
-      opening_line: 가방에 없어요! 대체 어떡하면 좋죠?
+      opening_line: 여권이 가방에 없어요! 어떡하면 좋죠?
       model_answers:
         - 식당에 두고 왔을 수도 있으니 먼저 전화해 보세요. 거기 없으면 오늘 대사관에 가시는 게 좋겠어요. 새로 받으려면 시간이 걸려요.
-        - 침착하세요. 같이 식당에 다시 가 볼까요? 거기 없으면 바로 경찰과 대사관에 알리는 게 좋아요.
+        - 일단 진정하세요. 같이 식당에 다시 가 볼까요? 거기 없으면 바로 경찰과 대사관에 알리는 게 좋아요.
 
   - id: en-b1-travel-korean-menu-help
     transfer_of: en-b1-travel-one-day-in-seoul
@@ -171,4 +171,4 @@ situations:
       opening_line: 속이 너무 안 좋은데 두 시간이나 남았어요. 어떡하죠?
       model_answers:
         - 휴대폰을 보면 더 심해지니까 그만 보세요. 밖에 나가서 바람을 좀 쐬는 게 어때요? 매점 생강차도 도움이 될 거예요.
-        - 저라면 지금은 글을 안 읽겠어요. 갑판에 서서 수평선을 바라보세요. 매점에서 약을 사 드시는 것도 좋겠어요.
+        - 저라면 지금은 아무것도 안 읽겠어요. 갑판에 서서 수평선을 바라보세요. 매점에서 약을 사 드시는 것도 좋겠어요.

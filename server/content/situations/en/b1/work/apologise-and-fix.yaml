@@ -7,7 +7,7 @@ situations:
     register: polite
     partner: Client
     prompt: A client calls because your prices look strange. You realize that you emailed last year's price list. Apologize, explain the mistake, and offer to put it right within ten minutes.
-    opening_line: These numbers don't match what you told me on the phone.
+    opening_line: The prices in your email don't match what you told me last week.
     objectives:
       - label: { en: Apologize, ko: 사과하기 }
         phrases: [$apology]
@@ -24,7 +24,7 @@ situations:
     translation:
       title: 잘못 보낸 첨부 파일
       prompt: 고객이 가격이 이상하다며 전화했어요. 작년 가격표를 보냈다는 걸 깨달았어요. 사과하고, 실수를 설명하고, 10분 안에 바로잡겠다고 하세요.
-      opening_line: 여기 금액이 전화로 말씀하신 것과 다른데요.
+      opening_line: 메일로 보내 주신 가격이 지난주에 말씀하신 것과 다른데요.
       model_answers:
         - 혼란을 드려 정말 죄송합니다. 실수로 작년 가격표를 첨부했어요. 10분 안에 맞는 파일을 보내 드릴게요.
         - 제 잘못입니다. 죄송합니다. 예전 파일을 보낸 것 같아요. 지금 바로 새 가격표를 보내 드릴 테니 같이 살펴보시죠.
@@ -102,20 +102,20 @@ situations:
         follow_up: I can't use any of these.
       - label: { en: Admit what you did, ko: 잘못 인정하기 }
         phrases: [type|typo|enter|number]
-        follow_up: Whose mistake was it?
+        follow_up: How did this happen?
       - label: { en: Offer a solution, ko: 해결책 제안하기 }
         phrases: [reprint|redo|replace, print|make ... again|new, new cards|ones|set]
         follow_up: What am I going to do on Friday?
     model_answers:
       - I'm terribly sorry about that. I typed your number incorrectly. We'll print all five hundred cards again for free, and they'll be ready by Thursday morning.
-      - You're right, and I apologize for not checking the number. Let me make a new set today. I can deliver it to your office myself before Friday.
+      - You're right, and I apologize. I typed the wrong number and didn't check it. Let me make a new set today and bring it to your office before Friday.
     translation:
       title: 명함 500장의 오타
       prompt: 인쇄소에서 일해요. 명함 500장에 손님의 전화번호를 잘못 입력했고, 손님은 금요일 행사에 명함이 필요해요. 사과하고, 잘못을 인정하고, 금요일 전에 해결해 주겠다고 하세요.
       opening_line: 방금 상자를 열어 봤는데 제 번호가 아니에요!
       model_answers:
         - 정말 죄송합니다. 제가 번호를 잘못 입력했어요. 500장 모두 무료로 다시 인쇄해서 목요일 아침까지 준비해 드릴게요.
-        - 맞습니다. 번호를 확인하지 않아 죄송합니다. 오늘 새로 만들어 드릴게요. 금요일 전에 사무실로 직접 가져다드릴 수 있어요.
+        - 맞습니다. 죄송합니다. 제가 번호를 잘못 입력하고 확인도 안 했어요. 오늘 새로 만들어서 금요일 전에 사무실로 가져다드릴게요.
 
   - id: en-b1-work-time-zone-mixup
     transfer_of: en-b1-work-slides-not-ready
@@ -157,7 +157,7 @@ situations:
     objectives:
       - label: { en: Apologize, ko: 사과하기 }
         phrases: [$apology]
-        follow_up: Wait, you ate it?
+        follow_up: I was really looking forward to that sandwich.
       - label: { en: Explain how it happened, ko: 경위 설명하기 }
         phrases: [box|container|lunchbox, was mine, like mine]
         follow_up: Didn't you notice it wasn't yours?
@@ -166,11 +166,11 @@ situations:
         follow_up: So what am I going to eat?
     model_answers:
       - Oh no, I'm so sorry. I ate it! My container looks exactly the same, so I thought it was mine. Let me buy you lunch to make up for it.
-      - That was me, and I feel terrible. I have a blue container too, and I didn't check. You can have mine, or I'll order anything you like.
+      - I feel terrible, but I just ate it. I have a blue container too, and I didn't check. You can have mine, or I'll order anything you like.
     translation:
       title: 그거 내 샌드위치인데
       prompt: 사무실 냉장고에 있던 동료의 샌드위치를 방금 먹어 버렸어요. 내 것과 같은 통에 들어 있었거든요. 사과하고, 어떻게 된 일인지 설명하고, 대신 점심을 사 주겠다고 하세요.
       opening_line: 내 샌드위치 본 사람 있어요? 파란 통에 들어 있었는데.
       model_answers:
         - 어머, 정말 미안해요. 제가 먹었어요! 제 통이랑 똑같이 생겨서 제 건 줄 알았어요. 사과의 뜻으로 점심 살게요.
-        - 저였어요. 너무 미안해요. 저도 파란 통이라 확인을 안 했어요. 제 걸 드셔도 되고, 아니면 드시고 싶은 걸 시켜 드릴게요.
+        - 너무 미안해요. 제가 방금 먹어 버렸어요. 저도 파란 통이라 확인을 안 했어요. 제 걸 드셔도 되고, 아니면 드시고 싶은 걸 시켜 드릴게요.

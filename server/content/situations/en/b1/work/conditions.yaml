@@ -11,7 +11,7 @@ situations:
     objectives:
       - label: { en: Say what it depends on, ko: 조건 말하기 }
         phrases: [parts|component]
-        follow_up: What does it depend on?
+        follow_up: Is there anything that could delay it?
       - label: { en: Say what happens otherwise, ko: 안 될 경우 말하기 }
         phrases: [monday, next week]
         follow_up: And what happens if there's a delay?
@@ -19,14 +19,14 @@ situations:
         phrases: [call|update|email|contact|text, let you know, tell you]
         follow_up: When will I know for sure?
     model_answers:
-      - If the parts arrive by Wednesday, you'll have your order on Friday. If they don't, it'll be Monday. I'll call you on Wednesday afternoon either way.
+      - We're waiting for some parts. If they arrive by Wednesday, you'll have your order on Friday. If they don't, it'll be Monday. I'll call you on Wednesday afternoon either way.
       - It depends on some parts we're waiting for. Friday is fine unless they're late. In that case, we might need until Monday. I'll let you know by Wednesday.
     translation:
       title: 부품에 달렸어요
       prompt: 고객이 금요일에 물건을 받고 싶어 해요. 부품이 수요일까지 와야 가능하고, 아니면 월요일이에요. 무엇에 달려 있는지, 부품이 늦으면 어떻게 되는지, 언제 다시 알려 줄지 말하세요.
       opening_line: 금요일에 받을 수 있다고 약속해 주실 수 있어요?
       model_answers:
-        - 부품이 수요일까지 오면 금요일에 받으실 수 있어요. 안 오면 월요일이 되고요. 어느 쪽이든 수요일 오후에 전화드릴게요.
+        - 지금 부품을 기다리고 있어요. 수요일까지 오면 금요일에 받으실 수 있어요. 안 오면 월요일이 되고요. 어느 쪽이든 수요일 오후에 전화드릴게요.
         - 기다리고 있는 부품에 달려 있어요. 부품만 늦지 않으면 금요일에 돼요. 늦으면 월요일까지 걸릴 수도 있어요. 수요일까지 알려 드릴게요.
 
   - id: en-b1-work-rooftop-event
@@ -67,13 +67,13 @@ situations:
     objectives:
       - label: { en: Say what you would do, ko: 무엇을 할지 말하기 }
         phrases: [laptop|computer|training|course]
-        follow_up: What would come first?
+        follow_up: What does your team need most?
       - label: { en: Say how it would help, ko: 효과 말하기 }
         phrases: [faster|quickly|productive|productivity|efficient|efficiently|skill|improve, save ... time|hour]
         follow_up: What difference would that make?
       - label: { en: Give a plan for half the money, ko: 절반일 때의 계획 말하기 }
         phrases: [half, less money, two thousand five hundred]
-        follow_up: And if I could only get half?
+        follow_up: And what if you only got half?
     model_answers:
       - If we got the money, I'd buy new laptops, because everyone could work much faster. If we only got half, I'd replace the two oldest ones first.
       - I'd pay for a training course for the team, because it would really improve our skills. With half the money, we might take an online course instead.
@@ -134,14 +134,14 @@ situations:
         follow_up: When should I call you?
     model_answers:
       - If a new order comes in, you can pass it to Priya. If you get any invoices, just leave them on my desk. Don't call me unless the website goes down!
-      - Priya will take care of it if there's an order, and invoices can wait until I'm back. But if the website stops working, please call me right away.
+      - If there's a new order, Priya will take care of it. Invoices can wait until I'm back. But if the website stops working, please call me right away.
     translation:
       title: 휴가 중에는 이렇게
       prompt: 다음 주에 팀원이 내 일을 대신 맡아요. 새 주문은 프리야에게 넘기고, 청구서는 돌아올 때까지 둬도 돼요. 웹사이트가 멈출 때만 전화해 줬으면 해요. 세 경우에 각각 어떻게 할지 말하세요.
       opening_line: 가기 전에 하나만요. 무슨 일 생기면 어떻게 해요?
       model_answers:
-        - 새 주문이 들어오면 프리야에게 넘기면 돼요. 청구서가 오면 제 책상에 그냥 두세요. 웹사이트가 멈추지 않는 한 전화하지 마세요!
-        - 주문이 있으면 프리야가 처리할 거고, 청구서는 제가 올 때까지 둬도 돼요. 하지만 웹사이트가 멈추면 바로 전화 주세요.
+        - 새 주문이 들어오면 프리야에게 넘기면 돼요. 청구서가 오면 제 책상에 그냥 두세요. 웹사이트가 멈춘 게 아니면 전화하지 마세요!
+        - 새 주문이 있으면 프리야가 처리할 거고, 청구서는 제가 올 때까지 둬도 돼요. 하지만 웹사이트가 멈추면 바로 전화 주세요.
 
   - id: en-b1-work-singapore-opening
     transfer_of: en-b1-work-extra-budget
@@ -160,14 +160,14 @@ situations:
         follow_up: Isn't it expensive to live there?
       - label: { en: Say what you would do there, ko: 가서 할 일 말하기 }
         phrases: [travel|english|learn|explore|visit|experience|try|eat|meet]
-        follow_up: What would you do with the year?
+        follow_up: What would you like to do there?
     model_answers:
       - I'd go if my family could come with me and the company paid for our housing. If I lived there, I'd travel around Asia every chance I got.
-      - Maybe, as long as they covered the rent. And I wouldn't go unless I could bring my family. It would be a great chance to improve my English.
+      - Maybe, as long as they covered the rent. And I wouldn't go unless I could bring my family. If I went, I'd try to improve my English.
     translation:
       title: 싱가포르에서 1년?
       prompt: 회사에서 누군가를 1년간 싱가포르로 보낸다는 소문이 있어요. 가족이 함께 가고 회사가 집세를 내줘야만 갈 생각이에요. 동료에게 두 조건과 가면 무엇을 하고 싶은지 말하세요.
       opening_line: 가라고 하면 갈 거예요?
       model_answers:
         - 가족이 같이 갈 수 있고 회사가 집세를 내준다면 가겠어요. 거기 살면 틈날 때마다 아시아를 여행할 거예요.
-        - 집세만 내준다면 갈지도요. 그리고 가족을 데려갈 수 없으면 안 갈 거예요. 영어 실력을 늘릴 좋은 기회이긴 하겠죠.
+        - 집세만 내준다면 갈지도요. 그리고 가족을 데려갈 수 없으면 안 갈 거예요. 가게 되면 영어 실력을 늘려 볼 거예요.

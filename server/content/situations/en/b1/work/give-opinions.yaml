@@ -42,7 +42,7 @@ situations:
         follow_up: Which one would you choose?
       - label: { en: Give a reason about the customers, ko: 고객 입장에서 이유 말하기 }
         phrases: [young|twenties|20s|customer|target|buyer|generation]
-        follow_up: Why would it sell?
+        follow_up: Why do you think our customers would like it?
       - label: { en: Suggest one change, ko: 바꿀 점 제안하기 }
         phrases: [change|add|bigger|larger|smaller|brighter|logo|font|letter|picture|name]
         follow_up: Would you change anything?
@@ -77,7 +77,7 @@ situations:
           - live far
           - new|young employee|people|staff|member
           - people|employee|those|staff who
-        follow_up: Who would notice the change most?
+        follow_up: Who do you think it would affect the most?
     model_answers:
       - I think lunch is a great idea, because most of us are tired in the evening. It would especially help parents who have to pick up their children.
       - To me, dinners are better, since it's hard to relax when you only have an hour. New employees would miss out the most, because that's when they get to know everyone.
@@ -141,17 +141,17 @@ situations:
         follow_up: What makes you say that?
       - label: { en: Say what support is needed, ko: 필요한 지원 말하기 }
         phrases: [training|train|teach|mentor|coach|feedback|support|guidance]
-        follow_up: What help would that person need?
+        follow_up: Do you think they'd need any support at first?
     model_answers:
       - In my opinion, Marcus is the better choice, because customers want someone friendly. He'll need a few weeks of training, but it's easier to teach skills than attitude.
-      - I'd choose Dana. We're very busy, and with her experience she can start right away. I think she was just nervous, but some feedback on her tone would help.
+      - I think we should hire Dana. We're very busy, and with her experience she can start right away. She seemed a bit cold, so she'll need some feedback on that.
     translation:
       title: 데이나와 마커스
       prompt: 고객 서비스 담당자 면접에 참여했어요. 데이나는 경력이 5년이지만 차가워 보였고, 마커스는 경험은 없지만 아주 친절해요. 누가 더 나은지, 왜 그런지, 그 사람에게 어떤 지원이 필요할지 말하세요.
       opening_line: 오늘 결정해야 해요. 누구를 뽑겠어요?
       model_answers:
         - 고객은 친절한 사람을 원하니까 마커스가 더 낫다고 생각해요. 몇 주 교육은 필요하겠지만 태도보다는 업무를 가르치는 게 더 쉬워요.
-        - 저라면 데이나를 뽑겠어요. 우리가 많이 바쁜데 경력이 있어서 바로 일할 수 있잖아요. 긴장했던 것 같긴 한데 말투에 대한 피드백을 주면 도움이 될 거예요.
+        - 데이나를 뽑는 게 좋을 것 같아요. 우리가 많이 바쁜데 경력이 있어서 바로 일할 수 있잖아요. 좀 차가워 보였으니까 그 점은 피드백이 필요할 거예요.
 
   - id: en-b1-work-dogs-at-the-office
     transfer_of: en-b1-work-team-dinner-survey
