@@ -46,6 +46,8 @@ class MissionContent(ContentModel):
     shared_goal_translation: Line
     # Each option's name, and other phrases with which evidence names it.
     options: dict[Line, Phrases] = Field(min_length=3, max_length=6)
+    # The keys of `options` in the file's order, which a JSONB object does not keep.
+    option_names: tuple[str, ...] = Field(default_factory=lambda data: tuple(data["options"]))
     roles: tuple[RoleContent, RoleContent]
     clues: tuple[ClueContent, ...] = Field(min_length=2, max_length=6)
     solution: str
@@ -73,6 +75,8 @@ class CheckedMissionContent(MissionContent):
         role_keys = {role.key for role in self.roles}
         if {key for clue in self.clues for key in clue.facts} != role_keys or len(role_keys) < 2:
             raise ValueError(f"the clues' facts must belong to the two roles {sorted(role_keys)}")
+        if "option_names" in self.model_fields_set:
+            raise ValueError("option_names is derived from options; remove it")
         if unknown := {name for clue in self.clues for name in clue.excludes} - set(self.options):
             raise ValueError(f"excludes names {sorted(unknown)}, which are not options")
         if (remaining := self.list_remaining_options(role_keys)) != [self.solution]:

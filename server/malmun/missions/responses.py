@@ -118,7 +118,7 @@ def build_session_response(
         id=session.id,
         state=session.state,
         mission=build_mission_summary(content, session.mission.skill, ui_lang),
-        options=list(content.options),
+        options=list(content.option_names),
         role=schemas.MissionRole(
             role_key=role.key,
             name=role.name,

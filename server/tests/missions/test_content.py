@@ -6,7 +6,12 @@ from malmun.ai.scoring import score_evidence
 from malmun.core.content_files import CONTENT_DIRECTORY, read_content_file
 from malmun.core.vocabulary import GOALS, LEVELS
 from malmun.curriculum.content_loader import load_curriculum
-from malmun.missions.content import CheckedMissionContent, MissionFile, load_missions
+from malmun.missions.content import (
+    CheckedMissionContent,
+    MissionContent,
+    MissionFile,
+    load_missions,
+)
 from tests.support.content import build_mission
 
 MISSIONS = [
@@ -80,3 +85,20 @@ def test_a_mission_with_faulty_logic_is_refused(second_clue, expected_message):
 
     with pytest.raises(ValidationError, match=expected_message):
         CheckedMissionContent.model_validate(mission)
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_message"),
+    [({"options": {}}, "at least 3 items"), ({"option_names": ["Ritz"]}, "derived from options")],
+)
+def test_a_mission_with_invalid_options_is_refused(fields, expected_message):
+    with pytest.raises(ValidationError, match=expected_message):
+        CheckedMissionContent.model_validate(build_mission("hotel", "ask") | fields)
+
+
+def test_a_mission_that_was_stored_without_option_names_lists_its_options():
+    stored_content = build_mission("hotel", "ask")
+
+    mission = MissionContent.model_validate(stored_content)
+
+    assert mission.option_names == tuple(stored_content["options"])

@@ -21,6 +21,13 @@ async def test_partners_get_different_roles_and_one_offers(first, second):
     assert {event["isOfferer"] for event in events} == {True, False}
 
 
+async def test_the_options_have_the_order_of_the_content_file(first, second):
+    await match_players(first, second)
+
+    # `write_yaml` sorts keys alphabetically, and JSONB sorts them by length.
+    assert first.matched_event["session"]["options"] == ["City Hotel", "Harbour Inn", "Park Lodge"]
+
+
 async def test_a_learner_receives_nothing_private_of_the_partner(first, second):
     await match_players(first, second)
     profile = await second.learner.get("/me")
