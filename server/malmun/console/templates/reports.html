@@ -47,7 +47,7 @@
   <button class="danger" type="button" popovertarget="confirm-{{ report.id }}">Suspend <span>permanently</span></button>
   <div id="confirm-{{ report.id }}" class="card" popover role="dialog" aria-label="Suspend permanently?">
     <h2>Suspend permanently?</h2>
-    <p><strong>{{ report.reported.auth_subject }}</strong> will leave any call now and can never join a mission again.</p>
+    <p><strong>{{ report.reported.auth_subject }}</strong> will leave any call now and cannot join a mission unless a moderator lifts the suspension.</p>
     <div class="actions">
       <button type="button" popovertarget="confirm-{{ report.id }}" popovertargetaction="hide">Cancel</button>
       <button class="danger filled" name="decision" value="suspendPermanently">Yes, suspend</button>
