@@ -3,7 +3,7 @@ const { apiUrl } = require('../support/environment');
 const { expect } = require('../support/fixtures');
 const { interceptSocket, patchResponses } = require('../support/interception');
 const { scrollToElement } = require('../support/layout');
-const { startCall, test } = require('../support/missions');
+const { MISSION_DURATION_SECONDS, startCall, test } = require('../support/missions');
 
 test('call', async ({ advanceClock, capture, learner, page, partner, t }) => {
   await startCall(learner, partner);
@@ -39,6 +39,13 @@ test('call', async ({ advanceClock, capture, learner, page, partner, t }) => {
   await advanceClock(30);
   await expect(learner.getHeading('missions:aborted.partnerDropped.title')).toBeVisible();
   await capture('aborted-partnerDropped');
+});
+
+test('last minute', async ({ advanceClock, capture, learner, page, partner }) => {
+  await startCall(learner, partner);
+  await advanceClock(MISSION_DURATION_SECONDS - 55);
+  await expect(page.getByRole('timer')).toContainText(/^0:/);
+  await capture('last-minute');
 });
 
 test('connecting', async ({ capture, createLearner, learner, page }) => {

@@ -1,7 +1,7 @@
 const { randomUUID } = require('node:crypto');
 
 const { matchLearners } = require('../support/console');
-const { apiUrl } = require('../support/environment');
+const { apiUrl, timeZone } = require('../support/environment');
 const { expect } = require('../support/fixtures');
 const { patchResponses } = require('../support/interception');
 const { createLoopDriver } = require('../support/loop');
@@ -71,6 +71,26 @@ test('evidence', async ({ advanceClock, callApi, capture, learner, page, partner
   await page.reload();
   await expect(learner.getHeading('missions:result.failed')).toBeVisible();
   await capture('result-failed');
+});
+
+test('completed loop', async ({ advanceClock, capture, learner, page, partner }) => {
+  await startCall(learner, partner);
+  await advanceClock(MISSION_DURATION_SECONDS);
+  await expect(page.getByRole('radiogroup')).toBeVisible();
+  const { id } = await learner.getLatestSession();
+  const { evidence } = await learner.callApi('POST', `/missions/sessions/${id}/evidence/typed`, {
+    id: randomUUID(),
+    solvedClaim: true,
+    text: SOLVING_STATEMENT,
+  });
+  // The en-CA locale formats a date as YYYY-MM-DD.
+  const date = new Date().toLocaleDateString('en-CA', { timeZone });
+  const targetDay = { date, loopsCompleted: 3, isTargetMet: true };
+  const result = { ...evidence.result, isLoopCompleted: true, targetDay };
+  await patchResponses(page, SESSION_PATH, { evidence: { ...evidence, result } });
+  await page.goto(`/mission/${id}`);
+  await expect(learner.getText('missions:result.loopCompleted')).toBeVisible();
+  await capture('result-loop-completed');
 });
 
 test.describe('without the microphone', () => {

@@ -71,6 +71,18 @@ test('earlier calls', async ({ capture, learner, page }) => {
   await page.reload();
   await expect(learner.getHeading('missions:lobby.activeCall.title')).toBeVisible();
   await capture('lobby-active-call');
+  await learner.pressButton('missions:lobby.activeCall.end');
+  await expect(learner.getText('missions:leave.liveMessage')).toBeVisible();
+  await capture('lobby-end-call');
+});
+
+test('build without calling', async ({ capture, learner, page }) => {
+  await page.addInitScript(() => {
+    delete Navigator.prototype.mediaDevices;
+  });
+  await page.goto('/missions');
+  await expect(learner.getHeading('missions:restrictions.noCalls.title')).toBeVisible();
+  await capture('lobby-noCalls');
 });
 
 test('matching', async ({ advanceClock, capture, learner, page }) => {

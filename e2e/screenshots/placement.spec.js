@@ -83,6 +83,21 @@ test('retake without a voice or a microphone', async ({ page, t, uiLang, signIn,
   await capture('resume');
 });
 
+test('too-long answer', async ({ page, t, uiLang, signIn, capture }) => {
+  const language = LANGUAGES[uiLang];
+  const check = createPlacementDriver(page, t, language);
+  await openPlacement({ page, signIn }, language);
+  await check.pressButton('placement:intro.start');
+  for (let number = 1; number <= 4; number += 1) {
+    await check.waitForItem(number);
+    await check.pressButton('placement:unknown');
+  }
+  await check.waitForItem(5);
+  await check.answerField.fill(`${ANSWERS[language]} `.repeat(25));
+  await expect(check.getButton('placement:submit')).toBeDisabled();
+  await capture('writing-too-long');
+});
+
 test('request states', async ({ page, signIn, captureRequestStates }) => {
   await signIn({ isPlaced: false });
   await captureRequestStates('intro', '/placement', () => page.goto('/'));
