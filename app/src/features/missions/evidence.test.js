@@ -56,6 +56,16 @@ test.each([
   expect(screen.getByRole('button', { name: 'Send answer', disabled: isDisabled })).toBeVisible();
 });
 
+test('a recording has a time limit of 60 s', async () => {
+  await renderSession();
+  fireEvent.press(screen.getByRole('radio', { name: 'No, not this time' }));
+  await pressButton('Continue');
+
+  await pressButton('Start recording');
+
+  expect(screen.getByText('0:00 / 1:00')).toBeOnTheScreen();
+});
+
 test('evidence sent offline goes out by itself after a restart, with the same id', async () => {
   mockApi.onPost(TYPED_PATH).networkError();
   const { services } = await renderTypedDraft();

@@ -159,6 +159,14 @@ test('the last recording is deleted and the result stays until it is dismissed',
   expect(screen.getByText(/· B1$/)).toBeOnTheScreen();
 });
 
+test('a recording has a time limit of 30 s', async () => {
+  await openItem('speaking');
+
+  await pressButton('Start recording');
+
+  expect(screen.getByText('0:00 / 0:30')).toBeOnTheScreen();
+});
+
 test('a silent recording brings the recorder back', async () => {
   mockApi.onPost(`${ANSWERS_PATH}/spoken`).reply(422, { code: 'no_speech' });
   await openItem('speaking');

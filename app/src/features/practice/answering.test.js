@@ -47,6 +47,14 @@ test('a running recording re-renders only the waveform, the timer and its ring',
   expect(componentNames).toEqual(['Waveform', 'Text', 'ProgressRing']);
 });
 
+test('a recording has a time limit of 60 s', async () => {
+  await renderLoop(buildAttempt('say'));
+
+  await pressButton('Start recording');
+
+  expect(screen.getByText('0:00 / 1:00')).toBeOnTheScreen();
+});
+
 test('a device without the voice explains how to add one', async () => {
   Speech.getAvailableVoicesAsync.mockResolvedValueOnce([{ language: 'ko-KR' }]);
   await renderLoop(buildAttempt('say'));
