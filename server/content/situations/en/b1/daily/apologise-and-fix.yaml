@@ -48,7 +48,7 @@ situations:
         follow_up: Who's going to pay for it?
     model_answers:
       - I'm very sorry, but I scratched your car door while I was parking. It was completely my fault. I'll call my insurance company today, so it won't cost you anything.
-      - I've come to apologize. I parked too close and left a scratch on your door. Could you get it repaired and send me the bill? I'll pay for everything.
+      - I've come to apologize. I parked too close and left a scratch on your car door. Could you get it repaired and send me the bill? I'll pay for everything.
     translation:
       title: 이웃 차에 낸 흠집
       prompt: 주차하다가 이웃집 차 문을 긁었어요. 이 사실을 알리러 이웃집에 찾아갔어요. 사과하고, 어떻게 된 일인지 설명하고, 비용을 어떻게 처리할지 말하세요.

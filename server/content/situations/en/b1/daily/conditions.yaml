@@ -20,14 +20,14 @@ situations:
         follow_up: When can you tell me for sure?
     model_answers:
       - I'll come if my meeting ends by six. If it runs late, I can meet you for a drink afterward. I'll let you know by five on Friday.
-      - It depends on a meeting at work. I should be there unless it goes past six. Otherwise, let's get a beer after the show. I'll text you on Friday afternoon.
+      - It depends on a meeting at work. I should be there unless it goes past six. If it does, let's get a beer after the show. I'll text you on Friday afternoon.
     translation:
       title: 금요일에 갈 수 있을까
       prompt: 친구가 금요일 7시 콘서트에 가자고 해요. 회의가 6시까지 끝나야 갈 수 있고, 못 가면 공연 후에 한잔하러 만날 수 있어요. 조건과 차선책, 언제 알 수 있는지 말하세요.
       opening_line: 금요일 어떻게 할지 알려 줘. 갈 거야, 말 거야?
       model_answers:
         - 회의가 6시까지 끝나면 갈게. 늦어지면 공연 끝나고 한잔하러 만나면 되고. 금요일 5시까지는 알려 줄게.
-        - 회사 회의에 달렸어. 6시만 안 넘기면 갈 수 있을 거야. 안 되면 공연 끝나고 맥주 마시자. 금요일 오후에 문자 할게.
+        - 회사 회의에 달렸어. 6시만 안 넘기면 갈 수 있을 거야. 넘기면 공연 끝나고 맥주 마시자. 금요일 오후에 문자 할게.
 
   - id: en-b1-daily-babysitter-notes
     title: Notes for the babysitter
@@ -169,5 +169,5 @@ situations:
       prompt: 친구와 차를 타고 아름다운 농장 옆을 지나고 있어요. 그곳에 산다고 상상해 보세요. 매일 무엇을 할지, 도시 생활에서 무엇이 그리울지, 어떤 조건이면 정말 이사할지 말하세요.
       opening_line: 저 농가 좀 봐. 이런 데서 살 수 있겠어?
       model_answers:
-        - 여기 살면 채소를 직접 기르고 매일 아침 산책할 거야. 배달 음식은 그립겠지만. 재택근무를 할 수 있어야만 이사할 것 같아.
+        - 여기 살면 채소를 직접 기르고 매일 아침 산책할 거야. 배달 음식은 그립겠지만. 이사는 재택근무가 돼야 할 수 있을 것 같아.
         - 아마 닭을 키우고 하루 종일 텃밭에 있겠지. 그래도 친구들은 보고 싶을 거야. 근처에 좋은 병원이 없으면 이사는 안 할래.

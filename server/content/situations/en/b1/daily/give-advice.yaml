@@ -20,14 +20,14 @@ situations:
         follow_up: What should I do instead?
     model_answers:
       - You should stop drinking coffee after dinner. And if I were you, I'd leave my phone in another room. Why don't you read a book in bed instead?
-      - Try switching to decaf in the evening, and don't watch videos in bed, because the light keeps you awake. I really recommend taking a warm bath before bed.
+      - Try switching to decaf in the evening, and don't watch videos in bed, because the light keeps you awake. I really recommend taking a warm bath instead.
     translation:
       title: 또 새벽 세 시
       prompt: 친구가 잠을 못 자요. 알고 보니 저녁 식사 후에 커피를 마시고 침대에서 휴대폰으로 영상을 봐요. 두 습관에 대해 조언하고, 대신 긴장을 풀 수 있는 활동을 추천하세요.
       opening_line: 또 3시까지 못 잤어. 내가 뭘 잘못하고 있는 걸까?
       model_answers:
         - 저녁 먹고 커피 마시는 건 끊어야 해. 그리고 나라면 휴대폰은 다른 방에 두겠어. 대신 침대에서 책을 읽는 건 어때?
-        - 저녁엔 디카페인으로 바꿔 봐. 그리고 화면 불빛 때문에 잠이 안 오니까 침대에서 영상은 보지 마. 자기 전에 따뜻하게 목욕하는 걸 정말 추천해.
+        - 저녁엔 디카페인으로 바꿔 봐. 그리고 화면 불빛 때문에 잠이 안 오니까 침대에서 영상은 보지 마. 대신 따뜻한 물로 목욕해 봐. 정말 추천해.
 
   - id: en-b1-daily-new-in-town
     title: New here and a bit lonely
@@ -137,7 +137,7 @@ situations:
         follow_up: Any tips on Korean manners?
     model_answers:
       - You should bring a nice box of fruit and wear a shirt and jacket. At dinner, make sure you wait until her parents start eating. They'll love you!
-      - I'd recommend flowers for her mother, and remember to give them with both hands. Dress neatly and check your socks, because you'll have to take off your shoes.
+      - I'd recommend flowers for her mother, and remember to use both hands when you give them to her. Dress neatly and check your socks, because you'll have to take off your shoes.
     translation:
       title: 여자 친구 부모님께 첫인사
       prompt: 아일랜드인 친구가 한국인 여자 친구의 부모님 댁에 처음 인사하러 가요. 선물을 추천하고, 옷차림을 조언하고, 예절에 관한 팁을 하나 알려 주세요.
@@ -170,7 +170,7 @@ situations:
     translation:
       title: 은행에서 온 문자?
       prompt: 나이 드신 이웃이 문자를 보여 줘요. 계좌가 잠겼으니 링크를 눌러 비밀번호를 입력하라는 내용이에요. 하지 말아야 할 일과 그 이유, 안전하게 확인하는 방법을 조언하세요.
-      opening_line: 휴대폰 잘 알잖아요. 시키는 대로 해야 할까요?
+      opening_line: 휴대폰 잘 다루잖아요. 이 문자에서 시키는 대로 해야 할까요?
       model_answers:
         - 아니요, 그 링크는 누르시면 안 돼요. 은행은 절대 문자로 비밀번호를 묻지 않으니 사기일 거예요. 카드에 적힌 번호로 전화해 보세요.
         - 저라면 비밀번호는 입력하지 않겠어요. 누가 돈을 빼 가려는 거예요. 계좌가 걱정되시면 은행에 직접 가서 물어보시는 게 제일 좋아요.

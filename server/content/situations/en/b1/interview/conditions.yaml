@@ -76,15 +76,15 @@ situations:
         phrases: [not work|help, fail|otherwise, if not, still empty|quiet]
         follow_up: And if that didn't work?
     model_answers:
-      - If I got the job, I'd start by asking customers what they want. Then I'd offer an afternoon discount on coffee and cake. If that didn't work, I'd try small events.
-      - First, I'd look at other cafés in the neighborhood. I might add a dessert menu for students. If it was still quiet after a month, I'd start a delivery service.
+      - If I got the job, I'd start by asking customers what they want. Then I'd offer an afternoon discount on coffee and cake. If that didn't work, I'd try holding small events.
+      - First, I'd look at other cafés in the neighborhood. I might add a dessert menu for students. If it was still quiet after a month, I'd invite local book clubs to meet here.
     translation:
       title: 내일 바로 채용된다면
       prompt: 오후에 손님이 거의 없는 카페의 매니저에 지원했어요. 채용되면 먼저 무엇을 할지, 손님을 모으려고 무엇을 시도할지, 효과가 없으면 어떻게 할지 말하세요.
       opening_line: 채용됐다고 생각해 보세요. 이 빈 테이블을 어떻게 채우시겠어요?
       model_answers:
         - 채용된다면 먼저 손님들께 무엇을 원하는지 묻겠습니다. 그리고 오후에 커피와 케이크를 할인하겠어요. 효과가 없으면 작은 행사를 열어 보겠습니다.
-        - 먼저 동네 다른 카페들을 살펴보겠습니다. 학생들을 위한 디저트 메뉴를 추가할 수도 있고요. 한 달 뒤에도 한산하면 배달을 시작하겠어요.
+        - 먼저 동네 다른 카페들을 살펴보겠습니다. 학생들을 위한 디저트 메뉴를 추가할 수도 있고요. 한 달 뒤에도 한산하면 동네 독서 모임을 이곳으로 초대하겠어요.
 
   - id: en-b1-interview-tourist-missing
     transfer_of: en-b1-interview-two-deadlines

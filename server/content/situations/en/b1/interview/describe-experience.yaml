@@ -28,15 +28,15 @@ situations:
         phrases: [$lesson, double-check|checklist]
         follow_up: What do you do differently now?
     model_answers:
-      - In my last job, I sent an order to the wrong address. I called the customer, apologized and delivered it myself. Since then, I've double-checked every address.
-      - I once missed a deadline because I hadn't written it down. I told my professor right away and finished that night. It taught me to put everything in my calendar.
+      - In my last job, I sent an order to the wrong address. I called the customer, apologized and delivered the order myself. Since then, I've double-checked every address.
+      - I once missed a deadline because I hadn't written it down. I told my professor right away and finished the paper that night. It taught me to put everything in my calendar.
     translation:
       title: 실수에서 배운 것
       prompt: 면접관이 실수에 어떻게 대처하는지 알고 싶어 해요. 직장이나 학교에서 한 실수 하나와 수습한 방법, 그 뒤로 달라진 점을 말하세요.
       opening_line: 실수했던 경험을 말씀해 주세요.
       model_answers:
         - 전 직장에서 주문 상품을 엉뚱한 주소로 보낸 적이 있습니다. 고객에게 전화해 사과하고 직접 배달했어요. 그 뒤로는 주소를 늘 두 번 확인합니다.
-        - 적어 두지 않아서 마감을 놓친 적이 있습니다. 바로 교수님께 말씀드리고 그날 밤에 끝냈어요. 그 일로 모든 걸 달력에 적게 됐습니다.
+        - 적어 두지 않아서 마감을 놓친 적이 있습니다. 바로 교수님께 말씀드리고 그날 밤에 과제를 끝냈어요. 그 일로 모든 걸 달력에 적게 됐습니다.
 
   - id: en-b1-interview-cafe-social-media
     title: Your social media experience
@@ -172,11 +172,11 @@ situations:
         phrases: [budget|finance, manage|control|track money|cost|spending]
         follow_up: What did you learn from it?
     model_answers:
-      - Yes, I sold handmade candles online for two years. Shipping was so expensive that I had to close in the end. But I learned how to plan a budget carefully.
+      - Yes, I sold handmade candles online for two years. Shipping was so expensive that I had to close the shop in the end. But I learned how to plan a budget carefully.
       - I used to run a small candle shop. Customers loved it, but delivery costs ate up all my profits. It didn't last, but I've been very good at managing money ever since.
     translation:
       title: 문 닫은 쇼핑몰
-      prompt: 면접관이 내가 온라인 양초 가게를 운영했던 이력에 관심을 보여요. 배송비가 너무 들어 2년 만에 닫았지만 예산 관리에 능숙해졌어요. 어떤 사업이었는지, 왜 접었는지, 무엇을 얻었는지 말하세요.
+      prompt: 온라인 양초 가게를 운영했던 내 이력에 면접관이 관심을 보여요. 배송비가 너무 들어 2년 만에 닫았지만 예산 관리에 능숙해졌어요. 어떤 사업이었는지, 왜 접었는지, 무엇을 얻었는지 말하세요.
       opening_line: 직접 사업을 해 보셨네요? 어땠어요?
       model_answers:
         - 네, 2년간 수제 양초를 온라인으로 팔았습니다. 배송비가 너무 비싸서 결국 문을 닫아야 했어요. 하지만 예산을 꼼꼼히 짜는 법을 배웠습니다.

@@ -134,14 +134,14 @@ situations:
         phrases: [parent|family|mother|father]
         follow_up: And how should parents help at home?
     model_answers:
-      - I don't think seven-year-olds need homework, because they learn a lot by playing. It's more useful for parents to read with them for ten minutes every night.
+      - I don't think seven-year-olds need homework, because they learn a lot by playing. It's more useful for parents to read with their kids for ten minutes every night.
       - In my opinion, a little homework is useful, since it builds good study habits. Parents should check it and encourage their children, but they shouldn't give them the answers.
     translation:
       title: 어린아이에게 숙제를?
       prompt: 일곱 살 아이들을 가르치는 자리의 면접이에요. 교장이 그 나이 아이들에게 숙제를 내야 하는지 물어요. 의견과 이유, 부모가 어떤 역할을 해야 하는지 말하세요.
       opening_line: 숙제를 두고 선생님들 의견이 갈려요. 어느 쪽이세요?
       model_answers:
-        - 일곱 살은 놀면서 많이 배우니까 숙제는 필요 없다고 생각합니다. 부모님이 매일 밤 10분씩 함께 책을 읽어 주는 게 더 유익해요.
+        - 일곱 살은 놀면서 많이 배우니까 숙제는 필요 없다고 생각합니다. 부모님이 매일 밤 10분씩 아이와 함께 책을 읽는 게 더 유익해요.
         - 공부 습관을 길러 주니까 약간의 숙제는 도움이 된다고 생각합니다. 부모님은 확인하고 격려해 주시되 답을 알려 주셔서는 안 됩니다.
 
   - id: en-b1-interview-first-look-at-hotel

@@ -62,7 +62,7 @@ situations:
     icon: chatbox-ellipses
     register: polite
     partner: Writing tutor
-    prompt: Your tutor wrote "needs support" on your report. You guess that it means you need more examples. Check your guess, then politely ask which paragraph is the weakest and whether you can hand it in again.
+    prompt: Your tutor wrote "needs support" on your report. You guess that it means you need more examples. Check your guess, then politely ask which paragraph is the weakest and whether you can hand in the report again.
     opening_line: Come in. You wanted to talk about my comments?
     objectives:
       - label: { en: Check your guess, ko: 짐작 확인하기 }
@@ -73,17 +73,17 @@ situations:
         follow_up: Do you know where to start?
       - label: { en: Ask about handing it in again, ko: 다시 내도 되는지 묻기 }
         phrases: [resubmit|rewrite|revise, hand|submit|send|turn ... again|new|another]
-        follow_up: Were you hoping to rewrite it?
+        follow_up: Were you hoping to rewrite the report?
     model_answers:
-      - Yes. By "needs support," do you mean I should add more examples? Could you tell me which paragraph is the weakest? I was also wondering if I could hand it in again.
-      - If I understand correctly, I need more evidence. Is that right? I'd like to know which part I should fix first and whether you'd accept it if I rewrote it.
+      - Yes. By "needs support," do you mean I should add more examples? Could you tell me which paragraph is the weakest? I was also wondering if I could hand in the report again.
+      - If I understand correctly, I need more evidence. Is that right? I'd like to know which part I should fix first and whether you'd accept the report if I rewrote it.
     translation:
       title: 이 코멘트의 뜻은?
-      prompt: 튜터가 보고서에 "needs support"라고 적었어요. 예시가 더 필요하다는 뜻 같아요. 짐작이 맞는지 확인하고, 어느 문단이 가장 부족한지와 다시 제출해도 되는지 정중하게 물어보세요.
+      prompt: 튜터가 보고서에 "needs support"라고 적었어요. 예시가 더 필요하다는 뜻 같아요. 짐작이 맞는지 확인하고, 어느 문단이 가장 부족한지와 보고서를 다시 제출해도 되는지 정중하게 물어보세요.
       opening_line: 들어와요. 코멘트에 대해 이야기하고 싶다고요?
       model_answers:
-        - 네. "needs support"는 예시를 더 넣으라는 뜻인가요? 어느 문단이 가장 부족한지 알려 주시겠어요? 다시 제출해도 되는지도 궁금해요.
-        - 제가 맞게 이해했다면 근거가 더 필요한 거죠? 어느 부분부터 고쳐야 하는지, 다시 쓰면 받아 주시는지 알고 싶어요.
+        - 네. "needs support"는 예시를 더 넣으라는 뜻인가요? 어느 문단이 가장 부족한지 알려 주시겠어요? 보고서를 다시 제출해도 되는지도 궁금해요.
+        - 제가 맞게 이해했다면 근거가 더 필요한 거죠? 어느 부분부터 고쳐야 하는지, 보고서를 다시 쓰면 받아 주시는지 알고 싶어요.
 
   - id: en-b1-study-open-book-exam
     transfer_of: en-b1-study-essay-instructions
@@ -91,7 +91,7 @@ situations:
     icon: book
     register: polite
     partner: Teaching assistant
-    prompt: The teaching assistant says that the midterm is "open book". You think that you may bring your own notes as well as the textbook. Make sure, then ask politely which chapters it covers and how long it lasts.
+    prompt: The teaching assistant says that the midterm is "open book". You think that you may bring your own notes as well as the textbook. Make sure, then ask politely which chapters the exam covers and how long it lasts.
     opening_line: Good news, everyone. The midterm is open book.
     objectives:
       - label: { en: Check about notes, ko: 노트 지참 여부 확인하기 }
@@ -104,7 +104,7 @@ situations:
         phrases: [how long, much time, many minutes|hours]
         follow_up: You'll need to watch the time, though. Any other questions?
     model_answers:
-      - Does that mean we can bring our own notes, too? Could you tell us which chapters it covers? I'd also like to know how long the exam lasts.
+      - Does that mean we can bring our own notes, too? Could you tell us which chapters the exam covers? I'd also like to know how long it lasts.
       - Just to be sure, notes are allowed as well as the textbook, right? Do you know if chapter six is included, and how much time we'll have?
     translation:
       title: 오픈 북 시험

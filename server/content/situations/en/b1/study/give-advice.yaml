@@ -26,7 +26,7 @@ situations:
       prompt: 반 친구가 일요일마다 단어 100개를 외우는데 수요일이면 잊어버려요. 얼마나 자주 공부할지 조언하고, 방법이나 도구를 추천하고, 왜 효과가 있는지 설명하세요.
       opening_line: 일요일에 단어를 100개 외웠는데 벌써 다 잊어버렸어. 좋은 방법 없을까?
       model_answers:
-        - 한 번에 100개 말고 하루에 열 개씩 외워. 잊어버리기 직전에 단어를 다시 보여 주는 단어 카드 앱을 추천해.
+        - 한 번에 100개 말고 하루에 열 개씩 외워. 단어 카드 앱을 추천해. 잊어버리기 직전에 단어를 다시 보여 주거든.
         - 나라면 매일 아침 조금씩 하겠어. 단어마다 문장을 직접 써 봐. 자기 생활과 관련된 건 훨씬 기억하기 쉬워.
 
   - id: en-b1-study-presentation-nerves
@@ -135,14 +135,14 @@ situations:
         phrases: [breakfast|morning|early|alarm]
         follow_up: What should I do in the morning?
     model_answers:
-      - You shouldn't try to read everything. Just focus on your notes, and make sure you get six hours of sleep. In the morning, have breakfast and review them once more.
+      - You shouldn't try to read everything. Just focus on your notes, and make sure you get six hours of sleep. In the morning, have breakfast and review your notes once more.
       - I wouldn't do that if I were you. It's better to go through the chapter summaries and be in bed by midnight. Then get up early and test yourself.
     translation:
       title: 밤새우겠다는 친구
       prompt: 룸메이트가 내일 9시에 시험을 봐요. 에너지 음료를 마시며 밤새 교재를 다 읽겠대요. 무엇을 공부할지, 잠은 얼마나 잘지, 아침에 무엇을 할지 조언하세요.
       opening_line: 책 400쪽에 에너지 음료 여섯 캔. 할 수 있겠지?
       model_answers:
-        - 다 읽으려고 하지 마. 필기에만 집중하고 꼭 여섯 시간은 자. 아침엔 밥 먹고 한 번 더 훑어봐.
+        - 다 읽으려고 하지 마. 필기한 것만 집중해서 보고 꼭 여섯 시간은 자. 아침엔 밥 먹고 필기를 한 번 더 훑어봐.
         - 나라면 안 그래. 단원 요약을 훑어보고 자정 전에는 자는 게 나아. 그리고 일찍 일어나서 스스로 문제를 내 봐.
 
   - id: en-b1-study-wrong-major

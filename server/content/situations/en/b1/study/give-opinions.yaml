@@ -54,7 +54,7 @@ situations:
       prompt: 교수님이 기말시험과 조별 과제 중에 고르라고 하셨어요. 어느 쪽이 더 나은 평가 방법인지와 그 이유, 다른 쪽의 문제점을 말하세요.
       opening_line: 투표하기 전에 의견을 말해 볼 사람 있나요?
       model_answers:
-        - 배운 것을 실제로 써 볼 수 있어서 과제가 낫다고 생각해요. 시험은 그냥 외웠다가 일주일 뒤면 잊어버리잖아요.
+        - 배운 것을 실제로 활용해 볼 수 있어서 조별 과제가 낫다고 생각해요. 시험은 그냥 외웠다가 일주일 뒤면 잊어버리잖아요.
         - 각자 자기 점수를 받으니까 시험이 더 공정하다고 생각해요. 조별 과제는 한 사람이 다 하는 경우가 많은 게 문제예요.
 
   - id: en-b1-study-best-age-for-english
@@ -107,14 +107,14 @@ situations:
           - money|cost|budget|fee|expensive|afford|electricity|staff|volunteer
         follow_up: What about safety and cost?
     model_answers:
-      - I think it should stay open, because students with jobs can only study late at night. The university could save money by opening just one floor with a security guard.
+      - I think it should stay open, because some students with jobs can only study late at night. The university could save money by opening just one floor with a security guard.
       - I don't believe we need it open all night, since students should get some sleep. It would be better to spend the money on a late-night bus to get students home safely.
     translation:
       title: 24시간 도서관
       prompt: 학보사 기자가 도서관을 밤새 열어야 하는지 물어요. 내 생각과 이유, 안전이나 비용에 대해 학교가 무엇을 해야 할지 말하세요.
       opening_line: 한마디 해 주실래요? 도서관을 24시간 열어야 할까요?
       model_answers:
-        - 일하는 학생은 밤늦게만 공부할 수 있으니까 열어야 한다고 생각해요. 경비원을 두고 한 층만 열면 학교도 비용을 아낄 수 있어요.
+        - 일하느라 밤늦게만 공부할 수 있는 학생도 있으니까 열어야 한다고 생각해요. 경비원을 두고 한 층만 열면 학교도 비용을 아낄 수 있어요.
         - 학생도 잠은 자야 하니까 밤새 열 필요는 없다고 봐요. 그 돈은 안전한 심야 귀가 버스에 쓰는 게 나아요.
 
   - id: en-b1-study-online-or-classroom
@@ -137,14 +137,14 @@ situations:
         follow_up: What's the problem with the other option?
     model_answers:
       - For me, classroom lessons work better, because the teacher can look at my work and give feedback right away. At home, I find it really hard to concentrate.
-      - I think online is best for adults, since we can watch the recording again. Coming here after work takes an hour, and I often arrive late and tired.
+      - I think online is best for adults, since we can watch the recordings anytime. Coming here after work takes an hour, and I often arrive late and tired.
     translation:
       title: 다음 학기는 온라인?
       prompt: 저녁 디자인 강좌가 다음 학기에 온라인으로 바뀔 수도 있어요. 성인에게는 온라인과 대면 중 어느 쪽이 나은지, 그 이유와 다른 쪽의 단점을 담당자에게 말하세요.
       opening_line: 의견을 모으고 있어요. 온라인과 대면 중 어느 쪽이 나아요?
       model_answers:
         - 선생님이 작업을 보고 바로 피드백을 주실 수 있어서 저는 대면 수업이 나아요. 집에서는 집중하기가 정말 어렵더라고요.
-        - 녹화 영상을 다시 볼 수 있으니까 성인에게는 온라인이 제일 좋다고 생각해요. 퇴근하고 여기 오려면 한 시간이 걸려서 지친 채로 늦게 도착할 때가 많아요.
+        - 녹화 영상을 언제든 볼 수 있으니까 성인에게는 온라인이 제일 좋다고 생각해요. 퇴근하고 여기 오려면 한 시간이 걸려서 지친 채로 늦게 도착할 때가 많아요.
 
   - id: en-b1-study-money-and-happiness
     transfer_of: en-b1-study-best-age-for-english
@@ -171,7 +171,7 @@ situations:
       - I believe money helps a lot, since it takes away so many worries. When I lost my job last year, I couldn't enjoy anything, even time with my friends.
     translation:
       title: 돈으로 행복을 살 수 있을까
-      prompt: 회화 모임에서 돈이 사람을 행복하게 하는지 토론 중이고 내 차례예요. 생각과 이유를 말하고, 아는 사람이나 내가 겪은 일을 예로 들어 보세요.
+      prompt: 회화 모임에서 돈이 있으면 행복해지는지 토론 중이고 내 차례예요. 생각과 이유를 말하고, 아는 사람이나 내가 겪은 일을 예로 들어 보세요.
       opening_line: 아직 의견을 못 들었네요. 돈으로 행복을 살 수 있을까요?
       model_answers:
         - 돈이 있다고 행복해지는 건 아닌 것 같아요. 삶을 즐길 시간도 있어야 하니까요. 예를 들어 저희 삼촌은 부자인데 주말마다 일해서 가족을 못 봐요.

@@ -47,8 +47,8 @@ situations:
         phrases: [insurance|insured|coverage]
         follow_up: Any questions about the insurance?
     model_answers:
-      - Do you mean I have to fill the tank before I return it? Could you tell me where the nearest gas station is? I'd also like to know if insurance is included.
-      - Just to check, I bring it back with a full tank, right? Do you know if there's a gas station nearby? And may I ask whether the price includes insurance?
+      - Do you mean I have to fill the tank before I return the car? Could you tell me where the nearest gas station is? I'd also like to know if insurance is included.
+      - Just to check, I bring the car back with a full tank, right? Do you know if there's a gas station nearby? And may I ask whether the price includes insurance?
     translation:
       title: 가득 채워서 반납?
       prompt: 렌터카 직원이 "full to full"이라고 해요. 반납 전에 기름을 가득 채우라는 뜻 같아요. 맞게 이해했는지 확인하고, 가장 가까운 주유소가 어디인지와 보험이 포함인지 정중하게 물어보세요.

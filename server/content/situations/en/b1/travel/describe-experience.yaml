@@ -112,14 +112,14 @@ situations:
         follow_up: How do you feel about horses now?
     model_answers:
       - I've only ridden once, on Jeju Island. A dog scared my horse, and I fell off. I wasn't hurt, but I've been nervous around horses since then.
-      - Not much. Two years ago I was riding when a dog ran out, and the horse threw me off. I've been a bit afraid ever since, so I'd like a calm one.
+      - Not much. Two years ago I was riding when a dog ran out, and my horse threw me off. I've been a bit afraid ever since, so I'd like a calm horse.
     translation:
       title: 다시 말 위에
       prompt: 목장 가이드가 말을 골라 주고 있어요. 2년 전 제주에서 말을 탔는데, 개 때문에 말이 놀라는 바람에 떨어졌고 그 뒤로 겁이 나요. 경험과 그때 있었던 일, 그 영향을 설명하세요.
       opening_line: 승마는 얼마나 해 보셨어요?
       model_answers:
         - 제주도에서 딱 한 번 타 봤어요. 개 때문에 말이 놀라는 바람에 제가 떨어졌어요. 다치진 않았지만 그 뒤로 말 옆에 가면 긴장돼요.
-        - 많이는 안 타 봤어요. 2년 전에 말을 타다가 개가 뛰어나와서 말에서 떨어졌어요. 그 뒤로 좀 겁이 나서요. 순한 말로 부탁드려요.
+        - 많이는 안 타 봤어요. 2년 전에 말을 타는데 개가 뛰어나오는 바람에 말에서 떨어졌어요. 그 뒤로 좀 겁이 나서요. 순한 말로 부탁드려요.
 
   - id: en-b1-travel-snowed-in
     transfer_of: en-b1-travel-wrong-bus-story
@@ -174,7 +174,7 @@ situations:
       - I tried durian when I was in Malaysia. The smell was so strong that I had to hold my nose. I finished one piece, but I haven't touched it since.
     translation:
       title: 용기 내서 먹어 본 음식
-      prompt: 길거리 음식 투어에서 가이드가 특이한 음식에 대해 물어요. 처음 먹어 본 음식 이야기를 들려주세요. 어디서 먹었는지, 맛이나 냄새가 어땠는지, 그 뒤로 또 먹었는지 말하세요.
+      prompt: 길거리 음식 투어에서 가이드가 특이한 음식에 대해 물어요. 낯선 음식을 먹어 본 이야기를 들려주세요. 어디서 먹었는지, 맛이나 냄새가 어땠는지, 그 뒤로 또 먹었는지 말하세요.
       opening_line: 여행 가서 먹어 본 것 중에 제일 특이한 게 뭐예요?
       model_answers:
         - 태국 야시장에서 곤충 튀김을 먹어 봤어요. 긴장했는데 짭짤한 과자 맛이더라고요. 그 뒤로는 갈 때마다 먹어요.

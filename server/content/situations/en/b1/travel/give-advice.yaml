@@ -75,14 +75,14 @@ situations:
         phrases: [today|now|immediately|soon|quickly|hurry|tomorrow, right|straight away, before friday|flight]
         follow_up: Can it wait a day or two?
     model_answers:
-      - First, you should call the restaurant, because you might have left it there. If they don't have it, I suggest going to your embassy today. Getting a new one takes time.
+      - First, you should call the restaurant, because you might have left it there. If they don't have it, I suggest going to your embassy today. Getting a new passport takes time.
       - Try to stay calm. Why don't we go back to the restaurant together? If it isn't there, you'd better tell the police and the embassy right away.
     translation:
       title: 여권이 사라졌어요
       prompt: 같은 투어의 일행이 여권을 못 찾고 있어요. 식당에서 마지막으로 봤고 금요일에 귀국해요. 먼저 어디를 확인할지, 없으면 어디에 연락할지, 얼마나 서둘러야 할지 조언하세요.
       opening_line: 여권이 가방에 없어요! 어떡하면 좋죠?
       model_answers:
-        - 식당에 두고 왔을 수도 있으니 먼저 전화해 보세요. 거기 없으면 오늘 대사관에 가시는 게 좋겠어요. 새로 받으려면 시간이 걸려요.
+        - 두고 왔을 수도 있으니 먼저 식당에 전화해 보세요. 거기 없으면 오늘 대사관에 가시는 게 좋겠어요. 여권을 새로 받으려면 시간이 걸려요.
         - 일단 진정하세요. 같이 식당에 다시 가 볼까요? 거기 없으면 바로 경찰과 대사관에 알리는 게 좋아요.
 
   - id: en-b1-travel-korean-menu-help

@@ -51,14 +51,14 @@ situations:
         follow_up: So when will I get them?
     model_answers:
       - I'm really sorry for keeping you waiting. A customer had an urgent problem, and it took all morning. I'll finish the slides by three and bring them to you.
-      - Sorry, I should have told you. I was dealing with a customer all morning. Can I send them this afternoon? I can also stay late and help you practice.
+      - Sorry, I should have told you. I was dealing with a customer all morning. Can I send the slides this afternoon? I can also stay late and help you practice.
     translation:
       title: 아직 못 끝낸 슬라이드
       prompt: 동료에게 정오까지 슬라이드를 주기로 했는데 오전 내내 급한 고객 문제를 처리했어요. 동료는 내일 발표해요. 사과하고, 늦은 이유를 말하고, 언제까지 줄지 말하거나 다른 도움을 제안하세요.
       opening_line: 1시인데 아직 슬라이드를 못 받았어요.
       model_answers:
         - 기다리게 해서 정말 미안해요. 고객에게 급한 문제가 생겨서 오전이 다 갔어요. 3시까지 슬라이드를 끝내서 가져다줄게요.
-        - 미안해요, 미리 말했어야 했는데. 오전 내내 고객을 응대했어요. 오늘 오후에 보내도 될까요? 늦게까지 남아서 연습도 도와줄게요.
+        - 미안해요, 미리 말했어야 했는데. 오전 내내 고객을 응대했어요. 슬라이드는 오늘 오후에 보내도 될까요? 늦게까지 남아서 연습도 도와줄게요.
 
   - id: en-b1-work-lost-table-booking
     title: No table for the guests
@@ -136,14 +136,14 @@ situations:
         phrases: [tomorrow|reschedule|$weekday, your time|morning, another|new time|call, any time]
         follow_up: So when can we talk?
     model_answers:
-      - I'm so sorry for wasting your time. I got the time difference wrong and thought it was an hour later. Could we talk tomorrow at ten, your time?
+      - I'm so sorry for wasting your time. I got the time difference wrong and thought the call was an hour later. Could we talk tomorrow at ten, your time?
       - My apologies, that was completely my fault. I mixed up the time zones. Let's reschedule for any time that suits you, and I'll send the invitation right away.
     translation:
       title: 놓쳐 버린 화상 회의
       prompt: 시차를 잘못 계산해서 런던 동료와의 화상 회의를 놓쳤어요. 동료는 30분을 기다렸어요. 사과하고, 못 들어간 이유를 설명하고, 동료가 편한 시간으로 다시 잡자고 하세요.
       opening_line: 화상 회의에 들어가서 30분을 기다렸어요. 왜 안 들어오셨어요?
       model_answers:
-        - 시간을 뺏어서 정말 미안해요. 시차를 잘못 계산해서 한 시간 뒤인 줄 알았어요. 내일 그쪽 시간으로 10시에 이야기할 수 있을까요?
+        - 시간을 뺏어서 정말 미안해요. 시차를 잘못 계산해서 회의가 한 시간 뒤인 줄 알았어요. 내일 그쪽 시간으로 10시에 이야기할 수 있을까요?
         - 죄송해요, 전적으로 제 잘못이에요. 시간대를 헷갈렸어요. 편하신 시간으로 다시 잡아요. 초대 링크는 바로 보낼게요.
 
   - id: en-b1-work-someone-elses-lunch
@@ -166,11 +166,11 @@ situations:
         follow_up: So what am I going to eat?
     model_answers:
       - Oh no, I'm so sorry. I ate it! My container looks exactly the same, so I thought it was mine. Let me buy you lunch to make up for it.
-      - I feel terrible, but I just ate it. I have a blue container too, and I didn't check. You can have mine, or I'll order anything you like.
+      - I feel terrible, but I just ate it. I have a blue container too, and I didn't check. You can have my lunch, or I'll order anything you like.
     translation:
       title: 그거 내 샌드위치인데
       prompt: 사무실 냉장고에 있던 동료의 샌드위치를 방금 먹어 버렸어요. 내 것과 같은 통에 들어 있었거든요. 사과하고, 어떻게 된 일인지 설명하고, 대신 점심을 사 주겠다고 하세요.
       opening_line: 내 샌드위치 본 사람 있어요? 파란 통에 들어 있었는데.
       model_answers:
         - 어머, 정말 미안해요. 제가 먹었어요! 제 통이랑 똑같이 생겨서 제 건 줄 알았어요. 사과의 뜻으로 점심 살게요.
-        - 너무 미안해요. 제가 방금 먹어 버렸어요. 저도 파란 통이라 확인을 안 했어요. 제 걸 드셔도 되고, 아니면 드시고 싶은 걸 시켜 드릴게요.
+        - 너무 미안해요. 제가 방금 먹어 버렸어요. 저도 파란 통이라 확인을 안 했어요. 제 점심을 드셔도 되고, 아니면 드시고 싶은 걸 시켜 드릴게요.

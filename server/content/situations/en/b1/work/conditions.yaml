@@ -7,7 +7,7 @@ situations:
     register: polite
     partner: Client
     prompt: A client wants her order on Friday. That is possible only if some parts arrive by Wednesday; otherwise it will be Monday. Tell her what it depends on, what happens if the parts are late, and when you will update her.
-    opening_line: Can you promise that I'll have it on Friday?
+    opening_line: Can you promise that I'll have my order on Friday?
     objectives:
       - label: { en: Say what it depends on, ko: 조건 말하기 }
         phrases: [parts|component]
@@ -24,7 +24,7 @@ situations:
     translation:
       title: 부품에 달렸어요
       prompt: 고객이 금요일에 물건을 받고 싶어 해요. 부품이 수요일까지 와야 가능하고, 아니면 월요일이에요. 무엇에 달려 있는지, 부품이 늦으면 어떻게 되는지, 언제 다시 알려 줄지 말하세요.
-      opening_line: 금요일에 받을 수 있다고 약속해 주실 수 있어요?
+      opening_line: 주문한 물건을 금요일에 받을 수 있다고 약속해 주실 수 있어요?
       model_answers:
         - 지금 부품을 기다리고 있어요. 수요일까지 오면 금요일에 받으실 수 있어요. 안 오면 월요일이 되고요. 어느 쪽이든 수요일 오후에 전화드릴게요.
         - 기다리고 있는 부품에 달려 있어요. 부품만 늦지 않으면 금요일에 돼요. 늦으면 월요일까지 걸릴 수도 있어요. 수요일까지 알려 드릴게요.
@@ -63,7 +63,7 @@ situations:
     register: polite
     partner: Department head
     prompt: Your team might get an extra $5,000. The team's laptops are very slow, and nobody has had any training this year. Say what you would do if you got the money, how that would help, and what you would do if you only got half.
-    opening_line: Nothing is certain yet, but how would you spend it?
+    opening_line: Nothing is certain yet, but how would you spend the extra money?
     objectives:
       - label: { en: Say what you would do, ko: 무엇을 할지 말하기 }
         phrases: [laptop|computer|training|course]
@@ -75,14 +75,14 @@ situations:
         phrases: [half, less money, two thousand five hundred]
         follow_up: And what if you only got half?
     model_answers:
-      - If we got the money, I'd buy new laptops, because everyone could work much faster. If we only got half, I'd replace the two oldest ones first.
+      - If we got the money, I'd buy new laptops, so everyone could work much faster. If we only got half, I'd replace the two oldest ones first.
       - I'd pay for a training course for the team, because it would really improve our skills. With half the money, we might take an online course instead.
     translation:
       title: 5천 달러가 더 생긴다면
       prompt: 팀에 5천 달러가 추가로 배정될지도 몰라요. 노트북은 아주 느리고 올해 교육을 받은 사람도 없어요. 돈을 받으면 무엇을 할지, 어떤 도움이 될지, 절반만 받으면 어떻게 할지 말하세요.
-      opening_line: 아직 확정은 아닌데, 받으면 어디에 쓰겠어요?
+      opening_line: 아직 확정은 아닌데, 추가 예산을 받으면 어디에 쓰겠어요?
       model_answers:
-        - 그 돈을 받으면 새 노트북을 사겠어요. 다들 훨씬 빨리 일할 수 있으니까요. 절반만 받으면 가장 오래된 두 대부터 바꾸겠어요.
+        - 그 돈을 받으면 새 노트북을 사겠어요. 그러면 다들 훨씬 빨리 일할 수 있을 거예요. 절반만 받으면 가장 오래된 두 대부터 바꾸겠어요.
         - 팀원들이 교육을 받게 하겠어요. 실력이 많이 늘 테니까요. 절반이라면 대신 온라인 강의를 들을 수도 있겠죠.
 
   - id: en-b1-work-repair-estimate

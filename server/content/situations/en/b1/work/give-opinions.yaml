@@ -48,14 +48,14 @@ situations:
         follow_up: Would you change anything?
     model_answers:
       - I think the green one is better, because young customers like simple designs. I'd make the logo a bit bigger, though, so it's easy to see on the shelf.
-      - Personally, I prefer the gold box. Traditional styles are popular with people in their twenties right now, and it looks like a gift. Maybe you could add a picture of tea leaves.
+      - Personally, I prefer the gold box. Traditional styles are popular with people in their twenties right now, and this one looks like a gift. Maybe you could add a picture of tea leaves.
     translation:
       title: 초록 상자, 금색 상자
       prompt: 회사에서 20대를 겨냥한 티백 차를 출시해요. 디자이너가 심플한 초록 상자와 전통적인 금색 상자를 보여 줘요. 어느 쪽이 나은지 고객 입장에서 이유를 들어 말하고, 바꿀 점도 하나 제안하세요.
       opening_line: 너무 오래 봐서 모르겠어요. 어떻게 생각해요?
       model_answers:
         - 젊은 고객은 심플한 디자인을 좋아하니까 초록색이 낫다고 생각해요. 다만 진열대에서 잘 보이게 로고를 조금 키우겠어요.
-        - 개인적으로는 금색 상자가 좋아요. 요즘 20대 사이에서 전통적인 스타일이 인기고 선물처럼 보이거든요. 찻잎 그림을 넣어도 좋겠어요.
+        - 개인적으로는 금색 상자가 좋아요. 요즘 20대 사이에서 전통적인 스타일이 인기인 데다 이 상자는 선물처럼 보이거든요. 찻잎 그림을 넣어도 좋겠어요.
 
   - id: en-b1-work-team-dinner-survey
     title: Team dinner or team lunch
@@ -80,14 +80,14 @@ situations:
         follow_up: Who do you think it would affect the most?
     model_answers:
       - I think lunch is a great idea, because most of us are tired in the evening. It would especially help parents who have to pick up their children.
-      - To me, dinners are better, since it's hard to relax when you only have an hour. New employees would miss out the most, because that's when they get to know everyone.
+      - To me, dinners are better, since it's hard to relax when you only have an hour. New employees would miss out the most, because dinners help them get to know everyone.
     translation:
       title: 저녁 회식, 점심 회식
       prompt: 인사팀이 저녁 회식을 점심으로 옮길까 고민 중이에요. 어떻게 생각하는지와 그 이유를 말하고, 어떤 직원들에게 영향이 가장 클지도 말하세요.
       opening_line: 전 직원에게 의견을 묻고 있어요. 저녁 대신 점심 회식은 어떠세요?
       model_answers:
         - 저녁엔 대부분 피곤하니까 점심 회식이 아주 좋을 것 같아요. 아이를 데리러 가야 하는 부모들에게 특히 도움이 될 거예요.
-        - 한 시간밖에 없으면 편하게 즐기기 어려워서 저는 저녁이 나아요. 신입 직원들이 제일 아쉬울 거예요. 그때 사람들과 친해지니까요.
+        - 한 시간밖에 없으면 편하게 즐기기 어려워서 저는 저녁이 나아요. 신입 직원들이 제일 아쉬울 거예요. 저녁 회식 때 사람들과 친해지니까요.
 
   - id: en-b1-work-sunday-opening
     transfer_of: en-b1-work-monday-meeting
