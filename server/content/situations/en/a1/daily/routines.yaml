@@ -107,7 +107,7 @@ situations:
       prompt: 늘 피곤해서 병원에 갔어요. 몇 시에 자는지, 언제 커피를 마시는지 말하세요.
       opening_line: 늘 피곤하시다고요. 몇 시에 주무세요? 커피는 드시나요?
       model_answers:
-        - 1시에 자요. 저녁 먹고 커피를 마셔요.
+        - 새벽 1시에 자요. 저녁 먹고 커피를 마셔요.
         - 매일 오후에 커피를 마시고, 보통 자정에 자요.
 
   - id: en-a1-daily-supermarket-survey

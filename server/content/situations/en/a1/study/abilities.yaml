@@ -44,7 +44,7 @@ situations:
         follow_up: Can you see the board?
     model_answers:
       - I can hear you, but I can't see the board.
-      - Sorry, I can't read the board. I can hear you well.
+      - Sorry, I can't read the board. But I can hear you.
     translation:
       title: 맨 뒷자리에서
       prompt: 교실 맨 뒤에 앉아 있어요. 선생님 목소리는 크지만 칠판이 너무 멀어요. 소리가 들리는지, 칠판이 보이는지 말하세요.
@@ -69,14 +69,14 @@ situations:
         follow_up: Can you do both?
     model_answers:
       - I can draw the pictures, but I can't write well.
-      - I'm bad at drawing. I can write the words.
+      - I'm bad at drawing, but I can write the words.
     translation:
       title: 포스터 만들기
       prompt: 반 친구와 포스터를 만들어요. 한 명은 그림을 그리고 한 명은 글을 써요. 할 수 있는 것과 못하는 것을 말하세요.
       opening_line: 그림이랑 글이 필요해. 넌 뭘 할 수 있어?
       model_answers:
         - 그림은 그릴 수 있는데 글은 잘 못 써.
-        - 난 그림을 못 그려. 글은 쓸 수 있어.
+        - 난 그림은 못 그리지만 글은 쓸 수 있어.
 
   - id: en-a1-study-music-club
     transfer_of: en-a1-study-level-check
@@ -121,14 +121,14 @@ situations:
         follow_up: Can you use your microphone?
     model_answers:
       - Sorry, I can't use my camera, but I can talk.
-      - My camera is broken. I can use my microphone.
+      - My camera is broken, but I can use my microphone.
     translation:
       title: 고장 난 카메라
       prompt: 온라인 수업 중이에요. 오늘 카메라는 고장 났지만 마이크는 돼요. 선생님에게 무엇을 쓸 수 없는지 말하고, 말은 할 수 있다고 하세요.
       opening_line: 모두 카메라를 켜 주세요.
       model_answers:
         - 죄송해요, 카메라는 못 쓰지만 말은 할 수 있어요.
-        - 카메라가 고장 났어요. 마이크는 쓸 수 있어요.
+        - 카메라가 고장 났지만 마이크는 쓸 수 있어요.
 
   - id: en-a1-study-swim-lesson
     transfer_of: en-a1-study-poster-project

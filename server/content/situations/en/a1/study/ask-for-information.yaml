@@ -93,14 +93,14 @@ situations:
         follow_up: It's getting late. Do you know when we close?
     model_answers:
       - Yes. Where is the study room? When does the library close?
-      - What time do you close? And where can I study?
+      - Yes. What time do you close? And where can I study?
     translation:
       title: 도서관에서 늦게까지
       prompt: 늦게까지 공부하려고 해요. 사서에게 열람실이 어디인지, 도서관이 몇 시에 닫는지 물어보세요.
       opening_line: 안녕하세요. 처음 오셨어요?
       model_answers:
         - 네. 열람실이 어디예요? 도서관은 언제 닫아요?
-        - 몇 시에 닫나요? 그리고 어디서 공부할 수 있나요?
+        - 네. 몇 시에 닫나요? 그리고 어디서 공부할 수 있나요?
 
   - id: en-a1-study-print-homework
     transfer_of: en-a1-study-textbook

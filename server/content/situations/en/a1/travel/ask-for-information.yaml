@@ -145,7 +145,7 @@ situations:
         follow_up: You need a ticket to swim here.
     model_answers:
       - Oh, what time does the pool open? How much is it?
-      - When do you open? And what's the price for one person?
+      - When do you open? And how much is it for one person?
     translation:
       title: 더운 날의 수영
       prompt: 날이 더워요. 시립 수영장을 찾았는데 닫혀 있어요. 언제 여는지, 얼마인지 물어보세요.

@@ -41,14 +41,14 @@ situations:
         phrases: ["305", three oh|o|zero five, room $number]
         follow_up: Which room are you in?
     model_answers:
-      - Can I have two towels, please? I'm in room 305.
+      - Hi, can I have two towels, please? I'm in room 305.
       - Hello, this is room 305. I need some towels, please.
     translation:
       title: 방에 수건이 없어요
       prompt: 호텔 방에 수건이 없어요. 프런트에 전화해서 수건을 달라고 하세요. 방은 305호예요. 방 번호도 말하세요.
       opening_line: 프런트입니다. 무엇을 도와드릴까요?
       model_answers:
-        - 수건 두 장 주시겠어요? 305호예요.
+        - 안녕하세요, 수건 두 장 주시겠어요? 305호예요.
         - 여보세요, 305호인데요. 수건 좀 부탁드려요.
 
   - id: en-a1-travel-train-ticket

@@ -92,15 +92,15 @@ situations:
         phrases: [room b]
         follow_up: Which room is it?
     model_answers:
-      - Can we have three more chairs in Room B, please?
-      - I'm in Room B. Could you bring three chairs?
+      - Hi, can we have three more chairs in Room B, please?
+      - Hello, I'm in Room B. Could you bring three more chairs?
     translation:
       title: 의자가 모자라요
       prompt: 곧 회의가 시작돼요. B 회의실에 의자가 세 개 더 필요해요. 건물 관리자에게 전화해서 의자를 달라고 하고 어느 방인지 말하세요.
       opening_line: 시설팀입니다. 무엇을 도와드릴까요?
       model_answers:
-        - B 회의실에 의자 세 개 더 주시겠어요?
-        - B 회의실인데요. 의자 세 개 가져다주시겠어요?
+        - 안녕하세요, B 회의실에 의자 세 개 더 주시겠어요?
+        - 여보세요, B 회의실인데요. 의자 세 개 더 가져다주시겠어요?
 
   - id: en-a1-work-team-pizza
     transfer_of: en-a1-work-sales-report
@@ -145,11 +145,11 @@ situations:
         follow_up: Would you like something to drink?
     model_answers:
       - Could I have the Wi-Fi password and some water, please?
-      - I'd like a coffee, please. Can I get the password, too?
+      - I'd like a coffee, please. Can I get the Wi-Fi password, too?
     translation:
       title: 거래처 회의실에서
       prompt: 거래처 회의실에서 기다리고 있어요. 와이파이 비밀번호를 알려 달라고 하고 마실 것도 부탁하세요.
       opening_line: 그린 씨가 곧 오실 거예요. 필요한 게 있으세요?
       model_answers:
         - 와이파이 비밀번호하고 물 좀 부탁드려도 될까요?
-        - 커피 한 잔 부탁드려요. 비밀번호도 알 수 있을까요?
+        - 커피 한 잔 부탁드려요. 와이파이 비밀번호도 알 수 있을까요?

@@ -135,7 +135,7 @@ situations:
     register: casual
     partner: Coworker
     prompt: You bring your sister Mina to the office party. She is a nurse. Introduce her and say what she does.
-    opening_line: Hey, you're here! Who's with you?
+    opening_line: Hey, you're here! And who's this?
     objectives:
       - label: { en: Introduce your sister, ko: 여동생 소개하기 }
         phrases: [sister|mina]
@@ -149,7 +149,7 @@ situations:
     translation:
       title: 회사 파티에 데려온 손님
       prompt: 회사 파티에 여동생 미나를 데려왔어요. 미나는 간호사예요. 미나를 소개하고 직업을 말하세요.
-      opening_line: 왔네요! 같이 온 분은 누구예요?
+      opening_line: 왔네요! 이분은 누구세요?
       model_answers:
         - 제 여동생 미나예요. 간호사예요.
         - 제 여동생이에요! 이름은 미나고 병원에서 일해요.

@@ -81,7 +81,7 @@ situations:
       - I usually answer emails first. In the afternoon, I go to meetings.
     translation:
       title: 사무실에서의 하루
-      prompt: 인턴이 업무를 배우고 싶어 해요. 오전에는 이메일을 처리하고 오후에는 회의를 해요. 언제 무엇을 하는지 알려 주세요.
+      prompt: 인턴이 내 업무를 궁금해해요. 나는 오전에는 이메일을 처리하고 오후에는 회의를 해요. 언제 무엇을 하는지 알려 주세요.
       opening_line: 매일 어떤 일을 하세요?
       model_answers:
         - 오전에는 이메일을 확인해요. 점심을 먹고 나서는 회의를 해요.

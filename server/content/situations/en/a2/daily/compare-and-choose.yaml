@@ -76,7 +76,7 @@ situations:
         follow_up: So which ones should I buy?
     model_answers:
       - The silver shoes are prettier, but the black ones are more comfortable. I'd choose the black ones.
-      - Get the black pair. The silver ones look nicer, but the black ones are softer, and it's a long day.
+      - Get the black pair. The silver ones look nicer, but the black ones are softer, and it'll be a long day.
     translation:
       title: 결혼식에 신을 신발
       prompt: 친구가 결혼식에 신을 구두를 고르는데, 그날 종일 서 있어야 한대요. 검은 구두는 평범하지만 편하고, 은색 구두는 예쁘지만 발이 조금 아파요. 모양과 편안함을 비교하고 한 켤레를 골라 주세요.
@@ -149,7 +149,7 @@ situations:
     icon: paw
     register: casual
     partner: Your brother
-    prompt: Your brother works long hours and lives in a small apartment. He wants a cat or a dog. Compare how much care and how much space they need, and choose one for him.
+    prompt: Your brother works long hours and lives in a small apartment. He wants a cat or a dog. Compare how much care and how much space each pet needs, and choose one for him.
     opening_line: I love both. Which is better for me, a cat or a dog?
     objectives:
       - label: { en: Compare the care they need, ko: 손이 얼마나 가는지 비교하기 }

@@ -19,15 +19,15 @@ situations:
         phrases: [$repair, plumber|come]
         follow_up: Do you need someone to come and look at it?
     model_answers:
-      - The kitchen sink is leaking. It started two days ago. Could you come and fix it?
-      - I have a problem with the sink. The floor has been wet for two days. Can you send a plumber?
+      - Hi, it's Mina from apartment 3. The kitchen sink started leaking two days ago. Could you come and fix it?
+      - Hello, this is Jun in apartment 5. My sink has been leaking for two days. Can you send a plumber?
     translation:
       title: 싱크대 밑에 물이 새요
       prompt: 이틀 전부터 부엌 싱크대에서 물이 새요. 집주인에게 전화하세요. 무엇이 문제이고 언제부터인지 말한 뒤 고쳐 달라고 하세요.
       opening_line: 여보세요, 톰 해리스입니다.
       model_answers:
-        - 부엌 싱크대에서 물이 새요. 이틀 전부터 그래요. 와서 고쳐 주시겠어요?
-        - 싱크대에 문제가 있어요. 이틀째 바닥이 젖어 있어요. 배관공을 보내 주시겠어요?
+        - 안녕하세요, 3호에 사는 미나예요. 이틀 전부터 부엌 싱크대에서 물이 새요. 와서 고쳐 주시겠어요?
+        - 안녕하세요, 5호에 사는 준이에요. 이틀째 싱크대에서 물이 새고 있어요. 배관공을 보내 주시겠어요?
 
   - id: en-a2-daily-tight-sweater
     title: The sweater doesn't fit
@@ -76,14 +76,14 @@ situations:
         follow_up: Should I turn it off, or just turn it down?
     model_answers:
       - Yes. Sorry, but your music is too loud, and I can't sleep. Could you turn it down?
-      - Your music is a little loud, and I have to get up early. Can you lower the volume, please?
+      - Yes, hi. Your music is a little loud, and I have to get up early. Can you lower the volume, please?
     translation:
       title: 윗집 음악 소리
       prompt: 밤 11시인데 윗집 음악 소리 때문에 잠을 못 자요. 문을 두드리세요. 문제를 설명하고, 왜 곤란한지 말하고, 소리를 줄여 달라고 정중하게 부탁하세요.
       opening_line: 아, 안녕하세요. 아래층 사시죠?
       model_answers:
         - 네. 죄송하지만 음악 소리가 너무 커서 잠을 못 자겠어요. 소리 좀 줄여 주시겠어요?
-        - 음악 소리가 좀 큰데 제가 일찍 일어나야 해서요. 볼륨 좀 낮춰 주시겠어요?
+        - 네, 안녕하세요. 음악 소리가 좀 큰데 제가 일찍 일어나야 해서요. 볼륨 좀 낮춰 주시겠어요?
 
   - id: en-a2-daily-no-internet
     transfer_of: en-a2-daily-leaking-sink
@@ -170,4 +170,4 @@ situations:
       opening_line: 상자만 좀 내리고 있어요. 무슨 일이세요?
       model_answers:
         - 밴이 제 차 뒤에 있어서 나갈 수가 없어요. 딸을 데리러 가야 해요. 차 좀 빼 주시겠어요?
-        - 죄송한데 제 차를 막고 계세요. 딸이 학교에서 기다리고 있어서요. 좀 비켜 주시겠어요?
+        - 죄송한데 밴이 제 차를 막고 있어요. 딸이 학교에서 기다리고 있어서요. 좀 비켜 주시겠어요?

@@ -163,7 +163,7 @@ situations:
         follow_up: Which one will you accept?
     model_answers:
       - The hotel pays better, but the museum gives more vacation days. I'll take the museum job.
-      - I prefer the hotel job. It has fewer vacation days than the museum, but the salary is higher.
+      - I prefer the hotel job. It has fewer vacation days than the museum job, but the salary is higher.
     translation:
       title: 두 곳의 합격 통보
       prompt: 두 곳에 합격했어요. 호텔은 급여가 높고 휴가가 10일, 박물관은 급여가 더 낮고 휴가가 25일이에요. 상담사에게 급여와 휴가를 비교해 말하고 하나를 고르세요.

@@ -134,14 +134,14 @@ situations:
         follow_up: So when will you start with us?
     model_answers:
       - Thank you! I'll tell my boss tomorrow. I'm going to finish my project, and I'll start next month.
-      - I'm going to talk to my manager on Monday. I plan to complete my current project and join you in four weeks.
+      - Thank you! I'll talk to my manager on Monday. I plan to complete my project and join you in four weeks.
     translation:
       title: 지금 직장 정리하기
       prompt: 채용 담당자가 합격 전화를 했는데, 아직 직장에 다니고 있고 진행 중인 프로젝트가 하나 있어요. 상사에게 언제 말할지, 프로젝트는 어떻게 할지, 언제부터 출근할지 말하세요.
       opening_line: 합격하셨습니다. 언제부터 출근하실 수 있습니까?
       model_answers:
         - 감사합니다! 내일 상사에게 말하겠습니다. 프로젝트를 마무리하고 다음 달부터 출근하겠습니다.
-        - 월요일에 팀장님께 말씀드릴 겁니다. 지금 맡은 프로젝트를 끝내고 4주 뒤에 합류할 계획입니다.
+        - 감사합니다! 월요일에 팀장님께 말씀드리겠습니다. 맡은 프로젝트를 끝내고 4주 뒤에 합류할 계획입니다.
 
   - id: en-a2-interview-trial-lesson
     transfer_of: en-a2-interview-english-for-job

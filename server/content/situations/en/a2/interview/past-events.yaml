@@ -51,14 +51,14 @@ situations:
         phrases: [happy|smile|thanked|satisfied|pleased|glad|better, came back]
         follow_up: How did the customer feel after that?
     model_answers:
-      - A customer's coffee was cold. I said sorry and made a new one. She was happy in the end.
+      - Once, a customer's coffee was cold. I said sorry and made a new one. She was happy in the end.
       - Once, a man got a cold coffee. I gave him a fresh cup and a cookie, and he thanked me.
     translation:
       title: 식은 커피 이야기
       prompt: 예전에 카페에서 일할 때 손님이 식은 커피를 받은 적이 있고, 내가 해결했어요. 매니저에게 무엇이 문제였는지, 어떻게 했는지, 손님 반응이 어땠는지 이야기하세요.
       opening_line: 불만이 있는 손님을 응대했던 일을 말해 주세요.
       model_answers:
-        - 손님 커피가 식어 있었어요. 사과드리고 새로 만들어 드렸어요. 나중에는 만족하셨어요.
+        - 한번은 손님 커피가 식어 있었어요. 사과드리고 새로 만들어 드렸어요. 나중에는 만족하셨어요.
         - 한번은 남자 손님이 식은 커피를 받았어요. 새 커피와 쿠키를 드렸더니 고맙다고 하셨어요.
 
   - id: en-a2-interview-college-years
@@ -137,15 +137,15 @@ situations:
         phrases: [in the end, finally|finished|closed|thanked|tired|proud|happy|fine|satisfied|praised, went well]
         follow_up: How did the day end?
     model_answers:
-      - One Saturday, two coworkers were sick. I served all the customers alone. In the end, my boss thanked me.
-      - My coworkers got sick, so I did everything by myself. I was tired, but the day went well.
+      - One Saturday, two coworkers were sick. I served all the customers alone. At the end of the day, my boss thanked me.
+      - One day, my coworkers got sick, so I did everything by myself. I was tired, but the day went well.
     translation:
       title: 정말 바빴던 날
       prompt: 예전 직장에서 어느 토요일에 동료 두 명이 아파서 혼자 일해야 했어요. 면접관에게 무슨 일이 있었는지, 어떻게 했는지, 하루가 어떻게 끝났는지 말하세요.
       opening_line: 여기는 아주 바빠요. 일하면서 가장 힘들었던 날을 말해 주세요.
       model_answers:
-        - 어느 토요일에 동료 두 명이 아팠어요. 혼자서 손님을 다 응대했어요. 나중에 사장님이 고맙다고 하셨어요.
-        - 동료들이 아파서 모든 일을 혼자 했어요. 피곤했지만 하루를 잘 마쳤어요.
+        - 어느 토요일에 동료 두 명이 아팠어요. 혼자서 손님을 다 응대했어요. 일이 끝나고 사장님이 고맙다고 하셨어요.
+        - 하루는 동료들이 아파서 모든 일을 혼자 했어요. 피곤했지만 일은 잘 마쳤어요.
 
   - id: en-a2-interview-year-off
     transfer_of: en-a2-interview-college-years

@@ -35,7 +35,7 @@ situations:
     register: polite
     partner: Help desk assistant
     prompt: The school website does not accept your password, and your homework is due tonight. Go to the help desk. Explain the problem, say why it is urgent and ask for help.
-    opening_line: Student help desk. How can I help?
+    opening_line: Hi there. How can I help?
     objectives:
       - label: { en: Explain the problem, ko: 문제 설명하기 }
         phrases: [password|login|website|account, log|sign in|into|on]
@@ -52,7 +52,7 @@ situations:
     translation:
       title: 사이트에 로그인이 안 돼요
       prompt: 학교 사이트에서 비밀번호가 맞지 않는다고 나오는데 숙제 마감이 오늘 밤이에요. 지원 창구에 가서 문제를 설명하고, 왜 급한지 말하고, 도움을 청하세요.
-      opening_line: 학생 지원 창구입니다. 무엇을 도와드릴까요?
+      opening_line: 안녕하세요. 무엇을 도와드릴까요?
       model_answers:
         - 학교 사이트에 로그인이 안 되는데 숙제 마감이 오늘 밤이에요. 비밀번호를 초기화해 주시겠어요?
         - 비밀번호가 안 맞는데 오늘 밤에 숙제를 내야 해요. 좀 도와주시겠어요?
@@ -112,7 +112,7 @@ situations:
       opening_line: 안녕하세요. 새 시간표 때문에 오셨나요?
       model_answers:
         - 네, 문법과 회화 수업이 같은 시간이에요. 하나를 화요일로 옮겨 주시겠어요?
-        - 월요일 10시에 문법과 회화가 있어서 둘 다 들을 수가 없어요. 하나를 바꿀 수 있을까요?
+        - 월요일 10시에 문법과 회화가 있어서 둘 다 들을 수는 없어요. 하나를 바꿀 수 있을까요?
 
   - id: en-a2-study-projector-trouble
     transfer_of: en-a2-study-cannot-log-in
@@ -133,15 +133,15 @@ situations:
         phrases: [come, $repair]
         follow_up: Do you want me to come over?
     model_answers:
-      - The projector isn't working, and my presentation starts in ten minutes. Could you come and check it?
-      - Hi, I can't see my slides on the screen. I start in ten minutes. Can you come now, please?
+      - Hi, I'm in Room B. The projector isn't working, and my presentation starts in ten minutes. Could you come and check it?
+      - Hi, I can't see my slides on the screen. I start in ten minutes. Can you come to Room B, please?
     translation:
       title: 화면에 슬라이드가 안 떠요
       prompt: 10분 뒤에 발표인데 프로젝터에 아무것도 안 나와요. 기사에게 전화해서 문제를 설명하고, 언제 시작하는지 말하고, 와 달라고 하세요.
       opening_line: 기술 지원팀 케빈입니다.
       model_answers:
-        - 프로젝터가 안 되는데 10분 뒤에 발표가 시작돼요. 와서 봐 주시겠어요?
-        - 여보세요, 화면에 슬라이드가 안 보여요. 10분 뒤에 시작해요. 지금 와 주실 수 있나요?
+        - 여보세요, B 강의실인데요. 프로젝터가 안 되는데 10분 뒤에 발표가 시작돼요. 와서 봐 주시겠어요?
+        - 여보세요, 화면에 슬라이드가 안 보여요. 10분 뒤에 시작해요. B 강의실로 와 주실 수 있나요?
 
   - id: en-a2-study-missing-pages
     transfer_of: en-a2-study-stuck-on-math

@@ -166,7 +166,7 @@ situations:
         follow_up: Do I need to bring anything?
     model_answers:
       - Would you like to join our hiking club? We meet at the main gate on Saturday at nine. Bring some water!
-      - Why don't you come hiking with us on Saturday? Let's meet at the gate at nine. You should wear good shoes.
+      - Why don't you come hiking with us on Saturday? Let's meet at the gate at nine. You should wear comfortable shoes.
     translation:
       title: 등산 동아리에 와 봐
       prompt: 새로 온 학생이 주말에 할 일이 없대요. 우리 등산 동아리는 토요일 9시에 정문에서 모여요. 그 학생을 초대하세요. 모이는 시간과 장소를 말하고, 준비물이나 옷차림도 알려 주세요.

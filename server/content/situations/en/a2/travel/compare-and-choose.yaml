@@ -75,14 +75,14 @@ situations:
         phrases: [$choice & lake|mountain]
         follow_up: So which way will you go?
     model_answers:
-      - The lake trail is shorter and easier than the mountain trail, so I'll take that one.
+      - I'll take the lake trail. It's shorter and easier than the mountain trail.
       - I prefer the mountain trail. It's longer and harder, but I want some exercise.
     translation:
       title: 두 갈래 등산로
       prompt: 호수 길은 3킬로미터이고 평평해요. 산길은 10킬로미터이고 가팔라요. 길이와 난이도를 비교하고 공원 관리인에게 어느 길로 갈지 말하세요.
       opening_line: 지도 여기 있어요. 어느 길이 더 맞을 것 같아요?
       model_answers:
-        - 호수 길이 산길보다 짧고 쉬우니까 그 길로 갈게요.
+        - 호수 길로 갈게요. 산길보다 짧고 쉬우니까요.
         - 산길이 더 좋아요. 더 길고 힘들지만 운동을 좀 하고 싶거든요.
 
   - id: en-a2-travel-flight-home
@@ -133,14 +133,14 @@ situations:
         phrases: [$choice|buy & leather|cotton]
         follow_up: Which one can I wrap for you?
     model_answers:
-      - The cotton bag is lighter and cheaper than the leather one, so I'll buy it.
+      - I'll buy the cotton bag. It's lighter and cheaper than the leather one.
       - The leather bag is heavier and more expensive, but it looks nicer. I'll take it.
     translation:
       title: 가방이 하나 더 필요해요
       prompt: 기념품을 담을 가방이 하나 더 필요해요. 가죽 가방은 무겁고 70달러, 면 가방은 가볍고 25달러예요. 무게와 가격을 비교하고 어느 것을 살지 말하세요.
       opening_line: 둘 다 수제품이에요! 어느 게 더 마음에 드세요?
       model_answers:
-        - 면 가방이 가죽 가방보다 가볍고 싸니까 그걸 살게요.
+        - 면 가방을 살게요. 가죽 가방보다 가볍고 싸니까요.
         - 가죽 가방이 더 무겁고 비싸지만 더 멋있네요. 그걸로 할게요.
 
   - id: en-a2-travel-last-night-dinner

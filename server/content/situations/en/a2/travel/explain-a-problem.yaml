@@ -35,7 +35,7 @@ situations:
     register: polite
     partner: Baggage desk agent
     prompt: The other passengers have their bags, but your suitcase is not on the belt. Tell the agent the problem. Describe the suitcase and ask her to look for it.
-    opening_line: Baggage services. How can I help you?
+    opening_line: Hello. How can I help you?
     objectives:
       - label: { en: Explain the problem, ko: 문제 설명하기 }
         phrases: [suitcase|bag|luggage & not|missing|lost|never]
@@ -52,7 +52,7 @@ situations:
     translation:
       title: 내 여행 가방은 어디에?
       prompt: 다른 승객들은 모두 짐을 찾았는데 내 가방만 나오지 않았어요. 직원에게 문제를 말하세요. 가방의 생김새를 설명하고 찾아 달라고 하세요.
-      opening_line: 수하물 서비스입니다. 무엇을 도와드릴까요?
+      opening_line: 안녕하세요. 무엇을 도와드릴까요?
       model_answers:
         - 제 여행 가방을 못 찾겠어요. 크고 파란색이에요. 찾아봐 주시겠어요?
         - 제 가방이 안 나왔어요. 빨간 이름표가 달린 검은 가방이에요. 어디 있는지 확인해 주시겠어요?
@@ -104,15 +104,15 @@ situations:
         phrases: [$repair, come|send|tow]
         follow_up: Can you change the tire yourself, or do you need help?
     model_answers:
-      - My car has a flat tire. I'm at a gas station near the beach. Could you send someone?
-      - I have a problem with a tire, and I can't drive. I'm near the beach. Can you come and fix it?
+      - Hi, my rental car has a flat tire. I'm at a gas station near the beach. Could you send someone?
+      - Hello, I have a problem with a tire. I'm at a gas station near the beach. Can you come and fix it?
     translation:
       title: 펑크 난 타이어
       prompt: 렌터카 타이어에 펑크가 났어요. 지금 해변 근처 주유소에 있어요. 렌터카 회사에 전화해서 문제를 설명하고, 위치를 말하고, 도움을 청하세요.
       opening_line: 서니 렌터카 고객 센터입니다. 무엇을 도와드릴까요?
       model_answers:
-        - 차 타이어에 펑크가 났어요. 해변 근처 주유소에 있어요. 사람을 보내 주시겠어요?
-        - 타이어에 문제가 있어서 운전을 못 해요. 해변 근처에 있어요. 와서 고쳐 주시겠어요?
+        - 안녕하세요, 렌터카 타이어에 펑크가 났어요. 해변 근처 주유소에 있어요. 사람을 보내 주시겠어요?
+        - 여보세요, 타이어에 문제가 생겼어요. 해변 근처 주유소에 있어요. 와서 고쳐 주시겠어요?
 
   - id: en-a2-travel-lost-phone-museum
     transfer_of: en-a2-travel-suitcase-missing
@@ -162,12 +162,12 @@ situations:
         phrases: [change|switch|move|instead|monday|tuesday|tomorrow, another|different|earlier day|date]
         follow_up: Which day would be better?
     model_answers:
-      - My ticket is for Thursday, but I fly home on Wednesday. Could you change it to Tuesday?
-      - The date on my ticket is wrong. My flight is on Wednesday. Can I go on another day?
+      - Yes. My ticket is for Thursday, but I fly home on Wednesday. Could you change it to Tuesday?
+      - The date on my ticket is wrong. My flight home is on Wednesday. Can I go on another day?
     translation:
       title: 날짜가 잘못된 표
       prompt: 고래 투어 표에는 목요일이라고 적혀 있는데 수요일에 귀국해요. 투어 사무실에서 문제를 설명하세요. 왜 갈 수 없는지 말하고 다른 날로 바꿔 달라고 하세요.
       opening_line: 안녕하세요! 고래 투어 때문에 오셨나요?
       model_answers:
-        - 목요일 표인데 제가 수요일에 귀국해요. 화요일로 바꿔 주시겠어요?
-        - 표의 날짜가 잘못됐어요. 비행기가 수요일이거든요. 다른 날에 갈 수 있을까요?
+        - 네. 목요일 표인데 제가 수요일에 귀국해요. 화요일로 바꿔 주시겠어요?
+        - 표의 날짜가 잘못됐어요. 귀국 비행기가 수요일이거든요. 다른 날에 갈 수 있을까요?

@@ -104,14 +104,14 @@ situations:
         phrases: [$weather, sun]
         follow_up: How was the weather?
     model_answers:
-      - It was great! I swam every day and bought some coffee. The weather was warm and sunny.
-      - I went surfing for the first time, and I bought a shirt. It rained only once.
+      - It was great! I swam every day, and I bought some local coffee. The weather was warm and sunny.
+      - I went surfing for the first time, and I bought a shirt. It only rained once.
     translation:
       title: 하와이에서의 일주일
       prompt: 하와이에서의 일주일이 끝났어요. 공항 가는 길에 기사님이 물어봐요. 무엇을 했는지, 무엇을 샀는지, 날씨가 어땠는지 말하세요.
       opening_line: 벌써 돌아가세요? 휴가는 어땠어요?
       model_answers:
-        - 아주 좋았어요! 매일 수영을 했어요. 커피도 좀 샀고요. 날씨는 따뜻하고 맑았어요.
+        - 아주 좋았어요! 매일 수영을 했어요. 현지 커피도 좀 샀고요. 날씨는 따뜻하고 맑았어요.
         - 처음으로 서핑을 해 봤고 셔츠도 샀어요. 비는 한 번밖에 안 왔어요.
 
   - id: en-a2-travel-ski-clinic

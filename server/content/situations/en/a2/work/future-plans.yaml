@@ -133,7 +133,7 @@ situations:
         phrases: [two day, close ... $duration]
         follow_up: Will you be open during the move?
     model_answers:
-      - We're going to move next month to a building near Central Station. We'll be closed for two days.
+      - We're going to move to a building near Central Station next month. We'll be closed for two days.
       - We're moving next month. Our new office will be near the station, and we plan to close for two days.
     translation:
       title: 사무실 이전

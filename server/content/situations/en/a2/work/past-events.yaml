@@ -134,7 +134,7 @@ situations:
         follow_up: Was it any good?
     model_answers:
       - I went last Friday. We learned how to help someone with a burn. It was really useful.
-      - I took it on Friday and practiced CPR. The day was long, but the teacher was great.
+      - I took it on Friday and practiced CPR. It was a long day, but the teacher was great.
     translation:
       title: 교육을 다녀와서
       prompt: 지난 금요일에 회사 일로 응급 처치 교육을 받았어요. 다음은 팀원 차례예요. 언제 다녀왔는지, 배운 것 하나, 교육이 어땠는지 말하세요.
