@@ -64,7 +64,7 @@ situations:
       prompt: 여든둘인 장인어른은 운전에 자부심이 있지만 오늘 빨간불을 모르고 지나쳤고 차에는 새로 찌그러진 곳도 있어요. 스스로 다니고 싶으신 마음을 존중하고, 본 것을 말씀드리고, 자존심이 상하지 않으시게 우선 해 볼 일을 제안하세요.
       opening_line: 60년 무사고야. 그런데 자네, 오는 길에 통 말이 없더군.
       model_answers:
-        - 대단한 기록이고 직접 운전해서 다니시는 게 얼마나 중요한지 잘 아니까 말씀드리기가 어렵네요. 오늘 빨간불을 지나쳤는데 못 보신 것 같았어요. 안경 같은 단순한 문제일 수도 있어요. 제 마음 편하자고 그러는 건데 시력 검사를 예약해도 될까요?
+        - 대단한 기록이고 직접 운전해서 다니시는 게 아버님께 얼마나 중요한지 잘 아니까 말씀드리기가 어렵네요. 오늘 빨간불을 지나쳤는데 못 보신 것 같았어요. 안경 같은 단순한 문제일 수도 있어요. 제 마음 편하자고 그러는 건데 시력 검사를 예약해 드려도 될까요?
         - 아버님을 존경하고 직접 운전해 다니고 싶으신 마음도 잘 아니까 어떻게 말을 꺼낼지 고민하고 있었어요. 그런데 요즘 새로 찌그러진 곳이 몇 군데 보였고 아까 교차로에서는 조금 무서웠어요. 가만있다가 무슨 일이 생기면 저 자신을 용서 못 할 거예요. 운전 능력 검사를 한번 받아 보시면 어떨까요? 그때까지는 어디든 제가 모실게요.
 
   - id: en-c1-daily-letting-the-tutor-go
@@ -122,7 +122,7 @@ situations:
         follow_up: If I cut that joke, what do I put in instead?
     model_answers:
       - The ending is beautiful, and you actually had me tearing up. I just wonder how the ex-girlfriend part will land with the bride's parents sitting ten feet away. It's funny to us, but it might come across as a dig at the bride. What about the story of your disastrous camping trip instead?
-      - At the bachelor party, it absolutely would. To be honest, though, I think it could embarrass her family, and I'd hate for that to be what people remember, when the last part is so heartfelt. Could you swap it for something where you're the butt of the joke? You've got plenty of material.
+      - At the bachelor party, it absolutely would. To be honest, though, I think it could embarrass the bride's family, and I'd hate for that to be what people remember, when the last part is so heartfelt. Could you swap it for something where you're the butt of the joke? You've got plenty of material.
     translation:
       title: 그 축사는 좀
       prompt: 남동생이 가장 친한 친구의 결혼식 축사를 연습해요. 마무리는 감동적이지만 신랑의 옛 여자 친구들에 관한 긴 농담은 신부 가족을 몹시 민망하게 할 거예요. 좋은 점을 말하고, 농담에 대해 요령 있게 주의를 주고, 대신 넣을 것을 제안하세요.
@@ -177,7 +177,7 @@ situations:
     icon: color-palette
     register: polite
     partner: Elderly neighbor
-    prompt: As a favor, you took your elderly neighbor's treasured painting to an appraiser. She hoped that it would pay for her granddaughter's studies, but it is a reproduction worth about $200. Prepare her, tell her the truth, and offer some comfort or practical help.
+    prompt: As a favor, you took your elderly neighbor's treasured painting to an appraiser. She was hoping it would pay for her granddaughter's studies, but it is a reproduction worth about $200. Prepare her, tell her the truth, and offer some comfort or practical help.
     opening_line: My husband always said it would make our fortune. What did the man say?
     objectives:
       - label: { en: Prepare her, ko: 마음의 준비 돕기 }

@@ -50,7 +50,7 @@ situations:
     icon: leaf
     register: polite
     partner: Your neighbor Frank
-    prompt: Two neighbors are feuding. Frank wants Mrs. Alvarez's tree cut down because it shades his vegetables, and thinks that she refuses out of spite. You know that her late husband planted it. Help Frank see her side, restate what he really needs, and propose a solution.
+    prompt: Two neighbors are feuding. Frank wants Mrs. Alvarez's tree cut down because it shades his vegetables, and thinks she is refusing out of spite. You know that her late husband planted it. Help Frank see her side, restate what he really needs, and propose a solution.
     opening_line: She slammed the door on me. That woman just enjoys being difficult.
     objectives:
       - label: { en: Help him see her side, ko: 상대 입장 이해시키기 }
@@ -67,11 +67,11 @@ situations:
       - I can see how it looked, but I think there's been a misunderstanding. Her late husband planted that tree, so to her it's a living reminder of him, while all you really need is more sun on your tomatoes. Would you let me ask her about trimming just your side, with her there to supervise?
     translation:
       title: 담장 옆 나무
-      prompt: 두 이웃이 다투고 있어요. 프랭크는 채소밭에 그늘이 진다며 알바레스 부인의 나무를 베길 원하고, 부인이 심술로 거절한다고 생각해요. 그 나무는 부인의 남편이 생전에 심은 거예요. 프랭크에게 부인의 입장을 이해시키고, 정말 필요한 것을 짚고, 해결책을 제안하세요.
+      prompt: 두 이웃이 다투고 있어요. 프랭크는 채소밭에 그늘이 진다며 알바레스 씨의 나무를 베길 원하고, 알바레스 씨가 심술로 거절한다고 생각해요. 그 나무는 알바레스 씨의 남편이 생전에 심은 거예요. 프랭크에게 상대의 입장을 이해시키고, 프랭크에게 정말 필요한 것을 짚고, 해결책을 제안하세요.
       opening_line: 내 면전에서 문을 쾅 닫더라고요. 그 여자는 일부러 까다롭게 구는 거예요.
       model_answers:
         - 프랭크 씨 때문은 아닌 것 같아요. 그 나무는 남편분이 심은 거라 "베어 달라"는 말이 의도와 전혀 다르게 들렸을 거예요. 그리고 정말 필요한 건 그루터기가 아니라 햇빛이잖아요. 가지 몇 개만 쳐 주겠다고 하시면 대답이 달라질 것 같아요.
-        - 어떻게 보였을지 알지만 오해가 있는 것 같아요. 돌아가신 남편분이 심은 거라 부인에겐 추억이 깃든 나무거든요. 프랭크 씨는 토마토에 햇빛만 더 들면 되는 거고요. 부인이 지켜보는 데서 이쪽 가지만 다듬어도 될지 제가 여쭤봐도 될까요?
+        - 어떻게 보였을지 알지만 오해가 있는 것 같아요. 돌아가신 남편분이 심은 거라 알바레스 씨에겐 추억이 깃든 나무거든요. 프랭크 씨는 토마토에 햇빛만 더 들면 되는 거고요. 그분이 지켜보는 데서 이쪽 가지만 다듬어도 될지 제가 여쭤봐도 될까요?
 
   - id: en-c1-daily-text-taken-badly
     title: The text that landed badly
@@ -102,7 +102,7 @@ situations:
       - You have every right to be hurt, because it came across as though I doubted you. That wasn't my intention at all. I was simply amazed, and four words on a screen couldn't carry the tone. So let me try again. I'm so proud of you, and I plan to be your first customer.
     translation:
       title: 오해를 부른 문자
-      prompt: 친구가 변호사를 그만두고 빵집을 연다고 했을 때 회의 틈에 "와. 진심이야?"라고 문자를 보냈어요. 놀랍고 조금 부러웠던 건데 친구는 비웃음으로 읽었어요. 어떻게 읽혔을지 인정하고, 본뜻을 밝히고, 그때 해 줬어야 할 말을 전하세요.
+      prompt: 친구가 변호사를 그만두고 빵집을 연다고 했을 때 회의 틈에 "와. 정말 괜찮겠어?"라고 문자를 보냈어요. 놀랍고 조금 부러웠던 건데 친구는 비웃음으로 읽었어요. 어떻게 읽혔을지 인정하고, 본뜻을 밝히고, 그때 해 줬어야 할 말을 전하세요.
       opening_line: 부모님은 그러실 줄 알았어. 네가 그럴 줄은 몰랐지.
       model_answers:
         - 다시 읽어 보니 얼마나 차갑게 들렸을지 너무 잘 알겠어. 회의 사이에 급히 보낸 거고, 사실은 "다들 꿈만 꾸는 걸 네가 정말 하는 거야?"라는 뜻이었어. 오히려 부러웠지. 정말 용감하다고 생각하고 빵집 얘기 전부 듣고 싶어.
@@ -163,14 +163,14 @@ situations:
         follow_up: What do you want me to do about it?
     model_answers:
       - I don't think she's trying to patronize you. She dreads confrontation, so a note feels gentler to her, even though it has the opposite effect. And the real issue is timing, since you do your dishes at midnight and she cooks at six. What if you made sure the sink was clear by six, and she agreed to drop the notes?
-      - The notes would annoy me too, but they're her way of avoiding an argument. She's not saying you never clean up, only that she can't cook around a full sink. Neither of you is wrong. You're just on different schedules. Let's get a tub for your dirty dishes, and I'll ask her to knock on your door next time.
+      - The notes would annoy me too, but they're her way of avoiding an argument. She's not saying you never clean up, only that she can't cook around a full sink. Neither of you is wrong. You're just on different schedules. Let's get a tub for your dirty dishes, and I'll ask her to talk to you directly next time.
     translation:
       title: 설거지가 문제가 아니야
       prompt: 하우스메이트 라지가 엘레나의 설거지 쪽지에 화가 났어요. 엘레나는 대놓고 부딪치는 걸 피하는 편이고, 싱크대가 차 있으면 6시에 요리를 못 해요. 라지는 밤늦게 한꺼번에 설거지해요. 쪽지의 의도를 설명하고, 진짜 문제를 짚고, 합의를 이끌어 내세요.
       opening_line: 또 쪽지야! 난 늘 설거지한다고. 날 애 취급하잖아.
       model_answers:
         - 널 깔보려는 건 아닐 거야. 부딪치는 걸 무서워해서 쪽지가 더 부드럽다고 느끼는 거지. 효과는 정반대지만. 그리고 진짜 문제는 시간이야. 넌 자정에 설거지하고 걔는 6시에 요리하잖아. 넌 6시까지 싱크대만 비워 두고, 걔는 쪽지를 그만 쓰기로 하면 어때?
-        - 나라도 쪽지는 짜증 나겠지만 그건 걔가 말다툼을 피하는 방식이야. 네가 안 치운다는 게 아니라 싱크대가 차 있으면 요리를 못 한다는 것뿐이고. 누구도 잘못한 게 아니고 생활 시간이 다를 뿐이야. 네 그릇 담을 통을 하나 두자. 다음엔 네 방문을 두드리라고 내가 말할게.
+        - 나라도 쪽지는 짜증 나겠지만 그건 걔가 말다툼을 피하는 방식이야. 네가 안 치운다는 게 아니라 싱크대가 차 있으면 요리를 못 한다는 것뿐이고. 누구도 잘못한 게 아니고 생활 시간이 다를 뿐이야. 네 그릇 담을 통을 하나 두자. 다음엔 너한테 직접 얘기하라고 내가 말해 둘게.
 
   - id: en-c1-daily-grandmothers-comments
     transfer_of: en-c1-daily-text-taken-badly
@@ -201,5 +201,5 @@ situations:
       prompt: 한국인 어머니가 캐나다인 애인에게 피곤해 보이고 너무 말랐다며 접시에 음식을 계속 얹어 주셨어요. 애인은 지적받았다고 느껴 다음번에는 안 가고 싶어 해요. 그 마음에 공감하고, 어머니의 뜻을 설명하고, 각자 할 수 있는 일을 제안하세요.
       opening_line: 식사 내내 내 흠만 늘어놓으셨잖아. 날 정말 싫어하셔.
       model_answers:
-        - 캐나다에서는 지적으로 들릴 말이니까 그렇게 느낀 것도 이해해. 그런데 엄마 세대에겐 말랐다는 말이 애정 표현이고, 엄마는 가족으로 여기는 사람만 그렇게 챙기셔. 그런 말에 대해선 내가 엄마한테 얘기할게. 당신은 배부르면 음식을 조금 남겨 봐.
+        - 캐나다에서는 지적으로 들릴 말이니까 그렇게 느낀 것도 이해해. 그런데 엄마 세대에겐 말랐다는 말이 애정 표현이고, 엄마는 가족으로 여기는 사람만 그렇게 챙기셔. 그런 말씀은 좀 줄이시라고 내가 엄마한테 얘기할게. 당신은 배부르면 음식을 조금 남겨 봐.
         - 정말 불편했겠다. 미리 말해 줬어야 했는데. 뜻이 잘못 전해진 거야. 엄마 말은 "네가 걱정된다"였거든. 당신이 싫었다면 아주 깍듯하셨을 거야. 다음엔 그냥 음식이 맛있다고만 해. 그런 말이 영어로 어떻게 들리는지는 내가 엄마한테 설명할게.

@@ -31,7 +31,7 @@ situations:
       - Admittedly, people do take a step down as a stopgap. I turned down two management offers to be here, though, because hands-on work is what I enjoy. I've already done a job like yours, and that's precisely why I know I'm happier as an analyst. What you'd gain is someone who needs no supervision and can mentor junior staff.
     translation:
       title: 경력이 과하지 않나요?
-      prompt: 마흔 명 규모의 부서를 이끌다가 스스로 원해서 실무 분석가 자리에 지원했어요. 면접관은 지루해져 떠날 거라고 봐요. 우려가 타당함을 인정하고, 동기를 들어 반박하고, 풍부한 경력을 장점으로 내세우세요.
+      prompt: 마흔 명 규모의 부서를 이끌다가 스스로 원해서 실무 분석가 자리에 지원했어요. 면접관은 내가 금방 지루해져 떠날 거라고 봐요. 우려가 타당함을 인정하고, 동기를 들어 반박하고, 풍부한 경력을 장점으로 내세우세요.
       opening_line: 솔직히 제 자리를 맡으셔도 될 경력이네요. 6개월 안에 안 떠나신다는 보장이 있나요?
       model_answers:
         - 타당한 우려이고 서류만 보면 저도 같은 의문을 가질 겁니다. 하지만 더 큰 자리를 겪어 보니 매일 그리웠던 건 분석 그 자체였고, 그래서 일부러 이 자리를 택했습니다. 오히려 아직 올라가려는 사람보다 떠날 가능성이 낮고, 경영진이 뭘 원하는지 정확히 아는 분석가를 뽑으시는 셈입니다.
@@ -60,7 +60,7 @@ situations:
           - results|scores|digital|platform|workshop
         follow_up: What evidence do you have that you could do this job?
     model_answers:
-      - I won't deny that they know the industry better. But your product can be learned in weeks, whereas explaining hard things to a reluctant audience takes years, and I've done it daily for a decade. Last year, I trained eighty skeptical colleagues on a new grading system, and every one of them was using it within a month.
+      - I won't deny that they know the industry better. But your product can be learned in weeks, whereas learning to explain hard things to a reluctant audience takes years, and I've had a decade of daily practice. Last year, I trained eighty skeptical colleagues on a new grading system, and every one of them was using it within a month.
       - Granted, I'd have a learning curve. Even so, your customers aren't from tech either, and I still remember what it's like not to understand. That's exactly what makes teaching work. I've already completed your certification and built a sample lesson around the three points where I got stuck, if you'd like to see it.
     translation:
       title: 업계 경험이 없잖아요
@@ -187,12 +187,12 @@ situations:
           - reliable|committed|seasoned|organized|commitment
         follow_up: Why you, and not someone who never left?
     model_answers:
-      - A lot has changed, certainly, and I'd be worried too if I'd stood still. But I renewed my certification this spring, so I've studied the new rules more recently than most people who never left. Software takes a few weeks to learn, whereas the judgment to spot a wrong number takes years, and that hasn't gone anywhere.
+      - A lot has changed, certainly, and I'd be worried too if I'd stood still. But I renewed my certification this spring, so I've studied the new rules more recently than most people who never left. Software takes a few weeks to learn, whereas the judgment to spot a wrong number takes years to develop, and I haven't lost that.
       - It's true that things have changed, and I'll admit I may need a little time on your particular system. That said, being out of an office isn't the same as being out of practice. I moved a charity's accounts to the cloud single-handedly. You'd be getting ten years of experience from someone who's unusually motivated to use it.
     translation:
       title: 6년의 경력 공백
-      prompt: 6년간 아이를 키우고 회계 일로 복귀하려 해요. 올봄에 자격을 갱신했고 자선 단체의 장부를 맡아 왔어요. 면접관은 감이 떨어졌을까 걱정해요. 변화가 있었음을 인정하고, 그 짐작을 반박하고, 나를 뽑아야 할 이유를 말하세요.
+      prompt: 6년간 아이를 키우고 회계 일로 복귀하려 해요. 올봄에 자격을 갱신했고 자선 단체의 장부를 맡아 왔어요. 면접관은 내 감이 떨어졌을까 봐 걱정해요. 변화가 있었음을 인정하고, 그 짐작을 반박하고, 나를 뽑아야 할 이유를 말하세요.
       opening_line: 규정도 소프트웨어도 다 바뀌었어요. 그사이 뒤처지신 건 아닌가요?
       model_answers:
-        - 분명 많이 바뀌었고 제가 가만히 있었다면 저도 걱정했을 겁니다. 하지만 올봄에 자격을 갱신해서 계속 현직에 있던 웬만한 분들보다 새 규정을 더 최근에 공부했습니다. 소프트웨어는 몇 주면 배우지만 틀린 숫자를 알아보는 판단력은 기르는 데 몇 년이 걸리고, 그건 어디 가지 않았습니다.
+        - 분명 많이 바뀌었고 제가 가만히 있었다면 저도 걱정했을 겁니다. 하지만 올봄에 자격을 갱신해서 계속 현직에 있던 웬만한 분들보다 새 규정을 더 최근에 공부했습니다. 소프트웨어는 몇 주면 배우지만 틀린 숫자를 알아보는 판단력은 기르는 데 몇 년이 걸립니다. 저는 그 감을 잃지 않았습니다.
         - 많이 바뀐 건 사실이고 귀사 시스템에 적응하는 데 시간이 조금 필요할 수도 있습니다. 그렇지만 사무실을 떠나 있었다고 손을 놓은 건 아닙니다. 자선 단체의 회계를 혼자서 클라우드로 옮겼습니다. 10년 경력에 의욕까지 남다른 사람을 뽑으시는 셈입니다.

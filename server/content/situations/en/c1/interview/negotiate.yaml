@@ -54,14 +54,14 @@ situations:
         phrases: [trial|review|probation|revisit, first ... month|weeks, initially|onboarding|pilot|reassess]
         follow_up: What could you offer in return?
     model_answers:
-      - That's a reasonable worry. I do need two days at home, as I help care for my father, but I'm flexible about which ones, and I'd always come in for key meetings. I'd also be willing to be here full-time for the first two months, provided that we move to that pattern afterward.
+      - That's a reasonable worry. I do need two days at home, as I help care for my father, but I'm flexible about which ones, and I'd always come in for key meetings. I'd also be willing to be here full-time for the first two months, provided that I can start the remote days afterward.
       - I value that culture, but I need two remote days to look after my mother. Suppose we treated it as a three-month trial. In return, you could pick the days, and I'd come in for every team meeting. If you feel collaboration has suffered by the end of it, we can revisit the arrangement, with no argument from me.
     translation:
       title: 주 2일 재택 협상
       prompt: 입사 조건은 주 5일 출근이지만 부모님을 돌봐야 해서 이틀은 재택이 필요해요. 초기에는 매일 출근하고 시범 기간도 받아들일 수 있어요. 필요한 것을 밝히고, 팀워크에 대한 우려에 답하고, 양보안을 내세요.
-      opening_line: 재택근무를 문의하셨는데, 우리는 대면으로 일하는 팀이에요. 소통에서 소외되실까 봐 걱정돼요.
+      opening_line: 재택근무를 문의하셨는데, 우리는 대면으로 일하는 팀이에요. 팀 돌아가는 상황을 놓치실까 봐 걱정돼요.
       model_answers:
-        - 걱정하실 만합니다. 아버지를 돌봐야 해서 이틀은 재택이 꼭 필요하지만 요일은 조정할 수 있고 중요한 회의에는 항상 나오겠습니다. 이후 그 방식으로 전환한다는 조건이라면 처음 두 달은 매일 출근할 용의도 있습니다.
+        - 걱정하실 만합니다. 아버지를 돌봐야 해서 이틀은 재택이 꼭 필요하지만 요일은 조정할 수 있고 중요한 회의에는 항상 나오겠습니다. 나중에 재택을 시작할 수 있다면 처음 두 달은 매일 출근할 용의도 있습니다.
         - 저도 그런 문화가 좋지만 어머니를 돌봐야 해서 주 2일은 재택이 필요합니다. 석 달간 시범으로 해 보면 어떨까요? 대신 요일은 정해 주시는 대로 따르고 팀 회의에는 빠짐없이 나오겠습니다. 그 뒤에 협업에 지장이 있었다고 느끼시면 이의 없이 다시 논의하겠습니다.
 
   - id: en-c1-interview-start-in-two-weeks
@@ -84,7 +84,7 @@ situations:
           - remotely|advance|buyout|documentation|interim
         follow_up: Is there any way we could meet in the middle?
     model_answers:
-      - I'm eager to start, but leaving that soon means walking out on a project and forfeiting a five-thousand-dollar bonus. Six weeks would let me leave cleanly. If the date really is critical, I could wrap things up in four, provided that you covered what I'd lose with a signing bonus. Which would you prefer?
+      - I'm eager to start, but leaving that soon means walking out on a project and forfeiting a five-thousand-dollar bonus. Six weeks would let me leave cleanly. If the date really is critical, I could wrap things up in four, provided that you offered a signing bonus to cover what I'd lose. Which would you prefer?
       - I understand the urgency, but I'm in the middle of a project, and I doubt you'd want someone who drops things halfway through. Would you consider a start date six weeks from now? In return, I'd be happy to do my onboarding in the evenings and join your planning calls, so that I'm productive from the very first morning.
     translation:
       title: 2주 안에 출근하라면
@@ -122,7 +122,7 @@ situations:
       - I wouldn't be here if I didn't think so. Still, with a mortgage, a thirty percent cut is more than I can manage for long. What if you doubled the stake, and we agreed now that my salary steps up once revenue passes a million? That way, you only pay more when the company can afford it.
     translation:
       title: 연봉 대신 지분
-      prompt: 창업자가 현재보다 30퍼센트 낮은 연봉에 지분 0.5퍼센트를 제안해요. 제품에는 확신이 있지만 주택 대출이 있어요. 내 사정을 설명하고, 지분을 역제안하고, 연봉을 앞으로의 목표 달성과 연결하세요.
+      prompt: 창업자가 현재보다 30퍼센트 낮은 연봉에 지분 0.5퍼센트를 제안해요. 제품에는 확신이 있지만 주택 대출이 있어요. 내 사정을 설명하고, 원하는 지분율을 제시하고, 연봉을 앞으로의 목표 달성과 연결하세요.
       opening_line: 현금은 빠듯하지만 그 지분이 언젠가 큰돈이 될 수 있어요.
       model_answers:
         - 그럴 수 있다고 믿지만 대출금은 어쨌든 매달 나갑니다. 그만한 위험을 진다면 보상도 그에 맞아야죠. 지분을 1.5퍼센트로 올려 주시고 다음 투자 유치 후에 연봉을 시장 수준으로 맞춰 주신다면 지금 제안하신 연봉을 받아들일 용의가 있습니다.

@@ -92,7 +92,7 @@ situations:
       - Admittedly, the literature review would be thin. Then again, on an established topic I'd be the hundredth voice, whereas here even modest findings would be an original contribution. I already have access to five years of a publisher's draft translations, so give me a month to produce a sample chapter, and if it doesn't convince you, I'll switch.
     translation:
       title: 논문 주제로는 너무 위험하다?
-      prompt: 웹툰 번역으로 학위 논문을 쓰고 싶어요. 지도 교수는 선행 연구가 거의 없다며 검증된 주제를 권해요. 나는 이미 한 출판사의 자료를 쓸 수 있어요. 위험을 인정하고, 반론을 뒤집고, 실행 가능함을 보여 주세요.
+      prompt: 웹툰 번역으로 학위 논문을 쓰고 싶어요. 지도 교수는 선행 연구가 거의 없다며 검증된 주제를 권해요. 나는 이미 한 출판사의 자료를 쓸 수 있어요. 위험을 인정하고, 교수님의 반대 논리를 뒤집고, 실행 가능함을 보여 주세요.
       opening_line: 관련 연구가 거의 없어요. 모래 위에 집을 짓는 셈이에요.
       model_answers:
         - 위험이 더 크고, 무난한 주제가 심사를 통과하기 쉽다는 말씀은 맞습니다. 하지만 수백만 명이 이 번역을 읽는데 아무도 연구하지 않았으니 바로 그 공백 때문에 할 가치가 있습니다. 맨땅에서 시작하는 것도 아닙니다. 자막 연구의 틀을 빌릴 수 있고 한 출판사가 이미 자료를 열어 줬습니다.
@@ -169,7 +169,7 @@ situations:
     icon: wallet
     register: formal
     partner: Grant committee chair
-    prompt: You have asked for $6,000 to record Jeju's elderly women divers in person. The committee says that video calls would cost nothing. Few of the divers use the internet, and much of their vocabulary only comes up at work. Concede the cost, rebut the alternative, and convey the urgency.
+    prompt: You have asked for $6,000 to record Jeju's elderly women divers in person. The committee says that video calls would cost nothing. Few of the divers use the internet, and the diving vocabulary you are studying mostly comes up while they work. Concede the cost, rebut the alternative, and convey the urgency.
     opening_line: That sum would fund three other students. Why not use video calls?
     objectives:
       - label: { en: Concede the cost, ko: 비용 인정하기 }
@@ -195,11 +195,11 @@ situations:
         follow_up: Couldn't it wait until next year?
     model_answers:
       - It's a substantial sum, I agree, and for most projects video calls would do. But few of these women use the internet, and the vocabulary I'm after only surfaces on the shore, while they're working. Most are in their eighties, so while other studies can be postponed, this one may soon be impossible at any price.
-      - I recognize that you have hard choices to make, and calls would certainly be cheaper. Even so, they'd be a false economy, because few of the divers are online, and many of their words only come up at work. It has to be done in person, and soon. When this generation of divers is gone, those words will disappear too.
+      - I recognize that you have hard choices to make, and calls would certainly be cheaper. Even so, they'd be a false economy, because few of the divers are online, and many of the words they use only come up at work. It has to be done in person, and soon. When this generation of divers is gone, those words will disappear too.
     translation:
       title: 온라인으로 하면 안 되나요?
-      prompt: 제주의 고령 해녀들을 직접 만나 기록하려고 6,000달러를 신청했어요. 위원회는 화상 통화면 돈이 안 든다고 해요. 인터넷을 쓰는 해녀는 드물고 어휘 상당수는 일할 때만 나와요. 비용이 크다는 점을 인정하고, 대안을 반박하고, 시급함을 전하세요.
-      opening_line: 그 금액이면 다른 학생 셋을 지원합니다. 화상 통화로 하면 안 됩니까?
+      prompt: 제주의 고령 해녀들을 직접 만나 기록하려고 6,000달러를 신청했어요. 위원회는 화상 통화면 돈이 안 든다고 해요. 인터넷을 쓰는 해녀는 드물고, 기록하려는 어휘는 주로 물질할 때 쓰는 말이에요. 비용이 크다는 점을 인정하고, 대안을 반박하고, 시급함을 전하세요.
+      opening_line: 그 금액이면 다른 학생 세 명을 지원할 수 있습니다. 화상 통화로 하면 안 됩니까?
       model_answers:
         - 상당한 금액이라는 데 동의하고 대부분의 연구라면 화상 통화로 충분할 겁니다. 하지만 이분들 중 인터넷을 쓰는 분은 드물고, 제가 찾는 어휘는 바닷가에서 일하실 때만 나옵니다. 대부분 80대이셔서, 다른 연구는 미룰 수 있어도 이 연구는 머지않아 얼마를 들여도 불가능해질 수 있습니다.
         - 어려운 선택을 하셔야 한다는 것도, 통화가 더 싸다는 것도 압니다. 그렇더라도 아끼려다 더 큰 것을 잃게 됩니다. 인터넷을 쓰는 해녀가 드물고, 일할 때만 나오는 말이 많으니까요. 직접 만나서, 그것도 하루빨리 해야 합니다. 이 세대의 해녀들이 떠나면 그 말들도 함께 사라집니다.

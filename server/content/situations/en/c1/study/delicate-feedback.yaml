@@ -125,7 +125,7 @@ situations:
       - This is a bit awkward, and please don't take it the wrong way. Some of the wording seems to have come straight from your source. I don't think for a second that you meant it, but the professor would have to treat it as plagiarism. Since we've got a spare day, let's put it in our own words and add the citation.
     translation:
       title: 원문과 너무 닮은 글
-      prompt: 공동 보고서에서 조원이 쓴 부분의 세 문단이 출처 표시 없이 논문을 거의 그대로 옮겼어요. 부정이라기보다 부주의 같지만 모두 낙제할 수 있어요. 몰아세우지 않고 문제를 꺼내고, 어떤 불이익이 따르는지 설명하고, 해결책을 제안하세요.
+      prompt: 공동 보고서에서 조원이 쓴 부분의 세 문단이 출처 표시 없이 논문을 거의 그대로 옮겼어요. 부정행위라기보다 부주의 같지만 모두 낙제할 수 있어요. 몰아세우지 않고 문제를 꺼내고, 어떤 불이익이 따르는지 설명하고, 해결책을 제안하세요.
       opening_line: 내 부분 끝났어, 하루 일찍! 제출해도 되지?
       model_answers:
         - 거의 다 됐어, 빨리 해 줘서 고마워. 그런데 세 문단이 원래 논문이랑 아주 비슷하더라. 아마 메모가 초안에 섞여 들어갔을 거야. 나도 그런 적 있어. 그래도 검사 프로그램에 걸리면 우리 다 낙제할 수 있어. 오늘 밤에 바꿔 쓰고 출처를 달아 줄래?
@@ -179,7 +179,7 @@ situations:
     icon: speedometer
     register: formal
     partner: New lecturer
-    prompt: An enthusiastic new lecturer asks you privately how her course is going. She clearly loves the subject, but she skips steps so quickly that most of the class is lost and too embarrassed to say so. Tell her what students value, reveal the problem tactfully, and suggest an adjustment.
+    prompt: An enthusiastic new lecturer asks you privately how her course is going. She clearly loves the subject, but she skips steps and moves so quickly that most of the class is lost and too embarrassed to say so. Tell her what students value, reveal the problem tactfully, and suggest an adjustment.
     opening_line: Nobody ever asks questions, so I assume it's all clear. Should I speed up?
     objectives:
       - label: { en: Say what students value, ko: 좋아하는 점 전하기 }
@@ -200,7 +200,7 @@ situations:
       - I'm glad you asked, because everyone appreciates how much you care about the subject. To be honest, I'd go the other way. My sense is that many people are too lost to know what to ask. I wonder whether an anonymous poll halfway through each class would give you a truer picture.
     translation:
       title: 아무도 못 따라가는 강의
-      prompt: 열정적인 신임 강사가 수업이 어떤지 따로 물어요. 과목에 대한 애정은 분명하지만 단계를 너무 빨리 건너뛰어 대부분 따라가지 못하고 창피해서 말도 못 해요. 학생들이 좋아하는 점을 전하고, 문제를 요령 있게 알리고, 조정 방법을 제안하세요.
+      prompt: 열정적인 신임 강사가 수업이 어떤지 나에게 따로 물어요. 과목에 대한 애정은 분명하지만 설명 단계를 건너뛰며 너무 빨리 나가서 학생 대부분이 따라가지 못하고 창피해서 말도 못 해요. 학생들이 좋아하는 점을 전하고, 문제를 요령 있게 알리고, 조정 방법을 제안하세요.
       opening_line: 아무도 질문을 안 하니 다 이해한 것 같은데, 속도를 올릴까요?
       model_answers:
         - 선생님의 열정 덕분에 다들 계속 나옵니다. 진심입니다. 다만 질문이 없다고 다 이해한 건 아닌 것 같습니다. 꽤 많은 학생이 따라가기 벅찬데 창피해서 말을 못 하고 있어요. 선생님께는 당연해 보이는 단계까지 포함해 예제 하나를 끝까지 풀어 주시면 도움이 될 것 같습니다.

@@ -58,7 +58,7 @@ situations:
     translation:
       title: 이 편지는 누가 썼을까
       prompt: 기록 보관소에서 유명 시인이 썼을지도 모를 서명 없는 편지를 찾았어요. 필체와 날짜는 맞지만 시인이 갔다는 기록이 없는 도시가 나와요. 지도 교수에게 근거가 얼마나 확실한지, 반대 증거는 무엇인지, 무엇으로 확증할 수 있을지 말하세요.
-      opening_line: 정말 그 시인의 것이라면 논문 하나가 나와요. 맞나요?
+      opening_line: 정말 그 시인의 편지라면 그것만으로 학위 논문이 돼요. 그 시인이 쓴 게 맞나요?
       model_answers:
         - 그럴 가능성이 충분하지만 아직 주장하기는 망설여집니다. 필체는 일치하는 듯하고 날짜도 알려진 사실과 맞습니다. 반면 제가 아는 한 시인이 간 적 없는 도시가 언급돼 있어요. 글로 발표하기 전에 전문가의 감정을 받고 싶습니다.
         - 종합하면 맞을 가능성이 더 높다고 보지만 대부분 정황 증거입니다. 그 세대는 필체가 아주 비슷한 편이었고, 기록에 없는 여행이 언급된 점이 다소 마음에 걸립니다. 여동생의 일기에 그 여정이 나온다면 훨씬 확신할 수 있을 겁니다.
@@ -87,7 +87,7 @@ situations:
       - Not necessarily. By and large, job losses appear to be limited, at least for the sort of increases that have been tried. Much seems to hinge on how high the wage is relative to local pay. Economists still argue about it, so be wary of any source that presents the matter as settled.
     translation:
       title: 예, 아니요로 답한다면
-      prompt: 나는 경제학 조교예요. 학생이 최저 임금을 올리면 일자리가 사라지는지 물어요. 연구들은 대체로 완만한 인상의 영향이 작다고 보지만 지역과 업종에 따라 달라요. 근거를 요약하고, 무엇에 달렸는지 말하고, 과장하지 않도록 주의를 주세요.
+      prompt: 나는 경제학 조교예요. 학생이 최저 임금을 올리면 일자리가 사라지는지 물어요. 연구들은 대체로 완만한 인상의 영향이 작다고 보지만 지역과 업종에 따라 달라요. 연구 결과를 요약하고, 결과가 무엇에 따라 달라지는지 말하고, 과장하지 않도록 주의를 주세요.
       opening_line: 에세이 때문에 그것만 알면 돼요. 최저 임금을 올리면 일자리가 사라져요, 안 사라져요?
       model_answers:
         - 아쉽지만 솔직한 답은 경우에 따라 다르다는 거예요. 대부분의 연구는 완만한 인상이 고용에 미치는 영향은 크지 않다고 보지만, 큰 폭의 인상은 특히 가난한 지역이나 마진이 낮은 업종에서 더 해로울 수 있어요. 그러니 에세이에서는 "증명한다" 같은 말은 피하고 어떤 조건인지 명시하세요.
@@ -155,7 +155,7 @@ situations:
       - "\"Never\" is perhaps too strong, but the text arguably invites us to see it as a fantasy. No one acknowledges the son, and every clock in the house has stopped. Of course, those details could simply reflect how absorbed she is, and since the author stayed silent, I'd offer it as one possibility among several."
     translation:
       title: 결말의 의미
-      prompt: 세미나에서 소설의 화자가 아들과의 마지막 재회를 상상했을 뿐이라고 주장해요. 그 장면에서 시계가 멈춰 있고 아무도 아들에게 말을 걸지 않지만 작가가 확인해 준 적은 없어요. 해석을 제시하고, 근거를 대고, 다른 해석의 여지를 두세요.
+      prompt: 세미나에서 나는 소설 속 아들과의 마지막 재회가 화자의 상상일 뿐이라고 주장해요. 그 장면에서 시계가 멈춰 있고 아무도 아들에게 말을 걸지 않지만 작가가 확인해 준 적은 없어요. 해석을 제시하고, 근거를 대고, 다른 해석의 여지를 두세요.
       opening_line: 대담한 해석이군요. 재회가 아예 없었다는 말인가요?
       model_answers:
         - 그 일이 화자의 상상 속에서만 일어났을 수도 있다는 겁니다. 멈춘 시계는 그 장면을 일상의 시간에서 떼어 놓는 듯하고, 아무도 아들에게 말을 걸지 않는 점도 눈에 띕니다. 다만 결정적이라고 주장하지는 않겠습니다. 문자 그대로 읽는 것도 충분히 타당하고 모호함 자체가 핵심일 수도 있습니다.

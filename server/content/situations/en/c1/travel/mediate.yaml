@@ -31,7 +31,7 @@ situations:
       prompt: 함께 여행 중인 두 친구가 말을 안 해요. 노라는 몇 주 동안 일정을 짰는데 인정받지 못한다고 느끼고, 테오는 "극기 훈련"이라고 했지만 그저 지쳤을 뿐이에요. 노라에게 그 말의 속뜻과 둘 다 원하는 것을 짚어 주고 내일 계획을 제안하세요.
       opening_line: 극기 훈련이래! 좋아. 남은 일정은 자기가 짜라고 해.
       model_answers:
-        - 말을 잘못하긴 했지만 네 계획을 비꼬려던 건 아닐 거야. 지쳤는데 못 따라가겠다고 인정하기엔 자존심이 센 거지. 너희 둘 다 이번 여행이 기억에 남길 바라잖아. 오전엔 네 일정대로 하고 오후는 비워 두면 어때?
+        - 말을 잘못하긴 했지만 네 계획을 비꼬려던 건 아닐 거야. 지쳤는데 자존심 때문에 못 따라가겠다는 말을 못 하는 거지. 너희 둘 다 이번 여행이 기억에 남길 바라잖아. 오전엔 네 일정대로 하고 오후는 비워 두면 어때?
         - 그렇게 공을 들였으니 속상한 게 당연해. 그런데 나한텐 네 계획이 싫다기보다 자기가 너무 피곤하다는 말로 들렸어. 우리 다 같이 즐겁게 지내려고 온 거잖아. 내일 걔는 늦잠 자게 두고 박물관은 우리끼리 갔다가 점심때 만나면 어때?
 
   - id: en-c1-travel-father-and-the-waiter
@@ -55,14 +55,14 @@ situations:
         follow_up: I see. Will there be anything else before I close out the check?
     model_answers:
       - Not at all, and I think something's been lost in translation. In Korea, calling out to a server is perfectly polite, and tipping doesn't exist, so he had no idea how it came across. He's actually been praising you all evening. Please let me add the tip that you've more than earned.
-      - I can see why you'd think so, but it's purely a misunderstanding. Back home, you're expected to call the staff over, and service is always included in the price. He meant no disrespect. In fact, he said it was the best meal of our trip. Please accept this tip from both of us, with our thanks.
+      - I can see why you'd think so, but it's purely a misunderstanding. Back home in Korea, you're expected to call the staff over, and service is always included in the price. He meant no disrespect. In fact, he said it was the best meal of our trip. Please accept this tip from both of us, with our thanks.
     translation:
       title: 나쁜 뜻은 없으셨어요
       prompt: 해외 식당에서 아버지가 큰 소리로 종업원을 부르고 팁도 남기지 않았어요. 둘 다 한국에서는 흔한 일이에요. 종업원은 기분이 상한 기색이에요. 두 가지 오해를 각각 풀고, 아버지가 식사를 실제로 어떻게 생각했는지 전하고, 상황을 바로잡으세요.
       opening_line: 제 서비스에 문제가 있었나요? 저 손님께서 아주 언짢아 보이시던데요.
       model_answers:
         - 전혀요, 문화 차이로 뜻이 잘못 전해진 것 같아요. 한국에서는 종업원을 소리 내어 부르는 게 전혀 실례가 아니고 팁도 없어서 아버지는 어떻게 비쳤는지 전혀 모르세요. 사실 저녁 내내 칭찬하셨어요. 팁은 당연히 받으셔야 하니 제가 드릴게요.
-        - 그렇게 생각하실 만하지만 순전히 오해예요. 저희 나라에서는 직원을 불러야 하고 봉사료는 늘 가격에 포함돼 있거든요. 무례하게 굴 뜻은 없으셨어요. 오히려 이번 여행 최고의 식사였다고 하셨어요. 감사의 뜻으로 저희 둘이 드리는 팁이니 받아 주세요.
+        - 그렇게 생각하실 만하지만 순전히 오해예요. 한국에서는 직원을 불러야 하고 봉사료는 늘 가격에 포함돼 있거든요. 무례하게 굴 뜻은 없으셨어요. 오히려 이번 여행 최고의 식사였다고 하셨어요. 감사의 뜻으로 저희 둘이 드리는 팁이니 받아 주세요.
 
   - id: en-c1-travel-reclining-seat-row
     title: The battle of the reclining seat
@@ -161,7 +161,7 @@ situations:
       opening_line: 여기도 인터넷 돼요. 관광객 보라고 있는 박물관이 아니라고요.
       model_answers:
         - 맞아요, 제가 말을 잘못했어요. 얼마나 깔보는 말처럼 들렸을지 알겠어요. 제 말은 제가 사는 도시에서는 오래전에 사라진 전통을 이곳은 지켜 왔고 그게 부럽다는 뜻이었어요. 그래도 저는 겉만 봤으니 마을이 어떻게 변해 왔는지 듣고 싶어요.
-        - 죄송해요, 표현을 잘못 골랐어요. 낙후됐다는 뜻은 결코 아니었어요. 아직 이웃을 알고 지내고 빵을 직접 굽는 공동체가 얼마나 멋진지 말하려던 거예요. 방문객 눈에 보이는 것보다 훨씬 다양한 모습이 있겠죠. 직접 살아 보시니 어떤 곳인가요?
+        - 죄송해요, 표현을 잘못 골랐어요. 낙후됐다는 뜻은 결코 아니었어요. 아직 이웃을 알고 지내고 빵을 직접 굽는 공동체가 얼마나 멋진지 말하려던 거예요. 방문객 눈에 보이는 것보다 훨씬 다양한 모습이 있겠죠. 여기 사시는 분이 보기엔 어떤 곳인가요?
 
   - id: en-c1-travel-summit-or-turn-back
     transfer_of: en-c1-travel-reclining-seat-row
@@ -195,8 +195,8 @@ situations:
       - I know you're disappointed, and so am I. But people here rarely give a client a flat no, so what he's actually saying is that the weather's getting dangerous up there. It's not about saving himself the effort. Before anyone mentions refunds, why don't we go over the forecast with him and see whether tomorrow looks any better?
     translation:
       title: 하산하자는 가이드
-      prompt: 가이드가 "정상은 아마 다음에" 가자고 해요. 다른 등반객은 가이드가 게으르다며 환불을 요구하려 해요. 나는 가이드가 폭풍을 에둘러 경고하고 있다는 걸 알아챘어요. 진짜 뜻을 설명하고, 실망한 마음을 알아주고, 앞으로 어떻게 할지 제안하세요.
-      opening_line: "\"아마 다음에\"라고? 난 정상 가려고 돈 냈어. 그냥 일찍 쉬고 싶은 거잖아."
+      prompt: 가이드가 "정상은 다음에 가 보든지 하죠"라고 해요. 다른 등반객은 가이드가 게으르다며 환불을 요구하려 해요. 나는 가이드가 폭풍을 에둘러 경고하고 있다는 걸 알아챘어요. 진짜 뜻을 설명하고, 실망한 마음을 알아주고, 앞으로 어떻게 할지 제안하세요.
+      opening_line: "다음에 가 보든지 하자고? 난 정상 가려고 돈 냈어. 그냥 일찍 쉬고 싶은 거잖아."
       model_answers:
-        - 몇 달을 훈련했으니 얼마나 실망스러운지 알아. 그런데 가이드 말을 오해한 것 같아. 한 시간째 저 구름을 보고 있고, "아마"는 폭풍이 온다는 걸 돌려 말하는 거야. 둘 다 정상에 올랐다가 무사히 내려오고 싶은 거잖아. 새벽에 시도할 수 있는지 물어보자.
+        - 몇 달을 훈련했으니 얼마나 실망스러운지 알아. 그런데 가이드 말을 오해한 것 같아. 한 시간째 저 구름을 보고 있고, "다음에"라는 건 폭풍이 온다는 걸 돌려 말하는 거야. 둘 다 정상에 올랐다가 무사히 내려오고 싶은 거잖아. 새벽에 시도할 수 있는지 물어보자.
         - 실망한 거 알아. 나도 그래. 그런데 여기 사람들은 손님한테 딱 잘라 안 된다고 잘 안 하니까, 사실은 정상 쪽 날씨가 위험해지고 있다는 말이야. 수고를 덜려는 게 아니고. 환불 얘기를 꺼내기 전에 같이 예보를 보고 내일은 나을지 알아보는 게 어때?

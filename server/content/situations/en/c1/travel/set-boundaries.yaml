@@ -58,7 +58,7 @@ situations:
       opening_line: 할아버지 비법이에요! 이 집에서 이걸 마다한 손님은 없었습니다.
       model_answers:
         - 감사합니다. 정말 영광이고 할아버님의 비법으로 담근 술을 권해 주시는 게 어떤 의미인지 압니다. 죄송하지만 개인적인 이유로 술을 전혀 안 마셔서, 처음으로 사양하는 손님이 되더라도 양해해 주세요. 저 체리 주스를 채워 주시면 할아버님을 위해 건배를 제안하고 싶습니다.
-        - 너무 후하게 대해 주셔서 뭐든 거절하기가 괴롭네요. 하지만 저는 술을 입에 대지 않고, 이 자리에서도 그것만은 어길 수 없어요. 성의를 무시해서 그러는 건 아니니 오해하지 말아 주세요. 가족분들을 위해 차로 건배하고, 대신 음식을 한 그릇 더 먹겠습니다.
+        - 이렇게 후하게 대접해 주셨는데 사양하려니 정말 죄송하네요. 하지만 저는 술을 입에 대지 않고, 이 자리에서도 그것만은 어길 수 없어요. 성의를 무시해서 그러는 건 아니니 오해하지 말아 주세요. 가족분들을 위해 차로 건배하고, 대신 음식을 한 그릇 더 먹겠습니다.
 
   - id: en-c1-travel-carry-this-package
     title: Just one small package
@@ -79,14 +79,14 @@ situations:
         follow_up: How else could I get it to him?
     model_answers:
       - You've been so kind to me that I hate to say no. It's no reflection on you at all, but I make it a rule never to fly with anything I haven't packed myself, even for my own family. What I can do is take it to the post office with you and cover the postage.
-      - I'm so grateful for everything, and I wish I could. The trouble is that customs will ask whether I'm carrying anything for someone else, and I'm not comfortable being in that position, whoever it's for. Could we send it by courier instead? I'd be glad to check that it reaches your nephew.
+      - I'm so grateful for everything, and I wish I could. The trouble is that customs will ask whether I'm carrying anything for someone else, and I'm not comfortable being in that position, no matter who's asking. Could we send it by courier instead? I'd be glad to check that it reaches your nephew.
     translation:
       title: 작은 소포 하나만
       prompt: 이곳저곳 구경을 시켜 준 친절한 분이 서울에 있는 조카에게 줄 밀봉된 소포를 비행기로 가져가 달라고 해요. 나는 직접 싸지 않은 짐은 절대 운반하지 않아요. 친절에 감사하고, 의심하는 기색 없이 거절하고, 소포를 보낼 다른 방법을 제안하세요.
       opening_line: 무게도 안 나가고 포장도 다 했어요. 괜찮죠?
       model_answers:
-        - 그렇게 잘해 주셨는데 거절하려니 마음이 안 좋네요. 결코 못 믿어서가 아니라, 제 가족 것이라도 직접 싸지 않은 건 비행기에 안 가져가는 게 제 원칙이에요. 대신 우체국에 같이 가서 우편 요금은 제가 낼게요.
-        - 여러모로 정말 감사해서 저도 해 드리고 싶어요. 그런데 세관에서 남의 물건을 갖고 있는지 묻거든요. 누구 것이든 그런 상황은 부담스러워서요. 대신 국제 택배로 보내면 어떨까요? 조카분께 잘 도착하는지는 제가 기꺼이 확인할게요.
+        - 그렇게 잘해 주셨는데 거절하려니 마음이 안 좋네요. 결코 못 믿어서가 아니라, 제 가족 것이라도 직접 싸지 않은 건 비행기에 안 가져가는 게 제 원칙이에요. 대신 우체국에 같이 가서 부쳐요. 우편 요금은 제가 낼게요.
+        - 여러모로 정말 감사해서 마음 같아서는 해 드리고 싶어요. 그런데 세관에서 남의 물건을 갖고 있는지 묻거든요. 누구 부탁이든 그런 상황은 부담스러워서요. 대신 국제 택배로 보내면 어떨까요? 조카분께 잘 도착하는지는 제가 기꺼이 확인할게요.
 
   - id: en-c1-travel-friends-luxury-plans
     transfer_of: en-c1-travel-clingy-travel-buddy
@@ -94,7 +94,7 @@ situations:
     icon: diamond
     register: casual
     partner: Wealthy friend
-    prompt: On a trip together, your friend keeps choosing places that you can't afford. Now she wants a $400 tasting menu and insists on paying for you, which makes you uncomfortable. Acknowledge her generosity, decline the offer, and propose how to handle the rest of the trip.
+    prompt: On a trip together, your friend keeps choosing places that you can't afford. Now she wants to try a $400 tasting menu and insists on paying for you, which makes you uncomfortable. Acknowledge her generosity, decline the offer, and propose how to handle the rest of the trip.
     opening_line: Don't even look at the price. It's my treat, and I won't hear another word.
     objectives:
       - label: { en: Acknowledge her generosity, ko: 호의에 고마워하기 }

@@ -41,7 +41,7 @@ situations:
     icon: trending-down
     register: polite
     partner: Team member
-    prompt: A hardworking team member is sure that she has been promoted, but the role went to someone with more experience managing budgets. You don't want to lose her. Break the news clearly and kindly, give the real reason, and offer a concrete path forward.
+    prompt: A hardworking team member is sure that she is getting a promotion, but the role went to someone with more experience managing budgets. You don't want to lose her. Break the news clearly and kindly, give the real reason, and offer a concrete path forward.
     opening_line: I've been waiting all week for this. So, is it good news?
     objectives:
       - label: { en: Break the news, ko: 소식 전하기 }
@@ -102,7 +102,7 @@ situations:
       prompt: 대표님이 내일 있을 투자 발표를 자랑스럽게 리허설해 보여요. 도입부 이야기는 훌륭하지만 기술 설명으로 가득한 슬라이드 60장에 투자 요청이 묻혀요. 좋은 점을 말하고, 문제를 요령 있게 제기하고, 하룻밤에 가능한 수정안을 제안하세요.
       opening_line: 내가 만든 발표 중 최고인 것 같은데, 안 그래요?
       model_answers:
-        - 도입부 이야기는 훌륭해서 한 단어도 고칠 데가 없습니다. 외람되지만 한 가지 걱정은 투자 요청이 기술적인 내용에 조금 묻혀서 투자자들이 그 대목까지 가기 전에 지칠 수 있다는 점입니다. 그 슬라이드 대부분을 부록으로 옮기면 한 시간이면 되고 빠지는 내용도 없습니다.
+        - 도입부 이야기는 훌륭해서 한 단어도 고칠 데가 없습니다. 외람되지만 한 가지 걱정은 투자 요청이 기술적인 내용에 조금 묻혀서 투자자들이 그 대목까지 가기 전에 지칠 수 있다는 점입니다. 그 슬라이드 대부분을 부록으로 옮기는 건 한 시간이면 되고 빠지는 내용도 없습니다.
         - 도입부에서는 완전히 빠져들었습니다. 다만 저희만큼 제품을 모르는 분들이 60장 내내 따라올지 모르겠습니다. 정작 투자 요청을 놓친다면 아까운 일이죠. 그 부분을 앞으로 당기고 나머지는 질의응답용으로 두시면 어떨까요?
 
   - id: en-c1-work-freelancer-off-brief
@@ -170,10 +170,10 @@ situations:
       - That makes this even harder, and I'm so sorry. I'm afraid the project has been canceled, and I wanted you to hear it from me. It's a purely strategic decision, and you've delivered everything we asked for. Nobody is being let go, and once it's sunk in, let's talk about how we can reuse what you've built.
     translation:
       title: 8개월 만에 중단된 프로젝트
-      prompt: 동료가 8개월간 이끈 프로젝트를 이사회가 중단했어요. 회사가 그 시장에서 철수하기 때문이에요. 일자리를 잃는 사람은 없고 기술은 재활용할 수 있어요. 결정을 알리고, 성과와는 무관함을 밝히고, 앞으로의 일을 설명하세요.
+      prompt: 동료가 8개월간 이끈 프로젝트를 이사회가 중단했어요. 회사가 그 시장에서 철수하기 때문이에요. 일자리를 잃는 사람은 없고 기술은 재활용할 수 있어요. 결정을 알리고, 동료의 성과와는 무관함을 밝히고, 앞으로의 일을 설명하세요.
       opening_line: 마침 잘 오셨어요! 방금 시제품이 돌아가기 시작했어요. 보실래요?
       model_answers:
-        - 보고 싶은데 먼저 할 말이 있어요. 쉽지 않은 얘기예요. 이사회가 프로젝트를 중단하기로 했어요. 그 시장에서 아예 철수하는 거라 팀이 뭘 잘못해서가 아니에요. 자리를 잃는 사람은 없고, 그 기술을 다음 제품의 핵심으로 삼고 싶어요.
+        - 보고 싶은데 먼저 할 말이 있어요. 쉽지 않은 얘기예요. 이사회가 프로젝트를 중단하기로 했어요. 회사가 그 시장에서 아예 철수하기 때문이지, 팀이 잘못한 건 전혀 없어요. 자리를 잃는 사람은 없고, 그 기술을 다음 제품의 핵심으로 삼고 싶어요.
         - 그러니 더 말하기 어렵네요. 정말 미안해요. 프로젝트가 중단됐는데, 제가 직접 전하고 싶었어요. 순전히 전략적인 결정이고, 맡은 일은 모두 훌륭히 해내셨어요. 회사를 나가야 하는 사람은 없어요. 마음이 좀 정리되면 그동안 만든 기술을 어떻게 살릴지 이야기해요.
 
   - id: en-c1-work-colleagues-perfume

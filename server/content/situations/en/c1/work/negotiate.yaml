@@ -41,7 +41,7 @@ situations:
     icon: layers
     register: polite
     partner: Client
-    prompt: Three weeks before launch, a client wants to add a booking system without changing the date or the budget. It is a month's work. Spell out the constraint, offer two different trade-offs, and steer her toward the one you recommend.
+    prompt: Three weeks before launch, a client wants to add a booking system without changing the date or the budget. It is a month's work for one developer. Spell out the constraint, offer two different trade-offs, and steer her toward the one you recommend.
     opening_line: It's only one more feature. I'm sure you can squeeze it in.
     objectives:
       - label: { en: Spell out the constraint, ko: 제약 밝히기 }
@@ -62,14 +62,14 @@ situations:
           - preferable|sensible|wiser|favour
         follow_up: Which would you choose?
     model_answers:
-      - I'd love to build it, but it's a month's work, so something has to give. We could fit it in before launch, provided that we drop the blog and the gallery. Alternatively, we could launch as planned and add booking as a second phase, at a reduced rate. I'd recommend the latter, since nothing gets rushed.
+      - I'd love to build it, but it's a month's work, so something has to give. We could fit it in before launch, provided that we drop the blog and the gallery and put everyone on it. Alternatively, we could launch as planned and add booking as a second phase, at a reduced rate. I'd recommend the latter, since we wouldn't have to rush anything.
       - It looks small from the outside, but it needs four weeks and we have three. If you can stretch the budget to cover an extra developer, I can commit to the original date. Failing that, I'd keep the price the same if we could push back the launch. Honestly, the second is the safer bet.
     translation:
       title: 기능은 추가, 기한은 그대로
-      prompt: 출시 3주 전에 고객이 일정과 예산은 그대로 두고 예약 시스템을 추가해 달래요. 한 달은 걸리는 일이에요. 제약을 분명히 하고, 서로 다른 절충안 두 가지를 내고, 추천하는 쪽으로 이끄세요.
+      prompt: 출시 3주 전에 고객이 일정과 예산은 그대로 두고 예약 시스템을 추가해 달래요. 개발자 한 명이 하면 한 달이 걸리는 일이에요. 제약을 분명히 하고, 서로 다른 절충안 두 가지를 내고, 추천하는 쪽으로 이끄세요.
       opening_line: 기능 하나 더하는 것뿐이잖아요. 끼워 넣으실 수 있죠?
       model_answers:
-        - 저도 만들고 싶지만 한 달짜리 일이라 뭔가는 포기해야 합니다. 블로그와 갤러리를 뺀다면 출시 전에 넣을 수 있어요. 아니면 예정대로 출시하고 예약은 할인된 비용으로 2단계에 추가하는 겁니다. 무리하게 서두르지 않아도 되니 후자를 권합니다.
+        - 저도 만들고 싶지만 한 달짜리 일이라 뭔가는 포기해야 합니다. 블로그와 갤러리를 빼고 전원이 이 일에 매달리면 출시 전에 넣을 수 있어요. 아니면 예정대로 출시하고 예약은 할인된 비용으로 2단계에 추가하는 겁니다. 무리하게 서두르지 않아도 되니 후자를 권합니다.
         - 겉보기엔 작아도 4주가 필요한데 저희에겐 3주뿐입니다. 개발자 한 명을 더 쓸 만큼 예산을 늘려 주시면 원래 날짜를 약속드릴 수 있어요. 그게 어려우면 출시를 미루는 대신 가격은 그대로 두겠습니다. 솔직히 두 번째가 더 안전합니다.
 
   - id: en-c1-work-lend-your-analyst
@@ -90,14 +90,14 @@ situations:
         phrases: [designer|design, mockup|ux]
         follow_up: And what would you want in return?
     model_answers:
-      - I want the project to succeed, but losing Grace entirely would put our April audit at risk. I could spare her three days a week, on the understanding that she comes back full-time for that month. In return, I'd like some of your designer's time for our dashboard. Would that work for you?
+      - I want the project to succeed, but losing Grace entirely would put our April audit at risk. I could spare her three days a week, on the understanding that she comes back full-time for April. In return, I'd like some of your designer's time for our dashboard. Would that work for you?
       - Three months is a nonstarter with the auditors coming, and the audit matters to the CEO too. Here's what I can offer. You get her exclusively for six weeks, while you're setting things up, provided that I can borrow your designer for the same period and we put the return date in writing.
     translation:
       title: 에이스를 빌려 달라는 팀
       prompt: 다른 부서장이 우리 팀 최고의 분석가 그레이스를 석 달간 전담으로 보내 달라고 해요. 우리는 4월에 회계 감사가 있고, 전부터 그 팀 디자이너의 도움을 받고 싶었어요. 지켜야 할 것을 설명하고, 일부만 지원하는 안을 내고, 대신 받을 것을 요청하세요.
       opening_line: 대표님이 아끼는 프로젝트예요. 월요일부터 그레이스가 필요해요.
       model_answers:
-        - 프로젝트가 잘되길 바라지만 그레이스가 완전히 빠지면 4월 감사가 위태로워요. 그달에는 완전히 복귀한다는 전제로 주 3일은 내드릴 수 있어요. 대신 저희 대시보드에 그 팀 디자이너의 도움을 좀 받고 싶어요. 괜찮으시겠어요?
+        - 프로젝트가 잘되길 바라지만 그레이스가 완전히 빠지면 4월 감사가 위태로워요. 4월에는 완전히 복귀한다는 전제로 주 3일은 내드릴 수 있어요. 대신 저희 대시보드에 그 팀 디자이너의 도움을 좀 받고 싶어요. 괜찮으시겠어요?
         - 회계 감사를 앞두고 석 달은 불가능하고, 감사는 대표님께도 중요해요. 이렇게는 해 드릴 수 있어요. 초기 준비 기간 6주 동안은 전담으로 보내 드릴게요. 같은 기간 그 팀 디자이너를 빌리고 복귀 날짜를 문서로 남긴다는 조건으로요.
 
   - id: en-c1-work-exclusive-distribution

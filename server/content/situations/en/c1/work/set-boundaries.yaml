@@ -23,8 +23,8 @@ situations:
           - advisory|consult|feedback|occasional|member
         follow_up: Is there no way you could be involved?
     model_answers:
-      - I'm honored that you thought of me, and in any other year I'd jump at it. With the migration running until October, though, I'm not in a position to give it the attention it deserves. What I can do is review the committee's proposals, and I'd warmly recommend Daniel as chair.
-      - Thank you, that means a great deal. I'm afraid I have to decline, because taking it on would mean doing two important things badly, and the migration is the one I've already promised you. I'd be glad to act as a sounding board for whoever leads it, and to be considered again next year.
+      - I'm honored that you thought of me, and in any other year I'd jump at it. With the migration running until October, though, I'm not in a position to give the committee the attention it deserves. What I can do is review its proposals, and I'd warmly recommend Daniel as chair.
+      - Thank you, that means a great deal. I'm afraid I have to decline, because taking it on would mean doing two important things badly, and the migration is the one I've already promised you. I'd be glad to act as a sounding board for whoever leads the committee, and to be considered again next year.
     translation:
       title: 영광이지만 사양합니다
       prompt: 부사장님이 주목받는 위원회의 위원장을 맡아 달라고 직접 청해요. 나는 10월까지 이어지는 시스템 이전 작업으로 이미 여력이 없어요. 제안에 감사를 표하고, 납득할 만한 이유로 거절하고, 부담이 덜한 역할을 제안하세요.
@@ -127,7 +127,7 @@ situations:
       opening_line: 30쪽밖에 안 돼요. 커피는 당연히 또 제가 살게요!
       model_answers:
         - 그동안 이야기 즐거웠고 응원하고 있어요. 다만 전략 전체를 검토하는 건 제 생업이라 그냥 해 드릴 수 있는 일이 아니에요. 제대로 해 보고 싶으시면 제안서를 보내 드릴게요. 스타트업에는 할인 요금도 있어요.
-        - 그동안 도울 수 있어 좋았고, 그 계획은 커피 마시며 대충 훑어보기엔 아까워요. 다만 비용을 내는 고객들에게 공평하지 않으니 무료 조언은 여기까지만 할게요. 반나절 유료 자문을 잡는 건 어때요? 아직 예산이 없으셔도 전혀 서운하지 않아요.
+        - 그동안 도울 수 있어 좋았고, 그 계획은 커피 마시며 대충 훑어보기엔 아까워요. 다만 비용을 내는 고객들에게 공평하지 않으니 무료 조언은 여기까지만 할게요. 반나절 유료 자문을 잡는 건 어때요? 아직 예산이 안 돼서 못 하셔도 전혀 서운하게 생각하지 않을게요.
 
   - id: en-c1-work-backdate-the-invoice
     transfer_of: en-c1-work-midnight-messages
@@ -195,7 +195,7 @@ situations:
           - official|officially|listen|support|transparency|update
         follow_up: So I just sit and wait?
     model_answers:
-      - I know the uncertainty is horrible, and I hate having to keep things from you. But I can't discuss it, and I'd say exactly the same whether the news was good or bad, so please don't read anything into my face. What I can do is push for an announcement this week.
+      - I know the uncertainty is horrible, and I hate having to keep things from you. But I can't discuss it, and I'd say exactly the same whether the news was good or bad, so please don't read anything into my expression. What I can do is push for an announcement this week.
       - In your shoes I'd be just as worried, and I'd probably ask too. It's confidential, though, and I need you not to put me in that position, precisely because we're friends. I'll tell the directors how much the silence is hurting people, and the moment it's public, I'm all yours.
     translation:
       title: 우리끼리 얘기인데
