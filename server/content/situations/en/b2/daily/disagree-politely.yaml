@@ -7,7 +7,7 @@ situations:
     register: casual
     partner: Old friend
     prompt: Your friend wants to put all his savings into one stock that has doubled this year. He needs that money for his wedding next spring. Show that you see the attraction, argue against the plan, and suggest something safer.
-    opening_line: It's only going up. I'd be stupid not to, right?
+    opening_line: This stock just keeps going up. I'd be stupid not to go all in, right?
     objectives:
       - label: { en: Show that you see the attraction, ko: 끌리는 점 인정하기 }
         phrases: [$acknowledgement]
@@ -24,7 +24,7 @@ situations:
     translation:
       title: 전 재산을 한 종목에
       prompt: 친구가 올해 두 배 오른 주식 하나에 저축을 전부 넣으려 해요. 내년 봄 결혼에 써야 할 돈이에요. 끌리는 마음은 인정하되 반론을 펴고 더 안전한 방법을 제안하세요.
-      opening_line: 계속 오르기만 해. 안 사면 바보지, 안 그래?
+      opening_line: 이 주식 계속 오르기만 해. 전부 안 넣으면 바보지, 안 그래?
       model_answers:
         - 솔깃한 건 알겠는데 아무래도 좋은 생각은 아닌 것 같아. 두 배 오른 주식은 그만큼 빨리 떨어질 수도 있고 그 돈은 결혼에 써야 하잖아. 10퍼센트만 투자하고 나머지는 그냥 두는 게 어때?
         - 끌리는 건 알겠는데 지금이 그럴 때인지는 모르겠어. 결혼 직전에 폭락하면 회복을 기다릴 시간이 없잖아. 잃어도 되는 만큼만 넣어.
@@ -108,14 +108,14 @@ situations:
         phrases: [balanced|meal|breakfast|dietitian|nutritionist|doctor|snack|portion, cut out|down]
         follow_up: What would you do, then?
     model_answers:
-      - It's great that you want to get healthier, but I'm not convinced one video proves much. Juice has almost no protein, so you'd lose muscle and feel dizzy at the gym. Why not have it for breakfast and eat normally after that?
+      - It's great that you want to get healthier, but I'm not convinced one video proves much. Juice has almost no protein, so you'd lose muscle and feel dizzy at the gym. Why not just have juice for breakfast and eat normally after that?
       - It's good that you're thinking about your health, and I can see why it's appealing, but I doubt he kept the weight off. You train four times a week, and you need energy for that. Honestly, cutting out late-night snacks would probably do you more good.
     translation:
       title: 한 달 내내 주스만
       prompt: 친구가 영상을 보고 건강을 위해 한 달간 주스만 마시겠대요. 운동도 일주일에 네 번 해요. 목표는 응원하되 이유를 들어 방법에 반대하고, 더 현실적인 방법을 제안하세요.
       opening_line: 영상에 나온 사람은 10킬로 뺐대. 효과는 확실해!
       model_answers:
-        - 건강해지려는 건 좋은데 영상 하나로 증명이 되는지는 모르겠어. 주스엔 단백질이 거의 없어서 근육이 빠지고 운동하다 어지러울 거야. 아침에만 마시고 그 뒤엔 평소처럼 먹는 게 어때?
+        - 건강해지려는 건 좋은데 영상 하나로 증명이 되는지는 모르겠어. 주스엔 단백질이 거의 없어서 근육이 빠지고 운동하다 어지러울 거야. 주스는 아침에만 마시고 그 뒤엔 평소처럼 먹는 게 어때?
         - 건강을 챙기는 건 좋고 왜 끌리는지도 알겠는데 그 사람이 그 몸무게를 유지했을지는 의문이야. 넌 일주일에 네 번 운동하니까 에너지가 필요해. 솔직히 야식을 끊는 게 더 도움이 될걸.
 
   - id: en-b2-daily-feeding-street-cats
@@ -148,7 +148,7 @@ situations:
       opening_line: 먹이를 끊으면 고양이도 떠나요. 서명해 주시겠어요?
       model_answers:
         - 뒤쪽이 지저분해진 건 맞지만 금지한다고 고양이가 떠날 것 같진 않아요. 배고프면 쓰레기봉투를 뜯을 거예요. 시에서 무료 중성화 사업을 하니까 그것부터 해 보면 어떨까요?
-        - 지긋지긋하신 건 이해하지만 서명은 안 할게요. 배고픈 고양이들이 쓰레기를 뒤져서 상황이 더 나빠질까 봐 걱정돼요. 급식소를 한 곳만 두고 자원봉사자가 깨끗이 관리하는 게 낫지 않을까요?
+        - 지긋지긋하신 건 이해하지만 서명은 어렵겠어요. 배고픈 고양이들이 쓰레기를 뒤져서 상황이 더 나빠질까 봐 걱정돼요. 급식소를 한 곳만 두고 자원봉사자가 깨끗이 관리하는 게 낫지 않을까요?
 
   - id: en-b2-daily-surprise-party-for-dad
     transfer_of: en-b2-daily-fourth-after-school-class

@@ -27,7 +27,7 @@ situations:
       opening_line: 회원권에 뭔가 착오가 있었다고요?
       model_answers:
         - 착오 정도가 아니에요. 1월에 해지했고 증명할 메일도 있는데 석 달이나 더 결제됐어요. 벌써 두 번 전화했고요. 오늘 전액 환불해 주시고 결제가 중단됐다는 확인서를 주세요.
-        - 이 문제로 두 번 전화했는데 두 번 다 해결해 준다고 했어요. 회원권은 1월에 해지됐는데 아직도 매달 55달러를 빼 가고 있어요. 금요일까지 돌려주시지 않으면 은행에 연락하겠습니다.
+        - 이 문제로 두 번 전화했는데 두 번 다 해결해 준다고 했어요. 회원권은 1월에 해지됐는데 아직도 매달 55달러가 빠져나가고 있어요. 금요일까지 돌려주시지 않으면 은행에 연락하겠습니다.
 
   - id: en-b2-daily-heating-still-broken
     title: Two weeks without heat
@@ -163,7 +163,7 @@ situations:
         follow_up: What are you asking me to do?
     model_answers:
       - I paid four hundred and fifty dollars to have the brakes fixed, but they're squeaking just as badly as before. I was also charged for an oil change I never approved. I'd like the repair redone for free and that charge refunded.
-      - The noise you were supposed to fix came back within three days, which worries me. On top of that, nobody asked me before changing the oil. I'd appreciate it if you could look at it today at no extra cost and credit me for the oil.
+      - The noise you were supposed to fix came back within three days, which worries me. On top of that, nobody asked me before changing the oil. I'd appreciate it if you could look at the brakes today at no extra cost and credit me for the oil.
     translation:
       title: 돈은 냈는데 그대로
       prompt: 지난주 정비소에 450달러를 내고 끽끽거리는 브레이크를 고쳤어요. 소리가 다시 나고, 청구서에는 동의한 적 없는 오일 교환이 들어 있어요. 사장에게 두 문제를 제기하고 어떻게 해결해 주길 원하는지 말하세요.

@@ -85,7 +85,7 @@ situations:
       - Your job gives you a steady salary, whereas freelancing gives you flexible hours and work you care about. Losing that security is no small thing. Then again, you could always find another office job, so I'd say it's worth the risk.
     translation:
       title: 프리랜서가 될까 말까
-      prompt: 친구가 안정된 직장을 그만두고 프리랜서 일러스트레이터가 될까 고민해요. 일과 시간을 스스로 정할 수 있지만 고객은 둘뿐이고 저축은 석 달 치예요. 장단점을 함께 따져 보고 솔직한 결론을 말하세요.
+      prompt: 친구가 안정된 직장을 그만두고 프리랜서 일러스트레이터가 될까 고민해요. 맡을 일과 근무 시간을 스스로 정할 수 있지만 고객은 둘뿐이고 저축은 석 달 치예요. 장단점을 함께 따져 보고 솔직한 결론을 말하세요.
       opening_line: 응원만 하지 말고 양쪽 다 말해 줘.
       model_answers:
         - 좋은 점은 자유롭다는 거야. 일을 직접 고르고 드디어 그리고 싶은 걸 그리겠지. 단점은 고객 둘에 저축 석 달 치로는 대금이 한 번만 밀려도 휘청한다는 거야. 이것저것 따져 볼 때 나라면 반년 기다리면서 우선 부업으로 해 보겠어.
@@ -172,7 +172,7 @@ situations:
       - On the one hand, it's useful in an emergency, and all his friends chat online. On the other hand, I can't even control my own screen time. For now, the risks outweigh the benefits, so he's getting a basic phone.
     translation:
       title: 열 살에 스마트폰?
-      prompt: 다른 학부모가 열 살 아이에게 스마트폰을 사 줄 건지 물어요. 연락이 되고 친구들과도 어울릴 수 있지만 게임과 수면이 걱정이에요. 양쪽을 짚어 보고 내린 결론을 말하세요.
+      prompt: 다른 학부모가 열 살 아이에게 스마트폰을 사 줄 건지 물어요. 사 주면 아이와 연락하기 쉽고 아이도 친구들과 어울릴 수 있지만 게임과 수면이 걱정이에요. 양쪽을 짚어 보고 내린 결론을 말하세요.
       opening_line: 우리 딸은 매일 스마트폰을 사 달라고 졸라요. 아드님한테 사 주실 거예요?
       model_answers:
         - 마음이 계속 왔다 갔다 해요. 가장 큰 장점은 방과 후에 연락이 되고 아이가 소외감을 안 느낀다는 거예요. 단점은 잠 안 자고 게임을 할지도 모른다는 거고요. 그래서 사 주기는 하되 방에는 못 가져가게 하려고요.

@@ -34,7 +34,7 @@ situations:
     icon: document-text
     register: polite
     partner: Recruiter
-    prompt: Your last employer lost its biggest client, which made up 60 percent of its income, and closed your department. You used the time to earn a data certificate. Explain what caused the layoff, what followed from it, and how it has affected your career.
+    prompt: Your last employer lost its biggest client, which made up 60 percent of its income, and closed your department. You used the time off to earn a certificate in data analysis. Explain what caused the layoff, what followed from it, and how it has affected your career.
     opening_line: You left after only fourteen months. What was behind that?
     objectives:
       - label: { en: Explain the cause, ko: 원인 설명하기 }
@@ -47,15 +47,15 @@ situations:
         phrases: [certificate|certification|data|qualification]
         follow_up: What have you done since?
     model_answers:
-      - It was due to the company losing its biggest client, which accounted for sixty percent of revenue. That led to my whole department being closed. It was a shock, but it gave me time to earn a data certificate, which is why I'm applying here.
-      - The firm depended heavily on one client, and when that contract ended, it had to cut costs. Consequently, twelve of us were laid off, regardless of performance. One positive effect is that it pushed me to get certified in data analysis.
+      - The company lost its biggest client, which accounted for sixty percent of revenue. As a result, my whole department was closed. It was a shock, but it gave me time to earn a certificate in data analysis, which is why I'm applying here.
+      - The firm depended heavily on one client, and when that contract ended, it had to cut costs. As a result, twelve of us were laid off, regardless of performance. One positive effect is that it pushed me to get certified in data analysis.
     translation:
       title: 전 직장을 떠난 이유
-      prompt: 전 직장이 매출의 60퍼센트를 차지하던 최대 고객을 잃고 내 부서를 없앴어요. 쉬는 동안 데이터 자격증을 땄어요. 퇴직의 원인과 그 뒤에 벌어진 일, 경력에 미친 영향을 설명하세요.
+      prompt: 전 직장이 매출의 60퍼센트를 차지하던 최대 고객을 잃고 내 부서를 없앴어요. 쉬는 동안 데이터 분석 자격증을 땄어요. 퇴직의 원인과 그 뒤에 벌어진 일, 경력에 미친 영향을 설명하세요.
       opening_line: 14개월 만에 나오셨네요. 어떤 사정이 있었나요?
       model_answers:
-        - 매출의 60퍼센트를 차지하던 최대 고객을 회사가 잃었기 때문입니다. 그 일로 저희 부서 전체가 없어졌어요. 충격이었지만 데이터 자격증을 딸 시간이 생겼고 그래서 이곳에 지원하게 됐습니다.
-        - 회사가 한 고객에게 크게 의존했는데 그 계약이 끝나자 비용을 줄여야 했습니다. 그 결과 성과와 무관하게 열두 명이 해고됐어요. 그래도 그 일을 계기로 데이터 분석 자격증을 딴 것은 좋은 점이었습니다.
+        - 회사가 매출의 60퍼센트를 차지하던 최대 고객을 잃었습니다. 그 일로 저희 부서 전체가 없어졌어요. 충격이었지만 데이터 분석 자격증을 딸 시간이 생겼고 그래서 이곳에 지원하게 됐습니다.
+        - 회사가 한 고객에게 크게 의존했는데 그 계약이 끝나자 비용을 줄여야 했습니다. 그 결과 성과와 무관하게 열두 명이 해고됐어요. 그래도 그 일이 데이터 분석 자격증을 따는 좋은 계기가 됐습니다.
 
   - id: en-b2-interview-single-households
     title: More people living alone
@@ -75,14 +75,14 @@ situations:
         phrases: [portion|package|pack|packaging|single-serving|product|kit|size]
         follow_up: What should we do about it?
     model_answers:
-      - It's largely due to people marrying later and moving to cities for work. Since cooking for one leads to a lot of waste, they rely on delivery and convenience stores. That means there's growing demand for healthy products in single portions.
-      - The two main factors are high housing costs, which delay marriage, and an aging population. As a result, fewer people buy a week's groceries at once or cook from scratch. Sales of family-size packs will therefore keep declining, so I'd invest in small meal kits.
+      - It's largely because people marry later and move to cities for work. Since cooking for one leads to a lot of waste, they rely on delivery and convenience stores. That means there's growing demand for healthy products in single portions.
+      - The two main factors are high housing costs, which delay marriage, and an aging population. As a result, fewer people buy a week's groceries at once or cook from scratch. That means sales of family-size packs will keep declining, so I'd invest in small meal kits.
     translation:
       title: 1인 가구의 증가
       prompt: 식품 회사 면접에서 1인 가구 증가라는 시장 흐름에 대해 물어요. 그 원인과 식생활 및 소비에 미치는 영향, 회사에 주는 의미를 설명하세요.
       opening_line: 왜 이렇게 혼자 사는 사람이 많고, 우리가 왜 신경 써야 하죠?
       model_answers:
-        - 주로 결혼이 늦어지고 일자리를 찾아 도시로 오기 때문입니다. 1인분 요리는 버리는 게 많다 보니 배달과 편의점에 의존하죠. 그만큼 건강한 1인분 제품 수요가 커지고 있다는 뜻입니다.
+        - 주로 결혼이 늦어지고 일자리를 찾아 도시로 오기 때문입니다. 혼자 해 먹으면 버리는 게 많다 보니 배달과 편의점에 의존하죠. 그만큼 건강한 1인분 제품 수요가 커지고 있다는 뜻입니다.
         - 주된 요인은 두 가지입니다. 집값이 비싸 결혼이 늦어지고, 인구가 고령화되고 있죠. 그 결과 일주일 치 장을 보거나 재료부터 요리하는 사람이 줄었어요. 따라서 대용량 제품 판매는 계속 줄어들 테니 소용량 밀키트에 투자하겠습니다.
 
   - id: en-b2-interview-factory-accidents
@@ -136,7 +136,7 @@ situations:
           - disciplined|efficient|efficiently|prioritise|organised
         follow_up: How has that experience changed you?
     model_answers:
-      - Certainly. That was the result of my father's illness. I had to run our family shop, which meant missing many lectures, and my grades suffered. However, it forced me to manage my time carefully, and that's why my final two years were my best.
+      - Certainly. It was because of my father's illness. I had to run our family shop, which meant missing many lectures, and my grades suffered. However, it forced me to manage my time carefully, and that's why my final two years were my best.
       - My father was in the hospital that year, so the shop became my responsibility. Working forty hours a week had a serious impact on my studies, and my grades fell. In the long run, though, it made me far more disciplined, and my grades recovered as a result.
     translation:
       title: 성적이 떨어진 학기

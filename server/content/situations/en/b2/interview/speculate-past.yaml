@@ -23,7 +23,7 @@ situations:
           - would|could|might have saved|found|discovered|learned|built|succeeded|realized|avoided|noticed|changed|made|been|known|seen
         follow_up: How might things have turned out differently?
     model_answers:
-      - We must have misjudged what people wanted, because they found it far too complicated. I should have tested a simple prototype in the first month. If we'd done that, we would have discovered the problem early and might have saved a year's work.
+      - We must have misjudged what people wanted, because they found the app far too complicated. I should have tested a simple prototype in the first month. If we'd done that, we would have discovered the problem early and might have saved a year's work.
       - In hindsight, we built it on our own assumptions. I wish I had interviewed even ten users before we started. They would probably have told us to drop half the features, and we could have built something people actually opened every day.
     translation:
       title: 실패한 출시
@@ -149,7 +149,7 @@ situations:
       - I still ask myself that. She may have been bored for months, and I assumed silence meant she was fine. I wish I'd made time to listen. She might have left anyway, but it wouldn't have come as a surprise.
     translation:
       title: 에이스가 떠났을 때
-      prompt: 작년에 가장 뛰어난 팀원이 갑자기 사직했어요. 회의에서 말수가 줄었고 나는 면담을 계속 미뤘어요. 그 팀원의 마음이 어땠을지, 무엇이 후회되는지, 붙잡을 수 있었을지 말하세요.
+      prompt: 작년에 가장 뛰어난 팀원이 갑자기 사직했어요. 그 팀원은 회의에서 말수가 줄었는데 나는 면담을 계속 미뤘어요. 그 팀원의 마음이 어땠을지, 무엇이 후회되는지, 붙잡을 수 있었을지 말하세요.
       opening_line: 작년에 가장 뛰어난 팀원이 그만뒀다고 하셨죠. 붙잡을 수 있었을까요?
       model_answers:
         - 어쩌면요. 제가 면담을 계속 미뤘으니 무시당한다고 느꼈을 겁니다. 회의에서 조용해졌을 때 알아챘어야 했어요. 무슨 일인지 물었다면 새 프로젝트를 제안할 수 있었을 테고, 그 팀원도 남았을지 모릅니다.
@@ -178,7 +178,7 @@ situations:
       - The quality may have slipped once the chef was split between four kitchens, and regulars might have stopped coming. It would have been wiser to grow gradually, using profits instead of debt. They could have become a successful chain by now.
     translation:
       title: 그 식당은 왜 망했을까
-      prompt: 은행 면접이에요. 인기 식당이 큰 빚을 내 1년에 지점 세 곳을 열었다가 파산한 사례예요. 무엇이 잘못됐을지 추측하고, 사장이 어떻게 했어야 했는지, 그랬다면 어떻게 됐을지 말하세요.
+      prompt: 은행 면접이에요. 인기 식당이 큰 빚을 내서 1년 사이에 지점 세 곳을 열었다가 파산한 사례예요. 무엇이 잘못됐을지 추측하고, 사장이 어떻게 했어야 했는지, 그랬다면 어떻게 됐을지 말하세요.
       opening_line: 2년 전엔 손님들이 문밖까지 줄을 섰어요. 무슨 일이 있었을까요?
       model_answers:
         - 새 지점은 이익이 나기까지 시간이 걸리는데 대출은 기다려 주지 않으니 현금이 바닥난 게 틀림없습니다. 한 곳만 열어 먼저 검증했어야 했어요. 그랬다면 부진한 해도 버텼을 겁니다.

@@ -21,14 +21,14 @@ situations:
         follow_up: Which would you go with?
     model_answers:
       - The advantage of promoting from within is that the person already knows the culture, and it motivates everyone else. An outsider brings fresh ideas, but costs more and takes months to settle in. On balance, I'd look inside first unless the team needs real change.
-      - Internal candidates have the team's trust, although managing former peers can be awkward. External hires, on the other hand, offer skills you may lack, but there's a higher risk of a poor fit. Overall, I favor promoting, because it keeps good people from leaving.
+      - Internal candidates have the team's trust, although managing former peers can be awkward. External hires, on the other hand, offer skills you may lack, but there's a higher risk of a poor fit. Overall, I favor promoting from within, because it keeps good people from leaving.
     translation:
       title: 내부 승진, 외부 채용
       prompt: 인사 직무 면접이에요. 이사가 관리자를 내부에서 승진시키는 것과 외부에서 뽑는 것 중 무엇이 나은지 물어요. 각 방식의 장단점을 따져 보고 대체로 어느 쪽을 선호하는지 말하세요.
       opening_line: 관리자 자리가 하나 비었어요. 내부 승진이 나을까요, 외부 채용이 나을까요? 설명해 보세요.
       model_answers:
         - 내부 승진의 장점은 그 사람이 이미 조직 문화를 알고 있고 다른 직원에게도 동기 부여가 된다는 점입니다. 외부 인재는 새로운 아이디어를 가져오지만 비용이 더 들고 적응에 몇 달이 걸립니다. 따져 보면 팀에 큰 변화가 필요하지 않은 한 내부부터 보겠습니다.
-        - 내부 후보는 팀의 신뢰를 받지만 동료였던 사람을 관리하기가 껄끄러울 수 있습니다. 반면 외부 채용은 부족한 역량을 채워 주되 맞지 않을 위험이 더 큽니다. 전체적으로는 인재 이탈을 막아 주는 승진을 선호합니다.
+        - 내부 후보는 팀의 신뢰를 받지만 동료였던 사람을 관리하기가 껄끄러울 수 있습니다. 반면 외부 채용은 부족한 역량을 채워 주되 맞지 않을 위험이 더 큽니다. 전체적으로는 인재 이탈을 막아 주는 내부 승진을 선호합니다.
 
   - id: en-b2-interview-startup-risk
     title: Leaving a safe job
@@ -48,7 +48,7 @@ situations:
         phrases: [$verdict, right move|time|choice|decision, matter more]
         follow_up: So why is this the right move for you?
     model_answers:
-      - I have. The downside is obvious, as I'd be giving up a good salary and job security. On the other hand, I'd have real responsibility here and see the impact of my work. At this stage of my career, that outweighs the risk.
+      - I have. The downside is obvious. I'd be giving up a good salary and job security. On the other hand, I'd have real responsibility here and see the impact of my work. At this stage of my career, that outweighs the risk.
       - The bank offers stability, whereas a startup could be gone in two years. But in my current role, I've stopped learning, and that's a risk too. Here I'd help build something from scratch, so all things considered, it's worth the pay cut.
     translation:
       title: 안정된 직장을 떠나는 이유
@@ -79,7 +79,7 @@ situations:
         phrases: [$verdict, i would use|combine|automate, combination|mix]
         follow_up: So would you use it?
     model_answers:
-      - The biggest benefit is that customers get instant answers, even at night. The drawback is that AI can be confidently wrong, and it has no empathy when someone's upset. On balance, I'd use it for simple questions and make it easy to reach a person.
+      - The biggest benefit is that customers get instant answers, even at night. The drawback is that AI can be confidently wrong, and it has no empathy when someone's upset. On balance, I'd use it for simple questions and make it easy to reach a real person.
       - On the plus side, it takes repetitive work off the team and cuts costs. However, it struggles with complicated cases, and one bad experience can cost you a loyal customer. Overall, I think it's worth doing, provided that people review what it says.
     translation:
       title: 고객 상담에 AI를?

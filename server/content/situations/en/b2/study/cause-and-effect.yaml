@@ -20,21 +20,21 @@ situations:
         follow_up: What might make a difference?
     model_answers:
       - It's largely due to the cost of housing and education, which leads many couples to put off having children. As a result, the population is aging fast, and fewer workers will have to fund more pensions. Affordable homes would probably help more than cash bonuses.
-      - One major factor is long working hours, because many women feel forced to choose between a career and a family. The effects are already visible, with rural schools closing every year. I think things would change if fathers could really take parental leave.
+      - One major factor is long working hours, which force many women to choose between a career and a family. The effects are already visible, with rural schools closing every year. I think things would change if fathers could really take parental leave.
     translation:
       title: 저출생의 원인
       prompt: 사회학 세미나에서 한국의 매우 낮은 출생률에 대한 질문을 받았어요. 주요 원인과 사회에 미치는 영향 한 가지, 도움이 될 만한 대책을 설명하세요.
-      opening_line: 한국은 우리보다 잘 알잖아요. 출생률이 낮은 이유가 뭔가요?
+      opening_line: 한국에 대해서는 우리보다 잘 아시잖아요. 출생률이 낮은 이유가 뭔가요?
       model_answers:
         - 주로 집값과 교육비 때문인데, 그래서 많은 부부가 출산을 미룹니다. 그 결과 인구가 빠르게 고령화되고 더 적은 노동자가 더 많은 연금을 떠받쳐야 합니다. 현금 지원보다 저렴한 주택 공급이 더 도움이 될 겁니다.
-        - 큰 요인 하나는 긴 노동 시간입니다. 많은 여성이 일과 가정 중 하나를 택해야 한다고 느끼니까요. 해마다 시골 학교가 문을 닫는 등 영향은 이미 나타나고 있습니다. 아버지들이 실제로 육아 휴직을 쓸 수 있다면 달라질 거라고 생각합니다.
+        - 큰 요인 하나는 긴 노동 시간입니다. 그 때문에 많은 여성이 일과 가정 중 하나를 택해야 합니다. 해마다 시골 학교가 문을 닫는 등 영향은 이미 나타나고 있습니다. 아버지들이 실제로 육아 휴직을 쓸 수 있다면 달라질 거라고 생각합니다.
 
   - id: en-b2-study-ruined-experiment
     title: Why the seedlings died
     icon: flask
     register: polite
     partner: Lab instructor
-    prompt: Half of the seedlings in your experiment died. That tray was next to a heater, so the soil dried out, and you can no longer compare the two fertilizers. Explain the cause, the effect on your results, and what you will change.
+    prompt: Half of the seedlings in your experiment died. Their tray was next to a heater, so the soil dried out, and you can no longer compare the two fertilizers. Explain the cause, the effect on your results, and what you will change.
     opening_line: These results look very odd. Can you account for them?
     objectives:
       - label: { en: Explain the cause, ko: 원인 설명하기 }
@@ -48,14 +48,14 @@ situations:
         follow_up: What will you do now?
     model_answers:
       - I think it was caused by the heater. One tray was right next to it, so the soil dried out and the seedlings died. That means we can't compare the two fertilizers fairly. I'll repeat the experiment with both trays away from the heater.
-      - The difference is due to temperature rather than the fertilizer. Extra heat on one side led to dry soil, which in turn killed half the plants. Consequently, the data is unreliable. Next time, I'll check the moisture daily and rotate the trays.
+      - The difference is due to temperature rather than the fertilizer. Extra heat on one side led to dry soil, which in turn killed half the plants. That means the data is unreliable. Next time, I'll check the moisture daily and rotate the trays.
     translation:
       title: 모종이 죽은 이유
       prompt: 실험 모종의 절반이 죽었어요. 그 모종판이 히터 옆에 있어서 흙이 말랐고, 이제 두 비료를 비교할 수 없어요. 원인이 무엇인지, 실험 결과에 어떤 영향을 줬는지, 무엇을 바꿀지 설명하세요.
       opening_line: 결과가 아주 이상하네요. 설명할 수 있나요?
       model_answers:
         - 히터 때문인 것 같습니다. 모종판 하나가 바로 옆에 있어서 흙이 마르고 모종이 죽었어요. 그래서 두 비료를 공정하게 비교할 수 없습니다. 두 모종판을 모두 히터에서 멀리 두고 실험을 다시 하겠습니다.
-        - 차이는 비료가 아니라 온도 때문입니다. 한쪽의 열 때문에 흙이 말랐고 그 바람에 모종 절반이 죽었어요. 따라서 자료를 믿을 수 없습니다. 다음에는 매일 수분을 확인하고 모종판 위치를 바꿔 주겠습니다.
+        - 차이는 비료가 아니라 온도 때문입니다. 한쪽의 열 때문에 흙이 말랐고 그 바람에 모종 절반이 죽었어요. 그래서 데이터를 믿을 수 없습니다. 다음에는 매일 수분을 확인하고 모종판 위치를 바꿔 주겠습니다.
 
   - id: en-b2-study-hotter-cities
     title: Why cities are hotter
@@ -82,7 +82,7 @@ situations:
       prompt: 기후에 관한 발표가 끝나고 누군가 도시가 왜 시골보다 더운지 물어요. 메모에는 열을 저장하는 콘크리트, 나무 부족, 에어컨이 적혀 있어요. 원인과 사람에게 미치는 영향, 대책 한 가지를 설명하세요.
       opening_line: 도시 기온이 5도나 더 높을 수 있다고 하셨는데 왜 그런가요?
       model_answers:
-        - 주로 콘크리트가 낮 동안 열을 저장했다가 밤에 내뿜기 때문입니다. 그러면 사람들이 에어컨을 더 틀고 그게 다시 거리를 데우죠. 결국 주민들은 잠을 설치고 노인들은 건강이 크게 위협받습니다. 나무 심기가 가장 간단한 대책입니다.
+        - 주로 콘크리트가 낮 동안 열을 저장했다가 밤에 내뿜기 때문입니다. 그러면 사람들이 에어컨을 더 틀고 그 열기로 거리가 더 뜨거워지죠. 결국 주민들은 잠을 설치고 노인들은 건강이 크게 위협받습니다. 나무 심기가 가장 간단한 대책입니다.
         - 아스팔트는 햇빛을 흡수하는데 나무가 너무 적어 식혀 줄 그늘이 거의 없습니다. 그 결과 도시 주민은 전기 요금이 더 나오고 열사병도 더 많이 겪습니다. 지붕을 흰색으로 칠하기만 해도 건물이 놀랄 만큼 시원해집니다.
 
   - id: en-b2-study-korean-wave
@@ -107,14 +107,14 @@ situations:
           - cost ... $rise
         follow_up: Has there been a downside?
     model_answers:
-      - It's largely thanks to streaming, which put subtitled dramas in front of millions overnight. That in turn has boosted tourism and exports of food and cosmetics. On the negative side, the competition has led to enormous pressure on young performers.
+      - It's largely thanks to streaming, which put subtitled dramas in front of millions overnight. That in turn has boosted tourism and exports of food and cosmetics. On the negative side, fierce competition has led to enormous pressure on young performers.
       - Because the home market is small, companies looked overseas early on, and fans did the marketing on social media. One result is that language schools now have far more students of Korean. However, success has caused production costs to soar, so smaller studios are struggling.
     translation:
       title: 한국 드라마의 세계화
       prompt: 미디어 수업에서 한국 드라마와 음악이 세계로 퍼진 이유를 다루고 있어요. 그 원인과 다른 산업에 미친 영향, 부정적 결과 한 가지를 설명하세요.
       opening_line: 한류는 우연히 생긴 게 아니죠. 어떻게 설명하겠어요?
       model_answers:
-        - 자막 달린 드라마를 순식간에 수백만 명에게 선보인 스트리밍 덕이 큽니다. 그게 다시 관광과 식품, 화장품 수출을 끌어올렸습니다. 부정적인 면으로는 경쟁 때문에 어린 연예인들이 엄청난 압박을 받게 됐습니다.
+        - 자막 달린 드라마를 순식간에 수백만 명에게 선보인 스트리밍 덕이 큽니다. 그 영향으로 관광객이 늘고 식품과 화장품 수출도 늘었습니다. 부정적인 면으로는 치열한 경쟁 때문에 어린 연예인들이 엄청난 압박을 받게 됐습니다.
         - 내수 시장이 작아서 기업들이 일찍부터 해외를 노렸고 팬들이 SNS에서 홍보를 해 줬습니다. 그 결과 어학원에서 한국어를 배우는 사람도 훨씬 늘었습니다. 하지만 성공으로 제작비가 치솟아 작은 제작사는 어려움을 겪고 있습니다.
 
   - id: en-b2-study-slipping-attendance

@@ -28,8 +28,8 @@ situations:
       prompt: 세미나에서 한 학생이 이제 뭐든 온라인에서 무료로 배울 수 있으니 대학은 무의미하다고 주장해요. 맞는 부분을 인정하고, 반론을 펴고, 예를 들어 뒷받침하세요.
       opening_line: 강의가 다 인터넷에 있는데 왜 돈 내고 학위를 따요?
       model_answers:
-        - 정보가 무료인 건 맞지만 우리가 정보에 돈을 내는 건지는 모르겠어요. 영상으로는 피드백이나 실습 지도를 받을 수 없잖아요. 예를 들어 전부 유튜브로 배운 간호사를 믿으시겠어요?
-        - 비용에 대해선 일리가 있지만 저는 다르게 봐요. 대부분은 체계와 마감이 있어야 계속하거든요. 작년에 무료 온라인 강좌를 세 개 신청했는데 하나도 못 끝냈어요.
+        - 정보가 무료인 건 맞지만 우리가 정보 때문에 돈을 내는 건 아닌 것 같아요. 영상으로는 피드백이나 실습 지도를 받을 수 없잖아요. 예를 들어 모든 걸 유튜브로 배운 간호사를 믿으시겠어요?
+        - 비용에 대해선 일리가 있지만 저는 다르게 봐요. 대부분은 정해진 틀과 마감이 있어야 꾸준히 하거든요. 작년에 무료 온라인 강좌를 세 개 신청했는데 하나도 못 끝냈어요.
 
   - id: en-b2-study-survey-our-friends
     title: Just survey our friends?
@@ -81,7 +81,7 @@ situations:
       - I agree that participation matters. With respect, though, counting comments would reward quantity over quality, and the loudest students aren't always the best prepared. Perhaps you could assess our work in small groups, where shy people speak more freely.
     translation:
       title: 발언 횟수로 평가?
-      prompt: 교수님이 성적의 40퍼센트를 수업 중 발언 횟수로 매기려 해요. 말한 양만 평가하게 되고 내성적인 학생과 유학생에게 불리하다고 생각해요. 취지를 정중히 인정하고, 반대 의견과 다른 평가 방법을 말하세요.
+      prompt: 교수님이 성적의 40퍼센트를 수업 중 발언 횟수로 매기려 해요. 나는 그러면 발언의 양만 평가하게 되고 내성적인 학생과 유학생에게 불리하다고 생각해요. 취지를 정중히 인정하고, 반대 의견과 다른 평가 방법을 말하세요.
       opening_line: 말하지 않는 학생은 참여하지 않는 겁니다. 이의 있나요?
       model_answers:
         - 토론이 더 활발하길 바라시는 건 이해합니다, 교수님. 하지만 말이 없다고 관심이 없는 것인지는 모르겠습니다. 유학생은 조금 더 시간이 필요한데 그사이 주제가 넘어가곤 합니다. 글로 쓴 의견도 참여로 인정해 주실 수 있을까요?
@@ -114,7 +114,7 @@ situations:
       opening_line: 내 폰은 40개 언어를 할 줄 알아. 우리 다 시간 낭비하는 거 아니야?
       model_answers:
         - 앱이 메뉴를 읽거나 길을 물을 때 좋다는 건 동의하지만 진짜 대화를 대신할 수는 없다고 봐. 관계는 타이밍과 어조, 유머에 달려 있잖아. 첫 데이트에서 농담을 하고 폰이 설명해 주길 기다린다고 상상해 봐.
-        - 일리 있어. 앱은 빠르고 앞으로 점점 더 좋아지겠지. 그래도 노력하는 모습이 신뢰를 만든다고 생각해. 작년에 친구 부모님께 베트남어로 인사했더니 분위기가 완전히 바뀌었는데 어떤 앱도 그렇게는 못 했을 거야.
+        - 일리 있어. 앱은 빠르고 앞으로 점점 더 좋아지겠지. 그래도 노력하는 모습에서 신뢰가 생긴다고 생각해. 작년에 친구 부모님께 베트남어로 인사했더니 분위기가 완전히 바뀌었는데 어떤 앱도 그렇게는 못 했을 거야.
 
   - id: en-b2-study-split-and-paste
     transfer_of: en-b2-study-survey-our-friends
@@ -173,7 +173,7 @@ situations:
       - I appreciate that you're responding to our complaints about space. However, I'm not sure it has to be one or the other, and a lot of older material simply isn't online. Opening empty classrooms in the evening might solve the problem more cheaply.
     translation:
       title: 책 없는 도서관
-      prompt: 학장이 학습 공간을 만들려고 도서관의 종이책 대부분을 없애려 해요. 학생 대표인 나는 오래된 미술·역사 서적 상당수가 전자책이 없다는 걸 알아요. 필요성을 인정하고, 반대하고, 절충안을 내세요.
+      prompt: 학장이 학습 공간을 만들려고 도서관의 종이책 대부분을 없애려 해요. 학생 대표인 나는 오래된 미술·역사 서적 상당수가 전자책으로 나와 있지 않다는 걸 알아요. 필요성을 인정하고, 반대하고, 절충안을 내세요.
       opening_line: 학생들이 원하는 건 서가가 아니라 책상입니다. 지지해 주겠죠?
       model_answers:
         - 책상이 절실히 필요한 건 맞습니다만 지금 계획대로는 지지하기 어렵습니다. 미술과 역사 서적은 전자책이 없는 게 많아 전공 학생들이 자료를 볼 수 없게 됩니다. 온라인으로 볼 수 있는 책만 빼면 어떨까요?

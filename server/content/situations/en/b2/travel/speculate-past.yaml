@@ -20,7 +20,7 @@ situations:
         follow_up: What do we do now?
     model_answers:
       - I must have left it on the table at the café, although someone could have taken it on the tram. I wish I'd backed up the photos last night. Let's call the café first, and if it isn't there, we'll go to the police.
-      - That tram was so packed that it might have been stolen without my noticing. I should have kept my bag in front of me. If I'd been more careful, we wouldn't have lost a week of pictures. I'd better report it tonight.
+      - That tram was so packed that the camera might have been stolen without me noticing. I should have kept my bag in front of me. If I'd been more careful, we wouldn't have lost a week of pictures. I'd better report it tonight.
     translation:
       title: 카메라는 어디에
       prompt: 호텔에 돌아오니 카메라가 없어요. 카페에서 마지막으로 썼고 그 뒤 붐비는 트램을 탔어요. 사진은 백업하지 않았어요. 어떻게 된 건지 추측하고, 후회되는 점을 말하고, 지금 할 일을 제안하세요.
@@ -47,14 +47,14 @@ situations:
         phrases: [would|could ... caught|made|hotel|home|mainland|ferry|boat|stuck|dinner]
         follow_up: Do you think we'd have made it if we'd skipped dessert?
     model_answers:
-      - I must have been looking at the summer schedule. I should have checked when we got off this morning. If we hadn't spent so long over lunch, we would have caught it anyway, and we'd be on our way to the hotel now.
+      - I must have been looking at the summer schedule. I should have checked when we got here this morning. If we hadn't spent so long over lunch, we would have caught the ferry anyway, and we'd be on our way to the hotel now.
       - They may have changed the schedule, or maybe I just misread it. I wish I'd asked someone at the restaurant. If I had, we could have skipped dessert and been back on the mainland in time for dinner. Sorry!
     translation:
       title: 떠나가는 마지막 배
-      prompt: 친구와 점심을 오래 먹고 항구에 오니 마지막 배가 예상보다 한 시간 일찍 막 떠나요. 왜 시간을 잘못 알았을지 추측하고, 어떻게 했어야 했는지, 그랬다면 저녁이 어땠을지 말하세요.
+      prompt: 친구와 느긋하게 점심을 먹고 항구에 오니 마지막 배가 막 떠나고 있어요. 알고 있던 시간보다 한 시간 일러요. 왜 시간을 잘못 알았을지 추측하고, 어떻게 했어야 했는지, 그랬다면 저녁을 어떻게 보냈을지 말하세요.
       opening_line: 6시 출발이라며! 어떻게 된 거야?
       model_answers:
-        - 여름 시간표를 보고 있었나 봐. 아침에 내릴 때 확인했어야 했는데. 점심을 그렇게 오래 먹지만 않았어도 탔을 거고 지금쯤 호텔로 가고 있을 텐데.
+        - 여름 시간표를 보고 있었나 봐. 아침에 도착했을 때 확인했어야 했는데. 점심을 그렇게 오래 먹지만 않았어도 탔을 거고 지금쯤 호텔로 가고 있을 텐데.
         - 시간표가 바뀌었을 수도 있고 내가 잘못 읽었을 수도 있어. 식당에서 누구한테 물어볼걸. 그랬으면 디저트는 건너뛰고 저녁 먹을 때쯤엔 육지에 돌아가 있었을 텐데. 미안!
 
   - id: en-b2-travel-six-cities-ten-days
@@ -82,7 +82,7 @@ situations:
       prompt: 열흘 동안 유럽 여섯 도시를 돌고 지쳐서 귀국하는 길이에요. 프라하가 정말 좋았는데 하룻밤뿐이었어요. 옆자리 승객에게 무엇이 후회되는지, 어떻게 했으면 좋았을지, 무엇을 놓쳤을지 말하세요.
       opening_line: 여섯 도시요! 다시 가도 그렇게 하시겠어요?
       model_answers:
-        - 절대 아니죠. 그렇게 많은 곳을 넣으려고 하지 말았어야 했어요. 프라하가 그렇게 아름다운 줄 알았다면 나흘은 묵었을 거예요. 사람들이 실제로 사는 작은 동네들은 다 놓쳤을 거예요.
+        - 절대 아니죠. 일정에 그렇게 많은 곳을 넣지 말았어야 했어요. 프라하가 그렇게 아름다운 줄 알았다면 나흘은 묵었을 거예요. 사람들이 실제로 사는 작은 동네들은 다 놓쳤을 거예요.
         - 돌아보면 좀 천천히 다닐 걸 그랬어요. 기억나는 게 거의 기차역뿐이거든요. 세 도시면 충분했을 거예요. 프라하에 더 있었다면 중앙 광장 말고 다른 곳도 둘러보고 현지 사람들도 만났을 텐데요.
 
   - id: en-b2-travel-raided-campsite
@@ -105,7 +105,7 @@ situations:
         follow_up: So what are we going to eat?
     model_answers:
       - It can't have been a bear, because the prints are too small. A raccoon must have smelled the bread. I should have locked the bag in the car, so this is on me. Let's drive into town, and I'll buy breakfast.
-      - I doubt it. It might have been a fox, judging by those prints. If I hadn't left the food outside, it would never have come near us. There was a little shop by the gate, so I'll go get us something.
+      - I doubt it. It might have been a fox, judging by those prints. If I hadn't left the food outside, the fox would never have come near us. There was a little shop by the gate, so I'll go get us something.
     translation:
       title: 누가 우리 아침을 먹었지?
       prompt: 일어나 보니 식량 가방이 찢겨 있고 주변에 작은 발자국이 가득해요. 어젯밤 차에 넣지 않고 밖에 뒀어요. 무슨 일이 있었을지 추측하고, 어떻게 했어야 했는지 인정하고, 아침은 어떻게 할지 말하세요.
@@ -163,7 +163,7 @@ situations:
         follow_up: I guess it could have been worse. Did you hurt anything else?
     model_answers:
       - I wish I had been. If I'd spent thirty dollars on insurance, I wouldn't have had to pay two thousand at the hospital. Still, it could have been a lot worse. I fell off a scooter, and without a helmet I might have hurt my head too.
-      - No, and I really regret it. I should never have gotten on a scooter without insurance. It would have covered the whole hospital bill. I suppose I'm lucky, though. If a car had been coming, I could have been killed.
+      - No, and I really regret it. I should never have gotten on a scooter without insurance. A basic policy would have covered the whole hospital bill. I suppose I'm lucky, though. If a car had been coming, I could have been killed.
     translation:
       title: 들지 않은 여행자 보험
       prompt: 30달러를 아끼려고 여행자 보험을 안 들었는데 스쿠터를 타다 손목이 부러져 병원비로 2,000달러를 냈어요. 다른 여행자가 깁스에 대해 물어요. 무엇이 후회되는지, 보험이 있었다면 어땠을지, 하마터면 어떻게 될 뻔했는지 말하세요.

@@ -47,8 +47,8 @@ situations:
         phrases: [batch|stage|gradually|stagger|spread|capacity|upgrade|groups|advance, more|bigger|extra server]
         follow_up: How do we keep it from happening again?
     model_answers:
-      - The discount email went to everyone at the same moment, which caused a huge rush of visitors. That overloaded the server, and as a result we were offline for three hours and lost about four hundred orders. Next time, let's send it in batches.
-      - Basically, your campaign worked too well. The crash resulted from more traffic than our server could handle, which in turn cost us roughly four hundred orders. If you warn us in advance, we can add extra capacity for the day.
+      - The discount email went to everyone at the same moment, which caused a huge rush of visitors. That overloaded the server, and as a result we were offline for three hours and lost about four hundred orders. Next time, let's send the email in batches.
+      - Basically, your campaign worked too well. We got more traffic than our server could handle, which caused a crash, and that in turn cost us roughly four hundred orders. If you warn us in advance, we can add extra capacity for the day.
     translation:
       title: 세 시간의 접속 장애
       prompt: 할인 메일이 전 고객에게 한꺼번에 발송됐어요. 접속이 갑자기 몰리면서 서버에 과부하가 걸려 세 시간 동안 사이트가 멈췄고 주문 약 400건을 놓쳤어요. 기술을 잘 모르는 동료에게 원인과 결과, 예방법을 설명하세요.
@@ -75,15 +75,15 @@ situations:
         phrases: [hire|recruit|temporary|agency, fill position|post|vacancy, more staff|nurse]
         follow_up: What do you need from me?
     model_answers:
-      - It all stems from not replacing the two nurses who left. That forced everyone else to work overtime, which has led to burnout, and every resignation makes it worse for those who stay. Hiring even two people would break the cycle.
-      - The root cause is that we've been understaffed since January. Because people keep covering extra shifts, they're exhausted, and consequently they look for other jobs. Unless we bring in some temporary staff now, I'm afraid more will follow.
+      - It all started because we never replaced the two nurses who left. That forced everyone else to work overtime, which has led to burnout, and every resignation makes it worse for those who stay. Hiring even two people would break the cycle.
+      - The root cause is that we've been understaffed since January. Because people keep covering extra shifts, they're exhausted, and as a result they look for other jobs. Unless we bring in some temporary staff now, I'm afraid more will follow.
     translation:
       title: 퇴사가 이어지는 이유
       prompt: 병동 간호사 두 명이 그만뒀는데 충원되지 않았어요. 남은 사람들은 초과 근무로 지쳐 그만두기 시작했어요. 문제가 어떻게 시작됐고 어떻게 이어지는지, 악순환을 끊을 방법은 무엇인지 설명하세요.
       opening_line: 올해만 다섯 명째 사직이에요. 거기 무슨 일이에요?
       model_answers:
         - 간호사 두 명이 나간 자리를 채우지 않은 게 발단이에요. 그 때문에 나머지가 초과 근무를 해야 했고 번아웃으로 이어졌어요. 한 명이 나갈 때마다 남은 사람은 더 힘들어지고요. 두 명만 뽑아도 악순환이 끊길 거예요.
-        - 근본 원인은 1월부터 인력이 부족했다는 거예요. 계속 추가 근무로 빈자리를 메우다 보니 지치고, 그래서 다른 일자리를 찾아요. 지금 임시 인력이라도 들이지 않으면 더 나갈까 봐 걱정입니다.
+        - 근본 원인은 1월부터 인력이 부족했다는 거예요. 계속 추가 근무로 빈자리를 메우다 보니 지치고, 그래서 다른 일자리를 찾아요. 지금 임시 인력이라도 들이지 않으면 그만두는 사람이 더 나올까 봐 걱정입니다.
 
   - id: en-b2-work-sudden-bestseller
     transfer_of: en-b2-work-march-sales-dip
@@ -108,7 +108,7 @@ situations:
       - A photo of a pop star holding our bottle went viral, which caused demand to triple. Unfortunately, that's led to a month-long backlog and some angry emails. I think we should find a second supplier, at least for now.
     translation:
       title: 뜻밖의 품절 대란
-      prompt: 인기 가수가 우리 회사 물병을 든 모습이 포착됐어요. 주문이 세 배로 늘고 재고가 바닥나 고객이 한 달을 기다려요. 창업자에게 주문이 급증한 계기와 그로 인한 문제를 말하고 대책을 제안하세요.
+      prompt: 인기 가수가 우리 회사 물병을 든 모습이 포착됐어요. 주문이 세 배로 늘고 재고가 바닥나 고객이 한 달을 기다려야 해요. 창업자에게 주문이 급증한 계기와 그로 인한 문제를 말하고 대책을 제안하세요.
       opening_line: 일주일 자리를 비웠는데 그래프가 이렇다고요? 무슨 일이에요?
       model_answers:
         - 우리 물병을 들고 사진이 찍힌 가수 덕분이에요. 그 일로 하룻밤 새 주문이 세 배가 돼서 재고가 바닥났고 그 결과 고객들이 한 달을 기다리고 있어요. 관심이 식기 전에 생산을 늘리는 게 좋겠습니다.
@@ -162,12 +162,12 @@ situations:
         phrases: [open|opening|postpone, push back]
         follow_up: Can I still open on time?
     model_answers:
-      - The original cause was the permit, which came three weeks late. Because of that, our electrician took another job, and we can't close up the walls until the wiring is done. As a result, I'm afraid the opening will have to be pushed back a month.
+      - It all started with the permit, which came three weeks late. Because of that, our electrician took another job, and we can't close up the walls until the wiring is done. As a result, I'm afraid the opening will have to be pushed back a month.
       - It's been a chain reaction. The city was slow with the permit, which meant we lost our slot with the electrician, and that in turn has held up the walls and the painting. Realistically, you won't be able to open until next month.
     translation:
       title: 한 달 밀린 공사
       prompt: 카페 리모델링을 관리하고 있어요. 허가가 3주 늦게 나왔고 그사이 전기 기사가 다른 일을 맡아 벽 마감을 못 하고 있어요. 사장님에게 지연의 발단과 연쇄 영향, 개업일에 생기는 차질을 설명하세요.
       opening_line: 지금쯤 페인트칠은 돼 있을 줄 알았는데 왜 끝난 게 없죠?
       model_answers:
-        - 애초의 원인은 3주 늦게 나온 허가였어요. 그 때문에 전기 기사가 다른 일을 맡았고 배선이 끝나기 전에는 벽을 마감할 수 없어요. 그래서 죄송하지만 개업을 한 달 미뤄야겠습니다.
+        - 허가가 3주 늦게 나온 게 발단이었어요. 그 때문에 전기 기사가 다른 일을 맡았고 배선이 끝나기 전에는 벽을 마감할 수 없어요. 그래서 죄송하지만 개업을 한 달 미뤄야겠습니다.
         - 일이 줄줄이 밀렸어요. 시청 허가가 늦어져 전기 기사 일정을 놓쳤고 그 바람에 벽 마감과 페인트칠까지 늦어졌어요. 현실적으로 다음 달이 돼야 여실 수 있습니다.

@@ -20,7 +20,7 @@ situations:
         follow_up: What would you do instead?
     model_answers:
       - I understand why you want to be first, but I'm not convinced it's worth the risk. Payments still fail for one user in twenty, and those people won't come back. Could we release a beta to a small group on Monday instead?
-      - That's a fair point about the competition. My concern is that the payment bug would earn us terrible reviews on day one, which is exactly what they'd want. What if we just announced the product on Monday and took a week to fix the bug?
+      - That's a fair point about the competition. My concern is that the payment bug would earn us terrible reviews on day one, which is exactly what our competitor wants. What if we just announced the product on Monday and took a week to fix the bug?
     translation:
       title: 일단 출시하자고요?
       prompt: 이사님이 경쟁사보다 먼저 출시하려고 마지막 2주 테스트를 건너뛰자고 해요. 아직 스무 명 중 한 명은 결제에 실패해요. 이사님 말에도 일리가 있음을 인정하고, 근거를 들어 반대하고, 대안을 제시하세요.
@@ -79,10 +79,10 @@ situations:
       - I can see where you're coming from, especially for new staff. However, the team has actually been more productive at home, and I worry that some would quit. A hybrid schedule might give you the teamwork without that cost.
     translation:
       title: 주 5일 출근 복귀
-      prompt: 부서장이 팀워크를 위해 주 5일 출근을 원해요. 우리 팀은 재택근무로 성과가 15퍼센트 올랐고, 두 명은 퇴사할 가능성이 커요. 취지를 이해한다고 밝히고, 반론을 펴고, 절충안을 제안하세요.
+      prompt: 부서장이 팀워크를 위해 주 5일 출근을 원해요. 우리 팀은 재택근무로 성과가 15퍼센트 올랐고, 매일 출근하게 되면 두 명은 퇴사할 가능성이 커요. 취지를 이해한다고 밝히고, 반론을 펴고, 절충안을 제안하세요.
       opening_line: 얼굴을 봐야 협업이 잘되죠. 그렇게 생각하지 않아요?
       model_answers:
-        - 직접 만나야 잘되는 대화가 있다는 데는 동의하지만 주 5일이 답인지는 모르겠습니다. 재택 이후 성과가 15퍼센트 올랐고 좋은 인재 두 명을 잃을 수도 있어요. 매주 이틀을 정해 함께 출근하면 어떨까요?
+        - 직접 만나야 잘되는 대화가 있다는 데는 동의하지만 주 5일이 답인지는 모르겠습니다. 재택근무를 시작한 뒤 성과가 15퍼센트 올랐고, 자칫하면 좋은 인재 두 명을 잃을 수도 있어요. 매주 이틀을 정해 함께 출근하면 어떨까요?
         - 특히 신입 직원을 생각하면 무슨 말씀인지 압니다. 하지만 팀은 실제로 집에서 생산성이 더 높았고 그만두는 사람이 나올까 걱정돼요. 재택과 출근을 병행하면 그런 손실 없이 팀워크를 살릴 수 있을 겁니다.
 
   - id: en-b2-work-chatbot-for-phones
@@ -104,7 +104,7 @@ situations:
         phrases: [keep ... phone|line, both|alongside|trial|gradually|morning]
         follow_up: What else can we do?
     model_answers:
-      - I realize we need to cut costs, and younger patients would probably love it. But more than half of our patients are elderly, and I doubt they'd be able to use it. Could we keep the phone line open in the mornings at least?
+      - I realize we need to cut costs, and younger patients would probably love the chatbot. But more than half of our patients are elderly, and I doubt they'd be able to use it. Could we keep the phone line open in the mornings at least?
       - It makes sense financially, but I'm afraid we'd lose more than we save. Many older people don't even have a smartphone, so they'd just go to another clinic. Why don't we run both for a few months and see who uses what?
     translation:
       title: 전화 대신 챗봇?
@@ -120,7 +120,7 @@ situations:
     icon: desktop
     register: polite
     partner: Client
-    prompt: You are a web designer. Your client wants all forty products on the home page so that nothing is missed. You know that it would load slowly and overwhelm visitors. Acknowledge his aim, explain why you disagree, and suggest a better layout.
+    prompt: You are a web designer. Your client wants all forty products on the home page so that nothing is missed. You know that the page would load slowly and overwhelm visitors. Acknowledge his aim, explain why you disagree, and suggest a better layout.
     opening_line: If people can't see a product, they won't buy it. Put them all on the home page.
     objectives:
       - label: { en: Acknowledge his aim, ko: 의도 존중하기 }

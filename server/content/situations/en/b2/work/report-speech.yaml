@@ -55,7 +55,7 @@ situations:
       opening_line: 다들 어제 일로 수군거리던데, 우리 잘리는 거예요?
       model_answers:
         - 아니에요, 걱정 마요. 대표님이 6월에 다른 회사와 합병한다고 발표했는데 정리 해고는 없을 거라고 약속했어요. 누가 사무실에 대해 묻자 정해진 건 없지만 옮겨야 할 수도 있다고 인정했고요.
-        - 아니래요. 대표님이 6월에 합병이 진행된다고 하면서 모두 자리는 유지될 거라고 강조했어요. 다만 사무실 이전 가능성은 열어 둬서 다른 건물로 가게 될 수도 있어요.
+        - 아니래요. 대표님이 6월에 합병이 진행된다고 하면서 모두 계속 일하게 될 거라고 강조했어요. 다만 사무실 이전 가능성은 열어 둬서 다른 건물로 가게 될 수도 있어요.
 
   - id: en-b2-work-staff-survey-results
     title: What the staff really think
@@ -133,15 +133,15 @@ situations:
         phrases: [discount, five percent]
         follow_up: Did he offer anything to make up for it?
     model_answers:
-      - I'm afraid not. He apologized and said the fabric would be two weeks late. He explained that the factory had been flooded, so they'd had to stop production. He offered us a five percent discount if we don't cancel.
-      - Bad news, unfortunately. According to him, a flood has shut down the factory. He apologized and warned me to expect a two-week delay. He asked if we'd be willing to wait and promised to take five percent off the bill.
+      - Yes, and I'm afraid there's a problem. He apologized and said the fabric would be two weeks late. He explained that the factory had been flooded, so they'd had to stop production. He offered us a five percent discount if we don't cancel.
+      - Yes, and it's bad news. According to him, a flood has shut down the factory. He apologized and warned me to expect a two-week delay. He asked if we'd be willing to wait and promised to take five percent off the bill.
     translation:
       title: 공급 업체의 연락
       prompt: 원단 공급 업체에서 방금 전화가 왔어요. 2주 지연을 사과하고, 공장 침수 때문이라고 하고, 주문을 유지하면 5퍼센트 할인해 주겠다고 했어요. 생산 관리자에게 통화 내용을 전하세요.
-      opening_line: 공급 업체였어요? 제발 원단이 오고 있다고 말해 줘요.
+      opening_line: 공급 업체였어요? 제발 원단 보냈다는 소식이면 좋겠네요.
       model_answers:
-        - 안타깝게도 아니에요. 사과하면서 원단이 2주 늦는다고 했어요. 공장이 침수돼서 생산을 멈춰야 했다고 설명하더라고요. 취소하지 않으면 5퍼센트 할인해 주겠다고 했어요.
-        - 아쉽게도 나쁜 소식이에요. 그쪽 말로는 침수로 공장이 멈췄대요. 사과하면서 2주쯤 늦어질 거라고 했어요. 기다려 줄 수 있는지 물으면서 대금에서 5퍼센트를 빼 주겠다고 약속했어요.
+        - 네, 그런데 문제가 생겼어요. 사과하면서 원단이 2주 늦는다고 했어요. 공장이 침수돼서 생산을 멈춰야 했다고 설명하더라고요. 취소하지 않으면 5퍼센트 할인해 주겠다고 했어요.
+        - 네, 그런데 안 좋은 소식이에요. 업체 말로는 침수로 공장이 멈췄대요. 사과하면서 2주쯤 늦어질 거라고 했어요. 기다려 줄 수 있는지 물으면서 대금에서 5퍼센트를 빼 주겠다고 약속했어요.
 
   - id: en-b2-work-user-test-debrief
     transfer_of: en-b2-work-staff-survey-results
@@ -166,7 +166,7 @@ situations:
       - The general feeling was very positive, and everyone agreed that the audio quality was excellent. However, more than half mentioned that the headphones were too heavy to wear for long. Two testers told me they'd expect a carrying case at this price.
     translation:
       title: 체험단의 반응
-      prompt: 열 명이 회사의 새 헤드폰을 써 봤어요. 모두 음질을 좋아했고, 여섯 명은 한 시간 뒤 무겁다고 느꼈고, 두 명은 휴대용 케이스를 제안했어요. 설계한 엔지니어에게 의견을 요약해 전하세요.
+      prompt: 열 명이 회사의 새 헤드폰을 써 봤어요. 모두 음질을 좋아했고, 여섯 명은 한 시간 뒤 무겁다고 느꼈고, 두 명은 휴대용 케이스를 넣자고 제안했어요. 설계한 엔지니어에게 의견을 요약해 전하세요.
       opening_line: 말해 봐요, 각오했어요. 뭐라고들 해요?
       model_answers:
         - 다들 음질이 환상적이라고 했고 한 분은 가져도 되냐고 묻기까지 했어요. 주된 지적은 무게였어요. 여섯 명이 한 시간 지나니 무겁다고 했어요. 두 명은 휴대용 케이스를 넣자고 제안했고요.
