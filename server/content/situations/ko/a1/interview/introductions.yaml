@@ -118,7 +118,7 @@ situations:
     register: formal
     partner: 개발팀장
     prompt: 게임 회사의 온라인 면접입니다. 내 직업은 프로그래머입니다. 이름, 고향, 직업을 '-습니다'로 말하세요.
-    opening_line: 화면 잘 보입니까? 간단히 자기소개 부탁드립니다.
+    opening_line: 화면 잘 보이십니까? 간단히 자기소개 부탁드립니다.
     objectives:
       - label: { en: Give your name, ko: 이름 말하기 }
         phrases: [$own_name]

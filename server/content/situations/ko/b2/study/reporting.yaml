@@ -134,7 +134,7 @@ situations:
         follow_up: 상인회에서 내놓은 방안은 없습니까?
     model_answers:
       - 상인들은 하나같이 젊은 손님이 줄었다고 했습니다. 차를 댈 곳이 없으니 주차장을 만들어 달라는 요청도 많았습니다. 상인회장님은 주말마다 야시장을 열자고 제안하셨습니다.
-      - 인터뷰를 요약하면 시장에 올 이유를 만들어야 한다는 것입니다. 상인들에 따르면 청년들은 주차가 불편해서 마트로 간다고 합니다. 그래서 주차 시설을 원했고, 회장님은 야시장이 해법이라고 강조하셨습니다.
+      - 인터뷰를 요약하면 시장에 올 이유를 만들어야 한다는 것입니다. 상인들에 따르면 청년들은 주차가 불편해서 마트로 간다고 합니다. 그래서 상인들은 주차 시설을 원했고, 회장님은 야시장이 해법이라고 강조하셨습니다.
     translation:
       title: What the traders told you
       prompt: You interviewed market traders. They said they have fewer young customers and would like a car park built, and their chairman proposed a night market. Report this formally in class.

@@ -96,7 +96,7 @@ situations:
     objectives:
       - label: { en: Honour their contribution, ko: 공로 인정하기 }
         phrases: [$appreciation, 십 년, 공로, 기둥, 이끌다, 오랫동안, 목소리, 그동안]
-        follow_up: 내가 독창을 맡은 지도 벌써 십 년인데, 그동안 괜찮았어요?
+        follow_up: 내가 독창을 맡은 지도 벌써 십 년인데, 그동안 내 노래 어땠어요?
       - label: { en: Give the decision and reason, ko: 결정과 이유 전하기 }
         phrases: [고음, 높은 음, 다른 분|단원|사람, 목에, 음역, 독창, 솔로, 불안, 목 상태]
         follow_up: 올해도 독창은 내가 하는 거죠?

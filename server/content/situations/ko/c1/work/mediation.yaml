@@ -48,14 +48,14 @@ situations:
         follow_up: 그럼 바쁠 때는 어떡해요?
     model_answers:
       - 늘 끝까지 남아 팀을 챙기신 차장님 입장에서는 서운하실 만해요. 그런데 그 친구는 선배를 무시하는 게 아니라 제시간에 끝내는 게 성실한 거라고 생각하더라고요. 두 분 다 책임감이 강한 건 마찬가지예요. 오후에 남은 일을 미리 공유하고 나누면 어떨까요?
-      - 그렇게 느끼시는 것도 이해해요. 제가 얘기해 보니 나 몰라라 했다기보다는 다들 바쁜 줄 정말 몰랐고, 말해 주셨으면 도왔을 거래요. 눈치로 아는 세대와 말해 줘야 아는 세대의 차이 같아요. 손이 필요한 날은 다섯 시 전에 요청하는 걸로 정해 보시죠.
+      - 그렇게 느끼시는 것도 이해해요. 제가 얘기해 보니 나 몰라라 했다기보다는 다들 바쁜 줄 정말 몰랐고, 말씀해 주셨으면 도와드렸을 거래요. 눈치로 아는 세대와 말해 줘야 아는 세대의 차이 같아요. 손이 필요한 날은 다섯 시 전에 요청하는 걸로 정해 보시죠.
     translation:
       title: The new hire who leaves at six
       prompt: A senior manager thinks a new hire who leaves on time is snubbing the team. The newcomer sees finishing on time as diligence and did not know work remained. Recognise his feelings, explain the newcomer's view and propose common ground.
       opening_line: Everyone senior to him is still here and he's off on the stroke of six. Does he think we're a joke?
       model_answers:
         - Having always stayed to look after the team, you've reason to feel hurt. But he isn't snubbing anyone; he believes that finishing on time is diligence. You're both conscientious. What if we share and divide remaining work each afternoon?
-        - "I understand the feeling. I spoke to him, and it's not indifference: he truly didn't know and would have helped if asked. It's the gap between reading the room and being told. Let's agree to ask before five when we need a hand."
+        - "I understand the feeling. I spoke to him, and it's not indifference: he truly didn't know and would have helped if asked. I think it's the gap between a generation that reads the room and one that needs to be told. Let's agree to ask before five when we need a hand."
 
   - id: ko-c1-work-we-will-review
     title: 검토해 보겠다는 말
