@@ -193,7 +193,7 @@ situations:
           - couch|hunt|listing|temporary|rental
         follow_up: Is there any way you could help me out when I first get there?
     model_answers:
-      - Congratulations, I'm thrilled you'll be living nearby. Mom spoke a little too soon, though. I can't do three months, because in a place this size we'd be at each other's throats, and I like you too much for that. You're welcome for the first week, and I'll help you find somewhere of your own.
+      - Congratulations, I'm thrilled you'll be living nearby. Mom spoke a little too soon, though. I can't do three months, because in a place this size we'd be at each other's throats, and I like you too much for that. You're welcome to stay for the first week, and I'll help you find somewhere of your own.
       - That's fantastic news about the job. I wish Mom had checked with me first, because I'm afraid three months just isn't going to work. I need my own space more than most people do. What I can offer is ten nights on the sofa, and I'll line up some apartments for you to see.
     translation:
       title: 석 달만 재워 달라는 사촌

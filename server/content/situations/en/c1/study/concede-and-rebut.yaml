@@ -154,14 +154,14 @@ situations:
         follow_up: What has space ever done for the poor?
     model_answers:
       - My opponent is right that hunger is a scandal, and if grounding rockets would end it, I'd change sides. But she's offering a false choice, since space research accounts for a tiny fraction of public spending. What's more, it's satellites that warn farmers of drought and villages of cyclones. Cutting that funding would hurt the very people she's defending.
-      - Nobody could hear that question and be unmoved, and I accept that fighting poverty must come first. Yet it assumes that money saved on research would reach the hungry, which history hardly supports. We can afford to do both. Indeed, weather forecasts and crop monitoring, both products of space programs, already save countless lives each year.
+      - Nobody could hear that question and be unmoved, and I accept that fighting poverty must come first. Yet the question assumes that money saved on research would reach the hungry, which history hardly supports. We can afford to do both. Indeed, weather and crop-monitoring satellites, both products of space programs, already save countless lives each year.
     translation:
       title: 우주에 왜 돈을 쓰나
       prompt: 정식 토론에서 상대가 빈곤이 존재하는 한 우주 연구 지원은 정당화될 수 없다고 주장해요. 내 반론 차례예요. 그 주장이 도덕적으로 설득력 있음을 인정하고, 논리의 허점을 드러내고, 우리 쪽을 뒷받침할 구체적인 이점을 제시하세요.
       opening_line: 아이들이 굶주리는데 로켓을 단 한 대라도 쏘는 게 정당합니까?
       model_answers:
         - 굶주림이 부끄러운 일이라는 상대측 말은 옳고, 로켓을 멈춰서 굶주림이 사라진다면 저도 편을 바꾸겠습니다. 하지만 우주 예산은 공공 지출의 극히 일부이니 둘 중 하나만 골라야 하는 것이 아닙니다. 게다가 농민에게 가뭄을, 마을에 태풍을 미리 알려 주는 것이 바로 위성입니다. 그 예산을 줄이면 상대측이 지키려는 바로 그 사람들이 피해를 봅니다.
-        - 그 질문을 듣고 마음이 움직이지 않을 사람은 없으며 빈곤 해결이 우선이어야 한다는 점을 인정합니다. 그러나 그 질문은 연구에서 아낀 돈이 굶주린 이들에게 간다고 전제하는데 역사적으로 그런 예는 거의 없습니다. 우리는 둘 다 할 수 있습니다. 실제로 우주 계획의 산물인 기상 예보와 작황 관측은 이미 해마다 수많은 생명을 구합니다.
+        - 그 질문을 듣고 마음이 움직이지 않을 사람은 없으며 빈곤 해결이 우선이어야 한다는 점을 인정합니다. 그러나 그 질문은 연구에서 아낀 돈이 굶주린 이들에게 간다고 전제하는데 역사적으로 그런 예는 거의 없습니다. 우리는 둘 다 할 수 있습니다. 실제로 우주 개발의 산물인 기상 위성과 작황 관측 위성은 이미 해마다 수많은 생명을 구합니다.
 
   - id: en-c1-study-fieldwork-grant
     transfer_of: en-c1-study-risky-thesis-topic

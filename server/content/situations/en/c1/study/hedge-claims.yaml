@@ -152,14 +152,14 @@ situations:
         follow_up: Could it be read any other way?
     model_answers:
       - I'm suggesting it might take place only in the narrator's imagination. The stopped clocks seem to lift the scene out of ordinary time, and it's striking that nobody else speaks to her son. I wouldn't claim that's conclusive, though. A literal reading is perfectly defensible, and the ambiguity may well be the point.
-      - "\"Never\" is perhaps too strong, but the text arguably invites us to see it as a fantasy. No one acknowledges the son, and every clock in the house has stopped. Of course, those details could simply reflect how absorbed she is, and since the author stayed silent, I'd offer it as one possibility among several."
+      - "\"Never\" is perhaps too strong, but the text arguably invites us to see it as a fantasy. No one else acknowledges the son, and every clock in the house has stopped. Of course, those details could simply reflect how absorbed she is, and since the author stayed silent, I'd offer it as one possibility among several."
     translation:
       title: 결말의 의미
-      prompt: 세미나에서 나는 소설 속 아들과의 마지막 재회가 화자의 상상일 뿐이라고 주장해요. 그 장면에서 시계가 멈춰 있고 아무도 아들에게 말을 걸지 않지만 작가가 확인해 준 적은 없어요. 해석을 제시하고, 근거를 대고, 다른 해석의 여지를 두세요.
+      prompt: 세미나에서 나는 소설 속 아들과의 마지막 재회가 화자의 상상일 뿐이라고 주장해요. 그 장면에서 시계가 멈춰 있고 화자 말고는 아무도 아들에게 말을 걸지 않지만 작가가 확인해 준 적은 없어요. 해석을 제시하고, 근거를 대고, 다른 해석의 여지를 두세요.
       opening_line: 대담한 해석이군요. 재회가 아예 없었다는 말인가요?
       model_answers:
-        - 그 일이 화자의 상상 속에서만 일어났을 수도 있다는 겁니다. 멈춘 시계는 그 장면을 일상의 시간에서 떼어 놓는 듯하고, 아무도 아들에게 말을 걸지 않는 점도 눈에 띕니다. 다만 결정적이라고 주장하지는 않겠습니다. 문자 그대로 읽는 것도 충분히 타당하고 모호함 자체가 핵심일 수도 있습니다.
-        - "\"아예\"는 지나칠지 모르지만 텍스트가 그 장면을 환상으로 보도록 이끈다고 할 수 있습니다. 아무도 아들을 알은체하지 않고 집 안의 시계가 모두 멈춰 있죠. 물론 그런 세부 묘사는 화자가 그만큼 몰입했음을 보여 주는 것일 수도 있고 작가도 밝힌 바가 없으니, 여러 가능성 중 하나로 제시하겠습니다."
+        - 그 일이 화자의 상상 속에서만 일어났을 수도 있다는 겁니다. 멈춘 시계는 그 장면을 일상의 시간에서 떼어 놓는 듯하고, 화자 말고는 아무도 아들에게 말을 걸지 않는 점도 눈에 띕니다. 다만 결정적이라고 주장하지는 않겠습니다. 문자 그대로 읽는 것도 충분히 타당하고 모호함 자체가 핵심일 수도 있습니다.
+        - "\"아예\"는 지나칠지 모르지만 텍스트가 그 장면을 환상으로 보도록 이끈다고 할 수 있습니다. 화자 말고는 아무도 아들을 알은체하지 않고 집 안의 시계가 모두 멈춰 있죠. 물론 그런 세부 묘사는 화자가 그만큼 몰입했음을 보여 주는 것일 수도 있고 작가도 밝힌 바가 없으니, 여러 가능성 중 하나로 제시하겠습니다."
 
   - id: en-c1-study-is-a-phd-worth-it
     transfer_of: en-c1-study-minimum-wage-question
