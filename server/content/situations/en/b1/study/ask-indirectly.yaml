@@ -48,7 +48,7 @@ situations:
         follow_up: The first class is on Monday. Is there anything else you'd like to know?
     model_answers:
       - Does that mean I only get a spot if someone drops the course? Could you tell me how many people are ahead of me, and whether I can attend while I wait?
-      - So I only get in if someone cancels, is that right? Do you know what my position on the list is? I was also wondering if I could go to the first lecture.
+      - So I only get in if someone withdraws, is that right? Do you know what number I am on the list? I was also wondering if I could go to the first lecture.
     translation:
       title: 대기자 명단
       prompt: 학사과에서 통계학 수업에 "waitlisted" 상태라고 해요. 누가 수강을 취소해야 자리가 난다는 뜻 같아요. 맞는지 확인하고, 앞에 몇 명이 있는지와 그동안 수업을 들어도 되는지 정중하게 물어보세요.
