@@ -133,15 +133,15 @@ situations:
         phrases: [come, $repair]
         follow_up: Do you want me to come over?
     model_answers:
-      - Hi, I'm in Room B. The projector isn't working, and my presentation starts in ten minutes. Could you come and check it?
-      - Hi, I can't see my slides on the screen. I start in ten minutes. Can you come to Room B, please?
+      - Hi, I'm in Room 204. The projector isn't working, and my presentation starts in ten minutes. Could you come and check it?
+      - Hi, I can't see my slides on the screen. I start in ten minutes. Can you come to Room 204, please?
     translation:
       title: 화면에 슬라이드가 안 떠요
       prompt: 10분 뒤에 발표인데 프로젝터에 아무것도 안 나와요. 기사에게 전화해서 문제를 설명하고, 언제 시작하는지 말하고, 와 달라고 하세요.
       opening_line: 기술 지원팀 케빈입니다.
       model_answers:
-        - 여보세요, B 강의실인데요. 프로젝터가 안 되는데 10분 뒤에 발표가 시작돼요. 와서 봐 주시겠어요?
-        - 여보세요, 화면에 슬라이드가 안 보여요. 10분 뒤에 시작해요. B 강의실로 와 주실 수 있나요?
+        - 여보세요, 204호인데요. 프로젝터가 안 되는데 10분 뒤에 발표가 시작돼요. 와서 봐 주시겠어요?
+        - 여보세요, 화면에 슬라이드가 안 보여요. 10분 뒤에 시작해요. 204호로 와 주실 수 있나요?
 
   - id: en-a2-study-missing-pages
     transfer_of: en-a2-study-stuck-on-math

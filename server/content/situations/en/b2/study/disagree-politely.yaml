@@ -107,14 +107,14 @@ situations:
         follow_up: Like when, exactly?
     model_answers:
       - I agree that apps are great for menus and directions, but I don't think they can replace a real conversation. Relationships depend on timing, tone and humor. Imagine telling a joke on a first date and then waiting for your phone to explain it.
-      - Fair point. The apps are fast, and they'll only get better. Still, I'd argue that making the effort is what builds trust. When I greeted my friend's parents in Vietnamese last year, the whole mood changed, and no app could have done that.
+      - Fair point. The apps are fast, and they'll only get better. Still, I'd argue that making the effort is what builds trust. When I greeted my friend's parents in Vietnamese, the whole mood changed, and no app could have done that.
     translation:
       title: 번역기가 있는데 굳이?
       prompt: 토론 동아리에서 누군가 번역 앱 때문에 곧 외국어 공부가 필요 없어질 거라고 주장해요. 앱이 잘하는 점을 인정하고, 반대 주장을 펴고, 예를 들어 보세요.
       opening_line: 내 폰은 40개 언어를 할 줄 알아. 우리 다 시간 낭비하는 거 아니야?
       model_answers:
         - 앱이 메뉴를 읽거나 길을 물을 때 좋다는 건 동의하지만 진짜 대화를 대신할 수는 없다고 봐. 관계는 타이밍과 어조, 유머에 달려 있잖아. 첫 데이트에서 농담을 하고 폰이 설명해 주길 기다린다고 상상해 봐.
-        - 일리 있어. 앱은 빠르고 앞으로 점점 더 좋아지겠지. 그래도 노력하는 모습에서 신뢰가 생긴다고 생각해. 작년에 친구 부모님께 베트남어로 인사했더니 분위기가 완전히 바뀌었는데 어떤 앱도 그렇게는 못 했을 거야.
+        - 일리 있어. 앱은 빠르고 앞으로 점점 더 좋아지겠지. 그래도 노력하는 모습에서 신뢰가 생긴다고 생각해. 친구 부모님께 베트남어로 인사했더니 분위기가 완전히 바뀌었는데 어떤 앱도 그렇게는 못 했을 거야.
 
   - id: en-b2-study-split-and-paste
     transfer_of: en-b2-study-survey-our-friends
