@@ -39,7 +39,8 @@ def decode_audio(audio: bytes, max_duration_seconds: int) -> Samples:
 def _decode_chunks(container: InputContainer, max_duration_seconds: int) -> Iterator[Samples]:
     if not container.streams.audio:
         raise InvalidAudioError("The upload has no audio stream.")
-    resampler = av.AudioResampler(format="s16", layout="mono", rate=SAMPLE_RATE_HZ)
+    # By default, each resampler starts a thread for each core, and resampling uses none of them.
+    resampler = av.AudioResampler(format="s16", layout="mono", rate=SAMPLE_RATE_HZ, threads=1)
     # A browser's WebM declares no duration, and a declared one can be wrong.
     sample_count = 0
     for frame in container.decode(audio=0):

@@ -64,14 +64,17 @@ def detect_voice_activity(samples: Samples) -> VoiceActivity:
     if len(samples) < WINDOW_LENGTH or not samples.any():
         return VoiceActivity(np.zeros(0, dtype=np.bool_))
     windows = sliding_window_view(samples, WINDOW_LENGTH)[::FRAME_LENGTH]
-    blocks = np.split(windows, range(BLOCK_FRAME_COUNT, len(windows), BLOCK_FRAME_COUNT))
     power, is_pitched, pitch_lags = map(
-        np.concatenate, zip(*map(_measure_windows, blocks), strict=True)
+        np.concatenate, zip(*map(_measure_windows, _split_blocks(windows)), strict=True)
     )
     candidates = (
         _run_webrtc_detector(samples)[: len(windows)] & _exceeds_noise_floor(power) & is_pitched
     )
     return VoiceActivity(_keep_pitch_contours(candidates, pitch_lags))
+
+
+def _split_blocks(frames: Samples) -> list[Samples]:
+    return np.split(frames, range(BLOCK_FRAME_COUNT, len(frames), BLOCK_FRAME_COUNT))
 
 
 def _measure_windows(windows: Samples) -> tuple[Floats, Flags, NDArray[np.intp]]:
@@ -92,8 +95,14 @@ def _run_webrtc_detector(samples: Samples) -> Flags:
     gain = WEBRTC_PEAK_AMPLITUDE / max(int(samples.max()), -int(samples.min()))
     detector = webrtcvad.Vad(WEBRTC_AGGRESSIVENESS)
     frames = sliding_window_view(samples, FRAME_LENGTH)[::FRAME_LENGTH]
-    normalised = ((frame * gain).astype(np.int16) for frame in frames)
-    return np.array([detector.is_speech(frame.tobytes(), SAMPLE_RATE_HZ) for frame in normalised])
+    normalised_blocks = ((block * gain).astype(np.int16) for block in _split_blocks(frames))
+    return np.array(
+        [
+            detector.is_speech(frame.tobytes(), SAMPLE_RATE_HZ)
+            for block in normalised_blocks
+            for frame in block
+        ]
+    )
 
 
 def _exceeds_noise_floor(power: Floats) -> Flags:
