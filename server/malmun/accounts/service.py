@@ -1,6 +1,6 @@
 from datetime import datetime, timedelta
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -38,6 +38,8 @@ LOGIN_LIMIT = RateLimit(
     max_per_address=100,
     max_per_account_and_address=10,
 )
+# Built once, because most writes run it.
+LOCK_QUERY = select(User.id).where(User.id == bindparam("user_id")).with_for_update(key_share=True)
 
 
 async def register_account(
@@ -134,8 +136,7 @@ async def update_profile(database: AsyncSession, caller: Caller, update: Profile
 
 async def lock_account(database: AsyncSession, caller: Caller) -> None:
     """Makes the caller's other writes wait for this transaction, so a double tap runs in turn."""
-    query = select(User.id).where(User.id == caller.user.id).with_for_update(key_share=True)
-    if await database.scalar(query) is None:
+    if await database.scalar(LOCK_QUERY, {"user_id": caller.user.id}) is None:
         raise InvalidTokenError("account was deleted")
 
 

@@ -17,7 +17,13 @@ from malmun.practice.evaluation import Evaluation, evaluate_answer
 from malmun.practice.models import Answer, Attempt, FeedbackItem, ObjectiveOutcome
 from malmun.practice.saving import auto_save_items
 from malmun.practice.schemas import AnswerRequest, RecordedAnswerRequest, TypedAnswerRequest
-from malmun.practice.service import check_step, get_attempt, load_current_answers, lock_attempt
+from malmun.practice.service import (
+    check_step,
+    get_attempt,
+    get_attempt_without_answers,
+    load_current_answers,
+    lock_attempt,
+)
 from malmun.practice.vocabulary import AnswerStep, Step
 from malmun.progress.service import ScoredText, TransferTry, record_transfer
 
@@ -46,9 +52,9 @@ async def submit_answer(
     attempt_id: UUID,
     request: TypedAnswerRequest | RecordedAnswerRequest,
 ) -> Attempt:
-    attempt = await get_attempt(database, caller, attempt_id)
+    attempt = await get_attempt_without_answers(database, caller, attempt_id)
     if await is_answer_stored(database, attempt, request):
-        # Read again, in case the first request committed between the two queries.
+        # Read again with the answers. The first request may have committed between the queries.
         return await get_attempt(database, caller, attempt_id)
     check_step(attempt, request.step, ALLOWED_STEPS[request.step])
     rubric = build_situation_rubric(attempt.get_current_situation())

@@ -43,11 +43,18 @@ CURRENT_ANSWERS_QUERY = (
 
 async def get_attempt(database: AsyncSession, caller: Caller, attempt_id: UUID) -> Attempt:
     """Loads the attempt with its situations' content, its current answers and their items."""
+    attempt = await get_attempt_without_answers(database, caller, attempt_id)
+    await load_current_answers(database, attempt)
+    return attempt
+
+
+async def get_attempt_without_answers(
+    database: AsyncSession, caller: Caller, attempt_id: UUID
+) -> Attempt:
     parameters = {"attempt_id": attempt_id, "user_id": caller.user.id}
     attempt = await database.scalar(ATTEMPT_QUERY, parameters)
     if attempt is None:
         raise NotFoundError(f"attempt {attempt_id} does not exist")
-    await load_current_answers(database, attempt)
     return attempt
 
 
