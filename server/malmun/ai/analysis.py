@@ -35,6 +35,8 @@ def build_analysis(
     rule_findings: list[Finding] = []
     checked_error_classes: tuple[ErrorClass, ...] = ()
     if scoring.is_target_language(transcript.text, transcript.language):
+        if rubric:
+            scoring.prefetch_indexes(transcript.text, rubric)
         rule_set = RULE_SETS[transcript.language]
         rule_findings = rule_set.find_errors(transcript.text, rubric.register if rubric else None)
         checked_error_classes = rule_set.CHECKED_ERROR_CLASSES

@@ -3,7 +3,8 @@
 from dataclasses import dataclass
 from itertools import pairwise
 
-from malmun.ai.scoring import english_index, korean_index
+from malmun.ai.scoring import english_index
+from malmun.ai.scoring.korean_morphemes import split_morphemes
 from malmun.ai.scoring.phrases import get_matcher
 from malmun.core.vocabulary import Language
 from malmun.language.english import get_lemmas
@@ -51,7 +52,7 @@ def extract_english_features(text: str) -> Features:
 
 def extract_korean_features(text: str) -> Features:
     index = get_matcher(text, "ko").index
-    morphemes = korean_index.split_morphemes("".join(index.words))
+    morphemes = split_morphemes("".join(index.words))
     derived_words = {
         stem.form
         for stem, suffix in pairwise(morphemes)

@@ -5,11 +5,9 @@ import unicodedata
 from collections import Counter
 from collections.abc import Iterable, Sequence
 from functools import lru_cache
-from itertools import islice, pairwise
-from typing import NamedTuple
+from itertools import pairwise
 
-from kiwipiepy import KiwiConfig, Token
-
+from malmun.ai.scoring.korean_morphemes import Morpheme, split_morphemes, start_split_job
 from malmun.ai.scoring.term_index import (
     MAX_LITERAL_PREFIX_LENGTH,
     ClassPair,
@@ -43,17 +41,11 @@ CONTENT_TAGS = ("NNG", "NNP", "VV", "VA", "XR", "SL")
 SKIPPABLE_TAGS = ("J", "EP", "XSN", "MAG")
 BOUNDARY_TAG = "BOUNDARY"
 NEGATIONS = ("안", "못")
+CLOSED_CLASS_FORMS = frozenset({*KOREAN.generic, *NEGATIONS})
 
 NATIVE_NUMERALS = map(spell_native_number, range(1, MAX_NATIVE_NUMBER + 1))
 NUMERAL = "|".join(["[일이삼사오육칠팔구십백천만억]+", *NATIVE_NUMERALS])
 COUNTED_NUMBER_PATTERN = re.compile(f"(?:{NUMERAL})(?={'|'.join(KOREAN.counters)})")
-# Without spaces, the analyser can read an unknown name and the sentences around it as one noun.
-# A higher penalty for unknown words and analysis by sentence prevent that.
-ANALYSER_CONFIG = KiwiConfig(oov_rule_scale=6)
-# The lookahead spares words that start with 요, as in 저녁에 요리해요.
-SENTENCE_PATTERN = re.compile(
-    ".+?(?:[어아해세예에네까데래워와봐줘돼]요(?![리금일즘청구약소원가건령인점양])|니다|$)"
-)
 # The analyser keeps 도와주다 and 물어보다 whole, but phrases name them as -어 주다 and -어 보다.
 COMPOUND_VERB_PATTERN = re.compile("(.*[아어여와워해려져러라다])(주|드리|보)")
 # Allomorphs at the start of an ending, in the letters of `spell_letters`.
@@ -69,19 +61,17 @@ JAMO_TO_LETTER = FINAL_JAMO_TO_LETTER | str.maketrans(
 )
 
 
-class Morpheme(NamedTuple):
-    """An ending inside its stem's last syllable, such as -ㄹ in 갈, has an empty range."""
-
-    form: str
-    tag: str
-    start: int
-    end: int
+def prefetch_morphemes(texts: Iterable[str]) -> None:
+    """Start the analysis that indexing `texts` needs, and return without waiting for it."""
+    for text in texts:
+        start_split_job(build_compact_text(text))
 
 
 def index_words(texts: Sequence[str]) -> list[WordIndex]:
     """Index only the words of `texts`, which takes less time than `index_text` for each."""
     compact_texts = list(map(build_compact_text, texts))
-    return list(map(build_word_index, compact_texts, split_texts(compact_texts)))
+    jobs = list(map(start_split_job, compact_texts))
+    return list(map(build_word_index, compact_texts, (job.morphemes for job in jobs)))
 
 
 def build_word_index(compact_text: str, morphemes: list[Morpheme]) -> WordIndex:
@@ -143,38 +133,6 @@ def remove_spacing(text: str) -> str:
 
 def build_compact_text(text: str) -> str:
     return remove_spacing(FILLER_PATTERN.sub("", text))
-
-
-def split_morphemes(compact_text: str) -> list[Morpheme]:
-    return split_texts([compact_text])[0]
-
-
-def split_texts(compact_texts: list[str]) -> list[list[Morpheme]]:
-    """Return the morphemes of each text."""
-    sentences_by_text = [list(SENTENCE_PATTERN.finditer(text)) for text in compact_texts]
-    # Given a list, the analyser works on its items in parallel.
-    token_lists = get_analyser().tokenize(
-        [sentence.group() for sentences in sentences_by_text for sentence in sentences],
-        oov_handling="rule",
-        override_config=ANALYSER_CONFIG,
-    )
-    return [
-        build_morphemes(sentences, islice(token_lists, len(sentences)))
-        for sentences in sentences_by_text
-    ]
-
-
-def build_morphemes(
-    sentences: list[re.Match[str]], token_lists: Iterable[list[Token]]
-) -> list[Morpheme]:
-    morphemes = []
-    previous_end = 0
-    for sentence, tokens in zip(sentences, token_lists, strict=True):
-        for token in tokens:
-            start = max(sentence.start() + token.start, previous_end)
-            previous_end = max(sentence.start() + token.end, start)
-            morphemes.append(Morpheme(token.form, token.tag, start, previous_end))
-    return morphemes
 
 
 def join_words(compact_text: str, morphemes: list[Morpheme]) -> list[str]:
@@ -299,7 +257,7 @@ def classify_morpheme(morpheme: Morpheme) -> str:
     if morpheme.tag.startswith(DEPENDENT_TAGS):
         is_polite_final = morpheme.form.endswith(("요", "니다", "죠"))
         return "FINAL" if is_polite_final else f"{morpheme.tag[0]}{build_ending_key(morpheme.form)}"
-    if morpheme.tag in ("VX", "NNB") or morpheme.form in (*KOREAN.generic, *NEGATIONS):
+    if morpheme.tag in ("VX", "NNB") or morpheme.form in CLOSED_CLASS_FORMS:
         return morpheme.form
     return morpheme.tag.partition("-")[0]
 

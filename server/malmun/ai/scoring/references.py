@@ -7,6 +7,7 @@ from functools import lru_cache
 from itertools import pairwise
 
 from malmun.ai.rubric import Rubric
+from malmun.ai.scoring.korean_index import prefetch_morphemes
 from malmun.ai.scoring.phrases import INDEXERS, get_matcher
 from malmun.ai.scoring.term_index import WordIndex
 
@@ -29,11 +30,27 @@ class References:
     word_pairs: frozenset[tuple[str, str]]
 
 
+def prefetch_indexes(text: str, rubric: Rubric) -> None:
+    """Let the Korean analyser's threads work on `text` and `rubric` while the caller continues."""
+    if rubric.language == "ko":
+        prefetch_morphemes([text])
+        prefetch_references(rubric)
+
+
+@lru_cache(maxsize=RUBRIC_CACHE_SIZE)
+def prefetch_references(rubric: Rubric) -> None:
+    """The cache skips a recent `rubric`, whose result `get_references` still has."""
+    prefetch_morphemes(list_reference_texts(rubric))
+
+
+def list_reference_texts(rubric: Rubric) -> list[str]:
+    follow_ups = " ".join(objective.follow_up for objective in rubric.objectives)
+    return [rubric.title, rubric.prompt, rubric.opening_line, follow_ups, *rubric.model_answers]
+
+
 @lru_cache(maxsize=RUBRIC_CACHE_SIZE)
 def get_references(rubric: Rubric) -> References:
-    follow_ups = " ".join(objective.follow_up for objective in rubric.objectives)
-    texts = (rubric.title, rubric.prompt, rubric.opening_line, follow_ups, *rubric.model_answers)
-    indexes = INDEXERS[rubric.language].index_words(texts)
+    indexes = INDEXERS[rubric.language].index_words(list_reference_texts(rubric))
     title, prompt, opening_line, follow_up_index, *model_answers = indexes
     return References(
         prompt_words=prompt.words,

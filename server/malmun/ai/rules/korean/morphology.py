@@ -55,7 +55,7 @@ class Word:
     start_index: int
     end_index: int
 
-    @property
+    @cached_property
     def tag(self) -> str:
         return self.morphemes[0].tag
 
@@ -92,7 +92,7 @@ class Word:
     def last_ending(self) -> str:
         return self.endings[-1].form if self.endings else ""
 
-    @property
+    @cached_property
     def is_predicate(self) -> bool:
         return bool(self.stem or self.endings)
 
@@ -111,7 +111,7 @@ class Word:
         is_adjective = self.is_adjective and self.stem not in ("있", "없")
         return is_adjective and self.last_ending in ("ㄴ", "은", "는", "게")
 
-    @property
+    @cached_property
     def is_final(self) -> bool:
         return self.has_tag("EF")
 
