@@ -14,7 +14,8 @@ import {
   useIsShortScreen,
 } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
-import { TargetText, getChangeMarks } from '../../practice';
+import { TargetText } from '../../practice';
+import { getItemMarks } from '../itemMarks';
 
 const LONG_TEXT_LENGTH = 70;
 
@@ -26,20 +27,12 @@ function getTextVariants({ front, back }, isShortScreen) {
   return { frontVariant: 'target', backVariant: 'title' };
 }
 
-function getMarks({ kind, front, back }) {
-  if (kind !== 'correction') return { frontMarks: [], backMarks: [] };
-  return {
-    frontMarks: getChangeMarks(back, front).map((mark) => ({ ...mark, kind: 'confirmed' })),
-    backMarks: getChangeMarks(front, back),
-  };
-}
-
 /** The cue of `item` and, once `isRevealed`, its answer. `hasNext` draws the card beneath. */
 export function ReviewCard({ item, isRevealed, hasNext, onEdit, onAnswerLayout }) {
   const { t } = useTranslation('review');
   const styles = useStyles();
   const isShortScreen = useIsShortScreen();
-  const { frontMarks, backMarks } = getMarks(item);
+  const { frontMarks, backMarks } = getItemMarks(item);
   const { frontVariant, backVariant } = getTextVariants(item, isShortScreen);
   const iconSize = isShortScreen ? 44 : 56;
   useAnnouncement(isRevealed && item.back);

@@ -4,7 +4,9 @@ import { View } from 'react-native';
 
 import { Card, Icon, Pill, Text } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
+import { TargetText } from '../../practice';
 import { formatDueTime } from '../dueDates';
+import { getItemMarks } from '../itemMarks';
 
 export const SavedItemRow = memo(function SavedItemRow({ item, now, onPress }) {
   const { t } = useTranslation('review');
@@ -20,9 +22,13 @@ export const SavedItemRow = memo(function SavedItemRow({ item, now, onPress }) {
         <Text canHoldHangul variant="label" numberOfLines={3}>
           {item.back}
         </Text>
-        <Text canHoldHangul variant="small" numberOfLines={2}>
-          {item.front}
-        </Text>
+        <TargetText
+          canHoldHangul
+          text={item.front}
+          marks={getItemMarks(item).frontMarks}
+          variant="small"
+          numberOfLines={2}
+        />
         <Pill
           icon="time-outline"
           tone={item.dueTime <= now ? 'warning' : 'neutral'}
