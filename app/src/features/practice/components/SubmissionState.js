@@ -84,7 +84,11 @@ export function FailureState({ header, loop, stuckAction }) {
   const [mainAction, otherAction] = UNUSABLE_AUDIO_CODES.includes(submission.error.code)
     ? [
         { label: t('audio:recordAgain'), icon: 'mic', onPress: () => answerAgain('voice') },
-        { label: t('audio:typeInstead'), onPress: () => answerAgain('text') },
+        {
+          label: t('audio:typeInstead'),
+          icon: 'keypad-outline',
+          onPress: () => answerAgain('text'),
+        },
       ]
     : [
         { label: t('failure.retry'), icon: 'refresh', onPress: loop.submitDraft },

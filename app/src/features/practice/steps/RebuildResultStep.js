@@ -46,15 +46,18 @@ function RebuildActions({ loop, isPassed, onLeave }) {
 
   const liveAction = {
     label: t(isPassed ? 'rebuildResult.startLive' : 'rebuildResult.moveOn'),
+    icon: isPassed ? undefined : 'arrow-forward',
     isLoading: loop.isStartingLive && !isQueueing,
     onPress: loop.openLive,
   };
   const retryAction = {
     label: t('rebuildResult.tryAgain'),
+    icon: 'refresh',
     onPress: () => loop.openView('rebuild'),
   };
   const laterAction = {
     label: t('rebuildResult.later'),
+    icon: 'time-outline',
     isLoading: isQueueing,
     onPress: saveLiveForLater,
   };
