@@ -50,7 +50,7 @@ export function SummaryOverview({ chat, itemChanges }) {
   const durationSec = chat.durationSec ?? chat.transcript.at(-1).t;
   const statistics = [
     { label: t('summary.objectivesMet'), value: `${metCount}/${objectives.length}` },
-    { label: t('summary.turns'), value: chat.turnCount },
+    { label: t('summary.turns', { count: chat.turnCount }), value: chat.turnCount },
     { label: t('summary.duration'), value: formatDuration(durationSec * 1000) },
   ];
   return (

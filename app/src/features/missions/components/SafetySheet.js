@@ -129,7 +129,7 @@ export function SafetySheet({ isVisible, session, isInCall = false, onBlock, onC
             <Notice
               tone="primary"
               title={t('safety.report.doneTitle')}
-              message={t('safety.report.doneMessage')}
+              message={isBlocked ? undefined : t('safety.report.doneMessage')}
             />
           )}
           <RequestErrorNotice error={declining.error} />

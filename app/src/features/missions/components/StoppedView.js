@@ -33,6 +33,7 @@ export function StoppedView({ state: { stopReason, errorCode }, isLoop, onRetry,
     timeout: [retryAction, chatAction],
     microphoneDenied: [settingsAction, retryAction],
     replaced: [exitAction],
+    refused: [exitAction, retryAction],
   };
   const [action, secondaryAction] = actionsByReason[stopReason] ?? [retryAction, exitAction];
 
