@@ -6,6 +6,8 @@ export function Touchable({ role = 'button', isDisabled = false, style, ...press
     <Pressable
       role={role}
       disabled={isDisabled}
+      // The default on a phone. react-native-web would delay the pressed appearance.
+      delayPressIn={0}
       style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
       {...pressableProps}
     />
