@@ -98,6 +98,16 @@ def update_word_statistics() -> None:
 
 
 @cli.command()
+def update_english_lexicon() -> None:
+    """Export the lemmas and inflections of the installed LemmInflect to the English lexicon."""
+    from malmun.language.english_lexicon import LEXICON_PATH
+    from malmun.language.english_lexicon_export import write_lexicon
+
+    write_lexicon(LEXICON_PATH)
+    typer.echo(f"Wrote {LEXICON_PATH}")
+
+
+@cli.command()
 def import_dictionary(
     files: Annotated[list[Path], typer.Argument(exists=True, dir_okay=False)],
     replace: Annotated[bool, typer.Option(help="Delete imported entries that FILES lack.")] = False,

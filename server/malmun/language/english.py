@@ -4,8 +4,9 @@ import re
 from dataclasses import dataclass
 from functools import lru_cache
 
-import lemminflect
 from num2words import num2words
+
+from malmun.language.english_lexicon import Entry, read_entry
 
 FILLERS = frozenset({"um", "umm", "uh", "uhh", "uhm", "er", "erm", "hmm", "hm", "mm", "ah", "eh"})
 
@@ -44,15 +45,15 @@ def split_words(source: str) -> list[Word]:
 
 
 @lru_cache(maxsize=WORD_CACHE_SIZE)
-def get_lemmas(word: str) -> dict[str, tuple[str, ...]]:
+def get_lemmas(word: str) -> Entry:
     """Map each part of speech that `word` can have (NOUN, VERB, AUX, ADJ, ADV) to its lemmas."""
-    return dict(lemminflect.getAllLemmas(word))
+    return read_entry("lemmas", word)
 
 
 @lru_cache(maxsize=WORD_CACHE_SIZE)
-def get_inflections(lemma: str) -> dict[str, tuple[str, ...]]:
+def get_inflections(lemma: str) -> Entry:
     """Map each Penn Treebank tag of `lemma` (NNS, VBD, JJR, ...) to its forms."""
-    return dict(lemminflect.getAllInflections(lemma))
+    return read_entry("inflections", lemma)
 
 
 @lru_cache(maxsize=WORD_CACHE_SIZE)
