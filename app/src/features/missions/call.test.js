@@ -12,7 +12,9 @@ import {
   buildLiveEvent,
   buildLobby,
   buildMatchedEvent,
+  buildPartnerStatusEvent,
   buildQueuedEvent,
+  getTimeAfter,
 } from '../../../test/missionFactories';
 import { flushUpdates, mockApi, renderApp } from '../../../test/renderApp';
 import { renderReview } from '../../../test/reviewActions';
@@ -153,6 +155,16 @@ describe('the call', () => {
     await act(() => jest.advanceTimersByTimeAsync(10_500));
 
     expect(screen.getByRole('timer')).toHaveTextContent('6:50');
+  });
+
+  test('the reconnect countdown starts at 30 s although the clock estimate lags', async () => {
+    await renderLiveCall();
+
+    await sendServerEvent(
+      buildPartnerStatusEvent({ isOnline: false, reconnectDeadline: getTimeAfter(30.8) }),
+    );
+
+    expect(screen.getByText('We’ll keep trying for 30 s.')).toBeVisible();
   });
 
   test('Mute disables the microphone and Speaker changes the route', async () => {

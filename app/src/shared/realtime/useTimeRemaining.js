@@ -11,12 +11,14 @@ function subscribeToClock(listener) {
 
 /**
  * Returns the milliseconds until the server's `deadline` (ISO 8601), rounded up to a whole second,
- * or null without one. It uses the server's clock, and re-renders the caller once a second.
+ * and re-renders the caller once a second. The result is `durationMs` without a deadline and never
+ * exceeds it, although the estimate of the server's clock lags by the network's latency.
  */
-export function useTimeRemaining(deadline) {
+export function useTimeRemaining(deadline, durationMs) {
   const client = useRealtime();
   return useSyncExternalStore(subscribeToClock, () => {
-    if (!deadline) return null;
-    return Math.max(0, Math.ceil((Date.parse(deadline) - client.getServerTime()) / 1000)) * 1000;
+    if (!deadline) return durationMs;
+    const seconds = Math.ceil((Date.parse(deadline) - client.getServerTime()) / 1000);
+    return Math.min(Math.max(0, seconds * 1000), durationMs);
   });
 }

@@ -75,7 +75,7 @@ export function ConversationView({ conversation, state, recorder, recorderStatus
           {scene.title}
         </Text>
       </View>
-      <Countdown endsAt={chat.endsAt} onLastSeconds={conversation.finishTurn} />
+      <Countdown chat={chat} onLastSeconds={conversation.finishTurn} />
     </View>
   );
   const footer = isTyping ? (

@@ -10,9 +10,9 @@ const WARNING_MS = 60_000;
 // Leaves time for the upload, so that a turn in progress at the end is in the summary.
 const LAST_TURN_MS = 3000;
 
-export function Countdown({ endsAt, onLastSeconds }) {
+export function Countdown({ chat: { startedAt, endsAt }, onLastSeconds }) {
   const { t } = useTranslation('chat');
-  const remainingMs = useTimeRemaining(endsAt);
+  const remainingMs = useTimeRemaining(endsAt, Date.parse(endsAt) - Date.parse(startedAt));
   const time = formatDuration(remainingMs);
 
   useEffect(() => {

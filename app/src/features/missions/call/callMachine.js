@@ -10,7 +10,7 @@
  * `stopReason`. Both are final.
  */
 
-const RECONNECT_WINDOW_MS = 30_000;
+export const RECONNECT_WINDOW_MS = 30_000;
 
 const CONNECTED_PARTNER = { isOnline: true, reconnectDeadline: null, isReadyToFinish: false };
 const JOIN_EVENT_TYPES = ['queue', 'resume'];

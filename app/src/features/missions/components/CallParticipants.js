@@ -45,7 +45,7 @@ function Countdown({ endsAt, durationMs }) {
   const { t } = useTranslation('missions');
   const styles = useStyles();
   const isShortScreen = useIsShortScreen();
-  const remainingMs = Math.min(useTimeRemaining(endsAt) ?? durationMs, durationMs);
+  const remainingMs = useTimeRemaining(endsAt, durationMs);
   const time = formatDuration(remainingMs);
   return (
     <ProgressRing

@@ -14,14 +14,14 @@ import {
 } from '../../../shared/components';
 import { useTimeRemaining } from '../../../shared/realtime';
 import { createStyles, useTheme } from '../../../shared/theme';
-import { getConnection } from '../call/callMachine';
+import { RECONNECT_WINDOW_MS, getConnection } from '../call/callMachine';
 import { CallControls } from './CallControls';
 import { CallParticipants } from './CallParticipants';
 import { GoalCard, RoleCard } from './MissionBrief';
 
 function ReconnectNotice({ connection: { status, deadline } }) {
   const { t } = useTranslation('missions');
-  const seconds = useTimeRemaining(deadline) / 1000;
+  const seconds = useTimeRemaining(deadline, RECONNECT_WINDOW_MS) / 1000;
   return (
     <Notice
       tone="warning"

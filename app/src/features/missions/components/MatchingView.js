@@ -36,7 +36,7 @@ function PulsingRing({ diameter, scale, opacity }) {
 function ElapsedTime({ queue: { startedAt, expiresAt } }) {
   const styles = useStyles();
   const timeoutMs = Date.parse(expiresAt) - Date.parse(startedAt);
-  const elapsedMs = Math.max(0, timeoutMs - useTimeRemaining(expiresAt));
+  const elapsedMs = timeoutMs - useTimeRemaining(expiresAt, timeoutMs);
   return (
     <Text role="timer" variant="display" align="center" style={styles.time}>
       {formatDuration(elapsedMs)}
