@@ -1,6 +1,7 @@
 """An AI provider with fixed results, which tests can change through its attributes."""
 
 import asyncio
+import re
 from collections.abc import AsyncGenerator
 from dataclasses import dataclass
 
@@ -93,6 +94,11 @@ class FakeAiProvider:
             raise self.error
 
 
+def lowercase_initial(text: str) -> str:
+    """Return `text` as it is written after a comma. The pronoun "I" keeps its capital."""
+    return text if re.match(r"I\b", text) else text[:1].lower() + text[1:]
+
+
 def create_fixed_items(transcript: Transcript) -> tuple[FeedbackItem, FeedbackItem]:
     """Return items on the first and the last word, which coincide in a one-word transcript."""
     text = transcript.text
@@ -106,8 +112,8 @@ def create_fixed_items(transcript: Transcript) -> tuple[FeedbackItem, FeedbackIt
         category="tone",
         span=Span(0, len(first_word)),
         original=first_word,
-        corrected=f"{opening} {first_word}",
-        alternative=f"{opening} {text}",
+        corrected=f"{opening} {lowercase_initial(first_word)}",
+        alternative=f"{opening} {lowercase_initial(text)}",
         reason=LocalizedText(
             en="Get the listener's attention first.", ko="먼저 상대방을 부르면 더 공손해요."
         ),

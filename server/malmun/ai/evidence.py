@@ -17,6 +17,22 @@ UNCERTAIN_CONFIDENCE = 0.5
 BACKED_CONFIDENCE = 0.8
 
 MISHEARD_NOTE = LocalizedText(en="We may have misheard you.", ko="저희가 잘못 들었을 수도 있어요.")
+# One for each objective of a situation, so that its cards do not repeat a sentence. Each must
+# quote the label, by which `Answer.find_objective` identifies the objective.
+MISSED_OBJECTIVE_REASONS = (
+    LocalizedText(
+        en="“{label}” seems to be missing. Try adding it.",
+        ko="“{label}” 부분이 빠진 것 같아요. 한번 덧붙여 보세요.",
+    ),
+    LocalizedText(
+        en="Did you cover “{label}”? If not, one more sentence will do.",
+        ko="“{label}” 부분도 말했나요? 아직이라면 한 문장만 더해 보세요.",
+    ),
+    LocalizedText(
+        en="“{label}” may not have come across. Try making it clearer.",
+        ko="“{label}” 부분이 잘 전달되지 않은 것 같아요. 조금 더 분명하게 말해 보세요.",
+    ),
+)
 
 
 @dataclass(frozen=True)
@@ -123,6 +139,7 @@ def _create_objective_item(
     transcript: Transcript, rubric: Rubric, objective_index: int, does_model_agree: bool
 ) -> FeedbackItem:
     label = rubric.objectives[objective_index].label
+    reason = MISSED_OBJECTIVE_REASONS[objective_index % len(MISSED_OBJECTIVE_REASONS)]
     example_sentence = scoring.find_example_sentence(rubric, objective_index)
     model_answers = [answer for answer in rubric.model_answers if answer != example_sentence]
     return FeedbackItem(
@@ -133,8 +150,7 @@ def _create_objective_item(
         corrected=example_sentence,
         alternative=model_answers[-1] if model_answers else example_sentence,
         reason=LocalizedText(
-            en=f"We couldn't find this in your answer: “{label.en}”.",
-            ko=f"답변에서 이 내용을 찾지 못했어요: “{label.ko}”.",
+            en=reason.en.format(label=label.en), ko=reason.ko.format(label=label.ko)
         ),
         confidence=BACKED_CONFIDENCE if does_model_agree else UNCERTAIN_CONFIDENCE,
     )

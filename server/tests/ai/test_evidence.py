@@ -153,6 +153,20 @@ def test_an_objective_that_the_model_also_missed_is_confirmed_unless_misheard(
     assert item.is_confirmed is expected
 
 
+@pytest.mark.parametrize("language", ["en", "ko"])
+def test_each_missed_objective_has_its_own_wording_around_its_label(language):
+    labels = [objective.label.get_text(language) for objective in CAFE_RUBRIC.objectives]
+
+    _, items = check_objectives(Transcript("Hello.", "en"), CAFE_RUBRIC, ModelReview())
+
+    first, second = (
+        item.reason.get_text(language).split(f"“{label}”")
+        for item, label in zip(items, labels, strict=True)
+    )
+    assert len(first) == len(second) == 2
+    assert first != second
+
+
 def test_a_model_cannot_take_away_a_matched_objective():
     transcript = Transcript("Can I have a coffee? How much is it?", "en")
     review = ModelReview(missed_objectives=frozenset({0, 1}))

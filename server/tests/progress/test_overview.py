@@ -55,7 +55,7 @@ async def test_a_confirmed_mistake_counts_once_per_attempt_with_its_latest_examp
             "errorClass": "politeness",
             "attemptCount": 2,
             "original": "Give",
-            "corrected": "Excuse me, Give",
+            "corrected": "Excuse me, give",
         }
     ]
 

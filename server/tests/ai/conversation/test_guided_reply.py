@@ -45,6 +45,12 @@ def test_a_line_without_an_objective_gets_the_question_in_other_words(text, kind
     assert question == "Which drink would you like?"
 
 
+def test_a_polite_korean_partner_does_not_acknowledge_a_statement_like_an_interviewer():
+    lines = load_stock_lines("ko")["polite"]["statement"]
+
+    assert [line for line in lines if "잘 들었" in line] == []
+
+
 def test_an_unanswered_follow_up_gives_way_to_an_example():
     request = build_reply_request("Dogs.", "Which drink would you like?", "Cats.")
 
