@@ -14,6 +14,8 @@ submit: Delete my account
 help: Forgot your password? Reset it on the app’s sign-in screen, or write to {support_email} from your account’s address.
 deleted_title: Your account is deleted
 deleted_lead: Thank you for practising with Malmun. You can start again with the same email at any time.
+not_found_title: Page not found
+not_found_lead: The address may be mistyped or out of date. All our pages are linked below.
 problems:
   credentials: That email and password don’t match an account. Nothing was deleted.
   confirmation: Tick the box to confirm. Nothing was deleted.

@@ -14,6 +14,8 @@ submit: 계정 삭제하기
 help: 비밀번호를 잊었다면 앱의 로그인 화면에서 재설정하거나, 가입한 이메일에서 {support_email} 주소로 문의해 주세요.
 deleted_title: 계정을 삭제했어요
 deleted_lead: 그동안 말문과 함께해 주셔서 고마워요. 언제든지 같은 이메일로 다시 시작할 수 있어요.
+not_found_title: 페이지를 찾을 수 없어요
+not_found_lead: 주소가 잘못되었거나 바뀌었을 수 있어요. 아래 링크에서 원하는 페이지를 찾아보세요.
 problems:
   credentials: 이메일이나 비밀번호가 맞지 않아요. 아무것도 삭제하지 않았어요.
   confirmation: 확인란을 선택해 주세요. 아무것도 삭제하지 않았어요.

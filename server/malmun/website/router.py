@@ -24,6 +24,7 @@ from malmun.website.texts import load_texts
 DELETION_PATH = "/delete-account"
 # Holds a random value, which binds the form's CSRF token to this browser.
 COOKIE_NAME = "malmun_deletion"
+DOCUMENT_NAMES: tuple[DocumentName, ...] = get_args(DocumentName)
 
 FormText = Annotated[str, Form()]
 
@@ -49,17 +50,17 @@ def render_page(
         status_code,
         language=language,
         texts=load_texts(language),
-        titles={each: load_template(each, language).title for each in get_args(DocumentName)},
+        titles={each: load_template(each, language).title for each in DOCUMENT_NAMES},
         operator_name=settings.operator_name,
         support_email=settings.support_email,
         **context,
     )
 
 
-@router.get("/policies/{name}")
-async def show_document(
-    name: DocumentName, settings: AppSettings, language: PageLanguage
-) -> Response:
+@router.get("/policies/{name:path}")
+async def show_document(name: str, settings: AppSettings, language: PageLanguage) -> Response:
+    if name not in DOCUMENT_NAMES:
+        return render_page("not_found.html", settings, language, HTTPStatus.NOT_FOUND)
     document = build_document(settings, name, language)
     return render_page("document.html", settings, language, document=document)
 

@@ -22,6 +22,8 @@ class PageTexts(BaseModel):
     help: str
     deleted_title: str
     deleted_lead: str
+    not_found_title: str
+    not_found_lead: str
     problems: dict[str, str]
 
 

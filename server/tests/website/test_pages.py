@@ -44,6 +44,24 @@ async def test_a_legal_page_has_the_text_that_the_app_shows(visitor, name, langu
     assert "help@example.com" in " ".join(paragraphs)
 
 
+@pytest.mark.parametrize(
+    ("url", "expected_title"),
+    [
+        ("/policies/UNKNOWN", "Page not found"),
+        ("/policies/terms/old", "Page not found"),
+        ("/policies/?lang=ko", "페이지를 찾을 수 없어요"),
+    ],
+)
+async def test_an_unknown_policy_is_a_404_page_that_links_to_the_others(
+    visitor, url, expected_title
+):
+    response = await visitor.get(url)
+
+    page = html.fromstring(response.text)
+    assert (response.status_code, page.xpath("//h1/text()")) == (404, [expected_title])
+    assert len(page.xpath("//a[starts-with(@href, '/policies/')]")) == len(get_args(DocumentName))
+
+
 async def test_the_browser_language_is_the_default(visitor):
     response = await visitor.get("/delete-account", headers={"Accept-Language": "ko-KR,en;q=0.8"})
 
