@@ -22,7 +22,7 @@ from malmun.accounts.schemas import (
     RegisterRequest,
 )
 from malmun.accounts.sessions import CURRENT_LEVEL, create_session
-from malmun.accounts.suspensions import select_suspension_end
+from malmun.accounts.suspensions import inherit_suspension
 from malmun.core.clock import get_local_date
 from malmun.core.errors import InvalidRequestError
 from malmun.core.rate_limits import RateLimit, enforce_rate_limit, reset_account_limit
@@ -61,7 +61,6 @@ async def register_account(
             birth_year=request.birth_year,
             ui_lang=request.ui_lang,
             time_zone=request.time_zone,
-            suspended_until=select_suspension_end(settings, request.email, now),
             terms_accepted_at=now,
             created_at=now,
         )
@@ -70,6 +69,7 @@ async def register_account(
     )
     if user is None:
         raise EmailTakenError("an account with this email already exists")
+    await inherit_suspension(database, settings, user, now)
     token = create_session(database, settings, user.id, now)
     return AuthResponse(token=token, user=build_profile(user, None, now))
 

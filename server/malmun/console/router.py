@@ -168,7 +168,7 @@ async def show_history(
     before: AwareDatetime | None = None,
     outcome: LiftOutcome | None = None,
 ) -> Response:
-    history = await report_queue.list_decided_reports(database, before)
+    history = await report_queue.list_history(database, before)
     return await render_tab("history.html", visit, database, history=history, outcome=outcome)
 
 
@@ -188,6 +188,20 @@ async def decide_report(
 @router.post("/reports/{report_id}/lift")
 async def lift_suspension(report_id: UUID, visit: FormVisit, database: Database) -> Response:
     is_lifted = await decisions.lift_suspension(database, visit.moderator, report_id, visit.now)
+    return redirect_after_lift(is_lifted)
+
+
+@router.post("/inherited-suspensions/{user_id}/lift")
+async def lift_inherited_suspension(
+    user_id: UUID, visit: FormVisit, database: Database, settings: AppSettings
+) -> Response:
+    is_lifted = await decisions.lift_inherited_suspension(
+        database, settings, visit.moderator, user_id, visit.now
+    )
+    return redirect_after_lift(is_lifted)
+
+
+def redirect_after_lift(is_lifted: bool) -> Response:
     return pages.redirect_to(f"/history?outcome={'lifted' if is_lifted else 'alreadyOver'}")
 
 

@@ -6,14 +6,18 @@ from uuid import UUID
 
 from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
 
 from malmun.accounts.models import User
+from malmun.accounts.suspensions import delete_retained_suspension
 from malmun.core.errors import NotFoundError
+from malmun.core.settings import Settings
 from malmun.missions.sessions import lock_queue, remove_from_missions
 from malmun.moderation.models import (
     AiDecision,
     AiReport,
     Decision,
+    InheritedSuspension,
     Moderator,
     PartnerDecision,
     Report,
@@ -105,4 +109,21 @@ async def lift_suspension(
         .where(User.id == report.reported_id)
         .values(suspended_until=max(remaining_ends, default=None))
     )
+    return True
+
+
+async def lift_inherited_suspension(
+    database: AsyncSession, settings: Settings, moderator: Moderator, user_id: UUID, now: datetime
+) -> bool:
+    """Returns False if the suspension is over, or its account is deleted."""
+    await lock_queue(database)
+    suspension = await database.get(
+        InheritedSuspension, user_id, options=[joinedload(InheritedSuspension.user)]
+    )
+    if suspension is None or not suspension.is_active(now):
+        return False
+    suspension.lifted_at, suspension.lifted_by_id = now, moderator.id
+    # The account has been suspended since it registered, so it has had no call and no report.
+    suspension.user.suspended_until = None
+    await delete_retained_suspension(database, settings, suspension.user)
     return True

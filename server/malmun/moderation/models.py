@@ -108,6 +108,24 @@ class Report(BaseReport):
         return PERMANENT_SUSPENSION_END
 
 
+class InheritedSuspension(Base):
+    """What an account took over from a deleted one with its email. It names none of the reports."""
+
+    __tablename__ = "inherited_suspensions"
+
+    user_id: Mapped[OwnerId] = mapped_column(primary_key=True)
+    created_at: Mapped[datetime]
+    expires_at: Mapped[datetime]
+    lifted_at: Mapped[datetime | None]
+    lifted_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("moderators.id"))
+
+    user: Mapped[User] = relationship(lazy="raise")
+    lifted_by: Mapped[Moderator | None] = relationship(lazy="raise")
+
+    def is_active(self, now: datetime) -> bool:
+        return self.lifted_at is None and self.expires_at > now
+
+
 class AiReport(BaseReport):
     """A learner's report on AI output. It copies the text, because the source may be deleted."""
 

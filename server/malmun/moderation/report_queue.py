@@ -8,7 +8,7 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from malmun.moderation.models import IS_OPEN, AiReport, BaseReport, Report
+from malmun.moderation.models import IS_OPEN, AiReport, InheritedSuspension, Report
 
 PAGE_SIZE = 50
 
@@ -27,8 +27,14 @@ class OpenReport:
 
 
 @dataclass(frozen=True)
+class HistoryEntry:
+    time: datetime
+    record: Report | AiReport | InheritedSuspension
+
+
+@dataclass(frozen=True)
 class History:
-    reports: list[BaseReport]
+    entries: list[HistoryEntry]
     # The `before` of the next page.
     next_before: datetime | None
 
@@ -84,20 +90,22 @@ async def list_open_ai_reports(database: AsyncSession) -> list[AiReport]:
     )
 
 
-async def list_decided_reports(database: AsyncSession, before: datetime | None) -> History:
-    """Reports of both kinds that were decided before `before`, latest decision first."""
-    reports: list[BaseReport] = []
-    for table, relationships in (
-        (Report, (Report.moderator, Report.reported, Report.lifted_by)),
-        (AiReport, (AiReport.moderator,)),
+async def list_history(database: AsyncSession, before: datetime | None) -> History:
+    """Decided reports and inherited suspensions from before `before`, latest first."""
+    entries: list[HistoryEntry] = []
+    for time_column, relationships in (
+        (Report.decided_at, (Report.moderator, Report.reported, Report.lifted_by)),
+        (AiReport.decided_at, (AiReport.moderator,)),
+        (InheritedSuspension.created_at, (InheritedSuspension.user, InheritedSuspension.lifted_by)),
     ):
-        reports += await database.scalars(
-            select(table)
-            .where(table.decided_at < before if before else table.decided_at.is_not(None))
-            .order_by(table.decided_at.desc())
+        rows = await database.execute(
+            select(time_column, time_column.class_)
+            .where(time_column < before if before else time_column.is_not(None))
+            .order_by(time_column.desc())
             .options(*map(joinedload, relationships))
             .limit(PAGE_SIZE + 1)
         )
-    reports.sort(key=lambda report: cast(datetime, report.decided_at), reverse=True)
-    page = reports[:PAGE_SIZE]
-    return History(page, page[-1].decided_at if len(reports) > PAGE_SIZE else None)
+        entries += [HistoryEntry(cast(datetime, time), record) for time, record in rows]
+    entries.sort(key=lambda entry: entry.time, reverse=True)
+    page = entries[:PAGE_SIZE]
+    return History(page, page[-1].time if len(entries) > PAGE_SIZE else None)

@@ -100,7 +100,7 @@ PUBLIC_PAGES = {
     "POST /console/sign-in",
     "GET /delete-account",
     "POST /delete-account",
-    "GET /policies/{name}",
+    "GET /policies/{name:path}",
 }
 OWNER_OPERATIONS = [each for each in OPERATIONS if each.name in OWNER_ROUTES]
 
@@ -146,7 +146,7 @@ async def test_a_learner_s_token_opens_no_console_route(learner):
     redirects = set()
 
     for name in list_route_names([console_router]) - PUBLIC_PAGES:
-        method, path = name.format(report_id=uuid4()).split()
+        method, path = name.format(report_id=uuid4(), user_id=uuid4()).split()
         redirects.add((await learner.request(method, path)).headers.get("Location"))
 
     assert redirects == {"/console/sign-in"}

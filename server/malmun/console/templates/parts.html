@@ -35,6 +35,10 @@
 {% if user %}{{ user.auth_subject }}{% else %}<em>Deleted account</em>{% endif %}
 {% endmacro %}
 
+{% macro render_suspension(end) -%}
+Suspended {{ "permanently" if end == PERMANENT_SUSPENSION_END else "until " ~ end | format_time }}
+{%- endmacro %}
+
 {% macro render_note(report) %}
 {% if report.note %}
 <figure>

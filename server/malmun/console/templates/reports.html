@@ -10,10 +10,8 @@
 {% if user %}
 <p class="detail">Birth year {{ user.birth_year }}</p>
 <p class="detail">Joined {{ user.created_at | format_time }}</p>
-{% if user.suspended_until == PERMANENT_SUSPENSION_END %}
-<span class="pill error">Suspended permanently</span>
-{% elif user.is_suspended(visit.now) %}
-<span class="pill error">Suspended until {{ user.suspended_until | format_time }}</span>
+{% if user.is_suspended(visit.now) %}
+<span class="pill error">{{ parts.render_suspension(user.suspended_until) }}</span>
 {% endif %}
 {% endif %}
 {% endmacro %}
