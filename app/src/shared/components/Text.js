@@ -1,7 +1,7 @@
 import { Children, createContext, isValidElement, useContext } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, Text as NativeText } from 'react-native';
 
+import { useLanguage } from '../i18n';
 import { MAX_FONT_SCALE, TEXT_VARIANTS, getFontFamily, useTheme } from '../theme';
 import { containsHangul, joinHangulWords } from './hangul';
 
@@ -43,7 +43,7 @@ export function Text({
   ...textProps
 }) {
   const { colors } = useTheme();
-  const { i18n } = useTranslation();
+  const language = useLanguage();
   const parent = useContext(ParentTextContext);
 
   const inherited = parent && !variant ? parent : TEXT_VARIANTS[variant ?? 'body'];
@@ -52,8 +52,7 @@ export function Text({
     lineHeight: inherited.lineHeight,
     weight: weight ?? inherited.weight,
     color: color ?? inherited.color,
-    isKorean:
-      canHoldHangul || parent?.isKorean || i18n.language === 'ko' || hasHangulChild(children),
+    isKorean: canHoldHangul || parent?.isKorean || language === 'ko' || hasHangulChild(children),
   };
   const fontStyle = {
     fontFamily: getFontFamily(resolved.weight, resolved.isKorean),

@@ -3,6 +3,7 @@ import 'intl-pluralrules';
 
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
+import { useSyncExternalStore } from 'react';
 import { initReactI18next } from 'react-i18next';
 
 import { resources } from './resources';
@@ -27,3 +28,13 @@ i18n.use(initReactI18next).init({
   // React renders interpolated values as text.
   interpolation: { escapeValue: false },
 });
+
+function subscribeToLanguage(listener) {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
+}
+
+/** Returns the interface language. It mounts far faster than `useTranslation`, which copies `i18n`. */
+export function useLanguage() {
+  return useSyncExternalStore(subscribeToLanguage, () => i18n.language);
+}
