@@ -71,6 +71,8 @@ module.exports = {
   },
   plugins: [
     'expo-router',
+    // Twice the limit of Review's cache in src/features/review/cacheStorage.js.
+    ['./plugins/withAsyncStorageSize', { megabytes: 64 }],
     [
       'expo-audio',
       {

@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import englishStrings from '../locales/en.json';
 import koreanStrings from '../locales/ko.json';
+import { MAX_CACHE_BYTES } from '../src/features/review/cacheStorage';
 
 const listPurposeKeys = (strings) =>
   Object.keys(strings)
@@ -35,6 +36,14 @@ test('the only runtime permission in the Android config is the microphone', () =
 
 test('the Android config blocks the camera', () => {
   expect(config.android.blockedPermissions).toContain('android.permission.CAMERA');
+});
+
+test('AsyncStorage on Android has room for twice the largest Review cache', () => {
+  const { value: megabytes } = config._internal.modResults.android.gradleProperties.find(
+    ({ key }) => key === 'AsyncStorage_db_size_in_MB',
+  );
+
+  expect(Number(megabytes) * 2 ** 20).toBeGreaterThanOrEqual(2 * MAX_CACHE_BYTES);
 });
 
 test('every iOS purpose string of a release is in English and Korean', () => {

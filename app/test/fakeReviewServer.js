@@ -96,6 +96,11 @@ export function createFakeReviewServer(initialItems) {
   return server;
 }
 
+export const listRequestedCursors = () =>
+  mockApi.history.get
+    .filter(({ url }) => url === '/review/changes')
+    .map(({ params }) => params.after);
+
 export function failWithNetworkError() {
   throw Object.assign(new Error('Network Error'), { isAxiosError: true });
 }

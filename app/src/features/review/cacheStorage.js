@@ -3,10 +3,12 @@ import { z } from 'zod/v3';
 
 import { readValues, removeKeys } from '../../shared/store';
 
-// Android's AsyncStorage holds about 2 MB in a row and 6 MB in all. The shards take at most 4 MB,
-// which leaves the rest for the outbox, and a changed item rewrites only its own shard.
+// A changed item rewrites only its own shard.
 const SHARD_COUNT = 32;
-const MAX_SHARD_BYTES = 125_000;
+// Android cannot read a row of more than about 2 MB.
+const MAX_SHARD_BYTES = 1_000_000;
+// app.config.js sizes Android's database to hold this and the outbox.
+export const MAX_CACHE_BYTES = SHARD_COUNT * MAX_SHARD_BYTES;
 const KEY_PREFIX = 'reviewCache/';
 // Rows of another version are discarded and fetched again.
 const VERSION = 1;

@@ -2,7 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from 'expo-router/testing-library';
 
 import { buildHome, buildUser } from '../../../test/factories';
-import { DAY_MS, buildReviewItem, createFakeReviewServer } from '../../../test/fakeReviewServer';
+import {
+  DAY_MS,
+  buildReviewItem,
+  createFakeReviewServer,
+  listRequestedCursors,
+} from '../../../test/fakeReviewServer';
 import { advanceTime } from '../../../test/practiceActions';
 import { flushUpdates, mockApi, renderApp, restartApp } from '../../../test/renderApp';
 import { gradeCard, renderReview } from '../../../test/reviewActions';
@@ -10,11 +15,6 @@ import { pressButton } from '../../../test/userActions';
 import { api } from '../../shared/api';
 import { signOut } from '../../shared/session';
 import { listKeys } from '../../shared/store';
-
-const listCursors = () =>
-  mockApi.history.get
-    .filter(({ url }) => url === '/review/changes')
-    .map(({ params }) => params.after);
 
 /** Grades the first of two cards without a connection. */
 async function gradeOffline() {
@@ -105,7 +105,7 @@ test('a restart fetches only the changes after the stored cursor', async () => {
 
   await restartApp({ services, url: '/review' });
 
-  expect(new Set(listCursors())).toEqual(new Set([2]));
+  expect(new Set(listRequestedCursors())).toEqual(new Set([2]));
 });
 
 test('a change of interface language fetches every item again', async () => {
@@ -116,7 +116,7 @@ test('a change of interface language fetches every item again', async () => {
   await act(() => store.dispatch(api.endpoints.updateProfile.initiate({ uiLang: 'ko' })));
   await flushUpdates();
 
-  expect(listCursors()).toContain(0);
+  expect(listRequestedCursors()).toContain(0);
 });
 
 test('a grade rewrites one shard of the cache', async () => {
