@@ -9,9 +9,7 @@ from malmun.accounts.caller import Caller
 from malmun.core.clock import get_local_date
 from malmun.core.database import fetch_rows
 from malmun.progress.models import CanDo, CanDoEvidence, DailyLog, EvidenceSource
-from malmun.progress.rules import (
-    is_can_do_achieved,
-)
+from malmun.progress.rules import is_can_do_achieved
 from malmun.progress.schemas import DayActivity, DayProgress
 
 DAYS_PER_WEEK = 7
@@ -139,7 +137,9 @@ async def add_to_daily_log(
     loops_completed: int,
     successful_reuses: int = 0,
 ) -> DayProgress:
+    """A late upload leaves the target that its day had."""
     local_date = get_local_date(answered_at, caller.user.time_zone)
+    is_past_day = local_date < get_local_date(caller.now, caller.user.time_zone)
     daily_target = caller.user.daily_target or DEFAULT_DAILY_TARGET
     statement = insert(DailyLog).values(
         user_id=caller.user.id,
@@ -155,11 +155,11 @@ async def add_to_daily_log(
             set_={
                 "loops_completed": DailyLog.loops_completed + added.loops_completed,
                 "successful_reuses": DailyLog.successful_reuses + added.successful_reuses,
-                "daily_target": daily_target,
+                "daily_target": DailyLog.daily_target if is_past_day else daily_target,
             },
-        ).returning(DailyLog.loops_completed)
+        ).returning(DailyLog.loops_completed, DailyLog.daily_target)
     )
-    return build_day_progress(local_date, result.scalar_one(), daily_target)
+    return build_day_progress(local_date, *result.one())
 
 
 async def list_week(database: AsyncSession, caller: Caller, today: date) -> list[DayActivity]:

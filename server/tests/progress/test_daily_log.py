@@ -68,6 +68,20 @@ async def test_a_past_day_keeps_the_target_that_it_had(learner, clock):
     assert home["today"]["dailyTarget"] == 5
 
 
+async def test_a_late_upload_keeps_the_target_of_its_day(learner, clock):
+    await learner.update_profile(dailyTarget=2)
+    await learner.complete_loop()
+    attempt = await learner.reach_live()
+    recorded_at = clock.get_time().isoformat()
+    clock.advance_time(ONE_DAY)
+    await learner.update_profile(dailyTarget=5)
+
+    await learner.send_recording(attempt, "live", recordedAt=recorded_at)
+
+    day = (await learner.get("/home"))["week"][2]
+    assert (day["loopsCompleted"], day["dailyTarget"]) == (2, 2)
+
+
 async def test_only_a_pass_is_a_successful_reuse(learner, ai_provider, connection):
     await learner.complete_loop()
     ai_provider.score = 40
