@@ -5,7 +5,6 @@ from collections.abc import Callable, Coroutine
 from dataclasses import dataclass
 from datetime import datetime
 from http import HTTPStatus
-from math import ceil
 from typing import Annotated, Any, Literal
 from uuid import UUID
 
@@ -17,6 +16,7 @@ from pydantic import AwareDatetime, ValidationError
 from malmun.accounts.errors import InvalidTokenError, WrongCredentialsError
 from malmun.accounts.schemas import LoginRequest
 from malmun.console import accounts, pages
+from malmun.console.pages import FormText
 from malmun.core.dependencies import AppServices, AppSettings, ClientAddress, Database
 from malmun.core.errors import InvalidRequestError, NotFoundError
 from malmun.core.rate_limits import RateLimitedError
@@ -26,7 +26,6 @@ from malmun.moderation.models import AiDecision, Moderator, PartnerDecision
 
 Outcome = Literal[PartnerDecision, AiDecision, "alreadyDecided"]
 LiftOutcome = Literal["lifted", "alreadyOver"]
-FormText = Annotated[str, Form()]
 
 
 class CsrfError(Exception):
@@ -123,7 +122,7 @@ async def sign_in(
         status = HTTPStatus.UNAUTHORIZED
         return render_sign_in(request, settings, status, email=email, problem="credentials")
     except RateLimitedError as error:
-        minutes = ceil(error.retry_after_seconds / 60)
+        minutes = error.retry_after_minutes
         return render_sign_in(
             request, settings, error.status_code, email=email, problem="limit", minutes=minutes
         )

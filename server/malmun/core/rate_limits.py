@@ -21,6 +21,7 @@ class RateLimitedError(DomainError):
     def __init__(self, retry_after_seconds: int) -> None:
         super().__init__(f"too many requests; retry in {retry_after_seconds} seconds")
         self.retry_after_seconds = retry_after_seconds
+        self.retry_after_minutes = ceil(retry_after_seconds / 60)
 
 
 class RateLimitCounter(Base):

@@ -2,16 +2,16 @@
 
 import secrets
 from http import HTTPStatus
-from math import ceil
 from typing import Annotated, get_args
 
-from fastapi import APIRouter, Depends, Form, Header, Request, Response
+from fastapi import APIRouter, Depends, Header, Request, Response
 from pydantic import ValidationError
 
 from malmun.accounts.errors import WrongCredentialsError
 from malmun.accounts.schemas import LoginRequest
 from malmun.accounts.service import verify_credentials
 from malmun.console import pages
+from malmun.console.pages import FormText
 from malmun.core.dependencies import AppServices, AppSettings, ClientAddress, Database
 from malmun.core.rate_limits import RateLimitedError
 from malmun.core.settings import Settings
@@ -25,8 +25,6 @@ DELETION_PATH = "/delete-account"
 # Holds a random value, which binds the form's CSRF token to this browser.
 COOKIE_NAME = "malmun_deletion"
 DOCUMENT_NAMES: tuple[DocumentName, ...] = get_args(DocumentName)
-
-FormText = Annotated[str, Form()]
 
 router = APIRouter(include_in_schema=False)
 
@@ -112,6 +110,6 @@ async def submit_deletion_form(
     except (ValidationError, WrongCredentialsError):
         return render_problem(HTTPStatus.UNAUTHORIZED, "credentials")
     except RateLimitedError as error:
-        return render_problem(error.status_code, "limit", ceil(error.retry_after_seconds / 60))
+        return render_problem(error.status_code, "limit", error.retry_after_minutes)
     await delete_account(database, settings, services.file_store, user.id, now)
     return render_page("deleted.html", settings, language)
