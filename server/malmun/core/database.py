@@ -2,6 +2,7 @@
 
 from collections.abc import AsyncIterator, Mapping, Sequence
 from contextlib import asynccontextmanager
+from typing import Any
 
 from pydantic_core import from_json
 from sqlalchemy import URL, Connection, NullPool, create_engine, make_url
@@ -57,11 +58,16 @@ async def fetch_rows(
 ) -> Sequence[AnyRow]:
     """Runs a `query` of columns in the session's transaction, without the overhead of the ORM.
 
-    It does not flush, so `query` does not see pending changes to entities. In a loop, unpack each
-    row: reading its columns by name takes several times as long.
+    It does not flush, so `query` does not see pending changes to entities.
     """
     connection = await database.connection()
     return (await connection.execute(query, parameters)).all()
+
+
+def convert_to_dicts(rows: Sequence[AnyRow]) -> list[dict[str, Any]]:
+    """Keys each row by column name. In a loop, this is faster than reading a row's attributes."""
+    names = rows[0]._fields if rows else ()
+    return [dict(zip(names, row, strict=True)) for row in rows]
 
 
 def open_connection(database_url: str) -> Connection:

@@ -1,3 +1,4 @@
+from collections.abc import Mapping
 from pathlib import Path
 from typing import Annotated, Any
 
@@ -9,8 +10,9 @@ from sqlalchemy.orm import undefer
 
 from malmun.accounts.caller import Caller
 from malmun.ai.rubric import Rubric
+from malmun.core.database import convert_to_dicts
 from malmun.core.errors import NotFoundError
-from malmun.core.models import AnyRow, extract_ui_text
+from malmun.core.models import extract_ui_text
 from malmun.core.pagination import Ordering, Page, PageRequest, fetch_row_page
 from malmun.core.vocabulary import Goal, Language, Level
 from malmun.curriculum.content_loader import LoadedSituation, LoadedSkill, build_rubric
@@ -38,7 +40,6 @@ SUMMARY_COLUMNS = (
     extract_ui_text(Skill.name).label("skill_name"),
     Situation.transfer_of_id,
 )
-SUMMARY_FIELD_NAMES = ("id", *(column.key for column in SUMMARY_COLUMNS[1:]))
 LIST_QUERY = (
     select(*SUMMARY_COLUMNS, exists().where(HISTORY_JOIN).label("is_completed"), Situation.position)
     .join(Situation.skill)
@@ -60,7 +61,8 @@ async def list_situations(
         query = query.where(Situation.level == level)
     rows, next_cursor = await fetch_row_page(database, query, TEACHING_ORDER, page)
     items = [
-        SituationListItem(**get_summary_fields(row), is_completed=row.is_completed) for row in rows
+        SituationListItem(**get_summary_fields(row), is_completed=row["is_completed"])
+        for row in convert_to_dicts(rows)
     ]
     return Page(items=items, next_cursor=next_cursor)
 
@@ -119,9 +121,19 @@ def build_situation_rubric(situation: Situation) -> Rubric:
     return build_rubric(LoadedSituation(skill, situation.goal, situation.content, Path()))
 
 
-def get_summary_fields(row: AnyRow) -> dict[str, Any]:
-    """The fields of SituationSummary from a `row` that starts with SUMMARY_COLUMNS."""
-    return dict(zip(SUMMARY_FIELD_NAMES, row, strict=False))
+def get_summary_fields(row: Mapping[str, Any]) -> dict[str, Any]:
+    """The fields of SituationSummary from a `row` that includes SUMMARY_COLUMNS."""
+    return {
+        "id": row["situation_id"],
+        "lang": row["lang"],
+        "goal": row["goal"],
+        "level": row["level"],
+        "title": row["title"],
+        "icon": row["icon"],
+        "skill_tag": row["skill_tag"],
+        "skill_name": row["skill_name"],
+        "transfer_of_id": row["transfer_of_id"],
+    }
 
 
 def build_summary(situation: Situation, ui_lang: Language) -> SituationSummary:

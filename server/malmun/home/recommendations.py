@@ -1,15 +1,16 @@
 """What to practise next, and why."""
 
+from collections.abc import Mapping
 from dataclasses import dataclass
 from itertools import pairwise
+from typing import Any
 
 from sqlalchemy import and_, bindparam, case, exists, func, or_, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from malmun.accounts.caller import Caller, LearningPlan
-from malmun.core.database import fetch_rows
-from malmun.core.models import AnyRow
+from malmun.core.database import convert_to_dicts, fetch_rows
 from malmun.core.vocabulary import GOALS, LEVELS
 from malmun.curriculum.models import Situation, SituationHistory
 from malmun.curriculum.schemas import SituationSummary
@@ -86,16 +87,16 @@ async def recommend_new_loops(database: AsyncSession, caller: Caller) -> NewLoop
             "next_level": NEXT_LEVELS.get(plan.level, plan.level),
         },
     )
-    candidates = [build_candidate(plan, row) for row in rows]
+    candidates = [build_candidate(plan, row) for row in convert_to_dicts(rows)]
     if not candidates:
         return NewLoops(None, [])
     best, *others = sorted(candidates, key=lambda candidate: get_rank(plan, candidate))
     return NewLoops(best, [] if best.reason in ("unseen", "nearCanDo") else others)
 
 
-def build_candidate(plan: LearningPlan, row: AnyRow) -> Recommendation:
+def build_candidate(plan: LearningPlan, row: Mapping[str, Any]) -> Recommendation:
     situation = SituationSummary(**get_summary_fields(row))
-    reason = get_reason(plan, situation, row.is_unseen, row.nearness)
+    reason = get_reason(plan, situation, row["is_unseen"], row["nearness"])
     return Recommendation(reason=reason, situation=situation, attempt_id=None)
 
 

@@ -1,11 +1,13 @@
 """Lists of attempts."""
 
+from collections.abc import Mapping
+from typing import Any
+
 from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from malmun.accounts.caller import Caller
-from malmun.core.database import fetch_rows
-from malmun.core.models import AnyRow
+from malmun.core.database import convert_to_dicts, fetch_rows
 from malmun.core.pagination import Page, PageRequest, fetch_row_page, order_newest_first
 from malmun.curriculum.models import Situation
 from malmun.curriculum.service import SUMMARY_COLUMNS, get_summary_fields
@@ -44,22 +46,22 @@ async def list_attempts(
 ) -> Page[AttemptSummary]:
     query = SUMMARIES_QUERY.params(caller.get_query_parameters())
     rows, next_cursor = await fetch_row_page(database, query, NEWEST_FIRST, page)
-    return Page(items=list(map(build_attempt_summary, rows)), next_cursor=next_cursor)
+    items = list(map(build_attempt_summary, convert_to_dicts(rows)))
+    return Page(items=items, next_cursor=next_cursor)
 
 
 async def list_unfinished_attempts(database: AsyncSession, caller: Caller) -> list[AttemptSummary]:
     """The drafts and queued Live steps of the target language, last used first."""
     rows = await fetch_rows(database, UNFINISHED_QUERY, caller.get_query_parameters())
-    return list(map(build_attempt_summary, rows))
+    return list(map(build_attempt_summary, convert_to_dicts(rows)))
 
 
-def build_attempt_summary(row: AnyRow) -> AttemptSummary:
-    attempt_id, kind, step, live_success, created_at = row[len(SUMMARY_COLUMNS) :]
+def build_attempt_summary(row: Mapping[str, Any]) -> AttemptSummary:
     return AttemptSummary(
-        id=attempt_id,
-        kind=kind,
-        step=step,
+        id=row["id"],
+        kind=row["kind"],
+        step=row["step"],
         situation=get_summary_fields(row),
-        live_success=live_success,
-        created_at=created_at,
+        live_success=row["live_success"],
+        created_at=row["created_at"],
     )

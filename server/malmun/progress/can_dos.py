@@ -1,14 +1,15 @@
 """A learner's can-dos, as responses show them."""
 
+from collections.abc import Mapping
 from datetime import datetime
-from typing import NamedTuple
+from typing import Any, NamedTuple
 
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from malmun.accounts.caller import Caller
-from malmun.core.database import fetch_rows
-from malmun.core.models import AnyRow, extract_ui_text
+from malmun.core.database import convert_to_dicts, fetch_rows
+from malmun.core.models import extract_ui_text
 from malmun.core.vocabulary import Language
 from malmun.curriculum.models import Situation, Skill
 from malmun.curriculum.schemas import SituationSummary
@@ -23,7 +24,7 @@ CAN_DOS_QUERY = (
         # The retry is a situation of the can-do's skill.
         *SUMMARY_COLUMNS,
         Skill.tag,
-        extract_ui_text(Skill.statement),
+        extract_ui_text(Skill.statement).label("statement"),
         CanDo.last_tried_at,
         CanDo.retry_situation_id,
         CanDo.evidence_count,
@@ -54,17 +55,25 @@ class CanDoEntry(NamedTuple):
 async def list_can_dos(database: AsyncSession, caller: Caller) -> list[CanDoEntry]:
     """Achieved first, then the nearest."""
     rows = await fetch_rows(database, CAN_DOS_QUERY, caller.get_query_parameters())
-    return list(map(build_entry, rows))
+    return list(map(build_entry, convert_to_dicts(rows)))
 
 
-def build_entry(row: AnyRow) -> CanDoEntry:
-    tag, statement, last_tried_at, retry_id, *counts = row[len(SUMMARY_COLUMNS) :]
-    summary_fields = get_summary_fields(row)
+def build_entry(row: Mapping[str, Any]) -> CanDoEntry:
+    progress = build_progress_from_values(
+        skill_tag=row["tag"],
+        skill_name=row["skill_name"],
+        statement=row["statement"],
+        evidence_count=row["evidence_count"],
+        transfer_successes=row["transfer_successes"],
+        transfer_tries=row["transfer_tries"],
+        achieved_at=row["achieved_at"],
+    )
+    retry_situation = SituationSummary(**get_summary_fields(row)) if row["situation_id"] else None
     return CanDoEntry(
-        build_progress_from_values(tag, summary_fields["skill_name"], statement, *counts),
-        last_tried_at,
-        is_last_try_failed=retry_id is not None,
-        retry_situation=SituationSummary(**summary_fields) if summary_fields["id"] else None,
+        progress,
+        row["last_tried_at"],
+        is_last_try_failed=row["retry_situation_id"] is not None,
+        retry_situation=retry_situation,
     )
 
 

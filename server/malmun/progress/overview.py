@@ -67,7 +67,7 @@ async def build_progress(database: AsyncSession, caller: Caller) -> Progress:
         database, MISTAKES_QUERY, {"user_id": user.id, "lang": plan.language}
     )
     return Progress(
-        target_lang=caller.get_target_language(),
+        target_lang=plan.language,
         level=plan.level,
         transfer_rate=compute_transfer_rate(
             sum(each.progress.transfer_successes for each in can_dos),

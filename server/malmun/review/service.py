@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from malmun.accounts.caller import Caller
 from malmun.core.clock import get_next_local_midnight
-from malmun.core.database import fetch_rows
+from malmun.core.database import convert_to_dicts, fetch_rows
 from malmun.core.errors import NotFoundError
 from malmun.core.models import extract_ui_text
 from malmun.core.pagination import Page, PageRequest, fetch_row_page, order_newest_first
@@ -38,7 +38,6 @@ LIST_QUERY = select(
     ReviewItem.created_at,
     ReviewItem.change_number,
 ).where(ReviewItem.user_id == bindparam("user_id"), ReviewItem.lang == bindparam("lang"))
-LIST_FIELD_NAMES = LIST_QUERY.selected_columns.keys()
 DUE_COUNT_QUERY = select(func.count()).where(
     ReviewItem.user_id == bindparam("user_id"),
     ReviewItem.lang == bindparam("lang"),
@@ -130,7 +129,7 @@ async def list_items(
 ) -> Page[ReviewItemResponse]:
     query = LIST_QUERY.params(caller.get_query_parameters())
     rows, next_cursor = await fetch_row_page(database, query, NEWEST_FIRST, page)
-    items = [dict(zip(LIST_FIELD_NAMES, row, strict=True)) for row in rows]
+    items = convert_to_dicts(rows)
     for item in items:
         item["next_interval_days"] = get_next_interval_days(item["interval_days"], item["ease"])
     return Page[ReviewItemResponse](items=items, next_cursor=next_cursor)
