@@ -29,5 +29,6 @@ export { FieldBox, FieldError, TextField } from './TextField';
 export { ToastProvider, useToast } from './Toast';
 export { Touchable } from './Touchable';
 export { announceText, useAnnouncement } from './useAnnouncement';
+export { useHasLargeText } from './useHasLargeText';
 export { useIsShortScreen } from './useIsShortScreen';
 export { useOscillation } from './useOscillation';

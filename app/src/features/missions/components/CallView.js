@@ -10,6 +10,7 @@ import {
   Notice,
   Pill,
   useAnnouncement,
+  useHasLargeText,
   useIsShortScreen,
 } from '../../../shared/components';
 import { useTimeRemaining } from '../../../shared/realtime';
@@ -34,8 +35,10 @@ function ReconnectNotice({ connection: { status, deadline } }) {
 
 function FinishVote({ isReady, onChange }) {
   const { t } = useTranslation('missions');
+  const isShortScreen = useIsShortScreen();
   return (
     <Button
+      isCompact={isShortScreen}
       variant={isReady ? 'secondary' : 'primary'}
       icon={isReady ? 'hourglass-outline' : 'checkmark-done'}
       label={t(isReady ? 'call.waitingToFinish' : 'call.finish')}
@@ -53,8 +56,8 @@ export function CallView({ call, state, onReport, onLeave }) {
   const connection = getConnection(state);
   const isConnected = connection.status === 'connected';
   useAnnouncement(t(`call.status.${connection.status}`));
-  const isShortScreen = useIsShortScreen();
-  const gap = isShortScreen ? spacing.sm : spacing.md;
+  const hasLargeText = useHasLargeText();
+  const gap = useIsShortScreen() ? spacing.sm : spacing.md;
   const padding = {
     paddingTop: insets.top + spacing.md,
     paddingBottom: Math.max(insets.bottom, spacing.md),
@@ -89,9 +92,9 @@ export function CallView({ call, state, onReport, onLeave }) {
         <ScrollView style={styles.scroller} contentContainerStyle={{ gap }}>
           <GoalCard session={state.session} />
           <RoleCard role={state.session.role} />
-          {isShortScreen && finishVote}
+          {hasLargeText && finishVote}
         </ScrollView>
-        {!isShortScreen && finishVote}
+        {!hasLargeText && finishVote}
         <CallControls call={call} state={state} onReport={onReport} onLeave={onLeave} />
       </View>
     </LinearGradient>
