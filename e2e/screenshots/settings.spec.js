@@ -37,22 +37,27 @@ test('settings', async ({ page, t, signIn, capture }) => {
   }
 });
 
-test('changes while offline', async ({ page, t, signIn, capture }) => {
+test('goal change while offline', async ({ page, t, signIn, capture }) => {
   const settings = createSettingsDriver(page, t);
-  const offlineNotice = page.getByText(t('errors:kinds.offline'));
   await signIn();
   await page.goto('/settings');
   await settings.getRow('settings:goal.title').click();
   await abortRequests(page, '/me');
   await page.getByRole('radio', { name: t('goals.work') }).click();
   await settings.pressButton('settings:save');
-  await expect(offlineNotice).toBeVisible();
+  await expect(page.getByText(t('errors:kinds.offline'))).toBeVisible();
   await capture('goal-offline');
+});
 
-  await page.keyboard.press('Escape');
+test('deletion while offline', async ({ page, t, signIn, capture }) => {
+  const settings = createSettingsDriver(page, t);
+  await signIn();
+  await page.goto('/settings');
   await settings.getRow('settings:deletion.action').click();
+  await abortRequests(page, '/me');
   await settings.pressButton('settings:deletion.confirm');
-  await expect(offlineNotice).toBeVisible();
+  await expect(page.getByText(t('errors:kinds.offline'))).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('button', { name: t('cancel') })).toBeInViewport({ ratio: 1 });
   await capture('deletion-offline');
 });
 

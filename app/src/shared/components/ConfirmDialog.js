@@ -1,14 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { createStyles } from '../theme';
+import { createStyles, useTheme } from '../theme';
 import { Button } from './Button';
+import { EdgeFade } from './EdgeFade';
 import { IconCircle } from './Icon';
 import { Overlay } from './Overlay';
+import { RequestErrorNotice } from './RequestErrorNotice';
 import { Text } from './Text';
+import { useHasLargeText } from './useHasLargeText';
 import { useIsShortScreen } from './useIsShortScreen';
 
-/** Asks before an action. Children, such as a notice or a field, go above the buttons. */
+/**
+ * Asks before an action. Children, such as a notice, scroll with the message. The action's `error`,
+ * an `ApiError`, and the buttons are pinned below them unless the text is large.
+ */
 export function ConfirmDialog({
   isVisible,
   title,
@@ -18,47 +24,67 @@ export function ConfirmDialog({
   cancelLabel,
   isDestructive = false,
   isLoading = false,
+  error,
   onConfirm,
   onCancel,
   children,
 }) {
   const { t } = useTranslation();
+  const { spacing } = useTheme();
   const styles = useStyles();
   const isShortScreen = useIsShortScreen();
+  const hasLargeText = useHasLargeText();
+  const padding = isShortScreen ? spacing.lg : spacing.xl;
+  const actions = (
+    <View style={styles.actions}>
+      <RequestErrorNotice error={error} />
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'danger' : 'primary'}
+        isLoading={isLoading}
+        onPress={onConfirm}
+      />
+      <Button label={cancelLabel ?? t('cancel')} variant="text" onPress={onCancel} />
+    </View>
+  );
+
   return (
     <Overlay isVisible={isVisible} label={title} onClose={onCancel} style={styles.overlay}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, isShortScreen && styles.compactContent]}
-        style={styles.dialog}
-      >
-        {icon && (
-          <IconCircle
-            name={icon}
-            size={56}
-            tone={isDestructive ? 'error' : 'primary'}
-            style={styles.icon}
-          />
-        )}
-        <Text variant="heading" role="heading" align="center">
-          {title}
-        </Text>
-        {message && (
-          <Text variant={isShortScreen ? 'small' : 'body'} align="center">
-            {message}
+      <View style={styles.dialog}>
+        <ScrollView
+          contentContainerStyle={[
+            styles.content,
+            { paddingHorizontal: padding, paddingTop: padding },
+          ]}
+          keyboardShouldPersistTaps="handled"
+          tabIndex={0}
+        >
+          {icon && (
+            <IconCircle
+              name={icon}
+              size={56}
+              tone={isDestructive ? 'error' : 'primary'}
+              style={styles.icon}
+            />
+          )}
+          <Text variant="heading" role="heading" align="center">
+            {title}
           </Text>
+          {message && (
+            <Text variant={isShortScreen ? 'small' : 'body'} align="center">
+              {message}
+            </Text>
+          )}
+          {children}
+          {hasLargeText && actions}
+        </ScrollView>
+        {!hasLargeText && (
+          <View style={[styles.footer, { paddingHorizontal: padding }]}>
+            <EdgeFade color="surface" height={spacing.md} />
+            {actions}
+          </View>
         )}
-        {children}
-        <View style={styles.actions}>
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'danger' : 'primary'}
-            isLoading={isLoading}
-            onPress={onConfirm}
-          />
-          <Button label={cancelLabel ?? t('cancel')} variant="text" onPress={onCancel} />
-        </View>
-      </ScrollView>
+      </View>
     </Overlay>
   );
 }
@@ -66,17 +92,17 @@ export function ConfirmDialog({
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   overlay: { justifyContent: 'center', paddingHorizontal: spacing.gutter },
   dialog: {
-    flexGrow: 0,
     width: '100%',
     maxWidth: 344,
     maxHeight: '85%',
+    overflow: 'hidden',
     backgroundColor: colors.surface,
     borderColor: colors.border,
     borderWidth: 1,
     borderRadius: radii.feature,
   },
-  content: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.md },
-  compactContent: { paddingHorizontal: spacing.lg },
+  content: { gap: spacing.md, paddingBottom: spacing.md },
+  footer: { paddingBottom: spacing.md },
   icon: { alignSelf: 'center' },
   actions: { gap: spacing.xs, marginTop: spacing.sm },
 }));

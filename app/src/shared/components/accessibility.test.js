@@ -4,7 +4,7 @@ import { AccessibilityInfo, Platform, ScrollView } from 'react-native';
 
 import { setFontScale } from '../../../test/fontScale';
 
-import { BottomSheet, Button, Notice, Screen, TextField } from '.';
+import { BottomSheet, Button, ConfirmDialog, Notice, Screen, TextField } from '.';
 
 const announceMock = Platform.select({
   ios: AccessibilityInfo.announceForAccessibilityWithOptions,
@@ -43,16 +43,17 @@ test('a field announces its error', () => {
 });
 
 describe.each([
-  ['Screen', Screen],
-  ['BottomSheet', BottomSheet],
-])('the footer of a %s', (_name, Frame) => {
+  ['Screen', Screen, { footer: <Button label="Send" /> }],
+  ['BottomSheet', BottomSheet, { footer: <Button label="Send" /> }],
+  ['ConfirmDialog', ConfirmDialog, { confirmLabel: 'Send' }],
+])('the footer of a %s', (_name, Frame, footerProps) => {
   test.each([
     [1, false],
     [2, true],
   ])('at font scale %i, scrolls: %s', (fontScale, shouldScroll) => {
     setFontScale(fontScale);
 
-    render(<Frame isVisible title="Title" footer={<Button label="Send" />} />);
+    render(<Frame isVisible title="Title" {...footerProps} />);
 
     const scrolledButton = within(screen.UNSAFE_getByType(ScrollView)).queryByText('Send');
     expect(screen.getByText('Send')).toBeOnTheScreen();

@@ -2,13 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import {
-  ConfirmDialog,
-  ListRow,
-  Notice,
-  RequestErrorNotice,
-  useToast,
-} from '../../../shared/components';
+import { ConfirmDialog, ListRow, Notice, useToast } from '../../../shared/components';
 import { deleteAccount } from '../../../shared/session';
 
 export function DeleteAccountRow() {
@@ -47,6 +41,7 @@ export function DeleteAccountRow() {
         isVisible={isDialogVisible}
         isDestructive
         isLoading={isLoading}
+        error={error}
         title={t('deletion.title')}
         message={t('deletion.message')}
         confirmLabel={t('deletion.confirm')}
@@ -54,7 +49,6 @@ export function DeleteAccountRow() {
         onCancel={() => setIsDialogVisible(false)}
       >
         <Notice tone="warning" message={t('deletion.billing')} />
-        <RequestErrorNotice error={error} />
       </ConfirmDialog>
     </>
   );

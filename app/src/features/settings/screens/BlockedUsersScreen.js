@@ -7,7 +7,6 @@ import {
   EmptyState,
   ListRow,
   NavigationBar,
-  RequestErrorNotice,
   Screen,
   Text,
   useToast,
@@ -62,9 +61,8 @@ export function BlockedUsersScreen() {
         title={t('blocks.confirmTitle', { alias: removal.item?.alias })}
         message={t('blocks.confirmMessage')}
         confirmLabel={t('blocks.unblock')}
-      >
-        <RequestErrorNotice error={removal.error} />
-      </ConfirmDialog>
+        error={removal.error}
+      />
     </Screen>
   );
 }

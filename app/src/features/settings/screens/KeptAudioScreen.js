@@ -4,7 +4,6 @@ import {
   ConfirmDialog,
   EmptyState,
   NavigationBar,
-  RequestErrorNotice,
   Screen,
   Text,
   useToast,
@@ -56,9 +55,8 @@ export function KeptAudioScreen() {
         title={t('keptAudio.confirmTitle')}
         message={t('keptAudio.confirmMessage')}
         confirmLabel={t('keptAudio.delete')}
-      >
-        <RequestErrorNotice error={removal.error} />
-      </ConfirmDialog>
+        error={removal.error}
+      />
     </Screen>
   );
 }
