@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PanResponder, ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -35,15 +35,24 @@ function useDragToClose(onClose) {
 
 /**
  * A sheet with a `title`, scrolling children 12 points apart and an optional `footer`, which is
- * pinned unless the text is large.
+ * pinned unless the text is large. With `shouldScrollToEnd`, a change of the children's height
+ * scrolls to their end.
  */
-export function BottomSheet({ isVisible, title, onClose, footer, children }) {
+export function BottomSheet({
+  isVisible,
+  title,
+  onClose,
+  footer,
+  shouldScrollToEnd = false,
+  children,
+}) {
   const { t } = useTranslation();
   const { spacing } = useTheme();
   const styles = useStyles();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
   const { panHandlers, dragStyle } = useDragToClose(onClose);
   const hasLargeText = useHasLargeText();
+  const scrollRef = useRef(null);
 
   return (
     <Overlay isVisible={isVisible} label={title} onClose={onClose} style={styles.overlay}>
@@ -59,8 +68,10 @@ export function BottomSheet({ isVisible, title, onClose, footer, children }) {
             </View>
           </View>
           <ScrollView
+            ref={scrollRef}
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
+            onContentSizeChange={() => shouldScrollToEnd && scrollRef.current?.scrollToEnd()}
             tabIndex={0}
           >
             {children}

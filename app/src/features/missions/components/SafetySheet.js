@@ -162,6 +162,8 @@ export function SafetySheet({ isVisible, session, isInCall = false, onBlock, onC
     report: {
       title: t('safety.report.question'),
       children: <ReportFields report={report} isTooLong={isTooLong} onChange={setReport} />,
+      // The note's error is the last child, and would appear below the fold.
+      shouldScrollToEnd: isTooLong,
       footer: renderFooter(reporting, {
         label: t('safety.report.submit'),
         isDisabled: !report.reason || isTooLong,
