@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, useTheme } from '../theme';
@@ -6,6 +6,9 @@ import { EdgeFade } from './EdgeFade';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+// Below this width, in points, the English labels need a wider bar and a smaller font.
+const NARROW_SCREEN_WIDTH = 360;
 
 function useTabBarOffset() {
   const { spacing } = useTheme();
@@ -26,6 +29,7 @@ export function FloatingTabBar({ state, descriptors, navigation }) {
   const { sizes } = useTheme();
   const styles = useStyles();
   const bottom = useTabBarOffset();
+  const isNarrowScreen = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
 
   function selectTab(route, isSelected) {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -33,7 +37,13 @@ export function FloatingTabBar({ state, descriptors, navigation }) {
   }
 
   return (
-    <View style={[styles.container, { paddingBottom: bottom }]}>
+    <View
+      style={[
+        styles.container,
+        isNarrowScreen && styles.narrowContainer,
+        { paddingBottom: bottom },
+      ]}
+    >
       <View style={[styles.backdrop, { height: bottom }]}>
         <EdgeFade color="background" height={sizes.tabBar} />
       </View>
@@ -59,7 +69,7 @@ export function FloatingTabBar({ state, descriptors, navigation }) {
                 numberOfLines={1}
                 adjustsFontSizeToFit
                 maxFontSizeMultiplier={1.2}
-                style={styles.label}
+                style={[styles.label, isNarrowScreen && styles.narrowLabel]}
               >
                 {title}
               </Text>
@@ -82,6 +92,7 @@ const useStyles = createStyles(({ colors, radii, shadows, sizes, spacing }) => (
     paddingHorizontal: spacing.md,
     pointerEvents: 'box-none',
   },
+  narrowContainer: { paddingHorizontal: spacing.sm },
   // Hides the content that scrolls between the bar and the bottom of the screen.
   backdrop: {
     position: 'absolute',
@@ -105,6 +116,7 @@ const useStyles = createStyles(({ colors, radii, shadows, sizes, spacing }) => (
   },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, paddingTop: spacing.xs },
   label: { letterSpacing: -0.2 },
+  narrowLabel: { fontSize: 11 },
   indicator: { width: 24, height: 3, borderRadius: radii.round },
   selectedIndicator: { backgroundColor: colors.primary },
 }));
