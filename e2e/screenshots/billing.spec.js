@@ -47,6 +47,14 @@ billingTest('failures', async ({ page, signIn, store, captureText }) => {
   await captureText('billing:unavailable.title', 'unavailable');
 });
 
+billingTest('unavailable price', async ({ page, signIn, captureText }) => {
+  await signIn();
+  await page.addInitScript(() => localStorage.setItem('fakeStoreProduct', 'unavailable'));
+  await page.goto('/premium');
+  await captureText('errors:codes.store_unreachable', 'price-unavailable');
+  await captureText('legal:terms', 'price-unavailable-end');
+});
+
 billingTest('ended subscription', async ({ page, signIn, captureText }) => {
   await signIn();
   for (const status of ['expired', 'revoked']) {

@@ -6,6 +6,7 @@ import { createId } from '../../src/shared/api';
 
 // Like a real store account, it belongs to the device and outlives sign-out.
 const ACCOUNT_KEY = 'fakeStoreAccount';
+const PRODUCT_STATUS_KEY = 'fakeStoreProduct';
 const PRODUCT = { price: '₩6,900', period: 'month' };
 const TIMEOUT_MS = 15_000;
 
@@ -13,6 +14,13 @@ async function getAccountPath() {
   const storeAccount = (await AsyncStorage.getItem(ACCOUNT_KEY)) ?? createId();
   await AsyncStorage.setItem(ACCOUNT_KEY, storeAccount);
   return `/accounts/${storeAccount}`;
+}
+
+async function getProduct() {
+  if ((await AsyncStorage.getItem(PRODUCT_STATUS_KEY)) === 'unavailable') {
+    throw new Error(`The AsyncStorage item ${PRODUCT_STATUS_KEY} is "unavailable"`);
+  }
+  return PRODUCT;
 }
 
 /** Stands in for the store's own sheets. */
@@ -37,7 +45,7 @@ export function createFakeBillingClient(apiUrl) {
 
   return {
     store: Platform.OS === 'android' ? 'googlePlay' : 'appStore',
-    getProduct: async () => PRODUCT,
+    getProduct,
     async buyPremium() {
       if (!(await askConfirmation('Subscribe? Nothing is charged.')))
         return { status: 'cancelled' };
