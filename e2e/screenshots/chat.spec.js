@@ -46,13 +46,20 @@ const test = baseTest.extend({
     }),
 });
 
-test('picker', async ({ capture, captureRequestStates, captureText, chat, page, targetLang }) => {
+test('picker', async ({ capture, captureRequestStates, chat, page, targetLang }) => {
   await captureRequestStates('lobby', '/catalog*', () => page.goto('/chat'));
   await page.goto('/chat');
   await expect(chat.getSituation(targetLang)).toBeVisible();
   await capture('lobby');
+});
+
+test('start request', async ({ captureRequestStates, page, signIn, targetLang }) => {
+  await signIn({ targetLang });
   const liveUrl = `/chat/live?chatId=${randomUUID()}&situationId=${SITUATION_IDS[targetLang]}`;
   await captureRequestStates('live', '/chat', () => page.goto(liveUrl));
+});
+
+test('empty history', async ({ captureRequestStates, captureText, chat, page }) => {
   await captureRequestStates('history', '/chat', () => page.goto('/chat/history'));
   await chat.getButton('retry').click();
   await captureText('history-empty', 'chat:history.empty.title');

@@ -2,7 +2,7 @@ const { randomUUID } = require('node:crypto');
 
 const { matchLearners, signInToConsole } = require('../support/console');
 const { apiUrl } = require('../support/environment');
-const { expect, test } = require('../support/fixtures');
+const { expect, test: baseTest } = require('../support/fixtures');
 
 const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
 
@@ -16,26 +16,36 @@ async function reportFeedback({ callApi }) {
   await callApi('POST', `/feedback/${think.answer.items[0].id}/report`, report);
 }
 
-test('console', async ({ page, uiLang, createLearner, capture, viewport }) => {
-  test.skip(uiLang !== 'en', 'The console is in English only.');
-  async function captureBothWidths(name) {
-    await page.setViewportSize(DESKTOP_VIEWPORT);
-    await capture(`${name}-desktop`);
-    await page.setViewportSize(viewport);
-    await capture(name);
-  }
+const test = baseTest.extend({
+  captureBothWidths: ({ capture, page, viewport }, use) =>
+    use(async (name) => {
+      await page.setViewportSize(DESKTOP_VIEWPORT);
+      await capture(`${name}-desktop`);
+      await page.setViewportSize(viewport);
+      await capture(name);
+    }),
+  /** `reportPartner(...reports)` files each report about the partner of one new session. */
+  reportPartner: ({ createLearner, page }, use) =>
+    use(async (...reports) => {
+      const reporter = await createLearner();
+      const sessionId = await matchLearners(page, [reporter, await createLearner()]);
+      for (const report of reports) {
+        await reporter.callApi('POST', '/reports', { sessionId, ...report });
+      }
+    }),
+});
 
-  const [reporter, reported] = [await createLearner(), await createLearner()];
-  const sessionId = await matchLearners(page, [reporter, reported]);
-  await reporter.callApi('POST', '/reports', { sessionId, reason: 'offTopic' });
-  const note = 'He said he had homework for middle school. 중학생 같아요.';
-  await reporter.callApi('POST', '/reports', { sessionId, reason: 'minor', note });
-  await reportFeedback(reporter);
+test.skip(({ uiLang }) => uiLang !== 'en', 'The console is in English only.');
 
+test('wrong password', async ({ capture, page }) => {
   await signInToConsole(page, 'wrong password');
   await expect(page.getByRole('alert')).toBeVisible();
   await capture('sign-in');
+});
 
+test('partner reports', async ({ capture, captureBothWidths, page, reportPartner }) => {
+  const note = 'He said he had homework for middle school. 중학생 같아요.';
+  await reportPartner({ reason: 'offTopic' }, { reason: 'minor', note });
   await signInToConsole(page);
   await captureBothWidths('reports');
   await page.getByText('Earlier reports (').first().click();
@@ -47,12 +57,22 @@ test('console', async ({ page, uiLang, createLearner, capture, viewport }) => {
   await page.getByRole('button', { name: 'Yes, suspend' }).click();
   await capture('reports-decided');
   await page.getByRole('button', { name: 'Dismiss' }).first().click();
+});
 
+test('AI output reports', async ({ capture, captureBothWidths, createLearner, page }) => {
+  await reportFeedback(await createLearner());
+  await signInToConsole(page);
   await page.getByRole('link', { name: 'AI output' }).click();
   await captureBothWidths('ai-reports');
   await page.getByRole('button', { name: 'Confirm problem' }).first().click();
   await capture('empty');
+});
 
+test('history', async ({ capture, captureBothWidths, page, reportPartner }) => {
+  await reportPartner({ reason: 'minor' });
+  await signInToConsole(page);
+  await page.getByRole('button', { name: 'Suspend permanently' }).first().click();
+  await page.getByRole('button', { name: 'Yes, suspend' }).click();
   await page.getByRole('link', { name: 'History' }).click();
   await captureBothWidths('history');
   await page.getByRole('button', { name: 'Lift suspension' }).first().click();
@@ -60,7 +80,11 @@ test('console', async ({ page, uiLang, createLearner, capture, viewport }) => {
   await page.getByRole('button', { name: 'Yes, lift it' }).click();
   await page.getByText('Lifted by').first().scrollIntoViewIfNeeded();
   await capture('history-lifted');
+});
 
+test('history cursors', async ({ capture, page }) => {
+  await signInToConsole(page);
+  await expect(page.getByRole('link', { name: 'History' })).toBeVisible();
   await page.goto(`${apiUrl}/console/history?before=2000-01-01T00:00:00Z`);
   await capture('history-empty');
   await page.goto(`${apiUrl}/console/history?before=yesterday`);

@@ -2,7 +2,7 @@ const { apiUrl } = require('../support/environment');
 const { expect } = require('../support/fixtures');
 const { failMicrophone, interceptSocket, patchResponses } = require('../support/interception');
 const { SITUATION_IDS, advanceToLive } = require('../support/loop');
-const { MATCHING_TIMEOUT_SECONDS, test } = require('../support/missions');
+const { MATCHING_TIMEOUT_SECONDS, test: missionTest } = require('../support/missions');
 
 const NEXT_WEEK = new Date(Date.now() + 7 * 24 * 3600 * 1000).toISOString();
 const RESTRICTED_LOBBIES = {
@@ -23,6 +23,25 @@ const RECENT_SESSIONS = [
 
 const getHotelMission = (page) => page.getByRole('button', { name: /^Choose a hotel/ });
 
+async function openLobby(learner) {
+  await learner.callApi('PUT', '/missions/ground-rules');
+  await learner.page.goto('/missions');
+}
+
+async function joinQueue(learner, buttonKey) {
+  await learner.pressButton(buttonKey);
+  await learner.waitUntilQueued();
+}
+
+const test = missionTest.extend({
+  /** `captureHeading(name, key)` captures once the heading `missions:KEY.title` is visible. */
+  captureHeading: ({ capture, learner }, use) =>
+    use(async (name, key) => {
+      await expect(learner.getHeading(`missions:${key}.title`)).toBeVisible();
+      await capture(name);
+    }),
+});
+
 test('lobby', async ({ capture, captureRequestStates, learner, page }) => {
   await captureRequestStates('lobby', '/missions', () => page.goto('/missions'));
   await learner.pressButton('retry');
@@ -34,12 +53,11 @@ test('lobby', async ({ capture, captureRequestStates, learner, page }) => {
   await capture('mission-sheet');
 });
 
-test('restrictions', async ({ capture, learner, page }) => {
+test('restrictions', async ({ capture, captureHeading, learner, page }) => {
   for (const [name, changes] of Object.entries(RESTRICTED_LOBBIES)) {
     await patchResponses(page, '/missions', changes);
     await page.goto('/missions');
-    await expect(learner.getHeading(`missions:restrictions.${name}.title`)).toBeVisible();
-    await capture(`lobby-${name}`);
+    await captureHeading(`lobby-${name}`, `restrictions.${name}`);
   }
   await getHotelMission(page).click();
   await capture('mission-sheet-quota');
@@ -48,7 +66,7 @@ test('restrictions', async ({ capture, learner, page }) => {
   await capture('queue-quota');
 });
 
-test('earlier calls', async ({ capture, learner, page }) => {
+test('earlier calls', async ({ capture, captureHeading, learner, page }) => {
   const { missions } = await learner.callApi('GET', '/missions');
   const items = RECENT_SESSIONS.map((fields, index) => ({
     id: `session-${index}`,
@@ -69,33 +87,21 @@ test('earlier calls', async ({ capture, learner, page }) => {
   await capture('lobby-recent-calls');
   await patchResponses(page, '/missions', { activeSessionId: items[0].id });
   await page.reload();
-  await expect(learner.getHeading('missions:lobby.activeCall.title')).toBeVisible();
-  await capture('lobby-active-call');
+  await captureHeading('lobby-active-call', 'lobby.activeCall');
   await learner.pressButton('missions:lobby.activeCall.end');
   await expect(learner.getText('missions:leave.liveMessage')).toBeVisible();
   await capture('lobby-end-call');
 });
 
-test('build without calling', async ({ capture, learner, page }) => {
+test('build without calling', async ({ captureHeading, page }) => {
   await page.addInitScript(() => {
     delete Navigator.prototype.mediaDevices;
   });
   await page.goto('/missions');
-  await expect(learner.getHeading('missions:restrictions.noCalls.title')).toBeVisible();
-  await capture('lobby-noCalls');
+  await captureHeading('lobby-noCalls', 'restrictions.noCalls');
 });
 
-test('matching', async ({ advanceClock, capture, learner, page }) => {
-  const socket = await interceptSocket(page);
-  async function captureHeading(name, key) {
-    await expect(learner.getHeading(`missions:${key}.title`)).toBeVisible();
-    await capture(name);
-  }
-  async function queueAgain() {
-    await learner.pressButton('retry');
-    await learner.waitUntilQueued();
-  }
-
+test('ground rules', async ({ capture, captureHeading, learner, page }) => {
   await page.goto('/missions');
   await learner.pressButton('missions:lobby.findPartner');
   await captureHeading('ground-rules', 'rules');
@@ -103,29 +109,44 @@ test('matching', async ({ advanceClock, capture, learner, page }) => {
   await learner.pressButton('missions:rules.accept');
   await learner.getText('missions:rules.control.message').scrollIntoViewIfNeeded();
   await capture('ground-rules-offline');
-  await learner.pressButton('missions:rules.accept');
-  await learner.waitUntilQueued();
+});
+
+test('matching without a partner', async ({ advanceClock, capture, captureHeading, learner }) => {
+  await openLobby(learner);
+  await joinQueue(learner, 'missions:lobby.findPartner');
   await capture('matching');
   await advanceClock(MATCHING_TIMEOUT_SECONDS);
   await captureHeading('no-partner', 'stopped.timeout');
-  await queueAgain();
+});
+
+test('interrupted matching', async ({ captureHeading, learner, page }) => {
+  const socket = await interceptSocket(page);
+  await openLobby(learner);
+  await joinQueue(learner, 'missions:lobby.findPartner');
   socket.sendEvent({ type: 'error', eventType: 'queue', code: 'mission_quota_exceeded' });
   await captureHeading('refused', 'stopped.refused');
-  await queueAgain();
+  await joinQueue(learner, 'retry');
   await learner.setVisibility('hidden');
   await learner.setVisibility('visible');
   await captureHeading('backgrounded', 'stopped.backgrounded');
-  await queueAgain();
+  await joinQueue(learner, 'retry');
+  socket.sendEvent({ type: 'replaced' });
+  await captureHeading('replaced', 'stopped.replaced');
+});
+
+test('matching without a connection', async ({ captureHeading, learner, page }) => {
+  const socket = await interceptSocket(page);
+  await openLobby(learner);
+  await joinQueue(learner, 'missions:lobby.findPartner');
   await socket.refuseConnections();
   await captureHeading('matching-reconnecting', 'matching.reconnecting');
   await learner.pressButton('cancel');
   await learner.pressButton('missions:lobby.findPartner');
   await captureHeading('matching-offline', 'stopped.offline');
-  socket.allowConnections();
-  await queueAgain();
-  socket.sendEvent({ type: 'replaced' });
-  await captureHeading('replaced', 'stopped.replaced');
-  await learner.pressButton('missions:backToLobby');
+});
+
+test('microphone check', async ({ captureHeading, learner, page }) => {
+  await openLobby(learner);
   await failMicrophone(page, 'NotReadableError');
   await learner.pressButton('missions:lobby.findPartner');
   await captureHeading('microphone-failed', 'stopped.microphoneFailed');
@@ -139,11 +160,10 @@ test('matching', async ({ advanceClock, capture, learner, page }) => {
 test.describe('without the microphone', () => {
   test.use({ permissions: [] });
 
-  test('from the Live step', async ({ capture, learner, page }) => {
+  test('from the Live step', async ({ captureHeading, learner, page }) => {
     const attempt = await advanceToLive(learner, SITUATION_IDS.en, 'Can I have a coffee, please?');
     await learner.callApi('PUT', '/missions/ground-rules');
     await page.goto(`/mission/call?attemptId=${attempt.id}`);
-    await expect(learner.getHeading('missions:stopped.microphoneDenied.title')).toBeVisible();
-    await capture('microphone-denied');
+    await captureHeading('microphone-denied', 'stopped.microphoneDenied');
   });
 });

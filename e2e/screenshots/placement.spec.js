@@ -9,20 +9,35 @@ const ANSWERS = {
   ko: '작년 여름에 동생과 경주에 갔어요. 버스를 잘못 탔지만 정말 재미있었어요.',
 };
 
-test.describe('with a microphone', () => {
+async function skipItems(check, itemCount) {
+  for (let number = 1; number <= itemCount; number += 1) {
+    await check.waitForItem(number);
+    await check.pressButton('placement:unknown');
+  }
+}
+
+test.describe('with a voice and a microphone', () => {
   test.use({ permissions: ['microphone'] });
 
-  test('check', async ({ page, t, uiLang, signIn, callApi, capture }) => {
-    test.slow();
+  let check;
+  let answer;
+
+  test.beforeEach(async ({ page, t, uiLang, signIn }) => {
     const language = LANGUAGES[uiLang];
-    const check = createPlacementDriver(page, t, language);
+    check = createPlacementDriver(page, t, language);
+    answer = ANSWERS[language];
     await installVoices(page);
     await openPlacement({ page, signIn }, language);
+  });
+
+  test('intro', async ({ page, capture }) => {
     await expect(check.getButton('placement:intro.start')).toBeVisible();
     await capture('intro');
     await scrollToEnd(page);
     await capture('intro-end');
+  });
 
+  test('listening and reading', async ({ page, capture }) => {
     await check.pressButton('placement:intro.start');
     await check.selectOption(true);
     await capture('listening');
@@ -30,19 +45,29 @@ test.describe('with a microphone', () => {
     await capture('reading');
     await scrollToEnd(page);
     await capture('reading-end');
-    await check.answerQuestions(2, false);
-    await capture('writing');
+  });
 
+  test('writing', async ({ page, callApi, capture }) => {
+    await check.pressButton('placement:intro.start');
+    await skipItems(check, 4);
+    await check.waitForItem(5);
+    await capture('writing');
     await callApi('POST', '/dev/ai', { provider: 'fake', error: 'feedback_unavailable' });
     const answerRoute = holdRequest(page, '/placement/**');
-    await check.submitText(5, ANSWERS[language]);
+    await check.submitText(5, answer);
     await capture('scoring');
     await (await answerRoute).continue();
     await expect(check.getButton('retry')).toBeVisible();
     await capture('scoring-failed');
+  });
+
+  test('speaking and result', async ({ page, callApi, capture }) => {
     await callApi('POST', '/dev/ai', { provider: 'fake', score: 75 });
-    await check.pressButton('retry');
-    await check.submitText(6, ANSWERS[language]);
+    await check.pressButton('placement:intro.start');
+    await check.answerQuestions(4, true);
+    await check.answerQuestions(2, false);
+    await check.submitText(5, answer);
+    await check.submitText(6, answer);
 
     await check.waitForItem(7);
     await capture('speaking');
@@ -72,10 +97,7 @@ test('retake without a voice or a microphone', async ({ page, t, uiLang, signIn,
   await check.pressButton('placement:listening.showText');
   await capture('no-voice-text');
 
-  for (let number = 1; number <= 6; number += 1) {
-    await check.waitForItem(number);
-    await check.pressButton('placement:unknown');
-  }
+  await skipItems(check, 6);
   await check.pressButton('audio:startRecording');
   await expect(check.getButton('audio:denied.openSettings')).toBeVisible();
   await capture('microphone-denied');
@@ -88,10 +110,7 @@ test('too-long answer', async ({ page, t, uiLang, signIn, capture }) => {
   const check = createPlacementDriver(page, t, language);
   await openPlacement({ page, signIn }, language);
   await check.pressButton('placement:intro.start');
-  for (let number = 1; number <= 4; number += 1) {
-    await check.waitForItem(number);
-    await check.pressButton('placement:unknown');
-  }
+  await skipItems(check, 4);
   await check.waitForItem(5);
   await check.answerField.fill(`${ANSWERS[language]} `.repeat(25));
   await expect(check.getButton('placement:submit')).toBeDisabled();

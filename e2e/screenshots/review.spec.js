@@ -39,47 +39,65 @@ test.beforeEach(async ({ signIn, uiLang }) => {
   learner = await signIn({ targetLang });
 });
 
-test('cards', async ({ page, t, capture, callApi, uiLang }) => {
-  const pressButton = (key) => page.getByRole('button', { name: t(key), exact: true }).click();
-  await saveSampleItems(uiLang);
-  await createCalendar(page, callApi)(1);
-  await page.goto('/');
-  const dueRow = page.getByRole('button', { name: t('review:dueCount', { count: 5 }) });
-  await scrollToElement(dueRow);
-  await capture('home');
-  await dueRow.click();
-  await capture('cue');
-  await pressButton('review:reveal');
-  await capture('answer');
+test.describe('with due cards', () => {
+  let pressButton;
 
-  const unblockServer = await blockServer(page);
-  await page.getByRole('button', { name: `${t('review:grades.gotIt')},` }).click();
-  await pressButton('review:reveal');
-  await capture('offline-answer');
-  await pressButton('review:saved.open');
-  await capture('saved');
-  await page.getByRole('textbox').fill('zzz');
-  await capture('no-matches');
-  await pressButton('back');
-  await pressButton('review:edit.open');
-  await capture('edit');
-  await pressButton('review:edit.delete');
-  await capture('delete');
-  await pressButton('cancel');
-  await pressButton('close');
+  test.beforeEach(async ({ page, t, callApi, uiLang }) => {
+    ({ pressButton } = createLoopDriver(page, t));
+    await saveSampleItems(uiLang);
+    await createCalendar(page, callApi)(1);
+  });
 
-  const { items } = await learner.callApi('GET', '/review');
-  await learner.callApi('DELETE', `/review/${items[0].id}`);
-  await page.getByRole('button', { name: `${t('review:grades.again')},` }).click();
-  for (const grade of WORDS.map(() => 'gotIt')) await gradeCard(page, t, grade);
-  await capture('finished');
-  await page.goto('/settings');
-  await pressButton('auth:signOut.action');
-  await capture('sign-out');
-  unblockServer();
-  await page.goto('/review');
-  await expect(page.getByText(t('review:refusal.deleted'))).toBeVisible();
-  await capture('refused');
+  test('cue and answer', async ({ page, t, capture }) => {
+    await page.goto('/');
+    const dueRow = page.getByRole('button', { name: t('review:dueCount', { count: 5 }) });
+    await scrollToElement(dueRow);
+    await capture('home');
+    await dueRow.click();
+    await capture('cue');
+    await pressButton('review:reveal');
+    await capture('answer');
+  });
+
+  test('saved phrases', async ({ page, capture }) => {
+    await page.goto('/review');
+    await pressButton('review:saved.open');
+    await expect(page.getByRole('textbox')).toBeVisible();
+    await capture('saved');
+    await page.getByRole('textbox').fill('zzz');
+    await capture('no-matches');
+  });
+
+  test('editing', async ({ page, capture }) => {
+    await page.goto('/review');
+    await pressButton('review:reveal');
+    await pressButton('review:edit.open');
+    await capture('edit');
+    await pressButton('review:edit.delete');
+    await capture('delete');
+  });
+
+  test('grading offline', async ({ page, t, capture }) => {
+    await page.goto('/review');
+    await pressButton('review:reveal');
+    const unblockServer = await blockServer(page);
+    await page.getByRole('button', { name: `${t('review:grades.gotIt')},` }).click();
+    await pressButton('review:reveal');
+    await capture('offline-answer');
+
+    const { items } = await learner.callApi('GET', '/review');
+    await learner.callApi('DELETE', `/review/${items[0].id}`);
+    await page.getByRole('button', { name: `${t('review:grades.again')},` }).click();
+    for (const grade of WORDS.map(() => 'gotIt')) await gradeCard(page, t, grade);
+    await capture('finished');
+    await page.goto('/settings');
+    await pressButton('auth:signOut.action');
+    await capture('sign-out');
+    unblockServer();
+    await page.goto('/review');
+    await expect(page.getByText(t('review:refusal.deleted'))).toBeVisible();
+    await capture('refused');
+  });
 });
 
 test('queued answer', async ({ page, t, capture }) => {
