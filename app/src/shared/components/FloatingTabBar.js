@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -21,6 +22,41 @@ export function useTabBarClearance() {
   return useTabBarOffset() + sizes.tabBar + spacing.lg;
 }
 
+// The navigator renders the bar several times for each change of tab.
+const Tab = memo(function Tab({ route, title, iconName, isSelected, isNarrowScreen, navigation }) {
+  const styles = useStyles();
+  const color = isSelected ? 'primaryText' : 'caption';
+
+  function selectTab() {
+    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name, route.params);
+  }
+
+  return (
+    <Touchable
+      role="tab"
+      aria-label={title}
+      aria-selected={isSelected}
+      onPress={selectTab}
+      style={styles.tab}
+    >
+      <Icon name={isSelected ? iconName : `${iconName}-outline`} size={22} color={color} />
+      <Text
+        variant="caption"
+        color={color}
+        weight={isSelected ? 'semibold' : 'regular'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
+        style={[styles.label, isNarrowScreen && styles.narrowLabel]}
+      >
+        {title}
+      </Text>
+      <View style={[styles.indicator, isSelected && styles.selectedIndicator]} />
+    </Touchable>
+  );
+});
+
 /**
  * The `tabBar` of expo-router's `Tabs`. Each tab's options give its `title` and its `iconName`,
  * an Ionicons name that also has an `-outline` form.
@@ -30,11 +66,6 @@ export function FloatingTabBar({ state, descriptors, navigation }) {
   const styles = useStyles();
   const bottom = useTabBarOffset();
   const isNarrowScreen = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
-
-  function selectTab(route, isSelected) {
-    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name, route.params);
-  }
 
   return (
     <View
@@ -48,35 +79,17 @@ export function FloatingTabBar({ state, descriptors, navigation }) {
         <EdgeFade color="background" height={sizes.tabBar} />
       </View>
       <View role="tablist" style={styles.bar}>
-        {state.routes.map((route, index) => {
-          const { title, iconName } = descriptors[route.key].options;
-          const isSelected = index === state.index;
-          const color = isSelected ? 'primaryText' : 'caption';
-          return (
-            <Touchable
-              key={route.key}
-              role="tab"
-              aria-label={title}
-              aria-selected={isSelected}
-              onPress={() => selectTab(route, isSelected)}
-              style={styles.tab}
-            >
-              <Icon name={isSelected ? iconName : `${iconName}-outline`} size={22} color={color} />
-              <Text
-                variant="caption"
-                color={color}
-                weight={isSelected ? 'semibold' : 'regular'}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.2}
-                style={[styles.label, isNarrowScreen && styles.narrowLabel]}
-              >
-                {title}
-              </Text>
-              <View style={[styles.indicator, isSelected && styles.selectedIndicator]} />
-            </Touchable>
-          );
-        })}
+        {state.routes.map((route, index) => (
+          <Tab
+            key={route.key}
+            route={route}
+            title={descriptors[route.key].options.title}
+            iconName={descriptors[route.key].options.iconName}
+            isSelected={index === state.index}
+            isNarrowScreen={isNarrowScreen}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );
