@@ -18,6 +18,12 @@ export const TOKEN = 'stored-token';
 /** Answers the app's requests. A request without a handler gets 404. */
 export const mockApi = new MockAdapter(httpClient);
 
+const SLOW_REPLY_MS = 5000;
+
+/** Returns a `mockApi` handler that answers after `SLOW_REPLY_MS`. */
+export const createSlowReply = (status, body) => () =>
+  new Promise((resolve) => setTimeout(() => resolve([status, body]), SLOW_REPLY_MS));
+
 let runningStore = null;
 
 /** Ends the outbox and sync loops of the last store, as the end of the process would. */
@@ -61,6 +67,10 @@ function createTestServices(initialToken) {
 /** Runs the promises and timers that are due now: storage, requests and navigation. */
 export function flushUpdates() {
   return act(() => jest.advanceTimersByTimeAsync(50));
+}
+
+export function waitForSlowReply() {
+  return act(() => jest.advanceTimersByTimeAsync(SLOW_REPLY_MS));
 }
 
 /** Creates the real store under fake timers. With `user`, the device holds that user's session. */

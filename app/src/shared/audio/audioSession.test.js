@@ -1,5 +1,4 @@
-import { AppState } from 'react-native';
-
+import { changeAppState } from '../../../test/appState';
 import { claimAudioSession } from './audioSession';
 
 test.each([
@@ -10,7 +9,7 @@ test.each([
   const releaseOwner = jest.fn();
   await claimAudioSession(releaseOwner);
 
-  AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState));
+  changeAppState(appState);
 
   expect(releaseOwner).toHaveBeenCalledTimes(expectedCount);
 });

@@ -78,6 +78,12 @@ export function createRecorder({ audioRecorder, recordingStore, timeLimitMs }) {
     }
   }
 
+  /** A recording that is still starting has no audio to keep, so it is cancelled. */
+  function releaseAudioSession() {
+    if (status === 'starting') isCancelled = true;
+    return stopRecording();
+  }
+
   async function startRecording() {
     if (!['idle', 'denied', 'failed'].includes(status)) return;
     isCancelled = false;
@@ -87,7 +93,7 @@ export function createRecorder({ audioRecorder, recordingStore, timeLimitMs }) {
     try {
       const isGranted = await requestMicrophonePermission();
       if (!isGranted || isCancelled) return setStatus(isGranted ? 'idle' : 'denied');
-      await claimAudioSession(stopRecording, { allowsRecording: true });
+      await claimAudioSession(releaseAudioSession, { allowsRecording: true });
       await startNativeRecorder();
     } catch {
       return setStatus('failed');

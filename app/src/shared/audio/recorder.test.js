@@ -1,5 +1,6 @@
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
 
+import { changeAppState } from '../../../test/appState';
 import { createFakeAudioRecorder } from '../../../test/fakeAudioRecorder';
 import { createRecorder } from './recorder';
 import { speakText } from './speech';
@@ -64,6 +65,28 @@ test('speech playback finishes the recording first', async () => {
   await jest.advanceTimersByTimeAsync(0);
 
   expect(recordings).toHaveLength(1);
+});
+
+test('speech playback while the microphone opens cancels the recording', async () => {
+  audioRecorder.prepareToRecordAsync.mockImplementationOnce(async () => {
+    speakText('Hello', { language: 'en' });
+  });
+
+  await recorder.start();
+
+  expect(audioRecorder.getStatus().isRecording).toBe(false);
+  expect(recordings).toEqual([]);
+});
+
+test('leaving the foreground while the microphone opens cancels the recording', async () => {
+  audioRecorder.prepareToRecordAsync.mockImplementationOnce(async () => {
+    changeAppState('background');
+  });
+
+  await recorder.start();
+
+  expect(audioRecorder.getStatus().isRecording).toBe(false);
+  expect(recorder.getStatus()).toBe('idle');
 });
 
 test('a cancelled recording is deleted and not delivered', async () => {

@@ -26,9 +26,9 @@ export function useRecorder({ timeLimitMs, onRecorded }) {
   );
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) =>
-      appState === 'active' ? recorder.refreshPermission() : recorder.stop(),
-    );
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') recorder.refreshPermission();
+    });
     return () => subscription.remove();
   }, [recorder]);
 

@@ -1,6 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
+import { changeAppState } from '../../../test/appState';
 import { ServicesContext } from '../services';
 import { useRecorder } from './useRecorder';
 
@@ -8,9 +8,6 @@ const services = { recordingStore: { add: jest.fn(), delete: jest.fn() } };
 
 async function renderRunningRecorder() {
   jest.useFakeTimers();
-  const addListener = jest
-    .spyOn(AppState, 'addEventListener')
-    .mockReturnValue({ remove: jest.fn() });
   const onRecorded = jest.fn();
   const onRender = jest.fn();
   const { result } = renderHook(
@@ -21,13 +18,13 @@ async function renderRunningRecorder() {
     { wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext> },
   );
   await act(() => result.current.recorder.start());
-  return { onRecorded, onRender, changeAppState: addListener.mock.lastCall[1] };
+  return { onRecorded, onRender };
 }
 
 test('leaving the foreground finishes the recording', async () => {
-  const { onRecorded, changeAppState } = await renderRunningRecorder();
+  const { onRecorded } = await renderRunningRecorder();
 
-  await act(() => changeAppState('background'));
+  await act(async () => changeAppState('background'));
 
   expect(onRecorded).toHaveBeenCalledTimes(1);
 });
