@@ -1,5 +1,5 @@
 import { createAudioPlayer } from 'expo-audio';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildUser } from '../../../test/factories';
 import { flushUpdates, mockApi, renderApp } from '../../../test/renderApp';
@@ -16,6 +16,14 @@ const RECORDING = {
 
 const buildBlock = (alias) => ({ id: alias, alias, missionTitle: 'Pick a hotel', createdAt: TIME });
 const openScreen = (url) => renderApp({ url, user: buildUser() });
+
+const createFakePlayer = () => ({
+  addListener: jest.fn(),
+  play: jest.fn(),
+  pause: jest.fn(),
+  remove: jest.fn(),
+  release: jest.fn(),
+});
 
 /** Serves `item` at `path`, and an empty list once its deletion got `deletionReply`. */
 function serveItem(path, item, deletionReply = [204, '']) {
@@ -78,6 +86,38 @@ test('kept audio plays from a download', async () => {
   await pressButton('Play Pick a hotel');
 
   expect(createAudioPlayer.mock.lastCall[0]).toEqual({ uri: 'file:///cache/evidence-1.m4a' });
+});
+
+test('a file that the player cannot decode ends the playback with a message', async () => {
+  const player = createFakePlayer();
+  createAudioPlayer.mockReturnValueOnce(player);
+  serveItem('/missions/audio', RECORDING);
+  await openScreen('/kept-audio');
+  await pressButton('Play Pick a hotel');
+  const [, sendStatus] = player.addListener.mock.lastCall;
+
+  act(() => sendStatus({ currentTime: 0, error: 'Source error' }));
+
+  expect(screen.getByText('That couldn’t be played.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Play Pick a hotel' })).toBeOnTheScreen();
+});
+
+test('the failed download of a stopped playback does not stop the next one', async () => {
+  createAudioPlayer.mockReturnValueOnce(createFakePlayer());
+  serveItem('/missions/audio', RECORDING);
+  const { services } = await openScreen('/kept-audio');
+  let resolveDownload;
+  services.downloads.downloadFile.mockReturnValueOnce(
+    new Promise((resolve) => (resolveDownload = resolve)),
+  );
+  await pressButton('Play Pick a hotel');
+  await pressButton('Stop');
+  await pressButton('Play Pick a hotel');
+
+  resolveDownload({ status: 500 });
+  await flushUpdates();
+
+  expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen();
 });
 
 test('deleting kept audio removes it from the list and the device', async () => {

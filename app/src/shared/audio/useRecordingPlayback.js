@@ -29,6 +29,18 @@ export function useRecordingPlayback(recording, loadUri) {
   }, []);
   useEffect(() => stop, [stop, recording.id]);
 
+  function handleFailure() {
+    stop();
+    showToast(t('playbackFailed'), { isError: true });
+  }
+
+  // A missing or undecodable file does not throw: the player reports it in `error`.
+  function handleStatus({ error, didJustFinish, currentTime }) {
+    if (error) handleFailure();
+    else if (didJustFinish) stop();
+    else setPositionMs(currentTime * 1000);
+  }
+
   async function startPlayback() {
     const playback = {};
     playbackRef.current = playback;
@@ -38,13 +50,10 @@ export function useRecordingPlayback(recording, loadUri) {
       const uri = await (loadUri ? loadUri() : recordingStore.getUri(recording.id));
       if (playbackRef.current !== playback) return;
       playback.player = createAudioPlayer({ uri }, PLAYER_OPTIONS);
-      playback.subscription = playback.player.addListener('playbackStatusUpdate', (status) =>
-        status.didJustFinish ? stop() : setPositionMs(status.currentTime * 1000),
-      );
+      playback.subscription = playback.player.addListener('playbackStatusUpdate', handleStatus);
       playback.player.play();
     } catch {
-      stop();
-      showToast(t('playbackFailed'), { isError: true });
+      if (playbackRef.current === playback) handleFailure();
     }
   }
 
