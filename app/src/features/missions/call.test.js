@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
 
 import { buildHome, buildUser } from '../../../test/factories';
 import { createFakeCallDevice } from '../../../test/fakeCallDevice';
@@ -134,6 +135,20 @@ describe('matching', () => {
     expect(socketServer.receivedEvents.at(-1)).toEqual({ type: 'cancelQueue' });
     expect(services.callDevice.closeMicrophone).toHaveBeenCalled();
     expect(screen).toHavePathname('/missions');
+  });
+
+  test('does not queue when the app left the foreground before the search began', async () => {
+    const { services } = await renderLobby();
+    const previousState = AppState.currentState;
+    AppState.currentState = 'background';
+
+    await pressButton('Find partner');
+    await flushUpdates();
+    AppState.currentState = previousState;
+
+    expect(socketServer.receivedEvents).toEqual([]);
+    expect(services.callDevice.closeMicrophone).toHaveBeenCalled();
+    expect(screen.getByText('Search paused')).toBeVisible();
   });
 
   test('queues again after a timeout', async () => {

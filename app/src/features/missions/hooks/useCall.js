@@ -19,10 +19,12 @@ export function useCall(request) {
   const activeSessionId = isInCall(state) ? state.sessionId : null;
 
   useEffect(() => {
-    call.start();
-    const subscription = AppState.addEventListener('change', (appState) => {
+    function handleAppState(appState) {
       if (appState === 'background') call.handleBackground();
-    });
+    }
+    // The app may leave the foreground while the lobby loads or the microphone opens.
+    call.start().then(() => handleAppState(AppState.currentState));
+    const subscription = AppState.addEventListener('change', handleAppState);
     return () => {
       subscription.remove();
       call.leave();
