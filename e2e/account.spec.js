@@ -130,7 +130,7 @@ test('sign-out revokes the token and leaves nothing of the account stored', asyn
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
 
   await expect(getWelcomeButton(page)).toBeVisible();
-  await expect(learner.callApi('GET', '/me')).rejects.toThrow('401');
+  await expect(() => expect(learner.callApi('GET', '/me')).rejects.toThrow('401')).toPass();
   const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
   await expect.poll(readStorage).not.toContain(learner.email);
   await expect.poll(readStorage).not.toContain(learner.token);

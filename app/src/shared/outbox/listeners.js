@@ -23,7 +23,7 @@ async function deleteUnusedRecordings(recordingStore, draftRecordingIds) {
  * @param {(state: object) => string[]} selectDraftRecordingIds
  */
 export function addOutboxListeners(startListening, handlers, selectDraftRecordingIds) {
-  // Outlives the session, because a sign-out request can itself be answered with 401.
+  // Outlives the session, because the state has no user when the `signedOut` effect runs.
   let lastUserId = null;
 
   startListening({

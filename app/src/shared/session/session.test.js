@@ -2,7 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildHome, buildUser } from '../../../test/factories';
-import { flushUpdates, mockApi, renderApp, restartApp, TOKEN } from '../../../test/renderApp';
+import {
+  createSlowReply,
+  flushUpdates,
+  mockApi,
+  renderApp,
+  restartApp,
+  TOKEN,
+} from '../../../test/renderApp';
 import { api } from '../api';
 import { signedOut } from '../store';
 import { signOut } from '.';
@@ -47,6 +54,19 @@ test('a timeout shows "Needs connection" and keeps the token', async () => {
 
   expect(screen.getByText('Needs connection')).toBeOnTheScreen();
   expect(await services.tokenStorage.readToken()).toBe(TOKEN);
+});
+
+test('sign-out clears the device without waiting for the revocation', async () => {
+  mockApi.onPost('/auth/logout').reply(createSlowReply(204, ''));
+  const { services, store } = await renderApp({ user: buildUser() });
+
+  act(() => {
+    store.dispatch(signOut());
+  });
+  await flushUpdates();
+
+  expect(await services.tokenStorage.readToken()).toBeNull();
+  expect(mockApi.history.post[0].headers.Authorization).toBe(`Bearer ${TOKEN}`);
 });
 
 test('sign-out without a connection still clears the device', async () => {

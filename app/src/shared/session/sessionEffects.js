@@ -10,10 +10,15 @@ export const restoreSession = () => async (dispatch, getState, services) => {
   dispatch(hasSession ? sessionRestored(token) : signedOut({ isTokenInvalid: true }));
 };
 
-/** Revokes the token when the server is reachable, and clears the device in any case. */
-export const signOut = () => async (dispatch) => {
-  await dispatch(api.endpoints.logOut.initiate());
+/**
+ * Clears the device at once, and revokes the token if the server is reachable. The request bypasses
+ * the API cache, whose reset would abort it.
+ */
+export const signOut = () => async (dispatch, getState, extra) => {
+  const request = { url: '/auth/logout', method: 'POST' };
+  const revocation = sendRequest(request, { dispatch, getState, extra });
   dispatch(signedOut());
+  await revocation;
 };
 
 /**

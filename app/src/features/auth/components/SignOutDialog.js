@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -9,24 +8,17 @@ import { signOut } from '../../../shared/session';
 export function SignOutDialog({ isVisible, onCancel }) {
   const { t } = useTranslation('auth');
   const dispatch = useDispatch();
-  const [isSigningOut, setIsSigningOut] = useState(false);
   const unsentCount = useSelector(selectPendingEntries).length;
-
-  function confirmSignOut() {
-    setIsSigningOut(true);
-    dispatch(signOut());
-  }
 
   return (
     <ConfirmDialog
       isVisible={isVisible}
       isDestructive
-      isLoading={isSigningOut}
       icon="log-out-outline"
       title={t('signOut.title')}
       message={t('signOut.message')}
       confirmLabel={t(unsentCount > 0 ? 'signOut.actionWithUnsent' : 'signOut.action')}
-      onConfirm={confirmSignOut}
+      onConfirm={() => dispatch(signOut())}
       onCancel={onCancel}
     >
       {unsentCount > 0 && (
