@@ -1,7 +1,15 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildUser } from '../../../test/factories';
-import { mockApi, renderApp } from '../../../test/renderApp';
+import { mockHardwareBack } from '../../../test/hardwareBack';
+import {
+  createSlowReply,
+  flushUpdates,
+  mockApi,
+  renderApp,
+  waitForSlowReply,
+} from '../../../test/renderApp';
 import { pressButton } from '../../../test/userActions';
 import { extractCode } from './formSchemas';
 
@@ -74,6 +82,26 @@ test('a new code can be requested after 30 seconds', async () => {
   expect(mockApi.history.post).toHaveLength(2);
 });
 
+test('the return key requests no second code while the first request runs', async () => {
+  mockApi.onPost('/auth/password-reset').reply(createSlowReply(204, ''));
+  await renderApp({ url: `/reset-password?email=${EMAIL}` });
+  await pressButton('Send code');
+
+  fireEvent(screen.getByLabelText('Email'), 'submitEditing');
+  await flushUpdates();
+
+  expect(mockApi.history.post).toHaveLength(1);
+});
+
+test('Android’s back button returns from the code to the address', async () => {
+  const pressHardwareBack = mockHardwareBack();
+  await requestCode();
+
+  pressHardwareBack();
+
+  expect(screen.getByRole('button', { name: 'Send code' })).toBeOnTheScreen();
+});
+
 test('a password change sends both passwords and confirms', async () => {
   mockApi.onPost('/me/password').reply(204, '');
 
@@ -90,4 +118,15 @@ test('a wrong current password is named and keeps the session', async () => {
 
   expect(screen.getByText('That isn’t your current password.')).toBeOnTheScreen();
   expect(screen).toHavePathname('/change-password');
+});
+
+test('a late confirmation of a password change does not close another screen', async () => {
+  mockApi.onPost('/me/password').reply(createSlowReply(204, ''));
+  await submitChange();
+  await pressButton('Back');
+  act(() => router.navigate('/about'));
+
+  await waitForSlowReply();
+
+  expect(screen).toHavePathname('/about');
 });

@@ -11,13 +11,14 @@ import {
   Screen,
   useToast,
 } from '../../../shared/components';
-import { navigateBack } from '../../../shared/navigation';
+import { useNavigateBack } from '../../../shared/navigation';
 import { FormTextField, NewPasswordField } from '../components/FormFields';
 import { passwordChangeSchema } from '../formSchemas';
 
 export function ChangePasswordScreen() {
   const { t } = useTranslation('auth');
   const showToast = useToast();
+  const navigateBack = useNavigateBack();
   const [changePassword, { error, isLoading }] = useChangePasswordMutation();
   const form = useForm({
     resolver: standardSchemaResolver(passwordChangeSchema),

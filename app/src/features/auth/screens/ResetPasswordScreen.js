@@ -11,6 +11,7 @@ import {
   RequestErrorNotice,
   useIsShortScreen,
 } from '../../../shared/components';
+import { useHardwareBack } from '../../../shared/useHardwareBack';
 import { AuthScreen } from '../components/AuthScreen';
 import { EmailField } from '../components/FormFields';
 import { ResetConfirmation } from '../components/ResetConfirmation';
@@ -25,7 +26,11 @@ export function ResetPasswordScreen() {
     resolver: standardSchemaResolver(resetRequestSchema),
     defaultValues: { email },
   });
-  const submitForm = form.handleSubmit((values) => requestReset(values));
+  const submitForm = form.handleSubmit(async (values) => {
+    // The return key stays active, and a second request would revoke the first code.
+    if (!request.isLoading) await requestReset(values);
+  });
+  useHardwareBack(request.isSuccess ? request.reset : null);
 
   if (request.isSuccess) {
     return <ResetConfirmation email={request.originalArgs.email} onBack={request.reset} />;
