@@ -24,7 +24,7 @@ export function useUpgrade(subscription) {
     if (!error) resetActions();
   }
 
-  const afterReset = (startAction) => () => {
+  const wrapWithReset = (startAction) => () => {
     resetActions();
     startAction();
   };
@@ -35,8 +35,8 @@ export function useUpgrade(subscription) {
     isBuying: purchase.isLoading,
     isRestoring: restoration.isLoading,
     isChecking: delivery.isFetching,
-    buyPremium: afterReset(startPurchase),
-    restorePurchases: afterReset(startRestore),
+    buyPremium: wrapWithReset(startPurchase),
+    restorePurchases: wrapWithReset(startRestore),
     checkPayment,
   };
 }
