@@ -1,8 +1,15 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildChat } from '../../../test/chatFactories';
 import { buildSituation, buildUser } from '../../../test/factories';
-import { flushUpdates, mockApi, renderApp } from '../../../test/renderApp';
+import {
+  createSlowReply,
+  flushUpdates,
+  mockApi,
+  renderApp,
+  waitForSlowReply,
+} from '../../../test/renderApp';
 import { pressButton } from '../../../test/userActions';
 
 const LIVE_URL = '/chat/live?chatId=chat-1&situationId=cafe';
@@ -126,4 +133,18 @@ test('a failed save is undone', async () => {
     screen.getByRole('button', { name: 'Save to Review: A latte, please.' }),
   ).toBeOnTheScreen();
   expect(mockApi.history.put).toHaveLength(1);
+});
+
+test('a late confirmation of a deletion does not close another screen', async () => {
+  mockApi.onDelete('/chat/chat-1').reply(createSlowReply(204, ''));
+  await openSummary();
+  await pressButton('Delete chat');
+  await pressButton('Delete');
+  await pressButton('Cancel');
+  await pressButton('Back');
+  act(() => router.navigate('/about'));
+
+  await waitForSlowReply();
+
+  expect(screen).toHavePathname('/about');
 });

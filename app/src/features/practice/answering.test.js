@@ -218,8 +218,11 @@ test('typed text survives a restart', async () => {
   expect(screen.getByLabelText('Your answer').props.value).toBe('I would like');
 });
 
-test('discarding the loop deletes the attempt and its recording', async () => {
-  mockApi.onDelete(ATTEMPT_PATH).reply(204, '');
+test.each([
+  [204, ''],
+  [404, { code: 'not_found' }],
+])('a discard answered with %i deletes the recording and leaves the loop', async (status, body) => {
+  mockApi.onDelete(ATTEMPT_PATH).reply(status, body);
   const { services } = await renderLoop(buildAttempt('say'));
   await recordAnswer();
 

@@ -12,7 +12,7 @@ export { SaveButton } from './components/SaveButton';
 export { SpokenExample } from './components/SpokenExample';
 export { TargetText, WordPressContext } from './components/TargetText';
 export { practiceDraftsSlice, selectPracticeRecordings } from './draftsSlice';
-export { useSaveRequest } from './hooks/useSaveRequest';
+export { useItemChanges } from './hooks/useItemChanges';
 export { practiceOutboxHandlers } from './outboxHandlers';
 export { AttemptScreen } from './screens/AttemptScreen';
 export { NewAttemptScreen } from './screens/NewAttemptScreen';

@@ -52,8 +52,6 @@ export function createLoopState({ attempt, draftSteps = [] }) {
     attempt,
     view: draftView ?? VIEW_BY_SERVER_STEP[attempt.step],
     submission: IDLE,
-    // Saves and reports made on this screen, by item id. They override the attempt's values.
-    itemChanges: {},
   };
 }
 
@@ -75,10 +73,6 @@ export function reduceLoop(state, event) {
     case 'viewOpened':
       if (isPending || !canOpenView(state.attempt, event.view)) return state;
       return { ...state, view: event.view, submission: IDLE };
-    case 'itemChanged': {
-      const changes = { ...state.itemChanges[event.itemId], ...event.changes };
-      return { ...state, itemChanges: { ...state.itemChanges, [event.itemId]: changes } };
-    }
     default:
       throw new Error(`Unknown loop event type: ${event.type}`);
   }

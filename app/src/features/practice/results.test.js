@@ -1,4 +1,5 @@
-import { screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
 
 import {
   buildAnswer,
@@ -9,7 +10,7 @@ import {
   buildScore,
 } from '../../../test/attemptFactories';
 import { ATTEMPT_PATH, advanceTime, renderLoop } from '../../../test/practiceActions';
-import { mockApi } from '../../../test/renderApp';
+import { createSlowReply, mockApi, waitForSlowReply } from '../../../test/renderApp';
 import { pressButton } from '../../../test/userActions';
 
 function renderThink(answerOverrides) {
@@ -88,6 +89,19 @@ describe('Think', () => {
     expect(screen.getByLabelText('Save to Review: an apple')).toBeOnTheScreen();
   });
 
+  test('a failed save and a failed removal leave the item unsaved', async () => {
+    mockApi.onPut().reply(createSlowReply(503));
+    mockApi.onDelete().reply(503);
+    await renderThink();
+    await pressButton('Save to Review: an apple');
+    await pressButton('Remove from Review: an apple');
+
+    await waitForSlowReply();
+
+    expect(mockApi.history.delete).toHaveLength(1);
+    expect(screen.getByLabelText('Save to Review: an apple')).toBeOnTheScreen();
+  });
+
   test('a confirmed item can be kept out of Review', async () => {
     mockApi.onDelete().reply(200, buildAttempt('think'));
     await renderThink();
@@ -97,6 +111,18 @@ describe('Think', () => {
 
     expect(mockApi.history.delete[0].url).toBe('/feedback/item-1/save');
     expect(screen.queryByText(/Goes to Review/)).toBeNull();
+  });
+
+  test('a saved item stays saved after a report', async () => {
+    mockApi.onPut().reply(200, buildAttempt('think'));
+    mockApi.onPost('/feedback/item-1/report').reply(204, '');
+    await renderThink();
+    await pressButton('Save to Review: an apple');
+
+    await pressButton('More options: an apple');
+    await pressButton(/^Report as offensive/);
+
+    expect(screen.getByLabelText('Remove from Review: an apple')).toBeOnTheScreen();
   });
 
   test('an item is reported with its reason', async () => {
@@ -136,6 +162,19 @@ describe('the Rebuild result', () => {
     await pressButton('Save for later');
 
     expect(screen).toHavePathname('/');
+  });
+
+  test('a late response to "Save for later" does not close another screen', async () => {
+    mockApi.onPost(`${ATTEMPT_PATH}/live`).reply(createSlowReply(200, buildAttempt('live')));
+    await renderLoop(buildAttempt('rebuild'));
+    await pressButton('Save for later');
+    await pressButton('Close');
+    await pressButton('Save and leave');
+    act(() => router.navigate('/about'));
+
+    await waitForSlowReply();
+
+    expect(screen).toHavePathname('/about');
   });
 
   test('a failure to queue Live stays on the result', async () => {

@@ -79,7 +79,9 @@ export function AnswerComposer({
   const isReviewing = !isTyping && answer.recording !== null && status === 'idle';
 
   useEffect(() => {
-    onRecordingChange?.(isRecording);
+    if (!isRecording) return undefined;
+    onRecordingChange?.(true);
+    return () => onRecordingChange?.(false);
   }, [isRecording, onRecordingChange]);
 
   useEffect(() => {

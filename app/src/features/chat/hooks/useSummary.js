@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { useSaveRequest } from '../../practice';
 import { chatApi, sendRequest } from '../api';
 
 const needsSummary = (chat) => chat.endReason === null || chat.unanalysedTurnCount > 0;
@@ -22,25 +21,4 @@ export function useSummary(chatId) {
   }, [chat, chatId, dispatch, feedbackError]);
 
   return { chat, query, feedbackError, retryFeedback: () => setFeedbackError(null) };
-}
-
-/** Saves feedback items and examples. A change shows at once and is undone if it fails. */
-export function useItemChanges(chatId) {
-  const sendSaveRequest = useSaveRequest();
-  const [changesById, setChangesById] = useState({});
-
-  const changeItem = ({ id }, changes) =>
-    setChangesById((current) => ({ ...current, [id]: { ...current[id], ...changes } }));
-
-  return {
-    applyChanges: (item) => ({ ...item, ...changesById[item.id] }),
-    markReported: (item) => changeItem(item, { isReported: true }),
-    setSaved(item, isSaved) {
-      changeItem(item, { isSaved });
-      const { saveChatItem, unsaveChatItem } = chatApi.endpoints;
-      sendSaveRequest(isSaved ? saveChatItem : unsaveChatItem, { chatId, itemId: item.id }, () =>
-        changeItem(item, { isSaved: !isSaved }),
-      );
-    },
-  };
 }

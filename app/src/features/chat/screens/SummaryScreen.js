@@ -19,7 +19,7 @@ import {
   SkeletonText,
   useToast,
 } from '../../../shared/components';
-import { navigateBack } from '../../../shared/navigation';
+import { useNavigateBack } from '../../../shared/navigation';
 import { DictionarySheet } from '../../dictionary';
 import { WordPressContext } from '../../practice';
 import { chatApi } from '../api';
@@ -29,12 +29,14 @@ import { SummaryFeedback } from '../components/SummaryFeedback';
 import { SummaryOverview } from '../components/SummaryOverview';
 import { Transcript } from '../components/Transcript';
 import { UnsentReplies } from '../components/UnsentReplies';
-import { useItemChanges, useSummary } from '../hooks/useSummary';
+import { useChatItemChanges } from '../hooks/useChatItemChanges';
+import { useSummary } from '../hooks/useSummary';
 
 function DeleteButton({ chatId }) {
   const { t } = useTranslation('chat');
   const dispatch = useDispatch();
   const showToast = useToast();
+  const navigateBack = useNavigateBack();
   const getErrorMessage = useErrorMessage();
   const [isConfirming, setIsConfirming] = useState(false);
   const [deleteChat, { isLoading }] = chatApi.useDeleteChatMutation();
@@ -73,7 +75,7 @@ function DeleteButton({ chatId }) {
 
 function SummaryContent({ chat, feedbackError, retryFeedback }) {
   const { t } = useTranslation('chat');
-  const itemChanges = useItemChanges(chat.id);
+  const itemChanges = useChatItemChanges(chat.id);
   const [wordSelection, setWordSelection] = useState(null);
   const [reportedLine, setReportedLine] = useState(null);
   return (
@@ -133,6 +135,7 @@ function SummaryBody({ summary }) {
 export function SummaryScreen() {
   const { t } = useTranslation('chat');
   const { chatId } = useLocalSearchParams();
+  const navigateBack = useNavigateBack();
   const summary = useSummary(chatId);
   const hasTurns = summary.chat?.turnCount > 0;
   return (

@@ -16,7 +16,8 @@ export function ExitSheet({ attemptId, onLeave, onClose }) {
 
   async function discardLoop() {
     const result = await discardAttempt(attemptId);
-    if (result.error) return;
+    // not_found follows a discard whose response was lost.
+    if (result.error && result.error.code !== 'not_found') return;
     dispatch(withdrawAnswer(attemptId));
     dispatch(removeDraft(attemptId));
     onLeave();

@@ -31,7 +31,7 @@ export function useLoop(initialAttempt) {
     { attempt: initialAttempt, draftSteps: getDraftSteps(draft) },
     createLoopState,
   );
-  const itemActions = useItemActions({ attemptId, itemChanges: state.itemChanges, sendEvent });
+  const itemActions = useItemActions(attemptId);
   const [fetchAttempt] = practiceApi.useLazyGetAttemptQuery();
   const [skipSay, { isLoading: isSkippingSay }] = practiceApi.useSkipSayMutation();
   const [startLive, { isLoading: isStartingLive }] = practiceApi.useStartLiveMutation();

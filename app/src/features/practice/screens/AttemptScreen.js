@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { navigateBack } from '../../../shared/navigation';
+import { useNavigateBack } from '../../../shared/navigation';
 import { useHardwareBack } from '../../../shared/useHardwareBack';
 import { practiceApi } from '../api';
 import { ExitSheet } from '../components/ExitSheet';
@@ -26,7 +26,9 @@ const COMPONENT_BY_VIEW = {
 
 function Loop({ initialAttempt }) {
   const loop = useLoop(initialAttempt);
+  const navigateBack = useNavigateBack();
   const [isExitSheetOpen, setIsExitSheetOpen] = useState(false);
+  const [isRecording, setIsRecording] = useState(false);
   const StepComponent = loop.attempt.missionSessionId
     ? MissionResultStep
     : COMPONENT_BY_VIEW[loop.view];
@@ -43,8 +45,8 @@ function Loop({ initialAttempt }) {
 
   useHardwareBack(() => {
     const previousView = getPreviousView(loop);
-    // Dismissing the failure would withdraw an answer that waits for a connection.
-    if (loop.submission.error?.kind === 'offline') requestExit();
+    // Going back would discard the recording, or withdraw an answer that waits for a connection.
+    if (isRecording || loop.submission.error?.kind === 'offline') requestExit();
     else if (loop.submission.status === 'failed') loop.dismissFailure();
     else if (previousView && loop.submission.status === 'idle') loop.openView(previousView);
     else requestExit();
@@ -56,7 +58,9 @@ function Loop({ initialAttempt }) {
         key={loop.view}
         loop={loop}
         header={<LoopHeader step={loop.step} onClose={requestExit} />}
+        isRecording={isRecording}
         isSuspended={isExitSheetOpen}
+        onRecordingChange={setIsRecording}
         onLeave={navigateBack}
       />
       {isExitSheetOpen && (

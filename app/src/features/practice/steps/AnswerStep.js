@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -56,10 +56,9 @@ function LiveBrief({ live, isRecording }) {
 }
 
 /** Say, Rebuild or Live, from the prompt to the server's response. */
-export function AnswerStep({ header, loop, isSuspended }) {
+export function AnswerStep({ header, loop, isRecording, isSuspended, onRecordingChange }) {
   const { t } = useTranslation('practice');
   const styles = useStyles();
-  const [isRecording, setIsRecording] = useState(false);
   const scrollRef = useRef(null);
   const { attempt, step, answer, submission } = loop;
 
@@ -102,7 +101,7 @@ export function AnswerStep({ header, loop, isSuspended }) {
           extraAction={stuckAction || backAction || missionAction}
           isSuspended={isSuspended}
           onChange={loop.changeAnswer}
-          onRecordingChange={setIsRecording}
+          onRecordingChange={onRecordingChange}
           onSubmit={loop.submitDraft}
         />
       }
