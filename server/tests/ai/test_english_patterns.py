@@ -2,7 +2,7 @@ import pytest
 
 from malmun.ai.rules.english.checker import REWRITES
 from malmun.ai.rules.english.context import label_tokens
-from malmun.ai.rules.english.patterns import Pattern
+from malmun.ai.rules.english.patterns import ANY_LABEL, Pattern, get_leading_labels
 from malmun.ai.rules.english.rule import PLACEHOLDER_PATTERN, join_tokens
 
 
@@ -21,6 +21,20 @@ def test_excluded_label_prevents_a_match():
 def test_invalid_element_is_named():
     with pytest.raises(ValueError, match=r"BASE\{2\}"):
         Pattern("[BASE{2}]")
+
+
+@pytest.mark.parametrize(
+    ("source", "expected"),
+    [
+        ("she he|it [BASE]", {"he", "it"}),
+        ("she ADVERB* [BASE]", {"ADVERB", "she"}),
+        ("ADVERB? [BASE]", {"ADVERB", ANY_LABEL}),
+        ("!she [BASE]", {ANY_LABEL}),
+        ("[BASE]", {ANY_LABEL}),
+    ],
+)
+def test_leading_labels_cover_every_token_that_can_precede_the_target(source, expected):
+    assert set(get_leading_labels(Pattern(source).backward_elements)) == expected
 
 
 def test_every_placeholder_has_a_capture():

@@ -136,6 +136,15 @@ def test_spans_are_ordered_and_do_not_overlap(text):
         ("I have send it tomorrow.", "sent"),
         ("I learned how for plan a budget.", "planning"),
         ("I'd ask you for use my work email.", "using"),
+        ("I have lot of friends.", "a lot"),
+        ("We moved to other city.", "cities"),
+        ("Most of people in my office drive.", "Most"),
+        ("My hobby is taking picture.", "a picture"),
+        ("We waited but he never come.", "comes"),
+        ("The student in my class are kind.", "is"),
+        ("I was go to the market.", "going"),
+        ("I am cook.", "cooking"),
+        ("I don't wanted to go.", "want"),
     ],
 )
 def test_finding_in_an_ambiguous_context_is_not_confirmed(text, expected):

@@ -83,6 +83,18 @@ def label_noun_phrases(tokens: list[Token]) -> None:
         continues_phrase = following.has_label("NOMINAL", "GERUND", "SYMBOL", "NUMBER")
         if following.has_label("BOUNDARY", "right") or not continues_phrase:
             token.labels.add("PHRASE_END")
+        if token.has_label("this") and following.has_label("DAY_PART", "PERIOD"):
+            token.labels.add("BOUNDARY")
+
+
+def label_list_separators(tokens: list[Token]) -> None:
+    """LIST_SEPARATOR marks a comma, "and" or "or" that can join nouns under one determiner."""
+    for token, following in pairwise(tokens):
+        starts_clause = following.has_label("SUBJECT_PRONOUN", "CONTRACTION", "SUBORDINATOR") or (
+            is_past_form(following) and not following.has_label("PARTICIPLE", "NOMINAL")
+        )
+        if token.has_label("COMMA", "and", "or") and not starts_clause:
+            token.labels.add("LIST_SEPARATOR")
 
 
 def label_complements(tokens: list[Token]) -> None:
@@ -112,6 +124,10 @@ def label_verb_uses(tokens: list[Token]) -> None:
             token.labels.add("CLEAR_VERB")
 
 
+def is_past_form(token: Token) -> bool:
+    return token.has_label("PAST", "was", "were", "didn't") and not token.has_label("BASE")
+
+
 def label_reported_words(tokens: list[Token]) -> None:
     """REPORTED marks the rest of a sentence after a verb that can embed several questions."""
     is_reported = False
@@ -121,6 +137,16 @@ def label_reported_words(tokens: list[Token]) -> None:
         is_reported = token.has_label(*EMBEDDING_VERBS) or (
             is_reported and not token.has_label("STOP")
         )
+
+
+def label_past_context(tokens: list[Token]) -> None:
+    """AFTER_PAST marks the rest of a sentence after a subject with a verb in the simple past."""
+    is_past = False
+    for previous, token in pairwise(tokens):
+        if is_past:
+            token.labels.add("AFTER_PAST")
+        is_past_verb = previous.has_label("SUBJECT") and is_past_form(token)
+        is_past = is_past_verb or (is_past and not token.has_label("STOP"))
 
 
 def is_modal_word(token: Token) -> bool:
@@ -153,10 +179,12 @@ def label_softened_sentences(tokens: list[Token]) -> None:
 def label_tokens(source: str) -> list[Token]:
     tokens = split_tokens(source)
     label_noun_phrases(tokens)
+    label_list_separators(tokens)
     label_time_phrases(tokens)
     label_subjects(tokens)
     label_complements(tokens)
     label_verb_uses(tokens)
     label_reported_words(tokens)
+    label_past_context(tokens)
     label_softened_sentences(tokens)
     return tokens

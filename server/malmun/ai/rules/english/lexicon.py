@@ -90,7 +90,7 @@ def get_countability_labels(word: str) -> set[str]:
     if not lemma or lemma in LISTED_NOUNS or word in LISTED_NOUNS:
         return set()
     parts_of_speech = get_lemmas(word).keys()
-    if not parts_of_speech <= {"NOUN", "VERB"} or "VBG" in get_tags(word):
+    if not parts_of_speech <= {"NOUN", "VERB"} or get_tags(word) & {"VBG", "VBN"}:
         return set()
     plurals = get_inflections(lemma).get("NNS", (lemma,))
     if word != lemma:

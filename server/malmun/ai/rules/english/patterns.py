@@ -17,11 +17,12 @@ from functools import cache
 from malmun.ai.rules.english.tokens import Token
 
 MAX_REPEAT_COUNT = 8
+ANY_LABEL = "*"
 REPEAT_RANGES = {"": (1, 1), "?": (0, 1), "*": (0, MAX_REPEAT_COUNT), "+": (1, MAX_REPEAT_COUNT)}
 ELEMENT_PATTERN = re.compile(r"(?:(\w+)=)?([\w'~|&!-]+)([?*+]?)")
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class Element:
     name: str | None
     required: tuple[frozenset[str], ...]
@@ -42,15 +43,30 @@ class Match:
 
 
 @cache
+def parse_labels(source: str) -> frozenset[str]:
+    """Cached so that the patterns share their label sets."""
+    return frozenset(filter(None, source.split("|")))
+
+
+@cache
 def parse_element(source: str) -> Element:
     parts = ELEMENT_PATTERN.fullmatch(source)
     if not parts:
         raise ValueError(f"Invalid pattern element {source!r}")
     name, expression, suffix = parts.groups()
     conditions = expression.split("&")
-    required = tuple(frozenset(item.split("|")) for item in conditions if item[0] != "!")
-    excluded = (label for item in conditions if item[0] == "!" for label in item[1:].split("|"))
-    return Element(name, required, frozenset(excluded), *REPEAT_RANGES[suffix])
+    required = tuple(parse_labels(item) for item in conditions if item[0] != "!")
+    excluded = parse_labels("|".join(item[1:] for item in conditions if item[0] == "!"))
+    return Element(name, required, excluded, *REPEAT_RANGES[suffix])
+
+
+def get_leading_labels(elements: tuple[Element, ...]) -> Iterator[str]:
+    """Yield labels of which the token next to be read has at least one, or else ANY_LABEL."""
+    for element in elements:
+        yield from element.required[0] if element.required else (ANY_LABEL,)
+        if element.min_count:
+            return
+    yield ANY_LABEL
 
 
 def match_elements(
@@ -82,13 +98,6 @@ class Pattern:
         self.target_length = len(target)
         self.backward_elements = left[::-1]
         self.forward_elements = target + right
-
-    def get_first_labels(self) -> Iterator[str]:
-        """Yield labels of which the first replaced word has at least one."""
-        for element in self.forward_elements:
-            yield from element.required[0]
-            if element.min_count:
-                return
 
     def match_at(self, tokens: list[Token], index: int) -> Match | None:
         """Match with the first replaced word at `index`."""

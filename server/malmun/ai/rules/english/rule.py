@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import dataclass
+from functools import cached_property
 
 from malmun.ai.feedback import Category, ErrorClass, Finding, Span
 from malmun.ai.rules.confidence import DOUBTFUL_CONFIDENCE, get_confidence
@@ -33,6 +34,10 @@ class Rule:
     # word also starts the brackets of one of them is not confirmed.
     ambiguous_contexts: tuple[str, ...] = ()
 
+    @cached_property
+    def ambiguous_patterns(self) -> list[Pattern]:
+        return list(map(Pattern, self.ambiguous_contexts))
+
 
 def join_tokens(tokens: list[Token]) -> str:
     return " ".join(token.text for token in tokens if token.text)
@@ -61,14 +66,13 @@ class Rewrite:
     def __init__(self, error_class: ErrorClass, rule: Rule, source: str) -> None:
         pattern, self.correction, *alternatives = source.split(" -> ")
         self.pattern = Pattern(pattern)
-        self.ambiguous_patterns = list(map(Pattern, rule.ambiguous_contexts))
         self.alternative = next(iter(alternatives), None)
         self.error_class = error_class
         self.rule = rule
         self.rule_id = f"{error_class}.{rule.name}"
 
     def get_confidence(self, tokens: list[Token], index: int) -> float:
-        is_ambiguous = any(pattern.match_at(tokens, index) for pattern in self.ambiguous_patterns)
+        is_ambiguous = any(each.match_at(tokens, index) for each in self.rule.ambiguous_patterns)
         if self.rule.is_doubtful or is_ambiguous:
             return DOUBTFUL_CONFIDENCE
         return get_confidence("en", self.rule_id)

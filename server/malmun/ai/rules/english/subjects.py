@@ -1,10 +1,16 @@
 """Labels clause starts and the head words of subjects."""
 
+from itertools import pairwise
+
 from malmun.ai.rules.english.tokens import Token
 
 MAX_NOUN_PHRASE_LENGTH = 5
+MAX_POSTMODIFIER_LENGTH = 5
 MOOD_WINDOW = 5
-SUBJECT_DETERMINERS = ("POSSESSIVE", "the", "this", "these", "those", "every", "each", "many")
+SINGULAR_DETERMINERS = ("this", "every", "each")
+PLURAL_DETERMINERS = ("these", "those", "many", "some", "most", "other", "all", "both", "several")
+SUBJECT_DETERMINERS = ("POSSESSIVE", "the", "NUMBER", *SINGULAR_DETERMINERS, *PLURAL_DETERMINERS)
+LISTED_SINGULAR_LABELS = ("COUNT_NOUN", "VARIABLE_NOUN", "MASS", "SINGULAR_ONLY", "ABSTRACT")
 
 
 def get_token(tokens: list[Token], index: int) -> Token:
@@ -15,7 +21,7 @@ def get_token(tokens: list[Token], index: int) -> Token:
 def skip_adverbs(tokens: list[Token], index: int) -> int:
     """Return the index after up to two adverbs."""
     for _ in range(2):
-        index += get_token(tokens, index).has_label("ADVERB", "here")
+        index += get_token(tokens, index).has_label("ADVERB", "here", "there")
     return index
 
 
@@ -56,13 +62,27 @@ def is_clause_start(tokens: list[Token], index: int) -> bool:
     return is_reported and earlier.has_label("SUBJECT_PRONOUN", "NEGATIVE_DO", "ADVERB")
 
 
+def follows_modified_noun(tokens: list[Token], and_index: int) -> bool:
+    """True for "and" in "my friend from work and his wife", where no verb has come yet."""
+    preceding = tokens[max(0, and_index - MAX_POSTMODIFIER_LENGTH) : and_index]
+    return any(
+        noun.has_label("INITIAL_NOUN")
+        and not noun.has_label("SUBJECT")
+        and following.has_label("PREPOSITION")
+        for noun, following in pairwise(preceding)
+    )
+
+
 def is_clause_after_and(tokens: list[Token], index: int, head: Token) -> bool:
     """False where "and" may join two subjects, as in "my brother and my sister"."""
-    if not tokens[index - 1].has_label("and"):
+    if not tokens[index - 1].has_label("and") or follows_modified_noun(tokens, index - 1):
         return False
     left = get_token(tokens, index - 2)
     if left.has_label("COMMA"):
         left = get_token(tokens, index - 3)
+    # In "his name is Omar and he teaches", the name ends the first clause.
+    if head.has_label("he", "she") and get_token(tokens, index - 3).has_label("is", "from", "in"):
+        return True
     if left.has_label("SUBJECT_PRONOUN", "INITIAL_NOUN", "NAME", "UNKNOWN", "GIVEN_NAME", "me"):
         return False
     if head.has_label("PERSON_NOUNS"):
@@ -105,6 +125,38 @@ def is_predicate(tokens: list[Token], head_index: int) -> bool:
     return not verb.has_label("NOUN", "PLURAL", "ADJECTIVE")
 
 
+def find_postmodifier(tokens: list[Token], head_index: int) -> list[Token]:
+    """Return the words between a noun and its verb in "the prices in this shop are", if any."""
+    start_index = head_index + 1
+    if tokens[head_index].has_label("PARTITIVE_NOUN", "PARTITIVE_NOUNS"):
+        return []
+    if not tokens[start_index].has_label("of", "in", "at", "from", "on", "near", "for", "with"):
+        return []
+    first_index = start_index + 1 + tokens[start_index + 1].has_label("DETERMINER")
+    for index in range(first_index, start_index + MAX_POSTMODIFIER_LENGTH):
+        noun = get_token(tokens, index)
+        if noun.has_label("AUXILIARY", "GERUND") or not noun.has_label("NOMINAL", "ADJECTIVE"):
+            break
+        if noun.has_label("NOMINAL") and starts_with_clear_verb(tokens, index + 1):
+            return tokens[start_index : index + 1]
+        if noun.has_label("PLURAL", "PERSON_NOUN"):
+            break
+    return []
+
+
+def starts_with_clear_verb(tokens: list[Token], index: int) -> bool:
+    """False for a word that can end a compound noun, as in "reports on customer needs"."""
+    verb_index = skip_adverbs(tokens, index)
+    verb, following = get_token(tokens, verb_index), get_token(tokens, verb_index + 1)
+    has_object = following.has_label("me", "him", "us", "them", "a", "an", "very")
+    is_clear = has_object or not verb.has_label("NOUN", "PLURAL", "ADJECTIVE")
+    return verb.has_label("AUXILIARY") or (is_clear and is_predicate(tokens, index - 1))
+
+
+def has_predicate(tokens: list[Token], head_index: int) -> bool:
+    return is_predicate(tokens, head_index) or bool(find_postmodifier(tokens, head_index))
+
+
 def is_bare_subject_start(tokens: list[Token], index: int) -> bool:
     """True for a noun phrase without a determiner that is no command, address or list item."""
     first, previous = tokens[index], tokens[index - 1]
@@ -131,11 +183,11 @@ def find_head_index(tokens: list[Token], index: int) -> int | None:
     """Return the head of the noun phrase at `index` if a verb follows it."""
     first = tokens[index]
     if first.has_label("GIVEN_NAME", "PERSON_NOUNS", "things"):
-        return index if is_predicate(tokens, index) else None
-    if not first.has_label(*SUBJECT_DETERMINERS, "some", "most", "other", "all"):
+        return index if has_predicate(tokens, index) else None
+    if not first.has_label(*SUBJECT_DETERMINERS):
         return find_bare_head_index(tokens, index) if is_bare_subject_start(tokens, index) else None
-    has_two_determiners = first.has_label("all") and tokens[index + 1].has_label(
-        "POSSESSIVE", "the"
+    has_two_determiners = first.has_label("all", "both", "POSSESSIVE", "the", "these") and (
+        tokens[index + 1].has_label("POSSESSIVE", "the", "NUMBER")
     )
     for head_index in range(index + 1 + has_two_determiners, index + MAX_NOUN_PHRASE_LENGTH):
         head = get_token(tokens, head_index)
@@ -143,7 +195,7 @@ def find_head_index(tokens: list[Token], index: int) -> int | None:
             return None
         if head.has_label("NOUN", "PLURAL"):
             head.labels.add("INITIAL_NOUN")
-            if is_predicate(tokens, head_index):
+            if has_predicate(tokens, head_index):
                 return head_index
             if head.has_label("PLURAL", "PERSON_NOUN"):
                 return None
@@ -155,12 +207,14 @@ def get_noun_number(first: Token, head: Token) -> str | None:
     if head.has_label("MEASURE", "TIME_UNITS", "VARIABLE_NUMBER"):
         return None
     if head.has_label("PLURAL"):
-        return None if first.has_label("this", "every", "each") else "PLURAL_SUBJECT"
+        # "Two rooms sounds good" names one amount.
+        is_amount = first.has_label("NUMBER") and not head.has_label("PERSON_NOUNS")
+        return None if is_amount or first.has_label(*SINGULAR_DETERMINERS) else "PLURAL_SUBJECT"
     # An adjective used as a noun can be plural: "the rich".
-    is_known_singular = head.has_label(
-        "COUNT_NOUN", "VARIABLE_NOUN", "MASS", "GIVEN_NAME", "SINGULAR_ONLY", "ABSTRACT"
-    ) or not (head.text.endswith("s") or head.has_label("ADJECTIVE", "COMPARATIVE", "VERB"))
-    is_plural_determiner = first.has_label("these", "those", "many", "some", "most", "other", "all")
+    is_known_singular = head.has_label(*LISTED_SINGULAR_LABELS, "GIVEN_NAME", "WORK_PART") or not (
+        head.text.endswith("s") or head.has_label("ADJECTIVE", "COMPARATIVE", "VERB")
+    )
+    is_plural_determiner = first.has_label("NUMBER", *PLURAL_DETERMINERS)
     return "SINGULAR_SUBJECT" if is_known_singular and not is_plural_determiner else None
 
 
@@ -207,6 +261,9 @@ def label_subject(tokens: list[Token], index: int) -> Token | None:
         return None
     head.labels |= {"SUBJECT", get_noun_number(first, head) or "SUBJECT"}
     first.labels.add("SUBJECT_START")
+    for token in find_postmodifier(tokens, head_index):
+        token.labels -= {"BASE", "THIRD_PERSON"}
+        token.labels.add("POSTMODIFIER")
     return head
 
 

@@ -107,3 +107,13 @@ WORK_PART: ending plot soundtrack storyline trailer
 # Nouns that learners use for their adjectives.
 QUALITY: anxiety beauty comfort confidence convenience danger difference difficulty happiness health
   importance loneliness luck patience sadness safety success
+# Plural nouns that are also titles of films and shows.
+PLURAL_TITLE: avengers cars cats friends minions neighbours suits transformers
+# Family members and friends.
+RELATIVE_NOUN: aunt boyfriend brother cousin dad daughter father friend girlfriend grandfather
+  grandma grandmother grandpa grandparent husband mom mother mum nephew niece parent sister son
+  uncle wife
+# Before "of", these can leave the verb to agree with the noun that follows.
+PARTITIVE_NOUN: amount bulk bunch class couple crowd dozen family group half handful host kind lot
+  majority number pair part percent percentage portion proportion quarter range rest selection
+  series set share sort team third total type variety

@@ -17,6 +17,8 @@ negative_do: {am: don't, are: don't, is: doesn't, was: didn't, were: didn't, i'm
 subject: {i'm: I, we're: we, you're: you, they're: they, he's: he, she's: she, it's: it, that's: that,
   i've: I, we've: we, you've: you, they've: they}
 object: {i: me, he: him, she: her, we: us, they: them}
+nominative: {me: I, him: he, her: she, us: we, them: they}
+possessive: {he: his, she: her, they: their}
 plural_determiner: {this: these, that: those}
 singular_determiner: {these: this, those: that}
 negative_polarity: {nothing: anything, nobody: anybody, nowhere: anywhere, "no": any}
@@ -48,9 +50,12 @@ irregular_comparison: {famousest: most famous, beautifulest: most beautiful,
   gooder: better, goodest: best, badder: worse, worser: worse, bestest: best,
   beautifuler: more beautiful, expensiver: more expensive, difficulter: more difficult,
   importanter: more important, famouser: more famous, interestinger: more interesting}
+invariable: {differents: different, importants: important, interestings: interesting,
+  beautifuls: beautiful, expensives: expensive, difficults: difficult}
 adverb: {good: well, fluent: fluently, careful: carefully, perfect: perfectly, bad: badly,
   beautiful: beautifully, quiet: quietly, clear: clearly, correct: correctly, polite: politely,
-  easy: easily, quick: quickly, complete: completely, total: totally}
+  easy: easily, quick: quickly, complete: completely, total: totally, natural: naturally,
+  fastly: fast}
 # The preposition that each adjective takes.
 preposition: {interested: in, afraid: of, scared: of, proud: of, responsible: for, allergic: to,
   similar: to, familiar: with, satisfied: with, married: to, worried: about, famous: for, full: of,
@@ -59,5 +64,9 @@ preposition: {interested: in, afraid: of, scared: of, proud: of, responsible: fo
 adjective: {safety: safe, importance: important, convenience: convenient, health: healthy,
   difference: different, difficulty: difficult, danger: dangerous, beauty: beautiful,
   happiness: happy, sadness: sad, confidence: confident, success: successful, luck: lucky,
-  anxiety: anxious, patience: patient, loneliness: lonely, comfort: comfortable}
+  anxiety: anxious, patience: patient, loneliness: lonely, comfort: comfortable, beautifully: beautiful,
+  deliciously: delicious, nicely: nice, strangely: strange}
+nationality: {korea: Korean, japan: Japanese, china: Chinese, italy: Italian, mexico: Mexican,
+  thailand: Thai, india: Indian, vietnam: Vietnamese, france: French, germany: German, spain: Spanish}
+country: {korean: Korea, japanese: Japan, chinese: China}
 noun: {healthy: health, safe: safety, happy: happiness, confident: confidence, live: life}

@@ -51,11 +51,11 @@ PAST_HOMOGRAPH: saw found felt fell wound ground bound rose
 # Wrong past forms that the dictionary lists for a rare sense.
 OVERREGULARISED: leaved flied flyed quitted waked
 NOT_VERB: people better best police thanks number
-UNCHANGED_PLURAL: news series species means physics mathematics maths economics politics
-  electronics statistics ethics athletics gymnastics logistics analytics linguistics genetics
-  graphics diabetes headquarters sales sports states philippines netherlands nations times arts
-  works savings customs data media business lens bus gas studies communications relations resources
-  operations darts billiards cards games noodles eggs
+UNCHANGED_PLURAL: news series species means physics mathematics maths economics politics electronics
+  statistics ethics athletics gymnastics logistics analytics linguistics genetics graphics diabetes
+  headquarters sales sports states philippines netherlands nations times arts works savings customs
+  data media business lens bus gas studies communications relations resources operations darts
+  billiards cards games noodles eggs cola opera agenda
 # Adjectives that select a referent and take "the" or no article.
 LIMITING_ADJECTIVE: able aware certain due else entire following former latter main mere multiple
   nearest numerous only other own previous same sole such usual various whole

@@ -28,6 +28,7 @@ RULES = [
             f"~make me|us {INTENSIFIER} [FEELING_CAUSE_ADJECTIVE] {NO_OBJECT} "
             "-> {original:participle}",
             f"i|we feel|felt {INTENSIFIER} [relaxing] {NO_OBJECT} -> relaxed",
+            f"i|we was|were|am|are {INTENSIFIER} [impressive] by|with -> impressed",
         ],
         "“{original}” describes what causes a feeling. The person who has the feeling is "
         "“{corrected}”.",
@@ -53,6 +54,9 @@ RULES = [
             "EXPERIENCE&!class|party -> {original:gerund}",
             f"STOP GERUND&ACTIVITY_VERB at? home|tv|alone|LANGUAGE? is|was {INTENSIFIER} "
             "[bored|excited|interested|tired] BOUNDARY -> {original:gerund}",
+            "SUBJECT&EXPERIENCE|it BE so [bored|excited|interested|tired] that "
+            "-> {original:gerund}",
+            "a|very|really [stressed] job|day|week|situation&PHRASE_END -> stressful",
         ],
         "“{original}” is how a person feels. The thing that causes the feeling is “{corrected}”.",
         "“{original}” 형태는 사람이 느끼는 감정에 써요. 그 감정을 일으키는 대상에는 "
@@ -77,9 +81,11 @@ RULES = [
             "relax] BOUNDARY|easily -> {original:participle}",
             "stores|shops|schools|restaurants|cinemas|theaters|gyms|borders|everything BE "
             "still|all? [close] STOP|now|because|due -> closed",
+            "BE|SUBJECT_BE ADVERB? very|so|too|always|really [crowd] BOUNDARY -> crowded",
+            "BE|SUBJECT_BE ADVERB? [unemploy] -> unemployed",
         ],
-        "To describe someone's state, use “{corrected}”, not “{original}”.",
-        "사람의 상태를 말할 때는 “{original}” 대신 “{corrected}” 형태를 써요.",
+        "To describe a state, use “{corrected}”, not “{original}”.",
+        "상태를 말할 때는 “{original}” 대신 “{corrected}” 형태를 써요.",
     ),
     Rule(
         "adverb",
@@ -90,6 +96,9 @@ RULES = [
             "DEGREE|so|really* [good|careful|beautiful] STOP|but|PAST_TIME -> {original:adverb}",
             "MODAL [easy|quick] verb=CLEAR_VERB -> {original:adverb}",
             "verb=~change|~agree [complete|total] STOP -> {original:adverb}",
+            "verb=~speak|~learn|~cook|~drive|~sing&!GERUND very|so "
+            "[natural|quick|good|careful|fluent] BREAK|and|but -> {original:adverb}",
+            "verb=VERB DEGREE|so|really* [fastly] -> fast",
         ],
         "To describe the action “{verb}”, use the adverb “{corrected}”.",
         "동작(“{verb}”)을 꾸밀 때는 부사 “{corrected}” 형태를 써요.",
@@ -105,6 +114,18 @@ RULES = [
             "~feel [safety] STOP|at|when -> safe",
             "for|of|about|~protect|~improve|~change|in my|our|your|their own? "
             "[healthy|confident|live] STOP|COMMA|because|is -> {original:noun}",
+            "SUBJECT&!PERSON_NOUN|i|he|she|we|they|you is|was ADVERB? very|so|too [stress] "
+            "BOUNDARY -> stressful",
+            "i'm|am ADVERB|DEGREE|so* [hunger] STOP -> hungry",
+            "~look|~sound|~taste|~smell DEGREE|so|really* "
+            "[beautifully|deliciously|nicely|strangely] STOP -> {original:adjective}",
+            "it|this|food ~taste DEGREE|so|really* [well] STOP -> good",
+            "~eat|~like|~love|~cook|~try|of [korea|japan|china|italy|mexico|thailand|india|"
+            "vietnam] food|culture|people BOUNDARY -> {original:nationality}",
+            "~speak|~learn [korea|japan|china|france|germany|spain] STOP|well|very|for|and "
+            "-> {original:nationality}",
+            "i'm|am [korea|japan|china] STOP|and -> {original:nationality}",
+            "i'm|am|~come from [korean|japanese|chinese] STOP|and -> {original:country}",
         ],
         "“{original}” is the wrong part of speech here. Use “{corrected}”.",
         "여기에는 “{original}”의 품사가 맞지 않아요. “{corrected}” 형태를 써요.",

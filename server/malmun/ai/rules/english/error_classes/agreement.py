@@ -2,8 +2,6 @@
 
 from malmun.ai.rules.english.rule import Rule
 
-# The rest of a subject after its head, as in "the price of the tickets".
-POSTMODIFIER = "of|in|from DETERMINER? COMMON_ADJECTIVE? NOUN|PLURAL|PLACE_NAME|NAME&!COMMON_VERB"
 GERUND_SUBJECT = (
     "subject=GERUND&COMMON_VERB&CLAUSE_START&!CAUSE_ADJECTIVE|following|living|working|running"
 )
@@ -13,22 +11,23 @@ RULES = [
     Rule(
         "singular_subject",
         [
-            "subject=SINGULAR_SUBJECT&!SUBJUNCTIVE_SUBJECT here? ADVERB* "
+            "subject=SINGULAR_SUBJECT&!SUBJUNCTIVE_SUBJECT here|POSTMODIFIER* ADVERB* "
             "[BASE&COMMON_VERB&!PAST|need] -> {original:third_person}",
             "subject=SINGULAR_SUBJECT&he|she&!SUBJUNCTIVE_SUBJECT ADVERB* "
-            "[BASE&!PAST|ADJECTIVE|ANY_ADVERB|be|need|dare] -> {original:third_person}",
+            "[BASE&!PAST|ADJECTIVE|ANY_ADVERB|be|need|dare] !BE -> {original:third_person}",
             "subject=SINGULAR_SUBJECT&!SUBJUNCTIVE_SUBJECT ADVERB* [need] !not|ADVERB|be -> needs",
-            "subject=SINGULAR_SUBJECT&!parent|hobby here? ADVERB* [are|am|aren't|don't|haven't] "
-            "!you|we|they|i -> {original:singular_verb}",
-            "subject=SINGULAR_SUBJECT&!IRREALIS_SUBJECT ADVERB* [were|weren't] !you|we|they "
-            "-> {original:singular_verb}",
+            "subject=SINGULAR_SUBJECT&!parent|hobby here|POSTMODIFIER* ADVERB* "
+            "[are|am|aren't|don't|haven't] !you|we|they|i -> {original:singular_verb}",
+            "subject=SINGULAR_SUBJECT&!IRREALIS_SUBJECT POSTMODIFIER* ADVERB* [were|weren't] "
+            "!you|we|they -> {original:singular_verb}",
             "subject=this|that&CLAUSE_START ADVERB* [sound|look|seem|taste|smell|feel] "
             "ADVERB|DEGREE|so* COMMON_ADJECTIVE|like|fun -> {original:third_person}",
             "subject=this|that&CLAUSE_START [make|mean|depend] OBJECT_PRONOUN|sense|on|that|i "
             "-> {original:third_person}",
             "subject=this|that&CLAUSE_START [don't] BASE -> doesn't",
-            "subject=everyone|everybody|everything|nobody&CLAUSE_START ADVERB* [are|were|don't] "
+            "subject=everyone|everybody|everything|nobody&CLAUSE_START ADVERB* [are|were] "
             "-> {original:singular_verb}",
+            "subject=everyone|everybody|everything&CLAUSE_START ADVERB* [don't] -> doesn't",
             "subject=everyone|everybody|everything|nobody&CLAUSE_START ADVERB* "
             "[STATIVE_VERB|~look|~enjoy&BASE&!have|remember|think] !at|here|up "
             "-> {original:third_person}",
@@ -66,11 +65,6 @@ RULES = [
             "-> {original:third_person}",
             "STOP online? subject=shopping|cooking|swimming|traveling|reading [are] "
             "COMMON_ADJECTIVE|DEGREE -> is",
-            "the|POSSESSIVE&CLAUSE_START COMMON_ADJECTIVE? "
-            f"subject=WORK_PART|quality|price|story|end|name|part|size|cost {POSTMODIFIER} "
-            "[are|have|don't] -> {original:singular_verb}",
-            "the|POSSESSIVE&CLAUSE_START subject=WORK_PART|quality|price|story|end "
-            f"{POSTMODIFIER} [were] -> was",
             f"{GERUND_SUBJECT} the|a|at|to|with? NOUN|PLURAL|online|alone|outside? ADVERB? "
             f"[make|help|give|keep|save|allow] {OBJECT_START}|time|money -> "
             "{original:third_person}",
@@ -86,25 +80,48 @@ RULES = [
             "subject=someone|somebody&CLAUSE_START [need|want|have] to -> {original:third_person}",
             "about|of|is|was a|an ADJECTIVE* subject=PERSON_NOUN&!VARIABLE_NUMBER who|that "
             "ADVERB* [CLEAR_VERB&!PAST|be] -> {original:third_person}",
-            "subject=SINGULAR_SUBJECT&!SUBJUNCTIVE_SUBJECT ADVERB* "
+            "!WH_WORD subject=SINGULAR_SUBJECT&!SUBJUNCTIVE_SUBJECT ADVERB* "
             "THIRD_PERSON&COMMON_VERB&!CAUSATIVE_VERB|AUXILIARY|INFINITIVE_VERB|REPORTING_VERB "
             "COMPLEMENT&!BASE|to|PLURAL|you* and then|also? [CLEAR_VERB&!PAST|be] -> "
             "{original:third_person}",
             "SUBJECT&!you ADVERB* ~like|~love|~want|~need a|an|the ADJECTIVE* "
             "subject=COUNT_NOUN that|which [have|are|don't] -> {original:singular_verb}",
+            "subject=everyone|everybody|nobody&CLAUSE_START in|at|on POSSESSIVE|the|this NOUN "
+            "ADVERB* [STATIVE_VERB|~work|~use|~speak&BASE&!have|remember|think] "
+            "-> {original:third_person}",
+            "subject=everyone|everybody|nobody&CLAUSE_START in|at|on POSSESSIVE|the|this NOUN "
+            "ADVERB* [are|were] -> {original:singular_verb}",
+            "STOP|~think subject=GERUND&ACTIVITY_VERB at|in|with|from|for DETERMINER? "
+            "NOUN|PLURAL ADVERB? [are|make|help|give] COMMON_ADJECTIVE|DEGREE|ADVERB|me|us|not "
+            "-> {original:third_person}",
+            "than|as subject=it [look|seem|sound] STOP -> {original:third_person}",
+            "the|POSSESSIVE&CLAUSE_START subject=RELATIVE_NOUN|man|woman|person who "
+            "lives|works|sits COMPLEMENT* NOMINAL|here [CLEAR_VERB&!PAST|be] COMPLEMENT "
+            "-> {original:third_person}",
+            "subject=everyone|everybody&CLAUSE_START [have] problems|strengths|dreams -> has",
+            "subject=each&CLAUSE_START of us|them [have|are] -> {original:singular_verb}",
+            "subject=everyone|everybody|nobody&CLAUSE_START in POSSESSIVE NOUN [have] -> has",
         ],
         "“{subject}” is one person or thing, so the verb is “{corrected}”, not “{original}”.",
         "주어(“{subject}”)가 3인칭 단수라서 동사는 “{original}” 대신 “{corrected}” 형태로 써요.",
-        # The error can be in the noun: "Our friend are all here".
-        ambiguous_contexts=("NOUN [are|were] all|both",),
+        ambiguous_contexts=(
+            # The error can be in the noun: "Our friend are all here".
+            "NOUN [are|were] all|both",
+            # The verb can need the past tense: "We waited but he never come".
+            "SINGULAR_SUBJECT ADVERB* [BASE&AFTER_PAST&!STATIVE_VERB]",
+            # The error can be in the noun: "The student in my class are kind".
+            "COUNT_NOUN POSTMODIFIER* POSTMODIFIER&!PLURAL ADVERB* [are|were|have|don't|aren't]",
+            # The verb can agree with its complement: "The best part of my job are the people".
+            "POSTMODIFIER [are|were] the|POSSESSIVE",
+        ),
     ),
     Rule(
         "plural_subject",
         [
-            "subject=PLURAL_SUBJECT here? ADVERB* [is|am|was|isn't|wasn't|doesn't|hasn't] "
-            "!it|he|she|there|i -> {original:plural_verb}",
-            "subject=PLURAL_SUBJECT ADVERB* [THIRD_PERSON&COMMON_VERB&!PERSON_NOUNS] "
-            "-> {original:base}",
+            "subject=PLURAL_SUBJECT here|POSTMODIFIER* ADVERB* "
+            "[is|am|was|isn't|wasn't|doesn't|hasn't] !it|he|she|there|i -> {original:plural_verb}",
+            "subject=PLURAL_SUBJECT POSTMODIFIER* ADVERB* "
+            "[THIRD_PERSON&COMMON_VERB&!PERSON_NOUNS] -> {original:base}",
             "subject=these|those|both&CLAUSE_START [is|was|isn't] !fine|okay|ok|good "
             "-> {original:plural_verb}",
             "STOP POSSESSIVE PERSON_NOUN and subject=i [am|is|was] -> {original:plural_verb}",
@@ -119,8 +136,6 @@ RULES = [
             "[is|was|doesn't|has] -> {original:plural_verb}",
             "BREAK both|some|many|all|most of POSSESSIVE|the subject=PERSON_NOUNS "
             "[THIRD_PERSON&COMMON_VERB] -> {original:base}",
-            "STOP POSSESSIVE|the? subject=COUNT_NOUNS in|at|from POSSESSIVE|the|this? "
-            "NOUN|PLACE_NAME [is|was] -> {original:plural_verb}",
             "~like|~love|~prefer|~enjoy|are|many ADJECTIVE? subject=COUNT_NOUNS that|which "
             "ADVERB* [THIRD_PERSON&COMMON_VERB] OBJECT_PRONOUN|DETERMINER|COMMON_ADJECTIVE "
             "-> {original:base}",
@@ -142,15 +157,32 @@ RULES = [
             "when|because|if|that|and other|many|some|these|those "
             "subject=COUNT_NOUNS|VARIABLE_NOUNS [THIRD_PERSON&COMMON_VERB&!PLURAL] -> "
             "{original:base}",
+            "subject=PLURAL_SUBJECT&people there [is|was] ADVERB|DEGREE|so* COMMON_ADJECTIVE "
+            "-> {original:plural_verb}",
+            "the|POSSESSIVE&CLAUSE_START subject=COUNT_NOUNS that|which|who? i|we PAST&!BASE "
+            "online|yesterday|there? [is|was] ADVERB|DEGREE|so|not* COMMON_ADJECTIVE "
+            "-> {original:plural_verb}",
+            "STOP|but|because a lot of subject=PERSON_NOUNS ADVERB* "
+            "[THIRD_PERSON&COMMON_VERB&!PLURAL] -> {original:base}",
+            "STOP|but|because a lot of subject=PERSON_NOUNS ADVERB* [is|was|has|doesn't] "
+            "-> {original:plural_verb}",
         ],
         "This subject (“{subject}”) takes the plural verb “{corrected}”, not “{original}”.",
         "이 주어(“{subject}”) 뒤에는 “{original}” 대신 복수형 동사 “{corrected}” 형태를 써요.",
-        # The error can be in the noun: "My favorite sports is soccer".
         ambiguous_contexts=(
+            # The error can be in the noun: "My favorite sports is soccer".
             "PLURAL [is|was] "
             "NAME|UNKNOWN|PLACE_NAME|SPORT|LANGUAGE&!ADJECTIVE|PARTICIPLE|GERUND+ STOP",
             "hobbies [is|was] GERUND COMPLEMENT* STOP",
             "PERSON_NOUNS [is|was] a|an ADJECTIVE* PERSON_NOUN",
+            # The subject can be a title: "Friends is funny".
+            "BREAK|CONJUNCTION|~think PLURAL_TITLE [is|was]",
+            # A number of people can be one amount: "Three guests is enough".
+            "NUMBER ADJECTIVE|NOUN* PLURAL POSTMODIFIER* ADVERB* [is|was|isn't|wasn't] "
+            "!GERUND|PARTICIPLE|PREPOSITION|here|late|sick|absent",
+            "NUMBER ADJECTIVE|NOUN* PLURAL POSTMODIFIER* ADVERB* [sounds|seems|means|makes|feels]",
+            # The subject can name one idea: "Long walks is how I relax".
+            "[is|was] what|how|why|where",
         ),
     ),
     Rule(
@@ -206,6 +238,10 @@ RULES = [
             "STOP -> is",
             "there [are|were] too|so? much noun=NOUN -> {original:singular_verb}",
             "BREAK [are] there a|an COMMON_ADJECTIVE* noun=COUNT_NOUN&PHRASE_END -> is",
+            "there ADVERB? [is|was] so|too? many|several ADJECTIVE? noun=PLURAL "
+            "that|who|to|GERUND -> {original:plural_verb}",
+            "there [are|were] a lot of noun=STRICT_MASS&PHRASE_END BOUNDARY&!LIST_SEPARATOR "
+            "-> {original:singular_verb}",
         ],
         "With “there”, the verb agrees with the noun that follows (“{noun}”), so use "
         "“{corrected}”.",

@@ -4,7 +4,7 @@ from malmun.ai.rules.english.rule import Rule
 
 MODIFIERS = "very|really? COMMON_ADJECTIVE&!little|sure|wrong|sorry|glad|afraid|different|free+"
 SINGULAR = "COUNT_NOUN&PHRASE_END"
-PHRASE_END = "BOUNDARY&!and|or|COMMA|of"
+PHRASE_END = "BOUNDARY&!LIST_SEPARATOR|of"
 OWNER = (
     "!DETERMINER|ADJECTIVE|BE|WH_WORD ACQUIRING_VERB&!GERUND|~take|~make|~become|~get|~book|~order"
 )
@@ -40,6 +40,7 @@ RULES = [
     Rule(
         "missing_indefinite",
         [
+            "BE|SUBJECT_BE [only child] -> an only child",
             f"{OWNER} [{MODIFIERS} {SINGULAR}] {PHRASE_END} -> {ADD_ARTICLE}",
             f"{OWNER} [{SINGULAR}&!company|place|pet|drink|dream|watch|plan|answer|park|train|egg|"
             f"salary|video|skill|uniform] {PHRASE_END} -> {ADD_ARTICLE}",
@@ -51,7 +52,7 @@ RULES = [
             f"partner|mother|father|coach|secretary|man|baby] {PHRASE_END} -> {ADD_ARTICLE}",
             "~take "
             "[taxi|shower|picture|photo|break|walk|nap|trip|test|bus|look|rest|seat&PHRASE_END] "
-            f"BOUNDARY&!and|or|COMMA -> {ADD_ARTICLE}",
+            f"BOUNDARY&!LIST_SEPARATOR -> {ADD_ARTICLE}",
             "HAVE|~catch [cold] STOP|PAST_TIME|today -> a cold",
             f"HAVE [good|great|nice|wonderful|hard time|day|weekend] BOUNDARY -> {ADD_ARTICLE}",
             f"would|i'd|we'd like [{SINGULAR}&!company|egg|tomato|banana|apple] {PHRASE_END} "
@@ -132,9 +133,30 @@ RULES = [
             f"~see|~watch&!GERUND [{MODIFIERS} film|show&PHRASE_END] PAST_TIME -> {ADD_ARTICLE}",
             "SUBJECT ADVERB|NEGATIVE_DO? HAVE [PERSON_NOUN&PHRASE_END] and COUNT_NOUNS -> "
             f"{ADD_ARTICLE}",
+            f"~stay|~live|~work|~move in|at|to [{MODIFIERS} "
+            "hotel|hostel|room|apartment|house|office|restaurant|cafe|shop|town|"
+            f"city&PHRASE_END] {PHRASE_END} -> {ADD_ARTICLE}",
+            "it|that|this is|was [disaster|nightmare|miracle|coincidence] "
+            f"STOP|LIST_SEPARATOR|CONJUNCTION&!and -> {ADD_ARTICLE}",
+            f"HAVE|~get|~do [master's|bachelor's degree] -> {ADD_ARTICLE}",
+            f"BE|SUBJECT_BE ADVERB|not? [good|great|perfect fit|match] BOUNDARY -> {ADD_ARTICLE}",
+            f"BE|SUBJECT_BE|~become like? [member] of -> {ADD_ARTICLE}",
+            "~work|myself as [NOUN&!VERB? PERSON_NOUN&PHRASE_END&!director|head|secretary] "
+            f"STOP|in|at|for -> {ADD_ARTICLE}",
+            f"after [long|hard|busy|stressful|tiring day|week] STOP|COMMA|at|of|i -> {ADD_ARTICLE}",
+            f"HAVE|~keep [good|better|healthy work-life balance] -> {ADD_ARTICLE}",
+            "~get|~do|~win|~receive&!GERUND [promotion|internship|scholarship|prize|award|"
+            f"raise&PHRASE_END] BOUNDARY&!LIST_SEPARATOR|of|after -> {ADD_ARTICLE}",
+            f"SUBJECT HAVE [big|small|large family] BOUNDARY&!LIST_SEPARATOR -> {ADD_ARTICLE}",
         ],
         "One countable thing needs “a” or “an” before it: “{corrected}”.",
         "셀 수 있는 명사 하나를 말할 때는 앞에 “a”나 “an”이 필요해요. “{corrected}”처럼요.",
+        ambiguous_contexts=(
+            # The noun can need a plural: "My hobby is taking picture".
+            "is|to|~like|~love|~enjoy|ADVERB ~take [picture|photo]",
+            # The noun can be a name: "He wants Mum to rest".
+            "VERB [mom|mum|dad|grandma|grandpa]",
+        ),
     ),
     Rule(
         "fixed_phrase",
@@ -147,7 +169,7 @@ RULES = [
             "~wait [minute|moment] STOP|please|COMMA -> a {original}",
             "BE|SUBJECT_BE [little bit] -> a little bit",
             "are|is [variety] of -> a variety",
-            "VERB&!GERUND [couple] of -> a couple",
+            "VERB&!GERUND|ADJECTIVE [couple] of -> a couple",
             "it|them|me|you|VERB&!GERUND|NOUN [lot] STOP|more|because -> a lot",
             "CONJUNCTION|with|STOP [lot] of -> a lot",
             "NUMBER|few|several times [day|week|month|year] BOUNDARY -> a {original}",
@@ -159,8 +181,17 @@ RULES = [
             "it|them|there [few] times -> a few",
             "BE|SUBJECT_BE|~feel [little] COMMON_ADJECTIVE|FEELING_ADJECTIVE&!different "
             "STOP|but|because|to|for|about -> a little",
+            "~do for [living] QUESTION_END -> a living",
+            "BE|SUBJECT_BE ADVERB|not* in [hurry] BOUNDARY -> a hurry",
+            "STOP as [result] COMMA|SUBJECT_PRONOUN|of -> a result",
+            "~go|BE|SUBJECT_BE on [diet|trip|date&PHRASE_END] BOUNDARY&!LIST_SEPARATOR "
+            "-> a {original}",
         ],
         "This expression always has “a”: “{corrected}”, not “{original}”.",
         "이 표현에는 항상 “a”가 들어가요. “{original}” 대신 “{corrected}”처럼 말해요.",
+        ambiguous_contexts=(
+            # "Lots of" is as plausible as "a lot of".
+            "[lot] of",
+        ),
     ),
 ]

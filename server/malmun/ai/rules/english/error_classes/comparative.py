@@ -60,8 +60,21 @@ RULES = [
             "NOUN|ORDINAL|other|original one? STOP -> than",
             "first=more|less [then] before|ever|usual|NUMBER -> than",
             "the [first=better] NOUN i|i've have? ever -> best",
+            "not so first=ADJECTIVE&!COMPARATIVE|different [than] -> as",
+            "more first=LONG_ADJECTIVE&!important|interesting|convenient [that] "
+            "GERUND|PLACE_NAME|LANGUAGE BOUNDARY -> than",
+            "BE|SUBJECT_BE the [first=more] LONG_ADJECTIVE NOUN in PLACE_NAME -> most",
         ],
         "In this comparison, use “{corrected}”, not “{original}”.",
         "이 비교 표현에서는 “{original}” 대신 “{corrected}” 형태를 써요.",
+    ),
+    Rule(
+        "result_clause",
+        [
+            "BE|SUBJECT_BE [very] adjective=delicious|spicy|tired|boring|expensive|big|small|"
+            "heavy|hot|cold|crowded|difficult|busy|noisy that i|we -> so",
+        ],
+        "Before a result with “that”, say “so {adjective}”, not “very {adjective}”.",
+        "“that”으로 결과를 이어 말할 때는 “very” 대신 “so {adjective}”처럼 말해요.",
     ),
 ]

@@ -13,11 +13,13 @@ RULES = [
             "where is|are [FACILITY_MODIFIER? FACILITY&PHRASE_END] -> the {original}",
             "where's [FACILITY_MODIFIER? FACILITY&PHRASE_END] -> the {original}",
             "at|in|from|near [FACILITY_MODIFIER? FACILITY&PHRASE_END&!theater|cinema|office] "
-            "BOUNDARY&!to|and|or|COMMA -> the {original}",
+            "BOUNDARY&!to|LIST_SEPARATOR -> the {original}",
             "in [DAY_PART] BOUNDARY&!and|or -> the {original}",
             "on|use|using [internet&PHRASE_END] -> the internet",
             "BE|SUBJECT_BE|at|in|have|has [same] !here|to -> the same",
-            "BE|SUBJECT_BE|of [SUPERLATIVE&!best|least] NOUN|in -> the {original}",
+            "BE|SUBJECT_BE|of [SUPERLATIVE&!best|least] NOUN&!GERUND -> the {original}",
+            "BE|SUBJECT_BE [SUPERLATIVE&!best|least] in DETERMINER "
+            "class|family|team|world|school|company -> the {original}",
             "BE|SUBJECT_BE [best] NOUN&!known|ADJECTIVE|VERB -> the best",
             "BE|SUBJECT_BE [best] COUNT_NOUN|way|part|film|time -> the best",
             "BE|SUBJECT_BE|of [most LONG_ADJECTIVE] COUNT_NOUN|COUNT_NOUNS -> the {original}",
@@ -34,7 +36,7 @@ RULES = [
             "at [moment] BOUNDARY -> the moment",
             "in [middle] of -> the middle",
             "for|BE|SUBJECT_BE [ORDINAL time] BOUNDARY -> the {original}",
-            "on [news] BOUNDARY&!and|or|COMMA -> the news",
+            "on [news] BOUNDARY&!LIST_SEPARATOR -> the news",
             "STOP [weather] is|was -> the weather",
             "how is|was [weather] -> the weather",
             "all|around|over [world] BOUNDARY -> the world",
@@ -61,13 +63,13 @@ RULES = [
             "!STOP in [near? future] STOP|COMMA|i|we|because -> the {original}",
             "~feel|~think|~do|~stay|~remain|almost|still|exactly|about [same] "
             "BOUNDARY|thing|way&!here|to -> the same",
-            "VERB|with|for|on&!GERUND|PARTICIPLE [same] NOUN|PLURAL&PHRASE_END&!day|sex "
+            "VERB|with|for|on&!GERUND|PARTICIPLE|exact [same] NOUN|PLURAL&PHRASE_END&!day|sex "
             "BOUNDARY -> the same",
             "~like|~love|~prefer|~watch|~see [first|second|third|last] "
             "one|movie|film|part|season|episode&PHRASE_END -> the {original}",
             "BE|SUBJECT_BE [worst] STOP -> the worst",
             "one of [SUPERLATIVE|most] ADJECTIVE|NOUN|PLURAL -> the {original}",
-            "~listen to [radio] BOUNDARY&!and|or|COMMA -> the radio",
+            "~listen to [radio] BOUNDARY&!LIST_SEPARATOR -> the radio",
             "from|through|with|via|~surf|~browse [internet&PHRASE_END] BOUNDARY -> the internet",
             "due|thanks to [pandemic&PHRASE_END] -> the pandemic",
             "~travel|~save|~change|~see|~explore [world] BOUNDARY -> the world",
@@ -83,6 +85,20 @@ RULES = [
             "one of [COUNT_NOUNS|VARIABLE_NOUNS&PHRASE_END] BOUNDARY|that -> the {original}",
             "~tell|~know|~remember|~forget|~like|~love|~understand me? "
             "[story|name|title|end|beginning|meaning|idea|rest] of -> the {original}",
+            "MOTION_VERB to [gym|library|park|pool|beach|office] NUMBER times -> the {original}",
+            "SUBJECT&i|he|she BE [youngest|oldest|eldest] STOP|one|child -> the {original}",
+            "i'm|he's|she's [youngest|oldest|eldest] STOP|one|child -> the {original}",
+            "at [age] of NUMBER -> the age",
+            "in|to|from [countryside] BOUNDARY -> the countryside",
+            "appointment with [dentist|doctor&PHRASE_END] BOUNDARY -> the {original}",
+            "~work|BE|SUBJECT_BE|COMMA in [marketing|sales|finance|accounting|hr|design|planning "
+            "department] BOUNDARY -> the {original}",
+            "~see|~visit [eiffel|great tower|wall] -> the {original}",
+            "~care|~think|~worry|good|bad about|for [environment&PHRASE_END] "
+            "BOUNDARY&!LIST_SEPARATOR -> the environment",
+            "~protect|~save|~help [environment&PHRASE_END] BOUNDARY&!LIST_SEPARATOR "
+            "-> the environment",
+            "STOP in [future] i|we want|would|hope|plan -> the future",
         ],
         "Your listener knows which one you mean, so “{original}” needs “the”.",
         "듣는 사람도 어느 것인지 아는 대상이라서 “{original}” 앞에 “the”가 필요해요.",
@@ -117,6 +133,24 @@ RULES = [
             "{noun}",
             "HAVE|~eat|~drink [a adjective=free|junk|fast noun=time|food&PHRASE_END] BOUNDARY "
             "-> {adjective} {noun}",
+            "~travel|~commute by [the noun=VEHICLE] STOP|CONJUNCTION|every -> {noun}",
+            "~work well|better|best? under [the noun=pressure] STOP|CONJUNCTION -> pressure",
+            "!and [the modifier=social|climate|global noun=media|change|warming&PHRASE_END] "
+            "STOP|has|have|is|CONJUNCTION -> {modifier} {noun}",
+            "i|we was|were in [the modifier=high|middle|elementary noun=school] STOP|COMMA|i|we "
+            "-> {modifier} school",
+            "degree|~major in [the modifier=computer|business|english? "
+            "noun=science|economics|engineering|marketing|psychology|literature|accounting|law|"
+            "biology|chemistry&PHRASE_END] BOUNDARY&!of -> {modifier} {noun}",
+            "documentary|documentaries|~talk|~argue about [the noun=nature|politics] STOP|and "
+            "-> {noun}",
+            "HAVE|in [a adjective=good|bad|poor noun=health&PHRASE_END] BOUNDARY "
+            "-> {adjective} health",
+            "STOP|COMMA|~think [the noun=health|happiness|education|love] is the most important "
+            "-> {noun}",
+            "STOP|~think [the noun=life] in PLACE_NAME|big|cities|a -> life",
+            "STOP|~think [the noun=PLACE_NAME] is|has -> {noun}",
+            "~go to [the noun=work] at NUMBER|CLOCK_TIME -> work",
         ],
         "“{noun}” takes no article here. Say just “{corrected}”.",
         "여기서는 “{noun}” 앞에 관사를 쓰지 않아요.",

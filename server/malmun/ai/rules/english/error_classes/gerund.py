@@ -40,9 +40,19 @@ RULES = [
             "first=~spend a|POSSESSIVE|the? lot|lots|most? of? POSSESSIVE|the|much|more? free? "
             "time|day|hours [CLEAR_VERB&!PAST|AUXILIARY] -> {original:gerund}",
             "is|it's|not|really first=worth [to verb=BASE] STOP -> {verb:gerund}",
+            "to|MODAL|SUBJECT_MODAL first=keep [to verb=practice|study|learn|try|go|work|"
+            "improve] -> {verb:gerund}",
+            "first=~quit [to verb=smoke|drink] -> {verb:gerund}",
+            "first=~spend too|so much|many time [to verb=BASE&ACTIVITY_VERB] -> {verb:gerund}",
+            "first=~succeed [to verb=BASE&COMMON_VERB] -> in {verb:gerund}",
+            "first=~insist [to verb=BASE&COMMON_VERB] -> on {verb:gerund}",
         ],
         "After “{first}”, use the -ing form: “{corrected}”.",
         "“{first}” 뒤에는 -ing형을 써요. “{corrected}”처럼요.",
+        ambiguous_contexts=(
+            # Without punctuation, thanks can follow: "we can stop thank you".
+            "[thank]",
+        ),
     ),
     Rule(
         "gerund_after_preposition",
@@ -62,7 +72,8 @@ RULES = [
             "~thank|thanks you? first=for [come|wait|listen] -> {original:gerund}",
             "first=before|after|without [go|eat|take|finish|say|ask] !STOP|ahead "
             "-> {original:gerund}",
-            "sorry|~apologize|~thank|thanks you? first=for [be] -> being",
+            "sorry|~apologize|~thank|thanks|responsible|famous|grateful you? first=for "
+            "[CLEAR_VERB&!PAST] -> {original:gerund}",
             "how|what|~think first=about|of [go|eat|buy|take] to|out|DETERMINER|home "
             "-> {original:gerund}",
             "~think first=about|of [change|move|quit|study] jobs|to|my|abroad -> {original:gerund}",
@@ -87,13 +98,21 @@ RULES = [
             "at|home|masks|alone|inside|in -> {original:gerund}",
             "SUBJECT|NEGATIVE_DO ADVERB? ~feel first=like [go|eat|do|watch|stay] -> "
             "{original:gerund}",
+            "first=before|after [graduate|swim|arrive|retire|wake|marry] BOUNDARY&!of|and|or "
+            "-> {original:gerund}",
+            "first=before|after|without [BASE&ACTIVITY_VERB|~see|~tell|~ask&!PAST|work|call] "
+            "him|them|anyone|anybody|anything -> {original:gerund}",
+            "good|bad first=at [CLEAR_VERB|make&!PAST] PLURAL|MASS -> {original:gerund}",
         ],
         "A verb after “{first}” takes the -ing form here: “{corrected}”.",
         "여기서 “{first}” 다음에 오는 동사는 -ing형으로 써요. “{corrected}”처럼요.",
-        # The error can be "for" in place of "to": "I learned how for plan a trip".
         ambiguous_contexts=(
+            # The error can be "for" in place of "to": "I learned how for plan a trip".
             "how for [BASE]",
             "~ask|~want|~need|~tell you for [BASE]",
+            # Without punctuation, the word can be a noun: "without sleep your mind slows".
+            "of|without [work|sleep|help|rest|love|change|experience|practice|exercise] "
+            "DETERMINER|it",
         ),
     ),
     Rule(
@@ -108,6 +127,13 @@ RULES = [
             "is "
             "ADVERB|DEGREE|so|not* COMMON_ADJECTIVE|my|a -> {original:gerund}",
             "STOP|think|because [shop|work|study] online|abroad|alone is -> {original:gerund}",
+            "STOP [swim|cook|read|sing|learn|listen|speak|write] is ADVERB|DEGREE|so|not* "
+            "COMMON_ADJECTIVE|fun|my -> {original:gerund}",
+            "STOP [live|stay] in|with|at a|my? COMMON_ADJECTIVE? PLACE_NAME|NOUN|PLURAL is "
+            "ADVERB|DEGREE|so|not* COMMON_ADJECTIVE|fun -> {original:gerund}",
+            "STOP [learn|make|meet|find|buy|have] a? COMMON_ADJECTIVE&!sure NOUN|PLURAL is "
+            "ADVERB|DEGREE|so|not* COMMON_ADJECTIVE|fun STOP|for|but|because -> {original:gerund}",
+            "STOP [travel|live|eat] alone is -> {original:gerund}",
         ],
         "A verb that is the subject takes the -ing form: “{corrected}”.",
         "동사를 주어로 쓸 때는 -ing형으로 바꿔요. “{corrected}”처럼요.",

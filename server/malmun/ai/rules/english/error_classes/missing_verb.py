@@ -66,6 +66,17 @@ RULES = [
             "SUBJECT [subject=MODAL] ADVERB|not? a|an|able !little|bit|lot|few -> {subject} be",
             "SUBJECT&SUBJECT_PRONOUN [subject=MODAL] more|less "
             "COMMON_ADJECTIVE&!VERB|ANY_ADVERB -> {subject} be",
+            "STOP POSSESSIVE|the|this [subject=COUNT_NOUN|VARIABLE_NOUN|MASS|"
+            "SINGULAR_ONLY|family&!VERB] DEGREE|so|still COMMON_ADJECTIVE&!VERB "
+            "BOUNDARY&!COMMA -> {subject} is",
+            "STOP POSSESSIVE|the [subject=COUNT_NOUN|school|university|hometown] located "
+            "in|on|near|at COMPLEMENT* STOP -> {subject} is",
+            "STOP POSSESSIVE|these [subject=COUNT_NOUNS] DEGREE|so COMMON_ADJECTIVE STOP "
+            "-> {subject} are",
+            "SUBJECT&i|we [subject=will] there|here|back|home soon|at|in|by|STOP -> will be",
+            "SUBJECT&it [subject=will] fun|okay|ok|fine BOUNDARY -> will be",
+            "STOP this|the|POSSESSIVE [subject=house|building|temple|bridge|palace] built in "
+            "YEAR STOP -> {subject} was",
         ],
         "This sentence needs a form of “be” after “{subject}”: “{corrected}”.",
         "“{subject}” 뒤에 be동사가 빠졌어요. “{corrected}”처럼 말해요.",
@@ -122,8 +133,26 @@ RULES = [
             "BREAK|and [auxiliary=are] you ever? seen|been|watched DETERMINER|to|it|NAME -> have",
             "BREAK|and [auxiliary=do] you a|an COMMON_ADJECTIVE? PERSON_NOUN STOP|of -> are",
             "BREAK|and [auxiliary=are] you like it QUESTION_MARK -> do",
+            "SUBJECT&i [auxiliary=have] ADVERB|DEGREE|so+ afraid|hungry|thirsty|sleepy BOUNDARY "
+            "-> am",
+            "BREAK|and [auxiliary=do] you married|tired|bored|interested STOP|in -> are",
+            "BREAK|and [auxiliary=are] you like sports|dogs|cats|animals|books QUESTION_END -> do",
         ],
         "The helping verb here is “{corrected}”, not “{original}”.",
         "여기서는 “{original}” 대신 “{corrected}” 형태를 써야 해요.",
+    ),
+    Rule(
+        "existential",
+        [
+            "STOP in|near POSSESSIVE NOUN COMMA? [have|has] a|an "
+            "COMMON_ADJECTIVE|LANGUAGE* COUNT_NOUN&!PERSON_NOUN|look|drink|seat|snack|meal "
+            "COMPLEMENT* STOP&!QUESTION_MARK -> there is",
+            "STOP in|near POSSESSIVE|this? NOUN|PLACE_NAME COMMA? [have|has] many "
+            "ADJECTIVE* PLURAL -> there are",
+            "STOP in|near POSSESSIVE|this? NOUN|PLACE_NAME COMMA? [have|has] a lot of ADJECTIVE* "
+            "PLURAL -> there are",
+        ],
+        "To say what exists in a place, use “{corrected}”, not “{original}”.",
+        "어떤 곳에 무엇이 있다고 말할 때는 “{original}” 대신 “{corrected}”처럼 말해요.",
     ),
 ]

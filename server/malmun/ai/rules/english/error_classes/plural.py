@@ -14,6 +14,8 @@ RULES = [
             "many|some|NUMBER|of|several|few|new|young|old [peoples] !of -> people",
             "STOP|because|other|with|for [peoples] BOUNDARY|AUXILIARY&!of -> people",
             "many|some|NUMBER|several|few [mans] -> men",
+            "VERB many|DEGREE? interesting|nice|kind|friendly|good [peoples] BOUNDARY&!of "
+            "-> people",
         ],
         "This noun has an irregular plural: “{corrected}”, not “{original}”.",
         "이 명사는 복수형이 불규칙해요. “{original}” 대신 “{corrected}” 형태를 써요.",
@@ -21,12 +23,19 @@ RULES = [
     Rule(
         "mass_noun",
         [
+            "NEGATIVE_DO have [many] noun=experience|money|energy BOUNDARY -> much",
+            "~spend|~waste|~take|~need|HAVE too|so [many modifier=free? noun=time&PHRASE_END] "
+            "-> much {modifier} time",
+            "NEGATIVE_DO have [many modifier=free? noun=time] BOUNDARY -> much {modifier} time",
+            "SUBJECT|to|MODAL ADVERB* ~spend|~waste|~need|HAVE "
+            "[many modifier=free? noun=time&PHRASE_END] -> a lot of {modifier} time",
+            "~do [a|an noun=research|homework|housework&PHRASE_END] -> {noun}",
             "NEGATIVE_DO BASE [many noun=MASS|IRREGULAR_MASS&PHRASE_END] -> much {noun:mass_noun}",
             "!not|too|so|how [many noun=MASS|IRREGULAR_MASS&PHRASE_END] -> a lot of "
             "{noun:mass_noun}",
             "[many noun=MASS|IRREGULAR_MASS&PHRASE_END] -> much {noun:mass_noun}",
-            "how|too|so [many] noun=time STOP|do|does -> much",
-            "NEGATIVE_DO have [many] free? noun=time BOUNDARY -> much",
+            "how [many noun=time] do|does|did SUBJECT_PRONOUN ~take|~need|~have|~spend "
+            "-> much time",
             "[a few noun=MASS|IRREGULAR_MASS&PHRASE_END&!water|milk] -> a little {noun:mass_noun}",
             "[number=NUMBER noun=luggage|baggage|furniture|advice|luggages|baggages|furnitures|"
             "advices&PHRASE_END] -> {number} pieces of {noun:mass_noun}",
@@ -37,7 +46,7 @@ RULES = [
             "[a|an adjective=COMMON_ADJECTIVE&!little+ noun=STRICT_MASS&PHRASE_END&!fun] "
             "BOUNDARY -> {adjective} {noun}",
             "[a noun=fun] STOP|with|at -> fun",
-            "[a|an noun=STRICT_MASS&PHRASE_END&!fun] BOUNDARY&!and|or|COMMA -> some {noun}",
+            "[a|an noun=STRICT_MASS&PHRASE_END&!fun] BOUNDARY&!LIST_SEPARATOR -> some {noun}",
         ],
         "“{noun:mass_noun}” is uncountable: it takes no “a”, “many” or -s. Say “{corrected}”.",
         "“{noun:mass_noun}” 같은 셀 수 없는 명사에는 “a”, “many”, -s를 쓰지 않아요. "
@@ -93,9 +102,30 @@ RULES = [
             "STOP|CONJUNCTION quantity=these|those [day] COMMA|SUBJECT|CONTRACTION -> days",
             "~like|~love|~prefer|~watch|~try quantity=other [COUNT_NOUN&PHRASE_END] too|STOP -> "
             "{original:plural}",
+            "quantity=both|many|several|two|three of POSSESSIVE [PERSON_NOUN&PHRASE_END] "
+            "-> {original:plural}",
+            "quantity=all the|POSSESSIVE [student|teacher|friend|classmate|coworker|colleague|"
+            "kid] in|at|from -> {original:plural}",
+            "quantity=many|several|few COMMON_ADJECTIVE? [COUNT_NOUN] and|or&!LIST_SEPARATOR "
+            "-> {original:plural}",
+            "~need|~buy|~give|~have|~bring|~eat|~make|and me|you? quantity=some "
+            "[vegetable|souvenir|gift|snack|cookie|tip|example|suggestion|mistake|"
+            "sandwich&PHRASE_END] BOUNDARY&!of -> {original:plural}",
+            "quantity=lot|lots|many|several|both of? [advantage|disadvantage|side&PHRASE_END] "
+            "STOP|to -> {original:plural}",
+            "quantity=many|all|different kinds|types of [noodle|vegetable|GENERIC&PHRASE_END] "
+            "BOUNDARY -> {original:plural}",
+            "quantity=any brothers|sisters or|and [brother|sister] BOUNDARY -> {original:plural}",
         ],
         "After “{quantity}”, the noun is plural: “{corrected}”.",
         "“{quantity}” 뒤에는 복수형 “{corrected}” 형태를 써요.",
+        ambiguous_contexts=(
+            # The error can be in "other": "We moved to other city" (another city).
+            "other [NOUN]",
+            # The number can stand alone before a verb: "The other two meet on Fridays".
+            "other|these|those|you|we NUMBER [COMMON_VERB&!COUNT_NOUN]",
+            "hundred|thousand|million [BASE&!COUNT_NOUN]",
+        ),
     ),
     Rule(
         "one_of",
@@ -156,6 +186,10 @@ RULES = [
         ],
         "“{noun}” is plural, so use “{corrected}”, not “{original}”.",
         "복수 명사(“{noun}”) 앞에는 “{original}” 대신 “{corrected}” 형태를 써요.",
+        ambiguous_contexts=(
+            # Without a comma, the noun can be a form of address: "Thank you so much guys".
+            "OBJECT_PRONOUN|thanks so|too [much] PERSON_NOUNS",
+        ),
     ),
     Rule(
         "round_number",
@@ -191,6 +225,9 @@ RULES = [
             "verb=~hang out with [friend] BOUNDARY -> friends",
             "~like|~love|~prefer|~enjoy verb=COUNT_NOUNS and|or [GENERIC&PHRASE_END] STOP -> "
             "{original:plural}",
+            "allergic to [peanut|nut|cat|dog&PHRASE_END] BOUNDARY -> {original:plural}",
+            "good|easy|difficult|book|class|course for [beginner&PHRASE_END] BOUNDARY -> beginners",
+            "~talk|~speak with|to [foreigner|stranger&PHRASE_END] BOUNDARY -> {original:plural}",
         ],
         "For things in general, use the plural: “{corrected}”, not “{original}”.",
         "어떤 종류 전체를 말할 때는 “{original}” 대신 복수형 “{corrected}” 형태를 써요.",
@@ -212,8 +249,23 @@ RULES = [
             "~eat|~buy [number=NUMBER noun=breads] -> {number} pieces of bread",
             "HAVE [many noun=works] to -> a lot of work",
             "HAVE a lot of [noun=works] to -> work",
+            "~give|HAVE me|us? too|so [many noun=works] BOUNDARY&!of|by|from -> much work",
+            "HAVE long|short|curly|straight black|brown|blond|blonde|dark|red? [noun=hairs] "
+            "-> hair",
+            "~wash|~cut|~dye POSSESSIVE [noun=hairs] -> hair",
+            "~learn|~memorize|~study|~know more|new|many? [noun=vocabularies] -> vocabulary",
+            "~train|~hire new|more [noun=staffs] -> staff",
         ],
         "In this sense, “{noun:singular}” is uncountable. Say “{corrected}”.",
         "이 뜻의 “{noun:singular}”에는 -s를 붙이지 않아요. “{corrected}”처럼 말해요.",
+    ),
+    Rule(
+        "adjective",
+        [
+            "[differents|importants|interestings|beautifuls|expensives|difficults] "
+            "-> {original:invariable}",
+        ],
+        "An English adjective has no plural. Say “{corrected}”.",
+        "영어 형용사에는 복수형이 없어요. “{corrected}” 형태로 써요.",
     ),
 ]

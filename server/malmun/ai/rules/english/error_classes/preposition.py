@@ -43,6 +43,7 @@ RULES = [
             "SUBJECT|NEGATIVE_DO|to ADVERB* [verb=~miss|~affect|~help|~watch preposition=to] "
             "POSSESSIVE|OBJECT_PRONOUN|everyone|people|tv -> {verb}",
             "[verb=~go preposition=to] out|outside|inside&PHRASE_END -> {verb}",
+            "!DETERMINER [verb=near preposition=of] DETERMINER|here|PLACE_NAME -> near",
         ],
         "“{verb}” needs no “{preposition}” here. Say just “{corrected}”.",
         "여기서는 “{verb}” 뒤에 전치사(“{preposition}”)를 쓰지 않아요.",
@@ -65,6 +66,8 @@ RULES = [
             "ever|never|have|has|SUBJECT_HAVE [verb=been] PLACE_NAME&PHRASE_END -> been to",
             "[verb=~arrive] the|my|our FACILITY|hospital|restaurant|house -> {verb} at",
             "[verb=~arrive|~live] PLACE_NAME&PHRASE_END -> {verb} in",
+            "[verb=~explain person=me|us determiner=DETERMINER noun=NOMINAL&!one?] "
+            "STOP|again|please|one|in -> {verb} {determiner} {noun} to {person}",
             "[verb=~explain] me|us DETERMINER|WH_WORD|about -> {verb} to",
             "SUBJECT|to|NEGATIVE_DO [verb=~say|~talk|~speak|~reply|~apologize|~belong] "
             "me|him|them|us -> {verb} to",
@@ -126,7 +129,7 @@ RULES = [
             "SUBJECT ADVERB* [verb=~graduate] the|my? university PAST_TIME|in|STOP -> {verb} from",
             "[verb=due] the|this|covid|work|my NOUN|BOUNDARY&!TIME_UNIT|WEEKDAY|PERIOD|DAY_PART "
             "-> due to",
-            "[verb=instead] GERUND&COMMON_VERB COMPLEMENT* COMMA|i -> instead of",
+            "!BE|SUBJECT_BE [verb=instead] GERUND&COMMON_VERB COMPLEMENT* COMMA|i -> instead of",
             "[verb=because] the COMMON_ADJECTIVE? "
             "rain|weather|virus|pandemic|traffic|ending|story|situation STOP -> because of",
             "~spend more|some|POSSESSIVE? [verb=time] my|our family|PERSON_NOUNS BOUNDARY -> "
@@ -138,6 +141,20 @@ RULES = [
             "what do you [verb=think] this|that|the COUNT_NOUN|film? QUESTION_MARK -> think about",
             "BE|SUBJECT_BE ADVERB|DEGREE|so|not* [verb=interested] it|them|this|that STOP -> "
             "interested in",
+            "[verb=because] the ADJECTIVE? snow|storm|noise|heat|price|cost|typhoon|delay STOP "
+            "-> because of",
+            "to|MODAL|SUBJECT [verb=~listen] both|other|everyone|others -> {verb} to",
+            "in [verb=front] the|POSSESSIVE FACILITY_MODIFIER? "
+            "FACILITY|house|building|school|cafe BOUNDARY -> front of",
+            "BE|SUBJECT_BE in [verb=charge] GERUND&!~start|~begin -> charge of",
+            "BE|SUBJECT_BE ADVERB? [verb=looking] a|an COMMON_ADJECTIVE|COMPARATIVE "
+            "job|room|hotel|apartment|house|place|car BOUNDARY -> looking for",
+            "[verb=~prepare] the|my toeic|toefl|ielts BOUNDARY|exam|test|these -> {verb} for",
+            "to|MODAL|SUBJECT_MODAL [verb=talk] you STOP|about|again|later|soon -> talk to",
+            "SUBJECT [verb=~apologize] her|you STOP|for -> {verb} to",
+            "~pay [verb=attention] this|it|me|the|POSSESSIVE STOP|teacher|details|health "
+            "-> attention to",
+            "SUBJECT|to [verb=~ask] help|advice|directions STOP -> {verb} for",
         ],
         "“{verb}” needs a preposition before what follows: “{corrected}”.",
         "“{verb}” 뒤에 전치사가 필요해요. “{corrected}”처럼 말해요.",
@@ -185,6 +202,12 @@ RULES = [
             "word=~prefer NOUN|PLURAL|GERUND [than] NOUN|PLURAL|GERUND -> to",
             "word=~agree [in|on|about] you|him|her|me STOP|COMMA -> with",
             "word=~live [on] a|an ADJECTIVE* city|town|village|house|apartment&PHRASE_END -> in",
+            "word=based [in|of] a|an? real|true event|events|story|stories|facts -> on",
+            "~spend a? lot|lots? of? much|some|more? word=money [in] "
+            "education|clothes|food|games|books|things BOUNDARY -> on",
+            "word=~live|~work|~grow up? [in] a ADJECTIVE? farm&PHRASE_END -> on",
+            "word=born [at|on] PLACE_NAME&PHRASE_END&!jeju|hawaii|taiwan -> in",
+            "SUBJECT word=came|moved [in] PLACE_NAME&PHRASE_END in|PAST_TIME|to|for|when -> to",
         ],
         "With “{word}”, use “{corrected}” here, not “{original}”.",
         "여기서 “{word}” 뒤에는 “{original}” 대신 “{corrected}” 전치사를 써요.",
@@ -225,6 +248,9 @@ RULES = [
             "word=tired|sick [to|with] GERUND&COMMON_VERB -> of",
             "word=fan [for|to] NAME|GENERIC|movies -> of",
             "word=addicted [in] NOMINAL|GERUND -> to",
+            "BE|SUBJECT_BE ADVERB|DEGREE|so* word=different [with] POSSESSIVE "
+            "country|culture|hometown|language BOUNDARY -> from",
+            "BE|SUBJECT_BE ADVERB|DEGREE|so* word=similar [with] NOMINAL STOP -> to",
         ],
         "“{word}” goes with “{corrected}”, not “{original}”.",
         "“{word}” 뒤에는 “{original}” 대신 “{corrected}” 전치사를 써요.",

@@ -14,6 +14,8 @@ RULES = [
             "unit=STOP -> {phrase}",
             "you|there|PLACE_NAME [preposition=on|in|at phrase=next|last] "
             "unit=PERIOD|WEEKDAY&PHRASE_END -> {phrase}",
+            "married|there|home|PLACE_NAME [preposition=in phrase=next|last] "
+            "unit=SEASON|MONTH&PHRASE_END -> {phrase}",
         ],
         "A time phrase with “{phrase}” needs no “{preposition}” before it.",
         "“{phrase}” 같은 시간 표현 앞에는 전치사(“{preposition}”)를 쓰지 않아요.",
@@ -39,6 +41,12 @@ RULES = [
             "NOUN|PLURAL|home|GERUND [in] the time=weekend BOUNDARY -> on",
             "NOUN|home|do [in|at] my|your time=birthday BOUNDARY -> on",
             "~open|~close [in|on] time=NUMBER STOP -> at",
+            "with OBJECT_PRONOUN [in|at] time=WEEKDAY BOUNDARY -> on",
+            "STOP [in] the time=weekend COMMA|SUBJECT -> on",
+            "WEEKDAY|is|starts [in|on] time=NUMBER a|p STOP? m -> at",
+            "STOP [in|at] the ORDINAL time=day COMMA? SUBJECT ADVERB? MOTION_VERB|~visit|~stay "
+            "-> on",
+            "~get|~wake up [on] time=NUMBER STOP|every|and|in -> at",
         ],
         "Use “at” for clock times and night, “on” for days, and “in” for months, years and parts "
         "of the day. With “{time}”, say “{corrected}”.",
@@ -50,7 +58,7 @@ RULES = [
         [
             "[since|during] about? amount=NUMBER|one|many|several unit=TIME_UNITS|TIME_UNIT "
             "BOUNDARY&!ago|of|before|after|in -> for",
-            "[since|during] amount=a|an unit=hour|year|month STOP -> for",
+            "[since|during] amount=a|an unit=hour|week|year|month STOP -> for",
             "[since|during] a amount=long unit=time STOP -> for",
         ],
         "For a length of time such as “{amount} {unit}”, use “for”, not “{original}”.",
@@ -99,6 +107,12 @@ RULES = [
             "BREAK|CONJUNCTION [in] noun=first COMMA|SUBJECT|it -> at",
             "BREAK [for] my noun=opinion COMMA|SUBJECT|CONTRACTION|it -> in",
             "BREAK|CONJUNCTION [on] the noun=beginning COMMA|SUBJECT|it|of -> at",
+            "STOP [according to noun=me] COMMA|SUBJECT_START|SUBJECT -> in my opinion",
+            "STOP|COMMA [in] the noun=end of the|this movie|film|story|book|day|month|year|week "
+            "-> at",
+            "ORDER_ITEM|rice|bread|eggs|cereal|toast|fruit [in] noun=MEAL STOP|COMMA|every -> for",
+            "it|there|MOTION_VERB|~live|~study|~learn [by] POSSESSIVE noun=own STOP|COMMA -> on",
+            "[in] my|our noun=balcony BOUNDARY -> on",
         ],
         "With “{noun}”, the set phrase uses “{corrected}”, not “{original}”.",
         "“{noun}” 표현에는 “{original}” 대신 “{corrected}” 형태를 써요.",

@@ -77,6 +77,9 @@ RULES = [
             "STOP word=what [means phrase=this|that|it noun=word?] QUESTION_END -> does {phrase} "
             "{noun} mean",
             "STOP word=how [to] say|get|go|spell|use COMPLEMENT* QUESTION_MARK -> do I",
+            "STOP word=how much [verb=cost|costs determiner=the|this|a "
+            "noun=COUNT_NOUN|VARIABLE_NOUN] QUESTION_END -> does {determiner} {noun} cost",
+            "STOP word=how long [subject=you|they] been -> have {subject}",
         ],
         "A question with “{word}” needs a helping verb before the subject: “{corrected}”.",
         "의문사(“{word}”)로 물을 때는 주어 앞에 조동사나 be동사가 필요해요. “{corrected}”처럼요.",
@@ -101,6 +104,9 @@ RULES = [
             "-> {subject} {verb:past}",
             f"{INDIRECT} word=WH_WORD time|much|long? [do subject=i|we|they|you] BASE "
             "-> {subject}",
+            "NEGATIVE_DO|you know|remember|tell me|us? word=what [verb=is|are determiner=the "
+            "modifier=NOUN&!ADJECTIVE? noun=NOUN|PLURAL&!matter|ADJECTIVE|SUPERLATIVE] STOP "
+            "-> the {modifier} {noun} {verb}",
         ],
         "Inside a longer sentence, the part after “{word}” keeps statement order: “{corrected}”.",
         "문장 안에 들어간 의문문은 “{word}” 뒤에서 주어, 동사 순서로 말해요. “{corrected}”처럼요.",

@@ -34,7 +34,8 @@ RULES = [
             "BREAK|but|and sometimes|maybe|actually|honestly|also|usually|well|unfortunately|"
             f"personally|definitely COMMA? [is] {PREDICATE} COMPLEMENT* "
             "BREAK|CONJUNCTION&!QUESTION_MARK -> it's",
-            f"if|although|cause [is] {PREDICATE} -> it's",
+            f"if|although [is] {PREDICATE} -> it's",
+            f"BREAK|it cause [is] {PREDICATE} -> it's",
             "when [is] DEGREE? cold|hot|sunny|possible|necessary|raining -> it's",
             f"STOP|COMMA but [is] {PREDICATE} COMPLEMENT* STOP&!QUESTION_MARK -> it's",
             f"SUBJECT&i|we ADVERB? ~like|~love it COMMA [is] {PREDICATE} COMPLEMENT* "
@@ -49,9 +50,19 @@ RULES = [
             "to|for|when|because|but|COMMA -> it's",
             "BREAK|CONJUNCTION|OPENER FIRST_PERSON_SUBJECT ADVERB|don't? think|guess|believe "
             "[is] ADVERB|DEGREE|so|not* ADJECTIVE to|because -> it's",
+            "because|and|but [is] raining|snowing -> it's",
+            "because [is] online|near|close|too|free|far -> it's",
+            "STOP [is] possible|okay|ok to|if COMPLEMENT|SUBJECT* QUESTION_MARK -> is it",
+            "STOP [is] about a|an COMMON_ADJECTIVE* PERSON_NOUN|family who|that -> it's",
         ],
-        "An English sentence needs a subject before “{original}”: “{corrected}”.",
-        "영어 문장에는 “{original}” 앞에 주어가 꼭 필요해요. “{corrected}”처럼요.",
+        "An English sentence needs a subject: “{corrected}”, not just “{original}”.",
+        "영어 문장에는 주어가 꼭 필요해요. “{original}” 대신 “{corrected}”처럼 말해요.",
+        ambiguous_contexts=(
+            # Without punctuation, the words can be a question: "but is a car necessary".
+            "[is] a|an NOUN&!ADJECTIVE COMMON_ADJECTIVE|COMPARATIVE",
+            # The verb can share the first clause's subject: "It is cheap, but is very small".
+            "is|it's|THIRD_PERSON COMPLEMENT* COMMA? but|so [is]",
+        ),
     ),
     Rule(
         "double_negative",
@@ -69,6 +80,7 @@ RULES = [
             "SUBJECT [very verb=like|love|want|enjoy|miss|likes|liked|enjoyed] -> really {verb}",
             "BE|SUBJECT_BE [degree=too|so much verb=COMMON_ADJECTIVE&!NOUN|different] STOP|to "
             "-> {degree} {verb}",
+            "[a so verb=COMMON_ADJECTIVE] NOUN&PHRASE_END -> such {verb:article} {verb}",
         ],
         "“{original}” doesn't work in English. To make “{verb}” stronger, say “{corrected}”.",
         "“{original}” 표현은 어색해요. 강조하려면 “{corrected}”처럼 말해요.",
@@ -78,15 +90,25 @@ RULES = [
         [
             "[most of] noun=PERSON_NOUNS|koreans|americans&PHRASE_END -> most",
             "[almost] noun=PERSON_NOUNS|koreans|americans -> most",
+            "[almost] LANGUAGE|young|old noun=PERSON_NOUNS -> most",
         ],
         "For the majority of a group, say “most {noun}”.",
         "대부분을 뜻할 때는 “most {noun}”처럼 말해요.",
+        ambiguous_contexts=(
+            # With a modifier, "most of the people in my office" is as plausible.
+            "[most of] PLURAL in|at|from|who|that|here|there",
+        ),
     ),
     Rule(
         "age",
         [
             "SUBJECT&i [have number=NUMBER+ years old] -> am {number} years old",
             "SUBJECT&he|she [has number=NUMBER+ years old] -> is {number} years old",
+            "SUBJECT&i [have number=NUMBER+ years] COMMA? and? i|i'm live|from "
+            "-> am {number} years old",
+            "SUBJECT&RELATIVE_NOUN [has number=NUMBER+ years old] -> is {number} years old",
+            "SUBJECT&RELATIVE_NOUN [has number=NUMBER+ years] COMMA? and? he|she|he's|she's "
+            "-> is {number} years old",
         ],
         "Age uses “be”, not “have”: “{corrected}”.",
         "나이는 “have”가 아니라 be동사로 말해요. “{corrected}”처럼요.",
@@ -112,6 +134,10 @@ RULES = [
             "STOP|COMMA|and what do you think [verb=about|of] QUESTION_MARK -> {verb} it",
             "think|hope|sure you|you'll will|would? [verb=like|love|enjoy] STOP -> {verb} it",
             "STOP|COMMA never heard [verb=of|about] STOP -> {verb} it",
+            "SUBJECT&i|we&CLAUSE_START ADVERB* [verb=enjoyed] a lot STOP -> enjoyed it",
+            "STOP|but|and|so it is|was ADVERB|not* [verb=worth] STOP -> worth it",
+            "STOP|but|and|so it's ADVERB|not* [verb=worth] STOP -> worth it",
+            "i think GERUND|it COMPLEMENT* is|was ADVERB|not* [verb=worth] STOP -> worth it",
         ],
         "“{verb}” needs an object: “{corrected}”.",
         "“{verb}” 뒤에는 목적어가 필요해요. “{corrected}”처럼요.",
@@ -126,59 +152,31 @@ RULES = [
             "SUBJECT [verb=like|love|likes|loves very|so much "
             "object=NOUN|PLURAL|PLACE_NAME|it&PHRASE_END&!GERUND] STOP -> {verb} {object} very "
             "much",
+            "SUBJECT&SUBJECT_PRONOUN [verb=visit|watch|eat|drink|buy|play|read|use "
+            "adverb=often|sometimes] PLURAL|MASS|SPORT|POSSESSIVE -> {adverb} {verb}",
+            "SUPERLATIVE NOUN that? i [adverb=ever verb=have] PARTICIPLE -> have ever",
+            "~pick|~wake|~cheer [particle=up object=me|him|them|us] BOUNDARY -> {object} up",
+            "~try [particle=on object=it|them] STOP -> {object} on",
+            "SUBJECT BE not? [enough adjective=COMMON_ADJECTIVE] to|for|STOP -> {adjective} enough",
+            "i'm|it's|he's|she's not? [enough adjective=COMMON_ADJECTIVE] to|for|STOP "
+            "-> {adjective} enough",
+            "~throw|~turn|~drop [particle=away|off object=it|them|me] STOP -> {object} {particle}",
+            "SUBJECT&SUBJECT_PRONOUN [verb=go|goes|come|comes adverb=always|usually] "
+            "there|here|home -> {adverb} {verb}",
         ],
-        "The adverb is in the wrong position. Say “{corrected}”, not “{original}”.",
-        "부사의 위치가 어색해요. “{original}” 대신 “{corrected}” 순서로 말해요.",
-    ),
-    Rule(
-        "repeated_subject",
-        [
-            "STOP POSSESSIVE|the subject=COUNT_NOUN|VARIABLE_NOUN|MASS|SINGULAR_ONLY [it's] "
-            "about|ADVERB|DEGREE|COMMON_ADJECTIVE COMPLEMENT* STOP -> is",
-            "STOP|because|think POSSESSIVE|the ADJECTIVE+ "
-            "subject=COUNT_NOUN|VARIABLE_NOUN|MASS|SINGULAR_ONLY&!thing|day|time|way|reason "
-            "[it's] -> is",
-        ],
-        "“{subject}” is already the subject, so say “is”, not “it’s”.",
-        "이미 주어(“{subject}”)가 있으니 “it’s” 대신 “is”만 써요.",
-    ),
-    Rule(
-        "pronoun_case",
-        [
-            "with|to|at|from|about [he|she|they|we] STOP|TIME_ADVERB -> {original:object}",
-            "~like|~love|~call|~help|~meet|~tell|~ask|~miss&!GERUND [he|she|they|we|i] "
-            "STOP|very|tomorrow|yesterday -> {original:object}",
-        ],
-        "After a verb or a preposition, use “{corrected}”, not “{original}”.",
-        "동사나 전치사 뒤에는 “{original}” 대신 목적격 “{corrected}” 형태를 써요.",
-    ),
-    Rule(
-        "possessive",
-        [
-            "is|are [me] noun=COUNT_NOUN&!PERSON_NOUN|VERB STOP -> my",
-            "is [me] noun=book|phone|seat|name BOUNDARY|NAME -> my",
-            "STOP [me] noun=name is -> my",
-            "~like|~love|of [he|him] noun=COUNT_NOUNS|MASS&PHRASE_END STOP -> his",
-            "~like|~love|of [they] noun=COUNT_NOUNS|MASS&PHRASE_END STOP -> their",
-        ],
-        "To show whose “{noun}” it is, use “{corrected}”.",
-        "누구의 것(“{noun}”)인지 말할 때는 “{original}” 대신 “{corrected}” 형태를 써요.",
-    ),
-    Rule(
-        "relative_pronoun",
-        [
-            "noun=everything|all|something|anything [what] i|we|you|they BASE|PAST -> that",
-            "!of|for|with noun=people|person|someone|man|woman|friends [which] "
-            "THIRD_PERSON|BASE|AUXILIARY -> who",
-        ],
-        "After “{noun}”, connect the clause with “{corrected}”, not “{original}”.",
-        "“{noun}” 뒤에 절을 이을 때는 “{original}” 대신 “{corrected}” 형태를 써요.",
+        "These words are in the wrong order. Say “{corrected}”, not “{original}”.",
+        "어순이 어색해요. “{original}” 대신 “{corrected}” 순서로 말해요.",
     ),
     Rule(
         "other_word",
         [
             "each [others] BOUNDARY -> other",
             "HAVE|~want|~need [other] question|one|chance STOP -> another",
+            "let me introduce [me] STOP -> myself",
+            "SUBJECT&i see [me] as|working|in -> myself",
+            "POSSESSIVE LANGUAGE|pronunciation is not? DEGREE|so? [well] "
+            "STOP|CONJUNCTION|COMMA|enough -> good",
+            "~fall [sleep] BOUNDARY -> asleep",
         ],
         "The form here is “{corrected}”, not “{original}”.",
         "여기서는 “{original}” 대신 “{corrected}” 형태를 써요.",
@@ -192,13 +190,31 @@ RULES = [
         "부정문에서 “역시”는 “{original}” 대신 “{corrected}”로 말해요.",
     ),
     Rule(
-        "subject_pronoun",
+        "negative_subject",
         [
-            "STOP [me] ADVERB? love|think|want|am|was|have|don't -> I",
-            "STOP [me] ADVERB like -> I",
-            "STOP [him] is|was|has|likes -> he",
+            "subject=nobody|nothing&CLAUSE_START [don't|doesn't verb=BASE] -> {verb:third_person}",
+            "subject=nobody|nothing&CLAUSE_START [didn't verb=BASE] -> {verb:past}",
         ],
-        "The subject of a sentence is “{corrected}”, not “{original}”.",
-        "주어 자리에는 “{original}” 대신 주격 “{corrected}” 형태를 써요.",
+        "“{subject}” is already negative, so the verb is “{corrected}”.",
+        "“{subject}”에 이미 부정의 뜻이 있어서 동사는 “{corrected}” 형태로 써요.",
+    ),
+    Rule(
+        "redundant_word",
+        [
+            "STOP|COMMA even? although|though SUBJECT|CONTRACTION|DETERMINER "
+            "COMPLEMENT|SUBJECT|AUXILIARY|VERB+ COMMA? [word=but "
+            "subject=SUBJECT_PRONOUN|CONTRACTION] -> {subject}",
+            "NEGATIVE_DO [verb=think word=so] that SUBJECT_PRONOUN|CONTRACTION -> think",
+            "SUBJECT&i [verb=feel|felt word=myself] ADVERB|DEGREE|much|so* "
+            "better|good|bad|tired|happy|sad|comfortable|lonely|sick BOUNDARY -> {verb}",
+            "the|POSSESSIVE&CLAUSE_START GENERIC|ORDER_ITEM|food|phone|shoes|clothes|car "
+            "that|which i|we [verb=bought|watched|read|ordered|ate|saw|made|lost word=it|them] "
+            "-> {verb}",
+            "SUBJECT came|moved|started|arrived|graduated COMPLEMENT&!PARTICIPLE|GERUND* "
+            "[word=since|before amount=NUMBER] TIME_UNITS ago -> {amount}",
+            "[word=in all] over|around the world -> all",
+        ],
+        "This sentence is complete without “{word}”, so leave it out.",
+        "이 문장에서는 “{word}” 없이 말해요.",
     ),
 ]

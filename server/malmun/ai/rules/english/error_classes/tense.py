@@ -17,7 +17,22 @@ UNTIL_START_TIME = (
     "COMPLEMENT&!first|best|worst|SUPERLATIVE|COMPARATIVE* since "
     "YEAR|last|MONTH|WEEKDAY|yesterday|childhood|high|middle|elementary|college"
 )
-WHEN_YOUNG = "when i|we|he|she was|were a|in? young|little|child|kid|student|younger|school|college"
+SINCE_YOUNG = (
+    "COMPLEMENT* since i|we was|were a|in? NUMBER|young|little|child|children|kid|kids|school"
+)
+FOR_YEARS = "COMPLEMENT* for about|almost|over? NUMBER|many years BOUNDARY&!from|starting"
+WHEN_YOUNG = (
+    "when i|we|he|she was|were a|in? the? "
+    "young|little|child|kid|student|younger|school|college|high|middle|elementary|university"
+)
+WHEN_PAST = (
+    "STOP when SUBJECT first? PAST|was|were&!BASE|HAVE|got|said COMPLEMENT&!SUBJECT_PRONOUN* "
+    "COMMA? SUBJECT&SUBJECT_PRONOUN&!you"
+)
+PAST_EVENT = (
+    "SUBJECT ADVERB* first=went|came|woke|ate|met|bought|took|visited|arrived|stayed|walked|"
+    "watched|cooked|finished|drank|sat|drove|ordered home? COMPLEMENT&!BASE* and then?"
+)
 
 RULES = [
     Rule(
@@ -29,6 +44,9 @@ RULES = [
             f"[subject=SUBJECT_HAVE verb=PARTICIPLE&!been|got] {UNTIL_PAST_TIME} "
             "-> {subject:subject} {verb:past}",
             f"{FRONTED_SUBJECT} [have|has verb=PARTICIPLE&!been] -> {{verb:past}}",
+            f"SUBJECT [have|has verb=PARTICIPLE&!been|got] OBJECT_PRONOUN|there? {WHEN_YOUNG} "
+            "-> {verb:past}",
+            "SUBJECT&i|he|she [have|has been] in PLACE_NAME PAST_TIME -> was",
         ],
         "With a finished time such as yesterday or last year, use the simple past “{corrected}”, "
         "not “{original}”.",
@@ -76,11 +94,28 @@ RULES = [
             "SUBJECT&i|we ADVERB* [see|watch|read|start|begin&!PAST] "
             "COMPLEMENT&!GERUND|about|of|from* when i|we was|were -> {original:past}",
             "before the? pandemic|covid|lockdown COMMA? SUBJECT [use] to BASE -> used",
-            "SUBJECT&i|we [use] to CLEAR_VERB COMPLEMENT* before|but|when -> used",
+            "CLAUSE_START&i|we [use] to CLEAR_VERB COMPLEMENT* before|but|when -> used",
             "SUBJECT [don't|doesn't] sleep|go|eat|work|study well|much|out? PAST_TIME -> "
             "{original:past_auxiliary}",
             "SUBJECT&i|we already [watch|see|finish|try|buy] it|that|this|the -> {original:past}",
             f"BREAK [have] you BASE&COMMON_VERB&!PARTICIPLE {UNTIL_PAST_TIME} -> did",
+            "STOP this morning COMMA? SUBJECT&i|we [wake|forget|oversleep|lose] -> {original:past}",
+            "SUBJECT&i [grow] up in|with -> grew",
+            f"{WHEN_PAST} [{PRESENT_VERB}&COMMON_VERB&!COMMENT_VERB|AUXILIARY] "
+            "-> {original:past}",
+            f"{WHEN_PAST} [{PRESENT_AUXILIARY}] !think|remember|believe|sure|afraid|mind|know "
+            "-> {original:past_auxiliary}",
+            f"{WHEN_PAST} [don't] know anybody|anyone|anything|much -> didn't",
+            "SUBJECT was|were so ADJECTIVE that i|we [forget|fall|lose] -> {original:past}",
+            "SUBJECT was|were walking|driving|sleeping|studying|cooking|watching|eating|playing|"
+            "running|riding|sitting COMPLEMENT* when suddenly? a|an|the|my? "
+            "NOUN|PLURAL|SUBJECT_PRONOUN|someone suddenly? "
+            f"[{PRESENT_VERB}&COMMON_VERB&!AUXILIARY|PLURAL] PREPOSITION|OBJECT_PRONOUN|STOP&!of "
+            "-> {original:past}",
+            "CLAUSE_START&i|we [use] to live|work|play|go|be|have|like -> used",
+            "FRONTED_PAST_TIME&!year|month|YEAR|ago COMMA? SUBJECT&i|we ACTIVITY_VERB "
+            "COMPLEMENT&!BASE* and then? [CLEAR_VERB&!PAST|STATIVE_VERB|be] !ADVERB|every "
+            "-> {original:past}",
         ],
         "You are talking about the past, so “{original}” becomes “{corrected}”.",
         "지난 일을 말하고 있으니 “{original}” 대신 과거형 “{corrected}” 형태를 써요.",
@@ -88,16 +123,26 @@ RULES = [
     Rule(
         "past_sequence",
         [
-            "SUBJECT ADVERB* first=went|came|woke|ate|met|bought|took|visited|arrived|stayed|"
-            "walked|watched|cooked|finished COMPLEMENT&!BASE* and then? "
-            "[BASE&COMMON_VERB&!PAST|NOUN|ADJECTIVE|STATIVE_VERB] -> {original:past}",
-            "SUBJECT ADVERB* first=went|came|woke|ate|met|bought|took|visited|arrived|stayed|"
-            "walked|watched|cooked|finished COMPLEMENT&!BASE* and then? "
-            "[watch|take|go|buy|play|visit|drink|make|have|cook] "
+            f"{PAST_EVENT} [BASE&COMMON_VERB&!PAST|NOUN|ADJECTIVE|STATIVE_VERB] "
+            "-> {original:past}",
+            f"{PAST_EVENT} [watch|take|go|buy|play|visit|drink|make|cook|clean|skip] "
             "DETERMINER|to|home|tv|SPORT|MEAL -> {original:past}",
+            f"{PAST_EVENT} [talk|walk|sleep|chat|dance|wait] until|around|all|together "
+            "-> {original:past}",
+            f"{PAST_EVENT} [have] a|some? MEAL|fun|coffee|good|great -> had",
+            f"{PAST_EVENT} [brush|wash] POSSESSIVE -> {{original:past}}",
+            "SUBJECT first=was|were ADVERB|DEGREE|so* tired|sick|cold|hot|hungry|late|raining|"
+            "closed|full COMMA? so i|we [go|stay|take|decide|sleep|buy|leave|eat|order|come] "
+            "-> {original:past}",
+            "SUBJECT first=was|were late because i|we [miss|forget|oversleep|wake|lose] "
+            "-> {original:past}",
         ],
         "The story started in the past with “{first}”, so keep the past: “{corrected}”.",
         "앞에서 과거형(“{first}”)으로 말했으니 이어지는 동사도 “{corrected}” 형태로 맞춰요.",
+        ambiguous_contexts=(
+            # The second verb can be a habit: "I bought a bike and go to work on it every day".
+            "[BASE] COMPLEMENT* every|often|now|everyday|daily|usually|these|sometimes|twice|once",
+        ),
     ),
     Rule(
         "future_time",
@@ -127,6 +172,22 @@ RULES = [
             "now|already -> have {original:participle}",
             "SUBJECT&!SINGULAR_SUBJECT [live|work] here for NUMBER years|months -> have "
             "{original:participle}",
+            f"SUBJECT&i|we [live|work|study|know|play|learn|love|like] {SINCE_YOUNG} "
+            "-> have {original:participle}",
+            f"SUBJECT&i|we [am|are] GERUND|friends {SINCE_YOUNG} -> have been",
+            f"[i'm] GERUND {SINCE_YOUNG} -> I've been",
+            "SUBJECT&i|we [am|are] learning|playing|married|friends|vegetarian|together "
+            f"{FOR_YEARS} -> have been",
+            f"SUBJECT&i|we [am|are] studying|working|living LANGUAGE|here {FOR_YEARS} -> have been",
+            f"[i'm] learning|playing|married {FOR_YEARS} -> I've been",
+            f"[i'm] studying|working|living LANGUAGE|here {FOR_YEARS} -> I've been",
+            f"SUBJECT&i|we [study|learn] LANGUAGE {FOR_YEARS} SUBJECT|CONTRACTION still "
+            "-> have {original:participle}",
+            f"SUBJECT&i|we [live|work] in|at|for this {FOR_YEARS} -> have {{original:participle}}",
+            "SUBJECT&i|we [am|are] waiting COMPLEMENT* for NUMBER|an minutes|hours|hour "
+            "STOP|now|already -> have been",
+            "[i'm] waiting COMPLEMENT* for NUMBER|an minutes|hours|hour STOP|now|already "
+            "-> I've been",
         ],
         "For something that started in the past and continues now, use “{corrected}”, not "
         "“{original}”.",
@@ -147,5 +208,27 @@ RULES = [
         "“{subject} {corrected}”.",
         "조건이나 시간을 나타내는 절에서는 미래의 일도 현재형으로 말해요. “{subject} "
         "{corrected}”처럼요.",
+    ),
+    Rule(
+        "would_in_condition",
+        [
+            "STOP|but|so if subject=i|we|they|he|she [would have] "
+            "DETERMINER|more|enough|time|money|NUMBER -> had",
+            "STOP|but|so if subject=i|we|they|he|she [would have] PARTICIPLE -> had",
+            "STOP|but|so if subject=i [would be] -> were",
+        ],
+        "In an imagined condition, “would” belongs in the result. After “if {subject}”, say "
+        "“{corrected}”.",
+        "가정하는 if절에는 “would”를 쓰지 않아요. “if {subject} {corrected}”처럼 말해요.",
+    ),
+    Rule(
+        "wish",
+        [
+            "SUBJECT&i verb=wish subject=i [can] BASE -> could",
+            "SUBJECT&i verb=wish subject=i [have] more|a|an|enough -> had",
+            "STOP|but verb=if subject=i [am] you -> were",
+        ],
+        "For something imagined, use the past form: “{verb} {subject} {corrected}”.",
+        "현실과 다른 일을 가정할 때는 과거형을 써요. “{verb} {subject} {corrected}”처럼요.",
     ),
 ]

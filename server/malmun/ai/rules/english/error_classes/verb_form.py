@@ -29,9 +29,17 @@ RULES = [
             f"{MAIN_SUBJECT} [modal=MODAL negation=not? to] BASE -> {{modal}} {{negation}}",
             "BREAK|WH_WORD modal=MODAL [subject=SUBJECT_PRONOUN to] BASE -> {subject}",
             "had|SUBJECT_WOULD [modal=better to] BASE -> better",
+            f"INDEFINITE_PRONOUN&CLAUSE_START modal=MODAL ADVERB* [{FINITE_INFLECTED}] "
+            "-> {original:base}",
+            f"REPORTING_VERB that SUBJECT_PRONOUN modal=MODAL ADVERB|not* [{FINITE_INFLECTED}] "
+            "-> {original:base}",
         ],
         "After “{modal}”, use the plain verb, with no ending and no “to”.",
         "“{modal}” 뒤에는 “to”나 어미 없이 동사 원형을 써요.",
+        ambiguous_contexts=(
+            # Without punctuation, the verb can start a reply: "yes we can sounds good".
+            "SUBJECT MODAL [sounds|looks|seems] good|great|fine|nice|perfect STOP",
+        ),
     ),
     Rule(
         "after_do",
@@ -40,7 +48,7 @@ RULES = [
             f"auxiliary=DO not ADVERB* [{FINITE_INFLECTED}&!PLURAL] -> {{original:base}}",
             "auxiliary=DO not [THIRD_PERSON&COMMON_VERB] -> {original:base}",
             "auxiliary=DO|NEGATIVE_DO SUBJECT_PRONOUN&!SUBJECT|it ADVERB* "
-            f"[{FINITE_INFLECTED}&!PERSON_NOUNS] -> {{original:base}}",
+            f"[{FINITE_INFLECTED}&!PERSON_NOUNS|COMMON_ADJECTIVE] -> {{original:base}}",
             "BREAK|WH_WORD|much|long|time auxiliary=does|did|doesn't|didn't it|this|that "
             f"[{FINITE_INFLECTED}&THING_VERB|STATIVE_VERB|~work|~include|~happen|~rain] "
             "-> {original:base}",
@@ -52,6 +60,11 @@ RULES = [
         "“{auxiliary}” already shows the tense and person, so use the plain verb “{corrected}”.",
         "“{auxiliary}”에 이미 시제와 인칭이 담겨 있어서 뒤에는 동사 원형 “{corrected}” 형태를 "
         "써요.",
+        ambiguous_contexts=(
+            # The error can be in "do": "I don't went" (didn't go).
+            "don't|doesn't ADVERB* [PAST]",
+            "do|does SUBJECT_PRONOUN ADVERB* [PAST]",
+        ),
     ),
     Rule(
         "be_with_state_verb",
@@ -103,6 +116,14 @@ RULES = [
             "SUBJECT|this|that [is verb=THIRD_PERSON&COMMON_VERB&!PLURAL|NOUN|AUXILIARY] -> {verb}",
             "SUBJECT&i [am verb=feel|miss|enjoy] -> {verb}",
             "[i'm verb=feel|miss|enjoy] -> I {verb}",
+            "SUBJECT [am|are verb=come] from -> come",
+            "[i'm verb=come] from -> I come",
+            "where [be=are] you verb=come from -> do",
+            "MODAL [be verb=care|agree|depend|belong] about|with|on|to -> {verb}",
+            "SUBJECT&he|she|PERSON_NOUN [is verb=work|live] at|for|as|in -> {verb:third_person}",
+            "SUBJECT&i [am also verb=like|love] it|GERUND|to|SPORT|ORDER_ITEM -> also {verb}",
+            "can|will|should|must [be verb=speak|go|come|eat|drive|swim|buy|learn] "
+            "COMPLEMENT|STOP -> {verb}",
         ],
         "“{verb:base}” is already a verb, so it needs no “be”. Say “{corrected}”.",
         "“{verb:base}” 자체가 동사라서 be동사가 필요 없어요. “{corrected}”처럼 말해요.",
@@ -115,9 +136,17 @@ RULES = [
             "[subject=i'm verb=went|came|ate|saw|took|became] -> I {verb}",
             "SUBJECT&i|we [was|were|am verb=watched|liked|loved|enjoyed|played|visited|bought|"
             "tried|started|finished] it|a|an|the|this|that|my -> {verb}",
+            "that|which|it|this|something|accident [was|is verb=happened|occurred] -> {verb}",
+            "NAME|it|this [is|was verb=became] -> became",
+            "SUBJECT&SUBJECT_PRONOUN&!it [was|were verb=stayed|lived|traveled|travelled|slept|"
+            "grew|fell] at|in|to|up|down|there|with|as -> {verb}",
+            "SUBJECT&i|we|he|she [was|were verb=enjoy|want|need|know|agree|decide|forget] "
+            "-> {verb:past}",
+            "SUBJECT&i|he|she [was verb=quit] POSSESSIVE -> quit",
+            "SUBJECT&i|we|he|she [was|were|am verb=agreed] with -> agreed",
         ],
-        "“{verb}” is already the past tense and needs no “be” before it.",
-        "“{verb}” 자체가 과거형이라서 앞에 be동사를 붙이지 않아요.",
+        "The past tense is “{corrected}” on its own, with no “be” before it.",
+        "과거형은 be동사 없이 “{corrected}” 형태로만 써요.",
     ),
     Rule(
         "progressive",
@@ -139,6 +168,15 @@ RULES = [
         ],
         "For an action in progress, “{be}” is followed by the -ing form: “{corrected}”.",
         "진행 중인 동작은 “{be}” 뒤에 -ing형을 써요. “{corrected}”처럼요.",
+        ambiguous_contexts=(
+            # The error can be "be": "I was go to the market and bought fish" (went).
+            "was|were ADVERB* [go|come|buy|get|take|meet|visit|leave|call] COMPLEMENT* "
+            "STOP|and|but",
+            "[BASE] COMPLEMENT* weekends|saturdays|sundays|sometimes|often",
+            # The word can be a noun: "They are work friends", "I am cook" (a cook).
+            "[work|study|travel] PERSON_NOUN|PERSON_NOUNS",
+            "[cook] STOP|here|at|in",
+        ),
     ),
     Rule(
         "state_in_progressive",
@@ -190,13 +228,16 @@ RULES = [
             "stress|concern] by|in|on -> {original:participle}",
             "auxiliary=i'm|we're|am|~get ADVERB|fully|not* "
             "[PASSIVE_VERB&BASE&!PARTICIPLE|ADJECTIVE|NOUN] BOUNDARY -> {original:participle}",
+            "company|business|school|university auxiliary=was [found] in YEAR -> founded",
         ],
         "After “{auxiliary}”, you need the past participle here: “{corrected}”.",
         "여기서는 “{auxiliary}” 뒤에 과거분사 “{corrected}” 형태를 써요.",
-        # The error can be a missing "to": "I have leave tomorrow".
         ambiguous_contexts=(
+            # The error can be a missing "to": "I have leave tomorrow".
             "SUBJECT have|has [BASE] STOP",
             "SUBJECT have|has [BASE] COMPLEMENT* tomorrow|tonight|next|soon",
+            # Without punctuation, the word can be a noun: "i have change it is in my bag".
+            "have|has [NOUN] it BE",
         ),
     ),
 ]

@@ -13,6 +13,11 @@ OBJECT_START = (
 )
 FINITE_USE = "SUBJECT|NEGATIVE_DO|you|would|SUBJECT_WOULD&!RELATIVE_SUBJECT ADVERB*"
 TO_VERB = "~want|~need|~decide|~plan|~hope|~try|~promise|~forget|~learn|~choose|~tend&!GERUND"
+# After these, "for" takes an -ing form and gives no purpose.
+GERUND_HEAD = (
+    "thanks|you|me|him|her|them|us|sorry|~apologize|apology|responsible|famous|grateful|good|bad|"
+    "useful"
+)
 
 RULES = [
     Rule(
@@ -38,6 +43,9 @@ RULES = [
             "HAVE more|no|much|free? first=time to [GERUND&COMMON_VERB] -> {original:base}",
             "can't first=wait to [GERUND&COMMON_VERB] -> {original:base}",
             "SUBJECT first=~start|~begin|~continue to [GERUND&COMMON_VERB] -> {original:base}",
+            "BE|SUBJECT_BE ADVERB|not? first=going to [moving|buying|visiting|getting|taking|"
+            "staying|having|making|going|seeing|starting] PREPOSITION|DETERMINER|married|home "
+            "-> {original:base}",
         ],
         "After “{first} to”, use the plain verb “{corrected}”.",
         "“{first} to” 뒤에는 동사 원형 “{corrected}” 형태를 써요.",
@@ -86,7 +94,7 @@ RULES = [
             "would|SUBJECT_WOULD ADVERB? first=like|love|prefer [CLEAR_VERB|order|book|travel] "
             "!PLURAL -> to {original}",
             f"{FINITE_USE} first=~want|~need|~try "
-            "[travel|work|study|exercise|sleep|rest|change] around|abroad|hard|every -> to "
+            "[travel|work|study|exercise] around|abroad|hard|every -> to "
             "{original}",
             "SUBJECT|NEGATIVE_DO&!RELATIVE_SUBJECT ADVERB* first=have|has|had "
             "[go|stay|do|wear|take|keep|wait|pay|buy|be] "
@@ -110,9 +118,32 @@ RULES = [
             "{original}",
             "first=something|nothing|anything|place|things|time [for "
             "verb=do|live|watch|say|visit|cook|read] STOP -> to {verb}",
+            "BE|SUBJECT_BE first=coming [visit|see|meet] OBJECT_PRONOUN|POSSESSIVE "
+            "-> to {original}",
+            "would|i'd first=like [knowing|asking|introducing|applying|ordering] "
+            "-> to {original:base}",
+            "NEGATIVE_DO first=allow|want me|him|them|us [CLEAR_VERB&!PAST] -> to {original}",
+            "is|was|it's ADVERB|DEGREE|so|not* first=difficult|hard|easy|impossible "
+            "[live|concentrate|focus|choose|decide|say|explain|sleep|study|remember] BOUNDARY "
+            "-> to {original}",
+            "SUBJECT first=~want [that person=i verb=BASE] -> me to {verb}",
+            "am|is|was|i'm|we're ADVERB|not? first=willing|supposed|eager|allowed "
+            "[CLEAR_VERB&!PAST] -> to {original}",
+            "POSSESSIVE first=dream|goal is [CLEAR_VERB|travel|live|study|open&!PAST|AUXILIARY] "
+            "DETERMINER|to|around|in|abroad -> to {original}",
+            f"{FINITE_USE} first=~want|~need|~decide|~try [quit|lose|save|change|start|stop] "
+            "GERUND|POSSESSIVE|weight|money -> to {original}",
+            "SUBJECT first=asked|told me|him|them|us [help|call|check|meet] "
+            "him|her|them|POSSESSIVE -> to {original}",
         ],
         "After “{first}”, the next verb takes “to”: “{corrected}”.",
         "“{first}” 다음에 오는 동사는 to부정사로 써요. “{corrected}”처럼요.",
+        ambiguous_contexts=(
+            # Without punctuation, the verb can start a command: "it is safe go ahead".
+            "[go] ahead",
+            "many|much SUBJECT_PRONOUN ~want|~need [BASE]",
+            "you think is ADJECTIVE|COMPARATIVE [BASE]",
+        ),
     ),
     Rule(
         "infinitive_or_gerund",
@@ -136,6 +167,8 @@ RULES = [
             "first=~make|~let me|us|him|them [THIRD_PERSON|GERUND&~feel|~think|~laugh|~cry|"
             "~want|~know] -> {original:base}",
             "SUBJECT first=~hope you [to verb=BASE] -> {verb}",
+            "first=~let|~make me|him|us|them [to verb=BASE&!PARTICIPLE|ADJECTIVE] "
+            "DETERMINER|OBJECT_PRONOUN -> {verb}",
         ],
         "After “{first}”, use the plain verb without “to”: “{corrected}”.",
         "“{first}” 뒤에는 “to” 없이 동사 원형을 써요. “{corrected}”처럼요.",
@@ -143,12 +176,28 @@ RULES = [
     Rule(
         "purpose",
         [
-            "[for verb=buy|learn|eat|see|meet|improve|get|make|go|relax] !and|or|AUXILIARY -> to "
-            "{verb}",
+            f"!{GERUND_HEAD} [for verb=buy|learn|eat|see|meet|improve|get|make|go|relax] "
+            "!and|or|AUXILIARY -> to {verb}",
+            f"NOMINAL|it|here|there&!{GERUND_HEAD} "
+            "[for verb=save|earn|spend|find|take|visit|watch|pay|play] "
+            "money|DETERMINER|LANGUAGE|SPORT|OBJECT_PRONOUN|tv&!that|this|every|each|it|you "
+            "-> to {verb}",
             "MOTION_VERB COMPLEMENT* [for to] verb=BASE&COMMON_VERB -> to",
             "MOTION_VERB here|there|to PLACE_NAME? [for verb=study] LANGUAGE -> to study",
+            "NOMINAL|it|here|there [for verb=practice|study] LANGUAGE -> to {verb}",
+            f"NOMINAL|it|here|there&!{GERUND_HEAD} [for verb=CLEAR_VERB&!PAST|NOUN|ADJECTIVE|be] "
+            "PREPOSITION|DETERMINER|OBJECT_PRONOUN|STOP -> to {verb}",
         ],
         "To give a purpose, use “to” with the plain verb: “to {verb}”.",
         "목적을 말할 때는 “to”와 동사 원형을 써요. “to {verb}”처럼요.",
+    ),
+    Rule(
+        "suggest",
+        [
+            "first=~suggest [person=me|us|him|her|them to] verb=BASE&COMMON_VERB "
+            "-> that {person:nominative}",
+        ],
+        "“{first}” takes no person with “to”. Say “{first} {corrected} {verb}”.",
+        "“{first}” 뒤에는 “사람 + to”를 쓰지 않아요. “{first} {corrected} {verb}”처럼 말해요.",
     ),
 ]

@@ -75,6 +75,8 @@ RULES = [
     Rule(
         "collocation",
         [
+            "SINGULAR_SUBJECT always|often|usually|never|sometimes [verb=say] "
+            "noun=me|him|us|them that|to|the|about|WH_WORD -> tells",
             "[verb=~eat|~drink] DETERMINER? cold? noun=MEDICINE&PHRASE_END -> {verb:as_take}",
             "[verb=~do] a|an|many|some|the lot? of? COMMON_ADJECTIVE|same? "
             "noun=mistake|mistakes|decision|reservation|appointment|effort&PHRASE_END "
@@ -107,6 +109,12 @@ RULES = [
             "-> {verb:as_do}",
             "SUBJECT ADVERB? [verb=~pass] a? lot? of? more? noun=time with POSSESSIVE "
             "-> {verb:as_spend}",
+            "[verb=~make] noun=yoga|pilates|taekwondo&PHRASE_END BOUNDARY -> {verb:as_do}",
+            "SUBJECT [verb=~lose] the|my noun=bus|train|flight COMMA -> {verb:as_miss}",
+            "SUBJECT [verb=assist|assisted] a|the noun=conference|meeting|concert|wedding|"
+            "lecture|seminar&PHRASE_END BOUNDARY -> {verb:as_attend}",
+            "it|this|that MODAL? [verb=~let] me|us noun=happy|sad|angry|tired|nervous BOUNDARY "
+            "-> {verb:as_make}",
         ],
         "With “{noun}”, English uses “{corrected}”, not “{verb}”.",
         "“{noun}” 앞에는 “{verb}” 대신 “{corrected}” 동사를 써요.",
@@ -129,6 +137,11 @@ RULES = [
             "salary is|was DEGREE|so|really* [cheap] -> low",
             "BE|SUBJECT_BE ADVERB|DEGREE|so* [scary] of -> scared",
             "i'm|am not? [convenient] on|tomorrow|today|at -> available",
+            "BREAK [how] is|was|are|were DETERMINER NOUN|PLURAL like STOP|when|in|there -> what",
+            "RELATIVE_NOUN|he|she|i is|am a|an very? good|great|bad|excellent [cooker] -> cook",
+            "~look for a|another new|better? [work] BOUNDARY&!of|by -> job",
+            "salary|pay|score is|was DEGREE|so [less] BOUNDARY -> low",
+            "i [wish] you have|enjoy|feel|get -> hope",
         ],
         "Here “{original}” follows Korean wording. Natural English uses “{corrected}”.",
         "“{original}” 표현은 직역이라 어색해요. 여기서는 “{corrected}”처럼 말하는 게 자연스러워요.",
