@@ -36,8 +36,8 @@ agreement.plural_subject:
   correct_count: 52
   source: public_and_model_written
 agreement.singular_subject:
-  match_count: 138
-  correct_count: 138
+  match_count: 140
+  correct_count: 140
   source: public_and_model_written
 agreement.there_have:
   match_count: 3
@@ -48,8 +48,8 @@ article.fixed_phrase:
   correct_count: 15
   source: public_and_model_written
 article.missing_definite:
-  match_count: 51
-  correct_count: 51
+  match_count: 52
+  correct_count: 52
   source: public_and_model_written
 article.missing_indefinite:
   match_count: 110
@@ -75,6 +75,10 @@ comparative.long_adjective:
   match_count: 3
   correct_count: 3
   source: model_written
+comparative.result_clause:
+  match_count: 2
+  correct_count: 2
+  source: model_written
 comparative.short_adjective:
   match_count: 35
   correct_count: 32
@@ -92,28 +96,28 @@ irregular_verb.regular_ending:
   correct_count: 34
   source: model_written
 other.adverb_position:
-  match_count: 9
-  correct_count: 9
+  match_count: 10
+  correct_count: 10
   source: model_written
 other.age:
-  match_count: 4
-  correct_count: 4
+  match_count: 5
+  correct_count: 5
   source: model_written
 other.degree:
-  match_count: 7
-  correct_count: 7
+  match_count: 6
+  correct_count: 6
   source: public_and_model_written
 other.double_negative:
   match_count: 2
   correct_count: 2
   source: model_written
 other.missing_object:
-  match_count: 8
-  correct_count: 8
+  match_count: 10
+  correct_count: 10
   source: public_and_model_written
 other.missing_subject:
-  match_count: 27
-  correct_count: 25
+  match_count: 29
+  correct_count: 27
   source: public_and_model_written
 other.negative_addition:
   match_count: 3
@@ -124,8 +128,8 @@ other.negative_subject:
   correct_count: 2
   source: model_written
 other.other_word:
-  match_count: 6
-  correct_count: 6
+  match_count: 7
+  correct_count: 7
   source: model_written
 other.possessive:
   match_count: 11
@@ -140,12 +144,12 @@ other.quantifier:
   correct_count: 3
   source: model_written
 other.redundant_word:
-  match_count: 5
-  correct_count: 5
-  source: model_written
-other.relative_pronoun:
   match_count: 6
   correct_count: 6
+  source: model_written
+other.relative_pronoun:
+  match_count: 8
+  correct_count: 8
   source: model_written
 other.repeated_subject:
   match_count: 5
@@ -248,8 +252,8 @@ preposition.time:
   correct_count: 24
   source: model_written
 preposition.unnecessary:
-  match_count: 33
-  correct_count: 33
+  match_count: 32
+  correct_count: 32
   source: model_written
 question_order.indirect_question:
   match_count: 16
@@ -272,16 +276,16 @@ tense.past_sequence:
   correct_count: 8
   source: model_written
 tense.past_time:
-  match_count: 86
-  correct_count: 86
+  match_count: 87
+  correct_count: 87
   source: model_written
 tense.perfect_with_past_time:
   match_count: 9
   correct_count: 9
   source: model_written
 tense.since:
-  match_count: 16
-  correct_count: 16
+  match_count: 18
+  correct_count: 18
   source: model_written
 tense.will_in_time_clause:
   match_count: 2
@@ -296,8 +300,8 @@ tense.would_in_condition:
   correct_count: 3
   source: model_written
 verb_form.after_do:
-  match_count: 28
-  correct_count: 28
+  match_count: 26
+  correct_count: 26
   source: public_and_model_written
 verb_form.after_modal:
   match_count: 34
@@ -320,12 +324,12 @@ verb_form.be_with_intransitive:
   correct_count: 9
   source: model_written
 verb_form.be_with_state_verb:
-  match_count: 20
-  correct_count: 20
+  match_count: 21
+  correct_count: 21
   source: public_and_model_written
 verb_form.existential:
-  match_count: 2
-  correct_count: 2
+  match_count: 3
+  correct_count: 3
   source: model_written
 verb_form.gerund_after_preposition:
   match_count: 32
@@ -372,8 +376,8 @@ verb_form.progressive:
   correct_count: 12
   source: model_written
 verb_form.purpose:
-  match_count: 5
-  correct_count: 5
+  match_count: 6
+  correct_count: 6
   source: model_written
 verb_form.state_in_progressive:
   match_count: 2
