@@ -23,6 +23,45 @@ def test_particle_is_not_confirmed_when_another_reads_better(text):
     assert list_confirmed_corrections(text) == []
 
 
+@pytest.mark.parametrize(
+    "text",
+    [
+        "화분은 베란다을 뒀어요.",
+        "우리는 오후을 만나요.",
+        "그 드라마과 재미있어요.",
+        "햄버거으로 만들어서 팔아요.",
+        "이 식당은 커피은 맛있어요.",
+    ],
+)
+def test_particle_is_not_confirmed_when_its_clause_has_no_role_for_it(text):
+    assert list_confirmed_corrections(text) == []
+
+
+def test_present_form_is_not_confirmed_in_a_sentence_about_the_past():
+    assert list_confirmed_corrections("지난주에 친구를 만나습니다.") == []
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "한 단 후에 시험을 봐요.",
+        "잘 멋 들었어요.",
+        "일이 끝놔고 집에 갔어요.",
+        "한류 콘텐츠애 대한 관심이 커요.",
+    ],
+)
+def test_typing_error_is_not_confirmed_as_another_error(text):
+    assert list_confirmed_corrections(text) == []
+
+
+def test_honorific_is_not_given_the_negative_of_a_possession():
+    assert list_confirmed_corrections("부장님은 오늘 안 있으세요.") == []
+
+
+def test_pronoun_before_a_verb_of_giving_is_not_corrected_to_a_possessive():
+    assert "저의" not in list_confirmed_corrections("친구가 저에 선물을 줬어요.")
+
+
 def test_ambiguous_particle_is_still_reported():
     [finding] = find_errors("저는 아홉 시을 출근해요.", None)
 

@@ -1,6 +1,7 @@
 """Rules that find English speakers' errors in Korean."""
 
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
+from functools import reduce
 
 from malmun.ai.feedback import ErrorClass, Finding
 from malmun.ai.rules.korean.ambiguity import limit_confidence
@@ -12,13 +13,18 @@ from malmun.ai.rules.korean.collocations import find_collocation_errors
 from malmun.ai.rules.korean.conjugation import find_conjugation_errors
 from malmun.ai.rules.korean.copula import find_copula_errors
 from malmun.ai.rules.korean.counters import find_counter_errors
+from malmun.ai.rules.korean.ending_choice import find_ending_choice_errors
+from malmun.ai.rules.korean.ending_sequence import find_ending_sequence_errors
 from malmun.ai.rules.korean.fixed_endings import find_fixed_ending_errors
 from malmun.ai.rules.korean.grammar_spelling import find_grammar_spelling_errors
 from malmun.ai.rules.korean.honorifics import find_honorific_errors
 from malmun.ai.rules.korean.location_particle import find_location_particle_errors
+from malmun.ai.rules.korean.modifiers import find_modifier_errors
 from malmun.ai.rules.korean.negation import find_negation_errors
 from malmun.ai.rules.korean.particle_form import find_particle_form_errors
 from malmun.ai.rules.korean.particle_use import find_particle_use_errors
+from malmun.ai.rules.korean.pronouns import find_pronoun_errors
+from malmun.ai.rules.korean.reanalysis import reanalyse_particle
 from malmun.ai.rules.korean.speech_level import find_speech_level_errors
 from malmun.ai.rules.korean.tense import find_tense_errors
 from malmun.ai.rules.korean.verification import is_verified
@@ -42,7 +48,13 @@ CHECKED_ERROR_CLASSES: tuple[ErrorClass, ...] = (
 
 # Errors of writing, which apply to typed answers only: 이예요, 있읍니다, 숙재.
 SPELLING_RULE_IDS = frozenset(
-    {"copula_spelling", "formal_ending_spelling", "sound_spelling", "word_spelling"}
+    {
+        "copula_spelling",
+        "past_copula_spelling",
+        "formal_ending_spelling",
+        "sound_spelling",
+        "word_spelling",
+    }
 )
 
 
@@ -54,14 +66,25 @@ def find_errors(text: str, register: Register | None) -> list[Finding]:
     # Few answers need the indexes, so the warm-up call would otherwise leave them unbuilt.
     load_indexes()
     answer = analyse_answer(text, register)
-    findings = [item for item in iterate_findings(answer) if is_verified(answer, item)]
-    misspellings = find_word_spelling_errors(answer, findings)
-    findings += [item for item in misspellings if is_verified(answer, item)]
+    form_findings = list_verified(answer, find_particle_form_errors(answer))
+    answer = reduce(reanalyse_particle, form_findings, answer)
+    # In order of precedence where they overlap.
+    findings = [
+        *list_verified(answer, iterate_grammar_findings(answer)),
+        *form_findings,
+        *list_verified(answer, find_grammar_spelling_errors(answer)),
+        *list_verified(answer, find_speech_level_errors(answer)),
+    ]
+    findings += list_verified(answer, find_word_spelling_errors(answer, findings))
     findings = [limit_confidence(answer, item) for item in findings]
     return map_findings_to_source(answer.canonical, resolve_overlaps(findings))
 
 
-def iterate_findings(answer: Answer) -> Iterator[Finding]:
+def list_verified(answer: Answer, findings: Iterable[Finding]) -> list[Finding]:
+    return [item for item in findings if is_verified(answer, item)]
+
+
+def iterate_grammar_findings(answer: Answer) -> Iterator[Finding]:
     """Yield the grammar rules' findings, in order of precedence where they overlap."""
     clauses = list_clauses(answer)
     yield from find_counter_errors(answer)
@@ -71,10 +94,11 @@ def iterate_findings(answer: Answer) -> Iterator[Finding]:
     yield from find_location_particle_errors(clauses)
     yield from find_case_particle_errors(clauses)
     yield from find_particle_use_errors(answer)
+    yield from find_pronoun_errors(answer)
     yield from find_tense_errors(answer)
     yield from find_fixed_ending_errors(answer)
     yield from find_conjugation_errors(answer)
     yield from find_copula_errors(answer)
-    yield from find_particle_form_errors(answer)
-    yield from find_grammar_spelling_errors(answer)
-    yield from find_speech_level_errors(answer)
+    yield from find_ending_sequence_errors(answer)
+    yield from find_ending_choice_errors(answer)
+    yield from find_modifier_errors(answer)

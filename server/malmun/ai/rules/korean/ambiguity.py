@@ -1,48 +1,30 @@
 """Leaves a finding unconfirmed when the learner's words have a second plausible reading."""
 
+import re
 from dataclasses import replace
+from itertools import takewhile
 
 from malmun.ai.feedback import Finding
 from malmun.ai.rules.confidence import DOUBTFUL_CONFIDENCE
 from malmun.ai.rules.korean.answer import Answer
 from malmun.ai.rules.korean.inflection import CONSONANT_FORMS, attach_particle, select_particle
-from malmun.ai.rules.korean.vocabulary import load_word_forms
+from malmun.ai.rules.korean.particle_rivals import is_unsupported_particle
+from malmun.language.korean import get_final_consonant
 
-PARTICLE_RULE_IDS = ("particle_after_vowel", "particle_after_consonant", "subject_particle")
-# The other particles, in their form after a consonant, that a written one can be an error for.
-# 가 and 과 differ by one letter.
-RIVAL_PARTICLES = {"을": ("에", "이"), "를": ("에", "이"), "과": ("이",), "가": ("과",)}
-# The log probability by which a rival particle must exceed the correction.
-RIVAL_PARTICLE_MARGIN = 3.0
+PAST_TIME_PATTERN = re.compile("(어제|어젯밤|그저께|작년|지난|(학교|학생)때)(?!부터|보다)")
 
 
 def limit_confidence(answer: Answer, finding: Finding) -> Finding:
     checks = (
-        has_rival_particle,
+        is_unsupported_particle,
         is_pronoun_in_noun,
         is_noun_with_particle,
         is_correct_form_of_other_verb,
+        lacks_past_tense,
     )
     if any(check(answer, finding) for check in checks):
         return replace(finding, confidence=DOUBTFUL_CONFIDENCE)
     return finding
-
-
-def has_rival_particle(answer: Answer, finding: Finding) -> bool:
-    """True when another particle reads better than the correction: 번째가 for 번째과."""
-    if finding.rule_id not in PARTICLE_RULE_IDS:
-        return False
-    start_index, end_index = finding.span.start_index, finding.span.end_index
-    original = get_original(answer, finding)
-    noun, particle = original[:-1], original[-1]
-    if particle not in RIVAL_PARTICLES:
-        return False
-    rivals = [attach_particle(noun, form) for form in RIVAL_PARTICLES[particle]]
-    score_gain, *rival_gains = (
-        answer.analyse_replacement(start_index, end_index, text).score_gain
-        for text in (finding.corrected, *rivals)
-    )
-    return any(gain > score_gain + RIVAL_PARTICLE_MARGIN for gain in rival_gains)
 
 
 def is_pronoun_in_noun(answer: Answer, finding: Finding) -> bool:
@@ -69,9 +51,20 @@ def is_noun_with_particle(answer: Answer, finding: Finding) -> bool:
 
 
 def is_correct_form_of_other_verb(answer: Answer, finding: Finding) -> bool:
-    """True when a contraction replaces a form of an irregular verb: 나아요, from 낫다."""
+    """True when a contraction replaces a form of 낫다, which is never contracted: 나아요."""
     original = get_original(answer, finding)
-    return finding.rule_id == "vowel_contraction" and original in load_word_forms()
+    return finding.rule_id == "vowel_contraction" and original.startswith(("나아", "나았"))
+
+
+def lacks_past_tense(answer: Answer, finding: Finding) -> bool:
+    """True when a present form is corrected in a sentence about the past: 어제 만나습니다."""
+    if finding.error_class != "conjugation" or not finding.corrected.endswith(("요", "니다")):
+        return False
+    if any(get_final_consonant(syllable) == "ㅆ" for syllable in finding.corrected):
+        return False
+    preceding = list(answer.iterate_preceding(answer.get_word_index(finding.span.start_index)))
+    clause_words = reversed(list(takewhile(lambda word: not word.is_predicate, preceding)))
+    return PAST_TIME_PATTERN.search("".join(word.text for word in clause_words)) is not None
 
 
 def get_original(answer: Answer, finding: Finding) -> str:

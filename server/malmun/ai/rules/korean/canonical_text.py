@@ -18,7 +18,7 @@ FILLER_WITH_PAUSE_PATTERN = re.compile(rf"(?:(?:[,…]|\.{{2,3}}) ?)?{FILLER_PAT
 FINAL_PUNCTUATION = frozenset(".!?…~,")
 # A longer run of letters is taken to be several words typed without spaces.
 MAX_WORD_LENGTH = 9
-MIN_MEAN_WORD_LENGTH = 1.5
+MIN_MEAN_WORD_LENGTH = 1.8
 MAX_MEAN_WORD_LENGTH = 5.5
 
 
@@ -62,12 +62,15 @@ def build_canonical_text(source: str) -> CanonicalText:
     characters: list[tuple[str, Span]] = []
     index = 0
     while index < len(masked):
-        number = DIGITS_PATTERN.match(masked, index)
-        span = Span(index, number.end() if number else index + 1)
-        spelled = spell_matched_number(number) if number else masked[index].strip()
+        if number := DIGITS_PATTERN.match(masked, index):
+            span = Span(index, number.end())
+            characters += [(character, span) for character in spell_matched_number(number)]
+            index = number.end()
+            continue
         # The analyser rejects a lone surrogate.
-        characters.extend((character, span) for character in spelled if character.isprintable())
-        index = span.end_index
+        if masked[index].isprintable() and not masked[index].isspace():
+            characters.append((masked[index], Span(index, index + 1)))
+        index += 1
     while characters and characters[-1][0] in FINAL_PUNCTUATION:
         characters.pop()
     text = "".join(character for character, _ in characters) + "."

@@ -1,6 +1,7 @@
 """Relates a noun to the predicate that governs it."""
 
 from dataclasses import dataclass
+from functools import cached_property
 
 from malmun.ai.feedback import Finding
 from malmun.ai.rules.korean.answer import Answer
@@ -30,9 +31,19 @@ class Clause:
     answer: Answer
     noun: Word
     predicate: Word
-    preceding: list[Word]
     between: list[Word]
-    following: list[Word]
+    noun_index: int
+
+    @cached_property
+    def preceding(self) -> list[Word]:
+        """The words before the noun, nearest first."""
+        return list(self.answer.iterate_preceding(self.noun_index))
+
+    @cached_property
+    def following(self) -> list[Word]:
+        """The words after the predicate."""
+        predicate_index = self.noun_index + len(self.between) + 1
+        return [word for _, word in self.answer.iterate_following(predicate_index)]
 
     @property
     def is_adjacent(self) -> bool:
@@ -49,10 +60,19 @@ class Clause:
     def is_main(self) -> bool:
         """True when no later predicate can govern the noun."""
         predicate = self.predicate
+        if self.is_reason:
+            return True
         if predicate.is_modifier and not self.has_auxiliary:
             return False
         later = [word for word in self.following if word.is_predicate]
         return not later or self.has_auxiliary or predicate.has_ending(*CLAUSE_ENDINGS)
+
+    @property
+    def is_reason(self) -> bool:
+        """True for a clause that ends in -기 때문."""
+        return self.predicate.last_ending == "기" and any(
+            word.noun == "때문" for word in self.following[:1]
+        )
 
     @property
     def has_auxiliary(self) -> bool:
@@ -96,14 +116,11 @@ def find_clause(answer: Answer, noun_index: int) -> Clause | None:
     if not predicate.stem or not predicate.endings:
         return None
     between = answer.words[noun_index + 1 : predicate_index]
-    if any(word.is_punctuation for word in between) or any(
-        word.morphemes[0].is_fragment for word in between[:1]
-    ):
+    if any(word.is_punctuation or word.morphemes[0].is_unknown for word in between):
         return None
-    following = [word for _, word in answer.iterate_following(predicate_index)]
-    return Clause(
-        answer, noun, predicate, list(answer.iterate_preceding(noun_index)), between, following
-    )
+    if between and between[0].morphemes[0].is_fragment:
+        return None
+    return Clause(answer, noun, predicate, between, noun_index)
 
 
 def list_clauses(answer: Answer) -> list[Clause]:

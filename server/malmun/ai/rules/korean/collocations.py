@@ -41,11 +41,13 @@ def find_collocation_errors(clauses: list[Clause]) -> Iterator[Finding]:
         if expected is None:
             continue
         stem, _, tag = expected.partition("/")
-        if is_argument(clause, tag):
+        corrected = replace_stem(predicate, stem, tag)
+        # Two verbs can share a form: 들어요.
+        if corrected != predicate.text and is_argument(clause, tag):
             yield VERB_COLLOCATION.build_finding(
                 predicate.start_index,
                 predicate.end_index,
-                replace_stem(predicate, stem, tag),
+                corrected,
                 noun=clause.noun.noun,
                 lemma=predicate.lemma,
                 expected=stem + "다",

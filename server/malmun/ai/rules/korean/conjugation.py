@@ -48,13 +48,17 @@ def load_listed_wrong_forms() -> dict[str, list[WrongForm]]:
 
 def find_conjugation_errors(answer: Answer) -> Iterator[Finding]:
     analysed_stems = collect_analysed_stems(answer)
+    listed_forms = load_listed_wrong_forms()
+    # A generated form marks the end of its sentence with a full stop.
+    text = answer.text.replace("?", ".").replace("!", ".")
     next_index = 0
-    for index in range(len(answer.text)):
-        if index < next_index:
+    for index in range(len(text)):
+        stem = analysed_stems.get(index)
+        if index < next_index or not (stem or text[index : index + 2] in listed_forms):
             continue
         checked = [
             (form, comparison)
-            for form in list_matching_forms(answer, index, analysed_stems.get(index))
+            for form in list_matching_forms(text[index : index + MAX_FORM_LENGTH], stem)
             if (comparison := verify_form(answer, index, form))
         ]
         if checked:
@@ -75,8 +79,8 @@ def collect_analysed_stems(answer: Answer) -> dict[int, Stem]:
     return stems
 
 
-def list_matching_forms(answer: Answer, index: int, stem: Stem | None) -> list[WrongForm]:
-    text = answer.text[index : index + MAX_FORM_LENGTH].replace("?", ".").replace("!", ".")
+def list_matching_forms(text: str, stem: Stem | None) -> list[WrongForm]:
+    """Return the wrong forms that `text` starts with."""
     listed_forms = load_listed_wrong_forms().get(text[:2], [])
     forms = [form for form in listed_forms if text.startswith(form.text)]
     if stem:

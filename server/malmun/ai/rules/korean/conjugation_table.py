@@ -126,6 +126,8 @@ def generate_infinitive_errors(stem: Stem) -> Iterator[tuple[str, str, str]]:
         yield from attach_infinitive_suffixes(overapplied, infinitive, "regular_stem")
     for wrong in wrong_infinitives:
         yield from attach_infinitive_suffixes(wrong, infinitive, rule_id)
+    if rule_id == "vowel_harmony":
+        yield from ((wrong + "있", infinitive + "있", rule_id) for wrong in wrong_infinitives)
     bare_rule_id = "hada_conjugation" if stem.text.endswith("하") else "polite_ending"
     yield stem.text + "요", infinitive + "요", bare_rule_id
     if stem.text.endswith("하") or stem.vowel == EU_VOWEL:
@@ -187,6 +189,8 @@ def generate_formal_errors(stem: Stem) -> Iterator[tuple[str, str, str]]:
         yield wrong + "다", corrected + "다", rule_id
         if wrong != stem.text + "니":
             yield wrong + "까", corrected + "까", rule_id
+    if not corrected.endswith("습니"):
+        yield corrected[:-1] + "습니다", corrected + "다", rule_id
     is_sound_alike = corrected == stem.text + "습니" and stem.final in ("ㅆ", "ㅄ", "ㅅ")
     # 감니다 is how 갑니다 is pronounced.
     as_pronounced = add_final_consonant(corrected[:-1], "ㅁ") + "니다"
@@ -217,7 +221,9 @@ def generate_word_class_errors(stem: Stem) -> Iterator[tuple[str, str, str]]:
     """Yield an adjective with a verb's ending, or the reverse: 좋는데, 맛있은."""
     if stem.text.endswith(("있", "없")):
         yield stem.text + "은", stem.text + "는", "verb_ending"
-    elif stem.tag.startswith(("VA", "XSA")):
+    elif stem.tag.startswith(("VA", "XSA")) or stem.text == "싶":
+        for suffix in ("져", "졌"):
+            yield stem.text + suffix, stem.attach_ending("어") + suffix, "change_ending"
         yield stem.text + "는", stem.attach_ending("은", "ETM"), "adjective_ending"
         if stem.final in ("", "ㄹ"):
             plain = add_final_consonant(remove_final_consonant(stem.text), "ㄴ") + "다"

@@ -6,14 +6,17 @@ from collections.abc import Iterator
 from malmun.ai.feedback import Finding
 from malmun.ai.rules.korean.answer import Answer
 from malmun.ai.rules.korean.inflection import attach_particle, select_particle
-from malmun.ai.rules.korean.morphology import Morpheme
+from malmun.ai.rules.korean.morphology import Morpheme, contains_text
 from malmun.ai.rules.korean.particle_form import COPULA_AFTER_CONSONANT, COPULA_AFTER_VOWEL, is_name
 from malmun.ai.rules.korean.rule import Rule
 from malmun.ai.rules.korean.word_lists import get_words
 
 COPULA_SPELLING = Rule("copula_spelling", "copula")
+PAST_COPULA_SPELLING = Rule("past_copula_spelling", "copula")
+COPULA_OR_EXISTENCE = Rule("copula_or_existence", "copula")
 NEGATIVE_COPULA = Rule("negative_copula", "copula")
 
+AGE_FORMS = {"있어요": "살이에요", "있습니다": "살입니다"}
 POLITE_COPULA_PATTERN = re.compile(r"(?<=[가-힣])(?:이에요|이예요|에요|예요)")
 NEGATED_NOUN_PATTERN = re.compile(r"안([가-힣]{2,4}?)(?:이에요|예요)")
 
@@ -22,6 +25,12 @@ def find_copula_errors(answer: Answer) -> Iterator[Finding]:
     for match in POLITE_COPULA_PATTERN.finditer(answer.text):
         if finding := check_polite_copula(answer, match):
             yield finding
+    for match in re.finditer("(?<=[가-힣])이였", answer.text):
+        if finding := check_past_copula(answer, match.start()):
+            yield finding
+    for index, word in enumerate(answer.words):
+        if word.noun and (finding := check_existence(answer, index)):
+            yield finding
     for match in NEGATED_NOUN_PATTERN.finditer(answer.text):
         noun = match[1]
         is_word = answer.get_morpheme(match.start()).end_index == match.start() + 1
@@ -29,6 +38,36 @@ def find_copula_errors(answer: Answer) -> Iterator[Finding]:
         if is_word and follows_subject and noun in get_words("people", "things", "roles"):
             corrected = f"{attach_particle(noun, '이')} 아니에요"
             yield NEGATIVE_COPULA.build_finding(*match.span(), corrected, noun=noun)
+
+
+def check_existence(answer: Answer, index: int) -> Finding | None:
+    """Find 이다 and 있다 in place of each other: 집에 이에요, 스무 살 있어요."""
+    word, following = answer.words[index], answer.get_word(index + 1)
+    if word.text == word.noun + "에이에요" and word.is_listed("places", "positions"):
+        start_index = word.end_index - len("이에요")
+        return COPULA_OR_EXISTENCE.build_finding(start_index, word.end_index, "있어요")
+    if word.text != "살" or following.text not in AGE_FORMS:
+        return None
+    # 저는 아들 세 살 있어요 says that the speaker has a son.
+    others = [item for item in answer.iterate_preceding(index) if item.tag not in ("NR", "MM")]
+    if not contains_text(others[:1], "저는"):
+        return None
+    span = word.start_index, following.end_index
+    return COPULA_OR_EXISTENCE.build_finding(*span, AGE_FORMS[following.text])
+
+
+def check_past_copula(answer: Answer, index: int) -> Finding | None:
+    """Check the 이였 at `index`, which is correct only where 이 ends the noun: 어린이였어요."""
+    word = answer.words[answer.get_word_index(index - 1)]
+    noun = answer.text[word.start_index : index]
+    if not word.has_tag("VCP") or noun != word.noun or is_name(word.morphemes[0]):
+        return None
+    if word.morphemes[0].is_unknown or noun + "이" in get_words("particle_lookalikes"):
+        return None
+    corrected = attach_particle(noun, "이었")
+    return PAST_COPULA_SPELLING.build_finding(
+        word.start_index, index + len("이였"), corrected, original=noun + "이였"
+    )
 
 
 def check_polite_copula(answer: Answer, match: re.Match[str]) -> Finding | None:

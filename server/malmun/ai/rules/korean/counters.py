@@ -17,6 +17,8 @@ from malmun.language.korean_numbers import spell_native_number, spell_sino_numbe
 
 NATIVE_NUMBER = Rule("native_number", "counter")
 SINO_NUMBER = Rule("sino_number", "counter")
+MONTH_NAME = Rule("month_name", "counter")
+TEN_THOUSANDS = Rule("ten_thousands", "counter")
 SHORT_NUMBER = Rule("short_number", "counter")
 COUNTER_CHOICE = Rule("counter_choice", "counter")
 
@@ -80,9 +82,11 @@ def check_numeral(count: Count) -> Finding | None:
     # Digits are read correctly by definition.
     if any(map(count.answer.canonical.is_from_digits, (count.start_index, count.counter_index))):
         return None
-    selected = select_numeral(count)
-    if selected is None or NUMBER_PREFIX_PATTERN.search(count.text_before):
+    if NUMBER_PREFIX_PATTERN.search(count.text_before):
         return None
+    selected = select_numeral(count)
+    if selected is None:
+        return check_thousands(count)
     rule, numeral = selected
     if not is_count(count, numeral):
         return None
@@ -94,13 +98,25 @@ def check_numeral(count: Count) -> Finding | None:
     return rule.build_finding(count.start_index, count.end_index, corrected, counter=counter)
 
 
+def check_thousands(count: Count) -> Finding | None:
+    """Find a price that is grouped by thousands, as in English: 이십 천 원."""
+    if count.counter != "천원" or count.number < 10:
+        return None
+    if count.answer.get_morpheme(count.start_index).tag != "NR":
+        return None
+    corrected = f"{spell_sino_number(count.number * 1000)} 원"
+    return TEN_THOUSANDS.build_finding(count.start_index, count.end_index, corrected)
+
+
 def select_numeral(count: Count) -> tuple[Rule, str] | None:
     """Return the rule that the numeral breaks and the numeral that its counter takes."""
     native, sino = spell_native_number(count.number), spell_sino_number(count.number)
     counter = count.counter
     if takes_sino_number(count):
         expected = IRREGULAR_MONTHS.get(count.number, sino) if counter == "월" else sino
-        return None if count.numeral == sino else (SINO_NUMBER, expected)
+        if count.numeral == expected:
+            return None
+        return (MONTH_NAME if count.numeral == sino else SINO_NUMBER), expected
     if count.numeral == native or counter in PRICE_COUNTERS:
         return None
     if count.numeral != sino:

@@ -32,9 +32,15 @@ def find_grammar_spelling_errors(answer: Answer) -> Iterator[Finding]:
         if is_ending or comparison.score_gain > MIN_SCORE_GAIN:
             yield SOUND_SPELLING.build_finding(*match.span(), corrected, original=match.group())
     for index, word in enumerate(answer.words):
-        # A pronoun takes 에 only before a verb, as in 저에 대해; before a noun it is 의.
-        following = answer.get_word(index + 1)
-        if word.text in POSSESSIVE_PRONOUNS and word.tag == "NP" and following.noun:
+        if word.text in POSSESSIVE_PRONOUNS and word.tag == "NP" and is_possessor(answer, index):
             yield SOUND_SPELLING.build_finding(
                 word.start_index, word.end_index, word.text[0] + "의", original=word.text
             )
+
+
+def is_possessor(answer: Answer, index: int) -> bool:
+    """A pronoun with 에 before a noun stands for 의, or for 에게 in 저에 선물을 줬어요."""
+    following = answer.get_word(index + 1)
+    if not following.noun or following.is_listed("adverbial_nouns"):
+        return False
+    return not answer.get_next_predicate(index).is_listed("recipient_verbs")

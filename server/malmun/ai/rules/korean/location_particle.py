@@ -5,7 +5,7 @@ from collections.abc import Iterator
 
 from malmun.ai.feedback import Finding
 from malmun.ai.rules.korean.clause import Clause, build_particle_finding
-from malmun.ai.rules.korean.morphology import contains_noun, contains_text
+from malmun.ai.rules.korean.morphology import Word, contains_noun, contains_text
 from malmun.ai.rules.korean.rule import Rule
 
 ACTION_LOCATION = Rule("action_location", "particle_choice")
@@ -14,6 +14,7 @@ DESTINATION = Rule("destination", "particle_choice")
 PERSON_RECIPIENT = Rule("person_recipient", "particle_choice")
 PLACE_RECIPIENT = Rule("place_recipient", "particle_choice")
 MEANS_PARTICLE = Rule("means_particle", "particle_choice")
+SECOND_OBJECT = Rule("second_object", "particle_choice")
 
 # Verbs that also send or place their object somewhere: 마당에 정원을 만들어요.
 PLACING_VERBS = ("만들", "팔", "부르", "치", "찍", "하")
@@ -44,6 +45,8 @@ def find_location_particle_errors(clauses: list[Clause]) -> Iterator[Finding]:
             yield build_particle_finding(PLACE_RECIPIENT, clause, "에")
         elif particle == "에" and is_means(clause):
             yield build_particle_finding(MEANS_PARTICLE, clause, "으로")
+        elif clause.noun.is_object and (expected := select_second_object_particle(clause)):
+            yield build_particle_finding(SECOND_OBJECT, clause, expected)
 
 
 def is_place(clause: Clause) -> bool:
@@ -54,7 +57,13 @@ def is_place(clause: Clause) -> bool:
         )
     if clause.noun.is_listed("places") or PLACE_SUFFIX_PATTERN.search(clause.noun.noun):
         return True
-    return clause.noun.is_listed("positions") and contains_noun(clause.preceding[:1], "places")
+    if not clause.noun.is_listed("positions"):
+        return False
+    # 냉장고 안에 우유 마셨어요 and 냉장고 안에 봐요 say where the object is.
+    is_objectless = not any(word.noun for word in clause.between) and clause.predicate.stem != "보"
+    return contains_noun(clause.preceding[:1], "places", "public_transport") or (
+        is_objectless and contains_noun(clause.preceding[:1], "containers", "people")
+    )
 
 
 def is_action_location(clause: Clause) -> bool:
@@ -76,9 +85,16 @@ def is_action_location(clause: Clause) -> bool:
     ):
         return False
     later = [word for word in clause.following if word.stem and not word.is_attribute]
+    if clause.predicate.last_ending in ("면", "으면", "거나") and has_own_subject(clause.following):
+        return True
     return bool(later) and all(
         word.is_listed("action_verbs", "location_neutral_stems") for word in later
     )
+
+
+def has_own_subject(following: list[Word]) -> bool:
+    """True when the next clause is about a thing: 노래방에 노래를 부르면 기분이 좋아요."""
+    return any(word.is_subject and word.is_listed("things", "concepts") for word in following[:1])
 
 
 def is_action(clause: Clause) -> bool:
@@ -156,7 +172,7 @@ def is_misread_as_standing(clause: Clause) -> bool:
 def is_destination(clause: Clause) -> bool:
     """에서 is also "from", so it is an error only where no starting point is plausible."""
     noun, stem = clause.noun, clause.predicate.stem
-    if not clause.is_adjacent or not clause.is_main:
+    if not clause.is_adjacent or not (clause.is_main or precedes_action(clause)):
         return False
     if stem == "앉":
         return noun.is_listed("seats")
@@ -169,6 +185,13 @@ def is_destination(clause: Clause) -> bool:
         return False
     is_route = contains_text(clause.between, "바로", "곧장", "직접", "먼저", "어떻게")
     return stem in ("가", "도착하", "들어가") and not is_route
+
+
+def precedes_action(clause: Clause) -> bool:
+    """True for 식당에서 가서 밥을 먹어요, where the action happens after the arrival."""
+    later = [word for word in clause.following if word.is_predicate and not word.is_attribute]
+    is_action_next = any(word.is_listed("action_verbs") for word in later[:1])
+    return clause.predicate.text == "가서" and is_action_next
 
 
 def is_person_recipient(clause: Clause) -> bool:
@@ -193,3 +216,17 @@ def is_means(clause: Clause) -> bool:
         return True
     goals = [word for word in clause.between + clause.preceding if word.particle in ("에", "까지")]
     return contains_noun(goals, "places") and clause.predicate.is_listed("motion_verbs")
+
+
+def select_second_object_particle(clause: Clause) -> str | None:
+    """Return the particle for a place or a person before the verb's own object."""
+    objects = [word for word in clause.between if word.is_object]
+    if not contains_noun(objects, "things", "people") or not clause.is_main:
+        return None
+    # Speakers use two objects in 방을 청소를 했어요 and 식당을 사진을 찍었어요.
+    if clause.predicate.stem in ("하", "찍") or contains_text(clause.between, "같이", "함께"):
+        return None
+    if is_place(clause) and is_action(clause):
+        return "에서"
+    is_recipient = clause.noun.is_listed("people") and contains_noun(objects, "things")
+    return "에게" if is_recipient and clause.predicate.is_listed("recipient_verbs") else None

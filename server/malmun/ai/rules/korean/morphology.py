@@ -2,8 +2,7 @@
 
 import re
 from collections.abc import Iterable
-from dataclasses import dataclass
-from functools import cached_property
+from typing import NamedTuple
 
 from kiwipiepy import PretokenizedToken
 
@@ -21,8 +20,7 @@ HONORIFIC_VERB_PATTERN = re.compile(r"(계|주무|(?<=[을를])드)세요")
 HONORIFIC_NOUN_PATTERN = re.compile(r"(?<=제)성함(?=[은이])")
 
 
-@dataclass(frozen=True)
-class Morpheme:
+class Morpheme(NamedTuple):
     form: str
     tag: str
     start_index: int
@@ -46,53 +44,36 @@ class Morpheme:
         return self.is_unknown or (self.tag in ("NNG", "NNP") and is_rare_syllable)
 
 
-@dataclass(frozen=True)
-class Word:
+class Word(NamedTuple):
     """A content morpheme with its affixes, particles and endings."""
 
     morphemes: tuple[Morpheme, ...]
     text: str
     start_index: int
     end_index: int
-
-    @cached_property
-    def tag(self) -> str:
-        return self.morphemes[0].tag
-
-    @cached_property
-    def stem(self) -> str:
-        """The predicate without 다, such as 공부하. Empty for other words and for the copula."""
-        indexes = [index for index, item in enumerate(self.morphemes) if item.is_predicate]
-        if not indexes:
-            return ""
-        stem = "".join(item.form for item in self.morphemes[: indexes[-1] + 1])
-        return stem.replace("좋어", "좋아")
+    # The tag of the first morpheme.
+    tag: str
+    # The predicate without 다, such as 공부하. Empty for other words and for the copula.
+    stem: str
+    # The noun without the plural 들. Empty for a predicate.
+    noun: str
+    particle: str
+    endings: tuple[Morpheme, ...]
 
     @property
     def lemma(self) -> str:
         return self.stem + "다"
 
-    @cached_property
-    def noun(self) -> str:
-        """The noun without the plural 들. Empty for a predicate."""
-        if self.stem or not self.morphemes[0].tag.startswith((*NOUN_TAGS, "XPN")):
-            return ""
-        parts = [item.form for item in self.morphemes if item.is_noun or item.tag == "XPN"]
-        return parts[0] + "".join(part for part in parts[1:] if part != "들")
-
-    @cached_property
-    def particle(self) -> str:
-        return "".join(item.form for item in self.morphemes if item.tag.startswith("J"))
-
-    @cached_property
-    def endings(self) -> tuple[Morpheme, ...]:
-        return tuple(item for item in self.morphemes if item.tag.startswith("E"))
+    @property
+    def tense_endings(self) -> list[tuple[str, str]]:
+        """The forms and tags of the pre-final endings: -었-, -겠- and -시-."""
+        return [(item.form, item.tag) for item in self.endings if item.tag == "EP"]
 
     @property
     def last_ending(self) -> str:
         return self.endings[-1].form if self.endings else ""
 
-    @cached_property
+    @property
     def is_predicate(self) -> bool:
         return bool(self.stem or self.endings)
 
@@ -111,9 +92,29 @@ class Word:
         is_adjective = self.is_adjective and self.stem not in ("있", "없")
         return is_adjective and self.last_ending in ("ㄴ", "은", "는", "게")
 
-    @cached_property
+    @property
+    def is_action(self) -> bool:
+        """True for a listed verb whose subject is a person."""
+        return bool(self.stem) and self.is_listed(
+            "action_verbs", "transitive_verbs", "motion_verbs"
+        )
+
+    @property
+    def can_take_object(self) -> bool:
+        """False for the copula, an adjective and a listed intransitive verb."""
+        if self.is_listed("subject_predicate_homographs"):
+            return True
+        is_intransitive = self.is_listed("subject_predicates", "intransitive_verbs")
+        return bool(self.stem) and not (self.is_adjective or self.is_change or is_intransitive)
+
+    @property
+    def is_change(self) -> bool:
+        """True for an adjective with -어지다, "become": 좋아지다."""
+        return self.stem.endswith("어지") and (self.has_tag("VA") or self.has_tag("XSA"))
+
+    @property
     def is_final(self) -> bool:
-        return self.has_tag("EF")
+        return bool(self.endings) and self.has_tag("EF")
 
     @property
     def is_subject(self) -> bool:
@@ -186,11 +187,38 @@ def group_words(text: str, morphemes: list[Morpheme]) -> list[Word]:
             groups[-1].append(morpheme)
         else:
             groups.append([morpheme])
-    bounds = [(group[0].start_index, max(item.end_index for item in group)) for group in groups]
-    return [
-        Word(tuple(group), text[start_index:end_index], start_index, end_index)
-        for group, (start_index, end_index) in zip(groups, bounds, strict=True)
-    ]
+    return [build_word(text, tuple(group)) for group in groups]
+
+
+def build_word(text: str, morphemes: tuple[Morpheme, ...]) -> Word:
+    start_index, end_index = morphemes[0].start_index, max(item.end_index for item in morphemes)
+    stem = join_stem(morphemes)
+    return Word(
+        morphemes,
+        text[start_index:end_index],
+        start_index,
+        end_index,
+        tag=morphemes[0].tag,
+        stem=stem,
+        noun="" if stem else join_noun(morphemes),
+        particle="".join(item.form for item in morphemes if item.tag.startswith("J")),
+        endings=tuple(item for item in morphemes if item.tag.startswith("E")),
+    )
+
+
+def join_stem(morphemes: tuple[Morpheme, ...]) -> str:
+    indexes = [index for index, item in enumerate(morphemes) if item.is_predicate]
+    if not indexes:
+        return ""
+    stem = "".join(item.form for item in morphemes[: indexes[-1] + 1])
+    return stem.replace("좋어", "좋아")
+
+
+def join_noun(morphemes: tuple[Morpheme, ...]) -> str:
+    if not morphemes[0].tag.startswith((*NOUN_TAGS, "XPN")):
+        return ""
+    parts = [item.form for item in morphemes if item.is_noun or item.tag == "XPN"]
+    return parts[0] + "".join(part for part in parts[1:] if part != "들")
 
 
 def is_same_word(group: list[Morpheme], morpheme: Morpheme) -> bool:
@@ -207,5 +235,5 @@ def is_same_word(group: list[Morpheme], morpheme: Morpheme) -> bool:
     if morpheme.form in ("있", "없"):
         return previous.form in EXISTENCE_COMPOUND_NOUNS
     if morpheme.form in ("하", "지") and previous.form == "어":
-        return group[0].tag.startswith("VA")
+        return group[0].tag.startswith("VA") or any(item.tag == "XSA" for item in group)
     return morpheme.form == "하" and previous.tag in ("NNG", "XR")

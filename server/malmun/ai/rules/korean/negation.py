@@ -8,11 +8,16 @@ from malmun.ai.rules.korean.inflection import replace_stem
 from malmun.ai.rules.korean.morphology import Word
 from malmun.ai.rules.korean.rule import Rule
 from malmun.ai.rules.korean.word_lists import get_words
+from malmun.ai.rules.korean.written_spacing import is_written_word_start
 
 NEGATION_ORDER = Rule("negation_order", "negation")
 NEGATION_INSIDE_WORD = Rule("negation_inside_word", "negation")
 NEGATIVE_WORD = Rule("negative_word", "negation")
+MISSING_NEGATION = Rule("missing_negation", "negation")
+PROHIBITION = Rule("prohibition", "negation")
 
+NEGATIVE_POLARITY_WORDS = ("전혀", "아무도", "아무것도")
+PROHIBITION_ENDINGS = ("으라고", "읍시다", "으십시오", "자고")
 NEGATIVE_STEMS = {
     ("안", "있"): ("없", "VA"),
     ("안", "맛있"): ("맛없", "VA"),
@@ -32,6 +37,8 @@ def find_negation_errors(answer: Answer) -> Iterator[Finding]:
                 lemma="일하다",
                 adverb="안",
             )
+        if finding := check_missing_negation(answer, index) or check_prohibition(answer, index):
+            yield finding
         if word.text not in ("안", "못"):
             continue
         previous, predicate = answer.get_word(index - 1), answer.get_word(index + 1)
@@ -95,10 +102,53 @@ def check_negative_word(adverb: Word, predicate: Word, following: Word) -> Findi
         return None
     if following.is_predicate and predicate.last_ending == "어":
         return None
+    # 안 있으세요 becomes 안 계세요 for a person, and 없으세요 for what the person has.
+    if predicate.has_ending("으시", "으세요"):
+        return None
     return NEGATIVE_WORD.build_finding(
         adverb.start_index,
         predicate.end_index,
         replace_stem(predicate, *negative),
         lemma=predicate.lemma,
         adverb=adverb.text,
+    )
+
+
+def needs_negation(answer: Answer, index: int) -> bool:
+    word = answer.words[index]
+    # After a place or a space, 밖에 is "outside": 세 명 밖에 있어요.
+    if word.particle == "밖에":
+        is_spaced = is_written_word_start(answer.canonical, word.end_index - len(word.particle))
+        return (word.tag in ("NNB", "NR") or word.text == "조금밖에") and not is_spaced
+    # After a noun, 별로 is "by": 나라별로.
+    if word.text == "별로":
+        previous = answer.get_word(index - 1)
+        return word.tag == "MAG" and previous.text != previous.noun
+    return word.text in NEGATIVE_POLARITY_WORDS
+
+
+def check_missing_negation(answer: Answer, index: int) -> Finding | None:
+    """Find 별로 좋아요 and 천 원밖에 있어요, where the next word ends the sentence."""
+    predicate = answer.get_word(index + 1)
+    if not predicate.is_final or not needs_negation(answer, index):
+        return None
+    if negative := NEGATIVE_STEMS.get(("안", predicate.stem)):
+        corrected = replace_stem(predicate, *negative)
+    elif predicate.is_listed("negated_with_an"):
+        corrected = f"안 {predicate.text}"
+    else:
+        return None
+    word = answer.words[index]
+    return MISSING_NEGATION.build_finding(
+        predicate.start_index, predicate.end_index, corrected, word=word.text
+    )
+
+
+def check_prohibition(answer: Answer, index: int) -> Finding | None:
+    word = answer.words[index]
+    if word.stem != "않" or word.last_ending not in PROHIBITION_ENDINGS:
+        return None
+    corrected = replace_stem(word, "말", "VX")
+    return PROHIBITION.build_finding(
+        word.start_index, word.end_index, corrected, original=word.text
     )

@@ -148,6 +148,8 @@ def has_other_reading(answer: Answer, noun: str, index: int, particle: str) -> b
     # The 나 of 이나 can be the pronoun: 기계이 나보다.
     if particle == "이나" and is_written_word_start(answer.canonical, index + 1):
         return True
+    if particle == "야" and answer.get_morpheme(index).tag == "EF" and noun in get_words("people"):
+        return is_written_word_start(answer.canonical, index)
     return particle in WORD_LIKE_FORMS and following.startswith((".", "?", "!", "요."))
 
 

@@ -125,10 +125,6 @@ def is_statement(answer: Answer, index: int) -> bool:
     return is_state or any(item.noun in ("저", "나") for item in preceding)
 
 
-def get_tense_endings(word: Word) -> list[tuple[str, str]]:
-    return [(item.form, item.tag) for item in word.endings if item.tag == "EP"]
-
-
 def build_polite_form(word: Word) -> str:
     is_request = (
         word.last_ending == "어라"
@@ -139,7 +135,7 @@ def build_polite_form(word: Word) -> str:
         return replace_endings(word, [("세요", "EF")]) if word.stem != "말" else "마세요"
     if word.last_ending not in REPLACED_ENDINGS:
         return word.text + "요"
-    tense_endings = get_tense_endings(word)
+    tense_endings = word.tense_endings
     if word.has_tag("VC") and not tense_endings:
         if word.stem == "아니":
             return "아니에요"
@@ -155,7 +151,7 @@ def build_formal_form(word: Word) -> str:
     if word.has_tag("VCP") and len(word.endings) == 1:
         copula = next(item for item in word.morphemes if item.tag == "VCP")
         return word.text[: copula.start_index - word.start_index] + "입니다"
-    return replace_endings(word, [*get_tense_endings(word), ("습니다", "EF")])
+    return replace_endings(word, [*word.tense_endings, ("습니다", "EF")])
 
 
 def check_pronoun(answer: Answer, index: int) -> Finding | None:

@@ -29,6 +29,18 @@ DOUBLE_FINAL_TO_SOUNDS = str.maketrans(
     {"ㄶ": "ㄴ", "ㅀ": "ㄹ", "ㄵ": "ㄴㅈ", "ㄺ": "ㄹㄱ", "ㄻ": "ㄹㅁ", "ㄼ": "ㄹㅂ", "ㅄ": "ㅂㅅ"}
 )
 SILENT_INITIAL = "\u110b"
+# A final ㅎ before a vowel: 좋아 sounds like 조아.
+SILENT_HIEUT = "\u11c2" + SILENT_INITIAL
+MERGED_SOUNDS = {
+    "ㄱㅎ": "ㅋ",
+    "ㅅㅎ": "ㅌ",
+    "ㅂㅎ": "ㅍ",
+    "ㅎㄱ": "ㅋ",
+    "ㅎㄷ": "ㅌ",
+    "ㅎㅈ": "ㅊ",
+    "ㄱㄱ": "ㄲ",
+}
+MERGED_SOUND_PATTERN = re.compile("|".join(MERGED_SOUNDS))
 # Letters that English speakers hear as one sound. The vowels are conjoining jamo.
 CONFUSED_LETTERS = ("ㄱㄲㅋ", "ㄷㄸㅌ", "ㅂㅃㅍ", "ㅈㅉㅊ", "ㅅㅆ", "ᅢᅦᅨᅤ", "ᅧᅭ", "ᅬᅰᅫ", "ᅥᅩᅮᅳ")
 CONFUSED_LETTER_TO_CLASS = str.maketrans(
@@ -57,7 +69,7 @@ def load_uninflected_words() -> frozenset[str]:
 
 def is_common_morpheme(morpheme: Morpheme) -> bool:
     """False for a content morpheme that is in neither the glossary nor the word lists."""
-    if morpheme.tag.startswith(("VV", "VA")):
+    if morpheme.tag.startswith(("VV", "VA", "VX")):
         return morpheme.form in load_predicate_stems()
     if not morpheme.tag.startswith(("NN", "MA", "XR", "IC", "UN")):
         return True
@@ -93,15 +105,17 @@ def split_letters(text: str) -> str:
     return letters.translate(DOUBLE_FINAL_TO_SOUNDS)
 
 
-def build_sound_key(text: str) -> str:
-    return split_letters(text).translate(CONFUSED_LETTER_TO_CLASS)
+def split_sounds(text: str) -> str:
+    """Return the letters of `text` as pronounced, which are equal for 백화점 and 배콰점."""
+    jamo = unicodedata.normalize("NFD", text).replace(SILENT_HIEUT, "")
+    return MERGED_SOUND_PATTERN.sub(lambda match: MERGED_SOUNDS[match.group()], split_letters(jamo))
 
 
 @cache
 def load_forms_by_sound() -> dict[str, list[str]]:
     forms = defaultdict(list)
     for form in sorted(load_word_forms()):
-        forms[build_sound_key(form)].append(form)
+        forms[split_sounds(form).translate(CONFUSED_LETTER_TO_CLASS)].append(form)
     return dict(forms)
 
 
@@ -122,9 +136,9 @@ def load_indexes() -> None:
 
 def list_homophones(text: str) -> list[str]:
     """Return the forms that sound like `text`, with at most one confusable letter changed."""
-    letters = split_letters(text)
-    forms = load_forms_by_sound().get(build_sound_key(text), ())
-    return [form for form in forms if is_one_confusion(letters, split_letters(form))]
+    sounds = split_sounds(text)
+    forms = load_forms_by_sound().get(sounds.translate(CONFUSED_LETTER_TO_CLASS), ())
+    return [form for form in forms if is_one_confusion(sounds, split_sounds(form))]
 
 
 def is_one_confusion(letters: str, other_letters: str) -> bool:

@@ -9,7 +9,8 @@ from malmun.ai.rules.korean.vocabulary import is_common_morpheme
 CONTEXT_LENGTH = 8
 # Bound nouns that are written with the ending before them: 좋은데, 먹는거.
 ATTACHED_NOUNS = ("데", "것", "거", "수", "때")
-SINGLE_WORD_RULE_IDS = ("word_spelling", "sound_spelling", "stacked_particles")
+# These rules correct one word, so a match across a space joins two: 도 in 방문율을 도 배로.
+SINGLE_WORD_RULE_IDS = ("word_spelling", "sound_spelling", "stacked_particles", "vowel_contraction")
 
 
 def is_inside_written_word(canonical: CanonicalText, index: int) -> bool:
@@ -26,6 +27,9 @@ def is_written_word_start(canonical: CanonicalText, index: int) -> bool:
 
 def is_contradicted_by_spacing(answer: Answer, finding: Finding) -> bool:
     canonical, span = answer.canonical, finding.span
+    has_space = any(map(canonical.has_space_before, range(span.start_index + 1, span.end_index)))
+    if has_space and canonical.has_word_spacing and finding.rule_id in SINGLE_WORD_RULE_IDS:
+        return True
     cut_indexes = [
         index
         for index in (span.start_index, span.end_index)
@@ -33,9 +37,6 @@ def is_contradicted_by_spacing(answer: Answer, finding: Finding) -> bool:
     ]
     if not cut_indexes:
         return False
-    has_space = any(map(canonical.has_space_before, range(span.start_index + 1, span.end_index)))
-    if has_space and finding.rule_id in SINGLE_WORD_RULE_IDS:
-        return True
     # Without a space, a finding may start inside a compound noun: 친구을 in 여자친구을.
     checked_indexes = [index for index in cut_indexes if has_space or index == span.end_index]
     if not all(has_word_remainder(answer, finding, index) for index in checked_indexes):

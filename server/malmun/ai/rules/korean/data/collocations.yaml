@@ -35,7 +35,7 @@
 - nouns: 피아노 기타 드럼 테니스 골프 탁구 배드민턴 당구 볼링
   wrong: 놀
   expected: 치/VV
-- nouns: 축구 농구 야구 배구 게임 운동 스포츠 태권도 하키
+- nouns: 축구 농구 야구 배구 럭비 게임 운동 스포츠 태권도 하키
   wrong: 놀 치
   expected: 하/VV
 - nouns: 바이올린 첼로
@@ -116,3 +116,9 @@
 - nouns: 물 커피 맥주 주스 우유 음료수
   wrong: 춥
   expected: 차갑/VA-I
+- nouns: 내용 이름 단어 문법 비밀번호 전화번호 약속 생일
+  wrong: 잃어버리
+  expected: 잊어버리/VV
+- nouns: 음악 노래 수업 강의 뉴스
+  wrong: 들
+  expected: 듣/VV-I

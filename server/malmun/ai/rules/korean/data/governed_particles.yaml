@@ -1,4 +1,4 @@
-# Before one of `stems`, a noun of `noun_list` takes `expected` and none of `wrong`.
+# Before one of `stems`, a noun of any list in `noun_list` takes `expected` and none of `wrong`.
 - {stems: 전화하 연락하 인사하 질문하, noun_list: people, wrong: 을 를, expected: 에게}
 - {stems: 결혼하 싸우 헤어지 데이트하, noun_list: people, wrong: 을 를 에게 한테, expected: 과}
 - {stems: 만나 기다리 사랑하 좋아하 돕 도와주, noun_list: people, wrong: 에 에게 한테, expected: 을}
@@ -7,3 +7,8 @@
 - {stems: 앉, noun_list: seats, wrong: 을 를, expected: 에}
 - {stems: 걸리, noun_list: illnesses, wrong: 을 를, expected: 에}
 - {stems: 참석하 참가하 늦, noun_list: attended_events, wrong: 을 를, expected: 에}
+- {stems: 통화하 사귀, noun_list: people, wrong: 에 에게 한테, expected: 과}
+- {stems: 마중하 초대하 싫어하, noun_list: people, wrong: 에 에게 한테, expected: 을}
+- {stems: 합격하 떨어지, noun_list: examinations, wrong: 을 를, expected: 에}
+- {stems: 익숙하 익숙하어지 적응하, noun_list: things concepts places, wrong: 을 를, expected: 에}
+- {stems: 공부하 일하 운동하 놀 자 태어나, noun_list: buildings, wrong: 을 를, expected: 에서}

@@ -66,6 +66,7 @@ transitive_verbs: >-
   좋아하 싫어하 사랑하 먹 마시 읽 보 듣 배우 가르치 공부하 사 만들 입 신 찍 치 부르 그리 하 주문하
   원하 준비하 연습하 보내 받 빌리 잃어버리 찾 기다리 타 구경하 요리하 예약하 굽 끓이 넣 닫 씻 주 팔
   외우 잘하 못하 연주하 청소하 구하 모으 즐기 마치 끝내 바꾸 고치 사용하 이해하 가져오 가져가
+  물어보 잊어버리 떨어뜨리 주고받 확인하 정리하 기억하 소개하 추천하 취소하 버리 챙기 고르
 recipient_verbs: >-
   주 드리 보내 전화하 말하 묻 물어보 여쭤보 쓰 선물하 가르치 연락하 이야기하 얘기하 부탁하 질문하 인사하 빌려주 보여주
   알려주 걸 설명하 대답하 사과하
@@ -113,3 +114,19 @@ objectless_verbs: 산책하 운동하 등산하 수영하 자 울 웃 놀 행복
 hada_adjectives: >-
   필요하 중요하 편하 편리하 친하 착하 건강하 안전하 위험하 특별하 다양하 이상하 신선하 심하 강하 약하 가능하 충분하
   미안하 죄송하 궁금하 지루하 익숙하 한가하 훌륭하 소중하 정확하 확실하 답답하 속상하 불안하 우울하 쌀쌀하 달콤하 급하
+# Predicates whose second argument takes 와/과.
+reciprocal_predicates: >-
+  같 똑같 다르 비슷하 가깝 친하 닮 어울리 맞 겹치 비교하 만나 결혼하 싸우 헤어지 사귀 이야기하 얘기하 대화하 통화하 상의하
+  의논하 약속하 계약하 협력하 경쟁하 관련되 연결되 부딪치 섞 바꾸 일하
+# Further verbs whose object can be a place or a time.
+place_object_verbs: >-
+  걷 달리 뛰 건너 지나 지나가 돌 돌아다니 둘러보 다니 떠나 나가 나오 오르 올라가 내려가 산책하 여행하 방문하 졸업하
+  그만두 옮기 열 쓰 이용하 추천하 소개하 정리하 꾸미 치우 짓 알 모르 알아보 잡 고르 취소하 축하하 가지
+# Transitive verbs whose subject can be abstract: 그건 경험이 가르쳐 줘요.
+causing_verbs: 먹 만들 주 가르치 바꾸 보내 가져오 가져가 원하 받 찾 기다리 부르 그리 치 못하 닫 끝내 마치 구하 모으 보 정리하 기억하
+# Adjectives whose subject is a person.
+feelings: 기쁘 슬프 행복하 즐겁 놀라 피곤하 심심하 속상하
+# Verbs without movement, by which one prepares for a purpose.
+preparing_verbs: 준비하 공부하 배우 모으 사 연습하 노력하 일하 운동하 읽 저축하 계획하
+# Predicates that are not negative in meaning, and whose negative is 안 before them.
+negated_with_an: 좋 좋아하 비싸 춥 덥 맵 어렵 바쁘 멀 크 피곤하 가 오 먹 마시 보 사 하 만나 읽 걸리

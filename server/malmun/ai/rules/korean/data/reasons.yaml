@@ -18,6 +18,12 @@ copula_after_consonant:
 copula_spelling:
   en: "{original} is written {corrected}: 이에요 after a consonant, 예요 after a vowel, and always 아니에요."
   ko: "{original:은} {corrected:이라고} 써요. 받침 뒤에는 ‘이에요’, 모음 뒤에는 ‘예요’를 쓰고, ‘아니다’는 ‘아니에요’가 돼요."
+past_copula_spelling:
+  en: "The past of 이다 is 이었 after a consonant and 였 after a vowel, so write {corrected}, not {original}."
+  ko: "‘이다’의 과거형은 받침 뒤에서 ‘이었’, 모음 뒤에서 ‘였’이에요. {original:이} 아니라 {corrected:이라고} 써요."
+copula_or_existence:
+  en: "있다 says where something is, and 이다 says what or how old it is. Say {corrected}."
+  ko: "있는 곳은 ‘있다’로, 무엇인지나 나이는 ‘이다’로 말해요. {corrected:이라고} 해요."
 negative_copula:
   en: "To say that something is not {noun}, use 이/가 아니다: {corrected}."
   ko: "‘이다’의 부정은 ‘이/가 아니다’예요. {corrected:이라고} 해요."
@@ -92,12 +98,39 @@ past_ending:
 adjective_ending:
   en: "{lemma} is an adjective, and {original} has a verb's ending. Say {corrected}."
   ko: "{lemma:은} 형용사라서 동사의 어미를 붙이지 않아요. {original:이} 아니라 {corrected:이라고} 해요."
+change_ending:
+  en: "지다, “to become”, follows the 아/어 form of {lemma}, so say {corrected}, not {original}."
+  ko: "‘지다’는 {lemma}의 ‘아/어’ 형태 뒤에 붙어요. {original:이} 아니라 {corrected:이라고} 해요."
 verb_ending:
   en: "{lemma} takes 는 here, as verbs and words in 있다 or 없다 do. Say {corrected}, not {original}."
   ko: "동사와 ‘있다, 없다’로 끝나는 말에는 ‘는’을 붙여요. {original:이} 아니라 {corrected:이라고} 해요."
 fixed_ending:
-  en: "Before {following} the verb has one fixed form, whatever the tense: {corrected}, not {original}."
-  ko: "{following} 앞에서는 시제와 상관없이 형태가 정해져 있어요. {original:이} 아니라 {corrected:이라고} 해요."
+  en: "Before {following} the verb has one fixed ending: {corrected}, not {original}."
+  ko: "{following} 앞에서는 어미가 정해져 있어요. {original:이} 아니라 {corrected:이라고} 해요."
+ability_noun:
+  en: "An ability is -(으)ㄹ 수 있다/없다 or -(으)ㄹ 줄 알다/모르다. With {lemma}, use {corrected}."
+  ko: "능력은 ‘-(으)ㄹ 수 있다/없다’나 ‘-(으)ㄹ 줄 알다/모르다’로 말해요. {lemma} 앞에는 {corrected:을} 써요."
+ending_sequence:
+  en: "The ending of {original} is not attached to its stem correctly. Say {corrected}."
+  ko: "{original:은} 어미가 잘못 붙은 말이에요. {corrected:이라고} 해요."
+reason_before_request:
+  en: "A reason for a request or a suggestion takes -(으)니까, so say {corrected}, not {original}."
+  ko: "부탁이나 제안의 이유에는 ‘-(으)니까’를 써요. {original:이} 아니라 {corrected:이라고} 해요."
+purpose_ending:
+  en: "-(으)러 needs a verb of going or coming. For any other purpose, use -(으)려고: {corrected}."
+  ko: "‘-(으)러’는 ‘가다, 오다’와 함께 써요. 그 밖의 목적은 ‘-(으)려고’로 나타내요: {corrected}."
+sequence_ending:
+  en: "When you go somewhere and do something there, join the two with {corrected}, not {original}."
+  ko: "간 곳에서 다음 행동을 할 때는 {original:이} 아니라 {corrected:이라고} 해요."
+posture_ending:
+  en: "{original} 있다 is the movement itself. For being in that position, say {corrected} 있다."
+  ko: "그 자세가 이어질 때는 ‘-고 있다’가 아니라 ‘-아/어 있다’를 써요. {original:이} 아니라 {corrected:이라고} 해요."
+dictionary_form:
+  en: "{original} has the verb's dictionary form, which a sentence cannot use. Say {corrected}."
+  ko: "동사는 문장에서 기본형 그대로 쓰지 않아요. {original:이} 아니라 {corrected:이라고} 해요."
+adverb_form:
+  en: "{original} describes a noun. To describe the verb {following}, say {corrected}."
+  ko: "{original:은} 명사를 꾸미는 말이에요. {following:을} 꾸밀 때는 {corrected:이라고} 해요."
 word_spelling:
   en: "{original} looks like a misspelling. It is written {corrected}."
   ko: "{original:은} 맞춤법에 맞지 않아요. {corrected:이라고} 써요."
@@ -126,6 +159,12 @@ object_particle:
 governed_particle:
   en: "{lemma} goes with {expected} here, so say {corrected}, not {original}."
   ko: "여기서 {lemma:은} {expected:과} 함께 써요. {original:이} 아니라 {corrected:이라고} 해요."
+second_object:
+  en: "{lemma} already has an object here, so {noun} takes {expected}: {corrected}."
+  ko: "{lemma}의 목적어가 따로 있어서 {noun}에는 {expected:을} 붙여요: {corrected}."
+fixed_particle:
+  en: "Before {following}, say {corrected}, not {original}. Learn them as sets: 에 대해, 을/를 위해, 에 관심이, and a bare noun before 때문에."
+  ko: "{following} 앞에서는 {original:이} 아니라 {corrected:이라고} 해요. ‘에 대해, 을/를 위해, 에 관심이’처럼 조사가 정해져 있고, ‘때문에’ 앞에는 조사가 없어요."
 person_recipient:
   en: "{noun} is a person, so use 에게 or 한테 for “to”. 에 is for places and things."
   ko: "{noun}처럼 사람에게는 ‘에게’나 ‘한테’를 써요. ‘에’는 장소나 사물에 써요."
@@ -148,12 +187,21 @@ missing_time_particle:
   en: "A clock time usually keeps 에, even in speech: {corrected}."
   ko: "시각 뒤에는 말할 때도 보통 ‘에’를 붙여 {corrected:이라고} 해요."
 stacked_particles:
-  en: "은/는 and 도 replace 이/가 and 을/를, so say {corrected}, not {original}."
-  ko: "‘은/는’과 ‘도’는 ‘이/가’, ‘을/를’과 겹쳐 쓰지 않아요. {original:이} 아니라 {corrected:이라고} 해요."
+  en: "These two particles do not go together, so say {corrected}, not {original}."
+  ko: "이 두 조사는 겹쳐 쓰지 않아요. {original:이} 아니라 {corrected:이라고} 해요."
 subject_pronoun:
   en: "저, 나 and 누구 change their form before 가, so say {corrected}, not {original}."
   ko: "‘저, 나, 누구’는 ‘가’ 앞에서 모양이 바뀌어요. {original:이} 아니라 {corrected:이라고} 해요."
+possessive_pronoun:
+  en: "“My” is 제, short for 저의. 저 alone means “I” or “that”."
+  ko: "자신의 것을 말할 때는 ‘저의’를 줄인 ‘제’를 써요."
+clause_subject:
+  en: "The subject of a clause that describes a noun takes 이/가, so say {corrected}, not {original}."
+  ko: "명사를 꾸미는 절의 주어에는 ‘이/가’를 써요. {original:이} 아니라 {corrected:이라고} 해요."
 
+past_modifier:
+  en: "For a finished action before {following}, say {corrected}, not {original}."
+  ko: "{following} 앞에서 끝난 일을 말할 때는 {original:이} 아니라 {corrected:이라고} 해요."
 past_time:
   en: "{time} is in the past, so the verb needs the past tense: {corrected}, not {original}."
   ko: "{time:은} 지난 때라서 과거형을 써요. {original:이} 아니라 {corrected:이라고} 해요."
@@ -170,6 +218,12 @@ native_number:
 sino_number:
   en: "{counter} is counted with Sino-Korean numbers (일, 이, 삼), so say {corrected}."
   ko: "{counter} 앞에는 한자어 수(일, 이, 삼)를 써서 {corrected:이라고} 해요."
+month_name:
+  en: "June and October drop a consonant: 유월 and 시월. Say {corrected}."
+  ko: "6월과 10월은 받침을 빼고 ‘유월’, ‘시월’로 읽어요. {corrected:이라고} 해요."
+ten_thousands:
+  en: "Korean counts large numbers in 만, ten thousand, not in thousands. Say {corrected}."
+  ko: "큰 수는 ‘천’이 아니라 ‘만’ 단위로 읽어요. {corrected:이라고} 해요."
 short_number:
   en: "하나, 둘, 셋, 넷 and 스물 shorten to 한, 두, 세, 네 and 스무 before a counter: {corrected}."
   ko: "하나, 둘, 셋, 넷, 스물은 단위 앞에서 한, 두, 세, 네, 스무가 돼요. {corrected:이라고} 해요."
@@ -186,6 +240,12 @@ negation_inside_word:
 negative_word:
   en: "{lemma} has its own negative word. Say {corrected} instead of adding {adverb}."
   ko: "{lemma}에는 반대말이 따로 있어요. {adverb:을} 붙이지 않고 {corrected:이라고} 해요."
+missing_negation:
+  en: "{word} needs a negative after it, so say {corrected}."
+  ko: "{word} 뒤에는 부정하는 말이 와요. {corrected:이라고} 해요."
+prohibition:
+  en: "An order or a suggestion is negated with -지 말다, so say {corrected}, not {original}."
+  ko: "명령이나 제안의 부정에는 ‘-지 말다’를 써요. {original:이} 아니라 {corrected:이라고} 해요."
 
 self_honorific:
   en: "{original} honours its subject, so it is not used of yourself. Say {corrected}."
