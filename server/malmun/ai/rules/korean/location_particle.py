@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterator
+from itertools import pairwise
 
 from malmun.ai.feedback import Finding
 from malmun.ai.rules.korean.clause import Clause, build_particle_finding
@@ -80,15 +81,24 @@ def is_action_location(clause: Clause) -> bool:
     if clause.is_main:
         return True
     # The place may belong to a later verb: 식당에 밥 먹으러 가요.
-    if clause.predicate.last_ending in ("ㄹ", "을") or any(
-        word.is_modifier and not word.is_attribute for word in clause.following
-    ):
+    if has_later_relative_clause(clause):
         return False
     later = [word for word in clause.following if word.stem and not word.is_attribute]
     if clause.predicate.last_ending in ("면", "으면", "거나") and has_own_subject(clause.following):
         return True
     return bool(later) and all(
         word.is_listed("action_verbs", "location_neutral_stems") for word in later
+    )
+
+
+def has_later_relative_clause(clause: Clause) -> bool:
+    """A clause before 때 does not count: it gives a time and takes no place from outside."""
+    return any(
+        word.is_modifier
+        and not word.is_attribute
+        and following.noun != "때"
+        and (word is not clause.predicate or word.last_ending in ("ㄹ", "을"))
+        for word, following in pairwise([clause.predicate, *clause.following])
     )
 
 

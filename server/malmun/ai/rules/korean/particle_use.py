@@ -4,6 +4,7 @@ from collections.abc import Iterator
 
 from malmun.ai.feedback import Finding
 from malmun.ai.rules.korean.answer import Answer
+from malmun.ai.rules.korean.counts import build_numerals
 from malmun.ai.rules.korean.inflection import attach_particle
 from malmun.ai.rules.korean.morphology import Word
 from malmun.ai.rules.korean.rule import Rule
@@ -13,6 +14,7 @@ from malmun.ai.rules.korean.written_spacing import is_inside_written_word
 TIME_WITHOUT_PARTICLE = Rule("time_without_particle", "particle_choice")
 TIME_PARTICLE = Rule("time_particle", "particle_choice")
 MISSING_TIME_PARTICLE = Rule("missing_time_particle", "particle_choice", is_hint=True)
+DURATION_PARTICLE = Rule("duration_particle", "particle_choice")
 STACKED_PARTICLES = Rule("stacked_particles", "particle_form")
 FIXED_PARTICLE = Rule("fixed_particle", "particle_choice")
 
@@ -53,6 +55,8 @@ def find_particle_use_errors(answer: Answer) -> Iterator[Finding]:
         if has_redundant_time_particle(answer, index):
             corrected = attach_particle(noun, "은") if word.particle == "에는" else noun
             yield build_finding(TIME_WITHOUT_PARTICLE, word, corrected)
+        elif has_time_particle_on_duration(answer, index):
+            yield build_finding(DURATION_PARTICLE, word, noun + " 동안")
         elif lacks_time_particle(answer, index):
             yield build_finding(MISSING_TIME_PARTICLE, word, noun + "에")
         elif has_place_particle_on_time(answer, index):
@@ -121,6 +125,22 @@ def has_redundant_time_particle(answer: Answer, index: int) -> bool:
     previous = answer.get_word(index - 1)
     is_modified = previous.is_modifier or previous.particle == "의"
     return not is_modified and not answer.get_next_predicate(index).is_listed("time_argument_verbs")
+
+
+def has_time_particle_on_duration(answer: Answer, index: int) -> bool:
+    """True for 두 시간에 공부했어요. With another number it is a rate: 한 시간에 열 쪽 읽어요."""
+    word = answer.words[index]
+    if word.text not in ("시간에", "개월에"):
+        return False
+    # 이 시간에 is "at this time".
+    numeral = answer.get_word(index - 1)
+    if numeral.text not in build_numerals() or numeral.text == "이" or numeral.tag == "IC":
+        return False
+    predicate_index = answer.find_predicate_index(index)
+    between = answer.words[index + 1 : predicate_index]
+    has_number = any(item.tag in ("NR", "MM") or item.text.startswith("얼마") for item in between)
+    predicate = answer.get_word(predicate_index)
+    return predicate.is_listed("durative_verbs") and predicate.is_final and not has_number
 
 
 def is_clock_time(answer: Answer, index: int) -> bool:

@@ -12,3 +12,5 @@
 - {stems: 합격하 떨어지, noun_list: examinations, wrong: 을 를, expected: 에}
 - {stems: 익숙하 익숙하어지 적응하, noun_list: things concepts places, wrong: 을 를, expected: 에}
 - {stems: 공부하 일하 운동하 놀 자 태어나, noun_list: buildings, wrong: 을 를, expected: 에서}
+- {stems: 받 빌리 배우, noun_list: companions, wrong: 에서, expected: 한테서}
+- {stems: 타, noun_list: vehicles, wrong: 로 으로, expected: 을}

@@ -4,8 +4,8 @@ ability_noun:
   correct_count: 2
   source: model_written
 action_location:
-  match_count: 64
-  correct_count: 64
+  match_count: 65
+  correct_count: 65
   source: public_and_model_written
 adjective_ending:
   match_count: 6
@@ -79,6 +79,10 @@ digeut_irregular:
   match_count: 14
   correct_count: 14
   source: model_written
+duration_particle:
+  match_count: 2
+  correct_count: 2
+  source: model_written
 ending_sequence:
   match_count: 11
   correct_count: 11
@@ -116,8 +120,8 @@ future_time:
   correct_count: 16
   source: model_written
 governed_particle:
-  match_count: 11
-  correct_count: 11
+  match_count: 13
+  correct_count: 13
   source: model_written
 hada_conjugation:
   match_count: 12

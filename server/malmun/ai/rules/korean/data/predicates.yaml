@@ -130,3 +130,5 @@ feelings: 기쁘 슬프 행복하 즐겁 놀라 피곤하 심심하 속상하
 preparing_verbs: 준비하 공부하 배우 모으 사 연습하 노력하 일하 운동하 읽 저축하 계획하
 # Predicates that are not negative in meaning, and whose negative is 안 before them.
 negated_with_an: 좋 좋아하 비싸 춥 덥 맵 어렵 바쁘 멀 크 피곤하 가 오 먹 마시 보 사 하 만나 읽 걸리
+# Verbs for an activity that lasts and has no result.
+durative_verbs: 공부하 일하 운동하 살 기다리 자 쉬 놀 걷 연습하 여행하 산책하 수영하

@@ -183,6 +183,9 @@ time_without_particle:
 time_particle:
   en: "The time when something happens takes 에, so say {corrected}, not {original}."
   ko: "어떤 일이 일어나는 시간에는 ‘에’를 써요. {original:이} 아니라 {corrected:이라고} 해요."
+duration_particle:
+  en: "에 says when something happens. For how long it lasts, say {corrected}, not {original}."
+  ko: "‘에’는 일이 일어나는 때에 써요. 이어진 기간은 {original:이} 아니라 {corrected:이라고} 해요."
 missing_time_particle:
   en: "A clock time usually keeps 에, even in speech: {corrected}."
   ko: "시각 뒤에는 말할 때도 보통 ‘에’를 붙여 {corrected:이라고} 해요."
