@@ -1,4 +1,3 @@
-import unicodedata
 from datetime import datetime
 from functools import cache
 from typing import Annotated
@@ -8,7 +7,7 @@ from zoneinfo import available_timezones
 from pydantic import AfterValidator, BeforeValidator, EmailStr, Field
 
 from malmun.accounts.models import Tier
-from malmun.core.schemas import NORMALIZED, TRIMMED, Schema
+from malmun.core.schemas import CLEANED, NORMALIZED, Schema, clean_text
 from malmun.core.vocabulary import Goal, Language, Level
 
 MIN_PASSWORD_LENGTH = 8
@@ -27,13 +26,11 @@ def check_time_zone(name: str) -> str:
 
 
 def normalize_code(value: object) -> object:
-    """Accepts a code with spaces or full-width digits."""
-    return (
-        "".join(unicodedata.normalize("NFKC", value).split()) if isinstance(value, str) else value
-    )
+    """Accepts a code with spaces between its digits."""
+    return clean_text("".join(value.split())) if isinstance(value, str) else value
 
 
-Email = Annotated[EmailStr, TRIMMED, AfterValidator(str.lower)]
+Email = Annotated[EmailStr, CLEANED, AfterValidator(str.lower)]
 TimeZone = Annotated[str, AfterValidator(check_time_zone)]
 Code = Annotated[str, Field(pattern=f"^[0-9]{{{CODE_LENGTH}}}$"), BeforeValidator(normalize_code)]
 Password = Annotated[str, Field(min_length=1, max_length=MAX_PASSWORD_LENGTH), NORMALIZED]

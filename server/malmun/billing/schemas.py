@@ -6,13 +6,13 @@ from pydantic import Field
 
 from malmun.accounts.models import Tier
 from malmun.billing.models import PurchaseStatus
-from malmun.core.schemas import TRIMMED, Schema
+from malmun.core.schemas import CLEANED, Schema
 from malmun.integrations.purchase_verifier import StoreName
 
 MAX_RECEIPT_LENGTH = 20_000
 MAX_RECEIPT_COUNT = 10
 
-Receipt = Annotated[str, Field(min_length=1, max_length=MAX_RECEIPT_LENGTH), TRIMMED]
+Receipt = Annotated[str, Field(min_length=1, max_length=MAX_RECEIPT_LENGTH), CLEANED]
 PurchaseOutcome = PurchaseStatus | Literal["nothingToRestore"]
 
 

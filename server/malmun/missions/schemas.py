@@ -7,7 +7,7 @@ from pydantic import Field
 
 from malmun.accounts.models import Tier
 from malmun.ai.solution import Verdict
-from malmun.core.schemas import TRIMMED, Schema
+from malmun.core.schemas import CLEANED, Schema
 from malmun.core.vocabulary import Goal, Level
 from malmun.missions.vocabulary import EndReason, EvidenceStatus, SessionState
 from malmun.progress.schemas import DayProgress
@@ -145,7 +145,7 @@ class EvidenceRequest(Schema):
 
 
 class TypedEvidenceRequest(EvidenceRequest):
-    text: Annotated[str, Field(min_length=1, max_length=MAX_EVIDENCE_LENGTH), TRIMMED]
+    text: Annotated[str, Field(min_length=1, max_length=MAX_EVIDENCE_LENGTH), CLEANED]
 
 
 class RecordedEvidenceRequest(EvidenceRequest):

@@ -80,6 +80,10 @@ async def test_a_code_may_have_spaces_and_full_width_digits(client, email, code)
     assert (await send_code(client, email, f" {code[:3]} {full_width_digits}\n")).is_success
 
 
+async def test_a_pasted_code_may_have_direction_marks(client, email, code):
+    assert (await send_code(client, email, f"\u202a{code}\u202c")).is_success
+
+
 async def test_a_code_works_once_even_in_concurrent_requests(client, email, code):
     responses = await asyncio.gather(*(send_code(client, email, code) for _ in range(3)))
 
