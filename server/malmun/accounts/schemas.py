@@ -1,12 +1,11 @@
 from datetime import datetime
-from functools import cache
 from typing import Annotated
 from uuid import UUID
-from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, BeforeValidator, EmailStr, Field
 
 from malmun.accounts.models import Tier
+from malmun.core.clock import parse_time_zone
 from malmun.core.schemas import CLEANED, NORMALIZED, Schema, clean_text
 from malmun.core.vocabulary import Goal, Language, Level
 
@@ -16,12 +15,9 @@ CODE_LENGTH = 6
 MIN_BIRTH_YEAR = 1900
 MAX_DAILY_TARGET = 10
 
-get_time_zone_names = cache(available_timezones)
-
 
 def check_time_zone(name: str) -> str:
-    if name not in get_time_zone_names():
-        raise ValueError("expected an IANA time zone such as Asia/Seoul")
+    parse_time_zone(name)
     return name
 
 

@@ -66,6 +66,7 @@ async def test_a_double_tap_creates_one_account(client):
         ("birthYear", 90),
         ("birthYear", 2090),
         ("timeZone", "Seoul"),
+        ("timeZone", "GMT+24:00"),
         ("uiLang", "fr"),
     ],
 )

@@ -64,3 +64,16 @@ async def test_home_gives_the_length_of_a_daylight_saving_day(
     home = await learner.get("/home")
 
     assert round(home["secondsUntilNextDay"] / 3600) == expected_hours
+
+
+@pytest.mark.parametrize(
+    ("time_zone", "utc_offset"),
+    [("GMT+1", "+01:00"), ("GMT+05:30", "+05:30"), ("GMT-0330", "-03:30")],
+)
+async def test_a_device_may_name_its_zone_by_an_offset(learner, clock, time_zone, utc_offset):
+    await learner.update_profile(timeZone=time_zone)
+    clock.set_time(datetime.fromisoformat(f"2027-03-12T23:00{utc_offset}"))
+
+    home = await learner.get("/home")
+
+    assert (home["today"]["date"], round(home["secondsUntilNextDay"] / 60)) == ("2027-03-12", 60)
