@@ -28,6 +28,7 @@ from malmun.core.errors import InvalidRequestError
 from malmun.core.rate_limits import RateLimit, enforce_rate_limit, reset_account_limit
 from malmun.core.settings import Settings
 from malmun.core.vocabulary import Level
+from malmun.progress.service import update_today_target
 
 ADULT_AGE = 18
 REGISTER_LIMIT = RateLimit("register", timedelta(hours=1), max_per_account=10, max_per_address=100)
@@ -125,9 +126,13 @@ async def verify_credentials(
 
 async def update_profile(database: AsyncSession, caller: Caller, update: ProfileUpdate) -> Profile:
     await lock_account(database, caller)
+    # A concurrent update may have committed, and the ORM skips a value that equals the loaded one.
+    await database.refresh(caller.user)
     for field, value in update.model_dump(exclude_none=True).items():
         setattr(caller.user, field, value)
     await database.flush()
+    if update.daily_target:
+        await update_today_target(database, caller, update.daily_target)
     level = await database.scalar(
         select(CURRENT_LEVEL).select_from(User).where(User.id == caller.user.id)
     )

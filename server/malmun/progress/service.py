@@ -1,7 +1,7 @@
 from dataclasses import asdict, dataclass
 from datetime import date, datetime, timedelta
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -160,6 +160,16 @@ async def add_to_daily_log(
         ).returning(DailyLog.loops_completed, DailyLog.daily_target)
     )
     return build_day_progress(local_date, *result.one())
+
+
+async def update_today_target(database: AsyncSession, caller: Caller, daily_target: int) -> None:
+    """Makes today's log keep `daily_target`, also if no further loop follows."""
+    today = get_local_date(caller.now, caller.user.time_zone)
+    await database.execute(
+        update(DailyLog)
+        .where(DailyLog.user_id == caller.user.id, DailyLog.date == today)
+        .values(daily_target=daily_target)
+    )
 
 
 async def list_week(database: AsyncSession, caller: Caller, today: date) -> list[DayActivity]:

@@ -1,10 +1,13 @@
+import asyncio
 from datetime import timedelta
 
 import pytest
 from sqlalchemy import text, update
 
 from malmun.accounts.models import User
+from malmun.core.database import open_connection
 from tests.support.learner import get_error, register_learner
+from tests.support.waiting import wait_for_blocked_query
 
 
 async def test_onboarding_answers_are_kept_one_at_a_time(client):
@@ -68,3 +71,17 @@ async def test_a_level_belongs_to_one_language(learner):
     back_in_english = await learner.update_profile(targetLang="en")
 
     assert (in_korean["level"], back_in_english["level"]) == (None, "A1")
+
+
+async def test_a_switch_back_is_stored_while_the_first_switch_commits(
+    learner, database_url, connection
+):
+    with open_connection(database_url) as first_switch:
+        first_switch.execute(update(User).values(target_lang="ko"))
+        switch_back = asyncio.create_task(learner.update_profile(targetLang="en"))
+        await wait_for_blocked_query(connection)
+        first_switch.commit()
+
+    await switch_back
+
+    assert (await learner.get("/me"))["targetLang"] == "en"

@@ -68,6 +68,15 @@ async def test_a_past_day_keeps_the_target_that_it_had(learner, clock):
     assert home["today"]["dailyTarget"] == 5
 
 
+async def test_a_day_keeps_a_target_that_was_changed_after_its_last_loop(learner, clock):
+    await learner.complete_loop()
+    await learner.update_profile(dailyTarget=1)
+
+    clock.advance_time(ONE_DAY)
+
+    assert (await learner.get("/home"))["week"][2]["isTargetMet"]
+
+
 async def test_a_late_upload_keeps_the_target_of_its_day(learner, clock):
     await learner.update_profile(dailyTarget=2)
     await learner.complete_loop()
