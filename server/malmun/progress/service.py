@@ -105,11 +105,13 @@ async def record_transfer(
 ) -> ProgressChange:
     """The caller's account must be locked."""
     can_do = await find_or_build_can_do(database, caller, transfer.skill_tag)
+    # A late upload can be older than the try that set or cleared the retry.
+    if can_do.transfer_tries == 0 or transfer.answered_at >= can_do.last_tried_at:
+        can_do.last_tried_at = transfer.answered_at
+        can_do.retry_situation_id = transfer.retry_situation_id
     can_do.transfer_tries += 1
     can_do.transfer_successes += transfer.is_success
     can_do.evidence_count += transfer.is_success
-    can_do.last_tried_at = transfer.answered_at
-    can_do.retry_situation_id = transfer.retry_situation_id
     is_just_achieved = can_do.achieved_at is None and is_can_do_achieved(
         can_do.transfer_successes, can_do.transfer_tries
     )

@@ -1,5 +1,7 @@
+from datetime import timedelta
 from fractions import Fraction
 
+import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
@@ -46,3 +48,20 @@ async def test_an_achieved_can_do_stays_achieved(learner, ai_provider):
 
     assert results[-1]["canDo"]["achievedAt"] == results[2]["canDo"]["achievedAt"]
     assert not results[-1]["isCanDoJustAchieved"]
+
+
+@pytest.mark.parametrize(
+    ("earlier_score", "later_score", "has_retry"), [(FAIL, PASS, False), (PASS, FAIL, True)]
+)
+async def test_the_later_try_decides_the_retry_when_an_earlier_one_arrives_last(
+    learner, ai_provider, clock, earlier_score, later_score, has_retry
+):
+    attempt = await learner.reach_live("ask-2")
+    recorded_at = clock.get_time().isoformat()
+    clock.advance_time(timedelta(hours=1))
+    await complete_loops(learner, ai_provider, later_score)
+    ai_provider.score = earlier_score
+
+    await learner.answer_step(attempt, "live", recordedAt=recorded_at)
+
+    assert ((await learner.get("/home"))["recommendation"]["reason"] == "retry") is has_retry
