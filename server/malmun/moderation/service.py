@@ -81,10 +81,14 @@ async def report_partner(database: AsyncSession, caller: Caller, request: Report
     await lock_queue(database)
     session = await get_session(database, caller.user.id, request.session_id)
     partner = session.get_partner(caller.user.id)
+    # Deletion erases the notes about an account, because a note may name its owner.
+    note = request.note if partner else ""
     await database.execute(
         insert(Report)
         .values(
-            **request.model_dump(),
+            session_id=session.id,
+            reason=request.reason,
+            note=note,
             reporter_id=caller.user.id,
             reported_id=partner.user_id if partner else None,
             mission_title=session.content.title,
@@ -94,6 +98,6 @@ async def report_partner(database: AsyncSession, caller: Caller, request: Report
         .on_conflict_do_update(
             index_elements=[Report.reporter_id, Report.session_id, Report.reason],
             index_where=IS_OPEN,
-            set_={"note": request.note or Report.note},
+            set_={"note": note or Report.note},
         )
     )

@@ -63,6 +63,14 @@ async def test_reports_are_anonymised(active_players, first, connection):
     ]
 
 
+async def test_a_report_after_the_deletion_keeps_no_note(live_call, first, second, connection):
+    await first.learner.delete_account()
+
+    await second.post_control("/reports", reason="harassment", note="Her name is Mina.")
+
+    assert connection.scalar(text("SELECT note FROM reports")) == ""
+
+
 async def test_kept_audio_is_deleted(active_players, first, file_store):
     await first.learner.delete_account()
 
