@@ -5,13 +5,14 @@ from difflib import SequenceMatcher
 
 from malmun.ai.edits import normalize_wording
 from malmun.ai.feedback import Span
+from malmun.language.english import APOSTROPHES
 from malmun.practice.models import Answer, FeedbackItem
 
-WORD = re.compile(r"\w+(?:['’]\w+)*")
+WORD = re.compile(r"\w+(?:'\w+)*")
 
 
 def split_words(text: str) -> list[str]:
-    return [word.casefold().replace("’", "'") for word in WORD.findall(text)]
+    return [word.casefold() for word in WORD.findall(text.translate(APOSTROPHES))]
 
 
 def contains_words(text: str, phrase: str) -> bool:
@@ -22,7 +23,7 @@ def contains_words(text: str, phrase: str) -> bool:
 
 def find_changed_spans(first_text: str, second_text: str) -> list[Span]:
     """The runs of words in `second_text` that were inserted or replaced."""
-    words = list(WORD.finditer(second_text))
+    words = list(WORD.finditer(second_text.translate(APOSTROPHES)))
     matcher = SequenceMatcher(None, split_words(first_text), split_words(second_text), False)
     return [
         Span(words[start_index].start(), words[end_index - 1].end())

@@ -98,8 +98,9 @@ async def test_a_missed_objective_is_fixed_when_it_is_met(learner, ai_provider):
     assert attempt["rebuild"]["points"][0]["isFixed"]
 
 
-def test_case_punctuation_and_apostrophe_style_are_not_changes():
-    assert find_changed_spans("i'd like tea", "I’d like tea.") == []
+@pytest.mark.parametrize("apostrophe", "’‘`")
+def test_case_punctuation_and_apostrophe_style_are_not_changes(apostrophe):
+    assert find_changed_spans("i'd like tea", f"I{apostrophe}d like tea.") == []
 
 
 def test_a_changed_korean_word_is_one_span():
