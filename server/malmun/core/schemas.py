@@ -4,7 +4,7 @@ import re
 import unicodedata
 from typing import Annotated
 
-from pydantic import BaseModel, BeforeValidator, ConfigDict, Field
+from pydantic import AwareDatetime, BaseModel, BeforeValidator, ConfigDict, Field
 from pydantic.alias_generators import to_camel
 
 from malmun.core.errors import ErrorCode
@@ -55,3 +55,6 @@ CLEANED = BeforeValidator(clean_text)
 
 Text = Annotated[str, Field(min_length=1, max_length=MAX_TEXT_LENGTH), CLEANED]
 Note = Annotated[str, Field(max_length=MAX_TEXT_LENGTH), CLEANED]
+RecordedAt = Annotated[
+    AwareDatetime | None, Field(description="When the learner answered, if the upload is late.")
+]

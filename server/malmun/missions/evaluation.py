@@ -94,13 +94,17 @@ async def store_outcome(
     participant = session.get_participant(user.id)
     if participant.evidence is not evidence or evidence.status != "pending":
         return
-    # The loop counts on the day of the submission, even if the worker evaluates it later.
-    caller = Caller(user, participant.device_id, participant.level, "", evidence.submitted_at)
+    now = services.clock.get_time()
+    caller = Caller(user, participant.device_id, participant.level, "", now)
     statement = ScoredText(
         session.content.title, transcript.text, outcome.score, transcript.is_typed
     )
     result = MissionResult(
-        session.id, session.content.skill, outcome.score >= PASS_SCORE, statement
+        session_id=session.id,
+        skill_tag=session.content.skill,
+        is_passed=outcome.score >= PASS_SCORE,
+        statement=statement,
+        answered_at=evidence.answered_at,
     )
     day = await record_mission(database, caller, participant.attempt_id, result)
     evidence.status = "evaluated"
@@ -112,7 +116,6 @@ async def store_outcome(
     )
     if all(each.evidence and each.evidence.outcome for each in session.participants):
         session.state = "evaluated"
-    now = services.clock.get_time()
     enqueue_push(database, user.id, "evidenceEvaluated", f"/mission/{session.id}", now)
     if not evidence.keep_audio:
         await remove_audio(database, services.file_store, evidence, now)

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from malmun.accounts.caller import Caller, enforce_caller_limit
 from malmun.accounts.service import lock_account
 from malmun.ai.errors import InvalidAudioError
+from malmun.core.clock import clamp_device_time
 from malmun.core.errors import DomainError
 from malmun.core.services import Services
 from malmun.core.settings import Settings
@@ -17,7 +18,7 @@ from malmun.integrations.file_store import FileStore
 from malmun.missions.errors import EvidenceNotDueError
 from malmun.missions.evaluation import RETRY_PERIOD, evaluate_evidence, get_claim_end
 from malmun.missions.lobby import is_evidence_due
-from malmun.missions.models import Evidence
+from malmun.missions.models import Evidence, MissionSession
 from malmun.missions.schemas import EvidenceRequest, RecordedEvidenceRequest, TypedEvidenceRequest
 from malmun.missions.sessions import get_session
 from malmun.practice.answers import AI_LIMIT
@@ -31,7 +32,8 @@ async def submit_evidence(
     session_id: UUID,
     request: TypedEvidenceRequest | RecordedEvidenceRequest,
 ) -> None:
-    if await is_repeated(database, caller, session_id, request):
+    session = await get_session(database, caller.user.id, session_id)
+    if is_repeated(session, caller, request):
         return
     user_id, now, store = caller.user.id, caller.now, services.file_store
     await enforce_caller_limit(database, AI_LIMIT, caller)
@@ -43,6 +45,7 @@ async def submit_evidence(
         status="pending",
         keep_audio=False,
         solved_claim=request.solved_claim,
+        answered_at=clamp_device_time(request.recorded_at, session.ended_at or now, now),
         submitted_at=now,
         next_attempt_at=get_claim_end(settings, now),
     )
@@ -72,11 +75,8 @@ async def discard_evidence(
     await database.commit()
 
 
-async def is_repeated(
-    database: AsyncSession, caller: Caller, session_id: UUID, request: EvidenceRequest
-) -> bool:
+def is_repeated(session: MissionSession, caller: Caller, request: EvidenceRequest) -> bool:
     """Raises EvidenceNotDueError if `request` is new and the session takes no evidence."""
-    session = await get_session(database, caller.user.id, session_id)
     participant = session.get_participant(caller.user.id)
     if participant.evidence and participant.evidence.client_id == request.id:
         return True
@@ -103,7 +103,8 @@ async def insert_evidence(
 ) -> bool:
     """Commits. Returns False if a concurrent request stored the same evidence."""
     await lock_account(database, caller)
-    is_new = not await is_repeated(database, caller, evidence.session_id, request)
+    session = await get_session(database, caller.user.id, evidence.session_id)
+    is_new = not is_repeated(session, caller, request)
     if is_new:
         # Only failed evidence can exist here, and it has no audio.
         await database.execute(

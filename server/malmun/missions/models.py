@@ -88,6 +88,8 @@ class Evidence(Base):
     keep_audio: Mapped[bool]
     solved_claim: Mapped[bool]
     outcome: Mapped[EvidenceOutcome | None] = mapped_column(TypedJson(EvidenceOutcome))
+    # Earlier than `submitted_at` after a late upload.
+    answered_at: Mapped[datetime]
     submitted_at: Mapped[datetime]
     # Until then, the request or worker that is evaluating it has it to itself.
     next_attempt_at: Mapped[datetime]

@@ -1,6 +1,7 @@
 """A mission as the Live step of a loop."""
 
 from dataclasses import dataclass
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -20,6 +21,7 @@ class MissionResult:
     skill_tag: str
     is_passed: bool
     statement: ScoredText
+    answered_at: datetime
 
 
 async def get_queued_skill_tag(database: AsyncSession, caller: Caller, attempt_id: UUID) -> str:
@@ -35,12 +37,12 @@ async def record_mission(
 ) -> DayProgress | None:
     """Returns the day if it completed the loop `attempt_id`. The account must be locked."""
     if result.is_passed:
-        await add_evidence(database, caller, result.skill_tag, result.statement)
+        await add_evidence(database, caller, result.skill_tag, result.statement, result.answered_at)
     attempt = await get_attempt(database, caller, attempt_id) if attempt_id else None
     if attempt is None or attempt.step != "live":
         return None
     await record_practice(database, caller, attempt.situation_id)
-    day = await add_to_daily_log(database, caller, caller.now, loops_completed=1)
+    day = await add_to_daily_log(database, caller, result.answered_at, loops_completed=1)
     await auto_save_items(database, caller, attempt)
     attempt.mission_session_id = result.session_id
     attempt.live_success = result.is_passed

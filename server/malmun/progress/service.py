@@ -91,13 +91,17 @@ def build_evidence(
 
 
 async def add_evidence(
-    database: AsyncSession, caller: Caller, skill_tag: str, statement: ScoredText
+    database: AsyncSession,
+    caller: Caller,
+    skill_tag: str,
+    statement: ScoredText,
+    answered_at: datetime,
 ) -> None:
     """Counts a passed mission, which is not a transfer. The caller's account must be locked."""
     can_do = await find_or_build_can_do(database, caller, skill_tag)
     can_do.evidence_count += 1
-    can_do.last_tried_at = can_do.last_tried_at or caller.now
-    database.add_all([can_do, build_evidence(can_do, "mission", statement, caller.now)])
+    can_do.last_tried_at = can_do.last_tried_at or answered_at
+    database.add_all([can_do, build_evidence(can_do, "mission", statement, answered_at)])
 
 
 async def record_transfer(

@@ -1,5 +1,10 @@
-import pytest
+from datetime import timedelta
+from unittest.mock import patch
 
+import pytest
+from alembic import command
+
+from malmun.core.migrations import create_alembic_config, migrate_database
 from tests.support.learner import get_body
 from tests.support.missions import finish_call, start_call
 
@@ -99,3 +104,51 @@ async def test_the_result_has_the_day_whose_target_the_loop_reached(
     result = get_body(await first.send_typed_evidence())["evidence"]["result"]
 
     assert (result["targetDay"] is not None) is is_reached
+
+
+async def get_call_day(player):
+    """The call is on a Wednesday."""
+    return (await player.learner.get("/home"))["week"][2]
+
+
+async def test_late_evidence_counts_on_the_day_it_was_recorded(attempt, first, clock):
+    recorded_at = clock.get_time().isoformat()
+    clock.advance_time(timedelta(days=1))
+
+    await first.send_recorded_evidence(recordedAt=recorded_at)
+
+    assert (await get_call_day(first))["loopsCompleted"] == 1
+
+
+@pytest.mark.parametrize("recorded_at", ["2001-01-01T00:00:00Z", "2099-01-01T00:00:00Z"])
+async def test_a_wrong_device_clock_cannot_move_the_loop(attempt, first, recorded_at):
+    await first.send_typed_evidence(recordedAt=recorded_at)
+
+    assert (await get_call_day(first))["loopsCompleted"] == 1
+
+
+async def test_an_evaluation_on_a_later_day_keeps_the_target_of_its_day(
+    attempt, first, ai_provider, clock, advance_time
+):
+    await first.learner.complete_loop("ask-2")
+    with patch.object(ai_provider, "score_evidence", side_effect=TimeoutError):
+        await first.send_typed_evidence()
+    clock.advance_time(timedelta(hours=13))
+    await first.learner.update_profile(dailyTarget=5)
+
+    await advance_time()
+
+    day = await get_call_day(first)
+    assert (day["loopsCompleted"], day["dailyTarget"]) == (2, 3)
+
+
+async def test_the_migration_dates_stored_evidence_at_its_submission(
+    attempt, first, database_url, connection
+):
+    await first.send_typed_evidence()
+    command.downgrade(create_alembic_config(database_url), "0011")
+
+    migrate_database(database_url)
+
+    query = "SELECT answered_at = submitted_at FROM mission_evidence"
+    assert connection.exec_driver_sql(query).scalar()
