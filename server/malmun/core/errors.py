@@ -66,3 +66,18 @@ class NotFoundError(DomainError):
 class InvalidRequestError(DomainError):
     status_code = 422
     code = "invalid_request"
+
+
+class ServerError(DomainError):
+    """Stands in for an unexpected exception, whose message may quote learner text."""
+
+    status_code = 500
+    code = "server_error"
+
+    def __init__(self) -> None:
+        super().__init__("unexpected server error")
+
+
+class DatabaseUnavailableError(DomainError):
+    status_code = 503
+    code = "service_unavailable"

@@ -5,13 +5,13 @@ import re
 import time
 import traceback
 from collections.abc import Sequence
-from http import HTTPStatus
 
 import structlog
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from structlog.typing import ExcInfo, Processor
 
 from malmun.core.error_handlers import build_error_response
+from malmun.core.errors import ServerError
 
 WEBSOCKET_RECORD_PATTERN = re.compile(r'"WebSocket |^connection (open|closed|rejected)')
 
@@ -72,9 +72,8 @@ class RequestLogMiddleware:
         except Exception:
             logger.exception("request_failed")
             if status_code is None:
-                response = build_error_response(
-                    HTTPStatus.INTERNAL_SERVER_ERROR, "server_error", "unexpected server error"
-                )
+                error = ServerError()
+                response = build_error_response(error.status_code, error.code, error.message)
                 await response(scope, receive, send_and_record)
         logger.info(
             "request",

@@ -49,6 +49,13 @@ def list_expression_slices(word_index: int, word_count: int) -> list[slice]:
     ]
 
 
+def find_span_index(spans: list[tuple[int, int]], text_index: int) -> int | None:
+    """None if `text_index` is between words."""
+    return next(
+        (index for index, (start, end) in enumerate(spans) if start <= text_index < end), None
+    )
+
+
 def find_clause(text: str, spans: list[tuple[int, int]], span_index: int) -> slice:
     """The `spans` of `text` that no punctuation separates from the one at `span_index`."""
 

@@ -5,6 +5,7 @@ from malmun.dictionary.analysis import (
     Candidate,
     Segment,
     find_clause,
+    find_span_index,
     list_expression_slices,
 )
 from malmun.dictionary.english_context import OBJECT_PRONOUNS, rank_parts_of_speech
@@ -62,7 +63,7 @@ def analyse_word(text: str, index: int) -> Analysis:
     # Not `split_words`, which drops the fillers that a learner may also tap.
     matches = list(WORD_PATTERN.finditer(text.translate(APOSTROPHES)))
     spans = [match.span() for match in matches]
-    span_index = next((i for i, (start, end) in enumerate(spans) if start <= index < end), None)
+    span_index = find_span_index(spans, index)
     if span_index is None:
         return Analysis("")
 

@@ -9,6 +9,7 @@ from malmun.dictionary.analysis import (
     Candidate,
     Segment,
     find_clause,
+    find_span_index,
     list_expression_slices,
 )
 from malmun.dictionary.entry import PartOfSpeech, build_lookup_key
@@ -148,7 +149,7 @@ def list_expression_keys(text: str, spans: list[tuple[int, int]], span_index: in
 
 def analyse_word(text: str, index: int) -> Analysis:
     spans = [match.span() for match in WORD_PATTERN.finditer(text)]
-    span_index = next((i for i, (start, end) in enumerate(spans) if start <= index < end), None)
+    span_index = find_span_index(spans, index)
     if span_index is None:
         return Analysis("")
     clause = find_clause(text, spans, span_index)

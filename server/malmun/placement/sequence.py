@@ -29,6 +29,10 @@ class CurrentItem:
     branch: Branch
     content: Item
 
+    @property
+    def questions(self) -> tuple[Question, ...]:
+        return self.content.questions if isinstance(self.content, ChoiceItem) else ()
+
 
 def get_current_item(check: PlacementCheck) -> CurrentItem | None:
     """An unseen alternative, else the least recently seen one. None once the check is complete."""
@@ -54,7 +58,7 @@ def list_options(check: PlacementCheck, question: Question) -> list[str]:
 
 def score_choices(check: PlacementCheck, item: CurrentItem, choices: list[int | None]) -> float:
     """The questions of an item share its maximum score equally."""
-    questions = item.content.questions if isinstance(item.content, ChoiceItem) else ()
+    questions = item.questions
     if len(choices) != len(questions):
         raise InvalidRequestError(f"choices must have {len(questions)} entries")
     correct_count = sum(

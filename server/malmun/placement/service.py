@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from malmun.accounts.caller import Caller
 from malmun.accounts.service import lock_account
 from malmun.core.vocabulary import Language
-from malmun.placement.bank import PLACEMENT_SKILLS, ChoiceItem
+from malmun.placement.bank import PLACEMENT_SKILLS
 from malmun.placement.levels import compute_overall_level, compute_skill_level
 from malmun.placement.models import PlacementCheck, PlacementResult
 from malmun.placement.schemas import (
@@ -106,7 +106,6 @@ def build_item(check: PlacementCheck) -> PlacementItem | None:
     item = get_current_item(check)
     if item is None:
         return None
-    questions = item.content.questions if isinstance(item.content, ChoiceItem) else ()
     return PlacementItem(
         id=item.content.id,
         number=len(check.answers) + 1,
@@ -114,6 +113,6 @@ def build_item(check: PlacementCheck) -> PlacementItem | None:
         text=item.content.text,
         questions=[
             PlacementQuestion(text=question.question, options=list_options(check, question))
-            for question in questions
+            for question in item.questions
         ],
     )

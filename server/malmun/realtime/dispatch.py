@@ -2,11 +2,11 @@
 
 import structlog
 from pydantic import ValidationError
-from sqlalchemy import exc
 
 from malmun.accounts.errors import InvalidTokenError
 from malmun.accounts.sessions import load_caller
-from malmun.core.errors import DomainError, ErrorCode, InvalidRequestError
+from malmun.core.error_handlers import DATABASE_ERRORS, convert_database_error
+from malmun.core.errors import DomainError, InvalidRequestError, ServerError
 from malmun.core.runtime import Runtime
 from malmun.realtime.connection import Connection
 from malmun.realtime.events import CloseCode, ErrorEvent, Event, EventTooLargeError
@@ -36,16 +36,12 @@ def parse_event(event_class: type[Event], text: str) -> Event:
 
 
 def build_error_event(error: Exception, event_type: str | None) -> ErrorEvent:
-    code: ErrorCode
-    if isinstance(error, DomainError):
-        code, message = error.code, error.message
-    elif isinstance(error, exc.OperationalError | exc.TimeoutError):
-        logger.error("database_unavailable", error_type=type(error).__name__)
-        code, message = "service_unavailable", "database is unavailable"
-    else:
+    if isinstance(error, DATABASE_ERRORS):
+        error = convert_database_error(error)
+    elif not isinstance(error, DomainError):
         logger.error("event_failed", event_type=event_type, exc_info=error)
-        code, message = "server_error", "unexpected server error"
-    return ErrorEvent(code=code, message=message, event_type=event_type)
+        error = ServerError()
+    return ErrorEvent(code=error.code, message=error.message, event_type=event_type)
 
 
 async def dispatch_event(

@@ -7,11 +7,11 @@ import anyio
 import structlog
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from fastapi.security.utils import get_authorization_scheme_param
-from sqlalchemy import exc
 
 from malmun.accounts.errors import InvalidTokenError
 from malmun.accounts.sessions import authenticate_token, load_caller
 from malmun.core.dependencies import get_client_address
+from malmun.core.error_handlers import DATABASE_ERRORS
 from malmun.core.errors import DomainError
 from malmun.core.runtime import Runtime, get_runtime
 from malmun.realtime.connection import Connection
@@ -38,7 +38,7 @@ async def serve_socket(websocket: WebSocket) -> None:
     runtime = get_runtime(hub.app)
     try:
         connection = await open_connection(websocket, hub, runtime)
-    except (InvalidTokenError, TimeoutError, exc.OperationalError, exc.TimeoutError):
+    except (InvalidTokenError, TimeoutError, *DATABASE_ERRORS):
         # Closing before the accept refuses the handshake with status 403.
         await websocket.close()
         return
