@@ -21,12 +21,17 @@ def check_time_zone(name: str) -> str:
     return name
 
 
+def normalize_email(email: str) -> str:
+    """A phone's smart punctuation turns the apostrophe of o'brien@ into a curly one."""
+    return email.lower().replace("’", "'")
+
+
 def normalize_code(value: object) -> object:
     """Accepts a code with spaces between its digits."""
     return clean_text("".join(value.split())) if isinstance(value, str) else value
 
 
-Email = Annotated[EmailStr, CLEANED, AfterValidator(str.lower)]
+Email = Annotated[EmailStr, CLEANED, AfterValidator(normalize_email)]
 TimeZone = Annotated[str, AfterValidator(check_time_zone)]
 Code = Annotated[str, Field(pattern=f"^[0-9]{{{CODE_LENGTH}}}$"), BeforeValidator(normalize_code)]
 Password = Annotated[str, Field(min_length=1, max_length=MAX_PASSWORD_LENGTH), NORMALIZED]

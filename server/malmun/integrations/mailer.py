@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from typing import Protocol
 
+from email_validator import validate_email
 from pydantic import NameEmail
 
 from malmun.core.settings import SmtpSettings
@@ -50,8 +51,10 @@ class SmtpMailer:
             MAIL_FROM_NAME="Malmun",
             TIMEOUT=SMTP_TIMEOUT_SECONDS,
         )
+        # The ASCII form has a Punycode domain, which a server without SMTPUTF8 also accepts.
+        address = validate_email(mail.recipient, check_deliverability=False)
         message = MessageSchema(
-            recipients=[NameEmail("", mail.recipient)],
+            recipients=[NameEmail("", address.ascii_email or mail.recipient)],
             subject=mail.subject,
             body=mail.body,
             subtype=MessageType.plain,

@@ -48,6 +48,12 @@ async def test_an_email_is_taken_whatever_its_case(client):
     )
 
 
+async def test_a_curly_apostrophe_in_an_email_is_stored_straight(client):
+    response = await register_account(client, email="O’Brien@example.com")
+
+    assert response.json()["user"]["email"] == "o'brien@example.com"
+
+
 async def test_a_double_tap_creates_one_account(client):
     responses = await asyncio.gather(
         *(register_account(client, email="a@example.com") for _ in range(2))

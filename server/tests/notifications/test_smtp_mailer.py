@@ -64,6 +64,12 @@ async def test_a_korean_mail_arrives_unchanged(create_mailer, inbox):
     assert (message["Subject"], message.get_body().get_content()) == (MAIL.subject, MAIL.body)
 
 
+async def test_a_hangul_domain_needs_no_smtputf8(create_mailer, inbox):
+    await create_mailer().send_mail(Mail("mina@한국.kr", MAIL.subject, MAIL.body))
+
+    assert inbox.envelopes[0].rcpt_tos == ["mina@xn--3e0b707e.kr"]
+
+
 async def test_the_mailer_logs_in(create_mailer, inbox):
     await create_mailer(smtp_username="malmun", smtp_password="k3y").send_mail(MAIL)
 
