@@ -14,21 +14,19 @@ def count_words(situations: Sequence[LoadedSituation], language: Language) -> Wo
     """A situation of the other language contributes its translation."""
     index_text = INDEXERS[language].index_text
     lemma_counts = Counter[str]()
-    speech_indexes: list[TermIndex] = []
+    order_indexes: list[TermIndex] = []
     for situation in situations:
         content = situation.content
         texts = content if situation.skill.language == language else content.translation
-        indexes = [index_text(text) for text in (texts.opening_line, *texts.model_answers)]
-        speech_indexes += indexes
+        indexes = list(map(index_text, (texts.prompt, texts.opening_line, *texts.model_answers)))
         lemma_counts.update(
-            {
-                lemma
-                for index in (index_text(texts.prompt), *indexes)
-                for word in index.content_words
-                for lemma in word.lemmas
-            }
+            {lemma for index in indexes for word in index.content_words for lemma in word.lemmas}
         )
-    pairs = [pair for index in speech_indexes for pair in index.class_pairs]
+        order_indexes += indexes
+        # The follow-ups supply most of the short questions, and have no translation.
+        if texts is content:
+            order_indexes += (index_text(objective.follow_up) for objective in content.objectives)
+    pairs = [pair for index in order_indexes for pair in index.class_pairs]
     return WordCounts(
         situation_count=len(situations),
         situation_counts_by_lemma={

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from functools import lru_cache
 from itertools import groupby, pairwise, product
 
+from malmun.ai.scoring.restarts import list_fluent_indexes
 from malmun.ai.scoring.term_index import ContentWord, KeySequence, TermIndex, WordIndex
 from malmun.ai.scoring.word_lists import ENGLISH
 from malmun.language.english import (
@@ -18,12 +19,17 @@ from malmun.language.english import (
 
 MAX_GAP_WORDS = 12
 MIN_ENUMERATION_LENGTH = 4
+MAX_SUBJECT_LENGTH = 3
 
+NUMBER_WORDS = "|".join(sorted(ENGLISH.numbers))
 SYMBOL_READINGS = (
     (re.compile(r"\$\s?(\d+(?:[.,]\d+)*)"), r"\1 dollars"),
     (re.compile(r"£\s?(\d+(?:[.,]\d+)*)"), r"\1 pounds"),
     (re.compile(r"€\s?(\d+(?:[.,]\d+)*)"), r"\1 euros"),
     (re.compile("%"), " percent"),
+    # "A hundred and thirty" is read as the digits 130 are.
+    (re.compile(r"\ba (hundred|thousand)\b", re.IGNORECASE), r"one \1"),
+    (re.compile(rf"\b(hundred|thousand) and (?=(?:{NUMBER_WORDS})\b)", re.IGNORECASE), r"\1 "),
     (re.compile(r"(?<![a-z])([ap])\.m\b", re.IGNORECASE), r"\1m"),
 )
 CLASS_KEYS_BY_TAG = {
@@ -78,9 +84,9 @@ def index_text(text: str) -> TermIndex:
             index.content_words.append(ContentWord(lemmas, offset))
             for root in set().union(*map(list_roots, lemmas)):
                 index.ranges_by_key[root].add((offset, offset + 1))
-    ordered_words = shorten_enumerations(index.words)
-    index.bare_word_count = len(index.content_words) - (len(index.words) - len(ordered_words))
-    index.has_clause = any(map(is_subject_with_verb, index.words, index.words[1:]))
+    ordered_words = undo_inversions(shorten_enumerations(index.words))
+    index.bare_word_count = count_bare_words(index) - (len(index.words) - len(ordered_words))
+    index.has_clause = has_subject_with_verb(ordered_words)
     add_compounds(index)
     index.unit_counts.update(index.words)
     index.order_violation_count = count_order_violations(index.words)
@@ -122,12 +128,13 @@ def list_readings(text: str) -> list[tuple[str, ...]]:
     """Return the words of `text` in full, each with the readings that it can have."""
     for pattern, replacement in SYMBOL_READINGS:
         text = pattern.sub(replacement, text)
-    # A word that is repeated at once is a stutter, unless it is a digit of a longer number.
-    return [
-        reading
-        for word, repeats in groupby(word.text for word in split_words(text))
-        for reading in expand_word(word) * (len(list(repeats)) if is_number(word) else 1)
+    readings = [reading for word in split_words(text) for reading in expand_word(word.text)]
+    # A repeated number is part of a longer one, so its key is its unique offset.
+    keys = [
+        offset if alternatives[0] in ENGLISH.numbers else alternatives[0]
+        for offset, alternatives in enumerate(readings)
     ]
+    return [readings[offset] for offset in list_fluent_indexes(keys)]
 
 
 def expand_word(word: str) -> list[tuple[str, ...]]:
@@ -139,10 +146,6 @@ def expand_word(word: str) -> list[tuple[str, ...]]:
         if word.endswith(suffix) and word != suffix:
             return [(word.removesuffix(suffix),), readings]
     return [(word,)]
-
-
-def is_number(word: str) -> bool:
-    return word in ENGLISH.numbers or word[0].isdecimal()
 
 
 def list_lemmas(word: str) -> set[str]:
@@ -205,14 +208,47 @@ def shorten_enumerations(words: list[str]) -> list[str]:
     return shortened
 
 
+def undo_inversions(words: list[str]) -> list[str]:
+    """Let a question share the counts of its statement: "am I late" becomes "I am late"."""
+    ordered = list(words)
+    for offset, (verb, subject) in enumerate(pairwise(words)):
+        is_inverted = verb in FINITE_VERBS and subject in ENGLISH.subject_pronouns
+        # In "if I can I will", the verb has its subject already.
+        if is_inverted and ENGLISH.subject_pronouns.isdisjoint(words[offset - 1 : offset]):
+            ordered[offset : offset + 2] = subject, verb
+    return ordered
+
+
 def is_content_noun(word: str) -> bool:
     is_noun = "NOUN" in get_lemmas(word) or not get_lemmas(word)
     return is_noun and not list_lemmas(word) & NON_CONTENT_WORDS
 
 
-def is_subject_with_verb(word: str, following: str) -> bool:
-    is_verb = following in FINITE_VERBS or "VERB" in get_lemmas(following)
-    return word in ENGLISH.subject_pronouns and is_verb
+def count_bare_words(index: TermIndex) -> int:
+    """Count the content words that no number precedes: "two coffees" is a phrase."""
+    previous_words = [END_OF_TEXT, *index.words]
+    return sum(previous_words[word.offset] not in ENGLISH.numbers for word in index.content_words)
+
+
+def has_subject_with_verb(words: list[str]) -> bool:
+    """A noun counts as a subject only at the start of `words`."""
+    return any(map(is_pronoun_with_verb, words, words[1:])) or any(
+        map(is_noun_with_verb, words[:MAX_SUBJECT_LENGTH], words[1:])
+    )
+
+
+def is_pronoun_with_verb(word: str, following: str) -> bool:
+    return word in ENGLISH.subject_pronouns and (
+        following in FINITE_VERBS or "VERB" in get_lemmas(following)
+    )
+
+
+def is_noun_with_verb(word: str, following: str) -> bool:
+    """One of the two must be inflected, since most base forms are both noun and verb."""
+    tags, following_tags = get_tags(word), get_tags(following)
+    if "VB" in following_tags:
+        return "NNS" in tags and "NN" not in tags
+    return bool(tags & {"NN", "NNS"} and following_tags & {"VBZ", "VBD"})
 
 
 def count_order_violations(words: list[str]) -> int:

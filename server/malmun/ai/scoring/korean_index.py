@@ -8,6 +8,7 @@ from functools import lru_cache
 from itertools import pairwise
 
 from malmun.ai.scoring.korean_morphemes import Morpheme, split_morphemes, start_split_job
+from malmun.ai.scoring.restarts import list_fluent_indexes
 from malmun.ai.scoring.term_index import (
     MAX_LITERAL_PREFIX_LENGTH,
     ClassPair,
@@ -32,6 +33,9 @@ from malmun.language.korean_numbers import (
 
 MAX_GAP_CHARACTERS = 36
 MAX_MORPHEMES_PER_KEY = 4
+# A bare noun weighs 1. Speech omits particles but never an ending, and a list has no particles.
+BARE_STEM_WEIGHT = 3
+PARTICLE_WEIGHT = -2
 
 CLASS_KEYS = frozenset({"$number", "$noun", "$verb", "$adjective"})
 # Sejong part-of-speech tags, or their first letters.
@@ -102,9 +106,9 @@ def index_text(text: str) -> TermIndex:
     for match in COUNTED_NUMBER_PATTERN.finditer(compact_text):
         index.ranges_by_key["$number"].add(match.span())
     index.order_violation_count = count_order_violations(morphemes)
-    words = group_words(morphemes)
+    words = remove_restarts(group_words(morphemes))
     index.class_pairs = list_class_pairs(remove_misplaced_negations(words))
-    index.bare_word_count = sum(word[-1].tag.startswith(CONTENT_TAGS) for word in words)
+    index.bare_word_count = sum(map(weigh_bare_word, words))
     index.has_clause = ends_in_clause(words[1:-1])
     return index
 
@@ -215,6 +219,22 @@ def group_words(morphemes: list[Morpheme]) -> list[list[Morpheme]]:
             words.append([])
         words[-1].append(morpheme)
     return [*words, [boundary]]
+
+
+def remove_restarts(words: list[list[Morpheme]]) -> list[list[Morpheme]]:
+    forms = [tuple(morpheme.form for morpheme in word) for word in words[1:-1]]
+    return [words[0], *(words[1 + index] for index in list_fluent_indexes(forms)), words[-1]]
+
+
+def weigh_bare_word(word: list[Morpheme]) -> int:
+    """Return what `word` adds to the count of bare words."""
+    last = word[-1]
+    if last.tag.startswith((*PREDICATE_TAGS, "XR")):
+        return BARE_STEM_WEIGHT
+    if last.tag.startswith("J"):
+        return PARTICLE_WEIGHT
+    is_dictionary_form = last.form == "다" and word[-2:][0].tag.startswith(PREDICATE_TAGS)
+    return int(is_dictionary_form or last.tag.startswith(CONTENT_TAGS))
 
 
 def ends_in_clause(words: list[list[Morpheme]]) -> bool:

@@ -12,7 +12,7 @@ from malmun.ai.rubric import (
 )
 from malmun.ai.scoring.phrases import get_matcher
 from malmun.ai.scoring.topic import is_on_topic
-from malmun.ai.scoring.validity import find_invalid_reason, is_too_short
+from malmun.ai.scoring.validity import find_invalid_reason, is_scrambled, is_too_short
 
 POINTS_PER_ERROR = 8
 
@@ -76,7 +76,10 @@ def find_cap_reason(
         return "skill_not_used"
     # The answer may well be on topic, but has too little of the scene to excuse what it misses.
     missed_share = analysis.objectives_met.count(False) / len(rubric.objectives)
-    return None if is_on_topic(matcher, rubric, missed_share) else "incomplete"
+    if not is_on_topic(matcher, rubric, missed_share):
+        return "incomplete"
+    # Last, because it is a statistical judgement and each reason above is more specific.
+    return "scrambled" if is_scrambled(matcher, rubric) else None
 
 
 def is_mostly_uncertain(transcript: Transcript) -> bool:
@@ -94,7 +97,7 @@ def can_pass_if_misheard(
     """Whether the answer passes when each uncertain span supplies the skill or one objective."""
     if cap_reason == "skill_error" or not transcript.uncertain_spans:
         return False
-    if cap_reason in ("too_short", "off_topic"):
+    if cap_reason in ("too_short", "off_topic", "scrambled"):
         return is_mostly_uncertain(transcript)
     spare_count = len(transcript.uncertain_spans) - (cap_reason == "skill_not_used")
     objective_points = get_objective_points(sum(analysis.objectives_met) + spare_count, rubric)

@@ -36,9 +36,9 @@ class WordIndex:
 class TermIndex(WordIndex):
     # The longest distance that `...` bridges, in offsets.
     max_gap: int
-    # Content words without a particle or an ending. In English, that is every content word.
+    # English: content words without a number. Korean: without a particle or an ending, weighted.
     bare_word_count: int = 0
-    # English: a subject pronoun before a verb. Korean: a case particle before the final predicate.
+    # English: a subject before a verb. Korean: a case particle before the final predicate.
     has_clause: bool = False
     # Adjacent word pairs that the language's grammar does not allow.
     order_violation_count: int = 0

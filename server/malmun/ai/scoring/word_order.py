@@ -1,15 +1,20 @@
 """Compares the order of a text's words with the other orders that the same words can have."""
 
 import math
+from random import Random
+from statistics import fmean
 
 import numpy as np
 
+from malmun.ai.scoring.korean_morphemes import ANALYSER_CONFIG
 from malmun.ai.scoring.term_index import ClassPair, TermIndex
 from malmun.ai.scoring.word_statistics import WordStatistics
+from malmun.language.korean import get_analyser
 
 # Added to the odds of every pair, since a learner's error can make any two words adjacent.
 ERROR_ODDS = 0.005
 NORMALISATION_ROUND_COUNT = 8
+SHUFFLE_COUNT = 8
 
 
 def compute_order_log_odds(index: TermIndex, statistics: WordStatistics) -> float:
@@ -32,6 +37,17 @@ def compute_relative_log_odds(index: TermIndex, statistics: WordStatistics) -> f
         odds /= odds.sum(axis=1, keepdims=True)
         odds /= odds.sum(axis=0, keepdims=True)
     return float(np.log(odds.diagonal() * (len(odds) - 1)).sum())
+
+
+def compute_analyser_log_odds(words: list[str]) -> float:
+    """Return the log odds of Korean `words` against their shuffles, by the analyser's model."""
+    generator = Random(0)
+    orders = [words, *(generator.sample(words, len(words)) for _ in range(SHUFFLE_COUNT))]
+    results = get_analyser().analyze(
+        ["".join(order) for order in orders], oov_handling="rule", override_config=ANALYSER_CONFIG
+    )
+    own, *shuffled = (log_probability for ((_, log_probability),) in results)
+    return float(own - fmean(shuffled))
 
 
 def build_odds_matrix(

@@ -20,6 +20,7 @@ def has_phrase(text, phrase, language):
         ("i would like", "I’d like tea."),
         ("do not", "I dont know."),
         ("two tickets", "2 tickets, please."),
+        ("130 dollars", "It is a hundred and thirty dollars."),
         ("$number pm", "At 7:30 p.m."),
         ("$number dollars", "It costs $25."),
         ("i $past", "I went home."),

@@ -130,6 +130,7 @@ def test_open_question_is_not_checked_for_topic_words():
         "i’d like a large tea and two cookies",
         "I WOULD LIKE A LARGE TEA AND 2 COOKIES!",
         "Um, I'd like, uh, a large tea and two cookies.",
+        "I'd like, I would like a large tea and two cookies.",
     ],
 )
 def test_english_spelling_variant_keeps_the_score(text):
