@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from typing import Literal
 
 Verdict = Literal[
-    "solved", "noReason", "wrongOption", "severalOptions", "noOption", "wrongLanguage"
+    "solved", "noReason", "wrongFact", "wrongOption", "severalOptions", "noOption", "wrongLanguage"
 ]
 
 
@@ -17,6 +17,9 @@ class SolutionKey:
     solution_index: int
     # For each clue, the phrases that cite it.
     reason_phrases: tuple[tuple[str, ...], ...]
+    # Statements about the solution that are false, unless they hold one of `true_values`.
+    claim_phrases: tuple[str, ...] = ()
+    true_values: tuple[str, ...] = ()
 
 
 @dataclass(frozen=True)

@@ -52,6 +52,9 @@ class MissionContent(ContentModel):
     clues: tuple[ClueContent, ...] = Field(min_length=2, max_length=6)
     solution: str
     explanation: str
+    # Phrases that state a fact about the solution. Each is false unless it holds a true value.
+    claims: tuple[str, ...] = ()
+    true_values: tuple[str, ...] = ()
 
     def get_role(self, role_key: str) -> RoleContent:
         return next(role for role in self.roles if role.key == role_key)
@@ -64,6 +67,8 @@ class MissionContent(ContentModel):
             option_phrases=tuple((name, *phrases) for name, phrases in self.options.items()),
             solution_index=list(self.options).index(self.solution),
             reason_phrases=tuple(clue.phrases for clue in self.clues),
+            claim_phrases=self.claims,
+            true_values=self.true_values,
         )
 
 
@@ -110,7 +115,12 @@ def load_missions(content_directory: Path, curriculum: Curriculum) -> list[Missi
                 message = f"no English skill has the tag {mission.skill!r}"
                 raise ContentError(path, f"{field}.skill", message)
             key = mission.build_solution_key()
-            for phrases in (*key.option_phrases, *key.reason_phrases):
+            for phrases in (
+                *key.option_phrases,
+                *key.reason_phrases,
+                key.claim_phrases,
+                key.true_values,
+            ):
                 check_phrases(phrases, "en", path, field)
             missions[mission.id] = mission
     return list(missions.values())

@@ -10,6 +10,10 @@ VERDICT_NOTES: dict[Verdict, LocalizedText] = {
         en="That’s the right answer. Next time, add a fact that decided it.",
         ko="정답이에요. 다음에는 그렇게 정한 근거도 함께 말해 보세요.",
     ),
+    "wrongFact": LocalizedText(
+        en="That’s the right answer, but one detail doesn’t match. Check both sets of facts.",
+        ko="정답이지만 단서와 다른 내용이 있어요. 두 사람의 단서를 확인해 보세요.",
+    ),
     "wrongOption": LocalizedText(
         en="That choice doesn’t fit all the facts. See what your partner knew.",
         ko="조건에 맞지 않는 부분이 있어요. 파트너가 받은 단서를 확인해 보세요.",

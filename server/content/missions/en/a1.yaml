@@ -31,6 +31,9 @@ missions:
         excludes: [Harbour Inn]
         phrases: [full|friday|room|available]
     solution: Park Lodge
+    claims: [$number dollar, cost $number, close|open until|till|at $number, room|available|free|stay on|for $weekday,
+      it on|for $weekday, full on friday]
+    true_values: ["130", one thirty, "140", one forty, "12", room|available|free|stay|it on|for friday]
     explanation: Park Lodge is $130, its desk is open until midnight, and it has a room on Friday.
 
   - id: en-a1-birthday-cake
@@ -64,6 +67,8 @@ missions:
         excludes: [Chocolate cake]
         phrases: [cheap|expensive|price|cost|money|pay|dollar]
     solution: Lemon cake
+    claims: [$number dollar, cost $number, $number people, it has|contains nut]
+    true_values: ["25", "30", "10", "12"]
     explanation: The lemon cake is big enough for ten people, has no nuts, and costs $25.
 
   - id: en-a1-meeting-day
@@ -99,6 +104,8 @@ missions:
           seller: On Wednesdays, you go to the gym at 6 pm.
         phrases: [free|busy|available|class|gym]
     solution: Wednesday
+    claims: [meet|meeting|choose|decide|agree|pick ... it at $number, meet at $number, boss is at|in factory]
+    true_values: ["2", "14"]
     explanation: On Wednesday at 2 pm, you are both free, the boss is in the office, and the room is empty.
 
   - id: en-a1-cafe-helper
@@ -133,6 +140,8 @@ missions:
         excludes: [Anna]
         phrases: [sunday|saturday|weekend]
     solution: Maria
+    claims: [can not drive, can not make coffee, can cook, can work on monday, can work every day,
+      can not work on|at saturday|sunday|weekend]
     explanation: Maria can make coffee, can drive, and can work on Saturdays and Sundays.
 
   - id: en-a1-club
@@ -167,4 +176,6 @@ missions:
         excludes: [Green Club]
         phrases: [tuesday|thursday|free|busy]
     solution: Friends Club
+    claims: [meet|cook|is on $weekday, meet|cook every $weekday, it|they|club swim|sing]
+    true_values: [thursday]
     explanation: The Friends Club cooks, which you both like, and it meets on Thursdays, when you are free.

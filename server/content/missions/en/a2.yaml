@@ -31,6 +31,8 @@ missions:
         excludes: [Train]
         phrases: [bag|luggage|suitcase]
     solution: Hotel shuttle
+    claims: [$number dollar, cost $number, it take $number minute, it allow $number bag]
+    true_values: ["18", "36", 40 dollar, 20 dollar, "50", 2 bag, 4 bag]
     explanation: The shuttle arrives at 7:50, costs $36 for two, and takes all four bags.
 
   - id: en-a2-lost-wallet
@@ -65,6 +67,7 @@ missions:
         excludes: [The museum]
         phrases: [soup|pay|last]
     solution: The restaurant
+    claims: [buy postcard there]
     explanation: The wallet was left at the restaurant. Its owner paid for the soup there, and it was already missing at the cinema.
 
   - id: en-a2-office-printer
@@ -99,6 +102,8 @@ missions:
         excludes: [The ink]
         phrases: [new|sticker|week|old|year]
     solution: The paper tray
+    claims: [light is|was red|green|blue, error|code $number, error|code is|was $number]
+    true_values: ["24", "20", "29"]
     explanation: You need to change the paper tray. The orange light rules out the cable, error 24 rules out the fan, and the ink is new.
 
   - id: en-a2-study-room
@@ -133,4 +138,6 @@ missions:
         excludes: [White Room]
         phrases: [late|close|open|leave|stay|pm|nine|until]
     solution: Blue Room
+    claims: [$number people, open|stay|close until|till|at $number]
+    true_values: ["6", "9", "9:30", "21"]
     explanation: In the Blue Room you can talk, six people are allowed, and you can stay until 9:30 pm.

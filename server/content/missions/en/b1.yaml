@@ -36,6 +36,9 @@ missions:
         excludes: [Castle visit]
         phrases: [monday|holiday]
     solution: Mountain hike
+    claims: [it return|finish|end at $number, back at $number, tomorrow is $weekday, it close|closed on $weekday,
+      wind is|was $number, wind will be $number]
+    true_values: ["4:30", "4", "16:30", "5", "40", is monday, close|closed on tuesday]
     explanation: The hike runs in winds of 40 km/h and after rain, is open on Mondays, and returns by 4:30 pm.
 
   - id: en-b1-apartment
@@ -75,6 +78,9 @@ missions:
         excludes: [Market Square]
         phrases: [june|july|move|free|available]
     solution: Bridge Lane
+    claims: [$number dollar, cost $number, on ground|fourth floor, free|available from $month,
+      free|available from $number $month, it allow cat]
+    true_values: ["850", eight fifty, "120", one twenty, "970", nine seventy, "1,000", 15 may, 1 june, june]
     explanation: Bridge Lane costs $970 with bills, has a lift, allows dogs, and is free from 15 May.
 
   - id: en-b1-wrong-delivery
@@ -108,6 +114,8 @@ missions:
         excludes: [Give a refund]
         phrases: [cheap|expensive|price|cost|budget|dollar|limit]
     solution: Rent chairs locally
+    claims: [$number dollar, cost $number, $number chair, conference is on $weekday, arrive|deliver on $weekday]
+    true_values: ["1,400", fourteen hundred, "1,500", fifteen hundred, "60", "80", wednesday, conference is on thursday]
     explanation: The rental shop has 80 chairs, delivers on Wednesday, and costs $1,400, which is within the limit.
 
   - id: en-b1-tour-guide
@@ -142,6 +150,9 @@ missions:
         excludes: [Lucas]
         phrases: [aid|certificate|valid|expire]
     solution: Sophie
+    claims: [$number year of experience, tour|guide for $number year, certificate $number month ago,
+      live in spain|mexico|japan]
+    true_values: ["2", "18"]
     explanation: Sophie has led tours for two years, has lived in Argentina, and has a valid first-aid certificate.
 
   - id: en-b1-elective
@@ -180,4 +191,7 @@ missions:
         excludes: [Photography]
         phrases: [cheap|expensive|price|cost|material|afford|dollar]
     solution: History
+    claims: [$number dollar, cost $number, it meet|is on $weekday, it meet|is in|on evening, wednesday evening,
+      it has $number seat, it require|need statistics]
+    true_values: ["45", "50", 2 seat, meet|is on wednesday]
     explanation: History meets in the morning, needs only Academic Writing, has two seats left, and costs $45.

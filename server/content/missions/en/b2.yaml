@@ -35,6 +35,8 @@ missions:
         excludes: [Via London]
         phrases: [cheap|expensive|price|cost|budget|afford|dollar|refund]
     solution: Via Madrid
+    claims: [$number dollar, cost $number, it land|arrive at $number, connection|layover is|of $number minute]
+    true_values: ["590", five ninety, "400", "200", "190", "600", "1,180", "11:30", "11", "80"]
     explanation: Via Madrid you reach the ceremony at 2:30 pm, have 80 minutes to connect, need no visa, and pay $590 each.
 
   - id: en-b2-references
@@ -73,6 +75,8 @@ missions:
         excludes: [Victor]
         phrases: [late|project|august|deadline, on time]
     solution: Helen
+    claims: [it|she double sale, from $number minute, to $number minute, promote once, promote $number times]
+    true_values: ["20", "15", "2"]
     explanation: Helen told the truth. A fall from 20 minutes to 15 is a quarter, and her three jobs mean two promotions.
 
   - id: en-b2-dying-plants
@@ -110,4 +114,5 @@ missions:
           evening: Tray 3 had recycled soil and tray 4 had new soil. You don't know about the others.
         phrases: [common|both]
     solution: The recycled soil
+    claims: [tray two|four die, tray one|three survive]
     explanation: The recycled soil is the only factor that both dead trays had and that neither surviving tray had.

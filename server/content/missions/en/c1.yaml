@@ -36,6 +36,8 @@ missions:
         excludes: [Diamond package]
         phrases: [share|equity|stock|board]
     solution: Gold package
+    claims: [$number dollar, cost $number, start in $number week, it include|offer share|equity]
+    true_values: ["76,000", "5,000", "80,000", "81,000", "7"]
     explanation: The Gold package guarantees $81,000, has three office days without travel, leaves two weeks for the handover, and involves no equity.
 
   - id: en-c1-survey-claim
@@ -80,6 +82,8 @@ missions:
         excludes: [It raises productivity]
         phrases: [share|shareholder|independent|conflict|reed|shah]
     solution: It lifts mood
+    claims: [$number people|participant complete|finish, complete by $number, effect last $number month]
+    true_values: ["210", two ten, "200", "4"]
     explanation: The mood study was completed by 210 people, assigned them by chance, showed an effect at four months, and was independent.
 
   - id: en-c1-neighbours
@@ -122,4 +126,6 @@ missions:
         excludes: [Relocate the solar panels]
         phrases: [roof|garage|heavy|weigh|weight|quarter]
     solution: Prune the branches
+    claims: [half of branch, tree is $number year old]
+    true_values: ["35"]
     explanation: Pruning a quarter of the branches gives the panels the sun that they need, and the tree survives losing up to a third.

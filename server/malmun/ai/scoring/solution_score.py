@@ -5,6 +5,7 @@ from malmun.ai.rubric import PASS_SCORE
 from malmun.ai.scoring.chosen_options import find_chosen_options
 from malmun.ai.scoring.phrases import get_matcher
 from malmun.ai.scoring.validity import is_target_language
+from malmun.ai.scoring.wrong_facts import has_wrong_fact
 from malmun.ai.solution import EvidenceScore, SolutionKey, Verdict
 
 SOLUTION_POINTS = 50
@@ -19,7 +20,7 @@ def score_evidence(transcript: Transcript, key: SolutionKey, analysis: Analysis)
         return EvidenceScore(0, "wrongLanguage")
     matcher = get_matcher(transcript.text, "en")
     reason_count = sum(map(matcher.has_any, key.reason_phrases))
-    chosen_indexes = find_chosen_options(transcript.text, key.option_phrases)
+    chosen_indexes = find_chosen_options(transcript.text, key)
     if not chosen_indexes and not reason_count:
         return EvidenceScore(0, "noOption")
 
@@ -30,6 +31,8 @@ def score_evidence(transcript: Transcript, key: SolutionKey, analysis: Analysis)
         + max(0, MAX_ACCURACY_POINTS - POINTS_PER_ERROR * error_count)
     )
     verdict = get_verdict(chosen_indexes, key.solution_index, reason_count)
+    if chosen_indexes == {key.solution_index} and has_wrong_fact(transcript, key):
+        verdict = "wrongFact"
     return EvidenceScore(total if verdict == "solved" else min(total, PASS_SCORE - 1), verdict)
 
 

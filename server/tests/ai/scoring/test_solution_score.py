@@ -1,7 +1,7 @@
 import pytest
 
 from malmun.ai.analysis import build_analysis
-from malmun.ai.feedback import Transcript
+from malmun.ai.feedback import Span, Transcript
 from malmun.ai.rubric import PASS_SCORE
 from malmun.ai.scoring import score_evidence
 from malmun.ai.solution import SolutionKey
@@ -15,11 +15,13 @@ KEY = SolutionKey(
     ),
     solution_index=2,
     reason_phrases=(("cheap|expensive|dollar",), ("late|open|close",), ("full|friday",)),
+    claim_phrases=("$number dollar", "room on $weekday"),
+    true_values=("130", "140", "friday"),
 )
 
 
-def score_statement(text):
-    transcript = Transcript(text, "en")
+def score_statement(text, uncertain_spans=()):
+    transcript = Transcript(text, "en", uncertain_spans=uncertain_spans)
     return score_evidence(transcript, KEY, build_analysis(transcript, None))
 
 
@@ -50,6 +52,12 @@ def score_statement(text):
         "We chose Park Lodge because we can't go to Harbour Inn on Friday.",
         "We chose Park Lodge because if we take Sunset House we arrive late.",
         "We chose Park Lodge. My partner picked Harbour Inn first, but it was full.",
+        "Although it is far, Park Lodge is our choice and City Hotel has a room on Friday.",
+        "We chose Park Lodge because it is $180 at City Hotel.",
+        "We chose Park Lodge because the other hotel is $180.",
+        "We chose Park Lodge because it is under $150.",
+        "We chose Park Lodge because it is $50 cheaper.",
+        "We chose Park Lodge. City Hotel is worse than Park Lodge because it is $180.",
     ],
 )
 def test_the_solution_with_a_reason_passes(text):
@@ -62,6 +70,11 @@ def test_the_solution_with_a_reason_passes(text):
     ("text", "expected_verdict"),
     [
         ("We chose Park Lodge.", "noReason"),
+        ("We chose Park Lodge because it has a room on Sunday.", "wrongFact"),
+        ("We chose Park Lodge. It is $230.", "wrongFact"),
+        ("We chose Park Lodge. It is $30 and City Hotel is $180.", "wrongFact"),
+        ("Sunset House. It is cheap like Park Lodge.", "wrongOption"),
+        ("Sunset House, because Park Lodge only has rooms on Friday.", "wrongOption"),
         ("We chose Harbour Inn because it is cheap and open late.", "wrongOption"),
         ("Park Lodge is full on Friday, so we chose Sunset House.", "wrongOption"),
         ("We chose City Hotel instead of Park Lodge because it is open late.", "wrongOption"),
@@ -87,6 +100,12 @@ def test_any_other_statement_fails(text, expected_verdict):
     score = score_statement(text)
 
     assert (score.verdict, score.total < PASS_SCORE) == (expected_verdict, True)
+
+
+def test_a_value_that_may_be_misheard_is_not_a_wrong_fact():
+    score = score_statement("We chose Park Lodge. It is 113 dollars.", (Span(27, 30),))
+
+    assert score.verdict == "solved"
 
 
 def test_a_second_reason_raises_the_score():
