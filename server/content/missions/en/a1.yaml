@@ -33,7 +33,7 @@ missions:
     solution: Park Lodge
     claims: [$number dollar, cost $number, close|open until|till|at $number, room|available|free|stay on|for $weekday,
       it on|for $weekday, full on friday]
-    true_values: ["130", one thirty, "140", one forty, "12", room|available|free|stay|it on|for friday]
+    true_values: ["130", one thirty, "140", one forty, "12", open at 11, room|available|free|stay|it on|for friday]
     explanation: Park Lodge is $130, its desk is open until midnight, and it has a room on Friday.
 
   - id: en-a1-birthday-cake

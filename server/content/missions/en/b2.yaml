@@ -36,7 +36,7 @@ missions:
         phrases: [cheap|expensive|price|cost|budget|afford|dollar|refund]
     solution: Via Madrid
     claims: [$number dollar, cost $number, it land|arrive at $number, connection|layover is|of $number minute]
-    true_values: ["590", five ninety, "400", "200", "190", "600", "1,180", "11:30", "11", "80"]
+    true_values: ["590", five ninety, "400", "200", "190", "600", "1,180", "11:30", "11", "75", "80"]
     explanation: Via Madrid you reach the ceremony at 2:30 pm, have 80 minutes to connect, need no visa, and pay $590 each.
 
   - id: en-b2-references

@@ -142,6 +142,8 @@ def expand_word(word: str) -> list[tuple[str, ...]]:
         return [(part,) for part in spell_number(word)]
     if word in ENGLISH.expansions:
         return [(part,) for part in ENGLISH.expansions[word].split()]
+    if "'" not in word:
+        return [(word,)]
     for suffix, readings in CONTRACTION_READINGS.items():
         if word.endswith(suffix) and word != suffix:
             return [(word.removesuffix(suffix),), readings]
@@ -161,7 +163,7 @@ def list_lemmas(word: str) -> set[str]:
 def list_class_keys(word: str) -> set[str]:
     if word in ENGLISH.numbers:
         return {"$number"}
-    if word in FUNCTION_WORDS - ENGLISH.auxiliaries:
+    if word in FUNCTION_WORDS and word not in ENGLISH.auxiliaries:
         return set()
     tags = get_tags(word)
     # A word that the lexicon lacks is most often a name or a loanword.
@@ -202,8 +204,8 @@ def shorten_enumerations(words: list[str]) -> list[str]:
     shortened: list[str] = []
     for is_noun_run, group in groupby(words, key=is_content_noun):
         run = list(group)
-        is_in_clause = bool(CLAUSE_WORDS.intersection(shortened[-2:]))
-        is_enumeration = is_noun_run and is_in_clause and len(run) >= MIN_ENUMERATION_LENGTH
+        is_long = is_noun_run and len(run) >= MIN_ENUMERATION_LENGTH
+        is_enumeration = is_long and not CLAUSE_WORDS.isdisjoint(shortened[-2:])
         shortened += [run[0], run[-1]] if is_enumeration else run
     return shortened
 
@@ -220,6 +222,8 @@ def undo_inversions(words: list[str]) -> list[str]:
 
 
 def is_content_noun(word: str) -> bool:
+    if word in NON_CONTENT_WORDS:
+        return False
     is_noun = "NOUN" in get_lemmas(word) or not get_lemmas(word)
     return is_noun and not list_lemmas(word) & NON_CONTENT_WORDS
 

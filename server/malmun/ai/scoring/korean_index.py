@@ -222,7 +222,7 @@ def group_words(morphemes: list[Morpheme]) -> list[list[Morpheme]]:
 
 
 def remove_restarts(words: list[list[Morpheme]]) -> list[list[Morpheme]]:
-    forms = [tuple(morpheme.form for morpheme in word) for word in words[1:-1]]
+    forms = [(word[0].form, word[-1].form) for word in words[1:-1]]
     return [words[0], *(words[1 + index] for index in list_fluent_indexes(forms)), words[-1]]
 
 
@@ -262,12 +262,10 @@ def starts_with_hada_verb(words: list[list[Morpheme]]) -> bool:
 
 def list_class_pairs(words: list[list[Morpheme]]) -> list[tuple[ClassPair, ClassPair]]:
     """Pair each word's last morpheme with the next word's first and last morpheme."""
+    last_classes = [classify_morpheme(word[-1]) for word in words]
     return [
-        (
-            (classify_morpheme(left[-1]), classify_morpheme(right[0])),
-            (classify_morpheme(left[-1]), f"{right[0].tag[0]}+{classify_morpheme(right[-1])}"),
-        )
-        for left, right in pairwise(words)
+        ((left, classify_morpheme(word[0])), (left, f"{word[0].tag[0]}+{right}"))
+        for (left, right), word in zip(pairwise(last_classes), words[1:], strict=True)
     ]
 
 

@@ -20,7 +20,10 @@ def list_fluent_indexes(words: Sequence[Hashable]) -> list[int]:
 
 def get_restart_length(words: Sequence[Hashable], start: int) -> int:
     """Return the length of the run at `start` that is repeated at once, or 0."""
-    for end, word in enumerate(words[start + 1 : start + 1 + MAX_RESTART_LENGTH], start + 1):
-        if word == words[start] and words[start:end] == words[end : 2 * end - start]:
-            return end - start
+    if words[start] not in words[start + 1 : start + 1 + MAX_RESTART_LENGTH]:
+        return 0
+    for length in range(1, MAX_RESTART_LENGTH + 1):
+        end = start + length
+        if words[start:end] == words[end : end + length]:
+            return length
     return 0

@@ -33,3 +33,12 @@ def test_statements_with_a_wrong_fact_are_told_so(mission):
     verdicts = get_verdicts(mission, "wrong_fact")
 
     assert verdicts == dict.fromkeys(verdicts, "wrongFact")
+
+
+@each_mission
+def test_no_fact_of_the_mission_is_a_wrong_fact(mission):
+    facts = [fact for clue in mission.clues for fact in clue.facts.values()]
+
+    verdicts = {get_verdict(mission, f"We chose {mission.solution}. {fact}") for fact in facts}
+
+    assert "wrongFact" not in verdicts
