@@ -1,6 +1,6 @@
-import { useMemo, useRef } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PanResponder, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,19 +16,23 @@ const DISMISS_DISTANCE = 80;
 
 function useDragToClose(onClose) {
   const offset = useSharedValue(0);
-  const { panHandlers } = useMemo(
-    () =>
-      PanResponder.create({
-        // `Modal` takes every touch that no child claims at its start, and then offers no move.
-        onStartShouldSetPanResponder: () => true,
-        onPanResponderMove: (_event, { dy }) => offset.set(Math.max(0, dy)),
-        onPanResponderEnd: (_event, { dy }) => {
-          if (dy > DISMISS_DISTANCE) onClose();
-          offset.set(withTiming(0));
-        },
-      }),
-    [offset, onClose],
-  );
+  // A `PanResponder` would lose the distance whenever a render with a new `onClose` replaces it.
+  const startYRef = useRef(0);
+  const getDistance = (event) => Math.max(0, event.nativeEvent.pageY - startYRef.current);
+  const panHandlers = {
+    // `Modal` takes every touch that no child claims at its start, and then offers no move.
+    onStartShouldSetResponder: () => true,
+    onResponderGrant(event) {
+      startYRef.current = event.nativeEvent.pageY;
+      // Keeps Android's native views from taking over the touch.
+      return true;
+    },
+    onResponderMove: (event) => offset.set(getDistance(event)),
+    onResponderEnd(event) {
+      if (getDistance(event) > DISMISS_DISTANCE) onClose();
+      offset.set(withTiming(0));
+    },
+  };
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   return { panHandlers, dragStyle };
 }
