@@ -1,12 +1,24 @@
-import { api } from '../../shared/api';
+import { api, CURSOR_PAGING } from '../../shared/api';
 
-export const settingsApi = api.enhanceEndpoints({
-  addTagTypes: ['Blocks', 'KeptAudio'],
-  endpoints: {
-    // A mission adds to both lists, so neither outlives its screen.
-    listBlocks: { providesTags: ['Blocks'], keepUnusedDataFor: 0 },
-    listKeptAudio: { providesTags: ['KeptAudio'], keepUnusedDataFor: 0 },
-    unblockPartner: { invalidatesTags: ['Blocks'] },
-    deleteKeptAudio: { invalidatesTags: ['KeptAudio'] },
-  },
-});
+export const settingsApi = api
+  .enhanceEndpoints({
+    addTagTypes: ['Blocks', 'KeptAudio'],
+    endpoints: {
+      unblockPartner: { invalidatesTags: ['Blocks'] },
+      deleteKeptAudio: { invalidatesTags: ['KeptAudio'] },
+    },
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      listBlockPages: build.infiniteQuery({
+        ...CURSOR_PAGING,
+        query: ({ pageParam: cursor }) => ({ url: '/blocks', params: { cursor } }),
+        providesTags: ['Blocks'],
+      }),
+      listKeptAudioPages: build.infiniteQuery({
+        ...CURSOR_PAGING,
+        query: ({ pageParam: cursor }) => ({ url: '/missions/audio', params: { cursor } }),
+        providesTags: ['KeptAudio'],
+      }),
+    }),
+  });

@@ -15,6 +15,7 @@ export { KkachiPortrait } from './KkachiPortrait';
 export { ListRow } from './ListRow';
 export { Notice } from './Notice';
 export { OptionCard } from './OptionCard';
+export { PagedList } from './PagedList';
 export { Pill } from './Pill';
 export { ProgressBar, ProgressRing } from './Progress';
 export { RequestErrorNotice } from './RequestErrorNotice';

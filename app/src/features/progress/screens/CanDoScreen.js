@@ -19,7 +19,7 @@ import { RefreshError } from '../../../shared/offline';
 import { createStyles } from '../../../shared/theme';
 import { CanDoMarker } from '../../practice';
 import { useGetCanDoQuery } from '../api';
-import { EvidencePage } from '../components/EvidencePage';
+import { EvidenceList } from '../components/EvidenceList';
 import { createRateStatistic, StatisticsRow } from '../components/StatisticsRow';
 
 function CanDoContent({ canDo }) {
@@ -50,7 +50,7 @@ function CanDoContent({ canDo }) {
         ]}
       />
       <Section title={t('evidence.title')}>
-        <EvidencePage skillTag={canDo.skillTag} />
+        <EvidenceList skillTag={canDo.skillTag} />
       </Section>
       <Section title={t('practice:guide.skill')}>
         <Card>

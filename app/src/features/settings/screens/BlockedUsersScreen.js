@@ -13,10 +13,10 @@ import {
 } from '../../../shared/components';
 import { navigateBack } from '../../../shared/navigation';
 import { settingsApi } from '../api';
-import { ListPage } from '../components/ListPage';
+import { SettingsList } from '../components/SettingsList';
 import { useRemoval } from '../hooks/useRemoval';
 
-const { listBlocks, unblockPartner } = settingsApi.endpoints;
+const { listBlockPages, unblockPartner } = settingsApi.endpoints;
 
 export function BlockedUsersScreen() {
   const { t } = useTranslation('settings');
@@ -43,8 +43,8 @@ export function BlockedUsersScreen() {
 
   return (
     <Screen header={<NavigationBar title={t('blocks.title')} onBack={navigateBack} />}>
-      <ListPage
-        endpoint={listBlocks}
+      <SettingsList
+        endpoint={listBlockPages}
         renderItem={renderBlock}
         intro={<Text variant="small">{t('blocks.intro')}</Text>}
         emptyState={

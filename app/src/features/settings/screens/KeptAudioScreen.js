@@ -12,10 +12,10 @@ import { navigateBack } from '../../../shared/navigation';
 import { useServices } from '../../../shared/services';
 import { settingsApi } from '../api';
 import { KeptAudioCard } from '../components/KeptAudioCard';
-import { ListPage } from '../components/ListPage';
+import { SettingsList } from '../components/SettingsList';
 import { useRemoval } from '../hooks/useRemoval';
 
-const { listKeptAudio, deleteKeptAudio } = settingsApi.endpoints;
+const { listKeptAudioPages, deleteKeptAudio } = settingsApi.endpoints;
 
 export function KeptAudioScreen() {
   const { t } = useTranslation('settings');
@@ -29,8 +29,8 @@ export function KeptAudioScreen() {
 
   return (
     <Screen header={<NavigationBar title={t('keptAudio.title')} onBack={navigateBack} />}>
-      <ListPage
-        endpoint={listKeptAudio}
+      <SettingsList
+        endpoint={listKeptAudioPages}
         renderItem={(recording) => (
           <KeptAudioCard
             key={recording.id}

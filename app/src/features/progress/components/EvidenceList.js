@@ -1,11 +1,10 @@
 import dayjs from 'dayjs';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
-  Button,
   Card,
+  PagedList,
   Pill,
   RequestErrorNotice,
   SkeletonGroup,
@@ -13,9 +12,7 @@ import {
   Text,
 } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
-import { useListCanDoEvidenceQuery } from '../api';
-
-const PAGE_SIZE = 10;
+import { useListEvidencePagesInfiniteQuery } from '../api';
 
 function EvidenceCard({ entry }) {
   const { t } = useTranslation('progress');
@@ -47,46 +44,31 @@ function EvidenceCard({ entry }) {
   );
 }
 
-/** One page of a can-do's evidence, followed by the next page once the learner asks for it. */
-export function EvidencePage({ skillTag, cursor }) {
-  const { t } = useTranslation('progress');
-  const [isNextPageVisible, setIsNextPageVisible] = useState(false);
-  const {
-    data: page,
-    error,
-    isFetching,
-    refetch,
-  } = useListCanDoEvidenceQuery({ skillTag, cursor, limit: PAGE_SIZE });
+function PageErrorNotice({ error, isRetrying, onRetry }) {
+  const { t } = useTranslation();
+  const action = { label: t('retry'), isLoading: isRetrying, onPress: onRetry };
+  return <RequestErrorNotice error={error} action={action} />;
+}
 
-  if (!page && error) {
-    const action = { label: t('common:retry'), isLoading: isFetching, onPress: refetch };
-    return <RequestErrorNotice error={error} action={action} />;
-  }
-  if (!page) {
-    return (
-      <SkeletonGroup>
-        <Card>
-          <SkeletonText />
-        </Card>
-      </SkeletonGroup>
-    );
-  }
+export function EvidenceList({ skillTag }) {
+  const { t } = useTranslation('progress');
+  const query = useListEvidencePagesInfiniteQuery(skillTag);
   return (
-    <>
-      {page.items.map((entry) => (
-        <EvidenceCard key={entry.id} entry={entry} />
-      ))}
-      {page.nextCursor &&
-        (isNextPageVisible ? (
-          <EvidencePage skillTag={skillTag} cursor={page.nextCursor} />
-        ) : (
-          <Button
-            variant="text"
-            label={t('evidence.more')}
-            onPress={() => setIsNextPageVisible(true)}
-          />
-        ))}
-    </>
+    <PagedList
+      query={query}
+      renderPage={(entries) =>
+        entries.map((entry) => <EvidenceCard key={entry.id} entry={entry} />)
+      }
+      moreLabel={t('evidence.more')}
+      PageError={PageErrorNotice}
+      skeleton={
+        <SkeletonGroup>
+          <Card>
+            <SkeletonText />
+          </Card>
+        </SkeletonGroup>
+      }
+    />
   );
 }
 
