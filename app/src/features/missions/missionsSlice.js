@@ -2,6 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 import { z } from 'zod/v3';
 
 import { recordingSchema } from '../../shared/audio';
+import { readStoredUserId, selectUserId } from '../../shared/session';
 import { persistSlice } from '../../shared/store';
 
 const evidenceDraftSchema = z.object({
@@ -14,12 +15,18 @@ const evidenceDraftSchema = z.object({
   evidenceId: z.string().nullable(),
 });
 
+// The slice outlives an invalid token, and both partners can open a session on one device.
+const getSessionKey = (userId, sessionId) => `${userId}/${sessionId}`;
+
+/** Returns the key under which the slice holds the signed-in account's state of a session. */
+export const selectSessionKey = (state, sessionId) => getSessionKey(selectUserId(state), sessionId);
+
 const slice = createSlice({
   name: 'missions',
   // `activeSessionId` outlives the process only when it is killed during a call.
   initialState: {
     activeSessionId: null,
-    celebratedSessionId: null,
+    celebratedSessionKey: null,
     evidenceDrafts: {},
     reportDrafts: {},
   },
@@ -27,26 +34,26 @@ const slice = createSlice({
     activeSessionChanged(state, { payload: sessionId }) {
       state.activeSessionId = sessionId;
     },
-    sessionCelebrated(state, { payload: sessionId }) {
-      state.celebratedSessionId = sessionId;
+    sessionCelebrated(state, { payload: sessionKey }) {
+      state.celebratedSessionKey = sessionKey;
     },
-    evidenceDraftChanged(state, { payload: { sessionId, draft } }) {
-      state.evidenceDrafts[sessionId] = draft;
+    evidenceDraftChanged(state, { payload: { sessionKey, draft } }) {
+      state.evidenceDrafts[sessionKey] = draft;
     },
-    reportDraftChanged(state, { payload: { sessionId, draft } }) {
-      state.reportDrafts[sessionId] = draft;
+    reportDraftChanged(state, { payload: { sessionKey, draft } }) {
+      state.reportDrafts[sessionKey] = draft;
     },
-    evidenceDraftRemoved(state, { payload: sessionId }) {
-      delete state.evidenceDrafts[sessionId];
+    evidenceDraftRemoved(state, { payload: sessionKey }) {
+      delete state.evidenceDrafts[sessionKey];
     },
   },
   selectors: {
     selectActiveSessionId: (state) => state.activeSessionId,
-    selectCelebratedSessionId: (state) => state.celebratedSessionId,
+    selectCelebratedSessionKey: (state) => state.celebratedSessionKey,
     selectEvidenceRecordings: (state) =>
       Object.values(state.evidenceDrafts).map((draft) => draft.recording),
-    selectEvidenceDraft: (state, sessionId) => state.evidenceDrafts[sessionId],
-    selectReportDraft: (state, sessionId) => state.reportDrafts[sessionId],
+    selectEvidenceDraft: (state, sessionKey) => state.evidenceDrafts[sessionKey],
+    selectReportDraft: (state, sessionKey) => state.reportDrafts[sessionKey],
   },
 });
 
@@ -54,17 +61,33 @@ export const { activeSessionChanged, evidenceDraftChanged, reportDraftChanged, s
   slice.actions;
 export const {
   selectActiveSessionId,
-  selectCelebratedSessionId,
+  selectCelebratedSessionKey,
   selectEvidenceDraft,
   selectEvidenceRecordings,
   selectReportDraft,
 } = slice.selectors;
 
+/** Version 1 has session ids as keys. Without a stored account, its drafts have no known owner. */
+async function addUserIdToKeys({ activeSessionId, celebratedSessionId, evidenceDrafts }) {
+  const userId = await readStoredUserId();
+  if (!userId) return undefined;
+  const draftEntries = Object.entries(evidenceDrafts).map(([sessionId, draft]) => [
+    getSessionKey(userId, sessionId),
+    draft,
+  ]);
+  return {
+    activeSessionId,
+    celebratedSessionKey: celebratedSessionId && getSessionKey(userId, celebratedSessionId),
+    evidenceDrafts: Object.fromEntries(draftEntries),
+  };
+}
+
 export const missionsSlice = persistSlice(slice, {
-  version: 1,
+  version: 2,
+  migrations: { 2: addUserIdToKeys },
   schema: z.object({
     activeSessionId: z.string().nullable(),
-    celebratedSessionId: z.string().nullable(),
+    celebratedSessionKey: z.string().nullable(),
     evidenceDrafts: z.record(z.string(), evidenceDraftSchema),
   }),
   scope: 'draft',
@@ -73,9 +96,10 @@ export const missionsSlice = persistSlice(slice, {
 /** Removes the session's draft and deletes its recording from the device. */
 export function removeEvidenceDraft(sessionId) {
   return async (dispatch, getState, { recordingStore }) => {
-    const draft = selectEvidenceDraft(getState(), sessionId);
+    const sessionKey = selectSessionKey(getState(), sessionId);
+    const draft = selectEvidenceDraft(getState(), sessionKey);
     if (!draft) return;
-    dispatch(slice.actions.evidenceDraftRemoved(sessionId));
+    dispatch(slice.actions.evidenceDraftRemoved(sessionKey));
     if (draft.recording) await recordingStore.delete(draft.recording.id);
   };
 }

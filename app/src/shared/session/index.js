@@ -3,6 +3,7 @@ export { preferencesSlice, selectUiLang, uiLangSelected } from './preferencesSli
 export { addSessionListeners, deleteAccount, restoreSession, signOut } from './sessionEffects';
 export {
   isSessionChange,
+  readStoredUserId,
   selectCurrentUser,
   selectIsSessionRestored,
   selectUserId,

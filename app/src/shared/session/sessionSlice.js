@@ -1,4 +1,6 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { getStoredState } from 'redux-persist';
 import { z } from 'zod/v3';
 
 import { api } from '../api';
@@ -82,3 +84,9 @@ export const sessionSlice = persistSlice(slice, {
     user: z.object({ id: z.string(), email: z.string() }).passthrough().nullable(),
   }),
 });
+
+/** For another slice's migration, which runs before the store has the user. */
+export async function readStoredUserId() {
+  const storedState = await getStoredState({ key: slice.name, storage: AsyncStorage });
+  return storedState?.user?.id ?? null;
+}

@@ -17,12 +17,18 @@ function shouldReset(scope, action) {
  * @param {number} options.version Increase it, and add a migration, when the stored shape changes.
  * @param {import('zod/v3').ZodObject} options.schema
  * @param {Record<number, (state: object) => object>} [options.migrations] Keyed by target version.
+ *   A migration can be asynchronous.
  * @param {'account' | 'draft' | 'device'} [options.scope] An `account` slice is reset on sign-out.
- *   A `draft` slice outlives an invalid token, so its state must be keyed by the ids of server
- *   records, which no other account can open. A `device` slice is never reset.
+ *   A `draft` slice outlives an invalid token, so its keys must contain the account's id, or the
+ *   id of a server record that no other account can open. A `device` slice is never reset.
  */
 export function persistSlice(slice, { version, schema, migrations = {}, scope = 'account' }) {
-  const applyMigrations = createMigrate(migrations);
+  // `createMigrate` passes each result to the next migration without awaiting it.
+  const awaitingEntries = Object.entries(migrations).map(([targetVersion, migrateState]) => [
+    targetVersion,
+    async (state) => migrateState(await state),
+  ]);
+  const applyMigrations = createMigrate(Object.fromEntries(awaitingEntries));
 
   async function migrateAndValidate(storedState) {
     return schema.safeParse(await applyMigrations(storedState, version)).data;

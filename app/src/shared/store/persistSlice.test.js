@@ -56,6 +56,16 @@ test('state of an earlier version is migrated', async () => {
   expect((await openStore({ version: 2, migrations })).state.count).toBe(20);
 });
 
+test('a migration receives the result of an asynchronous one', async () => {
+  await storeState({ count: 2 });
+  const migrations = {
+    2: async (state) => ({ count: state.count * 10 }),
+    3: (state) => ({ count: state.count + 1 }),
+  };
+
+  expect((await openStore({ version: 3, migrations })).state.count).toBe(21);
+});
+
 test.each([
   ['account', 0],
   ['device', 2],

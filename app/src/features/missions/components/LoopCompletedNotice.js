@@ -6,19 +6,22 @@ import { api } from '../../../shared/api';
 import { useDeviceDate } from '../../../shared/calendar';
 import { Notice } from '../../../shared/components';
 import { Celebration } from '../../practice';
-import { selectCelebratedSessionId, sessionCelebrated } from '../missionsSlice';
+import { selectCelebratedSessionKey, selectSessionKey, sessionCelebrated } from '../missionsSlice';
 
 /** Says that the mission completed a loop, and celebrates once if that reached today's target. */
 export function LoopCompletedNotice({ sessionId, targetDay }) {
   const { t } = useTranslation('missions');
   const dispatch = useDispatch();
   const today = useDeviceDate();
-  const celebratedSessionId = useSelector(selectCelebratedSessionId);
-  const [isCelebrating] = useState(targetDay?.date === today && sessionId !== celebratedSessionId);
+  const sessionKey = useSelector((state) => selectSessionKey(state, sessionId));
+  const celebratedSessionKey = useSelector(selectCelebratedSessionKey);
+  const [isCelebrating] = useState(
+    targetDay?.date === today && sessionKey !== celebratedSessionKey,
+  );
 
   useEffect(() => {
-    if (isCelebrating) dispatch(sessionCelebrated(sessionId));
-  }, [dispatch, isCelebrating, sessionId]);
+    if (isCelebrating) dispatch(sessionCelebrated(sessionKey));
+  }, [dispatch, isCelebrating, sessionKey]);
 
   // The daily reminder follows Home's count.
   useEffect(() => {

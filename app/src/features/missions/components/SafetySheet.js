@@ -17,7 +17,7 @@ import {
 } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
 import { missionsApi } from '../api';
-import { reportDraftChanged, selectReportDraft } from '../missionsSlice';
+import { reportDraftChanged, selectReportDraft, selectSessionKey } from '../missionsSlice';
 
 const REPORT_REASONS = ['harassment', 'minor', 'offTopic', 'other'];
 const MAX_NOTE_LENGTH = 1000;
@@ -87,14 +87,15 @@ export function SafetySheet({ isVisible, session, isInCall = false, onBlock, onC
   const dispatch = useDispatch();
   const sessionId = session.id;
   const [page, setPage] = useState('menu');
-  const report = useSelector((state) => selectReportDraft(state, sessionId)) ?? EMPTY_REPORT;
+  const sessionKey = useSelector((state) => selectSessionKey(state, sessionId));
+  const report = useSelector((state) => selectReportDraft(state, sessionKey)) ?? EMPTY_REPORT;
   const [sendReport, reporting] = missionsApi.useReportPartnerMutation();
   const [sendBlock, blocking] = missionsApi.useBlockPartnerMutation();
   const [declineRematch, declining] = missionsApi.useDeclineRematchMutation();
   const { partner } = session;
   const isTooLong = [...report.note].length > MAX_NOTE_LENGTH;
   const isBlocked = partner?.isBlocked || blocking.isSuccess;
-  const setReport = (draft) => dispatch(reportDraftChanged({ sessionId, draft }));
+  const setReport = (draft) => dispatch(reportDraftChanged({ sessionKey, draft }));
   const openMenu = () => setPage('menu');
 
   async function submitReport() {
@@ -114,8 +115,18 @@ export function SafetySheet({ isVisible, session, isInCall = false, onBlock, onC
     <>
       <RequestErrorNotice error={request.error} />
       <View style={styles.actions}>
-        <Button variant="text" label={t('common:back')} onPress={openMenu} />
-        <Button isLoading={request.isLoading} style={styles.submit} {...buttonProps} />
+        <Button
+          variant="text"
+          label={t('common:back')}
+          isDisabled={request.isLoading}
+          onPress={openMenu}
+        />
+        <Button
+          isLoading={request.isLoading}
+          cooldownKey={page}
+          style={styles.submit}
+          {...buttonProps}
+        />
       </View>
     </>
   );

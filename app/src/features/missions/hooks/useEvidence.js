@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { createId } from '../../../shared/api';
-import { evidenceDraftChanged, selectEvidenceDraft } from '../missionsSlice';
+import { evidenceDraftChanged, selectEvidenceDraft, selectSessionKey } from '../missionsSlice';
 import { selectEvidenceEntry, submitEvidence, withdrawEvidence } from '../outboxHandlers';
 
 const IDLE = { isPending: false, error: null };
@@ -23,7 +23,8 @@ function createDraft(evidence) {
 export function useEvidence(session) {
   const sessionId = session.id;
   const dispatch = useDispatch();
-  const storedDraft = useSelector((state) => selectEvidenceDraft(state, sessionId));
+  const sessionKey = useSelector((state) => selectSessionKey(state, sessionId));
+  const storedDraft = useSelector((state) => selectEvidenceDraft(state, sessionKey));
   const entry = useSelector((state) => selectEvidenceEntry(state, sessionId));
   const [submission, setSubmission] = useState(IDLE);
   const draft = storedDraft ?? createDraft(session.evidence);
@@ -32,12 +33,12 @@ export function useEvidence(session) {
     setSubmission(IDLE);
     dispatch(withdrawEvidence(sessionId));
     const changedDraft = { ...draft, ...changes, evidenceId: null };
-    dispatch(evidenceDraftChanged({ sessionId, draft: changedDraft }));
+    dispatch(evidenceDraftChanged({ sessionKey, draft: changedDraft }));
   }
 
   async function submitDraft() {
     const sentDraft = { ...draft, evidenceId: draft.evidenceId ?? createId() };
-    dispatch(evidenceDraftChanged({ sessionId, draft: sentDraft }));
+    dispatch(evidenceDraftChanged({ sessionKey, draft: sentDraft }));
     setSubmission({ isPending: true, error: null });
     const error = await dispatch(submitEvidence(sessionId, sentDraft)).catch((failure) => failure);
     setSubmission({ isPending: false, error });
