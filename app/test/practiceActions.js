@@ -20,9 +20,13 @@ export function advanceTime(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-export async function recordAnswer(buttonName = 'Start recording') {
+export async function startRecording(buttonName = 'Start recording') {
   await pressButton(buttonName);
   await advanceTime(2000);
+}
+
+export async function recordAnswer(buttonName) {
+  await startRecording(buttonName);
   await pressButton('Finish recording');
 }
 

@@ -140,11 +140,25 @@ test('a late confirmation of a deletion does not close another screen', async ()
   await openSummary();
   await pressButton('Delete chat');
   await pressButton('Delete');
-  await pressButton('Cancel');
-  await pressButton('Back');
   act(() => router.navigate('/about'));
 
   await waitForSlowReply();
 
   expect(screen).toHavePathname('/about');
+});
+
+test('the history appends older chats on request', async () => {
+  mockApi
+    .onGet('/chat')
+    .reply(({ params }) => [
+      200,
+      params.cursor
+        ? { items: [buildChat([], { id: 'chat-2', title: 'Taxi' })], nextCursor: null }
+        : { items: [buildChat()], nextCursor: 'next' },
+    ]);
+  await renderApp({ url: '/chat/history', user: buildUser() });
+
+  await pressButton('Show older');
+
+  expect(screen.getAllByText(/^(At a cafe|Taxi)$/)).toHaveLength(2);
 });

@@ -2,7 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildNewUser, buildUser } from '../../../test/factories';
 import { mockApi, renderApp, restartApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/userActions';
+import { pressButton, pressButtonImmediately } from '../../../test/userActions';
 
 async function openLastStep() {
   const app = await renderApp({ user: buildNewUser() });
@@ -33,6 +33,14 @@ test('finishing saves the answers and opens the placement check', async () => {
     dailyTarget: 4,
   });
   expect(screen).toHavePathname('/placement');
+});
+
+test('a double tap on Continue does not accept the default daily target', async () => {
+  await openLastStep();
+
+  await pressButtonImmediately('Continue');
+
+  expect(mockApi.history.patch).toHaveLength(0);
 });
 
 test('a failed save shows the reason and stays on the last step', async () => {

@@ -4,9 +4,9 @@ import * as Speech from 'expo-speech';
 
 import { buildHome, buildUser } from '../../../test/factories';
 import { mockHardwareBack } from '../../../test/hardwareBack';
-import { recordAnswer } from '../../../test/practiceActions';
+import { recordAnswer, startRecording } from '../../../test/practiceActions';
 import { flushUpdates, mockApi, renderApp, restartApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/userActions';
+import { pressButton, pressButtonImmediately } from '../../../test/userActions';
 import { api } from '../../shared/api';
 import { openPlacement } from './openPlacement';
 
@@ -49,6 +49,14 @@ test('skipping the check opens Home', async () => {
   await pressButton('Skip and start at A1');
 
   expect(screen).toHavePathname('/');
+});
+
+test('a double tap on the button that opened the introduction does not skip the check', async () => {
+  await renderPlacement(buildPlacement());
+
+  await pressButtonImmediately('Skip and start at A1');
+
+  expect(mockApi.history.post).toHaveLength(0);
 });
 
 test('a retake offers to keep the level in place of skipping to A1', async () => {
@@ -111,6 +119,25 @@ test('the choices of a two-part item are sent together', async () => {
 
   expect(getLastBody()).toEqual({ itemId: 'reading-1', choices: [2, null] });
   expect(screen.getByLabelText('Your answer')).toBeOnTheScreen();
+});
+
+test('a double tap on "I don’t know" skips one question', async () => {
+  await openItem('reading', { questions: [QUESTION, { ...QUESTION, text: 'Why?' }] });
+
+  await pressButton('I don’t know');
+  await pressButtonImmediately('I don’t know');
+
+  expect(mockApi.history.post).toHaveLength(0);
+});
+
+test('a double tap on "I don’t know" does not skip the next item', async () => {
+  mockApi.onPost(`${ANSWERS_PATH}/chosen`).reply(200, buildCheck('writing'));
+  await openItem('reading');
+
+  await pressButton('I don’t know');
+  await pressButtonImmediately('I don’t know');
+
+  expect(mockApi.history.post).toHaveLength(1);
 });
 
 test('a failed scoring keeps the text and offers a retry', async () => {
@@ -195,4 +222,26 @@ test('Android’s back button returns from an item to the introduction', async (
   pressHardwareBack();
 
   expect(screen.getByRole('button', { name: /^Continue the check/ })).toBeOnTheScreen();
+});
+
+test('closing during a recording asks first and keeps the recording', async () => {
+  await openItem('speaking');
+  await startRecording();
+
+  await pressButton('Close');
+  await pressButton('Save and leave');
+  await pressButton(/^Continue the check/);
+
+  expect(screen.getByRole('button', { name: 'Send answer' })).toBeOnTheScreen();
+});
+
+test('Android’s back button during a recording asks first', async () => {
+  const pressHardwareBack = mockHardwareBack();
+  await openItem('speaking');
+  await startRecording();
+
+  pressHardwareBack();
+  await flushUpdates();
+
+  expect(screen.getByRole('button', { name: 'Save and leave' })).toBeOnTheScreen();
 });

@@ -10,6 +10,7 @@ import {
   advanceTime,
   recordAnswer,
   renderLoop,
+  startRecording,
   typeAnswer,
 } from '../../../test/practiceActions';
 import { flushUpdates, mockApi, restartApp } from '../../../test/renderApp';
@@ -40,7 +41,7 @@ test('the prompt plays slowly with its opening line', async () => {
 
 test('a running recording re-renders only the waveform, the timer and its ring', async () => {
   await renderLoop(buildAttempt('say'));
-  await pressButton('Start recording');
+  await startRecording();
 
   const componentNames = await listRerenders(() => advanceTime(3000));
 

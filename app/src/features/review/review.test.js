@@ -8,7 +8,7 @@ import { DAY_MS, buildReviewItem } from '../../../test/fakeReviewServer';
 import { advanceTime } from '../../../test/practiceActions';
 import { flushUpdates, mockApi } from '../../../test/renderApp';
 import { gradeCard, renderReview } from '../../../test/reviewActions';
-import { pressButton } from '../../../test/userActions';
+import { pressButton, pressButtonImmediately, waitForCooldown } from '../../../test/userActions';
 import { api } from '../../shared/api';
 
 const getDueAt = (offsetMs) => new Date(Date.now() + offsetMs).toISOString();
@@ -53,6 +53,7 @@ test('the answer plays in the target language', async () => {
 test('a double tap grades one card once', async () => {
   const { server } = await renderReview([buildReviewItem(1), buildReviewItem(2)]);
   await pressButton('Show answer');
+  await waitForCooldown();
   const button = screen.getByRole('button', { name: /^Got it/ });
 
   fireEvent.press(button);
@@ -61,6 +62,39 @@ test('a double tap grades one card once', async () => {
 
   expect(server.updates).toHaveLength(1);
   expect(screen.getByText('2 of 2')).toBeOnTheScreen();
+});
+
+test('a double tap on "Show answer" does not grade the card', async () => {
+  const { server } = await renderReview([buildReviewItem(1)]);
+
+  await pressButton('Show answer');
+  await pressButtonImmediately(/^Got it/);
+
+  expect(server.updates).toHaveLength(0);
+});
+
+test('a double tap on a grade does not reveal the next card', async () => {
+  await renderReview([buildReviewItem(1), buildReviewItem(2)]);
+
+  await gradeCard('Got it');
+  await pressButtonImmediately('Show answer');
+
+  expect(screen.queryByText('answer 2')).toBeNull();
+});
+
+test('a double tap on Dismiss leaves the next refusal', async () => {
+  const { server } = await renderReview([buildReviewItem(1), buildReviewItem(2)]);
+  server.disconnect();
+  await gradeCard('Got it');
+  await gradeCard('Got it');
+  server.listItems().forEach((item) => server.deleteItem(item.id));
+  server.connect();
+  await advanceTime(10_000);
+
+  await pressButton('Dismiss');
+  await pressButtonImmediately('Dismiss');
+
+  expect(screen.getByRole('button', { name: 'Dismiss' })).toBeOnTheScreen();
 });
 
 test('the finished state says when the next cards are due', async () => {

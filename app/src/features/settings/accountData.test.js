@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Modal } from 'react-native';
 
 import { buildUser } from '../../../test/factories';
-import { flushUpdates, mockApi, renderApp, TOKEN } from '../../../test/renderApp';
-import { pressButton } from '../../../test/userActions';
+import { createSlowReply, flushUpdates, mockApi, renderApp, TOKEN } from '../../../test/renderApp';
+import { pressButton, pressButtonImmediately } from '../../../test/userActions';
 import { readAllEntries, writeEntry } from '../../shared/outbox/storage';
 import { signedOut } from '../../shared/store';
 
@@ -51,6 +52,37 @@ test('deletion warns of store billing, and Cancel sends nothing', async () => {
   await pressButton('Delete account');
   expect(screen.getByText(/keeps billing you/)).toBeOnTheScreen();
   await pressButton('Cancel');
+
+  expect(mockApi.history.delete).toHaveLength(0);
+});
+
+test('Cancel is disabled while the deletion is in flight', async () => {
+  mockApi.onDelete('/me').reply(createSlowReply(204, ''));
+  await openSettings();
+
+  await confirmDeletion();
+
+  expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+});
+
+test('the dialog cannot be dismissed while the deletion is in flight', async () => {
+  mockApi.onDelete('/me').reply(createSlowReply(204, ''));
+  await openSettings();
+  await confirmDeletion();
+
+  fireEvent(
+    screen.UNSAFE_getAllByType(Modal).find(({ props }) => props.visible),
+    'requestClose',
+  );
+
+  expect(screen.getByRole('button', { name: 'Delete for good', busy: true })).toBeOnTheScreen();
+});
+
+test('a double tap on "Delete account" does not confirm the deletion', async () => {
+  await openSettings();
+
+  await pressButton('Delete account');
+  await pressButtonImmediately('Delete for good');
 
   expect(mockApi.history.delete).toHaveLength(0);
 });

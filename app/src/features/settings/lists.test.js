@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildUser } from '../../../test/factories';
 import { flushUpdates, mockApi, renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/userActions';
+import { pressButton, waitForCooldown } from '../../../test/userActions';
 
 const TIME = '2026-03-02T00:00:00Z';
 const RECORDING = {
@@ -34,9 +34,20 @@ function serveItem(path, item, deletionReply = [204, '']) {
   });
 }
 
+function serveTwoPages() {
+  mockApi
+    .onGet('/blocks')
+    .reply(({ params }) => [
+      200,
+      params.cursor
+        ? { items: [buildBlock('Heron')], nextCursor: null }
+        : { items: [buildBlock('Otter')], nextCursor: 'next' },
+    ]);
+}
+
 async function unblockOtter() {
-  await openScreen('/blocked-users');
   await pressButton('Unblock Otter');
+  await waitForCooldown();
   // The row's button has the same visible text as the dialog's.
   fireEvent.press(screen.getByLabelText('Unblock'));
   await flushUpdates();
@@ -47,6 +58,7 @@ test.each([[[204, '']], [[404, { code: 'not_found' }]]])(
   'an unblock answered with %j removes the entry',
   async (deletionReply) => {
     serveItem('/blocks', buildBlock('Otter'), deletionReply);
+    await openScreen('/blocked-users');
 
     await unblockOtter();
 
@@ -57,6 +69,7 @@ test.each([[[204, '']], [[404, { code: 'not_found' }]]])(
 test('a failed unblock is shown in the dialog', async () => {
   mockApi.onGet('/blocks').reply(200, { items: [buildBlock('Otter')], nextCursor: null });
   mockApi.onDelete().networkError();
+  await openScreen('/blocked-users');
 
   await unblockOtter();
 
@@ -64,19 +77,38 @@ test('a failed unblock is shown in the dialog', async () => {
 });
 
 test('"Show more" appends the next page', async () => {
-  mockApi
-    .onGet('/blocks')
-    .reply(({ params }) => [
-      200,
-      params.cursor
-        ? { items: [buildBlock('Heron')], nextCursor: null }
-        : { items: [buildBlock('Otter')], nextCursor: 'next' },
-    ]);
+  serveTwoPages();
   await openScreen('/blocked-users');
 
   await pressButton('Show more');
 
   expect(screen.getAllByRole('button', { name: /^Unblock / })).toHaveLength(2);
+});
+
+test('a failed page keeps the earlier ones, and a retry appends it', async () => {
+  serveTwoPages();
+  await openScreen('/blocked-users');
+  mockApi.onGet('/blocks').networkError();
+  await pressButton('Show more');
+  expect(screen.getByText('Otter')).toBeOnTheScreen();
+  serveTwoPages();
+
+  await pressButton('Try again');
+
+  expect(screen.getAllByRole('button', { name: /^Unblock / })).toHaveLength(2);
+});
+
+test('a failed refetch is shown above the loaded pages', async () => {
+  serveTwoPages();
+  await openScreen('/blocked-users');
+  await pressButton('Show more');
+  mockApi.onDelete().reply(204, '');
+  mockApi.onGet('/blocks').networkError();
+
+  await unblockOtter();
+
+  expect(screen.getByText(/^Needs connection\./)).toBeOnTheScreen();
+  expect(screen.getByText('Heron')).toBeOnTheScreen();
 });
 
 test('kept audio plays from a download', async () => {

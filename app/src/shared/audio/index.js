@@ -1,6 +1,7 @@
 export { AnswerComposer } from './AnswerComposer';
 export { MicrophonePrompt } from './MicrophonePrompt';
 export { RecorderNotice } from './RecorderNotice';
+export { RecordingExitDialog } from './RecordingExitDialog';
 export { ListenButton, RecordingPlayer } from './RecordingPlayer';
 export { NoVoiceNotice, SpeakButton } from './SpeakButton';
 export { SpokenPanel } from './SpokenPanel';
@@ -12,6 +13,7 @@ export { playSuccessHaptic, playTapHaptic } from './haptics';
 export { requestMicrophonePermission } from './microphonePermission';
 export { METER_INTERVAL_MS, recordingSchema } from './recorder';
 export { hasVoice, speakText } from './speech';
+export { useExitGuard } from './useExitGuard';
 export { useRecorder, useRecorderMeter } from './useRecorder';
 export { useRecordingPlayback } from './useRecordingPlayback';
 export { useSpeech } from './useSpeech';

@@ -9,7 +9,14 @@ export function ActionRow({ actions, isDisabled, style }) {
   return (
     <View style={[styles.row, style]}>
       {actions.filter(Boolean).map((action) => (
-        <Button key={action.label} isCompact variant="text" isDisabled={isDisabled} {...action} />
+        <Button
+          key={action.label}
+          isCompact
+          variant="text"
+          isDisabled={isDisabled}
+          cooldownKey={action.label}
+          {...action}
+        />
       ))}
     </View>
   );

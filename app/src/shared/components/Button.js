@@ -4,6 +4,7 @@ import { createStyles, useTheme } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useCooldown } from './useCooldown';
 
 const CONTENT_COLORS = {
   primary: 'onPrimary',
@@ -25,6 +26,8 @@ const CONTENT_COLORS = {
  * @param {boolean} [props.isCompact] 44 points high, with a smaller label.
  * @param {boolean} [props.isLoading] Shows a spinner and ignores presses.
  * @param {boolean} [props.isDisabled]
+ * @param {string | number} [props.cooldownKey] For a button that can appear where a tap has just
+ *   landed. It ignores the second tap of a double tap, after mount and after each change of the key.
  */
 export function Button({
   label,
@@ -35,18 +38,20 @@ export function Button({
   isCompact = false,
   isLoading = false,
   isDisabled = false,
+  cooldownKey,
   style,
   ...touchableProps
 }) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const isCoolingDown = useCooldown(cooldownKey);
   const color = CONTENT_COLORS[variant];
   return (
     <Touchable
       aria-label={detail ? `${label}, ${detail}` : label}
       aria-busy={isLoading}
       isDisabled={isDisabled}
-      disabled={isDisabled || isLoading}
+      disabled={isDisabled || isLoading || isCoolingDown}
       style={[styles.button, styles[variant], isCompact && styles.compact, style]}
       {...touchableProps}
     >

@@ -13,7 +13,8 @@ import { useIsShortScreen } from './useIsShortScreen';
 
 /**
  * Asks before an action. Children, such as a notice, scroll with the message. The action's `error`,
- * an `ApiError`, and the buttons are pinned below them unless the text is large.
+ * an `ApiError`, and the buttons are pinned below them unless the text is large. While `isLoading`
+ * it cannot be cancelled or dismissed, because the action would still take effect.
  */
 export function ConfirmDialog({
   isVisible,
@@ -42,14 +43,25 @@ export function ConfirmDialog({
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}
         isLoading={isLoading}
+        cooldownKey={confirmLabel}
         onPress={onConfirm}
       />
-      <Button label={cancelLabel ?? t('cancel')} variant="text" onPress={onCancel} />
+      <Button
+        label={cancelLabel ?? t('cancel')}
+        variant="text"
+        isDisabled={isLoading}
+        onPress={onCancel}
+      />
     </View>
   );
 
   return (
-    <Overlay isVisible={isVisible} label={title} onClose={onCancel} style={styles.overlay}>
+    <Overlay
+      isVisible={isVisible}
+      label={title}
+      onClose={() => !isLoading && onCancel()}
+      style={styles.overlay}
+    >
       <View style={styles.dialog}>
         <ScrollView
           contentContainerStyle={[

@@ -81,7 +81,7 @@ function StatementPrompt({ options, claimName }) {
 }
 
 /** Asks whether the mission was solved, then takes the statement. */
-export function EvidenceForm({ header, session, isSuspended }) {
+export function EvidenceForm({ header, session, isSuspended, onRecordingChange }) {
   const { t } = useTranslation('missions');
   const styles = useStyles();
   const { draft, changeDraft, submitDraft, isPending, isQueued, error } = useEvidence(session);
@@ -125,6 +125,7 @@ export function EvidenceForm({ header, session, isSuspended }) {
           onPress: () => setIsClaimOpen(true),
         }}
         onChange={changeDraft}
+        onRecordingChange={onRecordingChange}
         onSubmit={submitDraft}
       />
     </>

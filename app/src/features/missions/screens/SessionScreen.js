@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
+import { RecordingExitDialog, useExitGuard } from '../../../shared/audio';
 import { IconButton, NavigationBar } from '../../../shared/components';
 import { navigateBack } from '../../../shared/navigation';
 import { missionsApi } from '../api';
@@ -22,6 +23,7 @@ function Session({ session, attemptId }) {
   const { t } = useTranslation('missions');
   const dispatch = useDispatch();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const exitGuard = useExitGuard(navigateBack);
   const status = session.evidence?.status;
   const isSubmitted = status === 'pending' || status === 'evaluated';
   const exitProps = { isLoop: Boolean(attemptId), onExit: () => exitMission(attemptId) };
@@ -42,7 +44,7 @@ function Session({ session, attemptId }) {
   const header = (
     <NavigationBar
       title={session.mission.title}
-      onClose={navigateBack}
+      onClose={exitGuard.requestExit}
       trailing={
         session.partner && (
           <IconButton icon="shield-outline" label={t('safety.open')} onPress={openSheet} />
@@ -59,12 +61,20 @@ function Session({ session, attemptId }) {
       return <EvidenceResult header={header} session={session} {...exitProps} />;
     }
     if (status === 'pending') return <EvaluatingView isDelayed header={header} />;
-    return <EvidenceForm header={header} session={session} isSuspended={isSheetOpen} />;
+    return (
+      <EvidenceForm
+        header={header}
+        session={session}
+        {...exitGuard.composerProps}
+        isSuspended={isSheetOpen || exitGuard.isConfirming}
+      />
+    );
   }
 
   return (
     <>
       {renderView()}
+      <RecordingExitDialog exitGuard={exitGuard} />
       <SafetySheet
         isVisible={isSheetOpen}
         session={session}

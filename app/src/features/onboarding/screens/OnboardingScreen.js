@@ -51,6 +51,7 @@ export function OnboardingScreen() {
             label={t('common:continue')}
             isDisabled={answers[field] === null}
             isLoading={isSaving}
+            cooldownKey={field}
             onPress={goForward}
           />
         </>

@@ -45,6 +45,7 @@ export function ChoiceItem({ placement, onClose }) {
           label={t('common:continue')}
           canAnswer={selectedIndex !== null}
           pendingName={pendingName}
+          questionIndex={earlierChoices.length}
           onAnswer={() => answerQuestion('answer', selectedIndex)}
           onSkip={() => answerQuestion('skip', null)}
         />

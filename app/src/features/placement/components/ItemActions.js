@@ -5,7 +5,14 @@ import { Button, useIsShortScreen } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
 
 /** The answer button and, with `onSkip`, "I don't know". They share a row on a short screen. */
-export function ItemActions({ label, canAnswer, pendingName, onAnswer, onSkip }) {
+export function ItemActions({
+  label,
+  canAnswer,
+  pendingName,
+  questionIndex = 0,
+  onAnswer,
+  onSkip,
+}) {
   const { t } = useTranslation('placement');
   const styles = useStyles();
   const isShortScreen = useIsShortScreen();
@@ -25,6 +32,7 @@ export function ItemActions({ label, canAnswer, pendingName, onAnswer, onSkip })
           label={t('unknown')}
           isDisabled={pendingName === 'answer'}
           isLoading={pendingName === 'skip'}
+          cooldownKey={questionIndex}
           onPress={onSkip}
         />
       )}

@@ -12,7 +12,7 @@ import { Prompt } from './Prompt';
 
 const TIME_LIMIT_MS = 30_000;
 
-export function SpeakingItem({ placement, onClose }) {
+export function SpeakingItem({ placement, composerProps, onClose }) {
   const { t } = useTranslation('placement');
   const request = usePlacementRequest();
   const [{ recording }, changeDraft] = useDraft(placement);
@@ -45,6 +45,7 @@ export function SpeakingItem({ placement, onClose }) {
           extraAction={{ label: t('speaking.skip'), onPress: () => setIsSkipVisible(true) }}
           onChange={changeAnswer}
           onSubmit={() => request.sendRequest('answer', submitRecording(placement, recording))}
+          {...composerProps}
         />
       }
     >

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
+import { RecordingExitDialog, useExitGuard } from '../../../shared/audio';
 import {
   NavigationBar,
   RequestErrorState,
@@ -49,8 +50,8 @@ export function PlacementScreen() {
     return router.replace('/onboarding');
   }
 
-  const closeCheck = () => setIsCheckOpen(false);
-  const leaveCheck = placement?.item ? closeCheck : openHome;
+  const exitGuard = useExitGuard(() => setIsCheckOpen(false));
+  const leaveCheck = placement?.item ? exitGuard.requestExit : openHome;
   useHardwareBack(isCheckOpen ? leaveCheck : goBack);
 
   if (!placement) {
@@ -70,7 +71,17 @@ export function PlacementScreen() {
   }
   if (isCheckOpen && placement.item) {
     const ItemView = ITEM_VIEWS[placement.item.skill];
-    return <ItemView key={getItemKey(placement)} placement={placement} onClose={closeCheck} />;
+    return (
+      <>
+        <ItemView
+          key={getItemKey(placement)}
+          placement={placement}
+          composerProps={exitGuard.composerProps}
+          onClose={exitGuard.requestExit}
+        />
+        <RecordingExitDialog exitGuard={exitGuard} />
+      </>
+    );
   }
   if (isCheckOpen && placement.result) {
     return <Result result={placement.result} onFinish={openHome} />;

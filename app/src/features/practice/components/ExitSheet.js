@@ -27,11 +27,11 @@ export function ExitSheet({ attemptId, onLeave, onClose }) {
     <BottomSheet
       isVisible
       title={t('exit.title')}
-      onClose={onClose}
+      onClose={() => !isLoading && onClose()}
       footer={
         <>
-          <Button label={t('exit.save')} onPress={onLeave} />
-          <Button variant="text" label={t('exit.stay')} onPress={onClose} />
+          <Button label={t('exit.save')} isDisabled={isLoading} onPress={onLeave} />
+          <Button variant="text" label={t('exit.stay')} isDisabled={isLoading} onPress={onClose} />
           <Button
             variant="dangerText"
             label={t('exit.discard')}

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 
+import { useExitGuard } from '../../../shared/audio';
 import { useNavigateBack } from '../../../shared/navigation';
 import { useHardwareBack } from '../../../shared/useHardwareBack';
 import { practiceApi } from '../api';
@@ -27,20 +27,15 @@ const COMPONENT_BY_VIEW = {
 function Loop({ initialAttempt }) {
   const loop = useLoop(initialAttempt);
   const navigateBack = useNavigateBack();
-  const [isExitSheetOpen, setIsExitSheetOpen] = useState(false);
-  const [isRecording, setIsRecording] = useState(false);
+  const exitGuard = useExitGuard(navigateBack);
+  const { isRecording } = exitGuard;
   const StepComponent = loop.attempt.missionSessionId
     ? MissionResultStep
     : COMPONENT_BY_VIEW[loop.view];
 
   function requestExit() {
     if (loop.view === 'liveResult') navigateBack();
-    else setIsExitSheetOpen(true);
-  }
-
-  function confirmExit() {
-    setIsExitSheetOpen(false);
-    navigateBack();
+    else exitGuard.openConfirmation();
   }
 
   useHardwareBack(() => {
@@ -59,15 +54,14 @@ function Loop({ initialAttempt }) {
         loop={loop}
         header={<LoopHeader step={loop.step} onClose={requestExit} />}
         isRecording={isRecording}
-        isSuspended={isExitSheetOpen}
-        onRecordingChange={setIsRecording}
         onLeave={navigateBack}
+        {...exitGuard.composerProps}
       />
-      {isExitSheetOpen && (
+      {exitGuard.isConfirming && (
         <ExitSheet
           attemptId={initialAttempt.id}
-          onLeave={confirmExit}
-          onClose={() => setIsExitSheetOpen(false)}
+          onLeave={exitGuard.confirmExit}
+          onClose={exitGuard.closeConfirmation}
         />
       )}
     </>

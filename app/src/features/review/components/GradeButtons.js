@@ -18,6 +18,7 @@ export function GradeButtons({ item, onGrade }) {
           variant={variant}
           label={t(`grades.${grade}`)}
           detail={formatInterval(t, item.nextIntervalDays[grade])}
+          cooldownKey={item.id}
           onPress={() => onGrade(grade)}
           style={styles.button}
         />

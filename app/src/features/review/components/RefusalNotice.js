@@ -20,7 +20,11 @@ export function RefusalNotice() {
       tone="warning"
       title={t(`refusal.${type}`, { text: payload.back })}
       message={refusal.code === 'not_found' ? t('refusal.deleted') : getErrorMessage(refusal)}
-      action={{ label: t('refusal.dismiss'), onPress: () => dispatch(removeEntry(id)) }}
+      action={{
+        label: t('refusal.dismiss'),
+        cooldownKey: id,
+        onPress: () => dispatch(removeEntry(id)),
+      }}
     />
   );
 }

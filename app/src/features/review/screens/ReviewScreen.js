@@ -54,7 +54,12 @@ function DueCard({ item, gradedCount, remainingCount, onGraded, onEdit }) {
           {isRevealed ? (
             <GradeButtons item={item} onGrade={saveGrade} />
           ) : (
-            <Button icon="eye-outline" label={t('reveal')} onPress={() => setIsRevealed(true)} />
+            <Button
+              icon="eye-outline"
+              label={t('reveal')}
+              cooldownKey={item.id}
+              onPress={() => setIsRevealed(true)}
+            />
           )}
         </>
       }

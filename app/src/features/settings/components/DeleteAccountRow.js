@@ -13,7 +13,7 @@ export function DeleteAccountRow() {
   const [{ isLoading, error }, setRequest] = useState({});
 
   function openDialog() {
-    if (!isLoading) setRequest({});
+    setRequest({});
     setIsDialogVisible(true);
   }
 
