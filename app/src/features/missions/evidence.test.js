@@ -112,6 +112,19 @@ test('evidence sent offline goes out by itself after a restart, with the same id
   expect(secondBody).toEqual(firstBody);
 });
 
+test('evidence that is sent again a day later keeps the time of its first try', async () => {
+  mockApi.onPost(TYPED_PATH).networkError();
+  await renderTypedDraft();
+  await pressButton('Send answer');
+
+  jest.setSystemTime(dayjs().add(1, 'day').toDate());
+  await pressButton('Send answer');
+
+  const [firstBody, secondBody] = listSentBodies();
+  expect(firstBody.recordedAt).toEqual(expect.any(String));
+  expect(secondBody.recordedAt).toBe(firstBody.recordedAt);
+});
+
 test('a refused statement stays in the field, with the reason', async () => {
   mockApi.onPost(TYPED_PATH).reply(422, { code: 'invalid_request' });
   await renderTypedDraft();

@@ -11,9 +11,9 @@ const UNTRACKED = { track: false };
 const { submitRecordedEvidence, submitTypedEvidence } = missionsApi.endpoints;
 
 async function buildRequest({ id, recordingId, payload }, { recordingStore }) {
-  const { sessionId, solvedClaim, keepAudio, text } = payload;
+  const { sessionId, solvedClaim, keepAudio, text, recordedAt } = payload;
   if (!recordingId) {
-    const typedEvidenceRequest = { id, solvedClaim, text };
+    const typedEvidenceRequest = { id, solvedClaim, text, recordedAt };
     return submitTypedEvidence.initiate({ sessionId, typedEvidenceRequest }, UNTRACKED);
   }
   const audio = await recordingStore.getUploadPart(recordingId);
@@ -22,6 +22,7 @@ async function buildRequest({ id, recordingId, payload }, { recordingStore }) {
   form.append('id', id);
   form.append('solvedClaim', String(solvedClaim));
   form.append('keepAudio', String(keepAudio));
+  if (recordedAt) form.append('recordedAt', recordedAt);
   form.append('audio', audio);
   return submitRecordedEvidence.initiate({ sessionId, recordedEvidenceRequest: form }, UNTRACKED);
 }
@@ -50,6 +51,8 @@ export const missionsOutboxHandlers = {
       keepAudio: z.boolean(),
       // Unused when the entry has a `recordingId`.
       text: z.string(),
+      // Without it, the server counts the evidence on the day of its arrival.
+      recordedAt: z.string().optional(),
     }),
     getGroup: ({ sessionId }) => sessionId,
     buildRequest,
@@ -77,13 +80,17 @@ export function withdrawEvidence(sessionId) {
  */
 export function submitEvidence(sessionId, draft) {
   const { evidenceId: id, mode, recording, solvedClaim, keepAudio, text } = draft;
-  const entry = {
-    id,
-    type: ENTRY_TYPE,
-    recordingId: mode === 'voice' ? recording.id : undefined,
-    payload: { sessionId, solvedClaim, keepAudio, text },
-  };
-  return async (dispatch) => {
+  const isRecorded = mode === 'voice';
+  return async (dispatch, getState) => {
+    const queuedEntry = selectEvidenceEntry(getState(), sessionId);
+    const typedAt = queuedEntry?.payload.recordedAt ?? new Date().toISOString();
+    const recordedAt = isRecorded ? recording.recordedAt : typedAt;
+    const entry = {
+      id,
+      type: ENTRY_TYPE,
+      recordingId: isRecorded ? recording.id : undefined,
+      payload: { sessionId, solvedClaim, keepAudio, text, recordedAt },
+    };
     await Promise.all([dispatch(waitForResponse(id)), dispatch(addEntry(entry))]);
   };
 }
