@@ -66,7 +66,7 @@ skills:
     name: { en: Introduce people, ko: 소개하기 }
     statement:
       en: I can introduce myself and other people
-      ko: 나와 다른 사람을 소개할 수 있어요
+      ko: 자기소개를 하고 다른 사람도 소개할 수 있어요
     explanation:
       en: "Give your name with \"I'm\" or \"My name is\", then add where you are from or what you do. A job needs \"a\" or \"an\": \"I'm a nurse.\" For another person, start with \"This is\"."
       ko: "\"I'm\"이나 \"My name is\"로 이름을 말하고 출신이나 하는 일을 덧붙여요. 직업 앞에는 \"I'm a nurse\"처럼 \"a\"나 \"an\"이 필요해요. 다른 사람은 \"This is\"로 소개해요."
@@ -131,7 +131,7 @@ skills:
     error_classes: [verb_form]
 
   - tag: en-a1-routines
-    name: { en: Talk about routines, ko: 일과 말하기 }
+    name: { en: Talk about routines, ko: 하루 일과 말하기 }
     statement:
       en: I can say what I do and when I do it
       ko: 언제 무엇을 하는지 말할 수 있어요

@@ -31,7 +31,7 @@ skills:
     name: { en: Introduce people, ko: 소개하기 }
     statement:
       en: I can introduce myself and other people
-      ko: 나와 다른 사람을 소개할 수 있어요
+      ko: 자기소개를 하고 다른 사람도 소개할 수 있어요
     explanation:
       en: Start with 저는 for yourself or 이분은 for someone else. Add 이에요 to a name or job that ends in a consonant and 예요 to one that ends in a vowel; 입니다 is the formal ending for both. Say where you are from with "…에서 왔어요".
       ko: 나는 "저는", 다른 사람은 "이분은"으로 시작해요. 받침이 있으면 "이에요", 없으면 "예요"를 붙이고, 격식 있는 자리에서는 "입니다"를 써요. 나라는 "…에서 왔어요"로 말해요.
@@ -57,7 +57,7 @@ skills:
        관심 있다|많다, 취미, -ㄹ래, -면 좋겠, 팬, 별로, 꿈]
 
   - tag: ko-a1-routines
-    name: { en: Routines and times, ko: 일과 말하기 }
+    name: { en: Routines and times, ko: 하루 일과 말하기 }
     statement: { en: I can say what I do and when, ko: 언제 무엇을 하는지 말할 수 있어요 }
     explanation:
       en: Put 에 after a time or day and end with the verb, as in "일곱 시에 일어나요". Hours take native numbers (한, 두, 세) and minutes take Sino-Korean ones (십, 이십). Use 부터 and 까지 for "from" and "until".

@@ -5,7 +5,7 @@ import { createStyles } from '../../../shared/theme';
 
 // The same request in both target languages; it does not follow the interface language.
 const ENGLISH_LINE = 'Could I get a latte?';
-const KOREAN_LINE = '라떼 한 잔 주세요';
+const KOREAN_LINE = '라테 한 잔 주세요';
 const MAX_MASCOT_SIZE = 240;
 
 export function WelcomeIllustration() {

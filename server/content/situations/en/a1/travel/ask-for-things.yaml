@@ -12,7 +12,7 @@ situations:
       - label: { en: Order a drink, ko: 음료 주문하기 }
         phrases: [$drink]
         follow_up: What would you like to drink?
-      - label: { en: Say the size, ko: 크기 말하기 }
+      - label: { en: Say the size, ko: 사이즈 말하기 }
         phrases: [$size]
         follow_up: What size would you like?
     model_answers:
@@ -20,7 +20,7 @@ situations:
       - I'd like an orange juice. A large one, please.
     translation:
       title: 비행 전 커피 한 잔
-      prompt: 공항 카페에 있어요. 음료를 주문하고 크기를 말하세요.
+      prompt: 공항 카페에 있어요. 음료를 주문하고 사이즈를 말하세요.
       opening_line: 안녕하세요! 뭘로 드릴까요?
       model_answers:
         - 라테 작은 걸로 한 잔 주시겠어요?

@@ -9,7 +9,7 @@ situations:
     prompt: Your best engineer keeps interrupting junior colleagues, and two of them have stopped speaking in meetings. He has no idea. In his review, give him genuine credit, describe the behavior and its effect without attacking him, and ask for a specific change.
     opening_line: I think it's been a pretty flawless year. Anything I should work on?
     objectives:
-      - label: { en: Give genuine credit, ko: 공 인정하기 }
+      - label: { en: Give genuine credit, ko: 성과 인정하기 }
         phrases: [$praise, contribution|exceptional|invaluable|stellar|expertise, second to none]
         follow_up: Overall, you're happy with my work, right?
       - label: { en: Describe the behavior and effect, ko: 행동과 영향 설명하기 }
