@@ -16,7 +16,7 @@ const billingTest = test.extend({
 billingTest('purchase', async ({ page, t, signIn, store, captureText }) => {
   await signIn();
   await page.goto('/premium');
-  await captureText('billing:subscribe', 'offer');
+  await captureText('billing:renewsAutomatically', 'offer');
   await captureText('legal:terms', 'offer-end');
   await page.getByRole('button', { name: t('billing:restore') }).click();
   await captureText('billing:outcomes.nothingToRestore.title', 'nothing-to-restore');
@@ -68,7 +68,7 @@ billingTest('ended subscription', async ({ page, signIn, captureText }) => {
 billingTest('learner of Korean', async ({ page, signIn, store, captureText }) => {
   const learner = await signIn({ targetLang: 'ko' });
   await page.goto('/premium');
-  await captureText('billing:subscribe', 'offer-no-ads');
+  await captureText('billing:renewsAutomatically', 'offer-no-ads');
   await page.evaluate(() => localStorage.setItem('adBanner', 'off'));
   await page.reload();
   await captureText('billing:stayFree', 'no-benefit');

@@ -88,7 +88,7 @@ test('earlier calls', async ({ capture, captureHeading, learner, page }) => {
   await patchResponses(page, '/missions', { activeSessionId: items[0].id });
   await page.reload();
   await captureHeading('lobby-active-call', 'lobby.activeCall');
-  await learner.pressButton('missions:lobby.activeCall.end');
+  await learner.pressButton('missions:leave.confirm');
   await expect(learner.getText('missions:leave.liveMessage')).toBeVisible();
   await capture('lobby-end-call');
 });
@@ -123,15 +123,20 @@ test('interrupted matching', async ({ captureHeading, learner, page }) => {
   const socket = await interceptSocket(page);
   await openLobby(learner);
   await joinQueue(learner, 'missions:lobby.findPartner');
-  socket.sendEvent({ type: 'error', eventType: 'queue', code: 'mission_quota_exceeded' });
-  await captureHeading('refused', 'stopped.refused');
-  await joinQueue(learner, 'retry');
   await learner.setVisibility('hidden');
   await learner.setVisibility('visible');
   await captureHeading('backgrounded', 'stopped.backgrounded');
   await joinQueue(learner, 'retry');
   socket.sendEvent({ type: 'replaced' });
   await captureHeading('replaced', 'stopped.replaced');
+});
+
+test('refused matching', async ({ captureHeading, learner, page }) => {
+  const socket = await interceptSocket(page);
+  await openLobby(learner);
+  await joinQueue(learner, 'missions:lobby.findPartner');
+  socket.sendEvent({ type: 'error', eventType: 'queue', code: 'mission_quota_exceeded' });
+  await captureHeading('refused', 'stopped.refused');
 });
 
 test('matching without a connection', async ({ captureHeading, learner, page }) => {

@@ -2,6 +2,9 @@ const { randomUUID } = require('node:crypto');
 
 const { test: baseTest } = require('./fixtures');
 
+// The button's label includes the price, so the button is located by its detail line.
+const SUBSCRIBE_BUTTON_KEY = 'billing:renewsAutomatically';
+
 const test = baseTest.extend({
   /** The fake store, and the store account that `page` uses. */
   store: async ({ page, callApi, t }, use) => {
@@ -18,8 +21,8 @@ const test = baseTest.extend({
     await use({
       setScript: (script) => callApi('POST', '/dev/store/script', script),
       applyEvent: (event) => callApi('POST', `${accountPath}/events/${event}`),
-      subscribe: () => answerSheet('billing:subscribe', true),
-      cancelPayment: () => answerSheet('billing:subscribe', false),
+      subscribe: () => answerSheet(SUBSCRIBE_BUTTON_KEY, true),
+      cancelPayment: () => answerSheet(SUBSCRIBE_BUTTON_KEY, false),
       cancelRenewal: () => answerSheet('billing:manage', true),
 
       /** Buys Premium for `learner` through the API. */

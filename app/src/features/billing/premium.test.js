@@ -11,7 +11,7 @@ import { flushUpdates, mockApi, restartApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/userActions';
 import { DELIVERY_RETRY_INTERVAL_MS } from './hooks/usePurchaseDelivery';
 
-const SUBSCRIBE = 'Subscribe, $4.99 a month, renews automatically';
+const SUBSCRIBE = 'Subscribe · $4.99 a month, Renews automatically';
 
 const querySubscribeButton = () => screen.queryByRole('button', { name: /^Subscribe/ });
 
@@ -31,7 +31,7 @@ describe('the offer', () => {
 
     await renderPremium({ client: { getProduct, store: 'googlePlay' } });
 
-    expect(screen.getByRole('button', { name: /^Subscribe, €39.00 a year/ })).toBeVisible();
+    expect(screen.getByRole('button', { name: /^Subscribe · €39.00 a year/ })).toBeVisible();
     expect(screen.getByText(/Google Play account now.+every year at €39.00/)).toBeVisible();
     expect(screen.getByText(/Payments & subscriptions/)).toBeVisible();
   });

@@ -153,6 +153,7 @@ export function AnswerComposer({
 
 const useStyles = createStyles(({ spacing }) => ({
   input: { gap: spacing.md },
-  shortInput: { minHeight: 72, maxHeight: 72 },
+  // Three lines of 24 points, and the padding.
+  shortInput: { minHeight: 88, maxHeight: 88, paddingVertical: spacing.sm },
   actions: { marginTop: spacing.xs },
 }));

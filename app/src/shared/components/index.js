@@ -23,6 +23,7 @@ export { RequestErrorState } from './RequestErrorState';
 export { Screen } from './Screen';
 export { SegmentedControl } from './SegmentedControl';
 export { Skeleton, SkeletonGroup, SkeletonRows, SkeletonText } from './Skeleton';
+export { EdgeFade } from './EdgeFade';
 export { EmptyState, ErrorState, OfflineState } from './StateView';
 export { Stepper } from './Stepper';
 export { Text } from './Text';

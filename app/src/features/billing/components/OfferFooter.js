@@ -43,8 +43,8 @@ function SubscribeButton({ upgrade, productQuery: { data: product, isFetching, r
   }
   return (
     <Button
-      label={t('subscribe')}
-      detail={t('autoRenewingPrice', { price: t(`price.${product.period}`, product) })}
+      label={t('subscribe', { price: t(`price.${product.period}`, product) })}
+      detail={t('renewsAutomatically')}
       isLoading={upgrade.isBuying}
       isDisabled={upgrade.isRestoring}
       onPress={upgrade.buyPremium}

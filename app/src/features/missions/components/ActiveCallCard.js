@@ -39,7 +39,7 @@ export function ActiveCallCard({ sessionId, onEnded }) {
       />
       <Button
         variant="danger"
-        label={t('lobby.activeCall.end')}
+        label={t('leave.confirm')}
         onPress={() => setLeaveStep('confirming')}
       />
       <ConfirmDialog

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   Button,
+  EdgeFade,
   Notice,
   Pill,
   useAnnouncement,
@@ -19,6 +20,9 @@ import { RECONNECT_WINDOW_MS, getConnection } from '../call/callMachine';
 import { CallControls } from './CallControls';
 import { CallParticipants } from './CallParticipants';
 import { GoalCard, RoleCard } from './MissionBrief';
+
+// The background reaches `callEnd` above the brief's bottom edge, so that `EdgeFade` blends in.
+const GRADIENT_LOCATIONS = [0, 0.7];
 
 function ReconnectNotice({ connection: { status, deadline } }) {
   const { t } = useTranslation('missions');
@@ -33,15 +37,16 @@ function ReconnectNotice({ connection: { status, deadline } }) {
   );
 }
 
-function FinishVote({ isReady, onChange }) {
+function FinishVote({ isReady, isPartnerReady, onChange }) {
   const { t } = useTranslation('missions');
   const isShortScreen = useIsShortScreen();
+  const finishLabel = t(isPartnerReady ? 'call.finishNow' : 'call.finish');
   return (
     <Button
       isCompact={isShortScreen}
       variant={isReady ? 'secondary' : 'primary'}
       icon={isReady ? 'hourglass-outline' : 'checkmark-done'}
-      label={t(isReady ? 'call.waitingToFinish' : 'call.finish')}
+      label={isReady ? t('call.waitingToFinish') : finishLabel}
       detail={isReady ? t('call.keepTalking') : undefined}
       onPress={() => onChange(!isReady)}
     />
@@ -55,6 +60,7 @@ export function CallView({ call, state, onReport, onLeave }) {
   const insets = useSafeAreaInsets();
   const connection = getConnection(state);
   const isConnected = connection.status === 'connected';
+  const isPartnerReady = isConnected && state.partner.isReadyToFinish;
   useAnnouncement(t(`call.status.${connection.status}`));
   const hasLargeText = useHasLargeText();
   const gap = useIsShortScreen() ? spacing.sm : spacing.md;
@@ -65,11 +71,19 @@ export function CallView({ call, state, onReport, onLeave }) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   const finishVote = state.phase === 'live' && (
-    <FinishVote isReady={state.isReadyToFinish} onChange={call.setReadyToFinish} />
+    <FinishVote
+      isReady={state.isReadyToFinish}
+      isPartnerReady={isPartnerReady}
+      onChange={call.setReadyToFinish}
+    />
   );
 
   return (
-    <LinearGradient colors={[colors.callStart, colors.callEnd]} style={styles.screen}>
+    <LinearGradient
+      colors={[colors.callStart, colors.callEnd]}
+      locations={GRADIENT_LOCATIONS}
+      style={styles.screen}
+    >
       <StatusBar style="light" />
       <View style={[styles.column, padding, { gap }]}>
         <View style={styles.statusRow}>
@@ -82,18 +96,20 @@ export function CallView({ call, state, onReport, onLeave }) {
         </View>
         <CallParticipants state={state} isConnected={isConnected} />
         {connection.deadline && <ReconnectNotice connection={connection} />}
-        {isConnected && state.partner.isReadyToFinish && (
-          <Notice
-            tone="primary"
-            message={t('call.partnerReady')}
-            action={{ label: t('call.finishNow'), onPress: () => call.setReadyToFinish(true) }}
-          />
-        )}
-        <ScrollView style={styles.scroller} contentContainerStyle={{ gap }}>
-          <GoalCard session={state.session} />
-          <RoleCard role={state.session.role} />
-          {hasLargeText && finishVote}
-        </ScrollView>
+        {isPartnerReady && <Notice tone="primary" message={t('call.partnerReady')} />}
+        <View style={styles.brief}>
+          <ScrollView
+            style={styles.scroller}
+            contentContainerStyle={{ gap, paddingBottom: spacing.xl }}
+          >
+            <GoalCard session={state.session} />
+            <RoleCard role={state.session.role} />
+            {hasLargeText && finishVote}
+          </ScrollView>
+          <View>
+            <EdgeFade color="callEnd" height={spacing.xl} />
+          </View>
+        </View>
         {!hasLargeText && finishVote}
         <CallControls call={call} state={state} onReport={onReport} onLeave={onLeave} />
       </View>
@@ -111,5 +127,6 @@ const useStyles = createStyles(({ radii, sizes, spacing }) => ({
     paddingHorizontal: spacing.gutter,
   },
   statusRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
-  scroller: { flex: 1, borderRadius: radii.card },
+  brief: { flex: 1 },
+  scroller: { flex: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
 }));

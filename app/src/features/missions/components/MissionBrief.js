@@ -62,7 +62,13 @@ export function GoalCard({ session: { mission, options } }) {
         {mission.sharedGoal}
       </Text>
       <GoalTranslation mission={mission} color="onFeature" />
-      <OptionPills options={options} tone="feature" />
+      {isShortScreen ? (
+        <Text variant="small" color="onFeature">
+          {options.join(', ')}
+        </Text>
+      ) : (
+        <OptionPills options={options} tone="feature" />
+      )}
     </View>
   );
 }

@@ -15,6 +15,12 @@ const ILLUSTRATIONS = {
   microphoneFailed: { icon: 'mic-off-outline', pose: 'listening' },
   refused: { icon: 'alert', pose: 'thinking' },
 };
+// Refusals that a retry would only repeat.
+const NON_RETRYABLE_CODES = [
+  'mission_quota_exceeded',
+  'account_suspended',
+  'missions_english_only',
+];
 
 /** A search that ended without a call. `isLoop` is true when it stood for a loop's Live step. */
 export function StoppedView({ state: { stopReason, errorCode }, isLoop, onRetry, onExit }) {
@@ -33,7 +39,7 @@ export function StoppedView({ state: { stopReason, errorCode }, isLoop, onRetry,
     timeout: [retryAction, chatAction],
     microphoneDenied: [settingsAction, retryAction],
     replaced: [exitAction],
-    refused: [exitAction, retryAction],
+    refused: NON_RETRYABLE_CODES.includes(errorCode) ? [exitAction] : [exitAction, retryAction],
   };
   const [action, secondaryAction] = actionsByReason[stopReason] ?? [retryAction, exitAction];
 

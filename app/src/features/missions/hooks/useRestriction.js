@@ -9,7 +9,8 @@ export function useRestriction(lobby) {
   const { callDevice } = useServices();
 
   function describeRestriction(name, icon, time) {
-    const values = { time: time && formatDateTime(time, i18n.language) };
+    // The quota usually resets at midnight, which a 12-hour clock makes look like noon.
+    const values = { time: time && formatDateTime(time, i18n.language, { hourCycle: 'h23' }) };
     return {
       icon,
       title: t(`restrictions.${name}.title`),
