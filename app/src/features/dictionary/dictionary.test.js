@@ -116,6 +116,15 @@ test.each([204, 404])('a saved entry is removed when the server answers %i', asy
   expect(screen.getByRole('button', { name: 'Save to Review' })).toBeOnTheScreen();
 });
 
+test('a failed removal names the operation that failed', async () => {
+  mockApi.onDelete('/review/review-1').networkError();
+  await openEntry({ entries: [buildEntry({ reviewItemId: 'review-1' })] });
+
+  await pressButton(SAVED_LABEL);
+
+  expect(screen.getByText('We couldn’t remove this from Review')).toBeOnTheScreen();
+});
+
 test('a failed save is shown in the sheet and leaves the entry unsaved', async () => {
   mockApi.onPost('/review').networkError();
   await openEntry();

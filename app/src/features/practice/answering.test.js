@@ -154,6 +154,21 @@ test('an answer changed after a failure gets a new id', async () => {
 });
 
 test.each([
+  [422, 'invalid_request', 'Change my answer'],
+  [429, 'rate_limited', 'Retry'],
+  [503, 'feedback_unavailable', 'Retry'],
+])('after status %i with %s the first action is "%s"', async (status, code, expectedLabel) => {
+  mockApi.onPost(RECORDED_PATH).reply(status, { code });
+  await renderLoop(buildAttempt('say'));
+  await recordAnswer();
+
+  await pressButton('Get feedback');
+
+  const [firstAction] = screen.getAllByRole('button', { name: /^(Retry|Change my answer)$/ });
+  expect(firstAction).toHaveAccessibleName(expectedLabel);
+});
+
+test.each([
   [503, 'feedback_unavailable', 'Feedback unavailable — retry'],
   [422, 'no_speech', 'We couldn’t hear you'],
   [429, 'rate_limited', 'We couldn’t check that'],

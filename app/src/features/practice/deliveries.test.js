@@ -1,6 +1,7 @@
-import { screen } from 'expo-router/testing-library';
+import { screen, testRouter } from 'expo-router/testing-library';
 
 import { buildAttempt } from '../../../test/attemptFactories';
+import { buildHome } from '../../../test/factories';
 import { buildReviewItem, createFakeReviewServer } from '../../../test/fakeReviewServer';
 import {
   ATTEMPT_PATH,
@@ -9,7 +10,7 @@ import {
   renderLoop,
   typeAnswer,
 } from '../../../test/practiceActions';
-import { mockApi, restartApp } from '../../../test/renderApp';
+import { flushUpdates, mockApi, restartApp } from '../../../test/renderApp';
 import { gradeCard } from '../../../test/reviewActions';
 import { pressButton } from '../../../test/userActions';
 
@@ -50,6 +51,32 @@ test('Home shows a recording that waits to be sent after a restart', async () =>
   await restartApp({ services: await queueRecording() });
 
   expect(screen.getByText('Recording waiting to be sent')).toBeOnTheScreen();
+});
+
+test('Home resumes the attempt of a queued answer instead of starting its situation', async () => {
+  const { situation } = buildAttempt('say');
+  const recommendation = { reason: 'unseen', situation, attemptId: null };
+  const services = await queueRecording();
+  mockApi.onGet('/home').reply(200, buildHome({ recommendation }));
+  await restartApp({ services });
+
+  await pressButton('Continue');
+
+  expect(screen).toHavePathname('/practice/attempt-1');
+});
+
+test('Home omits the offline notice while an answer is queued', async () => {
+  const services = await queueRecording();
+  mockApi.onGet('/home').reply(200, buildHome());
+  await restartApp({ services });
+  mockApi.onGet('/home').networkError();
+
+  testRouter.navigate('/settings');
+  testRouter.navigate('/');
+  await flushUpdates();
+
+  expect(screen.getByText('Recording waiting to be sent')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Needs connection/)).toBeNull();
 });
 
 test('Home links to feedback that arrived in the background', async () => {

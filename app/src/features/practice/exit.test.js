@@ -69,3 +69,13 @@ test.each(['Keep practising', 'Save and leave'])(
     expect(screen.getByRole('button', { name })).toBeDisabled();
   },
 );
+
+test('a failed discard names the action that failed', async () => {
+  mockApi.onDelete(ATTEMPT_PATH).networkError();
+  await renderLoop(buildAttempt('say'));
+  await pressButton('Close');
+
+  await pressButton('Discard this loop');
+
+  expect(screen.getByText('We couldn’t discard this loop')).toBeOnTheScreen();
+});

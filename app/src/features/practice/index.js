@@ -17,4 +17,5 @@ export { practiceOutboxHandlers } from './outboxHandlers';
 export { AttemptScreen } from './screens/AttemptScreen';
 export { NewAttemptScreen } from './screens/NewAttemptScreen';
 export { PracticeLayout } from './screens/PracticeLayout';
+export { selectAnswerEntries } from './submitAnswer';
 export { getChangeMarks, getFeedbackMarks, getItemsWithContext } from './textMarks';

@@ -52,6 +52,8 @@ export const practiceOutboxHandlers = {
   practiceAnswer: {
     payloadSchema: z.object({
       attemptId: z.string(),
+      // Absent in entries that an earlier release stored.
+      situationId: z.string().optional(),
       situationTitle: z.string(),
       step: z.string(),
       // Absent when the entry has a `recordingId`.

@@ -26,7 +26,8 @@ export function withdrawAnswer(attemptId) {
 }
 
 function buildEntry({ id, attempt, step, answer: { mode, text, recording }, queuedEntry }) {
-  const payload = { attemptId: attempt.id, situationTitle: attempt.situation.title, step };
+  const { id: situationId, title: situationTitle } = attempt.situation;
+  const payload = { attemptId: attempt.id, situationId, situationTitle, step };
   if (mode === 'voice') {
     const { id: recordingId, recordedAt } = recording;
     return { id, type: ENTRY_TYPE, recordingId, payload: { ...payload, recordedAt } };

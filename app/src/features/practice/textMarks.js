@@ -60,6 +60,17 @@ export function getChangeMarks(original, corrected) {
   return [{ startIndex: endIndex - countCodePoints(change.trim()), endIndex, kind: 'changed' }];
 }
 
+/** True when `corrected` adds whole words and keeps every word of `original`, in order. */
+export function isWordInsertion(original, corrected) {
+  const originalWords = original.toLowerCase().match(WORD_PATTERN) ?? [];
+  const correctedWords = corrected.toLowerCase().match(WORD_PATTERN) ?? [];
+  const keptCount = correctedWords.reduce(
+    (count, word) => (word === originalWords[count] ? count + 1 : count),
+    0,
+  );
+  return keptCount === originalWords.length && correctedWords.length > keptCount;
+}
+
 function findWordSpans(text) {
   return [...text.matchAll(WORD_PATTERN)].map((match) => {
     const startIndex = countCodePoints(text.slice(0, match.index));

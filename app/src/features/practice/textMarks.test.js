@@ -2,6 +2,7 @@ import {
   getChangeMarks,
   getFeedbackMarks,
   getItemsWithContext,
+  isWordInsertion,
   splitIntoSegments,
 } from './textMarks';
 
@@ -20,6 +21,19 @@ test.each([
   expect(marks.map((mark) => corrected.slice(mark.startIndex, mark.endIndex))).toEqual(
     expectedParts,
   );
+});
+
+test.each([
+  ['부산에', '저기요, 부산에', true],
+  ['go school', 'go to school', true],
+  ['Can I', 'Excuse me, can I', true],
+  ['학교', '학교에', false],
+  ['a apple', 'an apple', false],
+  ['i', 'I', false],
+  ['you are', 'how are you', false],
+  ['discuss about it', 'discuss it', false],
+])('isWordInsertion("%s", "%s") is %s', (original, corrected, expected) => {
+  expect(isWordInsertion(original, corrected)).toBe(expected);
 });
 
 test('marks count code points, so an emoji does not shift them', () => {

@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SpeakButton, SpokenPanel } from '../../../shared/audio';
-import { Button, Pill, RequestErrorNotice, Text } from '../../../shared/components';
+import { Button, Pill, Text } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
 import { useSavedEntry } from '../hooks/useSavedEntry';
+import { SaveErrorNotice } from './SaveErrorNotice';
 
 export function MainEntry({ entry, tappedForm, language }) {
   const { t } = useTranslation('dictionary');
@@ -48,7 +49,7 @@ export function SaveEntryButton({ entry, language }) {
   const { isSaved, isPending, error, toggleSaved } = useSavedEntry(entry, language);
   return (
     <>
-      {error && <RequestErrorNotice error={error} />}
+      {error && <SaveErrorNotice error={error} isSaved={isSaved} />}
       <Button
         variant={isSaved ? 'tonal' : 'primary'}
         icon={isSaved ? 'bookmark' : 'bookmark-outline'}

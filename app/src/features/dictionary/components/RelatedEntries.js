@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Divider, IconButton, RequestErrorNotice, Text } from '../../../shared/components';
+import { Divider, IconButton, Text } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
 import { useSavedEntry } from '../hooks/useSavedEntry';
+import { SaveErrorNotice } from './SaveErrorNotice';
 
 function EntryRow({ entry, language, children }) {
   const { t } = useTranslation('dictionary');
@@ -38,7 +39,7 @@ function SavableEntryRow({ entry, language }) {
           onPress={toggleSaved}
         />
       </EntryRow>
-      {error && <RequestErrorNotice error={error} />}
+      {error && <SaveErrorNotice error={error} isSaved={isSaved} />}
     </>
   );
 }

@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { EmptyState } from '../../../shared/components';
 import { AdSlot } from '../../billing';
+import { selectAnswerEntries } from '../../practice';
 import { DueReviewRow } from '../../review';
 import { BrowseRow } from './BrowseRow';
 import { CanDoBadges } from './CanDoBadges';
@@ -24,10 +26,27 @@ function listUnfinishedEntries({ drafts, queuedLives, recommendation }) {
   );
 }
 
-/** @param {{home: import('../../../shared/api/generated/schema').components['schemas']['Home']}} props */
-export const HomeContent = memo(function HomeContent({ home }) {
+/** Returns `entry` as a draft if its situation has an answer in the outbox that a stored Home predates. */
+function linkQueuedAttempt(entry, answerEntries) {
+  if (entry.attemptId) return entry;
+  const answer = answerEntries.find(({ payload }) => payload.situationId === entry.situation.id);
+  return answer ? { ...entry, reason: 'draft', attemptId: answer.payload.attemptId } : entry;
+}
+
+/**
+ * @param {object} props
+ * @param {import('../../../shared/api/generated/schema').components['schemas']['Home']} props.home
+ * @param {import('react').ReactNode} [props.notices] Rendered below the recommendation.
+ */
+export const HomeContent = memo(function HomeContent({ home, notices }) {
   const { t } = useTranslation('home');
-  const { today, week, recommendation, newLoop, alternatives, canDos } = home;
+  const answerEntries = useSelector(selectAnswerEntries);
+  const { today, week, newLoop, alternatives, canDos } = home;
+  const recommendation =
+    home.recommendation && linkQueuedAttempt(home.recommendation, answerEntries);
+  const newEntries = (newLoop ? [newLoop, ...alternatives] : alternatives).map((entry) =>
+    linkQueuedAttempt(entry, answerEntries),
+  );
 
   return (
     <>
@@ -41,14 +60,16 @@ export const HomeContent = memo(function HomeContent({ home }) {
           action={{ label: t('situations:entry'), onPress: openSituations }}
         />
       )}
+      {notices}
       <DueReviewRow serverCount={home.dueReviewCount} />
       <EntryTiles />
       {canDos.length > 0 && <CanDoBadges canDos={canDos} />}
-      <PracticeList title={t('unfinished')} tone="warning" entries={listUnfinishedEntries(home)} />
       <PracticeList
-        title={t('alternatives')}
-        entries={newLoop ? [newLoop, ...alternatives] : alternatives}
+        title={t('unfinished')}
+        tone="warning"
+        entries={listUnfinishedEntries({ ...home, recommendation })}
       />
+      <PracticeList title={t('alternatives')} entries={newEntries} />
       {recommendation && <BrowseRow onPress={openSituations} />}
       {canDos.length === 0 && <LoopGuide />}
       <AdSlot />

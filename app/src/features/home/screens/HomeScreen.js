@@ -7,12 +7,13 @@ import {
   Skeleton,
   SkeletonGroup,
   SkeletonRows,
+  useIsShortScreen,
 } from '../../../shared/components';
-import { RefreshError, useTabData } from '../../../shared/offline';
+import { useTabData } from '../../../shared/offline';
 import { useCurrentUser } from '../../../shared/session';
-import { AnswerDeliveries } from '../../practice';
 import { useGetHomeQuery } from '../api';
 import { HomeContent } from '../components/HomeContent';
+import { HomeNotices } from '../components/HomeNotices';
 import { rollOverHome } from '../rollOverHome';
 
 function getPartOfDay(hour) {
@@ -46,13 +47,15 @@ export function HomeScreen() {
   const home = data && rollOverHome(data, elapsedDays);
   // The empty and error states draw Kkachi themselves.
   const hasStateView = home ? !home.recommendation : Boolean(error);
+  // On a short screen, notices above the recommendation would push its button out of view.
+  const areNoticesBelow = useIsShortScreen() && Boolean(home?.recommendation);
+  const notices = <HomeNotices query={query} />;
 
   return (
     <Screen hasTabBar isRefreshing={query.isRefreshing} onRefresh={query.refreshData}>
       <HomeHeader isTargetMet={home?.today.isTargetMet} hasMascot={!hasStateView} />
-      <RefreshError query={query} />
-      <AnswerDeliveries />
-      {home && <HomeContent home={home} />}
+      {!areNoticesBelow && notices}
+      {home && <HomeContent home={home} notices={areNoticesBelow && notices} />}
       {!home && !error && (
         <SkeletonGroup>
           <SkeletonRows />

@@ -3,14 +3,18 @@ import { View } from 'react-native';
 
 import { Icon } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
-import { getChangeMarks } from '../textMarks';
+import { getChangeMarks, isWordInsertion } from '../textMarks';
 import { TargetText } from './TargetText';
 
-/** The learner's words struck through, then their replacement with the change highlighted. */
+/**
+ * The learner's words, then their replacement with the change highlighted. The words are struck
+ * through unless the correction only inserts others.
+ */
 export function Correction({ item, language, variant = 'target', style }) {
   const { t } = useTranslation('practice');
   const styles = useStyles();
   const { original, corrected, confirmed } = item;
+  const isStruck = !isWordInsertion(original, corrected);
   return (
     <View
       accessible
@@ -24,8 +28,8 @@ export function Correction({ item, language, variant = 'target', style }) {
             text={original}
             language={language}
             variant={variant}
-            color={confirmed ? 'error' : 'caption'}
-            style={[styles.text, styles.struck]}
+            color={confirmed && isStruck ? 'error' : 'caption'}
+            style={[styles.text, isStruck && styles.struck]}
           />
           <Icon name="arrow-forward" size={16} color="caption" />
         </>

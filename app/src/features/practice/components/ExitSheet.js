@@ -42,7 +42,9 @@ export function ExitSheet({ attemptId, onLeave, onClose }) {
       }
     >
       <Text>{t('exit.message')}</Text>
-      {error && <Notice tone="error" message={getErrorMessage(error)} />}
+      {error && (
+        <Notice tone="error" title={t('exit.discardFailed')} message={getErrorMessage(error)} />
+      )}
     </BottomSheet>
   );
 }

@@ -7,6 +7,8 @@ import { RecordingPlayer, UNUSABLE_AUDIO_CODES } from '../../../shared/audio';
 import { ActionRow, Button, Card, EmptyState, Screen, Text } from '../../../shared/components';
 
 const SLOW_RESPONSE_MS = 7000;
+// These statuses reject the answer's content, so resending it fails again.
+const INVALID_ANSWER_STATUSES = [400, 413, 415, 422];
 
 function KeptAnswer({ answer }) {
   if (answer.mode === 'voice') {
@@ -81,6 +83,11 @@ export function FailureState({ header, loop, stuckAction }) {
     loop.dismissFailure();
   }
 
+  const retryAction = { label: t('failure.retry'), icon: 'refresh', onPress: loop.submitDraft };
+  const changeAction = { label: t('failure.changeAnswer'), onPress: loop.dismissFailure };
+  const answerActions = INVALID_ANSWER_STATUSES.includes(submission.error.status)
+    ? [changeAction, retryAction]
+    : [retryAction, changeAction];
   const [mainAction, otherAction] = UNUSABLE_AUDIO_CODES.includes(submission.error.code)
     ? [
         { label: t('audio:recordAgain'), icon: 'mic', onPress: () => answerAgain('voice') },
@@ -90,10 +97,7 @@ export function FailureState({ header, loop, stuckAction }) {
           onPress: () => answerAgain('text'),
         },
       ]
-    : [
-        { label: t('failure.retry'), icon: 'refresh', onPress: loop.submitDraft },
-        { label: t('failure.changeAnswer'), onPress: loop.dismissFailure },
-      ];
+    : answerActions;
 
   return (
     <Screen

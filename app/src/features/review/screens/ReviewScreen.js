@@ -27,7 +27,7 @@ import { useGradedCount } from '../hooks/useGradedCount';
 import { useItemChange } from '../hooks/useItemChange';
 import { useSyncOnFocus } from '../hooks/useSyncOnFocus';
 import { gradeItem } from '../outboxHandlers';
-import { selectHasData } from '../selectors';
+import { selectHasData, selectRefusedEntries } from '../selectors';
 
 function DueCard({ item, gradedCount, remainingCount, onGraded, onEdit }) {
   const { t } = useTranslation('review');
@@ -79,7 +79,7 @@ function DueCard({ item, gradedCount, remainingCount, onGraded, onEdit }) {
   );
 }
 
-function NothingDue({ items, now, gradedCount }) {
+function NothingDue({ items, now, gradedCount, action }) {
   const { t } = useTranslation('review');
   const hasItems = items.length > 0;
   const isFinished = hasItems && gradedCount > 0;
@@ -89,7 +89,7 @@ function NothingDue({ items, now, gradedCount }) {
       icon={isFinished ? 'checkmark' : 'albums-outline'}
       title={isFinished ? t('finished', { count: gradedCount }) : t('empty.title')}
       message={hasItems ? formatNextReview(t, items, now) : t('empty.message')}
-      action={{ label: t('empty.action'), icon: 'mic', onPress: () => router.navigate('/') }}
+      action={action}
       secondaryAction={hasItems && { label: t('saved.browse'), onPress: openSavedItems }}
     >
       {hasItems && <UnsyncedPill />}
@@ -105,6 +105,13 @@ export function ReviewScreen() {
   const [gradedCount, incrementGradedCount] = useGradedCount(now);
   const [editedItem, setEditedItem] = useState(null);
   useSyncOnFocus();
+  const practiceAction = {
+    label: t('empty.action'),
+    icon: 'mic',
+    onPress: () => router.navigate('/'),
+  };
+  // A refusal notice would push the empty state's own button under the tab bar.
+  const isActionPinned = useSelector(selectRefusedEntries).length > 0 && hasData;
 
   return (
     <>
@@ -118,11 +125,16 @@ export function ReviewScreen() {
           onEdit={setEditedItem}
         />
       ) : (
-        <Screen hasTabBar>
+        <Screen hasTabBar footer={isActionPinned && <Button {...practiceAction} />}>
           <ReviewHeader hasItems={items.length > 0} title={t('title')} />
           <RefusalNotice />
           {hasData ? (
-            <NothingDue items={items} now={now} gradedCount={gradedCount} />
+            <NothingDue
+              items={items}
+              now={now}
+              gradedCount={gradedCount}
+              action={!isActionPinned && practiceAction}
+            />
           ) : (
             <ItemsPlaceholder>
               <Skeleton height={8} />
