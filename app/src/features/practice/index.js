@@ -18,4 +18,9 @@ export { AttemptScreen } from './screens/AttemptScreen';
 export { NewAttemptScreen } from './screens/NewAttemptScreen';
 export { PracticeLayout } from './screens/PracticeLayout';
 export { selectAnswerEntries } from './submitAnswer';
-export { getChangeMarks, getFeedbackMarks, getItemsWithContext } from './textMarks';
+export {
+  getChangeMarks,
+  getFeedbackMarks,
+  getItemsWithContext,
+  isWordInsertion,
+} from './textMarks';

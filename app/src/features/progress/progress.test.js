@@ -109,6 +109,19 @@ test('a mistake shows its kind, frequency and example', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a mistake that only lacks a word is not struck through', async () => {
+  const mistake = {
+    errorClass: 'preposition',
+    attemptCount: 2,
+    original: 'go school',
+    corrected: 'go to school',
+  };
+
+  await openProgress({ mistakes: [mistake] });
+
+  expect(screen.getByText('go school')).not.toHaveStyle({ textDecorationLine: 'line-through' });
+});
+
 test('at midnight without a connection, the chart moves on by a day', async () => {
   await openProgress();
   mockApi.onGet('/cando').networkError();

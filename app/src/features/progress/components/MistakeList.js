@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Card, ProgressBar, Section, Text } from '../../../shared/components';
 import { createStyles } from '../../../shared/theme';
+import { isWordInsertion } from '../../practice';
 
 function MistakeRow({ mistake, maxCount }) {
   const { t } = useTranslation('progress');
@@ -10,6 +11,7 @@ function MistakeRow({ mistake, maxCount }) {
   const { errorClass, attemptCount, original, corrected } = mistake;
   const name = t(`practice:errorClasses.${errorClass}`);
   const frequency = t('mistakes.count', { count: attemptCount });
+  const isStruck = !isWordInsertion(original, corrected);
 
   return (
     <View
@@ -26,7 +28,7 @@ function MistakeRow({ mistake, maxCount }) {
       </View>
       <ProgressBar value={attemptCount} max={maxCount} color="accent" height={6} />
       <Text variant="small" canHoldHangul>
-        <Text color="error" style={styles.struck}>
+        <Text color={isStruck ? 'error' : 'caption'} style={isStruck && styles.struck}>
           {original}
         </Text>
         {'  →  '}
