@@ -24,6 +24,9 @@ import { useSyncOnFocus } from '../hooks/useSyncOnFocus';
 import { createItemSearch } from '../search';
 import { selectHasData, selectItems } from '../selectors';
 
+// Fills the tallest phone.
+const INITIAL_ROW_COUNT = 7;
+
 function SearchableList({ items, onEdit }) {
   const { t } = useTranslation('review');
   const styles = useStyles();
@@ -48,6 +51,7 @@ function SearchableList({ items, onEdit }) {
       <FlatList
         data={matches}
         extraData={now}
+        initialNumToRender={INITIAL_ROW_COUNT}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
