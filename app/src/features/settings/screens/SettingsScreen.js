@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Header, ListRow, Screen } from '../../../shared/components';
@@ -12,9 +13,33 @@ import { LearningGroup } from '../components/LearningGroup';
 import { SettingsGroup } from '../components/SettingsGroup';
 import { SignOutRow } from '../components/SignOutRow';
 
+function AccountGroups({ user }) {
+  const { t } = useTranslation('settings');
+  return (
+    <>
+      <PurchasesGroup />
+      <SettingsGroup title={t('groups.account')}>
+        <ListRow icon="mail-outline" title={t('email')} subtitle={user.email} />
+        <ListRow
+          icon="key-outline"
+          title={t('auth:changePassword.title')}
+          onPress={() => router.navigate('/change-password')}
+        />
+        <SignOutRow />
+      </SettingsGroup>
+      <SettingsGroup title={t('groups.data')}>
+        <ExportRow />
+        <DeleteAccountRow />
+      </SettingsGroup>
+    </>
+  );
+}
+
 export function SettingsScreen() {
   const { t } = useTranslation('settings');
   const user = useCurrentUser();
+  // The last groups are off screen, so the tab opens without waiting for them.
+  const isFirstFramePainted = useDeferredValue(true, false);
   // The screen renders once more between sign-out and the route guard's redirect.
   if (!user) return null;
 
@@ -43,20 +68,7 @@ export function SettingsScreen() {
           onPress={() => router.navigate('/kept-audio')}
         />
       </SettingsGroup>
-      <PurchasesGroup />
-      <SettingsGroup title={t('groups.account')}>
-        <ListRow icon="mail-outline" title={t('email')} subtitle={user.email} />
-        <ListRow
-          icon="key-outline"
-          title={t('auth:changePassword.title')}
-          onPress={() => router.navigate('/change-password')}
-        />
-        <SignOutRow />
-      </SettingsGroup>
-      <SettingsGroup title={t('groups.data')}>
-        <ExportRow />
-        <DeleteAccountRow />
-      </SettingsGroup>
+      {isFirstFramePainted && <AccountGroups user={user} />}
     </Screen>
   );
 }
