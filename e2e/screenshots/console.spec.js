@@ -82,6 +82,22 @@ test('history', async ({ capture, captureBothWidths, page, reportPartner }) => {
   await capture('history-lifted');
 });
 
+test('inherited suspension', async ({ captureBothWidths, createLearner, page }) => {
+  const [reporter, reported] = [await createLearner(), await createLearner()];
+  const sessionId = await matchLearners(page, [reporter, reported]);
+  await reporter.callApi('POST', '/reports', { sessionId, reason: 'harassment' });
+  await signInToConsole(page);
+  const row = page.getByRole('row').filter({ hasText: reported.email });
+  await row.getByRole('button', { name: 'Suspend permanently' }).click();
+  await page.getByRole('button', { name: 'Yes, suspend' }).click();
+  await expect(row).toHaveCount(0);
+  await reported.callApi('DELETE', '/me');
+  await createLearner({ email: reported.email });
+  await page.getByRole('link', { name: 'History' }).click();
+  await expect(row).toContainText('Registered again');
+  await captureBothWidths('history-inherited');
+});
+
 test('history cursors', async ({ capture, page }) => {
   await signInToConsole(page);
   await expect(page.getByRole('link', { name: 'History' })).toBeVisible();

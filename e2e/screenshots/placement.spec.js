@@ -61,6 +61,16 @@ test.describe('with a voice and a microphone', () => {
     await capture('scoring-failed');
   });
 
+  test('leaving during a recording', async ({ page, t, capture }) => {
+    await check.pressButton('placement:intro.start');
+    await skipItems(check, 6);
+    await check.waitForItem(7);
+    await check.startRecording();
+    await check.pressButton('close');
+    await expect(page.getByText(t('audio:exit.title'))).toBeVisible();
+    await capture('speaking-exit');
+  });
+
   test('speaking and result', async ({ page, callApi, capture }) => {
     await callApi('POST', '/dev/ai', { provider: 'fake', score: 75 });
     await check.pressButton('placement:intro.start');

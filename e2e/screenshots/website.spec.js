@@ -19,6 +19,11 @@ test('legal documents', async ({ capture, page }) => {
   await capture('privacy-end');
 });
 
+test('unknown document', async ({ capture, page }) => {
+  await page.goto(`${apiUrl}/policies/unknown`);
+  await capture('not-found');
+});
+
 test('account deletion', async ({ capture, createLearner, page }) => {
   const learner = await createLearner();
   await page.goto(`${apiUrl}/delete-account`);

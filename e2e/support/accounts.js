@@ -23,9 +23,9 @@ function createApiCaller(request, token) {
 
 async function registerLearner(
   request,
-  { uiLang, isOnboarded = true, isPlaced = true, ...profile },
+  { uiLang, email = createEmail(), isOnboarded = true, isPlaced = true, ...profile },
 ) {
-  const credentials = { email: createEmail(), password: PASSWORD };
+  const credentials = { email, password: PASSWORD };
   const { token } = await createApiCaller(request)('POST', '/auth/register', {
     ...credentials,
     birthYear: 1990,

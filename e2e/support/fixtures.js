@@ -51,7 +51,7 @@ const test = baseTest.extend({
     { auto: true },
   ],
 
-  /** `createLearner({targetLang, goal, dailyTarget, isOnboarded, isPlaced})` registers by the API. */
+  /** `createLearner({email, targetLang, goal, dailyTarget, isOnboarded, isPlaced})` registers one. */
   createLearner: ({ request, uiLang }, use) =>
     use((options) => registerLearner(request, { uiLang, ...options })),
 
