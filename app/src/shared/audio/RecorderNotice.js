@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, Text } from '../components';
+import { useLanguage } from '../i18n';
 import { useServices } from '../services';
 import { createStyles } from '../theme';
 
 /** Shows the optional `recorderNotice` service, a text keyed by interface language. */
 export function RecorderNotice() {
-  const { i18n } = useTranslation();
+  const uiLang = useLanguage();
   const { recorderNotice } = useServices();
   const styles = useStyles();
   if (!recorderNotice) return null;
@@ -15,7 +15,7 @@ export function RecorderNotice() {
     <View style={styles.notice}>
       <Icon name="information-circle" size={16} color="heading" />
       <Text variant="caption" color="heading" style={styles.message}>
-        {recorderNotice[i18n.language]}
+        {recorderNotice[uiLang]}
       </Text>
     </View>
   );

@@ -14,6 +14,7 @@ import {
   SkeletonText,
   Text,
 } from '../../../shared/components';
+import { useLanguage } from '../../../shared/i18n';
 import { navigateBack } from '../../../shared/navigation';
 import { createStyles } from '../../../shared/theme';
 
@@ -43,14 +44,14 @@ function LegalDocument({ title, effectiveDate, sections }) {
 }
 
 export function LegalScreen() {
-  const { i18n } = useTranslation();
+  const uiLang = useLanguage();
   const { name } = useLocalSearchParams();
   const {
     data: legalDocument,
     error,
     isFetching,
     refetch,
-  } = useGetLegalDocumentQuery({ name, lang: i18n.language });
+  } = useGetLegalDocumentQuery({ name, lang: uiLang });
 
   function renderContent() {
     if (legalDocument) return <LegalDocument {...legalDocument} />;

@@ -11,12 +11,13 @@ import {
   Text,
   useIsShortScreen,
 } from '../../../shared/components';
+import { useLanguage } from '../../../shared/i18n';
 import { createStyles } from '../../../shared/theme';
 
 /** The Korean translation of the goal, in the Korean interface only. */
 export function GoalTranslation({ mission, color }) {
-  const { i18n } = useTranslation();
-  if (i18n.language !== 'ko') return null;
+  const uiLang = useLanguage();
+  if (uiLang !== 'ko') return null;
   return (
     <Text variant="small" color={color}>
       {mission.sharedGoalTranslation}
