@@ -180,13 +180,18 @@ def get_governed_particle(clause: Clause) -> str | None:
     """Return the particle that the predicate requires, if the noun has a different one."""
     noun, predicate = clause.noun, clause.predicate
     if predicate.stem == "들" and noun.is_object and contains_text(clause.between[-1:], "마음에"):
-        return "이" if clause.is_main or predicate.last_ending == "어서" else None
+        return "이" if is_governing(clause) else None
     for entry in load_governed_particles().get(predicate.stem, ()):
         if noun.particle in entry.wrong.split() and noun.is_listed(*entry.noun_list.split()):
-            is_governed = clause.is_main or predicate.last_ending == "어서"
-            if is_governed and clause.is_adjacent and not contains_object(clause.preceding[:3]):
+            is_governed = is_governing(clause) and clause.is_adjacent
+            if is_governed and not contains_object(clause.preceding[:3]):
                 return entry.expected
     return None
+
+
+def is_governing(clause: Clause) -> bool:
+    """True when the predicate, and not a later one, decides the noun's particle."""
+    return clause.is_main or clause.predicate.last_ending == "어서"
 
 
 def is_companion(clause: Clause) -> bool:
